@@ -1,0 +1,34 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+// A zone with daylight saving time exposes errors in local-day arithmetic.
+process.env.TZ = "Europe/Berlin";
+
+const ES_MODULE_PACKAGES =
+  "immer|react-redux|@reduxjs|d3-|internmap|@noble|@formatjs|html-escaper";
+
+const sharedConfig = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/dev/dist"],
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES}|`),
+  ),
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: "core",
+      testMatch: ["<rootDir>/tests/core/**/*.test.ts"],
+      // Globals are slow to look up through Jest's sandbox.
+      sandboxInjectedGlobals: ["Math"],
+    },
+    ...["android", "ios"].map((platform) => ({
+      ...sharedConfig,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ["<rootDir>/tests/phone/**/*.test.{ts,tsx}"],
+    })),
+  ],
+};
