@@ -1,0 +1,46 @@
+import type { TextStyle } from "react-native";
+
+export const FONTS = {
+  regular: "Inter_400Regular",
+  medium: "Inter_500Medium",
+  semibold: "Inter_600SemiBold",
+  bold: "Inter_700Bold",
+};
+
+export const TEXT_STYLES = {
+  readingLarge: {
+    fontFamily: FONTS.bold,
+    fontSize: 56,
+    letterSpacing: -1.5,
+    fontVariant: ["tabular-nums"],
+  },
+  reading: {
+    fontFamily: FONTS.bold,
+    fontSize: 34,
+    letterSpacing: -0.8,
+    fontVariant: ["tabular-nums"],
+  },
+  readingSmall: {
+    fontFamily: FONTS.semibold,
+    fontSize: 22,
+    letterSpacing: -0.3,
+    fontVariant: ["tabular-nums"],
+  },
+  unitLarge: { fontFamily: FONTS.medium, fontSize: 24, letterSpacing: 0 },
+  unit: { fontFamily: FONTS.medium, fontSize: 16, letterSpacing: 0 },
+  title: { fontFamily: FONTS.semibold, fontSize: 20 },
+  heading: { fontFamily: FONTS.semibold, fontSize: 18 },
+  strong: { fontFamily: FONTS.semibold, fontSize: 16 },
+  figure: {
+    fontFamily: FONTS.semibold,
+    fontSize: 16,
+    fontVariant: ["tabular-nums"],
+  },
+  body: { fontFamily: FONTS.regular, fontSize: 16 },
+  label: { fontFamily: FONTS.medium, fontSize: 14 },
+  detail: { fontFamily: FONTS.regular, fontSize: 14 },
+  caption: { fontFamily: FONTS.regular, fontSize: 13 },
+  pill: { fontFamily: FONTS.semibold, fontSize: 12 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;

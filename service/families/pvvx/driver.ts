@@ -1,0 +1,78 @@
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
+import { HOUR_SECONDS, MINUTE_SECONDS } from "@/constants/time";
+import type { GattClient, RequestChannel } from "@/types/bluetooth/gatt.types";
+import type { Driver, SensorClock } from "@/types/sensor/family.types";
+import { AppError, getErrorInfo, hasErrorCode } from "@/utils/async/appError";
+import { buildBytes } from "@/utils/binary/bytes";
+import { createHistorySource } from "./history";
+import { COMMAND_CHARACTERISTIC, sendCommand } from "./protocol";
+import { createSettingsChannel, exchangeConfig } from "./settings";
+
+const PIN_ENTRY_TIMEOUT_MS = 60_000;
+
+/** With a PIN set, the first access blocks until the system's pairing dialog is answered. */
+async function waitForPairing(gatt: GattClient): Promise<void> {
+  try {
+    await gatt.readValue(COMMAND_CHARACTERISTIC, PIN_ENTRY_TIMEOUT_MS);
+  } catch (error) {
+    if (!hasErrorCode(error, "requestRefused", "responseTimeout")) throw error;
+    throw new AppError(
+      "pairingFailed",
+      `The first read failed with code=${getErrorInfo(error).code}`,
+    );
+  }
+}
+
+/** Matches the phone's own UTC offset, or any whole-hour zone (set elsewhere, or before a DST change). */
+function isLocalTime(offsetSeconds: number): boolean {
+  const sensorZoneSeconds = -offsetSeconds;
+  const phoneZoneSeconds = -new Date().getTimezoneOffset() * MINUTE_SECONDS;
+  const isWithinZoneRange =
+    Math.abs(sensorZoneSeconds) <= 14 * HOUR_SECONDS + CLOCK_TOLERANCE_SECONDS;
+  return (
+    isWithinZoneRange &&
+    [sensorZoneSeconds, sensorZoneSeconds - phoneZoneSeconds].some(
+      (seconds) =>
+        Math.abs(seconds - Math.round(seconds / HOUR_SECONDS) * HOUR_SECONDS) <=
+        CLOCK_TOLERANCE_SECONDS,
+    )
+  );
+}
+
+function createClock(channel: RequestChannel): SensorClock {
+  return {
+    readTime: async () =>
+      (await sendCommand(channel, "clock")).getUint32(0, true),
+    async writeTime(time) {
+      await sendCommand(
+        channel,
+        "clock",
+        buildBytes(4, (view) => view.setUint32(0, time, true)),
+      );
+    },
+    isLocalTime,
+  };
+}
+
+export const pvvxDriver: Driver = {
+  serviceUuid: COMMAND_CHARACTERISTIC.serviceUuid,
+  sendsNewestFirst: true,
+  capabilities: {
+    usesSystemPairing: true,
+    // The firmware stores 18 bytes but loads only 17 after a restart.
+    name: { minBytes: 1, maxBytes: 17 },
+  },
+  async openSession({ gatt }) {
+    await waitForPairing(gatt);
+    const channel = gatt.openChannel(COMMAND_CHARACTERISTIC);
+    return {
+      readIdentity: async () => ({
+        hardwareKey: null,
+        firmware: (await exchangeConfig(channel)).firmware,
+      }),
+      settings: createSettingsChannel(channel),
+      clock: createClock(channel),
+      history: createHistorySource(channel),
+    };
+  },
+};

@@ -1,0 +1,30 @@
+import type { Family } from "@/types/sensor/family.types";
+import { expandUuid, readMacAddress } from "@/utils/binary/bytes";
+import { roundToInteger } from "@/utils/number/rounding";
+
+const SERVICE_UUID = expandUuid("fff0");
+const MODEL_IDS = [0x10, 0x11, 0x14, 0x15, 0x18, 0x1b, 0x30];
+/** A 22-byte packet holds recorded extremes instead of a reading. */
+const READING_LENGTH = 20;
+
+export const thermoBeaconFamily: Family = {
+  id: "thermobeacon",
+  brand: "ThermoBeacon",
+  decodePacket({ manufacturerData: data, serviceUuids, name }) {
+    if (
+      data.byteLength !== READING_LENGTH ||
+      !MODEL_IDS.includes(data.getUint16(0, true))
+    )
+      return null;
+    if (name !== "ThermoBeacon" && !serviceUuids.includes(SERVICE_UUID))
+      return null;
+    const temperature = roundToInteger((data.getInt16(12, true) * 100) / 16);
+    if (temperature > 10_000) return null;
+    return {
+      temperature,
+      humidity: roundToInteger((data.getUint16(14, true) * 100) / 16),
+      batteryMillivolts: data.getUint16(10, true),
+      address: readMacAddress(data, 4, true),
+    };
+  },
+};

@@ -1,0 +1,49 @@
+import type { DeviceSettings } from "@/types/sensor/config.types";
+
+export type ErrorCode =
+  | "bluetoothOff"
+  | "bluetoothUnsupported"
+  | "permissionDenied"
+  | "locationOff"
+  | "connectTimeout"
+  | "connectFailed"
+  | "connectionBusy"
+  | "disconnected"
+  | "notConnected"
+  | "serviceMissing"
+  | "characteristicMissing"
+  | "pairingFailed"
+  | "passwordRequired"
+  | "wrongPassword"
+  | "authTimeout"
+  | "lockedOut"
+  | "responseTimeout"
+  | "requestRefused"
+  | "invalidResponse"
+  | "readBackMismatch"
+  | "alarmSlotsFull"
+  | "limitsUnsupported"
+  | "intervalUnsupported"
+  | "consentRequired"
+  | "transferIncomplete"
+  | "tooManyRecords"
+  | "interrupted"
+  | "cancelled"
+  | "storageFull"
+  | "databaseDamaged"
+  | "databaseTooNew"
+  | "emptyRange"
+  | "reportTooLarge"
+  | "backupForeign"
+  | "backupTooNew"
+  | "backupTooLarge"
+  | "backupTruncated"
+  | "backupDamaged"
+  | "unexpected";
+
+/** The serializable form of an error. It holds no message, so no payload can leak through it. */
+export interface ErrorInfo {
+  code: ErrorCode;
+  /** For `readBackMismatch`: the values that the sensor holds. */
+  actualSettings?: DeviceSettings;
+}

@@ -1,0 +1,17 @@
+import type {
+  TemperatureUnit,
+  UnixSeconds,
+} from "@/types/sensor/measurement.types";
+
+export type Language = "en" | "de" | "fr" | "es";
+
+export interface Preferences {
+  displayUnit: TemperatureUnit;
+  theme: "system" | "light" | "dark";
+  language: "system" | Language;
+  siteName: string;
+  initials: string;
+  /** Bluetooth ids. The passwords themselves are in the secure store. */
+  rememberedPasswordIds: string[];
+  lastBackupAt: UnixSeconds | null;
+}

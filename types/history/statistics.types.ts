@@ -1,0 +1,76 @@
+import type {
+  Hundredths,
+  LimitKind,
+  Quantity,
+  UnixSeconds,
+} from "@/types/sensor/measurement.types";
+import type { LimitPeriod } from "./excursion.types";
+import type { TimeSpan } from "./record.types";
+
+/** The extremes are meaningful only when `count` is positive. */
+export interface QuantityAggregate {
+  count: number;
+  min: Hundredths;
+  minAt: UnixSeconds;
+  max: Hundredths;
+  maxAt: UnixSeconds;
+  /** The total duration of the readings. */
+  weightSeconds: number;
+  weightedSum: number;
+}
+
+/** The aggregate of one or more consecutive records. */
+export interface Bucket extends Record<Quantity, QuantityAggregate> {
+  firstAt: UnixSeconds;
+  lastAt: UnixSeconds;
+  /** The timestamp of the following record. Null at the end of the history. */
+  nextAt: UnixSeconds | null;
+  recordCount: number;
+  /** Gaps between this bucket's own records. */
+  innerGapCount: number;
+  /** The duration-weighted sum of Arrhenius terms, for mean kinetic temperature. */
+  kineticSum: number;
+}
+
+export interface QuantityStatistics {
+  min: Hundredths;
+  minAt: UnixSeconds;
+  max: Hundredths;
+  maxAt: UnixSeconds;
+  /** In hundredths, not rounded. */
+  mean: number;
+  missingCount: number;
+}
+
+export interface Statistics extends Record<
+  Quantity,
+  QuantityStatistics | null
+> {
+  recordCount: number;
+  /** In hundredths, not rounded. */
+  meanKineticTemperature: number | null;
+}
+
+export interface DayStatistics extends Statistics {
+  span: TimeSpan;
+}
+
+export interface ExcursionBand extends TimeSpan {
+  kind: LimitKind;
+}
+
+/** Everything that the chart and the report show for one span. */
+export interface HistoryView {
+  span: TimeSpan;
+  isSpotData: boolean;
+  gapThresholdSeconds: number;
+  /** At most one bucket per chart column. */
+  columns: Bucket[];
+  statistics: Statistics;
+  /** The known fraction of the span, from 0 to 1. */
+  coverage: number | null;
+  limitPeriods: LimitPeriod[];
+  excursionBands: ExcursionBand[];
+  excursionCount: number;
+  unnotedExcursionCount: number;
+}

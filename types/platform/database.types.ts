@@ -1,0 +1,18 @@
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  executeScript(sql: string): Promise<void>;
+  /** Resolves to the number of changed rows. */
+  runStatement(sql: string, parameters?: SqlValue[]): Promise<number>;
+  queryRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+export type SqlOperation<Result> = (sql: SqlConnection) => Promise<Result>;
+
+/** Serializes all access, so that transactions never overlap and reads see committed data. */
+export interface Database {
+  runRead<Result>(operation: SqlOperation<Result>): Promise<Result>;
+  runTransaction<Result>(operation: SqlOperation<Result>): Promise<Result>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,63 @@
+import type { DownloadJob } from "@/types/history/download.types";
+import type { HistoryInfo } from "@/types/history/record.types";
+import type { DeviceSettings } from "./config.types";
+import type {
+  BatteryLevel,
+  Limits,
+  Measurement,
+  UnixSeconds,
+} from "./measurement.types";
+
+/** A sensor received in a scan. Held in memory only. */
+export interface NearbySensor extends Measurement {
+  /** The Bluetooth id, with a `#channel` suffix on multi-probe devices. */
+  deviceId: string;
+  /** The advertised MAC address, with the same suffix. */
+  addressKey: string | null;
+  familyId: string;
+  name: string;
+  /** False when `name` comes from the system's cache or is generated. */
+  isNameAdvertised: boolean;
+  /** Exponentially smoothed, in dBm. */
+  rssi: number | null;
+  lastSeenAt: UnixSeconds;
+  battery: BatteryLevel | null;
+  hasAlarmFlag: boolean;
+  hasLowBatteryFlag: boolean;
+  isBroadcastOnly: boolean;
+}
+
+/** The stored attributes of a sensor that are not derived from its records. */
+export interface SensorProfile {
+  deviceId: string;
+  familyId: string;
+  /** The advertised or read-back name. */
+  deviceName: string;
+  /** The name stored on the phone for a sensor that cannot store one. */
+  customName: string | null;
+  firmware: string | null;
+  /** The settings last read from the sensor. */
+  settings: DeviceSettings | null;
+  /** True once a connection has shown that the driver's service is missing. */
+  lacksService: boolean;
+  keepsSpotReadings: boolean;
+  /** Null until the user decides; a sensor with history is then a member. */
+  isRoundMember: boolean | null;
+  lastSeenAt: UnixSeconds | null;
+  battery: BatteryLevel | null;
+  hasLowBatteryFlag: boolean;
+  lastDownloadAt: UnixSeconds | null;
+  /** The last job, unless it completed. */
+  unfinishedJob: DownloadJob | null;
+  failedAuthCount: number;
+  lockedUntilMs: number;
+}
+
+export interface StoredSensor extends SensorProfile {
+  id: number;
+  name: string;
+  /** Every Bluetooth id, address and serial number that identifies this sensor. */
+  keys: string[];
+  limits: Limits;
+  history: HistoryInfo;
+}

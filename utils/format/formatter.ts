@@ -1,0 +1,144 @@
+import type { Locale } from "date-fns";
+import { format } from "date-fns/format";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+import { fromUnixTime } from "date-fns/fromUnixTime";
+import { isSameDay } from "date-fns/isSameDay";
+import { de } from "date-fns/locale/de";
+import { enGB } from "date-fns/locale/en-GB";
+import { enUS } from "date-fns/locale/en-US";
+import { es } from "date-fns/locale/es";
+import { fr } from "date-fns/locale/fr";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from "@/constants/time";
+import type { Language } from "@/types/common/preferences.types";
+import type { TimeSpan } from "@/types/history/record.types";
+import type {
+  Quantity,
+  TemperatureUnit,
+  UnixSeconds,
+} from "@/types/sensor/measurement.types";
+import { formatDecimal } from "@/utils/number/decimal";
+import { convertToDisplayUnit } from "@/utils/number/rounding";
+
+export const MISSING_VALUE = "–";
+
+const DATE_LOCALES: Record<Language, Locale> = { en: enGB, de, fr, es };
+const DAY_PATTERNS: Partial<Record<string, string>> = {
+  "en-US": "MMM d",
+  de: "d. MMM",
+};
+
+export interface FormatOptions {
+  language: Language;
+  regionCode: string | null;
+  /** From the phone's region settings, which can disagree with the language. */
+  decimalSeparator: string;
+  uses24HourClock: boolean | null;
+  unit: TemperatureUnit;
+}
+
+export type Formatter = ReturnType<typeof createFormatter>;
+
+/** Formats a duration with unit symbols, which need no translation. */
+function formatDuration(seconds: number): string {
+  if (seconds < MINUTE_SECONDS) return `${seconds} s`;
+  const roundedSeconds = Math.round(seconds / MINUTE_SECONDS) * MINUTE_SECONDS;
+  const parts = [
+    [Math.floor(roundedSeconds / DAY_SECONDS), "d"],
+    [Math.floor((roundedSeconds % DAY_SECONDS) / HOUR_SECONDS), "h"],
+    [(roundedSeconds % HOUR_SECONDS) / MINUTE_SECONDS, "min"],
+  ];
+  return parts
+    .filter(([count]) => count !== 0)
+    .flat()
+    .join(" ");
+}
+
+export function createFormatter({
+  language,
+  regionCode,
+  decimalSeparator,
+  uses24HourClock,
+  unit,
+}: FormatOptions) {
+  const locale =
+    language === "en" && regionCode === "US" ? enUS : DATE_LOCALES[language];
+  const is24Hour = uses24HourClock ?? locale !== enUS;
+  const timePattern = is24Hour ? "HH:mm" : "h:mm a";
+  const dayPattern = DAY_PATTERNS[locale.code] ?? "d MMM";
+  // The grouping separator follows the decimal separator, so that the two never coincide.
+  const commaDecimalLanguage = language === "en" ? "de" : language;
+  const countFormat = new Intl.NumberFormat(
+    decimalSeparator === "," ? commaDecimalLanguage : "en",
+  );
+
+  const formatPattern = (time: UnixSeconds, pattern: string) =>
+    format(fromUnixTime(time), pattern, { locale });
+  const formatTime = (time: UnixSeconds) => formatPattern(time, timePattern);
+  const formatDateTime = (time: UnixSeconds) =>
+    formatPattern(time, `PP, ${timePattern}`);
+  const getUnitSymbol = (quantity: Quantity) =>
+    quantity === "humidity" ? "%" : `°${unit}`;
+
+  function formatNumber(hundredths: number, decimalCount: number): string {
+    return formatDecimal(hundredths, decimalCount, decimalSeparator).replace(
+      "-",
+      "−",
+    );
+  }
+
+  /** Converts to the display unit and formats without the unit symbol. */
+  function formatValue(
+    quantity: Quantity,
+    value: number | null | undefined,
+    decimalCount = 1,
+  ): string {
+    return typeof value === "number"
+      ? formatNumber(convertToDisplayUnit(quantity, value, unit), decimalCount)
+      : MISSING_VALUE;
+  }
+
+  return {
+    language,
+    unit,
+    decimalSeparator,
+    getUnitSymbol,
+    formatNumber,
+    formatValue,
+    formatTime,
+    formatDateTime,
+    formatDuration,
+    formatQuantity(
+      quantity: Quantity,
+      value: number | null | undefined,
+      decimalCount = 1,
+    ): string {
+      return typeof value === "number"
+        ? `${formatValue(quantity, value, decimalCount)} ${getUnitSymbol(quantity)}`
+        : MISSING_VALUE;
+    },
+    /** Rounds down, so that only complete coverage reads 100 %. */
+    formatCoverage: (fraction: number | null) =>
+      fraction === null
+        ? MISSING_VALUE
+        : `${formatNumber(Math.floor(fraction * 1000) * 10, fraction < 1 ? 1 : 0)} %`,
+    formatCount: (count: number) => countFormat.format(count),
+    formatDate: (time: UnixSeconds) => formatPattern(time, "PP"),
+    formatDay: (time: UnixSeconds) => formatPattern(time, dayPattern),
+    formatWeekday: (time: UnixSeconds) =>
+      formatPattern(time, `EEE ${dayPattern}`),
+    formatMonth: (time: UnixSeconds) => formatPattern(time, "MMM y"),
+    formatUtcOffset: (time: UnixSeconds) => formatPattern(time, "'UTC'xxx"),
+    formatExactTime: (time: UnixSeconds) =>
+      formatPattern(time, is24Hour ? "PP, HH:mm:ss" : "PP, h:mm:ss a"),
+    formatRelativeTime: (time: UnixSeconds, now: UnixSeconds) =>
+      formatDistanceStrict(fromUnixTime(time), fromUnixTime(now), {
+        locale,
+        addSuffix: true,
+        roundingMethod: "floor",
+      }),
+    formatSpan({ from, to }: TimeSpan): string {
+      const isOneDay = isSameDay(fromUnixTime(from), fromUnixTime(to));
+      return `${formatDateTime(from)} – ${isOneDay ? formatTime(to) : formatDateTime(to)}`;
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type {
+  Hundredths,
+  Quantity,
+  TemperatureUnit,
+} from "@/types/sensor/measurement.types";
+
+/** Rounds half away from zero. Never returns negative zero. */
+export function roundToInteger(value: number): number {
+  return value < 0 ? 0 - Math.round(-value) : Math.round(value) + 0;
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Converts hundredths of °C to hundredths of `unit`, without rounding. */
+export function convertFromCelsius(
+  celsius: number,
+  unit: TemperatureUnit,
+): number {
+  return unit === "C" ? celsius : (celsius * 9) / 5 + 3200;
+}
+
+export function convertToDisplayUnit(
+  quantity: Quantity,
+  value: number,
+  unit: TemperatureUnit,
+): number {
+  return quantity === "temperature" ? convertFromCelsius(value, unit) : value;
+}
+
+/** Converts hundredths of `unit` to whole hundredths of °C. */
+export function convertToCelsius(
+  value: Hundredths,
+  unit: TemperatureUnit,
+): Hundredths {
+  return unit === "C" ? value : roundToInteger(((value - 3200) * 5) / 9);
+}

@@ -1,0 +1,10 @@
+const MAC_ADDRESS_PATTERN = /^([0-9A-F]{2}:){5}[0-9A-F]{2}$/i;
+
+export function isMacAddress(id: string): boolean {
+  return MAC_ADDRESS_PATTERN.test(id);
+}
+
+/** Gives each probe of a multi-probe device its own id. */
+export function appendChannel(id: string, channel: number | undefined): string {
+  return channel === undefined ? id : `${id}#${channel}`;
+}
