@@ -1,0 +1,72 @@
+import type { ErrorInfo } from "@/types/common/error.types";
+import type { Services } from "@/types/platform/services.types";
+import { getErrorInfo } from "@/utils/async/appError";
+import { createObservable } from "@/utils/async/observable";
+import { createBackupService } from "./backup/backup.service";
+import { createUserSessionService } from "./connection/userSession.service";
+import { createCsvService } from "./export/csv.service";
+import { createHistoryService } from "./history/history.service";
+import { createRadioContext } from "./radioContext";
+import { createReportService } from "./report/report.service";
+import { applyLimits, type BulkLimitRequest } from "./round/applyLimits";
+import { RoundService } from "./round/RoundService";
+import { createAdvertRecorder } from "./scan/advertRecorder";
+import { createSensorService } from "./sensors/sensor.service";
+import { openStorage } from "./storageContext";
+
+export type AppCore = Awaited<ReturnType<typeof createAppCore>>;
+
+/** Opens the database and builds every service. It has no dependency on React. */
+export async function createAppCore(services: Services) {
+  const storage = await openStorage(await services.openSqlConnection());
+  const { database, registry } = storage;
+  const radio = createRadioContext(storage, services);
+  const { link, nearby, connections } = radio;
+  const session = createUserSessionService(radio);
+  const round = new RoundService(storage, radio);
+  await round.loadRound();
+
+  /** Failures of writes that no screen started. */
+  const backgroundErrors = createObservable<ErrorInfo | null>(null);
+  nearby.readings.addListener(
+    createAdvertRecorder(registry, (error) =>
+      backgroundErrors.setValue(getErrorInfo(error)),
+    ),
+  );
+
+  return {
+    ...storage,
+    ...radio,
+    session,
+    round,
+    backgroundErrors,
+    sensors: createSensorService(registry, radio),
+    history: createHistoryService(database, registry),
+    csv: createCsvService(storage, services.files),
+    reports: createReportService(storage, services.files),
+    backups: createBackupService(storage, services.files),
+    applyLimits: (request: BulkLimitRequest) =>
+      applyLimits(registry, radio, round.credentialsByDeviceId, request),
+    openSystemSettings: () => services.permissions.openSettings(),
+    acquireWakeLock: services.lifecycle.acquireWakeLock,
+
+    scanner: {
+      startScan: () => link.startScan(nearby.handleAdvert),
+      stopScan: () => link.stopScan(),
+      startContinuousScan: () => link.startContinuousScan(nearby.handleAdvert),
+      refreshScan(): void {
+        const { deviceId, status } = connections.state.getValue();
+        nearby.removeStaleSensors(status === "connected" ? deviceId : null);
+        link.startScan(nearby.handleAdvert);
+      },
+    },
+
+    async dispose(): Promise<void> {
+      await round.stopRound();
+      await session.disconnectSensor();
+      link.dispose();
+      nearby.dispose();
+      await database.close();
+    },
+  };
+}

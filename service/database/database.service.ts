@@ -1,0 +1,83 @@
+import { Mutex } from "async-mutex";
+import type {
+  Database,
+  SqlConnection,
+  SqlOperation,
+} from "@/types/platform/database.types";
+import { AppError, ignoreError } from "@/utils/async/appError";
+import { MIGRATIONS } from "./migrations";
+import { queryValue } from "./sqlHelpers";
+
+async function runInTransaction<Result>(
+  sql: SqlConnection,
+  operation: SqlOperation<Result>,
+): Promise<Result> {
+  await sql.executeScript("BEGIN IMMEDIATE");
+  try {
+    const result = await operation(sql);
+    await sql.executeScript("COMMIT");
+    return result;
+  } catch (error) {
+    // After a full disk, SQLite has already rolled back and rejects this statement.
+    await sql.executeScript("ROLLBACK").catch(ignoreError);
+    throw error;
+  }
+}
+
+/** Only reads, so that a newer or damaged file stays byte-identical. */
+async function readSupportedVersion(
+  sql: SqlConnection,
+  latestVersion: number,
+): Promise<number> {
+  const tableCount = await queryValue<number>(
+    sql,
+    "SELECT count(*) FROM sqlite_schema",
+  );
+  const version = await queryValue<number>(sql, "PRAGMA user_version");
+  if (version > latestVersion) {
+    throw new AppError(
+      "databaseTooNew",
+      `user_version=${version} exceeds latestVersion=${latestVersion}`,
+    );
+  }
+  const isNewFile = version === 0 && tableCount === 0;
+  const isVersionedFile = version > 0 && tableCount > 0;
+  if (!isNewFile && !isVersionedFile) {
+    throw new AppError(
+      "databaseDamaged",
+      `user_version=${version} is inconsistent with tableCount=${tableCount}`,
+    );
+  }
+  return version;
+}
+
+/** Verifies the schema version, migrates in one transaction and returns serialized access. */
+export async function openDatabase(
+  sql: SqlConnection,
+  migrations = MIGRATIONS,
+): Promise<Database> {
+  try {
+    const version = await readSupportedVersion(sql, migrations.length);
+    await sql.executeScript(
+      "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL",
+    );
+    if (version < migrations.length) {
+      const script = [
+        ...migrations.slice(version),
+        `PRAGMA user_version = ${migrations.length}`,
+      ].join(";\n");
+      await runInTransaction(sql, () => sql.executeScript(script));
+    }
+  } catch (error) {
+    await sql.close().catch(ignoreError);
+    throw error;
+  }
+
+  const mutex = new Mutex();
+  return {
+    runRead: (operation) => mutex.runExclusive(() => operation(sql)),
+    runTransaction: (operation) =>
+      mutex.runExclusive(() => runInTransaction(sql, operation)),
+    close: () => mutex.runExclusive(() => sql.close()),
+  };
+}

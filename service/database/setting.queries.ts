@@ -1,0 +1,30 @@
+import type { Preferences } from "@/types/common/preferences.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import type { RoundState } from "@/types/round/round.types";
+
+interface Settings {
+  preferences: Partial<Preferences>;
+  round: RoundState;
+}
+
+export async function readSetting<Key extends keyof Settings>(
+  sql: SqlConnection,
+  key: Key,
+): Promise<Settings[Key] | null> {
+  const rows = await sql.queryRows<{ value: string }>(
+    "SELECT value FROM setting WHERE key = ?",
+    [key],
+  );
+  return rows.length > 0 ? JSON.parse(rows[0].value) : null;
+}
+
+export async function writeSetting<Key extends keyof Settings>(
+  sql: SqlConnection,
+  key: Key,
+  value: Settings[Key],
+): Promise<void> {
+  await sql.runStatement("REPLACE INTO setting VALUES (?, ?)", [
+    key,
+    JSON.stringify(value),
+  ]);
+}

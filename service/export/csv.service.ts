@@ -1,0 +1,141 @@
+import { sum } from "d3-array";
+import { forEachExcludedPage } from "@/service/history/pagination";
+import type { StorageContext } from "@/service/storageContext";
+import {
+  COARSEST_RESOLUTION,
+  readBuckets,
+} from "@/service/statistics/bucketReader";
+import type { TaskControl } from "@/types/common/task.types";
+import type { CsvRequest } from "@/types/export/export.types";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { FileService } from "@/types/platform/services.types";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
+import { AppError } from "@/utils/async/appError";
+import { encodeUtf8 } from "@/utils/binary/bytes";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+import { createCsvEncoder } from "./csvEncoder";
+import { streamCsvRows } from "./csvRows";
+import { buildFileName } from "./fileName";
+import { shareGeneratedFile } from "./shareGeneratedFile";
+
+const CSV_MIME_TYPE = "text/csv";
+
+export const ALL_CSV_COLUMNS = {
+  temperature: true,
+  humidity: true,
+  battery: true,
+};
+
+export function createCsvService(
+  { database, registry, preferences }: StorageContext,
+  files: FileService,
+) {
+  function countRecords(
+    sensors: StoredSensor[],
+    span: TimeSpan,
+  ): Promise<number> {
+    return database.runRead(async (sql) => {
+      let recordCount = 0;
+      for (const { history } of sensors) {
+        recordCount += sum(
+          await readBuckets(sql, history, span, COARSEST_RESOLUTION),
+          (bucket) => bucket.recordCount,
+        );
+      }
+      return recordCount;
+    });
+  }
+
+  return {
+    countRecords: (sensorIds: number[], span: TimeSpan) =>
+      countRecords(registry.getSensors(sensorIds), span),
+
+    /** Writes the records in time order and opens the share sheet. Rejects with `emptyRange` when there are none. */
+    async shareCsv(
+      request: CsvRequest,
+      { signal, onProgress }: TaskControl,
+    ): Promise<void> {
+      const { span } = request;
+      const sensors = registry.getSensors(request.sensorIds);
+      const totalCount = await countRecords(sensors, span);
+      if (totalCount === 0)
+        throw new AppError(
+          "emptyRange",
+          `No records between from=${span.from} and to=${span.to}`,
+        );
+
+      const encoder = createCsvEncoder(request);
+      let writtenCount = 0;
+      await shareGeneratedFile(files, {
+        fileName: buildFileName(
+          sensors,
+          preferences.current.getValue().siteName,
+          span,
+          "csv",
+        ),
+        mimeType: CSV_MIME_TYPE,
+        signal,
+        async generateContent(writeBytes) {
+          writeBytes(encodeUtf8(encoder.header + encoder.newline));
+          await streamCsvRows(database, sensors, span, encoder, (rows) => {
+            writeBytes(
+              encodeUtf8(rows.join(encoder.newline) + encoder.newline),
+            );
+            writtenCount += rows.length;
+            onProgress(writtenCount / totalCount);
+          });
+        },
+      });
+    },
+
+    /** Shares a sensor's excluded records in the standard format, with an extra `reason` column. */
+    shareExcludedCsv(
+      sensorId: number,
+      { signal, onProgress }: TaskControl,
+    ): Promise<void> {
+      const sensor = registry.getSensor(sensorId);
+      const encoder = createCsvEncoder({
+        unit: preferences.current.getValue().displayUnit,
+        columns: ALL_CSV_COLUMNS,
+        spreadsheet: null,
+      });
+      const encodeRow = encoder.createRowEncoder(sensor);
+      const { header, delimiter, newline } = encoder;
+      const span = sensor.history.span ?? {
+        from: getCurrentTime(),
+        to: getCurrentTime(),
+      };
+      let writtenCount = 0;
+      return shareGeneratedFile(files, {
+        fileName: buildFileName([sensor], "", span, "set-aside.csv"),
+        mimeType: CSV_MIME_TYPE,
+        signal,
+        async generateContent(writeBytes) {
+          writeBytes(encodeUtf8(`${header}${delimiter}reason${newline}`));
+          await forEachExcludedPage(
+            database.runRead,
+            sensorId,
+            async (records) => {
+              const rows = records.map(
+                ({
+                  timestamp,
+                  temperature,
+                  humidity,
+                  batteryPercent,
+                  reason,
+                }) =>
+                  encodeRow(timestamp, temperature, humidity, batteryPercent) +
+                  delimiter +
+                  reason +
+                  newline,
+              );
+              writeBytes(encodeUtf8(rows.join("")));
+              writtenCount += rows.length;
+              onProgress(writtenCount / sensor.history.excludedCount);
+            },
+          );
+        },
+      });
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import { bisectRight, min } from "d3-array";
+import { RECORD_PAGE_SIZE } from "@/constants/history";
+import { readRecordPage } from "@/service/database/record.queries";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { Database } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
+import type { CsvEncoder } from "./csvEncoder";
+
+const MIN_PAGE_SIZE = 1000;
+
+interface RowBatch {
+  timestamps: UnixSeconds[];
+  rows: string[];
+}
+
+/** Buffers one page of a sensor's encoded rows. */
+function createRowCursor(
+  database: Database,
+  sensor: StoredSensor,
+  span: TimeSpan,
+  encoder: CsvEncoder,
+  pageSize: number,
+) {
+  const encodeRow = encoder.createRowEncoder(sensor);
+  let buffer: RowBatch = { timestamps: [], rows: [] };
+  let nextFrom = span.from;
+  return {
+    getLastTimestamp: () => buffer.timestamps.at(-1),
+
+    async fillBuffer(): Promise<void> {
+      if (buffer.rows.length > 0 || nextFrom > span.to) return;
+      const { timestamps, temperatures, humidities, batteryPercents } =
+        await database.runRead((sql) =>
+          readRecordPage(
+            sql,
+            sensor.id,
+            { from: nextFrom, to: span.to },
+            pageSize,
+          ),
+        );
+      const rows = timestamps.map((timestamp, index) =>
+        encodeRow(
+          timestamp,
+          temperatures[index],
+          humidities[index],
+          batteryPercents[index],
+        ),
+      );
+      buffer = { timestamps, rows };
+      nextFrom = (timestamps.at(-1) ?? span.to) + 1;
+    },
+
+    takeRows(maxTimestamp: UnixSeconds): RowBatch {
+      const rowCount = bisectRight(buffer.timestamps, maxTimestamp);
+      return {
+        timestamps: buffer.timestamps.splice(0, rowCount),
+        rows: buffer.rows.splice(0, rowCount),
+      };
+    },
+  };
+}
+
+function mergeBatches(batches: RowBatch[]): string[] {
+  if (batches.length === 1) return batches[0].rows;
+  return batches
+    .flatMap(({ timestamps, rows }) =>
+      rows.map((row, index) => ({ row, timestamp: timestamps[index] })),
+    )
+    .sort((first, second) => first.timestamp - second.timestamp)
+    .map(({ row }) => row);
+}
+
+/** Streams the rows of one or more sensors in time order. Memory holds one page per sensor. */
+export async function streamCsvRows(
+  database: Database,
+  sensors: StoredSensor[],
+  span: TimeSpan,
+  encoder: CsvEncoder,
+  handleRows: (rows: string[]) => void,
+): Promise<void> {
+  const pageSize = Math.max(
+    MIN_PAGE_SIZE,
+    Math.floor(RECORD_PAGE_SIZE / sensors.length),
+  );
+  const cursors = sensors.map((sensor) =>
+    createRowCursor(database, sensor, span, encoder, pageSize),
+  );
+  for (;;) {
+    for (const cursor of cursors) await cursor.fillBuffer();
+    // No unread row of any sensor can be earlier than this.
+    const maxTimestamp = min(cursors, (cursor) => cursor.getLastTimestamp());
+    if (maxTimestamp === undefined) return;
+    handleRows(
+      mergeBatches(cursors.map((cursor) => cursor.takeRows(maxTimestamp))),
+    );
+  }
+}

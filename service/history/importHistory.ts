@@ -1,0 +1,128 @@
+import { ALL_TIME } from "@/constants/time";
+import {
+  deleteExcludedRecords,
+  insertExcludedRecords,
+} from "@/service/database/excludedRecord.queries";
+import { insertLimitChanges } from "@/service/database/limit.queries";
+
+import {
+  readHistoryInfo,
+  updateHistoryInfo,
+} from "@/service/database/sensor.queries";
+import { refreshExcursions } from "@/service/excursions/refreshExcursions";
+import { findFamily } from "@/service/families/familyRegistry";
+import type { LimitChange } from "@/types/history/excursion.types";
+import type {
+  ExcludedRecord,
+  HistoryRecord,
+  RecordColumns,
+} from "@/types/history/record.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { convertColumnsToRecords } from "@/utils/sensor/recordColumns";
+import { adjustExcludedCount, insertRecords } from "./insertRecords";
+import { mergeJitteredRecords } from "./jitteredRecords";
+import { findKnownRecords, getOriginalKey } from "./knownRecords";
+
+// Idempotent merges of data that was dated elsewhere: in a backup, or under another sensor id.
+
+export interface ImportSource {
+  familyId: string;
+  isSpotData: boolean;
+}
+
+function getSensorTimes(records: HistoryRecord[]): number[] {
+  return records.map((record) => record.timestamp - record.clockShift);
+}
+
+function removeKnownRecords<Item extends HistoryRecord>(
+  records: Item[],
+  knownRecords: HistoryRecord[],
+): Item[] {
+  if (knownRecords.length === 0) return records;
+  const knownKeys = new Set(knownRecords.map(getOriginalKey));
+  return records.filter((record) => !knownKeys.has(getOriginalKey(record)));
+}
+
+/** A history counts as spot data only while it holds nothing else. */
+export async function setHistoryKind(
+  sql: SqlConnection,
+  sensorId: number,
+  isSpotData: boolean,
+): Promise<void> {
+  const history = await readHistoryInfo(sql, sensorId);
+  if (
+    history.isSpotData !== isSpotData &&
+    (history.recordCount === 0 || !isSpotData)
+  ) {
+    await updateHistoryInfo(sql, sensorId, { isSpotData });
+    await refreshExcursions(sql, sensorId, ALL_TIME);
+  }
+}
+
+/** Resolves to the number of records added. */
+export async function importRecords(
+  sql: SqlConnection,
+  sensorId: number,
+  page: RecordColumns,
+  source: ImportSource,
+): Promise<number> {
+  const records = convertColumnsToRecords(page);
+  await setHistoryKind(sql, sensorId, source.isSpotData);
+  const known = await findKnownRecords(sql, sensorId, getSensorTimes(records));
+  let newRecords = removeKnownRecords(records, known.dated);
+  if (findFamily(source.familyId)?.driver?.hasTimestampJitter) {
+    newRecords = await mergeJitteredRecords(sql, sensorId, newRecords);
+  }
+
+  // A record that this phone could not date is replaced by its dated copy.
+  const undated = known.excluded.filter(
+    (record) => record.reason !== "conflict",
+  );
+  const importedKeys = new Set(
+    undated.length > 0 ? newRecords.map(getOriginalKey) : [],
+  );
+  const replaced = undated.filter((record) =>
+    importedKeys.has(getOriginalKey(record)),
+  );
+  await removeExcludedRecords(sql, sensorId, replaced);
+
+  // These times were validated when first stored; this phone's clock must not invalidate them.
+  return (await insertRecords(sql, sensorId, newRecords, ALL_TIME.to))
+    .addedCount;
+}
+
+export async function removeExcludedRecords(
+  sql: SqlConnection,
+  sensorId: number,
+  records: { rowId: number }[],
+): Promise<void> {
+  if (records.length === 0) return;
+  await deleteExcludedRecords(
+    sql,
+    records.map((record) => record.rowId),
+  );
+  await adjustExcludedCount(sql, sensorId, -records.length);
+}
+
+export async function importExcludedRecords(
+  sql: SqlConnection,
+  sensorId: number,
+  records: ExcludedRecord[],
+): Promise<void> {
+  const known = await findKnownRecords(sql, sensorId, getSensorTimes(records));
+  const addedCount = await insertExcludedRecords(
+    sql,
+    sensorId,
+    removeKnownRecords(records, known.dated),
+  );
+  await adjustExcludedCount(sql, sensorId, addedCount);
+}
+
+export async function importLimitChanges(
+  sql: SqlConnection,
+  sensorId: number,
+  changes: LimitChange[],
+): Promise<void> {
+  const addedCount = await insertLimitChanges(sql, sensorId, changes);
+  if (addedCount > 0) await refreshExcursions(sql, sensorId, ALL_TIME);
+}

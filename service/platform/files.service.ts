@@ -1,0 +1,99 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import type {
+  FileService,
+  InputFile,
+  OutputFile,
+  PaperSize,
+} from "@/types/platform/services.types";
+
+const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
+
+/** In points. */
+const PAGE_SIZES: Record<PaperSize, { width: number; height: number }> = {
+  A4: { width: 595, height: 842 },
+  Letter: { width: 612, height: 792 },
+};
+/** iOS only. Android takes the margins from the document's `@page` rule. */
+const PAGE_MARGINS = { left: 40, right: 40, top: 40, bottom: 40 };
+
+function getExportRoot(): Directory {
+  return new Directory(Paths.cache, "exports");
+}
+
+/** Each export has its own directory, so that it never overwrites a file that another app is still reading. */
+function createExportDirectory(): Directory {
+  const directory = new Directory(getExportRoot(), String(Date.now()));
+  directory.create({ intermediates: true, idempotent: true });
+  return directory;
+}
+
+/** Android apps read a shared file after the share sheet has closed, so it is deleted at a later launch. */
+export function deleteExpiredExports(): void {
+  const exportRoot = getExportRoot();
+  if (!exportRoot.exists) return;
+  for (const entry of exportRoot.list()) {
+    if (Date.now() - Number(entry.name) > EXPORT_RETENTION_MS) entry.delete();
+  }
+}
+
+function createFile(fileName: string): OutputFile {
+  const directory = createExportDirectory();
+  const file = new File(directory, fileName);
+  file.create({ overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  let isOpen = true;
+  function closeHandle() {
+    if (isOpen) handle.close();
+    isOpen = false;
+  }
+  return {
+    writeBytes: (bytes) => handle.writeBytes(bytes),
+    async shareFile(mimeType) {
+      closeHandle();
+      await shareAsync(file.uri, { mimeType });
+    },
+    deleteFile() {
+      closeHandle();
+      directory.delete();
+    },
+  };
+}
+
+async function sharePdf(
+  html: string,
+  fileName: string,
+  paperSize: PaperSize,
+): Promise<void> {
+  const { uri } = await printToFileAsync({
+    html,
+    ...PAGE_SIZES[paperSize],
+    margins: PAGE_MARGINS,
+  });
+  // The printer gives its output a random name.
+  const namedFile = new File(createExportDirectory(), fileName);
+  await new File(uri).move(namedFile);
+  await shareAsync(namedFile.uri, { mimeType: "application/pdf" });
+}
+
+async function pickFile(): Promise<InputFile | null> {
+  const result = await getDocumentAsync({ copyToCacheDirectory: true });
+  if (result.canceled) return null;
+  const cachedCopy = new File(result.assets[0].uri);
+  const handle = cachedCopy.open(FileMode.ReadOnly);
+  return {
+    byteLength: cachedCopy.size,
+    async readBytes(offset, byteCount) {
+      handle.offset = offset;
+      return handle.readBytes(byteCount);
+    },
+    closeFile() {
+      handle.close();
+      cachedCopy.delete();
+    },
+  };
+}
+
+export const fileService: FileService = { createFile, sharePdf, pickFile };

@@ -1,0 +1,66 @@
+import { Mutex } from "async-mutex";
+import type { ScanState } from "@/types/bluetooth/link.types";
+import type { Services } from "@/types/platform/services.types";
+import { createObservable } from "@/utils/async/observable";
+import { createSensorLink } from "./bluetooth/sensorLink.service";
+import { ConnectionService } from "./connection/ConnectionService";
+import { createPasswordService } from "./connection/password.service";
+import { DownloadService } from "./download/DownloadService";
+import { NearbyTracker } from "./scan/NearbyTracker";
+import type { StorageContext } from "./storageContext";
+
+export const INITIAL_SCAN_STATE: ScanState = {
+  status: "scanning",
+  cause: null,
+};
+
+/** The Bluetooth services that Details, the round and bulk writes share. */
+export type RadioContext = ReturnType<typeof createRadioContext>;
+
+export function createRadioContext(
+  { registry, preferences }: StorageContext,
+  services: Services,
+) {
+  const scanState = createObservable(INITIAL_SCAN_STATE);
+  const link = createSensorLink(services, scanState.setValue);
+  const nearby = new NearbyTracker();
+  const passwords = createPasswordService(services.passwordStore, preferences);
+  const connections = new ConnectionService({
+    link,
+    registry,
+    nearby,
+    passwords,
+  });
+  const downloads = new DownloadService(
+    registry,
+    connections,
+    services.lifecycle,
+  );
+  const batchMutex = new Mutex();
+
+  return {
+    scanState,
+    link,
+    nearby,
+    passwords,
+    connections,
+    downloads,
+    isBatchRunning: () => batchMutex.isLocked(),
+
+    /** Runs an operation on several sensors, with the connection reserved, a scan running and the screen on. */
+    runBatch: (operation: () => Promise<void>) =>
+      batchMutex.runExclusive(async () => {
+        const releaseWakeLock = services.lifecycle.acquireWakeLock("batch");
+        const stopScan = link.startContinuousScan(nearby.handleAdvert);
+        try {
+          await downloads.waitUntilIdle();
+          // A connected sensor may not advertise, and would never be found.
+          await connections.disconnectSensor();
+          await operation();
+        } finally {
+          stopScan();
+          releaseWakeLock();
+        }
+      }),
+  };
+}

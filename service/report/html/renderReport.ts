@@ -1,0 +1,178 @@
+import { QUANTITIES } from "@/constants/limits";
+import { getBrand } from "@/service/families/familyRegistry";
+import type { Localization } from "@/types/common/localization.types";
+import type { SensorReport, Verdict } from "@/types/export/report.types";
+import type { TimeSpan } from "@/types/history/record.types";
+import { MISSING_VALUE } from "@/utils/format/formatter";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+import {
+  markup,
+  renderFields,
+  renderParagraph,
+  renderSection,
+  renderTable,
+  type Content,
+} from "./markup";
+import { renderChart } from "./renderChart";
+import { renderExcursions } from "./renderExcursions";
+import {
+  renderCorrections,
+  renderGaps,
+  renderLimits,
+} from "./renderProvenance";
+import { renderDays, renderStatistics } from "./renderStatistics";
+import { STYLESHEET } from "./stylesheet";
+
+const RULE_KEYS = [
+  "excursion",
+  "gap",
+  "mean",
+  "meanKinetic",
+  "verdict",
+  "compliance",
+] as const;
+const SIGNATURE_KEYS = ["name", "signature", "date"] as const;
+
+function renderVerdict(verdict: Verdict, { t }: Localization): Content {
+  return markup`<span class="verdict ${verdict}">${t(`verdict.${verdict}`)}</span>`;
+}
+
+function renderOverview(
+  reports: SensorReport[],
+  localization: Localization,
+): Content {
+  const { t, formatter } = localization;
+  const renderValue = (text: string) =>
+    markup`<span class="nowrap">${text}</span>`;
+  const headers = [
+    t("report.sensor"),
+    t("report.periodEnd"),
+    t("statistics.min"),
+    t("statistics.max"),
+    t("statistics.coverage"),
+    t("report.excursions"),
+    t("excursions.noNote"),
+    t("report.verdict"),
+  ];
+  const rows = reports.map(({ sensor, view, verdict }) => [
+    markup`<span class="text">${sensor.name}</span>`,
+    renderValue(formatter.formatDateTime(view.span.to)),
+    renderValue(
+      formatter.formatQuantity(
+        "temperature",
+        view.statistics.temperature?.min,
+        2,
+      ),
+    ),
+    renderValue(
+      formatter.formatQuantity(
+        "temperature",
+        view.statistics.temperature?.max,
+        2,
+      ),
+    ),
+    renderValue(formatter.formatCoverage(view.coverage)),
+    formatter.formatCount(view.excursionCount),
+    formatter.formatCount(view.unnotedExcursionCount),
+    renderVerdict(verdict, localization),
+  ]);
+  return renderSection(
+    t("report.overview"),
+    renderTable(headers, rows, "numeric"),
+  );
+}
+
+function renderSensor(
+  report: SensorReport,
+  startsNewPage: boolean,
+  localization: Localization,
+): Content {
+  const { t, formatter } = localization;
+  const { sensor, view } = report;
+  const charts = QUANTITIES.filter((quantity) => view.statistics[quantity]).map(
+    (quantity) => renderChart(view, quantity, localization),
+  );
+  const fields = renderFields([
+    [t("report.deviceId"), sensor.deviceId],
+    [t("report.family"), getBrand(sensor.familyId)],
+    [t("report.period"), formatter.formatSpan(view.span)],
+    [t("report.records"), formatter.formatCount(view.statistics.recordCount)],
+    [t("statistics.coverage"), formatter.formatCoverage(view.coverage)],
+  ]);
+  const legend = view.isSpotData
+    ? t("chart.spotNotice")
+    : t("report.chartLegend", {
+        gapLength: formatter.formatDuration(view.gapThresholdSeconds),
+      });
+  const sections = [
+    renderStatistics,
+    renderLimits,
+    renderExcursions,
+    renderGaps,
+    renderCorrections,
+    renderDays,
+  ];
+  return markup`<section class="${startsNewPage && "paged"}">
+    <div class="heading"><h2>${sensor.name}</h2>${renderVerdict(report.verdict, localization)}</div>
+    ${fields}
+    ${charts.length > 0 ? [charts, renderParagraph(markup`<small>${legend}</small>`)] : renderParagraph(t("chart.noRecords"))}
+    ${sections.map((renderContent) => renderContent(report, localization))}
+  </section>`;
+}
+
+function renderClosing({ t }: Localization): Content {
+  const rules = RULE_KEYS.map(
+    (key) => markup`<li>${t(`report.rules.${key}`)}</li>`,
+  );
+  const signatureLines = SIGNATURE_KEYS.map(
+    (key) => markup`<div>${t(`report.signature.${key}`)}</div>`,
+  );
+  return markup`<section class="closing">${renderSection(t("report.rulesTitle"), markup`<ul>${rules}</ul>`)}<div class="signature">${signatureLines}</div></section>`;
+}
+
+/** Renders a self-contained HTML document. Its content security policy blocks scripts and all requests. */
+export function renderReport(
+  reports: SensorReport[],
+  siteName: string,
+  span: TimeSpan,
+  localization: Localization,
+): string {
+  const { t, formatter } = localization;
+  const hasSeveralSensors = reports.length > 1;
+  const utcOffsets = [
+    ...new Set([span.from, span.to].map(formatter.formatUtcOffset)),
+  ].join(", ");
+  const fields = renderFields([
+    [t("report.site"), siteName || MISSING_VALUE],
+    [
+      t("report.timeZone"),
+      `${new Intl.DateTimeFormat().resolvedOptions().timeZone} (${utcOffsets})`,
+    ],
+    [t("report.created"), formatter.formatDateTime(getCurrentTime())],
+    ...(hasSeveralSensors
+      ? [
+          [t("report.period"), formatter.formatSpan(span)] satisfies [
+            string,
+            string,
+          ],
+        ]
+      : []),
+  ]);
+  return markup`<!doctype html>
+<html lang="${formatter.language}">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+  <title>${t("report.title")}</title>
+  <style>${STYLESHEET}</style>
+</head>
+<body>
+  <header><h1>${t("report.title")}</h1><span class="brand">${t("appName")}</span></header>
+  ${fields}
+  ${hasSeveralSensors && renderOverview(reports, localization)}
+  ${reports.map((report) => renderSensor(report, hasSeveralSensors, localization))}
+  ${renderClosing(localization)}
+</body>
+</html>`.source;
+}

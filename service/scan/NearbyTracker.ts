@@ -1,0 +1,111 @@
+import { STALE_SENSOR_SECONDS } from "@/constants/bluetooth";
+import type { Advert } from "@/types/sensor/advert.types";
+import type { NearbySensor } from "@/types/sensor/sensor.types";
+import { createObservable } from "@/utils/async/observable";
+import { appendChannel } from "@/utils/sensor/deviceId";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+import { AdvertAssembler } from "./AdvertAssembler";
+import { mergeAdvert } from "./mergeAdvert";
+import { sortBySignal, updateSignalOrder } from "./signalOrder";
+
+/** Keeps store updates under four a second. */
+const PUBLISH_INTERVAL_MS = 300;
+
+/** Maintains the scan list: decodes adverts, merges them per sensor and publishes them in batches. */
+export class NearbyTracker {
+  /** In display order. */
+  readonly sensors = createObservable<NearbySensor[]>([]);
+  /** Emits, with each batch, the sensors that sent a temperature or humidity since the last one. */
+  readonly readings = createObservable<NearbySensor[]>([]);
+  private readonly assembler = new AdvertAssembler();
+  private readonly sensorsById = new Map<string, NearbySensor>();
+  private readonly idsWithReading = new Set<string>();
+  private publishTimer?: ReturnType<typeof setTimeout>;
+  private isOrderLocked = false;
+
+  readonly handleAdvert = (received: Advert): void => {
+    const { advert, decoded } = this.assembler.assembleAdvert(received);
+    if (!decoded) return;
+    const deviceId = appendChannel(advert.bleId, decoded.fields.channel);
+    const previous = this.sensorsById.get(deviceId);
+    // A logger that reports a failed probe is still listed, so that its history can be downloaded.
+    const isFaultyLogger =
+      decoded.family.driver !== undefined &&
+      decoded.fields.temperature === null;
+    if (
+      !decoded.isReading &&
+      !isFaultyLogger &&
+      previous?.familyId !== decoded.family.id
+    )
+      return;
+
+    this.sensorsById.set(deviceId, mergeAdvert(previous, advert, decoded));
+    if (decoded.isReading || isFaultyLogger) this.idsWithReading.add(deviceId);
+    this.publishTimer ??= setTimeout(
+      () => this.publishBatch(),
+      PUBLISH_INTERVAL_MS,
+    );
+  };
+
+  findSensor(deviceId: string): NearbySensor | undefined {
+    return this.sensorsById.get(deviceId);
+  }
+
+  /** Records contact over a connection, during which a sensor may stop advertising. */
+  markContact(deviceId: string, readBackName?: string): void {
+    const sensor = this.sensorsById.get(deviceId);
+    if (!sensor) return;
+    if (readBackName) this.assembler.setLocalName(deviceId, readBackName);
+    const nameFields = readBackName
+      ? { name: readBackName, isNameAdvertised: true }
+      : {};
+    this.sensorsById.set(deviceId, {
+      ...sensor,
+      ...nameFields,
+      lastSeenAt: getCurrentTime(),
+    });
+    this.publishBatch();
+  }
+
+  /** While locked, listed cards keep their index and new ones are appended. */
+  setOrderLocked(isLocked: boolean): void {
+    this.isOrderLocked = isLocked;
+  }
+
+  /** Removes sensors that were last seen over 60 s ago, and sorts the rest without hysteresis. */
+  removeStaleSensors(connectedDeviceId: string | null): void {
+    const minSeenAt = getCurrentTime() - STALE_SENSOR_SECONDS;
+    for (const { deviceId, lastSeenAt } of this.sensorsById.values()) {
+      if (lastSeenAt < minSeenAt && deviceId !== connectedDeviceId)
+        this.sensorsById.delete(deviceId);
+    }
+    this.sensors.setValue(sortBySignal([...this.sensorsById.values()]));
+  }
+
+  dispose(): void {
+    clearTimeout(this.publishTimer);
+  }
+
+  private publishBatch(): void {
+    clearTimeout(this.publishTimer);
+    this.publishTimer = undefined;
+    const listedIds = new Set(
+      this.sensors.getValue().map((sensor) => sensor.deviceId),
+    );
+    const listed = [...listedIds].flatMap(
+      (deviceId) => this.sensorsById.get(deviceId) ?? [],
+    );
+    const added = [...this.sensorsById.values()].filter(
+      (sensor) => !listedIds.has(sensor.deviceId),
+    );
+    const ordered = this.isOrderLocked
+      ? listed.concat(added)
+      : updateSignalOrder(listed, added);
+    const readings = ordered.filter((sensor) =>
+      this.idsWithReading.has(sensor.deviceId),
+    );
+    this.idsWithReading.clear();
+    this.sensors.setValue(ordered);
+    this.readings.setValue(readings);
+  }
+}

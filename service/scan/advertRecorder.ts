@@ -1,0 +1,95 @@
+import { MINUTE_SECONDS } from "@/constants/time";
+import { setHistoryKind } from "@/service/history/importHistory";
+import { insertRecords } from "@/service/history/insertRecords";
+import {
+  saveNearbySensor,
+  type SensorRegistry,
+} from "@/service/sensors/SensorRegistry";
+import { readHistoryInfo } from "@/service/database/sensor.queries";
+import type { HistoryInfo } from "@/types/history/record.types";
+import type { NearbySensor } from "@/types/sensor/sensor.types";
+
+/** Spot readings are never mixed into a downloaded log. */
+function acceptsSpotReading(
+  history: HistoryInfo,
+  nearby: NearbySensor,
+): boolean {
+  return (
+    !history.span ||
+    (history.isSpotData &&
+      nearby.lastSeenAt - history.span.to >= MINUTE_SECONDS)
+  );
+}
+
+/** Stores a sensor's advertised reading, at most one a minute. Resolves to the number of records added. */
+export function storeSpotReading(
+  registry: SensorRegistry,
+  sensorId: number,
+  nearby: NearbySensor,
+): Promise<number> {
+  const { lastSeenAt, temperature, humidity, battery } = nearby;
+  const batteryPercent =
+    battery && !battery.isEstimate ? battery.percent : null;
+  return registry.updateHistory(sensorId, async (sql) => {
+    if (!acceptsSpotReading(await readHistoryInfo(sql, sensorId), nearby))
+      return 0;
+    await setHistoryKind(sql, sensorId, true);
+    const record = {
+      timestamp: lastSeenAt,
+      temperature,
+      humidity,
+      batteryPercent,
+      clockShift: 0,
+    };
+    return (await insertRecords(sql, sensorId, [record])).addedCount;
+  });
+}
+
+/** Returns a listener that stores, for known sensors, the last-seen time, battery and spot readings. */
+export function createAdvertRecorder(
+  registry: SensorRegistry,
+  onError: (error: unknown) => void,
+) {
+  const queuedSensors = new Map<string, NearbySensor>();
+  let isWriting = false;
+
+  async function storeBatch(batch: NearbySensor[]): Promise<void> {
+    const outdated = batch.filter((nearby) => {
+      const stored = registry.findByAdvert(nearby);
+      return (
+        stored &&
+        (stored.deviceId !== nearby.deviceId ||
+          nearby.lastSeenAt - (stored.lastSeenAt ?? 0) >= MINUTE_SECONDS)
+      );
+    });
+    if (outdated.length > 0) {
+      await registry.updateSensors(async (sql) => {
+        for (const nearby of outdated) await saveNearbySensor(sql, nearby);
+      });
+    }
+    for (const nearby of batch) {
+      const stored = registry.findByAdvert(nearby);
+      if (
+        stored?.keepsSpotReadings &&
+        acceptsSpotReading(stored.history, nearby)
+      ) {
+        await storeSpotReading(registry, stored.id, nearby);
+      }
+    }
+  }
+
+  async function drainQueue(): Promise<void> {
+    isWriting = true;
+    while (queuedSensors.size > 0) {
+      const batch = [...queuedSensors.values()];
+      queuedSensors.clear();
+      await storeBatch(batch).catch(onError);
+    }
+    isWriting = false;
+  }
+
+  return (sensors: NearbySensor[]): void => {
+    for (const sensor of sensors) queuedSensors.set(sensor.deviceId, sensor);
+    if (!isWriting) void drainQueue();
+  };
+}

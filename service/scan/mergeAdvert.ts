@@ -1,0 +1,84 @@
+import type { DecodedAdvert } from "@/service/families/decodeAdvert";
+import type { Advert, AdvertFields } from "@/types/sensor/advert.types";
+import type { BatteryLevel } from "@/types/sensor/measurement.types";
+import type { NearbySensor } from "@/types/sensor/sensor.types";
+import { estimateBatteryPercent } from "@/utils/sensor/battery";
+import { appendChannel, isMacAddress } from "@/utils/sensor/deviceId";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+
+/** The weight of a new sample in the exponential moving average of the RSSI. */
+const RSSI_SMOOTHING_FACTOR = 0.15;
+const PLACEHOLDER_ADDRESSES = ["00:00:00:00:00:00", "FF:FF:FF:FF:FF:FF"];
+
+function smoothRssi(
+  previous: number | null,
+  sample: number | null,
+): number | null {
+  if (previous === null || sample === null) return previous ?? sample;
+  return previous + RSSI_SMOOTHING_FACTOR * (sample - previous);
+}
+
+/** A stated percentage, also from an earlier packet, takes priority over an estimate. */
+function mergeBattery(
+  previous: BatteryLevel | null,
+  fields: AdvertFields,
+): BatteryLevel | null {
+  if (fields.batteryPercent !== undefined)
+    return { percent: fields.batteryPercent, isEstimate: false };
+  if (previous && !previous.isEstimate) return previous;
+  const percent = fields.batteryMillivolts
+    ? estimateBatteryPercent(fields.batteryMillivolts)
+    : fields.estimatedBatteryPercent;
+  return percent === undefined ? previous : { percent, isEstimate: true };
+}
+
+/** On Android the id is already the address. A different one in the payload could join two devices. */
+function getAddressKey(
+  bleId: string,
+  { address, channel }: AdvertFields,
+): string | null {
+  if (
+    !address ||
+    isMacAddress(bleId) ||
+    PLACEHOLDER_ADDRESSES.includes(address)
+  )
+    return null;
+  return appendChannel(address, channel);
+}
+
+/** Applies a decoded advert to what is known of its sensor. Omitted fields keep their values. */
+export function mergeAdvert(
+  previous: NearbySensor | undefined,
+  advert: Advert,
+  { family, fields }: DecodedAdvert,
+): NearbySensor {
+  const {
+    temperature = previous?.temperature ?? null,
+    humidity = previous?.humidity ?? null,
+    channel,
+  } = fields;
+  const idSuffix = advert.bleId.replaceAll(":", "").slice(-4);
+  const name =
+    advert.localName || advert.cachedName || `${family.brand} ${idSuffix}`;
+  // A logger advertises as non-connectable while another phone is connected to it.
+  const isConnectable =
+    advert.isConnectable || previous?.isBroadcastOnly === false;
+  return {
+    deviceId: appendChannel(advert.bleId, channel),
+    addressKey:
+      getAddressKey(advert.bleId, fields) ?? previous?.addressKey ?? null,
+    familyId: family.id,
+    name: channel === undefined ? name : `${name} (${channel})`,
+    isNameAdvertised: Boolean(advert.localName),
+    rssi: smoothRssi(previous?.rssi ?? null, advert.rssi),
+    lastSeenAt: getCurrentTime(),
+    temperature,
+    humidity,
+    battery: mergeBattery(previous?.battery ?? null, fields),
+    hasAlarmFlag: fields.hasAlarmFlag ?? previous?.hasAlarmFlag ?? false,
+    hasLowBatteryFlag:
+      fields.hasLowBatteryFlag ?? previous?.hasLowBatteryFlag ?? false,
+    isBroadcastOnly:
+      !family.driver || !isConnectable || (fields.isBroadcastOnly ?? false),
+  };
+}

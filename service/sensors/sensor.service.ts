@@ -1,0 +1,71 @@
+import { deleteHistory } from "@/service/history/deleteHistory";
+import { recordLimits } from "@/service/limits/recordLimits";
+import type { RadioContext } from "@/service/radioContext";
+import { storeSpotReading } from "@/service/scan/advertRecorder";
+import type { Backdate } from "@/types/history/excursion.types";
+import type { Limits } from "@/types/sensor/measurement.types";
+import type { NearbySensor } from "@/types/sensor/sensor.types";
+import { AppError } from "@/utils/async/appError";
+import { joinSensors } from "./sensorIdentity";
+import type { SensorRegistry } from "./SensorRegistry";
+
+/** Edits what the phone stores about a sensor. None of it needs a connection. */
+export function createSensorService(
+  registry: SensorRegistry,
+  { connections, downloads, isBatchRunning }: RadioContext,
+) {
+  return {
+    async saveCustomName(
+      nearby: NearbySensor,
+      customName: string,
+    ): Promise<void> {
+      const { id } = await registry.registerSensor(nearby);
+      await registry.updateProfile(id, { customName });
+    },
+
+    async saveLimits(
+      nearby: NearbySensor,
+      limits: Limits,
+      backdate?: Backdate,
+    ): Promise<void> {
+      const { id } = await registry.registerSensor(nearby);
+      await registry.updateHistory(id, (sql) =>
+        recordLimits(sql, id, limits, "user", backdate),
+      );
+    },
+
+    async setKeepsSpotReadings(
+      nearby: NearbySensor,
+      keepsSpotReadings: boolean,
+    ): Promise<void> {
+      const { id } = await registry.registerSensor(nearby);
+      await registry.updateProfile(id, { keepsSpotReadings });
+      if (keepsSpotReadings) await storeSpotReading(registry, id, nearby);
+    },
+
+    async deleteHistory(sensorId: number): Promise<void> {
+      // A running download would store a checkpoint beyond the deleted records.
+      if (downloads.getRunningSensorId() === sensorId)
+        await downloads.cancelDownload();
+      await registry.updateHistory(sensorId, (sql) =>
+        deleteHistory(sql, sensorId),
+      );
+      downloads.clearJob(sensorId);
+    },
+
+    /** Merges two entries that the user has identified as one device. */
+    async joinSensors(targetId: number, sourceId: number): Promise<void> {
+      if (isBatchRunning() || downloads.getRunningSensorId() !== null) {
+        throw new AppError(
+          "connectionBusy",
+          `A download may be writing to sourceId=${sourceId}`,
+        );
+      }
+      await connections.disconnectSensor();
+      await registry.updateSensors((sql) =>
+        joinSensors(sql, targetId, sourceId),
+      );
+      registry.historyChanges.setValue(targetId);
+    },
+  };
+}

@@ -1,0 +1,128 @@
+import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import {
+  readAdjacentRecords,
+  readMeasurements,
+} from "@/service/database/record.queries";
+import { readSummaries } from "@/service/database/summary.queries";
+import type { HistoryInfo, TimeSpan } from "@/types/history/record.types";
+import type { Bucket } from "@/types/history/statistics.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { alignSpan, floorTime, intersectSpans } from "@/utils/time/timeSpan";
+import { aggregateRecords } from "./aggregation";
+
+/** Bounds the rows that one refinement query loads. */
+const MAX_BUCKETS_PER_REFINEMENT = 168;
+
+export interface Resolution {
+  /** The summary sizes to use, coarsest first. */
+  summarySeconds: readonly number[];
+  /** The bucket size for the parts that are read from records. */
+  recordBucketSeconds: number;
+}
+
+export const COARSEST_RESOLUTION: Resolution = {
+  summarySeconds: [DAY_SECONDS, HOUR_SECONDS],
+  recordBucketSeconds: HOUR_SECONDS,
+};
+
+const TRAVERSAL_RESOLUTIONS: readonly Resolution[] = [
+  COARSEST_RESOLUTION,
+  { summarySeconds: [HOUR_SECONDS], recordBucketSeconds: HOUR_SECONDS },
+  { summarySeconds: [], recordBucketSeconds: 1 },
+];
+
+/** Returns the range of whole summaries that hold no record outside `span`. It may be empty. */
+function getSummarizedSpan(
+  span: TimeSpan,
+  historySpan: TimeSpan,
+  bucketSeconds: number,
+): TimeSpan {
+  const aligned = alignSpan(span, bucketSeconds);
+  return {
+    from:
+      span.from === historySpan.from
+        ? aligned.from
+        : floorTime(span.from + bucketSeconds - 1, bucketSeconds),
+    to:
+      span.to === historySpan.to
+        ? aligned.to
+        : floorTime(span.to + 1, bucketSeconds) - 1,
+  };
+}
+
+/** Returns buckets that hold exactly the records of the span: summaries inside, records at partial edges. */
+export async function readBuckets(
+  sql: SqlConnection,
+  history: HistoryInfo,
+  requestedSpan: TimeSpan,
+  resolution: Resolution,
+): Promise<Bucket[]> {
+  const span = history.span && intersectSpans(requestedSpan, history.span);
+  if (!history.span || !span) return [];
+
+  if (resolution.summarySeconds.length === 0) {
+    const columns = await readMeasurements(sql, history.sensorId, span);
+    const { next } = await readAdjacentRecords(sql, history.sensorId, span);
+    return aggregateRecords(
+      columns,
+      next?.timestamp ?? null,
+      resolution.recordBucketSeconds,
+      history,
+    );
+  }
+
+  const [bucketSeconds, ...summarySeconds] = resolution.summarySeconds;
+  const readFiner = (edge: TimeSpan) =>
+    readBuckets(sql, history, edge, { ...resolution, summarySeconds });
+  const summarized = getSummarizedSpan(span, history.span, bucketSeconds);
+  if (summarized.from > summarized.to) return readFiner(span);
+  const leadingBuckets = await readFiner({
+    from: span.from,
+    to: summarized.from - 1,
+  });
+  return leadingBuckets.concat(
+    await readSummaries(sql, history.sensorId, bucketSeconds, summarized),
+    await readFiner({ from: summarized.to + 1, to: span.to }),
+  );
+}
+
+interface BucketVisitor {
+  /** Returns true to replace a day by its hours, or an hour by its records. */
+  needsRefinement(bucket: Bucket): boolean;
+  visitBucket(bucket: Bucket): void;
+}
+
+/** Visits the span in time order, reading records only where the visitor asks for them. */
+export async function traverseBuckets(
+  sql: SqlConnection,
+  history: HistoryInfo,
+  span: TimeSpan,
+  visitor: BucketVisitor,
+  depth = 0,
+): Promise<void> {
+  const resolution = TRAVERSAL_RESOLUTIONS[depth];
+  let coarseBuckets: Bucket[] = [];
+
+  async function refineCoarseBuckets() {
+    const recordSpan = {
+      from: coarseBuckets[0].firstAt,
+      to: coarseBuckets[coarseBuckets.length - 1].lastAt,
+    };
+    const hourSpan =
+      intersectSpans(alignSpan(recordSpan, HOUR_SECONDS), span) ?? recordSpan;
+    coarseBuckets = [];
+    await traverseBuckets(sql, history, hourSpan, visitor, depth + 1);
+  }
+
+  for (const bucket of await readBuckets(sql, history, span, resolution)) {
+    if (bucket.recordCount > 1 && visitor.needsRefinement(bucket)) {
+      coarseBuckets.push(bucket);
+      if (coarseBuckets.length >= MAX_BUCKETS_PER_REFINEMENT)
+        await refineCoarseBuckets();
+    } else {
+      if (coarseBuckets.length > 0) await refineCoarseBuckets();
+      visitor.visitBucket(bucket);
+    }
+  }
+  if (coarseBuckets.length > 0) await refineCoarseBuckets();
+}
