@@ -1,0 +1,108 @@
+// The format is documented in docs/simulator.md.
+import * as v from "valibot";
+
+export const TEST_PASSWORD = "coldchain";
+
+const hexSchema = v.pipe(
+  v.string(),
+  v.regex(/^([0-9a-f]{2})*$/i, "Expected an even number of hex digits"),
+);
+const nullableNumberSchema = v.nullable(v.number());
+const limitSchema = v.nullish(v.number(), null);
+const frameIndexesSchema = v.optional(v.array(v.number()), () => []);
+
+const faultsSchema = v.object({
+  dropFrames: frameIndexesSchema,
+  repeatFrames: frameIndexesSchema,
+  reorderFrames: frameIndexesSchema,
+  truncateFrames: frameIndexesSchema,
+  powerOffAfterRecords: v.optional(v.number()),
+  silenceAfterRecords: v.optional(v.number()),
+  failedConnectCount: v.optional(v.number(), 0),
+  ignoredAuthCount: v.optional(v.number(), 0),
+  ignoredWriteCount: v.optional(v.number(), 0),
+  announcedCount: v.optional(v.number()),
+});
+
+const sensorSchema = v.object({
+  id: v.string(),
+  family: v.optional(
+    v.picklist(["reference", "kbeacon", "pvvx", "ruuvi"]),
+    "reference",
+  ),
+  name: v.optional(v.string()),
+  password: v.optional(v.string(), TEST_PASSWORD),
+  address: v.optional(v.pipe(v.string(), v.mac48())),
+  serialNumber: v.optional(v.string()),
+  firmware: v.optional(v.string()),
+  isPowered: v.optional(v.boolean(), true),
+  rssi: v.optional(v.number(), -60),
+  rssiNoiseDb: v.optional(v.number(), 0),
+  advertIntervalMs: v.optional(v.number(), 1000),
+  temperatureC: v.optional(nullableNumberSchema, 23.15),
+  humidity: v.optional(nullableNumberSchema, 46.2),
+  batteryPct: v.optional(v.number(), 87),
+  alarms: v.nullish(
+    v.object({
+      tempLowC: limitSchema,
+      tempHighC: limitSchema,
+      humLow: limitSchema,
+      humHigh: limitSchema,
+    }),
+    {},
+  ),
+  log: v.optional(
+    v.array(v.tuple([v.number(), nullableNumberSchema, nullableNumberSchema])),
+    () => [],
+  ),
+  logCapacity: v.optional(v.number(), Infinity),
+  logIntervalS: v.optional(v.pipe(v.number(), v.minValue(1))),
+  clockOffsetS: v.optional(v.number(), 0),
+  faults: v.optional(faultsSchema, {}),
+  replay: v.optional(v.array(hexSchema)),
+  advertFormat: v.optional(v.picklist(["custom", "bthome"]), "custom"),
+  pinEntrySeconds: v.optional(v.number(), 0),
+  maxTriggerCount: v.optional(v.number(), 5),
+});
+
+const advertSchema = v.object({
+  id: v.string(),
+  rssi: v.optional(v.number(), -70),
+  isConnectable: v.optional(v.boolean(), true),
+  localName: v.nullish(v.string(), null),
+  manufacturerData: v.nullish(hexSchema, null),
+  scanResponseManufacturerData: v.nullish(hexSchema, null),
+  serviceData: v.nullish(v.record(v.string(), hexSchema), {}),
+  serviceUUIDs: v.nullish(v.array(v.string()), []),
+});
+
+const phoneSchema = v.object({
+  platform: v.optional(v.picklist(["android", "ios"]), "android"),
+  permission: v.optional(v.picklist(["granted", "denied"]), "granted"),
+  bluetooth: v.optional(v.picklist(["on", "off"]), "on"),
+  location: v.optional(v.picklist(["on", "off"]), "on"),
+  mtu: v.optional(v.pipe(v.number(), v.minValue(23), v.maxValue(517))),
+  bytesPerSecond: v.optional(v.pipe(v.number(), v.minValue(1)), 60_000),
+  connectDelayMs: v.optional(v.number(), 150),
+});
+
+const scenarioSchema = v.object({
+  phone: v.optional(phoneSchema, {}),
+  sensors: v.optional(v.array(sensorSchema), []),
+  adverts: v.optional(v.array(advertSchema), []),
+});
+
+export type ScenarioInput = v.InferInput<typeof scenarioSchema>;
+export type SensorInput = v.InferInput<typeof sensorSchema>;
+export type PhoneSpec = v.InferOutput<typeof phoneSchema>;
+export type SensorSpec = v.InferOutput<typeof sensorSchema>;
+export type AdvertSpec = v.InferOutput<typeof advertSchema>;
+/** Sensor time, °C and %. */
+export type LogRow = SensorSpec["log"][number];
+
+/** Applies defaults. Throws an error that names each invalid key. */
+export function parseScenario(input: unknown) {
+  const result = v.safeParse(scenarioSchema, input, { abortEarly: true });
+  if (!result.success) throw new Error(v.summarize(result.issues));
+  return result.output;
+}
