@@ -1,6 +1,5 @@
-import type { ErrorInfo } from "@/types/common/error.types";
 import type { Services } from "@/types/platform/services.types";
-import { getErrorInfo } from "@/utils/async/appError";
+
 import { createObservable } from "@/utils/async/observable";
 import { createBackupService } from "./backup/backup.service";
 import { createUserSessionService } from "./connection/userSession.service";
@@ -27,11 +26,9 @@ export async function createAppCore(services: Services) {
   await round.loadRound();
 
   /** Failures of writes that no screen started. */
-  const backgroundErrors = createObservable<ErrorInfo | null>(null);
+  const backgroundErrors = createObservable<unknown>(null);
   nearby.readings.addListener(
-    createAdvertRecorder(registry, (error) =>
-      backgroundErrors.setValue(getErrorInfo(error)),
-    ),
+    createAdvertRecorder(registry, backgroundErrors.setValue),
   );
 
   return {

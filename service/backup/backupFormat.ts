@@ -2,6 +2,7 @@
 import * as v from "valibot";
 import { RECORD_PAGE_SIZE } from "@/constants/history";
 import { LIMIT_KINDS } from "@/constants/limits";
+import { LANGUAGE_OPTIONS, THEME_OPTIONS } from "@/constants/preferences";
 import { ALL_TIME } from "@/constants/time";
 import { mapLimitKinds } from "@/utils/sensor/limits";
 
@@ -55,8 +56,8 @@ export const signatureSchema = v.object({
 export const preferencesSchema = v.partial(
   v.object({
     displayUnit: v.picklist(["C", "F"]),
-    theme: v.picklist(["system", "light", "dark"]),
-    language: v.picklist(["system", "en", "de", "fr", "es"]),
+    theme: v.picklist(THEME_OPTIONS),
+    language: v.picklist(LANGUAGE_OPTIONS),
     siteName: textSchema,
     initials: textSchema,
   }),

@@ -43,8 +43,9 @@ function createEntryImporter({ registry, preferences }: StorageContext) {
         isSpotData: entry.isSpotData,
       };
       sensorId = await registry.updateSensors(async (sql) => {
-        const matchedId = await resolveSensorId(sql, entry.keys, entry.profile);
-        await mergeProfile(sql, matchedId, entry.profile);
+        const profile = { ...entry.profile, isFromBackup: true };
+        const matchedId = await resolveSensorId(sql, entry.keys, profile);
+        await mergeProfile(sql, matchedId, profile);
         return matchedId;
       });
       await registry.updateHistory(sensorId, (sql) =>

@@ -106,12 +106,22 @@ export class ConnectionService {
     return { sensorId, deviceId, connection };
   }
 
-  /** Runs `operation` with exclusive use of the connection. */
+  async waitForPendingWrites(): Promise<void> {
+    if (this.sensorId !== null) await this.mutex.waitForUnlock();
+  }
+
+  /** Runs `operation` with exclusive use of the connection to `deviceId`. */
   async runExclusive<Result>(
+    deviceId: string,
     operation: (active: ActiveConnection) => Promise<Result>,
   ): Promise<Result> {
     // Resolved before queueing, so that a queued write can never reach another sensor.
     const active = this.getActiveConnection();
+    if (active.deviceId !== deviceId)
+      throw new AppError(
+        "notConnected",
+        `deviceId=${deviceId} is not the connected device`,
+      );
     const { signal } = this.abortController;
     try {
       return await this.mutex.runExclusive(() => operation(active));
@@ -124,8 +134,12 @@ export class ConnectionService {
   }
 
   /** Writes and reads back. Rejects with `readBackMismatch` when the sensor holds other values. */
-  writeSettings(settings: DeviceSettings, backdate?: Backdate): Promise<void> {
-    return this.runExclusive(async (active) => {
+  writeSettings(
+    deviceId: string,
+    settings: DeviceSettings,
+    backdate?: Backdate,
+  ): Promise<void> {
+    return this.runExclusive(deviceId, async (active) => {
       const { config, isConfirmed } =
         await active.connection.writeSettings(settings);
       if (isConfirmed && settings.alarms)
@@ -146,9 +160,9 @@ export class ConnectionService {
   }
 
   /** Also replaces the remembered password, if there is one. */
-  changePassword(password: string): Promise<void> {
+  changePassword(deviceId: string, password: string): Promise<void> {
     const { passwords } = this.dependencies;
-    return this.runExclusive(async ({ connection, deviceId }) => {
+    return this.runExclusive(deviceId, async ({ connection }) => {
       if (!connection.changePassword)
         throw new AppError(
           "requestRefused",

@@ -9,7 +9,17 @@ export function createUserSessionService({
   downloads,
   isBatchRunning,
 }: RadioContext) {
-  let isReleaseRequested = false;
+  let retainedDeviceId: string | null = null;
+
+  async function releaseConnection(deviceId: string): Promise<void> {
+    if (retainedDeviceId === deviceId) retainedDeviceId = null;
+    await downloads.waitUntilIdle();
+    await connections.waitForPendingWrites();
+    const isUnused =
+      connections.state.getValue().deviceId === deviceId &&
+      retainedDeviceId !== deviceId;
+    if (isUnused && !isBatchRunning()) await connections.disconnectSensor();
+  }
 
   return {
     async connectSensor(
@@ -22,7 +32,6 @@ export function createUserSessionService({
           "A download or a batch holds the connection",
         );
       }
-      isReleaseRequested = false;
       await connections.connectSensor(sensor, credentials);
     },
 
@@ -32,18 +41,10 @@ export function createUserSessionService({
       await connections.disconnectSensor();
     },
 
-    /** Disconnects as soon as no download is running. */
-    async releaseConnection(): Promise<void> {
-      isReleaseRequested = true;
-      await downloads.waitUntilIdle();
-      if (isReleaseRequested && !isBatchRunning())
-        await connections.disconnectSensor();
-    },
-
-    /** Withdraws a pending release, when the user returns to the connected sensor. */
-    retainConnection(deviceId: string): void {
-      if (connections.state.getValue().deviceId === deviceId)
-        isReleaseRequested = false;
+    /** Keeps the sensor's connection open. The returned function closes it once no download or write is running. */
+    retainConnection(deviceId: string): () => void {
+      retainedDeviceId = deviceId;
+      return () => void releaseConnection(deviceId);
     },
   };
 }

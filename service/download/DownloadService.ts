@@ -1,4 +1,7 @@
-import type { ConnectionService } from "@/service/connection/ConnectionService";
+import type {
+  ActiveConnection,
+  ConnectionService,
+} from "@/service/connection/ConnectionService";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { DownloadJob } from "@/types/history/download.types";
 import type { LifecycleService } from "@/types/platform/services.types";
@@ -49,7 +52,7 @@ export class DownloadService {
   /** Resolves to the finished job, whatever its state. A second call joins the running job. */
   async downloadHistory({ hasConsent = false } = {}): Promise<DownloadJob> {
     if (this.running) return this.running.completion;
-    const { sensorId } = this.connections.getActiveConnection();
+    const active = this.connections.getActiveConnection();
     if (
       this.connections.state.getValue().requiresDownloadConsent &&
       !hasConsent
@@ -60,8 +63,8 @@ export class DownloadService {
       );
     }
     const abortController = new AbortController();
-    const completion = this.executeJob(sensorId, abortController.signal);
-    this.running = { sensorId, abortController, completion };
+    const completion = this.executeJob(active, abortController.signal);
+    this.running = { sensorId: active.sensorId, abortController, completion };
     return completion;
   }
 
@@ -82,16 +85,17 @@ export class DownloadService {
   }
 
   private async executeJob(
-    sensorId: number,
+    { sensorId, deviceId, connection }: ActiveConnection,
     signal: AbortSignal,
   ): Promise<DownloadJob> {
     const releaseWakeLock = this.lifecycle.acquireWakeLock("download");
-    const { history } = this.connections.getActiveConnection().connection;
+
     let result: Partial<DownloadJob>;
     this.updateJob(sensorId, NEW_JOB);
     try {
       const outcome = await this.connections.runExclusive(
-        async ({ connection }) => {
+        deviceId,
+        async () => {
           await this.registry.updateProfile(sensorId, {
             unfinishedJob: INTERRUPTED_JOB,
           });
@@ -117,7 +121,7 @@ export class DownloadService {
         .updateProfile(sensorId, { unfinishedJob })
         .catch(ignoreError);
       if (
-        history.stopsOnlyOnDisconnect &&
+        connection.history.stopsOnlyOnDisconnect &&
         this.connections.state.getValue().status === "connected"
       ) {
         await this.connections.disconnectSensor();

@@ -1,3 +1,4 @@
+import { sort } from "d3-array";
 import {
   CLOCK_TOLERANCE_SECONDS,
   MIN_VALID_TIMESTAMP,
@@ -9,6 +10,9 @@ import { computePercentile, computeSteps } from "@/utils/number/percentile";
 
 /** Covers the latency and rounding of reading a clock over Bluetooth. */
 export const CLOCK_READ_ERROR_SECONDS = 5;
+
+/** The jump itself, and skips over stored records, must not make a regular log look irregular. */
+const MAX_EXCEPTIONAL_STEP_COUNT = 3;
 
 /** Replaces each timestamp that is over a day away from two mutually consistent neighbours. */
 function replaceOutliers(timestamps: UnixSeconds[]): UnixSeconds[] {
@@ -36,7 +40,11 @@ function locateForwardJump(
   earliestJumpTime: UnixSeconds,
 ): number | undefined {
   const steps = computeSteps(timestamps);
-  const recordSteps = steps.slice(0, -1);
+  const sortedSteps = sort(steps.slice(0, -1));
+  const recordSteps = sortedSteps.slice(
+    0,
+    Math.max(1, sortedSteps.length - MAX_EXCEPTIONAL_STEP_COUNT),
+  );
   const medianStep = computePercentile(recordSteps, 0.5) ?? 0;
   const longStep = computePercentile(recordSteps, 0.9) ?? 0;
   const isLargeJump = jumpSeconds > DAY_SECONDS;

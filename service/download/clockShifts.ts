@@ -3,6 +3,7 @@ import {
   CLOCK_TOLERANCE_SECONDS,
   MAX_GAP_THRESHOLD_SECONDS,
 } from "@/constants/history";
+import { DAY_SECONDS } from "@/constants/time";
 import type { PendingRecord } from "@/service/database/excludedRecord.queries";
 import type { ClockObservation } from "@/types/history/download.types";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -53,7 +54,7 @@ function getPhoneTime({
 function findObservedShift(
   run: OlderRun,
   observations: ClockObservation[],
-): number {
+): number | undefined {
   const plausible = observations.filter(
     ({ sensorTime, offsetSeconds, clockShift }) =>
       sensorTime + offsetSeconds <= run.maxEndTime + CLOCK_READ_ERROR_SECONDS &&
@@ -68,10 +69,9 @@ function findObservedShift(
     (observation) =>
       latestPhoneTime - getPhoneTime(observation) <= CLOCK_READ_ERROR_SECONDS,
   );
-  return (
-    least(simultaneous, ({ sensorTime }) => Math.abs(run.from - sensorTime))
-      ?.clockShift ?? 0
-  );
+  return least(simultaneous, ({ sensorTime }) =>
+    Math.abs(run.from - sensorTime),
+  )?.clockShift;
 }
 
 /**
@@ -93,7 +93,7 @@ export function assignClockShifts(
 
   const shifts = new Array<number>(timestamps.length);
   let endIndex = timestamps.length;
-  let maxEndTime = Infinity;
+  let maxEndTime = getPhoneTime(latest);
   let candidates = observations;
   for (const startIndex of findRunStartIndexes(
     timestamps,
@@ -105,21 +105,27 @@ export function assignClockShifts(
       hasUnknownStart: startIndex === 0,
       maxEndTime,
     };
-    let shift =
+    const observedShift =
       endIndex === timestamps.length
         ? latest.clockShift
         : findObservedShift(run, candidates);
-    // Observations of this run's clock setting say nothing about older runs.
-    candidates = candidates.slice(
-      0,
-      candidates.findLastIndex(({ clockShift }) => clockShift !== shift) + 1,
-    );
+    // A lone future timestamp at the start is an outlier whose older neighbour has not arrived yet.
+    const isLeadingOutlier =
+      endIndex === 1 && run.to > getPhoneTime(latest) + DAY_SECONDS;
+    let shift = observedShift ?? (isLeadingOutlier ? shifts[1] : 0);
     for (let index = endIndex - 1; index >= startIndex; index--) {
       shift = records.at(index)?.knownShift ?? shift;
       shifts[index] = shift;
     }
-    if (shift !== 0 || endIndex === timestamps.length)
+    if (shift === observedShift)
       maxEndTime = run.from + shift + CLOCK_TOLERANCE_SECONDS;
+    // Observations of this run's clock setting say nothing about older runs.
+    candidates = candidates.slice(
+      0,
+      candidates.findLastIndex(
+        ({ clockShift }) => clockShift !== observedShift,
+      ) + 1,
+    );
     endIndex = startIndex;
   }
   return shifts.slice(0, records.length);

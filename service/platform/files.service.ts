@@ -31,7 +31,7 @@ function createExportDirectory(): Directory {
 }
 
 /** Android apps read a shared file after the share sheet has closed, so it is deleted at a later launch. */
-export function deleteExpiredExports(): void {
+export async function deleteExpiredExports(): Promise<void> {
   const exportRoot = getExportRoot();
   if (!exportRoot.exists) return;
   for (const entry of exportRoot.list()) {

@@ -3,15 +3,7 @@ import type { Preferences } from "@/types/common/preferences.types";
 import type { Database } from "@/types/platform/database.types";
 import { createObservable } from "@/utils/async/observable";
 
-export const DEFAULT_PREFERENCES: Preferences = {
-  displayUnit: "C",
-  theme: "system",
-  language: "system",
-  siteName: "",
-  initials: "",
-  rememberedPasswordIds: [],
-  lastBackupAt: null,
-};
+import { DEFAULT_PREFERENCES } from "@/constants/preferences";
 
 /** Stores only the preferences that were set, so that a restore can tell them from defaults. */
 export class PreferenceService {

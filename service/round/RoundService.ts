@@ -6,7 +6,7 @@ import type { RadioContext } from "@/service/radioContext";
 import { saveNearbySensor } from "@/service/sensors/SensorRegistry";
 import type { StorageContext } from "@/service/storageContext";
 import type { RoundState } from "@/types/round/round.types";
-import type { NearbySensor } from "@/types/sensor/sensor.types";
+import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";
 import { createObservable } from "@/utils/async/observable";
 import { isAwaitingVisit, isRoundMember } from "@/utils/sensor/roundStatus";
 import { getCurrentTime } from "@/utils/time/timeSpan";
@@ -123,11 +123,16 @@ export class RoundService {
       await this.radio.runBatch(() => this.processQueue());
     } finally {
       removeListener();
+      const remainingSensors = this.getRemainingSensors();
+      const unheardSensorIds = remainingSensors
+        .filter(({ deviceId }) => !this.advertsByDeviceId.has(deviceId))
+        .map(({ id }) => id);
       this.advertsByDeviceId.clear();
       this.completion = null;
       this.updateState({
-        status: this.hasRemainingSensors() ? "stopped" : "finished",
+        status: remainingSensors.length > 0 ? "stopped" : "finished",
         activeSensorId: null,
+        unheardSensorIds,
       });
     }
     await this.saveState();
@@ -135,7 +140,7 @@ export class RoundService {
 
   private async processQueue(): Promise<void> {
     await this.saveState();
-    while (!this.isStopRequested && this.hasRemainingSensors()) {
+    while (!this.isStopRequested && this.getRemainingSensors().length > 0) {
       const visit = this.selectNextVisit();
       if (!visit) {
         await new Promise<void>((resolve) => (this.resumeQueue = resolve));
@@ -157,11 +162,11 @@ export class RoundService {
     }
   }
 
-  private hasRemainingSensors(): boolean {
+  private getRemainingSensors(): StoredSensor[] {
     const { results } = this.getState();
     return this.storage.registry.sensors
       .getValue()
-      .some(
+      .filter(
         (sensor) =>
           isRoundMember(sensor) && isAwaitingVisit(results[sensor.id]),
       );
@@ -205,6 +210,7 @@ export class RoundService {
         startedAt: getCurrentTime(),
         status: "running",
         activeSensorId: null,
+        unheardSensorIds: [],
         results: {},
       }
     );

@@ -68,7 +68,9 @@ export function applyLimits(
         ...sensor.limits,
         lowBatteryEnabled: false,
       };
-      await connections.writeSettings({ alarms: { ...alarms, ...limits } });
+      await connections.writeSettings(nearby.deviceId, {
+        alarms: { ...alarms, ...limits },
+      });
       return { storedOn: "sensor" };
     } finally {
       await connections.disconnectSensor();

@@ -17,7 +17,7 @@ function acceptsSpotReading(
   return (
     !history.span ||
     (history.isSpotData &&
-      nearby.lastSeenAt - history.span.to >= MINUTE_SECONDS)
+      nearby.advertisedAt - history.span.to >= MINUTE_SECONDS)
   );
 }
 
@@ -27,7 +27,7 @@ export function storeSpotReading(
   sensorId: number,
   nearby: NearbySensor,
 ): Promise<number> {
-  const { lastSeenAt, temperature, humidity, battery } = nearby;
+  const { advertisedAt, temperature, humidity, battery } = nearby;
   const batteryPercent =
     battery && !battery.isEstimate ? battery.percent : null;
   return registry.updateHistory(sensorId, async (sql) => {
@@ -35,7 +35,7 @@ export function storeSpotReading(
       return 0;
     await setHistoryKind(sql, sensorId, true);
     const record = {
-      timestamp: lastSeenAt,
+      timestamp: advertisedAt,
       temperature,
       humidity,
       batteryPercent,

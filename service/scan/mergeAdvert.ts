@@ -72,6 +72,7 @@ export function mergeAdvert(
     isNameAdvertised: Boolean(advert.localName),
     rssi: smoothRssi(previous?.rssi ?? null, advert.rssi),
     lastSeenAt: getCurrentTime(),
+    advertisedAt: getCurrentTime(),
     temperature,
     humidity,
     battery: mergeBattery(previous?.battery ?? null, fields),

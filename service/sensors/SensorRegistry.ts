@@ -17,6 +17,7 @@ import type {
 import { AppError } from "@/utils/async/appError";
 import { createObservable } from "@/utils/async/observable";
 import { pickLimits } from "@/utils/sensor/limits";
+import { createSensorLookup, sortByName } from "@/utils/sensor/sensorLookup";
 import { resolveSensorId } from "./sensorIdentity";
 
 async function readStoredSensors(
@@ -63,6 +64,7 @@ export async function saveNearbySensor(
     familyId,
     lastSeenAt,
     hasLowBatteryFlag,
+    isFromBackup: false,
     ...(battery && { battery }),
     ...(isNameAdvertised && { deviceName: name }),
   });
@@ -74,23 +76,13 @@ export class SensorRegistry {
   readonly sensors = createObservable<StoredSensor[]>([]);
   /** Emits a sensor's id when its records, limits or notes change. */
   readonly historyChanges = createObservable(0);
-  private sensorsByKey = new Map<string, StoredSensor>();
+  findByAdvert = createSensorLookup([]);
 
   constructor(private readonly database: Database) {}
 
   async loadSensors(): Promise<void> {
     this.publishSensors(
       await this.database.runRead((sql) => readStoredSensors(sql, null)),
-    );
-  }
-
-  findByAdvert({
-    deviceId,
-    addressKey,
-  }: NearbySensor): StoredSensor | undefined {
-    return (
-      this.sensorsByKey.get(deviceId) ??
-      this.sensorsByKey.get(addressKey ?? deviceId)
     );
   }
 
@@ -101,8 +93,9 @@ export class SensorRegistry {
     return sensor;
   }
 
+  /** Returns the sensors in order of name. */
   getSensors(sensorIds: number[]): StoredSensor[] {
-    return sensorIds.map((sensorId) => this.getSensor(sensorId));
+    return sortByName(sensorIds.map((sensorId) => this.getSensor(sensorId)));
   }
 
   /** Resolves to the stored sensor for a scan result, creating or joining entries as needed. */
@@ -169,9 +162,7 @@ export class SensorRegistry {
   }
 
   private publishSensors(sensors: StoredSensor[]): void {
-    this.sensorsByKey = new Map(
-      sensors.flatMap((sensor) => sensor.keys.map((key) => [key, sensor])),
-    );
+    this.findByAdvert = createSensorLookup(sensors);
     this.sensors.setValue(sensors);
   }
 }

@@ -6,7 +6,7 @@ import type { Backdate } from "@/types/history/excursion.types";
 import type { Limits } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { AppError } from "@/utils/async/appError";
-import { joinSensors } from "./sensorIdentity";
+
 import type { SensorRegistry } from "./SensorRegistry";
 
 /** Edits what the phone stores about a sensor. None of it needs a connection. */
@@ -53,19 +53,19 @@ export function createSensorService(
       downloads.clearJob(sensorId);
     },
 
-    /** Merges two entries that the user has identified as one device. */
-    async joinSensors(targetId: number, sourceId: number): Promise<void> {
+    /** Links a restored sensor to the nearby device that the user has identified it as. */
+    async joinSensors(restoredId: number, nearby: NearbySensor): Promise<void> {
       if (isBatchRunning() || downloads.getRunningSensorId() !== null) {
         throw new AppError(
           "connectionBusy",
-          `A download may be writing to sourceId=${sourceId}`,
+          `A download may be writing to deviceId=${nearby.deviceId}`,
         );
       }
       await connections.disconnectSensor();
-      await registry.updateSensors((sql) =>
-        joinSensors(sql, targetId, sourceId),
+      await registry.registerSensor(
+        nearby,
+        registry.getSensor(restoredId).keys[0],
       );
-      registry.historyChanges.setValue(targetId);
     },
   };
 }

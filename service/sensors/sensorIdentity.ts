@@ -39,6 +39,7 @@ function createProfile(seed: ProfileSeed): SensorProfile {
     firmware: null,
     settings: null,
     lacksService: false,
+    isFromBackup: false,
     keepsSpotReadings: false,
     isRoundMember: null,
     lastSeenAt: null,
@@ -60,10 +61,17 @@ export async function mergeProfile(
 ): Promise<void> {
   const target = await readSensorColumn(sql, targetId, "profile");
   const source = createProfile(seed);
+  const isSourceNewer = (source.lastSeenAt ?? 0) > (target.lastSeenAt ?? 0);
+  // Another phone's Bluetooth id must never replace the one that this phone has seen.
+  const prefersSource =
+    source.isFromBackup === target.isFromBackup
+      ? isSourceNewer
+      : target.isFromBackup;
   await writeSensorColumn(sql, targetId, "profile", {
-    ...((source.lastSeenAt ?? 0) > (target.lastSeenAt ?? 0) ? source : target),
+    ...(prefersSource ? source : target),
     customName: target.customName ?? source.customName,
     isRoundMember: target.isRoundMember ?? source.isRoundMember,
+    isFromBackup: target.isFromBackup && source.isFromBackup,
     keepsSpotReadings: target.keepsSpotReadings || source.keepsSpotReadings,
     lastDownloadAt:
       Math.max(target.lastDownloadAt ?? 0, source.lastDownloadAt ?? 0) || null,
@@ -71,7 +79,7 @@ export async function mergeProfile(
 }
 
 /** Moves all records, limits, notes and keys of `sourceId` to `targetId`, and removes the source. */
-export async function joinSensors(
+async function joinSensors(
   sql: SqlConnection,
   targetId: number,
   sourceId: number,

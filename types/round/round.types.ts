@@ -1,6 +1,8 @@
 import type { ErrorCode } from "@/types/common/error.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 
+import type { StoredSensor } from "@/types/sensor/sensor.types";
+
 export interface VisitResult {
   /** `retrying`: failed, and is attempted again when the sensor is next received. */
   status: "done" | "retrying" | "failed" | "needsPassword" | "needsConsent";
@@ -11,11 +13,25 @@ export interface VisitResult {
   newExcursionCount: number;
 }
 
+export type VisitStatus =
+  VisitResult["status"] | "active" | "waiting" | "unheard";
+
+/** One sensor as the round screen lists it. */
+export interface RoundEntry {
+  sensor: StoredSensor;
+  /** Null before the first round. */
+  status: VisitStatus | null;
+  result: VisitResult | undefined;
+  isOverdue: boolean;
+}
+
 export interface RoundState {
   startedAt: UnixSeconds;
   /** `interrupted`: the app was closed while the round was running. */
   status: "running" | "interrupted" | "stopped" | "finished";
   activeSensorId: number | null;
+  /** The members that the round was still waiting for when it stopped. */
+  unheardSensorIds: number[];
   /** Keyed by sensor id. A sensor without an entry has not been received yet. */
   results: Partial<Record<number, VisitResult>>;
 }

@@ -20,7 +20,9 @@ export interface NearbySensor extends Measurement {
   isNameAdvertised: boolean;
   /** Exponentially smoothed, in dBm. */
   rssi: number | null;
+  /** The time of the last advert or connection. */
   lastSeenAt: UnixSeconds;
+  advertisedAt: UnixSeconds;
   battery: BatteryLevel | null;
   hasAlarmFlag: boolean;
   hasLowBatteryFlag: boolean;
@@ -40,6 +42,8 @@ export interface SensorProfile {
   settings: DeviceSettings | null;
   /** True once a connection has shown that the driver's service is missing. */
   lacksService: boolean;
+  /** True until this phone has recognized a restored sensor. */
+  isFromBackup: boolean;
   keepsSpotReadings: boolean;
   /** Null until the user decides; a sensor with history is then a member. */
   isRoundMember: boolean | null;

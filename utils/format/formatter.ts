@@ -53,13 +53,9 @@ function formatDuration(seconds: number): string {
     .join(" ");
 }
 
-export function createFormatter({
-  language,
-  regionCode,
-  decimalSeparator,
-  uses24HourClock,
-  unit,
-}: FormatOptions) {
+export function createFormatter(options: FormatOptions) {
+  const { language, regionCode, decimalSeparator, uses24HourClock, unit } =
+    options;
   const locale =
     language === "en" && regionCode === "US" ? enUS : DATE_LOCALES[language];
   const is24Hour = uses24HourClock ?? locale !== enUS;
@@ -98,6 +94,7 @@ export function createFormatter({
   }
 
   return {
+    options,
     language,
     unit,
     decimalSeparator,

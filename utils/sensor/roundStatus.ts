@@ -1,5 +1,10 @@
 import { DAY_SECONDS } from "@/constants/time";
-import type { VisitResult } from "@/types/round/round.types";
+import type {
+  RoundEntry,
+  RoundState,
+  VisitResult,
+  VisitStatus,
+} from "@/types/round/round.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { isBatteryLow } from "./battery";
@@ -32,18 +37,31 @@ export function isOverdue(sensor: StoredSensor, now: UnixSeconds): boolean {
   return collectedAt !== null && now - collectedAt > OVERDUE_SECONDS;
 }
 
-/** Returns a sort rank: lower means that the sensor needs attention sooner. */
-export function getAttentionRank(
+export function getVisitStatus(
   sensor: StoredSensor,
-  isOutstanding: boolean,
-  now: UnixSeconds,
-): number {
+  round: RoundState | null,
+): VisitStatus | null {
+  if (!round) return null;
+  if (round.activeSensorId === sensor.id) return "active";
+  // A download from Details counts too.
+  if ((sensor.lastDownloadAt ?? 0) > round.startedAt) return "done";
+  const status = round.results[sensor.id]?.status;
+  if (round.status === "running") return status ?? "waiting";
+  if (status) return status === "retrying" ? "failed" : status;
+  return round.unheardSensorIds.includes(sensor.id) ? "unheard" : "waiting";
+}
+
+/** Returns a sort rank: lower means that the sensor needs attention sooner. */
+export function getAttentionRank(entry: RoundEntry): number {
+  const { sensor, status } = entry;
   const conditions = [
-    isOutstanding,
+    status === "active",
+    status !== null && status !== "done" && status !== "waiting",
     sensor.history.unnotedExcursionCount > 0,
-    isOverdue(sensor, now),
+    entry.isOverdue,
     sensor.unfinishedJob !== null,
     isBatteryLow(sensor),
+    status === "waiting",
     true,
   ];
   return conditions.indexOf(true);

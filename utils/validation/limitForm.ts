@@ -34,8 +34,11 @@ export interface LimitField {
 
 export type LimitFields = Record<LimitKind, LimitField>;
 
-export type LimitError =
-  DecimalError | "outOfRange" | "wholeUnits" | "lowNotBelowHigh";
+interface LimitError {
+  code: DecimalError | "outOfRange" | "wholeUnits" | "lowNotBelowHigh";
+  /** For `wholeUnits`: the closest value that the sensor can store. */
+  nearestValue?: Hundredths;
+}
 
 export interface LimitValidation {
   limits: Limits;
@@ -95,12 +98,15 @@ function parseLimitField(
   unit: TemperatureUnit,
 ): { value: Hundredths } | { error: LimitError } {
   const typed = parseDecimal(field.text);
-  if ("error" in typed) return typed;
+  if ("error" in typed) return { error: { code: typed.error } };
   const value =
     field.exactValue ?? convertToStoredUnit(quantity, typed.value, unit);
   const [min, max] = getAllowedRange(quantity, rule);
-  if (value < min || value > max) return { error: "outOfRange" };
-  return value % rule.step === 0 ? { value } : { error: "wholeUnits" };
+  if (value < min || value > max) return { error: { code: "outOfRange" } };
+  const nearestValue = roundToInteger(value / rule.step) * rule.step;
+  return value === nearestValue
+    ? { value }
+    : { error: { code: "wholeUnits", nearestValue } };
 }
 
 /** `limits` is complete only when `errors` is empty. */
@@ -128,7 +134,7 @@ export function validateLimitFields(
     const low = limits[`${quantity}Low`];
     const high = limits[`${quantity}High`];
     if (low !== null && high !== null && high - low < MIN_LIMIT_DIFFERENCE)
-      errors[`${quantity}High`] = "lowNotBelowHigh";
+      errors[`${quantity}High`] = { code: "lowNotBelowHigh" };
   }
   return { limits, errors };
 }

@@ -1,0 +1,74 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, type ComponentType } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+import { ICON_FONTS } from "@/components/ui/Icon";
+import { DEFAULT_PREFERENCES } from "@/constants/preferences";
+import { CoreContext } from "@/contexts/CoreContext";
+import { DateInputContext } from "@/contexts/DateInputContext";
+import { useStartup } from "@/hooks/common/useStartup";
+import { useAppSelector } from "@/store/appStore";
+import { selectPreferences } from "@/store/selectors";
+import type { DateInputProps } from "@/types/platform/dateInput.types";
+import type { Services } from "@/types/platform/services.types";
+import { AppShell } from "./AppShell";
+import { StartupFailureScreen } from "./failure/FailureScreens";
+import { RootNavigator } from "./RootNavigator";
+
+void SplashScreen.preventAutoHideAsync();
+
+function LoadedApp() {
+  return (
+    <AppShell preferences={useAppSelector(selectPreferences)}>
+      <RootNavigator />
+    </AppShell>
+  );
+}
+
+interface AppProps {
+  services: Services;
+  DateInput: ComponentType<DateInputProps>;
+}
+
+export function App({ services, DateInput }: AppProps) {
+  const [areFontsLoaded, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_500Medium,
+    Inter_600SemiBold,
+    Inter_700Bold,
+    ...ICON_FONTS,
+  });
+  const { result, retryStartup } = useStartup(services);
+  const isReady = result !== null && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        {"error" in result ? (
+          <AppShell preferences={DEFAULT_PREFERENCES}>
+            <StartupFailureScreen error={result.error} onRetry={retryStartup} />
+          </AppShell>
+        ) : (
+          <CoreContext value={result.core}>
+            <DateInputContext value={DateInput}>
+              <Provider store={result.store}>
+                <LoadedApp />
+              </Provider>
+            </DateInputContext>
+          </CoreContext>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

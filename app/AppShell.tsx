@@ -1,0 +1,42 @@
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect, type ReactNode } from "react";
+import { useColorScheme } from "react-native";
+import ErrorBoundary from "react-native-error-boundary";
+import { ToastHost } from "@/components/common/ToastHost";
+import { DARK_PALETTE, LIGHT_PALETTE } from "@/constants/palette";
+import { LocalizationProvider } from "@/contexts/LocalizationContext";
+import { ThemeContext } from "@/contexts/ThemeContext";
+import type { Preferences } from "@/types/common/preferences.types";
+import { ignoreError } from "@/utils/async/appError";
+import { CrashScreen } from "./failure/FailureScreens";
+
+interface AppShellProps {
+  preferences: Preferences;
+  children: ReactNode;
+}
+
+/** Provides the theme, the language, the error boundary and toasts. It works without the database. */
+export function AppShell({ preferences, children }: AppShellProps) {
+  const systemTheme = useColorScheme();
+  const isDark =
+    (preferences.theme === "system" ? systemTheme : preferences.theme) ===
+    "dark";
+  const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
+
+  useEffect(() => {
+    setBackgroundColorAsync(palette.page).catch(ignoreError);
+  }, [palette]);
+
+  return (
+    <ThemeContext value={palette}>
+      <LocalizationProvider preferences={preferences}>
+        <StatusBar style={isDark ? "light" : "dark"} />
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          {children}
+          <ToastHost />
+        </ErrorBoundary>
+      </LocalizationProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,143 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, useEffectEvent } from "react";
+import { IconButton } from "@/components/ui/IconButton";
+import { DARK_PALETTE, type Palette } from "@/constants/palette";
+import { TEXT_STYLES } from "@/constants/typography";
+import { useCore } from "@/contexts/CoreContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { usePalette } from "@/contexts/ThemeContext";
+import { useErrorToast } from "@/hooks/common/useErrorToast";
+import type { RootStackParams } from "@/types/common/navigation.types";
+import { AddSensorsScreen } from "./add-sensors/AddSensorsScreen";
+import { AdvertisingSettingsScreen } from "./advertising-settings/AdvertisingSettingsScreen";
+import { AlarmSettingsScreen } from "./alarm-settings/AlarmSettingsScreen";
+import { BulkLimitsScreen } from "./bulk-limits/BulkLimitsScreen";
+import { ChartScreen } from "./chart/ChartScreen";
+import { DeviceDetailsScreen } from "./device-details/DeviceDetailsScreen";
+import { ExcludedRecordsScreen } from "./excluded-records/ExcludedRecordsScreen";
+import { ExportScreen } from "./export/ExportScreen";
+import { RoundScreen } from "./round/RoundScreen";
+import { SavedDataScreen } from "./saved-data/SavedDataScreen";
+import { HeaderActions } from "./sensor-list/HeaderActions";
+import { SensorListScreen } from "./sensor-list/SensorListScreen";
+import { SettingsScreen } from "./settings/SettingsScreen";
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+function buildNavigationTheme(palette: Palette): Theme {
+  const { primary, page, card, text, border } = palette;
+  return {
+    ...DefaultTheme,
+    dark: palette === DARK_PALETTE,
+    colors: {
+      ...DefaultTheme.colors,
+      primary,
+      background: page,
+      card,
+      text,
+      border,
+    },
+  };
+}
+
+export function RootNavigator() {
+  const { t } = useLocalization();
+  const palette = usePalette();
+  const { backgroundErrors } = useCore();
+  const showError = useEffectEvent(useErrorToast());
+  useEffect(
+    () => backgroundErrors.addListener((error) => showError(error)),
+    [backgroundErrors],
+  );
+
+  return (
+    <NavigationContainer theme={buildNavigationTheme(palette)}>
+      <Stack.Navigator
+        screenOptions={({ navigation }) => ({
+          headerTitleStyle: TEXT_STYLES.heading,
+          headerTitleAlign: "center",
+          headerShadowVisible: false,
+          headerLeft: ({ canGoBack }) =>
+            canGoBack && (
+              <IconButton
+                icon="chevron-back-outline"
+                label={t("common.back")}
+                onPress={navigation.goBack}
+              />
+            ),
+        })}
+      >
+        <Stack.Screen
+          name="SensorList"
+          component={SensorListScreen}
+          options={{
+            title: t("appName"),
+            headerTitleAlign: "left",
+            headerLeft: undefined,
+            headerRight: () => <HeaderActions />,
+          }}
+        />
+        <Stack.Screen
+          name="DeviceDetails"
+          component={DeviceDetailsScreen}
+          options={{ title: t("details.title") }}
+        />
+        <Stack.Screen
+          name="AlarmSettings"
+          component={AlarmSettingsScreen}
+          options={{ title: t("limits.title") }}
+        />
+        <Stack.Screen
+          name="AdvertisingSettings"
+          component={AdvertisingSettingsScreen}
+          options={{ title: t("radio.title") }}
+        />
+        <Stack.Screen
+          name="Chart"
+          component={ChartScreen}
+          options={{ title: t("chart.title"), fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="Export"
+          component={ExportScreen}
+          options={{ title: t("export.title") }}
+        />
+        <Stack.Screen
+          name="SavedData"
+          component={SavedDataScreen}
+          options={{ title: t("saved.title") }}
+        />
+        <Stack.Screen
+          name="ExcludedRecords"
+          component={ExcludedRecordsScreen}
+          options={{ title: t("excluded.title") }}
+        />
+        <Stack.Screen
+          name="Round"
+          component={RoundScreen}
+          options={{ title: t("round.title") }}
+        />
+        <Stack.Screen
+          name="AddSensors"
+          component={AddSensorsScreen}
+          options={{ title: t("addSensors.title") }}
+        />
+        <Stack.Screen
+          name="BulkLimits"
+          component={BulkLimitsScreen}
+          options={{ title: t("bulkLimits.title") }}
+        />
+        <Stack.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={{ title: t("settings.title") }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

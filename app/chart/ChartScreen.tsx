@@ -1,0 +1,76 @@
+import { useLayoutEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/common/EmptyState";
+import { ScrollScreen } from "@/components/common/Screen";
+import { DownloadStatus } from "@/components/history/DownloadStatus";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { useDownload } from "@/hooks/history/useDownload";
+import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
+import { useAppSelector } from "@/store/appStore";
+import { selectConnection } from "@/store/selectors";
+import type { ScreenProps } from "@/types/common/navigation.types";
+import { HistoryContent } from "./HistoryContent";
+
+export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
+  const { t } = useTranslation();
+  const { sensorId } = route.params;
+  const sensor = useStoredSensor(sensorId);
+  const download = useDownload(sensor);
+  const isConnected = useAppSelector(
+    (state) => selectConnection(state, sensor?.deviceId).status === "connected",
+  );
+  const title = sensor?.name;
+
+  useLayoutEffect(() => {
+    const openExport = () =>
+      navigation.navigate("Export", { sensorIds: [sensorId] });
+    navigation.setOptions({
+      title,
+      headerRight: () => (
+        <IconButton
+          icon="share-outline"
+          label={t("common.export")}
+          onPress={openExport}
+        />
+      ),
+    });
+  }, [navigation, sensorId, title, t]);
+
+  const downloadStatus = (
+    <DownloadStatus
+      download={download}
+      onRetry={isConnected ? download.startDownload : undefined}
+    />
+  );
+  if (sensor?.history.span) {
+    return (
+      <HistoryContent
+        history={sensor.history}
+        historySpan={sensor.history.span}
+        notice={download.job?.state !== "done" && downloadStatus}
+      />
+    );
+  }
+  return (
+    <ScrollScreen>
+      {downloadStatus}
+      <EmptyState
+        icon="analytics-outline"
+        title={t("chart.emptyTitle")}
+        message={t(
+          isConnected ? "chart.emptyConnected" : "chart.emptyDisconnected",
+        )}
+      >
+        {isConnected && (
+          <Button
+            label={t("chart.download")}
+            icon="download-outline"
+            onPress={download.startDownload}
+            isBusy={download.isRunning}
+          />
+        )}
+      </EmptyState>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useDeferredValue, useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
+import useLatestCallback from "use-latest-callback";
+import { ChartCard } from "@/components/chart/ChartCard";
+import { DayCard } from "@/components/chart/DayCard";
+import { StatisticsCard } from "@/components/chart/StatisticsCard";
+import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { Notice } from "@/components/common/Notice";
+import { ScrollScreen } from "@/components/common/Screen";
+import { SkeletonCard } from "@/components/common/SkeletonCard";
+import { ExcursionCard } from "@/components/excursions/ExcursionCard";
+import { RadioGroup } from "@/components/ui/RadioGroup";
+import { RANGE_PRESETS } from "@/constants/time";
+import { useHistoryView } from "@/hooks/chart/useHistoryView";
+import { useViewport } from "@/hooks/chart/useViewport";
+import type { HistoryInfo, TimeSpan } from "@/types/history/record.types";
+
+const SKELETON_BODY_HEIGHT = 420;
+
+interface HistoryContentProps {
+  history: HistoryInfo;
+  historySpan: TimeSpan;
+  notice: ReactNode;
+}
+
+export function HistoryContent({
+  history: { sensorId, medianStepSeconds, isSpotData },
+  historySpan,
+  notice,
+}: HistoryContentProps) {
+  const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const viewport = useViewport(historySpan, medianStepSeconds);
+  const { view, error, reloadView } = useHistoryView(sensorId, viewport.span);
+  // The cards under the chart render after it, so that they never delay a gesture.
+  const deferredView = useDeferredValue(view);
+
+  const zoomToExcursion = useLatestCallback((span: TimeSpan) => {
+    viewport.focusSpan(span);
+    scrollRef.current?.scrollTo({ y: 0 });
+  });
+
+  return (
+    <ScrollScreen scrollRef={scrollRef}>
+      {notice}
+      <RadioGroup
+        label={t("range.label")}
+        options={RANGE_PRESETS}
+        value={viewport.isZoomed ? null : viewport.preset}
+        getOptionLabel={(preset) => t(`range.${preset}`)}
+        onChange={viewport.selectPreset}
+      />
+      <ErrorNotice error={error} onRetry={reloadView} />
+      {view ? (
+        <ChartCard sensorId={sensorId} view={view} viewport={viewport} />
+      ) : (
+        !error && <SkeletonCard bodyHeight={SKELETON_BODY_HEIGHT} />
+      )}
+      {isSpotData && <Notice tone="info" message={t("chart.spotNotice")} />}
+      {deferredView && <StatisticsCard view={deferredView} />}
+      {deferredView && !isSpotData && (
+        <ExcursionCard
+          sensorId={sensorId}
+          view={deferredView}
+          onZoom={zoomToExcursion}
+        />
+      )}
+      {deferredView && deferredView.columns.length > 0 && (
+        <DayCard sensorId={sensorId} view={deferredView} />
+      )}
+    </ScrollScreen>
+  );
+}

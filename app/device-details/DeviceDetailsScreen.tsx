@@ -1,0 +1,92 @@
+import { useEffect, useLayoutEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollScreen } from "@/components/common/Screen";
+import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
+import { BroadcastCard } from "@/components/details/BroadcastCard";
+import { ConnectCard } from "@/components/details/ConnectCard";
+import { HistoryCard } from "@/components/details/HistoryCard";
+import { ReadingCard } from "@/components/details/ReadingCard";
+import { SetupCard } from "@/components/details/SetupCard";
+import { DeviceGuard } from "@/components/sensor/DeviceGuard";
+import { Button } from "@/components/ui/Button";
+import { useCore } from "@/contexts/CoreContext";
+import { useAppNavigation } from "@/hooks/common/useAppNavigation";
+import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
+import { useDownload } from "@/hooks/history/useDownload";
+import { useConnectForm } from "@/hooks/sensor/useConnectForm";
+import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
+import type { Device } from "@/hooks/sensor/useDevice";
+import { useNameForm } from "@/hooks/sensor/useNameForm";
+import type { ScreenProps } from "@/types/common/navigation.types";
+import { hasStoredRecords } from "@/utils/sensor/roundStatus";
+
+interface DeviceDetailsProps {
+  device: Device;
+}
+
+function DeviceDetails({ device }: DeviceDetailsProps) {
+  const { t } = useTranslation();
+  const { session } = useCore();
+  const navigation = useAppNavigation();
+  const { name, stored, capabilities, isConnected } = device;
+  const { deviceId } = device.nearby;
+  const connectForm = useConnectForm(device);
+  const nameForm = useNameForm(device);
+  const download = useDownload(stored);
+  const leaveGuard = useLeaveGuard(nameForm.isChanged && !nameForm.isSaving);
+
+  useContinuousScan(capabilities === null);
+  useLayoutEffect(
+    () => navigation.setOptions({ title: name }),
+    [navigation, name],
+  );
+  useEffect(() => session.retainConnection(deviceId), [session, deviceId]);
+
+  const showsHistory =
+    stored &&
+    (isConnected || download.job !== null || hasStoredRecords(stored));
+  const retryDownload = isConnected
+    ? download.startDownload
+    : () => connectForm.connectSensor(download.startDownload);
+
+  return (
+    <ScrollScreen>
+      <ReadingCard device={device} />
+      {!capabilities && <BroadcastCard device={device} />}
+      {capabilities && !isConnected && (
+        <ConnectCard
+          device={device}
+          form={connectForm}
+          hiddenErrorCode={download.job?.error?.code}
+        />
+      )}
+      {showsHistory && (
+        <HistoryCard
+          sensor={stored}
+          isConnected={isConnected}
+          download={download}
+          onRetry={retryDownload}
+        />
+      )}
+      <SetupCard device={device} nameForm={nameForm} />
+      {isConnected && (
+        <Button
+          variant="outlined"
+          label={t("connection.disconnect")}
+          onPress={connectForm.disconnectSensor}
+        />
+      )}
+      <UnsavedChangesDialog guard={leaveGuard} />
+    </ScrollScreen>
+  );
+}
+
+export function DeviceDetailsScreen({
+  route: { params },
+}: ScreenProps<"DeviceDetails">) {
+  return (
+    <DeviceGuard deviceId={params.deviceId}>
+      {(device) => <DeviceDetails key={params.deviceId} device={device} />}
+    </DeviceGuard>
+  );
+}

@@ -1,0 +1,76 @@
+import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { Notice } from "@/components/common/Notice";
+import { ScrollScreen } from "@/components/common/Screen";
+import { ShareCsvFooter } from "@/components/common/ShareCsvFooter";
+import { SkeletonCard } from "@/components/common/SkeletonCard";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Stack";
+import { QUANTITIES } from "@/constants/limits";
+import { useCore } from "@/contexts/CoreContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { useTask } from "@/hooks/common/useTask";
+import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
+import { historyApi } from "@/store/historyApi";
+import type { ScreenProps } from "@/types/common/navigation.types";
+
+const MAX_LISTED_COUNT = 50;
+
+export function ExcludedRecordsScreen({
+  route,
+}: ScreenProps<"ExcludedRecords">) {
+  const { sensorId } = route.params;
+  const { t, formatter } = useLocalization();
+  const { csv } = useCore();
+  const task = useTask();
+  const excludedCount = useStoredSensor(sensorId)?.history.excludedCount ?? 0;
+  const {
+    data: records,
+    error,
+    isLoading,
+    refetch,
+  } = historyApi.useReadExcludedRecordsQuery({
+    sensorId,
+    maxCount: MAX_LISTED_COUNT,
+  });
+
+  return (
+    <ScrollScreen>
+      <Notice tone="info" message={t("excluded.message")} />
+      <ShareCsvFooter
+        task={task}
+        onShare={() =>
+          task.runTask((control) => csv.shareExcludedCsv(sensorId, control))
+        }
+      />
+      <ErrorNotice error={error} onRetry={() => void refetch()} />
+      {isLoading && <SkeletonCard />}
+      {records && (
+        <Card title={t("common.records", { count: excludedCount })}>
+          {excludedCount > records.length && (
+            <AppText variant="detail" isMuted>
+              {t("excluded.truncated", { limit: MAX_LISTED_COUNT })}
+            </AppText>
+          )}
+          {records.map((record, index) => (
+            <Column key={index} accessible gap={2}>
+              <Row isSpread isWrapping gap={2}>
+                <AppText variant="label">
+                  {formatter.formatDateTime(record.timestamp)}
+                </AppText>
+                <AppText variant="detail">
+                  {QUANTITIES.map((quantity) =>
+                    formatter.formatQuantity(quantity, record[quantity], 2),
+                  ).join(" · ")}
+                </AppText>
+              </Row>
+              <AppText variant="caption" isMuted>
+                {t(`excluded.reason.${record.reason}`)}
+              </AppText>
+            </Column>
+          ))}
+        </Card>
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/common/EmptyState";
+import { ListScreen, ScrollScreen } from "@/components/common/Screen";
+import { RoundControlCard } from "@/components/round/RoundControlCard";
+import { RoundSensorCard } from "@/components/round/RoundSensorCard";
+import { Button } from "@/components/ui/Button";
+import { Column, Row } from "@/components/ui/Stack";
+import { PAGE_PADDING } from "@/constants/layout";
+import { useRound } from "@/hooks/round/useRound";
+import type { ScreenProps } from "@/types/common/navigation.types";
+
+export function RoundScreen({ navigation }: ScreenProps<"Round">) {
+  const { t } = useTranslation();
+  const round = useRound();
+  const isRunning = round.state?.status === "running";
+  const addButtonProps = {
+    icon: "add-outline",
+    label: t("addSensors.title"),
+    onPress: () => navigation.navigate("AddSensors"),
+  } as const;
+
+  if (round.entries.length === 0) {
+    return (
+      <ScrollScreen>
+        <EmptyState
+          icon="walk-outline"
+          title={t("round.emptyTitle")}
+          message={t("round.emptyMessage")}
+        >
+          <Button {...addButtonProps} />
+        </EmptyState>
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ListScreen
+      data={round.entries}
+      initialNumToRender={4}
+      keyExtractor={({ sensor }) => String(sensor.id)}
+      renderItem={({ item }) => <RoundSensorCard {...item} />}
+      ListHeaderComponent={
+        <Column gap={PAGE_PADDING}>
+          <RoundControlCard round={round} />
+          <Row isWrapping>
+            <Button {...addButtonProps} variant="outlined" isFlexible />
+            <Button
+              variant="outlined"
+              icon="notifications-outline"
+              label={t("bulkLimits.title")}
+              onPress={() => navigation.navigate("BulkLimits")}
+              isDisabled={isRunning}
+              isFlexible
+            />
+          </Row>
+        </Column>
+      }
+      footer={
+        <Button
+          icon="walk-outline"
+          label={t("round.start")}
+          onPress={round.startRound}
+          isDisabled={isRunning}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import { ScrollScreen } from "@/components/common/Screen";
+import { SensorChecklist } from "@/components/sensor/SensorChecklist";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Stack";
+import { useAppNavigation } from "@/hooks/common/useAppNavigation";
+import { useSelection } from "@/hooks/common/useSelection";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
+
+interface ExportSelectionProps {
+  sensors: StoredSensor[];
+  onCancel(): void;
+}
+
+export function ExportSelection({ sensors, onCancel }: ExportSelectionProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const selection = useSelection(sensors.map((sensor) => sensor.id));
+  const sensorIds = selection.selectedIds;
+  const items = sensors.map(({ id, name, history }) => ({
+    id,
+    name,
+    hint: t("common.records", { count: history.recordCount }),
+  }));
+  return (
+    <ScrollScreen
+      footer={
+        <Row isWrapping>
+          <Button
+            variant="outlined"
+            label={t("common.cancel")}
+            onPress={onCancel}
+            isFlexible
+          />
+          <Button
+            label={t("saved.exportSelected", { total: sensorIds.length })}
+            onPress={() => navigation.navigate("Export", { sensorIds })}
+            isDisabled={sensorIds.length === 0}
+            isFlexible
+          />
+        </Row>
+      }
+    >
+      <SensorChecklist items={items} selection={selection} />
+    </ScrollScreen>
+  );
+}

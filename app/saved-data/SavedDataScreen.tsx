@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/common/EmptyState";
+import { ListScreen } from "@/components/common/Screen";
+import { SavedSensorCard } from "@/components/history/SavedSensorCard";
+import { Button } from "@/components/ui/Button";
+import { useAppSelector } from "@/store/appStore";
+import { selectSavedSensors } from "@/store/selectors";
+import type { ScreenProps } from "@/types/common/navigation.types";
+import { ExportSelection } from "./ExportSelection";
+
+export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
+  const { t } = useTranslation();
+  const sensors = useAppSelector(selectSavedSensors);
+  const [isSelecting, setIsSelecting] = useState(false);
+
+  if (isSelecting)
+    return (
+      <ExportSelection
+        sensors={sensors}
+        onCancel={() => setIsSelecting(false)}
+      />
+    );
+  return (
+    <ListScreen
+      data={sensors}
+      initialNumToRender={3}
+      keyExtractor={(sensor) => String(sensor.id)}
+      renderItem={({ item }) => <SavedSensorCard sensor={item} />}
+      footer={
+        sensors.length > 1 && (
+          <Button
+            variant="tinted"
+            icon="checkbox-outline"
+            label={t("saved.select")}
+            onPress={() => setIsSelecting(true)}
+          />
+        )
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="file-tray-outline"
+          title={t("saved.emptyTitle")}
+          message={t("saved.emptyMessage")}
+        >
+          <Button label={t("saved.findSensors")} onPress={navigation.goBack} />
+        </EmptyState>
+      }
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/Stack";
+import { QUANTITIES } from "@/constants/limits";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { useChartCursor } from "@/hooks/chart/useChartCursor";
+import type { Viewport } from "@/hooks/chart/useViewport";
+import type { HistoryView } from "@/types/history/statistics.types";
+import { clampValue } from "@/utils/number/rounding";
+import { hasLimitsInView } from "@/utils/sensor/limits";
+import { PLOT_MARGINS } from "./chartLayout";
+import { ChartLegend } from "./ChartLegend";
+import { ChartPanel } from "./ChartPanel";
+import { CursorReadout } from "./CursorReadout";
+
+/** Used until the first layout, so that the card has its final height from the start. */
+const INITIAL_WIDTH = 240;
+
+interface ChartCardProps {
+  sensorId: number;
+  view: HistoryView;
+  viewport: Viewport;
+}
+
+export function ChartCard({ sensorId, view, viewport }: ChartCardProps) {
+  const { t, formatter } = useLocalization();
+  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const plotWidth = width - PLOT_MARGINS.left - PLOT_MARGINS.right;
+  const cursor = useChartCursor(sensorId, viewport, (x) =>
+    clampValue((x - PLOT_MARGINS.left) / plotWidth, 0, 1),
+  );
+  const { span, canPanEarlier, canPanLater } = viewport;
+
+  return (
+    <Card>
+      <AppText variant="label">{formatter.formatSpan(span)}</AppText>
+      <ChartLegend hasLimits={hasLimitsInView(view)} />
+      <CursorReadout record={cursor.record} />
+      <GestureDetector gesture={cursor.gesture} touchAction="pan-y">
+        <View
+          collapsable={false}
+          onLayout={({ nativeEvent }) =>
+            setWidth(nativeEvent.layout.width || width)
+          }
+        >
+          {QUANTITIES.map((quantity) => (
+            <ChartPanel
+              key={quantity}
+              quantity={quantity}
+              view={view}
+              span={span}
+              plotWidth={plotWidth}
+              cursorRecord={cursor.record}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+      {view.statistics.recordCount === 0 && (
+        <AppText variant="detail" isMuted isCentered>
+          {t("chart.noRecords")}
+        </AppText>
+      )}
+      <Row isSpread gap={0}>
+        <IconButton
+          icon="chevron-back-outline"
+          label={t("chart.earlier")}
+          onPress={viewport.panEarlier}
+          isDisabled={!canPanEarlier}
+        />
+        <IconButton
+          icon="remove-circle-outline"
+          label={t("chart.zoomOut")}
+          onPress={viewport.zoomOut}
+          isDisabled={!canPanEarlier && !canPanLater}
+        />
+        <IconButton
+          icon="scan-outline"
+          label={t("chart.reset")}
+          onPress={viewport.resetZoom}
+          isDisabled={!viewport.isZoomed}
+        />
+        <IconButton
+          icon="add-circle-outline"
+          label={t("chart.zoomIn")}
+          onPress={() => viewport.zoomIn(cursor.fraction ?? 0.5)}
+          isDisabled={!viewport.canZoomIn}
+        />
+        <IconButton
+          icon="chevron-forward-outline"
+          label={t("chart.later")}
+          onPress={viewport.panLater}
+          isDisabled={!canPanLater}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { ActionIcon, type ActionIconName } from "@/components/ui/Icon";
+import { usePalette } from "@/contexts/ThemeContext";
+
+interface EmptyStateProps {
+  icon: ActionIconName;
+  title: string;
+  message: string;
+  /** Usually a button. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  children,
+}: EmptyStateProps) {
+  const { controlBorder } = usePalette();
+  return (
+    <View style={styles.container}>
+      <ActionIcon name={icon} color={controlBorder} size={64} />
+      <AppText variant="title" role="heading" isCentered>
+        {title}
+      </AppText>
+      <AppText isMuted isCentered style={styles.message}>
+        {message}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 40,
+  },
+  message: { maxWidth: 340, marginBottom: 8 },
+});

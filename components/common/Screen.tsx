@@ -1,0 +1,124 @@
+import { useHeaderHeight } from "@react-navigation/elements";
+import type { ReactNode, Ref } from "react";
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type FlatListProps,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MAX_CONTENT_WIDTH, PAGE_PADDING } from "@/constants/layout";
+import { createStyleHook } from "@/contexts/ThemeContext";
+
+interface ScreenFrameProps {
+  children: ReactNode;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+}
+
+function ScreenFrame({ children, header, footer }: ScreenFrameProps) {
+  const styles = useStyles();
+  const { left, right, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useHeaderHeight()}
+      style={[styles.page, { paddingLeft: left, paddingRight: right }]}
+    >
+      {header && (
+        <View style={styles.header}>
+          <View style={[styles.column, styles.headerContent]}>{header}</View>
+        </View>
+      )}
+      {children}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: bottom }]}>
+          <View style={[styles.column, styles.footerContent]}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+function useScrollProps(hasFooter: boolean) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return {
+    keyboardShouldPersistTaps: "handled" as const,
+    contentContainerStyle: [
+      styles.column,
+      styles.content,
+      { paddingBottom: PAGE_PADDING + (hasFooter ? 0 : bottom) },
+    ],
+  };
+}
+
+interface ScrollScreenProps extends ScreenFrameProps {
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function ScrollScreen({
+  children,
+  scrollRef,
+  ...frameProps
+}: ScrollScreenProps) {
+  const scrollProps = useScrollProps(Boolean(frameProps.footer));
+  return (
+    <ScreenFrame {...frameProps}>
+      <ScrollView {...scrollProps} ref={scrollRef}>
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+type ListScreenProps<Item> = FlatListProps<Item> &
+  Omit<ScreenFrameProps, "children">;
+
+export function ListScreen<Item>({
+  header,
+  footer,
+  ...listProps
+}: ListScreenProps<Item>) {
+  const scrollProps = useScrollProps(Boolean(footer));
+  return (
+    <ScreenFrame header={header} footer={footer}>
+      <FlatList
+        initialNumToRender={5}
+        maxToRenderPerBatch={4}
+        windowSize={15}
+        {...scrollProps}
+        {...listProps}
+      />
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createStyleHook((palette) =>
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: palette.page },
+    column: {
+      width: "100%",
+      maxWidth: MAX_CONTENT_WIDTH,
+      alignSelf: "center",
+      paddingHorizontal: PAGE_PADDING,
+    },
+    content: { flexGrow: 1, gap: PAGE_PADDING, paddingTop: PAGE_PADDING },
+    header: {
+      backgroundColor: palette.card,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderColor: palette.border,
+    },
+    headerContent: { paddingTop: 4 },
+    footer: {
+      backgroundColor: palette.card,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderColor: palette.border,
+    },
+    footerContent: { gap: 8, paddingVertical: 12 },
+  }),
+);

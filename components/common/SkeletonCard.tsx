@@ -1,0 +1,39 @@
+import ContentLoader, { Circle, Rect } from "react-content-loader/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card } from "@/components/ui/Card";
+import { usePalette } from "@/contexts/ThemeContext";
+
+const HEADER_HEIGHT = 52;
+
+interface SkeletonCardProps {
+  bodyHeight?: number;
+}
+
+export function SkeletonCard({ bodyHeight = 48 }: SkeletonCardProps) {
+  const { t } = useTranslation();
+  const { track, field } = usePalette();
+  return (
+    <Card>
+      <View accessible role="img" aria-label={t("common.loading")}>
+        <ContentLoader
+          width="100%"
+          height={HEADER_HEIGHT + bodyHeight}
+          backgroundColor={track}
+          foregroundColor={field}
+        >
+          <Circle cx={18} cy={18} r={18} />
+          <Rect x={48} y={2} rx={6} width="45%" height={14} />
+          <Rect x={48} y={24} rx={5} width="28%" height={10} />
+          <Rect
+            x={0}
+            y={HEADER_HEIGHT}
+            rx={10}
+            width="100%"
+            height={bodyHeight}
+          />
+        </ContentLoader>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Column } from "@/components/ui/Stack";
+
+interface TaskProgressProps {
+  label: string;
+  fraction: number | null;
+  onCancel(): void;
+}
+
+export function TaskProgress({ label, fraction, onCancel }: TaskProgressProps) {
+  const { t } = useTranslation();
+  return (
+    <Column gap={12}>
+      <ProgressBar label={label} fraction={fraction} />
+      <Button
+        variant="outlined"
+        label={t("common.cancel")}
+        onPress={onCancel}
+      />
+    </Column>
+  );
+}

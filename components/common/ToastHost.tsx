@@ -1,0 +1,65 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfig } from "react-native-toast-message";
+import { AppText } from "@/components/ui/AppText";
+import { ActionIcon, type ActionIconName } from "@/components/ui/Icon";
+import { createStyleHook, usePalette } from "@/contexts/ThemeContext";
+
+/** Keeps a toast above a screen's footer button. */
+const BOTTOM_OFFSET = 88;
+const VISIBILITY_MS = 2500;
+
+interface ToastBodyProps {
+  icon: ActionIconName;
+  message: string | undefined;
+}
+
+function ToastBody({ icon, message }: ToastBodyProps) {
+  const styles = useStyles();
+  const { card } = usePalette();
+  return (
+    <View role="alert" style={styles.toast}>
+      <ActionIcon name={icon} color={card} />
+      <AppText variant="label" style={{ color: card }}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+// A hidden toast is unmounted, so that screen readers cannot reach it off screen.
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1, isVisible }) =>
+    isVisible && <ToastBody icon="checkmark-circle" message={text1} />,
+  error: ({ text1, isVisible }) =>
+    isVisible && <ToastBody icon="alert-circle" message={text1} />,
+};
+
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_OFFSET}
+      visibilityTime={VISIBILITY_MS}
+      swipeable={false}
+    />
+  );
+}
+
+const useStyles = createStyleHook((palette) =>
+  StyleSheet.create({
+    toast: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 10,
+      maxWidth: "90%",
+      paddingHorizontal: 18,
+      paddingVertical: 12,
+      borderRadius: 24,
+      backgroundColor: palette.text,
+      pointerEvents: "none",
+    },
+  }),
+);

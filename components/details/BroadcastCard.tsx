@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { Notice } from "@/components/common/Notice";
+import { Card } from "@/components/ui/Card";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useCore } from "@/contexts/CoreContext";
+import { useAction } from "@/hooks/common/useAction";
+import type { Device } from "@/hooks/sensor/useDevice";
+import { useState } from "react";
+
+interface BroadcastCardProps {
+  device: Device;
+}
+
+export function BroadcastCard({
+  device: { nearby, stored },
+}: BroadcastCardProps) {
+  const { t } = useTranslation();
+  const { sensors } = useCore();
+  // Shown while the write is pending, so that the switch does not jump back.
+  const [requestedValue, setRequestedValue] = useState(false);
+  const { runAction, isPending, error } = useAction(
+    (keepsReadings: boolean) => {
+      setRequestedValue(keepsReadings);
+      return sensors.setKeepsSpotReadings(nearby, keepsReadings);
+    },
+  );
+  const storedValue = stored?.keepsSpotReadings ?? false;
+  return (
+    <Card title={t("details.broadcastTitle")}>
+      <Notice tone="info" message={t("details.broadcastOnly")} />
+      <SwitchRow
+        label={t("details.keepReadings")}
+        hint={t("details.keepReadingsHint")}
+        value={isPending ? requestedValue : storedValue}
+        onChange={runAction}
+      />
+      <ErrorNotice error={error} />
+    </Card>
+  );
+}

@@ -1,0 +1,103 @@
+import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { Notice } from "@/components/common/Notice";
+import { PasswordField } from "@/components/common/PasswordField";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Checkbox } from "@/components/ui/Checkbox";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import type { ConnectForm } from "@/hooks/sensor/useConnectForm";
+import type { Device } from "@/hooks/sensor/useDevice";
+import type { ErrorCode } from "@/types/common/error.types";
+import { describeError } from "@/utils/format/errorText";
+
+const PASSWORD_ERROR_CODES: ErrorCode[] = [
+  "wrongPassword",
+  "passwordRequired",
+  "authTimeout",
+];
+
+interface ConnectCardProps {
+  device: Device;
+  form: ConnectForm;
+  /** An error that the screen already shows elsewhere. */
+  hiddenErrorCode?: ErrorCode;
+}
+
+export function ConnectCard({
+  device: { capabilities, connection },
+  form,
+  hiddenErrorCode,
+}: ConnectCardProps) {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { status } = connection;
+  const isBusy = status === "connecting" || status === "authenticating";
+  const isLockedOut = form.lockoutSeconds > 0;
+  const error = form.error?.code === hiddenErrorCode ? null : form.error;
+  const passwordError =
+    error && PASSWORD_ERROR_CODES.includes(error.code) ? error : null;
+
+  function submitForm(): void {
+    if (!isLockedOut) form.connectSensor();
+  }
+
+  return (
+    <Card>
+      {capabilities?.password ? (
+        <>
+          <PasswordField
+            value={form.password}
+            onChangeText={form.setPassword}
+            onSubmitEditing={submitForm}
+            returnKeyType="go"
+            readOnly={isBusy}
+            placeholder={
+              form.isRemembered ? t("connection.remembered") : undefined
+            }
+            errorMessage={
+              passwordError && describeError(passwordError, localization)
+            }
+          />
+          {!form.isRemembered && (
+            <Checkbox
+              label={t("connection.remember")}
+              isChecked={form.shouldRemember}
+              onChange={form.setShouldRemember}
+            />
+          )}
+        </>
+      ) : (
+        <AppText variant="detail" isMuted>
+          {t(
+            capabilities?.usesSystemPairing
+              ? "connection.pairingHint"
+              : "connection.openHint",
+          )}
+        </AppText>
+      )}
+      {!passwordError && <ErrorNotice error={error} />}
+      {isLockedOut && (
+        <Notice
+          tone="neutral"
+          message={t("connection.lockout", { seconds: form.lockoutSeconds })}
+        />
+      )}
+      <Button
+        label={t(isBusy ? `connection.${status}` : "connection.connect")}
+        icon="bluetooth-outline"
+        onPress={submitForm}
+        isBusy={isBusy}
+        isDisabled={isLockedOut}
+      />
+      {form.isRemembered && (
+        <Button
+          variant="text"
+          label={t("connection.forget")}
+          onPress={form.forgetPassword}
+          isDisabled={isBusy}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+import { DownloadStatus } from "@/components/history/DownloadStatus";
+import { HistoryActions } from "@/components/history/HistoryActions";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import type { Download } from "@/hooks/history/useDownload";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
+
+interface HistoryCardProps {
+  sensor: StoredSensor;
+  isConnected: boolean;
+  download: Download;
+  onRetry(): void;
+}
+
+export function HistoryCard({
+  sensor,
+  isConnected,
+  download,
+  onRetry,
+}: HistoryCardProps) {
+  const { t } = useTranslation();
+  const { recordCount } = sensor.history;
+  return (
+    <Card title={t("download.title")}>
+      <AppText variant="detail" isMuted>
+        {recordCount > 0
+          ? t("download.stored", {
+              records: t("common.records", { count: recordCount }),
+            })
+          : t("download.nothingStored")}
+      </AppText>
+      {isConnected && (
+        <Button
+          label={t("download.start")}
+          icon="download-outline"
+          onPress={download.startDownload}
+          isBusy={download.isRunning}
+        />
+      )}
+      <DownloadStatus download={download} onRetry={onRetry} />
+      <HistoryActions sensor={sensor} />
+    </Card>
+  );
+}

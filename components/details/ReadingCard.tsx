@@ -1,0 +1,97 @@
+import { StyleSheet } from "react-native";
+import { formatBattery } from "@/components/sensor/BatteryIndicator";
+import { ReadingValue } from "@/components/sensor/ReadingValue";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Figure } from "@/components/ui/Figure";
+import { Pill } from "@/components/ui/Pill";
+import { Column, Row } from "@/components/ui/Stack";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { createStyleHook } from "@/contexts/ThemeContext";
+import { useRelativeTime } from "@/hooks/common/useRelativeTime";
+import type { Device } from "@/hooks/sensor/useDevice";
+import { describeDecibels } from "@/utils/format/radioText";
+import { computeDewPoint } from "@/utils/number/thermodynamics";
+import { isBatteryLow } from "@/utils/sensor/battery";
+import { getSensorStatus } from "@/utils/sensor/sensorStatus";
+
+interface ReadingCardProps {
+  device: Device;
+}
+
+export function ReadingCard({
+  device: { nearby, stored, brand, isConnected },
+}: ReadingCardProps) {
+  const localization = useLocalization();
+  const { t, formatter } = localization;
+  const styles = useStyles();
+  const readingAge = useRelativeTime(nearby.advertisedAt);
+  const { status, tone } = getSensorStatus(nearby, stored?.limits);
+  const hardwareFacts = [
+    brand,
+    stored?.firmware && t("details.firmware", { version: stored.firmware }),
+    nearby.rssi && describeDecibels(nearby.rssi, localization),
+  ];
+
+  return (
+    <Card>
+      <Column style={styles.centered}>
+        <ReadingValue
+          quantity="temperature"
+          value={nearby.temperature}
+          variant="readingLarge"
+        />
+        <Row isWrapping style={styles.centered}>
+          <Pill tone={tone} label={t(`sensor.status.${status}`)} />
+          {isConnected && (
+            <Pill tone="info" label={t("connection.connected")} />
+          )}
+          <AppText variant="caption" isMuted>
+            {readingAge}
+          </AppText>
+        </Row>
+      </Column>
+      <Row isWrapping style={styles.figures}>
+        <Figure
+          isCentered
+          label={t("quantity.humidity")}
+          value={formatter.formatQuantity("humidity", nearby.humidity)}
+        />
+        <Figure
+          isCentered
+          label={t("quantity.dewPoint")}
+          value={formatter.formatQuantity(
+            "temperature",
+            computeDewPoint(nearby),
+          )}
+        />
+        <Figure
+          isCentered
+          label={t("quantity.battery")}
+          value={formatBattery(nearby.battery)}
+          tone={isBatteryLow(nearby) ? "warning" : undefined}
+        />
+      </Row>
+      <Column gap={2}>
+        <AppText variant="caption" isMuted isCentered selectable>
+          {nearby.deviceId}
+        </AppText>
+        <AppText variant="caption" isMuted isCentered>
+          {hardwareFacts.filter(Boolean).join(" · ")}
+        </AppText>
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook((palette) =>
+  StyleSheet.create({
+    centered: { alignItems: "center", justifyContent: "center" },
+    figures: {
+      marginTop: 4,
+      padding: 10,
+      borderRadius: 12,
+      backgroundColor: palette.field,
+    },
+  }),
+);

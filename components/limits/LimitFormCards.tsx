@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+import { LabeledControl } from "@/components/common/LabeledControl";
+import { Card } from "@/components/ui/Card";
+import { RadioGroup } from "@/components/ui/RadioGroup";
+import { LIMIT_PRESETS } from "@/constants/limits";
+import type { LimitForm } from "@/hooks/limits/useLimitForm";
+import { LimitInput } from "./LimitInput";
+
+interface LimitFormCardsProps {
+  form: LimitForm;
+}
+
+export function LimitFormCards({ form }: LimitFormCardsProps) {
+  const { t } = useTranslation();
+  const { temperatureLow, temperatureHigh } = form.limits;
+  const matchingPreset = LIMIT_PRESETS.find(
+    (preset) =>
+      preset.temperatureLow === temperatureLow &&
+      preset.temperatureHigh === temperatureHigh,
+  );
+  return (
+    <>
+      <Card title={t("quantity.temperature")}>
+        <LabeledControl label={t("limits.presets")}>
+          <RadioGroup
+            appearance="chips"
+            label={t("limits.presets")}
+            options={LIMIT_PRESETS}
+            value={matchingPreset ?? null}
+            getOptionLabel={({ id }) => t(`limits.preset.${id}`)}
+            onChange={(preset) => form.applyPreset(preset)}
+          />
+        </LabeledControl>
+        <LimitInput kind="temperatureLow" form={form} />
+        <LimitInput kind="temperatureHigh" form={form} />
+      </Card>
+      <Card title={t("quantity.humidity")}>
+        <LimitInput kind="humidityLow" form={form} />
+        <LimitInput kind="humidityHigh" form={form} />
+      </Card>
+    </>
+  );
+}

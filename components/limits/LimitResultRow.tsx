@@ -1,0 +1,45 @@
+import { SensorHeading } from "@/components/sensor/SensorHeading";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import type { LimitWriteResult } from "@/service/round/applyLimits";
+import { describeError } from "@/utils/format/errorText";
+
+interface LimitResultRowProps {
+  name: string;
+  result: LimitWriteResult | undefined;
+  isRunning: boolean;
+}
+
+export function LimitResultRow({
+  name,
+  result,
+  isRunning,
+}: LimitResultRowProps) {
+  const localization = useLocalization();
+  const { t } = localization;
+  if (!result)
+    return (
+      <SensorHeading
+        name={name}
+        tone="neutral"
+        icon="clock-outline"
+        caption={t(isRunning ? "round.status.waiting" : "bulkLimits.skipped")}
+      />
+    );
+  if ("error" in result)
+    return (
+      <SensorHeading
+        name={name}
+        tone="alarm"
+        icon="alert-outline"
+        caption={describeError(result.error, localization)}
+      />
+    );
+  return (
+    <SensorHeading
+      name={name}
+      tone="good"
+      icon="check"
+      caption={t(`bulkLimits.storedOn.${result.storedOn}`)}
+    />
+  );
+}

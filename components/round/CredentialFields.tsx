@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { PasswordField } from "@/components/common/PasswordField";
+import { Checkbox } from "@/components/ui/Checkbox";
+import type { Credentials } from "@/service/connection/authenticator";
+
+export const EMPTY_CREDENTIALS: Required<Credentials> = {
+  password: "",
+  shouldRemember: false,
+};
+
+interface CredentialFieldsProps {
+  value: Required<Credentials>;
+  onChange(value: Required<Credentials>): void;
+  hint?: string;
+}
+
+export function CredentialFields({
+  value,
+  onChange,
+  hint,
+}: CredentialFieldsProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <PasswordField
+        value={value.password}
+        onChangeText={(password) => onChange({ ...value, password })}
+        hint={hint}
+      />
+      <Checkbox
+        label={t("connection.remember")}
+        isChecked={value.shouldRemember}
+        onChange={(shouldRemember) => onChange({ ...value, shouldRemember })}
+      />
+    </>
+  );
+}

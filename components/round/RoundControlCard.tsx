@@ -1,0 +1,82 @@
+import { getScanProblem, ScanNotice } from "@/components/sensor/ScanNotice";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { useAnnouncement } from "@/hooks/common/useAnnouncement";
+import { useAppNavigation } from "@/hooks/common/useAppNavigation";
+import type { Round } from "@/hooks/round/useRound";
+import { useAppSelector } from "@/store/appStore";
+import { RoundSummary } from "./RoundSummary";
+
+interface RoundControlCardProps {
+  round: Round;
+}
+
+export function RoundControlCard({
+  round: { state, entries, stopRound, continueRound },
+}: RoundControlCardProps) {
+  const { t, formatter } = useLocalization();
+  const navigation = useAppNavigation();
+  const scanProblem = useAppSelector(({ scan }) => getScanProblem(scan));
+  const title = state
+    ? t(`round.heading.${state.status}`)
+    : t("common.sensors", { count: entries.length });
+  useAnnouncement(state && title);
+
+  if (!state) {
+    return (
+      <Card title={title}>
+        <AppText variant="detail" isMuted>
+          {t("round.intro")}
+        </AppText>
+      </Card>
+    );
+  }
+
+  const doneCount = entries.filter(({ status }) => status === "done").length;
+  const sensorIds = entries.map(({ sensor }) => sensor.id);
+  return (
+    <Card title={title}>
+      <AppText variant="detail" isMuted>
+        {t("round.started", {
+          time: formatter.formatDateTime(state.startedAt),
+        })}
+      </AppText>
+      <ProgressBar
+        label={t("round.progress", { done: doneCount, total: entries.length })}
+        fraction={doneCount / entries.length}
+      />
+      {state.status === "running" ? (
+        <>
+          {scanProblem && <ScanNotice problem={scanProblem} />}
+          <Button
+            variant="outlined"
+            icon="stop-outline"
+            label={t("round.stop")}
+            onPress={stopRound}
+          />
+        </>
+      ) : (
+        <>
+          <RoundSummary entries={entries} />
+          {doneCount < entries.length && (
+            <Button
+              variant="tinted"
+              icon="play-outline"
+              label={t("round.continue")}
+              onPress={continueRound}
+            />
+          )}
+          <Button
+            variant="tinted"
+            icon="share-outline"
+            label={t("round.exportSite")}
+            onPress={() => navigation.navigate("Export", { sensorIds })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,109 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "@/components/ui/Card";
+import { MeasurementIcon } from "@/components/ui/Icon";
+import { Pill } from "@/components/ui/Pill";
+import { Row } from "@/components/ui/Stack";
+import { QUANTITIES } from "@/constants/limits";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { usePalette } from "@/contexts/ThemeContext";
+import { useAppNavigation } from "@/hooks/common/useAppNavigation";
+import { useSensorCard } from "@/hooks/sensor/useSensorCard";
+import { BatteryIndicator, describeBattery } from "./BatteryIndicator";
+import { LastSeenText } from "./LastSeenText";
+import { ReadingValue } from "./ReadingValue";
+import { SensorHeading } from "./SensorHeading";
+
+const STATUS_ICONS = {
+  alarmActive: { icon: "bell-ring", tone: "alarm" },
+  lowBattery: { icon: "battery-alert-variant-outline", tone: "warning" },
+  weakSignal: { icon: "signal-cellular-1", tone: "warning" },
+} as const;
+
+interface SensorCardProps {
+  deviceId: string;
+}
+
+export const SensorCard = memo(function SensorCard({
+  deviceId,
+}: SensorCardProps) {
+  const { t, formatter } = useLocalization();
+  const { tones, series } = usePalette();
+  const navigation = useAppNavigation();
+  const card = useSensorCard(deviceId);
+  if (!card) return null;
+
+  const battery =
+    card.batteryPercent === undefined
+      ? null
+      : { percent: card.batteryPercent, isEstimate: card.isBatteryEstimate };
+  const flags = {
+    alarmActive: card.tone === "alarm",
+    lowBattery: card.hasLowBattery,
+    weakSignal: card.hasWeakSignal,
+  };
+  const activeFlags = (
+    ["alarmActive", "lowBattery", "weakSignal"] as const
+  ).filter((flag) => flags[flag]);
+  const label = [
+    card.name,
+    ...QUANTITIES.map((quantity) =>
+      formatter.formatQuantity(quantity, card[quantity]),
+    ),
+    describeBattery(battery, t),
+    ...activeFlags.map((flag) => t(`sensor.${flag}`)),
+  ].join(", ");
+
+  return (
+    <Card
+      tone={card.tone}
+      action={{
+        label,
+        onPress: () => navigation.navigate("DeviceDetails", { deviceId }),
+      }}
+    >
+      <SensorHeading
+        name={card.name}
+        tone={card.tone}
+        caption={
+          <>
+            {card.brand} · <LastSeenText deviceId={deviceId} />
+          </>
+        }
+      >
+        <Pill tone={card.tone} label={t(`sensor.status.${card.status}`)} />
+      </SensorHeading>
+      <Row isSpread isWrapping>
+        <Row isWrapping style={styles.readings}>
+          <ReadingValue
+            quantity="temperature"
+            value={card.temperature}
+            variant="reading"
+          />
+          <Row gap={1}>
+            <MeasurementIcon name="water" color={series.humidity} size={17} />
+            <ReadingValue
+              quantity="humidity"
+              value={card.humidity}
+              variant="readingSmall"
+            />
+          </Row>
+        </Row>
+        <Row gap={4}>
+          {activeFlags.map((flag) => (
+            <View key={flag} role="img" aria-label={t(`sensor.${flag}`)}>
+              <MeasurementIcon
+                name={STATUS_ICONS[flag].icon}
+                color={tones[STATUS_ICONS[flag].tone].text}
+                size={17}
+              />
+            </View>
+          ))}
+          <BatteryIndicator battery={battery} />
+        </Row>
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ readings: { columnGap: 10, rowGap: 0 } });

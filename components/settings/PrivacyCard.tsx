@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Dialog } from "@/components/common/Dialog";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { RowLabel } from "@/components/ui/RowLabel";
+import { Row } from "@/components/ui/Stack";
+import { useCore } from "@/contexts/CoreContext";
+import { showSuccessToast } from "@/hooks/common/feedback";
+import { usePreferences } from "@/hooks/common/usePreferences";
+
+export function PrivacyCard() {
+  const { t } = useTranslation();
+  const { passwords } = useCore();
+  const rememberedCount =
+    usePreferences().preferences.rememberedPasswordIds.length;
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function forgetPasswords(): Promise<void> {
+    await passwords.forgetAllPasswords();
+    setIsConfirming(false);
+    showSuccessToast(t("settings.forgotten"));
+  }
+
+  return (
+    <Card title={t("settings.privacy")}>
+      <AppText variant="detail" isMuted>
+        {t("settings.privacyPromise")}
+      </AppText>
+      <Row gap={12}>
+        <IconBadge icon="key-outline" tone="info" />
+        <RowLabel
+          label={t("settings.passwords")}
+          hint={t("settings.rememberedCount", { count: rememberedCount })}
+        />
+      </Row>
+      <Button
+        variant="outlined"
+        label={t("settings.forgetAll")}
+        onPress={() => setIsConfirming(true)}
+        isDisabled={rememberedCount === 0}
+      />
+      {isConfirming && (
+        <Dialog
+          title={t("settings.forgetTitle")}
+          message={t("settings.forgetMessage")}
+          confirmLabel={t("settings.forgetConfirm")}
+          isDestructive
+          onConfirm={forgetPasswords}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Card>
+  );
+}

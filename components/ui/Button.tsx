@@ -1,0 +1,96 @@
+import { ActivityIndicator, Pressable, StyleSheet } from "react-native";
+import {
+  CONTROL_RADIUS,
+  DISABLED_OPACITY,
+  PRESSED_OPACITY,
+} from "@/constants/layout";
+import type { Palette } from "@/constants/palette";
+import { usePalette } from "@/contexts/ThemeContext";
+import { AppText } from "./AppText";
+import { ActionIcon, type ActionIconName } from "./Icon";
+
+type ButtonVariant = "filled" | "tinted" | "outlined" | "text" | "destructive";
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: ButtonVariant;
+  icon?: ActionIconName;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  /** Shares the width of a wrapping row with its siblings. */
+  isFlexible?: boolean;
+}
+
+function getVariantColors(
+  { primary, onPrimary, tones, text, controlBorder }: Palette,
+  variant: ButtonVariant,
+) {
+  const colors: Record<
+    ButtonVariant,
+    { color: string; backgroundColor?: string; borderColor?: string }
+  > = {
+    filled: { color: onPrimary, backgroundColor: primary },
+    tinted: { color: tones.good.text, backgroundColor: tones.good.tint },
+    outlined: { color: text, borderColor: controlBorder },
+    text: { color: tones.good.text },
+    destructive: { color: onPrimary, backgroundColor: tones.alarm.mark },
+  };
+  return colors[variant];
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = "filled",
+  icon,
+  isBusy,
+  isDisabled,
+  isFlexible,
+}: ButtonProps) {
+  const { color, ...surfaceColors } = getVariantColors(usePalette(), variant);
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        surfaceColors,
+        isFlexible && styles.flexible,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={color} aria-hidden />
+      ) : (
+        icon && <ActionIcon name={icon} color={color} />
+      )}
+      <AppText variant="strong" isCentered style={{ color }}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    minHeight: 48,
+    maxWidth: "100%",
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    borderRadius: CONTROL_RADIUS,
+    borderWidth: 1,
+    borderColor: "transparent",
+  },
+  flexible: { flexGrow: 1 },
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
+});

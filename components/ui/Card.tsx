@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import { CARD_RADIUS } from "@/constants/layout";
+import type { Tone } from "@/constants/palette";
+import { createStyleHook, usePalette } from "@/contexts/ThemeContext";
+import { AppText } from "./AppText";
+
+const CARD_PADDING = 16;
+const EDGE_WIDTH = 4;
+
+interface CardProps {
+  children: ReactNode;
+  title?: string;
+  /** Colours the left edge. */
+  tone?: Tone;
+  /** Makes the whole card a button. */
+  action?: { label: string; onPress(): void };
+}
+
+export function Card({ children, title, tone, action }: CardProps) {
+  const styles = useStyles();
+  const { tones } = usePalette();
+  const cardStyle = [
+    styles.card,
+    tone && styles.edge,
+    tone && { borderLeftColor: tones[tone].mark },
+  ];
+  if (action) {
+    return (
+      <Pressable
+        role="button"
+        aria-label={action.label}
+        onPress={action.onPress}
+        style={({ pressed }) => [cardStyle, pressed && styles.pressed]}
+      >
+        {children}
+      </Pressable>
+    );
+  }
+  return (
+    <View style={cardStyle}>
+      {title !== undefined && (
+        <AppText variant="heading" role="heading">
+          {title}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) =>
+  StyleSheet.create({
+    card: {
+      gap: 12,
+      padding: CARD_PADDING,
+      borderRadius: CARD_RADIUS,
+      backgroundColor: palette.card,
+      boxShadow: `0 4px 12px ${palette.shadow}`,
+    },
+    edge: {
+      borderLeftWidth: EDGE_WIDTH,
+      paddingLeft: CARD_PADDING - EDGE_WIDTH,
+    },
+    pressed: { transform: [{ scale: 0.97 }] },
+  }),
+);

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from "react-native";
+import type { Tone } from "@/constants/palette";
+import { AppText } from "./AppText";
+
+interface FigureProps {
+  label: string;
+  value: string;
+  tone?: Tone;
+  isCentered?: boolean;
+}
+
+/** A labelled value. Up to three share a wrapping row. */
+export function Figure({ label, value, tone, isCentered }: FigureProps) {
+  return (
+    <View accessible style={[styles.figure, isCentered && styles.centered]}>
+      <AppText variant="caption" isMuted>
+        {label}
+      </AppText>
+      <AppText variant="figure" tone={tone}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, minWidth: "30%", maxWidth: "100%", gap: 2 },
+  centered: { alignItems: "center" },
+});

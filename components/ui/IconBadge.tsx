@@ -1,0 +1,28 @@
+import { StyleSheet, View } from "react-native";
+import type { Tone } from "@/constants/palette";
+import { usePalette } from "@/contexts/ThemeContext";
+import { MeasurementIcon, type MeasurementIconName } from "./Icon";
+
+interface IconBadgeProps {
+  icon: MeasurementIconName;
+  tone: Tone;
+}
+
+export function IconBadge({ icon, tone }: IconBadgeProps) {
+  const { text, tint } = usePalette().tones[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: tint }]}>
+      <MeasurementIcon name={icon} color={text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    width: 36,
+    height: 36,
+    borderRadius: 18,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

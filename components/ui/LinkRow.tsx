@@ -1,0 +1,43 @@
+import { Pressable, StyleSheet } from "react-native";
+import { PRESSED_OPACITY } from "@/constants/layout";
+import type { Tone } from "@/constants/palette";
+import { usePalette } from "@/contexts/ThemeContext";
+import { ActionIcon, type MeasurementIconName } from "./Icon";
+import { IconBadge } from "./IconBadge";
+import { RowLabel } from "./RowLabel";
+
+interface LinkRowProps {
+  icon: MeasurementIconName;
+  label: string;
+  value?: string;
+  tone?: Tone;
+  onPress(): void;
+}
+
+export function LinkRow({
+  icon,
+  label,
+  value,
+  tone = "good",
+  onPress,
+}: LinkRowProps) {
+  const { mutedText } = usePalette();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityHint={value}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <IconBadge icon={icon} tone={tone} />
+      <RowLabel label={label} hint={value} />
+      <ActionIcon name="chevron-forward" color={mutedText} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 48 },
+  pressed: { opacity: PRESSED_OPACITY },
+});

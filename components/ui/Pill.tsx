@@ -1,0 +1,42 @@
+import { StyleSheet, View } from "react-native";
+import type { Tone } from "@/constants/palette";
+import { usePalette } from "@/contexts/ThemeContext";
+import { AppText } from "./AppText";
+
+interface DotProps {
+  color: string;
+}
+
+export function Dot({ color }: DotProps) {
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
+}
+
+interface PillProps {
+  label: string;
+  tone: Tone;
+}
+
+export function Pill({ label, tone }: PillProps) {
+  const { mark, tint } = usePalette().tones[tone];
+  return (
+    <View style={[styles.pill, { backgroundColor: tint }]}>
+      <Dot color={mark} />
+      <AppText variant="pill" tone={tone}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "100%",
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: 20,
+  },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+});

@@ -1,0 +1,52 @@
+import { View } from "react-native";
+import { Bar } from "react-native-progress";
+import { usePalette } from "@/contexts/ThemeContext";
+import { useAnnouncement } from "@/hooks/common/useAnnouncement";
+import { AppText } from "./AppText";
+import { Column, Row } from "./Stack";
+
+const ANNOUNCEMENT_STEP_PERCENT = 25;
+
+interface ProgressBarProps {
+  label: string;
+  /** Null when the total is unknown. */
+  fraction: number | null;
+}
+
+export function ProgressBar({ label, fraction }: ProgressBarProps) {
+  const { primary, track } = usePalette();
+  const percent = fraction === null ? undefined : Math.floor(fraction * 100);
+  useAnnouncement(
+    percent ? `${percent - (percent % ANNOUNCEMENT_STEP_PERCENT)} %` : null,
+  );
+  return (
+    <Column gap={6}>
+      <Row isSpread isWrapping>
+        <AppText variant="label">{label}</AppText>
+        {percent !== undefined && (
+          <AppText variant="label" isMuted>
+            {percent} %
+          </AppText>
+        )}
+      </Row>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+      >
+        <Bar
+          progress={fraction ?? 0}
+          indeterminate={fraction === null}
+          width={null}
+          height={6}
+          borderWidth={0}
+          color={primary}
+          unfilledColor={track}
+        />
+      </View>
+    </Column>
+  );
+}

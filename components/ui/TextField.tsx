@@ -1,0 +1,112 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { CONTROL_RADIUS } from "@/constants/layout";
+import { TEXT_STYLES } from "@/constants/typography";
+import { createStyleHook, usePalette } from "@/contexts/ThemeContext";
+import { AppText } from "./AppText";
+import { ErrorText } from "./ErrorText";
+import { ActionIcon, type ActionIconName } from "./Icon";
+import { Column, Row } from "./Stack";
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  isLabelHidden?: boolean;
+  icon?: ActionIconName;
+  hint?: string;
+  errorMessage?: string | null;
+  /** Rendered inside the field, after the text. */
+  suffix?: ReactNode;
+  /** Rendered beside the field. */
+  action?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  icon,
+  hint,
+  errorMessage,
+  suffix,
+  action,
+  ...inputProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const { mutedText, primary } = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Column gap={6}>
+      {!isLabelHidden && (
+        <AppText variant="label" isMuted>
+          {label}
+        </AppText>
+      )}
+      <Row isWrapping>
+        <View
+          style={[
+            styles.field,
+            isFocused && styles.focused,
+            Boolean(errorMessage) && styles.invalid,
+          ]}
+        >
+          {icon && <ActionIcon name={icon} color={mutedText} />}
+          <TextInput
+            {...inputProps}
+            aria-label={label}
+            placeholderTextColor={mutedText}
+            cursorColor={primary}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={[styles.input, inputProps.multiline && styles.multiline]}
+          />
+          {suffix}
+        </View>
+        {action}
+      </Row>
+      {errorMessage ? (
+        <ErrorText message={errorMessage} />
+      ) : (
+        hint !== undefined && (
+          <AppText variant="caption" isMuted>
+            {hint}
+          </AppText>
+        )
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook((palette) =>
+  StyleSheet.create({
+    field: {
+      flexGrow: 1,
+      flexBasis: 140,
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 8,
+      paddingLeft: 12,
+      borderWidth: 1,
+      borderColor: palette.controlBorder,
+      borderRadius: CONTROL_RADIUS,
+      backgroundColor: palette.field,
+    },
+    focused: {
+      borderColor: palette.primary,
+      boxShadow: `0 0 0 1px ${palette.primary}`,
+    },
+    invalid: {
+      borderColor: palette.tones.alarm.mark,
+      boxShadow: `0 0 0 1px ${palette.tones.alarm.mark}`,
+    },
+    input: {
+      ...TEXT_STYLES.body,
+      flex: 1,
+      minWidth: 0,
+      minHeight: 46,
+      paddingVertical: 8,
+      color: palette.text,
+      outlineWidth: 0,
+      outlineStyle: "solid",
+    },
+    multiline: { minHeight: 88, paddingRight: 12, textAlignVertical: "top" },
+  }),
+);

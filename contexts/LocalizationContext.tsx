@@ -1,0 +1,55 @@
+import { useCalendars, useLocales } from "expo-localization";
+import { createContext, use, useMemo, type ReactNode } from "react";
+import { I18nextProvider, useTranslation } from "react-i18next";
+import { createI18n, resolveLanguage } from "@/config/i18n";
+import type { Localization } from "@/types/common/localization.types";
+import type { Preferences } from "@/types/common/preferences.types";
+import { createFormatter, type Formatter } from "@/utils/format/formatter";
+
+const FormatterContext = createContext<Formatter | null>(null);
+
+interface LocalizationProviderProps {
+  preferences: Preferences;
+  children: ReactNode;
+}
+
+export function LocalizationProvider({
+  preferences,
+  children,
+}: LocalizationProviderProps) {
+  const locales = useLocales();
+  const [{ regionCode, decimalSeparator }] = locales;
+  const [{ uses24hourClock }] = useCalendars();
+  const language = resolveLanguage(
+    preferences.language,
+    locales.map((locale) => locale.languageCode),
+  );
+  const unit = preferences.displayUnit;
+
+  const formatter = useMemo(
+    () =>
+      createFormatter({
+        language,
+        regionCode,
+        decimalSeparator: decimalSeparator === "," ? "," : ".",
+        uses24HourClock: uses24hourClock,
+        unit,
+      }),
+    [language, regionCode, decimalSeparator, uses24hourClock, unit],
+  );
+  const i18n = useMemo(() => createI18n(formatter), [formatter]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <FormatterContext value={formatter}>{children}</FormatterContext>
+    </I18nextProvider>
+  );
+}
+
+export function useLocalization(): Localization {
+  const { t } = useTranslation();
+  const formatter = use(FormatterContext);
+  if (!formatter)
+    throw new Error("useLocalization was called outside LocalizationProvider");
+  return { t, formatter };
+}

@@ -1,0 +1,21 @@
+import { createContext, use } from "react";
+import { LIGHT_PALETTE, type Palette } from "@/constants/palette";
+
+export const ThemeContext = createContext(LIGHT_PALETTE);
+
+export function usePalette(): Palette {
+  return use(ThemeContext);
+}
+
+/** Returns a hook that gives the styles for the current theme. Each theme's sheet is built once. */
+export function createStyleHook<Styles>(
+  buildStyles: (palette: Palette) => Styles,
+): () => Styles {
+  const stylesByPalette = new Map<Palette, Styles>();
+  return function useStyles() {
+    const palette = usePalette();
+    const styles = stylesByPalette.get(palette) ?? buildStyles(palette);
+    stylesByPalette.set(palette, styles);
+    return styles;
+  };
+}

@@ -1,0 +1,27 @@
+import { createSimulatedPermissions } from "@/dev/simulator/phone/adapter";
+import { SimulatedBleClient } from "@/dev/simulator/phone/SimulatedBleClient";
+import type { Simulation } from "@/dev/simulator/Simulation";
+import { lifecycleService } from "@/service/platform/lifecycle.service";
+import type { PasswordStore, Services } from "@/types/platform/services.types";
+import { openBrowserDatabase } from "./browserDatabase";
+import { browserFileService } from "./browserFiles";
+
+const passwordStore: PasswordStore = {
+  readPassword: async (bleId) => localStorage.getItem(`password.${bleId}`),
+  writePassword: async (bleId, password) =>
+    localStorage.setItem(`password.${bleId}`, password),
+  deletePassword: async (bleId) => localStorage.removeItem(`password.${bleId}`),
+};
+
+export function createBrowserServices(simulation: Simulation): Services {
+  return {
+    createBleClient: () => new SimulatedBleClient(simulation),
+    openSqlConnection: openBrowserDatabase,
+    getRandomBytes: (byteCount) =>
+      crypto.getRandomValues(new Uint8Array(byteCount)),
+    permissions: createSimulatedPermissions(simulation),
+    passwordStore,
+    files: browserFileService,
+    lifecycle: lifecycleService,
+  };
+}

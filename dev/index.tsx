@@ -1,0 +1,42 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { App } from "@/app/App";
+import { BrowserDateInput } from "./browser/BrowserDateInput";
+import { createBrowserServices } from "./browser/browserServices";
+import { DevFrame } from "./panel/DevFrame";
+import { createSampleSite } from "./sample/sampleSite";
+import { Simulation } from "./simulator/Simulation";
+import { useState } from "react";
+
+declare global {
+  interface Window {
+    dewlineScenario?: unknown;
+  }
+}
+
+let launchCount = 0;
+
+function createLaunch(scenario: unknown) {
+  const simulation = new Simulation(scenario);
+  return {
+    id: launchCount++,
+    simulation,
+    services: createBrowserServices(simulation),
+  };
+}
+
+function DevRoot() {
+  const [{ id, simulation, services }, setLaunch] = useState(() =>
+    createLaunch(window.dewlineScenario ?? createSampleSite()),
+  );
+  return (
+    <DevFrame
+      simulation={simulation}
+      onLoadScenario={(scenario) => setLaunch(createLaunch(scenario))}
+    >
+      <App key={id} services={services} DateInput={BrowserDateInput} />
+    </DevFrame>
+  );
+}
+
+registerRootComponent(DevRoot);

@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { useCore } from "@/contexts/CoreContext";
+import { useErrorToast } from "@/hooks/common/useErrorToast";
+import { useAppSelector } from "@/store/appStore";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
+import { hasErrorCode } from "@/utils/async/appError";
+
+export type Download = ReturnType<typeof useDownload>;
+
+export function useDownload(sensor: StoredSensor | undefined) {
+  const { downloads } = useCore();
+  const showError = useErrorToast();
+  const [isAskingConsent, setIsAskingConsent] = useState(false);
+  const job = useAppSelector((state) =>
+    sensor ? (state.downloads[sensor.id] ?? sensor.unfinishedJob) : null,
+  );
+
+  function requestDownload(hasConsent: boolean): void {
+    setIsAskingConsent(false);
+    downloads.downloadHistory({ hasConsent }).catch((error: unknown) => {
+      if (hasErrorCode(error, "consentRequired")) setIsAskingConsent(true);
+      else showError(error);
+    });
+  }
+
+  return {
+    job,
+    isRunning: job?.state === "running",
+    isAskingConsent,
+    startDownload: () => requestDownload(false),
+    grantConsent: () => requestDownload(true),
+    declineConsent: () => setIsAskingConsent(false),
+    cancelDownload: () => void downloads.cancelDownload(),
+  };
+}

@@ -1,0 +1,54 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { NO_LIMITS, PHONE_ALARM_RULE } from "@/constants/limits";
+import { useCore } from "@/contexts/CoreContext";
+import { showSuccessToast } from "@/hooks/common/feedback";
+import { useAction } from "@/hooks/common/useAction";
+import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
+import type { Device } from "@/hooks/sensor/useDevice";
+import { useBackdateForm } from "./useBackdateForm";
+import { useLimitForm } from "./useLimitForm";
+
+export function useAlarmSettings({ nearby, stored, capabilities }: Device) {
+  const { t } = useTranslation();
+  const { connections, sensors } = useCore();
+  const sensorRule = capabilities?.alarms;
+  const rule = sensorRule ?? PHONE_ALARM_RULE;
+  const wasLowBatteryEnabled =
+    stored?.settings?.alarms?.lowBatteryEnabled ?? false;
+  const [lowBatteryEnabled, setLowBatteryEnabled] =
+    useState(wasLowBatteryEnabled);
+  const limitForm = useLimitForm(stored?.limits ?? NO_LIMITS, rule);
+  const backdateForm = useBackdateForm();
+  const leaveGuard = useLeaveGuard(
+    limitForm.isChanged ||
+      backdateForm.isEnabled ||
+      lowBatteryEnabled !== wasLowBatteryEnabled,
+  );
+
+  const saveAction = useAction(async () => {
+    const limits = limitForm.submitLimits();
+    const { isValid, backdate } = backdateForm.submitBackdate();
+    if (!limits || !isValid) return;
+    if (sensorRule)
+      await connections.writeSettings(
+        nearby.deviceId,
+        { alarms: { ...limits, lowBatteryEnabled } },
+        backdate,
+      );
+    else await sensors.saveLimits(nearby, limits, backdate);
+    showSuccessToast(t("limits.saved"));
+    leaveGuard.leaveAfterSave();
+  });
+
+  return {
+    rule,
+    isStoredOnPhone: !sensorRule,
+    limitForm,
+    backdateForm,
+    lowBatteryEnabled,
+    setLowBatteryEnabled,
+    leaveGuard,
+    saveAction,
+  };
+}

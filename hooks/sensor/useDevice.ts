@@ -1,0 +1,33 @@
+import { getBrand } from "@/service/families/familyRegistry";
+import { getCapabilities } from "@/service/sensors/capabilities";
+import { useAppSelector } from "@/store/appStore";
+import {
+  selectConnection,
+  selectNearbySensor,
+  selectSensorLookup,
+} from "@/store/selectors";
+import { getDisplayName } from "@/utils/sensor/sensorLookup";
+
+export type Device = NonNullable<ReturnType<typeof useDevice>>;
+
+/** Combines what the scan, the database and the connection know about a listed sensor. */
+export function useDevice(deviceId: string) {
+  const nearby = useAppSelector((state) => selectNearbySensor(state, deviceId));
+  const stored = useAppSelector(
+    (state) => nearby && selectSensorLookup(state)(nearby),
+  );
+  const connection = useAppSelector((state) =>
+    selectConnection(state, deviceId),
+  );
+  if (!nearby) return null;
+  return {
+    nearby,
+    stored,
+    connection,
+    isConnected: connection.status === "connected",
+    name: getDisplayName(nearby, stored),
+    brand: getBrand(nearby.familyId),
+    /** Null for a sensor that only broadcasts. */
+    capabilities: getCapabilities(nearby, stored),
+  };
+}

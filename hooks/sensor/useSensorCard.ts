@@ -1,0 +1,36 @@
+import { shallowEqual } from "react-redux";
+import { WEAK_SIGNAL_DBM } from "@/constants/bluetooth";
+import { getBrand } from "@/service/families/familyRegistry";
+import { useAppSelector, type RootState } from "@/store/appStore";
+import {
+  selectDisplayName,
+  selectNearbySensor,
+  selectSensorLookup,
+} from "@/store/selectors";
+import { isBatteryLow } from "@/utils/sensor/battery";
+import { getSensorStatus } from "@/utils/sensor/sensorStatus";
+
+function selectCardValues(state: RootState, deviceId: string) {
+  const nearby = selectNearbySensor(state, deviceId);
+  if (!nearby) return null;
+  return {
+    ...getSensorStatus(nearby, selectSensorLookup(state)(nearby)?.limits),
+    name: selectDisplayName(state, nearby),
+    brand: getBrand(nearby.familyId),
+    temperature: nearby.temperature,
+    humidity: nearby.humidity,
+    batteryPercent: nearby.battery?.percent,
+    isBatteryEstimate: nearby.battery?.isEstimate ?? false,
+    hasLowBattery: isBatteryLow(nearby),
+    hasWeakSignal:
+      nearby.rssi !== null && Math.round(nearby.rssi) < WEAK_SIGNAL_DBM,
+  };
+}
+
+/** Selects only primitives that a card shows, so that an advert that changes none of them causes no render. */
+export function useSensorCard(deviceId: string) {
+  return useAppSelector(
+    (state) => selectCardValues(state, deviceId),
+    shallowEqual,
+  );
+}

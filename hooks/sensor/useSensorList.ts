@@ -1,0 +1,50 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useDeferredValue, useState } from "react";
+import { shallowEqual } from "react-redux";
+import { useCore } from "@/contexts/CoreContext";
+import { getBrand } from "@/service/families/familyRegistry";
+import { useAppSelector, type RootState } from "@/store/appStore";
+import { selectDisplayName } from "@/store/selectors";
+import { matchesSearch } from "@/utils/sensor/search";
+
+function selectMatchingIds(state: RootState, query: string): string[] {
+  return state.nearbySensors
+    .filter(
+      (sensor) =>
+        !query ||
+        matchesSearch(query, [
+          selectDisplayName(state, sensor),
+          sensor.deviceId,
+          getBrand(sensor.familyId),
+        ]),
+    )
+    .map((sensor) => sensor.deviceId);
+}
+
+export function useSensorList() {
+  const { scanner, nearby } = useCore();
+  const [query, setQuery] = useState("");
+  const deferredQuery = useDeferredValue(query);
+
+  useFocusEffect(
+    useCallback(() => {
+      nearby.setOrderLocked(false);
+      scanner.startScan();
+      return scanner.stopScan;
+    }, [scanner, nearby]),
+  );
+
+  return {
+    query,
+    setQuery,
+    scan: useAppSelector((state) => state.scan),
+    sensorCount: useAppSelector((state) => state.nearbySensors.length),
+    deviceIds: useAppSelector(
+      (state) => selectMatchingIds(state, deferredQuery),
+      shallowEqual,
+    ),
+    refreshScan: scanner.refreshScan,
+    lockOrder: () => nearby.setOrderLocked(true),
+    unlockOrder: () => nearby.setOrderLocked(false),
+  };
+}

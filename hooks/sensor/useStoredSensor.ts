@@ -1,0 +1,6 @@
+import { useAppSelector } from "@/store/appStore";
+import { selectStoredSensor } from "@/store/selectors";
+
+export function useStoredSensor(sensorId: number) {
+  return useAppSelector((state) => selectStoredSensor(state, sensorId));
+}

@@ -1,0 +1,62 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { index } from "d3-array";
+import { DISCONNECTED_STATE } from "@/service/connection/ConnectionService";
+import type { NearbySensor } from "@/types/sensor/sensor.types";
+import { hasStoredRecords, isRoundMember } from "@/utils/sensor/roundStatus";
+import {
+  createSensorLookup,
+  getDisplayName,
+  sortByName,
+} from "@/utils/sensor/sensorLookup";
+import type { RootState } from "./appStore";
+
+export const selectPreferences = (state: RootState) => state.preferences;
+export const selectNearbySensors = (state: RootState) => state.nearbySensors;
+export const selectStoredSensors = (state: RootState) => state.storedSensors;
+
+const selectNearbyIndex = createSelector(selectNearbySensors, (sensors) =>
+  index(sensors, (sensor) => sensor.deviceId),
+);
+
+export const selectSensorLookup = createSelector(
+  selectStoredSensors,
+  createSensorLookup,
+);
+
+const selectSortedSensors = createSelector(selectStoredSensors, (sensors) =>
+  sortByName(sensors),
+);
+
+export const selectSavedSensors = createSelector(
+  selectSortedSensors,
+  (sensors) => sensors.filter(hasStoredRecords),
+);
+
+export const selectRoundMembers = createSelector(
+  selectSortedSensors,
+  (sensors) => sensors.filter(isRoundMember),
+);
+
+export function selectNearbySensor(state: RootState, deviceId: string) {
+  return selectNearbyIndex(state).get(deviceId);
+}
+
+export function selectStoredSensor(state: RootState, sensorId: number) {
+  return state.storedSensors.find((sensor) => sensor.id === sensorId);
+}
+
+export function selectDisplayName(
+  state: RootState,
+  nearby: NearbySensor,
+): string {
+  return getDisplayName(nearby, selectSensorLookup(state)(nearby));
+}
+
+export function selectConnection(
+  state: RootState,
+  deviceId: string | undefined,
+) {
+  return state.connection.deviceId === deviceId
+    ? state.connection
+    : DISCONNECTED_STATE;
+}

@@ -1,0 +1,25 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { RadioConfig, RadioOptions } from "@/types/sensor/config.types";
+
+export type RootStackParams = {
+  SensorList: undefined;
+  DeviceDetails: { deviceId: string };
+  AlarmSettings: { deviceId: string };
+  AdvertisingSettings: {
+    deviceId: string;
+    radio: RadioConfig;
+    radioOptions: RadioOptions;
+  };
+  Chart: { sensorId: number };
+  Export: { sensorIds: number[] };
+  SavedData: undefined;
+  ExcludedRecords: { sensorId: number };
+  Round: undefined;
+  AddSensors: undefined;
+  BulkLimits: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> =
+  NativeStackScreenProps<RootStackParams, Name>;

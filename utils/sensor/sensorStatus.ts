@@ -1,0 +1,37 @@
+import { LIMIT_DEFINITIONS, LIMIT_KINDS, NO_LIMITS } from "@/constants/limits";
+import type { Tone } from "@/constants/palette";
+import type { LimitKind, Limits } from "@/types/sensor/measurement.types";
+import type { NearbySensor } from "@/types/sensor/sensor.types";
+import { isBatteryLow } from "./battery";
+import { findExceededLimit } from "./limits";
+
+interface SensorStatus {
+  status:
+    LimitKind | "alarm" | "noReading" | "lowBattery" | "inRange" | "normal";
+  tone: Tone;
+}
+
+/** Returns the most urgent condition of a sensor's latest advert. */
+export function getSensorStatus(
+  sensor: NearbySensor,
+  limits: Limits = NO_LIMITS,
+): SensorStatus {
+  const exceededLimit = findExceededLimit(sensor, limits);
+  if (exceededLimit || sensor.hasAlarmFlag)
+    return { status: exceededLimit ?? "alarm", tone: "alarm" };
+
+  const limitedQuantities = LIMIT_KINDS.filter(
+    (kind) => limits[kind] !== null,
+  ).map((kind) => LIMIT_DEFINITIONS[kind].quantity);
+  const hasNoReading = sensor.temperature === null && sensor.humidity === null;
+  if (
+    hasNoReading ||
+    limitedQuantities.some((quantity) => sensor[quantity] === null)
+  )
+    return { status: "noReading", tone: "warning" };
+  if (isBatteryLow(sensor)) return { status: "lowBattery", tone: "warning" };
+  return {
+    status: limitedQuantities.length > 0 ? "inRange" : "normal",
+    tone: "good",
+  };
+}
