@@ -179,7 +179,7 @@ export const en = {
     clockBehind: "The sensor's clock was {{duration}} behind.",
     clockRestarted: "The sensor's clock had restarted from zero.",
     clock: {
-      accurate: "The sensor's clock is right to within 5 minutes.",
+      accurate: "Its clock is within 5 minutes.",
       set: "It is now set.",
       localTime: "It shows local time, so it was left alone.",
       notSet: "It will be set after the next download.",
@@ -382,6 +382,7 @@ export const en = {
       "{{name}} leaves the round. Its history stays in Saved Data.",
     enterPassword: "Enter password",
     tryPassword: "Try again",
+    passwordForAll: "Use for all {{total, grouped}} sensors that need one",
     openDetails: "Open details",
     exportSite: "Report or CSV for the site",
     status: {
