@@ -38,6 +38,7 @@ export const PanelDrawing = memo(function PanelDrawing({
     ? timeTicks.filter(({ x }) => x + HALF_LABEL_WIDTH <= plotWidth + right)
     : [];
   const gridPath = [
+    `M0,${height}H${plotWidth}`,
     ...geometry.valueTicks.map(({ y }) => `M0,${y}H${plotWidth}`),
     ...timeTicks.map(({ x }) => `M${x},0V${height}`),
   ].join("");
@@ -50,7 +51,7 @@ export const PanelDrawing = memo(function PanelDrawing({
   return (
     <Svg
       width={left + plotWidth + right}
-      height={top + height + bottom + (hasTimeAxis ? TIME_AXIS_HEIGHT : 0)}
+      height={top + height + (hasTimeAxis ? TIME_AXIS_HEIGHT + 4 : bottom)}
     >
       <Defs>
         <ClipPath id={clipId}>

@@ -1,6 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
+import { Checkbox } from "@/components/ui/Checkbox";
+import { useAppSelector } from "@/store/appStore";
+import { selectRoundMembers } from "@/store/selectors";
+import { getVisitStatus } from "@/utils/sensor/roundStatus";
 import { useCore } from "@/contexts/CoreContext";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
@@ -20,8 +24,16 @@ export function RoundPasswordDialog({
   const showError = useErrorToast();
   const [credentials, setCredentials] = useState(EMPTY_CREDENTIALS);
 
+  const [appliesToAll, setAppliesToAll] = useState(false);
+  const roundState = useAppSelector((state) => state.round);
+  const waitingIds = useAppSelector(selectRoundMembers)
+    .filter((member) => getVisitStatus(member, roundState) === "needsPassword")
+    .map(({ id }) => id);
+
   function submitPassword(): void {
-    round.retryWithPassword(sensor.id, credentials).catch(showError);
+    round
+      .retryWithPassword(appliesToAll ? waitingIds : [sensor.id], credentials)
+      .catch(showError);
     onClose();
   }
 
@@ -34,6 +46,13 @@ export function RoundPasswordDialog({
       onCancel={onClose}
     >
       <CredentialFields value={credentials} onChange={setCredentials} />
+      {waitingIds.length > 1 && (
+        <Checkbox
+          label={t("round.passwordForAll", { total: waitingIds.length })}
+          isChecked={appliesToAll}
+          onChange={setAppliesToAll}
+        />
+      )}
     </Dialog>
   );
 }

@@ -16,7 +16,7 @@ import { SensorHeading } from "./SensorHeading";
 
 const STATUS_ICONS = {
   alarmActive: { icon: "bell-ring", tone: "alarm" },
-  lowBattery: { icon: "battery-alert-variant-outline", tone: "warning" },
+  lowBattery: { icon: "flash-alert", tone: "warning" },
   weakSignal: { icon: "signal-cellular-1", tone: "warning" },
 } as const;
 
@@ -80,7 +80,7 @@ export const SensorCard = memo(function SensorCard({
             value={card.temperature}
             variant="reading"
           />
-          <Row gap={1}>
+          <Row gap={1} style={styles.humidity}>
             <MeasurementIcon name="water" color={series.humidity} size={17} />
             <ReadingValue
               quantity="humidity"
@@ -106,4 +106,7 @@ export const SensorCard = memo(function SensorCard({
   );
 });
 
-const styles = StyleSheet.create({ readings: { columnGap: 10, rowGap: 0 } });
+const styles = StyleSheet.create({
+  readings: { columnGap: 10, rowGap: 0, alignItems: "flex-end" },
+  humidity: { paddingBottom: 2 },
+});

@@ -24,6 +24,6 @@ export function Figure({ label, value, tone, isCentered }: FigureProps) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: "30%", maxWidth: "100%", gap: 2 },
-  centered: { alignItems: "center" },
+  figure: { minWidth: "31%", maxWidth: "100%", gap: 2 },
+  centered: { flexGrow: 1, alignItems: "center" },
 });

@@ -65,15 +65,19 @@ export class RoundService {
     this.resumeQueue?.();
   }
 
-  /** Queues the sensor again with new credentials, and continues the round. */
-  retryWithPassword(sensorId: number, credentials: Credentials): Promise<void> {
-    this.credentialsByDeviceId.set(
-      this.storage.registry.getSensor(sensorId).deviceId,
-      credentials,
-    );
-    this.updateState({
-      results: { ...this.getState().results, [sensorId]: undefined },
-    });
+  /** Queues the sensors again with new credentials, and continues the round. */
+  retryWithPassword(
+    sensorIds: number[],
+    credentials: Credentials,
+  ): Promise<void> {
+    const results = { ...this.getState().results };
+    for (const { id, deviceId } of this.storage.registry.getSensors(
+      sensorIds,
+    )) {
+      this.credentialsByDeviceId.set(deviceId, credentials);
+      results[id] = undefined;
+    }
+    this.updateState({ results });
     return this.continueRound();
   }
 

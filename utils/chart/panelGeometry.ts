@@ -16,7 +16,7 @@ import { convertToDisplayUnit } from "@/utils/number/rounding";
 /** In hundredths of the display unit. Keeps sensor noise from filling the panel. */
 const MIN_VALUE_PADDING = 50;
 const VALUE_PADDING_FRACTION = 0.08;
-const VALUE_TICK_COUNT = 4;
+const HEIGHT_PER_VALUE_TICK = 34;
 /** With at most this many records in view, each is marked with a dot. */
 const MAX_MARKED_RECORD_COUNT = 40;
 const MIN_BAND_WIDTH = 1.5;
@@ -116,7 +116,7 @@ export function buildPanelGeometry(
     : polylines.filter((points) => points.length > 1);
   const tickValues =
     polylines.length + limitLines.length > 0
-      ? valueScale.ticks(VALUE_TICK_COUNT)
+      ? valueScale.ticks(Math.ceil(area.height / HEIGHT_PER_VALUE_TICK))
       : [];
   const tickDecimalCount = tickValues.every((value) => value % 100 === 0)
     ? 0
