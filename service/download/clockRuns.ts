@@ -35,11 +35,10 @@ function replaceOutliers(timestamps: UnixSeconds[]): UnixSeconds[] {
  * jump that two clock observations imply, is an ordinary step. Returns that step's index.
  */
 function locateForwardJump(
-  timestamps: UnixSeconds[],
+  steps: number[],
   jumpSeconds: number,
-  earliestJumpTime: UnixSeconds,
+  isCandidate: (stepIndex: number) => boolean,
 ): number | undefined {
-  const steps = computeSteps(timestamps);
   const sortedSteps = sort(steps.slice(0, -1));
   const recordSteps = sortedSteps.slice(
     0,
@@ -63,10 +62,7 @@ function locateForwardJump(
     const isMatch =
       remainder >= minRemainder - tolerance &&
       remainder <= medianStep + tolerance;
-    const isLateEnough =
-      timestamps[index + 1] - jumpSeconds >=
-      earliestJumpTime - CLOCK_READ_ERROR_SECONDS;
-    return isMatch && isLateEnough && step > medianStep + tolerance
+    return isMatch && isCandidate(index) && step > medianStep + tolerance
       ? [index]
       : [];
   });
@@ -80,6 +76,7 @@ function locateForwardJump(
 export function findRunStartIndexes(
   timestamps: UnixSeconds[],
   observations: ClockObservation[],
+  isSkipStep: (stepIndex: number) => boolean,
 ): number[] {
   const cleanTimestamps = replaceOutliers(timestamps);
   const steps = computeSteps(cleanTimestamps);
@@ -107,14 +104,15 @@ export function findRunStartIndexes(
         cleanTimestamps[stepIndex + 1] >=
           observation.sensorTime - CLOCK_READ_ERROR_SECONDS,
     );
+    const earliestTimeAfterJump =
+      (previous?.sensorTime ?? 0) + jumpSeconds - CLOCK_READ_ERROR_SECONDS;
+    const isCandidate = (stepIndex: number) =>
+      cleanTimestamps[stepIndex + 1] >= earliestTimeAfterJump &&
+      !isSkipStep(stepIndex);
     const jumpIndex =
       enclosingIndex >= 0
         ? enclosingIndex
-        : locateForwardJump(
-            cleanTimestamps,
-            jumpSeconds,
-            previous?.sensorTime ?? 0,
-          );
+        : locateForwardJump(steps, jumpSeconds, isCandidate);
     if (jumpIndex !== undefined) startIndexes.add(jumpIndex + 1);
   });
   return [...startIndexes].sort((first, second) => first - second);

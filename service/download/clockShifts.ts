@@ -6,11 +6,13 @@ import {
 import { DAY_SECONDS } from "@/constants/time";
 import type { PendingRecord } from "@/service/database/excludedRecord.queries";
 import type { ClockObservation } from "@/types/history/download.types";
-import type { TimeSpan } from "@/types/history/record.types";
+import { computePercentile, computeSteps } from "@/utils/number/percentile";
+import { getEnclosingSpan } from "@/utils/time/timeSpan";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { CLOCK_READ_ERROR_SECONDS, findRunStartIndexes } from "./clockRuns";
 
 const MAX_OBSERVATION_COUNT = 16;
+const OUTLIER_LEAD_SECONDS = 366 * DAY_SECONDS;
 
 /** Appends a clock reading. The previous shift is reused while it stays within the tolerance. */
 export function addClockObservation(
@@ -36,10 +38,11 @@ export function addClockObservation(
   );
 }
 
-interface OlderRun extends TimeSpan {
+interface OlderRun {
+  timestamps: UnixSeconds[];
   /** True when the run may have begun before the first pending record. */
   hasUnknownStart: boolean;
-  /** The UTC time at which the following run began. */
+  /** The UTC time by which a later run had begun. */
   maxEndTime: UnixSeconds;
 }
 
@@ -50,28 +53,76 @@ function getPhoneTime({
   return sensorTime + offsetSeconds;
 }
 
+/** Tests whether the observation at `index` can have been made during the run. */
+function isWithinRun(
+  { timestamps, hasUnknownStart, maxEndTime }: OlderRun,
+  observations: ClockObservation[],
+  index: number,
+): boolean {
+  const { sensorTime, clockShift } = observations[index];
+  const { from, to } = getEnclosingSpan(timestamps);
+  const marginSeconds =
+    (computePercentile(computeSteps(timestamps), 0.9) ??
+      MAX_GAP_THRESHOLD_SECONDS) + CLOCK_TOLERANCE_SECONDS;
+  // Two consecutive readings of another shift prove that this clock setting had ended.
+  const replacement = observations.find(
+    (later, laterIndex) =>
+      laterIndex > index &&
+      later.clockShift !== clockShift &&
+      later.clockShift === observations.at(laterIndex + 1)?.clockShift,
+  );
+  const endTime = Math.min(
+    maxEndTime,
+    replacement ? getPhoneTime(replacement) : Infinity,
+  );
+  return (
+    getPhoneTime(observations[index]) <= maxEndTime &&
+    to + clockShift <= endTime + 2 * CLOCK_TOLERANCE_SECONDS &&
+    sensorTime <= to + marginSeconds &&
+    (hasUnknownStart || sensorTime >= from - marginSeconds)
+  );
+}
+
 /** An older run has a shift only if the clock was observed during it. */
 function findObservedShift(
   run: OlderRun,
   observations: ClockObservation[],
 ): number | undefined {
-  const plausible = observations.filter(
-    ({ sensorTime, offsetSeconds, clockShift }) =>
-      sensorTime + offsetSeconds <= run.maxEndTime + CLOCK_READ_ERROR_SECONDS &&
-      run.to + clockShift <= run.maxEndTime + 2 * CLOCK_TOLERANCE_SECONDS &&
-      sensorTime <= run.to + MAX_GAP_THRESHOLD_SECONDS &&
-      (run.hasUnknownStart ||
-        sensorTime >= run.from - MAX_GAP_THRESHOLD_SECONDS),
+  const plausible = observations.filter((_observation, index) =>
+    isWithinRun(run, observations, index),
   );
   // An unconfirmed clock write leaves two observations of one moment. The run's start shows which holds.
   const latestPhoneTime = max(plausible, getPhoneTime) ?? 0;
-  const simultaneous = plausible.filter(
-    (observation) =>
-      latestPhoneTime - getPhoneTime(observation) <= CLOCK_READ_ERROR_SECONDS,
-  );
+  const simultaneous = plausible
+    .slice(-2)
+    .filter(
+      (observation) =>
+        latestPhoneTime - getPhoneTime(observation) <= CLOCK_READ_ERROR_SECONDS,
+    );
   return least(simultaneous, ({ sensorTime }) =>
-    Math.abs(run.from - sensorTime),
+    Math.abs(run.timestamps[0] - sensorTime),
   )?.clockShift;
+}
+
+/** Returns the records' timestamps, followed by the sensor's present time. */
+function buildTimeline(
+  records: PendingRecord[],
+  latest: ClockObservation,
+): UnixSeconds[] {
+  const timestamps = records.map((record) => record.timestamp);
+  const newestTimestamp = timestamps[timestamps.length - 1];
+  // The sensor may have logged again between the clock reading and the end of the transfer.
+  const wasLoggedAfterReading =
+    newestTimestamp > latest.sensorTime &&
+    newestTimestamp - latest.sensorTime <= CLOCK_TOLERANCE_SECONDS;
+  timestamps.push(wasLoggedAfterReading ? newestTimestamp : latest.sensorTime);
+  // A timestamp years ahead at the start is an outlier whose older neighbour has not arrived yet.
+  if (
+    timestamps[0] >
+    Math.max(timestamps[1], getPhoneTime(latest)) + OUTLIER_LEAD_SECONDS
+  )
+    timestamps[0] = timestamps[1];
+  return timestamps;
 }
 
 /**
@@ -83,13 +134,11 @@ export function assignClockShifts(
   observations: ClockObservation[],
 ): number[] {
   const latest = observations[observations.length - 1];
-  const timestamps = records.map((record) => record.timestamp);
-  const newestTimestamp = timestamps[timestamps.length - 1];
-  // The sensor may have logged again between the clock reading and the end of the transfer.
-  const wasLoggedAfterReading =
-    newestTimestamp > latest.sensorTime &&
-    newestTimestamp - latest.sensorTime <= CLOCK_TOLERANCE_SECONDS;
-  timestamps.push(wasLoggedAfterReading ? newestTimestamp : latest.sensorTime);
+  const timestamps = buildTimeline(records, latest);
+  // A resumed download skips stored records, so the step between two of them is not a logging step.
+  const isSkipStep = (index: number) =>
+    records[index].knownShift !== null &&
+    typeof records.at(index + 1)?.knownShift === "number";
 
   const shifts = new Array<number>(timestamps.length);
   let endIndex = timestamps.length;
@@ -98,10 +147,10 @@ export function assignClockShifts(
   for (const startIndex of findRunStartIndexes(
     timestamps,
     observations,
+    isSkipStep,
   ).reverse()) {
     const run = {
-      from: timestamps[startIndex],
-      to: timestamps[endIndex - 1],
+      timestamps: timestamps.slice(startIndex, endIndex),
       hasUnknownStart: startIndex === 0,
       maxEndTime,
     };
@@ -109,16 +158,13 @@ export function assignClockShifts(
       endIndex === timestamps.length
         ? latest.clockShift
         : findObservedShift(run, candidates);
-    // A lone future timestamp at the start is an outlier whose older neighbour has not arrived yet.
-    const isLeadingOutlier =
-      endIndex === 1 && run.to > getPhoneTime(latest) + DAY_SECONDS;
-    let shift = observedShift ?? (isLeadingOutlier ? shifts[1] : 0);
+    let shift = observedShift ?? 0;
     for (let index = endIndex - 1; index >= startIndex; index--) {
       shift = records.at(index)?.knownShift ?? shift;
       shifts[index] = shift;
     }
     if (shift === observedShift)
-      maxEndTime = run.from + shift + CLOCK_TOLERANCE_SECONDS;
+      maxEndTime = timestamps[startIndex] + shift + CLOCK_TOLERANCE_SECONDS;
     // Observations of this run's clock setting say nothing about older runs.
     candidates = candidates.slice(
       0,

@@ -156,6 +156,8 @@ export class RoundService {
         this.radio,
         visit,
       );
+      if (result.errorCode === "wrongPassword")
+        this.credentialsByDeviceId.delete(visit.nearby.deviceId);
       // A retry must wait for a new advert.
       this.advertsByDeviceId.delete(visit.nearby.deviceId);
       this.updateState({

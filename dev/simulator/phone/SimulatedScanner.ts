@@ -36,15 +36,15 @@ export class SimulatedScanner {
     this.startTimesMs.push(Date.now());
     const reportsDuplicates =
       this.simulation.phone.platform === "android" || options.allowDuplicates;
-    const nextAdvertTimesMs = new Map<string, number>();
+    const nextAdvertTimesMs = new Map<Peripheral, number>();
 
     const timer = setInterval(() => {
       for (const peripheral of this.simulation.peripherals) {
-        const isDue = Date.now() >= (nextAdvertTimesMs.get(peripheral.id) ?? 0);
+        const isDue = Date.now() >= (nextAdvertTimesMs.get(peripheral) ?? 0);
         if (!isDue || !peripheral.isPowered || this.isConnected(peripheral.id))
           continue;
         nextAdvertTimesMs.set(
-          peripheral.id,
+          peripheral,
           reportsDuplicates
             ? Date.now() + peripheral.advertIntervalMs - TICK_INTERVAL_MS / 2
             : Infinity,
