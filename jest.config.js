@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES =
 
 const sharedConfig = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  transform: { "\\.[jt]sx?$": "babel-jest", "\\.mjs$": "babel-jest" },
   modulePathIgnorePatterns: ["<rootDir>/dev/dist"],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES}|`),
@@ -28,6 +29,8 @@ module.exports = {
       ...sharedConfig,
       displayName: platform,
       preset: `jest-expo/${platform}`,
+      // The preset supplies the platform's own transform for the other extensions.
+      transform: { "\\.mjs$": "babel-jest" },
       testMatch: ["<rootDir>/tests/phone/**/*.test.{ts,tsx}"],
     })),
   ],

@@ -116,6 +116,29 @@ export class AppPage {
     return reportPage;
   }
 
+  /** Each finger is a pair of start and end positions, as fractions of the temperature panel's width. */
+  async dragOnChart(fingers, stepCount = 12) {
+    const { x, y, width, height } = await this.page
+      .getByRole("img", { name: /^Temperature/ })
+      .boundingBox();
+    const session = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step <= stepCount; step++) {
+      const touchPoints = fingers.map(([start, end], id) => ({
+        id,
+        x: x + width * (start + ((end - start) * step) / stepCount),
+        y: y + height / 2,
+      }));
+      await session.send("Input.dispatchTouchEvent", {
+        type: step === 0 ? "touchStart" : "touchMove",
+        touchPoints,
+      });
+    }
+    await session.send("Input.dispatchTouchEvent", {
+      type: "touchEnd",
+      touchPoints: [],
+    });
+  }
+
   async setSimulatorSwitch(label, isOn) {
     await this.pressButtons("Simulator");
     await this.page

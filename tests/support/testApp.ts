@@ -35,6 +35,7 @@ export async function launchApp(
     simulation = new Simulation(scenario),
     sql = openNodeSqlite(),
     passwords = new Map(),
+    wrapBleClient = (client) => client,
   } = {},
 ) {
   const files = createMemoryFiles();
@@ -45,7 +46,10 @@ export async function launchApp(
     files,
     passwords,
   });
-  const core = await createAppCore(platform.services);
+  const core = await createAppCore({
+    ...platform.services,
+    createBleClient: () => wrapBleClient(platform.bleClient),
+  });
   const defaultDeviceId = simulation.peripherals[0]?.id ?? DEVICE_ID;
 
   const app = {

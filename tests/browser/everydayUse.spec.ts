@@ -1,0 +1,191 @@
+import { expect } from "@playwright/test";
+import { TEST_PASSWORD } from "@/dev/simulator/scenario";
+import { test } from "@/tests/support/AppPage";
+import { buildLog, parseCsvRows } from "@/tests/support/logs";
+import {
+  buildFreezer,
+  buildLab,
+  getCurrentMinute,
+} from "@/tests/support/scenarios";
+
+const LOG = buildLog(100, getCurrentMinute());
+
+test.describe("with two sensors", () => {
+  test.beforeEach(({ app }) =>
+    app.launchApp({
+      sensors: [
+        buildFreezer({ log: LOG }),
+        buildLab({ log: LOG, rssi: -86, batteryPct: 19 }),
+      ],
+    }),
+  );
+
+  test("a card shows the low-battery and weak-signal icons", async ({
+    app,
+  }) => {
+    await expect(
+      app.getCard("Lab 2").getByLabel(/Low battery|Weak signal/),
+    ).toHaveCount(2);
+  });
+
+  test("the status line follows the Bluetooth switch", async ({ app }) => {
+    await app.setSimulatorSwitch("Bluetooth", false);
+    await expect(app.getStatusLine()).toHaveText("Bluetooth is off");
+    await app.setSimulatorSwitch("Bluetooth", true);
+    await expect(app.getStatusLine()).toHaveText("Scanning…");
+  });
+
+  test("the simulator panel loads a scenario file", async ({ app, page }) => {
+    await expect(app.getCard("Lab 2")).toBeVisible();
+    const buffer = Buffer.from(
+      JSON.stringify({
+        sensors: [{ id: "C1:00:00:00:00:07", name: "Cellar" }],
+      }),
+    );
+    await page.getByLabel("Load scenario").setInputFiles({
+      name: "site.json",
+      mimeType: "application/json",
+      buffer,
+    });
+    await expect(app.getCard("Cellar")).toBeVisible();
+  });
+
+  test("a remembered password connects after a restart", async ({
+    app,
+    page,
+  }) => {
+    await app.getCard("Freezer A").click();
+    await app.getControl("checkbox", "Remember on this phone").click();
+    await app.submitPassword();
+    await expect(app.getText("Connected")).toBeVisible();
+    await page.reload();
+    await app.connectSensor("Freezer A", { hasPassword: false });
+  });
+
+  test("a name over 20 bytes is refused and stays in its field", async ({
+    app,
+  }) => {
+    await app.connectSensor("Freezer A");
+    await app.getField("Name").fill("Холодильник");
+    await app.pressButtons("Save", "Back", "Keep editing");
+    await expect(app.getText(/The limit is 20 bytes/)).toBeVisible();
+    await expect(app.getField("Name")).toHaveValue("Холодильник");
+  });
+
+  test("typed limits survive a dropped link and can be saved after reconnecting", async ({
+    app,
+  }) => {
+    await app.connectSensor("Freezer A");
+    await app.pressButtons("Alarms");
+    await app.enterLimit("High temperature", "7");
+    await app.setSimulatorSwitch("Freezer A", false);
+    await app.setSimulatorSwitch("Freezer A", true);
+    await app.submitPassword();
+    await expect(app.getField("Password")).toBeHidden();
+    await app.pressButtons("Save");
+    await expect(app.getButton("Alarms")).toContainText("Up to 7.0 °C");
+  });
+
+  test("deleting a history asks first", async ({ app }) => {
+    await app.downloadSensor("Freezer A");
+    await app.pressButtons(
+      "Back",
+      "Saved Data",
+      "Delete history of Freezer A",
+      "Cancel",
+    );
+    await expect(app.getText("100 records")).toBeVisible();
+    await app.pressButtons("Delete history of Freezer A", "Delete");
+    await expect(app.getText("No saved history")).toBeVisible();
+  });
+
+  test("an export of dates without records is blocked with a message", async ({
+    app,
+    page,
+  }) => {
+    await app.downloadSensor("Freezer A");
+    await app.pressButtons("Export");
+    await app.chooseOption("Dates");
+    for (const label of ["From", "To"])
+      await page.getByLabel(label, { exact: true }).fill("2020-01-01");
+    await expect(app.getText(/no records in this range/)).toBeVisible();
+  });
+
+  test("sensors picked in Saved Data export as one CSV", async ({ app }) => {
+    for (const name of ["Freezer A", "Lab 2"]) {
+      await app.downloadSensor(name);
+      await app.pressButtons("Back");
+    }
+    await app.pressButtons("Saved Data", "Select several");
+    await app.getControl("checkbox", "Select all").click();
+    await app.pressButtons("Export selected (2)");
+    expect(parseCsvRows((await app.shareFile()).lines)).toEqual(
+      LOG.flatMap((row) => [row, row]),
+    );
+  });
+
+  test("a backup restores a deleted history", async ({ app }) => {
+    await app.downloadSensor("Freezer A");
+    await app.pressButtons("Back", "Settings");
+    const backup = await app.shareFile("Back up");
+    await app.pressButtons(
+      "Back",
+      "Saved Data",
+      "Delete history of Freezer A",
+      "Delete",
+      "Back",
+      "Settings",
+    );
+    await app.pickBackupFile(backup.text);
+    await expect(
+      app.getText(/1 sensor, 100 records and 0 notes/),
+    ).toBeVisible();
+    await app.pressDialogButton("Restore");
+    await expect(app.getText("100 records added.")).toBeVisible();
+  });
+
+  test("a foreign file is refused with the cause", async ({ app }) => {
+    await app.pressButtons("Settings");
+    await app.pickBackupFile("name,value\n");
+    await expect(
+      app.getText("This file is not a Dewline backup."),
+    ).toBeVisible();
+  });
+
+  test("the language can be changed in Settings", async ({ app }) => {
+    await app.pressButtons("Settings");
+    await app.chooseOption("Español");
+    await expect(app.getControl("heading", "Ajustes")).toBeVisible();
+  });
+});
+
+test("a scan that finds nothing offers Scan again", async ({ app }) => {
+  await app.launchApp({});
+  await expect(app.getText("No sensors found nearby")).toBeVisible();
+  await app.pressButtons("Scan again");
+  await expect(app.getStatusLine()).toHaveText("Scanning…");
+});
+
+test.describe("on a German phone", () => {
+  test.use({ locale: "de-DE" });
+
+  test("a freezer is set to −25 to −15 with the sign control", async ({
+    app,
+  }) => {
+    await app.launchApp({ sensors: [buildFreezer()] });
+    await app.getCard("Freezer A").click();
+    await app.getField("Passwort").fill(TEST_PASSWORD);
+    await app.pressButtons("Verbinden", "Alarme");
+    for (const [label, text] of [
+      ["Untere Temperatur", "25"],
+      ["Obere Temperatur", "15,0"],
+    ]) {
+      await app.enterLimit(label, text);
+      await app.pressButtons(`Plus oder Minus: ${label}`);
+    }
+    await app.pressButtons("Speichern");
+    await expect(app.getButton("Alarme")).toContainText(
+      "−25,0 °C bis −15,0 °C",
+    );
+  });
+});

@@ -1,0 +1,97 @@
+import { expect } from "@playwright/test";
+import { test } from "@/tests/support/AppPage";
+import { buildLog, parseCsvRows, removeJitter } from "@/tests/support/logs";
+import { buildFreezer, getCurrentMinute } from "@/tests/support/scenarios";
+
+const GOVEE_ADVERT = {
+  id: "A4:00:00:00:00:02",
+  localName: "GVH5075",
+  manufacturerData: "88ec0003215d6400",
+};
+
+for (const family of ["reference", "kbeacon", "pvvx", "ruuvi"]) {
+  test(`a ${family} log goes from the list to a CSV`, async ({ app }) => {
+    const log = buildLog(400, getCurrentMinute() - 60);
+    await app.launchApp({
+      sensors: [buildFreezer({ family, log, faults: { dropFrames: [3] } })],
+    });
+    await app.downloadSensor("Freezer A", {
+      hasPassword: family === "reference" || family === "kbeacon",
+    });
+    await app.pressButtons("Export");
+    const rows = parseCsvRows((await app.shareFile()).lines);
+    expect(family === "ruuvi" ? removeJitter(rows, log) : rows).toEqual(log);
+  });
+}
+
+test("a KBeacon refuses 2.5 with the reason", async ({ app }) => {
+  await app.launchApp({ sensors: [buildFreezer({ family: "kbeacon" })] });
+  await app.connectSensor("Freezer A");
+  await app.pressButtons("Alarms");
+  await app.enterLimit("Low temperature", "2.5");
+  await expect(app.getText(/holds only whole °C/)).toBeVisible();
+});
+
+test("a KBeacon accepts its changed password", async ({ app }) => {
+  await app.launchApp({ sensors: [buildFreezer({ family: "kbeacon" })] });
+  await app.connectSensor("Freezer A");
+  await app.pressButtons("Change password");
+  for (const label of ["New password", "Type it again"])
+    await app.getField(label).fill("new-secret");
+  await app.pressButtons("Change", "Disconnect");
+  await app.submitPassword("new-secret");
+  await expect(app.getText("Connected")).toBeVisible();
+});
+
+test("old RuuviTag firmware asks before downloading", async ({ app }) => {
+  await app.launchApp({
+    sensors: [
+      buildFreezer({
+        family: "ruuvi",
+        firmware: "3.28.0",
+        log: buildLog(5, getCurrentMinute() - 60),
+      }),
+    ],
+  });
+  await app.connectSensor("Freezer A", { hasPassword: false });
+  await app.pressButtons("Download all", "Download anyway");
+  await expect(app.getText("Download complete")).toBeVisible();
+});
+
+test("a sensor that only broadcasts exports its spot readings", async ({
+  app,
+}) => {
+  await app.launchApp({ adverts: [GOVEE_ADVERT] });
+  await app.getCard("GVH5075").click();
+  await app.getControl("switch", "Keep readings").check();
+  await expect(app.getButton("Connect")).toBeHidden();
+  await app.pressButtons("Export");
+  expect((await app.shareFile()).lines[1]).toContain(
+    "GVH5075,A4:00:00:00:00:02,20.50,14.90,100",
+  );
+});
+
+test("limits stored on the phone light the card's alarm icon", async ({
+  app,
+}) => {
+  await app.launchApp({ adverts: [GOVEE_ADVERT] });
+  await app.getCard("GVH5075").click();
+  await app.pressButtons("Alarms");
+  await app.chooseOption("Medicine fridge");
+  await app.pressButtons("Save");
+  await expect(app.getButton("Alarms")).toBeVisible();
+  await app.pressButtons("Back");
+  await expect(app.getCard("GVH5075").getByLabel("Alarm active")).toBeVisible();
+});
+
+test("a BTHome sensor without the service is shown as broadcast-only", async ({
+  app,
+}) => {
+  const serviceData = { "0000fcd2-0000-1000-8000-00805f9b34fb": "4002c6f8" };
+  await app.launchApp({
+    adverts: [{ id: "A4:00:00:00:00:03", localName: "SBHT", serviceData }],
+  });
+  await app.getCard("SBHT").click();
+  await app.pressButtons("Connect");
+  await expect(app.getText(/This sensor only broadcasts/)).toBeVisible();
+});

@@ -1,0 +1,49 @@
+import { expect } from "@playwright/test";
+import { TEST_PASSWORD } from "@/dev/simulator/scenario";
+import { test } from "@/tests/support/AppPage";
+import { parseCsvRows, removeJitter } from "@/tests/support/logs";
+import { buildSite } from "@/tests/support/scenarios";
+
+test("a round of 40 with a dead sensor, another password and a dropout ends with the right rows and summary", async ({
+  app,
+  page,
+}) => {
+  test.slow();
+  const sensors = buildSite(40, 120);
+  const [dead, locked, , , interrupted, drained] = sensors;
+  locked.password = "different";
+  interrupted.faults = { powerOffAfterRecords: 60 };
+  interrupted.alarms = { tempLowC: -19 };
+  drained.batteryPct = 9;
+
+  await app.launchApp({ sensors });
+  await app.pressButtons("Round", "Add sensors");
+  await expect(app.getText("0 of 40")).toBeVisible();
+  await app.getControl("checkbox", "Select all").click();
+  await app.getField("Password").fill(TEST_PASSWORD);
+  await app.pressButtons("Add");
+  await app.setSimulatorSwitch("Power: Unit 1 (", false);
+  await app.pressButtons("Start round");
+  await expect(app.getText("38 of 40")).toBeVisible({ timeout: 400_000 });
+  await app.pressButtons("Stop round");
+
+  await expect(page.getByRole("listitem")).toHaveText([
+    "Done38",
+    "Failed1Unit 2 · Wrong password",
+    "Never heard1Unit 1",
+    "New excursions1Unit 5",
+    "Low batteries1Unit 6",
+  ]);
+  await app.pressButtons("Report or CSV for the site");
+  const [header, ...lines] = (await app.shareFile()).lines;
+  for (const sensor of sensors) {
+    const expectedRows = sensor === dead || sensor === locked ? [] : sensor.log;
+    const rows = parseCsvRows([
+      header,
+      ...lines.filter((line) => line.includes(sensor.id)),
+    ]);
+    expect(
+      sensor.family === "ruuvi" ? removeJitter(rows, expectedRows) : rows,
+    ).toEqual(expectedRows);
+  }
+});

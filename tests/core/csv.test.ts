@@ -1,0 +1,195 @@
+import fc from "fast-check";
+import { ALL_TIME } from "@/constants/time";
+import { ALL_CSV_COLUMNS } from "@/service/export/csv.service";
+import { buildFileName } from "@/service/export/fileName";
+import { createTimestampFormatter } from "@/service/export/timestampFormat";
+import {
+  createStoredSensor,
+  createTaskControl,
+  launchWithHistory,
+  registerVirtualTime,
+} from "@/tests/support/coreFixtures";
+import { buildLog, parseCsvRows } from "@/tests/support/logs";
+import { START_TIME } from "@/tests/support/virtualTime";
+import { getLocalDaySpan } from "@/utils/time/timeSpan";
+
+registerVirtualTime();
+
+const ROWS = [
+  [START_TIME - 300, -18.5, null],
+  [START_TIME, -0.04, 46.2],
+];
+
+async function exportCsv(app, request = {}, control = createTaskControl()) {
+  const sensorIds = app.core.registry.sensors.getValue().map(({ id }) => id);
+  await app.core.csv.shareCsv(
+    {
+      sensorIds,
+      span: ALL_TIME,
+      unit: "C",
+      columns: ALL_CSV_COLUMNS,
+      spreadsheet: null,
+      ...request,
+    },
+    control,
+  );
+  return app.files.sharedFiles.at(-1).text;
+}
+
+async function exportLines(history, request) {
+  return (
+    await exportCsv(
+      (await launchWithHistory({ rows: ROWS, ...history })).app,
+      request,
+    )
+  )
+    .trimEnd()
+    .split("\n");
+}
+
+test("the standard format has UTC times, two decimals and empty cells", async () => {
+  expect(await exportLines()).toEqual([
+    "timestamp_iso,device_name,device_id,temperature_C,humidity_pct,battery_pct",
+    "2027-01-07T18:45:00Z,Freezer A,C1:00:00:00:00:01,-18.50,,",
+    "2027-01-07T18:50:00Z,Freezer A,C1:00:00:00:00:01,-0.04,46.20,",
+  ]);
+});
+
+test("unticked columns are left out, and °F is converted", async () => {
+  const lines = await exportLines(
+    {},
+    {
+      unit: "F",
+      columns: { temperature: true, humidity: false, battery: false },
+    },
+  );
+  expect(lines.slice(0, 2)).toEqual([
+    "timestamp_iso,device_name,device_id,temperature_F",
+    "2027-01-07T18:45:00Z,Freezer A,C1:00:00:00:00:01,-1.30",
+  ]);
+});
+
+test("the spreadsheet format has a byte-order mark, local time and regional separators", async () => {
+  const lines = await exportLines(
+    {},
+    { spreadsheet: { decimalSeparator: "," } },
+  );
+  expect(lines.slice(0, 2)).toEqual([
+    "\ufefftimestamp_iso;device_name;device_id;temperature_C;humidity_pct;battery_pct\r",
+    "2027-01-07T19:45:00+01:00;Freezer A;C1:00:00:00:00:01;-18,50;;\r",
+  ]);
+});
+
+test.each([
+  ["Lab, east", '"Lab, east"'],
+  ['5" rack', '"5"" rack"'],
+  ["=1+1", `"'=1+1"`],
+  ["-80 freezer", `"'-80 freezer"`],
+  ["+4 room", `"'+4 room"`],
+  ["@lab", `"'@lab"`],
+  ["a;=1", '"a;=1"'],
+])("the name %p is written as %s", async (name, expectedCell) => {
+  expect((await exportLines({ name }))[1]).toContain(`Z,${expectedCell},C1`);
+});
+
+test("both ends of the range are included", async () => {
+  const rows = buildLog(10, START_TIME);
+  expect(
+    parseCsvRows(
+      await exportLines(
+        { rows },
+        { span: { from: rows[2][0], to: rows[5][0] } },
+      ),
+    ),
+  ).toEqual(rows.slice(2, 6));
+});
+
+test("several sensors are merged in time order across pages", async () => {
+  const logs = [
+    buildLog(6000, START_TIME, 60),
+    buildLog(4000, START_TIME - 7, 300),
+  ];
+  const { app } = await launchWithHistory({ rows: logs[0] });
+  await createStoredSensor(app, {
+    deviceId: "second",
+    name: "Lab 2",
+    rows: logs[1],
+  });
+  const lines = (await exportCsv(app)).trimEnd().split("\n");
+  expect(parseCsvRows(lines)).toEqual(
+    logs.flat().sort(([first], [second]) => first - second),
+  );
+});
+
+test("an empty range is refused", async () => {
+  await expect(
+    exportLines({}, { span: { from: 0, to: 1000 } }),
+  ).rejects.toMatchObject({ code: "emptyRange" });
+});
+
+test("a cancelled export shares nothing and leaves no file", async () => {
+  const { app } = await launchWithHistory({
+    rows: buildLog(12_000, START_TIME),
+  });
+  await expect(
+    exportCsv(
+      app,
+      {},
+      createTaskControl((_fraction, controller) => controller.abort()),
+    ),
+  ).rejects.toMatchObject({ code: "cancelled" });
+  expect([
+    app.files.sharedFiles.length,
+    app.files.existingFileNames.size,
+  ]).toEqual([0, 0]);
+});
+
+test("records set aside are exported with their reason", async () => {
+  const { app, sensor } = await launchWithHistory({ rows: [[600, 4.2, 51]] });
+  await app.core.csv.shareExcludedCsv(sensor.id, createTaskControl());
+  expect(app.files.sharedFiles[0].text).toContain(
+    "battery_pct,reason\n1970-01-01T00:10:00Z,Freezer A,C1:00:00:00:00:01,4.20,51.00,,undatable\n",
+  );
+});
+
+test.each([
+  ["Freezer A", "Freezer A"],
+  ["a/b:[c]|d", "a_b__c__d"],
+  ["../x", "_._x"],
+  ["50% #1", "50_ _1"],
+])("the file name for %p starts with %p", (name, expected) => {
+  expect(
+    buildFileName(
+      [{ name }],
+      "",
+      { from: START_TIME - 6 * 86_400, to: START_TIME },
+      "csv",
+    ),
+  ).toBe(`${expected}_2027-01-01_2027-01-07.csv`);
+});
+
+test.each([
+  ["2026-03-29T12:00:00Z", 23],
+  ["2026-10-25T12:00:00Z", 25],
+])("the local day of %s lasts %p hours", (isoTime, hourCount) => {
+  const { from, to } = getLocalDaySpan(Date.parse(isoTime) / 1000);
+  expect(to + 1 - from).toBe(hourCount * 3600);
+});
+
+test.each([false, true])(
+  "a formatted timestamp parses back to itself (local time: %p)",
+  (isLocal) => {
+    const formatTimestamp = createTimestampFormatter(isLocal);
+    const clockChangeTime = Date.parse("2026-10-25T01:00:00Z") / 1000;
+    const timeArbitrary = fc.oneof(
+      fc.integer({ min: 0, max: 2 ** 32 }),
+      fc.integer({ min: clockChangeTime - 4000, max: clockChangeTime + 4000 }),
+    );
+    fc.assert(
+      fc.property(timeArbitrary, (time) => {
+        expect(Date.parse(formatTimestamp(time))).toBe(time * 1000);
+      }),
+      { seed: 1, numRuns: 1000 },
+    );
+  },
+);

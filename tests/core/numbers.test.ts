@@ -1,0 +1,298 @@
+import fc from "fast-check";
+import { NO_LIMITS, PHONE_ALARM_RULE } from "@/constants/limits";
+import { createLocalization } from "@/tests/support/coreFixtures";
+import {
+  formatDecimal,
+  parseDecimal,
+  toggleSign,
+} from "@/utils/number/decimal";
+import { computeDewPoint } from "@/utils/number/thermodynamics";
+import { estimateBatteryImpact, isBatteryLow } from "@/utils/sensor/battery";
+import { mapLimitKinds } from "@/utils/sensor/limits";
+import { matchesSearch } from "@/utils/sensor/search";
+import {
+  createLimitField,
+  validateLimitFields,
+} from "@/utils/validation/limitForm";
+import { normalizeName, validateText } from "@/utils/validation/textValidation";
+
+function validateTexts(texts, unit = "C", rule = PHONE_ALARM_RULE) {
+  return validateLimitFields(
+    mapLimitKinds((kind) => ({
+      isEnabled: kind in texts,
+      text: texts[kind] ?? "",
+      exactValue: null,
+    })),
+    rule,
+    unit,
+  );
+}
+
+describe("formatting", () => {
+  test.each([
+    [2315, "23.2"],
+    [-2315, "−23.2"],
+    [-4, "0.0"],
+    [-5, "−0.1"],
+    [null, "–"],
+  ])("shows %p hundredths as %p", (value, expected) => {
+    expect(
+      createLocalization().formatter.formatValue("temperature", value),
+    ).toBe(expected);
+  });
+
+  test("converts to Fahrenheit", () => {
+    expect(
+      createLocalization({ unit: "F" }).formatter.formatQuantity(
+        "temperature",
+        2000,
+      ),
+    ).toBe("68.0 °F");
+  });
+
+  test("uses the region's decimal separator whatever the language", () => {
+    expect(
+      createLocalization({ decimalSeparator: "," }).formatter.formatValue(
+        "humidity",
+        4620,
+      ),
+    ).toBe("46,2");
+  });
+
+  test("never rounds partial coverage up to 100 %", () => {
+    expect(createLocalization().formatter.formatCoverage(0.99999)).toBe(
+      "99.9 %",
+    );
+  });
+
+  test.each([
+    [45, "45 s"],
+    [3600, "1 h"],
+    [105_300, "1 d 5 h 15 min"],
+  ])("shows %p seconds as %p", (seconds, expected) => {
+    expect(createLocalization().formatter.formatDuration(seconds)).toBe(
+      expected,
+    );
+  });
+});
+
+describe("parseDecimal", () => {
+  test.each([
+    ["21,5", 2150],
+    ["21.5", 2150],
+    [" 21.5 ", 2150],
+    ["+4", 400],
+    [",5", 50],
+    ["−18", -1800],
+    ["–18", -1800],
+    ["-0", 0],
+    ["8.", 800],
+    ["２１．５", 2150],
+    ["٢١٫٥", 2150],
+  ])("accepts %p", (text, value) => {
+    expect(parseDecimal(text)).toEqual({ value });
+  });
+
+  test.each([
+    ["1,000", "grouping"],
+    ["1.000,5", "grouping"],
+    ["1 000", "grouping"],
+    ["1e1", "notANumber"],
+    ["2,5x", "notANumber"],
+    ["-", "notANumber"],
+    ["", "empty"],
+    ["0.125", "tooManyDecimals"],
+  ])("refuses %p as %s", (text, error) => {
+    expect(parseDecimal(text)).toEqual({ error });
+  });
+
+  test("parses whatever formatDecimal produces", () => {
+    fc.assert(
+      fc.property(
+        fc.integer({ min: -99_999, max: 99_999 }),
+        fc.constantFrom(",", "."),
+        (value, separator) => {
+          expect(parseDecimal(formatDecimal(value, 2, separator))).toEqual({
+            value,
+          });
+        },
+      ),
+      { seed: 1 },
+    );
+  });
+
+  test("returns an integer or an error for random text", () => {
+    const textArbitrary = fc.oneof(
+      fc.string({ unit: "binary" }),
+      fc.string({ unit: fc.constantFrom(..."0159,.-+ e") }),
+    );
+    fc.assert(
+      fc.property(textArbitrary, (text) => {
+        const result = parseDecimal(text);
+        expect("error" in result || Number.isInteger(result.value)).toBe(true);
+      }),
+      { seed: 1, numRuns: 2000 },
+    );
+  });
+
+  test.each([
+    ["18", "-18"],
+    ["−18", "18"],
+    ["+4", "-4"],
+  ])("toggleSign turns %p into %p", (text, expected) => {
+    expect(toggleSign(text)).toBe(expected);
+  });
+});
+
+describe("limit validation", () => {
+  test("accepts a difference of exactly 0.5", () => {
+    expect(
+      validateTexts({ temperatureLow: "1.8", temperatureHigh: "2.3" }),
+    ).toEqual({
+      errors: {},
+      limits: { ...NO_LIMITS, temperatureLow: 180, temperatureHigh: 230 },
+    });
+  });
+
+  test.each([
+    ["C", "1.8", "2.29"],
+    ["C", "10", "5"],
+    ["F", "40", "40.8"],
+  ])(
+    "refuses °%s limits %s and %s",
+    (unit, temperatureLow, temperatureHigh) => {
+      expect(
+        validateTexts({ temperatureLow, temperatureHigh }, unit).errors,
+      ).toEqual({ temperatureHigh: { code: "lowNotBelowHigh" } });
+    },
+  );
+
+  test.each([
+    ["temperatureLow", "-40.01"],
+    ["temperatureHigh", "85.01"],
+    ["humidityLow", "-1"],
+    ["humidityHigh", "100.01"],
+  ])("refuses %s = %s instead of clamping", (kind, text) => {
+    expect(validateTexts({ [kind]: text }).errors).toEqual({
+      [kind]: { code: "outOfRange" },
+    });
+  });
+
+  test("refuses 2.5 on a sensor with whole-degree limits", () => {
+    const { errors } = validateTexts({ temperatureLow: "2.5" }, "C", {
+      ...PHONE_ALARM_RULE,
+      step: 100,
+    });
+    expect(errors.temperatureLow).toEqual({
+      code: "wholeUnits",
+      nearestValue: 300,
+    });
+  });
+
+  test("every tenth from −40 to 185 °F survives saving and reopening", () => {
+    for (let tenths = -400; tenths <= 1850; tenths++) {
+      const text = (tenths / 10).toFixed(1);
+      const { temperatureLow } = validateTexts(
+        { temperatureLow: text },
+        "F",
+      ).limits;
+      expect(
+        createLimitField("temperatureLow", temperatureLow, {
+          unit: "F",
+          decimalSeparator: ".",
+        }).text,
+      ).toBe(text);
+    }
+  });
+
+  test("every pair of tenths 0.9 °F apart is accepted", () => {
+    for (let tenths = -400; tenths <= 1841; tenths++) {
+      expect(
+        validateTexts(
+          {
+            temperatureLow: String(tenths / 10),
+            temperatureHigh: String((tenths + 9) / 10),
+          },
+          "F",
+        ).errors,
+      ).toEqual({});
+    }
+  });
+
+  test("an unedited limit keeps its exact value", () => {
+    const fields = mapLimitKinds((kind) =>
+      createLimitField(kind, kind === "temperatureLow" ? 237 : null, {
+        unit: "F",
+        decimalSeparator: ",",
+      }),
+    );
+    expect(
+      validateLimitFields(fields, PHONE_ALARM_RULE, "F").limits.temperatureLow,
+    ).toBe(237);
+  });
+});
+
+test.each([
+  ["Холодильник", "tooLong"],
+  ["Холодильни", null],
+  ["   ", "required"],
+  ["a\tb", "controlCharacter"],
+  ["e\u0301".repeat(10), null],
+])("the name %p has error %p under a 20-byte limit", (name, expected) => {
+  expect(validateText(normalizeName(name), { minBytes: 1, maxBytes: 20 })).toBe(
+    expected,
+  );
+});
+
+test.each([
+  [2500, 1000, -877],
+  [5000, 9000, 4790],
+])(
+  "the dew point at %p and %p hundredths is Sensirion's %p",
+  (temperature, humidity, expected) => {
+    expect(Math.round(computeDewPoint({ temperature, humidity }))).toBe(
+      expected,
+    );
+  },
+);
+
+test.each([
+  [250, -20, "high"],
+  [5000, 4, "high"],
+  [2000, -8, "low"],
+  [2000, -4, "medium"],
+  [1000, -8, "medium"],
+  [500, 0, "medium"],
+])(
+  "%p ms at %p dBm has %s battery impact",
+  (intervalMs, txPowerDbm, expected) => {
+    expect(estimateBatteryImpact({ intervalMs, txPowerDbm })).toBe(expected);
+  },
+);
+
+test.each([
+  [19, false, true],
+  [20, false, false],
+  [90, true, true],
+])(
+  "battery %p with flag %p is low: %p",
+  (percent, hasLowBatteryFlag, expected) => {
+    expect(
+      isBatteryLow({
+        battery: { percent, isEstimate: false },
+        hasLowBatteryFlag,
+      }),
+    ).toBe(expected);
+  },
+);
+
+test.each([
+  ["KUHL", true],
+  ["c14e20", true],
+  [" raum 1 ", true],
+  ["lab", false],
+])("the search %p matches: %p", (query, expected) => {
+  expect(matchesSearch(query, ["Kühlraum 1", "C1:4E:20:7A:31:01"])).toBe(
+    expected,
+  );
+});

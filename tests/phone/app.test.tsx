@@ -1,0 +1,115 @@
+import "react-native-gesture-handler/jestSetup";
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
+import { App } from "@/app/App";
+import { NativeDateInput } from "@/components/common/NativeDateInput";
+import { createNodeServices } from "@/dev/node/nodeServices";
+import { openNodeSqlite } from "@/dev/node/nodeSqlite";
+import { TEST_PASSWORD } from "@/dev/simulator/scenario";
+import { Simulation } from "@/dev/simulator/Simulation";
+import * as sensorCardHook from "@/hooks/sensor/useSensorCard";
+import { buildLog } from "@/tests/support/logs";
+import { createMemoryFiles } from "@/tests/support/memoryFiles";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+
+configure({ asyncUtilTimeout: 20_000 });
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.restoreAllMocks());
+
+function advanceTimers(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function renderApp(sql = openNodeSqlite()) {
+  const simulation = new Simulation({
+    sensors: [
+      {
+        id: "first",
+        name: "Freezer A",
+        alarms: { tempHighC: -10 },
+        log: buildLog(50, getCurrentTime()),
+      },
+      { id: "second", name: "Lab 2" },
+    ],
+  });
+  const files = createMemoryFiles();
+  render(
+    <App
+      services={createNodeServices({ simulation, sql, files }).services}
+      DateInput={NativeDateInput}
+    />,
+  );
+  await advanceTimers(100);
+  await advanceTimers(1000);
+  return { simulation, files };
+}
+
+test("pulling down removes stale sensors and scans again", async () => {
+  const { simulation } = await renderApp();
+  simulation.sensors[1].setPower(false);
+  await advanceTimers(62_000);
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+  await advanceTimers(500);
+  expect(
+    ["Scanning…", "Freezer A", "Lab 2"].filter((text) =>
+      screen.queryByText(text),
+    ),
+  ).toEqual(["Scanning…", "Freezer A"]);
+});
+
+test("only a card whose reading changed renders again", async () => {
+  const { simulation } = await renderApp();
+  const cardHookSpy = jest.spyOn(sensorCardHook, "useSensorCard");
+  simulation.sensors[1].spec.temperatureC = 30;
+  await advanceTimers(3000);
+  expect(cardHookSpy.mock.calls).toEqual([["second"]]);
+});
+
+test("the native components run from the list to a shared CSV", async () => {
+  const { files } = await renderApp();
+  await pressButton(/^Freezer A/);
+  fireEvent.changeText(await screen.findByLabelText("Password"), TEST_PASSWORD);
+  await pressButton("Connect");
+  await pressButton("Download all");
+  await screen.findByText("Download complete");
+  await pressButton("Charts");
+  await screen.findByText("Excursions (1)");
+  await pressButton("Export");
+  fireEvent.press(await screen.findByRole("radio", { name: "Dates" }));
+  await pressButton("Share CSV");
+  await advanceTimers(500);
+  expect(files.sharedFiles[0].text.trimEnd().split("\n")).toHaveLength(51);
+});
+
+test("a database from a newer version shows the reason", async () => {
+  const sql = openNodeSqlite();
+  await sql.executeScript("PRAGMA user_version = 99");
+  await renderApp(sql);
+  expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
+});
+
+test("a rendering error shows the error screen", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => undefined);
+  jest.spyOn(sensorCardHook, "useSensorCard").mockImplementation(() => {
+    throw new Error("Injected rendering error");
+  });
+  await renderApp();
+  expect(screen.getByText("Something went wrong")).toBeOnTheScreen();
+});
