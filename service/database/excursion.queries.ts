@@ -73,28 +73,26 @@ export function readExcursionBands(
 }
 
 /**
- * Deletes the excursions of `kind` that overlap the span. Resolves to their counts,
- * and to the span widened to contain them.
+ * Deletes the excursions that overlap the span. Resolves, for each kind that had any,
+ * to their counts and to the span widened to contain them.
  */
 export async function deleteExcursions(
   sql: SqlConnection,
   sensorId: number,
-  kind: LimitKind,
   { from, to }: TimeSpan,
 ) {
-  const parameters = [sensorId, from, to, kind];
-  const [deleted] = await sql.queryRows<TimeSpan & ExcursionCounts>(
-    `SELECT min(?2, ifnull(min(first_at), ?2)) AS "from", max(?3, ifnull(max(last_at), ?3)) AS "to", ${COUNT_FIELDS}
-     FROM excursion WHERE ${OVERLAP_FILTER} AND kind = ?4`,
+  const parameters = [sensorId, from, to];
+  const deletedGroups = await sql.queryRows<ExcursionBand & ExcursionCounts>(
+    `SELECT kind, min(?2, min(first_at)) AS "from", max(?3, max(last_at)) AS "to", ${COUNT_FIELDS}
+     FROM excursion WHERE ${OVERLAP_FILTER} GROUP BY kind`,
     parameters,
   );
-  if (deleted.excursionCount > 0) {
+  if (deletedGroups.length > 0)
     await sql.runStatement(
-      `DELETE FROM excursion WHERE ${OVERLAP_FILTER} AND kind = ?4`,
+      `DELETE FROM excursion WHERE ${OVERLAP_FILTER}`,
       parameters,
     );
-  }
-  return deleted;
+  return deletedGroups;
 }
 
 export async function insertExcursions(

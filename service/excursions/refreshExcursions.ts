@@ -38,8 +38,16 @@ export async function refreshExcursions(
   };
   let { excursionCount, unnotedExcursionCount } = history;
 
+  const deletedGroups =
+    history.excursionCount > 0
+      ? await deleteExcursions(sql, sensorId, span)
+      : [];
   for (const kind of LIMIT_KINDS) {
-    const deleted = await deleteExcursions(sql, sensorId, kind, span);
+    const deleted = deletedGroups.find((group) => group.kind === kind) ?? {
+      ...span,
+      excursionCount: 0,
+      unnotedExcursionCount: 0,
+    };
     const detected = await detectExcursions(
       sql,
       history,

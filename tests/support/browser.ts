@@ -14,7 +14,7 @@ export const PHONE_CONTEXT = {
 };
 
 export function getLaunchOptions() {
-  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
   const candidates = CHROMIUM_COMMANDS.flatMap((command) =>
     directories.map((directory) => path.join(directory, command)),
   );

@@ -1,0 +1,14 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+
+/** Configures Metro for a browser entry in a subdirectory of the repository. */
+function createMetroConfig(projectDirectory) {
+  const config = getDefaultConfig(projectDirectory);
+  // The app's source is outside the entry's Expo project.
+  config.watchFolders = [path.dirname(__dirname)];
+  // expo-sqlite runs as WebAssembly in a browser.
+  config.resolver.assetExts.push("wasm");
+  return config;
+}
+
+module.exports = { createMetroConfig };
