@@ -1,5 +1,6 @@
 export const MIN_TOUCH_SIZE = 44;
 export const PAGE_PADDING = 16;
+export const CARD_PADDING = 16;
 export const CARD_RADIUS = 16;
 export const CONTROL_RADIUS = 10;
 export const MAX_CONTENT_WIDTH = 720;

@@ -5,7 +5,7 @@ const { getDefaultConfig } = require("expo/metro-config");
 function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
   // The app's source is outside the entry's Expo project.
-  config.watchFolders = [path.dirname(__dirname)];
+  config.watchFolders = [path.dirname(require.resolve("../package.json"))];
   // expo-sqlite runs as WebAssembly in a browser.
   config.resolver.assetExts.push("wasm");
   return config;

@@ -1,12 +1,12 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
+import { useState } from "react";
 import { App } from "@/app/App";
 import { BrowserDateInput } from "./browser/BrowserDateInput";
 import { createBrowserServices } from "./browser/browserServices";
 import { DevFrame } from "./panel/DevFrame";
 import { createSampleSite } from "./sample/sampleSite";
 import { Simulation } from "./simulator/Simulation";
-import { useState } from "react";
 
 declare global {
   interface Window {

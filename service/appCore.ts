@@ -1,5 +1,4 @@
 import type { Services } from "@/types/platform/services.types";
-
 import { createObservable } from "@/utils/async/observable";
 import { createBackupService } from "./backup/backup.service";
 import { createUserSessionService } from "./connection/userSession.service";

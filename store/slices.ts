@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { DEFAULT_PREFERENCES } from "@/constants/preferences";
 import { DISCONNECTED_STATE } from "@/service/connection/ConnectionService";
 import type { JobsBySensorId } from "@/service/download/DownloadService";
-import { DEFAULT_PREFERENCES } from "@/constants/preferences";
 import { INITIAL_SCAN_STATE } from "@/service/radioContext";
 import type { RoundState } from "@/types/round/round.types";
 import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";

@@ -1,10 +1,16 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Stack";
+import {
+  CARD_PADDING,
+  MAX_CONTENT_WIDTH,
+  PAGE_PADDING,
+} from "@/constants/layout";
 import { QUANTITIES } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useChartCursor } from "@/hooks/chart/useChartCursor";
@@ -17,9 +23,6 @@ import { ChartLegend } from "./ChartLegend";
 import { ChartPanel } from "./ChartPanel";
 import { CursorReadout } from "./CursorReadout";
 
-/** Used until the first layout, so that the card has its final height from the start. */
-const INITIAL_WIDTH = 240;
-
 interface ChartCardProps {
   sensorId: number;
   view: HistoryView;
@@ -28,7 +31,11 @@ interface ChartCardProps {
 
 export function ChartCard({ sensorId, view, viewport }: ChartCardProps) {
   const { t, formatter } = useLocalization();
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const { width: frameWidth } = useSafeAreaFrame();
+  // The estimate is usually exact, which saves drawing a second time after layout.
+  const [width, setWidth] = useState(
+    Math.min(frameWidth, MAX_CONTENT_WIDTH) - 2 * (PAGE_PADDING + CARD_PADDING),
+  );
   const plotWidth = width - PLOT_MARGINS.left - PLOT_MARGINS.right;
   const cursor = useChartCursor(sensorId, viewport, (x) =>
     clampValue((x - PLOT_MARGINS.left) / plotWidth, 0, 1),

@@ -1,9 +1,13 @@
+import { useEffect, useState } from "react";
 import ContentLoader, { Circle, Rect } from "react-content-loader/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { usePalette } from "@/contexts/ThemeContext";
+import { startTimeout } from "@/utils/async/timeout";
 
+/** A faster load shows no skeleton, which would only flash and delay the content. */
+const APPEARANCE_DELAY_MS = 200;
 const HEADER_HEIGHT = 52;
 
 interface SkeletonCardProps {
@@ -13,6 +17,9 @@ interface SkeletonCardProps {
 export function SkeletonCard({ bodyHeight = 48 }: SkeletonCardProps) {
   const { t } = useTranslation();
   const { track, field } = usePalette();
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => startTimeout(APPEARANCE_DELAY_MS, () => setIsDue(true)), []);
+  if (!isDue) return null;
   return (
     <Card>
       <View accessible role="img" aria-label={t("common.loading")}>

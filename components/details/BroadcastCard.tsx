@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
@@ -6,7 +7,6 @@ import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useCore } from "@/contexts/CoreContext";
 import { useAction } from "@/hooks/common/useAction";
 import type { Device } from "@/hooks/sensor/useDevice";
-import { useState } from "react";
 
 interface BroadcastCardProps {
   device: Device;

@@ -2,12 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
 import { Checkbox } from "@/components/ui/Checkbox";
-import { useAppSelector } from "@/store/appStore";
-import { selectRoundMembers } from "@/store/selectors";
-import { getVisitStatus } from "@/utils/sensor/roundStatus";
 import { useCore } from "@/contexts/CoreContext";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
+import { useAppSelector } from "@/store/appStore";
+import { selectRoundMembers } from "@/store/selectors";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
+import { getVisitStatus } from "@/utils/sensor/roundStatus";
 import { CredentialFields, EMPTY_CREDENTIALS } from "./CredentialFields";
 
 interface RoundPasswordDialogProps {

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { CARD_RADIUS } from "@/constants/layout";
+import { CARD_PADDING, CARD_RADIUS } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
 import { createStyleHook, usePalette } from "@/contexts/ThemeContext";
 import { AppText } from "./AppText";
 
-const CARD_PADDING = 16;
 const EDGE_WIDTH = 4;
 
 interface CardProps {

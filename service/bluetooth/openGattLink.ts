@@ -1,7 +1,7 @@
 import type { Subscription } from "react-native-ble-plx";
 import { CONNECT_TIMEOUT_MS } from "@/constants/bluetooth";
-import type { ConnectOptions } from "@/types/bluetooth/link.types";
 import type { GattClient } from "@/types/bluetooth/gatt.types";
+import type { ConnectOptions } from "@/types/bluetooth/link.types";
 import type { BleClient } from "@/types/platform/services.types";
 import {
   AppError,

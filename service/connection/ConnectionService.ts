@@ -1,9 +1,9 @@
 import { Mutex } from "async-mutex";
+import { updateSensorProfile } from "@/service/database/sensor.queries";
 import { findFamily } from "@/service/families/familyRegistry";
 import { recordLimits } from "@/service/limits/recordLimits";
 import type { NearbyTracker } from "@/service/scan/NearbyTracker";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
-import { updateSensorProfile } from "@/service/database/sensor.queries";
 import type {
   ConnectionState,
   SensorConnection,

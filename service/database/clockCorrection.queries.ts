@@ -1,9 +1,9 @@
+import { group } from "d3-array";
 import type {
   ClockCorrection,
   HistoryRecord,
 } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { group } from "d3-array";
 import { insertRows } from "./sqlHelpers";
 
 export function readClockCorrections(sql: SqlConnection, sensorId: number) {

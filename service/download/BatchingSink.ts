@@ -1,11 +1,9 @@
-import {
-  MAX_RECORDS_PER_DOWNLOAD,
-  RECORD_PAGE_SIZE,
-} from "@/constants/history";
+import { MAX_RECORDS_PER_DOWNLOAD } from "@/constants/history";
 import type { SensorRecord } from "@/types/history/record.types";
 import type { RecordSink } from "@/types/sensor/family.types";
 import { AppError } from "@/utils/async/appError";
 
+const MAX_BATCH_SIZE = 10_000;
 const FLUSH_INTERVAL_MS = 1000;
 const PROGRESS_INTERVAL_MS = 250;
 
@@ -70,7 +68,7 @@ export class BatchingSink implements RecordSink<unknown> {
     if (nowMs - this.reportedAtMs >= PROGRESS_INTERVAL_MS)
       this.reportProgress();
     if (
-      this.records.length >= RECORD_PAGE_SIZE ||
+      this.records.length >= MAX_BATCH_SIZE ||
       nowMs - this.flushedAtMs >= FLUSH_INTERVAL_MS
     )
       await this.flushRecords();

@@ -6,9 +6,9 @@ import {
 import { DAY_SECONDS } from "@/constants/time";
 import type { PendingRecord } from "@/service/database/excludedRecord.queries";
 import type { ClockObservation } from "@/types/history/download.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { computePercentile, computeSteps } from "@/utils/number/percentile";
 import { getEnclosingSpan } from "@/utils/time/timeSpan";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { CLOCK_READ_ERROR_SECONDS, findRunStartIndexes } from "./clockRuns";
 
 const MAX_OBSERVATION_COUNT = 16;

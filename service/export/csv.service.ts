@@ -1,10 +1,10 @@
 import { sum } from "d3-array";
 import { forEachExcludedPage } from "@/service/history/pagination";
-import type { StorageContext } from "@/service/storageContext";
 import {
   COARSEST_RESOLUTION,
   readBuckets,
 } from "@/service/statistics/bucketReader";
+import type { StorageContext } from "@/service/storageContext";
 import type { TaskControl } from "@/types/common/task.types";
 import type { CsvRequest } from "@/types/export/export.types";
 import type { TimeSpan } from "@/types/history/record.types";

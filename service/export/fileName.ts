@@ -1,5 +1,5 @@
-import { lightFormat } from "date-fns/lightFormat";
 import { fromUnixTime } from "date-fns/fromUnixTime";
+import { lightFormat } from "date-fns/lightFormat";
 import sanitizeFileName from "sanitize-filename";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";

@@ -2,7 +2,6 @@ import { format } from "date-fns/format";
 import { fromUnixTime } from "date-fns/fromUnixTime";
 import { DAY_SECONDS, MINUTE_SECONDS } from "@/constants/time";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-
 import { floorTime } from "@/utils/time/timeSpan";
 
 /** Time zones change their offset only at multiples of this. */

@@ -1,6 +1,5 @@
 import { readExcludedPage } from "@/service/database/excludedRecord.queries";
 import { readExcursions } from "@/service/database/excursion.queries";
-
 import { readHistoryInfo } from "@/service/database/sensor.queries";
 import { attachNotes } from "@/service/excursions/attachNotes";
 import { storeNotes } from "@/service/excursions/storeNotes";

@@ -4,7 +4,6 @@ import {
   insertExcludedRecords,
 } from "@/service/database/excludedRecord.queries";
 import { insertLimitChanges } from "@/service/database/limit.queries";
-
 import {
   readHistoryInfo,
   updateHistoryInfo,

@@ -1,3 +1,4 @@
+import { sum } from "d3-array";
 import {
   DEFAULT_SPACING,
   MAX_GAP_THRESHOLD_SECONDS,
@@ -5,7 +6,6 @@ import {
 import type { StepHistogram } from "@/service/database/stepHistogram.queries";
 import type { Spacing } from "@/types/history/record.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import { sum } from "d3-array";
 
 /** Below this size a rebuild is cheap, so the spacing follows the data exactly. */
 const MIN_STABLE_RECORD_COUNT = 5000;

@@ -1,3 +1,4 @@
+import { group } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
 import {
   readAdjacentRecords,
@@ -14,7 +15,6 @@ import type {
 } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import { group } from "d3-array";
 import {
   floorTime,
   getEnclosingSpan,

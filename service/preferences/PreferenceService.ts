@@ -1,9 +1,8 @@
+import { DEFAULT_PREFERENCES } from "@/constants/preferences";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import type { Preferences } from "@/types/common/preferences.types";
 import type { Database } from "@/types/platform/database.types";
 import { createObservable } from "@/utils/async/observable";
-
-import { DEFAULT_PREFERENCES } from "@/constants/preferences";
 
 /** Stores only the preferences that were set, so that a restore can tell them from defaults. */
 export class PreferenceService {

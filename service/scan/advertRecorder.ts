@@ -1,11 +1,11 @@
 import { MINUTE_SECONDS } from "@/constants/time";
+import { readHistoryInfo } from "@/service/database/sensor.queries";
 import { setHistoryKind } from "@/service/history/importHistory";
 import { insertRecords } from "@/service/history/insertRecords";
 import {
   saveNearbySensor,
   type SensorRegistry,
 } from "@/service/sensors/SensorRegistry";
-import { readHistoryInfo } from "@/service/database/sensor.queries";
 import type { HistoryInfo } from "@/types/history/record.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 

@@ -6,7 +6,6 @@ import type { Backdate } from "@/types/history/excursion.types";
 import type { Limits } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { AppError } from "@/utils/async/appError";
-
 import type { SensorRegistry } from "./SensorRegistry";
 
 /** Edits what the phone stores about a sensor. None of it needs a connection. */

@@ -10,8 +10,8 @@ import {
   writeSensorColumn,
 } from "@/service/database/sensor.queries";
 import { deleteSensorRows } from "@/service/database/sqlHelpers";
-import { deleteHistory } from "@/service/history/deleteHistory";
 import { storeNotes } from "@/service/excursions/storeNotes";
+import { deleteHistory } from "@/service/history/deleteHistory";
 import {
   importExcludedRecords,
   importLimitChanges,

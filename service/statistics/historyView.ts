@@ -1,3 +1,4 @@
+import { sum } from "d3-array";
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { readExcursionBands } from "@/service/database/excursion.queries";
 import { readAdjacentRecords } from "@/service/database/record.queries";
@@ -10,7 +11,6 @@ import type {
 import type { HistoryView } from "@/types/history/statistics.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import { sum } from "d3-array";
 import { mergeBuckets } from "./aggregation";
 import { readBuckets, type Resolution } from "./bucketReader";
 import { computeCoverage, computeStatistics, computeTotal } from "./statistics";

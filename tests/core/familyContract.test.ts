@@ -11,7 +11,6 @@ import {
 } from "@/tests/support/logs";
 import { DEVICE_ID } from "@/tests/support/testApp";
 import {
-  advanceTime,
   runUntilSettled,
   skipTime,
   START_TIME,

@@ -1,5 +1,4 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-
 import type { RadioConfig, RadioOptions } from "@/types/sensor/config.types";
 
 export type RootStackParams = {

@@ -1,6 +1,5 @@
 import type { ErrorCode } from "@/types/common/error.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 
 export interface VisitResult {

@@ -6,7 +6,6 @@ import type {
   Limits,
   Quantity,
 } from "@/types/sensor/measurement.types";
-
 import { getLimitDecimalCount } from "@/utils/validation/limitForm";
 
 function formatLimit(

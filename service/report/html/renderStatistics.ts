@@ -78,7 +78,7 @@ export function renderStatistics(
 }
 
 export function renderDays(
-  { view, days }: SensorReport,
+  { sensor, view, days }: SensorReport,
   { t, formatter }: Localization,
 ): Content {
   const columns = QUANTITIES.filter(
@@ -98,11 +98,11 @@ export function renderDays(
   return (
     days.length > 0 &&
     renderSection(
-      t("statistics.byDay"),
+      `${t("statistics.byDay")} · ${sensor.name}`,
       renderTable(
         [t("statistics.day"), t("report.records"), ...headers],
         rows,
-        "numeric",
+        "numeric days",
       ),
     )
   );

@@ -5,7 +5,7 @@ const { primary, text, mutedText, border, page, tones } = LIGHT_PALETTE;
 
 /** No page size is set, so the content reflows to A4 or Letter. Colour never carries meaning alone. */
 export const STYLESHEET = new Markup(`
-@page { margin: 14mm; }
+@page { margin: 14mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: ${mutedText}; } }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0 auto; max-width: 190mm; color: ${text}; overflow-wrap: anywhere; font: 9pt/1.35 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif; font-variant-numeric: tabular-nums; }
 header { display: flex; justify-content: space-between; align-items: baseline; gap: 12pt; padding-bottom: 5pt; border-bottom: 2pt solid ${primary}; }
@@ -23,6 +23,7 @@ tr, figure, .heading, .closing { break-inside: avoid; }
 th, td { padding: 2pt 5pt; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${border}; overflow-wrap: normal; }
 th { background: ${page}; border-bottom-color: ${mutedText}; font-size: 7.5pt; vertical-align: bottom; }
 .numeric td + td, .numeric th + th { text-align: right; }
+.days td { padding-block: 1pt; }
 .text { white-space: pre-wrap; overflow-wrap: anywhere; }
 .excursions td:not(:last-child), .nowrap { white-space: nowrap; }
 .excursions td:last-child { width: 100%; }
