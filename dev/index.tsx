@@ -5,7 +5,7 @@ import { App } from "@/app/App";
 import { BrowserDateInput } from "./browser/BrowserDateInput";
 import { createBrowserServices } from "./browser/browserServices";
 import { DevFrame } from "./panel/DevFrame";
-import { createSampleSite } from "./sample/sampleSite";
+import { createSampleSimulation } from "./sample/sampleSimulation";
 import { Simulation } from "./simulator/Simulation";
 
 declare global {
@@ -17,7 +17,10 @@ declare global {
 let launchCount = 0;
 
 function createLaunch(scenario: unknown) {
-  const simulation = new Simulation(scenario);
+  const simulation =
+    scenario === undefined
+      ? createSampleSimulation()
+      : new Simulation(scenario);
   return {
     id: launchCount++,
     simulation,
@@ -27,7 +30,7 @@ function createLaunch(scenario: unknown) {
 
 function DevRoot() {
   const [{ id, simulation, services }, setLaunch] = useState(() =>
-    createLaunch(window.dewlineScenario ?? createSampleSite()),
+    createLaunch(window.dewlineScenario),
   );
   return (
     <DevFrame

@@ -402,7 +402,7 @@ export const de: Translation = {
     status: {
       active: "Wird ausgelesen",
       waiting: "Wartet",
-      unheard: "Nicht empfangen",
+      undiscovered: "Nicht empfangen",
       done: "Erledigt",
       retrying: "Wird wiederholt",
       failed: "Fehlgeschlagen",
@@ -412,7 +412,7 @@ export const de: Translation = {
     summary: {
       done: "Erledigt",
       failed: "Fehlgeschlagen",
-      unheard: "Nicht empfangen",
+      undiscovered: "Nicht empfangen",
       newExcursions: "Neue Abweichungen",
       lowBattery: "Schwache Batterien",
     },

@@ -388,7 +388,7 @@ export const en = {
     status: {
       active: "Downloading",
       waiting: "Waiting",
-      unheard: "Never heard",
+      undiscovered: "Never heard",
       done: "Done",
       retrying: "Will retry",
       failed: "Failed",
@@ -398,7 +398,7 @@ export const en = {
     summary: {
       done: "Done",
       failed: "Failed",
-      unheard: "Never heard",
+      undiscovered: "Never heard",
       newExcursions: "New excursions",
       lowBattery: "Low batteries",
     },

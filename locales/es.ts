@@ -390,7 +390,7 @@ export const es: Translation = {
     status: {
       active: "Descargando",
       waiting: "En espera",
-      unheard: "Sin señal",
+      undiscovered: "Sin señal",
       done: "Hecho",
       retrying: "Se reintentará",
       failed: "Error",
@@ -400,7 +400,7 @@ export const es: Translation = {
     summary: {
       done: "Hechos",
       failed: "Con error",
-      unheard: "Sin señal",
+      undiscovered: "Sin señal",
       newExcursions: "Desviaciones nuevas",
       lowBattery: "Baterías bajas",
     },

@@ -398,7 +398,7 @@ export const fr: Translation = {
     status: {
       active: "Téléchargement",
       waiting: "En attente",
-      unheard: "Non reçu",
+      undiscovered: "Non reçu",
       done: "Terminé",
       retrying: "Nouvel essai prévu",
       failed: "Échec",
@@ -408,7 +408,7 @@ export const fr: Translation = {
     summary: {
       done: "Terminés",
       failed: "Échecs",
-      unheard: "Non reçus",
+      undiscovered: "Non reçus",
       newExcursions: "Nouvelles excursions",
       lowBattery: "Piles faibles",
     },

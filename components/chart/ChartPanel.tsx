@@ -74,8 +74,8 @@ export function ChartPanel({
           <Line
             x1={cursorX}
             x2={cursorX}
-            y1={0}
-            y2={PLOT_MARGINS.top + height + PLOT_MARGINS.bottom}
+            y1={PLOT_MARGINS.top}
+            y2={PLOT_MARGINS.top + height}
             stroke={text}
           />
           {cursorValue !== null && (

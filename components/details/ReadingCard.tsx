@@ -13,6 +13,7 @@ import type { Device } from "@/hooks/sensor/useDevice";
 import { describeDecibels } from "@/utils/format/radioText";
 import { computeDewPoint } from "@/utils/number/thermodynamics";
 import { isBatteryLow } from "@/utils/sensor/battery";
+import { getLatestReading } from "@/utils/sensor/latestReading";
 import { getSensorStatus } from "@/utils/sensor/sensorStatus";
 
 interface ReadingCardProps {
@@ -25,7 +26,7 @@ export function ReadingCard({
   const localization = useLocalization();
   const { t, formatter } = localization;
   const styles = useStyles();
-  const readingAge = useRelativeTime(nearby.advertisedAt);
+  const readingAge = useRelativeTime(getLatestReading(nearby).timestamp);
   const { status, tone } = getSensorStatus(nearby, stored?.limits);
   const hardwareFacts = [
     brand,

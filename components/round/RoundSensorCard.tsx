@@ -29,7 +29,7 @@ const STATUS_APPEARANCES: Record<
   waiting: { tone: "neutral", icon: "clock-outline" },
   retrying: { tone: "warning", icon: "refresh" },
   done: { tone: "good", icon: "check" },
-  unheard: { tone: "alarm", icon: "signal-off" },
+  undiscovered: { tone: "alarm", icon: "signal-off" },
   failed: { tone: "alarm", icon: "alert-outline" },
   needsPassword: { tone: "warning", icon: "key-outline" },
   needsConsent: { tone: "warning", icon: "alert-outline" },

@@ -45,7 +45,9 @@ interface RoundSummaryProps {
 export function RoundSummary({ entries }: RoundSummaryProps) {
   const localization = useLocalization();
   const { t } = localization;
-  const unheard = entries.filter(({ status }) => status === "unheard");
+  const undiscovered = entries.filter(
+    ({ status }) => status === "undiscovered",
+  );
   const withExcursions = entries.filter(
     ({ result }) => result?.newExcursionCount,
   );
@@ -69,10 +71,10 @@ export function RoundSummary({ entries }: RoundSummaryProps) {
         lines={failures}
       />
       <SummaryRow
-        label={t("round.summary.unheard")}
+        label={t("round.summary.undiscovered")}
         tone="alarm"
-        count={unheard.length}
-        lines={joinNames(unheard)}
+        count={undiscovered.length}
+        lines={joinNames(undiscovered)}
       />
       <SummaryRow
         label={t("round.summary.newExcursions")}

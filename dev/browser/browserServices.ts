@@ -1,10 +1,10 @@
 import { createSimulatedPermissions } from "@/dev/simulator/phone/adapter";
 import { SimulatedBleClient } from "@/dev/simulator/phone/SimulatedBleClient";
 import type { Simulation } from "@/dev/simulator/Simulation";
-import { lifecycleService } from "@/service/platform/lifecycle.service";
 import type { PasswordStore, Services } from "@/types/platform/services.types";
 import { openBrowserDatabase } from "./browserDatabase";
 import { browserFileService } from "./browserFiles";
+import { createBrowserLifecycle } from "./browserLifecycle";
 
 const passwordStore: PasswordStore = {
   readPassword: async (bleId) => localStorage.getItem(`password.${bleId}`),
@@ -22,6 +22,6 @@ export function createBrowserServices(simulation: Simulation): Services {
     permissions: createSimulatedPermissions(simulation),
     passwordStore,
     files: browserFileService,
-    lifecycle: lifecycleService,
+    lifecycle: createBrowserLifecycle(simulation),
   };
 }

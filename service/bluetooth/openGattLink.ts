@@ -20,7 +20,7 @@ const PREFERRED_MTU = 517;
 const HIGH_CONNECTION_PRIORITY = 1;
 const DISCONNECT_TIMEOUT_MS = 3000;
 
-export interface GattLink {
+interface GattLink {
   gatt: GattClient;
   closeLink(): Promise<void>;
 }

@@ -1,16 +1,11 @@
 import { Mutex } from "async-mutex";
-import { updateSensorProfile } from "@/service/database/sensor.queries";
-import { findFamily } from "@/service/families/familyRegistry";
-import { recordLimits } from "@/service/limits/recordLimits";
-import type { NearbyTracker } from "@/service/scan/NearbyTracker";
-import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
+import { storeClockObservation } from "@/service/download/storeClockObservation";
 import type {
   ConnectionState,
   SensorConnection,
-  SensorLink,
 } from "@/types/bluetooth/link.types";
-import type { Backdate, LimitChange } from "@/types/history/excursion.types";
-import type { DeviceConfig, DeviceSettings } from "@/types/sensor/config.types";
+import type { Backdate } from "@/types/history/excursion.types";
+import type { DeviceSettings } from "@/types/sensor/config.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import {
   AppError,
@@ -19,8 +14,13 @@ import {
   hasErrorCode,
 } from "@/utils/async/appError";
 import { createObservable } from "@/utils/async/observable";
-import { createAuthenticator, type ConnectRequest } from "./authenticator";
-import type { PasswordService } from "./password.service";
+import type { ConnectRequest } from "./authenticator";
+import {
+  establishConnection,
+  storeConfig,
+  type ActiveConnection,
+  type ConnectionDependencies,
+} from "./establishConnection";
 
 export const DISCONNECTED_STATE: ConnectionState = {
   deviceId: null,
@@ -29,19 +29,6 @@ export const DISCONNECTED_STATE: ConnectionState = {
   config: null,
   requiresDownloadConsent: false,
 };
-
-export interface ActiveConnection {
-  sensorId: number;
-  deviceId: string;
-  connection: SensorConnection;
-}
-
-interface ConnectionDependencies {
-  link: SensorLink;
-  registry: SensorRegistry;
-  nearby: NearbyTracker;
-  passwords: PasswordService;
-}
 
 /** Owns the app's single connection: opening, authentication, settings writes and closing. */
 export class ConnectionService {
@@ -69,9 +56,19 @@ export class ConnectionService {
     });
     await closing;
     try {
-      await this.mutex.runExclusive(() =>
-        this.openConnection(sensor, request, signal),
-      );
+      const { sensorId, connection, ...details } =
+        await this.mutex.runExclusive(() =>
+          establishConnection(this.dependencies, sensor, request, {
+            signal,
+            onAuthenticating: () =>
+              this.updateState({ status: "authenticating" }),
+            onLinkLost: (error) => void this.disconnectSensor(error),
+          }),
+        );
+      assertNotAborted(signal);
+      this.sensorId = sensorId;
+      this.connection = connection;
+      this.updateState({ ...details, status: "connected" });
     } catch (error) {
       if (!signal.aborted) await this.disconnectSensor(error);
       throw error;
@@ -140,13 +137,20 @@ export class ConnectionService {
     backdate?: Backdate,
   ): Promise<void> {
     return this.runExclusive(deviceId, async (active) => {
+      const { clock } = active.connection;
+      // A rename can restart the sensor and set its clock back. Older records must not be shifted by that.
+      if (settings.name && clock)
+        await storeClockObservation(
+          this.dependencies.registry,
+          active.sensorId,
+          await clock.readTime(),
+        );
       const { config, isConfirmed } =
         await active.connection.writeSettings(settings);
       if (isConfirmed && settings.alarms)
-        await this.storeConfig(active, config, "user", backdate);
-      else await this.storeConfig(active, config, "sensor");
-      if (this.sensorId === active.sensorId)
-        this.state.setValue({ ...this.state.getValue(), config });
+        await storeConfig(this.dependencies, active, config, "user", backdate);
+      else await storeConfig(this.dependencies, active, config, "sensor");
+      if (this.sensorId === active.sensorId) this.updateState({ config });
       if (isConfirmed) return;
       const actualSettings = Object.fromEntries(
         Object.entries(config).filter(([key]) => key in settings),
@@ -174,91 +178,7 @@ export class ConnectionService {
     });
   }
 
-  private async openConnection(
-    sensor: NearbySensor,
-    request: ConnectRequest,
-    signal: AbortSignal,
-  ): Promise<void> {
-    const { link, registry, passwords } = this.dependencies;
-    const { deviceId, familyId } = sensor;
-    const driver = findFamily(familyId)?.driver;
-    if (!driver)
-      throw new AppError(
-        "serviceMissing",
-        `familyId=${familyId} has no driver`,
-      );
-    const stored = await registry.registerSensor(sensor);
-    const passwordRule = driver.capabilities.password;
-    const authenticate =
-      passwordRule &&
-      (await createAuthenticator(registry, passwords).prepareAuthentication(
-        stored,
-        passwordRule,
-        request,
-      ));
-
-    const onLinkLost = (error: Error) => void this.disconnectSensor(error);
-    const connection = await link
-      .connect(deviceId, driver, { signal, onLinkLost })
-      .catch(async (error: unknown) => {
-        if (hasErrorCode(error, "serviceMissing"))
-          await registry.updateProfile(stored.id, { lacksService: true });
-        throw error;
-      });
-    this.connection = connection;
-    assertNotAborted(signal);
-    if (authenticate) {
-      this.state.setValue({
-        ...DISCONNECTED_STATE,
-        deviceId,
-        status: "authenticating",
-      });
-      await authenticate(connection);
-    }
-
-    const {
-      hardwareKey,
-      firmware,
-      erasesLogOnDisconnect = false,
-    } = await connection.readIdentity();
-    const isKnownKey =
-      hardwareKey === null || stored.keys.includes(hardwareKey);
-    const sensorId = isKnownKey
-      ? stored.id
-      : (await registry.registerSensor(sensor, hardwareKey)).id;
-    const config = await connection.readConfig();
-    await registry.updateProfile(sensorId, { firmware, lacksService: false });
-    await this.storeConfig(
-      { sensorId, deviceId, connection },
-      config,
-      "sensor",
-    );
-
-    assertNotAborted(signal);
-    this.sensorId = sensorId;
-    this.state.setValue({
-      deviceId,
-      status: "connected",
-      error: null,
-      config,
-      requiresDownloadConsent: erasesLogOnDisconnect,
-    });
-  }
-
-  private storeConfig(
-    { sensorId, deviceId }: ActiveConnection,
-    config: DeviceConfig,
-    source: LimitChange["source"],
-    backdate?: Backdate,
-  ): Promise<void> {
-    const { name, unit, radio, alarms } = config;
-    this.dependencies.nearby.markContact(deviceId, name);
-    return this.dependencies.registry.updateHistory(sensorId, async (sql) => {
-      await updateSensorProfile(sql, sensorId, {
-        settings: { name, unit, radio, alarms },
-        ...(name && { deviceName: name }),
-      });
-      if (alarms) await recordLimits(sql, sensorId, alarms, source, backdate);
-    });
+  private updateState(changes: Partial<ConnectionState>): void {
+    this.state.setValue({ ...this.state.getValue(), ...changes });
   }
 }

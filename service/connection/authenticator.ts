@@ -24,73 +24,75 @@ export interface ConnectRequest extends Credentials {
 
 type Authenticate = (connection: SensorConnection) => Promise<void>;
 
-/** Applies the lockout and the rules for remembering and forgetting passwords. */
-export function createAuthenticator(
+function recordFailure(
   registry: SensorRegistry,
-  passwords: PasswordService,
-) {
-  function recordFailure({ id, failedAuthCount }: StoredSensor): Promise<void> {
-    const isLockedOut = failedAuthCount + 1 >= MAX_FAILED_AUTH_COUNT;
-    return registry.updateProfile(
-      id,
-      isLockedOut
-        ? {
-            failedAuthCount: 0,
-            lockedUntilMs: Date.now() + LOCKOUT_DURATION_MS,
-          }
-        : { failedAuthCount: failedAuthCount + 1 },
+  { id, failedAuthCount }: StoredSensor,
+): Promise<void> {
+  const isLockedOut = failedAuthCount + 1 >= MAX_FAILED_AUTH_COUNT;
+  return registry.updateProfile(
+    id,
+    isLockedOut
+      ? {
+          failedAuthCount: 0,
+          lockedUntilMs: Date.now() + LOCKOUT_DURATION_MS,
+        }
+      : { failedAuthCount: failedAuthCount + 1 },
+  );
+}
+
+/**
+ * Rejects, before any connection is made, when authentication cannot succeed. The returned
+ * function applies the lockout and the rules for remembering and forgetting passwords.
+ */
+export async function prepareAuthentication(
+  {
+    registry,
+    passwords,
+  }: { registry: SensorRegistry; passwords: PasswordService },
+  sensor: StoredSensor,
+  rule: TextRule,
+  request: ConnectRequest,
+): Promise<Authenticate> {
+  if (getLockoutSeconds(sensor.lockedUntilMs, Date.now()) > 0) {
+    throw new AppError(
+      "lockedOut",
+      `lockedUntilMs=${sensor.lockedUntilMs} is in the future`,
     );
   }
+  const rememberedPassword = await passwords.readPassword(sensor.deviceId);
+  const password = request.password || rememberedPassword;
+  if (!password)
+    throw new AppError(
+      "passwordRequired",
+      "No password was given or remembered",
+    );
+  // A longer write would be truncated at the MTU, and its prefix could be accepted.
+  const isTooLong = validateText(password, rule) === "tooLong";
 
-  /** Rejects before any connection is made when authentication cannot succeed. */
-  async function prepareAuthentication(
-    sensor: StoredSensor,
-    rule: TextRule,
-    request: ConnectRequest,
-  ): Promise<Authenticate> {
-    if (getLockoutSeconds(sensor.lockedUntilMs, Date.now()) > 0) {
-      throw new AppError(
-        "lockedOut",
-        `lockedUntilMs=${sensor.lockedUntilMs} is in the future`,
-      );
+  return async (connection) => {
+    try {
+      if (isTooLong)
+        throw new AppError(
+          "wrongPassword",
+          `The password exceeds maxBytes=${rule.maxBytes}`,
+        );
+      await connection.authenticate(password);
+    } catch (error) {
+      if (
+        hasErrorCode(error, "wrongPassword") &&
+        password === rememberedPassword
+      )
+        await passwords.forgetPassword(sensor.deviceId);
+      if (
+        hasErrorCode(error, "wrongPassword", "authTimeout") &&
+        !request.isBatch
+      )
+        await recordFailure(registry, sensor);
+      throw error;
     }
-    const rememberedPassword = await passwords.readPassword(sensor.deviceId);
-    const password = request.password || rememberedPassword;
-    if (!password)
-      throw new AppError(
-        "passwordRequired",
-        "No password was given or remembered",
-      );
-    // A longer write would be truncated at the MTU, and its prefix could be accepted.
-    const isTooLong = validateText(password, rule) === "tooLong";
-
-    return async (connection) => {
-      try {
-        if (isTooLong)
-          throw new AppError(
-            "wrongPassword",
-            `The password exceeds maxBytes=${rule.maxBytes}`,
-          );
-        await connection.authenticate(password);
-      } catch (error) {
-        if (
-          hasErrorCode(error, "wrongPassword") &&
-          password === rememberedPassword
-        )
-          await passwords.forgetPassword(sensor.deviceId);
-        if (
-          hasErrorCode(error, "wrongPassword", "authTimeout") &&
-          !request.isBatch
-        )
-          await recordFailure(sensor);
-        throw error;
-      }
-      if (sensor.failedAuthCount > 0)
-        await registry.updateProfile(sensor.id, { failedAuthCount: 0 });
-      if (request.shouldRemember && password !== rememberedPassword)
-        await passwords.rememberPassword(sensor.deviceId, password);
-    };
-  }
-
-  return { prepareAuthentication };
+    if (sensor.failedAuthCount > 0)
+      await registry.updateProfile(sensor.id, { failedAuthCount: 0 });
+    if (request.shouldRemember && password !== rememberedPassword)
+      await passwords.rememberPassword(sensor.deviceId, password);
+  };
 }

@@ -13,7 +13,7 @@ const COUNT_FIELDS =
   "count(*) AS excursionCount, count(*) - ifnull(sum(has_note), 0) AS unnotedExcursionCount";
 const NO_ROW_LIMIT = -1;
 
-export interface ExcursionCounts {
+interface ExcursionCounts {
   excursionCount: number;
   unnotedExcursionCount: number;
 }

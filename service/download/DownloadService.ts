@@ -1,7 +1,5 @@
-import type {
-  ActiveConnection,
-  ConnectionService,
-} from "@/service/connection/ConnectionService";
+import type { ActiveConnection } from "@/service/connection/establishConnection";
+import type { ConnectionService } from "@/service/connection/ConnectionService";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { DownloadJob } from "@/types/history/download.types";
 import type { LifecycleService } from "@/types/platform/services.types";

@@ -80,6 +80,7 @@ export function findRunStartIndexes(
 ): number[] {
   const cleanTimestamps = replaceOutliers(timestamps);
   const steps = computeSteps(cleanTimestamps);
+  const medianStep = computePercentile(steps.slice(0, -1), 0.5) ?? 0;
   const startIndexes = new Set([0]);
 
   steps.forEach((step, index) => {
@@ -94,6 +95,19 @@ export function findRunStartIndexes(
     const previous = index > 0 ? observations[index - 1] : null;
     const jumpSeconds =
       (previous?.offsetSeconds ?? 0) - observation.offsetSeconds;
+    // A backward jump shorter than a step leaves no trace, but cannot precede the previous observation.
+    const isHiddenBackwardJump = jumpSeconds < 0 && -jumpSeconds <= medianStep;
+    if (
+      previous &&
+      previous.clockShift !== observation.clockShift &&
+      isHiddenBackwardJump
+    ) {
+      const laterIndex =
+        cleanTimestamps.findLastIndex(
+          (timestamp) => timestamp <= previous.sensorTime,
+        ) + 1;
+      startIndexes.add(Math.min(laterIndex, steps.length));
+    }
     if (jumpSeconds <= CLOCK_TOLERANCE_SECONDS) return;
     // When this app set the clock, the two observations enclose the jump exactly.
     const enclosingIndex = steps.findLastIndex(

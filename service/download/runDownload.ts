@@ -24,7 +24,7 @@ import type { SensorClock } from "@/types/sensor/family.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 import { BatchingSink, type TransferProgress } from "./BatchingSink";
-import { addClockObservation } from "./clockShifts";
+import { storeClockObservation } from "./storeClockObservation";
 import { commitPendingRecords, storeReceivedRecords } from "./storeRecords";
 
 interface DownloadRequest {
@@ -61,12 +61,8 @@ export async function runDownload(
 
   /** Resolves to phone time minus sensor time. */
   async function storeObservation(sensorTime: UnixSeconds): Promise<number> {
-    const phoneTime = getCurrentTime();
-    observations = addClockObservation(observations, sensorTime, phoneTime);
-    await runTransaction((sql) =>
-      writeSensorColumn(sql, sensorId, "clock_observations", observations),
-    );
-    return phoneTime - sensorTime;
+    observations = await storeClockObservation(registry, sensorId, sensorTime);
+    return observations[observations.length - 1].offsetSeconds;
   }
 
   async function transferRecords(
@@ -130,10 +126,7 @@ export async function runDownload(
     return observations.at(-1)?.clockShift === 0 ? "set" : "notSet";
   }
 
-  observations = await runTransaction(async (sql) => {
-    await setHistoryKind(sql, sensorId, false);
-    return (await readSensorColumn(sql, sensorId, "clock_observations")) ?? [];
-  });
+  await runTransaction((sql) => setHistoryKind(sql, sensorId, false));
   // Left over when the app was killed during a transfer.
   if (sendsNewestFirst) await commitPending();
   const clockOffsetSeconds = clock ? await observeClock(clock) : null;

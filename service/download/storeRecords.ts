@@ -26,7 +26,7 @@ import type { Driver } from "@/types/sensor/family.types";
 import { getRecordKey } from "@/utils/sensor/recordKey";
 import { assignClockShifts } from "./clockShifts";
 
-export interface StorageOptions extends Pick<
+interface StorageOptions extends Pick<
   Driver,
   "sendsNewestFirst" | "hasTimestampJitter"
 > {

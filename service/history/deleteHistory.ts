@@ -17,8 +17,7 @@ const HISTORY_TABLES = [
 ];
 
 /**
- * Deletes records, notes and the checkpoint. The name and limits stay, and so do the
- * clock observations, which are needed to date the same records if they are downloaded again.
+ * Deletes records, notes and the checkpoint. The sensor's name and limits stay.
  */
 export async function deleteHistory(
   sql: SqlConnection,

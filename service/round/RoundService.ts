@@ -128,7 +128,7 @@ export class RoundService {
     } finally {
       removeListener();
       const remainingSensors = this.getRemainingSensors();
-      const unheardSensorIds = remainingSensors
+      const undiscoveredSensorIds = remainingSensors
         .filter(({ deviceId }) => !this.advertsByDeviceId.has(deviceId))
         .map(({ id }) => id);
       this.advertsByDeviceId.clear();
@@ -136,7 +136,7 @@ export class RoundService {
       this.updateState({
         status: remainingSensors.length > 0 ? "stopped" : "finished",
         activeSensorId: null,
-        unheardSensorIds,
+        undiscoveredSensorIds,
       });
     }
     await this.saveState();
@@ -216,7 +216,7 @@ export class RoundService {
         startedAt: getCurrentTime(),
         status: "running",
         activeSensorId: null,
-        unheardSensorIds: [],
+        undiscoveredSensorIds: [],
         results: {},
       }
     );

@@ -8,6 +8,7 @@ import {
 } from "@/service/sensors/SensorRegistry";
 import type { HistoryInfo } from "@/types/history/record.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
+import { getLatestReading } from "@/utils/sensor/latestReading";
 
 /** Spot readings are never mixed into a downloaded log. */
 function acceptsSpotReading(
@@ -17,7 +18,7 @@ function acceptsSpotReading(
   return (
     !history.span ||
     (history.isSpotData &&
-      nearby.advertisedAt - history.span.to >= MINUTE_SECONDS)
+      getLatestReading(nearby).timestamp - history.span.to >= MINUTE_SECONDS)
   );
 }
 
@@ -27,7 +28,7 @@ export function storeSpotReading(
   sensorId: number,
   nearby: NearbySensor,
 ): Promise<number> {
-  const { advertisedAt, temperature, humidity, battery } = nearby;
+  const { battery } = nearby;
   const batteryPercent =
     battery && !battery.isEstimate ? battery.percent : null;
   return registry.updateHistory(sensorId, async (sql) => {
@@ -35,9 +36,7 @@ export function storeSpotReading(
       return 0;
     await setHistoryKind(sql, sensorId, true);
     const record = {
-      timestamp: advertisedAt,
-      temperature,
-      humidity,
+      ...getLatestReading(nearby),
       batteryPercent,
       clockShift: 0,
     };

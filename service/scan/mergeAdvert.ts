@@ -1,6 +1,6 @@
 import type { DecodedAdvert } from "@/service/families/decodeAdvert";
 import type { Advert, AdvertFields } from "@/types/sensor/advert.types";
-import type { BatteryLevel } from "@/types/sensor/measurement.types";
+import type { BatteryLevel, Quantity } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { estimateBatteryPercent } from "@/utils/sensor/battery";
 import { appendChannel, isMacAddress } from "@/utils/sensor/deviceId";
@@ -57,6 +57,10 @@ export function mergeAdvert(
     humidity = previous?.humidity ?? null,
     channel,
   } = fields;
+  const getMeasurementTime = (quantity: Quantity) =>
+    fields[quantity] === undefined
+      ? (previous?.measuredAt[quantity] ?? 0)
+      : getCurrentTime();
   const idSuffix = advert.bleId.replaceAll(":", "").slice(-4);
   const name =
     advert.localName || advert.cachedName || `${family.brand} ${idSuffix}`;
@@ -72,7 +76,10 @@ export function mergeAdvert(
     isNameAdvertised: Boolean(advert.localName),
     rssi: smoothRssi(previous?.rssi ?? null, advert.rssi),
     lastSeenAt: getCurrentTime(),
-    advertisedAt: getCurrentTime(),
+    measuredAt: {
+      temperature: getMeasurementTime("temperature"),
+      humidity: getMeasurementTime("humidity"),
+    },
     temperature,
     humidity,
     battery: mergeBattery(previous?.battery ?? null, fields),

@@ -138,7 +138,8 @@ export class SensorRegistry {
     return result;
   }
 
-  private async updateSensor<Result>(
+  /** Runs a transaction that changes only one sensor's own row. */
+  async updateSensor<Result>(
     sensorId: number,
     operation: SqlOperation<Result>,
   ): Promise<Result> {

@@ -27,10 +27,7 @@ import type {
 } from "@/types/platform/database.types";
 import type { SensorProfile } from "@/types/sensor/sensor.types";
 
-export type ProfileSeed = Pick<
-  SensorProfile,
-  "deviceId" | "familyId" | "deviceName"
-> &
+type ProfileSeed = Pick<SensorProfile, "deviceId" | "familyId" | "deviceName"> &
   Partial<SensorProfile>;
 
 function createProfile(seed: ProfileSeed): SensorProfile {

@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/AppPage";
-import { tourScreens } from "@/tests/support/screenTour";
+import { visitAllScreens } from "@/tests/support/visitAllScreens";
 
 test.slow();
 
@@ -11,7 +11,7 @@ for (const colorScheme of ["light", "dark"]) {
     page,
   }) => {
     await page.emulateMedia({ colorScheme });
-    await tourScreens(app, async (screenName) => {
+    await visitAllScreens(app, async (screenName) => {
       const { violations } = await new AxeBuilder({ page }).analyze();
       expect
         .soft(
@@ -28,7 +28,7 @@ test("at 320 points every control is on screen and at least 44 points in size", 
   page,
 }) => {
   await page.setViewportSize({ width: 320, height: 640 });
-  await tourScreens(app, async (screenName) => {
+  await visitAllScreens(app, async (screenName) => {
     const controls = page
       .locator(
         "[role=button], [role=radio], [role=checkbox], textarea, input:not([role=switch])",
@@ -58,7 +58,7 @@ test("a whole run requests nothing but the app's own files", async ({
       `${request.method()} ${new URL(request.url()).origin}`,
     ),
   );
-  await tourScreens(app, async (screenName) => {
+  await visitAllScreens(app, async (screenName) => {
     if (screenName === "export") await app.shareFile();
     if (screenName === "export") await (await app.openReport()).close();
     if (screenName === "settings") await app.shareFile("Back up");

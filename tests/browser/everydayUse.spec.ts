@@ -86,6 +86,16 @@ test.describe("with two sensors", () => {
     await expect(app.getButton("Alarms")).toContainText("Up to 7.0 °C");
   });
 
+  test("a double tap on Connect counts as one attempt", async ({ app }) => {
+    await app.getCard("Freezer A").click();
+    for (let attempt = 0; attempt < 2; attempt++) {
+      await app.getField("Password").fill("incorrect");
+      await app.getButton("Connect").dblclick();
+      await expect(app.getField("Password")).toHaveValue("");
+    }
+    await expect(app.getButton("Connect")).toBeEnabled({ timeout: 5000 });
+  });
+
   test("deleting a history asks first", async ({ app }) => {
     await app.downloadSensor("Freezer A");
     await app.pressButtons(
@@ -157,6 +167,17 @@ test.describe("with two sensors", () => {
     await app.chooseOption("Español");
     await expect(app.getControl("heading", "Ajustes")).toBeVisible();
   });
+});
+
+test("granting the permission in the system settings starts the scan", async ({
+  app,
+}) => {
+  await app.launchApp({
+    phone: { permission: "denied" },
+    sensors: [buildFreezer()],
+  });
+  await app.pressButtons("Open settings", "Allow Bluetooth");
+  await expect(app.getCard("Freezer A")).toBeVisible();
 });
 
 test("a scan that finds nothing offers Scan again", async ({ app }) => {

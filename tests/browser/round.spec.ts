@@ -4,17 +4,17 @@ import { test } from "@/tests/support/AppPage";
 import { parseCsvRows, removeJitter } from "@/tests/support/logs";
 import { buildSite } from "@/tests/support/scenarios";
 
-test("a round of 40 with a dead sensor, another password and a dropout ends with the right rows and summary", async ({
+test("a round of 40 with an offline sensor, another password and a dropout ends with the right rows and summary", async ({
   app,
   page,
 }) => {
   test.slow();
   const sensors = buildSite(40, 120);
-  const [dead, locked, , , interrupted, drained] = sensors;
+  const [offline, locked, , , interrupted, lowBattery] = sensors;
   locked.password = "different";
   interrupted.faults = { powerOffAfterRecords: 60 };
   interrupted.alarms = { tempLowC: -19 };
-  drained.batteryPct = 9;
+  lowBattery.batteryPct = 9;
 
   await app.launchApp({ sensors });
   await app.pressButtons("Round", "Add sensors");
@@ -37,7 +37,8 @@ test("a round of 40 with a dead sensor, another password and a dropout ends with
   await app.pressButtons("Report or CSV for the site");
   const [header, ...lines] = (await app.shareFile()).lines;
   for (const sensor of sensors) {
-    const expectedRows = sensor === dead || sensor === locked ? [] : sensor.log;
+    const expectedRows =
+      sensor === offline || sensor === locked ? [] : sensor.log;
     const rows = parseCsvRows([
       header,
       ...lines.filter((line) => line.includes(sensor.id)),

@@ -3,7 +3,11 @@ import {
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
 import { buildLog, convertRecordToRow } from "@/tests/support/logs";
-import { skipTime, START_TIME } from "@/tests/support/virtualTime";
+import {
+  runUntilSettled,
+  skipTime,
+  START_TIME,
+} from "@/tests/support/virtualTime";
 
 registerVirtualTime();
 
@@ -148,3 +152,35 @@ test("a run's shift is used again although the clock has drifted", async () => {
   await app.downloadHistory();
   expect(await readRows(app)).toEqual(TRUE_LOG);
 });
+
+describe.each([0, 3600])(
+  "renaming a pvvx whose clock is %p s ahead, which sets it back",
+  (clockOffsetS) => {
+    const trueLog = buildLog(50, START_TIME - 1200, 1800);
+    let app;
+    let outcome;
+
+    beforeEach(async () => {
+      app = await launchWithSensor({
+        family: "pvvx",
+        log: shiftRows(trueLog, clockOffsetS),
+        clockOffsetS,
+      });
+      await app.connectSensor();
+      await runUntilSettled(
+        app.core.connections.writeSettings(app.device.id, { name: "Cellar" }),
+      );
+      ({ outcome } = await app.downloadHistory());
+    });
+
+    test("does not shift the records logged before", async () => {
+      expect(await readRows(app)).toEqual(trueLog);
+    });
+
+    test("leads to the clock being set only if it was on UTC", () => {
+      expect(outcome.clockStatus).toBe(
+        clockOffsetS === 0 ? "set" : "localTime",
+      );
+    });
+  },
+);

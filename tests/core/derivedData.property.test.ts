@@ -52,7 +52,7 @@ function generateRows({ endTime, stepSeconds, recordCount, seed }) {
 }
 
 /** Gives each record its duration, by the rules alone. */
-function weighRecords(records, { gapThresholdSeconds, medianStepSeconds }) {
+function addDurations(records, { gapThresholdSeconds, medianStepSeconds }) {
   return records.map((record, index) => {
     const nextAt = records[index + 1]?.timestamp;
     const precedesGap = nextAt - record.timestamp > gapThresholdSeconds;
@@ -130,7 +130,7 @@ function assertAfterRandomOperations(checkResult) {
       };
       await checkResult(
         sensor,
-        weighRecords(await app.readRecords(), sensor.getHistory()),
+        addDurations(await app.readRecords(), sensor.getHistory()),
         span,
       );
       await app.sql.close();

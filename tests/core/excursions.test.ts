@@ -127,7 +127,7 @@ test("both notes survive a download that joins two excursions", async () => {
   ]);
 });
 
-test("setting limits on a quiet history reads no records", async () => {
+test("setting limits on a history within them reads no records", async () => {
   const { app, sensor } = await launchWithHistory({
     rows: buildLogFromTemperatures(repeatValue(5, 10_000), END_TIME),
   });

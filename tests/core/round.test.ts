@@ -145,7 +145,7 @@ describe("a sensor with another password", () => {
   });
 });
 
-describe("a round with a dead sensor", () => {
+describe("a round with an offline sensor", () => {
   let app;
   beforeEach(async () => {
     app = await launchRound([{}, {}]);
@@ -157,7 +157,7 @@ describe("a round with a dead sensor", () => {
 
   test("reports it as never heard when stopped", async () => {
     await runUntilSettled(app.core.round.stopRound());
-    expect(getStatuses(app)).toEqual({ 0: "done", 1: "unheard" });
+    expect(getStatuses(app)).toEqual({ 0: "done", 1: "undiscovered" });
   });
 
   test("goes on after a restart without repeating finished sensors", async () => {

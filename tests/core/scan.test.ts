@@ -1,3 +1,4 @@
+import { parseAdvertLine } from "@/scripts/advertLine";
 import { createAppStore } from "@/store/appStore";
 import {
   launchWithSensor,
@@ -13,7 +14,7 @@ const GOVEE_ADVERT = { id: DEVICE_ID, manufacturerData: "88ec0003215d6400" };
 const GOVEE_IBEACON = `4c000215${Buffer.from("INTELLI_ROCKS_HW").toString("hex")}5075f2ffc2`;
 const BTHOME_UUID = "0000fcd2-0000-1000-8000-00805f9b34fb";
 
-async function scanFor({ core }, durationMs) {
+async function scanForDuration({ core }, durationMs) {
   core.scanner.startScan();
   await advanceTime(durationMs);
   return core.scanState.getValue();
@@ -32,23 +33,26 @@ describe.each(["android", "ios"])("scanning on %s", (platform) => {
     [15_100, "finished"],
   ])("after %p ms the status is %s", async (durationMs, status) => {
     expect(
-      await scanFor(await launchWithSensor({}, { platform }), durationMs),
+      await scanForDuration(
+        await launchWithSensor({}, { platform }),
+        durationMs,
+      ),
     ).toEqual({ status, cause: null });
   });
 
   test("a denied permission is reported", async () => {
     const app = await launchWithSensor({}, { platform, permission: "denied" });
-    expect((await scanFor(app, 500)).status).toBe("permissionNeeded");
+    expect((await scanForDuration(app, 500)).status).toBe("permissionNeeded");
   });
 
   test("Bluetooth being off is reported", async () => {
     const app = await launchWithSensor({}, { platform, bluetooth: "off" });
-    expect((await scanFor(app, 500)).status).toBe("bluetoothOff");
+    expect((await scanForDuration(app, 500)).status).toBe("bluetoothOff");
   });
 
   test("a paused scan starts when Bluetooth is switched on", async () => {
     const app = await launchWithSensor({}, { platform, bluetooth: "off" });
-    await scanFor(app, 20_000);
+    await scanForDuration(app, 20_000);
     app.simulation.updatePhone({ bluetooth: "on" });
     await advanceTime(500);
     expect(app.core.nearby.sensors.getValue()).toHaveLength(1);
@@ -56,7 +60,7 @@ describe.each(["android", "ios"])("scanning on %s", (platform) => {
 
   test("readings update during a scan", async () => {
     const app = await launchWithSensor({}, { platform });
-    await scanFor(app, 500);
+    await scanForDuration(app, 500);
     app.device.spec.temperatureC = -3;
     await advanceTime(1500);
     expect(app.core.nearby.sensors.getValue()[0].temperature).toBe(-300);
@@ -79,7 +83,7 @@ describe.each(["android", "ios"])("scanning on %s", (platform) => {
 
 test("Location being off is the cause of a stopped scan", async () => {
   expect(
-    await scanFor(await launchWithSensor({}, { location: "off" }), 500),
+    await scanForDuration(await launchWithSensor({}, { location: "off" }), 500),
   ).toEqual({ status: "stopped", cause: "locationOff" });
 });
 
@@ -89,7 +93,7 @@ describe("returning to the list 8 times in 20 s", () => {
     app = await launchWithSensor();
     for (let count = 0; count < 8; count++) {
       app.core.scanner.stopScan();
-      await scanFor(app, 2500);
+      await scanForDuration(app, 2500);
     }
   });
 
@@ -112,7 +116,7 @@ describe("returning to the list 8 times in 20 s", () => {
 
 test("the scan stops in the background", async () => {
   const app = await launchWithSensor();
-  await scanFor(app, 500);
+  await scanForDuration(app, 500);
   app.setForeground(false);
   expect(app.bleClient.scanner.activeScans).toHaveLength(0);
 });
@@ -158,7 +162,7 @@ test("40 sensors with ±8 dB of noise keep their order in most of 15 updates", a
   });
   const getOrder = () =>
     app.core.nearby.sensors.getValue().map(({ deviceId }) => deviceId);
-  await scanFor(app, 10_000);
+  await scanForDuration(app, 10_000);
   const distinctOrders = new Set();
   app.core.nearby.sensors.addListener(() =>
     distinctOrders.add(getOrder().join()),
@@ -171,7 +175,7 @@ test("cards keep their order under a finger", async () => {
   const app = await launchApp({
     sensors: buildSensors(2, (index) => ({ rssi: -50 - 10 * index })),
   });
-  await scanFor(app, 500);
+  await scanForDuration(app, 500);
   app.core.nearby.setOrderLocked(true);
   app.device.spec.rssi = -99;
   await advanceTime(12_000);
@@ -183,7 +187,7 @@ test("200 sensors at ten adverts a second change the store at most four times a 
     sensors: buildSensors(200, () => ({ advertIntervalMs: 100 })),
   });
   const store = createAppStore(app.core);
-  await scanFor(app, 500);
+  await scanForDuration(app, 500);
   const handleChange = jest.fn();
   store.subscribe(handleChange);
   await advanceTime(3000);
@@ -261,6 +265,25 @@ test("spot readings are stored at most once a minute", async () => {
     recordCount: 3,
     isSpotData: true,
   });
+});
+
+test("a spot reading omits a quantity that was last advertised long before", async () => {
+  const app = await launchApp({
+    adverts: [{ id: DEVICE_ID, serviceData: { [BTHOME_UUID]: "4002c6f8" } }],
+  });
+  await app.scanSensors();
+  skipTime(3600);
+  app.core.nearby.handleAdvert({
+    ...parseAdvertLine({ serviceData: { fcd2: "402e2e" } }),
+    bleId: DEVICE_ID,
+  });
+  await app.core.sensors.setKeepsSpotReadings(
+    app.core.nearby.findSensor(DEVICE_ID),
+    true,
+  );
+  expect(await app.readRecords()).toMatchObject([
+    { temperature: null, humidity: 4600 },
+  ]);
 });
 
 test("a BTHome sensor without the pvvx service is remembered as broadcast-only", async () => {

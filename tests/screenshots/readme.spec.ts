@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/AppPage";
 import { PHONE_CONTEXT } from "@/tests/support/browser";
-import { tourScreens } from "@/tests/support/screenTour";
+import { visitAllScreens } from "@/tests/support/visitAllScreens";
 
 const SCREEN_NAMES = { light: ["list", "details"], dark: ["chart", "round"] };
 const SIMULATOR_BAR_HEIGHT = 44;
@@ -33,7 +33,7 @@ for (const [colorScheme, screenNames] of Object.entries(SCREEN_NAMES)) {
     page,
   }) => {
     await page.emulateMedia({ colorScheme });
-    await tourScreens(app, async (screenName) => {
+    await visitAllScreens(app, async (screenName) => {
       if (screenName === "export" && colorScheme === "light")
         await captureReport(app);
       if (!screenNames.includes(screenName)) return;

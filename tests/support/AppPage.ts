@@ -4,7 +4,7 @@ import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { startStaticServer } from "./browser";
 
 /** Drives the app's screens by role and name. Covered screens stay in the DOM, so only visible elements match. */
-export class AppPage {
+class AppPage {
   constructor(page, url) {
     this.page = page;
     this.url = url;

@@ -13,7 +13,7 @@ export interface VisitResult {
 }
 
 export type VisitStatus =
-  VisitResult["status"] | "active" | "waiting" | "unheard";
+  VisitResult["status"] | "active" | "waiting" | "undiscovered";
 
 /** One sensor as the round screen lists it. */
 export interface RoundEntry {
@@ -30,7 +30,7 @@ export interface RoundState {
   status: "running" | "interrupted" | "stopped" | "finished";
   activeSensorId: number | null;
   /** The members that the round was still waiting for when it stopped. */
-  unheardSensorIds: number[];
+  undiscoveredSensorIds: number[];
   /** Keyed by sensor id. A sensor without an entry has not been received yet. */
   results: Partial<Record<number, VisitResult>>;
 }

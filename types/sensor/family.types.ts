@@ -19,6 +19,8 @@ export interface Family {
 export interface Driver {
   serviceUuid: string;
   capabilities: Capabilities;
+  /** True when products without the service send the same adverts. */
+  hasAmbiguousAdvert?: boolean;
   sendsNewestFirst?: boolean;
   /** True when one record's timestamp differs between transfers. */
   hasTimestampJitter?: boolean;

@@ -22,7 +22,8 @@ export interface NearbySensor extends Measurement {
   rssi: number | null;
   /** The time of the last advert or connection. */
   lastSeenAt: UnixSeconds;
-  advertisedAt: UnixSeconds;
+  /** When each quantity was last advertised. 0 means never. */
+  measuredAt: Record<keyof Measurement, UnixSeconds>;
   battery: BatteryLevel | null;
   hasAlarmFlag: boolean;
   hasLowBatteryFlag: boolean;

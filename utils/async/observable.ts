@@ -4,7 +4,7 @@ export interface Observable<Value> {
   addListener(listener: (value: Value) => void): () => void;
 }
 
-export interface MutableObservable<Value> extends Observable<Value> {
+interface MutableObservable<Value> extends Observable<Value> {
   setValue(value: Value): void;
 }
 

@@ -23,7 +23,7 @@ const MIN_BAND_WIDTH = 1.5;
 
 type Point = [time: UnixSeconds, value: Hundredths];
 
-export interface PlotArea {
+interface PlotArea {
   span: TimeSpan;
   width: number;
   height: number;

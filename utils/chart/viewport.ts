@@ -1,7 +1,7 @@
 import type { TimeSpan } from "@/types/history/record.types";
 import { clampValue } from "@/utils/number/rounding";
 
-export interface ViewportBounds {
+interface ViewportBounds {
   fullSpan: TimeSpan;
   minSpanSeconds: number;
 }

@@ -27,7 +27,7 @@ const DAY_PATTERNS: Partial<Record<string, string>> = {
   de: "d. MMM",
 };
 
-export interface FormatOptions {
+interface FormatOptions {
   language: Language;
   regionCode: string | null;
   /** From the phone's region settings, which can disagree with the language. */

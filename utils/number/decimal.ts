@@ -4,7 +4,7 @@ import { roundToInteger } from "./rounding";
 export type DecimalError =
   "empty" | "grouping" | "tooManyDecimals" | "notANumber";
 
-export type DecimalResult = { value: Hundredths } | { error: DecimalError };
+type DecimalResult = { value: Hundredths } | { error: DecimalError };
 
 /** The minus sign, and the dashes that keyboards substitute for a hyphen. */
 const MINUS_PATTERN = /^[\u2010-\u2015\u2212]/;

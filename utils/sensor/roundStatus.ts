@@ -48,7 +48,9 @@ export function getVisitStatus(
   const status = round.results[sensor.id]?.status;
   if (round.status === "running") return status ?? "waiting";
   if (status) return status === "retrying" ? "failed" : status;
-  return round.unheardSensorIds.includes(sensor.id) ? "unheard" : "waiting";
+  return round.undiscoveredSensorIds.includes(sensor.id)
+    ? "undiscovered"
+    : "waiting";
 }
 
 /** Returns a sort rank: lower means that the sensor needs attention sooner. */

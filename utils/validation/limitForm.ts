@@ -32,7 +32,7 @@ export interface LimitField {
   exactValue: Hundredths | null;
 }
 
-export type LimitFields = Record<LimitKind, LimitField>;
+type LimitFields = Record<LimitKind, LimitField>;
 
 interface LimitError {
   code: DecimalError | "outOfRange" | "wholeUnits" | "lowNotBelowHigh";
@@ -40,7 +40,7 @@ interface LimitError {
   nearestValue?: Hundredths;
 }
 
-export interface LimitValidation {
+interface LimitValidation {
   limits: Limits;
   errors: Partial<Record<LimitKind, LimitError>>;
 }

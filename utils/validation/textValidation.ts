@@ -1,7 +1,7 @@
 import type { TextRule } from "@/types/sensor/config.types";
 import { encodeUtf8 } from "@/utils/binary/bytes";
 
-export type TextError =
+type TextError =
   | "required"
   | "tooShort"
   | "tooLong"

@@ -1,5 +1,4 @@
 import type { ScanOptions, Subscription } from "react-native-ble-plx";
-import type { Peripheral } from "@/dev/simulator/peripheral.types";
 import type { Simulation } from "@/dev/simulator/Simulation";
 import type {
   BleAdapterState,
@@ -12,9 +11,7 @@ import type {
 import { createBleError, findAdapterError, getAdapterState } from "./adapter";
 import { SimulatedConnection } from "./SimulatedConnection";
 import { SimulatedScanner } from "./SimulatedScanner";
-
-/** iOS has no such limit: it waits for an absent device for ever. */
-const ANDROID_CONNECT_TIMEOUT_MS = 30_000;
+import { waitForPeripheral } from "./waitForPeripheral";
 
 /** A `BleManager` with the behaviour of Android or iOS, over a simulation. */
 export class SimulatedBleClient implements BleClient {
@@ -96,8 +93,17 @@ export class SimulatedBleClient implements BleClient {
     this.pendingAttempts.get(id)?.(createBleError("cancelled"));
 
     const startedAtMs = Date.now();
+    const peripheral = await waitForPeripheral(
+      this.simulation,
+      id,
+      this.pendingAttempts,
+    ).catch((error: unknown) => {
+      // Android reports failed and cancelled attempts as disconnects too.
+      if (this.isAndroid()) this.emitDisconnect(id);
+      throw error;
+    });
     const connection = new SimulatedConnection(
-      await this.waitForPeripheral(id),
+      peripheral,
       this.simulation.phone,
       () => {
         this.connections.delete(id);
@@ -198,41 +204,6 @@ export class SimulatedBleClient implements BleClient {
     const connection = this.connections.get(id);
     if (!connection) throw createBleError("notConnected");
     return connection;
-  }
-
-  private waitForPeripheral(id: string): Promise<Peripheral> {
-    const peripheral = this.simulation.peripherals.find(
-      (candidate) => candidate.id === id,
-    );
-    const deadlineMs = this.isAndroid()
-      ? Date.now() + ANDROID_CONNECT_TIMEOUT_MS
-      : Infinity;
-    return new Promise((resolve, reject) => {
-      const endAttempt = () => {
-        clearInterval(timer);
-        this.pendingAttempts.delete(id);
-      };
-      const failAttempt = (error: BleFailure) => {
-        endAttempt();
-        reject(error);
-        // Android reports failed and cancelled attempts as disconnects too.
-        if (this.isAndroid()) this.emitDisconnect(id);
-      };
-      const timer = setInterval(() => {
-        const isReachable = peripheral?.isPowered && peripheral.isConnectable;
-        if (isReachable && peripheral.acceptsConnection()) {
-          endAttempt();
-          resolve(peripheral);
-        } else if (isReachable || Date.now() >= deadlineMs) {
-          failAttempt(
-            createBleError(
-              this.isAndroid() ? "disconnected" : "connectionFailed",
-            ),
-          );
-        }
-      }, this.simulation.phone.connectDelayMs);
-      this.pendingAttempts.set(id, failAttempt);
-    });
   }
 
   private emitDisconnect(id: string): void {

@@ -22,7 +22,7 @@ const PROOF_SALT = [0xa9, 0xb1];
 const PROOF_OFFSET = 6;
 const DEFAULT_MTU = 23;
 
-export interface Credentials {
+interface Credentials {
   macAddress: string;
   password: string;
 }

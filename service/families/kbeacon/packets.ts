@@ -11,7 +11,7 @@ export const CHANNEL_IDS = {
 
 export type MessageFormat = keyof typeof CHANNEL_IDS;
 
-export type Packet =
+type Packet =
   | { type: "status"; offset: number; statusCode: number; data: Uint8Array }
   | { type: "fragment"; offset: number; position: number; data: Uint8Array };
 

@@ -9,6 +9,9 @@ import { COMMAND_CHARACTERISTIC, sendCommand } from "./protocol";
 import { createSettingsChannel, exchangeConfig } from "./settings";
 
 const PIN_ENTRY_TIMEOUT_MS = 60_000;
+const MAX_ZONE_HOUR_COUNT = 14;
+/** A restart sets the clock back by up to one default logging period. */
+const MAX_LOCAL_CLOCK_ERROR_SECONDS = 30 * MINUTE_SECONDS;
 
 /** With a PIN set, the first access blocks until the system's pairing dialog is answered. */
 async function waitForPairing(gatt: GattClient): Promise<void> {
@@ -27,15 +30,17 @@ async function waitForPairing(gatt: GattClient): Promise<void> {
 function isLocalTime(offsetSeconds: number): boolean {
   const sensorZoneSeconds = -offsetSeconds;
   const phoneZoneSeconds = -new Date().getTimezoneOffset() * MINUTE_SECONDS;
-  const isWithinZoneRange =
-    Math.abs(sensorZoneSeconds) <= 14 * HOUR_SECONDS + CLOCK_TOLERANCE_SECONDS;
+  if (
+    phoneZoneSeconds !== 0 &&
+    Math.abs(sensorZoneSeconds - phoneZoneSeconds) <=
+      MAX_LOCAL_CLOCK_ERROR_SECONDS
+  )
+    return true;
+  const hourCount = Math.round(sensorZoneSeconds / HOUR_SECONDS);
   return (
-    isWithinZoneRange &&
-    [sensorZoneSeconds, sensorZoneSeconds - phoneZoneSeconds].some(
-      (seconds) =>
-        Math.abs(seconds - Math.round(seconds / HOUR_SECONDS) * HOUR_SECONDS) <=
-        CLOCK_TOLERANCE_SECONDS,
-    )
+    Math.abs(hourCount) <= MAX_ZONE_HOUR_COUNT &&
+    Math.abs(sensorZoneSeconds - hourCount * HOUR_SECONDS) <=
+      CLOCK_TOLERANCE_SECONDS
   );
 }
 
@@ -56,6 +61,7 @@ function createClock(channel: RequestChannel): SensorClock {
 
 export const pvvxDriver: Driver = {
   serviceUuid: COMMAND_CHARACTERISTIC.serviceUuid,
+  hasAmbiguousAdvert: true,
   sendsNewestFirst: true,
   capabilities: {
     usesSystemPairing: true,

@@ -35,7 +35,7 @@ export function sendCommand(
   );
 }
 
-export interface RecordFrame {
+interface RecordFrame {
   /** 1 is the newest record at the time of the request. */
   recordNumber: number;
   record: SensorRecord;

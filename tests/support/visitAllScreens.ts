@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 
 /** Visits every screen and dialog on the sample site, calling `visitScreen(name)` at each. */
-export async function tourScreens(app, visitScreen) {
+export async function visitAllScreens(app, visitScreen) {
   async function visitWhenVisible(name, locator) {
     await expect(locator.first()).toBeVisible({ timeout: 120_000 });
     await visitScreen(name);

@@ -1,0 +1,26 @@
+import type { SensorInput } from "@/dev/simulator/scenario";
+import { Simulation } from "@/dev/simulator/Simulation";
+import { createSampleSite } from "./sampleSite";
+
+const SETTINGS_KEY = "sampleSite.settings";
+
+/** Simulates the sample site. Names, passwords and alarms survive a page reload, as the app's data does. */
+export function createSampleSimulation(): Simulation {
+  const site = createSampleSite();
+  const settingsById: Record<string, Partial<SensorInput>> = JSON.parse(
+    localStorage.getItem(SETTINGS_KEY) ?? "{}",
+  );
+  const simulation = new Simulation({
+    ...site,
+    sensors: site.sensors?.map((sensor) => ({
+      ...sensor,
+      ...settingsById[sensor.id],
+    })),
+  });
+  window.addEventListener("pagehide", () => {
+    for (const { id, name, spec } of simulation.sensors)
+      settingsById[id] = { name, password: spec.password, alarms: spec.alarms };
+    localStorage.setItem(SETTINGS_KEY, JSON.stringify(settingsById));
+  });
+  return simulation;
+}

@@ -1,0 +1,112 @@
+import { updateSensorProfile } from "@/service/database/sensor.queries";
+import { findFamily } from "@/service/families/familyRegistry";
+import { recordLimits } from "@/service/limits/recordLimits";
+import type { NearbyTracker } from "@/service/scan/NearbyTracker";
+import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
+import type {
+  ConnectOptions,
+  SensorConnection,
+  SensorLink,
+} from "@/types/bluetooth/link.types";
+import type { Backdate, LimitChange } from "@/types/history/excursion.types";
+import type { DeviceConfig } from "@/types/sensor/config.types";
+import type { NearbySensor } from "@/types/sensor/sensor.types";
+import {
+  AppError,
+  assertNotAborted,
+  hasErrorCode,
+} from "@/utils/async/appError";
+import { prepareAuthentication, type ConnectRequest } from "./authenticator";
+import type { PasswordService } from "./password.service";
+
+export interface ActiveConnection {
+  sensorId: number;
+  deviceId: string;
+  connection: SensorConnection;
+}
+
+export interface ConnectionDependencies {
+  link: SensorLink;
+  registry: SensorRegistry;
+  nearby: NearbyTracker;
+  passwords: PasswordService;
+}
+
+/** Stores settings that were read from a sensor, and dates its limits if they changed. */
+export function storeConfig(
+  { nearby, registry }: ConnectionDependencies,
+  { sensorId, deviceId }: ActiveConnection,
+  { name, unit, radio, alarms }: DeviceConfig,
+  source: LimitChange["source"],
+  backdate?: Backdate,
+): Promise<void> {
+  nearby.markContact(deviceId, name);
+  return registry.updateHistory(sensorId, async (sql) => {
+    await updateSensorProfile(sql, sensorId, {
+      settings: { name, unit, radio, alarms },
+      ...(name && { deviceName: name }),
+    });
+    if (alarms) await recordLimits(sql, sensorId, alarms, source, backdate);
+  });
+}
+
+/** Connects, authenticates, identifies the sensor and reads its settings. A failure closes the link. */
+export async function establishConnection(
+  dependencies: ConnectionDependencies,
+  sensor: NearbySensor,
+  request: ConnectRequest,
+  options: ConnectOptions & { onAuthenticating(): void },
+) {
+  const { link, registry } = dependencies;
+  const { deviceId, familyId } = sensor;
+  const driver = findFamily(familyId)?.driver;
+  if (!driver)
+    throw new AppError("serviceMissing", `familyId=${familyId} has no driver`);
+  const stored = await registry.registerSensor(sensor);
+  const passwordRule = driver.capabilities.password;
+  const authenticate =
+    passwordRule &&
+    (await prepareAuthentication(dependencies, stored, passwordRule, request));
+
+  let connection: SensorConnection | undefined;
+  try {
+    connection = await link.connect(deviceId, driver, options);
+    assertNotAborted(options.signal);
+    if (authenticate) {
+      options.onAuthenticating();
+      await authenticate(connection);
+    }
+
+    const {
+      hardwareKey,
+      firmware,
+      erasesLogOnDisconnect = false,
+    } = await connection.readIdentity();
+    const isKnownKey =
+      hardwareKey === null || stored.keys.includes(hardwareKey);
+    const sensorId = isKnownKey
+      ? stored.id
+      : (await registry.registerSensor(sensor, hardwareKey)).id;
+    const config = await connection.readConfig();
+    await registry.updateProfile(sensorId, { firmware, lacksService: false });
+    await storeConfig(
+      dependencies,
+      { sensorId, deviceId, connection },
+      config,
+      "sensor",
+    );
+    return {
+      sensorId,
+      connection,
+      config,
+      requiresDownloadConsent: erasesLogOnDisconnect,
+    };
+  } catch (error) {
+    await connection?.disconnect();
+    const isOtherProduct =
+      hasErrorCode(error, "serviceMissing") && driver.hasAmbiguousAdvert;
+    if (isOtherProduct)
+      await registry.updateProfile(stored.id, { lacksService: true });
+    throw error;
+  }
+}
