@@ -74,6 +74,14 @@ describe.each(["android", "ios"])("connecting on %s", (platform) => {
   });
 });
 
+test("authentication times out after 5 s", async () => {
+  const app = await launchWithSensor({ faults: { ignoredAuthCount: 1 } });
+  await app.scanSensors();
+  const startedAtMs = Date.now();
+  await getConnectErrorCode(app);
+  expect(Math.round((Date.now() - startedAtMs) / 1000)).toBe(5);
+});
+
 describe("lockout", () => {
   test("three wrong passwords lock the sensor, also after a restart", async () => {
     const app = await (await launchLockedOut()).restartApp();

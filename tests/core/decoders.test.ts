@@ -10,7 +10,7 @@ import * as reference from "@/service/families/reference/protocol";
 import { parseLogMessage } from "@/service/families/ruuvi/protocol";
 import { createView } from "@/utils/binary/bytes";
 
-// Constructed from the layouts. All are below zero, since a freezer is the main use.
+// Constructed from the layouts. Nearly all are below zero, since a freezer is the main use.
 // prettier-ignore
 const FREEZER_ADVERTS = [
   ["reference", -18.5, 46.2, 87, { manufacturerData: "ffff c6f8 0c12 57 00", serviceUUIDs: [reference.SERVICE_UUID] }],
@@ -34,6 +34,7 @@ const FREEZER_ADVERTS = [
   ["bluemaestro", -18.5, 46.2, 87, { manufacturerData: "3301 17 57 00000000 ff47 01ce 00000000" }],
   ["sensirion", -10, 19, null, { manufacturerData: "d50600 06 0001 3333 3333" }],
   ["kkm", -18.5, 46.25, null, { serviceData: { feaa: "210107 0e5b ed80 2e40" } }],
+  ["kkm", 120, null, null, { serviceData: { feaa: "210107 0e5b 1400 fe00" } }],
   ["jaalee", -10, 20, 87, { serviceData: { f525: "57 000000000000 3333 3333" } }],
   ["teltonika", -18.5, 46, null, { manufacturerData: "9a0801 03 f8c6 2e" }],
 ];

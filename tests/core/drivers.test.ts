@@ -51,6 +51,25 @@ describe("reference sensor", () => {
     expect((await app.downloadHistory()).outcome.addedCount).toBe(90);
   });
 
+  test("a record dated in the future does not force a full transfer next time", async () => {
+    const app = await launchWithSensor({
+      log: [...buildLog(500, START_TIME - 300), [START_TIME + 3e8, 5, 50]],
+    });
+    await app.downloadHistory();
+    app.device.appendRecord([START_TIME, 6, 51]);
+    expect((await app.downloadHistory()).receivedCount).toBe(2);
+  });
+
+  test("silence fails the job after 10 s", async () => {
+    const app = await launchConnected({
+      log: buildLog(90, START_TIME),
+      faults: { silenceAfterRecords: 30 },
+    });
+    const startedAtMs = Date.now();
+    await runUntilSettled(app.core.downloads.downloadHistory());
+    expect(Math.round((Date.now() - startedAtMs) / 1000)).toBe(10);
+  });
+
   test("an absurd announced count is refused", async () => {
     const app = await launchWithSensor({ faults: { announcedCount: 4e9 } });
     expect((await app.downloadHistory()).error).toEqual({

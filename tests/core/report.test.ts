@@ -23,10 +23,13 @@ function launchFridge(temperatures, options) {
   });
 }
 
-async function renderHtml(app, { siteName = "Depot", language = "en" } = {}) {
+async function renderHtml(
+  app,
+  { siteName = "Depot", language = "en", period = "all" } = {},
+) {
   const sensorIds = app.core.registry.sensors.getValue().map(({ id }) => id);
   await app.core.reports.shareReport(
-    { sensorIds, period: "all", siteName, paperSize: "A4" },
+    { sensorIds, period, siteName, paperSize: "A4" },
     createLocalization({ language }),
     createTaskControl(),
   );
@@ -126,6 +129,16 @@ test("thousands of excursions are summed by day", async () => {
   );
   expect(html).toMatch(/Excursions \(2,000\).*summed by day/s);
   expect(html.match(/<tr>/g).length).toBeLessThan(50);
+});
+
+test("time above counts only the part of an excursion within the period", async () => {
+  const { app } = await launchFridge([
+    ...repeatValue(9, 100),
+    ...repeatValue(5, 277),
+  ]);
+  expect(await renderHtml(app, { period: "24h" })).toContain(
+    "<td>1 h</td><td>0 s</td>",
+  );
 });
 
 test("the report follows the language", async () => {

@@ -1,3 +1,5 @@
+import { sort } from "d3-array";
+import { NO_LIMITS } from "@/constants/limits";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import { buildLog, buildLogFromTemperatures } from "@/tests/support/logs";
@@ -8,7 +10,11 @@ import {
   START_TIME,
   waitUntil,
 } from "@/tests/support/virtualTime";
-import { getVisitStatus, isRoundMember } from "@/utils/sensor/roundStatus";
+import {
+  getAttentionRank,
+  getVisitStatus,
+  isRoundMember,
+} from "@/utils/sensor/roundStatus";
 
 registerVirtualTime();
 
@@ -67,6 +73,36 @@ test("a sensor that keeps failing does not stop the queue", async () => {
 test("a sensor that only broadcasts gives its present reading", async () => {
   const app = await runRound([], [GOVEE_ADVERT]);
   expect(await app.readRecords("govee")).toMatchObject([{ temperature: 2050 }]);
+});
+
+test("spot readings have no coverage, mean kinetic temperature or verdict", async () => {
+  const app = await runRound([], [GOVEE_ADVERT]);
+  await app.core.sensors.saveLimits(app.core.nearby.findSensor("govee"), {
+    ...NO_LIMITS,
+    temperatureHigh: 800,
+  });
+  expect(
+    await app.core.reports.readReports({ sensorIds: [1], period: "all" }),
+  ).toMatchObject([
+    {
+      verdict: "none",
+      view: { coverage: null, statistics: { meanKineticTemperature: null } },
+    },
+  ]);
+});
+
+test("sensors that need attention rank first", async () => {
+  const app = await runRound([
+    {},
+    { batteryPct: 5 },
+    { password: "different" },
+  ]);
+  const entries = app.core.registry.sensors
+    .getValue()
+    .map((sensor) => ({ sensor, status: getStatuses(app)[sensor.deviceId] }));
+  expect(
+    sort(entries, getAttentionRank).map(({ sensor }) => sensor.deviceId),
+  ).toEqual(["2", "1", "0"]);
 });
 
 test("a sensor whose download needs consent is left for Details", async () => {
