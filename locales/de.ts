@@ -282,8 +282,8 @@ export const de: Translation = {
   },
   statistics: {
     title: "Statistik",
-    min: "Minimum",
-    max: "Maximum",
+    min: "Min.",
+    max: "Max.",
     mean: "Mittel",
     meanKinetic: "MKT",
     coverage: "Abdeckung",

@@ -277,9 +277,9 @@ export const fr: Translation = {
   },
   statistics: {
     title: "Statistiques",
-    min: "Minimum",
-    max: "Maximum",
-    mean: "Moyenne",
+    min: "Min.",
+    max: "Max.",
+    mean: "Moy.",
     meanKinetic: "TCM",
     coverage: "Couverture",
     byDay: "Par jour",

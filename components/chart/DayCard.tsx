@@ -99,12 +99,7 @@ export const DayCard = memo(function DayCard({
 });
 
 const styles = StyleSheet.create({
-  label: { minWidth: "33%" },
-  cells: { flexGrow: 1 },
-  cell: {
-    flexGrow: 1,
-    minWidth: "32%",
-    textAlign: "right",
-    fontVariant: ["tabular-nums"],
-  },
+  label: { minWidth: "36%" },
+  cells: { flexGrow: 1, flexBasis: "62%" },
+  cell: { flex: 1, textAlign: "right", fontVariant: ["tabular-nums"] },
 });

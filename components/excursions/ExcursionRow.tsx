@@ -86,7 +86,7 @@ export function ExcursionRow({
         </View>
       ))}
       <Row isSpread isWrapping gap={0}>
-        <Row isWrapping gap={4}>
+        <Row isWrapping gap={4} style={styles.pills}>
           {isOpen && <Pill tone="warning" label={t("excursions.open")} />}
           {!hasNote && <Pill tone="alarm" label={t("excursions.noNote")} />}
         </Row>
@@ -108,6 +108,7 @@ const useStyles = createStyleHook((palette) =>
     },
     noted: { borderLeftColor: palette.tones.neutral.mark },
     summary: { flex: 1, flexDirection: "row", gap: 10 },
+    pills: { paddingVertical: 6 },
     pressed: { opacity: PRESSED_OPACITY },
     note: {
       gap: 2,

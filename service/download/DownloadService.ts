@@ -1,5 +1,5 @@
-import type { ActiveConnection } from "@/service/connection/establishConnection";
 import type { ConnectionService } from "@/service/connection/ConnectionService";
+import type { ActiveConnection } from "@/service/connection/establishConnection";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { DownloadJob } from "@/types/history/download.types";
 import type { LifecycleService } from "@/types/platform/services.types";
