@@ -36,6 +36,7 @@ export const useAppSelector = useSelector.withTypes<RootState>();
 export function createAppStore(core: AppCore) {
   const store = configureStore({
     reducer: rootReducer,
+
     // The development checks walk the whole state on every action, which is too slow for chart data.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
@@ -43,6 +44,9 @@ export function createAppStore(core: AppCore) {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(historyApi.middleware),
+    // By default, query results wait for the next animation frame before they render.
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({ autoBatch: { type: "tick" } }),
   });
 
   function bindObservable<Value>(

@@ -1,6 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { ComponentProps } from "react";
+import { memo, type ComponentProps } from "react";
 
 export const ICON_FONTS = { ...Ionicons.font, ...MaterialCommunityIcons.font };
 
@@ -17,13 +17,16 @@ interface IconProps<Name> {
 
 // Icons are decorative: the enclosing control or image carries the label.
 
-export function ActionIcon({ size = 20, ...props }: IconProps<ActionIconName>) {
+export const ActionIcon = memo(function ActionIcon({
+  size = 20,
+  ...props
+}: IconProps<ActionIconName>) {
   return <Ionicons {...props} size={size} aria-hidden />;
-}
+});
 
-export function MeasurementIcon({
+export const MeasurementIcon = memo(function MeasurementIcon({
   size = 20,
   ...props
 }: IconProps<MeasurementIconName>) {
   return <MaterialCommunityIcons {...props} size={size} aria-hidden />;
-}
+});

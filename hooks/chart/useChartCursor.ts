@@ -21,6 +21,8 @@ export function useChartCursor(
     fraction === null
       ? skipToken
       : { sensorId, span, time: getTimeAtFraction(span, fraction) },
+    // Loading flags would render the chart again for nothing.
+    { selectFromResult: (result) => ({ data: result.data }) },
   );
   const moveCursor = ({ x }: { x: number }) => setFraction(getFraction(x));
 
