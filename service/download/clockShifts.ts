@@ -2,13 +2,14 @@ import { least, max } from "d3-array";
 import {
   CLOCK_TOLERANCE_SECONDS,
   MAX_GAP_THRESHOLD_SECONDS,
+  MIN_VALID_TIMESTAMP,
 } from "@/constants/history";
 import { DAY_SECONDS } from "@/constants/time";
 import type { PendingRecord } from "@/service/database/excludedRecord.queries";
 import type { ClockObservation } from "@/types/history/download.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { computePercentile, computeSteps } from "@/utils/number/percentile";
-import { getEnclosingSpan } from "@/utils/time/timeSpan";
+import { getCurrentTime, getEnclosingSpan } from "@/utils/time/timeSpan";
 import { CLOCK_READ_ERROR_SECONDS, findRunStartIndexes } from "./clockRuns";
 
 const MAX_OBSERVATION_COUNT = 16;
@@ -104,6 +105,17 @@ function findObservedShift(
   )?.clockShift;
 }
 
+/** Runs after a restart overlap in sensor time. An observation belongs to the one that directly follows it. */
+function isContinuedByFirstRun(
+  { sensorTime }: ClockObservation,
+  [first, second]: UnixSeconds[],
+): boolean {
+  return (
+    Math.max(sensorTime, second) < MIN_VALID_TIMESTAMP &&
+    Math.abs(first - sensorTime) <= second - first + CLOCK_READ_ERROR_SECONDS
+  );
+}
+
 /** Returns the records' timestamps, followed by the sensor's present time. */
 function buildTimeline(
   records: PendingRecord[],
@@ -111,10 +123,19 @@ function buildTimeline(
 ): UnixSeconds[] {
   const timestamps = records.map((record) => record.timestamp);
   const newestTimestamp = timestamps[timestamps.length - 1];
-  // The sensor may have logged again between the clock reading and the end of the transfer.
+  // The sensor may have logged again since the clock reading. Restarted clocks all count from
+  // zero, so for them any larger lead belongs to an earlier run.
+  const toleranceSeconds =
+    latest.sensorTime < MIN_VALID_TIMESTAMP
+      ? CLOCK_READ_ERROR_SECONDS
+      : CLOCK_TOLERANCE_SECONDS;
+  const elapsedSeconds = Math.min(
+    getCurrentTime() - getPhoneTime(latest),
+    CLOCK_TOLERANCE_SECONDS,
+  );
   const wasLoggedAfterReading =
     newestTimestamp > latest.sensorTime &&
-    newestTimestamp - latest.sensorTime <= CLOCK_TOLERANCE_SECONDS;
+    newestTimestamp - latest.sensorTime <= elapsedSeconds + toleranceSeconds;
   timestamps.push(wasLoggedAfterReading ? newestTimestamp : latest.sensorTime);
   // A timestamp years ahead at the start is an outlier whose older neighbour has not arrived yet.
   if (
@@ -157,7 +178,14 @@ export function assignClockShifts(
     const observedShift =
       endIndex === timestamps.length
         ? latest.clockShift
-        : findObservedShift(run, candidates);
+        : findObservedShift(
+            run,
+            candidates.filter(
+              (observation) =>
+                startIndex === 0 ||
+                !isContinuedByFirstRun(observation, timestamps),
+            ),
+          );
     let shift = observedShift ?? 0;
     for (let index = endIndex - 1; index >= startIndex; index--) {
       shift = records.at(index)?.knownShift ?? shift;
