@@ -1,16 +1,15 @@
-import { sort, union } from "d3-array";
 import { useState } from "react";
 import { shallowEqual } from "react-redux";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
+import { RadioOptionCard } from "@/components/details/RadioOptionCard";
 import { ReconnectCard } from "@/components/details/ReconnectCard";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";
-import { RadioGroup } from "@/components/ui/RadioGroup";
 import { Row } from "@/components/ui/Stack";
 import { useCore } from "@/contexts/CoreContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -18,7 +17,6 @@ import { showSuccessToast } from "@/hooks/common/feedback";
 import { useAction } from "@/hooks/common/useAction";
 import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
 import type { ScreenProps } from "@/types/common/navigation.types";
-import { describeDecibels, describeInterval } from "@/utils/format/radioText";
 import { estimateBatteryImpact } from "@/utils/sensor/battery";
 
 const IMPACT_TONES = { low: "good", medium: "warning", high: "alarm" } as const;
@@ -40,14 +38,6 @@ export function AdvertisingSettingsScreen({
     leaveGuard.leaveAfterSave();
   });
 
-  // The stored values are always offered, even when another app chose ones outside the lists.
-  const intervalsMs = sort(
-    union(radioOptions.intervalsMs, [storedRadio.intervalMs]),
-  );
-  const txPowersDbm = sort(
-    union(radioOptions.txPowersDbm, [storedRadio.txPowerDbm]),
-  );
-
   return (
     <ScrollScreen
       footer={
@@ -64,32 +54,20 @@ export function AdvertisingSettingsScreen({
       <DeviceGuard deviceId={deviceId}>
         {(device) => <ReconnectCard device={device} />}
       </DeviceGuard>
-      <Card title={t("radio.interval")}>
-        <AppText variant="detail" isMuted>
-          {t("radio.intervalHint")}
-        </AppText>
-        <RadioGroup
-          appearance="chips"
-          label={t("radio.interval")}
-          options={intervalsMs}
-          value={radio.intervalMs}
-          getOptionLabel={(value) => describeInterval(value, localization)}
-          onChange={(intervalMs) => setRadio({ ...radio, intervalMs })}
-        />
-      </Card>
-      <Card title={t("radio.power")}>
-        <AppText variant="detail" isMuted>
-          {t("radio.powerHint")}
-        </AppText>
-        <RadioGroup
-          appearance="chips"
-          label={t("radio.power")}
-          options={txPowersDbm}
-          value={radio.txPowerDbm}
-          getOptionLabel={(value) => describeDecibels(value, localization)}
-          onChange={(txPowerDbm) => setRadio({ ...radio, txPowerDbm })}
-        />
-      </Card>
+      <RadioOptionCard
+        setting="interval"
+        options={radioOptions.intervalsMs}
+        storedValue={storedRadio.intervalMs}
+        value={radio.intervalMs}
+        onChange={(intervalMs) => setRadio({ ...radio, intervalMs })}
+      />
+      <RadioOptionCard
+        setting="power"
+        options={radioOptions.txPowersDbm}
+        storedValue={storedRadio.txPowerDbm}
+        value={radio.txPowerDbm}
+        onChange={(txPowerDbm) => setRadio({ ...radio, txPowerDbm })}
+      />
       <Card tone={IMPACT_TONES[impact]}>
         <Row accessible aria-live="polite" isSpread isWrapping>
           <AppText variant="strong">{t("radio.impact")}</AppText>

@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Stack";
+import { STATISTIC_FIELDS } from "@/constants/statistics";
 import { DAY_SECONDS } from "@/constants/time";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { historyApi } from "@/store/historyApi";
@@ -12,7 +13,6 @@ import type { HistoryView } from "@/types/history/statistics.types";
 import { getLocalDaySpan } from "@/utils/time/timeSpan";
 
 const PAGE_DAY_COUNT = 7;
-const FIELDS = ["min", "mean", "max"] as const;
 
 interface DayRowProps {
   label: string;
@@ -76,13 +76,13 @@ export const DayCard = memo(function DayCard({
       <DayRow
         isHeader
         label={formatter.getUnitSymbol(quantity)}
-        cells={FIELDS.map((field) => t(`statistics.${field}`))}
+        cells={STATISTIC_FIELDS.map((field) => t(`statistics.${field}`))}
       />
       {days.toReversed().map((day, index) => (
         <DayRow
           key={index}
           label={formatter.formatWeekday(day.span.from)}
-          cells={FIELDS.map((field) =>
+          cells={STATISTIC_FIELDS.map((field) =>
             formatter.formatValue(quantity, day[quantity]?.[field]),
           )}
         />

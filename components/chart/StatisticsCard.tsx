@@ -3,10 +3,9 @@ import { Card } from "@/components/ui/Card";
 import { Figure } from "@/components/ui/Figure";
 import { Row } from "@/components/ui/Stack";
 import { QUANTITIES } from "@/constants/limits";
+import { STATISTIC_FIELDS } from "@/constants/statistics";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { HistoryView } from "@/types/history/statistics.types";
-
-const FIELDS = ["min", "mean", "max"] as const;
 
 interface StatisticsCardProps {
   view: HistoryView;
@@ -20,7 +19,7 @@ export const StatisticsCard = memo(function StatisticsCard({
     <Card title={t("statistics.title")}>
       {QUANTITIES.map((quantity) => (
         <Row key={quantity} isWrapping>
-          {FIELDS.map((field) => (
+          {STATISTIC_FIELDS.map((field) => (
             <Figure
               key={field}
               label={t(`statistics.${field}`)}

@@ -57,14 +57,13 @@ function getPhoneTime({
 /** Tests whether the observation at `index` can have been made during the run. */
 function isWithinRun(
   { timestamps, hasUnknownStart, maxEndTime }: OlderRun,
+  marginSeconds: number,
   observations: ClockObservation[],
   index: number,
 ): boolean {
   const { sensorTime, clockShift } = observations[index];
   const { from, to } = getEnclosingSpan(timestamps);
-  const marginSeconds =
-    (computePercentile(computeSteps(timestamps), 0.9) ??
-      MAX_GAP_THRESHOLD_SECONDS) + CLOCK_TOLERANCE_SECONDS;
+
   // Two consecutive readings of another shift prove that this clock setting had ended.
   const replacement = observations.find(
     (later, laterIndex) =>
@@ -89,8 +88,11 @@ function findObservedShift(
   run: OlderRun,
   observations: ClockObservation[],
 ): number | undefined {
+  const marginSeconds =
+    (computePercentile(computeSteps(run.timestamps), 0.9) ??
+      MAX_GAP_THRESHOLD_SECONDS) + CLOCK_TOLERANCE_SECONDS;
   const plausible = observations.filter((_observation, index) =>
-    isWithinRun(run, observations, index),
+    isWithinRun(run, marginSeconds, observations, index),
   );
   // An unconfirmed clock write leaves two observations of one moment. The run's start shows which holds.
   const latestPhoneTime = max(plausible, getPhoneTime) ?? 0;

@@ -7,7 +7,7 @@ import {
 } from "@/service/database/excludedRecord.queries";
 import { readSensorColumn } from "@/service/database/sensor.queries";
 import { deleteSensorRows } from "@/service/database/sqlHelpers";
-import { removeExcludedRecords } from "@/service/history/importHistory";
+import { removeReplacedRecords } from "@/service/history/importHistory";
 import {
   adjustExcludedCount,
   combineInsertResults,
@@ -69,13 +69,8 @@ async function loadKnownShifts(
 
   // A record that was pending when it was backed up or joined is dated now that it arrives again.
   const imported = excluded.filter(({ reason }) => reason === "pending");
-  const receivedKeys = new Set(
-    imported.length > 0 ? records.map(getRecordKey) : [],
-  );
-  await removeExcludedRecords(
-    sql,
-    sensorId,
-    imported.filter((record) => receivedKeys.has(getOriginalKey(record))),
+  await removeReplacedRecords(sql, sensorId, imported, () =>
+    records.map(getRecordKey),
   );
 
   return (record: SensorRecord) =>

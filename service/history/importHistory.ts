@@ -77,24 +77,27 @@ export async function importRecords(
   const undated = known.excluded.filter(
     (record) => record.reason !== "conflict",
   );
-  const importedKeys = new Set(
-    undated.length > 0 ? newRecords.map(getOriginalKey) : [],
+  await removeReplacedRecords(sql, sensorId, undated, () =>
+    newRecords.map(getOriginalKey),
   );
-  const replaced = undated.filter((record) =>
-    importedKeys.has(getOriginalKey(record)),
-  );
-  await removeExcludedRecords(sql, sensorId, replaced);
 
   // These times were validated when first stored; this phone's clock must not invalidate them.
   return (await insertRecords(sql, sensorId, newRecords, ALL_TIME.to))
     .addedCount;
 }
 
-export async function removeExcludedRecords(
+/** Deletes the excluded records that an incoming record replaces. Keys are built only when there are candidates. */
+export async function removeReplacedRecords(
   sql: SqlConnection,
   sensorId: number,
-  records: { rowId: number }[],
+  candidates: (ExcludedRecord & { rowId: number })[],
+  getIncomingKeys: () => string[],
 ): Promise<void> {
+  if (candidates.length === 0) return;
+  const incomingKeys = new Set(getIncomingKeys());
+  const records = candidates.filter((record) =>
+    incomingKeys.has(getOriginalKey(record)),
+  );
   if (records.length === 0) return;
   await deleteExcludedRecords(
     sql,

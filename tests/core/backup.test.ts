@@ -243,3 +243,20 @@ test("the version 1 backup file restores", async () => {
     unnotedExcursionCount: 0,
   });
 });
+
+test("records that were pending in a backup are dated by the next download", async () => {
+  const spec = { log: buildLog(200, START_TIME + 840), clockOffsetS: 900 };
+  const source = await launchWithSensor({
+    ...spec,
+    faults: { powerOffAfterRecords: 100 },
+  });
+  await source.downloadHistory();
+  const target = await launchWithSensor(spec);
+  await restoreText(target, await createBackup(source));
+  expect(target.getStoredSensor().history.excludedCount).toBe(120);
+  await target.downloadHistory();
+  expect(target.getStoredSensor().history).toMatchObject({
+    recordCount: 200,
+    excludedCount: 0,
+  });
+});

@@ -1,10 +1,7 @@
 import { skipTime } from "@/tests/support/virtualTime";
+import { getCurrentTime } from "@/utils/time/timeSpan";
 
 const YEAR_SECONDS = 365 * 86_400;
-
-function getPhoneTime() {
-  return Math.floor(Date.now() / 1000);
-}
 
 /** Writes a simulated sensor's log and keeps the true time of each record. Values are unique per record. */
 export class LogModel {
@@ -20,9 +17,9 @@ export class LogModel {
     for (let count = 0; count < recordCount; count++) {
       // Logging keeps its period, however long the downloads in between took.
       const trueTime =
-        (Math.floor(getPhoneTime() / this.periodSeconds) + 1) *
+        (Math.floor(getCurrentTime() / this.periodSeconds) + 1) *
         this.periodSeconds;
-      skipTime(trueTime - getPhoneTime());
+      skipTime(trueTime - getCurrentTime());
       const index = this.expectedRecords.length;
       const temperature = (index % 200) * 25 - 2500;
       const humidity = Math.floor(index / 200) * 25 + 3000;
@@ -43,7 +40,7 @@ export class LogModel {
   appendOverdueRecords() {
     const lastTime = this.expectedRecords.at(-1)?.trueTime;
     if (lastTime === undefined) return;
-    const elapsedSeconds = getPhoneTime() - lastTime;
+    const elapsedSeconds = getCurrentTime() - lastTime;
     const overdueCount = Math.floor(elapsedSeconds / this.periodSeconds);
     skipTime(-elapsedSeconds);
     this.appendRecords(overdueCount);

@@ -1,12 +1,11 @@
 import { sum } from "d3-array";
 import { QUANTITIES } from "@/constants/limits";
+import { STATISTIC_FIELDS } from "@/constants/statistics";
 import type { Localization } from "@/types/common/localization.types";
 import type { SensorReport } from "@/types/export/report.types";
 import type { LimitKind, Quantity } from "@/types/sensor/measurement.types";
 import { MISSING_VALUE } from "@/utils/format/formatter";
 import { markup, renderSection, renderTable, type Content } from "./markup";
-
-const DAY_FIELDS = ["min", "mean", "max"] as const;
 
 /** Returns the excursion time within the period, or null when no such limit was in force. */
 function sumExcursionSeconds(
@@ -83,7 +82,9 @@ export function renderDays(
 ): Content {
   const columns = QUANTITIES.filter(
     (quantity) => view.statistics[quantity],
-  ).flatMap((quantity) => DAY_FIELDS.map((field) => ({ quantity, field })));
+  ).flatMap((quantity) =>
+    STATISTIC_FIELDS.map((field) => ({ quantity, field })),
+  );
   const headers = columns.map(
     ({ quantity, field }) =>
       `${t(`statistics.${field}`)} ${formatter.getUnitSymbol(quantity)}`,
