@@ -13,7 +13,13 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
   },
-  projects: ["browser", "conformance", "screenshots"].map((name) => ({
+  projects: [
+    "browser",
+    "languages",
+    "conformance",
+    "screenshots",
+    "gallery",
+  ].map((name) => ({
     name,
     testDir: `tests/${name}`,
   })),

@@ -5,9 +5,8 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useEffectEvent } from "react";
-import { IconButton } from "@/components/ui/IconButton";
+import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { DARK_PALETTE, type Palette } from "@/constants/palette";
-import { TEXT_STYLES } from "@/constants/typography";
 import { useCore } from "@/contexts/CoreContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/ThemeContext";
@@ -58,27 +57,13 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={buildNavigationTheme(palette)}>
       <Stack.Navigator
-        screenOptions={({ navigation }) => ({
-          headerTitleStyle: TEXT_STYLES.heading,
-          headerTitleAlign: "center",
-          headerShadowVisible: false,
-          headerLeft: ({ canGoBack }) =>
-            canGoBack && (
-              <IconButton
-                icon="chevron-back-outline"
-                label={t("common.back")}
-                onPress={navigation.goBack}
-              />
-            ),
-        })}
+        screenOptions={{ header: (props) => <ScreenHeader {...props} /> }}
       >
         <Stack.Screen
           name="SensorList"
           component={SensorListScreen}
           options={{
             title: t("appName"),
-            headerTitleAlign: "left",
-            headerLeft: undefined,
             headerRight: () => <HeaderActions />,
           }}
         />

@@ -37,6 +37,7 @@ export const TEXT_STYLES = {
     fontVariant: ["tabular-nums"],
   },
   body: { fontFamily: FONTS.regular, fontSize: 16 },
+  strongLabel: { fontFamily: FONTS.semibold, fontSize: 14 },
   label: { fontFamily: FONTS.medium, fontSize: 14 },
   detail: { fontFamily: FONTS.regular, fontSize: 14 },
   caption: { fontFamily: FONTS.regular, fontSize: 13 },
@@ -44,3 +45,20 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Text follows the system's font scale up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
+/** Headers do not scroll, so they must leave room for the content. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
+/** Headings stop near the largest size of body text. Readings must stay on one line. */
+export const VARIANT_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  readingLarge: 1.25,
+  unitLarge: 1.25,
+  reading: 1.5,
+  readingSmall: 1.5,
+  unit: 1.5,
+  title: 1.6,
+  heading: 1.8,
+};

@@ -6,6 +6,7 @@ export const de: Translation = {
     back: "Zurück",
     cancel: "Abbrechen",
     save: "Speichern",
+    done: "Fertig",
     retry: "Wiederholen",
     loading: "Wird geladen",
     never: "Nie",
@@ -36,6 +37,7 @@ export const de: Translation = {
     dates: "Datum",
     from: "Von",
     to: "Bis",
+    lastMonth: "Letzter Monat",
   },
   startup: {
     title: "Ihre Daten lassen sich nicht öffnen",
@@ -51,7 +53,7 @@ export const de: Translation = {
   },
   list: {
     search: "Suchen",
-    searchHint: "Name, ID oder Marke suchen",
+    searchHint: "Name, ID oder Marke",
     clearSearch: "Leeren",
     refresh: "Aktualisieren",
     scanning: "Suche läuft…",
@@ -61,6 +63,7 @@ export const de: Translation = {
     bluetoothOff: "Bluetooth ist aus",
     permissionNeeded: "Berechtigung erforderlich",
     openSettings: "Einstellungen öffnen",
+    blockedTitle: "Suche nicht möglich",
     emptyTitle: "Keine Sensoren in der Nähe",
     emptyMessage: "Gehen Sie näher heran und prüfen Sie die Batterien.",
     scanAgain: "Erneut suchen",
@@ -106,7 +109,7 @@ export const de: Translation = {
     showPassword: "Zeichen anzeigen",
     hidePassword: "Zeichen verbergen",
     remember: "Auf diesem Telefon merken",
-    remembered: "Gemerkt",
+    remembered: "Auf diesem Telefon gespeichert",
     forget: "Passwort entfernen",
     connect: "Verbinden",
     connecting: "Wird verbunden…",
@@ -121,7 +124,8 @@ export const de: Translation = {
   details: {
     title: "Gerätedetails",
     goneTitle: "Dieser Sensor ist außer Reichweite",
-    goneMessage: "Gehen Sie zur Liste zurück und suchen Sie erneut.",
+    goneMessage:
+      "Gehen Sie näher heran. Er erscheint hier, sobald er empfangen wird.",
     firmware: "Firmware {{version}}",
     setup: "Einrichtung",
     name: "Name",
@@ -322,7 +326,7 @@ export const de: Translation = {
     csv: "CSV-Datei",
     columns: "Spalten",
     noColumns: "Wählen Sie mindestens eine Spalte.",
-    spreadsheet: "Für Tabellenprogramme",
+    spreadsheet: "Für Tabellen",
     spreadsheetHint: "Ortszeit, mit Trenn- und Dezimalzeichen Ihrer Region.",
     shareCsv: "CSV teilen",
     reversedDates: "Das erste Datum liegt nach dem letzten.",
@@ -377,6 +381,7 @@ export const de: Translation = {
     intro:
       "Starten Sie und gehen Sie an Ihren Sensoren vorbei. Jeder wird ausgelesen, sobald er in Reichweite ist.",
     start: "Rundgang starten",
+    restart: "Neuer Rundgang",
     stop: "Rundgang anhalten",
     continue: "Rundgang fortsetzen",
     progress: "{{done, grouped}} von {{total, grouped}}",
@@ -480,7 +485,7 @@ export const de: Translation = {
       "Erstellt: {{time}}. Sie enthält {{sensors}}, {{records}} und {{notes}}. Sie wird mit den Daten dieses Telefons zusammengeführt; nichts geht verloren.",
     notes_one: "{{count, grouped}} Notiz",
     notes_other: "{{count, grouped}} Notizen",
-    restored: "Wiederherstellung abgeschlossen",
+    restored: "Sicherung eingelesen",
   },
   verdict: {
     inRange: "Im Bereich",

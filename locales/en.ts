@@ -4,6 +4,7 @@ export const en = {
     back: "Back",
     cancel: "Cancel",
     save: "Save",
+    done: "Done",
     retry: "Retry",
     loading: "Loading",
     never: "Never",
@@ -34,6 +35,7 @@ export const en = {
     dates: "Dates",
     from: "From",
     to: "To",
+    lastMonth: "Last month",
   },
   startup: {
     title: "Your data cannot be opened",
@@ -49,7 +51,7 @@ export const en = {
   },
   list: {
     search: "Search",
-    searchHint: "Search by name, ID or brand",
+    searchHint: "Name, ID or brand",
     clearSearch: "Clear",
     refresh: "Refresh",
     scanning: "Scanning…",
@@ -59,6 +61,7 @@ export const en = {
     bluetoothOff: "Bluetooth is off",
     permissionNeeded: "Permission needed",
     openSettings: "Open settings",
+    blockedTitle: "Dewline cannot scan",
     emptyTitle: "No sensors found nearby",
     emptyMessage: "Move closer, and check that each sensor has a battery.",
     scanAgain: "Scan again",
@@ -101,7 +104,7 @@ export const en = {
     showPassword: "Show characters",
     hidePassword: "Hide characters",
     remember: "Remember on this phone",
-    remembered: "Remembered",
+    remembered: "Remembered on this phone",
     forget: "Forget password",
 
     connect: "Connect",
@@ -117,7 +120,7 @@ export const en = {
   details: {
     title: "Device Details",
     goneTitle: "This sensor is out of reach",
-    goneMessage: "Go back to the list and scan again.",
+    goneMessage: "Move closer. It appears here as soon as it is heard.",
 
     firmware: "Firmware {{version}}",
     setup: "Set-up",
@@ -364,6 +367,7 @@ export const en = {
     intro:
       "Start, then walk past your sensors. Each is downloaded as it comes into reach.",
     start: "Start round",
+    restart: "Start a new round",
     stop: "Stop round",
     continue: "Continue round",
     progress: "{{done, grouped}} of {{total, grouped}}",

@@ -6,6 +6,7 @@ export const es: Translation = {
     back: "Atrás",
     cancel: "Cancelar",
     save: "Guardar",
+    done: "Listo",
     retry: "Reintentar",
     loading: "Cargando",
     never: "Nunca",
@@ -36,6 +37,7 @@ export const es: Translation = {
     dates: "Fechas",
     from: "Desde",
     to: "Hasta",
+    lastMonth: "El mes pasado",
   },
   startup: {
     title: "No se pueden abrir sus datos",
@@ -51,7 +53,7 @@ export const es: Translation = {
   },
   list: {
     search: "Buscar",
-    searchHint: "Buscar por nombre, ID o marca",
+    searchHint: "Nombre, ID o marca",
     clearSearch: "Borrar",
     refresh: "Actualizar",
     scanning: "Buscando…",
@@ -61,6 +63,7 @@ export const es: Translation = {
     bluetoothOff: "El Bluetooth está desactivado",
     permissionNeeded: "Se necesita permiso",
     openSettings: "Abrir ajustes",
+    blockedTitle: "No se puede buscar",
     emptyTitle: "No hay sensores cerca",
     emptyMessage: "Acérquese y compruebe la batería de cada sensor.",
     scanAgain: "Buscar de nuevo",
@@ -103,7 +106,7 @@ export const es: Translation = {
     showPassword: "Mostrar caracteres",
     hidePassword: "Ocultar caracteres",
     remember: "Recordar en este teléfono",
-    remembered: "Recordada",
+    remembered: "Recordada en este teléfono",
     forget: "Olvidar contraseña",
     connect: "Conectar",
     connecting: "Conectando…",
@@ -118,7 +121,7 @@ export const es: Translation = {
   details: {
     title: "Detalles del dispositivo",
     goneTitle: "Este sensor está fuera de alcance",
-    goneMessage: "Vuelva a la lista y busque de nuevo.",
+    goneMessage: "Acérquese. Aparecerá aquí en cuanto se detecte.",
     firmware: "Firmware {{version}}",
     setup: "Configuración",
     name: "Nombre",
@@ -366,6 +369,7 @@ export const es: Translation = {
     intro:
       "Empiece y pase junto a sus sensores. Cada uno se descarga en cuanto está al alcance.",
     start: "Iniciar ronda",
+    restart: "Nueva ronda",
     stop: "Detener ronda",
     continue: "Continuar ronda",
     progress: "{{done, grouped}} de {{total, grouped}}",
@@ -468,7 +472,7 @@ export const es: Translation = {
       "Creada el {{time}}. Contiene {{sensors}}, {{records}} y {{notes}}. Se combinará con los datos de este teléfono sin perder nada.",
     notes_one: "{{count, grouped}} nota",
     notes_other: "{{count, grouped}} notas",
-    restored: "Restauración completada",
+    restored: "Copia restaurada",
   },
   verdict: {
     inRange: "En rango",

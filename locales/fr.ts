@@ -6,6 +6,7 @@ export const fr: Translation = {
     back: "Retour",
     cancel: "Annuler",
     save: "Enregistrer",
+    done: "Terminé",
     retry: "Réessayer",
     loading: "Chargement",
     never: "Jamais",
@@ -36,6 +37,7 @@ export const fr: Translation = {
     dates: "Dates",
     from: "Du",
     to: "Au",
+    lastMonth: "Le mois dernier",
   },
   startup: {
     title: "Impossible d’ouvrir vos données",
@@ -51,7 +53,7 @@ export const fr: Translation = {
   },
   list: {
     search: "Rechercher",
-    searchHint: "Nom, identifiant ou marque",
+    searchHint: "Nom, ID ou marque",
     clearSearch: "Effacer",
     refresh: "Actualiser",
     scanning: "Recherche…",
@@ -61,6 +63,7 @@ export const fr: Translation = {
     bluetoothOff: "Le Bluetooth est désactivé",
     permissionNeeded: "Autorisation requise",
     openSettings: "Ouvrir les réglages",
+    blockedTitle: "Recherche impossible",
     emptyTitle: "Aucun capteur à proximité",
     emptyMessage: "Rapprochez-vous et vérifiez la pile de chaque capteur.",
     scanAgain: "Relancer la recherche",
@@ -105,7 +108,7 @@ export const fr: Translation = {
     showPassword: "Afficher les caractères",
     hidePassword: "Masquer les caractères",
     remember: "Mémoriser sur ce téléphone",
-    remembered: "Mémorisé",
+    remembered: "Mémorisé sur ce téléphone",
     forget: "Oublier le mot de passe",
     connect: "Se connecter",
     connecting: "Connexion…",
@@ -120,7 +123,7 @@ export const fr: Translation = {
   details: {
     title: "Détails de l’appareil",
     goneTitle: "Ce capteur est hors de portée",
-    goneMessage: "Revenez à la liste et relancez la recherche.",
+    goneMessage: "Rapprochez-vous. Il apparaît ici dès qu’il est détecté.",
     firmware: "Micrologiciel {{version}}",
     setup: "Configuration",
     name: "Nom",
@@ -373,6 +376,7 @@ export const fr: Translation = {
     intro:
       "Démarrez, puis passez près de vos capteurs. Chacun est téléchargé dès qu’il est à portée.",
     start: "Démarrer la tournée",
+    restart: "Nouvelle tournée",
     stop: "Arrêter la tournée",
     continue: "Reprendre la tournée",
     progress: "{{done, grouped}} sur {{total, grouped}}",

@@ -60,3 +60,10 @@ export function selectConnection(
     ? state.connection
     : DISCONNECTED_STATE;
 }
+
+/** Returns what prevents scanning, or null. */
+export function selectScanProblem({ scan: { status, cause } }: RootState) {
+  return status === "permissionNeeded" || status === "bluetoothOff"
+    ? status
+    : cause;
+}

@@ -1,47 +1,26 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
-import {
-  CredentialFields,
-  EMPTY_CREDENTIALS,
-} from "@/components/round/CredentialFields";
-import { getScanProblem, ScanNotice } from "@/components/sensor/ScanNotice";
+import { CredentialFields } from "@/components/round/CredentialFields";
+import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { SensorChecklist } from "@/components/sensor/SensorChecklist";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { useCore } from "@/contexts/CoreContext";
-import { showSuccessToast } from "@/hooks/common/feedback";
-import { useAction } from "@/hooks/common/useAction";
-import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
-import { useSelection } from "@/hooks/common/useSelection";
-import { useNearbyChoices } from "@/hooks/sensor/useNearbyChoices";
+import { useAddSensors } from "@/hooks/round/useAddSensors";
 import { getBrand } from "@/service/families/familyRegistry";
-import { useAppSelector } from "@/store/appStore";
-import { isRoundMember } from "@/utils/sensor/roundStatus";
 
 export function AddSensorsScreen() {
   const { t } = useTranslation();
-  const { round } = useCore();
-  const scanProblem = useAppSelector(({ scan }) => getScanProblem(scan));
-  const choices = useNearbyChoices().filter(
-    ({ stored }) => !stored || !isRoundMember(stored),
-  );
-  const selection = useSelection(choices.map((choice) => choice.deviceId));
-  const selected = choices
-    .filter((choice) => selection.isSelected(choice.deviceId))
-    .map((choice) => choice.nearby);
-  const [credentials, setCredentials] = useState(EMPTY_CREDENTIALS);
-  const leaveGuard = useLeaveGuard(selected.length > 0);
-
-  const { runAction, isPending, error } = useAction(async () => {
-    await round.addSensors(selected, credentials);
-    showSuccessToast(t("addSensors.done", { count: selected.length }));
-    leaveGuard.leaveAfterSave();
-  });
-
+  const {
+    choices,
+    selection,
+    credentials,
+    setCredentials,
+    leaveGuard,
+    addAction,
+  } = useAddSensors();
   const items = choices.map(({ deviceId, name, nearby }) => ({
     id: deviceId,
     name,
@@ -50,18 +29,16 @@ export function AddSensorsScreen() {
   return (
     <ScrollScreen
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            label={t("addSensors.add")}
-            onPress={runAction}
-            isBusy={isPending}
-            isDisabled={selected.length === 0}
-          />
-        </>
+        <Button
+          label={t("addSensors.add")}
+          onPress={addAction.runAction}
+          isBusy={addAction.isPending}
+          isDisabled={selection.selectedIds.length === 0}
+        />
       }
     >
-      {scanProblem && <ScanNotice problem={scanProblem} />}
+      <ErrorNotice error={addAction.error} />
+      <ScanNotice />
       {items.length === 0 ? (
         <EmptyState
           icon="bluetooth-outline"

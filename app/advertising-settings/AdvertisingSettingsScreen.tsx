@@ -1,21 +1,15 @@
-import { useState } from "react";
-import { shallowEqual } from "react-redux";
-import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { useTranslation } from "react-i18next";
 import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { RadioOptionCard } from "@/components/details/RadioOptionCard";
-import { ReconnectCard } from "@/components/details/ReconnectCard";
-import { DeviceGuard } from "@/components/sensor/DeviceGuard";
+import { SaveStatus } from "@/components/details/SaveStatus";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
-import { useCore } from "@/contexts/CoreContext";
-import { useLocalization } from "@/contexts/LocalizationContext";
-import { showSuccessToast } from "@/hooks/common/feedback";
-import { useAction } from "@/hooks/common/useAction";
-import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
+import { useDevice } from "@/hooks/sensor/useDevice";
+import { useRadioSettings } from "@/hooks/sensor/useRadioSettings";
 import type { ScreenProps } from "@/types/common/navigation.types";
 import { estimateBatteryImpact } from "@/utils/sensor/battery";
 
@@ -25,35 +19,25 @@ export function AdvertisingSettingsScreen({
   route,
 }: ScreenProps<"AdvertisingSettings">) {
   const { deviceId, radio: storedRadio, radioOptions } = route.params;
-  const localization = useLocalization();
-  const { t } = localization;
-  const { connections } = useCore();
-  const [radio, setRadio] = useState(storedRadio);
-  const leaveGuard = useLeaveGuard(!shallowEqual(radio, storedRadio));
+  const { t } = useTranslation();
+  const device = useDevice(deviceId);
+  const { radio, setRadio, leaveGuard, saveAction } = useRadioSettings(
+    deviceId,
+    storedRadio,
+  );
   const impact = estimateBatteryImpact(radio);
-
-  const { runAction, isPending, error } = useAction(async () => {
-    await connections.writeSettings(deviceId, { radio });
-    showSuccessToast(t("radio.saved"));
-    leaveGuard.leaveAfterSave();
-  });
 
   return (
     <ScrollScreen
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            label={t("common.save")}
-            onPress={runAction}
-            isBusy={isPending}
-          />
-        </>
+        <Button
+          label={t("common.save")}
+          onPress={saveAction.runAction}
+          isBusy={saveAction.isPending}
+        />
       }
     >
-      <DeviceGuard deviceId={deviceId}>
-        {(device) => <ReconnectCard device={device} />}
-      </DeviceGuard>
+      {device && <SaveStatus device={device} saveError={saveAction.error} />}
       <RadioOptionCard
         setting="interval"
         options={radioOptions.intervalsMs}

@@ -3,7 +3,7 @@ import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
-import { ReconnectCard } from "@/components/details/ReconnectCard";
+import { SaveStatus } from "@/components/details/SaveStatus";
 import { BackdateCard } from "@/components/limits/BackdateCard";
 import { LimitFormCards } from "@/components/limits/LimitFormCards";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
@@ -35,7 +35,6 @@ function AlarmForm({ device }: AlarmFormProps) {
     <ScrollScreen
       footer={
         <>
-          <ErrorNotice error={saveAction.error} />
           {(limitForm.isRejected || backdateForm.isRejected) && (
             <ErrorText message={t("limits.rejected")} />
           )}
@@ -48,9 +47,12 @@ function AlarmForm({ device }: AlarmFormProps) {
       }
     >
       {isStoredOnPhone ? (
-        <Notice tone="info" message={t("limits.onPhone")} />
+        <>
+          <ErrorNotice error={saveAction.error} />
+          <Notice tone="info" message={t("limits.onPhone")} />
+        </>
       ) : (
-        <ReconnectCard device={device} />
+        <SaveStatus device={device} saveError={saveAction.error} />
       )}
       {rule.step > 1 && (
         <Notice tone="info" message={t("limits.wholeUnitsHint")} />

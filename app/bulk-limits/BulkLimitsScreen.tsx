@@ -1,63 +1,28 @@
-import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
 import { PasswordField } from "@/components/common/PasswordField";
 import { ScrollScreen } from "@/components/common/Screen";
-import { TaskProgress } from "@/components/common/TaskProgress";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { LimitFormCards } from "@/components/limits/LimitFormCards";
-import { LimitResultRow } from "@/components/limits/LimitResultRow";
 import { SensorChecklist } from "@/components/sensor/SensorChecklist";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { useBulkLimits } from "@/hooks/limits/useBulkLimits";
+import {
+  useBulkLimits,
+  type BulkLimitsForm,
+} from "@/hooks/limits/useBulkLimits";
 import { describeLimits } from "@/utils/format/limitText";
+import { LimitResults } from "./LimitResults";
 
-export function BulkLimitsScreen() {
+interface LimitEntryProps {
+  form: BulkLimitsForm;
+}
+
+function LimitEntry({ form }: LimitEntryProps) {
   const localization = useLocalization();
   const { t } = localization;
-  const form = useBulkLimits();
-  const { sensors, selection, results, task, formErrorKey } = form;
-
-  if (results) {
-    const progress = {
-      done: Object.keys(results).length,
-      total: selection.selectedIds.length,
-    };
-    return (
-      <ScrollScreen key="results">
-        <Card title={t("bulkLimits.results")}>
-          {task.isRunning && (
-            <TaskProgress
-              label={t("round.progress", progress)}
-              fraction={progress.done / progress.total}
-              onCancel={task.cancelTask}
-            />
-          )}
-          <ErrorNotice error={task.error} />
-          {sensors
-            .filter(({ id }) => selection.isSelected(id))
-            .map(({ id, name }) => (
-              <LimitResultRow
-                key={id}
-                name={name}
-                result={results[id]}
-                isRunning={task.isRunning}
-              />
-            ))}
-        </Card>
-        {!task.isRunning && (
-          <Button
-            variant="outlined"
-            label={t("bulkLimits.edit")}
-            onPress={form.clearResults}
-          />
-        )}
-        <UnsavedChangesDialog guard={form.leaveGuard} />
-      </ScrollScreen>
-    );
-  }
+  const { sensors, selection, formErrorKey } = form;
   return (
     <ScrollScreen
       footer={
@@ -84,7 +49,20 @@ export function BulkLimitsScreen() {
           hint={t("bulkLimits.passwordHint")}
         />
       </Card>
-      <UnsavedChangesDialog guard={form.leaveGuard} />
     </ScrollScreen>
+  );
+}
+
+export function BulkLimitsScreen() {
+  const form = useBulkLimits();
+  return (
+    <>
+      {form.results ? (
+        <LimitResults form={form} results={form.results} />
+      ) : (
+        <LimitEntry form={form} />
+      )}
+      <UnsavedChangesDialog guard={form.leaveGuard} />
+    </>
   );
 }

@@ -1,8 +1,8 @@
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
 import { ScrollScreen } from "@/components/common/Screen";
-import { ShareCsvFooter } from "@/components/common/ShareCsvFooter";
 import { SkeletonCard } from "@/components/common/SkeletonCard";
+import { ShareCsvFooter } from "@/components/export/ShareCsvFooter";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Stack";
@@ -35,14 +35,18 @@ export function ExcludedRecordsScreen({
   });
 
   return (
-    <ScrollScreen>
+    <ScrollScreen
+      footer={
+        <ShareCsvFooter
+          task={task}
+          onShare={() =>
+            task.runTask((control) => csv.shareExcludedCsv(sensorId, control))
+          }
+        />
+      }
+    >
+      <ErrorNotice error={task.error} />{" "}
       <Notice tone="info" message={t("excluded.message")} />
-      <ShareCsvFooter
-        task={task}
-        onShare={() =>
-          task.runTask((control) => csv.shareExcludedCsv(sensorId, control))
-        }
-      />
       <ErrorNotice error={error} onRetry={() => void refetch()} />
       {isLoading && <SkeletonCard />}
       {records && (

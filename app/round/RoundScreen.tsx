@@ -55,12 +55,24 @@ export function RoundScreen({ navigation }: ScreenProps<"Round">) {
         </Column>
       }
       footer={
-        <Button
-          icon="walk-outline"
-          label={t("round.start")}
-          onPress={round.startRound}
-          isDisabled={isRunning}
-        />
+        isRunning ? (
+          <Button
+            variant="outlined"
+            icon="stop-outline"
+            label={t("round.stop")}
+            onPress={round.stopRound}
+          />
+        ) : (
+          <Button
+            icon="walk-outline"
+            label={t(
+              round.state?.status === "stopped"
+                ? "round.restart"
+                : "round.start",
+            )}
+            onPress={round.startRound}
+          />
+        )
       }
     />
   );

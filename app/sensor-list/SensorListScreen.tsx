@@ -1,17 +1,14 @@
 import { useTranslation } from "react-i18next";
 import type { ListRenderItem } from "react-native";
-import { EmptyState } from "@/components/common/EmptyState";
 import { ListScreen } from "@/components/common/Screen";
-import { SkeletonCard } from "@/components/common/SkeletonCard";
-import { getScanProblem, ScanNotice } from "@/components/sensor/ScanNotice";
+import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { ScanStatusLine } from "@/components/sensor/ScanStatusLine";
 import { SensorCard } from "@/components/sensor/SensorCard";
-import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
-import { Column } from "@/components/ui/Stack";
 import { TextField } from "@/components/ui/TextField";
-import { PAGE_PADDING } from "@/constants/layout";
+import { MAX_HEADER_FONT_SCALE } from "@/constants/typography";
 import { useSensorList } from "@/hooks/sensor/useSensorList";
+import { EmptyList } from "./EmptyList";
 
 const renderSensorCard: ListRenderItem<string> = ({ item }) => (
   <SensorCard deviceId={item} />
@@ -19,53 +16,10 @@ const renderSensorCard: ListRenderItem<string> = ({ item }) => (
 
 export function SensorListScreen() {
   const { t } = useTranslation();
-  const {
-    query,
-    setQuery,
-    scan,
-    sensorCount,
-    deviceIds,
-    refreshScan,
-    lockOrder,
-    unlockOrder,
-  } = useSensorList();
-  const scanProblem = getScanProblem(scan);
-
-  function renderEmptyList() {
-    if (sensorCount > 0) {
-      return (
-        <EmptyState
-          icon="search-outline"
-          title={t("list.noMatchTitle")}
-          message={t("list.noMatchMessage")}
-        >
-          <Button
-            variant="tinted"
-            label={t("list.showAll")}
-            onPress={() => setQuery("")}
-          />
-        </EmptyState>
-      );
-    }
-    if (scanProblem) return null;
-    if (scan.status === "scanning") {
-      return (
-        <Column gap={PAGE_PADDING}>
-          <SkeletonCard />
-          <SkeletonCard />
-        </Column>
-      );
-    }
-    return (
-      <EmptyState
-        icon="bluetooth-outline"
-        title={t("list.emptyTitle")}
-        message={t("list.emptyMessage")}
-      >
-        <Button label={t("list.scanAgain")} onPress={refreshScan} />
-      </EmptyState>
-    );
-  }
+  const list = useSensorList();
+  const { query, setQuery, deviceIds, refreshScan, lockOrder, unlockOrder } =
+    list;
+  const showsNotice = list.scanProblem !== null && deviceIds.length > 0;
 
   return (
     <ListScreen
@@ -74,6 +28,7 @@ export function SensorListScreen() {
           <TextField
             label={t("list.search")}
             isLabelHidden
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             icon="search-outline"
             placeholder={t("list.searchHint")}
             value={query}
@@ -93,8 +48,8 @@ export function SensorListScreen() {
             }
           />
           <ScanStatusLine
-            status={scan.status}
-            sensorCount={sensorCount}
+            status={list.scanStatus}
+            sensorCount={list.sensorCount}
             onRefresh={refreshScan}
           />
         </>
@@ -102,8 +57,8 @@ export function SensorListScreen() {
       data={deviceIds}
       keyExtractor={(deviceId) => deviceId}
       renderItem={renderSensorCard}
-      ListHeaderComponent={scanProblem && <ScanNotice problem={scanProblem} />}
-      ListEmptyComponent={renderEmptyList()}
+      ListHeaderComponent={showsNotice ? <ScanNotice /> : null}
+      ListEmptyComponent={<EmptyList list={list} />}
       // The status line shows the scan's progress, so the pull indicator retracts at once.
       refreshing={false}
       onRefresh={refreshScan}

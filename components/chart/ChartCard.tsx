@@ -4,8 +4,6 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { IconButton } from "@/components/ui/IconButton";
-import { Row } from "@/components/ui/Stack";
 import {
   CARD_PADDING,
   MAX_CONTENT_WIDTH,
@@ -22,6 +20,7 @@ import { PLOT_MARGINS } from "./chartLayout";
 import { ChartLegend } from "./ChartLegend";
 import { ChartPanel } from "./ChartPanel";
 import { CursorReadout } from "./CursorReadout";
+import { ZoomControls } from "./ZoomControls";
 
 interface ChartCardProps {
   sensorId: number;
@@ -40,7 +39,7 @@ export function ChartCard({ sensorId, view, viewport }: ChartCardProps) {
   const cursor = useChartCursor(sensorId, viewport, (x) =>
     clampValue((x - PLOT_MARGINS.left) / plotWidth, 0, 1),
   );
-  const { span, canPanEarlier, canPanLater } = viewport;
+  const { span } = viewport;
 
   return (
     <Card>
@@ -71,38 +70,10 @@ export function ChartCard({ sensorId, view, viewport }: ChartCardProps) {
           {t("chart.noRecords")}
         </AppText>
       )}
-      <Row isSpread gap={0}>
-        <IconButton
-          icon="chevron-back-outline"
-          label={t("chart.earlier")}
-          onPress={viewport.panEarlier}
-          isDisabled={!canPanEarlier}
-        />
-        <IconButton
-          icon="remove-circle-outline"
-          label={t("chart.zoomOut")}
-          onPress={viewport.zoomOut}
-          isDisabled={!canPanEarlier && !canPanLater}
-        />
-        <IconButton
-          icon="scan-outline"
-          label={t("chart.reset")}
-          onPress={viewport.resetZoom}
-          isDisabled={!viewport.isZoomed}
-        />
-        <IconButton
-          icon="add-circle-outline"
-          label={t("chart.zoomIn")}
-          onPress={() => viewport.zoomIn(cursor.fraction ?? 0.5)}
-          isDisabled={!viewport.canZoomIn}
-        />
-        <IconButton
-          icon="chevron-forward-outline"
-          label={t("chart.later")}
-          onPress={viewport.panLater}
-          isDisabled={!canPanLater}
-        />
-      </Row>
+      <ZoomControls
+        viewport={viewport}
+        anchorFraction={cursor.fraction ?? 0.5}
+      />
     </Card>
   );
 }

@@ -1,50 +1,15 @@
 import { memo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Row } from "@/components/ui/Stack";
-import { STATISTIC_FIELDS } from "@/constants/statistics";
 import { DAY_SECONDS } from "@/constants/time";
-import { useLocalization } from "@/contexts/LocalizationContext";
 import { historyApi } from "@/store/historyApi";
 import type { HistoryView } from "@/types/history/statistics.types";
 import { getLocalDaySpan } from "@/utils/time/timeSpan";
+import { DayRow } from "./DayRow";
 
 const PAGE_DAY_COUNT = 7;
-
-interface DayRowProps {
-  label: string;
-  cells: string[];
-  isHeader?: boolean;
-}
-
-function DayRow({ label, cells, isHeader }: DayRowProps) {
-  return (
-    <Row accessible isWrapping gap={2}>
-      <AppText
-        variant={isHeader ? "caption" : "label"}
-        isMuted={isHeader}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
-      <Row gap={2} style={styles.cells}>
-        {cells.map((cell, index) => (
-          <AppText
-            key={index}
-            variant={isHeader ? "caption" : "detail"}
-            isMuted={isHeader}
-            style={styles.cell}
-          >
-            {cell}
-          </AppText>
-        ))}
-      </Row>
-    </Row>
-  );
-}
 
 interface DayCardProps {
   sensorId: number;
@@ -56,7 +21,7 @@ export const DayCard = memo(function DayCard({
   sensorId,
   view: { columns, statistics },
 }: DayCardProps) {
-  const { t, formatter } = useLocalization();
+  const { t } = useTranslation();
   const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
   const { firstAt } = columns[0];
   const { lastAt } = columns[columns.length - 1];
@@ -73,19 +38,8 @@ export const DayCard = memo(function DayCard({
   return (
     <Card title={t("statistics.byDay")}>
       <ErrorNotice error={error} />
-      <DayRow
-        isHeader
-        label={formatter.getUnitSymbol(quantity)}
-        cells={STATISTIC_FIELDS.map((field) => t(`statistics.${field}`))}
-      />
-      {days.toReversed().map((day, index) => (
-        <DayRow
-          key={index}
-          label={formatter.formatWeekday(day.span.from)}
-          cells={STATISTIC_FIELDS.map((field) =>
-            formatter.formatValue(quantity, day[quantity]?.[field]),
-          )}
-        />
+      {days.toReversed().map((day) => (
+        <DayRow key={day.span.from} day={day} quantity={quantity} />
       ))}
       {from > firstAt && (
         <Button
@@ -96,10 +50,4 @@ export const DayCard = memo(function DayCard({
       )}
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  label: { minWidth: "36%" },
-  cells: { flexGrow: 1, flexBasis: "62%" },
-  cell: { flex: 1, textAlign: "right", fontVariant: ["tabular-nums"] },
 });

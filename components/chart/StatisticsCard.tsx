@@ -1,7 +1,8 @@
 import { memo } from "react";
+import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Figure } from "@/components/ui/Figure";
-import { Row } from "@/components/ui/Stack";
+import { Column, Row } from "@/components/ui/Stack";
 import { QUANTITIES } from "@/constants/limits";
 import { STATISTIC_FIELDS } from "@/constants/statistics";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -18,19 +19,22 @@ export const StatisticsCard = memo(function StatisticsCard({
   return (
     <Card title={t("statistics.title")}>
       {QUANTITIES.map((quantity) => (
-        <Row key={quantity} isWrapping>
-          {STATISTIC_FIELDS.map((field) => (
-            <Figure
-              key={field}
-              label={t(`statistics.${field}`)}
-              value={formatter.formatQuantity(
-                quantity,
-                statistics[quantity]?.[field],
-              )}
-              tone={quantity === "temperature" ? "good" : "info"}
-            />
-          ))}
-        </Row>
+        <Column key={quantity} gap={4}>
+          <AppText variant="label">{t(`quantity.${quantity}`)}</AppText>
+          <Row isWrapping>
+            {STATISTIC_FIELDS.map((field) => (
+              <Figure
+                key={field}
+                label={t(`statistics.${field}`)}
+                value={formatter.formatQuantity(
+                  quantity,
+                  statistics[quantity]?.[field],
+                )}
+                tone={quantity === "temperature" ? "good" : "info"}
+              />
+            ))}
+          </Row>
+        </Column>
       ))}
       <Row isWrapping>
         <Figure

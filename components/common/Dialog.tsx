@@ -1,92 +1,52 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import {
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
-import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Row } from "@/components/ui/Stack";
-import { CARD_RADIUS } from "@/constants/layout";
+import { useState } from "react";
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { PAGE_PADDING } from "@/constants/layout";
 import { createStyleHook } from "@/contexts/ThemeContext";
-import { useAction } from "@/hooks/common/useAction";
-import { ErrorNotice } from "./ErrorNotice";
+import { useDiscardPrompt } from "@/hooks/common/useDiscardPrompt";
+import { DialogCard, type DialogCardProps } from "./DialogCard";
 
-interface DialogProps {
-  title: string;
-  message?: string;
-  children?: ReactNode;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-  isConfirmDisabled?: boolean;
-  /** While a returned promise is pending the dialog is busy. A rejection is shown in it. */
-  onConfirm(): Promise<void> | void;
-  onCancel(): void;
+interface DialogProps extends DialogCardProps {
+  /** Cancelling then asks for confirmation. */
+  hasUnsavedChanges?: boolean;
 }
 
 /** A centred modal dialog. It is open for as long as it is rendered. */
 export function Dialog({
-  title,
-  message,
-  children,
-  confirmLabel,
-  cancelLabel,
-  isDestructive,
-  isConfirmDisabled,
-  onConfirm,
+  hasUnsavedChanges,
   onCancel,
+  ...content
 }: DialogProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const { runAction, isPending, error } = useAction(async () => onConfirm());
+  const { top, bottom } = useSafeAreaInsets();
+  const discardPrompt = useDiscardPrompt();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  // The prompt replaces the content, so that iOS never has to dismiss two modals at once.
+  const cardProps: DialogCardProps = isDiscarding
+    ? {
+        ...discardPrompt,
+        onConfirm: onCancel,
+        onCancel: () => setIsDiscarding(false),
+      }
+    : {
+        ...content,
+        onCancel: hasUnsavedChanges ? () => setIsDiscarding(true) : onCancel,
+      };
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={cardProps.title}
       supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onCancel}
+      onRequestClose={cardProps.onCancel}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
-        >
-          <View style={styles.dialog}>
-            <AppText
-              variant="title"
-              role="heading"
-              tone={isDestructive ? "alarm" : undefined}
-            >
-              {title}
-            </AppText>
-            {message !== undefined && <AppText isMuted>{message}</AppText>}
-            {children}
-            <ErrorNotice error={error} />
-            <Row isWrapping>
-              <Button
-                variant="outlined"
-                label={cancelLabel ?? t("common.cancel")}
-                onPress={onCancel}
-                isDisabled={isPending}
-                isFlexible
-              />
-              <Button
-                variant={isDestructive ? "destructive" : "filled"}
-                label={confirmLabel}
-                onPress={runAction}
-                isBusy={isPending}
-                isDisabled={isConfirmDisabled}
-                isFlexible
-              />
-            </Row>
-          </View>
-        </ScrollView>
+        <View style={[styles.frame, { marginTop: top, marginBottom: bottom }]}>
+          <DialogCard key={cardProps.title} {...cardProps} />
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -95,20 +55,12 @@ export function Dialog({
 const useStyles = createStyleHook((palette) =>
   StyleSheet.create({
     overlay: { flex: 1, backgroundColor: palette.overlay },
-    scrollContent: {
-      flexGrow: 1,
+    frame: {
+      flex: 1,
       alignItems: "center",
       justifyContent: "center",
-      paddingHorizontal: 16,
-      paddingVertical: 56,
-    },
-    dialog: {
-      width: "100%",
-      maxWidth: 400,
-      gap: 16,
-      padding: 20,
-      borderRadius: CARD_RADIUS,
-      backgroundColor: palette.card,
+      paddingHorizontal: PAGE_PADDING,
+      paddingVertical: 8,
     },
   }),
 );

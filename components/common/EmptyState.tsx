@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { Heading } from "@/components/ui/Heading";
 import { ActionIcon, type ActionIconName } from "@/components/ui/Icon";
 import { usePalette } from "@/contexts/ThemeContext";
 
@@ -22,9 +23,9 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <ActionIcon name={icon} color={controlBorder} size={64} />
-      <AppText variant="title" role="heading" isCentered>
+      <Heading level={1} variant="title" isCentered>
         {title}
-      </AppText>
+      </Heading>
       <AppText isMuted isCentered style={styles.message}>
         {message}
       </AppText>

@@ -1,5 +1,6 @@
 import type { SerializedError } from "@reduxjs/toolkit";
 import { Button } from "@/components/ui/Button";
+import { StatusRegion } from "@/components/ui/StatusRegion";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { ErrorInfo } from "@/types/common/error.types";
 import { describeError } from "@/utils/format/errorText";
@@ -19,18 +20,16 @@ export function ErrorNotice({ error, title, onRetry }: ErrorNoticeProps) {
   const errorInfo: ErrorInfo =
     "message" in error ? { code: "unexpected" } : (error as ErrorInfo);
   return (
-    <Notice
-      tone="alarm"
-      title={title}
-      message={describeError(errorInfo, localization)}
-    >
-      {onRetry && (
-        <Button
-          label={localization.t("common.retry")}
-          icon="refresh-outline"
-          onPress={onRetry}
-        />
-      )}
-    </Notice>
+    <StatusRegion>
+      <Notice
+        tone="alarm"
+        title={title}
+        message={describeError(errorInfo, localization)}
+      >
+        {onRetry && (
+          <Button label={localization.t("common.retry")} onPress={onRetry} />
+        )}
+      </Notice>
+    </StatusRegion>
   );
 }

@@ -33,7 +33,7 @@ export function Notice({ tone, title, message, children }: NoticeProps) {
         <ActionIcon name={ICONS[tone]} color={text} />
         <Column gap={4} isFlexible>
           {title !== undefined && (
-            <AppText variant="strong" tone={tone}>
+            <AppText variant="strongLabel" tone={tone}>
               {title}
             </AppText>
           )}

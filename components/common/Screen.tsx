@@ -3,12 +3,13 @@ import type { ReactNode, Ref } from "react";
 import {
   FlatList,
   KeyboardAvoidingView,
-  ScrollView,
+  type ScrollView,
   StyleSheet,
   View,
   type FlatListProps,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AutoScrollView } from "@/components/ui/AutoScrollView";
 import { MAX_CONTENT_WIDTH, PAGE_PADDING } from "@/constants/layout";
 import { createStyleHook } from "@/contexts/ThemeContext";
 
@@ -44,17 +45,14 @@ function ScreenFrame({ children, header, footer }: ScreenFrameProps) {
   );
 }
 
-function useScrollProps(hasFooter: boolean) {
+function useContentStyle(hasFooter: boolean) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  return {
-    keyboardShouldPersistTaps: "handled" as const,
-    contentContainerStyle: [
-      styles.column,
-      styles.content,
-      { paddingBottom: PAGE_PADDING + (hasFooter ? 0 : bottom) },
-    ],
-  };
+  return [
+    styles.column,
+    styles.content,
+    { paddingBottom: PAGE_PADDING + (hasFooter ? 0 : bottom) },
+  ];
 }
 
 interface ScrollScreenProps extends ScreenFrameProps {
@@ -66,12 +64,12 @@ export function ScrollScreen({
   scrollRef,
   ...frameProps
 }: ScrollScreenProps) {
-  const scrollProps = useScrollProps(Boolean(frameProps.footer));
+  const contentStyle = useContentStyle(Boolean(frameProps.footer));
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView {...scrollProps} ref={scrollRef}>
+      <AutoScrollView contentStyle={contentStyle} ref={scrollRef}>
         {children}
-      </ScrollView>
+      </AutoScrollView>
     </ScreenFrame>
   );
 }
@@ -84,14 +82,15 @@ export function ListScreen<Item>({
   footer,
   ...listProps
 }: ListScreenProps<Item>) {
-  const scrollProps = useScrollProps(Boolean(footer));
+  const contentStyle = useContentStyle(Boolean(footer));
   return (
     <ScreenFrame header={header} footer={footer}>
       <FlatList
         initialNumToRender={5}
         maxToRenderPerBatch={4}
         windowSize={15}
-        {...scrollProps}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
         {...listProps}
       />
     </ScreenFrame>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Column } from "@/components/ui/Stack";
+import { StatusRegion } from "@/components/ui/StatusRegion";
 
 interface TaskProgressProps {
   label: string;
@@ -12,13 +13,15 @@ interface TaskProgressProps {
 export function TaskProgress({ label, fraction, onCancel }: TaskProgressProps) {
   const { t } = useTranslation();
   return (
-    <Column gap={12}>
-      <ProgressBar label={label} fraction={fraction} />
-      <Button
-        variant="outlined"
-        label={t("common.cancel")}
-        onPress={onCancel}
-      />
-    </Column>
+    <StatusRegion>
+      <Column gap={12}>
+        <ProgressBar label={label} fraction={fraction} />
+        <Button
+          variant="outlined"
+          label={t("common.cancel")}
+          onPress={onCancel}
+        />
+      </Column>
+    </StatusRegion>
   );
 }

@@ -1,21 +1,17 @@
-import { useTranslation } from "react-i18next";
+import { useDiscardPrompt } from "@/hooks/common/useDiscardPrompt";
 import type { LeaveGuard } from "@/hooks/common/useLeaveGuard";
 import { Dialog } from "./Dialog";
 
 interface UnsavedChangesDialogProps {
-  guard: Omit<LeaveGuard, "leaveAfterSave">;
+  guard: LeaveGuard;
 }
 
 export function UnsavedChangesDialog({ guard }: UnsavedChangesDialogProps) {
-  const { t } = useTranslation();
+  const discardPrompt = useDiscardPrompt();
   if (!guard.isConfirming) return null;
   return (
     <Dialog
-      title={t("unsaved.title")}
-      message={t("unsaved.message")}
-      confirmLabel={t("unsaved.discard")}
-      cancelLabel={t("unsaved.keep")}
-      isDestructive
+      {...discardPrompt}
       onConfirm={guard.confirmLeave}
       onCancel={guard.cancelLeave}
     />

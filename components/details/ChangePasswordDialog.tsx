@@ -41,6 +41,7 @@ export function ChangePasswordDialog({
       confirmLabel={t("changePassword.confirm")}
       onConfirm={submitPassword}
       onCancel={onClose}
+      hasUnsavedChanges={password !== "" || repetition !== ""}
     >
       <PasswordField
         label={t("changePassword.newPassword")}

@@ -5,6 +5,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Checkbox } from "@/components/ui/Checkbox";
+import { FocusRegion } from "@/components/ui/FocusRegion";
+import { Column } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { ConnectForm } from "@/hooks/sensor/useConnectForm";
 import type { Device } from "@/hooks/sensor/useDevice";
@@ -44,38 +46,6 @@ export function ConnectCard({
 
   return (
     <Card>
-      {capabilities?.password ? (
-        <>
-          <PasswordField
-            value={form.password}
-            onChangeText={form.setPassword}
-            onSubmitEditing={submitForm}
-            returnKeyType="go"
-            readOnly={isBusy}
-            placeholder={
-              form.isRemembered ? t("connection.remembered") : undefined
-            }
-            errorMessage={
-              passwordError && describeError(passwordError, localization)
-            }
-          />
-          {!form.isRemembered && (
-            <Checkbox
-              label={t("connection.remember")}
-              isChecked={form.shouldRemember}
-              onChange={form.setShouldRemember}
-            />
-          )}
-        </>
-      ) : (
-        <AppText variant="detail" isMuted>
-          {t(
-            capabilities?.usesSystemPairing
-              ? "connection.pairingHint"
-              : "connection.openHint",
-          )}
-        </AppText>
-      )}
       {!passwordError && <ErrorNotice error={error} />}
       {isLockedOut && (
         <Notice
@@ -83,13 +53,46 @@ export function ConnectCard({
           message={t("connection.lockout", { seconds: form.lockoutSeconds })}
         />
       )}
-      <Button
-        label={t(isBusy ? `connection.${status}` : "connection.connect")}
-        icon="bluetooth-outline"
-        onPress={submitForm}
-        isBusy={isBusy}
-        isDisabled={isLockedOut}
-      />
+      <FocusRegion gap={8}>
+        {capabilities?.password ? (
+          <Column gap={4}>
+            <PasswordField
+              value={form.password}
+              onChangeText={form.setPassword}
+              onSubmitEditing={submitForm}
+              returnKeyType="go"
+              readOnly={isBusy}
+              placeholder={form.isRemembered ? "••••••••" : undefined}
+              hint={form.isRemembered ? t("connection.remembered") : undefined}
+              errorMessage={
+                passwordError && describeError(passwordError, localization)
+              }
+            />
+            {!form.isRemembered && (
+              <Checkbox
+                label={t("connection.remember")}
+                isChecked={form.shouldRemember}
+                onChange={form.setShouldRemember}
+              />
+            )}
+          </Column>
+        ) : (
+          <AppText variant="detail" isMuted>
+            {t(
+              capabilities?.usesSystemPairing
+                ? "connection.pairingHint"
+                : "connection.openHint",
+            )}
+          </AppText>
+        )}
+        <Button
+          label={t(isBusy ? `connection.${status}` : "connection.connect")}
+          icon="bluetooth-outline"
+          onPress={submitForm}
+          isBusy={isBusy}
+          isDisabled={isLockedOut}
+        />
+      </FocusRegion>
       {form.isRemembered && (
         <Button
           variant="text"

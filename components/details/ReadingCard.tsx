@@ -28,6 +28,7 @@ export function ReadingCard({
   const styles = useStyles();
   const readingAge = useRelativeTime(getLatestReading(nearby).timestamp);
   const { status, tone } = getSensorStatus(nearby, stored?.limits);
+  const hasLowBattery = isBatteryLow(nearby);
   const hardwareFacts = [
     brand,
     stored?.firmware && t("details.firmware", { version: stored.firmware }),
@@ -68,9 +69,9 @@ export function ReadingCard({
         />
         <Figure
           isCentered
-          label={t("quantity.battery")}
+          label={t(hasLowBattery ? "sensor.lowBattery" : "quantity.battery")}
           value={formatBattery(nearby.battery)}
-          tone={isBatteryLow(nearby) ? "warning" : undefined}
+          tone={hasLowBattery ? "warning" : undefined}
         />
       </Row>
       <Column gap={2}>

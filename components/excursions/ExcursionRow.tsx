@@ -1,10 +1,11 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Pill } from "@/components/ui/Pill";
 import { Column, Row } from "@/components/ui/Stack";
+import { Touchable } from "@/components/ui/Touchable";
 import { PRESSED_OPACITY } from "@/constants/layout";
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -55,7 +56,7 @@ export function ExcursionRow({
   return (
     <View style={[styles.row, hasNote && styles.noted]}>
       <Row gap={0}>
-        <Pressable
+        <Touchable
           role="button"
           aria-label={[title, period, facts].join(", ")}
           onPress={onZoom}
@@ -69,7 +70,7 @@ export function ExcursionRow({
               {period}
             </AppText>
           </Column>
-        </Pressable>
+        </Touchable>
         <Checkbox
           isLabelHidden
           label={t("excursions.select", { excursion: `${title}, ${period}` })}

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
-import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { TextField } from "@/components/ui/TextField";
 import { MAX_INITIALS_LENGTH, MAX_NOTE_LENGTH } from "@/constants/limits";
 import { useCore } from "@/contexts/CoreContext";
@@ -22,7 +21,6 @@ export function NoteDialog({ sensorId, excursions, onClose }: NoteDialogProps) {
   const [text, setText] = useState("");
   const [initials, setInitials] = useState(preferences.initials);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const [isConfirming, setIsConfirming] = useState(false);
   const content = { text: text.trim(), initials: initials.trim() };
   const getErrorMessage = (value: string) =>
     wasSubmitted && !value ? t("textError.required") : null;
@@ -42,7 +40,8 @@ export function NoteDialog({ sensorId, excursions, onClose }: NoteDialogProps) {
       message={t("notes.message")}
       confirmLabel={t("common.save")}
       onConfirm={saveNote}
-      onCancel={content.text ? () => setIsConfirming(true) : onClose}
+      onCancel={onClose}
+      hasUnsavedChanges={content.text !== ""}
     >
       <TextField
         label={t("notes.text")}
@@ -60,13 +59,6 @@ export function NoteDialog({ sensorId, excursions, onClose }: NoteDialogProps) {
         autoCorrect={false}
         maxLength={MAX_INITIALS_LENGTH}
         errorMessage={getErrorMessage(content.initials)}
-      />
-      <UnsavedChangesDialog
-        guard={{
-          isConfirming,
-          confirmLeave: onClose,
-          cancelLeave: () => setIsConfirming(false),
-        }}
       />
     </Dialog>
   );

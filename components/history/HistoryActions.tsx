@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { UnnotedExcursionsRow } from "@/components/excursions/UnnotedExcursionsRow";
 import { Button } from "@/components/ui/Button";
 import { LinkRow } from "@/components/ui/LinkRow";
-import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
@@ -18,16 +18,7 @@ export function HistoryActions({
   const navigation = useAppNavigation();
   return (
     <>
-      {history.unnotedExcursionCount > 0 && (
-        <Row>
-          <Pill
-            tone="alarm"
-            label={t("excursions.unnoted", {
-              count: history.unnotedExcursionCount,
-            })}
-          />
-        </Row>
-      )}
+      <UnnotedExcursionsRow history={history} />
       {history.excludedCount > 0 && (
         <LinkRow
           icon="clock-alert-outline"

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Dialog } from "@/components/common/Dialog";
 import { Notice } from "@/components/common/Notice";
+import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { RadioGroup } from "@/components/ui/RadioGroup";
 import { useCore } from "@/contexts/CoreContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -41,6 +42,7 @@ export function JoinDialog({ sensor, onClose }: JoinDialogProps) {
       onConfirm={joinSelected}
       onCancel={onClose}
     >
+      <ScanNotice />
       {choices.length === 0 ? (
         <Notice tone="info" message={t("addSensors.emptyMessage")} />
       ) : (

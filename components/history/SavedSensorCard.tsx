@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
-import { Column } from "@/components/ui/Stack";
+import { Column, Row } from "@/components/ui/Stack";
 import { useCore } from "@/contexts/CoreContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
@@ -41,36 +41,37 @@ export const SavedSensorCard = memo(function SavedSensorCard({
         caption={sensor.deviceId}
         tone={tone}
         icon="database-outline"
-      >
+      />
+      <Row>
+        <Column gap={3} isFlexible>
+          <AppText variant="readingSmall">
+            {t("common.records", { count: history.recordCount })}
+          </AppText>
+          {history.span && (
+            <AppText variant="caption" isMuted>
+              {formatter.formatDate(history.span.from)} –{" "}
+              {formatter.formatDate(history.span.to)}
+            </AppText>
+          )}
+          {collectedAt !== null && (
+            <AppText variant="caption" isMuted>
+              {t("download.lastDownload")} ·{" "}
+              {formatter.formatDateTime(collectedAt)}
+            </AppText>
+          )}
+          {sensor.unfinishedJob && (
+            <AppText variant="caption" tone="warning">
+              {t("round.unfinished")}
+            </AppText>
+          )}
+        </Column>
         <IconButton
           icon="trash-outline"
           tone="neutral"
           label={t("saved.deleteLabel", { name })}
           onPress={() => setOpenDialog("delete")}
         />
-      </SensorHeading>
-      <Column gap={3}>
-        <AppText variant="readingSmall">
-          {t("common.records", { count: history.recordCount })}
-        </AppText>
-        {history.span && (
-          <AppText variant="caption" isMuted>
-            {formatter.formatDate(history.span.from)} –{" "}
-            {formatter.formatDate(history.span.to)}
-          </AppText>
-        )}
-        {collectedAt !== null && (
-          <AppText variant="caption" isMuted>
-            {t("download.lastDownload")} ·{" "}
-            {formatter.formatDateTime(collectedAt)}
-          </AppText>
-        )}
-        {sensor.unfinishedJob && (
-          <AppText variant="caption" tone="warning">
-            {t("round.unfinished")}
-          </AppText>
-        )}
-      </Column>
+      </Row>
       <HistoryActions sensor={sensor} />
       {sensor.isFromBackup && (
         <Button

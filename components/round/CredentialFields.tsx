@@ -3,11 +3,6 @@ import { PasswordField } from "@/components/common/PasswordField";
 import { Checkbox } from "@/components/ui/Checkbox";
 import type { Credentials } from "@/service/connection/authenticator";
 
-export const EMPTY_CREDENTIALS: Required<Credentials> = {
-  password: "",
-  shouldRemember: false,
-};
-
 interface CredentialFieldsProps {
   value: Required<Credentials>;
   onChange(value: Required<Credentials>): void;

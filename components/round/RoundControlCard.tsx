@@ -1,4 +1,4 @@
-import { getScanProblem, ScanNotice } from "@/components/sensor/ScanNotice";
+import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -7,7 +7,6 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAnnouncement } from "@/hooks/common/useAnnouncement";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import type { Round } from "@/hooks/round/useRound";
-import { useAppSelector } from "@/store/appStore";
 import { RoundSummary } from "./RoundSummary";
 
 interface RoundControlCardProps {
@@ -15,11 +14,10 @@ interface RoundControlCardProps {
 }
 
 export function RoundControlCard({
-  round: { state, entries, stopRound, continueRound },
+  round: { state, entries, continueRound },
 }: RoundControlCardProps) {
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
-  const scanProblem = useAppSelector(({ scan }) => getScanProblem(scan));
   const title = state
     ? t(`round.heading.${state.status}`)
     : t("common.sensors", { count: entries.length });
@@ -49,15 +47,7 @@ export function RoundControlCard({
         fraction={doneCount / entries.length}
       />
       {state.status === "running" ? (
-        <>
-          {scanProblem && <ScanNotice problem={scanProblem} />}
-          <Button
-            variant="outlined"
-            icon="stop-outline"
-            label={t("round.stop")}
-            onPress={stopRound}
-          />
-        </>
+        <ScanNotice />
       ) : (
         <>
           <RoundSummary entries={entries} />

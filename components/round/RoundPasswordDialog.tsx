@@ -4,11 +4,12 @@ import { Dialog } from "@/components/common/Dialog";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { useCore } from "@/contexts/CoreContext";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
+import { EMPTY_CREDENTIALS } from "@/service/connection/authenticator";
 import { useAppSelector } from "@/store/appStore";
 import { selectRoundMembers } from "@/store/selectors";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { getVisitStatus } from "@/utils/sensor/roundStatus";
-import { CredentialFields, EMPTY_CREDENTIALS } from "./CredentialFields";
+import { CredentialFields } from "./CredentialFields";
 
 interface RoundPasswordDialogProps {
   sensor: StoredSensor;
@@ -23,7 +24,6 @@ export function RoundPasswordDialog({
   const { round } = useCore();
   const showError = useErrorToast();
   const [credentials, setCredentials] = useState(EMPTY_CREDENTIALS);
-
   const [appliesToAll, setAppliesToAll] = useState(false);
   const roundState = useAppSelector((state) => state.round);
   const waitingIds = useAppSelector(selectRoundMembers)
@@ -44,6 +44,7 @@ export function RoundPasswordDialog({
       isConfirmDisabled={!credentials.password}
       onConfirm={submitPassword}
       onCancel={onClose}
+      hasUnsavedChanges={credentials.password !== ""}
     >
       <CredentialFields value={credentials} onChange={setCredentials} />
       {waitingIds.length > 1 && (

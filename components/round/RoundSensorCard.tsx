@@ -1,5 +1,6 @@
 import { memo, useState } from "react";
 import { Dialog } from "@/components/common/Dialog";
+import { UnnotedExcursionsRow } from "@/components/excursions/UnnotedExcursionsRow";
 import { BatteryIndicator } from "@/components/sensor/BatteryIndicator";
 import { SensorHeading } from "@/components/sensor/SensorHeading";
 import { AppText } from "@/components/ui/AppText";
@@ -53,32 +54,28 @@ export const RoundSensorCard = memo(function RoundSensorCard({
   const { name, deviceId, history } = sensor;
   const closeDialog = () => setOpenDialog(null);
 
-  const warnings: { tone: Tone; label: string }[] = [];
-  if (history.unnotedExcursionCount > 0)
-    warnings.push({
-      tone: "alarm",
-      label: t("excursions.unnoted", { count: history.unnotedExcursionCount }),
-    });
-  if (isOverdue) warnings.push({ tone: "warning", label: t("round.overdue") });
+  const warnings: string[] = [];
+  if (isOverdue) warnings.push(t("round.overdue"));
   if (sensor.unfinishedJob && status !== "active")
-    warnings.push({ tone: "warning", label: t("round.unfinished") });
-  if (isBatteryLow(sensor))
-    warnings.push({ tone: "warning", label: t("sensor.lowBattery") });
+    warnings.push(t("round.unfinished"));
+  if (isBatteryLow(sensor)) warnings.push(t("sensor.lowBattery"));
   const appearance = status
     ? STATUS_APPEARANCES[status]
     : ({ tone: "neutral", icon: "thermometer" } as const);
 
+  function getEdgeTone(): Tone {
+    if (history.unnotedExcursionCount > 0) return "alarm";
+    return warnings.length > 0 ? "warning" : appearance.tone;
+  }
+
   return (
-    <Card tone={warnings.at(0)?.tone ?? appearance.tone}>
+    <Card tone={getEdgeTone()}>
       <SensorHeading
         name={name}
         caption={getBrand(sensor.familyId)}
         {...appearance}
-      >
-        {status && (
-          <Pill tone={appearance.tone} label={t(`round.status.${status}`)} />
-        )}
-      </SensorHeading>
+        statusLabel={status && t(`round.status.${status}`)}
+      />
       {result?.errorCode && status !== "done" && status !== "active" && (
         <AppText variant="label" tone={appearance.tone}>
           {describeError({ code: result.errorCode }, localization)}
@@ -87,7 +84,7 @@ export const RoundSensorCard = memo(function RoundSensorCard({
       {warnings.length > 0 && (
         <Row isWrapping>
           {warnings.map((warning) => (
-            <Pill key={warning.label} {...warning} />
+            <Pill key={warning} tone="warning" label={warning} />
           ))}
         </Row>
       )}
@@ -110,6 +107,7 @@ export const RoundSensorCard = memo(function RoundSensorCard({
           onPress={() => setOpenDialog("remove")}
         />
       </Row>
+      <UnnotedExcursionsRow history={history} />
       {status === "needsPassword" && (
         <Button
           variant="tinted"

@@ -1,5 +1,6 @@
 import { sum } from "d3-array";
 import { AppText } from "@/components/ui/AppText";
+import { RowLabel } from "@/components/ui/RowLabel";
 import { Column, Row } from "@/components/ui/Stack";
 import type { Tone } from "@/constants/palette";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -18,8 +19,8 @@ function SummaryRow({ label, count, tone, lines = [] }: SummaryRowProps) {
   const { formatter } = useLocalization();
   return (
     <Column role="listitem" accessible gap={2}>
-      <Row isSpread>
-        <AppText>{label}</AppText>
+      <Row>
+        <RowLabel label={label} />
         <AppText variant="figure" tone={count > 0 ? tone : "neutral"}>
           {formatter.formatCount(count)}
         </AppText>

@@ -3,9 +3,6 @@ import { AppText } from "@/components/ui/AppText";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Hundredths, Quantity } from "@/types/sensor/measurement.types";
 
-/** Readings are already large, and must stay on one line on a small phone. */
-const MAX_FONT_SCALE = 1.25;
-
 interface ReadingValueProps {
   quantity: Quantity;
   value: Hundredths | null;
@@ -16,7 +13,7 @@ export function ReadingValue({ quantity, value, variant }: ReadingValueProps) {
   const { formatter } = useLocalization();
   return (
     <View style={styles.container}>
-      <AppText variant={variant} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant={variant}>
         {formatter.formatValue(quantity, value)}
         <AppText
           variant={variant === "readingLarge" ? "unitLarge" : "unit"}

@@ -1,10 +1,12 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { Dot } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
 import { usePalette } from "@/contexts/ThemeContext";
+import { useAnnouncement } from "@/hooks/common/useAnnouncement";
 import type { ScanState } from "@/types/bluetooth/link.types";
 
 interface ScanStatusLineProps {
@@ -21,18 +23,21 @@ export function ScanStatusLine({
   const { t } = useTranslation();
   const { primary, tones } = usePalette();
   const isFinished = status === "finished";
+  const text = isFinished
+    ? t("list.found", { count: sensorCount })
+    : t(`list.${status}`);
+  // Other screens scan too, and the list stays mounted under them.
+  useAnnouncement(useIsFocused() ? text : null);
   return (
-    <Row>
+    <Row style={styles.line}>
       <Row isFlexible>
         {status === "scanning" ? (
           <ActivityIndicator color={primary} aria-hidden />
         ) : (
           <Dot color={isFinished ? tones.good.mark : tones.warning.mark} />
         )}
-        <AppText role="status" aria-live="polite" variant="label" isMuted>
-          {isFinished
-            ? t("list.found", { count: sensorCount })
-            : t(`list.${status}`)}
+        <AppText role="status" variant="label" isMuted>
+          {text}
         </AppText>
       </Row>
       <IconButton
@@ -43,3 +48,6 @@ export function ScanStatusLine({
     </Row>
   );
 }
+
+// The margin aligns the refresh icon with the header's icons.
+const styles = StyleSheet.create({ line: { marginRight: -12 } });

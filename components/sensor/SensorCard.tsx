@@ -2,7 +2,6 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { MeasurementIcon } from "@/components/ui/Icon";
-import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
 import { QUANTITIES } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -70,9 +69,8 @@ export const SensorCard = memo(function SensorCard({
             {card.brand} · <LastSeenText deviceId={deviceId} />
           </>
         }
-      >
-        <Pill tone={card.tone} label={t(`sensor.status.${card.status}`)} />
-      </SensorHeading>
+        statusLabel={t(`sensor.status.${card.status}`)}
+      />
       <Row isSpread isWrapping>
         <Row isWrapping style={styles.readings}>
           <ReadingValue

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import type { MeasurementIconName } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
+import { Pill } from "@/components/ui/Pill";
 import { Column, Row } from "@/components/ui/Stack";
 import type { Tone } from "@/constants/palette";
 
@@ -11,8 +11,8 @@ interface SensorHeadingProps {
   caption: ReactNode;
   tone: Tone;
   icon?: MeasurementIconName;
-  /** Rendered at the end of the row, or below it when there is no room. */
-  children?: ReactNode;
+  /** Shown in a pill beside the name, or below it when there is no room. */
+  statusLabel?: string | null;
 }
 
 export function SensorHeading({
@@ -20,22 +20,20 @@ export function SensorHeading({
   caption,
   tone,
   icon = "thermometer",
-  children,
+  statusLabel,
 }: SensorHeadingProps) {
   return (
-    <Row isWrapping>
-      <Row gap={12} style={styles.identity}>
-        <IconBadge icon={icon} tone={tone} />
-        <Column gap={1} isFlexible>
+    <Row gap={12}>
+      <IconBadge icon={icon} tone={tone} />
+      <Column gap={1} isFlexible>
+        <Row gap={4} isSpread isWrapping>
           <AppText variant="strong">{name}</AppText>
-          <AppText variant="caption" isMuted>
-            {caption}
-          </AppText>
-        </Column>
-      </Row>
-      {children}
+          {statusLabel ? <Pill tone={tone} label={statusLabel} /> : null}
+        </Row>
+        <AppText variant="caption" isMuted>
+          {caption}
+        </AppText>
+      </Column>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ identity: { flexGrow: 1, flexBasis: 150 } });

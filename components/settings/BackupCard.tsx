@@ -8,6 +8,7 @@ import { Card } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { RowLabel } from "@/components/ui/RowLabel";
 import { Row } from "@/components/ui/Stack";
+import { StatusRegion } from "@/components/ui/StatusRegion";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePreferences } from "@/hooks/common/usePreferences";
 import { useBackup } from "@/hooks/settings/useBackup";
@@ -79,11 +80,13 @@ export function BackupCard() {
         )}
       <ErrorNotice error={task.error} />
       {step.name === "restored" && (
-        <Notice
-          tone="good"
-          title={t("backup.restored")}
-          message={t("download.added", { count: step.addedCount })}
-        />
+        <StatusRegion>
+          <Notice
+            tone="good"
+            title={t("backup.restored")}
+            message={t("download.added", { count: step.addedCount })}
+          />
+        </StatusRegion>
       )}
       {step.name === "confirming" && (
         <Dialog

@@ -1,9 +1,14 @@
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import type { Tone } from "@/constants/palette";
-import { TEXT_STYLES, type TextVariant } from "@/constants/typography";
-import { usePalette } from "@/contexts/ThemeContext";
+import {
+  MAX_FONT_SCALE,
+  VARIANT_FONT_SCALES,
+  TEXT_STYLES,
+  type TextVariant,
+} from "@/constants/typography";
+import { createStyleHook } from "@/contexts/ThemeContext";
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
   isMuted?: boolean;
@@ -18,18 +23,33 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const palette = usePalette();
-  const plainColor = isMuted ? palette.mutedText : palette.text;
-  const color = tone ? palette.tones[tone].text : plainColor;
+  const styles = useStyles();
   return (
     <Text
+      maxFontSizeMultiplier={VARIANT_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
-        TEXT_STYLES[variant],
-        { color, flexShrink: 1 },
-        isCentered && { textAlign: "center" },
+        styles.text,
+        styles[variant],
+        isMuted && styles.muted,
+        tone && styles[tone],
+        isCentered && styles.centered,
         style,
       ]}
     />
   );
 }
+
+const useStyles = createStyleHook(({ text, mutedText, tones }) =>
+  StyleSheet.create({
+    ...TEXT_STYLES,
+    text: { color: text, flexShrink: 1, minWidth: 0 },
+    muted: { color: mutedText },
+    centered: { textAlign: "center" },
+    good: { color: tones.good.text },
+    info: { color: tones.info.text },
+    warning: { color: tones.warning.text },
+    alarm: { color: tones.alarm.text },
+    neutral: { color: tones.neutral.text },
+  }),
+);

@@ -1,4 +1,4 @@
-import { ActivityIndicator, Pressable, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import {
   CONTROL_RADIUS,
   DISABLED_OPACITY,
@@ -8,6 +8,7 @@ import type { Palette } from "@/constants/palette";
 import { usePalette } from "@/contexts/ThemeContext";
 import { AppText } from "./AppText";
 import { ActionIcon, type ActionIconName } from "./Icon";
+import { Touchable } from "./Touchable";
 
 type ButtonVariant = "filled" | "tinted" | "outlined" | "text" | "destructive";
 
@@ -50,12 +51,12 @@ export function Button({
 }: ButtonProps) {
   const { color, ...surfaceColors } = getVariantColors(usePalette(), variant);
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         surfaceColors,
@@ -72,7 +73,7 @@ export function Button({
       <AppText variant="strong" isCentered style={{ color }}>
         {label}
       </AppText>
-    </Pressable>
+    </Touchable>
   );
 }
 

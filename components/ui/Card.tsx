@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { CARD_PADDING, CARD_RADIUS } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
 import { createStyleHook, usePalette } from "@/contexts/ThemeContext";
-import { AppText } from "./AppText";
+import { Heading } from "./Heading";
+import { Touchable } from "./Touchable";
 
 const EDGE_WIDTH = 4;
 
@@ -26,23 +27,19 @@ export function Card({ children, title, tone, action }: CardProps) {
   ];
   if (action) {
     return (
-      <Pressable
+      <Touchable
         role="button"
         aria-label={action.label}
         onPress={action.onPress}
         style={({ pressed }) => [cardStyle, pressed && styles.pressed]}
       >
         {children}
-      </Pressable>
+      </Touchable>
     );
   }
   return (
     <View style={cardStyle}>
-      {title !== undefined && (
-        <AppText variant="heading" role="heading">
-          {title}
-        </AppText>
-      )}
+      {title !== undefined && <Heading level={2}>{title}</Heading>}
       {children}
     </View>
   );

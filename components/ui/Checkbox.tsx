@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from "@/constants/layout";
 import { usePalette } from "@/contexts/ThemeContext";
 import { ActionIcon } from "./Icon";
 import { RowLabel } from "./RowLabel";
+import { Touchable } from "./Touchable";
 
 interface CheckboxProps {
   label: string;
@@ -21,7 +22,7 @@ export function Checkbox({
 }: CheckboxProps) {
   const { primary, controlBorder } = usePalette();
   return (
-    <Pressable
+    <Touchable
       role="checkbox"
       aria-label={label}
       accessibilityHint={hint}
@@ -35,7 +36,7 @@ export function Checkbox({
         size={26}
       />
       {!isLabelHidden && <RowLabel label={label} hint={hint} />}
-    </Pressable>
+    </Touchable>
   );
 }
 

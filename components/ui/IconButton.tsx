@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
 import { createStyleHook, usePalette } from "@/contexts/ThemeContext";
 import { ActionIcon, MeasurementIcon, type ActionIconName } from "./Icon";
+import { Touchable } from "./Touchable";
 
 interface IconButtonProps {
   icon: ActionIconName | "plus-minus-variant";
@@ -10,6 +11,7 @@ interface IconButtonProps {
   onPress(): void;
   tone?: Tone;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -18,15 +20,17 @@ export function IconButton({
   onPress,
   tone = "good",
   isDisabled,
+  isRepeatable,
 }: IconButtonProps) {
   const styles = useStyles();
   const color = usePalette().tones[tone].text;
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         pressed && styles.pressed,
@@ -38,7 +42,7 @@ export function IconButton({
       ) : (
         <ActionIcon name={icon} color={color} size={24} />
       )}
-    </Pressable>
+    </Touchable>
   );
 }
 

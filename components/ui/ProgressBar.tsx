@@ -38,6 +38,9 @@ export function ProgressBar({ label, fraction }: ProgressBarProps) {
         aria-valuenow={percent}
       >
         <Bar
+          // Without a remount, the sliding segment lingers once the total is known.
+          key={fraction === null ? "indeterminate" : "determinate"}
+          useNativeDriver
           progress={fraction ?? 0}
           indeterminate={fraction === null}
           width={null}

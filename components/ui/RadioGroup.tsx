@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from "@/constants/layout";
 import { createStyleHook } from "@/contexts/ThemeContext";
 import { AppText } from "./AppText";
+import { Touchable } from "./Touchable";
 
 interface RadioGroupProps<Value> {
   label: string;
@@ -32,7 +33,7 @@ export function RadioGroup<Value>({
       style={[styles.group, isSegmented ? styles.track : styles.chipGroup]}
     >
       {options.map((option, index) => (
-        <Pressable
+        <Touchable
           key={index}
           role="radio"
           aria-label={getOptionLabel(option)}
@@ -53,7 +54,7 @@ export function RadioGroup<Value>({
           >
             {getOptionLabel(option)}
           </AppText>
-        </Pressable>
+        </Touchable>
       ))}
     </View>
   );

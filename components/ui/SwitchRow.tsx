@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet, Switch } from "react-native";
+import { StyleSheet, Switch } from "react-native";
 import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { usePalette } from "@/contexts/ThemeContext";
 import { RowLabel } from "./RowLabel";
 import { Row } from "./Stack";
+import { Touchable } from "./Touchable";
 
 interface SwitchRowProps {
   label: string;
@@ -21,14 +22,14 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
   return (
     <Row gap={12}>
       {/* The label extends the touch target. Screen readers use the switch itself. */}
-      <Pressable
+      <Touchable
         accessible={false}
         tabIndex={-1}
         onPress={() => onChange(!value)}
         style={styles.label}
       >
         <RowLabel label={label} hint={hint} />
-      </Pressable>
+      </Touchable>
       <Switch
         {...thumbColors}
         aria-label={label}

@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { CONTROL_RADIUS } from "@/constants/layout";
-import { TEXT_STYLES } from "@/constants/typography";
+import { MAX_FONT_SCALE, TEXT_STYLES } from "@/constants/typography";
 import { createStyleHook, usePalette } from "@/contexts/ThemeContext";
 import { AppText } from "./AppText";
 import { ErrorText } from "./ErrorText";
+import { FocusRegion } from "./FocusRegion";
 import { ActionIcon, type ActionIconName } from "./Icon";
-import { Column, Row } from "./Stack";
+import { Row } from "./Stack";
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -34,7 +35,7 @@ export function TextField({
   const { mutedText, primary } = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Column gap={6}>
+    <FocusRegion gap={6}>
       {!isLabelHidden && (
         <AppText variant="label" isMuted>
           {label}
@@ -50,6 +51,7 @@ export function TextField({
         >
           {icon && <ActionIcon name={icon} color={mutedText} />}
           <TextInput
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             {...inputProps}
             aria-label={label}
             placeholderTextColor={mutedText}
@@ -71,7 +73,7 @@ export function TextField({
           </AppText>
         )
       )}
-    </Column>
+    </FocusRegion>
   );
 }
 

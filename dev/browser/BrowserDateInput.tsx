@@ -1,5 +1,6 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
+import { useEffect, useRef } from "react";
 import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from "@/constants/layout";
 import { DARK_PALETTE } from "@/constants/palette";
 import { TEXT_STYLES } from "@/constants/typography";
@@ -15,11 +16,18 @@ export function BrowserDateInput({
   onChange,
 }: DateInputProps) {
   const palette = usePalette();
+  const inputRef = useRef<HTMLInputElement>(null);
+  const text = lightFormat(value, INPUT_DATE_PATTERN);
+  // A controlled input would reset while a date is half typed.
+  useEffect(() => {
+    if (inputRef.current && inputRef.current.value !== text)
+      inputRef.current.value = text;
+  }, [text]);
   return (
     <input
+      ref={inputRef}
       type="date"
       aria-label={label}
-      defaultValue={lightFormat(value, INPUT_DATE_PATTERN)}
       max={lightFormat(maximumDate, INPUT_DATE_PATTERN)}
       onChange={({ target }) =>
         target.value &&

@@ -30,6 +30,8 @@ function omitUnsetQuantities({
   };
 }
 
+export type BulkLimitsForm = ReturnType<typeof useBulkLimits>;
+
 export function useBulkLimits() {
   const core = useCore();
   const sensors = useAppSelector(selectRoundMembers);
@@ -41,9 +43,9 @@ export function useBulkLimits() {
     Record<number, LimitWriteResult>
   > | null>(null);
   const task = useTask();
-  const leaveGuard = useLeaveGuard(
-    task.isRunning || (limitForm.isChanged && !results),
-  );
+  const isChanged =
+    limitForm.isChanged || selection.selectedIds.length > 0 || password !== "";
+  const leaveGuard = useLeaveGuard(task.isRunning || (isChanged && !results));
   useContinuousScan();
 
   function findFormError() {

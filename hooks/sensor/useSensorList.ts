@@ -4,7 +4,7 @@ import { shallowEqual } from "react-redux";
 import { useCore } from "@/contexts/CoreContext";
 import { getBrand } from "@/service/families/familyRegistry";
 import { useAppSelector, type RootState } from "@/store/appStore";
-import { selectDisplayName } from "@/store/selectors";
+import { selectDisplayName, selectScanProblem } from "@/store/selectors";
 import { matchesSearch } from "@/utils/sensor/search";
 
 function selectMatchingIds(state: RootState, query: string): string[] {
@@ -20,6 +20,8 @@ function selectMatchingIds(state: RootState, query: string): string[] {
     )
     .map((sensor) => sensor.deviceId);
 }
+
+export type SensorList = ReturnType<typeof useSensorList>;
 
 export function useSensorList() {
   const { scanner, nearby } = useCore();
@@ -37,7 +39,8 @@ export function useSensorList() {
   return {
     query,
     setQuery,
-    scan: useAppSelector((state) => state.scan),
+    scanStatus: useAppSelector((state) => state.scan.status),
+    scanProblem: useAppSelector(selectScanProblem),
     sensorCount: useAppSelector((state) => state.nearbySensors.length),
     deviceIds: useAppSelector(
       (state) => selectMatchingIds(state, deferredQuery),

@@ -17,6 +17,11 @@ export interface Credentials {
   shouldRemember?: boolean;
 }
 
+export const EMPTY_CREDENTIALS: Required<Credentials> = {
+  password: "",
+  shouldRemember: false,
+};
+
 export interface ConnectRequest extends Credentials {
   /** True for a round or a bulk write, whose failures do not count toward the lockout. */
   isBatch?: boolean;

@@ -67,12 +67,7 @@ export function createCsvService(
       const encoder = createCsvEncoder(request);
       let writtenCount = 0;
       await shareGeneratedFile(files, {
-        fileName: buildFileName(
-          sensors,
-          preferences.current.getValue().siteName,
-          span,
-          "csv",
-        ),
+        fileName: buildFileName(sensors, request.siteName, span, "csv"),
         mimeType: CSV_MIME_TYPE,
         signal,
         async generateContent(writeBytes) {

@@ -36,7 +36,7 @@ test("4. three wrong passwords disable Connect for 30 s", async ({
 }) => {
   await page.clock.install();
   await app.launchApp({ sensors: [buildFreezer()] });
-  await app.getCard("Freezer A").click();
+  await app.openSensor("Freezer A");
   for (let attempt = 0; attempt < 3; attempt++) {
     await app.submitPassword("incorrect");
     await expect(app.getField("Password")).toHaveValue("");

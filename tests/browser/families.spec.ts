@@ -62,7 +62,7 @@ test("a sensor that only broadcasts exports its spot readings", async ({
   app,
 }) => {
   await app.launchApp({ adverts: [GOVEE_ADVERT] });
-  await app.getCard("GVH5075").click();
+  await app.openSensor("GVH5075");
   await app.getControl("switch", "Keep readings").check();
   await expect(app.getButton("Connect")).toBeHidden();
   await app.pressButtons("Export");
@@ -75,7 +75,7 @@ test("limits stored on the phone light the card's alarm icon", async ({
   app,
 }) => {
   await app.launchApp({ adverts: [GOVEE_ADVERT] });
-  await app.getCard("GVH5075").click();
+  await app.openSensor("GVH5075");
   await app.pressButtons("Alarms");
   await app.chooseOption("Medicine fridge");
   await app.pressButtons("Save");
@@ -91,7 +91,7 @@ test("a BTHome sensor without the service is shown as broadcast-only", async ({
   await app.launchApp({
     adverts: [{ id: "A4:00:00:00:00:03", localName: "SBHT", serviceData }],
   });
-  await app.getCard("SBHT").click();
+  await app.openSensor("SBHT");
   await app.pressButtons("Connect");
   await expect(app.getText(/This sensor only broadcasts/)).toBeVisible();
 });

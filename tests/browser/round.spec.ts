@@ -19,7 +19,7 @@ test("a round of 40 with an offline sensor, another password and a dropout ends 
   await app.launchApp({ sensors });
   await app.pressButtons("Round", "Add sensors");
   await expect(app.getText("0 of 40")).toBeVisible();
-  await app.getControl("checkbox", "Select all").click();
+  await app.toggleCheckbox("Select all");
   await app.getField("Password").fill(TEST_PASSWORD);
   await app.pressButtons("Add");
   await app.setSimulatorSwitch("Power: Unit 1 (", false);

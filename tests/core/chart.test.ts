@@ -1,8 +1,8 @@
 import {
-  createLocalization,
   launchWithHistory,
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
+import { createLocalization } from "@/tests/support/localization";
 import {
   buildLog,
   buildLogFromTemperatures,

@@ -29,6 +29,7 @@ async function exportCsv(app, request = {}, control = createTaskControl()) {
       unit: "C",
       columns: ALL_CSV_COLUMNS,
       spreadsheet: null,
+      siteName: "",
       ...request,
     },
     control,

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { NO_LIMITS, PHONE_ALARM_RULE } from "@/constants/limits";
-import { createLocalization } from "@/tests/support/coreFixtures";
+import { createLocalization } from "@/tests/support/localization";
 import {
   formatDecimal,
   parseDecimal,

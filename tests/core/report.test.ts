@@ -1,10 +1,10 @@
 import {
-  createLocalization,
   createStoredSensor,
   createTaskControl,
   launchWithHistory,
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
+import { createLocalization } from "@/tests/support/localization";
 import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { launchApp } from "@/tests/support/testApp";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";

@@ -1,5 +1,5 @@
 import { resolveLanguage, TRANSLATIONS } from "@/config/i18n";
-import { createLocalization } from "@/tests/support/coreFixtures";
+import { createLocalization } from "@/tests/support/localization";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 /** Replaces each message by its sorted placeholders. An empty message becomes null. */

@@ -33,8 +33,12 @@ function advanceTimers(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }), { nativeEvent: {} });
+}
+
+function pressButton(name) {
+  return pressControl("button", name);
 }
 
 async function renderApp(sql = openNodeSqlite()) {
@@ -92,7 +96,7 @@ test("the native components run from the list to a shared CSV", async () => {
   await pressButton("Charts");
   await screen.findByText("Excursions (1)");
   await pressButton("Export");
-  fireEvent.press(await screen.findByRole("radio", { name: "Dates" }));
+  await pressControl("radio", "Dates");
   await pressButton("Share CSV");
   await advanceTimers(500);
   expect(files.sharedFiles[0].text.trimEnd().split("\n")).toHaveLength(51);

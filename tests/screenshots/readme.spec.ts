@@ -1,21 +1,45 @@
 import { expect } from "@playwright/test";
+import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { test } from "@/tests/support/AppPage";
-import { PHONE_CONTEXT } from "@/tests/support/browser";
-import { visitAllScreens } from "@/tests/support/visitAllScreens";
+import { applyDisplay, DISPLAYS } from "@/tests/support/displays";
 
-const SCREEN_NAMES = { light: ["list", "details"], dark: ["chart", "round"] };
-const SIMULATOR_BAR_HEIGHT = 44;
 const ANIMATION_DURATION_MS = 800;
-const { width, height } = PHONE_CONTEXT.viewport;
 
-test.use({
-  viewport: { width, height: height + SIMULATOR_BAR_HEIGHT },
-  deviceScaleFactor: 2,
+test.use({ deviceScaleFactor: 2 });
+
+test.beforeEach(async ({ app, page }) => {
+  await applyDisplay(page, DISPLAYS.phone);
+  await app.launchApp();
 });
 
-async function captureReport(app) {
-  await app.getField("Site name").fill("Sample pharmacy");
+async function captureScreen(page, screenName) {
+  const { width, height } = DISPLAYS.phone;
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.screenshot({
+    path: `docs/screenshots/${screenName}.png`,
+    clip: { x: 0, y: 0, width, height },
+  });
+}
+
+test("captures the list and a sensor", async ({ app, page }) => {
+  await expect(app.getStatusLine()).toHaveText("Found 11 sensors");
+  await captureScreen(page, "list");
+  await app.downloadSensor("Medicine Fridge");
+  await captureScreen(page, "details");
+});
+
+test("captures a chart and its report", async ({ app, page }) => {
+  await page.emulateMedia({ colorScheme: "dark" });
+  await app.downloadSensor("Medicine Fridge");
+  await app.pressButtons("Charts");
   await app.chooseOption("7 d");
+  await page.getByRole("img", { name: /^Temperature/ }).tap();
+  await captureScreen(page, "chart");
+
+  await app.addNote("Door left ajar. Stock moved to the spare fridge.");
+  await app.pressButtons("Export");
+  await app.chooseOption("7 d");
+  await app.getField("Site name").fill("Sample pharmacy");
   const report = await app.openReport();
   await report.setViewportSize({ width: 794, height: 1123 });
   await report.addStyleTag({ content: "body { padding-top: 10mm }" });
@@ -24,24 +48,15 @@ async function captureReport(app) {
     path: "docs/screenshots/report.png",
     scale: "css",
   });
-  await report.close();
-}
+});
 
-for (const [colorScheme, screenNames] of Object.entries(SCREEN_NAMES)) {
-  test(`captures the ${colorScheme} screenshots for the docs`, async ({
-    app,
-    page,
-  }) => {
-    await page.emulateMedia({ colorScheme });
-    await visitAllScreens(app, async (screenName) => {
-      if (screenName === "export" && colorScheme === "light")
-        await captureReport(app);
-      if (!screenNames.includes(screenName)) return;
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({
-        path: `docs/screenshots/${screenName}.png`,
-        clip: { x: 0, y: 0, width, height },
-      });
-    });
-  });
-}
+test("captures a round", async ({ app, page }) => {
+  await page.emulateMedia({ colorScheme: "dark" });
+  await app.pressButtons("Round", "Add sensors");
+  await expect(app.getText("0 of 11")).toBeVisible();
+  await app.toggleCheckbox("Select all");
+  await app.getField("Password").fill(TEST_PASSWORD);
+  await app.pressButtons("Add", "Start round");
+  await expect(app.getText("Round finished")).toBeVisible({ timeout: 120_000 });
+  await captureScreen(page, "round");
+});

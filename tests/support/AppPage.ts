@@ -1,13 +1,16 @@
 import { readFile } from "node:fs/promises";
 import { expect, test as baseTest } from "@playwright/test";
+import { DOUBLE_TAP } from "@/constants/layout";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { startStaticServer } from "./browser";
+import { createLocalization } from "./localization";
 
 /** Drives the app's screens by role and name. Covered screens stay in the DOM, so only visible elements match. */
 class AppPage {
-  constructor(page, url) {
+  constructor(page, url, language) {
     this.page = page;
     this.url = url;
+    this.t = createLocalization({ language }).t;
   }
 
   /** Without a scenario, the sample site is used. */
@@ -17,6 +20,16 @@ class AppPage {
         `window.dewlineScenario = ${JSON.stringify(scenario)}`,
       );
     await this.page.goto(this.url);
+  }
+
+  /** The next launch is that of a new phone. */
+  async clearStorage() {
+    await this.page.goto("about:blank");
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send("Storage.clearDataForOrigin", {
+      origin: this.url,
+      storageTypes: "all",
+    });
   }
 
   getControl(role, name) {
@@ -43,36 +56,86 @@ class AppPage {
     return this.page.getByRole("status");
   }
 
+  /** Waits before a press at the position of the previous one, which the app would take for a double tap. */
+  async pressControl(locator) {
+    await locator.click({ trial: true });
+    const box = await locator.boundingBox();
+    const y = box.y + box.height / 2;
+    if (Math.abs(y - this.lastPressY) <= DOUBLE_TAP.maxDistance)
+      await this.page.waitForTimeout(DOUBLE_TAP.maxIntervalMs);
+    this.lastPressY = y;
+    await locator.click();
+  }
+
   async pressButtons(...names) {
-    for (const name of names) await this.getButton(name).click();
+    for (const name of names) await this.pressControl(this.getButton(name));
+  }
+
+  /** The taps carry their own times, 150 ms apart. The pauses let the app draw whatever the first one opens. */
+  async doubleTapButton(name) {
+    await this.getButton(name).click({ trial: true });
+    await this.page.waitForTimeout(DOUBLE_TAP.maxIntervalMs);
+    const { x, y, width, height } = await this.getButton(name).boundingBox();
+    const session = await this.page.context().newCDPSession(this.page);
+    const firstTapAt = Date.now() / 1000;
+    for (const timestamp of [firstTapAt, firstTapAt + 0.15]) {
+      for (const type of ["mousePressed", "mouseReleased"])
+        await session.send("Input.dispatchMouseEvent", {
+          type,
+          timestamp,
+          x: x + width / 2,
+          y: y + height / 2,
+          button: "left",
+          clickCount: 1,
+        });
+      await this.page.waitForTimeout(700);
+    }
   }
 
   pressDialogButton(name) {
-    return this.page
-      .getByRole("dialog")
-      .getByRole("button", { name, exact: true })
-      .click();
+    return this.pressControl(
+      this.page.getByRole("dialog").getByRole("button", { name, exact: true }),
+    );
   }
 
   chooseOption(name) {
-    return this.getControl("radio", name).click();
+    return this.pressControl(this.getControl("radio", name));
+  }
+
+  toggleCheckbox(name) {
+    return this.pressControl(this.getControl("checkbox", name));
+  }
+
+  openSensor(sensorName) {
+    return this.pressControl(this.getCard(sensorName));
   }
 
   async submitPassword(password = TEST_PASSWORD) {
-    await this.getField("Password").fill(password);
-    await this.pressButtons("Connect");
+    await this.getField(this.t("connection.password")).fill(password);
+    await this.pressButtons(this.t("connection.connect"));
+  }
+
+  async submitWrongPassword() {
+    await this.submitPassword("incorrect");
+    await expect(this.getField(this.t("connection.password"))).toHaveValue("");
   }
 
   async connectSensor(sensorName, { hasPassword = true } = {}) {
-    await this.getCard(sensorName).click();
-    await (hasPassword ? this.submitPassword() : this.pressButtons("Connect"));
-    await expect(this.getButton("Download all")).toBeVisible();
+    await this.openSensor(sensorName);
+    await (hasPassword
+      ? this.submitPassword()
+      : this.pressButtons(this.t("connection.connect")));
+    await expect(this.getButton(this.t("download.start"))).toBeVisible();
   }
 
   async downloadSensor(sensorName, options) {
     await this.connectSensor(sensorName, options);
-    await this.pressButtons("Download all");
-    await expect(this.getText("Download complete")).toBeVisible({
+    await this.downloadHistory();
+  }
+
+  async downloadHistory() {
+    await this.pressButtons(this.t("download.start"));
+    await expect(this.getText(this.t("download.done"))).toBeVisible({
       timeout: 120_000,
     });
   }
@@ -82,7 +145,15 @@ class AppPage {
     await this.getField(label).fill(text);
   }
 
-  async shareFile(buttonName = "Share CSV") {
+  async addNote(text) {
+    await this.pressControl(this.getButton(this.t("notes.add")).first());
+    await this.getField(this.t("notes.text")).fill(text);
+    await this.getField(this.t("notes.initials")).fill("QA");
+    await this.pressButtons(this.t("common.save"));
+    await expect(this.page.getByRole("dialog")).toBeHidden();
+  }
+
+  async shareFile(buttonName = this.t("export.shareCsv")) {
     const [download] = await Promise.all([
       this.page.waitForEvent("download"),
       this.pressButtons(buttonName),
@@ -98,7 +169,7 @@ class AppPage {
   async pickBackupFile(text) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent("filechooser"),
-      this.pressButtons("Restore"),
+      this.pressButtons(this.t("backup.restore")),
     ]);
     await chooser.setFiles({
       name: "backup.dewline",
@@ -110,7 +181,7 @@ class AppPage {
   async openReport() {
     const [reportPage] = await Promise.all([
       this.page.waitForEvent("popup"),
-      this.pressButtons("Share PDF report"),
+      this.pressButtons(this.t("export.shareReport")),
     ]);
     await reportPage.waitForLoadState();
     return reportPage;
@@ -149,13 +220,21 @@ class AppPage {
   }
 }
 
+/** Every test also checks that the page threw no error and requested only the app's own files. */
 export const test = baseTest.extend({
-  app: async ({ page }, provideFixture) => {
+  app: async ({ context, page, locale }, provideFixture) => {
     const { url, stopServer } = await startStaticServer();
     const pageErrors = [];
+    const requests = new Set();
     page.on("pageerror", (error) => pageErrors.push(error.message));
-    await provideFixture(new AppPage(page, url));
+    context.on("request", (request) =>
+      requests.add(`${request.method()} ${new URL(request.url()).origin}`),
+    );
+    await provideFixture(
+      new AppPage(page, url, new Intl.Locale(locale).language),
+    );
     stopServer();
     expect(pageErrors).toEqual([]);
+    expect([...requests]).toEqual([`GET ${url}`]);
   },
 });

@@ -1,9 +1,7 @@
-import { createI18n } from "@/config/i18n";
 import { NO_LIMITS } from "@/constants/limits";
 import { insertRecords } from "@/service/history/insertRecords";
 import { recordLimits } from "@/service/limits/recordLimits";
 import { resolveSensorId } from "@/service/sensors/sensorIdentity";
-import { createFormatter } from "@/utils/format/formatter";
 import { convertRowToRecord } from "./logs";
 import { DEVICE_ID, launchApp } from "./testApp";
 import { installVirtualTime, uninstallVirtualTime } from "./virtualTime";
@@ -19,18 +17,6 @@ export function createTaskControl(onProgress = () => undefined) {
     signal: controller.signal,
     onProgress: (fraction) => onProgress(fraction, controller),
   };
-}
-
-export function createLocalization(options = {}) {
-  const formatter = createFormatter({
-    language: "en",
-    regionCode: "GB",
-    decimalSeparator: ".",
-    uses24HourClock: true,
-    unit: "C",
-    ...options,
-  });
-  return { t: createI18n(formatter).t, formatter };
 }
 
 export function launchWithSensor(sensor = {}, phone = {}) {

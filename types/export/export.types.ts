@@ -16,4 +16,6 @@ export interface CsvFormat {
 export interface CsvRequest extends CsvFormat {
   sensorIds: number[];
   span: TimeSpan;
+  /** Names the file when it holds several sensors. */
+  siteName: string;
 }

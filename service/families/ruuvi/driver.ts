@@ -34,7 +34,7 @@ export const ruuviDriver: Driver = {
     return {
       readIdentity: async () => ({
         hardwareKey: null,
-        firmware,
+        firmware: firmware?.replace(/^Ruuvi FW v?/, "") ?? null,
         erasesLogOnDisconnect,
       }),
       history: createHistorySource(channel, erasesLogOnDisconnect),

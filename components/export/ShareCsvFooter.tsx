@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { TaskProgress } from "@/components/common/TaskProgress";
 import { Button } from "@/components/ui/Button";
+import { ErrorText } from "@/components/ui/ErrorText";
 import type { Task } from "@/hooks/common/useTask";
-import { ErrorNotice } from "./ErrorNotice";
-import { Notice } from "./Notice";
-import { TaskProgress } from "./TaskProgress";
 
 interface ShareCsvFooterProps {
   task: Task;
@@ -27,15 +26,13 @@ export function ShareCsvFooter({
           onCancel={task.cancelTask}
         />
       )}
-      <ErrorNotice error={task.error} />
-      {blockingMessage && !task.error ? (
-        <Notice tone="warning" message={blockingMessage} />
-      ) : null}
+      {blockingMessage ? <ErrorText message={blockingMessage} /> : null}
       <Button
         label={t("export.shareCsv")}
         icon="share-outline"
         onPress={onShare}
         isBusy={task.isRunning}
+        isDisabled={Boolean(blockingMessage)}
       />
     </>
   );

@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { ScrollScreen } from "@/components/common/Screen";
+import { TaskProgress } from "@/components/common/TaskProgress";
+import { LimitResultRow } from "@/components/limits/LimitResultRow";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { useAppNavigation } from "@/hooks/common/useAppNavigation";
+import type { BulkLimitsForm } from "@/hooks/limits/useBulkLimits";
+
+interface LimitResultsProps {
+  form: BulkLimitsForm;
+  results: NonNullable<BulkLimitsForm["results"]>;
+}
+
+export function LimitResults({
+  form: { sensors, selection, task, clearResults },
+  results,
+}: LimitResultsProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const selected = sensors.filter(({ id }) => selection.isSelected(id));
+  const done = Object.keys(results).length;
+  return (
+    <ScrollScreen
+      footer={
+        task.isRunning ? (
+          <TaskProgress
+            label={t("round.progress", { done, total: selected.length })}
+            fraction={done / selected.length}
+            onCancel={task.cancelTask}
+          />
+        ) : (
+          <Button label={t("common.done")} onPress={navigation.goBack} />
+        )
+      }
+    >
+      <ErrorNotice error={task.error} />
+      <Card title={t("bulkLimits.results")}>
+        {selected.map(({ id, name }) => (
+          <LimitResultRow
+            key={id}
+            name={name}
+            result={results[id]}
+            isRunning={task.isRunning}
+          />
+        ))}
+      </Card>
+      {!task.isRunning && (
+        <Button
+          variant="outlined"
+          label={t("bulkLimits.edit")}
+          onPress={clearResults}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

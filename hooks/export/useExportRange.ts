@@ -1,0 +1,54 @@
+import { endOfMonth } from "date-fns/endOfMonth";
+import { fromUnixTime } from "date-fns/fromUnixTime";
+import { getUnixTime } from "date-fns/getUnixTime";
+import { startOfMonth } from "date-fns/startOfMonth";
+import { subMonths } from "date-fns/subMonths";
+import { useState } from "react";
+import type { RangePreset, TimeSpan } from "@/types/history/record.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
+import {
+  getCurrentTime,
+  getLocalDaySpan,
+  getPresetSpan,
+  mergeAllSpans,
+} from "@/utils/time/timeSpan";
+
+export type RangeOption = RangePreset | "dates";
+
+export function useExportRange(sensors: StoredSensor[]) {
+  const [{ option, selectedAt }, setSelection] = useState(() => ({
+    option: "all" as RangeOption,
+    selectedAt: getCurrentTime(),
+  }));
+  const historySpan = mergeAllSpans(
+    sensors.map((sensor) => sensor.history.span),
+  ) ?? { from: selectedAt, to: selectedAt };
+  const [dates, setDates] = useState({
+    from: fromUnixTime(historySpan.from),
+    to: fromUnixTime(historySpan.to),
+  });
+
+  function getSpanAt(now: UnixSeconds): TimeSpan {
+    if (option !== "dates") return getPresetSpan(option, historySpan, now);
+    return {
+      from: getLocalDaySpan(getUnixTime(dates.from)).from,
+      to: getLocalDaySpan(getUnixTime(dates.to)).to,
+    };
+  }
+
+  return {
+    option,
+    selectOption: (selected: RangeOption) =>
+      setSelection({ option: selected, selectedAt: getCurrentTime() }),
+    /** Ends at the time of selection, so that it stays the same between renders. */
+    span: getSpanAt(selectedAt),
+    getCurrentSpan: () => getSpanAt(getCurrentTime()),
+    dates,
+    setDates,
+    selectLastMonth(): void {
+      const from = startOfMonth(subMonths(new Date(), 1));
+      setDates({ from, to: endOfMonth(from) });
+    },
+  };
+}

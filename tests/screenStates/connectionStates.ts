@@ -1,0 +1,51 @@
+import { buildLog } from "@/tests/support/logs";
+import { getCurrentMinute } from "@/tests/support/scenarios";
+import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
+
+export async function visitConnectionStates(app, visitState) {
+  const { t } = app;
+  await app.launchApp({
+    phone: { connectDelayMs: 60_000 },
+    sensors: [buildLongNameSensor()],
+  });
+  await app.openSensor(SENSOR_NAME);
+  await app.submitPassword();
+  await visitState("connecting", app.getButton(t("connection.connecting")));
+
+  await app.launchApp({
+    phone: { bytesPerSecond: 300 },
+    sensors: [buildLongNameSensor({ log: buildLog(9000, getCurrentMinute()) })],
+  });
+  await app.openSensor(SENSOR_NAME);
+  await app.toggleCheckbox(t("connection.remember"));
+  await app.submitPassword();
+  await app.pressButtons(t("download.start"));
+  await visitState("downloading", app.page.getByRole("progressbar"));
+  await app.pressButtons(t("common.cancel"));
+  await visitState("cancelled", app.getText(t("download.cancelled")));
+  await app.pressButtons(t("download.start"));
+  await app.setSimulatorSwitch(SENSOR_NAME, false);
+  await visitState("failed", app.getText(t("download.failed")));
+
+  await app.launchApp({
+    sensors: [buildLongNameSensor({ id: "C1:00:00:00:00:01" })],
+  });
+  await app.openSensor(SENSOR_NAME);
+  for (let attempt = 0; attempt < 3; attempt++) await app.submitWrongPassword();
+  await visitState("locked-out", app.getText(t("error.wrongPassword")));
+
+  await app.launchApp({
+    sensors: [
+      {
+        id: "E7:00:00:00:00:02",
+        name: "Ruuvi 0002",
+        family: "ruuvi",
+        firmware: "3.28.0",
+      },
+    ],
+  });
+  await app.openSensor("Ruuvi 0002");
+  await visitState("no-password", app.getText(t("connection.openHint")));
+  await app.pressButtons(t("connection.connect"), t("download.start"));
+  await visitState("consent", app.getText(t("download.consentTitle")));
+}

@@ -1,0 +1,27 @@
+import {
+  installDatabaseFaults,
+  setDatabaseMode,
+} from "@/tests/support/databaseFaults";
+import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
+
+/** Runs in the page. The details screen encodes the name while it renders. */
+function injectRenderingError() {
+  TextEncoder.prototype.encode = () => {
+    throw new Error("Injected rendering error");
+  };
+}
+
+export async function visitFailureStates(app, visitState) {
+  const { t, page } = app;
+  await installDatabaseFaults(page, "failing");
+  await app.launchApp({ sensors: [buildLongNameSensor()] });
+  await visitState("startup", app.getText(t("startup.title")));
+  await setDatabaseMode(page, "working");
+  await app.pressButtons(t("common.retry"));
+
+  await app.getCard(SENSOR_NAME).waitFor();
+  await app.setSimulatorSwitch(SENSOR_NAME, false);
+  await page.evaluate(injectRenderingError);
+  await app.openSensor(SENSOR_NAME);
+  await visitState("crash", app.getText(t("startup.crashTitle")));
+}

@@ -1,0 +1,32 @@
+import { expect } from "@playwright/test";
+import { applyDisplay, DISPLAYS } from "@/tests/support/displays";
+import { visitConnectionStates } from "./connectionStates";
+import { visitFailureStates } from "./failureStates";
+import { visitHistoryStates } from "./historyStates";
+import { visitListStates } from "./listStates";
+import { visitRoundStates } from "./roundStates";
+import { visitSetupStates } from "./setupStates";
+import { visitStorageStates } from "./storageStates";
+
+export const TRANSLATED_LOCALES = ["de-DE", "fr-FR", "es-ES"];
+
+const STATE_GROUPS = {
+  list: visitListStates,
+  connection: visitConnectionStates,
+  setup: visitSetupStates,
+  history: visitHistoryStates,
+  round: visitRoundStates,
+  storage: visitStorageStates,
+  failure: visitFailureStates,
+};
+
+export const GROUP_NAMES = Object.keys(STATE_GROUPS);
+
+/** Brings the app into each state of a group, and calls `inspectState(name)` there. */
+export function visitStateGroup(app, groupName, inspectState) {
+  return STATE_GROUPS[groupName](app, async (stateName, locator) => {
+    await expect(locator.first()).toBeVisible();
+    await inspectState(`${groupName}-${stateName}`);
+    await applyDisplay(app.page, DISPLAYS.phone);
+  });
+}

@@ -1,0 +1,68 @@
+import {
+  installDatabaseFaults,
+  setDatabaseMode,
+} from "@/tests/support/databaseFaults";
+import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
+
+const UNDATED_SENSOR = {
+  id: "C1:00:00:00:00:09",
+  name: "Old Logger",
+  log: [
+    [600, -24.25, 51],
+    [900, 4.3, null],
+  ],
+};
+
+export async function visitStorageStates(app, visitState) {
+  const { t, page } = app;
+  await installDatabaseFaults(page);
+  await app.launchApp({ sensors: [buildLongNameSensor()] });
+  await app.pressButtons(t("saved.title"));
+  await visitState("saved-empty", app.getText(t("saved.emptyTitle")));
+  await app.pressButtons(t("common.back"));
+  await app.openSensor(SENSOR_NAME);
+  await app.toggleCheckbox(t("connection.remember"));
+  await app.submitPassword();
+  await app.downloadHistory();
+  await app.pressButtons(t("common.back"), t("settings.title"));
+  const backup = await app.shareFile(t("backup.create"));
+  await visitState("settings", app.getText(t("settings.privacy")));
+  await app.pressButtons(t("settings.forgetAll"));
+  await visitState("forget-passwords", app.getText(t("settings.forgetTitle")));
+
+  await app.clearStorage();
+  await app.launchApp({ sensors: [UNDATED_SENSOR] });
+  await app.downloadSensor(UNDATED_SENSOR.name);
+  await app.pressButtons(t("excluded.row"));
+  await visitState("set-aside", app.getText(t("excluded.reason.undatable")));
+  await app.pressButtons(
+    t("common.back"),
+    t("common.back"),
+    t("settings.title"),
+  );
+  await app.pickBackupFile("name,value\n");
+  await visitState("restore-error", app.getText(t("error.backupForeign")));
+  await app.pickBackupFile(backup.text);
+  await visitState("restore-confirm", app.getText(t("backup.confirmTitle")));
+  await setDatabaseMode(page, "paused");
+  await app.pressDialogButton(t("backup.restore"));
+  await visitState("restore-running", page.getByRole("progressbar"));
+  await setDatabaseMode(page, "working");
+  await visitState("restore-done", app.getText(t("backup.restored")));
+
+  await app.pressButtons(t("common.back"), t("saved.title"));
+  await visitState("saved", app.getButton(t("join.action")));
+  await app.pressButtons(t("join.action"));
+  await visitState("join", page.getByRole("radio"));
+  await app.pressButtons(
+    t("common.cancel"),
+    t("saved.deleteLabel", { name: SENSOR_NAME }),
+  );
+  await visitState("delete", app.getText(t("saved.deleteTitle")));
+  await app.pressButtons(t("common.cancel"), t("saved.select"));
+  await app.toggleCheckbox(SENSOR_NAME);
+  await visitState(
+    "selection",
+    app.getButton(t("saved.exportSelected", { total: 1 })),
+  );
+}

@@ -1,0 +1,25 @@
+/** Runs in the page. expo-sqlite sends every call to a worker, so that is where faults are injected. */
+function interceptWorkerMessages(initialMode) {
+  const { postMessage } = Worker.prototype;
+  const heldCalls = [];
+  let mode = initialMode;
+
+  Worker.prototype.postMessage = function (message) {
+    if (mode === "failing") throw new Error("database or disk is full");
+    if (mode === "paused") heldCalls.push(postMessage.bind(this, message));
+    else postMessage.call(this, message);
+  };
+  window.setDatabaseMode = (newMode) => {
+    mode = newMode;
+    for (const sendMessage of heldCalls.splice(0)) sendMessage();
+  };
+}
+
+/** Call before `launchApp`. A mode is `working`, `paused` or `failing`. */
+export function installDatabaseFaults(page, initialMode = "working") {
+  return page.addInitScript(interceptWorkerMessages, initialMode);
+}
+
+export function setDatabaseMode(page, mode) {
+  return page.evaluate((newMode) => window.setDatabaseMode(newMode), mode);
+}
