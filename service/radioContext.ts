@@ -18,9 +18,10 @@ export const INITIAL_SCAN_STATE: ScanState = {
 export type RadioContext = ReturnType<typeof createRadioContext>;
 
 export function createRadioContext(
-  { registry, preferences }: StorageContext,
+  storage: StorageContext,
   services: Services,
 ) {
+  const { registry, preferences } = storage;
   const scanState = createObservable(INITIAL_SCAN_STATE);
   const link = createSensorLink(services, scanState.setValue);
   const nearby = new NearbyTracker();
@@ -32,7 +33,7 @@ export function createRadioContext(
     passwords,
   });
   const downloads = new DownloadService(
-    registry,
+    storage,
     connections,
     services.lifecycle,
   );

@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { storeClockObservation } from "@/service/download/storeClockObservation";
+import { storeClockObservation } from "@/service/download/clockObservations";
 import type {
   ConnectionState,
   SensorConnection,

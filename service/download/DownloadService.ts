@@ -1,6 +1,6 @@
 import type { ConnectionService } from "@/service/connection/ConnectionService";
 import type { ActiveConnection } from "@/service/connection/establishConnection";
-import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
+import type { StorageContext } from "@/service/storageContext";
 import type { DownloadJob } from "@/types/history/download.types";
 import type { LifecycleService } from "@/types/platform/services.types";
 import { AppError, getErrorInfo, ignoreError } from "@/utils/async/appError";
@@ -38,7 +38,7 @@ export class DownloadService {
   private running: RunningDownload | null = null;
 
   constructor(
-    private readonly registry: SensorRegistry,
+    private readonly storage: StorageContext,
     private readonly connections: ConnectionService,
     private readonly lifecycle: LifecycleService,
   ) {}
@@ -94,10 +94,10 @@ export class DownloadService {
       const outcome = await this.connections.runExclusive(
         deviceId,
         async () => {
-          await this.registry.updateProfile(sensorId, {
+          await this.storage.registry.updateProfile(sensorId, {
             unfinishedJob: INTERRUPTED_JOB,
           });
-          return runDownload(this.registry, {
+          return runDownload(this.storage, {
             sensorId,
             connection,
             signal,
@@ -115,7 +115,7 @@ export class DownloadService {
         isCancelling: false,
       };
       // With a full disk this write fails too, and the job stays stored as interrupted.
-      await this.registry
+      await this.storage.registry
         .updateProfile(sensorId, { unfinishedJob })
         .catch(ignoreError);
       if (

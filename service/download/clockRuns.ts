@@ -1,4 +1,4 @@
-import { sort } from "d3-array";
+import { sort, union } from "d3-array";
 import {
   CLOCK_TOLERANCE_SECONDS,
   MIN_VALID_TIMESTAMP,
@@ -69,65 +69,87 @@ function locateForwardJump(
   return matchingIndexes.length === 1 ? matchingIndexes[0] : undefined;
 }
 
+interface Timeline {
+  timestamps: UnixSeconds[];
+  steps: number[];
+  medianStep: number;
+  isSkipStep(stepIndex: number): boolean;
+}
+
+/** Returns the index after each step that goes back in time, or from an invalid date to a valid one. */
+function findVisibleRunStarts({ timestamps, steps }: Timeline): number[] {
+  return steps.flatMap((step, index) => {
+    const wasClockSet =
+      timestamps[index] < MIN_VALID_TIMESTAMP &&
+      timestamps[index + 1] >= MIN_VALID_TIMESTAMP &&
+      step > DAY_SECONDS;
+    return step < 0 || wasClockSet ? [index + 1] : [];
+  });
+}
+
+/** A backward jump shorter than a step leaves no trace, but cannot precede the previous observation. */
+function findRunStartAfterHiddenJump(
+  { timestamps, steps, medianStep }: Timeline,
+  previous: ClockObservation | null,
+  observation: ClockObservation,
+): number | null {
+  if (!previous || previous.clockShift === observation.clockShift) return null;
+  const jumpSeconds = observation.offsetSeconds - previous.offsetSeconds;
+  if (jumpSeconds <= 0 || jumpSeconds > medianStep) return null;
+  const lastEarlierIndex = timestamps.findLastIndex(
+    (timestamp) => timestamp <= previous.sensorTime,
+  );
+  return Math.min(lastEarlierIndex + 1, steps.length);
+}
+
+function findRunStartAfterForwardJump(
+  { timestamps, steps, isSkipStep }: Timeline,
+  previous: ClockObservation | null,
+  observation: ClockObservation,
+): number | null {
+  const jumpSeconds =
+    (previous?.offsetSeconds ?? 0) - observation.offsetSeconds;
+  if (jumpSeconds <= CLOCK_TOLERANCE_SECONDS) return null;
+  // When this app set the clock, the two observations enclose the jump exactly.
+  const enclosingIndex = steps.findLastIndex(
+    (_step, index) =>
+      previous !== null &&
+      timestamps[index] <= previous.sensorTime + CLOCK_READ_ERROR_SECONDS &&
+      timestamps[index + 1] >=
+        observation.sensorTime - CLOCK_READ_ERROR_SECONDS,
+  );
+  if (enclosingIndex >= 0) return enclosingIndex + 1;
+
+  const earliestTimeAfterJump =
+    (previous?.sensorTime ?? 0) + jumpSeconds - CLOCK_READ_ERROR_SECONDS;
+  const jumpIndex = locateForwardJump(
+    steps,
+    jumpSeconds,
+    (index) =>
+      timestamps[index + 1] >= earliestTimeAfterJump && !isSkipStep(index),
+  );
+  return jumpIndex === undefined ? null : jumpIndex + 1;
+}
+
 /**
  * Splits timestamps, given in logging order and ending with the sensor's present time,
  * into runs between clock jumps. Returns the start index of each run.
  */
 export function findRunStartIndexes(
-  timestamps: UnixSeconds[],
+  sensorTimes: UnixSeconds[],
   observations: ClockObservation[],
-  isSkipStep: (stepIndex: number) => boolean,
+  isSkipStep: Timeline["isSkipStep"],
 ): number[] {
-  const cleanTimestamps = replaceOutliers(timestamps);
-  const steps = computeSteps(cleanTimestamps);
+  const timestamps = replaceOutliers(sensorTimes);
+  const steps = computeSteps(timestamps);
   const medianStep = computePercentile(steps.slice(0, -1), 0.5) ?? 0;
-  const startIndexes = new Set([0]);
-
-  steps.forEach((step, index) => {
-    const wasClockSet =
-      cleanTimestamps[index] < MIN_VALID_TIMESTAMP &&
-      cleanTimestamps[index + 1] >= MIN_VALID_TIMESTAMP &&
-      step > DAY_SECONDS;
-    if (step < 0 || wasClockSet) startIndexes.add(index + 1);
-  });
-
-  observations.forEach((observation, index) => {
+  const timeline = { timestamps, steps, medianStep, isSkipStep };
+  const observedStarts = observations.flatMap((observation, index) => {
     const previous = index > 0 ? observations[index - 1] : null;
-    const jumpSeconds =
-      (previous?.offsetSeconds ?? 0) - observation.offsetSeconds;
-    // A backward jump shorter than a step leaves no trace, but cannot precede the previous observation.
-    const isHiddenBackwardJump = jumpSeconds < 0 && -jumpSeconds <= medianStep;
-    if (
-      previous &&
-      previous.clockShift !== observation.clockShift &&
-      isHiddenBackwardJump
-    ) {
-      const laterIndex =
-        cleanTimestamps.findLastIndex(
-          (timestamp) => timestamp <= previous.sensorTime,
-        ) + 1;
-      startIndexes.add(Math.min(laterIndex, steps.length));
-    }
-    if (jumpSeconds <= CLOCK_TOLERANCE_SECONDS) return;
-    // When this app set the clock, the two observations enclose the jump exactly.
-    const enclosingIndex = steps.findLastIndex(
-      (_step, stepIndex) =>
-        previous !== null &&
-        cleanTimestamps[stepIndex] <=
-          previous.sensorTime + CLOCK_READ_ERROR_SECONDS &&
-        cleanTimestamps[stepIndex + 1] >=
-          observation.sensorTime - CLOCK_READ_ERROR_SECONDS,
-    );
-    const earliestTimeAfterJump =
-      (previous?.sensorTime ?? 0) + jumpSeconds - CLOCK_READ_ERROR_SECONDS;
-    const isCandidate = (stepIndex: number) =>
-      cleanTimestamps[stepIndex + 1] >= earliestTimeAfterJump &&
-      !isSkipStep(stepIndex);
-    const jumpIndex =
-      enclosingIndex >= 0
-        ? enclosingIndex
-        : locateForwardJump(steps, jumpSeconds, isCandidate);
-    if (jumpIndex !== undefined) startIndexes.add(jumpIndex + 1);
+    return [
+      findRunStartAfterHiddenJump(timeline, previous, observation),
+      findRunStartAfterForwardJump(timeline, previous, observation),
+    ].filter((startIndex) => startIndex !== null);
   });
-  return [...startIndexes].sort((first, second) => first - second);
+  return sort(union([0], findVisibleRunStarts(timeline), observedStarts));
 }

@@ -12,32 +12,7 @@ import { computePercentile, computeSteps } from "@/utils/number/percentile";
 import { getCurrentTime, getEnclosingSpan } from "@/utils/time/timeSpan";
 import { CLOCK_READ_ERROR_SECONDS, findRunStartIndexes } from "./clockRuns";
 
-const MAX_OBSERVATION_COUNT = 16;
 const OUTLIER_LEAD_SECONDS = 366 * DAY_SECONDS;
-
-/** Appends a clock reading. The previous shift is reused while it stays within the tolerance. */
-export function addClockObservation(
-  observations: ClockObservation[],
-  sensorTime: UnixSeconds,
-  phoneTime: UnixSeconds,
-): ClockObservation[] {
-  const offsetSeconds = phoneTime - sensorTime;
-  const reusableShifts = [0, observations.at(-1)?.clockShift ?? 0];
-  const clockShift =
-    reusableShifts.find(
-      (shift) => Math.abs(offsetSeconds - shift) <= CLOCK_TOLERANCE_SECONDS,
-    ) ?? offsetSeconds;
-  // Only the first and last reading under one clock setting carry information.
-  const isRedundant =
-    observations.length >= 2 &&
-    observations
-      .slice(-2)
-      .every((earlier) => earlier.clockShift === clockShift);
-  const retained = isRedundant ? observations.slice(0, -1) : observations;
-  return [...retained, { sensorTime, offsetSeconds, clockShift }].slice(
-    -MAX_OBSERVATION_COUNT,
-  );
-}
 
 interface OlderRun {
   timestamps: UnixSeconds[];

@@ -7,9 +7,11 @@ import {
 } from "@/service/database/excludedRecord.queries";
 import { readSensorColumn } from "@/service/database/sensor.queries";
 import { deleteSensorRows } from "@/service/database/sqlHelpers";
-import { removeReplacedRecords } from "@/service/history/importHistory";
 import {
   adjustExcludedCount,
+  removeReplacedRecords,
+} from "@/service/history/excludedRecords";
+import {
   combineInsertResults,
   EMPTY_INSERT_RESULT,
   insertRecords,

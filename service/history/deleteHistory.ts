@@ -16,9 +16,7 @@ const HISTORY_TABLES = [
   "excursion",
 ];
 
-/**
- * Deletes records, notes and the checkpoint. The sensor's name and limits stay.
- */
+/** Deletes records, notes and the checkpoint. The sensor's name and limits stay. */
 export async function deleteHistory(
   sql: SqlConnection,
   sensorId: number,

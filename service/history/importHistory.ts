@@ -1,13 +1,6 @@
 import { ALL_TIME } from "@/constants/time";
-import {
-  deleteExcludedRecords,
-  insertExcludedRecords,
-} from "@/service/database/excludedRecord.queries";
+import { insertExcludedRecords } from "@/service/database/excludedRecord.queries";
 import { insertLimitChanges } from "@/service/database/limit.queries";
-import {
-  readHistoryInfo,
-  updateHistoryInfo,
-} from "@/service/database/sensor.queries";
 import { refreshExcursions } from "@/service/excursions/refreshExcursions";
 import { findFamily } from "@/service/families/familyRegistry";
 import type { LimitChange } from "@/types/history/excursion.types";
@@ -18,7 +11,9 @@ import type {
 } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { convertColumnsToRecords } from "@/utils/sensor/recordColumns";
-import { adjustExcludedCount, insertRecords } from "./insertRecords";
+import { adjustExcludedCount, removeReplacedRecords } from "./excludedRecords";
+import { setHistoryKind } from "./historyKind";
+import { insertRecords } from "./insertRecords";
 import { mergeJitteredRecords } from "./jitteredRecords";
 import { findKnownRecords, getOriginalKey } from "./knownRecords";
 
@@ -40,22 +35,6 @@ function removeKnownRecords<Item extends HistoryRecord>(
   if (knownRecords.length === 0) return records;
   const knownKeys = new Set(knownRecords.map(getOriginalKey));
   return records.filter((record) => !knownKeys.has(getOriginalKey(record)));
-}
-
-/** A history counts as spot data only while it holds nothing else. */
-export async function setHistoryKind(
-  sql: SqlConnection,
-  sensorId: number,
-  isSpotData: boolean,
-): Promise<void> {
-  const history = await readHistoryInfo(sql, sensorId);
-  if (
-    history.isSpotData !== isSpotData &&
-    (history.recordCount === 0 || !isSpotData)
-  ) {
-    await updateHistoryInfo(sql, sensorId, { isSpotData });
-    await refreshExcursions(sql, sensorId, ALL_TIME);
-  }
 }
 
 /** Resolves to the number of records added. */
@@ -84,26 +63,6 @@ export async function importRecords(
   // These times were validated when first stored; this phone's clock must not invalidate them.
   return (await insertRecords(sql, sensorId, newRecords, ALL_TIME.to))
     .addedCount;
-}
-
-/** Deletes the excluded records that an incoming record replaces. Keys are built only when there are candidates. */
-export async function removeReplacedRecords(
-  sql: SqlConnection,
-  sensorId: number,
-  candidates: (ExcludedRecord & { rowId: number })[],
-  getIncomingKeys: () => string[],
-): Promise<void> {
-  if (candidates.length === 0) return;
-  const incomingKeys = new Set(getIncomingKeys());
-  const records = candidates.filter((record) =>
-    incomingKeys.has(getOriginalKey(record)),
-  );
-  if (records.length === 0) return;
-  await deleteExcludedRecords(
-    sql,
-    records.map((record) => record.rowId),
-  );
-  await adjustExcludedCount(sql, sensorId, -records.length);
 }
 
 export async function importExcludedRecords(

@@ -3,10 +3,7 @@ import { DAY_SECONDS } from "@/constants/time";
 import { addClockCorrections } from "@/service/database/clockCorrection.queries";
 import { insertExcludedRecords } from "@/service/database/excludedRecord.queries";
 import { readRecordsAt } from "@/service/database/record.queries";
-import {
-  readHistoryInfo,
-  updateHistoryInfo,
-} from "@/service/database/sensor.queries";
+import { readHistoryInfo } from "@/service/database/sensor.queries";
 import type { InsertResult } from "@/types/history/download.types";
 import type {
   ExcludedRecord,
@@ -19,6 +16,7 @@ import {
   getEnclosingSpan,
   mergeSpans,
 } from "@/utils/time/timeSpan";
+import { adjustExcludedCount } from "./excludedRecords";
 import { writeRecords } from "./writeRecords";
 
 export const EMPTY_INSERT_RESULT: InsertResult = {
@@ -38,18 +36,6 @@ export function combineInsertResults(
     excludedCount: first.excludedCount + second.excludedCount,
     span: mergeSpans(first.span, second.span),
   };
-}
-
-export async function adjustExcludedCount(
-  sql: SqlConnection,
-  sensorId: number,
-  delta: number,
-): Promise<void> {
-  if (delta === 0) return;
-  const { excludedCount } = await readHistoryInfo(sql, sensorId);
-  await updateHistoryInfo(sql, sensorId, {
-    excludedCount: excludedCount + delta,
-  });
 }
 
 /**

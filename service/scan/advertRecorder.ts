@@ -1,6 +1,6 @@
 import { MINUTE_SECONDS } from "@/constants/time";
 import { readHistoryInfo } from "@/service/database/sensor.queries";
-import { setHistoryKind } from "@/service/history/importHistory";
+import { setHistoryKind } from "@/service/history/historyKind";
 import { insertRecords } from "@/service/history/insertRecords";
 import {
   saveNearbySensor,

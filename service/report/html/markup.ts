@@ -42,9 +42,9 @@ export function renderTable(
   return markup`<table class="${className}"><thead><tr>${headerCells}</tr></thead><tbody>${bodyRows}</tbody></table>`;
 }
 
-export function renderFields(
-  fields: [label: string, value: Content][],
-): Markup {
+export type Field = [label: string, value: Content];
+
+export function renderFields(fields: Field[]): Markup {
   return markup`<dl>${fields.map(([label, value]) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
 }
 
@@ -54,4 +54,8 @@ export function renderSection(title: string, ...content: Content[]): Markup {
 
 export function renderParagraph(text: Content): Markup {
   return markup`<p>${text}</p>`;
+}
+
+export function renderUnbroken(text: string): Markup {
+  return markup`<span class="nowrap">${text}</span>`;
 }

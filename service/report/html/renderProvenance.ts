@@ -7,6 +7,7 @@ import {
   renderParagraph,
   renderSection,
   renderTable,
+  renderUnbroken,
   type Content,
 } from "./markup";
 
@@ -37,8 +38,8 @@ export function renderLimits(
 ): Content {
   const { t, formatter } = localization;
   const rows = view.limitPeriods.map((period) => [
-    markup`<span class="nowrap">${formatter.formatDateTime(period.from)}</span>`,
-    markup`<span class="nowrap">${describeLimits(period.change, localization)}</span>`,
+    renderUnbroken(formatter.formatDateTime(period.from)),
+    renderUnbroken(describeLimits(period.change, localization)),
     markup`<span class="text">${describeOrigin(period, localization)}</span>`,
   ]);
   return renderSection(

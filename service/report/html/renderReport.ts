@@ -1,7 +1,7 @@
 import { QUANTITIES } from "@/constants/limits";
 import { getBrand } from "@/service/families/familyRegistry";
 import type { Localization } from "@/types/common/localization.types";
-import type { SensorReport, Verdict } from "@/types/export/report.types";
+import type { SensorReport } from "@/types/export/report.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import { MISSING_VALUE } from "@/utils/format/formatter";
 import { getCurrentTime } from "@/utils/time/timeSpan";
@@ -10,11 +10,12 @@ import {
   renderFields,
   renderParagraph,
   renderSection,
-  renderTable,
   type Content,
+  type Field,
 } from "./markup";
 import { renderChart } from "./renderChart";
 import { renderExcursions } from "./renderExcursions";
+import { renderOverview, renderVerdict } from "./renderOverview";
 import {
   renderCorrections,
   renderGaps,
@@ -32,55 +33,6 @@ const RULE_KEYS = [
   "compliance",
 ] as const;
 const SIGNATURE_KEYS = ["name", "signature", "date"] as const;
-
-function renderVerdict(verdict: Verdict, { t }: Localization): Content {
-  return markup`<span class="verdict ${verdict}">${t(`verdict.${verdict}`)}</span>`;
-}
-
-function renderOverview(
-  reports: SensorReport[],
-  localization: Localization,
-): Content {
-  const { t, formatter } = localization;
-  const renderValue = (text: string) =>
-    markup`<span class="nowrap">${text}</span>`;
-  const headers = [
-    t("report.sensor"),
-    t("report.periodEnd"),
-    t("statistics.min"),
-    t("statistics.max"),
-    t("statistics.coverage"),
-    t("report.excursions"),
-    t("excursions.noNote"),
-    t("report.verdict"),
-  ];
-  const rows = reports.map(({ sensor, view, verdict }) => [
-    markup`<span class="text">${sensor.name}</span>`,
-    renderValue(formatter.formatDateTime(view.span.to)),
-    renderValue(
-      formatter.formatQuantity(
-        "temperature",
-        view.statistics.temperature?.min,
-        2,
-      ),
-    ),
-    renderValue(
-      formatter.formatQuantity(
-        "temperature",
-        view.statistics.temperature?.max,
-        2,
-      ),
-    ),
-    renderValue(formatter.formatCoverage(view.coverage)),
-    formatter.formatCount(view.excursionCount),
-    formatter.formatCount(view.unnotedExcursionCount),
-    renderVerdict(verdict, localization),
-  ]);
-  return renderSection(
-    t("report.overview"),
-    renderTable(headers, rows, "numeric"),
-  );
-}
 
 function renderSensor(
   report: SensorReport,
@@ -142,22 +94,16 @@ export function renderReport(
   const utcOffsets = [
     ...new Set([span.from, span.to].map(formatter.formatUtcOffset)),
   ].join(", ");
-  const fields = renderFields([
+  const fields: Field[] = [
     [t("report.site"), siteName || MISSING_VALUE],
     [
       t("report.timeZone"),
       `${new Intl.DateTimeFormat().resolvedOptions().timeZone} (${utcOffsets})`,
     ],
     [t("report.created"), formatter.formatDateTime(getCurrentTime())],
-    ...(hasSeveralSensors
-      ? [
-          [t("report.period"), formatter.formatSpan(span)] satisfies [
-            string,
-            string,
-          ],
-        ]
-      : []),
-  ]);
+  ];
+  if (hasSeveralSensors)
+    fields.push([t("report.period"), formatter.formatSpan(span)]);
   return markup`<!doctype html>
 <html lang="${formatter.language}">
 <head>
@@ -169,7 +115,7 @@ export function renderReport(
 </head>
 <body>
   <header><h1>${t("report.title")}</h1><span class="brand">${t("appName")}</span></header>
-  ${fields}
+  ${renderFields(fields)}
   ${hasSeveralSensors && renderOverview(reports, localization)}
   ${reports.map((report) => renderSensor(report, hasSeveralSensors, localization))}
   ${renderClosing(localization)}
