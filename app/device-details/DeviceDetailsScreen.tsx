@@ -68,7 +68,11 @@ function DeviceDetails({ device }: DeviceDetailsProps) {
           onRetry={retryDownload}
         />
       )}
-      <SetupCard device={device} nameForm={nameForm} />
+      <SetupCard
+        device={device}
+        nameForm={nameForm}
+        onPasswordChanged={connectForm.setPassword}
+      />
       {isConnected && (
         <Button
           variant="outlined"

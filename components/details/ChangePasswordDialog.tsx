@@ -10,12 +10,14 @@ import { validateText } from "@/utils/validation/textValidation";
 interface ChangePasswordDialogProps {
   deviceId: string;
   rule: TextRule;
+  onChanged(password: string): void;
   onClose(): void;
 }
 
 export function ChangePasswordDialog({
   deviceId,
   rule,
+  onChanged,
   onClose,
 }: ChangePasswordDialogProps) {
   const { t } = useTranslation();
@@ -30,6 +32,7 @@ export function ChangePasswordDialog({
     setWasSubmitted(true);
     if (validationError || isMismatch) return;
     await connections.changePassword(deviceId, password);
+    onChanged(password);
     showSuccessToast(t("changePassword.done"));
     onClose();
   }

@@ -22,10 +22,15 @@ import { ChangePasswordDialog } from "./ChangePasswordDialog";
 interface SetupCardProps {
   device: Device;
   nameForm: NameForm;
+  onPasswordChanged(password: string): void;
 }
 
 /** Settings that the sensor stores appear once it is connected. Those that the phone stores always do. */
-export function SetupCard({ device, nameForm }: SetupCardProps) {
+export function SetupCard({
+  device,
+  nameForm,
+  onPasswordChanged,
+}: SetupCardProps) {
   const localization = useLocalization();
   const { t } = localization;
   const { connections, preferences } = useCore();
@@ -124,6 +129,7 @@ export function SetupCard({ device, nameForm }: SetupCardProps) {
         <ChangePasswordDialog
           deviceId={deviceId}
           rule={capabilities.password}
+          onChanged={onPasswordChanged}
           onClose={() => setIsChangingPassword(false)}
         />
       )}

@@ -8,6 +8,7 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useNearbyChoices } from "@/hooks/sensor/useNearbyChoices";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
+import { isJoinCandidate } from "@/utils/sensor/joinCandidate";
 
 interface JoinDialogProps {
   /** A restored sensor that this phone has not recognized. */
@@ -19,9 +20,8 @@ export function JoinDialog({ sensor, onClose }: JoinDialogProps) {
   const { t, formatter } = useLocalization();
   const { sensors } = useCore();
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const choices = useNearbyChoices().filter(
-    ({ nearby, stored }) =>
-      nearby.familyId === sensor.familyId && stored?.id !== sensor.id,
+  const choices = useNearbyChoices().filter((choice) =>
+    isJoinCandidate(sensor, choice),
   );
   const selected =
     choices.find(({ nearby }) => nearby.deviceId === selectedId) ?? null;

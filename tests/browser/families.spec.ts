@@ -1,7 +1,11 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/AppPage";
 import { buildLog, parseCsvRows, removeJitter } from "@/tests/support/logs";
-import { buildFreezer, getCurrentMinute } from "@/tests/support/scenarios";
+import {
+  buildFreezer,
+  buildLab,
+  getCurrentMinute,
+} from "@/tests/support/scenarios";
 
 const GOVEE_ADVERT = {
   id: "A4:00:00:00:00:02",
@@ -32,15 +36,62 @@ test("a KBeacon refuses 2.5 with the reason", async ({ app }) => {
   await expect(app.getText(/holds only whole °C/)).toBeVisible();
 });
 
-test("a KBeacon accepts its changed password", async ({ app }) => {
-  await app.launchApp({ sensors: [buildFreezer({ family: "kbeacon" })] });
-  await app.connectSensor("Freezer A");
-  await app.pressButtons("Change password");
-  for (const label of ["New password", "Type it again"])
-    await app.getField(label).fill("new-secret");
-  await app.pressButtons("Change", "Disconnect");
-  await app.submitPassword("new-secret");
-  await expect(app.getText("Connected")).toBeVisible();
+test.describe("after a KBeacon's password is changed", () => {
+  test.beforeEach(async ({ app }) => {
+    await app.launchApp({ sensors: [buildFreezer({ family: "kbeacon" })] });
+    await app.connectSensor("Freezer A");
+    await app.pressButtons("Change password");
+    for (const label of ["New password", "Type it again"])
+      await app.getField(label).fill("new-secret");
+    await app.pressButtons("Change");
+  });
+
+  test("the sensor accepts the new one", async ({ app }) => {
+    await app.pressButtons("Disconnect");
+    await app.submitPassword("new-secret");
+    await expect(app.getText("Connected")).toBeVisible();
+  });
+
+  test("a dropped link reconnects with the new one", async ({ app }) => {
+    await app.setSimulatorSwitch("Freezer A", false);
+    await app.setSimulatorSwitch("Freezer A", true);
+    await app.pressButtons("Connect");
+    await expect(app.getText("Connected")).toBeVisible();
+  });
+});
+
+test("a restored pvvx that gives no address is joined from Saved Data", async ({
+  app,
+}) => {
+  const sensor = buildFreezer({
+    family: "pvvx",
+    advertFormat: "bthome",
+    log: buildLog(30, getCurrentMinute()),
+  });
+  await app.launchApp({ sensors: [sensor] });
+  await app.downloadSensor("Freezer A", { hasPassword: false });
+  await app.pressButtons("Back", "Settings");
+  const backup = await app.shareFile("Back up");
+  await app.clearStorage();
+  await app.launchApp({
+    phone: { platform: "ios" },
+    sensors: [
+      { ...sensor, id: "IOS-ID-1" },
+      buildLab({ family: "pvvx", id: "IOS-ID-2" }),
+    ],
+  });
+  await expect(app.getCard("Lab 2")).toBeVisible();
+  await app.pressButtons("Settings");
+  await app.pickBackupFile(backup.text);
+  await app.pressDialogButton("Restore");
+  await expect(app.getText("Restore complete")).toBeVisible();
+
+  await app.pressButtons("Back", "Saved Data", "Join with a sensor here");
+  await expect(app.page.getByRole("radio")).toHaveText([/^Freezer A/]);
+  await app.chooseOption(/^Freezer A/);
+  await app.pressButtons("Join", "Back");
+  await app.downloadSensor("Freezer A", { hasPassword: false });
+  await expect(app.getText(/^No new records/)).toBeVisible();
 });
 
 test("old RuuviTag firmware asks before downloading", async ({ app }) => {

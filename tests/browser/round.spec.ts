@@ -48,3 +48,17 @@ test("a round of 40 with an offline sensor, another password and a dropout ends 
     ).toEqual(expectedRows);
   }
 });
+
+test("one password completes every sensor that needs it", async ({ app }) => {
+  await app.launchApp({ sensors: buildSite(2, 20) });
+  await app.pressButtons("Round", "Add sensors");
+  await expect(app.getText("0 of 2")).toBeVisible();
+  await app.toggleCheckbox("Select all");
+  await app.pressButtons("Add", "Start round");
+  await expect(app.getButton("Enter password")).toHaveCount(2);
+  await app.pressControl(app.getButton("Enter password").first());
+  await app.getField("Password").fill(TEST_PASSWORD);
+  await app.toggleCheckbox("Use for all 2 sensors that need one");
+  await app.pressButtons("Try again");
+  await expect(app.getText("2 of 2")).toBeVisible();
+});

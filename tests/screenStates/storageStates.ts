@@ -31,7 +31,12 @@ export async function visitStorageStates(app, visitState) {
   await visitState("forget-passwords", app.getText(t("settings.forgetTitle")));
 
   await app.clearStorage();
-  await app.launchApp({ sensors: [UNDATED_SENSOR] });
+  await app.launchApp({
+    sensors: [
+      UNDATED_SENSOR,
+      buildLongNameSensor({ id: "7B1E52C8-884F-4D0A-9C3B-52C8884F0A03" }),
+    ],
+  });
   await app.downloadSensor(UNDATED_SENSOR.name);
   await app.pressButtons(t("excluded.row"));
   await visitState("set-aside", app.getText(t("excluded.reason.undatable")));

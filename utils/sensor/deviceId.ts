@@ -8,3 +8,8 @@ export function isMacAddress(id: string): boolean {
 export function appendChannel(id: string, channel: number | undefined): string {
   return channel === undefined ? id : `${id}#${channel}`;
 }
+
+/** Returns the key under which a serial number identifies a sensor. */
+export function buildSerialKey(familyId: string, serialNumber: string): string {
+  return `${familyId}:${serialNumber}`;
+}

@@ -11,6 +11,7 @@ import type {
 } from "@/types/sensor/family.types";
 import { createLazyGetter } from "@/utils/async/lazy";
 import { decodeUtf8, encodeUtf8 } from "@/utils/binary/bytes";
+import { buildSerialKey } from "@/utils/sensor/deviceId";
 import { createHistorySource } from "./history";
 import {
   CHARACTERISTICS,
@@ -91,7 +92,8 @@ export const referenceDriver: Driver = {
       async readIdentity() {
         const serialNumber = await readInformationText(gatt, "serialNumber");
         return {
-          hardwareKey: serialNumber && `reference:${serialNumber}`,
+          hardwareKey:
+            serialNumber && buildSerialKey("reference", serialNumber),
           firmware: await readInformationText(gatt, "firmware"),
         };
       },
