@@ -6,7 +6,7 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useEffectEvent } from "react";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
-import { DARK_PALETTE, type Palette } from "@/constants/palette";
+import { type Palette } from "@/constants/palette";
 import { useCore } from "@/contexts/CoreContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/ThemeContext";
@@ -32,7 +32,7 @@ function buildNavigationTheme(palette: Palette): Theme {
   const { primary, page, card, text, border } = palette;
   return {
     ...DefaultTheme,
-    dark: palette === DARK_PALETTE,
+    dark: palette.scheme === "dark",
     colors: {
       ...DefaultTheme.colors,
       primary,

@@ -4,6 +4,7 @@ export type Tone = "good" | "info" | "warning" | "alarm" | "neutral";
 type ToneColors = Record<"mark" | "tint" | "text", string>;
 
 export const LIGHT_PALETTE = {
+  scheme: "light" as "light" | "dark",
   primary: "#2E7D32",
   onPrimary: "#FFFFFF",
   page: "#F7F9FC",
@@ -30,6 +31,7 @@ export const LIGHT_PALETTE = {
 export type Palette = typeof LIGHT_PALETTE;
 
 export const DARK_PALETTE: Palette = {
+  scheme: "dark",
   primary: "#4CAF50",
   onPrimary: "#121212",
   page: "#121212",

@@ -1,5 +1,6 @@
 import type { Translation } from "./en";
 
+// \u00ad is a soft hyphen, for a word that is wider than a small phone at the largest text size.
 export const de: Translation = {
   appName: "Dewline",
   common: {
@@ -165,11 +166,11 @@ export const de: Translation = {
   },
   download: {
     title: "Verlauf",
-    start: "Alles herunterladen",
+    start: "Alles herunter\u00adladen",
     cancelling: "Wird sicher beendet…",
     progress: "{{received, grouped}} von {{expected, grouped}} Datensätzen",
-    done: "Download abgeschlossen",
-    failed: "Download fehlgeschlagen",
+    done: "Download ab\u00adgeschlossen",
+    failed: "Download fehl\u00adgeschlagen",
     cancelled: "Download abgebrochen",
     kept: "Alles bisher Gespeicherte bleibt erhalten.",
     added_one: "{{count, grouped}} Datensatz hinzugefügt.",
@@ -199,7 +200,7 @@ export const de: Translation = {
     consentTitle: "Bleiben Sie nah am Sensor",
     consentMessage:
       "Seine Firmware ist älter als 3.29.3. Bricht die Verbindung beim Download ab, löscht der Sensor seine Aufzeichnung.",
-    consentConfirm: "Trotzdem herunterladen",
+    consentConfirm: "Trotzdem herunter\u00adladen",
   },
   limits: {
     title: "Alarmeinstellungen",
@@ -209,8 +210,8 @@ export const de: Translation = {
     atMost: "Bis {{high}}",
     presets: "Vorlagen",
     preset: {
-      medicineFridge: "Arzneikühlschrank",
-      pharmacyFreezer: "Arzneigefrierschrank",
+      medicineFridge: "Arznei\u00adkühlschrank",
+      pharmacyFreezer: "Arznei\u00adgefrierschrank",
       chilledFood: "Kühlware",
       frozenFood: "Tiefkühlware",
       room: "Raum",
@@ -257,7 +258,7 @@ export const de: Translation = {
     powerHint: "Mehr Leistung reicht weiter.",
     milliseconds: "{{value}} ms",
     decibels: "{{value}} dBm",
-    impact: "Batterieverbrauch",
+    impact: "Batterie\u00adverbrauch",
     impactLevel: { low: "Niedrig", medium: "Mittel", high: "Hoch" },
     saved: "Funkeinstellungen gespeichert",
   },
@@ -268,7 +269,7 @@ export const de: Translation = {
       "Laden Sie die Aufzeichnung herunter, um sie hier zu sehen.",
     emptyDisconnected:
       "Verbinden Sie sich mit dem Sensor, um seine Aufzeichnung herunterzuladen.",
-    download: "Herunterladen",
+    download: "Herunter\u00adladen",
     noRecords: "Keine Datensätze in diesem Zeitraum.",
     cursorHint:
       "Zum Ablesen über das Diagramm ziehen. Mit zwei Fingern zoomen.",
@@ -306,8 +307,8 @@ export const de: Translation = {
     facts: "{{duration}} · Spitze {{peak}}",
     select: "Auswählen: {{excursion}}",
     noNote: "Ohne Notiz",
-    unnoted_one: "{{count, grouped}} Abweichung ohne Notiz",
-    unnoted_other: "{{count, grouped}} Abweichungen ohne Notiz",
+    unnoted_one: "{{count, grouped}} Abwei\u00adchung ohne Notiz",
+    unnoted_other: "{{count, grouped}} Abwei\u00adchungen ohne Notiz",
   },
   notes: {
     add: "Notiz hinzufügen",
@@ -354,15 +355,15 @@ export const de: Translation = {
   },
   join: {
     action: "Einem Sensor hier zuordnen",
-    title: "Zwei Einträge zusammenführen",
+    title: "Zwei Einträge vereinen",
     message:
-      "{{name}} stammt aus einer Sicherung. Wählen Sie dasselbe Gerät, wie dieses Telefon es kennt. Die Verläufe werden endgültig zusammengeführt.",
-    confirm: "Zusammenführen",
-    done: "Verläufe zusammengeführt",
+      "{{name}} stammt aus einer Sicherung. Wählen Sie dasselbe Gerät, wie dieses Telefon es kennt. Die Verläufe werden endgültig vereint.",
+    confirm: "Vereinen",
+    done: "Verläufe vereint",
   },
   excluded: {
     title: "Zurückgestellt",
-    row: "Zurückgestellte Datensätze",
+    row: "Zurück\u00adgestellte Datensätze",
     message:
       "Diese Datensätze bleiben erhalten, fehlen aber in Diagrammen und Statistiken, weil ihre Zeit nicht verlässlich ist.",
     truncated:
@@ -410,13 +411,13 @@ export const de: Translation = {
       undiscovered: "Nicht empfangen",
       done: "Erledigt",
       retrying: "Wird wiederholt",
-      failed: "Fehlgeschlagen",
+      failed: "Fehl\u00adgeschlagen",
       needsPassword: "Passwort nötig",
       needsConsent: "Zustimmung nötig",
     },
     summary: {
       done: "Erledigt",
-      failed: "Fehlgeschlagen",
+      failed: "Fehl\u00adgeschlagen",
       undiscovered: "Nicht empfangen",
       newExcursions: "Neue Abweichungen",
       lowBattery: "Schwache Batterien",
@@ -478,11 +479,11 @@ export const de: Translation = {
     last: "Letzte Sicherung",
     create: "Sichern",
     creating: "Wird gesichert",
-    restore: "Wiederherstellen",
+    restore: "Wieder\u00adherstellen",
     restoring: "Wird wiederhergestellt",
-    confirmTitle: "Diese Sicherung wiederherstellen?",
+    confirmTitle: "Diese Sicherung wieder\u00adherstellen?",
     confirmMessage:
-      "Erstellt: {{time}}. Sie enthält {{sensors}}, {{records}} und {{notes}}. Sie wird mit den Daten dieses Telefons zusammengeführt; nichts geht verloren.",
+      "Erstellt: {{time}}. Sie enthält {{sensors}}, {{records}} und {{notes}}. Sie wird mit den Daten dieses Telefons vereint; nichts geht verloren.",
     notes_one: "{{count, grouped}} Notiz",
     notes_other: "{{count, grouped}} Notizen",
     restored: "Sicherung eingelesen",

@@ -1,5 +1,6 @@
 import type { Translation } from "./en";
 
+// \u00ad is a soft hyphen, for a word that is wider than a small phone at the largest text size.
 export const es: Translation = {
   appName: "Dewline",
   common: {
@@ -294,7 +295,7 @@ export const es: Translation = {
     select: "Seleccionar: {{excursion}}",
     noNote: "Sin nota",
     unnoted_one: "{{count, grouped}} desviación sin nota",
-    unnoted_other: "{{count, grouped}} desviaciones sin nota",
+    unnoted_other: "{{count, grouped}} desvia\u00adciones sin nota",
   },
   notes: {
     add: "Añadir nota",

@@ -1,5 +1,6 @@
 import type { Translation } from "./en";
 
+// \u00ad is a soft hyphen, for a word that is wider than a small phone at the largest text size.
 export const fr: Translation = {
   appName: "Dewline",
   common: {
@@ -166,9 +167,9 @@ export const fr: Translation = {
     start: "Tout télécharger",
     cancelling: "Arrêt sécurisé…",
     progress: "{{received, grouped}} sur {{expected, grouped}} relevés",
-    done: "Téléchargement terminé",
-    failed: "Échec du téléchargement",
-    cancelled: "Téléchargement annulé",
+    done: "Télé\u00adchargement terminé",
+    failed: "Échec du télé\u00adchargement",
+    cancelled: "Télé\u00adchargement annulé",
     kept: "Tout ce qui a déjà été enregistré est conservé.",
     added_one: "{{count, grouped}} relevé ajouté.",
     added_other: "{{count, grouped}} relevés ajoutés.",

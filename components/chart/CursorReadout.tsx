@@ -16,7 +16,7 @@ export function CursorReadout({ record }: CursorReadoutProps) {
     <View accessible aria-live="polite" style={styles.readout}>
       {record ? (
         <>
-          <Row gap={16} isWrapping>
+          <Row isWrapping style={styles.values}>
             <AppText variant="figure" tone="good">
               {formatter.formatQuantity("temperature", record.temperature, 2)}
             </AppText>
@@ -40,6 +40,7 @@ export function CursorReadout({ record }: CursorReadoutProps) {
 
 const useStyles = createStyleHook((palette) =>
   StyleSheet.create({
+    values: { justifyContent: "center", columnGap: 16, rowGap: 0 },
     readout: {
       minHeight: 54,
       alignItems: "center",

@@ -4,7 +4,6 @@ import DateTimePicker, {
 import { getUnixTime } from "date-fns/getUnixTime";
 import { Platform } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { DARK_PALETTE } from "@/constants/palette";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/ThemeContext";
 import type { DateInputProps } from "@/types/platform/dateInput.types";
@@ -41,7 +40,7 @@ export function NativeDateInput({
       display="compact"
       accessibilityLabel={label}
       accentColor={palette.primary}
-      themeVariant={palette === DARK_PALETTE ? "dark" : "light"}
+      themeVariant={palette.scheme}
     />
   );
 }

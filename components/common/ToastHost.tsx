@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { AppText } from "@/components/ui/AppText";
 import { ActionIcon, type ActionIconName } from "@/components/ui/Icon";
+import { PAGE_PADDING } from "@/constants/layout";
 import { createStyleHook, usePalette } from "@/contexts/ThemeContext";
 
 /** Keeps a toast above a screen's footer button. */
@@ -54,7 +55,7 @@ const useStyles = createStyleHook((palette) =>
       flexDirection: "row",
       alignItems: "center",
       gap: 10,
-      maxWidth: "90%",
+      marginHorizontal: PAGE_PADDING,
       paddingHorizontal: 18,
       paddingVertical: 12,
       borderRadius: 24,

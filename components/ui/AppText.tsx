@@ -27,6 +27,9 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={VARIANT_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      // With these two, Android hyphenates only a word that is wider than its line.
+      textBreakStrategy="simple"
+      android_hyphenationFrequency="normal"
       {...textProps}
       style={[
         styles.text,

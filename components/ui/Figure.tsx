@@ -12,7 +12,10 @@ interface FigureProps {
 /** A labelled value. Up to three share a wrapping row. */
 export function Figure({ label, value, tone, isCentered }: FigureProps) {
   return (
-    <View accessible style={[styles.figure, isCentered && styles.centered]}>
+    <View
+      accessible
+      style={[styles.figure, isCentered ? styles.centered : styles.leading]}
+    >
       <AppText variant="caption" isMuted>
         {label}
       </AppText>
@@ -25,5 +28,6 @@ export function Figure({ label, value, tone, isCentered }: FigureProps) {
 
 const styles = StyleSheet.create({
   figure: { minWidth: "31%", maxWidth: "100%", gap: 2 },
+  leading: { paddingRight: 8 },
   centered: { flexGrow: 1, alignItems: "center" },
 });

@@ -20,7 +20,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
     activeThumbColor: switchThumb,
   };
   return (
-    <Row gap={12}>
+    <Row>
       {/* The label extends the touch target. Screen readers use the switch itself. */}
       <Touchable
         accessible={false}

@@ -32,7 +32,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
-  const { mutedText, primary } = usePalette();
+  const { mutedText, primary, scheme } = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FocusRegion gap={6}>
@@ -56,9 +56,14 @@ export function TextField({
             aria-label={label}
             placeholderTextColor={mutedText}
             cursorColor={primary}
+            keyboardAppearance={scheme}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[styles.input, inputProps.multiline && styles.multiline]}
+            style={[
+              styles.input,
+              !suffix && styles.inset,
+              inputProps.multiline && styles.multiline,
+            ]}
           />
           {suffix}
         </View>
@@ -109,6 +114,7 @@ const useStyles = createStyleHook((palette) =>
       outlineWidth: 0,
       outlineStyle: "solid",
     },
-    multiline: { minHeight: 88, paddingRight: 12, textAlignVertical: "top" },
+    inset: { marginRight: 12 },
+    multiline: { minHeight: 88, textAlignVertical: "top" },
   }),
 );

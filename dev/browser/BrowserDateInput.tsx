@@ -2,7 +2,6 @@ import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { useEffect, useRef } from "react";
 import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from "@/constants/layout";
-import { DARK_PALETTE } from "@/constants/palette";
 import { TEXT_STYLES } from "@/constants/typography";
 import { usePalette } from "@/contexts/ThemeContext";
 import type { DateInputProps } from "@/types/platform/dateInput.types";
@@ -42,7 +41,7 @@ export function BrowserDateInput({
         borderRadius: CONTROL_RADIUS,
         color: palette.text,
         background: palette.field,
-        colorScheme: palette === DARK_PALETTE ? "dark" : "light",
+        colorScheme: palette.scheme,
       }}
     />
   );

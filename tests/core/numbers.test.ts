@@ -47,7 +47,7 @@ describe("formatting", () => {
         "temperature",
         2000,
       ),
-    ).toBe("68.0 °F");
+    ).toBe("68.0\u00a0°F");
   });
 
   test("uses the region's decimal separator whatever the language", () => {

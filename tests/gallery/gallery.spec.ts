@@ -29,10 +29,7 @@ function measureHiddenHeight() {
 async function captureWholeScreen(page, display, path) {
   const height = display.height + (await page.evaluate(measureHiddenHeight));
   await applyDisplay(page, { ...display, height });
-  await page.screenshot({
-    path,
-    clip: { x: 0, y: 0, width: display.width, height },
-  });
+  await page.screenshot({ path });
 }
 
 for (const locale of ["en-GB", ...TRANSLATED_LOCALES]) {

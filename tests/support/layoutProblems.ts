@@ -5,8 +5,6 @@ import { applyDisplay, DISPLAYS } from "./displays";
 function inspectLayout() {
   const MIN_TOUCH_SIZE = 44;
   const TOLERANCE = 1.5;
-  /** The room between a row's two icons in a card. A wider word has to break. */
-  const MAX_UNBROKEN_WIDTH = window.innerWidth - 144;
   const MIN_SCROLL_AREA_FRACTION = 0.3;
 
   const root =
@@ -39,13 +37,15 @@ function inspectLayout() {
   }
 
   function inspectTextNode(node) {
-    return [...node.data.matchAll(/[\p{L}\d]+([.,:]\d+)*/gu)].flatMap(
+    return [...node.data.matchAll(/[\p{L}\d\u00ad]+([.,:]\d+)*/gu)].flatMap(
       ({ 0: word, index }) => {
         const boxes = measureText(node, index, index + word.length);
-        const width = boxes.reduce((sum, box) => sum + box.width, 0);
+        // A device id may break anywhere, and a word at its soft hyphen.
+        const mayBreak = /^[\dA-F:]{12,}$|\u00ad/.test(word);
+        const lineCount = new Set(boxes.map((box) => box.top)).size;
         if (boxes.some((box) => overflowsAncestor(box, node.parentElement)))
           return `"${word}" is clipped or overflows`;
-        return boxes.length > 1 && width <= MAX_UNBROKEN_WIDTH
+        return lineCount > 1 && !mayBreak
           ? `"${word}" is broken across lines`
           : [];
       },

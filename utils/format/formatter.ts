@@ -21,6 +21,7 @@ import { convertToDisplayUnit } from "@/utils/number/rounding";
 
 export const MISSING_VALUE = "–";
 
+const NO_BREAK_SPACE = "\u00a0";
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, de, fr, es };
 const DAY_PATTERNS: Partial<Record<string, string>> = {
   "en-US": "MMM d",
@@ -110,7 +111,7 @@ export function createFormatter(options: FormatOptions) {
       decimalCount = 1,
     ): string {
       return typeof value === "number"
-        ? `${formatValue(quantity, value, decimalCount)} ${getUnitSymbol(quantity)}`
+        ? `${formatValue(quantity, value, decimalCount)}${NO_BREAK_SPACE}${getUnitSymbol(quantity)}`
         : MISSING_VALUE;
     },
     /** Rounds down, so that only complete coverage reads 100 %. */
