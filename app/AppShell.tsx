@@ -6,7 +6,7 @@ import ErrorBoundary from "react-native-error-boundary";
 import { ToastHost } from "@/components/common/ToastHost";
 import { DARK_PALETTE, LIGHT_PALETTE } from "@/constants/palette";
 import { LocalizationProvider } from "@/contexts/LocalizationContext";
-import { ThemeContext } from "@/contexts/ThemeContext";
+import { PaletteContext } from "@/contexts/PaletteContext";
 import type { Preferences } from "@/types/common/preferences.types";
 import { ignoreError } from "@/utils/async/appError";
 import { CrashScreen } from "./failure/FailureScreens";
@@ -29,7 +29,7 @@ export function AppShell({ preferences, children }: AppShellProps) {
   }, [palette]);
 
   return (
-    <ThemeContext value={palette}>
+    <PaletteContext value={palette}>
       <LocalizationProvider preferences={preferences}>
         <StatusBar style={isDark ? "light" : "dark"} />
         <ErrorBoundary FallbackComponent={CrashScreen}>
@@ -37,6 +37,6 @@ export function AppShell({ preferences, children }: AppShellProps) {
           <ToastHost />
         </ErrorBoundary>
       </LocalizationProvider>
-    </ThemeContext>
+    </PaletteContext>
   );
 }

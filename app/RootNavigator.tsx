@@ -9,7 +9,7 @@ import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { type Palette } from "@/constants/palette";
 import { useCore } from "@/contexts/CoreContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
 import type { RootStackParams } from "@/types/common/navigation.types";
 import { AddSensorsScreen } from "./add-sensors/AddSensorsScreen";
@@ -28,19 +28,11 @@ import { SettingsScreen } from "./settings/SettingsScreen";
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-function buildNavigationTheme(palette: Palette): Theme {
-  const { primary, page, card, text, border } = palette;
+function buildNavigationTheme({ scheme, page }: Palette): Theme {
   return {
     ...DefaultTheme,
-    dark: palette.scheme === "dark",
-    colors: {
-      ...DefaultTheme.colors,
-      primary,
-      background: page,
-      card,
-      text,
-      border,
-    },
+    dark: scheme === "dark",
+    colors: { ...DefaultTheme.colors, background: page },
   };
 }
 

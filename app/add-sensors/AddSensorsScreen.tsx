@@ -6,8 +6,8 @@ import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { CredentialFields } from "@/components/round/CredentialFields";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { SensorChecklist } from "@/components/sensor/SensorChecklist";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { useAddSensors } from "@/hooks/round/useAddSensors";
 import { getBrand } from "@/service/families/familyRegistry";
 
@@ -29,7 +29,7 @@ export function AddSensorsScreen() {
   return (
     <ScrollScreen
       footer={
-        <Button
+        <AppButton
           label={t("addSensors.add")}
           onPress={addAction.runAction}
           isBusy={addAction.isPending}
@@ -47,13 +47,13 @@ export function AddSensorsScreen() {
         />
       ) : (
         <>
-          <Card>
+          <AppCard>
             <CredentialFields
               value={credentials}
               onChange={setCredentials}
               hint={t("addSensors.passwordHint")}
             />
-          </Card>
+          </AppCard>
           <SensorChecklist items={items} selection={selection} />
         </>
       )}

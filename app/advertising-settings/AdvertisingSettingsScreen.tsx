@@ -3,9 +3,9 @@ import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { RadioOptionCard } from "@/components/details/RadioOptionCard";
 import { SaveStatus } from "@/components/details/SaveStatus";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
 import { useDevice } from "@/hooks/sensor/useDevice";
@@ -30,7 +30,7 @@ export function AdvertisingSettingsScreen({
   return (
     <ScrollScreen
       footer={
-        <Button
+        <AppButton
           label={t("common.save")}
           onPress={saveAction.runAction}
           isBusy={saveAction.isPending}
@@ -52,7 +52,7 @@ export function AdvertisingSettingsScreen({
         value={radio.txPowerDbm}
         onChange={(txPowerDbm) => setRadio({ ...radio, txPowerDbm })}
       />
-      <Card tone={IMPACT_TONES[impact]}>
+      <AppCard tone={IMPACT_TONES[impact]}>
         <Row accessible aria-live="polite" isSpread isWrapping>
           <AppText variant="strong">{t("radio.impact")}</AppText>
           <Pill
@@ -60,7 +60,7 @@ export function AdvertisingSettingsScreen({
             label={t(`radio.impactLevel.${impact}`)}
           />
         </Row>
-      </Card>
+      </AppCard>
       <UnsavedChangesDialog guard={leaveGuard} />
     </ScrollScreen>
   );

@@ -7,8 +7,8 @@ import { SaveStatus } from "@/components/details/SaveStatus";
 import { BackdateCard } from "@/components/limits/BackdateCard";
 import { LimitFormCards } from "@/components/limits/LimitFormCards";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useAlarmSettings } from "@/hooks/limits/useAlarmSettings";
@@ -38,7 +38,7 @@ function AlarmForm({ device }: AlarmFormProps) {
           {(limitForm.isRejected || backdateForm.isRejected) && (
             <ErrorText message={t("limits.rejected")} />
           )}
-          <Button
+          <AppButton
             label={t("common.save")}
             onPress={saveAction.runAction}
             isBusy={saveAction.isPending}
@@ -59,13 +59,13 @@ function AlarmForm({ device }: AlarmFormProps) {
       )}
       <LimitFormCards form={limitForm} />
       {rule.hasLowBatteryAlarm && (
-        <Card>
+        <AppCard>
           <SwitchRow
             label={t("limits.lowBattery")}
             value={lowBatteryEnabled}
             onChange={setLowBatteryEnabled}
           />
-        </Card>
+        </AppCard>
       )}
       <BackdateCard form={backdateForm} />
       <Notice tone="neutral" message={t("common.noAlarmNotice")} />

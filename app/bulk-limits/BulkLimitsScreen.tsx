@@ -4,8 +4,8 @@ import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { LimitFormCards } from "@/components/limits/LimitFormCards";
 import { SensorChecklist } from "@/components/sensor/SensorChecklist";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import {
@@ -28,7 +28,7 @@ function LimitEntry({ form }: LimitEntryProps) {
       footer={
         <>
           {formErrorKey && <ErrorText message={t(formErrorKey)} />}
-          <Button label={t("bulkLimits.apply")} onPress={form.applyLimits} />
+          <AppButton label={t("bulkLimits.apply")} onPress={form.applyLimits} />
         </>
       }
     >
@@ -42,13 +42,13 @@ function LimitEntry({ form }: LimitEntryProps) {
         }))}
         selection={selection}
       />
-      <Card>
+      <AppCard>
         <PasswordField
           value={form.password}
           onChangeText={form.setPassword}
           hint={t("bulkLimits.passwordHint")}
         />
-      </Card>
+      </AppCard>
     </ScrollScreen>
   );
 }

@@ -3,8 +3,8 @@ import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { TaskProgress } from "@/components/common/TaskProgress";
 import { LimitResultRow } from "@/components/limits/LimitResultRow";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import type { BulkLimitsForm } from "@/hooks/limits/useBulkLimits";
 
@@ -31,12 +31,12 @@ export function LimitResults({
             onCancel={task.cancelTask}
           />
         ) : (
-          <Button label={t("common.done")} onPress={navigation.goBack} />
+          <AppButton label={t("common.done")} onPress={navigation.goBack} />
         )
       }
     >
       <ErrorNotice error={task.error} />
-      <Card title={t("bulkLimits.results")}>
+      <AppCard title={t("bulkLimits.results")}>
         {selected.map(({ id, name }) => (
           <LimitResultRow
             key={id}
@@ -45,9 +45,9 @@ export function LimitResults({
             isRunning={task.isRunning}
           />
         ))}
-      </Card>
+      </AppCard>
       {!task.isRunning && (
-        <Button
+        <AppButton
           variant="outlined"
           label={t("bulkLimits.edit")}
           onPress={clearResults}

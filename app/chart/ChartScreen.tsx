@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollScreen } from "@/components/common/Screen";
 import { DownloadStatus } from "@/components/history/DownloadStatus";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { useDownload } from "@/hooks/history/useDownload";
 import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
@@ -63,7 +63,7 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
         )}
       >
         {isConnected && (
-          <Button
+          <AppButton
             label={t("chart.download")}
             icon="download-outline"
             onPress={download.startDownload}

@@ -2,8 +2,8 @@ import { useDeferredValue, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import useLatestCallback from "use-latest-callback";
-import { ChartCard } from "@/components/chart/ChartCard";
 import { DayCard } from "@/components/chart/DayCard";
+import { HistoryChart } from "@/components/chart/HistoryChart";
 import { StatisticsCard } from "@/components/chart/StatisticsCard";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
@@ -53,7 +53,7 @@ export function HistoryContent({
       />
       <ErrorNotice error={error} onRetry={reloadView} />
       {view ? (
-        <ChartCard sensorId={sensorId} view={view} viewport={viewport} />
+        <HistoryChart sensorId={sensorId} view={view} viewport={viewport} />
       ) : (
         !error && <SkeletonCard bodyHeight={SKELETON_BODY_HEIGHT} />
       )}

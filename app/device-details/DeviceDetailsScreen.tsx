@@ -8,7 +8,7 @@ import { HistoryCard } from "@/components/details/HistoryCard";
 import { ReadingCard } from "@/components/details/ReadingCard";
 import { SetupCard } from "@/components/details/SetupCard";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { useCore } from "@/contexts/CoreContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
@@ -74,7 +74,7 @@ function DeviceDetails({ device }: DeviceDetailsProps) {
         onPasswordChanged={connectForm.setPassword}
       />
       {isConnected && (
-        <Button
+        <AppButton
           variant="outlined"
           label={t("connection.disconnect")}
           onPress={connectForm.disconnectSensor}

@@ -3,8 +3,8 @@ import { Notice } from "@/components/common/Notice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { SkeletonCard } from "@/components/common/SkeletonCard";
 import { ShareCsvFooter } from "@/components/export/ShareCsvFooter";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/Stack";
 import { QUANTITIES } from "@/constants/limits";
 import { useCore } from "@/contexts/CoreContext";
@@ -50,7 +50,7 @@ export function ExcludedRecordsScreen({
       <ErrorNotice error={error} onRetry={() => void refetch()} />
       {isLoading && <SkeletonCard />}
       {records && (
-        <Card title={t("common.records", { count: excludedCount })}>
+        <AppCard title={t("common.records", { count: excludedCount })}>
           {excludedCount > records.length && (
             <AppText variant="detail" isMuted>
               {t("excluded.truncated", { limit: MAX_LISTED_COUNT })}
@@ -73,7 +73,7 @@ export function ExcludedRecordsScreen({
               </AppText>
             </Column>
           ))}
-        </Card>
+        </AppCard>
       )}
     </ScrollScreen>
   );

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import type { FallbackComponentProps } from "react-native-error-boundary";
 import { EmptyState } from "@/components/common/EmptyState";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { createStyleHook } from "@/contexts/ThemeContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 import type { ErrorInfo } from "@/types/common/error.types";
 import { describeError } from "@/utils/format/errorText";
 
@@ -20,7 +20,7 @@ function FailureScreen({ title, message, onRetry }: FailureScreenProps) {
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <EmptyState icon="alert-circle-outline" title={title} message={message}>
-        <Button
+        <AppButton
           label={t("common.retry")}
           icon="refresh-outline"
           onPress={onRetry}

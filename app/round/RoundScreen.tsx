@@ -3,7 +3,7 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { ListScreen, ScrollScreen } from "@/components/common/Screen";
 import { RoundControlCard } from "@/components/round/RoundControlCard";
 import { RoundSensorCard } from "@/components/round/RoundSensorCard";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { Column, Row } from "@/components/ui/Stack";
 import { PAGE_PADDING } from "@/constants/layout";
 import { useRound } from "@/hooks/round/useRound";
@@ -27,7 +27,7 @@ export function RoundScreen({ navigation }: ScreenProps<"Round">) {
           title={t("round.emptyTitle")}
           message={t("round.emptyMessage")}
         >
-          <Button {...addButtonProps} />
+          <AppButton {...addButtonProps} />
         </EmptyState>
       </ScrollScreen>
     );
@@ -42,8 +42,8 @@ export function RoundScreen({ navigation }: ScreenProps<"Round">) {
         <Column gap={PAGE_PADDING}>
           <RoundControlCard round={round} />
           <Row isWrapping>
-            <Button {...addButtonProps} variant="outlined" isFlexible />
-            <Button
+            <AppButton {...addButtonProps} variant="outlined" isFlexible />
+            <AppButton
               variant="outlined"
               icon="notifications-outline"
               label={t("bulkLimits.title")}
@@ -56,14 +56,14 @@ export function RoundScreen({ navigation }: ScreenProps<"Round">) {
       }
       footer={
         isRunning ? (
-          <Button
+          <AppButton
             variant="outlined"
             icon="stop-outline"
             label={t("round.stop")}
             onPress={round.stopRound}
           />
         ) : (
-          <Button
+          <AppButton
             icon="walk-outline"
             label={t(
               round.state?.status === "stopped"

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ScrollScreen } from "@/components/common/Screen";
 import { SensorChecklist } from "@/components/sensor/SensorChecklist";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { Row } from "@/components/ui/Stack";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import { useSelection } from "@/hooks/common/useSelection";
@@ -26,13 +26,13 @@ export function ExportSelection({ sensors, onCancel }: ExportSelectionProps) {
     <ScrollScreen
       footer={
         <Row isWrapping>
-          <Button
+          <AppButton
             variant="outlined"
             label={t("common.cancel")}
             onPress={onCancel}
             isFlexible
           />
-          <Button
+          <AppButton
             label={t("saved.exportSelected", { total: sensorIds.length })}
             onPress={() => navigation.navigate("Export", { sensorIds })}
             isDisabled={sensorIds.length === 0}

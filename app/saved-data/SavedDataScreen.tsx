@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ListScreen } from "@/components/common/Screen";
 import { SavedSensorCard } from "@/components/history/SavedSensorCard";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { useAppSelector } from "@/store/appStore";
 import { selectSavedSensors } from "@/store/selectors";
 import type { ScreenProps } from "@/types/common/navigation.types";
@@ -29,7 +29,7 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
       renderItem={({ item }) => <SavedSensorCard sensor={item} />}
       footer={
         sensors.length > 1 && (
-          <Button
+          <AppButton
             variant="tinted"
             icon="checkbox-outline"
             label={t("saved.select")}
@@ -43,7 +43,10 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
           title={t("saved.emptyTitle")}
           message={t("saved.emptyMessage")}
         >
-          <Button label={t("saved.findSensors")} onPress={navigation.goBack} />
+          <AppButton
+            label={t("saved.findSensors")}
+            onPress={navigation.goBack}
+          />
         </EmptyState>
       }
     />

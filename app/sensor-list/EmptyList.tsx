@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { SkeletonCard } from "@/components/common/SkeletonCard";
 import { OpenSettingsButton } from "@/components/sensor/OpenSettingsButton";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { Column } from "@/components/ui/Stack";
 import { PAGE_PADDING } from "@/constants/layout";
 import type { SensorList } from "@/hooks/sensor/useSensorList";
@@ -22,7 +22,7 @@ export function EmptyList({
         title={t("list.noMatchTitle")}
         message={t("list.noMatchMessage")}
       >
-        <Button
+        <AppButton
           variant="tinted"
           label={t("list.showAll")}
           onPress={() => setQuery("")}
@@ -55,7 +55,7 @@ export function EmptyList({
       title={t("list.emptyTitle")}
       message={t("list.emptyMessage")}
     >
-      <Button label={t("list.scanAgain")} onPress={refreshScan} />
+      <AppButton label={t("list.scanAgain")} onPress={refreshScan} />
     </EmptyState>
   );
 }

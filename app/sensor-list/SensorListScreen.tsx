@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import type { ListRenderItem } from "react-native";
 import { ListScreen } from "@/components/common/Screen";
+import { NearbySensorCard } from "@/components/sensor/NearbySensorCard";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { ScanStatusLine } from "@/components/sensor/ScanStatusLine";
-import { SensorCard } from "@/components/sensor/SensorCard";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextField } from "@/components/ui/TextField";
 import { MAX_HEADER_FONT_SCALE } from "@/constants/typography";
@@ -11,7 +11,7 @@ import { useSensorList } from "@/hooks/sensor/useSensorList";
 import { EmptyList } from "./EmptyList";
 
 const renderSensorCard: ListRenderItem<string> = ({ item }) => (
-  <SensorCard deviceId={item} />
+  <NearbySensorCard deviceId={item} />
 );
 
 export function SensorListScreen() {

@@ -5,7 +5,7 @@ import { Dot } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
 import { QUANTITIES } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 
 interface ChartLegendProps {
   hasLimits: boolean;

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
 import type { HistoryView } from "@/types/history/statistics.types";
 import type { Quantity } from "@/types/sensor/measurement.types";
@@ -30,7 +30,7 @@ export function ChartPanel({
   cursorRecord,
 }: ChartPanelProps) {
   const { t, formatter } = useLocalization();
-  const { text, card, series } = usePalette();
+  const { bodyText, cardFill, series } = usePalette();
   const { from, to } = span;
   const height = PLOT_HEIGHTS[quantity];
   const geometry = useMemo(
@@ -76,7 +76,7 @@ export function ChartPanel({
             x2={cursorX}
             y1={PLOT_MARGINS.top}
             y2={PLOT_MARGINS.top + height}
-            stroke={text}
+            stroke={bodyText}
           />
           {cursorValue !== null && (
             <Circle
@@ -84,7 +84,7 @@ export function ChartPanel({
               cy={PLOT_MARGINS.top + geometry.getY(cursorValue)}
               r={5}
               fill={series[quantity]}
-              stroke={card}
+              stroke={cardFill}
               strokeWidth={2}
             />
           )}

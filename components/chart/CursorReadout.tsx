@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { createStyleHook } from "@/contexts/ThemeContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 import type { HistoryRecord } from "@/types/history/record.types";
 
 interface CursorReadoutProps {

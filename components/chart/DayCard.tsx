@@ -1,8 +1,8 @@
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { DAY_SECONDS } from "@/constants/time";
 import { historyApi } from "@/store/historyApi";
 import type { HistoryView } from "@/types/history/statistics.types";
@@ -36,18 +36,18 @@ export const DayCard = memo(function DayCard({
   const quantity = statistics.temperature ? "temperature" : "humidity";
 
   return (
-    <Card title={t("statistics.byDay")}>
+    <AppCard title={t("statistics.byDay")}>
       <ErrorNotice error={error} />
       {days.toReversed().map((day) => (
         <DayRow key={day.span.from} day={day} quantity={quantity} />
       ))}
       {from > firstAt && (
-        <Button
+        <AppButton
           variant="text"
           label={t("common.showMore")}
           onPress={() => setDayCount(dayCount + 4 * PAGE_DAY_COUNT)}
         />
       )}
-    </Card>
+    </AppCard>
   );
 });

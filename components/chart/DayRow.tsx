@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Column, Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { createStyleHook } from "@/contexts/ThemeContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 import type { DayStatistics } from "@/types/history/statistics.types";
 import type { Quantity } from "@/types/sensor/measurement.types";
 
@@ -47,7 +47,7 @@ export function DayRow({ day, quantity }: DayRowProps) {
 
 const useStyles = createStyleHook((palette) =>
   StyleSheet.create({
-    day: { paddingTop: 12, borderTopWidth: 1, borderColor: palette.border },
+    day: { paddingTop: 12, borderTopWidth: 1, borderColor: palette.separator },
     line: { columnGap: 16, rowGap: 0 },
   }),
 );

@@ -2,7 +2,7 @@ import { memo, useId } from "react";
 import Svg, { ClipPath, Defs, G, Path, Rect, Text } from "react-native-svg";
 import { FONTS } from "@/constants/typography";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Quantity } from "@/types/sensor/measurement.types";
 import type { PanelGeometry } from "@/utils/chart/panelGeometry";
@@ -29,7 +29,7 @@ export const PanelDrawing = memo(function PanelDrawing({
   hasTimeAxis,
 }: PanelDrawingProps) {
   const { formatter } = useLocalization();
-  const { border, mutedText, series, tones } = usePalette();
+  const { separator, mutedText, series, tones } = usePalette();
   const clipId = useId();
   const { left, right, top, bottom } = PLOT_MARGINS;
   const height = PLOT_HEIGHTS[quantity];
@@ -64,7 +64,7 @@ export const PanelDrawing = memo(function PanelDrawing({
         </ClipPath>
       </Defs>
       <G transform={`translate(${left} ${top})`}>
-        <Path d={gridPath} stroke={border} strokeWidth={0.75} />
+        <Path d={gridPath} stroke={separator} strokeWidth={0.75} />
         {geometry.valueTicks.map(({ y, label }, index) => (
           <Text key={index} {...labelProps} x={-6} y={y + 4} textAnchor="end">
             {label}

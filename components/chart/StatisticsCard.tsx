@@ -1,6 +1,6 @@
 import { memo } from "react";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Card } from "@/components/ui/Card";
 import { Figure } from "@/components/ui/Figure";
 import { Column, Row } from "@/components/ui/Stack";
 import { QUANTITIES } from "@/constants/limits";
@@ -17,7 +17,7 @@ export const StatisticsCard = memo(function StatisticsCard({
 }: StatisticsCardProps) {
   const { t, formatter } = useLocalization();
   return (
-    <Card title={t("statistics.title")}>
+    <AppCard title={t("statistics.title")}>
       {QUANTITIES.map((quantity) => (
         <Column key={quantity} gap={4}>
           <AppText variant="label">{t(`quantity.${quantity}`)}</AppText>
@@ -57,6 +57,6 @@ export const StatisticsCard = memo(function StatisticsCard({
           />
         )}
       </Row>
-    </Card>
+    </AppCard>
   );
 });

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PAGE_PADDING } from "@/constants/layout";
-import { createStyleHook } from "@/contexts/ThemeContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 import { useDiscardPrompt } from "@/hooks/common/useDiscardPrompt";
 import { DialogCard, type DialogCardProps } from "./DialogCard";
 
@@ -54,7 +54,7 @@ export function Dialog({
 
 const useStyles = createStyleHook((palette) =>
   StyleSheet.create({
-    overlay: { flex: 1, backgroundColor: palette.overlay },
+    overlay: { flex: 1, backgroundColor: palette.scrim },
     frame: {
       flex: 1,
       alignItems: "center",

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
 import { AutoScrollView } from "@/components/ui/AutoScrollView";
-import { Button } from "@/components/ui/Button";
 import { Heading } from "@/components/ui/Heading";
 import { Row } from "@/components/ui/Stack";
 import { CARD_RADIUS } from "@/constants/layout";
-import { createStyleHook } from "@/contexts/ThemeContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 import { useAction } from "@/hooks/common/useAction";
 import { ErrorNotice } from "./ErrorNotice";
 
@@ -54,14 +54,14 @@ export function DialogCard({
         <ErrorNotice error={error} />
       </AutoScrollView>
       <Row isWrapping style={styles.buttons}>
-        <Button
+        <AppButton
           variant="outlined"
           label={cancelLabel ?? t("common.cancel")}
           onPress={onCancel}
           isDisabled={isPending}
           isFlexible
         />
-        <Button
+        <AppButton
           variant={isDestructive ? "destructive" : "filled"}
           label={confirmLabel}
           onPress={runAction}
@@ -83,7 +83,7 @@ const useStyles = createStyleHook((palette) =>
       paddingTop: 12,
       paddingBottom: 20,
       borderRadius: CARD_RADIUS,
-      backgroundColor: palette.card,
+      backgroundColor: palette.cardFill,
     },
     content: { gap: 16, paddingHorizontal: 20, paddingVertical: 8 },
     buttons: { paddingHorizontal: 20, paddingTop: 8 },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Heading } from "@/components/ui/Heading";
 import { ActionIcon, type ActionIconName } from "@/components/ui/Icon";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 
 interface EmptyStateProps {
   icon: ActionIconName;
@@ -19,10 +19,10 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps) {
-  const { controlBorder } = usePalette();
+  const { outline } = usePalette();
   return (
     <View style={styles.container}>
-      <ActionIcon name={icon} color={controlBorder} size={64} />
+      <ActionIcon name={icon} color={outline} size={64} />
       <Heading level={1} variant="title" isCentered>
         {title}
       </Heading>

@@ -1,5 +1,5 @@
 import type { SerializedError } from "@reduxjs/toolkit";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { StatusRegion } from "@/components/ui/StatusRegion";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { ErrorInfo } from "@/types/common/error.types";
@@ -27,7 +27,7 @@ export function ErrorNotice({ error, title, onRetry }: ErrorNoticeProps) {
         message={describeError(errorInfo, localization)}
       >
         {onRetry && (
-          <Button label={localization.t("common.retry")} onPress={onRetry} />
+          <AppButton label={localization.t("common.retry")} onPress={onRetry} />
         )}
       </Notice>
     </StatusRegion>

@@ -3,9 +3,9 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import { getUnixTime } from "date-fns/getUnixTime";
 import { Platform } from "react-native";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import type { DateInputProps } from "@/types/platform/dateInput.types";
 
 /** The system date picker: a dialog on Android, an inline control on iOS. */
@@ -26,7 +26,7 @@ export function NativeDateInput({
 
   if (Platform.OS === "android") {
     return (
-      <Button
+      <AppButton
         variant="tinted"
         icon="calendar-outline"
         label={formatter.formatDate(getUnixTime(value))}
@@ -39,7 +39,7 @@ export function NativeDateInput({
       {...pickerProps}
       display="compact"
       accessibilityLabel={label}
-      accentColor={palette.primary}
+      accentColor={palette.brand}
       themeVariant={palette.scheme}
     />
   );

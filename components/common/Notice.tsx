@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { ActionIcon, type ActionIconName } from "@/components/ui/Icon";
 import { Column } from "@/components/ui/Stack";
 import type { Tone } from "@/constants/palette";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import { useAnnouncement } from "@/hooks/common/useAnnouncement";
 
 const ICONS: Record<Tone, ActionIconName> = {

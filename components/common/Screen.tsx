@@ -11,7 +11,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AutoScrollView } from "@/components/ui/AutoScrollView";
 import { MAX_CONTENT_WIDTH, PAGE_PADDING } from "@/constants/layout";
-import { createStyleHook } from "@/contexts/ThemeContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 
 interface ScreenFrameProps {
   children: ReactNode;
@@ -108,15 +108,15 @@ const useStyles = createStyleHook((palette) =>
     },
     content: { flexGrow: 1, gap: PAGE_PADDING, paddingTop: PAGE_PADDING },
     header: {
-      backgroundColor: palette.card,
+      backgroundColor: palette.cardFill,
       borderBottomWidth: StyleSheet.hairlineWidth,
-      borderColor: palette.border,
+      borderColor: palette.separator,
     },
     headerContent: { paddingTop: 4 },
     footer: {
-      backgroundColor: palette.card,
+      backgroundColor: palette.cardFill,
       borderTopWidth: StyleSheet.hairlineWidth,
-      borderColor: palette.border,
+      borderColor: palette.separator,
     },
     footerContent: { gap: 8, paddingVertical: 12 },
   }),

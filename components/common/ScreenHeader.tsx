@@ -6,7 +6,7 @@ import { Heading } from "@/components/ui/Heading";
 import { IconButton } from "@/components/ui/IconButton";
 import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { MAX_HEADER_FONT_SCALE } from "@/constants/typography";
-import { createStyleHook } from "@/contexts/ThemeContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 
 /** Replaces the native header, which truncates a long title. */
 export function ScreenHeader({
@@ -49,7 +49,7 @@ export function ScreenHeader({
 
 const useStyles = createStyleHook((palette) =>
   StyleSheet.create({
-    header: { backgroundColor: palette.card },
+    header: { backgroundColor: palette.cardFill },
     bar: {
       flexDirection: "row",
       alignItems: "center",

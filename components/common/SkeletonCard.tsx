@@ -2,8 +2,8 @@ import { useEffect, useState } from "react";
 import ContentLoader, { Circle, Rect } from "react-content-loader/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card } from "@/components/ui/Card";
-import { usePalette } from "@/contexts/ThemeContext";
+import { AppCard } from "@/components/ui/AppCard";
+import { usePalette } from "@/contexts/PaletteContext";
 import { startTimeout } from "@/utils/async/timeout";
 
 /** A faster load shows no skeleton, which would only flash and delay the content. */
@@ -21,7 +21,7 @@ export function SkeletonCard({ bodyHeight = 48 }: SkeletonCardProps) {
   useEffect(() => startTimeout(APPEARANCE_DELAY_MS, () => setIsDue(true)), []);
   if (!isDue) return null;
   return (
-    <Card>
+    <AppCard>
       <View accessible role="img" aria-label={t("common.loading")}>
         <ContentLoader
           width="100%"
@@ -41,6 +41,6 @@ export function SkeletonCard({ bodyHeight = 48 }: SkeletonCardProps) {
           />
         </ContentLoader>
       </View>
-    </Card>
+    </AppCard>
   );
 }

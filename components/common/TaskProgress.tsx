@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Column } from "@/components/ui/Stack";
 import { StatusRegion } from "@/components/ui/StatusRegion";
@@ -16,7 +16,7 @@ export function TaskProgress({ label, fraction, onCancel }: TaskProgressProps) {
     <StatusRegion>
       <Column gap={12}>
         <ProgressBar label={label} fraction={fraction} />
-        <Button
+        <AppButton
           variant="outlined"
           label={t("common.cancel")}
           onPress={onCancel}

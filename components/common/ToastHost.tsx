@@ -4,7 +4,7 @@ import Toast, { type ToastConfig } from "react-native-toast-message";
 import { AppText } from "@/components/ui/AppText";
 import { ActionIcon, type ActionIconName } from "@/components/ui/Icon";
 import { PAGE_PADDING } from "@/constants/layout";
-import { createStyleHook, usePalette } from "@/contexts/ThemeContext";
+import { createStyleHook, usePalette } from "@/contexts/PaletteContext";
 
 /** Keeps a toast above a screen's footer button. */
 const BOTTOM_OFFSET = 88;
@@ -17,11 +17,11 @@ interface ToastBodyProps {
 
 function ToastBody({ icon, message }: ToastBodyProps) {
   const styles = useStyles();
-  const { card } = usePalette();
+  const { cardFill } = usePalette();
   return (
     <View role="alert" style={styles.toast}>
-      <ActionIcon name={icon} color={card} />
-      <AppText variant="label" style={{ color: card }}>
+      <ActionIcon name={icon} color={cardFill} />
+      <AppText variant="label" style={{ color: cardFill }}>
         {message}
       </AppText>
     </View>
@@ -59,7 +59,7 @@ const useStyles = createStyleHook((palette) =>
       paddingHorizontal: 18,
       paddingVertical: 12,
       borderRadius: 24,
-      backgroundColor: palette.text,
+      backgroundColor: palette.bodyText,
       pointerEvents: "none",
     },
   }),

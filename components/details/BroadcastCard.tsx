@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
-import { Card } from "@/components/ui/Card";
+import { AppCard } from "@/components/ui/AppCard";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useCore } from "@/contexts/CoreContext";
 import { useAction } from "@/hooks/common/useAction";
@@ -27,7 +27,7 @@ export function BroadcastCard({
   );
   const storedValue = stored?.keepsSpotReadings ?? false;
   return (
-    <Card title={t("details.broadcastTitle")}>
+    <AppCard title={t("details.broadcastTitle")}>
       <Notice tone="info" message={t("details.broadcastOnly")} />
       <SwitchRow
         label={t("details.keepReadings")}
@@ -36,6 +36,6 @@ export function BroadcastCard({
         onChange={runAction}
       />
       <ErrorNotice error={error} />
-    </Card>
+    </AppCard>
   );
 }

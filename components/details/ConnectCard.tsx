@@ -1,9 +1,9 @@
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
 import { PasswordField } from "@/components/common/PasswordField";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { FocusRegion } from "@/components/ui/FocusRegion";
 import { Column } from "@/components/ui/Stack";
@@ -45,7 +45,7 @@ export function ConnectCard({
   }
 
   return (
-    <Card>
+    <AppCard>
       {!passwordError && <ErrorNotice error={error} />}
       {isLockedOut && (
         <Notice
@@ -85,7 +85,7 @@ export function ConnectCard({
             )}
           </AppText>
         )}
-        <Button
+        <AppButton
           label={t(isBusy ? `connection.${status}` : "connection.connect")}
           icon="bluetooth-outline"
           onPress={submitForm}
@@ -94,13 +94,13 @@ export function ConnectCard({
         />
       </FocusRegion>
       {form.isRemembered && (
-        <Button
+        <AppButton
           variant="text"
           label={t("connection.forget")}
           onPress={form.forgetPassword}
           isDisabled={isBusy}
         />
       )}
-    </Card>
+    </AppCard>
   );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { DownloadStatus } from "@/components/history/DownloadStatus";
 import { HistoryActions } from "@/components/history/HistoryActions";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import type { Download } from "@/hooks/history/useDownload";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 
@@ -23,7 +23,7 @@ export function HistoryCard({
   const { t } = useTranslation();
   const { recordCount } = sensor.history;
   return (
-    <Card title={t("download.title")}>
+    <AppCard title={t("download.title")}>
       <AppText variant="detail" isMuted>
         {recordCount > 0
           ? t("download.stored", {
@@ -32,7 +32,7 @@ export function HistoryCard({
           : t("download.nothingStored")}
       </AppText>
       {isConnected && (
-        <Button
+        <AppButton
           label={t("download.start")}
           icon="download-outline"
           onPress={download.startDownload}
@@ -41,6 +41,6 @@ export function HistoryCard({
       )}
       <DownloadStatus download={download} onRetry={onRetry} />
       <HistoryActions sensor={sensor} />
-    </Card>
+    </AppCard>
   );
 }

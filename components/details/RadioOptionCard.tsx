@@ -1,6 +1,6 @@
 import { sort, union } from "d3-array";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Card } from "@/components/ui/Card";
 import { RadioGroup } from "@/components/ui/RadioGroup";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { describeDecibels, describeInterval } from "@/utils/format/radioText";
@@ -29,7 +29,7 @@ export function RadioOptionCard({
   const localization = useLocalization();
   const title = localization.t(`radio.${setting}`);
   return (
-    <Card title={title}>
+    <AppCard title={title}>
       <AppText variant="detail" isMuted>
         {localization.t(`radio.${setting}Hint`)}
       </AppText>
@@ -43,6 +43,6 @@ export function RadioOptionCard({
         }
         onChange={onChange}
       />
-    </Card>
+    </AppCard>
   );
 }

@@ -1,20 +1,20 @@
 import { StyleSheet } from "react-native";
 import { formatBattery } from "@/components/sensor/BatteryIndicator";
 import { ReadingValue } from "@/components/sensor/ReadingValue";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Card } from "@/components/ui/Card";
 import { Figure } from "@/components/ui/Figure";
 import { Pill } from "@/components/ui/Pill";
 import { Column, Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { createStyleHook } from "@/contexts/ThemeContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 import { useRelativeTime } from "@/hooks/common/useRelativeTime";
 import type { Device } from "@/hooks/sensor/useDevice";
 import { describeDecibels } from "@/utils/format/radioText";
 import { computeDewPoint } from "@/utils/number/thermodynamics";
 import { isBatteryLow } from "@/utils/sensor/battery";
 import { getLatestReading } from "@/utils/sensor/latestReading";
-import { getSensorStatus } from "@/utils/sensor/sensorStatus";
+import { classifySensorStatus } from "@/utils/sensor/sensorStatus";
 
 interface ReadingCardProps {
   device: Device;
@@ -27,7 +27,7 @@ export function ReadingCard({
   const { t, formatter } = localization;
   const styles = useStyles();
   const readingAge = useRelativeTime(getLatestReading(nearby).timestamp);
-  const { status, tone } = getSensorStatus(nearby, stored?.limits);
+  const { status, tone } = classifySensorStatus(nearby, stored?.limits);
   const hasLowBattery = isBatteryLow(nearby);
   const hardwareFacts = [
     brand,
@@ -36,7 +36,7 @@ export function ReadingCard({
   ];
 
   return (
-    <Card>
+    <AppCard>
       <Column style={styles.centered}>
         <ReadingValue
           quantity="temperature"
@@ -82,7 +82,7 @@ export function ReadingCard({
           {hardwareFacts.filter(Boolean).join(" · ")}
         </AppText>
       </Column>
-    </Card>
+    </AppCard>
   );
 }
 

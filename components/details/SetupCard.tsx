@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { UnitToggle } from "@/components/common/UnitToggle";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { TextField } from "@/components/ui/TextField";
 import { NO_LIMITS } from "@/constants/limits";
@@ -57,7 +57,7 @@ export function SetupCard({
   if (!showsName && !showsAlarms) return null;
 
   return (
-    <Card title={t("details.setup")}>
+    <AppCard title={t("details.setup")}>
       {showsName && (
         <TextField
           label={t("details.name")}
@@ -76,7 +76,7 @@ export function SetupCard({
             (nameForm.error && describeError(nameForm.error, localization))
           }
           action={
-            <Button
+            <AppButton
               variant="tinted"
               label={t("common.save")}
               onPress={nameForm.saveName}
@@ -133,6 +133,6 @@ export function SetupCard({
           onClose={() => setIsChangingPassword(false)}
         />
       )}
-    </Card>
+    </AppCard>
   );
 }

@@ -1,9 +1,9 @@
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { useCore } from "@/contexts/CoreContext";
 import { useAction } from "@/hooks/common/useAction";
 import { useSelection } from "@/hooks/common/useSelection";
@@ -59,7 +59,7 @@ export const ExcursionCard = memo(function ExcursionCard({
   }
 
   return (
-    <Card title={t("excursions.title", { total: excursionCount })}>
+    <AppCard title={t("excursions.title", { total: excursionCount })}>
       <ErrorNotice error={error ?? noteAllAction.error} />
       {excursionCount === 0 && (
         <AppText variant="detail" isMuted>
@@ -82,21 +82,21 @@ export const ExcursionCard = memo(function ExcursionCard({
         );
       })}
       {excursionCount > maxCount && (
-        <Button
+        <AppButton
           variant="text"
           label={t("common.showMore")}
           onPress={() => setMaxCount(maxCount + PAGE_ROW_COUNT)}
         />
       )}
       {selected.length > 0 && (
-        <Button
+        <AppButton
           icon="create-outline"
           label={t("notes.addToSelected", { total: selected.length })}
           onPress={() => setNoteTargets(selected)}
         />
       )}
       {selected.length === 0 && unnotedExcursionCount > 1 && (
-        <Button
+        <AppButton
           variant="tinted"
           icon="create-outline"
           label={t("notes.addToUnnoted", { total: unnotedExcursionCount })}
@@ -111,6 +111,6 @@ export const ExcursionCard = memo(function ExcursionCard({
           onClose={closeNoteDialog}
         />
       )}
-    </Card>
+    </AppCard>
   );
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
+import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Pill } from "@/components/ui/Pill";
@@ -9,7 +9,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { PRESSED_OPACITY } from "@/constants/layout";
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { createStyleHook } from "@/contexts/ThemeContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 import type { AnnotatedExcursion } from "@/types/history/excursion.types";
 import { describeExcursion } from "@/utils/format/limitText";
 
@@ -91,7 +91,7 @@ export function ExcursionRow({
           {isOpen && <Pill tone="warning" label={t("excursions.open")} />}
           {!hasNote && <Pill tone="alarm" label={t("excursions.noNote")} />}
         </Row>
-        <Button variant="text" label={t("notes.add")} onPress={onAddNote} />
+        <AppButton variant="text" label={t("notes.add")} onPress={onAddNote} />
       </Row>
     </View>
   );
@@ -117,7 +117,7 @@ const useStyles = createStyleHook((palette) =>
       marginRight: 12,
       padding: 10,
       borderRadius: 8,
-      backgroundColor: palette.card,
+      backgroundColor: palette.cardFill,
     },
   }),
 );

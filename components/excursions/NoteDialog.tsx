@@ -5,7 +5,7 @@ import { TextField } from "@/components/ui/TextField";
 import { MAX_INITIALS_LENGTH, MAX_NOTE_LENGTH } from "@/constants/limits";
 import { useCore } from "@/contexts/CoreContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
-import { usePreferences } from "@/hooks/common/usePreferences";
+import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import type { ExcursionRange } from "@/types/history/excursion.types";
 
 interface NoteDialogProps {
@@ -17,7 +17,7 @@ interface NoteDialogProps {
 export function NoteDialog({ sensorId, excursions, onClose }: NoteDialogProps) {
   const { t } = useTranslation();
   const { history } = useCore();
-  const { preferences, updatePreferences } = usePreferences();
+  const { preferences, updatePreferences } = useStoredPreferences();
   const [text, setText] = useState("");
   const [initials, setInitials] = useState(preferences.initials);
   const [wasSubmitted, setWasSubmitted] = useState(false);

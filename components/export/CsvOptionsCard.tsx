@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { LabeledControl } from "@/components/common/LabeledControl";
-import { Card } from "@/components/ui/Card";
+import { AppCard } from "@/components/ui/AppCard";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { Column } from "@/components/ui/Stack";
 import { SwitchRow } from "@/components/ui/SwitchRow";
@@ -17,7 +17,7 @@ export function CsvOptionsCard({ form }: CsvOptionsCardProps) {
   const { t } = useTranslation();
   const { columns, setColumns } = form;
   return (
-    <Card title={t("export.csv")}>
+    <AppCard title={t("export.csv")}>
       <LabeledControl label={t("export.columns")}>
         <Column gap={0}>
           {COLUMNS.map((column) => (
@@ -38,6 +38,6 @@ export function CsvOptionsCard({ form }: CsvOptionsCardProps) {
         value={form.isForSpreadsheet}
         onChange={form.setIsForSpreadsheet}
       />
-    </Card>
+    </AppCard>
   );
 }

@@ -1,8 +1,8 @@
 import { DateField } from "@/components/common/DateField";
 import { UnitToggle } from "@/components/common/UnitToggle";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { RadioGroup } from "@/components/ui/RadioGroup";
 import { Column } from "@/components/ui/Stack";
 import { RANGE_PRESETS } from "@/constants/time";
@@ -26,7 +26,7 @@ export function RangeCard({
       ? sensors[0].name
       : t("common.sensors", { count: sensors.length });
   return (
-    <Card title={title}>
+    <AppCard title={title}>
       <RadioGroup
         label={t("range.label")}
         options={RANGE_OPTIONS}
@@ -46,7 +46,7 @@ export function RangeCard({
             value={dates.to}
             onChange={(to) => setDates({ ...dates, to })}
           />
-          <Button
+          <AppButton
             variant="tinted"
             icon="calendar-outline"
             label={t("range.lastMonth")}
@@ -65,6 +65,6 @@ export function RangeCard({
         </AppText>
       </Column>
       <UnitToggle label={t("common.unit")} value={unit} onChange={setUnit} />
-    </Card>
+    </AppCard>
   );
 }

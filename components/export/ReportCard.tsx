@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { FocusRegion } from "@/components/ui/FocusRegion";
 import { TextField } from "@/components/ui/TextField";
 import { MAX_SITE_NAME_LENGTH } from "@/constants/limits";
@@ -14,7 +14,7 @@ interface ReportCardProps {
 export function ReportCard({ form }: ReportCardProps) {
   const { t } = useTranslation();
   return (
-    <Card title={t("export.report")}>
+    <AppCard title={t("export.report")}>
       <AppText variant="detail" isMuted>
         {t("export.reportHint")}
       </AppText>
@@ -25,7 +25,7 @@ export function ReportCard({ form }: ReportCardProps) {
           onChangeText={form.site.setText}
           maxLength={MAX_SITE_NAME_LENGTH}
         />
-        <Button
+        <AppButton
           variant="tinted"
           icon="document-text-outline"
           label={t("export.shareReport")}
@@ -33,6 +33,6 @@ export function ReportCard({ form }: ReportCardProps) {
           isDisabled={form.task.isRunning || form.isSpanReversed}
         />
       </FocusRegion>
-    </Card>
+    </AppCard>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { TaskProgress } from "@/components/common/TaskProgress";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { ErrorText } from "@/components/ui/ErrorText";
 import type { Task } from "@/hooks/common/useTask";
 
@@ -27,7 +27,7 @@ export function ShareCsvFooter({
         />
       )}
       {blockingMessage ? <ErrorText message={blockingMessage} /> : null}
-      <Button
+      <AppButton
         label={t("export.shareCsv")}
         icon="share-outline"
         onPress={onShare}

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { UnnotedExcursionsRow } from "@/components/excursions/UnnotedExcursionsRow";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { Row } from "@/components/ui/Stack";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
@@ -29,14 +29,14 @@ export function HistoryActions({
         />
       )}
       <Row isWrapping>
-        <Button
+        <AppButton
           variant="tinted"
           icon="analytics-outline"
           label={t("common.charts")}
           onPress={() => navigation.navigate("Chart", { sensorId })}
           isFlexible
         />
-        <Button
+        <AppButton
           variant="tinted"
           icon="share-outline"
           label={t("common.export")}

@@ -1,9 +1,9 @@
 import { memo, useState } from "react";
 import { Dialog } from "@/components/common/Dialog";
 import { SensorHeading } from "@/components/sensor/SensorHeading";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Stack";
 import { useCore } from "@/contexts/CoreContext";
@@ -35,7 +35,7 @@ export const SavedSensorCard = memo(function SavedSensorCard({
   }
 
   return (
-    <Card tone={tone}>
+    <AppCard tone={tone}>
       <SensorHeading
         name={name}
         caption={sensor.deviceId}
@@ -74,7 +74,7 @@ export const SavedSensorCard = memo(function SavedSensorCard({
       </Row>
       <HistoryActions sensor={sensor} />
       {sensor.isFromBackup && (
-        <Button
+        <AppButton
           variant="text"
           icon="git-merge-outline"
           label={t("join.action")}
@@ -99,6 +99,6 @@ export const SavedSensorCard = memo(function SavedSensorCard({
           onCancel={closeDialog}
         />
       )}
-    </Card>
+    </AppCard>
   );
 });

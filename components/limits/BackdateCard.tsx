@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { DateField } from "@/components/common/DateField";
-import { Card } from "@/components/ui/Card";
+import { AppCard } from "@/components/ui/AppCard";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextField } from "@/components/ui/TextField";
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
@@ -13,7 +13,7 @@ interface BackdateCardProps {
 export function BackdateCard({ form }: BackdateCardProps) {
   const { t } = useTranslation();
   return (
-    <Card>
+    <AppCard>
       <SwitchRow
         label={t("limits.backdate")}
         hint={t("limits.backdateHint")}
@@ -37,6 +37,6 @@ export function BackdateCard({ form }: BackdateCardProps) {
           />
         </>
       )}
-    </Card>
+    </AppCard>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { LabeledControl } from "@/components/common/LabeledControl";
-import { Card } from "@/components/ui/Card";
+import { AppCard } from "@/components/ui/AppCard";
 import { RadioGroup } from "@/components/ui/RadioGroup";
 import { LIMIT_PRESETS } from "@/constants/limits";
 import type { LimitForm } from "@/hooks/limits/useLimitForm";
@@ -20,7 +20,7 @@ export function LimitFormCards({ form }: LimitFormCardsProps) {
   );
   return (
     <>
-      <Card title={t("quantity.temperature")}>
+      <AppCard title={t("quantity.temperature")}>
         <LabeledControl label={t("limits.presets")}>
           <RadioGroup
             appearance="chips"
@@ -33,11 +33,11 @@ export function LimitFormCards({ form }: LimitFormCardsProps) {
         </LabeledControl>
         <LimitInput kind="temperatureLow" form={form} />
         <LimitInput kind="temperatureHigh" form={form} />
-      </Card>
-      <Card title={t("quantity.humidity")}>
+      </AppCard>
+      <AppCard title={t("quantity.humidity")}>
         <LimitInput kind="humidityLow" form={form} />
         <LimitInput kind="humidityHigh" form={form} />
-      </Card>
+      </AppCard>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { ScanNotice } from "@/components/sensor/ScanNotice";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAnnouncement } from "@/hooks/common/useAnnouncement";
@@ -25,18 +25,18 @@ export function RoundControlCard({
 
   if (!state) {
     return (
-      <Card title={title}>
+      <AppCard title={title}>
         <AppText variant="detail" isMuted>
           {t("round.intro")}
         </AppText>
-      </Card>
+      </AppCard>
     );
   }
 
   const doneCount = entries.filter(({ status }) => status === "done").length;
   const sensorIds = entries.map(({ sensor }) => sensor.id);
   return (
-    <Card title={title}>
+    <AppCard title={title}>
       <AppText variant="detail" isMuted>
         {t("round.started", {
           time: formatter.formatDateTime(state.startedAt),
@@ -52,14 +52,14 @@ export function RoundControlCard({
         <>
           <RoundSummary entries={entries} />
           {doneCount < entries.length && (
-            <Button
+            <AppButton
               variant="tinted"
               icon="play-outline"
               label={t("round.continue")}
               onPress={continueRound}
             />
           )}
-          <Button
+          <AppButton
             variant="tinted"
             icon="share-outline"
             label={t("round.exportSite")}
@@ -67,6 +67,6 @@ export function RoundControlCard({
           />
         </>
       )}
-    </Card>
+    </AppCard>
   );
 }

@@ -3,9 +3,9 @@ import { Dialog } from "@/components/common/Dialog";
 import { UnnotedExcursionsRow } from "@/components/excursions/UnnotedExcursionsRow";
 import { BatteryIndicator } from "@/components/sensor/BatteryIndicator";
 import { SensorHeading } from "@/components/sensor/SensorHeading";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import type { MeasurementIconName } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Pill } from "@/components/ui/Pill";
@@ -69,7 +69,7 @@ export const RoundSensorCard = memo(function RoundSensorCard({
   }
 
   return (
-    <Card tone={getEdgeTone()}>
+    <AppCard tone={getEdgeTone()}>
       <SensorHeading
         name={name}
         caption={getBrand(sensor.familyId)}
@@ -109,14 +109,14 @@ export const RoundSensorCard = memo(function RoundSensorCard({
       </Row>
       <UnnotedExcursionsRow history={history} />
       {status === "needsPassword" && (
-        <Button
+        <AppButton
           variant="tinted"
           label={t("round.enterPassword")}
           onPress={() => setOpenDialog("password")}
         />
       )}
       {status === "needsConsent" && (
-        <Button
+        <AppButton
           variant="tinted"
           label={t("round.openDetails")}
           onPress={() => navigation.navigate("DeviceDetails", { deviceId })}
@@ -134,6 +134,6 @@ export const RoundSensorCard = memo(function RoundSensorCard({
           onCancel={closeDialog}
         />
       )}
-    </Card>
+    </AppCard>
   );
 });

@@ -6,7 +6,7 @@ import {
   type MeasurementIconName,
 } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Stack";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import type { BatteryLevel } from "@/types/sensor/measurement.types";
 import { MISSING_VALUE } from "@/utils/format/formatter";
 

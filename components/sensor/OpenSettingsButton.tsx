@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/Button";
+import { AppButton } from "@/components/ui/AppButton";
 import { useCore } from "@/contexts/CoreContext";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
 
@@ -8,7 +8,7 @@ export function OpenSettingsButton() {
   const { openSystemSettings } = useCore();
   const showError = useErrorToast();
   return (
-    <Button
+    <AppButton
       label={t("list.openSettings")}
       onPress={() => void openSystemSettings().catch(showError)}
     />

@@ -1,11 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { Dot } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import { useAnnouncement } from "@/hooks/common/useAnnouncement";
 import type { ScanState } from "@/types/bluetooth/link.types";
 
@@ -21,7 +21,7 @@ export function ScanStatusLine({
   onRefresh,
 }: ScanStatusLineProps) {
   const { t } = useTranslation();
-  const { primary, tones } = usePalette();
+  const { brand, tones } = usePalette();
   const isFinished = status === "finished";
   const text = isFinished
     ? t("list.found", { count: sensorCount })
@@ -29,10 +29,10 @@ export function ScanStatusLine({
   // Other screens scan too, and the list stays mounted under them.
   useAnnouncement(useIsFocused() ? text : null);
   return (
-    <Row style={styles.line}>
+    <Row>
       <Row isFlexible>
         {status === "scanning" ? (
-          <ActivityIndicator color={primary} aria-hidden />
+          <ActivityIndicator color={brand} aria-hidden />
         ) : (
           <Dot color={isFinished ? tones.good.mark : tones.warning.mark} />
         )}
@@ -40,14 +40,16 @@ export function ScanStatusLine({
           {text}
         </AppText>
       </Row>
-      <IconButton
-        icon="refresh-outline"
-        label={t("list.refresh")}
-        onPress={onRefresh}
-      />
+      <View style={styles.action}>
+        <IconButton
+          icon="refresh-outline"
+          label={t("list.refresh")}
+          onPress={onRefresh}
+        />
+      </View>
     </Row>
   );
 }
 
 // The margin aligns the refresh icon with the header's icons.
-const styles = StyleSheet.create({ line: { marginRight: -12 } });
+const styles = StyleSheet.create({ action: { marginRight: -12 } });

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card } from "@/components/ui/Card";
+import { AppCard } from "@/components/ui/AppCard";
 import { Checkbox } from "@/components/ui/Checkbox";
-import { createStyleHook } from "@/contexts/ThemeContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 import type { Selection } from "@/hooks/common/useSelection";
 
 interface SensorChecklistProps<Id> {
@@ -17,7 +17,7 @@ export function SensorChecklist<Id extends string | number>({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Card>
+    <AppCard>
       <Checkbox
         label={t("common.selectAll")}
         hint={t("round.progress", {
@@ -37,12 +37,12 @@ export function SensorChecklist<Id extends string | number>({
           onChange={() => selection.toggleId(id)}
         />
       ))}
-    </Card>
+    </AppCard>
   );
 }
 
 const useStyles = createStyleHook((palette) =>
   StyleSheet.create({
-    divider: { height: 1, backgroundColor: palette.border },
+    divider: { height: 1, backgroundColor: palette.separator },
   }),
 );

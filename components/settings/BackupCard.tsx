@@ -2,15 +2,15 @@ import { Dialog } from "@/components/common/Dialog";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
 import { TaskProgress } from "@/components/common/TaskProgress";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { RowLabel } from "@/components/ui/RowLabel";
 import { Row } from "@/components/ui/Stack";
 import { StatusRegion } from "@/components/ui/StatusRegion";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { usePreferences } from "@/hooks/common/usePreferences";
+import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import { useBackup } from "@/hooks/settings/useBackup";
 import type { BackupHeader } from "@/service/backup/backupFormat";
 import type { Localization } from "@/types/common/localization.types";
@@ -30,12 +30,12 @@ function describeBackup(
 export function BackupCard() {
   const localization = useLocalization();
   const { t, formatter } = localization;
-  const { lastBackupAt } = usePreferences().preferences;
+  const { lastBackupAt } = useStoredPreferences().preferences;
   const { task, step, createBackup, pickBackup, restoreBackup, dismissBackup } =
     useBackup();
 
   return (
-    <Card title={t("backup.title")}>
+    <AppCard title={t("backup.title")}>
       <Row gap={12}>
         <IconBadge
           icon="backup-restore"
@@ -54,14 +54,14 @@ export function BackupCard() {
         {t("backup.hint")}
       </AppText>
       <Row isWrapping>
-        <Button
+        <AppButton
           icon="share-outline"
           label={t("backup.create")}
           onPress={createBackup}
           isDisabled={task.isRunning}
           isFlexible
         />
-        <Button
+        <AppButton
           variant="tinted"
           icon="folder-open-outline"
           label={t("backup.restore")}
@@ -97,6 +97,6 @@ export function BackupCard() {
           onCancel={() => dismissBackup(step.backup)}
         />
       )}
-    </Card>
+    </AppCard>
   );
 }

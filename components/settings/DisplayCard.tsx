@@ -1,17 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { LabeledControl } from "@/components/common/LabeledControl";
 import { UnitToggle } from "@/components/common/UnitToggle";
-import { Card } from "@/components/ui/Card";
+import { AppCard } from "@/components/ui/AppCard";
 import { RadioGroup } from "@/components/ui/RadioGroup";
 import { LANGUAGE_NAMES } from "@/config/i18n";
 import { LANGUAGE_OPTIONS, THEME_OPTIONS } from "@/constants/preferences";
-import { usePreferences } from "@/hooks/common/usePreferences";
+import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 
 export function DisplayCard() {
   const { t } = useTranslation();
-  const { preferences, updatePreferences } = usePreferences();
+  const { preferences, updatePreferences } = useStoredPreferences();
   return (
-    <Card title={t("settings.display")}>
+    <AppCard title={t("settings.display")}>
       <UnitToggle
         label={t("settings.displayUnit")}
         value={preferences.displayUnit}
@@ -40,6 +40,6 @@ export function DisplayCard() {
           onChange={(language) => updatePreferences({ language })}
         />
       </LabeledControl>
-    </Card>
+    </AppCard>
   );
 }

@@ -1,21 +1,21 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { RowLabel } from "@/components/ui/RowLabel";
 import { Row } from "@/components/ui/Stack";
 import { useCore } from "@/contexts/CoreContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
-import { usePreferences } from "@/hooks/common/usePreferences";
+import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 
 export function PrivacyCard() {
   const { t } = useTranslation();
   const { passwords } = useCore();
   const rememberedCount =
-    usePreferences().preferences.rememberedPasswordIds.length;
+    useStoredPreferences().preferences.rememberedPasswordIds.length;
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function forgetPasswords(): Promise<void> {
@@ -25,7 +25,7 @@ export function PrivacyCard() {
   }
 
   return (
-    <Card title={t("settings.privacy")}>
+    <AppCard title={t("settings.privacy")}>
       <AppText variant="detail" isMuted>
         {t("settings.privacyPromise")}
       </AppText>
@@ -36,7 +36,7 @@ export function PrivacyCard() {
           hint={t("settings.rememberedCount", { count: rememberedCount })}
         />
       </Row>
-      <Button
+      <AppButton
         variant="outlined"
         label={t("settings.forgetAll")}
         onPress={() => setIsConfirming(true)}
@@ -52,6 +52,6 @@ export function PrivacyCard() {
           onCancel={() => setIsConfirming(false)}
         />
       )}
-    </Card>
+    </AppCard>
   );
 }

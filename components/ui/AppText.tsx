@@ -6,7 +6,7 @@ import {
   TEXT_STYLES,
   type TextVariant,
 } from "@/constants/typography";
-import { createStyleHook } from "@/contexts/ThemeContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -43,10 +43,10 @@ export function AppText({
   );
 }
 
-const useStyles = createStyleHook(({ text, mutedText, tones }) =>
+const useStyles = createStyleHook(({ bodyText, mutedText, tones }) =>
   StyleSheet.create({
     ...TEXT_STYLES,
-    text: { color: text, flexShrink: 1, minWidth: 0 },
+    text: { color: bodyText, flexShrink: 1, minWidth: 0 },
     muted: { color: mutedText },
     centered: { textAlign: "center" },
     good: { color: tones.good.text },

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from "@/constants/layout";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import { ActionIcon } from "./Icon";
 import { RowLabel } from "./RowLabel";
 import { Touchable } from "./Touchable";
@@ -20,7 +20,7 @@ export function Checkbox({
   onChange,
   isLabelHidden,
 }: CheckboxProps) {
-  const { primary, controlBorder } = usePalette();
+  const { brand, outline } = usePalette();
   return (
     <Touchable
       role="checkbox"
@@ -32,7 +32,7 @@ export function Checkbox({
     >
       <ActionIcon
         name={isChecked ? "checkbox" : "square-outline"}
-        color={isChecked ? primary : controlBorder}
+        color={isChecked ? brand : outline}
         size={26}
       />
       {!isLabelHidden && <RowLabel label={label} hint={hint} />}

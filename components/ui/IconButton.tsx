@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
-import { createStyleHook, usePalette } from "@/contexts/ThemeContext";
+import { createStyleHook, usePalette } from "@/contexts/PaletteContext";
 import { ActionIcon, MeasurementIcon, type ActionIconName } from "./Icon";
 import { Touchable } from "./Touchable";
 

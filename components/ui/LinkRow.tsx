@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { PRESSED_OPACITY } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import { ActionIcon, type MeasurementIconName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import { RowLabel } from "./RowLabel";

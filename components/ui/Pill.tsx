@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/palette";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import { AppText } from "./AppText";
 
 interface DotProps {

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Bar } from "react-native-progress";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import { useAnnouncement } from "@/hooks/common/useAnnouncement";
 import { AppText } from "./AppText";
 import { Column, Row } from "./Stack";
@@ -14,7 +14,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, fraction }: ProgressBarProps) {
-  const { primary, track } = usePalette();
+  const { brand, track } = usePalette();
   const percent = fraction === null ? undefined : Math.floor(fraction * 100);
   useAnnouncement(
     percent ? `${percent - (percent % ANNOUNCEMENT_STEP_PERCENT)} %` : null,
@@ -46,7 +46,7 @@ export function ProgressBar({ label, fraction }: ProgressBarProps) {
           width={null}
           height={6}
           borderWidth={0}
-          color={primary}
+          color={brand}
           unfilledColor={track}
         />
       </View>

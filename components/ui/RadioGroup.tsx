@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from "@/constants/layout";
-import { createStyleHook } from "@/contexts/ThemeContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
@@ -78,8 +78,8 @@ const useStyles = createStyleHook((palette) =>
       borderRadius: 22,
       backgroundColor: palette.track,
     },
-    selected: { backgroundColor: palette.primary },
-    selectedText: { color: palette.onPrimary },
+    selected: { backgroundColor: palette.brand },
+    selectedText: { color: palette.onBrand },
     pressed: { opacity: PRESSED_OPACITY },
   }),
 );

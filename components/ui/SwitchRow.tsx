@@ -1,6 +1,6 @@
 import { StyleSheet, Switch } from "react-native";
 import { MIN_TOUCH_SIZE } from "@/constants/layout";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import { RowLabel } from "./RowLabel";
 import { Row } from "./Stack";
 import { Touchable } from "./Touchable";
@@ -13,7 +13,7 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
-  const { primary, controlBorder, switchThumb } = usePalette();
+  const { brand, outline, switchThumb } = usePalette();
   // react-native-web reads `activeThumbColor` for the on state.
   const thumbColors = {
     thumbColor: switchThumb,
@@ -36,7 +36,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
         value={value}
         onValueChange={onChange}
         hitSlop={12}
-        trackColor={{ true: primary, false: controlBorder }}
+        trackColor={{ true: brand, false: outline }}
       />
     </Row>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { CONTROL_RADIUS } from "@/constants/layout";
 import { MAX_FONT_SCALE, TEXT_STYLES } from "@/constants/typography";
-import { createStyleHook, usePalette } from "@/contexts/ThemeContext";
+import { createStyleHook, usePalette } from "@/contexts/PaletteContext";
 import { AppText } from "./AppText";
 import { ErrorText } from "./ErrorText";
 import { FocusRegion } from "./FocusRegion";
@@ -32,7 +32,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
-  const { mutedText, primary, scheme } = usePalette();
+  const { mutedText, brand, scheme } = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FocusRegion gap={6}>
@@ -55,7 +55,7 @@ export function TextField({
             {...inputProps}
             aria-label={label}
             placeholderTextColor={mutedText}
-            cursorColor={primary}
+            cursorColor={brand}
             keyboardAppearance={scheme}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
@@ -92,13 +92,13 @@ const useStyles = createStyleHook((palette) =>
       gap: 8,
       paddingLeft: 12,
       borderWidth: 1,
-      borderColor: palette.controlBorder,
+      borderColor: palette.outline,
       borderRadius: CONTROL_RADIUS,
       backgroundColor: palette.field,
     },
     focused: {
-      borderColor: palette.primary,
-      boxShadow: `0 0 0 1px ${palette.primary}`,
+      borderColor: palette.brand,
+      boxShadow: `0 0 0 1px ${palette.brand}`,
     },
     invalid: {
       borderColor: palette.tones.alarm.mark,
@@ -110,7 +110,7 @@ const useStyles = createStyleHook((palette) =>
       minWidth: 0,
       minHeight: 46,
       paddingVertical: 8,
-      color: palette.text,
+      color: palette.bodyText,
       outlineWidth: 0,
       outlineStyle: "solid",
     },

@@ -3,7 +3,7 @@ import { parseISO } from "date-fns/parseISO";
 import { useEffect, useRef } from "react";
 import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from "@/constants/layout";
 import { TEXT_STYLES } from "@/constants/typography";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import type { DateInputProps } from "@/types/platform/dateInput.types";
 
 const INPUT_DATE_PATTERN = "yyyy-MM-dd";
@@ -37,9 +37,9 @@ export function BrowserDateInput({
         ...TEXT_STYLES.body,
         minHeight: MIN_TOUCH_SIZE,
         padding: "0 12px",
-        border: `1px solid ${palette.controlBorder}`,
+        border: `1px solid ${palette.outline}`,
         borderRadius: CONTROL_RADIUS,
-        color: palette.text,
+        color: palette.bodyText,
         background: palette.field,
         colorScheme: palette.scheme,
       }}

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { usePreferences } from "@/hooks/common/usePreferences";
+import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 
 /** Holds the site name while it is edited, and stores it when the screen closes. */
 export function useSiteName() {
-  const { preferences, updatePreferences } = usePreferences();
+  const { preferences, updatePreferences } = useStoredPreferences();
   const [text, setText] = useState(preferences.siteName);
   const name = text.trim();
 

@@ -8,13 +8,13 @@ import {
   selectSensorLookup,
 } from "@/store/selectors";
 import { isBatteryLow } from "@/utils/sensor/battery";
-import { getSensorStatus } from "@/utils/sensor/sensorStatus";
+import { classifySensorStatus } from "@/utils/sensor/sensorStatus";
 
 function selectCardValues(state: RootState, deviceId: string) {
   const nearby = selectNearbySensor(state, deviceId);
   if (!nearby) return null;
   return {
-    ...getSensorStatus(nearby, selectSensorLookup(state)(nearby)?.limits),
+    ...classifySensorStatus(nearby, selectSensorLookup(state)(nearby)?.limits),
     name: selectDisplayName(state, nearby),
     brand: getBrand(nearby.familyId),
     temperature: nearby.temperature,

@@ -6,7 +6,7 @@ import {
 } from "@/tests/support/coreFixtures";
 import { DEVICE_ID, launchApp } from "@/tests/support/testApp";
 import { advanceTime, skipTime } from "@/tests/support/virtualTime";
-import { getSensorStatus } from "@/utils/sensor/sensorStatus";
+import { classifySensorStatus } from "@/utils/sensor/sensorStatus";
 
 registerVirtualTime();
 
@@ -247,7 +247,7 @@ test("a reading beyond limits that the phone stores is an alarm", async () => {
     humidityLow: null,
     humidityHigh: null,
   });
-  expect(getSensorStatus(nearby, app.getStoredSensor().limits)).toEqual({
+  expect(classifySensorStatus(nearby, app.getStoredSensor().limits)).toEqual({
     status: "temperatureHigh",
     tone: "alarm",
   });

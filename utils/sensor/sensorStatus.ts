@@ -12,7 +12,7 @@ interface SensorStatus {
 }
 
 /** Returns the most urgent condition of a sensor's latest advert. */
-export function getSensorStatus(
+export function classifySensorStatus(
   sensor: NearbySensor,
   limits: Limits = NO_LIMITS,
 ): SensorStatus {

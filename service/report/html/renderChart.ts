@@ -18,7 +18,7 @@ export function renderChart(
   quantity: Quantity,
   { t, formatter }: Localization,
 ): Markup {
-  const { border, mutedText, text, series, tones } = LIGHT_PALETTE;
+  const { separator, mutedText, bodyText, series, tones } = LIGHT_PALETTE;
   const height = PLOT_HEIGHTS[quantity];
   const geometry = buildPanelGeometry(
     view,
@@ -34,11 +34,11 @@ export function renderChart(
   ];
   const valueAxis = geometry.valueTicks.map(
     ({ y, label }) =>
-      markup`<path d="M0,${y}H${PLOT_WIDTH}" stroke="${border}"/><text x="-5" y="${y + 3}" text-anchor="end">${label}</text>`,
+      markup`<path d="M0,${y}H${PLOT_WIDTH}" stroke="${separator}"/><text x="-5" y="${y + 3}" text-anchor="end">${label}</text>`,
   );
   const timeAxis = buildTimeTicks(view.span, PLOT_WIDTH, formatter).map(
     ({ x, label }) =>
-      markup`<path d="M${x},0V${height + 3}" stroke="${border}"/><text x="${x}" y="${height + 14}" text-anchor="middle">${label}</text>`,
+      markup`<path d="M${x},0V${height + 3}" stroke="${separator}"/><text x="${x}" y="${height + 14}" text-anchor="middle">${label}</text>`,
   );
   return markup`<figure>
     <figcaption>${t(`quantity.${quantity}`)} (${formatter.getUnitSymbol(quantity)})</figcaption>
@@ -47,7 +47,7 @@ export function renderChart(
       <path d="${geometry.bandPath}" fill="${tones.alarm.mark}" opacity="0.2"/>
       <g fill="none" stroke-linejoin="round">
         <rect width="${PLOT_WIDTH}" height="${height}" stroke="${mutedText}" stroke-width="0.5"/>
-        <path d="${geometry.limitPaths.join("")}" stroke="${text}" stroke-dasharray="6 4"/>
+        <path d="${geometry.limitPaths.join("")}" stroke="${bodyText}" stroke-dasharray="6 4"/>
         <path d="${geometry.linePath}" stroke="${series[quantity]}" stroke-width="1.2" stroke-linecap="round"/>
         <path d="${geometry.dotPath}" stroke="${series[quantity]}" stroke-width="3.5" stroke-linecap="round"/>
       </g>

@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CARD_PADDING, CARD_RADIUS } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
-import { createStyleHook, usePalette } from "@/contexts/ThemeContext";
+import { createStyleHook, usePalette } from "@/contexts/PaletteContext";
 import { Heading } from "./Heading";
 import { Touchable } from "./Touchable";
 
 const EDGE_WIDTH = 4;
 
-interface CardProps {
+interface AppCardProps {
   children: ReactNode;
   title?: string;
   /** Colours the left edge. */
@@ -17,7 +17,7 @@ interface CardProps {
   action?: { label: string; onPress(): void };
 }
 
-export function Card({ children, title, tone, action }: CardProps) {
+export function AppCard({ children, title, tone, action }: AppCardProps) {
   const styles = useStyles();
   const { tones } = usePalette();
   const cardStyle = [
@@ -51,8 +51,8 @@ const useStyles = createStyleHook((palette) =>
       gap: 12,
       padding: CARD_PADDING,
       borderRadius: CARD_RADIUS,
-      backgroundColor: palette.card,
-      boxShadow: `0 4px 12px ${palette.shadow}`,
+      backgroundColor: palette.cardFill,
+      boxShadow: `0 4px 12px ${palette.cardShadow}`,
     },
     edge: {
       borderLeftWidth: EDGE_WIDTH,

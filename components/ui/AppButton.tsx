@@ -5,17 +5,18 @@ import {
   PRESSED_OPACITY,
 } from "@/constants/layout";
 import type { Palette } from "@/constants/palette";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import { AppText } from "./AppText";
 import { ActionIcon, type ActionIconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
-type ButtonVariant = "filled" | "tinted" | "outlined" | "text" | "destructive";
+type AppButtonVariant =
+  "filled" | "tinted" | "outlined" | "text" | "destructive";
 
-interface ButtonProps {
+interface AppButtonProps {
   label: string;
   onPress(): void;
-  variant?: ButtonVariant;
+  variant?: AppButtonVariant;
   icon?: ActionIconName;
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -24,23 +25,23 @@ interface ButtonProps {
 }
 
 function getVariantColors(
-  { primary, onPrimary, tones, text, controlBorder }: Palette,
-  variant: ButtonVariant,
+  { brand, onBrand, tones, bodyText, outline }: Palette,
+  variant: AppButtonVariant,
 ) {
   const colors: Record<
-    ButtonVariant,
+    AppButtonVariant,
     { color: string; backgroundColor?: string; borderColor?: string }
   > = {
-    filled: { color: onPrimary, backgroundColor: primary },
+    filled: { color: onBrand, backgroundColor: brand },
     tinted: { color: tones.good.text, backgroundColor: tones.good.tint },
-    outlined: { color: text, borderColor: controlBorder },
+    outlined: { color: bodyText, borderColor: outline },
     text: { color: tones.good.text },
-    destructive: { color: onPrimary, backgroundColor: tones.alarm.mark },
+    destructive: { color: onBrand, backgroundColor: tones.alarm.mark },
   };
   return colors[variant];
 }
 
-export function Button({
+export function AppButton({
   label,
   onPress,
   variant = "filled",
@@ -48,7 +49,7 @@ export function Button({
   isBusy,
   isDisabled,
   isFlexible,
-}: ButtonProps) {
+}: AppButtonProps) {
   const { color, ...surfaceColors } = getVariantColors(usePalette(), variant);
   return (
     <Touchable

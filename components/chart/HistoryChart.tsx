@@ -2,8 +2,8 @@ import { useState } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Card } from "@/components/ui/Card";
 import {
   CARD_PADDING,
   MAX_CONTENT_WIDTH,
@@ -22,13 +22,13 @@ import { ChartPanel } from "./ChartPanel";
 import { CursorReadout } from "./CursorReadout";
 import { ZoomControls } from "./ZoomControls";
 
-interface ChartCardProps {
+interface HistoryChartProps {
   sensorId: number;
   view: HistoryView;
   viewport: Viewport;
 }
 
-export function ChartCard({ sensorId, view, viewport }: ChartCardProps) {
+export function HistoryChart({ sensorId, view, viewport }: HistoryChartProps) {
   const { t, formatter } = useLocalization();
   const { width: frameWidth } = useSafeAreaFrame();
   // The estimate is usually exact, which saves drawing a second time after layout.
@@ -42,7 +42,7 @@ export function ChartCard({ sensorId, view, viewport }: ChartCardProps) {
   const { span } = viewport;
 
   return (
-    <Card>
+    <AppCard>
       <AppText variant="label">{formatter.formatSpan(span)}</AppText>
       <ChartLegend hasLimits={hasLimitsInView(view)} />
       <CursorReadout record={cursor.record} />
@@ -74,6 +74,6 @@ export function ChartCard({ sensorId, view, viewport }: ChartCardProps) {
         viewport={viewport}
         anchorFraction={cursor.fraction ?? 0.5}
       />
-    </Card>
+    </AppCard>
   );
 }

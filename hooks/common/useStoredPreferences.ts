@@ -4,7 +4,7 @@ import { selectPreferences } from "@/store/selectors";
 import type { Preferences } from "@/types/common/preferences.types";
 import { useErrorToast } from "./useErrorToast";
 
-export function usePreferences() {
+export function useStoredPreferences() {
   const core = useCore();
   const showError = useErrorToast();
   return {

@@ -1,10 +1,10 @@
 import { createContext, use } from "react";
 import { LIGHT_PALETTE, type Palette } from "@/constants/palette";
 
-export const ThemeContext = createContext(LIGHT_PALETTE);
+export const PaletteContext = createContext(LIGHT_PALETTE);
 
 export function usePalette(): Palette {
-  return use(ThemeContext);
+  return use(PaletteContext);
 }
 
 /** Returns a hook that gives the styles for the current theme. Each theme's sheet is built once. */

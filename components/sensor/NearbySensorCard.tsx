@@ -1,11 +1,11 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card } from "@/components/ui/Card";
+import { AppCard } from "@/components/ui/AppCard";
 import { MeasurementIcon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Stack";
 import { QUANTITIES } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { usePalette } from "@/contexts/ThemeContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import { useSensorCard } from "@/hooks/sensor/useSensorCard";
 import { BatteryIndicator, describeBattery } from "./BatteryIndicator";
@@ -19,13 +19,13 @@ const STATUS_ICONS = {
   weakSignal: { icon: "signal-cellular-1", tone: "warning" },
 } as const;
 
-interface SensorCardProps {
+interface NearbySensorCardProps {
   deviceId: string;
 }
 
-export const SensorCard = memo(function SensorCard({
+export const NearbySensorCard = memo(function NearbySensorCard({
   deviceId,
-}: SensorCardProps) {
+}: NearbySensorCardProps) {
   const { t, formatter } = useLocalization();
   const { tones, series } = usePalette();
   const navigation = useAppNavigation();
@@ -54,7 +54,7 @@ export const SensorCard = memo(function SensorCard({
   ].join(", ");
 
   return (
-    <Card
+    <AppCard
       tone={card.tone}
       action={{
         label,
@@ -100,7 +100,7 @@ export const SensorCard = memo(function SensorCard({
           <BatteryIndicator battery={battery} />
         </Row>
       </Row>
-    </Card>
+    </AppCard>
   );
 });
 
