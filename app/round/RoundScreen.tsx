@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import type { ListRenderItem } from "react-native";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ListScreen, ScrollScreen } from "@/components/common/Screen";
 import { RoundControlCard } from "@/components/round/RoundControlCard";
@@ -8,6 +9,11 @@ import { Column, Row } from "@/components/ui/Stack";
 import { PAGE_PADDING } from "@/constants/layout";
 import { useRound } from "@/hooks/round/useRound";
 import type { ScreenProps } from "@/types/common/navigation.types";
+import type { RoundEntry } from "@/types/round/round.types";
+
+const renderEntry: ListRenderItem<RoundEntry> = ({ item }) => (
+  <RoundSensorCard {...item} />
+);
 
 export function RoundScreen({ navigation }: ScreenProps<"Round">) {
   const { t } = useTranslation();
@@ -37,7 +43,7 @@ export function RoundScreen({ navigation }: ScreenProps<"Round">) {
       data={round.entries}
       initialNumToRender={4}
       keyExtractor={({ sensor }) => String(sensor.id)}
-      renderItem={({ item }) => <RoundSensorCard {...item} />}
+      renderItem={renderEntry}
       ListHeaderComponent={
         <Column gap={PAGE_PADDING}>
           <RoundControlCard round={round} />

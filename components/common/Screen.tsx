@@ -64,14 +64,23 @@ export function ScrollScreen({
   scrollRef,
   ...frameProps
 }: ScrollScreenProps) {
+  const styles = useStyles();
   const contentStyle = useContentStyle(Boolean(frameProps.footer));
   return (
     <ScreenFrame {...frameProps}>
-      <AutoScrollView contentStyle={contentStyle} ref={scrollRef}>
+      <AutoScrollView
+        contentStyle={[contentStyle, styles.spaced]}
+        ref={scrollRef}
+      >
         {children}
       </AutoScrollView>
     </ScreenFrame>
   );
+}
+
+/** With `gap` in its place, FlatList mounts every row whenever its window ends between two cells. */
+function ItemSeparator() {
+  return <View style={useStyles().separator} />;
 }
 
 type ListScreenProps<Item> = FlatListProps<Item> &
@@ -82,15 +91,18 @@ export function ListScreen<Item>({
   footer,
   ...listProps
 }: ListScreenProps<Item>) {
+  const styles = useStyles();
   const contentStyle = useContentStyle(Boolean(footer));
   return (
     <ScreenFrame header={header} footer={footer}>
       <FlatList
         initialNumToRender={5}
         maxToRenderPerBatch={4}
-        windowSize={15}
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
+        ItemSeparatorComponent={ItemSeparator}
+        ListHeaderComponentStyle={styles.separator}
         {...listProps}
       />
     </ScreenFrame>
@@ -106,7 +118,9 @@ const useStyles = createStyleHook((palette) =>
       alignSelf: "center",
       paddingHorizontal: PAGE_PADDING,
     },
-    content: { flexGrow: 1, gap: PAGE_PADDING, paddingTop: PAGE_PADDING },
+    content: { flexGrow: 1, paddingTop: PAGE_PADDING },
+    spaced: { gap: PAGE_PADDING },
+    separator: { paddingBottom: PAGE_PADDING },
     header: {
       backgroundColor: palette.cardFill,
       borderBottomWidth: StyleSheet.hairlineWidth,

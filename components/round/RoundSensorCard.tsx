@@ -1,26 +1,22 @@
-import { memo, useState } from "react";
-import { Dialog } from "@/components/common/Dialog";
+import { memo } from "react";
+import { RelativeTime } from "@/components/common/RelativeTime";
 import { UnnotedExcursionsRow } from "@/components/excursions/UnnotedExcursionsRow";
 import { BatteryIndicator } from "@/components/sensor/BatteryIndicator";
 import { SensorHeading } from "@/components/sensor/SensorHeading";
-import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
 import type { MeasurementIconName } from "@/components/ui/Icon";
-import { IconButton } from "@/components/ui/IconButton";
 import { Pill } from "@/components/ui/Pill";
 import { Column, Row } from "@/components/ui/Stack";
 import type { Tone } from "@/constants/palette";
-import { useCore } from "@/contexts/CoreContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { useAppNavigation } from "@/hooks/common/useAppNavigation";
-import { useRelativeTime } from "@/hooks/common/useRelativeTime";
 import { getBrand } from "@/service/families/familyRegistry";
 import type { RoundEntry, VisitStatus } from "@/types/round/round.types";
 import { describeError } from "@/utils/format/errorText";
 import { isBatteryLow } from "@/utils/sensor/battery";
 import { getLastCollectionTime } from "@/utils/sensor/roundStatus";
-import { RoundPasswordDialog } from "./RoundPasswordDialog";
+import { RemoveSensorButton } from "./RemoveSensorButton";
+import { RoundSensorActions } from "./RoundSensorActions";
 
 const STATUS_APPEARANCES: Record<
   VisitStatus,
@@ -44,15 +40,7 @@ export const RoundSensorCard = memo(function RoundSensorCard({
 }: RoundEntry) {
   const localization = useLocalization();
   const { t } = localization;
-  const { round } = useCore();
-  const navigation = useAppNavigation();
-  const [openDialog, setOpenDialog] = useState<"remove" | "password" | null>(
-    null,
-  );
-  const lastDownloadText = useRelativeTime(getLastCollectionTime(sensor));
-  const lastSeenText = useRelativeTime(sensor.lastSeenAt);
-  const { name, deviceId, history } = sensor;
-  const closeDialog = () => setOpenDialog(null);
+  const { name, history } = sensor;
 
   const warnings: string[] = [];
   if (isOverdue) warnings.push(t("round.overdue"));
@@ -91,49 +79,20 @@ export const RoundSensorCard = memo(function RoundSensorCard({
       <Row>
         <Column gap={3} isFlexible>
           <AppText variant="caption" isMuted>
-            {t("download.lastDownload")} · {lastDownloadText}
+            {t("download.lastDownload")} ·{" "}
+            <RelativeTime time={getLastCollectionTime(sensor)} />
           </AppText>
           <Row isWrapping>
             <AppText variant="caption" isMuted>
-              {t("round.lastSeen")} · {lastSeenText}
+              {t("round.lastSeen")} · <RelativeTime time={sensor.lastSeenAt} />
             </AppText>
             <BatteryIndicator battery={sensor.battery} />
           </Row>
         </Column>
-        <IconButton
-          icon="remove-circle-outline"
-          tone="neutral"
-          label={t("round.removeLabel", { name })}
-          onPress={() => setOpenDialog("remove")}
-        />
+        <RemoveSensorButton sensor={sensor} />
       </Row>
       <UnnotedExcursionsRow history={history} />
-      {status === "needsPassword" && (
-        <AppButton
-          variant="tinted"
-          label={t("round.enterPassword")}
-          onPress={() => setOpenDialog("password")}
-        />
-      )}
-      {status === "needsConsent" && (
-        <AppButton
-          variant="tinted"
-          label={t("round.openDetails")}
-          onPress={() => navigation.navigate("DeviceDetails", { deviceId })}
-        />
-      )}
-      {openDialog === "password" && (
-        <RoundPasswordDialog sensor={sensor} onClose={closeDialog} />
-      )}
-      {openDialog === "remove" && (
-        <Dialog
-          title={t("round.removeTitle")}
-          message={t("round.removeMessage", { name })}
-          confirmLabel={t("round.remove")}
-          onConfirm={() => round.removeSensor(sensor.id)}
-          onCancel={closeDialog}
-        />
-      )}
+      <RoundSensorActions sensor={sensor} status={status} />
     </AppCard>
   );
 });

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppCard } from "@/components/ui/AppCard";
@@ -5,12 +6,42 @@ import { Checkbox } from "@/components/ui/Checkbox";
 import { createStyleHook } from "@/contexts/PaletteContext";
 import type { Selection } from "@/hooks/common/useSelection";
 
+type ItemId = string | number;
+
+interface ChecklistItem<Id> {
+  id: Id;
+  name: string;
+  hint: string;
+}
+
+interface ChecklistRowProps extends ChecklistItem<ItemId> {
+  isChecked: boolean;
+  onToggle(id: ItemId): void;
+}
+
+const ChecklistRow = memo(function ChecklistRow({
+  id,
+  name,
+  hint,
+  isChecked,
+  onToggle,
+}: ChecklistRowProps) {
+  return (
+    <Checkbox
+      label={name}
+      hint={hint}
+      isChecked={isChecked}
+      onChange={() => onToggle(id)}
+    />
+  );
+});
+
 interface SensorChecklistProps<Id> {
-  items: { id: Id; name: string; hint: string }[];
+  items: ChecklistItem<Id>[];
   selection: Selection<Id>;
 }
 
-export function SensorChecklist<Id extends string | number>({
+export function SensorChecklist<Id extends ItemId>({
   items,
   selection,
 }: SensorChecklistProps<Id>) {
@@ -28,13 +59,12 @@ export function SensorChecklist<Id extends string | number>({
         onChange={selection.setAllSelected}
       />
       <View style={styles.divider} />
-      {items.map(({ id, name, hint }) => (
-        <Checkbox
-          key={id}
-          label={name}
-          hint={hint}
-          isChecked={selection.isSelected(id)}
-          onChange={() => selection.toggleId(id)}
+      {items.map((item) => (
+        <ChecklistRow
+          key={item.id}
+          {...item}
+          isChecked={selection.isSelected(item.id)}
+          onToggle={selection.toggleId}
         />
       ))}
     </AppCard>

@@ -1,3 +1,5 @@
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
+import { index } from "d3-array";
 import { NO_LIMITS } from "@/constants/limits";
 import { readLatestLimitChanges } from "@/service/database/limit.queries";
 import {
@@ -134,7 +136,13 @@ export class SensorRegistry {
     operation: SqlOperation<Result>,
   ): Promise<Result> {
     const { result, sensors } = await this.runAndReload(null, operation);
-    this.publishSensors(sensors);
+    const previousById = index(this.sensors.getValue(), ({ id }) => id);
+    // An unchanged sensor keeps its identity, so that its card does not render again.
+    this.publishSensors(
+      sensors.map((sensor) =>
+        copyWithStructuralSharing(previousById.get(sensor.id), sensor),
+      ),
+    );
     return result;
   }
 

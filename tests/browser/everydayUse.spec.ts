@@ -4,6 +4,7 @@ import { buildLog, parseCsvRows } from "@/tests/support/logs";
 import {
   buildFreezer,
   buildLab,
+  buildSite,
   getCurrentMinute,
 } from "@/tests/support/scenarios";
 
@@ -180,4 +181,19 @@ test("a scan that finds nothing offers Scan again", async ({ app }) => {
   await expect(app.getText("No sensors found nearby")).toBeVisible();
   await app.pressButtons("Scan again");
   await expect(app.getStatusLine()).toHaveText("Scanning…");
+});
+
+test("a long list mounts only the cards near the viewport", async ({
+  app,
+  page,
+}) => {
+  await app.launchApp({ sensors: buildSite(200, 0) });
+  await expect(app.getStatusLine()).toHaveText("Found 200 sensors");
+  const cards = page.getByRole("button", { name: /^Unit / });
+  await cards.first().hover();
+  for (let step = 0; step < 6; step++) {
+    expect(await cards.count()).toBeLessThan(50);
+    await page.mouse.wheel(0, 1777);
+    await page.waitForTimeout(1500);
+  }
 });

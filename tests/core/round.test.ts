@@ -253,3 +253,10 @@ describe("applying limits to several sensors", () => {
     });
   });
 });
+
+test("registering one sensor keeps the identity of the others", async () => {
+  const { core } = await launchRound([{}, {}]);
+  const [first, second] = core.registry.sensors.getValue();
+  await core.registry.registerSensor(core.nearby.findSensor(first.deviceId));
+  expect(core.registry.getSensor(second.id)).toBe(second);
+});
