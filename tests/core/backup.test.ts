@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { inspectBackup } from "@/service/backup/readBackup";
+import { resolveSensorId } from "@/service/sensors/sensorIdentity";
 import { SOAK_FAMILIES } from "@/tests/soak/soakCase";
 import {
   createStoredSensor,
@@ -114,6 +115,22 @@ describe("a backup with records, limits, notes and a record set aside", () => {
       ...ROWS,
       [START_TIME, 3, 40],
     ]);
+  });
+
+  test("keeps the name that the phone has given the sensor", async () => {
+    const { id } = await createStoredSensor(target);
+    await target.core.registry.updateProfile(id, { customName: "Cellar" });
+    await restoreText(target, backup);
+    expect(target.getStoredSensor().name).toBe("Cellar");
+  });
+
+  test("loses no data when its sensor is joined to an older entry", async () => {
+    await createStoredSensor(target, { deviceId: IOS_ID });
+    await restoreText(target, backup);
+    await target.core.registry.updateSensors((sql) =>
+      resolveSensorId(sql, [IOS_ID, DEVICE_ID], {}),
+    );
+    expect(await dumpTables(target)).toEqual(await dumpTables(source));
   });
 
   test("never matches a sensor by name", async () => {

@@ -71,6 +71,21 @@ describe.each(["reference", "kbeacon", "pvvx"])("%s clock", (family) => {
     expect(app.device.spec.clockOffsetS).toBe(0);
   });
 
+  test("a record logged between the transfer and the clock write is downloaded", async () => {
+    const app = await launchWithOffset(900);
+    const setClock = app.device.setClock.bind(app.device);
+    app.device.setClock = (time) => {
+      app.device.appendRecord([app.device.readClock(), 7, 52]);
+      setClock(time);
+    };
+    await app.downloadHistory();
+    expect((await readRows(app)).at(-1)).toEqual([
+      expect.closeTo(START_TIME, -1),
+      7,
+      52,
+    ]);
+  });
+
   test("the clock is not set after a failed download", async () => {
     const app = await launchWithOffset(900, 0, { powerOffAfterRecords: 100 });
     await app.downloadHistory();
@@ -104,7 +119,16 @@ describe.each(["reference", "kbeacon", "pvvx"])("%s clock", (family) => {
   test.each([
     ["before 2010", [1_262_303_999, 5, 50], "undatable"],
     ["over a day ahead", [START_TIME + 86_500, 5, 50], "undatable"],
-    ["at a stored time with other values", [TRUE_LOG[0][0], 5, 50], "conflict"],
+    [
+      "at a stored time with another temperature",
+      TRUE_LOG[0].with(1, 5),
+      "conflict",
+    ],
+    [
+      "at a stored time with another humidity",
+      TRUE_LOG[0].with(2, 50),
+      "conflict",
+    ],
   ])("a record dated %s is set aside", async (_description, row, reason) => {
     const app = await launchWithSensor({ family, log: [row, ...TRUE_LOG] });
     await app.downloadHistory();

@@ -198,6 +198,22 @@ test("leaving Details disconnects only after the download has finished", async (
   expect([state, app.bleClient.connections.size]).toEqual(["done", 0]);
 });
 
+test("after a history is deleted during its download, the next download is complete", async () => {
+  const app = await launchWithSensor(
+    { log: buildLog(3000, START_TIME) },
+    { bytesPerSecond: 5000 },
+  );
+  await app.connectSensor();
+  const completion = app.core.downloads.downloadHistory();
+  await advanceTime(2500);
+  await runUntilSettled(
+    app.core.sensors.deleteHistory(app.getStoredSensor().id),
+  );
+  await runUntilSettled(completion);
+  await app.downloadHistory();
+  expect(app.getStoredSensor().history.recordCount).toBe(3000);
+});
+
 test("limits changed from another phone are dated when they are found", async () => {
   const app = await launchWithSensor({ alarms: { tempHighC: 8 } });
   await app.connectSensor();

@@ -2,6 +2,7 @@ import {
   createStoredSensor,
   createTaskControl,
   launchWithHistory,
+  launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
 import { createLocalization } from "@/tests/support/localization";
@@ -34,6 +35,17 @@ async function renderHtml(
     createTaskControl(),
   );
   return app.files.sharedFiles.at(-1).text;
+}
+
+/** Returns each table row as the text of its cells, joined by " | ". */
+async function renderRows(app, options) {
+  const rows = (await renderHtml(app, options)).match(/<tr>.*?<\/tr>/gs);
+  return rows.map((row) =>
+    row
+      .replaceAll("</td><td>", " | ")
+      .replace(/<br>|\s/g, " ")
+      .replace(/<.*?>/g, ""),
+  );
 }
 
 test.each([
@@ -161,5 +173,88 @@ test("a report past the size limit is refused", async () => {
     });
   await expect(renderHtml(app)).rejects.toMatchObject({
     code: "reportTooLarge",
+  });
+});
+
+test.each([
+  [1200, "inRange"],
+  [1201, "incomplete"],
+])(
+  "with a gap length of 1200 s, an uncovered start of %p s is %s",
+  async (edgeSeconds, verdict) => {
+    const { sensor } = await launchFridge(IN_RANGE_DAY);
+    const { from, to } = sensor.getHistory().span;
+    const report = await sensor.readReport({ from: from - edgeSeconds, to });
+    expect(report.verdict).toBe(verdict);
+  },
+);
+
+test("the rest of today does not count as a gap", async () => {
+  const { sensor } = await launchFridge(IN_RANGE_DAY);
+  const report = await sensor.readReport({
+    from: START_TIME - 3600,
+    to: START_TIME + 4 * 3600,
+  });
+  expect(report.verdict).toBe("inRange");
+});
+
+test.each([
+  [900, "−15 min"],
+  [-900, "+15 min"],
+])(
+  "a clock that is %p s ahead is reported as corrected by %s",
+  async (clockOffsetS, shiftText) => {
+    const log = buildLogFromTemperatures([5, 5, 5], START_TIME + clockOffsetS);
+    const app = await launchWithSensor({ log, clockOffsetS });
+    await app.downloadHistory();
+    expect(await renderHtml(app)).toContain(
+      `Clock correction of ${shiftText} for 3 records`,
+    );
+  },
+);
+
+test("a day's peak below a lower limit is its lowest reading", async () => {
+  const { app } = await launchFridge([
+    ...repeatValue([1.5, 5], 101).flat(),
+    -3,
+    5,
+  ]);
+  expect(await renderRows(app)).toContain(
+    "7 Jan 2027 | Below 2.0 °C | 102 | 8 h 30 min | −3.00 °C | No note",
+  );
+});
+
+describe("the tables of a report on two sensors", () => {
+  let rows;
+  beforeEach(async () => {
+    const { app } = await launchFridge([
+      3,
+      9,
+      10,
+      6,
+      ...repeatValue(undefined, 6),
+      ...repeatValue(4, 20),
+    ]);
+    await createStoredSensor(app, { deviceId: "other", name: "Lab 2" });
+    rows = await renderRows(app);
+  });
+
+  test.each([
+    [
+      "overview",
+      "Freezer A | 7 Jan 2027, 19:49 | 3.00 °C | 10.00 °C | 79.3 % | 1 | 1 | Out of range",
+    ],
+    [
+      "excursion",
+      "Above 8.0 °C | 7 Jan 2027 17:29 | 7 Jan 2027 17:39 | 10 min | 10.00 °C | No note",
+    ],
+    ["gap", "7 Jan 2027, 17:39 | 7 Jan 2027, 18:14 | 35 min"],
+    ["day", "7 Jan 2027 | 24 | 3.00 | 4.50 | 10.00 | 50.00 | 50.00 | 50.00"],
+    [
+      "statistics",
+      "Temperature | 3.00 °C 7 Jan 2027, 17:24 | 10.00 °C 7 Jan 2027, 17:34 | 4.50 °C | 4.68 °C | 10 min | 0 s",
+    ],
+  ])("hold the %s row", (_table, expectedRow) => {
+    expect(rows).toContain(expectedRow);
   });
 });

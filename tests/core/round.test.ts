@@ -13,6 +13,7 @@ import {
 import {
   getAttentionRank,
   getVisitStatus,
+  isOverdue,
   isRoundMember,
 } from "@/utils/sensor/roundStatus";
 
@@ -60,6 +61,29 @@ test("a sensor lost midway is tried again", async () => {
     status: "done",
     addedCount: 100,
   });
+});
+
+test("attempts that store records do not count toward the limit of three", async () => {
+  const app = await launchRound([
+    {
+      log: buildLog(300, START_TIME - 60),
+      faults: { powerOffAfterRecords: 50 },
+    },
+  ]);
+  app.simulation.addChangeListener(() => {
+    app.device.spec.faults.powerOffAfterRecords = 50;
+  });
+  await runUntilSettled(app.core.round.startRound());
+  expect(getStatuses(app)).toEqual({ 0: "done" });
+  expect(app.bleClient.usage.connectionCount).toBeGreaterThan(3);
+});
+
+test.each([
+  [8 * 86_400, false],
+  [8 * 86_400 + 1, true],
+])("%p s after a download, overdue is %p", (elapsedSeconds, expected) => {
+  const sensor = { lastDownloadAt: START_TIME, history: { isSpotData: false } };
+  expect(isOverdue(sensor, START_TIME + elapsedSeconds)).toBe(expected);
 });
 
 test("a sensor that keeps failing does not stop the queue", async () => {
