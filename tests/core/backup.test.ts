@@ -10,7 +10,12 @@ import {
   launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
-import { buildLog, convertRecordToRow } from "@/tests/support/logs";
+import {
+  buildLog,
+  buildLogFromTemperatures,
+  convertRecordToRow,
+  repeatValue,
+} from "@/tests/support/logs";
 import { createInputFile } from "@/tests/support/memoryFiles";
 import { DEVICE_ID, launchApp } from "@/tests/support/testApp";
 import {
@@ -190,6 +195,23 @@ test("a file past the size limit is refused without being read", async () => {
   await expect(
     inspectBackup({ byteLength: 2_000_000_001 }),
   ).rejects.toMatchObject({ code: "backupTooLarge" });
+});
+
+test("notes that fill several lines of a backup are all restored", async () => {
+  const { app, sensor } = await launchWithHistory({
+    rows: buildLogFromTemperatures(repeatValue([9, 5], 450).flat(), START_TIME),
+    limits: { temperatureHigh: 800 },
+  });
+  await app.core.history.addNote(sensor.id, await sensor.readExcursions(), {
+    text: "Defrost",
+    initials: "QA",
+  });
+  const target = await launchApp();
+  await restoreText(target, await createBackup(app));
+  expect(target.getStoredSensor().history).toMatchObject({
+    excursionCount: 450,
+    unnotedExcursionCount: 0,
+  });
 });
 
 test("a backup holds no password", async () => {

@@ -194,3 +194,15 @@ test.each([false, true])(
     );
   },
 );
+
+test("a file of several sensors is named after the site", async () => {
+  const { app } = await launchWithHistory({ rows: ROWS });
+  await createStoredSensor(app, { deviceId: "other", rows: ROWS });
+  await exportCsv(app, {
+    siteName: "Depot",
+    span: getLocalDaySpan(START_TIME),
+  });
+  expect(app.files.sharedFiles[0].fileName).toBe(
+    "Depot_2027-01-07_2027-01-07.csv",
+  );
+});

@@ -38,6 +38,30 @@ test("the peak below a low limit is the lowest reading", async () => {
   ).toMatchObject([{ peakValue: -300, readingCount: 3 }]);
 });
 
+test("the peak of an excursion that lasts for hours is its lowest reading", async () => {
+  const { sensor } = await launchFridge(repeatValue(1, 60).with(30, -3));
+  expect(await sensor.readExcursions()).toMatchObject([{ peakValue: -300 }]);
+});
+
+test("a reading at the moment of a change is judged by the new limits", async () => {
+  const { sensor } = await launchFridge([5, 9]);
+  await sensor.setLimits(
+    { temperatureHigh: 1200 },
+    { effectiveFrom: END_TIME, reason: "New stock" },
+  );
+  expect(await sensor.readExcursions()).toEqual([]);
+});
+
+test("limits that are already in force can be backdated", async () => {
+  const { sensor } = await launchFridge([5, 9]);
+  await sensor.setLimits({ temperatureHigh: 1200 });
+  await sensor.setLimits(
+    { temperatureHigh: 1200 },
+    { effectiveFrom: END_TIME - 600, reason: "Entered late" },
+  );
+  expect(await sensor.readExcursions()).toEqual([]);
+});
+
 test("a gap ends an excursion", async () => {
   const { sensor } = await launchFridge([
     ...repeatValue(9, 20),

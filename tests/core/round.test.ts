@@ -266,6 +266,13 @@ describe("applying limits to several sensors", () => {
     });
   });
 
+  test("a limit outside a sensor's range is refused", async () => {
+    const app = await launchRound([{ family: "kbeacon" }]);
+    expect(await applyToAll(app, { humidityHigh: 10_000 })).toMatchObject({
+      0: { error: { code: "limitsUnsupported" } },
+    });
+  });
+
   test("limits that are not part of the request stay", async () => {
     const app = await launchRound([{ alarms: { humHigh: 60 } }]);
     await applyToAll(app, { temperatureLow: 200, temperatureHigh: 800 });

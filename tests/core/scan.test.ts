@@ -5,7 +5,7 @@ import {
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
 import { DEVICE_ID, launchApp } from "@/tests/support/testApp";
-import { advanceTime, skipTime } from "@/tests/support/virtualTime";
+import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
 import { classifySensorStatus } from "@/utils/sensor/sensorStatus";
 
 registerVirtualTime();
@@ -265,6 +265,16 @@ test("spot readings are stored at most once a minute", async () => {
     recordCount: 3,
     isSpotData: true,
   });
+});
+
+test("spot readings are not mixed into a downloaded log", async () => {
+  const app = await launchWithSensor({ log: [[START_TIME - 600, 5, 50]] });
+  await app.downloadHistory();
+  await app.core.sensors.setKeepsSpotReadings(
+    app.core.nearby.findSensor(DEVICE_ID),
+    true,
+  );
+  expect(app.getStoredSensor().history.recordCount).toBe(1);
 });
 
 test("a spot reading omits a quantity that was last advertised long before", async () => {

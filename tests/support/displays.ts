@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-export const SIMULATOR_BAR_HEIGHT = 44;
+const SIMULATOR_BAR_HEIGHT = 44;
 
 export const DISPLAYS = {
   phone: { width: 390, height: 844, fontScale: 1 },
