@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import {
   launchWithHistory,
   registerVirtualTime,
@@ -13,7 +14,9 @@ import {
   buildPanelGeometry,
   buildPolylines,
 } from "@/utils/chart/panelGeometry";
+import { buildTimeTicks } from "@/utils/chart/timeTicks";
 import { transformSpan } from "@/utils/chart/viewport";
+import { computeSteps } from "@/utils/number/percentile";
 
 registerVirtualTime();
 
@@ -173,5 +176,49 @@ describe("transformSpan", () => {
         bounds,
       ),
     ).toEqual({ from: 800, to: 1000 });
+  });
+});
+
+describe("the time axis", () => {
+  const { formatter } = createLocalization();
+  const ticksArbitrary = fc
+    .record({
+      from: fc.integer({ min: START_TIME, max: START_TIME + 365 * 86_400 }),
+      hourCount: fc.oneof(
+        fc.integer({ min: 25, max: 300 }),
+        fc.integer({ min: 300, max: 90_000 }),
+      ),
+      width: fc.integer({ min: 200, max: 650 }),
+    })
+    .map(({ from, hourCount, width }) =>
+      buildTimeTicks({ from, to: from + hourCount * 3600 }, width, formatter),
+    );
+
+  test("of a week that starts in the morning is labelled with its days", () => {
+    const from = Date.parse("2027-01-02T01:20:00Z") / 1000;
+    const ticks = buildTimeTicks(
+      { from, to: from + 7 * 86_400 },
+      640,
+      formatter,
+    );
+    expect(ticks.map(({ label }) => label)).toEqual(
+      [3, 4, 5, 6, 7, 8, 9].map((day) => `${day} Jan`),
+    );
+  });
+
+  test("of a span over a day long names a date", () => {
+    const property = fc.property(ticksArbitrary, (ticks) => {
+      expect(ticks.filter(({ label }) => !label.includes(":"))).not.toEqual([]);
+    });
+    fc.assert(property, { seed: 1, numRuns: 2000 });
+  });
+
+  test("leaves room for each label", () => {
+    const property = fc.property(ticksArbitrary, (ticks) => {
+      expect(
+        Math.min(...computeSteps(ticks.map(({ x }) => x))),
+      ).toBeGreaterThanOrEqual(52);
+    });
+    fc.assert(property, { seed: 1, numRuns: 2000 });
   });
 });

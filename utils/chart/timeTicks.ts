@@ -1,12 +1,19 @@
+import { max } from "d3-array";
 import { scaleTime } from "d3-scale";
 import { fromUnixTime } from "date-fns/fromUnixTime";
 import { getUnixTime } from "date-fns/getUnixTime";
 import { DAY_SECONDS } from "@/constants/time";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Formatter } from "@/utils/format/formatter";
+import { computeSteps } from "@/utils/number/percentile";
 
-const MIN_LABEL_WIDTH = 58;
+const PREFERRED_TICK_SPACING = 58;
+const MIN_TICK_SPACING = 52;
 const MIN_MONTH_LABEL_SECONDS = 120 * DAY_SECONDS;
+
+function isMidnight(date: Date): boolean {
+  return date.getHours() === 0 && date.getMinutes() === 0;
+}
 
 function formatTick(
   date: Date,
@@ -14,8 +21,7 @@ function formatTick(
   formatter: Formatter,
 ): string {
   const time = getUnixTime(date);
-  if (date.getHours() !== 0 || date.getMinutes() !== 0)
-    return formatter.formatTime(time);
+  if (!isMidnight(date)) return formatter.formatTime(time);
   return spanSeconds >= MIN_MONTH_LABEL_SECONDS && date.getDate() === 1
     ? formatter.formatMonth(time)
     : formatter.formatDay(time);
@@ -31,19 +37,17 @@ export function buildTimeTicks(
     [fromUnixTime(span.from), fromUnixTime(span.to)],
     [0, width],
   );
-  const dates = scale.ticks(Math.floor(width / MIN_LABEL_WIDTH));
-  const stride =
-    dates.length > 1
-      ? Math.ceil(
-          (MIN_LABEL_WIDTH * dates.length) / (width + MIN_LABEL_WIDTH / 2),
-        )
-      : 1;
+  const dates = scale.ticks(Math.floor(width / PREFERRED_TICK_SPACING));
+  const spacing = max(computeSteps(dates.map(scale))) ?? width;
+  const stride = Math.ceil(MIN_TICK_SPACING / spacing);
+  // Only midnights are labelled with a date, so thinning must keep them.
+  const anchorIndex = Math.max(0, dates.findIndex(isMidnight));
   const ticks: { x: number; label: string }[] = [];
   dates.forEach((date, index) => {
     const x = scale(date);
     // Day ticks restart on the first of a month, which can leave two close together.
-    const hasRoom = x - (ticks.at(-1)?.x ?? -Infinity) >= MIN_LABEL_WIDTH * 0.9;
-    if (index % stride === 0 && hasRoom)
+    const hasRoom = x - (ticks.at(-1)?.x ?? -Infinity) >= MIN_TICK_SPACING;
+    if ((index - anchorIndex) % stride === 0 && hasRoom)
       ticks.push({
         x,
         label: formatTick(date, span.to - span.from, formatter),
