@@ -8,6 +8,7 @@ import { Checkbox } from "@/components/ui/Checkbox";
 import { FocusRegion } from "@/components/ui/FocusRegion";
 import { Column } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
+import { useAnnouncement } from "@/hooks/common/useAnnouncement";
 import type { ConnectForm } from "@/hooks/sensor/useConnectForm";
 import type { Device } from "@/hooks/sensor/useDevice";
 import type { ErrorCode } from "@/types/common/error.types";
@@ -39,6 +40,9 @@ export function ConnectCard({
   const error = form.error?.code === hiddenErrorCode ? null : form.error;
   const passwordError =
     error && PASSWORD_ERROR_CODES.includes(error.code) ? error : null;
+
+  // The countdown itself would be spoken every second.
+  useAnnouncement(isLockedOut ? t("error.lockedOut") : null);
 
   function submitForm(): void {
     if (!isLockedOut) form.connectSensor();

@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Bar } from "react-native-progress";
 import { usePalette } from "@/contexts/PaletteContext";
@@ -14,10 +15,13 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, fraction }: ProgressBarProps) {
+  const { t } = useTranslation();
   const { brand, track } = usePalette();
   const percent = fraction === null ? undefined : Math.floor(fraction * 100);
   useAnnouncement(
-    percent ? `${percent - (percent % ANNOUNCEMENT_STEP_PERCENT)} %` : null,
+    percent === undefined
+      ? t("common.loading")
+      : `${percent - (percent % ANNOUNCEMENT_STEP_PERCENT)} %`,
   );
   return (
     <Column gap={6}>

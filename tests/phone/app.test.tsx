@@ -6,7 +6,7 @@ import {
   render,
   screen,
 } from "@testing-library/react-native";
-import { RefreshControl } from "react-native";
+import { AccessibilityInfo, RefreshControl } from "react-native";
 import { App } from "@/app/App";
 import { NativeDateInput } from "@/components/common/NativeDateInput";
 import { createNodeServices } from "@/dev/node/nodeServices";
@@ -39,6 +39,12 @@ async function pressControl(role, name) {
 
 function pressButton(name) {
   return pressControl("button", name);
+}
+
+async function connectFreezer(password) {
+  await pressButton(/^Freezer A/);
+  fireEvent.changeText(await screen.findByLabelText("Password"), password);
+  await pressButton("Connect");
 }
 
 async function renderApp(sql = openNodeSqlite()) {
@@ -88,9 +94,7 @@ test("only a card whose reading changed renders again", async () => {
 
 test("the native components run from the list to a shared CSV", async () => {
   const { files } = await renderApp();
-  await pressButton(/^Freezer A/);
-  fireEvent.changeText(await screen.findByLabelText("Password"), TEST_PASSWORD);
-  await pressButton("Connect");
+  await connectFreezer(TEST_PASSWORD);
   await pressButton("Download all");
   await screen.findByText("Download complete");
   await pressButton("Charts");
@@ -100,6 +104,29 @@ test("the native components run from the list to a shared CSV", async () => {
   await pressButton("Share CSV");
   await advanceTimers(500);
   expect(files.sharedFiles[0].text.trimEnd().split("\n")).toHaveLength(51);
+});
+
+describe("a screen reader", () => {
+  const { announceForAccessibility } = AccessibilityInfo;
+  beforeEach(async () => {
+    await renderApp();
+    announceForAccessibility.mockClear();
+  });
+
+  test("announces an error", async () => {
+    await connectFreezer("incorrect");
+    await screen.findByText("Wrong password");
+    expect(announceForAccessibility.mock.calls).toEqual([["Wrong password"]]);
+  });
+
+  test("announces a download's progress and result", async () => {
+    await connectFreezer(TEST_PASSWORD);
+    await pressButton("Download all");
+    await screen.findByText("Download complete");
+    const messages = announceForAccessibility.mock.calls.flat();
+    expect(messages.at(0)).toBe("Loading");
+    expect(messages.at(-1)).toMatch(/^Download complete 50 records added/);
+  });
 });
 
 test("a database from a newer version shows the reason", async () => {
