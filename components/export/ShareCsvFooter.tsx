@@ -16,7 +16,6 @@ export function ShareCsvFooter({
   onShare,
 }: ShareCsvFooterProps) {
   const { t } = useTranslation();
-  // The button keeps its position while busy, so that a double tap cannot land on Cancel.
   return (
     <>
       {task.isRunning && (

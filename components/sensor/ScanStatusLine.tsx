@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { Dot } from "@/components/ui/Pill";
@@ -40,16 +40,11 @@ export function ScanStatusLine({
           {text}
         </AppText>
       </Row>
-      <View style={styles.action}>
-        <IconButton
-          icon="refresh-outline"
-          label={t("list.refresh")}
-          onPress={onRefresh}
-        />
-      </View>
+      <IconButton
+        icon="refresh-outline"
+        label={t("list.refresh")}
+        onPress={onRefresh}
+      />
     </Row>
   );
 }
-
-// The margin aligns the refresh icon with the header's icons.
-const styles = StyleSheet.create({ action: { marginRight: -12 } });
