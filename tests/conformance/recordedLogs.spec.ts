@@ -53,10 +53,10 @@ test("the report of the office log has the published figures", async ({
   await app.pressButtons("Export");
   const report = await app.openReport();
   await expect(report.getByRole("row", { name: "Temperature" })).toHaveText(
-    /19\.00 °C.*24\.41 °C.*20\.91 °C20\.97 °C/,
+    /19\.00\s°C.*24\.41\s°C.*20\.91\s°C20\.97\s°C/,
   );
   await expect(report.getByRole("row", { name: "Humidity" })).toHaveText(
-    /16\.75 %.*39\.50 %/,
+    /16\.75\s%.*39\.50\s%/,
   );
   await expect(
     report.getByRole("heading", { name: /Excursions \(55\)|Gaps \(2\)/ }),
