@@ -45,7 +45,7 @@ export function ExcludedRecordsScreen({
         />
       }
     >
-      <ErrorNotice error={task.error} />{" "}
+      <ErrorNotice error={task.error} />
       <Notice tone="info" message={t("excluded.message")} />
       <ErrorNotice error={error} onRetry={() => void refetch()} />
       {isLoading && <SkeletonCard />}

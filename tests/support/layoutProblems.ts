@@ -17,7 +17,7 @@ function inspectLayout() {
   const isScrollArea = (element) =>
     getComputedStyle(element).overflowY === "auto";
 
-  function measureText(node, start = 0, end = node.length) {
+  function measureText(node, start, end) {
     const range = new Range();
     range.setStart(node, start);
     range.setEnd(node, end);
@@ -37,6 +37,9 @@ function inspectLayout() {
   }
 
   function inspectTextNode(node) {
+    // A View is a div without `dir`. Only the browser accepts text directly inside one.
+    if (node.parentElement.matches("div:not([dir])"))
+      return `"${node.data}" is outside a Text component`;
     return [...node.data.matchAll(/[\p{L}\d\u00ad]+([.,:]\d+)*/gu)].flatMap(
       ({ 0: word, index }) => {
         const boxes = measureText(node, index, index + word.length);
@@ -62,7 +65,7 @@ function inspectLayout() {
     "[role=button], [role=radio], [role=checkbox], textarea, input:not([role=switch])",
   );
   return [
-    ...findVisible("div, span, h1, text, tspan")
+    ...findVisible("div, span, h1, h2, text, tspan")
       .flatMap((element) => [...element.childNodes])
       .filter((node) => node instanceof Text)
       .flatMap(inspectTextNode),
