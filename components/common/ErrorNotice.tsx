@@ -1,6 +1,5 @@
 import type { SerializedError } from "@reduxjs/toolkit";
 import { AppButton } from "@/components/ui/AppButton";
-import { StatusRegion } from "@/components/ui/StatusRegion";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { ErrorInfo } from "@/types/common/error.types";
 import { describeError } from "@/utils/format/errorText";
@@ -20,16 +19,14 @@ export function ErrorNotice({ error, title, onRetry }: ErrorNoticeProps) {
   const errorInfo: ErrorInfo =
     "message" in error ? { code: "unexpected" } : (error as ErrorInfo);
   return (
-    <StatusRegion>
-      <Notice
-        tone="alarm"
-        title={title}
-        message={describeError(errorInfo, localization)}
-      >
-        {onRetry && (
-          <AppButton label={localization.t("common.retry")} onPress={onRetry} />
-        )}
-      </Notice>
-    </StatusRegion>
+    <Notice
+      tone="alarm"
+      title={title}
+      message={describeError(errorInfo, localization)}
+    >
+      {onRetry && (
+        <AppButton label={localization.t("common.retry")} onPress={onRetry} />
+      )}
+    </Notice>
   );
 }

@@ -2,7 +2,6 @@ import { Dialog } from "@/components/common/Dialog";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
 import { TaskProgress } from "@/components/common/TaskProgress";
-import { StatusRegion } from "@/components/ui/StatusRegion";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Download } from "@/hooks/history/useDownload";
 import type { Localization } from "@/types/common/localization.types";
@@ -57,13 +56,11 @@ export function DownloadStatus({ download, onRetry }: DownloadStatusProps) {
         />
       )}
       {job?.outcome && (
-        <StatusRegion>
-          <Notice
-            tone="good"
-            title={t("download.done")}
-            message={describeOutcome(job.outcome, localization)}
-          />
-        </StatusRegion>
+        <Notice
+          tone="good"
+          title={t("download.done")}
+          message={describeOutcome(job.outcome, localization)}
+        />
       )}
       {download.isAskingConsent && (
         <Dialog

@@ -8,7 +8,6 @@ import { AppText } from "@/components/ui/AppText";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { RowLabel } from "@/components/ui/RowLabel";
 import { Row } from "@/components/ui/Stack";
-import { StatusRegion } from "@/components/ui/StatusRegion";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import { useBackup } from "@/hooks/settings/useBackup";
@@ -80,13 +79,11 @@ export function BackupCard() {
         )}
       <ErrorNotice error={task.error} />
       {step.name === "restored" && (
-        <StatusRegion>
-          <Notice
-            tone="good"
-            title={t("backup.restored")}
-            message={t("download.added", { count: step.addedCount })}
-          />
-        </StatusRegion>
+        <Notice
+          tone="good"
+          title={t("backup.restored")}
+          message={t("download.added", { count: step.addedCount })}
+        />
       )}
       {step.name === "confirming" && (
         <Dialog
