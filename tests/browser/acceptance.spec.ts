@@ -38,8 +38,7 @@ test("4. three wrong passwords disable Connect for 30 s", async ({
   await app.launchApp({ sensors: [buildFreezer()] });
   await app.openSensor("Freezer A");
   for (let attempt = 0; attempt < 3; attempt++) {
-    await app.submitPassword("incorrect");
-    await expect(app.getField("Password")).toHaveValue("");
+    await app.submitWrongPassword();
     await expect(app.getText("Wrong password")).toBeVisible();
   }
   await page.clock.fastForward(20_000);

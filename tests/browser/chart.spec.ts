@@ -46,7 +46,7 @@ test("the keyboard zooms and pans", async ({ app }) => {
 });
 
 test("tapping an excursion zooms to it", async ({ app }) => {
-  await app.getButton(/^Above 8\.0\s°C/).click();
+  await app.getButton(/^Above 8\.0 °C/).click();
   await expect(
     app.getText("19 Jun 2026, 23:00 – 20 Jun 2026, 01:30"),
   ).toBeInViewport();
@@ -68,7 +68,7 @@ test("a noted excursion stays in the report after its limit is widened", async (
   await app.pressButtons("Save", "Export");
   const report = await app.openReport();
   await expect(report.getByRole("row", { name: "Above 8.0 °C" })).toHaveText(
-    /30 min9\.37\s°CDoor closed <at once> QA/,
+    /30 min9\.37\u00a0°CDoor closed <at once> QA/,
   );
   await expect(report.getByText("Out of range")).toBeVisible();
 });

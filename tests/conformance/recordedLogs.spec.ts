@@ -53,10 +53,10 @@ test("the report of the office log has the published figures", async ({
   await app.pressButtons("Export");
   const report = await app.openReport();
   await expect(report.getByRole("row", { name: "Temperature" })).toHaveText(
-    /19\.00\s°C.*24\.41\s°C.*20\.91\s°C20\.97\s°C/,
+    /19\.00\u00a0°C.*24\.41\u00a0°C.*20\.91\u00a0°C20\.97\u00a0°C/,
   );
   await expect(report.getByRole("row", { name: "Humidity" })).toHaveText(
-    /16\.75\s%.*39\.50\s%/,
+    /16\.75\u00a0%.*39\.50\u00a0%/,
   );
   await expect(
     report.getByRole("heading", { name: /Excursions \(55\)|Gaps \(2\)/ }),

@@ -131,7 +131,7 @@ test("the report prints a backdated change with its reason and what it replaced"
     { effectiveFrom: START_TIME - 7200, reason: "Wrong preset" },
   );
   expect(await renderHtml(app)).toMatch(
-    /Backdated to 7 Jan 2027, 17:50\. Reason: Wrong preset.*Replaced by backdating: Up to 6\.0\s°C/s,
+    /Backdated to 7 Jan 2027, 17:50\. Reason: Wrong preset.*Replaced by backdating: Up to 6\.0\u00a0°C/s,
   );
 });
 

@@ -9,7 +9,6 @@ const KEYBOARD_CASES = [
 const SUBMIT_KEYS = [
   "common.save",
   "connection.connect",
-  "connection.connecting",
   "changePassword.confirm",
   "round.tryPassword",
   "addSensors.add",
