@@ -1,0 +1,35 @@
+export const chart = {
+  chart: {
+    title: "Diagramm",
+    emptyTitle: "Noch kein Verlauf heruntergeladen",
+    emptyConnected:
+      "Laden Sie die Aufzeichnung herunter, um sie hier zu sehen.",
+    emptyDisconnected:
+      "Verbinden Sie sich mit dem Sensor, um seine Aufzeichnung herunterzuladen.",
+    download: "Herunter\u00adladen",
+    noRecords: "Keine Datensätze in diesem Zeitraum.",
+    cursorHint:
+      "Zum Ablesen über das Diagramm ziehen. Mit zwei Fingern zoomen.",
+    corrected: "Zeit korrigiert",
+    limitLegend: "Grenzwert",
+    zoomIn: "Vergrößern",
+    zoomOut: "Verkleinern",
+    earlier: "Früher",
+    later: "Später",
+    reset: "Zoom zurücksetzen",
+    spotNotice:
+      "Dies sind vom Telefon empfangene Einzelwerte, keine durchgehende Aufzeichnung.",
+    summary:
+      "{{quantity}}, {{span}}: Minimum {{min}}, Maximum {{max}}, Mittel {{mean}}.",
+  },
+  statistics: {
+    title: "Statistik",
+    min: "Min.",
+    max: "Max.",
+    mean: "Mittel",
+    meanKinetic: "MKT",
+    coverage: "Abdeckung",
+    byDay: "Nach Tag",
+    day: "Tag",
+  },
+};

@@ -1,0 +1,66 @@
+export const errors = {
+  error: {
+    bluetoothOff:
+      "Bluetooth wurde ausgeschaltet. Schalten Sie es ein und versuchen Sie es erneut.",
+    bluetoothUnsupported: "Dieses Gerät unterstützt kein Bluetooth Low Energy.",
+    permissionDenied:
+      "Dewline darf Bluetooth nicht verwenden. Erlauben Sie es in den Einstellungen des Telefons.",
+    locationOff:
+      "Der Standort ist aus. Schalten Sie ihn ein und versuchen Sie es erneut.",
+    connectTimeout:
+      "Der Sensor ist nicht erreichbar. Gehen Sie näher heran und versuchen Sie es erneut.",
+    connectFailed:
+      "Die Verbindung ist fehlgeschlagen. Vielleicht nutzt ein anderes Telefon den Sensor.",
+    connectionBusy:
+      "Ein Download oder Rundgang läuft. Warten Sie oder halten Sie ihn an.",
+    disconnected: "Die Verbindung zum Sensor ist abgebrochen.",
+    notConnected: "Der Sensor ist nicht verbunden. Verbinden Sie sich zuerst.",
+    serviceMissing: "Der Sensor hat seinen Verlauf nicht angeboten.",
+    characteristicMissing:
+      "Der Firmware dieses Sensors fehlt eine Funktion, die Dewline braucht.",
+    pairingFailed:
+      "Die Kopplung ist fehlgeschlagen. Prüfen Sie die PIN und versuchen Sie es erneut.",
+    passwordRequired: "Geben Sie das Passwort des Sensors ein.",
+    wrongPassword: "Falsches Passwort",
+    authTimeout: "Keine Antwort vom Sensor",
+    lockedOut: "Zu viele Versuche. Warten Sie 30 Sekunden.",
+    responseTimeout: "Der Sensor antwortet nicht mehr.",
+    requestRefused: "Der Sensor hat die Anfrage abgelehnt.",
+    invalidResponse: "Die Antwort des Sensors war nicht lesbar.",
+    readBackMismatch:
+      "Der Sensor hat die Änderung nicht übernommen. Er enthält: {{actual}}",
+    alarmSlotsFull:
+      "Dieser Sensor hat keinen Platz für so viele Alarme. Schalten Sie einen aus.",
+    limitsUnsupported:
+      "Dieser Sensor speichert nur ganze °C und ganze % von 1 bis 99.",
+    intervalUnsupported:
+      "Mit dieser Firmware würde das Intervall den Aufzeichnungstakt ändern. Wählen Sie ein längeres.",
+    consentRequired:
+      "Dieser Sensor löscht seine Aufzeichnung, wenn die Verbindung abbricht. Lesen Sie ihn über seine Details aus.",
+    transferIncomplete:
+      "Zu viele Datensätze gingen unterwegs verloren. Gehen Sie näher heran und versuchen Sie es erneut.",
+    tooManyRecords:
+      "Der Sensor bietet mehr Datensätze an, als ein Logger fassen kann. Dewline stoppt bei 2.000.000 pro Download.",
+    interrupted: "Dewline wurde während des Downloads geschlossen.",
+    cancelled: "Abgebrochen.",
+    storageFull:
+      "Der Speicher des Telefons ist voll. Schaffen Sie Platz und versuchen Sie es erneut.",
+    databaseDamaged:
+      "Die Datenbank auf diesem Telefon ist beschädigt. Dewline hat sie nicht verändert.",
+    databaseTooNew:
+      "Diese Daten stammen von einer neueren Dewline-Version. Aktualisieren Sie die App. Es wurde nichts verändert.",
+    emptyRange:
+      "In diesem Zeitraum gibt es keine Datensätze. Wählen Sie einen anderen.",
+    reportTooLarge:
+      "Ein Bericht umfasst höchstens 15.000 Sensortage, etwa 40 Sensoren für ein Jahr. Wählen Sie einen kürzeren Zeitraum oder weniger Sensoren.",
+    backupForeign: "Diese Datei ist keine Dewline-Sicherung.",
+    backupTooNew:
+      "Diese Sicherung stammt von einer neueren Dewline-Version. Aktualisieren Sie zuerst die App.",
+    backupTooLarge: "Diese Datei überschreitet die Grenze von 2 GB.",
+    backupTruncated:
+      "Diese Sicherung ist unvollständig. Kopieren Sie die Datei erneut.",
+    backupDamaged:
+      "Diese Sicherung ist beschädigt oder wurde bearbeitet. Es wurde nichts wiederhergestellt.",
+    unexpected: "Ein Fehler ist aufgetreten. Versuchen Sie es erneut.",
+  },
+};

@@ -1,0 +1,33 @@
+import type { Translation } from "@/locales/en";
+import { backup } from "./backup";
+import { chart } from "./chart";
+import { common } from "./common";
+import { details } from "./details";
+import { download } from "./download";
+import { errors } from "./errors";
+import { excursions } from "./excursions";
+import { limits } from "./limits";
+import { list } from "./list";
+import { report } from "./report";
+import { round } from "./round";
+import { saved } from "./saved";
+import { settings } from "./settings";
+import { sharing } from "./sharing";
+
+// In these files, \u00ad is a soft hyphen, for a word that is wider than a small phone at the largest text size.
+export const de: Translation = {
+  ...backup,
+  ...chart,
+  ...common,
+  ...details,
+  ...download,
+  ...errors,
+  ...excursions,
+  ...limits,
+  ...list,
+  ...report,
+  ...round,
+  ...saved,
+  ...settings,
+  ...sharing,
+};

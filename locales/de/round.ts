@@ -1,0 +1,63 @@
+export const round = {
+  round: {
+    title: "Rundgang",
+    emptyTitle: "Keine Sensoren im Rundgang",
+    emptyMessage:
+      "Fügen Sie Ihre Sensoren einmal hinzu. Danach lädt ein Rundgang alle herunter.",
+    intro:
+      "Starten Sie und gehen Sie an Ihren Sensoren vorbei. Jeder wird ausgelesen, sobald er in Reichweite ist.",
+    start: "Rundgang starten",
+    restart: "Neuer Rundgang",
+    stop: "Rundgang anhalten",
+    continue: "Rundgang fortsetzen",
+    progress: "{{done, grouped}} von {{total, grouped}}",
+    started: "Begonnen: {{time}}",
+    heading: {
+      running: "Rundgang läuft",
+      interrupted: "Rundgang angehalten",
+      stopped: "Rundgang angehalten",
+      finished: "Rundgang beendet",
+    },
+    lastSeen: "Zuletzt empfangen",
+    remove: "Entfernen",
+    removeLabel: "{{name}} aus dem Rundgang entfernen",
+    removeTitle: "Aus dem Rundgang entfernen?",
+    removeMessage:
+      "{{name}} gehört dann nicht mehr zum Rundgang. Der Verlauf bleibt gespeichert.",
+    enterPassword: "Passwort eingeben",
+    tryPassword: "Erneut versuchen",
+    passwordForAll:
+      "Für alle {{total, grouped}} Sensoren verwenden, die eines brauchen",
+    openDetails: "Details öffnen",
+    exportSite: "Bericht oder CSV für den Standort",
+    status: {
+      active: "Wird ausgelesen",
+      waiting: "Wartet",
+      undiscovered: "Nicht empfangen",
+      done: "Erledigt",
+      retrying: "Wird wiederholt",
+      failed: "Fehl\u00adgeschlagen",
+      needsPassword: "Passwort nötig",
+      needsConsent: "Zustimmung nötig",
+    },
+    summary: {
+      done: "Erledigt",
+      failed: "Fehl\u00adgeschlagen",
+      undiscovered: "Nicht empfangen",
+      newExcursions: "Neue Abweichungen",
+      lowBattery: "Schwache Batterien",
+    },
+    overdue: "Über eine Woche ohne Download",
+    unfinished: "Letzter Download unvollständig",
+  },
+  addSensors: {
+    title: "Sensoren hinzufügen",
+    add: "Hinzufügen",
+    passwordHint: "Geht nur an ausgewählte Sensoren, die eines brauchen.",
+    emptyTitle: "Keine weiteren Sensoren in der Nähe",
+    emptyMessage: "Sensoren erscheinen hier, sobald Sie in ihre Nähe kommen.",
+    noneSelected: "Wählen Sie mindestens einen Sensor.",
+    done_one: "{{count, grouped}} Sensor hinzugefügt",
+    done_other: "{{count, grouped}} Sensoren hinzugefügt",
+  },
+};

@@ -1,0 +1,25 @@
+export const saved = {
+  saved: {
+    title: "Gespeicherte Daten",
+    emptyTitle: "Kein gespeicherter Verlauf",
+    emptyMessage:
+      "Ein heruntergeladener Verlauf bleibt hier, bis Sie ihn löschen.",
+    findSensors: "Sensoren suchen",
+    select: "Mehrere auswählen",
+    exportSelected: "Exportieren ({{total, grouped}})",
+    delete: "Löschen",
+    deleteLabel: "Verlauf von {{name}} löschen",
+    deleteTitle: "Diesen Verlauf löschen?",
+    deleteMessage:
+      "{{name}}: {{records}} und alle Notizen werden von diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen.",
+    deleted: "Verlauf gelöscht",
+  },
+  join: {
+    action: "Einem Sensor hier zuordnen",
+    title: "Zwei Einträge vereinen",
+    message:
+      "{{name}} stammt aus einer Sicherung. Wählen Sie dasselbe Gerät, wie dieses Telefon es kennt. Die Verläufe werden endgültig vereint.",
+    confirm: "Vereinen",
+    done: "Verläufe vereint",
+  },
+};

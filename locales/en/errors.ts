@@ -1,0 +1,60 @@
+export const errors = {
+  error: {
+    bluetoothOff: "Bluetooth was switched off. Turn it on and try again.",
+    bluetoothUnsupported: "This device has no Bluetooth Low Energy.",
+    permissionDenied:
+      "Dewline may not use Bluetooth. Allow it in the phone's settings.",
+    locationOff: "Location is off. Turn it on and try again.",
+    connectTimeout:
+      "The sensor could not be reached. Move closer and try again.",
+    connectFailed:
+      "The connection failed. Another phone may be using the sensor.",
+    connectionBusy:
+      "A download or a round is running. Wait for it, or stop it.",
+    disconnected: "The connection to the sensor was lost.",
+    notConnected: "The sensor is not connected. Connect to it first.",
+    serviceMissing: "The sensor did not offer its history.",
+    characteristicMissing:
+      "This sensor's firmware lacks a feature that Dewline needs.",
+    pairingFailed: "Pairing failed. Check the PIN and try again.",
+    passwordRequired: "Enter the sensor's password.",
+    wrongPassword: "Wrong password",
+    authTimeout: "No answer from the sensor",
+    lockedOut: "Too many tries. Wait 30 seconds.",
+    responseTimeout: "The sensor stopped answering.",
+    requestRefused: "The sensor refused the request.",
+    invalidResponse: "The sensor's answer could not be read.",
+    readBackMismatch:
+      "The sensor did not keep the change. It holds: {{actual}}",
+    alarmSlotsFull:
+      "This sensor has no room for that many alarms. Switch one off.",
+    limitsUnsupported:
+      "This sensor holds only whole °C, and whole % from 1 to 99.",
+    intervalUnsupported:
+      "This firmware cannot use that interval without changing how often it logs. Choose a longer one.",
+    consentRequired:
+      "This sensor erases its log if the link drops. Download it from its details.",
+    transferIncomplete:
+      "Too many records were lost on the way. Move closer and try again.",
+    tooManyRecords:
+      "The sensor offers more records than a logger can hold. Dewline stops at 2,000,000 a download.",
+    interrupted: "Dewline was closed during the download.",
+    cancelled: "Cancelled.",
+    storageFull: "The phone's storage is full. Free some space and try again.",
+    databaseDamaged:
+      "The database on this phone is damaged. Dewline has left it untouched.",
+    databaseTooNew:
+      "This data was saved by a newer version of Dewline. Update the app to open it. Nothing was changed.",
+    emptyRange: "There are no records in this range. Choose another one.",
+    reportTooLarge:
+      "A report holds at most 15,000 sensor-days, such as 40 sensors for a year. Choose a shorter period or fewer sensors.",
+    backupForeign: "This file is not a Dewline backup.",
+    backupTooNew:
+      "This backup was made by a newer version of Dewline. Update the app first.",
+    backupTooLarge: "This file is larger than the limit of 2 GB.",
+    backupTruncated: "This backup is cut short. Copy the file again.",
+    backupDamaged:
+      "This backup is damaged or was edited. Nothing was restored.",
+    unexpected: "Something went wrong. Try again.",
+  },
+};

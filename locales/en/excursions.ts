@@ -1,0 +1,33 @@
+export const excursions = {
+  excursions: {
+    title: "Excursions ({{total, grouped}})",
+    none: "No reading in this period is beyond a limit.",
+    noLimits: "Set limits under Alarms to find excursions.",
+    above: "Above {{limit}}",
+    below: "Below {{limit}}",
+    open: "Still open",
+    since: "Since {{time}}",
+    facts: "{{duration}} · peak {{peak}}",
+    select: "Select: {{excursion}}",
+    noNote: "No note",
+    unnoted_one: "{{count, grouped}} excursion without a note",
+    unnoted_other: "{{count, grouped}} excursions without a note",
+  },
+  notes: {
+    add: "Add note",
+    addToSelected: "Note the selected ({{total, grouped}})",
+    addToUnnoted: "Note all without one ({{total, grouped}})",
+    title_one: "Note for {{count, grouped}} excursion",
+    title_other: "Note for {{count, grouped}} excursions",
+    message: "A note is part of the record. To correct one, add another.",
+    text: "Action taken",
+    initials: "Initials",
+    saved: "Note saved",
+  },
+  verdict: {
+    inRange: "In range",
+    outOfRange: "Out of range",
+    incomplete: "Incomplete",
+    none: "No verdict",
+  },
+};

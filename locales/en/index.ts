@@ -1,0 +1,33 @@
+import { backup } from "./backup";
+import { chart } from "./chart";
+import { common } from "./common";
+import { details } from "./details";
+import { download } from "./download";
+import { errors } from "./errors";
+import { excursions } from "./excursions";
+import { limits } from "./limits";
+import { list } from "./list";
+import { report } from "./report";
+import { round } from "./round";
+import { saved } from "./saved";
+import { settings } from "./settings";
+import { sharing } from "./sharing";
+
+export const en = {
+  ...backup,
+  ...chart,
+  ...common,
+  ...details,
+  ...download,
+  ...errors,
+  ...excursions,
+  ...limits,
+  ...list,
+  ...report,
+  ...round,
+  ...saved,
+  ...settings,
+  ...sharing,
+};
+
+export type Translation = typeof en;

@@ -1,0 +1,58 @@
+export const limits = {
+  limits: {
+    title: "Alarm Settings",
+    none: "No limits",
+    between: "{{low}} to {{high}}",
+    atLeast: "At least {{low}}",
+    atMost: "Up to {{high}}",
+    presets: "Presets",
+    preset: {
+      medicineFridge: "Medicine fridge",
+      pharmacyFreezer: "Pharmacy freezer",
+      chilledFood: "Chilled food",
+      frozenFood: "Frozen food",
+      room: "Room",
+    },
+    kind: {
+      temperatureLow: "Low temperature",
+      temperatureHigh: "High temperature",
+      humidityLow: "Low humidity",
+      humidityHigh: "High humidity",
+    },
+    toggleSign: "Plus or minus: {{field}}",
+    lowBattery: "Low-battery alarm",
+    onPhone: "This sensor cannot hold limits, so they are kept on this phone.",
+    wholeUnitsHint: "This sensor holds limits in whole °C and whole %.",
+    saved: "Alarms saved",
+    rejected: "Check the marked fields.",
+    backdate: "Apply from an earlier date",
+    backdateHint:
+      "Otherwise new limits apply from now, and past excursions stay as they are.",
+    backdateFrom: "In force from",
+    reason: "Reason",
+    reasonHint: "Reports print the date and the reason.",
+    error: {
+      empty: "Enter a number, or switch this limit off.",
+      grouping: "Leave out thousands separators, and use at most two decimals.",
+      tooManyDecimals: "Use at most two decimals.",
+      notANumber: "This is not a number. Use digits and one comma or point.",
+      outOfRange: "Enter a value from {{min}} to {{max}}.",
+      wholeUnits:
+        "This sensor holds only whole °C and whole %. The nearest value is {{nearest}}.",
+      lowNotBelowHigh: "Low must be below high by at least {{difference}}.",
+    },
+  },
+  bulkLimits: {
+    title: "Set limits",
+    sensors: "Sensors",
+    hint: "A quantity with both limits off stays as it is on each sensor.",
+    passwordHint:
+      "Needed only for ticked sensors that this phone has none for.",
+    noLimits: "Choose a preset, or switch on a limit.",
+    apply: "Apply",
+    results: "Results",
+    edit: "Back to the form",
+    storedOn: { sensor: "Written and read back", phone: "Kept on this phone" },
+    skipped: "Not changed",
+  },
+};

@@ -1,0 +1,52 @@
+export const list = {
+  list: {
+    search: "Search",
+    searchHint: "Name, ID or brand",
+    clearSearch: "Clear",
+    refresh: "Refresh",
+    scanning: "Scanning…",
+    found_one: "Found {{count, grouped}} sensor",
+    found_other: "Found {{count, grouped}} sensors",
+    stopped: "Scan stopped",
+    bluetoothOff: "Bluetooth is off",
+    permissionNeeded: "Permission needed",
+    openSettings: "Open settings",
+    blockedTitle: "Dewline cannot scan",
+    emptyTitle: "No sensors found nearby",
+    emptyMessage: "Move closer, and check that each sensor has a battery.",
+    scanAgain: "Scan again",
+    noMatchTitle: "No sensor matches",
+    noMatchMessage: "Try part of a name, an ID or a brand.",
+    showAll: "Show all sensors",
+    notice: {
+      permissionNeeded:
+        "Allow Bluetooth for Dewline. Android also needs Nearby devices and precise Location to hear sensors. Dewline never reads your position.",
+      bluetoothOff: "Turn Bluetooth on, and the scan starts by itself.",
+      locationOff:
+        "Location is off. Android hears Bluetooth sensors only while it is on. Turn it on, then refresh.",
+      bluetoothUnsupported: "This device has no Bluetooth Low Energy.",
+      scanFailed:
+        "The phone refused to scan. Wait half a minute, then refresh.",
+    },
+  },
+  sensor: {
+    justNow: "Just now",
+    batteryLevel: "Battery {{percent}} %",
+    batteryEstimate: "Battery about {{percent}} %, estimated",
+    batteryUnknown: "Battery unknown",
+    alarmActive: "Alarm active",
+    lowBattery: "Low battery",
+    weakSignal: "Weak signal",
+    status: {
+      temperatureHigh: "Too warm",
+      temperatureLow: "Too cold",
+      humidityHigh: "Too humid",
+      humidityLow: "Too dry",
+      alarm: "Alarm",
+      noReading: "No reading",
+      lowBattery: "Low battery",
+      inRange: "In range",
+      normal: "Normal",
+    },
+  },
+};

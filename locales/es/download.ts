@@ -1,0 +1,51 @@
+export const download = {
+  download: {
+    title: "Historial",
+    start: "Descargar todo",
+    cancelling: "Deteniendo con seguridad…",
+    progress: "{{received, grouped}} de {{expected, grouped}} registros",
+    done: "Descarga completada",
+    failed: "Error en la descarga",
+    cancelled: "Descarga cancelada",
+    kept: "Se conserva todo lo guardado hasta ahora.",
+    added_one: "{{count, grouped}} registro añadido.",
+    added_other: "{{count, grouped}} registros añadidos.",
+    nothingNew: "No hay registros nuevos.",
+    noGaps: "Sin lagunas.",
+    gaps_one: "{{count, grouped}} laguna en el historial.",
+    gaps_other: "{{count, grouped}} lagunas en el historial.",
+    excluded_one: "{{count, grouped}} registro apartado.",
+    excluded_other: "{{count, grouped}} registros apartados.",
+    corrected_one: "Se ha corregido la hora de {{count, grouped}} registro.",
+    corrected_other: "Se ha corregido la hora de {{count, grouped}} registros.",
+    clockAhead: "El reloj del sensor iba {{duration}} adelantado.",
+    clockBehind: "El reloj del sensor iba {{duration}} atrasado.",
+    clockRestarted: "El reloj del sensor había vuelto a empezar desde cero.",
+    clock: {
+      accurate: "Su reloj no se desvía más de 5 minutos.",
+      set: "Ya está en hora.",
+      localTime: "Muestra la hora local, así que no se ha cambiado.",
+      notSet: "Se ajustará tras la próxima descarga.",
+    },
+    nothingStored: "Aún no hay nada guardado en este teléfono.",
+    stored: "{{records}} en este teléfono",
+    lastDownload: "Última descarga",
+    consentTitle: "No se aleje de este sensor",
+    consentMessage:
+      "Su firmware es anterior a la versión 3.29.3. Si la conexión se corta durante la descarga, el sensor borra su historial.",
+    consentConfirm: "Descargar de todos modos",
+  },
+  excluded: {
+    title: "Apartados",
+    row: "Registros apartados",
+    message:
+      "Estos registros se conservan, pero quedan fuera de los gráficos y las estadísticas porque su hora no es fiable.",
+    truncated:
+      "Se muestran los primeros {{limit, grouped}}. El CSV los contiene todos.",
+    reason: {
+      undatable: "La fecha es imposible",
+      conflict: "Otro registro tiene la misma hora",
+      pending: "A la espera de que termine la descarga",
+    },
+  },
+};

@@ -1,0 +1,61 @@
+export const errors = {
+  error: {
+    bluetoothOff: "Se ha desactivado el Bluetooth. Actívelo y reinténtelo.",
+    bluetoothUnsupported: "Este dispositivo no tiene Bluetooth Low Energy.",
+    permissionDenied:
+      "Dewline no puede usar el Bluetooth. Permítalo en los ajustes del teléfono.",
+    locationOff: "La ubicación está desactivada. Actívela y reinténtelo.",
+    connectTimeout:
+      "No se ha podido contactar con el sensor. Acérquese y reinténtelo.",
+    connectFailed:
+      "La conexión ha fallado. Puede que otro teléfono esté usando el sensor.",
+    connectionBusy:
+      "Hay una descarga o una ronda en curso. Espere o deténgala.",
+    disconnected: "Se ha perdido la conexión con el sensor.",
+    notConnected: "El sensor no está conectado. Conéctese primero.",
+    serviceMissing: "El sensor no ha ofrecido su historial.",
+    characteristicMissing:
+      "Al firmware de este sensor le falta una función que Dewline necesita.",
+    pairingFailed:
+      "El emparejamiento ha fallado. Compruebe el PIN y reinténtelo.",
+    passwordRequired: "Escriba la contraseña del sensor.",
+    wrongPassword: "Contraseña incorrecta",
+    authTimeout: "El sensor no responde",
+    lockedOut: "Demasiados intentos. Espere 30 segundos.",
+    responseTimeout: "El sensor ha dejado de responder.",
+    requestRefused: "El sensor ha rechazado la solicitud.",
+    invalidResponse: "No se ha podido leer la respuesta del sensor.",
+    readBackMismatch:
+      "El sensor no ha conservado el cambio. Contiene: {{actual}}",
+    alarmSlotsFull: "Este sensor no admite tantas alarmas. Desactive una.",
+    limitsUnsupported:
+      "Este sensor solo admite °C enteros y % enteros de 1 a 99.",
+    intervalUnsupported:
+      "Con este firmware, ese intervalo cambiaría la frecuencia de registro. Elija uno más largo.",
+    consentRequired:
+      "Este sensor borra su historial si se corta la conexión. Descárguelo desde sus detalles.",
+    transferIncomplete:
+      "Se han perdido demasiados registros por el camino. Acérquese y reinténtelo.",
+    tooManyRecords:
+      "El sensor ofrece más registros de los que caben en un registrador. Dewline se detiene en 2.000.000 por descarga.",
+    interrupted: "Dewline se cerró durante la descarga.",
+    cancelled: "Cancelado.",
+    storageFull:
+      "El almacenamiento del teléfono está lleno. Libere espacio y reinténtelo.",
+    databaseDamaged:
+      "La base de datos de este teléfono está dañada. Dewline no la ha modificado.",
+    databaseTooNew:
+      "Estos datos son de una versión más reciente de Dewline. Actualice la aplicación. No se ha cambiado nada.",
+    emptyRange: "No hay registros en este periodo. Elija otro.",
+    reportTooLarge:
+      "Un informe abarca como máximo 15.000 días-sensor, por ejemplo 40 sensores durante un año. Elija un periodo más corto o menos sensores.",
+    backupForeign: "Este archivo no es una copia de seguridad de Dewline.",
+    backupTooNew:
+      "Esta copia es de una versión más reciente de Dewline. Actualice primero la aplicación.",
+    backupTooLarge: "Este archivo supera el límite de 2 GB.",
+    backupTruncated: "Esta copia está incompleta. Vuelva a copiar el archivo.",
+    backupDamaged:
+      "Esta copia está dañada o se ha editado. No se ha restaurado nada.",
+    unexpected: "Se ha producido un error. Reinténtelo.",
+  },
+};

@@ -1,0 +1,52 @@
+export const list = {
+  list: {
+    search: "Buscar",
+    searchHint: "Nombre, ID o marca",
+    clearSearch: "Borrar",
+    refresh: "Actualizar",
+    scanning: "Buscando…",
+    found_one: "{{count, grouped}} sensor encontrado",
+    found_other: "{{count, grouped}} sensores encontrados",
+    stopped: "Búsqueda detenida",
+    bluetoothOff: "El Bluetooth está desactivado",
+    permissionNeeded: "Se necesita permiso",
+    openSettings: "Abrir ajustes",
+    blockedTitle: "No se puede buscar",
+    emptyTitle: "No hay sensores cerca",
+    emptyMessage: "Acérquese y compruebe la batería de cada sensor.",
+    scanAgain: "Buscar de nuevo",
+    noMatchTitle: "Ningún sensor coincide",
+    noMatchMessage: "Pruebe con parte del nombre, del ID o de la marca.",
+    showAll: "Mostrar todos los sensores",
+    notice: {
+      permissionNeeded:
+        "Permita el Bluetooth a Dewline. Android también exige dispositivos cercanos y ubicación precisa. Dewline nunca lee su posición.",
+      bluetoothOff: "Active el Bluetooth y la búsqueda empezará sola.",
+      locationOff:
+        "La ubicación está desactivada. Sin ella, Android no recibe sensores Bluetooth. Actívela y actualice.",
+      bluetoothUnsupported: "Este dispositivo no tiene Bluetooth Low Energy.",
+      scanFailed:
+        "El teléfono ha rechazado la búsqueda. Espere medio minuto y actualice.",
+    },
+  },
+  sensor: {
+    justNow: "Ahora mismo",
+    batteryLevel: "Batería {{percent}} %",
+    batteryEstimate: "Batería en torno al {{percent}} %, estimada",
+    batteryUnknown: "Batería desconocida",
+    alarmActive: "Alarma activa",
+    lowBattery: "Batería baja",
+    weakSignal: "Señal débil",
+    status: {
+      temperatureHigh: "Muy caliente",
+      temperatureLow: "Muy frío",
+      humidityHigh: "Muy húmedo",
+      humidityLow: "Muy seco",
+      alarm: "Alarma",
+      noReading: "Sin lectura",
+      lowBattery: "Batería baja",
+      inRange: "En rango",
+      normal: "Normal",
+    },
+  },
+};

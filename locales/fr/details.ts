@@ -1,0 +1,63 @@
+export const details = {
+  connection: {
+    password: "Mot de passe",
+    showPassword: "Afficher les caractères",
+    hidePassword: "Masquer les caractères",
+    remember: "Mémoriser sur ce téléphone",
+    remembered: "Mémorisé sur ce téléphone",
+    forget: "Oublier le mot de passe",
+    connect: "Se connecter",
+    connecting: "Connexion…",
+    authenticating: "Vérification du mot de passe…",
+    connected: "Connecté",
+    disconnect: "Se déconnecter",
+    lockout: "Trop de tentatives. Réessayez dans {{seconds}} s.",
+    openHint: "Tout téléphone peut se connecter à ce capteur.",
+    pairingHint:
+      "Si le capteur a un code PIN, votre téléphone le demande. Vous avez 60 secondes pour le saisir.",
+  },
+  details: {
+    title: "Détails de l’appareil",
+    goneTitle: "Ce capteur est hors de portée",
+    goneMessage: "Rapprochez-vous. Il apparaît ici dès qu’il est détecté.",
+    firmware: "Micrologiciel {{version}}",
+    setup: "Configuration",
+    name: "Nom",
+    nameSaved: "Nom enregistré",
+    unitSaved: "Unité enregistrée",
+    bytesLeft_one: "{{count, grouped}} octet restant",
+    bytesLeft_other: "{{count, grouped}} octets restants",
+    nameOnPhone:
+      "Conservé sur ce téléphone, car le capteur ne peut pas stocker de nom.",
+    alarms: "Alarmes",
+    radio: "Radio",
+    broadcastTitle: "Mesures en direct",
+    broadcastOnly:
+      "Ce capteur ne fait qu’émettre. Il n’a pas d’historique que Dewline puisse télécharger.",
+    keepReadings: "Conserver les mesures",
+    keepReadingsHint:
+      "Enregistre au plus une mesure par minute tant que Dewline est ouvert et recherche.",
+  },
+  changePassword: {
+    title: "Changer le mot de passe",
+    message:
+      "Notez le nouveau. Sans lui, personne ne pourra se connecter à ce capteur.",
+    newPassword: "Nouveau mot de passe",
+    repeat: "Saisissez-le à nouveau",
+    mismatch: "Les deux saisies diffèrent.",
+    confirm: "Changer",
+    done: "Mot de passe changé",
+  },
+  radio: {
+    title: "Réglages d’émission",
+    interval: "Intervalle",
+    intervalHint: "Un intervalle court permet de trouver le capteur plus vite.",
+    power: "Puissance d’émission",
+    powerHint: "Plus de puissance augmente la portée.",
+    milliseconds: "{{value}} ms",
+    decibels: "{{value}} dBm",
+    impact: "Impact sur la pile",
+    impactLevel: { low: "Faible", medium: "Moyen", high: "Élevé" },
+    saved: "Réglages radio enregistrés",
+  },
+};

@@ -1,0 +1,51 @@
+export const download = {
+  download: {
+    title: "Historique",
+    start: "Tout télécharger",
+    cancelling: "Arrêt sécurisé…",
+    progress: "{{received, grouped}} sur {{expected, grouped}} relevés",
+    done: "Télé\u00adchargement terminé",
+    failed: "Échec du télé\u00adchargement",
+    cancelled: "Télé\u00adchargement annulé",
+    kept: "Tout ce qui a déjà été enregistré est conservé.",
+    added_one: "{{count, grouped}} relevé ajouté.",
+    added_other: "{{count, grouped}} relevés ajoutés.",
+    nothingNew: "Aucun nouveau relevé.",
+    noGaps: "Aucune lacune.",
+    gaps_one: "{{count, grouped}} lacune dans le journal.",
+    gaps_other: "{{count, grouped}} lacunes dans le journal.",
+    excluded_one: "{{count, grouped}} relevé mis de côté.",
+    excluded_other: "{{count, grouped}} relevés mis de côté.",
+    corrected_one: "L’heure de {{count, grouped}} relevé a été corrigée.",
+    corrected_other: "L’heure de {{count, grouped}} relevés a été corrigée.",
+    clockAhead: "L’horloge du capteur avançait de {{duration}}.",
+    clockBehind: "L’horloge du capteur retardait de {{duration}}.",
+    clockRestarted: "L’horloge du capteur était repartie de zéro.",
+    clock: {
+      accurate: "Son horloge est juste à 5 minutes près.",
+      set: "Elle est maintenant à l’heure.",
+      localTime: "Elle affiche l’heure locale et n’a donc pas été modifiée.",
+      notSet: "Elle sera réglée après le prochain téléchargement.",
+    },
+    nothingStored: "Rien n’est encore enregistré sur ce téléphone.",
+    stored: "{{records}} sur ce téléphone",
+    lastDownload: "Dernier téléchargement",
+    consentTitle: "Restez près de ce capteur",
+    consentMessage:
+      "Son micrologiciel est antérieur à la version 3.29.3. Si la liaison est coupée pendant le téléchargement, le capteur efface son journal.",
+    consentConfirm: "Télécharger quand même",
+  },
+  excluded: {
+    title: "Mis de côté",
+    row: "Relevés mis de côté",
+    message:
+      "Ces relevés sont conservés, mais exclus des graphiques et des statistiques, car leur heure n’est pas fiable.",
+    truncated:
+      "Les {{limit, grouped}} premiers sont affichés. Le CSV les contient tous.",
+    reason: {
+      undatable: "La date est impossible",
+      conflict: "Un autre relevé porte la même heure",
+      pending: "En attente de la fin du téléchargement",
+    },
+  },
+};

@@ -1,0 +1,63 @@
+export const errors = {
+  error: {
+    bluetoothOff: "Le Bluetooth a été désactivé. Activez-le et réessayez.",
+    bluetoothUnsupported:
+      "Cet appareil ne prend pas en charge le Bluetooth Low Energy.",
+    permissionDenied:
+      "Dewline n’a pas accès au Bluetooth. Autorisez-le dans les réglages du téléphone.",
+    locationOff: "La localisation est désactivée. Activez-la et réessayez.",
+    connectTimeout: "Le capteur est injoignable. Rapprochez-vous et réessayez.",
+    connectFailed:
+      "La connexion a échoué. Un autre téléphone utilise peut-être le capteur.",
+    connectionBusy:
+      "Un téléchargement ou une tournée est en cours. Attendez la fin ou arrêtez l’opération.",
+    disconnected: "La connexion au capteur a été perdue.",
+    notConnected: "Le capteur n’est pas connecté. Connectez-vous d’abord.",
+    serviceMissing: "Le capteur n’a pas proposé son historique.",
+    characteristicMissing:
+      "Il manque au micrologiciel de ce capteur une fonction dont Dewline a besoin.",
+    pairingFailed: "L’appairage a échoué. Vérifiez le code PIN et réessayez.",
+    passwordRequired: "Saisissez le mot de passe du capteur.",
+    wrongPassword: "Mot de passe incorrect",
+    authTimeout: "Aucune réponse du capteur",
+    lockedOut: "Trop de tentatives. Attendez 30 secondes.",
+    responseTimeout: "Le capteur ne répond plus.",
+    requestRefused: "Le capteur a refusé la demande.",
+    invalidResponse: "La réponse du capteur est illisible.",
+    readBackMismatch:
+      "Le capteur n’a pas conservé la modification. Il contient : {{actual}}",
+    alarmSlotsFull:
+      "Ce capteur ne peut pas stocker autant d’alarmes. Désactivez-en une.",
+    limitsUnsupported:
+      "Ce capteur ne stocke que des °C entiers et des % entiers de 1 à 99.",
+    intervalUnsupported:
+      "Avec ce micrologiciel, cet intervalle modifierait la cadence d’enregistrement. Choisissez-en un plus long.",
+    consentRequired:
+      "Ce capteur efface son journal si la liaison est coupée. Téléchargez-le depuis ses détails.",
+    transferIncomplete:
+      "Trop de relevés se sont perdus en route. Rapprochez-vous et réessayez.",
+    tooManyRecords:
+      "Le capteur propose plus de relevés qu’un enregistreur ne peut en contenir. Dewline s’arrête à 2 000 000 par téléchargement.",
+    interrupted: "Dewline a été fermé pendant le téléchargement.",
+    cancelled: "Annulé.",
+    storageFull:
+      "Le stockage du téléphone est plein. Libérez de l’espace et réessayez.",
+    databaseDamaged:
+      "La base de données de ce téléphone est endommagée. Dewline ne l’a pas modifiée.",
+    databaseTooNew:
+      "Ces données viennent d’une version plus récente de Dewline. Mettez l’application à jour. Rien n’a été modifié.",
+    emptyRange:
+      "Cette période ne contient aucun relevé. Choisissez-en une autre.",
+    reportTooLarge:
+      "Un rapport couvre au plus 15 000 jours-capteurs, soit 40 capteurs pendant un an. Choisissez une période plus courte ou moins de capteurs.",
+    backupForeign: "Ce fichier n’est pas une sauvegarde Dewline.",
+    backupTooNew:
+      "Cette sauvegarde vient d’une version plus récente de Dewline. Mettez d’abord l’application à jour.",
+    backupTooLarge: "Ce fichier dépasse la limite de 2 Go.",
+    backupTruncated:
+      "Cette sauvegarde est tronquée. Copiez à nouveau le fichier.",
+    backupDamaged:
+      "Cette sauvegarde est endommagée ou a été modifiée. Rien n’a été restauré.",
+    unexpected: "Une erreur est survenue. Réessayez.",
+  },
+};

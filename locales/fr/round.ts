@@ -1,0 +1,63 @@
+export const round = {
+  round: {
+    title: "Tournée",
+    emptyTitle: "Aucun capteur dans la tournée",
+    emptyMessage:
+      "Ajoutez vos capteurs une fois. Ensuite, un seul passage les télécharge tous.",
+    intro:
+      "Démarrez, puis passez près de vos capteurs. Chacun est téléchargé dès qu’il est à portée.",
+    start: "Démarrer la tournée",
+    restart: "Nouvelle tournée",
+    stop: "Arrêter la tournée",
+    continue: "Reprendre la tournée",
+    progress: "{{done, grouped}} sur {{total, grouped}}",
+    started: "Commencée le {{time}}",
+    heading: {
+      running: "Tournée en cours",
+      interrupted: "Tournée arrêtée",
+      stopped: "Tournée arrêtée",
+      finished: "Tournée terminée",
+    },
+    lastSeen: "Dernier signal",
+    remove: "Retirer",
+    removeLabel: "Retirer {{name}} de la tournée",
+    removeTitle: "Retirer de la tournée ?",
+    removeMessage:
+      "{{name}} quitte la tournée. Son historique reste enregistré.",
+    enterPassword: "Saisir le mot de passe",
+    tryPassword: "Réessayer",
+    passwordForAll:
+      "Utiliser pour les {{total, grouped}} capteurs qui en demandent un",
+    openDetails: "Ouvrir les détails",
+    exportSite: "Rapport ou CSV du site",
+    status: {
+      active: "Téléchargement",
+      waiting: "En attente",
+      undiscovered: "Non reçu",
+      done: "Terminé",
+      retrying: "Nouvel essai prévu",
+      failed: "Échec",
+      needsPassword: "Mot de passe requis",
+      needsConsent: "Accord requis",
+    },
+    summary: {
+      done: "Terminés",
+      failed: "Échecs",
+      undiscovered: "Non reçus",
+      newExcursions: "Nouvelles excursions",
+      lowBattery: "Piles faibles",
+    },
+    overdue: "Plus d’une semaine sans téléchargement",
+    unfinished: "Dernier téléchargement inachevé",
+  },
+  addSensors: {
+    title: "Ajouter des capteurs",
+    add: "Ajouter",
+    passwordHint: "Envoyé uniquement aux capteurs cochés qui en demandent un.",
+    emptyTitle: "Aucun autre capteur à proximité",
+    emptyMessage: "Les capteurs apparaissent ici quand vous en approchez.",
+    noneSelected: "Cochez au moins un capteur.",
+    done_one: "{{count, grouped}} capteur ajouté",
+    done_other: "{{count, grouped}} capteurs ajoutés",
+  },
+};
