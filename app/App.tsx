@@ -2,9 +2,10 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect, type ComponentType } from "react";
+import { useEffect, type ComponentType, type PropsWithChildren } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
@@ -23,10 +24,10 @@ import { RootNavigator } from "./RootNavigator";
 
 void SplashScreen.preventAutoHideAsync();
 
-function LoadedApp() {
+function StoredPreferencesShell({ children }: PropsWithChildren) {
   return (
     <AppShell preferences={useAppSelector(selectPreferences)}>
-      <RootNavigator />
+      {children}
     </AppShell>
   );
 }
@@ -34,9 +35,11 @@ function LoadedApp() {
 interface AppProps {
   services: Services;
   DateInput: ComponentType<DateInputProps>;
+  /** For a platform that has no native header. */
+  headerOptions?: NativeStackNavigationOptions;
 }
 
-export function App({ services, DateInput }: AppProps) {
+export function App({ services, DateInput, headerOptions }: AppProps) {
   const [areFontsLoaded, fontError] = useFonts({
     Inter_400Regular,
     Inter_500Medium,
@@ -63,7 +66,9 @@ export function App({ services, DateInput }: AppProps) {
           <CoreContext value={result.core}>
             <DateInputContext value={DateInput}>
               <Provider store={result.store}>
-                <LoadedApp />
+                <StoredPreferencesShell>
+                  <RootNavigator headerOptions={headerOptions} />
+                </StoredPreferencesShell>
               </Provider>
             </DateInputContext>
           </CoreContext>

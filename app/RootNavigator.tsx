@@ -1,12 +1,9 @@
+import { NavigationContainer } from "@react-navigation/native";
 import {
-  DefaultTheme,
-  NavigationContainer,
-  type Theme,
-} from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
 import { useEffect, useEffectEvent } from "react";
-import { ScreenHeader } from "@/components/common/ScreenHeader";
-import { type Palette } from "@/constants/palette";
 import { useCore } from "@/contexts/CoreContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
@@ -20,6 +17,8 @@ import { ChartScreen } from "./chart/ChartScreen";
 import { DeviceDetailsScreen } from "./device-details/DeviceDetailsScreen";
 import { ExcludedRecordsScreen } from "./excluded-records/ExcludedRecordsScreen";
 import { ExportScreen } from "./export/ExportScreen";
+import { guardRouter } from "./navigationGuard";
+import { buildHeaderOptions, buildNavigationTheme } from "./navigationTheme";
 import { RoundScreen } from "./round/RoundScreen";
 import { SavedDataScreen } from "./saved-data/SavedDataScreen";
 import { HeaderActions } from "./sensor-list/HeaderActions";
@@ -28,15 +27,11 @@ import { SettingsScreen } from "./settings/SettingsScreen";
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-function buildNavigationTheme({ scheme, page }: Palette): Theme {
-  return {
-    ...DefaultTheme,
-    dark: scheme === "dark",
-    colors: { ...DefaultTheme.colors, background: page },
-  };
+interface RootNavigatorProps {
+  headerOptions?: NativeStackNavigationOptions;
 }
 
-export function RootNavigator() {
+export function RootNavigator({ headerOptions }: RootNavigatorProps) {
   const { t } = useLocalization();
   const palette = usePalette();
   const { backgroundErrors } = useCore();
@@ -49,7 +44,8 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={buildNavigationTheme(palette)}>
       <Stack.Navigator
-        screenOptions={{ header: (props) => <ScreenHeader {...props} /> }}
+        UNSTABLE_router={guardRouter}
+        screenOptions={{ ...buildHeaderOptions(palette), ...headerOptions }}
       >
         <Stack.Screen
           name="SensorList"

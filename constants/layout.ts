@@ -6,4 +6,3 @@ export const CONTROL_RADIUS = 10;
 export const MAX_CONTENT_WIDTH = 720;
 export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.45;
-export const DOUBLE_TAP = { maxIntervalMs: 300, maxDistance: 20 };

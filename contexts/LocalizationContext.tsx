@@ -1,12 +1,12 @@
 import { useCalendars, useLocales } from "expo-localization";
 import { createContext, use, useMemo, type ReactNode } from "react";
-import { I18nextProvider, useTranslation } from "react-i18next";
+import { I18nextProvider } from "react-i18next";
 import { createI18n, resolveLanguage } from "@/config/i18n";
 import type { Localization } from "@/types/common/localization.types";
 import type { Preferences } from "@/types/common/preferences.types";
-import { createFormatter, type Formatter } from "@/utils/format/formatter";
+import { createFormatter } from "@/utils/format/formatter";
 
-const FormatterContext = createContext<Formatter | null>(null);
+const LocalizationContext = createContext<Localization | null>(null);
 
 interface LocalizationProviderProps {
   preferences: Preferences;
@@ -38,18 +38,21 @@ export function LocalizationProvider({
     [language, regionCode, decimalSeparator, uses24hourClock, unit],
   );
   const i18n = useMemo(() => createI18n(formatter), [formatter]);
+  const localization = useMemo(
+    () => ({ t: i18n.t, formatter }),
+    [i18n, formatter],
+  );
 
   return (
     <I18nextProvider i18n={i18n}>
-      <FormatterContext value={formatter}>{children}</FormatterContext>
+      <LocalizationContext value={localization}>{children}</LocalizationContext>
     </I18nextProvider>
   );
 }
 
 export function useLocalization(): Localization {
-  const { t } = useTranslation();
-  const formatter = use(FormatterContext);
-  if (!formatter)
+  const localization = use(LocalizationContext);
+  if (!localization)
     throw new Error("useLocalization was called outside LocalizationProvider");
-  return { t, formatter };
+  return localization;
 }

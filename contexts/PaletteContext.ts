@@ -11,11 +11,9 @@ export function usePalette(): Palette {
 export function createStyleHook<Styles>(
   buildStyles: (palette: Palette) => Styles,
 ): () => Styles {
-  const stylesByPalette = new Map<Palette, Styles>();
+  const stylesByScheme: Partial<Record<Palette["scheme"], Styles>> = {};
   return function useStyles() {
     const palette = usePalette();
-    const styles = stylesByPalette.get(palette) ?? buildStyles(palette);
-    stylesByPalette.set(palette, styles);
-    return styles;
+    return (stylesByScheme[palette.scheme] ??= buildStyles(palette));
   };
 }

@@ -3,6 +3,7 @@ import { registerRootComponent } from "expo";
 import { useState } from "react";
 import { App } from "@/app/App";
 import { BrowserDateInput } from "./browser/BrowserDateInput";
+import { browserHeaderOptions } from "./browser/browserHeaderOptions";
 import { createBrowserServices } from "./browser/browserServices";
 import { DevFrame } from "./panel/DevFrame";
 import { createSampleSimulation } from "./sample/sampleSimulation";
@@ -37,7 +38,12 @@ function DevRoot() {
       simulation={simulation}
       onLoadScenario={(scenario) => setLaunch(createLaunch(scenario))}
     >
-      <App key={id} services={services} DateInput={BrowserDateInput} />
+      <App
+        key={id}
+        services={services}
+        DateInput={BrowserDateInput}
+        headerOptions={browserHeaderOptions}
+      />
     </DevFrame>
   );
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
-import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { CredentialFields } from "@/components/round/CredentialFields";
@@ -28,6 +27,7 @@ export function AddSensorsScreen() {
   }));
   return (
     <ScrollScreen
+      footerError={addAction.error}
       footer={
         <AppButton
           label={t("addSensors.add")}
@@ -37,7 +37,6 @@ export function AddSensorsScreen() {
         />
       }
     >
-      <ErrorNotice error={addAction.error} />
       <ScanNotice />
       {items.length === 0 ? (
         <EmptyState

@@ -2,7 +2,10 @@ import { useTranslation } from "react-i18next";
 import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { RadioOptionCard } from "@/components/details/RadioOptionCard";
-import { SaveStatus } from "@/components/details/SaveStatus";
+import {
+  getCurrentSaveError,
+  ReconnectCard,
+} from "@/components/details/ReconnectCard";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
@@ -29,6 +32,7 @@ export function AdvertisingSettingsScreen({
 
   return (
     <ScrollScreen
+      footerError={device && getCurrentSaveError(device, saveAction.error)}
       footer={
         <AppButton
           label={t("common.save")}
@@ -37,7 +41,7 @@ export function AdvertisingSettingsScreen({
         />
       }
     >
-      {device && <SaveStatus device={device} saveError={saveAction.error} />}
+      {device && <ReconnectCard device={device} saveError={saveAction.error} />}
       <RadioOptionCard
         setting="interval"
         options={radioOptions.intervalsMs}

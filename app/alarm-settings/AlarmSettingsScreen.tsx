@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
-import { SaveStatus } from "@/components/details/SaveStatus";
+import {
+  getCurrentSaveError,
+  ReconnectCard,
+} from "@/components/details/ReconnectCard";
 import { BackdateCard } from "@/components/limits/BackdateCard";
 import { LimitFormCards } from "@/components/limits/LimitFormCards";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
@@ -33,6 +35,7 @@ function AlarmForm({ device }: AlarmFormProps) {
   } = useAlarmSettings(device);
   return (
     <ScrollScreen
+      footerError={getCurrentSaveError(device, saveAction.error)}
       footer={
         <>
           {(limitForm.isRejected || backdateForm.isRejected) && (
@@ -47,12 +50,9 @@ function AlarmForm({ device }: AlarmFormProps) {
       }
     >
       {isStoredOnPhone ? (
-        <>
-          <ErrorNotice error={saveAction.error} />
-          <Notice tone="info" message={t("limits.onPhone")} />
-        </>
+        <Notice tone="info" message={t("limits.onPhone")} />
       ) : (
-        <SaveStatus device={device} saveError={saveAction.error} />
+        <ReconnectCard device={device} saveError={saveAction.error} />
       )}
       {rule.step > 1 && (
         <Notice tone="info" message={t("limits.wholeUnitsHint")} />

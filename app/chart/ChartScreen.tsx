@@ -2,6 +2,7 @@ import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollScreen } from "@/components/common/Screen";
+import { ScreenTitle } from "@/components/common/ScreenTitle";
 import { DownloadStatus } from "@/components/history/DownloadStatus";
 import { AppButton } from "@/components/ui/AppButton";
 import { IconButton } from "@/components/ui/IconButton";
@@ -20,13 +21,12 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
   const isConnected = useAppSelector(
     (state) => selectConnection(state, sensor?.deviceId).status === "connected",
   );
-  const title = sensor?.name;
+  const title = sensor && <ScreenTitle title={sensor.name} />;
 
   useLayoutEffect(() => {
     const openExport = () =>
       navigation.navigate("Export", { sensorIds: [sensorId] });
     navigation.setOptions({
-      title,
       headerRight: () => (
         <IconButton
           icon="share-outline"
@@ -35,7 +35,7 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
         />
       ),
     });
-  }, [navigation, sensorId, title, t]);
+  }, [navigation, sensorId, t]);
 
   const downloadStatus = (
     <DownloadStatus
@@ -48,12 +48,18 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
       <HistoryContent
         history={sensor.history}
         historySpan={sensor.history.span}
-        notice={download.job?.state !== "done" && downloadStatus}
+        notice={
+          <>
+            {title}
+            {download.job?.state !== "done" && downloadStatus}
+          </>
+        }
       />
     );
   }
   return (
     <ScrollScreen>
+      {title}
       {downloadStatus}
       <EmptyState
         icon="analytics-outline"

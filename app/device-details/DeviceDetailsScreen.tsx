@@ -1,6 +1,7 @@
-import { useEffect, useLayoutEffect } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollScreen } from "@/components/common/Screen";
+import { ScreenTitle } from "@/components/common/ScreenTitle";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { BroadcastCard } from "@/components/details/BroadcastCard";
 import { ConnectCard } from "@/components/details/ConnectCard";
@@ -10,7 +11,6 @@ import { SetupCard } from "@/components/details/SetupCard";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
 import { AppButton } from "@/components/ui/AppButton";
 import { useCore } from "@/contexts/CoreContext";
-import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
 import { useDownload } from "@/hooks/history/useDownload";
 import { useConnectForm } from "@/hooks/sensor/useConnectForm";
@@ -27,7 +27,6 @@ interface DeviceDetailsProps {
 function DeviceDetails({ device }: DeviceDetailsProps) {
   const { t } = useTranslation();
   const { session } = useCore();
-  const navigation = useAppNavigation();
   const { name, stored, capabilities, isConnected } = device;
   const { deviceId } = device.nearby;
   const connectForm = useConnectForm(device);
@@ -36,10 +35,6 @@ function DeviceDetails({ device }: DeviceDetailsProps) {
   const leaveGuard = useLeaveGuard(nameForm.isChanged && !nameForm.isSaving);
 
   useContinuousScan(capabilities === null);
-  useLayoutEffect(
-    () => navigation.setOptions({ title: name }),
-    [navigation, name],
-  );
   useEffect(() => session.retainConnection(deviceId), [session, deviceId]);
 
   const showsHistory =
@@ -51,6 +46,7 @@ function DeviceDetails({ device }: DeviceDetailsProps) {
 
   return (
     <ScrollScreen>
+      <ScreenTitle title={name} />
       <ReadingCard device={device} />
       {!capabilities && <BroadcastCard device={device} />}
       {capabilities && !isConnected && (

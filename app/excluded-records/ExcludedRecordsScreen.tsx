@@ -36,6 +36,7 @@ export function ExcludedRecordsScreen({
 
   return (
     <ScrollScreen
+      footerError={task.error}
       footer={
         <ShareCsvFooter
           task={task}
@@ -45,7 +46,6 @@ export function ExcludedRecordsScreen({
         />
       }
     >
-      <ErrorNotice error={task.error} />
       <Notice tone="info" message={t("excluded.message")} />
       <ErrorNotice error={error} onRetry={() => void refetch()} />
       {isLoading && <SkeletonCard />}

@@ -1,4 +1,3 @@
-import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { CsvOptionsCard } from "@/components/export/CsvOptionsCard";
 import { RangeCard } from "@/components/export/RangeCard";
@@ -11,6 +10,7 @@ export function ExportScreen({ route }: ScreenProps<"Export">) {
   const form = useExport(route.params.sensorIds);
   return (
     <ScrollScreen
+      footerError={form.task.error}
       footer={
         <ShareCsvFooter
           task={form.task}
@@ -19,7 +19,6 @@ export function ExportScreen({ route }: ScreenProps<"Export">) {
         />
       }
     >
-      <ErrorNotice error={form.task.error} />
       <RangeCard form={form} />
       <CsvOptionsCard form={form} />
       <ReportCard form={form} />

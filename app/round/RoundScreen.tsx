@@ -1,23 +1,23 @@
 import { useTranslation } from "react-i18next";
-import type { ListRenderItem } from "react-native";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ListScreen, ScrollScreen } from "@/components/common/Screen";
+import { RemoveSensorDialog } from "@/components/round/RemoveSensorDialog";
 import { RoundControlCard } from "@/components/round/RoundControlCard";
+import { RoundPasswordDialog } from "@/components/round/RoundPasswordDialog";
 import { RoundSensorCard } from "@/components/round/RoundSensorCard";
 import { AppButton } from "@/components/ui/AppButton";
 import { Column, Row } from "@/components/ui/Stack";
 import { PAGE_PADDING } from "@/constants/layout";
+import { useDialog } from "@/hooks/common/useDialog";
 import { useRound } from "@/hooks/round/useRound";
 import type { ScreenProps } from "@/types/common/navigation.types";
-import type { RoundEntry } from "@/types/round/round.types";
-
-const renderEntry: ListRenderItem<RoundEntry> = ({ item }) => (
-  <RoundSensorCard {...item} />
-);
+import type { StoredSensor } from "@/types/sensor/sensor.types";
 
 export function RoundScreen({ navigation }: ScreenProps<"Round">) {
   const { t } = useTranslation();
   const round = useRound();
+  const removeDialog = useDialog<StoredSensor>();
+  const passwordDialog = useDialog<StoredSensor>();
   const isRunning = round.state?.status === "running";
   const addButtonProps = {
     icon: "add-outline",
@@ -43,7 +43,13 @@ export function RoundScreen({ navigation }: ScreenProps<"Round">) {
       data={round.entries}
       initialNumToRender={4}
       keyExtractor={({ sensor }) => String(sensor.id)}
-      renderItem={renderEntry}
+      renderItem={({ item }) => (
+        <RoundSensorCard
+          {...item}
+          onRemove={removeDialog.openDialog}
+          onEnterPassword={passwordDialog.openDialog}
+        />
+      )}
       ListHeaderComponent={
         <Column gap={PAGE_PADDING}>
           <RoundControlCard round={round} />
@@ -80,6 +86,19 @@ export function RoundScreen({ navigation }: ScreenProps<"Round">) {
           />
         )
       }
-    />
+    >
+      {removeDialog.item && (
+        <RemoveSensorDialog
+          sensor={removeDialog.item}
+          onClose={removeDialog.closeDialog}
+        />
+      )}
+      {passwordDialog.item && (
+        <RoundPasswordDialog
+          sensor={passwordDialog.item}
+          onClose={passwordDialog.closeDialog}
+        />
+      )}
+    </ListScreen>
   );
 }

@@ -2,17 +2,23 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ListScreen } from "@/components/common/Screen";
+import { DeleteHistoryDialog } from "@/components/history/DeleteHistoryDialog";
+import { JoinDialog } from "@/components/history/JoinDialog";
 import { SavedSensorCard } from "@/components/history/SavedSensorCard";
 import { AppButton } from "@/components/ui/AppButton";
+import { useDialog } from "@/hooks/common/useDialog";
 import { useAppSelector } from "@/store/appStore";
 import { selectSavedSensors } from "@/store/selectors";
 import type { ScreenProps } from "@/types/common/navigation.types";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { ExportSelection } from "./ExportSelection";
 
 export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
   const { t } = useTranslation();
   const sensors = useAppSelector(selectSavedSensors);
   const [isSelecting, setIsSelecting] = useState(false);
+  const deleteDialog = useDialog<StoredSensor>();
+  const joinDialog = useDialog<StoredSensor>();
 
   if (isSelecting)
     return (
@@ -26,7 +32,13 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
       data={sensors}
       initialNumToRender={3}
       keyExtractor={(sensor) => String(sensor.id)}
-      renderItem={({ item }) => <SavedSensorCard sensor={item} />}
+      renderItem={({ item }) => (
+        <SavedSensorCard
+          sensor={item}
+          onDelete={deleteDialog.openDialog}
+          onJoin={joinDialog.openDialog}
+        />
+      )}
       footer={
         sensors.length > 1 && (
           <AppButton
@@ -49,6 +61,16 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
           />
         </EmptyState>
       }
-    />
+    >
+      {deleteDialog.item && (
+        <DeleteHistoryDialog
+          sensor={deleteDialog.item}
+          onClose={deleteDialog.closeDialog}
+        />
+      )}
+      {joinDialog.item && (
+        <JoinDialog sensor={joinDialog.item} onClose={joinDialog.closeDialog} />
+      )}
+    </ListScreen>
   );
 }

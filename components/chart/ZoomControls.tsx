@@ -19,14 +19,12 @@ export function ZoomControls({ viewport, anchorFraction }: ZoomControlsProps) {
         label={t("chart.earlier")}
         onPress={viewport.panEarlier}
         isDisabled={!canPanEarlier}
-        isRepeatable
       />
       <IconButton
         icon="remove-circle-outline"
         label={t("chart.zoomOut")}
         onPress={viewport.zoomOut}
         isDisabled={!canPanEarlier && !canPanLater}
-        isRepeatable
       />
       <IconButton
         icon="scan-outline"
@@ -39,14 +37,12 @@ export function ZoomControls({ viewport, anchorFraction }: ZoomControlsProps) {
         label={t("chart.zoomIn")}
         onPress={() => viewport.zoomIn(anchorFraction)}
         isDisabled={!viewport.canZoomIn}
-        isRepeatable
       />
       <IconButton
         icon="chevron-forward-outline"
         label={t("chart.later")}
         onPress={viewport.panLater}
         isDisabled={!canPanLater}
-        isRepeatable
       />
     </Row>
   );

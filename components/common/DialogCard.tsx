@@ -1,15 +1,20 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
 import { AutoScrollView } from "@/components/ui/AutoScrollView";
+import { ErrorText } from "@/components/ui/ErrorText";
 import { Heading } from "@/components/ui/Heading";
-import { Row } from "@/components/ui/Stack";
+import { Column, Row } from "@/components/ui/Stack";
 import { CARD_RADIUS } from "@/constants/layout";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook } from "@/contexts/PaletteContext";
 import { useAction } from "@/hooks/common/useAction";
-import { ErrorNotice } from "./ErrorNotice";
+import { useHasElapsed } from "@/hooks/common/useHasElapsed";
+import { describeError } from "@/utils/format/errorText";
+
+/** A destructive button can appear under the finger that opened the dialog. */
+const DESTRUCTIVE_CONFIRM_DELAY_MS = 350;
 
 export interface DialogCardProps {
   title: string;
@@ -24,7 +29,7 @@ export interface DialogCardProps {
   onCancel(): void;
 }
 
-/** The content scrolls, so that the buttons stay above the keyboard. */
+/** The content scrolls, so that an error and the buttons stay above the keyboard. */
 export function DialogCard({
   title,
   message,
@@ -36,9 +41,12 @@ export function DialogCard({
   onConfirm,
   onCancel,
 }: DialogCardProps) {
-  const { t } = useTranslation();
+  const localization = useLocalization();
   const styles = useStyles();
   const { runAction, isPending, error } = useAction(async () => onConfirm());
+  const canConfirm = useHasElapsed(
+    isDestructive ? DESTRUCTIVE_CONFIRM_DELAY_MS : 0,
+  );
   return (
     <View style={styles.card}>
       <AutoScrollView contentStyle={styles.content}>
@@ -51,25 +59,27 @@ export function DialogCard({
         </Heading>
         {message !== undefined && <AppText isMuted>{message}</AppText>}
         {children}
-        <ErrorNotice error={error} />
       </AutoScrollView>
-      <Row isWrapping style={styles.buttons}>
-        <AppButton
-          variant="outlined"
-          label={cancelLabel ?? t("common.cancel")}
-          onPress={onCancel}
-          isDisabled={isPending}
-          isFlexible
-        />
-        <AppButton
-          variant={isDestructive ? "destructive" : "filled"}
-          label={confirmLabel}
-          onPress={runAction}
-          isBusy={isPending}
-          isDisabled={isConfirmDisabled}
-          isFlexible
-        />
-      </Row>
+      <Column style={styles.footer}>
+        {error && <ErrorText message={describeError(error, localization)} />}
+        <Row isWrapping>
+          <AppButton
+            variant="outlined"
+            label={cancelLabel ?? localization.t("common.cancel")}
+            onPress={onCancel}
+            isDisabled={isPending}
+            isFlexible
+          />
+          <AppButton
+            variant={isDestructive ? "destructive" : "filled"}
+            label={confirmLabel}
+            onPress={runAction}
+            isBusy={isPending}
+            isDisabled={isConfirmDisabled || !canConfirm}
+            isFlexible
+          />
+        </Row>
+      </Column>
     </View>
   );
 }
@@ -86,6 +96,6 @@ const useStyles = createStyleHook((palette) =>
       backgroundColor: palette.cardFill,
     },
     content: { gap: 16, paddingHorizontal: 20, paddingVertical: 8 },
-    buttons: { paddingHorizontal: 20, paddingTop: 8 },
+    footer: { paddingHorizontal: 20, paddingTop: 8 },
   }),
 );

@@ -4,43 +4,61 @@ import DateTimePicker, {
 import { getUnixTime } from "date-fns/getUnixTime";
 import { Platform } from "react-native";
 import { AppButton } from "@/components/ui/AppButton";
+import { Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import type { DateInputProps } from "@/types/platform/dateInput.types";
 
-/** The system date picker: a dialog on Android, an inline control on iOS. */
-export function NativeDateInput({
-  label,
-  value,
-  maximumDate,
-  onChange,
-}: DateInputProps) {
+/** Android has no combined picker. Each of its two dialogs keeps the other part of `value`. */
+function AndroidDateInput({ label, mode, onChange, ...dates }: DateInputProps) {
   const { formatter } = useLocalization();
-  const palette = usePalette();
-  const pickerProps = {
-    mode: "date",
-    value,
-    maximumDate,
-    onValueChange: (_event: unknown, date: Date) => onChange(date),
-  } as const;
+  const dateText = formatter.formatDate(getUnixTime(dates.value));
+  const timeText = formatter.formatTime(getUnixTime(dates.value));
 
-  if (Platform.OS === "android") {
-    return (
+  function openPicker(pickerMode: "date" | "time"): void {
+    DateTimePickerAndroid.open({
+      ...dates,
+      mode: pickerMode,
+      is24Hour: formatter.options.uses24HourClock ?? undefined,
+      onValueChange: (_event, date) => onChange(date),
+    });
+  }
+
+  return (
+    <Row isWrapping>
       <AppButton
         variant="tinted"
         icon="calendar-outline"
-        label={formatter.formatDate(getUnixTime(value))}
-        onPress={() => DateTimePickerAndroid.open(pickerProps)}
+        label={dateText}
+        accessibilityLabel={`${label}, ${dateText}`}
+        onPress={() => openPicker("date")}
       />
-    );
-  }
+      {mode === "datetime" && (
+        <AppButton
+          variant="tinted"
+          icon="time-outline"
+          label={timeText}
+          accessibilityLabel={`${label}, ${timeText}`}
+          onPress={() => openPicker("time")}
+        />
+      )}
+    </Row>
+  );
+}
+
+function IosDateInput({ label, onChange, ...pickerProps }: DateInputProps) {
+  const { brand, scheme } = usePalette();
   return (
     <DateTimePicker
       {...pickerProps}
       display="compact"
       accessibilityLabel={label}
-      accentColor={palette.brand}
-      themeVariant={palette.scheme}
+      accentColor={brand}
+      themeVariant={scheme}
+      onValueChange={(_event, date) => onChange(date)}
     />
   );
 }
+
+export const NativeDateInput =
+  Platform.OS === "android" ? AndroidDateInput : IosDateInput;

@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ActionIcon, type ActionIconName } from "@/components/ui/Icon";
 import { Column } from "@/components/ui/Stack";
-import { StatusRegion } from "@/components/ui/StatusRegion";
 import type { Tone } from "@/constants/palette";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useAnnouncement } from "@/hooks/common/useAnnouncement";
@@ -24,13 +23,12 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
-/** A success or an error scrolls into view when it appears. */
+/** It never scrolls the page, so place it beside the control whose result it shows. */
 export function Notice({ tone, title, message, children }: NoticeProps) {
   const { tint, text } = usePalette().tones[tone];
   const isAnnounced = tone !== "info" && tone !== "neutral";
   useAnnouncement(isAnnounced ? [title, message].join(" ") : null);
-  const isResult = tone === "good" || tone === "alarm";
-  const notice = (
+  return (
     <View style={[styles.notice, { backgroundColor: tint }]}>
       <View role={isAnnounced ? "alert" : undefined} style={styles.row}>
         <ActionIcon name={ICONS[tone]} color={text} />
@@ -50,7 +48,6 @@ export function Notice({ tone, title, message, children }: NoticeProps) {
       {children}
     </View>
   );
-  return isResult ? <StatusRegion>{notice}</StatusRegion> : notice;
 }
 
 const styles = StyleSheet.create({

@@ -10,8 +10,12 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AutoScrollView } from "@/components/ui/AutoScrollView";
+import { ErrorText } from "@/components/ui/ErrorText";
 import { MAX_CONTENT_WIDTH, PAGE_PADDING } from "@/constants/layout";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook } from "@/contexts/PaletteContext";
+import type { ErrorInfo } from "@/types/common/error.types";
+import { describeError } from "@/utils/format/errorText";
 
 interface ScreenFrameProps {
   children: ReactNode;
@@ -19,9 +23,17 @@ interface ScreenFrameProps {
   header?: ReactNode;
   /** Stays above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** Why the footer's action failed. It is shown in the footer, which is always in view. */
+  footerError?: ErrorInfo | null;
 }
 
-function ScreenFrame({ children, header, footer }: ScreenFrameProps) {
+function ScreenFrame({
+  children,
+  header,
+  footer,
+  footerError,
+}: ScreenFrameProps) {
+  const localization = useLocalization();
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
   return (
@@ -38,7 +50,12 @@ function ScreenFrame({ children, header, footer }: ScreenFrameProps) {
       {children}
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottom }]}>
-          <View style={[styles.column, styles.footerContent]}>{footer}</View>
+          <View style={[styles.column, styles.footerContent]}>
+            {footerError && (
+              <ErrorText message={describeError(footerError, localization)} />
+            )}
+            {footer}
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -83,18 +100,20 @@ function ItemSeparator() {
   return <View style={useStyles().separator} />;
 }
 
-type ListScreenProps<Item> = FlatListProps<Item> &
-  Omit<ScreenFrameProps, "children">;
+type ListScreenProps<Item> = FlatListProps<Item> & Partial<ScreenFrameProps>;
 
+/** `children` are the screen's dialogs, which stand outside the list. */
 export function ListScreen<Item>({
+  children,
   header,
   footer,
+  footerError,
   ...listProps
 }: ListScreenProps<Item>) {
   const styles = useStyles();
   const contentStyle = useContentStyle(Boolean(footer));
   return (
-    <ScreenFrame header={header} footer={footer}>
+    <ScreenFrame header={header} footer={footer} footerError={footerError}>
       <FlatList
         initialNumToRender={5}
         maxToRenderPerBatch={4}
@@ -105,6 +124,7 @@ export function ListScreen<Item>({
         ListHeaderComponentStyle={styles.separator}
         {...listProps}
       />
+      {children}
     </ScreenFrame>
   );
 }

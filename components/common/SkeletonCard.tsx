@@ -1,10 +1,9 @@
-import { useEffect, useState } from "react";
 import ContentLoader, { Circle, Rect } from "react-content-loader/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppCard } from "@/components/ui/AppCard";
 import { usePalette } from "@/contexts/PaletteContext";
-import { startTimeout } from "@/utils/async/timeout";
+import { useHasElapsed } from "@/hooks/common/useHasElapsed";
 
 /** A faster load shows no skeleton, which would only flash and delay the content. */
 const APPEARANCE_DELAY_MS = 200;
@@ -17,8 +16,7 @@ interface SkeletonCardProps {
 export function SkeletonCard({ bodyHeight = 48 }: SkeletonCardProps) {
   const { t } = useTranslation();
   const { track, field } = usePalette();
-  const [isDue, setIsDue] = useState(false);
-  useEffect(() => startTimeout(APPEARANCE_DELAY_MS, () => setIsDue(true)), []);
+  const isDue = useHasElapsed(APPEARANCE_DELAY_MS);
   if (!isDue) return null;
   return (
     <AppCard>

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { AppButton } from "@/components/ui/AppButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Column } from "@/components/ui/Stack";
-import { StatusRegion } from "@/components/ui/StatusRegion";
 
 interface TaskProgressProps {
   label: string;
@@ -13,15 +12,13 @@ interface TaskProgressProps {
 export function TaskProgress({ label, fraction, onCancel }: TaskProgressProps) {
   const { t } = useTranslation();
   return (
-    <StatusRegion>
-      <Column gap={12}>
-        <ProgressBar label={label} fraction={fraction} />
-        <AppButton
-          variant="outlined"
-          label={t("common.cancel")}
-          onPress={onCancel}
-        />
-      </Column>
-    </StatusRegion>
+    <Column gap={12}>
+      <ProgressBar label={label} fraction={fraction} />
+      <AppButton
+        variant="outlined"
+        label={t("common.cancel")}
+        onPress={onCancel}
+      />
+    </Column>
   );
 }

@@ -1,11 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Pill } from "@/components/ui/Pill";
 import { Column, Row } from "@/components/ui/Stack";
-import { Touchable } from "@/components/ui/Touchable";
 import { PRESSED_OPACITY } from "@/constants/layout";
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -56,7 +55,7 @@ export function ExcursionRow({
   return (
     <View style={[styles.row, hasNote && styles.noted]}>
       <Row gap={0}>
-        <Touchable
+        <Pressable
           role="button"
           aria-label={[title, period, facts].join(", ")}
           onPress={onZoom}
@@ -70,7 +69,7 @@ export function ExcursionRow({
               {period}
             </AppText>
           </Column>
-        </Touchable>
+        </Pressable>
         <Checkbox
           isLabelHidden
           label={t("excursions.select", { excursion: `${title}, ${period}` })}

@@ -1,12 +1,20 @@
-import { useState } from "react";
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Dialog } from "@/components/common/Dialog";
-import { TextField } from "@/components/ui/TextField";
+import * as v from "valibot";
+import { FormDialog } from "@/components/form/FormDialog";
+import { FormTextField } from "@/components/form/FormTextField";
 import { MAX_INITIALS_LENGTH, MAX_NOTE_LENGTH } from "@/constants/limits";
 import { useCore } from "@/contexts/CoreContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import type { ExcursionRange } from "@/types/history/excursion.types";
+import { REQUIRED_TEXT_SCHEMA } from "@/utils/validation/formSchemas";
+
+const NOTE_SCHEMA = v.object({
+  text: REQUIRED_TEXT_SCHEMA,
+  initials: REQUIRED_TEXT_SCHEMA,
+});
 
 interface NoteDialogProps {
   sensorId: number;
@@ -18,48 +26,43 @@ export function NoteDialog({ sensorId, excursions, onClose }: NoteDialogProps) {
   const { t } = useTranslation();
   const { history } = useCore();
   const { preferences, updatePreferences } = useStoredPreferences();
-  const [text, setText] = useState("");
-  const [initials, setInitials] = useState(preferences.initials);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const content = { text: text.trim(), initials: initials.trim() };
-  const getErrorMessage = (value: string) =>
-    wasSubmitted && !value ? t("textError.required") : null;
+  const form = useForm({
+    resolver: valibotResolver(NOTE_SCHEMA),
+    defaultValues: { text: "", initials: preferences.initials },
+  });
 
-  async function saveNote(): Promise<void> {
-    setWasSubmitted(true);
-    if (!content.text || !content.initials) return;
+  async function saveNote(
+    content: v.InferOutput<typeof NOTE_SCHEMA>,
+  ): Promise<void> {
     await history.addNote(sensorId, excursions, content);
     updatePreferences({ initials: content.initials });
     showSuccessToast(t("notes.saved"));
-    onClose();
   }
 
   return (
-    <Dialog
+    <FormDialog
       title={t("notes.title", { count: excursions.length })}
       message={t("notes.message")}
       confirmLabel={t("common.save")}
-      onConfirm={saveNote}
-      onCancel={onClose}
-      hasUnsavedChanges={content.text !== ""}
+      form={form}
+      onSubmit={saveNote}
+      onClose={onClose}
     >
-      <TextField
+      <FormTextField
         label={t("notes.text")}
-        value={text}
-        onChangeText={setText}
+        control={form.control}
+        name="text"
         multiline
         maxLength={MAX_NOTE_LENGTH}
-        errorMessage={getErrorMessage(content.text)}
       />
-      <TextField
+      <FormTextField
         label={t("notes.initials")}
-        value={initials}
-        onChangeText={setInitials}
+        control={form.control}
+        name="initials"
         autoCapitalize="characters"
         autoCorrect={false}
         maxLength={MAX_INITIALS_LENGTH}
-        errorMessage={getErrorMessage(content.initials)}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

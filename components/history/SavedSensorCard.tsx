@@ -1,38 +1,30 @@
-import { memo, useState } from "react";
-import { Dialog } from "@/components/common/Dialog";
+import { memo } from "react";
 import { SensorHeading } from "@/components/sensor/SensorHeading";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { Column, Row } from "@/components/ui/Stack";
-import { useCore } from "@/contexts/CoreContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { showSuccessToast } from "@/hooks/common/feedback";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { getLastCollectionTime } from "@/utils/sensor/roundStatus";
 import { HistoryActions } from "./HistoryActions";
-import { JoinDialog } from "./JoinDialog";
 
 interface SavedSensorCardProps {
   sensor: StoredSensor;
+  onDelete(sensor: StoredSensor): void;
+  onJoin(sensor: StoredSensor): void;
 }
 
 export const SavedSensorCard = memo(function SavedSensorCard({
   sensor,
+  onDelete,
+  onJoin,
 }: SavedSensorCardProps) {
   const { t, formatter } = useLocalization();
-  const { sensors } = useCore();
-  const [openDialog, setOpenDialog] = useState<"delete" | "join" | null>(null);
   const { name, history } = sensor;
   const tone = history.unnotedExcursionCount > 0 ? "alarm" : "good";
   const collectedAt = getLastCollectionTime(sensor);
-  const closeDialog = () => setOpenDialog(null);
-
-  async function deleteHistory(): Promise<void> {
-    await sensors.deleteHistory(sensor.id);
-    showSuccessToast(t("saved.deleted"));
-  }
 
   return (
     <AppCard tone={tone}>
@@ -69,7 +61,7 @@ export const SavedSensorCard = memo(function SavedSensorCard({
           icon="trash-outline"
           tone="neutral"
           label={t("saved.deleteLabel", { name })}
-          onPress={() => setOpenDialog("delete")}
+          onPress={() => onDelete(sensor)}
         />
       </Row>
       <HistoryActions sensor={sensor} />
@@ -78,25 +70,7 @@ export const SavedSensorCard = memo(function SavedSensorCard({
           variant="text"
           icon="git-merge-outline"
           label={t("join.action")}
-          onPress={() => setOpenDialog("join")}
-        />
-      )}
-      {openDialog === "join" && (
-        <JoinDialog sensor={sensor} onClose={closeDialog} />
-      )}
-      {openDialog === "delete" && (
-        <Dialog
-          title={t("saved.deleteTitle")}
-          message={t("saved.deleteMessage", {
-            name,
-            records: t("common.records", {
-              count: history.recordCount + history.excludedCount,
-            }),
-          })}
-          confirmLabel={t("saved.delete")}
-          isDestructive
-          onConfirm={deleteHistory}
-          onCancel={closeDialog}
+          onPress={() => onJoin(sensor)}
         />
       )}
     </AppCard>

@@ -1,20 +1,23 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppButton } from "@/components/ui/AppButton";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import type { RoundEntry } from "@/types/round/round.types";
-import { RoundPasswordDialog } from "./RoundPasswordDialog";
 
-type RoundSensorActionsProps = Pick<RoundEntry, "sensor" | "status">;
+interface RoundSensorActionsProps extends Pick<
+  RoundEntry,
+  "sensor" | "status"
+> {
+  onEnterPassword(): void;
+}
 
 /** Offers what the round needs from the user to download this sensor, if anything. */
 export function RoundSensorActions({
   sensor,
   status,
+  onEnterPassword,
 }: RoundSensorActionsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [isEnteringPassword, setIsEnteringPassword] = useState(false);
   const { deviceId } = sensor;
   return (
     <>
@@ -22,7 +25,7 @@ export function RoundSensorActions({
         <AppButton
           variant="tinted"
           label={t("round.enterPassword")}
-          onPress={() => setIsEnteringPassword(true)}
+          onPress={onEnterPassword}
         />
       )}
       {status === "needsConsent" && (
@@ -30,12 +33,6 @@ export function RoundSensorActions({
           variant="tinted"
           label={t("round.openDetails")}
           onPress={() => navigation.navigate("DeviceDetails", { deviceId })}
-        />
-      )}
-      {isEnteringPassword && (
-        <RoundPasswordDialog
-          sensor={sensor}
-          onClose={() => setIsEnteringPassword(false)}
         />
       )}
     </>

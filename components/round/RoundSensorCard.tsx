@@ -6,16 +6,17 @@ import { SensorHeading } from "@/components/sensor/SensorHeading";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
 import type { MeasurementIconName } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
 import { Pill } from "@/components/ui/Pill";
 import { Column, Row } from "@/components/ui/Stack";
 import type { Tone } from "@/constants/palette";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { getBrand } from "@/service/families/familyRegistry";
 import type { RoundEntry, VisitStatus } from "@/types/round/round.types";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { describeError } from "@/utils/format/errorText";
 import { isBatteryLow } from "@/utils/sensor/battery";
 import { getLastCollectionTime } from "@/utils/sensor/roundStatus";
-import { RemoveSensorButton } from "./RemoveSensorButton";
 import { RoundSensorActions } from "./RoundSensorActions";
 
 const STATUS_APPEARANCES: Record<
@@ -32,12 +33,19 @@ const STATUS_APPEARANCES: Record<
   needsConsent: { tone: "warning", icon: "alert-outline" },
 };
 
+interface RoundSensorCardProps extends RoundEntry {
+  onRemove(sensor: StoredSensor): void;
+  onEnterPassword(sensor: StoredSensor): void;
+}
+
 export const RoundSensorCard = memo(function RoundSensorCard({
   sensor,
   status,
   result,
   isOverdue,
-}: RoundEntry) {
+  onRemove,
+  onEnterPassword,
+}: RoundSensorCardProps) {
   const localization = useLocalization();
   const { t } = localization;
   const { name, history } = sensor;
@@ -89,10 +97,19 @@ export const RoundSensorCard = memo(function RoundSensorCard({
             <BatteryIndicator battery={sensor.battery} />
           </Row>
         </Column>
-        <RemoveSensorButton sensor={sensor} />
+        <IconButton
+          icon="remove-circle-outline"
+          tone="neutral"
+          label={t("round.removeLabel", { name })}
+          onPress={() => onRemove(sensor)}
+        />
       </Row>
       <UnnotedExcursionsRow history={history} />
-      <RoundSensorActions sensor={sensor} status={status} />
+      <RoundSensorActions
+        sensor={sensor}
+        status={status}
+        onEnterPassword={() => onEnterPassword(sensor)}
+      />
     </AppCard>
   );
 });

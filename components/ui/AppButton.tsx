@@ -1,20 +1,21 @@
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, Pressable, StyleSheet } from "react-native";
 import {
   CONTROL_RADIUS,
   DISABLED_OPACITY,
   PRESSED_OPACITY,
 } from "@/constants/layout";
 import type { Palette } from "@/constants/palette";
-import { usePalette } from "@/contexts/PaletteContext";
+import { createStyleHook, usePalette } from "@/contexts/PaletteContext";
 import { AppText } from "./AppText";
 import { ActionIcon, type ActionIconName } from "./Icon";
-import { Touchable } from "./Touchable";
 
 type AppButtonVariant =
   "filled" | "tinted" | "outlined" | "text" | "destructive";
 
 interface AppButtonProps {
   label: string;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
   onPress(): void;
   variant?: AppButtonVariant;
   icon?: ActionIconName;
@@ -24,25 +25,24 @@ interface AppButtonProps {
   isFlexible?: boolean;
 }
 
-function getVariantColors(
-  { brand, onBrand, tones, bodyText, outline }: Palette,
-  variant: AppButtonVariant,
-) {
-  const colors: Record<
-    AppButtonVariant,
-    { color: string; backgroundColor?: string; borderColor?: string }
-  > = {
-    filled: { color: onBrand, backgroundColor: brand },
-    tinted: { color: tones.good.text, backgroundColor: tones.good.tint },
-    outlined: { color: bodyText, borderColor: outline },
-    text: { color: tones.good.text },
-    destructive: { color: onBrand, backgroundColor: tones.alarm.mark },
-  };
-  return colors[variant];
+const LABEL_TONES = {
+  filled: "onBrand",
+  tinted: "good",
+  outlined: undefined,
+  text: "good",
+  destructive: "onBrand",
+} as const;
+
+function getIconColor(palette: Palette, variant: AppButtonVariant): string {
+  const tone = LABEL_TONES[variant];
+  return tone === "good"
+    ? palette.tones.good.text
+    : palette[tone ?? "bodyText"];
 }
 
 export function AppButton({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = "filled",
   icon,
@@ -50,17 +50,18 @@ export function AppButton({
   isDisabled,
   isFlexible,
 }: AppButtonProps) {
-  const { color, ...surfaceColors } = getVariantColors(usePalette(), variant);
+  const styles = useStyles();
+  const color = getIconColor(usePalette(), variant);
   return (
-    <Touchable
+    <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={onPress}
+      onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
-        surfaceColors,
+        styles[variant],
         isFlexible && styles.flexible,
         pressed && styles.pressed,
         isDisabled && styles.disabled,
@@ -71,28 +72,35 @@ export function AppButton({
       ) : (
         icon && <ActionIcon name={icon} color={color} />
       )}
-      <AppText variant="strong" isCentered style={{ color }}>
+      <AppText variant="strong" tone={LABEL_TONES[variant]} isCentered>
         {label}
       </AppText>
-    </Touchable>
+    </Pressable>
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 8,
-    minHeight: 48,
-    maxWidth: "100%",
-    paddingHorizontal: 14,
-    paddingVertical: 8,
-    borderRadius: CONTROL_RADIUS,
-    borderWidth: 1,
-    borderColor: "transparent",
-  },
-  flexible: { flexGrow: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
-  disabled: { opacity: DISABLED_OPACITY },
-});
+const useStyles = createStyleHook(({ brand, outline, tones }) =>
+  StyleSheet.create({
+    button: {
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "center",
+      gap: 8,
+      minHeight: 48,
+      maxWidth: "100%",
+      paddingHorizontal: 14,
+      paddingVertical: 8,
+      borderRadius: CONTROL_RADIUS,
+      borderWidth: 1,
+      borderColor: "transparent",
+    },
+    filled: { backgroundColor: brand },
+    tinted: { backgroundColor: tones.good.tint },
+    outlined: { borderColor: outline },
+    text: {},
+    destructive: { backgroundColor: tones.alarm.mark },
+    flexible: { flexGrow: 1 },
+    pressed: { opacity: PRESSED_OPACITY },
+    disabled: { opacity: DISABLED_OPACITY },
+  }),
+);

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { CARD_PADDING, CARD_RADIUS } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
-import { createStyleHook, usePalette } from "@/contexts/PaletteContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
 import { Heading } from "./Heading";
-import { Touchable } from "./Touchable";
 
 const EDGE_WIDTH = 4;
 
@@ -19,22 +18,17 @@ interface AppCardProps {
 
 export function AppCard({ children, title, tone, action }: AppCardProps) {
   const styles = useStyles();
-  const { tones } = usePalette();
-  const cardStyle = [
-    styles.card,
-    tone && styles.edge,
-    tone && { borderLeftColor: tones[tone].mark },
-  ];
+  const cardStyle = [styles.card, tone && styles[tone]];
   if (action) {
     return (
-      <Touchable
+      <Pressable
         role="button"
         aria-label={action.label}
-        onPress={action.onPress}
+        onPress={() => action.onPress()}
         style={({ pressed }) => [cardStyle, pressed && styles.pressed]}
       >
         {children}
-      </Touchable>
+      </Pressable>
     );
   }
   return (
@@ -43,6 +37,14 @@ export function AppCard({ children, title, tone, action }: AppCardProps) {
       {children}
     </View>
   );
+}
+
+function buildEdgeStyle(color: string) {
+  return {
+    borderLeftColor: color,
+    borderLeftWidth: EDGE_WIDTH,
+    paddingLeft: CARD_PADDING - EDGE_WIDTH,
+  };
 }
 
 const useStyles = createStyleHook((palette) =>
@@ -54,10 +56,11 @@ const useStyles = createStyleHook((palette) =>
       backgroundColor: palette.cardFill,
       boxShadow: `0 4px 12px ${palette.cardShadow}`,
     },
-    edge: {
-      borderLeftWidth: EDGE_WIDTH,
-      paddingLeft: CARD_PADDING - EDGE_WIDTH,
-    },
+    good: buildEdgeStyle(palette.tones.good.mark),
+    info: buildEdgeStyle(palette.tones.info.mark),
+    warning: buildEdgeStyle(palette.tones.warning.mark),
+    alarm: buildEdgeStyle(palette.tones.alarm.mark),
+    neutral: buildEdgeStyle(palette.tones.neutral.mark),
     pressed: { transform: [{ scale: 0.97 }] },
   }),
 );

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import type { Tone } from "@/constants/palette";
 import {
@@ -10,12 +11,13 @@ import { createStyleHook } from "@/contexts/PaletteContext";
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
-  tone?: Tone;
+  /** `onBrand` is for text on a filled control. */
+  tone?: Tone | "onBrand";
   isMuted?: boolean;
   isCentered?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = "body",
   tone,
   isMuted,
@@ -32,27 +34,30 @@ export function AppText({
       android_hyphenationFrequency="normal"
       {...textProps}
       style={[
-        styles.text,
         styles[variant],
-        isMuted && styles.muted,
-        tone && styles[tone],
+        styles[tone ?? (isMuted ? "muted" : "plain")],
         isCentered && styles.centered,
         style,
       ]}
     />
   );
+});
+
+function buildColorStyle(color: string) {
+  return { color, flexShrink: 1, minWidth: 0 };
 }
 
-const useStyles = createStyleHook(({ bodyText, mutedText, tones }) =>
+const useStyles = createStyleHook(({ bodyText, mutedText, onBrand, tones }) =>
   StyleSheet.create({
     ...TEXT_STYLES,
-    text: { color: bodyText, flexShrink: 1, minWidth: 0 },
-    muted: { color: mutedText },
     centered: { textAlign: "center" },
-    good: { color: tones.good.text },
-    info: { color: tones.info.text },
-    warning: { color: tones.warning.text },
-    alarm: { color: tones.alarm.text },
-    neutral: { color: tones.neutral.text },
+    plain: buildColorStyle(bodyText),
+    muted: buildColorStyle(mutedText),
+    onBrand: buildColorStyle(onBrand),
+    good: buildColorStyle(tones.good.text),
+    info: buildColorStyle(tones.info.text),
+    warning: buildColorStyle(tones.warning.text),
+    alarm: buildColorStyle(tones.alarm.text),
+    neutral: buildColorStyle(tones.neutral.text),
   }),
 );

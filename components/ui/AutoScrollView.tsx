@@ -1,10 +1,4 @@
-import {
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  type ReactNode,
-  type Ref,
-} from "react";
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
 import {
   ScrollView,
   StyleSheet,
@@ -13,10 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import {
-  AutoScrollContext,
-  type AutoScroll,
-} from "@/contexts/AutoScrollContext";
+import { FocusedViewContext } from "@/contexts/FocusedViewContext";
 
 const EDGE_MARGIN = 8;
 
@@ -26,7 +17,7 @@ interface AutoScrollViewProps {
   ref?: Ref<ScrollView>;
 }
 
-/** A scroll view that brings the focused `FocusRegion`, and each new `StatusRegion`, into view. */
+/** A scroll view that keeps the focused `FocusRegion` in view when the keyboard shrinks it. */
 export function AutoScrollView({
   children,
   contentStyle,
@@ -38,39 +29,28 @@ export function AutoScrollView({
   const viewportRef = useRef({ top: 0, height: 0 });
   useImperativeHandle(ref, () => scrollRef.current as ScrollView);
 
-  const autoScroll = useMemo((): AutoScroll => {
-    function scrollToRange(top: number, bottom: number): void {
-      const viewport = viewportRef.current;
-      const offsetShowingTop = Math.min(viewport.top, top - EDGE_MARGIN);
-      const offsetShowingBottom = bottom + EDGE_MARGIN - viewport.height;
-      // A range taller than the viewport shows its top.
-      scrollRef.current?.scrollTo({
-        y: Math.min(top, Math.max(0, offsetShowingTop, offsetShowingBottom)),
-      });
-    }
+  function scrollToRange(top: number, bottom: number): void {
+    const viewport = viewportRef.current;
+    const offsetShowingTop = Math.min(viewport.top, top - EDGE_MARGIN);
+    const offsetShowingBottom = bottom + EDGE_MARGIN - viewport.height;
+    // A range taller than the viewport shows its top.
+    scrollRef.current?.scrollTo({
+      y: Math.min(top, Math.max(0, offsetShowingTop, offsetShowingBottom)),
+    });
+  }
 
-    function scrollToView(view: View | null): void {
-      if (!contentRef.current) return;
-      view?.measureLayout(contentRef.current, (_x, y, _width, height) =>
-        scrollToRange(y, y + height),
-      );
-    }
-
-    return {
-      scrollIntoView(view) {
-        // The native scroll view gets its new content size a frame after the commit.
-        if (viewportRef.current.height > 0)
-          requestAnimationFrame(() => scrollToView(view));
-      },
-      setFocusedView(view) {
-        focusedViewRef.current = view;
-      },
-    };
-  }, []);
+  function scrollToFocusedView(): void {
+    if (!contentRef.current) return;
+    focusedViewRef.current?.measureLayout(
+      contentRef.current,
+      (_x, y, _width, height) => scrollToRange(y, y + height),
+    );
+  }
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     viewportRef.current.height = nativeEvent.layout.height;
-    autoScroll.scrollIntoView(focusedViewRef.current);
+    // The native scroll view gets its new size a frame after the commit.
+    if (focusedViewRef.current) requestAnimationFrame(scrollToFocusedView);
   }
 
   return (
@@ -85,7 +65,9 @@ export function AutoScrollView({
       onLayout={handleLayout}
     >
       <View ref={contentRef} collapsable={false} style={contentStyle}>
-        <AutoScrollContext value={autoScroll}>{children}</AutoScrollContext>
+        <FocusedViewContext value={focusedViewRef}>
+          {children}
+        </FocusedViewContext>
       </View>
     </ScrollView>
   );

@@ -1,9 +1,8 @@
-import { StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
 import { ActionIcon } from "./Icon";
 import { RowLabel } from "./RowLabel";
-import { Touchable } from "./Touchable";
 
 interface CheckboxProps {
   label: string;
@@ -22,7 +21,7 @@ export function Checkbox({
 }: CheckboxProps) {
   const { brand, outline } = usePalette();
   return (
-    <Touchable
+    <Pressable
       role="checkbox"
       aria-label={label}
       accessibilityHint={hint}
@@ -36,7 +35,7 @@ export function Checkbox({
         size={26}
       />
       {!isLabelHidden && <RowLabel label={label} hint={hint} />}
-    </Touchable>
+    </Pressable>
   );
 }
 

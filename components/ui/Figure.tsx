@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/palette";
 import { AppText } from "./AppText";
@@ -10,7 +11,12 @@ interface FigureProps {
 }
 
 /** A labelled value. Up to three share a wrapping row. */
-export function Figure({ label, value, tone, isCentered }: FigureProps) {
+export const Figure = memo(function Figure({
+  label,
+  value,
+  tone,
+  isCentered,
+}: FigureProps) {
   return (
     <View
       accessible
@@ -24,7 +30,7 @@ export function Figure({ label, value, tone, isCentered }: FigureProps) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figure: { minWidth: "31%", maxWidth: "100%", gap: 2 },

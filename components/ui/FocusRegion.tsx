@@ -1,6 +1,6 @@
 import { use, useRef, type ReactNode } from "react";
 import { View } from "react-native";
-import { AutoScrollContext } from "@/contexts/AutoScrollContext";
+import { FocusedViewContext } from "@/contexts/FocusedViewContext";
 
 interface FocusRegionProps {
   children: ReactNode;
@@ -9,14 +9,18 @@ interface FocusRegionProps {
 
 /** Stays above the keyboard while a field inside it has focus. Of nested regions, the outermost applies. */
 export function FocusRegion({ children, gap }: FocusRegionProps) {
-  const autoScroll = use(AutoScrollContext);
+  const focusedViewRef = use(FocusedViewContext);
   const viewRef = useRef<View>(null);
   return (
     <View
       ref={viewRef}
       collapsable={false}
-      onFocus={() => autoScroll?.setFocusedView(viewRef.current)}
-      onBlur={() => autoScroll?.setFocusedView(null)}
+      onFocus={() => {
+        focusedViewRef.current = viewRef.current;
+      }}
+      onBlur={() => {
+        focusedViewRef.current = null;
+      }}
       style={{ gap }}
     >
       {children}

@@ -1,13 +1,14 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { memo, type ComponentProps } from "react";
+import { StyleSheet, Text } from "react-native";
 
 export const ICON_FONTS = { ...Ionicons.font, ...MaterialCommunityIcons.font };
 
-export type ActionIconName = ComponentProps<typeof Ionicons>["name"];
-export type MeasurementIconName = ComponentProps<
-  typeof MaterialCommunityIcons
->["name"];
+interface IconSet<Name extends string> {
+  getRawGlyphMap(): Record<Name, number | string>;
+  getFontFamily(): string;
+}
 
 interface IconProps<Name> {
   name: Name;
@@ -15,18 +16,32 @@ interface IconProps<Name> {
   size?: number;
 }
 
-// Icons are decorative: the enclosing control or image carries the label.
+/**
+ * `ICON_FONTS` load before the first screen, so an icon needs no loading state of its own.
+ * Icons are decorative: the enclosing control or image carries the label.
+ */
+function createIcon<Name extends string>(iconSet: IconSet<Name>) {
+  const codePoints = iconSet.getRawGlyphMap();
+  const styles = StyleSheet.create({
+    glyph: { fontFamily: iconSet.getFontFamily() },
+  });
+  return memo(function Icon({ name, color, size = 20 }: IconProps<Name>) {
+    return (
+      <Text
+        aria-hidden
+        allowFontScaling={false}
+        style={[styles.glyph, { color, fontSize: size }]}
+      >
+        {String.fromCodePoint(Number(codePoints[name]))}
+      </Text>
+    );
+  });
+}
 
-export const ActionIcon = memo(function ActionIcon({
-  size = 20,
-  ...props
-}: IconProps<ActionIconName>) {
-  return <Ionicons {...props} size={size} aria-hidden />;
-});
+export const ActionIcon = createIcon(Ionicons);
+export const MeasurementIcon = createIcon(MaterialCommunityIcons);
 
-export const MeasurementIcon = memo(function MeasurementIcon({
-  size = 20,
-  ...props
-}: IconProps<MeasurementIconName>) {
-  return <MaterialCommunityIcons {...props} size={size} aria-hidden />;
-});
+export type ActionIconName = ComponentProps<typeof ActionIcon>["name"];
+export type MeasurementIconName = ComponentProps<
+  typeof MeasurementIcon
+>["name"];

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/palette";
 import { usePalette } from "@/contexts/PaletteContext";
@@ -8,14 +9,17 @@ interface IconBadgeProps {
   tone: Tone;
 }
 
-export function IconBadge({ icon, tone }: IconBadgeProps) {
+export const IconBadge = memo(function IconBadge({
+  icon,
+  tone,
+}: IconBadgeProps) {
   const { text, tint } = usePalette().tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: tint }]}>
       <MeasurementIcon name={icon} color={text} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

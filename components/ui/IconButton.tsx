@@ -1,9 +1,8 @@
-import { StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
 import { createStyleHook, usePalette } from "@/contexts/PaletteContext";
 import { ActionIcon, MeasurementIcon, type ActionIconName } from "./Icon";
-import { Touchable } from "./Touchable";
 
 interface IconButtonProps {
   icon: ActionIconName | "plus-minus-variant";
@@ -11,7 +10,6 @@ interface IconButtonProps {
   onPress(): void;
   tone?: Tone;
   isDisabled?: boolean;
-  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -20,17 +18,15 @@ export function IconButton({
   onPress,
   tone = "good",
   isDisabled,
-  isRepeatable,
 }: IconButtonProps) {
   const styles = useStyles();
   const color = usePalette().tones[tone].text;
   return (
-    <Touchable
+    <Pressable
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      isRepeatable={isRepeatable}
-      onPress={onPress}
+      onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
         pressed && styles.pressed,
@@ -42,7 +38,7 @@ export function IconButton({
       ) : (
         <ActionIcon name={icon} color={color} size={24} />
       )}
-    </Touchable>
+    </Pressable>
   );
 }
 

@@ -1,11 +1,10 @@
-import { StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { PRESSED_OPACITY } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
 import { usePalette } from "@/contexts/PaletteContext";
 import { ActionIcon, type MeasurementIconName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import { RowLabel } from "./RowLabel";
-import { Touchable } from "./Touchable";
 
 interface LinkRowProps {
   icon: MeasurementIconName;
@@ -24,17 +23,17 @@ export function LinkRow({
 }: LinkRowProps) {
   const { mutedText } = usePalette();
   return (
-    <Touchable
+    <Pressable
       role="button"
       aria-label={label}
       accessibilityHint={value}
-      onPress={onPress}
+      onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <IconBadge icon={icon} tone={tone} />
       <RowLabel label={label} hint={value} />
       <ActionIcon name="chevron-forward" color={mutedText} />
-    </Touchable>
+    </Pressable>
   );
 }
 

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/palette";
 import { usePalette } from "@/contexts/PaletteContext";
@@ -16,17 +17,17 @@ interface PillProps {
   tone: Tone;
 }
 
-export function Pill({ label, tone }: PillProps) {
+export const Pill = memo(function Pill({ label, tone }: PillProps) {
   const { mark, tint } = usePalette().tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: tint }]}>
-      <Dot color={mark} />
+      <View style={[styles.dot, { backgroundColor: mark }]} />
       <AppText variant="pill" tone={tone}>
         {label}
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

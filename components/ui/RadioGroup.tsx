@@ -1,8 +1,52 @@
-import { StyleSheet, View } from "react-native";
+import { memo } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from "@/constants/layout";
 import { createStyleHook } from "@/contexts/PaletteContext";
 import { AppText } from "./AppText";
-import { Touchable } from "./Touchable";
+
+interface RadioOptionProps {
+  index: number;
+  label: string;
+  isSelected: boolean;
+  isSegmented: boolean;
+  isDisabled?: boolean;
+  onSelect(index: number): void;
+}
+
+const RadioOption = memo(function RadioOption({
+  index,
+  label,
+  isSelected,
+  isSegmented,
+  isDisabled,
+  onSelect,
+}: RadioOptionProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onSelect(index)}
+      style={({ pressed }) => [
+        styles.option,
+        isSegmented ? styles.segment : styles.chip,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+      ]}
+    >
+      <AppText
+        variant="label"
+        tone={isSelected ? "onBrand" : undefined}
+        isCentered
+      >
+        {label}
+      </AppText>
+    </Pressable>
+  );
+});
 
 interface RadioGroupProps<Value> {
   label: string;
@@ -26,6 +70,9 @@ export function RadioGroup<Value>({
 }: RadioGroupProps<Value>) {
   const styles = useStyles();
   const isSegmented = appearance === "segments";
+  const selectOption = useLatestCallback((index: number) =>
+    onChange(options[index]),
+  );
   return (
     <View
       role="radiogroup"
@@ -33,28 +80,15 @@ export function RadioGroup<Value>({
       style={[styles.group, isSegmented ? styles.track : styles.chipGroup]}
     >
       {options.map((option, index) => (
-        <Touchable
+        <RadioOption
           key={index}
-          role="radio"
-          aria-label={getOptionLabel(option)}
-          aria-checked={option === value}
-          disabled={isDisabled}
-          onPress={() => onChange(option)}
-          style={({ pressed }) => [
-            styles.option,
-            isSegmented ? styles.segment : styles.chip,
-            option === value && styles.selected,
-            pressed && styles.pressed,
-          ]}
-        >
-          <AppText
-            variant="label"
-            isCentered
-            style={option === value && styles.selectedText}
-          >
-            {getOptionLabel(option)}
-          </AppText>
-        </Touchable>
+          index={index}
+          label={getOptionLabel(option)}
+          isSelected={option === value}
+          isSegmented={isSegmented}
+          isDisabled={isDisabled}
+          onSelect={selectOption}
+        />
       ))}
     </View>
   );
@@ -79,7 +113,6 @@ const useStyles = createStyleHook((palette) =>
       backgroundColor: palette.track,
     },
     selected: { backgroundColor: palette.brand },
-    selectedText: { color: palette.onBrand },
     pressed: { opacity: PRESSED_OPACITY },
   }),
 );

@@ -1,20 +1,23 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "./AppText";
-import { Column } from "./Stack";
 
 interface RowLabelProps {
   label: string;
   hint?: string;
 }
 
-export function RowLabel({ label, hint }: RowLabelProps) {
+export const RowLabel = memo(function RowLabel({ label, hint }: RowLabelProps) {
   return (
-    <Column gap={2} isFlexible>
+    <View style={styles.label}>
       <AppText>{label}</AppText>
       {hint !== undefined && (
         <AppText variant="caption" isMuted>
           {hint}
         </AppText>
       )}
-    </Column>
+    </View>
   );
-}
+});
+
+const styles = StyleSheet.create({ label: { flex: 1, gap: 2 } });

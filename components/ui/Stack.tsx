@@ -1,4 +1,6 @@
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
+
+const DEFAULT_GAP = 8;
 
 interface ColumnProps extends ViewProps {
   gap?: number;
@@ -12,7 +14,7 @@ interface RowProps extends ColumnProps {
 }
 
 export function Column({
-  gap = 8,
+  gap = DEFAULT_GAP,
   isFlexible,
   style,
   ...viewProps
@@ -20,23 +22,39 @@ export function Column({
   return (
     <View
       {...viewProps}
-      style={[{ gap }, isFlexible && styles.flexible, style]}
+      style={[getGapStyle(gap), isFlexible && styles.flexible, style]}
     />
   );
 }
 
-export function Row({ isWrapping, isSpread, style, ...columnProps }: RowProps) {
+export function Row({
+  gap = DEFAULT_GAP,
+  isFlexible,
+  isWrapping,
+  isSpread,
+  style,
+  ...viewProps
+}: RowProps) {
   return (
-    <Column
-      {...columnProps}
+    <View
+      {...viewProps}
       style={[
         styles.row,
+        getGapStyle(gap),
+        isFlexible && styles.flexible,
         isWrapping && styles.wrapping,
         isSpread && styles.spread,
         style,
       ]}
     />
   );
+}
+
+const stylesByGap: Record<number, ViewStyle> = {};
+
+function getGapStyle(gap: number): ViewStyle {
+  stylesByGap[gap] ??= StyleSheet.create({ spaced: { gap } }).spaced;
+  return stylesByGap[gap];
 }
 
 const styles = StyleSheet.create({

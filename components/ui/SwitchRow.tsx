@@ -1,9 +1,8 @@
-import { StyleSheet, Switch } from "react-native";
+import { Pressable, StyleSheet, Switch } from "react-native";
 import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { usePalette } from "@/contexts/PaletteContext";
 import { RowLabel } from "./RowLabel";
 import { Row } from "./Stack";
-import { Touchable } from "./Touchable";
 
 interface SwitchRowProps {
   label: string;
@@ -14,24 +13,19 @@ interface SwitchRowProps {
 
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
   const { brand, outline, switchThumb } = usePalette();
-  // react-native-web reads `activeThumbColor` for the on state.
-  const thumbColors = {
-    thumbColor: switchThumb,
-    activeThumbColor: switchThumb,
-  };
   return (
     <Row>
       {/* The label extends the touch target. Screen readers use the switch itself. */}
-      <Touchable
+      <Pressable
         accessible={false}
         tabIndex={-1}
         onPress={() => onChange(!value)}
         style={styles.label}
       >
         <RowLabel label={label} hint={hint} />
-      </Touchable>
+      </Pressable>
       <Switch
-        {...thumbColors}
+        thumbColor={switchThumb}
         aria-label={label}
         value={value}
         onValueChange={onChange}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { CONTROL_RADIUS } from "@/constants/layout";
 import { MAX_FONT_SCALE, TEXT_STYLES } from "@/constants/typography";
@@ -10,6 +10,7 @@ import { ActionIcon, type ActionIconName } from "./Icon";
 import { Row } from "./Stack";
 
 export interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   isLabelHidden?: boolean;
   icon?: ActionIconName;
@@ -58,7 +59,10 @@ export function TextField({
             cursorColor={brand}
             keyboardAppearance={scheme}
             onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
+            onBlur={(event) => {
+              setIsFocused(false);
+              inputProps.onBlur?.(event);
+            }}
             style={[
               styles.input,
               !suffix && styles.inset,
@@ -111,8 +115,6 @@ const useStyles = createStyleHook((palette) =>
       minHeight: 46,
       paddingVertical: 8,
       color: palette.bodyText,
-      outlineWidth: 0,
-      outlineStyle: "solid",
     },
     inset: { marginRight: 12 },
     multiline: { minHeight: 88, textAlignVertical: "top" },

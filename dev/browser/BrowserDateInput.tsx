@@ -6,17 +6,23 @@ import { TEXT_STYLES } from "@/constants/typography";
 import { usePalette } from "@/contexts/PaletteContext";
 import type { DateInputProps } from "@/types/platform/dateInput.types";
 
-const INPUT_DATE_PATTERN = "yyyy-MM-dd";
+const INPUT_FORMATS = {
+  date: { type: "date", pattern: "yyyy-MM-dd" },
+  datetime: { type: "datetime-local", pattern: "yyyy-MM-dd'T'HH:mm" },
+};
 
 export function BrowserDateInput({
   label,
+  mode,
   value,
+  minimumDate,
   maximumDate,
   onChange,
 }: DateInputProps) {
   const palette = usePalette();
   const inputRef = useRef<HTMLInputElement>(null);
-  const text = lightFormat(value, INPUT_DATE_PATTERN);
+  const { type, pattern } = INPUT_FORMATS[mode];
+  const text = lightFormat(value, pattern);
   // A controlled input would reset while a date is half typed.
   useEffect(() => {
     if (inputRef.current && inputRef.current.value !== text)
@@ -25,9 +31,10 @@ export function BrowserDateInput({
   return (
     <input
       ref={inputRef}
-      type="date"
+      type={type}
       aria-label={label}
-      max={lightFormat(maximumDate, INPUT_DATE_PATTERN)}
+      min={minimumDate && lightFormat(minimumDate, pattern)}
+      max={maximumDate && lightFormat(maximumDate, pattern)}
       onChange={({ target }) =>
         target.value &&
         target.validity.valid &&
@@ -35,6 +42,8 @@ export function BrowserDateInput({
       }
       style={{
         ...TEXT_STYLES.body,
+        boxSizing: "border-box",
+        maxWidth: "100%",
         minHeight: MIN_TOUCH_SIZE,
         padding: "0 12px",
         border: `1px solid ${palette.outline}`,

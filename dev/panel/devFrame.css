@@ -17,6 +17,13 @@
   border: 8px solid light-dark(#22272e, #3a3a3a);
   border-radius: 36px;
 }
+/* A phone draws no focus ring inside a field, and keeps a switch's thumb colour when it is on. */
+:is(input, textarea)[dir] {
+  outline: none;
+}
+div:has(+ input[role="switch"]) {
+  background-color: #fff !important;
+}
 .dev-frame aside {
   color: light-dark(#333, #fff);
   font:

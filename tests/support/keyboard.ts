@@ -42,7 +42,7 @@ export async function expectFieldsAboveKeyboard({ page, t }, stateName) {
   // A phone opens a picker for a date.
   const fields = root
     .getByRole("textbox")
-    .and(page.locator(":read-write:not([type=date])"));
+    .and(page.locator(":read-write:not([type^=date])"));
   for (const field of await fields.all()) {
     for (const { display, keyboardHeight } of KEYBOARD_CASES) {
       await applyDisplay(page, display);

@@ -16,6 +16,10 @@ function inspectLayout() {
     );
   const isScrollArea = (element) =>
     getComputedStyle(element).overflowY === "auto";
+  // The header may truncate its title. `ScreenTitle` repeats a long one in the content.
+  const isHeaderTitle = (element) =>
+    element.matches("h1") &&
+    getComputedStyle(element).textOverflow === "ellipsis";
 
   function measureText(node, start, end) {
     const range = new Range();
@@ -66,6 +70,7 @@ function inspectLayout() {
   );
   return [
     ...findVisible("div, span, h1, h2, text, tspan")
+      .filter((element) => !isHeaderTitle(element))
       .flatMap((element) => [...element.childNodes])
       .filter((node) => node instanceof Text)
       .flatMap(inspectTextNode),

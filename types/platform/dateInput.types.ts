@@ -1,7 +1,9 @@
 export interface DateInputProps {
   /** The accessibility label. */
   label: string;
+  mode: "date" | "datetime";
   value: Date;
-  maximumDate: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
   onChange(date: Date): void;
 }

@@ -1,0 +1,18 @@
+import { useLayoutEffect } from "react";
+import { Heading } from "@/components/ui/Heading";
+import { useAppNavigation } from "@/hooks/common/useAppNavigation";
+
+/** What fits between two header buttons on a phone 320 points wide. */
+const MAX_HEADER_TITLE_LENGTH = 16;
+
+interface ScreenTitleProps {
+  title: string;
+}
+
+/** Sets the header's title, and repeats one that the header may truncate. */
+export function ScreenTitle({ title }: ScreenTitleProps) {
+  const navigation = useAppNavigation();
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  if (title.length <= MAX_HEADER_TITLE_LENGTH) return null;
+  return <Heading level={2}>{title}</Heading>;
+}
