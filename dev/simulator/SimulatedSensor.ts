@@ -1,9 +1,12 @@
 import { md5 } from "@noble/hashes/legacy.js";
 import { bytesToHex, hexToBytes } from "@noble/hashes/utils.js";
+import { DataLogger } from "./DataLogger";
+import { SIMULATED_FAMILIES } from "./firmware/simulatedFamilies";
 import type { Firmware, Peripheral } from "./peripheral.types";
 import { createRandom } from "./random";
-import type { LogRow, SensorSpec } from "./scenario";
+import type { SensorSpec } from "./scenario";
 import { encodeText, getDataView } from "./wire";
+import type { World } from "./World";
 
 const POWER_FAULT_DURATION_MS = 2000;
 
@@ -18,35 +21,37 @@ function resolveAddress({ id, address = id }: SensorSpec): Uint8Array {
     : md5(encodeText(id)).slice(0, 6);
 }
 
-/** The hardware that every family shares: power, clock, log memory and pending faults. */
-export class SimulatedSensor implements Peripheral {
+/** A data logger with a radio: the hardware that every family's firmware runs on. */
+export class SimulatedSensor extends DataLogger implements Peripheral {
   readonly id: string;
-  readonly isConnectable = true;
   readonly address: Uint8Array;
   readonly firmware: Firmware;
   name: string;
-  lifetimeRecordCount: number;
   private readonly getRandom: () => number;
-  private lastLoggedAtMs = Date.now();
+  private isConnected = false;
 
   constructor(
-    /** Mutable: tests change readings, the clock and faults through it. */
-    readonly spec: SensorSpec,
-    createFirmware: (sensor: SimulatedSensor) => Firmware,
-    private readonly onChange: () => void,
+    spec: SensorSpec,
+    private readonly world: World,
   ) {
+    const family = SIMULATED_FAMILIES[spec.family];
+    super(spec, spec.powerLoss ?? family.powerLoss, () => world.getTrueTime());
     this.id = spec.id;
     this.address = resolveAddress(spec);
     this.name =
       spec.name ??
       `Sensor ${bytesToHex(this.address.subarray(4)).toUpperCase()}`;
-    this.lifetimeRecordCount = spec.log.length;
     this.getRandom = createRandom(getDataView(this.address).getUint32(2));
-    this.firmware = createFirmware(this);
+    this.firmware = family.createFirmware(this);
   }
 
   get isPowered(): boolean {
-    return this.spec.isPowered;
+    return this.spec.isPowered && this.hasBattery;
+  }
+
+  /** A sensor serves one phone at a time. Meanwhile others hear non-connectable adverts. */
+  get isConnectable(): boolean {
+    return !this.spec.isBusy && !this.isConnected;
   }
 
   get advertIntervalMs(): number {
@@ -64,8 +69,13 @@ export class SimulatedSensor implements Peripheral {
   }
 
   acceptsConnection(): boolean {
-    this.logElapsedIntervals();
-    return !this.consumeFault("failedConnectCount");
+    this.logDueRecords();
+    this.isConnected = !this.consumeFault("failedConnectCount");
+    return this.isConnected;
+  }
+
+  handleDisconnect(): void {
+    this.isConnected = false;
   }
 
   /** Returns true, and decrements the counter, while the fault has occurrences left. */
@@ -75,9 +85,22 @@ export class SimulatedSensor implements Peripheral {
     return true;
   }
 
+  /**
+   * Fails the running test because the app sent a forbidden command. The error is thrown from a timer:
+   * thrown from a handler, it would become an ATT error that the app could catch.
+   */
+  failOnCommand(command: Uint8Array, description: string): void {
+    setTimeout(() => {
+      throw new Error(
+        `Forbidden command for family=${this.spec.family}: ${description}, bytes=${bytesToHex(command)}`,
+      );
+    });
+  }
+
+  /** Switches the radio only. `removeBattery` also stops the clock and the log. */
   setPower(isPowered: boolean): void {
     this.spec.isPowered = isPowered;
-    this.onChange();
+    this.world.emitChange();
   }
 
   interruptPower(): void {
@@ -85,37 +108,17 @@ export class SimulatedSensor implements Peripheral {
     setTimeout(() => this.setPower(true), POWER_FAULT_DURATION_MS);
   }
 
-  readClock(): number {
-    return Math.floor(Date.now() / 1000) + this.spec.clockOffsetS;
+  override removeBattery(): void {
+    super.removeBattery();
+    this.world.emitChange();
   }
 
-  setClock(time: number): void {
-    this.spec.clockOffsetS += time - this.readClock();
-  }
-
-  /** A full log drops its oldest record. */
-  appendRecord(row: LogRow): void {
-    this.spec.log.push(row);
-    this.lifetimeRecordCount++;
-    if (this.spec.log.length > this.spec.logCapacity) this.spec.log.shift();
+  override insertBattery(): void {
+    super.insertBattery();
+    this.world.emitChange();
   }
 
   getBatteryMillivolts(): number {
     return 2200 + 8 * this.spec.batteryPct;
-  }
-
-  private logElapsedIntervals(): void {
-    const { logIntervalS, clockOffsetS, temperatureC, humidity } = this.spec;
-    while (
-      logIntervalS &&
-      Date.now() - this.lastLoggedAtMs >= logIntervalS * 1000
-    ) {
-      this.lastLoggedAtMs += logIntervalS * 1000;
-      this.appendRecord([
-        Math.floor(this.lastLoggedAtMs / 1000) + clockOffsetS,
-        temperatureC,
-        humidity,
-      ]);
-    }
   }
 }

@@ -1,58 +1,60 @@
-import { createKbeaconFirmware } from "./firmware/kbeacon";
-import { createPvvxFirmware } from "./firmware/pvvx";
-import { createReferenceFirmware } from "./firmware/reference";
-import { createRuuviFirmware } from "./firmware/ruuvi";
+import { md5 } from "@noble/hashes/legacy.js";
+import { bytesToHex } from "@noble/hashes/utils.js";
 import type { Peripheral } from "./peripheral.types";
-import { parseScenario, type PhoneSpec } from "./scenario";
-import { SimulatedSensor } from "./SimulatedSensor";
-import { createStaticBeacon } from "./staticBeacon";
+import { parseScenario, type PhoneSpec, type ScenarioInput } from "./scenario";
+import type { SimulatedSensor } from "./SimulatedSensor";
+import { encodeText } from "./wire";
+import { World } from "./World";
 
-const FIRMWARE_FACTORIES = {
-  reference: createReferenceFirmware,
-  kbeacon: createKbeaconFirmware,
-  pvvx: createPvvxFirmware,
-  ruuvi: createRuuviFirmware,
-};
+/** iOS hides addresses, and gives each device a UUID that only that phone uses. */
+function assignIosId(peripheral: Peripheral): Peripheral {
+  const id = bytesToHex(md5(encodeText(peripheral.id)))
+    .toUpperCase()
+    .replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
+  return new Proxy(peripheral, {
+    get: (target, key) => (key === "id" ? id : Reflect.get(target, key)),
+  });
+}
 
-/** The simulated environment: one phone's radio state and the devices around it. */
+/** One phone's radio state, and its view of the world. */
 export class Simulation {
   readonly phone: PhoneSpec;
+  readonly world: World;
   readonly sensors: SimulatedSensor[];
+  /** The world's devices, under the ids by which this phone knows them. */
   readonly peripherals: Peripheral[];
-  /** Increases on every change of the phone's state or of a sensor's power. */
-  revision = 0;
   settingsOpenCount = 0;
-  private readonly changeListeners = new Set<() => void>();
 
-  constructor(scenarioInput: unknown) {
-    const { phone, sensors, adverts } = parseScenario(scenarioInput);
-    this.phone = phone;
-    this.sensors = sensors.map(
-      (spec) =>
-        new SimulatedSensor(spec, FIRMWARE_FACTORIES[spec.family], () =>
-          this.emitChange(),
-        ),
-    );
-    this.peripherals = [...this.sensors, ...adverts.map(createStaticBeacon)];
+  constructor(scenarioInput: unknown, sharedWorld?: World) {
+    const scenario = parseScenario(scenarioInput);
+    this.phone = scenario.phone;
+    this.world = sharedWorld ?? new World(scenario);
+    this.sensors = this.world.sensors;
+    this.peripherals =
+      sharedWorld && this.phone.platform === "ios"
+        ? sharedWorld.peripherals.map(assignIosId)
+        : this.world.peripherals;
   }
 
-  readonly addChangeListener = (listener: () => void): (() => void) => {
-    this.changeListeners.add(listener);
-    return () => void this.changeListeners.delete(listener);
-  };
+  get revision(): number {
+    return this.world.revision;
+  }
+
+  readonly addChangeListener = (listener: () => void): (() => void) =>
+    this.world.addChangeListener(listener);
+
+  /** Returns the simulation of another phone in the same world. */
+  addPhone(phone?: ScenarioInput["phone"]): Simulation {
+    return new Simulation({ phone }, this.world);
+  }
 
   updatePhone(changes: Partial<PhoneSpec>): void {
     Object.assign(this.phone, changes);
-    this.emitChange();
+    this.world.emitChange();
   }
 
   openSystemSettings(): void {
     this.settingsOpenCount++;
-    this.emitChange();
-  }
-
-  private emitChange(): void {
-    this.revision++;
-    for (const listener of [...this.changeListeners]) listener();
+    this.world.emitChange();
   }
 }

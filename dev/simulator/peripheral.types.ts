@@ -8,8 +8,9 @@ export interface AdvertPayload {
 /** A handler throws to answer with an ATT error. */
 export interface CharacteristicHandler {
   handleRead?(): Uint8Array;
-  handleWrite?(value: Uint8Array): void;
+  handleWrite?(value: Uint8Array, withResponse: boolean): void;
   handleSubscribe?(): void;
+  handleUnsubscribe?(): void;
 }
 
 /** One connection's view of a device: characteristics by UUID, within services by UUID. */
@@ -33,6 +34,8 @@ export interface PeripheralLink {
   startStream(stream: Iterator<Notification>): void;
   /** A few notifications that were already buffered still arrive. */
   stopStream(): void;
+  /** Ends the link from the sensor's side. Notifications that are still queued are lost. */
+  closeConnection(): void;
 }
 
 export interface Firmware {
@@ -51,4 +54,5 @@ export interface Peripheral {
   sampleRssi(): number;
   /** Returns false to fail one connection attempt. */
   acceptsConnection(): boolean;
+  handleDisconnect?(): void;
 }

@@ -11,6 +11,16 @@ const nullableNumberSchema = v.nullable(v.number());
 const limitSchema = v.nullish(v.number(), null);
 const frameIndexesSchema = v.optional(v.array(v.number()), () => []);
 
+const logRowSchema = v.tupleWithRest(
+  [v.number(), nullableNumberSchema, nullableNumberSchema],
+  v.number(),
+);
+const powerLossSchema = v.picklist([
+  "clockRestarts",
+  "clockStops",
+  "logErased",
+]);
+
 const faultsSchema = v.object({
   dropFrames: frameIndexesSchema,
   repeatFrames: frameIndexesSchema,
@@ -30,12 +40,14 @@ const sensorSchema = v.object({
     v.picklist(["reference", "kbeacon", "pvvx", "ruuvi"]),
     "reference",
   ),
+  model: v.optional(v.string()),
   name: v.optional(v.string()),
   password: v.optional(v.string(), TEST_PASSWORD),
   address: v.optional(v.pipe(v.string(), v.mac48())),
   serialNumber: v.optional(v.string()),
   firmware: v.optional(v.string()),
   isPowered: v.optional(v.boolean(), true),
+  isBusy: v.optional(v.boolean(), false),
   rssi: v.optional(v.number(), -60),
   rssiNoiseDb: v.optional(v.number(), 0),
   advertIntervalMs: v.optional(v.number(), 1000),
@@ -51,13 +63,13 @@ const sensorSchema = v.object({
     }),
     {},
   ),
-  log: v.optional(
-    v.array(v.tuple([v.number(), nullableNumberSchema, nullableNumberSchema])),
-    () => [],
-  ),
+  log: v.optional(v.array(logRowSchema), () => []),
   logCapacity: v.optional(v.number(), Infinity),
+  fullLog: v.optional(v.picklist(["slides", "wraps", "stops"]), "slides"),
   logIntervalS: v.optional(v.pipe(v.number(), v.minValue(1))),
   clockOffsetS: v.optional(v.number(), 0),
+  clockDriftPpm: v.optional(v.number(), 0),
+  powerLoss: v.optional(powerLossSchema),
   faults: v.optional(faultsSchema, {}),
   replay: v.optional(v.array(hexSchema)),
   advertFormat: v.optional(v.picklist(["custom", "bthome"]), "custom"),
@@ -88,20 +100,23 @@ const phoneSchema = v.object({
 
 const scenarioSchema = v.object({
   phone: v.optional(phoneSchema, {}),
+  phoneClockOffsetS: v.optional(v.number(), 0),
   sensors: v.optional(v.array(sensorSchema), []),
   adverts: v.optional(v.array(advertSchema), []),
 });
 
 export type ScenarioInput = v.InferInput<typeof scenarioSchema>;
+export type Scenario = v.InferOutput<typeof scenarioSchema>;
+export type PowerLossEffect = v.InferOutput<typeof powerLossSchema>;
 export type SensorInput = v.InferInput<typeof sensorSchema>;
 export type PhoneSpec = v.InferOutput<typeof phoneSchema>;
 export type SensorSpec = v.InferOutput<typeof sensorSchema>;
 export type AdvertSpec = v.InferOutput<typeof advertSchema>;
-/** Sensor time, °C and %. */
+/** Sensor time, °C and %. In a log of ranges these are the lowest, and the highest °C and % may follow. */
 export type LogRow = SensorSpec["log"][number];
 
 /** Applies defaults. Throws an error that names each invalid key. */
-export function parseScenario(input: unknown) {
+export function parseScenario(input: unknown): Scenario {
   const result = v.safeParse(scenarioSchema, input, { abortEarly: true });
   if (!result.success) throw new Error(v.summarize(result.issues));
   return result.output;

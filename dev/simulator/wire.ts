@@ -1,11 +1,10 @@
 // Simulated firmware has its own encoders: sharing the app's would let one mistake cancel itself.
 
 export function encodeBigEndian(value: number, byteCount: number): number[] {
-  return Array.from(
-    { length: byteCount },
-    (_byte, index) =>
-      (Math.round(value) >> (8 * (byteCount - 1 - index))) & 0xff,
-  );
+  const bytes = [];
+  for (let shift = 8 * (byteCount - 1); shift >= 0; shift -= 8)
+    bytes.push((Math.round(value) >> shift) & 0xff);
+  return bytes;
 }
 
 export function encodeLittleEndian(value: number, byteCount: number): number[] {

@@ -52,7 +52,8 @@ export function executeBinaryCommand(
   sensor: SimulatedSensor,
   request: Uint8Array,
 ): CommandResult {
-  const { log, faults } = sensor.spec;
+  const { faults } = sensor.spec;
+  const log = sensor.readLog();
   if (request[0] === 1) {
     const recordCount = encodeBigEndian(faults.announcedCount ?? log.length, 4);
     return {
@@ -66,7 +67,7 @@ export function executeBinaryCommand(
       ),
     };
   }
-  if (request[0] === 3) log.length = 0;
+  if (request[0] === 3) sensor.failOnCommand(request, "erase the log");
   if (request[0] !== 2 || request[8] !== 0) return { statusCode: 0x104 };
 
   const startIndex = getDataView(request).getUint32(2);

@@ -69,7 +69,7 @@ function generateFrames(
   skipCount: number,
 ): Iterable<HistoryFrame> {
   // Numbering is fixed at the moment of the request.
-  const rows = sensor.spec.log.slice(-lastNumber).reverse();
+  const rows = sensor.readLog().slice(-lastNumber).reverse();
   function* generateRecordFrames() {
     for (let index = skipCount; index < rows.length; index++) {
       const [time, celsius, humidity] = rows[index];
@@ -152,6 +152,8 @@ export function createPvvxFirmware(sensor: SimulatedSensor) {
                 generateFrames(sensor, lastNumber, skipCount),
               ),
             );
+        } else if (opcode === 0x36) {
+          sensor.failOnCommand(command, "erase the log");
         } else if (opcode === 0x55) {
           if (isSettingsWrite) writeConfig(payload);
           // A live frame can precede any response.
@@ -182,11 +184,7 @@ export function createPvvxFirmware(sensor: SimulatedSensor) {
           ...buildInformationService({ 0x2a26: encodeText("github.com/pvvx") }),
         },
         handleDisconnect() {
-          // After a restart, the clock continues from the newest record.
-          if (restartsOnDisconnect)
-            sensor.setClock(
-              spec.log.length > 0 ? spec.log[spec.log.length - 1][0] + 5 : 0,
-            );
+          if (restartsOnDisconnect) sensor.restartFirmware();
         },
       };
     },

@@ -72,11 +72,13 @@ function handleControlWrite(
   link: PeripheralLink,
   command: Uint8Array,
 ): void {
-  const { log, faults, replay } = sensor.spec;
+  const { faults, replay } = sensor.spec;
   const argument =
     command.length >= 5 ? getDataView(command).getUint32(1, true) : null;
   if (command[0] === 1 && argument !== null) {
-    const rows = log.filter(([time]) => argument === 0 || time > argument);
+    const rows = sensor
+      .readLog()
+      .filter(([time]) => argument === 0 || time > argument);
     const replayCount =
       replay &&
       [...new Set(replay)].reduce(

@@ -32,23 +32,28 @@ function buildFormat5(sensor: SimulatedSensor): number[] {
 }
 
 /** Returns the flash blocks in storage order, followed by the RAM block. */
-function splitIntoBlocks({
-  spec,
-  lifetimeRecordCount,
-}: SimulatedSensor): LogRow[][] {
-  const blocks: LogRow[][] = Array.from(
-    { length: FLASH_BLOCK_COUNT + 1 },
-    () => [],
-  );
-  const ramBlockNumber = Math.floor(lifetimeRecordCount / SAMPLES_PER_BLOCK);
-  spec.log.forEach((row, index) => {
-    const blockNumber = Math.floor(
-      (lifetimeRecordCount - spec.log.length + index) / SAMPLES_PER_BLOCK,
+function splitIntoBlocks(sensor: SimulatedSensor): LogRow[][] {
+  const log = sensor.readLog();
+  const getBlockNumber = (index: number) =>
+    Math.floor(
+      (sensor.lifetimeRecordCount - log.length + index) / SAMPLES_PER_BLOCK,
     );
+  const ramBlockNumber = getBlockNumber(log.length);
+  // A scenario's log may be longer than a real tag's, and gets a ring that holds it.
+  const flashBlockCount = Math.max(
+    FLASH_BLOCK_COUNT,
+    ramBlockNumber - getBlockNumber(0),
+  );
+  const blocks = Array.from(
+    { length: flashBlockCount + 1 },
+    (): LogRow[] => [],
+  );
+  log.forEach((row, index) => {
+    const blockNumber = getBlockNumber(index);
     blocks[
       blockNumber === ramBlockNumber
-        ? FLASH_BLOCK_COUNT
-        : blockNumber % FLASH_BLOCK_COUNT
+        ? flashBlockCount
+        : blockNumber % flashBlockCount
     ].push(row);
   });
   return blocks;
@@ -162,7 +167,7 @@ export function createRuuviFirmware(sensor: SimulatedSensor): Firmware {
             (subscribedAtMs ?? Date.now()) - connectedAtMs >
             SUBSCRIPTION_TIMEOUT_MS;
           if (wasSubscribedLate || (isTransferring && erasesLogOnDisconnect))
-            sensor.spec.log.length = 0;
+            sensor.restartFirmware();
         },
       };
     },

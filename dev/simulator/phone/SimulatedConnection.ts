@@ -117,7 +117,8 @@ export class SimulatedConnection implements PeripheralLink {
     const value = toByteArray(base64Value).subarray(0, this.mtu - 3);
     const isReceived =
       this.supervisionTimer === undefined && Date.now() >= this.pairedAtMs;
-    if (isReceived) callHandler(() => handleWrite(value), "writeFailed");
+    if (isReceived)
+      callHandler(() => handleWrite(value, withResponse), "writeFailed");
     // The firmware's response is therefore delivered before this promise resolves.
     if (withResponse) await this.waitForRoundTrip();
   }
@@ -140,8 +141,9 @@ export class SimulatedConnection implements PeripheralLink {
     }
     return {
       remove: () => {
-        const wasActive = this.monitors.delete(monitor);
-        if (wasActive && this.phone.platform === "android")
+        if (!this.monitors.delete(monitor)) return;
+        this.getHandler(serviceUuid, characteristicUuid).handleUnsubscribe?.();
+        if (this.phone.platform === "android")
           void Promise.resolve().then(() =>
             listener(createBleError("cancelled"), null),
           );
@@ -164,6 +166,7 @@ export class SimulatedConnection implements PeripheralLink {
     this.monitors.clear();
     this.scheduler.cancelDelivery();
     this.server.handleDisconnect?.();
+    this.peripheral.handleDisconnect?.();
     for (const [timer, reject] of this.pendingDelays) {
       clearTimeout(timer);
       reject(createBleError("disconnected"));
