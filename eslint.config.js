@@ -18,10 +18,64 @@ const APP_FILES = [
   ...APP_DIRECTORIES.map((directory) => `${directory}/**`),
 ];
 
-const layerZones = LAYERS.map((directories, index) => ({
-  target: directories,
-  from: ["dev", "tests", "bench", "scripts", ...LAYERS.slice(0, index).flat()],
-}));
+/** Inside service/, each entry may import only those after it. */
+const SERVICE_LAYERS = [
+  "facade",
+  "appCore.ts",
+  "round",
+  "commands",
+  "queries",
+  "radioContext.ts",
+  "import",
+  "backup",
+  "report",
+  "export",
+  "download",
+  "connection",
+  "passwords",
+  "scan",
+  "places",
+  "storageContext.ts",
+  "migration",
+  "preferences",
+  "sensors",
+  "dating",
+  "history",
+  "logbook",
+  "excursions",
+  "statistics",
+  "tasks",
+  "jobs",
+  "families",
+  "bluetooth",
+  "database",
+  "platform",
+  "diagnostics",
+].map((entry) => `service/${entry}`);
+
+const layerZones = [
+  ...LAYERS.map((directories, index) => ({
+    target: directories,
+    from: [
+      "dev",
+      "tests",
+      "bench",
+      "scripts",
+      ...LAYERS.slice(0, index).flat(),
+    ],
+  })),
+  ...SERVICE_LAYERS.slice(1).map((target, index) => ({
+    target,
+    from: SERVICE_LAYERS.slice(0, index + 1),
+    message: "Imports run down SERVICE_LAYERS only.",
+  })),
+  {
+    target: ["app", "components", "hooks", "contexts", "store"],
+    from: "service",
+    except: ["./facade"],
+    message: "The user interface imports only service/facade.",
+  },
+];
 
 const HERMES_MESSAGE = "Hermes does not implement this built-in.";
 const NETWORK_MESSAGE = "The app makes no network calls.";

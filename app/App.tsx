@@ -11,8 +11,8 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { ICON_FONTS } from "@/components/ui/Icon";
 import { DEFAULT_PREFERENCES } from "@/constants/preferences";
-import { CoreContext } from "@/contexts/CoreContext";
 import { DateInputContext } from "@/contexts/DateInputContext";
+import { FacadeContext } from "@/contexts/FacadeContext";
 import { useStartup } from "@/hooks/common/useStartup";
 import { useAppSelector } from "@/store/appStore";
 import { selectPreferences } from "@/store/selectors";
@@ -63,7 +63,7 @@ export function App({ services, DateInput, headerOptions }: AppProps) {
             <StartupFailureScreen error={result.error} onRetry={retryStartup} />
           </AppShell>
         ) : (
-          <CoreContext value={result.core}>
+          <FacadeContext value={result.facade}>
             <DateInputContext value={DateInput}>
               <Provider store={result.store}>
                 <StoredPreferencesShell>
@@ -71,7 +71,7 @@ export function App({ services, DateInput, headerOptions }: AppProps) {
                 </StoredPreferencesShell>
               </Provider>
             </DateInputContext>
-          </CoreContext>
+          </FacadeContext>
         )}
       </SafeAreaProvider>
     </GestureHandlerRootView>

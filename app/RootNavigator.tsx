@@ -4,7 +4,7 @@ import {
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
 import { useEffect, useEffectEvent } from "react";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
@@ -34,7 +34,7 @@ interface RootNavigatorProps {
 export function RootNavigator({ headerOptions }: RootNavigatorProps) {
   const { t } = useLocalization();
   const palette = usePalette();
-  const { backgroundErrors } = useCore();
+  const { backgroundErrors } = useFacade().system;
   const showError = useEffectEvent(useErrorToast());
   useEffect(
     () => backgroundErrors.addListener((error) => showError(error)),

@@ -1,3 +1,5 @@
+import type { ConnectionState } from "@/types/bluetooth/link.types";
+
 export const SCAN_DURATION_MS = 15_000;
 export const CONNECT_TIMEOUT_MS = 10_000;
 export const AUTH_TIMEOUT_MS = 5000;
@@ -13,3 +15,11 @@ export const LOW_BATTERY_PERCENT = 20;
 
 export const DEFAULT_INTERVALS_MS = [100, 250, 500, 1000, 2000, 5000];
 export const DEFAULT_TX_POWERS_DBM = [-20, -12, -8, -4, 0, 4];
+
+export const DISCONNECTED_STATE: ConnectionState = {
+  deviceId: null,
+  status: "disconnected",
+  error: null,
+  config: null,
+  requiresDownloadConsent: false,
+};

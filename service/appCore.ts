@@ -1,16 +1,17 @@
 import type { Services } from "@/types/platform/services.types";
 import { createObservable } from "@/utils/async/observable";
 import { createBackupService } from "./backup/backup.service";
-import { createUserSessionService } from "./connection/userSession.service";
+import { createSensorService } from "./commands/sensor.service";
+import { createSessionService } from "./commands/session.service";
 import { createCsvService } from "./export/csv.service";
-import { createHistoryService } from "./history/history.service";
+import { createHistoryService } from "./queries/history.service";
 import { createRadioContext } from "./radioContext";
 import { createReportService } from "./report/report.service";
 import { applyLimits, type BulkLimitRequest } from "./round/applyLimits";
 import { RoundService } from "./round/RoundService";
 import { createAdvertRecorder } from "./scan/advertRecorder";
-import { createSensorService } from "./sensors/sensor.service";
 import { openStorage } from "./storageContext";
+import { createTaskService } from "./tasks/task.service";
 
 export type AppCore = Awaited<ReturnType<typeof createAppCore>>;
 
@@ -18,9 +19,10 @@ export type AppCore = Awaited<ReturnType<typeof createAppCore>>;
 export async function createAppCore(services: Services) {
   const storage = await openStorage(await services.openSqlConnection());
   const { database, registry } = storage;
+  const tasks = createTaskService(services.lifecycle);
   const radio = createRadioContext(storage, services);
   const { link, nearby, connections } = radio;
-  const session = createUserSessionService(radio);
+  const session = createSessionService(radio);
   const round = new RoundService(storage, radio);
   await round.loadRound();
 
@@ -35,6 +37,7 @@ export async function createAppCore(services: Services) {
     ...radio,
     session,
     round,
+    tasks,
     backgroundErrors,
     sensors: createSensorService(registry, radio),
     history: createHistoryService(database, registry),

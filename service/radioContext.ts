@@ -9,7 +9,7 @@ import { DownloadService } from "./download/DownloadService";
 import { NearbyTracker } from "./scan/NearbyTracker";
 import type { StorageContext } from "./storageContext";
 
-export const INITIAL_SCAN_STATE: ScanState = {
+const INITIAL_SCAN_STATE: ScanState = {
   status: "scanning",
   cause: null,
 };

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { index } from "d3-array";
-import { DISCONNECTED_STATE } from "@/service/connection/ConnectionService";
+import { DISCONNECTED_STATE } from "@/constants/bluetooth";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { hasStoredRecords, isRoundMember } from "@/utils/sensor/roundStatus";
 import {

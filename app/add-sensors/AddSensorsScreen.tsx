@@ -8,7 +8,7 @@ import { SensorChecklist } from "@/components/sensor/SensorChecklist";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { useAddSensors } from "@/hooks/round/useAddSensors";
-import { getBrand } from "@/service/families/familyRegistry";
+import { getBrand } from "@/service/facade/sensor.facade";
 
 export function AddSensorsScreen() {
   const { t } = useTranslation();

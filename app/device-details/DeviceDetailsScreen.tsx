@@ -10,7 +10,7 @@ import { ReadingCard } from "@/components/details/ReadingCard";
 import { SetupCard } from "@/components/details/SetupCard";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
 import { AppButton } from "@/components/ui/AppButton";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
 import { useDownload } from "@/hooks/history/useDownload";
 import { useConnectForm } from "@/hooks/sensor/useConnectForm";
@@ -26,7 +26,7 @@ interface DeviceDetailsProps {
 
 function DeviceDetails({ device }: DeviceDetailsProps) {
   const { t } = useTranslation();
-  const { session } = useCore();
+  const { session } = useFacade();
   const { name, stored, capabilities, isConnected } = device;
   const { deviceId } = device.nearby;
   const connectForm = useConnectForm(device);

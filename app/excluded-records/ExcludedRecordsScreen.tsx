@@ -7,11 +7,11 @@ import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
 import { Column, Row } from "@/components/ui/Stack";
 import { QUANTITIES } from "@/constants/limits";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useTask } from "@/hooks/common/useTask";
 import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
-import { historyApi } from "@/store/historyApi";
+import { historyApi } from "@/store/api/history.api";
 import type { ScreenProps } from "@/types/common/navigation.types";
 
 const MAX_LISTED_COUNT = 50;
@@ -21,7 +21,7 @@ export function ExcludedRecordsScreen({
 }: ScreenProps<"ExcludedRecords">) {
   const { sensorId } = route.params;
   const { t, formatter } = useLocalization();
-  const { csv } = useCore();
+  const { csv } = useFacade();
   const task = useTask();
   const excludedCount = useStoredSensor(sensorId)?.history.excludedCount ?? 0;
   const {

@@ -4,7 +4,7 @@ import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { DAY_SECONDS } from "@/constants/time";
-import { historyApi } from "@/store/historyApi";
+import { historyApi } from "@/store/api/history.api";
 import type { HistoryView } from "@/types/history/statistics.types";
 import { getLocalDaySpan } from "@/utils/time/timeSpan";
 import { DayRow } from "./DayRow";

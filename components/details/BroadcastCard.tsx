@@ -4,7 +4,7 @@ import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
 import { AppCard } from "@/components/ui/AppCard";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useAction } from "@/hooks/common/useAction";
 import type { Device } from "@/hooks/sensor/useDevice";
 
@@ -16,7 +16,7 @@ export function BroadcastCard({
   device: { nearby, stored },
 }: BroadcastCardProps) {
   const { t } = useTranslation();
-  const { sensors } = useCore();
+  const { sensors } = useFacade();
   // Shown while the write is pending, so that the switch does not jump back.
   const [requestedValue, setRequestedValue] = useState(false);
   const { runAction, isPending, error } = useAction(

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
 import { PasswordField } from "@/components/common/PasswordField";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import type { TextRule } from "@/types/sensor/config.types";
 import { validateText } from "@/utils/validation/textValidation";
@@ -21,7 +21,7 @@ export function ChangePasswordDialog({
   onClose,
 }: ChangePasswordDialogProps) {
   const { t } = useTranslation();
-  const { connections } = useCore();
+  const { session } = useFacade();
   const [password, setPassword] = useState("");
   const [repetition, setRepetition] = useState("");
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -31,7 +31,7 @@ export function ChangePasswordDialog({
   async function submitPassword(): Promise<void> {
     setWasSubmitted(true);
     if (validationError || isMismatch) return;
-    await connections.changePassword(deviceId, password);
+    await session.changePassword(deviceId, password);
     onChanged(password);
     showSuccessToast(t("changePassword.done"));
     onClose();

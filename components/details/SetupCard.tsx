@@ -6,7 +6,7 @@ import { AppCard } from "@/components/ui/AppCard";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { TextField } from "@/components/ui/TextField";
 import { NO_LIMITS } from "@/constants/limits";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useAction } from "@/hooks/common/useAction";
@@ -33,7 +33,7 @@ export function SetupCard({
 }: SetupCardProps) {
   const localization = useLocalization();
   const { t } = localization;
-  const { connections, preferences } = useCore();
+  const { session, preferences } = useFacade();
   const navigation = useAppNavigation();
   const [isChangingPassword, setIsChangingPassword] = useState(false);
   const {
@@ -47,7 +47,7 @@ export function SetupCard({
   const { radio, radioOptions } = config ?? {};
 
   const unitAction = useAction(async (unit: TemperatureUnit) => {
-    await connections.writeSettings(deviceId, { unit });
+    await session.writeSettings(deviceId, { unit });
     await preferences.updatePreferences({ displayUnit: unit });
     showSuccessToast(t("details.unitSaved"));
   });

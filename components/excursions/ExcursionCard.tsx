@@ -4,10 +4,10 @@ import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useAction } from "@/hooks/common/useAction";
 import { useSelection } from "@/hooks/common/useSelection";
-import { historyApi } from "@/store/historyApi";
+import { historyApi } from "@/store/api/history.api";
 import type { ExcursionRange } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { HistoryView } from "@/types/history/statistics.types";
@@ -34,7 +34,7 @@ export const ExcursionCard = memo(function ExcursionCard({
   onZoom,
 }: ExcursionCardProps) {
   const { t } = useTranslation();
-  const { history } = useCore();
+  const { history } = useFacade();
   const { span, excursionCount, unnotedExcursionCount } = view;
   const [maxCount, setMaxCount] = useState(INITIAL_ROW_COUNT);
   const [noteTargets, setNoteTargets] = useState<ExcursionRange[] | null>(null);

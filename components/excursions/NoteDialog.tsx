@@ -5,7 +5,7 @@ import * as v from "valibot";
 import { FormDialog } from "@/components/form/FormDialog";
 import { FormTextField } from "@/components/form/FormTextField";
 import { MAX_INITIALS_LENGTH, MAX_NOTE_LENGTH } from "@/constants/limits";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import type { ExcursionRange } from "@/types/history/excursion.types";
@@ -24,7 +24,7 @@ interface NoteDialogProps {
 
 export function NoteDialog({ sensorId, excursions, onClose }: NoteDialogProps) {
   const { t } = useTranslation();
-  const { history } = useCore();
+  const { history } = useFacade();
   const { preferences, updatePreferences } = useStoredPreferences();
   const form = useForm({
     resolver: valibotResolver(NOTE_SCHEMA),

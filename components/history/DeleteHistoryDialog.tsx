@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 
@@ -14,7 +14,7 @@ export function DeleteHistoryDialog({
   onClose,
 }: DeleteHistoryDialogProps) {
   const { t } = useTranslation();
-  const { sensors } = useCore();
+  const { sensors } = useFacade();
 
   async function deleteHistory(): Promise<void> {
     await sensors.deleteHistory(id);

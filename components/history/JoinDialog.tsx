@@ -3,7 +3,7 @@ import { Dialog } from "@/components/common/Dialog";
 import { Notice } from "@/components/common/Notice";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { RadioGroup } from "@/components/ui/RadioGroup";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useNearbyChoices } from "@/hooks/sensor/useNearbyChoices";
@@ -18,7 +18,7 @@ interface JoinDialogProps {
 
 export function JoinDialog({ sensor, onClose }: JoinDialogProps) {
   const { t, formatter } = useLocalization();
-  const { sensors } = useCore();
+  const { sensors } = useFacade();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const choices = useNearbyChoices().filter((choice) =>
     isJoinCandidate(sensor, choice),

@@ -1,6 +1,6 @@
 import { SensorHeading } from "@/components/sensor/SensorHeading";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import type { LimitWriteResult } from "@/service/round/applyLimits";
+import type { LimitWriteResult } from "@/types/round/round.types";
 import { describeError } from "@/utils/format/errorText";
 
 interface LimitResultRowProps {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { PasswordField } from "@/components/common/PasswordField";
 import { Checkbox } from "@/components/ui/Checkbox";
-import type { Credentials } from "@/service/connection/authenticator";
+import type { Credentials } from "@/types/sensor/password.types";
 
 interface CredentialFieldsProps {
   value: Required<Credentials>;

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 
 interface RemoveSensorDialogProps {
@@ -13,7 +13,7 @@ export function RemoveSensorDialog({
   onClose,
 }: RemoveSensorDialogProps) {
   const { t } = useTranslation();
-  const { round } = useCore();
+  const { round } = useFacade();
   return (
     <Dialog
       title={t("round.removeTitle")}

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
 import { Checkbox } from "@/components/ui/Checkbox";
-import { useCore } from "@/contexts/CoreContext";
+import { EMPTY_CREDENTIALS } from "@/constants/password";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
-import { EMPTY_CREDENTIALS } from "@/service/connection/authenticator";
 import { useAppSelector } from "@/store/appStore";
 import { selectRoundMembers } from "@/store/selectors";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
@@ -21,7 +21,7 @@ export function RoundPasswordDialog({
   onClose,
 }: RoundPasswordDialogProps) {
   const { t } = useTranslation();
-  const { round } = useCore();
+  const { round } = useFacade();
   const showError = useErrorToast();
   const [credentials, setCredentials] = useState(EMPTY_CREDENTIALS);
   const [appliesToAll, setAppliesToAll] = useState(false);

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { AppButton } from "@/components/ui/AppButton";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
 
 export function OpenSettingsButton() {
   const { t } = useTranslation();
-  const { openSystemSettings } = useCore();
+  const { openSystemSettings } = useFacade().system;
   const showError = useErrorToast();
   return (
     <AppButton

@@ -11,7 +11,7 @@ import { Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import { useBackup } from "@/hooks/settings/useBackup";
-import type { BackupHeader } from "@/service/backup/backupFormat";
+import type { BackupHeader } from "@/service/facade/backup.facade";
 import type { Localization } from "@/types/common/localization.types";
 
 function describeBackup(

@@ -7,13 +7,13 @@ import { AppText } from "@/components/ui/AppText";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { RowLabel } from "@/components/ui/RowLabel";
 import { Row } from "@/components/ui/Stack";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 
 export function PrivacyCard() {
   const { t } = useTranslation();
-  const { passwords } = useCore();
+  const { passwords } = useFacade();
   const rememberedCount =
     useStoredPreferences().preferences.rememberedPasswordIds.length;
   const [isConfirming, setIsConfirming] = useState(false);

@@ -1,7 +1,7 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
-import { historyApi } from "@/store/historyApi";
+import { historyApi } from "@/store/api/history.api";
 import { getTimeAtFraction } from "@/utils/chart/viewport";
 import { containsTime } from "@/utils/time/timeSpan";
 import type { Viewport } from "./useViewport";

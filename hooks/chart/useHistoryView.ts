@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { shallowEqual } from "react-redux";
 import { MAX_CONTENT_WIDTH } from "@/constants/layout";
-import { historyApi } from "@/store/historyApi";
+import { historyApi } from "@/store/api/history.api";
 import type { TimeSpan } from "@/types/history/record.types";
 
 const WINDOW_POINTS_PER_COLUMN = 2;

@@ -1,13 +1,11 @@
 import { useEffect, useState } from "react";
-import { createAppCore, type AppCore } from "@/service/appCore";
-import { createAppStore } from "@/store/appStore";
+import { openFacade, type Facade } from "@/service/facade";
+import { createAppStore, type AppStore } from "@/store/appStore";
 import type { ErrorInfo } from "@/types/common/error.types";
 import type { Services } from "@/types/platform/services.types";
 import { getErrorInfo, ignoreError } from "@/utils/async/appError";
 
-type StartupResult =
-  | { core: AppCore; store: ReturnType<typeof createAppStore> }
-  | { error: ErrorInfo };
+type StartupResult = { facade: Facade; store: AppStore } | { error: ErrorInfo };
 
 /** Opens the database and builds the services and the store. `result` is null until that has ended. */
 export function useStartup(services: Services) {
@@ -15,12 +13,12 @@ export function useStartup(services: Services) {
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    const creation = createAppCore(services);
+    const creation = openFacade(services);
     creation
-      .then((core) => setResult({ core, store: createAppStore(core) }))
+      .then((facade) => setResult({ facade, store: createAppStore(facade) }))
       .catch((error: unknown) => setResult({ error: getErrorInfo(error) }));
     return () =>
-      void creation.then((core) => core.dispose()).catch(ignoreError);
+      void creation.then(({ system }) => system.dispose()).catch(ignoreError);
   }, [services, attemptCount]);
 
   return { result, retryStartup: () => setAttemptCount(attemptCount + 1) };

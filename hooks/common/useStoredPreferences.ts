@@ -1,15 +1,15 @@
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useAppSelector } from "@/store/appStore";
 import { selectPreferences } from "@/store/selectors";
 import type { Preferences } from "@/types/common/preferences.types";
 import { useErrorToast } from "./useErrorToast";
 
 export function useStoredPreferences() {
-  const core = useCore();
+  const facade = useFacade();
   const showError = useErrorToast();
   return {
     preferences: useAppSelector(selectPreferences),
     updatePreferences: (changes: Partial<Preferences>) =>
-      void core.preferences.updatePreferences(changes).catch(showError),
+      void facade.preferences.updatePreferences(changes).catch(showError),
   };
 }

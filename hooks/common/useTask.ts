@@ -1,13 +1,14 @@
 import { useEffect, useRef, useState } from "react";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import type { TaskControl } from "@/types/common/task.types";
+import { roundProgress } from "@/utils/async/progress";
 import { useAction } from "./useAction";
 
 export type Task = ReturnType<typeof useTask>;
 
 /** Runs one long operation at a time, with progress and the screen on. Unmounting cancels it. */
 export function useTask() {
-  const { acquireWakeLock } = useCore();
+  const { acquireWakeLock } = useFacade().system;
   const abortControllerRef = useRef<AbortController>(null);
   const [fraction, setFraction] = useState(0);
 
@@ -16,12 +17,9 @@ export function useTask() {
       const releaseWakeLock = acquireWakeLock("task");
       abortControllerRef.current = new AbortController();
       setFraction(0);
-      // Rounded to whole percent, which bounds the number of renders.
-      const onProgress = (value: number) =>
-        setFraction(Math.min(1, Math.floor(value * 100) / 100));
       await operation({
         signal: abortControllerRef.current.signal,
-        onProgress,
+        onProgress: (value) => setFraction(roundProgress(value)),
       }).finally(releaseWakeLock);
     },
   );

@@ -1,11 +1,11 @@
 import { useLocales } from "expo-localization";
 import { useState } from "react";
-import { useCore } from "@/contexts/CoreContext";
+import { ALL_CSV_COLUMNS } from "@/constants/export";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useTask } from "@/hooks/common/useTask";
-import { ALL_CSV_COLUMNS } from "@/service/export/csv.service";
+import { historyApi } from "@/store/api/history.api";
 import { useAppSelector } from "@/store/appStore";
-import { historyApi } from "@/store/historyApi";
 import { selectStoredSensors } from "@/store/selectors";
 import { createFormatter } from "@/utils/format/formatter";
 import { useExportRange } from "./useExportRange";
@@ -16,7 +16,7 @@ const LETTER_PAPER_REGIONS = ["US", "CA", "MX", "PH", "CL", "CO"];
 export type ExportForm = ReturnType<typeof useExport>;
 
 export function useExport(sensorIds: number[]) {
-  const core = useCore();
+  const facade = useFacade();
   const { t, formatter } = useLocalization();
   const [{ regionCode }] = useLocales();
   const sensors = useAppSelector(selectStoredSensors).filter((sensor) =>
@@ -48,7 +48,7 @@ export function useExport(sensorIds: number[]) {
       : null;
     site.saveName();
     task.runTask((control) =>
-      core.csv.shareCsv(
+      facade.csv.shareCsv(
         {
           sensorIds,
           span: range.getCurrentSpan(),
@@ -73,7 +73,7 @@ export function useExport(sensorIds: number[]) {
     };
     site.saveName();
     task.runTask((control) =>
-      core.reports.shareReport(
+      facade.reports.shareReport(
         { sensorIds, period, siteName: site.name, paperSize },
         localization,
         control,

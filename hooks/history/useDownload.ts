@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
 import { useAppSelector } from "@/store/appStore";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
@@ -8,7 +8,7 @@ import { hasErrorCode } from "@/utils/async/appError";
 export type Download = ReturnType<typeof useDownload>;
 
 export function useDownload(sensor: StoredSensor | undefined) {
-  const { downloads } = useCore();
+  const { downloads } = useFacade();
   const showError = useErrorToast();
   const [isAskingConsent, setIsAskingConsent] = useState(false);
   const job = useAppSelector((state) =>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { NO_LIMITS, PHONE_ALARM_RULE } from "@/constants/limits";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useAction } from "@/hooks/common/useAction";
 import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
@@ -11,7 +11,7 @@ import { useLimitForm } from "./useLimitForm";
 
 export function useAlarmSettings({ nearby, stored, capabilities }: Device) {
   const { t } = useTranslation();
-  const { connections, sensors } = useCore();
+  const { session, sensors } = useFacade();
   const sensorRule = capabilities?.alarms;
   const rule = sensorRule ?? PHONE_ALARM_RULE;
   const wasLowBatteryEnabled =
@@ -31,7 +31,7 @@ export function useAlarmSettings({ nearby, stored, capabilities }: Device) {
     const { isValid, backdate } = backdateForm.submitBackdate();
     if (!limits || !isValid) return;
     if (sensorRule)
-      await connections.writeSettings(
+      await session.writeSettings(
         nearby.deviceId,
         { alarms: { ...limits, lowBatteryEnabled } },
         backdate,

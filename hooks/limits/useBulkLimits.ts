@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { NO_LIMITS, PHONE_ALARM_RULE } from "@/constants/limits";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
 import { useSelection } from "@/hooks/common/useSelection";
 import { useTask } from "@/hooks/common/useTask";
 import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
-import type { LimitWriteResult } from "@/service/round/applyLimits";
 import { useAppSelector } from "@/store/appStore";
 import { selectRoundMembers } from "@/store/selectors";
+import type { LimitWriteResult } from "@/types/round/round.types";
 import type { Limits } from "@/types/sensor/measurement.types";
 import { useLimitForm } from "./useLimitForm";
 
@@ -33,7 +33,7 @@ function omitUnsetQuantities({
 export type BulkLimitsForm = ReturnType<typeof useBulkLimits>;
 
 export function useBulkLimits() {
-  const core = useCore();
+  const facade = useFacade();
   const sensors = useAppSelector(selectRoundMembers);
   const selection = useSelection(sensors.map((sensor) => sensor.id));
   const limitForm = useLimitForm(NO_LIMITS, PHONE_ALARM_RULE);
@@ -62,7 +62,7 @@ export function useBulkLimits() {
     if (!limits || findFormError()) return;
     setResults({});
     task.runTask(({ signal }) =>
-      core.applyLimits({
+      facade.round.applyLimits({
         sensorIds: selection.selectedIds,
         limits: omitUnsetQuantities(limits),
         password,

@@ -1,17 +1,17 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useCore } from "@/contexts/CoreContext";
+import { EMPTY_CREDENTIALS } from "@/constants/password";
+import { useFacade } from "@/contexts/FacadeContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useAction } from "@/hooks/common/useAction";
 import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
 import { useSelection } from "@/hooks/common/useSelection";
 import { useNearbyChoices } from "@/hooks/sensor/useNearbyChoices";
-import { EMPTY_CREDENTIALS } from "@/service/connection/authenticator";
 import { isRoundMember } from "@/utils/sensor/roundStatus";
 
 export function useAddSensors() {
   const { t } = useTranslation();
-  const { round } = useCore();
+  const { round } = useFacade();
   const choices = useNearbyChoices().filter(
     ({ stored }) => !stored || !isRoundMember(stored),
   );

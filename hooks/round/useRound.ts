@@ -1,7 +1,7 @@
 import { sort } from "d3-array";
 import { useEffect, useEffectEvent } from "react";
 import { MINUTE_SECONDS } from "@/constants/time";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useClock } from "@/hooks/common/useClock";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
 import { useAppSelector } from "@/store/appStore";
@@ -17,7 +17,7 @@ import { floorTime } from "@/utils/time/timeSpan";
 export type Round = ReturnType<typeof useRound>;
 
 export function useRound() {
-  const { round } = useCore();
+  const { round } = useFacade();
   const showError = useErrorToast();
   const state = useAppSelector((rootState) => rootState.round);
   const members = useAppSelector(selectRoundMembers);

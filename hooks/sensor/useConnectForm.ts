@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useAction } from "@/hooks/common/useAction";
 import { useClock } from "@/hooks/common/useClock";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
@@ -13,7 +13,7 @@ export type ConnectForm = ReturnType<typeof useConnectForm>;
 
 /** The typed password stays in component state only, so that Retry can reconnect after a dropped link. */
 export function useConnectForm({ nearby, stored, connection }: Device) {
-  const { session, passwords } = useCore();
+  const { session, passwords } = useFacade();
   const showError = useErrorToast();
   const [password, setPassword] = useState("");
   const [shouldRemember, setShouldRemember] = useState(false);

@@ -1,5 +1,4 @@
-import { getBrand } from "@/service/families/familyRegistry";
-import { getCapabilities } from "@/service/sensors/capabilities";
+import { getBrand, getCapabilities } from "@/service/facade/sensor.facade";
 import { useAppSelector } from "@/store/appStore";
 import {
   selectConnection,

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { PHONE_NAME_RULE } from "@/constants/limits";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useAction } from "@/hooks/common/useAction";
 import { encodeUtf8 } from "@/utils/binary/bytes";
@@ -13,7 +13,7 @@ export type NameForm = ReturnType<typeof useNameForm>;
 
 export function useNameForm(device: Device) {
   const { t } = useTranslation();
-  const { connections, sensors } = useCore();
+  const { session, sensors } = useFacade();
   const [draft, setDraft] = useState<string | null>(null);
   const sensorRule = device.capabilities?.name;
   const rule = sensorRule ?? PHONE_NAME_RULE;
@@ -25,7 +25,7 @@ export function useNameForm(device: Device) {
     if (validationError) return setDraft(text);
     Keyboard.dismiss();
     await (sensorRule
-      ? connections.writeSettings(device.nearby.deviceId, { name })
+      ? session.writeSettings(device.nearby.deviceId, { name })
       : sensors.saveCustomName(device.nearby, name));
     setDraft(null);
     showSuccessToast(t("details.nameSaved"));

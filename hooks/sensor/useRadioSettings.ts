@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useAction } from "@/hooks/common/useAction";
 import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
@@ -9,12 +9,12 @@ import type { RadioConfig } from "@/types/sensor/config.types";
 
 export function useRadioSettings(deviceId: string, storedRadio: RadioConfig) {
   const { t } = useTranslation();
-  const { connections } = useCore();
+  const { session } = useFacade();
   const [radio, setRadio] = useState(storedRadio);
   const leaveGuard = useLeaveGuard(!shallowEqual(radio, storedRadio));
 
   const saveAction = useAction(async () => {
-    await connections.writeSettings(deviceId, { radio });
+    await session.writeSettings(deviceId, { radio });
     showSuccessToast(t("radio.saved"));
     leaveGuard.leaveAfterSave();
   });

@@ -1,6 +1,6 @@
 import { shallowEqual } from "react-redux";
 import { WEAK_SIGNAL_DBM } from "@/constants/bluetooth";
-import { getBrand } from "@/service/families/familyRegistry";
+import { getBrand } from "@/service/facade/sensor.facade";
 import { useAppSelector, type RootState } from "@/store/appStore";
 import {
   selectDisplayName,

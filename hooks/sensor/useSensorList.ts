@@ -1,8 +1,8 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useDeferredValue, useState } from "react";
 import { shallowEqual } from "react-redux";
-import { useCore } from "@/contexts/CoreContext";
-import { getBrand } from "@/service/families/familyRegistry";
+import { useFacade } from "@/contexts/FacadeContext";
+import { getBrand } from "@/service/facade/sensor.facade";
 import { useAppSelector, type RootState } from "@/store/appStore";
 import { selectDisplayName, selectScanProblem } from "@/store/selectors";
 import { matchesSearch } from "@/utils/sensor/search";
@@ -24,16 +24,16 @@ function selectMatchingIds(state: RootState, query: string): string[] {
 export type SensorList = ReturnType<typeof useSensorList>;
 
 export function useSensorList() {
-  const { scanner, nearby } = useCore();
+  const { scanner } = useFacade();
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
 
   useFocusEffect(
     useCallback(() => {
-      nearby.setOrderLocked(false);
+      scanner.setOrderLocked(false);
       scanner.startScan();
       return scanner.stopScan;
-    }, [scanner, nearby]),
+    }, [scanner]),
   );
 
   return {
@@ -47,7 +47,7 @@ export function useSensorList() {
       shallowEqual,
     ),
     refreshScan: scanner.refreshScan,
-    lockOrder: () => nearby.setOrderLocked(true),
-    unlockOrder: () => nearby.setOrderLocked(false),
+    lockOrder: () => scanner.setOrderLocked(true),
+    unlockOrder: () => scanner.setOrderLocked(false),
   };
 }

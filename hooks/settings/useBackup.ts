@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useCore } from "@/contexts/CoreContext";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useTask } from "@/hooks/common/useTask";
-import type { PickedBackup } from "@/service/backup/backup.service";
+import type { PickedBackup } from "@/service/facade/backup.facade";
 
 type BackupStep =
   | { name: "idle" | "creating" | "picking" | "restoring" }
@@ -9,7 +9,7 @@ type BackupStep =
   | { name: "restored"; addedCount: number };
 
 export function useBackup() {
-  const { backups } = useCore();
+  const { backups } = useFacade();
   const task = useTask();
   const [step, setStep] = useState<BackupStep>({ name: "idle" });
 

@@ -43,6 +43,8 @@ export const errors = {
       "Der Sensor bietet mehr Datensätze an, als ein Logger fassen kann. Dewline stoppt bei 2.000.000 pro Download.",
     interrupted: "Dewline wurde während des Downloads geschlossen.",
     cancelled: "Abgebrochen.",
+    taskBusy:
+      "Dewline stellt noch Daten wieder her, importiert oder löscht sie. Versuchen Sie es danach erneut.",
     storageFull:
       "Der Speicher des Telefons ist voll. Schaffen Sie Platz und versuchen Sie es erneut.",
     databaseDamaged:

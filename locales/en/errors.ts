@@ -40,6 +40,8 @@ export const errors = {
       "The sensor offers more records than a logger can hold. Dewline stops at 2,000,000 a download.",
     interrupted: "Dewline was closed during the download.",
     cancelled: "Cancelled.",
+    taskBusy:
+      "Dewline is still restoring, importing or deleting data. Try again when that has finished.",
     storageFull: "The phone's storage is full. Free some space and try again.",
     databaseDamaged:
       "The database on this phone is damaged. Dewline has left it untouched.",

@@ -40,6 +40,8 @@ export const errors = {
       "El sensor ofrece más registros de los que caben en un registrador. Dewline se detiene en 2.000.000 por descarga.",
     interrupted: "Dewline se cerró durante la descarga.",
     cancelled: "Cancelado.",
+    taskBusy:
+      "Dewline aún está restaurando, importando o eliminando datos. Inténtelo de nuevo cuando termine.",
     storageFull:
       "El almacenamiento del teléfono está lleno. Libere espacio y reinténtelo.",
     databaseDamaged:

@@ -40,6 +40,8 @@ export const errors = {
       "Le capteur propose plus de relevés qu’un enregistreur ne peut en contenir. Dewline s’arrête à 2 000 000 par téléchargement.",
     interrupted: "Dewline a été fermé pendant le téléchargement.",
     cancelled: "Annulé.",
+    taskBusy:
+      "Dewline est en train de restaurer, d’importer ou de supprimer des données. Réessayez ensuite.",
     storageFull:
       "Le stockage du téléphone est plein. Libérez de l’espace et réessayez.",
     databaseDamaged:

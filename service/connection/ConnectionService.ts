@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import { DISCONNECTED_STATE } from "@/constants/bluetooth";
 import { storeClockObservation } from "@/service/download/clockObservations";
 import type {
   ConnectionState,
@@ -21,14 +22,6 @@ import {
   type ActiveConnection,
   type ConnectionDependencies,
 } from "./establishConnection";
-
-export const DISCONNECTED_STATE: ConnectionState = {
-  deviceId: null,
-  status: "disconnected",
-  error: null,
-  config: null,
-  requiresDownloadConsent: false,
-};
 
 /** Owns the app's single connection: opening, authentication, settings writes and closing. */
 export class ConnectionService {

@@ -5,22 +5,12 @@ import {
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { SensorConnection } from "@/types/bluetooth/link.types";
 import type { TextRule } from "@/types/sensor/config.types";
+import type { Credentials } from "@/types/sensor/password.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { AppError, hasErrorCode } from "@/utils/async/appError";
 import { getLockoutSeconds } from "@/utils/sensor/lockout";
 import { validateText } from "@/utils/validation/textValidation";
 import type { PasswordService } from "./password.service";
-
-export interface Credentials {
-  /** When empty or absent, the remembered password is used. */
-  password?: string;
-  shouldRemember?: boolean;
-}
-
-export const EMPTY_CREDENTIALS: Required<Credentials> = {
-  password: "",
-  shouldRemember: false,
-};
 
 export interface ConnectRequest extends Credentials {
   /** True for a round or a bulk write, whose failures do not count toward the lockout. */

@@ -1,4 +1,5 @@
 import { sum } from "d3-array";
+import { ALL_CSV_COLUMNS } from "@/constants/export";
 import { forEachExcludedPage } from "@/service/history/pagination";
 import {
   COARSEST_RESOLUTION,
@@ -19,12 +20,6 @@ import { buildFileName } from "./fileName";
 import { shareGeneratedFile } from "./shareGeneratedFile";
 
 const CSV_MIME_TYPE = "text/csv";
-
-export const ALL_CSV_COLUMNS = {
-  temperature: true,
-  humidity: true,
-  battery: true,
-};
 
 export function createCsvService(
   { database, registry, preferences }: StorageContext,

@@ -1,11 +1,11 @@
 import { greatest } from "d3-array";
-import type { Credentials } from "@/service/connection/authenticator";
 import { updateSensorProfile } from "@/service/database/sensor.queries";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import type { RadioContext } from "@/service/radioContext";
 import { saveNearbySensor } from "@/service/sensors/SensorRegistry";
 import type { StorageContext } from "@/service/storageContext";
 import type { RoundState } from "@/types/round/round.types";
+import type { Credentials } from "@/types/sensor/password.types";
 import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";
 import { createObservable } from "@/utils/async/observable";
 import { isAwaitingVisit, isRoundMember } from "@/utils/sensor/roundStatus";

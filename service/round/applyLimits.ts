@@ -1,15 +1,12 @@
-import type { Credentials } from "@/service/connection/authenticator";
 import { recordLimits } from "@/service/limits/recordLimits";
 import type { RadioContext } from "@/service/radioContext";
 import { getCapabilities } from "@/service/sensors/capabilities";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
-import type { ErrorInfo } from "@/types/common/error.types";
+import type { LimitWriteResult } from "@/types/round/round.types";
 import type { Limits } from "@/types/sensor/measurement.types";
+import type { Credentials } from "@/types/sensor/password.types";
 import { AppError, getErrorInfo } from "@/utils/async/appError";
 import { canStoreLimits } from "@/utils/validation/limitForm";
-
-export type LimitWriteResult =
-  { storedOn: "sensor" | "phone" } | { error: ErrorInfo };
 
 export interface BulkLimitRequest {
   sensorIds: number[];

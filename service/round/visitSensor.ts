@@ -1,10 +1,10 @@
-import type { Credentials } from "@/service/connection/authenticator";
 import type { RadioContext } from "@/service/radioContext";
 import { storeSpotReading } from "@/service/scan/advertRecorder";
 import { isBroadcastOnly } from "@/service/sensors/capabilities";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { ErrorCode } from "@/types/common/error.types";
 import type { VisitResult } from "@/types/round/round.types";
+import type { Credentials } from "@/types/sensor/password.types";
 import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";
 import { getErrorInfo } from "@/utils/async/appError";
 

@@ -159,7 +159,7 @@ describe("remembered passwords", () => {
   });
 
   test("a password reaches neither the database nor the store", async () => {
-    const store = createAppStore(app.core);
+    const store = createAppStore(app.facade);
     await app.connectSensor(REMEMBERED_CREDENTIALS);
     const tables = await app.sql.queryRows(
       "SELECT name FROM sqlite_schema WHERE type = 'table'",

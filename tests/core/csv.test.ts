@@ -1,6 +1,6 @@
 import fc from "fast-check";
+import { ALL_CSV_COLUMNS } from "@/constants/export";
 import { ALL_TIME } from "@/constants/time";
-import { ALL_CSV_COLUMNS } from "@/service/export/csv.service";
 import { buildFileName } from "@/service/export/fileName";
 import { createTimestampFormatter } from "@/service/export/timestampFormat";
 import {

@@ -186,7 +186,7 @@ test("200 sensors at ten adverts a second change the store at most four times a 
   const app = await launchApp({
     sensors: buildSensors(200, () => ({ advertIntervalMs: 100 })),
   });
-  const store = createAppStore(app.core);
+  const store = createAppStore(app.facade);
   await scanForDuration(app, 500);
   const handleChange = jest.fn();
   store.subscribe(handleChange);

@@ -6,6 +6,7 @@ import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { Simulation } from "@/dev/simulator/Simulation";
 import { createAppCore } from "@/service/appCore";
 import { readRecordPage } from "@/service/database/record.queries";
+import { createFacade } from "@/service/facade";
 import { convertColumnsToRecords } from "@/utils/sensor/recordColumns";
 import { createMemoryFiles } from "./memoryFiles";
 import { advanceTime, runUntilSettled } from "./virtualTime";
@@ -55,6 +56,7 @@ export async function launchApp(
   const app = {
     ...platform,
     core,
+    facade: createFacade(core),
     simulation,
     sql,
     sqlFaults,

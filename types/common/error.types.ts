@@ -29,6 +29,7 @@ export type ErrorCode =
   | "tooManyRecords"
   | "interrupted"
   | "cancelled"
+  | "taskBusy"
   | "storageFull"
   | "databaseDamaged"
   | "databaseTooNew"

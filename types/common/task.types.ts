@@ -1,6 +1,26 @@
+import type { ErrorInfo } from "./error.types";
+
 /** Cancellation and progress reporting for a long-running operation. */
 export interface TaskControl {
   signal: AbortSignal;
   /** `fraction` runs from 0 to 1. */
   onProgress(fraction: number): void;
 }
+
+/** Each kind of long task, with the value that it resolves to. */
+export interface TaskResults {
+  deletion: unknown;
+  import: unknown;
+  restore: unknown;
+}
+
+export type TaskKind = keyof TaskResults;
+
+export type TaskState<Result> =
+  | { status: "running"; fraction: number; isCancelling: boolean }
+  | { status: "finished"; result: Result }
+  | { status: "cancelled" }
+  | { status: "failed"; error: ErrorInfo };
+
+/** The latest task of each kind, until it is dismissed. */
+export type TaskStates = { [Kind in TaskKind]?: TaskState<TaskResults[Kind]> };

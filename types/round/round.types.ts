@@ -1,4 +1,4 @@
-import type { ErrorCode } from "@/types/common/error.types";
+import type { ErrorCode, ErrorInfo } from "@/types/common/error.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 
@@ -34,3 +34,6 @@ export interface RoundState {
   /** Keyed by sensor id. A sensor without an entry has not been received yet. */
   results: Partial<Record<number, VisitResult>>;
 }
+
+export type LimitWriteResult =
+  { storedOn: "sensor" | "phone" } | { error: ErrorInfo };

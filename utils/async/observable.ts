@@ -26,3 +26,10 @@ export function createObservable<Value>(
     },
   };
 }
+
+/** Narrows the type, so that only the owner of the state can set it. */
+export function exposeReadOnly<Value>(
+  observable: Observable<Value>,
+): Observable<Value> {
+  return observable;
+}

@@ -2,11 +2,11 @@ import { deleteHistory } from "@/service/history/deleteHistory";
 import { recordLimits } from "@/service/limits/recordLimits";
 import type { RadioContext } from "@/service/radioContext";
 import { storeSpotReading } from "@/service/scan/advertRecorder";
+import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { Backdate } from "@/types/history/excursion.types";
 import type { Limits } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { AppError } from "@/utils/async/appError";
-import type { SensorRegistry } from "./SensorRegistry";
 
 /** Edits what the phone stores about a sensor. None of it needs a connection. */
 export function createSensorService(

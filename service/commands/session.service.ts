@@ -1,10 +1,10 @@
 import type { RadioContext } from "@/service/radioContext";
+import type { Credentials } from "@/types/sensor/password.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { AppError } from "@/utils/async/appError";
-import type { Credentials } from "./authenticator";
 
 /** The connection as the screens use it: it yields to a running download or round. */
-export function createUserSessionService({
+export function createSessionService({
   connections,
   downloads,
   isBatchRunning,

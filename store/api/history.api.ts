@@ -1,5 +1,5 @@
-import { createApi, type BaseQueryFn } from "@reduxjs/toolkit/query/react";
-import type { AppCore } from "@/service/appCore";
+import type { Dispatch } from "@reduxjs/toolkit";
+import type { Facade } from "@/service/facade";
 import type { ErrorInfo } from "@/types/common/error.types";
 import type { AnnotatedExcursion } from "@/types/history/excursion.types";
 import type {
@@ -11,26 +11,14 @@ import type {
   DayStatistics,
   HistoryView,
 } from "@/types/history/statistics.types";
-import { getErrorInfo } from "@/utils/async/appError";
+import { baseApi } from "./base.api";
 
 interface SpanQuery {
   sensorId: number;
   span: TimeSpan;
 }
 
-const runCoreQuery: BaseQueryFn<
-  (core: AppCore) => Promise<unknown>,
-  unknown,
-  ErrorInfo
-> = async (readData, { extra }) => {
-  try {
-    return { data: await readData(extra as AppCore) };
-  } catch (error) {
-    return { error: getErrorInfo(error) };
-  }
-};
-
-export function buildHistoryTag(sensorId: number) {
+function buildHistoryTag(sensorId: number) {
   return { type: "History", id: sensorId } as const;
 }
 
@@ -42,25 +30,30 @@ function provideSensorTag(
   return [buildHistoryTag(sensorId)];
 }
 
-/** Cached database reads. A sensor's queries run again whenever its history changes. */
-export const historyApi = createApi({
-  reducerPath: "history",
-  baseQuery: runCoreQuery,
-  tagTypes: ["History"],
-  keepUnusedDataFor: 2,
+/** Runs a sensor's queries again whenever its history changes. */
+export function subscribeToHistoryChanges(
+  facade: Facade,
+  dispatch: Dispatch,
+): void {
+  facade.sensors.historyChanges.addListener((sensorId) =>
+    dispatch(baseApi.util.invalidateTags([buildHistoryTag(sensorId)])),
+  );
+}
+
+export const historyApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     readView: build.query<HistoryView, SpanQuery & { columnCount: number }>({
       query:
         ({ sensorId, span, columnCount }) =>
-        (core) =>
-          core.history.readView(sensorId, span, columnCount),
+        (facade) =>
+          facade.history.readView(sensorId, span, columnCount),
       providesTags: provideSensorTag,
     }),
     readDays: build.query<DayStatistics[], SpanQuery>({
       query:
         ({ sensorId, span }) =>
-        (core) =>
-          core.history.readDays(sensorId, span),
+        (facade) =>
+          facade.history.readDays(sensorId, span),
       providesTags: provideSensorTag,
     }),
     readNearestRecord: build.query<
@@ -69,8 +62,8 @@ export const historyApi = createApi({
     >({
       query:
         ({ sensorId, span, time }) =>
-        (core) =>
-          core.history.readNearestRecord(sensorId, span, time),
+        (facade) =>
+          facade.history.readNearestRecord(sensorId, span, time),
       providesTags: provideSensorTag,
     }),
     readExcursions: build.query<
@@ -79,8 +72,8 @@ export const historyApi = createApi({
     >({
       query:
         ({ sensorId, span, maxCount }) =>
-        (core) =>
-          core.history.readExcursions(sensorId, span, maxCount),
+        (facade) =>
+          facade.history.readExcursions(sensorId, span, maxCount),
       providesTags: provideSensorTag,
     }),
     readExcludedRecords: build.query<
@@ -89,15 +82,15 @@ export const historyApi = createApi({
     >({
       query:
         ({ sensorId, maxCount }) =>
-        (core) =>
-          core.history.readExcludedRecords(sensorId, maxCount),
+        (facade) =>
+          facade.history.readExcludedRecords(sensorId, maxCount),
       providesTags: provideSensorTag,
     }),
     countRecords: build.query<number, { sensorIds: number[]; span: TimeSpan }>({
       query:
         ({ sensorIds, span }) =>
-        (core) =>
-          core.csv.countRecords(sensorIds, span),
+        (facade) =>
+          facade.csv.countRecords(sensorIds, span),
       providesTags: (_result, _error, { sensorIds }) =>
         sensorIds.map(buildHistoryTag),
     }),

@@ -1,0 +1,38 @@
+import { createAppCore, type AppCore } from "@/service/appCore";
+import type { Services } from "@/types/platform/services.types";
+import { createBackupFacade } from "./backup.facade";
+import { createDownloadFacade } from "./download.facade";
+import { createPasswordFacade } from "./password.facade";
+import { createPreferenceFacade } from "./preference.facade";
+import { createRoundFacade } from "./round.facade";
+import { createScannerFacade } from "./scanner.facade";
+import { createSensorFacade } from "./sensor.facade";
+import { createSessionFacade } from "./session.facade";
+import { createSystemFacade } from "./system.facade";
+import { createTaskFacade } from "./task.facade";
+
+/** All that the user interface sees of `service/`: commands, queries and live state, by subject. */
+export type Facade = ReturnType<typeof createFacade>;
+
+export function createFacade(core: AppCore) {
+  return {
+    backups: createBackupFacade(core),
+    csv: core.csv,
+    downloads: createDownloadFacade(core),
+    history: core.history,
+    passwords: createPasswordFacade(core),
+    preferences: createPreferenceFacade(core),
+    reports: core.reports,
+    round: createRoundFacade(core),
+    scanner: createScannerFacade(core),
+    sensors: createSensorFacade(core),
+    session: createSessionFacade(core),
+    system: createSystemFacade(core),
+    tasks: createTaskFacade(core),
+  };
+}
+
+/** Opens the database and starts the services. */
+export async function openFacade(services: Services): Promise<Facade> {
+  return createFacade(await createAppCore(services));
+}

@@ -1,0 +1,11 @@
+import type { AppCore } from "@/service/appCore";
+import { exposeReadOnly } from "@/utils/async/observable";
+
+export function createScannerFacade({ scanner, scanState, nearby }: AppCore) {
+  return {
+    ...scanner,
+    state: exposeReadOnly(scanState),
+    nearbySensors: exposeReadOnly(nearby.sensors),
+    setOrderLocked: (isLocked: boolean) => nearby.setOrderLocked(isLocked),
+  };
+}

@@ -1,0 +1,11 @@
+import type { AppCore } from "@/service/appCore";
+import { exposeReadOnly } from "@/utils/async/observable";
+
+export function createSessionFacade({ session, connections }: AppCore) {
+  return {
+    ...session,
+    state: exposeReadOnly(connections.state),
+    writeSettings: connections.writeSettings.bind(connections),
+    changePassword: connections.changePassword.bind(connections),
+  };
+}

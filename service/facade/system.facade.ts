@@ -1,0 +1,11 @@
+import type { AppCore } from "@/service/appCore";
+import { exposeReadOnly } from "@/utils/async/observable";
+
+export function createSystemFacade(core: AppCore) {
+  return {
+    backgroundErrors: exposeReadOnly(core.backgroundErrors),
+    openSystemSettings: core.openSystemSettings,
+    acquireWakeLock: core.acquireWakeLock,
+    dispose: core.dispose,
+  };
+}
