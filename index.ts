@@ -5,24 +5,32 @@ import { BleManager } from "react-native-ble-plx";
 import { App } from "@/app/App";
 import { NativeDateInput } from "@/components/common/NativeDateInput";
 import {
+  databaseFiles,
+  openCurrentDatabase,
+} from "@/service/platform/databaseFiles.service";
+import {
   deleteExpiredExports,
   fileService,
 } from "@/service/platform/files.service";
 import { lifecycleService } from "@/service/platform/lifecycle.service";
+import { fileLogStore } from "@/service/platform/logStore.service";
 import { securePasswordStore } from "@/service/platform/passwordStore.service";
 import { permissionService } from "@/service/platform/permissions.service";
-import { openSqliteConnection } from "@/service/platform/sqlite.service";
+import { systemService } from "@/service/platform/system.service";
 import type { Services } from "@/types/platform/services.types";
 import { ignoreError } from "@/utils/async/appError";
 
 const services: Services = {
   createBleClient: () => new BleManager(),
-  openSqlConnection: openSqliteConnection,
+  openSqlConnection: openCurrentDatabase,
   getRandomBytes,
   permissions: permissionService,
   passwordStore: securePasswordStore,
   files: fileService,
   lifecycle: lifecycleService,
+  databaseFiles,
+  logStore: fileLogStore,
+  system: systemService,
 };
 
 deleteExpiredExports().catch(ignoreError);

@@ -8,29 +8,19 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ComponentType, type PropsWithChildren } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { Provider } from "react-redux";
 import { ICON_FONTS } from "@/components/ui/Icon";
 import { DEFAULT_PREFERENCES } from "@/constants/preferences";
 import { DateInputContext } from "@/contexts/DateInputContext";
-import { FacadeContext } from "@/contexts/FacadeContext";
+import { PlatformContext } from "@/contexts/PlatformContext";
 import { useStartup } from "@/hooks/common/useStartup";
-import { useAppSelector } from "@/store/appStore";
-import { selectPreferences } from "@/store/selectors";
 import type { DateInputProps } from "@/types/platform/dateInput.types";
 import type { Services } from "@/types/platform/services.types";
 import { AppShell } from "./AppShell";
 import { StartupFailureScreen } from "./failure/FailureScreens";
-import { RootNavigator } from "./RootNavigator";
+import { LaunchProgressScreen } from "./recovery/LaunchProgressScreen";
+import { RunningApp } from "./RunningApp";
 
 void SplashScreen.preventAutoHideAsync();
-
-function StoredPreferencesShell({ children }: PropsWithChildren) {
-  return (
-    <AppShell preferences={useAppSelector(selectPreferences)}>
-      {children}
-    </AppShell>
-  );
-}
 
 interface AppProps {
   services: Services;
@@ -47,8 +37,9 @@ export function App({ services, DateInput, headerOptions }: AppProps) {
     Inter_700Bold,
     ...ICON_FONTS,
   });
-  const { result, retryStartup } = useStartup(services);
-  const isReady = result !== null && (areFontsLoaded || fontError !== null);
+  const { platform, launch } = useStartup(services);
+  const isReady =
+    launch.status !== "opening" && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -58,21 +49,28 @@ export function App({ services, DateInput, headerOptions }: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        {"error" in result ? (
-          <AppShell preferences={DEFAULT_PREFERENCES}>
-            <StartupFailureScreen error={result.error} onRetry={retryStartup} />
-          </AppShell>
-        ) : (
-          <FacadeContext value={result.facade}>
+        <PlatformContext value={platform}>
+          {launch.status === "ready" ? (
             <DateInputContext value={DateInput}>
-              <Provider store={result.store}>
-                <StoredPreferencesShell>
-                  <RootNavigator headerOptions={headerOptions} />
-                </StoredPreferencesShell>
-              </Provider>
+              <RunningApp
+                facade={launch.facade}
+                salvageReport={launch.salvageReport}
+                headerOptions={headerOptions}
+              />
             </DateInputContext>
-          </FacadeContext>
-        )}
+          ) : (
+            <AppShell preferences={DEFAULT_PREFERENCES}>
+              {launch.status === "failed" ? (
+                <StartupFailureScreen error={launch.error} />
+              ) : (
+                <LaunchProgressScreen
+                  phase={launch.phase}
+                  fraction={launch.fraction}
+                />
+              )}
+            </AppShell>
+          )}
+        </PlatformContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

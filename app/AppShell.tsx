@@ -8,7 +8,7 @@ import { DARK_PALETTE, LIGHT_PALETTE } from "@/constants/palette";
 import { LocalizationProvider } from "@/contexts/LocalizationContext";
 import { PaletteContext } from "@/contexts/PaletteContext";
 import type { Preferences } from "@/types/common/preferences.types";
-import { ignoreError } from "@/utils/async/appError";
+import { caughtErrors, ignoreError } from "@/utils/async/appError";
 import { CrashScreen } from "./failure/FailureScreens";
 
 interface AppShellProps {
@@ -32,7 +32,10 @@ export function AppShell({ preferences, children }: AppShellProps) {
     <PaletteContext value={palette}>
       <LocalizationProvider preferences={preferences}>
         <StatusBar style={isDark ? "light" : "dark"} />
-        <ErrorBoundary FallbackComponent={CrashScreen}>
+        <ErrorBoundary
+          FallbackComponent={CrashScreen}
+          onError={caughtErrors.setValue}
+        >
           {children}
           <ToastHost />
         </ErrorBoundary>

@@ -1,4 +1,7 @@
-import { NavigationContainer } from "@react-navigation/native";
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -7,8 +10,10 @@ import { useEffect, useEffectEvent } from "react";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
+import { useDamageAlert } from "@/hooks/common/useDamageAlert";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
 import type { RootStackParams } from "@/types/common/navigation.types";
+import type { SalvageReport } from "@/types/common/recovery.types";
 import { AddSensorsScreen } from "./add-sensors/AddSensorsScreen";
 import { AdvertisingSettingsScreen } from "./advertising-settings/AdvertisingSettingsScreen";
 import { AlarmSettingsScreen } from "./alarm-settings/AlarmSettingsScreen";
@@ -19,6 +24,8 @@ import { ExcludedRecordsScreen } from "./excluded-records/ExcludedRecordsScreen"
 import { ExportScreen } from "./export/ExportScreen";
 import { guardRouter } from "./navigationGuard";
 import { buildHeaderOptions, buildNavigationTheme } from "./navigationTheme";
+import { DamageScreen } from "./recovery/DamageScreen";
+import { SalvageReportScreen } from "./recovery/SalvageReportScreen";
 import { RoundScreen } from "./round/RoundScreen";
 import { SavedDataScreen } from "./saved-data/SavedDataScreen";
 import { HeaderActions } from "./sensor-list/HeaderActions";
@@ -27,11 +34,16 @@ import { SettingsScreen } from "./settings/SettingsScreen";
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
-interface RootNavigatorProps {
+export interface RootNavigatorProps {
+  /** Shown on top of the list at the start. */
+  salvageReport: SalvageReport | null;
   headerOptions?: NativeStackNavigationOptions;
 }
 
-export function RootNavigator({ headerOptions }: RootNavigatorProps) {
+export function RootNavigator({
+  salvageReport,
+  headerOptions,
+}: RootNavigatorProps) {
   const { t } = useLocalization();
   const palette = usePalette();
   const { backgroundErrors } = useFacade().system;
@@ -40,9 +52,18 @@ export function RootNavigator({ headerOptions }: RootNavigatorProps) {
     () => backgroundErrors.addListener((error) => showError(error)),
     [backgroundErrors],
   );
+  const navigationRef = useNavigationContainerRef<RootStackParams>();
+  useDamageAlert(() => navigationRef.navigate("Damage"));
 
   return (
-    <NavigationContainer theme={buildNavigationTheme(palette)}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={buildNavigationTheme(palette)}
+      onReady={() => {
+        if (salvageReport)
+          navigationRef.navigate("SalvageReport", salvageReport);
+      }}
+    >
       <Stack.Navigator
         UNSTABLE_router={guardRouter}
         screenOptions={{ ...buildHeaderOptions(palette), ...headerOptions }}
@@ -110,6 +131,10 @@ export function RootNavigator({ headerOptions }: RootNavigatorProps) {
           component={SettingsScreen}
           options={{ title: t("settings.title") }}
         />
+        <Stack.Group screenOptions={{ title: t("recovery.title") }}>
+          <Stack.Screen name="Damage" component={DamageScreen} />
+          <Stack.Screen name="SalvageReport" component={SalvageReportScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -171,6 +171,47 @@ test("Android backup is off", () => {
   assert.match(manifest, /android:dataExtractionRules=/);
 });
 
+test("Android requires API level 26, below which no sensor reads as connectable", () => {
+  assert.match(
+    readOutput("android/gradle.properties"),
+    /^android\.minSdkVersion=26$/m,
+  );
+});
+
+test("Android keeps its activity when the theme changes", () => {
+  assert.match(
+    readOutput("android/app/src/main/AndroidManifest.xml"),
+    /android:configChanges="[^"]*uiMode/,
+  );
+});
+
+test("Android's dialogs have a light and a dark theme", () => {
+  assert.match(
+    readOutput("android/app/src/main/res/values/styles.xml"),
+    /name="AppTheme" parent="[^"]*DayNight/,
+  );
+});
+
+test("iOS lets the app choose its theme", () => {
+  assert.match(
+    readOutput("ios/Dewline/Info.plist"),
+    /UIUserInterfaceStyle<\/key>\s*<string>Automatic/,
+  );
+});
+
+test("iOS declares a scene delegate, without which iOS 27 stops the app at launch", () => {
+  assert.match(
+    readOutput("ios/Dewline/Info.plist"),
+    /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+  );
+});
+
+test("the iOS app delegate leaves the window to the scene delegate", () => {
+  const appDelegate = readOutput("ios/Dewline/AppDelegate.swift");
+  assert.match(appDelegate, /ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /UIWindow\(frame:/);
+});
+
 test("iOS has a usage description for Bluetooth", () => {
   assert.match(
     readOutput("ios/Dewline/Info.plist"),

@@ -1,4 +1,5 @@
 import type { Services } from "@/types/platform/services.types";
+import { ignoreError } from "@/utils/async/appError";
 import { createObservable } from "@/utils/async/observable";
 import { createBackupService } from "./backup/backup.service";
 import { createSensorService } from "./commands/sensor.service";
@@ -6,6 +7,7 @@ import { createSessionService } from "./commands/session.service";
 import { createCsvService } from "./export/csv.service";
 import { createHistoryService } from "./queries/history.service";
 import { createRadioContext } from "./radioContext";
+import { createRecoveryService } from "./recovery/recovery.service";
 import { createReportService } from "./report/report.service";
 import { applyLimits, type BulkLimitRequest } from "./round/applyLimits";
 import { RoundService } from "./round/RoundService";
@@ -46,7 +48,7 @@ export async function createAppCore(services: Services) {
     backups: createBackupService(storage, services.files),
     applyLimits: (request: BulkLimitRequest) =>
       applyLimits(registry, radio, round.credentialsByDeviceId, request),
-    openSystemSettings: () => services.permissions.openSettings(),
+    recovery: createRecoveryService(database),
     acquireWakeLock: services.lifecycle.acquireWakeLock,
 
     scanner: {
@@ -61,7 +63,8 @@ export async function createAppCore(services: Services) {
     },
 
     async dispose(): Promise<void> {
-      await round.stopRound();
+      // Stopping writes, which fails on a damaged database.
+      await round.stopRound().catch(ignoreError);
       await session.disconnectSensor();
       link.dispose();
       nearby.dispose();

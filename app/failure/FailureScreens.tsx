@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 import type { FallbackComponentProps } from "react-native-error-boundary";
-import { EmptyState } from "@/components/common/EmptyState";
+import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { FullScreenMessage } from "@/components/common/FullScreenMessage";
 import { AppButton } from "@/components/ui/AppButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { createStyleHook } from "@/contexts/PaletteContext";
+import { usePlatform } from "@/contexts/PlatformContext";
+import { useAction } from "@/hooks/common/useAction";
 import type { ErrorInfo } from "@/types/common/error.types";
 import { describeError } from "@/utils/format/errorText";
 
@@ -16,17 +17,25 @@ interface FailureScreenProps {
 
 function FailureScreen({ title, message, onRetry }: FailureScreenProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const sharing = useAction(usePlatform().diagnostics.shareDiagnostics);
   return (
-    <ScrollView contentContainerStyle={styles.page}>
-      <EmptyState icon="alert-circle-outline" title={title} message={message}>
-        <AppButton
-          label={t("common.retry")}
-          icon="refresh-outline"
-          onPress={onRetry}
-        />
-      </EmptyState>
-    </ScrollView>
+    <FullScreenMessage
+      icon="alert-circle-outline"
+      title={title}
+      message={message}
+    >
+      <AppButton
+        label={t("common.retry")}
+        icon="refresh-outline"
+        onPress={onRetry}
+      />
+      <AppButton
+        variant="text"
+        label={t("settings.shareDiagnostics")}
+        onPress={sharing.runAction}
+      />
+      <ErrorNotice error={sharing.error} />
+    </FullScreenMessage>
   );
 }
 
@@ -43,23 +52,16 @@ export function CrashScreen({ resetError }: FallbackComponentProps) {
 
 interface StartupFailureScreenProps {
   error: ErrorInfo;
-  onRetry(): void;
 }
 
-export function StartupFailureScreen({
-  error,
-  onRetry,
-}: StartupFailureScreenProps) {
+export function StartupFailureScreen({ error }: StartupFailureScreenProps) {
   const localization = useLocalization();
+  const { runAction } = useAction(usePlatform().launcher.startApp);
   return (
     <FailureScreen
       title={localization.t("startup.title")}
       message={describeError(error, localization)}
-      onRetry={onRetry}
+      onRetry={runAction}
     />
   );
 }
-
-const useStyles = createStyleHook((palette) =>
-  StyleSheet.create({ page: { flexGrow: 1, backgroundColor: palette.page } }),
-);

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { SkeletonCard } from "@/components/common/SkeletonCard";
-import { OpenSettingsButton } from "@/components/sensor/OpenSettingsButton";
 import { AppButton } from "@/components/ui/AppButton";
 import { Column } from "@/components/ui/Stack";
 import { PAGE_PADDING } from "@/constants/layout";
+import { useScanProblem } from "@/hooks/sensor/useScanProblem";
 import type { SensorList } from "@/hooks/sensor/useSensorList";
 
 interface EmptyListProps {
@@ -12,9 +12,10 @@ interface EmptyListProps {
 }
 
 export function EmptyList({
-  list: { sensorCount, scanProblem, scanStatus, setQuery, refreshScan },
+  list: { sensorCount, scanStatus, setQuery, refreshScan },
 }: EmptyListProps) {
   const { t } = useTranslation();
+  const scanProblem = useScanProblem();
   if (sensorCount > 0) {
     return (
       <EmptyState
@@ -35,9 +36,9 @@ export function EmptyList({
       <EmptyState
         icon="warning-outline"
         title={t("list.blockedTitle")}
-        message={t(`list.notice.${scanProblem}`)}
+        message={scanProblem.message}
       >
-        {scanProblem === "permissionNeeded" && <OpenSettingsButton />}
+        <AppButton {...scanProblem.action} />
       </EmptyState>
     );
   }

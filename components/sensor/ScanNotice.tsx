@@ -1,17 +1,14 @@
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/common/Notice";
-import { useAppSelector } from "@/store/appStore";
-import { selectScanProblem } from "@/store/selectors";
-import { OpenSettingsButton } from "./OpenSettingsButton";
+import { AppButton } from "@/components/ui/AppButton";
+import { useScanProblem } from "@/hooks/sensor/useScanProblem";
 
 /** Renders nothing while scanning is possible. */
 export function ScanNotice() {
-  const { t } = useTranslation();
-  const problem = useAppSelector(selectScanProblem);
+  const problem = useScanProblem();
   if (!problem) return null;
   return (
-    <Notice tone="warning" message={t(`list.notice.${problem}`)}>
-      {problem === "permissionNeeded" && <OpenSettingsButton />}
+    <Notice tone="warning" message={problem.message}>
+      <AppButton {...problem.action} />
     </Notice>
   );
 }

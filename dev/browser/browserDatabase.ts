@@ -1,10 +1,20 @@
 import { Mutex } from "async-mutex";
-import { openSqliteConnection } from "@/service/platform/sqlite.service";
+import { deleteDatabaseAsync } from "expo-sqlite";
+import {
+  getDatabaseName,
+  openSqliteConnection,
+} from "@/service/platform/sqlite.service";
 import type { SqlConnection } from "@/types/platform/database.types";
+import type { DatabaseFiles } from "@/types/platform/databaseFiles.types";
 import { createLazyGetter } from "@/utils/async/lazy";
 import { waitForDelay } from "@/utils/async/timeout";
 
 const POLL_INTERVAL_MS = 50;
+const GENERATION_KEY = "databaseGeneration";
+
+function readGeneration(): number {
+  return Number(localStorage.getItem(GENERATION_KEY) ?? 1);
+}
 
 async function areDatabaseFilesWritable(): Promise<boolean> {
   const root = await navigator.storage.getDirectory();
@@ -42,7 +52,9 @@ export async function openBrowserDatabase(): Promise<SqlConnection> {
   await acquireDatabaseFiles();
   const releaseMutex = await connectionMutex.acquire();
   try {
-    const connection = await openSqliteConnection();
+    const connection = await openSqliteConnection(
+      getDatabaseName(readGeneration()),
+    );
     return {
       ...connection,
       close: () => connection.close().finally(releaseMutex),
@@ -52,3 +64,15 @@ export async function openBrowserDatabase(): Promise<SqlConnection> {
     throw error;
   }
 }
+
+export const browserDatabaseFiles: DatabaseFiles = {
+  // The worker holds the files exclusively, so a browser cannot replace a header.
+  openCopyWithHeader: openBrowserDatabase,
+  async openReplacement() {
+    const name = getDatabaseName(readGeneration() + 1);
+    await deleteDatabaseAsync(name);
+    return openSqliteConnection(name);
+  },
+  activateReplacement: async () =>
+    localStorage.setItem(GENERATION_KEY, String(readGeneration() + 1)),
+};

@@ -2,7 +2,8 @@ import { createSimulatedPermissions } from "@/dev/simulator/phone/adapter";
 import { SimulatedBleClient } from "@/dev/simulator/phone/SimulatedBleClient";
 import type { Simulation } from "@/dev/simulator/Simulation";
 import type { PasswordStore, Services } from "@/types/platform/services.types";
-import { openBrowserDatabase } from "./browserDatabase";
+import type { LogStore, SystemService } from "@/types/platform/system.types";
+import { browserDatabaseFiles, openBrowserDatabase } from "./browserDatabase";
 import { browserFileService } from "./browserFiles";
 import { createBrowserLifecycle } from "./browserLifecycle";
 
@@ -13,6 +14,21 @@ const passwordStore: PasswordStore = {
   deletePassword: async (bleId) => localStorage.removeItem(`password.${bleId}`),
 };
 
+const logStore: LogStore = {
+  readLog: (name) => localStorage.getItem(`log.${name}`) ?? "",
+  writeLog: (name, text) => localStorage.setItem(`log.${name}`, text),
+};
+
+const system: SystemService = {
+  description: navigator.userAgent,
+  setTheme: () => undefined,
+  addCrashListener(listener) {
+    const handleError = ({ error }: ErrorEvent) => listener(error);
+    window.addEventListener("error", handleError);
+    return () => window.removeEventListener("error", handleError);
+  },
+};
+
 export function createBrowserServices(simulation: Simulation): Services {
   return {
     createBleClient: () => new SimulatedBleClient(simulation),
@@ -21,6 +37,9 @@ export function createBrowserServices(simulation: Simulation): Services {
       crypto.getRandomValues(new Uint8Array(byteCount)),
     permissions: createSimulatedPermissions(simulation),
     passwordStore,
+    databaseFiles: browserDatabaseFiles,
+    logStore,
+    system,
     files: browserFileService,
     lifecycle: createBrowserLifecycle(simulation),
   };

@@ -4,6 +4,7 @@ import { SimulatedBleClient } from "@/dev/simulator/phone/SimulatedBleClient";
 import type { Simulation } from "@/dev/simulator/Simulation";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { FileService, Services } from "@/types/platform/services.types";
+import { openNodeSqlite } from "./nodeSqlite";
 
 interface NodeServiceOptions {
   simulation: Simulation;
@@ -22,10 +23,31 @@ export function createNodeServices({
   const bleClient = new SimulatedBleClient(simulation);
   const foregroundListeners = new Set<(isForeground: boolean) => void>();
   const wakeLocks = new Set<string>();
+  const logs = new Map<string, string>();
+  let currentSql = sql;
+  let replacementSql = sql;
   const services: Services = {
     files,
     createBleClient: () => bleClient,
-    openSqlConnection: async () => sql,
+    openSqlConnection: async () => currentSql,
+    databaseFiles: {
+      openCopyWithHeader: async () => currentSql,
+      async openReplacement() {
+        // Closing would discard an in-memory database.
+        replacementSql = { ...openNodeSqlite(), close: async () => undefined };
+        return replacementSql;
+      },
+      activateReplacement: async () => void (currentSql = replacementSql),
+    },
+    logStore: {
+      readLog: (name) => logs.get(name) ?? "",
+      writeLog: (name, text) => void logs.set(name, text),
+    },
+    system: {
+      description: `node ${process.version}`,
+      setTheme: () => undefined,
+      addCrashListener: () => () => undefined,
+    },
     getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
     permissions: createSimulatedPermissions(simulation),
     passwordStore: {

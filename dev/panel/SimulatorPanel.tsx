@@ -1,6 +1,7 @@
 import { useState, useSyncExternalStore } from "react";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import type { Simulation } from "@/dev/simulator/Simulation";
+import { SystemSettings } from "./SystemSettings";
 
 interface ToggleProps {
   label: string;
@@ -47,20 +48,10 @@ export function SimulatorPanel({
 
   return (
     <>
-      {simulation.settingsOpenCount > 0 && phone.permission === "denied" && (
-        <div
-          className="system-settings"
-          role="dialog"
-          aria-label="System settings"
-        >
-          <h2>System settings</h2>
-          <button
-            onClick={() => simulation.updatePhone({ permission: "granted" })}
-          >
-            Allow Bluetooth
-          </button>
-        </div>
-      )}
+      <SystemSettings
+        key={simulation.settingsOpenCount}
+        simulation={simulation}
+      />
       <div className="panel">
         <h2>Simulator</h2>
         <p>

@@ -1,25 +1,18 @@
-import { useEffect, useState } from "react";
-import { openFacade, type Facade } from "@/service/facade";
-import { createAppStore, type AppStore } from "@/store/appStore";
-import type { ErrorInfo } from "@/types/common/error.types";
+import { useEffect, useMemo, useSyncExternalStore } from "react";
+import { createPlatformFacade } from "@/service/facade/platform.facade";
 import type { Services } from "@/types/platform/services.types";
-import { getErrorInfo, ignoreError } from "@/utils/async/appError";
 
-type StartupResult = { facade: Facade; store: AppStore } | { error: ErrorInfo };
-
-/** Opens the database and builds the services and the store. `result` is null until that has ended. */
+/** Runs the services for as long as the component is mounted. */
 export function useStartup(services: Services) {
-  const [result, setResult] = useState<StartupResult | null>(null);
-  const [attemptCount, setAttemptCount] = useState(0);
+  const platform = useMemo(() => createPlatformFacade(services), [services]);
+  const { diagnostics, launcher } = platform;
 
+  useEffect(() => diagnostics.startLogging(), [diagnostics]);
   useEffect(() => {
-    const creation = openFacade(services);
-    creation
-      .then((facade) => setResult({ facade, store: createAppStore(facade) }))
-      .catch((error: unknown) => setResult({ error: getErrorInfo(error) }));
-    return () =>
-      void creation.then(({ system }) => system.dispose()).catch(ignoreError);
-  }, [services, attemptCount]);
+    void launcher.startApp();
+    return () => void launcher.stopApp();
+  }, [launcher]);
 
-  return { result, retryStartup: () => setAttemptCount(attemptCount + 1) };
+  const { addListener, getValue } = launcher.state;
+  return { platform, launch: useSyncExternalStore(addListener, getValue) };
 }

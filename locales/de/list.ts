@@ -19,7 +19,10 @@ export const list = {
     noMatchMessage:
       "Versuchen Sie einen Teil des Namens, der ID oder der Marke.",
     showAll: "Alle Sensoren anzeigen",
+    openSaved: "Gespeicherte Daten öffnen",
     notice: {
+      bluetoothPermissionNeeded:
+        "Erlauben Sie Dewline in den Einstellungen des Telefons den Zugriff auf Bluetooth.",
       permissionNeeded:
         "Erlauben Sie Dewline den Zugriff auf Bluetooth. Android verlangt außerdem „Geräte in der Nähe“ und den genauen Standort. Dewline liest Ihre Position nie aus.",
       bluetoothOff:

@@ -1,4 +1,7 @@
+import { recovery } from "./recovery";
+
 export const settings = {
+  ...recovery,
   settings: {
     title: "Einstellungen",
     display: "Anzeige",
@@ -17,6 +20,11 @@ export const settings = {
     forgetMessage: "Sie müssen danach jedes erneut eingeben.",
     forgetConfirm: "Entfernen",
     forgotten: "Passwörter entfernt",
+    about: "Info",
+    version: "Version",
+    shareDiagnostics: "Diagnose teilen",
+    diagnosticsHint:
+      "Letzte Fehler und Bluetooth-Vorgänge, mit Sensor-IDs und ohne Passwörter",
     privacy: "Datenschutz",
     privacyPromise:
       "Dewline hat kein Konto, sammelt nichts und greift nicht auf das Netz zu. Ihre Daten verlassen dieses Telefon nur, wenn Sie eine Datei teilen.",

@@ -18,7 +18,10 @@ export const list = {
     noMatchTitle: "No sensor matches",
     noMatchMessage: "Try part of a name, an ID or a brand.",
     showAll: "Show all sensors",
+    openSaved: "Open saved data",
     notice: {
+      bluetoothPermissionNeeded:
+        "Allow Bluetooth for Dewline in the phone's settings.",
       permissionNeeded:
         "Allow Bluetooth for Dewline. Android also needs Nearby devices and precise Location to hear sensors. Dewline never reads your position.",
       bluetoothOff: "Turn Bluetooth on, and the scan starts by itself.",

@@ -1,4 +1,7 @@
+import { recovery } from "./recovery";
+
 export const settings = {
+  ...recovery,
   settings: {
     title: "Settings",
     display: "Display",
@@ -17,6 +20,11 @@ export const settings = {
     forgetMessage: "You will have to type each one again.",
     forgetConfirm: "Forget",
     forgotten: "Passwords forgotten",
+    about: "About",
+    version: "Version",
+    shareDiagnostics: "Share diagnostics",
+    diagnosticsHint:
+      "Recent errors and Bluetooth activity, with sensor IDs and no passwords",
     privacy: "Privacy",
     privacyPromise:
       "Dewline has no account, collects nothing and makes no network calls. Your data leaves this phone only when you share a file.",

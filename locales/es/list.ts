@@ -18,7 +18,10 @@ export const list = {
     noMatchTitle: "Ningún sensor coincide",
     noMatchMessage: "Pruebe con parte del nombre, del ID o de la marca.",
     showAll: "Mostrar todos los sensores",
+    openSaved: "Abrir los datos guardados",
     notice: {
+      bluetoothPermissionNeeded:
+        "Permita el Bluetooth a Dewline en los ajustes del teléfono.",
       permissionNeeded:
         "Permita el Bluetooth a Dewline. Android también exige dispositivos cercanos y ubicación precisa. Dewline nunca lee su posición.",
       bluetoothOff: "Active el Bluetooth y la búsqueda empezará sola.",

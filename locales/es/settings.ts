@@ -1,4 +1,7 @@
+import { recovery } from "./recovery";
+
 export const settings = {
+  ...recovery,
   settings: {
     title: "Ajustes",
     display: "Pantalla",
@@ -17,6 +20,11 @@ export const settings = {
     forgetMessage: "Tendrá que volver a escribir cada una.",
     forgetConfirm: "Olvidar",
     forgotten: "Contraseñas olvidadas",
+    about: "Acerca de",
+    version: "Versión",
+    shareDiagnostics: "Compartir diagnóstico",
+    diagnosticsHint:
+      "Errores y actividad Bluetooth recientes, con los ID de los sensores y sin contraseñas",
     privacy: "Privacidad",
     privacyPromise:
       "Dewline no tiene cuenta, no recopila nada y no usa la red. Sus datos solo salen de este teléfono cuando comparte un archivo.",

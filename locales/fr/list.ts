@@ -19,7 +19,10 @@ export const list = {
     noMatchMessage:
       "Essayez une partie du nom, de l’identifiant ou de la marque.",
     showAll: "Afficher tous les capteurs",
+    openSaved: "Ouvrir les données enregistrées",
     notice: {
+      bluetoothPermissionNeeded:
+        "Autorisez le Bluetooth pour Dewline dans les réglages du téléphone.",
       permissionNeeded:
         "Autorisez le Bluetooth pour Dewline. Android exige aussi les appareils à proximité et la position exacte. Dewline ne lit jamais votre position.",
       bluetoothOff: "Activez le Bluetooth : la recherche démarre toute seule.",

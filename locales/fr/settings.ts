@@ -1,4 +1,7 @@
+import { recovery } from "./recovery";
+
 export const settings = {
+  ...recovery,
   settings: {
     title: "Réglages",
     display: "Affichage",
@@ -17,6 +20,11 @@ export const settings = {
     forgetMessage: "Vous devrez saisir chacun d’eux à nouveau.",
     forgetConfirm: "Oublier",
     forgotten: "Mots de passe oubliés",
+    about: "À propos",
+    version: "Version",
+    shareDiagnostics: "Partager le diagnostic",
+    diagnosticsHint:
+      "Erreurs et activité Bluetooth récentes, avec les ID des capteurs et sans mots de passe",
     privacy: "Confidentialité",
     privacyPromise:
       "Dewline n’a pas de compte, ne collecte rien et n’utilise pas le réseau. Vos données ne quittent ce téléphone que si vous partagez un fichier.",

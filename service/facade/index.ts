@@ -1,5 +1,4 @@
-import { createAppCore, type AppCore } from "@/service/appCore";
-import type { Services } from "@/types/platform/services.types";
+import type { AppCore } from "@/service/appCore";
 import { createBackupFacade } from "./backup.facade";
 import { createDownloadFacade } from "./download.facade";
 import { createPasswordFacade } from "./password.facade";
@@ -22,6 +21,7 @@ export function createFacade(core: AppCore) {
     history: core.history,
     passwords: createPasswordFacade(core),
     preferences: createPreferenceFacade(core),
+    recovery: core.recovery,
     reports: core.reports,
     round: createRoundFacade(core),
     scanner: createScannerFacade(core),
@@ -30,9 +30,4 @@ export function createFacade(core: AppCore) {
     system: createSystemFacade(core),
     tasks: createTaskFacade(core),
   };
-}
-
-/** Opens the database and starts the services. */
-export async function openFacade(services: Services): Promise<Facade> {
-  return createFacade(await createAppCore(services));
 }

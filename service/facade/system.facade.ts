@@ -4,8 +4,6 @@ import { exposeReadOnly } from "@/utils/async/observable";
 export function createSystemFacade(core: AppCore) {
   return {
     backgroundErrors: exposeReadOnly(core.backgroundErrors),
-    openSystemSettings: core.openSystemSettings,
     acquireWakeLock: core.acquireWakeLock,
-    dispose: core.dispose,
   };
 }

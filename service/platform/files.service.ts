@@ -71,6 +71,8 @@ async function sharePdf(
     html,
     ...PAGE_SIZES[paperSize],
     margins: PAGE_MARGINS,
+    // Android would otherwise scale the text by the system's font size.
+    textZoom: 100,
   });
   // The printer gives its output a random name.
   const namedFile = new File(createExportDirectory(), fileName);

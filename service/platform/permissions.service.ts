@@ -7,6 +7,10 @@ import {
 import type { PermissionService } from "@/types/platform/services.types";
 
 const FIRST_NEARBY_DEVICES_API_LEVEL = 31;
+const SETTINGS_INTENTS = {
+  bluetooth: "android.settings.BLUETOOTH_SETTINGS",
+  location: "android.settings.LOCATION_SOURCE_SETTINGS",
+};
 
 /**
  * Location is required at every level, because the manifest omits `neverForLocation`:
@@ -26,6 +30,7 @@ function getRequiredPermissions(): Permission[] {
 
 /** iOS needs no request here: it prompts by itself and reports a denial as an adapter state. */
 export const permissionService: PermissionService = {
+  isLocationRequired: Platform.OS === "android",
   async checkPermission() {
     const results = await Promise.all(
       getRequiredPermissions().map((permission) =>
@@ -41,5 +46,9 @@ export const permissionService: PermissionService = {
     );
     return Object.values(results).every((result) => result === "granted");
   },
-  openSettings: () => Linking.openSettings(),
+  // iOS lets an app open only its own page.
+  openSettings: (page) =>
+    Platform.OS === "android" && page !== "app"
+      ? Linking.sendIntent(SETTINGS_INTENTS[page])
+      : Linking.openSettings(),
 };

@@ -1,10 +1,19 @@
-import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
+import {
+  openDatabaseAsync,
+  type SQLiteExecuteAsyncResult,
+  type SQLiteStatement,
+} from "expo-sqlite";
 import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
 import { ignoreError } from "@/utils/async/appError";
 
+/** Each salvage starts a new generation, and leaves the damaged file under its name. */
+export function getDatabaseName(generation: number): string {
+  return generation === 1 ? "dewline.db" : `dewline-${generation}.db`;
+}
+
 /** Calls must not overlap, because prepared statements are reused. `openDatabase` guarantees that. */
 export async function openSqliteConnection(
-  fileName = "dewline.db",
+  fileName = getDatabaseName(1),
 ): Promise<SqlConnection> {
   const database = await openDatabaseAsync(fileName);
   // The app has a fixed set of statements. Keeping them prepared saves two native round trips per call.
@@ -16,15 +25,16 @@ export async function openSqliteConnection(
     statementsBySql.delete(sql);
   }
 
-  async function executeStatement<Row>(
+  async function executeStatement<Row, Result>(
     sql: string,
-    parameters: SqlValue[] = [],
-  ) {
+    parameters: SqlValue[],
+    readResult: (result: SQLiteExecuteAsyncResult<Row>) => Promise<Result>,
+  ): Promise<Result> {
     const statement =
       statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
     statementsBySql.set(sql, statement);
     try {
-      return await statement.executeAsync<Row>(parameters);
+      return await readResult(await statement.executeAsync<Row>(parameters));
     } catch (error) {
       await finalizeStatement(sql);
       throw error;
@@ -33,10 +43,12 @@ export async function openSqliteConnection(
 
   return {
     executeScript: (sql) => database.execAsync(sql),
-    runStatement: async (sql, parameters) =>
-      (await executeStatement(sql, parameters)).changes,
-    queryRows: async <Row>(sql: string, parameters?: SqlValue[]) =>
-      (await executeStatement<Row>(sql, parameters)).getAllAsync(),
+    runStatement: (sql, parameters = []) =>
+      executeStatement(sql, parameters, async ({ changes }) => changes),
+    queryRows: <Row>(sql: string, parameters: SqlValue[] = []) =>
+      executeStatement<Row, Row[]>(sql, parameters, (result) =>
+        result.getAllAsync(),
+      ),
     async close() {
       for (const sql of statementsBySql.keys()) await finalizeStatement(sql);
       await database.closeAsync();

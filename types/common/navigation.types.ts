@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { RadioConfig, RadioOptions } from "@/types/sensor/config.types";
+import type { SalvageReport } from "./recovery.types";
 
 export type RootStackParams = {
   SensorList: undefined;
@@ -18,6 +19,8 @@ export type RootStackParams = {
   AddSensors: undefined;
   BulkLimits: undefined;
   Settings: undefined;
+  Damage: undefined;
+  SalvageReport: SalvageReport;
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> =

@@ -9,6 +9,8 @@ import type {
   Subscription,
 } from "react-native-ble-plx";
 import type { SqlConnection } from "./database.types";
+import type { DatabaseFiles } from "./databaseFiles.types";
+import type { LogStore, SystemService } from "./system.types";
 
 export type BleAdapterState = `${State}`;
 
@@ -78,10 +80,14 @@ export interface BleClient extends Pick<BleManager, "stopDeviceScan"> {
   ): Subscription;
 }
 
+export type SettingsPage = "app" | "bluetooth" | "location";
+
 export interface PermissionService {
+  /** Whether scanning needs the location permission too, as on Android. */
+  isLocationRequired: boolean;
   checkPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
-  openSettings(): Promise<void>;
+  openSettings(page: SettingsPage): Promise<void>;
 }
 
 export interface PasswordStore {
@@ -92,7 +98,7 @@ export interface PasswordStore {
 
 export interface OutputFile {
   writeBytes(bytes: Uint8Array): void;
-  /** Closes the file and opens the system share sheet. */
+  /** Closes the file and opens the system share sheet. Resolves when the user cancels, too. */
   shareFile(mimeType: string): Promise<void>;
   deleteFile(): void;
 }
@@ -129,4 +135,7 @@ export interface Services {
   passwordStore: PasswordStore;
   files: FileService;
   lifecycle: LifecycleService;
+  databaseFiles: DatabaseFiles;
+  logStore: LogStore;
+  system: SystemService;
 }

@@ -1,5 +1,6 @@
 import type { ErrorCode, ErrorInfo } from "@/types/common/error.types";
 import type { DeviceSettings } from "@/types/sensor/config.types";
+import { createObservable } from "./observable";
 
 /** `code` selects the text that the user sees. `message` is for developers. */
 export class AppError extends Error {
@@ -17,17 +18,24 @@ export class AppError extends Error {
 const STORAGE_FULL_PATTERN =
   /disk is full|ENOSPC|no space left|out of space|enough space/i;
 const DATABASE_DAMAGED_PATTERN =
-  /not a database|disk image is malformed|malformed database/i;
+  /not a database|disk image is malformed|malformed database|unsupported file format/i;
 
+/** Every error that is handled through `getErrorInfo` or `ignoreError`, with its message and stack. */
+export const caughtErrors = createObservable<unknown>(null);
+
+export function getErrorCode(error: unknown): ErrorCode {
+  if (error instanceof AppError) return error.code;
+  if (STORAGE_FULL_PATTERN.test(String(error))) return "storageFull";
+  if (DATABASE_DAMAGED_PATTERN.test(String(error))) return "databaseDamaged";
+  return "unexpected";
+}
+
+/** Publishes `error` to `caughtErrors`, since the result has no message or stack. */
 export function getErrorInfo(error: unknown): ErrorInfo {
-  if (error instanceof AppError) {
-    const { code, actualSettings } = error;
-    return actualSettings ? { code, actualSettings } : { code };
-  }
-  if (STORAGE_FULL_PATTERN.test(String(error))) return { code: "storageFull" };
-  if (DATABASE_DAMAGED_PATTERN.test(String(error)))
-    return { code: "databaseDamaged" };
-  return { code: "unexpected" };
+  caughtErrors.setValue(error);
+  const code = getErrorCode(error);
+  const actualSettings = error instanceof AppError && error.actualSettings;
+  return actualSettings ? { code, actualSettings } : { code };
 }
 
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
@@ -43,7 +51,7 @@ export function assertNotAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw createAbortError();
 }
 
-/** A `catch` handler for best-effort operations. */
-export function ignoreError(): undefined {
-  return undefined;
+/** A `catch` handler for best-effort operations. The error goes only to `caughtErrors`. */
+export function ignoreError(error: unknown): undefined {
+  caughtErrors.setValue(error);
 }

@@ -23,6 +23,13 @@ export const MISSING_VALUE = "–";
 
 const NO_BREAK_SPACE = "\u00a0";
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, de, fr, es };
+/** The symbols for hours, minutes and seconds are the same in every language. */
+const DAY_SYMBOLS: Record<Language, string> = {
+  en: "d",
+  de: "T",
+  fr: "j",
+  es: "d",
+};
 const DAY_PATTERNS: Partial<Record<string, string>> = {
   "en-US": "MMM d",
   de: "d. MMM",
@@ -39,12 +46,11 @@ interface FormatOptions {
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
-/** Formats a duration with unit symbols, which need no translation. */
-function formatDuration(seconds: number): string {
+function formatDuration(seconds: number, language: Language): string {
   if (seconds < MINUTE_SECONDS) return `${seconds} s`;
   const roundedSeconds = Math.round(seconds / MINUTE_SECONDS) * MINUTE_SECONDS;
   const parts = [
-    [Math.floor(roundedSeconds / DAY_SECONDS), "d"],
+    [Math.floor(roundedSeconds / DAY_SECONDS), DAY_SYMBOLS[language]],
     [Math.floor((roundedSeconds % DAY_SECONDS) / HOUR_SECONDS), "h"],
     [(roundedSeconds % HOUR_SECONDS) / MINUTE_SECONDS, "min"],
   ];
@@ -104,7 +110,7 @@ export function createFormatter(options: FormatOptions) {
     formatValue,
     formatTime,
     formatDateTime,
-    formatDuration,
+    formatDuration: (seconds: number) => formatDuration(seconds, language),
     formatQuantity(
       quantity: Quantity,
       value: number | null | undefined,

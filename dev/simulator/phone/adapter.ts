@@ -57,6 +57,7 @@ export function createSimulatedPermissions(
     simulation.phone.platform === "ios" ||
     simulation.phone.permission === "granted";
   return {
+    isLocationRequired: simulation.phone.platform === "android",
     checkPermission,
     requestPermission: checkPermission,
     openSettings: async () => simulation.openSystemSettings(),

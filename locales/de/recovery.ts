@@ -1,0 +1,44 @@
+export const recovery = {
+  recovery: {
+    title: "Datenrettung",
+    progress: "Fortschritt",
+    upgrading: {
+      title: "Ihre Daten werden aktualisiert",
+      message: "Das geschieht nur einmal. Lassen Sie Dewline geöffnet.",
+    },
+    salvaging: {
+      title: "Ihre Daten werden gerettet",
+      message:
+        "Die Daten auf diesem Telefon sind beschädigt. Dewline kopiert alles Lesbare in eine neue Datei.",
+    },
+    damagedTitle: "Ihre Daten sind beschädigt",
+    damagedMessage:
+      "Dewline kann alles Lesbare in eine neue Datei kopieren. Ein Download oder Rundgang wird dabei beendet, offene Formulare werden geschlossen.",
+    start: "Daten retten",
+    all: {
+      title: "Kein Verlust gefunden",
+      message:
+        "Die beschädigte Datei war vollständig lesbar: {{records}}. Erstellen Sie jetzt eine Sicherung.",
+    },
+    part: {
+      title: "Einige Daten waren nicht lesbar",
+      message:
+        "Dewline hat {{records}} gerettet. Spielen Sie eine Sicherung ein, um Fehlendes zu ergänzen.",
+    },
+    nothing: {
+      title: "Nichts war lesbar",
+      message:
+        "Dewline ist leer gestartet. Spielen Sie eine Sicherung ein und lesen Sie dann Ihre Sensoren neu aus.",
+    },
+    fileKept: "Die beschädigte Datei bleibt auf diesem Telefon.",
+    unread: {
+      records:
+        "Einige Datensätze fehlen. Lesen Sie die Sensoren neu aus, um die noch vorhandenen zu holen.",
+      sensors:
+        "Angaben zu einigen Sensoren fehlen. Prüfen Sie ihre Namen in den gespeicherten Daten.",
+      logbook:
+        "Einige Grenzwerte, Notizen oder Orte fehlen, Ergebnisse können sich daher geändert haben. Prüfen Sie sie, bevor Sie einen Bericht teilen.",
+      settings: "Einstellungen oder der letzte Rundgang fehlen.",
+    },
+  },
+};

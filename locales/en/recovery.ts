@@ -1,0 +1,44 @@
+export const recovery = {
+  recovery: {
+    title: "Recovery",
+    progress: "Progress",
+    upgrading: {
+      title: "Updating your data",
+      message: "This happens once. Keep Dewline open.",
+    },
+    salvaging: {
+      title: "Recovering your data",
+      message:
+        "The data on this phone is damaged. Dewline is copying all that it can read to a new file.",
+    },
+    damagedTitle: "Your data is damaged",
+    damagedMessage:
+      "Dewline can copy all that it can read to a new file. This stops a download or round, and closes open forms.",
+    start: "Recover data",
+    all: {
+      title: "No loss was found",
+      message:
+        "The damaged file could be read in full, with {{records}}. Make a backup now.",
+    },
+    part: {
+      title: "Some data could not be read",
+      message:
+        "Dewline recovered {{records}}. Restore a backup to fill in what is missing.",
+    },
+    nothing: {
+      title: "Nothing could be read",
+      message:
+        "Dewline has started empty. Restore a backup, then download your sensors again.",
+    },
+    fileKept: "The damaged file stays on this phone.",
+    unread: {
+      records:
+        "Some records are missing. Download again to fetch those that the sensors still hold.",
+      sensors:
+        "Details of some sensors are missing. Check their names in Saved Data.",
+      logbook:
+        "Some limits, notes or places are missing, so results may have changed. Check them before you share a report.",
+      settings: "Settings or the last round are missing.",
+    },
+  },
+};

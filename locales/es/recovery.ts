@@ -1,0 +1,44 @@
+export const recovery = {
+  recovery: {
+    title: "Recuperación",
+    progress: "Progreso",
+    upgrading: {
+      title: "Actualizando sus datos",
+      message: "Solo ocurre una vez. Mantenga Dewline abierto.",
+    },
+    salvaging: {
+      title: "Recuperando sus datos",
+      message:
+        "Los datos de este teléfono están dañados. Dewline está copiando todo lo legible a un archivo nuevo.",
+    },
+    damagedTitle: "Sus datos están dañados",
+    damagedMessage:
+      "Dewline puede copiar todo lo legible a un archivo nuevo. Esto detiene una descarga o una ronda y cierra los formularios abiertos.",
+    start: "Recuperar datos",
+    all: {
+      title: "No se encontró ninguna pérdida",
+      message:
+        "El archivo dañado se pudo leer entero, con {{records}}. Haga ahora una copia de seguridad.",
+    },
+    part: {
+      title: "Algunos datos no se pudieron leer",
+      message:
+        "Dewline recuperó {{records}}. Restaure una copia de seguridad para completar lo que falta.",
+    },
+    nothing: {
+      title: "No se pudo leer nada",
+      message:
+        "Dewline se inició sin datos. Restaure una copia de seguridad y vuelva a descargar sus sensores.",
+    },
+    fileKept: "El archivo dañado permanece en este teléfono.",
+    unread: {
+      records:
+        "Faltan algunos registros. Vuelva a descargar para obtener los que los sensores aún conservan.",
+      sensors:
+        "Faltan datos de algunos sensores. Revise sus nombres en los datos guardados.",
+      logbook:
+        "Faltan algunos límites, notas o lugares, y los resultados pueden haber cambiado. Revíselos antes de compartir un informe.",
+      settings: "Faltan los ajustes o la última ronda.",
+    },
+  },
+};

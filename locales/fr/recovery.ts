@@ -1,0 +1,44 @@
+export const recovery = {
+  recovery: {
+    title: "Récupération",
+    progress: "Progression",
+    upgrading: {
+      title: "Mise à jour de vos données",
+      message: "Cela n’arrive qu’une fois. Gardez Dewline ouvert.",
+    },
+    salvaging: {
+      title: "Récupération de vos données",
+      message:
+        "Les données de ce téléphone sont endommagées. Dewline copie tout ce qui est lisible dans un nouveau fichier.",
+    },
+    damagedTitle: "Vos données sont endommagées",
+    damagedMessage:
+      "Dewline peut copier tout ce qui est lisible dans un nouveau fichier. Cela arrête un téléchargement ou une tournée et ferme les formulaires ouverts.",
+    start: "Récupérer les données",
+    all: {
+      title: "Aucune perte constatée",
+      message:
+        "Le fichier endommagé a pu être lu en entier, avec {{records}}. Faites une sauvegarde maintenant.",
+    },
+    part: {
+      title: "Certaines données sont illisibles",
+      message:
+        "Dewline a récupéré {{records}}. Restaurez une sauvegarde pour compléter ce qui manque.",
+    },
+    nothing: {
+      title: "Rien n’a pu être lu",
+      message:
+        "Dewline a démarré à vide. Restaurez une sauvegarde, puis téléchargez de nouveau vos capteurs.",
+    },
+    fileKept: "Le fichier endommagé reste sur ce téléphone.",
+    unread: {
+      records:
+        "Des relevés manquent. Téléchargez de nouveau pour obtenir ceux que les capteurs ont encore.",
+      sensors:
+        "Des informations sur certains capteurs manquent. Vérifiez leurs noms dans les données enregistrées.",
+      logbook:
+        "Des seuils, des notes ou des lieux manquent, et des résultats ont pu changer. Vérifiez-les avant de partager un rapport.",
+      settings: "Les réglages ou la dernière tournée manquent.",
+    },
+  },
+};

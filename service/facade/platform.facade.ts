@@ -1,0 +1,17 @@
+import { createDiagnosticsService } from "@/service/diagnostics/diagnostics.service";
+import type { Services } from "@/types/platform/services.types";
+import { createLauncher } from "./launcher";
+
+/** The commands that work without the database. */
+export type PlatformFacade = ReturnType<typeof createPlatformFacade>;
+
+export function createPlatformFacade(services: Services) {
+  const { tracedServices, ...diagnostics } = createDiagnosticsService(services);
+  return {
+    diagnostics,
+    launcher: createLauncher(tracedServices),
+    setTheme: services.system.setTheme,
+    isLocationRequired: services.permissions.isLocationRequired,
+    openSettings: services.permissions.openSettings,
+  };
+}

@@ -1,0 +1,44 @@
+import { readSetting, writeSetting } from "@/service/database/setting.queries";
+import { queryValue } from "@/service/database/sqlHelpers";
+import type { Database } from "@/types/platform/database.types";
+import type { Services } from "@/types/platform/services.types";
+import { copyDatabase } from "./copyDatabase";
+import { readDamagedDatabase } from "./damagedDatabase";
+import { repairData } from "./repairData";
+
+/**
+ * Replaces the closed, damaged database with a new file that holds all that reads, and a report.
+ * The damaged file is kept, and stays the current one until the new file is finished.
+ */
+export async function salvageDatabase(
+  services: Services,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  const target = await services.databaseFiles.openReplacement();
+  const releaseWakeLock = services.lifecycle.acquireWakeLock("salvage");
+  try {
+    const incompleteTables = await readDamagedDatabase(
+      services,
+      await queryValue<number>(target, "PRAGMA page_size"),
+      (source, sourceSchema) =>
+        copyDatabase({ source, sourceSchema, target, onProgress }),
+    );
+    await repairData(target, incompleteTables);
+  } finally {
+    releaseWakeLock();
+    await target.close();
+  }
+  await services.databaseFiles.activateReplacement();
+}
+
+/** The report is stored until it is dismissed, so that a kill cannot hide a loss. */
+export function createRecoveryService(database: Database) {
+  return {
+    readReport: () =>
+      database.runRead((sql) => readSetting(sql, "salvageReport")),
+    dismissReport: () =>
+      database.runTransaction((sql) =>
+        writeSetting(sql, "salvageReport", null),
+      ),
+  };
+}
