@@ -8,7 +8,7 @@ import { SensorChecklist } from "@/components/sensor/SensorChecklist";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { useAddSensors } from "@/hooks/round/useAddSensors";
-import { getBrand } from "@/service/facade/sensor.facade";
+import { formatModel } from "@/service/facade/sensor.facade";
 
 export function AddSensorsScreen() {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function AddSensorsScreen() {
   const items = choices.map(({ deviceId, name, nearby }) => ({
     id: deviceId,
     name,
-    hint: `${getBrand(nearby.familyId)} · ${deviceId}`,
+    hint: `${formatModel(nearby.familyId, nearby.model.name)} · ${deviceId}`,
   }));
   return (
     <ScrollScreen

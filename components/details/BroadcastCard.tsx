@@ -13,7 +13,7 @@ interface BroadcastCardProps {
 }
 
 export function BroadcastCard({
-  device: { nearby, stored },
+  device: { nearby, stored, modelLabel, logRestriction },
 }: BroadcastCardProps) {
   const { t } = useTranslation();
   const { sensors } = useFacade();
@@ -28,13 +28,20 @@ export function BroadcastCard({
   const storedValue = stored?.keepsSpotReadings ?? false;
   return (
     <AppCard title={t("details.broadcastTitle")}>
-      <Notice tone="info" message={t("details.broadcastOnly")} />
-      <SwitchRow
-        label={t("details.keepReadings")}
-        hint={t("details.keepReadingsHint")}
-        value={isPending ? requestedValue : storedValue}
-        onChange={runAction}
-      />
+      {logRestriction && (
+        <Notice
+          tone="info"
+          message={t(`model.${logRestriction}`, { model: modelLabel })}
+        />
+      )}
+      {!nearby.isEncrypted && (
+        <SwitchRow
+          label={t("details.keepReadings")}
+          hint={t("details.keepReadingsHint")}
+          value={isPending ? requestedValue : storedValue}
+          onChange={runAction}
+        />
+      )}
       <ErrorNotice error={error} />
     </AppCard>
   );

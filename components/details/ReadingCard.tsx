@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { Notice } from "@/components/common/Notice";
 import { formatBattery } from "@/components/sensor/BatteryIndicator";
 import { ReadingValue } from "@/components/sensor/ReadingValue";
 import { AppCard } from "@/components/ui/AppCard";
@@ -21,16 +22,18 @@ interface ReadingCardProps {
 }
 
 export function ReadingCard({
-  device: { nearby, stored, brand, isConnected },
+  device: { nearby, stored, modelLabel, isConnected },
 }: ReadingCardProps) {
   const localization = useLocalization();
   const { t, formatter } = localization;
   const styles = useStyles();
-  const readingAge = useRelativeTime(getLatestReading(nearby).timestamp);
+  const readingAge = useRelativeTime(
+    getLatestReading(nearby).timestamp || nearby.lastSeenAt,
+  );
   const { status, tone } = classifySensorStatus(nearby, stored?.limits);
   const hasLowBattery = isBatteryLow(nearby);
   const hardwareFacts = [
-    brand,
+    modelLabel,
     stored?.firmware && t("details.firmware", { version: stored.firmware }),
     nearby.rssi && describeDecibels(nearby.rssi, localization),
   ];
@@ -53,6 +56,12 @@ export function ReadingCard({
           </AppText>
         </Row>
       </Column>
+      {nearby.isEncrypted && (
+        <Notice
+          tone="info"
+          message={t("model.readingEncrypted", { model: modelLabel })}
+        />
+      )}
       <Row isWrapping style={styles.figures}>
         <Figure
           isCentered

@@ -11,7 +11,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Column, Row } from "@/components/ui/Stack";
 import type { Tone } from "@/constants/palette";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { getBrand } from "@/service/facade/sensor.facade";
+import { formatModel } from "@/service/facade/sensor.facade";
 import type { RoundEntry, VisitStatus } from "@/types/round/round.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { describeError } from "@/utils/format/errorText";
@@ -68,7 +68,7 @@ export const RoundSensorCard = memo(function RoundSensorCard({
     <AppCard tone={getEdgeTone()}>
       <SensorHeading
         name={name}
-        caption={getBrand(sensor.familyId)}
+        caption={formatModel(sensor.familyId, null)}
         {...appearance}
         statusLabel={status && t(`round.status.${status}`)}
       />

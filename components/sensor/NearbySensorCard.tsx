@@ -66,7 +66,7 @@ export const NearbySensorCard = memo(function NearbySensorCard({
         tone={card.tone}
         caption={
           <>
-            {card.brand} · <LastSeenText deviceId={deviceId} />
+            {card.modelLabel} · <LastSeenText deviceId={deviceId} />
           </>
         }
         statusLabel={t(`sensor.status.${card.status}`)}

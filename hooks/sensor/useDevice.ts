@@ -1,4 +1,8 @@
-import { getBrand, getCapabilities } from "@/service/facade/sensor.facade";
+import {
+  formatModel,
+  getCapabilities,
+  getLogRestriction,
+} from "@/service/facade/sensor.facade";
 import { useAppSelector } from "@/store/appStore";
 import {
   selectConnection,
@@ -25,7 +29,8 @@ export function useDevice(deviceId: string) {
     connection,
     isConnected: connection.status === "connected",
     name: getDisplayName(nearby, stored),
-    brand: getBrand(nearby.familyId),
+    modelLabel: formatModel(nearby.familyId, nearby.model.name),
+    logRestriction: getLogRestriction(nearby, stored),
     /** Null for a sensor that only broadcasts. */
     capabilities: getCapabilities(nearby, stored),
   };

@@ -1,6 +1,6 @@
 import { shallowEqual } from "react-redux";
 import { WEAK_SIGNAL_DBM } from "@/constants/bluetooth";
-import { getBrand } from "@/service/facade/sensor.facade";
+import { formatModel } from "@/service/facade/sensor.facade";
 import { useAppSelector, type RootState } from "@/store/appStore";
 import {
   selectDisplayName,
@@ -16,7 +16,7 @@ function selectCardValues(state: RootState, deviceId: string) {
   return {
     ...classifySensorStatus(nearby, selectSensorLookup(state)(nearby)?.limits),
     name: selectDisplayName(state, nearby),
-    brand: getBrand(nearby.familyId),
+    modelLabel: formatModel(nearby.familyId, nearby.model.name),
     temperature: nearby.temperature,
     humidity: nearby.humidity,
     batteryPercent: nearby.battery?.percent,

@@ -2,7 +2,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useDeferredValue, useState } from "react";
 import { shallowEqual } from "react-redux";
 import { useFacade } from "@/contexts/FacadeContext";
-import { getBrand } from "@/service/facade/sensor.facade";
+import { formatModel } from "@/service/facade/sensor.facade";
 import { useAppSelector, type RootState } from "@/store/appStore";
 import { selectDisplayName, selectScanProblem } from "@/store/selectors";
 import { matchesSearch } from "@/utils/sensor/search";
@@ -15,7 +15,7 @@ function selectMatchingIds(state: RootState, query: string): string[] {
         matchesSearch(query, [
           selectDisplayName(state, sensor),
           sensor.deviceId,
-          getBrand(sensor.familyId),
+          formatModel(sensor.familyId, sensor.model.name),
         ]),
     )
     .map((sensor) => sensor.deviceId);

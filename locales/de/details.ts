@@ -33,8 +33,6 @@ export const details = {
     alarms: "Alarme",
     radio: "Funk",
     broadcastTitle: "Aktuelle Messwerte",
-    broadcastOnly:
-      "Dieser Sensor sendet nur. Er hat keinen Verlauf, den Dewline herunterladen kann.",
     keepReadings: "Messwerte speichern",
     keepReadingsHint:
       "Speichert höchstens einen Messwert pro Minute, solange Dewline geöffnet ist und sucht.",

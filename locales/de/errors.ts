@@ -16,6 +16,8 @@ export const errors = {
     disconnected: "Die Verbindung zum Sensor ist abgebrochen.",
     notConnected: "Der Sensor ist nicht verbunden. Verbinden Sie sich zuerst.",
     serviceMissing: "Der Sensor hat seinen Verlauf nicht angeboten.",
+    logEncrypted:
+      "Die Firmware dieses Sensors verschlüsselt seinen Verlauf. Nur die App des Herstellers kann ihn herunterladen.",
     characteristicMissing:
       "Der Firmware dieses Sensors fehlt eine Funktion, die Dewline braucht.",
     pairingFailed:

@@ -8,6 +8,7 @@ import { errors } from "./errors";
 import { excursions } from "./excursions";
 import { limits } from "./limits";
 import { list } from "./list";
+import { models } from "./models";
 import { report } from "./report";
 import { round } from "./round";
 import { saved } from "./saved";
@@ -25,6 +26,7 @@ export const de: Translation = {
   ...excursions,
   ...limits,
   ...list,
+  ...models,
   ...report,
   ...round,
   ...saved,

@@ -33,8 +33,6 @@ export const details = {
     alarms: "Alarms",
     radio: "Radio",
     broadcastTitle: "Live readings",
-    broadcastOnly:
-      "This sensor only broadcasts. It has no history that Dewline can download.",
     keepReadings: "Keep readings",
     keepReadingsHint:
       "Stores up to one reading a minute while Dewline is open and scanning.",

@@ -14,6 +14,8 @@ export const errors = {
     disconnected: "The connection to the sensor was lost.",
     notConnected: "The sensor is not connected. Connect to it first.",
     serviceMissing: "The sensor did not offer its history.",
+    logEncrypted:
+      "This sensor's firmware encrypts its log. Only the maker's app can download it.",
     characteristicMissing:
       "This sensor's firmware lacks a feature that Dewline needs.",
     pairingFailed: "Pairing failed. Check the PIN and try again.",

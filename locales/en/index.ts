@@ -7,6 +7,7 @@ import { errors } from "./errors";
 import { excursions } from "./excursions";
 import { limits } from "./limits";
 import { list } from "./list";
+import { models } from "./models";
 import { report } from "./report";
 import { round } from "./round";
 import { saved } from "./saved";
@@ -23,6 +24,7 @@ export const en = {
   ...excursions,
   ...limits,
   ...list,
+  ...models,
   ...report,
   ...round,
   ...saved,

@@ -32,8 +32,6 @@ export const details = {
     alarms: "Alarmas",
     radio: "Radio",
     broadcastTitle: "Lecturas en directo",
-    broadcastOnly:
-      "Este sensor solo emite. No tiene un historial que Dewline pueda descargar.",
     keepReadings: "Guardar lecturas",
     keepReadingsHint:
       "Guarda como máximo una lectura por minuto mientras Dewline está abierta y buscando.",

@@ -14,6 +14,8 @@ export const errors = {
     disconnected: "Se ha perdido la conexión con el sensor.",
     notConnected: "El sensor no está conectado. Conéctese primero.",
     serviceMissing: "El sensor no ha ofrecido su historial.",
+    logEncrypted:
+      "El firmware de este sensor cifra su historial. Solo la aplicación del fabricante puede descargarlo.",
     characteristicMissing:
       "Al firmware de este sensor le falta una función que Dewline necesita.",
     pairingFailed:

@@ -32,8 +32,6 @@ export const details = {
     alarms: "Alarmes",
     radio: "Radio",
     broadcastTitle: "Mesures en direct",
-    broadcastOnly:
-      "Ce capteur ne fait qu’émettre. Il n’a pas d’historique que Dewline puisse télécharger.",
     keepReadings: "Conserver les mesures",
     keepReadingsHint:
       "Enregistre au plus une mesure par minute tant que Dewline est ouvert et recherche.",

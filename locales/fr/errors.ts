@@ -14,6 +14,8 @@ export const errors = {
     disconnected: "La connexion au capteur a été perdue.",
     notConnected: "Le capteur n’est pas connecté. Connectez-vous d’abord.",
     serviceMissing: "Le capteur n’a pas proposé son historique.",
+    logEncrypted:
+      "Le micrologiciel de ce capteur chiffre son historique. Seule l’application du fabricant peut le télécharger.",
     characteristicMissing:
       "Il manque au micrologiciel de ce capteur une fonction dont Dewline a besoin.",
     pairingFailed: "L’appairage a échoué. Vérifiez le code PIN et réessayez.",

@@ -8,6 +8,7 @@ import { errors } from "./errors";
 import { excursions } from "./excursions";
 import { limits } from "./limits";
 import { list } from "./list";
+import { models } from "./models";
 import { report } from "./report";
 import { round } from "./round";
 import { saved } from "./saved";
@@ -24,6 +25,7 @@ export const fr: Translation = {
   ...excursions,
   ...limits,
   ...list,
+  ...models,
   ...report,
   ...round,
   ...saved,

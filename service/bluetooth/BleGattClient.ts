@@ -5,12 +5,12 @@ import { RESPONSE_TIMEOUT_MS } from "@/constants/bluetooth";
 import type {
   CharacteristicId,
   GattClient,
-  NotificationReader,
+  GattSubscription,
   RequestChannel,
   WritableCharacteristic,
 } from "@/types/bluetooth/gatt.types";
 import type { BleClient } from "@/types/platform/services.types";
-import { AppError } from "@/utils/async/appError";
+import { AppError, createAbortError } from "@/utils/async/appError";
 import { awaitWithTimeout } from "@/utils/async/timeout";
 import { convertBleError } from "./bleErrors";
 import { NotificationQueue } from "./NotificationQueue";
@@ -20,6 +20,7 @@ const DEFAULT_MTU = 23;
 
 export class BleGattClient implements GattClient {
   mtu = DEFAULT_MTU;
+  serviceUuids: string[] = [];
   /** Set once the link is closed. */
   closeError: Error | null = null;
   private readonly operationMutex = new Mutex();
@@ -67,7 +68,7 @@ export class BleGattClient implements GattClient {
   openSubscription({
     serviceUuid,
     characteristicUuid,
-  }: CharacteristicId): NotificationReader {
+  }: CharacteristicId): GattSubscription {
     if (this.closeError) throw this.closeError;
     const queue = new NotificationQueue();
     const monitor = this.client.monitorCharacteristicForDevice(
@@ -81,7 +82,15 @@ export class BleGattClient implements GattClient {
       },
     );
     this.monitors.set(queue, monitor);
-    return queue;
+    return {
+      readNext: (parse, options) => queue.readNext(parse, options),
+      discardBuffered: () => queue.discardBuffered(),
+      closeSubscription: () => {
+        if (!this.monitors.delete(queue)) return;
+        queue.closeQueue(createAbortError());
+        monitor.remove();
+      },
+    };
   }
 
   openChannel(
@@ -91,8 +100,7 @@ export class BleGattClient implements GattClient {
     // Subscribed before any write, because a response can precede the write's acknowledgement.
     const reader = this.openSubscription(response);
     return {
-      readNext: (parse, options) => reader.readNext(parse, options),
-      discardBuffered: () => reader.discardBuffered(),
+      ...reader,
       writeValue: (value) => this.writeValue(request, value),
       sendRequest: async (value, parse, options) => {
         reader.discardBuffered();

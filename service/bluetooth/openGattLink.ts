@@ -25,11 +25,10 @@ interface GattLink {
   closeLink(): Promise<void>;
 }
 
-/** Connects, negotiates the MTU and verifies that `serviceUuid` exists, within the connect timeout. */
+/** Connects, negotiates the MTU and discovers the services, within the connect timeout. */
 export async function openGattLink(
   client: BleClient,
   bleId: string,
-  serviceUuid: string,
   { signal, onLinkLost }: ConnectOptions,
 ): Promise<GattLink> {
   assertNotAborted(signal);
@@ -123,12 +122,7 @@ export async function openGattLink(
     const services = await client.servicesForDevice(bleId);
     if (services.length === 0)
       throw new AppError("connectFailed", "Discovery returned no services");
-    if (!services.some(({ uuid }) => uuid.toLowerCase() === serviceUuid)) {
-      throw new AppError(
-        "serviceMissing",
-        `Discovery did not return serviceUuid=${serviceUuid}`,
-      );
-    }
+    gatt.serviceUuids = services.map(({ uuid }) => uuid.toLowerCase());
   }
 
   try {

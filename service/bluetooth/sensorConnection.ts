@@ -28,7 +28,7 @@ function containsSettings(
 /** Adds the policy that all families share to a driver session: the authentication timeout and read-back. */
 export function createSensorConnection(
   session: DriverSession,
-  disconnect: () => Promise<void>,
+  link: Pick<SensorConnection, "driver" | "advert" | "disconnect">,
 ): SensorConnection {
   const {
     verifyPassword,
@@ -46,7 +46,7 @@ export function createSensorConnection(
     clock,
     history,
     readConfig,
-    disconnect,
+    ...link,
     async authenticate(password) {
       if (!verifyPassword) return;
       const isAccepted = await awaitWithTimeout(verifyPassword(password), {

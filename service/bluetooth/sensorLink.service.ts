@@ -1,5 +1,6 @@
 import type { ScanState, SensorLink } from "@/types/bluetooth/link.types";
 import type { Services } from "@/types/platform/services.types";
+import type { Driver } from "@/types/sensor/family.types";
 import { AppError } from "@/utils/async/appError";
 import { createLazyGetter } from "@/utils/async/lazy";
 import { openGattLink } from "./openGattLink";
@@ -10,6 +11,17 @@ type LinkServices = Pick<
   Services,
   "createBleClient" | "permissions" | "lifecycle" | "getRandomBytes"
 >;
+
+function selectDriver(drivers: Driver[], serviceUuids: string[]): Driver {
+  const driver = drivers.find(({ serviceUuid }) =>
+    serviceUuids.includes(serviceUuid),
+  );
+  if (driver) return driver;
+  throw new AppError(
+    "serviceMissing",
+    `Discovery returned no service of drivers=${drivers.map(({ id }) => id).join()}`,
+  );
+}
 
 /** Creates the app's only interface to Bluetooth. */
 export function createSensorLink(
@@ -32,7 +44,8 @@ export function createSensorLink(
     stopScan: () => scanController.stopTimedScan(),
     startContinuousScan: (onAdvert) =>
       scanController.startContinuousScan(onAdvert),
-    async connect(bleId, driver, options) {
+    async connect(advert, drivers, options) {
+      const { bleId } = advert;
       if (!(await permissions.checkPermission()))
         throw new AppError(
           "permissionDenied",
@@ -41,13 +54,13 @@ export function createSensorLink(
       const { gatt, closeLink } = await openGattLink(
         getClient(),
         bleId,
-        driver.serviceUuid,
         options,
       );
       try {
+        const driver = selectDriver(drivers, gatt.serviceUuids);
         return createSensorConnection(
-          await driver.openSession({ bleId, gatt, getRandomBytes }),
-          closeLink,
+          await driver.openSession({ bleId, advert, gatt, getRandomBytes }),
+          { driver, advert, disconnect: closeLink },
         );
       } catch (error) {
         await closeLink();

@@ -1,5 +1,5 @@
 import { updateSensorProfile } from "@/service/database/sensor.queries";
-import { findFamily } from "@/service/families/familyRegistry";
+import { getCandidateDrivers } from "@/service/families/driverRegistry";
 import { recordLimits } from "@/service/limits/recordLimits";
 import type { NearbyTracker } from "@/service/scan/NearbyTracker";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
@@ -59,18 +59,18 @@ export async function establishConnection(
 ) {
   const { link, registry } = dependencies;
   const { deviceId, familyId } = sensor;
-  const driver = findFamily(familyId)?.driver;
-  if (!driver)
+  const drivers = getCandidateDrivers(sensor.model);
+  if (drivers.length === 0)
     throw new AppError("serviceMissing", `familyId=${familyId} has no driver`);
   const stored = await registry.registerSensor(sensor);
-  const passwordRule = driver.capabilities.password;
+  const passwordRule = drivers[0].capabilities.password;
   const authenticate =
     passwordRule &&
     (await prepareAuthentication(dependencies, stored, passwordRule, request));
 
   let connection: SensorConnection | undefined;
   try {
-    connection = await link.connect(deviceId, driver, options);
+    connection = await link.connect(sensor, drivers, options);
     assertNotAborted(options.signal);
     if (authenticate) {
       options.onAuthenticating();
@@ -104,7 +104,8 @@ export async function establishConnection(
   } catch (error) {
     await connection?.disconnect();
     const isOtherProduct =
-      hasErrorCode(error, "serviceMissing") && driver.hasAmbiguousAdvert;
+      hasErrorCode(error, "serviceMissing") &&
+      drivers.some((driver) => driver.hasAmbiguousAdvert);
     if (isOtherProduct)
       await registry.updateProfile(stored.id, { lacksService: true });
     throw error;

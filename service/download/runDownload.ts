@@ -4,7 +4,6 @@ import {
   updateSensorProfile,
   writeSensorColumn,
 } from "@/service/database/sensor.queries";
-import { findFamily } from "@/service/families/familyRegistry";
 import { setHistoryKind } from "@/service/history/historyKind";
 import {
   combineInsertResults,
@@ -29,7 +28,7 @@ import { commitPendingRecords, storeReceivedRecords } from "./storeRecords";
 
 interface DownloadRequest {
   sensorId: number;
-  connection: Pick<SensorConnection, "clock" | "history">;
+  connection: Pick<SensorConnection, "clock" | "history" | "driver">;
   signal: AbortSignal;
   onProgress(progress: TransferProgress): void;
 }
@@ -53,8 +52,7 @@ export async function runDownload(
   { database, registry }: StorageContext,
   { sensorId, connection, signal, onProgress }: DownloadRequest,
 ): Promise<DownloadOutcome> {
-  const { sendsNewestFirst, hasTimestampJitter } =
-    findFamily(registry.getSensor(sensorId).familyId)?.driver ?? {};
+  const { sendsNewestFirst, hasTimestampJitter } = connection.driver;
   const clock = new ClockMonitor(registry, sensorId, connection.clock);
   let total = EMPTY_INSERT_RESULT;
 

@@ -1,8 +1,11 @@
 import type { AppCore } from "@/service/appCore";
 import { exposeReadOnly } from "@/utils/async/observable";
 
-export { getBrand } from "@/service/families/familyRegistry";
-export { getCapabilities } from "@/service/sensors/capabilities";
+export { formatModel } from "@/service/families/familyRegistry";
+export {
+  getCapabilities,
+  getLogRestriction,
+} from "@/service/sensors/capabilities";
 
 export function createSensorFacade({ sensors, registry }: AppCore) {
   return {

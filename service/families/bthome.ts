@@ -1,17 +1,20 @@
 // Format: https://bthome.io/format
-import type { AdvertFields } from "@/types/sensor/advert.types";
+import type { AdvertFields, AdvertPacket } from "@/types/sensor/advert.types";
 import type { Family } from "@/types/sensor/family.types";
 import {
   expandUuid,
   readUnsignedLittleEndian,
   sliceView,
 } from "@/utils/binary/bytes";
-import { pvvxDriver } from "./pvvx/driver";
+import { defineModel, ENCRYPTED_READING } from "./shared/advertFields";
 
 const VERSION_1_UUID = expandUuid("181c");
+const VERSION_1_ENCRYPTED_UUID = expandUuid("181e");
 const VERSION_2_UUID = expandUuid("fcd2");
 const ENCRYPTED_FLAG = 0x01;
 const ADDRESS_FLAG = 0x02;
+/** pvvx firmware and the Shelly BLU H&T. Any other encrypted device may be a lock or a button. */
+const THERMOMETER_NAME_PATTERN = /^(ATC_|SBHT-)/;
 
 interface ObjectDefinition {
   field: "temperature" | "humidity" | "batteryPercent" | "batteryMillivolts";
@@ -121,12 +124,20 @@ function decodeVersion1(data: DataView): AdvertFields {
   return fields;
 }
 
+function isEncrypted(serviceData: AdvertPacket["serviceData"]): boolean {
+  if (serviceData[VERSION_1_ENCRYPTED_UUID]) return true;
+  const data = serviceData[VERSION_2_UUID];
+  return Boolean(data?.byteLength && data.getUint8(0) & ENCRYPTED_FLAG);
+}
+
 export const bthomeFamily: Family = {
   id: "bthome",
   brand: "BTHome",
   // pvvx firmware sends BTHome by default. Only a connection tells it from other makers.
-  driver: pvvxDriver,
-  decodePacket({ serviceData }) {
+  defaultModel: defineModel(null, "pvvx"),
+  decodePacket({ serviceData, name }) {
+    if (isEncrypted(serviceData) && THERMOMETER_NAME_PATTERN.test(name))
+      return ENCRYPTED_READING;
     const version1Data = serviceData[VERSION_1_UUID];
     const version2Data = serviceData[VERSION_2_UUID];
     if (!version1Data && !version2Data) return null;

@@ -1,7 +1,7 @@
 import type { Family } from "@/types/sensor/family.types";
-import { blueMaestroFamily } from "./blueMaestro";
+import { blueMaestroFamily } from "./blueMaestro/family";
 import { bthomeFamily } from "./bthome";
-import { goveeFamily } from "./govee";
+import { goveeFamily } from "./govee/family";
 import { inkbirdFamily } from "./inkbird";
 import { jaaleeFamily } from "./jaalee";
 import { kbeaconFamily } from "./kbeacon/family";
@@ -9,13 +9,13 @@ import { pvvxFamily } from "./pvvx/family";
 import { qingpingFamily } from "./qingping";
 import { referenceFamily } from "./reference/family";
 import { ruuviFamily } from "./ruuvi/family";
-import { sensirionFamily } from "./sensirion";
+import { sensirionFamily } from "./sensirion/family";
 import { sensorPushFamily } from "./sensorPush";
-import { switchBotFamily } from "./switchBot";
+import { switchBotFamily } from "./switchBot/family";
 import { teltonikaFamily } from "./teltonika";
-import { thermoBeaconFamily } from "./thermoBeacon";
-import { thermoProFamily } from "./thermoPro";
-import { xiaomiFamily } from "./xiaomi";
+import { thermoBeaconFamily } from "./thermoBeacon/family";
+import { thermoProFamily } from "./thermoPro/family";
+import { xiaomiFamily } from "./xiaomi/family";
 
 export const FAMILIES: readonly Family[] = [
   // These three send measurements in the company-id bytes, so they must be tried first.
@@ -42,6 +42,12 @@ export function findFamily(familyId: string): Family | undefined {
   return FAMILIES.find((family) => family.id === familyId);
 }
 
-export function getBrand(familyId: string): string {
-  return findFamily(familyId)?.brand ?? familyId;
+/** Returns the brand and model, such as "Govee H5075". */
+export function formatModel(
+  familyId: string,
+  modelName: string | null,
+): string {
+  const brand = findFamily(familyId)?.brand ?? familyId;
+  if (modelName === null) return brand;
+  return modelName.startsWith(brand) ? modelName : `${brand} ${modelName}`;
 }

@@ -2,6 +2,7 @@ import type { AdvertFields, AdvertPacket } from "@/types/sensor/advert.types";
 import type { Family } from "@/types/sensor/family.types";
 import { expandUuid, hasBytes, sliceBytes } from "@/utils/binary/bytes";
 import { convertToCelsius } from "@/utils/number/rounding";
+import { defineModel } from "./shared/advertFields";
 
 const SERVICE_UUID = expandUuid("fff0");
 const IAM_T2_PREFIX = [0x54, 0x32, 0x00, 0x62];
@@ -32,6 +33,7 @@ function decodeShortLayout({
     temperature: data.getInt16(0, true),
     humidity: humidity === 0 || humidity === 0xffff ? null : humidity,
     batteryPercent: data.getUint8(7),
+    model: defineModel("IBS series"),
   };
 }
 
@@ -41,8 +43,9 @@ function decodeLongLayout({
   name,
   serviceUuids,
 }: AdvertPacket): AdvertFields | null {
+  const isNamedByModel = /^(ITH-(11|13|21)-B|IBS-P02B)$/i.test(name);
   const isRecognized =
-    /^(ITH-(11|13|21)-B|IBS-P02B)$/i.test(name) ||
+    isNamedByModel ||
     (serviceUuids.includes(SERVICE_UUID) &&
       hasBytes(data, [0x49, 0x24]) &&
       hasBytes(data, [0, 0, 0], 15));
@@ -52,6 +55,7 @@ function decodeLongLayout({
     temperature: data.getInt16(6, true) * 10,
     humidity: humidity === 0 ? null : humidity,
     batteryPercent: data.getUint8(10),
+    model: defineModel(isNamedByModel ? name.toUpperCase() : null),
   };
 }
 
@@ -67,6 +71,7 @@ export const inkbirdFamily: Family = {
     return {
       temperature: convertToCelsius(data.getInt16(10) * 10, unit),
       humidity: data.getUint16(12) * 10,
+      model: defineModel("IAM-T2"),
     };
   },
 };

@@ -2,7 +2,8 @@ import { hexToBytes } from "@noble/hashes/utils.js";
 import type { AdvertFields } from "@/types/sensor/advert.types";
 import type { Family } from "@/types/sensor/family.types";
 import { expandUuid, hasBytes } from "@/utils/binary/bytes";
-import { convertSht3xTicks } from "./sensirion";
+import { convertSht3xTicks } from "./sensirion/measurement";
+import { defineModel } from "./shared/advertFields";
 
 const SERVICE_UUIDS = [expandUuid("f525"), expandUuid("f51c")];
 const IBEACON_PREFIX = hexToBytes("4c000215ebefd08370a247c89837e7b5634df525");
@@ -24,6 +25,7 @@ function decodeFields(
 export const jaaleeFamily: Family = {
   id: "jaalee",
   brand: "Jaalee",
+  defaultModel: defineModel("JHT"),
   decodePacket({ manufacturerData, serviceData }) {
     for (const uuid of SERVICE_UUIDS) {
       const data = serviceData[uuid];

@@ -1,11 +1,18 @@
 import type { AdvertFields } from "@/types/sensor/advert.types";
 import type { Family } from "@/types/sensor/family.types";
+import type { SensorModel } from "@/types/sensor/model.types";
 import { readUnsignedLittleEndian, sliceView } from "@/utils/binary/bytes";
 import { clampValue, roundToInteger } from "@/utils/number/rounding";
+import { defineModel } from "./shared/advertFields";
 
 const HT1_SERVICE_UUID = "ef090000-11d6-42ba-93b8-9dd7ec090aa9";
 const SECOND_GENERATION_SERVICE_UUID = "ef090000-11d6-42ba-93b8-9dd7ec090ab0";
 const PAGES = { htpXw: 0x00, htW: 0x04, tcX: 0x08 };
+/** The format reaches 1,800 °C, but a stored temperature must fit 16 bits. */
+const THERMOCOUPLE: SensorModel = {
+  ...defineModel("TC.x"),
+  temperatureRange: [-20_000, 32_700],
+};
 
 function decodeHt1(data: DataView): AdvertFields | null {
   const packed = data.getUint32(0, true);
@@ -19,6 +26,7 @@ function decodeHt1(data: DataView): AdvertFields | null {
       0,
       10_000,
     ),
+    model: defineModel("HT1"),
   };
 }
 
@@ -39,12 +47,16 @@ function decodeSecondGeneration(data: DataView): AdvertFields | null {
   const page = data.getUint8(0);
   const payload = readUnsignedLittleEndian(sliceView(data, 1));
   if (page === PAGES.htpXw && data.byteLength === 7)
-    return decodeMixedRadix(payload, 72_001);
+    return {
+      ...decodeMixedRadix(payload, 72_001),
+      model: defineModel("HTP.xw"),
+    };
   if (page === PAGES.htW && data.byteLength === 5)
-    return decodeMixedRadix(payload, 66_001);
+    return { ...decodeMixedRadix(payload, 66_001), model: defineModel("HT.w") };
   if (page === PAGES.tcX && data.byteLength <= 5) {
     return {
       temperature: roundToInteger(((payload % 32_001) * 100) / 16 - 20_000),
+      model: THERMOCOUPLE,
     };
   }
   return null;

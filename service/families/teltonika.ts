@@ -1,6 +1,7 @@
 import type { AdvertFields, AdvertPacket } from "@/types/sensor/advert.types";
 import type { Family } from "@/types/sensor/family.types";
 import { expandUuid, hasBytes } from "@/utils/binary/bytes";
+import { defineModel } from "./shared/advertFields";
 
 const TEMPERATURE_UUID = expandUuid("2a6e");
 const HUMIDITY_UUID = expandUuid("2a6f");
@@ -50,12 +51,14 @@ function decodeEyeSensor(data: DataView): AdvertFields | null {
     humidity: hasHumidity
       ? data.getUint8(hasTemperature ? 6 : 4) * 100
       : undefined,
+    model: defineModel("EYE Sensor"),
   };
 }
 
 export const teltonikaFamily: Family = {
   id: "teltonika",
   brand: "Teltonika",
+  defaultModel: defineModel("Puck/Coin"),
   decodePacket: (packet) =>
     decodePuckManufacturerData(packet.manufacturerData) ??
     decodeEyeSensor(packet.manufacturerData) ??

@@ -2,7 +2,7 @@ import { ALL_TIME } from "@/constants/time";
 import { insertExcludedRecords } from "@/service/database/excludedRecord.queries";
 import { insertLimitChanges } from "@/service/database/limit.queries";
 import { refreshExcursions } from "@/service/excursions/refreshExcursions";
-import { findFamily } from "@/service/families/familyRegistry";
+import { findDriver } from "@/service/families/driverRegistry";
 import type { LimitChange } from "@/types/history/excursion.types";
 import type {
   ExcludedRecord,
@@ -48,7 +48,7 @@ export async function importRecords(
   await setHistoryKind(sql, sensorId, source.isSpotData);
   const known = await findKnownRecords(sql, sensorId, getSensorTimes(records));
   let newRecords = removeKnownRecords(records, known.dated);
-  if (findFamily(source.familyId)?.driver?.hasTimestampJitter) {
+  if (findDriver(source.familyId)?.hasTimestampJitter) {
     newRecords = await mergeJitteredRecords(sql, sensorId, newRecords);
   }
 

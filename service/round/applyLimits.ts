@@ -30,10 +30,7 @@ export function applyLimits(
   async function applyToSensor(sensorId: number): Promise<LimitWriteResult> {
     const sensor = registry.getSensor(sensorId);
     const nearby = radio.nearby.findSensor(sensor.deviceId);
-    const rule = getCapabilities(
-      nearby ?? { familyId: sensor.familyId, isBroadcastOnly: false },
-      sensor,
-    )?.alarms;
+    const rule = getCapabilities(nearby, sensor)?.alarms;
     if (!rule) {
       await registry.updateHistory(sensorId, (sql) =>
         recordLimits(sql, sensorId, { ...sensor.limits, ...limits }, "user"),

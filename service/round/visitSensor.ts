@@ -1,6 +1,6 @@
 import type { RadioContext } from "@/service/radioContext";
 import { storeSpotReading } from "@/service/scan/advertRecorder";
-import { isBroadcastOnly } from "@/service/sensors/capabilities";
+import { getLogRestriction } from "@/service/sensors/capabilities";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { ErrorCode } from "@/types/common/error.types";
 import type { VisitResult } from "@/types/round/round.types";
@@ -55,7 +55,7 @@ async function collectRecords(
   radio: RadioContext,
   { sensor, nearby, credentials }: Visit,
 ): Promise<ErrorCode | null> {
-  const errorCode = isBroadcastOnly(nearby, sensor)
+  const errorCode = getLogRestriction(nearby, sensor)
     ? "serviceMissing"
     : await downloadFromSensor(radio, nearby, credentials);
   if (errorCode !== "serviceMissing") return errorCode;

@@ -28,19 +28,14 @@ export class NearbyTracker {
     if (!decoded) return;
     const deviceId = appendChannel(advert.bleId, decoded.fields.channel);
     const previous = this.sensorsById.get(deviceId);
-    // A logger that reports a failed probe is still listed, so that its history can be downloaded.
-    const isFaultyLogger =
-      decoded.family.driver !== undefined &&
-      decoded.fields.temperature === null;
-    if (
-      !decoded.isReading &&
-      !isFaultyLogger &&
-      previous?.familyId !== decoded.family.id
-    )
-      return;
+    // Some devices alternate between formats. Only a reading changes a listed sensor's family.
+    const isApplicable = previous
+      ? decoded.isReading || previous.familyId === decoded.family.id
+      : decoded.identifiesSensor;
+    if (!isApplicable) return;
 
     this.sensorsById.set(deviceId, mergeAdvert(previous, advert, decoded));
-    if (decoded.isReading || isFaultyLogger) this.idsWithReading.add(deviceId);
+    if (decoded.identifiesSensor) this.idsWithReading.add(deviceId);
     this.publishTimer ??= setTimeout(
       () => this.publishBatch(),
       PUBLISH_INTERVAL_MS,
@@ -55,7 +50,7 @@ export class NearbyTracker {
   markContact(deviceId: string, readBackName?: string): void {
     const sensor = this.sensorsById.get(deviceId);
     if (!sensor) return;
-    if (readBackName) this.assembler.setLocalName(deviceId, readBackName);
+    if (readBackName) this.assembler.setLocalName(sensor.bleId, readBackName);
     const nameFields = readBackName
       ? { name: readBackName, isNameAdvertised: true }
       : {};

@@ -50,7 +50,7 @@ function getAddressKey(
 export function mergeAdvert(
   previous: NearbySensor | undefined,
   advert: Advert,
-  { family, fields }: DecodedAdvert,
+  { family, model, fields }: DecodedAdvert,
 ): NearbySensor {
   const {
     temperature = previous?.temperature ?? null,
@@ -64,14 +64,16 @@ export function mergeAdvert(
   const idSuffix = advert.bleId.replaceAll(":", "").slice(-4);
   const name =
     advert.localName || advert.cachedName || `${family.brand} ${idSuffix}`;
-  // A logger advertises as non-connectable while another phone is connected to it.
-  const isConnectable =
-    advert.isConnectable || previous?.isBroadcastOnly === false;
+  // The name that tells the model can be missing from a later packet.
+  const keepsModel = model.name === null && previous?.familyId === family.id;
+  const hasReading = temperature !== null || humidity !== null;
   return {
     deviceId: appendChannel(advert.bleId, channel),
+    bleId: advert.bleId,
     addressKey:
       getAddressKey(advert.bleId, fields) ?? previous?.addressKey ?? null,
     familyId: family.id,
+    model: keepsModel ? previous.model : model,
     name: channel === undefined ? name : `${name} (${channel})`,
     isNameAdvertised: Boolean(advert.localName),
     rssi: smoothRssi(previous?.rssi ?? null, advert.rssi),
@@ -86,7 +88,11 @@ export function mergeAdvert(
     hasAlarmFlag: fields.hasAlarmFlag ?? previous?.hasAlarmFlag ?? false,
     hasLowBatteryFlag:
       fields.hasLowBatteryFlag ?? previous?.hasLowBatteryFlag ?? false,
-    isBroadcastOnly:
-      !family.driver || !isConnectable || (fields.isBroadcastOnly ?? false),
+    isEncrypted:
+      !hasReading && (fields.isEncrypted || previous?.isEncrypted || false),
+    // A logger advertises as non-connectable while another phone is connected to it.
+    isConnectable: advert.isConnectable || (previous?.isConnectable ?? false),
+    logIntervalSeconds: fields.logIntervalSeconds,
+    uptimeSeconds: fields.uptimeSeconds,
   };
 }

@@ -144,5 +144,7 @@ test("a BTHome sensor without the service is shown as broadcast-only", async ({
   });
   await app.openSensor("SBHT");
   await app.pressButtons("Connect");
-  await expect(app.getText(/This sensor only broadcasts/)).toBeVisible();
+  await expect(
+    app.getText(/offers no log that Dewline can read/),
+  ).toBeVisible();
 });

@@ -26,6 +26,10 @@ export interface NotificationReader {
   discardBuffered(): void;
 }
 
+export interface GattSubscription extends NotificationReader {
+  closeSubscription(): void;
+}
+
 /** A write characteristic paired with the subscription that carries its responses. */
 export interface RequestChannel extends NotificationReader {
   writeValue(value: Uint8Array): Promise<void>;
@@ -40,6 +44,8 @@ export interface RequestChannel extends NotificationReader {
 /** Byte-level GATT access. Runs one operation at a time, each with a timeout. */
 export interface GattClient {
   mtu: number;
+  /** The discovered services, in lower case. */
+  serviceUuids: string[];
   readValue(
     characteristic: CharacteristicId,
     timeoutMs?: number,
@@ -48,7 +54,7 @@ export interface GattClient {
     characteristic: WritableCharacteristic,
     value: Uint8Array,
   ): Promise<void>;
-  openSubscription(characteristic: CharacteristicId): NotificationReader;
+  openSubscription(characteristic: CharacteristicId): GattSubscription;
   openChannel(
     request: WritableCharacteristic,
     response?: CharacteristicId,

@@ -2,6 +2,7 @@ import type { ErrorInfo } from "@/types/common/error.types";
 import type { Advert } from "@/types/sensor/advert.types";
 import type { DeviceConfig, DeviceSettings } from "@/types/sensor/config.types";
 import type { Driver, DriverSession } from "@/types/sensor/family.types";
+import type { NearbySensor } from "@/types/sensor/sensor.types";
 
 export interface ScanState {
   status:
@@ -17,10 +18,10 @@ export interface SensorLink {
   stopScan(): void;
   /** Scans until the returned function is called. */
   startContinuousScan(onAdvert: AdvertListener): () => void;
-  /** Rejects after 10 s, or with `serviceMissing` when the driver does not apply. */
+  /** Rejects after 10 s, or with `serviceMissing` when none of `drivers` applies. */
   connect(
-    bleId: string,
-    driver: Driver,
+    advert: NearbySensor,
+    drivers: Driver[],
     options: ConnectOptions,
   ): Promise<SensorConnection>;
   dispose(): void;
@@ -37,6 +38,10 @@ export interface SensorConnection extends Pick<
   DriverSession,
   "readIdentity" | "changePassword" | "clock" | "history"
 > {
+  /** The driver that service discovery selected. */
+  driver: Driver;
+  /** What the sensor advertised before the connection. */
+  advert: NearbySensor;
   /** Rejects with `wrongPassword`, or with `authTimeout` after 5 s. */
   authenticate(password: string): Promise<void>;
   readConfig(): Promise<DeviceConfig>;

@@ -11,6 +11,7 @@ export type ErrorCode =
   | "disconnected"
   | "notConnected"
   | "serviceMissing"
+  | "logEncrypted"
   | "characteristicMissing"
   | "pairingFailed"
   | "passwordRequired"

@@ -1,4 +1,5 @@
 import type { Hundredths } from "./measurement.types";
+import type { SensorModel } from "./model.types";
 
 export interface Advert {
   bleId: string;
@@ -38,6 +39,10 @@ export interface AdvertFields {
   channel?: number;
   /** The MAC address, when the payload contains it. */
   address?: string;
-  /** True for a model that the family's driver does not support. */
-  isBroadcastOnly?: boolean;
+  /** Defaults to the family's `defaultModel`. */
+  model?: SensorModel;
+  /** True when the reading can be decoded only with the owner's key. */
+  isEncrypted?: boolean;
+  logIntervalSeconds?: number;
+  uptimeSeconds?: number;
 }

@@ -7,16 +7,22 @@ import type {
   DeviceSettings,
 } from "./config.types";
 import type { UnixSeconds } from "./measurement.types";
+import type { DriverId, SensorModel } from "./model.types";
+import type { NearbySensor } from "./sensor.types";
 
+/** An advert format. Its decoder names the model, and the model lists its drivers. */
 export interface Family {
   id: string;
   brand: string;
   /** Returns null for a packet of another family. Never throws. */
   decodePacket(packet: AdvertPacket): AdvertFields | null;
-  driver?: Driver;
+  /** Applies to a packet for which the decoder names no model. */
+  defaultModel?: SensorModel;
 }
 
 export interface Driver {
+  id: DriverId;
+  /** The driver applies when discovery finds this service on a model that lists it. */
   serviceUuid: string;
   capabilities: Capabilities;
   /** True when products without the service send the same adverts. */
@@ -29,6 +35,8 @@ export interface Driver {
 
 export interface DriverContext {
   bleId: string;
+  /** What the sensor last advertised, such as its model and live reading. */
+  advert: NearbySensor;
   gatt: GattClient;
   getRandomBytes(byteCount: number): Uint8Array;
 }

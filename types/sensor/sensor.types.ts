@@ -7,14 +7,18 @@ import type {
   Measurement,
   UnixSeconds,
 } from "./measurement.types";
+import type { SensorModel } from "./model.types";
 
 /** A sensor received in a scan. Held in memory only. */
 export interface NearbySensor extends Measurement {
   /** The Bluetooth id, with a `#channel` suffix on multi-probe devices. */
   deviceId: string;
-  /** The advertised MAC address, with the same suffix. */
+  /** The id to connect to, which the probes of one device share. */
+  bleId: string;
+  /** The advertised MAC address, with the suffix of `deviceId`. */
   addressKey: string | null;
   familyId: string;
+  model: SensorModel;
   name: string;
   /** False when `name` comes from the system's cache or is generated. */
   isNameAdvertised: boolean;
@@ -27,7 +31,13 @@ export interface NearbySensor extends Measurement {
   battery: BatteryLevel | null;
   hasAlarmFlag: boolean;
   hasLowBatteryFlag: boolean;
-  isBroadcastOnly: boolean;
+  /** True when the readings can be decoded only with the owner's key. */
+  isEncrypted: boolean;
+  /** True once any advert has been connectable. */
+  isConnectable: boolean;
+  logIntervalSeconds?: number;
+  /** As of `measuredAt.temperature`. */
+  uptimeSeconds?: number;
 }
 
 /** The stored attributes of a sensor that are not derived from its records. */

@@ -44,6 +44,7 @@ async function readDeviceAddress({
 }
 
 export const kbeaconDriver: Driver = {
+  id: "kbeacon",
   serviceUuid: SERVICE_UUID,
   capabilities: {
     password: {

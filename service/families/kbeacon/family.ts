@@ -1,4 +1,5 @@
 // Frames: https://github.com/kkmhogen/android_kbeaconlib2, KBAdvPackage
+import { defineModel } from "@/service/families/shared/advertFields";
 import type { AdvertFields } from "@/types/sensor/advert.types";
 import type { Family } from "@/types/sensor/family.types";
 import {
@@ -7,7 +8,6 @@ import {
   readMacAddress,
   sliceView,
 } from "@/utils/binary/bytes";
-import { kbeaconDriver } from "./driver";
 import { decodeFixedPoint, decodeMeasurement } from "./measurement";
 
 const FRAME_SERVICE_UUID = expandUuid("feaa");
@@ -51,7 +51,7 @@ function decodeFrame(frame: DataView | undefined): AdvertFields | null {
 export const kbeaconFamily: Family = {
   id: "kkm",
   brand: "KKM KBeacon",
-  driver: kbeaconDriver,
+  defaultModel: defineModel(null, "kbeacon"),
   decodePacket({ manufacturerData, serviceData }) {
     const serviceFields = decodeFrame(serviceData[FRAME_SERVICE_UUID]);
     const manufacturerFields = hasBytes(manufacturerData, COMPANY_ID)

@@ -60,6 +60,7 @@ function createClock(channel: RequestChannel): SensorClock {
 }
 
 export const pvvxDriver: Driver = {
+  id: "pvvx",
   serviceUuid: COMMAND_CHARACTERISTIC.serviceUuid,
   hasAmbiguousAdvert: true,
   sendsNewestFirst: true,

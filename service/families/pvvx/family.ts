@@ -1,19 +1,25 @@
 // Formats: https://github.com/pvvx/ATC_MiThermometer
+import {
+  defineModel,
+  ENCRYPTED_READING,
+} from "@/service/families/shared/advertFields";
 import type { Family } from "@/types/sensor/family.types";
 import { expandUuid, readMacAddress } from "@/utils/binary/bytes";
-import { pvvxDriver } from "./driver";
 
 const SERVICE_UUID = expandUuid("181a");
 const ATC1441_LENGTH = 13;
 const CUSTOM_LENGTH = 15;
+const ENCRYPTED_LENGTHS = [8, 11];
 
 export const pvvxFamily: Family = {
   id: "atc",
   brand: "pvvx/ATC",
-  driver: pvvxDriver,
+  defaultModel: defineModel(null, "pvvx"),
   decodePacket({ serviceData }) {
     const data = serviceData[SERVICE_UUID];
-    if (data?.byteLength === ATC1441_LENGTH) {
+    if (!data) return null;
+    if (ENCRYPTED_LENGTHS.includes(data.byteLength)) return ENCRYPTED_READING;
+    if (data.byteLength === ATC1441_LENGTH) {
       return {
         address: readMacAddress(data, 0),
         temperature: data.getInt16(6) * 10,
@@ -22,7 +28,7 @@ export const pvvxFamily: Family = {
         batteryMillivolts: data.getUint16(10),
       };
     }
-    if (data?.byteLength !== CUSTOM_LENGTH) return null;
+    if (data.byteLength !== CUSTOM_LENGTH) return null;
     // The threshold flags are not alarms: factory settings set them below 20.45 °C.
     return {
       address: readMacAddress(data, 0, true),

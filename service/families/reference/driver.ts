@@ -58,6 +58,7 @@ function createSettingsChannel(gatt: GattClient): SettingsChannel {
 }
 
 export const referenceDriver: Driver = {
+  id: "reference",
   serviceUuid: SERVICE_UUID,
   capabilities: {
     password: { minBytes: 1, maxBytes: 20 },

@@ -1,6 +1,6 @@
+import { defineModel } from "@/service/families/shared/advertFields";
 import type { Family } from "@/types/sensor/family.types";
 import { hasBytes } from "@/utils/binary/bytes";
-import { referenceDriver } from "./driver";
 import { decodeMeasurement, SERVICE_UUID } from "./protocol";
 
 const COMPANY_ID = [0xff, 0xff];
@@ -10,7 +10,7 @@ const LOW_BATTERY_FLAG = 0x04;
 export const referenceFamily: Family = {
   id: "reference",
   brand: "Reference",
-  driver: referenceDriver,
+  defaultModel: defineModel(null, "reference"),
   decodePacket({ manufacturerData: data, serviceUuids }) {
     // Unrelated devices send eight plausible bytes too, so both identifiers are required.
     if (

@@ -16,6 +16,7 @@ function hasLogEraseDefect(firmware: string | null): boolean {
 }
 
 export const ruuviDriver: Driver = {
+  id: "ruuvi",
   serviceUuid: SERVICE_UUID,
   capabilities: {},
   hasTimestampJitter: true,

@@ -2,14 +2,22 @@
 import type { AdvertFields } from "@/types/sensor/advert.types";
 import type { Family } from "@/types/sensor/family.types";
 import type { Measurement } from "@/types/sensor/measurement.types";
+import type { SensorModel } from "@/types/sensor/model.types";
 import { hasBytes, readMacAddress } from "@/utils/binary/bytes";
 import { roundToInteger } from "@/utils/number/rounding";
-import { ruuviDriver } from "./driver";
 
 const COMPANY_ID = [0x99, 0x04];
 const NO_TEMPERATURE = -0x8000;
 const NO_HUMIDITY = 0xffff;
 const NO_VOLTAGE = 2047;
+
+const RUUVI_TAG: SensorModel = {
+  name: "RuuviTag",
+  driverIds: ["ruuvi"],
+  maxHumidity: 12_000,
+};
+/** It has the tag's service, but another history protocol. */
+const RUUVI_AIR: SensorModel = { ...RUUVI_TAG, name: "Air", driverIds: [] };
 
 function decodeMeasurement(data: DataView): Measurement {
   const temperature = data.getInt16(3);
@@ -43,7 +51,7 @@ function decodeFormat3(data: DataView): AdvertFields {
 export const ruuviFamily: Family = {
   id: "ruuvi",
   brand: "Ruuvi",
-  driver: ruuviDriver,
+  defaultModel: RUUVI_TAG,
   decodePacket({ manufacturerData: data }) {
     const length = data.byteLength;
     if (length < 16 || !hasBytes(data, COMPANY_ID)) return null;
@@ -63,11 +71,8 @@ export const ruuviFamily: Family = {
         address: readMacAddress(data, 14),
       };
     }
-    // Ruuvi Air uses another history protocol.
     const isRuuviAir =
       (format === 0x06 && length >= 22) || (format === 0xe1 && length >= 42);
-    return isRuuviAir
-      ? { ...decodeMeasurement(data), isBroadcastOnly: true }
-      : null;
+    return isRuuviAir ? { ...decodeMeasurement(data), model: RUUVI_AIR } : null;
   },
 };

@@ -1,5 +1,5 @@
 import { QUANTITIES } from "@/constants/limits";
-import { getBrand } from "@/service/families/familyRegistry";
+import { formatModel } from "@/service/families/familyRegistry";
 import type { Localization } from "@/types/common/localization.types";
 import type { SensorReport } from "@/types/export/report.types";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -46,7 +46,7 @@ function renderSensor(
   );
   const fields = renderFields([
     [t("report.deviceId"), sensor.deviceId],
-    [t("report.family"), getBrand(sensor.familyId)],
+    [t("report.family"), formatModel(sensor.familyId, null)],
     [t("report.period"), formatter.formatSpan(view.span)],
     [t("report.records"), formatter.formatCount(view.statistics.recordCount)],
     [t("statistics.coverage"), formatter.formatCoverage(view.coverage)],

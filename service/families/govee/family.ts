@@ -1,9 +1,14 @@
+import { NO_READING } from "@/service/families/shared/advertFields";
 import type { AdvertFields } from "@/types/sensor/advert.types";
 import type { Family } from "@/types/sensor/family.types";
 import { encodeUtf8, hasBytes, sliceView } from "@/utils/binary/bytes";
+import { decodeDecimalDigits, decodePackedMeasurement } from "./measurement";
+import { identifyModel } from "./models";
 
 const IBEACON_LENGTH = 25;
 const IBEACON_PREFIX = [0x4c, 0x00, 0x02, 0x15, ...encodeUtf8("INTELLI_ROCKS")];
+/** The H5051, H5052, H5071, H5178 and the first H5179. */
+const OLDER_MODEL_LENGTH = 11;
 const H5112_CHANNELS: Partial<Record<number, number>> = { 0x41: 1, 0x82: 2 };
 
 /** iOS appends the iBeacon of the scan response to the reading. */
@@ -14,35 +19,12 @@ function removeIBeaconSuffix(data: DataView): DataView {
     : data;
 }
 
-/** `digits` is tenths of °C times 1000, plus tenths of %. */
-function decodeDecimalDigits(
-  digits: number,
-  isNegative: boolean,
-): AdvertFields | null {
-  const magnitude = Math.floor(digits / 1000) * 10;
-  const temperature = isNegative ? 0 - magnitude : magnitude;
-  if (temperature < -4000 || temperature > 10_000) return null;
-  return { temperature, humidity: (digits % 1000) * 10 };
-}
-
-function decodePackedMeasurement(
-  data: DataView,
-  offset: number,
-): AdvertFields | null {
-  const packed = data.getUint32(offset) >>> 8;
-  return decodeDecimalDigits(packed & 0x7fffff, packed > 0x7fffff);
-}
-
-function decodePackedField(
-  data: DataView,
-  offset: number,
-): AdvertFields | null {
+function decodePackedField(data: DataView, offset: number): AdvertFields {
   const status = data.getUint8(offset + 3);
   const hasSensorFault = status >= 0x80;
-  const measurement = decodePackedMeasurement(data, offset);
-  return measurement && !hasSensorFault
-    ? { ...measurement, batteryPercent: status }
-    : null;
+  return hasSensorFault
+    ? NO_READING
+    : { ...decodePackedMeasurement(data, offset), batteryPercent: status };
 }
 
 function decodePlainField(data: DataView, offset: number): AdvertFields {
@@ -68,7 +50,7 @@ function decodeByModelName(data: DataView, name: string): AdvertFields | null {
   if (length === 10 && /(GV|H)5112/.test(name)) {
     const channel = H5112_CHANNELS[data.getUint8(9)];
     const fields = decodePackedField(data, 4);
-    if (!channel || !fields) return null;
+    if (!channel) return null;
     return {
       ...fields,
       channel,
@@ -83,9 +65,20 @@ function decodeByModelName(data: DataView, name: string): AdvertFields | null {
   if (length === 11 && /[BH]5178/.test(name)) {
     const channel = data.getUint8(4) + 1;
     const fields = decodePackedField(data, 5);
-    return fields && channel <= 2 ? { ...fields, channel } : null;
+    return channel <= 2 ? { ...fields, channel } : null;
   }
   return null;
+}
+
+function decodeFields(data: DataView, name: string): AdvertFields | null {
+  const length = data.byteLength;
+  if (hasBytes(data, [0x88, 0xec])) {
+    if (length === 8) return decodePackedField(data, 3);
+    return length === 9 || length === 11 ? decodePlainField(data, 3) : null;
+  }
+  if (hasBytes(data, [0x01, 0x88]) && length === 11)
+    return decodePlainField(data, 6);
+  return hasBytes(data, [0x01, 0x00]) ? decodeByModelName(data, name) : null;
 }
 
 export const goveeFamily: Family = {
@@ -93,13 +86,9 @@ export const goveeFamily: Family = {
   brand: "Govee",
   decodePacket({ manufacturerData, name }) {
     const data = removeIBeaconSuffix(manufacturerData);
-    const length = data.byteLength;
-    if (hasBytes(data, [0x88, 0xec])) {
-      if (length === 8) return decodePackedField(data, 3);
-      return length === 9 || length === 11 ? decodePlainField(data, 3) : null;
-    }
-    if (hasBytes(data, [0x01, 0x88]) && length === 11)
-      return decodePlainField(data, 6);
-    return hasBytes(data, [0x01, 0x00]) ? decodeByModelName(data, name) : null;
+    const fields = decodeFields(data, name);
+    if (!fields) return null;
+    const hasLoggerLayout = data.byteLength !== OLDER_MODEL_LENGTH;
+    return { ...fields, model: identifyModel(name, hasLoggerLayout) };
   },
 };

@@ -1,3 +1,4 @@
+import { defineModel } from "@/service/families/shared/advertFields";
 import type { Family } from "@/types/sensor/family.types";
 import { expandUuid, readMacAddress } from "@/utils/binary/bytes";
 import { roundToInteger } from "@/utils/number/rounding";
@@ -10,6 +11,8 @@ const READING_LENGTH = 20;
 export const thermoBeaconFamily: Family = {
   id: "thermobeacon",
   brand: "ThermoBeacon",
+  // The same hardware is sold under many brands and model names.
+  defaultModel: defineModel(null, "thermobeacon"),
   decodePacket({ manufacturerData: data, serviceUuids, name }) {
     if (
       data.byteLength !== READING_LENGTH ||
@@ -24,6 +27,7 @@ export const thermoBeaconFamily: Family = {
       temperature,
       humidity: roundToInteger((data.getUint16(14, true) * 100) / 16),
       batteryMillivolts: data.getUint16(10, true),
+      uptimeSeconds: data.getUint32(16, true),
       address: readMacAddress(data, 4, true),
     };
   },

@@ -1,3 +1,4 @@
+import { defineModel } from "@/service/families/shared/advertFields";
 import type { Family } from "@/types/sensor/family.types";
 import { hasBytes } from "@/utils/binary/bytes";
 
@@ -16,11 +17,14 @@ export const blueMaestroFamily: Family = {
       return {
         temperature: data.getInt16(5, true) * 10,
         humidity: data.getUint8(9) * 100,
+        model: defineModel("Pebble"),
       };
     }
     const discFields = {
       temperature: data.getInt16(8) * 10,
       batteryPercent: data.getUint8(3),
+      logIntervalSeconds: data.getUint16(4),
+      model: defineModel("Tempo Disc", "bluemaestro"),
     };
     if (TEMPO_DISC_MODELS.includes(model) && data.byteLength >= 16) {
       return { ...discFields, humidity: data.getUint16(10) * 10 };

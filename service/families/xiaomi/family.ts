@@ -1,7 +1,8 @@
+import { ENCRYPTED_READING } from "@/service/families/shared/advertFields";
 import type { AdvertFields } from "@/types/sensor/advert.types";
 import type { Family } from "@/types/sensor/family.types";
 import { expandUuid, readMacAddress, sliceView } from "@/utils/binary/bytes";
-import { pvvxDriver } from "./pvvx/driver";
+import { LYWSD03MMC, MODELS_BY_PRODUCT_ID } from "./models";
 
 const SERVICE_UUID = expandUuid("fe95");
 const FLAGS = {
@@ -11,14 +12,6 @@ const FLAGS = {
   objects: 0x40,
   mesh: 0x80,
 };
-
-/** Plant sensors send the same temperature object, so products are allowlisted. */
-const PRODUCT_IDS = [
-  0x01aa, 0x045b, 0x16e4, 0x2542, 0x055b, 0x0347, 0x0b48, 0x066f, 0x0576,
-  0x0c3c, 0x06d3, 0x0387, 0x02df, 0x78db,
-];
-/** Its factory firmware encrypts, so a plain packet comes from replacement firmware. */
-const LYWSD03MMC_PRODUCT_ID = 0x055b;
 
 function decodeObject(objectId: number, value: DataView): AdvertFields | null {
   const size = value.byteLength;
@@ -54,33 +47,38 @@ function decodeObjects(data: DataView): AdvertFields {
   return fields;
 }
 
+/** Decodes what follows the header and the address. */
+function decodeBody(body: DataView, control: number): AdvertFields {
+  if (control & FLAGS.encrypted) return ENCRYPTED_READING;
+  if (!(control & FLAGS.objects) || body.byteLength === 0) return {};
+  if (!(control & FLAGS.capability)) return decodeObjects(body);
+  return decodeObjects(sliceView(body, body.getUint8(0) & 0x20 ? 2 : 1));
+}
+
 export const xiaomiFamily: Family = {
   id: "xiaomi",
   brand: "Xiaomi",
-  driver: pvvxDriver,
   decodePacket({ serviceData }) {
     const data = serviceData[SERVICE_UUID];
     if (!data || data.byteLength < 5) return null;
     const control = data.getUint16(0, true);
-    const productId = data.getUint16(2, true);
+    const model = MODELS_BY_PRODUCT_ID[data.getUint16(2, true)];
     const version = control >> 12;
+    const hasAddress = (control & FLAGS.address) !== 0;
+    const bodyOffset = hasAddress ? 11 : 5;
     if (
+      !model ||
       version < 2 ||
-      control & (FLAGS.encrypted | FLAGS.mesh) ||
-      !(control & FLAGS.objects)
+      control & FLAGS.mesh ||
+      bodyOffset > data.byteLength
     )
       return null;
-    if (!PRODUCT_IDS.includes(productId)) return null;
-
-    let offset = control & FLAGS.address ? 11 : 5;
-    if (offset >= data.byteLength) return null;
-    if (control & FLAGS.capability)
-      offset += data.getUint8(offset) & 0x20 ? 2 : 1;
     return {
-      ...decodeObjects(sliceView(data, offset)),
-      address:
-        control & FLAGS.address ? readMacAddress(data, 5, true) : undefined,
-      isBroadcastOnly: productId !== LYWSD03MMC_PRODUCT_ID,
+      model,
+      address: hasAddress ? readMacAddress(data, 5, true) : undefined,
+      // Its factory firmware sends packets without objects between the rare encrypted ones.
+      isEncrypted: model === LYWSD03MMC && !(control & FLAGS.objects),
+      ...decodeBody(sliceView(data, bodyOffset), control),
     };
   },
 };

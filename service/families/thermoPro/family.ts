@@ -1,0 +1,36 @@
+import {
+  defineModel,
+  NO_READING,
+} from "@/service/families/shared/advertFields";
+import type { Family } from "@/types/sensor/family.types";
+import { hasBytes } from "@/utils/binary/bytes";
+
+const MODEL_NAME_PATTERN = /^TP3[59]\d?S?/;
+const LOGGER_MODEL_NAMES = ["TP357", "TP357S"];
+const NO_READING_BYTES = [0xff, 0xff, 0xff];
+/** The packet holds one of three steps: nearly empty, half, full. */
+const BATTERY_STEP_PERCENTS = [5, 50, 100];
+
+export const thermoProFamily: Family = {
+  id: "thermopro",
+  brand: "ThermoPro",
+  decodePacket({ manufacturerData: data, name }) {
+    const modelName = MODEL_NAME_PATTERN.exec(name)?.[0];
+    if (data.byteLength < 6 || !modelName) return null;
+    const measurement = hasBytes(data, NO_READING_BYTES, 1)
+      ? NO_READING
+      : {
+          temperature: data.getInt16(1, true) * 10,
+          humidity: data.getUint8(3) * 100,
+        };
+    return {
+      ...measurement,
+      estimatedBatteryPercent: BATTERY_STEP_PERCENTS.at(
+        data.getUint8(4) & 0x03,
+      ),
+      model: LOGGER_MODEL_NAMES.includes(modelName)
+        ? defineModel(modelName, "thermopro")
+        : defineModel(modelName),
+    };
+  },
+};
