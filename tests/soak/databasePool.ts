@@ -1,0 +1,39 @@
+import { Database } from "node-sqlite3-wasm";
+
+const idleDatabases = [];
+
+/** Unlike the phone's connection, this one compiles each statement only once. */
+function openDatabase() {
+  const database = new Database();
+  const statements = new Map();
+
+  function executeStatement(sql, method, parameters) {
+    const statement = statements.get(sql) ?? database.prepare(sql);
+    // A statement that has failed cannot be bound again.
+    statements.set(sql, undefined);
+    const result = statement[method](parameters);
+    statements.set(sql, statement);
+    return result;
+  }
+  return {
+    executeScript: async (sql) => database.exec(sql),
+    runStatement: async (sql, parameters) =>
+      executeStatement(sql, "run", parameters).changes,
+    queryRows: async (sql, parameters) =>
+      executeStatement(sql, "all", parameters),
+  };
+}
+
+/** Reuses a database where it can: creating the schema costs more than a life does. */
+export function acquireDatabase() {
+  return idleDatabases.pop() ?? openDatabase();
+}
+
+export async function releaseDatabase(sql) {
+  const tables = await sql.queryRows(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY rowid DESC",
+  );
+  for (const { name } of tables)
+    await sql.runStatement(`DELETE FROM "${name}"`);
+  idleDatabases.push(sql);
+}

@@ -1,0 +1,38 @@
+// The two errors that leave no evidence. An exempt record may be off by that error, and by no more.
+// A clock run is the time between two restarts or settings of the sensor's clock.
+
+/** Fewer records with equal values could be chance. */
+const MIN_DISTINCTIVE_OVERLAP = 8;
+
+function canCompareClocks(truth, visit, otherVisit) {
+  if (visit.clockRun !== otherVisit.clockRun) return false;
+  if (truth.profile.dating === "stamps") return true;
+  // Without a clock, only records that both downloads stored can tie them together.
+  const overlapCount =
+    Math.min(visit.delivered.end, otherVisit.delivered.end) -
+    Math.max(visit.delivered.start, otherVisit.delivered.start);
+  return truth.hasDistinctiveValues && overlapCount >= MIN_DISTINCTIVE_OVERLAP;
+}
+
+/** Returns the visits with a wrong phone clock that no visit with a right one contradicts. */
+export function findUncontradictedVisits(truth, visits) {
+  const rightVisits = visits.filter(
+    ({ isDone, phoneClockOffsetS }) => isDone && phoneClockOffsetS === 0,
+  );
+  return visits.filter(
+    (visit) =>
+      visit.phoneClockOffsetS !== 0 &&
+      !rightVisits.some((other) => canCompareClocks(truth, visit, other)),
+  );
+}
+
+/** Returns the outages of a stopping clock that came before the first reading of it. */
+export function findUnobservedOutages(truth, visits) {
+  if (truth.sensor.powerLoss !== "clockStops") return [];
+  return truth.outages.filter(
+    (outage) =>
+      !visits.some(
+        ({ isDone, clockRun }) => isDone && clockRun <= outage.endedClockRun,
+      ),
+  );
+}

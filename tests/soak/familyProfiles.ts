@@ -1,0 +1,36 @@
+/**
+ * What the soak knows of each family. It comes from the protocol sheets, never from the app.
+ *
+ * - `dating`: the log has `stamps` of a clock that other apps can set, exact `ages`, or only an `order`.
+ * - `intervalsS`: the logging intervals. With several, another app may change the interval.
+ * - `variants`: scenario keys, of which each life gets one set.
+ * - `canBeErased`: another app may erase the log.
+ * - `hasIndependentStamps`: each record stores its own stamp, so a single one can be corrupt.
+ * - `logsRanges`: a record is the lowest and highest of the interval that it ends.
+ * - `isFullLogUnconfirmed`: no source says what a full log does, so it counts as a fault.
+ * - `ringSize`: the record count at which the storage order wraps.
+ */
+export const FAMILY_PROFILES = {
+  reference: {
+    dating: "stamps",
+    intervalsS: [60, 300, 900, 3600],
+    hasIndependentStamps: true,
+  },
+  kbeacon: {
+    dating: "stamps",
+    intervalsS: [60, 300, 900, 3600],
+    canBeErased: true,
+    hasIndependentStamps: true,
+  },
+  pvvx: {
+    dating: "stamps",
+    intervalsS: [60, 600, 1800],
+    canBeErased: true,
+    hasIndependentStamps: true,
+  },
+  ruuvi: {
+    dating: "ages",
+    intervalsS: [300],
+    ringSize: 3750,
+  },
+};

@@ -1,0 +1,52 @@
+import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+
+const FRAME_FAULTS = [
+  "dropFrames",
+  "repeatFrames",
+  "reorderFrames",
+  "truncateFrames",
+];
+const INTERRUPTIONS = [
+  "cancel",
+  "kill",
+  "bluetoothOff",
+  "outOfRange",
+  "diskFull",
+];
+const PHONE_CLOCK_ERRORS_S = [HOUR_SECONDS, DAY_SECONDS, 365 * DAY_SECONDS];
+
+function planFaultyAttempt({ pickInteger, pickItem, pickChance }, recordCount) {
+  const faults = {};
+  for (let count = pickInteger(0, 3); count > 0; count--) {
+    const frameIndex = pickInteger(0, pickItem([3, 12, recordCount]));
+    (faults[pickItem(FRAME_FAULTS)] ??= []).push(frameIndex);
+  }
+  if (pickChance(0.35)) {
+    const fault = pickItem(["powerOffAfterRecords", "silenceAfterRecords"]);
+    faults[fault] = pickInteger(0, recordCount);
+  }
+  if (!pickChance(0.35)) return { faults };
+  return {
+    faults,
+    interruption: pickItem(INTERRUPTIONS),
+    interruptAfterMs: pickInteger(0, pickItem([40, 8 * recordCount])),
+  };
+}
+
+/** A visit makes its faulty attempts, then retries until a download is done, unless the user gives up. */
+export function planVisit(sampler, { phoneCount, hasFaults, maxRecordCount }) {
+  const { pickInteger, pickItem, pickChance } = sampler;
+  const faultyAttempts = Array.from({ length: pickItem([0, 0, 1, 2]) }, () =>
+    planFaultyAttempt(sampler, maxRecordCount),
+  );
+  return {
+    type: "visit",
+    phone: pickInteger(0, phoneCount - 1),
+    phoneClockOffsetS:
+      hasFaults && pickChance(0.08)
+        ? pickItem([1, -1]) * pickItem(PHONE_CLOCK_ERRORS_S)
+        : 0,
+    faultyAttempts,
+    givesUp: faultyAttempts.length > 0 && pickChance(0.3),
+  };
+}

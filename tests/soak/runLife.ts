@@ -1,0 +1,102 @@
+import assert from "node:assert/strict";
+import { Simulation } from "@/dev/simulator/Simulation";
+import { DEVICE_ID } from "@/tests/support/testApp";
+import {
+  advanceTime,
+  countTimers,
+  installVirtualTime,
+  uninstallVirtualTime,
+} from "@/tests/support/virtualTime";
+import { createClimate } from "./climates";
+import { FAMILY_PROFILES } from "./familyProfiles";
+import { GroundTruth } from "./GroundTruth";
+import { assertHistoryIsTrue } from "./oracle";
+import { EMPTY_RANGE, runVisit } from "./runVisit";
+import { SoakPhone } from "./SoakPhone";
+
+const RECORDS_BEFORE_RING_WRAP = 20;
+const TIMER_GRACE_PERIOD_MS = 2500;
+
+const SENSOR_EVENT_HANDLERS = {
+  wait: (truth, event) => truth.waitIntervals(event.intervalCount),
+  outage: (truth, event) => truth.interruptBattery(event.seconds),
+  setClock: (truth, event) => truth.setClockError(event.offsetS),
+  setInterval: (truth, event) => truth.setLogInterval(event.intervalS),
+  eraseLog: (truth) => truth.eraseLog(),
+  corruptStamp: (truth) => truth.logCorruptStamp(),
+};
+
+/** A user is a phone, with the visits whose evidence has reached it. */
+const USER_EVENT_HANDLERS = {
+  async visit(user, event, { truth }) {
+    user.visits.push(await runVisit(truth, user.phone, event));
+  },
+  async deleteHistory(user) {
+    await user.phone.deleteHistory();
+    // Clock readings outlive the records.
+    user.visits = user.visits.map((visit) => ({
+      ...visit,
+      offered: EMPTY_RANGE,
+      delivered: EMPTY_RANGE,
+    }));
+  },
+  async restoreBackup(user, event, { users }) {
+    const sender = users[event.fromPhone];
+    await user.phone.restoreBackup(await sender.phone.createBackup());
+    user.visits = [...new Set([...user.visits, ...sender.visits])];
+  },
+};
+
+async function runEvents(events, context, onEvent) {
+  const { truth, users } = context;
+  for (const event of events) {
+    const user = users[event.phone];
+    if (user) {
+      await USER_EVENT_HANDLERS[event.type](user, event, context);
+      user.storedRecords = await user.phone.readStoredRecords();
+    } else SENSOR_EVENT_HANDLERS[event.type](truth, event);
+    onEvent?.(event, truth, user);
+    if (user) assertHistoryIsTrue(truth, user.visits, user.storedRecords);
+  }
+}
+
+async function createContext(life) {
+  const profile = FAMILY_PROFILES[life.family];
+  const simulation = new Simulation({
+    sensors: [{ id: DEVICE_ID, family: life.family, ...life.sensor }],
+  });
+  const truth = new GroundTruth(simulation.world, profile, life.climateName);
+  truth.sensor.climate = createClimate(life, profile);
+  if (profile.ringSize)
+    truth.sensor.lifetimeRecordCount =
+      profile.ringSize - RECORDS_BEFORE_RING_WRAP;
+  const users = [];
+  for (const spec of life.phones) {
+    const phone = await SoakPhone.launchPhone(simulation.addPhone(spec));
+    users.push({ phone, visits: [], storedRecords: [] });
+  }
+  return { truth, users };
+}
+
+/**
+ * Runs a planned life in virtual time of its own, and checks a phone after each of its events.
+ * A failure's message starts with its kind and a colon.
+ */
+export async function runLife(life, onEvent = undefined) {
+  installVirtualTime();
+  const context = await createContext(life);
+  try {
+    await runEvents(life.events, context, onEvent);
+    await advanceTime(TIMER_GRACE_PERIOD_MS);
+    for (const { phone } of context.users) phone.assertResourcesReleased();
+    assert.ok(countTimers() === 0, `leak: timerCount=${countTimers()}`);
+  } finally {
+    for (const { phone } of context.users) await phone.closeApp();
+    uninstallVirtualTime();
+  }
+  const records = context.users.flatMap(({ storedRecords }) => storedRecords);
+  return {
+    recordCount: records.length,
+    markedCount: records.filter(({ isMarked }) => isMarked).length,
+  };
+}

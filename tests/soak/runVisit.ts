@@ -1,0 +1,44 @@
+import assert from "node:assert/strict";
+import { setPhoneClockOffset } from "@/tests/support/phoneClock";
+import { TOLERANCE_S } from "./oracle";
+
+/** A log can slide during a transfer, which may cost one attempt. */
+const CLEAN_ATTEMPTS = [{ faults: {} }, { faults: {} }];
+
+export const EMPTY_RANGE = { start: 0, end: 0 };
+
+/**
+ * Downloads as a visit event says, and returns what the oracle needs to know. `offered` spans the records
+ * that were in the sensor at any moment. `delivered` spans those that were there throughout a finished download.
+ */
+export async function runVisit(truth, phone, event) {
+  const { phoneClockOffsetS, faultyAttempts, givesUp } = event;
+  const attempts = [...faultyAttempts, ...(givesUp ? [] : CLEAN_ATTEMPTS)];
+  // Drift that has put a stopping clock behind cannot be told from an outage.
+  const resemblesOutage =
+    truth.sensor.powerLoss === "clockStops" &&
+    truth.getClockErrorS() <= -TOLERANCE_S;
+  if (phoneClockOffsetS !== 0 || resemblesOutage) truth.hasFault = true;
+
+  const rangeBeforeVisit = truth.getRetainedRange();
+  let rangeBeforeAttempt;
+  let job;
+  setPhoneClockOffset(truth, phoneClockOffsetS);
+  for (const attempt of attempts) {
+    rangeBeforeAttempt = truth.getRetainedRange();
+    job = await phone.attemptDownload(attempt);
+    if (job.state === "done") break;
+  }
+  setPhoneClockOffset(truth, 0);
+
+  const isDone = job.state === "done";
+  assert.ok(isDone || givesUp, `neverDone: error=${JSON.stringify(job.error)}`);
+  const { start, end } = truth.getRetainedRange();
+  return {
+    isDone,
+    phoneClockOffsetS,
+    clockRun: truth.getClockRun(),
+    offered: { start: rangeBeforeVisit.start, end },
+    delivered: isDone ? { start, end: rangeBeforeAttempt.end } : EMPTY_RANGE,
+  };
+}
