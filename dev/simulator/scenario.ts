@@ -37,7 +37,16 @@ const faultsSchema = v.object({
 const sensorSchema = v.object({
   id: v.string(),
   family: v.optional(
-    v.picklist(["reference", "kbeacon", "pvvx", "ruuvi"]),
+    v.picklist([
+      "reference",
+      "kbeacon",
+      "pvvx",
+      "ruuvi",
+      "govee",
+      "thermopro",
+      "switchbot",
+      "sensirion",
+    ]),
     "reference",
   ),
   model: v.optional(v.string()),
@@ -73,6 +82,8 @@ const sensorSchema = v.object({
   faults: v.optional(faultsSchema, {}),
   replay: v.optional(v.array(hexSchema)),
   advertFormat: v.optional(v.picklist(["custom", "bthome"]), "custom"),
+  isEncrypted: v.optional(v.boolean(), false),
+  refusesPartialPage: v.optional(v.boolean(), false),
   pinEntrySeconds: v.optional(v.number(), 0),
   maxTriggerCount: v.optional(v.number(), 5),
 });

@@ -49,6 +49,7 @@ export const list = {
       humidityHigh: "Zu feucht",
       humidityLow: "Zu trocken",
       alarm: "Alarm",
+      encrypted: "Verschlüsselt",
       noReading: "Kein Messwert",
       lowBattery: "Batterie schwach",
       inRange: "Im Bereich",

@@ -46,6 +46,7 @@ export const list = {
       humidityHigh: "Too humid",
       humidityLow: "Too dry",
       alarm: "Alarm",
+      encrypted: "Encrypted",
       noReading: "No reading",
       lowBattery: "Low battery",
       inRange: "In range",

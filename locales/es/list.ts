@@ -46,6 +46,7 @@ export const list = {
       humidityHigh: "Muy húmedo",
       humidityLow: "Muy seco",
       alarm: "Alarma",
+      encrypted: "Cifrado",
       noReading: "Sin lectura",
       lowBattery: "Batería baja",
       inRange: "En rango",

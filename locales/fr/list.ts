@@ -48,6 +48,7 @@ export const list = {
       humidityHigh: "Trop humide",
       humidityLow: "Trop sec",
       alarm: "Alarme",
+      encrypted: "Chiffré",
       noReading: "Sans mesure",
       lowBattery: "Pile faible",
       inRange: "Dans la plage",

@@ -1,10 +1,14 @@
 import type { Firmware } from "@/dev/simulator/peripheral.types";
 import type { PowerLossEffect, SensorSpec } from "@/dev/simulator/scenario";
 import type { SimulatedSensor } from "@/dev/simulator/SimulatedSensor";
+import { createGoveeFirmware } from "./govee";
 import { createKbeaconFirmware } from "./kbeacon";
 import { createPvvxFirmware } from "./pvvx";
 import { createReferenceFirmware } from "./reference";
 import { createRuuviFirmware } from "./ruuvi";
+import { createSensirionFirmware } from "./sensirion";
+import { createSwitchBotFirmware } from "./switchBot";
+import { createThermoProFirmware } from "./thermoPro";
 
 interface SimulatedFamily {
   createFirmware(sensor: SimulatedSensor): Firmware;
@@ -23,4 +27,17 @@ export const SIMULATED_FAMILIES: Record<SensorSpec["family"], SimulatedFamily> =
     },
     pvvx: { createFirmware: createPvvxFirmware, powerLoss: "clockStops" },
     ruuvi: { createFirmware: createRuuviFirmware, powerLoss: "logErased" },
+    govee: { createFirmware: createGoveeFirmware, powerLoss: "logErased" },
+    thermopro: {
+      createFirmware: createThermoProFirmware,
+      powerLoss: "logErased",
+    },
+    switchbot: {
+      createFirmware: createSwitchBotFirmware,
+      powerLoss: "clockRestarts",
+    },
+    sensirion: {
+      createFirmware: createSensirionFirmware,
+      powerLoss: "logErased",
+    },
   };
