@@ -35,6 +35,7 @@ const SERVICE_LAYERS = [
   "passwords",
   "scan",
   "places",
+  "recovery",
   "storageContext.ts",
   "migration",
   "preferences",

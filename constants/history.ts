@@ -1,13 +1,10 @@
-import type { Spacing } from "@/types/history/record.types";
 import { HOUR_SECONDS, MINUTE_SECONDS } from "./time";
 
-export const MAX_GAP_THRESHOLD_SECONDS = 6 * HOUR_SECONDS;
+/** A longer step between two records is always a gap. */
+export const MAX_STEP_SECONDS = 6 * HOUR_SECONDS;
 
-/** Applies until a history has two records. */
-export const DEFAULT_SPACING: Spacing = {
-  medianStepSeconds: MINUTE_SECONDS,
-  gapThresholdSeconds: MAX_GAP_THRESHOLD_SECONDS,
-};
+/** Applies to a reading that has no usual step near it. */
+export const DEFAULT_STEP_SECONDS = MINUTE_SECONDS;
 
 /** A sensor clock within this offset needs no correction. */
 export const CLOCK_TOLERANCE_SECONDS = 300;
@@ -22,3 +19,9 @@ export const MAX_ATTEMPTS_WITHOUT_PROGRESS = 8;
 
 /** Rows per query when a history is streamed. */
 export const RECORD_PAGE_SIZE = 5000;
+
+/** Version 1 stored any value, without its sensor's model. One outside this range becomes null. */
+export const VERSION_1_MEASURING_RANGE = {
+  temperatureRange: [-20_000, 20_000],
+  maxHumidity: 12_000,
+} as const;

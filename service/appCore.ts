@@ -18,8 +18,14 @@ import { createTaskService } from "./tasks/task.service";
 export type AppCore = Awaited<ReturnType<typeof createAppCore>>;
 
 /** Opens the database and builds every service. It has no dependency on React. */
-export async function createAppCore(services: Services) {
-  const storage = await openStorage(await services.openSqlConnection());
+export async function createAppCore(
+  services: Services,
+  onMigrationProgress?: (fraction: number) => void,
+) {
+  const storage = await openStorage(
+    await services.openSqlConnection(),
+    onMigrationProgress,
+  );
   const { database, registry } = storage;
   const tasks = createTaskService(services.lifecycle);
   const radio = createRadioContext(storage, services);
@@ -33,6 +39,8 @@ export async function createAppCore(services: Services) {
   nearby.readings.addListener(
     createAdvertRecorder(registry, backgroundErrors.setValue),
   );
+  // Resumes the jobs that a kill or a failure interrupted.
+  storage.jobs.runAllQueues().catch(backgroundErrors.setValue);
 
   return {
     ...storage,

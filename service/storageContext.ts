@@ -1,25 +1,43 @@
+import type { Job } from "@/types/common/job.types";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
 import { openDatabase } from "./database/database.service";
+import { refreshChangedExcursions } from "./excursions/refreshExcursions";
+import type { JobRunner } from "./jobs/JobRunner";
+import { finishMigration } from "./migration/migrationJob";
 import { PreferenceService } from "./preferences/PreferenceService";
+import { DELETE_HISTORY_JOB, FORGET_SENSOR_JOB } from "./sensors/deletionJobs";
+import { MERGE_SENSORS_JOB } from "./sensors/mergeSensors";
 import { SensorRegistry } from "./sensors/SensorRegistry";
+
+/** Every job that can be stored, so that it can be resumed by name. */
+const JOBS: Job<unknown>[] = [
+  DELETE_HISTORY_JOB,
+  FORGET_SENSOR_JOB,
+  MERGE_SENSORS_JOB,
+];
 
 /** The open database, with the two in-memory views that must stay in step with it. */
 export interface StorageContext {
   database: Database;
+  jobs: JobRunner;
   registry: SensorRegistry;
   preferences: PreferenceService;
 }
 
-export async function openStorage(sql: SqlConnection): Promise<StorageContext> {
+export async function openStorage(
+  sql: SqlConnection,
+  onMigrationProgress?: (fraction: number) => void,
+): Promise<StorageContext> {
   const database = await openDatabase(sql);
-  const registry = new SensorRegistry(database);
+  const registry = new SensorRegistry(database, JOBS, refreshChangedExcursions);
   const preferences = new PreferenceService(database);
   try {
+    await finishMigration(database, onMigrationProgress);
     await registry.loadSensors();
     await preferences.loadPreferences();
   } catch (error) {
     await database.close();
     throw error;
   }
-  return { database, registry, preferences };
+  return { database, jobs: registry.jobs, registry, preferences };
 }

@@ -1,6 +1,5 @@
 import { Dialog } from "@/components/common/Dialog";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
-import { Notice } from "@/components/common/Notice";
 import { TaskProgress } from "@/components/common/TaskProgress";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
@@ -11,18 +10,20 @@ import { Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import { useBackup } from "@/hooks/settings/useBackup";
-import type { BackupHeader } from "@/service/facade/backup.facade";
+import { useRestore } from "@/hooks/settings/useRestore";
+import type { PickedBackup } from "@/types/backup/backup.types";
 import type { Localization } from "@/types/common/localization.types";
+import { RestoreStatus } from "./RestoreStatus";
 
 function describeBackup(
-  { createdAt, sensorCount, recordCount, noteCount }: BackupHeader,
+  { createdAt, sensorCount, recordCount, entryCount }: PickedBackup,
   { t, formatter }: Localization,
 ): string {
   return t("backup.confirmMessage", {
     time: formatter.formatDateTime(createdAt),
     sensors: t("common.sensors", { count: sensorCount }),
     records: t("common.records", { count: recordCount }),
-    notes: t("backup.notes", { count: noteCount }),
+    entries: t("backup.entries", { count: entryCount }),
   });
 }
 
@@ -30,8 +31,11 @@ export function BackupCard() {
   const localization = useLocalization();
   const { t, formatter } = localization;
   const { lastBackupAt } = useStoredPreferences().preferences;
-  const { task, step, createBackup, pickBackup, restoreBackup, dismissBackup } =
-    useBackup();
+  const backup = useBackup();
+  const restore = useRestore();
+  const { pickedBackup } = restore;
+  const { item: unconfirmedAt, closeDialog } = backup.savedDialog;
+  const isBusy = backup.task.isRunning || restore.task?.status === "running";
 
   return (
     <AppCard title={t("backup.title")}>
@@ -56,42 +60,51 @@ export function BackupCard() {
         <AppButton
           icon="share-outline"
           label={t("backup.create")}
-          onPress={createBackup}
-          isDisabled={task.isRunning}
+          onPress={backup.createBackup}
+          isDisabled={isBusy}
           isFlexible
         />
         <AppButton
           variant="tinted"
           icon="folder-open-outline"
           label={t("backup.restore")}
-          onPress={pickBackup}
-          isDisabled={task.isRunning}
+          onPress={restore.pickBackup}
+          isDisabled={isBusy}
           isFlexible
         />
       </Row>
-      {task.isRunning &&
-        (step.name === "creating" || step.name === "restoring") && (
-          <TaskProgress
-            label={t(`backup.${step.name}`)}
-            fraction={task.fraction}
-            onCancel={task.cancelTask}
-          />
-        )}
-      <ErrorNotice error={task.error} />
-      {step.name === "restored" && (
-        <Notice
-          tone="good"
-          title={t("backup.restored")}
-          message={t("download.added", { count: step.addedCount })}
+      {backup.task.isRunning && (
+        <TaskProgress
+          label={t("backup.creating")}
+          fraction={backup.task.fraction}
+          onCancel={backup.task.cancelTask}
         />
       )}
-      {step.name === "confirming" && (
+      {restore.task && (
+        <RestoreStatus task={restore.task} onCancel={restore.cancelRestore} />
+      )}
+      <ErrorNotice error={backup.task.error} />
+      <ErrorNotice
+        error={restore.error}
+        title={restore.task && t("backup.stopped")}
+      />
+      {unconfirmedAt !== null && (
+        <Dialog
+          title={t("backup.savedTitle")}
+          message={t("backup.savedMessage")}
+          confirmLabel={t("backup.saved")}
+          cancelLabel={t("backup.notSaved")}
+          onConfirm={() => backup.confirmSaved(unconfirmedAt)}
+          onCancel={closeDialog}
+        />
+      )}
+      {pickedBackup && (
         <Dialog
           title={t("backup.confirmTitle")}
-          message={describeBackup(step.backup.header, localization)}
+          message={describeBackup(pickedBackup, localization)}
           confirmLabel={t("backup.restore")}
-          onConfirm={() => restoreBackup(step.backup)}
-          onCancel={() => dismissBackup(step.backup)}
+          onConfirm={() => restore.startRestore(pickedBackup)}
+          onCancel={() => restore.discardBackup(pickedBackup)}
         />
       )}
     </AppCard>

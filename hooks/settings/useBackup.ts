@@ -1,45 +1,24 @@
-import { useState } from "react";
 import { useFacade } from "@/contexts/FacadeContext";
+import { useDialog } from "@/hooks/common/useDialog";
 import { useTask } from "@/hooks/common/useTask";
-import type { PickedBackup } from "@/service/facade/backup.facade";
-
-type BackupStep =
-  | { name: "idle" | "creating" | "picking" | "restoring" }
-  | { name: "confirming"; backup: PickedBackup }
-  | { name: "restored"; addedCount: number };
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 
 export function useBackup() {
   const { backups } = useFacade();
   const task = useTask();
-  const [step, setStep] = useState<BackupStep>({ name: "idle" });
+  /** Holds the time of the backup that the user is asked about. */
+  const savedDialog = useDialog<UnixSeconds>();
 
   return {
     task,
-    step,
+    savedDialog,
     createBackup: () =>
-      task.runTask((control) => {
-        setStep({ name: "creating" });
-        return backups.shareBackup(control);
-      }),
-    pickBackup: () =>
-      task.runTask(async () => {
-        setStep({ name: "picking" });
-        const backup = await backups.pickBackup();
-        setStep(backup ? { name: "confirming", backup } : { name: "idle" });
-      }),
-    restoreBackup: ({ file }: PickedBackup) =>
-      task.runTask(async (control) => {
-        setStep({ name: "restoring" });
-        setStep({
-          name: "restored",
-          addedCount: await backups
-            .restoreBackup(file, control)
-            .finally(file.closeFile),
-        });
-      }),
-    dismissBackup({ file }: PickedBackup): void {
-      setStep({ name: "idle" });
-      file.closeFile();
+      task.runTask(async (control) =>
+        savedDialog.openDialog(await backups.shareBackup(control)),
+      ),
+    async confirmSaved(createdAt: UnixSeconds): Promise<void> {
+      await backups.confirmBackupSaved(createdAt);
+      savedDialog.closeDialog();
     },
   };
 }

@@ -1,17 +1,27 @@
 export const backup = {
   backup: {
     title: "Sicherung",
-    hint: "Eine Datei mit Sensoren, Verlauf, Grenzwerten, Notizen und Einstellungen. Sie enthält nie ein Passwort. Bewahren Sie sie außerhalb dieses Telefons auf.",
+    hint: "Eine Datei mit Sensoren, Verlauf, Grenzwerten und Notizen. Sie enthält nie ein Passwort. Bewahren Sie sie außerhalb dieses Telefons auf.",
     last: "Letzte Sicherung",
     create: "Sichern",
     creating: "Wird gesichert",
+    savedTitle: "Sicherung gespeichert?",
+    savedMessage:
+      "Dewline erkennt nicht, ob die Datei gespeichert wurde. Sie gilt nur als letzte Sicherung, wenn sie jetzt außerhalb dieses Telefons liegt.",
+    saved: "Gespeichert",
+    notSaved: "Nicht gespeichert",
     restore: "Wieder\u00adherstellen",
     restoring: "Wird wiederhergestellt",
     confirmTitle: "Diese Sicherung wieder\u00adherstellen?",
     confirmMessage:
-      "Erstellt: {{time}}. Sie enthält {{sensors}}, {{records}} und {{notes}}. Sie wird mit den Daten dieses Telefons vereint; nichts geht verloren.",
-    notes_one: "{{count, grouped}} Notiz",
-    notes_other: "{{count, grouped}} Notizen",
+      "Erstellt: {{time}}. Sie enthält {{sensors}}, {{records}} und {{entries}}. Sie wird mit den Daten dieses Telefons vereint; nichts geht verloren.",
+    entries_one: "{{count, grouped}} Logbucheintrag",
+    entries_other: "{{count, grouped}} Logbucheinträge",
     restored: "Sicherung eingelesen",
+    stopped: "Einlesen abgebrochen",
+    nothingRestored:
+      "Aus der Sicherung wurde nichts auf dieses Telefon übernommen.",
+    partlyRestored:
+      "Vollständig eingelesene Sensoren: {{restored}} von {{total}}. Grenzwerte und Notizen können fehlen. Stellen Sie dieselbe Datei erneut wieder her, um den Rest zu ergänzen.",
   },
 };

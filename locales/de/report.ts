@@ -14,7 +14,7 @@ export const report = {
     verdict: "Ergebnis",
     excursions: "Abw.",
     chartLegend:
-      "Gestrichelte Linien sind Grenzwerte, schattierte Bereiche Abweichungen. Bei diesem Sensor gilt ein Abstand über {{gapLength}} als Lücke.",
+      "Gestrichelte Linien sind Grenzwerte, schattierte Bereiche Abweichungen.",
     timeAbove: "Zeit darüber",
     timeBelow: "Zeit darunter",
     limits: "Grenzwerte",

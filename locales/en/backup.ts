@@ -1,18 +1,26 @@
 export const backup = {
   backup: {
     title: "Backup",
-    hint: "One file with your sensors, history, limits, notes and preferences. It never holds a password. Keep it somewhere other than this phone.",
+    hint: "One file with your sensors, history, limits and notes. It never holds a password. Keep it somewhere other than this phone.",
     last: "Last backup",
     create: "Back up",
     creating: "Backing up",
+    savedTitle: "Did you save the backup?",
+    savedMessage:
+      "Dewline cannot tell whether the file was saved. It counts as your last backup only if it is now somewhere other than this phone.",
+    saved: "Saved",
+    notSaved: "Not saved",
     restore: "Restore",
     restoring: "Restoring",
     confirmTitle: "Restore this backup?",
     confirmMessage:
-      "Made {{time}}. It holds {{sensors}}, {{records}} and {{notes}}. It is merged with this phone's data, and nothing is lost.",
-
-    notes_one: "{{count, grouped}} note",
-    notes_other: "{{count, grouped}} notes",
+      "Made {{time}}. It holds {{sensors}}, {{records}} and {{entries}}. It is merged with this phone's data, and nothing is lost.",
+    entries_one: "{{count, grouped}} logbook entry",
+    entries_other: "{{count, grouped}} logbook entries",
     restored: "Restore complete",
+    stopped: "Restore stopped",
+    nothingRestored: "Nothing from the backup was added to this phone.",
+    partlyRestored:
+      "Sensors restored in full: {{restored}} of {{total}}. Limits and notes may be missing. Restore the same file again to add the rest.",
   },
 };

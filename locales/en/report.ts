@@ -13,8 +13,7 @@ export const report = {
     records: "Records",
     verdict: "Verdict",
     excursions: "Excursions",
-    chartLegend:
-      "Dashed lines are limits. Shaded bands are excursions. For this sensor, a gap is a step of more than {{gapLength}}.",
+    chartLegend: "Dashed lines are limits. Shaded bands are excursions.",
     timeAbove: "Time above",
     timeBelow: "Time below",
     limits: "Limits",

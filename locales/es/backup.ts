@@ -1,17 +1,26 @@
 export const backup = {
   backup: {
     title: "Copia de seguridad",
-    hint: "Un archivo con sus sensores, historial, límites, notas y preferencias. Nunca contiene contraseñas. Guárdelo fuera de este teléfono.",
+    hint: "Un archivo con sus sensores, historial, límites y notas. Nunca contiene contraseñas. Guárdelo fuera de este teléfono.",
     last: "Última copia",
     create: "Crear copia",
     creating: "Creando la copia",
+    savedTitle: "¿Guardó la copia?",
+    savedMessage:
+      "Dewline no puede saber si el archivo se guardó. Solo cuenta como última copia si ahora está fuera de este teléfono.",
+    saved: "Guardada",
+    notSaved: "No guardada",
     restore: "Restaurar",
     restoring: "Restaurando",
     confirmTitle: "¿Restaurar esta copia?",
     confirmMessage:
-      "Creada el {{time}}. Contiene {{sensors}}, {{records}} y {{notes}}. Se combinará con los datos de este teléfono sin perder nada.",
-    notes_one: "{{count, grouped}} nota",
-    notes_other: "{{count, grouped}} notas",
+      "Creada el {{time}}. Contiene {{sensors}}, {{records}} y {{entries}}. Se combinará con los datos de este teléfono sin perder nada.",
+    entries_one: "{{count, grouped}} entrada del diario",
+    entries_other: "{{count, grouped}} entradas del diario",
     restored: "Copia restaurada",
+    stopped: "Restauración detenida",
+    nothingRestored: "No se añadió nada de la copia a este teléfono.",
+    partlyRestored:
+      "Sensores restaurados por completo: {{restored}} de {{total}}. Pueden faltar límites y notas. Restaure de nuevo el mismo archivo para añadir el resto.",
   },
 };

@@ -14,7 +14,7 @@ export const report = {
     verdict: "Resultado",
     excursions: "Desv.",
     chartLegend:
-      "Las líneas discontinuas son límites y las bandas sombreadas, desviaciones. En este sensor, una laguna es un intervalo de más de {{gapLength}}.",
+      "Las líneas discontinuas son límites y las bandas sombreadas, desviaciones.",
     timeAbove: "Tiempo por encima",
     timeBelow: "Tiempo por debajo",
     limits: "Límites",

@@ -1,17 +1,27 @@
 export const backup = {
   backup: {
     title: "Sauvegarde",
-    hint: "Un fichier avec vos capteurs, historiques, seuils, notes et préférences. Il ne contient jamais de mot de passe. Gardez-le ailleurs que sur ce téléphone.",
+    hint: "Un fichier avec vos capteurs, historiques, seuils et notes. Il ne contient jamais de mot de passe. Gardez-le ailleurs que sur ce téléphone.",
     last: "Dernière sauvegarde",
     create: "Sauvegarder",
     creating: "Sauvegarde en cours",
+    savedTitle: "Sauvegarde enregistrée ?",
+    savedMessage:
+      "Dewline ne peut pas savoir si le fichier a été enregistré. Il ne compte comme dernière sauvegarde que s’il se trouve ailleurs que sur ce téléphone.",
+    saved: "Enregistrée",
+    notSaved: "Non enregistrée",
     restore: "Restaurer",
     restoring: "Restauration en cours",
     confirmTitle: "Restaurer cette sauvegarde ?",
     confirmMessage:
-      "Créée le {{time}}. Elle contient {{sensors}}, {{records}} et {{notes}}. Elle sera fusionnée avec les données de ce téléphone, sans aucune perte.",
-    notes_one: "{{count, grouped}} note",
-    notes_other: "{{count, grouped}} notes",
+      "Créée le {{time}}. Elle contient {{sensors}}, {{records}} et {{entries}}. Elle sera fusionnée avec les données de ce téléphone, sans aucune perte.",
+    entries_one: "{{count, grouped}} entrée du journal",
+    entries_other: "{{count, grouped}} entrées du journal",
     restored: "Restauration terminée",
+    stopped: "Restauration arrêtée",
+    nothingRestored:
+      "Aucune donnée de la sauvegarde n’a été ajoutée à ce téléphone.",
+    partlyRestored:
+      "Capteurs entièrement restaurés : {{restored}} sur {{total}}. Des seuils et des notes peuvent manquer. Restaurez de nouveau le même fichier pour ajouter le reste.",
   },
 };

@@ -14,7 +14,7 @@ export const report = {
     verdict: "Résultat",
     excursions: "Excursions",
     chartLegend:
-      "Les tirets sont les seuils et les bandes ombrées les excursions. Pour ce capteur, une lacune est un écart de plus de {{gapLength}}.",
+      "Les tirets sont les seuils et les bandes ombrées les excursions.",
     timeAbove: "Durée au-dessus",
     timeBelow: "Durée en dessous",
     limits: "Seuils",

@@ -1,43 +1,49 @@
 import { formatFileDate } from "@/service/export/fileName";
 import { shareGeneratedFile } from "@/service/export/shareGeneratedFile";
 import type { StorageContext } from "@/service/storageContext";
+import type { PickedBackup } from "@/types/backup/backup.types";
 import type { TaskControl } from "@/types/common/task.types";
 import type { FileService, InputFile } from "@/types/platform/services.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
-import type { BackupHeader } from "./backupFormat";
-import { inspectBackup } from "./readBackup";
+import { inspectBackup } from "./inspectBackup";
 import { restoreBackup } from "./restoreBackup";
 import { writeBackup } from "./writeBackup";
-
-export interface PickedBackup {
-  file: InputFile;
-  header: BackupHeader;
-}
 
 export function createBackupService(
   storage: StorageContext,
   files: FileService,
 ) {
   return {
-    /** Writes one file with everything but passwords, and opens the share sheet. */
-    async shareBackup({ signal, onProgress }: TaskControl): Promise<void> {
+    /** Writes one file without passwords or personal settings, and opens the share sheet. Resolves to its time. */
+    async shareBackup({
+      signal,
+      onProgress,
+    }: TaskControl): Promise<UnixSeconds> {
       const createdAt = getCurrentTime();
       await shareGeneratedFile(files, {
         fileName: `Dewline_${formatFileDate(createdAt)}.dewline`,
         mimeType: "application/octet-stream",
         signal,
         generateContent: (writeBytes) =>
-          writeBackup(storage, writeBytes, onProgress),
+          writeBackup(storage, { writeBytes, onProgress }),
       });
-      await storage.preferences.updatePreferences({ lastBackupAt: createdAt });
+      return createdAt;
     },
+
+    /** The share sheet does not report whether a file was saved, so only the user can confirm it. */
+    confirmBackupSaved: (createdAt: UnixSeconds) =>
+      storage.preferences.updatePreferences({ lastBackupAt: createdAt }),
 
     /** Lets the user pick a file and reads what it holds. The caller closes the file. */
     async pickBackup(): Promise<PickedBackup | null> {
       const file = await files.pickFile();
       if (!file) return null;
       try {
-        return { file, header: (await inspectBackup(file)).header };
+        const { header, trailer } = await inspectBackup(file);
+        const { createdAt, sensorCount, recordCount, noteCount = 0 } = header;
+        const entryCount = trailer.entryCount ?? noteCount;
+        return { file, createdAt, sensorCount, recordCount, entryCount };
       } catch (error) {
         file.closeFile();
         throw error;

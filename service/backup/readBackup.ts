@@ -1,122 +1,61 @@
-import { buf as computeCrc32 } from "crc-32";
-import * as v from "valibot";
-import type { InputFile } from "@/types/platform/services.types";
 import { AppError } from "@/utils/async/appError";
 import { decodeUtf8 } from "@/utils/binary/bytes";
-import {
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  entrySchema,
-  headerSchema,
-  MAX_BACKUP_BYTES,
-  MAX_LINE_BYTES,
-  signatureSchema,
-  trailerSchema,
-  type BackupEntry,
-} from "./backupFormat";
+import { MAX_LINE_BYTES } from "./backupFormat";
+import type { BackupItem } from "./backupItem.types";
+import type { InspectedBackup } from "./inspectBackup";
+import { createVersion1Decoder } from "./version1Decoder";
+import { createVersion2Decoder } from "./version2Decoder";
 
-const NEWLINE = 0x0a;
-const MAX_HEADER_BYTES = 65_536;
-const MAX_TRAILER_BYTES = 256;
+const LINE_FEED = 0x0a;
+const CARRIAGE_RETURN = 0x0d;
 
-function parseLine<Output>(
-  line: string,
-  schema: v.GenericSchema<unknown, Output>,
-): Output | null {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), line, {
-    abortEarly: true,
-  });
-  return result.success ? result.output : null;
+interface BackupLine {
+  /** Without the line end. */
+  bytes: Uint8Array;
+  /** Empty for the header. */
+  items: BackupItem[];
+  readFraction: number;
 }
 
-/** Reads only the first and last line, so that an unusable file is refused at once whatever its size. */
-export async function inspectBackup(file: InputFile) {
-  const { byteLength } = file;
-  if (byteLength > MAX_BACKUP_BYTES)
-    throw new AppError(
-      "backupTooLarge",
-      `byteLength=${byteLength} exceeds ${MAX_BACKUP_BYTES}`,
-    );
-
-  const [firstLine] = decodeUtf8(
-    await file.readBytes(0, Math.min(byteLength, MAX_HEADER_BYTES)),
-  ).split("\n", 1);
-  const signature = parseLine(firstLine, signatureSchema);
-  if (!signature && !firstLine.startsWith(`{"format":"${BACKUP_FORMAT}"`)) {
-    throw new AppError(
-      "backupForeign",
-      `The first line does not declare format=${BACKUP_FORMAT}`,
-    );
+function splitWholeLines(chunk: Uint8Array): Uint8Array[] {
+  const lines = [];
+  for (let start = 0; ;) {
+    const end = chunk.indexOf(LINE_FEED, start);
+    if (end < 0) return lines;
+    lines.push(chunk.subarray(start, end));
+    start = end + 1;
   }
-  if (signature && signature.version > BACKUP_VERSION) {
-    throw new AppError(
-      "backupTooNew",
-      `version=${signature.version} exceeds ${BACKUP_VERSION}`,
-    );
-  }
-
-  const tailLength = Math.min(byteLength, MAX_TRAILER_BYTES);
-  const tail = decodeUtf8(
-    await file.readBytes(byteLength - tailLength, tailLength),
-  );
-  const lastLine = tail.slice(tail.trimEnd().lastIndexOf("\n") + 1);
-  const trailer = parseLine(lastLine, trailerSchema);
-  if (!trailer)
-    throw new AppError("backupTruncated", "The last line is not a trailer");
-
-  const header = parseLine(firstLine, headerSchema);
-  if (!header || trailer.byteLength !== byteLength - lastLine.length) {
-    throw new AppError(
-      "backupDamaged",
-      `The header is invalid, or trailer.byteLength=${trailer.byteLength} is wrong`,
-    );
-  }
-  return { header, trailer };
 }
 
-/** Streams the validated entries. Rejects at the first invalid line, or at the end for a wrong checksum. */
-export async function forEachBackupEntry(
-  file: InputFile,
-  handleEntry: (entry: BackupEntry, readFraction: number) => Promise<void>,
+/** Streams the lines before the trailer, and rejects at the first invalid one. */
+export async function forEachBackupLine(
+  { file, header, headerOffset, trailerOffset }: InspectedBackup,
+  handleLine: (line: BackupLine) => Promise<void>,
 ): Promise<void> {
-  const { trailer } = await inspectBackup(file);
-  let checksum = 0;
-  let hasSensor = false;
+  const decodeLine =
+    header.version === 1 ? createVersion1Decoder() : createVersion2Decoder();
 
-  for (let offset = 0; offset < trailer.byteLength;) {
-    const chunk = await file.readBytes(
-      offset,
-      Math.min(MAX_LINE_BYTES, trailer.byteLength - offset),
-    );
-    let lineStart = 0;
-    for (
-      let lineEnd = chunk.indexOf(NEWLINE);
-      lineEnd >= 0;
-      lineEnd = chunk.indexOf(NEWLINE, lineStart)
-    ) {
-      const line = chunk.subarray(lineStart, lineEnd + 1);
-      const entry = parseLine(decodeUtf8(line), entrySchema);
-      hasSensor ||= entry?.type === "sensor";
-      if (!entry || (entry.type !== "header" && !hasSensor)) {
-        throw new AppError(
-          "backupDamaged",
-          `The entry at offset=${offset + lineStart} is invalid`,
-        );
-      }
-      checksum = computeCrc32(line, checksum);
-      lineStart = lineEnd + 1;
-      await handleEntry(entry, (offset + lineStart) / trailer.byteLength);
-    }
-    if (lineStart === 0)
+  for (let offset = headerOffset; offset < trailerOffset;) {
+    const byteCount = Math.min(MAX_LINE_BYTES, trailerOffset - offset);
+    const lines = splitWholeLines(await file.readBytes(offset, byteCount));
+    if (lines.length === 0)
       throw new AppError(
         "backupDamaged",
         `The line at offset=${offset} exceeds ${MAX_LINE_BYTES} bytes`,
       );
-    offset += lineStart;
+
+    for (const line of lines) {
+      const bytes =
+        line[line.length - 1] === CARRIAGE_RETURN ? line.subarray(0, -1) : line;
+      const items =
+        offset === headerOffset ? [] : decodeLine(decodeUtf8(bytes));
+      if (!items)
+        throw new AppError(
+          "backupDamaged",
+          `The line at offset=${offset} is invalid`,
+        );
+      offset += line.length + 1;
+      await handleLine({ bytes, items, readFraction: offset / trailerOffset });
+    }
   }
-  if (checksum >>> 0 !== trailer.crc32)
-    throw new AppError(
-      "backupDamaged",
-      `crc32 is ${checksum >>> 0}, expected ${trailer.crc32}`,
-    );
 }

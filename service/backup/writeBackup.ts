@@ -1,86 +1,133 @@
-import { buf as computeCrc32 } from "crc-32";
 import { sum } from "d3-array";
 import * as v from "valibot";
-import { ALL_TIME } from "@/constants/time";
-import { readLimitChanges } from "@/service/database/limit.queries";
-import { countNotes, readNotes } from "@/service/database/note.queries";
-import { readSetting } from "@/service/database/setting.queries";
+import { readPendingQueues } from "@/service/database/job.queries";
 import {
-  forEachExcludedPage,
-  forEachRecordPage,
-} from "@/service/history/pagination";
+  readSensorIds,
+  readSensorRows,
+} from "@/service/database/sensor.queries";
 import type { StorageContext } from "@/service/storageContext";
+import type { Section } from "@/types/backup/section.types";
 import type { TaskControl } from "@/types/common/task.types";
+import type { Database, SqlConnection } from "@/types/platform/database.types";
+import { AppError } from "@/utils/async/appError";
 import { encodeUtf8 } from "@/utils/binary/bytes";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
-  preferencesSchema,
-  profileSchema,
-  type BackupEntry,
+  sensorSchema,
+  type BackupHeader,
+  type BackupTrailer,
 } from "./backupFormat";
+import type { BackupItem } from "./backupItem.types";
+import { SECTIONS_BY_KIND, SHARED_SECTIONS } from "./backupSections";
+import { BackupTotals, LINE_END } from "./BackupTotals";
 
-const NOTES_PER_ENTRY = 200;
+interface BackupOutput extends Pick<TaskControl, "onProgress"> {
+  writeBytes(bytes: Uint8Array): void;
+}
 
-/** Streams all sensors, histories, limits, notes and preferences as JSON lines. */
-export async function writeBackup(
-  { database, registry }: StorageContext,
-  writeBytes: (bytes: Uint8Array) => void,
-  onProgress: TaskControl["onProgress"],
+async function readSensors(sql: SqlConnection) {
+  const deviceIds = await readSensorIds(sql, "device");
+  const fileIds = await readSensorIds(sql, "file");
+  const rows = await readSensorRows(sql, [...deviceIds, ...fileIds]);
+  const recordCount = sum(
+    rows,
+    (row) => row.history.recordCount + (row.spotHistory?.recordCount ?? 0),
+  );
+  return {
+    sensors: rows.map((row) =>
+      v.parse(sensorSchema, { ...row, type: "sensor", profile: row }),
+    ),
+    counts: { sensorCount: deviceIds.length, recordCount },
+  };
+}
+
+async function forEachPage<Scope>(
+  database: Database,
+  section: Section<Scope>,
+  scope: Scope,
+  handlePage: (page: unknown) => void,
 ): Promise<void> {
-  const { runRead } = database;
-  const sensors = registry.sensors.getValue();
-  const recordCount = sum(sensors, (sensor) => sensor.history.recordCount);
-  let byteLength = 0;
-  let checksum = 0;
-  let writtenRecordCount = 0;
+  const readPage = (cursor: unknown) =>
+    database.runRead((sql) => section.readPage(sql, scope, cursor));
+  for (
+    let next = await readPage(null);
+    next;
+    next = await readPage(next.cursor)
+  )
+    handlePage(next.page);
+}
 
-  function writeEntry(entry: BackupEntry) {
-    const bytes = encodeUtf8(`${JSON.stringify(entry)}\n`);
-    byteLength += bytes.length;
-    checksum = computeCrc32(bytes, checksum);
+async function writeLines(
+  { database, preferences }: StorageContext,
+  { writeBytes, onProgress }: BackupOutput,
+): Promise<void> {
+  const { sensors, counts } = await database.runRead(readSensors);
+  const totals = new BackupTotals();
+
+  function writeLine(line: object, ...items: BackupItem[]): void {
+    const bytes = encodeUtf8(JSON.stringify(line));
+    totals.addLine(bytes, items);
     writeBytes(bytes);
+    writeBytes(LINE_END);
+    onProgress(totals.values.recordCount / Math.max(1, counts.recordCount));
   }
 
-  writeEntry({
+  writeLine({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     type: "header",
     createdAt: getCurrentTime(),
-    sensorCount: sensors.length,
-    recordCount,
-    noteCount: await runRead(countNotes),
-    preferences: v.parse(
-      preferencesSchema,
-      (await runRead((sql) => readSetting(sql, "preferences"))) ?? {},
-    ),
-  });
-
+    ...counts,
+    preferences: { siteName: preferences.current.getValue().siteName },
+  } satisfies BackupHeader);
   for (const sensor of sensors) {
-    writeEntry({
-      type: "sensor",
-      keys: sensor.keys,
-      profile: v.parse(profileSchema, sensor),
-      isSpotData: sensor.history.isSpotData,
-      limitChanges: await runRead((sql) => readLimitChanges(sql, sensor.id)),
-    });
-    const notes = await runRead((sql) => readNotes(sql, sensor.id, ALL_TIME));
-    for (let index = 0; index < notes.length; index += NOTES_PER_ENTRY) {
-      writeEntry({
-        type: "notes",
-        notes: notes.slice(index, index + NOTES_PER_ENTRY),
-      });
-    }
-    // Written first: a pending record that a download dates meanwhile is then in one of the two.
-    await forEachExcludedPage(runRead, sensor.id, async (records) =>
-      writeEntry({ type: "excluded", records }),
+    writeLine(sensor, sensor);
+    for (const section of SECTIONS_BY_KIND[sensor.kind])
+      await forEachPage(database, section, { sensorId: sensor.id }, (page) =>
+        writeLine(
+          { type: section.type, page },
+          { type: "sensorPage", section, page },
+        ),
+      );
+  }
+  for (const section of SHARED_SECTIONS)
+    await forEachPage(
+      database,
+      section,
+      { getLocalSensorId: (id) => id },
+      (page) =>
+        writeLine(
+          { type: section.type, page },
+          { type: "sharedPage", section, page },
+        ),
     );
-    await forEachRecordPage(runRead, sensor.id, async (columns) => {
-      writeEntry({ type: "records", columns });
-      writtenRecordCount += columns.timestamps.length;
-      onProgress(writtenRecordCount / recordCount);
+
+  const mismatch = totals.findMismatch(counts);
+  if (mismatch) throw new AppError("unexpected", `The backup has ${mismatch}`);
+  const { entryCount, byteLength, crc32 } = totals.values;
+  writeLine({
+    type: "trailer",
+    entryCount,
+    byteLength,
+    crc32,
+  } satisfies BackupTrailer);
+}
+
+/** Streams one consistent state of the database as JSON lines. Other writes wait until it ends. */
+export async function writeBackup(
+  storage: StorageContext,
+  output: BackupOutput,
+): Promise<void> {
+  const { database, jobs } = storage;
+  for (let isWritten = false; !isWritten;) {
+    // A job that is under way may have moved only a part of its records.
+    await jobs.runAllQueues();
+    isWritten = await database.runWithoutWrites(async () => {
+      if ((await database.runRead(readPendingQueues)).length > 0) return false;
+      await writeLines(storage, output);
+      return true;
     });
   }
-  writeEntry({ type: "trailer", byteLength, crc32: checksum >>> 0 });
 }

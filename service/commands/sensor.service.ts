@@ -1,8 +1,12 @@
-import { deleteHistory } from "@/service/history/deleteHistory";
 import { recordLimits } from "@/service/limits/recordLimits";
 import type { RadioContext } from "@/service/radioContext";
 import { storeSpotReading } from "@/service/scan/advertRecorder";
+import {
+  deleteHistory,
+  forgetSensor,
+} from "@/service/sensors/deleteSensorData";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
+import type { TaskControl } from "@/types/common/task.types";
 import type { Backdate } from "@/types/history/excursion.types";
 import type { Limits } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
@@ -13,6 +17,16 @@ export function createSensorService(
   registry: SensorRegistry,
   { connections, downloads, isBatchRunning }: RadioContext,
 ) {
+  const wrapDeletion =
+    (deleteData: typeof deleteHistory) =>
+    async (sensorId: number, onProgress?: TaskControl["onProgress"]) => {
+      // A running download would store a checkpoint beyond the deleted records.
+      if (downloads.getRunningSensorId() === sensorId)
+        await downloads.cancelDownload();
+      await deleteData(registry, sensorId, onProgress);
+      downloads.clearJob(sensorId);
+    };
+
   return {
     async saveCustomName(
       nearby: NearbySensor,
@@ -42,15 +56,8 @@ export function createSensorService(
       if (keepsSpotReadings) await storeSpotReading(registry, id, nearby);
     },
 
-    async deleteHistory(sensorId: number): Promise<void> {
-      // A running download would store a checkpoint beyond the deleted records.
-      if (downloads.getRunningSensorId() === sensorId)
-        await downloads.cancelDownload();
-      await registry.updateHistory(sensorId, (sql) =>
-        deleteHistory(sql, sensorId),
-      );
-      downloads.clearJob(sensorId);
-    },
+    deleteHistory: wrapDeletion(deleteHistory),
+    forgetSensor: wrapDeletion(forgetSensor),
 
     /** Links a restored sensor to the nearby device that the user has identified it as. */
     async joinSensors(restoredId: number, nearby: NearbySensor): Promise<void> {

@@ -1,4 +1,4 @@
-import { updateSensorProfile } from "@/service/database/sensor.queries";
+import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
 import { getCandidateDrivers } from "@/service/families/driverRegistry";
 import { recordLimits } from "@/service/limits/recordLimits";
 import type { NearbyTracker } from "@/service/scan/NearbyTracker";

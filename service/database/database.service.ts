@@ -58,8 +58,11 @@ export async function openDatabase(
 ): Promise<Database> {
   try {
     const version = await readSupportedVersion(sql, migrations.length);
+    // Only a file without tables can be given this mode.
+    if (version === 0) await sql.executeScript("PRAGMA auto_vacuum = FULL");
     await sql.executeScript(
-      "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL",
+      `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+       PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY`,
     );
     if (version < migrations.length) {
       const script = [
@@ -73,11 +76,18 @@ export async function openDatabase(
     throw error;
   }
 
-  const mutex = new Mutex();
+  const accessMutex = new Mutex();
+  const writeMutex = new Mutex();
   return {
-    runRead: (operation) => mutex.runExclusive(() => operation(sql)),
+    runRead: (operation) => accessMutex.runExclusive(() => operation(sql)),
     runTransaction: (operation) =>
-      mutex.runExclusive(() => runInTransaction(sql, operation)),
-    close: () => mutex.runExclusive(() => sql.close()),
+      writeMutex.runExclusive(() =>
+        accessMutex.runExclusive(() => runInTransaction(sql, operation)),
+      ),
+    runWithoutWrites: (operation) => writeMutex.runExclusive(operation),
+    close: () =>
+      writeMutex.runExclusive(() =>
+        accessMutex.runExclusive(() => sql.close()),
+      ),
   };
 }

@@ -14,16 +14,16 @@ export function readLimitChanges(sql: SqlConnection, sensorId: number) {
   );
 }
 
-/** Returns the most recent change of one sensor, or of each when `sensorId` is null. */
+/** Returns the most recent change of each sensor. */
 export function readLatestLimitChanges(
   sql: SqlConnection,
-  sensorId: number | null,
+  sensorIds: number[],
 ) {
   // With a single max(), SQLite takes the other columns from the maximal row.
   return sql.queryRows<LimitChange & { sensorId: number }>(
     `SELECT sensor_id AS sensorId, max(recorded_at_ms), ${FIELDS} FROM limit_change
-     WHERE ?1 IS NULL OR sensor_id = ?1 GROUP BY sensor_id`,
-    [sensorId],
+     WHERE sensor_id IN (SELECT value FROM json_each(?)) GROUP BY sensor_id`,
+    [JSON.stringify(sensorIds)],
   );
 }
 

@@ -6,9 +6,11 @@ import type {
   TimeSpan,
 } from "@/types/history/record.types";
 import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import type {
+  Measurement,
+  UnixSeconds,
+} from "@/types/sensor/measurement.types";
 import { convertColumnsToRecords } from "@/utils/sensor/recordColumns";
-import { insertRows } from "./sqlHelpers";
 
 const MEASUREMENT_COLUMNS = {
   timestamps: "timestamp",
@@ -21,25 +23,35 @@ const RECORD_COLUMNS = {
   clockShifts: "clock_shift",
 };
 const SPAN_FILTER =
-  "sensor_id = ? AND timestamp BETWEEN ? AND ? ORDER BY timestamp";
+  "sensor_id = ?1 AND timestamp BETWEEN ?2 AND ?3 ORDER BY timestamp";
+const PAGE_FILTER = `${SPAN_FILTER} LIMIT CAST(?4 AS INTEGER)`;
 
 /** Returns each column as one JSON array, which crosses the native boundary far faster than rows. */
-async function queryColumns<Columns>(
+async function queryColumns<Columns extends MeasurementColumns>(
   sql: SqlConnection,
-  columnNames: Record<keyof Columns, string>,
+  columnNames: Record<Exclude<keyof Columns, "highs">, string>,
   filter: string,
   parameters: SqlValue[],
 ): Promise<Columns> {
   const aggregates = Object.entries(columnNames).map(
     ([alias, column]) => `json_group_array(${column}) AS ${alias}`,
   );
-  const [row] = await sql.queryRows<Record<string, string>>(
-    `SELECT ${aggregates.join()} FROM (SELECT ${Object.values(columnNames).join()} FROM record WHERE ${filter})`,
+  const [{ highs, ...row }] = await sql.queryRows<Record<string, string>>(
+    `SELECT ${aggregates.join()},
+       (SELECT json_group_array(json_array(timestamp, json_object('temperature', temperature, 'humidity', humidity)))
+        FROM (SELECT * FROM record_high WHERE ${filter})) AS highs
+     FROM (SELECT ${Object.values(columnNames).join()} FROM record WHERE ${filter})`,
     parameters,
   );
-  return Object.fromEntries(
+  const columns = Object.fromEntries(
     Object.entries(row).map(([alias, json]) => [alias, JSON.parse(json)]),
   ) as Columns;
+  const highsByTime = new Map<UnixSeconds, Measurement>(JSON.parse(highs));
+  if (highsByTime.size > 0)
+    columns.highs = columns.timestamps.map(
+      (timestamp) => highsByTime.get(timestamp) ?? null,
+    );
+  return columns;
 }
 
 export function readMeasurements(
@@ -62,13 +74,26 @@ export function readRecordPage(
   { from, to }: TimeSpan,
   pageSize = RECORD_PAGE_SIZE,
 ) {
-  const filter = `${SPAN_FILTER} LIMIT CAST(? AS INTEGER)`;
-  return queryColumns<RecordColumns>(sql, RECORD_COLUMNS, filter, [
+  return queryColumns<RecordColumns>(sql, RECORD_COLUMNS, PAGE_FILTER, [
     sensorId,
     from,
     to,
     pageSize,
   ]);
+}
+
+/** Finds the bounds and count of the first page of the span. Resolves to null when it has no records. */
+export async function findPageSpan(
+  sql: SqlConnection,
+  sensorId: number,
+  { from, to }: TimeSpan,
+) {
+  const [page] = await sql.queryRows<TimeSpan & { recordCount: number }>(
+    `SELECT min(timestamp) AS "from", max(timestamp) AS "to", count(*) AS recordCount
+     FROM (SELECT timestamp FROM record WHERE ${PAGE_FILTER})`,
+    [sensorId, from, to, RECORD_PAGE_SIZE],
+  );
+  return page.recordCount > 0 ? page : null;
 }
 
 export async function readRecordsAt(
@@ -78,7 +103,7 @@ export async function readRecordsAt(
 ): Promise<HistoryRecord[]> {
   if (timestamps.length === 0) return [];
   const filter =
-    "sensor_id = ? AND timestamp IN (SELECT value FROM json_each(?))";
+    "sensor_id = ?1 AND timestamp IN (SELECT value FROM json_each(?2))";
   return convertColumnsToRecords(
     await queryColumns<RecordColumns>(sql, RECORD_COLUMNS, filter, [
       sensorId,
@@ -87,42 +112,45 @@ export async function readRecordsAt(
   );
 }
 
+/** Reads, in ascending order, up to `count` timestamps before the span and as many after it. */
+export async function readAdjacentTimestamps(
+  sql: SqlConnection,
+  sensorId: number,
+  { from, to }: TimeSpan,
+  count: number,
+): Promise<Record<"preceding" | "following", UnixSeconds[]>> {
+  const selectTimestamps = (condition: string, order: string) =>
+    `SELECT json_group_array(timestamp) FROM (SELECT timestamp FROM record
+     WHERE sensor_id = ?1 AND ${condition} ORDER BY timestamp ${order} LIMIT CAST(?4 AS INTEGER))`;
+  const [row] = await sql.queryRows<{ preceding: string; following: string }>(
+    `SELECT (${selectTimestamps("timestamp < ?2", "DESC")}) AS "preceding",
+       (${selectTimestamps("timestamp > ?3", "ASC")}) AS "following"`,
+    [sensorId, from, to, count],
+  );
+  return {
+    preceding: JSON.parse(row.preceding).reverse(),
+    following: JSON.parse(row.following),
+  };
+}
+
 /** Reads the last record before the span and the first one after it. */
 export async function readAdjacentRecords(
   sql: SqlConnection,
   sensorId: number,
-  { from, to }: TimeSpan,
+  span: TimeSpan,
 ) {
-  const select = `SELECT timestamp, temperature, humidity, battery_percent AS batteryPercent, clock_shift AS clockShift
-    FROM record WHERE sensor_id = ?1`;
-  const rows = await sql.queryRows<HistoryRecord>(
-    `SELECT * FROM (${select} AND timestamp < ?2 ORDER BY timestamp DESC LIMIT 1)
-     UNION ALL SELECT * FROM (${select} AND timestamp > ?3 ORDER BY timestamp LIMIT 1)`,
-    [sensorId, from, to],
-  );
-  return {
-    previous: rows.find((row) => row.timestamp < from) ?? null,
-    next: rows.find((row) => row.timestamp > to) ?? null,
-  };
-}
-
-/** A row that exists keeps its values; only a null quantity is filled in. */
-export async function upsertRecords(
-  sql: SqlConnection,
-  sensorId: number,
-  records: HistoryRecord[],
-): Promise<void> {
-  await insertRows(sql, {
-    table: "record",
+  const { preceding, following } = await readAdjacentTimestamps(
+    sql,
     sensorId,
-    columns: Object.values(RECORD_COLUMNS),
-    rows: records.map((record) => [
-      record.timestamp,
-      record.temperature,
-      record.humidity,
-      record.batteryPercent,
-      record.clockShift,
-    ]),
-    onConflict: `DO UPDATE SET temperature = ifnull(temperature, excluded.temperature), humidity = ifnull(humidity, excluded.humidity)`,
-  });
+    span,
+    1,
+  );
+  const records = await readRecordsAt(sql, sensorId, [
+    ...preceding,
+    ...following,
+  ]);
+  return {
+    previous: records.find(({ timestamp }) => timestamp < span.from) ?? null,
+    next: records.find(({ timestamp }) => timestamp > span.to) ?? null,
+  };
 }

@@ -1,14 +1,13 @@
-import { DEFAULT_SPACING } from "@/constants/history";
 import type { ClockObservation } from "@/types/history/download.types";
 import type { HistoryInfo } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import type { SensorProfile } from "@/types/sensor/sensor.types";
-import { insertRows, queryValue } from "./sqlHelpers";
+import type { SensorKind } from "@/types/sensor/sensor.types";
+import { HISTORY_INFO_JSON } from "./historyInfo.queries";
+import { decodeProfile } from "./sensorProfile.queries";
+import { queryValue } from "./sqlHelpers";
 
 /** The JSON columns of the `sensor` table. */
 interface SensorColumns {
-  profile: SensorProfile;
-  history_info: HistoryInfo | null;
   checkpoint: unknown;
   clock_observations: ClockObservation[] | null;
 }
@@ -39,111 +38,72 @@ export async function writeSensorColumn<Column extends keyof SensorColumns>(
   ]);
 }
 
-function createEmptyHistoryInfo(sensorId: number): HistoryInfo {
-  return {
-    ...DEFAULT_SPACING,
-    sensorId,
-    isSpotData: false,
-    recordCount: 0,
-    span: null,
-    excludedCount: 0,
-    excursionCount: 0,
-    unnotedExcursionCount: 0,
-  };
-}
-
-export async function readHistoryInfo(
+export function insertSensor(
   sql: SqlConnection,
-  sensorId: number,
-): Promise<HistoryInfo> {
-  return (
-    (await readSensorColumn(sql, sensorId, "history_info")) ??
-    createEmptyHistoryInfo(sensorId)
+  kind: SensorKind,
+  ownerId: number | null = null,
+): Promise<number> {
+  return queryValue(
+    sql,
+    "INSERT INTO sensor (kind, owner_id) VALUES (?, ?) RETURNING id",
+    [kind, ownerId],
   );
 }
 
-export async function updateHistoryInfo(
+/** Hides a sensor and releases its keys. A job then deletes its data. */
+export async function markSensorRemoved(
   sql: SqlConnection,
   sensorId: number,
-  changes: Partial<HistoryInfo>,
 ): Promise<void> {
-  await writeSensorColumn(sql, sensorId, "history_info", {
-    ...(await readHistoryInfo(sql, sensorId)),
-    ...changes,
-  });
-}
-
-export async function updateSensorProfile(
-  sql: SqlConnection,
-  sensorId: number,
-  changes: Partial<SensorProfile>,
-): Promise<void> {
-  await writeSensorColumn(sql, sensorId, "profile", {
-    ...(await readSensorColumn(sql, sensorId, "profile")),
-    ...changes,
-  });
-}
-
-export async function insertSensor(
-  sql: SqlConnection,
-  profile: SensorProfile,
-): Promise<number> {
-  await sql.runStatement("INSERT INTO sensor (profile) VALUES (?)", [
-    JSON.stringify(profile),
-  ]);
-  return queryValue<number>(sql, "SELECT last_insert_rowid()");
-}
-
-/** Points each key at `sensorId`, also when it belonged to another sensor. */
-export async function assignSensorKeys(
-  sql: SqlConnection,
-  sensorId: number,
-  keys: string[],
-): Promise<void> {
-  const rows = keys.map((key) => [key]);
-  await insertRows(sql, {
-    table: "sensor_key",
+  await sql.runStatement("UPDATE sensor SET kind = 'removed' WHERE id = ?", [
     sensorId,
-    columns: ["key"],
-    rows,
-    onConflict: "DO UPDATE SET sensor_id = excluded.sensor_id",
-  });
+  ]);
+  await sql.runStatement("DELETE FROM sensor_key WHERE sensor_id = ?", [
+    sensorId,
+  ]);
 }
 
-/** Returns the ids in ascending order. */
-export async function findSensorIdsByKeys(
+export async function deleteSensor(
   sql: SqlConnection,
-  keys: string[],
+  sensorId: number,
+): Promise<void> {
+  await sql.runStatement("DELETE FROM sensor WHERE id = ?", [sensorId]);
+}
+
+export async function readSensorIds(
+  sql: SqlConnection,
+  kind: SensorKind,
 ): Promise<number[]> {
   const rows = await sql.queryRows<{ id: number }>(
-    "SELECT DISTINCT sensor_id AS id FROM sensor_key WHERE key IN (SELECT value FROM json_each(?)) ORDER BY 1",
-    [JSON.stringify(keys)],
+    "SELECT id FROM sensor WHERE kind = ? ORDER BY id",
+    [kind],
   );
   return rows.map((row) => row.id);
 }
 
-/** Reads one sensor, or all when `sensorId` is null. */
-export async function readSensorRows(
-  sql: SqlConnection,
-  sensorId: number | null,
-) {
+export type SensorRow = Awaited<ReturnType<typeof readSensorRows>>[number];
+
+/** Reads the sensors that exist among `sensorIds`, oldest first. */
+export async function readSensorRows(sql: SqlConnection, sensorIds: number[]) {
   const rows = await sql.queryRows<{
     id: number;
-    profile: string;
-    historyInfo: string;
+    kind: SensorKind;
     keys: string;
+    history: string;
+    spotHistory: string | null;
   }>(
-    `SELECT id, profile, ifnull(history_info, 'null') AS historyInfo,
-       (SELECT json_group_array(key) FROM sensor_key WHERE sensor_id = sensor.id) AS keys
-     FROM sensor WHERE ?1 IS NULL OR id = ?1`,
-    [sensorId],
+    `SELECT *, ${HISTORY_INFO_JSON} AS history,
+       (SELECT ${HISTORY_INFO_JSON} FROM sensor WHERE owner_id = owner.id) AS spotHistory,
+       (SELECT json_group_array(key) FROM sensor_key WHERE sensor_id = owner.id) AS keys
+     FROM sensor AS owner WHERE id IN (SELECT value FROM json_each(?)) ORDER BY id`,
+    [JSON.stringify(sensorIds)],
   );
   return rows.map((row) => ({
-    ...(JSON.parse(row.profile) as SensorProfile),
+    ...decodeProfile(row),
     id: row.id,
+    kind: row.kind,
     keys: JSON.parse(row.keys) as string[],
-    history:
-      (JSON.parse(row.historyInfo) as HistoryInfo | null) ??
-      createEmptyHistoryInfo(row.id),
+    history: JSON.parse(row.history) as HistoryInfo,
+    spotHistory: JSON.parse(row.spotHistory ?? "null") as HistoryInfo | null,
   }));
 }

@@ -10,10 +10,13 @@ import { insertRows, queryValue } from "./sqlHelpers";
 
 // A summary is stored as comma-separated numbers, with times relative to the bucket's start.
 // A whole range then loads as one flat JSON array.
-const HEADER_FIELD_COUNT = 7;
+const HEADER_FIELD_COUNT = 9;
 const QUANTITY_FIELD_COUNT = 7;
 const KINETIC_SIGNIFICANT_DIGITS = 9;
 const NO_NEXT_RECORD = -1;
+
+const SPAN_FILTER =
+  "sensor_id = ? AND bucket_seconds = ? AND start_at BETWEEN ? AND ?";
 
 function encodeQuantity(
   {
@@ -62,6 +65,8 @@ function encodeBucket(bucket: Bucket, startAt: UnixSeconds): string {
     bucket.recordCount,
     bucket.innerGapCount,
     Number(bucket.kineticSum.toPrecision(KINETIC_SIGNIFICANT_DIGITS)),
+    bucket.endAt - bucket.lastAt,
+    bucket.rangeCount,
     ...encodeQuantity(bucket.temperature, startAt),
     ...encodeQuantity(bucket.humidity, startAt),
   ].join();
@@ -69,9 +74,10 @@ function encodeBucket(bucket: Bucket, startAt: UnixSeconds): string {
 
 function decodeBucket(fields: number[], offset: number): Bucket {
   const startAt = fields[offset];
+  const lastAt = fields[offset + 2] + startAt;
   return {
     firstAt: fields[offset + 1] + startAt,
-    lastAt: fields[offset + 2] + startAt,
+    lastAt,
     nextAt:
       fields[offset + 3] === NO_NEXT_RECORD
         ? null
@@ -79,6 +85,8 @@ function decodeBucket(fields: number[], offset: number): Bucket {
     recordCount: fields[offset + 4],
     innerGapCount: fields[offset + 5],
     kineticSum: fields[offset + 6],
+    endAt: fields[offset + 7] + lastAt,
+    rangeCount: fields[offset + 8],
     temperature: decodeQuantity(fields, offset + HEADER_FIELD_COUNT, startAt),
     humidity: decodeQuantity(
       fields,
@@ -98,8 +106,7 @@ export async function readSummaries(
   const text = await queryValue<string | null>(
     sql,
     `SELECT group_concat(start_at || ',' || data) FROM (
-       SELECT start_at, data FROM summary
-       WHERE sensor_id = ? AND bucket_seconds = ? AND start_at BETWEEN ? AND ? ORDER BY start_at)`,
+       SELECT start_at, data FROM summary WHERE ${SPAN_FILTER} ORDER BY start_at)`,
     [sensorId, bucketSeconds, from, to],
   );
   const fields: number[] = JSON.parse(`[${text ?? ""}]`);
@@ -114,12 +121,20 @@ export async function readSummaries(
   return buckets;
 }
 
-export async function writeSummaries(
+/** Replaces the summaries that start within the span. */
+export async function replaceSummaries(
   sql: SqlConnection,
   sensorId: number,
   bucketSeconds: number,
+  { from, to }: TimeSpan,
   buckets: Bucket[],
 ): Promise<void> {
+  await sql.runStatement(`DELETE FROM summary WHERE ${SPAN_FILTER}`, [
+    sensorId,
+    bucketSeconds,
+    from,
+    to,
+  ]);
   await insertRows(sql, {
     table: "summary",
     sensorId,
@@ -128,6 +143,5 @@ export async function writeSummaries(
       const startAt = floorTime(bucket.firstAt, bucketSeconds);
       return [bucketSeconds, startAt, encodeBucket(bucket, startAt)];
     }),
-    onConflict: "DO UPDATE SET data = excluded.data",
   });
 }

@@ -41,7 +41,7 @@ export function storeClockObservation(
   sensorTime: UnixSeconds,
 ): Promise<ClockObservation[]> {
   const phoneTime = getCurrentTime();
-  return registry.updateSensor(sensorId, async (sql) => {
+  return registry.updateSensors(async (sql) => {
     const stored = await readSensorColumn(sql, sensorId, "clock_observations");
     const observations = addClockObservation(
       stored ?? [],

@@ -1,7 +1,7 @@
 import { least, max } from "d3-array";
 import {
   CLOCK_TOLERANCE_SECONDS,
-  MAX_GAP_THRESHOLD_SECONDS,
+  MAX_STEP_SECONDS,
   MIN_VALID_TIMESTAMP,
 } from "@/constants/history";
 import { DAY_SECONDS } from "@/constants/time";
@@ -64,8 +64,8 @@ function findObservedShift(
   observations: ClockObservation[],
 ): number | undefined {
   const marginSeconds =
-    (computePercentile(computeSteps(run.timestamps), 0.9) ??
-      MAX_GAP_THRESHOLD_SECONDS) + CLOCK_TOLERANCE_SECONDS;
+    (computePercentile(computeSteps(run.timestamps), 0.9) ?? MAX_STEP_SECONDS) +
+    CLOCK_TOLERANCE_SECONDS;
   const plausible = observations.filter((_observation, index) =>
     isWithinRun(run, marginSeconds, observations, index),
   );

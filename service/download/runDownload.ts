@@ -1,10 +1,9 @@
+import { readHistoryInfo } from "@/service/database/historyInfo.queries";
 import {
-  readHistoryInfo,
   readSensorColumn,
-  updateSensorProfile,
   writeSensorColumn,
 } from "@/service/database/sensor.queries";
-import { setHistoryKind } from "@/service/history/historyKind";
+import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
 import {
   combineInsertResults,
   EMPTY_INSERT_RESULT,
@@ -104,9 +103,7 @@ export async function runDownload(
   /** Fetches any record that was logged under the old clock setting since the transfer ended. */
   const transferLateRecords = () => transferRecords(() => undefined);
 
-  await registry.updateHistory(sensorId, (sql) =>
-    setHistoryKind(sql, sensorId, false),
-  );
+  await registry.finishJobs([sensorId]);
   // Left over when the app was killed during a transfer.
   if (sendsNewestFirst) await commitPending();
   const clockOffsetSeconds = await clock.observeClock();

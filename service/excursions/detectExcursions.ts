@@ -1,5 +1,4 @@
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
-import { getReadingDuration } from "@/service/statistics/aggregation";
 import { traverseBuckets } from "@/service/statistics/bucketReader";
 import type { Excursion, LimitPeriod } from "@/types/history/excursion.types";
 import type { HistoryInfo } from "@/types/history/record.types";
@@ -18,6 +17,7 @@ function classifyBucket(
   const isMinOutside = exceedsLimit(kind, min, limitValue);
   const isMaxOutside = exceedsLimit(kind, max, limitValue);
   if (count === 0 || (!isMinOutside && !isMaxOutside)) return "none";
+  if (bucket.recordCount === 1) return "all";
   const isContiguous =
     count === bucket.recordCount && bucket.innerGapCount === 0;
   return isMinOutside && isMaxOutside && isContiguous ? "all" : "some";
@@ -40,9 +40,7 @@ export async function detectExcursions(
       limitValue,
       firstAt: bucket.firstAt,
       lastAt: bucket.lastAt,
-      endAt:
-        bucket.lastAt +
-        getReadingDuration(bucket.lastAt, bucket.nextAt, history),
+      endAt: bucket.endAt,
       peakValue: isUpper ? max : min,
       peakAt: isUpper ? maxAt : minAt,
       readingCount: bucket.recordCount,

@@ -4,11 +4,12 @@ import {
   deleteExcursions,
   insertExcursions,
 } from "@/service/database/excursion.queries";
+import { takeHistoryChanges } from "@/service/database/historyChange.queries";
 import { readAdjacentRecords } from "@/service/database/record.queries";
 import {
   readHistoryInfo,
   updateHistoryInfo,
-} from "@/service/database/sensor.queries";
+} from "@/service/database/historyInfo.queries";
 import { clipPeriods, readLimitPeriods } from "@/service/limits/limitTimeline";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
@@ -65,4 +66,11 @@ export async function refreshExcursions(
     excursionCount,
     unnotedExcursionCount,
   });
+}
+
+export async function refreshChangedExcursions(
+  sql: SqlConnection,
+): Promise<void> {
+  for (const change of await takeHistoryChanges(sql))
+    await refreshExcursions(sql, change.sensorId, change);
 }

@@ -34,7 +34,7 @@ function createRowCursor(
         await database.runRead((sql) =>
           readRecordPage(
             sql,
-            sensor.id,
+            sensor.history.sensorId,
             { from: nextFrom, to: span.to },
             pageSize,
           ),

@@ -1,8 +1,15 @@
 import type { AppCore } from "@/service/appCore";
+import type { PickedBackup } from "@/types/backup/backup.types";
 
-export type { PickedBackup } from "@/service/backup/backup.service";
-export type { BackupHeader } from "@/service/backup/backupFormat";
-
-export function createBackupFacade({ backups }: AppCore) {
-  return backups;
+export function createBackupFacade({ backups, tasks }: AppCore) {
+  return {
+    shareBackup: backups.shareBackup,
+    confirmBackupSaved: backups.confirmBackupSaved,
+    pickBackup: backups.pickBackup,
+    /** Runs as the long task `restore`, and closes the file. */
+    restoreBackup: ({ file }: PickedBackup) =>
+      tasks
+        .runTask("restore", (control) => backups.restoreBackup(file, control))
+        .finally(file.closeFile),
+  };
 }

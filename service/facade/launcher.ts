@@ -34,7 +34,7 @@ export function createLauncher(services: Services) {
   }
 
   async function openCore(): Promise<void> {
-    core = await createAppCore(services);
+    core = await createAppCore(services, reportProgress("upgrading"));
     const facade = createFacade(core);
     const salvageReport = await facade.recovery.readReport();
     state.setValue({ status: "ready", facade, salvageReport });

@@ -2,7 +2,7 @@ import { deleteExcludedRecords } from "@/service/database/excludedRecord.queries
 import {
   readHistoryInfo,
   updateHistoryInfo,
-} from "@/service/database/sensor.queries";
+} from "@/service/database/historyInfo.queries";
 import type { ExcludedRecord } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { getOriginalKey } from "./knownRecords";

@@ -1,28 +1,18 @@
 import { ALL_TIME } from "@/constants/time";
 import { insertExcludedRecords } from "@/service/database/excludedRecord.queries";
-import { insertLimitChanges } from "@/service/database/limit.queries";
-import { refreshExcursions } from "@/service/excursions/refreshExcursions";
+import { readSensorRows } from "@/service/database/sensor.queries";
 import { findDriver } from "@/service/families/driverRegistry";
-import type { LimitChange } from "@/types/history/excursion.types";
 import type {
   ExcludedRecord,
   HistoryRecord,
-  RecordColumns,
 } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { convertColumnsToRecords } from "@/utils/sensor/recordColumns";
 import { adjustExcludedCount, removeReplacedRecords } from "./excludedRecords";
-import { setHistoryKind } from "./historyKind";
 import { insertRecords } from "./insertRecords";
 import { mergeJitteredRecords } from "./jitteredRecords";
 import { findKnownRecords, getOriginalKey } from "./knownRecords";
 
 // Idempotent merges of data that was dated elsewhere: in a backup, or under another sensor id.
-
-export interface ImportSource {
-  familyId: string;
-  isSpotData: boolean;
-}
 
 function getSensorTimes(records: HistoryRecord[]): number[] {
   return records.map((record) => record.timestamp - record.clockShift);
@@ -41,11 +31,9 @@ function removeKnownRecords<Item extends HistoryRecord>(
 export async function importRecords(
   sql: SqlConnection,
   sensorId: number,
-  page: RecordColumns,
-  source: ImportSource,
+  records: HistoryRecord[],
 ): Promise<number> {
-  const records = convertColumnsToRecords(page);
-  await setHistoryKind(sql, sensorId, source.isSpotData);
+  const [source] = await readSensorRows(sql, [sensorId]);
   const known = await findKnownRecords(sql, sensorId, getSensorTimes(records));
   let newRecords = removeKnownRecords(records, known.dated);
   if (findDriver(source.familyId)?.hasTimestampJitter) {
@@ -69,7 +57,7 @@ export async function importExcludedRecords(
   sql: SqlConnection,
   sensorId: number,
   records: ExcludedRecord[],
-): Promise<void> {
+): Promise<number> {
   const known = await findKnownRecords(sql, sensorId, getSensorTimes(records));
   const addedCount = await insertExcludedRecords(
     sql,
@@ -77,13 +65,5 @@ export async function importExcludedRecords(
     removeKnownRecords(records, known.dated),
   );
   await adjustExcludedCount(sql, sensorId, addedCount);
-}
-
-export async function importLimitChanges(
-  sql: SqlConnection,
-  sensorId: number,
-  changes: LimitChange[],
-): Promise<void> {
-  const addedCount = await insertLimitChanges(sql, sensorId, changes);
-  if (addedCount > 0) await refreshExcursions(sql, sensorId, ALL_TIME);
+  return addedCount;
 }

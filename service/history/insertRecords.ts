@@ -3,7 +3,7 @@ import { DAY_SECONDS } from "@/constants/time";
 import { addClockCorrections } from "@/service/database/clockCorrection.queries";
 import { insertExcludedRecords } from "@/service/database/excludedRecord.queries";
 import { readRecordsAt } from "@/service/database/record.queries";
-import { readHistoryInfo } from "@/service/database/sensor.queries";
+import { readHistoryInfo } from "@/service/database/historyInfo.queries";
 import type { InsertResult } from "@/types/history/download.types";
 import type {
   ExcludedRecord,
@@ -80,7 +80,7 @@ export async function insertRecords(
 
   added.sort((first, second) => first.timestamp - second.timestamp);
   const corrected = added.filter((record) => record.clockShift !== 0);
-  await writeRecords(sql, history, added);
+  await writeRecords(sql, sensorId, added);
   await addClockCorrections(sql, sensorId, corrected);
   const excludedCount = await insertExcludedRecords(sql, sensorId, excluded);
   await adjustExcludedCount(sql, sensorId, excludedCount);

@@ -1,6 +1,6 @@
 import { bisectCenter } from "d3-array";
 import { readMeasurements } from "@/service/database/record.queries";
-import { readHistoryInfo } from "@/service/database/sensor.queries";
+import { readHistoryInfo } from "@/service/database/historyInfo.queries";
 import type { HistoryInfo, HistoryRecord } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { Hundredths } from "@/types/sensor/measurement.types";
@@ -74,6 +74,6 @@ export async function mergeJitteredRecords(
     if (!isMatch) unmatched.push(record);
     else if (addsQuantity) completed.push({ ...record, timestamp });
   });
-  await writeRecords(sql, history, completed);
+  await writeRecords(sql, sensorId, completed);
   return unmatched;
 }

@@ -1,7 +1,7 @@
 import { readClockCorrections } from "@/service/database/clockCorrection.queries";
 import { readExcludedRecordsAt } from "@/service/database/excludedRecord.queries";
 import { readRecordsAt } from "@/service/database/record.queries";
-import { readHistoryInfo } from "@/service/database/sensor.queries";
+import { readHistoryInfo } from "@/service/database/historyInfo.queries";
 import type { HistoryRecord } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";

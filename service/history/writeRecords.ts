@@ -1,92 +1,115 @@
-import { group } from "d3-array";
-import { ALL_TIME } from "@/constants/time";
+import { bisectLeft, bisector, bisectRight } from "d3-array";
+import { DAY_SECONDS } from "@/constants/time";
 import {
-  readAdjacentRecords,
-  readMeasurements,
-  upsertRecords,
-} from "@/service/database/record.queries";
-import { writeSensorColumn } from "@/service/database/sensor.queries";
-import { updateStepHistogram } from "@/service/database/stepHistogram.queries";
-import { refreshExcursions } from "@/service/excursions/refreshExcursions";
-import type {
-  HistoryInfo,
-  HistoryRecord,
-  TimeSpan,
-} from "@/types/history/record.types";
+  deleteRecordRows,
+  deleteRecordRowsAt,
+  insertRecordRows,
+} from "@/service/database/recordWrite.queries";
+import { readRecordWindow } from "@/service/statistics/recordWindow";
+import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import {
-  floorTime,
-  getEnclosingSpan,
-  intersectSpans,
-  mergeSpans,
-} from "@/utils/time/timeSpan";
-import { REBUILD_WINDOW_SECONDS, rebuildSummaries } from "./rebuildSummaries";
-import { computeSpacing, countSteps, shouldAdoptSpacing } from "./spacing";
+import { spliceRecords } from "@/utils/sensor/recordColumns";
+import { getEnclosingSpan } from "@/utils/time/timeSpan";
+import { findAffectedHours, updateSummaries } from "./updateSummaries";
 
-/** Reads the stored timestamps within a span, with the adjacent one on each side. */
-async function readSurroundingTimestamps(
+/** Bounds the stored records that are loaded when a few new ones lie far apart. */
+const MAX_BATCH_SECONDS = 30 * DAY_SECONDS;
+
+const recordBisector = bisector((record: HistoryRecord) => record.timestamp);
+
+function assertAscending(records: HistoryRecord[]): void {
+  for (let index = 1; index < records.length; index++) {
+    if (records[index].timestamp <= records[index - 1].timestamp)
+      throw new RangeError(
+        `timestamp=${records[index].timestamp} at index=${index} is not ascending`,
+      );
+  }
+}
+
+async function writeBatch(
   sql: SqlConnection,
-  history: HistoryInfo,
-  span: TimeSpan,
-): Promise<UnixSeconds[]> {
-  const { previous, next } = await readAdjacentRecords(
-    sql,
-    history.sensorId,
-    span,
-  );
-  const overlap = history.span && intersectSpans(span, history.span);
-  const timestamps = overlap
-    ? (await readMeasurements(sql, history.sensorId, overlap)).timestamps
-    : [];
-  if (previous) timestamps.unshift(previous.timestamp);
-  if (next) timestamps.push(next.timestamp);
-  return timestamps;
+  sensorId: number,
+  records: HistoryRecord[],
+): Promise<number> {
+  const timestamps = records.map((record) => record.timestamp);
+  const { from, to } = getEnclosingSpan(timestamps);
+  const span = await findAffectedHours(sql, sensorId, { from, to });
+  const stored = await readRecordWindow(sql, sensorId, span);
+  const insertIndex = bisectLeft(stored.timestamps, from);
+  const overlapsStored = insertIndex < bisectRight(stored.timestamps, to);
+
+  if (overlapsStored) await deleteRecordRowsAt(sql, sensorId, timestamps);
+  await insertRecordRows(sql, sensorId, records);
+
+  // Usually nothing is stored between the new records, so they need not be read back.
+  const window = overlapsStored
+    ? await readRecordWindow(sql, sensorId, span)
+    : { ...stored, ...spliceRecords(stored, insertIndex, records) };
+  const countDelta = window.timestamps.length - stored.timestamps.length;
+  await updateSummaries(sql, sensorId, { span, window, countDelta });
+  return countDelta;
 }
 
 /**
- * Writes records, given in time order, and updates everything that is derived from them:
- * the cached history info, the spacing, the summaries and the excursions.
+ * Writes records, given in strictly ascending order, over any at the same times.
+ * Resolves to the number of times that had no record.
  */
 export async function writeRecords(
   sql: SqlConnection,
-  storedHistory: HistoryInfo,
+  sensorId: number,
   records: HistoryRecord[],
-): Promise<void> {
-  if (records.length === 0) return;
-  const { sensorId } = storedHistory;
-  const history = { ...storedHistory };
-  const stepDeltas = new Map<number, number>();
-  let changedSpans: TimeSpan[] = [];
-
-  const windows = group(records, ({ timestamp }) =>
-    floorTime(timestamp - records[0].timestamp, REBUILD_WINDOW_SECONDS),
-  );
-  for (const windowRecords of windows.values()) {
-    const timestamps = windowRecords.map((record) => record.timestamp);
-    const span = getEnclosingSpan(timestamps);
-    const oldTimestamps = await readSurroundingTimestamps(sql, history, span);
-    const newTimestamps = [...new Set(oldTimestamps.concat(timestamps))].sort(
-      (first, second) => first - second,
+): Promise<number> {
+  assertAscending(records);
+  let addedCount = 0;
+  for (let start = 0, end = 0; start < records.length; start = end) {
+    end = recordBisector.right(
+      records,
+      records[start].timestamp + MAX_BATCH_SECONDS,
     );
-    await upsertRecords(sql, sensorId, windowRecords);
-
-    countSteps(stepDeltas, oldTimestamps, -1);
-    countSteps(stepDeltas, newTimestamps, 1);
-    history.recordCount += newTimestamps.length - oldTimestamps.length;
-    history.span = mergeSpans(history.span, span);
-    // The duration of the preceding record changes too.
-    changedSpans.push({ from: newTimestamps[0], to: span.to });
+    addedCount += await writeBatch(sql, sensorId, records.slice(start, end));
   }
+  return addedCount;
+}
 
-  const spacing = computeSpacing(
-    await updateStepHistogram(sql, sensorId, stepDeltas),
+async function updateAfterRemoval(
+  sql: SqlConnection,
+  sensorId: number,
+  removedSpan: TimeSpan,
+  removedCount: number,
+): Promise<void> {
+  if (removedCount === 0) return;
+  const span = await findAffectedHours(sql, sensorId, removedSpan);
+  await updateSummaries(sql, sensorId, {
+    span,
+    window: await readRecordWindow(sql, sensorId, span),
+    countDelta: -removedCount,
+  });
+}
+
+/** Resolves to the number of records removed. */
+export async function removeRecords(
+  sql: SqlConnection,
+  sensorId: number,
+  span: TimeSpan,
+): Promise<number> {
+  const removedCount = await deleteRecordRows(sql, sensorId, span);
+  await updateAfterRemoval(sql, sensorId, span, removedCount);
+  return removedCount;
+}
+
+/** `timestamps` must be ascending. Resolves to the number of records removed. */
+export async function removeRecordsAt(
+  sql: SqlConnection,
+  sensorId: number,
+  timestamps: UnixSeconds[],
+): Promise<number> {
+  const removedCount = await deleteRecordRowsAt(sql, sensorId, timestamps);
+  await updateAfterRemoval(
+    sql,
+    sensorId,
+    getEnclosingSpan(timestamps),
+    removedCount,
   );
-  if (shouldAdoptSpacing(history, spacing, storedHistory.recordCount)) {
-    Object.assign(history, spacing);
-    changedSpans = [history.span ?? ALL_TIME];
-  }
-  await writeSensorColumn(sql, sensorId, "history_info", history);
-  for (const span of changedSpans) await rebuildSummaries(sql, history, span);
-  for (const span of changedSpans) await refreshExcursions(sql, sensorId, span);
+  return removedCount;
 }

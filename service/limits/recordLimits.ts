@@ -19,7 +19,7 @@ export async function recordLimits(
   source: LimitChange["source"],
   backdate?: Backdate,
 ): Promise<void> {
-  const latestChange = (await readLatestLimitChanges(sql, sensorId)).at(0);
+  const latestChange = (await readLatestLimitChanges(sql, [sensorId])).at(0);
   const isUnchanged = areLimitsEqual(limits, latestChange ?? NO_LIMITS);
   if (isUnchanged && !(backdate && latestChange)) return;
 

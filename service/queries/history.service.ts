@@ -1,6 +1,6 @@
 import { readExcludedPage } from "@/service/database/excludedRecord.queries";
 import { readExcursions } from "@/service/database/excursion.queries";
-import { readHistoryInfo } from "@/service/database/sensor.queries";
+import { readHistoryInfo } from "@/service/database/historyInfo.queries";
 import { attachNotes } from "@/service/excursions/attachNotes";
 import { storeNotes } from "@/service/excursions/storeNotes";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";

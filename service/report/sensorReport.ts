@@ -4,7 +4,7 @@ import { readClockCorrections } from "@/service/database/clockCorrection.queries
 import { countExcludedByReason } from "@/service/database/excludedRecord.queries";
 import { readExcursions } from "@/service/database/excursion.queries";
 import { readLimitChanges } from "@/service/database/limit.queries";
-import { readHistoryInfo } from "@/service/database/sensor.queries";
+import { readHistoryInfo } from "@/service/database/historyInfo.queries";
 import { attachNotes } from "@/service/excursions/attachNotes";
 import { readLimitPeriods } from "@/service/limits/limitTimeline";
 import { findGaps } from "@/service/statistics/gaps";
@@ -30,7 +30,7 @@ function findUncoveredEdges(history: HistoryInfo, span: TimeSpan): TimeSpan[] {
     { from: covered.to, to: span.to },
   ];
   return edges.filter(
-    ({ from, to }) => to - from > history.gapThresholdSeconds,
+    ({ from, to }) => to - from > 4 * history.medianStepSeconds,
   );
 }
 
@@ -74,7 +74,7 @@ export async function readSensorReport(
   sensor: StoredSensor,
   span: TimeSpan,
 ): Promise<SensorReport> {
-  const history = await readHistoryInfo(sql, sensor.id);
+  const history = await readHistoryInfo(sql, sensor.history.sensorId);
   const view = await readHistoryView(sql, history, span, CHART_COLUMN_COUNT);
   const gaps = (await findGaps(sql, history, span)).concat(
     findUncoveredEdges(history, span),

@@ -1,8 +1,6 @@
 import { greatest } from "d3-array";
-import { updateSensorProfile } from "@/service/database/sensor.queries";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import type { RadioContext } from "@/service/radioContext";
-import { saveNearbySensor } from "@/service/sensors/SensorRegistry";
 import type { StorageContext } from "@/service/storageContext";
 import type { RoundState } from "@/types/round/round.types";
 import type { Credentials } from "@/types/sensor/password.types";
@@ -49,11 +47,8 @@ export class RoundService {
       for (const { deviceId } of sensors)
         this.credentialsByDeviceId.set(deviceId, credentials);
     }
-    await this.storage.registry.updateSensors(async (sql) => {
-      for (const sensor of sensors)
-        await updateSensorProfile(sql, await saveNearbySensor(sql, sensor), {
-          isRoundMember: true,
-        });
+    await this.storage.registry.registerSensors(sensors, {
+      isRoundMember: true,
     });
   }
 

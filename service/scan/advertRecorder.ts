@@ -1,25 +1,17 @@
 import { MINUTE_SECONDS } from "@/constants/time";
-import { readHistoryInfo } from "@/service/database/sensor.queries";
-import { setHistoryKind } from "@/service/history/historyKind";
-import { insertRecords } from "@/service/history/insertRecords";
-import {
-  saveNearbySensor,
-  type SensorRegistry,
-} from "@/service/sensors/SensorRegistry";
+import { readSpotHistoryInfo } from "@/service/database/historyInfo.queries";
+import { addSpotReadings } from "@/service/history/spotReadings";
+import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { HistoryInfo } from "@/types/history/record.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { getLatestReading } from "@/utils/sensor/latestReading";
 
-/** Spot readings are never mixed into a downloaded log. */
 function acceptsSpotReading(
-  history: HistoryInfo,
+  spotHistory: HistoryInfo | null,
   nearby: NearbySensor,
 ): boolean {
-  return (
-    !history.span ||
-    (history.isSpotData &&
-      getLatestReading(nearby).timestamp - history.span.to >= MINUTE_SECONDS)
-  );
+  const lastAt = spotHistory?.span?.to ?? 0;
+  return getLatestReading(nearby).timestamp - lastAt >= MINUTE_SECONDS;
 }
 
 /** Stores a sensor's advertised reading, at most one a minute. Resolves to the number of records added. */
@@ -32,15 +24,14 @@ export function storeSpotReading(
   const batteryPercent =
     battery && !battery.isEstimate ? battery.percent : null;
   return registry.updateHistory(sensorId, async (sql) => {
-    if (!acceptsSpotReading(await readHistoryInfo(sql, sensorId), nearby))
+    if (!acceptsSpotReading(await readSpotHistoryInfo(sql, sensorId), nearby))
       return 0;
-    await setHistoryKind(sql, sensorId, true);
     const record = {
       ...getLatestReading(nearby),
       batteryPercent,
       clockShift: 0,
     };
-    return (await insertRecords(sql, sensorId, [record])).addedCount;
+    return addSpotReadings(sql, sensorId, [record]);
   });
 }
 
@@ -61,16 +52,12 @@ export function createAdvertRecorder(
           nearby.lastSeenAt - (stored.lastSeenAt ?? 0) >= MINUTE_SECONDS)
       );
     });
-    if (outdated.length > 0) {
-      await registry.updateSensors(async (sql) => {
-        for (const nearby of outdated) await saveNearbySensor(sql, nearby);
-      });
-    }
+    if (outdated.length > 0) await registry.registerSensors(outdated);
     for (const nearby of batch) {
       const stored = registry.findByAdvert(nearby);
       if (
         stored?.keepsSpotReadings &&
-        acceptsSpotReading(stored.history, nearby)
+        acceptsSpotReading(stored.spotHistory, nearby)
       ) {
         await storeSpotReading(registry, stored.id, nearby);
       }

@@ -1,16 +1,18 @@
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
-import { index } from "d3-array";
-import { NO_LIMITS } from "@/constants/limits";
-import { readLatestLimitChanges } from "@/service/database/limit.queries";
 import {
-  readSensorRows,
-  updateSensorProfile,
-} from "@/service/database/sensor.queries";
-import type {
-  Database,
-  SqlConnection,
-  SqlOperation,
-} from "@/types/platform/database.types";
+  markHistoryChanged,
+  takeChangedSensors,
+  trackChangedSensors,
+} from "@/service/database/changedSensor.queries";
+import {
+  getSensorQueue,
+  readPendingQueues,
+} from "@/service/database/job.queries";
+import { readSensorIds } from "@/service/database/sensor.queries";
+import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { JobRunner } from "@/service/jobs/JobRunner";
+import type { Job } from "@/types/common/job.types";
+import type { Database, SqlOperation } from "@/types/platform/database.types";
 import type {
   NearbySensor,
   SensorProfile,
@@ -18,78 +20,45 @@ import type {
 } from "@/types/sensor/sensor.types";
 import { AppError } from "@/utils/async/appError";
 import { createObservable } from "@/utils/async/observable";
-import { pickLimits } from "@/utils/sensor/limits";
 import { createSensorLookup, sortByName } from "@/utils/sensor/sensorLookup";
-import { resolveSensorId } from "./sensorIdentity";
+import { readStoredSensors } from "./readStoredSensors";
+import { saveNearbySensor } from "./saveNearbySensor";
 
-async function readStoredSensors(
-  sql: SqlConnection,
-  sensorId: number | null,
-): Promise<StoredSensor[]> {
-  const changes = await readLatestLimitChanges(sql, sensorId);
-  const limitsBySensorId = new Map(
-    changes.map((change) => [change.sensorId, pickLimits(change)]),
-  );
-  return (await readSensorRows(sql, sensorId)).map((row) => ({
-    ...row,
-    name: row.customName ?? row.deviceName,
-    limits: limitsBySensorId.get(row.id) ?? NO_LIMITS,
-  }));
-}
-
-/** Stores what a scan has shown about a sensor, and resolves to its id. */
-export async function saveNearbySensor(
-  sql: SqlConnection,
-  nearby: NearbySensor,
-  hardwareKey: string | null = null,
-): Promise<number> {
-  const {
-    deviceId,
-    addressKey,
-    familyId,
-    name,
-    isNameAdvertised,
-    lastSeenAt,
-    battery,
-    hasLowBatteryFlag,
-  } = nearby;
-  const keys = [deviceId, addressKey, hardwareKey].filter(
-    (key) => key !== null,
-  );
-  const sensorId = await resolveSensorId(sql, keys, {
-    deviceId,
-    familyId,
-    deviceName: name,
-  });
-  await updateSensorProfile(sql, sensorId, {
-    deviceId,
-    familyId,
-    lastSeenAt,
-    hasLowBatteryFlag,
-    isFromBackup: false,
-    ...(battery && { battery }),
-    ...(isNameAdvertised && { deviceName: name }),
-  });
-  return sensorId;
-}
-
-/** An in-memory copy of the `sensor` table. Every write to a sensor goes through it. */
+/** An in-memory copy of the devices in the `sensor` table. Every write to a sensor goes through it. */
 export class SensorRegistry {
   readonly sensors = createObservable<StoredSensor[]>([]);
   /** Emits a sensor's id when its records, limits or notes change. */
   readonly historyChanges = createObservable(0);
+  /** Runs each slice through `updateSensors`. */
+  readonly jobs: JobRunner;
   findByAdvert = createSensorLookup([]);
+  private readonly sensorsById = new Map<number, StoredSensor>();
 
-  constructor(private readonly database: Database) {}
-
-  async loadSensors(): Promise<void> {
-    this.publishSensors(
-      await this.database.runRead((sql) => readStoredSensors(sql, null)),
+  /** `beforeCommit` ends every transaction, to update what other layers derive from history. */
+  constructor(
+    private readonly database: Database,
+    jobs: Job<unknown>[],
+    private readonly beforeCommit: SqlOperation<void>,
+  ) {
+    this.jobs = new JobRunner(
+      {
+        runRead: database.runRead,
+        runTransaction: (operation) => this.updateSensors(operation),
+      },
+      jobs,
     );
   }
 
+  async loadSensors(): Promise<void> {
+    await this.database.runRead(async (sql) => {
+      await trackChangedSensors(sql);
+      const sensorIds = await readSensorIds(sql, "device");
+      this.publishSensors(sensorIds, await readStoredSensors(sql, sensorIds));
+    });
+  }
+
   getSensor(sensorId: number): StoredSensor {
-    const sensor = this.sensors.getValue().find(({ id }) => id === sensorId);
+    const sensor = this.sensorsById.get(sensorId);
     if (!sensor)
       throw new AppError("unexpected", `No sensor has sensorId=${sensorId}`);
     return sensor;
@@ -100,7 +69,7 @@ export class SensorRegistry {
     return sortByName(sensorIds.map((sensorId) => this.getSensor(sensorId)));
   }
 
-  /** Resolves to the stored sensor for a scan result, creating or joining entries as needed. */
+  /** Resolves to the stored sensor for a scan result, creating or merging entries as needed. */
   async registerSensor(
     nearby: NearbySensor,
     hardwareKey?: string | null,
@@ -108,70 +77,87 @@ export class SensorRegistry {
     const sensorId = await this.updateSensors((sql) =>
       saveNearbySensor(sql, nearby, hardwareKey),
     );
-    this.historyChanges.setValue(sensorId);
+    await this.finishJobs([sensorId]);
     return this.getSensor(sensorId);
+  }
+
+  /** Stores scan results in one transaction, and applies `changes` to each sensor. */
+  async registerSensors(
+    sensors: NearbySensor[],
+    changes: Partial<SensorProfile> = {},
+  ): Promise<void> {
+    const sensorIds: number[] = [];
+    await this.updateSensors(async (sql) => {
+      for (const nearby of sensors) {
+        const sensorId = await saveNearbySensor(sql, nearby);
+        await updateSensorProfile(sql, sensorId, changes);
+        sensorIds.push(sensorId);
+      }
+    });
+    await this.finishJobs(sensorIds);
+  }
+
+  /** Resolves when no job, such as a merge or a deletion, is pending for these sensors. */
+  async finishJobs(sensorIds: number[]): Promise<void> {
+    const pendingQueues = await this.database.runRead(readPendingQueues);
+    for (const queue of sensorIds.map(getSensorQueue))
+      if (pendingQueues.includes(queue)) await this.jobs.runQueue(queue);
   }
 
   updateProfile(
     sensorId: number,
     changes: Partial<SensorProfile>,
   ): Promise<void> {
-    return this.updateSensor(sensorId, (sql) =>
+    return this.updateSensors((sql) =>
       updateSensorProfile(sql, sensorId, changes),
     );
   }
 
   /** Runs a transaction that changes one sensor's records, limits or notes. */
-  async updateHistory<Result>(
+  updateHistory<Result>(
     sensorId: number,
     operation: SqlOperation<Result>,
   ): Promise<Result> {
-    const result = await this.updateSensor(sensorId, operation);
-    this.historyChanges.setValue(sensorId);
-    return result;
+    return this.updateSensors(async (sql) => {
+      await markHistoryChanged(sql, sensorId);
+      return operation(sql);
+    });
   }
 
-  /** Runs a transaction that may add, change or remove any sensor. */
+  /** Runs a transaction that may add, change or remove any sensor, and reloads those that it did. */
   async updateSensors<Result>(
     operation: SqlOperation<Result>,
   ): Promise<Result> {
-    const { result, sensors } = await this.runAndReload(null, operation);
-    const previousById = index(this.sensors.getValue(), ({ id }) => id);
-    // An unchanged sensor keeps its identity, so that its card does not render again.
-    this.publishSensors(
-      sensors.map((sensor) =>
-        copyWithStructuralSharing(previousById.get(sensor.id), sensor),
-      ),
-    );
-    return result;
+    const committed = await this.database.runTransaction(async (sql) => {
+      const result = await operation(sql);
+      await this.beforeCommit(sql);
+      const changes = await takeChangedSensors(sql);
+      const sensors = await readStoredSensors(sql, changes.sensorIds);
+      return { ...changes, result, sensors };
+    });
+    this.publishSensors(committed.sensorIds, committed.sensors);
+    for (const sensorId of committed.historyIds)
+      this.historyChanges.setValue(sensorId);
+    return committed.result;
   }
 
-  /** Runs a transaction that changes only one sensor's own row. */
-  async updateSensor<Result>(
-    sensorId: number,
-    operation: SqlOperation<Result>,
-  ): Promise<Result> {
-    const { result, sensors } = await this.runAndReload(sensorId, operation);
-    this.publishSensors(
-      this.sensors
-        .getValue()
-        .map((sensor) => (sensor.id === sensorId ? sensors[0] : sensor)),
-    );
-    return result;
-  }
-
-  private runAndReload<Result>(
-    sensorId: number | null,
-    operation: SqlOperation<Result>,
-  ) {
-    return this.database.runTransaction(async (sql) => ({
-      result: await operation(sql),
-      sensors: await readStoredSensors(sql, sensorId),
-    }));
-  }
-
-  private publishSensors(sensors: StoredSensor[]): void {
-    this.findByAdvert = createSensorLookup(sensors);
-    this.sensors.setValue(sensors);
+  /** An id that is missing from `sensors` is no longer a device. */
+  private publishSensors(
+    sensorIds: number[],
+    sensors: Map<number, StoredSensor>,
+  ): void {
+    let hasChanges = false;
+    for (const sensorId of sensorIds) {
+      const previous = this.sensorsById.get(sensorId);
+      // An unchanged sensor keeps its identity, so that its card does not render again.
+      const sensor = copyWithStructuralSharing(previous, sensors.get(sensorId));
+      hasChanges ||= sensor !== previous;
+      if (sensor) this.sensorsById.set(sensorId, sensor);
+      else this.sensorsById.delete(sensorId);
+    }
+    if (!hasChanges) return;
+    const allSensors = [...this.sensorsById.values()];
+    this.findByAdvert = createSensorLookup(allSensors);
+    this.sensors.setValue(allSensors);
   }
 }

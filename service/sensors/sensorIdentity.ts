@@ -1,130 +1,98 @@
-import { ALL_TIME } from "@/constants/time";
-import { readLimitChanges } from "@/service/database/limit.queries";
-import { readNotes } from "@/service/database/note.queries";
+import { HOUR_SECONDS } from "@/constants/time";
+import {
+  insertSensor,
+  readSensorRows,
+  type SensorRow,
+} from "@/service/database/sensor.queries";
 import {
   assignSensorKeys,
-  findSensorIdsByKeys,
-  insertSensor,
-  readSensorColumn,
-  readSensorRows,
-  writeSensorColumn,
-} from "@/service/database/sensor.queries";
-import { deleteSensorRows } from "@/service/database/sqlHelpers";
-import { storeNotes } from "@/service/excursions/storeNotes";
-import { deleteHistory } from "@/service/history/deleteHistory";
-import {
-  importExcludedRecords,
-  importLimitChanges,
-  importRecords,
-} from "@/service/history/importHistory";
-import {
-  forEachExcludedPage,
-  forEachRecordPage,
-} from "@/service/history/pagination";
-import type {
-  SqlConnection,
-  SqlOperation,
-} from "@/types/platform/database.types";
+  readKeyOwners,
+} from "@/service/database/sensorKey.queries";
+import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import type { SqlConnection } from "@/types/platform/database.types";
 import type { SensorProfile } from "@/types/sensor/sensor.types";
+import { isAddressKey, isPlaceholderKey } from "@/utils/sensor/sensorKeys";
+import { mergeSensors } from "./mergeSensors";
 
 type ProfileSeed = Pick<SensorProfile, "deviceId" | "familyId" | "deviceName"> &
   Partial<SensorProfile>;
 
-function createProfile(seed: ProfileSeed): SensorProfile {
-  return {
-    customName: null,
-    firmware: null,
-    settings: null,
-    lacksService: false,
-    isFromBackup: false,
-    keepsSpotReadings: false,
-    isRoundMember: null,
-    lastSeenAt: null,
-    battery: null,
-    hasLowBatteryFlag: false,
-    lastDownloadAt: null,
-    unfinishedJob: null,
-    failedAuthCount: 0,
-    lockedUntilMs: 0,
-    ...seed,
-  };
+interface Identity extends ProfileSeed {
+  keys: string[];
 }
 
-/** Observed values come from the more recently seen profile. The target's user choices take priority. */
-export async function mergeProfile(
+function findAddress({ deviceId, keys }: Identity): string | undefined {
+  return [deviceId, ...keys].find(isAddressKey);
+}
+
+/** Different addresses prove two devices. So do two Bluetooth ids that this phone received side by side. */
+function areDifferentDevices(first: Identity, second: Identity): boolean {
+  const firstAddress = findAddress(first);
+  const secondAddress = findAddress(second);
+  if (first.deviceId === second.deviceId) return false;
+  if (firstAddress && secondAddress) return firstAddress !== secondAddress;
+  if (first.isFromBackup || second.isFromBackup) return false;
+  if (!first.lastSeenAt || !second.lastSeenAt) return false;
+  return Math.abs(first.lastSeenAt - second.lastSeenAt) < HOUR_SECONDS;
+}
+
+/** Splits the entries that share a key with `identity` into those of the same device, and the rest. */
+function classifyEntries(identity: Identity, entries: SensorRow[]) {
+  const matches = entries.filter(({ keys }) =>
+    keys.includes(identity.deviceId),
+  );
+  const conflicts: SensorRow[] = [];
+  for (const entry of entries.filter((other) => !matches.includes(other))) {
+    const isContradicted = [identity, ...matches].some((known) =>
+      areDifferentDevices(known, entry),
+    );
+    (isContradicted ? conflicts : matches).push(entry);
+  }
+  matches.sort((first, second) => first.id - second.id);
+  return { matches, conflicts };
+}
+
+async function createDevice(
   sql: SqlConnection,
-  targetId: number,
   seed: ProfileSeed,
-): Promise<void> {
-  const target = await readSensorColumn(sql, targetId, "profile");
-  const source = createProfile(seed);
-  const isSourceNewer = (source.lastSeenAt ?? 0) > (target.lastSeenAt ?? 0);
-  // Another phone's Bluetooth id must never replace the one that this phone has seen.
-  const prefersSource =
-    source.isFromBackup === target.isFromBackup
-      ? isSourceNewer
-      : target.isFromBackup;
-  await writeSensorColumn(sql, targetId, "profile", {
-    ...(prefersSource ? source : target),
-    customName: target.customName ?? source.customName,
-    isRoundMember: target.isRoundMember ?? source.isRoundMember,
-    isFromBackup: target.isFromBackup && source.isFromBackup,
-    keepsSpotReadings: target.keepsSpotReadings || source.keepsSpotReadings,
-    lastDownloadAt:
-      Math.max(target.lastDownloadAt ?? 0, source.lastDownloadAt ?? 0) || null,
-  });
-}
-
-/** Moves all records, limits, notes and keys of `sourceId` to `targetId`, and removes the source. */
-async function joinSensors(
-  sql: SqlConnection,
-  targetId: number,
-  sourceId: number,
-): Promise<void> {
-  const [source] = await readSensorRows(sql, sourceId);
-  const runRead = <Result>(operation: SqlOperation<Result>) => operation(sql);
-
-  await mergeProfile(
-    sql,
-    targetId,
-    await readSensorColumn(sql, sourceId, "profile"),
-  );
-  await importLimitChanges(
-    sql,
-    targetId,
-    await readLimitChanges(sql, sourceId),
-  );
-  await storeNotes(sql, targetId, await readNotes(sql, sourceId, ALL_TIME));
-  await forEachRecordPage(runRead, sourceId, (page) =>
-    importRecords(sql, targetId, page, {
-      familyId: source.familyId,
-      isSpotData: source.history.isSpotData,
-    }),
-  );
-  await forEachExcludedPage(runRead, sourceId, (page) =>
-    importExcludedRecords(sql, targetId, page),
-  );
-  await assignSensorKeys(sql, targetId, source.keys);
-
-  await deleteHistory(sql, sourceId);
-  await deleteSensorRows(sql, sourceId, ["limit_change"]);
-  await sql.runStatement("DELETE FROM sensor WHERE id = ?", [sourceId]);
+): Promise<number> {
+  const sensorId = await insertSensor(sql, "device");
+  await updateSensorProfile(sql, sensorId, seed);
+  return sensorId;
 }
 
 /**
- * Resolves to the id of the sensor that `keys` identify, creating it from `seed` if needed.
- * Sensors that the keys show to be one device are joined into the oldest.
+ * Resolves to the id of the sensor that `givenKeys` identify, creating it from `seed` if needed.
+ * Entries that share a key are merged into the oldest, unless something contradicts it.
  */
 export async function resolveSensorId(
   sql: SqlConnection,
-  keys: string[],
+  givenKeys: string[],
   seed: ProfileSeed,
 ): Promise<number> {
-  const matchingIds = await findSensorIdsByKeys(sql, keys);
-  const sensorId =
-    matchingIds.at(0) ?? (await insertSensor(sql, createProfile(seed)));
-  for (const duplicateId of matchingIds.slice(1))
-    await joinSensors(sql, sensorId, duplicateId);
-  await assignSensorKeys(sql, sensorId, keys);
+  const keys = givenKeys.filter(
+    (key) => key === seed.deviceId || !isPlaceholderKey(key),
+  );
+  // A sensor's own Bluetooth id is never ambiguous.
+  const owners = (await readKeyOwners(sql, keys)).filter(
+    ({ key, sensorId }) => sensorId !== null || key !== seed.deviceId,
+  );
+  const ownerIds = new Set(owners.flatMap(({ sensorId }) => sensorId ?? []));
+  const newKeys = keys.filter((key) => owners.every((row) => row.key !== key));
+  if (ownerIds.size === 1 && newKeys.length === 0) return [...ownerIds][0];
+
+  const { matches, conflicts } = classifyEntries(
+    { ...seed, keys },
+    await readSensorRows(sql, [...ownerIds]),
+  );
+  const sensorId = matches.at(0)?.id ?? (await createDevice(sql, seed));
+  for (const duplicate of matches.slice(1))
+    await mergeSensors(sql, sensorId, duplicate);
+  await assignSensorKeys(sql, sensorId, newKeys);
+
+  const ambiguousKeys = conflicts.flatMap((entry) =>
+    entry.keys.filter((key) => keys.includes(key) && key !== entry.deviceId),
+  );
+  await assignSensorKeys(sql, null, ambiguousKeys);
   return sensorId;
 }

@@ -1,14 +1,13 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import {
-  readAdjacentRecords,
-  readMeasurements,
-} from "@/service/database/record.queries";
+import { readAdjacentTimestamps } from "@/service/database/record.queries";
 import { readSummaries } from "@/service/database/summary.queries";
 import type { HistoryInfo, TimeSpan } from "@/types/history/record.types";
 import type { Bucket } from "@/types/history/statistics.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { alignSpan, floorTime, intersectSpans } from "@/utils/time/timeSpan";
-import { aggregateRecords } from "./aggregation";
+import { aggregateRecords } from "./aggregateRecords";
+import { readRecordWindow } from "./recordWindow";
 
 /** Bounds the rows that one refinement query loads. */
 const MAX_BUCKETS_PER_REFINEMENT = 168;
@@ -25,10 +24,15 @@ export const COARSEST_RESOLUTION: Resolution = {
   recordBucketSeconds: HOUR_SECONDS,
 };
 
+const RECORD_RESOLUTION: Resolution = {
+  summarySeconds: [],
+  recordBucketSeconds: 1,
+};
+
 const TRAVERSAL_RESOLUTIONS: readonly Resolution[] = [
   COARSEST_RESOLUTION,
   { summarySeconds: [HOUR_SECONDS], recordBucketSeconds: HOUR_SECONDS },
-  { summarySeconds: [], recordBucketSeconds: 1 },
+  RECORD_RESOLUTION,
 ];
 
 /** Returns the range of whole summaries that hold no record outside `span`. It may be empty. */
@@ -61,13 +65,10 @@ export async function readBuckets(
   if (!history.span || !span) return [];
 
   if (resolution.summarySeconds.length === 0) {
-    const columns = await readMeasurements(sql, history.sensorId, span);
-    const { next } = await readAdjacentRecords(sql, history.sensorId, span);
     return aggregateRecords(
-      columns,
-      next?.timestamp ?? null,
+      await readRecordWindow(sql, history.sensorId, span),
       resolution.recordBucketSeconds,
-      history,
+      history.isSpotData,
     );
   }
 
@@ -84,6 +85,28 @@ export async function readBuckets(
     await readSummaries(sql, history.sensorId, bucketSeconds, summarized),
     await readFiner({ from: summarized.to + 1, to: span.to }),
   );
+}
+
+/** Reads, as a bucket of its own, the last record before `time`. It stands at `time` if its `endAt` is later. */
+export async function readBucketBefore(
+  sql: SqlConnection,
+  history: HistoryInfo,
+  time: UnixSeconds,
+): Promise<Bucket | null> {
+  if (!history.span || time <= history.span.from) return null;
+  const { preceding } = await readAdjacentTimestamps(
+    sql,
+    history.sensorId,
+    { from: time, to: time },
+    1,
+  );
+  const [bucket] = await readBuckets(
+    sql,
+    history,
+    { from: preceding[0], to: preceding[0] },
+    RECORD_RESOLUTION,
+  );
+  return bucket;
 }
 
 interface BucketVisitor {

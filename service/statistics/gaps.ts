@@ -18,10 +18,12 @@ export async function findGaps(
     { from: previous?.timestamp ?? span.from, to: span.to },
     {
       needsRefinement: (bucket) => bucket.innerGapCount > 0,
-      visitBucket({ lastAt, nextAt }) {
-        if (nextAt === null || nextAt - lastAt <= history.gapThresholdSeconds)
-          return;
-        if (nextAt > span.from && lastAt + history.medianStepSeconds < span.to)
+      visitBucket({ lastAt, endAt, nextAt }) {
+        if (
+          nextAt !== null &&
+          nextAt > Math.max(endAt, span.from) &&
+          endAt < span.to
+        )
           gaps.push({ from: lastAt, to: nextAt });
       },
     },

@@ -1,5 +1,4 @@
 import { sum } from "d3-array";
-import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { readExcursionBands } from "@/service/database/excursion.queries";
 import { readAdjacentRecords } from "@/service/database/record.queries";
 import { readLimitPeriods } from "@/service/limits/limitTimeline";
@@ -11,31 +10,8 @@ import type {
 import type { HistoryView } from "@/types/history/statistics.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import { mergeBuckets } from "./aggregation";
-import { readBuckets, type Resolution } from "./bucketReader";
+import { readColumns } from "./columnReader";
 import { computeCoverage, computeStatistics, computeTotal } from "./statistics";
-
-/** A summary size is used once the span holds this many of them: about 2 points each on a phone. */
-const MIN_SUMMARY_COUNT = 150;
-/** A shorter span also uses hours when it would otherwise load more records than this. */
-const MAX_RECORD_COUNT = 10_000;
-
-function chooseResolution(
-  spanSeconds: number,
-  columnSeconds: number,
-  history: HistoryInfo,
-): Resolution {
-  const summarySeconds = [DAY_SECONDS, HOUR_SECONDS].filter(
-    (seconds) => spanSeconds / seconds >= MIN_SUMMARY_COUNT,
-  );
-  const estimatedRecordCount = Math.min(
-    history.recordCount,
-    spanSeconds / history.medianStepSeconds,
-  );
-  if (summarySeconds.length === 0 && estimatedRecordCount > MAX_RECORD_COUNT)
-    summarySeconds.push(HOUR_SECONDS);
-  return { summarySeconds, recordBucketSeconds: columnSeconds };
-}
 
 /** Reads the figures of a span for the chart and the report. The cost does not grow with the record count. */
 export async function readHistoryView(
@@ -46,14 +22,8 @@ export async function readHistoryView(
 ): Promise<HistoryView> {
   const spanSeconds = span.to + 1 - span.from;
   const columnSeconds = Math.ceil(spanSeconds / columnCount);
-  const buckets = await readBuckets(
-    sql,
-    history,
-    span,
-    chooseResolution(spanSeconds, columnSeconds, history),
-  );
-  const columns = mergeBuckets(buckets, columnSeconds, history);
-  const total = computeTotal(columns, history);
+  const columns = await readColumns(sql, history, span, columnSeconds);
+  const total = computeTotal(columns);
   const bands =
     history.excursionCount > 0
       ? await readExcursionBands(sql, history.sensorId, span, columnSeconds)
@@ -61,7 +31,6 @@ export async function readHistoryView(
   return {
     span,
     isSpotData: history.isSpotData,
-    gapThresholdSeconds: history.gapThresholdSeconds,
     columns,
     statistics: computeStatistics(total, history),
     coverage: await computeCoverage(sql, history, span, total),

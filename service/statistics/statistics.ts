@@ -1,5 +1,4 @@
 import { ALL_TIME } from "@/constants/time";
-import { readAdjacentRecords } from "@/service/database/record.queries";
 import type { HistoryInfo, TimeSpan } from "@/types/history/record.types";
 import type {
   Bucket,
@@ -11,15 +10,16 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import type { Quantity, UnixSeconds } from "@/types/sensor/measurement.types";
 import { computeMeanKineticTemperature } from "@/utils/number/thermodynamics";
 import { splitIntoLocalDays } from "@/utils/time/timeSpan";
-import { getReadingDuration, mergeBuckets } from "./aggregation";
-import { COARSEST_RESOLUTION, readBuckets } from "./bucketReader";
+import { mergeBuckets } from "./aggregation";
+import {
+  COARSEST_RESOLUTION,
+  readBucketBefore,
+  readBuckets,
+} from "./bucketReader";
 
 /** Merges all buckets into one. Returns undefined for none. */
-export function computeTotal(
-  buckets: Bucket[],
-  history: HistoryInfo,
-): Bucket | undefined {
-  return mergeBuckets(buckets, ALL_TIME.to, history).at(0);
+export function computeTotal(buckets: Bucket[]): Bucket | undefined {
+  return mergeBuckets(buckets, ALL_TIME.to).at(0);
 }
 
 function computeQuantityStatistics(
@@ -34,19 +34,23 @@ function computeQuantityStatistics(
     minAt,
     max,
     maxAt,
-    mean: weightedSum / weightSeconds,
+    mean: total.rangeCount === 0 ? weightedSum / weightSeconds : null,
     missingCount: total.recordCount - count,
   };
 }
 
 export function computeStatistics(
   total: Bucket | undefined,
-  history: HistoryInfo,
+  { isSpotData }: Pick<HistoryInfo, "isSpotData">,
 ): Statistics {
   const hasKineticMean =
-    total && total.temperature.count > 0 && !history.isSpotData;
+    total &&
+    total.temperature.count > 0 &&
+    total.rangeCount === 0 &&
+    !isSpotData;
   return {
     recordCount: total?.recordCount ?? 0,
+    rangeCount: total?.rangeCount ?? 0,
     temperature: computeQuantityStatistics(total, "temperature"),
     humidity: computeQuantityStatistics(total, "humidity"),
     meanKineticTemperature: hasKineticMean
@@ -64,18 +68,8 @@ async function readRemainingDuration(
   quantity: Quantity,
   time: UnixSeconds,
 ): Promise<number> {
-  if (!history.span || time <= history.span.from) return 0;
-  const { previous, next } = await readAdjacentRecords(sql, history.sensorId, {
-    from: time,
-    to: time - 1,
-  });
-  if (!previous || previous[quantity] === null) return 0;
-  return Math.max(
-    0,
-    previous.timestamp +
-      getReadingDuration(previous.timestamp, next?.timestamp ?? null, history) -
-      time,
-  );
+  const previous = await readBucketBefore(sql, history, time);
+  return previous?.[quantity].count ? Math.max(0, previous.endAt - time) : 0;
 }
 
 /** Returns the fraction of the span with a known temperature, or humidity when there is no temperature. */
@@ -115,7 +109,6 @@ export async function readDayStatistics(
   for (const daySpan of splitIntoLocalDays(span)) {
     const total = computeTotal(
       await readBuckets(sql, history, daySpan, COARSEST_RESOLUTION),
-      history,
     );
     days.push({ ...computeStatistics(total, history), span: daySpan });
   }

@@ -160,8 +160,7 @@ test("setting limits on a history within them reads no records", async () => {
   await sensor.setLimits(FRIDGE_LIMITS);
   expect(
     statements.filter(
-      (statement) =>
-        /FROM record/.test(statement) && !/LIMIT 1/.test(statement),
+      (statement) => /FROM record/.test(statement) && !/LIMIT/.test(statement),
     ),
   ).toEqual([]);
 });

@@ -274,7 +274,10 @@ test("spot readings are not mixed into a downloaded log", async () => {
     app.core.nearby.findSensor(DEVICE_ID),
     true,
   );
-  expect(app.getStoredSensor().history.recordCount).toBe(1);
+  expect(app.getStoredSensor()).toMatchObject({
+    history: { recordCount: 1, isSpotData: false },
+    spotHistory: { recordCount: 1, isSpotData: true },
+  });
 });
 
 test("a spot reading omits a quantity that was last advertised long before", async () => {

@@ -101,7 +101,7 @@ export async function launchApp(
       return convertColumnsToRecords(
         await readRecordPage(
           sql,
-          app.getStoredSensor(deviceId).id,
+          app.getStoredSensor(deviceId).history.sensorId,
           ALL_TIME,
           UNLIMITED_ROW_COUNT,
         ),

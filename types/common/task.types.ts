@@ -1,3 +1,4 @@
+import type { RestoreOutcome } from "@/types/backup/backup.types";
 import type { ErrorInfo } from "./error.types";
 
 /** Cancellation and progress reporting for a long-running operation. */
@@ -11,7 +12,7 @@ export interface TaskControl {
 export interface TaskResults {
   deletion: unknown;
   import: unknown;
-  restore: unknown;
+  restore: RestoreOutcome;
 }
 
 export type TaskKind = keyof TaskResults;

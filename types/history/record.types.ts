@@ -16,6 +16,11 @@ export type RangePreset = "24h" | "7d" | "30d" | "all";
 export interface SensorRecord extends Measurement {
   timestamp: UnixSeconds;
   batteryPercent: number | null;
+  /**
+   * Set when the record holds the range of the interval that starts at `timestamp`,
+   * and no sample. `temperature` and `humidity` are then the lowest values.
+   */
+  high?: Measurement;
 }
 
 /** A record in UTC. The sensor's own timestamp is `timestamp - clockShift`. */
@@ -36,6 +41,8 @@ export interface MeasurementColumns {
   timestamps: UnixSeconds[];
   temperatures: (Hundredths | null)[];
   humidities: (Hundredths | null)[];
+  /** May be absent when no record holds a range. */
+  highs?: (Measurement | null)[];
 }
 
 export interface RecordColumns extends MeasurementColumns {
@@ -43,20 +50,27 @@ export interface RecordColumns extends MeasurementColumns {
   clockShifts: number[];
 }
 
-export interface Spacing {
-  medianStepSeconds: number;
-  /** A longer step between two records is a gap. */
-  gapThresholdSeconds: number;
+/** The records of a span, with the timestamps on each side that their durations depend on. */
+export interface RecordWindow extends MeasurementColumns {
+  preceding: UnixSeconds[];
+  following: UnixSeconds[];
+}
+
+/** A span in which a sensor's records, or their durations, may have changed. */
+export interface HistoryChange extends TimeSpan {
+  sensorId: number;
 }
 
 /** Cached facts about a sensor's history, updated in every write transaction. */
-export interface HistoryInfo extends Spacing {
+export interface HistoryInfo {
   sensorId: number;
   /** True when the records come from adverts instead of a log. */
   isSpotData: boolean;
   recordCount: number;
   /** Null when there are no records. */
   span: TimeSpan | null;
+  /** The usual step between the newest records. */
+  medianStepSeconds: number;
   excludedCount: number;
   excursionCount: number;
   unnotedExcursionCount: number;

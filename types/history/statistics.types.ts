@@ -23,9 +23,13 @@ export interface QuantityAggregate {
 export interface Bucket extends Record<Quantity, QuantityAggregate> {
   firstAt: UnixSeconds;
   lastAt: UnixSeconds;
+  /** The exclusive end of the last reading. It is before `nextAt` when a gap follows. */
+  endAt: UnixSeconds;
   /** The timestamp of the following record. Null at the end of the history. */
   nextAt: UnixSeconds | null;
   recordCount: number;
+  /** Records that hold an interval's lowest and highest values. With any, the sums give no mean. */
+  rangeCount: number;
   /** Gaps between this bucket's own records. */
   innerGapCount: number;
   /** The duration-weighted sum of Arrhenius terms, for mean kinetic temperature. */
@@ -37,8 +41,8 @@ export interface QuantityStatistics {
   minAt: UnixSeconds;
   max: Hundredths;
   maxAt: UnixSeconds;
-  /** In hundredths, not rounded. */
-  mean: number;
+  /** In hundredths, not rounded. Null when a record holds a range. */
+  mean: number | null;
   missingCount: number;
 }
 
@@ -47,6 +51,8 @@ export interface Statistics extends Record<
   QuantityStatistics | null
 > {
   recordCount: number;
+  /** Records that hold an interval's lowest and highest values. */
+  rangeCount: number;
   /** In hundredths, not rounded. */
   meanKineticTemperature: number | null;
 }
@@ -63,7 +69,6 @@ export interface ExcursionBand extends TimeSpan {
 export interface HistoryView {
   span: TimeSpan;
   isSpotData: boolean;
-  gapThresholdSeconds: number;
   /** At most one bucket per chart column. */
   columns: Bucket[];
   statistics: Statistics;

@@ -14,5 +14,7 @@ export type SqlOperation<Result> = (sql: SqlConnection) => Promise<Result>;
 export interface Database {
   runRead<Result>(operation: SqlOperation<Result>): Promise<Result>;
   runTransaction<Result>(operation: SqlOperation<Result>): Promise<Result>;
+  /** Delays transactions until `operation` has ended, so that all its reads see one state. */
+  runWithoutWrites<Result>(operation: () => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }

@@ -40,6 +40,12 @@ export interface NearbySensor extends Measurement {
   uptimeSeconds?: number;
 }
 
+/**
+ * What a row of `sensor` holds: a device and its log, a device's spot readings, an imported file,
+ * or an entry whose data is being merged or deleted. Only devices are listed as sensors.
+ */
+export type SensorKind = "device" | "spot" | "file" | "removed";
+
 /** The stored attributes of a sensor that are not derived from its records. */
 export interface SensorProfile {
   deviceId: string;
@@ -74,5 +80,7 @@ export interface StoredSensor extends SensorProfile {
   /** Every Bluetooth id, address and serial number that identifies this sensor. */
   keys: string[];
   limits: Limits;
+  /** The log, or the spot readings of a sensor that has no log. */
   history: HistoryInfo;
+  spotHistory: HistoryInfo | null;
 }

@@ -11,6 +11,7 @@ import type {
   UnixSeconds,
 } from "@/types/sensor/measurement.types";
 import type { Formatter } from "@/utils/format/formatter";
+import { hasGapAfter } from "./bucketGap";
 import { convertToDisplayUnit } from "@/utils/number/rounding";
 
 /** In hundredths of the display unit. Keeps sensor noise from filling the panel. */
@@ -33,22 +34,20 @@ export type PanelGeometry = ReturnType<typeof buildPanelGeometry>;
 
 /** Returns polylines through each column's lowest and highest reading, split at gaps and missing values. */
 export function buildPolylines(
-  { columns, gapThresholdSeconds }: HistoryView,
+  { columns }: HistoryView,
   quantity: Quantity,
 ): Point[][] {
   const polylines: Point[][] = [[]];
   for (const column of columns) {
     const { count, min, minAt, max, maxAt } = column[quantity];
     const polyline = polylines[polylines.length - 1];
-    if (count > 0 && minAt === maxAt) polyline.push([minAt, min]);
+    if (count > 0 && min === max) polyline.push([minAt, min]);
     else if (count > 0 && minAt < maxAt)
       polyline.push([minAt, min], [maxAt, max]);
     else if (count > 0) polyline.push([maxAt, max], [minAt, min]);
 
-    const isFollowedByGap =
-      (column.nextAt ?? column.lastAt) - column.lastAt > gapThresholdSeconds;
     if (
-      isFollowedByGap ||
+      hasGapAfter(column) ||
       column.innerGapCount > 0 ||
       count < column.recordCount
     )

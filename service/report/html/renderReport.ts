@@ -53,9 +53,7 @@ function renderSensor(
   ]);
   const legend = view.isSpotData
     ? t("chart.spotNotice")
-    : t("report.chartLegend", {
-        gapLength: formatter.formatDuration(view.gapThresholdSeconds),
-      });
+    : t("report.chartLegend");
   const sections = [
     renderStatistics,
     renderLimits,

@@ -1,0 +1,40 @@
+import { useFacade } from "@/contexts/FacadeContext";
+import { useAction } from "@/hooks/common/useAction";
+import { useDialog } from "@/hooks/common/useDialog";
+import { useLongTask } from "@/hooks/common/useLongTask";
+import type { PickedBackup } from "@/types/backup/backup.types";
+
+export function useRestore() {
+  const { backups } = useFacade();
+  const { task, cancelTask, dismissTask } = useLongTask("restore");
+  const {
+    item: pickedBackup,
+    openDialog,
+    closeDialog,
+  } = useDialog<PickedBackup>();
+  const { runAction, error } = useAction((step: () => Promise<unknown>) =>
+    step(),
+  );
+
+  return {
+    task,
+    pickedBackup,
+    /** The task's own error outlives the screen. The action's covers a restore that never started. */
+    error: task?.status === "failed" ? task.error : error,
+    pickBackup: () =>
+      runAction(async () => {
+        dismissTask();
+        const backup = await backups.pickBackup();
+        if (backup) openDialog(backup);
+      }),
+    startRestore(backup: PickedBackup): void {
+      closeDialog();
+      runAction(() => backups.restoreBackup(backup));
+    },
+    discardBackup({ file }: PickedBackup): void {
+      closeDialog();
+      file.closeFile();
+    },
+    cancelRestore: cancelTask,
+  };
+}

@@ -1,0 +1,108 @@
+import { readKeyOwners } from "@/service/database/sensorKey.queries";
+import { createFileHistory } from "@/service/history/fileHistory";
+import { mergeProfile } from "@/service/sensors/mergeProfile";
+import { resolveSensorId } from "@/service/sensors/sensorIdentity";
+import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
+import type { SharedScope } from "@/types/backup/section.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { AppError } from "@/utils/async/appError";
+import type { BackupSensor } from "./backupFormat";
+import type { BackupItem } from "./backupItem.types";
+
+async function mergeSensor(
+  sql: SqlConnection,
+  { kind, keys, profile }: BackupSensor,
+): Promise<number> {
+  const { deviceId, deviceName } = profile;
+  if (kind === "file")
+    return createFileHistory(sql, { key: deviceId, name: deviceName });
+  const seed = { ...profile, isFromBackup: true };
+  const sensorId = await resolveSensorId(sql, [deviceId, ...keys], seed);
+  await mergeProfile(sql, sensorId, seed);
+  return sensorId;
+}
+
+/** Ids are looked up by key in every transaction, because a scan can merge entries during a restore. */
+async function createScope(
+  sql: SqlConnection,
+  sensors: BackupSensor[],
+): Promise<SharedScope> {
+  const keysById = new Map(
+    sensors.map(({ id, profile }) => [id, profile.deviceId]),
+  );
+  const owners = await readKeyOwners(sql, [...keysById.values()]);
+  const localIdsByKey = new Map(owners.map((row) => [row.key, row.sensorId]));
+  return {
+    getLocalSensorId(idInFile) {
+      const sensorId = localIdsByKey.get(keysById.get(idInFile) ?? "");
+      if (!sensorId)
+        throw new AppError(
+          "backupDamaged",
+          `No sensor line has id=${idInFile}`,
+        );
+      return sensorId;
+    },
+  };
+}
+
+/** Merges a backup's items in file order, each in a transaction of its own. */
+export class BackupMerger {
+  addedRecordCount = 0;
+  /** The devices whose lines have all been merged. */
+  restoredSensorCount = 0;
+  private readonly sensors: BackupSensor[] = [];
+  private currentSensor: BackupSensor | null = null;
+
+  constructor(private readonly registry: SensorRegistry) {}
+
+  async mergeItem(item: BackupItem): Promise<void> {
+    if (item.type === "sensorPage") return this.mergeSensorPage(item);
+    await this.finishSensor();
+    if (item.type === "sensor") return this.startSensor(item);
+    await this.registry.updateSensors(async (sql) =>
+      item.section.mergePage(
+        sql,
+        await createScope(sql, this.sensors),
+        item.page,
+      ),
+    );
+  }
+
+  async finishSensor(): Promise<void> {
+    const sensor = this.currentSensor;
+    this.currentSensor = null;
+    if (sensor?.kind !== "device") return;
+    await this.registry.updateSensors((sql) => mergeSensor(sql, sensor));
+    this.restoredSensorCount++;
+  }
+
+  private async startSensor(sensor: BackupSensor): Promise<void> {
+    // The last download counts only once its records are here.
+    const profile = { ...sensor.profile, lastDownloadAt: null };
+    const sensorId = await this.registry.updateSensors((sql) =>
+      mergeSensor(sql, { ...sensor, profile }),
+    );
+    await this.registry.finishJobs([sensorId]);
+    this.sensors.push(sensor);
+    this.currentSensor = sensor;
+  }
+
+  private async mergeSensorPage({
+    section,
+    page,
+  }: Extract<BackupItem, { type: "sensorPage" }>): Promise<void> {
+    const sensor = this.currentSensor;
+    if (!sensor)
+      throw new AppError("backupDamaged", "A page follows no sensor line");
+    const addedCount = await this.registry.updateSensors(async (sql) => {
+      const { getLocalSensorId } = await createScope(sql, [sensor]);
+      return section.mergePage(
+        sql,
+        { sensorId: getLocalSensorId(sensor.id) },
+        page,
+      );
+    });
+    if (section.countItems?.(page).recordCount)
+      this.addedRecordCount += addedCount;
+  }
+}

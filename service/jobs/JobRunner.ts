@@ -1,0 +1,75 @@
+import { sum } from "d3-array";
+import {
+  deleteJob,
+  readFirstJob,
+  readPendingQueues,
+  updateJobPosition,
+} from "@/service/database/job.queries";
+import type { Job } from "@/types/common/job.types";
+import type { Database, SqlConnection } from "@/types/platform/database.types";
+import { AppError } from "@/utils/async/appError";
+
+function computeJobFraction(
+  { steps }: Job<unknown>,
+  stepIndex: number,
+  stepFraction: number,
+): number {
+  const weights = steps.map(({ weight = 1 }) => weight);
+  const finishedWeight =
+    sum(weights.slice(0, stepIndex)) + weights[stepIndex] * stepFraction;
+  return finishedWeight / sum(weights);
+}
+
+/**
+ * Runs stored jobs one slice per transaction. A slice commits together with the job's position,
+ * so a job survives a kill or a failure, and two callers can run the same queue.
+ */
+export class JobRunner {
+  constructor(
+    private readonly database: Pick<Database, "runRead" | "runTransaction">,
+    private readonly jobs: Job<unknown>[],
+  ) {}
+
+  /** Resolves when the queue is empty. `onProgress` receives the fraction of the current job. */
+  async runQueue(
+    queue: string,
+    onProgress?: (fraction: number) => void,
+  ): Promise<void> {
+    for (;;) {
+      const slice = await this.database.runTransaction((sql) =>
+        this.runNextSlice(sql, queue),
+      );
+      if (!slice) return;
+      const { afterCommit } = slice.job;
+      if (afterCommit)
+        await this.database.runRead((sql) =>
+          afterCommit(sql, slice.isFinished),
+        );
+      onProgress?.(slice.fraction);
+    }
+  }
+
+  /** A failing queue does not stop the others, one of which may free the space that it needs. */
+  async runAllQueues(): Promise<void> {
+    const errors: unknown[] = [];
+    for (const queue of await this.database.runRead(readPendingQueues))
+      await this.runQueue(queue).catch((error) => errors.push(error));
+    if (errors.length > 0) throw errors[0];
+  }
+
+  private async runNextSlice(sql: SqlConnection, queue: string) {
+    const stored = await readFirstJob(sql, queue);
+    if (!stored) return null;
+    const { id, name, input, stepIndex, cursor } = stored;
+    const job = this.jobs.find((candidate) => candidate.name === name);
+    if (!job) throw new AppError("unexpected", `No job has name=${name}`);
+
+    const result = await job.steps[stepIndex].runSlice(sql, input, cursor);
+    const isFinished = !result && stepIndex === job.steps.length - 1;
+    if (isFinished) await deleteJob(sql, id);
+    else if (result) await updateJobPosition(sql, id, stepIndex, result.cursor);
+    else await updateJobPosition(sql, id, stepIndex + 1, null);
+    const fraction = computeJobFraction(job, stepIndex, result?.fraction ?? 1);
+    return { job, isFinished, fraction };
+  }
+}

@@ -1,0 +1,61 @@
+import { updateHistoryInfo } from "@/service/database/historyInfo.queries";
+import { reclaimSpace } from "@/service/database/reclaimSpace";
+import {
+  deleteSensor,
+  writeSensorColumn,
+} from "@/service/database/sensor.queries";
+import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import {
+  createRowDeletionStep,
+  deleteRecordsStep,
+  deleteSpotReadingsStep,
+} from "@/service/history/deletionSteps";
+import { createSingleStep } from "@/service/jobs/createSingleStep";
+import type { SensorScope } from "@/types/backup/section.types";
+import type { Job, JobStep } from "@/types/common/job.types";
+
+const clearDownloadState = createSingleStep<SensorScope>(
+  async (sql, { sensorId }) => {
+    await writeSensorColumn(sql, sensorId, "checkpoint", null);
+    await updateHistoryInfo(sql, sensorId, { excludedCount: 0 });
+    await updateSensorProfile(sql, sensorId, {
+      lastDownloadAt: null,
+      unfinishedJob: null,
+    });
+  },
+);
+
+/** Records go before whatever marks them as doubtful, so that no state in between claims too much. */
+export const MEASUREMENT_DELETION_STEPS: JobStep<SensorScope>[] = [
+  deleteRecordsStep,
+  deleteSpotReadingsStep,
+  createRowDeletionStep("excluded_record"),
+  createRowDeletionStep("pending_record"),
+  createRowDeletionStep("clock_correction", "clock_shift"),
+  clearDownloadState,
+];
+
+/** Foreign keys delete the sensor's remaining rows with it. */
+export const deleteSensorStep = createSingleStep<SensorScope>(
+  (sql, { sensorId }) => deleteSensor(sql, sensorId),
+);
+
+/** Keeps the sensor, its limits and its clock readings. */
+export const DELETE_HISTORY_JOB: Job<SensorScope> = {
+  name: "deleteHistory",
+  steps: [
+    ...MEASUREMENT_DELETION_STEPS,
+    createRowDeletionStep("note", "kind, last_at"),
+  ],
+  afterCommit: reclaimSpace,
+};
+
+export const FORGET_SENSOR_JOB: Job<SensorScope> = {
+  name: "forgetSensor",
+  steps: [
+    ...DELETE_HISTORY_JOB.steps,
+    createRowDeletionStep("limit_change", "recorded_at_ms"),
+    deleteSensorStep,
+  ],
+  afterCommit: reclaimSpace,
+};

@@ -1,0 +1,42 @@
+import { max } from "d3-array";
+import { readSensorRows } from "@/service/database/sensor.queries";
+import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import type { SqlConnection } from "@/types/platform/database.types";
+import type { SensorProfile } from "@/types/sensor/sensor.types";
+
+type Profile = Partial<SensorProfile>;
+
+/** A merge never takes a sensor out of the round, nor puts back one that this phone's user took out. */
+function mergeMembership(preferred: Profile, other: Profile): boolean | null {
+  const isRemoved =
+    preferred.isRoundMember === false &&
+    (!preferred.isFromBackup || other.isRoundMember === false);
+  if (isRemoved) return false;
+  return preferred.isRoundMember || other.isRoundMember || null;
+}
+
+/** This phone's profile takes priority over a restored one. Otherwise the more recently seen one does. */
+export async function mergeProfile(
+  sql: SqlConnection,
+  targetId: number,
+  source: Profile,
+): Promise<void> {
+  const [target] = await readSensorRows(sql, [targetId]);
+  const prefersSource =
+    source.isFromBackup === target.isFromBackup
+      ? (source.lastSeenAt ?? 0) > (target.lastSeenAt ?? 0)
+      : target.isFromBackup;
+  const [preferred, other] = prefersSource
+    ? [source, target]
+    : [target, source];
+  const knownValues = Object.entries(preferred).filter(
+    ([, value]) => value !== null,
+  );
+  await updateSensorProfile(sql, targetId, {
+    ...other,
+    ...Object.fromEntries(knownValues),
+    isRoundMember: mergeMembership(preferred, other),
+    keepsSpotReadings: target.keepsSpotReadings || source.keepsSpotReadings,
+    lastDownloadAt: max([target, source], (profile) => profile.lastDownloadAt),
+  });
+}

@@ -1,0 +1,19 @@
+import type { InputFile } from "@/types/platform/services.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import type { ItemCounts } from "./section.types";
+
+/** An open backup file, with what its first and last line say that it holds. */
+export interface PickedBackup extends ItemCounts {
+  file: InputFile;
+  createdAt: UnixSeconds;
+  sensorCount: number;
+}
+
+export interface RestoreOutcome {
+  /** False when the user cancelled after merging had begun. */
+  isComplete: boolean;
+  addedRecordCount: number;
+  /** The sensors whose records have all been merged, of the file's `sensorCount`. */
+  restoredSensorCount: number;
+  sensorCount: number;
+}

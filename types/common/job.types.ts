@@ -1,0 +1,30 @@
+import type { SqlConnection } from "@/types/platform/database.types";
+
+export interface SliceResult<Cursor> {
+  /** Where the next slice starts. It is stored as JSON. */
+  cursor: Cursor;
+  /** The finished part of the step, from 0 to 1. */
+  fraction: number;
+}
+
+export interface JobStep<Input, Cursor = unknown> {
+  /** The step's share of the job's progress. The default is 1. */
+  weight?: number;
+  /**
+   * Does a bounded amount of work in one transaction. `cursor` is null in the first slice.
+   * Resolves to null when the step has finished.
+   */
+  runSlice(
+    sql: SqlConnection,
+    input: Input,
+    cursor: Cursor | null,
+  ): Promise<SliceResult<Cursor> | null>;
+}
+
+/** Long database work that lets other access through, and resumes after a restart. */
+export interface Job<Input> {
+  name: string;
+  steps: JobStep<Input>[];
+  /** Runs after each slice, outside its transaction. */
+  afterCommit?(sql: SqlConnection, isFinished: boolean): Promise<void>;
+}
