@@ -1,6 +1,7 @@
 import type { Firmware } from "@/dev/simulator/peripheral.types";
 import type { PowerLossEffect, SensorSpec } from "@/dev/simulator/scenario";
 import type { SimulatedSensor } from "@/dev/simulator/SimulatedSensor";
+import { createBlueMaestroFirmware } from "./blueMaestro";
 import { createGoveeFirmware } from "./govee";
 import { createKbeaconFirmware } from "./kbeacon";
 import { createPvvxFirmware } from "./pvvx";
@@ -8,7 +9,9 @@ import { createReferenceFirmware } from "./reference";
 import { createRuuviFirmware } from "./ruuvi";
 import { createSensirionFirmware } from "./sensirion";
 import { createSwitchBotFirmware } from "./switchBot";
+import { createThermoBeaconFirmware } from "./thermoBeacon";
 import { createThermoProFirmware } from "./thermoPro";
+import { createXiaomiFirmware } from "./xiaomi";
 
 interface SimulatedFamily {
   createFirmware(sensor: SimulatedSensor): Firmware;
@@ -38,6 +41,18 @@ export const SIMULATED_FAMILIES: Record<SensorSpec["family"], SimulatedFamily> =
     },
     sensirion: {
       createFirmware: createSensirionFirmware,
+      powerLoss: "logErased",
+    },
+    xiaomi: {
+      createFirmware: createXiaomiFirmware,
+      powerLoss: "clockRestarts",
+    },
+    thermobeacon: {
+      createFirmware: createThermoBeaconFirmware,
+      powerLoss: "logErased",
+    },
+    bluemaestro: {
+      createFirmware: createBlueMaestroFirmware,
       powerLoss: "logErased",
     },
   };
