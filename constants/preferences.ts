@@ -20,6 +20,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   language: "system",
   siteName: "",
   initials: "",
+  isCsvForSpreadsheet: false,
   rememberedPasswordIds: [],
   lastBackupAt: null,
 };

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { ALL_CSV_COLUMNS } from "@/constants/export";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
+import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import { useTask } from "@/hooks/common/useTask";
 import { historyApi } from "@/store/api/history.api";
 import { useAppSelector } from "@/store/appStore";
@@ -27,7 +28,8 @@ export function useExport(sensorIds: number[]) {
   const site = useSiteName();
   const [unit, setUnit] = useState(formatter.unit);
   const [columns, setColumns] = useState(ALL_CSV_COLUMNS);
-  const [isForSpreadsheet, setIsForSpreadsheet] = useState(false);
+  const { preferences, updatePreferences } = useStoredPreferences();
+  const isForSpreadsheet = preferences.isCsvForSpreadsheet;
 
   const { span } = range;
   const isSpanReversed = span.from > span.to;
@@ -93,7 +95,8 @@ export function useExport(sensorIds: number[]) {
     columns,
     setColumns,
     isForSpreadsheet,
-    setIsForSpreadsheet,
+    setIsForSpreadsheet: (isCsvForSpreadsheet: boolean) =>
+      updatePreferences({ isCsvForSpreadsheet }),
     task,
     shareCsv,
     shareReport,

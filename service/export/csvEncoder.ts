@@ -18,7 +18,7 @@ export type CsvEncoder = ReturnType<typeof createCsvEncoder>;
 export function createCsvEncoder({ unit, columns, spreadsheet }: CsvFormat) {
   const decimalSeparator = spreadsheet?.decimalSeparator ?? ".";
   const delimiter = decimalSeparator === "," ? ";" : ",";
-  const formatTimestamp = createTimestampFormatter(spreadsheet !== null);
+  const formatTimestamp = createTimestampFormatter(spreadsheet && delimiter);
 
   /** Each result includes its leading delimiter. Values repeat often, so results are memoized. */
   function createCellEncoder(
@@ -45,7 +45,7 @@ export function createCsvEncoder({ unit, columns, spreadsheet }: CsvFormat) {
   );
   const encodeBattery = createCellEncoder(columns.battery, String);
   const columnNames = [
-    "timestamp_iso",
+    ...(spreadsheet ? ["timestamp_local", "utc_offset"] : ["timestamp_iso"]),
     "device_name",
     "device_id",
     columns.temperature && `temperature_${unit}`,

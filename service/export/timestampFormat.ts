@@ -1,4 +1,3 @@
-import { format } from "date-fns/format";
 import { fromUnixTime } from "date-fns/fromUnixTime";
 import { DAY_SECONDS, MINUTE_SECONDS } from "@/constants/time";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
@@ -7,13 +6,22 @@ import { floorTime } from "@/utils/time/timeSpan";
 /** Time zones change their offset only at multiples of this. */
 const OFFSET_STEP_SECONDS = 15 * MINUTE_SECONDS;
 
+/** The "UTC" keeps a spreadsheet from reading "+02:00" as a formula or a duration. */
+export function formatUtcOffset(offsetSeconds: number): string {
+  const [, clockText] = fromUnixTime(Math.abs(offsetSeconds))
+    .toISOString()
+    .split("T");
+  return `UTC${offsetSeconds < 0 ? "-" : "+"}${clockText.slice(0, "hh:mm".length)}`;
+}
+
 /**
- * Returns an ISO 8601 formatter, in UTC or in local time with its offset. It is built for
- * ascending timestamps: the date and the offset are cached instead of using a `Date` per row.
+ * Returns a formatter for ISO 8601 in UTC or, given `offsetDelimiter`, for two cells: the local time and its
+ * offset. It is built for ascending timestamps: the date and the offset are cached instead of using a `Date` per row.
  */
 export function createTimestampFormatter(
-  isLocal: boolean,
+  offsetDelimiter: string | null,
 ): (timestamp: UnixSeconds) => string {
+  const isLocal = offsetDelimiter !== null;
   const twoDigitTexts = Array.from({ length: 60 }, (_value, index) =>
     String(index).padStart(2, "0"),
   );
@@ -32,7 +40,7 @@ export function createTimestampFormatter(
     offsetStepStart = timestamp - (timestamp % OFFSET_STEP_SECONDS);
     if (currentOffsetSeconds === offsetSeconds) return;
     offsetSeconds = currentOffsetSeconds;
-    const offsetText = format(date, "xxx");
+    const offsetText = offsetDelimiter + formatUtcOffset(offsetSeconds);
     secondTexts = twoDigitTexts.map((second) => second + offsetText);
   }
 
@@ -46,9 +54,8 @@ export function createTimestampFormatter(
     const secondOfDay = time - floorTime(time, DAY_SECONDS);
     if (time - secondOfDay !== dayStart) {
       dayStart = time - secondOfDay;
-      dateText = fromUnixTime(dayStart)
-        .toISOString()
-        .slice(0, "yyyy-mm-ddT".length);
+      const [isoDate] = fromUnixTime(dayStart).toISOString().split("T");
+      dateText = isoDate + (isLocal ? " " : "T");
     }
     const second = secondOfDay % MINUTE_SECONDS;
     return (

@@ -2,7 +2,10 @@ import fc from "fast-check";
 import { ALL_CSV_COLUMNS } from "@/constants/export";
 import { ALL_TIME } from "@/constants/time";
 import { buildFileName } from "@/service/export/fileName";
-import { createTimestampFormatter } from "@/service/export/timestampFormat";
+import {
+  createTimestampFormatter,
+  formatUtcOffset,
+} from "@/service/export/timestampFormat";
 import {
   createStoredSensor,
   createTaskControl,
@@ -76,8 +79,8 @@ test("the spreadsheet format has a byte-order mark, local time and regional sepa
     { spreadsheet: { decimalSeparator: "," } },
   );
   expect(lines.slice(0, 2)).toEqual([
-    "\ufefftimestamp_iso;device_name;device_id;temperature_C;humidity_pct;battery_pct\r",
-    "2027-01-07T19:45:00+01:00;Freezer A;C1:00:00:00:00:01;-18,50;;\r",
+    "\ufefftimestamp_local;utc_offset;device_name;device_id;temperature_C;humidity_pct;battery_pct\r",
+    "2027-01-07 19:45:00;UTC+01:00;Freezer A;C1:00:00:00:00:01;-18,50;;\r",
   ]);
 });
 
@@ -177,10 +180,10 @@ test.each([
   expect(to + 1 - from).toBe(hourCount * 3600);
 });
 
-test.each([false, true])(
-  "a formatted timestamp parses back to itself (local time: %p)",
-  (isLocal) => {
-    const formatTimestamp = createTimestampFormatter(isLocal);
+test.each([null, " "])(
+  "a formatted timestamp parses back to itself (offset delimiter: %p)",
+  (offsetDelimiter) => {
+    const formatTimestamp = createTimestampFormatter(offsetDelimiter);
     const clockChangeTime = Date.parse("2026-10-25T01:00:00Z") / 1000;
     const timeArbitrary = fc.oneof(
       fc.integer({ min: 0, max: 2 ** 32 }),
@@ -194,6 +197,14 @@ test.each([false, true])(
     );
   },
 );
+
+test.each([
+  [0, "UTC+00:00"],
+  [20_700, "UTC+05:45"],
+  [-12_600, "UTC-03:30"],
+])("an offset of %p seconds is written as %s", (offsetSeconds, expected) => {
+  expect(formatUtcOffset(offsetSeconds)).toBe(expected);
+});
 
 test("a file of several sensors is named after the site", async () => {
   const { app } = await launchWithHistory({ rows: ROWS });

@@ -11,6 +11,7 @@ export interface Preferences {
   language: "system" | Language;
   siteName: string;
   initials: string;
+  isCsvForSpreadsheet: boolean;
   /** Bluetooth ids. The passwords themselves are in the secure store. */
   rememberedPasswordIds: string[];
   lastBackupAt: UnixSeconds | null;
