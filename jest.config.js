@@ -4,7 +4,7 @@ const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 process.env.TZ = "Europe/Berlin";
 
 const ES_MODULE_PACKAGES =
-  "immer|react-redux|@reduxjs|d3-|internmap|@noble|@formatjs|html-escaper";
+  "immer|react-redux|@reduxjs|d3-|internmap|@noble|@exodus|@formatjs|html-escaper";
 
 const sharedConfig = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },

@@ -8,6 +8,7 @@ import { errors } from "./errors";
 import { excursions } from "./excursions";
 import { limits } from "./limits";
 import { list } from "./list";
+import { logFile } from "./logFile";
 import { models } from "./models";
 import { report } from "./report";
 import { round } from "./round";
@@ -26,6 +27,7 @@ export const de: Translation = {
   ...excursions,
   ...limits,
   ...list,
+  ...logFile,
   ...models,
   ...report,
   ...round,

@@ -7,6 +7,7 @@ import { errors } from "./errors";
 import { excursions } from "./excursions";
 import { limits } from "./limits";
 import { list } from "./list";
+import { logFile } from "./logFile";
 import { models } from "./models";
 import { report } from "./report";
 import { round } from "./round";
@@ -24,6 +25,7 @@ export const en = {
   ...excursions,
   ...limits,
   ...list,
+  ...logFile,
   ...models,
   ...report,
   ...round,

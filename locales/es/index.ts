@@ -8,6 +8,7 @@ import { errors } from "./errors";
 import { excursions } from "./excursions";
 import { limits } from "./limits";
 import { list } from "./list";
+import { logFile } from "./logFile";
 import { models } from "./models";
 import { report } from "./report";
 import { round } from "./round";
@@ -25,6 +26,7 @@ export const es: Translation = {
   ...excursions,
   ...limits,
   ...list,
+  ...logFile,
   ...models,
   ...report,
   ...round,

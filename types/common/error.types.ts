@@ -1,3 +1,4 @@
+import type { LogRefusal } from "@/types/import/logFile.types";
 import type { DeviceSettings } from "@/types/sensor/config.types";
 
 export type ErrorCode =
@@ -41,6 +42,7 @@ export type ErrorCode =
   | "backupTooLarge"
   | "backupTruncated"
   | "backupDamaged"
+  | "logRefused"
   | "unexpected";
 
 /** The serializable form of an error. It holds no message, so no payload can leak through it. */
@@ -48,4 +50,6 @@ export interface ErrorInfo {
   code: ErrorCode;
   /** For `readBackMismatch`: the values that the sensor holds. */
   actualSettings?: DeviceSettings;
+  /** For `logRefused`: why, and where in the file. */
+  refusal?: LogRefusal;
 }

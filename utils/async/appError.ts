@@ -1,9 +1,13 @@
 import type { ErrorCode, ErrorInfo } from "@/types/common/error.types";
+import type { LogRefusal } from "@/types/import/logFile.types";
 import type { DeviceSettings } from "@/types/sensor/config.types";
 import { createObservable } from "./observable";
 
 /** `code` selects the text that the user sees. `message` is for developers. */
 export class AppError extends Error {
+  /** Set for `logRefused`. */
+  refusal?: LogRefusal;
+
   constructor(
     readonly code: ErrorCode,
     message: string,
@@ -34,6 +38,8 @@ export function getErrorCode(error: unknown): ErrorCode {
 export function getErrorInfo(error: unknown): ErrorInfo {
   caughtErrors.setValue(error);
   const code = getErrorCode(error);
+  if (error instanceof AppError && error.refusal)
+    return { code, refusal: error.refusal };
   const actualSettings = error instanceof AppError && error.actualSettings;
   return actualSettings ? { code, actualSettings } : { code };
 }

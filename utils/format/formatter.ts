@@ -22,7 +22,7 @@ import { convertToDisplayUnit } from "@/utils/number/rounding";
 export const MISSING_VALUE = "–";
 
 const NO_BREAK_SPACE = "\u00a0";
-const DATE_LOCALES: Record<Language, Locale> = { en: enGB, de, fr, es };
+export const DATE_LOCALES: Record<Language, Locale> = { en: enGB, de, fr, es };
 /** The symbols for hours, minutes and seconds are the same in every language. */
 const DAY_SYMBOLS: Record<Language, string> = {
   en: "d",

@@ -1,0 +1,16 @@
+/** Caches results by text. The cache is emptied when it is full, which keeps memory flat. */
+export function memoizeParser<Result extends object | string | number | null>(
+  parseText: (text: string) => Result,
+  maxEntryCount: number,
+): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    let result = results.get(text);
+    if (result === undefined) {
+      if (results.size >= maxEntryCount) results.clear();
+      result = parseText(text);
+      results.set(text, result);
+    }
+    return result;
+  };
+}

@@ -1,0 +1,46 @@
+import { min } from "d3-array";
+import type { TaskControl } from "@/types/common/task.types";
+import type { LogOptions } from "@/types/import/logFile.types";
+import type { LogPreview } from "@/types/import/logPreview.types";
+import type { InputFile } from "@/types/platform/services.types";
+import { planRead } from "./preview/planRead";
+import { assertReadable, summarizeLog } from "./preview/summarizeLog";
+import { createOffsetLookup } from "./rows/zoneOffsets";
+
+/**
+ * Reads a logger's text export without keeping its rows, and describes what an import would get.
+ * To answer a question or change a choice, call it again with that option set. Rejects with
+ * `logRefused` when the file cannot be read safely. The caller closes the file.
+ */
+export async function inspectLogFile(
+  file: InputFile,
+  options: LogOptions,
+  control: TaskControl,
+): Promise<LogPreview> {
+  const draft = await planRead(file, options, control.signal);
+  let { plan } = draft;
+  let summary = await summarizeLog(file, plan, control);
+
+  const questions = new Set(draft.questions);
+  if (!options.timeZone) {
+    if (summary.isZoneDoubtful) questions.add("timeZone");
+    if (summary.skipped.some(({ cause }) => cause === "missingHour")) {
+      // A logger that writes a skipped hour has probably kept the offset at which it was started.
+      const startTime = min(summary.channels, ({ span }) => span.from) ?? 0;
+      const offsetSeconds = createOffsetLookup(plan.timeZone)(startTime);
+      plan = { ...plan, timeZone: { kind: "fixed", offsetSeconds } };
+      summary = await summarizeLog(file, plan, control);
+      questions.add("timeZone");
+    }
+  }
+  if (!summary.isZoneUsed) questions.delete("timeZone");
+  assertReadable(summary);
+
+  return {
+    ...draft,
+    plan,
+    channels: summary.channels,
+    questions: [...questions],
+    timeZone: summary.isZoneUsed ? plan.timeZone : null,
+  };
+}

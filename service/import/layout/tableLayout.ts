@@ -1,0 +1,84 @@
+import { createRefusal } from "@/service/import/refusal";
+import { isFilled } from "@/service/import/text/rowChunks";
+import type { LogLayout } from "@/types/import/logPreview.types";
+import { findChannelColumns, findDeviceIndexes } from "./channelColumns";
+import { listColumns, type Table } from "./findTables";
+import { findTimeColumns } from "./timeColumns";
+
+/** Bounds the work of comparing columns with each other. */
+const MAX_COLUMNS = 500;
+
+export function listUsedIndexes({
+  time,
+  deviceIndexes,
+  channels,
+}: Pick<LogLayout, "time" | "deviceIndexes" | "channels">): number[] {
+  return [
+    time.index,
+    time.clockIndex,
+    time.offsetIndex,
+    ...deviceIndexes,
+    ...channels.flatMap((columns) => [
+      columns.temperatureIndex,
+      columns.humidityIndex,
+      columns.unitIndex,
+    ]),
+  ].filter((index) => index !== null);
+}
+
+/** Detects unquoted decimal commas, which would turn "9,83,68,33" into 9 °C and 83 %. */
+function hasSplitDecimals(
+  { sampleRows }: Table,
+  { channels, headerCells, delimiter }: LogLayout,
+): boolean {
+  const hasDecimals = sampleRows.some((cells) =>
+    /[.,]/.test(cells[channels[0].temperatureIndex] ?? ""),
+  );
+  const namedCount = headerCells.findLastIndex(isFilled) + 1;
+  const isOverflowing = (cells: string[]) =>
+    (delimiter === "," && cells.length > headerCells.length) ||
+    cells.slice(namedCount).some((cell) => /^\s*\d+\s*$/.test(cell));
+  return !hasDecimals && sampleRows.some(isOverflowing);
+}
+
+/** Assigns a meaning to a table's columns. Throws a refusal when a time or a temperature is missing. */
+export function buildLayout(table: Table, delimiter: string): LogLayout {
+  const { preamble, headerRows, firstDataLine, sampleRows } = table;
+  const [headerCells] = headerRows;
+  const headerLine = preamble.length + 1;
+  const detail = `header=${JSON.stringify(headerCells)} firstRow=${JSON.stringify(sampleRows[0])}`;
+  const columns = listColumns(table);
+  if (columns.length > MAX_COLUMNS)
+    throw createRefusal(
+      "tooManyChannels",
+      headerLine,
+      `columnCount=${columns.length} exceeds ${MAX_COLUMNS}`,
+    );
+
+  const time = findTimeColumns(columns);
+  if (!time) throw createRefusal("unreadableTime", firstDataLine, detail);
+  const channels = findChannelColumns(
+    columns.filter(
+      ({ index }) => index !== time.index && index !== time.clockIndex,
+    ),
+    preamble,
+  );
+  if (channels.length === 0)
+    throw createRefusal("noTemperature", headerLine, detail);
+  const usedIndexes = listUsedIndexes({ time, channels, deviceIndexes: [] });
+  const deviceIndexes = findDeviceIndexes(
+    columns.filter(({ index }) => !usedIndexes.includes(index)),
+  );
+
+  const layout = {
+    delimiter,
+    headerCells,
+    firstDataLine,
+    time,
+    channels,
+    deviceIndexes,
+  };
+  if (hasSplitDecimals(table, layout))
+    throw createRefusal("extraCells", firstDataLine, detail);
+  return layout;
+}

@@ -1,0 +1,53 @@
+import type { TaskControl } from "@/types/common/task.types";
+import type { LogBatch } from "@/types/import/logFile.types";
+import type { LogPreview, ReadPlan } from "@/types/import/logPreview.types";
+import type { InputFile } from "@/types/platform/services.types";
+import { assertNotAborted } from "@/utils/async/appError";
+import { RowReader } from "./rows/RowReader";
+import { forEachRowChunk } from "./text/rowChunks";
+
+/** A channel's rows are released once it holds this many. */
+const BATCH_ROW_COUNT = 5000;
+
+type BatchHandler = (batch: LogBatch) => Promise<void> | void;
+
+/** Reads every row by `plan`. The preview and the import share this pass, so they cannot disagree. */
+export async function scanLogFile(
+  file: InputFile,
+  plan: ReadPlan,
+  control: TaskControl,
+  handleBatch: BatchHandler,
+): Promise<RowReader> {
+  const reader = new RowReader(plan);
+  async function releaseBatches(minRowCount: number) {
+    for (const buffer of reader.devices.listBuffers()) {
+      if (buffer.pendingCount < minRowCount) continue;
+      assertNotAborted(control.signal);
+      const batch = buffer.takeBatch();
+      if (batch.columns.timestamps.length > 0) await handleBatch(batch);
+    }
+  }
+  await forEachRowChunk(file, plan, control, async (chunk) => {
+    reader.readChunk(chunk);
+    await releaseBatches(BATCH_ROW_COUNT);
+    return true;
+  });
+  await releaseBatches(1);
+  return reader;
+}
+
+/**
+ * Streams the records that `preview` describes, and awaits `handleBatch` before it reads on.
+ * Each batch is in ascending time order, and no time occurs twice in a channel. The batches
+ * themselves come in file order, which may be newest first.
+ */
+export async function readLogFile(
+  file: InputFile,
+  { plan, questions }: LogPreview,
+  control: TaskControl,
+  handleBatch: BatchHandler,
+): Promise<void> {
+  if (questions.length > 0)
+    throw new Error(`preview.questions=[${questions}] must be empty`);
+  await scanLogFile(file, plan, control, handleBatch);
+}

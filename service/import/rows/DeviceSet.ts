@@ -1,0 +1,69 @@
+import { createRefusal } from "@/service/import/refusal";
+import type { ReadPlan } from "@/types/import/logPreview.types";
+import { ChannelBuffer } from "./ChannelBuffer";
+import { createDayPeriodCheck } from "./dayPeriodCheck";
+import { WallTimeConverter } from "./WallTimeConverter";
+import { createOffsetChangeLookup } from "./zoneOffsets";
+
+const MAX_CHANNELS = 200;
+/** The apostrophe that keeps a spreadsheet from running a name as a formula. */
+const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@])/;
+
+interface Device {
+  converter: WallTimeConverter;
+  checkDayPeriod(wallTime: number, line: number): void;
+  /** In the order of the plan's channels. */
+  buffers: ChannelBuffer[];
+}
+
+/** Holds the state of each device that a file's rows name. A file that names none has one. */
+export class DeviceSet {
+  private readonly devices = new Map<string, Device>();
+  private readonly getOffsetChange;
+
+  constructor(private readonly plan: ReadPlan) {
+    this.getOffsetChange = createOffsetChangeLookup(plan.timeZone);
+  }
+
+  listDevices(): Device[] {
+    return [...this.devices.values()];
+  }
+
+  listBuffers(): ChannelBuffer[] {
+    return this.listDevices().flatMap(({ buffers }) => buffers);
+  }
+
+  resolveDevice(cells: string[], line: number): Device {
+    let key = "";
+    for (const index of this.plan.deviceIndexes) key += `${cells[index]}\n`;
+    return this.devices.get(key) ?? this.addDevice(key, cells, line);
+  }
+
+  private addDevice(key: string, cells: string[], line: number): Device {
+    const { channels, deviceIndexes, direction } = this.plan;
+    const channelCount = (this.devices.size + 1) * channels.length;
+    if (channelCount > MAX_CHANNELS)
+      throw createRefusal(
+        "tooManyChannels",
+        line,
+        `channelCount=${channelCount} exceeds ${MAX_CHANNELS}`,
+      );
+    const deviceLabels = deviceIndexes.map((index) =>
+      (cells[index] ?? "").trim().replace(FORMULA_ESCAPE_PATTERN, ""),
+    );
+    const device = {
+      converter: new WallTimeConverter(this.getOffsetChange, direction),
+      checkDayPeriod: createDayPeriodCheck(direction),
+      buffers: channels.map(
+        ({ name, temperatureIndex }) =>
+          new ChannelBuffer({
+            id: key + temperatureIndex,
+            deviceLabels,
+            columnName: name,
+          }),
+      ),
+    };
+    this.devices.set(key, device);
+    return device;
+  }
+}

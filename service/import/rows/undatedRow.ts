@@ -1,0 +1,30 @@
+import { DATE_ORDERS } from "@/service/import/cells/dateText";
+import { isNumberCell } from "@/service/import/cells/numberCell";
+import { readRowTime } from "@/service/import/cells/timeCell";
+import { createRefusal } from "@/service/import/refusal";
+import type { SkipCause } from "@/types/import/logFile.types";
+import type { ReadPlan } from "@/types/import/logPreview.types";
+
+/**
+ * Tells a damaged reading from a remark or a total. Throws on a date that is valid in another
+ * order, because the rows around it could then have their day and month swapped unnoticed.
+ */
+export function classifyUndatedRow(
+  cells: string[],
+  line: number,
+  { time, channels, dateOrder }: ReadPlan,
+): SkipCause {
+  const timeText = (cells[time.index] ?? "").trim();
+  const isLabel = /^\D+$/.test(timeText || cells[0].trim());
+  const hasReading = channels.some(({ temperatureIndex }) =>
+    isNumberCell(cells[temperatureIndex] ?? ""),
+  );
+  if (isLabel || !hasReading) return "notData";
+  if (DATE_ORDERS.some((order) => readRowTime(cells, time, order)))
+    throw createRefusal(
+      "dateOrderMismatch",
+      line,
+      `"${timeText}" is valid, but not with dateOrder=${dateOrder}`,
+    );
+  return "unreadableTime";
+}

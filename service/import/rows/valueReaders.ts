@@ -1,0 +1,33 @@
+import { memoizeParser } from "@/service/import/cells/memoizeParser";
+import {
+  parseHumidity,
+  parseTemperature,
+  type CellValue,
+} from "@/service/import/cells/numberCell";
+import type { ChannelColumns } from "@/types/import/logPreview.types";
+
+const MAX_CACHED_VALUES = 10_000;
+
+/** Values repeat often, so each distinct text is parsed once. */
+export function createValueReaders({
+  temperatureIndex,
+  humidityIndex,
+  unitIndex,
+  unit,
+}: ChannelColumns) {
+  const parseTemperatureCell = memoizeParser(
+    (cell) => parseTemperature(cell, unit),
+    MAX_CACHED_VALUES,
+  );
+  const parseHumidityCell = memoizeParser(parseHumidity, MAX_CACHED_VALUES);
+  return {
+    readTemperature(cells: string[]): CellValue {
+      const unitText = unitIndex === null ? "" : (cells[unitIndex] ?? "");
+      return parseTemperatureCell((cells[temperatureIndex] ?? "") + unitText);
+    },
+    readHumidity: (cells: string[]): CellValue =>
+      humidityIndex === null
+        ? "noReading"
+        : parseHumidityCell(cells[humidityIndex] ?? ""),
+  };
+}

@@ -1,0 +1,68 @@
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import type {
+  DateOrder,
+  LogChannel,
+  LogQuestion,
+  LogTimeZone,
+  LogUnit,
+} from "./logFile.types";
+
+export type TimeFormat =
+  "text" | "epochSeconds" | "epochMilliseconds" | "serialDays";
+
+/** Where a row's time is. Indexes count columns from 0. */
+export interface TimeColumns {
+  format: TimeFormat;
+  index: number;
+  /** Set when the time of day has a column of its own. */
+  clockIndex: number | null;
+  offsetIndex: number | null;
+}
+
+export interface ChannelColumns {
+  name: string;
+  temperatureIndex: number;
+  humidityIndex: number | null;
+  /** A column that states each row's unit. */
+  unitIndex: number | null;
+  /** Applies to cells that state none. */
+  unit: LogUnit | null;
+}
+
+export interface LogLayout {
+  delimiter: string;
+  headerCells: string[];
+  firstDataLine: number;
+  time: TimeColumns;
+  deviceIndexes: number[];
+  channels: ChannelColumns[];
+}
+
+/** Everything that determines how a file's rows become records. */
+export interface ReadPlan extends LogLayout {
+  dateOrder: DateOrder;
+  timeZone: LogTimeZone;
+  /** 1 when the oldest row comes first, -1 when the newest does. */
+  direction: 1 | -1;
+  latestTime: UnixSeconds;
+}
+
+export interface LogPreview {
+  /** Never empty. Each device's main temperature comes before its other ones. */
+  channels: LogChannel[];
+  /** While one is open, the preview rests on a suggested answer and the file cannot be read. */
+  questions: LogQuestion[];
+  /** Null when the rows state their own unit. */
+  unit: LogUnit | null;
+  /** Null when times are numbers. */
+  dateOrder: DateOrder | null;
+  /** The orders in which the first dates are valid. */
+  possibleDateOrders: DateOrder[];
+  /** Null when the rows state their own offset. */
+  timeZone: LogTimeZone | null;
+  /** The first row's time as the file writes it. */
+  firstTimeText: string;
+  /** The names of the columns that are not read. */
+  ignoredColumns: string[];
+  plan: ReadPlan;
+}
