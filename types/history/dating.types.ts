@@ -1,0 +1,56 @@
+import type { Doubt } from "./evidence.types";
+import type { ClockReading, LogPoint } from "./log.types";
+import type { TimeSpan } from "./record.types";
+
+/** A record's stamp, and what lies between it and the previous one in the list. */
+export interface Stamp extends LogPoint {
+  follows: "neighbor" | "regularSteps" | "hole";
+}
+
+export interface Bounds {
+  min: number;
+  max: number;
+}
+
+/**
+ * A place where the offset (phone time minus sensor time) may have changed, with bounds on the change.
+ * After a `restart` or `set` it has. A `gap` or `oddStep` may also be time that really passed.
+ * A `hole` stands for an unknown number of missing records.
+ */
+export interface ClockJump extends Bounds {
+  kind: "restart" | "set" | "gap" | "oddStep" | "hole";
+}
+
+/** Consecutive records with no jump or reading between them. */
+export interface Run {
+  first: LogPoint;
+  last: LogPoint;
+}
+
+/** A run or a clock reading, with the jump that precedes it. */
+export interface TimelineEntry extends Run {
+  reading: ClockReading | null;
+  jump: ClockJump | null;
+}
+
+/** A clock reading at `index` of the timeline. */
+export interface TimelineReading extends ClockReading {
+  index: number;
+  offset: number;
+  /** What is added to the stamps next to the reading. */
+  shift: number;
+  /** Set when another reading contradicts this one, and too few confirm it. */
+  doubt: Doubt | null;
+}
+
+export interface RunEstimate extends Run {
+  /** The times of the first and last record. Null when the run has no possible date. */
+  span: TimeSpan | null;
+  doubt: Doubt | null;
+}
+
+export interface DatedRun extends RunEstimate {
+  /** For a run that is set aside, the span that it must belong to. */
+  span: TimeSpan;
+  isSetAside: boolean;
+}
