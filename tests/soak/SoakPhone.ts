@@ -24,6 +24,10 @@ export class SoakPhone {
     this.app = app;
   }
 
+  scanSensors() {
+    return this.app.scanSensors();
+  }
+
   /** Resolves to the job, in whichever state it ended. */
   async attemptDownload({ faults, interruption, interruptAfterMs }) {
     const { device } = this.app;

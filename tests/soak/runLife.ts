@@ -10,11 +10,12 @@ import {
 import { createClimate } from "./climates";
 import { FAMILY_PROFILES } from "./familyProfiles";
 import { GroundTruth } from "./GroundTruth";
-import { assertHistoryIsTrue } from "./oracle";
+import { assertHistoryIsTrue, TOLERANCE_S } from "./oracle";
 import { EMPTY_RANGE, runVisit } from "./runVisit";
 import { SoakPhone } from "./SoakPhone";
 
 const RECORDS_BEFORE_RING_WRAP = 20;
+const MIN_SET_CLOCK_TIME = 1e9;
 const TIMER_GRACE_PERIOD_MS = 2500;
 
 const SENSOR_EVENT_HANDLERS = {
@@ -47,9 +48,24 @@ const USER_EVENT_HANDLERS = {
   },
 };
 
+/**
+ * A slow clock that is put right before its first reading leaves a log that is, byte for byte, that of a
+ * right clock with a pause in logging. One log cannot have two right results, so lives leave this event out.
+ */
+function isIndistinguishableFromGap({ type, offsetS }, { truth, users }) {
+  if (type !== "setClock" || Math.abs(offsetS) > TOLERANCE_S) return false;
+  const isSlow = truth.getClockErrorS() < -TOLERANCE_S;
+  const wasEverSet = truth.sensor.readClock() > MIN_SET_CLOCK_TIME;
+  const isUnread = users.some(
+    ({ visits }) => !visits.some(({ isDone }) => isDone),
+  );
+  return isSlow && wasEverSet && isUnread;
+}
+
 async function runEvents(events, context, onEvent) {
   const { truth, users } = context;
   for (const event of events) {
+    if (isIndistinguishableFromGap(event, context)) continue;
     const user = users[event.phone];
     if (user) {
       await USER_EVENT_HANDLERS[event.type](user, event, context);

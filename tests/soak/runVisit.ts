@@ -24,6 +24,7 @@ export async function runVisit(truth, phone, event) {
   let rangeBeforeAttempt;
   let job;
   setPhoneClockOffset(truth, phoneClockOffsetS);
+  await phone.scanSensors();
   for (const attempt of attempts) {
     rangeBeforeAttempt = truth.getRetainedRange();
     job = await phone.attemptDownload(attempt);
