@@ -2,6 +2,7 @@ import type { ConnectionState } from "@/types/bluetooth/link.types";
 
 export const SCAN_DURATION_MS = 15_000;
 export const CONNECT_TIMEOUT_MS = 10_000;
+export const DISCOVERY_TIMEOUT_MS = 15_000;
 export const AUTH_TIMEOUT_MS = 5000;
 /** Applies to one GATT operation, and to silence during a transfer. */
 export const RESPONSE_TIMEOUT_MS = 10_000;

@@ -3,6 +3,7 @@ import { ignoreError } from "@/utils/async/appError";
 import { createObservable } from "@/utils/async/observable";
 import { createBackupService } from "./backup/backup.service";
 import { createSensorService } from "./commands/sensor.service";
+import { createSensorSettingsService } from "./commands/sensorSettings.service";
 import { createSessionService } from "./commands/session.service";
 import { createCsvService } from "./export/csv.service";
 import { createHistoryService } from "./queries/history.service";
@@ -49,13 +50,14 @@ export async function createAppCore(
     round,
     tasks,
     backgroundErrors,
-    sensors: createSensorService(registry, radio),
+    sensors: createSensorService(registry, radio, tasks),
+    sensorSettings: createSensorSettingsService(storage, radio),
     history: createHistoryService(database, registry),
     csv: createCsvService(storage, services.files),
     reports: createReportService(storage, services.files),
     backups: createBackupService(storage, services.files),
     applyLimits: (request: BulkLimitRequest) =>
-      applyLimits(registry, radio, round.credentialsByDeviceId, request),
+      applyLimits(registry, radio, request),
     recovery: createRecoveryService(database),
     acquireWakeLock: services.lifecycle.acquireWakeLock,
 

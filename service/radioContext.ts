@@ -4,8 +4,8 @@ import type { Services } from "@/types/platform/services.types";
 import { createObservable } from "@/utils/async/observable";
 import { createSensorLink } from "./bluetooth/sensorLink.service";
 import { ConnectionService } from "./connection/ConnectionService";
-import { createPasswordService } from "./connection/password.service";
 import { DownloadService } from "./download/DownloadService";
+import { createPasswordService } from "./passwords/password.service";
 import { NearbyTracker } from "./scan/NearbyTracker";
 import type { StorageContext } from "./storageContext";
 
@@ -55,6 +55,7 @@ export function createRadioContext(
         const stopScan = link.startContinuousScan(nearby.handleAdvert);
         try {
           await downloads.waitUntilIdle();
+          await connections.waitForPendingWrites();
           // A connected sensor may not advertise, and would never be found.
           await connections.disconnectSensor();
           await operation();

@@ -31,10 +31,12 @@ export function createLiveSlices(facade: Facade) {
     createLiveSlice("connection", facade.session.state),
     createLiveSlice("downloads", facade.downloads.jobs),
     createLiveSlice("nearbySensors", facade.scanner.nearbySensors),
+    createLiveSlice("passwordStatuses", facade.passwords.statuses),
     createLiveSlice("preferences", facade.preferences.current),
     createLiveSlice("round", facade.round.state),
     createLiveSlice("scan", facade.scanner.state),
     createLiveSlice("storedSensors", facade.sensors.storedSensors),
     createLiveSlice("tasks", facade.tasks.states),
+    createLiveSlice("waitingWrites", facade.sensorSettings.waitingWrites),
   ] as const;
 }

@@ -61,6 +61,10 @@ export function selectConnection(
     : DISCONNECTED_STATE;
 }
 
+export function selectIsConnected(state: RootState, deviceId: string | undefined): boolean {
+  return selectConnection(state, deviceId).status === "connected";
+}
+
 /** Returns what prevents scanning, or null. */
 export function selectScanProblem({ scan: { status, cause } }: RootState) {
   return status === "permissionNeeded" || status === "bluetoothOff"

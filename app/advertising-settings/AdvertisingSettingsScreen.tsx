@@ -2,12 +2,8 @@ import { useTranslation } from "react-i18next";
 import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { RadioOptionCard } from "@/components/details/RadioOptionCard";
-import {
-  getCurrentSaveError,
-  ReconnectCard,
-} from "@/components/details/ReconnectCard";
-import { AppButton } from "@/components/ui/AppButton";
-import { AppCard } from "@/components/ui/AppCard";
+import { ReconnectCard } from "@/components/details/ReconnectCard";
+import { SaveToSensorButton } from "@/components/details/SaveToSensorButton";
 import { AppText } from "@/components/ui/AppText";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
@@ -24,7 +20,7 @@ export function AdvertisingSettingsScreen({
   const { deviceId, radio: storedRadio, radioOptions } = route.params;
   const { t } = useTranslation();
   const device = useDevice(deviceId);
-  const { radio, setRadio, leaveGuard, saveAction } = useRadioSettings(
+  const { radio, setRadio, leaveGuard, write, saveAction } = useRadioSettings(
     deviceId,
     storedRadio,
   );
@@ -32,13 +28,17 @@ export function AdvertisingSettingsScreen({
 
   return (
     <ScrollScreen
-      footerError={device && getCurrentSaveError(device, saveAction.error)}
+      footerError={saveAction.error}
       footer={
-        <AppButton
-          label={t("common.save")}
-          onPress={saveAction.runAction}
-          isBusy={saveAction.isPending}
-        />
+        <>
+        <Row accessible aria-live="polite" isSpread isWrapping>
+          <AppText variant="strong">{t("radio.impact")}</AppText>
+          <Pill
+            tone={IMPACT_TONES[impact]}
+            label={t(`radio.impactLevel.${impact}`)}
+          />
+        </Row>
+<SaveToSensorButton write={write} action={saveAction} /></>
       }
     >
       {device && <ReconnectCard device={device} saveError={saveAction.error} />}
@@ -56,15 +56,6 @@ export function AdvertisingSettingsScreen({
         value={radio.txPowerDbm}
         onChange={(txPowerDbm) => setRadio({ ...radio, txPowerDbm })}
       />
-      <AppCard tone={IMPACT_TONES[impact]}>
-        <Row accessible aria-live="polite" isSpread isWrapping>
-          <AppText variant="strong">{t("radio.impact")}</AppText>
-          <Pill
-            tone={IMPACT_TONES[impact]}
-            label={t(`radio.impactLevel.${impact}`)}
-          />
-        </Row>
-      </AppCard>
       <UnsavedChangesDialog guard={leaveGuard} />
     </ScrollScreen>
   );

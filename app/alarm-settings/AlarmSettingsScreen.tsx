@@ -2,14 +2,11 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/common/Notice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
-import {
-  getCurrentSaveError,
-  ReconnectCard,
-} from "@/components/details/ReconnectCard";
+import { ReconnectCard } from "@/components/details/ReconnectCard";
+import { SaveToSensorButton } from "@/components/details/SaveToSensorButton";
 import { BackdateCard } from "@/components/limits/BackdateCard";
 import { LimitFormCards } from "@/components/limits/LimitFormCards";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
-import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { SwitchRow } from "@/components/ui/SwitchRow";
@@ -31,21 +28,18 @@ function AlarmForm({ device }: AlarmFormProps) {
     lowBatteryEnabled,
     setLowBatteryEnabled,
     leaveGuard,
+    write,
     saveAction,
   } = useAlarmSettings(device);
   return (
     <ScrollScreen
-      footerError={getCurrentSaveError(device, saveAction.error)}
+      footerError={saveAction.error}
       footer={
         <>
           {(limitForm.isRejected || backdateForm.isRejected) && (
             <ErrorText message={t("limits.rejected")} />
           )}
-          <AppButton
-            label={t("common.save")}
-            onPress={saveAction.runAction}
-            isBusy={saveAction.isPending}
-          />
+          <SaveToSensorButton write={write} action={saveAction} />
         </>
       }
     >

@@ -4,12 +4,14 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollScreen } from "@/components/common/Screen";
 import { ScreenTitle } from "@/components/common/ScreenTitle";
 import { DownloadStatus } from "@/components/history/DownloadStatus";
+import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { useDownload } from "@/hooks/history/useDownload";
+import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
 import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
 import { useAppSelector } from "@/store/appStore";
-import { selectConnection } from "@/store/selectors";
+import { selectIsConnected } from "@/store/selectors";
 import type { ScreenProps } from "@/types/common/navigation.types";
 import { HistoryContent } from "./HistoryContent";
 
@@ -19,10 +21,13 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
   const sensor = useStoredSensor(sensorId);
   const download = useDownload(sensor);
   const isConnected = useAppSelector(
-    (state) => selectConnection(state, sensor?.deviceId).status === "connected",
+    (state) => selectIsConnected(state, sensor?.deviceId),
   );
   const title = sensor && <ScreenTitle title={sensor.name} />;
+  const keepsSpotReadings = sensor?.keepsSpotReadings ?? false;
+  const scanNotice = keepsSpotReadings && <ScanNotice />;
 
+  useContinuousScan(keepsSpotReadings);
   useLayoutEffect(() => {
     const openExport = () =>
       navigation.navigate("Export", { sensorIds: [sensorId] });
@@ -51,6 +56,7 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
         notice={
           <>
             {title}
+{scanNotice}
             {download.job?.state !== "done" && downloadStatus}
           </>
         }
@@ -60,6 +66,7 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
   return (
     <ScrollScreen>
       {title}
+{scanNotice}
       {downloadStatus}
       <EmptyState
         icon="analytics-outline"

@@ -1,16 +1,20 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollScreen } from "@/components/common/Screen";
 import { ScreenTitle } from "@/components/common/ScreenTitle";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { BroadcastCard } from "@/components/details/BroadcastCard";
+import { ChangePasswordDialog } from "@/components/details/ChangePasswordDialog";
 import { ConnectCard } from "@/components/details/ConnectCard";
+import { ForgetSensorDialog } from "@/components/details/ForgetSensorDialog";
 import { HistoryCard } from "@/components/details/HistoryCard";
 import { ReadingCard } from "@/components/details/ReadingCard";
 import { SetupCard } from "@/components/details/SetupCard";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
+import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { useFacade } from "@/contexts/FacadeContext";
+import { useDialog } from "@/hooks/common/useDialog";
 import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
 import { useDownload } from "@/hooks/history/useDownload";
 import { useConnectForm } from "@/hooks/sensor/useConnectForm";
@@ -18,6 +22,7 @@ import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
 import type { Device } from "@/hooks/sensor/useDevice";
 import { useNameForm } from "@/hooks/sensor/useNameForm";
 import type { ScreenProps } from "@/types/common/navigation.types";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { hasStoredRecords } from "@/utils/sensor/roundStatus";
 
 interface DeviceDetailsProps {
@@ -33,13 +38,20 @@ function DeviceDetails({ device }: DeviceDetailsProps) {
   const nameForm = useNameForm(device);
   const download = useDownload(stored);
   const leaveGuard = useLeaveGuard(nameForm.isChanged && !nameForm.isSaving);
+  const [isChangingPassword, setIsChangingPassword] = useState(false);
+  const forgetDialog = useDialog<StoredSensor>();
 
-  useContinuousScan(capabilities === null);
+  useContinuousScan();
   useEffect(() => session.retainConnection(deviceId), [session, deviceId]);
 
   const showsHistory =
     stored &&
     (isConnected || download.job !== null || hasStoredRecords(stored));
+  // A sensor that refuses connections may be busy, or may be set up never to accept one.
+  const showsLiveReadings =
+    !capabilities ||
+    stored?.keepsSpotReadings ||
+    (!device.nearby.isConnectable && !stored?.lastDownloadAt);
   const retryDownload = isConnected
     ? download.startDownload
     : () => connectForm.connectSensor(download.startDownload);
@@ -48,14 +60,7 @@ function DeviceDetails({ device }: DeviceDetailsProps) {
     <ScrollScreen>
       <ScreenTitle title={name} />
       <ReadingCard device={device} />
-      {!capabilities && <BroadcastCard device={device} />}
-      {capabilities && !isConnected && (
-        <ConnectCard
-          device={device}
-          form={connectForm}
-          hiddenErrorCode={download.job?.error?.code}
-        />
-      )}
+      <ScanNotice />
       {showsHistory && (
         <HistoryCard
           sensor={stored}
@@ -64,16 +69,51 @@ function DeviceDetails({ device }: DeviceDetailsProps) {
           onRetry={retryDownload}
         />
       )}
+      {capabilities && !isConnected && !download.isRunning && (
+        <ConnectCard
+          device={device}
+          form={connectForm}
+          hiddenErrorCode={download.job?.error?.code}
+        />
+      )}
+      {showsLiveReadings && <BroadcastCard device={device} />}
       <SetupCard
         device={device}
         nameForm={nameForm}
-        onPasswordChanged={connectForm.setPassword}
+        onChangePassword={() => setIsChangingPassword(true)}
       />
       {isConnected && (
         <AppButton
           variant="outlined"
           label={t("connection.disconnect")}
           onPress={connectForm.disconnectSensor}
+        />
+      )}
+      {connectForm.isRemembered && (
+        <AppButton
+          variant="text"
+          label={t("connection.forget")}
+          onPress={connectForm.forgetPassword}
+        />
+      )}
+      {stored && (
+        <AppButton
+          variant="text"
+          label={t("forgetSensor.action")}
+          onPress={() => forgetDialog.openDialog(stored)}
+        />
+      )}
+      {forgetDialog.item && (
+        <ForgetSensorDialog
+          sensor={forgetDialog.item}
+          onClose={forgetDialog.closeDialog}
+        />
+      )}
+      {isChangingPassword && capabilities?.password && (
+        <ChangePasswordDialog
+          deviceId={deviceId}
+          rule={capabilities.password}
+          onClose={() => setIsChangingPassword(false)}
         />
       )}
       <UnsavedChangesDialog guard={leaveGuard} />

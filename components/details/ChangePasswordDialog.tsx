@@ -1,69 +1,73 @@
-import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Dialog } from "@/components/common/Dialog";
-import { PasswordField } from "@/components/common/PasswordField";
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useForm } from "react-hook-form";
+import * as v from "valibot";
+import { FormDialog } from "@/components/form/FormDialog";
+import { FormTextField } from "@/components/form/FormTextField";
 import { useFacade } from "@/contexts/FacadeContext";
-import { showSuccessToast } from "@/hooks/common/feedback";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { showErrorToast, showSuccessToast } from "@/hooks/common/feedback";
 import type { TextRule } from "@/types/sensor/config.types";
 import { validateText } from "@/utils/validation/textValidation";
+import { WaitingWriteNotice } from "./WaitingWriteNotice";
+
+function createPasswordSchema(rule: TextRule) {
+  const passwordSchema = v.pipe(
+    v.string(),
+    v.check(
+      (password) => validateText(password, rule) === null,
+      ({ input }) => `textError.${validateText(input, rule)}`,
+    ),
+  );
+  return v.pipe(
+    v.object({ newPassword: passwordSchema, repeat: v.string() }),
+    v.forward(
+      v.check(({ newPassword, repeat }) => newPassword === repeat, "changePassword.mismatch"),
+      ["repeat"],
+    ),
+  );
+}
 
 interface ChangePasswordDialogProps {
   deviceId: string;
   rule: TextRule;
-  onChanged(password: string): void;
   onClose(): void;
 }
 
-export function ChangePasswordDialog({
-  deviceId,
-  rule,
-  onChanged,
-  onClose,
-}: ChangePasswordDialogProps) {
-  const { t } = useTranslation();
-  const { session } = useFacade();
-  const [password, setPassword] = useState("");
-  const [repetition, setRepetition] = useState("");
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const validationError = validateText(password, rule);
-  const isMismatch = password !== repetition;
+export function ChangePasswordDialog({ deviceId, rule, onClose }: ChangePasswordDialogProps) {
+  const { t } = useLocalization();
+  const { sensorSettings } = useFacade();
+  const form = useForm({
+    resolver: valibotResolver(createPasswordSchema(rule)),
+    defaultValues: { newPassword: "", repeat: "" },
+  });
 
-  async function submitPassword(): Promise<void> {
-    setWasSubmitted(true);
-    if (validationError || isMismatch) return;
-    await session.changePassword(deviceId, password);
-    onChanged(password);
-    showSuccessToast(t("changePassword.done"));
-    onClose();
+  async function changePassword(password: string): Promise<void> {
+    const result = await sensorSettings.changePassword(deviceId, password);
+    if (result === "changed") showSuccessToast(t("changePassword.done"));
+    else showErrorToast(t("changePassword.unconfirmed"));
   }
 
   return (
-    <Dialog
+    <FormDialog
       title={t("changePassword.title")}
       message={t("changePassword.message")}
       confirmLabel={t("changePassword.confirm")}
-      onConfirm={submitPassword}
-      onCancel={onClose}
-      hasUnsavedChanges={password !== "" || repetition !== ""}
+      form={form}
+      onSubmit={({ newPassword }) => changePassword(newPassword)}
+      onClose={onClose}
     >
-      <PasswordField
-        label={t("changePassword.newPassword")}
-        value={password}
-        onChangeText={setPassword}
-        errorMessage={
-          wasSubmitted && validationError
-            ? t(`textError.${validationError}`, { ...rule })
-            : null
-        }
-      />
-      <PasswordField
-        label={t("changePassword.repeat")}
-        value={repetition}
-        onChangeText={setRepetition}
-        errorMessage={
-          wasSubmitted && isMismatch ? t("changePassword.mismatch") : null
-        }
-      />
-    </Dialog>
+      <WaitingWriteNotice deviceId={deviceId} kind="password" />
+      {(["newPassword", "repeat"] as const).map((name) => (
+        <FormTextField
+          key={name}
+          label={t(`changePassword.${name}`)}
+          control={form.control}
+          name={name}
+          errorValues={rule}
+          isPassword
+          keyboardType={rule.isAsciiOnly ? "ascii-capable" : "default"}
+        />
+      ))}
+    </FormDialog>
   );
 }

@@ -1,10 +1,8 @@
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
-import { PasswordField } from "@/components/common/PasswordField";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { Checkbox } from "@/components/ui/Checkbox";
 import { FocusRegion } from "@/components/ui/FocusRegion";
 import { Column } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -12,13 +10,9 @@ import { useAnnouncement } from "@/hooks/common/useAnnouncement";
 import type { ConnectForm } from "@/hooks/sensor/useConnectForm";
 import type { Device } from "@/hooks/sensor/useDevice";
 import type { ErrorCode } from "@/types/common/error.types";
-import { describeError } from "@/utils/format/errorText";
+import { ConnectPasswordFields } from "./ConnectPasswordFields";
 
-const PASSWORD_ERROR_CODES: ErrorCode[] = [
-  "wrongPassword",
-  "passwordRequired",
-  "authTimeout",
-];
+const PASSWORD_ERROR_CODES: ErrorCode[] = ["wrongPassword", "passwordRequired", "authTimeout"];
 
 interface ConnectCardProps {
   device: Device;
@@ -27,19 +21,21 @@ interface ConnectCardProps {
   hiddenErrorCode?: ErrorCode;
 }
 
+/** With a remembered password, it shrinks to the Connect button. */
 export function ConnectCard({
-  device: { capabilities, connection },
+  device: { nearby, capabilities, connection },
   form,
   hiddenErrorCode,
 }: ConnectCardProps) {
-  const localization = useLocalization();
-  const { t } = localization;
+  const { t } = useLocalization();
   const { status } = connection;
-  const isBusy = status === "connecting" || status === "authenticating";
+  const isConnecting = status === "connecting" || status === "authenticating";
   const isLockedOut = form.lockoutSeconds > 0;
+  const showsPasswordField = capabilities?.password && !form.isRemembered;
   const error = form.error?.code === hiddenErrorCode ? null : form.error;
-  const passwordError =
-    error && PASSWORD_ERROR_CODES.includes(error.code) ? error : null;
+  const fieldError =
+    showsPasswordField && error && PASSWORD_ERROR_CODES.includes(error.code) ? error : null;
+  const Container = form.isRemembered ? Column : AppCard;
 
   // The countdown itself would be spoken every second.
   useAnnouncement(isLockedOut ? t("error.lockedOut") : null);
@@ -49,62 +45,35 @@ export function ConnectCard({
   }
 
   return (
-    <AppCard>
-      {!passwordError && <ErrorNotice error={error} />}
+    <Container>
+      {!nearby.isConnectable && <Notice tone="warning" message={t("connection.notAccepting")} />}
+      {form.passwordStatus?.isUnconfirmed && !isConnecting && (
+        <Notice tone="warning" message={t("connection.unconfirmedPassword")} />
+      )}
+      {!fieldError && <ErrorNotice error={error} />}
       {isLockedOut && (
-        <Notice
-          tone="neutral"
-          message={t("connection.lockout", { seconds: form.lockoutSeconds })}
-        />
+        <Notice tone="neutral" message={t("connection.lockout", { seconds: form.lockoutSeconds })} />
       )}
       <FocusRegion gap={8}>
-        {capabilities?.password ? (
-          <Column gap={4}>
-            <PasswordField
-              value={form.password}
-              onChangeText={form.setPassword}
-              onSubmitEditing={submitForm}
-              returnKeyType="go"
-              readOnly={isBusy}
-              placeholder={form.isRemembered ? "••••••••" : undefined}
-              hint={form.isRemembered ? t("connection.remembered") : undefined}
-              errorMessage={
-                passwordError && describeError(passwordError, localization)
-              }
-            />
-            {!form.isRemembered && (
-              <Checkbox
-                label={t("connection.remember")}
-                isChecked={form.shouldRemember}
-                onChange={form.setShouldRemember}
-              />
-            )}
-          </Column>
-        ) : (
+        {showsPasswordField && (
+          <ConnectPasswordFields form={form} error={fieldError} isReadOnly={isConnecting} onSubmit={submitForm} />
+        )}
+        {!capabilities?.password && nearby.isConnectable && (
           <AppText variant="detail" isMuted>
-            {t(
-              capabilities?.usesSystemPairing
-                ? "connection.pairingHint"
-                : "connection.openHint",
-            )}
+            {t(capabilities?.usesSystemPairing ? "connection.pairingHint" : "connection.openHint")}
           </AppText>
         )}
         <AppButton
-          label={t(isBusy ? `connection.${status}` : "connection.connect")}
+          label={t(isConnecting ? `connection.${status}` : "connection.connect")}
           icon="bluetooth-outline"
           onPress={submitForm}
-          isBusy={isBusy}
+          isBusy={isConnecting}
           isDisabled={isLockedOut}
         />
+        {isConnecting && (
+          <AppButton variant="outlined" label={t("common.cancel")} onPress={form.disconnectSensor} />
+        )}
       </FocusRegion>
-      {form.isRemembered && (
-        <AppButton
-          variant="text"
-          label={t("connection.forget")}
-          onPress={form.forgetPassword}
-          isDisabled={isBusy}
-        />
-      )}
-    </AppCard>
+    </Container>
   );
 }

@@ -11,10 +11,12 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook } from "@/contexts/PaletteContext";
 import { useRelativeTime } from "@/hooks/common/useRelativeTime";
 import type { Device } from "@/hooks/sensor/useDevice";
+import { useIsReadingOutdated } from "@/hooks/sensor/useIsReadingOutdated";
 import { describeDecibels } from "@/utils/format/radioText";
 import { computeDewPoint } from "@/utils/number/thermodynamics";
 import { isBatteryLow } from "@/utils/sensor/battery";
-import { getLatestReading } from "@/utils/sensor/latestReading";
+import { getReadingTime } from "@/utils/sensor/latestReading";
+import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 import { classifySensorStatus } from "@/utils/sensor/sensorStatus";
 
 interface ReadingCardProps {
@@ -27,10 +29,13 @@ export function ReadingCard({
   const localization = useLocalization();
   const { t, formatter } = localization;
   const styles = useStyles();
-  const readingAge = useRelativeTime(
-    getLatestReading(nearby).timestamp || nearby.lastSeenAt,
+  const readingAge = useRelativeTime(getReadingTime(nearby));
+  const isOutdated = useIsReadingOutdated(nearby.deviceId);
+  const { status, tone } = classifySensorStatus(
+    nearby,
+    stored?.limits,
+    isOutdated,
   );
-  const { status, tone } = classifySensorStatus(nearby, stored?.limits);
   const hasLowBattery = isBatteryLow(nearby);
   const hardwareFacts = [
     modelLabel,
@@ -44,6 +49,7 @@ export function ReadingCard({
         <ReadingValue
           quantity="temperature"
           value={nearby.temperature}
+          limits={stored?.limits}
           variant="readingLarge"
         />
         <Row isWrapping style={styles.centered}>
@@ -66,7 +72,16 @@ export function ReadingCard({
         <Figure
           isCentered
           label={t("quantity.humidity")}
-          value={formatter.formatQuantity("humidity", nearby.humidity)}
+          value={formatter.formatQuantity(
+            "humidity",
+            nearby.humidity,
+            getReadingDecimalCount(
+              "humidity",
+              nearby.humidity,
+              formatter.unit,
+              stored?.limits,
+            ),
+          )}
         />
         <Figure
           isCentered

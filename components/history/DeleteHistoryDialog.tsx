@@ -1,8 +1,11 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
+import { Checkbox } from "@/components/ui/Checkbox";
 import { useFacade } from "@/contexts/FacadeContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
+import { DeletionProgress } from "./DeletionProgress";
 
 interface DeleteHistoryDialogProps {
   sensor: StoredSensor;
@@ -15,10 +18,12 @@ export function DeleteHistoryDialog({
 }: DeleteHistoryDialogProps) {
   const { t } = useTranslation();
   const { sensors } = useFacade();
+  const [forgetsSensor, setForgetsSensor] = useState(false);
 
   async function deleteHistory(): Promise<void> {
-    await sensors.deleteHistory(id);
-    showSuccessToast(t("saved.deleted"));
+    if (forgetsSensor) await sensors.forgetSensor(id);
+    else await sensors.deleteHistory(id);
+    showSuccessToast(t(forgetsSensor ? "forgetSensor.done" : "saved.deleted"));
     onClose();
   }
 
@@ -35,6 +40,13 @@ export function DeleteHistoryDialog({
       isDestructive
       onConfirm={deleteHistory}
       onCancel={onClose}
-    />
+    >
+      <Checkbox
+        label={t("forgetSensor.also")}
+        isChecked={forgetsSensor}
+        onChange={setForgetsSensor}
+      />
+      <DeletionProgress />
+    </Dialog>
   );
 }

@@ -8,8 +8,9 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import { useSensorCard } from "@/hooks/sensor/useSensorCard";
+import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 import { BatteryIndicator, describeBattery } from "./BatteryIndicator";
-import { LastSeenText } from "./LastSeenText";
+import { ReadingAgeText } from "./ReadingAgeText";
 import { ReadingValue } from "./ReadingValue";
 import { SensorHeading } from "./SensorHeading";
 
@@ -47,7 +48,16 @@ export const NearbySensorCard = memo(function NearbySensorCard({
   const label = [
     card.name,
     ...QUANTITIES.map((quantity) =>
-      formatter.formatQuantity(quantity, card[quantity]),
+      formatter.formatQuantity(
+        quantity,
+        card[quantity],
+        getReadingDecimalCount(
+          quantity,
+          card[quantity],
+          formatter.unit,
+          card.limits,
+        ),
+      ),
     ),
     describeBattery(battery, t),
     ...activeFlags.map((flag) => t(`sensor.${flag}`)),
@@ -66,7 +76,7 @@ export const NearbySensorCard = memo(function NearbySensorCard({
         tone={card.tone}
         caption={
           <>
-            {card.modelLabel} · <LastSeenText deviceId={deviceId} />
+            {card.modelLabel} · <ReadingAgeText deviceId={deviceId} />
           </>
         }
         statusLabel={t(`sensor.status.${card.status}`)}
@@ -76,6 +86,7 @@ export const NearbySensorCard = memo(function NearbySensorCard({
           <ReadingValue
             quantity="temperature"
             value={card.temperature}
+            limits={card.limits}
             variant="reading"
           />
           <Row gap={1} style={styles.humidity}>
@@ -83,6 +94,7 @@ export const NearbySensorCard = memo(function NearbySensorCard({
             <ReadingValue
               quantity="humidity"
               value={card.humidity}
+              limits={card.limits}
               variant="readingSmall"
             />
           </Row>

@@ -1,20 +1,37 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import type { Hundredths, Quantity } from "@/types/sensor/measurement.types";
+import type {
+  Hundredths,
+  Limits,
+  Quantity,
+} from "@/types/sensor/measurement.types";
+import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 
 interface ReadingValueProps {
   quantity: Quantity;
   value: Hundredths | null;
+  limits?: Limits;
   variant: "readingLarge" | "reading" | "readingSmall";
 }
 
-export function ReadingValue({ quantity, value, variant }: ReadingValueProps) {
+export function ReadingValue({
+  quantity,
+  value,
+  limits,
+  variant,
+}: ReadingValueProps) {
   const { formatter } = useLocalization();
+  const decimalCount = getReadingDecimalCount(
+    quantity,
+    value,
+    formatter.unit,
+    limits,
+  );
   return (
     <View style={styles.container}>
       <AppText variant={variant}>
-        {formatter.formatValue(quantity, value)}
+        {formatter.formatValue(quantity, value, decimalCount)}
         <AppText
           variant={variant === "readingLarge" ? "unitLarge" : "unit"}
           isMuted

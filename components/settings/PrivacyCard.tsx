@@ -10,12 +10,14 @@ import { Row } from "@/components/ui/Stack";
 import { useFacade } from "@/contexts/FacadeContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
+import { useAppSelector } from "@/store/appStore";
 
 export function PrivacyCard() {
   const { t } = useTranslation();
   const { passwords } = useFacade();
   const rememberedCount =
     useStoredPreferences().preferences.rememberedPasswordIds.length;
+  const hasPasswordInMemory = useAppSelector((state) => Object.keys(state.passwordStatuses).length > 0);
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function forgetPasswords(): Promise<void> {
@@ -40,7 +42,7 @@ export function PrivacyCard() {
         variant="outlined"
         label={t("settings.forgetAll")}
         onPress={() => setIsConfirming(true)}
-        isDisabled={rememberedCount === 0}
+        isDisabled={rememberedCount === 0 && !hasPasswordInMemory}
       />
       {isConfirming && (
         <Dialog

@@ -18,7 +18,7 @@ function addTickListener(listener: () => void): () => void {
   };
 }
 
-/** Derives a number from the current time, and renders again only when that number changes. */
-export function useClock(deriveValue: (nowMs: number) => number): number {
+/** Derives a value from the current time, and renders again only when that value changes. */
+export function useClock<Value extends number | boolean>(deriveValue: (nowMs: number) => Value): Value {
   return useSyncExternalStore(addTickListener, () => deriveValue(Date.now()));
 }

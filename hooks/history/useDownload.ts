@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
 import { useAppSelector } from "@/store/appStore";
+import { selectIsConnected } from "@/store/selectors";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { hasErrorCode } from "@/utils/async/appError";
 
@@ -14,6 +15,9 @@ export function useDownload(sensor: StoredSensor | undefined) {
   const job = useAppSelector((state) =>
     sensor ? (state.downloads[sensor.id] ?? sensor.unfinishedJob) : null,
   );
+  const isConnected = useAppSelector((state) => selectIsConnected(state, sensor?.deviceId));
+  // The question belongs to one connection, and must not return with the next.
+  if (isAskingConsent && !isConnected) setIsAskingConsent(false);
 
   function requestDownload(hasConsent: boolean): void {
     setIsAskingConsent(false);

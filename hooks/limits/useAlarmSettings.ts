@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { NO_LIMITS, PHONE_ALARM_RULE } from "@/constants/limits";
 import { useFacade } from "@/contexts/FacadeContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
-import { useAction } from "@/hooks/common/useAction";
-import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
 import type { Device } from "@/hooks/sensor/useDevice";
+import { useSensorWrite } from "@/hooks/sensor/useSensorWrite";
+import { useWriteLeaveGuard } from "@/hooks/sensor/useWaitingWrite";
 import { useBackdateForm } from "./useBackdateForm";
 import { useLimitForm } from "./useLimitForm";
 
@@ -20,13 +20,14 @@ export function useAlarmSettings({ nearby, stored, capabilities }: Device) {
     useState(wasLowBatteryEnabled);
   const limitForm = useLimitForm(stored?.limits ?? NO_LIMITS, rule);
   const backdateForm = useBackdateForm();
-  const leaveGuard = useLeaveGuard(
+  const write = { deviceId: nearby.deviceId, kind: "alarms" } as const;
+  const leaveGuard = useWriteLeaveGuard(write, 
     limitForm.isChanged ||
       backdateForm.isEnabled ||
       lowBatteryEnabled !== wasLowBatteryEnabled,
   );
 
-  const saveAction = useAction(async () => {
+  const saveAction = useSensorWrite(write, async () => {
     const limits = limitForm.submitLimits();
     const { isValid, backdate } = backdateForm.submitBackdate();
     if (!limits || !isValid) return;
@@ -49,6 +50,7 @@ export function useAlarmSettings({ nearby, stored, capabilities }: Device) {
     lowBatteryEnabled,
     setLowBatteryEnabled,
     leaveGuard,
+    write,
     saveAction,
   };
 }

@@ -8,50 +8,46 @@ import { useAppSelector } from "@/store/appStore";
 import { hasErrorCode } from "@/utils/async/appError";
 import { getLockoutSeconds } from "@/utils/sensor/lockout";
 import type { Device } from "./useDevice";
+import { useErrorUntilReconnect } from "./useErrorUntilReconnect";
 
 export type ConnectForm = ReturnType<typeof useConnectForm>;
 
-/** The typed password stays in component state only, so that Retry can reconnect after a dropped link. */
 export function useConnectForm({ nearby, stored, connection }: Device) {
+  const { deviceId } = nearby;
   const { session, passwords } = useFacade();
   const showError = useErrorToast();
   const [password, setPassword] = useState("");
   const [shouldRemember, setShouldRemember] = useState(false);
-  const isRemembered = useAppSelector((state) =>
-    state.preferences.rememberedPasswordIds.includes(nearby.deviceId),
-  );
-  const lockoutSeconds = useClock((nowMs) =>
-    getLockoutSeconds(stored?.lockedUntilMs ?? 0, nowMs),
-  );
 
   const { runAction, error } = useAction(async (onConnected?: () => void) => {
     Keyboard.dismiss();
     try {
-      await session.connectSensor(nearby, {
-        password,
-        shouldRemember: shouldRemember || isRemembered,
-      });
+      await session.connectSensor(nearby, { password, shouldRemember });
     } catch (thrown) {
       if (hasErrorCode(thrown, "wrongPassword")) setPassword("");
       throw thrown;
     }
+    // From here on, the password service holds the only copy.
+    setPassword("");
+    setShouldRemember(false);
     onConnected?.();
   });
+  const currentError = useErrorUntilReconnect(deviceId, error);
 
   return {
     password,
     setPassword,
     shouldRemember,
     setShouldRemember,
-    isRemembered,
-    lockoutSeconds,
-    error: connection.error ?? error,
+    passwordStatus: useAppSelector((state) => state.passwordStatuses[deviceId]),
+    isRemembered: useAppSelector((state) =>
+      state.preferences.rememberedPasswordIds.includes(deviceId),
+    ),
+    lockoutSeconds: useClock((nowMs) => getLockoutSeconds(stored?.lockedUntilMs ?? 0, nowMs)),
+    error: currentError ?? connection.error,
     connectSensor: runAction,
-    forgetPassword: () =>
-      void passwords.forgetPassword(nearby.deviceId).catch(showError),
-    disconnectSensor() {
-      setPassword("");
-      session.disconnectSensor().catch(showError);
-    },
+    forgetPassword: () => void passwords.forgetPassword(deviceId).catch(showError),
+    /** Also cancels an attempt. */
+    disconnectSensor: () => void session.disconnectSensor().catch(showError),
   };
 }

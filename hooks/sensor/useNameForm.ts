@@ -1,46 +1,57 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { PHONE_NAME_RULE } from "@/constants/limits";
 import { useFacade } from "@/contexts/FacadeContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
-import { useAction } from "@/hooks/common/useAction";
+import { getSensorNameRule } from "@/service/facade/sensor.facade";
 import { encodeUtf8 } from "@/utils/binary/bytes";
-import { normalizeName, validateText } from "@/utils/validation/textValidation";
+import { normalizeName, validateName } from "@/utils/validation/textValidation";
 import type { Device } from "./useDevice";
+import { useSensorWrite } from "./useSensorWrite";
+
+/** The number of bytes left is shown from this count down. */
+const BYTE_HINT_THRESHOLD = 5;
 
 export type NameForm = ReturnType<typeof useNameForm>;
 
-export function useNameForm(device: Device) {
-  const { t } = useTranslation();
-  const { session, sensors } = useFacade();
+export function useNameForm({ nearby, stored, capabilities, name: storedName }: Device) {
+  const { t } = useLocalization();
+  const { sensorSettings } = useFacade();
   const [draft, setDraft] = useState<string | null>(null);
-  const sensorRule = device.capabilities?.name;
+  const sensorRule = getSensorNameRule(nearby, stored);
   const rule = sensorRule ?? PHONE_NAME_RULE;
-  const text = draft ?? device.name;
+  const text = draft ?? storedName;
   const name = normalizeName(text);
-  const validationError = validateText(name, rule);
+  const validationError = validateName(name, rule);
 
-  const { runAction, isPending, error } = useAction(async () => {
-    if (validationError) return setDraft(text);
-    Keyboard.dismiss();
-    await (sensorRule
-      ? session.writeSettings(device.nearby.deviceId, { name })
-      : sensors.saveCustomName(device.nearby, name));
-    setDraft(null);
-    showSuccessToast(t("details.nameSaved"));
-  });
+  const { runAction, isPending, error } = useSensorWrite(
+    { deviceId: nearby.deviceId, kind: "name" },
+    async () => {
+      if (validationError) return setDraft(text);
+      Keyboard.dismiss();
+      await sensorSettings.saveName(nearby, name);
+      setDraft(null);
+      showSuccessToast(t("details.nameSaved"));
+    },
+  );
+
+  function getHint(): string | undefined {
+    const remainingByteCount = rule.maxBytes - encodeUtf8(name).length;
+    if (draft !== null && remainingByteCount <= BYTE_HINT_THRESHOLD)
+      return t("details.bytesLeft", { count: remainingByteCount });
+    if (sensorRule) return undefined;
+    return t(capabilities?.name ? "details.nameOnPhoneForNow" : "details.nameOnPhone");
+  }
 
   return {
     text,
     setText: setDraft,
+    hint: getHint(),
     isStoredOnPhone: !sensorRule,
-    isChanged: draft !== null && name !== device.name,
-    remainingByteCount: rule.maxBytes - encodeUtf8(name).length,
+    isChanged: draft !== null && name !== storedName,
     validationMessage:
-      draft !== null && validationError
-        ? t(`textError.${validationError}`, { ...rule })
-        : null,
+      draft !== null && validationError ? t(`textError.${validationError}`, { ...rule }) : null,
     saveName: runAction,
     isSaving: isPending,
     error,

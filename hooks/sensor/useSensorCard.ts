@@ -9,12 +9,19 @@ import {
 } from "@/store/selectors";
 import { isBatteryLow } from "@/utils/sensor/battery";
 import { classifySensorStatus } from "@/utils/sensor/sensorStatus";
+import { useIsReadingOutdated } from "./useIsReadingOutdated";
 
-function selectCardValues(state: RootState, deviceId: string) {
+function selectCardValues(
+  state: RootState,
+  deviceId: string,
+  isOutdated: boolean,
+) {
   const nearby = selectNearbySensor(state, deviceId);
   if (!nearby) return null;
+  const limits = selectSensorLookup(state)(nearby)?.limits;
   return {
-    ...classifySensorStatus(nearby, selectSensorLookup(state)(nearby)?.limits),
+    ...classifySensorStatus(nearby, limits, isOutdated),
+    limits,
     name: selectDisplayName(state, nearby),
     modelLabel: formatModel(nearby.familyId, nearby.model.name),
     temperature: nearby.temperature,
@@ -29,8 +36,9 @@ function selectCardValues(state: RootState, deviceId: string) {
 
 /** Selects only primitives that a card shows, so that an advert that changes none of them causes no render. */
 export function useSensorCard(deviceId: string) {
+  const isOutdated = useIsReadingOutdated(deviceId);
   return useAppSelector(
-    (state) => selectCardValues(state, deviceId),
+    (state) => selectCardValues(state, deviceId, isOutdated),
     shallowEqual,
   );
 }

@@ -12,11 +12,14 @@ function selectMatchingIds(state: RootState, query: string): string[] {
     .filter(
       (sensor) =>
         !query ||
-        matchesSearch(query, [
-          selectDisplayName(state, sensor),
-          sensor.deviceId,
-          formatModel(sensor.familyId, sensor.model.name),
-        ]),
+        matchesSearch(
+          query,
+          [
+            selectDisplayName(state, sensor),
+            formatModel(sensor.familyId, sensor.model.name),
+          ],
+          [sensor.deviceId],
+        ),
     )
     .map((sensor) => sensor.deviceId);
 }

@@ -56,6 +56,8 @@ export const common = {
       "Zu lang. Erlaubt sind {{maxBytes}} Bytes; Umlaute und Symbole brauchen je 2 bis 4.",
     forbiddenCharacter:
       "Diese Zeichen kann der Sensor nicht speichern: {{forbiddenCharacters}}",
+    notAscii:
+      "Verwenden Sie nur A bis Z, Ziffern und übliche Zeichen, ohne Umlaute.",
     controlCharacter: "Entfernen Sie den Tabulator oder Zeilenumbruch.",
   },
 };

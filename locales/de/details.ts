@@ -4,7 +4,9 @@ export const details = {
     showPassword: "Zeichen anzeigen",
     hidePassword: "Zeichen verbergen",
     remember: "Auf diesem Telefon merken",
-    remembered: "Auf diesem Telefon gespeichert",
+    keptUntilClosed: "Bleibt erhalten, bis Dewline geschlossen wird",
+    unconfirmedPassword:
+      "Ob der Sensor das alte oder das neue Passwort hat, ist noch unklar. Dewline behält beide. Verbinden Sie sich, um es zu klären.",
     forget: "Passwort entfernen",
     connect: "Verbinden",
     connecting: "Wird verbunden…",
@@ -12,6 +14,8 @@ export const details = {
     connected: "Verbunden",
     disconnect: "Trennen",
     lockout: "Zu viele Versuche. Nächster Versuch in {{seconds}} s.",
+    notAccepting:
+      "Der Sensor nimmt gerade keine Verbindung an. Ist ein anderes Telefon verbunden, trennen Sie es zuerst.",
     openHint: "Mit diesem Sensor kann sich jedes Telefon verbinden.",
     pairingHint:
       "Hat der Sensor eine PIN, fragt Ihr Telefon danach. Sie haben 60 Sekunden für die Eingabe.",
@@ -30,6 +34,10 @@ export const details = {
     bytesLeft_other: "Noch {{count, grouped}} Bytes",
     nameOnPhone:
       "Bleibt auf diesem Telefon, da der Sensor keinen Namen speichern kann.",
+    nameOnPhoneForNow:
+      "Bleibt auf diesem Telefon, bis Sie den Sensor verbinden und umbenennen.",
+    unitDiffers:
+      "Der Sensor ist auf °{{sensorUnit}} eingestellt, Dewline zeigt °{{displayUnit}}. Tippen Sie auf eine Einheit, um beide einzustellen.",
     alarms: "Alarme",
     radio: "Funk",
     broadcastTitle: "Aktuelle Messwerte",
@@ -45,7 +53,30 @@ export const details = {
     repeat: "Noch einmal eingeben",
     mismatch: "Die beiden Eingaben stimmen nicht überein.",
     confirm: "Ändern",
+    unconfirmed:
+      "Der Sensor hat das neue Passwort nicht bestätigt. Behalten Sie beide bis zur nächsten Verbindung.",
     done: "Passwort geändert",
+  },
+  write: {
+    waiting:
+      "Noch nicht gespeichert: Der Sensor ist beschäftigt. Die Änderung wird gesendet, sobald er frei ist.",
+    cancel: "Nicht senden",
+    notSaved: {
+      name: "Speichern des Namens fehlgeschlagen.",
+      unit: "Speichern der Einheit fehlgeschlagen.",
+      alarms: "Speichern der Alarme fehlgeschlagen.",
+      radio: "Speichern der Funkeinstellungen fehlgeschlagen.",
+    },
+  },
+  forgetSensor: {
+    action: "Diesen Sensor entfernen",
+    title: "Diesen Sensor entfernen?",
+    message:
+      "Alles, was dieses Telefon über {{name}} speichert, wird gelöscht: Messwerte, Notizen, Grenzwerte, Name und Passwort. Der Sensor selbst bleibt unverändert. Das lässt sich nicht rückgängig machen.",
+    also: "Auch den Sensor samt Grenzwerten und Passwort entfernen",
+    confirm: "Entfernen",
+    deleting: "Wird gelöscht…",
+    done: "Sensor entfernt",
   },
   radio: {
     title: "Funkeinstellungen",

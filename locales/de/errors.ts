@@ -24,11 +24,15 @@ export const errors = {
       "Die Kopplung ist fehlgeschlagen. Prüfen Sie die PIN und versuchen Sie es erneut.",
     passwordRequired: "Geben Sie das Passwort des Sensors ein.",
     wrongPassword: "Falsches Passwort",
+    passwordUnchanged:
+      "Der Sensor hat das neue Passwort nicht übernommen. Versuchen Sie es erneut.",
     authTimeout: "Keine Antwort vom Sensor",
     lockedOut: "Zu viele Versuche. Warten Sie 30 Sekunden.",
     responseTimeout: "Der Sensor antwortet nicht mehr.",
     requestRefused: "Der Sensor hat die Anfrage abgelehnt.",
     invalidResponse: "Die Antwort des Sensors war nicht lesbar.",
+    writeLost:
+      "Die Änderung wurde nicht an den Sensor gesendet. Speichern Sie sie bei bestehender Verbindung erneut.",
     readBackMismatch:
       "Der Sensor hat die Änderung nicht übernommen. Er enthält: {{actual}}",
     alarmSlotsFull:

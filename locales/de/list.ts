@@ -53,7 +53,8 @@ export const list = {
       noReading: "Kein Messwert",
       lowBattery: "Batterie schwach",
       inRange: "Im Bereich",
-      normal: "Normal",
+      noLimits: "Keine Grenzwerte",
+      outdated: "Alter Wert",
     },
   },
 };

@@ -56,6 +56,7 @@ export const common = {
       "Too long. The limit is {{maxBytes}} bytes; accents and symbols take 2 to 4 each.",
     forbiddenCharacter:
       "This sensor cannot hold these characters: {{forbiddenCharacters}}",
+    notAscii: "Use only A to Z, digits and common symbols, without accents.",
     controlCharacter: "Remove the tab or line break.",
   },
 };

@@ -4,7 +4,9 @@ export const details = {
     showPassword: "Show characters",
     hidePassword: "Hide characters",
     remember: "Remember on this phone",
-    remembered: "Remembered on this phone",
+    keptUntilClosed: "Kept until Dewline closes",
+    unconfirmedPassword:
+      "It is not known yet whether the sensor has the old or the new password. Dewline keeps both. Connect to find out.",
     forget: "Forget password",
 
     connect: "Connect",
@@ -13,6 +15,8 @@ export const details = {
     connected: "Connected",
     disconnect: "Disconnect",
     lockout: "Too many tries. Try again in {{seconds}} s.",
+    notAccepting:
+      "The sensor is not accepting connections now. If another phone is connected to it, disconnect that one first.",
     openHint: "This sensor lets any phone connect.",
     pairingHint:
       "If the sensor has a PIN, your phone asks for it. You have 60 seconds to type it.",
@@ -30,6 +34,10 @@ export const details = {
     bytesLeft_one: "{{count, grouped}} byte left",
     bytesLeft_other: "{{count, grouped}} bytes left",
     nameOnPhone: "Kept on this phone, because the sensor cannot hold a name.",
+    nameOnPhoneForNow:
+      "Kept on this phone until you connect and rename the sensor.",
+    unitDiffers:
+      "The sensor is set to °{{sensorUnit}}, while Dewline shows °{{displayUnit}}. Tap a unit to set both.",
     alarms: "Alarms",
     radio: "Radio",
     broadcastTitle: "Live readings",
@@ -45,7 +53,30 @@ export const details = {
     repeat: "Type it again",
     mismatch: "The two entries differ.",
     confirm: "Change",
+    unconfirmed:
+      "The sensor has not confirmed the new password. Keep both until you have connected again.",
     done: "Password changed",
+  },
+  write: {
+    waiting:
+      "Not saved yet: the sensor is busy. The change is sent as soon as it is free.",
+    cancel: "Do not send",
+    notSaved: {
+      name: "Saving the name failed.",
+      unit: "Saving the unit failed.",
+      alarms: "Saving the alarms failed.",
+      radio: "Saving the radio settings failed.",
+    },
+  },
+  forgetSensor: {
+    action: "Forget this sensor",
+    title: "Forget this sensor?",
+    message:
+      "All that this phone stores about {{name}} is deleted: records, notes, limits, name and password. The sensor itself is not changed. This cannot be undone.",
+    also: "Also forget this sensor, with its limits and password",
+    confirm: "Forget",
+    deleting: "Deleting…",
+    done: "Sensor forgotten",
   },
   radio: {
     title: "Advertising Settings",

@@ -21,11 +21,14 @@ export const errors = {
     pairingFailed: "Pairing failed. Check the PIN and try again.",
     passwordRequired: "Enter the sensor's password.",
     wrongPassword: "Wrong password",
+    passwordUnchanged: "The sensor did not take the new password. Try again.",
     authTimeout: "No answer from the sensor",
     lockedOut: "Too many tries. Wait 30 seconds.",
     responseTimeout: "The sensor stopped answering.",
     requestRefused: "The sensor refused the request.",
     invalidResponse: "The sensor's answer could not be read.",
+    writeLost:
+      "The change was never sent to the sensor. Save it again while connected.",
     readBackMismatch:
       "The sensor did not keep the change. It holds: {{actual}}",
     alarmSlotsFull:

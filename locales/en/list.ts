@@ -50,7 +50,8 @@ export const list = {
       noReading: "No reading",
       lowBattery: "Low battery",
       inRange: "In range",
-      normal: "Normal",
+      noLimits: "No limits",
+      outdated: "Old reading",
     },
   },
 };

@@ -56,6 +56,8 @@ export const common = {
       "Demasiado largo. El límite es de {{maxBytes}} bytes; los acentos y símbolos ocupan de 2 a 4.",
     forbiddenCharacter:
       "Este sensor no admite estos caracteres: {{forbiddenCharacters}}",
+    notAscii:
+      "Use solo de la A a la Z, cifras y símbolos comunes, sin acentos ni ñ.",
     controlCharacter: "Quite el tabulador o el salto de línea.",
   },
 };

@@ -4,7 +4,9 @@ export const details = {
     showPassword: "Mostrar caracteres",
     hidePassword: "Ocultar caracteres",
     remember: "Recordar en este teléfono",
-    remembered: "Recordada en este teléfono",
+    keptUntilClosed: "Se conserva hasta que se cierre Dewline",
+    unconfirmedPassword:
+      "Aún no se sabe si el sensor tiene la contraseña anterior o la nueva. Dewline conserva ambas. Conéctese para averiguarlo.",
     forget: "Olvidar contraseña",
     connect: "Conectar",
     connecting: "Conectando…",
@@ -12,6 +14,8 @@ export const details = {
     connected: "Conectado",
     disconnect: "Desconectar",
     lockout: "Demasiados intentos. Reinténtelo en {{seconds}} s.",
+    notAccepting:
+      "El sensor no acepta conexiones ahora. Si hay otro teléfono conectado, desconéctelo primero.",
     openHint: "Cualquier teléfono puede conectarse a este sensor.",
     pairingHint:
       "Si el sensor tiene PIN, el teléfono se lo pedirá. Tiene 60 segundos para escribirlo.",
@@ -29,6 +33,10 @@ export const details = {
     bytesLeft_other: "Quedan {{count, grouped}} bytes",
     nameOnPhone:
       "Se guarda en este teléfono, porque el sensor no admite un nombre.",
+    nameOnPhoneForNow:
+      "Se guarda en este teléfono hasta que conecte el sensor y le cambie el nombre.",
+    unitDiffers:
+      "El sensor está en °{{sensorUnit}}, mientras que Dewline muestra °{{displayUnit}}. Toque una unidad para ajustar ambos.",
     alarms: "Alarmas",
     radio: "Radio",
     broadcastTitle: "Lecturas en directo",
@@ -43,7 +51,30 @@ export const details = {
     repeat: "Escríbala otra vez",
     mismatch: "Las dos entradas no coinciden.",
     confirm: "Cambiar",
+    unconfirmed:
+      "El sensor no ha confirmado la nueva contraseña. Conserve ambas hasta volver a conectarse.",
     done: "Contraseña cambiada",
+  },
+  write: {
+    waiting:
+      "Aún no se ha guardado: el sensor está ocupado. El cambio se enviará en cuanto quede libre.",
+    cancel: "No enviar",
+    notSaved: {
+      name: "No se pudo guardar el nombre.",
+      unit: "No se pudo guardar la unidad.",
+      alarms: "No se pudieron guardar las alarmas.",
+      radio: "No se pudieron guardar los ajustes de radio.",
+    },
+  },
+  forgetSensor: {
+    action: "Olvidar este sensor",
+    title: "¿Olvidar este sensor?",
+    message:
+      "Se eliminará todo lo que este teléfono guarda sobre {{name}}: registros, notas, límites, nombre y contraseña. El sensor no se modifica. No se puede deshacer.",
+    also: "Olvidar también este sensor, sus límites y su contraseña",
+    confirm: "Olvidar",
+    deleting: "Eliminando…",
+    done: "Sensor olvidado",
   },
   radio: {
     title: "Ajustes de emisión",

@@ -22,11 +22,15 @@ export const errors = {
       "El emparejamiento ha fallado. Compruebe el PIN y reinténtelo.",
     passwordRequired: "Escriba la contraseña del sensor.",
     wrongPassword: "Contraseña incorrecta",
+    passwordUnchanged:
+      "El sensor no ha guardado la nueva contraseña. Inténtelo de nuevo.",
     authTimeout: "El sensor no responde",
     lockedOut: "Demasiados intentos. Espere 30 segundos.",
     responseTimeout: "El sensor ha dejado de responder.",
     requestRefused: "El sensor ha rechazado la solicitud.",
     invalidResponse: "No se ha podido leer la respuesta del sensor.",
+    writeLost:
+      "El cambio no llegó a enviarse al sensor. Guárdelo de nuevo con el sensor conectado.",
     readBackMismatch:
       "El sensor no ha conservado el cambio. Contiene: {{actual}}",
     alarmSlotsFull: "Este sensor no admite tantas alarmas. Desactive una.",

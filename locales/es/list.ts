@@ -50,7 +50,8 @@ export const list = {
       noReading: "Sin lectura",
       lowBattery: "Batería baja",
       inRange: "En rango",
-      normal: "Normal",
+      noLimits: "Sin límites",
+      outdated: "Lectura antigua",
     },
   },
 };

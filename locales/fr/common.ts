@@ -56,6 +56,8 @@ export const common = {
       "Trop long. La limite est de {{maxBytes}} octets ; accents et symboles en prennent 2 à 4.",
     forbiddenCharacter:
       "Ce capteur ne peut pas stocker ces caractères : {{forbiddenCharacters}}",
+    notAscii:
+      "Utilisez seulement A à Z, des chiffres et des symboles courants, sans accents.",
     controlCharacter: "Supprimez la tabulation ou le saut de ligne.",
   },
 };

@@ -4,7 +4,9 @@ export const details = {
     showPassword: "Afficher les caractères",
     hidePassword: "Masquer les caractères",
     remember: "Mémoriser sur ce téléphone",
-    remembered: "Mémorisé sur ce téléphone",
+    keptUntilClosed: "Conservé jusqu’à la fermeture de Dewline",
+    unconfirmedPassword:
+      "On ne sait pas encore si le capteur a l’ancien ou le nouveau mot de passe. Dewline garde les deux. Connectez-vous pour le savoir.",
     forget: "Oublier le mot de passe",
     connect: "Se connecter",
     connecting: "Connexion…",
@@ -12,6 +14,8 @@ export const details = {
     connected: "Connecté",
     disconnect: "Se déconnecter",
     lockout: "Trop de tentatives. Réessayez dans {{seconds}} s.",
+    notAccepting:
+      "Le capteur n’accepte pas de connexion pour le moment. Si un autre téléphone y est connecté, déconnectez-le d’abord.",
     openHint: "Tout téléphone peut se connecter à ce capteur.",
     pairingHint:
       "Si le capteur a un code PIN, votre téléphone le demande. Vous avez 60 secondes pour le saisir.",
@@ -29,6 +33,10 @@ export const details = {
     bytesLeft_other: "{{count, grouped}} octets restants",
     nameOnPhone:
       "Conservé sur ce téléphone, car le capteur ne peut pas stocker de nom.",
+    nameOnPhoneForNow:
+      "Conservé sur ce téléphone jusqu’à ce que vous renommiez le capteur une fois connecté.",
+    unitDiffers:
+      "Le capteur est réglé en °{{sensorUnit}}, alors que Dewline affiche des °{{displayUnit}}. Touchez une unité pour régler les deux.",
     alarms: "Alarmes",
     radio: "Radio",
     broadcastTitle: "Mesures en direct",
@@ -44,7 +52,30 @@ export const details = {
     repeat: "Saisissez-le à nouveau",
     mismatch: "Les deux saisies diffèrent.",
     confirm: "Changer",
+    unconfirmed:
+      "Le capteur n’a pas confirmé le nouveau mot de passe. Gardez les deux jusqu’à la prochaine connexion.",
     done: "Mot de passe changé",
+  },
+  write: {
+    waiting:
+      "Pas encore enregistré, car le capteur est occupé. La modification sera envoyée dès qu’il sera libre.",
+    cancel: "Ne pas envoyer",
+    notSaved: {
+      name: "L’enregistrement du nom a échoué.",
+      unit: "L’enregistrement de l’unité a échoué.",
+      alarms: "L’enregistrement des alarmes a échoué.",
+      radio: "L’enregistrement des réglages radio a échoué.",
+    },
+  },
+  forgetSensor: {
+    action: "Oublier ce capteur",
+    title: "Oublier ce capteur ?",
+    message:
+      "Tout ce que ce téléphone conserve sur {{name}} sera supprimé (mesures, notes, seuils, nom et mot de passe). Le capteur lui-même n’est pas modifié. Cette action est irréversible.",
+    also: "Oublier aussi ce capteur, ses seuils et son mot de passe",
+    confirm: "Oublier",
+    deleting: "Suppression…",
+    done: "Capteur oublié",
   },
   radio: {
     title: "Réglages d’émission",

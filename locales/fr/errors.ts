@@ -21,11 +21,15 @@ export const errors = {
     pairingFailed: "L’appairage a échoué. Vérifiez le code PIN et réessayez.",
     passwordRequired: "Saisissez le mot de passe du capteur.",
     wrongPassword: "Mot de passe incorrect",
+    passwordUnchanged:
+      "Le capteur n’a pas pris en compte le nouveau mot de passe. Réessayez.",
     authTimeout: "Aucune réponse du capteur",
     lockedOut: "Trop de tentatives. Attendez 30 secondes.",
     responseTimeout: "Le capteur ne répond plus.",
     requestRefused: "Le capteur a refusé la demande.",
     invalidResponse: "La réponse du capteur est illisible.",
+    writeLost:
+      "La modification n’a pas été envoyée au capteur. Enregistrez-la de nouveau une fois connecté.",
     readBackMismatch:
       "Le capteur n’a pas conservé la modification. Il contient : {{actual}}",
     alarmSlotsFull:

@@ -52,7 +52,8 @@ export const list = {
       noReading: "Sans mesure",
       lowBattery: "Pile faible",
       inRange: "Dans la plage",
-      normal: "Normal",
+      noLimits: "Aucun seuil",
+      outdated: "Mesure ancienne",
     },
   },
 };

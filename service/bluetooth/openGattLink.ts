@@ -1,8 +1,8 @@
 import type { Subscription } from "react-native-ble-plx";
-import { CONNECT_TIMEOUT_MS } from "@/constants/bluetooth";
 import type { GattClient } from "@/types/bluetooth/gatt.types";
 import type { ConnectOptions } from "@/types/bluetooth/link.types";
 import type { BleClient } from "@/types/platform/services.types";
+import type { LinkProfile } from "@/types/sensor/family.types";
 import {
   AppError,
   assertNotAborted,
@@ -13,11 +13,10 @@ import {
 import { awaitWithTimeout } from "@/utils/async/timeout";
 import { convertBleError } from "./bleErrors";
 import { BleGattClient } from "./BleGattClient";
+import { discoverServices } from "./discoverServices";
 
 /** On Android, a few percent of attempts fail with GATT status 133 and succeed when repeated. */
 const MAX_CONNECT_ATTEMPTS = 3;
-const PREFERRED_MTU = 517;
-const HIGH_CONNECTION_PRIORITY = 1;
 const DISCONNECT_TIMEOUT_MS = 3000;
 
 interface GattLink {
@@ -25,10 +24,11 @@ interface GattLink {
   closeLink(): Promise<void>;
 }
 
-/** Connects, negotiates the MTU and discovers the services, within the connect timeout. */
+/** Connects and discovers the services, each within its own timeout. */
 export async function openGattLink(
   client: BleClient,
   bleId: string,
+  profile: LinkProfile,
   { signal, onLinkLost }: ConnectOptions,
 ): Promise<GattLink> {
   assertNotAborted(signal);
@@ -107,34 +107,24 @@ export async function openGattLink(
           );
       }, false),
     );
-    // These two only affect throughput, so their failure is tolerated.
-    await client
-      .requestConnectionPriorityForDevice(bleId, HIGH_CONNECTION_PRIORITY)
-      .catch(ignoreError);
-    gatt.mtu =
-      (
-        await client
-          .requestMTUForDevice(bleId, PREFERRED_MTU)
-          .catch(ignoreError)
-      )?.mtu ?? gatt.mtu;
+  }
 
-    await client.discoverAllServicesAndCharacteristicsForDevice(bleId);
-    const services = await client.servicesForDevice(bleId);
-    if (services.length === 0)
-      throw new AppError("connectFailed", "Discovery returned no services");
-    gatt.serviceUuids = services.map(({ uuid }) => uuid.toLowerCase());
+  function awaitStep(
+    step: Promise<void>,
+    timeoutName: "connectTimeoutMs" | "discoveryTimeoutMs",
+  ): Promise<void> {
+    const timeoutMs = profile[timeoutName];
+    const createTimeoutError = () =>
+      new AppError("connectTimeout", `Exceeded ${timeoutName}=${timeoutMs}`);
+    return awaitWithTimeout(step, { timeoutMs, signal, createTimeoutError });
   }
 
   try {
-    await awaitWithTimeout(establishLink(), {
-      timeoutMs: CONNECT_TIMEOUT_MS,
-      signal,
-      createTimeoutError: () =>
-        new AppError(
-          "connectTimeout",
-          `Connecting exceeded ${CONNECT_TIMEOUT_MS} ms`,
-        ),
-    });
+    await awaitStep(establishLink(), "connectTimeoutMs");
+    await awaitStep(
+      discoverServices(client, bleId, gatt, profile),
+      "discoveryTimeoutMs",
+    );
     assertNotAborted(signal);
   } catch (error) {
     await closeLink();

@@ -3,6 +3,7 @@ import type { Services } from "@/types/platform/services.types";
 import type { Driver } from "@/types/sensor/family.types";
 import { AppError } from "@/utils/async/appError";
 import { createLazyGetter } from "@/utils/async/lazy";
+import { resolveLinkProfile } from "./linkProfile";
 import { openGattLink } from "./openGattLink";
 import { ScanController } from "./ScanController";
 import { createSensorConnection } from "./sensorConnection";
@@ -54,6 +55,7 @@ export function createSensorLink(
       const { gatt, closeLink } = await openGattLink(
         getClient(),
         bleId,
+        resolveLinkProfile(drivers),
         options,
       );
       try {

@@ -6,7 +6,7 @@ import {
   forgetSensor,
 } from "@/service/sensors/deleteSensorData";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
-import type { TaskControl } from "@/types/common/task.types";
+import type { TaskService } from "@/service/tasks/task.service";
 import type { Backdate } from "@/types/history/excursion.types";
 import type { Limits } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
@@ -15,27 +15,17 @@ import { AppError } from "@/utils/async/appError";
 /** Edits what the phone stores about a sensor. None of it needs a connection. */
 export function createSensorService(
   registry: SensorRegistry,
-  { connections, downloads, isBatchRunning }: RadioContext,
+  { connections, downloads, passwords, isBatchRunning }: RadioContext,
+  tasks: TaskService,
 ) {
-  const wrapDeletion =
-    (deleteData: typeof deleteHistory) =>
-    async (sensorId: number, onProgress?: TaskControl["onProgress"]) => {
-      // A running download would store a checkpoint beyond the deleted records.
-      if (downloads.getRunningSensorId() === sensorId)
-        await downloads.cancelDownload();
-      await deleteData(registry, sensorId, onProgress);
-      downloads.clearJob(sensorId);
-    };
+  /** A running download would store its position beyond the deleted records. */
+  async function discardDownload(sensorId: number): Promise<void> {
+    if (downloads.getRunningSensorId() === sensorId)
+      await downloads.cancelDownload();
+    downloads.clearJob(sensorId);
+  }
 
   return {
-    async saveCustomName(
-      nearby: NearbySensor,
-      customName: string,
-    ): Promise<void> {
-      const { id } = await registry.registerSensor(nearby);
-      await registry.updateProfile(id, { customName });
-    },
-
     async saveLimits(
       nearby: NearbySensor,
       limits: Limits,
@@ -56,8 +46,32 @@ export function createSensorService(
       if (keepsSpotReadings) await storeSpotReading(registry, id, nearby);
     },
 
-    deleteHistory: wrapDeletion(deleteHistory),
-    forgetSensor: wrapDeletion(forgetSensor),
+    deleteHistory: (sensorId: number) =>
+      tasks.runTask("deletion", async ({ onProgress }) => {
+        await discardDownload(sensorId);
+        await deleteHistory(registry, sensorId, onProgress);
+      }),
+
+    /** Removes all that the phone stores about a sensor, its passwords included. */
+    forgetSensor: (sensorId: number) =>
+      tasks.runTask("deletion", async ({ onProgress }) => {
+        if (isBatchRunning())
+          throw new AppError(
+            "connectionBusy",
+            `A batch may be visiting sensorId=${sensorId}`,
+          );
+        // An imported file is not in the registry.
+        const keys =
+          registry.sensors.getValue().find(({ id }) => id === sensorId)?.keys ??
+          [];
+        await discardDownload(sensorId);
+        for (const key of keys) {
+          if (connections.state.getValue().deviceId === key)
+            await connections.disconnectSensor();
+          await passwords.forgetPassword(key);
+        }
+        await forgetSensor(registry, sensorId, onProgress);
+      }),
 
     /** Links a restored sensor to the nearby device that the user has identified it as. */
     async joinSensors(restoredId: number, nearby: NearbySensor): Promise<void> {

@@ -8,6 +8,7 @@ import type {
 import type { Backdate } from "@/types/history/excursion.types";
 import type { DeviceSettings } from "@/types/sensor/config.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
+import type { SensorWrite, SettingName } from "@/types/sensor/write.types";
 import {
   AppError,
   assertNotAborted,
@@ -22,12 +23,18 @@ import {
   type ActiveConnection,
   type ConnectionDependencies,
 } from "./establishConnection";
+import { WriteQueue } from "./WriteQueue";
+
+type ConnectionOperation<Result> = (
+  active: ActiveConnection,
+) => Promise<Result>;
 
 /** Owns the app's single connection: opening, authentication, settings writes and closing. */
 export class ConnectionService {
   readonly state = createObservable(DISCONNECTED_STATE);
   /** Held while connecting and during each operation, so that requests never interleave. */
   private readonly mutex = new Mutex();
+  readonly writeQueue = new WriteQueue(this.mutex);
   private abortController = new AbortController();
   private connection: SensorConnection | null = null;
   private sensorId: number | null = null;
@@ -73,6 +80,7 @@ export class ConnectionService {
     const { deviceId, status } = this.state.getValue();
     this.sensorId = null;
     this.abortController.abort();
+    this.writeQueue.dropWaitingWrites();
     if (deviceId && status === "connected")
       this.dependencies.nearby.markContact(deviceId);
     this.state.setValue(
@@ -103,33 +111,37 @@ export class ConnectionService {
   /** Runs `operation` with exclusive use of the connection to `deviceId`. */
   async runExclusive<Result>(
     deviceId: string,
-    operation: (active: ActiveConnection) => Promise<Result>,
+    operation: ConnectionOperation<Result>,
   ): Promise<Result> {
-    // Resolved before queueing, so that a queued write can never reach another sensor.
-    const active = this.getActiveConnection();
-    if (active.deviceId !== deviceId)
-      throw new AppError(
-        "notConnected",
-        `deviceId=${deviceId} is not the connected device`,
-      );
-    const { signal } = this.abortController;
-    try {
-      return await this.mutex.runExclusive(() => operation(active));
-    } catch (error) {
-      // After a timeout, a late response could be mistaken for that of the next request.
-      if (hasErrorCode(error, "responseTimeout") && !signal.aborted)
-        await this.disconnectSensor(error);
-      throw error;
-    }
+    return this.mutex.runExclusive(this.bindOperation(deviceId, operation));
   }
 
-  /** Writes and reads back. Rejects with `readBackMismatch` when the sensor holds other values. */
+  /** Like `runExclusive`, but as an entry of the write queue. */
+  async runWrite<Result>(
+    write: SensorWrite,
+    operation: ConnectionOperation<Result>,
+  ): Promise<Result> {
+    const runOperation = this.bindOperation(write.deviceId, operation);
+    return this.writeQueue.enqueueWrite(write, () =>
+      runOperation().catch((error: unknown) => {
+        // `cancelled` is never shown, and here it means that the link was closed under the write.
+        if (!hasErrorCode(error, "cancelled")) throw error;
+        throw new AppError(
+          "disconnected",
+          `The link closed during the write of kind=${write.kind}`,
+        );
+      }),
+    );
+  }
+
+  /** Writes one setting and reads it back. Rejects with `readBackMismatch` when the sensor holds other values. */
   writeSettings(
     deviceId: string,
     settings: DeviceSettings,
     backdate?: Backdate,
   ): Promise<void> {
-    return this.runExclusive(deviceId, async (active) => {
+    const [kind] = Object.keys(settings) as SettingName[];
+    return this.runWrite({ deviceId, kind }, async (active) => {
       const { clock } = active.connection;
       // A rename can restart the sensor and set its clock back. Older records must not be shifted by that.
       if (settings.name && clock)
@@ -141,34 +153,40 @@ export class ConnectionService {
       const { config, isConfirmed } =
         await active.connection.writeSettings(settings);
       if (isConfirmed && settings.alarms)
+        this.dependencies.nearby.clearAlarmFlag(deviceId);
+      if (isConfirmed && settings.alarms)
         await storeConfig(this.dependencies, active, config, "user", backdate);
       else await storeConfig(this.dependencies, active, config, "sensor");
       if (this.sensorId === active.sensorId) this.updateState({ config });
       if (isConfirmed) return;
-      const actualSettings = Object.fromEntries(
-        Object.entries(config).filter(([key]) => key in settings),
-      );
-      throw new AppError(
-        "readBackMismatch",
-        `Read-back differs for ${Object.keys(settings).join()}`,
-        actualSettings,
-      );
+      throw new AppError("readBackMismatch", `Read-back differs for ${kind}`, {
+        [kind]: config[kind],
+      });
     });
   }
 
-  /** Also replaces the remembered password, if there is one. */
-  changePassword(deviceId: string, password: string): Promise<void> {
-    const { passwords } = this.dependencies;
-    return this.runExclusive(deviceId, async ({ connection }) => {
-      if (!connection.changePassword)
-        throw new AppError(
-          "requestRefused",
-          "The driver has no changePassword",
-        );
-      await connection.changePassword(password);
-      if (await passwords.readPassword(deviceId))
-        await passwords.rememberPassword(deviceId, password);
-    });
+  /** Binds before queueing, so that a queued operation can never reach another sensor. */
+  private bindOperation<Result>(
+    deviceId: string,
+    operation: ConnectionOperation<Result>,
+  ): () => Promise<Result> {
+    const active = this.getActiveConnection();
+    if (active.deviceId !== deviceId)
+      throw new AppError(
+        "notConnected",
+        `deviceId=${deviceId} is not the connected device`,
+      );
+    const { signal } = this.abortController;
+    return async () => {
+      try {
+        return await operation(active);
+      } catch (error) {
+        // After a timeout, a late response could be mistaken for that of the next request.
+        if (hasErrorCode(error, "responseTimeout") && !signal.aborted)
+          await this.disconnectSensor(error);
+        throw error;
+      }
+    };
   }
 
   private updateState(changes: Partial<ConnectionState>): void {

@@ -2,22 +2,39 @@ import {
   LOCKOUT_DURATION_MS,
   MAX_FAILED_AUTH_COUNT,
 } from "@/constants/bluetooth";
+import type { PasswordService } from "@/service/passwords/password.service";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { SensorConnection } from "@/types/bluetooth/link.types";
-import type { TextRule } from "@/types/sensor/config.types";
-import type { Credentials } from "@/types/sensor/password.types";
+import type {
+  Credentials,
+  PasswordLifetime,
+} from "@/types/sensor/password.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { AppError, hasErrorCode } from "@/utils/async/appError";
 import { getLockoutSeconds } from "@/utils/sensor/lockout";
-import { validateText } from "@/utils/validation/textValidation";
-import type { PasswordService } from "./password.service";
 
 export interface ConnectRequest extends Credentials {
-  /** True for a round or a bulk write, whose failures do not count toward the lockout. */
-  isBatch?: boolean;
+  /** Tried after the passwords that the phone has. */
+  fallbackPassword?: string;
+  /** True when the app connects by itself, as in a round. Such failures do not count toward the lockout. */
+  isAutomatic?: boolean;
 }
 
-type Authenticate = (connection: SensorConnection) => Promise<void>;
+export interface AuthenticatorDependencies {
+  registry: SensorRegistry;
+  passwords: PasswordService;
+}
+
+/** Opens a link and authenticates on it. A refusal closes that link. */
+type LogIn = (password: string) => Promise<SensorConnection>;
+
+function getLifetime({
+  shouldRemember,
+  isAutomatic,
+}: ConnectRequest): PasswordLifetime {
+  if (shouldRemember) return "remembered";
+  return isAutomatic ? "launch" : "session";
+}
 
 function recordFailure(
   registry: SensorRegistry,
@@ -35,59 +52,77 @@ function recordFailure(
   );
 }
 
-/**
- * Rejects, before any connection is made, when authentication cannot succeed. The returned
- * function applies the lockout and the rules for remembering and forgetting passwords.
- */
-export async function prepareAuthentication(
-  {
-    registry,
-    passwords,
-  }: { registry: SensorRegistry; passwords: PasswordService },
-  sensor: StoredSensor,
-  rule: TextRule,
+async function tryPasswords(
+  passwords: PasswordService,
+  deviceId: string,
   request: ConnectRequest,
-): Promise<Authenticate> {
+  logIn: LogIn,
+): Promise<SensorConnection> {
+  const known = request.password
+    ? []
+    : await passwords.readCandidates(deviceId);
+  const typed = request.password || request.fallbackPassword;
+  const candidates =
+    typed && !known.includes(typed) ? [...known, typed] : known;
+  if (candidates.length === 0)
+    throw new AppError(
+      "passwordRequired",
+      `No password is known for deviceId=${deviceId}`,
+    );
+
+  for (const password of candidates) {
+    const connection = await logIn(password).catch((error: unknown) => {
+      if (!hasErrorCode(error, "wrongPassword")) throw error;
+    });
+    if (!connection) {
+      await passwords.removeCandidate(deviceId, password);
+      continue;
+    }
+    if (known.includes(password))
+      await passwords.confirmCandidate(
+        deviceId,
+        password,
+        request.shouldRemember,
+      );
+    else
+      await passwords.storePassword(deviceId, password, getLifetime(request));
+    return connection;
+  }
+  throw new AppError(
+    "wrongPassword",
+    `The sensor refused candidateCount=${candidates.length}`,
+  );
+}
+
+/** Logs in with the typed password, or else with those that the phone has, and applies the lockout. */
+export async function authenticateSensor(
+  { registry, passwords }: AuthenticatorDependencies,
+  sensor: StoredSensor,
+  request: ConnectRequest,
+  logIn: LogIn,
+): Promise<SensorConnection> {
   if (getLockoutSeconds(sensor.lockedUntilMs, Date.now()) > 0) {
     throw new AppError(
       "lockedOut",
       `lockedUntilMs=${sensor.lockedUntilMs} is in the future`,
     );
   }
-  const rememberedPassword = await passwords.readPassword(sensor.deviceId);
-  const password = request.password || rememberedPassword;
-  if (!password)
-    throw new AppError(
-      "passwordRequired",
-      "No password was given or remembered",
+  try {
+    const connection = await tryPasswords(
+      passwords,
+      sensor.deviceId,
+      request,
+      logIn,
     );
-  // A longer write would be truncated at the MTU, and its prefix could be accepted.
-  const isTooLong = validateText(password, rule) === "tooLong";
-
-  return async (connection) => {
-    try {
-      if (isTooLong)
-        throw new AppError(
-          "wrongPassword",
-          `The password exceeds maxBytes=${rule.maxBytes}`,
-        );
-      await connection.authenticate(password);
-    } catch (error) {
-      if (
-        hasErrorCode(error, "wrongPassword") &&
-        password === rememberedPassword
-      )
-        await passwords.forgetPassword(sensor.deviceId);
-      if (
-        hasErrorCode(error, "wrongPassword", "authTimeout") &&
-        !request.isBatch
-      )
-        await recordFailure(registry, sensor);
-      throw error;
-    }
     if (sensor.failedAuthCount > 0)
       await registry.updateProfile(sensor.id, { failedAuthCount: 0 });
-    if (request.shouldRemember && password !== rememberedPassword)
-      await passwords.rememberPassword(sensor.deviceId, password);
-  };
+    return connection;
+  } catch (error) {
+    if (
+      hasErrorCode(error, "wrongPassword", "authTimeout") &&
+      !request.isAutomatic
+    )
+      await recordFailure(registry, sensor);
+    throw error;
+  }
 }

@@ -1,23 +1,19 @@
 import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
 import { getCandidateDrivers } from "@/service/families/driverRegistry";
 import { recordLimits } from "@/service/limits/recordLimits";
+import type { PasswordService } from "@/service/passwords/password.service";
 import type { NearbyTracker } from "@/service/scan/NearbyTracker";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type {
-  ConnectOptions,
   SensorConnection,
   SensorLink,
 } from "@/types/bluetooth/link.types";
 import type { Backdate, LimitChange } from "@/types/history/excursion.types";
 import type { DeviceConfig } from "@/types/sensor/config.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
-import {
-  AppError,
-  assertNotAborted,
-  hasErrorCode,
-} from "@/utils/async/appError";
-import { prepareAuthentication, type ConnectRequest } from "./authenticator";
-import type { PasswordService } from "./password.service";
+import { AppError, hasErrorCode } from "@/utils/async/appError";
+import type { ConnectRequest } from "./authenticator";
+import { openConnection, type OpenOptions } from "./openConnection";
 
 export interface ActiveConnection {
   sensorId: number;
@@ -55,28 +51,23 @@ export async function establishConnection(
   dependencies: ConnectionDependencies,
   sensor: NearbySensor,
   request: ConnectRequest,
-  options: ConnectOptions & { onAuthenticating(): void },
+  options: OpenOptions,
 ) {
-  const { link, registry } = dependencies;
+  const { registry } = dependencies;
   const { deviceId, familyId } = sensor;
   const drivers = getCandidateDrivers(sensor.model);
   if (drivers.length === 0)
     throw new AppError("serviceMissing", `familyId=${familyId} has no driver`);
   const stored = await registry.registerSensor(sensor);
-  const passwordRule = drivers[0].capabilities.password;
-  const authenticate =
-    passwordRule &&
-    (await prepareAuthentication(dependencies, stored, passwordRule, request));
 
   let connection: SensorConnection | undefined;
   try {
-    connection = await link.connect(sensor, drivers, options);
-    assertNotAborted(options.signal);
-    if (authenticate) {
-      options.onAuthenticating();
-      await authenticate(connection);
-    }
-
+    connection = await openConnection(
+      dependencies,
+      { nearby: sensor, stored, drivers },
+      request,
+      options,
+    );
     const {
       hardwareKey,
       firmware,
@@ -108,6 +99,8 @@ export async function establishConnection(
       drivers.some((driver) => driver.hasAmbiguousAdvert);
     if (isOtherProduct)
       await registry.updateProfile(stored.id, { lacksService: true });
+    if (hasErrorCode(error, "logEncrypted"))
+      await registry.updateProfile(stored.id, { hasEncryptedLog: true });
     throw error;
   }
 }

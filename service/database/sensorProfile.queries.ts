@@ -15,6 +15,7 @@ const COLUMNS_BY_FIELD: Record<keyof FlatProfile, [string, ColumnType]> = {
   customName: ["custom_name", "scalar"],
   firmware: ["firmware", "scalar"],
   settings: ["settings", "json"],
+  hasEncryptedLog: ["has_encrypted_log", "boolean"],
   lacksService: ["lacks_service", "boolean"],
   isFromBackup: ["is_from_backup", "boolean"],
   keepsSpotReadings: ["keeps_spot_readings", "boolean"],

@@ -26,6 +26,7 @@ export function createFacade(core: AppCore) {
     round: createRoundFacade(core),
     scanner: createScannerFacade(core),
     sensors: createSensorFacade(core),
+    sensorSettings: core.sensorSettings,
     session: createSessionFacade(core),
     system: createSystemFacade(core),
     tasks: createTaskFacade(core),

@@ -1,7 +1,7 @@
 import type { AppCore } from "@/service/appCore";
 
-/** Has no query: a password never travels back to the user interface. */
+/** A password itself never travels back to the user interface. */
 export function createPasswordFacade({ passwords }: AppCore) {
-  const { forgetPassword, forgetAllPasswords } = passwords;
-  return { forgetPassword, forgetAllPasswords };
+  const { statuses, forgetPassword, forgetAllPasswords } = passwords;
+  return { statuses, forgetPassword, forgetAllPasswords };
 }

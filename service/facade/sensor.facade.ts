@@ -5,6 +5,7 @@ export { formatModel } from "@/service/families/familyRegistry";
 export {
   getCapabilities,
   getLogRestriction,
+  getSensorNameRule,
 } from "@/service/sensors/capabilities";
 
 export function createSensorFacade({ sensors, registry }: AppCore) {

@@ -6,6 +6,5 @@ export function createSessionFacade({ session, connections }: AppCore) {
     ...session,
     state: exposeReadOnly(connections.state),
     writeSettings: connections.writeSettings.bind(connections),
-    changePassword: connections.changePassword.bind(connections),
   };
 }

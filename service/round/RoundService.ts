@@ -1,6 +1,7 @@
 import { greatest } from "d3-array";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import type { RadioContext } from "@/service/radioContext";
+import { getCapabilities, isLoggerBusy } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
 import type { RoundState } from "@/types/round/round.types";
 import type { Credentials } from "@/types/sensor/password.types";
@@ -16,8 +17,6 @@ const IN_RANGE_SECONDS = 10;
 /** Downloads each member of the round as it comes into range. */
 export class RoundService {
   readonly state = createObservable<RoundState | null>(null);
-  /** Passwords typed for this launch. They reach the secure store only after a sensor accepts them. */
-  readonly credentialsByDeviceId = new Map<string, Credentials>();
   private readonly advertsByDeviceId = new Map<string, NearbySensor>();
   private completion: Promise<void> | null = null;
   private isStopRequested = false;
@@ -43,10 +42,10 @@ export class RoundService {
     sensors: NearbySensor[],
     credentials: Credentials,
   ): Promise<void> {
-    if (credentials.password) {
-      for (const { deviceId } of sensors)
-        this.credentialsByDeviceId.set(deviceId, credentials);
-    }
+    await this.addPasswords(
+      sensors.filter((sensor) => getCapabilities(sensor, undefined)?.password),
+      credentials,
+    );
     await this.storage.registry.registerSensors(sensors, {
       isRoundMember: true,
     });
@@ -61,17 +60,16 @@ export class RoundService {
   }
 
   /** Queues the sensors again with new credentials, and continues the round. */
-  retryWithPassword(
+  async retryWithPassword(
     sensorIds: number[],
     credentials: Credentials,
   ): Promise<void> {
+    await this.addPasswords(
+      this.storage.registry.getSensors(sensorIds),
+      credentials,
+    );
     const results = { ...this.getState().results };
-    for (const { id, deviceId } of this.storage.registry.getSensors(
-      sensorIds,
-    )) {
-      this.credentialsByDeviceId.set(deviceId, credentials);
-      results[id] = undefined;
-    }
+    for (const sensorId of sensorIds) results[sensorId] = undefined;
     this.updateState({ results });
     return this.continueRound();
   }
@@ -98,6 +96,19 @@ export class RoundService {
       await this.radio.connections.disconnectSensor();
     }
     await this.completion;
+  }
+
+  private async addPasswords(
+    sensors: { deviceId: string }[],
+    { password, shouldRemember }: Credentials,
+  ): Promise<void> {
+    if (!password) return;
+    for (const { deviceId } of sensors)
+      await this.radio.passwords.addCandidate(
+        deviceId,
+        password,
+        shouldRemember ? "remembered" : "launch",
+      );
   }
 
   private async executeRound(): Promise<void> {
@@ -151,8 +162,6 @@ export class RoundService {
         this.radio,
         visit,
       );
-      if (result.errorCode === "wrongPassword")
-        this.credentialsByDeviceId.delete(visit.nearby.deviceId);
       // A retry must wait for a new advert.
       this.advertsByDeviceId.delete(visit.nearby.deviceId);
       this.updateState({
@@ -188,11 +197,13 @@ export class RoundService {
           !isAwaitingVisit(results[sensor.id])
         )
           return [];
+        // "Keep readings" is the user's word that this sensor never accepts a connection.
+        if (isLoggerBusy(nearby, sensor) && !sensor.keepsSpotReadings)
+          return [];
         return [
           {
             sensor,
             nearby,
-            credentials: this.credentialsByDeviceId.get(nearby.deviceId),
             previousResult: results[sensor.id],
           },
         ];

@@ -4,7 +4,6 @@ import { getCapabilities } from "@/service/sensors/capabilities";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { LimitWriteResult } from "@/types/round/round.types";
 import type { Limits } from "@/types/sensor/measurement.types";
-import type { Credentials } from "@/types/sensor/password.types";
 import { AppError, getErrorInfo } from "@/utils/async/appError";
 import { canStoreLimits } from "@/utils/validation/limitForm";
 
@@ -22,10 +21,9 @@ export interface BulkLimitRequest {
 export function applyLimits(
   registry: SensorRegistry,
   radio: RadioContext,
-  sessionCredentials: ReadonlyMap<string, Credentials>,
   { sensorIds, limits, password, signal, onResult }: BulkLimitRequest,
 ): Promise<void> {
-  const { connections, passwords } = radio;
+  const { connections } = radio;
 
   async function applyToSensor(sensorId: number): Promise<LimitWriteResult> {
     const sensor = registry.getSensor(sensorId);
@@ -48,15 +46,10 @@ export function applyLimits(
         `No advert was received from sensorId=${sensorId}`,
       );
 
-    const isRemembered =
-      (await passwords.readPassword(sensor.deviceId)) !== null;
-    const typedCredentials = password
-      ? { password }
-      : sessionCredentials.get(sensor.deviceId);
     try {
       await connections.connectSensor(nearby, {
-        ...(!isRemembered && typedCredentials),
-        isBatch: true,
+        fallbackPassword: password,
+        isAutomatic: true,
       });
       const alarms = connections.state.getValue().config?.alarms ?? {
         ...sensor.limits,

@@ -4,7 +4,6 @@ import { getLogRestriction } from "@/service/sensors/capabilities";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { ErrorCode } from "@/types/common/error.types";
 import type { VisitResult } from "@/types/round/round.types";
-import type { Credentials } from "@/types/sensor/password.types";
 import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";
 import { getErrorInfo } from "@/utils/async/appError";
 
@@ -30,10 +29,9 @@ const UNCOUNTED_ERROR_CODES: ErrorCode[] = [
 async function downloadFromSensor(
   { connections, downloads }: RadioContext,
   nearby: NearbySensor,
-  credentials?: Credentials,
 ): Promise<ErrorCode | null> {
   try {
-    await connections.connectSensor(nearby, { ...credentials, isBatch: true });
+    await connections.connectSensor(nearby, { isAutomatic: true });
     const job = await downloads.downloadHistory();
     return job.state === "done" ? null : (job.error?.code ?? "cancelled");
   } catch (error) {
@@ -46,19 +44,20 @@ async function downloadFromSensor(
 export interface Visit {
   sensor: StoredSensor;
   nearby: NearbySensor;
-  credentials?: Credentials;
   previousResult?: VisitResult;
 }
 
 async function collectRecords(
   registry: SensorRegistry,
   radio: RadioContext,
-  { sensor, nearby, credentials }: Visit,
+  { sensor, nearby }: Visit,
 ): Promise<ErrorCode | null> {
-  const errorCode = getLogRestriction(nearby, sensor)
-    ? "serviceMissing"
-    : await downloadFromSensor(radio, nearby, credentials);
-  if (errorCode !== "serviceMissing") return errorCode;
+  const errorCode =
+    getLogRestriction(nearby, sensor) || !nearby.isConnectable
+      ? "serviceMissing"
+      : await downloadFromSensor(radio, nearby);
+  if (errorCode !== "serviceMissing" && errorCode !== "logEncrypted")
+    return errorCode;
   const hasLog = sensor.history.recordCount > 0 && !sensor.history.isSpotData;
   if (hasLog) return errorCode;
   return storeSpotReading(registry, sensor.id, nearby).then(

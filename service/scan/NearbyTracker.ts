@@ -57,8 +57,17 @@ export class NearbyTracker {
     this.sensorsById.set(deviceId, {
       ...sensor,
       ...nameFields,
+      isConnectable: true,
       lastSeenAt: getCurrentTime(),
     });
+    this.publishBatch();
+  }
+
+  /** The advertised flag judged the limits that the sensor had at the time. */
+  clearAlarmFlag(deviceId: string): void {
+    const sensor = this.sensorsById.get(deviceId);
+    if (!sensor) return;
+    this.sensorsById.set(deviceId, { ...sensor, hasAlarmFlag: false });
     this.publishBatch();
   }
 

@@ -1,6 +1,6 @@
 import { getCandidateDrivers } from "@/service/families/driverRegistry";
 import { findFamily } from "@/service/families/familyRegistry";
-import type { Capabilities } from "@/types/sensor/config.types";
+import type { Capabilities, TextRule } from "@/types/sensor/config.types";
 import type { LogRestriction } from "@/types/sensor/model.types";
 import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";
 
@@ -10,9 +10,8 @@ export function getLogRestriction(
   stored: StoredSensor | undefined,
 ): LogRestriction | null {
   if (getCandidateDrivers(nearby.model).length === 0) return "logNotPublic";
-  // A sensor that has been downloaded stays connectable, even while it advertises as non-connectable.
-  if (stored?.lastDownloadAt) return null;
-  return !nearby.isConnectable || stored?.lacksService
+  if (stored?.hasEncryptedLog) return "logEncrypted";
+  return stored?.lacksService && !stored.lastDownloadAt
     ? "serviceMissing"
     : null;
 }
@@ -26,4 +25,21 @@ export function getCapabilities(
   const model =
     nearby?.model ?? (stored && findFamily(stored.familyId)?.defaultModel);
   return (model && getCandidateDrivers(model).at(0)?.capabilities) ?? null;
+}
+
+/** A logger advertises as non-connectable while another phone is connected to it. */
+export function isLoggerBusy(
+  nearby: NearbySensor,
+  stored: StoredSensor | undefined,
+): boolean {
+  return !nearby.isConnectable && getLogRestriction(nearby, stored) === null;
+}
+
+/** Returns null when the phone must store the name: the sensor holds none, or accepts no connection. */
+export function getSensorNameRule(
+  nearby: NearbySensor,
+  stored: StoredSensor | undefined,
+): TextRule | null {
+  if (!nearby.isConnectable) return null;
+  return getCapabilities(nearby, stored)?.name ?? null;
 }

@@ -14,7 +14,7 @@ import {
   createLimitField,
   validateLimitFields,
 } from "@/utils/validation/limitForm";
-import { normalizeName, validateText } from "@/utils/validation/textValidation";
+import { normalizeName, validateName, validateText } from "@/utils/validation/textValidation";
 
 function validateTexts(texts, unit = "C", rule = PHONE_ALARM_RULE) {
   return validateLimitFields(
@@ -290,9 +290,26 @@ test.each([
   ["KUHL", true],
   ["c14e20", true],
   [" raum 1 ", true],
+  ["4e-20", true],
   ["lab", false],
+  ["fre", false],
 ])("the search %p matches: %p", (query, expected) => {
-  expect(matchesSearch(query, ["Kühlraum 1", "C1:4E:20:7A:31:01"])).toBe(
+  expect(matchesSearch(query, ["Kühlraum 1", "Staff Refrigerator"], ["C1:4E:20:7A:31:01"])).toBe(
     expected,
   );
+});
+
+test.each(["\u200e-18,5", "\u061c-18.5", "\u2066−18.5\u2069"])(
+  "the pasted number %j is accepted despite its direction mark",
+  (text) => {
+    expect(parseDecimal(text)).toEqual({ value: -1850 });
+  },
+);
+
+test.each([
+  ["\u200b", "required"],
+  ["\u3164\ufe0f", "required"],
+  ["❄️", null],
+])("the name %j has the error %p", (name, expected) => {
+  expect(validateName(name, { minBytes: 1, maxBytes: 20 })).toBe(expected);
 });

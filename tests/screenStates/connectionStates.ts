@@ -21,11 +21,25 @@ export async function visitConnectionStates(app, visitState) {
   await app.submitPassword();
   await app.pressButtons(t("download.start"));
   await visitState("downloading", app.page.getByRole("progressbar"));
-  await app.pressButtons(t("common.cancel"));
+  await app.pressButtons(t("details.radio"), t("common.save"));
+  await visitState("write-waiting", app.getText(t("write.waiting")));
+  await app.pressButtons(
+    t("write.cancel"),
+    t("common.back"),
+    t("common.cancel"),
+  );
   await visitState("cancelled", app.getText(t("download.cancelled")));
   await app.pressButtons(t("download.start"));
   await app.setSimulatorSwitch(SENSOR_NAME, false);
   await visitState("failed", app.getText(t("download.failed")));
+  await app.pressButtons(t("forgetSensor.action"));
+  await visitState("forget", app.getText(t("forgetSensor.title")));
+
+  await app.launchApp({
+    sensors: [buildLongNameSensor({ id: "C1:00:00:00:00:03", isBusy: true })],
+  });
+  await app.openSensor(SENSOR_NAME);
+  await visitState("busy", app.getText(t("connection.notAccepting")));
 
   await app.launchApp({
     sensors: [buildLongNameSensor({ id: "C1:00:00:00:00:01" })],

@@ -5,7 +5,12 @@ export async function visitSetupStates(app, visitState) {
   await app.launchApp({
     sensors: [
       buildLongNameSensor(),
-      { id: "BC:57:29:00:00:01", name: "Cold Room", family: "kbeacon" },
+      {
+        id: "BC:57:29:00:00:01",
+        name: "Cold Room",
+        family: "kbeacon",
+        faults: { ignoredWriteCount: 1 },
+      },
     ],
   });
   await app.connectSensor("Cold Room");
@@ -15,6 +20,13 @@ export async function visitSetupStates(app, visitState) {
   await visitState(
     "change-password",
     app.getText(t("changePassword.mismatch")),
+  );
+  for (const key of ["newPassword", "repeat"])
+    await app.getField(t(`changePassword.${key}`)).fill("new-password");
+  await app.pressButtons(t("changePassword.confirm"));
+  await visitState(
+    "password-unchanged",
+    app.getText(t("error.passwordUnchanged")),
   );
 
   await app.page.reload();

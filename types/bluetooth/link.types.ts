@@ -18,7 +18,7 @@ export interface SensorLink {
   stopScan(): void;
   /** Scans until the returned function is called. */
   startContinuousScan(onAdvert: AdvertListener): () => void;
-  /** Rejects after 10 s, or with `serviceMissing` when none of `drivers` applies. */
+  /** Rejects after the connect or discovery timeout, or with `serviceMissing` when none of `drivers` applies. */
   connect(
     advert: NearbySensor,
     drivers: Driver[],

@@ -30,6 +30,7 @@ export interface TextRule {
   minBytes: number;
   maxBytes: number;
   forbiddenCharacters?: string;
+  isAsciiOnly?: boolean;
 }
 
 export interface AlarmRule {

@@ -20,11 +20,20 @@ export interface Family {
   defaultModel?: SensorModel;
 }
 
+export interface LinkProfile {
+  connectTimeoutMs: number;
+  /** Runs from the established link to the list of services. */
+  discoveryTimeoutMs: number;
+  /** False skips the requests for priority and MTU, which precede discovery. */
+  negotiatesThroughput: boolean;
+}
+
 export interface Driver {
   id: DriverId;
   /** The driver applies when discovery finds this service on a model that lists it. */
   serviceUuid: string;
   capabilities: Capabilities;
+  linkProfile?: Partial<LinkProfile>;
   /** True when products without the service send the same adverts. */
   hasAmbiguousAdvert?: boolean;
   sendsNewestFirst?: boolean;

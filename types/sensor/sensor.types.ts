@@ -59,6 +59,8 @@ export interface SensorProfile {
   settings: DeviceSettings | null;
   /** True once a connection has shown that the driver's service is missing. */
   lacksService: boolean;
+  /** True once a connection has shown that the firmware encrypts its log. */
+  hasEncryptedLog: boolean;
   /** True until this phone has recognized a restored sensor. */
   isFromBackup: boolean;
   keepsSpotReadings: boolean;

@@ -1,3 +1,4 @@
+import { STALE_SENSOR_SECONDS } from "@/constants/bluetooth";
 import type {
   Measurement,
   Quantity,
@@ -25,4 +26,13 @@ export function getLatestReading(
     temperature: getRecentValue("temperature"),
     humidity: getRecentValue("humidity"),
   };
+}
+
+/** A connection brings no reading, so `lastSeenAt` applies only to a sensor that has never sent one. */
+export function getReadingTime(sensor: NearbySensor): UnixSeconds {
+  return sensor.measuredAt.temperature || sensor.measuredAt.humidity || sensor.lastSeenAt;
+}
+
+export function isReadingOutdated(sensor: NearbySensor, now: UnixSeconds): boolean {
+  return now - getReadingTime(sensor) > STALE_SENSOR_SECONDS;
 }

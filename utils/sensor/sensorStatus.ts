@@ -7,18 +7,27 @@ import { findExceededLimit } from "./limits";
 
 interface SensorStatus {
   status:
-    LimitKind | "alarm" | "noReading" | "lowBattery" | "inRange" | "normal";
+    | LimitKind
+    | "alarm"
+    | "noReading"
+    | "lowBattery"
+    | "inRange"
+    | "noLimits"
+    | "outdated" | "encrypted";
   tone: Tone;
 }
 
-/** Returns the most urgent condition of a sensor's latest advert. */
+/** Returns the most urgent condition of a sensor's latest advert. An alarm stands until a newer reading ends it. */
 export function classifySensorStatus(
   sensor: NearbySensor,
   limits: Limits = NO_LIMITS,
+  isOutdated = false,
 ): SensorStatus {
+  if (sensor.isEncrypted) return { status: "encrypted", tone: "neutral" };
   const exceededLimit = findExceededLimit(sensor, limits);
   if (exceededLimit || sensor.hasAlarmFlag)
     return { status: exceededLimit ?? "alarm", tone: "alarm" };
+  if (isOutdated) return { status: "outdated", tone: "neutral" };
 
   const limitedQuantities = LIMIT_KINDS.filter(
     (kind) => limits[kind] !== null,
@@ -30,8 +39,7 @@ export function classifySensorStatus(
   )
     return { status: "noReading", tone: "warning" };
   if (isBatteryLow(sensor)) return { status: "lowBattery", tone: "warning" };
-  return {
-    status: limitedQuantities.length > 0 ? "inRange" : "normal",
-    tone: "good",
-  };
+  return limitedQuantities.length > 0
+    ? { status: "inRange", tone: "good" }
+    : { status: "noLimits", tone: "neutral" };
 }

@@ -1,8 +1,6 @@
 import type { ParseKeys } from "i18next";
 import * as v from "valibot";
-
-/** Excludes white space and format characters, such as a zero-width space. */
-const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}]/u;
+import { VISIBLE_CHARACTER_PATTERN } from "./textValidation";
 
 export const REQUIRED_TEXT_SCHEMA = v.pipe(
   v.string(),

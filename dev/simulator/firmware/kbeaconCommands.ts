@@ -101,7 +101,7 @@ export function createKbeaconConfig(sensor: SimulatedSensor) {
   const { spec } = sensor;
   const slots = [
     { slot: 0, type: 5, advPrd: 1022.5, txPwr: 0 },
-    { slot: 1, type: 1, advPrd: 1000, txPwr: 0 },
+    { slot: 1, type: 1, advPrd: spec.advertIntervalMs, txPwr: 0 },
   ];
   const triggers: Trigger[] = [BUTTON_TRIGGER];
   for (const [trType, key] of Object.entries(ALARM_KEYS_BY_TRIGGER_TYPE)) {
@@ -170,6 +170,7 @@ export function createKbeaconConfig(sensor: SimulatedSensor) {
     spec.password = request.pwd ?? spec.password;
     for (const slot of request.advObj ?? [])
       Object.assign(slots[slot.slot], slot);
+    spec.advertIntervalMs = slots[1].advPrd;
     return { statusCode: writeTriggers(request.trObj ?? []) };
   }
 

@@ -14,6 +14,7 @@ const SERVICE = buildStandardUuid(0x1f10);
 const COMMAND = buildStandardUuid(0x1f1f);
 const DEFAULT_CONFIG = [0x87, 0x10, 0x0a, 6, 40, 4, 169, 49, 49, 10, 180];
 const READ_ONLY_CONFIG_INDEX = 9;
+const VERSION_5_9_LINK_LIFETIME_MS = 255_000;
 
 function encodeHundredths(value: number | null): number[] {
   return encodeLittleEndian((value ?? 0) * 100, 2);
@@ -95,6 +96,7 @@ export function createPvvxFirmware(sensor: SimulatedSensor) {
   let advertCount = 0;
 
   function writeConfig(bytes: Uint8Array): void {
+    if (bytes[4] !== config[4]) spec.advertIntervalMs = bytes[4] * 62.5;
     bytes.subarray(0, config.length).forEach((byte, index) => {
       if (index !== READ_ONLY_CONFIG_INDEX) config[index] = byte;
     });
@@ -114,6 +116,13 @@ export function createPvvxFirmware(sensor: SimulatedSensor) {
       const sendResponse = (...bytes: number[]) =>
         link.sendNotification(COMMAND, Uint8Array.from(bytes));
       let restartsOnDisconnect = false;
+      const dropTimer =
+        version === 0x59
+          ? setTimeout(
+              () => link.closeConnection(),
+              VERSION_5_9_LINK_LIFETIME_MS,
+            )
+          : undefined;
 
       function handleWrite(command: Uint8Array): void {
         const opcode = command[0];
@@ -184,6 +193,7 @@ export function createPvvxFirmware(sensor: SimulatedSensor) {
           ...buildInformationService({ 0x2a26: encodeText("github.com/pvvx") }),
         },
         handleDisconnect() {
+          clearTimeout(dropTimer);
           if (restartsOnDisconnect) sensor.restartFirmware();
         },
       };

@@ -14,6 +14,7 @@ export const SENSOR_SCHEMA = `
     firmware TEXT,
     settings TEXT,
     lacks_service INTEGER NOT NULL DEFAULT 0,
+    has_encrypted_log INTEGER NOT NULL DEFAULT 0,
     is_from_backup INTEGER NOT NULL DEFAULT 0,
     keeps_spot_readings INTEGER NOT NULL DEFAULT 0,
     is_round_member INTEGER,

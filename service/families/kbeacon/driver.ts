@@ -46,10 +46,14 @@ async function readDeviceAddress({
 export const kbeaconDriver: Driver = {
   id: "kbeacon",
   serviceUuid: SERVICE_UUID,
+  // KKM's demo app allows the same.
+  linkProfile: { connectTimeoutMs: 20_000 },
   capabilities: {
     password: {
       minBytes: 8,
       maxBytes: 16,
+      // KKM's Android library cannot log in with any other password.
+      isAsciiOnly: true,
       forbiddenCharacters: FORBIDDEN_CHARACTERS,
     },
     canChangePassword: true,

@@ -8,7 +8,6 @@ import { buildTriggerUpdates, decodeLimits, triggerSchema } from "./triggers";
 
 const PARAMETER_GROUPS = { generalAndSlots: 3, triggers: 4 };
 const SENSOR_SLOT_TYPE = 1;
-const INTERVALS_MS = [...DEFAULT_INTERVALS_MS, 10_000];
 const TX_POWERS_DBM = [-40, -20, -16, -12, -8, -4, 0, 4, 8];
 
 const slotSchema = v.object({
@@ -87,7 +86,7 @@ export function createSettingsChannel(
           txPowerDbm: sensorSlot.txPwr,
         },
         radioOptions: {
-          intervalsMs: INTERVALS_MS.filter(
+          intervalsMs: DEFAULT_INTERVALS_MS.filter(
             (intervalMs) => intervalMs <= maxPrd,
           ),
           txPowersDbm: TX_POWERS_DBM.filter(

@@ -22,14 +22,13 @@ const TX_POWER_DBM_BY_CODE = [
   [23, 3.23], [25, 3.94], [29, 5.13], [33, 6.14], [37, 7.02], [43, 8.13], [49, 8.97], [58, 10.01],
 ];
 
-/** The codes closest to the nominal powers that the app offers. */
+/** The codes closest to the nominal powers that the app offers. A coin cell cannot supply +3 dBm or more. */
 const TX_POWER_CODES = new Map([
   [-20, 132],
   [-12, 138],
   [-8, 144],
   [-4, 152],
   [0, 169],
-  [4, 25],
 ]);
 
 export const RADIO_OPTIONS = {

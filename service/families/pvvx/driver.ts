@@ -64,6 +64,8 @@ export const pvvxDriver: Driver = {
   serviceUuid: COMMAND_CHARACTERISTIC.serviceUuid,
   hasAmbiguousAdvert: true,
   sendsNewestFirst: true,
+  // Users report 15 s to the first read at the factory interval, and 27 s at an interval of 10 s.
+  linkProfile: { connectTimeoutMs: 40_000, discoveryTimeoutMs: 30_000 },
   capabilities: {
     usesSystemPairing: true,
     // The firmware stores 18 bytes but loads only 17 after a restart.

@@ -18,6 +18,8 @@ function hasLogEraseDefect(firmware: string | null): boolean {
 export const ruuviDriver: Driver = {
   id: "ruuvi",
   serviceUuid: SERVICE_UUID,
+  // The subscription, or else the disconnect, must come within 12 s. Log messages fit the default MTU.
+  linkProfile: { discoveryTimeoutMs: 9000, negotiatesThroughput: false },
   capabilities: {},
   hasTimestampJitter: true,
   async openSession({ gatt }) {

@@ -1,16 +1,18 @@
 import { useRelativeTime } from "@/hooks/common/useRelativeTime";
 import { useAppSelector } from "@/store/appStore";
 import { selectNearbySensor } from "@/store/selectors";
+import { getReadingTime } from "@/utils/sensor/latestReading";
 
-interface LastSeenTextProps {
+interface ReadingAgeTextProps {
   deviceId: string;
 }
 
 /** Subscribes on its own, so that a new advert time does not render the enclosing card. */
-export function LastSeenText({ deviceId }: LastSeenTextProps) {
+export function ReadingAgeText({ deviceId }: ReadingAgeTextProps) {
   return useRelativeTime(
-    useAppSelector(
-      (state) => selectNearbySensor(state, deviceId)?.lastSeenAt ?? null,
-    ),
+    useAppSelector((state) => {
+      const sensor = selectNearbySensor(state, deviceId);
+      return sensor ? getReadingTime(sensor) : null;
+    }),
   );
 }

@@ -1,0 +1,40 @@
+import { changePassword } from "@/service/connection/changePassword";
+import type { RadioContext } from "@/service/radioContext";
+import { getSensorNameRule } from "@/service/sensors/capabilities";
+import type { StorageContext } from "@/service/storageContext";
+import type { RadioConfig } from "@/types/sensor/config.types";
+import type { TemperatureUnit } from "@/types/sensor/measurement.types";
+import type { NearbySensor } from "@/types/sensor/sensor.types";
+import type { SensorWrite } from "@/types/sensor/write.types";
+import { exposeReadOnly } from "@/utils/async/observable";
+
+export function createSensorSettingsService(
+  { registry, preferences }: StorageContext,
+  { connections, passwords }: RadioContext,
+) {
+  return {
+    waitingWrites: exposeReadOnly(connections.writeQueue.waitingWrites),
+
+    cancelWrite: (write: SensorWrite) => connections.writeQueue.cancelWrite(write),
+
+    /** Stores the name on the sensor if it can hold one, otherwise on the phone. */
+    async saveName(nearby: NearbySensor, name: string): Promise<void> {
+      const isStoredOnSensor = getSensorNameRule(nearby, registry.findByAdvert(nearby)) !== null;
+      if (isStoredOnSensor) await connections.writeSettings(nearby.deviceId, { name });
+      const { id } = registry.findByAdvert(nearby) ?? (await registry.registerSensor(nearby));
+      await registry.updateProfile(id, { customName: isStoredOnSensor ? null : name });
+    },
+
+    /** Sets the sensor's unit, then the display unit. */
+    async saveUnit(deviceId: string, unit: TemperatureUnit): Promise<void> {
+      await connections.writeSettings(deviceId, { unit });
+      await preferences.updatePreferences({ displayUnit: unit });
+    },
+
+    saveRadio: (deviceId: string, radio: RadioConfig) =>
+      connections.writeSettings(deviceId, { radio }),
+
+    changePassword: (deviceId: string, password: string) =>
+      changePassword({ connections, passwords }, deviceId, password),
+  };
+}

@@ -1,0 +1,137 @@
+import { expect } from "@playwright/test";
+import { test } from "@/tests/support/AppPage";
+import { buildLog } from "@/tests/support/logs";
+import { buildFreezer, getCurrentMinute } from "@/tests/support/scenarios";
+
+test.describe("limits saved during a download", () => {
+  test.beforeEach(async ({ app }) => {
+    await app.launchApp({
+      phone: { bytesPerSecond: 300 },
+      sensors: [buildFreezer({ log: buildLog(9000, getCurrentMinute()) })],
+    });
+    await app.connectSensor("Freezer A");
+    await app.pressButtons("Download all", "Alarms");
+    await app.enterLimit("High temperature", "7");
+    await app.pressButtons("Save");
+    await expect(app.getText(/^Not saved yet/)).toBeInViewport();
+  });
+
+  test("are not written after Discard", async ({ app }) => {
+    await app.pressButtons("Back", "Discard", "Cancel");
+    await expect(app.getText(app.t("download.cancelled"))).toBeVisible();
+    await app.pressButtons("Disconnect");
+    await app.submitPassword();
+    await expect(app.getButton("Alarms")).toContainText("No limits");
+  });
+
+  test("are reported as not sent when the link is lost", async ({ app }) => {
+    await app.setSimulatorSwitch("Freezer A", false);
+    await expect(app.getText(/^The change was never sent/)).toBeInViewport();
+  });
+});
+
+test("the error of a save without a link is gone after reconnecting", async ({
+  app,
+}) => {
+  await app.launchApp({ sensors: [buildFreezer()] });
+  await app.connectSensor("Freezer A");
+  await app.pressButtons("Radio");
+  await app.setSimulatorSwitch("Freezer A", false);
+  await app.pressButtons("Save");
+  await expect(app.getField("Password")).toBeVisible();
+  await app.setSimulatorSwitch("Freezer A", true);
+  await app.pressButtons("Connect");
+  await expect(app.getField("Password")).toBeHidden();
+  await expect(app.getText(/was lost|not connected/)).toHaveCount(0);
+});
+
+test("a reading turns grey while no advert arrives, and follows the next one", async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.launchApp({
+    sensors: [buildFreezer({ alarms: { tempHighC: 25 } })],
+  });
+  await app.connectSensor("Freezer A");
+  await page.clock.fastForward(120_000);
+  await expect(app.getText("Old reading")).toBeVisible();
+  await expect(app.getText("2 minutes ago")).toBeVisible();
+  await app.pressButtons("Disconnect");
+  await expect(app.getText("In range")).toBeVisible();
+});
+
+test("8.04 °C keeps its second decimal beside a limit of 8.0", async ({
+  app,
+}) => {
+  await app.launchApp({
+    sensors: [buildFreezer({ temperatureC: 8.04, alarms: { tempHighC: 8 } })],
+  });
+  await expect(app.getCard("Freezer A")).toHaveText(/Too warm.*8\.04 °C/);
+});
+
+test("Cancel ends a slow connection attempt without an error", async ({
+  app,
+  page,
+}) => {
+  await app.launchApp({
+    sensors: [buildFreezer({ family: "pvvx", advertIntervalMs: 10_000 })],
+  });
+  await app.openSensor("Freezer A");
+  await app.pressButtons("Connect", "Cancel");
+  await expect(app.getButton("Connect")).toBeEnabled();
+  await expect(page.getByRole("alert")).toHaveCount(0);
+});
+
+test("the unit toggle explains a display unit that differs from the sensor's", async ({
+  app,
+}) => {
+  await app.launchApp({ sensors: [buildFreezer()] });
+  await app.pressButtons("Settings");
+  await app.chooseOption("°F");
+  await app.pressButtons("Back");
+  await app.connectSensor("Freezer A");
+  await expect(app.getText(/set to °C, while Dewline shows °F/)).toBeVisible();
+});
+
+test.describe("with Keep readings on", () => {
+  test.beforeEach(async ({ app, page }) => {
+    await page.clock.install();
+    await app.launchApp({
+      sensors: [buildFreezer({ family: "ruuvi", isBusy: true })],
+    });
+    await app.openSensor("Freezer A");
+    await app.getControl("switch", "Keep readings").check();
+  });
+
+  test("Details says when Bluetooth is off", async ({ app }) => {
+    await app.setSimulatorSwitch("Bluetooth", false);
+    await expect(app.getText(app.t("list.notice.bluetoothOff"))).toBeVisible();
+  });
+
+  test("readings are kept while the chart is open", async ({ app, page }) => {
+    await app.pressButtons("Charts");
+    await page.clock.fastForward(61_000);
+    await page.clock.runFor(1500);
+    await app.setSimulatorSwitch("Bluetooth", false);
+    await app.pressButtons("Back");
+    await expect(app.getText(/^2 records/)).toBeVisible();
+  });
+});
+
+test("forgetting a sensor removes its history and its password", async ({
+  app,
+}) => {
+  await app.launchApp({
+    sensors: [buildFreezer({ log: buildLog(20, getCurrentMinute()) })],
+  });
+  await app.openSensor("Freezer A");
+  await app.toggleCheckbox("Remember on this phone");
+  await app.submitPassword();
+  await app.downloadHistory();
+  await app.pressButtons("Forget this sensor", "Forget");
+  await expect(app.getText("Sensor forgotten")).toBeInViewport();
+  await expect(app.getField("Password")).toBeVisible();
+  await app.pressButtons("Back", "Saved Data");
+  await expect(app.getText("No saved history")).toBeVisible();
+});

@@ -1,0 +1,56 @@
+import { getLogRestriction } from "@/service/facade/sensor.facade";
+import {
+  launchWithSensor,
+  registerVirtualTime,
+} from "@/tests/support/coreFixtures";
+import { buildLog } from "@/tests/support/logs";
+import { DEVICE_ID } from "@/tests/support/testApp";
+import {
+  advanceTime,
+  runUntilSettled,
+  START_TIME,
+} from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+let app;
+let nearby;
+beforeEach(async () => {
+  app = await launchWithSensor({
+    family: "pvvx",
+    isBusy: true,
+    log: buildLog(100, START_TIME - 60),
+  });
+  [nearby] = await app.scanSensors();
+});
+
+test("a logger that another phone is using is not taken for one that only broadcasts", () => {
+  expect(getLogRestriction(nearby, undefined)).toBeNull();
+});
+
+test("a busy logger can be named on the phone", async () => {
+  await app.facade.sensorSettings.saveName(nearby, "First");
+  expect(app.getStoredSensor().name).toBe("First");
+});
+
+test("a later rename replaces the name given while the logger was busy", async () => {
+  await app.facade.sensorSettings.saveName(nearby, "First");
+  app.device.spec.isBusy = false;
+  await app.connectSensor();
+  await runUntilSettled(
+    app.facade.sensorSettings.saveName(
+      app.core.nearby.findSensor(DEVICE_ID),
+      "Second",
+    ),
+  );
+  expect(app.getStoredSensor().name).toBe("Second");
+});
+
+test("a round waits for a busy logger and then downloads its log", async () => {
+  await app.facade.round.addSensors([nearby], {});
+  const completion = app.facade.round.startRound();
+  await advanceTime(180_000);
+  app.device.spec.isBusy = false;
+  await runUntilSettled(completion);
+  expect(app.getStoredSensor().history.recordCount).toBe(100);
+});
