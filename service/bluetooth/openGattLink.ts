@@ -19,7 +19,7 @@ import { discoverServices } from "./discoverServices";
 const MAX_CONNECT_ATTEMPTS = 3;
 const DISCONNECT_TIMEOUT_MS = 3000;
 
-interface GattLink {
+export interface GattLink {
   gatt: GattClient;
   closeLink(): Promise<void>;
 }

@@ -5,6 +5,7 @@ import { AppError } from "@/utils/async/appError";
 import { createLazyGetter } from "@/utils/async/lazy";
 import { resolveLinkProfile } from "./linkProfile";
 import { openGattLink } from "./openGattLink";
+import { openReconnectableLink } from "./openReconnectableLink";
 import { ScanController } from "./ScanController";
 import { createSensorConnection } from "./sensorConnection";
 
@@ -52,16 +53,26 @@ export function createSensorLink(
           "permissionDenied",
           "checkPermission returned false",
         );
-      const { gatt, closeLink } = await openGattLink(
-        getClient(),
-        bleId,
-        resolveLinkProfile(drivers),
+      const { gatt, closeLink, reconnect } = await openReconnectableLink(
+        () =>
+          openGattLink(
+            getClient(),
+            bleId,
+            resolveLinkProfile(drivers),
+            options,
+          ),
         options,
       );
       try {
         const driver = selectDriver(drivers, gatt.serviceUuids);
         return createSensorConnection(
-          await driver.openSession({ bleId, advert, gatt, getRandomBytes }),
+          await driver.openSession({
+            bleId,
+            advert,
+            gatt,
+            reconnect,
+            getRandomBytes,
+          }),
           { driver, advert, disconnect: closeLink },
         );
       } catch (error) {

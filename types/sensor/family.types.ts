@@ -47,6 +47,8 @@ export interface DriverContext {
   /** What the sensor last advertised, such as its model and live reading. */
   advert: NearbySensor;
   gatt: GattClient;
+  /** Replaces the link with a new one, for firmware that answers one request a connection. */
+  reconnect(): Promise<GattClient>;
   getRandomBytes(byteCount: number): Uint8Array;
 }
 
