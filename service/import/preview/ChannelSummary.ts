@@ -1,5 +1,6 @@
-import { sort } from "d3-array";
+import { bisectLeft, sort } from "d3-array";
 import type { LogBatch, SeriesPoint } from "@/types/import/logFile.types";
+import { floorTime } from "@/utils/time/timeSpan";
 
 const MAX_SERIES_POINTS = 240;
 
@@ -21,16 +22,21 @@ export class ChannelSummary {
   addColumns({ timestamps, temperatures, humidities }: LogBatch["columns"]) {
     this.recordCount += timestamps.length;
     this.hasHumidity ||= humidities.some((humidity) => humidity !== null);
-    timestamps.forEach((time, index) => {
-      const temperature = temperatures[index];
+    for (let start = 0; start < timestamps.length;) {
+      const from = timestamps[start];
+      const bucketEnd =
+        floorTime(from, this.bucketSeconds) + this.bucketSeconds;
+      const end = bisectLeft(timestamps, bucketEnd, start);
+      const values = temperatures.slice(start, end);
       this.addPoint({
-        from: time,
-        to: time,
-        min: temperature,
-        max: temperature,
+        from,
+        to: timestamps[end - 1],
+        min: Math.min(...values),
+        max: Math.max(...values),
       });
       while (this.buckets.size > MAX_SERIES_POINTS) this.widenBuckets();
-    });
+      start = end;
+    }
   }
 
   getFigures() {
