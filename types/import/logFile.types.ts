@@ -110,5 +110,7 @@ export interface LogChannel {
 
 export interface LogBatch {
   channelId: string;
-  columns: MeasurementColumns & { temperatures: Hundredths[] };
+  columns: Omit<MeasurementColumns, "temperatures"> & {
+    temperatures: Hundredths[];
+  };
 }

@@ -4,13 +4,19 @@ export function memoizeParser<Result extends object | string | number | null>(
   maxEntryCount: number,
 ): (text: string) => Result {
   const results = new Map<string, Result>();
+  // Rows in a run share their date, and comparing a text costs less than hashing it.
+  let lastText: string | undefined;
+  let lastResult: Result;
   return (text) => {
+    if (text === lastText) return lastResult;
     let result = results.get(text);
     if (result === undefined) {
       if (results.size >= maxEntryCount) results.clear();
       result = parseText(text);
       results.set(text, result);
     }
+    lastText = text;
+    lastResult = result;
     return result;
   };
 }
