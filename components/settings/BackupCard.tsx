@@ -56,6 +56,21 @@ export function BackupCard() {
       <AppText variant="detail" isMuted>
         {t("backup.hint")}
       </AppText>
+      {backup.task.isRunning && (
+        <TaskProgress
+          label={t("backup.creating")}
+          fraction={backup.task.fraction}
+          onCancel={backup.task.cancelTask}
+        />
+      )}
+      {restore.task && (
+        <RestoreStatus task={restore.task} onCancel={restore.cancelRestore} />
+      )}
+      <ErrorNotice error={backup.task.error} />
+      <ErrorNotice
+        error={restore.error}
+        title={restore.task && t("backup.stopped")}
+      />
       <Row isWrapping>
         <AppButton
           icon="share-outline"
@@ -73,21 +88,6 @@ export function BackupCard() {
           isFlexible
         />
       </Row>
-      {backup.task.isRunning && (
-        <TaskProgress
-          label={t("backup.creating")}
-          fraction={backup.task.fraction}
-          onCancel={backup.task.cancelTask}
-        />
-      )}
-      {restore.task && (
-        <RestoreStatus task={restore.task} onCancel={restore.cancelRestore} />
-      )}
-      <ErrorNotice error={backup.task.error} />
-      <ErrorNotice
-        error={restore.error}
-        title={restore.task && t("backup.stopped")}
-      />
       {unconfirmedAt !== null && (
         <Dialog
           title={t("backup.savedTitle")}

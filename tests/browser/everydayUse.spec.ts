@@ -127,7 +127,7 @@ test.describe("with two sensors", () => {
   test("a backup restores a deleted history", async ({ app }) => {
     await app.downloadSensor("Freezer A");
     await app.pressButtons("Back", "Settings");
-    const backup = await app.shareFile("Back up");
+    const backup = await app.createBackup();
     await app.pressButtons(
       "Back",
       "Saved Data",
@@ -138,7 +138,7 @@ test.describe("with two sensors", () => {
     );
     await app.pickBackupFile(backup.text);
     await expect(
-      app.getText(/1 sensor, 100 records and 0 notes/),
+      app.getText(/1 sensor, 100 records and \d+ logbook/),
     ).toBeVisible();
     await app.pressDialogButton("Restore");
     await expect(app.getText("100 records added.")).toBeVisible();

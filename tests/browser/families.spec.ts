@@ -71,7 +71,7 @@ test("a restored pvvx that gives no address is joined from Saved Data", async ({
   await app.launchApp({ sensors: [sensor] });
   await app.downloadSensor("Freezer A", { hasPassword: false });
   await app.pressButtons("Back", "Settings");
-  const backup = await app.shareFile("Back up");
+  const backup = await app.createBackup();
   await app.clearStorage();
   await app.launchApp({
     phone: { platform: "ios" },

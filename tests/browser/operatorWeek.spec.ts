@@ -86,7 +86,7 @@ test("an operator's week on a German phone", async ({ app, page }) => {
 
   await test.step("gets the same report on a new iPhone", async () => {
     await app.pressButtons("Zurück", "Zurück", "Einstellungen");
-    const backup = await app.shareFile("Sichern");
+    const backup = await app.createBackup();
     await app.clearStorage();
     await app.launchApp({
       phone: { platform: "ios" },

@@ -1,41 +1,26 @@
 import { spawnSync } from "node:child_process";
-import {
-  copyFileSync,
-  mkdtempSync,
-  readFileSync,
-  rmSync,
-  truncateSync,
-  writeFileSync,
-} from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
+import { readFileSync, rmSync, truncateSync, writeFileSync } from "node:fs";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
 import { openDatabase } from "@/service/database/database.service";
 import { MIGRATIONS } from "@/service/database/migrations";
 import { queryValue } from "@/service/database/sqlHelpers";
 import { openStorage } from "@/service/storageContext";
+import { registerDatabaseFile } from "@/tests/support/storageFixtures";
 import { launchApp } from "@/tests/support/testApp";
 import { getErrorInfo } from "@/utils/async/appError";
 
-let directory;
-let filePath;
+const file = registerDatabaseFile();
 
-beforeEach(() => {
-  directory = mkdtempSync(path.join(tmpdir(), "dewline-test-"));
-  filePath = path.join(directory, "test.db");
-  copyFileSync("tests/fixtures/version-1.db", filePath);
-});
-
-afterEach(() => rmSync(directory, { recursive: true }));
+beforeEach(() => file.copyFixture("version-1.db"));
 
 async function executeOnFile(script) {
-  const sql = openNodeSqlite(filePath);
+  const sql = openNodeSqlite(file.path);
   await sql.executeScript(script);
   await sql.close();
 }
 
 test("the version 1 database opens with its records, limits and notes", async () => {
-  const app = await launchApp({}, { sql: openNodeSqlite(filePath) });
+  const app = await launchApp({}, { sql: openNodeSqlite(file.path) });
   const [report] = await app.core.reports.readReports({
     sensorIds: [app.getStoredSensor().id],
     period: "all",
@@ -67,33 +52,33 @@ test.each([
     "databaseDamaged",
     () => executeOnFile("PRAGMA user_version = 0"),
   ],
-  ["that is truncated", "databaseDamaged", () => truncateSync(filePath, 9000)],
+  ["that is truncated", "databaseDamaged", () => truncateSync(file.path, 9000)],
   [
     "that is another kind of file",
     "databaseDamaged",
-    () => writeFileSync(filePath, "not SQLite".repeat(200)),
+    () => writeFileSync(file.path, "not SQLite".repeat(200)),
   ],
 ])(
   "a database %s is refused and left untouched",
   async (_description, code, alterFile) => {
     await alterFile();
-    const expectedBytes = readFileSync(filePath);
+    const expectedBytes = readFileSync(file.path);
     expect(
-      await openStorage(openNodeSqlite(filePath)).catch(getErrorInfo),
+      await openStorage(openNodeSqlite(file.path)).catch(getErrorInfo),
     ).toEqual({ code });
-    expect(readFileSync(filePath).equals(expectedBytes)).toBe(true);
+    expect(readFileSync(file.path).equals(expectedBytes)).toBe(true);
   },
 );
 
 test("a failed migration is rolled back entirely", async () => {
   await expect(
-    openDatabase(openNodeSqlite(filePath), [
+    openDatabase(openNodeSqlite(file.path), [
       ...MIGRATIONS,
       "DELETE FROM record",
       "INVALID SQL",
     ]),
   ).rejects.toThrow("syntax error");
-  const sql = openNodeSqlite(filePath);
+  const sql = openNodeSqlite(file.path);
   expect([
     await queryValue(sql, "PRAGMA user_version"),
     await queryValue(sql, "SELECT count(*) FROM record"),
@@ -119,11 +104,11 @@ test("a process killed in the middle of a write reopens whole", async () => {
     "--import",
     "tsx",
     "tests/fixtures/killDuringWrite.ts",
-    filePath,
+    file.path,
   ]);
   // node-sqlite3-wasm locks with a directory, which a killed process leaves behind.
-  rmSync(`${filePath}.lock`, { recursive: true });
-  const sql = openNodeSqlite(filePath);
+  rmSync(`${file.path}.lock`, { recursive: true });
+  const sql = openNodeSqlite(file.path);
   await openStorage(sql);
   expect([
     signal,

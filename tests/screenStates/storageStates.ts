@@ -26,6 +26,8 @@ export async function visitStorageStates(app, visitState) {
   await app.downloadHistory();
   await app.pressButtons(t("common.back"), t("settings.title"));
   const backup = await app.shareFile(t("backup.create"));
+  await visitState("backup-saved", app.getText(t("backup.savedTitle")));
+  await app.pressDialogButton(t("backup.saved"));
   await visitState("settings", app.getText(t("settings.privacy")));
   await app.pressButtons(t("settings.forgetAll"));
   await visitState("forget-passwords", app.getText(t("settings.forgetTitle")));
@@ -52,7 +54,11 @@ export async function visitStorageStates(app, visitState) {
   await setDatabaseMode(page, "paused");
   await app.pressDialogButton(t("backup.restore"));
   await visitState("restore-running", page.getByRole("progressbar"));
+  await app.pressButtons(t("common.cancel"));
   await setDatabaseMode(page, "working");
+  await visitState("restore-stopped", app.getText(t("backup.stopped")));
+  await app.pickBackupFile(backup.text);
+  await app.pressDialogButton(t("backup.restore"));
   await visitState("restore-done", app.getText(t("backup.restored")));
 
   await app.pressButtons(t("common.back"), t("saved.title"));

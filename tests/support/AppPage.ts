@@ -146,6 +146,13 @@ class AppPage {
     };
   }
 
+  async createBackup() {
+    const backup = await this.shareFile(this.t("backup.create"));
+    await this.pressDialogButton(this.t("backup.saved"));
+    await expect(this.page.getByRole("dialog")).toBeHidden();
+    return backup;
+  }
+
   async pickBackupFile(text) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent("filechooser"),

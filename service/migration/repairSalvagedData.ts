@@ -1,0 +1,56 @@
+import { ALL_TIME } from "@/constants/time";
+import { enqueueJob } from "@/service/database/job.queries";
+import { createSummaryRebuildStep } from "@/service/history/rebuildSummaries";
+import { JobRunner } from "@/service/jobs/JobRunner";
+import type { Job } from "@/types/common/job.types";
+import type { Database, SqlConnection } from "@/types/platform/database.types";
+
+const REBUILD_JOB: Job<null> = {
+  name: "rebuildSummaries",
+  steps: [createSummaryRebuildStep()],
+};
+
+/** Gives the rows of a lost sensor a placeholder, which also keeps its id from being reused. */
+async function adoptOrphanRows(sql: SqlConnection): Promise<void> {
+  const tables = await sql.queryRows<{ name: string }>(
+    `SELECT entry.name FROM sqlite_schema AS entry, pragma_table_info(entry.name) AS field
+     WHERE entry.type = 'table' AND field.name = 'sensor_id'`,
+  );
+  const references = tables.map(
+    ({ name }) => `UNION SELECT DISTINCT sensor_id FROM ${name}`,
+  );
+  await sql.executeScript(`
+    INSERT INTO sensor (id, kind, is_from_backup)
+      SELECT id, 'device', 1 FROM (SELECT owner_id AS id FROM sensor ${references.join(" ")})
+      WHERE id IS NOT NULL ON CONFLICT DO NOTHING;
+    UPDATE sensor SET device_id = ifnull((SELECT min(key) FROM sensor_key WHERE sensor_id = sensor.id), hex(randomblob(6)))
+      WHERE kind = 'device' AND device_id = '';
+    UPDATE sensor SET device_name = device_id WHERE device_name = '';
+    INSERT OR IGNORE INTO sensor_key (key, sensor_id) SELECT device_id, id FROM sensor WHERE kind IN ('device', 'file');
+  `);
+}
+
+/** Makes the rows that were copied from a damaged database consistent with each other. */
+export async function repairSalvagedData(
+  database: Database,
+  hasLostRows: boolean,
+): Promise<void> {
+  await database.runTransaction(async (sql) => {
+    await adoptOrphanRows(sql);
+    await sql.executeScript(`
+      DELETE FROM summary;
+      DELETE FROM record_high WHERE NOT EXISTS
+        (SELECT 1 FROM record WHERE sensor_id = record_high.sensor_id AND timestamp = record_high.timestamp);
+      UPDATE sensor SET first_record_at = NULL, last_record_at = NULL,
+        record_count = (SELECT count(*) FROM record WHERE sensor_id = sensor.id);
+      REPLACE INTO history_change SELECT id, ${ALL_TIME.from}, ${ALL_TIME.to} FROM sensor WHERE owner_id IS NULL;
+    `);
+    // The next download then asks for the lost records again.
+    if (hasLostRows)
+      await sql.runStatement(
+        "UPDATE sensor SET checkpoint = NULL, last_download_at = NULL",
+      );
+    await enqueueJob(sql, REBUILD_JOB.name, REBUILD_JOB, null);
+  });
+  await new JobRunner(database, [REBUILD_JOB]).runQueue(REBUILD_JOB.name);
+}

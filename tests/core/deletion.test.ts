@@ -1,0 +1,141 @@
+import { readFileSync } from "node:fs";
+import { openNodeSqlite } from "@/dev/node/nodeSqlite";
+import { truncateLog } from "@/service/database/reclaimSpace";
+import {
+  deleteHistory,
+  forgetSensor,
+} from "@/service/sensors/deleteSensorData";
+import { openStorage } from "@/service/storageContext";
+import { BEACON, FRIDGE } from "@/tests/fixtures/version1Site";
+import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { measureDirectoryBytes } from "@/tests/support/directoryBytes";
+import { buildLog } from "@/tests/support/logs";
+import {
+  accessHistory,
+  limitCommits,
+  openEmptyHistory,
+  registerDatabaseFile,
+} from "@/tests/support/storageFixtures";
+import { launchApp } from "@/tests/support/testApp";
+import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+const file = registerDatabaseFile();
+
+const measureBytes = () => measureDirectoryBytes(file.directory);
+
+function findFilesContaining(text) {
+  return [file.path, `${file.path}-wal`].filter((filePath) =>
+    readFileSync(filePath).includes(text),
+  );
+}
+
+describe.each([
+  ["a new database", null],
+  ["a database of version 1", "version-1-site.db"],
+])("deleting a long history from %s", (_description, fixtureName) => {
+  let sql;
+  let deleteLongHistory;
+  let initialBytes;
+
+  beforeEach(async () => {
+    if (fixtureName) file.copyFixture(fixtureName);
+    sql = openNodeSqlite(file.path);
+    const { storage, history } = await openEmptyHistory(sql);
+    await truncateLog(sql);
+    initialBytes = measureBytes();
+    await history.writeRows(buildLog(50_000, START_TIME, 60));
+    await truncateLog(sql);
+    deleteLongHistory = () => deleteHistory(storage.registry, history.sensorId);
+  });
+
+  test("gives its space back", async () => {
+    await deleteLongHistory();
+    expect(measureBytes()).toBeLessThanOrEqual(initialBytes);
+  });
+
+  test("needs little free space", async () => {
+    const sizes = [measureBytes()];
+    const { executeScript } = sql;
+    sql.executeScript = async (script) => {
+      await executeScript(script);
+      if (script === "COMMIT") sizes.push(measureBytes());
+    };
+    await deleteLongHistory();
+    expect(Math.max(...sizes) - sizes[0]).toBeLessThan(300_000);
+  });
+});
+
+describe("at a site", () => {
+  let app;
+  let fridgeId;
+
+  beforeEach(async () => {
+    file.copyFixture("version-1-site.db");
+    app = await launchApp(
+      { sensors: [FRIDGE] },
+      { sql: openNodeSqlite(file.path) },
+    );
+    fridgeId = app.getStoredSensor(FRIDGE.id).id;
+    skipTime(600);
+  });
+
+  test("a deleted history leaves no note text on the disk", async () => {
+    expect(findFilesContaining("Ware geprüft")).not.toEqual([]);
+    await deleteHistory(app.core.registry, fridgeId);
+    expect(findFilesContaining("Ware geprüft")).toEqual([]);
+  });
+
+  test("a deleted history downloads again in full", async () => {
+    await deleteHistory(app.core.registry, fridgeId);
+    await app.downloadHistory();
+    expect(app.getStoredSensor().history).toMatchObject({
+      recordCount: 6000,
+      excludedCount: 1,
+    });
+  });
+
+  test("each state during a deletion is a true, shorter history", async () => {
+    const history = accessHistory(app.core, fridgeId);
+    const { registry } = await openStorage(limitCommits(app.sql, 2));
+    await expect(deleteHistory(registry, fridgeId)).rejects.toThrow("killed");
+    expect([await history.readInfo(), await history.readTotal()]).toMatchObject(
+      [{ recordCount: 1000 }, { recordCount: 1000 }],
+    );
+  });
+
+  test("a deletion that was killed is finished at the next start", async () => {
+    const { registry } = await openStorage(limitCommits(app.sql, 2));
+    await expect(deleteHistory(registry, fridgeId)).rejects.toThrow("killed");
+    const restarted = await app.restartApp();
+    await advanceTime(1);
+    expect(restarted.getStoredSensor()).toMatchObject({
+      lastDownloadAt: null,
+      history: { recordCount: 0, excludedCount: 0 },
+    });
+  });
+
+  test("deleting a history deletes spot readings", async () => {
+    await deleteHistory(app.core.registry, app.getStoredSensor(BEACON.id).id);
+    expect(app.getStoredSensor(BEACON.id)).toMatchObject({
+      customName: "Shelf",
+      spotHistory: null,
+    });
+  });
+
+  test("a forgotten sensor leaves nothing on the disk", async () => {
+    await forgetSensor(app.core.registry, fridgeId);
+    const traces = [FRIDGE.id, FRIDGE.name, "Ware geprüft", "New stock"];
+    expect(
+      traces.filter((text) => findFilesContaining(text).length > 0),
+    ).toEqual([]);
+  });
+
+  test("forgetting a sensor leaves the others as they are", async () => {
+    const expected = app.core.registry.sensors.getValue().slice(1);
+    await forgetSensor(app.core.registry, fridgeId);
+    expect((await app.restartApp()).core.registry.sensors.getValue()).toEqual(
+      expected,
+    );
+  });
+});
