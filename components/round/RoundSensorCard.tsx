@@ -68,7 +68,7 @@ export const RoundSensorCard = memo(function RoundSensorCard({
     <AppCard tone={getEdgeTone()}>
       <SensorHeading
         name={name}
-        caption={formatModel(sensor.familyId, null)}
+        caption={formatModel(sensor.familyId, sensor.modelName)}
         {...appearance}
         statusLabel={status && t(`round.status.${status}`)}
       />

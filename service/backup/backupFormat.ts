@@ -32,6 +32,7 @@ export const headerSchema = v.object({
 export const profileSchema = v.object({
   deviceId: textSchema,
   familyId: textSchema,
+  modelName: v.nullish(textSchema, null),
   deviceName: textSchema,
   customName: v.nullable(textSchema),
   firmware: v.nullable(textSchema),

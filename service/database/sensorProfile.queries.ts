@@ -11,6 +11,7 @@ interface FlatProfile extends Omit<SensorProfile, "battery"> {
 const COLUMNS_BY_FIELD: Record<keyof FlatProfile, [string, ColumnType]> = {
   deviceId: ["device_id", "scalar"],
   familyId: ["family_id", "scalar"],
+  modelName: ["model_name", "scalar"],
   deviceName: ["device_name", "scalar"],
   customName: ["custom_name", "scalar"],
   firmware: ["firmware", "scalar"],

@@ -34,6 +34,7 @@ export async function saveNearbySensor(
     lastSeenAt,
     hasLowBatteryFlag,
     isFromBackup: false,
+    ...(nearby.model.name && { modelName: nearby.model.name }),
     ...(battery && { battery }),
     ...(isNameAdvertised && { deviceName: name }),
   });

@@ -50,6 +50,8 @@ export type SensorKind = "device" | "spot" | "file" | "removed";
 export interface SensorProfile {
   deviceId: string;
   familyId: string;
+  /** Null until an advert has named the model. */
+  modelName: string | null;
   /** The advertised or read-back name. */
   deviceName: string;
   /** The name stored on the phone for a sensor that cannot store one. */

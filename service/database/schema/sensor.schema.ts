@@ -11,6 +11,7 @@ export const SENSOR_SCHEMA = `
     family_id TEXT NOT NULL DEFAULT '',
     device_name TEXT NOT NULL DEFAULT '',
     custom_name TEXT,
+    model_name TEXT,
     firmware TEXT,
     settings TEXT,
     lacks_service INTEGER NOT NULL DEFAULT 0,

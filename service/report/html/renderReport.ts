@@ -46,7 +46,7 @@ function renderSensor(
   );
   const fields = renderFields([
     [t("report.deviceId"), sensor.deviceId],
-    [t("report.family"), formatModel(sensor.familyId, null)],
+    [t("report.family"), formatModel(sensor.familyId, sensor.modelName)],
     [t("report.period"), formatter.formatSpan(view.span)],
     [t("report.records"), formatter.formatCount(view.statistics.recordCount)],
     [t("statistics.coverage"), formatter.formatCoverage(view.coverage)],
