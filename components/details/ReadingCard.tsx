@@ -36,6 +36,10 @@ export function ReadingCard({
     stored?.limits,
     isOutdated,
   );
+  const alarmContext = {
+    limits: stored?.limits,
+    hasAlarmFlag: nearby.hasAlarmFlag,
+  };
   const hasLowBattery = isBatteryLow(nearby);
   const hardwareFacts = [
     modelLabel,
@@ -49,7 +53,7 @@ export function ReadingCard({
         <ReadingValue
           quantity="temperature"
           value={nearby.temperature}
-          limits={stored?.limits}
+          alarmContext={alarmContext}
           variant="readingLarge"
         />
         <Row isWrapping style={styles.centered}>
@@ -79,7 +83,7 @@ export function ReadingCard({
               "humidity",
               nearby.humidity,
               formatter.unit,
-              stored?.limits,
+              alarmContext,
             ),
           )}
         />

@@ -51,12 +51,7 @@ export const NearbySensorCard = memo(function NearbySensorCard({
       formatter.formatQuantity(
         quantity,
         card[quantity],
-        getReadingDecimalCount(
-          quantity,
-          card[quantity],
-          formatter.unit,
-          card.limits,
-        ),
+        getReadingDecimalCount(quantity, card[quantity], formatter.unit, card),
       ),
     ),
     describeBattery(battery, t),
@@ -86,7 +81,7 @@ export const NearbySensorCard = memo(function NearbySensorCard({
           <ReadingValue
             quantity="temperature"
             value={card.temperature}
-            limits={card.limits}
+            alarmContext={card}
             variant="reading"
           />
           <Row gap={1} style={styles.humidity}>
@@ -94,7 +89,7 @@ export const NearbySensorCard = memo(function NearbySensorCard({
             <ReadingValue
               quantity="humidity"
               value={card.humidity}
-              limits={card.limits}
+              alarmContext={card}
               variant="readingSmall"
             />
           </Row>

@@ -1,24 +1,23 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import type {
-  Hundredths,
-  Limits,
-  Quantity,
-} from "@/types/sensor/measurement.types";
-import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
+import type { Hundredths, Quantity } from "@/types/sensor/measurement.types";
+import {
+  getReadingDecimalCount,
+  type AlarmContext,
+} from "@/utils/sensor/readingPrecision";
 
 interface ReadingValueProps {
   quantity: Quantity;
   value: Hundredths | null;
-  limits?: Limits;
+  alarmContext: AlarmContext;
   variant: "readingLarge" | "reading" | "readingSmall";
 }
 
 export function ReadingValue({
   quantity,
   value,
-  limits,
+  alarmContext,
   variant,
 }: ReadingValueProps) {
   const { formatter } = useLocalization();
@@ -26,7 +25,7 @@ export function ReadingValue({
     quantity,
     value,
     formatter.unit,
-    limits,
+    alarmContext,
   );
   return (
     <View style={styles.container}>

@@ -22,6 +22,7 @@ function selectCardValues(
   return {
     ...classifySensorStatus(nearby, limits, isOutdated),
     limits,
+    hasAlarmFlag: nearby.hasAlarmFlag,
     name: selectDisplayName(state, nearby),
     modelLabel: formatModel(nearby.familyId, nearby.model.name),
     temperature: nearby.temperature,
@@ -34,7 +35,7 @@ function selectCardValues(
   };
 }
 
-/** Selects only primitives that a card shows, so that an advert that changes none of them causes no render. */
+/** Selects only what a card shows, so that an advert that changes none of them causes no render. */
 export function useSensorCard(deviceId: string) {
   const isOutdated = useIsReadingOutdated(deviceId);
   return useAppSelector(

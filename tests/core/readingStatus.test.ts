@@ -60,7 +60,22 @@ test.each([
   "at limits of 2 to 8 °C, %p hundredths in °%s have %p decimals",
   (value, unit, expected) => {
     expect(
-      getReadingDecimalCount("temperature", value, unit, FRIDGE_LIMITS),
+      getReadingDecimalCount("temperature", value, unit, {
+        limits: FRIDGE_LIMITS,
+      }),
+    ).toBe(expected);
+  },
+);
+
+test.each([
+  [804, 2],
+  [800, 1],
+  [2315, 1],
+])(
+  "with an alarm for unknown limits, %p hundredths have %p decimals",
+  (value, expected) => {
+    expect(
+      getReadingDecimalCount("temperature", value, "C", { hasAlarmFlag: true }),
     ).toBe(expected);
   },
 );

@@ -15,12 +15,9 @@ export async function visitSetupStates(app, visitState) {
   });
   await app.connectSensor("Cold Room");
   await app.pressButtons(t("changePassword.title"));
-  await app.getField(t("changePassword.newPassword")).fill("short");
+  await app.getField(t("changePassword.newPassword")).fill("Kühlraum1");
   await app.pressButtons(t("changePassword.confirm"));
-  await visitState(
-    "change-password",
-    app.getText(t("changePassword.mismatch")),
-  );
+  await visitState("change-password", app.getText(t("textError.notAscii")));
   for (const key of ["newPassword", "repeat"])
     await app.getField(t(`changePassword.${key}`)).fill("new-password");
   await app.pressButtons(t("changePassword.confirm"));
