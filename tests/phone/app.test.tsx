@@ -1,75 +1,14 @@
-import "react-native-gesture-handler/jestSetup";
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-} from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, RefreshControl } from "react-native";
-import { App } from "@/app/App";
-import { NativeDateInput } from "@/components/common/NativeDateInput";
-import { createNodeServices } from "@/dev/node/nodeServices";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
-import { TEST_PASSWORD } from "@/dev/simulator/scenario";
-import { Simulation } from "@/dev/simulator/Simulation";
 import * as sensorCardHook from "@/hooks/sensor/useSensorCard";
-import { buildLog } from "@/tests/support/logs";
-import { createMemoryFiles } from "@/tests/support/memoryFiles";
-import { getCurrentTime } from "@/utils/time/timeSpan";
-
-jest.mock(
-  "react-native-safe-area-context",
-  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
-);
-
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
-
-configure({ asyncUtilTimeout: 20_000 });
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.restoreAllMocks());
-
-function advanceTimers(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }), { nativeEvent: {} });
-}
-
-function pressButton(name) {
-  return pressControl("button", name);
-}
-
-async function connectFreezer(password) {
-  await pressButton(/^Freezer A/);
-  fireEvent.changeText(await screen.findByLabelText("Password"), password);
-  await pressButton("Connect");
-}
-
-async function renderApp(sql = openNodeSqlite()) {
-  const simulation = new Simulation({
-    sensors: [
-      {
-        id: "first",
-        name: "Freezer A",
-        alarms: { tempHighC: -10 },
-        log: buildLog(50, getCurrentTime()),
-      },
-      { id: "second", name: "Lab 2" },
-    ],
-  });
-  const files = createMemoryFiles();
-  render(
-    <App
-      services={createNodeServices({ simulation, sql, files }).services}
-      DateInput={NativeDateInput}
-    />,
-  );
-  await advanceTimers(100);
-  await advanceTimers(1000);
-  return { simulation, files };
-}
+import {
+  advanceTimers,
+  connectFreezer,
+  pressButton,
+  pressControl,
+  renderApp,
+} from "@/tests/support/phoneApp";
 
 test("pulling down removes stale sensors and scans again", async () => {
   const { simulation } = await renderApp();
@@ -94,7 +33,7 @@ test("only a card whose reading changed renders again", async () => {
 
 test("the native components run from the list to a shared CSV", async () => {
   const { files } = await renderApp();
-  await connectFreezer(TEST_PASSWORD);
+  await connectFreezer();
   await pressButton("Download all");
   await screen.findByText("Download complete");
   await pressButton("Charts");
@@ -120,7 +59,7 @@ describe("a screen reader", () => {
   });
 
   test("announces a download's progress and result", async () => {
-    await connectFreezer(TEST_PASSWORD);
+    await connectFreezer();
     await pressButton("Download all");
     await screen.findByText("Download complete");
     const messages = announceForAccessibility.mock.calls.flat();
@@ -132,7 +71,7 @@ describe("a screen reader", () => {
 test("a database from a newer version shows the reason", async () => {
   const sql = openNodeSqlite();
   await sql.executeScript("PRAGMA user_version = 99");
-  await renderApp(sql);
+  await renderApp({ sql });
   expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
 });
 

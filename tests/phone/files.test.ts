@@ -7,6 +7,7 @@ import {
   deleteExpiredExports,
   fileService,
 } from "@/service/platform/files.service";
+import { fileLogStore } from "@/service/platform/logStore.service";
 import { fakeFileSystem } from "@/tests/support/fakeFileSystem";
 
 jest.mock(
@@ -94,6 +95,32 @@ test("a printed report is shared under its own name", async () => {
     mimeType: "application/pdf",
     text: "report at 595",
   });
+});
+
+test.each([
+  ["A4", 595, 842],
+  ["Letter", 612, 792],
+])(
+  "printing on %s sets the page size, margins and a fixed text zoom",
+  async (paperSize, width, height) => {
+    printToFileAsync.mockResolvedValue(writeCachedFile("random.pdf", ""));
+    await fileService.sharePdf("report", "Depot.pdf", paperSize);
+    expect(printToFileAsync).toHaveBeenLastCalledWith({
+      html: "report",
+      width,
+      height,
+      margins: { left: 40, right: 40, top: 40, bottom: 40 },
+      textZoom: 100,
+    });
+  },
+);
+
+test("a log is empty until it is written", () => {
+  fileLogStore.writeLog("errors", "entry");
+  expect(["errors", "bluetooth"].map(fileLogStore.readLog)).toEqual([
+    "entry",
+    "",
+  ]);
 });
 
 describe("a picked file", () => {

@@ -1,4 +1,4 @@
-import { PermissionsAndroid, Platform } from "react-native";
+import { Linking, PermissionsAndroid, Platform } from "react-native";
 import { permissionService } from "@/service/platform/permissions.service";
 
 const LOCATION = ["android.permission.ACCESS_FINE_LOCATION"];
@@ -50,4 +50,12 @@ test("checking never shows a dialog", async () => {
   const requested = fakePermissions(34);
   await permissionService.checkPermission();
   expect(requested).toEqual([]);
+});
+
+test("the Bluetooth settings open on Android, and the app's own on iOS", async () => {
+  await permissionService.openSettings("bluetooth");
+  expect(Linking.sendIntent.mock.calls).toEqual(
+    isAndroid ? [["android.settings.BLUETOOTH_SETTINGS"]] : [],
+  );
+  expect(Linking.openSettings).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
 });

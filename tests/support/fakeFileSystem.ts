@@ -42,6 +42,18 @@ class File extends Entry {
     fs.writeFileSync(this.path, "", { flag: overwrite ? "w" : "wx" });
   }
 
+  write(text) {
+    fs.writeFileSync(this.path, text);
+  }
+
+  textSync() {
+    return fs.readFileSync(this.path, "utf8");
+  }
+
+  async copy(destination) {
+    fs.copyFileSync(this.path, destination.path, fs.constants.COPYFILE_EXCL);
+  }
+
   async move(destination) {
     await fs.promises.rename(this.path, destination.path);
   }
@@ -67,8 +79,12 @@ class File extends Entry {
 export const fakeFileSystem = {
   File,
   Directory,
-  FileMode: { ReadOnly: "r", WriteOnly: "r+" },
+  FileMode: { ReadOnly: "r", WriteOnly: "r+", ReadWrite: "r+" },
   Paths: {
+    document: new Directory(
+      { path: tmpdir() },
+      `dewline-document-${process.pid}`,
+    ),
     cache: new Directory({ path: tmpdir() }, `dewline-cache-${process.pid}`),
   },
 };

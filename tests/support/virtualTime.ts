@@ -33,6 +33,11 @@ export function skipTime(seconds) {
   clock.setSystemTime(Date.now() + seconds * 1000);
 }
 
+/** Passes time with the timers stopped. Those that are overdue then fire together, as on a return from the background. */
+export function suspendTimers(durationMs) {
+  clock.jump(durationMs);
+}
+
 function flushMicrotasks() {
   return new Promise((resolve) => setImmediate(resolve));
 }
