@@ -49,6 +49,11 @@ export function SalvageReportScreen({
             records: t("common.records", { count: report.recordCount }),
           })}
         </AppText>
+        {report.sensorLosses.map(({ name, lostCount }, index) => (
+          <AppText key={index} variant="strongLabel">
+            {t("recovery.lost", { name, count: lostCount })}
+          </AppText>
+        ))}
         {report.incompleteCategories?.map((category) => (
           <Notice
             key={category}

@@ -30,6 +30,8 @@ export const recovery = {
       message:
         "Dewline ist leer gestartet. Spielen Sie eine Sicherung ein und lesen Sie dann Ihre Sensoren neu aus.",
     },
+    lost_one: "{{name}}: {{count, grouped}} Datensatz fehlt",
+    lost_other: "{{name}}: {{count, grouped}} Datensätze fehlen",
     fileKept: "Die beschädigte Datei bleibt auf diesem Telefon.",
     unread: {
       records:

@@ -30,6 +30,8 @@ export const recovery = {
       message:
         "Dewline has started empty. Restore a backup, then download your sensors again.",
     },
+    lost_one: "{{name}}: {{count, grouped}} record is missing",
+    lost_other: "{{name}}: {{count, grouped}} records are missing",
     fileKept: "The damaged file stays on this phone.",
     unread: {
       records:

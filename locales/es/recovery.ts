@@ -30,6 +30,8 @@ export const recovery = {
       message:
         "Dewline se inició sin datos. Restaure una copia de seguridad y vuelva a descargar sus sensores.",
     },
+    lost_one: "{{name}}: falta {{count, grouped}} registro",
+    lost_other: "{{name}}: faltan {{count, grouped}} registros",
     fileKept: "El archivo dañado permanece en este teléfono.",
     unread: {
       records:

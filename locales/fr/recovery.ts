@@ -30,6 +30,8 @@ export const recovery = {
       message:
         "Dewline a démarré à vide. Restaurez une sauvegarde, puis téléchargez de nouveau vos capteurs.",
     },
+    lost_one: "{{name}} : il manque {{count, grouped}} relevé",
+    lost_other: "{{name}} : il manque {{count, grouped}} relevés",
     fileKept: "Le fichier endommagé reste sur ce téléphone.",
     unread: {
       records:

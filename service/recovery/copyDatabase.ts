@@ -23,6 +23,7 @@ async function createSchema({
     const statements = sourceSchema.entries.map(({ sql }) => sql);
     await target.executeScript(
       [
+        "PRAGMA auto_vacuum = FULL",
         "BEGIN",
         ...statements,
         `PRAGMA user_version = ${version}`,

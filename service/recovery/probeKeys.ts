@@ -6,6 +6,8 @@ export type Direction = 1 | -1;
 const STEP_GROWTH = 1.2;
 const MAX_PROBED_TEXT_LENGTH = 24;
 const PRINTABLE_CODES = { first: 0x20, last: 0x7e };
+/** Divides the keys that share a prefix, most of which are hexadecimal ids. */
+const SUFFIXES = ["", ..."2468ACEMacem"];
 
 function* generateSteps(maxStep: number): Generator<number> {
   for (let step = 1; step <= maxStep; step = Math.ceil(step * STEP_GROWTH))
@@ -14,13 +16,17 @@ function* generateSteps(maxStep: number): Generator<number> {
 
 function* generateTexts(text: string, direction: Direction): Generator<string> {
   const { first, last } = PRINTABLE_CODES;
+  const suffixes = direction > 0 ? SUFFIXES : SUFFIXES.toReversed();
   const length = Math.min(text.length, MAX_PROBED_TEXT_LENGTH);
   for (let index = length - 1; index >= 0; index--) {
     const code = text.charCodeAt(index);
     for (const step of generateSteps(
       direction > 0 ? last - code : code - first,
-    ))
-      yield text.slice(0, index) + String.fromCharCode(code + direction * step);
+    )) {
+      const prefix =
+        text.slice(0, index) + String.fromCharCode(code + direction * step);
+      for (const suffix of suffixes) yield prefix + suffix;
+    }
   }
 }
 

@@ -1,10 +1,22 @@
+import { openDatabase } from "@/service/database/database.service";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import { queryValue } from "@/service/database/sqlHelpers";
-import type { Database } from "@/types/platform/database.types";
+import { repairSalvagedData } from "@/service/migration/repairSalvagedData";
+import type { Database, SqlConnection } from "@/types/platform/database.types";
 import type { Services } from "@/types/platform/services.types";
 import { copyDatabase } from "./copyDatabase";
 import { readDamagedDatabase } from "./damagedDatabase";
-import { repairData } from "./repairData";
+import { buildSalvageReport } from "./salvageReport";
+
+async function finishReplacement(
+  sql: SqlConnection,
+  incompleteTables: string[] | null,
+): Promise<void> {
+  const database = await openDatabase(sql);
+  const report = await buildSalvageReport(sql, incompleteTables);
+  await repairSalvagedData(database, report.incompleteCategories?.length !== 0);
+  await writeSetting(sql, "salvageReport", report);
+}
 
 /**
  * Replaces the closed, damaged database with a new file that holds all that reads, and a report.
@@ -23,7 +35,7 @@ export async function salvageDatabase(
       (source, sourceSchema) =>
         copyDatabase({ source, sourceSchema, target, onProgress }),
     );
-    await repairData(target, incompleteTables);
+    await finishReplacement(target, incompleteTables);
   } finally {
     releaseWakeLock();
     await target.close();

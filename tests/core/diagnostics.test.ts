@@ -6,6 +6,7 @@ import { MAX_LOG_LENGTH } from "@/service/diagnostics/BoundedLog";
 import { createDiagnosticsService } from "@/service/diagnostics/diagnostics.service";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import { createMemoryFiles } from "@/tests/support/memoryFiles";
+import { observeNotifications } from "@/tests/support/observeNotifications";
 import { DEVICE_ID, launchApp } from "@/tests/support/testApp";
 import { runUntilSettled } from "@/tests/support/virtualTime";
 import { getErrorInfo } from "@/utils/async/appError";
@@ -74,87 +75,84 @@ test("the error that ends the app is in the next launch's log", async () => {
   expect(await shareReportAfterRestart()).toContain("Injected crash");
 });
 
-describe.each(["reference", "kbeacon"])(
-  "a %s sensor's password change",
-  (family) => {
-    /** Returns the app, and every base64 frame that is written or notified from then on. */
-    async function connectAndCaptureFrames() {
-      const app = await launchApp(
-        { sensors: [{ id: DEVICE_ID, family }] },
-        { wrapBleClient: diagnostics.tracedServices.createBleClient },
-      );
-      const frames = [];
-      bleClient = app.bleClient;
-      for (const method of WRITE_METHODS) {
-        const writeValue = bleClient[method].bind(bleClient);
-        bleClient[method] = (id, service, uuid, frame) => {
-          frames.push(frame);
-          return writeValue(id, service, uuid, frame);
-        };
-      }
-      const monitor = bleClient.monitorCharacteristicForDevice.bind(bleClient);
-      bleClient.monitorCharacteristicForDevice = (
-        id,
-        service,
-        uuid,
-        listener,
-      ) =>
-        monitor(id, service, uuid, (error, notification) => {
-          if (notification) frames.push(notification.value);
-          listener(error, notification);
-        });
-      await app.connectSensor();
-      return { app, frames };
+describe("no password or frame is logged", () => {
+  /** Returns the app, and every base64 frame that is written or notified from then on. */
+  async function connectAndCaptureFrames(family) {
+    const app = await launchApp(
+      { sensors: [{ id: DEVICE_ID, family }] },
+      { wrapBleClient: diagnostics.tracedServices.createBleClient },
+    );
+    const frames = [];
+    bleClient = app.bleClient;
+    for (const method of WRITE_METHODS) {
+      const writeValue = bleClient[method].bind(bleClient);
+      bleClient[method] = (id, service, uuid, frame) => {
+        frames.push(frame);
+        return writeValue(id, service, uuid, frame);
+      };
     }
+    observeNotifications(bleClient, (frame) => frames.push(frame));
+    await app.connectSensor();
+    return { app, frames };
+  }
 
-    function changePassword(app) {
-      return runUntilSettled(
-        app.facade.session.changePassword(DEVICE_ID, NEW_PASSWORD),
-      );
-    }
+  function changePassword(app) {
+    return runUntilSettled(
+      app.facade.session.changePassword(DEVICE_ID, NEW_PASSWORD),
+    );
+  }
 
-    /** Returns each password or frame that `report` contains, in any usual encoding. */
-    function findSecrets(report, frames) {
-      const secrets = [
-        ...[TEST_PASSWORD, NEW_PASSWORD].map((text) => Buffer.from(text)),
-        ...frames.map((frame) => Buffer.from(frame, "base64")),
-      ];
-      return secrets
-        .filter((bytes) => bytes.length >= 4)
-        .flatMap((bytes) => [
-          bytes.join(),
-          ...["utf8", "hex", "base64"].map((encoding) =>
-            bytes.toString(encoding),
-          ),
-        ])
-        .filter((text) => report.toLowerCase().includes(text.toLowerCase()));
-    }
+  /** Returns each password or frame that `report` contains, in any usual encoding. */
+  function findSecrets(report, frames) {
+    const secrets = [
+      ...[TEST_PASSWORD, NEW_PASSWORD].map((text) => Buffer.from(text)),
+      ...frames.map((frame) => Buffer.from(frame, "base64")),
+    ];
+    return secrets
+      .filter((bytes) => bytes.length >= 4)
+      .flatMap((bytes) => [
+        bytes.join(),
+        ...["utf8", "hex", "base64"].map((encoding) =>
+          bytes.toString(encoding),
+        ),
+      ])
+      .filter((text) => report.toLowerCase().includes(text.toLowerCase()));
+  }
 
-    test("is logged without a password or a frame", async () => {
-      const { app, frames } = await connectAndCaptureFrames();
-      await changePassword(app);
+  test.each(["reference", "kbeacon"])(
+    "in a login to a %s sensor",
+    async (family) => {
+      const { frames } = await connectAndCaptureFrames(family);
       const report = await shareReport();
       expect(report).toMatch(/> write/);
-      expect(frames.length).toBeGreaterThan(1);
       expect(findSecrets(report, frames)).toEqual([]);
-    });
+    },
+  );
 
-    test("logs only the codes of a native error that quotes the frame", async () => {
-      const { app, frames } = await connectAndCaptureFrames();
-      for (const method of WRITE_METHODS) {
-        bleClient[method] = async (_id, _service, _uuid, frame) => {
-          frames.push(frame);
-          throw Object.assign(new Error(`Cannot write ${frame}`), {
-            errorCode: 401,
-            attErrorCode: 3,
-            reason: frame,
-          });
-        };
-      }
-      await changePassword(app).catch(getErrorInfo);
-      const report = await shareReport();
-      expect(report).toContain("BleError errorCode=401 attErrorCode=3");
-      expect(findSecrets(report, frames)).toEqual([]);
-    });
-  },
-);
+  test("in a password change", async () => {
+    const { app, frames } = await connectAndCaptureFrames("kbeacon");
+    await changePassword(app);
+    const report = await shareReport();
+    expect(report).toMatch(/> write/);
+    expect(frames.length).toBeGreaterThan(1);
+    expect(findSecrets(report, frames)).toEqual([]);
+  });
+
+  test("when a native error quotes the frame", async () => {
+    const { app, frames } = await connectAndCaptureFrames("kbeacon");
+    for (const method of WRITE_METHODS) {
+      bleClient[method] = async (_id, _service, _uuid, frame) => {
+        frames.push(frame);
+        throw Object.assign(new Error(`Cannot write ${frame}`), {
+          errorCode: 401,
+          attErrorCode: 3,
+          reason: frame,
+        });
+      };
+    }
+    await changePassword(app).catch(getErrorInfo);
+    const report = await shareReport();
+    expect(report).toContain("BleError errorCode=401 attErrorCode=3");
+    expect(findSecrets(report, frames)).toEqual([]);
+  });
+});

@@ -2,7 +2,9 @@ import { AppState, Platform } from "react-native";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { lifecycleService } from "@/service/platform/lifecycle.service";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { buildSite } from "@/tests/support/scenarios";
+import { buildLog } from "@/tests/support/logs";
+import { observeNotifications } from "@/tests/support/observeNotifications";
+import { buildFreezer, buildLab } from "@/tests/support/scenarios";
 import { launchApp } from "@/tests/support/testApp";
 import {
   runUntilSettled,
@@ -12,16 +14,22 @@ import {
 } from "@/tests/support/virtualTime";
 
 const RECORD_COUNT = 600;
+const NOTIFICATIONS_BEFORE_LEAVING = 8;
 const BACKGROUND_MS = 120_000;
+
+let notificationCount;
 
 registerVirtualTime();
 
 async function launchOnPhone() {
+  const log = buildLog(RECORD_COUNT, START_TIME);
   const app = await launchApp({
     phone: { platform: Platform.OS },
-    sensors: buildSite(2, RECORD_COUNT, START_TIME),
+    sensors: [buildFreezer({ log }), buildLab({ log })],
   });
   lifecycleService.addForegroundListener(app.setForeground);
+  notificationCount = 0;
+  observeNotifications(app.bleClient, () => notificationCount++);
   return app;
 }
 
@@ -31,11 +39,7 @@ function setAppState(state) {
 
 /** Leaves the app in the middle of a download. */
 async function visitBackground(app, changeWorld = () => undefined) {
-  await waitUntil(() =>
-    Object.values(app.facade.downloads.jobs.getValue()).some(
-      ({ receivedCount }) => receivedCount > 0 && receivedCount < RECORD_COUNT,
-    ),
-  );
+  await waitUntil(() => notificationCount >= NOTIFICATIONS_BEFORE_LEAVING);
   setAppState("background");
   changeWorld();
   suspendTimers(BACKGROUND_MS);

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
 import {
   Appearance,
   DeviceEventEmitter,
@@ -8,6 +10,7 @@ import {
   Platform,
 } from "react-native";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
+import { fileService } from "@/service/platform/files.service";
 import { systemService } from "@/service/platform/system.service";
 import {
   advanceTimers,
@@ -16,6 +19,13 @@ import {
   pressControl,
   renderApp,
 } from "@/tests/support/phoneApp";
+
+jest.mock(
+  "expo-file-system",
+  () => jest.requireActual("@/tests/support/fakeFileSystem").fakeFileSystem,
+);
+// Both platforms resolve alike whether the user shares or cancels.
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 function getHeaders() {
   return screen.UNSAFE_getAllByType("RNSScreenStackHeaderConfig");
@@ -85,6 +95,16 @@ test("the system's dialogs follow the chosen theme", async () => {
   await pressControl("radio", "Dark");
   await advanceTimers(100);
   expect(setColorScheme.mock.calls).toEqual([["unspecified"], ["dark"]]);
+});
+
+test("a backup whose share sheet is cancelled does not count", async () => {
+  await renderApp({ services: { files: fileService } });
+  await pressButton("Settings");
+  await pressButton("Back up");
+  await pressButton("Not saved");
+  Paths.cache.delete();
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+  expect(screen.getByText("Never")).toBeOnTheScreen();
 });
 
 test("the permission notice names Android only on Android", async () => {

@@ -32,7 +32,8 @@ export function advanceTimers(durationMs) {
 }
 
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
 }
 
 export function pressButton(name) {

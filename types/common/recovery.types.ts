@@ -5,4 +5,5 @@ export interface SalvageReport {
   recordCount: number;
   /** Null when nothing could be read. */
   incompleteCategories: DataCategory[] | null;
+  sensorLosses: { name: string; lostCount: number }[];
 }

@@ -1,0 +1,230 @@
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { range } from "d3-array";
+import { createNodeServices } from "@/dev/node/nodeServices";
+import { openNodeSqlite } from "@/dev/node/nodeSqlite";
+import { Simulation } from "@/dev/simulator/Simulation";
+import { queryValue } from "@/service/database/sqlHelpers";
+import { createLauncher } from "@/service/facade/launcher";
+import {
+  databaseFiles,
+  openCurrentDatabase,
+} from "@/service/platform/databaseFiles.service";
+import { fakeFileSystem } from "@/tests/support/fakeFileSystem";
+import { buildLog } from "@/tests/support/logs";
+import { createMemoryFiles } from "@/tests/support/memoryFiles";
+import { buildFreezer } from "@/tests/support/scenarios";
+import { launchApp } from "@/tests/support/testApp";
+import {
+  installVirtualTime,
+  runUntilSettled,
+  START_TIME,
+  uninstallVirtualTime,
+} from "@/tests/support/virtualTime";
+
+jest.mock(
+  "expo-file-system",
+  () => jest.requireActual("@/tests/support/fakeFileSystem").fakeFileSystem,
+);
+jest.mock("expo-sqlite", () => ({}));
+jest.mock("@/service/platform/sqlite.service", () => ({
+  ...jest.requireActual("@/service/platform/sqlite.service"),
+  openSqliteConnection: async (fileName) => mockOpenFile(fileName),
+}));
+
+const RECORD_COUNT = 1500;
+const SCENARIO = {
+  sensors: [buildFreezer({ log: buildLog(RECORD_COUNT, START_TIME) })],
+};
+const DIRECTORY = path.join(fakeFileSystem.Paths.document.path, "SQLite");
+const FILE_PATH = path.join(DIRECTORY, "dewline.db");
+
+let intactBytes;
+let pageSize;
+let rootPages;
+
+function mockOpenFile(fileName) {
+  return openNodeSqlite(path.join(DIRECTORY, fileName));
+}
+
+/** Downloads into the current database, and resolves to the sensor's record count. */
+async function downloadFreezer() {
+  const sql = await openCurrentDatabase();
+  const app = await launchApp(SCENARIO, { sql });
+  await app.downloadHistory();
+  await runUntilSettled(app.core.dispose());
+  await sql.close();
+  return app.getStoredSensor().history.recordCount;
+}
+
+async function queryCurrentDatabase(query) {
+  const sql = await openCurrentDatabase();
+  return queryValue(sql, query).finally(sql.close);
+}
+
+beforeAll(async () => {
+  installVirtualTime();
+  mkdirSync(DIRECTORY, { recursive: true });
+  await downloadFreezer();
+  pageSize = await queryCurrentDatabase("PRAGMA page_size");
+  rootPages = JSON.parse(
+    await queryCurrentDatabase(
+      "SELECT json_group_object(name, rootpage) FROM sqlite_schema",
+    ),
+  );
+  intactBytes = readFileSync(FILE_PATH);
+});
+
+afterAll(() => {
+  uninstallVirtualTime();
+  fakeFileSystem.Paths.document.delete();
+});
+
+function installFile(bytes) {
+  fakeFileSystem.Paths.document.delete();
+  mkdirSync(DIRECTORY, { recursive: true });
+  writeFileSync(FILE_PATH, bytes);
+  return bytes;
+}
+
+function damagePage(pageNumber) {
+  return installFile(
+    Buffer.from(intactBytes).fill(
+      0xff,
+      (pageNumber - 1) * pageSize,
+      pageNumber * pageSize,
+    ),
+  );
+}
+
+function damageOldestRecords() {
+  const rootPage = intactBytes.subarray((rootPages.record - 1) * pageSize);
+  const firstCellOffset = rootPage.readUInt16BE(12);
+  return damagePage(rootPage.readUInt32BE(firstCellOffset));
+}
+
+/** Runs a launcher's command, and resolves to the state that it reaches. */
+async function runLauncher(command, fileOverrides = {}) {
+  const { services } = createNodeServices({
+    simulation: new Simulation({}),
+    files: createMemoryFiles(),
+  });
+  const launcher = createLauncher({
+    ...services,
+    openSqlConnection: openCurrentDatabase,
+    databaseFiles: { ...databaseFiles, ...fileOverrides },
+  });
+  await runUntilSettled(launcher[command]());
+  await runUntilSettled(launcher.stopApp());
+  const { status, error, salvageReport } = launcher.state.getValue();
+  return { status, error, ...salvageReport };
+}
+
+test("a damaged header loses nothing", async () => {
+  installFile(Buffer.from(intactBytes).fill(0xff, 0, 100));
+  expect(await runLauncher("startApp")).toMatchObject({
+    status: "ready",
+    recordCount: RECORD_COUNT,
+    incompleteCategories: [],
+  });
+});
+
+test("a version 1 file with a damaged header is salvaged and upgraded", async () => {
+  const bytes = installFile(readFileSync("tests/fixtures/version-1.db"));
+  const recordCount = await queryCurrentDatabase("SELECT count(*) FROM record");
+  installFile(bytes.fill(0, 0, 100));
+  expect(await runLauncher("startApp")).toMatchObject({
+    status: "ready",
+    incompleteCategories: [],
+  });
+  expect(
+    await queryCurrentDatabase("SELECT sum(record_count) FROM sensor"),
+  ).toBe(recordCount);
+});
+
+test("a file of which nothing reads gives an empty app that says so", async () => {
+  installFile(Buffer.alloc(20_000, "text"));
+  expect(await runLauncher("startApp")).toMatchObject({
+    status: "ready",
+    recordCount: 0,
+    incompleteCategories: null,
+  });
+});
+
+test("a truncated file keeps the records before the cut", async () => {
+  installFile(intactBytes.subarray(0, -2 * pageSize));
+  expect((await runLauncher("startApp")).recordCount).toBeGreaterThan(
+    RECORD_COUNT / 3,
+  );
+});
+
+test("the damaged file is kept unchanged, and no temporary file is left", async () => {
+  const damagedBytes = installFile(Buffer.from(intactBytes).fill(0, 0, 16));
+  await runLauncher("startApp");
+  expect(readdirSync(DIRECTORY)).toEqual(["dewline-2.db", "dewline.db"]);
+  expect(readFileSync(FILE_PATH).compare(damagedBytes)).toBe(0);
+});
+
+test("the report counts each sensor's lost records", async () => {
+  damageOldestRecords();
+  const { recordCount, sensorLosses, incompleteCategories } =
+    await runLauncher("salvageData");
+  expect(incompleteCategories).toEqual(["records"]);
+  expect(sensorLosses).toEqual([
+    { name: "Freezer A", lostCount: RECORD_COUNT - recordCount },
+  ]);
+});
+
+test("the next download fetches the lost records again", async () => {
+  damageOldestRecords();
+  await runLauncher("salvageData");
+  expect(await downloadFreezer()).toBe(RECORD_COUNT);
+});
+
+test("records whose sensor was lost join it again on the next download", async () => {
+  damagePage(rootPages.sensor);
+  await runLauncher("startApp");
+  await downloadFreezer();
+  expect(await queryCurrentDatabase("SELECT count(*) FROM record")).toBe(
+    RECORD_COUNT,
+  );
+});
+
+test("a report that was not dismissed is shown at the next launch", async () => {
+  damageOldestRecords();
+  const firstState = await runLauncher("salvageData");
+  expect(await runLauncher("startApp")).toEqual(firstState);
+});
+
+test("a salvage that is interrupted starts again at the next launch", async () => {
+  damagePage(rootPages.sensor);
+  await runLauncher("startApp", {
+    activateReplacement: () =>
+      Promise.reject(new Error("The process was killed")),
+  });
+  expect(await runLauncher("startApp")).toMatchObject({
+    status: "ready",
+    recordCount: RECORD_COUNT,
+  });
+});
+
+test("whichever page is damaged, the app opens a sound file and reports any loss of records", async () => {
+  for (const pageNumber of range(1, intactBytes.length / pageSize + 1)) {
+    damagePage(pageNumber);
+    const { status, recordCount, incompleteCategories } =
+      await runLauncher("salvageData");
+    expect({
+      pageNumber,
+      status,
+      integrity: await queryCurrentDatabase("PRAGMA integrity_check"),
+      isLossHidden:
+        recordCount < RECORD_COUNT &&
+        incompleteCategories?.includes("records") === false,
+    }).toEqual({
+      pageNumber,
+      status: "ready",
+      integrity: "ok",
+      isLossHidden: false,
+    });
+  }
+});
