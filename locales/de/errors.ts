@@ -54,7 +54,7 @@ export const errors = {
     storageFull:
       "Der Speicher des Telefons ist voll. Schaffen Sie Platz und versuchen Sie es erneut.",
     databaseDamaged:
-      "Die Datenbank auf diesem Telefon ist beschädigt. Dewline hat sie nicht verändert.",
+      "Die Daten auf diesem Telefon sind beschädigt. Retten Sie sie, sobald Dewline es anbietet, oder starten Sie die App neu.",
     databaseTooNew:
       "Diese Daten stammen von einer neueren Dewline-Version. Aktualisieren Sie die App. Es wurde nichts verändert.",
     emptyRange:

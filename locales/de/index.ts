@@ -6,6 +6,7 @@ import { details } from "./details";
 import { download } from "./download";
 import { errors } from "./errors";
 import { excursions } from "./excursions";
+import { recovery } from "./recovery";
 import { limits } from "./limits";
 import { list } from "./list";
 import { logFile } from "./logFile";
@@ -23,6 +24,7 @@ export const de: Translation = {
   ...common,
   ...details,
   ...download,
+  ...recovery,
   ...errors,
   ...excursions,
   ...limits,

@@ -49,7 +49,7 @@ export const errors = {
       "Dewline is still restoring, importing or deleting data. Try again when that has finished.",
     storageFull: "The phone's storage is full. Free some space and try again.",
     databaseDamaged:
-      "The database on this phone is damaged. Dewline has left it untouched.",
+      "The data on this phone is damaged. Recover it when Dewline offers to, or restart the app.",
     databaseTooNew:
       "This data was saved by a newer version of Dewline. Update the app to open it. Nothing was changed.",
     emptyRange: "There are no records in this range. Choose another one.",

@@ -5,6 +5,7 @@ import { details } from "./details";
 import { download } from "./download";
 import { errors } from "./errors";
 import { excursions } from "./excursions";
+import { recovery } from "./recovery";
 import { limits } from "./limits";
 import { list } from "./list";
 import { logFile } from "./logFile";
@@ -21,6 +22,7 @@ export const en = {
   ...common,
   ...details,
   ...download,
+  ...recovery,
   ...errors,
   ...excursions,
   ...limits,

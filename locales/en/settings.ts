@@ -1,7 +1,4 @@
-import { recovery } from "./recovery";
-
 export const settings = {
-  ...recovery,
   settings: {
     title: "Settings",
     display: "Display",

@@ -51,7 +51,7 @@ export const errors = {
     storageFull:
       "El almacenamiento del teléfono está lleno. Libere espacio y reinténtelo.",
     databaseDamaged:
-      "La base de datos de este teléfono está dañada. Dewline no la ha modificado.",
+      "Los datos de este teléfono están dañados. Recupérelos cuando Dewline lo ofrezca, o reinicie la aplicación.",
     databaseTooNew:
       "Estos datos son de una versión más reciente de Dewline. Actualice la aplicación. No se ha cambiado nada.",
     emptyRange: "No hay registros en este periodo. Elija otro.",

@@ -51,7 +51,7 @@ export const errors = {
     storageFull:
       "Le stockage du téléphone est plein. Libérez de l’espace et réessayez.",
     databaseDamaged:
-      "La base de données de ce téléphone est endommagée. Dewline ne l’a pas modifiée.",
+      "Les données de ce téléphone sont endommagées. Récupérez-les quand Dewline le propose, ou relancez l’application.",
     databaseTooNew:
       "Ces données viennent d’une version plus récente de Dewline. Mettez l’application à jour. Rien n’a été modifié.",
     emptyRange:
