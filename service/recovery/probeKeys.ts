@@ -8,6 +8,7 @@ const MAX_PROBED_TEXT_LENGTH = 24;
 const PRINTABLE_CODES = { first: 0x20, last: 0x7e };
 /** Divides the keys that share a prefix, most of which are hexadecimal ids. */
 const SUFFIXES = ["", ..."2468ACEMacem"];
+const MAX_DIVIDED_PREFIX_LENGTH = 2;
 
 function* generateSteps(maxStep: number): Generator<number> {
   for (let step = 1; step <= maxStep; step = Math.ceil(step * STEP_GROWTH))
@@ -25,7 +26,8 @@ function* generateTexts(text: string, direction: Direction): Generator<string> {
     )) {
       const prefix =
         text.slice(0, index) + String.fromCharCode(code + direction * step);
-      for (const suffix of suffixes) yield prefix + suffix;
+      if (index >= MAX_DIVIDED_PREFIX_LENGTH) yield prefix;
+      else for (const suffix of suffixes) yield prefix + suffix;
     }
   }
 }

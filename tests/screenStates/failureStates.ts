@@ -19,6 +19,18 @@ export async function visitFailureStates(app, visitState) {
   await setDatabaseMode(page, "working");
   await app.pressButtons(t("common.retry"));
 
+  await app.downloadSensor(SENSOR_NAME);
+  await setDatabaseMode(page, "damaged");
+  await app.pressButtons(t("common.charts"));
+  await app.getButton(t("recovery.start")).waitFor();
+  await setDatabaseMode(page, "paused");
+  await visitState("damage", app.getText(t("recovery.damagedTitle")));
+  await app.pressButtons(t("recovery.start"));
+  await visitState("salvaging", app.getText(t("recovery.salvaging.title")));
+  await setDatabaseMode(page, "working");
+  await visitState("salvage-report", app.getText(t("recovery.all.title")));
+  await app.pressButtons(t("common.done"));
+
   await app.getCard(SENSOR_NAME).waitFor();
   await app.setSimulatorSwitch(SENSOR_NAME, false);
   await page.evaluate(injectRenderingError);

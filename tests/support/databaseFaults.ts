@@ -6,6 +6,7 @@ function interceptWorkerMessages(initialMode) {
 
   Worker.prototype.postMessage = function (message) {
     if (mode === "failing") throw new Error("database or disk is full");
+    if (mode === "damaged") throw new Error("database disk image is malformed");
     if (mode === "paused") heldCalls.push(postMessage.bind(this, message));
     else postMessage.call(this, message);
   };
@@ -15,7 +16,7 @@ function interceptWorkerMessages(initialMode) {
   };
 }
 
-/** Call before `launchApp`. A mode is `working`, `paused` or `failing`. */
+/** Call before `launchApp`. A mode is `working`, `paused`, `failing` or `damaged`. */
 export function installDatabaseFaults(page, initialMode = "working") {
   return page.addInitScript(interceptWorkerMessages, initialMode);
 }
