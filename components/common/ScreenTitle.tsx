@@ -3,7 +3,7 @@ import { Heading } from "@/components/ui/Heading";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 
 /** What fits between two header buttons on a phone 320 points wide. */
-const MAX_HEADER_TITLE_LENGTH = 16;
+const MAX_HEADER_TITLE_LENGTH = 18;
 
 interface ScreenTitleProps {
   title: string;

@@ -98,7 +98,7 @@ describe("no password or frame is logged", () => {
 
   function changePassword(app) {
     return runUntilSettled(
-      app.facade.session.changePassword(DEVICE_ID, NEW_PASSWORD),
+      app.facade.sensorSettings.changePassword(DEVICE_ID, NEW_PASSWORD),
     );
   }
 

@@ -85,9 +85,9 @@ test("a round whose link drops in the background collects every record after the
   const app = await launchOnPhone();
   const { round } = app.facade;
   await round.addSensors(await app.scanSensors(), { password: TEST_PASSWORD });
-  await round.startRound();
+  const completion = round.startRound();
   await visitBackground(app, () => app.simulation.sensors.forEach(dropLink));
-  await waitUntil(() => round.state.getValue().status !== "running");
+  await runUntilSettled(completion);
   expect(
     app.simulation.sensors.map(
       ({ id }) => app.getStoredSensor(id).history.recordCount,

@@ -55,7 +55,7 @@ class File extends Entry {
   }
 
   async move(destination) {
-    await fs.promises.rename(this.path, destination.path);
+    fs.renameSync(this.path, destination.path);
   }
 
   open(mode) {
