@@ -1,0 +1,25 @@
+import { expect } from "@playwright/test";
+import { test } from "@/tests/support/AppPage";
+import { buildLog } from "@/tests/support/logs";
+import { buildFreezer, getCurrentMinute } from "@/tests/support/scenarios";
+
+test("Export remembers the spreadsheet format after a restart", async ({
+  app,
+}) => {
+  const sensor = buildFreezer({ log: buildLog(10, getCurrentMinute()) });
+  await app.launchApp({ sensors: [sensor] });
+  await app.downloadSensor(sensor.name);
+  await app.pressButtons("Export");
+  const spreadsheetSwitch = app.page.getByRole("switch", {
+    name: "For spreadsheets",
+  });
+  await app.pressControl(spreadsheetSwitch);
+  await expect(spreadsheetSwitch).toBeChecked();
+
+  await app.launchApp();
+  await app.connectSensor(sensor.name);
+  await app.pressButtons("Export");
+  expect((await app.shareFile()).lines[0]).toContain(
+    "timestamp_local,utc_offset,",
+  );
+});
