@@ -8,7 +8,7 @@ import { assertReadable, summarizeLog } from "./preview/summarizeLog";
 import { createOffsetLookup } from "./rows/zoneOffsets";
 
 /**
- * Reads a logger's text export without keeping its rows, and describes what an import would get.
+ * Reads a logger's text export in bounded memory, and describes what an import would get.
  * To answer a question or change a choice, call it again with that option set. Rejects with
  * `logRefused` when the file cannot be read safely. The caller closes the file.
  */

@@ -1,22 +1,24 @@
 import type { TaskControl } from "@/types/common/task.types";
-import type { LogBatch } from "@/types/import/logFile.types";
+import type { LogBatchHandler } from "@/types/import/logFile.types";
 import type { LogPreview, ReadPlan } from "@/types/import/logPreview.types";
 import type { InputFile } from "@/types/platform/services.types";
 import { assertNotAborted } from "@/utils/async/appError";
+import type { BatchCache } from "./BatchCache";
 import { RowReader } from "./rows/RowReader";
 import { forEachRowChunk } from "./text/rowChunks";
 
 /** A channel's rows are released once it holds this many. */
 const BATCH_ROW_COUNT = 5000;
 
-type BatchHandler = (batch: LogBatch) => Promise<void> | void;
+/** Kept beside the previews, so that those stay serializable. */
+export const batchCaches = new WeakMap<ReadPlan, BatchCache>();
 
 /** Reads every row by `plan`. The preview and the import share this pass, so they cannot disagree. */
 export async function scanLogFile(
   file: InputFile,
   plan: ReadPlan,
   control: TaskControl,
-  handleBatch: BatchHandler,
+  handleBatch: LogBatchHandler,
 ): Promise<RowReader> {
   const reader = new RowReader(plan);
   async function releaseBatches(minRowCount: number) {
@@ -45,9 +47,11 @@ export async function readLogFile(
   file: InputFile,
   { plan, questions }: LogPreview,
   control: TaskControl,
-  handleBatch: BatchHandler,
+  handleBatch: LogBatchHandler,
 ): Promise<void> {
   if (questions.length > 0)
     throw new Error(`preview.questions=[${questions}] must be empty`);
-  await scanLogFile(file, plan, control, handleBatch);
+  const cache = batchCaches.get(plan);
+  if (cache?.isComplete) await cache.replayBatches(control, handleBatch);
+  else await scanLogFile(file, plan, control, handleBatch);
 }

@@ -1,5 +1,7 @@
 import { range } from "d3-array";
+import { BatchCache } from "@/service/import/BatchCache";
 import { inspectLogFile } from "@/service/import/inspectLogFile";
+import { readLogFile } from "@/service/import/readLogFile";
 import { createTaskControl } from "@/tests/support/coreFixtures";
 import { createLocalization } from "@/tests/support/localization";
 import {
@@ -152,6 +154,42 @@ describe("a file of several chunks and batches", () => {
     expect((await inspectChannel(text)).skipped[0].lines).toEqual([4]);
   });
 
+  test("gives the same batches from its cache as from a second pass", async () => {
+    const lines = [`${HEADER},RH`, ...rows.with(9, buildRow(9, "-196,0"))];
+    const preview = await inspectLog(lines);
+    const readBatches = async (file, plan) => {
+      const batches = [];
+      await readLogFile(
+        file,
+        { ...preview, plan },
+        createTaskControl(),
+        (batch) => void batches.push(batch),
+      );
+      return batches;
+    };
+    // A copy of the plan has no cache, and the cache needs no file.
+    const parsed = await readBatches(createLogFile(lines), { ...preview.plan });
+    expect(parsed.length).toBeGreaterThan(1);
+    expect(await readBatches(null, preview.plan)).toEqual(parsed);
+  });
+
+  test("hands out no batch after the import is cancelled", async () => {
+    const lines = [HEADER, ...rows];
+    const handleBatch = jest.fn();
+    const control = createTaskControl((_fraction, controller) =>
+      controller.abort(),
+    );
+    await expect(
+      readLogFile(
+        createLogFile(lines),
+        await inspectLog(lines),
+        control,
+        handleBatch,
+      ),
+    ).rejects.toMatchObject({ code: "cancelled" });
+    expect(handleBatch).toHaveBeenCalledTimes(1);
+  });
+
   test("stops reading when it is cancelled", async () => {
     const fractions = [];
     const control = createTaskControl((fraction, controller) => {
@@ -163,4 +201,10 @@ describe("a file of several chunks and batches", () => {
     ).rejects.toMatchObject({ code: "cancelled" });
     expect(fractions).toEqual([expect.closeTo(0.2, 1)]);
   });
+});
+
+test("the cache of batches is incomplete beyond 1.1 million records", () => {
+  const cache = new BatchCache();
+  cache.addBatch({ columns: { timestamps: new Array(1_100_001) } });
+  expect(cache.isComplete).toBe(false);
 });

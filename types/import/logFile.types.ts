@@ -114,3 +114,5 @@ export interface LogBatch {
     temperatures: Hundredths[];
   };
 }
+
+export type LogBatchHandler = (batch: LogBatch) => Promise<void> | void;

@@ -1,5 +1,6 @@
 import { greatest, min, sum } from "d3-array";
-import { scanLogFile } from "@/service/import/readLogFile";
+import { BatchCache } from "@/service/import/BatchCache";
+import { batchCaches, scanLogFile } from "@/service/import/readLogFile";
 import { createRefusal } from "@/service/import/refusal";
 import type { TaskControl } from "@/types/common/task.types";
 import type { LogChannel, SkippedRows } from "@/types/import/logFile.types";
@@ -38,11 +39,14 @@ export async function summarizeLog(
   control: TaskControl,
 ): Promise<LogSummary> {
   const summaries = new Map<string, ChannelSummary>();
+  const cache = new BatchCache();
   const reader = await scanLogFile(file, plan, control, (batch) => {
     const summary = summaries.get(batch.channelId) ?? new ChannelSummary();
     summaries.set(batch.channelId, summary);
     summary.addColumns(batch.columns);
+    cache.addBatch(batch);
   });
+  batchCaches.set(plan, cache);
 
   const buffers = reader.devices.listBuffers();
   const sharedSkips = reader.skips.listSkippedRows();

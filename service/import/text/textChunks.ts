@@ -1,17 +1,16 @@
 import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { createRefusal } from "@/service/import/refusal";
+import { createSliceTimer } from "@/service/import/sliceTimer";
 import type { TaskControl } from "@/types/common/task.types";
 import type { RefusalCause } from "@/types/import/logFile.types";
 import type { InputFile } from "@/types/platform/services.types";
 import { assertNotAborted } from "@/utils/async/appError";
-import { waitForDelay } from "@/utils/async/timeout";
 
 const MAX_FILE_BYTES = 500_000_000;
 const MAX_LINE_LENGTH = 64_000;
 /** No longer than a line may be, so that only a chunk's first line can exceed the limit. */
 const CHUNK_BYTES = MAX_LINE_LENGTH;
 const SIGNATURE_BYTES = 512;
-const MAX_SLICE_MS = 40;
 
 /** Matched against the decoded start of a file. The second is a legacy Excel workbook. */
 const FOREIGN_SIGNATURES: [RegExp, RefusalCause][] = [
@@ -73,7 +72,7 @@ export async function forEachTextChunk(
   let remainder = "";
   let firstLine = 1;
   let isAfterCarriageReturn = false;
-  let sliceStartMs = Date.now();
+  const yieldIfDue = createSliceTimer();
 
   for (let offset = 0; offset < file.byteLength; offset += CHUNK_BYTES) {
     const bytes = await readByteRange(file, offset, CHUNK_BYTES);
@@ -102,10 +101,7 @@ export async function forEachTextChunk(
     }
 
     onProgress(readFraction);
-    if (Date.now() - sliceStartMs >= MAX_SLICE_MS) {
-      await waitForDelay(0);
-      sliceStartMs = Date.now();
-    }
+    await yieldIfDue();
   }
   assertNotAborted(signal);
   if (remainder !== "")
