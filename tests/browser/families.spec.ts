@@ -9,8 +9,8 @@ import {
 
 const GOVEE_ADVERT = {
   id: "A4:00:00:00:00:02",
-  localName: "GVH5075",
-  manufacturerData: "88ec0003215d6400",
+  localName: "GVH5051",
+  manufacturerData: "88ec000208d20564020101",
 };
 
 for (const family of ["reference", "kbeacon", "pvvx", "ruuvi"]) {
@@ -113,12 +113,12 @@ test("a sensor that only broadcasts exports its spot readings", async ({
   app,
 }) => {
   await app.launchApp({ adverts: [GOVEE_ADVERT] });
-  await app.openSensor("GVH5075");
+  await app.openSensor("GVH5051");
   await app.getControl("switch", "Keep readings").check();
   await expect(app.getButton("Connect")).toBeHidden();
   await app.pressButtons("Export");
   expect((await app.shareFile()).lines[1]).toContain(
-    "GVH5075,A4:00:00:00:00:02,20.50,14.90,100",
+    "GVH5051,A4:00:00:00:00:02,20.50,14.90,100",
   );
 });
 
@@ -126,13 +126,13 @@ test("limits stored on the phone light the card's alarm icon", async ({
   app,
 }) => {
   await app.launchApp({ adverts: [GOVEE_ADVERT] });
-  await app.openSensor("GVH5075");
+  await app.openSensor("GVH5051");
   await app.pressButtons("Alarms");
   await app.chooseOption("Medicine fridge");
   await app.pressButtons("Save");
   await expect(app.getButton("Alarms")).toBeVisible();
   await app.pressButtons("Back");
-  await expect(app.getCard("GVH5075").getByLabel("Alarm active")).toBeVisible();
+  await expect(app.getCard("GVH5051").getByLabel("Alarm active")).toBeVisible();
 });
 
 test("a BTHome sensor without the service is shown as broadcast-only", async ({

@@ -19,7 +19,10 @@ import {
 
 registerVirtualTime();
 
-const GOVEE_ADVERT = { id: "govee", manufacturerData: "88ec0003215d6400" };
+const GOVEE_ADVERT = {
+  id: "govee",
+  manufacturerData: "88ec000208d20564020101",
+};
 
 /** Adds every device to the round. Sensors get the ids "0", "1" and so on. */
 async function launchRound(sensors, adverts = []) {

@@ -10,7 +10,10 @@ import { classifySensorStatus } from "@/utils/sensor/sensorStatus";
 
 registerVirtualTime();
 
-const GOVEE_ADVERT = { id: DEVICE_ID, manufacturerData: "88ec0003215d6400" };
+const GOVEE_ADVERT = {
+  id: DEVICE_ID,
+  manufacturerData: "88ec000208d20564020101",
+};
 const GOVEE_IBEACON = `4c000215${Buffer.from("INTELLI_ROCKS_HW").toString("hex")}5075f2ffc2`;
 const BTHOME_UUID = "0000fcd2-0000-1000-8000-00805f9b34fb";
 

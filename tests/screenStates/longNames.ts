@@ -25,8 +25,8 @@ export function buildLongNameSensor(overrides = {}) {
 
 export const LONG_NAME_BEACON = {
   id: "7B1E52C8-884F-4D0A-9C3B-52C8884F0A02",
-  localName: "GVH5075",
-  manufacturerData: "88ec0003215d6400",
+  localName: "GVH5051",
+  manufacturerData: "88ec000208d20564020101",
 };
 
 /** Leaves the beacon's details open. */
