@@ -21,7 +21,9 @@ export function useAlarmSettings({ nearby, stored, capabilities }: Device) {
   const limitForm = useLimitForm(stored?.limits ?? NO_LIMITS, rule);
   const backdateForm = useBackdateForm();
   const write = { deviceId: nearby.deviceId, kind: "alarms" } as const;
-  const leaveGuard = useWriteLeaveGuard(write, 
+  const leaveGuard = useWriteLeaveGuard(
+    write,
+    [limitForm.fields, lowBatteryEnabled, backdateForm],
     limitForm.isChanged ||
       backdateForm.isEnabled ||
       lowBatteryEnabled !== wasLowBatteryEnabled,

@@ -12,7 +12,11 @@ export function useRadioSettings(deviceId: string, storedRadio: RadioConfig) {
   const { sensorSettings } = useFacade();
   const [radio, setRadio] = useState(storedRadio);
   const write = { deviceId, kind: "radio" } as const;
-  const leaveGuard = useWriteLeaveGuard(write, !shallowEqual(radio, storedRadio));
+  const leaveGuard = useWriteLeaveGuard(
+    write,
+    radio,
+    !shallowEqual(radio, storedRadio),
+  );
 
   const saveAction = useSensorWrite(write, async () => {
     await sensorSettings.saveRadio(deviceId, radio);

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from "react";
 import { shallowEqual } from "react-redux";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLeaveGuard, type LeaveGuard } from "@/hooks/common/useLeaveGuard";
@@ -14,15 +15,15 @@ export function useWaitingWrite(write: SensorWrite) {
   };
 }
 
-/** A leave guard for which a waiting write is an unsaved change, which Discard cancels. */
-export function useWriteLeaveGuard(write: SensorWrite, hasUnsavedChanges: boolean): LeaveGuard {
+/** A leave guard for a form that writes to a sensor. Editing `values` or leaving cancels its waiting write. */
+export function useWriteLeaveGuard(
+  write: SensorWrite,
+  values: object,
+  hasUnsavedChanges: boolean,
+): LeaveGuard {
   const { isWaiting, cancelWrite } = useWaitingWrite(write);
-  const guard = useLeaveGuard(hasUnsavedChanges || isWaiting);
-  return {
-    ...guard,
-    confirmLeave() {
-      cancelWrite();
-      guard.confirmLeave();
-    },
-  };
+  const cancelOutdatedWrite = useEffectEvent(cancelWrite);
+  const serializedValues = JSON.stringify(values);
+  useEffect(() => () => cancelOutdatedWrite(), [serializedValues]);
+  return useLeaveGuard(hasUnsavedChanges || isWaiting);
 }

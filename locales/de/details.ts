@@ -58,8 +58,7 @@ export const details = {
     done: "Passwort geändert",
   },
   write: {
-    waiting:
-      "Noch nicht gespeichert: Der Sensor ist beschäftigt. Die Änderung wird gesendet, sobald er frei ist.",
+    waiting: "Noch nicht gespeichert. Der Sensor ist beschäftigt.",
     cancel: "Nicht senden",
     notSaved: {
       name: "Speichern des Namens fehlgeschlagen.",

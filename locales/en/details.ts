@@ -58,8 +58,7 @@ export const details = {
     done: "Password changed",
   },
   write: {
-    waiting:
-      "Not saved yet: the sensor is busy. The change is sent as soon as it is free.",
+    waiting: "Not saved yet. Waiting for the sensor.",
     cancel: "Do not send",
     notSaved: {
       name: "Saving the name failed.",

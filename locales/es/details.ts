@@ -56,8 +56,7 @@ export const details = {
     done: "Contraseña cambiada",
   },
   write: {
-    waiting:
-      "Aún no se ha guardado: el sensor está ocupado. El cambio se enviará en cuanto quede libre.",
+    waiting: "Aún sin guardar. Esperando al sensor.",
     cancel: "No enviar",
     notSaved: {
       name: "No se pudo guardar el nombre.",

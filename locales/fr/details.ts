@@ -57,8 +57,7 @@ export const details = {
     done: "Mot de passe changé",
   },
   write: {
-    waiting:
-      "Pas encore enregistré, car le capteur est occupé. La modification sera envoyée dès qu’il sera libre.",
+    waiting: "Pas encore enregistré. Le capteur est occupé.",
     cancel: "Ne pas envoyer",
     notSaved: {
       name: "L’enregistrement du nom a échoué.",

@@ -75,6 +75,13 @@ export class ConnectionService {
     }
   }
 
+  /** Opens a new link to a sensor that was connected. Its name may have changed since `advert`. */
+  reconnectSensor(advert: NearbySensor, password?: string): Promise<void> {
+    const sensor =
+      this.dependencies.nearby.findSensor(advert.deviceId) ?? advert;
+    return this.connectSensor(sensor, { password, isAutomatic: true });
+  }
+
   /** Cancels an attempt or closes the link. With an `error`, the state becomes `failed`. */
   async disconnectSensor(error?: unknown): Promise<void> {
     const { deviceId, status } = this.state.getValue();

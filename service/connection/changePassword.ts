@@ -16,21 +16,30 @@ export async function changePassword(
   deviceId: string,
   password: string,
 ): Promise<"changed" | "unconfirmed"> {
-  const advert = await connections.runWrite({ deviceId, kind: "password" }, async ({ connection }) => {
-    if (!connection.changePassword)
-      throw new AppError("requestRefused", `driver=${connection.driver.id} has no changePassword`);
-    await passwords.addCandidate(deviceId, password, "launch");
-    // A write without an acknowledgement may still have been applied.
-    await connection.changePassword(password).catch(ignoreError);
-    return connection.advert;
-  });
+  const advert = await connections.runWrite(
+    { deviceId, kind: "password" },
+    async ({ connection }) => {
+      if (!connection.changePassword)
+        throw new AppError(
+          "requestRefused",
+          `driver=${connection.driver.id} has no changePassword`,
+        );
+      await passwords.addCandidate(deviceId, password, "launch");
+      // A write without an acknowledgement may still have been applied.
+      await connection.changePassword(password).catch(ignoreError);
+      return connection.advert;
+    },
+  );
 
   try {
-    await connections.connectSensor(advert, { password, isAutomatic: true });
+    await connections.reconnectSensor(advert, password);
     return "changed";
   } catch (error) {
     if (!hasErrorCode(error, "wrongPassword")) return "unconfirmed";
-    await connections.connectSensor(advert, { isAutomatic: true }).catch(ignoreError);
-    throw new AppError("passwordUnchanged", `deviceId=${deviceId} refused the new password`);
+    await connections.reconnectSensor(advert).catch(ignoreError);
+    throw new AppError(
+      "passwordUnchanged",
+      `deviceId=${deviceId} refused the new password`,
+    );
   }
 }

@@ -1,6 +1,5 @@
 import type { Dispatch } from "@reduxjs/toolkit";
 import type { Facade } from "@/service/facade";
-import type { ErrorInfo } from "@/types/common/error.types";
 import type { AnnotatedExcursion } from "@/types/history/excursion.types";
 import type {
   ExcludedRecord,

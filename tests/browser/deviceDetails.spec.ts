@@ -24,6 +24,11 @@ test.describe("limits saved during a download", () => {
     await expect(app.getButton("Alarms")).toContainText("No limits");
   });
 
+  test("must be saved again after an edit", async ({ app }) => {
+    await app.getField("High temperature").fill("6");
+    await expect(app.getButton("Save")).toBeEnabled();
+  });
+
   test("are reported as not sent when the link is lost", async ({ app }) => {
     await app.setSimulatorSwitch("Freezer A", false);
     await expect(app.getText(/^The change was never sent/)).toBeInViewport();
