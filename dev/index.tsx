@@ -2,6 +2,8 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { useState } from "react";
 import { App } from "@/app/App";
+import { ContentLoaderContext } from "@/contexts/ContentLoaderContext";
+import { BrowserContentLoader } from "./browser/BrowserContentLoader";
 import { BrowserDateInput } from "./browser/BrowserDateInput";
 import { browserHeaderOptions } from "./browser/browserHeaderOptions";
 import { createBrowserServices } from "./browser/browserServices";
@@ -38,12 +40,14 @@ function DevRoot() {
       simulation={simulation}
       onLoadScenario={(scenario) => setLaunch(createLaunch(scenario))}
     >
-      <App
-        key={id}
-        services={services}
-        DateInput={BrowserDateInput}
-        headerOptions={browserHeaderOptions}
-      />
+      <ContentLoaderContext value={BrowserContentLoader}>
+        <App
+          key={id}
+          services={services}
+          DateInput={BrowserDateInput}
+          headerOptions={browserHeaderOptions}
+        />
+      </ContentLoaderContext>
     </DevFrame>
   );
 }

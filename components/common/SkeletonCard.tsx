@@ -1,13 +1,22 @@
-import ContentLoader, { Circle, Rect } from "react-content-loader/native";
+import { createElement, use } from "react";
+import { Circle, Rect } from "react-content-loader/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppCard } from "@/components/ui/AppCard";
+import {
+  ContentLoaderContext,
+  type ContentLoaderProps,
+} from "@/contexts/ContentLoaderContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useHasElapsed } from "@/hooks/common/useHasElapsed";
 
 /** A faster load shows no skeleton, which would only flash and delay the content. */
 const APPEARANCE_DELAY_MS = 200;
 const HEADER_HEIGHT = 52;
+
+function ContentLoader(props: ContentLoaderProps) {
+  return createElement(use(ContentLoaderContext), props);
+}
 
 interface SkeletonCardProps {
   bodyHeight?: number;

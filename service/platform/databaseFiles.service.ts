@@ -5,6 +5,7 @@ import { getDatabaseName, openSqliteConnection } from "./sqlite.service";
 
 const COPY_NAME = "dewline-copy.db";
 const REPLACEMENT_NAME = "dewline-replacement.db";
+const FIRST_BYTE_COUNT = 512;
 /** A database is its main file together with SQLite's journals. */
 const FILE_SUFFIXES = ["", "-wal", "-shm", "-journal"];
 
@@ -32,12 +33,14 @@ export function openCurrentDatabase(): Promise<SqlConnection> {
 }
 
 export const databaseFiles: DatabaseFiles = {
-  async openCopyWithHeader(header) {
+  async openCopyWithHeader(buildHeader) {
     const name = getDatabaseName(findCurrentGeneration());
     deleteDatabase(COPY_NAME);
     for (const suffix of listSuffixes(name))
       await getFile(name + suffix).copy(getFile(COPY_NAME + suffix));
     const handle = getFile(COPY_NAME).open(FileMode.ReadWrite);
+    const header = buildHeader(handle.readBytes(FIRST_BYTE_COUNT));
+    handle.offset = 0;
     handle.writeBytes(header);
     handle.close();
     const sql = await openSqliteConnection(COPY_NAME);

@@ -2,7 +2,7 @@ import { MIGRATIONS } from "@/service/database/migrations";
 import { queryValue } from "@/service/database/sqlHelpers";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { Services } from "@/types/platform/services.types";
-import { encodeUtf8 } from "@/utils/binary/bytes";
+import { rebuildHeader } from "./rebuildHeader";
 import { ignoreDamage } from "./salvage.queries";
 
 interface SchemaEntry {
@@ -15,18 +15,6 @@ export interface Schema {
   entries: SchemaEntry[];
   /** False when the schema's own pages are damaged. */
   isComplete: boolean;
-}
-
-/** See "The Database Header" in SQLite's file format. With a page count of zero, SQLite uses the file's size. */
-function buildHeader(pageSize: number): Uint8Array {
-  const header = new Uint8Array(100);
-  const view = new DataView(header.buffer);
-  header.set(encodeUtf8("SQLite format 3"));
-  view.setUint16(16, pageSize);
-  header.set([2, 2, 0, 64, 32, 32], 18); // WAL mode, no reserved bytes, the fixed payload fractions
-  view.setUint32(44, 4); // Schema format
-  view.setUint32(56, 1); // UTF-8
-  return header;
 }
 
 /** Reads one entry at a time, to keep those before a damaged page. */
@@ -65,11 +53,9 @@ export async function readSchemaVersion(
 /** Runs `operation` on the current file or, if its header is damaged, on a copy with a new one. */
 export async function readDamagedDatabase<Result>(
   { openSqlConnection, databaseFiles }: Services,
-  pageSize: number,
   operation: (sql: SqlConnection, schema: Schema) => Promise<Result>,
 ): Promise<Result | null> {
-  const openCopy = () =>
-    databaseFiles.openCopyWithHeader(buildHeader(pageSize));
+  const openCopy = () => databaseFiles.openCopyWithHeader(rebuildHeader);
   for (const openConnection of [openSqlConnection, openCopy]) {
     const sql = await openConnection();
     try {

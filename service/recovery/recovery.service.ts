@@ -1,6 +1,5 @@
 import { openDatabase } from "@/service/database/database.service";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
-import { queryValue } from "@/service/database/sqlHelpers";
 import { repairSalvagedData } from "@/service/migration/repairSalvagedData";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
 import type { Services } from "@/types/platform/services.types";
@@ -31,7 +30,6 @@ export async function salvageDatabase(
   try {
     const incompleteTables = await readDamagedDatabase(
       services,
-      await queryValue<number>(target, "PRAGMA page_size"),
       (source, sourceSchema) =>
         copyDatabase({ source, sourceSchema, target, onProgress }),
     );

@@ -62,13 +62,26 @@ class File extends Entry {
     const descriptor = fs.openSync(this.path, mode);
     return {
       offset: 0,
-      writeBytes: (bytes) => fs.writeSync(descriptor, bytes),
+      writeBytes(bytes) {
+        this.offset += fs.writeSync(
+          descriptor,
+          bytes,
+          0,
+          bytes.length,
+          this.offset,
+        );
+      },
       readBytes(byteCount) {
         const bytes = Buffer.alloc(byteCount);
-        return bytes.subarray(
+        const readCount = fs.readSync(
+          descriptor,
+          bytes,
           0,
-          fs.readSync(descriptor, bytes, 0, byteCount, this.offset),
+          byteCount,
+          this.offset,
         );
+        this.offset += readCount;
+        return bytes.subarray(0, readCount);
       },
       close: () => fs.closeSync(descriptor),
     };

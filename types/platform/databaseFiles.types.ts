@@ -2,8 +2,10 @@ import type { SqlConnection } from "./database.types";
 
 /** The file operations that salvage a damaged database. None of them changes the damaged file. */
 export interface DatabaseFiles {
-  /** Opens a temporary copy of the current file, whose first bytes are replaced by `header`. */
-  openCopyWithHeader(header: Uint8Array): Promise<SqlConnection>;
+  /** Opens a temporary copy of the current file, with the header that `buildHeader` makes from its first 512 bytes. */
+  openCopyWithHeader(
+    buildHeader: (firstBytes: Uint8Array) => Uint8Array,
+  ): Promise<SqlConnection>;
   /** Opens an empty database beside the current one. */
   openReplacement(): Promise<SqlConnection>;
   /** Makes the closed replacement the current database, in one atomic step. */
