@@ -12,13 +12,19 @@ import type { Device } from "@/hooks/sensor/useDevice";
 import type { ErrorCode } from "@/types/common/error.types";
 import { ConnectPasswordFields } from "./ConnectPasswordFields";
 
-const PASSWORD_ERROR_CODES: ErrorCode[] = ["wrongPassword", "passwordRequired", "authTimeout"];
+const PASSWORD_ERROR_CODES: ErrorCode[] = [
+  "wrongPassword",
+  "passwordRequired",
+  "authTimeout",
+];
 
 interface ConnectCardProps {
   device: Device;
   form: ConnectForm;
   /** An error that the screen already shows elsewhere. */
   hiddenErrorCode?: ErrorCode;
+  /** A form's footer leaves room for only one row above the keyboard. */
+  isInForm?: boolean;
 }
 
 /** With a remembered password, it shrinks to the Connect button. */
@@ -26,6 +32,7 @@ export function ConnectCard({
   device: { nearby, capabilities, connection },
   form,
   hiddenErrorCode,
+  isInForm,
 }: ConnectCardProps) {
   const { t } = useLocalization();
   const { status } = connection;
@@ -34,7 +41,9 @@ export function ConnectCard({
   const showsPasswordField = capabilities?.password && !form.isRemembered;
   const error = form.error?.code === hiddenErrorCode ? null : form.error;
   const fieldError =
-    showsPasswordField && error && PASSWORD_ERROR_CODES.includes(error.code) ? error : null;
+    showsPasswordField && error && PASSWORD_ERROR_CODES.includes(error.code)
+      ? error
+      : null;
   const Container = form.isRemembered ? Column : AppCard;
 
   // The countdown itself would be spoken every second.
@@ -44,34 +53,58 @@ export function ConnectCard({
     if (!isLockedOut) form.connectSensor();
   }
 
+  const hasInlineButton = isInForm && showsPasswordField;
+  const connectButton = (
+    <AppButton
+      label={t(isConnecting ? `connection.${status}` : "connection.connect")}
+      icon={hasInlineButton ? undefined : "bluetooth-outline"}
+      onPress={submitForm}
+      isBusy={isConnecting}
+      isDisabled={isLockedOut}
+    />
+  );
+
   return (
     <Container>
-      {!nearby.isConnectable && <Notice tone="warning" message={t("connection.notAccepting")} />}
+      {!nearby.isConnectable && (
+        <Notice tone="warning" message={t("connection.notAccepting")} />
+      )}
       {form.passwordStatus?.isUnconfirmed && !isConnecting && (
         <Notice tone="warning" message={t("connection.unconfirmedPassword")} />
       )}
       {!fieldError && <ErrorNotice error={error} />}
       {isLockedOut && (
-        <Notice tone="neutral" message={t("connection.lockout", { seconds: form.lockoutSeconds })} />
+        <Notice
+          tone="neutral"
+          message={t("connection.lockout", { seconds: form.lockoutSeconds })}
+        />
       )}
       <FocusRegion gap={8}>
         {showsPasswordField && (
-          <ConnectPasswordFields form={form} error={fieldError} isReadOnly={isConnecting} onSubmit={submitForm} />
+          <ConnectPasswordFields
+            form={form}
+            error={fieldError}
+            isReadOnly={isConnecting}
+            onSubmit={submitForm}
+            inlineButton={hasInlineButton && connectButton}
+          />
         )}
         {!capabilities?.password && nearby.isConnectable && (
           <AppText variant="detail" isMuted>
-            {t(capabilities?.usesSystemPairing ? "connection.pairingHint" : "connection.openHint")}
+            {t(
+              capabilities?.usesSystemPairing
+                ? "connection.pairingHint"
+                : "connection.openHint",
+            )}
           </AppText>
         )}
-        <AppButton
-          label={t(isConnecting ? `connection.${status}` : "connection.connect")}
-          icon="bluetooth-outline"
-          onPress={submitForm}
-          isBusy={isConnecting}
-          isDisabled={isLockedOut}
-        />
+        {!hasInlineButton && connectButton}
         {isConnecting && (
-          <AppButton variant="outlined" label={t("common.cancel")} onPress={form.disconnectSensor} />
+          <AppButton
+            variant="outlined"
+            label={t("common.cancel")}
+            onPress={form.disconnectSensor}
+          />
         )}
       </FocusRegion>
     </Container>

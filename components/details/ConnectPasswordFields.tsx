@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { PasswordField } from "@/components/common/PasswordField";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { Column } from "@/components/ui/Stack";
@@ -11,9 +12,17 @@ interface ConnectPasswordFieldsProps {
   error: ErrorInfo | null;
   isReadOnly: boolean;
   onSubmit(): void;
+  /** Stands beside the field. The Remember option is then left out. */
+  inlineButton?: ReactNode;
 }
 
-export function ConnectPasswordFields({ form, error, isReadOnly, onSubmit }: ConnectPasswordFieldsProps) {
+export function ConnectPasswordFields({
+  form,
+  error,
+  isReadOnly,
+  onSubmit,
+  inlineButton,
+}: ConnectPasswordFieldsProps) {
   const localization = useLocalization();
   const { t } = localization;
   const { passwordStatus } = form;
@@ -25,11 +34,22 @@ export function ConnectPasswordFields({ form, error, isReadOnly, onSubmit }: Con
         onSubmitEditing={onSubmit}
         returnKeyType="go"
         readOnly={isReadOnly}
+        action={inlineButton}
         placeholder={passwordStatus && "••••••••"}
-        hint={passwordStatus?.lifetime === "launch" ? t("connection.keptUntilClosed") : undefined}
+        hint={
+          passwordStatus?.lifetime === "launch"
+            ? t("connection.keptUntilClosed")
+            : undefined
+        }
         errorMessage={error && describeError(error, localization)}
       />
-      <Checkbox label={t("connection.remember")} isChecked={form.shouldRemember} onChange={form.setShouldRemember} />
+      {!inlineButton && (
+        <Checkbox
+          label={t("connection.remember")}
+          isChecked={form.shouldRemember}
+          onChange={form.setShouldRemember}
+        />
+      )}
     </Column>
   );
 }

@@ -13,5 +13,12 @@ interface ReconnectCardProps {
 export function ReconnectCard({ device, saveError }: ReconnectCardProps) {
   const form = useConnectForm(device);
   if (device.isConnected) return null;
-  return <ConnectCard device={device} form={form} hiddenErrorCode={saveError?.code} />;
+  return (
+    <ConnectCard
+      device={device}
+      form={form}
+      hiddenErrorCode={saveError?.code}
+      isInForm
+    />
+  );
 }
