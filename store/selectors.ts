@@ -61,7 +61,10 @@ export function selectConnection(
     : DISCONNECTED_STATE;
 }
 
-export function selectIsConnected(state: RootState, deviceId: string | undefined): boolean {
+export function selectIsConnected(
+  state: RootState,
+  deviceId: string | undefined,
+): boolean {
   return selectConnection(state, deviceId).status === "connected";
 }
 

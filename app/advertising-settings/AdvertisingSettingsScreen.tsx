@@ -31,14 +31,15 @@ export function AdvertisingSettingsScreen({
       footerError={saveAction.error}
       footer={
         <>
-        <Row accessible aria-live="polite" isSpread isWrapping>
-          <AppText variant="strong">{t("radio.impact")}</AppText>
-          <Pill
-            tone={IMPACT_TONES[impact]}
-            label={t(`radio.impactLevel.${impact}`)}
-          />
-        </Row>
-<SaveToSensorButton write={write} action={saveAction} /></>
+          <Row accessible aria-live="polite" isSpread isWrapping>
+            <AppText variant="strong">{t("radio.impact")}</AppText>
+            <Pill
+              tone={IMPACT_TONES[impact]}
+              label={t(`radio.impactLevel.${impact}`)}
+            />
+          </Row>
+          <SaveToSensorButton write={write} action={saveAction} />
+        </>
       }
     >
       {device && <ReconnectCard device={device} saveError={saveAction.error} />}

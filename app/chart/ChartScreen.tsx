@@ -20,8 +20,8 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
   const { sensorId } = route.params;
   const sensor = useStoredSensor(sensorId);
   const download = useDownload(sensor);
-  const isConnected = useAppSelector(
-    (state) => selectIsConnected(state, sensor?.deviceId),
+  const isConnected = useAppSelector((state) =>
+    selectIsConnected(state, sensor?.deviceId),
   );
   const title = sensor && <ScreenTitle title={sensor.name} />;
   const keepsSpotReadings = sensor?.keepsSpotReadings ?? false;
@@ -56,7 +56,7 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
         notice={
           <>
             {title}
-{scanNotice}
+            {scanNotice}
             {download.job?.state !== "done" && downloadStatus}
           </>
         }
@@ -66,7 +66,7 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
   return (
     <ScrollScreen>
       {title}
-{scanNotice}
+      {scanNotice}
       {downloadStatus}
       <EmptyState
         icon="analytics-outline"

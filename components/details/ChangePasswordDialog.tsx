@@ -21,7 +21,10 @@ function createPasswordSchema(rule: TextRule) {
   return v.pipe(
     v.object({ newPassword: passwordSchema, repeat: v.string() }),
     v.forward(
-      v.check(({ newPassword, repeat }) => newPassword === repeat, "changePassword.mismatch"),
+      v.check(
+        ({ newPassword, repeat }) => newPassword === repeat,
+        "changePassword.mismatch",
+      ),
       ["repeat"],
     ),
   );
@@ -33,7 +36,11 @@ interface ChangePasswordDialogProps {
   onClose(): void;
 }
 
-export function ChangePasswordDialog({ deviceId, rule, onClose }: ChangePasswordDialogProps) {
+export function ChangePasswordDialog({
+  deviceId,
+  rule,
+  onClose,
+}: ChangePasswordDialogProps) {
   const { t } = useLocalization();
   const { sensorSettings } = useFacade();
   const form = useForm({

@@ -24,8 +24,18 @@ export function NameField({ deviceId, form }: NameFieldProps) {
         autoCorrect={false}
         readOnly={form.isSaving}
         hint={form.hint}
-        errorMessage={form.validationMessage ?? (form.error && describeError(form.error, localization))}
-        action={<AppButton variant="tinted" label={t("common.save")} onPress={form.saveName} isBusy={form.isSaving} />}
+        errorMessage={
+          form.validationMessage ??
+          (form.error && describeError(form.error, localization))
+        }
+        action={
+          <AppButton
+            variant="tinted"
+            label={t("common.save")}
+            onPress={form.saveName}
+            isBusy={form.isSaving}
+          />
+        }
       />
       <WaitingWriteNotice deviceId={deviceId} kind="name" />
     </>

@@ -14,5 +14,11 @@ export function SaveToSensorButton({ write, action }: SaveToSensorButtonProps) {
   const { t } = useLocalization();
   const { isWaiting } = useWaitingWrite(write);
   if (isWaiting) return <WaitingWriteNotice {...write} />;
-  return <AppButton label={t("common.save")} onPress={action.runAction} isBusy={action.isPending} />;
+  return (
+    <AppButton
+      label={t("common.save")}
+      onPress={action.runAction}
+      isBusy={action.isPending}
+    />
+  );
 }

@@ -13,7 +13,10 @@ interface SensorUnitToggleProps {
   sensorUnit: TemperatureUnit;
 }
 
-export function SensorUnitToggle({ deviceId, sensorUnit }: SensorUnitToggleProps) {
+export function SensorUnitToggle({
+  deviceId,
+  sensorUnit,
+}: SensorUnitToggleProps) {
   const { t, formatter } = useLocalization();
   const { sensorSettings } = useFacade();
   const { runAction, isPending, error } = useSensorWrite(
@@ -25,9 +28,20 @@ export function SensorUnitToggle({ deviceId, sensorUnit }: SensorUnitToggleProps
   );
   return (
     <>
-      <UnitToggle label={t("common.unit")} value={sensorUnit} onChange={runAction} isDisabled={isPending} />
+      <UnitToggle
+        label={t("common.unit")}
+        value={sensorUnit}
+        onChange={runAction}
+        isDisabled={isPending}
+      />
       {sensorUnit !== formatter.unit && !isPending && (
-        <Notice tone="info" message={t("details.unitDiffers", { sensorUnit, displayUnit: formatter.unit })} />
+        <Notice
+          tone="info"
+          message={t("details.unitDiffers", {
+            sensorUnit,
+            displayUnit: formatter.unit,
+          })}
+        />
       )}
       <WaitingWriteNotice deviceId={deviceId} kind="unit" />
       <ErrorNotice error={error} />

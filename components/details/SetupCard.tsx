@@ -17,7 +17,11 @@ interface SetupCardProps {
 }
 
 /** Settings that the sensor stores appear once it is connected. Those that the phone stores always do. */
-export function SetupCard({ device, nameForm, onChangePassword }: SetupCardProps) {
+export function SetupCard({
+  device,
+  nameForm,
+  onChangePassword,
+}: SetupCardProps) {
   const localization = useLocalization();
   const { t } = localization;
   const navigation = useAppNavigation();
@@ -47,11 +51,22 @@ export function SetupCard({ device, nameForm, onChangePassword }: SetupCardProps
           tone="info"
           label={t("details.radio")}
           value={describeRadio(radio, localization)}
-          onPress={() => navigation.navigate("AdvertisingSettings", { deviceId, radio, radioOptions })}
+          onPress={() =>
+            navigation.navigate("AdvertisingSettings", {
+              deviceId,
+              radio,
+              radioOptions,
+            })
+          }
         />
       )}
       {isConnected && capabilities?.canChangePassword && (
-        <LinkRow icon="key-outline" tone="neutral" label={t("changePassword.title")} onPress={onChangePassword} />
+        <LinkRow
+          icon="key-outline"
+          tone="neutral"
+          label={t("changePassword.title")}
+          onPress={onChangePassword}
+        />
       )}
     </AppCard>
   );

@@ -11,7 +11,11 @@ export function WaitingWriteNotice(write: SensorWrite) {
   if (!isWaiting) return null;
   return (
     <Notice tone="warning" message={t("write.waiting")}>
-      <AppButton variant="outlined" label={t("write.cancel")} onPress={cancelWrite} />
+      <AppButton
+        variant="outlined"
+        label={t("write.cancel")}
+        onPress={cancelWrite}
+      />
     </Notice>
   );
 }

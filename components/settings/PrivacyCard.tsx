@@ -17,7 +17,9 @@ export function PrivacyCard() {
   const { passwords } = useFacade();
   const rememberedCount =
     useStoredPreferences().preferences.rememberedPasswordIds.length;
-  const hasPasswordInMemory = useAppSelector((state) => Object.keys(state.passwordStatuses).length > 0);
+  const hasPasswordInMemory = useAppSelector(
+    (state) => Object.keys(state.passwordStatuses).length > 0,
+  );
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function forgetPasswords(): Promise<void> {

@@ -19,6 +19,8 @@ function addTickListener(listener: () => void): () => void {
 }
 
 /** Derives a value from the current time, and renders again only when that value changes. */
-export function useClock<Value extends number | boolean>(deriveValue: (nowMs: number) => Value): Value {
+export function useClock<Value extends number | boolean>(
+  deriveValue: (nowMs: number) => Value,
+): Value {
   return useSyncExternalStore(addTickListener, () => deriveValue(Date.now()));
 }

@@ -15,7 +15,9 @@ export function useDownload(sensor: StoredSensor | undefined) {
   const job = useAppSelector((state) =>
     sensor ? (state.downloads[sensor.id] ?? sensor.unfinishedJob) : null,
   );
-  const isConnected = useAppSelector((state) => selectIsConnected(state, sensor?.deviceId));
+  const isConnected = useAppSelector((state) =>
+    selectIsConnected(state, sensor?.deviceId),
+  );
   // The question belongs to one connection, and must not return with the next.
   if (isAskingConsent && !isConnected) setIsAskingConsent(false);
 

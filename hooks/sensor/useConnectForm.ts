@@ -43,10 +43,13 @@ export function useConnectForm({ nearby, stored, connection }: Device) {
     isRemembered: useAppSelector((state) =>
       state.preferences.rememberedPasswordIds.includes(deviceId),
     ),
-    lockoutSeconds: useClock((nowMs) => getLockoutSeconds(stored?.lockedUntilMs ?? 0, nowMs)),
+    lockoutSeconds: useClock((nowMs) =>
+      getLockoutSeconds(stored?.lockedUntilMs ?? 0, nowMs),
+    ),
     error: currentError ?? connection.error,
     connectSensor: runAction,
-    forgetPassword: () => void passwords.forgetPassword(deviceId).catch(showError),
+    forgetPassword: () =>
+      void passwords.forgetPassword(deviceId).catch(showError),
     /** Also cancels an attempt. */
     disconnectSensor: () => void session.disconnectSensor().catch(showError),
   };

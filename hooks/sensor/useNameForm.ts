@@ -15,7 +15,12 @@ const BYTE_HINT_THRESHOLD = 5;
 
 export type NameForm = ReturnType<typeof useNameForm>;
 
-export function useNameForm({ nearby, stored, capabilities, name: storedName }: Device) {
+export function useNameForm({
+  nearby,
+  stored,
+  capabilities,
+  name: storedName,
+}: Device) {
   const { t } = useLocalization();
   const { sensorSettings } = useFacade();
   const [draft, setDraft] = useState<string | null>(null);
@@ -41,7 +46,9 @@ export function useNameForm({ nearby, stored, capabilities, name: storedName }: 
     if (draft !== null && remainingByteCount <= BYTE_HINT_THRESHOLD)
       return t("details.bytesLeft", { count: remainingByteCount });
     if (sensorRule) return undefined;
-    return t(capabilities?.name ? "details.nameOnPhoneForNow" : "details.nameOnPhone");
+    return t(
+      capabilities?.name ? "details.nameOnPhoneForNow" : "details.nameOnPhone",
+    );
   }
 
   return {
@@ -51,7 +58,9 @@ export function useNameForm({ nearby, stored, capabilities, name: storedName }: 
     isStoredOnPhone: !sensorRule,
     isChanged: draft !== null && name !== storedName,
     validationMessage:
-      draft !== null && validationError ? t(`textError.${validationError}`, { ...rule }) : null,
+      draft !== null && validationError
+        ? t(`textError.${validationError}`, { ...rule })
+        : null,
     saveName: runAction,
     isSaving: isPending,
     error,

@@ -15,14 +15,21 @@ export function createSensorSettingsService(
   return {
     waitingWrites: exposeReadOnly(connections.writeQueue.waitingWrites),
 
-    cancelWrite: (write: SensorWrite) => connections.writeQueue.cancelWrite(write),
+    cancelWrite: (write: SensorWrite) =>
+      connections.writeQueue.cancelWrite(write),
 
     /** Stores the name on the sensor if it can hold one, otherwise on the phone. */
     async saveName(nearby: NearbySensor, name: string): Promise<void> {
-      const isStoredOnSensor = getSensorNameRule(nearby, registry.findByAdvert(nearby)) !== null;
-      if (isStoredOnSensor) await connections.writeSettings(nearby.deviceId, { name });
-      const { id } = registry.findByAdvert(nearby) ?? (await registry.registerSensor(nearby));
-      await registry.updateProfile(id, { customName: isStoredOnSensor ? null : name });
+      const isStoredOnSensor =
+        getSensorNameRule(nearby, registry.findByAdvert(nearby)) !== null;
+      if (isStoredOnSensor)
+        await connections.writeSettings(nearby.deviceId, { name });
+      const { id } =
+        registry.findByAdvert(nearby) ??
+        (await registry.registerSensor(nearby));
+      await registry.updateProfile(id, {
+        customName: isStoredOnSensor ? null : name,
+      });
     },
 
     /** Sets the sensor's unit, then the display unit. */

@@ -2,11 +2,18 @@ import { Mutex } from "async-mutex";
 import { union } from "d3-array";
 import type { PreferenceService } from "@/service/preferences/PreferenceService";
 import type { PasswordStore } from "@/types/platform/services.types";
-import type { PasswordLifetime, PasswordStatus } from "@/types/sensor/password.types";
+import type {
+  PasswordLifetime,
+  PasswordStatus,
+} from "@/types/sensor/password.types";
 import { createObservable, exposeReadOnly } from "@/utils/async/observable";
 import { createRememberedPasswords } from "./rememberedPasswords";
 
-const LIFETIME_RANKS: Record<PasswordLifetime, number> = { session: 0, launch: 1, remembered: 2 };
+const LIFETIME_RANKS: Record<PasswordLifetime, number> = {
+  session: 0,
+  launch: 1,
+  remembered: 2,
+};
 
 interface PasswordEntry {
   /** The passwords that the sensor may have, oldest first. A login leaves one. */
@@ -23,14 +30,18 @@ export function createPasswordService(
 ) {
   const remembered = createRememberedPasswords(passwordStore, preferences);
   const entries = new Map<string, PasswordEntry>();
-  const statuses = createObservable<Partial<Record<string, PasswordStatus>>>({});
+  const statuses = createObservable<Partial<Record<string, PasswordStatus>>>(
+    {},
+  );
   const mutex = new Mutex();
 
   function publishStatuses(): void {
-    const statusEntries = [...entries].map(([deviceId, { candidates, lifetime }]) => [
-      deviceId,
-      { lifetime, isUnconfirmed: candidates.length > 1 },
-    ]);
+    const statusEntries = [...entries].map(
+      ([deviceId, { candidates, lifetime }]) => [
+        deviceId,
+        { lifetime, isUnconfirmed: candidates.length > 1 },
+      ],
+    );
     statuses.setValue(Object.fromEntries(statusEntries));
   }
 
@@ -68,7 +79,8 @@ export function createPasswordService(
         LIFETIME_RANKS[minLifetime] > LIFETIME_RANKS[previous.lifetime]
           ? minLifetime
           : previous.lifetime;
-      if (lifetime === "remembered") await remembered.writePasswords(deviceId, candidates);
+      if (lifetime === "remembered")
+        await remembered.writePasswords(deviceId, candidates);
       setEntry(deviceId, { candidates, lifetime });
     });
   }
@@ -81,8 +93,16 @@ export function createPasswordService(
       mutex.runExclusive(async () => (await loadEntry(deviceId)).candidates),
 
     /** Adds a password that the sensor has not accepted yet. It displaces none. */
-    addCandidate: (deviceId: string, password: string, lifetime: PasswordLifetime) =>
-      updateCandidates(deviceId, (candidates) => [...union(candidates, [password])], lifetime),
+    addCandidate: (
+      deviceId: string,
+      password: string,
+      lifetime: PasswordLifetime,
+    ) =>
+      updateCandidates(
+        deviceId,
+        (candidates) => [...union(candidates, [password])],
+        lifetime,
+      ),
 
     /** Removes a password that the sensor does not have. */
     removeCandidate: (deviceId: string, password: string) =>
@@ -91,27 +111,40 @@ export function createPasswordService(
       ),
 
     /** Keeps only the accepted candidate. One that was forgotten during its login stays forgotten. */
-    confirmCandidate: (deviceId: string, password: string, shouldRemember = false) =>
+    confirmCandidate: (
+      deviceId: string,
+      password: string,
+      shouldRemember = false,
+    ) =>
       updateCandidates(
         deviceId,
-        (candidates) => candidates.filter((candidate) => candidate === password),
+        (candidates) =>
+          candidates.filter((candidate) => candidate === password),
         shouldRemember ? "remembered" : "session",
       ),
 
     /** Replaces all candidates with a typed password that the sensor has accepted. */
-    storePassword: (deviceId: string, password: string, lifetime: PasswordLifetime) =>
-      updateCandidates(deviceId, () => [password], lifetime),
+    storePassword: (
+      deviceId: string,
+      password: string,
+      lifetime: PasswordLifetime,
+    ) => updateCandidates(deviceId, () => [password], lifetime),
 
     endSession: (deviceId: string) =>
       mutex.runExclusive(async () => {
-        if (entries.get(deviceId)?.lifetime === "session") await deleteEntry(deviceId);
+        if (entries.get(deviceId)?.lifetime === "session")
+          await deleteEntry(deviceId);
       }),
 
-    forgetPassword: (deviceId: string) => mutex.runExclusive(() => deleteEntry(deviceId)),
+    forgetPassword: (deviceId: string) =>
+      mutex.runExclusive(() => deleteEntry(deviceId)),
 
     forgetAllPasswords: () =>
       mutex.runExclusive(async () => {
-        for (const deviceId of union(entries.keys(), remembered.listDeviceIds()))
+        for (const deviceId of union(
+          entries.keys(),
+          remembered.listDeviceIds(),
+        ))
           await deleteEntry(deviceId);
       }),
   };

@@ -14,7 +14,11 @@ import {
   createLimitField,
   validateLimitFields,
 } from "@/utils/validation/limitForm";
-import { normalizeName, validateName, validateText } from "@/utils/validation/textValidation";
+import {
+  normalizeName,
+  validateName,
+  validateText,
+} from "@/utils/validation/textValidation";
 
 function validateTexts(texts, unit = "C", rule = PHONE_ALARM_RULE) {
   return validateLimitFields(
@@ -294,9 +298,13 @@ test.each([
   ["lab", false],
   ["fre", false],
 ])("the search %p matches: %p", (query, expected) => {
-  expect(matchesSearch(query, ["Kühlraum 1", "Staff Refrigerator"], ["C1:4E:20:7A:31:01"])).toBe(
-    expected,
-  );
+  expect(
+    matchesSearch(
+      query,
+      ["Kühlraum 1", "Staff Refrigerator"],
+      ["C1:4E:20:7A:31:01"],
+    ),
+  ).toBe(expected);
 });
 
 test.each(["\u200e-18,5", "\u061c-18.5", "\u2066−18.5\u2069"])(

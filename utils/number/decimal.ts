@@ -9,7 +9,8 @@ type DecimalResult = { value: Hundredths } | { error: DecimalError };
 /** The minus sign, and the dashes that keyboards substitute for a hyphen. */
 const MINUS_PATTERN = /^[\u2010-\u2015\u2212]/;
 /** Invisible marks that come along when a number is copied from right-to-left text. */
-const DIRECTION_MARK_PATTERN = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const DIRECTION_MARK_PATTERN =
+  /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const ARABIC_DECIMAL_SEPARATOR = "\u066b";
 const DECIMAL_PATTERN = /^([+-]?) ?(\d*)(?:[.,](\d*))?$/;
@@ -51,7 +52,10 @@ export function parseDecimal(text: string): DecimalResult {
 }
 
 export function toggleSign(text: string): string {
-  const trimmed = text.replace(DIRECTION_MARK_PATTERN, "").trim().replace(MINUS_PATTERN, "-");
+  const trimmed = text
+    .replace(DIRECTION_MARK_PATTERN, "")
+    .trim()
+    .replace(MINUS_PATTERN, "-");
   return trimmed.startsWith("-")
     ? trimmed.slice(1)
     : `-${trimmed.replace(/^\+/, "")}`;

@@ -30,9 +30,16 @@ export function getLatestReading(
 
 /** A connection brings no reading, so `lastSeenAt` applies only to a sensor that has never sent one. */
 export function getReadingTime(sensor: NearbySensor): UnixSeconds {
-  return sensor.measuredAt.temperature || sensor.measuredAt.humidity || sensor.lastSeenAt;
+  return (
+    sensor.measuredAt.temperature ||
+    sensor.measuredAt.humidity ||
+    sensor.lastSeenAt
+  );
 }
 
-export function isReadingOutdated(sensor: NearbySensor, now: UnixSeconds): boolean {
+export function isReadingOutdated(
+  sensor: NearbySensor,
+  now: UnixSeconds,
+): boolean {
   return now - getReadingTime(sensor) > STALE_SENSOR_SECONDS;
 }

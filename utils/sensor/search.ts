@@ -14,7 +14,11 @@ function normalizeId(id: string): string {
 }
 
 /** Separators are ignored in `ids` only: in a name, a match must not join two words. */
-export function matchesSearch(query: string, names: string[], ids: string[] = []): boolean {
+export function matchesSearch(
+  query: string,
+  names: string[],
+  ids: string[] = [],
+): boolean {
   const textQuery = normalizeText(query);
   const idQuery = normalizeId(textQuery);
   return (

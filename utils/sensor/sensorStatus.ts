@@ -13,7 +13,8 @@ interface SensorStatus {
     | "lowBattery"
     | "inRange"
     | "noLimits"
-    | "outdated" | "encrypted";
+    | "outdated"
+    | "encrypted";
   tone: Tone;
 }
 

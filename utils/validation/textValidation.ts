@@ -10,7 +10,8 @@ type TextError =
   | "notAscii";
 
 /** Excludes white space, format characters, combining marks, Hangul fillers and the blank Braille cell. */
-export const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u2800\u1160\u3164\uffa0]/u;
+export const VISIBLE_CHARACTER_PATTERN =
+  /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u2800\u1160\u3164\uffa0]/u;
 const PRINTABLE_ASCII_PATTERN = /^[\x20-\x7e]*$/;
 
 /** Composes accents, so that a name takes as few bytes as it appears to. */
@@ -21,7 +22,8 @@ export function normalizeName(text: string): string {
 export function validateText(text: string, rule: TextRule): TextError | null {
   const bytes = encodeUtf8(text);
   if (bytes.length === 0) return "required";
-  if (rule.isAsciiOnly && !PRINTABLE_ASCII_PATTERN.test(text)) return "notAscii";
+  if (rule.isAsciiOnly && !PRINTABLE_ASCII_PATTERN.test(text))
+    return "notAscii";
   if (bytes.length > rule.maxBytes) return "tooLong";
   if (bytes.length < rule.minBytes) return "tooShort";
   if (bytes.some((byte) => byte < 0x20)) return "controlCharacter";
@@ -33,5 +35,7 @@ export function validateText(text: string, rule: TextRule): TextError | null {
 }
 
 export function validateName(name: string, rule: TextRule): TextError | null {
-  return VISIBLE_CHARACTER_PATTERN.test(name) ? validateText(name, rule) : "required";
+  return VISIBLE_CHARACTER_PATTERN.test(name)
+    ? validateText(name, rule)
+    : "required";
 }

@@ -38,7 +38,10 @@ export function waitForPeripheral(
       reject(error);
     }
     const timer = setInterval(() => {
-      const isReachable = Date.now() >= reachableAtMs && peripheral?.isPowered && peripheral.isConnectable;
+      const isReachable =
+        Date.now() >= reachableAtMs &&
+        peripheral?.isPowered &&
+        peripheral.isConnectable;
       if (isReachable && peripheral.acceptsConnection()) {
         endAttempt();
         resolve(peripheral);
