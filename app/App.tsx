@@ -5,7 +5,7 @@ import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect, type ComponentType, type PropsWithChildren } from "react";
+import { useEffect, type ComponentType } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ICON_FONTS } from "@/components/ui/Icon";

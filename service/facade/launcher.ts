@@ -16,6 +16,14 @@ export type LaunchState =
   | { status: "ready"; facade: Facade; salvageReport: SalvageReport | null }
   | { status: "failed"; error: ErrorInfo };
 
+/** An overwritten value that SQLite still returns fails where it is parsed as JSON. */
+function isCausedByDamage(error: unknown): boolean {
+  return (
+    getErrorInfo(error).code === "databaseDamaged" ||
+    /^SyntaxError|malformed JSON/.test(String(error))
+  );
+}
+
 /** Starts and stops the services. Its commands run in order, and publish their outcome as `state`. */
 export function createLauncher(services: Services) {
   const state = createObservable<LaunchState>({ status: "opening" });
@@ -58,7 +66,7 @@ export function createLauncher(services: Services) {
       await closeCore();
       await openCore();
     } catch (error) {
-      if (getErrorInfo(error).code !== "databaseDamaged") throw error;
+      if (!isCausedByDamage(error)) throw error;
       await salvageAndOpen();
     }
   }

@@ -1,8 +1,10 @@
 import { openDatabase } from "@/service/database/database.service";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import { repairSalvagedData } from "@/service/migration/repairSalvagedData";
+import { openStorage } from "@/service/storageContext";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
 import type { Services } from "@/types/platform/services.types";
+import { ignoreError } from "@/utils/async/appError";
 import { copyDatabase } from "./copyDatabase";
 import { readDamagedDatabase } from "./damagedDatabase";
 import { buildSalvageReport } from "./salvageReport";
@@ -34,10 +36,18 @@ export async function salvageDatabase(
         copyDatabase({ source, sourceSchema, target, onProgress }),
     );
     await finishReplacement(target, incompleteTables);
+    // A replacement that does not open must not become the current file.
+    await openStorage(target, onProgress);
+    // Only the main file is activated, and closing ignores a failed checkpoint.
+    await target.executeScript("PRAGMA wal_checkpoint(TRUNCATE)");
+  } catch (error) {
+    // A failed `openStorage` has already closed it.
+    await target.close().catch(ignoreError);
+    throw error;
   } finally {
     releaseWakeLock();
-    await target.close();
   }
+  await target.close();
   await services.databaseFiles.activateReplacement();
 }
 

@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import { queryValue } from "@/service/database/sqlHelpers";
 import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
 import { getErrorCode } from "@/utils/async/appError";
@@ -25,6 +26,8 @@ export interface KeyRange {
 }
 
 const ROWID_COLUMN = { name: "rowid", type: "INTEGER" };
+const JSON_START_PATTERN = /^(\[?\{"|\[\[)/;
+const JSON_SCHEMA = v.pipe(v.string(), v.parseJson());
 const VALUE_TYPES: Partial<Record<string, string>> = {
   INTEGER: "number",
   REAL: "number",
@@ -63,6 +66,16 @@ function listPlaceholders(values: unknown[]): string {
   return `(${values.map(() => "?").join()})`;
 }
 
+function isValidValue(value: SqlValue, columnType: string): boolean {
+  if (value === null) return true;
+  if (typeof value !== (VALUE_TYPES[columnType] ?? typeof value)) return false;
+  return (
+    typeof value !== "string" ||
+    !JSON_START_PATTERN.test(value) ||
+    v.is(JSON_SCHEMA, value)
+  );
+}
+
 /** SQLite has no checksums, and can return an overwritten row without an error. */
 function isWellFormed(
   row: TableRow,
@@ -70,12 +83,7 @@ function isWellFormed(
 ): boolean {
   return (
     keyColumns.every(({ name }) => row[name] !== null) &&
-    columns.every(
-      ({ name, type }) =>
-        row[name] === null ||
-        !VALUE_TYPES[type] ||
-        typeof row[name] === VALUE_TYPES[type],
-    )
+    columns.every(({ name, type }) => isValidValue(row[name], type))
   );
 }
 

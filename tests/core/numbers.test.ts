@@ -70,6 +70,15 @@ describe("formatting", () => {
   });
 
   test.each([
+    ["de", "2 T"],
+    ["fr", "2 j"],
+  ])("abbreviates days in %s as %p", (language, expected) => {
+    expect(
+      createLocalization({ language }).formatter.formatDuration(172_800),
+    ).toBe(expected);
+  });
+
+  test.each([
     [45, "45 s"],
     [3600, "1 h"],
     [105_300, "1 d 5 h 15 min"],

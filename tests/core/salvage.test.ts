@@ -151,6 +151,17 @@ test("a file of which nothing reads gives an empty app that says so", async () =
   });
 });
 
+test("an overwritten value that SQLite still returns is left out and reported", async () => {
+  installFile(intactBytes);
+  await queryCurrentDatabase(
+    `REPLACE INTO setting VALUES ('preferences', '{"theme":"da####') RETURNING key`,
+  );
+  expect(await runLauncher("startApp")).toMatchObject({
+    status: "ready",
+    incompleteCategories: ["settings"],
+  });
+});
+
 test("a truncated file keeps the records before the cut", async () => {
   installFile(intactBytes.subarray(0, -2 * pageSize));
   expect((await runLauncher("startApp")).recordCount).toBeGreaterThan(
