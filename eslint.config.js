@@ -40,6 +40,7 @@ const SERVICE_LAYERS = [
   "migration",
   "preferences",
   "sensors",
+  "log",
   "dating",
   "history",
   "logbook",

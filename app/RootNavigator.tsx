@@ -20,7 +20,6 @@ import { AlarmSettingsScreen } from "./alarm-settings/AlarmSettingsScreen";
 import { BulkLimitsScreen } from "./bulk-limits/BulkLimitsScreen";
 import { ChartScreen } from "./chart/ChartScreen";
 import { DeviceDetailsScreen } from "./device-details/DeviceDetailsScreen";
-import { ExcludedRecordsScreen } from "./excluded-records/ExcludedRecordsScreen";
 import { ExportScreen } from "./export/ExportScreen";
 import { guardRouter } from "./navigationGuard";
 import { buildHeaderOptions, buildNavigationTheme } from "./navigationTheme";
@@ -30,6 +29,7 @@ import { RoundScreen } from "./round/RoundScreen";
 import { SavedDataScreen } from "./saved-data/SavedDataScreen";
 import { HeaderActions } from "./sensor-list/HeaderActions";
 import { SensorListScreen } from "./sensor-list/SensorListScreen";
+import { SetAsideScreen } from "./set-aside/SetAsideScreen";
 import { SettingsScreen } from "./settings/SettingsScreen";
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -107,9 +107,9 @@ export function RootNavigator({
           options={{ title: t("saved.title") }}
         />
         <Stack.Screen
-          name="ExcludedRecords"
-          component={ExcludedRecordsScreen}
-          options={{ title: t("excluded.title") }}
+          name="SetAside"
+          component={SetAsideScreen}
+          options={{ title: t("setAside.title") }}
         />
         <Stack.Screen
           name="Round"

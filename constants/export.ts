@@ -3,3 +3,5 @@ export const ALL_CSV_COLUMNS = {
   humidity: true,
   battery: true,
 };
+
+export const CSV_MIME_TYPE = "text/csv";

@@ -1,3 +1,4 @@
+import type { LogTraits } from "@/types/history/log.types";
 import { HOUR_SECONDS, MINUTE_SECONDS } from "./time";
 
 /** A longer step between two records is always a gap. */
@@ -25,3 +26,18 @@ export const VERSION_1_MEASURING_RANGE = {
   temperatureRange: [-20_000, 20_000],
   maxHumidity: 12_000,
 } as const;
+
+const PVVX_LOG_TRAITS: LogTraits = {
+  powerLoss: "clockStops",
+  numbering: "index",
+};
+
+/** The logs that version 1 could download, by its family id. */
+export const VERSION_1_LOG_TRAITS: Partial<Record<string, LogTraits>> = {
+  reference: { powerLoss: "clockRestarts", numbering: "counter" },
+  kbeacon: { powerLoss: "clockRestarts", numbering: "index" },
+  pvvx: PVVX_LOG_TRAITS,
+  bthome: PVVX_LOG_TRAITS,
+  xiaomi: PVVX_LOG_TRAITS,
+  ruuvi: { powerLoss: "logErased", numbering: "seconds" },
+};

@@ -3,6 +3,7 @@ import type { Database, SqlConnection } from "@/types/platform/database.types";
 import { openDatabase } from "./database/database.service";
 import { refreshChangedExcursions } from "./excursions/refreshExcursions";
 import type { JobRunner } from "./jobs/JobRunner";
+import { RECONCILE_LOGS_JOB } from "./log/reconcileLogsJob";
 import { finishMigration } from "./migration/migrationJob";
 import { PreferenceService } from "./preferences/PreferenceService";
 import { DELETE_HISTORY_JOB, FORGET_SENSOR_JOB } from "./sensors/deletionJobs";
@@ -14,6 +15,7 @@ const JOBS: Job<unknown>[] = [
   DELETE_HISTORY_JOB,
   FORGET_SENSOR_JOB,
   MERGE_SENSORS_JOB,
+  RECONCILE_LOGS_JOB,
 ];
 
 /** The open database, with the two in-memory views that must stay in step with it. */

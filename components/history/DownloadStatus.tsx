@@ -6,13 +6,14 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Download } from "@/hooks/history/useDownload";
 import type { Localization } from "@/types/common/localization.types";
 import type { DownloadJob } from "@/types/history/download.types";
-import { describeOutcome } from "@/utils/format/outcomeText";
+import { describeOutcome, hasDoubt } from "@/utils/format/outcomeText";
 
 function describeProgress(
-  { receivedCount, expectedCount, isCancelling }: DownloadJob,
+  { receivedCount, expectedCount, isChecking, isCancelling }: DownloadJob,
   { t }: Localization,
 ): string {
   if (isCancelling) return t("download.cancelling");
+  if (isChecking) return t("download.checking", { count: receivedCount });
   if (expectedCount === null)
     return t("common.records", { count: receivedCount });
   return t("download.progress", {
@@ -57,8 +58,10 @@ export function DownloadStatus({ download, onRetry }: DownloadStatusProps) {
       )}
       {job?.outcome && (
         <Notice
-          tone="good"
-          title={t("download.done")}
+          tone={hasDoubt(job.outcome) ? "warning" : "good"}
+          title={t(
+            hasDoubt(job.outcome) ? "download.doneWithDoubt" : "download.done",
+          )}
           message={describeOutcome(job.outcome, localization)}
         />
       )}

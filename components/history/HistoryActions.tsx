@@ -23,9 +23,9 @@ export function HistoryActions({
         <LinkRow
           icon="clock-alert-outline"
           tone="warning"
-          label={t("excluded.row")}
+          label={t("setAside.row")}
           value={t("common.records", { count: history.excludedCount })}
-          onPress={() => navigation.navigate("ExcludedRecords", { sensorId })}
+          onPress={() => navigation.navigate("SetAside", { sensorId })}
         />
       )}
       <Row isWrapping>

@@ -14,20 +14,20 @@ export const download = {
     noGaps: "Keine Lücken.",
     gaps_one: "{{count, grouped}} Lücke in der Aufzeichnung.",
     gaps_other: "{{count, grouped}} Lücken in der Aufzeichnung.",
-    excluded_one: "{{count, grouped}} Datensatz zurückgestellt.",
-    excluded_other: "{{count, grouped}} Datensätze zurückgestellt.",
-    corrected_one:
-      "Die Zeit von {{count, grouped}} Datensatz wurde korrigiert.",
-    corrected_other:
-      "Die Zeiten von {{count, grouped}} Datensätzen wurden korrigiert.",
-    clockAhead: "Die Uhr des Sensors ging {{duration}} vor.",
-    clockBehind: "Die Uhr des Sensors ging {{duration}} nach.",
-    clockRestarted: "Die Uhr des Sensors hatte wieder bei null begonnen.",
+    checking_one:
+      "Zweiter Durchlauf: {{count, grouped}} Datensatz wird geprüft…",
+    checking_other:
+      "Zweiter Durchlauf: {{count, grouped}} Datensätze werden geprüft…",
+    doneWithDoubt: "Herunter\u00adgeladen, aber einige Zeiten sind unsicher",
+    corrected: "Zeiten wurden nach der Uhr dieses Telefons korrigiert.",
     clock: {
       accurate: "Die Uhr stimmt auf 5 Minuten.",
-      set: "Sie ist jetzt gestellt.",
-      localTime: "Sie zeigt Ortszeit und bleibt daher unverändert.",
-      notSet: "Sie wird nach dem nächsten Download gestellt.",
+      ahead:
+        "Die Uhr des Sensors geht gegenüber diesem Telefon {{duration}} vor.",
+      behind:
+        "Die Uhr des Sensors geht gegenüber diesem Telefon {{duration}} nach.",
+      restarted:
+        "Die Uhr des Sensors hat wieder bei null begonnen, wie nach einem Batteriewechsel.",
     },
     nothingStored: "Auf diesem Telefon ist noch nichts gespeichert.",
     stored: "{{records}} auf diesem Telefon",
@@ -37,17 +37,48 @@ export const download = {
       "Seine Firmware ist älter als 3.29.3. Bricht die Verbindung beim Download ab, löscht der Sensor seine Aufzeichnung.",
     consentConfirm: "Trotzdem herunter\u00adladen",
   },
-  excluded: {
+  setAside: {
     title: "Zurückgestellt",
     row: "Zurück\u00adgestellte Datensätze",
     message:
       "Diese Datensätze bleiben erhalten, fehlen aber in Diagrammen und Statistiken, weil ihre Zeit nicht verlässlich ist.",
     truncated:
-      "Die ersten {{limit, grouped}} sind aufgeführt. Die CSV-Datei enthält alle.",
-    reason: {
-      undatable: "Das Datum ist unmöglich",
-      conflict: "Ein anderer Datensatz hat dieselbe Zeit",
-      pending: "Wartet auf das Ende des Downloads",
+      "Die ersten {{limit, grouped}} von {{total, grouped}} sind aufgeführt. Die CSV-Datei enthält alle.",
+    afterRestart: "{{duration}} nach einem Neustart",
+  },
+  doubt: {
+    legend: "Unsichere Zeiten",
+    uncertain: "Unsichere Zeiten: {{span}}.",
+    setAside_one: "{{count, grouped}} Datensatz zurückgestellt.",
+    setAside_other: "{{count, grouped}} Datensätze zurückgestellt.",
+    loggedWithin: "Aufgezeichnet irgendwann im Zeitraum {{span}}.",
+    loggedBefore: "Aufgezeichnet irgendwann vor dem {{time}}.",
+    size: "Mögliche Abweichung: etwa {{duration}}.",
+    cause: {
+      flatBattery: "Die Batterie war vielleicht leer (etwa {{duration}}).",
+      clocksDisagree:
+        "Die Uhren von Sensor und Telefon weichen voneinander ab (etwa {{duration}}). Vielleicht war Datum oder Uhrzeit des Telefons falsch.",
+      clockRestarted:
+        "Die Uhr des Sensors hat neu begonnen, wohl bei einem Batterie\u00adwechsel.",
+      clockChanged:
+        "Vielleicht hat eine andere App die Uhr des Sensors verstellt.",
+      missingRecords:
+        "Die Uhr des Sensors ist gesprungen, und die Datensätze, die das erklären würden, fehlen.",
+      failedCheck:
+        "Die Aufzeichnung des Sensors hat die Prüfung durch Dewline nicht bestanden. Laden Sie sie erneut herunter.",
+      invalidStamp: "Der Sensor hat ein unmögliches Datum angegeben.",
+      conflict: "Andere Datensätze haben dieselbe Zeit.",
+      unfinishedDownload:
+        "Der Download wurde nie beendet. Laden Sie den Sensor erneut herunter.",
+      pending: "Die Zeiten werden noch ermittelt.",
+    },
+    correction: {
+      restart:
+        "{{span}}: nach der Uhr des Telefons datiert, weil die des Sensors neu begonnen hatte.",
+      ahead:
+        "{{span}}: korrigiert, weil die Uhr des Sensors {{duration}} vorging.",
+      behind:
+        "{{span}}: korrigiert, weil die Uhr des Sensors {{duration}} nachging.",
     },
   },
 };

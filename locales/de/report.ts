@@ -45,17 +45,8 @@ export const report = {
       "{{count, grouped}} Wert fehlt in den Datensätzen und zählt als unbekannte Zeit.",
     missingValues_other:
       "{{count, grouped}} Werte fehlen in den Datensätzen und zählen als unbekannte Zeit.",
-    corrections: "Uhrkorrekturen und zurückgestellte Datensätze",
-    noCorrections:
-      "Keine Zeit wurde korrigiert und kein Datensatz zurückgestellt.",
-    correction_one:
-      "Uhrkorrektur um {{shift}} für {{count, grouped}} Datensatz, {{span}}.",
-    correction_other:
-      "Uhrkorrektur um {{shift}} für {{count, grouped}} Datensätze, {{span}}.",
-    exclusion_one:
-      "{{count, grouped}} Datensatz dieses Sensors ist zurückgestellt: {{reason}}.",
-    exclusion_other:
-      "{{count, grouped}} Datensätze dieses Sensors sind zurückgestellt: {{reason}}.",
+    corrections: "Zeiten der Datensätze",
+    noCorrections: "Keine Zeit ist unsicher, und keine wurde korrigiert.",
     rulesTitle: "Angewandte Regeln",
     rules: {
       excursion:

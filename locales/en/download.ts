@@ -15,18 +15,16 @@ export const download = {
     noGaps: "No gaps.",
     gaps_one: "{{count, grouped}} gap in the log.",
     gaps_other: "{{count, grouped}} gaps in the log.",
-    excluded_one: "{{count, grouped}} record set aside.",
-    excluded_other: "{{count, grouped}} records set aside.",
-    corrected_one: "The time of {{count, grouped}} record was corrected.",
-    corrected_other: "The times of {{count, grouped}} records were corrected.",
-    clockAhead: "The sensor's clock was {{duration}} ahead.",
-    clockBehind: "The sensor's clock was {{duration}} behind.",
-    clockRestarted: "The sensor's clock had restarted from zero.",
+    checking_one: "Second pass: checking {{count, grouped}} record…",
+    checking_other: "Second pass: checking {{count, grouped}} records…",
+    doneWithDoubt: "Downloaded, but some times are in doubt",
+    corrected: "Times were corrected by this phone's clock.",
     clock: {
       accurate: "Its clock is within 5 minutes.",
-      set: "It is now set.",
-      localTime: "It shows local time, so it was left alone.",
-      notSet: "It will be set after the next download.",
+      ahead: "The sensor's clock is {{duration}} ahead of this phone's.",
+      behind: "The sensor's clock is {{duration}} behind this phone's.",
+      restarted:
+        "The sensor's clock has restarted from zero, as it does with a new battery.",
     },
     nothingStored: "Nothing is stored on this phone yet.",
     stored: "{{records}} on this phone",
@@ -36,17 +34,47 @@ export const download = {
       "Its firmware is older than 3.29.3. If the link drops during the download, the sensor erases its log.",
     consentConfirm: "Download anyway",
   },
-  excluded: {
+  setAside: {
     title: "Set Aside",
     row: "Records set aside",
     message:
       "These records are kept, but stay out of charts and statistics because their time cannot be trusted.",
     truncated:
-      "The first {{limit, grouped}} are listed. The CSV holds them all.",
-    reason: {
-      undatable: "The date is impossible",
-      conflict: "Another record has the same time",
-      pending: "Waiting for its download to finish",
+      "The first {{limit, grouped}} of {{total, grouped}} are listed. The CSV holds them all.",
+    afterRestart: "{{duration}} after a restart",
+  },
+  doubt: {
+    legend: "Uncertain times",
+    uncertain: "Uncertain times: {{span}}.",
+    setAside_one: "{{count, grouped}} record set aside.",
+    setAside_other: "{{count, grouped}} records set aside.",
+    loggedWithin: "Logged at some time within {{span}}.",
+    loggedBefore: "Logged at some time before {{time}}.",
+    size: "Times may be off by about {{duration}}.",
+    cause: {
+      flatBattery: "The battery may have been flat for about {{duration}}.",
+      clocksDisagree:
+        "The sensor's and the phone's clocks disagree by about {{duration}}. The phone's date or time may have been wrong.",
+      clockRestarted:
+        "The sensor's clock restarted, probably at a battery change.",
+      clockChanged: "The sensor's clock may have been changed by another app.",
+      missingRecords:
+        "The sensor's clock jumped, and the records that would explain it are missing.",
+      failedCheck:
+        "The sensor's log did not pass Dewline's checks. Download it again.",
+      invalidStamp: "The sensor gave an impossible date.",
+      conflict: "Other records have the same time.",
+      unfinishedDownload:
+        "The download was never finished. Download the sensor again.",
+      pending: "The times are still being worked out.",
+    },
+    correction: {
+      restart:
+        "{{span}}: dated by the phone's clock, because the sensor's had restarted.",
+      ahead:
+        "{{span}}: corrected, because the sensor's clock was {{duration}} ahead.",
+      behind:
+        "{{span}}: corrected, because the sensor's clock was {{duration}} behind.",
     },
   },
 };

@@ -44,16 +44,8 @@ export const report = {
       "{{count, grouped}} value is missing from the stored records, and counts as unknown time.",
     missingValues_other:
       "{{count, grouped}} values are missing from the stored records, and count as unknown time.",
-    corrections: "Clock corrections and records set aside",
-    noCorrections: "No time was corrected, and no record was set aside.",
-    correction_one:
-      "Clock correction of {{shift}} for {{count, grouped}} record, {{span}}.",
-    correction_other:
-      "Clock correction of {{shift}} for {{count, grouped}} records, {{span}}.",
-    exclusion_one:
-      "{{count, grouped}} record of this sensor is set aside: {{reason}}.",
-    exclusion_other:
-      "{{count, grouped}} records of this sensor are set aside: {{reason}}.",
+    corrections: "Record times",
+    noCorrections: "No time is in doubt, and none was corrected.",
     rulesTitle: "Rules used",
     rules: {
       excursion:

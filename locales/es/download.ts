@@ -14,18 +14,18 @@ export const download = {
     noGaps: "Sin lagunas.",
     gaps_one: "{{count, grouped}} laguna en el historial.",
     gaps_other: "{{count, grouped}} lagunas en el historial.",
-    excluded_one: "{{count, grouped}} registro apartado.",
-    excluded_other: "{{count, grouped}} registros apartados.",
-    corrected_one: "Se ha corregido la hora de {{count, grouped}} registro.",
-    corrected_other: "Se ha corregido la hora de {{count, grouped}} registros.",
-    clockAhead: "El reloj del sensor iba {{duration}} adelantado.",
-    clockBehind: "El reloj del sensor iba {{duration}} atrasado.",
-    clockRestarted: "El reloj del sensor había vuelto a empezar desde cero.",
+    checking_one: "Segunda pasada: comprobando {{count, grouped}} registro…",
+    checking_other: "Segunda pasada: comprobando {{count, grouped}} registros…",
+    doneWithDoubt: "Descargado, pero algunas horas son inciertas",
+    corrected: "Se han corregido horas con el reloj de este teléfono.",
     clock: {
       accurate: "Su reloj no se desvía más de 5 minutos.",
-      set: "Ya está en hora.",
-      localTime: "Muestra la hora local, así que no se ha cambiado.",
-      notSet: "Se ajustará tras la próxima descarga.",
+      ahead:
+        "El reloj del sensor va {{duration}} adelantado respecto a este teléfono.",
+      behind:
+        "El reloj del sensor va {{duration}} atrasado respecto a este teléfono.",
+      restarted:
+        "El reloj del sensor ha vuelto a empezar desde cero, como al cambiar la pila.",
     },
     nothingStored: "Aún no hay nada guardado en este teléfono.",
     stored: "{{records}} en este teléfono",
@@ -35,17 +35,49 @@ export const download = {
       "Su firmware es anterior a la versión 3.29.3. Si la conexión se corta durante la descarga, el sensor borra su historial.",
     consentConfirm: "Descargar de todos modos",
   },
-  excluded: {
+  setAside: {
     title: "Apartados",
     row: "Registros apartados",
     message:
       "Estos registros se conservan, pero quedan fuera de los gráficos y las estadísticas porque su hora no es fiable.",
     truncated:
-      "Se muestran los primeros {{limit, grouped}}. El CSV los contiene todos.",
-    reason: {
-      undatable: "La fecha es imposible",
-      conflict: "Otro registro tiene la misma hora",
-      pending: "A la espera de que termine la descarga",
+      "Se muestran los primeros {{limit, grouped}} de {{total, grouped}}. El CSV los contiene todos.",
+    afterRestart: "{{duration}} tras un reinicio",
+  },
+  doubt: {
+    legend: "Horas inciertas",
+    uncertain: "Horas inciertas: {{span}}.",
+    setAside_one: "{{count, grouped}} registro apartado.",
+    setAside_other: "{{count, grouped}} registros apartados.",
+    loggedWithin: "Periodo de registro posible: {{span}}.",
+    loggedBefore: "Fecha de registro anterior al {{time}}.",
+    size: "Las horas pueden desviarse aproximadamente {{duration}}.",
+    cause: {
+      flatBattery:
+        "Puede que la pila haya estado agotada aproximadamente {{duration}}.",
+      clocksDisagree:
+        "Los relojes del sensor y del teléfono difieren aproximadamente {{duration}}. Puede que la fecha o la hora del teléfono fuera incorrecta.",
+      clockRestarted:
+        "El reloj del sensor se reinició, probablemente al cambiar la pila.",
+      clockChanged:
+        "Puede que otra aplicación haya cambiado el reloj del sensor.",
+      missingRecords:
+        "El reloj del sensor dio un salto y faltan los registros que lo explicarían.",
+      failedCheck:
+        "El historial del sensor no ha superado las comprobaciones de Dewline. Vuelva a descargarlo.",
+      invalidStamp: "El sensor dio una fecha imposible.",
+      conflict: "Otros registros tienen la misma hora.",
+      unfinishedDownload:
+        "La descarga no llegó a terminar. Vuelva a descargar el sensor.",
+      pending: "Las horas aún se están calculando.",
+    },
+    correction: {
+      restart:
+        "{{span}}: horas calculadas con el reloj del teléfono, porque el del sensor se había reiniciado.",
+      ahead:
+        "{{span}}: horas corregidas, porque el reloj del sensor iba {{duration}} adelantado.",
+      behind:
+        "{{span}}: horas corregidas, porque el reloj del sensor iba {{duration}} atrasado.",
     },
   },
 };

@@ -45,17 +45,8 @@ export const report = {
       "Falta {{count, grouped}} valor en los registros y cuenta como tiempo desconocido.",
     missingValues_other:
       "Faltan {{count, grouped}} valores en los registros y cuentan como tiempo desconocido.",
-    corrections: "Correcciones de reloj y registros apartados",
-    noCorrections:
-      "No se ha corregido ninguna hora ni se ha apartado ningún registro.",
-    correction_one:
-      "Corrección de reloj de {{shift}} en {{count, grouped}} registro, {{span}}.",
-    correction_other:
-      "Corrección de reloj de {{shift}} en {{count, grouped}} registros, {{span}}.",
-    exclusion_one:
-      "{{count, grouped}} registro de este sensor está apartado: {{reason}}.",
-    exclusion_other:
-      "{{count, grouped}} registros de este sensor están apartados: {{reason}}.",
+    corrections: "Horas de los registros",
+    noCorrections: "Ninguna hora es incierta ni se ha corregido.",
     rulesTitle: "Reglas aplicadas",
     rules: {
       excursion:

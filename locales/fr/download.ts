@@ -14,18 +14,21 @@ export const download = {
     noGaps: "Aucune lacune.",
     gaps_one: "{{count, grouped}} lacune dans le journal.",
     gaps_other: "{{count, grouped}} lacunes dans le journal.",
-    excluded_one: "{{count, grouped}} relevé mis de côté.",
-    excluded_other: "{{count, grouped}} relevés mis de côté.",
-    corrected_one: "L’heure de {{count, grouped}} relevé a été corrigée.",
-    corrected_other: "L’heure de {{count, grouped}} relevés a été corrigée.",
-    clockAhead: "L’horloge du capteur avançait de {{duration}}.",
-    clockBehind: "L’horloge du capteur retardait de {{duration}}.",
-    clockRestarted: "L’horloge du capteur était repartie de zéro.",
+    checking_one:
+      "Second passage\u00a0: vérification de {{count, grouped}} relevé…",
+    checking_other:
+      "Second passage\u00a0: vérification de {{count, grouped}} relevés…",
+    doneWithDoubt: "Téléchargé, mais certaines heures sont incertaines",
+    corrected:
+      "Des heures ont été corrigées d’après l’horloge de ce téléphone.",
     clock: {
       accurate: "Son horloge est juste à 5 minutes près.",
-      set: "Elle est maintenant à l’heure.",
-      localTime: "Elle affiche l’heure locale et n’a donc pas été modifiée.",
-      notSet: "Elle sera réglée après le prochain téléchargement.",
+      ahead:
+        "L’horloge du capteur avance de {{duration}} sur celle de ce téléphone.",
+      behind:
+        "L’horloge du capteur retarde de {{duration}} sur celle de ce téléphone.",
+      restarted:
+        "L’horloge du capteur est repartie de zéro, comme après un changement de pile.",
     },
     nothingStored: "Rien n’est encore enregistré sur ce téléphone.",
     stored: "{{records}} sur ce téléphone",
@@ -35,17 +38,49 @@ export const download = {
       "Son micrologiciel est antérieur à la version 3.29.3. Si la liaison est coupée pendant le téléchargement, le capteur efface son journal.",
     consentConfirm: "Télécharger quand même",
   },
-  excluded: {
+  setAside: {
     title: "Mis de côté",
     row: "Relevés mis de côté",
     message:
       "Ces relevés sont conservés, mais exclus des graphiques et des statistiques, car leur heure n’est pas fiable.",
     truncated:
-      "Les {{limit, grouped}} premiers sont affichés. Le CSV les contient tous.",
-    reason: {
-      undatable: "La date est impossible",
-      conflict: "Un autre relevé porte la même heure",
-      pending: "En attente de la fin du téléchargement",
+      "Les {{limit, grouped}} premiers sur {{total, grouped}} sont affichés. Le CSV les contient tous.",
+    afterRestart: "{{duration}} après un redémarrage",
+  },
+  doubt: {
+    legend: "Heures incertaines",
+    uncertain: "Heures incertaines\u00a0: {{span}}.",
+    setAside_one: "{{count, grouped}} relevé mis de côté.",
+    setAside_other: "{{count, grouped}} relevés mis de côté.",
+    loggedWithin: "Période d’enregistrement possible\u00a0: {{span}}.",
+    loggedBefore: "Enregistrement antérieur au {{time}}.",
+    size: "Les heures peuvent être décalées d’environ {{duration}}.",
+    cause: {
+      flatBattery:
+        "La pile a peut-être été à plat pendant environ {{duration}}.",
+      clocksDisagree:
+        "Les horloges du capteur et du téléphone diffèrent d’environ {{duration}}. La date ou l’heure du téléphone était peut-être fausse.",
+      clockRestarted:
+        "L’horloge du capteur a redémarré, sans doute lors d’un changement de pile.",
+      clockChanged:
+        "Une autre application a peut-être modifié l’horloge du capteur.",
+      missingRecords:
+        "L’horloge du capteur a fait un saut, et les relevés qui l’expliqueraient manquent.",
+      failedCheck:
+        "Le journal du capteur n’a pas passé les vérifications de Dewline. Téléchargez-le à nouveau.",
+      invalidStamp: "Le capteur a donné une date impossible.",
+      conflict: "D’autres relevés portent la même heure.",
+      unfinishedDownload:
+        "Le téléchargement n’a jamais été terminé. Relancez-le.",
+      pending: "Les heures sont encore en cours de calcul.",
+    },
+    correction: {
+      restart:
+        "{{span}}\u00a0: heures établies d’après le téléphone, car l’horloge du capteur avait redémarré.",
+      ahead:
+        "{{span}}\u00a0: heures corrigées, car l’horloge du capteur avançait de {{duration}}.",
+      behind:
+        "{{span}}\u00a0: heures corrigées, car l’horloge du capteur retardait de {{duration}}.",
     },
   },
 };

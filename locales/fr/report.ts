@@ -45,17 +45,8 @@ export const report = {
       "{{count, grouped}} valeur manque dans les relevés et compte comme temps inconnu.",
     missingValues_other:
       "{{count, grouped}} valeurs manquent dans les relevés et comptent comme temps inconnu.",
-    corrections: "Corrections d’horloge et relevés mis de côté",
-    noCorrections:
-      "Aucune heure n’a été corrigée et aucun relevé n’a été mis de côté.",
-    correction_one:
-      "Correction d’horloge de {{shift}} pour {{count, grouped}} relevé, {{span}}.",
-    correction_other:
-      "Correction d’horloge de {{shift}} pour {{count, grouped}} relevés, {{span}}.",
-    exclusion_one:
-      "{{count, grouped}} relevé de ce capteur est mis de côté : {{reason}}.",
-    exclusion_other:
-      "{{count, grouped}} relevés de ce capteur sont mis de côté : {{reason}}.",
+    corrections: "Heures des relevés",
+    noCorrections: "Aucune heure n’est incertaine, et aucune n’a été corrigée.",
     rulesTitle: "Règles appliquées",
     rules: {
       excursion:

@@ -47,7 +47,6 @@ async function createScope(
 
 /** Merges a backup's items in file order, each in a transaction of its own. */
 export class BackupMerger {
-  addedRecordCount = 0;
   /** The devices whose lines have all been merged. */
   restoredSensorCount = 0;
   private readonly sensors: BackupSensor[] = [];
@@ -72,6 +71,8 @@ export class BackupMerger {
     const sensor = this.currentSensor;
     this.currentSensor = null;
     if (sensor?.kind !== "device") return;
+    // Its records must be dated before its last download counts, and before any note refers to them.
+    await this.registry.jobs.runAllQueues();
     await this.registry.updateSensors((sql) => mergeSensor(sql, sensor));
     this.restoredSensorCount++;
   }
@@ -94,7 +95,7 @@ export class BackupMerger {
     const sensor = this.currentSensor;
     if (!sensor)
       throw new AppError("backupDamaged", "A page follows no sensor line");
-    const addedCount = await this.registry.updateSensors(async (sql) => {
+    await this.registry.updateSensors(async (sql) => {
       const { getLocalSensorId } = await createScope(sql, [sensor]);
       return section.mergePage(
         sql,
@@ -102,7 +103,5 @@ export class BackupMerger {
         page,
       );
     });
-    if (section.countItems?.(page).recordCount)
-      this.addedRecordCount += addedCount;
   }
 }

@@ -1,3 +1,4 @@
+import { readRecordTotal } from "@/service/database/historyInfo.queries";
 import type { StorageContext } from "@/service/storageContext";
 import type { RestoreOutcome } from "@/types/backup/backup.types";
 import type { TaskControl } from "@/types/common/task.types";
@@ -13,7 +14,7 @@ const VERIFICATION_FRACTION = 0.1;
 
 /** Verifies the whole file, then merges it. Merging is idempotent, so an interrupted restore can be repeated. */
 export async function restoreBackup(
-  { registry, preferences, jobs }: StorageContext,
+  { database, registry, preferences, jobs }: StorageContext,
   file: InputFile,
   { signal, onProgress }: TaskControl,
 ): Promise<RestoreOutcome> {
@@ -27,6 +28,7 @@ export async function restoreBackup(
   if (siteName && !preferences.current.getValue().siteName)
     await preferences.updatePreferences({ siteName });
 
+  const initialRecordCount = await database.runRead(readRecordTotal);
   const merger = new BackupMerger(registry);
   let isComplete = true;
   try {
@@ -43,10 +45,11 @@ export async function restoreBackup(
     isComplete = false;
   }
   await jobs.runAllQueues();
+  const recordCount = await database.runRead(readRecordTotal);
 
   return {
     isComplete,
-    addedRecordCount: merger.addedRecordCount,
+    addedRecordCount: Math.max(0, recordCount - initialRecordCount),
     restoredSensorCount: merger.restoredSensorCount,
     sensorCount: backup.header.sensorCount,
   };

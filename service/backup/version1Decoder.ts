@@ -3,8 +3,8 @@ import { VERSION_1_MEASURING_RANGE } from "@/constants/history";
 import { SPOT_READING_SECTION } from "@/service/history/recordSections";
 import {
   EXCLUDED_RECORD_SECTION,
-  LOG_RECORD_SECTION,
-} from "@/service/sensors/logSections";
+  UNNUMBERED_RECORD_SECTION,
+} from "@/service/log/unnumberedSections";
 import type { SensorSection } from "@/types/backup/section.types";
 import type { RecordColumns } from "@/types/history/record.types";
 import { sanitizeMeasurement } from "@/utils/sensor/plausibility";
@@ -68,7 +68,7 @@ export function createVersion1Decoder(): LineDecoder {
       case "records":
         return [
           createPageItem(
-            isSpotData ? SPOT_READING_SECTION : LOG_RECORD_SECTION,
+            isSpotData ? SPOT_READING_SECTION : UNNUMBERED_RECORD_SECTION,
             clearImpossibleValues(line.columns),
           ),
         ];

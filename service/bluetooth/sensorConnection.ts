@@ -30,20 +30,13 @@ export function createSensorConnection(
   session: DriverSession,
   link: Pick<SensorConnection, "driver" | "advert" | "disconnect">,
 ): SensorConnection {
-  const {
-    verifyPassword,
-    settings,
-    readIdentity,
-    changePassword,
-    clock,
-    history,
-  } = session;
+  const { verifyPassword, settings, readIdentity, changePassword, history } =
+    session;
 
   const readConfig = async () => settings?.readConfig() ?? {};
   return {
     readIdentity,
     changePassword,
-    clock,
     history,
     readConfig,
     ...link,

@@ -1,6 +1,5 @@
 import { Mutex } from "async-mutex";
 import { DISCONNECTED_STATE } from "@/constants/bluetooth";
-import { storeClockObservation } from "@/service/download/clockObservations";
 import type {
   ConnectionState,
   SensorConnection,
@@ -23,6 +22,7 @@ import {
   type ActiveConnection,
   type ConnectionDependencies,
 } from "./establishConnection";
+import { readClockAfterRename } from "./readClockAfterRename";
 import { WriteQueue } from "./WriteQueue";
 
 type ConnectionOperation<Result> = (
@@ -149,14 +149,6 @@ export class ConnectionService {
   ): Promise<void> {
     const [kind] = Object.keys(settings) as SettingName[];
     return this.runWrite({ deviceId, kind }, async (active) => {
-      const { clock } = active.connection;
-      // A rename can restart the sensor and set its clock back. Older records must not be shifted by that.
-      if (settings.name && clock)
-        await storeClockObservation(
-          this.dependencies.registry,
-          active.sensorId,
-          await clock.readTime(),
-        );
       const { config, isConfirmed } =
         await active.connection.writeSettings(settings);
       if (isConfirmed && settings.alarms)
@@ -165,6 +157,8 @@ export class ConnectionService {
         await storeConfig(this.dependencies, active, config, "user", backdate);
       else await storeConfig(this.dependencies, active, config, "sensor");
       if (this.sensorId === active.sensorId) this.updateState({ config });
+      if (settings.name)
+        await readClockAfterRename(this.dependencies.registry, active);
       if (isConfirmed) return;
       throw new AppError("readBackMismatch", `Read-back differs for ${kind}`, {
         [kind]: config[kind],

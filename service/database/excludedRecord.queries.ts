@@ -1,25 +1,10 @@
+// The records that version 1 set aside. They have no position, and so belong to no log.
 import type {
   ExcludedRecord,
-  ExclusionReason,
-  SensorRecord,
+  HistoryRecord,
 } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { insertRows } from "./sqlHelpers";
-
-const VALUE_COLUMNS = [
-  "sensor_time",
-  "temperature",
-  "humidity",
-  "battery_percent",
-];
-const VALUE_FIELDS = "temperature, humidity, battery_percent AS batteryPercent";
-const EXCLUDED_FIELDS = `sensor_time + clock_shift AS timestamp, ${VALUE_FIELDS}, clock_shift AS clockShift, reason`;
-
-/** A received record that awaits dating. `knownShift` is set when it is already stored. */
-export interface PendingRecord extends SensorRecord {
-  knownShift: number | null;
-}
 
 /** Resolves to the number of records that were not already stored. */
 export function insertExcludedRecords(
@@ -30,54 +15,54 @@ export function insertExcludedRecords(
   return insertRows(sql, {
     table: "excluded_record",
     sensorId,
-    columns: [...VALUE_COLUMNS, "clock_shift", "reason"],
-    rows: records.map(
-      ({
-        timestamp,
-        temperature,
-        humidity,
-        batteryPercent,
-        clockShift,
-        reason,
-      }) => [
-        timestamp - clockShift,
-        temperature,
-        humidity,
-        batteryPercent,
-        clockShift,
-        reason,
-      ],
-    ),
+    columns: [
+      "sensor_time",
+      "temperature",
+      "humidity",
+      "battery_percent",
+      "clock_shift",
+      "reason",
+      "received_by",
+    ],
+    rows: records.map((record) => [
+      record.timestamp - record.clockShift,
+      record.temperature,
+      record.humidity,
+      record.batteryPercent,
+      record.clockShift,
+      record.reason,
+      record.receivedBy,
+    ]),
   });
 }
 
-export function readExcludedRecordsAt(
+/** Deletes each row that has the stamp and values of one of `records`, and was not received before that one's time. */
+export async function deleteExcludedCopies(
   sql: SqlConnection,
   sensorId: number,
-  sensorTimes: UnixSeconds[],
-) {
-  return sql.queryRows<ExcludedRecord & { rowId: number }>(
-    `SELECT rowid AS rowId, ${EXCLUDED_FIELDS} FROM excluded_record
-     WHERE sensor_id = ? AND sensor_time IN (SELECT value FROM json_each(?))`,
-    [sensorId, JSON.stringify(sensorTimes)],
-  );
-}
-
-export async function deleteExcludedRecords(
-  sql: SqlConnection,
-  rowIds: number[],
+  records: HistoryRecord[],
 ): Promise<void> {
+  const anyRow = await sql.queryRows(
+    "SELECT 1 FROM excluded_record WHERE sensor_id = ? LIMIT 1",
+    [sensorId],
+  );
+  if (anyRow.length === 0) return;
+  const keys = records.map(
+    ({ timestamp, clockShift, temperature, humidity }) => [
+      timestamp - clockShift,
+      temperature,
+      humidity,
+      timestamp,
+    ],
+  );
   await sql.runStatement(
-    "DELETE FROM excluded_record WHERE rowid IN (SELECT value FROM json_each(?))",
-    [JSON.stringify(rowIds)],
+    `DELETE FROM excluded_record WHERE rowid IN (
+       SELECT excluded_record.rowid FROM json_each(?2) CROSS JOIN excluded_record
+       WHERE sensor_id = ?1 AND sensor_time = value ->> 0 AND temperature IS value ->> 1 AND humidity IS value ->> 2
+         AND received_by >= value ->> 3)`,
+    [sensorId, JSON.stringify(keys)],
   );
 }
-
-/** Excluded records, followed by the pending ones that are not stored anywhere else. */
-const UNCHARTED_RECORDS = `
-  SELECT ${EXCLUDED_FIELDS} FROM excluded_record WHERE sensor_id = ?1
-  UNION ALL
-  SELECT sensor_time, ${VALUE_FIELDS}, 0, 'pending' FROM pending_record WHERE sensor_id = ?1 AND known_shift IS NULL`;
 
 export function readExcludedPage(
   sql: SqlConnection,
@@ -86,56 +71,22 @@ export function readExcludedPage(
   pageSize: number,
 ) {
   return sql.queryRows<ExcludedRecord>(
-    `${UNCHARTED_RECORDS} LIMIT CAST(?2 AS INTEGER) OFFSET CAST(?3 AS INTEGER)`,
+    `SELECT sensor_time + clock_shift AS timestamp, temperature, humidity, battery_percent AS batteryPercent,
+       clock_shift AS clockShift, reason, received_by AS receivedBy
+     FROM excluded_record WHERE sensor_id = ? ORDER BY sensor_time LIMIT CAST(? AS INTEGER) OFFSET CAST(? AS INTEGER)`,
     [sensorId, pageSize, offset],
   );
 }
 
-export function countExcludedByReason(sql: SqlConnection, sensorId: number) {
-  return sql.queryRows<{ reason: ExclusionReason; recordCount: number }>(
-    `SELECT reason, count(*) AS recordCount FROM (${UNCHARTED_RECORDS}) GROUP BY reason`,
-    [sensorId],
-  );
-}
-
-/** Resolves to the number of records that were not already pending. */
-export function insertPendingRecords(
-  sql: SqlConnection,
-  sensorId: number,
-  records: PendingRecord[],
-): Promise<number> {
-  return insertRows(sql, {
-    table: "pending_record",
-    sensorId,
-    columns: [...VALUE_COLUMNS, "known_shift"],
-    rows: records.map((record) => [
-      record.timestamp,
-      record.temperature,
-      record.humidity,
-      record.batteryPercent,
-      record.knownShift,
-    ]),
-  });
-}
-
-/** Counts the not yet stored records among the `rowCount` most recently inserted pending ones. */
-export async function countLatestPendingRecords(
-  sql: SqlConnection,
-  rowCount: number,
-): Promise<number> {
-  const [{ recordCount }] = await sql.queryRows<{ recordCount: number }>(
-    `SELECT count(*) - count(known_shift) AS recordCount
-     FROM (SELECT known_shift FROM pending_record ORDER BY arrival_index DESC LIMIT CAST(? AS INTEGER))`,
-    [rowCount],
-  );
-  return recordCount;
-}
-
-/** Returns the records in order of arrival. */
-export function readPendingRecords(sql: SqlConnection, sensorId: number) {
-  return sql.queryRows<PendingRecord>(
-    `SELECT sensor_time AS timestamp, ${VALUE_FIELDS}, known_shift AS knownShift
-     FROM pending_record WHERE sensor_id = ? ORDER BY arrival_index`,
+/** Resolves to a row for each reason, with its earliest timestamp and its latest `receivedBy`. */
+export function summarizeExcludedRecords(sql: SqlConnection, sensorId: number) {
+  return sql.queryRows<
+    Pick<ExcludedRecord, "reason" | "timestamp" | "receivedBy"> & {
+      recordCount: number;
+    }
+  >(
+    `SELECT reason, count(*) AS recordCount, min(sensor_time + clock_shift) AS timestamp, max(received_by) AS receivedBy
+     FROM excluded_record WHERE sensor_id = ? GROUP BY reason`,
     [sensorId],
   );
 }

@@ -2,6 +2,7 @@ import { DEFAULT_STEP_SECONDS } from "@/constants/history";
 import type { HistoryInfo } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { AppError } from "@/utils/async/appError";
+import { queryValue } from "./sqlHelpers";
 
 /** An SQL expression over a row of `sensor` that gives its `HistoryInfo` as JSON. */
 export const HISTORY_INFO_JSON = `json_object(
@@ -78,4 +79,9 @@ export async function updateHistoryInfo(
      WHERE id = ?1`,
     [sensorId, JSON.stringify(counts)],
   );
+}
+
+/** Counts the records of all histories. */
+export function readRecordTotal(sql: SqlConnection): Promise<number> {
+  return queryValue(sql, "SELECT ifnull(sum(record_count), 0) FROM sensor");
 }

@@ -27,6 +27,21 @@ export async function enqueueJob<Input>(
   );
 }
 
+/** Like `enqueueJob`, unless the same job is already last in the queue and still in its first step. */
+export async function enqueueJobOnce<Input>(
+  sql: SqlConnection,
+  queue: string,
+  job: Job<Input>,
+  input: Input,
+): Promise<void> {
+  await sql.runStatement(
+    `INSERT INTO job (queue, name, input) SELECT ?1, ?2, ?3 WHERE NOT EXISTS (
+       SELECT 1 FROM job WHERE id = (SELECT max(id) FROM job WHERE queue = ?1)
+         AND name = ?2 AND input = ?3 AND step_index = 0)`,
+    [queue, job.name, JSON.stringify(input)],
+  );
+}
+
 export async function readPendingQueues(sql: SqlConnection): Promise<string[]> {
   const rows = await sql.queryRows<{ queue: string }>(
     "SELECT queue FROM job GROUP BY queue ORDER BY min(id)",

@@ -1,9 +1,15 @@
 import { HISTORY_SCHEMA } from "./schema/history.schema";
 import { JOB_SCHEMA } from "./schema/job.schema";
+import { LOG_SCHEMA } from "./schema/log.schema";
 import { SENSOR_SCHEMA } from "./schema/sensor.schema";
 import { VERSION_1_SCHEMA } from "./schema/version1.schema";
 
-const VERSION_2_SCHEMAS = [SENSOR_SCHEMA, HISTORY_SCHEMA, JOB_SCHEMA];
+const VERSION_2_SCHEMAS = [
+  SENSOR_SCHEMA,
+  HISTORY_SCHEMA,
+  JOB_SCHEMA,
+  LOG_SCHEMA,
+];
 
 /**
  * Script N upgrades schema version N to N + 1. Temperatures and humidities are integer

@@ -1,42 +1,9 @@
-import type { ClockObservation } from "@/types/history/download.types";
 import type { HistoryInfo } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { SensorKind } from "@/types/sensor/sensor.types";
 import { HISTORY_INFO_JSON } from "./historyInfo.queries";
 import { decodeProfile } from "./sensorProfile.queries";
 import { queryValue } from "./sqlHelpers";
-
-/** The JSON columns of the `sensor` table. */
-interface SensorColumns {
-  checkpoint: unknown;
-  clock_observations: ClockObservation[] | null;
-}
-
-export async function readSensorColumn<Column extends keyof SensorColumns>(
-  sql: SqlConnection,
-  sensorId: number,
-  column: Column,
-): Promise<SensorColumns[Column]> {
-  return JSON.parse(
-    await queryValue<string>(
-      sql,
-      `SELECT ifnull(${column}, 'null') FROM sensor WHERE id = ?`,
-      [sensorId],
-    ),
-  );
-}
-
-export async function writeSensorColumn<Column extends keyof SensorColumns>(
-  sql: SqlConnection,
-  sensorId: number,
-  column: Column,
-  value: SensorColumns[Column],
-): Promise<void> {
-  await sql.runStatement(`UPDATE sensor SET ${column} = ? WHERE id = ?`, [
-    JSON.stringify(value),
-    sensorId,
-  ]);
-}
 
 export function insertSensor(
   sql: SqlConnection,

@@ -13,6 +13,7 @@ const NEW_JOB: DownloadJob = {
   state: "running",
   receivedCount: 0,
   expectedCount: null,
+  isChecking: false,
   isCancelling: false,
   error: null,
   outcome: null,

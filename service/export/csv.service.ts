@@ -1,6 +1,5 @@
 import { sum } from "d3-array";
-import { ALL_CSV_COLUMNS } from "@/constants/export";
-import { forEachExcludedPage } from "@/service/history/pagination";
+import { CSV_MIME_TYPE } from "@/constants/export";
 import {
   COARSEST_RESOLUTION,
   readBuckets,
@@ -13,18 +12,15 @@ import type { FileService } from "@/types/platform/services.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { AppError } from "@/utils/async/appError";
 import { encodeUtf8 } from "@/utils/binary/bytes";
-import { getCurrentTime } from "@/utils/time/timeSpan";
 import { createCsvEncoder } from "./csvEncoder";
 import { streamCsvRows } from "./csvRows";
 import { buildFileName } from "./fileName";
 import { shareGeneratedFile } from "./shareGeneratedFile";
+import { shareSetAsideCsv } from "./shareSetAsideCsv";
 
-const CSV_MIME_TYPE = "text/csv";
+export function createCsvService(storage: StorageContext, files: FileService) {
+  const { database, registry, preferences } = storage;
 
-export function createCsvService(
-  { database, registry, preferences }: StorageContext,
-  files: FileService,
-) {
   function countRecords(
     sensors: StoredSensor[],
     span: TimeSpan,
@@ -78,54 +74,7 @@ export function createCsvService(
       });
     },
 
-    /** Shares a sensor's excluded records in the standard format, with an extra `reason` column. */
-    shareExcludedCsv(
-      sensorId: number,
-      { signal, onProgress }: TaskControl,
-    ): Promise<void> {
-      const sensor = registry.getSensor(sensorId);
-      const encoder = createCsvEncoder({
-        unit: preferences.current.getValue().displayUnit,
-        columns: ALL_CSV_COLUMNS,
-        spreadsheet: null,
-      });
-      const encodeRow = encoder.createRowEncoder(sensor);
-      const { header, delimiter, newline } = encoder;
-      const span = sensor.history.span ?? {
-        from: getCurrentTime(),
-        to: getCurrentTime(),
-      };
-      let writtenCount = 0;
-      return shareGeneratedFile(files, {
-        fileName: buildFileName([sensor], "", span, "set-aside.csv"),
-        mimeType: CSV_MIME_TYPE,
-        signal,
-        async generateContent(writeBytes) {
-          writeBytes(encodeUtf8(`${header}${delimiter}reason${newline}`));
-          await forEachExcludedPage(
-            database.runRead,
-            sensorId,
-            async (records) => {
-              const rows = records.map(
-                ({
-                  timestamp,
-                  temperature,
-                  humidity,
-                  batteryPercent,
-                  reason,
-                }) =>
-                  encodeRow(timestamp, temperature, humidity, batteryPercent) +
-                  delimiter +
-                  reason +
-                  newline,
-              );
-              writeBytes(encodeUtf8(rows.join("")));
-              writtenCount += rows.length;
-              onProgress(writtenCount / sensor.history.excludedCount);
-            },
-          );
-        },
-      });
-    },
+    shareSetAsideCsv: (sensorId: number, control: TaskControl) =>
+      shareSetAsideCsv(storage, files, sensorId, control),
   };
 }

@@ -2,6 +2,7 @@ import { ALL_TIME } from "@/constants/time";
 import { enqueueJob } from "@/service/database/job.queries";
 import { createSummaryRebuildStep } from "@/service/history/rebuildSummaries";
 import { JobRunner } from "@/service/jobs/JobRunner";
+import { repairLogs } from "@/service/log/repairLogs";
 import type { Job } from "@/types/common/job.types";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
 
@@ -45,11 +46,7 @@ export async function repairSalvagedData(
         record_count = (SELECT count(*) FROM record WHERE sensor_id = sensor.id);
       REPLACE INTO history_change SELECT id, ${ALL_TIME.from}, ${ALL_TIME.to} FROM sensor WHERE owner_id IS NULL;
     `);
-    // The next download then asks for the lost records again.
-    if (hasLostRows)
-      await sql.runStatement(
-        "UPDATE sensor SET checkpoint = NULL, last_download_at = NULL",
-      );
+    if (hasLostRows) await repairLogs(sql);
     await enqueueJob(sql, REBUILD_JOB.name, REBUILD_JOB, null);
   });
   await new JobRunner(database, [REBUILD_JOB]).runQueue(REBUILD_JOB.name);

@@ -1,8 +1,8 @@
-import { readExcludedPage } from "@/service/database/excludedRecord.queries";
 import { readExcursions } from "@/service/database/excursion.queries";
 import { readHistoryInfo } from "@/service/database/historyInfo.queries";
 import { attachNotes } from "@/service/excursions/attachNotes";
 import { storeNotes } from "@/service/excursions/storeNotes";
+import { readSetAsidePage } from "@/service/log/setAsideRecords";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import {
   readHistoryView,
@@ -52,8 +52,8 @@ export function createHistoryService(
         ),
       ),
 
-    readExcludedRecords: (sensorId: number, maxCount: number) =>
-      database.runRead((sql) => readExcludedPage(sql, sensorId, 0, maxCount)),
+    readSetAsideRecords: (sensorId: number, maxCount: number) =>
+      database.runRead((sql) => readSetAsidePage(sql, sensorId, 0, maxCount)),
 
     /** Adds the same note to each excursion. */
     addNote(

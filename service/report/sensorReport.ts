@@ -1,12 +1,11 @@
 import { LIMIT_DEFINITIONS, LIMIT_KINDS } from "@/constants/limits";
 import { ALL_TIME } from "@/constants/time";
-import { readClockCorrections } from "@/service/database/clockCorrection.queries";
-import { countExcludedByReason } from "@/service/database/excludedRecord.queries";
 import { readExcursions } from "@/service/database/excursion.queries";
-import { readLimitChanges } from "@/service/database/limit.queries";
 import { readHistoryInfo } from "@/service/database/historyInfo.queries";
+import { readLimitChanges } from "@/service/database/limit.queries";
 import { attachNotes } from "@/service/excursions/attachNotes";
 import { readLimitPeriods } from "@/service/limits/limitTimeline";
+import { readTimeEvidence } from "@/service/log/timeEvidence";
 import { findGaps } from "@/service/statistics/gaps";
 import { readHistoryView } from "@/service/statistics/historyView";
 import { readDayStatistics } from "@/service/statistics/statistics";
@@ -36,7 +35,7 @@ function findUncoveredEdges(history: HistoryInfo, span: TimeSpan): TimeSpan[] {
 
 function determineVerdict(
   { isSpotData, limitPeriods, excursionCount, statistics }: HistoryView,
-  gaps: TimeSpan[],
+  unknownSpans: TimeSpan[],
 ): Verdict {
   const limitedKinds = LIMIT_KINDS.filter((kind) =>
     limitPeriods.some(({ change }) => change[kind] !== null),
@@ -46,7 +45,7 @@ function determineVerdict(
   const hasMissingValues = limitedKinds.some(
     (kind) => statistics[LIMIT_DEFINITIONS[kind].quantity]?.missingCount !== 0,
   );
-  return gaps.length > 0 || hasMissingValues ? "incomplete" : "inRange";
+  return unknownSpans.length > 0 || hasMissingValues ? "incomplete" : "inRange";
 }
 
 /** Backdating must not hide that other limits were once in force during the span. */
@@ -85,10 +84,15 @@ export async function readSensorReport(
     sensor.id,
     await readExcursions(sql, sensor.id, span),
   );
+  const timeEvidence = await readTimeEvidence(sql, sensor.id, span);
   return {
     sensor,
     view,
-    verdict: determineVerdict(view, gaps),
+    verdict: determineVerdict(view, [
+      ...gaps,
+      ...timeEvidence.uncertainSpans,
+      ...timeEvidence.setAsideSpans,
+    ]),
     gaps: gaps.sort((first, second) => first.from - second.from),
     days: recordedSpan
       ? await readDayStatistics(sql, history, recordedSpan)
@@ -97,12 +101,6 @@ export async function readSensorReport(
       (first, second) => first.firstAt - second.firstAt,
     ),
     supersededLimits: await readSupersededLimits(sql, sensor.id, view),
-    clockCorrections: (await readClockCorrections(sql, sensor.id)).filter(
-      (correction) => intersectSpans(correction, span),
-    ),
-    exclusions:
-      history.excludedCount > 0
-        ? await countExcludedByReason(sql, sensor.id)
-        : [],
+    timeEvidence,
   };
 }

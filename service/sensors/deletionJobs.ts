@@ -1,9 +1,6 @@
 import { updateHistoryInfo } from "@/service/database/historyInfo.queries";
 import { reclaimSpace } from "@/service/database/reclaimSpace";
-import {
-  deleteSensor,
-  writeSensorColumn,
-} from "@/service/database/sensor.queries";
+import { deleteSensor } from "@/service/database/sensor.queries";
 import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
 import {
   createRowDeletionStep,
@@ -11,12 +8,12 @@ import {
   deleteSpotReadingsStep,
 } from "@/service/history/deletionSteps";
 import { createSingleStep } from "@/service/jobs/createSingleStep";
+import { LOG_DELETION_STEPS } from "@/service/log/logDeletionSteps";
 import type { SensorScope } from "@/types/backup/section.types";
 import type { Job, JobStep } from "@/types/common/job.types";
 
 const clearDownloadState = createSingleStep<SensorScope>(
   async (sql, { sensorId }) => {
-    await writeSensorColumn(sql, sensorId, "checkpoint", null);
     await updateHistoryInfo(sql, sensorId, { excludedCount: 0 });
     await updateSensorProfile(sql, sensorId, {
       lastDownloadAt: null,
@@ -29,9 +26,7 @@ const clearDownloadState = createSingleStep<SensorScope>(
 export const MEASUREMENT_DELETION_STEPS: JobStep<SensorScope>[] = [
   deleteRecordsStep,
   deleteSpotReadingsStep,
-  createRowDeletionStep("excluded_record"),
-  createRowDeletionStep("pending_record"),
-  createRowDeletionStep("clock_correction", "clock_shift"),
+  ...LOG_DELETION_STEPS,
   clearDownloadState,
 ];
 

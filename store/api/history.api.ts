@@ -1,11 +1,8 @@
 import type { Dispatch } from "@reduxjs/toolkit";
 import type { Facade } from "@/service/facade";
+import type { SetAsideRecord } from "@/types/history/evidence.types";
 import type { AnnotatedExcursion } from "@/types/history/excursion.types";
-import type {
-  ExcludedRecord,
-  HistoryRecord,
-  TimeSpan,
-} from "@/types/history/record.types";
+import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
 import type {
   DayStatistics,
   HistoryView,
@@ -75,14 +72,14 @@ export const historyApi = baseApi.injectEndpoints({
           facade.history.readExcursions(sensorId, span, maxCount),
       providesTags: provideSensorTag,
     }),
-    readExcludedRecords: build.query<
-      ExcludedRecord[],
+    readSetAsideRecords: build.query<
+      SetAsideRecord[],
       { sensorId: number; maxCount: number }
     >({
       query:
         ({ sensorId, maxCount }) =>
         (facade) =>
-          facade.history.readExcludedRecords(sensorId, maxCount),
+          facade.history.readSetAsideRecords(sensorId, maxCount),
       providesTags: provideSensorTag,
     }),
     countRecords: build.query<number, { sensorIds: number[]; span: TimeSpan }>({

@@ -102,7 +102,7 @@ test("no truncation or corruption of an advert makes a decoder throw", () => {
 test.each([
   [
     "reference frames",
-    (bytes) => reference.parseHistoryFrame(createView(bytes)),
+    (bytes) => reference.parseHistoryFrame(createView(bytes), 0),
   ],
   [
     "reference headers",

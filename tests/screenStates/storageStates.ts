@@ -40,8 +40,8 @@ export async function visitStorageStates(app, visitState) {
     ],
   });
   await app.downloadSensor(UNDATED_SENSOR.name);
-  await app.pressButtons(t("excluded.row"));
-  await visitState("set-aside", app.getText(t("excluded.reason.undatable")));
+  await app.pressButtons(t("setAside.row"));
+  await visitState("set-aside", app.getText(t("doubt.cause.invalidStamp")));
   await app.pressButtons(
     t("common.back"),
     t("common.back"),

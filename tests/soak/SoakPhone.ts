@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { ALL_TIME } from "@/constants/time";
+import { readTimeEvidence } from "@/service/log/timeEvidence";
 import { createTaskControl } from "@/tests/support/coreFixtures";
 import { createInputFile } from "@/tests/support/memoryFiles";
 import { launchApp } from "@/tests/support/testApp";
@@ -7,6 +9,7 @@ import {
   runUntilSettled,
   waitUntil,
 } from "@/tests/support/virtualTime";
+import { containsTime } from "@/utils/time/timeSpan";
 import { acquireDatabase, releaseDatabase } from "./databasePool";
 
 function failCommit(statement) {
@@ -85,13 +88,20 @@ export class SoakPhone {
     if (sensors.length === 0) return [];
     const [{ id, keys, history }] = sensors;
     const dated = await this.app.readRecords(keys[0]);
-    const setAside = await this.app.core.history.readExcludedRecords(id, 1e9);
+    const setAside = await this.app.core.history.readSetAsideRecords(id, 1e9);
     assert.ok(
       history.isSpotData || history.recordCount === dated.length,
       `staleCount: recordCount=${history.recordCount}, rows=${dated.length}`,
     );
+    const { uncertainSpans } = await readTimeEvidence(
+      this.app.sql,
+      id,
+      ALL_TIME,
+    );
+    const isUncertain = ({ timestamp }) =>
+      uncertainSpans.some((span) => containsTime(span, timestamp));
     return [
-      ...dated.map((record) => ({ ...record, isMarked: false })),
+      ...dated.map((record) => ({ ...record, isMarked: isUncertain(record) })),
       ...setAside.map((record) => ({ ...record, isMarked: true })),
     ];
   }

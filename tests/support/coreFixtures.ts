@@ -1,6 +1,7 @@
+import { sort } from "d3-array";
 import { NO_LIMITS } from "@/constants/limits";
-import { insertRecords } from "@/service/history/insertRecords";
 import { recordLimits } from "@/service/limits/recordLimits";
+import { mergeUnnumberedRecords } from "@/service/log/mergeUnnumberedRecords";
 import { resolveSensorId } from "@/service/sensors/sensorIdentity";
 import { convertRowToRecord } from "./logs";
 import { DEVICE_ID, launchApp } from "./testApp";
@@ -49,7 +50,11 @@ export async function createStoredSensor(
     getHistory: () => registry.getSensor(id).history,
     insertRows: (newRows) =>
       registry.updateHistory(id, (sql) =>
-        insertRecords(sql, id, newRows.map(convertRowToRecord)),
+        mergeUnnumberedRecords(
+          sql,
+          id,
+          sort(newRows, ([time]) => time).map(convertRowToRecord),
+        ),
       ),
     setLimits: (changes, backdate) =>
       registry.updateHistory(id, (sql) =>

@@ -108,8 +108,8 @@ export async function launchApp(
       );
     },
 
-    readExcludedRecords: () =>
-      core.history.readExcludedRecords(
+    readSetAsideRecords: () =>
+      core.history.readSetAsideRecords(
         app.getStoredSensor().id,
         UNLIMITED_ROW_COUNT,
       ),

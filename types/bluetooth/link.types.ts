@@ -36,7 +36,7 @@ export interface ConnectOptions {
 
 export interface SensorConnection extends Pick<
   DriverSession,
-  "readIdentity" | "changePassword" | "clock" | "history"
+  "readIdentity" | "changePassword" | "history"
 > {
   /** The driver that service discovery selected. */
   driver: Driver;

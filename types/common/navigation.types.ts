@@ -14,7 +14,7 @@ export type RootStackParams = {
   Chart: { sensorId: number };
   Export: { sensorIds: number[] };
   SavedData: undefined;
-  ExcludedRecords: { sensorId: number };
+  SetAside: { sensorId: number };
   Round: undefined;
   AddSensors: undefined;
   BulkLimits: undefined;

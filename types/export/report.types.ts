@@ -1,13 +1,9 @@
+import type { TimeEvidence } from "@/types/history/evidence.types";
 import type {
   AnnotatedExcursion,
   LimitChange,
 } from "@/types/history/excursion.types";
-import type {
-  ClockCorrection,
-  ExclusionReason,
-  RangePreset,
-  TimeSpan,
-} from "@/types/history/record.types";
+import type { RangePreset, TimeSpan } from "@/types/history/record.types";
 import type {
   DayStatistics,
   HistoryView,
@@ -36,6 +32,5 @@ export interface SensorReport {
   excursions: AnnotatedExcursion[];
   /** Changes that a backdated one has replaced entirely. */
   supersededLimits: LimitChange[];
-  clockCorrections: ClockCorrection[];
-  exclusions: { reason: ExclusionReason; recordCount: number }[];
+  timeEvidence: TimeEvidence;
 }

@@ -1,5 +1,5 @@
 import type { Doubt } from "./evidence.types";
-import type { ClockReading, LogPoint } from "./log.types";
+import type { ClockReading, LogPoint, Run } from "./log.types";
 import type { TimeSpan } from "./record.types";
 
 /** A record's stamp, and what lies between it and the previous one in the list. */
@@ -19,12 +19,6 @@ export interface Bounds {
  */
 export interface ClockJump extends Bounds {
   kind: "restart" | "set" | "gap" | "oddStep" | "hole";
-}
-
-/** Consecutive records with no jump or reading between them. */
-export interface Run {
-  first: LogPoint;
-  last: LogPoint;
 }
 
 /** A run or a clock reading, with the jump that precedes it. */
@@ -47,10 +41,4 @@ export interface RunEstimate extends Run {
   /** The times of the first and last record. Null when the run has no possible date. */
   span: TimeSpan | null;
   doubt: Doubt | null;
-}
-
-export interface DatedRun extends RunEstimate {
-  /** For a run that is set aside, the span that it must belong to. */
-  span: TimeSpan;
-  isSetAside: boolean;
 }

@@ -1,36 +1,25 @@
 import type { ErrorInfo } from "@/types/common/error.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import type { TransferProgress } from "@/types/sensor/history.types";
+import type { TimeEvidence } from "./evidence.types";
 import type { TimeSpan } from "./record.types";
 
-/** One reading of a sensor's clock. */
-export interface ClockObservation {
-  sensorTime: UnixSeconds;
-  /** Phone time minus sensor time. */
-  offsetSeconds: number;
-  /** The correction for records logged under this clock setting. */
-  clockShift: number;
-}
-
-export interface InsertResult {
+/** Covers every attempt since the previous complete download. */
+export interface DownloadOutcome extends TimeEvidence {
   addedCount: number;
-  correctedCount: number;
-  excludedCount: number;
   /** The span of the added records. */
   span: TimeSpan | null;
-}
-
-export interface DownloadOutcome extends InsertResult {
   gapCount: number;
-  /** Phone time minus sensor time. Null for a sensor without a clock. */
-  clockOffsetSeconds: number | null;
-  clockStatus: "accurate" | "set" | "localTime" | "notSet";
+  /** Null for a sensor without a clock. */
+  clock: {
+    /** Phone time minus sensor time. */
+    offsetSeconds: number;
+    /** False for a clock that counts from zero. */
+    isSet: boolean;
+  } | null;
 }
 
-export interface DownloadJob {
+export interface DownloadJob extends TransferProgress {
   state: "running" | "done" | "cancelled" | "failed";
-  receivedCount: number;
-  /** Null when the sensor announces no total. */
-  expectedCount: number | null;
   isCancelling: boolean;
   error: ErrorInfo | null;
   outcome: DownloadOutcome | null;

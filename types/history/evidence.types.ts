@@ -39,8 +39,10 @@ export interface TimeEvidence {
   corrections: ClockCorrection[];
 }
 
-/** A record that is kept, but is in no chart or statistic. `timestamp` is the sensor's stamp. */
-export interface SetAsideRecord extends SensorRecord {
-  cause: DoubtCause;
+/** A record that is kept, but is in no chart or statistic. */
+export interface SetAsideRecord extends Omit<SensorRecord, "timestamp"> {
+  /** Null for a sensor without a clock. */
+  sensorTime: number | null;
+  doubt: Doubt;
   span: TimeSpan;
 }

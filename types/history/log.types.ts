@@ -1,6 +1,6 @@
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type { Doubt } from "./evidence.types";
-import type { SensorRecord, TimeSpan } from "./record.types";
+import type { RecordColumns, SensorRecord, TimeSpan } from "./record.types";
 
 /** What a driver declares about its sensors' logs. */
 export interface LogTraits {
@@ -28,6 +28,26 @@ export interface LogPoint {
 /** A record as the sensor sent it. */
 export interface LogRecord extends LogPoint, Omit<SensorRecord, "timestamp"> {}
 
+export interface LogColumns extends Omit<
+  RecordColumns,
+  "timestamps" | "clockShifts"
+> {
+  stamps: number[];
+}
+
+/** Consecutive records with no clock jump or reading between them. */
+export interface Run {
+  first: LogPoint;
+  last: LogPoint;
+}
+
+export interface DatedRun extends Run {
+  /** The times of the first and last record or, for a run that is set aside, the span that it must belong to. */
+  span: TimeSpan;
+  doubt: Doubt | null;
+  isSetAside: boolean;
+}
+
 /** Both clocks at one moment. `position` is where the next record will be logged. */
 export interface ClockReading extends LogPoint {
   /** The phone's time in milliseconds, which identifies the reading on every phone. */
@@ -53,6 +73,7 @@ export interface Segment {
   sensorId: number;
   logId: number;
   numbering: LogTraits["numbering"];
+  rangeSeconds: number;
   firstPosition: number;
   lastPosition: number;
   firstStamp: number;
@@ -69,6 +90,8 @@ export interface Segment {
   doubt: Doubt | null;
   /** Summarizes the dating that was applied, so that a change can be detected. */
   datingKey: string | null;
+  /** The dating that a running job has yet to apply. */
+  plannedRuns: DatedRun[] | null;
   /** True until a complete download has reported these records. */
   isNew: boolean;
 }

@@ -28,12 +28,11 @@ export interface HistoryRecord extends SensorRecord {
   clockShift: number;
 }
 
-/** `pending` records await the end of their download to be dated. */
-export type ExclusionReason = "undatable" | "conflict" | "pending";
-
-/** A record that is kept, but left out of charts and statistics. */
+/** A record that version 1 set aside. A `pending` one awaited the end of its download. */
 export interface ExcludedRecord extends HistoryRecord {
-  reason: ExclusionReason;
+  reason: "undatable" | "conflict" | "pending";
+  /** The record cannot have been logged after this time. */
+  receivedBy: UnixSeconds;
 }
 
 /** Records in time order as parallel arrays, which avoids an object per row. */
@@ -74,9 +73,4 @@ export interface HistoryInfo {
   excludedCount: number;
   excursionCount: number;
   unnotedExcursionCount: number;
-}
-
-export interface ClockCorrection extends TimeSpan {
-  clockShift: number;
-  recordCount: number;
 }

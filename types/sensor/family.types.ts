@@ -1,12 +1,11 @@
 import type { GattClient } from "@/types/bluetooth/gatt.types";
-import type { SensorRecord } from "@/types/history/record.types";
 import type { AdvertFields, AdvertPacket } from "./advert.types";
 import type {
   Capabilities,
   DeviceConfig,
   DeviceSettings,
 } from "./config.types";
-import type { UnixSeconds } from "./measurement.types";
+import type { HistorySource } from "./history.types";
 import type { DriverId, SensorModel } from "./model.types";
 import type { NearbySensor } from "./sensor.types";
 
@@ -36,9 +35,6 @@ export interface Driver {
   linkProfile?: Partial<LinkProfile>;
   /** True when products without the service send the same adverts. */
   hasAmbiguousAdvert?: boolean;
-  sendsNewestFirst?: boolean;
-  /** True when one record's timestamp differs between transfers. */
-  hasTimestampJitter?: boolean;
   openSession(context: DriverContext): Promise<DriverSession>;
 }
 
@@ -66,43 +62,10 @@ export interface DriverSession {
   changePassword?(password: string): Promise<void>;
   readIdentity(): Promise<DeviceIdentity>;
   settings?: SettingsChannel;
-  clock?: SensorClock;
   history: HistorySource;
 }
 
 export interface SettingsChannel {
   readConfig(): Promise<DeviceConfig>;
   writeSettings(settings: DeviceSettings): Promise<void>;
-}
-
-export interface SensorClock {
-  readTime(): Promise<UnixSeconds>;
-  writeTime(time: UnixSeconds): Promise<void>;
-  /** True when `offsetSeconds` (phone minus sensor) is deliberate and must be kept. */
-  isLocalTime?(offsetSeconds: number): boolean;
-}
-
-export interface HistorySource<Checkpoint = unknown> {
-  /** True when there is no stop command, so an unfinished transfer must close the link. */
-  stopsOnlyOnDisconnect?: boolean;
-  /** Resolves only when every record after the checkpoint has reached the sink. */
-  transferRecords(request: TransferRequest<Checkpoint>): Promise<void>;
-}
-
-export interface TransferRequest<Checkpoint> {
-  checkpoint: Checkpoint | null;
-  sink: RecordSink<Checkpoint>;
-  signal: AbortSignal;
-}
-
-export interface RecordSink<Checkpoint> {
-  /** Announces how many records the current request will deliver. */
-  setRemainingCount(recordCount: number): void;
-  /** Buffers records. The checkpoint is committed in their transaction. Repeats do not count as progress. */
-  writeRecords(
-    records: SensorRecord[],
-    checkpoint?: Checkpoint,
-    isRepeat?: boolean,
-  ): Promise<void>;
-  flushRecords(): Promise<void>;
 }

@@ -111,6 +111,9 @@ export function createFormatter(options: FormatOptions) {
     formatTime,
     formatDateTime,
     formatDuration: (seconds: number) => formatDuration(seconds, language),
+    /** In words and in one unit, such as "2 days". */
+    formatApproximateDuration: (seconds: number) =>
+      formatDistanceStrict(0, fromUnixTime(seconds), { locale }),
     formatQuantity(
       quantity: Quantity,
       value: number | null | undefined,

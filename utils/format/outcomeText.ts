@@ -1,23 +1,27 @@
-import { MIN_VALID_TIMESTAMP } from "@/constants/history";
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import type { Localization } from "@/types/common/localization.types";
 import type { DownloadOutcome } from "@/types/history/download.types";
+import { describeDoubtfulSpans } from "./doubtText";
 
 function describeClock(
-  { clockOffsetSeconds, clockStatus }: DownloadOutcome,
+  { clock }: DownloadOutcome,
   { t, formatter }: Localization,
 ): string | null {
-  if (clockOffsetSeconds === null) return null;
-  if (clockStatus === "accurate") return t("download.clock.accurate");
-  const duration = formatter.formatDuration(Math.abs(clockOffsetSeconds));
-  const driftText = t(
-    clockOffsetSeconds > 0 ? "download.clockBehind" : "download.clockAhead",
-    { duration },
-  );
-  const errorText =
-    clockOffsetSeconds > MIN_VALID_TIMESTAMP
-      ? t("download.clockRestarted")
-      : driftText;
-  return `${errorText} ${t(`download.clock.${clockStatus}`)}`;
+  if (!clock) return null;
+  if (!clock.isSet) return t("download.clock.restarted");
+  const errorSeconds = Math.abs(clock.offsetSeconds);
+  if (errorSeconds <= CLOCK_TOLERANCE_SECONDS)
+    return t("download.clock.accurate");
+  return t(`download.clock.${clock.offsetSeconds > 0 ? "behind" : "ahead"}`, {
+    duration: formatter.formatDuration(errorSeconds),
+  });
+}
+
+export function hasDoubt({
+  uncertainSpans,
+  setAsideSpans,
+}: DownloadOutcome): boolean {
+  return uncertainSpans.length + setAsideSpans.length > 0;
 }
 
 /** Describes a finished download, one fact per line. */
@@ -26,19 +30,21 @@ export function describeOutcome(
   localization: Localization,
 ): string {
   const { t, formatter } = localization;
-  const { addedCount, gapCount, excludedCount, correctedCount, span } = outcome;
-  const gapText =
-    gapCount > 0
-      ? t("download.gaps", { count: gapCount })
-      : t("download.noGaps");
+  const { addedCount, gapCount, setAsideSpans, corrections, span } = outcome;
+  const countTexts = [
+    t("download.added", { count: addedCount }),
+    gapCount > 0 && t("download.gaps", { count: gapCount }),
+    // Doubtful times can hide a gap.
+    gapCount === 0 && !hasDoubt(outcome) && t("download.noGaps"),
+  ];
   const lines = [
     span
-      ? `${t("download.added", { count: addedCount })} ${gapText}`
-      : excludedCount === 0 && t("download.nothingNew"),
+      ? countTexts.filter(Boolean).join(" ")
+      : setAsideSpans.length === 0 && t("download.nothingNew"),
     span && formatter.formatSpan(span),
-    excludedCount > 0 && t("download.excluded", { count: excludedCount }),
     describeClock(outcome, localization),
-    correctedCount > 0 && t("download.corrected", { count: correctedCount }),
+    corrections.length > 0 && t("download.corrected"),
+    ...describeDoubtfulSpans(outcome, localization),
   ];
   return lines.filter(Boolean).join("\n");
 }

@@ -53,6 +53,27 @@ const measurementSchema = v.object({
   humidity: nullableIntegerSchema,
 });
 
+function createValueColumns(temperatureBounds: Bounds, humidityBounds: Bounds) {
+  return {
+    temperatures: createNullableColumnSchema(temperatureBounds),
+    humidities: createNullableColumnSchema(humidityBounds),
+    batteryPercents: nullableColumnSchema,
+    highs: v.exactOptional(v.array(v.nullable(measurementSchema))),
+  };
+}
+
+function haveEqualLengths(columns: Record<string, unknown[]>): boolean {
+  return new Set(Object.values(columns).map(({ length }) => length)).size === 1;
+}
+
+export const logColumnsSchema = v.pipe(
+  v.object({
+    stamps: v.pipe(integerColumnSchema, v.minLength(1)),
+    ...createValueColumns(TEMPERATURE_BOUNDS, HUMIDITY_BOUNDS),
+  }),
+  v.check((columns) => haveEqualLengths(columns)),
+);
+
 function createRecordColumnsSchema(
   temperatureBounds: Bounds,
   humidityBounds: Bounds,
@@ -60,17 +81,10 @@ function createRecordColumnsSchema(
   return v.pipe(
     v.object({
       timestamps: createColumnSchema(UNSIGNED_BOUNDS),
-      temperatures: createNullableColumnSchema(temperatureBounds),
-      humidities: createNullableColumnSchema(humidityBounds),
-      batteryPercents: nullableColumnSchema,
+      ...createValueColumns(temperatureBounds, humidityBounds),
       clockShifts: integerColumnSchema,
-      highs: v.exactOptional(v.array(v.nullable(measurementSchema))),
     }),
-    v.check((columns) =>
-      Object.values(columns).every(
-        (column) => column.length === columns.timestamps.length,
-      ),
-    ),
+    v.check((columns) => haveEqualLengths(columns)),
     v.check(({ timestamps }) =>
       timestamps.every(
         (timestamp, index) => index === 0 || timestamp > timestamps[index - 1],

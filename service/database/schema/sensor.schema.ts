@@ -27,7 +27,7 @@ export const SENSOR_SCHEMA = `
     unfinished_job TEXT,
     failed_auth_count INTEGER NOT NULL DEFAULT 0,
     locked_until_ms INTEGER NOT NULL DEFAULT 0,
-    checkpoint TEXT,
+    -- Dropped once the migration has converted it.
     clock_observations TEXT,
     record_count INTEGER NOT NULL DEFAULT 0,
     first_record_at INTEGER,
@@ -58,7 +58,6 @@ export const SENSOR_SCHEMA = `
     unfinished_job = profile ->> 'unfinishedJob',
     failed_auth_count = profile ->> 'failedAuthCount',
     locked_until_ms = profile ->> 'lockedUntilMs',
-    checkpoint = sensor_v1.checkpoint,
     clock_observations = sensor_v1.clock_observations,
     record_count = ifnull(history_info ->> 'recordCount', 0),
     excluded_count = ifnull(history_info ->> 'excludedCount', 0),

@@ -2,13 +2,7 @@
 import { md5 } from "@noble/hashes/legacy.js";
 import { hexToBytes } from "@noble/hashes/utils.js";
 import type { RequestChannel } from "@/types/bluetooth/gatt.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import {
-  buildBytes,
-  encodeUtf8,
-  hasBytes,
-  sliceBytes,
-} from "@/utils/binary/bytes";
+import { encodeUtf8, hasBytes, sliceBytes } from "@/utils/binary/bytes";
 
 const AUTH_HEADER = 0x13;
 const STEPS = {
@@ -47,16 +41,9 @@ export function foldProof(proof: Uint8Array): Uint8Array {
   return proof.slice(0, 8).map((byte, index) => byte ^ proof[index + 8]);
 }
 
-/** Including `clockTime` sets the sensor's clock. */
-export function encodeChallenge(
-  nonce: Uint8Array,
-  clockTime?: UnixSeconds,
-): Uint8Array {
-  const timeBytes =
-    clockTime === undefined
-      ? []
-      : buildBytes(4, (view) => view.setUint32(0, clockTime));
-  return Uint8Array.of(AUTH_HEADER, STEPS.challenge, ...nonce, ...timeBytes);
+/** The optional time is left out, because it would set the sensor's clock. */
+export function encodeChallenge(nonce: Uint8Array): Uint8Array {
+  return Uint8Array.of(AUTH_HEADER, STEPS.challenge, ...nonce);
 }
 
 function parseChallenge(value: DataView) {
@@ -86,10 +73,9 @@ export async function runHandshake(
   channel: RequestChannel,
   credentials: Credentials,
   phoneNonce: Uint8Array,
-  clockTime?: UnixSeconds,
 ): Promise<{ mtu: number } | null> {
   const challenge = await channel.sendRequest(
-    encodeChallenge(phoneNonce, clockTime),
+    encodeChallenge(phoneNonce),
     parseChallenge,
   );
   if (!challenge) return null;

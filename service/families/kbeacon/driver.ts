@@ -12,7 +12,6 @@ import {
 import { isMacAddress } from "@/utils/sensor/deviceId";
 import { runHandshake } from "./authentication";
 import { createHistorySource } from "./history";
-import { readLogInfo } from "./historyMessages";
 import { createSettingsChannel, readGeneralParameters } from "./settings";
 import { createTransport } from "./transport";
 
@@ -80,7 +79,6 @@ export const kbeaconDriver: Driver = {
       },
       { serviceUuid: SERVICE_UUID, characteristicUuid: expandUuid("fea2") },
     );
-    const credentials = { macAddress, password: "" };
     let sensorMtu = gatt.mtu;
     const sendMessage = createTransport(channel, () =>
       Math.min(gatt.mtu, sensorMtu),
@@ -98,11 +96,9 @@ export const kbeaconDriver: Driver = {
 
     return {
       async verifyPassword(password) {
-        credentials.password = password;
-        // No time is sent here: the clock's offset is needed to date the log.
         const result = await runHandshake(
           channel,
-          credentials,
+          { macAddress, password },
           getRandomBytes(NONCE_LENGTH),
         );
         if (result) sensorMtu = result.mtu;
@@ -110,25 +106,12 @@ export const kbeaconDriver: Driver = {
       },
       async changePassword(password) {
         await writeParameters({ pwd: password });
-        credentials.password = password;
       },
       readIdentity: async () => ({
         hardwareKey: macAddress,
         firmware: (await readGeneralParameters(sendMessage)).ver ?? null,
       }),
       settings: createSettingsChannel(sendMessage, writeParameters),
-      clock: {
-        readTime: async () => (await readLogInfo(sendMessage)).sensorTime,
-        // The handshake is the only documented message that sets the clock.
-        async writeTime(time) {
-          await runHandshake(
-            channel,
-            credentials,
-            getRandomBytes(NONCE_LENGTH),
-            time,
-          );
-        },
-      },
       history: createHistorySource(sendMessage),
     };
   },

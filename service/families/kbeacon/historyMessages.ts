@@ -1,5 +1,5 @@
 // Binary messages as in KKM's KBSensorHistoryData. Integers are big-endian.
-import type { SensorRecord } from "@/types/history/record.types";
+import type { LogRecord } from "@/types/history/log.types";
 import { buildBytes, createView, hasBytes } from "@/utils/binary/bytes";
 import { decodeMeasurement } from "./measurement";
 import type { SendMessage } from "./transport";
@@ -37,19 +37,20 @@ export function parseRecordPage(response: Uint8Array, startIndex: number) {
   if (nextIndex !== END_OF_LOG && nextIndex !== startIndex + recordCount)
     return undefined;
 
-  const records: SensorRecord[] = [];
+  const records: LogRecord[] = [];
   for (
     let offset = PAGE_HEADER_LENGTH;
     offset < view.byteLength;
     offset += RECORD_LENGTH
   ) {
     records.push({
-      timestamp: view.getUint32(offset),
+      position: startIndex + records.length,
+      sensorTime: view.getUint32(offset),
       ...decodeMeasurement(view, offset + 4),
       batteryPercent: null,
     });
   }
-  return { records, isLastPage: nextIndex === END_OF_LOG };
+  return records;
 }
 
 export function readLogInfo(sendMessage: SendMessage) {

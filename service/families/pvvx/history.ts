@@ -1,84 +1,69 @@
-import { createProgressGuard } from "@/service/families/shared/progressGuard";
 import type { RequestChannel } from "@/types/bluetooth/gatt.types";
-import type {
-  HistorySource,
-  TransferRequest,
-} from "@/types/sensor/family.types";
+import type { HistorySource, LogRequest } from "@/types/sensor/history.types";
 import { hasErrorCode, ignoreError } from "@/utils/async/appError";
 import { buildBytes } from "@/utils/binary/bytes";
 import { OPCODES, parseHistoryFrame, sendCommand } from "./protocol";
-import { SegmentTracker, type Segment } from "./SegmentTracker";
 
 const STOP_COMMAND = Uint8Array.of(OPCODES.history, 0, 0);
+const MAX_RECORD_NUMBER = 0xffff;
 
-function encodeHistoryRequest(skipCount: number): Uint8Array {
+/** Asks for the numbers from `skipCount + 1` to `lastNumber`, where 1 is the newest record. */
+function encodeHistoryRequest(lastNumber: number, skipCount: number) {
   return buildBytes(5, (view) => {
     view.setUint8(0, OPCODES.history);
-    view.setUint16(1, 0xffff, true);
+    view.setUint16(1, lastNumber, true);
     view.setUint16(3, skipCount, true);
   });
 }
 
-/** Skips live, truncated and repeated frames. */
-function parseUnseenFrame(value: DataView, expectedNumber: number) {
-  const frame = parseHistoryFrame(value);
-  return typeof frame === "object" && frame.recordNumber < expectedNumber
-    ? undefined
-    : frame;
-}
-
 export function createHistorySource(
   channel: RequestChannel,
-): HistorySource<Segment[]> {
-  /** Runs one request. Resolves to true when it reached the end marker without a gap. */
-  async function receiveRecords(
-    tracker: SegmentTracker,
-    { sink, signal }: TransferRequest<Segment[]>,
-  ) {
-    // This round trip drains the records still queued from an earlier request.
-    await sendCommand(channel, "clock");
-    const skipCount = tracker.beginRequest();
-    await channel.writeValue(encodeHistoryRequest(skipCount));
+  willRestart: () => boolean,
+): HistorySource {
+  /** This round trip also drains the frames still queued from an earlier request. */
+  const readClock = async () =>
+    (await sendCommand(channel, "clock")).getUint32(0, true);
 
-    for (let expectedNumber = skipCount + 1; ; expectedNumber++) {
-      const frame = await channel.readNext(
-        (value) => parseUnseenFrame(value, expectedNumber),
-        { signal },
-      );
-      if (frame === "end") return true;
-      if (frame.recordNumber !== expectedNumber) break;
-      const previousCount = tracker.getContiguousCount();
-      const hasReachedKnownSegment = tracker.addRecord(frame.record);
-      const isRepeat =
-        hasReachedKnownSegment ||
-        tracker.getContiguousCount() === previousCount;
-      await sink.writeRecords([frame.record], tracker.getSegments(), isRepeat);
-      if (hasReachedKnownSegment) break;
-    }
-    await channel.writeValue(STOP_COMMAND);
-    return false;
+  /** The end marker has no number, so only another request reveals a lost last record. */
+  async function hasRecordAfter(recordNumber: number, request: LogRequest) {
+    await readClock();
+    await channel.writeValue(
+      encodeHistoryRequest(MAX_RECORD_NUMBER, recordNumber),
+    );
+    const frame = await channel.readNext(parseHistoryFrame, request);
+    if (frame !== "end") await channel.writeValue(STOP_COMMAND);
+    return frame !== "end";
   }
 
-  async function requestUntilComplete(request: TransferRequest<Segment[]>) {
-    const tracker = new SegmentTracker(request.checkpoint ?? []);
-    const assertProgress = createProgressGuard();
-    let countAtPreviousEnd: number | null = null;
-    while (!tracker.isComplete()) {
-      const hasReachedEnd = await receiveRecords(tracker, request);
-      const recordCount = tracker.getContiguousCount();
-      assertProgress(recordCount);
-      if (!hasReachedEnd) continue;
-      // The end marker has no number, so only a second request reveals a lost last record.
-      if (recordCount === countAtPreviousEnd) tracker.markComplete();
-      countAtPreviousEnd = recordCount;
+  async function transferRecords(request: LogRequest): Promise<void> {
+    const state = {
+      sensorTime: await readClock(),
+      precedesRestart: willRestart(),
+      endPosition: 0,
+    };
+    const { from, to } = request.selectRange(state);
+    const lastNumber = Math.min(-from, MAX_RECORD_NUMBER);
+    let reachedNumber = Math.min(-to, lastNumber);
+    await request.beginTransfer(state);
+    await channel.writeValue(encodeHistoryRequest(lastNumber, reachedNumber));
+    for (;;) {
+      const frame = await channel.readNext(parseHistoryFrame, request);
+      if (frame === "end") break;
+      reachedNumber = Math.max(reachedNumber, -frame.position);
+      await request.writeRecords([frame]);
     }
-    await request.sink.writeRecords([], tracker.getSegments());
+    if (
+      reachedNumber < -from &&
+      !(await hasRecordAfter(reachedNumber, request))
+    )
+      request.confirmRange({ from: -Infinity, to: -reachedNumber });
   }
 
   return {
-    async transferRecords(request) {
+    traits: { powerLoss: "clockStops", numbering: "index" },
+    async requestRecords(request) {
       try {
-        await requestUntilComplete(request);
+        await transferRecords(request);
       } catch (error) {
         if (!hasErrorCode(error, "responseTimeout"))
           await channel.writeValue(STOP_COMMAND).catch(ignoreError);

@@ -3,7 +3,7 @@ import type {
   RequestChannel,
   WritableCharacteristic,
 } from "@/types/bluetooth/gatt.types";
-import type { SensorRecord } from "@/types/history/record.types";
+import type { LogRecord } from "@/types/history/log.types";
 import { expandUuid, hasBytes, sliceView } from "@/utils/binary/bytes";
 import { estimateBatteryPercent } from "@/utils/sensor/battery";
 
@@ -35,15 +35,10 @@ export function sendCommand(
   );
 }
 
-interface RecordFrame {
-  /** 1 is the newest record at the time of the request. */
-  recordNumber: number;
-  record: SensorRecord;
-}
-
+/** A position is the negated record number: -1 is the newest record at the time of the request. */
 export function parseHistoryFrame(
   frame: DataView,
-): RecordFrame | "end" | undefined {
+): LogRecord | "end" | undefined {
   if (frame.byteLength === 3 && hasBytes(frame, [OPCODES.history, 0, 0]))
     return "end";
   if (
@@ -52,12 +47,10 @@ export function parseHistoryFrame(
   )
     return undefined;
   return {
-    recordNumber: frame.getUint16(1, true),
-    record: {
-      timestamp: frame.getUint32(3, true),
-      temperature: frame.getInt16(7, true),
-      humidity: frame.getUint16(9, true),
-      batteryPercent: estimateBatteryPercent(frame.getUint16(11, true)),
-    },
+    position: -frame.getUint16(1, true),
+    sensorTime: frame.getUint32(3, true),
+    temperature: frame.getInt16(7, true),
+    humidity: frame.getUint16(9, true),
+    batteryPercent: estimateBatteryPercent(frame.getUint16(11, true)),
   };
 }

@@ -4,11 +4,7 @@ import {
 } from "@/constants/bluetooth";
 import { readInformationText } from "@/service/families/shared/deviceInformation";
 import type { GattClient } from "@/types/bluetooth/gatt.types";
-import type {
-  Driver,
-  SensorClock,
-  SettingsChannel,
-} from "@/types/sensor/family.types";
+import type { Driver, SettingsChannel } from "@/types/sensor/family.types";
 import { createLazyGetter } from "@/utils/async/lazy";
 import { decodeUtf8, encodeUtf8 } from "@/utils/binary/bytes";
 import { buildSerialKey } from "@/utils/sensor/deviceId";
@@ -18,10 +14,7 @@ import {
   decodeAlarms,
   decodeRadio,
   encodeAlarms,
-  encodeCommand,
   encodeRadio,
-  OPCODES,
-  parseClockResponse,
   SERVICE_UUID,
 } from "./protocol";
 
@@ -74,19 +67,6 @@ export const referenceDriver: Driver = {
     const getFrameReader = createLazyGetter(() =>
       gatt.openSubscription(CHARACTERISTICS.historyData),
     );
-    const clock: SensorClock = {
-      readTime: () =>
-        getControlChannel().sendRequest(
-          Uint8Array.of(OPCODES.clock),
-          parseClockResponse,
-        ),
-      async writeTime(time) {
-        await getControlChannel().sendRequest(
-          encodeCommand(OPCODES.clock, time),
-          parseClockResponse,
-        );
-      },
-    };
     return {
       verifyPassword: (password) =>
         authChannel.sendRequest(encodeUtf8(password), parseAuthResponse),
@@ -99,11 +79,9 @@ export const referenceDriver: Driver = {
         };
       },
       settings: createSettingsChannel(gatt),
-      clock,
       history: createHistorySource({
         getControlChannel,
         getFrameReader,
-        clock,
       }),
     };
   },

@@ -1,134 +1,120 @@
-import { createProgressGuard } from "@/service/families/shared/progressGuard";
 import type {
   NotificationReader,
   RequestChannel,
 } from "@/types/bluetooth/gatt.types";
-import type {
-  HistorySource,
-  SensorClock,
-  TransferRequest,
-} from "@/types/sensor/family.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import type { HistorySource, LogRequest } from "@/types/sensor/history.types";
 import { hasErrorCode, ignoreError } from "@/utils/async/appError";
-import { getCurrentTime } from "@/utils/time/timeSpan";
 import {
   encodeCommand,
   OPCODES,
+  parseClockResponse,
   parseHistoryFrame,
   parseTransferHeader,
 } from "./protocol";
 
 const SEQUENCE_MASK = 0xffff;
 const MAX_SEQUENCE_DISTANCE = 0x7fff;
-
-interface Checkpoint {
-  afterTimestamp: UnixSeconds;
-  /** How many records the `afterTimestamp` filter skips if it hides no unreceived one. */
-  skippedCount: number;
-}
-
-const INITIAL_CHECKPOINT: Checkpoint = { afterTimestamp: 0, skippedCount: 0 };
+/** As the `after` argument, this asks for every record. */
+const WHOLE_LOG = 0;
 
 interface HistoryDependencies {
   getControlChannel(): RequestChannel;
   getFrameReader(): NotificationReader;
-  clock: SensorClock;
 }
 
-interface TransferPosition {
-  checkpoint: Checkpoint;
-  remainingCount: number;
-}
-
-/** Skips truncated and repeated frames. A frame ahead of `expectedNumber` is returned. */
-function parseUnseenFrame(value: DataView, expectedNumber: number) {
-  const frame = parseHistoryFrame(value);
-  if (!frame) return undefined;
-  const distance = (frame.sequenceNumber - expectedNumber) & SEQUENCE_MASK;
-  return distance <= MAX_SEQUENCE_DISTANCE ? frame : undefined;
-}
-
-/** Passes frames to the sink until all records have arrived or the sequence has a gap. */
+/** Writes frames until the record before `endPosition` has arrived, or the sequence has a gap. */
 async function receiveFrames(
   reader: NotificationReader,
-  { sink, signal }: TransferRequest<Checkpoint>,
-  start: TransferPosition,
-  maxTimestamp: UnixSeconds,
-): Promise<TransferPosition> {
-  let { afterTimestamp, skippedCount } = start.checkpoint;
-  let { remainingCount } = start;
-  for (let frameIndex = 0; remainingCount > 0; frameIndex++) {
-    const expectedNumber = frameIndex & SEQUENCE_MASK;
-    const frame = await reader.readNext(
-      (value) => parseUnseenFrame(value, expectedNumber),
-      { signal },
-    );
-    if (frame.sequenceNumber !== expectedNumber || frame.records.length === 0)
-      break;
-    for (const { timestamp } of frame.records) {
-      // A record dated in the future must not hide the records logged after it.
-      if (timestamp > maxTimestamp) continue;
-      afterTimestamp = Math.max(afterTimestamp, timestamp);
-      skippedCount++;
-    }
-    remainingCount -= frame.records.length;
-    await sink.writeRecords(frame.records, { afterTimestamp, skippedCount });
+  request: LogRequest,
+  firstPosition: number,
+  endPosition: number,
+): Promise<void> {
+  let position = firstPosition;
+  for (let frameIndex = 0; position < endPosition; frameIndex++) {
+    const getDistance = (sequenceNumber: number) =>
+      (sequenceNumber - frameIndex) & SEQUENCE_MASK;
+    // Truncated and repeated frames are skipped.
+    const { sequenceNumber, records } = await reader.readNext((value) => {
+      const frame = parseHistoryFrame(value, position);
+      return frame && getDistance(frame.sequenceNumber) <= MAX_SEQUENCE_DISTANCE
+        ? frame
+        : undefined;
+    }, request);
+    if (getDistance(sequenceNumber) > 0 || records.length === 0) return;
+    await request.writeRecords(records);
+    position += records.length;
   }
-  return { checkpoint: { afterTimestamp, skippedCount }, remainingCount };
 }
 
 export function createHistorySource({
   getControlChannel,
   getFrameReader,
-  clock,
-}: HistoryDependencies): HistorySource<Checkpoint> {
+}: HistoryDependencies): HistorySource {
   const stopTransfer = () =>
     getControlChannel().writeValue(Uint8Array.of(OPCODES.stopTransfer));
 
-  async function requestUntilComplete(request: TransferRequest<Checkpoint>) {
+  async function startTransfer(afterTime: number, { signal }: LogRequest) {
     const reader = getFrameReader();
-    const assertProgress = createProgressGuard();
-    let checkpoint = request.checkpoint ?? INITIAL_CHECKPOINT;
-    for (;;) {
-      // This round trip also drains the frames still queued from an earlier request.
-      const maxTimestamp = Math.max(await clock.readTime(), getCurrentTime());
-      reader.discardBuffered();
-      const { afterTimestamp } = checkpoint;
-      const command = encodeCommand(OPCODES.startTransfer, afterTimestamp);
-      const header = await getControlChannel().sendRequest(
-        command,
+    // This round trip also drains the frames still queued from an earlier request.
+    const sensorTime = await getControlChannel().sendRequest(
+      Uint8Array.of(OPCODES.clock),
+      parseClockResponse,
+    );
+    const readAtMs = Date.now();
+    reader.discardBuffered();
+    const { recordCount, lifetimeCount } =
+      await getControlChannel().sendRequest(
+        encodeCommand(OPCODES.startTransfer, afterTime),
         parseTransferHeader,
-        { signal: request.signal },
+        { signal },
       );
-      const skippedCount = header.lifetimeCount - header.recordCount;
+    const state = { sensorTime, readAtMs, endPosition: lifetimeCount };
+    return { state, recordCount, firstPosition: lifetimeCount - recordCount };
+  }
 
-      if (afterTimestamp > 0 && skippedCount !== checkpoint.skippedCount) {
-        // The filter hides records that were logged while the clock was behind.
-        checkpoint = INITIAL_CHECKPOINT;
-      } else {
-        request.sink.setRemainingCount(header.recordCount);
-        const start = {
-          checkpoint: { afterTimestamp, skippedCount },
-          remainingCount: header.recordCount,
-        };
-        const end = await receiveFrames(reader, request, start, maxTimestamp);
-        if (end.remainingCount <= 0) return;
-        assertProgress(header.lifetimeCount - end.remainingCount);
-        checkpoint = end.checkpoint;
+  async function transferRecords(request: LogRequest): Promise<void> {
+    const { resumePoint } = request;
+    if (resumePoint && resumePoint.sensorTime > WHOLE_LOG + 1) {
+      const { state, recordCount, firstPosition } = await startTransfer(
+        resumePoint.sensorTime - 1,
+        request,
+      );
+      if (firstPosition === resumePoint.position && recordCount > 0) {
+        await request.beginTransfer(state, recordCount - 1);
+        return receiveFrames(
+          getFrameReader(),
+          request,
+          firstPosition,
+          state.endPosition,
+        );
       }
+      // The time filter hides records that were logged while the clock was behind.
       await stopTransfer();
     }
+    const { state, recordCount, firstPosition } = await startTransfer(
+      WHOLE_LOG,
+      request,
+    );
+    await request.beginTransfer({ ...state, firstPosition }, recordCount);
+    return receiveFrames(
+      getFrameReader(),
+      request,
+      firstPosition,
+      state.endPosition,
+    );
   }
 
   return {
-    async transferRecords(request) {
+    traits: { powerLoss: "clockRestarts", numbering: "counter" },
+    async requestRecords(request) {
       try {
-        await requestUntilComplete(request);
+        await transferRecords(request);
       } catch (error) {
         if (!hasErrorCode(error, "responseTimeout"))
           await stopTransfer().catch(ignoreError);
         throw error;
       }
+      await stopTransfer().catch(ignoreError);
     },
   };
 }

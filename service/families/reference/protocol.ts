@@ -1,7 +1,7 @@
 // The wire format is described in docs/reference-sensor.md. Integers are little-endian.
 import { LIMIT_DEFINITIONS, LIMIT_KINDS } from "@/constants/limits";
 import type { WritableCharacteristic } from "@/types/bluetooth/gatt.types";
-import type { SensorRecord } from "@/types/history/record.types";
+import type { LogRecord } from "@/types/history/log.types";
 import type { AlarmConfig, RadioConfig } from "@/types/sensor/config.types";
 import type { Measurement } from "@/types/sensor/measurement.types";
 import { AppError } from "@/utils/async/appError";
@@ -126,14 +126,14 @@ export function parseTransferHeader(value: DataView) {
 }
 
 /** Returns undefined when the frame's length does not match its record count. */
-export function parseHistoryFrame(frame: DataView) {
+export function parseHistoryFrame(frame: DataView, firstPosition: number) {
   if (frame.byteLength < FRAME_HEADER_LENGTH) return undefined;
   if (
     frame.byteLength !==
     FRAME_HEADER_LENGTH + frame.getUint8(2) * RECORD_LENGTH
   )
     return undefined;
-  const records: SensorRecord[] = [];
+  const records: LogRecord[] = [];
   for (
     let offset = FRAME_HEADER_LENGTH;
     offset < frame.byteLength;
@@ -141,7 +141,8 @@ export function parseHistoryFrame(frame: DataView) {
   ) {
     const { temperature, humidity } = decodeMeasurement(frame, offset + 4);
     records.push({
-      timestamp: frame.getUint32(offset, true),
+      position: firstPosition + records.length,
+      sensorTime: frame.getUint32(offset, true),
       temperature,
       humidity,
       batteryPercent: null,

@@ -1,57 +1,62 @@
-import type { SensorRecord } from "@/types/history/record.types";
+import type { LogRecord } from "@/types/history/log.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import { computePercentile, computeSteps } from "@/utils/number/percentile";
 import type { LogValue } from "./protocol";
 
-const DEFAULT_LOGGING_PERIOD_SECONDS = 300;
+/** The tag rebuilds its stamps from each request, so two responses differ by a few seconds throughout. */
+export const MAX_JITTER_SECONDS = 5;
 
-function isComplete(sample: SensorRecord): boolean {
-  return sample.temperature !== null && sample.humidity !== null;
-}
-
-/** Joins the per-quantity messages of one log response into records. */
+/** Joins the per-quantity messages of one log response into records, whose positions are negated ages. */
 export class SampleAssembler {
-  /** The number of distinct temperature and humidity values received. */
-  valueCount = 0;
-  private readonly samples = new Map<UnixSeconds, SensorRecord>();
+  private readonly samples = new Map<UnixSeconds, LogRecord>();
+  private openSample: LogRecord | undefined;
 
-  /** Returns the record when `message` completes it. */
-  addValue({ quantity, timestamp, value }: LogValue): SensorRecord | null {
-    if (quantity === "pressure") return null;
+  constructor(private readonly requestTime: UnixSeconds) {}
+
+  /** Returns the previous sample when `message` starts another. */
+  addValue({ quantity, timestamp, value }: LogValue): LogRecord[] {
+    if (quantity === "pressure") return [];
+    const position = timestamp - this.requestTime;
     const sample = this.samples.get(timestamp) ?? {
-      timestamp,
+      position,
+      sensorTime: position,
       temperature: null,
       humidity: null,
       batteryPercent: null,
     };
-    if (sample[quantity] !== null) return null;
     sample[quantity] = value;
     this.samples.set(timestamp, sample);
-    this.valueCount++;
-    return isComplete(sample) ? sample : null;
+    const finished = sample === this.openSample ? [] : this.takeOpenSample();
+    this.openSample = sample;
+    return finished;
   }
 
-  getIncompleteRecords(): SensorRecord[] {
-    return [...this.samples.values()].filter((sample) => !isComplete(sample));
+  takeOpenSample(): LogRecord[] {
+    const samples = this.openSample ? [{ ...this.openSample }] : [];
+    this.openSample = undefined;
+    return samples;
   }
 
-  /**
-   * Returns the start time for the next download, or undefined when no sample arrived.
-   * It is three periods early, because the tag can skip the first sample of a response.
-   */
-  getResumeTime(currentTime: UnixSeconds): UnixSeconds | undefined {
-    const timestamps = [...this.samples.keys()]
-      .filter((time) => time <= currentTime)
-      .sort((first, second) => first - second);
-    const newestTimestamp = timestamps.at(-1);
-    if (newestTimestamp === undefined) return undefined;
-    const periodSeconds =
-      computePercentile(computeSteps(timestamps), 0.5) ??
-      DEFAULT_LOGGING_PERIOD_SECONDS;
-    return Math.max(
-      0,
-      newestTimestamp -
-        3 * Math.max(periodSeconds, DEFAULT_LOGGING_PERIOD_SECONDS),
+  /** True when a later response has no value that this one lacks, apart from what was logged since. */
+  includesResponse(later: SampleAssembler): boolean {
+    const laterSamples = [...later.samples].filter(
+      ([timestamp]) => timestamp < this.requestTime - MAX_JITTER_SECONDS,
     );
+    for (
+      let jitter = -MAX_JITTER_SECONDS;
+      jitter <= MAX_JITTER_SECONDS;
+      jitter++
+    ) {
+      const includesAll = laterSamples.every(
+        ([timestamp, { temperature, humidity }]) => {
+          const sample = this.samples.get(timestamp + jitter);
+          return (
+            (temperature === null || sample?.temperature === temperature) &&
+            (humidity === null || sample?.humidity === humidity)
+          );
+        },
+      );
+      if (includesAll) return true;
+    }
+    return false;
   }
 }

@@ -21,7 +21,6 @@ export const ruuviDriver: Driver = {
   // The subscription, or else the disconnect, must come within 12 s. Log messages fit the default MTU.
   linkProfile: { discoveryTimeoutMs: 9000, negotiatesThroughput: false },
   capabilities: {},
-  hasTimestampJitter: true,
   async openSession({ gatt }) {
     // Subscribe first: a tag without a subscriber restarts after 12 s, which erases its log.
     const channel = gatt.openChannel(

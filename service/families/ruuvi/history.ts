@@ -1,35 +1,32 @@
-import { MAX_ATTEMPTS_WITHOUT_PROGRESS } from "@/constants/history";
 import type { RequestChannel } from "@/types/bluetooth/gatt.types";
-import type {
-  HistorySource,
-  TransferRequest,
-} from "@/types/sensor/family.types";
+import type { HistorySource, LogRequest } from "@/types/sensor/history.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { AppError, assertNotAborted } from "@/utils/async/appError";
 import { getCurrentTime } from "@/utils/time/timeSpan";
-import { encodeLogRequest, parseLogMessage } from "./protocol";
-import { SampleAssembler } from "./SampleAssembler";
+import { encodeLogRequest, parseLogMessage, type LogValue } from "./protocol";
+import { MAX_JITTER_SECONDS, SampleAssembler } from "./SampleAssembler";
 
 /** Far above the 11,250 messages of a full tag. */
 const MAX_MESSAGES_PER_RESPONSE = 1_000_000;
 
+const STATE = { sensorTime: 0, endPosition: 1 };
+
 export function createHistorySource(
   channel: RequestChannel,
   erasesLogOnDisconnect: boolean,
-): HistorySource<UnixSeconds> {
-  /** Requests the log and reads to the end marker. */
+): HistorySource {
+  /** Sends a log request, and passes each value to `handleValue` until the end marker. */
   async function receiveResponse(
-    earliestTime: UnixSeconds,
-    { sink, signal }: TransferRequest<UnixSeconds>,
-    isRepeat: boolean,
-  ) {
-    const assembler = new SampleAssembler();
+    command: Uint8Array,
+    signal: AbortSignal,
+    handleValue: (value: LogValue) => unknown,
+  ): Promise<void> {
     // On affected firmware nothing may end the response early: neither Cancel nor a storage error.
     const waitOptions = erasesLogOnDisconnect ? {} : { signal };
     let storageError: unknown;
 
     channel.discardBuffered();
-    await channel.writeValue(encodeLogRequest(getCurrentTime(), earliestTime));
+    await channel.writeValue(command);
     for (let messageCount = 0; ; messageCount++) {
       const message = await channel.readNext(parseLogMessage, waitOptions);
       if (message === "end") break;
@@ -38,68 +35,67 @@ export function createHistorySource(
           "transferIncomplete",
           "The tag sent operation 0xF0 (timeout)",
         );
-      if (messageCount >= MAX_MESSAGES_PER_RESPONSE) {
+      if (messageCount >= MAX_MESSAGES_PER_RESPONSE)
         throw new AppError(
           "tooManyRecords",
           `messageCount exceeds ${MAX_MESSAGES_PER_RESPONSE}`,
         );
-      }
-      const record = assembler.addValue(message);
-      if (!record || storageError) continue;
       try {
-        await sink.writeRecords([record], undefined, isRepeat);
+        if (!storageError) await handleValue(message);
       } catch (error) {
         if (!erasesLogOnDisconnect) throw error;
         storageError = error;
       }
     }
     if (storageError) throw storageError;
+  }
 
-    await sink.writeRecords(
-      assembler.getIncompleteRecords(),
-      undefined,
-      isRepeat,
+  async function transferSamples(
+    earliestTime: UnixSeconds,
+    request: LogRequest,
+  ) {
+    const readAtMs = Date.now();
+    const samples = new SampleAssembler(getCurrentTime());
+    await request.beginTransfer({ ...STATE, readAtMs });
+    try {
+      await receiveResponse(
+        encodeLogRequest(getCurrentTime(), earliestTime),
+        request.signal,
+        (value) => request.writeRecords(samples.addValue(value)),
+      );
+    } finally {
+      await request.writeRecords(samples.takeOpenSample());
+    }
+    return samples;
+  }
+
+  /** There is no total and no sequence number, so only a second response reveals a lost message. */
+  async function repeatRequest(
+    earliestTime: UnixSeconds,
+    { signal }: LogRequest,
+  ) {
+    assertNotAborted(signal);
+    const samples = new SampleAssembler(getCurrentTime());
+    // It starts a little later, so that jitter brings in no older sample.
+    const command = encodeLogRequest(
+      getCurrentTime(),
+      earliestTime && earliestTime + 2 * MAX_JITTER_SECONDS,
     );
-    // Timestamps differ between responses, so two responses must not share a batch.
-    await sink.flushRecords();
-    return assembler;
+    await receiveResponse(command, signal, (value) => samples.addValue(value));
+    return samples;
   }
 
   return {
+    traits: { powerLoss: "logErased", numbering: "seconds" },
     stopsOnlyOnDisconnect: !erasesLogOnDisconnect,
-    async transferRecords(request) {
-      const { checkpoint, sink, signal } = request;
-      // The tag ignores a request whose earliest time is not in the past.
-      const earliestTime =
-        checkpoint !== null && checkpoint < getCurrentTime() ? checkpoint : 0;
-
-      // There is no total and no sequence number, so a lost message is undetectable in one
-      // response. The request is repeated until a response has as many values as the fullest one.
-      let maxValueCount = -1;
-      for (
-        let attempt = 0;
-        attempt < MAX_ATTEMPTS_WITHOUT_PROGRESS;
-        attempt++
-      ) {
-        assertNotAborted(signal);
-        const response = await receiveResponse(
-          earliestTime,
-          request,
-          attempt > 0,
-        );
-        if (response.valueCount === maxValueCount) {
-          // A full log arrives out of order, so the checkpoint moves only here.
-          return sink.writeRecords(
-            [],
-            response.getResumeTime(getCurrentTime()),
-          );
-        }
-        maxValueCount = Math.max(maxValueCount, response.valueCount);
-      }
-      throw new AppError(
-        "transferIncomplete",
-        `No two of ${MAX_ATTEMPTS_WITHOUT_PROGRESS} responses had equal valueCount`,
-      );
+    async requestRecords(request) {
+      const { from } = request.selectRange(STATE);
+      const earliestTime = Math.max(0, getCurrentTime() + from);
+      const samples = await transferSamples(earliestTime, request);
+      request.reportProgress({ isChecking: true });
+      // A full log arrives out of order, so no range counts as received before this point.
+      if (samples.includesResponse(await repeatRequest(earliestTime, request)))
+        request.confirmRange({ from, to: STATE.endPosition });
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { Localization } from "@/types/common/localization.types";
 import type { SensorReport } from "@/types/export/report.types";
 import type { LimitPeriod } from "@/types/history/excursion.types";
+import { describeTimeEvidence } from "@/utils/format/doubtText";
 import { describeLimits } from "@/utils/format/limitText";
 import {
   markup,
@@ -94,26 +95,11 @@ export function renderGaps(
 }
 
 export function renderCorrections(
-  { clockCorrections, exclusions }: SensorReport,
-  { t, formatter }: Localization,
+  { timeEvidence }: SensorReport,
+  localization: Localization,
 ): Content {
-  const sentences = [
-    ...clockCorrections.map((correction) =>
-      t("report.correction", {
-        count: correction.recordCount,
-        span: formatter.formatSpan(correction),
-        shift:
-          (correction.clockShift > 0 ? "+" : "−") +
-          formatter.formatDuration(Math.abs(correction.clockShift)),
-      }),
-    ),
-    ...exclusions.map(({ reason, recordCount }) =>
-      t("report.exclusion", {
-        count: recordCount,
-        reason: t(`excluded.reason.${reason}`),
-      }),
-    ),
-  ];
+  const { t } = localization;
+  const sentences = describeTimeEvidence(timeEvidence, localization);
   return renderSection(
     t("report.corrections"),
     (sentences.length > 0 ? sentences : [t("report.noCorrections")]).map(

@@ -1,0 +1,155 @@
+import { ALL_TIME } from "@/constants/time";
+import type {
+  DatedRun,
+  LogColumns,
+  PositionRange,
+  Segment,
+} from "@/types/history/log.types";
+import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
+import { queryValue } from "./sqlHelpers";
+
+const SEGMENT_JSON = `json_object(
+  'id', segment.id, 'sensorId', segment.sensor_id, 'logId', log_id, 'numbering', numbering,
+  'rangeSeconds', range_seconds, 'firstPosition', first_position, 'lastPosition', last_position, 'firstStamp', first_stamp,
+  'recordCount', record_count, 'outline', json(outline), 'state', state,
+  'span', json_object('from', first_at, 'to', last_at),
+  'doubt', json(iif(doubt_cause IS NULL, NULL, json_object('cause', doubt_cause, 'seconds', doubt_seconds))),
+  'datingKey', dating_key, 'plannedRuns', json(planned_runs), 'isNew', json(iif(is_new, 'true', 'false')))`;
+
+async function querySegments(
+  sql: SqlConnection,
+  filter: string,
+  parameters: SqlValue[],
+): Promise<Segment[]> {
+  const segments = await queryValue<string>(
+    sql,
+    `SELECT json_group_array(json(value)) FROM
+       (SELECT ${SEGMENT_JSON} AS value FROM segment JOIN log ON log.id = log_id WHERE ${filter})`,
+    parameters,
+  );
+  return JSON.parse(segments);
+}
+
+/** Reads the segments whose span overlaps the given one, in order of time. */
+export function readSegments(
+  sql: SqlConnection,
+  sensorId: number,
+  { from, to } = ALL_TIME,
+) {
+  return querySegments(
+    sql,
+    "segment.sensor_id = ? AND last_at >= ? AND first_at <= ? ORDER BY last_at, segment.id",
+    [sensorId, from, to],
+  );
+}
+
+export function readSegmentsInRange(
+  sql: SqlConnection,
+  logId: number,
+  { from, to }: PositionRange,
+) {
+  return querySegments(
+    sql,
+    "log_id = ? AND last_position >= ? AND first_position < ? ORDER BY last_position",
+    [logId, from, to],
+  );
+}
+
+export async function findSegment(sql: SqlConnection, segmentId: number) {
+  return (await querySegments(sql, "segment.id = ?", [segmentId])).at(0);
+}
+
+export async function findNewestSegment(sql: SqlConnection) {
+  const filter = "segment.id = (SELECT max(id) FROM segment)";
+  return (await querySegments(sql, filter, [])).at(0);
+}
+
+export async function findSegmentAfter(
+  sql: SqlConnection,
+  sensorId: number,
+  segmentId: number,
+) {
+  // The unary plus keeps SQLite on the primary key.
+  const filter =
+    "+segment.sensor_id = ? AND segment.id > ? ORDER BY segment.id LIMIT 1";
+  return (await querySegments(sql, filter, [sensorId, segmentId])).at(0);
+}
+
+/** Dated segments come first, since their rows must make room for the others. */
+export async function findPlannedSegment(sql: SqlConnection, sensorId: number) {
+  const [next] = await sql.queryRows<{ id: number; remainingCount: number }>(
+    `SELECT id, count(*) OVER () AS remainingCount FROM segment WHERE sensor_id = ? AND planned_runs IS NOT NULL
+     ORDER BY state != 'dated', log_id, first_position LIMIT 1`,
+    [sensorId],
+  );
+  const segment = next && (await findSegment(sql, next.id));
+  return segment && { segment, remainingCount: next.remainingCount };
+}
+
+export async function insertSegment(
+  sql: SqlConnection,
+  segment: Omit<Segment, "id" | "rangeSeconds">,
+  payload: LogColumns | null,
+): Promise<void> {
+  await sql.runStatement(
+    `INSERT INTO segment (sensor_id, log_id, first_position, last_position, first_stamp, record_count, state,
+       first_at, last_at, doubt_cause, doubt_seconds, dating_key, is_new, planned_runs, outline)
+     VALUES (?1 ->> 'sensorId', ?1 ->> 'logId', ?1 ->> 'firstPosition', ?1 ->> 'lastPosition', ?1 ->> 'firstStamp',
+       ?1 ->> 'recordCount', ?1 ->> 'state', ?1 ->> '$.span.from', ?1 ->> '$.span.to', ?1 ->> '$.doubt.cause',
+       ?1 ->> '$.doubt.seconds', ?1 ->> 'datingKey', ?1 ->> 'isNew', ?1 ->> 'plannedRuns', ?1 ->> 'outline')`,
+    [JSON.stringify(segment)],
+  );
+  if (!payload) return;
+  await sql.runStatement(
+    "INSERT INTO segment_payload VALUES (last_insert_rowid(), ?)",
+    [JSON.stringify(payload)],
+  );
+}
+
+export async function readSegmentPayload(
+  sql: SqlConnection,
+  segmentId: number,
+): Promise<LogColumns> {
+  const query = "SELECT columns FROM segment_payload WHERE segment_id = ?";
+  return JSON.parse(await queryValue<string>(sql, query, [segmentId]));
+}
+
+export async function deleteSegment(
+  sql: SqlConnection,
+  segmentId: number,
+): Promise<void> {
+  await sql.runStatement("DELETE FROM segment WHERE id = ?", [segmentId]);
+}
+
+export async function writePlannedRuns(
+  sql: SqlConnection,
+  plans: [segmentId: number, runs: DatedRun[]][],
+): Promise<void> {
+  await sql.runStatement(
+    "UPDATE segment SET planned_runs = value -> 1 FROM json_each(?) WHERE segment.id = value ->> 0",
+    [JSON.stringify(plans)],
+  );
+}
+
+export async function markSegmentsReported(
+  sql: SqlConnection,
+  sensorId: number,
+): Promise<void> {
+  await sql.runStatement(
+    "UPDATE segment SET is_new = 0 WHERE sensor_id = ? AND is_new",
+    [sensorId],
+  );
+}
+
+export async function refreshSetAsideCount(
+  sql: SqlConnection,
+  sensorId: number,
+): Promise<void> {
+  await sql.runStatement(
+    `UPDATE sensor SET excluded_count =
+       (SELECT ifnull(sum(record_count), 0) FROM segment WHERE sensor_id = ?1 AND state = 'setAside') +
+       (SELECT count(*) FROM excluded_record WHERE sensor_id = ?1)
+     WHERE id = ?1`,
+    [sensorId],
+  );
+}

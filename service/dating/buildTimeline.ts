@@ -1,0 +1,77 @@
+import { max, sort } from "d3-array";
+import { DAY_SECONDS } from "@/constants/time";
+import type { Stamp, TimelineEntry } from "@/types/history/dating.types";
+import type { ClockReading, LogTraits } from "@/types/history/log.types";
+import { findJump, type TimelinePoint } from "./findJump";
+import { createUsualStepLookup, listSteps } from "./usualSteps";
+
+function mergePoints(
+  stamps: Stamp[],
+  readings: ClockReading[],
+): TimelinePoint[] {
+  const readingPoints = readings.map((reading) => ({
+    position: reading.position - 0.5,
+    sensorTime: reading.sensorTime,
+    reading,
+  }));
+  const recordPoints = stamps.map(({ position, sensorTime }) => ({
+    position,
+    sensorTime,
+    reading: null,
+  }));
+  return sort([...readingPoints, ...recordPoints], (point) => point.position);
+}
+
+/** Finds each record that is over a day out of line, while the points on both sides agree. */
+function findOutliers(points: TimelinePoint[]): TimelinePoint[] {
+  const latestPhoneTime = max(points, ({ reading }) => reading?.phoneTime) ?? 0;
+  return points.filter(({ sensorTime, reading }, index) => {
+    const next = points.at(index + 1)?.sensorTime;
+    if (reading || next === undefined) return false;
+    if (index === 0)
+      return sensorTime > Math.max(next, latestPhoneTime) + DAY_SECONDS;
+    const previous = points[index - 1].sensorTime;
+    const isOutOfLine =
+      sensorTime > next + DAY_SECONDS || sensorTime < previous - DAY_SECONDS;
+    return isOutOfLine && previous <= next;
+  });
+}
+
+/** Cuts a log into runs at its jumps and readings. A record with a corrupt stamp is left out as an outlier. */
+export function buildTimeline(
+  stamps: Stamp[],
+  readings: ClockReading[],
+  { powerLoss, numbering }: LogTraits,
+) {
+  const allPoints = mergePoints(stamps, readings);
+  const outliers = new Set(findOutliers(allPoints));
+  const points = allPoints.filter((point) => !outliers.has(point));
+  const pointsAfterOutliers = new Set(
+    allPoints.filter((_point, index) => outliers.has(allPoints[index - 1])),
+  );
+  const getUsualStep = createUsualStepLookup(stamps);
+  const regularPositions = new Set(
+    [
+      ...stamps.filter(({ follows }) => follows === "regularSteps"),
+      ...listSteps(stamps).filter(({ isOdd }) => !isOdd),
+    ].map(({ position }) => position),
+  );
+
+  const timeline: TimelineEntry[] = [];
+  points.forEach((point, index) => {
+    const { position, reading } = point;
+    const jump =
+      index === 0 || regularPositions.has(position)
+        ? null
+        : findJump(points[index - 1], point, getUsualStep(position), powerLoss);
+    const run = timeline.at(-1);
+    const startsEntry = reading || jump || pointsAfterOutliers.has(point);
+    if (run && !run.reading && !startsEntry) run.last = point;
+    else {
+      // Nothing can set or restart the clock of a log without one, so its long steps are gaps.
+      const clockJump = numbering === "seconds" ? null : jump;
+      timeline.push({ first: point, last: point, reading, jump: clockJump });
+    }
+  });
+  return { timeline, outliers: [...outliers] };
+}

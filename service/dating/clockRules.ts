@@ -1,0 +1,60 @@
+import {
+  CLOCK_TOLERANCE_SECONDS,
+  MIN_VALID_TIMESTAMP,
+} from "@/constants/history";
+import { HOUR_SECONDS } from "@/constants/time";
+import type { Bounds, ClockJump } from "@/types/history/dating.types";
+import type { ClockReading } from "@/types/history/log.types";
+import { clampValue } from "@/utils/number/rounding";
+
+/** 100 ppm is a minute a week. */
+export const MAX_DRIFT_RATIO = 1e-4;
+export const MAX_ZONE_LAG_SECONDS = 12 * HOUR_SECONDS;
+const FRACTIONAL_ZONE_LAG_HOURS = [2.5, 3.5, 9.5];
+
+export function isWithinTolerance(seconds: number): boolean {
+  return Math.abs(seconds) <= CLOCK_TOLERANCE_SECONDS;
+}
+
+/** False for a clock that counts from zero. */
+export function isClockSet(sensorTime: number): boolean {
+  return sensorTime >= MIN_VALID_TIMESTAMP;
+}
+
+export function getOffset({ phoneTime, sensorTime }: ClockReading): number {
+  return phoneTime - sensorTime;
+}
+
+/** How far drift and reading error can move the offset between two readings. */
+export function computeDriftAllowance(
+  first: ClockReading,
+  second: ClockReading,
+): number {
+  const elapsedSeconds = Math.min(
+    Math.abs(second.phoneTime - first.phoneTime),
+    Math.abs(second.sensorTime - first.sensorTime),
+  );
+  return (
+    Math.max(first.precisionSeconds, second.precisionSeconds) +
+    MAX_DRIFT_RATIO * elapsedSeconds
+  );
+}
+
+/** True when a clock that is `lagSeconds` behind UTC may be on some zone's local time. */
+export function isZoneLag(lagSeconds: number): boolean {
+  const wholeHours = Math.round(
+    Math.min(lagSeconds, MAX_ZONE_LAG_SECONDS) / HOUR_SECONDS,
+  );
+  return [wholeHours, ...FRACTIONAL_ZONE_LAG_HOURS].some((hours) =>
+    isWithinTolerance(lagSeconds - hours * HOUR_SECONDS),
+  );
+}
+
+export function isCertainJump(jump: ClockJump | null): boolean {
+  return jump?.kind === "restart" || jump?.kind === "set";
+}
+
+/** Returns how far `value` is above the bounds, or below them as a negative number. */
+export function computeExcess(value: number, { min, max }: Bounds): number {
+  return value - clampValue(value, min, max);
+}

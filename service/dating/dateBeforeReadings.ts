@@ -1,0 +1,102 @@
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
+import type {
+  ClockJump,
+  RunEstimate,
+  TimelineEntry,
+  TimelineReading,
+} from "@/types/history/dating.types";
+import type { Doubt } from "@/types/history/evidence.types";
+import type { LogTraits } from "@/types/history/log.types";
+import { clampValue } from "@/utils/number/rounding";
+import {
+  computeExcess,
+  isCertainJump,
+  isClockSet,
+  isWithinTolerance,
+  isZoneLag,
+  MAX_ZONE_LAG_SECONDS,
+} from "./clockRules";
+import { shiftRun } from "./dateBetweenReadings";
+
+interface ShiftEstimate {
+  shift: number;
+  doubt: Doubt | null;
+}
+
+/** A stopping clock that was once set and is now behind has been without power at some point. */
+function estimateNewestRun(
+  { shift, doubt, sensorTime }: TimelineReading,
+  powerLoss: LogTraits["powerLoss"],
+): ShiftEstimate {
+  const hasStopped =
+    powerLoss === "clockStops" &&
+    isClockSet(sensorTime) &&
+    shift > 0 &&
+    !isZoneLag(shift);
+  if (!hasStopped) return { shift, doubt };
+  return {
+    // A lag beyond any zone is most likely a battery that was replaced just now.
+    shift: shift > MAX_ZONE_LAG_SECONDS ? 0 : shift,
+    doubt: { cause: "flatBattery", seconds: Math.round(shift) },
+  };
+}
+
+/** Carries an estimate back over a jump, to the run that ends at `sensorTime`. */
+function estimateBeforeJump(
+  later: ShiftEstimate,
+  jump: ClockJump,
+  sensorTime: number,
+): ShiftEstimate {
+  const isGap =
+    !isCertainJump(jump) && (later.shift === 0 || !isClockSet(sensorTime));
+  if (isGap && jump.max <= 0) return later;
+
+  // The likeliest change is the one before which the clock was right.
+  const wasClockRight = isWithinTolerance(computeExcess(later.shift, jump));
+  const smallestChange = isCertainJump(jump) ? jump.min : 0;
+  const change =
+    wasClockRight && isClockSet(sensorTime)
+      ? clampValue(later.shift, jump.min, jump.max)
+      : smallestChange;
+  const size = Math.max(Math.abs(jump.min), Math.abs(jump.max));
+  const doubt: Doubt =
+    jump.kind === "restart" || !isClockSet(sensorTime)
+      ? { cause: "clockRestarted", seconds: null }
+      : {
+          cause: "clockChanged",
+          seconds: Math.max(Math.round(size), CLOCK_TOLERANCE_SECONDS),
+        };
+  return { shift: later.shift - change, doubt: addDoubts(doubt, later.doubt) };
+}
+
+function addDoubts(doubt: Doubt, other: Doubt | null): Doubt {
+  if (!other || doubt.seconds === null) return doubt;
+  if (other.seconds === null) return other;
+  return { ...doubt, seconds: doubt.seconds + other.seconds };
+}
+
+/** Before the first reading, the newest run takes its offset, and what lies before a jump is uncertain. */
+export function dateBeforeReadings(
+  timeline: TimelineEntry[],
+  reading: TimelineReading,
+  powerLoss: LogTraits["powerLoss"],
+): RunEstimate[] {
+  const firstSetIndex = timeline.findIndex(({ first }) =>
+    isClockSet(first.sensorTime),
+  );
+  const runs: RunEstimate[] = [];
+  let estimate = estimateNewestRun(reading, powerLoss);
+  let precedesRestart = false;
+  for (let index = reading.index - 1; index >= 0; index--) {
+    const { first, last } = timeline[index];
+    const { jump } = timeline[index + 1];
+    if (jump) estimate = estimateBeforeJump(estimate, jump, last.sensorTime);
+    precedesRestart ||= jump?.kind === "restart";
+    // A count from zero that ends in an outage could have been logged at any earlier time.
+    const hasDate =
+      !precedesRestart || (firstSetIndex >= 0 && firstSetIndex <= index);
+    const span = hasDate ? shiftRun({ first, last }, estimate.shift) : null;
+    runs.push({ first, last, span, doubt: estimate.doubt });
+  }
+  return runs.reverse();
+}

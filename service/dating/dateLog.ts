@@ -1,0 +1,52 @@
+import { pairs, sort } from "d3-array";
+import type { RunEstimate, Stamp } from "@/types/history/dating.types";
+import type { ClockReading, LogTraits, Run } from "@/types/history/log.types";
+import { buildTimeline } from "./buildTimeline";
+import { isClockSet, isWithinTolerance } from "./clockRules";
+import { dateBeforeReadings } from "./dateBeforeReadings";
+import { dateBetweenReadings, shiftRun } from "./dateBetweenReadings";
+import { selectReadings } from "./selectReadings";
+
+function rejectRun({ first, last }: Run): RunEstimate {
+  const doubt = { cause: "invalidStamp", seconds: null } as const;
+  return { first, last, span: null, doubt };
+}
+
+/**
+ * Dates a log from its stamps, its clock readings (at least one) and its declared behaviour.
+ * Returns its runs in order of position. docs/architecture.md works through an example.
+ */
+export function dateLog(
+  stamps: Stamp[],
+  allReadings: ClockReading[],
+  traits: LogTraits,
+): RunEstimate[] {
+  const { powerLoss } = traits;
+  const { timeline, outliers } = buildTimeline(stamps, allReadings, traits);
+  const readings = selectReadings(timeline, powerLoss);
+  const [first, last] = [readings[0], readings[readings.length - 1]];
+
+  const between = pairs(readings).map((pair) =>
+    dateBetweenReadings(timeline, pair, powerLoss),
+  );
+  const shift = between.at(0)?.startShift ?? first.shift;
+  const before = dateBeforeReadings(timeline, { ...first, shift }, powerLoss);
+  // Only reading error can put a record after the request that fetched it.
+  const after = timeline
+    .slice(last.index + 1)
+    .map((run) =>
+      isWithinTolerance(run.last.sensorTime - last.sensorTime)
+        ? { ...run, span: shiftRun(run, last.shift), doubt: last.doubt }
+        : rejectRun(run),
+    );
+
+  const runs = [
+    ...before,
+    ...between.flatMap((span) => span.runs),
+    ...after,
+    ...outliers.map((point) => rejectRun({ first: point, last: point })),
+  ].map((run) =>
+    run.span && !isClockSet(run.span.from) ? rejectRun(run) : run,
+  );
+  return sort(runs, (run) => run.first.position);
+}

@@ -1,0 +1,114 @@
+import { group, max, pairs, sort } from "d3-array";
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
+import type { RunEstimate } from "@/types/history/dating.types";
+import type { DatedRun, LogPoint, SensorLog } from "@/types/history/log.types";
+import { dateLog } from "./dateLog";
+import { LOG_STRIDE } from "./findJump";
+import { listStamps } from "./outline";
+import { resolveOverlaps } from "./resolveOverlaps";
+import { CONFIRMING_VISIT_COUNT, countVisits } from "./selectReadings";
+
+function movePoint<Point extends LogPoint>(point: Point, logIndex: number) {
+  return { ...point, position: point.position + logIndex * LOG_STRIDE };
+}
+
+function getLogIndex({ first }: RunEstimate): number {
+  return Math.floor(first.position / LOG_STRIDE + 0.5);
+}
+
+/** Logs of one clock are dated together, on one axis of positions. A log without a clock stands alone. */
+function estimateRuns(logs: SensorLog[]): RunEstimate[] {
+  const indexesByClock = group(logs.keys(), (index) => {
+    const { numbering, powerLoss } = logs[index].traits;
+    return numbering === "seconds" ? index : powerLoss;
+  });
+  const runs = [...indexesByClock.values()].flatMap((indexes) =>
+    dateLog(
+      indexes.flatMap((index) =>
+        listStamps(logs[index].segments).map((stamp) =>
+          movePoint(stamp, index),
+        ),
+      ),
+      indexes.flatMap((index) =>
+        logs[index].readings.map((reading) => movePoint(reading, index)),
+      ),
+      logs[indexes[0]].traits,
+    ),
+  );
+  return sort(runs, (run) => run.first.position);
+}
+
+/** Two logs without a clock contradict each other when the later one begins before the earlier one ends. */
+function markReversedLogs(
+  logs: SensorLog[],
+  runsByLog: Map<number, RunEstimate[]>,
+): void {
+  for (const pair of pairs(runsByLog)) {
+    const [[, earlierRuns], [, laterRuns]] = pair;
+    const end = earlierRuns.findLast(({ span }) => span)?.span?.to ?? 0;
+    const start = laterRuns.find(({ span }) => span)?.span?.from ?? Infinity;
+    for (const [logIndex, runs] of pair) {
+      const { traits, readings } = logs[logIndex];
+      const isDoubtful =
+        traits.numbering === "seconds" &&
+        end - start > CLOCK_TOLERANCE_SECONDS + readings[0].precisionSeconds &&
+        countVisits(readings) < CONFIRMING_VISIT_COUNT;
+      if (!isDoubtful) continue;
+      for (const run of runs)
+        run.doubt ??= { cause: "clocksDisagree", seconds: end - start };
+    }
+  }
+}
+
+function applyLogTraits({ readings, traits }: SensorLog, runs: RunEstimate[]) {
+  const { rangeSeconds = 0 } = traits;
+  const checkedEnd =
+    readings.findLast((reading) => !reading.hasFailedCheck)?.position ??
+    -Infinity;
+  const hasFailedCheck = readings[readings.length - 1].hasFailedCheck;
+  for (const run of runs) {
+    if (hasFailedCheck && run.first.position >= checkedEnd)
+      run.doubt = { cause: "failedCheck", seconds: null };
+    // A range is stored at the start of its interval.
+    run.span &&= {
+      from: run.span.from - rangeSeconds,
+      to: run.span.to - rangeSeconds,
+    };
+  }
+}
+
+/** A reading that fetched no record has no known place among the readings around it. */
+function hasKnownOrder(log: SensorLog, index: number, logs: SensorLog[]) {
+  const [{ sequence }] = log.readings;
+  return (
+    log.segments.length > 0 ||
+    logs
+      .slice(0, index)
+      .every(
+        ({ readings }) => readings[readings.length - 1].sequence < sequence,
+      )
+  );
+}
+
+/** Dates all logs of a sensor, given oldest first. Returns the runs of each log by its id. */
+export function dateSensorLogs(allLogs: SensorLog[]): Map<number, DatedRun[]> {
+  const logs = allLogs.filter(hasKnownOrder);
+  const estimates = estimateRuns(logs);
+  const estimatesByLog = group(estimates, getLogIndex);
+  markReversedLogs(logs, estimatesByLog);
+  for (const [index, runs] of estimatesByLog) applyLogTraits(logs[index], runs);
+
+  const readings = logs.flatMap((log) => log.readings);
+  const latestTime = max(readings, ({ phoneTime }) => phoneTime) ?? 0;
+  const runsByLog = group(resolveOverlaps(estimates, latestTime), getLogIndex);
+  return new Map(
+    Array.from(runsByLog, ([index, runs]) => [
+      logs[index].id,
+      runs.map((run) => ({
+        ...run,
+        first: movePoint(run.first, -index),
+        last: movePoint(run.last, -index),
+      })),
+    ]),
+  );
+}

@@ -1,0 +1,59 @@
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
+import type { ClockJump } from "@/types/history/dating.types";
+import type {
+  ClockReading,
+  LogPoint,
+  LogTraits,
+} from "@/types/history/log.types";
+import { computeExcess, isClockSet, isWithinTolerance } from "./clockRules";
+import type { UsualStep } from "./usualSteps";
+
+/** Separates the positions of two logs, between which an unknown number of records is missing. */
+export const LOG_STRIDE = 2 ** 38;
+
+/** A record can be logged between reading the clock and counting the records. */
+const READING_LATENCY_SECONDS = 10;
+
+/** A record, or a reading, which lies half a position before the record that follows it. */
+export interface TimelinePoint extends LogPoint {
+  reading: ClockReading | null;
+}
+
+/** Compares the sensor time between two points with the time that the records between them take. */
+export function findJump(
+  previous: TimelinePoint,
+  next: TimelinePoint,
+  usualStep: UsualStep,
+  powerLoss: LogTraits["powerLoss"],
+): ClockJump | null {
+  const step = next.sensorTime - previous.sensorTime;
+  const distance = next.position - previous.position;
+  const isHole = distance > LOG_STRIDE / 2;
+  // A reading can be anywhere between two records.
+  const slack = (previous.reading ? 0.5 : 0) + (next.reading ? 0.5 : 0);
+  const minStepCount = isHole ? 0 : Math.max(0, distance - slack);
+  const maxStepCount = isHole ? Infinity : distance + slack;
+  const min = minStepCount * usualStep.min - step;
+  const max = maxStepCount * usualStep.max - step;
+  const isBackward = slack > 0 ? step < -READING_LATENCY_SECONDS : step <= 0;
+
+  if (isBackward && !isClockSet(next.sensorTime)) {
+    return {
+      kind: "restart",
+      min: isHole ? 0 : Math.min(previous.sensorTime, max),
+      max: powerLoss === "clockRestarts" ? Infinity : max,
+    };
+  }
+  const wasFirstSet =
+    !isClockSet(previous.sensorTime) && isClockSet(next.sensorTime);
+  // The records after a hole can be older than a reading whose download was interrupted.
+  if (isHole && !wasFirstSet) return { kind: "hole", min: 0, max: 0 };
+  if (isBackward || wasFirstSet) return { kind: "set", min, max };
+  // A stopping clock continues from its newest record.
+  if (previous.reading?.precedesRestart)
+    return { kind: "oddStep", min: 0, max: usualStep.max };
+  if (isWithinTolerance(computeExcess(0, { min, max }))) return null;
+  const isGap =
+    step > maxStepCount * usualStep.maxAfterChange + CLOCK_TOLERANCE_SECONDS;
+  return { kind: isGap ? "gap" : "oddStep", min, max };
+}

@@ -1,0 +1,136 @@
+import { pairs } from "d3-array";
+import { HOUR_SECONDS } from "@/constants/time";
+import type {
+  TimelineEntry,
+  TimelineReading,
+} from "@/types/history/dating.types";
+import type { Doubt } from "@/types/history/evidence.types";
+import type { ClockReading, LogTraits } from "@/types/history/log.types";
+import { clampValue } from "@/utils/number/rounding";
+import {
+  computeDriftAllowance,
+  getOffset,
+  isWithinTolerance,
+} from "./clockRules";
+import { reconcileReadings } from "./reconcileReadings";
+
+/** A phone's clock is not wrong in the same way on this many visits. */
+export const CONFIRMING_VISIT_COUNT = 3;
+/** Fewer suffice when a flat battery explains the contradiction. */
+const CONFIRMING_VISIT_COUNT_AFTER_OUTAGE = 2;
+/** Keeps a drift correction from opening a gap or reordering records. */
+const MAX_SLEW_RATIO = 0.25;
+
+/** Consecutive readings that agree with one another. */
+type ReadingGroup = TimelineReading[];
+
+/** Readings within an hour of each other, such as those of a retry, are one visit. */
+export function countVisits(readings: ClockReading[]): number {
+  const pauses = pairs(readings).filter(
+    ([earlier, later]) => later.phoneTime - earlier.phoneTime > HOUR_SECONDS,
+  );
+  return pauses.length + 1;
+}
+
+export function doClocksAgree({ offset }: TimelineReading): boolean {
+  return isWithinTolerance(offset);
+}
+
+export function describeContradiction(
+  unexplainedSeconds: number,
+  end: TimelineReading,
+  powerLoss: LogTraits["powerLoss"],
+): Doubt {
+  const isOutage =
+    powerLoss === "clockStops" && unexplainedSeconds > 0 && !doClocksAgree(end);
+  return {
+    cause: isOutage ? "flatBattery" : "clocksDisagree",
+    seconds: Math.round(Math.abs(unexplainedSeconds)),
+  };
+}
+
+function reconcileGroups(
+  timeline: TimelineEntry[],
+  earlier: ReadingGroup,
+  later: ReadingGroup,
+) {
+  return reconcileReadings(timeline, earlier[earlier.length - 1], later[0]);
+}
+
+function groupReadings(timeline: TimelineEntry[]): ReadingGroup[] {
+  const groups: ReadingGroup[] = [];
+  timeline.forEach(({ reading }, index) => {
+    if (!reading) return;
+    const offset = getOffset(reading);
+    const shift = isWithinTolerance(offset) ? 0 : offset;
+    const next = { ...reading, index, offset, shift, doubt: null };
+    const group = groups.at(-1);
+    if (group && reconcileGroups(timeline, group, [next]).result === "agree")
+      group.push(next);
+    else groups.push([next]);
+  });
+  return groups;
+}
+
+/** Drops each group that contradicts two neighbours which agree with each other: its phone was wrong. */
+function dropWrongGroups(timeline: TimelineEntry[], groups: ReadingGroup[]) {
+  const kept: ReadingGroup[] = [];
+  for (const next of groups) {
+    const [previous, suspect] = [kept.at(-2), kept.at(-1)];
+    const isWrong =
+      previous &&
+      suspect &&
+      !suspect.some(doClocksAgree) &&
+      countVisits(suspect) <= countVisits(previous) + countVisits(next) &&
+      reconcileGroups(timeline, previous, next).result === "agree";
+    if (isWrong) kept.splice(-2, 2, [...previous, ...next]);
+    else kept.push(next);
+  }
+  return kept;
+}
+
+/** Ignores reading error, and lets the shift follow drift gradually. */
+function smoothShift(previous: TimelineReading, next: TimelineReading): number {
+  const allowance = computeDriftAllowance(previous, next);
+  if (Math.abs(next.offset - previous.offset) > allowance) return next.shift;
+  const change = next.shift - previous.shift;
+  if (Math.abs(change) <= next.precisionSeconds) return previous.shift;
+  const maxChange = Math.floor(
+    MAX_SLEW_RATIO * Math.abs(next.sensorTime - previous.sensorTime),
+  );
+  return previous.shift + clampValue(change, -maxChange, maxChange);
+}
+
+/** Returns the readings to date by, each with its shift and any doubt about its phone's clock. */
+export function selectReadings(
+  timeline: TimelineEntry[],
+  powerLoss: LogTraits["powerLoss"],
+): TimelineReading[] {
+  const groups = dropWrongGroups(timeline, groupReadings(timeline));
+  for (const [earlier, later] of pairs(groups)) {
+    const { result, unexplainedSeconds } = reconcileGroups(
+      timeline,
+      earlier,
+      later,
+    );
+    if (result !== "contradict") continue;
+    const doubt = describeContradiction(
+      unexplainedSeconds,
+      later[0],
+      powerLoss,
+    );
+    const requiredCount =
+      doubt.cause === "flatBattery"
+        ? CONFIRMING_VISIT_COUNT_AFTER_OUTAGE
+        : CONFIRMING_VISIT_COUNT;
+    const unconfirmed = [earlier, later].filter(
+      (group) =>
+        !group.some(doClocksAgree) && countVisits(group) < requiredCount,
+    );
+    for (const reading of unconfirmed.flat()) reading.doubt = doubt;
+  }
+  const readings = groups.flat();
+  for (const [previous, next] of pairs(readings))
+    next.shift = smoothShift(previous, next);
+  return readings;
+}

@@ -1,0 +1,80 @@
+import { bisectLeft, min } from "d3-array";
+import { MAX_STEP_SECONDS } from "@/constants/history";
+import { HOUR_SECONDS } from "@/constants/time";
+import type { Bounds, Stamp } from "@/types/history/dating.types";
+import { isWithinTolerance } from "./clockRules";
+import { isOddStep } from "./outline";
+
+const NEARBY_RECORD_COUNT = 16;
+/** With this many odd steps nearby, the log is irregular by nature. */
+const IRREGULAR_STEP_COUNT = 6;
+
+/** Bounds on the time between two records. */
+export interface UsualStep extends Bounds {
+  /** A step up to this long may only be the first of a new logging interval. */
+  maxAfterChange: number;
+}
+
+const UNKNOWN_STEP: UsualStep = {
+  min: 0,
+  max: MAX_STEP_SECONDS,
+  maxAfterChange: MAX_STEP_SECONDS,
+};
+
+/** Lists the step into each record whose predecessor is known. */
+export function listSteps(stamps: Stamp[]) {
+  const getStep = (index: number, regularStep: number): number => {
+    const follows = stamps.at(index)?.follows;
+    if (follows === "neighbor")
+      return stamps[index].sensorTime - stamps[index - 1].sensorTime;
+    return follows === "regularSteps" ? regularStep : NaN;
+  };
+  return stamps.flatMap(({ follows, position }, index) => {
+    if (follows !== "neighbor") return [];
+    const seconds = getStep(index, NaN);
+    const isOdd = isOddStep(
+      seconds,
+      getStep(index - 1, seconds),
+      getStep(index + 1, seconds),
+    );
+    return { position, seconds, isOdd };
+  });
+}
+
+/** Returns a function that gives the usual step into a position, from the nearest regular step on each side. */
+export function createUsualStepLookup(stamps: Stamp[]) {
+  const steps = listSteps(stamps).filter(({ seconds }) => seconds > 0);
+  const regularSteps = steps.filter(({ isOdd }) => !isOdd);
+  const regularPositions = regularSteps.map(({ position }) => position);
+  const oddPositions = steps.flatMap((step) =>
+    step.isOdd ? step.position : [],
+  );
+  const shortestStep = min(steps, ({ seconds }) =>
+    seconds <= MAX_STEP_SECONDS ? seconds : undefined,
+  );
+
+  return (position: number): UsualStep => {
+    const nearbyOddCount =
+      bisectLeft(oddPositions, position + NEARBY_RECORD_COUNT) -
+      bisectLeft(oddPositions, position - NEARBY_RECORD_COUNT);
+    const index = bisectLeft(regularPositions, position);
+    const after = regularSteps.at(index)?.seconds;
+    const before =
+      index > 0 ? regularSteps[index - 1].seconds : (after ?? shortestStep);
+    if (before === undefined || nearbyOddCount >= IRREGULAR_STEP_COUNT)
+      return UNKNOWN_STEP;
+    if (after === undefined || index === 0)
+      return {
+        min: before,
+        max: before,
+        maxAfterChange: before + HOUR_SECONDS,
+      };
+
+    const max = Math.max(before, after);
+    // When the interval changes, the old one is cut short and the new one starts in full.
+    const maxAfterChange = isWithinTolerance(after - before)
+      ? max
+      : before + after;
+    return { min: Math.min(before, after), max, maxAfterChange };
+  };
+}

@@ -1,0 +1,139 @@
+import { markChecksFailed } from "@/service/database/clockReading.queries";
+import { appendToLog, storeClockReading } from "@/service/log/appendToLog";
+import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
+import type { SensorConnection } from "@/types/bluetooth/link.types";
+import type {
+  LogRecord,
+  PositionRange,
+  ReadingReference,
+} from "@/types/history/log.types";
+import type { LogState } from "@/types/sensor/history.types";
+import { sanitizeMeasurement } from "@/utils/sensor/plausibility";
+import type { DownloadProgress } from "./DownloadProgress";
+import { contradictsLiveReading } from "./liveReadingCheck";
+import { findResumePoint, planRange, type RequestBase } from "./planRequest";
+import { RecordBuffer } from "./RecordBuffer";
+
+export interface TransferContext {
+  sensorId: number;
+  connection: Pick<SensorConnection, "history" | "advert">;
+  signal: AbortSignal;
+}
+
+interface OpenRequest {
+  reference: ReadingReference;
+  sensorTime: number;
+  newestRecord: LogRecord | null;
+}
+
+/** Runs the requests of one download. Each is stored as a log of its own, which starts with a clock reading. */
+export class LogTransfer {
+  readonly readingIds: number[] = [];
+  private readonly buffer = new RecordBuffer();
+  private request: OpenRequest | null = null;
+  private hasFailedCheck = false;
+
+  constructor(
+    private readonly registry: SensorRegistry,
+    private readonly context: TransferContext,
+    private readonly progress: DownloadProgress,
+  ) {}
+
+  /** Stores what has arrived even when it rejects. */
+  async runRequest(base: RequestBase | null): Promise<void> {
+    const { connection, signal } = this.context;
+    let includesNewest = true;
+    this.request = null;
+    try {
+      await connection.history.requestRecords({
+        signal,
+        resumePoint: findResumePoint(base),
+        selectRange: (state) => {
+          const { overlapCount, ...range } = planRange(base, state);
+          this.progress.overlapCount = overlapCount;
+          includesNewest = range.to === state.endPosition;
+          return range;
+        },
+        beginTransfer: (state, expectedCount) =>
+          this.beginTransfer(state, expectedCount),
+        writeRecords: (records, range) => this.writeRecords(records, range),
+        confirmRange: (range) => this.buffer.addRange(range),
+        reportProgress: (changes) => this.progress.updateRequest(changes),
+        reportFailedCheck: () => void (this.hasFailedCheck = true),
+      });
+      if (connection.history.isUnconfirmed && includesNewest)
+        this.checkNewestRecord();
+    } finally {
+      await this.flushBuffer();
+    }
+  }
+
+  private async beginTransfer(
+    state: LogState,
+    expectedCount?: number,
+  ): Promise<void> {
+    const { sensorId, connection } = this.context;
+    const reading = { ...state, readAtMs: state.readAtMs ?? Date.now() };
+    this.progress.updateRequest({ expectedCount: expectedCount ?? null });
+    const log = { traits: connection.history.traits, landmarks: [] };
+    const reference = await this.registry.updateSensors((sql) =>
+      storeClockReading(sql, sensorId, log, reading),
+    );
+    this.readingIds.push(reference.readingId);
+    this.request = {
+      reference,
+      sensorTime: state.sensorTime,
+      newestRecord: null,
+    };
+    if (state.firstPosition !== undefined)
+      this.buffer.addRange({ from: -Infinity, to: state.firstPosition });
+  }
+
+  private async writeRecords(
+    records: LogRecord[],
+    coveredRange?: PositionRange,
+  ): Promise<void> {
+    const { buffer, request } = this;
+    const { history, advert } = this.context.connection;
+    if (!request)
+      throw new Error("writeRecords was called before beginTransfer");
+    const isIndexed = history.traits.numbering !== "seconds";
+    for (const received of records) {
+      const { position, high } = received;
+      // What was logged after the clock reading is left for the next request.
+      if (isIndexed && position >= request.reference.position) continue;
+      const values = high
+        ? { ...received, high: sanitizeMeasurement(high, advert.model) }
+        : received;
+      buffer.addRecord(sanitizeMeasurement(values, advert.model));
+      if (isIndexed) buffer.addRange({ from: position, to: position + 1 });
+      if (position > (request.newestRecord?.position ?? -Infinity))
+        request.newestRecord = received;
+    }
+    if (coveredRange) buffer.addRange(coveredRange);
+    this.progress.countRecords(records.length);
+    if (buffer.isDue()) await this.flushBuffer();
+  }
+
+  private checkNewestRecord(): void {
+    if (!this.request?.newestRecord) return;
+    const { newestRecord, sensorTime } = this.request;
+    this.hasFailedCheck ||= contradictsLiveReading(
+      newestRecord,
+      sensorTime,
+      this.context.connection.advert,
+    );
+  }
+
+  private async flushBuffer(): Promise<void> {
+    const { sensorId } = this.context;
+    const batch = this.buffer.takeBatch();
+    if (!this.request) return;
+    const { reference } = this.request;
+    await this.registry.updateSensors(async (sql) => {
+      await appendToLog(sql, sensorId, { ...batch, reference, isNew: true });
+      if (this.hasFailedCheck)
+        await markChecksFailed(sql, sensorId, this.readingIds);
+    });
+  }
+}

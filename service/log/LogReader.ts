@@ -1,0 +1,68 @@
+import { extent, sort } from "d3-array";
+import type {
+  LogPoint,
+  PositionRange,
+  Segment,
+  SensorLog,
+} from "@/types/history/log.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import type { Measurement } from "@/types/sensor/measurement.types";
+import { readSegmentRecords } from "./segmentRecords";
+
+/** A record, or a landmark, whose values are null. */
+export type KnownRecord = LogPoint & Measurement;
+
+function mayContainStamp({ firstStamp, outline }: Segment, stamp: number) {
+  const [min = 0, max = 0] = extent(outline, ([, offset]) => offset);
+  return stamp >= firstStamp + min && stamp <= firstStamp + max;
+}
+
+/** Reads a log's records for comparison with another log, loading each segment at most once. */
+export class LogReader {
+  private readonly recordsBySegment = new Map<Segment, KnownRecord[]>();
+
+  constructor(
+    private readonly sql: SqlConnection,
+    readonly log: SensorLog,
+  ) {}
+
+  /** Resolves to the records in order of position. */
+  async readRange({ from, to }: PositionRange): Promise<KnownRecord[]> {
+    const records = await this.loadRecords(
+      (segment) => segment.lastPosition >= from && segment.firstPosition < to,
+    );
+    return records.filter(({ position }) => position >= from && position < to);
+  }
+
+  async findByStamp(stamp: number): Promise<KnownRecord[]> {
+    const records = await this.loadRecords((segment) =>
+      mayContainStamp(segment, stamp),
+    );
+    return records.filter(({ sensorTime }) => sensorTime === stamp);
+  }
+
+  private async loadRecords(
+    isNeeded: (segment: Segment) => boolean,
+  ): Promise<KnownRecord[]> {
+    const { segments, landmarks } = this.log;
+    let records: KnownRecord[] = [];
+    for (const segment of segments.filter(isNeeded)) {
+      const loaded =
+        this.recordsBySegment.get(segment) ??
+        (await readSegmentRecords(this.sql, segment));
+      this.recordsBySegment.set(segment, loaded);
+      records = records.concat(loaded);
+    }
+    const unstored = landmarks
+      .filter(({ position }) =>
+        segments.every(
+          (segment) =>
+            position < segment.firstPosition || position > segment.lastPosition,
+        ),
+      )
+      .map((point) => ({ ...point, temperature: null, humidity: null }));
+    return unstored.length === 0
+      ? records
+      : sort([...records, ...unstored], (record) => record.position);
+  }
+}

@@ -1,0 +1,131 @@
+// Downloads, restores and merges all add to a sensor's logs through this file.
+import {
+  insertReadings,
+  locateReading,
+  readLatestSequence,
+} from "@/service/database/clockReading.queries";
+import {
+  insertLog,
+  readLogRow,
+  updateLog,
+} from "@/service/database/log.queries";
+import { findNewestSegment } from "@/service/database/segment.queries";
+import type {
+  ClockReading,
+  LogPoint,
+  LogRecord,
+  LogTraits,
+  ReadingReference,
+} from "@/types/history/log.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import type { LogState } from "@/types/sensor/history.types";
+import { AppError } from "@/utils/async/appError";
+import { movePoint } from "./joinLogs";
+import { mergeCheckpoints, type Checkpoint } from "./receivedRanges";
+import { scheduleReconciliation } from "./reconcileLogsJob";
+import { readSegmentRecords } from "./segmentRecords";
+import {
+  removeSegment,
+  storePendingRecords,
+  uniteRecords,
+  type SegmentOrigin,
+} from "./writeSegments";
+
+/** Covers the latency and rounding of reading a clock over Bluetooth. */
+const DEFAULT_PRECISION_SECONDS = 5;
+/** A slow transfer extends its last segment up to this size, so that it leaves few. */
+const MIN_SEGMENT_SIZE = 1000;
+
+export interface NewLog {
+  traits: LogTraits;
+  landmarks: LogPoint[];
+  readings: Omit<ClockReading, "phoneTime">[];
+}
+
+export interface LogAddition extends Checkpoint {
+  reference: ReadingReference;
+  records: LogRecord[];
+  /** True for the records of a download. */
+  isNew: boolean;
+}
+
+/** The sensor's queue joins the log to any other that it overlaps. */
+export async function createLog(
+  sql: SqlConnection,
+  sensorId: number,
+  { traits, landmarks, readings }: NewLog,
+): Promise<void> {
+  const logId = await insertLog(sql, sensorId, traits, landmarks);
+  await insertReadings(sql, logId, readings);
+  await scheduleReconciliation(sql, sensorId);
+}
+
+/** Stores a clock reading as the start of a new log. */
+export async function storeClockReading(
+  sql: SqlConnection,
+  sensorId: number,
+  log: Omit<NewLog, "readings">,
+  state: LogState & { readAtMs: number },
+): Promise<ReadingReference> {
+  let id = Math.floor(state.readAtMs);
+  while (await locateReading(sql, sensorId, id)) id++;
+  const reading = {
+    id,
+    sequence: Math.max(id, (await readLatestSequence(sql, sensorId)) + 1),
+    sensorTime: state.sensorTime,
+    position: state.endPosition,
+    sensorPosition: state.endPosition,
+    precisionSeconds: state.precisionSeconds ?? DEFAULT_PRECISION_SECONDS,
+    precedesRestart: state.precedesRestart ?? false,
+    hasFailedCheck: false,
+  };
+  await createLog(sql, sensorId, { ...log, readings: [reading] });
+  return { readingId: id, position: reading.position };
+}
+
+/** Removes the log's last segment if it is still pending and small, and resolves to its records. */
+async function reopenLastSegment(
+  sql: SqlConnection,
+  { logId, isNew }: SegmentOrigin,
+): Promise<LogRecord[]> {
+  const segment = isNew ? await findNewestSegment(sql) : undefined;
+  const canExtend =
+    segment?.logId === logId &&
+    segment.isNew &&
+    segment.state === "pending" &&
+    segment.recordCount < MIN_SEGMENT_SIZE;
+  if (!canExtend) return [];
+  const records = await readSegmentRecords(sql, segment);
+  await removeSegment(sql, segment);
+  return records;
+}
+
+/** Stores records, undated, together with the checkpoint that covers them. The sensor's queue dates them. */
+export async function appendToLog(
+  sql: SqlConnection,
+  sensorId: number,
+  addition: LogAddition,
+): Promise<void> {
+  const { reference, isNew } = addition;
+  const reading = await locateReading(sql, sensorId, reference.readingId);
+  if (!reading)
+    throw new AppError(
+      "unexpected",
+      `No log has readingId=${reference.readingId}`,
+    );
+  const log = await readLogRow(sql, reading.logId);
+  const offset = reading.position - reference.position;
+  const checkpoint = mergeCheckpoints(log, addition, offset);
+  await updateLog(sql, { ...log, ...checkpoint, hasChanged: true });
+  await scheduleReconciliation(sql, sensorId);
+  if (addition.records.length === 0) return;
+
+  const { numbering } = log.traits;
+  const origin = { sensorId, logId: log.id, numbering, isNew };
+  const added =
+    offset === 0
+      ? addition.records
+      : addition.records.map((record) => movePoint(record, offset, numbering));
+  const reopened = await reopenLastSegment(sql, origin);
+  await storePendingRecords(sql, origin, uniteRecords(reopened.concat(added)));
+}

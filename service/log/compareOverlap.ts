@@ -1,0 +1,75 @@
+import { range } from "d3-array";
+import { RECORD_PAGE_SIZE } from "@/constants/history";
+import type { KnownRecord, LogReader } from "./LogReader";
+import { computePositionStep } from "./logSpacing";
+import { getLatestReading, moveRange } from "./receivedRanges";
+import { areValuesCompatible } from "./segmentRecords";
+
+/** Values that carry this many bits do not match by chance. */
+const MIN_DISTINCTIVE_BITS = 13;
+const MAX_EXAMINED_CHANGE_COUNT = 1000;
+
+/** `later` has the more recent reading. */
+export interface LogPair {
+  earlier: LogReader;
+  later: LogReader;
+}
+
+export interface Alignment {
+  /** Converts positions of the later log to those of the earlier. */
+  offset: number;
+  /** A position of the earlier log, around which the two are compared. */
+  position: number;
+}
+
+/** Resolves to the records that both logs hold under an alignment, or to null when any two differ. */
+export async function compareOverlap(
+  { earlier, later }: LogPair,
+  { offset, position }: Alignment,
+): Promise<KnownRecord[] | null> {
+  const reach = RECORD_PAGE_SIZE * computePositionStep(earlier.log);
+  const window = { from: position - reach, to: position + reach };
+  const laterRecords = await later.readRange(moveRange(window, -offset));
+  if (laterRecords.length === 0) return [];
+  const laterByPosition = new Map(
+    laterRecords.map((record) => [record.position + offset, record]),
+  );
+  const hasClock = earlier.log.traits.numbering !== "seconds";
+  const from = laterRecords[0].position + offset;
+
+  const overlap: KnownRecord[] = [];
+  for (const record of await earlier.readRange({ from, to: window.to })) {
+    const other = laterByPosition.get(record.position);
+    if (!other) continue;
+    if (hasClock && other.sensorTime !== record.sensorTime) return null;
+    if (!areValuesCompatible(record, other)) return null;
+    overlap.push(record);
+  }
+  return overlap;
+}
+
+/** True when the values alone prove an overlap: they change often enough, and not in a cycle. */
+export function isDistinctive(overlap: KnownRecord[]): boolean {
+  const values = overlap
+    .map(({ temperature, humidity }) => `${temperature}/${humidity}`)
+    .filter((value, index, all) => value !== all[index - 1])
+    .slice(-MAX_EXAMINED_CHANGE_COUNT);
+  const bits = (values.length - 1) * Math.log2(new Set(values).size || 1);
+  const hasPeriod = (period: number) =>
+    values.every(
+      (value, index) => index < period || value === values[index - period],
+    );
+  return (
+    bits >= MIN_DISTINCTIVE_BITS && !range(1, values.length / 2).some(hasPeriod)
+  );
+}
+
+/** Returns the offset under which the sensor has kept its numbering, or null when its log has not grown. */
+export function findNumberingOffset({ earlier, later }: LogPair) {
+  const before = getLatestReading(earlier.log);
+  const after = getLatestReading(later.log);
+  const growth = after.sensorPosition - before.sensorPosition;
+  // An index stays the same both when nothing was logged and when the log is full.
+  const minGrowth = earlier.log.traits.numbering === "counter" ? 0 : 1;
+  return growth >= minGrowth ? before.position + growth - after.position : null;
+}

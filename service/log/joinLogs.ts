@@ -1,0 +1,137 @@
+import { sort } from "d3-array";
+import {
+  moveLogContents,
+  readLogs,
+  updateLog,
+} from "@/service/database/log.queries";
+import type { LogPoint, LogTraits, SensorLog } from "@/types/history/log.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { alignByStamps } from "./alignByStamps";
+import { alignByElapsedTime, alignByValues } from "./alignByValues";
+import type { LogPair } from "./compareOverlap";
+import { LogReader } from "./LogReader";
+import { getLatestReading, mergeCheckpoints } from "./receivedRanges";
+
+const MAX_LANDMARK_COUNT = 16;
+/** Searching by values reads whole logs, so it is tried only on those that were read most recently. */
+const MAX_SEARCHED_LOG_COUNT = 4;
+
+type Aligner = (pair: LogPair) => Promise<number | null>;
+
+/** Adds `offset` to a position, and to the stamp too where the two are the same. */
+export function movePoint<Point extends LogPoint>(
+  point: Point,
+  offset: number,
+  numbering: LogTraits["numbering"],
+): Point {
+  return {
+    ...point,
+    position: point.position + offset,
+    sensorTime: point.sensorTime + (numbering === "seconds" ? offset : 0),
+  };
+}
+
+/** Returns the newest few of `points`, without their values. */
+export function selectLandmarks(points: LogPoint[]): LogPoint[] {
+  const pointsByPosition = new Map(
+    points.map(({ position, sensorTime }) => [
+      position,
+      { position, sensorTime },
+    ]),
+  );
+  return sort(pointsByPosition.values(), (point) => point.position).slice(
+    -MAX_LANDMARK_COUNT,
+  );
+}
+
+/** A log from a backup shares readings with the log that it was copied from. */
+async function alignByReadings({ earlier, later }: LogPair) {
+  const positionsById = new Map(
+    earlier.log.readings.map(({ id, position }) => [id, position]),
+  );
+  for (const { id, position } of later.log.readings.toReversed()) {
+    const earlierPosition = positionsById.get(id);
+    if (earlierPosition !== undefined) return earlierPosition - position;
+  }
+  return null;
+}
+
+/** `offset` converts the positions of `source` to those of `target`. */
+async function mergeLogs(
+  sql: SqlConnection,
+  target: SensorLog,
+  source: SensorLog,
+  offset: number,
+): Promise<void> {
+  const move = (point: LogPoint) =>
+    movePoint(point, offset, source.traits.numbering);
+  await moveLogContents(
+    sql,
+    source.id,
+    target.id,
+    move({ position: 0, sensorTime: 0 }),
+  );
+  await updateLog(sql, {
+    ...target,
+    ...mergeCheckpoints(target, source, offset),
+    landmarks: selectLandmarks([
+      ...source.landmarks.map(move),
+      ...target.landmarks,
+    ]),
+    hasChanged: true,
+  });
+}
+
+/** Lists the comparisons to try for a log, the most reliable first. */
+function listComparisons(log: SensorLog, logs: SensorLog[]) {
+  const { numbering, powerLoss } = log.traits;
+  const others = sort(
+    logs,
+    (other) => -getLatestReading(other).sequence,
+  ).filter(
+    (other) =>
+      other !== log &&
+      other.traits.numbering === numbering &&
+      other.traits.powerLoss === powerLoss,
+  );
+  const pairWith = (align: Aligner, candidates = others) =>
+    candidates.map((other) => ({ align, other }));
+  if (numbering !== "seconds")
+    return [...pairWith(alignByReadings), ...pairWith(alignByStamps)];
+  const searched = others
+    .filter(({ segments }) => segments.length > 0)
+    .slice(0, MAX_SEARCHED_LOG_COUNT);
+  return [
+    ...pairWith(alignByReadings),
+    ...pairWith(alignByElapsedTime),
+    ...pairWith(alignByValues, searched),
+  ];
+}
+
+/** Joins one changed log to a log that it overlaps, if there is any. Resolves to false when no log has changed. */
+export async function joinChangedLog(
+  sql: SqlConnection,
+  sensorId: number,
+): Promise<boolean> {
+  const logs = await readLogs(sql, sensorId);
+  const log = logs.findLast(({ hasChanged }) => hasChanged);
+  if (!log) return false;
+  const reader = new LogReader(sql, log);
+
+  for (const { align, other } of listComparisons(log, logs)) {
+    // Both phones of a swap must compare in the same direction, and keep the same log's positions.
+    const [earlier, later] = sort(
+      [reader, new LogReader(sql, other)],
+      (each) => getLatestReading(each.log).sequence,
+      (each) => getLatestReading(each.log).id,
+    );
+    const offset = await align({ earlier, later });
+    if (offset === null) continue;
+    if (logs.indexOf(earlier.log) < logs.indexOf(later.log))
+      await mergeLogs(sql, earlier.log, later.log, offset);
+    else await mergeLogs(sql, later.log, earlier.log, -offset);
+    return true;
+  }
+  await updateLog(sql, { ...log, hasChanged: false });
+  return logs.some((other) => other !== log && other.hasChanged);
+}

@@ -1,0 +1,116 @@
+import { range } from "d3-array";
+import type { InferOutput } from "valibot";
+import { readNextReading } from "@/service/database/clockReading.queries";
+import { readLogReadings } from "@/service/database/log.queries";
+import { findSegmentAfter } from "@/service/database/segment.queries";
+import type { SensorSection } from "@/types/backup/section.types";
+import {
+  checkpointPageSchema,
+  readingPageSchema,
+  segmentPageSchema,
+} from "@/utils/validation/logSchemas";
+import { appendToLog, createLog } from "./appendToLog";
+import { decodeLogColumns, readSegmentColumns } from "./segmentRecords";
+
+const READINGS_PER_PAGE = 2000;
+
+function selectPage<Page>(pages: Page[], cursor: number | null) {
+  const index = cursor ?? 0;
+  return index < pages.length
+    ? { page: pages[index], cursor: index + 1 }
+    : null;
+}
+
+/** The pages of one log share a reading, by which they are joined again. */
+const readingSection: SensorSection<
+  InferOutput<typeof readingPageSchema>,
+  number
+> = {
+  type: "clockReadings",
+  schema: readingPageSchema,
+  async readPage(sql, { sensorId }, cursor) {
+    const pages = (await readLogReadings(sql, sensorId)).flatMap(
+      ({ traits, landmarks, readings }) =>
+        range(0, readings.length, READINGS_PER_PAGE).map((start) => ({
+          traits,
+          landmarks,
+          readings: readings.slice(start, start + READINGS_PER_PAGE + 1),
+        })),
+    );
+    return selectPage(pages, cursor);
+  },
+  async mergePage(sql, { sensorId }, page) {
+    await createLog(sql, sensorId, page);
+    return 0;
+  },
+};
+
+/** Which of a page's records are new shows only once the sensor's queue has run. */
+const segmentSection: SensorSection<
+  InferOutput<typeof segmentPageSchema>,
+  number
+> = {
+  type: "segment",
+  schema: segmentPageSchema,
+  async readPage(sql, { sensorId }, cursor) {
+    const segment = await findSegmentAfter(sql, sensorId, cursor ?? 0);
+    if (!segment) return null;
+    const page = {
+      reference: await readNextReading(
+        sql,
+        segment.logId,
+        segment.lastPosition,
+      ),
+      numbering: segment.numbering,
+      firstPosition: segment.firstPosition,
+      isDated: segment.state === "dated",
+      columns: await readSegmentColumns(sql, segment),
+    };
+    return { page, cursor: segment.id };
+  },
+  async mergePage(sql, { sensorId }, page) {
+    await appendToLog(sql, sensorId, {
+      reference: page.reference,
+      records: decodeLogColumns(page.columns, page),
+      startPosition: null,
+      receivedRanges: [],
+      isNew: false,
+    });
+    return 0;
+  },
+  countItems: ({ isDated, columns }) => ({
+    recordCount: isDated ? columns.stamps.length : 0,
+  }),
+};
+
+const checkpointSection: SensorSection<
+  InferOutput<typeof checkpointPageSchema>,
+  number
+> = {
+  type: "checkpoint",
+  schema: checkpointPageSchema,
+  async readPage(sql, { sensorId }, cursor) {
+    const pages = (await readLogReadings(sql, sensorId)).map(
+      ({ readings, startPosition, receivedRanges }) => {
+        const { id, position } = readings[readings.length - 1];
+        return {
+          reference: { readingId: id, position },
+          startPosition,
+          receivedRanges,
+        };
+      },
+    );
+    return selectPage(pages, cursor);
+  },
+  async mergePage(sql, { sensorId }, page) {
+    await appendToLog(sql, sensorId, { ...page, records: [], isNew: false });
+    return 0;
+  },
+};
+
+/** Checkpoints come last, so that an interrupted restore claims no record that it lacks. */
+export const LOG_SECTIONS: SensorSection[] = [
+  readingSection,
+  segmentSection,
+  checkpointSection,
+];

@@ -1,0 +1,75 @@
+import { bisector } from "d3-array";
+import { dateSensorLogs } from "@/service/dating/dateSensorLogs";
+import { getLastStamp } from "@/service/dating/outline";
+import type {
+  DatedRun,
+  LogPoint,
+  Segment,
+  SensorLog,
+} from "@/types/history/log.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+
+const startBisector = bisector((run: DatedRun) => run.first.position);
+const endBisector = bisector((run: DatedRun) => run.last.position);
+
+function computeClockRate({ first, last, span }: DatedRun): number {
+  const duration = last.sensorTime - first.sensorTime;
+  return duration > 0 ? (span.to - span.from) / duration : 1;
+}
+
+export function createStampConverter(run: DatedRun) {
+  const rate = computeClockRate(run);
+  return (stamp: number): UnixSeconds =>
+    run.span.from + Math.round((stamp - run.first.sensorTime) * rate);
+}
+
+/** Two runs give the same key when they date the stamps from `firstStamp` to `lastStamp` alike. */
+export function computeDatingKey(
+  run: DatedRun,
+  firstStamp: number,
+  lastStamp: number,
+): string {
+  const times = run.isSetAside
+    ? ["setAside", run.span.from, run.span.to]
+    : [
+        computeClockRate(run),
+        ...[firstStamp, lastStamp].map(createStampConverter(run)),
+      ];
+  return [...times, run.doubt?.cause, run.doubt?.seconds].join();
+}
+
+/** Planned runs are stored relative to their segment, whose positions a later join may change. */
+function moveRuns(runs: DatedRun[], segment: Segment, direction: 1 | -1) {
+  const move = ({ position, sensorTime }: LogPoint) => ({
+    position: position + direction * segment.firstPosition,
+    sensorTime: sensorTime + direction * segment.firstStamp,
+  });
+  return runs.map((run) => ({
+    ...run,
+    first: move(run.first),
+    last: move(run.last),
+  }));
+}
+
+export function getPlannedRuns(segment: Segment): DatedRun[] {
+  return moveRuns(segment.plannedRuns ?? [], segment, 1);
+}
+
+/** Dates a sensor's logs, and returns the runs of each segment that is not yet stored that way. */
+export function planDating(logs: SensorLog[]): [number, DatedRun[]][] {
+  const runsByLog = dateSensorLogs(logs);
+  const plans: [number, DatedRun[]][] = [];
+  for (const segment of logs.flatMap((log) => log.segments)) {
+    const logRuns = runsByLog.get(segment.logId) ?? [];
+    const runs = logRuns.slice(
+      endBisector.left(logRuns, segment.firstPosition),
+      startBisector.right(logRuns, segment.lastPosition),
+    );
+    const isCurrent =
+      runs.length === 1 &&
+      segment.datingKey ===
+        computeDatingKey(runs[0], segment.firstStamp, getLastStamp(segment));
+    if (!isCurrent) plans.push([segment.id, moveRuns(runs, segment, -1)]);
+  }
+  return plans;
+}

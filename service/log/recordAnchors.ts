@@ -1,0 +1,86 @@
+import { bisectLeft, bisectRight } from "d3-array";
+import { readLogs } from "@/service/database/log.queries";
+import type { RecordAnchor, Segment } from "@/types/history/log.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { findNextReading } from "./receivedRanges";
+import { decodeLogColumns, readDatedColumns } from "./segmentRecords";
+
+async function readTimesAndPositions(sql: SqlConnection, segment: Segment) {
+  const { timestamps, columns } = await readDatedColumns(sql, segment);
+  const positions = decodeLogColumns(columns, segment).map(
+    (record) => record.position,
+  );
+  return { timestamps, positions };
+}
+
+/** Returns a function that finds the indexes of the `values` between two inclusive bounds. */
+function createRangeSearch(values: number[]) {
+  const indexes = values
+    .flatMap((value, index) => (Number.isNaN(value) ? [] : index))
+    .sort((first, second) => values[first] - values[second]);
+  const sorted = indexes.map((index) => values[index]);
+  return (from: number, to: number) =>
+    indexes.slice(bisectLeft(sorted, from), bisectRight(sorted, to));
+}
+
+/** Creates an anchor for the record at each of `timestamps`. */
+export async function createRecordAnchors(
+  sql: SqlConnection,
+  sensorId: number,
+  timestamps: UnixSeconds[],
+): Promise<RecordAnchor[]> {
+  const anchors = timestamps.map((timestamp): RecordAnchor => ({
+    timestamp,
+    readingId: null,
+    distance: 0,
+  }));
+  const findIndexes = createRangeSearch(timestamps);
+  for (const { segments, readings } of await readLogs(sql, sensorId)) {
+    for (const segment of segments.filter(({ state }) => state === "dated")) {
+      const indexes = findIndexes(segment.span.from, segment.span.to);
+      if (indexes.length === 0) continue;
+      const rows = await readTimesAndPositions(sql, segment);
+      const reading = findNextReading(readings, segment);
+      for (const index of indexes) {
+        const position =
+          rows.positions[bisectLeft(rows.timestamps, timestamps[index])];
+        anchors[index].readingId = reading.id;
+        anchors[index].distance = position - reading.position;
+      }
+    }
+  }
+  return anchors;
+}
+
+/** Resolves to the present time of each anchor's record, or to null while that record has none. */
+export async function resolveRecordAnchors(
+  sql: SqlConnection,
+  sensorId: number,
+  anchors: RecordAnchor[],
+): Promise<(UnixSeconds | null)[]> {
+  const times = anchors.map(({ readingId, timestamp }) =>
+    readingId === null ? timestamp : null,
+  );
+  for (const { segments, readings } of await readLogs(sql, sensorId)) {
+    const readingPositions = new Map<number | null, number>(
+      readings.map(({ id, position }) => [id, position]),
+    );
+    const positions = anchors.map(
+      ({ readingId, distance }) =>
+        (readingPositions.get(readingId) ?? NaN) + distance,
+    );
+    const findIndexes = createRangeSearch(positions);
+    for (const segment of segments) {
+      const indexes = findIndexes(segment.firstPosition, segment.lastPosition);
+      if (segment.state === "duplicate")
+        for (const index of indexes) times[index] = anchors[index].timestamp;
+      if (segment.state !== "dated" || indexes.length === 0) continue;
+      const rows = await readTimesAndPositions(sql, segment);
+      for (const index of indexes)
+        times[index] =
+          rows.timestamps[bisectLeft(rows.positions, positions[index])] ?? null;
+    }
+  }
+  return times;
+}

@@ -1,0 +1,89 @@
+import { readRecordPage } from "@/service/database/record.queries";
+import { readSegmentPayload } from "@/service/database/segment.queries";
+import type { LogColumns, LogRecord, Segment } from "@/types/history/log.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import type { Measurement } from "@/types/sensor/measurement.types";
+
+export function encodeLogColumns(records: LogRecord[]): LogColumns {
+  return {
+    stamps: records.map((record) => record.sensorTime),
+    temperatures: records.map((record) => record.temperature),
+    humidities: records.map((record) => record.humidity),
+    batteryPercents: records.map((record) => record.batteryPercent),
+    ...(records.some((record) => record.high) && {
+      highs: records.map((record) => record.high ?? null),
+    }),
+  };
+}
+
+export function decodeLogColumns(
+  columns: LogColumns,
+  { numbering, firstPosition }: Pick<Segment, "numbering" | "firstPosition">,
+): LogRecord[] {
+  return columns.stamps.map((sensorTime, index) => {
+    const record = {
+      position: numbering === "seconds" ? sensorTime : firstPosition + index,
+      sensorTime,
+      temperature: columns.temperatures[index],
+      humidity: columns.humidities[index],
+      batteryPercent: columns.batteryPercents[index],
+    };
+    const high = columns.highs?.[index];
+    return high ? { ...record, high } : record;
+  });
+}
+
+/** Joining a log without a clock changes its segments' `firstStamp`, and leaves their records alone. */
+function rebaseStamps(stamps: number[], firstStamp: number): number[] {
+  const offset = firstStamp - stamps[0];
+  return offset === 0 ? stamps : stamps.map((stamp) => stamp + offset);
+}
+
+/** Reads the rows of a dated segment, with the stamp of each. */
+export async function readDatedColumns(
+  sql: SqlConnection,
+  { sensorId, span, firstStamp }: Segment,
+) {
+  const { timestamps, clockShifts, ...values } = await readRecordPage(
+    sql,
+    sensorId,
+    span,
+  );
+  const stamps = rebaseStamps(
+    timestamps.map((timestamp, index) => timestamp - clockShifts[index]),
+    firstStamp,
+  );
+  return { timestamps, columns: { stamps, ...values } satisfies LogColumns };
+}
+
+export async function readSegmentColumns(
+  sql: SqlConnection,
+  segment: Segment,
+): Promise<LogColumns> {
+  if (segment.state === "dated")
+    return (await readDatedColumns(sql, segment)).columns;
+  const columns = await readSegmentPayload(sql, segment.id);
+  return {
+    ...columns,
+    stamps: rebaseStamps(columns.stamps, segment.firstStamp),
+  };
+}
+
+export async function readSegmentRecords(
+  sql: SqlConnection,
+  segment: Segment,
+): Promise<LogRecord[]> {
+  return decodeLogColumns(await readSegmentColumns(sql, segment), segment);
+}
+
+/** True when two records can be the same: a value that one of them lacks contradicts nothing. */
+export function areValuesCompatible(
+  first: Measurement,
+  second: Measurement,
+): boolean {
+  return (
+    (first.temperature ?? second.temperature) ===
+      (second.temperature ?? first.temperature) &&
+    (first.humidity ?? second.humidity) === (second.humidity ?? first.humidity)
+  );
+}

@@ -1,0 +1,105 @@
+import { sort } from "d3-array";
+import { summarizeExcludedRecords } from "@/service/database/excludedRecord.queries";
+import { readSegments } from "@/service/database/segment.queries";
+import { readUnnumberedSpans } from "@/service/database/unnumberedSpan.queries";
+import { isClockSet, isWithinTolerance } from "@/service/dating/clockRules";
+import { getLastStamp } from "@/service/dating/outline";
+import type {
+  ClockCorrection,
+  DoubtfulSpan,
+  TimeEvidence,
+} from "@/types/history/evidence.types";
+import type { Segment } from "@/types/history/log.types";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { intersectSpans } from "@/utils/time/timeSpan";
+import { describeExclusion } from "./setAsideRecords";
+
+/** Joins consecutive segments with the same cause of doubt. */
+function listDoubtfulSpans(segments: Segment[]): DoubtfulSpan[] {
+  const spans: DoubtfulSpan[] = [];
+  segments.forEach(({ span, state, doubt, recordCount }, index) => {
+    if (!doubt) return;
+    const last = spans.at(-1);
+    const continuesLast =
+      last &&
+      segments[index - 1].doubt?.cause === doubt.cause &&
+      (state === "dated" || intersectSpans(last, span));
+    if (!continuesLast) return spans.push({ ...span, doubt, recordCount });
+    last.from = Math.min(last.from, span.from);
+    last.to = span.to;
+    last.recordCount += recordCount;
+    if ((doubt.seconds ?? Infinity) > (last.doubt.seconds ?? Infinity))
+      last.doubt = doubt;
+  });
+  return spans;
+}
+
+/** Joins consecutive verified segments whose stamps were shifted by about the same amount. */
+function listCorrections(datedSegments: Segment[]): ClockCorrection[] {
+  const corrections: ClockCorrection[] = [];
+  let current: ClockCorrection | null = null;
+  for (const segment of datedSegments) {
+    const { span, doubt, numbering, rangeSeconds } = segment;
+    const clockShift = span.to + rangeSeconds - getLastStamp(segment);
+    if (doubt || numbering === "seconds" || clockShift === 0) current = null;
+    else if (current && isWithinTolerance(clockShift - current.clockShift))
+      current.to = span.to;
+    else {
+      current = {
+        ...span,
+        clockShift,
+        isRestart: !isClockSet(segment.firstStamp),
+      };
+      corrections.push(current);
+    }
+  }
+  return corrections;
+}
+
+/** `segments` are in order of time. Records that await dating count as set aside. */
+export function summarizeSegments(segments: Segment[]): TimeEvidence {
+  const dated = segments.filter(({ state }) => state === "dated");
+  return {
+    uncertainSpans: listDoubtfulSpans(dated),
+    setAsideSpans: listDoubtfulSpans(
+      segments.filter(
+        ({ state }) => state === "setAside" || state === "pending",
+      ),
+    ),
+    corrections: listCorrections(dated),
+  };
+}
+
+/** Reads what is known about the times of a sensor's records in a period. Corrections are cut to the period. */
+export async function readTimeEvidence(
+  sql: SqlConnection,
+  sensorId: number,
+  period: TimeSpan,
+): Promise<TimeEvidence> {
+  const evidence = summarizeSegments(await readSegments(sql, sensorId, period));
+  const excludedSpans = (await summarizeExcludedRecords(sql, sensorId))
+    .map((summary): DoubtfulSpan => {
+      const { span, doubt } = describeExclusion(summary);
+      return { ...span, doubt, recordCount: summary.recordCount };
+    })
+    .filter((span) => intersectSpans(span, period));
+  const unnumberedCorrections = (await readUnnumberedSpans(sql, sensorId))
+    .filter(({ clockShift }) => clockShift !== 0)
+    .map((span) => ({
+      ...span,
+      isRestart: !isClockSet(span.from - span.clockShift),
+    }));
+  const corrections = [
+    ...unnumberedCorrections,
+    ...evidence.corrections,
+  ].flatMap((correction) => {
+    const span = intersectSpans(correction, period);
+    return span ? { ...correction, ...span } : [];
+  });
+  return {
+    uncertainSpans: evidence.uncertainSpans,
+    setAsideSpans: [...excludedSpans, ...evidence.setAsideSpans],
+    corrections: sort(corrections, ({ from }) => from),
+  };
+}
