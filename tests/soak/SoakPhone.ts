@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
-import { ALL_TIME } from "@/constants/time";
-import { readTimeEvidence } from "@/service/log/timeEvidence";
+import { readRecordsWithCertainty } from "@/tests/support/certainty";
 import { createTaskControl } from "@/tests/support/coreFixtures";
 import { createInputFile } from "@/tests/support/memoryFiles";
 import { launchApp } from "@/tests/support/testApp";
@@ -9,7 +8,6 @@ import {
   runUntilSettled,
   waitUntil,
 } from "@/tests/support/virtualTime";
-import { containsTime } from "@/utils/time/timeSpan";
 import { acquireDatabase, releaseDatabase } from "./databasePool";
 
 function failCommit(statement) {
@@ -87,21 +85,14 @@ export class SoakPhone {
     assert.ok(sensors.length <= 1, `duplicateSensor: count=${sensors.length}`);
     if (sensors.length === 0) return [];
     const [{ id, keys, history }] = sensors;
-    const dated = await this.app.readRecords(keys[0]);
+    const dated = await readRecordsWithCertainty(this.app, keys[0]);
     const setAside = await this.app.core.history.readSetAsideRecords(id, 1e9);
     assert.ok(
       history.isSpotData || history.recordCount === dated.length,
       `staleCount: recordCount=${history.recordCount}, rows=${dated.length}`,
     );
-    const { uncertainSpans } = await readTimeEvidence(
-      this.app.sql,
-      id,
-      ALL_TIME,
-    );
-    const isUncertain = ({ timestamp }) =>
-      uncertainSpans.some((span) => containsTime(span, timestamp));
     return [
-      ...dated.map((record) => ({ ...record, isMarked: isUncertain(record) })),
+      ...dated.map((record) => ({ ...record, isMarked: record.isUncertain })),
       ...setAside.map((record) => ({ ...record, isMarked: true })),
     ];
   }

@@ -54,8 +54,7 @@ function createAuthHandler(
 
     if (packet[1] === 0x01) {
       if (sensor.consumeFault("ignoredAuthCount")) return;
-      if (packet.length >= 10)
-        sensor.setClock(getDataView(packet).getUint32(6));
+      if (packet.length >= 10) sensor.failOnCommand(packet, "set the clock");
       sendResponse(
         isShortForm ? 0x0b : 0x01,
         ...DEVICE_NONCE,

@@ -138,8 +138,8 @@ export function createPvvxFirmware(sensor: SimulatedSensor) {
           restartsOnDisconnect ||= isSettingsWrite;
           sendResponse(opcode, ...encodeText(sensor.name));
         } else if (opcode === 0x23) {
-          if (payload.length === 4)
-            sensor.setClock(getDataView(payload).getUint32(0, true));
+          if (payload.length > 0)
+            sensor.failOnCommand(command, "set the clock");
           sendResponse(
             opcode,
             ...encodeLittleEndian(sensor.readClock(), 4),

@@ -101,7 +101,7 @@ function handleControlWrite(
   } else if (command[0] === 2) {
     link.stopStream();
   } else if (command[0] === 3) {
-    if (argument !== null) sensor.setClock(argument);
+    if (argument !== null) sensor.failOnCommand(command, "set the clock");
     link.sendNotification(
       CONTROL,
       Uint8Array.of(3, ...encodeLittleEndian(sensor.readClock(), 4)),
