@@ -1,15 +1,23 @@
 import type { Driver } from "@/types/sensor/family.types";
 import type { SensorModel } from "@/types/sensor/model.types";
+import { goveeDriver } from "./govee/driver";
 import { kbeaconDriver } from "./kbeacon/driver";
 import { pvvxDriver } from "./pvvx/driver";
 import { referenceDriver } from "./reference/driver";
 import { ruuviDriver } from "./ruuvi/driver";
+import { sensirionDriver } from "./sensirion/driver";
+import { switchBotDriver } from "./switchBot/driver";
+import { thermoProDriver } from "./thermoPro/driver";
 
 const DRIVERS: readonly Driver[] = [
   referenceDriver,
   kbeaconDriver,
   pvvxDriver,
   ruuviDriver,
+  goveeDriver,
+  thermoProDriver,
+  switchBotDriver,
+  sensirionDriver,
 ];
 
 export function findDriver(driverId: string | null): Driver | undefined {

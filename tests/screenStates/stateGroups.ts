@@ -4,6 +4,7 @@ import { visitConnectionStates } from "./connectionStates";
 import { visitFailureStates } from "./failureStates";
 import { visitHistoryStates } from "./historyStates";
 import { visitListStates } from "./listStates";
+import { visitModelStates } from "./modelStates";
 import { visitRoundStates } from "./roundStates";
 import { visitSetupStates } from "./setupStates";
 import { visitStorageStates } from "./storageStates";
@@ -12,6 +13,7 @@ export const TRANSLATED_LOCALES = ["de-DE", "fr-FR", "es-ES"];
 
 const STATE_GROUPS = {
   list: visitListStates,
+  model: visitModelStates,
   connection: visitConnectionStates,
   setup: visitSetupStates,
   history: visitHistoryStates,

@@ -53,9 +53,12 @@ export function buildGoveeAdvert({
   address,
 }: SimulatedSensor): AdvertPayload {
   const model = spec.model ?? spec.name?.match(/H5\d{3}/)?.[0] ?? "H5075";
-  const addressSuffix = bytesToHex(address.subarray(4)).toUpperCase();
+  const label = spec.name ?? bytesToHex(address.subarray(4)).toUpperCase();
+  // The H51xx layout is recognizable only by the model in the name.
+  const usesScenarioName =
+    spec.name && (model.startsWith("H50") || label.includes(model));
   return {
-    localName: spec.name ?? `GV${model}_${addressSuffix}`,
+    localName: usesScenarioName ? label : `GV${model}_${label}`,
     manufacturerSections: [
       Uint8Array.from(encodeReading(model, spec)),
       IBEACON,

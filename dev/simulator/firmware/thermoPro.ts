@@ -122,11 +122,12 @@ function buildResponse(
 export function createThermoProFirmware(sensor: SimulatedSensor): Firmware {
   const { spec, address } = sensor;
   const model = spec.model ?? spec.name?.match(/^TP3\d\dS?/)?.[0] ?? "TP357S";
-  const label = spec.name ?? bytesToHex(address.subarray(4)).toUpperCase();
+  const label =
+    spec.name ?? `(${bytesToHex(address.subarray(4)).toUpperCase()})`;
   return {
     buildAdvert: () => ({
       // Only the name identifies a ThermoPro.
-      localName: label.startsWith(model) ? label : `${model} (${label})`,
+      localName: label.startsWith(model) ? label : `${model} ${label}`,
       manufacturerSections: [
         Uint8Array.of(
           0xc2,

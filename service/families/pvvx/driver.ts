@@ -1,24 +1,8 @@
-import type { GattClient } from "@/types/bluetooth/gatt.types";
+import { waitForPairing } from "@/service/families/shared/waitForPairing";
 import type { Driver } from "@/types/sensor/family.types";
-import { AppError, getErrorInfo, hasErrorCode } from "@/utils/async/appError";
 import { createHistorySource } from "./history";
 import { COMMAND_CHARACTERISTIC } from "./protocol";
 import { createSettingsChannel, exchangeConfig } from "./settings";
-
-const PIN_ENTRY_TIMEOUT_MS = 60_000;
-
-/** With a PIN set, the first access blocks until the system's pairing dialog is answered. */
-async function waitForPairing(gatt: GattClient): Promise<void> {
-  try {
-    await gatt.readValue(COMMAND_CHARACTERISTIC, PIN_ENTRY_TIMEOUT_MS);
-  } catch (error) {
-    if (!hasErrorCode(error, "requestRefused", "responseTimeout")) throw error;
-    throw new AppError(
-      "pairingFailed",
-      `The first read failed with code=${getErrorInfo(error).code}`,
-    );
-  }
-}
 
 export const pvvxDriver: Driver = {
   id: "pvvx",
@@ -32,7 +16,7 @@ export const pvvxDriver: Driver = {
     name: { minBytes: 1, maxBytes: 17 },
   },
   async openSession({ gatt }) {
-    await waitForPairing(gatt);
+    await waitForPairing(gatt, COMMAND_CHARACTERISTIC);
     const channel = gatt.openChannel(COMMAND_CHARACTERISTIC);
     const { readConfig, writeSettings } = createSettingsChannel(channel);
     let willRestart = false;

@@ -11,7 +11,7 @@ const FRAME_LENGTH = 20;
 const FRAME_NUMBER_LENGTH = 2;
 const SAMPLES_PER_PAGE = 1020;
 
-export interface SampleFormat {
+interface SampleFormat {
   byteLength: number;
   samplesPerFrame: number;
   convertTicks: TickConverter;
@@ -32,7 +32,7 @@ export interface TransferHeader {
 }
 
 /** Frame 0 is the header. */
-export interface Frame {
+interface Frame {
   number: number;
   data: DataView;
 }
@@ -74,19 +74,16 @@ export function getAgeSeconds(
 export function decodeSamples(
   { number, data }: Frame,
   header: TransferHeader,
-): (Measurement & { ageSeconds: number })[] {
+): Measurement[] {
   const { byteLength, samplesPerFrame, convertTicks } = header.format;
   const firstIndex = (number - 1) * samplesPerFrame;
   const length = Math.min(samplesPerFrame, header.sampleCount - firstIndex);
   return Array.from({ length }, (_sample, slot) => {
     const offset = FRAME_NUMBER_LENGTH + slot * byteLength;
-    return {
-      ...convertTicks(
-        data.getUint16(offset, true),
-        data.getUint16(offset + 2, true),
-      ),
-      ageSeconds: getAgeSeconds(header, firstIndex + slot),
-    };
+    return convertTicks(
+      data.getUint16(offset, true),
+      data.getUint16(offset + 2, true),
+    );
   });
 }
 

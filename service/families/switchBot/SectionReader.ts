@@ -1,0 +1,117 @@
+import { ignoreTimeout } from "@/service/families/shared/ignoreTimeout";
+import type { RequestChannel } from "@/types/bluetooth/gatt.types";
+import type { Measurement } from "@/types/sensor/measurement.types";
+import { AppError } from "@/utils/async/appError";
+import {
+  encodeDescribeRequest,
+  encodePageRequest,
+  isRefusal,
+  LIST_REQUEST,
+  PAGE_SIZE,
+  parseDescription,
+  parsePage,
+  parseSectionList,
+  type Section,
+} from "./protocol";
+
+const ANSWER_TIMEOUT_MS = 5000;
+
+function createLengthError(answer: DataView): AppError {
+  return new AppError(
+    "invalidResponse",
+    `An answer has the unexpected byteLength=${answer.byteLength}`,
+  );
+}
+
+/** Answers name neither their request nor their index, so one request is open at a time. */
+export class SectionReader {
+  constructor(
+    private readonly channel: RequestChannel,
+    private readonly signal?: AbortSignal,
+  ) {}
+
+  /** Resolves to the section numbers, newest first. */
+  async listSectionNumbers(): Promise<number[]> {
+    this.channel.discardBuffered();
+    const list = await this.sendRequest(LIST_REQUEST);
+    const numbers = !isRefusal(list) && parseSectionList(list);
+    if (!numbers) throw createLengthError(list);
+    return [...new Set(numbers)];
+  }
+
+  /** Resolves to the sections that hold samples, oldest first. */
+  async listSections(): Promise<Section[]> {
+    const sections: Section[] = [];
+    for (const number of await this.listSectionNumbers()) {
+      const answer = await this.sendRequest(encodeDescribeRequest(number));
+      if (isRefusal(answer)) continue;
+      const section = parseDescription(answer, number);
+      if (!section) throw createLengthError(answer);
+      if (section.sampleCount > 0) sections.unshift(section);
+    }
+    return sections;
+  }
+
+  /** Leaves out a last page that the meter refuses until it is full. Resolves to null after a lost answer. */
+  async countReadableSamples(section: Section): Promise<number | null> {
+    const { sampleCount } = section;
+    const lastPageIndex = sampleCount - (sampleCount % PAGE_SIZE);
+    const lastPage = await this.readBlock(section, lastPageIndex, sampleCount);
+    return lastPage && lastPageIndex + lastPage.length;
+  }
+
+  /** Reads up to `endIndex` or a refusal. Resolves to null unless each sample is known to be at its index. */
+  async readBlock(
+    section: Section,
+    firstIndex: number,
+    endIndex: number,
+  ): Promise<Measurement[] | null> {
+    const samples: Measurement[] = [];
+    let isIntact = true;
+    for (
+      let index = firstIndex;
+      index < endIndex && isIntact;
+      index += PAGE_SIZE
+    ) {
+      const answer = await this.sendRequest(
+        encodePageRequest(section, index),
+      ).catch(ignoreTimeout);
+      if (answer && isRefusal(answer)) break;
+      const page = (answer && parsePage(answer)) ?? [];
+      isIntact = page.length >= Math.min(PAGE_SIZE, endIndex - index);
+      samples.push(...page);
+    }
+    const isVerified = await this.verifyIndexes(section);
+    return isIntact && isVerified
+      ? samples.slice(0, endIndex - firstIndex)
+      : null;
+  }
+
+  /**
+   * Describes the section again. Answers keep their order, so a late or repeated page shows by
+   * preceding the description. A changed first time means that the indexes have slid.
+   */
+  private async verifyIndexes({
+    number,
+    firstTime,
+  }: Section): Promise<boolean> {
+    let answer = await this.sendRequest(encodeDescribeRequest(number));
+    const isVerified =
+      parseDescription(answer, number)?.firstTime === firstTime;
+    while (!isRefusal(answer) && !parseDescription(answer, number))
+      answer = await this.readAnswer();
+    return isVerified;
+  }
+
+  private async sendRequest(request: Uint8Array): Promise<DataView> {
+    await this.channel.writeValue(request);
+    return this.readAnswer();
+  }
+
+  private readAnswer(): Promise<DataView> {
+    return this.channel.readNext((answer) => answer, {
+      signal: this.signal,
+      timeoutMs: ANSWER_TIMEOUT_MS,
+    });
+  }
+}

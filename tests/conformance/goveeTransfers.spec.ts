@@ -1,0 +1,42 @@
+import { hexToBytes } from "@noble/hashes/utils.js";
+import { expect } from "@playwright/test";
+import { extent, sum } from "d3-array";
+import { parseEndMessage } from "@/service/families/govee/protocol";
+import { test } from "@/tests/support/AppPage";
+import { parseCsvRows } from "@/tests/support/logs";
+import { buildFreezer } from "@/tests/support/scenarios";
+import { createView } from "@/utils/binary/bytes";
+import { readDataLines } from "./dataFiles";
+
+for (const line of readDataLines("govee-transfers.jsonl")) {
+  const { model, data, end, expect: expected } = JSON.parse(line);
+
+  test(`the end message of the recorded ${model} transfer counts its frames`, () => {
+    expect(parseEndMessage(createView(hexToBytes(end)))).toBe(data.length);
+  });
+
+  test(`the recorded ${model} transfer goes through the screens to its published figures`, async ({
+    app,
+  }) => {
+    await app.launchApp({
+      sensors: [buildFreezer({ family: "govee", model, replay: data })],
+    });
+    await app.connectSensor("Freezer A", { hasPassword: false });
+    const requestTime = Date.now() / 1000;
+    await app.downloadHistory();
+    await app.pressButtons("Export");
+
+    const samples = parseCsvRows((await app.shareFile()).lines).map(
+      ([time, ...values]) => [Math.round((requestTime - time) / 60), ...values],
+    );
+    const [minC, maxC] = extent(samples, ([, celsius]) => celsius);
+    expect({
+      sampleCount: samples.length,
+      oldest: samples[0],
+      newest: samples.at(-1),
+      minC,
+      maxC,
+      sumOfTenthsC: sum(samples, ([, celsius]) => Math.round(celsius * 10)),
+    }).toEqual(expected);
+  });
+}
