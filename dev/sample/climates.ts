@@ -1,8 +1,9 @@
+import { range } from "d3-array";
 import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from "@/constants/time";
 import type { LogRow } from "@/dev/simulator/scenario";
 
 /** Maps a Unix time to °C and %. It is deterministic, so a log is the same after a page reload. */
-export type Climate = (time: number) => [celsius: number, humidity: number];
+type Climate = (time: number) => [celsius: number, humidity: number];
 
 function computeWave(time: number, periodSeconds: number): number {
   return Math.sin((2 * Math.PI * time) / periodSeconds);
@@ -84,7 +85,7 @@ export function createRoomClimate(
   };
 }
 
-export function sampleClimate(climate: Climate, time: number): LogRow {
+function sampleClimate(climate: Climate, time: number): LogRow {
   const [celsius, humidity] = climate(time).map(
     (value) => Math.round(value * 100) / 100,
   );
@@ -103,4 +104,21 @@ export function generateLog(
   return Array.from({ length: recordCount }, (_row, index) =>
     sampleClimate(climate, firstTime + index * stepSeconds),
   );
+}
+
+/** Gives the lowest and then the highest values of the hour that ends at each time. */
+export function createHourlyExtremes(climate: Climate) {
+  return (time: number): [number, number, number, number] => {
+    const samples = range(time - HOUR_SECONDS, time, 5 * MINUTE_SECONDS).map(
+      climate,
+    );
+    const temperatures = samples.map(([celsius]) => celsius);
+    const humidities = samples.map(([, humidity]) => humidity);
+    return [
+      Math.min(...temperatures),
+      Math.min(...humidities),
+      Math.max(...temperatures),
+      Math.max(...humidities),
+    ];
+  };
 }

@@ -1,21 +1,25 @@
 import type { SensorInput } from "@/dev/simulator/scenario";
 import { Simulation } from "@/dev/simulator/Simulation";
-import { createSampleSite } from "./sampleSite";
+import { SAMPLE_ADVERTS } from "./sampleSensors";
+import { createSampleLoggers } from "./sampleSite";
 
 const SETTINGS_KEY = "sampleSite.settings";
 
 /** Simulates the sample site. Names, passwords and alarms survive a page reload, as the app's data does. */
 export function createSampleSimulation(): Simulation {
-  const site = createSampleSite();
+  const loggers = createSampleLoggers();
   const settingsById: Record<string, Partial<SensorInput>> = JSON.parse(
     localStorage.getItem(SETTINGS_KEY) ?? "{}",
   );
   const simulation = new Simulation({
-    ...site,
-    sensors: site.sensors?.map((sensor) => ({
+    adverts: SAMPLE_ADVERTS,
+    sensors: loggers.map((sensor) => ({
       ...sensor,
       ...settingsById[sensor.id],
     })),
+  });
+  simulation.sensors.forEach((sensor, index) => {
+    sensor.climate = loggers[index].climate;
   });
   window.addEventListener("pagehide", () => {
     for (const { id, name, spec } of simulation.sensors)

@@ -22,7 +22,7 @@ async function captureScreen(page, screenName) {
 }
 
 test("captures the list and a sensor", async ({ app, page }) => {
-  await expect(app.getStatusLine()).toHaveText("Found 11 sensors");
+  await expect(app.getStatusLine()).toHaveText("Found 13 sensors");
   await captureScreen(page, "list");
   await app.downloadSensor("Medicine Fridge");
   await captureScreen(page, "details");
@@ -53,7 +53,7 @@ test("captures a chart and its report", async ({ app, page }) => {
 test("captures a round", async ({ app, page }) => {
   await page.emulateMedia({ colorScheme: "dark" });
   await app.pressButtons("Round", "Add sensors");
-  await expect(app.getText("0 of 11")).toBeVisible();
+  await expect(app.getText("0 of 13")).toBeVisible();
   await app.toggleCheckbox("Select all");
   await app.getField("Password").fill(TEST_PASSWORD);
   await app.pressButtons("Add", "Start round");
