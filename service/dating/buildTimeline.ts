@@ -1,7 +1,12 @@
-import { max, sort } from "d3-array";
+import { max, pairs, sort } from "d3-array";
 import { DAY_SECONDS } from "@/constants/time";
-import type { Stamp, TimelineEntry } from "@/types/history/dating.types";
+import type {
+  ClockJump,
+  Stamp,
+  TimelineEntry,
+} from "@/types/history/dating.types";
 import type { ClockReading, LogTraits } from "@/types/history/log.types";
+import { isClockSet } from "./clockRules";
 import { findJump, type TimelinePoint } from "./findJump";
 import { createUsualStepLookup, listSteps } from "./usualSteps";
 
@@ -22,19 +27,42 @@ function mergePoints(
   return sort([...readingPoints, ...recordPoints], (point) => point.position);
 }
 
-/** Finds each record that is over a day out of line, while the points on both sides agree. */
+/** Finds each record that is alone in the future, or over a day out of line between two points that agree. */
 function findOutliers(points: TimelinePoint[]): TimelinePoint[] {
   const latestPhoneTime = max(points, ({ reading }) => reading?.phoneTime) ?? 0;
   return points.filter(({ sensorTime, reading }, index) => {
     const next = points.at(index + 1)?.sensorTime;
     if (reading || next === undefined) return false;
-    if (index === 0)
-      return sensorTime > Math.max(next, latestPhoneTime) + DAY_SECONDS;
-    const previous = points[index - 1].sensorTime;
+    const previous = index > 0 ? points[index - 1].sensorTime : -Infinity;
+    if (sensorTime > Math.max(previous, next, latestPhoneTime) + DAY_SECONDS)
+      return true;
     const isOutOfLine =
       sensorTime > next + DAY_SECONDS || sensorTime < previous - DAY_SECONDS;
-    return isOutOfLine && previous <= next;
+    return isOutOfLine && index > 0 && previous <= next;
   });
+}
+
+/**
+ * A sensor can offer a record some time after stamping it. Where the records on both sides of a reading
+ * follow on from each other, a reading that is later than the second is therefore no sign of a jump.
+ */
+function allowLateRecords(
+  points: TimelinePoint[],
+  getJump: (previous: TimelinePoint, next: TimelinePoint) => ClockJump | null,
+): void {
+  const recordIndexes = points.flatMap(({ reading }, index) =>
+    reading ? [] : index,
+  );
+  for (const [before, after] of pairs(recordIndexes)) {
+    const { sensorTime } = points[after];
+    const lateReadings = points
+      .slice(before + 1, after)
+      .filter((point) => point.sensorTime > sensorTime);
+    if (lateReadings.length === 0 || !isClockSet(sensorTime)) continue;
+    const jump = getJump(points[before], points[after]);
+    if (jump && jump.kind !== "gap") continue;
+    for (const point of lateReadings) point.sensorTime = sensorTime;
+  }
 }
 
 /** Cuts a log into runs at its jumps and readings. A record with a corrupt stamp is left out as an outlier. */
@@ -50,6 +78,9 @@ export function buildTimeline(
     allPoints.filter((_point, index) => outliers.has(allPoints[index - 1])),
   );
   const getUsualStep = createUsualStepLookup(stamps);
+  const getJump = (previous: TimelinePoint, next: TimelinePoint) =>
+    findJump(previous, next, getUsualStep(next.position), powerLoss);
+  allowLateRecords(points, getJump);
   const regularPositions = new Set(
     [
       ...stamps.filter(({ follows }) => follows === "regularSteps"),
@@ -63,7 +94,7 @@ export function buildTimeline(
     const jump =
       index === 0 || regularPositions.has(position)
         ? null
-        : findJump(points[index - 1], point, getUsualStep(position), powerLoss);
+        : getJump(points[index - 1], point);
     const run = timeline.at(-1);
     const startsEntry = reading || jump || pointsAfterOutliers.has(point);
     if (run && !run.reading && !startsEntry) run.last = point;

@@ -40,6 +40,16 @@ export function computeDriftAllowance(
   );
 }
 
+export function doOffsetsAgree(
+  first: ClockReading,
+  second: ClockReading,
+): boolean {
+  const change = Math.abs(getOffset(second) - getOffset(first));
+  return (
+    change <= CLOCK_TOLERANCE_SECONDS + computeDriftAllowance(first, second)
+  );
+}
+
 /** True when a clock that is `lagSeconds` behind UTC may be on some zone's local time. */
 export function isZoneLag(lagSeconds: number): boolean {
   const wholeHours = Math.round(

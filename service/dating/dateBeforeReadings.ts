@@ -47,9 +47,10 @@ function estimateBeforeJump(
   jump: ClockJump,
   sensorTime: number,
 ): ShiftEstimate {
-  const isGap =
-    !isCertainJump(jump) && (later.shift === 0 || !isClockSet(sensorTime));
-  if (isGap && jump.max <= 0) return later;
+  // Nothing suggests that a clock has been changed if it is right now, or was never set.
+  const seemsUntouched = later.shift === 0 || !isClockSet(sensorTime);
+  if (seemsUntouched && (jump.kind === "gap" || jump.kind === "oddStep"))
+    return later;
 
   // The likeliest change is the one before which the clock was right.
   const wasClockRight = isWithinTolerance(computeExcess(later.shift, jump));

@@ -60,7 +60,8 @@ function findHiddenDoubt(
   const followsHole = entries
     .slice(0, index + 1)
     .some(({ jump }) => jump?.kind === "hole");
-  return followsHole && laterJumps.some(({ kind }) => kind !== "hole")
+  return followsHole &&
+    laterJumps.some(({ kind }) => kind !== "hole" && kind !== "oddStep")
     ? { cause: "missingRecords", seconds: null }
     : null;
 }

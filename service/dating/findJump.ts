@@ -1,4 +1,3 @@
-import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import type { ClockJump } from "@/types/history/dating.types";
 import type {
   ClockReading,
@@ -53,7 +52,12 @@ export function findJump(
   if (previous.reading?.precedesRestart)
     return { kind: "oddStep", min: 0, max: usualStep.max };
   if (isWithinTolerance(computeExcess(0, { min, max }))) return null;
-  const isGap =
-    step > maxStepCount * usualStep.maxAfterChange + CLOCK_TOLERANCE_SECONDS;
-  return { kind: isGap ? "gap" : "oddStep", min, max };
+  const excess = computeExcess(step, {
+    min: minStepCount * usualStep.afterChange.min,
+    max: maxStepCount * usualStep.afterChange.max,
+  });
+  // Among missing records, no interval can be assumed.
+  if (isWithinTolerance(excess) && distance <= 1)
+    return { kind: "oddStep", min, max };
+  return { kind: max < 0 ? "gap" : "shortStep", min, max };
 }

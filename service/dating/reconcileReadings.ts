@@ -48,6 +48,13 @@ function listExplanations(entries: TimelineEntry[]) {
   };
 }
 
+/** A restart leaves no trace when the clock is set before the next record, so lost time may lie at any change. */
+function allowOutages(explanation: Explanation): Explanation {
+  return explanation.map((change) =>
+    change === NO_CHANGE ? change : { ...change, max: Infinity },
+  );
+}
+
 /** Between two readings, the change of offset must equal the jumps in the log, give or take drift. */
 export function reconcileReadings(
   timeline: TimelineEntry[],
@@ -73,8 +80,13 @@ export function reconcileReadings(
       : [withNone, ...withOne, ...withAll];
   const explanations = candidates.filter(addsUp);
   if (explanations.length > 0) {
-    const result = isBounded ? "agree" : "unchecked";
-    return { result, explanations, unexplainedSeconds: 0 };
+    return isBounded
+      ? { result: "agree", explanations, unexplainedSeconds: 0 }
+      : {
+          result: "unchecked",
+          explanations: explanations.map(allowOutages),
+          unexplainedSeconds: 0,
+        };
   }
   const closest =
     least(candidates, (candidate) => Math.abs(getUnexplained(candidate))) ??

@@ -5,20 +5,21 @@ import type { Bounds, Stamp } from "@/types/history/dating.types";
 import { isWithinTolerance } from "./clockRules";
 import { isOddStep } from "./outline";
 
+const MAX_JITTER_SECONDS = 10;
 const NEARBY_RECORD_COUNT = 16;
 /** With this many odd steps nearby, the log is irregular by nature. */
 const IRREGULAR_STEP_COUNT = 6;
 
 /** Bounds on the time between two records. */
 export interface UsualStep extends Bounds {
-  /** A step up to this long may only be the first of a new logging interval. */
-  maxAfterChange: number;
+  /** A step within these bounds may be the first of a new logging interval. */
+  afterChange: Bounds;
 }
 
 const UNKNOWN_STEP: UsualStep = {
   min: 0,
   max: MAX_STEP_SECONDS,
-  maxAfterChange: MAX_STEP_SECONDS,
+  afterChange: { min: 0, max: MAX_STEP_SECONDS },
 };
 
 /** Lists the step into each record whose predecessor is known. */
@@ -67,14 +68,18 @@ export function createUsualStepLookup(stamps: Stamp[]) {
       return {
         min: before,
         max: before,
-        maxAfterChange: before + HOUR_SECONDS,
+        afterChange: { min: 0, max: before + HOUR_SECONDS },
       };
 
-    const max = Math.max(before, after);
+    const bounds = {
+      min: Math.min(before, after),
+      max: Math.max(before, after),
+    };
     // When the interval changes, the old one is cut short and the new one starts in full.
-    const maxAfterChange = isWithinTolerance(after - before)
-      ? max
-      : before + after;
-    return { min: Math.min(before, after), max, maxAfterChange };
+    const hasChanged = Math.abs(after - before) > MAX_JITTER_SECONDS;
+    return {
+      ...bounds,
+      afterChange: hasChanged ? { ...bounds, max: before + after } : bounds,
+    };
   };
 }

@@ -39,7 +39,11 @@ export function selectRequestBase(
   logs: SensorLog[],
   current: SensorLog | undefined,
 ): RequestBase | null {
-  const received = logs.filter((log) => log.receivedRanges.length > 0);
+  const received = logs.filter(
+    ({ segments, receivedRanges, startPosition }) =>
+      segments.length > 0 &&
+      (receivedRanges.length > 0 || startPosition !== null),
+  );
   const log =
     current ?? greatest(received, (each) => getLatestReading(each).sequence);
   if (!log || !received.includes(log)) return null;

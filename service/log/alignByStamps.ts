@@ -1,12 +1,16 @@
 import { greatest, pairs } from "d3-array";
-import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import {
   computeDriftAllowance,
+  doOffsetsAgree,
   getOffset,
   isClockSet,
 } from "@/service/dating/clockRules";
 import { listStamps } from "@/service/dating/outline";
-import type { LogPoint, SensorLog } from "@/types/history/log.types";
+import type {
+  ClockReading,
+  LogPoint,
+  SensorLog,
+} from "@/types/history/log.types";
 import {
   compareOverlap,
   findNumberingOffset,
@@ -15,6 +19,7 @@ import {
   type LogPair,
 } from "./compareOverlap";
 import type { KnownRecord } from "./LogReader";
+import { computeMeanStep } from "./logSpacing";
 import { getLatestReading, isLogComplete } from "./receivedRanges";
 
 const MAX_PROBE_COUNT = 4;
@@ -33,12 +38,6 @@ function listProbes({ segments, landmarks }: SensorLog): LogPoint[] {
 async function listAlignments(pair: LogPair): Promise<Alignment[]> {
   const { earlier, later } = pair;
   const positionsByOffset = new Map<number, number>();
-  const numberingOffset = findNumberingOffset(pair);
-  // A counter needs no overlap.
-  if (earlier.log.traits.numbering === "counter" && numberingOffset !== null) {
-    const position = later.log.segments.at(0)?.firstPosition ?? 0;
-    positionsByOffset.set(numberingOffset, position + numberingOffset);
-  }
   for (const probe of listProbes(earlier.log))
     for (const { position } of await later.findByStamp(probe.sensorTime))
       positionsByOffset.set(probe.position - position, probe.position);
@@ -70,43 +69,72 @@ function findReadingOfRun(log: SensorLog, record: LogPoint) {
   return hasJumped ? undefined : reading;
 }
 
+/** Only such a change makes a clock that is set repeat its stamps. */
+function isSetBackByWholeSteps(
+  before: ClockReading,
+  after: ClockReading,
+  log: SensorLog,
+): boolean {
+  const change = getOffset(after) - getOffset(before);
+  const step = computeMeanStep(log);
+  const remainder = change - Math.round(change / step) * step;
+  return (
+    change > 0 && Math.abs(remainder) <= computeDriftAllowance(before, after)
+  );
+}
+
 /** A steady fridge repeats stamps and values after a restart, so a flat overlap needs further support. */
 function rateAlignment(pair: LogPair, offset: number, overlap: KnownRecord[]) {
   const { earlier, later } = pair;
-  const record = overlap.at(-1);
-  if (!record) return SUPPORT.plausible;
+  const record = overlap[overlap.length - 1];
   const before = findReadingOfRun(earlier.log, record);
   const after = findReadingOfRun(later.log, {
     ...record,
     position: record.position - offset,
   });
-  const doOffsetsAgree =
-    before &&
-    after &&
-    Math.abs(getOffset(after) - getOffset(before)) <=
-      CLOCK_TOLERANCE_SECONDS + computeDriftAllowance(before, after);
-  if (doOffsetsAgree || isDistinctive(overlap)) return SUPPORT.proven;
+  if (
+    (before && after && doOffsetsAgree(before, after)) ||
+    isDistinctive(overlap)
+  )
+    return SUPPORT.proven;
   if (offset === findNumberingOffset(pair)) return SUPPORT.numbered;
 
   if (overlap.some(({ sensorTime }) => isClockSet(sensorTime))) {
-    // These stamps repeat only after the clock was set back, which the rest of the log would show.
-    const mayBeRepeated = before && after && !isLogComplete(later.log);
+    // The rest of the log would show whether the clock was set back.
+    const mayBeRepeated =
+      before &&
+      after &&
+      !isLogComplete(later.log) &&
+      isSetBackByWholeSteps(before, after, earlier.log);
     return mayBeRepeated ? SUPPORT.none : SUPPORT.plausible;
   }
   const lastVisit = getLatestReading(earlier.log);
+  const nextVisit = getLatestReading(later.log);
   const isInOrder =
-    getLatestReading(later.log).position + offset >= lastVisit.position;
+    nextVisit.position + offset >= lastVisit.position ||
+    nextVisit.phoneTime < lastVisit.phoneTime;
   // The offset of a clock that counts from zero is the time of its restart.
   const hasRestartedSince = after && getOffset(after) >= lastVisit.phoneTime;
   return isInOrder && !hasRestartedSince ? SUPPORT.plausible : SUPPORT.none;
 }
 
+/** A counter needs no overlap. It holds unless the records contradict it. */
+async function alignByCounter(pair: LogPair): Promise<number | null> {
+  const offset = findNumberingOffset(pair);
+  const { traits, segments } = pair.later.log;
+  if (traits.numbering !== "counter" || offset === null) return null;
+  const position = (segments.at(0)?.firstPosition ?? 0) + offset;
+  return (await compareOverlap(pair, { offset, position })) ? offset : null;
+}
+
 /** Aligns two logs whose records carry stamps. Resolves to null when they do not overlap. */
 export async function alignByStamps(pair: LogPair): Promise<number | null> {
+  const counterOffset = await alignByCounter(pair);
+  if (counterOffset !== null) return counterOffset;
   const candidates = [];
   for (const alignment of await listAlignments(pair)) {
     const overlap = await compareOverlap(pair, alignment);
-    if (!overlap) continue;
+    if (!overlap?.length) continue;
     const support = rateAlignment(pair, alignment.offset, overlap);
     if (support !== SUPPORT.none)
       candidates.push({ ...alignment, support, recordCount: overlap.length });

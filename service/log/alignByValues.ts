@@ -1,6 +1,10 @@
 import { least, min, sort } from "d3-array";
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
-import { computeDriftAllowance, getOffset } from "@/service/dating/clockRules";
+import {
+  computeDriftAllowance,
+  doOffsetsAgree,
+  getOffset,
+} from "@/service/dating/clockRules";
 import { listStamps } from "@/service/dating/outline";
 import type { ClockReading, SensorLog } from "@/types/history/log.types";
 import {
@@ -12,7 +16,7 @@ import {
 } from "./compareOverlap";
 import type { KnownRecord, LogReader } from "./LogReader";
 import { computeMeanStep } from "./logSpacing";
-import { getLatestReading } from "./receivedRanges";
+import { getLatestReading, isLogComplete } from "./receivedRanges";
 import { areValuesCompatible } from "./segmentRecords";
 
 /** More than any sensor holds. */
@@ -58,16 +62,13 @@ function findLowestOffset({ readings }: SensorLog, reading: ClockReading) {
   return min(offsets) ?? getOffset(reading);
 }
 
-/** Aligns two logs without a clock where the phone's clock puts them. Among flat values, it invents no record. */
-export async function alignByElapsedTime(
+/** Aligns two logs where two of their readings put them. Among flat values, it invents no record. */
+async function alignByReadingPair(
   pair: LogPair,
+  before: ClockReading,
+  after: ClockReading,
 ): Promise<number | null> {
   const { earlier, later } = pair;
-  const before = getLatestReading(earlier.log);
-  const after =
-    least(later.log.readings, ({ phoneTime }) =>
-      Math.abs(phoneTime - before.phoneTime),
-    ) ?? before;
   const expected = getOffset(after) - getOffset(before);
   const allowance = computeDriftAllowance(before, after);
   const reach = allowance + CLOCK_TOLERANCE_SECONDS;
@@ -90,6 +91,29 @@ export async function alignByElapsedTime(
     const error = Math.abs(alignment.offset - expected);
     if (error <= allowance + OVERLAP_ALLOWANCE_RATIO * length)
       return alignment.offset;
+  }
+  return null;
+}
+
+/** Returns the reading nearest to a time and, in case its phone was wrong, the nearest that disagrees with it. */
+function selectReadings({ readings }: SensorLog, time: number): ClockReading[] {
+  const [nearest, ...others] = sort(readings, ({ phoneTime }) =>
+    Math.abs(phoneTime - time),
+  );
+  const dissenting = others.find((other) => !doOffsetsAgree(nearest, other));
+  return dissenting ? [nearest, dissenting] : [nearest];
+}
+
+/** Aligns two logs without a clock where the phone's clock puts them. */
+export async function alignByElapsedTime(
+  pair: LogPair,
+): Promise<number | null> {
+  const { phoneTime } = getLatestReading(pair.earlier.log);
+  for (const before of selectReadings(pair.earlier.log, phoneTime)) {
+    for (const after of selectReadings(pair.later.log, phoneTime)) {
+      const offset = await alignByReadingPair(pair, before, after);
+      if (offset !== null) return offset;
+    }
   }
   return null;
 }
@@ -132,4 +156,28 @@ export async function alignByValues(pair: LogPair): Promise<number | null> {
     if (overlap && isDistinctive(overlap)) return alignment.offset;
   }
   return null;
+}
+
+/**
+ * When the later log begins before the earlier one was read, and elapsed time does not align them, a phone's
+ * clock was wrong. Values too flat to prove anything then suffice, if both logs begin with the same records.
+ */
+export async function alignByFirstRecord(
+  pair: LogPair,
+): Promise<number | null> {
+  const [earlier, later] = [pair.earlier.log, pair.later.log];
+  const [earlierStart, laterStart] = [earlier, later].map((log) =>
+    isLogComplete(log) ? log.segments.at(0)?.firstPosition : undefined,
+  );
+  if (earlierStart === undefined || laterStart === undefined) return null;
+  const [before, after] = [earlier, later].map(getLatestReading);
+  const offset = earlierStart - laterStart;
+  const isCandidate =
+    laterStart + getOffset(after) <
+      before.phoneTime - before.precisionSeconds - CLOCK_TOLERANCE_SECONDS &&
+    after.position + offset + after.precisionSeconds >= before.position;
+  const overlap =
+    isCandidate &&
+    (await compareOverlap(pair, { offset, position: earlierStart }));
+  return overlap ? offset : null;
 }

@@ -7,7 +7,11 @@ import {
 import type { LogPoint, LogTraits, SensorLog } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { alignByStamps } from "./alignByStamps";
-import { alignByElapsedTime, alignByValues } from "./alignByValues";
+import {
+  alignByElapsedTime,
+  alignByFirstRecord,
+  alignByValues,
+} from "./alignByValues";
 import type { LogPair } from "./compareOverlap";
 import { LogReader } from "./LogReader";
 import { getLatestReading, mergeCheckpoints } from "./receivedRanges";
@@ -56,12 +60,16 @@ async function alignByReadings({ earlier, later }: LogPair) {
   return null;
 }
 
-/** `offset` converts the positions of `source` to those of `target`. */
+interface Join {
+  target: SensorLog;
+  source: SensorLog;
+  /** Converts the positions of `source` to those of `target`. */
+  offset: number;
+}
+
 async function mergeLogs(
   sql: SqlConnection,
-  target: SensorLog,
-  source: SensorLog,
-  offset: number,
+  { target, source, offset }: Join,
 ): Promise<void> {
   const move = (point: LogPoint) =>
     movePoint(point, offset, source.traits.numbering);
@@ -105,17 +113,16 @@ function listComparisons(log: SensorLog, logs: SensorLog[]) {
     ...pairWith(alignByReadings),
     ...pairWith(alignByElapsedTime),
     ...pairWith(alignByValues, searched),
+    ...pairWith(alignByFirstRecord, searched),
   ];
 }
 
-/** Joins one changed log to a log that it overlaps, if there is any. Resolves to false when no log has changed. */
-export async function joinChangedLog(
+/** Finds one of `logs`, which are in order of age, that overlaps `log`. */
+export async function findJoin(
   sql: SqlConnection,
-  sensorId: number,
-): Promise<boolean> {
-  const logs = await readLogs(sql, sensorId);
-  const log = logs.findLast(({ hasChanged }) => hasChanged);
-  if (!log) return false;
+  log: SensorLog,
+  logs: SensorLog[],
+): Promise<Join | null> {
   const reader = new LogReader(sql, log);
 
   for (const { align, other } of listComparisons(log, logs)) {
@@ -127,9 +134,24 @@ export async function joinChangedLog(
     );
     const offset = await align({ earlier, later });
     if (offset === null) continue;
-    if (logs.indexOf(earlier.log) < logs.indexOf(later.log))
-      await mergeLogs(sql, earlier.log, later.log, offset);
-    else await mergeLogs(sql, later.log, earlier.log, -offset);
+    return logs.indexOf(earlier.log) < logs.indexOf(later.log)
+      ? { target: earlier.log, source: later.log, offset }
+      : { target: later.log, source: earlier.log, offset: -offset };
+  }
+  return null;
+}
+
+/** Joins one changed log to a log that it overlaps, if there is any. Resolves to false when no changed log remains. */
+export async function joinChangedLog(
+  sql: SqlConnection,
+  sensorId: number,
+): Promise<boolean> {
+  const logs = await readLogs(sql, sensorId);
+  const log = logs.findLast(({ hasChanged }) => hasChanged);
+  if (!log) return false;
+  const join = await findJoin(sql, log, logs);
+  if (join) {
+    await mergeLogs(sql, join);
     return true;
   }
   await updateLog(sql, { ...log, hasChanged: false });

@@ -80,6 +80,7 @@ export class GroundTruth {
   }
 
   setLogInterval(intervalS) {
+    if (intervalS === this.sensor.spec.logIntervalS) return;
     // A log without stamps has one interval for all its records.
     if (this.profile.dating !== "stamps") this.eraseLog();
     this.sensor.setLogInterval(intervalS);

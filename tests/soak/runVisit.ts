@@ -34,6 +34,8 @@ export async function runVisit(truth, phone, event) {
 
   const isDone = job.state === "done";
   assert.ok(isDone || givesUp, `neverDone: error=${JSON.stringify(job.error)}`);
+  // The records that an abandoned download left out may hide a clock change.
+  if (!isDone) truth.hasFault = true;
   const { start, end } = truth.getRetainedRange();
   return {
     isDone,

@@ -14,11 +14,11 @@ export interface Bounds {
 
 /**
  * A place where the offset (phone time minus sensor time) may have changed, with bounds on the change.
- * After a `restart` or `set` it has. A `gap` or `oddStep` may also be time that really passed.
- * A `hole` stands for an unknown number of missing records.
+ * After a `restart` or `set` it has. A `gap` may also be time that really passed, a `shortStep` an extra
+ * record, and an `oddStep` a new logging interval. A `hole` stands for an unknown number of missing records.
  */
 export interface ClockJump extends Bounds {
-  kind: "restart" | "set" | "gap" | "oddStep" | "hole";
+  kind: "restart" | "set" | "gap" | "shortStep" | "oddStep" | "hole";
 }
 
 /** A run or a clock reading, with the jump that precedes it. */
