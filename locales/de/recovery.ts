@@ -35,7 +35,7 @@ export const recovery = {
     fileKept: "Die beschädigte Datei bleibt auf diesem Telefon.",
     unread: {
       records:
-        "Einige Datensätze fehlen. Lesen Sie die Sensoren neu aus, um die noch vorhandenen zu holen.",
+        "Es können Datensätze fehlen. Lesen Sie die Sensoren neu aus, um die noch vorhandenen zu holen.",
       sensors:
         "Angaben zu einigen Sensoren fehlen. Prüfen Sie ihre Namen in den gespeicherten Daten.",
       logbook:

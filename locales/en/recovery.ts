@@ -35,7 +35,7 @@ export const recovery = {
     fileKept: "The damaged file stays on this phone.",
     unread: {
       records:
-        "Some records are missing. Download again to fetch those that the sensors still hold.",
+        "Records may be missing. Download again to fetch those that the sensors still hold.",
       sensors:
         "Details of some sensors are missing. Check their names in Saved Data.",
       logbook:

@@ -35,7 +35,7 @@ export const recovery = {
     fileKept: "El archivo dañado permanece en este teléfono.",
     unread: {
       records:
-        "Faltan algunos registros. Vuelva a descargar para obtener los que los sensores aún conservan.",
+        "Pueden faltar registros. Vuelva a descargar para obtener los que los sensores aún conservan.",
       sensors:
         "Faltan datos de algunos sensores. Revise sus nombres en los datos guardados.",
       logbook:

@@ -35,7 +35,7 @@ export const recovery = {
     fileKept: "Le fichier endommagé reste sur ce téléphone.",
     unread: {
       records:
-        "Des relevés manquent. Téléchargez de nouveau pour obtenir ceux que les capteurs ont encore.",
+        "Des relevés peuvent manquer. Téléchargez de nouveau pour obtenir ceux que les capteurs ont encore.",
       sensors:
         "Des informations sur certains capteurs manquent. Vérifiez leurs noms dans les données enregistrées.",
       logbook:

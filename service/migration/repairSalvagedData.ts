@@ -5,6 +5,7 @@ import { JobRunner } from "@/service/jobs/JobRunner";
 import { repairLogs } from "@/service/log/repairLogs";
 import type { Job } from "@/types/common/job.types";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
+import { finishMigration } from "./migrationJob";
 
 const REBUILD_JOB: Job<null> = {
   name: "rebuildSummaries",
@@ -31,6 +32,15 @@ async function adoptOrphanRows(sql: SqlConnection): Promise<void> {
   `);
 }
 
+/** The migration places version 1's clock reading after the newest record, which may be lost. */
+async function discardVersion1Clocks(sql: SqlConnection): Promise<void> {
+  const columns = await sql.queryRows(
+    "SELECT 1 FROM pragma_table_info('sensor') WHERE name = 'clock_observations'",
+  );
+  if (columns.length > 0)
+    await sql.runStatement("UPDATE sensor SET clock_observations = NULL");
+}
+
 /** Makes the rows that were copied from a damaged database consistent with each other. */
 export async function repairSalvagedData(
   database: Database,
@@ -38,6 +48,10 @@ export async function repairSalvagedData(
 ): Promise<void> {
   await database.runTransaction(async (sql) => {
     await adoptOrphanRows(sql);
+    if (hasLostRows) await discardVersion1Clocks(sql);
+  });
+  await finishMigration(database);
+  await database.runTransaction(async (sql) => {
     await sql.executeScript(`
       DELETE FROM summary;
       DELETE FROM record_high WHERE NOT EXISTS

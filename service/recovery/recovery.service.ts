@@ -15,7 +15,10 @@ async function finishReplacement(
 ): Promise<void> {
   const database = await openDatabase(sql);
   const report = await buildSalvageReport(sql, incompleteTables);
-  await repairSalvagedData(database, report.incompleteCategories?.length !== 0);
+  const hasLostRows = report.incompleteCategories?.some(
+    (category) => category === "records" || category === "sensors",
+  );
+  await repairSalvagedData(database, hasLostRows ?? false);
   await writeSetting(sql, "salvageReport", report);
 }
 
@@ -37,7 +40,7 @@ export async function salvageDatabase(
     );
     await finishReplacement(target, incompleteTables);
     // A replacement that does not open must not become the current file.
-    await openStorage(target, onProgress);
+    await openStorage(target);
     // Only the main file is activated, and closing ignores a failed checkpoint.
     await target.executeScript("PRAGMA wal_checkpoint(TRUNCATE)");
   } catch (error) {

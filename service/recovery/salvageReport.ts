@@ -11,6 +11,7 @@ const CATEGORIES_BY_TABLE: Partial<Record<string, DataCategory | null>> = {
   record_high: "records",
   excluded_record: "records",
   pending_record: "records",
+  clock_correction: "records",
   log: "records",
   clock_reading: "records",
   segment: "records",

@@ -10,6 +10,7 @@ import {
   databaseFiles,
   openCurrentDatabase,
 } from "@/service/platform/databaseFiles.service";
+import { createBackup, restoreText } from "@/tests/support/backupFixtures";
 import { fakeFileSystem } from "@/tests/support/fakeFileSystem";
 import { buildLog } from "@/tests/support/logs";
 import { createMemoryFiles } from "@/tests/support/memoryFiles";
@@ -39,6 +40,7 @@ const SCENARIO = {
 const DIRECTORY = path.join(fakeFileSystem.Paths.document.path, "SQLite");
 const FILE_PATH = path.join(DIRECTORY, "dewline.db");
 
+let backupText;
 let intactBytes;
 let pageSize;
 let rootPages;
@@ -47,14 +49,18 @@ function mockOpenFile(fileName) {
   return openNodeSqlite(path.join(DIRECTORY, fileName));
 }
 
-/** Downloads into the current database, and resolves to the sensor's record count. */
-async function downloadFreezer() {
+/** Runs `operation` on the current database, and resolves to the sensor's record count. */
+async function runApp(operation) {
   const sql = await openCurrentDatabase();
   const app = await launchApp(SCENARIO, { sql });
-  await app.downloadHistory();
+  await operation(app);
   await runUntilSettled(app.core.dispose());
   await sql.close();
   return app.getStoredSensor().history.recordCount;
+}
+
+function downloadFreezer() {
+  return runApp((app) => app.downloadHistory());
 }
 
 async function queryCurrentDatabase(query) {
@@ -65,7 +71,10 @@ async function queryCurrentDatabase(query) {
 beforeAll(async () => {
   installVirtualTime();
   mkdirSync(DIRECTORY, { recursive: true });
-  await downloadFreezer();
+  await runApp(async (app) => {
+    await app.downloadHistory();
+    backupText = await createBackup(app);
+  });
   pageSize = await queryCurrentDatabase("PRAGMA page_size");
   rootPages = JSON.parse(
     await queryCurrentDatabase(
@@ -192,6 +201,13 @@ test("the next download fetches the lost records again", async () => {
   expect(await downloadFreezer()).toBe(RECORD_COUNT);
 });
 
+test("restoring a backup brings the lost records back", async () => {
+  damageOldestRecords();
+  await runLauncher("salvageData");
+  const recordCount = await runApp((app) => restoreText(app, backupText));
+  expect(recordCount).toBe(RECORD_COUNT);
+});
+
 test("records whose sensor was lost join it again on the next download", async () => {
   damagePage(rootPages.sensor);
   await runLauncher("startApp");
@@ -237,5 +253,17 @@ test("whichever page is damaged, the app opens a sound file and reports any loss
       integrity: "ok",
       isLossHidden: false,
     });
+  }
+});
+
+test("a version 1 file opens with any of its tables or indexes damaged", async () => {
+  const bytes = installFile(readFileSync("tests/fixtures/version-1.db"));
+  const offsets = await queryCurrentDatabase(
+    "SELECT json_group_object(name, (rootpage - 1) * page_size) FROM sqlite_schema, pragma_page_size",
+  );
+  for (const [name, offset] of Object.entries(JSON.parse(offsets))) {
+    installFile(Buffer.from(bytes).fill(0xff, offset, offset + 100));
+    const { status } = await runLauncher("salvageData");
+    expect({ name, status }).toEqual({ name, status: "ready" });
   }
 });
