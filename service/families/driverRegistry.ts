@@ -1,5 +1,6 @@
 import type { Driver } from "@/types/sensor/family.types";
 import type { SensorModel } from "@/types/sensor/model.types";
+import { blueMaestroDriver } from "./blueMaestro/driver";
 import { goveeDriver } from "./govee/driver";
 import { kbeaconDriver } from "./kbeacon/driver";
 import { pvvxDriver } from "./pvvx/driver";
@@ -8,6 +9,8 @@ import { ruuviDriver } from "./ruuvi/driver";
 import { sensirionDriver } from "./sensirion/driver";
 import { switchBotDriver } from "./switchBot/driver";
 import { thermoProDriver } from "./thermoPro/driver";
+import { thermoBeaconDriver } from "./thermoBeacon/driver";
+import { xiaomiDriver } from "./xiaomi/driver";
 
 const DRIVERS: readonly Driver[] = [
   referenceDriver,
@@ -18,6 +21,9 @@ const DRIVERS: readonly Driver[] = [
   thermoProDriver,
   switchBotDriver,
   sensirionDriver,
+  xiaomiDriver,
+  thermoBeaconDriver,
+  blueMaestroDriver,
 ];
 
 export function findDriver(driverId: string | null): Driver | undefined {

@@ -79,6 +79,18 @@ export class SoakPhone {
     );
   }
 
+  /** A sensor that gives no address is restored as a second entry, which the user joins to the one nearby. */
+  async joinRestoredSensor() {
+    const { core, simulation } = this.app;
+    const [{ id: deviceId }] = simulation.peripherals;
+    const restored = core.registry.sensors
+      .getValue()
+      .find(({ keys }) => !keys.includes(deviceId));
+    if (!restored) return;
+    const [nearby] = await this.app.scanSensors();
+    await runUntilSettled(core.sensors.joinSensors(restored.id, nearby));
+  }
+
   /** Resolves to every stored record. `isMarked` means uncertain or set aside. */
   async readStoredRecords() {
     const sensors = this.app.core.registry.sensors.getValue();

@@ -8,6 +8,7 @@
  * - `hasIndependentStamps`: each record stores its own stamp, so a single one can be corrupt.
  * - `logsRanges`: a record is the lowest and highest of the interval that it ends.
  * - `isFullLogUnconfirmed`: no source says what a full log does, so it counts as a fault.
+ * - `hidesAddress`: an iPhone cannot learn the address, so a restored sensor is joined by hand.
  * - `ringSize`: the record count at which the storage order wraps.
  */
 export const FAMILY_PROFILES = {
@@ -32,5 +33,29 @@ export const FAMILY_PROFILES = {
     dating: "ages",
     intervalsS: [300],
     ringSize: 3750,
+  },
+  xiaomi: {
+    dating: "stamps",
+    intervalsS: [3600],
+    // Whether the log survives a battery change is unconfirmed.
+    variants: [
+      { model: "LYWSD03MMC" },
+      { model: "LYWSD02" },
+      { powerLoss: "logErased" },
+    ],
+    canBeErased: true,
+    hasIndependentStamps: true,
+    logsRanges: true,
+  },
+  thermobeacon: {
+    dating: "order",
+    intervalsS: [600],
+    isFullLogUnconfirmed: true,
+  },
+  bluemaestro: {
+    dating: "order",
+    intervalsS: [60, 900, 3600],
+    canBeErased: true,
+    hidesAddress: true,
   },
 };

@@ -41,9 +41,10 @@ const USER_EVENT_HANDLERS = {
       delivered: EMPTY_RANGE,
     }));
   },
-  async restoreBackup(user, event, { users }) {
+  async restoreBackup(user, event, { truth, users }) {
     const sender = users[event.fromPhone];
     await user.phone.restoreBackup(await sender.phone.createBackup());
+    if (truth.profile.hidesAddress) await user.phone.joinRestoredSensor();
     user.visits = [...new Set([...user.visits, ...sender.visits])];
   },
 };

@@ -1,3 +1,5 @@
+const moveToStartOfHour = ([time, ...values]) => [time - 3600, ...values];
+
 /**
  * One row for each history protocol. The contract suite and the browser tests run on all of them.
  *
@@ -5,6 +7,7 @@
  * - `toleranceS`: how far a stored time may be from the true one.
  * - `isAtomic`: nothing can be stored until the whole transfer has arrived.
  * - `sendsWholeLog`: the protocol cannot request only the new records.
+ * - `convertRow`: maps a row of the log to the row that is stored.
  */
 // prettier-ignore
 export const LOGGERS = [
@@ -18,6 +21,10 @@ export const LOGGERS = [
   { label: "switchbot Meter Plus", sensor: { family: "switchbot" }, intervalS: 120, toleranceS: 0 },
   { label: "switchbot Outdoor Meter", sensor: { family: "switchbot", model: "Outdoor Meter" }, intervalS: 60, toleranceS: 0 },
   { label: "sensirion", sensor: { family: "sensirion" }, intervalS: 600, toleranceS: 3 },
+  { label: "xiaomi LYWSD03MMC", sensor: { family: "xiaomi" }, intervalS: 3600, toleranceS: 0, convertRow: moveToStartOfHour },
+  { label: "xiaomi LYWSD02", sensor: { family: "xiaomi", model: "LYWSD02" }, intervalS: 3600, toleranceS: 0, convertRow: moveToStartOfHour },
+  { label: "thermobeacon", sensor: { family: "thermobeacon" }, intervalS: 600, toleranceS: 600 },
+  { label: "bluemaestro", sensor: { family: "bluemaestro" }, intervalS: 900, toleranceS: 900, isAtomic: true, sendsWholeLog: true },
 ];
 
 /** Returns the `[time, °C, %]` row at `index`. Half degrees and whole percents are exact in every encoding. */

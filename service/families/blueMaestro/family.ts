@@ -7,6 +7,9 @@ const TEMPO_DISC_MODELS = [0x16, 0x17, 0x1b];
 const TEMPERATURE_ONLY_MODEL = 0x0d;
 const PEBBLE_MODEL = 0x01;
 
+const TEMPO_DISC = defineModel("Tempo Disc", "bluemaestro");
+export const TEMPO_DISC_T = defineModel("Tempo Disc T", "bluemaestro");
+
 export const blueMaestroFamily: Family = {
   id: "bluemaestro",
   brand: "Blue Maestro",
@@ -24,11 +27,16 @@ export const blueMaestroFamily: Family = {
       temperature: data.getInt16(8) * 10,
       batteryPercent: data.getUint8(3),
       logIntervalSeconds: data.getUint16(4),
-      model: defineModel("Tempo Disc", "bluemaestro"),
     };
     if (TEMPO_DISC_MODELS.includes(model) && data.byteLength >= 16) {
-      return { ...discFields, humidity: data.getUint16(10) * 10 };
+      return {
+        ...discFields,
+        model: TEMPO_DISC,
+        humidity: data.getUint16(10) * 10,
+      };
     }
-    return model === TEMPERATURE_ONLY_MODEL ? discFields : null;
+    return model === TEMPERATURE_ONLY_MODEL
+      ? { ...discFields, model: TEMPO_DISC_T }
+      : null;
   },
 };

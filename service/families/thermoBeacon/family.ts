@@ -1,7 +1,7 @@
 import { defineModel } from "@/service/families/shared/advertFields";
 import type { Family } from "@/types/sensor/family.types";
 import { expandUuid, readMacAddress } from "@/utils/binary/bytes";
-import { roundToInteger } from "@/utils/number/rounding";
+import { convertSixteenths } from "./protocol";
 
 const SERVICE_UUID = expandUuid("fff0");
 const MODEL_IDS = [0x10, 0x11, 0x14, 0x15, 0x18, 0x1b, 0x30];
@@ -21,11 +21,11 @@ export const thermoBeaconFamily: Family = {
       return null;
     if (name !== "ThermoBeacon" && !serviceUuids.includes(SERVICE_UUID))
       return null;
-    const temperature = roundToInteger((data.getInt16(12, true) * 100) / 16);
+    const temperature = convertSixteenths(data.getInt16(12, true));
     if (temperature > 10_000) return null;
     return {
       temperature,
-      humidity: roundToInteger((data.getUint16(14, true) * 100) / 16),
+      humidity: convertSixteenths(data.getUint16(14, true)),
       batteryMillivolts: data.getUint16(10, true),
       uptimeSeconds: data.getUint32(16, true),
       address: readMacAddress(data, 4, true),
