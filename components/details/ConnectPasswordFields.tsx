@@ -35,7 +35,7 @@ export function ConnectPasswordFields({
         returnKeyType="go"
         readOnly={isReadOnly}
         action={inlineButton}
-        placeholder={passwordStatus && "••••••••"}
+        placeholder={passwordStatus && "••••"}
         hint={
           passwordStatus?.lifetime === "launch"
             ? t("connection.keptUntilClosed")

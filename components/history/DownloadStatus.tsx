@@ -35,7 +35,11 @@ export function DownloadStatus({ download, onRetry }: DownloadStatusProps) {
     <>
       {job?.state === "running" && (
         <TaskProgress
-          label={describeProgress(job, localization)}
+          label={
+            download.isReconnecting
+              ? t("connection.reconnecting")
+              : describeProgress(job, localization)
+          }
           fraction={
             job.expectedCount ? job.receivedCount / job.expectedCount : null
           }

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
 import { useAppSelector } from "@/store/appStore";
-import { selectIsConnected } from "@/store/selectors";
+import { selectConnection } from "@/store/selectors";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { hasErrorCode } from "@/utils/async/appError";
 
@@ -15,11 +15,11 @@ export function useDownload(sensor: StoredSensor | undefined) {
   const job = useAppSelector((state) =>
     sensor ? (state.downloads[sensor.id] ?? sensor.unfinishedJob) : null,
   );
-  const isConnected = useAppSelector((state) =>
-    selectIsConnected(state, sensor?.deviceId),
+  const { status } = useAppSelector((state) =>
+    selectConnection(state, sensor?.deviceId),
   );
   // The question belongs to one connection, and must not return with the next.
-  if (isAskingConsent && !isConnected) setIsAskingConsent(false);
+  if (isAskingConsent && status !== "connected") setIsAskingConsent(false);
 
   function requestDownload(hasConsent: boolean): void {
     setIsAskingConsent(false);
@@ -32,6 +32,9 @@ export function useDownload(sensor: StoredSensor | undefined) {
   return {
     job,
     isRunning: job?.state === "running",
+    isReconnecting:
+      job?.state === "running" &&
+      (status === "connecting" || status === "authenticating"),
     isAskingConsent,
     startDownload: () => requestDownload(false),
     grantConsent: () => requestDownload(true),

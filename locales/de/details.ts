@@ -10,6 +10,7 @@ export const details = {
     forget: "Passwort entfernen",
     connect: "Verbinden",
     connecting: "Wird verbunden…",
+    reconnecting: "Wird neu verbunden…",
     authenticating: "Passwort wird geprüft…",
     connected: "Verbunden",
     disconnect: "Trennen",

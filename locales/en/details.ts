@@ -11,6 +11,7 @@ export const details = {
 
     connect: "Connect",
     connecting: "Connecting…",
+    reconnecting: "Reconnecting…",
     authenticating: "Checking the password…",
     connected: "Connected",
     disconnect: "Disconnect",

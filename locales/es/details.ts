@@ -10,6 +10,7 @@ export const details = {
     forget: "Olvidar contraseña",
     connect: "Conectar",
     connecting: "Conectando…",
+    reconnecting: "Reconectando…",
     authenticating: "Comprobando la contraseña…",
     connected: "Conectado",
     disconnect: "Desconectar",

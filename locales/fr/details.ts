@@ -10,6 +10,7 @@ export const details = {
     forget: "Oublier le mot de passe",
     connect: "Se connecter",
     connecting: "Connexion…",
+    reconnecting: "Reconnexion…",
     authenticating: "Vérification du mot de passe…",
     connected: "Connecté",
     disconnect: "Se déconnecter",

@@ -1,13 +1,17 @@
 import type { ConnectionService } from "@/service/connection/ConnectionService";
 import type { ActiveConnection } from "@/service/connection/establishConnection";
+import { runWithReconnect } from "@/service/connection/runWithReconnect";
 import type { StorageContext } from "@/service/storageContext";
-import type { DownloadJob } from "@/types/history/download.types";
+import type {
+  DownloadJob,
+  DownloadOutcome,
+} from "@/types/history/download.types";
 import type { LifecycleService } from "@/types/platform/services.types";
 import { AppError, getErrorInfo, ignoreError } from "@/utils/async/appError";
 import { createObservable } from "@/utils/async/observable";
 import { runDownload } from "./runDownload";
 
-export type JobsBySensorId = Partial<Record<number, DownloadJob>>;
+type JobsBySensorId = Partial<Record<number, DownloadJob>>;
 
 const NEW_JOB: DownloadJob = {
   state: "running",
@@ -84,7 +88,7 @@ export class DownloadService {
   }
 
   private async executeJob(
-    { sensorId, deviceId, connection }: ActiveConnection,
+    { sensorId, connection }: ActiveConnection,
     signal: AbortSignal,
   ): Promise<DownloadJob> {
     const releaseWakeLock = this.lifecycle.acquireWakeLock("download");
@@ -92,20 +96,11 @@ export class DownloadService {
     let result: Partial<DownloadJob>;
     this.updateJob(sensorId, NEW_JOB);
     try {
-      const outcome = await this.connections.runExclusive(
-        deviceId,
-        async () => {
-          await this.storage.registry.updateProfile(sensorId, {
-            unfinishedJob: INTERRUPTED_JOB,
-          });
-          return runDownload(this.storage, {
-            sensorId,
-            connection,
-            signal,
-            onProgress: (progress) => this.updateJob(sensorId, progress),
-          });
-        },
-      );
+      const outcome = await runWithReconnect(this.connections, {
+        signal,
+        getProgress: () => this.getReceivedCount(sensorId),
+        runAttempt: (active) => this.runAttempt(active, signal),
+      });
       result = { state: "done", outcome };
     } catch (error) {
       result = this.describeFailure(error, signal);
@@ -129,6 +124,33 @@ export class DownloadService {
     releaseWakeLock();
     this.running = null;
     return this.updateJob(sensorId, { ...result, isCancelling: false });
+  }
+
+  /** Downloads over one link. Its progress continues from that of the job's earlier links. */
+  private async runAttempt(
+    { sensorId, connection }: ActiveConnection,
+    signal: AbortSignal,
+  ): Promise<DownloadOutcome> {
+    const earlierCount = this.getReceivedCount(sensorId);
+    await this.storage.registry.updateProfile(sensorId, {
+      unfinishedJob: INTERRUPTED_JOB,
+    });
+    return runDownload(this.storage, {
+      sensorId,
+      connection,
+      signal,
+      onProgress: ({ receivedCount, expectedCount, isChecking }) =>
+        this.updateJob(sensorId, {
+          receivedCount: earlierCount + receivedCount,
+          expectedCount:
+            expectedCount === null ? null : earlierCount + expectedCount,
+          isChecking,
+        }),
+    });
+  }
+
+  private getReceivedCount(sensorId: number): number {
+    return this.jobs.getValue()[sensorId]?.receivedCount ?? 0;
   }
 
   private describeFailure(

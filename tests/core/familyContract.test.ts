@@ -21,6 +21,13 @@ import {
 
 registerVirtualTime();
 
+/** The sensor stays off, so that the download cannot reconnect. */
+async function launchWithLastingPowerLoss(logger, powerOffAfterRecords) {
+  const app = await launchLogger(logger, { faults: { powerOffAfterRecords } });
+  app.device.interruptPower = () => app.device.setPower(false);
+  return app;
+}
+
 const RECORD_COUNT = 600;
 const END_TIME = START_TIME - 20;
 const IOS_DEVICE_ID = "5B1F0C52-0000-4000-8000-000000000001";
@@ -99,14 +106,10 @@ describe.each(LOGGERS)("$label history", (logger) => {
     await expectStoredLog(app, logger);
   });
 
-  test("a power loss fails the job, and a retry completes the log", async () => {
-    const app = await launchLogger(logger, {
-      faults: { powerOffAfterRecords: 300 },
-    });
-    expect(await app.downloadHistory()).toMatchObject({
-      state: "failed",
-      error: { code: "disconnected" },
-    });
+  test("a lasting power loss fails the job, and a retry completes the log", async () => {
+    const app = await launchWithLastingPowerLoss(logger, 300);
+    expect(await app.downloadHistory()).toMatchObject({ state: "failed" });
+    app.device.setPower(true);
     await app.downloadHistory();
     await expectStoredLog(app, logger);
   });
@@ -173,9 +176,7 @@ test.each(LOGGERS.filter(({ sendsWholeLog }) => !sendsWholeLog))(
 test.each(LOGGERS.filter(({ isAtomic }) => !isAtomic))(
   "a power loss keeps what $label has sent",
   async (logger) => {
-    const app = await launchLogger(logger, {
-      faults: { powerOffAfterRecords: 310 },
-    });
+    const app = await launchWithLastingPowerLoss(logger, 310);
     await app.downloadHistory();
     expect(app.getStoredSensor().history.recordCount).toBeGreaterThanOrEqual(
       300,

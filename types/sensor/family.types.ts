@@ -33,6 +33,8 @@ export interface Driver {
   serviceUuid: string;
   capabilities: Capabilities;
   linkProfile?: Partial<LinkProfile>;
+  /** True when a dropped link fails the download, instead of being opened again. */
+  requiresManualRetry?: boolean;
   /** True when products without the service send the same adverts. */
   hasAmbiguousAdvert?: boolean;
   openSession(context: DriverContext): Promise<DriverSession>;

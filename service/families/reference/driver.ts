@@ -53,6 +53,7 @@ function createSettingsChannel(gatt: GattClient): SettingsChannel {
 export const referenceDriver: Driver = {
   id: "reference",
   serviceUuid: SERVICE_UUID,
+  requiresManualRetry: true,
   capabilities: {
     password: { minBytes: 1, maxBytes: 20 },
     name: { minBytes: 1, maxBytes: 20 },
