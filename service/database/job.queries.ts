@@ -86,6 +86,17 @@ export async function deleteJob(
   await sql.runStatement("DELETE FROM job WHERE id = ?", [jobId]);
 }
 
+export async function cancelJobs(
+  sql: SqlConnection,
+  queue: string,
+  { name }: Job<unknown>,
+): Promise<void> {
+  await sql.runStatement("DELETE FROM job WHERE queue = ? AND name = ?", [
+    queue,
+    name,
+  ]);
+}
+
 export async function moveJobs(
   sql: SqlConnection,
   sourceQueue: string,

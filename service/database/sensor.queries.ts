@@ -2,7 +2,7 @@ import type { HistoryInfo } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { SensorKind } from "@/types/sensor/sensor.types";
 import { HISTORY_INFO_JSON } from "./historyInfo.queries";
-import { decodeProfile } from "./sensorProfile.queries";
+import { decodeProfile, PROFILE_COLUMN_NAMES } from "./sensorProfile.queries";
 import { queryValue } from "./sqlHelpers";
 
 export function insertSensor(
@@ -59,7 +59,7 @@ export async function readSensorRows(sql: SqlConnection, sensorIds: number[]) {
     history: string;
     spotHistory: string | null;
   }>(
-    `SELECT *, ${HISTORY_INFO_JSON} AS history,
+    `SELECT id, kind, ${PROFILE_COLUMN_NAMES}, ${HISTORY_INFO_JSON} AS history,
        (SELECT ${HISTORY_INFO_JSON} FROM sensor WHERE owner_id = owner.id) AS spotHistory,
        (SELECT json_group_array(key) FROM sensor_key WHERE sensor_id = owner.id) AS keys
      FROM sensor AS owner WHERE id IN (SELECT value FROM json_each(?)) ORDER BY id`,

@@ -39,6 +39,8 @@ const COLUMNS = Object.entries(COLUMNS_BY_FIELD).map(
   }),
 );
 
+export const PROFILE_COLUMN_NAMES = COLUMNS.map(({ name }) => name).join();
+
 function encodeValue(value: unknown, type: ColumnType): SqlValue {
   if (value === null || type === "scalar") return value as SqlValue;
   return type === "boolean" ? Number(value) : JSON.stringify(value);
@@ -49,7 +51,7 @@ function decodeValue(value: SqlValue, type: ColumnType): unknown {
   return type === "boolean" ? value === 1 : JSON.parse(String(value));
 }
 
-/** Converts a row of `SELECT * FROM sensor`. */
+/** Converts a row that has the `PROFILE_COLUMN_NAMES`. */
 export function decodeProfile(row: Record<string, SqlValue>): SensorProfile {
   const { batteryPercent, isBatteryEstimate, ...profile } = Object.fromEntries(
     COLUMNS.map(({ field, name, type }) => [

@@ -22,9 +22,22 @@ const clearCheckpointsStep = createSingleStep<SensorScope>(
   },
 );
 
+/** Such a segment holds up to a page of records itself. */
+const deletePayloadSegmentsStep: JobStep<SensorScope, null> = {
+  async runSlice(sql, { sensorId }) {
+    const deletedCount = await sql.runStatement(
+      `DELETE FROM segment WHERE id =
+         (SELECT id FROM segment_payload JOIN segment ON id = segment_id WHERE sensor_id = ? LIMIT 1)`,
+      [sensorId],
+    );
+    return deletedCount > 0 ? { cursor: null, fraction: 0 } : null;
+  },
+};
+
 /** Follow the deletion of a sensor's rows. Its clock readings stay, with landmarks to place them by. */
 export const LOG_DELETION_STEPS: JobStep<SensorScope>[] = [
   clearCheckpointsStep,
+  deletePayloadSegmentsStep,
   createRowDeletionStep("segment"),
   createRowDeletionStep("excluded_record"),
   createRowDeletionStep("unnumbered_span", "clock_shift"),

@@ -1,8 +1,27 @@
-import { enqueueJob, getSensorQueue } from "@/service/database/job.queries";
+import {
+  cancelJobs,
+  enqueueJob,
+  getSensorQueue,
+} from "@/service/database/job.queries";
 import { markSensorRemoved } from "@/service/database/sensor.queries";
+import { RECONCILE_LOGS_JOB } from "@/service/log/reconcileLogsJob";
+import type { SensorScope } from "@/types/backup/section.types";
+import type { Job } from "@/types/common/job.types";
 import type { TaskControl } from "@/types/common/task.types";
+import type { SqlConnection } from "@/types/platform/database.types";
 import { DELETE_HISTORY_JOB, FORGET_SENSOR_JOB } from "./deletionJobs";
 import type { SensorRegistry } from "./SensorRegistry";
+
+async function scheduleDeletion(
+  sql: SqlConnection,
+  job: Job<SensorScope>,
+  sensorId: number,
+): Promise<void> {
+  const queue = getSensorQueue(sensorId);
+  // Dating that a full disk has stopped must not hold up the deletion that frees the space.
+  await cancelJobs(sql, queue, RECONCILE_LOGS_JOB);
+  await enqueueJob(sql, queue, job, { sensorId });
+}
 
 /** Deletes records, notes and the checkpoint. No download of the sensor may be running. */
 export async function deleteHistory(
@@ -10,11 +29,10 @@ export async function deleteHistory(
   sensorId: number,
   onProgress?: TaskControl["onProgress"],
 ): Promise<void> {
-  const queue = getSensorQueue(sensorId);
   await registry.updateSensors((sql) =>
-    enqueueJob(sql, queue, DELETE_HISTORY_JOB, { sensorId }),
+    scheduleDeletion(sql, DELETE_HISTORY_JOB, sensorId),
   );
-  await registry.jobs.runQueue(queue, onProgress);
+  await registry.jobs.runQueue(getSensorQueue(sensorId), onProgress);
 }
 
 /** Deletes all that is stored about a device or an imported file. It leaves the registry at once. */
@@ -23,10 +41,9 @@ export async function forgetSensor(
   sensorId: number,
   onProgress?: TaskControl["onProgress"],
 ): Promise<void> {
-  const queue = getSensorQueue(sensorId);
   await registry.updateSensors(async (sql) => {
     await markSensorRemoved(sql, sensorId);
-    await enqueueJob(sql, queue, FORGET_SENSOR_JOB, { sensorId });
+    await scheduleDeletion(sql, FORGET_SENSOR_JOB, sensorId);
   });
-  await registry.jobs.runQueue(queue, onProgress);
+  await registry.jobs.runQueue(getSensorQueue(sensorId), onProgress);
 }

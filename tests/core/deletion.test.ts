@@ -95,6 +95,22 @@ describe("at a site", () => {
     });
   });
 
+  test("a history whose dating a full disk has stopped can be deleted", async () => {
+    app.device.appendRecord([START_TIME + 240, 5, 50]);
+    app.sqlFaults.beforeStatement = (statement) => {
+      if (statement.includes("INSERT INTO record"))
+        throw new Error("database or disk is full");
+    };
+    expect((await app.downloadHistory()).error).toEqual({
+      code: "storageFull",
+    });
+    await deleteHistory(app.core.registry, fridgeId);
+    expect(app.getStoredSensor().history).toMatchObject({
+      recordCount: 0,
+      excludedCount: 0,
+    });
+  });
+
   test("each state during a deletion is a true, shorter history", async () => {
     const history = accessHistory(app.core, fridgeId);
     const { registry } = await openStorage(limitCommits(app.sql, 2));
