@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { sum } from "d3-array";
 import {
   deleteJob,
@@ -25,6 +26,9 @@ function computeJobFraction(
  * so a job survives a kill or a failure, and two callers can run the same queue.
  */
 export class JobRunner {
+  /** Keeps a second caller from finding the queue empty before `afterCommit` has run. */
+  private readonly sliceMutex = new Mutex();
+
   constructor(
     private readonly database: Pick<Database, "runRead" | "runTransaction">,
     private readonly jobs: Job<unknown>[],
@@ -36,16 +40,11 @@ export class JobRunner {
     onProgress?: (fraction: number) => void,
   ): Promise<void> {
     for (;;) {
-      const slice = await this.database.runTransaction((sql) =>
-        this.runNextSlice(sql, queue),
+      const fraction = await this.sliceMutex.runExclusive(() =>
+        this.commitNextSlice(queue),
       );
-      if (!slice) return;
-      const { afterCommit } = slice.job;
-      if (afterCommit)
-        await this.database.runRead((sql) =>
-          afterCommit(sql, slice.isFinished),
-        );
-      onProgress?.(slice.fraction);
+      if (fraction === null) return;
+      onProgress?.(fraction);
     }
   }
 
@@ -55,6 +54,18 @@ export class JobRunner {
     for (const queue of await this.database.runRead(readPendingQueues))
       await this.runQueue(queue).catch((error) => errors.push(error));
     if (errors.length > 0) throw errors[0];
+  }
+
+  /** Resolves to the job's progress, or to null when the queue is empty. */
+  private async commitNextSlice(queue: string): Promise<number | null> {
+    const slice = await this.database.runTransaction((sql) =>
+      this.runNextSlice(sql, queue),
+    );
+    if (!slice) return null;
+    const { afterCommit } = slice.job;
+    if (afterCommit)
+      await this.database.runRead((sql) => afterCommit(sql, slice.isFinished));
+    return slice.fraction;
   }
 
   private async runNextSlice(sql: SqlConnection, queue: string) {
