@@ -4,6 +4,9 @@ import { HOUR_SECONDS, MINUTE_SECONDS } from "./time";
 /** A longer step between two records is always a gap. */
 export const MAX_STEP_SECONDS = 6 * HOUR_SECONDS;
 
+/** A step longer than the usual ones by this factor is a gap. */
+export const GAP_FACTOR = 4;
+
 /** Applies to a reading that has no usual step near it. */
 export const DEFAULT_STEP_SECONDS = MINUTE_SECONDS;
 

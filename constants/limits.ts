@@ -1,9 +1,11 @@
 import type { AlarmRule, TextRule } from "@/types/sensor/config.types";
 import type {
+  Hundredths,
   LimitKind,
   Limits,
   Quantity,
 } from "@/types/sensor/measurement.types";
+import { MINUTE_SECONDS } from "./time";
 
 export const QUANTITIES: readonly Quantity[] = ["temperature", "humidity"];
 
@@ -31,20 +33,39 @@ export const NO_LIMITS: Limits = {
   humidityHigh: null,
 };
 
+/** For limits that a sensor holds. */
 export const TEMPERATURE_LIMIT_RANGE = [-4000, 8500] as const;
 export const MIN_LIMIT_DIFFERENCE = 50;
 
+function definePreset<Id extends string>(
+  id: Id,
+  temperatureLow: Hundredths | null,
+  temperatureHigh: Hundredths,
+  delayMinutes = 0,
+) {
+  return {
+    id,
+    temperatureLow,
+    temperatureHigh,
+    delaySeconds: delayMinutes * MINUTE_SECONDS,
+  };
+}
+
+/** The delays are this project's choice, and come from no standard. */
 export const LIMIT_PRESETS = [
-  { id: "medicineFridge", temperatureLow: 200, temperatureHigh: 800 },
-  { id: "pharmacyFreezer", temperatureLow: -2500, temperatureHigh: -1000 },
-  { id: "chilledFood", temperatureLow: null, temperatureHigh: 500 },
-  { id: "frozenFood", temperatureLow: null, temperatureHigh: -1800 },
-  { id: "room", temperatureLow: 1500, temperatureHigh: 2500 },
-] as const;
+  definePreset("medicineFridge", 200, 800),
+  definePreset("pharmacyFreezer", -2500, -1000),
+  definePreset("vaccineFreezer", -5000, -1500),
+  definePreset("ultraLowFreezer", -9000, -6000),
+  definePreset("chilledFood", null, 500, 30),
+  definePreset("frozenFood", null, -1800, 60),
+  definePreset("room", 1500, 2500),
+];
 
 /** Rules for values that the phone stores in place of the sensor. */
 export const PHONE_ALARM_RULE: AlarmRule = {
   step: 1,
+  temperatureRange: [-10_000, 15_000],
   humidityRange: [0, 10_000],
   hasLowBatteryAlarm: false,
 };

@@ -18,7 +18,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
   displayUnit: "C",
   theme: "system",
   language: "system",
-  siteName: "",
   initials: "",
   isCsvForSpreadsheet: false,
   rememberedPasswordIds: [],

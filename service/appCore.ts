@@ -1,3 +1,5 @@
+import { createLogbookService } from "./commands/logbook.service";
+import { createPlaceService } from "./commands/place.service";
 import type { Services } from "@/types/platform/services.types";
 import { ignoreError } from "@/utils/async/appError";
 import { createObservable } from "@/utils/async/observable";
@@ -40,6 +42,7 @@ export async function createAppCore(
   nearby.readings.addListener(
     createAdvertRecorder(registry, backgroundErrors.setValue),
   );
+  storage.placeRegistry.refreshErrors.addListener(backgroundErrors.setValue);
   // Resumes the jobs that a kill or a failure interrupted.
   storage.jobs.runAllQueues().catch(backgroundErrors.setValue);
 
@@ -52,12 +55,14 @@ export async function createAppCore(
     backgroundErrors,
     sensors: createSensorService(registry, radio, tasks),
     sensorSettings: createSensorSettingsService(storage, radio),
-    history: createHistoryService(database, registry),
+    history: createHistoryService(storage),
+    places: createPlaceService(storage, radio),
+    logbook: createLogbookService(storage),
     csv: createCsvService(storage, services.files),
     reports: createReportService(storage, services.files),
     backups: createBackupService(storage, services.files),
     applyLimits: (request: BulkLimitRequest) =>
-      applyLimits(registry, radio, request),
+      applyLimits(storage, radio, request),
     recovery: createRecoveryService(database),
     acquireWakeLock: services.lifecycle.acquireWakeLock,
 

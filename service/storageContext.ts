@@ -1,7 +1,10 @@
+import { NOTE_ALL_JOB } from "./notes/writeNotes";
+import { createPlaceReader, type PlaceReader } from "./places/placeReader";
+import { PlaceRegistry } from "./places/PlaceRegistry";
+import { markTimeZoneChange } from "./places/updatePlaces";
 import type { Job } from "@/types/common/job.types";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
 import { openDatabase } from "./database/database.service";
-import { refreshChangedExcursions } from "./excursions/refreshExcursions";
 import type { JobRunner } from "./jobs/JobRunner";
 import { RECONCILE_LOGS_JOB } from "./log/reconcileLogsJob";
 import { finishMigration } from "./migration/migrationJob";
@@ -15,14 +18,17 @@ const JOBS: Job<unknown>[] = [
   DELETE_HISTORY_JOB,
   FORGET_SENSOR_JOB,
   MERGE_SENSORS_JOB,
+  NOTE_ALL_JOB,
   RECONCILE_LOGS_JOB,
 ];
 
-/** The open database, with the two in-memory views that must stay in step with it. */
+/** The open database, with the in-memory views that must stay in step with it. */
 export interface StorageContext {
   database: Database;
   jobs: JobRunner;
   registry: SensorRegistry;
+  placeRegistry: PlaceRegistry;
+  placeReader: PlaceReader;
   preferences: PreferenceService;
 }
 
@@ -31,15 +37,29 @@ export async function openStorage(
   onMigrationProgress?: (fraction: number) => void,
 ): Promise<StorageContext> {
   const database = await openDatabase(sql);
-  const registry = new SensorRegistry(database, JOBS, refreshChangedExcursions);
+  const placeRegistry = new PlaceRegistry(database);
+  const registry = new SensorRegistry(database, JOBS, (sql) =>
+    placeRegistry.prepareCommit(sql),
+  );
+  const placeReader = createPlaceReader(database, registry, placeRegistry);
   const preferences = new PreferenceService(database);
   try {
     await finishMigration(database, onMigrationProgress);
     await registry.loadSensors();
+    await placeRegistry.loadPlaces(registry.sensors.getValue());
+    // This transaction also publishes the places that a migration has marked.
+    await registry.updateSensors(markTimeZoneChange);
     await preferences.loadPreferences();
   } catch (error) {
     await database.close();
     throw error;
   }
-  return { database, jobs: registry.jobs, registry, preferences };
+  return {
+    database,
+    jobs: registry.jobs,
+    registry,
+    placeRegistry,
+    placeReader,
+    preferences,
+  };
 }

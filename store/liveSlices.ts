@@ -32,6 +32,7 @@ export function createLiveSlices(facade: Facade) {
     createLiveSlice("downloads", facade.downloads.jobs),
     createLiveSlice("nearbySensors", facade.scanner.nearbySensors),
     createLiveSlice("passwordStatuses", facade.passwords.statuses),
+    createLiveSlice("places", facade.places.current),
     createLiveSlice("preferences", facade.preferences.current),
     createLiveSlice("round", facade.round.state),
     createLiveSlice("scan", facade.scanner.state),

@@ -41,7 +41,7 @@ export function selectNearbySensor(state: RootState, deviceId: string) {
   return selectNearbyIndex(state).get(deviceId);
 }
 
-export function selectStoredSensor(state: RootState, sensorId: number) {
+export function selectStoredSensor(state: RootState, sensorId: number | null) {
   return state.storedSensors.find((sensor) => sensor.id === sensorId);
 }
 

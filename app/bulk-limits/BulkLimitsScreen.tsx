@@ -1,3 +1,6 @@
+import { NO_LIMITS } from "@/constants/limits";
+import { useAppSelector } from "@/store/appStore";
+import { selectPlacesBySensor } from "@/store/placeSelectors";
 import { Notice } from "@/components/common/Notice";
 import { PasswordField } from "@/components/common/PasswordField";
 import { ScrollScreen } from "@/components/common/Screen";
@@ -23,6 +26,7 @@ function LimitEntry({ form }: LimitEntryProps) {
   const localization = useLocalization();
   const { t } = localization;
   const { sensors, selection, formErrorKey } = form;
+  const placesBySensor = useAppSelector(selectPlacesBySensor);
   return (
     <ScrollScreen
       footer={
@@ -35,10 +39,13 @@ function LimitEntry({ form }: LimitEntryProps) {
       <Notice tone="info" message={t("bulkLimits.hint")} />
       <LimitFormCards form={form.limitForm} />
       <SensorChecklist
-        items={sensors.map(({ id, name, limits }) => ({
+        items={sensors.map(({ id, name }) => ({
           id,
           name,
-          hint: describeLimits(limits, localization),
+          hint: describeLimits(
+            placesBySensor.get(id)?.limits ?? NO_LIMITS,
+            localization,
+          ),
         }))}
         selection={selection}
       />

@@ -1,3 +1,4 @@
+import { selectPlace } from "@/store/placeSelectors";
 import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
@@ -17,20 +18,21 @@ import { HistoryContent } from "./HistoryContent";
 
 export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
   const { t } = useTranslation();
-  const { sensorId } = route.params;
-  const sensor = useStoredSensor(sensorId);
+  const { placeId } = route.params;
+  const place = useAppSelector((state) => selectPlace(state, placeId));
+  const sensor = useStoredSensor(place?.sensorId ?? null);
   const download = useDownload(sensor);
   const isConnected = useAppSelector((state) =>
     selectIsConnected(state, sensor?.deviceId),
   );
-  const title = sensor && <ScreenTitle title={sensor.name} />;
+  const title = place && <ScreenTitle title={place.name} />;
   const keepsSpotReadings = sensor?.keepsSpotReadings ?? false;
   const scanNotice = keepsSpotReadings && <ScanNotice />;
 
   useContinuousScan(keepsSpotReadings);
   useLayoutEffect(() => {
     const openExport = () =>
-      navigation.navigate("Export", { sensorIds: [sensorId] });
+      navigation.navigate("Export", { placeIds: [placeId] });
     navigation.setOptions({
       headerRight: () => (
         <IconButton
@@ -40,7 +42,7 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
         />
       ),
     });
-  }, [navigation, sensorId, t]);
+  }, [navigation, placeId, t]);
 
   const downloadStatus = (
     <DownloadStatus
@@ -48,11 +50,11 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
       onRetry={isConnected ? download.startDownload : undefined}
     />
   );
-  if (sensor?.history.span) {
+  if (place?.span) {
     return (
       <HistoryContent
-        history={sensor.history}
-        historySpan={sensor.history.span}
+        place={place}
+        historySpan={place.span}
         notice={
           <>
             {title}

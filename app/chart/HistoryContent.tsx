@@ -1,3 +1,4 @@
+import type { Place } from "@/types/place/place.types";
 import { useDeferredValue, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
@@ -14,25 +15,25 @@ import { RadioGroup } from "@/components/ui/RadioGroup";
 import { RANGE_PRESETS } from "@/constants/time";
 import { useHistoryView } from "@/hooks/chart/useHistoryView";
 import { useViewport } from "@/hooks/chart/useViewport";
-import type { HistoryInfo, TimeSpan } from "@/types/history/record.types";
+import type { TimeSpan } from "@/types/history/record.types";
 
 const SKELETON_BODY_HEIGHT = 420;
 
 interface HistoryContentProps {
-  history: HistoryInfo;
+  place: Place;
   historySpan: TimeSpan;
   notice: ReactNode;
 }
 
 export function HistoryContent({
-  history: { sensorId, medianStepSeconds, isSpotData },
+  place: { id: placeId, stepSeconds, isSpotData },
   historySpan,
   notice,
 }: HistoryContentProps) {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
-  const viewport = useViewport(historySpan, medianStepSeconds);
-  const { view, error, reloadView } = useHistoryView(sensorId, viewport.span);
+  const viewport = useViewport(historySpan, stepSeconds);
+  const { view, error, reloadView } = useHistoryView(placeId, viewport.span);
   // The cards under the chart render after it, so that they never delay a gesture.
   const deferredView = useDeferredValue(view);
 
@@ -53,22 +54,24 @@ export function HistoryContent({
       />
       <ErrorNotice error={error} onRetry={reloadView} />
       {view ? (
-        <HistoryChart sensorId={sensorId} view={view} viewport={viewport} />
+        <HistoryChart placeId={placeId} view={view} viewport={viewport} />
       ) : (
         !error && <SkeletonCard bodyHeight={SKELETON_BODY_HEIGHT} />
       )}
       {isSpotData && <Notice tone="info" message={t("chart.spotNotice")} />}
       {deferredView && <StatisticsCard view={deferredView} />}
-      {deferredView && !isSpotData && (
+      {deferredView?.excursionTotals && !isSpotData && (
         <ExcursionCard
-          sensorId={sensorId}
+          placeId={placeId}
           view={deferredView}
+          totals={deferredView.excursionTotals}
           onZoom={zoomToExcursion}
         />
       )}
-      {deferredView && deferredView.columns.length > 0 && (
-        <DayCard sensorId={sensorId} view={deferredView} />
-      )}
+      {deferredView &&
+        (deferredView.isSpotData || deferredView.columns.length > 0) && (
+          <DayCard placeId={placeId} view={deferredView} />
+        )}
     </ScrollScreen>
   );
 }

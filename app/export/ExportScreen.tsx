@@ -7,7 +7,7 @@ import { useExport } from "@/hooks/export/useExport";
 import type { ScreenProps } from "@/types/common/navigation.types";
 
 export function ExportScreen({ route }: ScreenProps<"Export">) {
-  const form = useExport(route.params.sensorIds);
+  const form = useExport(route.params.placeIds);
   return (
     <ScrollScreen
       footerError={form.task.error}

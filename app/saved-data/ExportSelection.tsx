@@ -1,3 +1,5 @@
+import { useAppSelector } from "@/store/appStore";
+import { selectPlacesBySensor } from "@/store/placeSelectors";
 import { useTranslation } from "react-i18next";
 import { ScrollScreen } from "@/components/common/Screen";
 import { SensorChecklist } from "@/components/sensor/SensorChecklist";
@@ -16,7 +18,10 @@ export function ExportSelection({ sensors, onCancel }: ExportSelectionProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const selection = useSelection(sensors.map((sensor) => sensor.id));
-  const sensorIds = selection.selectedIds;
+  const placesBySensor = useAppSelector(selectPlacesBySensor);
+  const placeIds = selection.selectedIds.flatMap(
+    (id) => placesBySensor.get(id)?.id ?? [],
+  );
   const items = sensors.map(({ id, name, history }) => ({
     id,
     name,
@@ -33,9 +38,9 @@ export function ExportSelection({ sensors, onCancel }: ExportSelectionProps) {
             isFlexible
           />
           <AppButton
-            label={t("saved.exportSelected", { total: sensorIds.length })}
-            onPress={() => navigation.navigate("Export", { sensorIds })}
-            isDisabled={sensorIds.length === 0}
+            label={t("saved.exportSelected", { total: placeIds.length })}
+            onPress={() => navigation.navigate("Export", { placeIds })}
+            isDisabled={placeIds.length === 0}
             isFlexible
           />
         </Row>

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ListScreen } from "@/components/common/Screen";
 import { DeleteHistoryDialog } from "@/components/history/DeleteHistoryDialog";
-import { JoinDialog } from "@/components/history/JoinDialog";
 import { SavedSensorCard } from "@/components/history/SavedSensorCard";
 import { AppButton } from "@/components/ui/AppButton";
 import { useDialog } from "@/hooks/common/useDialog";
@@ -18,7 +17,6 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
   const sensors = useAppSelector(selectSavedSensors);
   const [isSelecting, setIsSelecting] = useState(false);
   const deleteDialog = useDialog<StoredSensor>();
-  const joinDialog = useDialog<StoredSensor>();
 
   if (isSelecting)
     return (
@@ -33,11 +31,7 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
       initialNumToRender={3}
       keyExtractor={(sensor) => String(sensor.id)}
       renderItem={({ item }) => (
-        <SavedSensorCard
-          sensor={item}
-          onDelete={deleteDialog.openDialog}
-          onJoin={joinDialog.openDialog}
-        />
+        <SavedSensorCard sensor={item} onDelete={deleteDialog.openDialog} />
       )}
       footer={
         sensors.length > 1 && (
@@ -67,9 +61,6 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
           sensor={deleteDialog.item}
           onClose={deleteDialog.closeDialog}
         />
-      )}
-      {joinDialog.item && (
-        <JoinDialog sensor={joinDialog.item} onClose={joinDialog.closeDialog} />
       )}
     </ListScreen>
   );

@@ -1,3 +1,4 @@
+import type { PlaceId } from "@/types/place/place.types";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
@@ -12,17 +13,16 @@ import { DayRow } from "./DayRow";
 const PAGE_DAY_COUNT = 7;
 
 interface DayCardProps {
-  sensorId: number;
+  placeId: PlaceId;
   /** Must hold at least one record. */
   view: HistoryView;
 }
 
-export const DayCard = memo(function DayCard({
-  sensorId,
-  view: { columns, statistics },
-}: DayCardProps) {
+export const DayCard = memo(function DayCard({ placeId, view }: DayCardProps) {
   const { t } = useTranslation();
   const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
+  const { statistics } = view;
+  const columns = view.isSpotData ? view.spotColumns : view.columns;
   const { firstAt } = columns[0];
   const { lastAt } = columns[columns.length - 1];
   const from = Math.max(
@@ -30,7 +30,7 @@ export const DayCard = memo(function DayCard({
     getLocalDaySpan(lastAt - (dayCount - 1) * DAY_SECONDS).from,
   );
   const { data: days = [], error } = historyApi.useReadDaysQuery({
-    sensorId,
+    placeId,
     span: { from, to: lastAt },
   });
   const quantity = statistics.temperature ? "temperature" : "humidity";

@@ -1,3 +1,4 @@
+import type { PlaceId } from "@/types/place/place.types";
 import { useState } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -15,7 +16,6 @@ import { useChartCursor } from "@/hooks/chart/useChartCursor";
 import type { Viewport } from "@/hooks/chart/useViewport";
 import type { HistoryView } from "@/types/history/statistics.types";
 import { clampValue } from "@/utils/number/rounding";
-import { hasLimitsInView } from "@/utils/sensor/limits";
 import { PLOT_MARGINS } from "./chartLayout";
 import { ChartLegend } from "./ChartLegend";
 import { ChartPanel } from "./ChartPanel";
@@ -23,12 +23,12 @@ import { CursorReadout } from "./CursorReadout";
 import { ZoomControls } from "./ZoomControls";
 
 interface HistoryChartProps {
-  sensorId: number;
+  placeId: PlaceId;
   view: HistoryView;
   viewport: Viewport;
 }
 
-export function HistoryChart({ sensorId, view, viewport }: HistoryChartProps) {
+export function HistoryChart({ placeId, view, viewport }: HistoryChartProps) {
   const { t, formatter } = useLocalization();
   const { width: frameWidth } = useSafeAreaFrame();
   // The estimate is usually exact, which saves drawing a second time after layout.
@@ -36,7 +36,7 @@ export function HistoryChart({ sensorId, view, viewport }: HistoryChartProps) {
     Math.min(frameWidth, MAX_CONTENT_WIDTH) - 2 * (PAGE_PADDING + CARD_PADDING),
   );
   const plotWidth = width - PLOT_MARGINS.left - PLOT_MARGINS.right;
-  const cursor = useChartCursor(sensorId, viewport, (x) =>
+  const cursor = useChartCursor(placeId, viewport, (x) =>
     clampValue((x - PLOT_MARGINS.left) / plotWidth, 0, 1),
   );
   const { span } = viewport;
@@ -44,7 +44,7 @@ export function HistoryChart({ sensorId, view, viewport }: HistoryChartProps) {
   return (
     <AppCard>
       <AppText variant="label">{formatter.formatSpan(span)}</AppText>
-      <ChartLegend hasLimits={hasLimitsInView(view)} />
+      <ChartLegend hasLimits={view.limitPeriods.length > 0} />
       <CursorReadout record={cursor.record} />
       <GestureDetector gesture={cursor.gesture} touchAction="pan-y">
         <View

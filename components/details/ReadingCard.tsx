@@ -24,7 +24,7 @@ interface ReadingCardProps {
 }
 
 export function ReadingCard({
-  device: { nearby, stored, modelLabel, isConnected },
+  device: { nearby, stored, place, modelLabel, isConnected },
 }: ReadingCardProps) {
   const localization = useLocalization();
   const { t, formatter } = localization;
@@ -33,11 +33,11 @@ export function ReadingCard({
   const isOutdated = useIsReadingOutdated(nearby.deviceId);
   const { status, tone } = classifySensorStatus(
     nearby,
-    stored?.limits,
+    place?.limits,
     isOutdated,
   );
   const alarmContext = {
-    limits: stored?.limits,
+    limits: place?.limits,
     hasAlarmFlag: nearby.hasAlarmFlag,
   };
   const hasLowBattery = isBatteryLow(nearby);

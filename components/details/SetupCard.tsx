@@ -25,7 +25,7 @@ export function SetupCard({
   const localization = useLocalization();
   const { t } = localization;
   const navigation = useAppNavigation();
-  const { stored, capabilities, isConnected } = device;
+  const { place, capabilities, isConnected } = device;
   const { deviceId } = device.nearby;
   const { unit, radio, radioOptions } = device.connection.config ?? {};
 
@@ -41,7 +41,7 @@ export function SetupCard({
         <LinkRow
           icon="bell-outline"
           label={t("details.alarms")}
-          value={describeLimits(stored?.limits ?? NO_LIMITS, localization)}
+          value={describeLimits(place?.limits ?? NO_LIMITS, localization)}
           onPress={() => navigation.navigate("AlarmSettings", { deviceId })}
         />
       )}

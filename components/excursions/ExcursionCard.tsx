@@ -1,3 +1,4 @@
+import type { PlaceId } from "@/types/place/place.types";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
@@ -8,38 +9,42 @@ import { useFacade } from "@/contexts/FacadeContext";
 import { useAction } from "@/hooks/common/useAction";
 import { useSelection } from "@/hooks/common/useSelection";
 import { historyApi } from "@/store/api/history.api";
-import type { ExcursionRange } from "@/types/history/excursion.types";
+import type {
+  Excursion,
+  ExcursionTotals,
+} from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { HistoryView } from "@/types/history/statistics.types";
-import { hasLimitsInView } from "@/utils/sensor/limits";
 import { ExcursionRow } from "./ExcursionRow";
-import { NoteDialog } from "./NoteDialog";
+import { NoteDialog, type NoteRequest } from "./NoteDialog";
 
 const INITIAL_ROW_COUNT = 5;
 const PAGE_ROW_COUNT = 20;
 
-function getExcursionKey({ kind, firstAt }: ExcursionRange): string {
-  return `${kind}/${firstAt}`;
+function getExcursionKey({ kind, firstAt, runCount }: Excursion): string {
+  return `${kind}/${firstAt}/${runCount}`;
 }
 
 interface ExcursionCardProps {
-  sensorId: number;
+  placeId: PlaceId;
   view: HistoryView;
+  totals: ExcursionTotals;
   onZoom(span: TimeSpan): void;
 }
 
 export const ExcursionCard = memo(function ExcursionCard({
-  sensorId,
+  placeId,
   view,
+  totals: { excursionCount, unnotedCount },
   onZoom,
 }: ExcursionCardProps) {
   const { t } = useTranslation();
-  const { history } = useFacade();
-  const { span, excursionCount, unnotedExcursionCount } = view;
+  const { history, logbook } = useFacade();
+  const { span } = view;
   const [maxCount, setMaxCount] = useState(INITIAL_ROW_COUNT);
-  const [noteTargets, setNoteTargets] = useState<ExcursionRange[] | null>(null);
+  const [noteRequest, setNoteRequest] = useState<NoteRequest | null>(null);
   const { data: excursions = [], error } = historyApi.useReadExcursionsQuery({
-    sensorId,
+    placeId,
     span,
     maxCount,
   });
@@ -49,12 +54,24 @@ export const ExcursionCard = memo(function ExcursionCard({
   );
 
   const noteAllAction = useAction(async () => {
-    const allInView = await history.readExcursions(sensorId, span);
-    setNoteTargets(allInView.filter(({ notes }) => notes.length === 0));
+    const unnoted = await history.summarizeUnnoted(placeId, span);
+    if (unnoted)
+      setNoteRequest({
+        count: unnoted.count,
+        saveNote: (content) =>
+          logbook.noteAllExcursions(placeId, unnoted, content),
+      });
   });
 
+  function openNoteDialog(subjects: Excursion[]): void {
+    setNoteRequest({
+      count: subjects.length,
+      saveNote: (content) => logbook.addNote(placeId, subjects, content),
+    });
+  }
+
   function closeNoteDialog(): void {
-    setNoteTargets(null);
+    setNoteRequest(null);
     selection.setAllSelected(false);
   }
 
@@ -63,7 +80,11 @@ export const ExcursionCard = memo(function ExcursionCard({
       <ErrorNotice error={error ?? noteAllAction.error} />
       {excursionCount === 0 && (
         <AppText variant="detail" isMuted>
-          {t(hasLimitsInView(view) ? "excursions.none" : "excursions.noLimits")}
+          {t(
+            view.limitPeriods.length > 0
+              ? "excursions.none"
+              : "excursions.noLimits",
+          )}
         </AppText>
       )}
       {excursions.map((excursion) => {
@@ -77,7 +98,7 @@ export const ExcursionCard = memo(function ExcursionCard({
             onZoom={() =>
               onZoom({ from: excursion.firstAt, to: excursion.endAt })
             }
-            onAddNote={() => setNoteTargets([excursion])}
+            onAddNote={() => openNoteDialog([excursion])}
           />
         );
       })}
@@ -92,24 +113,20 @@ export const ExcursionCard = memo(function ExcursionCard({
         <AppButton
           icon="create-outline"
           label={t("notes.addToSelected", { total: selected.length })}
-          onPress={() => setNoteTargets(selected)}
+          onPress={() => openNoteDialog(selected)}
         />
       )}
-      {selected.length === 0 && unnotedExcursionCount > 1 && (
+      {selected.length === 0 && unnotedCount > 1 && (
         <AppButton
           variant="tinted"
           icon="create-outline"
-          label={t("notes.addToUnnoted", { total: unnotedExcursionCount })}
+          label={t("notes.addToUnnoted", { total: unnotedCount })}
           onPress={noteAllAction.runAction}
           isBusy={noteAllAction.isPending}
         />
       )}
-      {noteTargets && (
-        <NoteDialog
-          sensorId={sensorId}
-          excursions={noteTargets}
-          onClose={closeNoteDialog}
-        />
+      {noteRequest && (
+        <NoteDialog request={noteRequest} onClose={closeNoteDialog} />
       )}
     </AppCard>
   );

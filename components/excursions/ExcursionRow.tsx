@@ -9,7 +9,7 @@ import { PRESSED_OPACITY } from "@/constants/layout";
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook } from "@/contexts/PaletteContext";
-import type { AnnotatedExcursion } from "@/types/history/excursion.types";
+import type { Excursion } from "@/types/history/excursion.types";
 import { describeExcursion } from "@/utils/format/limitText";
 
 const ICONS = {
@@ -20,7 +20,7 @@ const ICONS = {
 } as const;
 
 interface ExcursionRowProps {
-  excursion: AnnotatedExcursion;
+  excursion: Excursion;
   isSelected: boolean;
   onToggle(): void;
   onZoom(): void;
@@ -38,13 +38,13 @@ export function ExcursionRow({
   const { t, formatter } = localization;
   const styles = useStyles();
   const { kind, firstAt, endAt, isOpen, peakValue, notes } = excursion;
-  const hasNote = notes.length > 0;
+  const hasNote = !excursion.needsNote;
   const title = describeExcursion(excursion, localization);
   const period = isOpen
     ? t("excursions.since", { time: formatter.formatDateTime(firstAt) })
     : formatter.formatSpan({ from: firstAt, to: endAt });
   const facts = t("excursions.facts", {
-    duration: formatter.formatDuration(endAt - firstAt),
+    duration: formatter.formatDuration(excursion.durationSeconds),
     peak: formatter.formatQuantity(
       LIMIT_DEFINITIONS[kind].quantity,
       peakValue,
@@ -77,11 +77,11 @@ export function ExcursionRow({
           onChange={onToggle}
         />
       </Row>
-      {notes.map((note, index) => (
-        <View key={index} style={styles.note}>
+      {notes.map((note) => (
+        <View key={note.id} style={styles.note}>
           <AppText variant="detail">{note.text}</AppText>
           <AppText variant="caption" isMuted>
-            {note.initials} · {formatter.formatDateTime(note.createdAt)}
+            {note.initials} · {formatter.formatDateTime(note.enteredAt)}
           </AppText>
         </View>
       ))}

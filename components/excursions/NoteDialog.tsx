@@ -5,10 +5,9 @@ import * as v from "valibot";
 import { FormDialog } from "@/components/form/FormDialog";
 import { FormTextField } from "@/components/form/FormTextField";
 import { MAX_INITIALS_LENGTH, MAX_NOTE_LENGTH } from "@/constants/limits";
-import { useFacade } from "@/contexts/FacadeContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
-import type { ExcursionRange } from "@/types/history/excursion.types";
+import type { NoteContent } from "@/types/history/excursion.types";
 import { REQUIRED_TEXT_SCHEMA } from "@/utils/validation/formSchemas";
 
 const NOTE_SCHEMA = v.object({
@@ -16,15 +15,19 @@ const NOTE_SCHEMA = v.object({
   initials: REQUIRED_TEXT_SCHEMA,
 });
 
+export interface NoteRequest {
+  /** The number of excursions. */
+  count: number;
+  saveNote(content: NoteContent): Promise<void>;
+}
+
 interface NoteDialogProps {
-  sensorId: number;
-  excursions: ExcursionRange[];
+  request: NoteRequest;
   onClose(): void;
 }
 
-export function NoteDialog({ sensorId, excursions, onClose }: NoteDialogProps) {
+export function NoteDialog({ request, onClose }: NoteDialogProps) {
   const { t } = useTranslation();
-  const { history } = useFacade();
   const { preferences, updatePreferences } = useStoredPreferences();
   const form = useForm({
     resolver: valibotResolver(NOTE_SCHEMA),
@@ -34,14 +37,14 @@ export function NoteDialog({ sensorId, excursions, onClose }: NoteDialogProps) {
   async function saveNote(
     content: v.InferOutput<typeof NOTE_SCHEMA>,
   ): Promise<void> {
-    await history.addNote(sensorId, excursions, content);
+    await request.saveNote(content);
     updatePreferences({ initials: content.initials });
     showSuccessToast(t("notes.saved"));
   }
 
   return (
     <FormDialog
-      title={t("notes.title", { count: excursions.length })}
+      title={t("notes.title", { count: request.count })}
       message={t("notes.message")}
       confirmLabel={t("common.save")}
       form={form}

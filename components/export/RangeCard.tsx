@@ -17,14 +17,14 @@ interface RangeCardProps {
 }
 
 export function RangeCard({
-  form: { sensors, range, recordCount, unit, setUnit },
+  form: { places, range, recordCount, unit, setUnit },
 }: RangeCardProps) {
   const { t, formatter } = useLocalization();
   const { dates, setDates } = range;
   const title =
-    sensors.length === 1
-      ? sensors[0].name
-      : t("common.sensors", { count: sensors.length });
+    places.length === 1
+      ? places[0].name
+      : t("common.sensors", { count: places.length });
   return (
     <AppCard title={title}>
       <RadioGroup

@@ -1,3 +1,5 @@
+import { useAppSelector } from "@/store/appStore";
+import { selectPlaceOfSensor } from "@/store/placeSelectors";
 import { useTranslation } from "react-i18next";
 import { UnnotedExcursionsRow } from "@/components/excursions/UnnotedExcursionsRow";
 import { AppButton } from "@/components/ui/AppButton";
@@ -16,9 +18,11 @@ export function HistoryActions({
 }: HistoryActionsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const place = useAppSelector((state) => selectPlaceOfSensor(state, sensorId));
+  if (!place) return null;
   return (
     <>
-      <UnnotedExcursionsRow history={history} />
+      <UnnotedExcursionsRow place={place} />
       {history.excludedCount > 0 && (
         <LinkRow
           icon="clock-alert-outline"
@@ -33,7 +37,7 @@ export function HistoryActions({
           variant="tinted"
           icon="analytics-outline"
           label={t("common.charts")}
-          onPress={() => navigation.navigate("Chart", { sensorId })}
+          onPress={() => navigation.navigate("Chart", { placeId: place.id })}
           isFlexible
         />
         <AppButton
@@ -41,7 +45,7 @@ export function HistoryActions({
           icon="share-outline"
           label={t("common.export")}
           onPress={() =>
-            navigation.navigate("Export", { sensorIds: [sensorId] })
+            navigation.navigate("Export", { placeIds: [place.id] })
           }
           isFlexible
         />

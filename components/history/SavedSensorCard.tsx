@@ -1,6 +1,7 @@
+import { useAppSelector } from "@/store/appStore";
+import { selectPlaceOfSensor } from "@/store/placeSelectors";
 import { memo } from "react";
 import { SensorHeading } from "@/components/sensor/SensorHeading";
-import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
@@ -13,17 +14,18 @@ import { HistoryActions } from "./HistoryActions";
 interface SavedSensorCardProps {
   sensor: StoredSensor;
   onDelete(sensor: StoredSensor): void;
-  onJoin(sensor: StoredSensor): void;
 }
 
 export const SavedSensorCard = memo(function SavedSensorCard({
   sensor,
   onDelete,
-  onJoin,
 }: SavedSensorCardProps) {
   const { t, formatter } = useLocalization();
   const { name, history } = sensor;
-  const tone = history.unnotedExcursionCount > 0 ? "alarm" : "good";
+  const place = useAppSelector((state) =>
+    selectPlaceOfSensor(state, sensor.id),
+  );
+  const tone = place?.unnotedExcursionCount ? "alarm" : "neutral";
   const collectedAt = getLastCollectionTime(sensor);
 
   return (
@@ -65,14 +67,6 @@ export const SavedSensorCard = memo(function SavedSensorCard({
         />
       </Row>
       <HistoryActions sensor={sensor} />
-      {sensor.isFromBackup && (
-        <AppButton
-          variant="text"
-          icon="git-merge-outline"
-          label={t("join.action")}
-          onPress={() => onJoin(sensor)}
-        />
-      )}
     </AppCard>
   );
 });

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { LabeledControl } from "@/components/common/LabeledControl";
 import { AppCard } from "@/components/ui/AppCard";
 import { RadioGroup } from "@/components/ui/RadioGroup";
-import { LIMIT_PRESETS } from "@/constants/limits";
 import type { LimitForm } from "@/hooks/limits/useLimitForm";
 import { LimitInput } from "./LimitInput";
 
@@ -13,7 +12,7 @@ interface LimitFormCardsProps {
 export function LimitFormCards({ form }: LimitFormCardsProps) {
   const { t } = useTranslation();
   const { temperatureLow, temperatureHigh } = form.limits;
-  const matchingPreset = LIMIT_PRESETS.find(
+  const matchingPreset = form.presets.find(
     (preset) =>
       preset.temperatureLow === temperatureLow &&
       preset.temperatureHigh === temperatureHigh,
@@ -25,7 +24,7 @@ export function LimitFormCards({ form }: LimitFormCardsProps) {
           <RadioGroup
             appearance="chips"
             label={t("limits.presets")}
-            options={LIMIT_PRESETS}
+            options={form.presets}
             value={matchingPreset ?? null}
             getOptionLabel={({ id }) => t(`limits.preset.${id}`)}
             onChange={(preset) => form.applyPreset(preset)}

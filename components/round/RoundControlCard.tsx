@@ -34,7 +34,7 @@ export function RoundControlCard({
   }
 
   const doneCount = entries.filter(({ status }) => status === "done").length;
-  const sensorIds = entries.map(({ sensor }) => sensor.id);
+  const placeIds = entries.flatMap(({ place }) => place?.id ?? []);
   return (
     <AppCard title={title}>
       <AppText variant="detail" isMuted>
@@ -63,7 +63,7 @@ export function RoundControlCard({
             variant="tinted"
             icon="share-outline"
             label={t("round.exportSite")}
-            onPress={() => navigation.navigate("Export", { sensorIds })}
+            onPress={() => navigation.navigate("Export", { placeIds })}
           />
         </>
       )}

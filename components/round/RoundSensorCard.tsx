@@ -40,6 +40,7 @@ interface RoundSensorCardProps extends RoundEntry {
 
 export const RoundSensorCard = memo(function RoundSensorCard({
   sensor,
+  place,
   status,
   result,
   isOverdue,
@@ -48,7 +49,7 @@ export const RoundSensorCard = memo(function RoundSensorCard({
 }: RoundSensorCardProps) {
   const localization = useLocalization();
   const { t } = localization;
-  const { name, history } = sensor;
+  const { name } = sensor;
 
   const warnings: string[] = [];
   if (isOverdue) warnings.push(t("round.overdue"));
@@ -60,7 +61,7 @@ export const RoundSensorCard = memo(function RoundSensorCard({
     : ({ tone: "neutral", icon: "thermometer" } as const);
 
   function getEdgeTone(): Tone {
-    if (history.unnotedExcursionCount > 0) return "alarm";
+    if (place?.unnotedExcursionCount) return "alarm";
     return warnings.length > 0 ? "warning" : appearance.tone;
   }
 
@@ -104,7 +105,7 @@ export const RoundSensorCard = memo(function RoundSensorCard({
           onPress={() => onRemove(sensor)}
         />
       </Row>
-      <UnnotedExcursionsRow history={history} />
+      {place && <UnnotedExcursionsRow place={place} />}
       <RoundSensorActions
         sensor={sensor}
         status={status}

@@ -1,3 +1,4 @@
+import type { PlaceId } from "@/types/place/place.types";
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
@@ -11,7 +12,7 @@ const DRAG_THRESHOLD = 6;
 
 /** One finger moves the cursor. Two fingers zoom and pan, with the cursor between them. */
 export function useChartCursor(
-  sensorId: number,
+  placeId: PlaceId,
   viewport: Viewport,
   getFraction: (x: number) => number,
 ) {
@@ -20,7 +21,7 @@ export function useChartCursor(
   const { data } = historyApi.useReadNearestRecordQuery(
     fraction === null
       ? skipToken
-      : { sensorId, span, time: getTimeAtFraction(span, fraction) },
+      : { placeId, span, time: getTimeAtFraction(span, fraction) },
     // Loading flags would render the chart again for nothing.
     { selectFromResult: (result) => ({ data: result.data }) },
   );

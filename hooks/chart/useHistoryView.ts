@@ -1,3 +1,4 @@
+import type { PlaceId } from "@/types/place/place.types";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { shallowEqual } from "react-redux";
@@ -8,14 +9,14 @@ import type { TimeSpan } from "@/types/history/record.types";
 const WINDOW_POINTS_PER_COLUMN = 2;
 
 /** Loads the figures for a span. One query runs at a time, so a pinch never builds up a backlog. */
-export function useHistoryView(sensorId: number, span: TimeSpan) {
+export function useHistoryView(placeId: PlaceId, span: TimeSpan) {
   const columnCount = Math.ceil(
     Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) /
       WINDOW_POINTS_PER_COLUMN,
   );
   const [requestedSpan, setRequestedSpan] = useState(span);
   const { data, error, isFetching, refetch } = historyApi.useReadViewQuery({
-    sensorId,
+    placeId,
     span: requestedSpan,
     columnCount,
   });

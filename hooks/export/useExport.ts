@@ -1,3 +1,5 @@
+import type { PlaceId } from "@/types/place/place.types";
+import { selectPlaces } from "@/store/placeSelectors";
 import { useLocales } from "expo-localization";
 import { useState } from "react";
 import { ALL_CSV_COLUMNS } from "@/constants/export";
@@ -7,7 +9,6 @@ import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import { useTask } from "@/hooks/common/useTask";
 import { historyApi } from "@/store/api/history.api";
 import { useAppSelector } from "@/store/appStore";
-import { selectStoredSensors } from "@/store/selectors";
 import { createFormatter } from "@/utils/format/formatter";
 import { useExportRange } from "./useExportRange";
 import { useSiteName } from "./useSiteName";
@@ -16,16 +17,16 @@ const LETTER_PAPER_REGIONS = ["US", "CA", "MX", "PH", "CL", "CO"];
 
 export type ExportForm = ReturnType<typeof useExport>;
 
-export function useExport(sensorIds: number[]) {
+export function useExport(placeIds: PlaceId[]) {
   const facade = useFacade();
   const { t, formatter } = useLocalization();
   const [{ regionCode }] = useLocales();
-  const sensors = useAppSelector(selectStoredSensors).filter((sensor) =>
-    sensorIds.includes(sensor.id),
+  const places = useAppSelector(selectPlaces).filter((place) =>
+    placeIds.includes(place.id),
   );
   const task = useTask();
-  const range = useExportRange(sensors);
-  const site = useSiteName();
+  const range = useExportRange(places);
+  const site = useSiteName(places.at(0)?.site ?? "");
   const [unit, setUnit] = useState(formatter.unit);
   const [columns, setColumns] = useState(ALL_CSV_COLUMNS);
   const { preferences, updatePreferences } = useStoredPreferences();
@@ -34,7 +35,7 @@ export function useExport(sensorIds: number[]) {
   const { span } = range;
   const isSpanReversed = span.from > span.to;
   const { currentData: recordCount } = historyApi.useCountRecordsQuery({
-    sensorIds,
+    placeIds,
     span,
   });
 
@@ -48,20 +49,20 @@ export function useExport(sensorIds: number[]) {
     const spreadsheet = isForSpreadsheet
       ? { decimalSeparator: formatter.decimalSeparator }
       : null;
-    site.saveName();
-    task.runTask((control) =>
-      facade.csv.shareCsv(
+    task.runTask(async (control) => {
+      await site.saveName();
+      await facade.csv.shareCsv(
         {
-          sensorIds,
+          placeIds,
           span: range.getCurrentSpan(),
-          siteName: site.name,
+
           unit,
           columns,
           spreadsheet,
         },
         control,
-      ),
-    );
+      );
+    });
   }
 
   function shareReport(): void {
@@ -73,18 +74,18 @@ export function useExport(sensorIds: number[]) {
       t,
       formatter: createFormatter({ ...formatter.options, unit }),
     };
-    site.saveName();
-    task.runTask((control) =>
-      facade.reports.shareReport(
-        { sensorIds, period, siteName: site.name, paperSize },
+    task.runTask(async (control) => {
+      await site.saveName();
+      await facade.reports.shareReport(
+        { placeIds, period, paperSize },
         localization,
         control,
-      ),
-    );
+      );
+    });
   }
 
   return {
-    sensors,
+    places,
     range,
     site,
     recordCount,

@@ -1,3 +1,5 @@
+import type { Place } from "@/types/place/place.types";
+import { resolvePeriod } from "@/utils/place/period";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { fromUnixTime } from "date-fns/fromUnixTime";
 import { getUnixTime } from "date-fns/getUnixTime";
@@ -6,31 +8,23 @@ import { subMonths } from "date-fns/subMonths";
 import { useState } from "react";
 import type { RangePreset, TimeSpan } from "@/types/history/record.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import type { StoredSensor } from "@/types/sensor/sensor.types";
-import {
-  getCurrentTime,
-  getLocalDaySpan,
-  getPresetSpan,
-  mergeAllSpans,
-} from "@/utils/time/timeSpan";
+import { getCurrentTime, getLocalDaySpan } from "@/utils/time/timeSpan";
 
 export type RangeOption = RangePreset | "dates";
 
-export function useExportRange(sensors: StoredSensor[]) {
+export function useExportRange(places: Place[]) {
   const [{ option, selectedAt }, setSelection] = useState(() => ({
     option: "all" as RangeOption,
     selectedAt: getCurrentTime(),
   }));
-  const historySpan = mergeAllSpans(
-    sensors.map((sensor) => sensor.history.span),
-  ) ?? { from: selectedAt, to: selectedAt };
+  const historySpan = resolvePeriod(places, "all", selectedAt);
   const [dates, setDates] = useState({
     from: fromUnixTime(historySpan.from),
     to: fromUnixTime(historySpan.to),
   });
 
   function getSpanAt(now: UnixSeconds): TimeSpan {
-    if (option !== "dates") return getPresetSpan(option, historySpan, now);
+    if (option !== "dates") return resolvePeriod(places, option, now);
     return {
       from: getLocalDaySpan(getUnixTime(dates.from)).from,
       to: getLocalDaySpan(getUnixTime(dates.to)).to,

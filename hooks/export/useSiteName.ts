@@ -1,18 +1,19 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
+import { useFacade } from "@/contexts/FacadeContext";
+import { useErrorToast } from "@/hooks/common/useErrorToast";
 
-/** Holds the site name while it is edited, and stores it when the screen closes. */
-export function useSiteName() {
-  const { preferences, updatePreferences } = useStoredPreferences();
-  const [text, setText] = useState(preferences.siteName);
-  const name = text.trim();
+/** Holds a site's name while it is edited, and renames the site when the screen closes. */
+export function useSiteName(site: string) {
+  const { places } = useFacade();
+  const showError = useErrorToast();
+  const [text, setText] = useState(site);
 
-  function saveName(): void {
-    if (name !== preferences.siteName) updatePreferences({ siteName: name });
+  async function saveName(): Promise<void> {
+    if (text.trim() !== site) await places.renameSite(site, text);
   }
 
-  const saveLatestName = useEffectEvent(saveName);
+  const saveLatestName = useEffectEvent(() => void saveName().catch(showError));
   useEffect(() => () => saveLatestName(), []);
 
-  return { text, setText, name, saveName };
+  return { text, setText, saveName };
 }

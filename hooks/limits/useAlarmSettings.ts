@@ -9,7 +9,12 @@ import { useWriteLeaveGuard } from "@/hooks/sensor/useWaitingWrite";
 import { useBackdateForm } from "./useBackdateForm";
 import { useLimitForm } from "./useLimitForm";
 
-export function useAlarmSettings({ nearby, stored, capabilities }: Device) {
+export function useAlarmSettings({
+  nearby,
+  stored,
+  place,
+  capabilities,
+}: Device) {
   const { t } = useTranslation();
   const { session, sensors } = useFacade();
   const sensorRule = capabilities?.alarms;
@@ -18,7 +23,7 @@ export function useAlarmSettings({ nearby, stored, capabilities }: Device) {
     stored?.settings?.alarms?.lowBatteryEnabled ?? false;
   const [lowBatteryEnabled, setLowBatteryEnabled] =
     useState(wasLowBatteryEnabled);
-  const limitForm = useLimitForm(stored?.limits ?? NO_LIMITS, rule);
+  const limitForm = useLimitForm(place?.limits ?? NO_LIMITS, rule);
   const backdateForm = useBackdateForm();
   const write = { deviceId: nearby.deviceId, kind: "alarms" } as const;
   const leaveGuard = useWriteLeaveGuard(

@@ -1,7 +1,7 @@
+import type { SignedLimitOptions } from "@/types/place/change.types";
 import { getUnixTime } from "date-fns/getUnixTime";
 import { startOfDay } from "date-fns/startOfDay";
 import { useState } from "react";
-import type { Backdate } from "@/types/history/excursion.types";
 
 export type BackdateForm = ReturnType<typeof useBackdateForm>;
 
@@ -20,13 +20,13 @@ export function useBackdateForm() {
     reason,
     setReason,
     isRejected: wasSubmitted && !isValid,
-    submitBackdate(): { isValid: boolean; backdate?: Backdate } {
+    submitBackdate(): { isValid: boolean; backdate?: SignedLimitOptions } {
       setWasSubmitted(true);
       return {
         isValid,
         backdate: isEnabled
           ? {
-              effectiveFrom: getUnixTime(startOfDay(date)),
+              from: getUnixTime(startOfDay(date)),
               reason: reason.trim(),
             }
           : undefined,

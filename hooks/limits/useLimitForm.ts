@@ -8,6 +8,7 @@ import { areLimitsEqual, mapLimitKinds } from "@/utils/sensor/limits";
 import {
   createLimitField,
   getAllowedRange,
+  listFittingPresets,
   validateLimitFields,
   type LimitField,
 } from "@/utils/validation/limitForm";
@@ -61,6 +62,7 @@ export function useLimitForm(initialLimits: Limits, rule: AlarmRule) {
   }
 
   return {
+    presets: listFittingPresets(rule),
     fields,
     limits,
     isChanged: !isValid || !areLimitsEqual(limits, initialLimits),

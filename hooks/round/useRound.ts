@@ -1,3 +1,4 @@
+import { selectPlacesBySensor } from "@/store/placeSelectors";
 import { sort } from "d3-array";
 import { useEffect, useEffectEvent } from "react";
 import { MINUTE_SECONDS } from "@/constants/time";
@@ -21,6 +22,7 @@ export function useRound() {
   const showError = useErrorToast();
   const state = useAppSelector((rootState) => rootState.round);
   const members = useAppSelector(selectRoundMembers);
+  const placesBySensor = useAppSelector(selectPlacesBySensor);
   const now = useClock((nowMs) => floorTime(nowMs / 1000, MINUTE_SECONDS));
 
   const continueRound = () => void round.continueRound().catch(showError);
@@ -32,6 +34,7 @@ export function useRound() {
 
   const entries = members.map((sensor): RoundEntry => ({
     sensor,
+    place: placesBySensor.get(sensor.id),
     result: state?.results[sensor.id],
     status: getVisitStatus(sensor, state),
     isOverdue: isOverdue(sensor, now),

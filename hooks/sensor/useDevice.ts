@@ -1,3 +1,4 @@
+import { selectPlaceOfSensor } from "@/store/placeSelectors";
 import {
   formatModel,
   getCapabilities,
@@ -19,6 +20,9 @@ export function useDevice(deviceId: string) {
   const stored = useAppSelector(
     (state) => nearby && selectSensorLookup(state)(nearby),
   );
+  const place = useAppSelector((state) =>
+    selectPlaceOfSensor(state, stored?.id),
+  );
   const connection = useAppSelector((state) =>
     selectConnection(state, deviceId),
   );
@@ -26,6 +30,7 @@ export function useDevice(deviceId: string) {
   return {
     nearby,
     stored,
+    place,
     connection,
     isConnected: connection.status === "connected",
     name: getDisplayName(nearby, stored),

@@ -1,3 +1,4 @@
+import { selectPlaceOfSensor } from "@/store/placeSelectors";
 import { shallowEqual } from "react-redux";
 import { WEAK_SIGNAL_DBM } from "@/constants/bluetooth";
 import { formatModel } from "@/service/facade/sensor.facade";
@@ -18,7 +19,10 @@ function selectCardValues(
 ) {
   const nearby = selectNearbySensor(state, deviceId);
   if (!nearby) return null;
-  const limits = selectSensorLookup(state)(nearby)?.limits;
+  const limits = selectPlaceOfSensor(
+    state,
+    selectSensorLookup(state)(nearby)?.id,
+  )?.limits;
   return {
     ...classifySensorStatus(nearby, limits, isOutdated),
     limits,

@@ -1,6 +1,6 @@
 import { useAppSelector } from "@/store/appStore";
 import { selectStoredSensor } from "@/store/selectors";
 
-export function useStoredSensor(sensorId: number) {
+export function useStoredSensor(sensorId: number | null) {
   return useAppSelector((state) => selectStoredSensor(state, sensorId));
 }

@@ -59,6 +59,10 @@ export const errors = {
       "Diese Daten stammen von einer neueren Dewline-Version. Aktualisieren Sie die App. Es wurde nichts verändert.",
     emptyRange:
       "In diesem Zeitraum gibt es keine Datensätze. Wählen Sie einen anderen.",
+    invalidEntry:
+      "Das kann nicht ins Logbuch eingetragen werden. Prüfen Sie Datum, Werte und Grund.",
+    mixedSites:
+      "Eine Datei umfasst einen Standort. Wählen Sie Messstellen eines Standorts.",
     reportTooLarge:
       "Ein Bericht umfasst höchstens 15.000 Sensortage, etwa 40 Sensoren für ein Jahr. Wählen Sie einen kürzeren Zeitraum oder weniger Sensoren.",
     backupForeign: "Diese Datei ist keine Dewline-Sicherung.",

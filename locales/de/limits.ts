@@ -9,6 +9,8 @@ export const limits = {
     preset: {
       medicineFridge: "Arznei\u00adkühlschrank",
       pharmacyFreezer: "Arznei\u00adgefrierschrank",
+      vaccineFreezer: "Impfstoff\u00adgefrierschrank",
+      ultraLowFreezer: "Ultra\u00adtiefkühlschrank",
       chilledFood: "Kühlware",
       frozenFood: "Tiefkühlware",
       room: "Raum",

@@ -14,12 +14,4 @@ export const saved = {
       "{{name}}: {{records}} und alle Notizen werden von diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen.",
     deleted: "Verlauf gelöscht",
   },
-  join: {
-    action: "Einem Sensor hier zuordnen",
-    title: "Zwei Einträge vereinen",
-    message:
-      "{{name}} stammt aus einer Sicherung. Wählen Sie dasselbe Gerät, wie dieses Telefon es kennt. Die Verläufe werden endgültig vereint.",
-    confirm: "Vereinen",
-    done: "Verläufe vereint",
-  },
 };

@@ -53,6 +53,9 @@ export const errors = {
     databaseTooNew:
       "This data was saved by a newer version of Dewline. Update the app to open it. Nothing was changed.",
     emptyRange: "There are no records in this range. Choose another one.",
+    invalidEntry:
+      "This cannot go into the logbook. Check the dates, values and reason.",
+    mixedSites: "A file covers one site. Select places of one site.",
     reportTooLarge:
       "A report holds at most 15,000 sensor-days, such as 40 sensors for a year. Choose a shorter period or fewer sensors.",
     backupForeign: "This file is not a Dewline backup.",

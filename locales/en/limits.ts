@@ -9,6 +9,8 @@ export const limits = {
     preset: {
       medicineFridge: "Medicine fridge",
       pharmacyFreezer: "Pharmacy freezer",
+      vaccineFreezer: "Vaccine freezer",
+      ultraLowFreezer: "Ultra-low freezer",
       chilledFood: "Chilled food",
       frozenFood: "Frozen food",
       room: "Room",

@@ -14,12 +14,4 @@ export const saved = {
       "{{name}}: {{records}} and all notes will be deleted from this phone. This cannot be undone.",
     deleted: "History deleted",
   },
-  join: {
-    action: "Join with a sensor here",
-    title: "Join two entries",
-    message:
-      "{{name}} came from a backup. Choose the same device as this phone knows it. Their histories become one; this cannot be undone.",
-    confirm: "Join",
-    done: "Histories joined",
-  },
 };

@@ -55,6 +55,10 @@ export const errors = {
     databaseTooNew:
       "Estos datos son de una versión más reciente de Dewline. Actualice la aplicación. No se ha cambiado nada.",
     emptyRange: "No hay registros en este periodo. Elija otro.",
+    invalidEntry:
+      "No se puede anotar en el diario. Revise las fechas, los valores y el motivo.",
+    mixedSites:
+      "Un archivo abarca un solo centro. Seleccione ubicaciones de un mismo centro.",
     reportTooLarge:
       "Un informe abarca como máximo 15.000 días-sensor, por ejemplo 40 sensores durante un año. Elija un periodo más corto o menos sensores.",
     backupForeign: "Este archivo no es una copia de seguridad de Dewline.",

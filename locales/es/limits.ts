@@ -9,6 +9,8 @@ export const limits = {
     preset: {
       medicineFridge: "Nevera de fármacos",
       pharmacyFreezer: "Congelador de farmacia",
+      vaccineFreezer: "Congelador de vacunas",
+      ultraLowFreezer: "Ultracongelador",
       chilledFood: "Refrigerados",
       frozenFood: "Congelados",
       room: "Ambiente",

@@ -14,12 +14,4 @@ export const saved = {
       "{{name}}: se eliminarán de este teléfono {{records}} y todas las notas. No se puede deshacer.",
     deleted: "Historial eliminado",
   },
-  join: {
-    action: "Unir con un sensor cercano",
-    title: "Unir dos entradas",
-    message:
-      "{{name}} procede de una copia de seguridad. Elija el mismo dispositivo tal como lo conoce este teléfono. Sus historiales se unirán de forma definitiva.",
-    confirm: "Unir",
-    done: "Historiales unidos",
-  },
 };

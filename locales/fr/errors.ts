@@ -56,6 +56,10 @@ export const errors = {
       "Ces données viennent d’une version plus récente de Dewline. Mettez l’application à jour. Rien n’a été modifié.",
     emptyRange:
       "Cette période ne contient aucun relevé. Choisissez-en une autre.",
+    invalidEntry:
+      "Impossible de l’inscrire au journal. Vérifiez les dates, les valeurs et le motif.",
+    mixedSites:
+      "Un fichier couvre un seul site. Sélectionnez des emplacements d’un même site.",
     reportTooLarge:
       "Un rapport couvre au plus 15 000 jours-capteurs, soit 40 capteurs pendant un an. Choisissez une période plus courte ou moins de capteurs.",
     backupForeign: "Ce fichier n’est pas une sauvegarde Dewline.",

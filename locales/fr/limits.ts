@@ -9,6 +9,8 @@ export const limits = {
     preset: {
       medicineFridge: "Frigo à médicaments",
       pharmacyFreezer: "Congélateur d’officine",
+      vaccineFreezer: "Congélateur à vaccins",
+      ultraLowFreezer: "Congélateur ultra-basse température",
       chilledFood: "Produits frais",
       frozenFood: "Surgelés",
       room: "Ambiant",

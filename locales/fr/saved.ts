@@ -14,12 +14,4 @@ export const saved = {
       "{{name}} : {{records}} et toutes les notes seront supprimés de ce téléphone. Cette action est irréversible.",
     deleted: "Historique supprimé",
   },
-  join: {
-    action: "Associer à un capteur proche",
-    title: "Fusionner deux entrées",
-    message:
-      "{{name}} provient d’une sauvegarde. Choisissez le même appareil tel que ce téléphone le connaît. Leurs historiques seront fusionnés définitivement.",
-    confirm: "Fusionner",
-    done: "Historiques fusionnés",
-  },
 };

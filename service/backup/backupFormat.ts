@@ -24,8 +24,8 @@ export const headerSchema = v.object({
   recordCount: unsignedSchema,
   /** Version 1 only. */
   noteCount: v.optional(unsignedSchema),
-  /** Parsing strips the personal settings that version 1 wrote. */
-  preferences: v.object({ siteName: v.optional(textSchema) }),
+  /** Version 1 only. Parsing strips its personal settings. */
+  preferences: v.optional(v.object({ siteName: v.optional(textSchema) })),
 });
 
 /** Parsing strips every other key, so that device state never enters a backup. */

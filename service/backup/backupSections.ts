@@ -5,13 +5,13 @@ import type {
   SharedSection,
 } from "@/types/backup/section.types";
 import type { BackupSensor } from "./backupFormat";
-import { LIMIT_SECTION, NOTE_SECTION } from "./logbookSections";
+import { LOGBOOK_SECTIONS } from "./logbookSections";
 
 /** The lines that follow each `sensor` line. */
 export const SECTIONS_BY_KIND: Record<BackupSensor["kind"], SensorSection[]> = {
-  device: [LIMIT_SECTION, NOTE_SECTION, ...DEVICE_SECTIONS],
+  device: DEVICE_SECTIONS,
   file: [FILE_RECORD_SECTION],
 };
 
 /** The lines that follow the last sensor. */
-export const SHARED_SECTIONS: SharedSection[] = [];
+export const SHARED_SECTIONS: SharedSection[] = LOGBOOK_SECTIONS;

@@ -1,68 +1,71 @@
 import * as v from "valibot";
 import { LIMIT_KINDS } from "@/constants/limits";
-import { ALL_TIME } from "@/constants/time";
-import { readLimitChanges } from "@/service/database/limit.queries";
-import { readNotes } from "@/service/database/note.queries";
-import { storeNotes } from "@/service/excursions/storeNotes";
-import { importLimitChanges } from "@/service/limits/importLimitChanges";
-import type { SensorSection } from "@/types/backup/section.types";
-import type { LimitChange, Note } from "@/types/history/excursion.types";
-import { mapLimitKinds } from "@/utils/sensor/limits";
+import { readEntryPage } from "@/service/database/logbook.queries";
+import { readTargetPage } from "@/service/database/noteTarget.queries";
+import { mergeEntries } from "@/service/logbook/logbookStore";
+import { mapSensorIds } from "@/service/logbook/sensorReferences";
+import { mergeTargets } from "@/service/notes/noteAnchors";
+import type { SharedSection } from "@/types/backup/section.types";
+import type { LogbookEntry } from "@/types/place/logbook.types";
+import type { NoteTarget } from "@/types/place/note.types";
 import {
-  nullableIntegerSchema,
-  textSchema,
-  unsignedSchema,
-} from "@/utils/validation/storedDataSchemas";
+  entrySchema,
+  idSchema,
+  spanSchema,
+} from "@/utils/validation/logbookSchemas";
+import { recordAnchorSchema } from "@/utils/validation/logSchemas";
+import { nullableIntegerSchema } from "@/utils/validation/storedDataSchemas";
 
-const NOTES_PER_PAGE = 200;
+const ENTRY_PAGE_SIZE = 200;
 
-export const LIMIT_SECTION: SensorSection<LimitChange[], true> = {
-  type: "limits",
-  schema: v.array(
-    v.object({
-      ...mapLimitKinds(() => nullableIntegerSchema),
-      recordedAtMs: v.pipe(
-        v.number(),
-        v.integer(),
-        v.minValue(0),
-        v.maxValue(ALL_TIME.to * 1000),
-      ),
-      effectiveFrom: unsignedSchema,
-      source: v.picklist(["sensor", "user"]),
-      backdateReason: v.nullable(textSchema),
-    }),
-  ),
-  readPage: async (sql, { sensorId }, isRead) =>
-    isRead
-      ? null
-      : { page: await readLimitChanges(sql, sensorId), cursor: true },
-  async mergePage(sql, { sensorId }, page) {
-    await importLimitChanges(sql, sensorId, page);
-    return page.length;
-  },
-};
+const targetsSchema = v.array(
+  v.object({
+    ...spanSchema.entries,
+    placeId: idSchema,
+    entryId: idSchema,
+    kind: v.picklist([...LIMIT_KINDS, "gap", "uncertainTime"]),
+    limitValue: nullableIntegerSchema,
+    summedSeconds: nullableIntegerSchema,
+    sensorId: nullableIntegerSchema,
+    anchor: v.nullable(recordAnchorSchema),
+  }),
+);
 
-export const NOTE_SECTION: SensorSection<Note[], number> = {
-  type: "notes",
-  schema: v.array(
-    v.object({
-      kind: v.picklist(LIMIT_KINDS),
-      firstAt: unsignedSchema,
-      lastAt: unsignedSchema,
-      createdAt: unsignedSchema,
-      initials: textSchema,
-      text: textSchema,
-    }),
-  ),
-  async readPage(sql, { sensorId }, cursor) {
-    const start = cursor ?? 0;
-    const end = start + NOTES_PER_PAGE;
-    const page = (await readNotes(sql, sensorId, ALL_TIME)).slice(start, end);
-    return page.length > 0 ? { page, cursor: end } : null;
+const ENTRY_SECTION: SharedSection<LogbookEntry[], LogbookEntry> = {
+  type: "entries",
+  schema: v.array(entrySchema),
+  async readPage(sql, _scope, cursor) {
+    const page = await readEntryPage(sql, cursor, ENTRY_PAGE_SIZE);
+    return page.length > 0 ? { page, cursor: page[page.length - 1] } : null;
   },
-  async mergePage(sql, { sensorId }, page) {
-    await storeNotes(sql, sensorId, page);
-    return page.length;
-  },
+  mergePage: (sql, { getLocalSensorId }, page) =>
+    mergeEntries(
+      sql,
+      page.map((entry) => mapSensorIds(entry, getLocalSensorId)),
+    ),
   countItems: (page) => ({ entryCount: page.length }),
 };
+
+const NOTE_TARGET_SECTION: SharedSection<NoteTarget[], number> = {
+  type: "noteTargets",
+  schema: targetsSchema,
+  async readPage(sql, _scope, cursor) {
+    const targets = await readTargetPage(sql, cursor ?? 0);
+    if (targets.length === 0) return null;
+    // Parsing strips what this phone has derived.
+    return {
+      page: v.parse(targetsSchema, targets),
+      cursor: targets[targets.length - 1].rowId,
+    };
+  },
+  mergePage: (sql, { getLocalSensorId }, page) =>
+    mergeTargets(
+      sql,
+      page.map((target) => mapSensorIds(target, getLocalSensorId)),
+    ),
+};
+
+export const LOGBOOK_SECTIONS: SharedSection[] = [
+  ENTRY_SECTION,
+  NOTE_TARGET_SECTION,
+];

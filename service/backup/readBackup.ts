@@ -33,7 +33,9 @@ export async function forEachBackupLine(
   handleLine: (line: BackupLine) => Promise<void>,
 ): Promise<void> {
   const decodeLine =
-    header.version === 1 ? createVersion1Decoder() : createVersion2Decoder();
+    header.version === 1
+      ? createVersion1Decoder(header.preferences?.siteName)
+      : createVersion2Decoder();
 
   for (let offset = headerOffset; offset < trailerOffset;) {
     const byteCount = Math.min(MAX_LINE_BYTES, trailerOffset - offset);

@@ -14,7 +14,7 @@ const VERIFICATION_FRACTION = 0.1;
 
 /** Verifies the whole file, then merges it. Merging is idempotent, so an interrupted restore can be repeated. */
 export async function restoreBackup(
-  { database, registry, preferences, jobs }: StorageContext,
+  { database, registry, jobs }: StorageContext,
   file: InputFile,
   { signal, onProgress }: TaskControl,
 ): Promise<RestoreOutcome> {
@@ -23,10 +23,6 @@ export async function restoreBackup(
     signal,
     onProgress: (fraction) => onProgress(fraction * VERIFICATION_FRACTION),
   });
-
-  const { siteName } = backup.header.preferences;
-  if (siteName && !preferences.current.getValue().siteName)
-    await preferences.updatePreferences({ siteName });
 
   const initialRecordCount = await database.runRead(readRecordTotal);
   const merger = new BackupMerger(registry);

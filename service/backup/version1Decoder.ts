@@ -1,3 +1,13 @@
+import { range } from "d3-array";
+import { NOTE_TARGET_PAGE_SIZE } from "@/constants/places";
+import {
+  mergeVersion1Notes,
+  mergeVersion1Settings,
+  version1LimitChangeSchema,
+  version1NoteSchema,
+  type Version1LimitChange,
+  type Version1Note,
+} from "@/service/migration/version1Entries";
 import * as v from "valibot";
 import { VERSION_1_MEASURING_RANGE } from "@/constants/history";
 import { SPOT_READING_SECTION } from "@/service/history/recordSections";
@@ -11,15 +21,14 @@ import { sanitizeMeasurement } from "@/utils/sensor/plausibility";
 import { version1ColumnsSchema } from "@/utils/validation/storedDataSchemas";
 import { parseLine, sensorSchema } from "./backupFormat";
 import type { BackupItem, LineDecoder } from "./backupItem.types";
-import { LIMIT_SECTION, NOTE_SECTION } from "./logbookSections";
 
 const lineSchema = v.variant("type", [
   v.object({
     ...v.omit(sensorSchema, ["id", "kind"]).entries,
     isSpotData: v.boolean(),
-    limitChanges: LIMIT_SECTION.schema,
+    limitChanges: v.array(version1LimitChangeSchema),
   }),
-  v.object({ type: v.literal("notes"), notes: NOTE_SECTION.schema }),
+  v.object({ type: v.literal("notes"), notes: v.array(version1NoteSchema) }),
   v.object({
     type: v.literal("excluded"),
     records: EXCLUDED_RECORD_SECTION.schema,
@@ -48,7 +57,20 @@ function clearImpossibleValues(columns: RecordColumns): RecordColumns {
   };
 }
 
-export function createVersion1Decoder(): LineDecoder {
+/** One line can hold any number of notes, so it is merged in pages. */
+function createNoteItems(notes: Version1Note[]): BackupItem[] {
+  return range(0, notes.length, NOTE_TARGET_PAGE_SIZE).map((start) =>
+    createPageItem<Version1Note[]>(
+      {
+        mergePage: (sql, { sensorId }, page) =>
+          mergeVersion1Notes(sql, sensorId, page),
+      },
+      notes.slice(start, start + NOTE_TARGET_PAGE_SIZE),
+    ),
+  );
+}
+
+export function createVersion1Decoder(siteName?: string): LineDecoder {
   let sensorCount = 0;
   let isSpotData = false;
 
@@ -59,10 +81,16 @@ export function createVersion1Decoder(): LineDecoder {
         isSpotData = line.isSpotData;
         return [
           { ...line, id: ++sensorCount, kind: "device" },
-          createPageItem(LIMIT_SECTION, line.limitChanges),
+          createPageItem<Version1LimitChange[]>(
+            {
+              mergePage: (sql, { sensorId }, changes) =>
+                mergeVersion1Settings(sql, sensorId, changes, siteName),
+            },
+            line.limitChanges,
+          ),
         ];
       case "notes":
-        return [createPageItem(NOTE_SECTION, line.notes)];
+        return createNoteItems(line.notes);
       case "excluded":
         return [createPageItem(EXCLUDED_RECORD_SECTION, line.records)];
       case "records":

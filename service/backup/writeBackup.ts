@@ -60,7 +60,7 @@ async function forEachPage<Scope>(
 }
 
 async function writeLines(
-  { database, preferences }: StorageContext,
+  { database }: StorageContext,
   { writeBytes, onProgress }: BackupOutput,
 ): Promise<void> {
   const { sensors, counts } = await database.runRead(readSensors);
@@ -80,7 +80,6 @@ async function writeLines(
     type: "header",
     createdAt: getCurrentTime(),
     ...counts,
-    preferences: { siteName: preferences.current.getValue().siteName },
   } satisfies BackupHeader);
   for (const sensor of sensors) {
     writeLine(sensor, sensor);

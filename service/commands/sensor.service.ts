@@ -1,4 +1,5 @@
-import { recordLimits } from "@/service/limits/recordLimits";
+import type { SignedLimitOptions } from "@/types/place/change.types";
+import { recordUserLimits } from "@/service/places/limitEntries";
 import type { RadioContext } from "@/service/radioContext";
 import { storeSpotReading } from "@/service/scan/advertRecorder";
 import {
@@ -7,9 +8,8 @@ import {
 } from "@/service/sensors/deleteSensorData";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { TaskService } from "@/service/tasks/task.service";
-import type { Backdate } from "@/types/history/excursion.types";
 import type { Limits } from "@/types/sensor/measurement.types";
-import type { NearbySensor } from "@/types/sensor/sensor.types";
+import type { NearbySensor, SensorMatch } from "@/types/sensor/sensor.types";
 import { AppError } from "@/utils/async/appError";
 
 /** Edits what the phone stores about a sensor. None of it needs a connection. */
@@ -29,11 +29,11 @@ export function createSensorService(
     async saveLimits(
       nearby: NearbySensor,
       limits: Limits,
-      backdate?: Backdate,
+      options?: SignedLimitOptions,
     ): Promise<void> {
       const { id } = await registry.registerSensor(nearby);
-      await registry.updateHistory(id, (sql) =>
-        recordLimits(sql, id, limits, "user", backdate),
+      await registry.updateSensors((sql) =>
+        recordUserLimits(sql, id, limits, options),
       );
     },
 
@@ -73,19 +73,16 @@ export function createSensorService(
         await forgetSensor(registry, sensorId, onProgress);
       }),
 
-    /** Links a restored sensor to the nearby device that the user has identified it as. */
-    async joinSensors(restoredId: number, nearby: NearbySensor): Promise<void> {
-      if (isBatchRunning() || downloads.getRunningSensorId() !== null) {
+    /** Links restored sensors to the nearby ones that `proposeSensorMatches` paired them with. */
+    async confirmMatches(matches: SensorMatch[]): Promise<void> {
+      if (isBatchRunning() || downloads.getRunningSensorId() !== null)
         throw new AppError(
           "connectionBusy",
-          `A download may be writing to deviceId=${nearby.deviceId}`,
+          "A download may be writing to a matched sensor",
         );
-      }
       await connections.disconnectSensor();
-      await registry.registerSensor(
-        nearby,
-        registry.getSensor(restoredId).keys[0],
-      );
+      for (const { restored, nearby } of matches)
+        await registry.registerSensor(nearby, restored.deviceId);
     },
   };
 }

@@ -1,10 +1,10 @@
+import type { SignedLimitOptions } from "@/types/place/change.types";
 import { Mutex } from "async-mutex";
 import { DISCONNECTED_STATE } from "@/constants/bluetooth";
 import type {
   ConnectionState,
   SensorConnection,
 } from "@/types/bluetooth/link.types";
-import type { Backdate } from "@/types/history/excursion.types";
 import type { DeviceSettings } from "@/types/sensor/config.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import type { SensorWrite, SettingName } from "@/types/sensor/write.types";
@@ -145,7 +145,7 @@ export class ConnectionService {
   writeSettings(
     deviceId: string,
     settings: DeviceSettings,
-    backdate?: Backdate,
+    limitOptions: SignedLimitOptions = {},
   ): Promise<void> {
     const [kind] = Object.keys(settings) as SettingName[];
     return this.runWrite({ deviceId, kind }, async (active) => {
@@ -154,8 +154,8 @@ export class ConnectionService {
       if (isConfirmed && settings.alarms)
         this.dependencies.nearby.clearAlarmFlag(deviceId);
       if (isConfirmed && settings.alarms)
-        await storeConfig(this.dependencies, active, config, "user", backdate);
-      else await storeConfig(this.dependencies, active, config, "sensor");
+        await storeConfig(this.dependencies, active, config, limitOptions);
+      else await storeConfig(this.dependencies, active, config);
       if (this.sensorId === active.sensorId) this.updateState({ config });
       if (settings.name)
         await readClockAfterRename(this.dependencies.registry, active);

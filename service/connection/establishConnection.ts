@@ -1,6 +1,10 @@
+import type { SignedLimitOptions } from "@/types/place/change.types";
+import {
+  adoptSensorLimits,
+  recordUserLimits,
+} from "@/service/places/limitEntries";
 import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
 import { getCandidateDrivers } from "@/service/families/driverRegistry";
-import { recordLimits } from "@/service/limits/recordLimits";
 import type { PasswordService } from "@/service/passwords/password.service";
 import type { NearbyTracker } from "@/service/scan/NearbyTracker";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
@@ -8,7 +12,6 @@ import type {
   SensorConnection,
   SensorLink,
 } from "@/types/bluetooth/link.types";
-import type { Backdate, LimitChange } from "@/types/history/excursion.types";
 import type { DeviceConfig } from "@/types/sensor/config.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { AppError, hasErrorCode } from "@/utils/async/appError";
@@ -28,13 +31,12 @@ export interface ConnectionDependencies {
   passwords: PasswordService;
 }
 
-/** Stores settings that were read from a sensor, and dates its limits if they changed. */
+/** Stores settings that were read from a sensor. `userLimits` is given when the user has just written its limits. */
 export function storeConfig(
   { nearby, registry }: ConnectionDependencies,
   { sensorId, deviceId }: ActiveConnection,
   { name, unit, radio, alarms }: DeviceConfig,
-  source: LimitChange["source"],
-  backdate?: Backdate,
+  userLimits?: SignedLimitOptions,
 ): Promise<void> {
   nearby.markContact(deviceId, name);
   return registry.updateHistory(sensorId, async (sql) => {
@@ -42,7 +44,9 @@ export function storeConfig(
       settings: { name, unit, radio, alarms },
       ...(name && { deviceName: name }),
     });
-    if (alarms) await recordLimits(sql, sensorId, alarms, source, backdate);
+    if (!alarms) return;
+    if (userLimits) await recordUserLimits(sql, sensorId, alarms, userLimits);
+    else await adoptSensorLimits(sql, sensorId, alarms);
   });
 }
 
@@ -80,12 +84,7 @@ export async function establishConnection(
       : (await registry.registerSensor(sensor, hardwareKey)).id;
     const config = await connection.readConfig();
     await registry.updateProfile(sensorId, { firmware, lacksService: false });
-    await storeConfig(
-      dependencies,
-      { sensorId, deviceId, connection },
-      config,
-      "sensor",
-    );
+    await storeConfig(dependencies, { sensorId, deviceId, connection }, config);
     return {
       sensorId,
       connection,

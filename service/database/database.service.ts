@@ -1,3 +1,4 @@
+import { createRevisionTable } from "./logbookRevision.queries";
 import { Mutex } from "async-mutex";
 import type {
   Database,
@@ -64,6 +65,7 @@ export async function openDatabase(
       `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
        PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY`,
     );
+    await createRevisionTable(sql);
     if (version < migrations.length) {
       const script = [
         ...migrations.slice(version),

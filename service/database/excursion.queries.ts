@@ -1,131 +1,112 @@
+import { sum } from "d3-array";
 import type {
-  AnnotatedExcursion,
-  Excursion,
+  ExcursionFilter,
+  ExcursionTotals,
+  LimitRun,
 } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { ExcursionBand } from "@/types/history/statistics.types";
+import type { PlaceId } from "@/types/place/place.types";
+import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { LimitKind } from "@/types/sensor/measurement.types";
-import { insertRows, queryValue } from "./sqlHelpers";
+import { mapLimitKinds } from "@/utils/sensor/limits";
+import {
+  IS_EXCURSION,
+  RUN_COLUMNS,
+  RUN_OVERLAP_FILTER,
+  RUN_TARGETS,
+} from "./limitRun.queries";
+import { NO_ROW_LIMIT, queryValue } from "./sqlHelpers";
 
-const OVERLAP_FILTER = "sensor_id = ?1 AND last_at >= ?2 AND first_at <= ?3";
-const COUNT_FIELDS =
-  "count(*) AS excursionCount, count(*) - ifnull(sum(has_note), 0) AS unnotedExcursionCount";
-const NO_ROW_LIMIT = -1;
+const DEVIATION = "abs(peak_value - limit_value)";
+const ORDERINGS: Record<NonNullable<ExcursionFilter["order"]>, string> = {
+  newest: "first_at DESC, kind DESC",
+  oldest: "first_at, kind",
+  longest: `duration_seconds DESC, ${DEVIATION} DESC, first_at DESC`,
+  farthest: `${DEVIATION} DESC, duration_seconds DESC, first_at DESC`,
+};
 
-interface ExcursionCounts {
-  excursionCount: number;
-  unnotedExcursionCount: number;
-}
-
-/** Returns the excursions that overlap the span, newest first. */
+/** Reads the excursions that overlap the span. */
 export async function readExcursions(
   sql: SqlConnection,
-  sensorId: number,
+  { id, withdrawnIds }: PlaceState,
   { from, to }: TimeSpan,
-  maxCount = NO_ROW_LIMIT,
-): Promise<Excursion[]> {
-  const json = await queryValue<string>(
-    sql,
-    `SELECT json_group_array(json_array(kind, first_at, last_at, end_at, limit_value, peak_value, peak_at, reading_count, is_open))
-     FROM (SELECT * FROM excursion WHERE ${OVERLAP_FILTER} ORDER BY last_at DESC LIMIT CAST(?4 AS INTEGER))`,
-    [sensorId, from, to, maxCount],
+  {
+    order = "newest",
+    isUnnotedOnly = false,
+    maxCount = NO_ROW_LIMIT,
+  }: ExcursionFilter,
+): Promise<(LimitRun & { needsNote: boolean; noteIds: string[] })[]> {
+  const fields = Object.entries(RUN_COLUMNS).map(
+    ([key, column]) => `'${key}', ${column}`,
   );
-  const rows: [LimitKind, ...number[]][] = JSON.parse(json);
-  return rows.map(
-    ([
-      kind,
-      firstAt,
-      lastAt,
-      endAt,
-      limitValue,
-      peakValue,
-      peakAt,
-      readingCount,
-      isOpen,
-    ]) => ({
-      kind,
-      firstAt,
-      lastAt,
-      endAt,
-      limitValue,
-      peakValue,
-      peakAt,
-      readingCount,
-      isOpen: isOpen === 1,
-    }),
+  return JSON.parse(
+    await queryValue<string>(
+      sql,
+      `SELECT json_group_array(json_object(${fields.join()},
+         'needsNote', json(iif(needs_note, 'true', 'false')),
+         'noteIds', json((SELECT json_group_array(DISTINCT entry_id) FROM ${RUN_TARGETS}))))
+       FROM (SELECT * FROM limit_run WHERE ${RUN_OVERLAP_FILTER} AND ${isUnnotedOnly ? "needs_note" : IS_EXCURSION}
+         ORDER BY ${ORDERINGS[order]} LIMIT CAST(?5 AS INTEGER)) AS run`,
+      [id, from, to, JSON.stringify(withdrawnIds), maxCount],
+    ),
   );
 }
 
-/** Merges the excursions that start in the same chart column into one band. */
+export async function readExcursionTotals(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  { from, to }: TimeSpan,
+): Promise<ExcursionTotals> {
+  const rows = await sql.queryRows<{
+    kind: LimitKind;
+    role: string;
+    count: number;
+    unnotedCount: number;
+    seconds: number;
+  }>(
+    `SELECT kind, role, count(*) AS count, sum(needs_note) AS unnotedCount, sum(min(end_at, ?3 + 1) - max(first_at, ?2)) AS seconds
+     FROM limit_run WHERE ${RUN_OVERLAP_FILTER} GROUP BY kind, role`,
+    [placeId, from, to],
+  );
+  const selectRoles = (...roles: string[]) =>
+    rows.filter((row) => roles.includes(row.role));
+  return {
+    excursionCount: sum(selectRoles("long", "sum"), (row) => row.count),
+    unnotedCount: sum(rows, (row) => row.unnotedCount),
+    shortRunCount: sum(selectRoles("short"), (row) => row.count),
+    shortRunSeconds: sum(selectRoles("short"), (row) => row.seconds),
+    secondsBeyond: mapLimitKinds((kind) =>
+      sum(selectRoles("long", "short", "summed"), (row) =>
+        row.kind === kind ? row.seconds : 0,
+      ),
+    ),
+  };
+}
+
+/** Merges the excursions' runs that start in the same chart column into one band. */
 export function readExcursionBands(
   sql: SqlConnection,
-  sensorId: number,
+  placeId: PlaceId,
   { from, to }: TimeSpan,
   columnSeconds: number,
 ) {
   // iOS binds integers as REAL, so the divisor needs the cast.
-  return sql.queryRows<ExcursionBand & ExcursionCounts>(
-    `SELECT kind, min(first_at) AS "from", max(end_at) AS "to", ${COUNT_FIELDS} FROM excursion
-     WHERE ${OVERLAP_FILTER} GROUP BY first_at / CAST(?4 AS INTEGER), kind`,
-    [sensorId, from, to, columnSeconds],
+  return sql.queryRows<ExcursionBand>(
+    `SELECT kind, min(first_at) AS "from", max(end_at) AS "to" FROM limit_run
+     WHERE ${RUN_OVERLAP_FILTER} AND role IN ('long', 'summed') GROUP BY first_at / CAST(?4 AS INTEGER), kind`,
+    [placeId, from, to, columnSeconds],
   );
 }
 
-/**
- * Deletes the excursions that overlap the span. Resolves, for each kind that had any,
- * to their counts and to the span widened to contain them.
- */
-export async function deleteExcursions(
+export function countUnnotedExcursions(
   sql: SqlConnection,
-  sensorId: number,
-  { from, to }: TimeSpan,
-) {
-  const parameters = [sensorId, from, to];
-  const deletedGroups = await sql.queryRows<ExcursionBand & ExcursionCounts>(
-    `SELECT kind, min(?2, min(first_at)) AS "from", max(?3, max(last_at)) AS "to", ${COUNT_FIELDS}
-     FROM excursion WHERE ${OVERLAP_FILTER} GROUP BY kind`,
-    parameters,
+  placeId: PlaceId,
+): Promise<number> {
+  return queryValue(
+    sql,
+    "SELECT count(*) FROM limit_run INDEXED BY limit_run_unnoted WHERE place_id = ? AND needs_note",
+    [placeId],
   );
-  if (deletedGroups.length > 0)
-    await sql.runStatement(
-      `DELETE FROM excursion WHERE ${OVERLAP_FILTER}`,
-      parameters,
-    );
-  return deletedGroups;
-}
-
-export async function insertExcursions(
-  sql: SqlConnection,
-  sensorId: number,
-  excursions: AnnotatedExcursion[],
-): Promise<void> {
-  await insertRows(sql, {
-    table: "excursion",
-    sensorId,
-    columns: [
-      "kind",
-      "first_at",
-      "last_at",
-      "end_at",
-      "limit_value",
-      "peak_value",
-      "peak_at",
-      "reading_count",
-      "is_open",
-      "has_note",
-    ],
-    rows: excursions.map((excursion) => [
-      excursion.kind,
-      excursion.firstAt,
-      excursion.lastAt,
-      excursion.endAt,
-      excursion.limitValue,
-      excursion.peakValue,
-      excursion.peakAt,
-      excursion.readingCount,
-      Number(excursion.isOpen),
-      Number(excursion.notes.length > 0),
-    ]),
-  });
 }

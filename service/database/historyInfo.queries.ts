@@ -11,9 +11,7 @@ export const HISTORY_INFO_JSON = `json_object(
   'recordCount', record_count,
   'span', json(iif(first_record_at IS NULL, NULL, json_object('from', first_record_at, 'to', last_record_at))),
   'medianStepSeconds', ifnull(median_step_seconds, ${DEFAULT_STEP_SECONDS}),
-  'excludedCount', excluded_count,
-  'excursionCount', excursion_count,
-  'unnotedExcursionCount', unnoted_excursion_count)`;
+  'excludedCount', excluded_count)`;
 
 async function findHistoryInfo(
   sql: SqlConnection,
@@ -64,18 +62,11 @@ export async function updateRecordTotals(
 export async function updateHistoryInfo(
   sql: SqlConnection,
   sensorId: number,
-  counts: Partial<
-    Pick<
-      HistoryInfo,
-      "excludedCount" | "excursionCount" | "unnotedExcursionCount"
-    >
-  >,
+  counts: Partial<Pick<HistoryInfo, "excludedCount">>,
 ): Promise<void> {
   await sql.runStatement(
     `UPDATE sensor SET
-       excluded_count = ifnull(?2 ->> 'excludedCount', excluded_count),
-       excursion_count = ifnull(?2 ->> 'excursionCount', excursion_count),
-       unnoted_excursion_count = ifnull(?2 ->> 'unnotedExcursionCount', unnoted_excursion_count)
+       excluded_count = ifnull(?2 ->> 'excludedCount', excluded_count)
      WHERE id = ?1`,
     [sensorId, JSON.stringify(counts)],
   );

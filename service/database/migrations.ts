@@ -1,5 +1,6 @@
 import { HISTORY_SCHEMA } from "./schema/history.schema";
 import { JOB_SCHEMA } from "./schema/job.schema";
+import { LOGBOOK_SCHEMA } from "./schema/logbook.schema";
 import { LOG_SCHEMA } from "./schema/log.schema";
 import { SENSOR_SCHEMA } from "./schema/sensor.schema";
 import { VERSION_1_SCHEMA } from "./schema/version1.schema";
@@ -9,6 +10,7 @@ const VERSION_2_SCHEMAS = [
   HISTORY_SCHEMA,
   JOB_SCHEMA,
   LOG_SCHEMA,
+  LOGBOOK_SCHEMA,
 ];
 
 /**

@@ -153,3 +153,16 @@ export async function refreshSetAsideCount(
     [sensorId],
   );
 }
+
+/** Finds those of the sensors that have records of uncertain time. */
+export async function findUncertainSensorIds(
+  sql: SqlConnection,
+  sensorIds: number[],
+): Promise<number[]> {
+  const rows = await sql.queryRows<{ id: number }>(
+    `SELECT DISTINCT sensor_id AS id FROM segment
+     WHERE sensor_id IN (SELECT value FROM json_each(?)) AND state = 'dated' AND doubt_cause IS NOT NULL`,
+    [JSON.stringify(sensorIds)],
+  );
+  return rows.map((row) => row.id);
+}

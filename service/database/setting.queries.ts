@@ -4,6 +4,7 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import type { RoundState } from "@/types/round/round.types";
 
 interface Settings {
+  excursionTimeZone: string;
   preferences: Partial<Preferences>;
   round: RoundState;
   salvageReport: SalvageReport | null;

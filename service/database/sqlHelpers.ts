@@ -1,5 +1,7 @@
 import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
 
+export const NO_ROW_LIMIT = -1;
+
 /** Runs a query that returns exactly one row with one column. */
 export async function queryValue<Value>(
   sql: SqlConnection,
@@ -12,7 +14,8 @@ export async function queryValue<Value>(
 
 interface BulkInsert {
   table: string;
-  sensorId: number;
+  /** When given, fills the column `sensor_id` of every row. */
+  sensorId?: number;
   columns: string[];
   rows: SqlValue[][];
   /** An upsert action. The default skips the conflicting row. */
@@ -20,7 +23,7 @@ interface BulkInsert {
 }
 
 /**
- * Inserts a sensor's rows with one statement and one JSON parameter, since each call
+ * Inserts rows with one statement and one JSON parameter, since each call
  * costs several native round trips. Resolves to the number of changed rows.
  */
 export async function insertRows(
@@ -28,12 +31,19 @@ export async function insertRows(
   { table, sensorId, columns, rows, onConflict = "DO NOTHING" }: BulkInsert,
 ): Promise<number> {
   if (rows.length === 0) return 0;
+  const names = [...columns];
   const values = columns.map((_column, index) => `value ->> ${index}`);
+  const parameters: SqlValue[] = [JSON.stringify(rows)];
+  if (sensorId !== undefined) {
+    names.push("sensor_id");
+    values.push("?2");
+    parameters.push(sensorId);
+  }
   // Without "WHERE true", SQLite parses ON CONFLICT as a join constraint.
   return sql.runStatement(
-    `INSERT INTO ${table} (sensor_id, ${columns.join()})
-     SELECT ?, ${values.join()} FROM json_each(?) WHERE true ON CONFLICT ${onConflict}`,
-    [sensorId, JSON.stringify(rows)],
+    `INSERT INTO ${table} (${names.join()})
+     SELECT ${values.join()} FROM json_each(?1) WHERE true ON CONFLICT ${onConflict}`,
+    parameters,
   );
 }
 

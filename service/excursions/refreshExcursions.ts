@@ -1,76 +1,95 @@
-import { LIMIT_KINDS } from "@/constants/limits";
-import { ALL_TIME } from "@/constants/time";
+import { min } from "d3-array";
+import { MAX_STEP_SECONDS } from "@/constants/history";
+import { MAX_DELAY_SECONDS } from "@/constants/places";
 import {
-  deleteExcursions,
-  insertExcursions,
-} from "@/service/database/excursion.queries";
-import { takeHistoryChanges } from "@/service/database/historyChange.queries";
-import { readAdjacentRecords } from "@/service/database/record.queries";
+  insertRuns,
+  readRunSpan,
+  takeRuns,
+  updateNoteFlags,
+} from "@/service/database/limitRun.queries";
 import {
-  readHistoryInfo,
-  updateHistoryInfo,
-} from "@/service/database/historyInfo.queries";
-import { clipPeriods, readLimitPeriods } from "@/service/limits/limitTimeline";
+  readStaleSpans,
+  writeStaleSpans,
+} from "@/service/database/placeOverview.queries";
+import { refreshBoundaryDays } from "@/service/placeHistory/placeBuckets";
+import {
+  getRecordBounds,
+  readPlaceHistory,
+} from "@/service/placeHistory/placeSources";
+import type { LimitRun } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
+import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { attachNotes } from "./attachNotes";
-import { detectExcursions } from "./detectExcursions";
+import { clipSpans, subtractSpans } from "@/utils/time/spanSet";
+import { getLocalDaySpan, mergeSpans } from "@/utils/time/timeSpan";
+import { chooseWindow, detectRuns } from "./detectRuns";
+import { classifyRuns, joinRuns } from "./limitRuns";
 
-/** Recomputes the stored excursions, and their counts, after records, limits or notes changed in a span. */
-export async function refreshExcursions(
+/** Detects the window's runs again. Resolves to the later parts of the runs that it had to cut off. */
+async function refreshRuns(
   sql: SqlConnection,
-  sensorId: number,
-  changedSpan: TimeSpan,
-): Promise<void> {
-  const periods = await readLimitPeriods(sql, sensorId, ALL_TIME);
-  if (periods.length === 0) return;
-  const history = await readHistoryInfo(sql, sensorId);
-  if (history.isSpotData) return;
-
-  // An excursion that ends or starts at an adjacent record may continue into the span.
-  const { previous, next } = await readAdjacentRecords(
-    sql,
-    sensorId,
-    changedSpan,
-  );
-  const span = {
-    from: previous?.timestamp ?? changedSpan.from,
-    to: next?.timestamp ?? changedSpan.to,
+  state: PlaceState,
+  window: TimeSpan,
+): Promise<TimeSpan[]> {
+  // A run beside the window can join one in it, and so change the sum of its own day.
+  const affectedDays = {
+    from: getLocalDaySpan(window.from - MAX_DELAY_SECONDS - MAX_STEP_SECONDS)
+      .from,
+    to: getLocalDaySpan(window.to + MAX_STEP_SECONDS).to,
   };
-  let { excursionCount, unnotedExcursionCount } = history;
+  const storedRuns = await takeRuns(sql, state.id, affectedDays);
+  const isOutdated = (run: LimitRun) =>
+    run.lastAt >= window.from && run.firstAt <= window.to;
+  const outdatedRuns = storedRuns.filter(isOutdated);
 
-  const deletedGroups =
-    history.excursionCount > 0
-      ? await deleteExcursions(sql, sensorId, span)
-      : [];
-  for (const kind of LIMIT_KINDS) {
-    const deleted = deletedGroups.find((group) => group.kind === kind) ?? {
-      ...span,
-      excursionCount: 0,
-      unnotedExcursionCount: 0,
-    };
-    const detected = await detectExcursions(
-      sql,
-      history,
-      kind,
-      clipPeriods(periods, deleted),
-    );
-    const annotated = await attachNotes(sql, sensorId, detected);
-    await insertExcursions(sql, sensorId, annotated);
-    excursionCount += annotated.length - deleted.excursionCount;
-    unnotedExcursionCount +=
-      annotated.filter(({ notes }) => notes.length === 0).length -
-      deleted.unnotedExcursionCount;
-  }
-  await updateHistoryInfo(sql, sensorId, {
-    excursionCount,
-    unnotedExcursionCount,
+  // A run that reaches into the window is detected again from its first reading.
+  const extendWindow = (runs: LimitRun[]) => ({
+    from: Math.min(window.from, min(runs, (run) => run.firstAt) ?? window.from),
+    to: window.to,
   });
+  const span = extendWindow(outdatedRuns);
+  const periods = state.limitPeriods.flatMap((period) =>
+    clipSpans(
+      [period],
+      extendWindow(outdatedRuns.filter((run) => run.kind === period.kind)),
+    ),
+  );
+  const detectedRuns = await detectRuns(
+    sql,
+    await readPlaceHistory(sql, state, span),
+    span,
+    periods,
+  );
+
+  const runs = joinRuns([
+    ...storedRuns.filter((run) => !isOutdated(run)),
+    ...detectedRuns,
+  ]);
+  await insertRuns(sql, state.id, classifyRuns(runs));
+  if (runs.length > 0) await updateNoteFlags(sql, state, affectedDays);
+  return outdatedRuns
+    .filter((run) => run.lastAt > window.to)
+    .map((run) => ({ from: window.to + 1, to: run.lastAt }));
 }
 
-export async function refreshChangedExcursions(
+/** Brings a bounded part of the place's derived rows up to date, earliest first. */
+export async function refreshNextWindow(
   sql: SqlConnection,
+  state: PlaceState,
 ): Promise<void> {
-  for (const change of await takeHistoryChanges(sql))
-    await refreshExcursions(sql, change.sensorId, change);
+  const staleSpans = await readStaleSpans(sql, state.id);
+  if (staleSpans.length === 0) return;
+  const place = await readPlaceHistory(sql, state, staleSpans[0]);
+  const dataBounds = mergeSpans(
+    getRecordBounds(place),
+    await readRunSpan(sql, state.id),
+  );
+  const window = await chooseWindow(sql, place, staleSpans[0], dataBounds);
+
+  await refreshBoundaryDays(sql, place, window);
+  const cutOffSpans = await refreshRuns(sql, state, window);
+  await writeStaleSpans(sql, state.id, [
+    ...subtractSpans(staleSpans, [window]),
+    ...cutOffSpans,
+  ]);
 }

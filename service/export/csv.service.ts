@@ -1,45 +1,55 @@
-import { sum } from "d3-array";
+import { listSources } from "@/service/placeHistory/placeSources";
+import { countSourceRecords } from "@/service/placeHistory/placeStatistics";
+import type { Place, PlaceId } from "@/types/place/place.types";
+import { assertSingleSite } from "@/utils/place/sites";
 import { CSV_MIME_TYPE } from "@/constants/export";
-import {
-  COARSEST_RESOLUTION,
-  readBuckets,
-} from "@/service/statistics/bucketReader";
 import type { StorageContext } from "@/service/storageContext";
 import type { TaskControl } from "@/types/common/task.types";
 import type { CsvRequest } from "@/types/export/export.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { FileService } from "@/types/platform/services.types";
-import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { AppError } from "@/utils/async/appError";
 import { encodeUtf8 } from "@/utils/binary/bytes";
 import { createCsvEncoder } from "./csvEncoder";
-import { streamCsvRows } from "./csvRows";
+import { streamCsvRows, type CsvSource } from "./csvRows";
 import { buildFileName } from "./fileName";
 import { shareGeneratedFile } from "./shareGeneratedFile";
 import { shareSetAsideCsv } from "./shareSetAsideCsv";
 
 export function createCsvService(storage: StorageContext, files: FileService) {
-  const { database, registry, preferences } = storage;
+  const { database, registry, placeRegistry, placeReader, preferences } =
+    storage;
 
-  function countRecords(
-    sensors: StoredSensor[],
+  async function readSources(
+    places: Place[],
     span: TimeSpan,
-  ): Promise<number> {
-    return database.runRead(async (sql) => {
-      let recordCount = 0;
-      for (const { history } of sensors) {
-        recordCount += sum(
-          await readBuckets(sql, history, span, COARSEST_RESOLUTION),
-          (bucket) => bucket.recordCount,
-        );
-      }
-      return recordCount;
-    });
+  ): Promise<CsvSource[]> {
+    const sources: CsvSource[] = [];
+    for (const { id, name } of places) {
+      const ofPlace = await placeReader.readRecords(
+        id,
+        span,
+        async (_sql, place) => listSources(place, span),
+      );
+      sources.push(
+        ...ofPlace.map((source) => ({ ...source, placeName: name })),
+      );
+    }
+    return sources;
+  }
+
+  async function countRecords(sources: CsvSource[]): Promise<number> {
+    let totalCount = 0;
+    for (const source of sources)
+      totalCount += (
+        await database.runRead((sql) => countSourceRecords(sql, source))
+      ).recordCount;
+    return totalCount;
   }
 
   return {
-    countRecords: (sensorIds: number[], span: TimeSpan) =>
-      countRecords(registry.getSensors(sensorIds), span),
+    countRecords: async (placeIds: PlaceId[], span: TimeSpan) =>
+      countRecords(await readSources(placeRegistry.getPlaces(placeIds), span)),
 
     /** Writes the records in time order and opens the share sheet. Rejects with `emptyRange` when there are none. */
     async shareCsv(
@@ -47,8 +57,10 @@ export function createCsvService(storage: StorageContext, files: FileService) {
       { signal, onProgress }: TaskControl,
     ): Promise<void> {
       const { span } = request;
-      const sensors = registry.getSensors(request.sensorIds);
-      const totalCount = await countRecords(sensors, span);
+      const places = placeRegistry.getPlaces(request.placeIds);
+      assertSingleSite(places);
+      const sources = await readSources(places, span);
+      const totalCount = await countRecords(sources);
       if (totalCount === 0)
         throw new AppError(
           "emptyRange",
@@ -58,12 +70,12 @@ export function createCsvService(storage: StorageContext, files: FileService) {
       const encoder = createCsvEncoder(request);
       let writtenCount = 0;
       await shareGeneratedFile(files, {
-        fileName: buildFileName(sensors, request.siteName, span, "csv"),
+        fileName: buildFileName(places, span, "csv"),
         mimeType: CSV_MIME_TYPE,
         signal,
         async generateContent(writeBytes) {
           writeBytes(encodeUtf8(encoder.header + encoder.newline));
-          await streamCsvRows(database, sensors, span, encoder, (rows) => {
+          await streamCsvRows(database, sources, encoder, (rows) => {
             writeBytes(
               encodeUtf8(rows.join(encoder.newline) + encoder.newline),
             );

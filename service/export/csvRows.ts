@@ -1,10 +1,9 @@
+import type { PlaceSource } from "@/types/place/source.types";
 import { bisectRight, min } from "d3-array";
 import { RECORD_PAGE_SIZE } from "@/constants/history";
 import { readRecordPage } from "@/service/database/record.queries";
-import type { TimeSpan } from "@/types/history/record.types";
 import type { Database } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import type { StoredSensor } from "@/types/sensor/sensor.types";
 import type { CsvEncoder } from "./csvEncoder";
 
 const MIN_PAGE_SIZE = 1000;
@@ -14,15 +13,21 @@ interface RowBatch {
   rows: string[];
 }
 
-/** Buffers one page of a sensor's encoded rows. */
+export interface CsvSource extends PlaceSource {
+  placeName: string;
+}
+
+/** Buffers one page of a source's encoded rows. */
 function createRowCursor(
   database: Database,
-  sensor: StoredSensor,
-  span: TimeSpan,
+  { placeName, kind, sensor, history, ...span }: CsvSource,
   encoder: CsvEncoder,
   pageSize: number,
 ) {
-  const encodeRow = encoder.createRowEncoder(sensor);
+  const encodeRow = encoder.createRowEncoder({
+    name: placeName,
+    deviceId: kind === "file" ? sensor.deviceName : sensor.deviceId,
+  });
   let buffer: RowBatch = { timestamps: [], rows: [] };
   let nextFrom = span.from;
   return {
@@ -34,7 +39,7 @@ function createRowCursor(
         await database.runRead((sql) =>
           readRecordPage(
             sql,
-            sensor.history.sensorId,
+            history.sensorId,
             { from: nextFrom, to: span.to },
             pageSize,
           ),
@@ -71,20 +76,19 @@ function mergeBatches(batches: RowBatch[]): string[] {
     .map(({ row }) => row);
 }
 
-/** Streams the rows of one or more sensors in time order. Memory holds one page per sensor. */
+/** Streams the rows of one or more sources in time order. Memory holds one page per source. */
 export async function streamCsvRows(
   database: Database,
-  sensors: StoredSensor[],
-  span: TimeSpan,
+  sources: CsvSource[],
   encoder: CsvEncoder,
   handleRows: (rows: string[]) => void,
 ): Promise<void> {
   const pageSize = Math.max(
     MIN_PAGE_SIZE,
-    Math.floor(RECORD_PAGE_SIZE / sensors.length),
+    Math.floor(RECORD_PAGE_SIZE / sources.length),
   );
-  const cursors = sensors.map((sensor) =>
-    createRowCursor(database, sensor, span, encoder, pageSize),
+  const cursors = sources.map((source) =>
+    createRowCursor(database, source, encoder, pageSize),
   );
   for (;;) {
     for (const cursor of cursors) await cursor.fillBuffer();
@@ -92,7 +96,11 @@ export async function streamCsvRows(
     const maxTimestamp = min(cursors, (cursor) => cursor.getLastTimestamp());
     if (maxTimestamp === undefined) return;
     handleRows(
-      mergeBatches(cursors.map((cursor) => cursor.takeRows(maxTimestamp))),
+      mergeBatches(
+        cursors
+          .map((cursor) => cursor.takeRows(maxTimestamp))
+          .filter(({ rows }) => rows.length > 0),
+      ),
     );
   }
 }

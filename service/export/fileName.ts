@@ -14,14 +14,13 @@ export function formatFileDate(time: UnixSeconds): string {
   return lightFormat(fromUnixTime(time), "yyyy-MM-dd");
 }
 
-/** Builds `<name>_<from>_<to>.<extension>`. Several sensors take the site's name. */
+/** Builds `<name>_<from>_<to>.<extension>`. Several places take the site's name. */
 export function buildFileName(
-  sensors: { name: string }[],
-  siteName: string,
+  places: { name: string; site?: string }[],
   span: TimeSpan,
   extension: string,
 ): string {
-  const name = sensors.length === 1 ? sensors[0].name : siteName;
+  const name = places.length === 1 ? places[0].name : (places[0].site ?? "");
   const shortName = [...name.trim()].slice(0, MAX_NAME_CHARACTERS).join("");
   const safeName =
     sanitizeFileName(shortName.replace(URL_UNSAFE_PATTERN, "_"), {

@@ -55,7 +55,7 @@ export function shareSetAsideCsv(
   const now = getCurrentTime();
   const span = sensor.history.span ?? { from: now, to: now };
   return shareGeneratedFile(files, {
-    fileName: buildFileName([sensor], "", span, "set-aside.csv"),
+    fileName: buildFileName([sensor], span, "set-aside.csv"),
     mimeType: CSV_MIME_TYPE,
     signal,
     async generateContent(writeBytes) {

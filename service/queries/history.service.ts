@@ -1,77 +1,80 @@
-import { readExcursions } from "@/service/database/excursion.queries";
-import { readHistoryInfo } from "@/service/database/historyInfo.queries";
-import { attachNotes } from "@/service/excursions/attachNotes";
-import { storeNotes } from "@/service/excursions/storeNotes";
 import { readSetAsidePage } from "@/service/log/setAsideRecords";
-import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
+import {
+  listExcursions,
+  summarizeUnnoted,
+} from "@/service/excursions/listExcursions";
+import { readPlaceState } from "@/service/logbook/logbookStore";
 import {
   readHistoryView,
   readNearestRecord,
-} from "@/service/statistics/historyView";
-import { readDayStatistics } from "@/service/statistics/statistics";
-import type {
-  ExcursionRange,
-  NoteContent,
-} from "@/types/history/excursion.types";
+} from "@/service/placeHistory/historyView";
+import { readPlaceHistory } from "@/service/placeHistory/placeSources";
+import { readDayStatistics } from "@/service/placeHistory/placeStatistics";
+import {
+  readDeletableHistories,
+  readSourceSummaries,
+} from "@/service/placeHistory/sourceSummaries";
+import type { StorageContext } from "@/service/storageContext";
+import { readPendingCheck } from "@/service/verdict/checkFigures";
+import { readVerdict } from "@/service/verdict/readVerdict";
+import type { ExcursionFilter } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
-import type { Database } from "@/types/platform/database.types";
+import type { PlaceId } from "@/types/place/place.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import { getCurrentTime } from "@/utils/time/timeSpan";
 
-/** The read access to stored history that screens use, and the writing of notes. */
-export function createHistoryService(
-  database: Database,
-  registry: SensorRegistry,
-) {
+/** Reads a place's history. The queries that judge it wait until its excursions are up to date. */
+export function createHistoryService({
+  database,
+  placeReader,
+}: StorageContext) {
+  const { readRecords, readSettled } = placeReader;
   return {
-    readView: (sensorId: number, span: TimeSpan, columnCount: number) =>
-      database.runRead(async (sql) =>
-        readHistoryView(
-          sql,
-          await readHistoryInfo(sql, sensorId),
-          span,
-          columnCount,
-        ),
+    readView: (placeId: PlaceId, span: TimeSpan, columnCount: number) =>
+      readRecords(placeId, span, (sql, place) =>
+        readHistoryView(sql, place, span, columnCount),
       ),
 
-    readDays: (sensorId: number, span: TimeSpan) =>
-      database.runRead(async (sql) =>
-        readDayStatistics(sql, await readHistoryInfo(sql, sensorId), span),
+    readDays: (placeId: PlaceId, span: TimeSpan) =>
+      readRecords(placeId, span, (sql, place) =>
+        readDayStatistics(sql, place, span),
       ),
 
-    readNearestRecord: (sensorId: number, span: TimeSpan, time: UnixSeconds) =>
-      database.runRead((sql) => readNearestRecord(sql, sensorId, span, time)),
-
-    /** Returns the excursions that overlap the span, newest first. */
-    readExcursions: (sensorId: number, span: TimeSpan, maxCount?: number) =>
-      database.runRead(async (sql) =>
-        attachNotes(
-          sql,
-          sensorId,
-          await readExcursions(sql, sensorId, span, maxCount),
-        ),
+    readNearestRecord: (placeId: PlaceId, span: TimeSpan, time: UnixSeconds) =>
+      readRecords(placeId, span, (sql, place) =>
+        readNearestRecord(sql, place, span, time),
       ),
+
+    readSources: (placeId: PlaceId, span: TimeSpan) =>
+      readRecords(placeId, span, (sql, place) =>
+        readSourceSummaries(sql, place, span),
+      ),
+
+    readDeletableHistories: (placeId: PlaceId) =>
+      database.runRead(async (sql) =>
+        readDeletableHistories(sql, await readPlaceState(sql, placeId)),
+      ),
+
+    readExcursions: (
+      placeId: PlaceId,
+      span: TimeSpan,
+      filter?: ExcursionFilter,
+    ) =>
+      readSettled(placeId, (sql, state) =>
+        listExcursions(sql, state, span, filter),
+      ),
+
+    summarizeUnnoted: (placeId: PlaceId, span: TimeSpan) =>
+      readSettled(placeId, (sql, state) => summarizeUnnoted(sql, state, span)),
+
+    readVerdict: (placeId: PlaceId, span: TimeSpan) =>
+      readSettled(placeId, async (sql, state) =>
+        readVerdict(sql, await readPlaceHistory(sql, state, span), span),
+      ),
+
+    readPendingCheck: (placeId: PlaceId) =>
+      readSettled(placeId, readPendingCheck),
 
     readSetAsideRecords: (sensorId: number, maxCount: number) =>
       database.runRead((sql) => readSetAsidePage(sql, sensorId, 0, maxCount)),
-
-    /** Adds the same note to each excursion. */
-    addNote(
-      sensorId: number,
-      excursions: ExcursionRange[],
-      content: NoteContent,
-    ): Promise<void> {
-      const createdAt = getCurrentTime();
-      const notes = excursions.map(({ kind, firstAt, lastAt }) => ({
-        ...content,
-        kind,
-        firstAt,
-        lastAt,
-        createdAt,
-      }));
-      return registry.updateHistory(sensorId, (sql) =>
-        storeNotes(sql, sensorId, notes),
-      );
-    },
   };
 }

@@ -1,88 +1,52 @@
+import type { Place } from "@/types/place/place.types";
+import { resolvePeriod } from "@/utils/place/period";
+import { assertSingleSite } from "@/utils/place/sites";
 import { sum } from "d3-array";
 import { DAY_SECONDS } from "@/constants/time";
 import { buildFileName } from "@/service/export/fileName";
 import type { StorageContext } from "@/service/storageContext";
 import type { Localization } from "@/types/common/localization.types";
 import type { TaskControl } from "@/types/common/task.types";
-import type { ReportRequest, SensorReport } from "@/types/export/report.types";
+import type { PlaceReport, ReportRequest } from "@/types/export/report.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { FileService } from "@/types/platform/services.types";
-import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { AppError, assertNotAborted } from "@/utils/async/appError";
-import {
-  getCurrentTime,
-  getPresetSpan,
-  intersectSpans,
-  mergeAllSpans,
-} from "@/utils/time/timeSpan";
+import { getCurrentTime, intersectSpans } from "@/utils/time/timeSpan";
 import { renderReport } from "./html/renderReport";
-import { readSensorReport } from "./sensorReport";
+import { readPlaceReport } from "./placeReport";
 
-/** The sum, over all sensors, of days with records. 40 sensors for a year fit. */
-const MAX_SENSOR_DAY_COUNT = 15_000;
+/** The sum, over all places, of days with records. 40 places for a year fit. */
+const MAX_PLACE_DAY_COUNT = 15_000;
 
-function resolvePeriod(
-  { history }: StoredSensor,
-  period: ReportRequest["period"],
-  siteSpan: TimeSpan,
-): TimeSpan {
-  if (typeof period === "string")
-    return getPresetSpan(period, history.span ?? siteSpan);
-  // The rest of today has not happened yet, so it is not missing.
-  return {
-    from: period.from,
-    to: Math.max(
-      period.from,
-      Math.min(period.to, Math.max(getCurrentTime(), siteSpan.to)),
-    ),
-  };
-}
-
-function countRecordedDays({ history }: StoredSensor, span: TimeSpan): number {
-  const recordedSpan = history.span && intersectSpans(history.span, span);
+function countRecordedDays(place: Place, span: TimeSpan): number {
+  const recordedSpan = place.span && intersectSpans(place.span, span);
   return recordedSpan ? (recordedSpan.to - recordedSpan.from) / DAY_SECONDS : 0;
 }
 
 export function createReportService(
-  { database, registry }: StorageContext,
+  { placeRegistry, placeReader }: StorageContext,
   files: FileService,
 ) {
   async function readReports(
-    { sensorIds, period }: Pick<ReportRequest, "sensorIds" | "period">,
+    { placeIds, period }: Pick<ReportRequest, "placeIds" | "period">,
     control?: TaskControl,
-  ): Promise<SensorReport[]> {
-    const sensors = registry.getSensors(sensorIds);
-    const siteSpan = mergeAllSpans(
-      sensors.map((sensor) => sensor.history.span),
-    );
-    if (!siteSpan)
-      throw new AppError(
-        "emptyRange",
-        `sensorIds=${sensorIds.join()} have no records`,
-      );
-    const dayCount = sum(sensors, (sensor) =>
-      countRecordedDays(sensor, resolvePeriod(sensor, period, siteSpan)),
-    );
-    if (dayCount > MAX_SENSOR_DAY_COUNT)
+  ): Promise<PlaceReport[]> {
+    const places = placeRegistry.getPlaces(placeIds);
+    assertSingleSite(places);
+    const span = resolvePeriod(places, period, getCurrentTime());
+    const dayCount = sum(places, (place) => countRecordedDays(place, span));
+    if (dayCount > MAX_PLACE_DAY_COUNT)
       throw new AppError(
         "reportTooLarge",
-        `dayCount=${dayCount} exceeds ${MAX_SENSOR_DAY_COUNT}`,
+        `dayCount=${dayCount} exceeds ${MAX_PLACE_DAY_COUNT}`,
       );
 
-    const reports: SensorReport[] = [];
-    for (const sensor of sensors) {
-      reports.push(
-        await database.runRead((sql) =>
-          readSensorReport(
-            sql,
-            sensor,
-            resolvePeriod(sensor, period, siteSpan),
-          ),
-        ),
-      );
+    const reports: PlaceReport[] = [];
+    for (const place of places) {
+      reports.push(await readPlaceReport(placeReader, place, span));
       assertNotAborted(control?.signal);
       // The last step is the printing.
-      control?.onProgress(reports.length / (sensors.length + 1));
+      control?.onProgress(reports.length / (places.length + 1));
     }
     return reports;
   }
@@ -97,24 +61,14 @@ export function createReportService(
       control: TaskControl,
     ): Promise<void> {
       const reports = await readReports(request, control);
-      const span = mergeAllSpans(
-        reports.map(({ view }) =>
-          view.statistics.recordCount > 0 ? view.span : null,
-        ),
-      );
-      if (!span)
-        throw new AppError(
-          "emptyRange",
-          `period=${JSON.stringify(request.period)} has no records`,
-        );
+      const [{ place, view }] = reports;
       const fileName = buildFileName(
-        reports.map(({ sensor }) => sensor),
-        request.siteName,
-        span,
+        reports.map((report) => report.place),
+        view.span,
         "pdf",
       );
       await files.sharePdf(
-        renderReport(reports, request.siteName, span, localization),
+        renderReport(reports, place.site, view.span, localization),
         fileName,
         request.paperSize,
       );

@@ -158,7 +158,7 @@ export class RoundService {
       }
       this.updateState({ activeSensorId: visit.sensor.id });
       const { sensorId, result } = await visitSensor(
-        this.storage.registry,
+        this.storage,
         this.radio,
         visit,
       );

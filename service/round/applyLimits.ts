@@ -1,7 +1,9 @@
-import { recordLimits } from "@/service/limits/recordLimits";
+import type { StorageContext } from "@/service/storageContext";
+import { recordUserLimits } from "@/service/places/limitEntries";
+import type { Delays } from "@/types/place/place.types";
+import type { AlarmRule } from "@/types/sensor/config.types";
 import type { RadioContext } from "@/service/radioContext";
 import { getCapabilities } from "@/service/sensors/capabilities";
-import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { LimitWriteResult } from "@/types/round/round.types";
 import type { Limits } from "@/types/sensor/measurement.types";
 import { AppError, getErrorInfo } from "@/utils/async/appError";
@@ -9,19 +11,28 @@ import { canStoreLimits } from "@/utils/validation/limitForm";
 
 export interface BulkLimitRequest {
   sensorIds: number[];
-  /** A limit that is absent keeps each sensor's own value. */
+  /** A limit that is absent keeps each place's own value. */
   limits: Partial<Limits>;
+  delays?: Partial<Delays>;
   /** Used for the sensors whose password is not known. */
   password: string;
   signal: AbortSignal;
   onResult(sensorId: number, result: LimitWriteResult): void;
 }
 
+function assertLimitsFit(limits: Partial<Limits>, rule: AlarmRule): void {
+  if (!canStoreLimits(limits, rule))
+    throw new AppError(
+      "limitsUnsupported",
+      `limits do not fit rule=${JSON.stringify(rule)}`,
+    );
+}
+
 /** Applies limits to several sensors in turn. Each write is read back, and a failure does not stop the rest. */
 export function applyLimits(
-  registry: SensorRegistry,
+  { registry, placeRegistry }: StorageContext,
   radio: RadioContext,
-  { sensorIds, limits, password, signal, onResult }: BulkLimitRequest,
+  { sensorIds, limits, delays, password, signal, onResult }: BulkLimitRequest,
 ): Promise<void> {
   const { connections } = radio;
 
@@ -30,16 +41,12 @@ export function applyLimits(
     const nearby = radio.nearby.findSensor(sensor.deviceId);
     const rule = getCapabilities(nearby, sensor)?.alarms;
     if (!rule) {
-      await registry.updateHistory(sensorId, (sql) =>
-        recordLimits(sql, sensorId, { ...sensor.limits, ...limits }, "user"),
+      await registry.updateSensors((sql) =>
+        recordUserLimits(sql, sensorId, limits, { delays }),
       );
       return { storedOn: "phone" };
     }
-    if (!canStoreLimits(limits, rule))
-      throw new AppError(
-        "limitsUnsupported",
-        `limits do not fit step=${rule.step}`,
-      );
+    assertLimitsFit(limits, rule);
     if (!nearby)
       throw new AppError(
         "connectTimeout",
@@ -51,13 +58,15 @@ export function applyLimits(
         fallbackPassword: password,
         isAutomatic: true,
       });
-      const alarms = connections.state.getValue().config?.alarms ?? {
-        ...sensor.limits,
-        lowBatteryEnabled: false,
-      };
-      await connections.writeSettings(nearby.deviceId, {
-        alarms: { ...alarms, ...limits },
-      });
+      // Connecting can merge this entry with a restored one.
+      const place = placeRegistry.getPlaceOfSensor(
+        connections.getActiveConnection().sensorId,
+      );
+      const lowBatteryEnabled =
+        connections.state.getValue().config?.alarms?.lowBatteryEnabled ?? false;
+      const alarms = { ...place.limits, ...limits, lowBatteryEnabled };
+      assertLimitsFit(alarms, rule);
+      await connections.writeSettings(nearby.deviceId, { alarms }, { delays });
       return { storedOn: "sensor" };
     } finally {
       await connections.disconnectSensor();

@@ -1,3 +1,4 @@
+import type { StorageContext } from "@/service/storageContext";
 import type { RadioContext } from "@/service/radioContext";
 import { storeSpotReading } from "@/service/scan/advertRecorder";
 import { getLogRestriction } from "@/service/sensors/capabilities";
@@ -5,7 +6,7 @@ import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { ErrorCode } from "@/types/common/error.types";
 import type { VisitResult } from "@/types/round/round.types";
 import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";
-import { getErrorInfo } from "@/utils/async/appError";
+import { getErrorInfo, ignoreError } from "@/utils/async/appError";
 
 const MAX_FAILED_ATTEMPT_COUNT = 3;
 
@@ -68,17 +69,24 @@ async function collectRecords(
 
 /** Downloads one sensor, or stores its present reading when it only broadcasts. Never rejects. */
 export async function visitSensor(
-  registry: SensorRegistry,
+  { registry, placeRegistry }: StorageContext,
   radio: RadioContext,
   visit: Visit,
 ): Promise<{ sensorId: number; result: VisitResult }> {
   const { previousResult } = visit;
   const sensorsBefore = registry.sensors.getValue();
+  const placesBefore = placeRegistry.places.getValue();
   const errorCode = await collectRecords(registry, radio, visit);
   // Connecting can reveal a serial number, which joins this entry to a restored one.
   const after = registry.findByAdvert(visit.nearby) ?? visit.sensor;
   const before =
     sensorsBefore.find(({ id }) => id === after.id) ?? visit.sensor;
+
+  await placeRegistry
+    .finishRefresh(placeRegistry.getPlaceOfSensor(after.id).id)
+    .catch(ignoreError);
+  const place = placeRegistry.getPlaceOfSensor(after.id);
+  const placeBefore = placesBefore.find(({ id }) => id === place.id);
 
   const addedCount = after.history.recordCount - before.history.recordCount;
   const hasProgressed =
@@ -107,7 +115,8 @@ export async function visitSensor(
         (previousResult?.newExcursionCount ?? 0) +
         Math.max(
           0,
-          after.history.excursionCount - before.history.excursionCount,
+          (place.unnotedExcursionCount ?? 0) -
+            (placeBefore?.unnotedExcursionCount ?? 0),
         ),
     },
   };

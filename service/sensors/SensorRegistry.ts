@@ -24,10 +24,16 @@ import { createSensorLookup, sortByName } from "@/utils/sensor/sensorLookup";
 import { readStoredSensors } from "./readStoredSensors";
 import { saveNearbySensor } from "./saveNearbySensor";
 
+/** Called after a transaction has committed and its sensors are published. */
+export type CommitListener = (
+  sensors: ReadonlyMap<number, StoredSensor>,
+  changes: { sensorIds: number[]; historyIds: number[] },
+) => void;
+
 /** An in-memory copy of the devices in the `sensor` table. Every write to a sensor goes through it. */
 export class SensorRegistry {
   readonly sensors = createObservable<StoredSensor[]>([]);
-  /** Emits a sensor's id when its records, limits or notes change. */
+  /** Emits a sensor's id when its records change. */
   readonly historyChanges = createObservable(0);
   /** Runs each slice through `updateSensors`. */
   readonly jobs: JobRunner;
@@ -38,7 +44,7 @@ export class SensorRegistry {
   constructor(
     private readonly database: Database,
     jobs: Job<unknown>[],
-    private readonly beforeCommit: SqlOperation<void>,
+    private readonly beforeCommit: SqlOperation<CommitListener>,
   ) {
     this.jobs = new JobRunner(
       {
@@ -113,7 +119,7 @@ export class SensorRegistry {
     );
   }
 
-  /** Runs a transaction that changes one sensor's records, limits or notes. */
+  /** Runs a transaction that changes one sensor's records. */
   updateHistory<Result>(
     sensorId: number,
     operation: SqlOperation<Result>,
@@ -130,12 +136,13 @@ export class SensorRegistry {
   ): Promise<Result> {
     const committed = await this.database.runTransaction(async (sql) => {
       const result = await operation(sql);
-      await this.beforeCommit(sql);
+      const onCommit = await this.beforeCommit(sql);
       const changes = await takeChangedSensors(sql);
       const sensors = await readStoredSensors(sql, changes.sensorIds);
-      return { ...changes, result, sensors };
+      return { ...changes, result, sensors, onCommit };
     });
     this.publishSensors(committed.sensorIds, committed.sensors);
+    committed.onCommit(this.sensorsById, committed);
     for (const sensorId of committed.historyIds)
       this.historyChanges.setValue(sensorId);
     return committed.result;

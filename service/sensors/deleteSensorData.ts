@@ -1,3 +1,6 @@
+import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { readLogbookState } from "@/service/logbook/logbookStore";
+import { isDeviceInterlinked } from "@/service/logbook/sensorReferences";
 import {
   cancelJobs,
   enqueueJob,
@@ -35,13 +38,20 @@ export async function deleteHistory(
   await registry.jobs.runQueue(getSensorQueue(sensorId), onProgress);
 }
 
-/** Deletes all that is stored about a device or an imported file. It leaves the registry at once. */
+/**
+ * Deletes all that is stored about a device or an imported file. It leaves the registry at once.
+ * A device that other places depend on loses its history, but keeps its identity and its entries.
+ */
 export async function forgetSensor(
   registry: SensorRegistry,
   sensorId: number,
   onProgress?: TaskControl["onProgress"],
 ): Promise<void> {
   await registry.updateSensors(async (sql) => {
+    if (isDeviceInterlinked(await readLogbookState(sql), sensorId)) {
+      await updateSensorProfile(sql, sensorId, { isRoundMember: false, keepsSpotReadings: false, settings: null });
+      return scheduleDeletion(sql, DELETE_HISTORY_JOB, sensorId);
+    }
     await markSensorRemoved(sql, sensorId);
     await scheduleDeletion(sql, FORGET_SENSOR_JOB, sensorId);
   });

@@ -1,9 +1,12 @@
+import {
+  deleteEntriesStep,
+  deleteNotesStep,
+} from "@/service/logbook/sensorEntries";
 import { updateHistoryInfo } from "@/service/database/historyInfo.queries";
 import { reclaimSpace } from "@/service/database/reclaimSpace";
 import { deleteSensor } from "@/service/database/sensor.queries";
 import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
 import {
-  createRowDeletionStep,
   deleteRecordsStep,
   deleteSpotReadingsStep,
 } from "@/service/history/deletionSteps";
@@ -35,22 +38,15 @@ export const deleteSensorStep = createSingleStep<SensorScope>(
   (sql, { sensorId }) => deleteSensor(sql, sensorId),
 );
 
-/** Keeps the sensor, its limits and its clock readings. */
+/** Keeps the sensor, its clock readings, and all logbook entries but the notes about its records. */
 export const DELETE_HISTORY_JOB: Job<SensorScope> = {
   name: "deleteHistory",
-  steps: [
-    ...MEASUREMENT_DELETION_STEPS,
-    createRowDeletionStep("note", "kind, last_at"),
-  ],
+  steps: [deleteNotesStep, ...MEASUREMENT_DELETION_STEPS],
   afterCommit: reclaimSpace,
 };
 
 export const FORGET_SENSOR_JOB: Job<SensorScope> = {
   name: "forgetSensor",
-  steps: [
-    ...DELETE_HISTORY_JOB.steps,
-    createRowDeletionStep("limit_change", "recorded_at_ms"),
-    deleteSensorStep,
-  ],
+  steps: [...DELETE_HISTORY_JOB.steps, deleteEntriesStep, deleteSensorStep],
   afterCommit: reclaimSpace,
 };

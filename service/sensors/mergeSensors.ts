@@ -1,19 +1,14 @@
-import { ALL_TIME } from "@/constants/time";
+import { mergeSensorEntries } from "@/service/logbook/sensorEntries";
 import {
   enqueueJob,
   getSensorQueue,
   moveJobs,
 } from "@/service/database/job.queries";
-import { readLimitChanges } from "@/service/database/limit.queries";
-import { readNotes } from "@/service/database/note.queries";
 import {
   markSensorRemoved,
   type SensorRow,
 } from "@/service/database/sensor.queries";
 import { assignSensorKeys } from "@/service/database/sensorKey.queries";
-import { deleteSensorRows } from "@/service/database/sqlHelpers";
-import { storeNotes } from "@/service/excursions/storeNotes";
-import { importLimitChanges } from "@/service/limits/importLimitChanges";
 import type { SensorScope, SensorSection } from "@/types/backup/section.types";
 import type { Job, JobStep } from "@/types/common/job.types";
 import type { SqlConnection } from "@/types/platform/database.types";
@@ -53,13 +48,7 @@ export async function mergeSensors(
   source: SensorRow,
 ): Promise<void> {
   await mergeProfile(sql, targetId, source);
-  await importLimitChanges(
-    sql,
-    targetId,
-    await readLimitChanges(sql, source.id),
-  );
-  await storeNotes(sql, targetId, await readNotes(sql, source.id, ALL_TIME));
-  await deleteSensorRows(sql, source.id, ["limit_change", "note", "excursion"]);
+  await mergeSensorEntries(sql, targetId, source.id);
 
   await markSensorRemoved(sql, source.id);
   await assignSensorKeys(sql, targetId, source.keys);

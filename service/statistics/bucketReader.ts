@@ -149,3 +149,18 @@ export async function traverseBuckets(
   }
   if (coarseBuckets.length > 0) await refineCoarseBuckets();
 }
+
+/** Reads the span's days, with hours and then records in place of those that need refinement. */
+export async function readRefinedBuckets(
+  sql: SqlConnection,
+  history: HistoryInfo,
+  span: TimeSpan,
+  needsRefinement: BucketVisitor["needsRefinement"],
+): Promise<Bucket[]> {
+  const buckets: Bucket[] = [];
+  await traverseBuckets(sql, history, span, {
+    needsRefinement,
+    visitBucket: (bucket) => buckets.push(bucket),
+  });
+  return buckets;
+}

@@ -13,14 +13,21 @@ const MAX_COLUMNS_PER_SUMMARY = 1.3;
 /** Narrower columns also use hours when they would otherwise load more records than this. */
 const MAX_RECORD_COUNT = 10_000;
 
+export function fitsColumn(
+  summarySeconds: number,
+  columnSeconds: number,
+): boolean {
+  return summarySeconds <= MAX_COLUMNS_PER_SUMMARY * columnSeconds;
+}
+
 async function chooseSummarySizes(
   sql: SqlConnection,
   sensorId: number,
   span: TimeSpan,
   columnSeconds: number,
 ): Promise<number[]> {
-  const sizes = [DAY_SECONDS, HOUR_SECONDS].filter(
-    (seconds) => seconds <= MAX_COLUMNS_PER_SUMMARY * columnSeconds,
+  const sizes = [DAY_SECONDS, HOUR_SECONDS].filter((seconds) =>
+    fitsColumn(seconds, columnSeconds),
   );
   if (sizes.length > 0) return sizes;
   const hours = await readSummaries(

@@ -1,12 +1,15 @@
 import { min } from "d3-array";
-import { DEFAULT_STEP_SECONDS, MAX_STEP_SECONDS } from "@/constants/history";
+import {
+  DEFAULT_STEP_SECONDS,
+  GAP_FACTOR,
+  MAX_STEP_SECONDS,
+} from "@/constants/history";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { computePercentile, computeSteps } from "@/utils/number/percentile";
 
 /** A step is compared with this many steps on each side. */
 const NEARBY_STEP_COUNT = 50;
 const LONG_STEP_PERCENTILE = 0.9;
-const GAP_FACTOR = 4;
 
 /** A reading's duration depends on at most this many records on each side of it. */
 export const CONTEXT_RECORD_COUNT = NEARBY_STEP_COUNT + 1;

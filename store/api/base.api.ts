@@ -19,7 +19,7 @@ const runFacadeQuery: BaseQueryFn<
 export const baseApi = createApi({
   reducerPath: "queries",
   baseQuery: runFacadeQuery,
-  tagTypes: ["History"],
+  tagTypes: ["History", "Place"],
   keepUnusedDataFor: 2,
   endpoints: () => ({}),
 });

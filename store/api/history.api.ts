@@ -1,7 +1,11 @@
+import type { PlaceId } from "@/types/place/place.types";
 import type { Dispatch } from "@reduxjs/toolkit";
 import type { Facade } from "@/service/facade";
 import type { SetAsideRecord } from "@/types/history/evidence.types";
-import type { AnnotatedExcursion } from "@/types/history/excursion.types";
+import type {
+  Excursion,
+  ExcursionFilter,
+} from "@/types/history/excursion.types";
 import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
 import type {
   DayStatistics,
@@ -10,8 +14,20 @@ import type {
 import { baseApi } from "./base.api";
 
 interface SpanQuery {
-  sensorId: number;
+  placeId: PlaceId;
   span: TimeSpan;
+}
+
+function buildPlaceTag(placeId: PlaceId) {
+  return { type: "Place", id: placeId } as const;
+}
+
+function providePlaceTag(
+  _result: unknown,
+  _error: unknown,
+  { placeId }: { placeId: PlaceId },
+) {
+  return [buildPlaceTag(placeId)];
 }
 
 function buildHistoryTag(sensorId: number) {
@@ -26,11 +42,14 @@ function provideSensorTag(
   return [buildHistoryTag(sensorId)];
 }
 
-/** Runs a sensor's queries again whenever its history changes. */
+/** Runs the queries of a sensor or a place again whenever its history changes. */
 export function subscribeToHistoryChanges(
   facade: Facade,
   dispatch: Dispatch,
 ): void {
+  facade.places.changes.addListener((placeIds) =>
+    dispatch(baseApi.util.invalidateTags(placeIds.map(buildPlaceTag))),
+  );
   facade.sensors.historyChanges.addListener((sensorId) =>
     dispatch(baseApi.util.invalidateTags([buildHistoryTag(sensorId)])),
   );
@@ -40,37 +59,34 @@ export const historyApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     readView: build.query<HistoryView, SpanQuery & { columnCount: number }>({
       query:
-        ({ sensorId, span, columnCount }) =>
+        ({ placeId, span, columnCount }) =>
         (facade) =>
-          facade.history.readView(sensorId, span, columnCount),
-      providesTags: provideSensorTag,
+          facade.history.readView(placeId, span, columnCount),
+      providesTags: providePlaceTag,
     }),
     readDays: build.query<DayStatistics[], SpanQuery>({
       query:
-        ({ sensorId, span }) =>
+        ({ placeId, span }) =>
         (facade) =>
-          facade.history.readDays(sensorId, span),
-      providesTags: provideSensorTag,
+          facade.history.readDays(placeId, span),
+      providesTags: providePlaceTag,
     }),
     readNearestRecord: build.query<
       HistoryRecord | null,
       SpanQuery & { time: number }
     >({
       query:
-        ({ sensorId, span, time }) =>
+        ({ placeId, span, time }) =>
         (facade) =>
-          facade.history.readNearestRecord(sensorId, span, time),
-      providesTags: provideSensorTag,
+          facade.history.readNearestRecord(placeId, span, time),
+      providesTags: providePlaceTag,
     }),
-    readExcursions: build.query<
-      AnnotatedExcursion[],
-      SpanQuery & { maxCount: number }
-    >({
+    readExcursions: build.query<Excursion[], SpanQuery & ExcursionFilter>({
       query:
-        ({ sensorId, span, maxCount }) =>
+        ({ placeId, span, ...filter }) =>
         (facade) =>
-          facade.history.readExcursions(sensorId, span, maxCount),
-      providesTags: provideSensorTag,
+          facade.history.readExcursions(placeId, span, filter),
+      providesTags: providePlaceTag,
     }),
     readSetAsideRecords: build.query<
       SetAsideRecord[],
@@ -82,13 +98,13 @@ export const historyApi = baseApi.injectEndpoints({
           facade.history.readSetAsideRecords(sensorId, maxCount),
       providesTags: provideSensorTag,
     }),
-    countRecords: build.query<number, { sensorIds: number[]; span: TimeSpan }>({
+    countRecords: build.query<number, { placeIds: PlaceId[]; span: TimeSpan }>({
       query:
-        ({ sensorIds, span }) =>
+        ({ placeIds, span }) =>
         (facade) =>
-          facade.csv.countRecords(sensorIds, span),
-      providesTags: (_result, _error, { sensorIds }) =>
-        sensorIds.map(buildHistoryTag),
+          facade.csv.countRecords(placeIds, span),
+      providesTags: (_result, _error, { placeIds }) =>
+        placeIds.map(buildPlaceTag),
     }),
   }),
 });

@@ -4,11 +4,7 @@ import {
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
 import { createLocalization } from "@/tests/support/localization";
-import {
-  buildLog,
-  buildLogFromTemperatures,
-  repeatValue,
-} from "@/tests/support/logs";
+import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";
 import {
   buildPanelGeometry,
@@ -131,7 +127,7 @@ test("the cursor resolves to the nearest stored record", async () => {
     rows: buildLogFromTemperatures([1, 2, 3], START_TIME),
   });
   const record = await app.core.history.readNearestRecord(
-    sensor.id,
+    sensor.placeId,
     sensor.getHistory().span,
     START_TIME - 160,
   );

@@ -24,15 +24,14 @@ const ROWS = [
 ];
 
 async function exportCsv(app, request = {}, control = createTaskControl()) {
-  const sensorIds = app.core.registry.sensors.getValue().map(({ id }) => id);
+  const placeIds = app.facade.places.current.getValue().map(({ id }) => id);
   await app.core.csv.shareCsv(
     {
-      sensorIds,
+      placeIds,
       span: ALL_TIME,
       unit: "C",
       columns: ALL_CSV_COLUMNS,
       spreadsheet: null,
-      siteName: "",
       ...request,
     },
     control,
@@ -201,8 +200,8 @@ test.each([
 test("a file of several sensors is named after the site", async () => {
   const { app } = await launchWithHistory({ rows: ROWS });
   await createStoredSensor(app, { deviceId: "other", rows: ROWS });
+  await app.facade.places.renameSite("", "Depot");
   await exportCsv(app, {
-    siteName: "Depot",
     span: getLocalDaySpan(START_TIME),
   });
   expect(app.files.sharedFiles[0].fileName).toBe(

@@ -22,11 +22,11 @@ async function executeOnFile(script) {
 test("the version 1 database opens with its records, limits and notes", async () => {
   const app = await launchApp({}, { sql: openNodeSqlite(file.path) });
   const [report] = await app.core.reports.readReports({
-    sensorIds: [app.getStoredSensor().id],
+    placeIds: [app.getPlace().id],
     period: "all",
   });
   expect(report).toMatchObject({
-    sensor: {
+    place: {
       name: "Freezer A",
       limits: { temperatureLow: 200, temperatureHigh: 800 },
     },

@@ -22,6 +22,9 @@ import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
 registerVirtualTime();
 const file = registerDatabaseFile();
 
+/** The start, the job itself, its notes, and one page of records. */
+const COMMITS_UNTIL_FIRST_PAGE = 5;
+
 const measureBytes = () => measureDirectoryBytes(file.directory);
 
 function findFilesContaining(text) {
@@ -112,7 +115,7 @@ describe("at a site", () => {
 
   test("each state during a deletion is a true, shorter history", async () => {
     const history = accessHistory(app.core, fridgeId);
-    const { registry } = await openStorage(limitCommits(app.sql, 2));
+    const { registry } = await openStorage(limitCommits(app.sql, COMMITS_UNTIL_FIRST_PAGE));
     await expect(deleteHistory(registry, fridgeId)).rejects.toThrow("killed");
     expect([await history.readInfo(), await history.readTotal()]).toMatchObject(
       [{ recordCount: 1000 }, { recordCount: 1000 }],
@@ -120,7 +123,7 @@ describe("at a site", () => {
   });
 
   test("a deletion that was killed is finished at the next start", async () => {
-    const { registry } = await openStorage(limitCommits(app.sql, 2));
+    const { registry } = await openStorage(limitCommits(app.sql, COMMITS_UNTIL_FIRST_PAGE));
     await expect(deleteHistory(registry, fridgeId)).rejects.toThrow("killed");
     const restarted = await app.restartApp();
     await advanceTime(1);

@@ -31,7 +31,7 @@ const operationArbitrary = fc.oneof(
     weight: 2,
     arbitrary: fc.record({
       type: fc.constant("limit"),
-      effectiveFrom: timeArbitrary,
+      from: timeArbitrary,
       temperatureHigh: limitArbitrary,
     }),
   },
@@ -62,9 +62,9 @@ function computeExpectedExcursions(records, limitPeriods) {
     precedesGap,
     nextAt,
   } of records) {
-    const limitValue = limitPeriods.find(
-      ({ from, to }) => timestamp >= from && timestamp <= to,
-    ).change.temperatureHigh;
+    const limitValue =
+      limitPeriods.find(({ from, to }) => timestamp >= from && timestamp <= to)
+        ?.value ?? null;
     const isOutside =
       limitValue !== null && temperature !== null && temperature > limitValue;
     if (isOutside && current?.limitValue !== limitValue) {
@@ -105,7 +105,7 @@ function assertAfterRandomOperations(checkResult) {
         if (operation.type === "limit")
           await sensor.setLimits(
             { temperatureHigh: operation.temperatureHigh },
-            { effectiveFrom: operation.effectiveFrom, reason: "test" },
+            { from: operation.from, reason: "test" },
           );
         if (operation.type === "delete")
           await app.core.sensors.deleteHistory(sensor.id);
@@ -177,8 +177,14 @@ test("gaps from summaries equal those from the rows", () =>
     if (records.length === 0) return;
     const expectedGaps = records
       .filter((record) => record.precedesGap)
-      .map(({ timestamp, nextAt }) => ({ from: timestamp, to: nextAt }));
-    expect((await sensor.readReport()).gaps).toEqual(expectedGaps);
+      .map(({ timestamp, duration, nextAt }) => ({
+        from: timestamp + duration,
+        to: nextAt - 1,
+      }));
+    const { reasons } = (await sensor.readReport()).verdict;
+    expect(reasons.filter(({ type }) => type === "gap")).toMatchObject(
+      expectedGaps,
+    );
   }));
 
 test("stored excursions equal those from the rows", () =>
@@ -189,5 +195,5 @@ test("stored excursions equal those from the rows", () =>
       (await sensor.readView()).limitPeriods,
     );
     expect(await sensor.readExcursions()).toMatchObject(expected);
-    expect(sensor.getHistory().unnotedExcursionCount).toBe(expected.length);
+    expect(sensor.getPlace().unnotedExcursionCount).toBe(expected.length);
   }));

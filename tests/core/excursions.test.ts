@@ -47,7 +47,7 @@ test("a reading at the moment of a change is judged by the new limits", async ()
   const { sensor } = await launchFridge([5, 9]);
   await sensor.setLimits(
     { temperatureHigh: 1200 },
-    { effectiveFrom: END_TIME, reason: "New stock" },
+    { from: END_TIME, reason: "New stock" },
   );
   expect(await sensor.readExcursions()).toEqual([]);
 });
@@ -57,7 +57,7 @@ test("limits that are already in force can be backdated", async () => {
   await sensor.setLimits({ temperatureHigh: 1200 });
   await sensor.setLimits(
     { temperatureHigh: 1200 },
-    { effectiveFrom: END_TIME - 600, reason: "Entered late" },
+    { from: END_TIME - 600, reason: "Entered late" },
   );
   expect(await sensor.readExcursions()).toEqual([]);
 });
@@ -98,7 +98,7 @@ test("backdated limits apply from their date only", async () => {
   const { sensor } = await launchFridge([9, 5, 9, 5]);
   await sensor.setLimits(
     { temperatureHigh: 1200 },
-    { effectiveFrom: END_TIME - 600, reason: "Product changed" },
+    { from: END_TIME - 600, reason: "Product changed" },
   );
   expect(await sensor.readExcursions()).toMatchObject([
     { firstAt: END_TIME - 900 },
@@ -107,21 +107,18 @@ test("backdated limits apply from their date only", async () => {
 
 test("a note lowers the unnoted count", async () => {
   const { app, sensor } = await launchFridge([9, 5, 9, 5, 1, 5]);
-  await app.core.history.addNote(
-    sensor.id,
+  await app.core.logbook.addNote(
+    sensor.placeId,
     (await sensor.readExcursions()).slice(0, 2),
     NOTE,
   );
-  expect(sensor.getHistory()).toMatchObject({
-    excursionCount: 3,
-    unnotedExcursionCount: 1,
-  });
+  expect(sensor.getPlace().unnotedExcursionCount).toBe(1);
 });
 
 test("a note survives a download that lengthens its excursion", async () => {
   const { app, sensor } = await launchFridge([5, 9]);
-  await app.core.history.addNote(
-    sensor.id,
+  await app.core.logbook.addNote(
+    sensor.placeId,
     await sensor.readExcursions(),
     NOTE,
   );
@@ -138,8 +135,8 @@ test("both notes survive a download that joins two excursions", async () => {
     ...repeatValue(9, 20),
   ]);
   const [first, second] = await sensor.readExcursions();
-  await app.core.history.addNote(sensor.id, [first], NOTE);
-  await app.core.history.addNote(sensor.id, [second], {
+  await app.core.logbook.addNote(sensor.placeId, [first], NOTE);
+  await app.core.logbook.addNote(sensor.placeId, [second], {
     ...NOTE,
     text: "Stock moved",
   });

@@ -28,9 +28,10 @@ async function renderHtml(
   app,
   { siteName = "Depot", language = "en", period = "all" } = {},
 ) {
-  const sensorIds = app.core.registry.sensors.getValue().map(({ id }) => id);
+  const placeIds = app.facade.places.current.getValue().map(({ id }) => id);
+  await app.facade.places.renameSite("", siteName);
   await app.core.reports.shareReport(
-    { sensorIds, period, siteName, paperSize: "A4" },
+    { placeIds, period, paperSize: "A4" },
     createLocalization({ language }),
     createTaskControl(),
   );
@@ -76,7 +77,7 @@ test.each([
   async (_description, verdict, temperatures, period) => {
     expect(
       (await (await launchFridge(temperatures)).sensor.readReport(period))
-        .verdict,
+        .verdict.status,
     ).toBe(verdict);
   },
 );
@@ -87,21 +88,28 @@ test("there is no verdict without limits", async () => {
       await (
         await launchFridge(IN_RANGE_DAY, { limits: {} })
       ).sensor.readReport()
-    ).verdict,
+    ).verdict.status,
   ).toBe("none");
 });
 
 test("names, notes and reasons stay text", async () => {
   const markup = `<img src="x" onerror='y'>`;
   const { app, sensor } = await launchFridge([5, 9, 5], { name: markup });
-  await sensor.setLimits(LIMITS, {
-    effectiveFrom: START_TIME - 600,
-    reason: markup,
-  });
-  await app.core.history.addNote(sensor.id, await sensor.readExcursions(), {
-    text: markup,
-    initials: markup,
-  });
+  await sensor.setLimits(
+    { temperatureHigh: 700 },
+    {
+      from: START_TIME - 600,
+      reason: markup,
+    },
+  );
+  await app.core.logbook.addNote(
+    sensor.placeId,
+    await sensor.readExcursions(),
+    {
+      text: markup,
+      initials: markup,
+    },
+  );
   const html = await renderHtml(app, { siteName: markup });
   expect(html).toContain("&lt;img");
   expect(html).not.toContain("<img");
@@ -123,12 +131,12 @@ test("the report prints a backdated change with its reason and what it replaced"
   const { app, sensor } = await launchFridge(IN_RANGE_DAY);
   await sensor.setLimits(
     { temperatureHigh: 600 },
-    { effectiveFrom: START_TIME - 3600, reason: "First" },
+    { from: START_TIME - 3600, reason: "First" },
   );
   skipTime(60);
   await sensor.setLimits(
     { temperatureHigh: 900 },
-    { effectiveFrom: START_TIME - 7200, reason: "Wrong preset" },
+    { from: START_TIME - 7200, reason: "Wrong preset" },
   );
   expect(await renderHtml(app)).toMatch(
     /Backdated to 7 Jan 2027, 17:50\. Reason: Wrong preset.*Replaced by backdating: Up to 6\.0\u00a0°C/s,
@@ -149,7 +157,7 @@ test("time above counts only the part of an excursion within the period", async 
     ...repeatValue(5, 277),
   ]);
   expect(await renderHtml(app, { period: "24h" })).toContain(
-    "<td>1 h</td><td>0 s</td>",
+    "<td>59 min</td><td>0 s</td>",
   );
 });
 
@@ -177,15 +185,15 @@ test("a report past the size limit is refused", async () => {
 });
 
 test.each([
-  [1200, "inRange"],
-  [1201, "incomplete"],
+  [300, "inRange"],
+  [301, "incomplete"],
 ])(
-  "with a gap length of 1200 s, an uncovered start of %p s is %s",
+  "with a step of 300 s, an uncovered start of %p s is %s",
   async (edgeSeconds, verdict) => {
     const { sensor } = await launchFridge(IN_RANGE_DAY);
     const { from, to } = sensor.getHistory().span;
     const report = await sensor.readReport({ from: from - edgeSeconds, to });
-    expect(report.verdict).toBe(verdict);
+    expect(report.verdict.status).toBe(verdict);
   },
 );
 
@@ -195,7 +203,7 @@ test("the rest of today does not count as a gap", async () => {
     from: START_TIME - 3600,
     to: START_TIME + 4 * 3600,
   });
-  expect(report.verdict).toBe("inRange");
+  expect(report.verdict.status).toBe("inRange");
 });
 
 test.each([
@@ -248,7 +256,7 @@ describe("the tables of a report on two sensors", () => {
       "excursion",
       "Above 8.0 °C | 7 Jan 2027 17:29 | 7 Jan 2027 17:39 | 10 min | 10.00 °C | No note",
     ],
-    ["gap", "7 Jan 2027, 17:39 | 7 Jan 2027, 18:14 | 35 min"],
+    ["gap", "7 Jan 2027, 17:44 | 7 Jan 2027, 18:14 | 30 min"],
     ["day", "7 Jan 2027 | 24 | 3.00 | 4.50 | 10.00 | 50.00 | 50.00 | 50.00"],
     [
       "statistics",

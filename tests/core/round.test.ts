@@ -109,7 +109,10 @@ test("spot readings have no coverage, mean kinetic temperature or verdict", asyn
     temperatureHigh: 800,
   });
   expect(
-    await app.core.reports.readReports({ sensorIds: [1], period: "all" }),
+    await app.core.reports.readReports({
+      placeIds: [app.getPlace().id],
+      period: "all",
+    }),
   ).toMatchObject([
     {
       verdict: "none",

@@ -250,7 +250,7 @@ test("a reading beyond limits that the phone stores is an alarm", async () => {
     humidityLow: null,
     humidityHigh: null,
   });
-  expect(classifySensorStatus(nearby, app.getStoredSensor().limits)).toEqual({
+  expect(classifySensorStatus(nearby, app.getPlace().limits)).toEqual({
     status: "temperatureHigh",
     tone: "alarm",
   });

@@ -1,6 +1,7 @@
+import { getOwnPlaceId } from "@/utils/place/placeId";
+import { recordUserLimits } from "@/service/places/limitEntries";
 import { sort } from "d3-array";
 import { NO_LIMITS } from "@/constants/limits";
-import { recordLimits } from "@/service/limits/recordLimits";
 import { mergeUnnumberedRecords } from "@/service/log/mergeUnnumberedRecords";
 import { resolveSensorId } from "@/service/sensors/sensorIdentity";
 import { convertRowToRecord } from "./logs";
@@ -45,8 +46,11 @@ export async function createStoredSensor(
       deviceName: name,
     }),
   );
+  const placeId = getOwnPlaceId(id);
   const sensor = {
     id,
+    placeId,
+    getPlace: () => core.placeRegistry.getPlace(placeId),
     getHistory: () => registry.getSensor(id).history,
     insertRows: (newRows) =>
       registry.updateHistory(id, (sql) =>
@@ -56,19 +60,20 @@ export async function createStoredSensor(
           sort(newRows, ([time]) => time).map(convertRowToRecord),
         ),
       ),
-    setLimits: (changes, backdate) =>
-      registry.updateHistory(id, (sql) =>
-        recordLimits(sql, id, { ...NO_LIMITS, ...changes }, "user", backdate),
+    setLimits: (changes, options) =>
+      registry.updateSensors((sql) =>
+        recordUserLimits(sql, id, { ...NO_LIMITS, ...changes }, options),
       ),
     readView: (span = sensor.getHistory().span) =>
-      core.history.readView(id, span, 195),
-    readExcursions: async (span = sensor.getHistory().span) =>
-      (await core.history.readExcursions(id, span)).reverse(),
+      core.history.readView(placeId, span, 195),
+    readExcursions: (span = sensor.getHistory().span) =>
+      core.history.readExcursions(placeId, span, { order: "oldest" }),
     readReport: async (period = "all") =>
-      (await core.reports.readReports({ sensorIds: [id], period }))[0],
+      (await core.reports.readReports({ placeIds: [placeId], period }))[0],
   };
   if (limits) await sensor.setLimits(limits);
   await sensor.insertRows(rows);
+  await core.placeRegistry.finishRefresh(placeId);
   return sensor;
 }
 

@@ -69,6 +69,9 @@ export async function launchApp(
         .getValue()
         .find(({ keys }) => keys.includes(deviceId)),
 
+    getPlace: (deviceId = defaultDeviceId) =>
+      core.placeRegistry.getPlaceOfSensor(app.getStoredSensor(deviceId).id),
+
     async scanSensors() {
       core.scanner.startScan();
       await advanceTime(400);

@@ -38,6 +38,8 @@ export type ErrorCode =
   | "databaseDamaged"
   | "databaseTooNew"
   | "emptyRange"
+  | "invalidEntry"
+  | "mixedSites"
   | "reportTooLarge"
   | "backupForeign"
   | "backupTooNew"

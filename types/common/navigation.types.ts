@@ -1,3 +1,4 @@
+import type { PlaceId } from "@/types/place/place.types";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { RadioConfig, RadioOptions } from "@/types/sensor/config.types";
 import type { SalvageReport } from "./recovery.types";
@@ -11,8 +12,8 @@ export type RootStackParams = {
     radio: RadioConfig;
     radioOptions: RadioOptions;
   };
-  Chart: { sensorId: number };
-  Export: { sensorIds: number[] };
+  Chart: { placeId: PlaceId };
+  Export: { placeIds: PlaceId[] };
   SavedData: undefined;
   SetAside: { sensorId: number };
   Round: undefined;

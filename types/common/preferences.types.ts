@@ -9,7 +9,6 @@ export interface Preferences {
   displayUnit: TemperatureUnit;
   theme: "system" | "light" | "dark";
   language: "system" | Language;
-  siteName: string;
   initials: string;
   isCsvForSpreadsheet: boolean;
   /** Bluetooth ids. The passwords themselves are in the secure store. */

@@ -1,3 +1,4 @@
+import type { PlaceId } from "@/types/place/place.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type {
   Quantity,
@@ -14,8 +15,7 @@ export interface CsvFormat {
 }
 
 export interface CsvRequest extends CsvFormat {
-  sensorIds: number[];
+  /** Must be of one site. */
+  placeIds: PlaceId[];
   span: TimeSpan;
-  /** Names the file when it holds several sensors. */
-  siteName: string;
 }

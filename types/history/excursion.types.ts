@@ -1,58 +1,72 @@
+import type { LogbookEntry } from "@/types/place/logbook.types";
 import type {
   Hundredths,
   LimitKind,
-  Limits,
   UnixSeconds,
 } from "@/types/sensor/measurement.types";
 import type { TimeSpan } from "./record.types";
 
-export interface LimitChange extends Limits {
-  recordedAtMs: number;
-  effectiveFrom: UnixSeconds;
-  /** `sensor`: found on connecting. `user`: entered in this app. */
-  source: "sensor" | "user";
-  /** Set only on a backdated change. */
-  backdateReason: string | null;
-}
-
-export interface Backdate {
-  effectiveFrom: UnixSeconds;
-  reason: string;
-}
-
-/** The span during which one change is in force. */
-export interface LimitPeriod extends TimeSpan {
-  change: LimitChange;
-}
-
-/** Identifies an excursion by its first and last reading. */
-export interface ExcursionRange {
+/** Unbroken readings beyond one limit value, or the sum of a day's short runs. */
+export interface LimitRun {
   kind: LimitKind;
+  limitValue: Hundredths;
+  delaySeconds: number;
   firstAt: UnixSeconds;
   lastAt: UnixSeconds;
-}
-
-export interface Excursion extends ExcursionRange {
   /** `lastAt` plus the duration of that reading. */
   endAt: UnixSeconds;
-  limitValue: Hundredths;
+  /** The time beyond the limit. For a sum, that is less than from `firstAt` to `endAt`. */
+  durationSeconds: number;
   peakValue: Hundredths;
   peakAt: UnixSeconds;
   readingCount: number;
-  /** True when it includes the newest record. */
+  /** Above 1 for a sum. */
+  runCount: number;
+}
+
+export interface ClassifiedRun extends LimitRun {
+  /** `long` runs and each `sum` are the excursions. `summed` marks the short runs of a sum. */
+  role: "long" | "short" | "summed" | "sum";
+}
+
+export interface Excursion extends LimitRun {
+  /** True when it includes the newest record of the place's present sensor. */
   isOpen: boolean;
+  /** These two compare it with the span that it was listed for. */
+  startsBeforeSpan: boolean;
+  endsAfterSpan: boolean;
+  notes: LogbookEntry<"note">[];
+  /** Also true with notes, when it has grown since the last one. */
+  needsNote: boolean;
+}
+
+export interface ExcursionFilter {
+  /** The default is `newest`. `farthest` sorts by the peak's distance from the limit. */
+  order?: "newest" | "oldest" | "longest" | "farthest";
+  isUnnotedOnly?: boolean;
+  maxCount?: number;
+}
+
+/** Times are those within the span. */
+export interface ExcursionTotals {
+  excursionCount: number;
+  unnotedCount: number;
+  /** Runs within the delay that are part of no excursion. */
+  shortRunCount: number;
+  shortRunSeconds: number;
+  /** Includes short runs. */
+  secondsBeyond: Record<LimitKind, number>;
+}
+
+export interface UnnotedSummary {
+  count: number;
+  longest: Excursion;
+  farthest: Excursion;
+  /** Ends with the newest of them, so that noting it leaves out any that arrive later. */
+  span: TimeSpan;
 }
 
 export interface NoteContent {
   text: string;
   initials: string;
-}
-
-/** A note belongs to every excursion of its kind that overlaps its range. */
-export interface Note extends ExcursionRange, NoteContent {
-  createdAt: UnixSeconds;
-}
-
-export interface AnnotatedExcursion extends Excursion {
-  notes: Note[];
 }

@@ -71,6 +71,4 @@ export interface HistoryInfo {
   /** The usual step between the newest records. */
   medianStepSeconds: number;
   excludedCount: number;
-  excursionCount: number;
-  unnotedExcursionCount: number;
 }

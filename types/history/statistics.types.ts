@@ -1,10 +1,12 @@
+import type { LimitPeriod } from "@/types/place/place.types";
 import type {
   Hundredths,
   LimitKind,
   Quantity,
   UnixSeconds,
 } from "@/types/sensor/measurement.types";
-import type { LimitPeriod } from "./excursion.types";
+import type { DoubtfulSpan } from "./evidence.types";
+import type { ExcursionTotals } from "./excursion.types";
 import type { TimeSpan } from "./record.types";
 
 /** The extremes are meaningful only when `count` is positive. */
@@ -59,6 +61,7 @@ export interface Statistics extends Record<
 
 export interface DayStatistics extends Statistics {
   span: TimeSpan;
+  isSpotData: boolean;
 }
 
 export interface ExcursionBand extends TimeSpan {
@@ -68,14 +71,19 @@ export interface ExcursionBand extends TimeSpan {
 /** Everything that the chart and the report show for one span. */
 export interface HistoryView {
   span: TimeSpan;
+  /** True when the span has only spot readings. `statistics` are then theirs. */
   isSpotData: boolean;
-  /** At most one bucket per chart column. */
+  /** Logged and imported records, as at most one bucket per chart column. Time not in use is included. */
   columns: Bucket[];
+  spotColumns: Bucket[];
+  /** Leaves out time not in use. */
   statistics: Statistics;
-  /** The known fraction of the span, from 0 to 1. */
+  /** The known fraction of the time in use, from 0 to 1. */
   coverage: number | null;
   limitPeriods: LimitPeriod[];
+  notInUseSpans: TimeSpan[];
+  uncertainSpans: DoubtfulSpan[];
   excursionBands: ExcursionBand[];
-  excursionCount: number;
-  unnotedExcursionCount: number;
+  /** Null, with no bands, while the excursions are being worked out. */
+  excursionTotals: ExcursionTotals | null;
 }

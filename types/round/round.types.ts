@@ -1,3 +1,4 @@
+import type { Place } from "@/types/place/place.types";
 import type { ErrorCode, ErrorInfo } from "@/types/common/error.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
@@ -18,6 +19,7 @@ export type VisitStatus =
 /** One sensor as the round screen lists it. */
 export interface RoundEntry {
   sensor: StoredSensor;
+  place: Place | undefined;
   /** Null before the first round. */
   status: VisitStatus | null;
   result: VisitResult | undefined;

@@ -35,6 +35,8 @@ export interface TextRule {
 
 export interface AlarmRule {
   step: Hundredths;
+  /** The default is `TEMPERATURE_LIMIT_RANGE`. */
+  temperatureRange?: readonly [Hundredths, Hundredths];
   humidityRange: readonly [Hundredths, Hundredths];
   hasLowBatteryAlarm: boolean;
 }

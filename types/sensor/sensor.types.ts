@@ -3,7 +3,6 @@ import type { HistoryInfo } from "@/types/history/record.types";
 import type { DeviceSettings } from "./config.types";
 import type {
   BatteryLevel,
-  Limits,
   Measurement,
   UnixSeconds,
 } from "./measurement.types";
@@ -83,8 +82,13 @@ export interface StoredSensor extends SensorProfile {
   name: string;
   /** Every Bluetooth id, address and serial number that identifies this sensor. */
   keys: string[];
-  limits: Limits;
   /** The log, or the spot readings of a sensor that has no log. */
   history: HistoryInfo;
   spotHistory: HistoryInfo | null;
+}
+
+/** A restored sensor, and the nearby one that is probably the same device. */
+export interface SensorMatch {
+  restored: StoredSensor;
+  nearby: NearbySensor;
 }

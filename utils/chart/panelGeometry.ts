@@ -1,4 +1,4 @@
-import { extent } from "d3-array";
+import { extent, sum } from "d3-array";
 import { scaleLinear } from "d3-scale";
 import { line } from "d3-shape";
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
@@ -11,7 +11,6 @@ import type {
   UnixSeconds,
 } from "@/types/sensor/measurement.types";
 import type { Formatter } from "@/utils/format/formatter";
-import { hasGapAfter } from "./bucketGap";
 import { convertToDisplayUnit } from "@/utils/number/rounding";
 
 /** In hundredths of the display unit. Keeps sensor noise from filling the panel. */
@@ -34,11 +33,11 @@ export type PanelGeometry = ReturnType<typeof buildPanelGeometry>;
 
 /** Returns polylines through each column's lowest and highest reading, split at gaps and missing values. */
 export function buildPolylines(
-  { columns }: HistoryView,
+  { columns }: Pick<HistoryView, "columns">,
   quantity: Quantity,
 ): Point[][] {
   const polylines: Point[][] = [[]];
-  for (const column of columns) {
+  for (const [index, column] of columns.entries()) {
     const { count, min, minAt, max, maxAt } = column[quantity];
     const polyline = polylines[polylines.length - 1];
     if (count > 0 && min === max) polyline.push([minAt, min]);
@@ -46,8 +45,9 @@ export function buildPolylines(
       polyline.push([minAt, min], [maxAt, max]);
     else if (count > 0) polyline.push([maxAt, max], [minAt, min]);
 
+    const nextAt = columns.at(index + 1)?.firstAt ?? column.endAt;
     if (
-      hasGapAfter(column) ||
+      nextAt > column.endAt ||
       column.innerGapCount > 0 ||
       count < column.recordCount
     )
@@ -58,13 +58,13 @@ export function buildPolylines(
 
 /** Returns step lines, split where the limit is disabled. */
 function buildLimitLines(view: HistoryView, kind: LimitKind): Point[][] {
-  const limitLines: Point[][] = [[]];
-  for (const { from, to, change } of view.limitPeriods) {
-    const value = change[kind];
-    if (value === null) limitLines.push([]);
-    else limitLines[limitLines.length - 1].push([from, value], [to, value]);
+  const limitLines: Point[][] = [];
+  const periods = view.limitPeriods.filter((period) => period.kind === kind);
+  for (const [index, { from, to, value }] of periods.entries()) {
+    if (index === 0 || from > periods[index - 1].to + 1) limitLines.push([]);
+    limitLines[limitLines.length - 1].push([from, value], [to, value]);
   }
-  return limitLines.filter((points) => points.length > 0);
+  return limitLines;
 }
 
 export function createTimeScale({ span, width }: Omit<PlotArea, "height">) {
@@ -79,6 +79,10 @@ export function buildPanelGeometry(
   formatter: Formatter,
 ) {
   const polylines = buildPolylines(view, quantity);
+  const spotPoints = buildPolylines(
+    { columns: view.spotColumns },
+    quantity,
+  ).flat();
   const limitLines = [
     ...buildLimitLines(view, `${quantity}Low`),
     ...buildLimitLines(view, `${quantity}High`),
@@ -87,7 +91,7 @@ export function buildPanelGeometry(
     convertToDisplayUnit(quantity, value, formatter.unit);
 
   const [min = 0, max = 0] = extent(
-    [...polylines, ...limitLines].flat(),
+    [...polylines, spotPoints, ...limitLines].flat(),
     ([, value]) => convertValue(value),
   );
   const padding = Math.max(
@@ -106,15 +110,15 @@ export function buildPanelGeometry(
   ).digits(1);
 
   const marksEveryPoint =
-    view.isSpotData || view.statistics.recordCount <= MAX_MARKED_RECORD_COUNT;
+    sum(view.columns, (column) => column.recordCount) <=
+    MAX_MARKED_RECORD_COUNT;
   const dots = polylines
     .filter((points) => marksEveryPoint || points.length === 1)
-    .flat();
-  const connected = view.isSpotData
-    ? []
-    : polylines.filter((points) => points.length > 1);
+    .flat()
+    .concat(spotPoints);
+  const connected = polylines.filter((points) => points.length > 1);
   const tickValues =
-    polylines.length + limitLines.length > 0
+    polylines.length + spotPoints.length + limitLines.length > 0
       ? valueScale.ticks(Math.ceil(area.height / HEIGHT_PER_VALUE_TICK))
       : [];
   const tickDecimalCount = tickValues.every((value) => value % 100 === 0)

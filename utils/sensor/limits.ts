@@ -1,5 +1,4 @@
-import { LIMIT_DEFINITIONS, LIMIT_KINDS, NO_LIMITS } from "@/constants/limits";
-import type { HistoryView } from "@/types/history/statistics.types";
+import { LIMIT_DEFINITIONS, LIMIT_KINDS } from "@/constants/limits";
 import type {
   Hundredths,
   LimitKind,
@@ -35,10 +34,6 @@ export function findExceededLimit(
 
 export function areLimitsEqual(first: Limits, second: Limits): boolean {
   return LIMIT_KINDS.every((kind) => first[kind] === second[kind]);
-}
-
-export function hasLimitsInView({ limitPeriods }: HistoryView): boolean {
-  return limitPeriods.some(({ change }) => !areLimitsEqual(change, NO_LIMITS));
 }
 
 export function mapLimitKinds<Value>(

@@ -59,7 +59,7 @@ export function getAttentionRank(entry: RoundEntry): number {
   const conditions = [
     status === "active",
     status !== null && status !== "done" && status !== "waiting",
-    sensor.history.unnotedExcursionCount > 0,
+    (entry.place?.unnotedExcursionCount ?? 0) > 0,
     entry.isOverdue,
     sensor.unfinishedJob !== null,
     isBatteryLow(sensor),

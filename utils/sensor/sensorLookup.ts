@@ -2,13 +2,13 @@ import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
-export function sortByName<Sensor extends { name: string; deviceId: string }>(
-  sensors: Sensor[],
-): Sensor[] {
-  return [...sensors].sort(
+export function sortByName<Item extends { name: string; deviceId?: string }>(
+  items: Item[],
+): Item[] {
+  return [...items].sort(
     (first, second) =>
       nameCollator.compare(first.name, second.name) ||
-      nameCollator.compare(first.deviceId, second.deviceId),
+      nameCollator.compare(first.deviceId ?? "", second.deviceId ?? ""),
   );
 }
 

@@ -1,6 +1,7 @@
 import {
   LIMIT_DEFINITIONS,
   LIMIT_KINDS,
+  LIMIT_PRESETS,
   MIN_LIMIT_DIFFERENCE,
   NO_LIMITS,
   QUANTITIES,
@@ -87,7 +88,7 @@ export function getAllowedRange(
   rule: AlarmRule,
 ): readonly [Hundredths, Hundredths] {
   return quantity === "temperature"
-    ? TEMPERATURE_LIMIT_RANGE
+    ? (rule.temperatureRange ?? TEMPERATURE_LIMIT_RANGE)
     : rule.humidityRange;
 }
 
@@ -152,4 +153,8 @@ export function canStoreLimits(
       (value >= min && value <= max && value % rule.step === 0)
     );
   });
+}
+
+export function listFittingPresets(rule: AlarmRule) {
+  return LIMIT_PRESETS.filter((preset) => canStoreLimits(preset, rule));
 }

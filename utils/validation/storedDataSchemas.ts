@@ -48,7 +48,7 @@ function createNullableColumnSchema(bounds: Bounds) {
 export const integerColumnSchema = createColumnSchema(SIGNED_BOUNDS);
 export const nullableColumnSchema = createNullableColumnSchema(SIGNED_BOUNDS);
 
-const measurementSchema = v.object({
+export const measurementSchema = v.object({
   temperature: nullableIntegerSchema,
   humidity: nullableIntegerSchema,
 });

@@ -33,9 +33,7 @@ export const SENSOR_SCHEMA = `
     first_record_at INTEGER,
     last_record_at INTEGER,
     median_step_seconds INTEGER,
-    excluded_count INTEGER NOT NULL DEFAULT 0,
-    excursion_count INTEGER NOT NULL DEFAULT 0,
-    unnoted_excursion_count INTEGER NOT NULL DEFAULT 0
+    excluded_count INTEGER NOT NULL DEFAULT 0
   );
 
   INSERT INTO sensor (id, kind) SELECT id, 'device' FROM sensor_v1;
@@ -60,9 +58,7 @@ export const SENSOR_SCHEMA = `
     locked_until_ms = profile ->> 'lockedUntilMs',
     clock_observations = sensor_v1.clock_observations,
     record_count = ifnull(history_info ->> 'recordCount', 0),
-    excluded_count = ifnull(history_info ->> 'excludedCount', 0),
-    excursion_count = ifnull(history_info ->> 'excursionCount', 0),
-    unnoted_excursion_count = ifnull(history_info ->> 'unnotedExcursionCount', 0)
+    excluded_count = ifnull(history_info ->> 'excludedCount', 0)
   FROM sensor_v1 WHERE sensor_v1.id = sensor.id;
   INSERT INTO sensor (kind, owner_id) SELECT 'spot', id FROM sensor_v1 WHERE history_info ->> 'isSpotData';
 

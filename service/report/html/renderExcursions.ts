@@ -1,8 +1,8 @@
 import { group, max, min, sum } from "d3-array";
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
 import type { Localization } from "@/types/common/localization.types";
-import type { SensorReport } from "@/types/export/report.types";
-import type { AnnotatedExcursion } from "@/types/history/excursion.types";
+import type { PlaceReport } from "@/types/export/report.types";
+import type { Excursion } from "@/types/history/excursion.types";
 import { describeExcursion } from "@/utils/format/limitText";
 import { getLocalDaySpan } from "@/utils/time/timeSpan";
 import {
@@ -18,21 +18,21 @@ const MAX_LISTED_EXCURSION_COUNT = 100;
 
 /** Renders the duration, peak and notes cells for excursions of one kind. */
 function renderTotals(
-  excursions: AnnotatedExcursion[],
+  excursions: Excursion[],
   { t, formatter }: Localization,
 ): Content[] {
   const { quantity, isUpper } = LIMIT_DEFINITIONS[excursions[0].kind];
   const peakValues = excursions.map((excursion) => excursion.peakValue);
   const noteGroups = group(
     excursions.flatMap(({ notes }) => notes),
-    ({ createdAt, initials, text }) => [createdAt, initials, text].join(),
+    (note) => note.id,
   );
   const notes = [...noteGroups.values()].map(
     ([note]) =>
-      markup`<div class="text">${note.text} <small>${note.initials}, ${formatter.formatDateTime(note.createdAt)}</small></div>`,
+      markup`<div class="text">${note.text} <small>${note.initials}, ${formatter.formatDateTime(note.enteredAt)}</small></div>`,
   );
   const unnotedCount = excursions.filter(
-    (excursion) => excursion.notes.length === 0,
+    (excursion) => excursion.needsNote,
   ).length;
   const unnotedText =
     notes.length === 0
@@ -40,7 +40,7 @@ function renderTotals(
       : t("excursions.unnoted", { count: unnotedCount });
   return [
     formatter.formatDuration(
-      sum(excursions, ({ firstAt, endAt }) => endAt - firstAt),
+      sum(excursions, (excursion) => excursion.durationSeconds),
     ),
     formatter.formatQuantity(
       quantity,
@@ -52,7 +52,7 @@ function renderTotals(
 }
 
 function renderIndividually(
-  excursions: AnnotatedExcursion[],
+  excursions: Excursion[],
   totalHeaders: string[],
   localization: Localization,
 ): Content {
@@ -73,7 +73,7 @@ function renderIndividually(
 }
 
 function renderByDay(
-  excursions: AnnotatedExcursion[],
+  excursions: Excursion[],
   totalHeaders: string[],
   localization: Localization,
 ): Content {
@@ -105,11 +105,11 @@ function renderByDay(
 }
 
 export function renderExcursions(
-  { excursions, verdict }: SensorReport,
+  { excursions, verdict, view }: PlaceReport,
   localization: Localization,
 ): Content {
   const { t } = localization;
-  if (verdict === "none") return null;
+  if (verdict.status === "none" || view.isSpotData) return null;
   const title = t("excursions.title", { total: excursions.length });
   if (excursions.length === 0)
     return renderSection(title, renderParagraph(t("excursions.none")));

@@ -1,5 +1,7 @@
+import type { Verdict } from "@/types/place/verdict.types";
+import { MISSING_VALUE } from "@/utils/format/formatter";
 import type { Localization } from "@/types/common/localization.types";
-import type { SensorReport, Verdict } from "@/types/export/report.types";
+import type { PlaceReport } from "@/types/export/report.types";
 import {
   markup,
   renderSection,
@@ -8,12 +10,15 @@ import {
   type Content,
 } from "./markup";
 
-export function renderVerdict(verdict: Verdict, { t }: Localization): Content {
-  return markup`<span class="verdict ${verdict}">${t(`verdict.${verdict}`)}</span>`;
+export function renderVerdict(
+  { status }: Verdict,
+  { t }: Localization,
+): Content {
+  return markup`<span class="verdict ${status}">${t(`verdict.${status}`)}</span>`;
 }
 
 export function renderOverview(
-  reports: SensorReport[],
+  reports: PlaceReport[],
   localization: Localization,
 ): Content {
   const { t, formatter } = localization;
@@ -27,16 +32,17 @@ export function renderOverview(
     t("excursions.noNote"),
     t("report.verdict"),
   ];
-  const rows = reports.map(({ sensor, view, verdict }) => {
+  const rows = reports.map(({ place, view, verdict }) => {
     const { temperature } = view.statistics;
+    const totals = verdict.excursionTotals;
     return [
-      markup`<span class="text">${sensor.name}</span>`,
+      markup`<span class="text">${place.name}</span>`,
       renderUnbroken(formatter.formatDateTime(view.span.to)),
       formatter.formatQuantity("temperature", temperature?.min, 2),
       formatter.formatQuantity("temperature", temperature?.max, 2),
       renderUnbroken(formatter.formatCoverage(view.coverage)),
-      formatter.formatCount(view.excursionCount),
-      formatter.formatCount(view.unnotedExcursionCount),
+      totals ? formatter.formatCount(totals.excursionCount) : MISSING_VALUE,
+      totals ? formatter.formatCount(totals.unnotedCount) : MISSING_VALUE,
       renderVerdict(verdict, localization),
     ];
   });

@@ -1,6 +1,8 @@
+import { NO_LIMITS } from "@/constants/limits";
+import type { LogbookEntry } from "@/types/place/logbook.types";
+import type { LogbookItem } from "@/types/place/logbookItem.types";
 import type { Localization } from "@/types/common/localization.types";
-import type { SensorReport } from "@/types/export/report.types";
-import type { LimitPeriod } from "@/types/history/excursion.types";
+import type { PlaceReport } from "@/types/export/report.types";
 import { describeTimeEvidence } from "@/utils/format/doubtText";
 import { describeLimits } from "@/utils/format/limitText";
 import {
@@ -15,34 +17,55 @@ import {
 const MAX_LISTED_GAP_COUNT = 500;
 
 function describeOrigin(
-  { from, change }: LimitPeriod,
-  { t, formatter }: Localization,
+  entry: LogbookEntry<"limit">,
+  { span, replacedLimits = [] }: LogbookItem,
+  localization: Localization,
 ): string {
-  const { source, recordedAtMs, effectiveFrom, backdateReason } = change;
+  const { t, formatter } = localization;
   const sentences = [
-    t(`report.limitSource.${source}`, {
-      time: formatter.formatDateTime(recordedAtMs / 1000),
+    t(`report.limitSource.${entry.source}`, {
+      time: formatter.formatDateTime(entry.enteredAt),
     }),
-    from < effectiveFrom && t("report.firstLimits"),
-    backdateReason !== null &&
-      t("report.backdated", {
-        time: formatter.formatDateTime(effectiveFrom),
-        reason: backdateReason,
-      }),
   ];
-  return sentences.filter(Boolean).join(" ");
+  if (span.from < entry.from) sentences.push(t("report.firstLimits"));
+  if (entry.reason)
+    sentences.push(
+      t("report.backdated", {
+        time: formatter.formatDateTime(entry.from),
+        reason: entry.reason,
+      }),
+      ...replacedLimits.map(({ kind, value, from }) =>
+        t("report.superseded", {
+          limits: describeLimits({ ...NO_LIMITS, [kind]: value }, localization),
+          time: formatter.formatDateTime(from),
+        }),
+      ),
+    );
+  return sentences.join(" ");
 }
 
 export function renderLimits(
-  { view, supersededLimits }: SensorReport,
+  { view, logbook }: PlaceReport,
   localization: Localization,
 ): Content {
   const { t, formatter } = localization;
-  const rows = view.limitPeriods.map((period) => [
-    renderUnbroken(formatter.formatDateTime(period.from)),
-    renderUnbroken(describeLimits(period.change, localization)),
-    markup`<span class="text">${describeOrigin(period, localization)}</span>`,
-  ]);
+  const rows = logbook.flatMap((item) => {
+    const { entry } = item;
+    if (entry.type !== "limit" || item.isWithdrawn) return [];
+    const limitText = describeLimits(
+      { ...NO_LIMITS, [entry.kind]: entry.value },
+      localization,
+    );
+    return [
+      [
+        renderUnbroken(
+          formatter.formatDateTime(Math.max(item.span.from, view.span.from)),
+        ),
+        renderUnbroken(`${t(`limits.kind.${entry.kind}`)} · ${limitText}`),
+        markup`<span class="text">${describeOrigin(entry, item, localization)}</span>`,
+      ],
+    ];
+  });
   return renderSection(
     t("report.limits"),
     rows.length > 0
@@ -51,28 +74,23 @@ export function renderLimits(
           rows,
         )
       : renderParagraph(t("report.noLimits")),
-    supersededLimits.map((change) =>
-      renderParagraph(
-        t("report.superseded", {
-          limits: describeLimits(change, localization),
-          time: formatter.formatDateTime(change.effectiveFrom),
-        }),
-      ),
-    ),
   );
 }
 
 export function renderGaps(
-  { view, gaps }: SensorReport,
+  { view, verdict }: PlaceReport,
   { t, formatter }: Localization,
 ): Content {
   if (view.isSpotData) return null;
+  const gaps = verdict.reasons.filter(
+    (reason) => !("quantity" in reason || "doubt" in reason),
+  );
   const rows = gaps
     .slice(0, MAX_LISTED_GAP_COUNT)
     .map(({ from, to }) => [
       formatter.formatDateTime(from),
-      formatter.formatDateTime(to),
-      formatter.formatDuration(to - from),
+      formatter.formatDateTime(to + 1),
+      formatter.formatDuration(to + 1 - from),
     ]);
   const missingValueCount =
     (view.statistics.temperature?.missingCount ?? 0) +
@@ -95,7 +113,7 @@ export function renderGaps(
 }
 
 export function renderCorrections(
-  { timeEvidence }: SensorReport,
+  { timeEvidence }: PlaceReport,
   localization: Localization,
 ): Content {
   const { t } = localization;

@@ -1,7 +1,7 @@
 import { QUANTITIES } from "@/constants/limits";
 import { formatModel } from "@/service/families/familyRegistry";
 import type { Localization } from "@/types/common/localization.types";
-import type { SensorReport } from "@/types/export/report.types";
+import type { PlaceReport } from "@/types/export/report.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import { MISSING_VALUE } from "@/utils/format/formatter";
 import { getCurrentTime } from "@/utils/time/timeSpan";
@@ -34,19 +34,31 @@ const RULE_KEYS = [
 ] as const;
 const SIGNATURE_KEYS = ["name", "signature", "date"] as const;
 
-function renderSensor(
-  report: SensorReport,
+function renderPlace(
+  report: PlaceReport,
   startsNewPage: boolean,
   localization: Localization,
 ): Content {
   const { t, formatter } = localization;
-  const { sensor, view } = report;
+  const { place, view } = report;
+  const devices = report.sources.filter(({ kind }) => kind !== "file");
+  const listDistinct = (texts: string[]) => [...new Set(texts)].join(", ");
   const charts = QUANTITIES.filter((quantity) => view.statistics[quantity]).map(
     (quantity) => renderChart(view, quantity, localization),
   );
   const fields = renderFields([
-    [t("report.deviceId"), sensor.deviceId],
-    [t("report.family"), formatModel(sensor.familyId, sensor.modelName)],
+    [
+      t("report.deviceId"),
+      listDistinct(devices.map(({ deviceId }) => deviceId)),
+    ],
+    [
+      t("report.family"),
+      listDistinct(
+        devices.map(({ familyId, modelName }) =>
+          formatModel(familyId, modelName),
+        ),
+      ),
+    ],
     [t("report.period"), formatter.formatSpan(view.span)],
     [t("report.records"), formatter.formatCount(view.statistics.recordCount)],
     [t("statistics.coverage"), formatter.formatCoverage(view.coverage)],
@@ -63,7 +75,7 @@ function renderSensor(
     renderDays,
   ];
   return markup`<section class="${startsNewPage && "paged"}">
-    <div class="heading"><h2>${sensor.name}</h2>${renderVerdict(report.verdict, localization)}</div>
+    <div class="heading"><h2>${place.name}</h2>${renderVerdict(report.verdict, localization)}</div>
     ${fields}
     ${charts.length > 0 ? [charts, renderParagraph(markup`<small>${legend}</small>`)] : renderParagraph(t("chart.noRecords"))}
     ${sections.map((renderContent) => renderContent(report, localization))}
@@ -82,13 +94,13 @@ function renderClosing({ t }: Localization): Content {
 
 /** Renders a self-contained HTML document. Its content security policy blocks scripts and all requests. */
 export function renderReport(
-  reports: SensorReport[],
+  reports: PlaceReport[],
   siteName: string,
   span: TimeSpan,
   localization: Localization,
 ): string {
   const { t, formatter } = localization;
-  const hasSeveralSensors = reports.length > 1;
+  const hasSeveralPlaces = reports.length > 1;
   const utcOffsets = [
     ...new Set([span.from, span.to].map(formatter.formatUtcOffset)),
   ].join(", ");
@@ -100,7 +112,7 @@ export function renderReport(
     ],
     [t("report.created"), formatter.formatDateTime(getCurrentTime())],
   ];
-  if (hasSeveralSensors)
+  if (hasSeveralPlaces)
     fields.push([t("report.period"), formatter.formatSpan(span)]);
   return markup`<!doctype html>
 <html lang="${formatter.language}">
@@ -114,8 +126,8 @@ export function renderReport(
 <body>
   <header><h1>${t("report.title")}</h1><span class="brand">${t("appName")}</span></header>
   ${renderFields(fields)}
-  ${hasSeveralSensors && renderOverview(reports, localization)}
-  ${reports.map((report) => renderSensor(report, hasSeveralSensors, localization))}
+  ${hasSeveralPlaces && renderOverview(reports, localization)}
+  ${reports.map((report) => renderPlace(report, hasSeveralPlaces, localization))}
   ${renderClosing(localization)}
 </body>
 </html>`.source;

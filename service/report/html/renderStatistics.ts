@@ -1,32 +1,24 @@
-import { sum } from "d3-array";
 import { QUANTITIES } from "@/constants/limits";
 import { STATISTIC_FIELDS } from "@/constants/statistics";
 import type { Localization } from "@/types/common/localization.types";
-import type { SensorReport } from "@/types/export/report.types";
+import type { PlaceReport } from "@/types/export/report.types";
 import type { LimitKind, Quantity } from "@/types/sensor/measurement.types";
 import { MISSING_VALUE } from "@/utils/format/formatter";
 import { markup, renderSection, renderTable, type Content } from "./markup";
 
-/** Returns the excursion time within the period, or null when no such limit was in force. */
-function sumExcursionSeconds(
-  { view, excursions }: SensorReport,
+/** Returns the time beyond a limit within the period, or null when no such limit was in force. */
+function getSecondsBeyond(
+  { view }: PlaceReport,
   kind: LimitKind,
 ): number | null {
-  if (
-    view.isSpotData ||
-    view.limitPeriods.every(({ change }) => change[kind] === null)
-  )
-    return null;
-  const { from, to } = view.span;
-  return sum(excursions, (excursion) =>
-    excursion.kind === kind
-      ? Math.min(excursion.endAt, to + 1) - Math.max(excursion.firstAt, from)
-      : 0,
-  );
+  const isJudged =
+    !view.isSpotData &&
+    view.limitPeriods.some((period) => period.kind === kind);
+  return isJudged ? (view.excursionTotals?.secondsBeyond[kind] ?? null) : null;
 }
 
 export function renderStatistics(
-  report: SensorReport,
+  report: PlaceReport,
   { t, formatter }: Localization,
 ): Content {
   const { statistics } = report.view;
@@ -37,8 +29,8 @@ export function renderStatistics(
     const renderExtreme = (value: number, time: number) =>
       markup`${formatter.formatQuantity(quantity, value, 2)}<br><small>${formatter.formatDateTime(time)}</small>`;
     const durations = [
-      sumExcursionSeconds(report, `${quantity}High`),
-      sumExcursionSeconds(report, `${quantity}Low`),
+      getSecondsBeyond(report, `${quantity}High`),
+      getSecondsBeyond(report, `${quantity}Low`),
     ];
     return [
       [
@@ -77,7 +69,7 @@ export function renderStatistics(
 }
 
 export function renderDays(
-  { sensor, view, days }: SensorReport,
+  { place, view, days }: PlaceReport,
   { t, formatter }: Localization,
 ): Content {
   const columns = QUANTITIES.filter(
@@ -99,7 +91,7 @@ export function renderDays(
   return (
     days.length > 0 &&
     renderSection(
-      `${t("statistics.byDay")} · ${sensor.name}`,
+      `${t("statistics.byDay")} · ${place.name}`,
       renderTable(
         [t("statistics.day"), t("report.records"), ...headers],
         rows,

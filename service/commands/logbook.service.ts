@@ -1,0 +1,188 @@
+import { enqueueJob } from "@/service/database/job.queries";
+import { previewExcursions } from "@/service/excursions/previewExcursions";
+import { compareLogbookStates } from "@/service/logbook/changedSpans";
+import { readLogbookItems } from "@/service/logbook/logbookItems";
+import { getPlaceState } from "@/service/logbook/logbookState";
+import { appendEntries, mergeEntries } from "@/service/logbook/logbookStore";
+import { isStandbyPlace } from "@/service/logbook/placeLabels";
+import { describeNoteSubject } from "@/service/notes/noteSubject";
+import { addNoteTargets, NOTE_ALL_JOB } from "@/service/notes/writeNotes";
+import { draftInheritedNames, planChange } from "@/service/places/draftChange";
+import { describeLimitChange } from "@/service/places/limitEntries";
+import { getPlaceQueue } from "@/service/places/placeReader";
+import type { StorageContext } from "@/service/storageContext";
+import type {
+  LimitRun,
+  NoteContent,
+  UnnotedSummary,
+} from "@/types/history/excursion.types";
+import type { TimeSpan } from "@/types/history/record.types";
+import type {
+  ChangePreview,
+  LimitChange,
+  PlaceChange,
+} from "@/types/place/change.types";
+import type { PlaceCheck } from "@/types/place/check.types";
+import type { Signature } from "@/types/place/logbook.types";
+import type { Calibration, PlaceId } from "@/types/place/place.types";
+import type { VerdictReason } from "@/types/place/verdict.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { AppError } from "@/utils/async/appError";
+import { getOwnPlaceId } from "@/utils/place/placeId";
+import { requiresReason } from "@/utils/place/requiresReason";
+
+function assertText(name: string, text = ""): void {
+  if (text.trim() === "")
+    throw new AppError("invalidEntry", `${name} is required`);
+}
+
+async function appendNote(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  { text, initials }: NoteContent,
+) {
+  assertText("text", text);
+  const [{ id }] = await appendEntries(sql, [{ type: "note", placeId, text }], {
+    initials,
+  });
+  return { placeId, entryId: id };
+}
+
+/** Records what people state about places. A command resolves when its entries are stored; excursions follow. */
+export function createLogbookService({
+  database,
+  registry,
+  jobs,
+  placeRegistry,
+  placeReader,
+}: StorageContext) {
+  /** An entry that names a forgotten sensor would make every later backup unreadable. */
+  function assertSubjectsExist(change: PlaceChange): void {
+    const place = change.type === "move" ? change.destination : change.placeId;
+    if (typeof place === "string") placeRegistry.getPlace(place);
+    if ("sensorId" in change) registry.getSensor(change.sensorId);
+  }
+
+  return {
+    readItems: (placeId: PlaceId, span: TimeSpan, maxCount?: number) =>
+      database.runRead((sql) => readLogbookItems(sql, placeId, span, maxCount)),
+
+    /** Says from when each limit would apply, and what would judge the earlier records. */
+    previewLimits: (change: LimitChange) =>
+      database.runRead((sql) => describeLimitChange(sql, change)),
+
+    async previewChange(change: PlaceChange): Promise<ChangePreview> {
+      const { oldState, newState, relocations } = await database.runRead(
+        (sql) => planChange(sql, change),
+      );
+      const preview: ChangePreview = {
+        addedCount: 0,
+        removedCount: 0,
+        relocations: relocations.map((relocation) => ({
+          ...relocation,
+          isToStandby: isStandbyPlace(
+            getPlaceState(newState, relocation.destinationId),
+          ),
+        })),
+      };
+      for (const { after, changedSpans } of compareLogbookStates(
+        oldState,
+        newState,
+      )) {
+        if (changedSpans.length === 0) continue;
+        await placeRegistry.finishRefresh(after.id);
+        const { addedCount, removedCount } = await previewExcursions(
+          database,
+          after,
+          changedSpans,
+        );
+        preview.addedCount += addedCount;
+        preview.removedCount += removedCount;
+      }
+      return preview;
+    },
+
+    /** Resolves to the id of the place that the change was for, which a move may have created. */
+    applyChange: (change: PlaceChange, signature: Signature = {}) =>
+      registry.updateSensors(async (sql): Promise<PlaceId> => {
+        assertSubjectsExist(change);
+        if (requiresReason(change)) assertText("reason", signature.reason);
+        const { entries, oldState, relocations } = await planChange(
+          sql,
+          change,
+          signature,
+        );
+        await mergeEntries(sql, entries);
+        await appendEntries(
+          sql,
+          draftInheritedNames(
+            oldState,
+            placeRegistry.places.getValue(),
+            relocations,
+          ),
+        );
+        return change.type === "move" ? entries[0].placeId : change.placeId;
+      }),
+
+    /** Writes one note for excursions, gaps or uncertain spans that the user has picked. */
+    addNote: (
+      placeId: PlaceId,
+      subjects: (LimitRun | VerdictReason)[],
+      content: NoteContent,
+    ) =>
+      registry.updateSensors(async (sql) => {
+        const note = await appendNote(
+          sql,
+          placeRegistry.getPlace(placeId).id,
+          content,
+        );
+        await addNoteTargets(sql, note, subjects.map(describeNoteSubject));
+      }),
+
+    /** Writes one note for all the excursions that `summarizeUnnoted` described, however many. */
+    async noteAllExcursions(
+      placeId: PlaceId,
+      { span, count }: UnnotedSummary,
+      content: NoteContent,
+      onProgress?: (fraction: number) => void,
+    ): Promise<void> {
+      const queue = getPlaceQueue(placeId);
+      await placeRegistry.finishRefresh(placeId);
+      await registry.updateSensors(async (sql) => {
+        const note = await appendNote(
+          sql,
+          placeRegistry.getPlace(placeId).id,
+          content,
+        );
+        await enqueueJob(sql, queue, NOTE_ALL_JOB, { ...note, span, count });
+      });
+      await jobs.runQueue(queue, onProgress);
+    },
+
+    recordCalibration: (
+      sensorId: number,
+      calibration: Calibration,
+      signature?: Signature,
+    ) =>
+      registry.updateSensors(async (sql) => {
+        const placeId = getOwnPlaceId(registry.getSensor(sensorId).id);
+        await appendEntries(
+          sql,
+          [{ ...calibration, type: "calibration", placeId, sensorId }],
+          signature,
+        );
+      }),
+
+    /** Writes one entry for each place, all or none. */
+    signChecks: (checks: PlaceCheck[], initials: string) =>
+      registry.updateSensors(async (sql) => {
+        assertText("initials", initials);
+        const drafts = checks.map(({ placeId, figures }) => ({
+          type: "check" as const,
+          placeId: placeRegistry.getPlace(placeId).id,
+          figures,
+        }));
+        await appendEntries(sql, drafts, { initials });
+      }),
+  };
+}

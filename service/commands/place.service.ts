@@ -1,0 +1,130 @@
+import {
+  appendEntries,
+  readLogbookState,
+} from "@/service/logbook/logbookStore";
+import { draftLimitEntries } from "@/service/places/limitEntries";
+import type { RadioContext } from "@/service/radioContext";
+import { getCapabilities } from "@/service/sensors/capabilities";
+import type { StorageContext } from "@/service/storageContext";
+import type { EntryDraft, Signature } from "@/types/place/logbook.types";
+import type { Place, PlaceId } from "@/types/place/place.types";
+import type { SqlOperation } from "@/types/platform/database.types";
+import type { Limits } from "@/types/sensor/measurement.types";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
+import { exposeReadOnly } from "@/utils/async/observable";
+import { canStoreLimits } from "@/utils/validation/limitForm";
+
+function draftSites(
+  places: Place[],
+  site: string,
+  isDefault: boolean,
+): EntryDraft[] {
+  return places
+    .filter((place) => place.site !== site.trim())
+    .map(({ id }) => ({
+      type: "site",
+      placeId: id,
+      site,
+      isDefault,
+      isInherited: false,
+    }));
+}
+
+export function createPlaceService(
+  { registry, placeRegistry }: StorageContext,
+  { connections, nearby }: RadioContext,
+) {
+  async function writeEntries(
+    createDrafts: SqlOperation<EntryDraft[]>,
+    signature?: Signature,
+  ): Promise<void> {
+    await registry.updateSensors(async (sql) =>
+      appendEntries(sql, await createDrafts(sql), signature),
+    );
+  }
+
+  function canWriteLimits(sensor: StoredSensor, limits: Limits): boolean {
+    const { deviceId, status } = connections.state.getValue();
+    const advertised = nearby.findSensor(sensor.deviceId);
+    const rule = advertised && getCapabilities(advertised, sensor)?.alarms;
+    return (
+      deviceId === sensor.deviceId &&
+      status === "connected" &&
+      !!rule &&
+      canStoreLimits(limits, rule)
+    );
+  }
+
+  return {
+    current: exposeReadOnly(placeRegistry.places),
+    changes: exposeReadOnly(placeRegistry.changes),
+
+    renamePlace: (placeId: PlaceId, name: string) =>
+      writeEntries(async () =>
+        placeRegistry.getPlace(placeId).name === name.trim()
+          ? []
+          : [{ type: "name", placeId, name, isInherited: false }],
+      ),
+
+    /** A site exists while it has a place, so a new name creates one. */
+    setSite: (placeIds: PlaceId[], site: string) =>
+      writeEntries(async () =>
+        draftSites(placeRegistry.getPlaces(placeIds), site, false),
+      ),
+
+    /** New sensors join the default site, whose name is empty until it is renamed. */
+    renameSite: (site: string, newName: string) =>
+      writeEntries(async (sql) => {
+        const members = placeRegistry.places
+          .getValue()
+          .filter((place) => place.site === site);
+        return draftSites(
+          members,
+          newName,
+          site === (await readLogbookState(sql)).defaultSite,
+        );
+      }),
+
+    /**
+     * Answers `conflictingSensorLimits`. Keeping the place's limits writes them to the sensor if it
+     * is connected and can hold them. Otherwise the logbook records that the two differ.
+     */
+    async resolveLimitConflict(
+      placeId: PlaceId,
+      choice: "place" | "sensor",
+      signature?: Signature,
+    ): Promise<void> {
+      const { sensorId, limits, conflictingSensorLimits } =
+        placeRegistry.getPlace(placeId);
+      if (sensorId === null || !conflictingSensorLimits) return;
+      if (choice === "sensor")
+        return writeEntries(
+          (sql) =>
+            draftLimitEntries(
+              sql,
+              { placeId, limits: conflictingSensorLimits },
+              "sensor",
+            ),
+          signature,
+        );
+      const sensor = registry.getSensor(sensorId);
+      const alarms = sensor.settings?.alarms;
+      if (alarms && canWriteLimits(sensor, limits))
+        return connections.writeSettings(sensor.deviceId, {
+          alarms: { ...alarms, ...limits },
+        });
+      return writeEntries(
+        async () => [
+          {
+            type: "limitsKept",
+            placeId,
+            sensorId,
+            sensorLimits: conflictingSensorLimits,
+            placeLimits: limits,
+          },
+        ],
+        signature,
+      );
+    },
+  };
+}

@@ -1,0 +1,139 @@
+import type { TimeSpan } from "@/types/history/record.types";
+import type { EntryType, LogbookEntry } from "@/types/place/logbook.types";
+import type { PlaceId } from "@/types/place/place.types";
+import type { PlaceState } from "@/types/place/placeState.types";
+import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
+import { TARGET_OVERLAP_FILTER } from "./noteTarget.queries";
+import { insertRows, NO_ROW_LIMIT, queryValue } from "./sqlHelpers";
+
+async function queryEntries<Type extends EntryType = EntryType>(
+  sql: SqlConnection,
+  filter: string,
+  parameters?: SqlValue[],
+): Promise<LogbookEntry<Type>[]> {
+  const contents = await queryValue<string | null>(
+    sql,
+    `SELECT group_concat(content) FROM (SELECT content FROM logbook_entry WHERE ${filter})`,
+    parameters,
+  );
+  return JSON.parse(`[${contents ?? ""}]`);
+}
+
+export async function generateRandomIds(
+  sql: SqlConnection,
+  count: number,
+): Promise<string[]> {
+  const rows = await sql.queryRows<{ id: string }>(
+    "SELECT lower(hex(randomblob(16))) AS id FROM json_each(?)",
+    [JSON.stringify(Array(count).fill(0))],
+  );
+  return rows.map((row) => row.id);
+}
+
+export function readMaxSequence(sql: SqlConnection): Promise<number> {
+  return queryValue(sql, "SELECT ifnull(max(sequence), 0) FROM logbook_entry");
+}
+
+/** Resolves to the number of entries that were not already stored. */
+export function insertEntries(
+  sql: SqlConnection,
+  entries: LogbookEntry[],
+): Promise<number> {
+  return insertRows(sql, {
+    table: "logbook_entry",
+    columns: ["place_id", "id", "sequence", "type", "entered_at", "content"],
+    rows: entries.map((entry) => [
+      entry.placeId,
+      entry.id,
+      entry.sequence,
+      entry.type,
+      entry.enteredAt,
+      JSON.stringify(entry),
+    ]),
+  });
+}
+
+export async function deleteEntries(
+  sql: SqlConnection,
+  entries: Pick<LogbookEntry, "placeId" | "id">[],
+): Promise<void> {
+  await sql.runStatement(
+    "DELETE FROM logbook_entry WHERE (place_id, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))",
+    [JSON.stringify(entries.map(({ placeId, id }) => [placeId, id]))],
+  );
+}
+
+/** Reads all entries but notes and checks, which can number thousands. The ranges let the index skip those. */
+export function readStateEntries(sql: SqlConnection) {
+  return queryEntries(
+    sql,
+    "type < 'check' OR (type > 'check' AND type < 'note') OR type > 'note'",
+  );
+}
+
+/** Reads the entries that follow `previous` in the order of all places. */
+export function readEntryPage(
+  sql: SqlConnection,
+  previous: LogbookEntry | null,
+  pageSize: number,
+) {
+  return queryEntries(
+    sql,
+    "(sequence, id, place_id) > (?, ?, ?) ORDER BY sequence, id, place_id LIMIT CAST(? AS INTEGER)",
+    [
+      previous?.sequence ?? -1,
+      previous?.id ?? "",
+      previous?.placeId ?? "",
+      pageSize,
+    ],
+  );
+}
+
+export async function readEntriesById<Type extends EntryType>(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  ids: string[],
+) {
+  if (ids.length === 0) return [];
+  return queryEntries<Type>(
+    sql,
+    "place_id = ? AND id IN (SELECT value FROM json_each(?)) ORDER BY +sequence, id",
+    [placeId, JSON.stringify([...new Set(ids)])],
+  );
+}
+
+/** Reads, newest first, the notes about the span, and the notes and checks entered in it. */
+export function readNotesAndChecks(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  { from, to }: TimeSpan,
+  maxCount = NO_ROW_LIMIT,
+) {
+  return queryEntries<"note" | "check">(
+    sql,
+    `place_id = ?1 AND id IN (
+       SELECT id FROM logbook_entry WHERE type IN ('note', 'check') AND place_id = ?1 AND entered_at BETWEEN ?2 AND ?3
+       UNION SELECT entry_id FROM note_target WHERE ${TARGET_OVERLAP_FILTER})
+     ORDER BY +sequence DESC, id DESC LIMIT CAST(?4 AS INTEGER)`,
+    [placeId, from, to, maxCount],
+  );
+}
+
+/** Finds the latest check that is not withdrawn and at which the place was read. */
+export async function findLastCheck(
+  sql: SqlConnection,
+  { id, withdrawnIds }: PlaceState,
+) {
+  const checks = await queryEntries<"check">(
+    sql,
+    `type = 'check' AND place_id = ? AND id NOT IN (SELECT value FROM json_each(?))
+     AND content ->> 'figures' IS NOT NULL ORDER BY +sequence DESC, id DESC LIMIT 1`,
+    [id, JSON.stringify(withdrawnIds)],
+  );
+  return checks.at(0);
+}
+
+/** Reads all entries of a sensor's home and standby places. */
+export function readOwnPlaceEntries(sql: SqlConnection, sensorId: number) {
+  return queryEntries(sql, "place_id GLOB ?", [`sensor:${sensorId}:*`]);
+}

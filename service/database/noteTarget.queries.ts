@@ -1,0 +1,207 @@
+import { NOTE_TARGET_PAGE_SIZE } from "@/constants/places";
+import { DAY_SECONDS } from "@/constants/time";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { NoteSubject, NoteTarget } from "@/types/place/note.types";
+import type { PlaceId } from "@/types/place/place.types";
+import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { insertRows } from "./sqlHelpers";
+
+/** The length of the longest target of place ?1. It bounds the index range of an overlap search. */
+export const LONGEST_TARGET =
+  "(SELECT max(length_seconds) FROM note_target WHERE place_id = ?1)";
+
+/** Selects the targets of place ?1 that now overlap the span from ?2 to ?3. */
+export const TARGET_OVERLAP_FILTER = `place_id = ?1 AND from_at BETWEEN ?2 - ${LONGEST_TARGET} AND ?3 AND from_at + length_seconds >= ?2`;
+
+const SUBJECT_FIELDS =
+  "entry_id AS entryId, kind, limit_value AS limitValue, summed_seconds AS summedSeconds";
+
+/** `from` and `to` are as written. `currentFrom` is where re-dating has moved `from`. */
+export interface StoredTarget extends NoteTarget {
+  rowId: number;
+  currentFrom: UnixSeconds;
+  isUnresolved: 0 | 1;
+}
+
+async function queryTargets(
+  sql: SqlConnection,
+  filter: string,
+  parameters: SqlValue[],
+): Promise<StoredTarget[]> {
+  const rows = await sql.queryRows<
+    Omit<StoredTarget, "anchor"> & { anchor: string | null }
+  >(
+    `SELECT ${SUBJECT_FIELDS}, noted_from AS "from", noted_from + length_seconds AS "to", from_at AS currentFrom,
+       place_id AS placeId, sensor_id AS sensorId, anchor, is_unresolved AS isUnresolved, rowid AS rowId
+     FROM note_target WHERE ${filter}`,
+    parameters,
+  );
+  return rows.map((row) => ({
+    ...row,
+    anchor: JSON.parse(row.anchor ?? "null"),
+  }));
+}
+
+export function readTargetPage(sql: SqlConnection, afterRowId: number) {
+  return queryTargets(
+    sql,
+    `rowid > ? ORDER BY rowid LIMIT ${NOTE_TARGET_PAGE_SIZE}`,
+    [afterRowId],
+  );
+}
+
+/** Reads a sensor's targets that start in the span, and those whose anchor has no time. */
+export function readMovableTargets(
+  sql: SqlConnection,
+  sensorId: number,
+  { from, to }: TimeSpan,
+) {
+  return queryTargets(
+    sql,
+    `rowid IN (SELECT rowid FROM note_target WHERE sensor_id = ?1 AND from_at BETWEEN ?2 AND ?3
+       UNION SELECT rowid FROM note_target WHERE sensor_id = ?1 AND is_unresolved)`,
+    [sensorId, from, to],
+  );
+}
+
+/** Resolves to the number of targets that were not already stored. */
+export function insertTargets(
+  sql: SqlConnection,
+  targets: Omit<StoredTarget, "rowId">[],
+): Promise<number> {
+  return insertRows(sql, {
+    table: "note_target",
+    columns: [
+      "place_id",
+      "entry_id",
+      "kind",
+      "limit_value",
+      "summed_seconds",
+      "noted_from",
+      "length_seconds",
+      "sensor_id",
+      "anchor",
+      "from_at",
+      "is_unresolved",
+    ],
+    rows: targets.map((target) => [
+      target.placeId,
+      target.entryId,
+      target.kind,
+      target.limitValue,
+      target.summedSeconds,
+      target.from,
+      target.to - target.from,
+      target.sensorId,
+      target.anchor && JSON.stringify(target.anchor),
+      target.currentFrom,
+      target.isUnresolved,
+    ]),
+  });
+}
+
+export async function updateTargetTimes(
+  sql: SqlConnection,
+  targets: StoredTarget[],
+): Promise<void> {
+  await sql.runStatement(
+    `UPDATE note_target SET from_at = moved.value ->> 1, is_unresolved = moved.value ->> 2
+     FROM json_each(?) AS moved WHERE note_target.rowid = moved.value ->> 0`,
+    [
+      JSON.stringify(
+        targets.map(({ rowId, currentFrom, isUnresolved }) => [
+          rowId,
+          currentFrom,
+          isUnresolved,
+        ]),
+      ),
+    ],
+  );
+}
+
+/** Reads the time that these entries' targets cover, as one span for each UTC day on which any starts. */
+export async function readNotedDays(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  entryIds: string[],
+): Promise<TimeSpan[]> {
+  if (entryIds.length === 0) return [];
+  return sql.queryRows<TimeSpan>(
+    `SELECT min(from_at) AS "from", max(from_at + length_seconds) AS "to" FROM note_target
+     WHERE place_id = ? AND entry_id IN (SELECT value FROM json_each(?)) GROUP BY from_at / ${DAY_SECONDS}`,
+    [placeId, JSON.stringify(entryIds)],
+  );
+}
+
+/** Reads, at their present times, the noted gaps and uncertain spans that overlap the span. */
+export function readNotedSpans(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  { from, to }: TimeSpan,
+) {
+  return sql.queryRows<NoteSubject & { entryId: string }>(
+    `SELECT ${SUBJECT_FIELDS}, from_at AS "from", from_at + length_seconds AS "to" FROM note_target
+     WHERE ${TARGET_OVERLAP_FILTER} AND kind IN ('gap', 'uncertainTime')`,
+    [placeId, from, to],
+  );
+}
+
+/** Reads each note's earliest subject, its number of subjects, and the end of the last one. */
+export function readSubjectSummaries(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  entryIds: string[],
+) {
+  // With a single min(), SQLite takes the other columns from the minimal row.
+  return sql.queryRows<
+    NoteSubject & { entryId: string; count: number; lastTo: UnixSeconds }
+  >(
+    `SELECT ${SUBJECT_FIELDS}, min(from_at) AS "from", from_at + length_seconds AS "to", count(*) AS count,
+       (SELECT max(from_at + length_seconds) FROM note_target WHERE place_id = ?1 AND entry_id = target.entry_id) AS lastTo
+     FROM note_target AS target WHERE place_id = ?1 AND entry_id IN (SELECT value FROM json_each(?2)) GROUP BY entry_id`,
+    [placeId, JSON.stringify(entryIds)],
+  );
+}
+
+/** Deletes one page of a sensor's targets. Resolves to the notes that have none left, or to null when there was no target. */
+export async function deleteTargetPage(sql: SqlConnection, sensorId: number) {
+  const deleted = await sql.queryRows(
+    `DELETE FROM note_target WHERE rowid IN (SELECT rowid FROM note_target WHERE sensor_id = ? LIMIT ${NOTE_TARGET_PAGE_SIZE})
+     RETURNING place_id, entry_id`,
+    [sensorId],
+  );
+  if (deleted.length === 0) return null;
+  return sql.queryRows<{ placeId: PlaceId; id: string }>(
+    `SELECT DISTINCT value ->> 'place_id' AS placeId, value ->> 'entry_id' AS id FROM json_each(?) WHERE NOT EXISTS
+       (SELECT 1 FROM note_target WHERE place_id = value ->> 'place_id' AND entry_id = value ->> 'entry_id')`,
+    [JSON.stringify(deleted)],
+  );
+}
+
+/** Moves a place's targets to `newPlaceId`, without copies. Null deletes them. */
+export async function reassignPlaceTargets(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  newPlaceId: PlaceId | null,
+): Promise<void> {
+  if (newPlaceId)
+    await sql.runStatement(
+      "UPDATE OR IGNORE note_target SET place_id = ? WHERE place_id = ?",
+      [newPlaceId, placeId],
+    );
+  await sql.runStatement("DELETE FROM note_target WHERE place_id = ?", [
+    placeId,
+  ]);
+}
+
+export async function reassignSensorTargets(
+  sql: SqlConnection,
+  sensorId: number,
+  newSensorId: number,
+): Promise<void> {
+  await sql.runStatement(
+    "UPDATE note_target SET sensor_id = ? WHERE sensor_id = ?",
+    [newSensorId, sensorId],
+  );
+}

@@ -1,0 +1,79 @@
+import { ALL_TIME } from "@/constants/time";
+import type { EntryDraft } from "@/types/place/logbook.types";
+import type { LimitPeriod } from "@/types/place/place.types";
+import type { LimitKind, UnixSeconds } from "@/types/sensor/measurement.types";
+import { mapLimitKinds } from "@/utils/sensor/limits";
+import { sortSpans, subtractSpans } from "@/utils/time/spanSet";
+import { containsTime } from "@/utils/time/timeSpan";
+
+type LimitEntry = EntryDraft<"limit">;
+
+/** Drops the adopted entries of a phone that did not know that the place already had limits. */
+function selectEffectiveEntries(entries: LimitEntry[]): LimitEntry[] {
+  return entries.filter(
+    ({ start, kind }, index) =>
+      start !== "adopted" ||
+      entries
+        .slice(0, index)
+        .every(
+          (earlier) => earlier.start === "adopted" && earlier.kind !== kind,
+        ),
+  );
+}
+
+/** Returns the time from which `entry` applies when it follows `earlierEntries`. */
+export function getLimitStart(
+  entry: LimitEntry,
+  earlierEntries: LimitEntry[],
+): UnixSeconds {
+  const hasEarlierValue = selectEffectiveEntries(earlierEntries).some(
+    ({ kind, value }) => kind === entry.kind && value !== null,
+  );
+  return entry.start === "dated" || hasEarlierValue
+    ? entry.from
+    : ALL_TIME.from;
+}
+
+/** Each entry, in logbook order, replaces its own limit from its start onward. */
+export function buildLimitPeriods(entries: LimitEntry[]): LimitPeriod[] {
+  const timelines = mapLimitKinds((): LimitPeriod[] => []);
+  selectEffectiveEntries(entries).forEach((entry, index, effectiveEntries) => {
+    const { kind, value, delaySeconds } = entry;
+    const span = {
+      from: getLimitStart(entry, effectiveEntries.slice(0, index)),
+      to: ALL_TIME.to,
+    };
+    const timeline = subtractSpans(timelines[kind], [span]);
+    const last = timeline.at(-1);
+    const isContinuation =
+      last?.to === span.from - 1 &&
+      last.value === value &&
+      last.delaySeconds === delaySeconds;
+    if (isContinuation) last.to = span.to;
+    else if (value !== null)
+      timeline.push({ ...span, kind, value, delaySeconds });
+    timelines[kind] = timeline;
+  });
+  return sortSpans(Object.values(timelines).flat());
+}
+
+export function findLimitPeriod(
+  periods: LimitPeriod[],
+  kind: LimitKind,
+  time: UnixSeconds,
+) {
+  return periods.find(
+    (period) => period.kind === kind && containsTime(period, time),
+  );
+}
+
+/** Returns the limits and delays that apply from now on. */
+export function getLatestLimits(periods: LimitPeriod[]) {
+  const latest = mapLimitKinds((kind) =>
+    findLimitPeriod(periods, kind, ALL_TIME.to),
+  );
+  return {
+    limits: mapLimitKinds((kind) => latest[kind]?.value ?? null),
+    delays: mapLimitKinds((kind) => latest[kind]?.delaySeconds ?? 0),
+  };
+}

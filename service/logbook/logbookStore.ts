@@ -1,0 +1,122 @@
+import {
+  readRevision,
+  renewRevision,
+} from "@/service/database/logbookRevision.queries";
+import { difference } from "d3-array";
+import * as v from "valibot";
+import {
+  generateRandomIds,
+  insertEntries,
+  readMaxSequence,
+  readStateEntries,
+} from "@/service/database/logbook.queries";
+import { readNotedDays } from "@/service/database/noteTarget.queries";
+import { markPlaceChanged } from "@/service/database/placeOverview.queries";
+import type {
+  EntryDraft,
+  LogbookEntry,
+  Signature,
+} from "@/types/place/logbook.types";
+import type { PlaceId } from "@/types/place/place.types";
+import type { LogbookState } from "@/types/place/placeState.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { AppError } from "@/utils/async/appError";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+import { entrySchema } from "@/utils/validation/logbookSchemas";
+import { compareLogbookStates } from "./changedSpans";
+import { buildLogbookState, getPlaceState } from "./logbookState";
+
+const cachedStates = new WeakMap<
+  SqlConnection,
+  { revision: string; state: LogbookState }
+>();
+
+export async function readLogbookState(
+  sql: SqlConnection,
+): Promise<LogbookState> {
+  const revision = await readRevision(sql);
+  const cached = cachedStates.get(sql);
+  if (cached?.revision === revision) return cached.state;
+  const state = buildLogbookState(await readStateEntries(sql));
+  cachedStates.set(sql, { revision, state });
+  return state;
+}
+
+export async function readPlaceState(sql: SqlConnection, placeId: PlaceId) {
+  return getPlaceState(await readLogbookState(sql), placeId);
+}
+
+/** Runs an operation that changes entry rows, and marks what it invalidates as stale. */
+export async function changeEntries<Result>(
+  sql: SqlConnection,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  const oldState = await readLogbookState(sql);
+  const result = await operation();
+  await renewRevision(sql);
+
+  for (const { before, after, changedSpans } of compareLogbookStates(
+    oldState,
+    await readLogbookState(sql),
+  )) {
+    const notedDays = await readNotedDays(sql, after.id, [
+      ...difference(before.withdrawnIds, after.withdrawnIds),
+      ...difference(after.withdrawnIds, before.withdrawnIds),
+    ]);
+    const staleSpans = [...changedSpans, ...notedDays];
+    if (staleSpans.length > 0 || before.entries.length !== after.entries.length)
+      await markPlaceChanged(sql, after.id, staleSpans);
+  }
+  return result;
+}
+
+/** Stores the entries that are new, and resolves to their number. */
+export async function mergeEntries(
+  sql: SqlConnection,
+  entries: LogbookEntry[],
+): Promise<number> {
+  for (const placeId of new Set(entries.map((entry) => entry.placeId)))
+    await markPlaceChanged(sql, placeId);
+  const affectsState = entries.some(
+    ({ type }) => type !== "note" && type !== "check",
+  );
+  return affectsState
+    ? changeEntries(sql, () => insertEntries(sql, entries))
+    : insertEntries(sql, entries);
+}
+
+/** Completes drafts so that they sort after every stored entry. Rejects with `invalidEntry`. */
+export async function createEntries(
+  sql: SqlConnection,
+  drafts: EntryDraft[],
+  { initials, reason }: Signature = {},
+): Promise<LogbookEntry[]> {
+  const ids = await generateRandomIds(sql, drafts.length);
+  const firstSequence = Math.max(Date.now(), (await readMaxSequence(sql)) + 1);
+  return drafts.map((draft, index) => {
+    const result = v.safeParse(entrySchema, {
+      ...draft,
+      id: ids[index],
+      sequence: firstSequence + index,
+      enteredAt: getCurrentTime(),
+      initials: initials?.trim() || undefined,
+      reason: reason?.trim() || undefined,
+    });
+    if (result.success) return result.output;
+    throw new AppError(
+      "invalidEntry",
+      `${v.getDotPath(result.issues[0])} is invalid for type=${draft.type}`,
+    );
+  });
+}
+
+export async function appendEntries(
+  sql: SqlConnection,
+  drafts: EntryDraft[],
+  signature?: Signature,
+): Promise<LogbookEntry[]> {
+  if (drafts.length === 0) return [];
+  const entries = await createEntries(sql, drafts, signature);
+  await mergeEntries(sql, entries);
+  return entries;
+}

@@ -1,0 +1,47 @@
+import { findUncertainSensorIds } from "@/service/database/segment.queries";
+import { readTimeEvidence } from "@/service/log/timeEvidence";
+import type {
+  DoubtfulSpan,
+  TimeEvidence,
+} from "@/types/history/evidence.types";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { PlaceState } from "@/types/place/placeState.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { clipSpans } from "@/utils/time/spanSet";
+
+/** Reads what is known about the times of each sensor's records while it was in the place. */
+export async function readPlaceEvidence(
+  sql: SqlConnection,
+  { placements }: Pick<PlaceState, "placements">,
+  span: TimeSpan,
+): Promise<TimeEvidence> {
+  const parts: (TimeEvidence & TimeSpan)[] = [];
+  for (const placement of clipSpans(placements, span))
+    parts.push({
+      ...placement,
+      ...(await readTimeEvidence(sql, placement.sensorId, placement)),
+    });
+  return {
+    uncertainSpans: parts.flatMap((part) =>
+      clipSpans(part.uncertainSpans, part),
+    ),
+    setAsideSpans: parts.flatMap((part) => clipSpans(part.setAsideSpans, part)),
+    corrections: parts.flatMap((part) => clipSpans(part.corrections, part)),
+  };
+}
+
+/** Reads only what the chart marks. It costs one query when all times are verified. */
+export async function readUncertainSpans(
+  sql: SqlConnection,
+  state: PlaceState,
+  span: TimeSpan,
+): Promise<DoubtfulSpan[]> {
+  const sensorIds = await findUncertainSensorIds(
+    sql,
+    state.placements.map(({ sensorId }) => sensorId),
+  );
+  const placements = state.placements.filter(({ sensorId }) =>
+    sensorIds.includes(sensorId),
+  );
+  return (await readPlaceEvidence(sql, { placements }, span)).uncertainSpans;
+}

@@ -1,0 +1,128 @@
+import { index } from "d3-array";
+import { MAX_STEP_SECONDS } from "@/constants/history";
+import { readSensorRows } from "@/service/database/sensor.queries";
+import { filterEntries } from "@/service/logbook/entryOrder";
+import { readRefinedBuckets } from "@/service/statistics/bucketReader";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { Bucket } from "@/types/history/statistics.types";
+import type { PlaceState } from "@/types/place/placeState.types";
+import type { PlaceHistory, PlaceSource } from "@/types/place/source.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import {
+  clipSpans,
+  sortSpans,
+  subtractSpans,
+  unionSpans,
+  widenSpan,
+} from "@/utils/time/spanSet";
+import { intersectSpans, mergeAllSpans } from "@/utils/time/timeSpan";
+
+/** Returns the span set in which the readings of gapless buckets stand. */
+export function getCoveredSpans(buckets: Bucket[]): TimeSpan[] {
+  return unionSpans(
+    buckets.map(({ firstAt, endAt }) => ({ from: firstAt, to: endAt - 1 })),
+  );
+}
+
+/** Adds the parts of `file` in which no reading of `sources` stands. */
+async function fillFromFile(
+  sql: SqlConnection,
+  sources: PlaceSource[],
+  file: PlaceSource,
+): Promise<PlaceSource[]> {
+  let fileParts = [file];
+  for (const source of clipSpans(sources, {
+    from: file.from - MAX_STEP_SECONDS,
+    to: file.to,
+  })) {
+    const buckets = await readRefinedBuckets(
+      sql,
+      source.history,
+      source,
+      (bucket) => bucket.innerGapCount > 0,
+    );
+    fileParts = subtractSpans(
+      fileParts,
+      clipSpans(getCoveredSpans(buckets), source),
+    );
+  }
+  return sortSpans([...subtractSpans(sources, fileParts), ...fileParts]);
+}
+
+/** Works out which stored history supplies each part of the span. All reading of a place starts here. */
+export async function readPlaceHistory(
+  sql: SqlConnection,
+  state: PlaceState,
+  span: TimeSpan,
+): Promise<PlaceHistory> {
+  // A reading before the span can stand in it, and its duration depends on its own neighbours.
+  const bounds = widenSpan(span, 2 * MAX_STEP_SECONDS);
+  const placements = clipSpans(state.placements, bounds);
+  const imports = clipSpans(
+    filterEntries(state.activeEntries, "import").map(
+      ({ sensorId, from, to }) => ({ sensorId, from, to }),
+    ),
+    bounds,
+  );
+  const sensors = index(
+    await readSensorRows(
+      sql,
+      [...placements, ...imports].map(({ sensorId }) => sensorId),
+    ),
+    (sensor) => sensor.id,
+  );
+
+  const place: PlaceHistory = { state, sources: [], spotSources: [] };
+  for (const { sensorId, from, to } of placements) {
+    const sensor = sensors.get(sensorId);
+    if (sensor)
+      place.sources.push({
+        kind: "log",
+        sensor,
+        history: sensor.history,
+        from,
+        to,
+      });
+    if (sensor?.spotHistory)
+      place.spotSources.push({
+        kind: "spot",
+        sensor,
+        history: sensor.spotHistory,
+        from,
+        to,
+      });
+  }
+  for (const { sensorId, from, to } of imports) {
+    const sensor = sensors.get(sensorId);
+    if (sensor)
+      place.sources = await fillFromFile(sql, place.sources, {
+        kind: "file",
+        sensor,
+        history: sensor.history,
+        from,
+        to,
+      });
+  }
+  return place;
+}
+
+/** Returns the parts of the span that logs, files and spot readings supply. */
+export function listSources(
+  { sources, spotSources }: PlaceHistory,
+  span: TimeSpan,
+): PlaceSource[] {
+  return clipSpans([...sources, ...spotSources], span);
+}
+
+/** Returns a span that holds all of the place's records, without reading any. */
+export function getRecordBounds({
+  sources,
+  spotSources,
+}: PlaceHistory): TimeSpan | null {
+  return mergeAllSpans(
+    [...sources, ...spotSources].map(
+      (source) =>
+        source.history.span && intersectSpans(source, source.history.span),
+    ),
+  );
+}

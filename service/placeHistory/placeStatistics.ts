@@ -1,0 +1,107 @@
+import { ALL_TIME } from "@/constants/time";
+import { readColumns } from "@/service/statistics/columnReader";
+import {
+  computeStatistics,
+  computeTotal,
+} from "@/service/statistics/statistics";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { Bucket, DayStatistics } from "@/types/history/statistics.types";
+import type { PlaceHistory, PlaceSource } from "@/types/place/source.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { subtractSpans, sumSpanSeconds } from "@/utils/time/spanSet";
+import { containsTime, splitIntoLocalDays } from "@/utils/time/timeSpan";
+import {
+  readPlaceColumns,
+  readSpotColumns,
+  readStandingReading,
+} from "./placeBuckets";
+import { filterInUse } from "./placeUse";
+
+/**
+ * Reads the span's buckets and the statistics of its time in use. Spot readings never mix with
+ * logged ones: they give the statistics only when there are no others.
+ */
+export async function readSpanFigures(
+  sql: SqlConnection,
+  place: PlaceHistory,
+  span: TimeSpan,
+  columnSeconds = ALL_TIME.to,
+) {
+  const buckets = await readPlaceColumns(sql, place, span, columnSeconds);
+  const spotBuckets = await readSpotColumns(sql, place, span, columnSeconds);
+  const total = computeTotal(filterInUse(place.state, buckets));
+  const spotTotal = computeTotal(filterInUse(place.state, spotBuckets));
+  const isSpotData = buckets.length === 0 && spotBuckets.length > 0;
+  return {
+    buckets,
+    spotBuckets,
+    total,
+    spotTotal,
+    isSpotData,
+    statistics: computeStatistics(isSpotData ? spotTotal : total, {
+      isSpotData,
+    }),
+  };
+}
+
+/** Returns the fraction of the time in use with a known temperature, or humidity when there is no temperature. */
+export async function readCoverage(
+  sql: SqlConnection,
+  place: PlaceHistory,
+  span: TimeSpan,
+  total: Bucket,
+): Promise<number> {
+  const quantity = total.temperature.count > 0 ? "temperature" : "humidity";
+
+  async function readRemainingSeconds(time: UnixSeconds): Promise<number> {
+    const reading = await readStandingReading(sql, place, time);
+    const isCounted =
+      reading?.[quantity].count &&
+      filterInUse(place.state, [reading]).length > 0;
+    return isCounted ? reading.endAt - time : 0;
+  }
+
+  const knownSeconds =
+    (await readRemainingSeconds(span.from)) +
+    total[quantity].weightSeconds -
+    (await readRemainingSeconds(span.to + 1));
+  return (
+    knownSeconds /
+    sumSpanSeconds(subtractSpans([span], place.state.notInUseSpans))
+  );
+}
+
+/** Returns the statistics of each local day of the span, including days without records. */
+export async function readDayStatistics(
+  sql: SqlConnection,
+  place: PlaceHistory,
+  span: TimeSpan,
+): Promise<DayStatistics[]> {
+  const days: DayStatistics[] = [];
+  for (const day of splitIntoLocalDays(span)) {
+    const { statistics, isSpotData } = await readSpanFigures(sql, place, day);
+    days.push({ ...statistics, isSpotData, span: day });
+  }
+  return days;
+}
+
+/** Counts the records that a source supplies, whether or not the place was in use. */
+export async function countSourceRecords(
+  sql: SqlConnection,
+  source: PlaceSource,
+) {
+  const { recordCount, span } = source.history;
+  if (
+    !span ||
+    (containsTime(source, span.from) && containsTime(source, span.to))
+  )
+    return { recordCount, span };
+  const total = computeTotal(
+    await readColumns(sql, source.history, source, ALL_TIME.to),
+  );
+  return {
+    recordCount: total?.recordCount ?? 0,
+    span: total ? { from: total.firstAt, to: total.lastAt } : null,
+  };
+}

@@ -1,0 +1,155 @@
+import { PHONE_ALARM_RULE } from "@/constants/limits";
+import {
+  generateRandomIds,
+  readEntriesById,
+} from "@/service/database/logbook.queries";
+import {
+  buildLogbookState,
+  getPlaceState,
+} from "@/service/logbook/logbookState";
+import {
+  createEntries,
+  readLogbookState,
+} from "@/service/logbook/logbookStore";
+import { findStatedName } from "@/service/logbook/placeLabels";
+import type { PlaceChange } from "@/types/place/change.types";
+import type {
+  EntryDraft,
+  LogbookEntry,
+  Signature,
+} from "@/types/place/logbook.types";
+import type {
+  NewPlace,
+  Place,
+  PlaceId,
+  Relocation,
+} from "@/types/place/place.types";
+import type { LogbookState } from "@/types/place/placeState.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { AppError } from "@/utils/async/appError";
+import { canStoreLimits } from "@/utils/validation/limitForm";
+import { draftLimitEntries } from "./limitEntries";
+
+/** Resolves to the destination's id, and to the entries that create it when it is new. */
+export async function draftDestination(
+  sql: SqlConnection,
+  destination: PlaceId | NewPlace,
+): Promise<{ placeId: PlaceId; drafts: EntryDraft[] }> {
+  if (typeof destination === "string")
+    return { placeId: destination, drafts: [] };
+  const { name, site } = destination;
+  const [placeId] = await generateRandomIds(sql, 1);
+  const drafts: EntryDraft[] = [
+    { type: "name", placeId, name, isInherited: false },
+  ];
+  if (site !== undefined)
+    drafts.push({
+      type: "site",
+      placeId,
+      site,
+      isDefault: false,
+      isInherited: false,
+    });
+  return { placeId, drafts };
+}
+
+async function draftChange(
+  sql: SqlConnection,
+  change: PlaceChange,
+): Promise<EntryDraft[]> {
+  switch (change.type) {
+    case "limits":
+      if (!canStoreLimits(change.limits, PHONE_ALARM_RULE))
+        throw new AppError(
+          "invalidEntry",
+          `limits=${JSON.stringify(change.limits)} are outside the allowed range`,
+        );
+      return draftLimitEntries(sql, change);
+    case "move": {
+      const {
+        destination,
+        sensorId,
+        from,
+        replacedSensorDestination = "home",
+      } = change;
+      const { placeId, drafts } = await draftDestination(sql, destination);
+      return [
+        ...drafts,
+        { type: "move", placeId, sensorId, from, replacedSensorDestination },
+      ];
+    }
+    case "notInUse":
+      if (change.to !== null && change.to < change.from)
+        throw new AppError(
+          "invalidEntry",
+          `to=${change.to} is before from=${change.from}`,
+        );
+      return [change];
+    case "withdrawal":
+      if (
+        (await readEntriesById(sql, change.placeId, [change.entryId]))
+          .length === 0
+      )
+        throw new AppError(
+          "invalidEntry",
+          `placeId=${change.placeId} has no entryId=${change.entryId}`,
+        );
+      return [change];
+    default:
+      return [change];
+  }
+}
+
+/** Returns the state that the logbook would have with `entries`, and the relocations that they cause. */
+export function simulateEntries(
+  logbook: LogbookState,
+  entries: LogbookEntry[],
+) {
+  const newState = buildLogbookState([...logbook.entries, ...entries]);
+  return {
+    newState,
+    relocations: entries.flatMap(
+      (entry) => newState.relocationsByEntry.get(entry) ?? [],
+    ),
+  };
+}
+
+/** Works out a change's entries and their effect, without storing them. */
+export async function planChange(
+  sql: SqlConnection,
+  change: PlaceChange,
+  signature?: Signature,
+) {
+  const oldState = await readLogbookState(sql);
+  const entries = await createEntries(
+    sql,
+    await draftChange(sql, change),
+    signature,
+  );
+  return { entries, oldState, ...simulateEntries(oldState, entries) };
+}
+
+/** Once a sensor has come or gone, renaming that sensor must no longer rename the place. */
+export function draftInheritedNames(
+  logbook: LogbookState,
+  places: Place[],
+  relocations: Relocation[],
+): EntryDraft[] {
+  const placeIds = relocations.flatMap(({ originId, destinationId }) => [
+    originId,
+    destinationId,
+  ]);
+  return places
+    .filter(
+      ({ id, isStandby }) =>
+        placeIds.includes(id) &&
+        !isStandby &&
+        findStatedName(getPlaceState(logbook, id)) === null,
+    )
+    .map(({ id, name }) => ({
+      type: "name",
+      placeId: id,
+      name,
+      isInherited: true,
+    }));
+}

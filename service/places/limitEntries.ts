@@ -1,0 +1,133 @@
+import { LIMIT_KINDS } from "@/constants/limits";
+import { ALL_TIME } from "@/constants/time";
+import { filterEntries } from "@/service/logbook/entryOrder";
+import {
+  buildLimitPeriods,
+  findLimitPeriod,
+  getLatestLimits,
+  getLimitStart,
+} from "@/service/logbook/limitTimeline";
+import {
+  appendEntries,
+  readLogbookState,
+  readPlaceState,
+} from "@/service/logbook/logbookStore";
+import { isStandbyPlace } from "@/service/logbook/placeLabels";
+import { getLatestPlaceId } from "@/service/logbook/placements";
+import {
+  getRecordBounds,
+  readPlaceHistory,
+} from "@/service/placeHistory/placeSources";
+import type {
+  LimitChange,
+  LimitOutcome,
+  SignedLimitOptions,
+} from "@/types/place/change.types";
+import type { EntryDraft } from "@/types/place/logbook.types";
+import type { PlaceState } from "@/types/place/placeState.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import type { Limits, UnixSeconds } from "@/types/sensor/measurement.types";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+
+/** A phone whose date is behind must not change how stored records are judged. */
+async function readUndatedStart(
+  sql: SqlConnection,
+  state: PlaceState,
+): Promise<UnixSeconds> {
+  const bounds = getRecordBounds(await readPlaceHistory(sql, state, ALL_TIME));
+  return Math.max(getCurrentTime(), (bounds?.to ?? 0) + 1);
+}
+
+/** Drafts one entry for each limit whose timeline the change alters. */
+export async function draftLimitEntries(
+  sql: SqlConnection,
+  { placeId, limits, delays = {}, from }: LimitChange,
+  source: "sensor" | "user" = "user",
+): Promise<EntryDraft<"limit">[]> {
+  const state = await readPlaceState(sql, placeId);
+  const latest = getLatestLimits(state.limitPeriods);
+  const timing =
+    from === undefined
+      ? { start: "undated" as const, from: await readUndatedStart(sql, state) }
+      : { start: "dated" as const, from };
+  const drafts = LIMIT_KINDS.filter(
+    (kind) => kind in limits || kind in delays,
+  ).map((kind): EntryDraft<"limit"> => {
+    const { [kind]: value = latest.limits[kind] } = limits;
+    const delaySeconds =
+      value === null ? 0 : (delays[kind] ?? latest.delays[kind]);
+    return {
+      type: "limit",
+      placeId,
+      kind,
+      value,
+      delaySeconds,
+      source,
+      ...timing,
+    };
+  });
+
+  const edited = drafts.filter(
+    ({ kind, value, delaySeconds }) =>
+      value !== latest.limits[kind] || delaySeconds !== latest.delays[kind],
+  );
+  if (edited.length > 0) return edited;
+  const entries = filterEntries(state.activeEntries, "limit");
+  return drafts.filter(
+    (draft) =>
+      JSON.stringify(buildLimitPeriods([...entries, draft])) !==
+      JSON.stringify(state.limitPeriods),
+  );
+}
+
+export async function describeLimitChange(
+  sql: SqlConnection,
+  change: LimitChange,
+): Promise<LimitOutcome[]> {
+  const { activeEntries, limitPeriods } = await readPlaceState(
+    sql,
+    change.placeId,
+  );
+  return (await draftLimitEntries(sql, change)).map((draft) => {
+    const from = getLimitStart(draft, filterEntries(activeEntries, "limit"));
+    return {
+      kind: draft.kind,
+      value: draft.value,
+      from: from === ALL_TIME.from ? null : from,
+      earlierValue:
+        findLimitPeriod(limitPeriods, draft.kind, from - 1)?.value ?? null,
+    };
+  });
+}
+
+/** Records limits that the user has set for the place that a sensor is in. */
+export async function recordUserLimits(
+  sql: SqlConnection,
+  sensorId: number,
+  limits: Partial<Limits>,
+  options: SignedLimitOptions = {},
+): Promise<void> {
+  const placeId = getLatestPlaceId(await readLogbookState(sql), sensorId);
+  await appendEntries(
+    sql,
+    await draftLimitEntries(sql, { ...options, placeId, limits }),
+    options,
+  );
+}
+
+/** A place that has never had limits takes those that its sensor holds. A sensor on standby monitors nothing. */
+export async function adoptSensorLimits(
+  sql: SqlConnection,
+  sensorId: number,
+  limits: Limits,
+): Promise<void> {
+  const placeId = getLatestPlaceId(await readLogbookState(sql), sensorId);
+  const state = await readPlaceState(sql, placeId);
+  if (isStandbyPlace(state) || filterEntries(state.entries, "limit").length > 0)
+    return;
+  const drafts = await draftLimitEntries(sql, { placeId, limits }, "sensor");
+  await appendEntries(
+    sql,
+    drafts.map((draft) => ({ ...draft, start: "adopted" })),
+  );
+}

@@ -1,0 +1,107 @@
+import { union } from "d3-array";
+import { takeHistoryChanges } from "@/service/database/historyChange.queries";
+import {
+  markPlaceChanged,
+  takeChangedPlaces,
+  writePlaceFigures,
+} from "@/service/database/placeOverview.queries";
+import { readSetting, writeSetting } from "@/service/database/setting.queries";
+import { refreshNextWindow } from "@/service/excursions/refreshExcursions";
+import { filterEntries } from "@/service/logbook/entryOrder";
+import { getPlaceState } from "@/service/logbook/logbookState";
+import { readLogbookState } from "@/service/logbook/logbookStore";
+import { getSensorPlacements } from "@/service/logbook/placements";
+import { moveNotesWithRecords } from "@/service/notes/noteAnchors";
+import type { HistoryChange } from "@/types/history/record.types";
+import type { PlaceFigures, PlaceId } from "@/types/place/place.types";
+import type { LogbookState } from "@/types/place/placeState.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { clipSpans } from "@/utils/time/spanSet";
+import { addExcursionFigures, readRecordFigures } from "./placeFigures";
+
+/** A move touches up to three places. Any others are refreshed in transactions of their own. */
+const MAX_WINDOWS_PER_TRANSACTION = 3;
+
+export interface PlaceUpdate {
+  logbook: LogbookState;
+  figures: Map<PlaceId, PlaceFigures>;
+  /** The places whose queries now have other results. */
+  changedIds: PlaceId[];
+}
+
+async function applyHistoryChange(
+  sql: SqlConnection,
+  change: HistoryChange,
+): Promise<void> {
+  const logbook = await readLogbookState(sql);
+  const imports = filterEntries(logbook.entries, "import").filter(
+    ({ sensorId }) => sensorId === change.sensorId,
+  );
+  for (const part of clipSpans(
+    [...imports, ...getSensorPlacements(logbook, change.sensorId)],
+    change,
+  )) {
+    // A place that no entry concerns has no derived rows.
+    await markPlaceChanged(
+      sql,
+      part.placeId,
+      logbook.places.has(part.placeId) ? [part] : [],
+    );
+  }
+  await moveNotesWithRecords(sql, change);
+}
+
+/**
+ * Ends a transaction: refreshes a window of each place that it changed, and of `continued`.
+ * A small change is therefore up to date when it commits. Resolves to null when no place changed.
+ */
+export async function updatePlaces(
+  sql: SqlConnection,
+  continued: ReadonlyMap<PlaceId, PlaceFigures> = new Map(),
+): Promise<PlaceUpdate | null> {
+  for (const change of await takeHistoryChanges(sql))
+    await applyHistoryChange(sql, change);
+  const markedIds = await takeChangedPlaces(sql);
+  const placeIds = [...union(continued.keys(), markedIds)];
+  if (placeIds.length === 0) return null;
+
+  const update: PlaceUpdate = {
+    logbook: await readLogbookState(sql),
+    figures: new Map(),
+    changedIds: [],
+  };
+  for (const [index, placeId] of placeIds.entries()) {
+    const state = getPlaceState(update.logbook, placeId);
+    if (index < MAX_WINDOWS_PER_TRANSACTION)
+      await refreshNextWindow(sql, state);
+    const unchangedFigures = markedIds.includes(placeId)
+      ? undefined
+      : continued.get(placeId);
+    const figures = await addExcursionFigures(
+      sql,
+      placeId,
+      unchangedFigures ?? (await readRecordFigures(sql, state)),
+    );
+    await writePlaceFigures(sql, placeId, figures);
+    update.figures.set(placeId, figures);
+    if (!unchangedFigures || figures.refreshProgress === null)
+      update.changedIds.push(placeId);
+  }
+  return update;
+}
+
+/** Short runs are summed by local day, so another time zone can give other excursions. */
+export async function markTimeZoneChange(sql: SqlConnection): Promise<void> {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  if ((await readSetting(sql, "excursionTimeZone")) === timeZone) return;
+  await writeSetting(sql, "excursionTimeZone", timeZone);
+  for (const { id, limitPeriods } of (
+    await readLogbookState(sql)
+  ).places.values()) {
+    const delayedPeriods = limitPeriods.filter(
+      (period) => period.delaySeconds > 0,
+    );
+    if (delayedPeriods.length > 0)
+      await markPlaceChanged(sql, id, delayedPeriods);
+  }
+}

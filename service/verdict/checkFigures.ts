@@ -1,0 +1,66 @@
+import { max } from "d3-array";
+import { ALL_TIME } from "@/constants/time";
+import { findLastCheck } from "@/service/database/logbook.queries";
+import { listExcursions } from "@/service/excursions/listExcursions";
+import {
+  getRecordBounds,
+  readPlaceHistory,
+} from "@/service/placeHistory/placeSources";
+import { readSpanFigures } from "@/service/placeHistory/placeStatistics";
+import { computeTotal } from "@/service/statistics/statistics";
+import type { QuantityAggregate } from "@/types/history/statistics.types";
+import type { PlaceState } from "@/types/place/placeState.types";
+import type { PendingCheck } from "@/types/place/verdict.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+import { readVerdict } from "./readVerdict";
+
+function pickExtremes(aggregate: QuantityAggregate | undefined) {
+  return aggregate?.count ? { min: aggregate.min, max: aggregate.max } : null;
+}
+
+/** Reads what has happened since the last signed check, or since the first record when there is none. */
+export async function readPendingCheck(
+  sql: SqlConnection,
+  state: PlaceState,
+): Promise<PendingCheck> {
+  const place = await readPlaceHistory(sql, state, ALL_TIME);
+  const bounds = getRecordBounds(place);
+  const lastCheck = await findLastCheck(sql, state);
+  const checkedUntil = lastCheck?.figures?.newestRecordAt ?? null;
+  const from =
+    checkedUntil === null
+      ? (bounds?.from ?? getCurrentTime())
+      : checkedUntil + 1;
+  const span = { from, to: Math.max(from, getCurrentTime(), bounds?.to ?? 0) };
+
+  const { buckets, spotBuckets, total, spotTotal } = await readSpanFigures(
+    sql,
+    place,
+    span,
+  );
+  const extremes = computeTotal(
+    [total, spotTotal].filter((bucket) => bucket !== undefined),
+  );
+  const verdict = await readVerdict(sql, place, span);
+  const excursions = await listExcursions(sql, state, span, {
+    order: "longest",
+    maxCount: 1,
+  });
+  return {
+    verdict,
+    lastCheck: lastCheck ?? null,
+    longestExcursion: excursions.at(0) ?? null,
+    figures: {
+      span,
+      newestRecordAt:
+        max([...buckets, ...spotBuckets], (bucket) => bucket.lastAt) ??
+        checkedUntil,
+      temperature: pickExtremes(extremes?.temperature),
+      humidity: pickExtremes(extremes?.humidity),
+      status: verdict.status,
+      excursionCount: verdict.excursionTotals?.excursionCount ?? null,
+      unnotedExcursionCount: verdict.excursionTotals?.unnotedCount ?? null,
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import {
+  CLOCK_TOLERANCE_SECONDS,
+  GAP_FACTOR,
+  MAX_STEP_SECONDS,
+} from "@/constants/history";
+import { DOWNLOAD_GRACE_SECONDS } from "@/constants/places";
+import {
+  getLastDuration,
+  readFirstReading,
+} from "@/service/placeHistory/boundaryReading";
+import { getCoveredSpans } from "@/service/placeHistory/placeSources";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { Bucket } from "@/types/history/statistics.types";
+import type { PlaceHistory } from "@/types/place/source.types";
+import type { VerdictReason } from "@/types/place/verdict.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { subtractSpans, unionSpans } from "@/utils/time/spanSet";
+import { containsTime } from "@/utils/time/timeSpan";
+
+/** Use starts at any moment, so up to one logging interval can pass before its first reading. */
+async function precedesFirstReading(
+  sql: SqlConnection,
+  place: PlaceHistory,
+  hole: TimeSpan,
+  inUse: TimeSpan,
+): Promise<boolean> {
+  const seconds = hole.to + 1 - hole.from;
+  if (hole.from !== inUse.from || seconds > MAX_STEP_SECONDS) return false;
+  const reading = await readFirstReading(sql, place, inUse);
+  return reading !== null && seconds <= getLastDuration(reading);
+}
+
+/** True when the log was running at a complete download, and the hole ends soon after that. */
+function followsRecentDownload(
+  { sources }: PlaceHistory,
+  hole: TimeSpan,
+  lastBucket: Bucket,
+): boolean {
+  const source = sources.find((candidate) =>
+    containsTime(candidate, lastBucket.lastAt),
+  );
+  const downloadedAt = source?.sensor.lastDownloadAt;
+  if (!downloadedAt || lastBucket.nextAt !== null || hole.to > source.to)
+    return false;
+  const maxAgeSeconds =
+    Math.min(GAP_FACTOR * getLastDuration(lastBucket), MAX_STEP_SECONDS) +
+    CLOCK_TOLERANCE_SECONDS;
+  return (
+    downloadedAt - lastBucket.lastAt <= maxAgeSeconds &&
+    hole.to - downloadedAt <= DOWNLOAD_GRACE_SECONDS
+  );
+}
+
+function explainHoles(
+  { state, sources }: PlaceHistory,
+  holes: TimeSpan[],
+): VerdictReason[] {
+  const suppliedSpans = unionSpans([...state.placements, ...sources]);
+  const collectedSpans = unionSpans(
+    sources.map(({ from, to, sensor, history }) => ({
+      from,
+      to: Math.min(
+        to,
+        Math.max(sensor.lastDownloadAt ?? 0, history.span?.to ?? 0),
+      ),
+    })),
+  );
+  const withoutSensor = subtractSpans(holes, suppliedSpans);
+  const withSensor = subtractSpans(holes, withoutSensor);
+  const notDownloaded = subtractSpans(withSensor, collectedSpans);
+  return [
+    ...withoutSensor.map((span) => ({ ...span, type: "noSensor" as const })),
+    ...notDownloaded.map((span) => ({
+      ...span,
+      type: "notDownloaded" as const,
+    })),
+    ...subtractSpans(withSensor, notDownloaded).map((span) => ({
+      ...span,
+      type: "gap" as const,
+    })),
+  ];
+}
+
+/** Finds the time in use at which no record stands. `buckets` are those in use, and have no inner gaps. */
+export async function findUnrecordedTime(
+  sql: SqlConnection,
+  place: PlaceHistory,
+  inUseSpans: TimeSpan[],
+  buckets: Bucket[],
+): Promise<VerdictReason[]> {
+  const coveredSpans = getCoveredSpans(buckets);
+  const lastBucket = buckets.at(-1);
+  const holes: TimeSpan[] = [];
+  for (const inUse of inUseSpans) {
+    for (const hole of subtractSpans([inUse], coveredSpans)) {
+      const isAfterLastReading =
+        hole.from === lastBucket?.endAt && hole.from > inUse.from;
+      const isExcused = isAfterLastReading
+        ? followsRecentDownload(place, hole, lastBucket)
+        : await precedesFirstReading(sql, place, hole, inUse);
+      if (!isExcused) holes.push(hole);
+    }
+  }
+  return explainHoles(place, holes);
+}

@@ -1,0 +1,143 @@
+import { MAX_STEP_SECONDS } from "@/constants/history";
+import { LIMIT_DEFINITIONS } from "@/constants/limits";
+import { readEntriesById } from "@/service/database/logbook.queries";
+import { readNotedSpans } from "@/service/database/noteTarget.queries";
+import { describeNoteSubject } from "@/service/notes/noteSubject";
+import { readRefinedPlaceBuckets } from "@/service/placeHistory/placeBuckets";
+import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
+import { getCoveredSpans } from "@/service/placeHistory/placeSources";
+import { filterInUse } from "@/service/placeHistory/placeUse";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { Bucket } from "@/types/history/statistics.types";
+import type { PlaceState } from "@/types/place/placeState.types";
+import type { PlaceHistory } from "@/types/place/source.types";
+import type { Verdict, VerdictReason } from "@/types/place/verdict.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import type { Quantity } from "@/types/sensor/measurement.types";
+import {
+  clipSpans,
+  sortSpans,
+  subtractSpans,
+  unionSpans,
+} from "@/utils/time/spanSet";
+import { intersectSpans } from "@/utils/time/timeSpan";
+import { findUnrecordedTime } from "./unknownTime";
+
+/** Reads the buckets in use that stand in the span. In each, a quantity is known throughout or not at all. */
+export async function readUniformBuckets(
+  sql: SqlConnection,
+  place: PlaceHistory,
+  span: TimeSpan,
+  quantities: Quantity[],
+): Promise<Bucket[]> {
+  const buckets = await readRefinedPlaceBuckets(
+    sql,
+    place,
+    { from: span.from - MAX_STEP_SECONDS, to: span.to },
+    (bucket) =>
+      bucket.innerGapCount > 0 ||
+      quantities.some(
+        (quantity) =>
+          bucket[quantity].count > 0 &&
+          bucket[quantity].count < bucket.recordCount,
+      ),
+  );
+  return filterInUse(place.state, buckets).filter(
+    (bucket) => bucket.endAt > span.from,
+  );
+}
+
+function findUnjudgedTime(
+  { limitPeriods }: PlaceState,
+  span: TimeSpan,
+  buckets: Bucket[],
+  quantity: Quantity,
+): VerdictReason[] {
+  const limitedSpans = unionSpans(
+    limitPeriods.filter(
+      ({ kind }) => LIMIT_DEFINITIONS[kind].quantity === quantity,
+    ),
+  );
+  const emptySpans = getCoveredSpans(
+    buckets.filter((bucket) => bucket[quantity].count === 0),
+  );
+  return [
+    ...subtractSpans([span], limitedSpans).map((part) => ({
+      ...part,
+      quantity,
+      type: "noLimit" as const,
+    })),
+    ...clipSpans(emptySpans, span).map((part) => ({
+      ...part,
+      quantity,
+      type: "missingValues" as const,
+    })),
+  ];
+}
+
+async function attachNotes(
+  sql: SqlConnection,
+  state: PlaceState,
+  span: TimeSpan,
+  reasons: VerdictReason[],
+): Promise<Verdict["reasons"]> {
+  if (reasons.length === 0) return [];
+  const targets = (await readNotedSpans(sql, state.id, span)).filter(
+    ({ entryId }) => !state.withdrawnIds.includes(entryId),
+  );
+  const notes = await readEntriesById<"note">(
+    sql,
+    state.id,
+    targets.map(({ entryId }) => entryId),
+  );
+  return reasons.map((reason) => {
+    const { kind } = describeNoteSubject(reason);
+    const matches = targets.filter(
+      (target) => target.kind === kind && intersectSpans(target, reason),
+    );
+    return {
+      ...reason,
+      notes: notes.filter((note) =>
+        matches.some(({ entryId }) => entryId === note.id),
+      ),
+    };
+  });
+}
+
+/** Lists the time in use that lacks a reading, a limit or a verified time. */
+export async function readVerdictReasons(
+  sql: SqlConnection,
+  place: PlaceHistory,
+  span: TimeSpan,
+  buckets: Bucket[],
+  judgedQuantities: Quantity[],
+): Promise<Verdict["reasons"]> {
+  const { state } = place;
+  const { uncertainSpans, setAsideSpans } = await readPlaceEvidence(
+    sql,
+    state,
+    span,
+  );
+  const reasons: VerdictReason[] = [
+    ...(await findUnrecordedTime(
+      sql,
+      place,
+      subtractSpans([span], state.notInUseSpans),
+      buckets,
+    )),
+    ...judgedQuantities.flatMap((quantity) =>
+      findUnjudgedTime(state, span, buckets, quantity),
+    ),
+    ...uncertainSpans.map((part) => ({
+      ...part,
+      type: "uncertainTime" as const,
+    })),
+    ...setAsideSpans.map((part) => ({ ...part, type: "setAside" as const })),
+  ];
+  return attachNotes(
+    sql,
+    state,
+    span,
+    sortSpans(subtractSpans(reasons, state.notInUseSpans)),
+  );
+}

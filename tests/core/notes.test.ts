@@ -1,0 +1,153 @@
+import { range } from "d3-array";
+import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
+import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import {
+  accessPlace,
+  buildRows,
+  daysAgo,
+  hoursAgo,
+  launchFridge,
+} from "@/tests/support/placeFixtures";
+import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+const WARM_HOUR = [hoursAgo(9), hoursAgo(8), 12];
+const NOTE = { text: "Defrost", initials: "QA" };
+
+test("a note on the wrong excursion can be withdrawn", async () => {
+  const { fridge } = await launchFridge([WARM_HOUR]);
+  await fridge.addNote(await fridge.readExcursions());
+  await fridge.withdrawEntry({ type: "note" });
+  expect(await fridge.readExcursions()).toMatchObject([
+    { needsNote: true, notes: [] },
+  ]);
+});
+
+test.each([
+  [60, false],
+  [65, true],
+])(
+  "an excursion that grows by %p min after its note needs another: %p",
+  async (minutes, needsNote) => {
+    const { sensor, fridge } = await launchFridge([
+      [hoursAgo(1), START_TIME + 1, 12],
+    ]);
+    await fridge.addNote(await fridge.readExcursions());
+    skipTime(DAY_SECONDS);
+    await sensor.insertRows(
+      buildRows(START_TIME + 300, START_TIME + minutes * 60, [], {
+        celsius: 12,
+      }),
+    );
+    expect(await fridge.readExcursions()).toMatchObject([
+      { needsNote, notes: [{ text: "Door closed" }] },
+    ]);
+  },
+);
+
+test("a note does not pass to the excursion of another limit value", async () => {
+  const { fridge } = await launchFridge([WARM_HOUR]);
+  await fridge.addNote(await fridge.readExcursions());
+  await fridge.setLimits({ temperatureHigh: 700 }, { from: daysAgo(2) });
+  expect(await fridge.readExcursions()).toMatchObject([
+    { needsNote: true, notes: [] },
+  ]);
+});
+
+test("a gap can be noted", async () => {
+  const { fridge } = await launchFridge([
+    [hoursAgo(9), hoursAgo(5), undefined],
+  ]);
+  await fridge.addNote((await fridge.readVerdict()).reasons, "Battery changed");
+  expect(await fridge.readVerdict()).toMatchObject({
+    status: "incomplete",
+    reasons: [{ type: "gap", notes: [{ text: "Battery changed" }] }],
+  });
+});
+
+test("deleting a history deletes its notes and keeps the limits", async () => {
+  const { app, sensor, fridge } = await launchFridge([WARM_HOUR]);
+  await fridge.addNote(await fridge.readExcursions());
+  await app.facade.sensors.deleteHistory(sensor.id);
+  expect((await fridge.readItems()).map(({ entry }) => entry.type)).toEqual([
+    "limit",
+    "limit",
+  ]);
+});
+
+describe("a year with 1,460 excursions", () => {
+  const BACKDATE = {
+    type: "limits",
+    limits: { temperatureHigh: 1000 },
+    from: daysAgo(200),
+  };
+  let app;
+  let fridge;
+
+  beforeEach(async () => {
+    const rows = range(365 * 24).map((hour) => [
+      hoursAgo(365 * 24 - hour),
+      hour % 6 === 1 ? 9 : 5,
+      50,
+    ]);
+    ({ app, fridge } = await launchFridge([], { rows }));
+  });
+
+  function failAfterCommits(commitCount) {
+    let remainingCount = commitCount;
+    app.sqlFaults.beforeStatement = (statement) => {
+      if (statement === "COMMIT" && remainingCount-- <= 0)
+        throw new Error("The process was killed");
+    };
+  }
+
+  async function readOverviewAfterRestart() {
+    const restarted = await app.restartApp();
+    await advanceTime(1);
+    return accessPlace(restarted, fridge.id).getOverview();
+  }
+
+  const noteAll = async () =>
+    app.facade.logbook.noteAllExcursions(
+      fridge.id,
+      await app.facade.history.summarizeUnnoted(fridge.id, ALL_TIME),
+      NOTE,
+    );
+
+  test("is noted with one entry", async () => {
+    await noteAll();
+    expect((await fridge.readItems())[0]).toMatchObject({
+      entry: NOTE,
+      subjects: { count: 1460 },
+    });
+  });
+
+  test("is noted in full after a kill halfway", async () => {
+    failAfterCommits(2);
+    await expect(noteAll()).rejects.toThrow("killed");
+    expect((await readOverviewAfterRestart()).unnotedExcursionCount).toBe(0);
+  });
+
+  test("shows no count while a backdated limit is being worked out", async () => {
+    failAfterCommits(1);
+    await fridge.applyChange(BACKDATE);
+    expect([
+      fridge.getOverview().unnotedExcursionCount,
+      (await fridge.readView()).excursionTotals,
+    ]).toEqual([null, null]);
+  });
+
+  test("has its verdict only once that is finished", async () => {
+    await fridge.applyChange(BACKDATE);
+    expect((await fridge.readVerdict()).excursionTotals.excursionCount).toBe(
+      660,
+    );
+  });
+
+  test("is worked out at the next start after a kill halfway", async () => {
+    failAfterCommits(1);
+    await fridge.applyChange(BACKDATE);
+    expect((await readOverviewAfterRestart()).unnotedExcursionCount).toBe(660);
+  });
+});

@@ -1,0 +1,192 @@
+import { max, min, range, sum } from "d3-array";
+import { ALL_TIME, DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import { playLife } from "@/tests/support/placeLives";
+import { loadReference } from "@/tests/support/referencePlaces";
+import {
+  installVirtualTime,
+  uninstallVirtualTime,
+} from "@/tests/support/virtualTime";
+
+const SEEDS = range(1, 17);
+
+/** Allows only for the wait for a first reading, and for two hours after the last download. */
+function findUnjudgedTimes(
+  { readings, isInUse, getLimit },
+  { from, to },
+  lastDownloadAt,
+) {
+  const nearby = readings.filter(
+    ({ timestamp }) => timestamp > from - DAY_SECONDS && timestamp <= to,
+  );
+  const isMeasured = (time) =>
+    nearby.some(({ timestamp, endAt, duration, temperature }) => {
+      const isFirst =
+        timestamp - duration <= from ||
+        range(timestamp - duration - 1, timestamp, 30).some(
+          (earlier) => !isInUse(earlier),
+        );
+      const start = isFirst ? timestamp - duration : timestamp;
+      const end =
+        timestamp === readings.at(-1).timestamp
+          ? Math.max(endAt, lastDownloadAt + 2 * HOUR_SECONDS + 1)
+          : endAt;
+      return temperature !== null && time >= start && time < end;
+    });
+  const isJudged = (time) =>
+    getLimit("temperatureHigh", time) || getLimit("temperatureLow", time);
+  const isStanding = (time) =>
+    nearby.some(
+      ({ timestamp, endAt, temperature }) =>
+        temperature !== null && time >= timestamp && time < endAt,
+    );
+  return [...range(from, to, 240), to].filter(
+    (time) =>
+      isInUse(time) &&
+      !(isJudged(time) && (isStanding(time) || isMeasured(time))),
+  );
+}
+
+describe.each(SEEDS)("the life with seed %i", (seed) => {
+  let life;
+  let cases;
+
+  beforeAll(async () => {
+    installVirtualTime();
+    life = await playLife(seed);
+    const [phone] = life.phones;
+    const describePlace = await loadReference(phone.sql);
+    cases = phone
+      .listPlaces()
+      .map((place) => ({ place, reference: describePlace(place.id) }));
+  });
+
+  afterAll(async () => {
+    uninstallVirtualTime();
+    for (const phone of life.phones) await phone.sql.close();
+  });
+
+  const readVerdict = (phone, place, period) =>
+    phone.facade.history.readVerdict(place.id, period);
+
+  test("has the excursions and notes of the reference", async () => {
+    for (const { place, reference } of cases)
+      expect(await place.readExcursions()).toMatchObject(reference.excursions);
+  });
+
+  test("has the overview of the reference", () => {
+    for (const { place, reference } of cases)
+      expect(place.getOverview()).toMatchObject({
+        recordCount: reference.recordCount,
+        unnotedExcursionCount: reference.excursions.filter(
+          ({ needsNote }) => needsNote,
+        ).length,
+      });
+  });
+
+  test("has the statistics of the reference", async () => {
+    for (const { place, reference } of cases) {
+      const readings = reference.readings.filter(
+        ({ temperature }) => temperature !== null,
+      );
+      const getSeconds = ({ timestamp, endAt }) => endAt - timestamp;
+      const expected = {
+        min: min(readings, ({ temperature }) => temperature),
+        max: max(readings, ({ temperature }) => temperature),
+        mean:
+          sum(
+            readings,
+            (reading) => reading.temperature * getSeconds(reading),
+          ) / sum(readings, getSeconds),
+      };
+      expect((await place.readView(ALL_TIME)).statistics).toMatchObject({
+        temperature: readings.length > 0 ? expected : null,
+      });
+    }
+  });
+
+  test("is out of range exactly when the period has an excursion", async () => {
+    for (const { place, reference } of cases)
+      for (const period of life.periods) {
+        const hasExcursion = reference.excursions.some(
+          ({ firstAt, endAt }) => firstAt <= period.to && endAt > period.from,
+        );
+        const { status, noVerdictCause } = await readVerdict(
+          life.phones[0],
+          place,
+          period,
+        );
+        if (noVerdictCause !== "notInUse")
+          expect({ period, isOutOfRange: status === "outOfRange" }).toEqual({
+            period,
+            isOutOfRange: hasExcursion,
+          });
+      }
+  });
+
+  test("is never in range unless every moment in use was measured and judged", async () => {
+    const unjudgedTimes = [];
+    for (const { place, reference } of cases)
+      for (const period of life.periods)
+        if (
+          (await readVerdict(life.phones[0], place, period)).status ===
+          "inRange"
+        )
+          unjudgedTimes.push(
+            ...findUnjudgedTimes(
+              reference,
+              period,
+              place.getOverview().lastDownloadAt,
+            ),
+          );
+    expect(unjudgedTimes).toEqual([]);
+  });
+
+  test("keeps everything that a person wrote in its period's report", async () => {
+    for (const { placeKey, time, text } of life.statements) {
+      const { place } = cases.find(
+        (candidate) => candidate.place.key === placeKey,
+      );
+      const { logbook } = await place.readReport({
+        from: time,
+        to: time + HOUR_SECONDS,
+      });
+      const entries = logbook.flatMap(({ entry, withdrawals }) => [
+        entry,
+        ...withdrawals,
+      ]);
+      expect(entries.map((entry) => entry.text ?? entry.reason)).toContain(
+        text,
+      );
+    }
+  });
+
+  test("had each change's effect on the excursions predicted", () => {
+    expect(
+      life.previews.filter(({ predicted, actual }) => predicted !== actual),
+    ).toEqual([]);
+  });
+
+  test("ends the same on both phones", async () => {
+    const describePhone = (phone) =>
+      Promise.all(
+        phone.listPlaces().map(async (place) => ({
+          name: place.key,
+          limits: place.getOverview().limits,
+          excursions: await place.readExcursions(),
+          entryIds: (await place.readItems()).map(({ entry }) => entry.id),
+          verdicts: await Promise.all(
+            life.periods.map((period) => readVerdict(phone, place, period)),
+          ),
+        })),
+      );
+    const omitLocalIds = (value) =>
+      JSON.parse(
+        JSON.stringify(value, (key, item) =>
+          key === "placeId" ? undefined : item,
+        ),
+      );
+    expect(omitLocalIds(await describePhone(life.phones[1]))).toEqual(
+      omitLocalIds(await describePhone(life.phones[0])),
+    );
+  });
+});

@@ -1,0 +1,232 @@
+// Random lives of three loggers and two phones, for the property tests of places.
+import { range, sum } from "d3-array";
+import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import { createRandom } from "@/dev/simulator/random";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+import { createBackup, restoreText } from "./backupFixtures";
+import { accessPlace, addLogger } from "./placeFixtures";
+import { launchApp } from "./testApp";
+import { skipTime } from "./virtualTime";
+
+const LOGGER_NAMES = ["A", "B", "C"];
+const STEP_COUNT = 36;
+
+/** Mostly 5 °C, with short and long episodes that are warm, cold, without a value or without records. */
+function generateLog(random, from, to, stepSeconds) {
+  const rows = [];
+  const episodeChance = random.pickItem([0.001, 0.01, 0.2]);
+  for (let time = from + random.pickInteger(stepSeconds); time < to;) {
+    const isEpisode = random.getNumber() < episodeChance;
+    const celsius = isEpisode
+      ? random.pickItem([9, 9, 9, 9, 12, 1, null, undefined])
+      : 5;
+    for (
+      let count = isEpisode ? random.pickItem([1, 1, 1, 1, 1, 2, 2, 7, 60]) : 1;
+      count > 0;
+      count--, time += stepSeconds
+    )
+      if (celsius !== undefined) rows.push([time, celsius, 50]);
+  }
+  return rows;
+}
+
+async function launchPhone(names) {
+  const app = await launchApp();
+  const loggers = {};
+  for (const name of names)
+    loggers[name] = await addLogger(app, { name, downloadedAt: null });
+  return {
+    ...app,
+    loggers,
+    /** Lists the places with a `key` that is the same on both phones. */
+    listPlaces: () =>
+      app.facade.places.current
+        .getValue()
+        .map(({ id, name }) => ({ ...accessPlace(app, id), key: name }))
+        .sort((first, second) => first.key.localeCompare(second.key)),
+  };
+}
+
+async function countExcursions(phone) {
+  return sum(
+    await Promise.all(
+      phone
+        .listPlaces()
+        .map(async (place) => (await place.readExcursions()).length),
+    ),
+  );
+}
+
+/** Plays one life, which ends with the phones swapping backups. */
+export async function playLife(seed) {
+  const getNumber = createRandom(seed);
+  const pickInteger = (count) => Math.floor(getNumber() * count);
+  const pickItem = (items) => items[pickInteger(items.length)];
+  const [dayCount, stepSeconds] = pickItem([
+    [6, 900],
+    [6, 900],
+    [20, 1800],
+    [200, 7200],
+  ]);
+  const startTime = getCurrentTime() - dayCount * DAY_SECONDS;
+  const pickPastTime = () =>
+    startTime + pickInteger(getCurrentTime() - startTime);
+  const logs = LOGGER_NAMES.map(() =>
+    generateLog(
+      { getNumber, pickInteger, pickItem },
+      startTime,
+      getCurrentTime() + 10 * DAY_SECONDS,
+      stepSeconds,
+    ),
+  );
+  const phones = [
+    await launchPhone(LOGGER_NAMES),
+    await launchPhone(LOGGER_NAMES.toReversed()),
+  ];
+  const statements = [];
+  const previews = [];
+
+  function createStatement(place, time) {
+    statements.push({
+      placeKey: place.key,
+      time,
+      text: `Statement ${statements.length}.`,
+    });
+    return statements.at(-1).text;
+  }
+
+  async function applyChange(phone, place, change, time) {
+    const countBefore = await countExcursions(phone);
+    const clockError = pickItem([0, 0, 0, -365 * DAY_SECONDS]);
+    const reason = time === undefined ? "" : createStatement(place, time);
+    skipTime(clockError);
+    const { addedCount, removedCount } = await place.previewChange(change);
+    await place.applyChange(change, reason);
+    skipTime(-clockError);
+    previews.push({
+      change,
+      predicted: addedCount - removedCount,
+      actual: (await countExcursions(phone)) - countBefore,
+    });
+  }
+
+  async function downloadLog(phone, index = pickInteger(LOGGER_NAMES.length)) {
+    const logger = phone.loggers[LOGGER_NAMES[index]];
+    const isComplete = getNumber() < 0.7;
+    const from = isComplete ? 0 : pickPastTime();
+    await logger.insertRows(
+      logs[index].filter(([time]) => time >= from && time <= getCurrentTime()),
+    );
+    if (isComplete)
+      await phone.core.registry.updateProfile(logger.id, {
+        lastDownloadAt: getCurrentTime(),
+      });
+  }
+
+  function changeLimit(phone, place) {
+    const [kind, value] = pickItem([
+      ...[800, 800, 1000, null].map((high) => ["temperatureHigh", high]),
+      ["temperatureLow", 200],
+    ]);
+    const from = pickItem([undefined, undefined, pickPastTime()]);
+    const delays = { [kind]: pickItem([0, stepSeconds, 2 * stepSeconds]) };
+    return applyChange(
+      phone,
+      place,
+      { type: "limits", limits: { [kind]: value }, delays, from },
+      from,
+    );
+  }
+
+  function moveSensor(phone, place) {
+    const from = pickPastTime();
+    const sensorId = phone.loggers[pickItem(LOGGER_NAMES)].id;
+    const name = getNumber() < 0.2 ? `Place ${statements.length}` : null;
+    return applyChange(
+      phone,
+      { ...place, key: name ?? place.key },
+      { type: "move", sensorId, destination: name ? { name } : place.id, from },
+      from,
+    );
+  }
+
+  function markNotInUse(phone, place) {
+    const from = pickPastTime();
+    return applyChange(
+      phone,
+      place,
+      {
+        type: "notInUse",
+        from,
+        to: from + pickItem([60, HOUR_SECONDS, 2 * DAY_SECONDS]),
+      },
+      from,
+    );
+  }
+
+  async function noteExcursion(_phone, place) {
+    const excursion = pickItem(await place.readExcursions());
+    if (excursion)
+      await place.addNote(
+        [excursion],
+        createStatement(place, excursion.firstAt),
+      );
+  }
+
+  async function withdrawEntry(phone, place) {
+    const item = pickItem(
+      (await place.readItems()).filter(
+        ({ entry }) => entry.placeId === place.id,
+      ),
+    );
+    if (item)
+      await applyChange(
+        phone,
+        place,
+        {
+          type: "withdrawal",
+          entryId: (item.withdrawals.at(-1) ?? item.entry).id,
+        },
+        item.span.from,
+      );
+  }
+
+  const restoreOther = async (phone) =>
+    restoreText(
+      phone,
+      await createBackup(phones.find((other) => other !== phone)),
+    );
+  const downloadAny = (phone) => downloadLog(phone);
+  const actions = [
+    downloadAny,
+    downloadAny,
+    downloadAny,
+    changeLimit,
+    changeLimit,
+    changeLimit,
+    moveSensor,
+    markNotInUse,
+    noteExcursion,
+    noteExcursion,
+    withdrawEntry,
+    restoreOther,
+  ];
+  for (let step = 0; step < STEP_COUNT; step++) {
+    skipTime(pickInteger(6 * HOUR_SECONDS));
+    const phone = pickItem(phones);
+    await pickItem(actions)(phone, pickItem(phone.listPlaces()));
+  }
+  for (const phone of phones) await restoreOther(phone);
+
+  const periods = range(6).map(() => {
+    const from = pickPastTime();
+    return {
+      from,
+      to: Math.min(
+        getCurrentTime(),
+        from + pickItem([HOUR_SECONDS, DAY_SECONDS, 5 * DAY_SECONDS]),
+      ),
+    };
+  });
+  return { seed, phones, statements, previews, periods };
+}

@@ -1,0 +1,81 @@
+import type { TimeSpan } from "@/types/history/record.types";
+import type {
+  Hundredths,
+  LimitKind,
+  Limits,
+  UnixSeconds,
+} from "@/types/sensor/measurement.types";
+import type { CheckFigures } from "./check.types";
+import type { Calibration, PlaceId } from "./place.types";
+
+/** Where a sensor goes when it leaves a place. An occupied home means standby. */
+export type OwnPlaceKind = "home" | "standby";
+
+interface EntryContents {
+  /** An inherited name or site was stated by nobody, and yields to any that was. */
+  name: { name: string; isInherited: boolean };
+  /** `isDefault` also puts the places without a site entry into this site. */
+  site: { site: string; isDefault: boolean; isInherited: boolean };
+  limit: {
+    kind: LimitKind;
+    /** Null clears the limit. */
+    value: Hundredths | null;
+    delaySeconds: number;
+    from: UnixSeconds;
+    /**
+     * `dated` starts at `from`. So does `undated`, but a first value also covers earlier time.
+     * `adopted` was taken from the sensor unasked, and counts only as the place's first.
+     */
+    start: "dated" | "undated" | "adopted";
+    source: "sensor" | "user";
+  };
+  /** The user left the sensor with other limits than its place. */
+  limitsKept: { sensorId: number; sensorLimits: Limits; placeLimits: Limits };
+  /** The sensor was put into the entry's place. `swap` sends the replaced one to where it came from. */
+  move: {
+    sensorId: number;
+    from: UnixSeconds;
+    replacedSensorDestination: OwnPlaceKind | "swap";
+  };
+  /** The sensor was taken out of the entry's place, and none replaced it. */
+  removal: { sensorId: number; from: UnixSeconds; destination: OwnPlaceKind };
+  /** A null `to` lasts until a `backInUse` entry. */
+  notInUse: { from: UnixSeconds; to: UnixSeconds | null };
+  backInUse: { from: UnixSeconds };
+  /** What a note is about is stored beside it, as `NoteTarget` rows. */
+  note: { text: string };
+  /** Filed under the sensor's home place. */
+  calibration: Calibration & { sensorId: number };
+  /** Null `figures` mean that the place was not read. */
+  check: { figures: CheckFigures | null };
+  /** `sensorId` is the file's history. The span ends when its last reading stops standing. */
+  import: TimeSpan & {
+    sensorId: number;
+    fileName: string;
+    recordCount: number;
+  };
+  withdrawal: { entryId: string };
+}
+
+export type EntryType = keyof EntryContents;
+
+/** An entry before it is given its id, order and signature. */
+export type EntryDraft<Type extends EntryType = EntryType> = {
+  [Key in Type]: { type: Key; placeId: PlaceId } & EntryContents[Key];
+}[Type];
+
+export interface Signature {
+  initials?: string;
+  reason?: string;
+}
+
+export interface EntryHeader extends Signature {
+  /** Unique within the place. */
+  id: string;
+  /** The time in milliseconds, raised above that of every entry that the phone knew. */
+  sequence: number;
+  enteredAt: UnixSeconds;
+}
+
+export type LogbookEntry<Type extends EntryType = EntryType> = EntryHeader &
+  EntryDraft<Type>;

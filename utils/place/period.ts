@@ -1,0 +1,36 @@
+import { max } from "d3-array";
+import { DAY_SECONDS } from "@/constants/time";
+import type { RangePreset, TimeSpan } from "@/types/history/record.types";
+import type { Place } from "@/types/place/place.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { getPresetSpan, mergeAllSpans } from "@/utils/time/timeSpan";
+
+/** Returns the one period that a CSV or a report has for all of `places`. */
+export function resolvePeriod(
+  places: Place[],
+  period: RangePreset | TimeSpan,
+  now: UnixSeconds,
+): TimeSpan {
+  const recordSpan = mergeAllSpans(places.map((place) => place.span)) ?? {
+    from: now,
+    to: now,
+  };
+  const lastDownloadAt = max(places, (place) => place.lastDownloadAt) ?? 0;
+  const fullSpan = {
+    from: recordSpan.from,
+    to: Math.max(recordSpan.to, lastDownloadAt),
+  };
+  const { from, to } =
+    typeof period === "string" ? getPresetSpan(period, fullSpan, now) : period;
+  // Time that has not passed yet is not missing.
+  const latestTime = Math.max(now, recordSpan.to);
+  return { from, to: Math.max(from, Math.min(to, latestTime)) };
+}
+
+/** When true, a report says so beside the verdict. */
+export function isDownloadOutdated(
+  { lastDownloadAt }: Place,
+  now: UnixSeconds,
+): boolean {
+  return lastDownloadAt !== null && now - lastDownloadAt > DAY_SECONDS;
+}

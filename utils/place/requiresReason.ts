@@ -1,0 +1,8 @@
+import type { PlaceChange } from "@/types/place/change.types";
+
+/** True for backdating, a span not in use, a move and a withdrawal. */
+export function requiresReason(change: PlaceChange): boolean {
+  return change.type === "limits"
+    ? change.from !== undefined
+    : change.type !== "backInUse";
+}
