@@ -1,0 +1,104 @@
+import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import { createRecordAnchors, resolveRecordAnchors } from "@/service/log/recordAnchors";
+import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { setPhoneClockOffset } from "@/tests/support/phoneClock";
+import {
+  CLIMATES,
+  createBackupFile,
+  downloadAfter,
+  expectTrueHistory,
+  interruptBattery,
+  launchSecondPhone,
+  launchWithLogger,
+  LOG_FAMILIES,
+  readRows,
+  restoreBackupFile,
+} from "@/tests/support/runningLogger";
+
+registerVirtualTime();
+
+const SHIFT_SECONDS = 4 * HOUR_SECONDS + 20;
+const WRONG_CLOCK = { clockOffsetS: 3 * HOUR_SECONDS };
+
+async function swapBackups(first, second) {
+  const files = [await createBackupFile(first), await createBackupFile(second)];
+  await restoreBackupFile(second, files[0]);
+  await restoreBackupFile(first, files[1]);
+}
+
+async function anchorRecord(app, index) {
+  const { timestamp } = (await app.readRecords())[index];
+  return createRecordAnchors(app.sql, app.getStoredSensor().id, [timestamp]);
+}
+
+const resolveAnchors = (app, anchors) => resolveRecordAnchors(app.sql, app.getStoredSensor().id, anchors);
+
+describe.each(LOG_FAMILIES)("a %s with a wrong clock", (family) => {
+  test("has the same times after its history is deleted and downloaded again", async () => {
+    const app = await launchWithLogger({ family, ...WRONG_CLOCK, clockDriftPpm: 80 });
+    await downloadAfter(app, SHIFT_SECONDS);
+    const rows = await readRows(app);
+    await app.core.sensors.deleteHistory(app.getStoredSensor().id);
+    await downloadAfter(app, DAY_SECONDS);
+    expect((await readRows(app)).slice(0, rows.length)).toEqual(rows);
+  });
+
+  test("gives a second phone the true times too", async () => {
+    const app = await launchWithLogger({ family, ...WRONG_CLOCK });
+    await downloadAfter(app, SHIFT_SECONDS);
+    const second = await launchSecondPhone(app);
+    await downloadAfter(second, SHIFT_SECONDS);
+    await expectTrueHistory(second);
+  });
+
+  test("leaves two phones with the same constant records after they swap backups", async () => {
+    const app = await launchWithLogger({ family, ...WRONG_CLOCK, logCapacity: 60 }, CLIMATES.constant);
+    const second = await launchSecondPhone(app);
+    for (const phone of [app, second, app]) await downloadAfter(phone, SHIFT_SECONDS);
+    await swapBackups(app, second);
+    await expectTrueHistory(app);
+    expect(await readRows(second)).toEqual(await readRows(app));
+  });
+});
+
+test("another phone's clock reading dates records that were set aside", async () => {
+  const app = await launchWithLogger({ family: "kbeacon" });
+  const second = await launchSecondPhone(app);
+  for (const phone of [app, second]) {
+    interruptBattery(app, DAY_SECONDS);
+    await downloadAfter(phone, SHIFT_SECONDS);
+  }
+  expect(second.getStoredSensor().history.excludedCount).toBe(48);
+  await restoreBackupFile(second, await createBackupFile(app));
+  await expectTrueHistory(second);
+});
+
+test("a restored download that was interrupted is finished without copies", async () => {
+  const app = await launchWithLogger({ ...WRONG_CLOCK, faults: { silenceAfterRecords: 100 } });
+  await downloadAfter(app, DAY_SECONDS + 20);
+  const second = await launchSecondPhone(app);
+  await restoreBackupFile(second, await createBackupFile(app));
+  await second.downloadHistory();
+  await expectTrueHistory(second);
+});
+
+describe("a record anchor", () => {
+  test("follows its record when that is dated again", async () => {
+    const app = await launchWithLogger({});
+    setPhoneClockOffset(app.simulation, DAY_SECONDS);
+    await downloadAfter(app, SHIFT_SECONDS);
+    const anchors = await anchorRecord(app, 10);
+    setPhoneClockOffset(app.simulation, 0);
+    await downloadAfter(app, SHIFT_SECONDS);
+    expect(await resolveAnchors(app, anchors)).toEqual([app.device.loggedRecords[10].trueTime]);
+  });
+
+  test.each(["pvvx", "ruuvi"])("names the same %s record on a phone that downloaded it itself", async (family) => {
+    const app = await launchWithLogger({ family });
+    const second = await launchSecondPhone(app);
+    for (const phone of [app, second]) await downloadAfter(phone, SHIFT_SECONDS);
+    const anchors = await anchorRecord(second, 10);
+    await swapBackups(app, second);
+    expect(await resolveAnchors(app, anchors)).toEqual([(await app.readRecords())[10].timestamp]);
+  });
+});

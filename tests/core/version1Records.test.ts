@@ -1,0 +1,90 @@
+import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import { mergeUnnumberedRecords } from "@/service/log/mergeUnnumberedRecords";
+import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { convertRowToRecord } from "@/tests/support/logs";
+import {
+  CLIMATES,
+  createBackupFile,
+  downloadAfter,
+  expectTrueHistory,
+  interruptBattery,
+  launchSecondPhone,
+  launchWithLogger,
+  LOG_FAMILIES,
+  readRows,
+  restoreBackupFile,
+} from "@/tests/support/runningLogger";
+import { runUntilSettled, skipTime } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+const SHIFT_SECONDS = 4 * HOUR_SECONDS + 20;
+/** Version 1 dated each record this much later than a download does now. */
+const ERROR_SECONDS = 2;
+
+/** Stores the chosen logged records as version 1 did, without positions. Resolves to their times. */
+async function storeAsVersion1(app, isIncluded = (_index) => true) {
+  await app.connectSensor();
+  await runUntilSettled(app.core.session.disconnectSensor());
+  const { id } = app.getStoredSensor();
+  const records = app.device
+    .listRetainedRecords()
+    .filter((_record, index) => isIncluded(index))
+    .map(({ trueTime, row }) => ({
+      ...convertRowToRecord(row),
+      timestamp: trueTime + ERROR_SECONDS,
+      clockShift: trueTime + ERROR_SECONDS - row[0],
+    }));
+  await app.core.registry.updateHistory(id, (sql) => mergeUnnumberedRecords(sql, id, records));
+  await app.core.jobs.runAllQueues();
+  return records.map(({ timestamp }) => timestamp);
+}
+
+describe.each(LOG_FAMILIES)("version 1's records of a %s", (family) => {
+  test("keep their times and get no copies from the next download", async () => {
+    const app = await launchWithLogger({ family }, CLIMATES.constant);
+    skipTime(SHIFT_SECONDS);
+    const times = await storeAsVersion1(app);
+    await downloadAfter(app, SHIFT_SECONDS);
+    await expectTrueHistory(app);
+    expect((await readRows(app)).slice(0, times.length).map(([time]) => time)).toEqual(times);
+  });
+
+  test("add no copies when they are restored after a download", async () => {
+    const app = await launchWithLogger({ family }, CLIMATES.constant);
+    await downloadAfter(app, SHIFT_SECONDS);
+    await storeAsVersion1(app, (index) => index < 30);
+    await expectTrueHistory(app);
+  });
+});
+
+test("a later restart that repeats version 1's stamps and values loses nothing", async () => {
+  const app = await launchWithLogger({ family: "kbeacon", logCapacity: 48 }, CLIMATES.constant);
+  interruptBattery(app, 60);
+  skipTime(SHIFT_SECONDS);
+  await storeAsVersion1(app);
+  interruptBattery(app, DAY_SECONDS);
+  await downloadAfter(app, SHIFT_SECONDS);
+  await expectTrueHistory(app);
+});
+
+describe("records that version 1 lost", () => {
+  async function downloadAfterLoss() {
+    const app = await launchWithLogger({ family: "kbeacon" });
+    skipTime(SHIFT_SECONDS);
+    await storeAsVersion1(app, (index) => index % 8 !== 3);
+    await app.downloadHistory();
+    return app;
+  }
+
+  test("are filled in by the next download", async () => {
+    await expectTrueHistory(await downloadAfterLoss());
+  });
+
+  test("travel in a backup together with those around them", async () => {
+    const app = await downloadAfterLoss();
+    const second = await launchSecondPhone(app);
+    await restoreBackupFile(second, await createBackupFile(app));
+    expect(await readRows(second)).toEqual(await readRows(app));
+  });
+});
