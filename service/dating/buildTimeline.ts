@@ -36,9 +36,10 @@ function findOutliers(points: TimelinePoint[]): TimelinePoint[] {
     const previous = index > 0 ? points[index - 1].sensorTime : -Infinity;
     if (sensorTime > Math.max(previous, next, latestPhoneTime) + DAY_SECONDS)
       return true;
+    if (index === 0) return !isClockSet(sensorTime) && isClockSet(next);
     const isOutOfLine =
       sensorTime > next + DAY_SECONDS || sensorTime < previous - DAY_SECONDS;
-    return isOutOfLine && index > 0 && previous <= next;
+    return isOutOfLine && previous <= next;
   });
 }
 
@@ -91,10 +92,9 @@ export function buildTimeline(
   const timeline: TimelineEntry[] = [];
   points.forEach((point, index) => {
     const { position, reading } = point;
-    const jump =
-      index === 0 || regularPositions.has(position)
-        ? null
-        : getJump(points[index - 1], point);
+    const previous = index > 0 ? points[index - 1] : null;
+    const isRegular = regularPositions.has(position) && !previous?.reading;
+    const jump = previous && !isRegular ? getJump(previous, point) : null;
     const run = timeline.at(-1);
     const startsEntry = reading || jump || pointsAfterOutliers.has(point);
     if (run && !run.reading && !startsEntry) run.last = point;

@@ -3,7 +3,11 @@ import {
   MIN_VALID_TIMESTAMP,
 } from "@/constants/history";
 import { HOUR_SECONDS } from "@/constants/time";
-import type { Bounds, ClockJump } from "@/types/history/dating.types";
+import type {
+  Bounds,
+  ClockJump,
+  TimelineEntry,
+} from "@/types/history/dating.types";
 import type { ClockReading } from "@/types/history/log.types";
 import { clampValue } from "@/utils/number/rounding";
 
@@ -62,6 +66,10 @@ export function isZoneLag(lagSeconds: number): boolean {
 
 export function isCertainJump(jump: ClockJump | null): boolean {
   return jump?.kind === "restart" || jump?.kind === "set";
+}
+
+export function hasHole(entries: TimelineEntry[]): boolean {
+  return entries.some(({ jump }) => jump?.kind === "hole");
 }
 
 /** Returns how far `value` is above the bounds, or below them as a negative number. */

@@ -9,7 +9,7 @@ import type { Doubt } from "@/types/history/evidence.types";
 import type { LogTraits, Run } from "@/types/history/log.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import { clampValue } from "@/utils/number/rounding";
-import { computeExcess, isWithinTolerance } from "./clockRules";
+import { computeExcess, hasHole, isWithinTolerance } from "./clockRules";
 import {
   reconcileReadings,
   sumBounds,
@@ -57,9 +57,7 @@ function findHiddenDoubt(
   const gaps = laterJumps.filter(({ kind }) => kind === "gap");
   if (powerLoss === "clockStops" && gaps.length > 0)
     return { cause: "flatBattery", seconds: -sumBounds(gaps).min };
-  const followsHole = entries
-    .slice(0, index + 1)
-    .some(({ jump }) => jump?.kind === "hole");
+  const followsHole = hasHole(entries.slice(0, index + 1));
   return followsHole &&
     laterJumps.some(({ kind }) => kind !== "hole" && kind !== "oddStep")
     ? { cause: "missingRecords", seconds: null }

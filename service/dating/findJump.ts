@@ -31,9 +31,9 @@ export function findJump(
   // A reading can be anywhere between two records.
   const slack = (previous.reading ? 0.5 : 0) + (next.reading ? 0.5 : 0);
   const minStepCount = isHole ? 0 : Math.max(0, distance - slack);
-  const maxStepCount = isHole ? Infinity : distance + slack;
+  const maxStepCount = distance + slack;
   const min = minStepCount * usualStep.min - step;
-  const max = maxStepCount * usualStep.max - step;
+  const max = isHole ? Infinity : maxStepCount * usualStep.max - step;
   const isBackward = slack > 0 ? step < -READING_LATENCY_SECONDS : step <= 0;
 
   if (isBackward && !isClockSet(next.sensorTime)) {
@@ -50,7 +50,11 @@ export function findJump(
   if (isBackward || wasFirstSet) return { kind: "set", min, max };
   // A stopping clock continues from its newest record.
   if (previous.reading?.precedesRestart)
-    return { kind: "oddStep", min: 0, max: usualStep.max };
+    return {
+      kind: "oddStep",
+      min: 0,
+      max: usualStep.max || usualStep.afterChange.max,
+    };
   if (isWithinTolerance(computeExcess(0, { min, max }))) return null;
   const excess = computeExcess(step, {
     min: minStepCount * usualStep.afterChange.min,

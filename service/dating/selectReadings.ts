@@ -10,6 +10,7 @@ import { clampValue } from "@/utils/number/rounding";
 import {
   computeDriftAllowance,
   getOffset,
+  hasHole,
   isWithinTolerance,
 } from "./clockRules";
 import { reconcileReadings } from "./reconcileReadings";
@@ -82,6 +83,12 @@ function dropWrongGroups(timeline: TimelineEntry[], groups: ReadingGroup[]) {
       suspect &&
       !suspect.some(doClocksAgree) &&
       countVisits(suspect) <= countVisits(previous) + countVisits(next) &&
+      !hasHole(
+        timeline.slice(
+          previous[previous.length - 1].index + 1,
+          next[0].index + 1,
+        ),
+      ) &&
       reconcileGroups(timeline, previous, next).result === "agree";
     if (isWrong) kept.splice(-2, 2, [...previous, ...next]);
     else kept.push(next);

@@ -2,7 +2,6 @@ import { bisectLeft, min } from "d3-array";
 import { MAX_STEP_SECONDS } from "@/constants/history";
 import { HOUR_SECONDS } from "@/constants/time";
 import type { Bounds, Stamp } from "@/types/history/dating.types";
-import { isWithinTolerance } from "./clockRules";
 import { isOddStep } from "./outline";
 
 const MAX_JITTER_SECONDS = 10;
@@ -16,11 +15,7 @@ export interface UsualStep extends Bounds {
   afterChange: Bounds;
 }
 
-const UNKNOWN_STEP: UsualStep = {
-  min: 0,
-  max: MAX_STEP_SECONDS,
-  afterChange: { min: 0, max: MAX_STEP_SECONDS },
-};
+const ANY_STEP: Bounds = { min: 0, max: MAX_STEP_SECONDS };
 
 /** Lists the step into each record whose predecessor is known. */
 export function listSteps(stamps: Stamp[]) {
@@ -62,8 +57,9 @@ export function createUsualStepLookup(stamps: Stamp[]) {
     const after = regularSteps.at(index)?.seconds;
     const before =
       index > 0 ? regularSteps[index - 1].seconds : (after ?? shortestStep);
-    if (before === undefined || nearbyOddCount >= IRREGULAR_STEP_COUNT)
-      return UNKNOWN_STEP;
+    if (nearbyOddCount >= IRREGULAR_STEP_COUNT)
+      return { ...ANY_STEP, afterChange: ANY_STEP };
+    if (before === undefined) return { min: 0, max: 0, afterChange: ANY_STEP };
     if (after === undefined || index === 0)
       return {
         min: before,

@@ -13,8 +13,8 @@ import type {
 } from "@/types/history/log.types";
 import {
   compareOverlap,
+  countEvidenceBits,
   findNumberingOffset,
-  isDistinctive,
   type Alignment,
   type LogPair,
 } from "./compareOverlap";
@@ -23,6 +23,8 @@ import { computeMeanStep } from "./logSpacing";
 import { getLatestReading, isLogComplete } from "./receivedRanges";
 
 const MAX_PROBE_COUNT = 4;
+/** The stamps leave few alignments to choose from, so the values have little to prove. */
+const MIN_EVIDENCE_BITS = 5;
 
 const SUPPORT = { none: 0, plausible: 1, numbered: 2, proven: 3 };
 
@@ -94,11 +96,17 @@ function rateAlignment(pair: LogPair, offset: number, overlap: KnownRecord[]) {
   });
   if (
     (before && after && doOffsetsAgree(before, after)) ||
-    isDistinctive(overlap)
+    countEvidenceBits(overlap) >= MIN_EVIDENCE_BITS
   )
     return SUPPORT.proven;
   if (offset === findNumberingOffset(pair)) return SUPPORT.numbered;
 
+  const lastVisit = getLatestReading(earlier.log);
+  const nextVisit = getLatestReading(later.log);
+  const isInOrder =
+    nextVisit.position + offset >= lastVisit.position ||
+    nextVisit.phoneTime < lastVisit.phoneTime;
+  if (!isInOrder) return SUPPORT.none;
   if (overlap.some(({ sensorTime }) => isClockSet(sensorTime))) {
     // The rest of the log would show whether the clock was set back.
     const mayBeRepeated =
@@ -108,14 +116,9 @@ function rateAlignment(pair: LogPair, offset: number, overlap: KnownRecord[]) {
       isSetBackByWholeSteps(before, after, earlier.log);
     return mayBeRepeated ? SUPPORT.none : SUPPORT.plausible;
   }
-  const lastVisit = getLatestReading(earlier.log);
-  const nextVisit = getLatestReading(later.log);
-  const isInOrder =
-    nextVisit.position + offset >= lastVisit.position ||
-    nextVisit.phoneTime < lastVisit.phoneTime;
   // The offset of a clock that counts from zero is the time of its restart.
   const hasRestartedSince = after && getOffset(after) >= lastVisit.phoneTime;
-  return isInOrder && !hasRestartedSince ? SUPPORT.plausible : SUPPORT.none;
+  return hasRestartedSince ? SUPPORT.none : SUPPORT.plausible;
 }
 
 /** A counter needs no overlap. It holds unless the records contradict it. */

@@ -9,8 +9,8 @@ import { listStamps } from "@/service/dating/outline";
 import type { ClockReading, SensorLog } from "@/types/history/log.types";
 import {
   compareOverlap,
+  countEvidenceBits,
   findNumberingOffset,
-  isDistinctive,
   type Alignment,
   type LogPair,
 } from "./compareOverlap";
@@ -21,6 +21,9 @@ import { areValuesCompatible } from "./segmentRecords";
 
 /** More than any sensor holds. */
 const SEARCHED_RECORD_COUNT = 100_000;
+/** Values that carry this many bits do not match by chance. */
+const MIN_EVIDENCE_BITS = 13;
+const MIN_COMMON_START_COUNT = 3;
 const PATTERN_LENGTH = 64;
 const MAX_MATCH_COUNT = 30;
 /** A long overlap may be further from the expected time than drift explains, by this share of its length. */
@@ -153,7 +156,8 @@ async function findPattern(
 export async function alignByValues(pair: LogPair): Promise<number | null> {
   for (const alignment of await listAlignments(pair, findPattern)) {
     const overlap = await compareOverlap(pair, alignment);
-    if (overlap && isDistinctive(overlap)) return alignment.offset;
+    if (overlap && countEvidenceBits(overlap) >= MIN_EVIDENCE_BITS)
+      return alignment.offset;
   }
   return null;
 }
@@ -179,5 +183,5 @@ export async function alignByFirstRecord(
   const overlap =
     isCandidate &&
     (await compareOverlap(pair, { offset, position: earlierStart }));
-  return overlap ? offset : null;
+  return overlap && overlap.length >= MIN_COMMON_START_COUNT ? offset : null;
 }

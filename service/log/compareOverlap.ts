@@ -5,8 +5,6 @@ import { computePositionStep } from "./logSpacing";
 import { getLatestReading, moveRange } from "./receivedRanges";
 import { areValuesCompatible } from "./segmentRecords";
 
-/** Values that carry this many bits do not match by chance. */
-const MIN_DISTINCTIVE_BITS = 13;
 const MAX_EXAMINED_CHANGE_COUNT = 1000;
 
 /** `later` has the more recent reading. */
@@ -48,9 +46,10 @@ export async function compareOverlap(
   return overlap;
 }
 
-/** True when the values alone prove an overlap: they change often enough, and not in a cycle. */
-export function isDistinctive(overlap: KnownRecord[]): boolean {
+/** Estimates the bits of evidence in an overlap's values. Values that are flat, or repeat in a cycle, carry none. */
+export function countEvidenceBits(overlap: KnownRecord[]): number {
   const values = overlap
+    .filter(({ temperature }) => temperature !== null)
     .map(({ temperature, humidity }) => `${temperature}/${humidity}`)
     .filter((value, index, all) => value !== all[index - 1])
     .slice(-MAX_EXAMINED_CHANGE_COUNT);
@@ -59,9 +58,7 @@ export function isDistinctive(overlap: KnownRecord[]): boolean {
     values.every(
       (value, index) => index < period || value === values[index - period],
     );
-  return (
-    bits >= MIN_DISTINCTIVE_BITS && !range(1, values.length / 2).some(hasPeriod)
-  );
+  return range(1, values.length / 2).some(hasPeriod) ? 0 : bits;
 }
 
 /** Returns the offset under which the sensor has kept its numbering, or null when its log has not grown. */

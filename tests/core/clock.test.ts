@@ -13,7 +13,11 @@ import {
   readEvidence,
   readRows,
 } from "@/tests/support/runningLogger";
-import { runUntilSettled, skipTime, START_TIME } from "@/tests/support/virtualTime";
+import {
+  runUntilSettled,
+  skipTime,
+  START_TIME,
+} from "@/tests/support/virtualTime";
 
 registerVirtualTime();
 
@@ -21,21 +25,30 @@ registerVirtualTime();
 const SHIFT_SECONDS = 8 * HOUR_SECONDS + 20;
 const YEAR_SECONDS = 365 * DAY_SECONDS;
 
-describe.each(["reference", "kbeacon"])("a %s whose clock restarts from zero twice", (family) => {
-  test.each(["steady", "constant"])("keeps every %s record at its true time", async (climate) => {
-    const app = await launchWithLogger({ family }, CLIMATES[climate]);
-    await downloadAfter(app, SHIFT_SECONDS);
-    for (const outageSeconds of [HOUR_SECONDS, DAY_SECONDS]) {
-      interruptBattery(app, outageSeconds);
-      await downloadAfter(app, SHIFT_SECONDS);
-    }
-    await expectTrueHistory(app);
-  });
-});
+describe.each(["reference", "kbeacon"])(
+  "a %s whose clock restarts from zero twice",
+  (family) => {
+    test.each(["steady", "constant"])(
+      "keeps every %s record at its true time",
+      async (climate) => {
+        const app = await launchWithLogger({ family }, CLIMATES[climate]);
+        await downloadAfter(app, SHIFT_SECONDS);
+        for (const outageSeconds of [HOUR_SECONDS, DAY_SECONDS]) {
+          interruptBattery(app, outageSeconds);
+          await downloadAfter(app, SHIFT_SECONDS);
+        }
+        await expectTrueHistory(app);
+      },
+    );
+  },
+);
 
 describe("a pvvx that logs five days and lies flat for two", () => {
   async function downloadAfterOutage(wasReadBefore) {
-    const app = await launchWithLogger({ family: "pvvx", logIntervalS: HOUR_SECONDS });
+    const app = await launchWithLogger({
+      family: "pvvx",
+      logIntervalS: HOUR_SECONDS,
+    });
     skipTime(SHIFT_SECONDS);
     if (wasReadBefore) await app.downloadHistory();
     skipTime(5 * DAY_SECONDS);
@@ -43,44 +56,56 @@ describe("a pvvx that logs five days and lies flat for two", () => {
     return { app, ...(await app.downloadHistory()) };
   }
 
-  test.each([true, false])("keeps its records where they were logged (read before: %p)", async (wasReadBefore) => {
-    const { app } = await downloadAfterOutage(wasReadBefore);
-    expect(await readRows(app)).toEqual(app.device.readLog());
-  });
+  test.each([true, false])(
+    "keeps its records where they were logged (read before: %p)",
+    async (wasReadBefore) => {
+      const { app } = await downloadAfterOutage(wasReadBefore);
+      expect(await readRows(app)).toEqual(app.device.readLog());
+    },
+  );
 
   test("has the five days marked with the length of the outage", async () => {
     const { outcome } = await downloadAfterOutage(true);
     expect(outcome.uncertainSpans).toMatchObject([
-      { recordCount: 120, doubt: { cause: "flatBattery", seconds: expect.closeTo(2 * DAY_SECONDS, -2) } },
+      {
+        recordCount: 120,
+        doubt: {
+          cause: "flatBattery",
+          seconds: expect.closeTo(2 * DAY_SECONDS, -2),
+        },
+      },
     ]);
   });
 });
 
-describe.each(LOG_FAMILIES)("a %s read by a phone that is wrong for the second download", (family) => {
-  describe.each([YEAR_SECONDS, -HOUR_SECONDS])("by %p s", (errorSeconds) => {
-    async function downloadWithWrongPhone() {
-      const app = await launchWithLogger({ family });
-      await downloadAfter(app, SHIFT_SECONDS);
-      setPhoneClockOffset(app.simulation, errorSeconds);
-      const { outcome } = await downloadAfter(app, SHIFT_SECONDS);
-      setPhoneClockOffset(app.simulation, 0);
-      return { app, outcome };
-    }
+describe.each(LOG_FAMILIES)(
+  "a %s read by a phone that is wrong for the second download",
+  (family) => {
+    describe.each([YEAR_SECONDS, -HOUR_SECONDS])("by %p s", (errorSeconds) => {
+      async function downloadWithWrongPhone() {
+        const app = await launchWithLogger({ family });
+        await downloadAfter(app, SHIFT_SECONDS);
+        setPhoneClockOffset(app.simulation, errorSeconds);
+        const { outcome } = await downloadAfter(app, SHIFT_SECONDS);
+        setPhoneClockOffset(app.simulation, 0);
+        return { app, outcome };
+      }
 
-    test("reports that the clocks disagree", async () => {
-      const { outcome } = await downloadWithWrongPhone();
-      expect(outcome.uncertainSpans).toMatchObject([
-        { doubt: { seconds: expect.closeTo(Math.abs(errorSeconds), -1) } },
-      ]);
-    });
+      test("reports that the clocks disagree", async () => {
+        const { outcome } = await downloadWithWrongPhone();
+        expect(outcome.uncertainSpans).toMatchObject([
+          { doubt: { seconds: expect.closeTo(Math.abs(errorSeconds), -1) } },
+        ]);
+      });
 
-    test("has every record once and verified after the third", async () => {
-      const { app } = await downloadWithWrongPhone();
-      await downloadAfter(app, SHIFT_SECONDS);
-      await expectTrueHistory(app);
+      test("has every record once and verified after the third", async () => {
+        const { app } = await downloadWithWrongPhone();
+        await downloadAfter(app, SHIFT_SECONDS);
+        await expectTrueHistory(app);
+      });
     });
-  });
-});
+  },
+);
 
 describe.each(CLOCKED_FAMILIES)("%s", (family) => {
   test("the warm hour after another app set the clock back is stored at its true time", async () => {
@@ -104,12 +129,19 @@ describe.each(CLOCKED_FAMILIES)("%s", (family) => {
     app.device.readLog().at(-1)[0] += 9 * YEAR_SECONDS;
     await app.downloadHistory();
     await downloadAfter(app, SHIFT_SECONDS);
-    expect(app.getStoredSensor().history).toMatchObject({ recordCount: 191, excludedCount: 1 });
+    expect(app.getStoredSensor().history).toMatchObject({
+      recordCount: 191,
+      excludedCount: 1,
+    });
   });
 
   test("records that are offered only after a later clock reading keep their stamps", async () => {
     const log = buildLog(200, START_TIME - 60);
-    const app = await launchWithLogger({ family, log: log.slice(0, 100), logIntervalS: undefined });
+    const app = await launchWithLogger({
+      family,
+      log: log.slice(0, 100),
+      logIntervalS: undefined,
+    });
     await app.downloadHistory();
     log.slice(100).forEach((row) => app.device.appendRecord(row));
     await app.downloadHistory();
@@ -121,7 +153,9 @@ test("renaming a pvvx, which sets its clock back, leaves nothing uncertain", asy
   const app = await launchWithLogger({ family: "pvvx", logIntervalS: 1800 });
   skipTime(SHIFT_SECONDS + 1200);
   await app.connectSensor();
-  await runUntilSettled(app.core.connections.writeSettings(app.device.id, { name: "Cellar" }));
+  await runUntilSettled(
+    app.core.connections.writeSettings(app.device.id, { name: "Cellar" }),
+  );
   await runUntilSettled(app.core.session.disconnectSensor());
   await downloadAfter(app, SHIFT_SECONDS);
   await expectTrueHistory(app);

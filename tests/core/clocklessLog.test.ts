@@ -2,7 +2,10 @@ import { range } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
 import { runDownload } from "@/service/download/runDownload";
 import { readTimeEvidence } from "@/service/log/timeEvidence";
-import { launchWithHistory, registerVirtualTime } from "@/tests/support/coreFixtures";
+import {
+  launchWithHistory,
+  registerVirtualTime,
+} from "@/tests/support/coreFixtures";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
@@ -17,7 +20,13 @@ async function createDownloader() {
   function downloadSamples(temperatures, liveTemperature = 500) {
     const records = temperatures.map((temperature, index) => {
       const position = 60 * (index + 1 - temperatures.length);
-      return { position, sensorTime: position, temperature, humidity: null, batteryPercent: null };
+      return {
+        position,
+        sensorTime: position,
+        temperature,
+        humidity: null,
+        batteryPercent: null,
+      };
     });
     const history = {
       traits: { powerLoss: "logErased", numbering: "seconds" },
@@ -27,7 +36,10 @@ async function createDownloader() {
         await request.writeRecords(records, { from: -Infinity, to: 1 });
       },
     };
-    const advert = { temperature: liveTemperature, measuredAt: { temperature: START_TIME } };
+    const advert = {
+      temperature: liveTemperature,
+      measuredAt: { temperature: START_TIME },
+    };
     return runDownload(app.core, {
       sensorId: sensor.id,
       connection: { history, advert },
@@ -42,13 +54,19 @@ describe.each([
   ["constant", CONSTANT],
   ["varied", VARIED],
 ])("600 %s samples", (_description, temperatures) => {
-  test.each([31, 59])("that come again %p s out of phase are stored once", async (phaseSeconds) => {
-    const { app, downloadSamples } = await createDownloader();
-    await downloadSamples(temperatures);
-    skipTime(phaseSeconds);
-    await downloadSamples(temperatures);
-    expect(app.getStoredSensor().history).toMatchObject({ recordCount: 600, excludedCount: 0 });
-  });
+  test.each([31, 59])(
+    "that come again %p s out of phase are stored once",
+    async (phaseSeconds) => {
+      const { app, downloadSamples } = await createDownloader();
+      await downloadSamples(temperatures);
+      skipTime(phaseSeconds);
+      await downloadSamples(temperatures);
+      expect(app.getStoredSensor().history).toMatchObject({
+        recordCount: 600,
+        excludedCount: 0,
+      });
+    },
+  );
 });
 
 describe("an unconfirmed log whose newest sample is far from the live reading", () => {
@@ -63,6 +81,8 @@ describe("an unconfirmed log whose newest sample is far from the live reading", 
     const { app, sensor, downloadSamples } = await createDownloader();
     await downloadSamples(VARIED, 2100);
     await downloadSamples(VARIED);
-    expect((await readTimeEvidence(app.sql, sensor.id, ALL_TIME)).uncertainSpans).toEqual([]);
+    expect(
+      (await readTimeEvidence(app.sql, sensor.id, ALL_TIME)).uncertainSpans,
+    ).toEqual([]);
   });
 });

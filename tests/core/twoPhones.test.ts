@@ -1,5 +1,8 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { createRecordAnchors, resolveRecordAnchors } from "@/service/log/recordAnchors";
+import {
+  createRecordAnchors,
+  resolveRecordAnchors,
+} from "@/service/log/recordAnchors";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import { setPhoneClockOffset } from "@/tests/support/phoneClock";
 import {
@@ -31,11 +34,16 @@ async function anchorRecord(app, index) {
   return createRecordAnchors(app.sql, app.getStoredSensor().id, [timestamp]);
 }
 
-const resolveAnchors = (app, anchors) => resolveRecordAnchors(app.sql, app.getStoredSensor().id, anchors);
+const resolveAnchors = (app, anchors) =>
+  resolveRecordAnchors(app.sql, app.getStoredSensor().id, anchors);
 
 describe.each(LOG_FAMILIES)("a %s with a wrong clock", (family) => {
   test("has the same times after its history is deleted and downloaded again", async () => {
-    const app = await launchWithLogger({ family, ...WRONG_CLOCK, clockDriftPpm: 80 });
+    const app = await launchWithLogger({
+      family,
+      ...WRONG_CLOCK,
+      clockDriftPpm: 80,
+    });
     await downloadAfter(app, SHIFT_SECONDS);
     const rows = await readRows(app);
     await app.core.sensors.deleteHistory(app.getStoredSensor().id);
@@ -52,9 +60,13 @@ describe.each(LOG_FAMILIES)("a %s with a wrong clock", (family) => {
   });
 
   test("leaves two phones with the same constant records after they swap backups", async () => {
-    const app = await launchWithLogger({ family, ...WRONG_CLOCK, logCapacity: 60 }, CLIMATES.constant);
+    const app = await launchWithLogger(
+      { family, ...WRONG_CLOCK, logCapacity: 60 },
+      CLIMATES.constant,
+    );
     const second = await launchSecondPhone(app);
-    for (const phone of [app, second, app]) await downloadAfter(phone, SHIFT_SECONDS);
+    for (const phone of [app, second, app])
+      await downloadAfter(phone, SHIFT_SECONDS);
     await swapBackups(app, second);
     await expectTrueHistory(app);
     expect(await readRows(second)).toEqual(await readRows(app));
@@ -74,7 +86,10 @@ test("another phone's clock reading dates records that were set aside", async ()
 });
 
 test("a restored download that was interrupted is finished without copies", async () => {
-  const app = await launchWithLogger({ ...WRONG_CLOCK, faults: { silenceAfterRecords: 100 } });
+  const app = await launchWithLogger({
+    ...WRONG_CLOCK,
+    faults: { silenceAfterRecords: 100 },
+  });
   await downloadAfter(app, DAY_SECONDS + 20);
   const second = await launchSecondPhone(app);
   await restoreBackupFile(second, await createBackupFile(app));
@@ -90,15 +105,23 @@ describe("a record anchor", () => {
     const anchors = await anchorRecord(app, 10);
     setPhoneClockOffset(app.simulation, 0);
     await downloadAfter(app, SHIFT_SECONDS);
-    expect(await resolveAnchors(app, anchors)).toEqual([app.device.loggedRecords[10].trueTime]);
+    expect(await resolveAnchors(app, anchors)).toEqual([
+      app.device.loggedRecords[10].trueTime,
+    ]);
   });
 
-  test.each(["pvvx", "ruuvi"])("names the same %s record on a phone that downloaded it itself", async (family) => {
-    const app = await launchWithLogger({ family });
-    const second = await launchSecondPhone(app);
-    for (const phone of [app, second]) await downloadAfter(phone, SHIFT_SECONDS);
-    const anchors = await anchorRecord(second, 10);
-    await swapBackups(app, second);
-    expect(await resolveAnchors(app, anchors)).toEqual([(await app.readRecords())[10].timestamp]);
-  });
+  test.each(["pvvx", "ruuvi"])(
+    "names the same %s record on a phone that downloaded it itself",
+    async (family) => {
+      const app = await launchWithLogger({ family });
+      const second = await launchSecondPhone(app);
+      for (const phone of [app, second])
+        await downloadAfter(phone, SHIFT_SECONDS);
+      const anchors = await anchorRecord(second, 10);
+      await swapBackups(app, second);
+      expect(await resolveAnchors(app, anchors)).toEqual([
+        (await app.readRecords())[10].timestamp,
+      ]);
+    },
+  );
 });

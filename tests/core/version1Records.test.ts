@@ -35,7 +35,9 @@ async function storeAsVersion1(app, isIncluded = (_index) => true) {
       timestamp: trueTime + ERROR_SECONDS,
       clockShift: trueTime + ERROR_SECONDS - row[0],
     }));
-  await app.core.registry.updateHistory(id, (sql) => mergeUnnumberedRecords(sql, id, records));
+  await app.core.registry.updateHistory(id, (sql) =>
+    mergeUnnumberedRecords(sql, id, records),
+  );
   await app.core.jobs.runAllQueues();
   return records.map(({ timestamp }) => timestamp);
 }
@@ -47,7 +49,9 @@ describe.each(LOG_FAMILIES)("version 1's records of a %s", (family) => {
     const times = await storeAsVersion1(app);
     await downloadAfter(app, SHIFT_SECONDS);
     await expectTrueHistory(app);
-    expect((await readRows(app)).slice(0, times.length).map(([time]) => time)).toEqual(times);
+    expect(
+      (await readRows(app)).slice(0, times.length).map(([time]) => time),
+    ).toEqual(times);
   });
 
   test("add no copies when they are restored after a download", async () => {
@@ -59,7 +63,10 @@ describe.each(LOG_FAMILIES)("version 1's records of a %s", (family) => {
 });
 
 test("a later restart that repeats version 1's stamps and values loses nothing", async () => {
-  const app = await launchWithLogger({ family: "kbeacon", logCapacity: 48 }, CLIMATES.constant);
+  const app = await launchWithLogger(
+    { family: "kbeacon", logCapacity: 48 },
+    CLIMATES.constant,
+  );
   interruptBattery(app, 60);
   skipTime(SHIFT_SECONDS);
   await storeAsVersion1(app);

@@ -61,8 +61,13 @@ export function restoreBackupFile({ core }, file) {
 export async function expectTrueHistory(app, toleranceS = 3) {
   const logged = app.device.loggedRecords;
   const rows = await readRows(app);
-  expect(await readEvidence(app)).toMatchObject({ uncertainSpans: [], setAsideSpans: [] });
-  expect(rows.map((row) => row.slice(1))).toEqual(logged.map(({ row }) => row.slice(1)));
+  expect(await readEvidence(app)).toMatchObject({
+    uncertainSpans: [],
+    setAsideSpans: [],
+  });
+  expect(rows.map((row) => row.slice(1))).toEqual(
+    logged.map(({ row }) => row.slice(1)),
+  );
   expect(
     max(rows, ([time], index) => Math.abs(time - logged[index].trueTime)),
   ).toBeLessThanOrEqual(toleranceS);
