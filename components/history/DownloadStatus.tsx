@@ -63,9 +63,7 @@ export function DownloadStatus({ download, onRetry }: DownloadStatusProps) {
       {job?.outcome && (
         <Notice
           tone={hasDoubt(job.outcome) ? "warning" : "good"}
-          title={t(
-            hasDoubt(job.outcome) ? "download.doneWithDoubt" : "download.done",
-          )}
+          title={t("download.done")}
           message={describeOutcome(job.outcome, localization)}
         />
       )}

@@ -18,7 +18,6 @@ export const download = {
       "Zweiter Durchlauf: {{count, grouped}} Datensatz wird geprüft…",
     checking_other:
       "Zweiter Durchlauf: {{count, grouped}} Datensätze werden geprüft…",
-    doneWithDoubt: "Herunter\u00adgeladen, aber einige Zeiten sind unsicher",
     corrected: "Zeiten wurden nach der Uhr dieses Telefons korrigiert.",
     clock: {
       accurate: "Die Uhr stimmt auf 5 Minuten.",

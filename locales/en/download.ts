@@ -17,7 +17,6 @@ export const download = {
     gaps_other: "{{count, grouped}} gaps in the log.",
     checking_one: "Second pass: checking {{count, grouped}} record…",
     checking_other: "Second pass: checking {{count, grouped}} records…",
-    doneWithDoubt: "Downloaded, but some times are in doubt",
     corrected: "Times were corrected by this phone's clock.",
     clock: {
       accurate: "Its clock is within 5 minutes.",

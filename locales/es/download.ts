@@ -16,7 +16,6 @@ export const download = {
     gaps_other: "{{count, grouped}} lagunas en el historial.",
     checking_one: "Segunda pasada: comprobando {{count, grouped}} registro…",
     checking_other: "Segunda pasada: comprobando {{count, grouped}} registros…",
-    doneWithDoubt: "Descargado, pero algunas horas son inciertas",
     corrected: "Se han corregido horas con el reloj de este teléfono.",
     clock: {
       accurate: "Su reloj no se desvía más de 5 minutos.",

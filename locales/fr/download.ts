@@ -18,7 +18,6 @@ export const download = {
       "Second passage\u00a0: vérification de {{count, grouped}} relevé…",
     checking_other:
       "Second passage\u00a0: vérification de {{count, grouped}} relevés…",
-    doneWithDoubt: "Téléchargé, mais certaines heures sont incertaines",
     corrected:
       "Des heures ont été corrigées d’après l’horloge de ce téléphone.",
     clock: {

@@ -36,10 +36,9 @@ function findOutliers(points: TimelinePoint[]): TimelinePoint[] {
     const previous = index > 0 ? points[index - 1].sensorTime : -Infinity;
     if (sensorTime > Math.max(previous, next, latestPhoneTime) + DAY_SECONDS)
       return true;
-    if (index === 0) return !isClockSet(sensorTime) && isClockSet(next);
     const isOutOfLine =
       sensorTime > next + DAY_SECONDS || sensorTime < previous - DAY_SECONDS;
-    return isOutOfLine && previous <= next;
+    return isOutOfLine && index > 0 && previous <= next;
   });
 }
 

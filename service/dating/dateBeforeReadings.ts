@@ -87,15 +87,15 @@ export function dateBeforeReadings(
   );
   const runs: RunEstimate[] = [];
   let estimate = estimateNewestRun(reading, powerLoss);
-  let precedesRestart = false;
+  let precedesJump = false;
   for (let index = reading.index - 1; index >= 0; index--) {
     const { first, last } = timeline[index];
     const { jump } = timeline[index + 1];
     if (jump) estimate = estimateBeforeJump(estimate, jump, last.sensorTime);
-    precedesRestart ||= jump?.kind === "restart";
-    // A count from zero that ends in an outage could have been logged at any earlier time.
+    precedesJump ||= isCertainJump(jump);
+    // A count from zero that has ended, with no set clock before it, could be of any age.
     const hasDate =
-      !precedesRestart || (firstSetIndex >= 0 && firstSetIndex <= index);
+      !precedesJump || (firstSetIndex >= 0 && firstSetIndex <= index);
     const span = hasDate ? shiftRun({ first, last }, estimate.shift) : null;
     runs.push({ first, last, span, doubt: estimate.doubt });
   }

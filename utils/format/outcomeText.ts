@@ -38,13 +38,13 @@ export function describeOutcome(
     gapCount === 0 && !hasDoubt(outcome) && t("download.noGaps"),
   ];
   const lines = [
+    ...describeDoubtfulSpans(outcome, localization),
     span
       ? countTexts.filter(Boolean).join(" ")
       : setAsideSpans.length === 0 && t("download.nothingNew"),
     span && formatter.formatSpan(span),
     describeClock(outcome, localization),
     corrections.length > 0 && t("download.corrected"),
-    ...describeDoubtfulSpans(outcome, localization),
   ];
   return lines.filter(Boolean).join("\n");
 }
