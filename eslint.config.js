@@ -1,3 +1,4 @@
+const { readdirSync } = require("node:fs");
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const typescriptEslint = require("typescript-eslint");
@@ -57,6 +58,11 @@ const SERVICE_LAYERS = [
   "platform",
   "diagnostics",
 ].map((entry) => `service/${entry}`);
+
+for (const entry of readdirSync("service")) {
+  if (!entry.startsWith(".") && !SERVICE_LAYERS.includes(`service/${entry}`))
+    throw new Error(`service/${entry} is missing from SERVICE_LAYERS`);
+}
 
 const layerZones = [
   ...LAYERS.map((directories, index) => ({
