@@ -10,7 +10,7 @@ import { createFacade, type Facade } from ".";
 
 export type LaunchPhase = "upgrading" | "salvaging";
 
-export type LaunchState =
+type LaunchState =
   | { status: "opening" }
   | { status: "working"; phase: LaunchPhase; fraction: number }
   | { status: "ready"; facade: Facade; salvageReport: SalvageReport | null }

@@ -1,6 +1,8 @@
+import { openDatabase } from "@/service/database/database.service";
 import { queryValue } from "@/service/database/sqlHelpers";
-import { openStorage } from "@/service/storageContext";
+import { finishMigration } from "@/service/migration/migrationJob";
 import type { SqlConnection } from "@/types/platform/database.types";
+import { ignoreError } from "@/utils/async/appError";
 import { copyTable } from "./copyTable";
 import { readSchema, readSchemaVersion, type Schema } from "./damagedDatabase";
 import { ignoreDamage } from "./salvage.queries";
@@ -31,7 +33,25 @@ async function createSchema({
       ].join(";\n"),
     );
   } else {
-    await openStorage(target);
+    await finishMigration(await openDatabase(target));
+  }
+}
+
+/** Keeps the id of a lost row from being given to a new one, which would inherit its logbook entries. */
+async function copySequences({ source, target }: DatabaseCopy): Promise<void> {
+  const sequences = await source
+    .queryRows<{ name: string; seq: number }>(
+      "SELECT name, seq FROM sqlite_sequence",
+    )
+    .catch(ignoreError);
+  for (const { name, seq } of sequences ?? []) {
+    await target.runStatement("DELETE FROM sqlite_sequence WHERE name = ?", [
+      name,
+    ]);
+    await target.runStatement(
+      "INSERT INTO sqlite_sequence VALUES (?, CAST(? AS INTEGER))",
+      [name, seq],
+    );
   }
 }
 
@@ -59,5 +79,6 @@ export async function copyDatabase(copy: DatabaseCopy): Promise<string[]> {
       (await copyTable({ source, target, tableName: name, onBatch }));
     if (!isComplete) incompleteTables.push(name);
   }
+  await copySequences(copy);
   return incompleteTables;
 }

@@ -9,6 +9,7 @@ import { copyDatabase } from "./copyDatabase";
 import { readDamagedDatabase } from "./damagedDatabase";
 import { buildSalvageReport } from "./salvageReport";
 
+/** Repairs the copy, stores its report and closes it. */
 async function finishReplacement(
   sql: SqlConnection,
   incompleteTables: string[] | null,
@@ -20,6 +21,11 @@ async function finishReplacement(
   );
   await repairSalvagedData(database, hasLostRows ?? false);
   await writeSetting(sql, "salvageReport", report);
+  // Only the main file is activated, and closing ignores a failed checkpoint.
+  await sql.executeScript("PRAGMA wal_checkpoint(TRUNCATE)");
+  // A replacement that does not open must not become the current file.
+  const storage = await openStorage(sql);
+  await storage.database.close();
 }
 
 /**
@@ -39,10 +45,6 @@ export async function salvageDatabase(
         copyDatabase({ source, sourceSchema, target, onProgress }),
     );
     await finishReplacement(target, incompleteTables);
-    // A replacement that does not open must not become the current file.
-    await openStorage(target);
-    // Only the main file is activated, and closing ignores a failed checkpoint.
-    await target.executeScript("PRAGMA wal_checkpoint(TRUNCATE)");
   } catch (error) {
     // A failed `openStorage` has already closed it.
     await target.close().catch(ignoreError);
@@ -50,7 +52,6 @@ export async function salvageDatabase(
   } finally {
     releaseWakeLock();
   }
-  await target.close();
   await services.databaseFiles.activateReplacement();
 }
 

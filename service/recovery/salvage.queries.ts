@@ -11,7 +11,7 @@ interface Column {
   type: string;
 }
 
-export interface TableLayout {
+interface TableLayout {
   name: string;
   columns: Column[];
   /** The columns that order the table's own B-tree. */
