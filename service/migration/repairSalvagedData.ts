@@ -1,8 +1,10 @@
 import { ALL_TIME } from "@/constants/time";
 import { enqueueJob } from "@/service/database/job.queries";
+import { renewRevision } from "@/service/database/logbookRevision.queries";
 import { createSummaryRebuildStep } from "@/service/history/rebuildSummaries";
 import { JobRunner } from "@/service/jobs/JobRunner";
 import { repairLogs } from "@/service/log/repairLogs";
+import { markAllPlacesStale } from "@/service/logbook/sensorEntries";
 import type { Job } from "@/types/common/job.types";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
 import { finishMigration } from "./migrationJob";
@@ -41,6 +43,18 @@ async function discardVersion1Clocks(sql: SqlConnection): Promise<void> {
     await sql.runStatement("UPDATE sensor SET clock_observations = NULL");
 }
 
+/** An excursion whose note was lost needs one again. */
+async function resetPlaces(sql: SqlConnection): Promise<void> {
+  await sql.executeScript(`
+    DELETE FROM note_target WHERE (place_id, entry_id) NOT IN (SELECT place_id, id FROM logbook_entry);
+    DELETE FROM limit_run;
+    DELETE FROM boundary_day;
+    DELETE FROM place_overview;
+  `);
+  await renewRevision(sql);
+  await markAllPlacesStale(sql);
+}
+
 /** Makes the rows that were copied from a damaged database consistent with each other. */
 export async function repairSalvagedData(
   database: Database,
@@ -64,4 +78,5 @@ export async function repairSalvagedData(
     await enqueueJob(sql, REBUILD_JOB.name, REBUILD_JOB, null);
   });
   await new JobRunner(database, [REBUILD_JOB]).runQueue(REBUILD_JOB.name);
+  await database.runTransaction(resetPlaces);
 }

@@ -25,9 +25,9 @@ const CATEGORIES_BY_TABLE: Partial<Record<string, DataCategory | null>> = {
   step_histogram: null,
   history_change: null,
   excursion: null,
-limit_run: null,
-boundary_day: null,
-place_overview: null,
+  limit_run: null,
+  boundary_day: null,
+  place_overview: null,
 };
 
 function listCategories(tableNames: string[]): DataCategory[] {

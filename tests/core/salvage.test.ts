@@ -1,6 +1,7 @@
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { range } from "d3-array";
+import { ALL_TIME } from "@/constants/time";
 import { createNodeServices } from "@/dev/node/nodeServices";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
 import { Simulation } from "@/dev/simulator/Simulation";
@@ -35,7 +36,12 @@ jest.mock("@/service/platform/sqlite.service", () => ({
 
 const RECORD_COUNT = 1500;
 const SCENARIO = {
-  sensors: [buildFreezer({ log: buildLog(RECORD_COUNT, START_TIME) })],
+  sensors: [
+    buildFreezer({
+      alarms: { tempHighC: -10 },
+      log: buildLog(RECORD_COUNT, START_TIME),
+    }),
+  ],
 };
 const DIRECTORY = path.join(fakeFileSystem.Paths.document.path, "SQLite");
 const FILE_PATH = path.join(DIRECTORY, "dewline.db");
@@ -215,6 +221,26 @@ test("records whose sensor was lost join it again on the next download", async (
   expect(await queryCurrentDatabase("SELECT count(*) FROM record")).toBe(
     RECORD_COUNT,
   );
+});
+
+test("damaged excursions are worked out again", async () => {
+  damagePage(rootPages.limit_run);
+  await runLauncher("salvageData");
+  await runApp(async ({ facade, getPlace }) => {
+    const excursions = await facade.history.readExcursions(
+      getPlace().id,
+      ALL_TIME,
+      { order: "oldest" },
+    );
+    expect(excursions).toMatchObject([{ readingCount: RECORD_COUNT }]);
+  });
+});
+
+test("lost limits are reported", async () => {
+  damagePage(rootPages.logbook_entry);
+  expect(await runLauncher("startApp")).toMatchObject({
+    incompleteCategories: ["logbook"],
+  });
 });
 
 test("a report that was not dismissed is shown at the next launch", async () => {
