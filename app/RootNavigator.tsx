@@ -12,6 +12,7 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useDamageAlert } from "@/hooks/common/useDamageAlert";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
+import { useDoubtToast } from "@/hooks/history/useDoubtToast";
 import type { RootStackParams } from "@/types/common/navigation.types";
 import type { SalvageReport } from "@/types/common/recovery.types";
 import { AddSensorsScreen } from "./add-sensors/AddSensorsScreen";
@@ -53,6 +54,7 @@ export function RootNavigator({
     [backgroundErrors],
   );
   const navigationRef = useNavigationContainerRef<RootStackParams>();
+  useDoubtToast();
   useDamageAlert(() => navigationRef.navigate("Damage"));
 
   return (

@@ -1,5 +1,4 @@
-import { selectPlace } from "@/store/placeSelectors";
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollScreen } from "@/components/common/Screen";
@@ -12,6 +11,7 @@ import { useDownload } from "@/hooks/history/useDownload";
 import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
 import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
 import { useAppSelector } from "@/store/appStore";
+import { selectPlace } from "@/store/placeSelectors";
 import { selectIsConnected } from "@/store/selectors";
 import type { ScreenProps } from "@/types/common/navigation.types";
 import { HistoryContent } from "./HistoryContent";
@@ -22,6 +22,8 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
   const place = useAppSelector((state) => selectPlace(state, placeId));
   const sensor = useStoredSensor(place?.sensorId ?? null);
   const download = useDownload(sensor);
+  // A download that ended before this screen opened has shown its outcome elsewhere.
+  const [earlierOutcome] = useState(download.job?.outcome);
   const isConnected = useAppSelector((state) =>
     selectIsConnected(state, sensor?.deviceId),
   );
@@ -59,7 +61,8 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
           <>
             {title}
             {scanNotice}
-            {download.job?.state !== "done" && downloadStatus}
+            {(!earlierOutcome || download.job?.outcome !== earlierOutcome) &&
+              downloadStatus}
           </>
         }
       />

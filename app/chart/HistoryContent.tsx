@@ -1,4 +1,3 @@
-import type { Place } from "@/types/place/place.types";
 import { useDeferredValue, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
@@ -11,11 +10,13 @@ import { Notice } from "@/components/common/Notice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { SkeletonCard } from "@/components/common/SkeletonCard";
 import { ExcursionCard } from "@/components/excursions/ExcursionCard";
+import { DoubtNotice } from "@/components/history/DoubtNotice";
 import { RadioGroup } from "@/components/ui/RadioGroup";
 import { RANGE_PRESETS } from "@/constants/time";
 import { useHistoryView } from "@/hooks/chart/useHistoryView";
 import { useViewport } from "@/hooks/chart/useViewport";
 import type { TimeSpan } from "@/types/history/record.types";
+import type { Place } from "@/types/place/place.types";
 
 const SKELETON_BODY_HEIGHT = 420;
 
@@ -57,6 +58,9 @@ export function HistoryContent({
         <HistoryChart placeId={placeId} view={view} viewport={viewport} />
       ) : (
         !error && <SkeletonCard bodyHeight={SKELETON_BODY_HEIGHT} />
+      )}
+      {deferredView && (
+        <DoubtNotice uncertainSpans={deferredView.uncertainSpans} />
       )}
       {isSpotData && <Notice tone="info" message={t("chart.spotNotice")} />}
       {deferredView && <StatisticsCard view={deferredView} />}

@@ -9,10 +9,12 @@ import { usePalette } from "@/contexts/PaletteContext";
 
 interface ChartLegendProps {
   hasLimits: boolean;
+  hasUncertainSpans: boolean;
 }
 
 export const ChartLegend = memo(function ChartLegend({
   hasLimits,
+  hasUncertainSpans,
 }: ChartLegendProps) {
   const { t, formatter } = useLocalization();
   const { series, tones } = usePalette();
@@ -43,6 +45,14 @@ export const ChartLegend = memo(function ChartLegend({
           </Svg>
           <AppText variant="caption" isMuted>
             {t("chart.limitLegend")}
+          </AppText>
+        </Row>
+      )}
+      {hasUncertainSpans && (
+        <Row gap={5}>
+          <Dot color={tones.warning.mark} />
+          <AppText variant="caption" isMuted>
+            {t("doubt.legend")}
           </AppText>
         </Row>
       )}

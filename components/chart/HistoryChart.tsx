@@ -1,4 +1,3 @@
-import type { PlaceId } from "@/types/place/place.types";
 import { useState } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -15,6 +14,7 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { useChartCursor } from "@/hooks/chart/useChartCursor";
 import type { Viewport } from "@/hooks/chart/useViewport";
 import type { HistoryView } from "@/types/history/statistics.types";
+import type { PlaceId } from "@/types/place/place.types";
 import { clampValue } from "@/utils/number/rounding";
 import { PLOT_MARGINS } from "./chartLayout";
 import { ChartLegend } from "./ChartLegend";
@@ -44,7 +44,10 @@ export function HistoryChart({ placeId, view, viewport }: HistoryChartProps) {
   return (
     <AppCard>
       <AppText variant="label">{formatter.formatSpan(span)}</AppText>
-      <ChartLegend hasLimits={view.limitPeriods.length > 0} />
+      <ChartLegend
+        hasLimits={view.limitPeriods.length > 0}
+        hasUncertainSpans={view.uncertainSpans.length > 0}
+      />
       <CursorReadout record={cursor.record} />
       <GestureDetector gesture={cursor.gesture} touchAction="pan-y">
         <View

@@ -82,6 +82,11 @@ export const PanelDrawing = memo(function PanelDrawing({
           </Text>
         ))}
         <G clipPath={`url(#${clipId})`} fill="none">
+          <Path
+            d={geometry.uncertainPath}
+            fill={tones.warning.mark}
+            opacity={0.25}
+          />
           <Path d={geometry.bandPath} fill={tones.alarm.mark} opacity={0.22} />
           {geometry.limitPaths.map((path, index) => (
             <Path

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { RelativeTime } from "@/components/common/RelativeTime";
 import { UnnotedExcursionsRow } from "@/components/excursions/UnnotedExcursionsRow";
+import { DoubtNotice } from "@/components/history/DoubtNotice";
 import { BatteryIndicator } from "@/components/sensor/BatteryIndicator";
 import { SensorHeading } from "@/components/sensor/SensorHeading";
 import { AppCard } from "@/components/ui/AppCard";
@@ -12,9 +13,11 @@ import { Column, Row } from "@/components/ui/Stack";
 import type { Tone } from "@/constants/palette";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { formatModel } from "@/service/facade/sensor.facade";
+import { useAppSelector } from "@/store/appStore";
 import type { RoundEntry, VisitStatus } from "@/types/round/round.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { describeError } from "@/utils/format/errorText";
+import { hasDoubt } from "@/utils/format/outcomeText";
 import { isBatteryLow } from "@/utils/sensor/battery";
 import { getLastCollectionTime } from "@/utils/sensor/roundStatus";
 import { RoundSensorActions } from "./RoundSensorActions";
@@ -50,6 +53,9 @@ export const RoundSensorCard = memo(function RoundSensorCard({
   const localization = useLocalization();
   const { t } = localization;
   const { name } = sensor;
+  const outcome = useAppSelector(
+    (state) => state.downloads[sensor.id]?.outcome,
+  );
 
   const warnings: string[] = [];
   if (isOverdue) warnings.push(t("round.overdue"));
@@ -62,6 +68,7 @@ export const RoundSensorCard = memo(function RoundSensorCard({
 
   function getEdgeTone(): Tone {
     if (place?.unnotedExcursionCount) return "alarm";
+    if (outcome && hasDoubt(outcome)) return "warning";
     return warnings.length > 0 ? "warning" : appearance.tone;
   }
 
@@ -78,6 +85,7 @@ export const RoundSensorCard = memo(function RoundSensorCard({
           {describeError({ code: result.errorCode }, localization)}
         </AppText>
       )}
+      {outcome && <DoubtNotice {...outcome} />}
       {warnings.length > 0 && (
         <Row isWrapping>
           {warnings.map((warning) => (

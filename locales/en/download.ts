@@ -44,6 +44,8 @@ export const download = {
   },
   doubt: {
     legend: "Uncertain times",
+    reportLegend: "Yellow: uncertain times",
+    toast: "{{name}}: some times are in doubt.",
     uncertain: "Uncertain times: {{span}}.",
     setAside_one: "{{count, grouped}} record set aside.",
     setAside_other: "{{count, grouped}} records set aside.",

@@ -45,6 +45,8 @@ export const download = {
   },
   doubt: {
     legend: "Horas inciertas",
+    reportLegend: "En amarillo: horas inciertas",
+    toast: "{{name}}: algunas horas son inciertas.",
     uncertain: "Horas inciertas: {{span}}.",
     setAside_one: "{{count, grouped}} registro apartado.",
     setAside_other: "{{count, grouped}} registros apartados.",

@@ -48,6 +48,8 @@ export const download = {
   },
   doubt: {
     legend: "Heures incertaines",
+    reportLegend: "En jaune\u00a0: heures incertaines",
+    toast: "{{name}}\u00a0: certaines heures sont incertaines.",
     uncertain: "Heures incertaines\u00a0: {{span}}.",
     setAside_one: "{{count, grouped}} relevé mis de côté.",
     setAside_other: "{{count, grouped}} relevés mis de côté.",

@@ -71,8 +71,10 @@ export function resolveOverlaps(
   return runs.map(({ first, last, span, doubt }) => {
     if (span) return { first, last, span, doubt, isSetAside: false };
     const index = positionBisector.left(verified, first.position);
-    const from = (index > 0 && verified[index - 1].span?.to) || 0;
-    const to = verified.at(index)?.span?.from ?? latestTime;
+    const before = index > 0 ? verified[index - 1].span : null;
+    const after = verified.at(index)?.span;
+    const from = before ? before.to + 1 : 0;
+    const to = after ? after.from - 1 : latestTime;
     const bounds = { from: Math.min(from, to), to: Math.max(from, to) };
     return { first, last, span: bounds, doubt, isSetAside: true };
   });

@@ -1,4 +1,5 @@
 import { extent, sort } from "d3-array";
+import { computeExcess } from "@/service/dating/clockRules";
 import type {
   LogPoint,
   PositionRange,
@@ -7,14 +8,18 @@ import type {
 } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { Measurement } from "@/types/sensor/measurement.types";
+import { getStampTolerance } from "./logSpacing";
 import { readSegmentRecords } from "./segmentRecords";
 
 /** A record, or a landmark, whose values are null. */
 export type KnownRecord = LogPoint & Measurement;
 
-function mayContainStamp({ firstStamp, outline }: Segment, stamp: number) {
-  const [min = 0, max = 0] = extent(outline, ([, offset]) => offset);
-  return stamp >= firstStamp + min && stamp <= firstStamp + max;
+function getStampBounds({ firstStamp, outline }: Segment) {
+  const [min = 0, max = 0] = extent(
+    outline,
+    ([, offset]) => firstStamp + offset,
+  );
+  return { min, max };
 }
 
 /** Reads a log's records for comparison with another log, loading each segment at most once. */
@@ -35,10 +40,14 @@ export class LogReader {
   }
 
   async findByStamp(stamp: number): Promise<KnownRecord[]> {
-    const records = await this.loadRecords((segment) =>
-      mayContainStamp(segment, stamp),
+    const tolerance = getStampTolerance(this.log);
+    const records = await this.loadRecords(
+      (segment) =>
+        Math.abs(computeExcess(stamp, getStampBounds(segment))) <= tolerance,
     );
-    return records.filter(({ sensorTime }) => sensorTime === stamp);
+    return records.filter(
+      ({ sensorTime }) => Math.abs(sensorTime - stamp) <= tolerance,
+    );
   }
 
   private async loadRecords(

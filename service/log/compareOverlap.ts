@@ -1,7 +1,7 @@
 import { range } from "d3-array";
 import { RECORD_PAGE_SIZE } from "@/constants/history";
 import type { KnownRecord, LogReader } from "./LogReader";
-import { computePositionStep } from "./logSpacing";
+import { computePositionStep, getStampTolerance } from "./logSpacing";
 import { getLatestReading, moveRange } from "./receivedRanges";
 import { areValuesCompatible } from "./segmentRecords";
 
@@ -33,13 +33,15 @@ export async function compareOverlap(
     laterRecords.map((record) => [record.position + offset, record]),
   );
   const hasClock = earlier.log.traits.numbering !== "seconds";
+  const stampTolerance = hasClock ? getStampTolerance(earlier.log) : Infinity;
   const from = laterRecords[0].position + offset;
 
   const overlap: KnownRecord[] = [];
   for (const record of await earlier.readRange({ from, to: window.to })) {
     const other = laterByPosition.get(record.position);
     if (!other) continue;
-    if (hasClock && other.sensorTime !== record.sensorTime) return null;
+    if (Math.abs(other.sensorTime - record.sensorTime) > stampTolerance)
+      return null;
     if (!areValuesCompatible(record, other)) return null;
     overlap.push(record);
   }

@@ -36,8 +36,10 @@ test("the version 1 database opens with its records, limits and notes", async ()
     excursions: [
       { peakValue: 950, notes: [{ text: "Door closed", initials: "QA" }] },
     ],
-    clockCorrections: [{ clockShift: -900, recordCount: 60 }],
-    exclusions: [{ reason: "undatable", recordCount: 1 }],
+    timeEvidence: {
+      corrections: [{ clockShift: -900 }],
+      setAsideSpans: [{ doubt: { cause: "invalidStamp" }, recordCount: 1 }],
+    },
   });
 });
 

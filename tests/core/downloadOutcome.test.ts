@@ -5,7 +5,11 @@ import {
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
 import { createLocalization } from "@/tests/support/localization";
-import { buildLog, buildLogFromTemperatures } from "@/tests/support/logs";
+import {
+  buildLog,
+  buildLogFromTemperatures,
+  repeatValue,
+} from "@/tests/support/logs";
 import {
   downloadAfter,
   interruptBattery,
@@ -101,7 +105,7 @@ test("a record that is set aside is exported with its cause and the span that it
     createTaskControl(),
   );
   expect(app.files.sharedFiles[0].text.split("\n")[1]).toBe(
-    "2036-07-18T13:20:00Z,Freezer A,C1:00:00:00:00:01,4.20,51.00,,invalidStamp,2027-01-07T18:24:00Z,2027-01-07T18:34:00Z",
+    "2036-07-18T13:20:00Z,Freezer A,C1:00:00:00:00:01,4.20,51.00,,invalidStamp,2027-01-07T18:24:01Z,2027-01-07T18:33:59Z",
   );
 });
 
@@ -157,5 +161,38 @@ describe("the correction after a restart", () => {
     expect(
       (await readEvidence(await downloadAfterRestart(), period)).corrections,
     ).toEqual([]);
+  });
+});
+
+describe("a fridge whose clock another app set back an hour before its first download", () => {
+  async function readVerdict(celsiusAfterChange) {
+    const app = await launchWithSensor({
+      alarms: { tempLowC: 2, tempHighC: 8 },
+      clockOffsetS: -HOUR_SECONDS,
+      log: [
+        ...buildLogFromTemperatures(
+          repeatValue(5, 100),
+          START_TIME - HOUR_SECONDS,
+        ),
+        ...buildLogFromTemperatures(
+          repeatValue(celsiusAfterChange, 12),
+          START_TIME - HOUR_SECONDS,
+        ),
+      ],
+    });
+    await app.downloadHistory();
+    const [report] = await app.core.reports.readReports({
+      placeIds: [app.getPlace().id],
+      period: "all",
+    });
+    return report.verdict.status;
+  }
+
+  test("is out of range when the next twelve readings are warm", async () => {
+    expect(await readVerdict(15)).toBe("outOfRange");
+  });
+
+  test("is incomplete otherwise, because the earlier times are uncertain", async () => {
+    expect(await readVerdict(5)).toBe("incomplete");
   });
 });

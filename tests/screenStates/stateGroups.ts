@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { applyDisplay, DISPLAYS } from "@/tests/support/displays";
 import { visitConnectionStates } from "./connectionStates";
+import { visitDoubtStates } from "./doubtStates";
 import { visitFailureStates } from "./failureStates";
 import { visitHistoryStates } from "./historyStates";
 import { visitListStates } from "./listStates";
@@ -17,6 +18,7 @@ const STATE_GROUPS = {
   connection: visitConnectionStates,
   setup: visitSetupStates,
   history: visitHistoryStates,
+  doubt: visitDoubtStates,
   round: visitRoundStates,
   storage: visitStorageStates,
   failure: visitFailureStates,

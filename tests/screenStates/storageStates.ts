@@ -4,15 +4,6 @@ import {
 } from "@/tests/support/databaseFaults";
 import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
 
-const UNDATED_SENSOR = {
-  id: "C1:00:00:00:00:09",
-  name: "Old Logger",
-  log: [
-    [600, -24.25, 51],
-    [900, 4.3, null],
-  ],
-};
-
 export async function visitStorageStates(app, visitState) {
   const { t, page } = app;
   await installDatabaseFaults(page);
@@ -35,18 +26,10 @@ export async function visitStorageStates(app, visitState) {
   await app.clearStorage();
   await app.launchApp({
     sensors: [
-      UNDATED_SENSOR,
       buildLongNameSensor({ id: "7B1E52C8-884F-4D0A-9C3B-52C8884F0A03" }),
     ],
   });
-  await app.downloadSensor(UNDATED_SENSOR.name);
-  await app.pressButtons(t("setAside.row"));
-  await visitState("set-aside", app.getText(t("doubt.cause.invalidStamp")));
-  await app.pressButtons(
-    t("common.back"),
-    t("common.back"),
-    t("settings.title"),
-  );
+  await app.pressButtons(t("settings.title"));
   await app.pickBackupFile("name,value\n");
   await visitState("restore-error", app.getText(t("error.backupForeign")));
   await app.pickBackupFile(backup.text);

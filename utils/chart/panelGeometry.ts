@@ -71,6 +71,22 @@ export function createTimeScale({ span, width }: Omit<PlotArea, "height">) {
   return scaleLinear([span.from, span.to], [0, width]);
 }
 
+/** Returns a full-height rectangle for each span. */
+function buildBandPath(spans: TimeSpan[], area: PlotArea): string {
+  const getX = createTimeScale(area);
+  return spans
+    .filter(({ to }) => getX(to) >= 0)
+    .map(({ from, to }) => {
+      const left = Math.max(0, getX(from));
+      const right = Math.max(
+        left + MIN_BAND_WIDTH,
+        Math.min(area.width, getX(to)),
+      );
+      return `M${left.toFixed(1)},0H${right.toFixed(1)}V${area.height}H${left.toFixed(1)}Z`;
+    })
+    .join("");
+}
+
 /** Computes the shapes of one chart panel, in plot coordinates, for the screen and for the report. */
 export function buildPanelGeometry(
   view: HistoryView,
@@ -136,19 +152,13 @@ export function buildPanelGeometry(
       )
       .join(""),
     limitPaths: limitLines.map((points) => buildPath(points) ?? ""),
-    bandPath: view.excursionBands
-      .filter(({ kind }) => LIMIT_DEFINITIONS[kind].quantity === quantity)
-      .map(({ from, to }) => {
-        const left = Math.max(0, getX(from));
-        const right = Math.max(
-          left + MIN_BAND_WIDTH,
-          Math.min(area.width, getX(to)),
-        );
-        return getX(to) < 0
-          ? ""
-          : `M${left.toFixed(1)},0H${right.toFixed(1)}V${area.height}H${left.toFixed(1)}Z`;
-      })
-      .join(""),
+    bandPath: buildBandPath(
+      view.excursionBands.filter(
+        ({ kind }) => LIMIT_DEFINITIONS[kind].quantity === quantity,
+      ),
+      area,
+    ),
+    uncertainPath: buildBandPath(view.uncertainSpans, area),
     valueTicks: tickValues.map((value) => ({
       y: valueScale(value),
       label: formatter.formatNumber(value, tickDecimalCount),

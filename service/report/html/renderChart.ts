@@ -41,9 +41,10 @@ export function renderChart(
       markup`<path d="M${x},0V${height + 3}" stroke="${separator}"/><text x="${x}" y="${height + 14}" text-anchor="middle">${label}</text>`,
   );
   return markup`<figure>
-    <figcaption>${t(`quantity.${quantity}`)} (${formatter.getUnitSymbol(quantity)})</figcaption>
+    <figcaption>${t(`quantity.${quantity}`)} (${formatter.getUnitSymbol(quantity)})${geometry.uncertainPath && ` · ${t("doubt.reportLegend")}`}</figcaption>
     <svg viewBox="${viewBox.join(" ")}">
       <g fill="${mutedText}">${valueAxis}${timeAxis}</g>
+      <path d="${geometry.uncertainPath}" fill="${tones.warning.mark}" opacity="0.3"/>
       <path d="${geometry.bandPath}" fill="${tones.alarm.mark}" opacity="0.2"/>
       <g fill="none" stroke-linejoin="round">
         <rect width="${PLOT_WIDTH}" height="${height}" stroke="${mutedText}" stroke-width="0.5"/>

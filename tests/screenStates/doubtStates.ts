@@ -1,0 +1,38 @@
+import { HOUR_SECONDS } from "@/constants/time";
+import { buildLog } from "@/tests/support/logs";
+import { getCurrentMinute } from "@/tests/support/scenarios";
+import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
+
+/** It counted from zero, was set, and was later set back by an hour. One stamp is corrupt. */
+function buildTroubledLog() {
+  const rows = buildLog(280, getCurrentMinute() - 60).map(
+    ([time, ...values], index) => [
+      index < 120 ? time : time - HOUR_SECONDS,
+      ...values,
+    ],
+  );
+  return [
+    [600, -24.25, 51],
+    [900, 4.3, null],
+    ...rows.with(200, [4e9, -18, 40]),
+  ];
+}
+
+export async function visitDoubtStates(app, visitState) {
+  const { t, page } = app;
+  const sensor = buildLongNameSensor({
+    log: buildTroubledLog(),
+    clockOffsetS: -HOUR_SECONDS,
+    alarms: {},
+  });
+  await app.launchApp({ sensors: [sensor] });
+  await app.downloadSensor(SENSOR_NAME);
+  await app
+    .getText(t("doubt.toast", { name: SENSOR_NAME }))
+    .waitFor({ state: "detached" });
+  await visitState("outcome", page.getByText(t("doubt.cause.clockChanged")));
+  await app.pressButtons(t("setAside.row"));
+  await visitState("set-aside", app.getText(t("doubt.cause.invalidStamp")));
+  await app.pressButtons(t("common.back"), t("common.charts"));
+  await visitState("chart", app.getText(t("doubt.legend")));
+}
