@@ -1,12 +1,14 @@
 import { DAY_SECONDS } from "@/constants/time";
 import { skipTime } from "@/tests/support/virtualTime";
 
+const MIN_SET_CLOCK_TIME = 1e9;
 const CORRUPT_STAMP_ERROR_S = 5 * 365 * DAY_SECONDS;
 
 /** Applies a life's events to the simulated sensor, and remembers what really happened. */
 export class GroundTruth {
   /** True once something has happened that can put a record's time in doubt. */
   hasFault = false;
+  hasUnconfirmedFullLog = false;
   outages = [];
   /** Each period starts at an index of `sensor.loggedRecords`. */
   periods;
@@ -23,6 +25,18 @@ export class GroundTruth {
 
   getClockRun() {
     return this.periods.at(-1).clockRun;
+  }
+
+  /** False for a clock that counts from zero, and for a sensor without one. */
+  isClockSet() {
+    return (
+      this.profile.dating === "stamps" &&
+      this.sensor.readClock() > MIN_SET_CLOCK_TIME
+    );
+  }
+
+  isCounterValid() {
+    return this.profile.hasCounter && !this.hasUnconfirmedFullLog;
   }
 
   getClockErrorS() {
@@ -54,7 +68,8 @@ export class GroundTruth {
     const { logIntervalS, logCapacity } = this.sensor.spec;
     skipTime(Math.round(intervalCount * logIntervalS));
     const isFull = this.sensor.readLog().length >= logCapacity;
-    if (isFull && this.profile.isFullLogUnconfirmed) this.hasFault = true;
+    if (isFull && this.profile.isFullLogUnconfirmed)
+      this.hasFault = this.hasUnconfirmedFullLog = true;
   }
 
   interruptBattery(seconds) {

@@ -105,7 +105,11 @@ export class SoakPhone {
     );
     return [
       ...dated.map((record) => ({ ...record, isMarked: record.isUncertain })),
-      ...setAside.map((record) => ({ ...record, isMarked: true })),
+      ...setAside.map((record) => ({
+        ...record,
+        timestamp: record.span.from,
+        isMarked: true,
+      })),
     ];
   }
 

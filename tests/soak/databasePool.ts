@@ -6,6 +6,7 @@ const idleDatabases = [];
 function openDatabase() {
   const database = new Database();
   const statements = new Map();
+  const appliedPragmas = new Set();
 
   function executeStatement(sql, method, parameters) {
     const statement = statements.get(sql) ?? database.prepare(sql);
@@ -16,7 +17,12 @@ function openDatabase() {
     return result;
   }
   return {
-    executeScript: async (sql) => database.exec(sql),
+    async executeScript(sql) {
+      // A repeated PRAGMA changes nothing, but would invalidate the compiled statements.
+      if (appliedPragmas.has(sql)) return;
+      if (sql.startsWith("PRAGMA")) appliedPragmas.add(sql);
+      database.exec(sql);
+    },
     runStatement: async (sql, parameters) =>
       executeStatement(sql, "run", parameters).changes,
     queryRows: async (sql, parameters) =>

@@ -1,14 +1,13 @@
 // The two errors that leave no evidence. An exempt record may be off by that error, and by no more.
 // A clock run is the time between two restarts or settings of the sensor's clock.
-import { cross } from "d3-array";
 
 /** Fewer records with equal values could be chance. */
 const MIN_DISTINCTIVE_OVERLAP = 12;
 
 function canCompareClocks(truth, visit, otherVisit) {
   if (visit.clockRun !== otherVisit.clockRun) return false;
-  if (truth.profile.dating === "stamps") return true;
-  // Without a clock, only records that both downloads stored can tie them together.
+  if (visit.isClockSet) return true;
+  // A count from zero may have restarted in between, unless records that both downloads stored prove otherwise.
   const overlapCount =
     Math.min(visit.delivered.end, otherVisit.delivered.end) -
     Math.max(visit.delivered.start, otherVisit.delivered.start);
@@ -27,17 +26,21 @@ export function findUncontradictedVisits(truth, visits) {
   );
 }
 
-/** Without a clock in the sensor, a wrong phone clock that nothing contradicts also hides which records two downloads share. */
-export function isIdentityHidden(truth, visits) {
-  if (truth.profile.dating === "stamps") return false;
+/** Returns the visits whose wrong phone clock also hides which of their undated records another visit has. */
+export function findUnalignableVisits(truth, visits) {
   const mayShareRecords = ({ offered: first }, { offered: second }) =>
     !truth.hasDistinctiveValues ||
     Math.max(first.start, second.start) < Math.min(first.end, second.end);
-  return cross(visits, visits).some(
-    ([visit, other]) =>
-      visit.phoneClockOffsetS !== other.phoneClockOffsetS &&
-      mayShareRecords(visit, other) &&
-      !canCompareClocks(truth, visit, other),
+  return visits.filter(
+    (visit) =>
+      visit.phoneClockOffsetS !== 0 &&
+      !visit.isClockSet &&
+      visits.some(
+        (other) =>
+          other.phoneClockOffsetS !== visit.phoneClockOffsetS &&
+          mayShareRecords(visit, other) &&
+          !canCompareClocks(truth, visit, other),
+      ),
   );
 }
 

@@ -2,6 +2,7 @@
  * What the soak knows of each family. It comes from the protocol sheets, never from the app.
  *
  * - `dating`: the log has `stamps` of a clock that other apps can set, exact `ages`, or only an `order`.
+ * - `hasCounter`: a log with only an order tells how many records it has logged.
  * - `intervalsS`: the logging intervals. With several, another app may change the interval.
  * - `variants`: scenario keys, of which each life gets one set.
  * - `canBeErased`: another app may erase the log.
@@ -50,10 +51,12 @@ export const FAMILY_PROFILES = {
   thermobeacon: {
     dating: "order",
     intervalsS: [600],
+    hasCounter: true,
     isFullLogUnconfirmed: true,
   },
   bluemaestro: {
     dating: "order",
+    hasCounter: true,
     intervalsS: [60, 900, 3600],
     canBeErased: true,
     hidesAddress: true,

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { bisectLeft, group } from "d3-array";
+import { bisectLeft, group, min, sum, union } from "d3-array";
 
 function formatStoredValues({ temperature, humidity, high }) {
   const hundredths = high
@@ -24,38 +24,45 @@ function matchWindows(expectedRecords, ascendingTimes) {
  * Records with equal values cannot be told apart, so any one-to-one pairing will do. If one pairing covers
  * the stored records and another the required ones, a third covers both (Mendelsohn and Dulmage).
  */
-function assertEqualValuesMatch(values, expected, stored) {
-  const required = expected.filter(({ isRequired }) => isRequired);
-  const counts = `values=${values}, stored=${stored.length}, required=${required.length}, possible=${expected.length}`;
-  assert.ok(stored.length >= required.length, `lost: ${counts}`);
-  assert.ok(stored.length <= expected.length, `duplicated: ${counts}`);
-
+function matchEqualValues(expected, stored) {
   const unmarkedTimes = stored
     .filter(({ isMarked }) => !isMarked)
     .map(({ timestamp }) => timestamp);
-  const { unmatchedTimes } = matchWindows(expected, unmarkedTimes);
-  assert.ok(
-    unmatchedTimes.length === 0,
-    `misdated: ${unmatchedTimes.length} unmarked, first at timestamp=${unmatchedTimes[0]}, ${counts}`,
-  );
-  const { unmatchedRecords } = matchWindows(required, unmarkedTimes);
-  assert.ok(
-    unmatchedRecords.length <= stored.length - unmarkedTimes.length,
-    `misdated: none stored near trueTime=${unmatchedRecords[0]?.trueTime}, ${counts}`,
-  );
+  const markedCount = stored.length - unmarkedTimes.length;
+  const required = expected.filter(({ isRequired }) => isRequired);
+  return {
+    surplusCount: Math.max(0, stored.length - expected.length),
+    misdatedTimes: matchWindows(expected, unmarkedTimes).unmatchedTimes,
+    missingRecords: matchWindows(
+      required,
+      unmarkedTimes,
+    ).unmatchedRecords.slice(markedCount),
+  };
 }
 
 /** Asserts that each record is stored once, and inside its window or marked. */
-export function assertRecordsMatch(expectedRecords, storedRecords) {
+export function assertRecordsMatch(
+  expectedRecords,
+  storedRecords,
+  maxMissingCount = 0,
+) {
   const expectedByValues = group(expectedRecords, ({ values }) => values);
   const storedByValues = group(storedRecords, formatStoredValues);
-  for (const values of new Set([
-    ...expectedByValues.keys(),
-    ...storedByValues.keys(),
-  ]))
-    assertEqualValuesMatch(
-      values,
-      expectedByValues.get(values) ?? [],
-      storedByValues.get(values) ?? [],
-    );
+  const matches = Array.from(
+    union(expectedByValues.keys(), storedByValues.keys()),
+    (values) =>
+      matchEqualValues(
+        expectedByValues.get(values) ?? [],
+        storedByValues.get(values) ?? [],
+      ),
+  );
+  const surplusCount = sum(matches, (match) => match.surplusCount);
+  const misdatedTimes = matches.flatMap((match) => match.misdatedTimes);
+  const missingCount = sum(matches, (match) => match.missingRecords.length);
+  assert.ok(surplusCount === 0, `duplicated: count=${surplusCount}`);
+  assert.ok(
+    misdatedTimes.length === 0,
+    `misdated: count=${misdatedTimes.length}, timestamp=${min(misdatedTimes)}`,
+  );
+  assert.ok(missingCount <= maxMissingCount, `lost: count=${missingCount}`);
 }

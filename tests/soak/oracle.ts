@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
-import { sum } from "d3-array";
+import { range, sum } from "d3-array";
 import {
+  findUnalignableVisits,
   findUncontradictedVisits,
   findUnobservedOutages,
-  isIdentityHidden,
 } from "./exemptions";
 import { assertRecordsMatch } from "./matchRecords";
 
@@ -18,6 +18,22 @@ function* generateIndexes(ranges) {
     for (index = Math.max(index, start); index < end; index++) yield index;
 }
 
+/** `errorsS` lists the exempt errors that the record's time may have. */
+function buildExpectedRecord(truth, index, errorsS, isRequired) {
+  const { trueTime, values, intervalS } = truth.getRecord(index);
+  const toleranceS = Math.max(
+    TOLERANCE_S,
+    truth.profile.dating === "order" ? intervalS : 0,
+  );
+  return {
+    trueTime,
+    values,
+    isRequired,
+    from: trueTime - toleranceS + Math.min(0, ...errorsS),
+    to: trueTime + toleranceS + Math.max(0, ...errorsS),
+  };
+}
+
 /** Lists what a phone may hold after `visits`: each record's values, the window for its time, and whether it must be there. */
 export function listExpectedRecords(truth, visits) {
   const uncontradictedVisits = findUncontradictedVisits(truth, visits);
@@ -25,44 +41,67 @@ export function listExpectedRecords(truth, visits) {
   const indexes = generateIndexes(visits.map(({ offered }) => offered));
 
   return Array.from(indexes, (index) => {
-    const { trueTime, values, clockRun, intervalS } = truth.getRecord(index);
-    const toleranceS = Math.max(
-      TOLERANCE_S,
-      truth.profile.dating === "order" ? intervalS : 0,
-    );
+    const { clockRun } = truth.getRecord(index);
     const deliveries = visits.filter(({ delivered }) =>
       containsIndex(delivered, index),
     );
     const hasRightReading = deliveries.some(
       (visit) => visit.clockRun === clockRun && visit.phoneClockOffsetS === 0,
     );
-    const phoneErrorsS = uncontradictedVisits
+    const phoneErrorsS = (hasRightReading ? [] : uncontradictedVisits)
       .filter(
         (visit) =>
-          !hasRightReading &&
-          (visit.clockRun === clockRun || containsIndex(visit.offered, index)),
+          visit.clockRun === clockRun || containsIndex(visit.offered, index),
       )
       .map(({ phoneClockOffsetS }) => phoneClockOffsetS);
     const stoppedS = sum(unobservedOutages, (outage) =>
       clockRun <= outage.endedClockRun ? outage.lostSeconds : 0,
     );
-    return {
-      trueTime,
-      values,
-      isRequired: deliveries.length > 0,
-      from: trueTime - toleranceS + Math.min(0, ...phoneErrorsS),
-      to: trueTime + toleranceS + Math.max(0, ...phoneErrorsS) + stoppedS,
-    };
+    const errorsS = [0, ...phoneErrorsS].flatMap((errorS) => [
+      errorS,
+      errorS + stoppedS,
+    ]);
+    return buildExpectedRecord(truth, index, errorsS, deliveries.length > 0);
   });
+}
+
+/** Among flat values, a log with neither ages nor a counter cannot tell whether 9.5 intervals held 9 records or 10. */
+function countAmbiguousOverlaps(truth, visits) {
+  const isCountKnown =
+    truth.profile.dating !== "order" ||
+    truth.hasDistinctiveValues ||
+    truth.isCounterValid();
+  return isCountKnown
+    ? 0
+    : Math.max(0, sum(visits, ({ attemptCount }) => attemptCount) - 1);
 }
 
 /** The soak's oracle. It knows the simulated world and the visits, and nothing of how the app dates records. */
 export function assertHistoryIsTrue(truth, visits, storedRecords) {
-  if (isIdentityHidden(truth, visits)) return;
-  assertRecordsMatch(listExpectedRecords(truth, visits), storedRecords);
+  const expectedRecords = listExpectedRecords(truth, visits);
+  // Each record of such a visit may be stored again at its wrong time, or be mistaken for an equal one there.
+  const copies = findUnalignableVisits(truth, visits).flatMap(
+    ({ offered, phoneClockOffsetS }) =>
+      range(offered.start, offered.end).map((index) =>
+        buildExpectedRecord(truth, index, [phoneClockOffsetS], false),
+      ),
+  );
+  const maxMissingCount =
+    (truth.hasDistinctiveValues ? 0 : copies.length) +
+    countAmbiguousOverlaps(truth, visits);
+  assertRecordsMatch(
+    [...expectedRecords, ...copies],
+    storedRecords,
+    maxMissingCount,
+  );
+
+  // The records that an abandoned download left out could hide a clock change.
+  const hasHole =
+    visits.some(({ isDone }) => !isDone) &&
+    expectedRecords.some(({ isRequired }) => !isRequired);
   const markedCount = storedRecords.filter(({ isMarked }) => isMarked).length;
   assert.ok(
-    truth.hasFault || markedCount === 0,
+    truth.hasFault || hasHole || markedCount === 0,
     `markedWithoutFault: markedCount=${markedCount}`,
   );
 }

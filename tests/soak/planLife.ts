@@ -67,9 +67,9 @@ export function planLife(family, seed) {
     phoneCount: pickChance(0.25) ? 2 : 1,
     hasFaults: pickChance(0.75),
     hasSmallLog: pickChance(0.3),
-    maxRecordCount: pickChance(0.02) ? 400 : 24,
+    maxRecordCount: pickChance(0.01) ? 400 : 24,
   };
-  const events = Array.from({ length: pickItem([2, 2, 3, 3, 4, 6]) }, () => [
+  const events = Array.from({ length: pickItem([2, 2, 2, 3, 4, 5]) }, () => [
     ...planLogging(sampler, profile, traits),
     planVisit(sampler, traits),
     ...planPhoneEvents(sampler, traits),

@@ -15,7 +15,6 @@ import { EMPTY_RANGE, runVisit } from "./runVisit";
 import { SoakPhone } from "./SoakPhone";
 
 const RECORDS_BEFORE_RING_WRAP = 20;
-const MIN_SET_CLOCK_TIME = 1e9;
 const TIMER_GRACE_PERIOD_MS = 2500;
 
 const SENSOR_EVENT_HANDLERS = {
@@ -56,11 +55,10 @@ const USER_EVENT_HANDLERS = {
 function isIndistinguishableFromGap({ type, offsetS }, { truth, users }) {
   if (type !== "setClock" || Math.abs(offsetS) > TOLERANCE_S) return false;
   const isSlow = truth.getClockErrorS() < -TOLERANCE_S;
-  const wasEverSet = truth.sensor.readClock() > MIN_SET_CLOCK_TIME;
   const isUnread = users.some(
     ({ visits }) => !visits.some(({ isDone }) => isDone),
   );
-  return isSlow && wasEverSet && isUnread;
+  return isSlow && truth.isClockSet() && isUnread;
 }
 
 async function runEvents(events, context, onEvent) {

@@ -23,10 +23,12 @@ export async function runVisit(truth, phone, event) {
   const rangeBeforeVisit = truth.getRetainedRange();
   let rangeBeforeAttempt;
   let job;
+  let attemptCount = 0;
   setPhoneClockOffset(truth, phoneClockOffsetS);
   await phone.scanSensors();
   for (const attempt of attempts) {
     rangeBeforeAttempt = truth.getRetainedRange();
+    attemptCount++;
     job = await phone.attemptDownload(attempt);
     if (job.state === "done") break;
   }
@@ -34,11 +36,11 @@ export async function runVisit(truth, phone, event) {
 
   const isDone = job.state === "done";
   assert.ok(isDone || givesUp, `neverDone: error=${JSON.stringify(job.error)}`);
-  // The records that an abandoned download left out may hide a clock change.
-  if (!isDone) truth.hasFault = true;
   const { start, end } = truth.getRetainedRange();
   return {
     isDone,
+    attemptCount,
+    isClockSet: truth.isClockSet(),
     phoneClockOffsetS,
     clockRun: truth.getClockRun(),
     offered: { start: rangeBeforeVisit.start, end },
