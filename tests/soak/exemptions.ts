@@ -11,6 +11,8 @@ function canCompareClocks(truth, visit, otherVisit) {
   const overlapCount =
     Math.min(visit.delivered.end, otherVisit.delivered.end) -
     Math.max(visit.delivered.start, otherVisit.delivered.start);
+  const { dating, canBeErased } = truth.profile;
+  if (dating === "stamps" && !canBeErased) return overlapCount > 0;
   return truth.hasDistinctiveValues && overlapCount >= MIN_DISTINCTIVE_OVERLAP;
 }
 

@@ -10,8 +10,9 @@ import {
 import { createClimate } from "./climates";
 import { FAMILY_PROFILES } from "./familyProfiles";
 import { GroundTruth } from "./GroundTruth";
-import { assertHistoryIsTrue, TOLERANCE_S } from "./oracle";
+import { assertHistoryIsTrue } from "./oracle";
 import { EMPTY_RANGE, runVisit } from "./runVisit";
+import { setClockVisibly } from "./setClockVisibly";
 import { SoakPhone } from "./SoakPhone";
 
 const RECORDS_BEFORE_RING_WRAP = 20;
@@ -20,7 +21,8 @@ const TIMER_GRACE_PERIOD_MS = 2500;
 const SENSOR_EVENT_HANDLERS = {
   wait: (truth, event) => truth.waitIntervals(event.intervalCount),
   outage: (truth, event) => truth.interruptBattery(event.seconds),
-  setClock: (truth, event) => truth.setClockError(event.offsetS),
+  setClock: (truth, event, users) =>
+    setClockVisibly(truth, users, event.offsetS),
   setInterval: (truth, event) => truth.setLogInterval(event.intervalS),
   eraseLog: (truth) => truth.eraseLog(),
   corruptStamp: (truth) => truth.logCorruptStamp(),
@@ -48,28 +50,14 @@ const USER_EVENT_HANDLERS = {
   },
 };
 
-/**
- * A slow clock that is put right before its first reading leaves a log that is, byte for byte, that of a
- * right clock with a pause in logging. One log cannot have two right results, so lives leave this event out.
- */
-function isIndistinguishableFromGap({ type, offsetS }, { truth, users }) {
-  if (type !== "setClock" || Math.abs(offsetS) > TOLERANCE_S) return false;
-  const isSlow = truth.getClockErrorS() < -TOLERANCE_S;
-  const isUnread = users.some(
-    ({ visits }) => !visits.some(({ isDone }) => isDone),
-  );
-  return isSlow && truth.isClockSet() && isUnread;
-}
-
 async function runEvents(events, context, onEvent) {
   const { truth, users } = context;
   for (const event of events) {
-    if (isIndistinguishableFromGap(event, context)) continue;
     const user = users[event.phone];
     if (user) {
       await USER_EVENT_HANDLERS[event.type](user, event, context);
       user.storedRecords = await user.phone.readStoredRecords();
-    } else SENSOR_EVENT_HANDLERS[event.type](truth, event);
+    } else SENSOR_EVENT_HANDLERS[event.type](truth, event, users);
     onEvent?.(event, truth, user);
     if (user) assertHistoryIsTrue(truth, user.visits, user.storedRecords);
   }

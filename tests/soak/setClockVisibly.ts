@@ -1,0 +1,40 @@
+import { HOUR_SECONDS } from "@/constants/time";
+import { TOLERANCE_S } from "./oracle";
+
+/** Enough for a log to show its interval. */
+const REGULAR_RECORD_COUNT = 3;
+/** A smaller change can pass for the wait for the next record. */
+const MIN_OBVIOUS_CHANGE_S = 2.5 * HOUR_SECONDS;
+
+/**
+ * Sets the sensor's clock as another app would. Until a phone has read a clock, only the log can show that it
+ * was changed. Where the bytes would equal those of a life without the change, no app could pass both lives,
+ * so the soak avoids that one. docs/figures.md lists these limits.
+ */
+export function setClockVisibly(truth, users, offsetS) {
+  const hasReadClock = ({ visits }) =>
+    visits.some(
+      ({ isDone, clockRun, phoneClockOffsetS }) =>
+        isDone && phoneClockOffsetS === 0 && clockRun === truth.getClockRun(),
+    );
+  if (users.every(hasReadClock)) return truth.setClockError(offsetS);
+
+  const changeS = offsetS - truth.getClockErrorS();
+  // A slow clock that is put right before its first reading looks like a right one with a pause in logging.
+  const resemblesPause =
+    truth.isClockSet() &&
+    changeS > 0 &&
+    Math.abs(offsetS) <= TOLERANCE_S &&
+    users.some(
+      ({ visits }) =>
+        !visits.some(
+          ({ isDone, phoneClockOffsetS }) => isDone && phoneClockOffsetS === 0,
+        ),
+    );
+  if (resemblesPause) return;
+
+  truth.waitIntervals(REGULAR_RECORD_COUNT);
+  truth.setClockError(offsetS);
+  if (Math.abs(changeS) < MIN_OBVIOUS_CHANGE_S)
+    truth.waitIntervals(REGULAR_RECORD_COUNT);
+}
