@@ -40,7 +40,7 @@ function describeLimit(
   return {
     span: {
       from,
-      to: next ? Math.max(from, next.from, next.enteredAt) : ALL_TIME.to,
+      to: next ? Math.max(entry.from, next.from, next.enteredAt) : ALL_TIME.to,
     },
     replacedLimits: replacedLimits.filter(({ kind }) => kind === entry.kind),
   };

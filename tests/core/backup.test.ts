@@ -164,7 +164,7 @@ describe("a backup with records, limits and notes", () => {
       await expect(
         restoreText(target, corruptText(backup)),
       ).rejects.toMatchObject({ code });
-      expect(await dumpTables(target, ["sensor", "record", "setting"])).toEqual(
+      expect(await dumpTables(target, ["sensor", "record", "logbook_entry"])).toEqual(
         ["[]", "[]", "[]"],
       );
     },

@@ -156,7 +156,6 @@ test.each([
   expect(
     buildFileName(
       [{ name }],
-      "",
       { from: START_TIME - 6 * 86_400, to: START_TIME },
       "csv",
     ),

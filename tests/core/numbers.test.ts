@@ -20,7 +20,9 @@ import {
   validateText,
 } from "@/utils/validation/textValidation";
 
-function validateTexts(texts, unit = "C", rule = PHONE_ALARM_RULE) {
+const SENSOR_ALARM_RULE = { ...PHONE_ALARM_RULE, temperatureRange: undefined };
+
+function validateTexts(texts, unit = "C", rule = SENSOR_ALARM_RULE) {
   return validateLimitFields(
     mapLimitKinds((kind) => ({
       isEnabled: kind in texts,

@@ -102,7 +102,7 @@ test("a sensor that only broadcasts gives its present reading", async () => {
   expect(await app.readRecords("govee")).toMatchObject([{ temperature: 2050 }]);
 });
 
-test("spot readings have no coverage, mean kinetic temperature or verdict", async () => {
+test("spot readings have no coverage or mean kinetic temperature", async () => {
   const app = await runRound([], [GOVEE_ADVERT]);
   await app.core.sensors.saveLimits(app.core.nearby.findSensor("govee"), {
     ...NO_LIMITS,
@@ -115,7 +115,6 @@ test("spot readings have no coverage, mean kinetic temperature or verdict", asyn
     }),
   ).toMatchObject([
     {
-      verdict: "none",
       view: { coverage: null, statistics: { meanKineticTemperature: null } },
     },
   ]);

@@ -187,7 +187,7 @@ export async function playLife(seed) {
           type: "withdrawal",
           entryId: (item.withdrawals.at(-1) ?? item.entry).id,
         },
-        item.span.from,
+        item.entry.from ?? item.span.from,
       );
   }
 
