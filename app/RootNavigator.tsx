@@ -24,6 +24,9 @@ import { DeviceDetailsScreen } from "./device-details/DeviceDetailsScreen";
 import { ExportScreen } from "./export/ExportScreen";
 import { guardRouter } from "./navigationGuard";
 import { buildHeaderOptions, buildNavigationTheme } from "./navigationTheme";
+import { PlaceScreen } from "./place/PlaceScreen";
+import { PlaceChangeScreen } from "./place-change/PlaceChangeScreen";
+import { PlaceLimitsScreen } from "./place-limits/PlaceLimitsScreen";
 import { DamageScreen } from "./recovery/DamageScreen";
 import { SalvageReportScreen } from "./recovery/SalvageReportScreen";
 import { RoundScreen } from "./round/RoundScreen";
@@ -107,6 +110,23 @@ export function RootNavigator({
           name="SavedData"
           component={SavedDataScreen}
           options={{ title: t("saved.title") }}
+        />
+        <Stack.Screen
+          name="Place"
+          component={PlaceScreen}
+          options={{ title: t("place.title") }}
+        />
+        <Stack.Screen
+          name="PlaceLimits"
+          component={PlaceLimitsScreen}
+          options={{ title: t("place.limits") }}
+        />
+        <Stack.Screen
+          name="PlaceChange"
+          component={PlaceChangeScreen}
+          options={({ route }) => ({
+            title: t(`placeChange.title.${route.params.kind}`),
+          })}
         />
         <Stack.Screen
           name="SetAside"

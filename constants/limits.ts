@@ -1,3 +1,4 @@
+import type { Delays } from "@/types/place/place.types";
 import type { AlarmRule, TextRule } from "@/types/sensor/config.types";
 import type {
   Hundredths,
@@ -31,6 +32,13 @@ export const NO_LIMITS: Limits = {
   temperatureHigh: null,
   humidityLow: null,
   humidityHigh: null,
+};
+
+export const NO_DELAYS: Delays = {
+  temperatureLow: 0,
+  temperatureHigh: 0,
+  humidityLow: 0,
+  humidityHigh: 0,
 };
 
 /** For limits that a sensor holds. */

@@ -1,5 +1,7 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "./time";
 
+export const MAX_PLACE_NAME_LENGTH = 60;
+
 export const MAX_DELAY_SECONDS = DAY_SECONDS;
 
 /** A day's short runs are an excursion when their sum exceeds the delay times this factor. */

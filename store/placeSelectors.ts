@@ -1,6 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 import type { PlaceId } from "@/types/place/place.types";
+import { labelPlaces, labelSensors } from "@/utils/place/distinctNames";
 import { listSites } from "@/utils/place/sites";
+import { sortByName } from "@/utils/sensor/sensorLookup";
 import { proposeSensorMatches } from "@/utils/sensor/sensorMatches";
 import type { RootState } from "./appStore";
 import { selectNearbySensors, selectStoredSensors } from "./selectors";
@@ -13,6 +15,41 @@ export const selectPlacesBySensor = createSelector(
   selectPlaces,
   (places) => new Map(places.map((place) => [place.sensorId, place])),
 );
+
+/** Maps each place id to a name that no other place has. */
+export const selectPlaceLabels = createSelector(
+  selectPlaces,
+  selectStoredSensors,
+  labelPlaces,
+);
+
+/** Maps each stored sensor's id to a name that no other has. */
+export const selectSensorLabels = createSelector(
+  selectStoredSensors,
+  (sensors) =>
+    new Map([...labelSensors(sensors)].map(([{ id }, label]) => [id, label])),
+);
+
+/** The places that hold anything that can be deleted, in order of name. */
+export const selectSavedPlaces = createSelector(
+  selectPlaces,
+  selectStoredSensors,
+  (places, sensors) => {
+    const setAsideIds = new Set<number | null>(
+      sensors
+        .filter(({ history }) => history.excludedCount > 0)
+        .map(({ id }) => id),
+    );
+    return sortByName(
+      places.filter(
+        ({ recordCount, hasImports, sensorId }) =>
+          recordCount > 0 || hasImports || setAsideIds.has(sensorId),
+      ),
+    );
+  },
+);
+
+export const selectSavedSites = createSelector(selectSavedPlaces, listSites);
 
 export const selectSensorMatches = createSelector(
   selectStoredSensors,

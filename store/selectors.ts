@@ -2,7 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { index } from "d3-array";
 import { DISCONNECTED_STATE } from "@/constants/bluetooth";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
-import { hasStoredRecords, isRoundMember } from "@/utils/sensor/roundStatus";
+import { isRoundMember } from "@/utils/sensor/roundStatus";
 import {
   createSensorLookup,
   getDisplayName,
@@ -25,11 +25,6 @@ export const selectSensorLookup = createSelector(
 
 const selectSortedSensors = createSelector(selectStoredSensors, (sensors) =>
   sortByName(sensors),
-);
-
-export const selectSavedSensors = createSelector(
-  selectSortedSensors,
-  (sensors) => sensors.filter(hasStoredRecords),
 );
 
 export const selectRoundMembers = createSelector(

@@ -1,15 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/common/Notice";
-import { ScrollScreen } from "@/components/common/Screen";
-import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { ReconnectCard } from "@/components/details/ReconnectCard";
-import { SaveToSensorButton } from "@/components/details/SaveToSensorButton";
-import { BackdateCard } from "@/components/limits/BackdateCard";
-import { LimitFormCards } from "@/components/limits/LimitFormCards";
+import { LimitEditor } from "@/components/limits/LimitEditor";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
-import { AppCard } from "@/components/ui/AppCard";
-import { ErrorText } from "@/components/ui/ErrorText";
-import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAlarmSettings } from "@/hooks/limits/useAlarmSettings";
 import type { Device } from "@/hooks/sensor/useDevice";
 import type { ScreenProps } from "@/types/common/navigation.types";
@@ -19,52 +12,35 @@ interface AlarmFormProps {
 }
 
 function AlarmForm({ device }: AlarmFormProps) {
-  const { t } = useTranslation();
-  const {
-    rule,
-    isStoredOnPhone,
-    limitForm,
-    backdateForm,
-    lowBatteryEnabled,
-    setLowBatteryEnabled,
-    leaveGuard,
-    write,
-    saveAction,
-  } = useAlarmSettings(device);
+  const { t } = useLocalization();
+  const { rule, ...editorProps } = useAlarmSettings(device);
+  const isStoredOnSensor = Boolean(device.capabilities?.alarms);
+  const { temperatureLow, temperatureHigh } =
+    editorProps.form.errors.limits ?? {};
+  const exceedsRange = [temperatureLow, temperatureHigh].some(
+    (error) => error?.type === "outOfRange",
+  );
   return (
-    <ScrollScreen
-      footerError={saveAction.error}
-      footer={
-        <>
-          {(limitForm.isRejected || backdateForm.isRejected) && (
-            <ErrorText message={t("limits.rejected")} />
-          )}
-          <SaveToSensorButton write={write} action={saveAction} />
-        </>
+    <LimitEditor
+      {...editorProps}
+      placeId={device.place?.id}
+      hasLowBatteryAlarm={rule.hasLowBatteryAlarm}
+      temperatureHint={
+        isStoredOnSensor && exceedsRange ? t("limits.widerRange") : undefined
       }
     >
-      {isStoredOnPhone ? (
-        <Notice tone="info" message={t("limits.onPhone")} />
+      {isStoredOnSensor ? (
+        <ReconnectCard
+          device={device}
+          saveError={editorProps.saveAction.error}
+        />
       ) : (
-        <ReconnectCard device={device} saveError={saveAction.error} />
+        <Notice tone="info" message={t("limits.onPhone")} />
       )}
       {rule.step > 1 && (
         <Notice tone="info" message={t("limits.wholeUnitsHint")} />
       )}
-      <LimitFormCards form={limitForm} />
-      {rule.hasLowBatteryAlarm && (
-        <AppCard>
-          <SwitchRow
-            label={t("limits.lowBattery")}
-            value={lowBatteryEnabled}
-            onChange={setLowBatteryEnabled}
-          />
-        </AppCard>
-      )}
-      <BackdateCard form={backdateForm} />
-      <Notice tone="neutral" message={t("common.noAlarmNotice")} />
-      <UnsavedChangesDialog guard={leaveGuard} />
-    </ScrollScreen>
+    </LimitEditor>
   );
 }
 

@@ -10,6 +10,8 @@ import { ForgetSensorDialog } from "@/components/details/ForgetSensorDialog";
 import { HistoryCard } from "@/components/details/HistoryCard";
 import { ReadingCard } from "@/components/details/ReadingCard";
 import { SetupCard } from "@/components/details/SetupCard";
+import { LimitConflictNotice } from "@/components/limits/LimitConflictNotice";
+import { PlaceLinkCard } from "@/components/place/PlaceLinkCard";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { AppButton } from "@/components/ui/AppButton";
@@ -32,7 +34,7 @@ interface DeviceDetailsProps {
 function DeviceDetails({ device }: DeviceDetailsProps) {
   const { t } = useTranslation();
   const { session } = useFacade();
-  const { name, stored, capabilities, isConnected } = device;
+  const { name, stored, place, capabilities, isConnected } = device;
   const { deviceId } = device.nearby;
   const connectForm = useConnectForm(device);
   const nameForm = useNameForm(device);
@@ -61,9 +63,20 @@ function DeviceDetails({ device }: DeviceDetailsProps) {
       <ScreenTitle title={name} />
       <ReadingCard device={device} />
       <ScanNotice />
+      {isConnected &&
+        capabilities?.alarms &&
+        place?.conflictingSensorLimits && (
+          <LimitConflictNotice
+            deviceId={deviceId}
+            rule={capabilities.alarms}
+            sensorLimits={place.conflictingSensorLimits}
+            place={place}
+          />
+        )}
       {showsHistory && (
         <HistoryCard
           sensor={stored}
+          place={place}
           isConnected={isConnected}
           download={download}
           onRetry={retryDownload}
@@ -82,6 +95,7 @@ function DeviceDetails({ device }: DeviceDetailsProps) {
         nameForm={nameForm}
         onChangePassword={() => setIsChangingPassword(true)}
       />
+      {place && <PlaceLinkCard place={place} />}
       {isConnected && (
         <AppButton
           variant="outlined"

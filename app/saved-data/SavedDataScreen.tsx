@@ -1,40 +1,93 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ListScreen } from "@/components/common/Screen";
+import { SearchField } from "@/components/common/SearchField";
 import { DeleteHistoryDialog } from "@/components/history/DeleteHistoryDialog";
-import { SavedSensorCard } from "@/components/history/SavedSensorCard";
+import { SavedPlaceCard } from "@/components/history/SavedPlaceCard";
+import { SitePicker } from "@/components/place/SitePicker";
+import { SensorMatchDialog } from "@/components/sensor/SensorMatchDialog";
+import { SensorMatchNotice } from "@/components/sensor/SensorMatchNotice";
 import { AppButton } from "@/components/ui/AppButton";
+import { Column } from "@/components/ui/Stack";
+import { PAGE_PADDING } from "@/constants/layout";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useDialog } from "@/hooks/common/useDialog";
+import { useSavedPlaces } from "@/hooks/history/useSavedPlaces";
+import { useSensorMatches } from "@/hooks/sensor/useSensorMatches";
 import { useAppSelector } from "@/store/appStore";
-import { selectSavedSensors } from "@/store/selectors";
+import { selectPlaceLabels } from "@/store/placeSelectors";
 import type { ScreenProps } from "@/types/common/navigation.types";
-import type { StoredSensor } from "@/types/sensor/sensor.types";
-import { ExportSelection } from "./ExportSelection";
+import type { Place } from "@/types/place/place.types";
+import { PlaceSelection } from "./PlaceSelection";
 
 export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
-  const { t } = useTranslation();
-  const sensors = useAppSelector(selectSavedSensors);
+  const { t } = useLocalization();
+  const {
+    places,
+    savedCount,
+    siteNames,
+    hasSeveralSites,
+    site,
+    setSite,
+    query,
+    setQuery,
+  } = useSavedPlaces();
+  const labels = useAppSelector(selectPlaceLabels);
+  const { matchCount, reviewMatches, matchDialog } = useSensorMatches();
   const [isSelecting, setIsSelecting] = useState(false);
-  const deleteDialog = useDialog<StoredSensor>();
+  const deleteDialog = useDialog<Place>();
 
   if (isSelecting)
     return (
-      <ExportSelection
-        sensors={sensors}
+      <PlaceSelection
+        initialSite={site}
         onCancel={() => setIsSelecting(false)}
       />
     );
   return (
     <ListScreen
-      data={sensors}
+      header={
+        savedCount > 0 && (
+          <Column style={styles.search}>
+            <SearchField
+              placeholder={t("saved.searchHint")}
+              query={query}
+              onChange={setQuery}
+            />
+          </Column>
+        )
+      }
+      data={places}
       initialNumToRender={3}
-      keyExtractor={(sensor) => String(sensor.id)}
       renderItem={({ item }) => (
-        <SavedSensorCard sensor={item} onDelete={deleteDialog.openDialog} />
+        <SavedPlaceCard
+          place={item}
+          label={labels.get(item.id) ?? item.name}
+          showsSite={hasSeveralSites}
+          onDelete={deleteDialog.openDialog}
+        />
       )}
+      ListHeaderComponent={
+        matchCount > 0 || hasSeveralSites ? (
+          <Column gap={PAGE_PADDING}>
+            <SensorMatchNotice
+              matchCount={matchCount}
+              onReview={reviewMatches}
+            />
+            {hasSeveralSites && (
+              <SitePicker
+                sites={[null, ...siteNames]}
+                nullLabel={t("site.all")}
+                value={site}
+                onChange={setSite}
+              />
+            )}
+          </Column>
+        ) : null
+      }
       footer={
-        sensors.length > 1 && (
+        savedCount > 1 && (
           <AppButton
             variant="tinted"
             icon="checkbox-outline"
@@ -44,24 +97,48 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
         )
       }
       ListEmptyComponent={
-        <EmptyState
-          icon="file-tray-outline"
-          title={t("saved.emptyTitle")}
-          message={t("saved.emptyMessage")}
-        >
-          <AppButton
-            label={t("saved.findSensors")}
-            onPress={navigation.goBack}
-          />
-        </EmptyState>
+        savedCount > 0 ? (
+          <EmptyState
+            icon="search-outline"
+            title={t("saved.noMatchTitle")}
+            message={t("saved.noMatchMessage")}
+          >
+            <AppButton
+              label={t("saved.showAll")}
+              onPress={() => {
+                setQuery("");
+                setSite(null);
+              }}
+            />
+          </EmptyState>
+        ) : (
+          <EmptyState
+            icon="file-tray-outline"
+            title={t("saved.emptyTitle")}
+            message={t("saved.emptyMessage")}
+          >
+            <AppButton
+              label={t("saved.findSensors")}
+              onPress={navigation.goBack}
+            />
+          </EmptyState>
+        )
       }
     >
       {deleteDialog.item && (
         <DeleteHistoryDialog
-          sensor={deleteDialog.item}
+          place={deleteDialog.item}
           onClose={deleteDialog.closeDialog}
+        />
+      )}
+      {matchDialog.item && (
+        <SensorMatchDialog
+          matches={matchDialog.item}
+          onClose={matchDialog.closeDialog}
         />
       )}
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingBottom: 12 } });

@@ -1,12 +1,10 @@
 import { useTranslation } from "react-i18next";
 import type { ListRenderItem } from "react-native";
 import { ListScreen } from "@/components/common/Screen";
+import { SearchField } from "@/components/common/SearchField";
 import { NearbySensorCard } from "@/components/sensor/NearbySensorCard";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { ScanStatusLine } from "@/components/sensor/ScanStatusLine";
-import { IconButton } from "@/components/ui/IconButton";
-import { TextField } from "@/components/ui/TextField";
-import { MAX_HEADER_FONT_SCALE } from "@/constants/typography";
 import { useSensorList } from "@/hooks/sensor/useSensorList";
 import { EmptyList } from "./EmptyList";
 
@@ -25,27 +23,10 @@ export function SensorListScreen() {
     <ListScreen
       header={
         <>
-          <TextField
-            label={t("list.search")}
-            isLabelHidden
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            icon="search-outline"
+          <SearchField
             placeholder={t("list.searchHint")}
-            value={query}
-            onChangeText={setQuery}
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="search"
-            suffix={
-              query !== "" && (
-                <IconButton
-                  icon="close-circle"
-                  tone="neutral"
-                  label={t("list.clearSearch")}
-                  onPress={() => setQuery("")}
-                />
-              )
-            }
+            query={query}
+            onChange={setQuery}
           />
           <ScanStatusLine
             status={list.scanStatus}

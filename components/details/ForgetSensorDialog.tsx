@@ -1,8 +1,10 @@
 import { Dialog } from "@/components/common/Dialog";
+import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { DeletionProgress } from "@/components/history/DeletionProgress";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
+import { logbookApi } from "@/store/api/logbook.api";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 
 interface ForgetSensorDialogProps {
@@ -16,6 +18,11 @@ export function ForgetSensorDialog({
 }: ForgetSensorDialogProps) {
   const { t } = useLocalization();
   const { sensors } = useFacade();
+  const {
+    data: isInterlinked,
+    error,
+    refetch,
+  } = logbookApi.useIsSensorInterlinkedQuery(sensor.id);
 
   async function forgetSensor(): Promise<void> {
     await sensors.forgetSensor(sensor.id);
@@ -26,12 +33,19 @@ export function ForgetSensorDialog({
   return (
     <Dialog
       title={t("forgetSensor.title")}
-      message={t("forgetSensor.message", { name: sensor.name })}
+      message={t(
+        isInterlinked
+          ? "forgetSensor.interlinkedMessage"
+          : "forgetSensor.message",
+        { name: sensor.name },
+      )}
       confirmLabel={t("forgetSensor.confirm")}
       isDestructive
+      isConfirmDisabled={isInterlinked === undefined}
       onConfirm={forgetSensor}
       onCancel={onClose}
     >
+      <ErrorNotice error={error} onRetry={refetch} />
       <DeletionProgress />
     </Dialog>
   );

@@ -5,10 +5,12 @@ import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
 import type { Download } from "@/hooks/history/useDownload";
+import type { Place } from "@/types/place/place.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 
 interface HistoryCardProps {
   sensor: StoredSensor;
+  place: Place | undefined;
   isConnected: boolean;
   download: Download;
   onRetry(): void;
@@ -16,6 +18,7 @@ interface HistoryCardProps {
 
 export function HistoryCard({
   sensor,
+  place,
   isConnected,
   download,
   onRetry,
@@ -40,7 +43,7 @@ export function HistoryCard({
         />
       )}
       <DownloadStatus download={download} onRetry={onRetry} />
-      <HistoryActions sensor={sensor} />
+      {place && <HistoryActions place={place} />}
     </AppCard>
   );
 }

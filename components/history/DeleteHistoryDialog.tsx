@@ -1,28 +1,55 @@
-import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
+import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { Notice } from "@/components/common/Notice";
 import { Checkbox } from "@/components/ui/Checkbox";
-import { useFacade } from "@/contexts/FacadeContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
-import type { StoredSensor } from "@/types/sensor/sensor.types";
+import { useHistoryDeletion } from "@/hooks/history/useHistoryDeletion";
+import { useAppSelector } from "@/store/appStore";
+import { selectPlaceLabels, selectSensorLabels } from "@/store/placeSelectors";
+import type { Place } from "@/types/place/place.types";
+import type { DeletableHistory } from "@/types/place/source.types";
 import { DeletionProgress } from "./DeletionProgress";
 
 interface DeleteHistoryDialogProps {
-  sensor: StoredSensor;
+  place: Place;
   onClose(): void;
 }
 
 export function DeleteHistoryDialog({
-  sensor: { id, name, history },
+  place,
   onClose,
 }: DeleteHistoryDialogProps) {
-  const { t } = useTranslation();
-  const { sensors } = useFacade();
-  const [forgetsSensor, setForgetsSensor] = useState(false);
+  const { t } = useLocalization();
+  const placeLabels = useAppSelector(selectPlaceLabels);
+  const sensorLabels = useAppSelector(selectSensorLabels);
+  const deletion = useHistoryDeletion(place.id);
+  const { histories, selection, forgetsSensor } = deletion;
+  const onlyHistory = histories.length === 1 ? histories[0] : null;
 
-  async function deleteHistory(): Promise<void> {
-    if (forgetsSensor) await sensors.forgetSensor(id);
-    else await sensors.deleteHistory(id);
+  const getLabel = ({ sensorId, name }: DeletableHistory) =>
+    sensorLabels.get(sensorId) ?? name;
+  const describeRecords = ({ recordCount }: DeletableHistory) =>
+    t("common.records", { count: recordCount });
+
+  function describeOtherPlaces({ otherPlaceIds }: DeletableHistory): string {
+    const places = otherPlaceIds.map((id) => placeLabels.get(id)).join(", ");
+    return places && t("saved.deleteOtherPlaces", { places });
+  }
+
+  function describeDeletion(): string {
+    if (onlyHistory)
+      return t("saved.deleteMessage", {
+        name: getLabel(onlyHistory),
+        records: describeRecords(onlyHistory),
+      });
+    return histories.length > 0
+      ? t("saved.deleteChoice", { name: place.name })
+      : place.name;
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    await deletion.deleteHistories();
     showSuccessToast(t(forgetsSensor ? "forgetSensor.done" : "saved.deleted"));
     onClose();
   }
@@ -30,22 +57,34 @@ export function DeleteHistoryDialog({
   return (
     <Dialog
       title={t("saved.deleteTitle")}
-      message={t("saved.deleteMessage", {
-        name,
-        records: t("common.records", {
-          count: history.recordCount + history.excludedCount,
-        }),
-      })}
+      message={describeDeletion()}
       confirmLabel={t("saved.delete")}
       isDestructive
-      onConfirm={deleteHistory}
+      isConfirmDisabled={!deletion.canDelete}
+      onConfirm={confirmDeletion}
       onCancel={onClose}
     >
-      <Checkbox
-        label={t("forgetSensor.also")}
-        isChecked={forgetsSensor}
-        onChange={setForgetsSensor}
-      />
+      <ErrorNotice error={deletion.error} onRetry={deletion.refetch} />
+      {onlyHistory && onlyHistory.otherPlaceIds.length > 0 && (
+        <Notice tone="warning" message={describeOtherPlaces(onlyHistory)} />
+      )}
+      {onlyHistory?.isForgettable && (
+        <Checkbox
+          label={t("forgetSensor.also")}
+          isChecked={forgetsSensor}
+          onChange={deletion.setForgetsSensor}
+        />
+      )}
+      {!onlyHistory &&
+        histories.map((history) => (
+          <Checkbox
+            key={history.sensorId}
+            label={getLabel(history)}
+            hint={`${describeRecords(history)}\n${describeOtherPlaces(history)}`.trim()}
+            isChecked={selection.isSelected(history.sensorId)}
+            onChange={() => selection.toggleId(history.sensorId)}
+          />
+        ))}
       <DeletionProgress />
     </Dialog>
   );

@@ -1,35 +1,33 @@
-import { useAppSelector } from "@/store/appStore";
-import { selectPlaceOfSensor } from "@/store/placeSelectors";
-import { useTranslation } from "react-i18next";
 import { UnnotedExcursionsRow } from "@/components/excursions/UnnotedExcursionsRow";
 import { AppButton } from "@/components/ui/AppButton";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { Row } from "@/components/ui/Stack";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
-import type { StoredSensor } from "@/types/sensor/sensor.types";
+import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
+import type { Place } from "@/types/place/place.types";
 
 interface HistoryActionsProps {
-  sensor: StoredSensor;
+  place: Place;
 }
 
 /** What needs attention in a stored history, and the ways into it. */
-export function HistoryActions({
-  sensor: { id: sensorId, history },
-}: HistoryActionsProps) {
-  const { t } = useTranslation();
+export function HistoryActions({ place }: HistoryActionsProps) {
+  const { t } = useLocalization();
   const navigation = useAppNavigation();
-  const place = useAppSelector((state) => selectPlaceOfSensor(state, sensorId));
-  if (!place) return null;
+  const sensor = useStoredSensor(place.sensorId);
   return (
     <>
       <UnnotedExcursionsRow place={place} />
-      {history.excludedCount > 0 && (
+      {sensor && sensor.history.excludedCount > 0 && (
         <LinkRow
           icon="clock-alert-outline"
           tone="warning"
           label={t("setAside.row")}
-          value={t("common.records", { count: history.excludedCount })}
-          onPress={() => navigation.navigate("SetAside", { sensorId })}
+          value={t("common.records", { count: sensor.history.excludedCount })}
+          onPress={() =>
+            navigation.navigate("SetAside", { sensorId: sensor.id })
+          }
         />
       )}
       <Row isWrapping>

@@ -1,42 +1,35 @@
-import { useTranslation } from "react-i18next";
-import { LabeledControl } from "@/components/common/LabeledControl";
+import { Notice } from "@/components/common/Notice";
 import { AppCard } from "@/components/ui/AppCard";
-import { RadioGroup } from "@/components/ui/RadioGroup";
+import { QUANTITIES } from "@/constants/limits";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import type { LimitForm } from "@/hooks/limits/useLimitForm";
+import { DelayInputs } from "./DelayInputs";
 import { LimitInput } from "./LimitInput";
+import { PresetPicker } from "./PresetPicker";
 
 interface LimitFormCardsProps {
   form: LimitForm;
+  /** Shown under the temperature limits. */
+  temperatureHint?: string;
 }
 
-export function LimitFormCards({ form }: LimitFormCardsProps) {
-  const { t } = useTranslation();
-  const { temperatureLow, temperatureHigh } = form.limits;
-  const matchingPreset = form.presets.find(
-    (preset) =>
-      preset.temperatureLow === temperatureLow &&
-      preset.temperatureHigh === temperatureHigh,
-  );
-  return (
-    <>
-      <AppCard title={t("quantity.temperature")}>
-        <LabeledControl label={t("limits.presets")}>
-          <RadioGroup
-            appearance="chips"
-            label={t("limits.presets")}
-            options={form.presets}
-            value={matchingPreset ?? null}
-            getOptionLabel={({ id }) => t(`limits.preset.${id}`)}
-            onChange={(preset) => form.applyPreset(preset)}
-          />
-        </LabeledControl>
-        <LimitInput kind="temperatureLow" form={form} />
-        <LimitInput kind="temperatureHigh" form={form} />
-      </AppCard>
-      <AppCard title={t("quantity.humidity")}>
-        <LimitInput kind="humidityLow" form={form} />
-        <LimitInput kind="humidityHigh" form={form} />
-      </AppCard>
-    </>
-  );
+export function LimitFormCards({ form, temperatureHint }: LimitFormCardsProps) {
+  const { t } = useLocalization();
+  return QUANTITIES.map((quantity) => (
+    <AppCard key={quantity} title={t(`quantity.${quantity}`)}>
+      {quantity === "temperature" && (
+        <PresetPicker
+          presets={form.presets}
+          value={form.matchingPreset}
+          onChange={form.applyPreset}
+        />
+      )}
+      <LimitInput kind={`${quantity}Low`} control={form.control} />
+      <LimitInput kind={`${quantity}High`} control={form.control} />
+      {quantity === "temperature" && temperatureHint && (
+        <Notice tone="info" message={temperatureHint} />
+      )}
+      <DelayInputs quantity={quantity} form={form} />
+    </AppCard>
+  ));
 }

@@ -1,5 +1,6 @@
-import { Platform, StyleSheet } from "react-native";
-import { AppText } from "@/components/ui/AppText";
+import { memo } from "react";
+import { useController } from "react-hook-form";
+import { Platform } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { Column } from "@/components/ui/Stack";
 import { SwitchRow } from "@/components/ui/SwitchRow";
@@ -9,47 +10,56 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import type { LimitForm } from "@/hooks/limits/useLimitForm";
 import type { LimitKind } from "@/types/sensor/measurement.types";
 import { toggleSign } from "@/utils/number/decimal";
+import { UnitSuffix } from "./UnitSuffix";
 
 const MAX_TEXT_LENGTH = 24;
 
 interface LimitInputProps {
   kind: LimitKind;
-  form: LimitForm;
+  control: LimitForm["control"];
 }
 
-export function LimitInput({ kind, form }: LimitInputProps) {
+export const LimitInput = memo(function LimitInput({
+  kind,
+  control,
+}: LimitInputProps) {
   const { t, formatter } = useLocalization();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+    formState: { isSubmitted },
+  } = useController({ control, name: `limits.${kind}` });
   const { quantity } = LIMIT_DEFINITIONS[kind];
-  const { isEnabled, text } = form.fields[kind];
   const label = t(`limits.kind.${kind}`);
+  const setText = (text: string) =>
+    onChange({ ...value, text, exactValue: null });
+  // A field that was just switched on is empty, which is no mistake yet.
+  const isErrorHidden = error?.type === "empty" && !isSubmitted;
   return (
     <Column gap={2}>
       <SwitchRow
         label={label}
-        value={isEnabled}
-        onChange={(value) => form.setEnabled(kind, value)}
+        value={value.isEnabled}
+        onChange={(isEnabled) => onChange({ ...value, isEnabled })}
       />
-      {isEnabled && (
+      {value.isEnabled && (
         <TextField
+          ref={ref}
           label={label}
           isLabelHidden
-          value={text}
-          onChangeText={(value) => form.setText(kind, value)}
+          value={value.text}
+          onChangeText={setText}
           keyboardType={Platform.OS === "android" ? "numeric" : "decimal-pad"}
           maxLength={MAX_TEXT_LENGTH}
-          errorMessage={form.getErrorMessage(kind)}
-          suffix={
-            <AppText isMuted style={styles.unit}>
-              {formatter.getUnitSymbol(quantity)}
-            </AppText>
-          }
+          errorMessage={isErrorHidden ? null : error?.message}
+          suffix={<UnitSuffix unit={formatter.getUnitSymbol(quantity)} />}
           action={
             // The iOS number pad has no minus key.
             quantity === "temperature" && (
               <IconButton
                 icon="plus-minus-variant"
                 label={t("limits.toggleSign", { field: label })}
-                onPress={() => form.setText(kind, toggleSign(text))}
+                onPress={() => setText(toggleSign(value.text))}
               />
             )
           }
@@ -57,6 +67,4 @@ export function LimitInput({ kind, form }: LimitInputProps) {
       )}
     </Column>
   );
-}
-
-const styles = StyleSheet.create({ unit: { flexShrink: 0, paddingRight: 12 } });
+});

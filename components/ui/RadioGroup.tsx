@@ -5,11 +5,15 @@ import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from "@/constants/layout";
 import { createStyleHook } from "@/contexts/PaletteContext";
 import { AppText } from "./AppText";
 
+/** `segments` share one track. `chips` stand apart, for longer lists. `tiles` fill rows, and have room for a hint. */
+type Appearance = "segments" | "chips" | "tiles";
+
 interface RadioOptionProps {
   index: number;
   label: string;
+  hint?: string;
   isSelected: boolean;
-  isSegmented: boolean;
+  appearance: Appearance;
   isDisabled?: boolean;
   onSelect(index: number): void;
 }
@@ -17,8 +21,9 @@ interface RadioOptionProps {
 const RadioOption = memo(function RadioOption({
   index,
   label,
+  hint,
   isSelected,
-  isSegmented,
+  appearance,
   isDisabled,
   onSelect,
 }: RadioOptionProps) {
@@ -27,12 +32,13 @@ const RadioOption = memo(function RadioOption({
     <Pressable
       role="radio"
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onSelect(index)}
       style={({ pressed }) => [
         styles.option,
-        isSegmented ? styles.segment : styles.chip,
+        styles[appearance],
         isSelected && styles.selected,
         pressed && styles.pressed,
       ]}
@@ -44,6 +50,15 @@ const RadioOption = memo(function RadioOption({
       >
         {label}
       </AppText>
+      {hint !== undefined && (
+        <AppText
+          variant="caption"
+          tone={isSelected ? "onBrand" : undefined}
+          isCentered
+        >
+          {hint}
+        </AppText>
+      )}
     </Pressable>
   );
 });
@@ -53,9 +68,9 @@ interface RadioGroupProps<Value> {
   options: readonly Value[];
   value: Value | null;
   getOptionLabel(option: Value): string;
+  getOptionHint?(option: Value): string;
   onChange(option: Value): void;
-  /** `segments` share one track. `chips` stand apart, for longer lists. */
-  appearance?: "segments" | "chips";
+  appearance?: Appearance;
   isDisabled?: boolean;
 }
 
@@ -64,6 +79,7 @@ export function RadioGroup<Value>({
   options,
   value,
   getOptionLabel,
+  getOptionHint,
   onChange,
   appearance = "segments",
   isDisabled,
@@ -84,8 +100,9 @@ export function RadioGroup<Value>({
           key={index}
           index={index}
           label={getOptionLabel(option)}
+          hint={getOptionHint?.(option)}
           isSelected={option === value}
-          isSegmented={isSegmented}
+          appearance={appearance}
           isDisabled={isDisabled}
           onSelect={selectOption}
         />
@@ -106,10 +123,19 @@ const useStyles = createStyleHook((palette) =>
       paddingVertical: 4,
       justifyContent: "center",
     },
-    segment: { flexGrow: 1, paddingHorizontal: 6, borderRadius: 9 },
-    chip: {
+    segments: { flexGrow: 1, paddingHorizontal: 6, borderRadius: 9 },
+    chips: {
       paddingHorizontal: 14,
       borderRadius: 22,
+      backgroundColor: palette.track,
+    },
+    tiles: {
+      flexGrow: 1,
+      minWidth: "48%",
+      gap: 2,
+      paddingHorizontal: 8,
+      paddingVertical: 8,
+      borderRadius: 12,
       backgroundColor: palette.track,
     },
     selected: { backgroundColor: palette.brand },

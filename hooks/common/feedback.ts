@@ -8,10 +8,16 @@ import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
 import { ignoreError } from "@/utils/async/appError";
 
-const ERROR_TOAST_DURATION_MS = 6000;
+const LONG_TOAST_DURATION_MS = 6000;
 
-export function showSuccessToast(message: string): void {
-  Toast.show({ type: "success", text1: message });
+/** A toast with `details` stays longer. */
+export function showSuccessToast(title: string, details?: string): void {
+  const message = details ? `${title}\n${details}` : title;
+  Toast.show({
+    type: "success",
+    text1: message,
+    ...(details && { visibilityTime: LONG_TOAST_DURATION_MS }),
+  });
   AccessibilityInfo.announceForAccessibility(message);
   impactAsync(ImpactFeedbackStyle.Light).catch(ignoreError);
 }
@@ -20,7 +26,7 @@ export function showErrorToast(message: string): void {
   Toast.show({
     type: "error",
     text1: message,
-    visibilityTime: ERROR_TOAST_DURATION_MS,
+    visibilityTime: LONG_TOAST_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(message);
   notificationAsync(NotificationFeedbackType.Error).catch(ignoreError);

@@ -27,9 +27,9 @@ export function useLeaveGuard(hasUnsavedChanges: boolean) {
       setBlockedAction(null);
       if (blockedAction) navigation.dispatch(blockedAction);
     },
-    leaveAfterSave() {
+    leaveAfterSave(leaveScreen: () => void = navigation.goBack) {
       isSavedRef.current = true;
-      if (navigation.isFocused()) navigation.goBack();
+      if (navigation.isFocused()) leaveScreen();
     },
   };
 }

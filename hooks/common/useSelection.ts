@@ -10,8 +10,13 @@ export interface Selection<Id> {
   setAllSelected(isSelected: boolean): void;
 }
 
-export function useSelection<Id>(availableIds: Id[]): Selection<Id> {
-  const [chosenIds, setChosenIds] = useState<ReadonlySet<Id>>(new Set());
+export function useSelection<Id>(
+  availableIds: Id[],
+  initialIds: Id[] = [],
+): Selection<Id> {
+  const [chosenIds, setChosenIds] = useState<ReadonlySet<Id>>(
+    () => new Set(initialIds),
+  );
   const selectedIds = availableIds.filter((id) => chosenIds.has(id));
   const toggleId = useCallback((id: Id) => {
     setChosenIds((ids) =>

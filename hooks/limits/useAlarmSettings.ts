@@ -1,13 +1,14 @@
-import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { NO_LIMITS, PHONE_ALARM_RULE } from "@/constants/limits";
+import { NO_DELAYS, NO_LIMITS, PHONE_ALARM_RULE } from "@/constants/limits";
 import { useFacade } from "@/contexts/FacadeContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import type { Device } from "@/hooks/sensor/useDevice";
 import { useSensorWrite } from "@/hooks/sensor/useSensorWrite";
 import { useWriteLeaveGuard } from "@/hooks/sensor/useWaitingWrite";
-import { useBackdateForm } from "./useBackdateForm";
+import type { Signature } from "@/types/place/logbook.types";
+import type { LimitSettings } from "@/utils/validation/limitFormValues";
 import { useLimitForm } from "./useLimitForm";
+import { useLimitOutcome } from "./useLimitOutcome";
 
 export function useAlarmSettings({
   nearby,
@@ -15,49 +16,35 @@ export function useAlarmSettings({
   place,
   capabilities,
 }: Device) {
-  const { t } = useTranslation();
-  const { session, sensors } = useFacade();
-  const sensorRule = capabilities?.alarms;
-  const rule = sensorRule ?? PHONE_ALARM_RULE;
-  const wasLowBatteryEnabled =
-    stored?.settings?.alarms?.lowBatteryEnabled ?? false;
-  const [lowBatteryEnabled, setLowBatteryEnabled] =
-    useState(wasLowBatteryEnabled);
-  const limitForm = useLimitForm(place?.limits ?? NO_LIMITS, rule);
-  const backdateForm = useBackdateForm();
+  const { t } = useLocalization();
+  const { sensorSettings } = useFacade();
+  const describeOutcome = useLimitOutcome();
+  const rule = capabilities?.alarms ?? PHONE_ALARM_RULE;
+  const form = useLimitForm(
+    {
+      limits: place?.limits ?? NO_LIMITS,
+      delays: place?.delays ?? NO_DELAYS,
+      lowBatteryEnabled: stored?.settings?.alarms?.lowBatteryEnabled,
+    },
+    rule,
+  );
   const write = { deviceId: nearby.deviceId, kind: "alarms" } as const;
-  const leaveGuard = useWriteLeaveGuard(
+  const leaveGuard = useWriteLeaveGuard(write, form.values, form.isChanged);
+
+  const saveAction = useSensorWrite(
     write,
-    [limitForm.fields, lowBatteryEnabled, backdateForm],
-    limitForm.isChanged ||
-      backdateForm.isEnabled ||
-      lowBatteryEnabled !== wasLowBatteryEnabled,
+    async (settings: LimitSettings, signature?: Signature) => {
+      const { limits, lowBatteryEnabled = false, delays, from } = settings;
+      const outcome = place && (await describeOutcome(place.id, settings));
+      await sensorSettings.saveAlarms(
+        nearby,
+        { ...limits, lowBatteryEnabled },
+        { ...signature, delays, from },
+      );
+      showSuccessToast(t("limits.saved"), outcome);
+      leaveGuard.leaveAfterSave();
+    },
   );
 
-  const saveAction = useSensorWrite(write, async () => {
-    const limits = limitForm.submitLimits();
-    const { isValid, backdate } = backdateForm.submitBackdate();
-    if (!limits || !isValid) return;
-    if (sensorRule)
-      await session.writeSettings(
-        nearby.deviceId,
-        { alarms: { ...limits, lowBatteryEnabled } },
-        backdate,
-      );
-    else await sensors.saveLimits(nearby, limits, backdate);
-    showSuccessToast(t("limits.saved"));
-    leaveGuard.leaveAfterSave();
-  });
-
-  return {
-    rule,
-    isStoredOnPhone: !sensorRule,
-    limitForm,
-    backdateForm,
-    lowBatteryEnabled,
-    setLowBatteryEnabled,
-    leaveGuard,
-    write,
-    saveAction,
-  };
+  return { rule, form, leaveGuard, write, saveAction };
 }

@@ -1,5 +1,11 @@
 import { useState } from "react";
-import { NO_LIMITS, PHONE_ALARM_RULE } from "@/constants/limits";
+import {
+  LIMIT_DEFINITIONS,
+  LIMIT_KINDS,
+  NO_DELAYS,
+  NO_LIMITS,
+  PHONE_ALARM_RULE,
+} from "@/constants/limits";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
 import { useSelection } from "@/hooks/common/useSelection";
@@ -8,25 +14,20 @@ import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
 import { useAppSelector } from "@/store/appStore";
 import { selectRoundMembers } from "@/store/selectors";
 import type { LimitWriteResult } from "@/types/round/round.types";
-import type { Limits } from "@/types/sensor/measurement.types";
+import type { LimitSettings } from "@/utils/validation/limitFormValues";
 import { useLimitForm } from "./useLimitForm";
 
 /** A quantity with neither limit is omitted, so that each sensor keeps its own. */
-function omitUnsetQuantities({
-  temperatureLow,
-  temperatureHigh,
-  humidityLow,
-  humidityHigh,
-}: Limits): Partial<Limits> {
+function omitUnsetQuantities({ limits, delays }: LimitSettings) {
+  const kinds = LIMIT_KINDS.filter((kind) => {
+    const { quantity } = LIMIT_DEFINITIONS[kind];
+    return (
+      limits[`${quantity}Low`] !== null || limits[`${quantity}High`] !== null
+    );
+  });
   return {
-    ...((temperatureLow !== null || temperatureHigh !== null) && {
-      temperatureLow,
-      temperatureHigh,
-    }),
-    ...((humidityLow !== null || humidityHigh !== null) && {
-      humidityLow,
-      humidityHigh,
-    }),
+    limits: Object.fromEntries(kinds.map((kind) => [kind, limits[kind]])),
+    delays: Object.fromEntries(kinds.map((kind) => [kind, delays[kind]])),
   };
 }
 
@@ -36,9 +37,12 @@ export function useBulkLimits() {
   const facade = useFacade();
   const sensors = useAppSelector(selectRoundMembers);
   const selection = useSelection(sensors.map((sensor) => sensor.id));
-  const limitForm = useLimitForm(NO_LIMITS, PHONE_ALARM_RULE);
+  const limitForm = useLimitForm(
+    { limits: NO_LIMITS, delays: NO_DELAYS },
+    PHONE_ALARM_RULE,
+  );
   const [password, setPassword] = useState("");
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+
   const [results, setResults] = useState<Partial<
     Record<number, LimitWriteResult>
   > | null>(null);
@@ -56,15 +60,13 @@ export function useBulkLimits() {
       : null;
   }
 
-  function applyLimits(): void {
-    const limits = limitForm.submitLimits();
-    setWasSubmitted(true);
-    if (!limits || findFormError()) return;
+  function applyLimits(settings: LimitSettings): void {
+    if (!limitForm.isChanged || selection.selectedIds.length === 0) return;
     setResults({});
     task.runTask(({ signal }) =>
       facade.round.applyLimits({
         sensorIds: selection.selectedIds,
-        limits: omitUnsetQuantities(limits),
+        ...omitUnsetQuantities(settings),
         password,
         signal,
         onResult: (sensorId, result) =>
@@ -79,11 +81,11 @@ export function useBulkLimits() {
     limitForm,
     password,
     setPassword,
-    formErrorKey: wasSubmitted ? findFormError() : null,
+    formErrorKey: limitForm.isSubmitted ? findFormError() : null,
     results,
     clearResults: () => setResults(null),
     task,
     leaveGuard,
-    applyLimits,
+    applyLimits: limitForm.handleSubmit(applyLimits),
   } as const;
 }

@@ -1,96 +1,114 @@
-import { useEffect, useState } from "react";
-import { LIMIT_DEFINITIONS, MIN_LIMIT_DIFFERENCE } from "@/constants/limits";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { shallowEqual } from "react-redux";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { AlarmRule } from "@/types/sensor/config.types";
-import type { LimitKind, Limits } from "@/types/sensor/measurement.types";
-import { convertToDisplayUnit } from "@/utils/number/rounding";
-import { areLimitsEqual, mapLimitKinds } from "@/utils/sensor/limits";
+import { startTimeout } from "@/utils/async/timeout";
 import {
   createLimitField,
-  getAllowedRange,
   listFittingPresets,
-  validateLimitFields,
-  type LimitField,
+  type LimitPreset,
 } from "@/utils/validation/limitForm";
+import {
+  createLimitFormValues,
+  formatDelayMinutes,
+  parseLimitFormValues,
+  type LimitFormValues,
+  type LimitSettings,
+} from "@/utils/validation/limitFormValues";
+import { createLimitResolver } from "./limitResolver";
 
-/** Errors stay hidden this long after a keystroke, so that a half-typed number is not flagged. */
+/** Validation waits this long after an edit, so that a half-typed number is not flagged. */
 const TYPING_TIMEOUT_MS = 900;
+const PRESET_KINDS = ["temperatureLow", "temperatureHigh"] as const;
+
+function matchesPreset(
+  { limits, delays }: LimitSettings,
+  preset: LimitPreset,
+): boolean {
+  return PRESET_KINDS.every(
+    (kind) =>
+      limits[kind] === preset[kind] &&
+      (preset[kind] === null || delays[kind] === preset.delaySeconds),
+  );
+}
+
+function areSettingsEqual(
+  first: LimitSettings,
+  second: LimitSettings,
+): boolean {
+  return (
+    shallowEqual(first.limits, second.limits) &&
+    shallowEqual(first.delays, second.delays) &&
+    Boolean(first.lowBatteryEnabled) === Boolean(second.lowBatteryEnabled) &&
+    first.from === second.from
+  );
+}
 
 export type LimitForm = ReturnType<typeof useLimitForm>;
 
-export function useLimitForm(initialLimits: Limits, rule: AlarmRule) {
-  const { t, formatter } = useLocalization();
-  const [fields, setFields] = useState(() =>
-    mapLimitKinds((kind) =>
-      createLimitField(kind, initialLimits[kind], formatter),
-    ),
+export function useLimitForm(initialSettings: LimitSettings, rule: AlarmRule) {
+  const localization = useLocalization();
+  const { formatter } = localization;
+  const [defaultValues] = useState(() =>
+    createLimitFormValues(initialSettings, formatter),
   );
-  const [isTyping, setIsTyping] = useState(false);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const { limits, errors } = validateLimitFields(fields, rule, formatter.unit);
-  const isValid = Object.keys(errors).length === 0;
+  const {
+    control,
+    handleSubmit,
+    setValue,
+    trigger,
+    clearErrors,
+    formState: { errors, isSubmitted },
+  } = useForm({
+    defaultValues,
+    resolver: createLimitResolver(rule, localization),
+    reValidateMode: "onSubmit",
+  });
+  const values = useWatch({ control }) as LimitFormValues;
+  const { settings, isValid } = parseLimitFormValues(
+    values,
+    rule,
+    formatter.unit,
+  );
+  const showsErrors = Object.keys(errors).length > 0;
+  const presets = listFittingPresets(rule);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setIsTyping(false), TYPING_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [fields]);
+  const refreshErrors = useEffectEvent(() => {
+    if (showsErrors || !isValid) void trigger();
+  });
+  const serializedValues = JSON.stringify(values);
+  useEffect(
+    () => startTimeout(TYPING_TIMEOUT_MS, () => refreshErrors()),
+    [serializedValues],
+  );
 
-  function updateField(kind: LimitKind, changes: Partial<LimitField>): void {
-    setFields((current) => ({
-      ...current,
-      [kind]: { ...current[kind], ...changes },
-    }));
-  }
-
-  function getErrorMessage(kind: LimitKind): string | null {
-    const error = errors[kind];
-    if (!error || isTyping || (error.code === "empty" && !wasSubmitted))
-      return null;
-    const { quantity } = LIMIT_DEFINITIONS[kind];
-    const [min, max] = getAllowedRange(quantity, rule).map((value) =>
-      formatter.formatQuantity(quantity, value, 0),
-    );
-    const difference =
-      convertToDisplayUnit(quantity, MIN_LIMIT_DIFFERENCE, formatter.unit) -
-      convertToDisplayUnit(quantity, 0, formatter.unit);
-    return t(`limits.error.${error.code}`, {
-      min,
-      max,
-      nearest: formatter.formatQuantity(quantity, error.nearestValue),
-      difference: `${formatter.formatNumber(difference, 1)} ${formatter.getUnitSymbol(quantity)}`,
-    });
+  function applyPreset(preset: LimitPreset): void {
+    for (const kind of PRESET_KINDS) {
+      setValue(
+        `limits.${kind}`,
+        createLimitField(kind, preset[kind], formatter),
+      );
+      setValue(
+        `delayMinutes.${kind}`,
+        formatDelayMinutes(preset[kind] === null ? 0 : preset.delaySeconds),
+      );
+    }
+    setValue("hasDelay.temperature", preset.delaySeconds > 0);
+    clearErrors();
   }
 
   return {
-    presets: listFittingPresets(rule),
-    fields,
-    limits,
-    isChanged: !isValid || !areLimitsEqual(limits, initialLimits),
-    isRejected: wasSubmitted && !isValid && !isTyping,
-    getErrorMessage,
-    setEnabled: (kind: LimitKind, isEnabled: boolean) =>
-      updateField(kind, { isEnabled }),
-    setText(kind: LimitKind, text: string): void {
-      setIsTyping(true);
-      updateField(kind, { text, exactValue: null });
-    },
-    applyPreset(
-      preset: Pick<Limits, "temperatureLow" | "temperatureHigh">,
-    ): void {
-      updateField(
-        "temperatureLow",
-        createLimitField("temperatureLow", preset.temperatureLow, formatter),
-      );
-      updateField(
-        "temperatureHigh",
-        createLimitField("temperatureHigh", preset.temperatureHigh, formatter),
-      );
-    },
-    /** Shows every error, and returns the limits when there is none. */
-    submitLimits(): Limits | null {
-      setWasSubmitted(true);
-      setIsTyping(false);
-      return isValid ? limits : null;
-    },
+    control,
+    handleSubmit,
+    values,
+    errors,
+    isSubmitted,
+    presets,
+    matchingPreset:
+      presets.find((preset) => matchesPreset(settings, preset)) ?? null,
+    applyPreset,
+    isChanged: !isValid || !areSettingsEqual(settings, initialSettings),
+    isRejected: isSubmitted && showsErrors,
   };
 }

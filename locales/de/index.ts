@@ -6,9 +6,11 @@ import { details } from "./details";
 import { download } from "./download";
 import { errors } from "./errors";
 import { excursions } from "./excursions";
+import { places } from "./places";
 import { recovery } from "./recovery";
 import { limits } from "./limits";
 import { list } from "./list";
+import { logbook } from "./logbook";
 import { logFile } from "./logFile";
 import { models } from "./models";
 import { report } from "./report";
@@ -29,8 +31,10 @@ export const de: Translation = {
   ...excursions,
   ...limits,
   ...list,
+  ...logbook,
   ...logFile,
   ...models,
+  ...places,
   ...report,
   ...round,
   ...saved,

@@ -28,13 +28,37 @@ export const limits = {
     wholeUnitsHint:
       "Dieser Sensor speichert Grenzwerte in ganzen °C und ganzen %.",
     saved: "Alarme gespeichert",
+    savedOnPlace: "Grenzwerte gespeichert",
+    onPlace:
+      "Diese Grenzwerte bleiben auf diesem Telefon und bewerten die Datensätze der Messstelle.",
+    onPlaceWithAlarms:
+      "Diese Grenzwerte bewerten die Datensätze der Messstelle. Beim Verbinden bietet Dewline an, sie auch in den Sensor zu schreiben.",
+    widerRange:
+      "Das Telefon kann einen größeren Bereich speichern als dieser Sensor. Gehen Sie zurück und setzen Sie die Grenzwerte unter „Messstelle und Logbuch“.",
+    delay: {
+      value: "{{duration}} Verzö\u00adgerung",
+      temperature: "Verzögerung für Temperatur",
+      humidity: "Verzögerung für Feuchte",
+      hint: "Eine kurze Zeit außerhalb, etwa beim Abtauen, ist keine Abweichung.",
+      temperatureLow: "Verzögerung, wenn zu kalt",
+      temperatureHigh: "Verzögerung, wenn zu warm",
+      humidityLow: "Verzögerung, wenn zu trocken",
+      humidityHigh: "Verzögerung, wenn zu feucht",
+    },
+    outcome: {
+      fromNow: "Die Änderung gilt ab jetzt.",
+      fromTime: "Die Änderung gilt ab {{time}}.",
+      earlier:
+        "Frühere Datensätze behalten ihre Grenzwerte (zuletzt: {{limits}}).",
+      noEarlier: "Frühere Datensätze werden wie bisher bewertet.",
+      first: "Ein erster Grenzwert gilt auch für alle früheren Datensätze.",
+    },
     rejected: "Prüfen Sie die markierten Felder.",
     backdate: "Ab einem früheren Datum anwenden",
     backdateHint:
-      "Sonst gelten neue Grenzwerte ab jetzt, und frühere Abweichungen bleiben bestehen.",
+      "Sonst gilt eine Änderung ab jetzt, und ein erster Grenzwert auch für frühere Datensätze.",
+    backdateTitle: "Ab {{date}} anwenden?",
     backdateFrom: "Gültig ab",
-    reason: "Grund",
-    reasonHint: "Berichte nennen das Datum und den Grund.",
     error: {
       empty: "Geben Sie eine Zahl ein oder schalten Sie den Grenzwert aus.",
       grouping:
@@ -45,9 +69,23 @@ export const limits = {
       outOfRange: "Geben Sie einen Wert von {{min}} bis {{max}} ein.",
       wholeUnits:
         "Dieser Sensor speichert nur ganze °C und ganze %. Der nächste Wert ist {{nearest}}.",
+      delay: "Geben Sie ganze Minuten von 0 bis {{max}} ein.",
       lowNotBelowHigh:
         "Der untere Wert muss mindestens {{difference}} unter dem oberen liegen.",
     },
+  },
+  limitConflict: {
+    title: "Der Sensor hat andere Grenzwerte",
+    inForce: "Gültig: {{limits}}",
+    onSensor: "Im Sensor: {{limits}}",
+    willWrite:
+      "Wenn Sie die gültigen behalten, werden sie in den Sensor geschrieben.",
+    cannotWrite:
+      "Der Sensor kann die gültigen nicht speichern. Wenn Sie sie behalten, wendet sie nur dieses Telefon an.",
+    keep: "Gültige behalten",
+    adopt: "Die des Sensors übernehmen",
+    lastHeld:
+      "Der Sensor hatte zuletzt andere Grenzwerte: {{limits}}. Es gelten die unten genannten. Verbinden Sie sich, um zu wählen.",
   },
   bulkLimits: {
     title: "Grenzwerte setzen",

@@ -5,6 +5,10 @@ export const saved = {
     emptyMessage:
       "Ein heruntergeladener Verlauf bleibt hier, bis Sie ihn löschen.",
     findSensors: "Sensoren suchen",
+    searchHint: "Name oder ID",
+    noMatchTitle: "Kein Verlauf passt",
+    noMatchMessage: "Versuchen Sie einen Teil des Namens oder der ID.",
+    showAll: "Alle anzeigen",
     select: "Mehrere auswählen",
     exportSelected: "Exportieren ({{total, grouped}})",
     delete: "Löschen",
@@ -12,6 +16,9 @@ export const saved = {
     deleteTitle: "Diesen Verlauf löschen?",
     deleteMessage:
       "{{name}}: {{records}} und alle Notizen werden von diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen.",
+    deleteChoice:
+      "{{name}} hat Datensätze aus mehreren Sensoren oder Dateien. Was Sie auswählen, wird vollständig und samt Notizen von diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen.",
+    deleteOtherPlaces: "Das löscht auch Datensätze von: {{places}}",
     deleted: "Verlauf gelöscht",
   },
 };

@@ -5,9 +5,11 @@ import { details } from "./details";
 import { download } from "./download";
 import { errors } from "./errors";
 import { excursions } from "./excursions";
+import { places } from "./places";
 import { recovery } from "./recovery";
 import { limits } from "./limits";
 import { list } from "./list";
+import { logbook } from "./logbook";
 import { logFile } from "./logFile";
 import { models } from "./models";
 import { report } from "./report";
@@ -27,8 +29,10 @@ export const en = {
   ...excursions,
   ...limits,
   ...list,
+  ...logbook,
   ...logFile,
   ...models,
+  ...places,
   ...report,
   ...round,
   ...saved,

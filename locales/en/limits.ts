@@ -26,13 +26,36 @@ export const limits = {
     onPhone: "This sensor cannot hold limits, so they are kept on this phone.",
     wholeUnitsHint: "This sensor holds limits in whole °C and whole %.",
     saved: "Alarms saved",
+    savedOnPlace: "Limits saved",
+    onPlace:
+      "These limits are kept on this phone, and judge the place's records.",
+    onPlaceWithAlarms:
+      "These limits judge the place's records. When you connect to its sensor, Dewline offers to write them there too.",
+    widerRange:
+      "The phone can keep a wider range than this sensor. Go back, open “Place and logbook”, and set the limits there.",
+    delay: {
+      value: "{{duration}} delay",
+      temperature: "Temperature delay",
+      humidity: "Humidity delay",
+      hint: "A short time beyond a limit, such as a defrost, is not an excursion.",
+      temperatureLow: "Delay when too cold",
+      temperatureHigh: "Delay when too warm",
+      humidityLow: "Delay when too dry",
+      humidityHigh: "Delay when too humid",
+    },
+    outcome: {
+      fromNow: "The change applies from now.",
+      fromTime: "The change applies from {{time}}.",
+      earlier: "Earlier records keep their limits (latest: {{limits}}).",
+      noEarlier: "Earlier records are judged as before.",
+      first: "A first limit also applies to all earlier records.",
+    },
     rejected: "Check the marked fields.",
     backdate: "Apply from an earlier date",
     backdateHint:
-      "Otherwise new limits apply from now, and past excursions stay as they are.",
+      "Otherwise a change applies from now, and a first limit also to earlier records.",
+    backdateTitle: "Apply from {{date}}?",
     backdateFrom: "In force from",
-    reason: "Reason",
-    reasonHint: "Reports print the date and the reason.",
     error: {
       empty: "Enter a number, or switch this limit off.",
       grouping: "Leave out thousands separators, and use at most two decimals.",
@@ -41,8 +64,21 @@ export const limits = {
       outOfRange: "Enter a value from {{min}} to {{max}}.",
       wholeUnits:
         "This sensor holds only whole °C and whole %. The nearest value is {{nearest}}.",
+      delay: "Enter whole minutes, from 0 to {{max}}.",
       lowNotBelowHigh: "Low must be below high by at least {{difference}}.",
     },
+  },
+  limitConflict: {
+    title: "The sensor holds other limits",
+    inForce: "In force: {{limits}}",
+    onSensor: "On the sensor: {{limits}}",
+    willWrite: "Keeping those in force writes them to the sensor.",
+    cannotWrite:
+      "The sensor cannot hold those in force. If you keep them, only this phone applies them.",
+    keep: "Keep those in force",
+    adopt: "Use the sensor's",
+    lastHeld:
+      "The sensor last held other limits: {{limits}}. Those below are in force. Connect to it to choose.",
   },
   bulkLimits: {
     title: "Set limits",

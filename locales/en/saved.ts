@@ -5,6 +5,10 @@ export const saved = {
     emptyMessage:
       "Download a sensor's history, and it stays here until you delete it.",
     findSensors: "Find sensors",
+    searchHint: "Name or ID",
+    noMatchTitle: "No saved history matches",
+    noMatchMessage: "Try part of a name or an ID.",
+    showAll: "Show all",
     select: "Select several",
     exportSelected: "Export selected ({{total, grouped}})",
     delete: "Delete",
@@ -12,6 +16,9 @@ export const saved = {
     deleteTitle: "Delete this history?",
     deleteMessage:
       "{{name}}: {{records}} and all notes will be deleted from this phone. This cannot be undone.",
+    deleteChoice:
+      "{{name}} has records from several sensors or files. Each one that you tick is deleted from this phone as a whole, with its notes. This cannot be undone.",
+    deleteOtherPlaces: "This also deletes records of: {{places}}",
     deleted: "History deleted",
   },
 };

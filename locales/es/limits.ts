@@ -27,13 +27,38 @@ export const limits = {
       "Este sensor no admite límites, así que se guardan en este teléfono.",
     wholeUnitsHint: "Este sensor guarda los límites en °C y % enteros.",
     saved: "Alarmas guardadas",
+    savedOnPlace: "Límites guardados",
+    onPlace:
+      "Estos límites se guardan en este teléfono y evalúan los registros de la ubicación.",
+    onPlaceWithAlarms:
+      "Estos límites evalúan los registros de la ubicación. Al conectar, Dewline ofrece escribirlos también en el sensor.",
+    widerRange:
+      "El teléfono admite un rango más amplio que este sensor. Vuelva atrás y defina los límites en «Ubicación y bitácora».",
+    delay: {
+      value: "retardo de {{duration}}",
+      temperature: "Retardo de temperatura",
+      humidity: "Retardo de humedad",
+      hint: "Un rato breve fuera del límite, como un deshielo, no es una desviación.",
+      temperatureLow: "Retardo con frío excesivo",
+      temperatureHigh: "Retardo con calor excesivo",
+      humidityLow: "Retardo con humedad baja",
+      humidityHigh: "Retardo con humedad alta",
+    },
+    outcome: {
+      fromNow: "El cambio rige desde ahora.",
+      fromTime: "El cambio rige desde el {{time}}.",
+      earlier:
+        "Los registros anteriores conservan sus límites (último: {{limits}}).",
+      noEarlier: "Los registros anteriores se evalúan como antes.",
+      first:
+        "Un primer límite rige también para todos los registros anteriores.",
+    },
     rejected: "Revise los campos marcados.",
     backdate: "Aplicar desde una fecha anterior",
     backdateHint:
-      "Si no, los nuevos límites rigen desde ahora y las desviaciones pasadas no cambian.",
+      "Si no, un cambio rige desde ahora, y un primer límite también para los registros anteriores.",
+    backdateTitle: "¿Aplicar desde el {{date}}?",
     backdateFrom: "En vigor desde",
-    reason: "Motivo",
-    reasonHint: "Los informes indican la fecha y el motivo.",
     error: {
       empty: "Escriba un número o desactive este límite.",
       grouping: "No use separador de miles, y use dos decimales como máximo.",
@@ -42,9 +67,22 @@ export const limits = {
       outOfRange: "Escriba un valor de {{min}} a {{max}}.",
       wholeUnits:
         "Este sensor solo admite °C y % enteros. El valor más cercano es {{nearest}}.",
+      delay: "Escriba minutos enteros, de 0 a {{max}}.",
       lowNotBelowHigh:
         "El mínimo debe estar al menos {{difference}} por debajo del máximo.",
     },
+  },
+  limitConflict: {
+    title: "El sensor tiene otros límites",
+    inForce: "En vigor: {{limits}}",
+    onSensor: "En el sensor: {{limits}}",
+    willWrite: "Si mantiene los vigentes, se escriben en el sensor.",
+    cannotWrite:
+      "El sensor no admite los vigentes. Si los mantiene, solo los aplica este teléfono.",
+    keep: "Mantener los vigentes",
+    adopt: "Usar los del sensor",
+    lastHeld:
+      "El sensor tenía otros límites: {{limits}}. Rigen los de abajo. Conéctese para elegir.",
   },
   bulkLimits: {
     title: "Definir límites",

@@ -5,6 +5,10 @@ export const saved = {
     emptyMessage:
       "Un historial descargado permanece aquí hasta que lo elimine.",
     findSensors: "Buscar sensores",
+    searchHint: "Nombre o ID",
+    noMatchTitle: "Ningún historial coincide",
+    noMatchMessage: "Pruebe con parte de un nombre o un ID.",
+    showAll: "Mostrar todo",
     select: "Seleccionar varios",
     exportSelected: "Exportar ({{total, grouped}})",
     delete: "Eliminar",
@@ -12,6 +16,9 @@ export const saved = {
     deleteTitle: "¿Eliminar este historial?",
     deleteMessage:
       "{{name}}: se eliminarán de este teléfono {{records}} y todas las notas. No se puede deshacer.",
+    deleteChoice:
+      "{{name}} tiene registros de varios sensores o archivos. Cada uno que marque se elimina entero de este teléfono, con sus notas. No se puede deshacer.",
+    deleteOtherPlaces: "También se eliminan registros de: {{places}}",
     deleted: "Historial eliminado",
   },
 };

@@ -27,13 +27,37 @@ export const limits = {
       "Ce capteur ne peut pas stocker de seuils. Ils sont conservés sur ce téléphone.",
     wholeUnitsHint: "Ce capteur stocke les seuils en °C et en % entiers.",
     saved: "Alarmes enregistrées",
+    savedOnPlace: "Seuils enregistrés",
+    onPlace:
+      "Ces seuils sont conservés sur ce téléphone et servent à évaluer les relevés de l’emplace\u00adment.",
+    onPlaceWithAlarms:
+      "Ces seuils servent à évaluer les relevés de l’emplace\u00adment. À la connexion, Dewline propose de les écrire aussi dans le capteur.",
+    widerRange:
+      "Le téléphone accepte une plage plus large que ce capteur. Revenez en arrière et définissez les seuils dans « Emplace\u00adment et journal ».",
+    delay: {
+      value: "délai de {{duration}}",
+      temperature: "Délai de température",
+      humidity: "Délai d’humidité",
+      hint: "Un bref dépassement, comme un dégivrage, n’est pas une excursion.",
+      temperatureLow: "Délai si trop froid",
+      temperatureHigh: "Délai si trop chaud",
+      humidityLow: "Délai si trop sec",
+      humidityHigh: "Délai si trop humide",
+    },
+    outcome: {
+      fromNow: "Le changement vaut dès maintenant.",
+      fromTime: "Le changement vaut à partir du {{time}}.",
+      earlier:
+        "Les relevés antérieurs gardent leurs seuils (en dernier : {{limits}}).",
+      noEarlier: "Les relevés antérieurs sont évalués comme avant.",
+      first: "Un premier seuil vaut aussi pour tous les relevés antérieurs.",
+    },
     rejected: "Vérifiez les champs signalés.",
     backdate: "Appliquer à partir d’une date passée",
     backdateHint:
-      "Sinon, les nouveaux seuils valent dès maintenant et les excursions passées restent inchangées.",
+      "Sinon, un changement vaut dès maintenant, et un premier seuil aussi pour les relevés antérieurs.",
+    backdateTitle: "Appliquer depuis le {{date}} ?",
     backdateFrom: "En vigueur depuis",
-    reason: "Motif",
-    reasonHint: "Les rapports indiquent la date et le motif.",
     error: {
       empty: "Saisissez un nombre ou désactivez ce seuil.",
       grouping:
@@ -44,9 +68,23 @@ export const limits = {
       outOfRange: "Saisissez une valeur de {{min}} à {{max}}.",
       wholeUnits:
         "Ce capteur ne stocke que des °C et des % entiers. La valeur la plus proche est {{nearest}}.",
+      delay: "Saisissez des minutes entières, de 0 à {{max}}.",
       lowNotBelowHigh:
         "Le seuil bas doit être inférieur au seuil haut d’au moins {{difference}}.",
     },
+  },
+  limitConflict: {
+    title: "Le capteur a d’autres seuils",
+    inForce: "En vigueur : {{limits}}",
+    onSensor: "Sur le capteur : {{limits}}",
+    willWrite:
+      "Si vous gardez ceux en vigueur, ils sont écrits dans le capteur.",
+    cannotWrite:
+      "Le capteur ne peut pas stocker ceux en vigueur. Si vous les gardez, seul ce téléphone les applique.",
+    keep: "Garder ceux en vigueur",
+    adopt: "Prendre ceux du capteur",
+    lastHeld:
+      "Le capteur avait d’autres seuils : {{limits}}. Ceux ci-dessous sont en vigueur. Connectez-vous pour choisir.",
   },
   bulkLimits: {
     title: "Définir les seuils",

@@ -5,6 +5,10 @@ export const saved = {
     emptyMessage:
       "Un historique téléchargé reste ici jusqu’à ce que vous le supprimiez.",
     findSensors: "Chercher des capteurs",
+    searchHint: "Nom ou ID",
+    noMatchTitle: "Aucun historique ne correspond",
+    noMatchMessage: "Essayez une partie du nom ou de l’ID.",
+    showAll: "Tout afficher",
     select: "En sélectionner plusieurs",
     exportSelected: "Exporter ({{total, grouped}})",
     delete: "Supprimer",
@@ -12,6 +16,9 @@ export const saved = {
     deleteTitle: "Supprimer cet historique ?",
     deleteMessage:
       "{{name}} : {{records}} et toutes les notes seront supprimés de ce téléphone. Cette action est irréversible.",
+    deleteChoice:
+      "{{name}} a des relevés de plusieurs capteurs ou fichiers. Chaque élément coché est supprimé en entier de ce téléphone, avec ses notes. Cette action est irréversible.",
+    deleteOtherPlaces: "Cela supprime aussi des relevés de : {{places}}",
     deleted: "Historique supprimé",
   },
 };

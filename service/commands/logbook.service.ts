@@ -3,8 +3,13 @@ import { previewExcursions } from "@/service/excursions/previewExcursions";
 import { compareLogbookStates } from "@/service/logbook/changedSpans";
 import { readLogbookItems } from "@/service/logbook/logbookItems";
 import { getPlaceState } from "@/service/logbook/logbookState";
-import { appendEntries, mergeEntries } from "@/service/logbook/logbookStore";
+import {
+  appendEntries,
+  mergeEntries,
+  readLogbookState,
+} from "@/service/logbook/logbookStore";
 import { isStandbyPlace } from "@/service/logbook/placeLabels";
+import { isDeviceInterlinked } from "@/service/logbook/sensorReferences";
 import { describeNoteSubject } from "@/service/notes/noteSubject";
 import { addNoteTargets, NOTE_ALL_JOB } from "@/service/notes/writeNotes";
 import { draftInheritedNames, planChange } from "@/service/places/draftChange";
@@ -66,6 +71,12 @@ export function createLogbookService({
   return {
     readItems: (placeId: PlaceId, span: TimeSpan, maxCount?: number) =>
       database.runRead((sql) => readLogbookItems(sql, placeId, span, maxCount)),
+
+    /** When true, forgetting the sensor keeps its name, places and entries. */
+    isSensorInterlinked: (sensorId: number) =>
+      database.runRead(async (sql) =>
+        isDeviceInterlinked(await readLogbookState(sql), sensorId),
+      ),
 
     /** Says from when each limit would apply, and what would judge the earlier records. */
     previewLimits: (change: LimitChange) =>

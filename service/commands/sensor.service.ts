@@ -1,5 +1,3 @@
-import type { SignedLimitOptions } from "@/types/place/change.types";
-import { recordUserLimits } from "@/service/places/limitEntries";
 import type { RadioContext } from "@/service/radioContext";
 import { storeSpotReading } from "@/service/scan/advertRecorder";
 import {
@@ -8,14 +6,19 @@ import {
 } from "@/service/sensors/deleteSensorData";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { TaskService } from "@/service/tasks/task.service";
-import type { Limits } from "@/types/sensor/measurement.types";
 import type { NearbySensor, SensorMatch } from "@/types/sensor/sensor.types";
 import { AppError } from "@/utils/async/appError";
 
 /** Edits what the phone stores about a sensor. None of it needs a connection. */
 export function createSensorService(
   registry: SensorRegistry,
-  { connections, downloads, passwords, isBatchRunning }: RadioContext,
+  {
+    connections,
+    downloads,
+    nearby: nearbyTracker,
+    passwords,
+    isBatchRunning,
+  }: RadioContext,
   tasks: TaskService,
 ) {
   /** A running download would store its position beyond the deleted records. */
@@ -26,15 +29,19 @@ export function createSensorService(
   }
 
   return {
-    async saveLimits(
-      nearby: NearbySensor,
-      limits: Limits,
-      options?: SignedLimitOptions,
-    ): Promise<void> {
-      const { id } = await registry.registerSensor(nearby);
-      await registry.updateSensors((sql) =>
-        recordUserLimits(sql, id, limits, options),
-      );
+    /** Resolves to the id of a stored or nearby sensor, and stores the latter first. */
+    async resolveSensorId(deviceId: string): Promise<number> {
+      const stored = registry.sensors
+        .getValue()
+        .find(({ keys }) => keys.includes(deviceId));
+      if (stored) return stored.id;
+      const advertised = nearbyTracker.findSensor(deviceId);
+      if (!advertised)
+        throw new AppError(
+          "connectTimeout",
+          `No advert was received from deviceId=${deviceId}`,
+        );
+      return (await registry.registerSensor(advertised)).id;
     },
 
     async setKeepsSpotReadings(

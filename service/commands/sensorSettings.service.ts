@@ -1,8 +1,13 @@
 import { changePassword } from "@/service/connection/changePassword";
+import { recordUserLimits } from "@/service/places/limitEntries";
 import type { RadioContext } from "@/service/radioContext";
-import { getSensorNameRule } from "@/service/sensors/capabilities";
+import {
+  getCapabilities,
+  getSensorNameRule,
+} from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
-import type { RadioConfig } from "@/types/sensor/config.types";
+import type { SignedLimitOptions } from "@/types/place/change.types";
+import type { AlarmConfig, RadioConfig } from "@/types/sensor/config.types";
 import type { TemperatureUnit } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import type { SensorWrite } from "@/types/sensor/write.types";
@@ -30,6 +35,20 @@ export function createSensorSettingsService(
       await registry.updateProfile(id, {
         customName: isStoredOnSensor ? null : name,
       });
+    },
+
+    /** Writes the alarms to the sensor if it can hold any. Either way, they become the limits of its place. */
+    async saveAlarms(
+      nearby: NearbySensor,
+      alarms: AlarmConfig,
+      options?: SignedLimitOptions,
+    ): Promise<void> {
+      if (getCapabilities(nearby, registry.findByAdvert(nearby))?.alarms)
+        return connections.writeSettings(nearby.deviceId, { alarms }, options);
+      const { id } = await registry.registerSensor(nearby);
+      await registry.updateSensors((sql) =>
+        recordUserLimits(sql, id, alarms, options),
+      );
     },
 
     /** Sets the sensor's unit, then the display unit. */

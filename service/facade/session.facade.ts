@@ -5,6 +5,5 @@ export function createSessionFacade({ session, connections }: AppCore) {
   return {
     ...session,
     state: exposeReadOnly(connections.state),
-    writeSettings: connections.writeSettings.bind(connections),
   };
 }

@@ -9,7 +9,7 @@ import { containsTime } from "@/utils/time/timeSpan";
 type LimitEntry = EntryDraft<"limit">;
 
 /** Drops the adopted entries of a phone that did not know that the place already had limits. */
-function selectEffectiveEntries(entries: LimitEntry[]): LimitEntry[] {
+export function selectEffectiveEntries(entries: LimitEntry[]): LimitEntry[] {
   return entries.filter(
     ({ start, kind }, index) =>
       start !== "adopted" ||

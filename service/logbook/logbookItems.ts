@@ -11,11 +11,18 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import { clipSpans } from "@/utils/time/spanSet";
 import { containsTime, intersectSpans } from "@/utils/time/timeSpan";
 import { compareEntries, filterEntries, listWithdrawals } from "./entryOrder";
-import { buildLimitPeriods, getLimitStart } from "./limitTimeline";
+import {
+  buildLimitPeriods,
+  getLimitStart,
+  selectEffectiveEntries,
+} from "./limitTimeline";
 import { getPlaceState } from "./logbookState";
 import { readLogbookState } from "./logbookStore";
 
-type ItemDetails = Pick<LogbookItem, "span" | "replacedLimits" | "relocations">;
+type ItemDetails = Pick<
+  LogbookItem,
+  "span" | "replacedLimits" | "isIgnored" | "relocations"
+>;
 
 /** A limit is about all the time that it ever judged, also where a later entry has replaced it. */
 function describeLimit(
@@ -43,6 +50,7 @@ function describeLimit(
       to: next ? Math.max(entry.from, next.from, next.enteredAt) : ALL_TIME.to,
     },
     replacedLimits: replacedLimits.filter(({ kind }) => kind === entry.kind),
+    isIgnored: !selectEffectiveEntries([...earlier, entry]).includes(entry),
   };
 }
 

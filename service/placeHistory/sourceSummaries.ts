@@ -1,3 +1,4 @@
+import { isDeviceInterlinked } from "@/service/logbook/sensorReferences";
 import { buildSerialKey } from "@/utils/sensor/deviceId";
 import { ALL_TIME } from "@/constants/time";
 import { readSensorRows } from "@/service/database/sensor.queries";
@@ -102,6 +103,7 @@ export async function readDeletableHistories(
       return {
         sensorId: sensor.id,
         isFile,
+        isForgettable: !isFile && !isDeviceInterlinked(logbook, sensor.id),
         name: sensor.customName ?? sensor.deviceName,
         recordCount,
         otherPlaceIds: [...new Set(placeIds)].filter(

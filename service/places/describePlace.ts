@@ -84,6 +84,7 @@ export function describePlace(
     site: findSiteEntry(state)?.site ?? logbook.defaultSite,
     isStandby: isStandbyPlace(state),
     sensorId: sensor?.id ?? null,
+    hasImports: filterEntries(state.entries, "import").length > 0,
     limits,
     delays,
     conflictingSensorLimits: findConflictingLimits(state, limits, sensor),

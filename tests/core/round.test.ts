@@ -104,10 +104,13 @@ test("a sensor that only broadcasts gives its present reading", async () => {
 
 test("spot readings have no coverage or mean kinetic temperature", async () => {
   const app = await runRound([], [GOVEE_ADVERT]);
-  await app.core.sensors.saveLimits(app.core.nearby.findSensor("govee"), {
-    ...NO_LIMITS,
-    temperatureHigh: 800,
-  });
+  await app.core.sensorSettings.saveAlarms(
+    app.core.nearby.findSensor("govee"),
+    {
+      ...NO_LIMITS,
+      temperatureHigh: 800,
+    },
+  );
   expect(
     await app.core.reports.readReports({
       placeIds: [app.getPlace().id],

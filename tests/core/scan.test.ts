@@ -244,7 +244,7 @@ test("two channels of one device get two cards", async () => {
 test("a reading beyond limits that the phone stores is an alarm", async () => {
   const app = await launchApp({ adverts: [GOVEE_ADVERT] });
   const [nearby] = await app.scanSensors();
-  await app.core.sensors.saveLimits(nearby, {
+  await app.core.sensorSettings.saveAlarms(nearby, {
     temperatureLow: 200,
     temperatureHigh: 800,
     humidityLow: null,

@@ -3,6 +3,9 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { RadioConfig, RadioOptions } from "@/types/sensor/config.types";
 import type { SalvageReport } from "./recovery.types";
 
+export type PlaceChangeKind =
+  "replace" | "putIn" | "move" | "notInUse" | "backInUse";
+
 export type RootStackParams = {
   SensorList: undefined;
   DeviceDetails: { deviceId: string };
@@ -15,6 +18,9 @@ export type RootStackParams = {
   Chart: { placeId: PlaceId };
   Export: { placeIds: PlaceId[] };
   SavedData: undefined;
+  Place: { placeId: PlaceId };
+  PlaceLimits: { placeId: PlaceId };
+  PlaceChange: { placeId: PlaceId; kind: PlaceChangeKind };
   SetAside: { sensorId: number };
   Round: undefined;
   AddSensors: undefined;

@@ -13,6 +13,8 @@ export interface LogbookItem {
   withdrawals: LogbookEntry<"withdrawal">[];
   /** For a limit: what had been in force from its start. */
   replacedLimits?: LimitPeriod[];
+  /** For a limit: true when it was adopted from a sensor although the place already had limits. */
+  isIgnored?: boolean;
   /** For a move or removal. Empty when the sensor was already there, or already gone. */
   relocations?: Relocation[];
   /** For a note: its earliest subject, and how many it has. */

@@ -66,6 +66,8 @@ export interface Place extends PlaceFigures {
   /** True for the unnamed place of a sensor that is away from every other. */
   isStandby: boolean;
   sensorId: number | null;
+  /** Withdrawn imports count too, since their files are still stored. */
+  hasImports: boolean;
   limits: Limits;
   delays: Delays;
   /** The limits that the sensor last held, while they differ and the user has not chosen. */

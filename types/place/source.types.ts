@@ -42,6 +42,8 @@ export interface SourceSummary
 export interface DeletableHistory {
   sensorId: number;
   isFile: boolean;
+  /** True for a device that can be forgotten entirely, since no other history depends on it. */
+  isForgettable: boolean;
   name: string;
   recordCount: number;
   /** The other places that lose records when it is deleted. */

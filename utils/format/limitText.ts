@@ -1,6 +1,7 @@
-import { LIMIT_DEFINITIONS, QUANTITIES } from "@/constants/limits";
+import { LIMIT_DEFINITIONS, NO_DELAYS, QUANTITIES } from "@/constants/limits";
 import type { Localization } from "@/types/common/localization.types";
 import type { Excursion } from "@/types/history/excursion.types";
+import type { Delays } from "@/types/place/place.types";
 import type {
   Hundredths,
   Limits,
@@ -8,7 +9,7 @@ import type {
 } from "@/types/sensor/measurement.types";
 import { getLimitDecimalCount } from "@/utils/validation/limitForm";
 
-function formatLimit(
+export function formatLimit(
   quantity: Quantity,
   value: Hundredths,
   { formatter }: Localization,
@@ -36,14 +37,66 @@ function describeQuantityLimits(
   return high && t("limits.atMost", { high });
 }
 
+export function describeDelay(
+  delaySeconds: number,
+  { t, formatter }: Localization,
+): string {
+  return t("limits.delay.value", {
+    duration: formatter.formatDuration(delaySeconds),
+  });
+}
+
+/** Unequal delays are listed in the order of their limits. Returns null when there is none. */
+function describeQuantityDelays(
+  limits: Limits,
+  delays: Delays,
+  quantity: Quantity,
+  { t, formatter }: Localization,
+): string | null {
+  const kinds = [`${quantity}Low`, `${quantity}High`] as const;
+  const values = [
+    ...new Set(
+      kinds.filter((kind) => limits[kind] !== null).map((kind) => delays[kind]),
+    ),
+  ];
+  if (values.every((seconds) => seconds === 0)) return null;
+  return t("limits.delay.value", {
+    duration: values.map(formatter.formatDuration).join(" / "),
+  });
+}
+
 export function describeLimits(
   limits: Limits,
   localization: Localization,
+  delays: Delays = NO_DELAYS,
 ): string {
-  const descriptions = QUANTITIES.flatMap(
-    (quantity) => describeQuantityLimits(limits, quantity, localization) ?? [],
-  );
+  const descriptions = QUANTITIES.flatMap((quantity) => {
+    const range = describeQuantityLimits(limits, quantity, localization);
+    const delay = describeQuantityDelays(
+      limits,
+      delays,
+      quantity,
+      localization,
+    );
+    return delay ? `${range}, ${delay}` : (range ?? []);
+  });
   return descriptions.join(" · ") || localization.t("limits.none");
+}
+
+export function describeLimitConflict(
+  placeLimits: Limits,
+  sensorLimits: Limits,
+  localization: Localization,
+): string[] {
+  const { t } = localization;
+  return [
+    t("limitConflict.inForce", {
+      limits: describeLimits(placeLimits, localization),
+    }),
+    t("limitConflict.onSensor", {
+      limits: describeLimits(sensorLimits, localization),
+    }),
+  ];
 }
 
 export function describeExcursion(

@@ -35,7 +35,7 @@ export interface LimitField {
 
 type LimitFields = Record<LimitKind, LimitField>;
 
-interface LimitError {
+export interface LimitError {
   code: DecimalError | "outOfRange" | "wholeUnits" | "lowNotBelowHigh";
   /** For `wholeUnits`: the closest value that the sensor can store. */
   nearestValue?: Hundredths;
@@ -155,6 +155,8 @@ export function canStoreLimits(
   });
 }
 
-export function listFittingPresets(rule: AlarmRule) {
+export type LimitPreset = (typeof LIMIT_PRESETS)[number];
+
+export function listFittingPresets(rule: AlarmRule): LimitPreset[] {
   return LIMIT_PRESETS.filter((preset) => canStoreLimits(preset, rule));
 }

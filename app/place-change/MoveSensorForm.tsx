@@ -1,0 +1,125 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useController, useForm } from "react-hook-form";
+import type { InferOutput } from "valibot";
+import { ChoiceList } from "@/components/common/ChoiceList";
+import { FormDateField } from "@/components/form/FormDateField";
+import { FormTextField } from "@/components/form/FormTextField";
+import { AppCard } from "@/components/ui/AppCard";
+import { AppText } from "@/components/ui/AppText";
+import { MAX_PLACE_NAME_LENGTH } from "@/constants/places";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { usePlace } from "@/hooks/place/usePlace";
+import { usePlaceChoices } from "@/hooks/place/usePlaceChoices";
+import { useReplacedSensorChoices } from "@/hooks/place/useReplacedSensorChoices";
+import { AppError } from "@/utils/async/appError";
+import {
+  MOVE_SENSOR_SCHEMA,
+  NEW_PLACE,
+  NO_PLACE,
+} from "@/utils/validation/placeChangeForms";
+import {
+  ChangeForm,
+  type DatedChange,
+  type PlaceFormProps,
+} from "./ChangeForm";
+
+/** Moves a place's sensor to another place, to a new one, or onto standby. */
+export function MoveSensorForm({ place, title }: PlaceFormProps) {
+  const { t } = useLocalization();
+  const form = useForm({
+    resolver: valibotResolver(MOVE_SENSOR_SCHEMA),
+    defaultValues: {
+      from: new Date(),
+      destination: "",
+      name: "",
+      replacedSensorDestination: "home" as const,
+    },
+  });
+  const { control } = form;
+  const { field: destinationField } = useController({
+    control,
+    name: "destination",
+  });
+  const { field: replacedField } = useController({
+    control,
+    name: "replacedSensorDestination",
+  });
+  const replacedSensorId = usePlace(destinationField.value)?.sensorId ?? null;
+  const replaced = useReplacedSensorChoices(
+    replacedSensorId,
+    replacedField.value,
+  );
+  const standbyChoice = {
+    id: NO_PLACE,
+    label: t("place.status.standby"),
+    hint: t("placeChange.standbyHint"),
+  };
+  const choices = [
+    { id: NEW_PLACE, label: t("placeChange.newPlace") },
+    ...(place.isStandby ? [] : [standbyChoice]),
+    ...usePlaceChoices(place.site).filter(({ id }) => id !== place.id),
+  ];
+
+  function createChange({
+    from,
+    destination,
+    name,
+  }: InferOutput<typeof MOVE_SENSOR_SCHEMA>): DatedChange {
+    const { id: placeId, sensorId, site } = place;
+    if (sensorId === null)
+      throw new AppError("invalidEntry", `placeId=${placeId} has no sensor`);
+    if (destination === NO_PLACE)
+      return {
+        type: "removal",
+        placeId,
+        sensorId,
+        from,
+        destination: "standby",
+      };
+    return {
+      type: "move",
+      sensorId,
+      destination: destination === NEW_PLACE ? { name, site } : destination,
+      from,
+      replacedSensorDestination: replaced.value,
+    };
+  }
+
+  return (
+    <ChangeForm title={title} form={form} createChange={createChange}>
+      <AppCard>
+        <AppText variant="detail" isMuted>
+          {t("placeChange.message.move", { name: place.name })}
+        </AppText>
+        <FormDateField
+          mode="datetime"
+          label={t("range.from")}
+          control={control}
+          name="from"
+        />
+      </AppCard>
+      <AppCard title={t("placeChange.destination")}>
+        <ChoiceList
+          label={t("placeChange.destination")}
+          choices={choices}
+          value={destinationField.value}
+          onChange={destinationField.onChange}
+        />
+        {destinationField.value === NEW_PLACE && (
+          <FormTextField
+            label={t("placeChange.newPlaceName")}
+            control={control}
+            name="name"
+            autoFocus
+            maxLength={MAX_PLACE_NAME_LENGTH}
+          />
+        )}
+      </AppCard>
+      {replacedSensorId !== null && (
+        <AppCard title={replaced.label}>
+          <ChoiceList {...replaced} onChange={replacedField.onChange} />
+        </AppCard>
+      )}
+    </ChangeForm>
+  );
+}

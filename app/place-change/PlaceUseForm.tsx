@@ -1,0 +1,61 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { fromUnixTime } from "date-fns/fromUnixTime";
+import { useForm } from "react-hook-form";
+import { FormDateField } from "@/components/form/FormDateField";
+import { FormOptionalDateField } from "@/components/form/FormOptionalDateField";
+import { AppCard } from "@/components/ui/AppCard";
+import { AppText } from "@/components/ui/AppText";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { PLACE_USE_SCHEMA } from "@/utils/validation/placeChangeForms";
+import { ChangeForm, type PlaceFormProps } from "./ChangeForm";
+
+interface PlaceUseFormProps extends PlaceFormProps {
+  type: "notInUse" | "backInUse";
+}
+
+export function PlaceUseForm({
+  place: { id: placeId, name, notInUseSince },
+  title,
+  type,
+}: PlaceUseFormProps) {
+  const { t } = useLocalization();
+  const form = useForm({
+    resolver: valibotResolver(PLACE_USE_SCHEMA),
+    defaultValues: { from: new Date(), endAt: null },
+  });
+  return (
+    <ChangeForm
+      title={title}
+      form={form}
+      createChange={({ from, endAt }) =>
+        type === "backInUse"
+          ? { type, placeId, from }
+          : { type, placeId, from, to: endAt === null ? null : endAt - 1 }
+      }
+    >
+      <AppCard>
+        <AppText variant="detail" isMuted>
+          {t(`placeChange.message.${type}`, { name })}
+        </AppText>
+        <FormDateField
+          mode="datetime"
+          label={t("range.from")}
+          control={form.control}
+          name="from"
+          minimumDate={
+            notInUseSince === null ? undefined : fromUnixTime(notInUseSince)
+          }
+        />
+        {type === "notInUse" && (
+          <FormOptionalDateField
+            mode="datetime"
+            switchLabel={t("placeChange.hasEnded")}
+            label={t("range.to")}
+            control={form.control}
+            name="endAt"
+          />
+        )}
+      </AppCard>
+    </ChangeForm>
+  );
+}

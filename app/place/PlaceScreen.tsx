@@ -1,0 +1,122 @@
+import { memo } from "react";
+import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { ListScreen } from "@/components/common/Screen";
+import { SkeletonCard } from "@/components/common/SkeletonCard";
+import { LogbookEntryCard } from "@/components/logbook/LogbookEntryCard";
+import { WithdrawalDialog } from "@/components/logbook/WithdrawalDialog";
+import { CalibrationDialog } from "@/components/place/CalibrationDialog";
+import { PlaceChangesCard } from "@/components/place/PlaceChangesCard";
+import { PlaceGuard } from "@/components/place/PlaceGuard";
+import {
+  PlaceStatusCard,
+  type PlaceField,
+} from "@/components/place/PlaceStatusCard";
+import { RenamePlaceDialog } from "@/components/place/RenamePlaceDialog";
+import { SiteDialog } from "@/components/place/SiteDialog";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppText } from "@/components/ui/AppText";
+import { Heading } from "@/components/ui/Heading";
+import { Column } from "@/components/ui/Stack";
+import { PAGE_PADDING } from "@/constants/layout";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { useDialog } from "@/hooks/common/useDialog";
+import { useLogbook, type LogbookRow } from "@/hooks/place/useLogbook";
+import type { ScreenProps } from "@/types/common/navigation.types";
+import type { Place } from "@/types/place/place.types";
+
+interface PlaceHeaderProps {
+  place: Place;
+  onEdit(field: PlaceField): void;
+}
+
+const PlaceHeader = memo(function PlaceHeader({
+  place,
+  onEdit,
+}: PlaceHeaderProps) {
+  const { t } = useLocalization();
+  return (
+    <Column gap={PAGE_PADDING}>
+      <PlaceStatusCard place={place} onEdit={onEdit} />
+      <PlaceChangesCard place={place} />
+      <Heading level={2}>{t("logbook.title")}</Heading>
+    </Column>
+  );
+});
+
+interface PlaceContentProps {
+  place: Place;
+}
+
+function PlaceContent({ place }: PlaceContentProps) {
+  const { t } = useLocalization();
+  const { rows, error, refetch, hasMore, showMore } = useLogbook(place);
+  const {
+    item: editedField,
+    openDialog,
+    closeDialog,
+  } = useDialog<PlaceField>();
+  const withdrawalDialog = useDialog<LogbookRow>();
+  return (
+    <ListScreen
+      data={rows}
+      initialNumToRender={2}
+      keyExtractor={({ item: { entry } }) => `${entry.placeId} ${entry.id}`}
+      renderItem={({ item }) => (
+        <LogbookEntryCard
+          row={item}
+          isLast={item === rows?.at(-1)}
+          onWithdraw={withdrawalDialog.openDialog}
+        />
+      )}
+      ListHeaderComponent={<PlaceHeader place={place} onEdit={openDialog} />}
+      ListFooterComponent={
+        <>
+          {!rows && !error && <SkeletonCard />}
+          {rows?.length === 0 && (
+            <AppText isMuted>{t("logbook.empty")}</AppText>
+          )}
+          <ErrorNotice error={error} onRetry={refetch} />
+          {hasMore && (
+            <AppButton
+              variant="text"
+              label={t("common.showMore")}
+              onPress={showMore}
+            />
+          )}
+        </>
+      }
+    >
+      {editedField === "name" && (
+        <RenamePlaceDialog place={place} onClose={closeDialog} />
+      )}
+      {editedField === "site" && (
+        <SiteDialog
+          placeIds={[place.id]}
+          currentSite={place.site}
+          onClose={closeDialog}
+        />
+      )}
+      {editedField === "calibration" && place.sensorId !== null && (
+        <CalibrationDialog
+          sensorId={place.sensorId}
+          latest={place.calibration}
+          onClose={closeDialog}
+        />
+      )}
+      {withdrawalDialog.item && (
+        <WithdrawalDialog
+          row={withdrawalDialog.item}
+          onClose={withdrawalDialog.closeDialog}
+        />
+      )}
+    </ListScreen>
+  );
+}
+
+export function PlaceScreen({ route }: ScreenProps<"Place">) {
+  return (
+    <PlaceGuard placeId={route.params.placeId}>
+      {(place) => <PlaceContent key={place.id} place={place} />}
+    </PlaceGuard>
+  );
+}

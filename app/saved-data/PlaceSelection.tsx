@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { ScrollScreen } from "@/components/common/Screen";
+import { SiteDialog } from "@/components/place/SiteDialog";
+import { SitePicker } from "@/components/place/SitePicker";
+import { SensorChecklist } from "@/components/sensor/SensorChecklist";
+import { AppButton } from "@/components/ui/AppButton";
+import { Row } from "@/components/ui/Stack";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { useAppNavigation } from "@/hooks/common/useAppNavigation";
+import { useSelection } from "@/hooks/common/useSelection";
+import { useAppSelector } from "@/store/appStore";
+import { selectPlaceLabels, selectSavedSites } from "@/store/placeSelectors";
+
+interface PlaceSelectionProps {
+  initialSite: string | null;
+  onCancel(): void;
+}
+
+/** Selects several places, all of one site. */
+export function PlaceSelection({ initialSite, onCancel }: PlaceSelectionProps) {
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const sites = useAppSelector(selectSavedSites);
+  const labels = useAppSelector(selectPlaceLabels);
+  const [chosenSite, setChosenSite] = useState(initialSite);
+  const [isChangingSite, setIsChangingSite] = useState(false);
+  const site = sites.find(({ name }) => name === chosenSite) ?? sites.at(0);
+  const items = (site?.places ?? []).map(({ id, name, recordCount }) => ({
+    id,
+    name: labels.get(id) ?? name,
+    hint: t("common.records", { count: recordCount }),
+  }));
+  const selection = useSelection(items.map(({ id }) => id));
+  const placeIds = selection.selectedIds;
+  const hasSeveralSites = site !== undefined && sites.length > 1;
+
+  return (
+    <ScrollScreen
+      footer={
+        <Row isWrapping>
+          <AppButton
+            variant="outlined"
+            label={t("common.cancel")}
+            onPress={onCancel}
+            isFlexible
+          />
+          <AppButton
+            label={t("saved.exportSelected", { total: placeIds.length })}
+            onPress={() => navigation.navigate("Export", { placeIds })}
+            isDisabled={placeIds.length === 0}
+            isFlexible
+          />
+        </Row>
+      }
+    >
+      {hasSeveralSites && (
+        <SitePicker
+          sites={sites.map(({ name }) => name)}
+          value={site.name}
+          onChange={setChosenSite}
+        />
+      )}
+      <SensorChecklist items={items} selection={selection} />
+      {hasSeveralSites && (
+        <AppButton
+          variant="text"
+          label={t("site.change")}
+          onPress={() => setIsChangingSite(true)}
+          isDisabled={placeIds.length === 0}
+        />
+      )}
+      {isChangingSite && site && (
+        <SiteDialog
+          placeIds={placeIds}
+          currentSite={site.name}
+          onClose={() => setIsChangingSite(false)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,112 @@
+import { memo } from "react";
+import { Pressable, StyleSheet } from "react-native";
+import { SensorHeading } from "@/components/sensor/SensorHeading";
+import { AppCard } from "@/components/ui/AppCard";
+import { AppText } from "@/components/ui/AppText";
+import { ActionIcon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { Column, Row } from "@/components/ui/Stack";
+import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from "@/constants/layout";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { usePalette } from "@/contexts/PaletteContext";
+import { useAppNavigation } from "@/hooks/common/useAppNavigation";
+import { useCalibrationWarning } from "@/hooks/place/useCalibrationWarning";
+import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
+import type { Place } from "@/types/place/place.types";
+import { classifyPlaceUse } from "@/utils/place/placeUse";
+import { HistoryActions } from "./HistoryActions";
+
+interface SavedPlaceCardProps {
+  place: Place;
+  /** The name, extended where another place has the same. */
+  label: string;
+  showsSite: boolean;
+  onDelete(place: Place): void;
+}
+
+export const SavedPlaceCard = memo(function SavedPlaceCard({
+  place,
+  label,
+  showsSite,
+  onDelete,
+}: SavedPlaceCardProps) {
+  const { t, formatter } = useLocalization();
+  const { mutedText } = usePalette();
+  const navigation = useAppNavigation();
+  const { id: placeId, span, lastDownloadAt } = place;
+  const sensor = useStoredSensor(place.sensorId);
+  const calibrationWarning = useCalibrationWarning(place.calibration);
+  const tone = place.unnotedExcursionCount ? "alarm" : "neutral";
+  const { status } = classifyPlaceUse(place);
+  const facts = [
+    showsSite && !place.isStandby && (place.site || t("site.unnamed")),
+    status !== "inUse" && t(`place.status.${status}`),
+    sensor?.deviceId,
+  ];
+
+  return (
+    <AppCard tone={tone}>
+      <Pressable
+        role="button"
+        aria-label={t("place.openLabel", { name: label })}
+        onPress={() => navigation.navigate("Place", { placeId })}
+        style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
+      >
+        <Column isFlexible>
+          <SensorHeading
+            name={place.name}
+            caption={facts.filter(Boolean).join(" · ")}
+            tone={tone}
+            icon="database-outline"
+          />
+        </Column>
+        <ActionIcon name="chevron-forward" color={mutedText} />
+      </Pressable>
+      <Row>
+        <Column gap={3} isFlexible>
+          <AppText variant="readingSmall">
+            {t("common.records", { count: place.recordCount })}
+          </AppText>
+          {span && (
+            <AppText variant="caption" isMuted>
+              {formatter.formatDate(span.from)} –{" "}
+              {formatter.formatDate(span.to)}
+            </AppText>
+          )}
+          {lastDownloadAt !== null && (
+            <AppText variant="caption" isMuted>
+              {t("download.lastDownload")} ·{" "}
+              {formatter.formatDateTime(lastDownloadAt)}
+            </AppText>
+          )}
+          {sensor?.unfinishedJob && (
+            <AppText variant="caption" tone="warning">
+              {t("round.unfinished")}
+            </AppText>
+          )}
+          {calibrationWarning && (
+            <AppText variant="caption" tone="warning">
+              {calibrationWarning}
+            </AppText>
+          )}
+        </Column>
+        <IconButton
+          icon="trash-outline"
+          tone="neutral"
+          label={t("saved.deleteLabel", { name: label })}
+          onPress={() => onDelete(place)}
+        />
+      </Row>
+      <HistoryActions place={place} />
+    </AppCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+});

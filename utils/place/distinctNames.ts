@@ -1,0 +1,53 @@
+import { group } from "d3-array";
+import type { Place } from "@/types/place/place.types";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
+
+/** Returns the last four digits of a Bluetooth id, with its channel if it has one. */
+function abbreviateDeviceId(deviceId: string): string {
+  return deviceId.replace(/[:-]/g, "").replace(/^[^#]*([^#]{4})/, "$1");
+}
+
+/** Extends each shared name by the first qualifier that tells its bearers apart, or else by a number. */
+function labelItems<Item extends { name: string }>(
+  items: Item[],
+  qualifiers: ((item: Item) => string)[],
+): [Item, string][] {
+  return [...group(items, ({ name }) => name)].flatMap(
+    ([name, namesakes]): [Item, string][] => {
+      if (namesakes.length === 1) return [[namesakes[0], name]];
+      const suffixes =
+        qualifiers
+          .map((getQualifier) => namesakes.map(getQualifier))
+          .find(
+            (candidates) => new Set(candidates).size === namesakes.length,
+          ) ?? namesakes.map((_item, index) => String(index + 1));
+      return namesakes.map((item, index) => [
+        item,
+        suffixes[index] ? `${name} · ${suffixes[index]}` : name,
+      ]);
+    },
+  );
+}
+
+/** Maps each sensor to a name that no other has. */
+export function labelSensors<Sensor extends { name: string; deviceId: string }>(
+  sensors: Sensor[],
+) {
+  return new Map(
+    labelItems(sensors, [
+      ({ deviceId }) => abbreviateDeviceId(deviceId),
+      ({ deviceId }) => deviceId,
+    ]),
+  );
+}
+
+/** Maps each place id to a name that no other place has. */
+export function labelPlaces(places: Place[], sensors: StoredSensor[]) {
+  const findDeviceId = ({ sensorId }: Place) =>
+    sensors.find(({ id }) => id === sensorId)?.deviceId ?? "";
+  const labels = labelItems(places, [
+    ({ site }) => site,
+    (place) => abbreviateDeviceId(findDeviceId(place)),
+  ]);
+  return new Map(labels.map(([{ id }, label]) => [id, label]));
+}
