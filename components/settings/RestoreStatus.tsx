@@ -14,7 +14,9 @@ export function RestoreStatus({ task, onCancel }: RestoreStatusProps) {
   if (task.status === "running")
     return (
       <TaskProgress
-        label={t("backup.restoring")}
+        label={t(
+          task.isCancelling ? "download.cancelling" : "backup.restoring",
+        )}
         fraction={task.fraction}
         onCancel={onCancel}
       />

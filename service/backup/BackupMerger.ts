@@ -52,7 +52,10 @@ export class BackupMerger {
   private readonly sensors: BackupSensor[] = [];
   private currentSensor: BackupSensor | null = null;
 
-  constructor(private readonly registry: SensorRegistry) {}
+  constructor(
+    private readonly registry: SensorRegistry,
+    private readonly onDatingProgress: (fraction: number) => void,
+  ) {}
 
   async mergeItem(item: BackupItem): Promise<void> {
     if (item.type === "sensorPage") return this.mergeSensorPage(item);
@@ -72,7 +75,8 @@ export class BackupMerger {
     this.currentSensor = null;
     if (sensor?.kind !== "device") return;
     // Its records must be dated before its last download counts, and before any note refers to them.
-    await this.registry.jobs.runAllQueues();
+    await this.registry.jobs.runAllQueues(this.onDatingProgress);
+    this.onDatingProgress(1);
     await this.registry.updateSensors((sql) => mergeSensor(sql, sensor));
     this.restoredSensorCount++;
   }

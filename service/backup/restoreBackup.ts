@@ -7,10 +7,8 @@ import { assertNotAborted, hasErrorCode } from "@/utils/async/appError";
 import { BackupMerger } from "./BackupMerger";
 import { inspectBackup } from "./inspectBackup";
 import { forEachBackupLine } from "./readBackup";
+import { createRestoreProgress } from "./restoreProgress";
 import { verifyBackup } from "./verifyBackup";
-
-/** The part of the progress bar that verification takes. */
-const VERIFICATION_FRACTION = 0.1;
 
 /** Verifies the whole file, then merges it. Merging is idempotent, so an interrupted restore can be repeated. */
 export async function restoreBackup(
@@ -19,23 +17,20 @@ export async function restoreBackup(
   { signal, onProgress }: TaskControl,
 ): Promise<RestoreOutcome> {
   const backup = await inspectBackup(file);
-  await verifyBackup(backup, {
-    signal,
-    onProgress: (fraction) => onProgress(fraction * VERIFICATION_FRACTION),
-  });
+  const progress = createRestoreProgress(backup.header.version, onProgress);
+  await verifyBackup(backup, { signal, onProgress: progress.reportVerified });
 
   const initialRecordCount = await database.runRead(readRecordTotal);
-  const merger = new BackupMerger(registry);
+  const merger = new BackupMerger(registry, progress.reportDated);
   let isComplete = true;
   try {
     await forEachBackupLine(backup, async ({ items, readFraction }) => {
       assertNotAborted(signal);
       for (const item of items) await merger.mergeItem(item);
-      onProgress(
-        VERIFICATION_FRACTION + readFraction * (1 - VERIFICATION_FRACTION),
-      );
+      progress.reportRead(readFraction);
     });
     await merger.finishSensor();
+    progress.reportDated(1);
   } catch (error) {
     if (!hasErrorCode(error, "cancelled")) throw error;
     isComplete = false;

@@ -55,8 +55,11 @@ async function forEachPage<Scope>(
     let next = await readPage(null);
     next;
     next = await readPage(next.cursor)
-  )
+  ) {
+    // A page that a restore would refuse must fail now, while the data still exists.
+    v.assert(section.schema, next.page);
     handlePage(next.page);
+  }
 }
 
 async function writeLines(

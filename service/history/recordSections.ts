@@ -15,14 +15,14 @@ import { writeRecords } from "./writeRecords";
 
 type RecordSection = SensorSection<RecordColumns, UnixSeconds>;
 
-/** Returns a section that reads a history in time order. `mergeRecords` resolves to the number added. */
+/** Returns a section that reads a history in time order. */
 export function createRecordSection(
   type: string,
   mergeRecords: (
     sql: SqlConnection,
     sensorId: number,
     records: HistoryRecord[],
-  ) => Promise<number>,
+  ) => Promise<unknown>,
 ): RecordSection {
   return {
     type,

@@ -49,10 +49,12 @@ export class JobRunner {
   }
 
   /** A failing queue does not stop the others, one of which may free the space that it needs. */
-  async runAllQueues(): Promise<void> {
+  async runAllQueues(onProgress?: (fraction: number) => void): Promise<void> {
     const errors: unknown[] = [];
     for (const queue of await this.database.runRead(readPendingQueues))
-      await this.runQueue(queue).catch((error) => errors.push(error));
+      await this.runQueue(queue, onProgress).catch((error) =>
+        errors.push(error),
+      );
     if (errors.length > 0) throw errors[0];
   }
 

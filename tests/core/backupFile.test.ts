@@ -1,8 +1,14 @@
 import { readFileSync } from "node:fs";
 import { buf as computeCrc32 } from "crc-32";
+import { sort } from "d3-array";
 import { DEFAULT_PREFERENCES } from "@/constants/preferences";
 import { createFileHistory } from "@/service/history/fileHistory";
-import { BEACON, FAULTY_PROBE, FRIDGE } from "@/tests/fixtures/version1Site";
+import {
+  BEACON,
+  FAULTY_PROBE,
+  FRIDGE,
+  INTERRUPTED_LOGGER,
+} from "@/tests/fixtures/version1Site";
 import { createBackup, restoreText } from "@/tests/support/backupFixtures";
 import {
   createTaskControl,
@@ -148,6 +154,29 @@ test("a backup that would lack records is not shared", async () => {
   await app.sql.runStatement("DELETE FROM record WHERE temperature = 850");
   await expect(createBackup(app)).rejects.toThrow("recordCount");
   expect(app.files.sharedFiles).toEqual([]);
+});
+
+test("a backup that a restore would refuse is not shared", async () => {
+  const app = await launchAndRestore(VERSION_1_BACKUP);
+  await app.sql.runStatement(
+    "UPDATE record SET temperature = 8.5 WHERE temperature = 850",
+  );
+  await expect(createBackup(app)).rejects.toMatchObject({ name: "ValiError" });
+  expect(app.files.sharedFiles).toEqual([]);
+});
+
+test("the progress of a restore never goes back", async () => {
+  const source = await launchApp({
+    sensors: [FAULTY_PROBE, INTERRUPTED_LOGGER],
+  });
+  await source.downloadHistory(FAULTY_PROBE.id);
+  await source.downloadHistory(INTERRUPTED_LOGGER.id);
+  const percentages = [];
+  const control = createTaskControl((fraction) =>
+    percentages.push(Math.round(100 * fraction)),
+  );
+  await restoreText(await launchApp(), await createBackup(source), control);
+  expect(percentages).toEqual([...sort(percentages.slice(0, -1)), 100]);
 });
 
 test("a file that lacks counted records is refused despite its checksum", async () => {

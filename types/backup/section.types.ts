@@ -18,8 +18,8 @@ export interface Section<Scope, Page = unknown, Cursor = unknown> {
     scope: Scope,
     cursor: Cursor | null,
   ): Promise<{ page: Page; cursor: Cursor } | null>;
-  /** Must be idempotent. Resolves to the number of items added. */
-  mergePage(sql: SqlConnection, scope: Scope, page: Page): Promise<number>;
+  /** Must be idempotent. */
+  mergePage(sql: SqlConnection, scope: Scope, page: Page): Promise<unknown>;
   countItems?(page: Page): Partial<ItemCounts>;
 }
 

@@ -24,15 +24,16 @@ function isIntegerColumn(
   [min, max]: Bounds,
   allowsNull: boolean,
 ): boolean {
-  return (
-    Array.isArray(input) &&
-    input.length <= RECORD_PAGE_SIZE &&
-    input.every((value) =>
+  if (!Array.isArray(input) || input.length > RECORD_PAGE_SIZE) return false;
+  for (let index = 0; index < input.length; index++) {
+    const value = input[index];
+    const isValid =
       value === null
         ? allowsNull
-        : Number.isInteger(value) && value >= min && value <= max,
-    )
-  );
+        : Number.isInteger(value) && value >= min && value <= max;
+    if (!isValid) return false;
+  }
+  return true;
 }
 
 function createColumnSchema(bounds: Bounds) {
