@@ -3,6 +3,8 @@ import { countSourceRecords } from "@/service/placeHistory/placeStatistics";
 import type { Place, PlaceId } from "@/types/place/place.types";
 import { assertSingleSite } from "@/utils/place/sites";
 import { CSV_MIME_TYPE } from "@/constants/export";
+import { ALL_TIME } from "@/constants/time";
+import { readColumns } from "@/service/statistics/columnReader";
 import type { StorageContext } from "@/service/storageContext";
 import type { TaskControl } from "@/types/common/task.types";
 import type { CsvRequest } from "@/types/export/export.types";
@@ -47,6 +49,16 @@ export function createCsvService(storage: StorageContext, files: FileService) {
     return totalCount;
   }
 
+  async function containsRanges(sources: CsvSource[]): Promise<boolean> {
+    for (const source of sources) {
+      const buckets = await database.runRead((sql) =>
+        readColumns(sql, source.history, source, ALL_TIME.to),
+      );
+      if (buckets.some(({ rangeCount }) => rangeCount > 0)) return true;
+    }
+    return false;
+  }
+
   return {
     countRecords: async (placeIds: PlaceId[], span: TimeSpan) =>
       countRecords(await readSources(placeRegistry.getPlaces(placeIds), span)),
@@ -67,7 +79,7 @@ export function createCsvService(storage: StorageContext, files: FileService) {
           `No records between from=${span.from} and to=${span.to}`,
         );
 
-      const encoder = createCsvEncoder(request);
+      const encoder = createCsvEncoder(request, await containsRanges(sources));
       let writtenCount = 0;
       await shareGeneratedFile(files, {
         fileName: buildFileName(places, span, "csv"),

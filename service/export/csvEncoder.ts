@@ -1,6 +1,10 @@
 import Papa from "papaparse";
 import type { CsvFormat } from "@/types/export/export.types";
-import type { Hundredths, UnixSeconds } from "@/types/sensor/measurement.types";
+import type {
+  Hundredths,
+  Measurement,
+  UnixSeconds,
+} from "@/types/sensor/measurement.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { formatDecimal } from "@/utils/number/decimal";
 import { convertFromCelsius } from "@/utils/number/rounding";
@@ -15,7 +19,11 @@ type CellEncoder = (value: number | null) => string;
 
 export type CsvEncoder = ReturnType<typeof createCsvEncoder>;
 
-export function createCsvEncoder({ unit, columns, spreadsheet }: CsvFormat) {
+/** `hasRanges` appends columns for the highest values of records that hold a range. */
+export function createCsvEncoder(
+  { unit, columns, spreadsheet }: CsvFormat,
+  hasRanges = false,
+) {
   const decimalSeparator = spreadsheet?.decimalSeparator ?? ".";
   const delimiter = decimalSeparator === "," ? ";" : ",";
   const formatTimestamp = createTimestampFormatter(spreadsheet && delimiter);
@@ -44,6 +52,9 @@ export function createCsvEncoder({ unit, columns, spreadsheet }: CsvFormat) {
     formatDecimal(value, 2, decimalSeparator),
   );
   const encodeBattery = createCellEncoder(columns.battery, String);
+  const encodeHigh = (high?: Measurement | null) =>
+    encodeTemperature(high?.temperature ?? null) +
+    encodeHumidity(high?.humidity ?? null);
   const columnNames = [
     ...(spreadsheet ? ["timestamp_local", "utc_offset"] : ["timestamp_iso"]),
     "device_name",
@@ -51,6 +62,8 @@ export function createCsvEncoder({ unit, columns, spreadsheet }: CsvFormat) {
     columns.temperature && `temperature_${unit}`,
     columns.humidity && "humidity_pct",
     columns.battery && "battery_pct",
+    hasRanges && columns.temperature && `temperature_max_${unit}`,
+    hasRanges && columns.humidity && "humidity_max_pct",
   ];
 
   return {
@@ -78,12 +91,14 @@ export function createCsvEncoder({ unit, columns, spreadsheet }: CsvFormat) {
         temperature: Hundredths | null,
         humidity: Hundredths | null,
         batteryPercent: number | null,
+        high?: Measurement | null,
       ) =>
         formatTimestamp(timestamp) +
         sensorCells +
         encodeTemperature(temperature) +
         encodeHumidity(humidity) +
-        encodeBattery(batteryPercent);
+        encodeBattery(batteryPercent) +
+        (hasRanges ? encodeHigh(high) : "");
     },
   };
 }

@@ -35,7 +35,7 @@ function createRowCursor(
 
     async fillBuffer(): Promise<void> {
       if (buffer.rows.length > 0 || nextFrom > span.to) return;
-      const { timestamps, temperatures, humidities, batteryPercents } =
+      const { timestamps, temperatures, humidities, batteryPercents, highs } =
         await database.runRead((sql) =>
           readRecordPage(
             sql,
@@ -50,6 +50,7 @@ function createRowCursor(
           temperatures[index],
           humidities[index],
           batteryPercents[index],
+          highs?.[index],
         ),
       );
       buffer = { timestamps, rows };

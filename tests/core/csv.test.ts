@@ -10,6 +10,7 @@ import {
   createStoredSensor,
   createTaskControl,
   launchWithHistory,
+  launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
 import { buildLog, parseCsvRows } from "@/tests/support/logs";
@@ -49,6 +50,18 @@ async function exportLines(history, request) {
     .trimEnd()
     .split("\n");
 }
+
+test("an hour's range has its highest values in columns of their own", async () => {
+  const app = await launchWithSensor({
+    family: "xiaomi",
+    log: [[START_TIME, 3.5, 48, 9.1, 61]],
+  });
+  await app.downloadHistory();
+  expect((await exportCsv(app)).trimEnd().split("\n")).toEqual([
+    "timestamp_iso,device_name,device_id,temperature_C,humidity_pct,battery_pct,temperature_max_C,humidity_max_pct",
+    "2027-01-07T17:50:00Z,Freezer A,C1:00:00:00:00:01,3.50,48.00,,9.10,61.00",
+  ]);
+});
 
 test("the standard format has UTC times, two decimals and empty cells", async () => {
   expect(await exportLines()).toEqual([
