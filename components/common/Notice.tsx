@@ -51,6 +51,6 @@ export function Notice({ tone, title, message, children }: NoticeProps) {
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: 12, padding: 12, borderRadius: 12 },
+  notice: { gap: 12, padding: 12, borderRadius: 16 },
   row: { flexDirection: "row", gap: 10 },
 });

@@ -1,5 +1,5 @@
 import { storeClockReading } from "@/service/log/appendToLog";
-import { selectLandmarks } from "@/service/log/joinLogs";
+import { selectLandmarks } from "@/service/log/logPoints";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { LogPoint } from "@/types/history/log.types";
 import type { HistorySource, LogState } from "@/types/sensor/history.types";

@@ -8,7 +8,8 @@ import type {
   ClockJump,
   TimelineEntry,
 } from "@/types/history/dating.types";
-import type { ClockReading } from "@/types/history/log.types";
+import type { ClockReading, Run } from "@/types/history/log.types";
+import type { TimeSpan } from "@/types/history/record.types";
 import { clampValue } from "@/utils/number/rounding";
 
 /** 100 ppm is a minute a week. */
@@ -75,4 +76,11 @@ export function hasHole(entries: TimelineEntry[]): boolean {
 /** Returns how far `value` is above the bounds, or below them as a negative number. */
 export function computeExcess(value: number, { min, max }: Bounds): number {
   return value - clampValue(value, min, max);
+}
+
+export function shiftRun({ first, last }: Run, shift: number): TimeSpan {
+  return {
+    from: Math.round(first.sensorTime + shift),
+    to: Math.round(last.sensorTime + shift),
+  };
 }

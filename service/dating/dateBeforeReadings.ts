@@ -15,8 +15,8 @@ import {
   isWithinTolerance,
   isZoneLag,
   MAX_ZONE_LAG_SECONDS,
+  shiftRun,
 } from "./clockRules";
-import { shiftRun } from "./dateBetweenReadings";
 
 interface ShiftEstimate {
   shift: number;

@@ -1,51 +1,19 @@
-import { max, min } from "d3-array";
 import type {
-  Bounds,
+  ReadingSpan,
   RunEstimate,
   TimelineEntry,
   TimelineReading,
 } from "@/types/history/dating.types";
 import type { Doubt } from "@/types/history/evidence.types";
 import type { LogTraits, Run } from "@/types/history/log.types";
-import type { TimeSpan } from "@/types/history/record.types";
-import { clampValue } from "@/utils/number/rounding";
-import { computeExcess, hasHole, isWithinTolerance } from "./clockRules";
+import { hasHole, shiftRun } from "./clockRules";
+import { dateExplainedRun } from "./dateExplainedRun";
 import {
   reconcileReadings,
   sumBounds,
   type Explanation,
 } from "./reconcileReadings";
 import { describeContradiction, doClocksAgree } from "./selectReadings";
-
-/** `entries` follow `start`, and the last of them is `end`. */
-interface ReadingSpan {
-  start: TimelineReading;
-  end: TimelineReading;
-  entries: TimelineEntry[];
-}
-
-export function shiftRun({ first, last }: Run, shift: number): TimeSpan {
-  return {
-    from: Math.round(first.sensorTime + shift),
-    to: Math.round(last.sensorTime + shift),
-  };
-}
-
-/** Bounds the shift of the entry at `index`, from the jumps before it and those after it. */
-function boundShift(
-  { start, end }: ReadingSpan,
-  explanation: Explanation,
-  index: number,
-): Bounds & { drift: number } {
-  const before = sumBounds(explanation.slice(0, index + 1));
-  const after = sumBounds(explanation.slice(index + 1));
-  const drift = computeExcess(end.shift - start.shift, sumBounds(explanation));
-  return {
-    min: Math.max(start.shift + before.min, end.shift - drift - after.max),
-    max: Math.min(start.shift + before.max, end.shift - drift - after.min),
-    drift,
-  };
-}
 
 /** A jump may undo a change that left no trace: the outage of a stopping clock, or a jump among missing records. */
 function findHiddenDoubt(
@@ -62,46 +30,6 @@ function findHiddenDoubt(
     laterJumps.some(({ kind }) => kind !== "hole" && kind !== "oddStep")
     ? { cause: "missingRecords", seconds: null }
     : null;
-}
-
-/** The jumps add up. A run is verified unless they leave its shift open. Drift is spread evenly. */
-function dateExplainedRun(
-  span: ReadingSpan,
-  explanations: Explanation[],
-  index: number,
-) {
-  const { start, end, entries } = span;
-  const allBounds = explanations.map((one) => boundShift(span, one, index));
-  const earliest = min(allBounds, (bounds) => bounds.min) ?? 0;
-  const latest = max(allBounds, (bounds) => bounds.max) ?? 0;
-  const toleratedError = Math.max(
-    Math.abs(start.offset - start.shift),
-    Math.abs(end.offset - end.shift),
-  );
-  const isVerified =
-    earliest === latest ||
-    isWithinTolerance((latest - earliest) / 2 + toleratedError);
-  const [likeliest] = allBounds;
-  const { from, to } = shiftRun(
-    entries[index],
-    isVerified ? (earliest + latest) / 2 : likeliest.min,
-  );
-
-  const startTime = start.sensorTime + start.shift;
-  const duration = end.sensorTime + end.shift - likeliest.drift - startTime;
-  const addDrift = (time: number) => {
-    const fraction = clampValue((time - startTime) / (duration || 1), 0, 1);
-    return time + Math.round(likeliest.drift * fraction);
-  };
-  const hasRestart = entries.some(({ jump }) => jump?.kind === "restart");
-  const doubt: Doubt = {
-    cause: hasRestart ? "clockRestarted" : "clockChanged",
-    seconds: Math.round(latest - earliest),
-  };
-  return {
-    span: { from: addDrift(from), to: addDrift(to) },
-    doubt: isVerified ? null : doubt,
-  };
 }
 
 /** The jumps do not add up. Uses the reading at which both clocks agree, or else the earlier one. */

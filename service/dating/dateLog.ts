@@ -2,9 +2,9 @@ import { pairs, sort } from "d3-array";
 import type { RunEstimate, Stamp } from "@/types/history/dating.types";
 import type { ClockReading, LogTraits, Run } from "@/types/history/log.types";
 import { buildTimeline } from "./buildTimeline";
-import { isClockSet, isWithinTolerance } from "./clockRules";
+import { isClockSet, isWithinTolerance, shiftRun } from "./clockRules";
 import { dateBeforeReadings } from "./dateBeforeReadings";
-import { dateBetweenReadings, shiftRun } from "./dateBetweenReadings";
+import { dateBetweenReadings } from "./dateBetweenReadings";
 import { selectReadings } from "./selectReadings";
 
 function rejectRun({ first, last }: Run): RunEstimate {

@@ -1,6 +1,7 @@
 import { least, sum } from "d3-array";
 import type {
   Bounds,
+  ClockJump,
   TimelineEntry,
   TimelineReading,
 } from "@/types/history/dating.types";
@@ -32,27 +33,25 @@ export function sumBounds(explanation: Explanation): Bounds {
   };
 }
 
-/** A gap or odd step may or may not be a clock change. Tries none of them, each one alone, and all. */
-function listExplanations(entries: TimelineEntry[]) {
-  const ambiguous = entries.filter(({ jump }) => jump && !isCertainJump(jump));
-  const buildExplanation = (isChange: (entry: TimelineEntry) => boolean) =>
-    entries.map((entry) =>
-      entry.jump && (isCertainJump(entry.jump) || isChange(entry))
-        ? entry.jump
-        : NO_CHANGE,
-    );
-  return {
-    withNone: buildExplanation(() => false),
-    withOne: ambiguous.map((one) => buildExplanation((entry) => entry === one)),
-    withAll: ambiguous.length > 1 ? [buildExplanation(() => true)] : [],
-  };
+/** Takes the certain jumps as changes of offset, and of the others those for which `isChange` holds. */
+function buildExplanation(
+  entries: TimelineEntry[],
+  isChange: (jump: ClockJump) => boolean,
+): Explanation {
+  return entries.map(({ jump }) =>
+    jump && (isCertainJump(jump) || isChange(jump)) ? jump : NO_CHANGE,
+  );
 }
 
-/** A restart leaves no trace when the clock is set before the next record, so lost time may lie at any change. */
-function allowOutages(explanation: Explanation): Explanation {
-  return explanation.map((change) =>
-    change === NO_CHANGE ? change : { ...change, max: Infinity },
-  );
+/** A restart leaves no trace when the clock is set before the next record, so lost time may lie at any jump. */
+function buildWidestExplanation(entries: TimelineEntry[]): Explanation {
+  return entries.map(({ jump }) => {
+    if (!jump) return NO_CHANGE;
+    return {
+      min: isCertainJump(jump) ? jump.min : Math.min(jump.min, 0),
+      max: Infinity,
+    };
+  });
 }
 
 /** Between two readings, the change of offset must equal the jumps in the log, give or take drift. */
@@ -70,21 +69,27 @@ export function reconcileReadings(
       computeExcess(end.shift - start.shift, sumBounds(explanation)),
     );
 
-  const { withNone, withOne, withAll } = listExplanations(
-    timeline.slice(start.index + 1, end.index + 1),
+  const entries = timeline.slice(start.index + 1, end.index + 1);
+  const ambiguous = entries.flatMap(({ jump }) =>
+    jump && !isCertainJump(jump) ? jump : [],
   );
-  const isBounded = sumBounds(withNone).max < Infinity;
-  const candidates =
-    isBounded && addsUp(withNone)
-      ? [withNone, ...withAll]
-      : [withNone, ...withOne, ...withAll];
+  // Tries none of the ambiguous jumps, failing that each one alone, and all of them, which may cancel.
+  const withNone = buildExplanation(entries, () => false);
+  const singles = addsUp(withNone) ? [] : ambiguous;
+  const candidates = [
+    withNone,
+    ...singles.map((single) =>
+      buildExplanation(entries, (jump) => jump === single),
+    ),
+    ...(ambiguous.length > 1 ? [buildExplanation(entries, () => true)] : []),
+  ];
   const explanations = candidates.filter(addsUp);
   if (explanations.length > 0) {
-    return isBounded
+    return sumBounds(withNone).max < Infinity
       ? { result: "agree", explanations, unexplainedSeconds: 0 }
       : {
           result: "unchecked",
-          explanations: explanations.map(allowOutages),
+          explanations: [explanations[0], buildWidestExplanation(entries)],
           unexplainedSeconds: 0,
         };
   }

@@ -20,7 +20,7 @@ import type {
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { LogState } from "@/types/sensor/history.types";
 import { AppError } from "@/utils/async/appError";
-import { movePoint } from "./joinLogs";
+import { movePoint } from "./logPoints";
 import { mergeCheckpoints, type Checkpoint } from "./receivedRanges";
 import { scheduleReconciliation } from "./reconcileLogsJob";
 import { readSegmentRecords } from "./segmentRecords";

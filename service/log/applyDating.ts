@@ -127,4 +127,8 @@ export async function applyDating(
       await storeRun(sql, segment, run, records.slice(start, end));
     start = end;
   }
+  if (start < records.length)
+    throw new Error(
+      `No planned run covers position=${positions[start]} of segmentId=${segment.id}`,
+    );
 }

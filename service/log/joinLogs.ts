@@ -4,49 +4,20 @@ import {
   readLogs,
   updateLog,
 } from "@/service/database/log.queries";
-import type { LogPoint, LogTraits, SensorLog } from "@/types/history/log.types";
+import type { LogPoint, SensorLog } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import { alignByElapsedTime } from "./alignByElapsedTime";
 import { alignByStamps } from "./alignByStamps";
-import {
-  alignByElapsedTime,
-  alignByFirstRecord,
-  alignByValues,
-} from "./alignByValues";
+import { alignByFirstRecord, alignByValues } from "./alignByValues";
 import type { LogPair } from "./compareOverlap";
+import { movePoint, selectLandmarks } from "./logPoints";
 import { LogReader } from "./LogReader";
 import { getLatestReading, mergeCheckpoints } from "./receivedRanges";
 
-const MAX_LANDMARK_COUNT = 16;
 /** Searching by values reads whole logs, so it is tried only on those that were read most recently. */
 const MAX_SEARCHED_LOG_COUNT = 4;
 
 type Aligner = (pair: LogPair) => Promise<number | null>;
-
-/** Adds `offset` to a position, and to the stamp too where the two are the same. */
-export function movePoint<Point extends LogPoint>(
-  point: Point,
-  offset: number,
-  numbering: LogTraits["numbering"],
-): Point {
-  return {
-    ...point,
-    position: point.position + offset,
-    sensorTime: point.sensorTime + (numbering === "seconds" ? offset : 0),
-  };
-}
-
-/** Returns the newest few of `points`, without their values. */
-export function selectLandmarks(points: LogPoint[]): LogPoint[] {
-  const pointsByPosition = new Map(
-    points.map(({ position, sensorTime }) => [
-      position,
-      { position, sensorTime },
-    ]),
-  );
-  return sort(pointsByPosition.values(), (point) => point.position).slice(
-    -MAX_LANDMARK_COUNT,
-  );
-}
 
 /** A log from a backup shares readings with the log that it was copied from. */
 async function alignByReadings({ earlier, later }: LogPair) {

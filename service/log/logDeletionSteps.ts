@@ -4,7 +4,7 @@ import { createRowDeletionStep } from "@/service/history/deletionSteps";
 import { createSingleStep } from "@/service/jobs/createSingleStep";
 import type { SensorScope } from "@/types/backup/section.types";
 import type { JobStep } from "@/types/common/job.types";
-import { selectLandmarks } from "./joinLogs";
+import { selectLandmarks } from "./logPoints";
 
 const clearCheckpointsStep = createSingleStep<SensorScope>(
   async (sql, { sensorId }) => {

@@ -6,6 +6,8 @@ import type { LogPoint } from "@/types/history/log.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
 const LANDMARK_COUNT = 3;
+/** Version 1 kept no position. This one is beyond any sensor's counter, so only the landmarks can place a reading. */
+const UNKNOWN_POSITION = 2 ** 32;
 
 /** Version 1's rows stay as they are: they become unnumbered records, and its pending ones are set aside. */
 const convertRecordTables = createSingleStep<null>(async (sql) => {
@@ -48,7 +50,7 @@ const convertClockObservations = createSingleStep<null>(async (sql) => {
   } of observations) {
     const traits = VERSION_1_LOG_TRAITS[familyId];
     const landmarks = await sql.queryRows<LogPoint>(
-      `SELECT -row_number() OVER (ORDER BY timestamp DESC) AS position, timestamp - clock_shift AS sensorTime
+      `SELECT ${UNKNOWN_POSITION} - row_number() OVER (ORDER BY timestamp DESC) AS position, timestamp - clock_shift AS sensorTime
        FROM (SELECT * FROM record WHERE sensor_id = ? ORDER BY timestamp DESC LIMIT ${LANDMARK_COUNT}) ORDER BY position`,
       [sensorId],
     );
@@ -58,7 +60,7 @@ const convertClockObservations = createSingleStep<null>(async (sql) => {
       sql,
       sensorId,
       { traits, landmarks },
-      { sensorTime, readAtMs, endPosition: 0 },
+      { sensorTime, readAtMs, endPosition: UNKNOWN_POSITION },
     );
   }
   await sql.executeScript("ALTER TABLE sensor DROP COLUMN clock_observations");

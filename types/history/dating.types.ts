@@ -42,3 +42,10 @@ export interface RunEstimate extends Run {
   span: TimeSpan | null;
   doubt: Doubt | null;
 }
+
+/** `entries` follow `start`, and the last of them is `end`. */
+export interface ReadingSpan {
+  start: TimelineReading;
+  end: TimelineReading;
+  entries: TimelineEntry[];
+}

@@ -1,0 +1,85 @@
+import { min, sort } from "d3-array";
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
+import {
+  computeDriftAllowance,
+  doOffsetsAgree,
+  getOffset,
+} from "@/service/dating/clockRules";
+import type { ClockReading, SensorLog } from "@/types/history/log.types";
+import { listAlignments } from "./clocklessAlignments";
+import {
+  compareOverlap,
+  findNumberingOffset,
+  type Alignment,
+  type LogPair,
+} from "./compareOverlap";
+import { getLatestReading } from "./receivedRanges";
+
+/** A long overlap may be further from the expected time than drift explains, by this share of its length. */
+const OVERLAP_ALLOWANCE_RATIO = 0.25;
+
+/** An unknown logging phase only ever adds to an offset, so the lowest of similar offsets is the best. */
+function findLowestOffset({ readings }: SensorLog, reading: ClockReading) {
+  const floor = getOffset(reading) - reading.precisionSeconds;
+  const offsets = readings.map(getOffset).filter((offset) => offset > floor);
+  return min(offsets) ?? getOffset(reading);
+}
+
+/** Aligns two logs where two of their readings put them. Among flat values, it invents no record. */
+async function alignByReadingPair(
+  pair: LogPair,
+  before: ClockReading,
+  after: ClockReading,
+): Promise<number | null> {
+  const { earlier, later } = pair;
+  const expected = getOffset(after) - getOffset(before);
+  const allowance = computeDriftAllowance(before, after);
+  const reach = allowance + CLOCK_TOLERANCE_SECONDS;
+  const likeliest =
+    findLowestOffset(later.log, after) -
+    findLowestOffset(earlier.log, before) -
+    (after.precisionSeconds - 1) / 2;
+
+  const alignments = await listAlignments(pair, (source, position, target) => {
+    const center = position + (source === later ? expected : -expected);
+    return target.readRange({ from: center - reach, to: center + reach });
+  });
+  const numberingOffset = findNumberingOffset(pair);
+  const getRank = ({ offset }: Alignment) =>
+    offset === numberingOffset ? -1 : Math.abs(offset - likeliest);
+  for (const alignment of sort(alignments, getRank)) {
+    const overlap = await compareOverlap(pair, alignment);
+    if (!overlap?.length) continue;
+    const length = overlap[overlap.length - 1].position - overlap[0].position;
+    const error = Math.abs(alignment.offset - expected);
+    if (error <= allowance + OVERLAP_ALLOWANCE_RATIO * length)
+      return alignment.offset;
+  }
+  return null;
+}
+
+/** Returns the reading nearest to a time and, in case its phone was wrong, the nearest that disagrees with it. */
+function selectNearestReadings(
+  { readings }: SensorLog,
+  time: number,
+): ClockReading[] {
+  const [nearest, ...others] = sort(readings, ({ phoneTime }) =>
+    Math.abs(phoneTime - time),
+  );
+  const dissenting = others.find((other) => !doOffsetsAgree(nearest, other));
+  return dissenting ? [nearest, dissenting] : [nearest];
+}
+
+/** Aligns two logs without a clock where the phone's clock puts them. */
+export async function alignByElapsedTime(
+  pair: LogPair,
+): Promise<number | null> {
+  const { phoneTime } = getLatestReading(pair.earlier.log);
+  for (const before of selectNearestReadings(pair.earlier.log, phoneTime)) {
+    for (const after of selectNearestReadings(pair.later.log, phoneTime)) {
+      const offset = await alignByReadingPair(pair, before, after);
+      if (offset !== null) return offset;
+    }
+  }
+  return null;
+}
