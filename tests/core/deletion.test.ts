@@ -11,7 +11,14 @@ import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import { measureDirectoryBytes } from "@/tests/support/directoryBytes";
 import { buildLog } from "@/tests/support/logs";
 import {
+  addLogger,
+  buildRows,
+  FRIDGE_LIMITS,
+  hoursAgo,
+} from "@/tests/support/placeFixtures";
+import {
   accessHistory,
+  dumpTables,
   limitCommits,
   openEmptyHistory,
   registerDatabaseFile,
@@ -69,6 +76,33 @@ describe.each([
   });
 });
 
+test("deleted notes leave no text among others when the file cannot be rewritten", async () => {
+  const app = await launchApp({}, { sql: openNodeSqlite(file.path) });
+  const rows = buildRows(hoursAgo(9), START_TIME, [
+    [hoursAgo(3), hoursAgo(2), 9],
+  ]);
+  const loggers = {
+    deleted: await addLogger(app, { name: "A", rows, limits: FRIDGE_LIMITS }),
+    retained: await addLogger(app, { name: "B", rows, limits: FRIDGE_LIMITS }),
+  };
+  for (let index = 0; index < 60; index++) {
+    for (const [label, { home }] of Object.entries(loggers))
+      await home.addNote(
+        await home.readExcursions(),
+        `A ${label} note. `.repeat(1 + (index % 7)),
+      );
+  }
+  app.sqlFaults.beforeStatement = (statement) => {
+    if (statement.includes("VACUUM"))
+      throw new Error("database or disk is full");
+  };
+  await deleteHistory(app.core.registry, loggers.deleted.id);
+  expect([
+    findFilesContaining("deleted note"),
+    findFilesContaining("retained note"),
+  ]).toEqual([[], [file.path]]);
+});
+
 describe("at a site", () => {
   let app;
   let fridgeId;
@@ -88,6 +122,17 @@ describe("at a site", () => {
     expect(findFilesContaining("Ware geprüft")).not.toEqual([]);
     await deleteHistory(app.core.registry, fridgeId);
     expect(findFilesContaining("Ware geprüft")).toEqual([]);
+  });
+
+  test("deleting a history keeps the limits and clock readings", async () => {
+    await app.downloadHistory();
+    const readKeptData = async () => [
+      app.getPlace().limits,
+      await dumpTables(app.sql, ["clock_reading"]),
+    ];
+    const expected = await readKeptData();
+    await deleteHistory(app.core.registry, fridgeId);
+    expect(await readKeptData()).toEqual(expected);
   });
 
   test("a deleted history downloads again in full", async () => {
@@ -115,7 +160,9 @@ describe("at a site", () => {
 
   test("each state during a deletion is a true, shorter history", async () => {
     const history = accessHistory(app.core, fridgeId);
-    const { registry } = await openStorage(limitCommits(app.sql, COMMITS_UNTIL_FIRST_PAGE));
+    const { registry } = await openStorage(
+      limitCommits(app.sql, COMMITS_UNTIL_FIRST_PAGE),
+    );
     await expect(deleteHistory(registry, fridgeId)).rejects.toThrow("killed");
     expect([await history.readInfo(), await history.readTotal()]).toMatchObject(
       [{ recordCount: 1000 }, { recordCount: 1000 }],
@@ -123,7 +170,9 @@ describe("at a site", () => {
   });
 
   test("a deletion that was killed is finished at the next start", async () => {
-    const { registry } = await openStorage(limitCommits(app.sql, COMMITS_UNTIL_FIRST_PAGE));
+    const { registry } = await openStorage(
+      limitCommits(app.sql, COMMITS_UNTIL_FIRST_PAGE),
+    );
     await expect(deleteHistory(registry, fridgeId)).rejects.toThrow("killed");
     const restarted = await app.restartApp();
     await advanceTime(1);
