@@ -1,3 +1,4 @@
+import type { TimeSpan } from "@/types/history/record.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { RadioConfig, RadioOptions } from "@/types/sensor/config.types";
@@ -16,7 +17,8 @@ export type RootStackParams = {
     radioOptions: RadioOptions;
   };
   Chart: { placeId: PlaceId };
-  Export: { placeIds: PlaceId[] };
+  /** `chartSpan` is what the chart was showing. It is offered, and All stays the default. */
+  Export: { placeIds: PlaceId[]; chartSpan?: TimeSpan };
   SavedData: undefined;
   Place: { placeId: PlaceId };
   PlaceLimits: { placeId: PlaceId };
