@@ -1,3 +1,4 @@
+import { confirmChange } from "@/tests/support/placeSteps";
 import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
 
 export async function visitSetupStates(app, visitState) {
@@ -40,10 +41,11 @@ export async function visitSetupStates(app, visitState) {
   await visitState("alarms-invalid", app.getText(t("limits.rejected")));
 
   await app.chooseOption(t("limits.preset.pharmacyFreezer"));
-  await app.getField(t("limits.reason")).fill("Entered late");
+
   await app.setSimulatorSwitch(SENSOR_NAME, false);
   await app.getText(t("error.disconnected")).waitFor();
   await app.pressButtons(t("common.save"));
+  await confirmChange(app, "Entered late");
   await visitState("alarms-disconnected", app.getText(t("error.notConnected")));
   await app.pressButtons(t("common.back"));
   await visitState("unsaved", app.getText(t("unsaved.title")));

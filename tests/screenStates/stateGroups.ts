@@ -6,6 +6,7 @@ import { visitFailureStates } from "./failureStates";
 import { visitHistoryStates } from "./historyStates";
 import { visitListStates } from "./listStates";
 import { visitModelStates } from "./modelStates";
+import { visitPlaceStates } from "./placeStates";
 import { visitRoundStates } from "./roundStates";
 import { visitSetupStates } from "./setupStates";
 import { visitStorageStates } from "./storageStates";
@@ -19,6 +20,7 @@ const STATE_GROUPS = {
   setup: visitSetupStates,
   history: visitHistoryStates,
   doubt: visitDoubtStates,
+  place: visitPlaceStates,
   round: visitRoundStates,
   storage: visitStorageStates,
   failure: visitFailureStates,

@@ -45,9 +45,9 @@ export async function visitStorageStates(app, visitState) {
   await visitState("restore-done", app.getText(t("backup.restored")));
 
   await app.pressButtons(t("common.back"), t("saved.title"));
-  await visitState("saved", app.getButton(t("join.action")));
-  await app.pressButtons(t("join.action"));
-  await visitState("join", page.getByRole("radio"));
+  await visitState("saved", app.getButton(t("sensorMatch.review")));
+  await app.pressButtons(t("sensorMatch.review"));
+  await visitState("matches", page.getByRole("checkbox"));
   await app.pressButtons(
     t("common.cancel"),
     t("saved.deleteLabel", { name: SENSOR_NAME }),

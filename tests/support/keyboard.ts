@@ -13,11 +13,13 @@ const SUBMIT_KEYS = [
   "round.tryPassword",
   "addSensors.add",
   "bulkLimits.apply",
+  "placeChange.continue",
+  "logbook.withdraw.action",
   "export.shareReport",
   "list.refresh",
 ];
 
-/** Runs in the page. Returns the field, and the next submit button after it, where they are not wholly shown. */
+/** Runs in the page. Returns the field, and any submit button after it, where they are not wholly shown. */
 function findHiddenControls(field, submitLabels) {
   const submitButton = [...document.querySelectorAll("[role=button]")].find(
     (button) =>
@@ -31,7 +33,7 @@ function findHiddenControls(field, submitLabels) {
     );
   }
   return [field, submitButton]
-    .filter((control) => !control.disabled && !isShown(control))
+    .filter((control) => control && !control.disabled && !isShown(control))
     .map((control) => control.ariaLabel);
 }
 
