@@ -79,7 +79,7 @@ export class SoakPhone {
     );
   }
 
-  /** A sensor that gives no address is restored as a second entry, which the user joins to the one nearby. */
+  /** A sensor that gives no address is restored as a second entry, which the user matches with the one nearby. */
   async joinRestoredSensor() {
     const { core, simulation } = this.app;
     const [{ id: deviceId }] = simulation.peripherals;
@@ -88,7 +88,7 @@ export class SoakPhone {
       .find(({ keys }) => !keys.includes(deviceId));
     if (!restored) return;
     const [nearby] = await this.app.scanSensors();
-    await runUntilSettled(core.sensors.joinSensors(restored.id, nearby));
+    await runUntilSettled(core.sensors.confirmMatches([{ restored, nearby }]));
   }
 
   /** Resolves to every stored record. `isMarked` means uncertain or set aside. */
