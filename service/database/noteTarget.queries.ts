@@ -7,6 +7,9 @@ import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { insertRows } from "./sqlHelpers";
 
+/** Small, since restoring a target can read a whole segment of records. */
+const BACKUP_PAGE_SIZE = 100;
+
 /** The length of the longest target of place ?1. It bounds the index range of an overlap search. */
 export const LONGEST_TARGET =
   "(SELECT max(length_seconds) FROM note_target WHERE place_id = ?1)";
@@ -46,7 +49,7 @@ async function queryTargets(
 export function readTargetPage(sql: SqlConnection, afterRowId: number) {
   return queryTargets(
     sql,
-    `rowid > ? ORDER BY rowid LIMIT ${NOTE_TARGET_PAGE_SIZE}`,
+    `rowid > ? ORDER BY rowid LIMIT ${BACKUP_PAGE_SIZE}`,
     [afterRowId],
   );
 }

@@ -20,6 +20,9 @@ import { unionSpans, widenSpan } from "@/utils/time/spanSet";
 import { containsTime, mergeAllSpans } from "@/utils/time/timeSpan";
 import { describeNoteSubject } from "./noteSubject";
 
+/** Anchoring reads the records around each excursion, so a slice is bounded in time too. */
+const MAX_SLICE_SECONDS = 14 * DAY_SECONDS;
+
 type NoteKey = Pick<NoteTarget, "placeId" | "entryId">;
 
 /** An excursion starts with a record. Other subjects start at one, or soon after the last before a gap. */
@@ -64,22 +67,23 @@ async function anchorSubjects(
   }));
 }
 
-/** Stores what a note is about, and marks those excursions as noted. */
+/** Stores what a note is about, and marks those excursions as noted. Resolves to the number of new targets. */
 export async function addNoteTargets(
   sql: SqlConnection,
   note: NoteKey,
   subjects: NoteSubject[],
-): Promise<void> {
+): Promise<number> {
   const span = mergeAllSpans(subjects);
-  if (!span) return;
+  if (!span) return 0;
   const state = await readPlaceState(sql, note.placeId);
   const { sources } = await readPlaceHistory(sql, state, span);
   const subjectsBySource = group(subjects, ({ from }) =>
     sources.find((source) => containsTime(source, from)),
   );
+  let addedCount = 0;
   for (const [source, ofSource] of subjectsBySource) {
     const anchored = await anchorSubjects(sql, source, ofSource);
-    await insertTargets(
+    addedCount += await insertTargets(
       sql,
       anchored.map((target) => ({
         ...target,
@@ -95,6 +99,7 @@ export async function addNoteTargets(
   ))
     await updateNoteFlags(sql, state, nearbySpan);
   await markPlaceChanged(sql, note.placeId);
+  return addedCount;
 }
 
 interface NoteAllInput extends NoteKey {
@@ -108,14 +113,21 @@ const noteNextPage: JobStep<
   { from: UnixSeconds; notedCount: number }
 > = {
   async runSlice(sql, { span, count, ...note }, cursor) {
-    const excursions = await readExcursions(
+    const unnoted = await readExcursions(
       sql,
       await readPlaceState(sql, note.placeId),
       { from: Math.max(span.from, cursor?.from ?? 0), to: span.to },
       { order: "oldest", isUnnotedOnly: true, maxCount: NOTE_TARGET_PAGE_SIZE },
     );
-    await addNoteTargets(sql, note, excursions.map(describeNoteSubject));
-    if (excursions.length < NOTE_TARGET_PAGE_SIZE) return null;
+    const excursions = unnoted.filter(
+      ({ firstAt }) => firstAt - unnoted[0].firstAt <= MAX_SLICE_SECONDS,
+    );
+    const addedCount = await addNoteTargets(
+      sql,
+      note,
+      excursions.map(describeNoteSubject),
+    );
+    if (addedCount === 0) return null;
     const notedCount = (cursor?.notedCount ?? 0) + excursions.length;
     return {
       cursor: { from: excursions[excursions.length - 1].firstAt, notedCount },

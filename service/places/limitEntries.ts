@@ -73,8 +73,11 @@ export async function draftLimitEntries(
   );
   if (edited.length > 0) return edited;
   const entries = filterEntries(state.activeEntries, "limit");
-  const altering = drafts.filter((draft) => JSON.stringify(buildLimitPeriods([...entries, draft])) !==
-      JSON.stringify(state.limitPeriods));
+  const altering = drafts.filter(
+    (draft) =>
+      JSON.stringify(buildLimitPeriods([...entries, draft])) !==
+      JSON.stringify(state.limitPeriods),
+  );
   if (altering.length > 0 || from === undefined) return altering;
   // A backdating that alters nothing is still recorded, since it has a reason.
   const withValue = drafts.filter(({ value }) => value !== null);
