@@ -1,9 +1,9 @@
-import { createLogbookService } from "./commands/logbook.service";
-import { createPlaceService } from "./commands/place.service";
 import type { Services } from "@/types/platform/services.types";
 import { ignoreError } from "@/utils/async/appError";
 import { createObservable } from "@/utils/async/observable";
 import { createBackupService } from "./backup/backup.service";
+import { createLogbookService } from "./commands/logbook.service";
+import { createPlaceService } from "./commands/place.service";
 import { createSensorService } from "./commands/sensor.service";
 import { createSensorSettingsService } from "./commands/sensorSettings.service";
 import { createSessionService } from "./commands/session.service";

@@ -1,13 +1,13 @@
-import { NOTE_ALL_JOB } from "./notes/writeNotes";
-import { createPlaceReader, type PlaceReader } from "./places/placeReader";
-import { PlaceRegistry } from "./places/PlaceRegistry";
-import { markTimeZoneChange } from "./places/updatePlaces";
 import type { Job } from "@/types/common/job.types";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
 import { openDatabase } from "./database/database.service";
 import type { JobRunner } from "./jobs/JobRunner";
 import { RECONCILE_LOGS_JOB } from "./log/reconcileLogsJob";
 import { finishMigration } from "./migration/migrationJob";
+import { NOTE_ALL_JOB } from "./notes/writeNotes";
+import { createPlaceReader, type PlaceReader } from "./places/placeReader";
+import { PlaceRegistry } from "./places/PlaceRegistry";
+import { markTimeZoneChange } from "./places/updatePlaces";
 import { PreferenceService } from "./preferences/PreferenceService";
 import { DELETE_HISTORY_JOB, FORGET_SENSOR_JOB } from "./sensors/deletionJobs";
 import { MERGE_SENSORS_JOB } from "./sensors/mergeSensors";

@@ -1,6 +1,3 @@
-import { NO_LIMITS } from "@/constants/limits";
-import { useAppSelector } from "@/store/appStore";
-import { selectPlacesBySensor } from "@/store/placeSelectors";
 import { Notice } from "@/components/common/Notice";
 import { PasswordField } from "@/components/common/PasswordField";
 import { ScrollScreen } from "@/components/common/Screen";
@@ -10,11 +7,14 @@ import { SensorChecklist } from "@/components/sensor/SensorChecklist";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { ErrorText } from "@/components/ui/ErrorText";
+import { NO_LIMITS } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import {
   useBulkLimits,
   type BulkLimitsForm,
 } from "@/hooks/limits/useBulkLimits";
+import { useAppSelector } from "@/store/appStore";
+import { selectPlacesBySensor } from "@/store/placeSelectors";
 import { describeLimits } from "@/utils/format/limitText";
 import { LimitResults } from "./LimitResults";
 

@@ -1,4 +1,3 @@
-import type { PlaceId } from "@/types/place/place.types";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
@@ -7,6 +6,7 @@ import { AppCard } from "@/components/ui/AppCard";
 import { DAY_SECONDS } from "@/constants/time";
 import { historyApi } from "@/store/api/history.api";
 import type { HistoryView } from "@/types/history/statistics.types";
+import type { PlaceId } from "@/types/place/place.types";
 import { getLocalDaySpan } from "@/utils/time/timeSpan";
 import { DayRow } from "./DayRow";
 

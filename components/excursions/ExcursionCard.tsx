@@ -1,4 +1,3 @@
-import type { PlaceId } from "@/types/place/place.types";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
@@ -15,6 +14,7 @@ import type {
 } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { HistoryView } from "@/types/history/statistics.types";
+import type { PlaceId } from "@/types/place/place.types";
 import { ExcursionRow } from "./ExcursionRow";
 import { NoteDialog, type NoteRequest } from "./NoteDialog";
 

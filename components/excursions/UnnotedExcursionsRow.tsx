@@ -1,7 +1,7 @@
-import type { Place } from "@/types/place/place.types";
 import { useTranslation } from "react-i18next";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
+import type { Place } from "@/types/place/place.types";
 
 interface UnnotedExcursionsRowProps {
   place: Place;

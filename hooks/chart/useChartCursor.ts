@@ -1,8 +1,8 @@
-import type { PlaceId } from "@/types/place/place.types";
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { historyApi } from "@/store/api/history.api";
+import type { PlaceId } from "@/types/place/place.types";
 import { getTimeAtFraction } from "@/utils/chart/viewport";
 import { containsTime } from "@/utils/time/timeSpan";
 import type { Viewport } from "./useViewport";

@@ -1,10 +1,10 @@
-import type { PlaceId } from "@/types/place/place.types";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { shallowEqual } from "react-redux";
 import { MAX_CONTENT_WIDTH } from "@/constants/layout";
 import { historyApi } from "@/store/api/history.api";
 import type { TimeSpan } from "@/types/history/record.types";
+import type { PlaceId } from "@/types/place/place.types";
 
 const WINDOW_POINTS_PER_COLUMN = 2;
 

@@ -1,5 +1,3 @@
-import type { PlaceId } from "@/types/place/place.types";
-import { selectPlaces } from "@/store/placeSelectors";
 import { useLocales } from "expo-localization";
 import { useState } from "react";
 import { ALL_CSV_COLUMNS } from "@/constants/export";
@@ -9,6 +7,8 @@ import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import { useTask } from "@/hooks/common/useTask";
 import { historyApi } from "@/store/api/history.api";
 import { useAppSelector } from "@/store/appStore";
+import { selectPlaces } from "@/store/placeSelectors";
+import type { PlaceId } from "@/types/place/place.types";
 import { createFormatter } from "@/utils/format/formatter";
 import { useExportRange } from "./useExportRange";
 import { useSiteName } from "./useSiteName";

@@ -1,5 +1,3 @@
-import type { Place } from "@/types/place/place.types";
-import { resolvePeriod } from "@/utils/place/period";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { fromUnixTime } from "date-fns/fromUnixTime";
 import { getUnixTime } from "date-fns/getUnixTime";
@@ -7,7 +5,9 @@ import { startOfMonth } from "date-fns/startOfMonth";
 import { subMonths } from "date-fns/subMonths";
 import { useState } from "react";
 import type { RangePreset, TimeSpan } from "@/types/history/record.types";
+import type { Place } from "@/types/place/place.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { resolvePeriod } from "@/utils/place/period";
 import { getCurrentTime, getLocalDaySpan } from "@/utils/time/timeSpan";
 
 export type RangeOption = RangePreset | "dates";

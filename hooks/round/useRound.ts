@@ -1,4 +1,3 @@
-import { selectPlacesBySensor } from "@/store/placeSelectors";
 import { sort } from "d3-array";
 import { useEffect, useEffectEvent } from "react";
 import { MINUTE_SECONDS } from "@/constants/time";
@@ -6,6 +5,7 @@ import { useFacade } from "@/contexts/FacadeContext";
 import { useClock } from "@/hooks/common/useClock";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
 import { useAppSelector } from "@/store/appStore";
+import { selectPlacesBySensor } from "@/store/placeSelectors";
 import { selectRoundMembers } from "@/store/selectors";
 import type { RoundEntry } from "@/types/round/round.types";
 import {

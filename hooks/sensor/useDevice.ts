@@ -1,10 +1,10 @@
-import { selectPlaceOfSensor } from "@/store/placeSelectors";
 import {
   formatModel,
   getCapabilities,
   getLogRestriction,
 } from "@/service/facade/sensor.facade";
 import { useAppSelector } from "@/store/appStore";
+import { selectPlaceOfSensor } from "@/store/placeSelectors";
 import {
   selectConnection,
   selectNearbySensor,

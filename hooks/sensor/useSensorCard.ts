@@ -1,8 +1,8 @@
-import { selectPlaceOfSensor } from "@/store/placeSelectors";
 import { shallowEqual } from "react-redux";
 import { WEAK_SIGNAL_DBM } from "@/constants/bluetooth";
 import { formatModel } from "@/service/facade/sensor.facade";
 import { useAppSelector, type RootState } from "@/store/appStore";
+import { selectPlaceOfSensor } from "@/store/placeSelectors";
 import {
   selectDisplayName,
   selectNearbySensor,

@@ -1,5 +1,12 @@
 import { range } from "d3-array";
+import * as v from "valibot";
+import { VERSION_1_MEASURING_RANGE } from "@/constants/history";
 import { NOTE_TARGET_PAGE_SIZE } from "@/constants/places";
+import { SPOT_READING_SECTION } from "@/service/history/recordSections";
+import {
+  EXCLUDED_RECORD_SECTION,
+  UNNUMBERED_RECORD_SECTION,
+} from "@/service/log/unnumberedSections";
 import {
   mergeVersion1Notes,
   mergeVersion1Settings,
@@ -8,13 +15,6 @@ import {
   type Version1LimitChange,
   type Version1Note,
 } from "@/service/migration/version1Entries";
-import * as v from "valibot";
-import { VERSION_1_MEASURING_RANGE } from "@/constants/history";
-import { SPOT_READING_SECTION } from "@/service/history/recordSections";
-import {
-  EXCLUDED_RECORD_SECTION,
-  UNNUMBERED_RECORD_SECTION,
-} from "@/service/log/unnumberedSections";
 import type { SensorSection } from "@/types/backup/section.types";
 import type { RecordColumns } from "@/types/history/record.types";
 import { sanitizeMeasurement } from "@/utils/sensor/plausibility";

@@ -1,10 +1,10 @@
-import type { SignedLimitOptions } from "@/types/place/change.types";
 import { Mutex } from "async-mutex";
 import { DISCONNECTED_STATE } from "@/constants/bluetooth";
 import type {
   ConnectionState,
   SensorConnection,
 } from "@/types/bluetooth/link.types";
+import type { SignedLimitOptions } from "@/types/place/change.types";
 import type { DeviceSettings } from "@/types/sensor/config.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import type { SensorWrite, SettingName } from "@/types/sensor/write.types";

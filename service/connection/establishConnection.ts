@@ -1,17 +1,17 @@
-import type { SignedLimitOptions } from "@/types/place/change.types";
+import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { getCandidateDrivers } from "@/service/families/driverRegistry";
+import type { PasswordService } from "@/service/passwords/password.service";
 import {
   adoptSensorLimits,
   recordUserLimits,
 } from "@/service/places/limitEntries";
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
-import { getCandidateDrivers } from "@/service/families/driverRegistry";
-import type { PasswordService } from "@/service/passwords/password.service";
 import type { NearbyTracker } from "@/service/scan/NearbyTracker";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type {
   SensorConnection,
   SensorLink,
 } from "@/types/bluetooth/link.types";
+import type { SignedLimitOptions } from "@/types/place/change.types";
 import type { DeviceConfig } from "@/types/sensor/config.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { AppError, hasErrorCode } from "@/utils/async/appError";

@@ -1,4 +1,3 @@
-import { createRevisionTable } from "./logbookRevision.queries";
 import { Mutex } from "async-mutex";
 import type {
   Database,
@@ -6,6 +5,7 @@ import type {
   SqlOperation,
 } from "@/types/platform/database.types";
 import { AppError, ignoreError } from "@/utils/async/appError";
+import { createRevisionTable } from "./logbookRevision.queries";
 import { MIGRATIONS } from "./migrations";
 import { queryValue } from "./sqlHelpers";
 

@@ -1,7 +1,7 @@
 import { HISTORY_SCHEMA } from "./schema/history.schema";
 import { JOB_SCHEMA } from "./schema/job.schema";
-import { LOGBOOK_SCHEMA } from "./schema/logbook.schema";
 import { LOG_SCHEMA } from "./schema/log.schema";
+import { LOGBOOK_SCHEMA } from "./schema/logbook.schema";
 import { SENSOR_SCHEMA } from "./schema/sensor.schema";
 import { VERSION_1_SCHEMA } from "./schema/version1.schema";
 

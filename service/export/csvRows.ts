@@ -1,7 +1,7 @@
-import type { PlaceSource } from "@/types/place/source.types";
 import { bisectRight, min } from "d3-array";
 import { RECORD_PAGE_SIZE } from "@/constants/history";
 import { readRecordPage } from "@/service/database/record.queries";
+import type { PlaceSource } from "@/types/place/source.types";
 import type { Database } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type { CsvEncoder } from "./csvEncoder";

@@ -1,7 +1,3 @@
-import {
-  readRevision,
-  renewRevision,
-} from "@/service/database/logbookRevision.queries";
 import { difference } from "d3-array";
 import * as v from "valibot";
 import {
@@ -10,6 +6,10 @@ import {
   readMaxSequence,
   readStateEntries,
 } from "@/service/database/logbook.queries";
+import {
+  readRevision,
+  renewRevision,
+} from "@/service/database/logbookRevision.queries";
 import { readNotedDays } from "@/service/database/noteTarget.queries";
 import { markPlaceChanged } from "@/service/database/placeOverview.queries";
 import type {

@@ -1,11 +1,10 @@
-import { isDeviceInterlinked } from "@/service/logbook/sensorReferences";
-import { buildSerialKey } from "@/utils/sensor/deviceId";
 import { ALL_TIME } from "@/constants/time";
 import { readSensorRows } from "@/service/database/sensor.queries";
 import { listCalibrations } from "@/service/logbook/calibrations";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import { readLogbookState } from "@/service/logbook/logbookStore";
 import { getSensorPlacements } from "@/service/logbook/placements";
+import { isDeviceInterlinked } from "@/service/logbook/sensorReferences";
 import { readColumns } from "@/service/statistics/columnReader";
 import { computeTotal } from "@/service/statistics/statistics";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -18,6 +17,7 @@ import type {
   SourceSummary,
 } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import { buildSerialKey } from "@/utils/sensor/deviceId";
 import { clipSpans, sortSpans } from "@/utils/time/spanSet";
 import { mergeSpans } from "@/utils/time/timeSpan";
 import { listSources } from "./placeSources";

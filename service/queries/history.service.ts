@@ -1,8 +1,8 @@
-import { readSetAsidePage } from "@/service/log/setAsideRecords";
 import {
   listExcursions,
   summarizeUnnoted,
 } from "@/service/excursions/listExcursions";
+import { readSetAsidePage } from "@/service/log/setAsideRecords";
 import { readPlaceState } from "@/service/logbook/logbookStore";
 import {
   readHistoryView,

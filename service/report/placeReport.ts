@@ -1,8 +1,8 @@
 import { group, range } from "d3-array";
-import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
 import { listExcursions } from "@/service/excursions/listExcursions";
 import { readLogbookItems } from "@/service/logbook/logbookItems";
 import { readHistoryView } from "@/service/placeHistory/historyView";
+import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
 import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import { readDayStatistics } from "@/service/placeHistory/placeStatistics";
 import { readSourceSummaries } from "@/service/placeHistory/sourceSummaries";

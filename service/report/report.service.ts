@@ -1,6 +1,3 @@
-import type { Place } from "@/types/place/place.types";
-import { resolvePeriod } from "@/utils/place/period";
-import { assertSingleSite } from "@/utils/place/sites";
 import { sum } from "d3-array";
 import { DAY_SECONDS } from "@/constants/time";
 import { buildFileName } from "@/service/export/fileName";
@@ -9,8 +6,11 @@ import type { Localization } from "@/types/common/localization.types";
 import type { TaskControl } from "@/types/common/task.types";
 import type { PlaceReport, ReportRequest } from "@/types/export/report.types";
 import type { TimeSpan } from "@/types/history/record.types";
+import type { Place } from "@/types/place/place.types";
 import type { FileService } from "@/types/platform/services.types";
 import { AppError, assertNotAborted } from "@/utils/async/appError";
+import { resolvePeriod } from "@/utils/place/period";
+import { assertSingleSite } from "@/utils/place/sites";
 import { getCurrentTime, intersectSpans } from "@/utils/time/timeSpan";
 import { renderReport } from "./html/renderReport";
 import { readPlaceReport } from "./placeReport";

@@ -1,10 +1,10 @@
-import type { StorageContext } from "@/service/storageContext";
 import { recordUserLimits } from "@/service/places/limitEntries";
-import type { Delays } from "@/types/place/place.types";
-import type { AlarmRule } from "@/types/sensor/config.types";
 import type { RadioContext } from "@/service/radioContext";
 import { getCapabilities } from "@/service/sensors/capabilities";
+import type { StorageContext } from "@/service/storageContext";
+import type { Delays } from "@/types/place/place.types";
 import type { LimitWriteResult } from "@/types/round/round.types";
+import type { AlarmRule } from "@/types/sensor/config.types";
 import type { Limits } from "@/types/sensor/measurement.types";
 import { AppError, getErrorInfo } from "@/utils/async/appError";
 import { canStoreLimits } from "@/utils/validation/limitForm";

@@ -1,8 +1,8 @@
-import type { StorageContext } from "@/service/storageContext";
 import type { RadioContext } from "@/service/radioContext";
 import { storeSpotReading } from "@/service/scan/advertRecorder";
 import { getLogRestriction } from "@/service/sensors/capabilities";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
+import type { StorageContext } from "@/service/storageContext";
 import type { ErrorCode } from "@/types/common/error.types";
 import type { VisitResult } from "@/types/round/round.types";
 import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";

@@ -1,13 +1,13 @@
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
-import { readLogbookState } from "@/service/logbook/logbookStore";
-import { isDeviceInterlinked } from "@/service/logbook/sensorReferences";
 import {
   cancelJobs,
   enqueueJob,
   getSensorQueue,
 } from "@/service/database/job.queries";
 import { markSensorRemoved } from "@/service/database/sensor.queries";
+import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
 import { RECONCILE_LOGS_JOB } from "@/service/log/reconcileLogsJob";
+import { readLogbookState } from "@/service/logbook/logbookStore";
+import { isDeviceInterlinked } from "@/service/logbook/sensorReferences";
 import type { SensorScope } from "@/types/backup/section.types";
 import type { Job } from "@/types/common/job.types";
 import type { TaskControl } from "@/types/common/task.types";

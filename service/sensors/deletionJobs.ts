@@ -1,7 +1,3 @@
-import {
-  deleteEntriesStep,
-  deleteNotesStep,
-} from "@/service/logbook/sensorEntries";
 import { updateHistoryInfo } from "@/service/database/historyInfo.queries";
 import { reclaimSpace } from "@/service/database/reclaimSpace";
 import { deleteSensor } from "@/service/database/sensor.queries";
@@ -12,6 +8,10 @@ import {
 } from "@/service/history/deletionSteps";
 import { createSingleStep } from "@/service/jobs/createSingleStep";
 import { LOG_DELETION_STEPS } from "@/service/log/logDeletionSteps";
+import {
+  deleteEntriesStep,
+  deleteNotesStep,
+} from "@/service/logbook/sensorEntries";
 import type { SensorScope } from "@/types/backup/section.types";
 import type { Job, JobStep } from "@/types/common/job.types";
 

@@ -1,4 +1,3 @@
-import { mergeSensorEntries } from "@/service/logbook/sensorEntries";
 import {
   enqueueJob,
   getSensorQueue,
@@ -9,6 +8,7 @@ import {
   type SensorRow,
 } from "@/service/database/sensor.queries";
 import { assignSensorKeys } from "@/service/database/sensorKey.queries";
+import { mergeSensorEntries } from "@/service/logbook/sensorEntries";
 import type { SensorScope, SensorSection } from "@/types/backup/section.types";
 import type { Job, JobStep } from "@/types/common/job.types";
 import type { SqlConnection } from "@/types/platform/database.types";

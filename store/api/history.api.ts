@@ -1,4 +1,3 @@
-import type { PlaceId } from "@/types/place/place.types";
 import type { Dispatch } from "@reduxjs/toolkit";
 import type { Facade } from "@/service/facade";
 import type { SetAsideRecord } from "@/types/history/evidence.types";
@@ -11,6 +10,7 @@ import type {
   DayStatistics,
   HistoryView,
 } from "@/types/history/statistics.types";
+import type { PlaceId } from "@/types/place/place.types";
 import { baseApi } from "./base.api";
 
 interface SpanQuery {

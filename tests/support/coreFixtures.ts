@@ -1,9 +1,9 @@
-import { getOwnPlaceId } from "@/utils/place/placeId";
-import { recordUserLimits } from "@/service/places/limitEntries";
 import { sort } from "d3-array";
 import { NO_LIMITS } from "@/constants/limits";
 import { mergeUnnumberedRecords } from "@/service/log/mergeUnnumberedRecords";
+import { recordUserLimits } from "@/service/places/limitEntries";
 import { resolveSensorId } from "@/service/sensors/sensorIdentity";
+import { getOwnPlaceId } from "@/utils/place/placeId";
 import { convertRowToRecord } from "./logs";
 import { DEVICE_ID, launchApp } from "./testApp";
 import { installVirtualTime, uninstallVirtualTime } from "./virtualTime";

@@ -1,6 +1,6 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { PlaceId } from "@/types/place/place.types";
-import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { RadioConfig, RadioOptions } from "@/types/sensor/config.types";
 import type { SalvageReport } from "./recovery.types";
 

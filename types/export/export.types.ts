@@ -1,5 +1,5 @@
-import type { PlaceId } from "@/types/place/place.types";
 import type { TimeSpan } from "@/types/history/record.types";
+import type { PlaceId } from "@/types/place/place.types";
 import type {
   Quantity,
   TemperatureUnit,

@@ -1,5 +1,5 @@
-import type { Excursion } from "@/types/history/excursion.types";
 import type { TimeEvidence } from "@/types/history/evidence.types";
+import type { Excursion } from "@/types/history/excursion.types";
 import type { RangePreset, TimeSpan } from "@/types/history/record.types";
 import type {
   DayStatistics,

@@ -1,5 +1,5 @@
-import type { Place } from "@/types/place/place.types";
 import type { ErrorCode, ErrorInfo } from "@/types/common/error.types";
+import type { Place } from "@/types/place/place.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 

@@ -1,6 +1,6 @@
-import { AppError } from "@/utils/async/appError";
 import { groups } from "d3-array";
 import type { Place } from "@/types/place/place.types";
+import { AppError } from "@/utils/async/appError";
 import { sortByName } from "@/utils/sensor/sensorLookup";
 
 /** Groups places by site, in order of name. A standby place belongs to none. */

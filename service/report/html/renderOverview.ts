@@ -1,7 +1,7 @@
-import type { Verdict } from "@/types/place/verdict.types";
-import { MISSING_VALUE } from "@/utils/format/formatter";
 import type { Localization } from "@/types/common/localization.types";
 import type { PlaceReport } from "@/types/export/report.types";
+import type { Verdict } from "@/types/place/verdict.types";
+import { MISSING_VALUE } from "@/utils/format/formatter";
 import {
   markup,
   renderSection,

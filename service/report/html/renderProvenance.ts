@@ -1,8 +1,8 @@
 import { NO_LIMITS } from "@/constants/limits";
-import type { LogbookEntry } from "@/types/place/logbook.types";
-import type { LogbookItem } from "@/types/place/logbookItem.types";
 import type { Localization } from "@/types/common/localization.types";
 import type { PlaceReport } from "@/types/export/report.types";
+import type { LogbookEntry } from "@/types/place/logbook.types";
+import type { LogbookItem } from "@/types/place/logbookItem.types";
 import { describeTimeEvidence } from "@/utils/format/doubtText";
 import { describeLimits } from "@/utils/format/limitText";
 import {
