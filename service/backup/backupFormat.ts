@@ -29,7 +29,7 @@ export const headerSchema = v.object({
 });
 
 /** Parsing strips every other key, so that device state never enters a backup. */
-export const profileSchema = v.object({
+const profileSchema = v.object({
   deviceId: textSchema,
   familyId: textSchema,
   modelName: v.nullish(textSchema, null),

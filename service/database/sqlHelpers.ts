@@ -46,14 +46,3 @@ export async function insertRows(
     parameters,
   );
 }
-
-export async function deleteSensorRows(
-  sql: SqlConnection,
-  sensorId: number,
-  tables: readonly string[],
-): Promise<void> {
-  for (const table of tables)
-    await sql.runStatement(`DELETE FROM ${table} WHERE sensor_id = ?`, [
-      sensorId,
-    ]);
-}

@@ -72,44 +72,19 @@ export async function writeRecords(
   return addedCount;
 }
 
-async function updateAfterRemoval(
+/** Resolves to the number of records removed. */
+export async function removeRecords(
   sql: SqlConnection,
   sensorId: number,
   removedSpan: TimeSpan,
-  removedCount: number,
-): Promise<void> {
-  if (removedCount === 0) return;
+): Promise<number> {
+  const removedCount = await deleteRecordRows(sql, sensorId, removedSpan);
+  if (removedCount === 0) return 0;
   const span = await findAffectedHours(sql, sensorId, removedSpan);
   await updateSummaries(sql, sensorId, {
     span,
     window: await readRecordWindow(sql, sensorId, span),
     countDelta: -removedCount,
   });
-}
-
-/** Resolves to the number of records removed. */
-export async function removeRecords(
-  sql: SqlConnection,
-  sensorId: number,
-  span: TimeSpan,
-): Promise<number> {
-  const removedCount = await deleteRecordRows(sql, sensorId, span);
-  await updateAfterRemoval(sql, sensorId, span, removedCount);
-  return removedCount;
-}
-
-/** `timestamps` must be ascending. Resolves to the number of records removed. */
-export async function removeRecordsAt(
-  sql: SqlConnection,
-  sensorId: number,
-  timestamps: UnixSeconds[],
-): Promise<number> {
-  const removedCount = await deleteRecordRowsAt(sql, sensorId, timestamps);
-  await updateAfterRemoval(
-    sql,
-    sensorId,
-    getEnclosingSpan(timestamps),
-    removedCount,
-  );
   return removedCount;
 }

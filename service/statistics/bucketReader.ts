@@ -12,7 +12,7 @@ import { readRecordWindow } from "./recordWindow";
 /** Bounds the rows that one refinement query loads. */
 const MAX_BUCKETS_PER_REFINEMENT = 168;
 
-export interface Resolution {
+interface Resolution {
   /** The summary sizes to use, coarsest first. */
   summarySeconds: readonly number[];
   /** The bucket size for the parts that are read from records. */

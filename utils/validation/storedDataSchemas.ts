@@ -46,8 +46,8 @@ function createNullableColumnSchema(bounds: Bounds) {
   );
 }
 
-export const integerColumnSchema = createColumnSchema(SIGNED_BOUNDS);
-export const nullableColumnSchema = createNullableColumnSchema(SIGNED_BOUNDS);
+const integerColumnSchema = createColumnSchema(SIGNED_BOUNDS);
+const nullableColumnSchema = createNullableColumnSchema(SIGNED_BOUNDS);
 
 export const measurementSchema = v.object({
   temperature: nullableIntegerSchema,
