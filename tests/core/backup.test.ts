@@ -164,9 +164,9 @@ describe("a backup with records, limits and notes", () => {
       await expect(
         restoreText(target, corruptText(backup)),
       ).rejects.toMatchObject({ code });
-      expect(await dumpTables(target, ["sensor", "record", "logbook_entry"])).toEqual(
-        ["[]", "[]", "[]"],
-      );
+      expect(
+        await dumpTables(target, ["sensor", "record", "logbook_entry"]),
+      ).toEqual(["[]", "[]", "[]"]);
     },
   );
 });
