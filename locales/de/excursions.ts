@@ -26,10 +26,4 @@ export const excursions = {
     initials: "Kürzel",
     saved: "Notiz gespeichert",
   },
-  verdict: {
-    inRange: "Im Bereich",
-    outOfRange: "Außerhalb",
-    incomplete: "Unvollständig",
-    none: "Ohne Bewertung",
-  },
 };

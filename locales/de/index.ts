@@ -18,6 +18,7 @@ import { round } from "./round";
 import { saved } from "./saved";
 import { settings } from "./settings";
 import { sharing } from "./sharing";
+import { verdict } from "./verdict";
 
 // In these files, \u00ad is a soft hyphen, for a word that is wider than a small phone at the largest text size.
 export const de: Translation = {
@@ -40,4 +41,5 @@ export const de: Translation = {
   ...saved,
   ...settings,
   ...sharing,
+  ...verdict,
 };

@@ -24,10 +24,4 @@ export const excursions = {
     initials: "Initials",
     saved: "Note saved",
   },
-  verdict: {
-    inRange: "In range",
-    outOfRange: "Out of range",
-    incomplete: "Incomplete",
-    none: "No verdict",
-  },
 };

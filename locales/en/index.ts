@@ -17,6 +17,7 @@ import { round } from "./round";
 import { saved } from "./saved";
 import { settings } from "./settings";
 import { sharing } from "./sharing";
+import { verdict } from "./verdict";
 
 export const en = {
   ...backup,
@@ -38,6 +39,7 @@ export const en = {
   ...saved,
   ...settings,
   ...sharing,
+  ...verdict,
 };
 
 export type Translation = typeof en;

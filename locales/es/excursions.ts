@@ -25,10 +25,4 @@ export const excursions = {
     initials: "Iniciales",
     saved: "Nota guardada",
   },
-  verdict: {
-    inRange: "En rango",
-    outOfRange: "Fuera de rango",
-    incomplete: "Incompleto",
-    none: "Sin evaluar",
-  },
 };

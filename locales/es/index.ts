@@ -18,6 +18,7 @@ import { round } from "./round";
 import { saved } from "./saved";
 import { settings } from "./settings";
 import { sharing } from "./sharing";
+import { verdict } from "./verdict";
 
 export const es: Translation = {
   ...backup,
@@ -39,4 +40,5 @@ export const es: Translation = {
   ...saved,
   ...settings,
   ...sharing,
+  ...verdict,
 };

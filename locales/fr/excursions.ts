@@ -26,10 +26,4 @@ export const excursions = {
     initials: "Initiales",
     saved: "Note enregistrée",
   },
-  verdict: {
-    inRange: "Dans la plage",
-    outOfRange: "Hors plage",
-    incomplete: "Incomplet",
-    none: "Non évalué",
-  },
 };

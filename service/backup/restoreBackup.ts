@@ -1,4 +1,5 @@
 import { readRecordTotal } from "@/service/database/historyInfo.queries";
+import { narrowLogbookLoss } from "@/service/logbook/logbookLoss";
 import type { StorageContext } from "@/service/storageContext";
 import type { RestoreOutcome } from "@/types/backup/backup.types";
 import type { TaskControl } from "@/types/common/task.types";
@@ -30,6 +31,9 @@ export async function restoreBackup(
       progress.reportRead(readFraction);
     });
     await merger.finishSensor();
+    await database.runTransaction((sql) =>
+      narrowLogbookLoss(sql, backup.header.createdAt),
+    );
     progress.reportDated(1);
   } catch (error) {
     if (!hasErrorCode(error, "cancelled")) throw error;

@@ -1,7 +1,7 @@
 import type { TaskControl } from "@/types/common/task.types";
 import type { LogBatch, LogBatchHandler } from "@/types/import/logFile.types";
 import { assertNotAborted } from "@/utils/async/appError";
-import { createSliceTimer } from "./sliceTimer";
+import { createSliceTimer } from "@/utils/async/sliceTimer";
 
 /** Two years of minutes, at 8 bytes each. */
 const MAX_CACHED_RECORDS = 1_100_000;

@@ -62,9 +62,10 @@ export function createPlaceReader(
     async readSettled<Result>(
       placeId: PlaceId,
       operation: (sql: SqlConnection, state: PlaceState) => Promise<Result>,
+      runRead: Database["runRead"] = (read) => database.runRead(read),
     ): Promise<Result> {
       for (;;) {
-        const attempt = await database.runRead(async (sql) => {
+        const attempt = await runRead(async (sql) => {
           const state = await readPlaceState(sql, placeId);
           return (await isSettled(sql, state))
             ? { isRead: true as const, result: await operation(sql, state) }

@@ -1,5 +1,6 @@
 import { openDatabase } from "@/service/database/database.service";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
+import { recordLogbookLoss } from "@/service/logbook/logbookLoss";
 import { repairSalvagedData } from "@/service/migration/repairSalvagedData";
 import { openStorage } from "@/service/storageContext";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
@@ -20,6 +21,8 @@ async function finishReplacement(
     (category) => category === "records" || category === "sensors",
   );
   await repairSalvagedData(database, hasLostRows ?? false);
+  if (report.incompleteCategories?.includes("logbook") ?? true)
+    await recordLogbookLoss(sql);
   await writeSetting(sql, "salvageReport", report);
   // Only the main file is activated, and closing ignores a failed checkpoint.
   await sql.executeScript("PRAGMA wal_checkpoint(TRUNCATE)");

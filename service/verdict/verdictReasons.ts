@@ -2,6 +2,7 @@ import { MAX_STEP_SECONDS } from "@/constants/history";
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
 import { readEntriesById } from "@/service/database/logbook.queries";
 import { readNotedSpans } from "@/service/database/noteTarget.queries";
+import { readLogbookLoss } from "@/service/logbook/logbookLoss";
 import { describeNoteSubject } from "@/service/notes/noteSubject";
 import { readRefinedPlaceBuckets } from "@/service/placeHistory/placeBuckets";
 import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
@@ -104,7 +105,7 @@ async function attachNotes(
   });
 }
 
-/** Lists the time in use that lacks a reading, a limit or a verified time. */
+/** Lists the time in use that lacks a reading, a limit, a verified time or its logbook. */
 export async function readVerdictReasons(
   sql: SqlConnection,
   place: PlaceHistory,
@@ -118,6 +119,7 @@ export async function readVerdictReasons(
     state,
     span,
   );
+  const logbookLoss = await readLogbookLoss(sql);
   const reasons: VerdictReason[] = [
     ...(await findUnrecordedTime(
       sql,
@@ -133,6 +135,9 @@ export async function readVerdictReasons(
       type: "uncertainTime" as const,
     })),
     ...setAsideSpans.map((part) => ({ ...part, type: "setAside" as const })),
+    ...(logbookLoss
+      ? clipSpans([{ ...logbookLoss, type: "logbookLost" as const }], span)
+      : []),
   ];
   return attachNotes(
     sql,

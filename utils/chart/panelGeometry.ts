@@ -23,10 +23,12 @@ const MIN_BAND_WIDTH = 1.5;
 
 type Point = [time: UnixSeconds, value: Hundredths];
 
-interface PlotArea {
+export interface PlotArea {
   span: TimeSpan;
   width: number;
   height: number;
+  /** The value axis covers these too. */
+  includedValues?: Hundredths[];
 }
 
 export type PanelGeometry = ReturnType<typeof buildPanelGeometry>;
@@ -106,9 +108,12 @@ export function buildPanelGeometry(
   const convertValue = (value: Hundredths) =>
     convertToDisplayUnit(quantity, value, formatter.unit);
 
+  const values = [...polylines, spotPoints, ...limitLines]
+    .flat()
+    .map(([, value]) => value);
   const [min = 0, max = 0] = extent(
-    [...polylines, spotPoints, ...limitLines].flat(),
-    ([, value]) => convertValue(value),
+    values.concat(area.includedValues ?? []),
+    convertValue,
   );
   const padding = Math.max(
     MIN_VALUE_PADDING,
@@ -159,6 +164,7 @@ export function buildPanelGeometry(
       area,
     ),
     uncertainPath: buildBandPath(view.uncertainSpans, area),
+    notInUsePath: buildBandPath(view.notInUseSpans, area),
     valueTicks: tickValues.map((value) => ({
       y: valueScale(value),
       label: formatter.formatNumber(value, tickDecimalCount),

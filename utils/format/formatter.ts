@@ -21,6 +21,7 @@ import { convertToDisplayUnit } from "@/utils/number/rounding";
 
 export const MISSING_VALUE = "–";
 
+const CLOCK_CHANGE_MARGIN_SECONDS = 4 * HOUR_SECONDS;
 const NO_BREAK_SPACE = "\u00a0";
 export const DATE_LOCALES: Record<Language, Locale> = { en: enGB, de, fr, es };
 /** The symbols for hours, minutes and seconds are the same in every language. */
@@ -35,13 +36,15 @@ const DAY_PATTERNS: Partial<Record<string, string>> = {
   de: "d. MMM",
 };
 
-interface FormatOptions {
+export interface FormatOptions {
   language: Language;
   regionCode: string | null;
   /** From the phone's region settings, which can disagree with the language. */
   decimalSeparator: string;
   uses24HourClock: boolean | null;
   unit: TemperatureUnit;
+  /** Adds the UTC offset to times near a clock change. */
+  marksClockChanges?: boolean;
 }
 
 export type Formatter = ReturnType<typeof createFormatter>;
@@ -60,6 +63,13 @@ function formatDuration(seconds: number, language: Language): string {
     .join(" ");
 }
 
+function isNearClockChange(time: UnixSeconds): boolean {
+  return (
+    fromUnixTime(time - CLOCK_CHANGE_MARGIN_SECONDS).getTimezoneOffset() !==
+    fromUnixTime(time + CLOCK_CHANGE_MARGIN_SECONDS).getTimezoneOffset()
+  );
+}
+
 export function createFormatter(options: FormatOptions) {
   const { language, regionCode, decimalSeparator, uses24HourClock, unit } =
     options;
@@ -76,9 +86,14 @@ export function createFormatter(options: FormatOptions) {
 
   const formatPattern = (time: UnixSeconds, pattern: string) =>
     format(fromUnixTime(time), pattern, { locale });
-  const formatTime = (time: UnixSeconds) => formatPattern(time, timePattern);
+  const getTimePattern = (time: UnixSeconds) =>
+    options.marksClockChanges && isNearClockChange(time)
+      ? `${timePattern} 'UTC'xxx`
+      : timePattern;
+  const formatTime = (time: UnixSeconds) =>
+    formatPattern(time, getTimePattern(time));
   const formatDateTime = (time: UnixSeconds) =>
-    formatPattern(time, `PP, ${timePattern}`);
+    formatPattern(time, `PP, ${getTimePattern(time)}`);
   const getUnitSymbol = (quantity: Quantity) =>
     quantity === "humidity" ? "%" : `°${unit}`;
 

@@ -1,6 +1,6 @@
 import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { createRefusal } from "@/service/import/refusal";
-import { createSliceTimer } from "@/service/import/sliceTimer";
+import { createSliceTimer } from "@/utils/async/sliceTimer";
 import type { TaskControl } from "@/types/common/task.types";
 import type { RefusalCause } from "@/types/import/logFile.types";
 import type { InputFile } from "@/types/platform/services.types";

@@ -1,0 +1,38 @@
+export const verdict = {
+  verdict: {
+    inRange: "Im Bereich",
+    outOfRange: "Außerhalb",
+    incomplete: "Unvollständig",
+    none: "Ohne Bewertung",
+    cause: {
+      notInUse: "Die Messstelle war außer Betrieb.",
+      noLimits: "Für die gemessenen Größen galt kein Grenzwert.",
+      onlySpotReadings:
+        "Es gibt nur Einzelwerte, und die Zeit dazwischen ist unbekannt.",
+    },
+    reason: {
+      gap: "Lücke in der Aufzeichnung.",
+      noSensor: "Kein Sensor an der Messstelle.",
+      notDownloaded: "Nicht heruntergeladen.",
+      missingValues: {
+        temperature: "Temperaturwerte fehlen.",
+        humidity: "Feuchtewerte fehlen.",
+      },
+      noLimit: {
+        temperature: "Kein Temperaturgrenzwert in Kraft.",
+        humidity: "Kein Feuchtegrenzwert in Kraft.",
+      },
+      uncertainTime: "Unsichere Zeiten.",
+      setAside: "Zurückgestellte Datensätze können in diese Zeit gehören.",
+      logbookLost:
+        "Beim Schaden an der Datenbank können Logbucheinträge verloren gegangen sein.",
+    },
+    unmeasured: "{{quantity}}: nicht gemessen, daher nicht bewertet.",
+    unlimited: "{{quantity}}: kein Grenzwert, daher nicht bewertet.",
+    spotExceedance: "{{limit}}: Einzelwert von {{value}} am {{time}}.",
+    shortRuns_one:
+      "{{count, grouped}} kurze Grenzwertverletzung innerhalb der Verzögerung: {{duration}}.",
+    shortRuns_other:
+      "{{count, grouped}} kurze Grenzwertverletzungen, jede innerhalb der Verzögerung: zusammen {{duration}}.",
+  },
+};

@@ -1,0 +1,38 @@
+export const verdict = {
+  verdict: {
+    inRange: "In range",
+    outOfRange: "Out of range",
+    incomplete: "Incomplete",
+    none: "No verdict",
+    cause: {
+      notInUse: "The place was not in use.",
+      noLimits: "No limit applied to what was measured.",
+      onlySpotReadings:
+        "There are only spot readings, and the time between them is unknown.",
+    },
+    reason: {
+      gap: "Gap in the log.",
+      noSensor: "No sensor in the place.",
+      notDownloaded: "Not downloaded.",
+      missingValues: {
+        temperature: "Temperature values are missing.",
+        humidity: "Humidity values are missing.",
+      },
+      noLimit: {
+        temperature: "No temperature limit in force.",
+        humidity: "No humidity limit in force.",
+      },
+      uncertainTime: "Uncertain times.",
+      setAside: "Records that were set aside may belong to this time.",
+      logbookLost:
+        "Logbook entries may have been lost when the database was damaged.",
+    },
+    unmeasured: "{{quantity}}: not measured, so not judged.",
+    unlimited: "{{quantity}}: no limit, so not judged.",
+    spotExceedance: "{{limit}}: a spot reading of {{value}} on {{time}}.",
+    shortRuns_one:
+      "{{count, grouped}} short run beyond a limit, within its delay: {{duration}}.",
+    shortRuns_other:
+      "{{count, grouped}} short runs beyond a limit, each within its delay: {{duration}} in all.",
+  },
+};

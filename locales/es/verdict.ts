@@ -1,0 +1,38 @@
+export const verdict = {
+  verdict: {
+    inRange: "En rango",
+    outOfRange: "Fuera de rango",
+    incomplete: "Incompleto",
+    none: "Sin evaluar",
+    cause: {
+      notInUse: "La ubicación estaba fuera de uso.",
+      noLimits: "No regía ningún límite para lo medido.",
+      onlySpotReadings:
+        "Solo hay lecturas puntuales, y se desconoce lo ocurrido entre ellas.",
+    },
+    reason: {
+      gap: "Laguna en el registro.",
+      noSensor: "Sin sensor en la ubicación.",
+      notDownloaded: "Sin descargar.",
+      missingValues: {
+        temperature: "Faltan valores de temperatura.",
+        humidity: "Faltan valores de humedad.",
+      },
+      noLimit: {
+        temperature: "Sin límite de temperatura vigente.",
+        humidity: "Sin límite de humedad vigente.",
+      },
+      uncertainTime: "Horas inciertas.",
+      setAside: "Algunos registros apartados pueden ser de este intervalo.",
+      logbookLost:
+        "Pueden haberse perdido entradas de la bitácora al dañarse la base de datos.",
+    },
+    unmeasured: "{{quantity}}: no se mide, por lo que no se evalúa.",
+    unlimited: "{{quantity}}: sin límite, por lo que no se evalúa.",
+    spotExceedance: "{{limit}}: lectura puntual de {{value}} el {{time}}.",
+    shortRuns_one:
+      "{{count, grouped}} rebase breve, dentro del retardo: {{duration}}.",
+    shortRuns_other:
+      "{{count, grouped}} rebases breves, cada uno dentro del retardo: {{duration}} en total.",
+  },
+};

@@ -1,0 +1,39 @@
+export const verdict = {
+  verdict: {
+    inRange: "Dans la plage",
+    outOfRange: "Hors plage",
+    incomplete: "Incomplet",
+    none: "Non évalué",
+    cause: {
+      notInUse: "L’emplacement était hors service.",
+      noLimits: "Aucun seuil ne s’appliquait aux grandeurs mesurées.",
+      onlySpotReadings:
+        "Il n’y a que des mesures ponctuelles, et le temps qui les sépare est inconnu.",
+    },
+    reason: {
+      gap: "Lacune dans l’enregistrement.",
+      noSensor: "Aucun capteur à cet emplacement.",
+      notDownloaded: "Non téléchargé.",
+      missingValues: {
+        temperature: "Des valeurs de température manquent.",
+        humidity: "Des valeurs d’humidité manquent.",
+      },
+      noLimit: {
+        temperature: "Aucun seuil de température en vigueur.",
+        humidity: "Aucun seuil d’humidité en vigueur.",
+      },
+      uncertainTime: "Heures incertaines.",
+      setAside: "Des relevés mis de côté peuvent dater de ce moment.",
+      logbookLost:
+        "Des entrées du journal ont pu être perdues quand la base de données a été endommagée.",
+    },
+    unmeasured: "{{quantity}}\u00a0: non mesurée, donc non évaluée.",
+    unlimited: "{{quantity}}\u00a0: sans seuil, donc non évaluée.",
+    spotExceedance:
+      "{{limit}}\u00a0: mesure ponctuelle de {{value}} le {{time}}.",
+    shortRuns_one:
+      "{{count, grouped}} dépassement bref, dans le délai\u00a0: {{duration}}.",
+    shortRuns_other:
+      "{{count, grouped}} dépassements brefs, chacun dans le délai\u00a0: {{duration}} au total.",
+  },
+};

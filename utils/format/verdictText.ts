@@ -1,0 +1,70 @@
+import { LIMIT_DEFINITIONS, QUANTITIES } from "@/constants/limits";
+import type { Localization } from "@/types/common/localization.types";
+import type { ExcursionTotals } from "@/types/history/excursion.types";
+import type { Statistics } from "@/types/history/statistics.types";
+import type { Verdict, VerdictReason } from "@/types/place/verdict.types";
+import { describeDoubt } from "./doubtText";
+import { describeExcursion } from "./limitText";
+
+/** Gives the cause without the dates. */
+export function describeVerdictReason(
+  reason: VerdictReason,
+  localization: Localization,
+): string {
+  const { t } = localization;
+  if ("quantity" in reason)
+    return t(`verdict.reason.${reason.type}.${reason.quantity}`);
+  const text = t(`verdict.reason.${reason.type}`);
+  return "doubt" in reason
+    ? `${text} ${describeDoubt(reason.doubt, localization)}`
+    : text;
+}
+
+/** Says why there is no verdict, or which quantities it leaves out. */
+export function describeUnjudged(
+  { noVerdictCause, judgedQuantities, unmeasuredQuantities }: Verdict,
+  statistics: Statistics,
+  { t }: Localization,
+): string[] {
+  const quantityTexts = QUANTITIES.flatMap((quantity) => {
+    const values = { quantity: t(`quantity.${quantity}`) };
+    if (unmeasuredQuantities.includes(quantity))
+      return t("verdict.unmeasured", values);
+    const isLeftOut =
+      statistics[quantity] !== null && !judgedQuantities.includes(quantity);
+    return isLeftOut && !noVerdictCause ? t("verdict.unlimited", values) : [];
+  });
+  return noVerdictCause
+    ? [t(`verdict.cause.${noVerdictCause}`), ...quantityTexts]
+    : quantityTexts;
+}
+
+export function describeSpotExceedances(
+  { spotExceedances }: Verdict,
+  localization: Localization,
+): string[] {
+  const { t, formatter } = localization;
+  return spotExceedances.map((exceedance) =>
+    t("verdict.spotExceedance", {
+      limit: describeExcursion(exceedance, localization),
+      value: formatter.formatQuantity(
+        LIMIT_DEFINITIONS[exceedance.kind].quantity,
+        exceedance.peakValue,
+        2,
+      ),
+      time: formatter.formatDateTime(exceedance.peakAt),
+    }),
+  );
+}
+
+/** Returns null when there is no run within the delay. */
+export function describeShortRuns(
+  totals: ExcursionTotals | null,
+  { t, formatter }: Localization,
+): string | null {
+  if (!totals?.shortRunCount) return null;
+  return t("verdict.shortRuns", {
+    count: totals.shortRunCount,
+    duration: formatter.formatDuration(totals.shortRunSeconds),
+  });
+}
