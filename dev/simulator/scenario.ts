@@ -34,7 +34,7 @@ const faultsSchema = v.object({
   announcedCount: v.optional(v.number()),
 });
 
-const sensorSchema = v.object({
+const sensorKeysSchema = v.object({
   id: v.string(),
   family: v.optional(
     v.picklist([
@@ -63,8 +63,8 @@ const sensorSchema = v.object({
   rssi: v.optional(v.number(), -60),
   rssiNoiseDb: v.optional(v.number(), 0),
   advertIntervalMs: v.optional(v.number(), 1000),
-  temperatureC: v.optional(nullableNumberSchema, 23.15),
-  humidity: v.optional(nullableNumberSchema, 46.2),
+  temperatureC: v.optional(nullableNumberSchema),
+  humidity: v.optional(nullableNumberSchema),
   batteryPct: v.optional(v.number(), 87),
   alarms: v.nullish(
     v.object({
@@ -90,6 +90,22 @@ const sensorSchema = v.object({
   pinEntrySeconds: v.optional(v.number(), 0),
   maxTriggerCount: v.optional(v.number(), 5),
 });
+
+/** The app checks every other family's newest record against its live reading. */
+const CONFIRMED_FAMILIES = ["reference", "kbeacon", "pvvx", "ruuvi"];
+
+function addDefaultReading(sensor: v.InferOutput<typeof sensorKeysSchema>) {
+  const newestRow = CONFIRMED_FAMILIES.includes(sensor.family)
+    ? undefined
+    : sensor.log.at(-1);
+  const {
+    temperatureC = newestRow?.[1] ?? 23.15,
+    humidity = newestRow?.[2] ?? 46.2,
+  } = sensor;
+  return { ...sensor, temperatureC, humidity };
+}
+
+const sensorSchema = v.pipe(sensorKeysSchema, v.transform(addDefaultReading));
 
 const advertSchema = v.object({
   id: v.string(),

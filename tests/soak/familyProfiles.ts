@@ -35,6 +35,30 @@ export const FAMILY_PROFILES = {
     intervalsS: [300],
     ringSize: 3750,
   },
+  govee: {
+    dating: "order",
+    intervalsS: [60],
+    variants: [{ model: "H5075" }, { model: "H5100" }],
+    hidesAddress: true,
+  },
+  thermopro: {
+    dating: "order",
+    intervalsS: [60],
+    variants: [{ model: "TP357S" }, { model: "TP357", logCapacity: 1440 }],
+    hidesAddress: true,
+  },
+  switchbot: {
+    dating: "stamps",
+    intervalsS: [60, 120],
+    variants: [{ model: "Meter Plus" }, { model: "Outdoor Meter" }],
+    canBeErased: true,
+  },
+  sensirion: {
+    dating: "ages",
+    intervalsS: [60, 600, 3600],
+    canBeErased: true,
+    hidesAddress: true,
+  },
   xiaomi: {
     dating: "stamps",
     intervalsS: [3600],

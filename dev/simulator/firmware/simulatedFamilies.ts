@@ -37,7 +37,7 @@ export const SIMULATED_FAMILIES: Record<SensorSpec["family"], SimulatedFamily> =
     },
     switchbot: {
       createFirmware: createSwitchBotFirmware,
-      powerLoss: "clockRestarts",
+      powerLoss: "clockStops",
     },
     sensirion: {
       createFirmware: createSensirionFirmware,

@@ -1,8 +1,10 @@
+import { sum } from "d3-array";
 import type { LogRow } from "@/dev/simulator/scenario";
 import type { SimulatedSensor } from "@/dev/simulator/SimulatedSensor";
 
 export const SECTION_COUNT = 5;
 const DEFAULT_INTERVAL_S = 60;
+const MAX_INTERVAL_S = 3600;
 /** A recorded log's steps vary by a second or two. */
 const MAX_JITTER_S = 2;
 
@@ -18,7 +20,7 @@ function continuesSection(
 ): boolean {
   const elapsedS = time - rows[0][0];
   return rows.length === 1
-    ? elapsedS > 0 && elapsedS <= 0xffff
+    ? elapsedS > 0 && elapsedS <= MAX_INTERVAL_S && elapsedS % 60 === 0
     : Math.abs(elapsedS - rows.length * intervalS) <= MAX_JITTER_S;
 }
 
@@ -46,5 +48,12 @@ export function readSections(sensor: SimulatedSensor): Section[] {
   let overwrittenCount = lifetimeRecordCount - retainedCount;
   for (const { rows } of sections)
     overwrittenCount -= rows.splice(0, overwrittenCount).length;
-  return sections.filter(({ rows }) => rows.length > 0).slice(-SECTION_COUNT);
+  const kept = sections
+    .filter(({ rows }) => rows.length > 0)
+    .slice(-SECTION_COUNT);
+  // A sixth section overwrites the oldest.
+  sensor
+    .readLog()
+    .splice(0, retainedCount - sum(kept, ({ rows }) => rows.length));
+  return kept;
 }

@@ -10,8 +10,8 @@ import { CODES, encodeMessage, parseFirmwareVersion } from "./protocol";
 const UUID_PREFIX = "494e5445-4c4c-495f-524f-434b535f";
 const SERVICE_UUID = `${UUID_PREFIX}4857`;
 const ENCRYPTION_SERVICE_UUID = "00010203-0405-0607-0809-0a0b0c0d1910";
-/** The models whose history appears in a capture or a working client. */
-const CONFIRMED_MODEL_PATTERN = /^H(507[45]|510[0458]|517[47])$/;
+/** The models whose history appears in no capture or working client. */
+const UNCONFIRMED_MODEL_PATTERN = /^H(5072|510[1-3]|5179)$/;
 
 const [SETTINGS, CONTROL, DATA] = ["2011", "2012", "2013"].map(
   (suffix): WritableCharacteristic => ({
@@ -55,7 +55,7 @@ export const goveeDriver: Driver = {
           gatt.openChannel(CONTROL),
           gatt.openSubscription(DATA),
         ),
-        isUnconfirmed: !CONFIRMED_MODEL_PATTERN.test(advert.model.name ?? ""),
+        isUnconfirmed: UNCONFIRMED_MODEL_PATTERN.test(advert.model.name ?? ""),
       },
     };
   },

@@ -13,6 +13,7 @@ export const switchBotDriver: Driver = {
   id: "switchbot",
   serviceUuid: SERVICE_UUID,
   capabilities: {},
+  hasAmbiguousAdvert: true,
   async openSession({ gatt }) {
     const channel = gatt.openChannel(
       {

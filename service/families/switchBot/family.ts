@@ -1,6 +1,6 @@
 import type { Family } from "@/types/sensor/family.types";
 import type { Measurement } from "@/types/sensor/measurement.types";
-import { expandUuid, hasBytes } from "@/utils/binary/bytes";
+import { expandUuid, hasBytes, readMacAddress } from "@/utils/binary/bytes";
 import { decodeMeasurement } from "./measurement";
 import { identifyProduct, type AdvertLayout } from "./models";
 
@@ -52,9 +52,13 @@ export const switchBotFamily: Family = {
     const { layout, model } = product;
     const measurement = readMeasurement(layout, service, manufacturerData);
     if (!measurement) return null;
+    const hasAddress =
+      manufacturerData.byteLength >= 8 &&
+      hasBytes(manufacturerData, COMPANY_ID);
     return {
       ...measurement,
       batteryPercent: readBatteryPercent(layout, service, manufacturerData),
+      address: hasAddress ? readMacAddress(manufacturerData, 2) : undefined,
       model,
     };
   },

@@ -85,7 +85,8 @@ async function transferSection(
 
 export function createHistorySource(channel: RequestChannel): HistorySource {
   return {
-    traits: { powerLoss: "clockRestarts", numbering: "index" },
+    // The clock is inferred from the newest sample, so it appears to stop whenever logging does.
+    traits: { powerLoss: "clockStops", numbering: "index" },
     // A late answer could be taken for that of a later request.
     stopsOnlyOnDisconnect: true,
     isUnconfirmed: true,

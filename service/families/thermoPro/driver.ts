@@ -20,6 +20,7 @@ export const thermoProDriver: Driver = {
   id: "thermopro",
   serviceUuid: SERVICE_UUID,
   capabilities: {},
+  hasAmbiguousAdvert: true,
   async openSession({ gatt, advert }) {
     const channel = gatt.openChannel(
       {
