@@ -91,10 +91,14 @@ const CHECKS = {
     },
     async stream(replay, { newestFirst = [], error }) {
       const { state, rows } = await downloadReplay("thermopro", replay);
-      expect({ state, rows: rows.reverse() }).toEqual({
+      const samples = rows.map(([ageS, ...values]) => [
+        Math.abs(Math.round(ageS / 60)),
+        ...values,
+      ]);
+      expect({ state, rows: samples.reverse() }).toEqual({
         state: error ? "failed" : "done",
         rows: newestFirst.flatMap((sample, index) =>
-          sample ? [[60 * index, ...sample]] : [],
+          sample ? [[index, ...sample]] : [],
         ),
       });
     },

@@ -110,6 +110,19 @@ describe("ThermoPro", () => {
     expect(await app.readRecords()).toEqual([]);
   });
 
+  test("swapped pieces are detected although the checksum holds", async () => {
+    const spec = buildSpec({ family: "thermopro" }, 100);
+    const app = await downloadFrom({ ...spec, faults: { reorderFrames: [3] } });
+    await expectStoredRows(app, spec.log);
+  });
+
+  test("an impossible temperature that the sensor repeats is stored as no reading", async () => {
+    const spec = buildSpec({ family: "thermopro" }, 20);
+    spec.log[5][1] = 327.67;
+    const records = await (await downloadFrom(spec)).readRecords();
+    expect(records[5].temperature).toBeNull();
+  });
+
   test("−0.1 °C is a reading", async () => {
     const log = [[START_TIME - 20, -0.1, 40]];
     await expectStoredRows(

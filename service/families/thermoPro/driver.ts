@@ -5,8 +5,9 @@ import {
   writeEvenSamples,
 } from "@/service/families/shared/evenLog";
 import type { Driver } from "@/types/sensor/family.types";
+import type { LogRequest } from "@/types/sensor/history.types";
 import { readDay } from "./tp357";
-import { readNewestSamples } from "./tp357s";
+import { createSampleReader } from "./tp357s";
 
 const [SERVICE_UUID, REQUEST_UUID, RESPONSE_UUID] = [
   "1910",
@@ -32,7 +33,9 @@ export const thermoProDriver: Driver = {
     );
     // Two unrelated protocols share these UUIDs.
     const readSamples =
-      advert.model.name === "TP357S" ? readNewestSamples : readDay;
+      advert.model.name === "TP357S"
+        ? createSampleReader(channel)
+        : (request: LogRequest) => readDay(channel, request);
     return {
       readIdentity: async () => ({ hardwareKey: null, firmware: null }),
       history: {
@@ -44,7 +47,6 @@ export const thermoProDriver: Driver = {
           const { from } = request.selectRange(LOG_STATE);
           await request.beginTransfer(LOG_STATE);
           const samples = await readSamples(
-            channel,
             request,
             1 + Math.ceil(-from / MINUTE_SECONDS),
           );

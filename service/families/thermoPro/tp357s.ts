@@ -5,6 +5,7 @@ import type { LogRequest } from "@/types/sensor/history.types";
 import { AppError } from "@/utils/async/appError";
 import { waitForDelay } from "@/utils/async/timeout";
 import { sliceBytes } from "@/utils/binary/bytes";
+import { sanitizeMeasurement } from "@/utils/sensor/plausibility";
 import { isLiveReading, type Sample } from "./samples";
 import {
   countSamples,
@@ -66,19 +67,33 @@ async function receiveResponse(
   return null;
 }
 
-/** Resolves to at most `sampleCount` samples, oldest first, or to null for a damaged response. */
-export async function readNewestSamples(
-  channel: RequestChannel,
-  request: LogRequest,
-  sampleCount: number,
-): Promise<Sample[] | null> {
-  for (const frame of PREAMBLE_FRAMES) {
-    await channel.writeValue(frame);
-    await waitForDelay(PREAMBLE_DELAY_MS);
-  }
-  channel.discardBuffered();
-  await channel.writeValue(
-    encodeHistoryRequest(new Date(), Math.min(sampleCount, MAX_SAMPLE_COUNT)),
-  );
-  return (await receiveResponse(channel, request))?.reverse() ?? null;
+function isAnomalous(sample: Sample): boolean {
+  return sample === null || sanitizeMeasurement(sample).temperature === null;
+}
+
+/** The result resolves to at most `sampleCount` samples, oldest first, or to null when it must be called again. */
+export function createSampleReader(channel: RequestChannel) {
+  let previousAnomalies = "";
+
+  return async (
+    request: LogRequest,
+    sampleCount: number,
+  ): Promise<Sample[] | null> => {
+    for (const frame of PREAMBLE_FRAMES) {
+      await channel.writeValue(frame);
+      await waitForDelay(PREAMBLE_DELAY_MS);
+    }
+    channel.discardBuffered();
+    await channel.writeValue(
+      encodeHistoryRequest(new Date(), Math.min(sampleCount, MAX_SAMPLE_COUNT)),
+    );
+    const samples = (await receiveResponse(channel, request))?.reverse();
+    if (!samples?.some(isAnomalous)) return samples ?? null;
+
+    // Swapped pieces keep the checksum but give impossible samples, so a second response must repeat those.
+    const anomalies = JSON.stringify(samples.filter(isAnomalous));
+    const isConfirmed = anomalies === previousAnomalies;
+    previousAnomalies = anomalies;
+    return isConfirmed ? samples : null;
+  };
 }
