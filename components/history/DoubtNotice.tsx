@@ -1,7 +1,7 @@
 import { Notice } from "@/components/common/Notice";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { DoubtfulSpan } from "@/types/history/evidence.types";
-import { describeDoubtfulSpans } from "@/utils/format/doubtText";
+import { summarizeDoubts } from "@/utils/format/doubtText";
 
 interface DoubtNoticeProps {
   uncertainSpans: DoubtfulSpan[];
@@ -13,7 +13,7 @@ export function DoubtNotice({
   uncertainSpans,
   setAsideSpans = [],
 }: DoubtNoticeProps) {
-  const lines = describeDoubtfulSpans(
+  const lines = summarizeDoubts(
     { uncertainSpans, setAsideSpans },
     useLocalization(),
   );

@@ -6,7 +6,7 @@ import type {
 } from "@/types/history/dating.types";
 import type { Doubt } from "@/types/history/evidence.types";
 import type { LogTraits, Run } from "@/types/history/log.types";
-import { hasHole, shiftRun } from "./clockRules";
+import { hasHole, isWithinTolerance, shiftRun } from "./clockRules";
 import { dateExplainedRun } from "./dateExplainedRun";
 import {
   reconcileReadings,
@@ -14,6 +14,9 @@ import {
   type Explanation,
 } from "./reconcileReadings";
 import { describeContradiction, doClocksAgree } from "./selectReadings";
+
+/** 50 ppm: five minutes in ten weeks. */
+const LIKELY_DRIFT_RATIO = 5e-5;
 
 /** A jump may undo a change that left no trace: the outage of a stopping clock, or a jump among missing records. */
 function findHiddenDoubt(
@@ -30,6 +33,21 @@ function findHiddenDoubt(
     laterJumps.some(({ kind }) => kind !== "hole" && kind !== "oddStep")
     ? { cause: "missingRecords", seconds: null }
     : null;
+}
+
+/** After a restart, no second reading measures the drift of the clock that a run was logged by. */
+function findUnmeasuredDrift(
+  { first, last }: Run,
+  reading: TimelineReading,
+): Doubt | null {
+  const distance = Math.max(
+    last.sensorTime - reading.sensorTime,
+    reading.sensorTime - first.sensorTime,
+  );
+  const seconds = Math.round(LIKELY_DRIFT_RATIO * distance);
+  return isWithinTolerance(seconds)
+    ? null
+    : { cause: "clockRestarted", seconds };
 }
 
 /** The jumps do not add up. Uses the reading at which both clocks agree, or else the earlier one. */
@@ -89,7 +107,10 @@ export function dateBetweenReadings(
       dated.doubt ??
       findHiddenDoubt(span, index, powerLoss) ??
       (followsJump ? end.doubt : start.doubt) ??
-      (precedesJump ? start.doubt : end.doubt);
+      (precedesJump ? start.doubt : end.doubt) ??
+      (result === "unchecked" && followsJump !== precedesJump
+        ? findUnmeasuredDrift({ first, last }, followsJump ? end : start)
+        : null);
     return { first, last, span: dated.span, doubt };
   }
 

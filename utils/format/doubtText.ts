@@ -1,8 +1,10 @@
+import { sum } from "d3-array";
 import type { Localization } from "@/types/common/localization.types";
 import type {
   ClockCorrection,
   Doubt,
   DoubtCause,
+  DoubtfulSpan,
   TimeEvidence,
 } from "@/types/history/evidence.types";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -32,24 +34,38 @@ export function describePossibleSpan(
     : t("doubt.loggedBefore", { time: formatter.formatDateTime(span.to) });
 }
 
-/** Returns a line for each span that is uncertain or set aside. */
-export function describeDoubtfulSpans(
-  { uncertainSpans, setAsideSpans }: Omit<TimeEvidence, "corrections">,
+function describeUncertainSpan(
+  span: DoubtfulSpan,
   localization: Localization,
-): string[] {
+): string {
   const { t, formatter } = localization;
-  const uncertain = uncertainSpans.map((span) => [
-    t("doubt.uncertain", { span: formatter.formatSpan(span) }),
-    describeDoubt(span.doubt, localization),
-  ]);
-  const setAside = setAsideSpans.map((span) => [
-    t("doubt.setAside", { count: span.recordCount }),
+  const spanText = t("doubt.uncertain", { span: formatter.formatSpan(span) });
+  return `${spanText} ${describeDoubt(span.doubt, localization)}`;
+}
+
+function describeSetAsideSpan(
+  span: DoubtfulSpan,
+  localization: Localization,
+): string {
+  return [
+    localization.t("doubt.setAside", { count: span.recordCount }),
     describeDoubt(span.doubt, localization),
     ...(span.doubt.cause === "pending"
       ? []
       : [describePossibleSpan(span, localization)]),
-  ]);
-  return [...uncertain, ...setAside].map((sentences) => sentences.join(" "));
+  ].join(" ");
+}
+
+/** Returns a line for each uncertain span, and one that counts the records set aside. */
+export function summarizeDoubts(
+  { uncertainSpans, setAsideSpans }: Omit<TimeEvidence, "corrections">,
+  localization: Localization,
+): string[] {
+  const count = sum(setAsideSpans, (span) => span.recordCount);
+  return [
+    ...uncertainSpans.map((span) => describeUncertainSpan(span, localization)),
+    ...(count > 0 ? [localization.t("doubt.setAside", { count })] : []),
+  ];
 }
 
 function describeCorrection(
@@ -69,7 +85,12 @@ export function describeTimeEvidence(
   localization: Localization,
 ): string[] {
   return [
-    ...describeDoubtfulSpans(evidence, localization),
+    ...evidence.uncertainSpans.map((span) =>
+      describeUncertainSpan(span, localization),
+    ),
+    ...evidence.setAsideSpans.map((span) =>
+      describeSetAsideSpan(span, localization),
+    ),
     ...evidence.corrections.map((correction) =>
       describeCorrection(correction, localization),
     ),

@@ -1,7 +1,7 @@
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import type { Localization } from "@/types/common/localization.types";
 import type { DownloadOutcome } from "@/types/history/download.types";
-import { describeDoubtfulSpans } from "./doubtText";
+import { summarizeDoubts } from "./doubtText";
 
 function describeClock(
   { clock }: DownloadOutcome,
@@ -38,7 +38,7 @@ export function describeOutcome(
     gapCount === 0 && !hasDoubt(outcome) && t("download.noGaps"),
   ];
   const lines = [
-    ...describeDoubtfulSpans(outcome, localization),
+    ...summarizeDoubts(outcome, localization),
     span
       ? countTexts.filter(Boolean).join(" ")
       : setAsideSpans.length === 0 && t("download.nothingNew"),

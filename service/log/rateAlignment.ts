@@ -1,0 +1,120 @@
+import { pairs } from "d3-array";
+import {
+  computeDriftAllowance,
+  doOffsetsAgree,
+  getOffset,
+  isClockSet,
+} from "@/service/dating/clockRules";
+import { listStamps } from "@/service/dating/outline";
+import type {
+  ClockReading,
+  LogPoint,
+  SensorLog,
+} from "@/types/history/log.types";
+import {
+  countEvidenceBits,
+  findNumberingOffset,
+  type LogPair,
+} from "./compareOverlap";
+import type { KnownRecord } from "./LogReader";
+import { computeMeanStep } from "./logSpacing";
+import { getLatestReading, isLogComplete } from "./receivedRanges";
+
+/** The stamps leave few alignments to choose from, so the values have little to prove. */
+const MIN_EVIDENCE_BITS = 5;
+
+export const SUPPORT = { none: 0, plausible: 1, numbered: 2, proven: 3 };
+
+/** Returns the log's next reading after a record, unless the clock has visibly jumped between the two. */
+function findReadingOfRun(log: SensorLog, record: LogPoint) {
+  const reading = log.readings.find(
+    ({ position }) => position > record.position,
+  );
+  if (!reading) return undefined;
+  const between = listStamps(log.segments).filter(
+    ({ position }) => position > record.position && position < reading.position,
+  );
+  const hasJumped =
+    isClockSet(record.sensorTime) !== isClockSet(reading.sensorTime) ||
+    pairs([record, ...between]).some(
+      ([a, b]) => b.sensorTime <= a.sensorTime,
+    ) ||
+    reading.sensorTime + reading.precisionSeconds <
+      (between.at(-1) ?? record).sensorTime;
+  return hasJumped ? undefined : reading;
+}
+
+/** Only such a change makes a clock that is set repeat its stamps. */
+function isSetBackByWholeSteps(
+  before: ClockReading,
+  after: ClockReading,
+  log: SensorLog,
+): boolean {
+  const change = getOffset(after) - getOffset(before);
+  const step = computeMeanStep(log);
+  const remainder = change - Math.round(change / step) * step;
+  return (
+    change > 0 && Math.abs(remainder) <= computeDriftAllowance(before, after)
+  );
+}
+
+function areReadingsInOrder(
+  { earlier, later }: LogPair,
+  offset: number,
+): boolean {
+  const before = getLatestReading(earlier.log);
+  const after = getLatestReading(later.log);
+  return (
+    after.position + offset >= before.position ||
+    after.phoneTime < before.phoneTime
+  );
+}
+
+/** True when the logs begin with the same record, or the sensor gave their records the same numbers. */
+function haveSameStart({ earlier, later }: LogPair, offset: number): boolean {
+  const getStart = ({ traits, segments, readings: [reading] }: SensorLog) =>
+    traits.numbering === "counter"
+      ? reading.position - reading.sensorPosition
+      : (segments.at(0)?.firstPosition ?? NaN);
+  return getStart(earlier.log) === getStart(later.log) + offset;
+}
+
+/** A steady fridge repeats stamps and values after a restart, so a flat overlap needs further support. */
+export function rateAlignment(
+  pair: LogPair,
+  offset: number,
+  overlap: KnownRecord[],
+) {
+  const { earlier, later } = pair;
+  const record = overlap[overlap.length - 1];
+  const before = findReadingOfRun(earlier.log, record);
+  const after = findReadingOfRun(later.log, {
+    ...record,
+    position: record.position - offset,
+  });
+  if (
+    (before && after && doOffsetsAgree(before, after)) ||
+    countEvidenceBits(overlap) >= MIN_EVIDENCE_BITS
+  )
+    return SUPPORT.proven;
+
+  const lastVisit = getLatestReading(earlier.log);
+  const wasClockSet = overlap.some(({ sensorTime }) => isClockSet(sensorTime));
+  // The offset of a clock that counts from zero is the time of its restart.
+  if (!wasClockSet && after && getOffset(after) >= lastVisit.phoneTime)
+    return SUPPORT.none;
+  if (offset === findNumberingOffset(pair)) return SUPPORT.numbered;
+  if (
+    !areReadingsInOrder(pair, offset) &&
+    !(wasClockSet && haveSameStart(pair, offset))
+  )
+    return SUPPORT.none;
+  // The rest of the log would show whether the clock was set back.
+  const mayBeRepeated =
+    wasClockSet &&
+    before &&
+    after &&
+    !isLogComplete(later.log) &&
+    isSetBackByWholeSteps(before, after, earlier.log);
+  return mayBeRepeated ? SUPPORT.none : SUPPORT.plausible;
+}
