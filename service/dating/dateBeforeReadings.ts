@@ -47,6 +47,8 @@ function estimateBeforeJump(
   jump: ClockJump,
   sensorTime: number,
 ): ShiftEstimate {
+  if (!isCertainJump(jump) && isWithinTolerance(computeExcess(0, jump)))
+    return later;
   // Nothing suggests that a clock has been changed if it is right now, or was never set.
   const seemsUntouched = later.shift === 0 || !isClockSet(sensorTime);
   if (seemsUntouched && (jump.kind === "gap" || jump.kind === "oddStep"))

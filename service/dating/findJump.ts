@@ -55,7 +55,8 @@ export function findJump(
       min: 0,
       max: usualStep.max || usualStep.afterChange.max,
     };
-  if (isWithinTolerance(computeExcess(0, { min, max }))) return null;
+  if (isWithinTolerance(computeExcess(0, { min, max })))
+    return usualStep.hasChanged ? { kind: "oddStep", min, max } : null;
   const excess = computeExcess(step, {
     min: minStepCount * usualStep.afterChange.min,
     max: maxStepCount * usualStep.afterChange.max,

@@ -13,6 +13,8 @@ const IRREGULAR_STEP_COUNT = 6;
 export interface UsualStep extends Bounds {
   /** A step within these bounds may be the first of a new logging interval. */
   afterChange: Bounds;
+  /** True when the regular steps on the two sides differ. */
+  hasChanged?: boolean;
 }
 
 const ANY_STEP: Bounds = { min: 0, max: MAX_STEP_SECONDS };
@@ -75,6 +77,7 @@ export function createUsualStepLookup(stamps: Stamp[]) {
     const hasChanged = Math.abs(after - before) > MAX_JITTER_SECONDS;
     return {
       ...bounds,
+      hasChanged,
       afterChange: hasChanged ? { ...bounds, max: before + after } : bounds,
     };
   };

@@ -1,4 +1,4 @@
-import { min, sort } from "d3-array";
+import { extent, min, sort } from "d3-array";
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import {
   computeDriftAllowance,
@@ -15,7 +15,7 @@ import {
 } from "./compareOverlap";
 import { getLatestReading } from "./receivedRanges";
 
-/** A long overlap may be further from the expected time than drift explains, by this share of its length. */
+/** A long overlap of values may be further from the expected time than drift explains, by this share of its length. */
 const OVERLAP_ALLOWANCE_RATIO = 0.25;
 
 /** An unknown logging phase only ever adds to an offset, so the lowest of similar offsets is the best. */
@@ -50,9 +50,11 @@ async function alignByReadingPair(
   for (const alignment of sort(alignments, getRank)) {
     const overlap = await compareOverlap(pair, alignment);
     if (!overlap?.length) continue;
-    const length = overlap[overlap.length - 1].position - overlap[0].position;
+    const [start = 0, end = 0] = extent(overlap, ({ position, temperature }) =>
+      temperature === null ? undefined : position,
+    );
     const error = Math.abs(alignment.offset - expected);
-    if (error <= allowance + OVERLAP_ALLOWANCE_RATIO * length)
+    if (error <= allowance + OVERLAP_ALLOWANCE_RATIO * (end - start))
       return alignment.offset;
   }
   return null;

@@ -1,3 +1,4 @@
+import { min } from "d3-array";
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { getOffset } from "@/service/dating/clockRules";
 import { findNewestPosition, listAlignments } from "./clocklessAlignments";
@@ -75,9 +76,11 @@ export async function alignByFirstRecord(
   if (earlierStart === undefined || laterStart === undefined) return null;
   const [before, after] = [earlier, later].map(getLatestReading);
   const offset = earlierStart - laterStart;
+  // The phone may have been ahead at some readings.
+  const readAt = before.sensorTime + (min(earlier.readings, getOffset) ?? 0);
   const isCandidate =
     laterStart + getOffset(after) <
-      before.phoneTime - before.precisionSeconds - CLOCK_TOLERANCE_SECONDS &&
+      readAt - before.precisionSeconds - CLOCK_TOLERANCE_SECONDS &&
     after.position + offset + after.precisionSeconds >= before.position;
   const overlap =
     isCandidate &&

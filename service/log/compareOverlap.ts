@@ -5,6 +5,8 @@ import { computePositionStep, getStampTolerance } from "./logSpacing";
 import { getLatestReading, moveRange } from "./receivedRanges";
 import { areValuesCompatible } from "./segmentRecords";
 
+/** A cycle shows once it has run one and a half times. */
+const MAX_PERIOD_RATIO = 0.7;
 const MAX_EXAMINED_CHANGE_COUNT = 1000;
 
 /** `later` has the more recent reading. */
@@ -60,7 +62,7 @@ export function countEvidenceBits(overlap: KnownRecord[]): number {
     values.every(
       (value, index) => index < period || value === values[index - period],
     );
-  return range(1, values.length / 2).some(hasPeriod) ? 0 : bits;
+  return range(1, MAX_PERIOD_RATIO * values.length).some(hasPeriod) ? 0 : bits;
 }
 
 /** Returns the offset under which the sensor has kept its numbering, or null when its log has not grown. */

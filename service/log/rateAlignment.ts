@@ -23,7 +23,7 @@ import { getLatestReading, isLogComplete } from "./receivedRanges";
 /** The stamps leave few alignments to choose from, so the values have little to prove. */
 const MIN_EVIDENCE_BITS = 5;
 
-export const SUPPORT = { none: 0, plausible: 1, numbered: 2, proven: 3 };
+export const SUPPORT = { none: 0, plausible: 1, distinctive: 2, expected: 3 };
 
 /** Returns the log's next reading after a record, unless the clock has visibly jumped between the two. */
 function findReadingOfRun(log: SensorLog, record: LogPoint) {
@@ -56,6 +56,19 @@ function isSetBackByWholeSteps(
   return (
     change > 0 && Math.abs(remainder) <= computeDriftAllowance(before, after)
   );
+}
+
+/** True when an undisturbed clock has run for as long as the records between the latest readings take. */
+function matchesElapsedTime(
+  { earlier, later }: LogPair,
+  offset: number,
+): boolean {
+  const before = getLatestReading(earlier.log);
+  const after = getLatestReading(later.log);
+  const expectedCount =
+    (after.sensorTime - before.sensorTime) / computeMeanStep(earlier.log);
+  const count = after.position + offset - before.position;
+  return doOffsetsAgree(before, after) && Math.abs(count - expectedCount) <= 1;
 }
 
 function areReadingsInOrder(
@@ -92,18 +105,20 @@ export function rateAlignment(
     ...record,
     position: record.position - offset,
   });
-  if (
+  const isDistinctive =
     (before && after && doOffsetsAgree(before, after)) ||
-    countEvidenceBits(overlap) >= MIN_EVIDENCE_BITS
-  )
-    return SUPPORT.proven;
-
-  const lastVisit = getLatestReading(earlier.log);
+    countEvidenceBits(overlap) >= MIN_EVIDENCE_BITS;
   const wasClockSet = overlap.some(({ sensorTime }) => isClockSet(sensorTime));
   // The offset of a clock that counts from zero is the time of its restart.
-  if (!wasClockSet && after && getOffset(after) >= lastVisit.phoneTime)
-    return SUPPORT.none;
-  if (offset === findNumberingOffset(pair)) return SUPPORT.numbered;
+  const hasRestartedSince =
+    !wasClockSet &&
+    after &&
+    getOffset(after) >= getLatestReading(earlier.log).phoneTime;
+
+  if (hasRestartedSince && !isDistinctive) return SUPPORT.none;
+  if (offset === findNumberingOffset(pair) || matchesElapsedTime(pair, offset))
+    return SUPPORT.expected;
+  if (isDistinctive) return SUPPORT.distinctive;
   if (
     !areReadingsInOrder(pair, offset) &&
     !(wasClockSet && haveSameStart(pair, offset))
