@@ -77,11 +77,13 @@ function applyLogTraits({ readings, traits }: SensorLog, runs: RunEstimate[]) {
   }
 }
 
-/** A reading that fetched no record has no known place among the readings around it. */
+/** A reading whose download was cut before its first record has no known place among the other logs' records. */
 function hasKnownOrder(log: SensorLog, index: number, logs: SensorLog[]) {
-  const [{ sequence }] = log.readings;
+  if (log.segments.length > 0) return true;
+  const [{ sequence, position }] = log.readings;
+  const wasSensorEmpty = log.startPosition === position;
   return (
-    log.segments.length > 0 ||
+    (wasSensorEmpty || log.landmarks.length > 0) &&
     logs
       .slice(0, index)
       .every(

@@ -56,7 +56,9 @@ export function findJump(
       max: usualStep.max || usualStep.afterChange.max,
     };
   if (isWithinTolerance(computeExcess(0, { min, max })))
-    return usualStep.hasChanged ? { kind: "oddStep", min, max } : null;
+    return usualStep.hasChanged
+      ? { kind: "oddStep", min: Math.min(min, 0), max: 0 }
+      : null;
   const excess = computeExcess(step, {
     min: minStepCount * usualStep.afterChange.min,
     max: maxStepCount * usualStep.afterChange.max,

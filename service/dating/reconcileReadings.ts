@@ -73,9 +73,11 @@ export function reconcileReadings(
   const ambiguous = entries.flatMap(({ jump }) =>
     jump && !isCertainJump(jump) ? jump : [],
   );
-  // Tries none of the ambiguous jumps, failing that each one alone, and all of them, which may cancel.
+  // Tries none of the ambiguous jumps, each one alone unless that settles it, and all of them, which may cancel.
   const withNone = buildExplanation(entries, () => false);
-  const singles = addsUp(withNone) ? [] : ambiguous;
+  const { min, max } = sumBounds(withNone);
+  const hasSlack = max < Infinity && !isWithinTolerance(max - min);
+  const singles = addsUp(withNone) && !hasSlack ? [] : ambiguous;
   const candidates = [
     withNone,
     ...singles.map((single) =>
@@ -85,7 +87,7 @@ export function reconcileReadings(
   ];
   const explanations = candidates.filter(addsUp);
   if (explanations.length > 0) {
-    return sumBounds(withNone).max < Infinity
+    return max < Infinity
       ? { result: "agree", explanations, unexplainedSeconds: 0 }
       : {
           result: "unchecked",

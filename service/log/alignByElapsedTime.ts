@@ -13,6 +13,7 @@ import {
   type Alignment,
   type LogPair,
 } from "./compareOverlap";
+import { movePoint } from "./logPoints";
 import { getLatestReading } from "./receivedRanges";
 
 /** A long overlap of values may be further from the expected time than drift explains, by this share of its length. */
@@ -33,7 +34,10 @@ async function alignByReadingPair(
 ): Promise<number | null> {
   const { earlier, later } = pair;
   const expected = getOffset(after) - getOffset(before);
-  const allowance = computeDriftAllowance(before, after);
+  const allowance = computeDriftAllowance(
+    before,
+    movePoint(after, expected, "seconds"),
+  );
   const reach = allowance + CLOCK_TOLERANCE_SECONDS;
   const likeliest =
     findLowestOffset(later.log, after) -

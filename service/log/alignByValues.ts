@@ -5,8 +5,6 @@ import { findNewestPosition, listAlignments } from "./clocklessAlignments";
 import {
   compareOverlap,
   countEvidenceBits,
-  findNumberingOffset,
-  type Alignment,
   type LogPair,
 } from "./compareOverlap";
 import type { KnownRecord, LogReader } from "./LogReader";

@@ -42,6 +42,8 @@ export async function compareOverlap(
   for (const record of await earlier.readRange({ from, to: window.to })) {
     const other = laterByPosition.get(record.position);
     if (!other) continue;
+    // A log that was just joined still holds some records twice.
+    laterByPosition.delete(record.position);
     if (Math.abs(other.sensorTime - record.sensorTime) > stampTolerance)
       return null;
     if (!areValuesCompatible(record, other)) return null;

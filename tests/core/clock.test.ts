@@ -10,7 +10,6 @@ import {
   interruptBattery,
   launchWithLogger,
   LOG_FAMILIES,
-  readEvidence,
   readRows,
 } from "@/tests/support/runningLogger";
 import {
@@ -22,7 +21,7 @@ import {
 registerVirtualTime();
 
 /** Visits fall between two records. */
-const SHIFT_SECONDS = 8 * HOUR_SECONDS + 20;
+const VISIT_INTERVAL_SECONDS = 8 * HOUR_SECONDS + 20;
 const YEAR_SECONDS = 365 * DAY_SECONDS;
 
 describe.each(["reference", "kbeacon"])(
@@ -32,10 +31,10 @@ describe.each(["reference", "kbeacon"])(
       "keeps every %s record at its true time",
       async (climate) => {
         const app = await launchWithLogger({ family }, CLIMATES[climate]);
-        await downloadAfter(app, SHIFT_SECONDS);
+        await downloadAfter(app, VISIT_INTERVAL_SECONDS);
         for (const outageSeconds of [HOUR_SECONDS, DAY_SECONDS]) {
           interruptBattery(app, outageSeconds);
-          await downloadAfter(app, SHIFT_SECONDS);
+          await downloadAfter(app, VISIT_INTERVAL_SECONDS);
         }
         await expectTrueHistory(app);
       },
@@ -49,7 +48,7 @@ describe("a pvvx that logs five days and lies flat for two", () => {
       family: "pvvx",
       logIntervalS: HOUR_SECONDS,
     });
-    skipTime(SHIFT_SECONDS);
+    skipTime(VISIT_INTERVAL_SECONDS);
     if (wasReadBefore) await app.downloadHistory();
     skipTime(5 * DAY_SECONDS);
     interruptBattery(app, 2 * DAY_SECONDS);
@@ -84,9 +83,9 @@ describe.each(LOG_FAMILIES)(
     describe.each([YEAR_SECONDS, -HOUR_SECONDS])("by %p s", (errorSeconds) => {
       async function downloadWithWrongPhone() {
         const app = await launchWithLogger({ family });
-        await downloadAfter(app, SHIFT_SECONDS);
+        await downloadAfter(app, VISIT_INTERVAL_SECONDS);
         setPhoneClockOffset(app.simulation, errorSeconds);
-        const { outcome } = await downloadAfter(app, SHIFT_SECONDS);
+        const { outcome } = await downloadAfter(app, VISIT_INTERVAL_SECONDS);
         setPhoneClockOffset(app.simulation, 0);
         return { app, outcome };
       }
@@ -100,7 +99,7 @@ describe.each(LOG_FAMILIES)(
 
       test("has every record once and verified after the third", async () => {
         const { app } = await downloadWithWrongPhone();
-        await downloadAfter(app, SHIFT_SECONDS);
+        await downloadAfter(app, VISIT_INTERVAL_SECONDS);
         await expectTrueHistory(app);
       });
     });
@@ -110,7 +109,7 @@ describe.each(LOG_FAMILIES)(
 describe.each(CLOCKED_FAMILIES)("%s", (family) => {
   test("the warm hour after another app set the clock back is stored at its true time", async () => {
     const app = await launchWithLogger({ family }, CLIMATES.constant);
-    await downloadAfter(app, SHIFT_SECONDS);
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
     app.device.setClock(app.device.readClock() - HOUR_SECONDS);
     app.device.climate = () => [15, 50];
     await downloadAfter(app, HOUR_SECONDS);
@@ -119,16 +118,16 @@ describe.each(CLOCKED_FAMILIES)("%s", (family) => {
 
   test("a wrong clock is left as it is", async () => {
     const app = await launchWithLogger({ family, clockOffsetS: 900 });
-    await downloadAfter(app, SHIFT_SECONDS);
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
     expect(app.device.spec.clockOffsetS).toBe(900);
   });
 
   test("a record dated years ahead is set aside, and later records still arrive", async () => {
     const app = await launchWithLogger({ family });
-    skipTime(SHIFT_SECONDS);
+    skipTime(VISIT_INTERVAL_SECONDS);
     app.device.readLog().at(-1)[0] += 9 * YEAR_SECONDS;
     await app.downloadHistory();
-    await downloadAfter(app, SHIFT_SECONDS);
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
     expect(app.getStoredSensor().history).toMatchObject({
       recordCount: 191,
       excludedCount: 1,
@@ -149,14 +148,26 @@ describe.each(CLOCKED_FAMILIES)("%s", (family) => {
   });
 });
 
+test("a download that fails before its first record does not hide a pvvx's outage", async () => {
+  const app = await launchWithLogger({ family: "pvvx" });
+  await app.downloadHistory();
+  skipTime(VISIT_INTERVAL_SECONDS);
+  interruptBattery(app, DAY_SECONDS);
+  app.device.spec.faults.silenceAfterRecords = 0;
+  await app.downloadHistory();
+  expect(
+    (await downloadAfter(app, VISIT_INTERVAL_SECONDS)).outcome.uncertainSpans,
+  ).toMatchObject([{ recordCount: 192, doubt: { cause: "flatBattery" } }]);
+});
+
 test("renaming a pvvx, which sets its clock back, leaves nothing uncertain", async () => {
   const app = await launchWithLogger({ family: "pvvx", logIntervalS: 1800 });
-  skipTime(SHIFT_SECONDS + 1200);
+  skipTime(VISIT_INTERVAL_SECONDS + 1200);
   await app.connectSensor();
   await runUntilSettled(
     app.core.connections.writeSettings(app.device.id, { name: "Cellar" }),
   );
   await runUntilSettled(app.core.session.disconnectSensor());
-  await downloadAfter(app, SHIFT_SECONDS);
+  await downloadAfter(app, VISIT_INTERVAL_SECONDS);
   await expectTrueHistory(app);
 });

@@ -20,7 +20,7 @@ import {
 
 registerVirtualTime();
 
-const SHIFT_SECONDS = 4 * HOUR_SECONDS + 20;
+const VISIT_INTERVAL_SECONDS = 4 * HOUR_SECONDS + 20;
 const WRONG_CLOCK = { clockOffsetS: 3 * HOUR_SECONDS };
 
 async function swapBackups(first, second) {
@@ -44,7 +44,7 @@ describe.each(LOG_FAMILIES)("a %s with a wrong clock", (family) => {
       ...WRONG_CLOCK,
       clockDriftPpm: 80,
     });
-    await downloadAfter(app, SHIFT_SECONDS);
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
     const rows = await readRows(app);
     await app.core.sensors.deleteHistory(app.getStoredSensor().id);
     await downloadAfter(app, DAY_SECONDS);
@@ -53,9 +53,9 @@ describe.each(LOG_FAMILIES)("a %s with a wrong clock", (family) => {
 
   test("gives a second phone the true times too", async () => {
     const app = await launchWithLogger({ family, ...WRONG_CLOCK });
-    await downloadAfter(app, SHIFT_SECONDS);
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
     const second = await launchSecondPhone(app);
-    await downloadAfter(second, SHIFT_SECONDS);
+    await downloadAfter(second, VISIT_INTERVAL_SECONDS);
     await expectTrueHistory(second);
   });
 
@@ -66,7 +66,7 @@ describe.each(LOG_FAMILIES)("a %s with a wrong clock", (family) => {
     );
     const second = await launchSecondPhone(app);
     for (const phone of [app, second, app])
-      await downloadAfter(phone, SHIFT_SECONDS);
+      await downloadAfter(phone, VISIT_INTERVAL_SECONDS);
     await swapBackups(app, second);
     await expectTrueHistory(app);
     expect(await readRows(second)).toEqual(await readRows(app));
@@ -78,7 +78,7 @@ test("another phone's clock reading dates records that were set aside", async ()
   const second = await launchSecondPhone(app);
   for (const phone of [app, second]) {
     interruptBattery(app, DAY_SECONDS);
-    await downloadAfter(phone, SHIFT_SECONDS);
+    await downloadAfter(phone, VISIT_INTERVAL_SECONDS);
   }
   expect(second.getStoredSensor().history.excludedCount).toBe(48);
   await restoreBackupFile(second, await createBackupFile(app));
@@ -97,14 +97,28 @@ test("a restored download that was interrupted is finished without copies", asyn
   await expectTrueHistory(second);
 });
 
+test("restoring a copy of an erased log does not join it to the next, whose values repeat its cycle", async () => {
+  let index = 0;
+  const app = await launchWithLogger({ family: "ruuvi" }, () => [
+    [4.5, 5, 5.5, 5][index++ % 4],
+    50,
+  ]);
+  await downloadAfter(app, 21 * 300 + 20);
+  const file = await createBackupFile(app);
+  interruptBattery(app, HOUR_SECONDS);
+  await downloadAfter(app, 22 * 300 + 20);
+  await restoreBackupFile(app, file);
+  await expectTrueHistory(app);
+});
+
 describe("a record anchor", () => {
   test("follows its record when that is dated again", async () => {
     const app = await launchWithLogger({});
     setPhoneClockOffset(app.simulation, DAY_SECONDS);
-    await downloadAfter(app, SHIFT_SECONDS);
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
     const anchors = await anchorRecord(app, 10);
     setPhoneClockOffset(app.simulation, 0);
-    await downloadAfter(app, SHIFT_SECONDS);
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
     expect(await resolveAnchors(app, anchors)).toEqual([
       app.device.loggedRecords[10].trueTime,
     ]);
@@ -116,7 +130,7 @@ describe("a record anchor", () => {
       const app = await launchWithLogger({ family });
       const second = await launchSecondPhone(app);
       for (const phone of [app, second])
-        await downloadAfter(phone, SHIFT_SECONDS);
+        await downloadAfter(phone, VISIT_INTERVAL_SECONDS);
       const anchors = await anchorRecord(second, 10);
       await swapBackups(app, second);
       expect(await resolveAnchors(app, anchors)).toEqual([

@@ -18,7 +18,7 @@ import { runUntilSettled, skipTime } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
 
-const SHIFT_SECONDS = 4 * HOUR_SECONDS + 20;
+const VISIT_INTERVAL_SECONDS = 4 * HOUR_SECONDS + 20;
 /** Version 1 dated each record this much later than a download does now. */
 const ERROR_SECONDS = 2;
 
@@ -45,9 +45,9 @@ async function storeAsVersion1(app, isIncluded = (_index) => true) {
 describe.each(LOG_FAMILIES)("version 1's records of a %s", (family) => {
   test("keep their times and get no copies from the next download", async () => {
     const app = await launchWithLogger({ family }, CLIMATES.constant);
-    skipTime(SHIFT_SECONDS);
+    skipTime(VISIT_INTERVAL_SECONDS);
     const times = await storeAsVersion1(app);
-    await downloadAfter(app, SHIFT_SECONDS);
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
     await expectTrueHistory(app);
     expect(
       (await readRows(app)).slice(0, times.length).map(([time]) => time),
@@ -56,7 +56,7 @@ describe.each(LOG_FAMILIES)("version 1's records of a %s", (family) => {
 
   test("add no copies when they are restored after a download", async () => {
     const app = await launchWithLogger({ family }, CLIMATES.constant);
-    await downloadAfter(app, SHIFT_SECONDS);
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
     await storeAsVersion1(app, (index) => index < 30);
     await expectTrueHistory(app);
   });
@@ -68,17 +68,17 @@ test("a later restart that repeats version 1's stamps and values loses nothing",
     CLIMATES.constant,
   );
   interruptBattery(app, 60);
-  skipTime(SHIFT_SECONDS);
+  skipTime(VISIT_INTERVAL_SECONDS);
   await storeAsVersion1(app);
   interruptBattery(app, DAY_SECONDS);
-  await downloadAfter(app, SHIFT_SECONDS);
+  await downloadAfter(app, VISIT_INTERVAL_SECONDS);
   await expectTrueHistory(app);
 });
 
 describe("records that version 1 lost", () => {
   async function downloadAfterLoss() {
     const app = await launchWithLogger({ family: "kbeacon" });
-    skipTime(SHIFT_SECONDS);
+    skipTime(VISIT_INTERVAL_SECONDS);
     await storeAsVersion1(app, (index) => index % 8 !== 3);
     await app.downloadHistory();
     return app;
