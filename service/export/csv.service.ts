@@ -19,8 +19,7 @@ import { shareGeneratedFile } from "./shareGeneratedFile";
 import { shareSetAsideCsv } from "./shareSetAsideCsv";
 
 export function createCsvService(storage: StorageContext, files: FileService) {
-  const { database, registry, placeRegistry, placeReader, preferences } =
-    storage;
+  const { database, placeRegistry, placeReader } = storage;
 
   async function readSources(
     places: Place[],
