@@ -1,5 +1,5 @@
 import type { Driver } from "@/types/sensor/family.types";
-import type { SensorModel } from "@/types/sensor/model.types";
+import type { DriverId, SensorModel } from "@/types/sensor/model.types";
 import { blueMaestroDriver } from "./blueMaestro/driver";
 import { goveeDriver } from "./govee/driver";
 import { kbeaconDriver } from "./kbeacon/driver";
@@ -8,8 +8,8 @@ import { referenceDriver } from "./reference/driver";
 import { ruuviDriver } from "./ruuvi/driver";
 import { sensirionDriver } from "./sensirion/driver";
 import { switchBotDriver } from "./switchBot/driver";
-import { thermoProDriver } from "./thermoPro/driver";
 import { thermoBeaconDriver } from "./thermoBeacon/driver";
+import { thermoProDriver } from "./thermoPro/driver";
 import { xiaomiDriver } from "./xiaomi/driver";
 
 const DRIVERS: readonly Driver[] = [
@@ -26,7 +26,7 @@ const DRIVERS: readonly Driver[] = [
   blueMaestroDriver,
 ];
 
-export function findDriver(driverId: string | null): Driver | undefined {
+function findDriver(driverId: DriverId): Driver | undefined {
   return DRIVERS.find((driver) => driver.id === driverId);
 }
 

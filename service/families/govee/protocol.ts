@@ -20,7 +20,7 @@ const MESSAGE_LENGTH = 20;
 const SLOT_LENGTH = 3;
 const EMPTY_SLOT = [0xff, 0xff, 0xff];
 
-export interface DataFrame {
+interface DataFrame {
   /** The age of the first sample, in minutes. Each further one is a minute younger. */
   oldestAge: number;
   samples: Measurement[];
