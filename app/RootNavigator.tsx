@@ -29,6 +29,7 @@ import { PlaceChangeScreen } from "./place-change/PlaceChangeScreen";
 import { PlaceLimitsScreen } from "./place-limits/PlaceLimitsScreen";
 import { DamageScreen } from "./recovery/DamageScreen";
 import { SalvageReportScreen } from "./recovery/SalvageReportScreen";
+import { RoundHeaderActions } from "./round/RoundHeaderActions";
 import { RoundScreen } from "./round/RoundScreen";
 import { SavedDataScreen } from "./saved-data/SavedDataScreen";
 import { HeaderActions } from "./sensor-list/HeaderActions";
@@ -136,7 +137,12 @@ export function RootNavigator({
         <Stack.Screen
           name="Round"
           component={RoundScreen}
-          options={{ title: t("round.title") }}
+          options={({ route }) => ({
+            title: t("round.title"),
+            headerRight: () => (
+              <RoundHeaderActions requestedSite={route.params?.site} />
+            ),
+          })}
         />
         <Stack.Screen
           name="AddSensors"

@@ -12,8 +12,7 @@ import { createHistoryService } from "./queries/history.service";
 import { createRadioContext } from "./radioContext";
 import { createRecoveryService } from "./recovery/recovery.service";
 import { createReportService } from "./report/report.service";
-import { applyLimits, type BulkLimitRequest } from "./round/applyLimits";
-import { RoundService } from "./round/RoundService";
+import { createRoundService } from "./round/round.service";
 import { createAdvertRecorder } from "./scan/advertRecorder";
 import { openStorage } from "./storageContext";
 import { createTaskService } from "./tasks/task.service";
@@ -34,11 +33,18 @@ export async function createAppCore(
   const radio = createRadioContext(storage, services);
   const { link, nearby, connections } = radio;
   const session = createSessionService(radio);
-  const round = new RoundService(storage, radio);
-  await round.loadRound();
+  const places = createPlaceService(storage, radio);
+  const logbook = createLogbookService(storage);
 
   /** Failures of writes that no screen started. */
   const backgroundErrors = createObservable<unknown>(null);
+  const round = await createRoundService({
+    storage,
+    radio,
+    places,
+    logbook,
+    onBackgroundError: backgroundErrors.setValue,
+  });
   nearby.readings.addListener(
     createAdvertRecorder(registry, backgroundErrors.setValue),
   );
@@ -56,13 +62,11 @@ export async function createAppCore(
     sensors: createSensorService(registry, radio, tasks),
     sensorSettings: createSensorSettingsService(storage, radio),
     history: createHistoryService(storage),
-    places: createPlaceService(storage, radio),
-    logbook: createLogbookService(storage),
+    places,
+    logbook,
     csv: createCsvService(storage, services.files),
     reports: createReportService(storage, services.files),
     backups: createBackupService(storage, services.files),
-    applyLimits: (request: BulkLimitRequest) =>
-      applyLimits(storage, radio, request),
     recovery: createRecoveryService(database),
     acquireWakeLock: services.lifecycle.acquireWakeLock,
 

@@ -7,6 +7,7 @@ import { ConnectionService } from "./connection/ConnectionService";
 import { DownloadService } from "./download/DownloadService";
 import { createPasswordService } from "./passwords/password.service";
 import { NearbyTracker } from "./scan/NearbyTracker";
+import { trackFullScans } from "./scan/trackFullScans";
 import type { StorageContext } from "./storageContext";
 
 const INITIAL_SCAN_STATE: ScanState = {
@@ -41,6 +42,7 @@ export function createRadioContext(
 
   return {
     scanState,
+    lastFullScanAt: trackFullScans(scanState),
     link,
     nearby,
     passwords,

@@ -2,11 +2,9 @@ import { createSelector } from "@reduxjs/toolkit";
 import { index } from "d3-array";
 import { DISCONNECTED_STATE } from "@/constants/bluetooth";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
-import { isRoundMember } from "@/utils/sensor/roundStatus";
 import {
   createSensorLookup,
   getDisplayName,
-  sortByName,
 } from "@/utils/sensor/sensorLookup";
 import type { RootState } from "./appStore";
 
@@ -21,15 +19,6 @@ const selectNearbyIndex = createSelector(selectNearbySensors, (sensors) =>
 export const selectSensorLookup = createSelector(
   selectStoredSensors,
   createSensorLookup,
-);
-
-const selectSortedSensors = createSelector(selectStoredSensors, (sensors) =>
-  sortByName(sensors),
-);
-
-export const selectRoundMembers = createSelector(
-  selectSortedSensors,
-  (sensors) => sensors.filter(isRoundMember),
 );
 
 export function selectNearbySensor(state: RootState, deviceId: string) {

@@ -1,62 +1,98 @@
-import { useTranslation } from "react-i18next";
+import type { ScrollViewProps } from "react-native";
 import { EmptyState } from "@/components/common/EmptyState";
-import { ScrollScreen } from "@/components/common/Screen";
+import { ListScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
-import { CredentialFields } from "@/components/round/CredentialFields";
+import { CandidateCard } from "@/components/round/CandidateCard";
+import { PresetDialog } from "@/components/round/PresetDialog";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
-import { SensorChecklist } from "@/components/sensor/SensorChecklist";
 import { AppButton } from "@/components/ui/AppButton";
-import { AppCard } from "@/components/ui/AppCard";
+import { AutoScrollView } from "@/components/ui/AutoScrollView";
+import { Checkbox } from "@/components/ui/Checkbox";
+import { ErrorText } from "@/components/ui/ErrorText";
+import { Column } from "@/components/ui/Stack";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { useDialog } from "@/hooks/common/useDialog";
 import { useAddSensors } from "@/hooks/round/useAddSensors";
-import { formatModel } from "@/service/facade/sensor.facade";
+import type { Candidate } from "@/store/candidateSelectors";
+import type { ScreenProps } from "@/types/common/navigation.types";
 
-export function AddSensorsScreen() {
-  const { t } = useTranslation();
-  const {
-    choices,
-    selection,
-    credentials,
-    setCredentials,
-    leaveGuard,
-    addAction,
-  } = useAddSensors();
-  const items = choices.map(({ deviceId, name, nearby }) => ({
-    id: deviceId,
-    name,
-    hint: `${formatModel(nearby.familyId, nearby.model.name)} · ${deviceId}`,
-  }));
+/** The rows hold text fields, which must stay above the keyboard. */
+function renderScrollView({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps) {
+  return <AutoScrollView {...props} contentStyle={contentContainerStyle} />;
+}
+
+export function AddSensorsScreen({ route }: ScreenProps<"AddSensors">) {
+  const { t } = useLocalization();
+  const form = useAddSensors(route.params?.site);
+  const { choices, selection, selected, presets, addAction } = form;
+  const presetDialog = useDialog<Candidate>();
   return (
-    <ScrollScreen
-      footerError={addAction.error}
-      footer={
-        <AppButton
-          label={t("addSensors.add")}
-          onPress={addAction.runAction}
-          isBusy={addAction.isPending}
-          isDisabled={selection.selectedIds.length === 0}
+    <ListScreen
+      data={choices}
+      keyExtractor={({ candidate }) => candidate.deviceId}
+      initialNumToRender={7}
+      removeClippedSubviews={false}
+      renderScrollComponent={renderScrollView}
+      renderItem={({ item }) => (
+        <CandidateCard
+          {...item}
+          isSelected={selection.isSelected(item.candidate.deviceId)}
+          showsPassword={item.candidate === form.passwordOwner}
+          preset={presets[item.candidate.deviceId]}
+          control={form.control}
+          onToggle={selection.toggleId}
+          onChoosePreset={presetDialog.openDialog}
         />
+      )}
+      ListHeaderComponent={
+        <Column>
+          <ScanNotice />
+          {choices.length > 0 && (
+            <Checkbox
+              label={t("common.selectAll")}
+              hint={t("round.progress", {
+                done: selected.length,
+                total: choices.length,
+              })}
+              isChecked={selection.isAllSelected}
+              onChange={selection.setAllSelected}
+            />
+          )}
+        </Column>
       }
-    >
-      <ScanNotice />
-      {items.length === 0 ? (
+      ListEmptyComponent={
         <EmptyState
           icon="bluetooth-outline"
           title={t("addSensors.emptyTitle")}
           message={t("addSensors.emptyMessage")}
         />
-      ) : (
+      }
+      footerError={addAction.error}
+      footer={
         <>
-          <AppCard>
-            <CredentialFields
-              value={credentials}
-              onChange={setCredentials}
-              hint={t("addSensors.passwordHint")}
-            />
-          </AppCard>
-          <SensorChecklist items={items} selection={selection} />
+          {form.hasErrors && <ErrorText message={t("limits.rejected")} />}
+          <AppButton
+            label={t("addSensors.add")}
+            onPress={addAction.runAction}
+            isBusy={addAction.isPending}
+            isDisabled={selected.length === 0}
+          />
         </>
+      }
+    >
+      {presetDialog.item && (
+        <PresetDialog
+          candidate={presetDialog.item}
+          selected={selected}
+          initialPreset={presets[presetDialog.item.deviceId]}
+          onAssign={form.assignPreset}
+          onClose={presetDialog.closeDialog}
+        />
       )}
-      <UnsavedChangesDialog guard={leaveGuard} />
-    </ScrollScreen>
+      <UnsavedChangesDialog guard={form.leaveGuard} />
+    </ListScreen>
   );
 }

@@ -13,8 +13,7 @@ interface AlarmFormProps {
 
 function AlarmForm({ device }: AlarmFormProps) {
   const { t } = useLocalization();
-  const { rule, ...editorProps } = useAlarmSettings(device);
-  const isStoredOnSensor = Boolean(device.capabilities?.alarms);
+  const { rule, isOnSensor, ...editorProps } = useAlarmSettings(device);
   const { temperatureLow, temperatureHigh } =
     editorProps.form.errors.limits ?? {};
   const exceedsRange = [temperatureLow, temperatureHigh].some(
@@ -26,10 +25,10 @@ function AlarmForm({ device }: AlarmFormProps) {
       placeId={device.place?.id}
       hasLowBatteryAlarm={rule.hasLowBatteryAlarm}
       temperatureHint={
-        isStoredOnSensor && exceedsRange ? t("limits.widerRange") : undefined
+        isOnSensor && exceedsRange ? t("limits.widerRange") : undefined
       }
     >
-      {isStoredOnSensor ? (
+      {isOnSensor ? (
         <ReconnectCard
           device={device}
           saveError={editorProps.saveAction.error}

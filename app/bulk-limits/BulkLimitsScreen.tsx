@@ -7,14 +7,12 @@ import { SensorChecklist } from "@/components/sensor/SensorChecklist";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { ErrorText } from "@/components/ui/ErrorText";
-import { NO_LIMITS } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import {
   useBulkLimits,
   type BulkLimitsForm,
 } from "@/hooks/limits/useBulkLimits";
-import { useAppSelector } from "@/store/appStore";
-import { selectPlacesBySensor } from "@/store/placeSelectors";
+import type { ScreenProps } from "@/types/common/navigation.types";
 import { describeLimits } from "@/utils/format/limitText";
 import { LimitResults } from "./LimitResults";
 
@@ -26,7 +24,6 @@ function LimitEntry({ form }: LimitEntryProps) {
   const localization = useLocalization();
   const { t } = localization;
   const { sensors, selection, formErrorKey } = form;
-  const placesBySensor = useAppSelector(selectPlacesBySensor);
   return (
     <ScrollScreen
       footer={
@@ -39,13 +36,10 @@ function LimitEntry({ form }: LimitEntryProps) {
       <Notice tone="info" message={t("bulkLimits.hint")} />
       <LimitFormCards form={form.limitForm} />
       <SensorChecklist
-        items={sensors.map(({ id, name }) => ({
+        items={sensors.map(({ id, name, limits }) => ({
           id,
           name,
-          hint: describeLimits(
-            placesBySensor.get(id)?.limits ?? NO_LIMITS,
-            localization,
-          ),
+          hint: describeLimits(limits, localization),
         }))}
         selection={selection}
       />
@@ -60,8 +54,8 @@ function LimitEntry({ form }: LimitEntryProps) {
   );
 }
 
-export function BulkLimitsScreen() {
-  const form = useBulkLimits();
+export function BulkLimitsScreen({ route }: ScreenProps<"BulkLimits">) {
+  const form = useBulkLimits(route.params.site);
   return (
     <>
       {form.results ? (

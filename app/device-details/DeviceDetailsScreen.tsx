@@ -25,7 +25,7 @@ import type { Device } from "@/hooks/sensor/useDevice";
 import { useNameForm } from "@/hooks/sensor/useNameForm";
 import type { ScreenProps } from "@/types/common/navigation.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
-import { hasStoredRecords } from "@/utils/sensor/roundStatus";
+import { hasStoredRecords } from "@/utils/sensor/storedRecords";
 
 interface DeviceDetailsProps {
   device: Device;

@@ -1,29 +1,23 @@
-import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ListScreen, ScrollScreen } from "@/components/common/Screen";
-import { RemoveSensorDialog } from "@/components/round/RemoveSensorDialog";
-import { RoundControlCard } from "@/components/round/RoundControlCard";
-import { RoundPasswordDialog } from "@/components/round/RoundPasswordDialog";
-import { RoundSensorCard } from "@/components/round/RoundSensorCard";
+import { SitePicker } from "@/components/place/SitePicker";
+import { RoundCard } from "@/components/round/RoundCard";
+import { RoundDialog } from "@/components/round/RoundDialog";
+import { RoundSummary } from "@/components/round/RoundSummary";
+import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { AppButton } from "@/components/ui/AppButton";
-import { Column, Row } from "@/components/ui/Stack";
+import { Column } from "@/components/ui/Stack";
 import { PAGE_PADDING } from "@/constants/layout";
-import { useDialog } from "@/hooks/common/useDialog";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useRound } from "@/hooks/round/useRound";
 import type { ScreenProps } from "@/types/common/navigation.types";
-import type { StoredSensor } from "@/types/sensor/sensor.types";
+import { RoundFooter } from "./RoundFooter";
 
-export function RoundScreen({ navigation }: ScreenProps<"Round">) {
-  const { t } = useTranslation();
-  const round = useRound();
-  const removeDialog = useDialog<StoredSensor>();
-  const passwordDialog = useDialog<StoredSensor>();
-  const isRunning = round.state?.status === "running";
-  const addButtonProps = {
-    icon: "add-outline",
-    label: t("addSensors.title"),
-    onPress: () => navigation.navigate("AddSensors"),
-  } as const;
+export function RoundScreen({ navigation, route }: ScreenProps<"Round">) {
+  const { t } = useLocalization();
+  const { round, sites, dialog, startRound, stopRound, continueRound } =
+    useRound(route.params?.site);
 
   if (round.entries.length === 0) {
     return (
@@ -33,7 +27,11 @@ export function RoundScreen({ navigation }: ScreenProps<"Round">) {
           title={t("round.emptyTitle")}
           message={t("round.emptyMessage")}
         >
-          <AppButton {...addButtonProps} />
+          <AppButton
+            icon="add-outline"
+            label={t("addSensors.title")}
+            onPress={() => navigation.navigate("AddSensors")}
+          />
         </EmptyState>
       </ScrollScreen>
     );
@@ -42,63 +40,51 @@ export function RoundScreen({ navigation }: ScreenProps<"Round">) {
     <ListScreen
       data={round.entries}
       initialNumToRender={4}
-      keyExtractor={({ sensor }) => String(sensor.id)}
+      keyExtractor={({ place }) => place.id}
       renderItem={({ item }) => (
-        <RoundSensorCard
-          {...item}
-          onRemove={removeDialog.openDialog}
-          onEnterPassword={passwordDialog.openDialog}
-        />
+        <RoundCard {...item} onOpenDialog={dialog.openDialog} />
       )}
       ListHeaderComponent={
         <Column gap={PAGE_PADDING}>
-          <RoundControlCard round={round} />
-          <Row isWrapping>
-            <AppButton {...addButtonProps} variant="outlined" isFlexible />
-            <AppButton
-              variant="outlined"
-              icon="notifications-outline"
-              label={t("bulkLimits.title")}
-              onPress={() => navigation.navigate("BulkLimits")}
-              isDisabled={isRunning}
-              isFlexible
+          {sites.length > 1 && (
+            <SitePicker
+              sites={round.status === "running" ? [round.site] : sites}
+              value={round.site}
+              onChange={(site) => navigation.setParams({ site })}
             />
-          </Row>
+          )}
+          {round.readCount < round.totalCount && <ScanNotice />}
+          <RoundSummary round={round} onContinue={continueRound} />
         </Column>
       }
+      ListFooterComponent={
+        round.unsignedEntries.length > 0 ? (
+          <AppButton
+            variant="text"
+            label={t("round.restart")}
+            onPress={startRound}
+          />
+        ) : null
+      }
+      ListFooterComponentStyle={styles.listFooter}
       footer={
-        isRunning ? (
-          <AppButton
-            variant="outlined"
-            icon="stop-outline"
-            label={t("round.stop")}
-            onPress={round.stopRound}
-          />
-        ) : (
-          <AppButton
-            icon="walk-outline"
-            label={t(
-              round.state?.status === "stopped"
-                ? "round.restart"
-                : "round.start",
-            )}
-            onPress={round.startRound}
-          />
-        )
+        <RoundFooter
+          round={round}
+          onStart={startRound}
+          onStop={stopRound}
+          onSign={() => dialog.openDialog({ type: "sign" })}
+        />
       }
     >
-      {removeDialog.item && (
-        <RemoveSensorDialog
-          sensor={removeDialog.item}
-          onClose={removeDialog.closeDialog}
-        />
-      )}
-      {passwordDialog.item && (
-        <RoundPasswordDialog
-          sensor={passwordDialog.item}
-          onClose={passwordDialog.closeDialog}
+      {dialog.item && (
+        <RoundDialog
+          round={round}
+          request={dialog.item}
+          onClose={dialog.closeDialog}
         />
       )}
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({ listFooter: { paddingTop: PAGE_PADDING } });

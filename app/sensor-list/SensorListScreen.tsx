@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import type { ListRenderItem } from "react-native";
 import { ListScreen } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
+import { AttentionLine } from "@/components/round/AttentionLine";
 import { NearbySensorCard } from "@/components/sensor/NearbySensorCard";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { ScanStatusLine } from "@/components/sensor/ScanStatusLine";
@@ -33,6 +34,7 @@ export function SensorListScreen() {
             sensorCount={list.sensorCount}
             onRefresh={refreshScan}
           />
+          <AttentionLine />
         </>
       }
       data={deviceIds}

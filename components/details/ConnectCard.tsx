@@ -9,6 +9,7 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAnnouncement } from "@/hooks/common/useAnnouncement";
 import type { ConnectForm } from "@/hooks/sensor/useConnectForm";
 import type { Device } from "@/hooks/sensor/useDevice";
+import { isLoggerBusy } from "@/service/facade/sensor.facade";
 import type { ErrorCode } from "@/types/common/error.types";
 import { ConnectPasswordFields } from "./ConnectPasswordFields";
 
@@ -29,7 +30,7 @@ interface ConnectCardProps {
 
 /** With a remembered password, it shrinks to the Connect button. */
 export function ConnectCard({
-  device: { nearby, capabilities, connection },
+  device: { nearby, stored, capabilities, connection },
   form,
   hiddenErrorCode,
   isInForm,
@@ -37,6 +38,7 @@ export function ConnectCard({
   const { t } = useLocalization();
   const { status } = connection;
   const isConnecting = status === "connecting" || status === "authenticating";
+  const isBusy = isLoggerBusy(nearby, stored);
   const isLockedOut = form.lockoutSeconds > 0;
   const showsPasswordField = capabilities?.password && !form.isRemembered;
   const error = form.error?.code === hiddenErrorCode ? null : form.error;
@@ -66,7 +68,7 @@ export function ConnectCard({
 
   return (
     <Container>
-      {!nearby.isConnectable && (
+      {isBusy && (
         <Notice tone="warning" message={t("connection.notAccepting")} />
       )}
       {form.passwordStatus?.isUnconfirmed && !isConnecting && (
@@ -89,7 +91,7 @@ export function ConnectCard({
             inlineButton={hasInlineButton && connectButton}
           />
         )}
-        {!capabilities?.password && nearby.isConnectable && (
+        {!capabilities?.password && !isBusy && (
           <AppText variant="detail" isMuted>
             {t(
               capabilities?.usesSystemPairing

@@ -1,31 +1,37 @@
-import { useTranslation } from "react-i18next";
-import { PasswordField } from "@/components/common/PasswordField";
+import type { Control, FieldPath } from "react-hook-form";
+import { FormTextField } from "@/components/form/FormTextField";
 import { Checkbox } from "@/components/ui/Checkbox";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { useFormField } from "@/hooks/common/useFormField";
 import type { Credentials } from "@/types/sensor/password.types";
 
-interface CredentialFieldsProps {
-  value: Required<Credentials>;
-  onChange(value: Required<Credentials>): void;
+interface CredentialFieldsProps<Values extends Credentials> {
+  control: Control<Values>;
   hint?: string;
 }
 
-export function CredentialFields({
-  value,
-  onChange,
+export function CredentialFields<Values extends Credentials>({
+  control,
   hint,
-}: CredentialFieldsProps) {
-  const { t } = useTranslation();
+}: CredentialFieldsProps<Values>) {
+  const { t } = useLocalization();
+  const { value, onChange } = useFormField({
+    control,
+    name: "shouldRemember" as FieldPath<Values>,
+  });
   return (
     <>
-      <PasswordField
-        value={value.password}
-        onChangeText={(password) => onChange({ ...value, password })}
+      <FormTextField
+        isPassword
+        label={t("connection.password")}
+        control={control}
+        name={"password" as FieldPath<Values>}
         hint={hint}
       />
       <Checkbox
         label={t("connection.remember")}
-        isChecked={value.shouldRemember}
-        onChange={(shouldRemember) => onChange({ ...value, shouldRemember })}
+        isChecked={Boolean(value)}
+        onChange={onChange}
       />
     </>
   );

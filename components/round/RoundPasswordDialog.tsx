@@ -1,59 +1,73 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import type { ParseKeys } from "i18next";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Dialog } from "@/components/common/Dialog";
+import { useForm } from "react-hook-form";
+import * as v from "valibot";
+import { FormDialog } from "@/components/form/FormDialog";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { EMPTY_CREDENTIALS } from "@/constants/password";
 import { useFacade } from "@/contexts/FacadeContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
-import { useAppSelector } from "@/store/appStore";
-import { selectRoundMembers } from "@/store/selectors";
-import type { StoredSensor } from "@/types/sensor/sensor.types";
-import { getVisitStatus } from "@/utils/sensor/roundStatus";
+import type { Round, RoundEntry } from "@/types/round/round.types";
+import type { Credentials } from "@/types/sensor/password.types";
 import { CredentialFields } from "./CredentialFields";
 
+const CREDENTIALS_SCHEMA = v.object({
+  password: v.pipe(
+    v.string(),
+    v.nonEmpty("error.passwordRequired" satisfies ParseKeys),
+  ),
+  shouldRemember: v.boolean(),
+});
+
 interface RoundPasswordDialogProps {
-  sensor: StoredSensor;
+  round: Round;
+  entry: RoundEntry;
   onClose(): void;
 }
 
 export function RoundPasswordDialog({
-  sensor,
+  round,
+  entry,
   onClose,
 }: RoundPasswordDialogProps) {
-  const { t } = useTranslation();
-  const { round } = useFacade();
+  const { t } = useLocalization();
+  const { retryWithPassword } = useFacade().round;
   const showError = useErrorToast();
-  const [credentials, setCredentials] = useState(EMPTY_CREDENTIALS);
   const [appliesToAll, setAppliesToAll] = useState(false);
-  const roundState = useAppSelector((state) => state.round);
-  const waitingIds = useAppSelector(selectRoundMembers)
-    .filter((member) => getVisitStatus(member, roundState) === "needsPassword")
-    .map(({ id }) => id);
+  const form = useForm({
+    resolver: valibotResolver(CREDENTIALS_SCHEMA),
+    defaultValues: EMPTY_CREDENTIALS,
+  });
+  const lockedIds = round.unreadEntries
+    .filter(({ visit }) => visit?.cause === "needsPassword")
+    .map(({ place }) => place.id);
 
-  function submitPassword(): void {
-    round
-      .retryWithPassword(appliesToAll ? waitingIds : [sensor.id], credentials)
-      .catch(showError);
-    onClose();
+  /** The dialog closes at once, since the command lasts as long as the round. */
+  async function submitPassword(credentials: Credentials): Promise<void> {
+    retryWithPassword(
+      appliesToAll ? lockedIds : [entry.place.id],
+      credentials,
+    ).catch(showError);
   }
 
   return (
-    <Dialog
-      title={sensor.name}
+    <FormDialog
+      title={entry.label}
       confirmLabel={t("round.tryPassword")}
-      isConfirmDisabled={!credentials.password}
-      onConfirm={submitPassword}
-      onCancel={onClose}
-      hasUnsavedChanges={credentials.password !== ""}
+      form={form}
+      onSubmit={submitPassword}
+      onClose={onClose}
     >
-      <CredentialFields value={credentials} onChange={setCredentials} />
-      {waitingIds.length > 1 && (
+      <CredentialFields control={form.control} />
+      {lockedIds.length > 1 && (
         <Checkbox
-          label={t("round.passwordForAll", { total: waitingIds.length })}
+          label={t("round.passwordForAll", { total: lockedIds.length })}
           isChecked={appliesToAll}
           onChange={setAppliesToAll}
         />
       )}
-    </Dialog>
+    </FormDialog>
   );
 }

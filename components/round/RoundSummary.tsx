@@ -1,94 +1,71 @@
-import { sum } from "d3-array";
+import { greatest } from "d3-array";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { RowLabel } from "@/components/ui/RowLabel";
-import { Column, Row } from "@/components/ui/Stack";
-import type { Tone } from "@/constants/palette";
+import { Heading } from "@/components/ui/Heading";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Column } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import type { RoundEntry } from "@/types/round/round.types";
-import { describeError } from "@/utils/format/errorText";
-import { isBatteryLow } from "@/utils/sensor/battery";
+import { useAnnouncement } from "@/hooks/common/useAnnouncement";
+import type { Localization } from "@/types/common/localization.types";
+import type { Round } from "@/types/round/round.types";
+import { RoundIssues } from "./RoundIssues";
 
-interface SummaryRowProps {
-  label: string;
-  count: number;
-  tone: Tone;
-  lines?: string[];
-}
-
-function SummaryRow({ label, count, tone, lines = [] }: SummaryRowProps) {
-  const { formatter } = useLocalization();
-  return (
-    <Column role="listitem" accessible gap={2}>
-      <Row>
-        <RowLabel label={label} />
-        <AppText variant="figure" tone={count > 0 ? tone : "neutral"}>
-          {formatter.formatCount(count)}
-        </AppText>
-      </Row>
-      {count > 0 &&
-        lines.map((line, index) => (
-          <AppText key={index} variant="caption" isMuted>
-            {line}
-          </AppText>
-        ))}
-    </Column>
+function describeProgress(
+  { status, startedAt, entries, readCount, totalCount }: Round,
+  { t, formatter }: Localization,
+): string {
+  if (startedAt === null) return t("round.intro");
+  const progress = t("round.readCount", { done: readCount, total: totalCount });
+  const signature = greatest(
+    entries.flatMap(({ visit }) => visit?.signature ?? []),
+    ({ signedAt }) => signedAt,
   );
-}
-
-function joinNames(entries: RoundEntry[]): string[] {
-  return [entries.map(({ sensor }) => sensor.name).join(", ")];
+  if (status !== "signed" || !signature) return progress;
+  return [
+    signature.initials,
+    formatter.formatTime(signature.signedAt),
+    progress,
+  ].join(" · ");
 }
 
 interface RoundSummaryProps {
-  entries: RoundEntry[];
+  round: Round;
+  onContinue(): void;
 }
 
-export function RoundSummary({ entries }: RoundSummaryProps) {
+export function RoundSummary({ round, onContinue }: RoundSummaryProps) {
   const localization = useLocalization();
   const { t } = localization;
-  const undiscovered = entries.filter(
-    ({ status }) => status === "undiscovered",
-  );
-  const withExcursions = entries.filter(
-    ({ result }) => result?.newExcursionCount,
-  );
-  const withLowBattery = entries.filter(({ sensor }) => isBatteryLow(sensor));
-  const failures = entries.flatMap(({ sensor, status, result }) =>
-    result?.errorCode && status !== "done"
-      ? `${sensor.name} · ${describeError({ code: result.errorCode }, localization)}`
-      : [],
-  );
+  const { status, readCount, totalCount } = round;
+  const isRunning = status === "running" || status === "interrupted";
+  const title = t(`round.heading.${isRunning ? "running" : status}`);
+  const progress = describeProgress(round, localization);
+  useAnnouncement(status === "idle" ? null : title);
   return (
-    <Column role="list">
-      <SummaryRow
-        label={t("round.summary.done")}
-        tone="good"
-        count={entries.filter(({ status }) => status === "done").length}
-      />
-      <SummaryRow
-        label={t("round.summary.failed")}
-        tone="alarm"
-        count={failures.length}
-        lines={failures}
-      />
-      <SummaryRow
-        label={t("round.summary.undiscovered")}
-        tone="alarm"
-        count={undiscovered.length}
-        lines={joinNames(undiscovered)}
-      />
-      <SummaryRow
-        label={t("round.summary.newExcursions")}
-        tone="alarm"
-        count={sum(entries, ({ result }) => result?.newExcursionCount)}
-        lines={joinNames(withExcursions)}
-      />
-      <SummaryRow
-        label={t("round.summary.lowBattery")}
-        tone="warning"
-        count={withLowBattery.length}
-        lines={joinNames(withLowBattery)}
-      />
-    </Column>
+    <AppCard>
+      <Column gap={isRunning ? 8 : 2}>
+        <Heading level={2}>{title}</Heading>
+        {isRunning ? (
+          <ProgressBar
+            label={progress}
+            fraction={readCount / Math.max(1, totalCount)}
+          />
+        ) : (
+          <AppText variant="detail" isMuted>
+            {progress}
+          </AppText>
+        )}
+      </Column>
+      <RoundIssues round={round} />
+      {!isRunning && round.unreadEntries.length > 0 && (
+        <AppButton
+          variant="tinted"
+          icon="play-outline"
+          label={t("round.continue")}
+          onPress={onContinue}
+        />
+      )}
+    </AppCard>
   );
 }

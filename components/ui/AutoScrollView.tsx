@@ -1,9 +1,10 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
+import { useImperativeHandle, useRef, type Ref } from "react";
 import {
   ScrollView,
   StyleSheet,
   View,
   type LayoutChangeEvent,
+  type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
@@ -11,8 +12,7 @@ import { FocusedViewContext } from "@/contexts/FocusedViewContext";
 
 const EDGE_MARGIN = 8;
 
-interface AutoScrollViewProps {
-  children: ReactNode;
+interface AutoScrollViewProps extends ScrollViewProps {
   contentStyle: StyleProp<ViewStyle>;
   ref?: Ref<ScrollView>;
 }
@@ -22,6 +22,9 @@ export function AutoScrollView({
   children,
   contentStyle,
   ref,
+  onLayout,
+  onScroll,
+  ...scrollProps
 }: AutoScrollViewProps) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -47,20 +50,23 @@ export function AutoScrollView({
     );
   }
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    viewportRef.current.height = nativeEvent.layout.height;
+  function handleLayout(event: LayoutChangeEvent): void {
+    onLayout?.(event);
+    viewportRef.current.height = event.nativeEvent.layout.height;
     // The native scroll view gets its new size a frame after the commit.
     if (focusedViewRef.current) requestAnimationFrame(scrollToFocusedView);
   }
 
   return (
     <ScrollView
+      {...scrollProps}
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => {
-        viewportRef.current.top = nativeEvent.contentOffset.y;
+      onScroll={(event) => {
+        onScroll?.(event);
+        viewportRef.current.top = event.nativeEvent.contentOffset.y;
       }}
       onLayout={handleLayout}
     >

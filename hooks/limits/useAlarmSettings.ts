@@ -1,25 +1,21 @@
-import { NO_DELAYS, NO_LIMITS, PHONE_ALARM_RULE } from "@/constants/limits";
+import { NO_DELAYS, NO_LIMITS } from "@/constants/limits";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import type { Device } from "@/hooks/sensor/useDevice";
 import { useSensorWrite } from "@/hooks/sensor/useSensorWrite";
 import { useWriteLeaveGuard } from "@/hooks/sensor/useWaitingWrite";
+import { getLimitStorage } from "@/service/facade/sensor.facade";
 import type { Signature } from "@/types/place/logbook.types";
 import type { LimitSettings } from "@/utils/validation/limitFormValues";
 import { useLimitForm } from "./useLimitForm";
 import { useLimitOutcome } from "./useLimitOutcome";
 
-export function useAlarmSettings({
-  nearby,
-  stored,
-  place,
-  capabilities,
-}: Device) {
+export function useAlarmSettings({ nearby, stored, place }: Device) {
   const { t } = useLocalization();
   const { sensorSettings } = useFacade();
   const describeOutcome = useLimitOutcome();
-  const rule = capabilities?.alarms ?? PHONE_ALARM_RULE;
+  const { rule, isOnSensor } = getLimitStorage(nearby, stored);
   const form = useLimitForm(
     {
       limits: place?.limits ?? NO_LIMITS,
@@ -46,5 +42,5 @@ export function useAlarmSettings({
     },
   );
 
-  return { rule, form, leaveGuard, write, saveAction };
+  return { rule, isOnSensor, form, leaveGuard, write, saveAction };
 }

@@ -12,7 +12,7 @@ import { useSelection } from "@/hooks/common/useSelection";
 import { useTask } from "@/hooks/common/useTask";
 import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
 import { useAppSelector } from "@/store/appStore";
-import { selectRoundMembers } from "@/store/selectors";
+import { selectRoundMembers } from "@/store/roundSelectors";
 import type { LimitWriteResult } from "@/types/round/round.types";
 import type { LimitSettings } from "@/utils/validation/limitFormValues";
 import { useLimitForm } from "./useLimitForm";
@@ -33,9 +33,13 @@ function omitUnsetQuantities({ limits, delays }: LimitSettings) {
 
 export type BulkLimitsForm = ReturnType<typeof useBulkLimits>;
 
-export function useBulkLimits() {
+export function useBulkLimits(site: string) {
   const facade = useFacade();
-  const sensors = useAppSelector(selectRoundMembers);
+  const sensors = useAppSelector((state) =>
+    selectRoundMembers(state, site),
+  ).flatMap(({ place: { sensorId, limits }, label }) =>
+    sensorId === null ? [] : { id: sensorId, name: label, limits },
+  );
   const selection = useSelection(sensors.map((sensor) => sensor.id));
   const limitForm = useLimitForm(
     { limits: NO_LIMITS, delays: NO_DELAYS },

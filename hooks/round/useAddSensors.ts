@@ -1,41 +1,77 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useForm } from "react-hook-form";
 import { EMPTY_CREDENTIALS } from "@/constants/password";
 import { useFacade } from "@/contexts/FacadeContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useAction } from "@/hooks/common/useAction";
 import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
 import { useSelection } from "@/hooks/common/useSelection";
-import { useNearbyChoices } from "@/hooks/sensor/useNearbyChoices";
-import { isRoundMember } from "@/utils/sensor/roundStatus";
+import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
+import { useAppSelector } from "@/store/appStore";
+import { selectCandidates, type Candidate } from "@/store/candidateSelectors";
+import {
+  createAddSensorsSchema,
+  getNameKey,
+  type AddSensorsValues,
+} from "@/utils/validation/addSensorsForm";
+import type { LimitPreset } from "@/utils/validation/limitForm";
 
-export function useAddSensors() {
-  const { t } = useTranslation();
-  const { round } = useFacade();
-  const choices = useNearbyChoices().filter(
-    ({ stored }) => !stored || !isRoundMember(stored),
+export function useAddSensors(site: string | undefined) {
+  const { t } = useLocalization();
+  const { round, scanner } = useFacade();
+  useContinuousScan();
+  const choices = useAppSelector(selectCandidates);
+  const candidates = choices.map(({ candidate }) => candidate);
+  const selection = useSelection(candidates.map(({ deviceId }) => deviceId));
+  const selected = candidates.filter(({ deviceId }) =>
+    selection.isSelected(deviceId),
   );
-  const selection = useSelection(choices.map((choice) => choice.deviceId));
-  const selected = choices
-    .filter((choice) => selection.isSelected(choice.deviceId))
-    .map((choice) => choice.nearby);
-  const [credentials, setCredentials] = useState(EMPTY_CREDENTIALS);
-  const leaveGuard = useLeaveGuard(
-    selected.length > 0 || credentials.password !== "",
+  const [presets, setPresets] = useState<Partial<Record<string, LimitPreset>>>(
+    {},
   );
-
-  const addAction = useAction(async () => {
-    await round.addSensors(selected, credentials);
-    showSuccessToast(t("addSensors.done", { count: selected.length }));
-    leaveGuard.leaveAfterSave();
+  const form = useForm<AddSensorsValues>({
+    resolver: valibotResolver(createAddSensorsSchema(selection.selectedIds)),
+    defaultValues: { ...EMPTY_CREDENTIALS, names: {} },
   });
+  const leaveGuard = useLeaveGuard(selected.length > 0);
+
+  async function addSensors({
+    names,
+    ...credentials
+  }: AddSensorsValues): Promise<void> {
+    const sensors = scanner.nearbySensors
+      .getValue()
+      .filter(({ deviceId }) => selection.selectedIds.includes(deviceId));
+    const setups = Object.fromEntries(
+      sensors.map(({ deviceId }) => [
+        deviceId,
+        { name: names[getNameKey(deviceId)], preset: presets[deviceId] },
+      ]),
+    );
+    await round.addSensors(sensors, credentials, { site, setups });
+    showSuccessToast(t("addSensors.done", { count: sensors.length }));
+    leaveGuard.leaveAfterSave();
+  }
 
   return {
     choices,
     selection,
-    credentials,
-    setCredentials,
+    selected,
+    presets,
     leaveGuard,
-    addAction,
+    control: form.control,
+    hasErrors: form.formState.errors.names !== undefined,
+    /** The one password field stands in this sensor's row. */
+    passwordOwner: selected.find(({ needsPassword }) => needsPassword),
+    addAction: useAction(() => form.handleSubmit(addSensors)()),
+    assignPreset: (targets: Candidate[], preset: LimitPreset | undefined) =>
+      setPresets((current) => ({
+        ...current,
+        ...Object.fromEntries(
+          targets.map(({ deviceId }) => [deviceId, preset]),
+        ),
+      })),
   };
 }

@@ -1,50 +1,57 @@
-import { sort } from "d3-array";
 import { useEffect, useEffectEvent } from "react";
-import { MINUTE_SECONDS } from "@/constants/time";
+import { shallowEqual } from "react-redux";
 import { useFacade } from "@/contexts/FacadeContext";
-import { useClock } from "@/hooks/common/useClock";
+import { useCurrentMinute } from "@/hooks/common/useCurrentMinute";
+import { useDialog } from "@/hooks/common/useDialog";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
-import { useAppSelector } from "@/store/appStore";
-import { selectPlacesBySensor } from "@/store/placeSelectors";
-import { selectRoundMembers } from "@/store/selectors";
+import { useFocusedSelector } from "@/hooks/common/useFocusedSelector";
+import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
+import { selectRound, selectRoundSites } from "@/store/roundSelectors";
 import type { RoundEntry } from "@/types/round/round.types";
-import {
-  getAttentionRank,
-  getVisitStatus,
-  isOverdue,
-} from "@/utils/sensor/roundStatus";
-import { floorTime } from "@/utils/time/timeSpan";
 
-export type Round = ReturnType<typeof useRound>;
+export type RoundDialogRequest =
+  | { type: "sign" }
+  | { type: "needsPassword" | "needsConsent" | "remove"; entry: RoundEntry };
 
-export function useRound() {
-  const { round } = useFacade();
+/** Returns the dialog that has to be answered before the place can be read. */
+export function findRequiredInput(entry: RoundEntry) {
+  const type = entry.visit?.cause;
+  return type === "needsPassword" || type === "needsConsent"
+    ? { type, entry }
+    : null;
+}
+
+export function useRound(requestedSite: string | undefined) {
+  const commands = useFacade().round;
   const showError = useErrorToast();
-  const state = useAppSelector((rootState) => rootState.round);
-  const members = useAppSelector(selectRoundMembers);
-  const placesBySensor = useAppSelector(selectPlacesBySensor);
-  const now = useClock((nowMs) => floorTime(nowMs / 1000, MINUTE_SECONDS));
+  const dialog = useDialog<RoundDialogRequest>();
+  const now = useCurrentMinute();
+  const round = useFocusedSelector((state) =>
+    selectRound(state, requestedSite, now),
+  );
+  const sites = useFocusedSelector(selectRoundSites, shallowEqual);
+  useContinuousScan(round.status === "idle" && round.entries.length > 0);
 
-  const continueRound = () => void round.continueRound().catch(showError);
-  const resumeAfterRestart = useEffectEvent(continueRound);
-  const wasInterrupted = state?.status === "interrupted";
+  const resumeRound = () =>
+    void commands.continueRound(round.site).catch(showError);
+  const resumeAfterRestart = useEffectEvent(resumeRound);
+  const wasInterrupted = round.status === "interrupted";
   useEffect(() => {
     if (wasInterrupted) resumeAfterRestart();
   }, [wasInterrupted]);
 
-  const entries = members.map((sensor): RoundEntry => ({
-    sensor,
-    place: placesBySensor.get(sensor.id),
-    result: state?.results[sensor.id],
-    status: getVisitStatus(sensor, state),
-    isOverdue: isOverdue(sensor, now),
-  }));
+  function continueRound(): void {
+    const inputs = round.unreadEntries.map(findRequiredInput);
+    if (inputs[0] && inputs.every(Boolean)) dialog.openDialog(inputs[0]);
+    else resumeRound();
+  }
 
   return {
-    state,
-    entries: sort(entries, getAttentionRank),
-    startRound: () => void round.startRound().catch(showError),
-    stopRound: () => void round.stopRound().catch(showError),
+    round,
+    sites,
+    dialog,
     continueRound,
+    startRound: () => void commands.startRound(round.site).catch(showError),
+    stopRound: () => void commands.stopRound().catch(showError),
   };
 }

@@ -63,6 +63,8 @@ export const errors = {
       "Das kann nicht ins Logbuch eingetragen werden. Prüfen Sie Datum, Werte und Grund.",
     mixedSites:
       "Eine Datei umfasst einen Standort. Wählen Sie Messstellen eines Standorts.",
+    checkOutdated:
+      "Der Rundgang hat sich geändert. Prüfen Sie die Werte erneut, bevor Sie abzeichnen.",
     reportTooLarge:
       "Ein Bericht umfasst höchstens 15.000 Sensortage, etwa 40 Sensoren für ein Jahr. Wählen Sie einen kürzeren Zeitraum oder weniger Sensoren.",
     backupForeign: "Diese Datei ist keine Dewline-Sicherung.",

@@ -56,6 +56,8 @@ export const errors = {
     invalidEntry:
       "This cannot go into the logbook. Check the dates, values and reason.",
     mixedSites: "A file covers one site. Select places of one site.",
+    checkOutdated:
+      "The round has changed. Look at its figures again before you sign.",
     reportTooLarge:
       "A report holds at most 15,000 sensor-days, such as 40 sensors for a year. Choose a shorter period or fewer sensors.",
     backupForeign: "This file is not a Dewline backup.",

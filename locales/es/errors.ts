@@ -59,6 +59,7 @@ export const errors = {
       "No se puede anotar en el diario. Revise las fechas, los valores y el motivo.",
     mixedSites:
       "Un archivo abarca un solo centro. Seleccione ubicaciones de un mismo centro.",
+    checkOutdated: "La ronda ha cambiado. Revise sus valores antes de firmar.",
     reportTooLarge:
       "Un informe abarca como máximo 15.000 días-sensor, por ejemplo 40 sensores durante un año. Elija un periodo más corto o menos sensores.",
     backupForeign: "Este archivo no es una copia de seguridad de Dewline.",

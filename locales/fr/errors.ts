@@ -60,6 +60,7 @@ export const errors = {
       "Impossible de l’inscrire au journal. Vérifiez les dates, les valeurs et le motif.",
     mixedSites:
       "Un fichier couvre un seul site. Sélectionnez des emplacements d’un même site.",
+    checkOutdated: "La tournée a changé. Revoyez ses mesures avant de signer.",
     reportTooLarge:
       "Un rapport couvre au plus 15 000 jours-capteurs, soit 40 capteurs pendant un an. Choisissez une période plus courte ou moins de capteurs.",
     backupForeign: "Ce fichier n’est pas une sauvegarde Dewline.",

@@ -53,6 +53,8 @@ async function appendNote(
   return { placeId, entryId: id };
 }
 
+export type LogbookService = ReturnType<typeof createLogbookService>;
+
 /** Records what people state about places. A command resolves when its entries are stored; excursions follow. */
 export function createLogbookService({
   database,
@@ -184,7 +186,7 @@ export function createLogbookService({
         );
       }),
 
-    /** Writes one entry for each place, all or none. */
+    /** Writes one entry for each place, all or none, and resolves to them. */
     signChecks: (checks: PlaceCheck[], initials: string) =>
       registry.updateSensors(async (sql) => {
         assertText("initials", initials);
@@ -193,7 +195,7 @@ export function createLogbookService({
           placeId: placeRegistry.getPlace(placeId).id,
           figures,
         }));
-        await appendEntries(sql, drafts, { initials });
+        return appendEntries(sql, drafts, { initials });
       }),
   };
 }

@@ -30,6 +30,8 @@ function draftSites(
     }));
 }
 
+export type PlaceService = ReturnType<typeof createPlaceService>;
+
 export function createPlaceService(
   { registry, placeRegistry }: StorageContext,
   { connections, nearby }: RadioContext,

@@ -1,10 +1,6 @@
 import { changePassword } from "@/service/connection/changePassword";
-import { recordUserLimits } from "@/service/places/limitEntries";
 import type { RadioContext } from "@/service/radioContext";
-import {
-  getCapabilities,
-  getSensorNameRule,
-} from "@/service/sensors/capabilities";
+import { getSensorNameRule } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
 import type { SignedLimitOptions } from "@/types/place/change.types";
 import type { AlarmConfig, RadioConfig } from "@/types/sensor/config.types";
@@ -12,11 +8,14 @@ import type { TemperatureUnit } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import type { SensorWrite } from "@/types/sensor/write.types";
 import { exposeReadOnly } from "@/utils/async/observable";
+import { saveLimits } from "./saveLimits";
 
 export function createSensorSettingsService(
-  { registry, preferences }: StorageContext,
-  { connections, passwords }: RadioContext,
+  storage: StorageContext,
+  radio: RadioContext,
 ) {
+  const { registry, preferences } = storage;
+  const { connections, passwords } = radio;
   return {
     waitingWrites: exposeReadOnly(connections.writeQueue.waitingWrites),
 
@@ -43,12 +42,10 @@ export function createSensorSettingsService(
       alarms: AlarmConfig,
       options?: SignedLimitOptions,
     ): Promise<void> {
-      if (getCapabilities(nearby, registry.findByAdvert(nearby))?.alarms)
-        return connections.writeSettings(nearby.deviceId, { alarms }, options);
-      const { id } = await registry.registerSensor(nearby);
-      await registry.updateSensors((sql) =>
-        recordUserLimits(sql, id, alarms, options),
-      );
+      const { id } =
+        registry.findByAdvert(nearby) ??
+        (await registry.registerSensor(nearby));
+      await saveLimits(storage, radio, id, alarms, options);
     },
 
     /** Sets the sensor's unit, then the display unit. */

@@ -3,7 +3,6 @@ import { createBackupFacade } from "./backup.facade";
 import { createDownloadFacade } from "./download.facade";
 import { createPasswordFacade } from "./password.facade";
 import { createPreferenceFacade } from "./preference.facade";
-import { createRoundFacade } from "./round.facade";
 import { createScannerFacade } from "./scanner.facade";
 import { createSensorFacade } from "./sensor.facade";
 import { createSessionFacade } from "./session.facade";
@@ -25,7 +24,7 @@ export function createFacade(core: AppCore) {
     preferences: createPreferenceFacade(core),
     recovery: core.recovery,
     reports: core.reports,
-    round: createRoundFacade(core),
+    round: core.round,
     scanner: createScannerFacade(core),
     sensors: createSensorFacade(core),
     sensorSettings: core.sensorSettings,

@@ -1,10 +1,16 @@
 import type { AppCore } from "@/service/appCore";
 import { exposeReadOnly } from "@/utils/async/observable";
 
-export function createScannerFacade({ scanner, scanState, nearby }: AppCore) {
+export function createScannerFacade({
+  scanner,
+  scanState,
+  lastFullScanAt,
+  nearby,
+}: AppCore) {
   return {
     ...scanner,
     state: exposeReadOnly(scanState),
+    lastFullScanAt,
     nearbySensors: exposeReadOnly(nearby.sensors),
     setOrderLocked: (isLocked: boolean) => nearby.setOrderLocked(isLocked),
   };

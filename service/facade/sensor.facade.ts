@@ -4,8 +4,10 @@ import { exposeReadOnly } from "@/utils/async/observable";
 export { formatModel } from "@/service/families/familyRegistry";
 export {
   getCapabilities,
+  getLimitStorage,
   getLogRestriction,
   getSensorNameRule,
+  isLoggerBusy,
 } from "@/service/sensors/capabilities";
 
 export function createSensorFacade({ sensors, registry }: AppCore) {

@@ -23,6 +23,8 @@ export class PlaceRegistry {
   readonly places = createObservable<Place[]>([]);
   /** Emits the places whose records, entries or excursions have changed. */
   readonly changes = createObservable<PlaceId[]>([]);
+  /** Like `changes`, without the places that another place's entry may merely relabel. */
+  readonly dataChanges = createObservable<PlaceId[]>([]);
   readonly refreshErrors = createObservable<unknown>(null);
   private readonly placesById = new Map<PlaceId, Place>();
   private figures = new Map<PlaceId, PlaceFigures>();
@@ -62,8 +64,10 @@ export class PlaceRegistry {
       this.sensors = sensors;
       this.publishUpdate(update, sensorIds);
       // The certainty of a sensor's times can change while none of its records does.
-      if (!update && historyIds.length > 0)
-        this.changes.setValue(this.listPlacesOfSensors(historyIds));
+      if (update || historyIds.length === 0) return;
+      const placeIds = this.listPlacesOfSensors(historyIds);
+      this.changes.setValue(placeIds);
+      this.dataChanges.setValue(placeIds);
     };
   }
 
@@ -134,6 +138,7 @@ export class PlaceRegistry {
       ? [...this.placesById.keys()]
       : update.changedIds;
     if (changedIds.length > 0) this.changes.setValue(changedIds);
+    this.dataChanges.setValue(update.changedIds);
     if (!this.isRefreshing) void this.refreshStalePlaces();
   }
 

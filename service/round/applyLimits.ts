@@ -1,13 +1,13 @@
-import { recordUserLimits } from "@/service/places/limitEntries";
+import { assertLimitsFit, saveLimits } from "@/service/commands/saveLimits";
 import type { RadioContext } from "@/service/radioContext";
-import { getCapabilities } from "@/service/sensors/capabilities";
+import { getLimitStorage, isLoggerBusy } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
+import type { ErrorCode } from "@/types/common/error.types";
 import type { Delays } from "@/types/place/place.types";
 import type { LimitWriteResult } from "@/types/round/round.types";
-import type { AlarmRule } from "@/types/sensor/config.types";
 import type { Limits } from "@/types/sensor/measurement.types";
-import { AppError, getErrorInfo } from "@/utils/async/appError";
-import { canStoreLimits } from "@/utils/validation/limitForm";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
+import { AppError, getErrorInfo, hasErrorCode } from "@/utils/async/appError";
 
 export interface BulkLimitRequest {
   sensorIds: number[];
@@ -20,54 +20,65 @@ export interface BulkLimitRequest {
   onResult(sensorId: number, result: LimitWriteResult): void;
 }
 
-function assertLimitsFit(limits: Partial<Limits>, rule: AlarmRule): void {
-  if (!canStoreLimits(limits, rule))
-    throw new AppError(
-      "limitsUnsupported",
-      `limits do not fit rule=${JSON.stringify(rule)}`,
-    );
+/** Distance is the cause only when neither the phone nor another connection is. */
+function findUnreachableCause(
+  radio: RadioContext,
+  sensor: StoredSensor,
+): ErrorCode {
+  const { status, cause } = radio.scanState.getValue();
+  if (status === "bluetoothOff") return "bluetoothOff";
+  if (status === "permissionNeeded") return "permissionDenied";
+  if (cause === "locationOff" || cause === "bluetoothUnsupported") return cause;
+  const nearby = radio.nearby.findSensor(sensor.deviceId);
+  return nearby && isLoggerBusy(nearby, sensor)
+    ? "connectFailed"
+    : "connectTimeout";
+}
+
+async function connectSensor(
+  radio: RadioContext,
+  sensor: StoredSensor,
+  fallbackPassword: string,
+): Promise<void> {
+  const nearby = radio.nearby.findSensor(sensor.deviceId);
+  try {
+    if (nearby)
+      return await radio.connections.connectSensor(nearby, {
+        fallbackPassword,
+        isAutomatic: true,
+      });
+  } catch (error) {
+    if (!hasErrorCode(error, "connectTimeout")) throw error;
+  }
+  throw new AppError(
+    findUnreachableCause(radio, sensor),
+    `sensorId=${sensor.id} is unreachable`,
+  );
 }
 
 /** Applies limits to several sensors in turn. Each write is read back, and a failure does not stop the rest. */
 export function applyLimits(
-  { registry, placeRegistry }: StorageContext,
+  storage: StorageContext,
   radio: RadioContext,
   { sensorIds, limits, delays, password, signal, onResult }: BulkLimitRequest,
 ): Promise<void> {
-  const { connections } = radio;
+  const { connections, nearby } = radio;
 
   async function applyToSensor(sensorId: number): Promise<LimitWriteResult> {
-    const sensor = registry.getSensor(sensorId);
-    const nearby = radio.nearby.findSensor(sensor.deviceId);
-    const rule = getCapabilities(nearby, sensor)?.alarms;
-    if (!rule) {
-      await registry.updateSensors((sql) =>
-        recordUserLimits(sql, sensorId, limits, { delays }),
-      );
-      return { storedOn: "phone" };
-    }
+    const sensor = storage.registry.getSensor(sensorId);
+    const { rule, isOnSensor } = getLimitStorage(
+      nearby.findSensor(sensor.deviceId),
+      sensor,
+    );
     assertLimitsFit(limits, rule);
-    if (!nearby)
-      throw new AppError(
-        "connectTimeout",
-        `No advert was received from sensorId=${sensorId}`,
-      );
-
     try {
-      await connections.connectSensor(nearby, {
-        fallbackPassword: password,
-        isAutomatic: true,
-      });
+      if (isOnSensor) await connectSensor(radio, sensor, password);
       // Connecting can merge this entry with a restored one.
-      const place = placeRegistry.getPlaceOfSensor(
-        connections.getActiveConnection().sensorId,
-      );
-      const lowBatteryEnabled =
-        connections.state.getValue().config?.alarms?.lowBatteryEnabled ?? false;
-      const alarms = { ...place.limits, ...limits, lowBatteryEnabled };
-      assertLimitsFit(alarms, rule);
-      await connections.writeSettings(nearby.deviceId, { alarms }, { delays });
-      return { storedOn: "sensor" };
+      const currentId = isOnSensor
+        ? connections.getActiveConnection().sensorId
+        : sensorId;
+      await saveLimits(storage, radio, currentId, limits, { delays });
+      return { storedOn: isOnSensor ? "sensor" : "phone" };
     } finally {
       await connections.disconnectSensor();
     }

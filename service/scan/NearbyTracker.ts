@@ -58,6 +58,7 @@ export class NearbyTracker {
       ...sensor,
       ...nameFields,
       isConnectable: true,
+      connectableAt: getCurrentTime(),
       lastSeenAt: getCurrentTime(),
     });
     this.publishBatch();

@@ -92,6 +92,9 @@ export function mergeAdvert(
       !hasReading && (fields.isEncrypted || previous?.isEncrypted || false),
     // A logger advertises as non-connectable while another phone is connected to it.
     isConnectable: advert.isConnectable || (previous?.isConnectable ?? false),
+    connectableAt: advert.isConnectable
+      ? getCurrentTime()
+      : (previous?.connectableAt ?? 0),
     logIntervalSeconds: fields.logIntervalSeconds,
     uptimeSeconds: fields.uptimeSeconds,
   };

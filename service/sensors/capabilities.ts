@@ -1,8 +1,16 @@
+import { PHONE_ALARM_RULE } from "@/constants/limits";
 import { getCandidateDrivers } from "@/service/families/driverRegistry";
 import { findFamily } from "@/service/families/familyRegistry";
-import type { Capabilities, TextRule } from "@/types/sensor/config.types";
+import type {
+  AlarmRule,
+  Capabilities,
+  TextRule,
+} from "@/types/sensor/config.types";
 import type { LogRestriction } from "@/types/sensor/model.types";
 import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";
+
+/** Some sensors alternate connectable adverts with others. */
+const MAX_UNCONNECTABLE_SECONDS = 10;
 
 /** Returns why the sensor's log cannot be downloaded, or null when it can. */
 export function getLogRestriction(
@@ -27,12 +35,24 @@ export function getCapabilities(
   return (model && getCandidateDrivers(model).at(0)?.capabilities) ?? null;
 }
 
+/** Says whether the sensor itself holds limits or only the phone does, and which values fit there. */
+export function getLimitStorage(
+  nearby: NearbySensor | undefined,
+  stored: StoredSensor | undefined,
+): { isOnSensor: boolean; rule: AlarmRule } {
+  const rule = getCapabilities(nearby, stored)?.alarms;
+  return { isOnSensor: Boolean(rule), rule: rule ?? PHONE_ALARM_RULE };
+}
+
 /** A logger advertises as non-connectable while another phone is connected to it. */
 export function isLoggerBusy(
   nearby: NearbySensor,
   stored: StoredSensor | undefined,
 ): boolean {
-  return !nearby.isConnectable && getLogRestriction(nearby, stored) === null;
+  return (
+    nearby.lastSeenAt - nearby.connectableAt > MAX_UNCONNECTABLE_SECONDS &&
+    getLogRestriction(nearby, stored) === null
+  );
 }
 
 /** Returns null when the phone must store the name: the sensor holds none, or accepts no connection. */

@@ -12,6 +12,7 @@ import type { SensorScope } from "@/types/backup/section.types";
 import type { Job } from "@/types/common/job.types";
 import type { TaskControl } from "@/types/common/task.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import { isRoundMember } from "@/utils/sensor/storedRecords";
 import { DELETE_HISTORY_JOB, FORGET_SENSOR_JOB } from "./deletionJobs";
 import type { SensorRegistry } from "./SensorRegistry";
 
@@ -32,9 +33,13 @@ export async function deleteHistory(
   sensorId: number,
   onProgress?: TaskControl["onProgress"],
 ): Promise<void> {
-  await registry.updateSensors((sql) =>
-    scheduleDeletion(sql, DELETE_HISTORY_JOB, sensorId),
-  );
+  const sensor = registry.sensors.getValue().find(({ id }) => id === sensorId);
+  await registry.updateSensors(async (sql) => {
+    // Its history may be all that made it a member.
+    if (sensor && isRoundMember(sensor))
+      await updateSensorProfile(sql, sensorId, { isRoundMember: true });
+    await scheduleDeletion(sql, DELETE_HISTORY_JOB, sensorId);
+  });
   await registry.jobs.runQueue(getSensorQueue(sensorId), onProgress);
 }
 
@@ -49,7 +54,11 @@ export async function forgetSensor(
 ): Promise<void> {
   await registry.updateSensors(async (sql) => {
     if (isDeviceInterlinked(await readLogbookState(sql), sensorId)) {
-      await updateSensorProfile(sql, sensorId, { isRoundMember: false, keepsSpotReadings: false, settings: null });
+      await updateSensorProfile(sql, sensorId, {
+        isRoundMember: false,
+        keepsSpotReadings: false,
+        settings: null,
+      });
       return scheduleDeletion(sql, DELETE_HISTORY_JOB, sensorId);
     }
     await markSensorRemoved(sql, sensorId);

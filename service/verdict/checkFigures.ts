@@ -12,7 +12,7 @@ import type { QuantityAggregate } from "@/types/history/statistics.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { PendingCheck } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { getCurrentTime } from "@/utils/time/timeSpan";
+import { containsTime, getCurrentTime } from "@/utils/time/timeSpan";
 import { readVerdict } from "./readVerdict";
 
 function pickExtremes(aggregate: QuantityAggregate | undefined) {
@@ -23,16 +23,15 @@ function pickExtremes(aggregate: QuantityAggregate | undefined) {
 export async function readPendingCheck(
   sql: SqlConnection,
   state: PlaceState,
+  readAt = getCurrentTime(),
 ): Promise<PendingCheck> {
   const place = await readPlaceHistory(sql, state, ALL_TIME);
   const bounds = getRecordBounds(place);
   const lastCheck = await findLastCheck(sql, state);
   const checkedUntil = lastCheck?.figures?.newestRecordAt ?? null;
   const from =
-    checkedUntil === null
-      ? (bounds?.from ?? getCurrentTime())
-      : checkedUntil + 1;
-  const span = { from, to: Math.max(from, getCurrentTime(), bounds?.to ?? 0) };
+    checkedUntil === null ? (bounds?.from ?? readAt) : checkedUntil + 1;
+  const span = { from, to: Math.max(from, readAt, bounds?.to ?? 0) };
 
   const { buckets, spotBuckets, total, spotTotal } = await readSpanFigures(
     sql,
@@ -47,6 +46,11 @@ export async function readPendingCheck(
     order: "longest",
     maxCount: 1,
   });
+  // A spot reading can be newer than log records that are still on the sensor.
+  const hasLog = place.sources.some(
+    (source) => containsTime(source, readAt) && source.history.recordCount > 0,
+  );
+  const coveredBuckets = hasLog ? buckets : [...buckets, ...spotBuckets];
   return {
     verdict,
     lastCheck: lastCheck ?? null,
@@ -54,8 +58,7 @@ export async function readPendingCheck(
     figures: {
       span,
       newestRecordAt:
-        max([...buckets, ...spotBuckets], (bucket) => bucket.lastAt) ??
-        checkedUntil,
+        max(coveredBuckets, (bucket) => bucket.lastAt) ?? checkedUntil,
       temperature: pickExtremes(extremes?.temperature),
       humidity: pickExtremes(extremes?.humidity),
       status: verdict.status,

@@ -13,7 +13,6 @@ const FORMS = [
   { path: ["Alarms"], field: "High temperature", exit: "Back" },
   { path: ["Change password"], field: "New password", exit: "Cancel" },
   { path: ["Charts", "Add note"], field: "Action taken", exit: "Cancel" },
-  { path: ["Back", "Round", "Add sensors"], field: "Password", exit: "Back" },
   { path: ["Back", "Round", "Set limits"], field: "Password", exit: "Back" },
   {
     path: ["Back", "Round", "Start round", "Enter password"],
@@ -45,6 +44,14 @@ for (const { path, field, exit } of FORMS) {
     await expect(app.getField(field)).toBeHidden();
   });
 }
+
+test("leaving Add sensors asks first, and keeps the text", async ({ app }) => {
+  await app.pressButtons("Back", "Round", "Add sensors");
+  await app.toggleCheckbox("Lab 2");
+  await app.getField("Name").fill("Dairy");
+  await app.pressButtons("Back", "Keep editing");
+  await expect(app.getField("Name")).toHaveValue("Dairy");
+});
 
 test("leaving Radio asks first, and keeps the choice", async ({ app }) => {
   await app.pressButtons("Radio");

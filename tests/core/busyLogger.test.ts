@@ -4,6 +4,7 @@ import {
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
 import { buildLog } from "@/tests/support/logs";
+import { getEntry } from "@/tests/support/roundFixtures";
 import { DEVICE_ID } from "@/tests/support/testApp";
 import {
   advanceTime,
@@ -53,4 +54,28 @@ test("a round waits for a busy logger and then downloads its log", async () => {
   app.device.spec.isBusy = false;
   await runUntilSettled(completion);
   expect(app.getStoredSensor().history.recordCount).toBe(100);
+});
+
+test("a round says why a busy logger waits", async () => {
+  await app.facade.round.addSensors([nearby], {});
+  void app.facade.round.startRound();
+  await advanceTime(3000);
+  expect(getEntry(app)).toMatchObject({
+    status: "waiting",
+    visit: { cause: "busy" },
+  });
+});
+
+test("a logger that was downloaded earlier in the launch is recognized as busy, also with Keep readings", async () => {
+  app.device.spec.isBusy = false;
+  await app.downloadHistory();
+  await app.facade.sensors.setKeepsSpotReadings(nearby, true);
+  app.device.spec.isBusy = true;
+  await advanceTime(60_000);
+  void app.facade.round.startRound();
+  await advanceTime(3000);
+  expect(getEntry(app)).toMatchObject({
+    status: "waiting",
+    visit: { cause: "busy" },
+  });
 });

@@ -26,9 +26,7 @@ async function addToRound(app, credentials) {
 /** Resolves to each sensor's error code, which is null for a success. */
 async function runRound({ facade }) {
   await runUntilSettled(facade.round.startRound());
-  return Object.values(facade.round.state.getValue().results).map(
-    ({ errorCode }) => errorCode,
-  );
+  return facade.round.getRound().entries.map(({ visit }) => visit.errorCode);
 }
 
 function changePassword({ facade }) {

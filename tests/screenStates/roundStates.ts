@@ -43,12 +43,14 @@ export async function visitRoundStates(app, visitState) {
   await app.pressButtons(t("round.start"));
   await visitState(
     "running",
-    app.getText(t("round.progress", { done: 2, total: 6 })),
+    app.getText(t("round.readCount", { done: 2, total: 6 })),
   );
   await app.pressButtons(t("round.stop"));
   await visitState("summary", app.getText(t("round.heading.stopped")));
-  await app.pressControl(app.getButton(t("round.enterPassword")).first());
+  await app.pressControl(app.getButton(t("round.input.needsPassword")).first());
   await visitState("password", app.getButton(t("round.tryPassword")));
+  await app.pressButtons(t("common.cancel"), t("round.input.needsConsent"));
+  await visitState("consent", app.getText(t("download.consentTitle")));
   await app.pressButtons(
     t("common.cancel"),
     t("round.removeLabel", { name: SENSOR_NAME }),
@@ -68,6 +70,8 @@ export async function visitRoundStates(app, visitState) {
   await visitState("limit-results", app.getButton(t("bulkLimits.edit")));
 
   await app.launchApp({});
-  await app.pressButtons(t("round.title"), t("round.openDetails"));
+  await app.pressButtons(t("round.title"));
+  await app.openSensor("Dry Store");
+  await app.pressButtons(t("place.sensor"));
   await visitState("out-of-reach", app.getText(t("details.goneTitle")));
 }

@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { applyDisplay, DISPLAYS } from "@/tests/support/displays";
+import { visitCheckStates } from "./checkStates";
 import { visitConnectionStates } from "./connectionStates";
 import { visitDoubtStates } from "./doubtStates";
 import { visitFailureStates } from "./failureStates";
@@ -22,6 +23,7 @@ const STATE_GROUPS = {
   doubt: visitDoubtStates,
   place: visitPlaceStates,
   round: visitRoundStates,
+  check: visitCheckStates,
   storage: visitStorageStates,
   failure: visitFailureStates,
 };

@@ -11,6 +11,7 @@ const SUBMIT_KEYS = [
   "connection.connect",
   "changePassword.confirm",
   "round.tryPassword",
+  "check.confirmWithoutNotes",
   "addSensors.add",
   "bulkLimits.apply",
   "placeChange.continue",

@@ -40,6 +40,7 @@ export type ErrorCode =
   | "emptyRange"
   | "invalidEntry"
   | "mixedSites"
+  | "checkOutdated"
   | "reportTooLarge"
   | "backupForeign"
   | "backupTooNew"

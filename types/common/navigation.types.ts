@@ -24,9 +24,9 @@ export type RootStackParams = {
   PlaceLimits: { placeId: PlaceId };
   PlaceChange: { placeId: PlaceId; kind: PlaceChangeKind };
   SetAside: { sensorId: number };
-  Round: undefined;
-  AddSensors: undefined;
-  BulkLimits: undefined;
+  Round: { site: string } | undefined;
+  AddSensors: { site: string } | undefined;
+  BulkLimits: { site: string };
   Settings: undefined;
   Damage: undefined;
   SalvageReport: SalvageReport;

@@ -34,6 +34,8 @@ export interface NearbySensor extends Measurement {
   isEncrypted: boolean;
   /** True once any advert has been connectable. */
   isConnectable: boolean;
+  /** The time of the last connectable advert or connection. 0 means never. */
+  connectableAt: UnixSeconds;
   logIntervalSeconds?: number;
   /** As of `measuredAt.temperature`. */
   uptimeSeconds?: number;

@@ -6,6 +6,10 @@ import type {
   Measurement,
 } from "@/types/sensor/measurement.types";
 
+export function isLimitKind(value: string): value is LimitKind {
+  return value in LIMIT_DEFINITIONS;
+}
+
 /** A value equal to the limit is in range. */
 export function exceedsLimit(
   kind: LimitKind,

@@ -1,0 +1,95 @@
+import { memo } from "react";
+import type { Control } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { FormTextField } from "@/components/form/FormTextField";
+import { LiveTemperature } from "@/components/sensor/LiveTemperature";
+import { AppCard } from "@/components/ui/AppCard";
+import { Checkbox } from "@/components/ui/Checkbox";
+import { LinkRow } from "@/components/ui/LinkRow";
+import { Row } from "@/components/ui/Stack";
+import { NO_LIMITS, PHONE_NAME_RULE } from "@/constants/limits";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import type { Candidate } from "@/store/candidateSelectors";
+import { describeLimits } from "@/utils/format/limitText";
+import {
+  getNameKey,
+  type AddSensorsValues,
+} from "@/utils/validation/addSensorsForm";
+import type { LimitPreset } from "@/utils/validation/limitForm";
+import { CredentialFields } from "./CredentialFields";
+
+interface CandidateCardProps {
+  candidate: Candidate;
+  label: string;
+  isSelected: boolean;
+  showsPassword: boolean;
+  preset: LimitPreset | undefined;
+  control: Control<AddSensorsValues>;
+  onToggle(deviceId: string): void;
+  onChoosePreset(candidate: Candidate): void;
+}
+
+export const CandidateCard = memo(function CandidateCard({
+  candidate,
+  label,
+  isSelected,
+  showsPassword,
+  preset,
+  control,
+  onToggle,
+  onChoosePreset,
+}: CandidateCardProps) {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { deviceId, name, modelLabel, place } = candidate;
+  const limitText = describeLimits(
+    { ...NO_LIMITS, ...place?.limits, ...preset },
+    localization,
+  );
+  const ownSite = place?.recordCount ? place.site : "";
+  return (
+    <AppCard>
+      <Row isWrapping>
+        <View style={styles.checkbox}>
+          <Checkbox
+            label={label}
+            hint={ownSite ? `${modelLabel} · ${ownSite}` : modelLabel}
+            isChecked={isSelected}
+            onChange={() => onToggle(deviceId)}
+          />
+        </View>
+        <LiveTemperature deviceId={deviceId} variant="readingSmall" />
+      </Row>
+      {isSelected && (
+        <>
+          <FormTextField
+            label={t("details.name")}
+            placeholder={name}
+            control={control}
+            name={`names.${getNameKey(deviceId)}`}
+            errorValues={PHONE_NAME_RULE}
+          />
+          <LinkRow
+            icon="bell-outline"
+            tone="info"
+            label={
+              preset
+                ? t(`limits.preset.${preset.id}`)
+                : t("addSensors.choosePreset")
+            }
+            value={limitText}
+            onPress={() => onChoosePreset(candidate)}
+          />
+        </>
+      )}
+      {showsPassword && (
+        <CredentialFields
+          control={control}
+          hint={t("addSensors.passwordHint")}
+        />
+      )}
+    </AppCard>
+  );
+});
+
+const styles = StyleSheet.create({ checkbox: { flexGrow: 1, flexBasis: 170 } });

@@ -1,0 +1,56 @@
+import type { NoteRequest } from "@/components/excursions/NoteDialog";
+import { AppText } from "@/components/ui/AppText";
+import { LinkRow } from "@/components/ui/LinkRow";
+import { Column } from "@/components/ui/Stack";
+import { ALL_TIME } from "@/constants/time";
+import { useFacade } from "@/contexts/FacadeContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { historyApi } from "@/store/api/history.api";
+import type { Place } from "@/types/place/place.types";
+import { describeExcursionLength } from "@/utils/format/roundText";
+
+const MAX_OFFERED_EXCURSION_COUNT = 2;
+
+interface NoteOffersProps {
+  place: Place;
+  label: string;
+  onAddNote(request: NoteRequest): void;
+}
+
+/** Offers a place's longest excursions without a note. The next ones move up as these are noted. */
+export function NoteOffers({ place, label, onAddNote }: NoteOffersProps) {
+  const localization = useLocalization();
+  const { t, formatter } = localization;
+  const { logbook } = useFacade();
+  const { data: excursions = [] } = historyApi.useReadExcursionsQuery({
+    placeId: place.id,
+    span: ALL_TIME,
+    order: "longest",
+    isUnnotedOnly: true,
+    maxCount: MAX_OFFERED_EXCURSION_COUNT,
+  });
+  return (
+    <Column gap={4}>
+      <AppText variant="strongLabel">
+        {label} ·{" "}
+        {t("excursions.unnoted", { count: place.unnotedExcursionCount ?? 0 })}
+      </AppText>
+      {excursions.map((excursion) => (
+        <LinkRow
+          key={`${excursion.kind} ${excursion.firstAt}`}
+          icon="note-edit-outline"
+          tone="alarm"
+          label={t("notes.add")}
+          value={`${describeExcursionLength(excursion, localization)} · ${formatter.formatDateTime(excursion.firstAt)}`}
+          onPress={() =>
+            onAddNote({
+              count: 1,
+              saveNote: (content) =>
+                logbook.addNote(place.id, [excursion], content),
+            })
+          }
+        />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,71 @@
+import type { MeasurementIconName } from "@/components/ui/Icon";
+import type { Tone } from "@/constants/palette";
+import { findMainIssue } from "@/service/facade/round.facade";
+import type { Localization } from "@/types/common/localization.types";
+import type {
+  EntryStatus,
+  RoundEntry,
+  RoundIssue,
+} from "@/types/round/round.types";
+import { findExceededLimit, isLimitKind } from "@/utils/sensor/limits";
+
+const APPEARANCES: Record<
+  EntryStatus,
+  { tone: Tone; icon: MeasurementIconName }
+> = {
+  idle: { tone: "neutral", icon: "thermometer" },
+  notInUse: { tone: "neutral", icon: "pause" },
+  waiting: { tone: "neutral", icon: "clock-outline" },
+  reading: { tone: "info", icon: "download" },
+  notRead: { tone: "warning", icon: "thermometer-off" },
+  temperatureHigh: { tone: "alarm", icon: "thermometer-high" },
+  temperatureLow: { tone: "alarm", icon: "snowflake" },
+  humidityHigh: { tone: "alarm", icon: "water-alert" },
+  humidityLow: { tone: "alarm", icon: "water-alert" },
+  incomplete: { tone: "warning", icon: "alert-outline" },
+  noLimits: { tone: "neutral", icon: "thermometer" },
+  inRangeNow: { tone: "neutral", icon: "thermometer" },
+  inRange: { tone: "good", icon: "check" },
+};
+
+/** A live reading beyond a limit is shown in place of these. */
+const REPLACEABLE_STATUSES: EntryStatus[] = ["idle", "inRange", "inRangeNow"];
+
+export function getIssueTone(issue: RoundIssue): Tone {
+  if (isLimitKind(issue)) return "alarm";
+  return issue === "noLimits" ? "neutral" : "warning";
+}
+
+/** A limit that the present reading no longer exceeds is put in the past tense. */
+export function describeIssue(
+  issue: RoundIssue,
+  { place, visit, alerts }: RoundEntry,
+  { t }: Localization,
+): string {
+  if (!isLimitKind(issue)) return t(`round.issue.${issue}`);
+  const reading = visit?.readout?.reading;
+  const isPresent =
+    alerts.includes(issue) ||
+    (reading && findExceededLimit(reading, place.limits) === issue);
+  return t(isPresent ? `sensor.status.${issue}` : `round.earlier.${issue}`);
+}
+
+export function describeEntryStatus(
+  entry: RoundEntry,
+  localization: Localization,
+) {
+  const issue = findMainIssue(entry);
+  const status =
+    issue && isLimitKind(issue) && REPLACEABLE_STATUSES.includes(entry.status)
+      ? issue
+      : entry.status;
+  const { tone, icon } = APPEARANCES[status];
+  return {
+    tone,
+    icon,
+    edgeTone: issue ? getIssueTone(issue) : tone,
+    statusLabel: isLimitKind(status)
+      ? describeIssue(status, entry, localization)
+      : localization.t(`round.status.${status}`),
+  };
+}

@@ -1,0 +1,82 @@
+import { union } from "d3-array";
+import type { PlaceService } from "@/service/commands/place.service";
+import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { appendEntries } from "@/service/logbook/logbookStore";
+import { draftLimitEntries } from "@/service/places/limitEntries";
+import { getLimitStorage } from "@/service/sensors/capabilities";
+import type { StorageContext } from "@/service/storageContext";
+import type { EntryDraft } from "@/types/place/logbook.types";
+import type { PlaceId } from "@/types/place/place.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import type { NearbySensor } from "@/types/sensor/sensor.types";
+import type { LimitPreset } from "@/utils/validation/limitForm";
+import type { RoundStore } from "./RoundStore";
+
+export interface AdditionOptions {
+  /** A place that already has records stays in its own site. */
+  site?: string;
+  /** Keyed by device id. A name is kept on the phone. */
+  setups?: Partial<Record<string, { name?: string; preset?: LimitPreset }>>;
+}
+
+function draftPreset(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  { temperatureLow, temperatureHigh, delaySeconds }: LimitPreset,
+) {
+  return draftLimitEntries(sql, {
+    placeId,
+    limits: { temperatureLow, temperatureHigh },
+    delays: { temperatureLow: delaySeconds, temperatureHigh: delaySeconds },
+  });
+}
+
+/** Needs no connection. A preset is in force at once, and reaches the sensor in the next round. */
+export async function addSensors(
+  {
+    registry,
+    placeRegistry,
+    places,
+    store,
+  }: StorageContext & { places: PlaceService; store: RoundStore },
+  nearbySensors: NearbySensor[],
+  { site, setups = {} }: AdditionOptions,
+): Promise<void> {
+  await registry.registerSensors(nearbySensors);
+  const additions = nearbySensors.flatMap((nearby) => {
+    const sensor = registry.findByAdvert(nearby);
+    if (!sensor) return [];
+    const place = placeRegistry.getPlaceOfSensor(sensor.id);
+    const { isOnSensor } = getLimitStorage(nearby, sensor);
+    return { ...setups[nearby.deviceId], sensor, place, isOnSensor };
+  });
+  if (site !== undefined)
+    await places.setSite(
+      additions.flatMap(({ place }) =>
+        place.recordCount === 0 ? place.id : [],
+      ),
+      site,
+    );
+
+  await registry.updateSensors(async (sql) => {
+    const drafts: EntryDraft[] = [];
+    for (const { sensor, place, name, preset } of additions) {
+      await updateSensorProfile(sql, sensor.id, {
+        isRoundMember: true,
+        ...(name && { customName: name }),
+      });
+      if (preset) drafts.push(...(await draftPreset(sql, place.id, preset)));
+    }
+    await appendEntries(sql, drafts);
+  });
+
+  const unsentIds = additions.flatMap(({ place, preset, isOnSensor }) =>
+    preset && isOnSensor ? place.id : [],
+  );
+  store.updateState({
+    unsentPresetIds: [
+      ...union(store.state.getValue().unsentPresetIds, unsentIds),
+    ],
+  });
+  await store.saveState();
+}

@@ -1,0 +1,70 @@
+import { extent, sum } from "d3-array";
+import type { CheckFigures } from "@/types/place/check.types";
+import type { PendingCheck, Verdict } from "@/types/place/verdict.types";
+import type { Readout, RoundCheck } from "@/types/round/round.types";
+import type { Limits, Quantity } from "@/types/sensor/measurement.types";
+import { findExceededLimit } from "@/utils/sensor/limits";
+import { unionSpans } from "@/utils/time/spanSet";
+
+function findNewestDoubt(
+  { reasons }: Verdict,
+  type: "uncertainTime" | "setAside",
+) {
+  return reasons
+    .flatMap((reason) => {
+      if (reason.type !== type) return [];
+      const { from, to, recordCount, doubt } = reason;
+      return { from, to, recordCount, doubt };
+    })
+    .slice(-1);
+}
+
+/** Joins the stored records with the present reading, which may be newer than any of them. */
+export function buildCheck(
+  { figures, verdict, longestExcursion }: PendingCheck,
+  { reading, source }: Readout,
+  limits: Limits,
+): RoundCheck {
+  function getExtremes(quantity: Quantity): CheckFigures[Quantity] {
+    const stored = figures[quantity];
+    const [min, max] = extent(
+      [stored?.min, stored?.max, reading?.[quantity]],
+      (value) => value,
+    );
+    return min === undefined ? null : { min, max };
+  }
+
+  const exceededLimit =
+    (reading && findExceededLimit(reading, limits)) ??
+    longestExcursion?.kind ??
+    verdict.spotExceedances.at(0)?.kind ??
+    null;
+  const lacksJudgedValue =
+    source === "spot" &&
+    verdict.judgedQuantities.some((quantity) => reading?.[quantity] === null);
+  const storedStatus = lacksJudgedValue ? "incomplete" : figures.status;
+  return {
+    figures: {
+      ...figures,
+      presentReading: reading,
+      temperature: getExtremes("temperature"),
+      humidity: getExtremes("humidity"),
+      status: exceededLimit ? "outOfRange" : storedStatus,
+    },
+    exceededLimit,
+    longestExcursion: longestExcursion && {
+      kind: longestExcursion.kind,
+      limitValue: longestExcursion.limitValue,
+      durationSeconds: longestExcursion.durationSeconds,
+    },
+    unknownSeconds: sum(
+      unionSpans(verdict.reasons),
+      ({ from, to }) => to + 1 - from,
+    ),
+    doubts: {
+      uncertainSpans: findNewestDoubt(verdict, "uncertainTime"),
+      setAsideSpans: findNewestDoubt(verdict, "setAside"),
+    },
+    hasLimits: verdict.judgedQuantities.length > 0,
+  };
+}

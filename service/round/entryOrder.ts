@@ -1,0 +1,49 @@
+import { sort } from "d3-array";
+import type { RoundEntry, RoundIssue } from "@/types/round/round.types";
+import { findExceededLimit, isLimitKind } from "@/utils/sensor/limits";
+
+const ISSUE_ORDER: RoundIssue[] = [
+  "notRead",
+  "notHeard",
+  "incomplete",
+  "unnoted",
+  "downloadDue",
+  "calibrationDue",
+  "lowBattery",
+  "noLimits",
+];
+
+/** Returns the most urgent thing that needs action at a place. */
+export function findMainIssue({
+  status,
+  alerts,
+}: RoundEntry): RoundIssue | undefined {
+  const conditions = [status, ...alerts];
+  return (
+    conditions.find(isLimitKind) ??
+    ISSUE_ORDER.find((issue) => conditions.includes(issue))
+  );
+}
+
+function getRank(entry: RoundEntry): number {
+  const issue = findMainIssue(entry);
+  if (issue) return isLimitKind(issue) ? 0 : 1 + ISSUE_ORDER.indexOf(issue);
+  if (entry.status === "notInUse") return Infinity;
+  return ISSUE_ORDER.length + (entry.visit?.check ? 2 : 1);
+}
+
+/** Without a log, nothing bounds how long a reading has been beyond its limit. */
+function getSecondsBeyondLimit({ place, visit, alerts }: RoundEntry): number {
+  const { readout, check } = visit ?? {};
+  if (readout?.source === "log")
+    return check?.longestExcursion?.durationSeconds ?? 0;
+  const isBeyondLimit =
+    alerts.some(isLimitKind) ||
+    (readout?.reading && findExceededLimit(readout.reading, place.limits));
+  return isBeyondLimit ? Infinity : 0;
+}
+
+/** Entries that are equally urgent keep their order. */
+export function sortWorstFirst(entries: RoundEntry[]): RoundEntry[] {
+  return sort(entries, getRank, (entry) => -getSecondsBeyondLimit(entry));
+}

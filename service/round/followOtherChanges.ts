@@ -1,0 +1,57 @@
+import type { RadioContext } from "@/service/radioContext";
+import type { StorageContext } from "@/service/storageContext";
+import type { PlaceId } from "@/types/place/place.types";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+import type { RoundStore } from "./RoundStore";
+import { completeVisit, findPresentReading } from "./visits";
+
+/** Counts a download from Details toward today's round. `lastDownloadAt` cannot tell, since a restore raises it too. */
+export function followManualDownloads(
+  { placeRegistry, registry }: StorageContext,
+  { downloads, nearby }: RadioContext,
+  store: RoundStore,
+  onRead: (placeId: PlaceId) => void,
+): void {
+  let previousJobs = downloads.jobs.getValue();
+  downloads.jobs.addListener((jobs) => {
+    const sensor = registry.sensors
+      .getValue()
+      .find(
+        ({ id }) => jobs[id] !== previousJobs[id] && jobs[id]?.state === "done",
+      );
+    previousJobs = jobs;
+    if (!sensor || store.state.getValue().run?.activePlaceId) return;
+
+    const place = placeRegistry.getPlaceOfSensor(sensor.id);
+    const visit = store.findVisit(place);
+    if (!visit || visit.status === "read") return;
+    const advert = nearby.findSensor(sensor.deviceId);
+    store.updateVisits({
+      [place.id]: completeVisit(
+        { ...visit, addedCount: jobs[sensor.id]?.outcome?.addedCount ?? 0 },
+        {
+          source: "log",
+          readAt: getCurrentTime(),
+          reading: advert ? findPresentReading(advert, visit) : null,
+        },
+      ),
+    });
+    onRead(place.id);
+  });
+}
+
+/** Drops the visit of a place that was forgotten or merged. */
+export function followPlaceRemovals(
+  { placeRegistry }: StorageContext,
+  store: RoundStore,
+  onRemoved: () => void,
+): void {
+  placeRegistry.places.addListener((places) => {
+    const placeIds = new Set(places.map(({ id }) => id));
+    const visits = Object.entries(store.state.getValue().visits);
+    const remaining = visits.filter(([placeId]) => placeIds.has(placeId));
+    if (remaining.length === visits.length) return;
+    store.updateState({ visits: Object.fromEntries(remaining) });
+    onRemoved();
+  });
+}

@@ -1,0 +1,85 @@
+import { greatest, index } from "d3-array";
+import { NO_LIMITS } from "@/constants/limits";
+import { getLogRetentionSeconds } from "@/service/families/logRetention";
+import type { Place } from "@/types/place/place.types";
+import type { RoundMember, RoundState } from "@/types/round/round.types";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
+import { labelPlaces } from "@/utils/place/distinctNames";
+import { listSites } from "@/utils/place/sites";
+import { isBatteryLow } from "@/utils/sensor/battery";
+import { areLimitsEqual } from "@/utils/sensor/limits";
+import { sortByName } from "@/utils/sensor/sensorLookup";
+import { isRoundMember } from "@/utils/sensor/storedRecords";
+
+/** A fridge whose logger was taken out must not drop out of the check unnoticed. */
+function isUnmonitored(place: Place): boolean {
+  return (
+    place.sensorId === null &&
+    place.notInUseSince === null &&
+    place.recordCount > 0 &&
+    !place.hasImports &&
+    !areLimitsEqual(place.limits, NO_LIMITS)
+  );
+}
+
+function getDownloadDueTime(sensor: StoredSensor) {
+  const retentionSeconds = getLogRetentionSeconds(sensor);
+  return sensor.lastDownloadAt === null || retentionSeconds === null
+    ? null
+    : sensor.lastDownloadAt + retentionSeconds;
+}
+
+/** Lists the places of every site's round, in order of site. A standby place is in none. */
+export function listRoundMembers(
+  places: Place[],
+  sensors: StoredSensor[],
+): RoundMember[] {
+  const sensorsById = index(
+    sensors.filter(isRoundMember),
+    (sensor): number | null => sensor.id,
+  );
+  const hasMember = (place: Place) => sensorsById.has(place.sensorId);
+  return listSites(places)
+    .filter((site) => site.places.some(hasMember))
+    .flatMap((site) => {
+      const memberPlaces = site.places.filter(
+        (place) => hasMember(place) || isUnmonitored(place),
+      );
+      const labels = labelPlaces(memberPlaces, sensors);
+      return memberPlaces.map((place) => {
+        const sensor = sensorsById.get(place.sensorId);
+        return {
+          place,
+          label: labels.get(place.id) ?? place.name,
+          deviceId: sensor?.deviceId ?? null,
+          hasLowBattery: sensor !== undefined && isBatteryLow(sensor),
+          downloadDueAt: sensor ? getDownloadDueTime(sensor) : null,
+        };
+      });
+    });
+}
+
+/** Returns a site's members in order of name. */
+export function listSiteMembers(
+  members: RoundMember[],
+  site: string,
+): RoundMember[] {
+  return sortByName(
+    members
+      .filter(({ place }) => place.site === site)
+      .map((member) => ({ member, name: member.label })),
+  ).map(({ member }) => member);
+}
+
+/** Prefers the site whose round is running, then `requestedSite`, then the site of the latest round. */
+export function resolveRoundSite(
+  { run, visits }: RoundState,
+  members: RoundMember[],
+  requestedSite?: string,
+): string {
+  const preferredSite = run && !run.isInterrupted ? run.site : requestedSite;
+  const member =
+    members.find(({ place }) => place.site === preferredSite) ??
+    greatest(members, ({ place }) => visits[place.id]?.startedAt ?? 0);
+  return member?.place.site ?? "";
+}

@@ -1,0 +1,26 @@
+import { SCAN_DURATION_MS } from "@/constants/bluetooth";
+import type { ScanState } from "@/types/bluetooth/link.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { createObservable, type Observable } from "@/utils/async/observable";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+
+/** A timer can fire slightly early by the wall clock. */
+const MIN_DURATION_MS = SCAN_DURATION_MS - 100;
+
+/** Publishes when the last scan ended that was long enough to hear every sensor in reach. */
+export function trackFullScans(
+  scanState: Observable<ScanState>,
+): Observable<UnixSeconds | null> {
+  const lastFullScanAt = createObservable<UnixSeconds | null>(null);
+  let startedAtMs: number | null = null;
+  scanState.addListener(({ status }) => {
+    if (status === "scanning") {
+      startedAtMs ??= Date.now();
+      return;
+    }
+    if (startedAtMs !== null && Date.now() - startedAtMs >= MIN_DURATION_MS)
+      lastFullScanAt.setValue(getCurrentTime());
+    startedAtMs = null;
+  });
+  return lastFullScanAt;
+}

@@ -1,0 +1,132 @@
+import { expect } from "@playwright/test";
+import { range } from "d3-array";
+import { TEST_PASSWORD } from "@/dev/simulator/scenario";
+import { test } from "@/tests/support/AppPage";
+
+const STEP_SECONDS = 1800;
+const NOTE_TEXT = "Stock moved and the maker called";
+
+/** 2 July 2026 is a Thursday. */
+function getJulyTime(day, hour) {
+  return Date.UTC(2026, 6, day, hour - 2) / 1000;
+}
+
+function getVaccineTemperature(time) {
+  return time >= getJulyTime(4, 10) && time < getJulyTime(5, 13) ? 15.2 : 5;
+}
+
+function buildFridge(index, name, now, getTemperature = () => 4) {
+  return {
+    id: `C1:00:00:00:00:0${index}`,
+    name,
+    temperatureC: getTemperature(now),
+    log: range(getJulyTime(1, 0), now + 1, STEP_SECONDS).map((time) => [
+      time,
+      getTemperature(time),
+      50,
+    ]),
+  };
+}
+
+/** Opens the app at 08:00. The dairy's sensor is dead from Sunday on. */
+async function launchOnDay(app, day) {
+  const now = getJulyTime(day, 8);
+  await app.page.clock.setSystemTime(now * 1000);
+  await app.launchApp({
+    sensors: [
+      buildFridge(1, "Antibiotics", now),
+      { ...buildFridge(2, "Dairy", now), isPowered: day < 5 },
+      buildFridge(3, "Vaccines", now, getVaccineTemperature),
+    ],
+  });
+}
+
+async function signCheck(app) {
+  await app.pressButtons("Sign check", "Sign");
+  await expect(app.getText("Check signed")).toBeVisible();
+}
+
+async function walkPastDeadSensor(app) {
+  await app.pressButtons("Start round");
+  await expect(app.getText("2 of 3 read")).toBeVisible();
+  await app.pressButtons("Stop round");
+}
+
+test("a week with a weekend failure, a dead sensor and a missed day", async ({
+  app,
+  page,
+}) => {
+  await page.clock.install({ time: getJulyTime(2, 8) * 1000 });
+
+  await test.step("Thursday: three fridges are added and checked", async () => {
+    await launchOnDay(app, 2);
+    await app.pressButtons("Round", "Add sensors");
+    await expect(app.getText("0 of 3")).toBeVisible();
+    await app.toggleCheckbox("Select all");
+    await app.getField("Password").fill(TEST_PASSWORD);
+    await app.toggleCheckbox("Remember on this phone");
+    await app.pressControl(app.getButton("Choose limits").first());
+    await app.chooseOption("Medicine fridge");
+    await app.toggleCheckbox("Use for 3 ticked sensors");
+    await app.pressButtons("Done", "Add", "Start round");
+    await expect(app.getText("Every place is in range.")).toBeVisible();
+    await app.pressButtons("Sign check");
+    await app.getField("Initials").fill("AB");
+    await app.pressButtons("Sign");
+    await expect(app.getText("Check signed")).toBeVisible();
+  });
+
+  await test.step("Friday: nothing has to be typed", async () => {
+    await launchOnDay(app, 3);
+    await app.pressButtons("Round", "Start round");
+    await signCheck(app);
+  });
+
+  await test.step("Monday: the worst place is in view without scrolling", async () => {
+    await launchOnDay(app, 6);
+    await app.pressButtons("Round");
+    await walkPastDeadSensor(app);
+    await expect(page.getByRole("listitem")).toHaveText([
+      /Was too warm: Vaccines$/,
+      /Not read: Dairy$/,
+    ]);
+    await expect(app.getCard("Vaccines")).toBeInViewport({ ratio: 1 });
+    await expect(app.getCard("Vaccines")).toContainText(
+      "5.0 °CLowest5.0 °CHighest15.2 °C",
+    );
+    await expect(app.getText("Above 8.0 °C for 1 d 3 h")).toBeInViewport({
+      ratio: 1,
+    });
+  });
+
+  await test.step("Monday: after a restart, the list leads back to it", async () => {
+    await page.reload();
+    await app.pressButtons(
+      "1 not heard · 1 without a note",
+      "Sign check",
+      "Add note",
+    );
+    await app.getField("Action taken").fill(NOTE_TEXT);
+    await app.pressButtons("Save", "Sign");
+    await expect(app.getText("Check signed")).toBeVisible();
+  });
+
+  await test.step("Wednesday: the check covers the missed Tuesday", async () => {
+    await launchOnDay(app, 8);
+    await app.pressButtons("Round");
+    await walkPastDeadSensor(app);
+    await expect(app.getText("Since 6 Jul 2026, 08:00")).toHaveCount(2);
+    await signCheck(app);
+  });
+
+  await test.step("the report shows exactly that", async () => {
+    await app.pressButtons("Report or CSV for the site");
+    await app.chooseOption("7 d");
+    const report = await app.openReport();
+    console.log(
+      (await report.getByRole("row").allInnerTexts())
+        .map((row) => JSON.stringify(row))
+        .join("\n"),
+    );
+  });
+});

@@ -1,0 +1,97 @@
+import { SCAN_DURATION_MS } from "@/constants/bluetooth";
+import { DAY_SECONDS } from "@/constants/time";
+import { createAppStore } from "@/store/appStore";
+import { selectAttention } from "@/store/roundSelectors";
+import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { buildFridge, runRound } from "@/tests/support/roundFixtures";
+import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+
+registerVirtualTime();
+
+function countAlerts({ facade }) {
+  const items = selectAttention(
+    createAppStore(facade).getState(),
+    undefined,
+    getCurrentTime(),
+  );
+  return Object.fromEntries(items.map(({ alert, count }) => [alert, count]));
+}
+
+async function runFullScan(app) {
+  app.facade.scanner.startScan();
+  await advanceTime(2 * SCAN_DURATION_MS);
+  return app;
+}
+
+test("nothing needs attention at a fridge that is in range", async () => {
+  expect(
+    countAlerts(await runFullScan(await runRound([buildFridge()]))),
+  ).toEqual({});
+});
+
+test("a live reading beyond a limit counts", async () => {
+  const app = await runRound([buildFridge()]);
+  app.device.spec.temperatureC = 11;
+  expect(countAlerts(await runFullScan(app))).toEqual({ temperatureHigh: 1 });
+});
+
+describe("with the sensor absent", () => {
+  let app;
+  beforeEach(async () => {
+    app = await runRound([buildFridge([9, 5, 9, 5], { temperatureC: 11 })]);
+    app.device.setPower(false);
+    skipTime(DAY_SECONDS);
+  });
+
+  test("a restart keeps the excursions without a note, and does not yet call it not heard", async () => {
+    expect(countAlerts(await app.restartApp())).toEqual({ unnoted: 2 });
+  });
+
+  test("a full scan after a restart finds it not heard", async () => {
+    expect(countAlerts(await runFullScan(await app.restartApp()))).toEqual({
+      notHeard: 1,
+      unnoted: 2,
+    });
+  });
+
+  test("yesterday's reading does not count as too warm", async () => {
+    expect(countAlerts(await runFullScan(app))).toEqual({
+      notHeard: 1,
+      unnoted: 2,
+    });
+  });
+});
+
+test("a sensor at another site is not missed", async () => {
+  const app = await runRound([buildFridge(), buildFridge()]);
+  await app.facade.places.setSite([app.getPlace("0").id], "Bakery");
+  app.device.setPower(false);
+  expect(countAlerts(await runFullScan(await app.restartApp()))).toEqual({});
+});
+
+test("a calibration that is due counts", async () => {
+  const app = await runRound([buildFridge()]);
+  await app.facade.logbook.recordCalibration(1, {
+    serialNumber: "",
+    certificateNumber: "",
+    calibratedAt: null,
+    dueAt: START_TIME + 10 * DAY_SECONDS,
+  });
+  expect(countAlerts(app)).toEqual({ calibrationDue: 1 });
+});
+
+test.each([
+  ["ruuvi", 8, {}],
+  ["ruuvi", 10, { downloadDue: 1 }],
+  ["pvvx", 60, {}],
+  ["pvvx", 70, { downloadDue: 1 }],
+  ["kbeacon", 1000, {}],
+])(
+  "the five-minute log of a %s, %p days after its download, gives %j",
+  async (family, dayCount, expected) => {
+    const app = await runRound([{ family }]);
+    skipTime(dayCount * DAY_SECONDS);
+    expect(countAlerts(await app.restartApp())).toEqual(expected);
+  },
+);

@@ -1,0 +1,77 @@
+import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { GOVEE_ADVERT, launchRound } from "@/tests/support/roundFixtures";
+import { runUntilSettled } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+describe("applying limits to several sensors", () => {
+  async function applyToAll(app, limits) {
+    const results = {};
+    const sensorIds = app.core.registry.sensors.getValue().map(({ id }) => id);
+    const onResult = (sensorId, result) =>
+      (results[app.core.registry.getSensor(sensorId).deviceId] = result);
+    await runUntilSettled(
+      app.facade.round.applyLimits({
+        sensorIds,
+        limits,
+        password: "",
+        signal: new AbortController().signal,
+        onResult,
+      }),
+    );
+    return results;
+  }
+
+  test("each sensor gets its own result", async () => {
+    const app = await launchRound(
+      [{}, { family: "kbeacon" }, { faults: { ignoredWriteCount: 1 } }],
+      [GOVEE_ADVERT],
+    );
+    expect(
+      await applyToAll(app, { temperatureLow: 250, temperatureHigh: 800 }),
+    ).toMatchObject({
+      0: { storedOn: "sensor" },
+      1: { error: { code: "limitsUnsupported" } },
+      2: { error: { code: "readBackMismatch" } },
+      govee: { storedOn: "phone" },
+    });
+  });
+
+  test("a limit outside a sensor's range is refused", async () => {
+    const app = await launchRound([{ family: "kbeacon" }]);
+    expect(await applyToAll(app, { humidityHigh: 10_000 })).toMatchObject({
+      0: { error: { code: "limitsUnsupported" } },
+    });
+  });
+
+  test("limits that are not part of the request stay", async () => {
+    const app = await launchRound([{ alarms: { humHigh: 60 } }]);
+    await applyToAll(app, { temperatureLow: 200, temperatureHigh: 800 });
+    expect(app.device.spec.alarms).toEqual({
+      tempLowC: 2,
+      tempHighC: 8,
+      humLow: null,
+      humHigh: 60,
+    });
+  });
+
+  test.each([
+    [{ bluetooth: "off" }, "bluetoothOff"],
+    [{ permission: "denied" }, "permissionDenied"],
+  ])("on a phone with %j, the cause is %p", async (phone, code) => {
+    const app = await (await launchRound([{}])).restartApp();
+    app.simulation.updatePhone(phone);
+    await app.scanSensors();
+    expect(await applyToAll(app, { temperatureHigh: 800 })).toMatchObject({
+      0: { error: { code } },
+    });
+  });
+
+  test("Bluetooth that is switched off after the scan is named as the cause", async () => {
+    const app = await launchRound([{}]);
+    app.simulation.updatePhone({ bluetooth: "off" });
+    expect(await applyToAll(app, { temperatureHigh: 800 })).toMatchObject({
+      0: { error: { code: "bluetoothOff" } },
+    });
+  });
+});

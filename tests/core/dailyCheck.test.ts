@@ -1,0 +1,192 @@
+import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { repeatValue } from "@/tests/support/logs";
+import { accessPlace } from "@/tests/support/placeFixtures";
+import {
+  buildFridge,
+  findPreset,
+  getEntry,
+  GOVEE_ADVERT,
+  launchRound,
+  runRound,
+  signRound,
+  walkRound,
+} from "@/tests/support/roundFixtures";
+import {
+  advanceTime,
+  runUntilSettled,
+  skipTime,
+  START_TIME,
+} from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+function accessFridge(app, deviceId) {
+  return accessPlace(app, app.getPlace(deviceId).id);
+}
+
+/** Resolves to the figures of each signed check, newest first. */
+async function readSignedFigures(app, deviceId) {
+  const items = await accessFridge(app, deviceId).readItems();
+  return items
+    .filter(({ entry }) => entry.type === "check")
+    .map(({ entry }) => entry.figures);
+}
+
+function listStatuses({ facade }) {
+  return facade.round
+    .getRound()
+    .entries.map(({ deviceId, status }) => [deviceId, status]);
+}
+
+function buildGoveeOptions(presetId) {
+  return { setups: { govee: { preset: findPreset(presetId) } } };
+}
+
+describe("a card", () => {
+  test("of a 27-hour failure stands above that of a 10-minute one", async () => {
+    const app = await runRound([
+      buildFridge(),
+      buildFridge([5, 30, 5]),
+      buildFridge([5, ...repeatValue(9, 27 * 6), 5]),
+    ]);
+    expect(listStatuses(app)).toEqual([
+      ["2", "temperatureHigh"],
+      ["1", "temperatureHigh"],
+      ["0", "inRange"],
+    ]);
+  });
+
+  test("of a broadcast-only sensor beyond its limit is too warm, and first", async () => {
+    const app = await runRound(
+      [buildFridge([5, 9, 5])],
+      [GOVEE_ADVERT],
+      buildGoveeOptions("chilledFood"),
+    );
+    expect(listStatuses(app)[0]).toEqual(["govee", "temperatureHigh"]);
+  });
+
+  test("of a broadcast-only sensor within its limits claims nothing about the time before", async () => {
+    const app = await runRound([], [GOVEE_ADVERT], buildGoveeOptions("room"));
+    expect(listStatuses(app)).toEqual([["govee", "inRangeNow"]]);
+  });
+
+  test("includes a present reading that is not in the log yet", async () => {
+    const app = await runRound([buildFridge([5, 5], { temperatureC: 11.2 })]);
+    expect(getEntry(app).visit.check.figures).toMatchObject({
+      presentReading: { temperature: 1120 },
+      temperature: { min: 500, max: 1120 },
+      status: "outOfRange",
+    });
+  });
+
+  test("without limits is not in range", async () => {
+    expect(getEntry(await runRound([{}])).status).toBe("noLimits");
+  });
+
+  test("shows the doubt of a download whose times cannot be verified", async () => {
+    const fridge = buildFridge();
+    fridge.log.splice(1, 0, [4_000_000_000, 5, 50]);
+    const { status, visit } = getEntry(await runRound([fridge]));
+    expect([status, visit.check.doubts.setAsideSpans]).toMatchObject([
+      "incomplete",
+      [{ recordCount: 1 }],
+    ]);
+  });
+
+  test("on Monday covers the weekend, and nothing before Friday's check", async () => {
+    const app = await runRound([buildFridge([3, 7, 5])]);
+    await signRound(app);
+    app.device.climate = (time) => [
+      time < START_TIME + DAY_SECONDS ? 6 : 4,
+      50,
+    ];
+    skipTime(3 * DAY_SECONDS);
+    await walkRound(app);
+    expect(getEntry(app).visit.check.figures.temperature).toEqual({
+      min: 400,
+      max: 600,
+    });
+  });
+
+  test("follows limits that are set after the place was read", async () => {
+    const app = await runRound([buildFridge([5, 9, 5], { alarms: null })]);
+    await accessFridge(app).setLimits({ temperatureHigh: 800 });
+    await advanceTime(1);
+    expect(getEntry(app).status).toBe("temperatureHigh");
+  });
+});
+
+describe("signing a round with a dead sensor", () => {
+  let app;
+  beforeEach(async () => {
+    app = await launchRound([buildFridge(), buildFridge()]);
+    app.simulation.sensors[1].setPower(false);
+    await walkRound(app);
+  });
+
+  test("records the figures that were shown, however long the signer took", async () => {
+    const shown = getEntry(app, "0").visit.check.figures;
+    skipTime(HOUR_SECONDS);
+    await signRound(app);
+    expect(await readSignedFigures(app, "0")).toEqual([shown]);
+  });
+
+  test("records the dead sensor's place as not read", async () => {
+    await signRound(app);
+    expect(await readSignedFigures(app, "1")).toEqual([null]);
+  });
+
+  test("remembers the initials and the signature across a restart", async () => {
+    await signRound(app, "CD");
+    const { facade } = await app.restartApp();
+    expect([
+      facade.preferences.current.getValue().initials,
+      facade.round.getRound().status,
+    ]).toEqual(["CD", "signed"]);
+  });
+
+  test("twice at once writes one entry", async () => {
+    await Promise.allSettled([signRound(app), signRound(app)]);
+    expect(await readSignedFigures(app, "0")).toHaveLength(1);
+  });
+
+  test("is refused once the readings are three hours old", async () => {
+    const shown = app.facade.round.getRound();
+    skipTime(3 * HOUR_SECONDS);
+    await expect(app.facade.round.signCheck(shown, "AB")).rejects.toMatchObject(
+      { code: "checkOutdated" },
+    );
+  });
+
+  test("is refused when the figures have changed since they were shown", async () => {
+    const shown = app.facade.round.getRound();
+    await accessFridge(app, "0").setLimits(
+      { temperatureHigh: 400 },
+      { from: START_TIME - DAY_SECONDS },
+    );
+    await expect(app.facade.round.signCheck(shown, "AB")).rejects.toMatchObject(
+      { code: "checkOutdated" },
+    );
+  });
+
+  test("again after the sensor is back records that place alone", async () => {
+    await signRound(app);
+    app.simulation.sensors[1].setPower(true);
+    await runUntilSettled(app.facade.round.continueRound());
+    await signRound(app);
+    expect([
+      await readSignedFigures(app, "0"),
+      await readSignedFigures(app, "1"),
+    ]).toMatchObject([[{ status: "inRange" }], [{ status: "inRange" }, null]]);
+  });
+
+  test("is offered again for a place whose check was withdrawn", async () => {
+    await signRound(app);
+    await accessFridge(app, "0").withdrawEntry({ type: "check" });
+    await advanceTime(1);
+    expect(app.facade.round.getRound().unsignedEntries).toMatchObject([
+      { deviceId: "0", status: "inRange" },
+    ]);
+  });
+});

@@ -1,0 +1,136 @@
+import { createBackup, restoreText } from "@/tests/support/backupFixtures";
+import {
+  launchWithSensor,
+  registerVirtualTime,
+} from "@/tests/support/coreFixtures";
+import { accessPlace } from "@/tests/support/placeFixtures";
+import {
+  buildFridge,
+  findPreset,
+  getEntry,
+  getOutcomes,
+  launchRound,
+  runRound,
+  walkRound,
+} from "@/tests/support/roundFixtures";
+import { runUntilSettled, START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+function listDeviceIds({ facade }, site) {
+  return facade.round.getRound(site).entries.map(({ deviceId }) => deviceId);
+}
+
+describe("a sensor that is in the round for its history", () => {
+  let app;
+  beforeEach(async () => {
+    app = await launchWithSensor(buildFridge(undefined, { id: "0" }));
+    await app.downloadHistory();
+  });
+
+  test("stays when that history is deleted", async () => {
+    await runUntilSettled(app.facade.sensors.deleteHistory(1));
+    expect(listDeviceIds(app)).toEqual(["0"]);
+  });
+
+  test("stays when the backup of a colleague who removed it is restored", async () => {
+    const colleague = await runRound([buildFridge()]);
+    await colleague.facade.round.removeSensor(1);
+    await restoreText(app, await createBackup(colleague));
+    expect(listDeviceIds(app)).toEqual(["0"]);
+  });
+
+  test("keeps its history when it is removed", async () => {
+    await app.facade.round.removeSensor(1);
+    expect([listDeviceIds(app), app.getPlace().recordCount]).toEqual([[], 3]);
+  });
+
+  test("stays once added again, also after restoring a backup from in between", async () => {
+    await app.facade.round.removeSensor(1);
+    const backup = await createBackup(app);
+    await app.facade.round.addSensors(await app.scanSensors(), {});
+    await restoreText(app, backup);
+    await walkRound(app);
+    expect(listDeviceIds(app)).toEqual(["0"]);
+  });
+});
+
+describe("with two sites", () => {
+  let app;
+  beforeEach(async () => {
+    app = await launchRound([{}, {}]);
+    await app.facade.places.setSite([app.getPlace("1").id], "Bakery");
+    await runUntilSettled(app.facade.round.startRound("Bakery"));
+  });
+
+  test("a round contacts one site's sensors", () => {
+    expect([getOutcomes(app), app.bleClient.usage.connectionCount]).toEqual([
+      { 1: "read" },
+      1,
+    ]);
+  });
+
+  test("the other site's round leaves it waiting for its signature", async () => {
+    await runUntilSettled(app.facade.round.startRound(""));
+    expect(app.facade.round.getRound("Bakery").status).toBe("finished");
+  });
+
+  test("a round survives a new name for its site", async () => {
+    await app.facade.places.renameSite("Bakery", "Café");
+    expect(app.facade.round.getRound("Café").readCount).toBe(1);
+  });
+});
+
+describe("a fridge that has been read", () => {
+  let app;
+  let fridge;
+  beforeEach(async () => {
+    app = await runRound([buildFridge(), buildFridge()]);
+    fridge = accessPlace(app, app.getPlace("0").id);
+  });
+
+  test("is listed without its logger once that is on standby", async () => {
+    await fridge.applyChange({
+      type: "removal",
+      sensorId: app.getStoredSensor("0").id,
+      from: START_TIME,
+      destination: "standby",
+    });
+    await runUntilSettled(app.facade.round.startRound());
+    expect(getOutcomes(app)).toEqual({ null: "noSensor", 1: "read" });
+  });
+
+  test("is not waited for while it is not in use", async () => {
+    await fridge.applyChange({ type: "notInUse", from: START_TIME, to: null });
+    app.device.setPower(false);
+    await runUntilSettled(app.facade.round.startRound());
+    expect(getOutcomes(app)).toEqual({ 0: "notInUse", 1: "read" });
+  });
+});
+
+describe("adding a sensor with a name and a preset", () => {
+  let app;
+  beforeEach(async () => {
+    app = await launchRound([{}], [], {
+      site: "Bakery",
+      setups: { 0: { name: "Dairy", preset: findPreset("chilledFood") } },
+    });
+  });
+
+  test("sets up its place at once", () => {
+    expect(getEntry(app).place).toMatchObject({
+      name: "Dairy",
+      site: "Bakery",
+      limits: { temperatureLow: null, temperatureHigh: 500 },
+      delays: { temperatureHigh: 1800 },
+    });
+  });
+
+  test("writes the limits to the sensor in the first round", async () => {
+    await walkRound(app);
+    expect([
+      app.device.spec.alarms.tempHighC,
+      app.getPlace().delays.temperatureHigh,
+    ]).toEqual([5, 1800]);
+  });
+});
