@@ -1,3 +1,5 @@
+import type { PaperSize } from "@/types/platform/services.types";
+
 export const ALL_CSV_COLUMNS = {
   temperature: true,
   humidity: true,
@@ -5,3 +7,14 @@ export const ALL_CSV_COLUMNS = {
 };
 
 export const CSV_MIME_TYPE = "text/csv";
+
+/** In points. */
+export const PAGE_SIZES: Record<PaperSize, { width: number; height: number }> =
+  {
+    A4: { width: 595, height: 842 },
+    Letter: { width: 612, height: 792 },
+  };
+export const PAGE_MARGIN = 40;
+
+/** Above this count, a report sums a place's excursions by day. */
+export const MAX_LISTED_EXCURSION_COUNT = 100;

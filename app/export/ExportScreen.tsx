@@ -1,27 +1,57 @@
 import { ScrollScreen } from "@/components/common/Screen";
 import { CsvOptionsCard } from "@/components/export/CsvOptionsCard";
+import { PartialLogNotice } from "@/components/export/PartialLogNotice";
 import { RangeCard } from "@/components/export/RangeCard";
 import { ReportCard } from "@/components/export/ReportCard";
 import { ShareCsvFooter } from "@/components/export/ShareCsvFooter";
+import { AppButton } from "@/components/ui/AppButton";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useExport } from "@/hooks/export/useExport";
 import type { ScreenProps } from "@/types/common/navigation.types";
 
 export function ExportScreen({ route }: ScreenProps<"Export">) {
+  const { t } = useLocalization();
   const form = useExport(route.params.placeIds);
+  const { places, site, task } = form;
   return (
     <ScrollScreen
-      footerError={form.task.error}
+      footerError={task.error}
       footer={
         <ShareCsvFooter
-          task={form.task}
-          blockingMessage={form.blockingMessage}
+          task={task}
+          blockingMessage={form.csvProblem}
           onShare={form.shareCsv}
-        />
+        >
+          <AppButton
+            icon="document-text-outline"
+            label={t("export.shareReport")}
+            onPress={form.shareReport}
+            isDisabled={!form.canShareReport}
+            isFlexible
+          />
+        </ShareCsvFooter>
       }
     >
-      <RangeCard form={form} />
-      <CsvOptionsCard form={form} />
-      <ReportCard form={form} />
+      <PartialLogNotice sourceSpans={form.sourceSpans} />
+      <RangeCard
+        places={places}
+        range={form.range}
+        chartSpan={route.params.chartSpan}
+        recordCount={form.recordCount}
+        unit={form.unit}
+        onUnitChange={form.setUnit}
+      />
+      <CsvOptionsCard
+        columns={form.columns}
+        onColumnsChange={form.setColumns}
+      />
+      <ReportCard
+        placeCount={places.length}
+        siteName={site.isEditable ? site.text : null}
+        onSiteNameChange={site.setText}
+        includesComparison={form.includesComparison}
+        onComparisonChange={form.setIncludesComparison}
+      />
     </ScrollScreen>
   );
 }

@@ -1,21 +1,26 @@
-import { useTranslation } from "react-i18next";
+import { memo } from "react";
 import { LabeledControl } from "@/components/common/LabeledControl";
 import { AppCard } from "@/components/ui/AppCard";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { Column } from "@/components/ui/Stack";
 import { SwitchRow } from "@/components/ui/SwitchRow";
-import type { ExportForm } from "@/hooks/export/useExport";
-import type { CsvColumn } from "@/types/export/export.types";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
+import type { CsvColumn, CsvFormat } from "@/types/export/export.types";
 
 const COLUMNS: readonly CsvColumn[] = ["temperature", "humidity", "battery"];
 
 interface CsvOptionsCardProps {
-  form: ExportForm;
+  columns: CsvFormat["columns"];
+  onColumnsChange(columns: CsvFormat["columns"]): void;
 }
 
-export function CsvOptionsCard({ form }: CsvOptionsCardProps) {
-  const { t } = useTranslation();
-  const { columns, setColumns } = form;
+export const CsvOptionsCard = memo(function CsvOptionsCard({
+  columns,
+  onColumnsChange,
+}: CsvOptionsCardProps) {
+  const { t } = useLocalization();
+  const { preferences, updatePreferences } = useStoredPreferences();
   return (
     <AppCard title={t("export.csv")}>
       <LabeledControl label={t("export.columns")}>
@@ -26,7 +31,7 @@ export function CsvOptionsCard({ form }: CsvOptionsCardProps) {
               label={t(`quantity.${column}`)}
               isChecked={columns[column]}
               onChange={(isChecked) =>
-                setColumns({ ...columns, [column]: isChecked })
+                onColumnsChange({ ...columns, [column]: isChecked })
               }
             />
           ))}
@@ -35,9 +40,11 @@ export function CsvOptionsCard({ form }: CsvOptionsCardProps) {
       <SwitchRow
         label={t("export.spreadsheet")}
         hint={t("export.spreadsheetHint")}
-        value={form.isForSpreadsheet}
-        onChange={form.setIsForSpreadsheet}
+        value={preferences.isCsvForSpreadsheet}
+        onChange={(isCsvForSpreadsheet) =>
+          updatePreferences({ isCsvForSpreadsheet })
+        }
       />
     </AppCard>
   );
-}
+});

@@ -1,4 +1,6 @@
-import { DateField } from "@/components/common/DateField";
+import { memo } from "react";
+import { shallowEqual } from "react-redux";
+import { SpanFields } from "@/components/common/SpanFields";
 import { UnitToggle } from "@/components/common/UnitToggle";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
@@ -7,26 +9,37 @@ import { RadioGroup } from "@/components/ui/RadioGroup";
 import { Column } from "@/components/ui/Stack";
 import { RANGE_PRESETS } from "@/constants/time";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import type { ExportForm } from "@/hooks/export/useExport";
-import type { RangeOption } from "@/hooks/export/useExportRange";
+import type { ExportRange, RangeOption } from "@/hooks/export/useExportRange";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { Place } from "@/types/place/place.types";
+import type { TemperatureUnit } from "@/types/sensor/measurement.types";
+import { getLastMonthSpan } from "@/utils/time/pickedSpan";
+import { IncludedPlaces } from "./IncludedPlaces";
 
 const RANGE_OPTIONS: readonly RangeOption[] = [...RANGE_PRESETS, "dates"];
 
 interface RangeCardProps {
-  form: ExportForm;
+  places: Place[];
+  range: ExportRange;
+  chartSpan?: TimeSpan;
+  /** Undefined while the records are being counted. */
+  recordCount?: number;
+  unit: TemperatureUnit;
+  onUnitChange(unit: TemperatureUnit): void;
 }
 
-export function RangeCard({
-  form: { places, range, recordCount, unit, setUnit },
+export const RangeCard = memo(function RangeCard({
+  places,
+  range,
+  chartSpan,
+  recordCount,
+  unit,
+  onUnitChange,
 }: RangeCardProps) {
   const { t, formatter } = useLocalization();
-  const { dates, setDates } = range;
-  const title =
-    places.length === 1
-      ? places[0].name
-      : t("common.sensors", { count: places.length });
   return (
-    <AppCard title={title}>
+    <AppCard>
+      <IncludedPlaces places={places} />
       <RadioGroup
         label={t("range.label")}
         options={RANGE_OPTIONS}
@@ -36,23 +49,22 @@ export function RangeCard({
       />
       {range.option === "dates" && (
         <>
-          <DateField
-            label={t("range.from")}
-            value={dates.from}
-            onChange={(from) => setDates({ ...dates, from })}
-          />
-          <DateField
-            label={t("range.to")}
-            value={dates.to}
-            onChange={(to) => setDates({ ...dates, to })}
-          />
+          <SpanFields span={range.span} onChange={range.pickSpan} />
           <AppButton
             variant="tinted"
             icon="calendar-outline"
             label={t("range.lastMonth")}
-            onPress={range.selectLastMonth}
+            onPress={() => range.pickSpan(getLastMonthSpan())}
           />
         </>
+      )}
+      {chartSpan && !shallowEqual(chartSpan, range.span) && (
+        <AppButton
+          variant="tinted"
+          icon="analytics-outline"
+          label={t("export.chartSpan")}
+          onPress={() => range.pickSpan(chartSpan)}
+        />
       )}
       <Column gap={2} accessible aria-live="polite">
         <AppText variant="strong">
@@ -64,7 +76,11 @@ export function RangeCard({
           {formatter.formatSpan(range.span)}
         </AppText>
       </Column>
-      <UnitToggle label={t("common.unit")} value={unit} onChange={setUnit} />
+      <UnitToggle
+        label={t("common.unit")}
+        value={unit}
+        onChange={onUnitChange}
+      />
     </AppCard>
   );
-}
+});

@@ -1,38 +1,50 @@
-import { useTranslation } from "react-i18next";
-import { AppButton } from "@/components/ui/AppButton";
+import { memo } from "react";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { FocusRegion } from "@/components/ui/FocusRegion";
+import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextField } from "@/components/ui/TextField";
 import { MAX_SITE_NAME_LENGTH } from "@/constants/limits";
-import type { ExportForm } from "@/hooks/export/useExport";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { MAX_COMPARED_PLACE_COUNT } from "@/utils/chart/comparison";
 
 interface ReportCardProps {
-  form: ExportForm;
+  placeCount: number;
+  /** Null hides the field. */
+  siteName: string | null;
+  onSiteNameChange(name: string): void;
+  includesComparison: boolean;
+  onComparisonChange(isIncluded: boolean): void;
 }
 
-export function ReportCard({ form }: ReportCardProps) {
-  const { t } = useTranslation();
+export const ReportCard = memo(function ReportCard({
+  placeCount,
+  siteName,
+  onSiteNameChange,
+  includesComparison,
+  onComparisonChange,
+}: ReportCardProps) {
+  const { t } = useLocalization();
   return (
     <AppCard title={t("export.report")}>
       <AppText variant="detail" isMuted>
         {t("export.reportHint")}
       </AppText>
-      <FocusRegion gap={12}>
+      {placeCount > 1 && placeCount <= MAX_COMPARED_PLACE_COUNT && (
+        <SwitchRow
+          label={t("export.comparison")}
+          hint={t("export.comparisonHint")}
+          value={includesComparison}
+          onChange={onComparisonChange}
+        />
+      )}
+      {siteName !== null && (
         <TextField
           label={t("export.siteName")}
-          value={form.site.text}
-          onChangeText={form.site.setText}
+          value={siteName}
+          onChangeText={onSiteNameChange}
           maxLength={MAX_SITE_NAME_LENGTH}
         />
-        <AppButton
-          variant="tinted"
-          icon="document-text-outline"
-          label={t("export.shareReport")}
-          onPress={form.shareReport}
-          isDisabled={form.task.isRunning || form.isSpanReversed}
-        />
-      </FocusRegion>
+      )}
     </AppCard>
   );
-}
+});

@@ -1,84 +1,83 @@
 import { useLocales } from "expo-localization";
 import { useState } from "react";
+import { shallowEqual } from "react-redux";
 import { ALL_CSV_COLUMNS } from "@/constants/export";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import { useTask } from "@/hooks/common/useTask";
-import { historyApi } from "@/store/api/history.api";
+import { exportApi } from "@/store/api/export.api";
 import { useAppSelector } from "@/store/appStore";
 import { selectPlaces } from "@/store/placeSelectors";
+import { selectPreferences } from "@/store/selectors";
 import type { PlaceId } from "@/types/place/place.types";
-import { createFormatter } from "@/utils/format/formatter";
+import { resolvePeriod } from "@/utils/place/period";
+import { getCurrentTime } from "@/utils/time/timeSpan";
 import { useExportRange } from "./useExportRange";
 import { useSiteName } from "./useSiteName";
 
 const LETTER_PAPER_REGIONS = ["US", "CA", "MX", "PH", "CL", "CO"];
 
-export type ExportForm = ReturnType<typeof useExport>;
-
-export function useExport(placeIds: PlaceId[]) {
+export function useExport(requestedIds: PlaceId[]) {
   const facade = useFacade();
   const { t, formatter } = useLocalization();
   const [{ regionCode }] = useLocales();
-  const places = useAppSelector(selectPlaces).filter((place) =>
-    placeIds.includes(place.id),
+  const places = useAppSelector(
+    (state) =>
+      selectPlaces(state).filter(({ id }) => requestedIds.includes(id)),
+    shallowEqual,
   );
+  const placeIds = places.map(({ id }) => id);
+  const { isCsvForSpreadsheet } = useAppSelector(selectPreferences);
   const task = useTask();
   const range = useExportRange(places);
   const site = useSiteName(places.at(0)?.site ?? "");
   const [unit, setUnit] = useState(formatter.unit);
   const [columns, setColumns] = useState(ALL_CSV_COLUMNS);
-  const { preferences, updatePreferences } = useStoredPreferences();
-  const isForSpreadsheet = preferences.isCsvForSpreadsheet;
+  const [includesComparison, setIncludesComparison] = useState(false);
 
-  const { span } = range;
-  const isSpanReversed = span.from > span.to;
-  const { currentData: recordCount } = historyApi.useCountRecordsQuery({
-    placeIds,
-    span,
-  });
+  const { recordCount, sourceSpans } = exportApi.usePreviewExportQuery(
+    { placeIds, span: range.span },
+    {
+      // The previous sources stay, and with them any warning, while another range is being counted.
+      selectFromResult: ({ currentData, data }) => ({
+        recordCount: currentData?.recordCount,
+        sourceSpans: data?.sourceSpans,
+      }),
+    },
+  );
 
-  function findBlockingMessage(): string | null {
-    if (isSpanReversed) return t("export.reversedDates");
+  function findCsvProblem(): string | null {
+    if (range.isReversed) return t("export.reversedDates");
     if (recordCount === 0) return t("error.emptyRange");
     return Object.values(columns).includes(true) ? null : t("export.noColumns");
   }
 
   function shareCsv(): void {
-    const spreadsheet = isForSpreadsheet
+    const span =
+      range.option === "dates"
+        ? range.span
+        : resolvePeriod(places, range.option, getCurrentTime());
+    const spreadsheet = isCsvForSpreadsheet
       ? { decimalSeparator: formatter.decimalSeparator }
       : null;
     task.runTask(async (control) => {
       await site.saveName();
       await facade.csv.shareCsv(
-        {
-          placeIds,
-          span: range.getCurrentSpan(),
-
-          unit,
-          columns,
-          spreadsheet,
-        },
+        { placeIds, span, unit, columns, spreadsheet },
         control,
       );
     });
   }
 
   function shareReport(): void {
-    const period = range.option === "dates" ? span : range.option;
     const paperSize = LETTER_PAPER_REGIONS.includes(regionCode ?? "")
       ? "Letter"
       : "A4";
-    const localization = {
-      t,
-      formatter: createFormatter({ ...formatter.options, unit }),
-    };
     task.runTask(async (control) => {
       await site.saveName();
       await facade.reports.shareReport(
-        { placeIds, period, paperSize },
-        localization,
+        { placeIds, period: range.period, paperSize, includesComparison },
+        { ...formatter.options, unit },
         control,
       );
     });
@@ -86,18 +85,18 @@ export function useExport(placeIds: PlaceId[]) {
 
   return {
     places,
+    sourceSpans,
     range,
     site,
     recordCount,
-    isSpanReversed,
-    blockingMessage: findBlockingMessage(),
+    csvProblem: findCsvProblem(),
+    canShareReport: !task.isRunning && !range.isReversed && places.length > 0,
     unit,
     setUnit,
     columns,
     setColumns,
-    isForSpreadsheet,
-    setIsForSpreadsheet: (isCsvForSpreadsheet: boolean) =>
-      updatePreferences({ isCsvForSpreadsheet }),
+    includesComparison,
+    setIncludesComparison,
     task,
     shareCsv,
     shareReport,

@@ -1,48 +1,42 @@
-import { endOfMonth } from "date-fns/endOfMonth";
-import { fromUnixTime } from "date-fns/fromUnixTime";
-import { getUnixTime } from "date-fns/getUnixTime";
-import { startOfMonth } from "date-fns/startOfMonth";
-import { subMonths } from "date-fns/subMonths";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import type { RangePreset, TimeSpan } from "@/types/history/record.types";
 import type { Place } from "@/types/place/place.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { resolvePeriod } from "@/utils/place/period";
-import { getCurrentTime, getLocalDaySpan } from "@/utils/time/timeSpan";
+import { widenToLocalDays } from "@/utils/time/pickedSpan";
+import { getCurrentTime } from "@/utils/time/timeSpan";
 
 export type RangeOption = RangePreset | "dates";
+export type ExportRange = ReturnType<typeof useExportRange>;
 
 export function useExportRange(places: Place[]) {
-  const [{ option, selectedAt }, setSelection] = useState(() => ({
+  const [selection, setSelection] = useState(() => ({
     option: "all" as RangeOption,
     selectedAt: getCurrentTime(),
+    pickedSpan: widenToLocalDays(
+      resolvePeriod(places, "all", getCurrentTime()),
+    ),
   }));
-  const historySpan = resolvePeriod(places, "all", selectedAt);
-  const [dates, setDates] = useState({
-    from: fromUnixTime(historySpan.from),
-    to: fromUnixTime(historySpan.to),
-  });
 
-  function getSpanAt(now: UnixSeconds): TimeSpan {
-    if (option !== "dates") return resolvePeriod(places, option, now);
+  return useMemo(() => {
+    const { option, selectedAt, pickedSpan } = selection;
+    const span =
+      option === "dates"
+        ? pickedSpan
+        : resolvePeriod(places, option, selectedAt);
     return {
-      from: getLocalDaySpan(getUnixTime(dates.from)).from,
-      to: getLocalDaySpan(getUnixTime(dates.to)).to,
+      option,
+      period: option === "dates" ? pickedSpan : option,
+      /** A preset ends at the time of selection, so that it stays the same between renders. */
+      span,
+      isReversed: span.from > span.to,
+      selectOption: (selected: RangeOption) =>
+        setSelection({
+          pickedSpan,
+          option: selected,
+          selectedAt: getCurrentTime(),
+        }),
+      pickSpan: (picked: TimeSpan) =>
+        setSelection({ selectedAt, option: "dates", pickedSpan: picked }),
     };
-  }
-
-  return {
-    option,
-    selectOption: (selected: RangeOption) =>
-      setSelection({ option: selected, selectedAt: getCurrentTime() }),
-    /** Ends at the time of selection, so that it stays the same between renders. */
-    span: getSpanAt(selectedAt),
-    getCurrentSpan: () => getSpanAt(getCurrentTime()),
-    dates,
-    setDates,
-    selectLastMonth(): void {
-      const from = startOfMonth(subMonths(new Date(), 1));
-      setDates({ from, to: endOfMonth(from) });
-    },
-  };
+  }, [places, selection]);
 }

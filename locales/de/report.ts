@@ -1,66 +1,120 @@
 export const report = {
   report: {
     title: "Temperatur- und Feuchtebericht",
-    site: "Standort",
-    timeZone: "Zeitzone",
-    created: "Erstellt",
-    period: "Zeitraum",
-    periodEnd: "Ende des Zeitraums",
+    temperatureTitle: "Temperaturbericht",
+    created: "Erstellt am {{time}} · Zeitzone {{zone}}",
+    page: "Seite {{page}} von {{total}}",
+    places: "{{total, grouped}} Messstellen",
     overview: "Übersicht",
-    sensor: "Sensor",
-    deviceId: "ID",
-    family: "Familie",
     records: "Datensätze",
     verdict: "Ergebnis",
-    excursions: "Abw.",
-    chartLegend:
-      "Gestrichelte Linien sind Grenzwerte, schattierte Bereiche Abweichungen.",
     timeAbove: "Zeit darüber",
     timeBelow: "Zeit darunter",
-    limits: "Grenzwerte",
     limit: "Grenzwert",
-    inForceFrom: "Gültig ab",
-    origin: "Herkunft",
-    noLimits: "Für diesen Zeitraum waren keine Grenzwerte festgelegt.",
-    limitSource: {
-      sensor: "Vom Sensor gelesen am {{time}}.",
-      user: "In Dewline festgelegt am {{time}}.",
-    },
-    firstLimits:
-      "Als erste bekannte Grenzwerte gelten sie auch für frühere Datensätze.",
-    backdated: "Rückdatiert auf {{time}}. Grund: {{reason}}",
-    superseded:
-      "Durch Rückdatierung ersetzt: {{limits}}, zuvor gültig ab {{time}}.",
     start: "Beginn",
     end: "Ende",
     length: "Dauer",
     peak: "Spitze",
     count: "Anzahl",
-    summedByDay:
-      "Es gibt mehr als {{limit, grouped}} Abweichungen. Sie sind daher nach Tagen summiert.",
-    gaps: "Lücken ({{total, grouped}})",
-    gapsTruncated:
-      "Die ersten {{limit, grouped}} Lücken sind aufgeführt. Ein Bericht über einen kürzeren Zeitraum zeigt die übrigen.",
-    missingValues_one:
-      "{{count, grouped}} Wert fehlt in den Datensätzen und zählt als unbekannte Zeit.",
-    missingValues_other:
-      "{{count, grouped}} Werte fehlen in den Datensätzen und zählen als unbekannte Zeit.",
-    corrections: "Zeiten der Datensätze",
-    noCorrections: "Keine Zeit ist unsicher, und keine wurde korrigiert.",
-    rulesTitle: "Angewandte Regeln",
+    excursions: "Abweichungen",
+    excursionsShort: "Abw.",
+    unnoted: "Ohne Notiz",
+    reason: "Grund",
+    notes: "Notizen",
+    sameNote: "Siehe Notiz [{{number}}]",
+    judged: "Bewertet: {{quantities}}",
+    limits: "Grenzwerte: {{limits}}",
+    limitsFrom: "Grenzwerte ab {{time}}: {{limits}}",
+    hourlyRanges:
+      "Die Aufzeichnung enthält Minimum und Maximum jeder Stunde. Beide werden verwendet; ein Mittelwert ergibt sich daraus nicht.",
+    notInUse:
+      "{{duration}} außer Betrieb; diese Zeit zählt weder für die Kennzahlen noch für das Ergebnis.",
+    caveat: {
+      outdated:
+        "Zuletzt ausgelesen am {{time}}, mehr als einen Tag vor diesem Bericht.",
+      unfinished:
+        "Ein Download war nicht abgeschlossen; ein Teil der Aufzeichnung kann fehlen.",
+      logbookLost:
+        "Am {{date}} wurde eine beschädigte Datenbank gerettet. Frühere Grenzwerte, Sensorwechsel, Notizen und Kontrollen können fehlen.",
+    },
+    legend: {
+      limits: "Gestrichelt: Grenzwerte",
+      excursions: "Rot: Abweichungen",
+      notInUse: "Grau: außer Betrieb",
+    },
+    comparison: {
+      title: "Vergleich",
+      caption:
+        "Am wärmsten und am kältesten nach dem Mittelwert; fehlt einer, nach den Extremwerten.",
+      warmest: "Am wärmsten",
+      coldest: "Am kältesten",
+    },
+    spot: {
+      title: "Einzelwerte",
+      readings: "Messwerte",
+      humidity: "Feuchte {{min}} bis {{max}}",
+    },
+    excursion: {
+      longest: "Längste Abweichungen",
+      summedByDay:
+        "Es gibt mehr als {{limit, grouped}} Abweichungen. Sie sind daher nach Tagen summiert.",
+      startsBefore: "Begann vor dem Zeitraum.",
+      endsAfter: "Reicht über den Zeitraum hinaus.",
+      summed: "{{total, grouped}} kurze Verletzungen zählen als eine.",
+      grown: "Seit der Notiz länger geworden",
+    },
+    unknown: {
+      title: "Unbekannte Zeit ({{total, grouped}})",
+      total: "Unbekannte Zeit: {{duration}}.",
+      listedBelow: "Daten und Gründe stehen unten.",
+      truncated:
+        "Die ersten {{limit, grouped}} Abschnitte sind aufgeführt. Ein Bericht über einen kürzeren Zeitraum zeigt die übrigen.",
+    },
+    source: {
+      title: "Herkunft der Datensätze",
+      name: "Sensor oder Datei",
+      span: "An dieser Messstelle",
+      interval: "Intervall",
+      file: "Aus einer Datei importiert",
+    },
+    times: {
+      title: "Zeiten der Datensätze",
+      verified:
+        "Bei den heruntergeladenen Datensätzen ist keine Zeit unsicher, und keine wurde korrigiert.",
+      fromFile:
+        "Importierte Datensätze entsprechen den Angaben ihrer Datei. Dewline kann sie nicht prüfen.",
+    },
+    logbook: {
+      entered: "Eingetragen",
+      entry: "Eintrag",
+      details: "Einzelheiten",
+      orphanedNote:
+        "Die notierte Abweichung zählt nach einer späteren Änderung nicht mehr.",
+    },
+    day: {
+      remarks: "Hinweise",
+      checks: "Kontrolle und Hinweise",
+      checkCaption:
+        "Eine Kontrolle nennt Uhrzeit, Kürzel, den damaligen Messwert sowie Minimum und Maximum seit der vorigen, in {{unit}}.",
+      checkFigures: "{{reading}} ({{min}} bis {{max}})",
+      noCheck: "Keine Kontrolle",
+      excursion: "Abweichung",
+      unknownTime: "Unbekannte Zeit",
+    },
     rules: {
-      excursion:
-        "Eine Abweichung ist eine ununterbrochene Folge von Messwerten jenseits des jeweils gültigen Grenzwerts. Ein Messwert gleich dem Grenzwert hält ihn ein.",
-      gap: "Eine Lücke ist ein Abstand über dem Vierfachen des 90. Perzentils der Messabstände oder über sechs Stunden. Sie ist unbekannte Zeit und beendet eine Abweichung.",
-      mean: "Ein Messwert gilt bis zum nächsten; vor einer Lücke oder am Ende für den Median der Abstände. Mittelwerte und Abdeckung beruhen auf dieser Zeit.",
-      meanKinetic:
-        "Die mittlere kinetische Temperatur (MKT) verwendet ΔH/R = 10000 K. Sie entscheidet nie über das Ergebnis.",
+      title: "Angewandte Regeln",
       verdict:
-        "Mit einer Abweichung ist ein Zeitraum nicht bestanden. Sonst besteht er nur ohne Lücke, fehlenden Wert oder nicht abgedeckten Rand. Einzelwerte und Zeiträume ohne Grenzwerte werden nicht bewertet.",
+        "Mit einer Abweichung oder einem Einzelwert jenseits eines Grenzwerts ist ein Zeitraum nicht bestanden. Er besteht nur, wenn für die gesamte Betriebszeit ein Grenzwert und Messwerte mit gesicherten Zeiten vorliegen. Ein Messintervall zu Beginn und zwei Stunden nach einem vollständigen Download werden toleriert.",
+      excursion:
+        "Eine Abweichung ist eine ununterbrochene Folge von Messwerten jenseits eines Grenzwerts, länger als dessen Verzögerung. Kürzere Folgen eines Tages zählen als eine, wenn sie das Sechsfache der Verzögerung übersteigen. Ein Messwert gleich dem Grenzwert hält ihn ein. Dauer und Spitze umfassen auch Teile außerhalb des Zeitraums.",
+      gap: "Eine Lücke ist ein Abstand von über sechs Stunden oder über dem Vierfachen des dort üblichen langen Abstands. Sie beendet eine Abweichung.",
+      mean: "Mittelwerte und Abdeckung gewichten jeden Messwert mit der Zeit bis zum nächsten. Das Intervall eines Sensors ist sein Durchschnitt. Die mittlere kinetische Temperatur (MKT) verwendet ΔH/R = 10000 K und entscheidet nie über das Ergebnis.",
       compliance:
-        "Dewline beansprucht keine Konformität mit einer Norm und weiß nicht, ob ein Sensor kalibriert ist.",
+        "Kalibrierungen sind Angaben des Anwenders und ändern keinen Messwert. Dewline beansprucht keine Konformität mit einer Norm.",
     },
     signature: {
+      statement:
+        "Ich habe alle Seiten dieses Berichts über {{subject}} für {{period}} geprüft, einschließlich Ergebnissen, Abweichungen und Logbuch.",
       name: "Geprüft von",
       signature: "Unterschrift",
       date: "Datum",

@@ -10,7 +10,14 @@ export const sharing = {
     reversedDates: "Das erste Datum liegt nach dem letzten.",
     report: "Prüfbericht",
     reportHint:
-      "Ein PDF mit Ergebnis, Grenzwerten, Lücken, Abweichungen und Notizen. 24 h, 7 T und 30 T enden darin beim neuesten Datensatz.",
+      "Ein PDF zum Unterschreiben, mit Ergebnis, Diagramm, Abweichungen, Notizen und Logbuch.",
+    comparison: "Mit Vergleich beginnen",
+    comparisonHint:
+      "Alle Messstellen in einem Diagramm, die wärmste und die kälteste markiert.",
+    chartSpan: "Zeitraum des Diagramms",
+    partialTitle: "Download nicht beendet: {{names}}",
+    partialMessage:
+      "Einer jetzt geteilten Datei können Datensätze fehlen. Schließen Sie zuerst den Download ab.",
     siteName: "Name des Standorts",
     shareReport: "PDF-Bericht teilen",
     preparing: "Datei wird erstellt",

@@ -1,64 +1,122 @@
 export const report = {
   report: {
     title: "Temperature and humidity report",
-    site: "Site",
-    timeZone: "Time zone",
-    created: "Created",
-    period: "Period",
-    periodEnd: "Period ends",
+    temperatureTitle: "Temperature report",
+    created: "Created {{time}} · Time zone {{zone}}",
+    page: "Page {{page}} of {{total}}",
+    places: "{{total, grouped}} places",
     overview: "Overview",
-    sensor: "Sensor",
-    deviceId: "ID",
-    family: "Family",
     records: "Records",
     verdict: "Verdict",
-    excursions: "Excursions",
-    chartLegend: "Dashed lines are limits. Shaded bands are excursions.",
     timeAbove: "Time above",
     timeBelow: "Time below",
-    limits: "Limits",
     limit: "Limit",
-    inForceFrom: "In force from",
-    origin: "Origin",
-    noLimits: "No limits were set for this period.",
-    limitSource: {
-      sensor: "Read from the sensor on {{time}}.",
-      user: "Set in Dewline on {{time}}.",
-    },
-    firstLimits:
-      "As the first limits known, they also apply to earlier records.",
-    backdated: "Backdated to {{time}}. Reason: {{reason}}",
-    superseded:
-      "Replaced by backdating: {{limits}}, which had been in force from {{time}}.",
     start: "Start",
     end: "End",
     length: "Length",
     peak: "Peak",
     count: "Count",
-    summedByDay:
-      "There are more than {{limit, grouped}} excursions, so they are summed by day.",
-    gaps: "Gaps ({{total, grouped}})",
-    gapsTruncated:
-      "The first {{limit, grouped}} gaps are listed. A report for a shorter period lists the rest.",
-    missingValues_one:
-      "{{count, grouped}} value is missing from the stored records, and counts as unknown time.",
-    missingValues_other:
-      "{{count, grouped}} values are missing from the stored records, and count as unknown time.",
-    corrections: "Record times",
-    noCorrections: "No time is in doubt, and none was corrected.",
-    rulesTitle: "Rules used",
-    rules: {
-      excursion:
-        "An excursion is an unbroken run of readings beyond the limit in force at the time. A reading equal to a limit is within it.",
-      gap: "A gap is a step longer than four times the 90th percentile of the sensor's steps, or longer than six hours. It is unknown time, and it ends an excursion.",
-      mean: "A reading stands until the next one; before a gap or at the end, for the median step. Means and coverage use that time.",
-      meanKinetic:
-        "Mean kinetic temperature uses ΔH/R = 10000 K. It never decides the verdict.",
-      verdict:
-        "Any excursion fails a period. Without one, a period passes only if it has no gap, missing value or uncovered edge. Spot readings and periods without limits are not judged.",
-      compliance:
-        "Dewline claims compliance with no standard, and does not know whether a sensor is calibrated.",
+    excursions: "Excursions",
+    excursionsShort: "Excursions",
+    unnoted: "Without a note",
+    reason: "Reason",
+    notes: "Notes",
+    sameNote: "See note [{{number}}]",
+    judged: "Judged: {{quantities}}",
+    limits: "Limits: {{limits}}",
+    limitsFrom: "Limits from {{time}}: {{limits}}",
+    hourlyRanges:
+      "The log holds each hour's lowest and highest value. Both are used, and they give no mean.",
+    notInUse:
+      "Not in use for {{duration}}, which is left out of the figures and the verdict.",
+    caveat: {
+      outdated: "Last read on {{time}}, over a day before this report.",
+      unfinished:
+        "A download was not finished, so part of the log may be missing.",
+      logbookLost:
+        "A damaged database was recovered on {{date}}. Earlier limits, sensor changes, notes and checks may be missing.",
     },
-    signature: { name: "Reviewed by", signature: "Signature", date: "Date" },
+    legend: {
+      limits: "Dashed: limits",
+      excursions: "Red: excursions",
+      notInUse: "Grey: not in use",
+    },
+    comparison: {
+      title: "Comparison",
+      caption:
+        "Warmest and coldest are by the mean, or by the extremes where a log has no mean.",
+      warmest: "Warmest",
+      coldest: "Coldest",
+    },
+    spot: {
+      title: "Spot readings",
+      readings: "Readings",
+      humidity: "Humidity {{min}} to {{max}}",
+    },
+    excursion: {
+      longest: "Longest excursions",
+      summedByDay:
+        "There are more than {{limit, grouped}} excursions, so they are summed by day.",
+      startsBefore: "Began before the period.",
+      endsAfter: "Continues after the period.",
+      summed: "{{total, grouped}} short runs count as one.",
+      grown: "Has grown since its note",
+    },
+    unknown: {
+      title: "Unknown time ({{total, grouped}})",
+      total: "Unknown time: {{duration}}.",
+      listedBelow: "Its dates and reasons are listed below.",
+      truncated:
+        "The first {{limit, grouped}} spans are listed. A report for a shorter period lists the rest.",
+    },
+    source: {
+      title: "Sources of the records",
+      name: "Sensor or file",
+      span: "In this place",
+      interval: "Interval",
+      file: "Imported from a file",
+    },
+    times: {
+      title: "Record times",
+      verified:
+        "No downloaded record's time is in doubt, and none was corrected.",
+      fromFile:
+        "Imported records are as their file states them. Dewline cannot verify them.",
+    },
+    logbook: {
+      entered: "Entered",
+      entry: "Entry",
+      details: "Details",
+      orphanedNote:
+        "The excursion that was noted no longer counts, after a later change.",
+    },
+    day: {
+      remarks: "Remarks",
+      checks: "Check and remarks",
+      checkCaption:
+        "A check gives its time, the initials, the reading then, and the lowest and highest since the check before, in {{unit}}.",
+      checkFigures: "{{reading}} ({{min}} to {{max}})",
+      noCheck: "No check",
+      excursion: "Excursion",
+      unknownTime: "Unknown time",
+    },
+    rules: {
+      title: "Rules used",
+      verdict:
+        "Any excursion, or spot reading beyond a limit, fails a period. It passes only if all its time in use had a limit and readings with verified times. One logging interval at the start, and two hours after a complete download, are allowed for.",
+      excursion:
+        "An excursion is an unbroken run of readings beyond a limit, longer than its delay. A day's shorter runs count as one if they exceed six times the delay. A reading equal to a limit is within it. Length and peak include any part outside the period.",
+      gap: "A gap is a step between records of over six hours, or over four times the usual long step near it. It ends an excursion.",
+      mean: "Means and coverage weigh each reading by the time until the next. A sensor's interval is its average. Mean kinetic temperature uses ΔH/R = 10000 K, and never decides the verdict.",
+      compliance:
+        "Calibrations are as entered by the user, and change no reading. Dewline claims compliance with no standard.",
+    },
+    signature: {
+      statement:
+        "I have reviewed all pages of this report on {{subject}} for {{period}}, with its verdicts, excursions and logbook.",
+      name: "Reviewed by",
+      signature: "Signature",
+      date: "Date",
+    },
   },
 };

@@ -11,7 +11,14 @@ export const sharing = {
     reversedDates: "The first date is after the last date.",
     report: "Audit report",
     reportHint:
-      "A PDF with the verdict, limits, gaps, excursions and notes. Its 24 h, 7 d and 30 d end at the newest record.",
+      "A PDF to sign, with the verdict, chart, excursions, notes and logbook.",
+    comparison: "Open with a comparison",
+    comparisonHint:
+      "All places on one chart, with the warmest and the coldest marked.",
+    chartSpan: "Use the chart's range",
+    partialTitle: "Download not finished: {{names}}",
+    partialMessage:
+      "A file shared now may lack part of the log. Finish the download first.",
     siteName: "Site name",
     shareReport: "Share PDF report",
     preparing: "Preparing the file",

@@ -1,65 +1,123 @@
 export const report = {
   report: {
     title: "Informe de temperatura y humedad",
-    site: "Centro",
-    timeZone: "Zona horaria",
-    created: "Creado",
-    period: "Periodo",
-    periodEnd: "Fin del periodo",
+    temperatureTitle: "Informe de temperatura",
+    created: "Creado el {{time}} · Zona horaria {{zone}}",
+    page: "Página {{page}} de {{total}}",
+    places: "{{total, grouped}} ubicaciones",
     overview: "Resumen",
-    sensor: "Sensor",
-    deviceId: "ID",
-    family: "Familia",
     records: "Registros",
     verdict: "Resultado",
-    excursions: "Desv.",
-    chartLegend:
-      "Las líneas discontinuas son límites y las bandas sombreadas, desviaciones.",
     timeAbove: "Tiempo por encima",
     timeBelow: "Tiempo por debajo",
-    limits: "Límites",
     limit: "Límite",
-    inForceFrom: "En vigor desde",
-    origin: "Origen",
-    noLimits: "No había límites definidos en este periodo.",
-    limitSource: {
-      sensor: "Leídos del sensor el {{time}}.",
-      user: "Definidos en Dewline el {{time}}.",
-    },
-    firstLimits:
-      "Al ser los primeros límites conocidos, rigen también para los registros anteriores.",
-    backdated: "Con efecto retroactivo desde el {{time}}. Motivo: {{reason}}",
-    superseded:
-      "Sustituidos con efecto retroactivo: {{limits}}, que regían desde el {{time}}.",
     start: "Inicio",
     end: "Fin",
     length: "Duración",
     peak: "Pico",
     count: "Número",
-    summedByDay:
-      "Hay más de {{limit, grouped}} desviaciones, por lo que se suman por día.",
-    gaps: "Lagunas ({{total, grouped}})",
-    gapsTruncated:
-      "Se indican las primeras {{limit, grouped}} lagunas. Un informe de un periodo más corto muestra el resto.",
-    missingValues_one:
-      "Falta {{count, grouped}} valor en los registros y cuenta como tiempo desconocido.",
-    missingValues_other:
-      "Faltan {{count, grouped}} valores en los registros y cuentan como tiempo desconocido.",
-    corrections: "Horas de los registros",
-    noCorrections: "Ninguna hora es incierta ni se ha corregido.",
-    rulesTitle: "Reglas aplicadas",
-    rules: {
-      excursion:
-        "Una desviación es una serie ininterrumpida de lecturas más allá del límite vigente en ese momento. Una lectura igual al límite lo cumple.",
-      gap: "Una laguna es un intervalo mayor que cuatro veces el percentil 90 de los intervalos del sensor, o mayor que seis horas. Es tiempo desconocido y pone fin a una desviación.",
-      mean: "Una lectura vale hasta la siguiente; antes de una laguna o al final, durante el intervalo mediano. Las medias y la cobertura usan ese tiempo.",
-      meanKinetic:
-        "La temperatura cinética media (TCM) usa ΔH/R = 10000 K. Nunca decide el resultado.",
-      verdict:
-        "Cualquier desviación invalida un periodo. Si no la hay, solo es válido sin lagunas, valores ausentes ni extremos sin cubrir. Las lecturas puntuales y los periodos sin límites no se evalúan.",
-      compliance:
-        "Dewline no declara cumplir ninguna norma y desconoce si un sensor está calibrado.",
+    excursions: "Desviaciones",
+    excursionsShort: "Desv.",
+    unnoted: "Sin nota",
+    reason: "Motivo",
+    notes: "Notas",
+    sameNote: "Véase la nota [{{number}}]",
+    judged: "Se evalúa: {{quantities}}",
+    limits: "Límites: {{limits}}",
+    limitsFrom: "Límites desde el {{time}}: {{limits}}",
+    hourlyRanges:
+      "El registro contiene el mínimo y el máximo de cada hora. Se usan ambos, y no permiten calcular una media.",
+    notInUse:
+      "Fuera de uso durante {{duration}}; ese tiempo no cuenta para las cifras ni el resultado.",
+    caveat: {
+      outdated:
+        "Última lectura el {{time}}, más de un día antes de este informe.",
+      unfinished:
+        "Una descarga no había terminado; puede faltar parte del registro.",
+      logbookLost:
+        "El {{date}} se recuperó una base de datos dañada. Pueden faltar límites, cambios de sensor, notas y controles anteriores.",
     },
-    signature: { name: "Revisado por", signature: "Firma", date: "Fecha" },
+    legend: {
+      limits: "Discontinua: límites",
+      excursions: "En rojo: desviaciones",
+      notInUse: "En gris: fuera de uso",
+    },
+    comparison: {
+      title: "Comparación",
+      caption:
+        "La más cálida y la más fría según la media o, si falta alguna, según los extremos.",
+      warmest: "La más cálida",
+      coldest: "La más fría",
+    },
+    spot: {
+      title: "Lecturas puntuales",
+      readings: "Lecturas",
+      humidity: "Humedad de {{min}} a {{max}}",
+    },
+    excursion: {
+      longest: "Desviaciones más largas",
+      summedByDay:
+        "Hay más de {{limit, grouped}} desviaciones, por lo que se suman por día.",
+      startsBefore: "Empezó antes del periodo.",
+      endsAfter: "Continúa después del periodo.",
+      summed: "{{total, grouped}} rebases breves cuentan como uno.",
+      grown: "Se ha prolongado desde su nota",
+    },
+    unknown: {
+      title: "Tiempo desconocido ({{total, grouped}})",
+      total: "Tiempo desconocido: {{duration}}.",
+      listedBelow: "Las fechas y los motivos figuran más abajo.",
+      truncated:
+        "Se indican los primeros {{limit, grouped}} intervalos. Un informe de un periodo más corto muestra el resto.",
+    },
+    source: {
+      title: "Origen de los registros",
+      name: "Sensor o archivo",
+      span: "En esta ubicación",
+      interval: "Intervalo",
+      file: "Importado de un archivo",
+    },
+    times: {
+      title: "Horas de los registros",
+      verified:
+        "Ninguna hora de los registros descargados es incierta ni se ha corregido.",
+      fromFile:
+        "Los registros importados son los que indica su archivo. Dewline no puede verificarlos.",
+    },
+    logbook: {
+      entered: "Anotado",
+      entry: "Entrada",
+      details: "Detalles",
+      orphanedNote:
+        "La desviación anotada ya no cuenta, tras un cambio posterior.",
+    },
+    day: {
+      remarks: "Observaciones",
+      checks: "Control y observaciones",
+      checkCaption:
+        "Un control indica la hora, las iniciales, la lectura del momento, y el mínimo y el máximo desde el anterior, en {{unit}}.",
+      checkFigures: "{{reading}} ({{min}} a {{max}})",
+      noCheck: "Sin control",
+      excursion: "Desviación",
+      unknownTime: "Tiempo desconocido",
+    },
+    rules: {
+      title: "Reglas aplicadas",
+      verdict:
+        "Cualquier desviación, o lectura puntual más allá de un límite, invalida un periodo. Solo es válido si todo su tiempo en uso tuvo un límite y lecturas con horas verificadas. Se toleran un intervalo de registro al inicio y dos horas tras una descarga completa.",
+      excursion:
+        "Una desviación es una serie ininterrumpida de lecturas más allá de un límite, más larga que su retardo. Las series más breves de un día cuentan como una si superan seis veces el retardo. Una lectura igual al límite lo cumple. La duración y el pico incluyen la parte fuera del periodo.",
+      gap: "Una laguna es un intervalo de más de seis horas, o de más de cuatro veces el intervalo largo habitual cercano. Pone fin a una desviación.",
+      mean: "Las medias y la cobertura ponderan cada lectura por el tiempo hasta la siguiente. El intervalo de un sensor es su promedio. La temperatura cinética media (TCM) usa ΔH/R = 10000 K y nunca decide el resultado.",
+      compliance:
+        "Las calibraciones las introduce el usuario y no cambian ninguna lectura. Dewline no declara cumplir ninguna norma.",
+    },
+    signature: {
+      statement:
+        "He revisado todas las páginas de este informe sobre {{subject}} del periodo {{period}}, con sus resultados, desviaciones y bitácora.",
+      name: "Revisado por",
+      signature: "Firma",
+      date: "Fecha",
+    },
   },
 };

@@ -11,7 +11,14 @@ export const sharing = {
     reversedDates: "La fecha inicial es posterior a la final.",
     report: "Informe de auditoría",
     reportHint:
-      "Un PDF con el resultado, los límites, las lagunas, las desviaciones y las notas. Sus periodos de 24 h, 7 d y 30 d terminan en el último registro.",
+      "Un PDF para firmar, con el resultado, el gráfico, las desviaciones, las notas y la bitácora.",
+    comparison: "Empezar con una comparación",
+    comparisonHint:
+      "Todas las ubicaciones en un gráfico, con la más cálida y la más fría marcadas.",
+    chartSpan: "Periodo del gráfico",
+    partialTitle: "Descarga sin terminar: {{names}}",
+    partialMessage:
+      "Un archivo compartido ahora puede estar incompleto. Termine antes la descarga.",
     siteName: "Nombre del centro",
     shareReport: "Compartir informe PDF",
     preparing: "Preparando el archivo",

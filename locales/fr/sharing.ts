@@ -11,7 +11,14 @@ export const sharing = {
     reversedDates: "La date de début est postérieure à la date de fin.",
     report: "Rapport d’audit",
     reportHint:
-      "Un PDF avec le résultat, les seuils, les lacunes, les excursions et les notes. Ses périodes de 24 h, 7 j et 30 j se terminent au dernier relevé.",
+      "Un PDF à signer, avec le résultat, le graphique, les excursions, les notes et le journal.",
+    comparison: "Commencer par une comparaison",
+    comparisonHint:
+      "Un seul graphique, qui désigne le plus chaud et le plus froid.",
+    chartSpan: "Période du graphique",
+    partialTitle: "Télé\u00adchargement inachevé\u00a0: {{names}}",
+    partialMessage:
+      "Un fichier partagé maintenant peut être incomplet. Terminez d’abord le télé\u00adchargement.",
     siteName: "Nom du site",
     shareReport: "Partager le rapport PDF",
     preparing: "Préparation du fichier",

@@ -119,6 +119,21 @@ export function readNotesAndChecks(
   );
 }
 
+/** Reads, oldest first, the checks entered in the span that are not withdrawn. */
+export function readChecks(
+  sql: SqlConnection,
+  { id, withdrawnIds }: PlaceState,
+  { from, to }: TimeSpan,
+  maxCount = NO_ROW_LIMIT,
+) {
+  return queryEntries<"check">(
+    sql,
+    `type = 'check' AND place_id = ? AND entered_at BETWEEN ? AND ? AND id NOT IN (SELECT value FROM json_each(?))
+     ORDER BY entered_at LIMIT CAST(? AS INTEGER)`,
+    [id, from, to, JSON.stringify(withdrawnIds), maxCount],
+  );
+}
+
 /** Finds the latest check that is not withdrawn and at which the place was read. */
 export async function findLastCheck(
   sql: SqlConnection,

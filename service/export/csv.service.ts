@@ -5,7 +5,7 @@ import { countSourceRecords } from "@/service/placeHistory/placeStatistics";
 import { readColumns } from "@/service/statistics/columnReader";
 import type { StorageContext } from "@/service/storageContext";
 import type { TaskControl } from "@/types/common/task.types";
-import type { CsvRequest } from "@/types/export/export.types";
+import type { CsvRequest, ExportPreview } from "@/types/export/export.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Place, PlaceId } from "@/types/place/place.types";
 import type { FileService } from "@/types/platform/services.types";
@@ -59,8 +59,23 @@ export function createCsvService(storage: StorageContext, files: FileService) {
   }
 
   return {
-    countRecords: async (placeIds: PlaceId[], span: TimeSpan) =>
-      countRecords(await readSources(placeRegistry.getPlaces(placeIds), span)),
+    async previewExport(
+      placeIds: PlaceId[],
+      span: TimeSpan,
+    ): Promise<ExportPreview> {
+      const sources = await readSources(
+        placeRegistry.getPlaces(placeIds),
+        span,
+      );
+      return {
+        recordCount: await countRecords(sources),
+        sourceSpans: sources.map(({ sensor, from, to }) => ({
+          sensorId: sensor.id,
+          from,
+          to,
+        })),
+      };
+    },
 
     /** Writes the records in time order and opens the share sheet. Rejects with `emptyRange` when there are none. */
     async shareCsv(

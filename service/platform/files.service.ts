@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { PAGE_MARGIN, PAGE_SIZES } from "@/constants/export";
 import type {
   FileService,
   InputFile,
@@ -11,13 +12,13 @@ import type {
 
 const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
 
-/** In points. */
-const PAGE_SIZES: Record<PaperSize, { width: number; height: number }> = {
-  A4: { width: 595, height: 842 },
-  Letter: { width: 612, height: 792 },
-};
 /** iOS only. Android takes the margins from the document's `@page` rule. */
-const PAGE_MARGINS = { left: 40, right: 40, top: 40, bottom: 40 };
+const PAGE_MARGINS = {
+  left: PAGE_MARGIN,
+  right: PAGE_MARGIN,
+  top: PAGE_MARGIN,
+  bottom: PAGE_MARGIN,
+};
 
 function getExportRoot(): Directory {
   return new Directory(Paths.cache, "exports");

@@ -1,20 +1,27 @@
 import { sum } from "d3-array";
+import { PAGE_MARGIN, PAGE_SIZES } from "@/constants/export";
 import { DAY_SECONDS } from "@/constants/time";
+import { createSlicedRead } from "@/service/database/slicedRead";
 import { buildFileName } from "@/service/export/fileName";
 import type { StorageContext } from "@/service/storageContext";
-import type { Localization } from "@/types/common/localization.types";
 import type { TaskControl } from "@/types/common/task.types";
 import type { PlaceReport, ReportRequest } from "@/types/export/report.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Place } from "@/types/place/place.types";
 import type { FileService } from "@/types/platform/services.types";
 import { AppError, assertNotAborted } from "@/utils/async/appError";
+import { createSliceTimer } from "@/utils/async/sliceTimer";
+import type { FormatOptions } from "@/utils/format/formatter";
+import { labelPlaces } from "@/utils/place/distinctNames";
 import { resolvePeriod } from "@/utils/place/period";
 import { assertSingleSite } from "@/utils/place/sites";
 import { getCurrentTime, intersectSpans } from "@/utils/time/timeSpan";
-import { renderReport } from "./html/renderReport";
 import { readPlaceReport } from "./placeReport";
+import { renderReport } from "./renderReport";
+import { createReportLocalization } from "./reportLocalization";
 
+/** Shares of the progress bar. The rest is the printing, which reports none. */
+const PROGRESS_SHARES = { reading: 0.6, rendering: 0.3 };
 /** The sum, over all places, of days with records. 40 places for a year fit. */
 const MAX_PLACE_DAY_COUNT = 15_000;
 
@@ -24,9 +31,10 @@ function countRecordedDays(place: Place, span: TimeSpan): number {
 }
 
 export function createReportService(
-  { placeRegistry, placeReader }: StorageContext,
+  { database, registry, placeRegistry, placeReader }: StorageContext,
   files: FileService,
 ) {
+  /** Each place is read from one state of the database. Places with the same name get distinct ones. */
   async function readReports(
     { placeIds, period }: Pick<ReportRequest, "placeIds" | "period">,
     control?: TaskControl,
@@ -41,12 +49,20 @@ export function createReportService(
         `dayCount=${dayCount} exceeds ${MAX_PLACE_DAY_COUNT}`,
       );
 
+    const labels = labelPlaces(places, registry.sensors.getValue());
+    const runSlicedRead = createSlicedRead(database, createSliceTimer());
     const reports: PlaceReport[] = [];
     for (const place of places) {
-      reports.push(await readPlaceReport(placeReader, place, span));
+      const name = labels.get(place.id) ?? place.name;
+      reports.push(
+        await placeReader.readSettled(
+          place.id,
+          (sql, state) => readPlaceReport(sql, state, { ...place, name }, span),
+          runSlicedRead,
+        ),
+      );
       assertNotAborted(control?.signal);
-      // The last step is the printing.
-      control?.onProgress(reports.length / (places.length + 1));
+      control?.onProgress(reports.length / places.length);
     }
     return reports;
   }
@@ -54,24 +70,39 @@ export function createReportService(
   return {
     readReports,
 
-    /** Renders the report, prints it to a PDF and opens the share sheet. */
+    /** Renders the report in slices, prints it to a PDF and opens the share sheet. */
     async shareReport(
       request: ReportRequest,
-      localization: Localization,
-      control: TaskControl,
+      formatOptions: FormatOptions,
+      { signal, onProgress }: TaskControl,
     ): Promise<void> {
-      const reports = await readReports(request, control);
-      const [{ place, view }] = reports;
+      const { paperSize, includesComparison = false } = request;
+      const { reading, rendering } = PROGRESS_SHARES;
+      const reports = await readReports(request, {
+        signal,
+        onProgress: (fraction) => onProgress(reading * fraction),
+      });
+      const context = {
+        ...createReportLocalization(formatOptions),
+        width: PAGE_SIZES[paperSize].width - 2 * PAGE_MARGIN,
+        height: PAGE_SIZES[paperSize].height - 2 * PAGE_MARGIN,
+        includesComparison,
+        places: placeRegistry.places.getValue(),
+        sensors: registry.sensors.getValue(),
+      };
+      const html = await renderReport(reports, context, {
+        yieldIfDue: createSliceTimer(),
+        onProgress(fraction) {
+          assertNotAborted(signal);
+          onProgress(reading + rendering * fraction);
+        },
+      });
       const fileName = buildFileName(
-        reports.map((report) => report.place),
-        view.span,
+        reports.map(({ place }) => place),
+        reports[0].view.span,
         "pdf",
       );
-      await files.sharePdf(
-        renderReport(reports, place.site, view.span, localization),
-        fileName,
-        request.paperSize,
-      );
+      await files.sharePdf(html, fileName, paperSize);
     },
   };
 }

@@ -18,7 +18,7 @@ interface SpanQuery {
   span: TimeSpan;
 }
 
-function buildPlaceTag(placeId: PlaceId) {
+export function buildPlaceTag(placeId: PlaceId) {
   return { type: "Place", id: placeId } as const;
 }
 
@@ -97,14 +97,6 @@ export const historyApi = baseApi.injectEndpoints({
         (facade) =>
           facade.history.readSetAsideRecords(sensorId, maxCount),
       providesTags: provideSensorTag,
-    }),
-    countRecords: build.query<number, { placeIds: PlaceId[]; span: TimeSpan }>({
-      query:
-        ({ placeIds, span }) =>
-        (facade) =>
-          facade.csv.countRecords(placeIds, span),
-      providesTags: (_result, _error, { placeIds }) =>
-        placeIds.map(buildPlaceTag),
     }),
   }),
 });

@@ -107,7 +107,7 @@ test.describe("with two sensors", () => {
     await app.pressButtons("Export");
     await app.chooseOption("Dates");
     for (const label of ["From", "To"])
-      await page.getByLabel(label, { exact: true }).fill("2020-01-01");
+      await page.getByLabel(label, { exact: true }).fill("2020-01-01T12:00");
     await expect(app.getText(/no records in this range/)).toBeVisible();
   });
 

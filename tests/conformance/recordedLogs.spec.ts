@@ -59,8 +59,9 @@ test("the report of the office log has the published figures", async ({
     /16\.75\u00a0%.*39\.50\u00a0%/,
   );
   await expect(
-    report.getByRole("heading", { name: /Excursions \(55\)|Gaps \(2\)/ }),
-  ).toHaveCount(2);
+    report.getByRole("heading", { name: "Excursions (55)" }).first(),
+  ).toBeVisible();
+  await expect(report.getByText("Gap in the log.")).toHaveCount(2);
 });
 
 test("the excursions of the office log hold 3,480 readings", async () => {

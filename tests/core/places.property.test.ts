@@ -2,10 +2,12 @@ import { max, min, range, sum } from "d3-array";
 import { ALL_TIME, DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { playLife } from "@/tests/support/placeLives";
 import { loadReference } from "@/tests/support/referencePlaces";
+import { printReport } from "@/tests/support/reportFixtures";
 import {
   installVirtualTime,
   uninstallVirtualTime,
 } from "@/tests/support/virtualTime";
+import { getCurrentTime } from "@/utils/time/timeSpan";
 
 const SEEDS = range(1, 9);
 
@@ -141,23 +143,29 @@ describe.each(SEEDS)("the life with seed %i", (seed) => {
     expect(unjudgedTimes).toEqual([]);
   });
 
-  test("keeps everything that a person wrote in its period's report", async () => {
+  test("prints everything that a person wrote in its period's report", async () => {
     for (const { placeKey, time, text } of life.statements) {
       const { place } = cases.find(
         (candidate) => candidate.place.key === placeKey,
       );
-      const { logbook } = await place.readReport({
-        from: time,
-        to: time + HOUR_SECONDS,
+      const report = await printReport(life.phones[0], {
+        placeIds: [place.id],
+        period: { from: time, to: time + HOUR_SECONDS },
       });
-      const entries = logbook.flatMap(({ entry, withdrawals }) => [
-        entry,
-        ...withdrawals,
-      ]);
-      expect(entries.map((entry) => entry.text ?? entry.reason)).toContain(
-        text,
-      );
+      expect(report.text).toContain(text);
     }
+  });
+
+  test("prints everything that a person wrote in the site's report", async () => {
+    const report = await printReport(life.phones[0], {
+      period: {
+        from: getCurrentTime() - 220 * DAY_SECONDS,
+        to: getCurrentTime(),
+      },
+    });
+    expect(
+      life.statements.filter(({ text }) => !report.text.includes(text)),
+    ).toEqual([]);
   });
 
   test("had each change's effect on the excursions predicted", () => {

@@ -15,11 +15,13 @@ import { createBackup, restoreText } from "@/tests/support/backupFixtures";
 import { fakeFileSystem } from "@/tests/support/fakeFileSystem";
 import { buildLog } from "@/tests/support/logs";
 import { createMemoryFiles } from "@/tests/support/memoryFiles";
+import { printReport } from "@/tests/support/reportFixtures";
 import { buildFreezer } from "@/tests/support/scenarios";
 import { launchApp } from "@/tests/support/testApp";
 import {
   installVirtualTime,
   runUntilSettled,
+  skipTime,
   START_TIME,
   uninstallVirtualTime,
 } from "@/tests/support/virtualTime";
@@ -246,6 +248,48 @@ test("lost limits are reported", async () => {
   damagePage(rootPages.logbook_entry);
   expect(await runLauncher("startApp")).toMatchObject({
     incompleteCategories: ["logbook"],
+  });
+});
+
+describe("after logbook entries were lost", () => {
+  const period = { from: START_TIME - 3600, to: START_TIME };
+
+  async function printAfter(operation) {
+    let report;
+    skipTime(60);
+    damagePage(rootPages.logbook_entry);
+    await runLauncher("startApp");
+    await runApp(async (app) => {
+      await operation(app);
+      report = await printReport(app, { period });
+    });
+    return report.text;
+  }
+
+  const restoreBackup = (app) => restoreText(app, backupText);
+
+  test("new limits do not put earlier time in range", async () => {
+    const text = await printAfter(({ facade, getPlace }) =>
+      facade.logbook.applyChange(
+        {
+          type: "limits",
+          placeId: getPlace().id,
+          limits: { temperatureHigh: 5000 },
+        },
+        {},
+      ),
+    );
+    expect(text).toMatch(/Incomplete .* Logbook entries may have been lost/);
+  });
+
+  test("the time up to a restored backup is known again", async () => {
+    expect(await printAfter(restoreBackup)).not.toContain("Unknown time");
+  });
+
+  test("a report names the recovery even after a restore", async () => {
+    expect(await printAfter(restoreBackup)).toContain(
+      "A damaged database was recovered on",
+    );
   });
 });
 

@@ -56,6 +56,8 @@ export async function visitHistoryStates(app, visitState) {
   await app.pressButtons(t("common.back"), t("common.export"));
   await visitState("export", app.getText(t("common.records", { count: 480 })));
   await app.chooseOption(t("range.dates"));
-  await page.getByLabel(t("range.to"), { exact: true }).fill("2020-01-01");
+  await page
+    .getByLabel(t("range.to"), { exact: true })
+    .fill("2020-01-01T12:00");
   await visitState("export-blocked", app.getText(t("export.reversedDates")));
 }

@@ -19,3 +19,9 @@ export interface CsvRequest extends CsvFormat {
   placeIds: PlaceId[];
   span: TimeSpan;
 }
+
+export interface ExportPreview {
+  recordCount: number;
+  /** The span that each sensor or file supplies. */
+  sourceSpans: (TimeSpan & { sensorId: number })[];
+}

@@ -7,16 +7,27 @@ import type {
 } from "@/types/history/statistics.types";
 import type { LogbookEntry } from "@/types/place/logbook.types";
 import type { LogbookItem } from "@/types/place/logbookItem.types";
+import type { LogbookTextContext } from "@/types/place/logbookText.types";
 import type { Place, PlaceId } from "@/types/place/place.types";
 import type { SourceSummary } from "@/types/place/source.types";
 import type { Verdict } from "@/types/place/verdict.types";
 import type { PaperSize } from "@/types/platform/services.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 
 export interface ReportRequest {
   /** Must be of one site. */
   placeIds: PlaceId[];
   period: RangePreset | TimeSpan;
   paperSize: PaperSize;
+  /** Opens the report with all its places on one chart. */
+  includesComparison?: boolean;
+}
+
+export interface ReportContext extends Omit<LogbookTextContext, "place"> {
+  /** The page without its margins, in points. */
+  width: number;
+  height: number;
+  includesComparison: boolean;
 }
 
 export interface ReportDay extends DayStatistics {
@@ -26,6 +37,8 @@ export interface ReportDay extends DayStatistics {
   /** False when the place was not in use all day. */
   isInUse: boolean;
   checks: LogbookEntry<"check">[];
+  /** True for a past day in use without a check, once the place has had its first. */
+  isCheckMissed: boolean;
 }
 
 /** Lists are in time order. */
@@ -35,10 +48,17 @@ export interface PlaceReport {
   verdict: Verdict;
   /** True when the last download is over a day old. */
   isDownloadOutdated: boolean;
+  isDownloadUnfinished: boolean;
+  /** When a recovery lost logbook entries, unless that was before the period. */
+  logbookLostAt: UnixSeconds | null;
   sources: SourceSummary[];
-  /** From the first day with a record or a check to the last. */
+  /** From the first day with a record or a check to the period's end. */
   days: ReportDay[];
   excursions: Excursion[];
+  /** Longest first. Empty when the excursions are few enough to be listed singly. */
+  longestExcursions: Excursion[];
+  /** The ids of the notes on `excursions`. */
+  attachedNoteIds: Set<string>;
   logbook: LogbookItem[];
   timeEvidence: TimeEvidence;
 }

@@ -3,6 +3,7 @@ import { DAY_SECONDS } from "@/constants/time";
 import type { RangePreset, TimeSpan } from "@/types/history/record.types";
 import type { Place } from "@/types/place/place.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import type { SensorProfile } from "@/types/sensor/sensor.types";
 import { getPresetSpan, mergeAllSpans } from "@/utils/time/timeSpan";
 
 /** Returns the one period that a CSV or a report has for all of `places`. */
@@ -33,4 +34,12 @@ export function isDownloadOutdated(
   now: UnixSeconds,
 ): boolean {
   return lastDownloadAt !== null && now - lastDownloadAt > DAY_SECONDS;
+}
+
+/** True while a download that may add records to `span` is running, or was left unfinished. */
+export function isDownloadUnfinished(
+  { unfinishedJob, lastDownloadAt }: SensorProfile,
+  span: TimeSpan,
+): boolean {
+  return unfinishedJob !== null && span.to >= (lastDownloadAt ?? 0);
 }

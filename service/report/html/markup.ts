@@ -28,34 +28,3 @@ export function markup(
     ),
   );
 }
-
-export function renderTable(
-  headers: Content[],
-  rows: Content[][],
-  className = "",
-): Markup {
-  const headerCells = headers.map((header) => markup`<th>${header}</th>`);
-  const bodyRows = rows.map(
-    (cells) =>
-      markup`<tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`,
-  );
-  return markup`<table class="${className}"><thead><tr>${headerCells}</tr></thead><tbody>${bodyRows}</tbody></table>`;
-}
-
-export type Field = [label: string, value: Content];
-
-export function renderFields(fields: Field[]): Markup {
-  return markup`<dl>${fields.map(([label, value]) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
-}
-
-export function renderSection(title: string, ...content: Content[]): Markup {
-  return markup`<h3>${title}</h3>${content}`;
-}
-
-export function renderParagraph(text: Content): Markup {
-  return markup`<p>${text}</p>`;
-}
-
-export function renderUnbroken(text: string): Markup {
-  return markup`<span class="nowrap">${text}</span>`;
-}

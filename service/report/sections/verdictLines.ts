@@ -1,0 +1,65 @@
+import { sort } from "d3-array";
+import type { Localization } from "@/types/common/localization.types";
+import type { PlaceReport } from "@/types/export/report.types";
+import type { HistoryView } from "@/types/history/statistics.types";
+import type { LimitKind } from "@/types/sensor/measurement.types";
+import { describeLimits } from "@/utils/format/limitText";
+import { mapLimitKinds } from "@/utils/sensor/limits";
+import { containsTime } from "@/utils/time/timeSpan";
+
+/** Returns a line for each set of limits in the period. They are dated when there are several. */
+export function describeLimitsInForce(
+  { span, limitPeriods }: HistoryView,
+  localization: Localization,
+): string[] {
+  const { t, formatter } = localization;
+  if (limitPeriods.length === 0) return [];
+  const startTimes = sort(
+    new Set([
+      span.from,
+      ...limitPeriods.flatMap(({ from, to }) => [from, to + 1]),
+    ]),
+  ).filter((time) => time <= span.to);
+  return startTimes.map((time) => {
+    const findPeriod = (kind: LimitKind) =>
+      limitPeriods.find(
+        (period) => period.kind === kind && containsTime(period, time),
+      );
+    const limits = describeLimits(
+      mapLimitKinds((kind) => findPeriod(kind)?.value ?? null),
+      localization,
+      mapLimitKinds((kind) => findPeriod(kind)?.delaySeconds ?? 0),
+    );
+    return startTimes.length === 1
+      ? t("report.limits", { limits })
+      : t("report.limitsFrom", {
+          limits,
+          time: formatter.formatDateTime(time),
+        });
+  });
+}
+
+/** Returns what a reader must know before relying on the verdict. It is printed wherever the verdict is. */
+export function describeCaveats(
+  {
+    place,
+    isDownloadOutdated,
+    isDownloadUnfinished,
+    logbookLostAt,
+  }: PlaceReport,
+  { t, formatter }: Localization,
+): string[] {
+  const { lastDownloadAt } = place;
+  return [
+    isDownloadOutdated &&
+      lastDownloadAt !== null &&
+      t("report.caveat.outdated", {
+        time: formatter.formatDateTime(lastDownloadAt),
+      }),
+    isDownloadUnfinished && t("report.caveat.unfinished"),
+    logbookLostAt !== null &&
+      t("report.caveat.logbookLost", {
+        date: formatter.formatDate(logbookLostAt),
+      }),
+  ].filter((text) => text !== false);
+}

@@ -1,0 +1,134 @@
+import { DAY_SECONDS } from "@/constants/time";
+import { createFileHistory } from "@/service/history/fileHistory";
+import { writeRecords } from "@/service/history/writeRecords";
+import { attachImport } from "@/service/places/attachImport";
+import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { convertRowToRecord } from "@/tests/support/logs";
+import {
+  addLogger,
+  buildRows,
+  daysAgo,
+  hoursAgo,
+  launchFridge,
+} from "@/tests/support/placeFixtures";
+import { printReport, signCheck } from "@/tests/support/reportFixtures";
+import { skipTime, START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+let app;
+let sensor;
+let fridge;
+
+beforeEach(async () => {
+  ({ app, sensor, fridge } = await launchFridge([
+    [hoursAgo(6), hoursAgo(5), 12],
+  ]));
+});
+
+const printFridge = (options) =>
+  printReport(app, { placeIds: [fridge.id], ...options });
+
+test("a withdrawn note is struck out, and its withdrawal is not", async () => {
+  await fridge.addNote(await fridge.readExcursions(), "Wrong fridge");
+  await fridge.withdrawEntry({ type: "note" });
+  expect((await printFridge()).html).toMatch(
+    /withdrawn">Wrong fridge<.*"strong">Withdrawn .* Reason: Mistake</s,
+  );
+});
+
+test("a note whose excursion has gone says so", async () => {
+  await fridge.addNote(await fridge.readExcursions(), "40 doses destroyed");
+  await fridge.setLimits({ temperatureHigh: 1500 }, { from: daysAgo(7) });
+  expect((await printFridge()).text).toMatch(
+    /40 doses destroyed Above 8\.0 °C .* no longer counts/,
+  );
+});
+
+test("a span not in use is listed with its reason", async () => {
+  await fridge.applyChange(
+    { type: "notInUse", from: hoursAgo(6), to: hoursAgo(4) - 1 },
+    "Cleaning",
+  );
+  expect((await printFridge()).rows).toContain(
+    "7 Jan 2027, 13:50 | 7 Jan 2027, 15:50 | 2 h | Cleaning",
+  );
+});
+
+test("each logger has its span, interval, serial number and calibration", async () => {
+  await app.facade.logbook.recordCalibration(sensor.id, {
+    serialNumber: "S-1",
+    certificateNumber: "C-9",
+    calibratedAt: null,
+    dueAt: daysAgo(5),
+  });
+  const spare = await addLogger(app, {
+    name: "Spare",
+    rows: buildRows(daysAgo(3), START_TIME, [], { stepSeconds: 600 }),
+  });
+  await fridge.putSensor(spare, daysAgo(2));
+  expect((await printFridge()).rows).toEqual(
+    expect.arrayContaining([
+      "Fridge Serial number: S-1 Reference · id of Fridge | 28 Dec 2026, 19:50 – 5 Jan 2027, 19:49 | 5 min | 2,304 | Certificate number: C-9 Calibration was due on 2 Jan 2027",
+      "Spare Serial number: – Reference · id of Spare | 5 Jan 2027, 19:50 – 7 Jan 2027, 19:50 | 10 min | 289 | None recorded",
+    ]),
+  );
+});
+
+test("a span that came from a file names the file", async () => {
+  const fileName = "usb.csv";
+  await app.core.registry.updateSensors(async (sql) => {
+    const sensorId = await createFileHistory(sql, {
+      key: "key",
+      name: fileName,
+    });
+    await writeRecords(
+      sql,
+      sensorId,
+      buildRows(daysAgo(12), daysAgo(8)).map(convertRowToRecord),
+    );
+    await attachImport(sql, { sensorId, fileName, destination: fridge.id });
+  });
+  expect((await printFridge()).text).toContain(
+    "usb.csv Imported from a file | 26 Dec 2026, 19:50 – 28 Dec 2026, 19:49",
+  );
+});
+
+describe("the table by day", () => {
+  async function printRemarks(period) {
+    const { rows } = await printFridge({ period });
+    return rows
+      .filter((row) => /^\w{3} \d/.test(row))
+      .map((row) => row.split("|").at(-1).trim());
+  }
+
+  test("shows who checked, a missed day and a place not read", async () => {
+    await signCheck(app, fridge.id);
+    skipTime(2 * DAY_SECONDS);
+    await app.facade.logbook.signChecks(
+      [{ placeId: fridge.id, figures: null }],
+      "CD",
+    );
+    skipTime(DAY_SECONDS);
+    await sensor.insertRows(buildRows(START_TIME + 300, daysAgo(-3)));
+    expect(await printRemarks({ from: daysAgo(1), to: daysAgo(-3) })).toEqual([
+      "",
+      "19:50 AB · 5.0 (5.0 to 12.0) Excursion",
+      "No check",
+      "19:50 CD · Not read",
+      "",
+    ]);
+  });
+
+  test("has the check of a day that the period starts in", async () => {
+    await signCheck(app, fridge.id);
+    skipTime(DAY_SECONDS + 60);
+    expect((await printRemarks("24h"))[0]).toContain("19:50 AB");
+  });
+
+  test("leaves out a withdrawn check", async () => {
+    await signCheck(app, fridge.id);
+    await fridge.withdrawEntry({ type: "check" });
+    expect(await printRemarks("24h")).toEqual(["", "Excursion"]);
+  });
+});
