@@ -2,7 +2,6 @@ import { readFileSync } from "node:fs";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { inspectBackup } from "@/service/backup/inspectBackup";
 import { resolveSensorId } from "@/service/sensors/sensorIdentity";
-import { SOAK_FAMILIES } from "@/tests/soak/soakCase";
 import { createBackup, restoreText } from "@/tests/support/backupFixtures";
 import {
   createStoredSensor,
@@ -229,7 +228,17 @@ describe("moving from Android to iOS", () => {
     },
   ];
 
-  test.each(SOAK_FAMILIES)(
+  const FAMILIES_WITH_ADDRESS_OR_SERIAL = [
+    "reference",
+    "kbeacon",
+    "pvvx",
+    "ruuvi",
+    "switchbot",
+    "xiaomi",
+    "thermobeacon",
+  ];
+
+  test.each(FAMILIES_WITH_ADDRESS_OR_SERIAL)(
     "a %s sensor is recognized, and its next download adds no copies",
     async (family) => {
       const ios = await restoreOnIos({ family });

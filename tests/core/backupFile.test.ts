@@ -68,6 +68,11 @@ describe.each([
     });
   });
 
+  test("restores the time of the last download", async () => {
+    const app = await launchAndRestore(await getBackup());
+    expect(app.getStoredSensor(FRIDGE.id).lastDownloadAt).toBe(START_TIME + 1);
+  });
+
   test("restores an impossible value as null", async () => {
     const app = await launchAndRestore(await getBackup());
     expect((await app.readRecords(FAULTY_PROBE.id))[2].temperature).toBeNull();
