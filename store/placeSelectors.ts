@@ -1,4 +1,5 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import type { PlaceId } from "@/types/place/place.types";
 import { labelPlaces, labelSensors } from "@/utils/place/distinctNames";
 import { listSites } from "@/utils/place/sites";
@@ -28,6 +29,27 @@ export const selectSensorLabels = createSelector(
   selectStoredSensors,
   (sensors) =>
     new Map([...labelSensors(sensors)].map(([{ id }, label]) => [id, label])),
+);
+
+/** The names that logbook entries refer to. The result keeps its identity while downloads change only figures. */
+export const selectLogbookNames = createSelector(
+  [selectPlaces, selectStoredSensors],
+  (places, sensors) => ({
+    places: places.map(({ id, name, site, isStandby }) => ({
+      id,
+      name,
+      site,
+      isStandby,
+    })),
+    sensors: sensors.map(({ id, name, deviceId }) => ({ id, name, deviceId })),
+  }),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: {
+      resultEqualityCheck: (previous, next) =>
+        copyWithStructuralSharing(previous, next) === previous,
+    },
+  },
 );
 
 /** The places that hold anything that can be deleted, in order of name. */

@@ -105,7 +105,9 @@ export function MoveSensorForm({ place, title }: PlaceFormProps) {
           value={destinationField.value}
           onChange={destinationField.onChange}
         />
-        {destinationField.value === NEW_PLACE && (
+      </AppCard>
+      {destinationField.value === NEW_PLACE && (
+        <AppCard>
           <FormTextField
             label={t("placeChange.newPlaceName")}
             control={control}
@@ -113,8 +115,8 @@ export function MoveSensorForm({ place, title }: PlaceFormProps) {
             autoFocus
             maxLength={MAX_PLACE_NAME_LENGTH}
           />
-        )}
-      </AppCard>
+        </AppCard>
+      )}
       {replacedSensorId !== null && (
         <AppCard title={replaced.label}>
           <ChoiceList {...replaced} onChange={replacedField.onChange} />

@@ -41,7 +41,11 @@ export function SetupCard({
         <LinkRow
           icon="bell-outline"
           label={t("details.alarms")}
-          value={describeLimits(place?.limits ?? NO_LIMITS, localization)}
+          value={describeLimits(
+            place?.limits ?? NO_LIMITS,
+            localization,
+            place?.delays,
+          )}
           onPress={() => navigation.navigate("AlarmSettings", { deviceId })}
         />
       )}

@@ -2,6 +2,7 @@ import { Notice } from "@/components/common/Notice";
 import { HistoryActions } from "@/components/history/HistoryActions";
 import { AppCard } from "@/components/ui/AppCard";
 import { Heading } from "@/components/ui/Heading";
+import { IconButton } from "@/components/ui/IconButton";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
@@ -32,11 +33,18 @@ export function PlaceStatusCard({ place, onEdit }: PlaceStatusCardProps) {
 
   return (
     <AppCard>
-      <Row isSpread isWrapping>
-        <Heading level={2} variant="title">
-          {place.name}
-        </Heading>
-        <Pill tone={tone} label={t(`place.status.${status}`)} />
+      <Row>
+        <Row isFlexible isWrapping>
+          <Heading level={2} variant="title">
+            {place.name}
+          </Heading>
+          <Pill tone={tone} label={t(`place.status.${status}`)} />
+        </Row>
+        <IconButton
+          icon="create-outline"
+          label={t("place.rename")}
+          onPress={() => onEdit("name")}
+        />
       </Row>
       {status !== "inUse" && (
         <Notice
@@ -57,13 +65,6 @@ export function PlaceStatusCard({ place, onEdit }: PlaceStatusCardProps) {
       {calibrationWarning && (
         <Notice tone="warning" message={calibrationWarning} />
       )}
-      <LinkRow
-        icon="tag-outline"
-        tone="neutral"
-        label={t("details.name")}
-        value={place.name}
-        onPress={() => onEdit("name")}
-      />
       {!place.isStandby && (
         <>
           <LinkRow

@@ -2,8 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollScreen } from "@/components/common/Screen";
+import { PlaceLinkCard } from "@/components/place/PlaceLinkCard";
 import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
 import { useDevice, type Device } from "@/hooks/sensor/useDevice";
+import { useAppSelector } from "@/store/appStore";
+import { selectPlaceOfSensor } from "@/store/placeSelectors";
 import { ScanNotice } from "./ScanNotice";
 
 interface DeviceGuardProps {
@@ -15,6 +18,12 @@ interface DeviceGuardProps {
 export function DeviceGuard({ deviceId, children }: DeviceGuardProps) {
   const { t } = useTranslation();
   const device = useDevice(deviceId);
+  const place = useAppSelector((state) =>
+    selectPlaceOfSensor(
+      state,
+      state.storedSensors.find(({ keys }) => keys.includes(deviceId))?.id,
+    ),
+  );
   useContinuousScan(device === null);
   if (device) return children(device);
   return (
@@ -25,6 +34,7 @@ export function DeviceGuard({ deviceId, children }: DeviceGuardProps) {
         title={t("details.goneTitle")}
         message={t("details.goneMessage")}
       />
+      {place && <PlaceLinkCard place={place} />}
     </ScrollScreen>
   );
 }

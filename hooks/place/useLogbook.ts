@@ -2,8 +2,7 @@ import { useMemo, useState } from "react";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { logbookApi } from "@/store/api/logbook.api";
 import { useAppSelector } from "@/store/appStore";
-import { selectPlaces } from "@/store/placeSelectors";
-import { selectStoredSensors } from "@/store/selectors";
+import { selectLogbookNames } from "@/store/placeSelectors";
 import type { LogbookItem } from "@/types/place/logbookItem.types";
 import type { LogbookItemText } from "@/types/place/logbookText.types";
 import type { Place } from "@/types/place/place.types";
@@ -17,14 +16,13 @@ export interface LogbookRow {
 }
 
 /** Reads a place's logbook, newest first. `rows` is undefined until the first page has loaded. */
-export function useLogbook(place: Place) {
+export function useLogbook({ id, site }: Place) {
   const localization = useLocalization();
-  const places = useAppSelector(selectPlaces);
-  const sensors = useAppSelector(selectStoredSensors);
+  const names = useAppSelector(selectLogbookNames);
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   // The extra item tells whether there are more.
   const { items, error, refetch } = logbookApi.useReadLogbookQuery(
-    { placeId: place.id, maxCount: maxCount + 1 },
+    { placeId: id, maxCount: maxCount + 1 },
     {
       selectFromResult: (result) => ({
         items: result.data,
@@ -33,14 +31,12 @@ export function useLogbook(place: Place) {
     },
   );
   const rows = useMemo(() => {
-    const context = { ...localization, place, places, sensors };
-    return items
-      ?.slice(0, maxCount)
-      .map((item): LogbookRow => ({
-        item,
-        text: describeLogbookItem(item, context),
-      }));
-  }, [items, maxCount, localization, place, places, sensors]);
+    const context = { ...localization, ...names, place: { id, site } };
+    return items?.slice(0, maxCount).map((item): LogbookRow => ({
+      item,
+      text: describeLogbookItem(item, context),
+    }));
+  }, [items, maxCount, localization, names, id, site]);
 
   return {
     rows,

@@ -7,7 +7,7 @@ export const places = {
     renameMessage:
       "Diagramme, Berichte und Dateien verwenden diesen Namen. Der Sensor behält seinen eigenen.",
     sensor: "Sensor",
-    limits: "Grenzwerte",
+    limits: "Grenz\u00adwerte",
     status: {
       inUse: "In Betrieb",
       notInUse: "Außer Betrieb",
@@ -107,7 +107,7 @@ export const places = {
     },
   },
   calibration: {
-    title: "Kalibrierung",
+    title: "Kalibrie\u00adrung",
     message: "Berichte nennen diese Angaben. Sie ändern keinen Messwert.",
     renewalMessage:
       "Es gilt die Kalibrierung mit dem jüngsten Datum. Um ein Datum zu korrigieren, ziehen Sie zuerst seinen Eintrag im Logbuch zurück.",

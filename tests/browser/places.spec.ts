@@ -129,7 +129,15 @@ test("a fridge is taken out of use and loses its sensor", async ({
     await app.pressButtons("Continue");
     await expect(dialog).toContainText("Fridge is left without a sensor.");
     await confirmChange(app, "Fridge sold");
-    await expect(app.getButton("Name")).toContainText("Cellar");
+    await expect(app.getControl("heading", "Cellar")).toBeVisible();
+  });
+
+  await test.step("renaming the place leaves its sensor's name", async () => {
+    await app.pressButtons("Rename this place");
+    await app.getField("Name").fill("Wine cellar");
+    await submitDialog(app);
+    await expect(app.getControl("heading", "Wine cellar")).toBeVisible();
+    await expect(app.getButton("Sensor")).toContainText("Fridge");
   });
 });
 

@@ -21,6 +21,7 @@ async function visitLimitStates(app, visitState) {
   await visitState("limits", app.getField(t("limits.delay.temperatureHigh")));
   await app.pressButtons(t("common.save"));
   await confirmChange(app, "Holds frozen food since yesterday");
+  await visitState("status", app.getText(t("place.changes")));
   await app.pressButtons(t("place.sensor"));
   await visitState("limit-conflict", app.getText(t("limitConflict.title")));
   await app.pressButtons(t("place.open"));

@@ -4,10 +4,10 @@ import type { Place } from "./place.types";
 
 export interface LogbookTextContext extends Localization {
   /** The place whose logbook is being read. */
-  place: Place;
+  place: Pick<Place, "id" | "site">;
   /** Only those of the same site are ever named. */
-  places: Place[];
-  sensors: StoredSensor[];
+  places: Pick<Place, "id" | "name" | "site" | "isStandby">[];
+  sensors: Pick<StoredSensor, "id" | "name" | "deviceId">[];
 }
 
 export interface EntryText {

@@ -42,7 +42,7 @@ export function describeDelay(
   { t, formatter }: Localization,
 ): string {
   return t("limits.delay.value", {
-    duration: formatter.formatDuration(delaySeconds),
+    duration: formatter.formatDuration(delaySeconds).replace(" ", "\u00a0"),
   });
 }
 

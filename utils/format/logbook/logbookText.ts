@@ -11,7 +11,7 @@ import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { describeCalibration } from "@/utils/format/calibrationText";
 import { describeLimitConflict } from "@/utils/format/limitText";
 import { describeLimitEntry } from "./limitEntryText";
-import { describeMoveEntry } from "./moveEntryText";
+import { describeMoveEntry, describeSensor } from "./moveEntryText";
 import { describeCheckEntry, describeNoteEntry } from "./observationText";
 
 function describeEntry(
@@ -63,7 +63,12 @@ function describeEntry(
     case "calibration":
       return {
         title: t("calibration.title"),
-        details: describeCalibration(entry, context),
+        details: [
+          t("placeChange.occupant", {
+            sensor: describeSensor(entry.sensorId, context),
+          }),
+          ...describeCalibration(entry, context),
+        ],
       };
     case "check":
       return describeCheckEntry(entry.figures, context);

@@ -5,7 +5,7 @@ import type {
 } from "@/types/place/logbookText.types";
 import type { Relocation } from "@/types/place/place.types";
 
-function describeSensor(
+export function describeSensor(
   sensorId: number,
   { t, sensors }: LogbookTextContext,
 ): string {
