@@ -1,4 +1,5 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useEffect } from "react";
 import { useController, useForm } from "react-hook-form";
 import type { InferOutput } from "valibot";
 import { ChoiceList } from "@/components/common/ChoiceList";
@@ -35,7 +36,7 @@ export function MoveSensorForm({ place, title }: PlaceFormProps) {
       replacedSensorDestination: "home" as const,
     },
   });
-  const { control } = form;
+  const { control, setFocus } = form;
   const { field: destinationField } = useController({
     control,
     name: "destination",
@@ -59,6 +60,12 @@ export function MoveSensorForm({ place, title }: PlaceFormProps) {
     ...(place.isStandby ? [] : [standbyChoice]),
     ...usePlaceChoices(place.site).filter(({ id }) => id !== place.id),
   ];
+
+  // The field stands below the list, where it can be out of view.
+  const isNewPlace = destinationField.value === NEW_PLACE;
+  useEffect(() => {
+    if (isNewPlace) setFocus("name");
+  }, [isNewPlace, setFocus]);
 
   function createChange({
     from,
@@ -106,13 +113,12 @@ export function MoveSensorForm({ place, title }: PlaceFormProps) {
           onChange={destinationField.onChange}
         />
       </AppCard>
-      {destinationField.value === NEW_PLACE && (
+      {isNewPlace && (
         <AppCard>
           <FormTextField
             label={t("placeChange.newPlaceName")}
             control={control}
             name="name"
-            autoFocus
             maxLength={MAX_PLACE_NAME_LENGTH}
           />
         </AppCard>

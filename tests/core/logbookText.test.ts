@@ -1,3 +1,4 @@
+import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import { createLocalization } from "@/tests/support/localization";
 import {
   addLogger,
@@ -6,6 +7,8 @@ import {
 } from "@/tests/support/placeFixtures";
 import { describeLogbookItem } from "@/utils/format/logbook/logbookText";
 import { draftWithdrawal } from "@/utils/place/draftWithdrawal";
+
+registerVirtualTime();
 
 async function describeNewestEntry({ facade }, place) {
   const [item] = await place.readItems();

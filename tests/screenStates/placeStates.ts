@@ -93,4 +93,10 @@ export async function visitPlaceStates(app, visitState) {
     t("saved.title"),
   );
   await visitState("saved-sites", app.getText(t("site.all")));
+  await app.pressButtons(t("saved.select"));
+  await app.toggleCheckbox(SENSOR_NAME);
+  await visitState(
+    "selection",
+    app.getButton(t("saved.exportSelected", { total: 1 })),
+  );
 }

@@ -53,10 +53,4 @@ export async function visitStorageStates(app, visitState) {
     t("saved.deleteLabel", { name: SENSOR_NAME }),
   );
   await visitState("delete", app.getText(t("saved.deleteTitle")));
-  await app.pressButtons(t("common.cancel"), t("saved.select"));
-  await app.toggleCheckbox(SENSOR_NAME);
-  await visitState(
-    "selection",
-    app.getButton(t("saved.exportSelected", { total: 1 })),
-  );
 }
