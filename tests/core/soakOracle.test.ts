@@ -29,6 +29,13 @@ describe("the soak's oracle, on three records with equal values,", () => {
     expect(() => matchStoredTimes(unmarkedTimes, markedTimes)).not.toThrow();
   });
 
+  test("rejects a delivered record that lacks its humidity", () => {
+    const stored = { timestamp: 1000, temperature: 500, humidity: null };
+    expect(() =>
+      assertRecordsMatch(EXPECTED_RECORDS.slice(0, 1), [stored]),
+    ).toThrow();
+  });
+
   test.each([
     ["a missing record", [1000, 3000], [], "lost"],
     ["a marked copy", [1000, 2000, 3000], [2000], "duplicated"],

@@ -8,6 +8,23 @@ function formatStoredValues({ temperature, humidity, high }) {
   return hundredths.map((value) => value / 100).join("/");
 }
 
+/** An unfinished download may have stored only one quantity of a record whose quantities arrive separately. */
+function isPartOfUnfinishedRecord(stored, expectedRecords) {
+  const { timestamp, temperature, humidity, isMarked } = stored;
+  if (temperature !== null && humidity !== null) return false;
+  const hasStoredValues = (values) =>
+    [temperature, humidity].every(
+      (value, index) =>
+        value === null || value / 100 === Number(values.split("/")[index]),
+    );
+  return expectedRecords.some(
+    ({ isRequired, values, from, to }) =>
+      !isRequired &&
+      hasStoredValues(values) &&
+      (isMarked || (from <= timestamp && timestamp <= to)),
+  );
+}
+
 /** Pairs as many records as possible with a time inside their window: earliest deadline first. */
 function matchWindows(expectedRecords, ascendingTimes) {
   const unmatchedTimes = [...ascendingTimes];
@@ -47,7 +64,12 @@ export function assertRecordsMatch(
   maxMissingCount = 0,
 ) {
   const expectedByValues = group(expectedRecords, ({ values }) => values);
-  const storedByValues = group(storedRecords, formatStoredValues);
+  const storedByValues = group(
+    storedRecords.filter(
+      (record) => !isPartOfUnfinishedRecord(record, expectedRecords),
+    ),
+    formatStoredValues,
+  );
   const matches = Array.from(
     union(expectedByValues.keys(), storedByValues.keys()),
     (values) =>

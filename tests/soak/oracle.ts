@@ -65,15 +65,23 @@ export function listExpectedRecords(truth, visits) {
   });
 }
 
-/** Among flat values, a log with neither ages nor a counter cannot tell whether 9.5 intervals held 9 records or 10. */
-function countAmbiguousOverlaps(truth, visits) {
+/**
+ * Among flat values, a log with neither ages nor a counter cannot tell whether 9.5 intervals held 9 records or 10.
+ * Returns the record at the end of each download, which may therefore be missing or be stored twice.
+ */
+function listAmbiguousRecords(truth, visits) {
   const isCountKnown =
     truth.profile.dating !== "order" ||
     truth.hasDistinctiveValues ||
     truth.isCounterValid();
+  const endIndexes = visits.flatMap(({ offered, attemptCount }) =>
+    offered.end > offered.start
+      ? new Array(attemptCount).fill(offered.end - 1)
+      : [],
+  );
   return isCountKnown
-    ? 0
-    : Math.max(0, sum(visits, ({ attemptCount }) => attemptCount) - 1);
+    ? []
+    : endIndexes.map((index) => buildExpectedRecord(truth, index, [], false));
 }
 
 /** The soak's oracle. It knows the simulated world and the visits, and nothing of how the app dates records. */
@@ -86,11 +94,11 @@ export function assertHistoryIsTrue(truth, visits, storedRecords) {
         buildExpectedRecord(truth, index, [phoneClockOffsetS], false),
       ),
   );
+  const ambiguousRecords = listAmbiguousRecords(truth, visits);
   const maxMissingCount =
-    (truth.hasDistinctiveValues ? 0 : copies.length) +
-    countAmbiguousOverlaps(truth, visits);
+    (truth.hasDistinctiveValues ? 0 : copies.length) + ambiguousRecords.length;
   assertRecordsMatch(
-    [...expectedRecords, ...copies],
+    [...expectedRecords, ...copies, ...ambiguousRecords],
     storedRecords,
     maxMissingCount,
   );
