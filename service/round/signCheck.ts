@@ -8,9 +8,13 @@ function describeCheck({ place, visit }: RoundEntry): PlaceCheck {
   return { placeId: place.id, figures: visit?.check?.figures ?? null };
 }
 
+/** A note that was written just before signing changes no figure on a card. */
 function serializeChecks(entries: RoundEntry[]): string {
   return entries
-    .map((entry) => JSON.stringify(describeCheck(entry)))
+    .map(describeCheck)
+    .map(({ placeId, figures }) =>
+      JSON.stringify({ placeId, ...figures, unnotedExcursionCount: undefined }),
+    )
     .sort()
     .join();
 }

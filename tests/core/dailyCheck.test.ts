@@ -190,3 +190,14 @@ describe("signing a round with a dead sensor", () => {
     ]);
   });
 });
+
+test("a note that is written just before signing counts in the check", async () => {
+  const app = await runRound([buildFridge([5, 9, 5])]);
+  const shown = app.facade.round.getRound();
+  const fridge = accessFridge(app);
+  await fridge.addNote(await fridge.readExcursions());
+  await app.facade.round.signCheck(shown, "AB");
+  expect(await readSignedFigures(app)).toMatchObject([
+    { excursionCount: 1, unnotedExcursionCount: 0 },
+  ]);
+});
