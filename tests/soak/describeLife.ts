@@ -1,6 +1,6 @@
 import { inspect } from "node:util";
 import { START_TIME } from "@/tests/support/virtualTime";
-import { listExpectedRecords } from "./oracle";
+import { listExpectedRecords } from "./expectedRecords";
 import { runLife } from "./runLife";
 
 const formatValue = (value) =>

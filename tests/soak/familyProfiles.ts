@@ -2,7 +2,7 @@
  * What the soak knows of each family. It comes from the protocol sheets, never from the app.
  *
  * - `dating`: the log has `stamps` of a clock that other apps can set, exact `ages`, or only an `order`.
- * - `hasCounter`: a log with only an order tells how many records it has logged.
+ * - `hasCounter`: the sensor tells how many records it has logged.
  * - `intervalsS`: the logging intervals. With several, another app may change the interval.
  * - `variants`: scenario keys, of which each life gets one set.
  * - `canBeErased`: another app may erase the log.
@@ -15,6 +15,7 @@
 export const FAMILY_PROFILES = {
   reference: {
     dating: "stamps",
+    hasCounter: true,
     intervalsS: [60, 300, 900, 3600],
     hasIndependentStamps: true,
   },
@@ -61,6 +62,7 @@ export const FAMILY_PROFILES = {
   },
   xiaomi: {
     dating: "stamps",
+    hasCounter: true,
     intervalsS: [3600],
     // Whether the log survives a battery change is unconfirmed.
     variants: [

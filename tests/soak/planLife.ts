@@ -1,12 +1,13 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { CLIMATES } from "./climates";
 import { FAMILY_PROFILES } from "./familyProfiles";
+import { planPhoneClocks } from "./planPhoneClocks";
 import { planVisit } from "./planVisit";
 import { createSampler } from "./sampler";
 
 /** Where other apps leave a clock: right, nearly right, on local time, or plainly wrong. */
 const CLOCK_OFFSETS_S = [
-  ...[0, 0, 0, 120, -290],
+  ...[0, 0, 0, 120, 290],
   ...[1, -1, 2, -5].map((hours) => hours * HOUR_SECONDS),
   ...[1500, -1500, 40 * DAY_SECONDS, -40 * DAY_SECONDS],
 ];
@@ -41,7 +42,8 @@ function* planLogging(sampler, profile, traits) {
     yield { type: "setInterval", intervalS: pickItem(profile.intervalsS) };
     yield planWait(0);
   }
-  const faultCount = traits.hasFaults ? pickItem([0, 0, 0, 1, 1, 2]) : 0;
+  const faultCount =
+    traits.faultSource === "sensorAndPhone" ? pickItem([0, 0, 0, 1, 1, 2]) : 0;
   for (let count = 0; count < faultCount; count++) {
     yield planSensorFault(sampler, profile);
     yield pickChance(0.15) ? planWait(0, 2) : planWait(0);
@@ -65,7 +67,9 @@ export function planLife(family, seed) {
   const { pickInteger, pickItem, pickChance } = sampler;
   const traits = {
     phoneCount: pickChance(0.25) ? 2 : 1,
-    hasFaults: pickChance(0.75),
+    faultSource: pickChance(0.67)
+      ? "sensorAndPhone"
+      : pickItem(["phone", "none", "none"]),
     hasSmallLog: pickChance(0.3),
     maxRecordCount: pickChance(0.01) ? 400 : 24,
   };
@@ -74,6 +78,8 @@ export function planLife(family, seed) {
     planVisit(sampler, traits),
     ...planPhoneEvents(sampler, traits),
   ]).flat();
+  const visits = events.filter(({ type }) => type === "visit");
+  planPhoneClocks(sampler, visits, traits.faultSource);
   return {
     family,
     seed,

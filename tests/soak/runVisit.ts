@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { setPhoneClockOffset } from "@/tests/support/phoneClock";
-import { TOLERANCE_S } from "./oracle";
+import { TOLERANCE_S } from "./expectedRecords";
 
 /** A log can slide during a transfer, which may cost one attempt. */
 const CLEAN_ATTEMPTS = [{ faults: {} }, { faults: {} }];

@@ -1,5 +1,5 @@
 import { HOUR_SECONDS } from "@/constants/time";
-import { TOLERANCE_S } from "./oracle";
+import { TOLERANCE_S } from "./expectedRecords";
 
 /** Enough for a log to show its interval. */
 const REGULAR_RECORD_COUNT = 3;
@@ -17,7 +17,10 @@ export function setClockVisibly(truth, users, offsetS) {
       ({ isDone, clockRun, phoneClockOffsetS }) =>
         isDone && phoneClockOffsetS === 0 && clockRun === truth.getClockRun(),
     );
-  if (users.every(hasReadClock)) return truth.setClockError(offsetS);
+  const hasRegularRecords =
+    truth.sensor.readLog().length >= REGULAR_RECORD_COUNT;
+  if (hasRegularRecords && users.every(hasReadClock))
+    return truth.setClockError(offsetS);
 
   const changeS = offsetS - truth.getClockErrorS();
   // A slow clock that is put right before its first reading looks like a right one with a pause in logging.
@@ -31,7 +34,12 @@ export function setClockVisibly(truth, users, offsetS) {
           ({ isDone, phoneClockOffsetS }) => isDone && phoneClockOffsetS === 0,
         ),
     );
-  if (resemblesPause) return;
+  // Among flat values, only a reading tells a second count from zero from the first one.
+  const hidesRestart =
+    !truth.isClockSet() &&
+    !truth.hasDistinctiveValues &&
+    users.some(({ visits }) => visits.some(({ isClockSet }) => !isClockSet));
+  if (resemblesPause || hidesRestart) return;
 
   truth.waitIntervals(REGULAR_RECORD_COUNT);
   truth.setClockError(offsetS);

@@ -1,0 +1,53 @@
+// Records of which no evidence tells whether the phone already has them.
+import { range } from "d3-array";
+import { findUnalignableVisits } from "./exemptions";
+import { buildExpectedRecord } from "./expectedRecords";
+
+/** No unmarked record matches it. */
+const EMPTY_WINDOW = { from: 1, to: 0 };
+
+function listCopies(truth, { offered, phoneClockOffsetS }) {
+  return range(offered.start, offered.end).map((index) =>
+    buildExpectedRecord(truth, index, [phoneClockOffsetS], false),
+  );
+}
+
+/** Among flat values, a log with neither ages nor a counter cannot tell whether 9.5 intervals held 9 records or 10. */
+function listUnknownPhaseCopies(truth, visits) {
+  if (
+    truth.profile.dating !== "order" ||
+    truth.hasDistinctiveValues ||
+    truth.isCounterValid()
+  )
+    return [];
+  return visits.flatMap((visit) =>
+    range(visit.attemptCount).flatMap(() => listCopies(truth, visit).slice(-1)),
+  );
+}
+
+/** After a fault, a part of a log without a counter may be a repetition. It may be kept again, but only marked. */
+function listAbandonedCopies(truth, visits) {
+  if (!truth.hasFault || truth.isCounterValid()) return [];
+  return visits
+    .filter(({ isDone }) => !isDone)
+    .flatMap((visit) => listCopies(truth, visit))
+    .map((copy) => ({ ...copy, ...EMPTY_WINDOW }));
+}
+
+/** Returns the extra copies that a phone may hold, and how many records it may have taken for equal ones. */
+export function findAmbiguousRecords(truth, visits) {
+  const wrongPhoneCopies = findUnalignableVisits(truth, visits).flatMap(
+    (visit) => listCopies(truth, visit),
+  );
+  const unknownPhaseCopies = listUnknownPhaseCopies(truth, visits);
+  return {
+    copies: [
+      ...wrongPhoneCopies,
+      ...unknownPhaseCopies,
+      ...listAbandonedCopies(truth, visits),
+    ],
+    maxMissingCount: truth.hasDistinctiveValues
+      ? 0
+      : wrongPhoneCopies.length + unknownPhaseCopies.length,
+  };
+}
