@@ -20,9 +20,11 @@ function listUnknownPhaseCopies(truth, visits) {
     truth.isCounterValid()
   )
     return [];
-  return visits.flatMap((visit) =>
-    range(visit.attemptCount).flatMap(() => listCopies(truth, visit).slice(-1)),
-  );
+  return visits.flatMap((visit) => {
+    const copies = listCopies(truth, visit);
+    const firstAndLast = [...copies.slice(0, 1), ...copies.slice(-1)];
+    return range(visit.attemptCount).flatMap(() => firstAndLast);
+  });
 }
 
 /** After a fault, a part of a log without a counter may be a repetition. It may be kept again, but only marked. */
@@ -48,6 +50,6 @@ export function findAmbiguousRecords(truth, visits) {
     ],
     maxMissingCount: truth.hasDistinctiveValues
       ? 0
-      : wrongPhoneCopies.length + unknownPhaseCopies.length,
+      : wrongPhoneCopies.length + unknownPhaseCopies.length / 2,
   };
 }

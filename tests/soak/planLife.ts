@@ -79,7 +79,7 @@ export function planLife(family, seed) {
     ...planPhoneEvents(sampler, traits),
   ]).flat();
   const visits = events.filter(({ type }) => type === "visit");
-  planPhoneClocks(sampler, visits, traits.faultSource);
+  planPhoneClocks(sampler, visits, traits.faultSource, profile);
   return {
     family,
     seed,

@@ -16,12 +16,17 @@ export function planPhoneClocks(
   { pickInteger, pickItem, pickChance },
   visits,
   faultSource,
+  { dating, intervalsS },
 ) {
   function setError(visit, errorS) {
     visit.phoneClockOffsetS = pickItem([1, -1]) * (errorS + ERROR_REMAINDER_S);
   }
+  // Without ages, an error of one interval hides in the unknown phase.
+  const nearErrorsS = [HOUR_SECONDS, DAY_SECONDS].filter(
+    (errorS) => dating !== "order" || !intervalsS.includes(errorS),
+  );
   if (faultSource === "phone")
-    setError(pickItem(visits), pickItem([HOUR_SECONDS, DAY_SECONDS]));
+    setError(pickItem(visits), pickItem(nearErrorsS));
   if (faultSource !== "sensorAndPhone") return;
   for (const visit of visits.filter(() => pickChance(0.06))) {
     const minutes = pickItem(DISTINCT_ERROR_DAYS).map(
