@@ -5,7 +5,7 @@ import { READINGS_JSON } from "./clockReading.queries";
 import { readSegments } from "./segment.queries";
 import { queryValue } from "./sqlHelpers";
 
-export type LogRow = Omit<SensorLog, "readings" | "segments">;
+type LogRow = Omit<SensorLog, "readings" | "segments">;
 
 const LOG_FIELDS = `'id', id,
   'traits', json_object('powerLoss', power_loss, 'numbering', numbering, 'rangeSeconds', range_seconds),

@@ -25,7 +25,9 @@ function findHiddenDoubt(
   powerLoss: LogTraits["powerLoss"],
 ): Doubt | null {
   const laterJumps = entries.slice(index + 1).flatMap(({ jump }) => jump ?? []);
-  const gaps = laterJumps.filter(({ kind }) => kind === "gap");
+  const gaps = entries.flatMap(({ jump }) =>
+    jump?.kind === "gap" ? jump : [],
+  );
   if (powerLoss === "clockStops" && gaps.length > 0)
     return { cause: "flatBattery", seconds: -sumBounds(gaps).min };
   const followsHole = hasHole(entries.slice(0, index + 1));

@@ -17,7 +17,7 @@ const NO_CHANGE: Bounds = { min: 0, max: 0 };
 /** One way to read the log: bounds on the change of offset before each timeline entry. */
 export type Explanation = Bounds[];
 
-export interface Reconciliation {
+interface Reconciliation {
   /** `unchecked`: a restart explains any lost time, so neither reading confirms the other. */
   result: "agree" | "unchecked" | "contradict";
   /** Those that add up, or else the one that comes closest. */

@@ -4,7 +4,7 @@ import type { LogRecord, PositionRange } from "@/types/history/log.types";
 const MAX_BATCH_SIZE = 10_000;
 const FLUSH_INTERVAL_MS = 1000;
 
-export interface RecordBatch extends Checkpoint {
+interface RecordBatch extends Checkpoint {
   records: LogRecord[];
 }
 

@@ -29,7 +29,7 @@ export interface RequestBase {
   hasOlderLog: boolean;
 }
 
-export interface PlannedRange extends PositionRange {
+interface PlannedRange extends PositionRange {
   /** About how many records of the range are stored already. */
   overlapCount: number;
 }

@@ -36,13 +36,13 @@ const DEFAULT_PRECISION_SECONDS = 5;
 /** A slow transfer extends its last segment up to this size, so that it leaves few. */
 const MIN_SEGMENT_SIZE = 1000;
 
-export interface NewLog {
+interface NewLog {
   traits: LogTraits;
   landmarks: LogPoint[];
   readings: Omit<ClockReading, "phoneTime">[];
 }
 
-export interface LogAddition extends Checkpoint {
+interface LogAddition extends Checkpoint {
   reference: ReadingReference;
   records: LogRecord[];
   /** True for the records of a download. */

@@ -17,7 +17,7 @@ export type SegmentOrigin = Pick<
   "sensorId" | "logId" | "numbering" | "isNew"
 >;
 
-export type SegmentDating = Pick<
+type SegmentDating = Pick<
   Segment,
   "state" | "span" | "doubt" | "datingKey" | "plannedRuns"
 >;

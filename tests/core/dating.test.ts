@@ -139,7 +139,7 @@ describe("between two readings", () => {
     ["clockRestarts", undefined],
     ["clockStops", "flatBattery"],
   ])(
-    "with %s, what precedes a forward step with no change of offset has the doubt %p",
+    "with %s, a forward step with no change of offset gives the doubt %p",
     (powerLoss, cause) => {
       const stamps = [...listStamps(T + 100, 5), ...listStamps(T + 90_000, 5)];
       expect(
@@ -150,7 +150,7 @@ describe("between two readings", () => {
         ),
       ).toEqual([
         [0, 0, cause],
-        [5, 0, undefined],
+        [5, 0, cause],
       ]);
     },
   );
