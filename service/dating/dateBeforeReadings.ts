@@ -47,10 +47,15 @@ function estimateBeforeJump(
   jump: ClockJump,
   sensorTime: number,
 ): ShiftEstimate {
-  if (!isCertainJump(jump) && isWithinTolerance(computeExcess(0, jump)))
-    return later;
   // Nothing suggests that a clock has been changed if it is right now, or was never set.
   const seemsUntouched = later.shift === 0 || !isClockSet(sensorTime);
+  if (jump.kind === "missing" && !seemsUntouched)
+    return {
+      ...later,
+      doubt: later.doubt ?? { cause: "unfinishedDownload", seconds: null },
+    };
+  if (!isCertainJump(jump) && isWithinTolerance(computeExcess(0, jump)))
+    return later;
   if (seemsUntouched && (jump.kind === "gap" || jump.kind === "oddStep"))
     return later;
 

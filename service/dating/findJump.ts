@@ -12,6 +12,7 @@ export const LOG_STRIDE = 2 ** 38;
 
 /** A record can be logged between reading the clock and counting the records. */
 const READING_LATENCY_SECONDS = 10;
+const DISTANCE_ACROSS_OUTLIER = 2;
 
 /** A record, or a reading, which lies half a position before the record that follows it. */
 export interface TimelinePoint extends LogPoint {
@@ -55,7 +56,10 @@ export function findJump(
       min: 0,
       max: usualStep.max || usualStep.afterChange.max,
     };
-  if (isWithinTolerance(computeExcess(0, { min, max })))
+  const doesTimeAddUp = isWithinTolerance(computeExcess(0, { min, max }));
+  if (doesTimeAddUp && distance > DISTANCE_ACROSS_OUTLIER)
+    return { kind: "missing", min: 0, max: 0 };
+  if (doesTimeAddUp)
     return usualStep.hasChanged
       ? { kind: "oddStep", min: Math.min(min, 0), max: 0 }
       : null;

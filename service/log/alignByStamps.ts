@@ -35,7 +35,7 @@ async function listAlignments(pair: LogPair): Promise<Alignment[]> {
   }));
 }
 
-/** A counter needs no overlap. It holds unless the records contradict it. */
+/** A counter needs no overlap. It holds unless the records contradict it, or a restart may have reset it. */
 async function alignByCounter(pair: LogPair): Promise<number | null> {
   const offset = findNumberingOffset(pair);
   const { traits, segments } = pair.later.log;
@@ -44,7 +44,8 @@ async function alignByCounter(pair: LogPair): Promise<number | null> {
   const overlap = await compareOverlap(pair, { offset, position });
   const isContradicted =
     !overlap ||
-    (overlap.length > 0 &&
+    (traits.powerLoss === "logErased" &&
+      overlap.length > 0 &&
       rateAlignment(pair, offset, overlap) === SUPPORT.none);
   return isContradicted ? null : offset;
 }

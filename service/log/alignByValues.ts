@@ -1,6 +1,3 @@
-import { min } from "d3-array";
-import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
-import { getOffset } from "@/service/dating/clockRules";
 import { findNewestPosition, listAlignments } from "./clocklessAlignments";
 import {
   compareOverlap,
@@ -9,14 +6,12 @@ import {
 } from "./compareOverlap";
 import type { KnownRecord, LogReader } from "./LogReader";
 import { computeMeanStep } from "./logSpacing";
-import { getLatestReading, isLogComplete } from "./receivedRanges";
 import { areValuesCompatible } from "./segmentRecords";
 
 /** More than any sensor holds. */
 const SEARCHED_RECORD_COUNT = 100_000;
 /** Values that carry this many bits do not match by chance. */
 const MIN_EVIDENCE_BITS = 13;
-const MIN_COMMON_START_COUNT = 3;
 const PATTERN_LENGTH = 64;
 const MAX_MATCH_COUNT = 30;
 function readRecordsUpTo(reader: LogReader, position: number, count: number) {
@@ -58,30 +53,4 @@ export async function alignByValues(pair: LogPair): Promise<number | null> {
       return alignment.offset;
   }
   return null;
-}
-
-/**
- * When the later log begins before the earlier one was read, and elapsed time does not align them, a phone's
- * clock was wrong. Values too flat to prove anything then suffice, if both logs begin with the same records.
- */
-export async function alignByFirstRecord(
-  pair: LogPair,
-): Promise<number | null> {
-  const [earlier, later] = [pair.earlier.log, pair.later.log];
-  const [earlierStart, laterStart] = [earlier, later].map((log) =>
-    isLogComplete(log) ? log.segments.at(0)?.firstPosition : undefined,
-  );
-  if (earlierStart === undefined || laterStart === undefined) return null;
-  const [before, after] = [earlier, later].map(getLatestReading);
-  const offset = earlierStart - laterStart;
-  // The phone may have been ahead at some readings.
-  const readAt = before.sensorTime + (min(earlier.readings, getOffset) ?? 0);
-  const isCandidate =
-    laterStart + getOffset(after) <
-      readAt - before.precisionSeconds - CLOCK_TOLERANCE_SECONDS &&
-    after.position + offset + after.precisionSeconds >= before.position;
-  const overlap =
-    isCandidate &&
-    (await compareOverlap(pair, { offset, position: earlierStart }));
-  return overlap && overlap.length >= MIN_COMMON_START_COUNT ? offset : null;
 }

@@ -8,7 +8,7 @@ import type { LogPoint, SensorLog } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { alignByElapsedTime } from "./alignByElapsedTime";
 import { alignByStamps } from "./alignByStamps";
-import { alignByFirstRecord, alignByValues } from "./alignByValues";
+import { alignByValues } from "./alignByValues";
 import type { LogPair } from "./compareOverlap";
 import { movePoint, selectLandmarks } from "./logPoints";
 import { LogReader } from "./LogReader";
@@ -84,7 +84,6 @@ function listComparisons(log: SensorLog, logs: SensorLog[]) {
     ...pairWith(alignByReadings),
     ...pairWith(alignByElapsedTime),
     ...pairWith(alignByValues, searched),
-    ...pairWith(alignByFirstRecord, searched),
   ];
 }
 

@@ -1,16 +1,17 @@
+import { pairs, sum } from "d3-array";
 import { DEFAULT_STEP_SECONDS } from "@/constants/history";
-import { getLastStamp } from "@/service/dating/outline";
 import type { SensorLog } from "@/types/history/log.types";
 
 const PRECISION_PER_STAMP_SECOND = 6;
 
-/** Returns the mean step between the log's newest records, in seconds. */
+/** Returns the mean forward step between the log's newest records, in seconds. */
 export function computeMeanStep({ segments }: SensorLog): number {
-  const segment = segments.findLast(
-    (candidate) => getLastStamp(candidate) > candidate.firstStamp,
-  );
-  return segment
-    ? (getLastStamp(segment) - segment.firstStamp) / (segment.recordCount - 1)
+  const outline =
+    segments.findLast(({ recordCount }) => recordCount > 1)?.outline ?? [];
+  const stretches = pairs(outline).filter(([[, from], [, to]]) => to > from);
+  const stepCount = sum(stretches, ([[from], [to]]) => to - from);
+  return stepCount > 0
+    ? sum(stretches, ([[, from], [, to]]) => to - from) / stepCount
     : DEFAULT_STEP_SECONDS;
 }
 

@@ -25,7 +25,7 @@ const MIN_EVIDENCE_BITS = 5;
 
 export const SUPPORT = { none: 0, plausible: 1, distinctive: 2, expected: 3 };
 
-/** Returns the log's next reading after a record, unless the clock has visibly jumped between the two. */
+/** Returns the log's next reading after a record, unless a jump or missing records lie between the two. */
 function findReadingOfRun(log: SensorLog, record: LogPoint) {
   const reading = log.readings.find(
     ({ position }) => position > record.position,
@@ -41,7 +41,10 @@ function findReadingOfRun(log: SensorLog, record: LogPoint) {
     ) ||
     reading.sensorTime + reading.precisionSeconds <
       (between.at(-1) ?? record).sensorTime;
-  return hasJumped ? undefined : reading;
+  const hasHole =
+    between.some(({ follows }) => follows === "hole") ||
+    (between.at(-1) ?? record).position + 1 < reading.position;
+  return hasJumped || hasHole ? undefined : reading;
 }
 
 /** Only such a change makes a clock that is set repeat its stamps. */
@@ -115,7 +118,12 @@ export function rateAlignment(
     after &&
     getOffset(after) >= getLatestReading(earlier.log).phoneTime;
 
-  if (hasRestartedSince && !isDistinctive) return SUPPORT.none;
+  // Every count from zero matches the landmarks of a deleted one.
+  const isUnsupported =
+    !wasClockSet && overlap.every(({ temperature }) => temperature === null);
+
+  if ((hasRestartedSince || isUnsupported) && !isDistinctive)
+    return SUPPORT.none;
   if (offset === findNumberingOffset(pair) || matchesElapsedTime(pair, offset))
     return SUPPORT.expected;
   if (isDistinctive) return SUPPORT.distinctive;

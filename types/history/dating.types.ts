@@ -15,10 +15,12 @@ export interface Bounds {
 /**
  * A place where the offset (phone time minus sensor time) may have changed, with bounds on the change.
  * After a `restart` or `set` it has. A `gap` may also be time that really passed, a `shortStep` an extra
- * record, and an `oddStep` a new logging interval. A `hole` stands for an unknown number of missing records.
+ * record, and an `oddStep` a new logging interval. `missing` stands for a known number of missing records,
+ * whose time adds up, and a `hole` for an unknown number.
  */
 export interface ClockJump extends Bounds {
-  kind: "restart" | "set" | "gap" | "shortStep" | "oddStep" | "hole";
+  kind:
+    "restart" | "set" | "gap" | "shortStep" | "oddStep" | "missing" | "hole";
 }
 
 /** A run or a clock reading, with the jump that precedes it. */

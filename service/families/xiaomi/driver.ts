@@ -17,7 +17,7 @@ export const xiaomiDriver: Driver = {
       }),
       history: {
         traits: {
-          powerLoss: "clockRestarts",
+          powerLoss: "logErased",
           numbering: "counter",
           rangeSeconds: HOUR_SECONDS,
         },
