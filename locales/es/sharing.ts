@@ -20,7 +20,7 @@ export const sharing = {
     partialMessage:
       "Un archivo compartido ahora puede estar incompleto. Termine antes la descarga.",
     siteName: "Nombre del centro",
-    shareReport: "Compartir informe PDF",
+    shareReport: "Compartir PDF",
     preparing: "Preparando el archivo",
   },
 };

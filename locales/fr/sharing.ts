@@ -20,7 +20,7 @@ export const sharing = {
     partialMessage:
       "Un fichier partagé maintenant peut être incomplet. Terminez d’abord le télé\u00adchargement.",
     siteName: "Nom du site",
-    shareReport: "Partager le rapport PDF",
+    shareReport: "Partager le PDF",
     preparing: "Préparation du fichier",
   },
 };

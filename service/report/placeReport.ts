@@ -1,4 +1,3 @@
-import { readLogbookItems } from "@/service/logbook/logbookItems";
 import { readLogbookLoss } from "@/service/logbook/logbookLoss";
 import { readHistoryView } from "@/service/placeHistory/historyView";
 import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
@@ -17,6 +16,7 @@ import { isDownloadOutdated, isDownloadUnfinished } from "@/utils/place/period";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 import { readReportDays } from "./reportDays";
 import { readReportExcursions } from "./reportExcursions";
+import { readReportLogbook } from "./reportLogbook";
 
 const CHART_COLUMN_COUNT = 320;
 
@@ -41,7 +41,7 @@ export async function readPlaceReport(
       logbookLoss && logbookLoss.to >= span.from ? logbookLoss.to : null,
     sources: await readSourceSummaries(sql, history, span),
     ...(await readReportExcursions(sql, state, span)),
-    logbook: (await readLogbookItems(sql, place.id, span)).reverse(),
+    logbook: await readReportLogbook(sql, place.id, span),
     timeEvidence: await readPlaceEvidence(sql, state, span),
   };
   return { ...report, days: await readReportDays(sql, history, report) };

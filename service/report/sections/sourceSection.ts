@@ -60,6 +60,17 @@ function describeCalibrations(
   return lines.length > 0 ? lines : [t("calibration.none")];
 }
 
+/** A sensor that gave only spot readings needs no row for its empty log. */
+function omitEmptyLogs(sources: SourceSummary[]): SourceSummary[] {
+  const spotSensorIds = sources
+    .filter(({ kind }) => kind === "spot")
+    .map(({ sensorId }) => sensorId);
+  return sources.filter(
+    ({ recordCount, sensorId }) =>
+      recordCount > 0 || !spotSensorIds.includes(sensorId),
+  );
+}
+
 export function buildSourceSection(
   { sources }: PlaceReport,
   context: ReportContext,
@@ -76,7 +87,7 @@ export function buildSourceSection(
         { title: t("report.records"), width: 54, isNumeric: true },
         { title: t("calibration.title") },
       ],
-      items: sources,
+      items: omitEmptyLogs(sources),
       buildCells: (source) => [
         describeIdentity(source, context),
         [
