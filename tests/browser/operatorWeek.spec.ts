@@ -34,7 +34,8 @@ async function readMonthlyReportRows(app) {
   const report = await app.openReport();
   const rows = await report.getByRole("row").allTextContents();
   await report.close();
-  return rows;
+  // A sensor's Bluetooth id differs from phone to phone.
+  return rows.map((row) => row.replace(/Reference · [\w:-]+/, ""));
 }
 
 test("an operator's week on a German phone", async ({ app, page }) => {
@@ -79,7 +80,7 @@ test("an operator's week on a German phone", async ({ app, page }) => {
     await app.pressButtons("Zurück", "Gespeicherte Daten");
     const rows = await readMonthlyReportRows(app);
     expect(rows.filter((row) => row.startsWith("Über"))).toEqual([
-      expect.stringContaining(`1 h−12,50\u00a0°C${NOTE_TEXT}`),
+      expect.stringContaining(`1 h−12,50\u00a0°C[1] ${NOTE_TEXT}`),
     ]);
     return rows;
   });

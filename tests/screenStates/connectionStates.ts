@@ -29,6 +29,9 @@ export async function visitConnectionStates(app, visitState) {
     t("common.cancel"),
   );
   await visitState("cancelled", app.getText(t("download.cancelled")));
+  await app.pressButtons(t("common.export"));
+  await visitState("export-partial", app.getText(t("export.partialMessage")));
+  await app.pressButtons(t("common.back"));
   await app.pressButtons(t("download.start"));
   await app.setSimulatorSwitch(SENSOR_NAME, false);
   await visitState("failed", app.getText(t("download.failed")));
