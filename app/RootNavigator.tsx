@@ -20,8 +20,11 @@ import { AdvertisingSettingsScreen } from "./advertising-settings/AdvertisingSet
 import { AlarmSettingsScreen } from "./alarm-settings/AlarmSettingsScreen";
 import { BulkLimitsScreen } from "./bulk-limits/BulkLimitsScreen";
 import { ChartScreen } from "./chart/ChartScreen";
+import { CompareScreen } from "./compare/CompareScreen";
 import { DeviceDetailsScreen } from "./device-details/DeviceDetailsScreen";
+import { ExcursionsScreen } from "./excursions/ExcursionsScreen";
 import { ExportScreen } from "./export/ExportScreen";
+import { FocusedStoreProvider } from "./FocusedStoreProvider";
 import { guardRouter } from "./navigationGuard";
 import { buildHeaderOptions, buildNavigationTheme } from "./navigationTheme";
 import { PlaceScreen } from "./place/PlaceScreen";
@@ -97,11 +100,33 @@ export function RootNavigator({
           component={AdvertisingSettingsScreen}
           options={{ title: t("radio.title") }}
         />
-        <Stack.Screen
-          name="Chart"
-          component={ChartScreen}
-          options={{ title: t("chart.title"), fullScreenGestureEnabled: false }}
-        />
+        <Stack.Group
+          screenLayout={({ children }) => (
+            <FocusedStoreProvider>{children}</FocusedStoreProvider>
+          )}
+        >
+          <Stack.Screen
+            name="Chart"
+            component={ChartScreen}
+            options={{
+              title: t("chart.title"),
+              fullScreenGestureEnabled: false,
+            }}
+          />
+          <Stack.Screen
+            name="Compare"
+            component={CompareScreen}
+            options={{
+              title: t("compare.title"),
+              fullScreenGestureEnabled: false,
+            }}
+          />
+          <Stack.Screen
+            name="Excursions"
+            component={ExcursionsScreen}
+            options={{ title: t("excursions.screenTitle") }}
+          />
+        </Stack.Group>
         <Stack.Screen
           name="Export"
           component={ExportScreen}

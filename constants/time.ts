@@ -1,4 +1,4 @@
-import type { RangePreset, TimeSpan } from "@/types/history/record.types";
+import type { RangeOption, RangePreset, TimeSpan } from "@/types/history/record.types";
 
 export const MINUTE_SECONDS = 60;
 export const HOUR_SECONDS = 3600;
@@ -13,3 +13,5 @@ export const RANGE_PRESETS: readonly RangePreset[] = [
   "30d",
   "all",
 ];
+
+export const RANGE_OPTIONS: readonly RangeOption[] = [...RANGE_PRESETS, "dates"];

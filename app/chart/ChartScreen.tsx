@@ -1,12 +1,12 @@
-import { useLayoutEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useState } from "react";
+import { ExportHeaderButton } from "@/components/chart/ExportHeaderButton";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollScreen } from "@/components/common/Screen";
 import { ScreenTitle } from "@/components/common/ScreenTitle";
 import { DownloadStatus } from "@/components/history/DownloadStatus";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { AppButton } from "@/components/ui/AppButton";
-import { IconButton } from "@/components/ui/IconButton";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useDownload } from "@/hooks/history/useDownload";
 import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
 import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
@@ -16,9 +16,9 @@ import { selectIsConnected } from "@/store/selectors";
 import type { ScreenProps } from "@/types/common/navigation.types";
 import { HistoryContent } from "./HistoryContent";
 
-export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
-  const { t } = useTranslation();
-  const { placeId } = route.params;
+export function ChartScreen({ route }: ScreenProps<"Chart">) {
+  const { t } = useLocalization();
+  const { placeId, focusSpan } = route.params;
   const place = useAppSelector((state) => selectPlace(state, placeId));
   const sensor = useStoredSensor(place?.sensorId ?? null);
   const download = useDownload(sensor);
@@ -32,19 +32,6 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
   const scanNotice = keepsSpotReadings && <ScanNotice />;
 
   useContinuousScan(keepsSpotReadings);
-  useLayoutEffect(() => {
-    const openExport = () =>
-      navigation.navigate("Export", { placeIds: [placeId] });
-    navigation.setOptions({
-      headerRight: () => (
-        <IconButton
-          icon="share-outline"
-          label={t("common.export")}
-          onPress={openExport}
-        />
-      ),
-    });
-  }, [navigation, placeId, t]);
 
   const downloadStatus = (
     <DownloadStatus
@@ -57,6 +44,7 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
       <HistoryContent
         place={place}
         historySpan={place.span}
+        focusSpan={focusSpan}
         notice={
           <>
             {title}
@@ -70,6 +58,7 @@ export function ChartScreen({ route, navigation }: ScreenProps<"Chart">) {
   }
   return (
     <ScrollScreen>
+      <ExportHeaderButton placeIds={[placeId]} />
       {title}
       {scanNotice}
       {downloadStatus}

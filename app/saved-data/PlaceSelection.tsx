@@ -10,6 +10,7 @@ import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import { useSelection } from "@/hooks/common/useSelection";
 import { useAppSelector } from "@/store/appStore";
 import { selectPlaceLabels, selectSavedSites } from "@/store/placeSelectors";
+import { MAX_COMPARED_PLACE_COUNT } from "@/utils/chart/comparison";
 
 interface PlaceSelectionProps {
   initialSite: string | null;
@@ -32,6 +33,7 @@ export function PlaceSelection({ initialSite, onCancel }: PlaceSelectionProps) {
   }));
   const selection = useSelection(items.map(({ id }) => id));
   const placeIds = selection.selectedIds;
+  const isOverCompareLimit = placeIds.length > MAX_COMPARED_PLACE_COUNT;
   const hasSeveralSites = site !== undefined && sites.length > 1;
 
   return (
@@ -42,6 +44,15 @@ export function PlaceSelection({ initialSite, onCancel }: PlaceSelectionProps) {
             variant="outlined"
             label={t("common.cancel")}
             onPress={onCancel}
+            isFlexible
+          />
+          <AppButton
+            variant="tinted"
+            label={t(isOverCompareLimit ? "compare.limit" : "compare.title", {
+              limit: MAX_COMPARED_PLACE_COUNT,
+            })}
+            onPress={() => navigation.navigate("Compare", { placeIds })}
+            isDisabled={placeIds.length < 2 || isOverCompareLimit}
             isFlexible
           />
           <AppButton

@@ -1,61 +1,96 @@
 import { memo } from "react";
-import Svg, { Line } from "react-native-svg";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { Dot } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
-import { QUANTITIES } from "@/constants/limits";
+import { SHADE_OPACITY } from "@/constants/chart";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { usePalette } from "@/contexts/PaletteContext";
+import { createStyleHook } from "@/contexts/PaletteContext";
+import type { HistoryView } from "@/types/history/statistics.types";
+import { listChartedQuantities } from "@/utils/chart/historyPanels";
+import { holdsRanges } from "@/utils/chart/polylines";
+
+interface LegendItemProps {
+  symbol: keyof ReturnType<typeof useSymbolStyles>;
+  label: string;
+}
+
+const LegendItem = memo(function LegendItem({
+  symbol,
+  label,
+}: LegendItemProps) {
+  const symbolStyles = useSymbolStyles();
+  return (
+    <Row gap={5}>
+      <View style={symbolStyles[symbol]} />
+      <AppText variant="caption" isMuted>
+        {label}
+      </AppText>
+    </Row>
+  );
+});
 
 interface ChartLegendProps {
-  hasLimits: boolean;
-  hasUncertainSpans: boolean;
+  view: HistoryView;
 }
 
 export const ChartLegend = memo(function ChartLegend({
-  hasLimits,
-  hasUncertainSpans,
+  view,
 }: ChartLegendProps) {
   const { t, formatter } = useLocalization();
-  const { series, tones } = usePalette();
   return (
-    <Row gap={12} isWrapping>
-      {QUANTITIES.map((quantity) => (
-        <Row key={quantity} gap={5}>
-          <Dot color={series[quantity]} />
-          <AppText variant="caption" isMuted>
-            {t(`quantity.${quantity}`)} {formatter.getUnitSymbol(quantity)}
-          </AppText>
-        </Row>
+    <View style={styles.legend}>
+      {listChartedQuantities(view).map((quantity) => (
+        <LegendItem
+          key={quantity}
+          symbol={quantity}
+          label={`${t(`quantity.${quantity}`)} ${formatter.getUnitSymbol(quantity)}`}
+        />
       ))}
-      {hasLimits && (
-        <Row gap={5}>
-          <Svg width={15} height={2}>
-            {[0, 9].map((x) => (
-              <Line
-                key={x}
-                x1={x}
-                x2={x + 6}
-                y1={1}
-                y2={1}
-                stroke={tones.alarm.mark}
-                strokeWidth={2}
-              />
-            ))}
-          </Svg>
-          <AppText variant="caption" isMuted>
-            {t("chart.limitLegend")}
-          </AppText>
-        </Row>
+      {view.limitPeriods.length > 0 && (
+        <LegendItem symbol="limit" label={t("chart.limitLegend")} />
       )}
-      {hasUncertainSpans && (
-        <Row gap={5}>
-          <Dot color={tones.warning.mark} />
-          <AppText variant="caption" isMuted>
-            {t("doubt.legend")}
-          </AppText>
-        </Row>
+      {view.columns.some(holdsRanges) && (
+        <LegendItem symbol="range" label={t("chart.rangeLegend")} />
       )}
-    </Row>
+      {view.spotColumns.length > 0 && (
+        <LegendItem symbol="spot" label={t("chart.spotLegend")} />
+      )}
+      {view.notInUseSpans.length > 0 && (
+        <LegendItem symbol="notInUse" label={t("place.status.notInUse")} />
+      )}
+      {view.uncertainSpans.length > 0 && (
+        <LegendItem symbol="uncertain" label={t("doubt.legend")} />
+      )}
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 12, rowGap: 4 },
+});
+
+const useSymbolStyles = createStyleHook(({ series, tones }) => {
+  const dot = { width: 8, height: 8, borderRadius: 4 };
+  const shade = {
+    width: 12,
+    height: 12,
+    borderRadius: 3,
+    opacity: 2 * SHADE_OPACITY,
+  };
+  return StyleSheet.create({
+    temperature: { ...dot, backgroundColor: series.temperature },
+    humidity: { ...dot, backgroundColor: series.humidity },
+    // The two borders are the dashes.
+    limit: {
+      width: 15,
+      height: 2,
+      borderLeftWidth: 6,
+      borderRightWidth: 6,
+      borderColor: tones.alarm.mark,
+    },
+    spot: { ...dot, borderWidth: 2, borderColor: series.temperature },
+    range: { ...shade, backgroundColor: series.temperature },
+    notInUse: { ...shade, backgroundColor: tones.neutral.mark },
+    uncertain: { ...shade, backgroundColor: tones.warning.mark },
+  });
 });

@@ -1,46 +1,47 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook } from "@/contexts/PaletteContext";
-import type { HistoryRecord } from "@/types/history/record.types";
+import type { ReadingText } from "@/utils/chart/readingText";
 
-interface CursorReadoutProps {
-  record: HistoryRecord | null;
+export interface CursorText {
+  figures: ReadingText[];
+  caption: string;
 }
 
-export function CursorReadout({ record }: CursorReadoutProps) {
-  const { t, formatter } = useLocalization();
+interface CursorReadoutProps {
+  /** Without it, the gestures are explained. */
+  text: CursorText | null;
+}
+
+export const CursorReadout = memo(function CursorReadout({
+  text,
+}: CursorReadoutProps) {
+  const { t } = useLocalization();
   const styles = useStyles();
   return (
     <View accessible aria-live="polite" style={styles.readout}>
-      {record ? (
-        <>
-          <Row isWrapping style={styles.values}>
-            <AppText variant="figure" tone="good">
-              {formatter.formatQuantity("temperature", record.temperature, 2)}
+      {text && (
+        <Row isWrapping style={styles.figures}>
+          {text.figures.map((figure, index) => (
+            <AppText key={index} variant="figure" tone={figure.tone} isCentered>
+              {figure.text}
             </AppText>
-            <AppText variant="figure" tone="info">
-              {formatter.formatQuantity("humidity", record.humidity, 2)}
-            </AppText>
-          </Row>
-          <AppText variant="caption" isMuted isCentered>
-            {formatter.formatExactTime(record.timestamp)}
-            {record.clockShift !== 0 && ` · ${t("chart.corrected")}`}
-          </AppText>
-        </>
-      ) : (
-        <AppText variant="caption" isMuted isCentered>
-          {t("chart.cursorHint")}
-        </AppText>
+          ))}
+        </Row>
       )}
+      <AppText variant="caption" isMuted isCentered>
+        {text?.caption ?? t("chart.cursorHint")}
+      </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook((palette) =>
   StyleSheet.create({
-    values: { justifyContent: "center", columnGap: 16, rowGap: 0 },
+    figures: { justifyContent: "center", columnGap: 16, rowGap: 0 },
     readout: {
       minHeight: 54,
       alignItems: "center",

@@ -1,51 +1,84 @@
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
-import { DAY_SECONDS } from "@/constants/time";
-import { historyApi } from "@/store/api/history.api";
-import type { HistoryView } from "@/types/history/statistics.types";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { chartApi } from "@/store/api/chart.api";
+import type { TimeSpan } from "@/types/history/record.types";
+import type {
+  DayStatistics,
+  HistoryView,
+} from "@/types/history/statistics.types";
 import type { PlaceId } from "@/types/place/place.types";
-import { getLocalDaySpan } from "@/utils/time/timeSpan";
-import { DayRow } from "./DayRow";
+import { listDayPages } from "@/utils/chart/dayPages";
+import { listChartedQuantities } from "@/utils/chart/historyPanels";
+import { describeFigures } from "@/utils/chart/readingText";
+import { FigureHeader, FigureRow } from "./FigureTable";
 
-const PAGE_DAY_COUNT = 7;
-
-interface DayCardProps {
-  placeId: PlaceId;
-  /** Must hold at least one record. */
+interface DayRowsProps {
+  days: DayStatistics[];
   view: HistoryView;
 }
 
-export const DayCard = memo(function DayCard({ placeId, view }: DayCardProps) {
-  const { t } = useTranslation();
-  const [dayCount, setDayCount] = useState(PAGE_DAY_COUNT);
-  const { statistics } = view;
-  const columns = view.isSpotData ? view.spotColumns : view.columns;
-  const { firstAt } = columns[0];
-  const { lastAt } = columns[columns.length - 1];
-  const from = Math.max(
-    firstAt,
-    getLocalDaySpan(lastAt - (dayCount - 1) * DAY_SECONDS).from,
-  );
-  const { data: days = [], error } = historyApi.useReadDaysQuery({
-    placeId,
-    span: { from, to: lastAt },
-  });
-  const quantity = statistics.temperature ? "temperature" : "humidity";
+const DayRows = memo(function DayRows({ days, view }: DayRowsProps) {
+  const { formatter } = useLocalization();
+  const [quantity] = listChartedQuantities(view);
+  return days
+    .toReversed()
+    .map((day, index) => (
+      <FigureRow
+        key={index}
+        label={formatter.formatWeekday(day.span.from)}
+        figures={describeFigures(quantity, day[quantity], view, formatter)}
+      />
+    ));
+});
+
+interface OlderDayRowsProps {
+  placeId: PlaceId;
+  span: TimeSpan;
+  view: HistoryView;
+}
+
+function OlderDayRows({ placeId, span, view }: OlderDayRowsProps) {
+  const { data, error, refetch } = chartApi.useReadDaysQuery({ placeId, span });
+  if (error)
+    return <ErrorNotice error={error} onRetry={() => void refetch()} />;
+  return data && <DayRows days={data} view={view} />;
+}
+
+interface DayCardProps {
+  placeId: PlaceId;
+  view: HistoryView;
+  /** The first page. */
+  newestDays: DayStatistics[];
+}
+
+export const DayCard = memo(function DayCard({
+  placeId,
+  view,
+  newestDays,
+}: DayCardProps) {
+  const { t, formatter } = useLocalization();
+  const [paging, setPaging] = useState({ span: view.span, pageCount: 1 });
+  const pageCount = paging.span === view.span ? paging.pageCount : 1;
+  const pages = listDayPages(view, pageCount + 1);
+  const [quantity] = listChartedQuantities(view);
 
   return (
     <AppCard title={t("statistics.byDay")}>
-      <ErrorNotice error={error} />
-      {days.toReversed().map((day) => (
-        <DayRow key={day.span.from} day={day} quantity={quantity} />
+      <FigureHeader label={formatter.getUnitSymbol(quantity)} />
+      <DayRows days={newestDays} view={view} />
+      {pages.slice(1, pageCount).map((span) => (
+        <OlderDayRows key={span.to} placeId={placeId} span={span} view={view} />
       ))}
-      {from > firstAt && (
+      {pages.length > pageCount && (
         <AppButton
           variant="text"
           label={t("common.showMore")}
-          onPress={() => setDayCount(dayCount + 4 * PAGE_DAY_COUNT)}
+          onPress={() =>
+            setPaging({ span: view.span, pageCount: pageCount + 1 })
+          }
         />
       )}
     </AppCard>

@@ -1,26 +1,42 @@
-import { useState } from "react";
-import { View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { memo, useMemo } from "react";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import {
-  CARD_PADDING,
-  MAX_CONTENT_WIDTH,
-  PAGE_PADDING,
-} from "@/constants/layout";
-import { QUANTITIES } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
+import { usePalette } from "@/contexts/PaletteContext";
 import { useChartCursor } from "@/hooks/chart/useChartCursor";
+import { useTimeAxis } from "@/hooks/chart/useTimeAxis";
 import type { Viewport } from "@/hooks/chart/useViewport";
+import type { Localization } from "@/types/common/localization.types";
+import type { HistoryRecord } from "@/types/history/record.types";
 import type { HistoryView } from "@/types/history/statistics.types";
 import type { PlaceId } from "@/types/place/place.types";
-import { clampValue } from "@/utils/number/rounding";
-import { PLOT_MARGINS } from "./chartLayout";
+import {
+  buildHistoryPanels,
+  listChartedQuantities,
+} from "@/utils/chart/historyPanels";
+import { describeRecordValue } from "@/utils/chart/readingText";
+import { getRecordSpan } from "@/utils/time/recordSpan";
 import { ChartLegend } from "./ChartLegend";
-import { ChartPanel } from "./ChartPanel";
-import { CursorReadout } from "./CursorReadout";
-import { ZoomControls } from "./ZoomControls";
+import { CursorReadout, type CursorText } from "./CursorReadout";
+import { InteractivePlot } from "./InteractivePlot";
+
+function describeRecord(
+  record: HistoryRecord,
+  view: HistoryView,
+  localization: Localization,
+): CursorText {
+  const { t, formatter } = localization;
+  const time = record.high
+    ? formatter.formatSpan(getRecordSpan(record))
+    : formatter.formatExactTime(record.timestamp);
+  return {
+    figures: listChartedQuantities(view).map((quantity) =>
+      describeRecordValue(quantity, record, view, localization),
+    ),
+    caption:
+      record.clockShift === 0 ? time : `${time} · ${t("chart.corrected")}`,
+  };
+}
 
 interface HistoryChartProps {
   placeId: PlaceId;
@@ -28,55 +44,38 @@ interface HistoryChartProps {
   viewport: Viewport;
 }
 
-export function HistoryChart({ placeId, view, viewport }: HistoryChartProps) {
-  const { t, formatter } = useLocalization();
-  const { width: frameWidth } = useSafeAreaFrame();
-  // The estimate is usually exact, which saves drawing a second time after layout.
-  const [width, setWidth] = useState(
-    Math.min(frameWidth, MAX_CONTENT_WIDTH) - 2 * (PAGE_PADDING + CARD_PADDING),
+export const HistoryChart = memo(function HistoryChart({
+  placeId,
+  view,
+  viewport,
+}: HistoryChartProps) {
+  const localization = useLocalization();
+  const palette = usePalette();
+  const { axis, handleLayout } = useTimeAxis(viewport, view.span);
+  const panels = useMemo(
+    () => buildHistoryPanels(view, axis, localization, palette),
+    [view, axis, localization, palette],
   );
-  const plotWidth = width - PLOT_MARGINS.left - PLOT_MARGINS.right;
-  const cursor = useChartCursor(placeId, viewport, (x) =>
-    clampValue((x - PLOT_MARGINS.left) / plotWidth, 0, 1),
-  );
-  const { span } = viewport;
+  const { cursor, moveCursor } = useChartCursor([placeId], [view], axis.span);
+  const record = cursor?.records[0];
 
   return (
     <AppCard>
-      <AppText variant="label">{formatter.formatSpan(span)}</AppText>
-      <ChartLegend
-        hasLimits={view.limitPeriods.length > 0}
-        hasUncertainSpans={view.uncertainSpans.length > 0}
+      <AppText variant="label">
+        {localization.formatter.formatSpan(axis.span)}
+      </AppText>
+      <ChartLegend view={view} />
+      <CursorReadout
+        text={record ? describeRecord(record, view, localization) : null}
       />
-      <CursorReadout record={cursor.record} />
-      <GestureDetector gesture={cursor.gesture} touchAction="pan-y">
-        <View
-          collapsable={false}
-          onLayout={({ nativeEvent }) =>
-            setWidth(nativeEvent.layout.width || width)
-          }
-        >
-          {QUANTITIES.map((quantity) => (
-            <ChartPanel
-              key={quantity}
-              quantity={quantity}
-              view={view}
-              span={span}
-              plotWidth={plotWidth}
-              cursorRecord={cursor.record}
-            />
-          ))}
-        </View>
-      </GestureDetector>
-      {view.statistics.recordCount === 0 && (
-        <AppText variant="detail" isMuted isCentered>
-          {t("chart.noRecords")}
-        </AppText>
-      )}
-      <ZoomControls
+      <InteractivePlot
+        panels={panels}
+        axis={axis}
         viewport={viewport}
-        anchorFraction={cursor.fraction ?? 0.5}
+        cursor={cursor}
+        onMoveCursor={moveCursor}
+        onLayout={handleLayout}
       />
     </AppCard>
   );
-}
+});

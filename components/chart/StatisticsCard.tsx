@@ -3,60 +3,81 @@ import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
 import { Figure } from "@/components/ui/Figure";
 import { Column, Row } from "@/components/ui/Stack";
-import { QUANTITIES } from "@/constants/limits";
 import { STATISTIC_FIELDS } from "@/constants/statistics";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { HistoryView } from "@/types/history/statistics.types";
+import type { Quantity } from "@/types/sensor/measurement.types";
+import { listChartedQuantities } from "@/utils/chart/historyPanels";
+import { describeFigures } from "@/utils/chart/readingText";
+import { MISSING_VALUE } from "@/utils/format/formatter";
 
 interface StatisticsCardProps {
   view: HistoryView;
 }
 
+/** A figure that the records cannot give, such as the mean of hourly ranges, is left out. */
 export const StatisticsCard = memo(function StatisticsCard({
-  view: { statistics, coverage, isSpotData },
+  view,
 }: StatisticsCardProps) {
   const { t, formatter } = useLocalization();
+  const { statistics, coverage, isSpotData } = view;
+  const { recordCount, rangeCount, meanKineticTemperature } = statistics;
+  if (recordCount === 0) return null;
+
+  const renderFigures = (quantity: Quantity) =>
+    describeFigures(quantity, statistics[quantity], view, formatter).map(
+      ({ text, tone }, index) =>
+        text !== MISSING_VALUE && (
+          <Figure
+            key={index}
+            label={t(`statistics.${STATISTIC_FIELDS[index]}`)}
+            value={`${text}\u00a0${formatter.getUnitSymbol(quantity)}`}
+            tone={tone}
+          />
+        ),
+    );
+  const remarks = [
+    rangeCount > 0 && t("report.hourlyRanges"),
+    isSpotData && t("chart.spotNotice"),
+    !isSpotData &&
+      view.spotColumns.length > 0 &&
+      t("statistics.withoutSpotReadings"),
+  ].filter((remark) => remark !== false);
+
   return (
     <AppCard title={t("statistics.title")}>
-      {QUANTITIES.map((quantity) => (
+      {listChartedQuantities(view).map((quantity) => (
         <Column key={quantity} gap={4}>
           <AppText variant="label">{t(`quantity.${quantity}`)}</AppText>
-          <Row isWrapping>
-            {STATISTIC_FIELDS.map((field) => (
-              <Figure
-                key={field}
-                label={t(`statistics.${field}`)}
-                value={formatter.formatQuantity(
-                  quantity,
-                  statistics[quantity]?.[field],
-                )}
-                tone={quantity === "temperature" ? "good" : "info"}
-              />
-            ))}
-          </Row>
+          <Row isWrapping>{renderFigures(quantity)}</Row>
         </Column>
       ))}
       <Row isWrapping>
         <Figure
           label={t("report.records")}
-          value={formatter.formatCount(statistics.recordCount)}
+          value={formatter.formatCount(recordCount)}
         />
-        {!isSpotData && (
+        {coverage !== null && (
           <Figure
             label={t("statistics.coverage")}
             value={formatter.formatCoverage(coverage)}
           />
         )}
-        {!isSpotData && (
+        {meanKineticTemperature !== null && (
           <Figure
             label={t("statistics.meanKinetic")}
             value={formatter.formatQuantity(
               "temperature",
-              statistics.meanKineticTemperature,
+              meanKineticTemperature,
             )}
           />
         )}
       </Row>
+      {remarks.length > 0 && (
+        <AppText variant="caption" isMuted>
+          {remarks.join(" ")}
+        </AppText>
+      )}
     </AppCard>
   );
 });

@@ -1,7 +1,11 @@
-import { useTranslation } from "react-i18next";
+import { memo } from "react";
+import useLatestCallback from "use-latest-callback";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Stack";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Viewport } from "@/hooks/chart/useViewport";
+
+const ZoomButton = memo(IconButton);
 
 interface ZoomControlsProps {
   viewport: Viewport;
@@ -9,41 +13,49 @@ interface ZoomControlsProps {
   anchorFraction: number;
 }
 
-export function ZoomControls({ viewport, anchorFraction }: ZoomControlsProps) {
-  const { t } = useTranslation();
+export const ZoomControls = memo(function ZoomControls({
+  viewport,
+  anchorFraction,
+}: ZoomControlsProps) {
+  const { t } = useLocalization();
   const { canPanEarlier, canPanLater } = viewport;
+  const panEarlier = useLatestCallback(viewport.panEarlier);
+  const zoomOut = useLatestCallback(viewport.zoomOut);
+  const resetZoom = useLatestCallback(viewport.resetZoom);
+  const zoomIn = useLatestCallback(() => viewport.zoomIn(anchorFraction));
+  const panLater = useLatestCallback(viewport.panLater);
   return (
     <Row isSpread gap={0}>
-      <IconButton
+      <ZoomButton
         icon="chevron-back-outline"
         label={t("chart.earlier")}
-        onPress={viewport.panEarlier}
+        onPress={panEarlier}
         isDisabled={!canPanEarlier}
       />
-      <IconButton
+      <ZoomButton
         icon="remove-circle-outline"
         label={t("chart.zoomOut")}
-        onPress={viewport.zoomOut}
+        onPress={zoomOut}
         isDisabled={!canPanEarlier && !canPanLater}
       />
-      <IconButton
+      <ZoomButton
         icon="scan-outline"
         label={t("chart.reset")}
-        onPress={viewport.resetZoom}
+        onPress={resetZoom}
         isDisabled={!viewport.isZoomed}
       />
-      <IconButton
+      <ZoomButton
         icon="add-circle-outline"
         label={t("chart.zoomIn")}
-        onPress={() => viewport.zoomIn(anchorFraction)}
+        onPress={zoomIn}
         isDisabled={!viewport.canZoomIn}
       />
-      <IconButton
+      <ZoomButton
         icon="chevron-forward-outline"
         label={t("chart.later")}
-        onPress={viewport.panLater}
+        onPress={panLater}
         isDisabled={!canPanLater}
       />
     </Row>
   );
-}
+});

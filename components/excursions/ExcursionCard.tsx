@@ -1,132 +1,66 @@
-import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { memo } from "react";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { useFacade } from "@/contexts/FacadeContext";
-import { useAction } from "@/hooks/common/useAction";
-import { useSelection } from "@/hooks/common/useSelection";
-import { historyApi } from "@/store/api/history.api";
-import type {
-  Excursion,
-  ExcursionTotals,
-} from "@/types/history/excursion.types";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { useAppNavigation } from "@/hooks/common/useAppNavigation";
+import type { SpanFindings } from "@/types/history/chart.types";
 import type { TimeSpan } from "@/types/history/record.types";
-import type { HistoryView } from "@/types/history/statistics.types";
+import type { NoteRequest } from "@/types/place/noteRequest.types";
 import type { PlaceId } from "@/types/place/place.types";
 import { ExcursionRow } from "./ExcursionRow";
-import { NoteDialog, type NoteRequest } from "./NoteDialog";
-
-const INITIAL_ROW_COUNT = 5;
-const PAGE_ROW_COUNT = 20;
-
-function getExcursionKey({ kind, firstAt, runCount }: Excursion): string {
-  return `${kind}/${firstAt}/${runCount}`;
-}
+import { NoteAllButton } from "./NoteAllButton";
 
 interface ExcursionCardProps {
   placeId: PlaceId;
-  view: HistoryView;
-  totals: ExcursionTotals;
+  findings: SpanFindings;
   onZoom(span: TimeSpan): void;
+  onAddNote(request: NoteRequest): void;
 }
 
+/** The longest excursions of a span. Renders nothing when there are none. */
 export const ExcursionCard = memo(function ExcursionCard({
   placeId,
-  view,
-  totals: { excursionCount, unnotedCount },
+  findings: { verdict, longestExcursions },
   onZoom,
+  onAddNote,
 }: ExcursionCardProps) {
-  const { t } = useTranslation();
-  const { history, logbook } = useFacade();
-  const { span } = view;
-  const [maxCount, setMaxCount] = useState(INITIAL_ROW_COUNT);
-  const [noteRequest, setNoteRequest] = useState<NoteRequest | null>(null);
-  const { data: excursions = [], error } = historyApi.useReadExcursionsQuery({
-    placeId,
-    span,
-    maxCount,
-  });
-  const selection = useSelection(excursions.map(getExcursionKey));
-  const selected = excursions.filter((excursion) =>
-    selection.isSelected(getExcursionKey(excursion)),
-  );
-
-  const noteAllAction = useAction(async () => {
-    const unnoted = await history.summarizeUnnoted(placeId, span);
-    if (unnoted)
-      setNoteRequest({
-        count: unnoted.count,
-        saveNote: (content) =>
-          logbook.noteAllExcursions(placeId, unnoted, content),
-      });
-  });
-
-  function openNoteDialog(subjects: Excursion[]): void {
-    setNoteRequest({
-      count: subjects.length,
-      saveNote: (content) => logbook.addNote(placeId, subjects, content),
-    });
-  }
-
-  function closeNoteDialog(): void {
-    setNoteRequest(null);
-    selection.setAllSelected(false);
-  }
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const { span, excursionTotals } = verdict;
+  if (!excursionTotals?.excursionCount) return null;
+  const { excursionCount, unnotedCount } = excursionTotals;
 
   return (
     <AppCard title={t("excursions.title", { total: excursionCount })}>
-      <ErrorNotice error={error ?? noteAllAction.error} />
-      {excursionCount === 0 && (
-        <AppText variant="detail" isMuted>
-          {t(
-            view.limitPeriods.length > 0
-              ? "excursions.none"
-              : "excursions.noLimits",
-          )}
+      {excursionCount > longestExcursions.length && (
+        <AppText variant="caption" isMuted>
+          {t("excursions.preview")}
         </AppText>
       )}
-      {excursions.map((excursion) => {
-        const key = getExcursionKey(excursion);
-        return (
-          <ExcursionRow
-            key={key}
-            excursion={excursion}
-            isSelected={selection.isSelected(key)}
-            onToggle={() => selection.toggleId(key)}
-            onZoom={() =>
-              onZoom({ from: excursion.firstAt, to: excursion.endAt })
-            }
-            onAddNote={() => openNoteDialog([excursion])}
-          />
-        );
-      })}
-      {excursionCount > maxCount && (
+      {longestExcursions.map((excursion, rank) => (
+        <ExcursionRow
+          key={rank}
+          placeId={placeId}
+          excursion={excursion}
+          onZoom={onZoom}
+          onAddNote={onAddNote}
+        />
+      ))}
+      {excursionCount > 1 && (
         <AppButton
-          variant="text"
-          label={t("common.showMore")}
-          onPress={() => setMaxCount(maxCount + PAGE_ROW_COUNT)}
+          variant="outlined"
+          label={t("excursions.showAll")}
+          onPress={() => navigation.navigate("Excursions", { placeId, span })}
         />
       )}
-      {selected.length > 0 && (
-        <AppButton
-          icon="create-outline"
-          label={t("notes.addToSelected", { total: selected.length })}
-          onPress={() => openNoteDialog(selected)}
+      {unnotedCount > 1 && (
+        <NoteAllButton
+          placeId={placeId}
+          span={span}
+          unnotedCount={unnotedCount}
+          onAddNote={onAddNote}
         />
-      )}
-      {selected.length === 0 && unnotedCount > 1 && (
-        <AppButton
-          variant="tinted"
-          icon="create-outline"
-          label={t("notes.addToUnnoted", { total: unnotedCount })}
-          onPress={noteAllAction.runAction}
-          isBusy={noteAllAction.isPending}
-        />
-      )}
-      {noteRequest && (
-        <NoteDialog request={noteRequest} onClose={closeNoteDialog} />
       )}
     </AppCard>
   );

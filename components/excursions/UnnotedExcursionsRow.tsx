@@ -7,7 +7,7 @@ interface UnnotedExcursionsRowProps {
   place: Place;
 }
 
-/** Opens the chart. Renders nothing when every excursion has a note. */
+/** Opens the list of them. Renders nothing when every excursion has a note. */
 export function UnnotedExcursionsRow({
   place: { id: placeId, unnotedExcursionCount },
 }: UnnotedExcursionsRowProps) {
@@ -19,7 +19,9 @@ export function UnnotedExcursionsRow({
       icon="thermometer-alert"
       tone="alarm"
       label={t("excursions.unnoted", { count: unnotedExcursionCount })}
-      onPress={() => navigation.navigate("Chart", { placeId })}
+      onPress={() =>
+        navigation.navigate("Excursions", { placeId, isUnnotedOnly: true })
+      }
     />
   );
 }

@@ -7,16 +7,15 @@ import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
 import { RadioGroup } from "@/components/ui/RadioGroup";
 import { Column } from "@/components/ui/Stack";
-import { RANGE_PRESETS } from "@/constants/time";
+import { RANGE_OPTIONS } from "@/constants/time";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import type { ExportRange, RangeOption } from "@/hooks/export/useExportRange";
-import type { TimeSpan } from "@/types/history/record.types";
+import type { ExportRange } from "@/hooks/export/useExportRange";
+import type { RangeOption, TimeSpan } from "@/types/history/record.types";
 import type { Place } from "@/types/place/place.types";
 import type { TemperatureUnit } from "@/types/sensor/measurement.types";
 import { getLastMonthSpan } from "@/utils/time/pickedSpan";
 import { IncludedPlaces } from "./IncludedPlaces";
 
-const RANGE_OPTIONS: readonly RangeOption[] = [...RANGE_PRESETS, "dates"];
 
 interface RangeCardProps {
   places: Place[];

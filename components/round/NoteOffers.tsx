@@ -1,11 +1,10 @@
-import type { NoteRequest } from "@/components/excursions/NoteDialog";
 import { AppText } from "@/components/ui/AppText";
 import { LinkRow } from "@/components/ui/LinkRow";
 import { Column } from "@/components/ui/Stack";
 import { ALL_TIME } from "@/constants/time";
-import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { historyApi } from "@/store/api/history.api";
+import type { NoteRequest } from "@/types/place/noteRequest.types";
 import type { Place } from "@/types/place/place.types";
 import { describeExcursionLength } from "@/utils/format/roundText";
 
@@ -21,7 +20,6 @@ interface NoteOffersProps {
 export function NoteOffers({ place, label, onAddNote }: NoteOffersProps) {
   const localization = useLocalization();
   const { t, formatter } = localization;
-  const { logbook } = useFacade();
   const { data: excursions = [] } = historyApi.useReadExcursionsQuery({
     placeId: place.id,
     span: ALL_TIME,
@@ -43,11 +41,7 @@ export function NoteOffers({ place, label, onAddNote }: NoteOffersProps) {
           label={t("notes.add")}
           value={`${describeExcursionLength(excursion, localization)} · ${formatter.formatDateTime(excursion.firstAt)}`}
           onPress={() =>
-            onAddNote({
-              count: 1,
-              saveNote: (content) =>
-                logbook.addNote(place.id, [excursion], content),
-            })
+            onAddNote({ placeId: place.id, excursions: [excursion] })
           }
         />
       ))}

@@ -2,10 +2,7 @@ import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useForm } from "react-hook-form";
 import * as v from "valibot";
 import { Notice } from "@/components/common/Notice";
-import {
-  NoteDialog,
-  type NoteRequest,
-} from "@/components/excursions/NoteDialog";
+import { NoteDialog } from "@/components/excursions/NoteDialog";
 import { FormDialog } from "@/components/form/FormDialog";
 import { FormTextField } from "@/components/form/FormTextField";
 import { MAX_INITIALS_LENGTH } from "@/constants/limits";
@@ -14,6 +11,7 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useDialog } from "@/hooks/common/useDialog";
 import { useAppSelector } from "@/store/appStore";
+import type { NoteRequest } from "@/types/place/noteRequest.types";
 import type { Round } from "@/types/round/round.types";
 import { listLabels } from "@/utils/format/roundText";
 import { REQUIRED_TEXT_SCHEMA } from "@/utils/validation/formSchemas";

@@ -1,55 +1,41 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useState } from "react";
-import { Gesture } from "react-native-gesture-handler";
-import { historyApi } from "@/store/api/history.api";
+import { chartApi } from "@/store/api/chart.api";
+import { selectOutcome } from "@/store/api/queryOutcome";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { HistoryView } from "@/types/history/statistics.types";
 import type { PlaceId } from "@/types/place/place.types";
-import { getTimeAtFraction } from "@/utils/chart/viewport";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { alignCursorRecords } from "@/utils/chart/cursorRecords";
 import { containsTime } from "@/utils/time/timeSpan";
-import type { Viewport } from "./useViewport";
 
-/** Horizontal movement beyond this moves the cursor. Vertical movement scrolls the page. */
-const DRAG_THRESHOLD = 6;
+interface CursorTarget {
+  time: UnixSeconds;
+  span: TimeSpan;
+}
 
-/** One finger moves the cursor. Two fingers zoom and pan, with the cursor between them. */
+/** Loads the stored records under the cursor, one query at a time. The cursor keeps its time when the span changes. */
 export function useChartCursor(
-  placeId: PlaceId,
-  viewport: Viewport,
-  getFraction: (x: number) => number,
+  placeIds: PlaceId[],
+  views: HistoryView[],
+  span: TimeSpan,
 ) {
-  const { span } = viewport;
-  const [fraction, setFraction] = useState<number | null>(null);
-  const { data } = historyApi.useReadNearestRecordQuery(
-    fraction === null
-      ? skipToken
-      : { placeId, span, time: getTimeAtFraction(span, fraction) },
-    // Loading flags would render the chart again for nothing.
-    { selectFromResult: (result) => ({ data: result.data }) },
+  const [target, setTarget] = useState<CursorTarget | null>(null);
+  const [requested, setRequested] = useState(target);
+  const { data, isPending } = chartApi.useReadNearestRecordsQuery(
+    requested ? { placeIds, ...requested } : skipToken,
+    { selectFromResult: selectOutcome },
   );
-  const moveCursor = ({ x }: { x: number }) => setFraction(getFraction(x));
+  if (target !== requested && !(requested && isPending)) setRequested(target);
 
-  const gesture = Gesture.Simultaneous(
-    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onEnd(moveCursor),
-    Gesture.Pan()
-      .runOnJS(true)
-      .maxPointers(1)
-      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
-      .onStart(moveCursor)
-      .onUpdate(moveCursor),
-    Gesture.Pinch()
-      .runOnJS(true)
-      .onStart(({ focalX }) => viewport.startPinch(getFraction(focalX)))
-      .onUpdate(({ scale, focalX, numberOfPointers }) => {
-        // When one finger lifts, the focal point jumps to the other.
-        if (numberOfPointers < 2) return;
-        viewport.updatePinch(scale, getFraction(focalX));
-        moveCursor({ x: focalX });
-      }),
+  const cursor = data && alignCursorRecords(data.records, views, data.time);
+  const isInView = cursor?.records.some(
+    (record) => record && containsTime(span, record.timestamp),
   );
-
   return {
-    gesture,
-    fraction,
-    record: data && containsTime(span, data.timestamp) ? data : null,
+    cursor: cursor && isInView ? cursor : null,
+    moveCursor(time: UnixSeconds): void {
+      if (time !== target?.time) setTarget({ time, span });
+    },
   };
 }

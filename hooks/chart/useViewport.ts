@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState, type Dispatch, type SetStateAction } from "react";
 import { MINUTE_SECONDS } from "@/constants/time";
 import type { RangePreset, TimeSpan } from "@/types/history/record.types";
 import { transformSpan, type ViewportTransform } from "@/utils/chart/viewport";
@@ -10,61 +10,66 @@ const ZOOM_BUTTON_SCALE = 2;
 const FOCUS_FRACTION = 0.4;
 
 interface ViewportState {
-  preset: RangePreset;
-  /** Null while the preset's own span is shown, which then follows new records. */
-  zoomedSpan: TimeSpan | null;
-  pinchStart: { span: TimeSpan; fraction: number } | null;
+  /** A preset follows new records. */
+  range: RangePreset | TimeSpan;
+  /** Absent while the range's own span is shown. */
+  zoomedSpan?: TimeSpan;
+  /** Where the pinch that sets `zoomedSpan` started. */
+  pinch?: { span: TimeSpan; fraction: number };
+  isPinching?: boolean;
 }
 
-export type Viewport = ReturnType<typeof useViewport>;
+export type Viewport = ReturnType<typeof createViewport>;
 
-/** Holds the visible span of a chart. Fractions are positions across the plot, from 0 to 1. */
-export function useViewport(historySpan: TimeSpan, medianStepSeconds: number) {
-  const [{ preset, zoomedSpan }, setState] = useState<ViewportState>({
-    preset: "all",
-    zoomedSpan: null,
-    pinchStart: null,
-  });
+function createViewport(
+  { range, zoomedSpan, pinch, isPinching = false }: ViewportState,
+  setState: Dispatch<SetStateAction<ViewportState>>,
+  historySpan: TimeSpan,
+  stepSeconds: number,
+) {
   const minSpanSeconds = Math.max(
     MINUTE_SECONDS,
-    MIN_VISIBLE_STEP_COUNT * medianStepSeconds,
+    MIN_VISIBLE_STEP_COUNT * stepSeconds,
   );
   const isSingleInstant = historySpan.from === historySpan.to;
   const recordedSpan = isSingleInstant
     ? { from: historySpan.to - minSpanSeconds, to: historySpan.to }
     : historySpan;
-  const presetSpan = getPresetSpan(preset, recordedSpan);
-  const span = zoomedSpan ?? presetSpan;
+  const rangeSpan =
+    typeof range === "string" ? getPresetSpan(range, recordedSpan) : range;
+  const span = zoomedSpan ?? rangeSpan;
   const fullSpan = {
-    from: Math.min(presetSpan.from, recordedSpan.from),
-    to: recordedSpan.to,
+    from: Math.min(rangeSpan.from, recordedSpan.from),
+    to: Math.max(rangeSpan.to, recordedSpan.to),
   };
-  const bounds = { fullSpan, minSpanSeconds };
 
-  function showSpan(
+  const applyTransform = (
     baseSpan: TimeSpan,
     transform: Partial<ViewportTransform>,
-  ): void {
-    const transformed = transformSpan(
+  ) =>
+    transformSpan(
       baseSpan,
       { scale: 1, fromFraction: 0.5, toFraction: 0.5, ...transform },
-      bounds,
+      { fullSpan, minSpanSeconds },
     );
-    setState({ preset, zoomedSpan: transformed, pinchStart: null });
-  }
-
-  const selectPreset = (selected: RangePreset) =>
-    setState({ preset: selected, zoomedSpan: null, pinchStart: null });
+  const showSpan = (
+    baseSpan: TimeSpan,
+    transform: Partial<ViewportTransform>,
+  ) => setState({ range, zoomedSpan: applyTransform(baseSpan, transform) });
 
   return {
     span,
-    preset,
-    isZoomed: zoomedSpan !== null,
+    range,
+    newestRecordAt: historySpan.to,
+    isZoomed: zoomedSpan !== undefined,
+    isPinching,
+    isSetByPinch: pinch !== undefined,
     canZoomIn: span.to - span.from > minSpanSeconds,
     canPanEarlier: span.from > fullSpan.from,
     canPanLater: span.to < fullSpan.to,
-    selectPreset,
-    resetZoom: () => selectPreset(preset),
+    selectRange: (selected: RangePreset | TimeSpan) =>
+      setState({ range: selected }),
+    resetZoom: () => setState({ range }),
     zoomIn: (fraction: number) =>
       showSpan(span, {
         scale: ZOOM_BUTTON_SCALE,
@@ -77,19 +82,37 @@ export function useViewport(historySpan: TimeSpan, medianStepSeconds: number) {
     focusSpan: (target: TimeSpan) =>
       showSpan(target, { scale: FOCUS_FRACTION }),
     startPinch: (fraction: number) =>
-      setState((state) => ({ ...state, pinchStart: { span, fraction } })),
-    updatePinch: (scale: number, fraction: number) =>
+      setState({
+        range,
+        zoomedSpan,
+        pinch: { span, fraction },
+        isPinching: true,
+      }),
+    updatePinch: (scale: number, toFraction: number) =>
       setState((state) => {
-        if (!state.pinchStart) return state;
+        if (!state.pinch) return state;
         const transform = {
           scale,
-          fromFraction: state.pinchStart.fraction,
-          toFraction: fraction,
+          fromFraction: state.pinch.fraction,
+          toFraction,
         };
         return {
           ...state,
-          zoomedSpan: transformSpan(state.pinchStart.span, transform, bounds),
+          zoomedSpan: applyTransform(state.pinch.span, transform),
         };
       }),
+    endPinch: () => setState((state) => ({ ...state, isPinching: false })),
   };
+}
+
+/** Holds the visible span of a chart. Fractions are positions across the plot, from 0 to 1. */
+export function useViewport(
+  { from, to }: TimeSpan,
+  stepSeconds: number,
+): Viewport {
+  const [state, setState] = useState<ViewportState>({ range: "all" });
+  return useMemo(
+    () => createViewport(state, setState, { from, to }, stepSeconds),
+    [state, from, to, stepSeconds],
+  );
 }

@@ -1,11 +1,10 @@
 import { useMemo, useState } from "react";
-import type { RangePreset, TimeSpan } from "@/types/history/record.types";
+import type { RangeOption, TimeSpan } from "@/types/history/record.types";
 import type { Place } from "@/types/place/place.types";
 import { resolvePeriod } from "@/utils/place/period";
 import { widenToLocalDays } from "@/utils/time/pickedSpan";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
-export type RangeOption = RangePreset | "dates";
 export type ExportRange = ReturnType<typeof useExportRange>;
 
 export function useExportRange(places: Place[]) {

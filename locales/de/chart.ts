@@ -21,6 +21,23 @@ export const chart = {
       "Dies sind vom Telefon empfangene Einzelwerte, keine durchgehende Aufzeichnung.",
     summary:
       "{{quantity}}, {{span}}: Minimum {{min}}, Maximum {{max}}, Mittel {{mean}}.",
+    rangeLegend: "Minimum bis Maximum je Stunde",
+    spotLegend: "Einzelwerte",
+    invalidSpan:
+      "„Von“ muss vor „Bis“ liegen und darf nicht in der Zukunft sein.",
+    outdated: "Der neueste Datensatz ist über einen Tag alt: {{time}}.",
+    verdictPending: "Wird ermittelt",
+    verdictSpan: "Für {{span}}",
+    setLimits: "Grenzwerte festlegen",
+  },
+  compare: {
+    title: "Vergleichen",
+    limit: "Vergleichen (bis zu {{limit}})",
+    cursorCaption: "Nächster Datensatz jeder Messstelle",
+    withoutUnusedTime: "Ohne die Zeit außer Betrieb.",
+    emptyTitle: "Nichts zu vergleichen",
+    emptyMessage:
+      "Diese Messstellen haben keine Datensätze. Wählen Sie andere aus.",
   },
   statistics: {
     title: "Statistik",
@@ -31,5 +48,6 @@ export const chart = {
     coverage: "Abdeckung",
     byDay: "Nach Tag",
     day: "Tag",
+    withoutSpotReadings: "Einzelwerte sind in diesen Zahlen nicht enthalten.",
   },
 };

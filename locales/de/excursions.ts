@@ -1,9 +1,6 @@
 export const excursions = {
   excursions: {
     title: "Abweichungen ({{total, grouped}})",
-    none: "Kein Messwert in diesem Zeitraum verletzt einen Grenzwert.",
-    noLimits:
-      "Legen Sie unter „Alarme“ Grenzwerte fest, um Abweichungen zu finden.",
     above: "Über {{limit}}",
     below: "Unter {{limit}}",
     open: "Dauert an",
@@ -13,6 +10,32 @@ export const excursions = {
     noNote: "Ohne Notiz",
     unnoted_one: "{{count, grouped}} Abwei\u00adchung ohne Notiz",
     unnoted_other: "{{count, grouped}} Abwei\u00adchungen ohne Notiz",
+    screenTitle: "Abweichungen",
+    preview: "Dies sind die längsten.",
+    showAll: "Alle Abwei\u00adchungen anzeigen",
+    refreshing: "Abweichungen und Ergebnis werden ermittelt",
+    summedFacts:
+      "{{duration}} in {{total, grouped}} kurzen Phasen · Spitze {{peak}}",
+    filter: {
+      label: "Anzeigen",
+      unnoted: "Ohne Notiz",
+      all: "Alle",
+    },
+    order: {
+      label: "Reihenfolge",
+      longest: "Längste",
+      farthest: "Stärkste",
+      newest: "Neueste",
+    },
+    none: {
+      title: "Keine Abwei\u00adchungen gefunden",
+      message:
+        "Unter dem Diagramm steht, ob die ganze Zeit gemessen und bewertet wurde.",
+    },
+    allNoted: {
+      title: "Jede Abweichung hat eine Notiz",
+      message: "Die Notizen stehen im Logbuch und im Bericht.",
+    },
   },
   notes: {
     add: "Notiz hinzufügen",
@@ -20,10 +43,13 @@ export const excursions = {
     addToUnnoted: "Notiz für alle übrigen ({{total, grouped}})",
     title_one: "Notiz zu {{count, grouped}} Abweichung",
     title_other: "Notiz zu {{count, grouped}} Abweichungen",
-    message:
-      "Eine Notiz ist Teil des Nachweises. Zum Korrigieren fügen Sie eine weitere hinzu.",
     text: "Maßnahme",
     initials: "Kürzel",
     saved: "Notiz gespeichert",
+    periodTitle: "Notiz zu diesem Zeitraum",
+    longestAndFarthest: "Längste und stärkste",
+    saving: "Notiz wird gespeichert",
+    message:
+      "Eine Notiz ist Teil des Nachweises. Zum Korrigieren ziehen Sie sie im Logbuch der Messstelle zurück.",
   },
 };

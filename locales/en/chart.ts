@@ -19,6 +19,21 @@ export const chart = {
       "These are spot readings heard by the phone, not a continuous log.",
     summary:
       "{{quantity}}, {{span}}: lowest {{min}}, highest {{max}}, mean {{mean}}.",
+    rangeLegend: "Hourly lowest to highest",
+    spotLegend: "Spot readings",
+    invalidSpan: "From must be before To, and not in the future.",
+    outdated: "The newest record is from {{time}}, over a day ago.",
+    verdictPending: "Being worked out",
+    verdictSpan: "For {{span}}",
+    setLimits: "Set limits",
+  },
+  compare: {
+    title: "Compare",
+    limit: "Compare (up to {{limit}})",
+    cursorCaption: "Each place's nearest record",
+    withoutUnusedTime: "Time not in use is left out.",
+    emptyTitle: "Nothing to compare",
+    emptyMessage: "These places have no records. Select others.",
   },
   statistics: {
     title: "Statistics",
@@ -29,5 +44,6 @@ export const chart = {
     coverage: "Coverage",
     byDay: "By day",
     day: "Day",
+    withoutSpotReadings: "Spot readings are left out of these figures.",
   },
 };

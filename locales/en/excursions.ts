@@ -1,8 +1,6 @@
 export const excursions = {
   excursions: {
     title: "Excursions ({{total, grouped}})",
-    none: "No reading in this period is beyond a limit.",
-    noLimits: "Set limits under Alarms to find excursions.",
     above: "Above {{limit}}",
     below: "Below {{limit}}",
     open: "Still open",
@@ -12,6 +10,32 @@ export const excursions = {
     noNote: "No note",
     unnoted_one: "{{count, grouped}} excursion without a note",
     unnoted_other: "{{count, grouped}} excursions without a note",
+    screenTitle: "Excursions",
+    preview: "These are the longest.",
+    showAll: "Show all excursions",
+    refreshing: "Working out excursions and verdict",
+    summedFacts:
+      "{{duration}} in {{total, grouped}} short runs · peak {{peak}}",
+    filter: {
+      label: "Show",
+      unnoted: "Without a note",
+      all: "All",
+    },
+    order: {
+      label: "Order",
+      longest: "Longest",
+      farthest: "Worst peak",
+      newest: "Newest",
+    },
+    none: {
+      title: "No excursions found",
+      message:
+        "The verdict under the chart says whether all of the time was measured and judged.",
+    },
+    allNoted: {
+      title: "Every excursion has a note",
+      message: "The notes are in the logbook and in the report.",
+    },
   },
   notes: {
     add: "Add note",
@@ -19,9 +43,13 @@ export const excursions = {
     addToUnnoted: "Note all without one ({{total, grouped}})",
     title_one: "Note for {{count, grouped}} excursion",
     title_other: "Note for {{count, grouped}} excursions",
-    message: "A note is part of the record. To correct one, add another.",
     text: "Action taken",
     initials: "Initials",
     saved: "Note saved",
+    periodTitle: "Note for this period",
+    longestAndFarthest: "Longest, with the worst peak",
+    saving: "Saving the note",
+    message:
+      "A note is part of the record. To correct one, withdraw it in the place's logbook.",
   },
 };

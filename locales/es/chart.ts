@@ -19,6 +19,22 @@ export const chart = {
       "Son lecturas puntuales recibidas por el teléfono, no un registro continuo.",
     summary:
       "{{quantity}}, {{span}}: mínimo {{min}}, máximo {{max}}, media {{mean}}.",
+    rangeLegend: "Del mínimo al máximo de cada hora",
+    spotLegend: "Lecturas puntuales",
+    invalidSpan:
+      "El inicio debe ser anterior al final, y no estar en el futuro.",
+    outdated: "El último registro tiene más de un día: {{time}}.",
+    verdictPending: "Calculando",
+    verdictSpan: "Periodo: {{span}}",
+    setLimits: "Definir límites",
+  },
+  compare: {
+    title: "Comparar",
+    limit: "Comparar (hasta {{limit}})",
+    cursorCaption: "Registro más cercano por ubicación",
+    withoutUnusedTime: "Sin el tiempo fuera de uso.",
+    emptyTitle: "Nada que comparar",
+    emptyMessage: "Estas ubicaciones no tienen registros. Seleccione otras.",
   },
   statistics: {
     title: "Estadísticas",
@@ -29,5 +45,6 @@ export const chart = {
     coverage: "Cobertura",
     byDay: "Por día",
     day: "Día",
+    withoutSpotReadings: "Estas cifras no incluyen las lecturas puntuales.",
   },
 };

@@ -1,8 +1,6 @@
 export const excursions = {
   excursions: {
     title: "Desviaciones ({{total, grouped}})",
-    none: "Ninguna lectura de este periodo rebasa un límite.",
-    noLimits: "Defina límites en Alarmas para detectar desviaciones.",
     above: "Por encima de {{limit}}",
     below: "Por debajo de {{limit}}",
     open: "En curso",
@@ -12,6 +10,32 @@ export const excursions = {
     noNote: "Sin nota",
     unnoted_one: "{{count, grouped}} desviación sin nota",
     unnoted_other: "{{count, grouped}} desvia\u00adciones sin nota",
+    screenTitle: "Desviaciones",
+    preview: "Estas son las más largas.",
+    showAll: "Ver todas las desvia\u00adciones",
+    refreshing: "Calculando las desviaciones y el resultado",
+    summedFacts:
+      "{{duration}} en {{total, grouped}} rebases breves · pico {{peak}}",
+    filter: {
+      label: "Mostrar",
+      unnoted: "Sin nota",
+      all: "Todas",
+    },
+    order: {
+      label: "Orden",
+      longest: "Más larga",
+      farthest: "Peor pico",
+      newest: "Más reciente",
+    },
+    none: {
+      title: "No se han hallado desviaciones",
+      message:
+        "Bajo el gráfico se indica si todo el periodo se midió y se evaluó.",
+    },
+    allNoted: {
+      title: "Cada desviación tiene una nota",
+      message: "Las notas están en la bitácora y en el informe.",
+    },
   },
   notes: {
     add: "Añadir nota",
@@ -19,10 +43,13 @@ export const excursions = {
     addToUnnoted: "Anotar las que faltan ({{total, grouped}})",
     title_one: "Nota para {{count, grouped}} desviación",
     title_other: "Nota para {{count, grouped}} desviaciones",
-    message:
-      "Una nota forma parte del expediente. Para corregirla, añada otra.",
     text: "Medida tomada",
     initials: "Iniciales",
     saved: "Nota guardada",
+    periodTitle: "Nota para este periodo",
+    longestAndFarthest: "La más larga, con el peor pico",
+    saving: "Guardando la nota",
+    message:
+      "Una nota forma parte del expediente. Para corregirla, anúlela en la bitácora de la ubicación.",
   },
 };

@@ -20,6 +20,22 @@ export const chart = {
       "Ce sont des mesures ponctuelles reçues par le téléphone, pas un journal continu.",
     summary:
       "{{quantity}}, {{span}} : minimum {{min}}, maximum {{max}}, moyenne {{mean}}.",
+    rangeLegend: "Du min. au max. de chaque heure",
+    spotLegend: "Mesures ponctuelles",
+    invalidSpan: "Le début doit précéder la fin, et ne pas être dans le futur.",
+    outdated: "Le dernier relevé a plus d’un jour\u00a0: {{time}}.",
+    verdictPending: "Calcul en cours",
+    verdictSpan: "Période\u00a0: {{span}}",
+    setLimits: "Définir les seuils",
+  },
+  compare: {
+    title: "Comparer",
+    limit: "Comparer (jusqu’à {{limit}})",
+    cursorCaption: "Relevé le plus proche par emplacement",
+    withoutUnusedTime: "Le temps hors service est exclu.",
+    emptyTitle: "Rien à comparer",
+    emptyMessage:
+      "Ces emplace\u00adments n’ont aucun relevé. Choisissez-en d’autres.",
   },
   statistics: {
     title: "Statistiques",
@@ -30,5 +46,7 @@ export const chart = {
     coverage: "Couverture",
     byDay: "Par jour",
     day: "Jour",
+    withoutSpotReadings:
+      "Les mesures ponctuelles sont exclues de ces chiffres.",
   },
 };

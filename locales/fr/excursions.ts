@@ -1,9 +1,6 @@
 export const excursions = {
   excursions: {
     title: "Excursions ({{total, grouped}})",
-    none: "Aucune mesure de cette période ne franchit un seuil.",
-    noLimits:
-      "Définissez des seuils dans Alarmes pour détecter les excursions.",
     above: "Au-dessus de {{limit}}",
     below: "En dessous de {{limit}}",
     open: "En cours",
@@ -13,6 +10,32 @@ export const excursions = {
     noNote: "Sans note",
     unnoted_one: "{{count, grouped}} excursion sans note",
     unnoted_other: "{{count, grouped}} excursions sans note",
+    screenTitle: "Excursions",
+    preview: "Voici les plus longues.",
+    showAll: "Voir toutes les excursions",
+    refreshing: "Calcul des excursions et du résultat",
+    summedFacts:
+      "{{duration}} en {{total, grouped}} dépas\u00adsements brefs · pic {{peak}}",
+    filter: {
+      label: "Afficher",
+      unnoted: "Sans note",
+      all: "Toutes",
+    },
+    order: {
+      label: "Ordre",
+      longest: "Plus longue",
+      farthest: "Pire pic",
+      newest: "Plus récente",
+    },
+    none: {
+      title: "Aucune excursion trouvée",
+      message:
+        "Le résultat sous le graphique indique si toute la période a été mesurée et évaluée.",
+    },
+    allNoted: {
+      title: "Chaque excursion a une note",
+      message: "Les notes figurent dans le journal et dans le rapport.",
+    },
   },
   notes: {
     add: "Ajouter une note",
@@ -20,10 +43,13 @@ export const excursions = {
     addToUnnoted: "Annoter celles sans note ({{total, grouped}})",
     title_one: "Note pour {{count, grouped}} excursion",
     title_other: "Note pour {{count, grouped}} excursions",
-    message:
-      "Une note fait partie du dossier. Pour la corriger, ajoutez-en une autre.",
     text: "Action menée",
     initials: "Initiales",
     saved: "Note enregistrée",
+    periodTitle: "Note pour cette période",
+    longestAndFarthest: "La plus longue, avec le pire pic",
+    saving: "Enregis\u00adtrement de la note",
+    message:
+      "Une note fait partie du dossier. Pour la corriger, annulez-la dans le journal de l’emplacement.",
   },
 };

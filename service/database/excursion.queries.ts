@@ -24,7 +24,8 @@ const ORDERINGS: Record<NonNullable<ExcursionFilter["order"]>, string> = {
   newest: "first_at DESC, kind DESC",
   oldest: "first_at, kind",
   longest: `duration_seconds DESC, ${DEVIATION} DESC, first_at DESC`,
-  farthest: `${DEVIATION} DESC, duration_seconds DESC, first_at DESC`,
+  // Degrees and percent cannot be compared.
+  farthest: `kind LIKE 'temperature%' DESC, ${DEVIATION} DESC, duration_seconds DESC, first_at DESC`,
 };
 
 /** Reads the excursions that overlap the span. */

@@ -12,6 +12,7 @@ import type { PlaceHistory } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { clampValue } from "@/utils/number/rounding";
+import { getRecordMidpoint } from "@/utils/time/recordSpan";
 import { clipSpans } from "@/utils/time/spanSet";
 import { containsTime } from "@/utils/time/timeSpan";
 import { readUncertainSpans } from "./placeEvidence";
@@ -70,6 +71,7 @@ export async function readNearestRecord(
         candidates.unshift(record);
   }
   return (
-    least(candidates, ({ timestamp }) => Math.abs(timestamp - time)) ?? null
+    least(candidates, (record) => Math.abs(getRecordMidpoint(record) - time)) ??
+    null
   );
 }

@@ -1,3 +1,4 @@
+import { readExcursionTotals } from "@/service/database/excursion.queries";
 import {
   listExcursions,
   summarizeUnnoted,
@@ -62,6 +63,9 @@ export function createHistoryService({
       readSettled(placeId, (sql, state) =>
         listExcursions(sql, state, span, filter),
       ),
+
+    readExcursionTotals: (placeId: PlaceId, span: TimeSpan) =>
+      readSettled(placeId, (sql) => readExcursionTotals(sql, placeId, span)),
 
     summarizeUnnoted: (placeId: PlaceId, span: TimeSpan) =>
       readSettled(placeId, (sql, state) => summarizeUnnoted(sql, state, span)),

@@ -5,15 +5,11 @@ import type {
   Excursion,
   ExcursionFilter,
 } from "@/types/history/excursion.types";
-import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
-import type {
-  DayStatistics,
-  HistoryView,
-} from "@/types/history/statistics.types";
+import type { TimeSpan } from "@/types/history/record.types";
 import type { PlaceId } from "@/types/place/place.types";
 import { baseApi } from "./base.api";
 
-interface SpanQuery {
+export interface SpanQuery {
   placeId: PlaceId;
   span: TimeSpan;
 }
@@ -22,7 +18,7 @@ export function buildPlaceTag(placeId: PlaceId) {
   return { type: "Place", id: placeId } as const;
 }
 
-function providePlaceTag(
+export function providePlaceTag(
   _result: unknown,
   _error: unknown,
   { placeId }: { placeId: PlaceId },
@@ -57,30 +53,6 @@ export function subscribeToHistoryChanges(
 
 export const historyApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    readView: build.query<HistoryView, SpanQuery & { columnCount: number }>({
-      query:
-        ({ placeId, span, columnCount }) =>
-        (facade) =>
-          facade.history.readView(placeId, span, columnCount),
-      providesTags: providePlaceTag,
-    }),
-    readDays: build.query<DayStatistics[], SpanQuery>({
-      query:
-        ({ placeId, span }) =>
-        (facade) =>
-          facade.history.readDays(placeId, span),
-      providesTags: providePlaceTag,
-    }),
-    readNearestRecord: build.query<
-      HistoryRecord | null,
-      SpanQuery & { time: number }
-    >({
-      query:
-        ({ placeId, span, time }) =>
-        (facade) =>
-          facade.history.readNearestRecord(placeId, span, time),
-      providesTags: providePlaceTag,
-    }),
     readExcursions: build.query<Excursion[], SpanQuery & ExcursionFilter>({
       query:
         ({ placeId, span, ...filter }) =>

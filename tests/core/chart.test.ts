@@ -6,10 +6,8 @@ import {
 import { createLocalization } from "@/tests/support/localization";
 import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";
-import {
-  buildPanelGeometry,
-  buildPolylines,
-} from "@/utils/chart/panelGeometry";
+import { buildPanelGeometry } from "@/utils/chart/panelGeometry";
+import { buildPolylines } from "@/utils/chart/polylines";
 import { buildTimeTicks } from "@/utils/chart/timeTicks";
 import { transformSpan } from "@/utils/chart/viewport";
 import { computeSteps } from "@/utils/number/percentile";
@@ -186,6 +184,19 @@ describe("the time axis", () => {
     expect(ticks.map(({ label }) => label)).toEqual(
       [3, 4, 5, 6, 7, 8, 9].map((day) => `${day} Jan`),
     );
+  });
+
+  test("of a two-minute span repeats no label", () => {
+    const ticks = buildTimeTicks(
+      { from: START_TIME, to: START_TIME + 120 },
+      290,
+      formatter,
+    );
+    expect(ticks.map(({ label }) => label)).toEqual([
+      "19:50",
+      "19:51",
+      "19:52",
+    ]);
   });
 
   test("of a span over a day long names a date", () => {

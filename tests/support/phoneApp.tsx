@@ -51,6 +51,7 @@ export async function renderApp({
   sql = openNodeSqlite(),
   phone = {},
   services = {},
+  freezer = {},
 } = {}) {
   const simulation = new Simulation({
     phone,
@@ -60,6 +61,7 @@ export async function renderApp({
         name: "Freezer A",
         alarms: { tempHighC: -10 },
         log: buildLog(50, getCurrentTime()),
+        ...freezer,
       },
       { id: "second", name: "Lab 2" },
     ],

@@ -16,7 +16,9 @@ export type RootStackParams = {
     radio: RadioConfig;
     radioOptions: RadioOptions;
   };
-  Chart: { placeId: PlaceId };
+  Chart: { placeId: PlaceId; focusSpan?: TimeSpan };
+  Compare: { placeIds: PlaceId[] };
+  Excursions: { placeId: PlaceId; span?: TimeSpan; isUnnotedOnly?: boolean };
   /** `chartSpan` is what the chart was showing. It is offered, and All stays the default. */
   Export: { placeIds: PlaceId[]; chartSpan?: TimeSpan };
   SavedData: undefined;

@@ -41,7 +41,7 @@ export interface Excursion extends LimitRun {
 }
 
 export interface ExcursionFilter {
-  /** The default is `newest`. `farthest` sorts by the peak's distance from the limit. */
+  /** The default is `newest`. `farthest` sorts by the peak's distance from the limit, temperature first. */
   order?: "newest" | "oldest" | "longest" | "farthest";
   isUnnotedOnly?: boolean;
   maxCount?: number;

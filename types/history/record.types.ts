@@ -12,6 +12,8 @@ export interface TimeSpan {
 
 export type RangePreset = "24h" | "7d" | "30d" | "all";
 
+export type RangeOption = RangePreset | "dates";
+
 /** A record as the sensor sent it: `timestamp` is in the sensor's clock. */
 export interface SensorRecord extends Measurement {
   timestamp: UnixSeconds;

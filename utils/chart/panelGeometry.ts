@@ -2,16 +2,18 @@ import { extent, sum } from "d3-array";
 import { scaleLinear } from "d3-scale";
 import { line } from "d3-shape";
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
+import type { ChartPoint, TimeAxis } from "@/types/history/chart.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { HistoryView } from "@/types/history/statistics.types";
-import type {
-  Hundredths,
-  LimitKind,
-  Quantity,
-  UnixSeconds,
-} from "@/types/sensor/measurement.types";
+import type { Hundredths, Quantity } from "@/types/sensor/measurement.types";
 import type { Formatter } from "@/utils/format/formatter";
 import { convertToDisplayUnit } from "@/utils/number/rounding";
+import {
+  buildLimitLines,
+  buildPolylines,
+  buildRangeOutlines,
+  listExtremes,
+} from "./polylines";
 
 /** In hundredths of the display unit. Keeps sensor noise from filling the panel. */
 const MIN_VALUE_PADDING = 50;
@@ -21,11 +23,7 @@ const HEIGHT_PER_VALUE_TICK = 34;
 const MAX_MARKED_RECORD_COUNT = 40;
 const MIN_BAND_WIDTH = 1.5;
 
-type Point = [time: UnixSeconds, value: Hundredths];
-
-export interface PlotArea {
-  span: TimeSpan;
-  width: number;
+export interface PlotArea extends TimeAxis {
   height: number;
   /** The value axis covers these too. */
   includedValues?: Hundredths[];
@@ -33,43 +31,7 @@ export interface PlotArea {
 
 export type PanelGeometry = ReturnType<typeof buildPanelGeometry>;
 
-/** Returns polylines through each column's lowest and highest reading, split at gaps and missing values. */
-export function buildPolylines(
-  { columns }: Pick<HistoryView, "columns">,
-  quantity: Quantity,
-): Point[][] {
-  const polylines: Point[][] = [[]];
-  for (const [index, column] of columns.entries()) {
-    const { count, min, minAt, max, maxAt } = column[quantity];
-    const polyline = polylines[polylines.length - 1];
-    if (count > 0 && min === max) polyline.push([minAt, min]);
-    else if (count > 0 && minAt < maxAt)
-      polyline.push([minAt, min], [maxAt, max]);
-    else if (count > 0) polyline.push([maxAt, max], [minAt, min]);
-
-    const nextAt = columns.at(index + 1)?.firstAt ?? column.endAt;
-    if (
-      nextAt > column.endAt ||
-      column.innerGapCount > 0 ||
-      count < column.recordCount
-    )
-      polylines.push([]);
-  }
-  return polylines.filter((polyline) => polyline.length > 0);
-}
-
-/** Returns step lines, split where the limit is disabled. */
-function buildLimitLines(view: HistoryView, kind: LimitKind): Point[][] {
-  const limitLines: Point[][] = [];
-  const periods = view.limitPeriods.filter((period) => period.kind === kind);
-  for (const [index, { from, to, value }] of periods.entries()) {
-    if (index === 0 || from > periods[index - 1].to + 1) limitLines.push([]);
-    limitLines[limitLines.length - 1].push([from, value], [to, value]);
-  }
-  return limitLines;
-}
-
-export function createTimeScale({ span, width }: Omit<PlotArea, "height">) {
+export function createTimeScale({ span, width }: TimeAxis) {
   return scaleLinear([span.from, span.to], [0, width]);
 }
 
@@ -97,10 +59,9 @@ export function buildPanelGeometry(
   formatter: Formatter,
 ) {
   const polylines = buildPolylines(view, quantity);
-  const spotPoints = buildPolylines(
-    { columns: view.spotColumns },
-    quantity,
-  ).flat();
+  const rangeOutlines = buildRangeOutlines(view, quantity);
+  const spotPoints = listExtremes(view.spotColumns, quantity);
+  const points = [...listExtremes(view.columns, quantity), ...spotPoints];
   const limitLines = [
     ...buildLimitLines(view, `${quantity}Low`),
     ...buildLimitLines(view, `${quantity}High`),
@@ -108,9 +69,7 @@ export function buildPanelGeometry(
   const convertValue = (value: Hundredths) =>
     convertToDisplayUnit(quantity, value, formatter.unit);
 
-  const values = [...polylines, spotPoints, ...limitLines]
-    .flat()
-    .map(([, value]) => value);
+  const values = [points, ...limitLines].flat().map(([, value]) => value);
   const [min = 0, max = 0] = extent(
     values.concat(area.includedValues ?? []),
     convertValue,
@@ -125,21 +84,30 @@ export function buildPanelGeometry(
   );
   const getX = createTimeScale(area);
   const getY = (value: Hundredths) => valueScale(convertValue(value));
-  const buildPath = line<Point>(
+  const buildPath = line<ChartPoint>(
     ([time]) => getX(time),
     ([, value]) => getY(value),
   ).digits(1);
+  // A round line cap draws these near-zero-length segments as dots.
+  const buildDotPath = (dots: ChartPoint[]) =>
+    dots
+      .map(
+        ([time, value]) =>
+          `M${getX(time).toFixed(1)},${getY(value).toFixed(1)}h0.01`,
+      )
+      .join("");
 
   const marksEveryPoint =
     sum(view.columns, (column) => column.recordCount) <=
     MAX_MARKED_RECORD_COUNT;
-  const dots = polylines
-    .filter((points) => marksEveryPoint || points.length === 1)
-    .flat()
-    .concat(spotPoints);
-  const connected = polylines.filter((points) => points.length > 1);
+  const markedPoints = polylines
+    .filter(({ length }) => marksEveryPoint || length === 1)
+    .flat();
+  const connected = polylines.filter(({ length }) => length > 1);
+  const rangePath = rangeOutlines.map(buildPath).join("");
+  const spotPath = buildDotPath(spotPoints);
   const tickValues =
-    polylines.length + spotPoints.length + limitLines.length > 0
+    points.length + limitLines.length > 0
       ? valueScale.ticks(Math.ceil(area.height / HEIGHT_PER_VALUE_TICK))
       : [];
   const tickDecimalCount = tickValues.every((value) => value % 100 === 0)
@@ -148,15 +116,15 @@ export function buildPanelGeometry(
 
   return {
     getY,
-    linePath: connected.map((points) => buildPath(points)).join(""),
-    /** Near-zero-length segments, which a round line cap draws as dots. */
-    dotPath: dots
-      .map(
-        ([time, value]) =>
-          `M${getX(time).toFixed(1)},${getY(value).toFixed(1)}h0.01`,
-      )
-      .join(""),
-    limitPaths: limitLines.map((points) => buildPath(points) ?? ""),
+    /** Every reading that is drawn. */
+    points,
+    rangePath,
+    /** Includes the outline of `rangePath`. */
+    linePath: connected.map(buildPath).join("") + rangePath,
+    spotPath,
+    /** Includes `spotPath`. */
+    dotPath: buildDotPath(markedPoints) + spotPath,
+    limitPaths: limitLines.map((limitLine) => buildPath(limitLine) ?? ""),
     bandPath: buildBandPath(
       view.excursionBands.filter(
         ({ kind }) => LIMIT_DEFINITIONS[kind].quantity === quantity,

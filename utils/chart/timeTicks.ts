@@ -37,7 +37,10 @@ export function buildTimeTicks(
     [fromUnixTime(span.from), fromUnixTime(span.to)],
     [0, width],
   );
-  const dates = scale.ticks(Math.floor(width / PREFERRED_TICK_SPACING));
+  // Labels have no seconds, so a tick within a minute would repeat one.
+  const dates = scale
+    .ticks(Math.floor(width / PREFERRED_TICK_SPACING))
+    .filter((date) => date.getSeconds() === 0);
   const spacing = max(computeSteps(dates.map(scale))) ?? width;
   const stride = Math.ceil(MIN_TICK_SPACING / spacing);
   // Only midnights are labelled with a date, so thinning must keep them.

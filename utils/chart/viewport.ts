@@ -21,6 +21,14 @@ export function getTimeAtFraction(
   return Math.round(from + (to - from) * fraction);
 }
 
+/** Returns 0 or 1 for a time outside the span. */
+export function getFractionAtTime(
+  { from, to }: TimeSpan,
+  time: number,
+): number {
+  return clampValue((time - from) / (to - from), 0, 1);
+}
+
 /** Zooms and pans a span, keeping it within the bounds. */
 export function transformSpan(
   span: TimeSpan,

@@ -1,0 +1,90 @@
+import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { AppText } from "@/components/ui/AppText";
+import { PLOT_MARGINS } from "@/constants/chart";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { useChartGesture } from "@/hooks/chart/useChartGesture";
+import type { Viewport } from "@/hooks/chart/useViewport";
+import type { ChartCursor, Panel, TimeAxis } from "@/types/history/chart.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { snapCursor } from "@/utils/chart/cursorSnap";
+import { getFractionAtTime } from "@/utils/chart/viewport";
+import { CursorOverlay } from "./CursorOverlay";
+import { PanelDrawing } from "./PanelDrawing";
+import { ZoomControls } from "./ZoomControls";
+
+interface InteractivePlotProps {
+  panels: Panel[];
+  axis: TimeAxis;
+  viewport: Viewport;
+  cursor: ChartCursor | null;
+  onMoveCursor(time: UnixSeconds): void;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+/** Panels on one time axis, with the cursor, the gestures and the zoom buttons. */
+export function InteractivePlot({
+  panels,
+  axis,
+  viewport,
+  cursor,
+  onMoveCursor,
+  onLayout,
+}: InteractivePlotProps) {
+  const { t } = useLocalization();
+  const gesture = useChartGesture(viewport, axis.width, (position) =>
+    onMoveCursor(snapCursor(panels, axis, position)),
+  );
+  const fraction = cursor ? getFractionAtTime(axis.span, cursor.time) : 0.5;
+  const isEmpty = panels[0].series.every(({ points }) => points.length === 0);
+
+  return (
+    <>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} onLayout={onLayout}>
+          {panels.map((panel) => (
+            <View
+              key={panel.quantity}
+              accessible
+              role="img"
+              aria-label={panel.summary}
+            >
+              <PanelDrawing
+                panel={panel}
+                axis={axis}
+                hasTimeLabels={panel === panels.at(-1)}
+              />
+              {cursor && (
+                <CursorOverlay
+                  panel={panel}
+                  records={cursor.records}
+                  x={fraction * axis.width}
+                />
+              )}
+            </View>
+          ))}
+          {isEmpty && (
+            <AppText
+              variant="detail"
+              isMuted
+              isCentered
+              style={styles.emptyText}
+            >
+              {t("chart.noRecords")}
+            </AppText>
+          )}
+        </View>
+      </GestureDetector>
+      <ZoomControls viewport={viewport} anchorFraction={fraction} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyText: {
+    position: "absolute",
+    top: "38%",
+    left: PLOT_MARGINS.left,
+    right: PLOT_MARGINS.right,
+  },
+});

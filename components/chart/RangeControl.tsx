@@ -1,0 +1,68 @@
+import { memo, useState } from "react";
+import { Notice } from "@/components/common/Notice";
+import { SpanFields } from "@/components/common/SpanFields";
+import { AppCard } from "@/components/ui/AppCard";
+import { ErrorText } from "@/components/ui/ErrorText";
+import { RadioGroup } from "@/components/ui/RadioGroup";
+import { DAY_SECONDS, MINUTE_SECONDS, RANGE_OPTIONS } from "@/constants/time";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import type { Viewport } from "@/hooks/chart/useViewport";
+import { useClock } from "@/hooks/common/useClock";
+import type { RangeOption, TimeSpan } from "@/types/history/record.types";
+import { alignSpan, getCurrentTime } from "@/utils/time/timeSpan";
+
+
+
+interface RangeControlProps {
+  viewport: Viewport;
+}
+
+export const RangeControl = memo(function RangeControl({
+  viewport: { span, range, isZoomed, newestRecordAt, selectRange },
+}: RangeControlProps) {
+  const { t, formatter } = useLocalization();
+  const [fields, setFields] = useState({ span, isValid: true });
+  const isOutdated = useClock(
+    (nowMs) => nowMs / 1000 - newestRecordAt > DAY_SECONDS,
+  );
+  const option: RangeOption = typeof range === "string" ? range : "dates";
+
+  // The chart keeps the last valid span, since the fields are edited one at a time.
+  function pickSpan(picked: TimeSpan): void {
+    // Time that has not passed yet is not missing.
+    const to = Math.min(picked.to, Math.max(getCurrentTime(), newestRecordAt));
+    const isValid = picked.from < to;
+    setFields({ span: picked, isValid });
+    if (isValid) selectRange({ from: picked.from, to });
+  }
+
+  return (
+    <>
+      <RadioGroup
+        label={t("range.label")}
+        options={RANGE_OPTIONS}
+        value={isZoomed ? null : option}
+        getOptionLabel={(candidate) => t(`range.${candidate}`)}
+        onChange={(selected) =>
+          selected === "dates"
+            ? pickSpan(alignSpan(span, MINUTE_SECONDS))
+            : selectRange(selected)
+        }
+      />
+      {option === "dates" && (
+        <AppCard>
+          <SpanFields span={fields.span} onChange={pickSpan} />
+          {!fields.isValid && <ErrorText message={t("chart.invalidSpan")} />}
+        </AppCard>
+      )}
+      {isOutdated && (
+        <Notice
+          tone="neutral"
+          message={t("chart.outdated", {
+            time: formatter.formatDateTime(newestRecordAt),
+          })}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,86 @@
+import { memo } from "react";
+import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { ExcursionCard } from "@/components/excursions/ExcursionCard";
+import { NoteDialog } from "@/components/excursions/NoteDialog";
+import { AppCard } from "@/components/ui/AppCard";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { useLocalization } from "@/contexts/LocalizationContext";
+import { useFindings } from "@/hooks/chart/useFindings";
+import { useDialog } from "@/hooks/common/useDialog";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { HistoryView } from "@/types/history/statistics.types";
+import type { NoteRequest } from "@/types/place/noteRequest.types";
+import type { Place } from "@/types/place/place.types";
+import { DayCard } from "./DayCard";
+import { StatisticsCard } from "./StatisticsCard";
+import { VerdictCard } from "./VerdictCard";
+
+interface SpanDetailsProps {
+  place: Place;
+  view: HistoryView;
+  /** False during a pinch, and while the chart loads another span. */
+  isSettled: boolean;
+  onZoom(span: TimeSpan): void;
+}
+
+/** The cards under a place's chart. */
+export const SpanDetails = memo(function SpanDetails({
+  place,
+  view,
+  isSettled,
+  onZoom,
+}: SpanDetailsProps) {
+  const { t } = useLocalization();
+  const { loaded, isCurrent, error, reloadFindings } = useFindings(
+    place,
+    view,
+    isSettled,
+  );
+  const noteDialog = useDialog<NoteRequest>();
+  const isRefreshing = place.refreshProgress !== null;
+  const shown = error || isRefreshing ? null : loaded;
+
+  return (
+    <>
+      {error && <ErrorNotice error={error} onRetry={reloadFindings} />}
+      {isRefreshing && (
+        <AppCard>
+          <ProgressBar
+            label={t("excursions.refreshing")}
+            fraction={place.refreshProgress}
+          />
+        </AppCard>
+      )}
+      {!error && !isRefreshing && (
+        <VerdictCard
+          placeId={place.id}
+          loaded={loaded}
+          isCurrent={isCurrent}
+          onAddNote={noteDialog.openDialog}
+        />
+      )}
+      <StatisticsCard view={view} />
+      {shown && (
+        <ExcursionCard
+          placeId={place.id}
+          findings={shown.findings}
+          onZoom={onZoom}
+          onAddNote={noteDialog.openDialog}
+        />
+      )}
+      {shown && shown.findings.newestDays.length > 0 && (
+        <DayCard
+          placeId={place.id}
+          view={shown.view}
+          newestDays={shown.findings.newestDays}
+        />
+      )}
+      {noteDialog.item && (
+        <NoteDialog
+          request={noteDialog.item}
+          onClose={noteDialog.closeDialog}
+        />
+      )}
+    </>
+  );
+});

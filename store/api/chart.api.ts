@@ -1,0 +1,95 @@
+import type { SpanFindings } from "@/types/history/chart.types";
+import type {
+  Excursion,
+  ExcursionFilter,
+  ExcursionTotals,
+} from "@/types/history/excursion.types";
+import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
+import type {
+  DayStatistics,
+  HistoryView,
+} from "@/types/history/statistics.types";
+import type { PlaceId } from "@/types/place/place.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { baseApi } from "./base.api";
+import { buildPlaceTag, providePlaceTag, type SpanQuery } from "./history.api";
+
+const PREVIEW_EXCURSION_COUNT = 3;
+
+interface ChartQuery {
+  placeIds: PlaceId[];
+  span: TimeSpan;
+}
+
+function providePlaceTags(
+  _result: unknown,
+  _error: unknown,
+  { placeIds }: ChartQuery,
+) {
+  return placeIds.map(buildPlaceTag);
+}
+
+export const chartApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    readViews: build.query<HistoryView[], ChartQuery & { columnCount: number }>(
+      {
+        query:
+          ({ placeIds, span, columnCount }) =>
+          ({ history }) =>
+            Promise.all(
+              placeIds.map((id) => history.readView(id, span, columnCount)),
+            ),
+        providesTags: providePlaceTags,
+      },
+    ),
+    readNearestRecords: build.query<
+      { time: UnixSeconds; records: (HistoryRecord | null)[] },
+      ChartQuery & { time: UnixSeconds }
+    >({
+      query:
+        ({ placeIds, span, time }) =>
+        async ({ history }) => ({
+          time,
+          records: await Promise.all(
+            placeIds.map((id) => history.readNearestRecord(id, span, time)),
+          ),
+        }),
+      providesTags: providePlaceTags,
+    }),
+    // One query, so that the cards under the chart render in one commit.
+    readFindings: build.query<SpanFindings, SpanQuery & { daySpan?: TimeSpan }>(
+      {
+        query:
+          ({ placeId, span, daySpan }) =>
+          async ({ history }): Promise<SpanFindings> => ({
+            verdict: await history.readVerdict(placeId, span),
+            longestExcursions: await history.readExcursions(placeId, span, {
+              order: "longest",
+              maxCount: PREVIEW_EXCURSION_COUNT,
+            }),
+            newestDays: daySpan ? await history.readDays(placeId, daySpan) : [],
+          }),
+        providesTags: providePlaceTag,
+      },
+    ),
+    readDays: build.query<DayStatistics[], SpanQuery>({
+      query:
+        ({ placeId, span }) =>
+        ({ history }) =>
+          history.readDays(placeId, span),
+      providesTags: providePlaceTag,
+    }),
+    readExcursionList: build.query<
+      { excursions: Excursion[]; totals: ExcursionTotals },
+      SpanQuery & ExcursionFilter
+    >({
+      query:
+        ({ placeId, span, ...filter }) =>
+        async ({ history }) => ({
+          excursions: await history.readExcursions(placeId, span, filter),
+          totals: await history.readExcursionTotals(placeId, span),
+        }),
+      providesTags: providePlaceTag,
+    }),
+  }),
+});

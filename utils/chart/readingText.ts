@@ -1,0 +1,96 @@
+import { STATISTIC_FIELDS } from "@/constants/statistics";
+import type { Localization } from "@/types/common/localization.types";
+import type { HistoryRecord } from "@/types/history/record.types";
+import type {
+  HistoryView,
+  QuantityStatistics,
+} from "@/types/history/statistics.types";
+import type {
+  Hundredths,
+  Limits,
+  Quantity,
+  UnixSeconds,
+} from "@/types/sensor/measurement.types";
+import type { Formatter } from "@/utils/format/formatter";
+import { findExceededLimit, mapLimitKinds } from "@/utils/sensor/limits";
+import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
+import { containsTime } from "@/utils/time/timeSpan";
+
+export interface ReadingText {
+  text: string;
+  /** A single value is never green: only a verdict says that a period is in range. */
+  tone?: "alarm";
+}
+
+/** No limit applies to time that is not in use. */
+function getLimitsAt(
+  { limitPeriods, notInUseSpans }: HistoryView,
+  time: UnixSeconds,
+): Limits {
+  const isInUse = !notInUseSpans.some((span) => containsTime(span, time));
+  const periods = limitPeriods.filter(
+    (period) => isInUse && containsTime(period, time),
+  );
+  return mapLimitKinds(
+    (kind) => periods.find((period) => period.kind === kind)?.value ?? null,
+  );
+}
+
+function exceedsLimits(
+  quantity: Quantity,
+  value: Hundredths,
+  limits: Limits,
+): boolean {
+  const measurement = { temperature: null, humidity: null, [quantity]: value };
+  return findExceededLimit(measurement, limits) !== undefined;
+}
+
+/** Returns the texts of `STATISTIC_FIELDS`, without a unit. Each extreme is judged by the limits of its own time. */
+export function describeFigures(
+  quantity: Quantity,
+  figures: QuantityStatistics | null,
+  view: HistoryView,
+  formatter: Formatter,
+): ReadingText[] {
+  return STATISTIC_FIELDS.map((field) => {
+    if (!figures || field === "mean")
+      return { text: formatter.formatValue(quantity, figures?.mean) };
+    const value = figures[field];
+    const limits = getLimitsAt(view, figures[`${field}At`]);
+    const decimalCount = getReadingDecimalCount(
+      quantity,
+      value,
+      formatter.unit,
+      { limits },
+    );
+    return {
+      text: formatter.formatValue(quantity, value, decimalCount),
+      tone: exceedsLimits(quantity, value, limits) ? "alarm" : undefined,
+    };
+  });
+}
+
+/** Gives a record's exact value, or both ends of its range. */
+export function describeRecordValue(
+  quantity: Quantity,
+  record: HistoryRecord,
+  view: HistoryView,
+  { t, formatter }: Localization,
+): ReadingText {
+  const low = record[quantity];
+  const high = record.high?.[quantity] ?? null;
+  const limits = getLimitsAt(view, record.timestamp);
+  const isBeyondLimit = [low, high].some(
+    (value) => value !== null && exceedsLimits(quantity, value, limits),
+  );
+  return {
+    text:
+      high === null
+        ? formatter.formatQuantity(quantity, low, 2)
+        : t("limits.between", {
+            low: formatter.formatValue(quantity, low, 2),
+            high: formatter.formatQuantity(quantity, high, 2),
+          }),
+    tone: isBeyondLimit ? "alarm" : undefined,
+  };
+}
