@@ -41,7 +41,7 @@ export const CandidateCard = memo(function CandidateCard({
 }: CandidateCardProps) {
   const localization = useLocalization();
   const { t } = localization;
-  const { deviceId, name, modelLabel, place } = candidate;
+  const { deviceId, modelLabel, place } = candidate;
   const limitText = describeLimits(
     { ...NO_LIMITS, ...place?.limits, ...preset },
     localization,
@@ -64,7 +64,7 @@ export const CandidateCard = memo(function CandidateCard({
         <>
           <FormTextField
             label={t("details.name")}
-            placeholder={name}
+            placeholder={t("addSensors.optional")}
             control={control}
             name={`names.${getNameKey(deviceId)}`}
             errorValues={PHONE_NAME_RULE}

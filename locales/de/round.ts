@@ -113,6 +113,7 @@ export const round = {
   addSensors: {
     title: "Sensoren hinzufügen",
     add: "Hinzufügen",
+    optional: "Optional",
     choosePreset: "Grenzwerte wählen",
     presetForAll: "Für {{total, grouped}} ausgewählte Sensoren verwenden",
     passwordHint: "Geht nur an ausgewählte Sensoren, die eines brauchen.",

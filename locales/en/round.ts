@@ -110,6 +110,7 @@ export const round = {
   addSensors: {
     title: "Add sensors",
     add: "Add",
+    optional: "Optional",
     choosePreset: "Choose limits",
     presetForAll: "Use for {{total, grouped}} ticked sensors",
     passwordHint: "Sent only to the ticked sensors that need one.",

@@ -111,6 +111,7 @@ export const round = {
   addSensors: {
     title: "Añadir sensores",
     add: "Añadir",
+    optional: "Opcional",
     choosePreset: "Elegir límites",
     presetForAll: "Usar en {{total, grouped}} sensores marcados",
     passwordHint: "Solo se envía a los sensores marcados que la necesitan.",

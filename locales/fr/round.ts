@@ -112,6 +112,7 @@ export const round = {
   addSensors: {
     title: "Ajouter des capteurs",
     add: "Ajouter",
+    optional: "Facultatif",
     choosePreset: "Choisir les seuils",
     presetForAll: "Utiliser pour {{total, grouped}} capteurs cochés",
     passwordHint: "Envoyé uniquement aux capteurs cochés qui en demandent un.",
