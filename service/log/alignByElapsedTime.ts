@@ -26,6 +26,18 @@ function findLowestOffset({ readings }: SensorLog, reading: ClockReading) {
   return min(offsets) ?? getOffset(reading);
 }
 
+/** A sensor gains no older records, so a new response cannot start before a log that was read from its start. */
+function findMinOffset({ earlier, later }: LogPair): number {
+  const [stored, received] = [earlier, later].map(({ log }) =>
+    log.segments.at(0),
+  );
+  const isBounded =
+    earlier.log.startPosition !== null && later.log.readings.length === 1;
+  return isBounded && stored && received
+    ? stored.firstPosition - received.firstPosition
+    : -Infinity;
+}
+
 /** Aligns two logs where two of their readings put them. Among flat values, it invents no record. */
 async function alignByReadingPair(
   pair: LogPair,
@@ -39,10 +51,15 @@ async function alignByReadingPair(
     movePoint(after, expected, "seconds"),
   );
   const reach = allowance + CLOCK_TOLERANCE_SECONDS;
-  const likeliest =
+  const estimate =
     findLowestOffset(later.log, after) -
     findLowestOffset(earlier.log, before) -
     (after.precisionSeconds - 1) / 2;
+  const minOffset = findMinOffset(pair);
+  const likeliest =
+    minOffset <= expected + allowance
+      ? Math.max(estimate, minOffset)
+      : estimate;
 
   const alignments = await listAlignments(pair, (source, position, target) => {
     const center = position + (source === later ? expected : -expected);

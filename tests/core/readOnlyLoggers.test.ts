@@ -85,6 +85,15 @@ describe("Govee", () => {
     await expectStoredRows(await downloadFrom(spec), spec.log);
   });
 
+  test("three downloads of constant values at different phases invent no record", async () => {
+    const app = await launchWithSensor({ family: "govee", logIntervalS: 60 });
+    for (const seconds of [896, 266, 454]) {
+      skipTime(seconds);
+      await app.downloadHistory();
+    }
+    expect(await app.readRecords()).toHaveLength(app.device.readLog().length);
+  });
+
   test("encrypted firmware is named as the cause", async () => {
     const app = await launchWithSensor({ family: "govee", isEncrypted: true });
     await expect(app.connectSensor()).rejects.toMatchObject({
