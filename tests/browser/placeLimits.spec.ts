@@ -124,6 +124,16 @@ test("a reset that clears a logger's limits hides no failure", async ({
   await app.pressButtons("Keep those in force");
   await expect(app.getText("The sensor holds other limits")).toBeHidden();
   await expect(app.getButton("Alarms")).toContainText("2.0 °C to 8.0 °C");
+
+  await test.step("the sensor's limits can be chosen over the place's", async () => {
+    await app.pressButtons("Place and logbook");
+    await saveLimit(app, "High temperature", "10");
+    await expect(
+      app.getText(/^The sensor last held other limits/),
+    ).toBeVisible();
+    await app.pressButtons("Back", "Use the sensor's");
+    await expect(app.getButton("Alarms")).toContainText("2.0 °C to 8.0 °C");
+  });
 });
 
 test("two freezers get limits from presets", async ({ app }) => {

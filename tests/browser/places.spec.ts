@@ -10,6 +10,7 @@ import {
   moveToNewSite,
   previewReplacement,
   submitDialog,
+  withdrawEntry,
 } from "@/tests/support/placeSteps";
 import { buildFreezer, buildLab } from "@/tests/support/scenarios";
 
@@ -92,6 +93,16 @@ test("a spare stands in for a logger that is being calibrated", async ({
     await app.pressButtons("Back", "Back", "Delete history of Spare");
     await expect(dialog).toContainText("This also deletes records of: Fridge");
   });
+
+  await test.step("of the fridge's two histories, only the ticked one is deleted", async () => {
+    await app.pressButtons("Cancel", "Delete history of Fridge");
+    await app.toggleCheckbox("Spare");
+    await submitDialog(app, "Delete");
+    await expect(app.getText(/^\d+ records$/)).toHaveText([
+      "192 records",
+      "48 records",
+    ]);
+  });
 });
 
 test("a fridge is taken out of use and loses its sensor", async ({
@@ -137,6 +148,16 @@ test("a fridge is taken out of use and loses its sensor", async ({
     await app.getField("Name").fill("Wine cellar");
     await submitDialog(app);
     await expect(app.getControl("heading", "Wine cellar")).toBeVisible();
+    await expect(app.getButton("Sensor")).toContainText("Fridge");
+  });
+
+  await test.step("withdrawing a move to standby brings the sensor back", async () => {
+    await app.pressButtons("Move sensor");
+    await app.chooseOption("On standby");
+    await app.pressButtons("Continue");
+    await confirmChange(app, "Flat battery");
+    await expect(app.getText("No sensor")).toBeVisible();
+    await withdrawEntry(app, "Sensor taken out", "Wrong place");
     await expect(app.getButton("Sensor")).toContainText("Fridge");
   });
 });
