@@ -44,12 +44,12 @@ export const logbook = {
       extremes: "Minimum {{min}}, maximum {{max}}",
     },
     import: "Fichier importé",
-    withdrawn: "Annulée",
+    withdrawn: "Invalidée",
     reinstated: "Rétablie",
     withdraw: {
-      action: "Annuler l’entrée",
-      label: "Annuler l’entrée : {{entry}}",
-      title: "Annuler cette entrée ?",
+      action: "Invalider",
+      label: "Invalider : {{entry}}",
+      title: "Invalider cette entrée ?",
       message:
         "Elle ne compte plus, mais reste barrée dans le journal et les rapports.",
     },
@@ -57,7 +57,8 @@ export const logbook = {
       action: "Rétablir",
       label: "Rétablir : {{entry}}",
       title: "Rétablir cette entrée ?",
-      message: "Elle compte de nouveau. Son annulation reste dans le journal.",
+      message:
+        "Elle compte de nouveau. Son invalidation reste dans le journal.",
     },
     saved: "Inscrit au journal",
   },

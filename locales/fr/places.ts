@@ -110,7 +110,7 @@ export const places = {
     message:
       "Les rapports indiquent ces données. Elles ne changent aucune mesure.",
     renewalMessage:
-      "L’étalonnage le plus récent s’applique. Pour corriger une date, annulez d’abord son entrée dans le journal.",
+      "L’étalonnage le plus récent s’applique. Pour corriger une date, invalidez d’abord son entrée dans le journal.",
     none: "Non renseigné",
     serialNumber: "Numéro de série",
     certificateNumber: "Numéro de certificat",
