@@ -42,6 +42,7 @@ function buildReport({
   channels: allChannels,
   questions,
   unit,
+  doubtfulColumn,
   plan,
 }: LogPreview) {
   const devices = groups(allChannels, ({ deviceLabels }) =>
@@ -52,6 +53,7 @@ function buildReport({
     unit: { ask: "unit", answer: unit },
     dateOrder: { ask: "date order", answer: DATE_ORDER_NAMES[plan.dateOrder] },
     timeZone: { ask: "zone", answer: describeZone(plan.timeZone) },
+    deviceColumn: { ask: "device column", answer: doubtfulColumn?.name },
   };
   return {
     rowCount: sum(channels, ({ rowCount }) => rowCount),

@@ -1,4 +1,4 @@
-import { min } from "d3-array";
+import { min, sort } from "d3-array";
 import type { TaskControl } from "@/types/common/task.types";
 import type { LogOptions } from "@/types/import/logFile.types";
 import type { LogPreview } from "@/types/import/logPreview.types";
@@ -22,6 +22,13 @@ export async function inspectLogFile(
   let summary = await summarizeLog(file, plan, control);
 
   const questions = new Set(draft.questions);
+  const doubtfulColumn = summary.groupColumn;
+  if (doubtfulColumn) {
+    const deviceIndexes = sort([...plan.deviceIndexes, doubtfulColumn.index]);
+    plan = { ...plan, deviceIndexes };
+    summary = await summarizeLog(file, plan, control);
+    questions.add("deviceColumn");
+  }
   if (!options.timeZone) {
     if (summary.isZoneDoubtful) questions.add("timeZone");
     if (summary.skipped.some(({ cause }) => cause === "missingHour")) {
@@ -41,6 +48,7 @@ export async function inspectLogFile(
     plan,
     channels: summary.channels,
     questions: [...questions],
+    doubtfulColumn,
     timeZone: summary.isZoneUsed ? plan.timeZone : null,
   };
 }

@@ -9,6 +9,8 @@ import { forEachRowChunk } from "./text/rowChunks";
 
 /** A channel's rows are released once it holds this many. */
 const BATCH_ROW_COUNT = 5000;
+/** Over all channels. A file with many has smaller batches. */
+const MAX_PENDING_ROW_COUNT = 100_000;
 
 /** Kept beside the previews, so that those stay serializable. */
 export const batchCaches = new WeakMap<ReadPlan, BatchCache>();
@@ -31,7 +33,8 @@ export async function scanLogFile(
   }
   await forEachRowChunk(file, plan, control, async (chunk) => {
     reader.readChunk(chunk);
-    await releaseBatches(BATCH_ROW_COUNT);
+    const channelCount = reader.devices.listBuffers().length;
+    await releaseBatches(Math.min(BATCH_ROW_COUNT, MAX_PENDING_ROW_COUNT / channelCount));
     return true;
   });
   await releaseBatches(1);

@@ -18,13 +18,25 @@ export type LogTimeZone =
   | { kind: "fixed"; offsetSeconds: number }
   | { kind: "named"; name: string };
 
-export type LogQuestion = "unit" | "dateOrder" | "timeZone";
+export type LogChoice = "unit" | "dateOrder" | "timeZone";
+
+export type LogQuestion = LogChoice | "deviceColumn";
+
+/** A column whose values may tell devices apart, although its name does not say so. */
+export interface GroupColumn {
+  index: number;
+  name: string;
+  /** Its first few distinct values. */
+  examples: string[];
+}
 
 /** An option overrides the file's header, but never a unit or an offset that a row states itself. */
 export interface LogOptions {
   unit?: LogUnit;
   dateOrder?: DateOrder;
   timeZone?: LogTimeZone;
+  /** Whether a column names devices, by its index. */
+  deviceColumns?: Record<number, boolean>;
   /** Later rows are skipped as `futureTime`. */
   latestTime?: UnixSeconds;
 }
@@ -87,7 +99,7 @@ export interface SeriesPoint extends TimeSpan {
 
 /** One temperature column of one device, with its humidity. */
 export interface LogChannel {
-  /** The same for every inspection of a file, whatever the options. */
+  /** The same for every inspection of a file, unless `deviceColumns` differs. */
   id: string;
   /** The cells that name the device, such as its name and id. Empty when no column does. */
   deviceLabels: string[];

@@ -1,6 +1,7 @@
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type {
   DateOrder,
+  GroupColumn,
   LogChannel,
   LogQuestion,
   LogTimeZone,
@@ -38,6 +39,14 @@ export interface LogLayout {
   channels: ChannelColumns[];
 }
 
+/** An unused column whose values are watched for signs of several devices. */
+export interface DeviceCandidate {
+  index: number;
+  name: string;
+  /** True when it is named like a status, such as "Type" or "Alarm". */
+  isStatus: boolean;
+}
+
 /** Everything that determines how a file's rows become records. */
 export interface ReadPlan extends LogLayout {
   dateOrder: DateOrder;
@@ -45,6 +54,7 @@ export interface ReadPlan extends LogLayout {
   /** 1 when the oldest row comes first, -1 when the newest does. */
   direction: 1 | -1;
   latestTime: UnixSeconds;
+  deviceCandidates: DeviceCandidate[];
 }
 
 export interface LogPreview {
@@ -52,6 +62,8 @@ export interface LogPreview {
   channels: LogChannel[];
   /** While one is open, the preview rests on a suggested answer and the file cannot be read. */
   questions: LogQuestion[];
+  /** What the question `deviceColumn` is about. The suggested answer is that it names devices. */
+  doubtfulColumn: GroupColumn | null;
   /** Null when the rows state their own unit. */
   unit: LogUnit | null;
   /** Null when times are numbers. */

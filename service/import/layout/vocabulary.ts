@@ -88,3 +88,17 @@ const DEVICE_WORDS = [
 export const DEVICE_COLUMN_NAME = new RegExp(
   `^(?:(?:${DEVICE_WORDS})(?: |$)){1,4}$`,
 );
+
+/** Marks a column that describes a row's condition. */
+export const STATUS_WORDS = compileWords(
+  "status|state|flags?|\\S*alarm\\S*|alert\\S*|events?|type|mode|quality|conditions?|weather|wind|direction",
+  "door|motion|batt\\S*|signal|units?|comments?|notes?|remarks?|mark(ed|er)?",
+  "zustand|ereignis|typ|t.r|kommentar|bemerkung|.tat|statut|commentaire|estado|tipo|comentario",
+);
+
+export const STATUS_VALUE =
+  /^(|ok|normal|good|alarm|alert|warning|error|high|low|on|off|open|closed?|yes|no|true|false|nan?|n a|null|none)$/;
+
+export const CALENDAR_WORDS = compileWords(
+  "year|month|week|(week)?day|hour|minute|seconds?|jahr|monat|woche(ntag)?|stunde|jour|mois|dia|mes",
+);

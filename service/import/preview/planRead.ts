@@ -6,6 +6,8 @@ import {
 import { PLAUSIBLE_TIMES, readRowTime } from "@/service/import/cells/timeCell";
 import { detectDateOrders } from "@/service/import/layout/dateOrder";
 import { detectLayout } from "@/service/import/layout/detectLayout";
+import { findDeviceCandidates } from "@/service/import/layout/deviceCandidates";
+import { listColumns } from "@/service/import/layout/findTables";
 import { listUsedIndexes } from "@/service/import/layout/tableLayout";
 import { findZoneHint } from "@/service/import/layout/zoneHints";
 import { isFilled } from "@/service/import/text/rowChunks";
@@ -59,7 +61,7 @@ export async function planRead(
   file: InputFile,
   options: LogOptions,
   signal: AbortSignal,
-): Promise<Omit<LogPreview, "channels" | "timeZone">> {
+): Promise<Omit<LogPreview, "channels" | "timeZone" | "doubtfulColumn">> {
   // These steps usually stop after the first chunk, so they report no progress.
   const control = { signal, onProgress: () => undefined };
   const { table, layout } = await detectLayout(file, control);
@@ -93,7 +95,12 @@ export async function planRead(
     dateOrder: likely.length > 1,
     timeZone: zoneHint.isDoubtful,
   };
-  const usedIndexes = listUsedIndexes(layout);
+  const { deviceColumns = {} } = options;
+  const columns = listColumns(table);
+  const deviceIndexes = columns
+    .map(({ index }) => index)
+    .filter((index) => deviceColumns[index] ?? layout.deviceIndexes.includes(index));
+  const usedIndexes = listUsedIndexes({ ...layout, deviceIndexes });
 
   return {
     questions: (["unit", "dateOrder", "timeZone"] as const).filter(
@@ -116,6 +123,10 @@ export async function planRead(
       timeZone: options.timeZone ?? zoneHint.timeZone,
       direction: trend < 0 ? -1 : 1,
       latestTime,
+      deviceIndexes,
+      deviceCandidates: findDeviceCandidates(
+        columns.filter(({ index }) => !usedIndexes.includes(index) && !(index in deviceColumns)),
+      ),
     },
   };
 }

@@ -3,7 +3,7 @@ import { BatchCache } from "@/service/import/BatchCache";
 import { batchCaches, scanLogFile } from "@/service/import/readLogFile";
 import { createRefusal } from "@/service/import/refusal";
 import type { TaskControl } from "@/types/common/task.types";
-import type { LogChannel, SkippedRows } from "@/types/import/logFile.types";
+import type { GroupColumn, LogChannel, SkippedRows } from "@/types/import/logFile.types";
 import type { ReadPlan } from "@/types/import/logPreview.types";
 import type { InputFile } from "@/types/platform/services.types";
 import { ChannelSummary } from "./ChannelSummary";
@@ -29,6 +29,7 @@ interface LogSummary {
   channels: LogChannel[];
   /** Of the whole file, including the channels that have no record. A cause can occur more than once. */
   skipped: SkippedRows[];
+  groupColumn: GroupColumn | null;
   isZoneUsed: boolean;
   isZoneDoubtful: boolean;
 }
@@ -66,6 +67,7 @@ export async function summarizeLog(
       ...sharedSkips,
       ...buffers.flatMap(({ skips }) => skips.listSkippedRows()),
     ],
+    groupColumn: reader.devices.findGroupColumn(),
     isZoneUsed: reader.isZoneUsed,
     isZoneDoubtful: reader.isZoneDoubtful,
   };

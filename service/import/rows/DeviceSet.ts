@@ -1,7 +1,10 @@
+import { greatest } from "d3-array";
 import { createRefusal } from "@/service/import/refusal";
+import type { GroupColumn } from "@/types/import/logFile.types";
 import type { ReadPlan } from "@/types/import/logPreview.types";
 import { ChannelBuffer } from "./ChannelBuffer";
 import { createDayPeriodCheck } from "./dayPeriodCheck";
+import { GroupDetector } from "./GroupDetector";
 import { WallTimeConverter } from "./WallTimeConverter";
 import { createOffsetChangeLookup } from "./zoneOffsets";
 
@@ -12,6 +15,7 @@ const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@])/;
 interface Device {
   converter: WallTimeConverter;
   checkDayPeriod(wallTime: number, line: number): void;
+  groupDetectors: GroupDetector[];
   /** In the order of the plan's channels. */
   buffers: ChannelBuffer[];
 }
@@ -33,6 +37,14 @@ export class DeviceSet {
     return this.listDevices().flatMap(({ buffers }) => buffers);
   }
 
+  /** Returns the column that most probably splits one of the devices into several. */
+  findGroupColumn(): GroupColumn | null {
+    const detectors = this.listDevices()
+      .flatMap(({ groupDetectors }) => groupDetectors)
+      .filter((detector) => detector.mayNameDevices);
+    return greatest(detectors, (detector) => detector.hasSeparateSeries)?.describeColumn() ?? null;
+  }
+
   resolveDevice(cells: string[], line: number): Device {
     let key = "";
     for (const index of this.plan.deviceIndexes) key += `${cells[index]}\n`;
@@ -40,7 +52,7 @@ export class DeviceSet {
   }
 
   private addDevice(key: string, cells: string[], line: number): Device {
-    const { channels, deviceIndexes, direction } = this.plan;
+    const { channels, deviceIndexes, deviceCandidates, direction } = this.plan;
     const channelCount = (this.devices.size + 1) * channels.length;
     if (channelCount > MAX_CHANNELS)
       throw createRefusal(
@@ -54,6 +66,7 @@ export class DeviceSet {
     const device = {
       converter: new WallTimeConverter(this.getOffsetChange, direction),
       checkDayPeriod: createDayPeriodCheck(direction),
+      groupDetectors: deviceCandidates.map((candidate) => new GroupDetector(candidate, direction)),
       buffers: channels.map(
         ({ name, temperatureIndex }) =>
           new ChannelBuffer({

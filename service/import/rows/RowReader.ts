@@ -111,6 +111,8 @@ export class RowReader {
     if (time === null) return this.skips.countRow("missingHour", line);
     if (time > latestTime) return this.skips.countRow("futureTime", line);
 
+    for (const detector of device.groupDetectors)
+      detector.addRow(cells, time, this.valueReaders[0].readTemperature(cells));
     for (let index = 0; index < device.buffers.length; index++) {
       const { readTemperature, readHumidity } = this.valueReaders[index];
       device.buffers[index].addRow(

@@ -1,0 +1,38 @@
+import { isClockCell } from "@/service/import/cells/clockText";
+import { isFilled } from "@/service/import/text/rowChunks";
+import type { DeviceCandidate } from "@/types/import/logPreview.types";
+import type { Column } from "./findTables";
+import { hasDate } from "./rowKinds";
+import {
+  CALENDAR_WORDS,
+  HUMIDITY_WORDS,
+  NON_READING_WORDS,
+  STATUS_WORDS,
+  TEMPERATURE_WORDS,
+} from "./vocabulary";
+
+/** A negative or fractional number, or a percentage. A short unit may follow. */
+const MEASUREMENT_PATTERN = /^(-\d+([.,]\d+)?|\d+[.,]\d+|\d+ ?%)\D{0,6}$/;
+const INTEGER_PATTERN = /^\d+$/;
+const QUANTITY_WORDS = [TEMPERATURE_WORDS, HUMIDITY_WORDS, NON_READING_WORDS];
+
+function createCandidate({ index, headerCells, words, samples }: Column): DeviceCandidate | null {
+  const cells = samples.filter(isFilled);
+  if (cells.length < samples.length / 2) return null;
+  const isTime = CALENDAR_WORDS.test(words) || isClockCell(cells[0]) || hasDate([cells[0]]);
+  const isInteger = cells.every((cell) => INTEGER_PATTERN.test(cell));
+  const isMeasurement =
+    cells.some((cell) => MEASUREMENT_PATTERN.test(cell)) ||
+    (isInteger && QUANTITY_WORDS.some((pattern) => pattern.test(words)));
+  if (isTime || isMeasurement) return null;
+  return {
+    index,
+    name: headerCells.join(" ") || String(index + 1),
+    isStatus: STATUS_WORDS.test(words),
+  };
+}
+
+/** Returns the columns that could name devices: those that are mostly filled, and hold neither a time nor a measurement. */
+export function findDeviceCandidates(columns: Column[]): DeviceCandidate[] {
+  return columns.flatMap((column) => createCandidate(column) ?? []);
+}

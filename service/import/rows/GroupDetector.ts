@@ -1,0 +1,90 @@
+import type { CellValue } from "@/service/import/cells/numberCell";
+import { normalizeName, STATUS_VALUE } from "@/service/import/layout/vocabulary";
+import type { GroupColumn } from "@/types/import/logFile.types";
+import type { DeviceCandidate } from "@/types/import/logPreview.types";
+import type { Hundredths, UnixSeconds } from "@/types/sensor/measurement.types";
+
+/** A column with more distinct values is an id or a measurement. */
+const MAX_GROUP_COUNT = 200;
+const EXAMPLE_COUNT = 3;
+const MIN_INTERLEAVED_FRACTION = 0.2;
+/** How much smoother the temperature must be within the groups than across them. */
+const SMOOTHNESS_FACTOR = 3;
+
+/** The rows that share a value. The fields describe the latest of them. */
+interface Group {
+  time: UnixSeconds;
+  temperature: Hundredths;
+  successor?: Group;
+}
+
+/** Groups rows by one column's value, and judges whether the groups could be devices. */
+export class GroupDetector {
+  private readonly groups = new Map<string, Group>();
+  private previous: Group | undefined;
+  private rowCount = 0;
+  /** Changes of group at which the time does not advance. */
+  private restartCount = 0;
+  /** Changes to a group that has earlier rows. */
+  private returnCount = 0;
+  /** Returns that follow the same group as the time before. */
+  private cycleCount = 0;
+  private stepSumWithinGroups = 0;
+  private stepSumAcrossGroups = 0;
+
+  constructor(
+    private readonly candidate: DeviceCandidate,
+    private readonly direction: number,
+  ) {}
+
+  /** True when the groups repeat each other's times, take turns, or each follow a temperature of their own. */
+  get hasSeparateSeries(): boolean {
+    const { groups, rowCount } = this;
+    return (
+      this.restartCount >= groups.size / 2 ||
+      this.cycleCount >= (rowCount - groups.size) / 2 ||
+      (this.returnCount >= rowCount * MIN_INTERLEAVED_FRACTION &&
+        this.stepSumWithinGroups * SMOOTHNESS_FACTOR < this.stepSumAcrossGroups)
+    );
+  }
+
+  /** Names that repeat are reason enough to ask. Numbers and statuses need separate series. */
+  get mayNameDevices(): boolean {
+    const { size } = this.groups;
+    if (size < 2 || size > Math.min(MAX_GROUP_COUNT, Math.ceil(this.rowCount / 2))) return false;
+    const values = [...this.groups.keys()].map(normalizeName).filter((value) => !STATUS_VALUE.test(value));
+    const hasNames = !this.candidate.isStatus && values.some((value) => /\D/.test(value));
+    return hasNames || (values.length > 0 && this.hasSeparateSeries);
+  }
+
+  describeColumn(): GroupColumn {
+    const { index, name } = this.candidate;
+    const examples = [...this.groups.keys()].filter(Boolean).slice(0, EXAMPLE_COUNT);
+    return { index, name, examples };
+  }
+
+  addRow(cells: string[], time: UnixSeconds, temperature: CellValue): void {
+    const { groups, previous } = this;
+    if (groups.size > MAX_GROUP_COUNT || typeof temperature !== "number") return;
+    const value = (cells[this.candidate.index] ?? "").trim();
+    const known = groups.get(value);
+    const group = known ?? { time, temperature };
+    if (!known) groups.set(value, group);
+    if (previous && previous !== group) {
+      if ((time - previous.time) * this.direction <= 0) this.restartCount++;
+      if (known) this.countReturn(previous, known, temperature);
+      previous.successor = group;
+    }
+    group.time = time;
+    group.temperature = temperature;
+    this.previous = group;
+    this.rowCount++;
+  }
+
+  private countReturn(previous: Group, group: Group, temperature: Hundredths): void {
+    this.returnCount++;
+    if (previous.successor === group) this.cycleCount++;
+    this.stepSumWithinGroups += Math.abs(temperature - group.temperature);
+    this.stepSumAcrossGroups += Math.abs(temperature - previous.temperature);
+  }
+}
