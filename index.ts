@@ -10,6 +10,7 @@ import {
 } from "@/service/platform/databaseFiles.service";
 import {
   deleteExpiredExports,
+  deletePickedCopies,
   fileService,
 } from "@/service/platform/files.service";
 import { lifecycleService } from "@/service/platform/lifecycle.service";
@@ -34,6 +35,7 @@ const services: Services = {
 };
 
 deleteExpiredExports().catch(ignoreError);
+deletePickedCopies().catch(ignoreError);
 
 registerRootComponent(() =>
   createElement(App, { services, DateInput: NativeDateInput }),

@@ -8,6 +8,8 @@ import { createSensorService } from "./commands/sensor.service";
 import { createSensorSettingsService } from "./commands/sensorSettings.service";
 import { createSessionService } from "./commands/session.service";
 import { createCsvService } from "./export/csv.service";
+import { createImportService } from "./import/import.service";
+import { discardStagedHistories } from "./import/importLogFile";
 import { createHistoryService } from "./queries/history.service";
 import { createRadioContext } from "./radioContext";
 import { createRecoveryService } from "./recovery/recovery.service";
@@ -51,6 +53,7 @@ export async function createAppCore(
   storage.placeRegistry.refreshErrors.addListener(backgroundErrors.setValue);
   // Resumes the jobs that a kill or a failure interrupted.
   storage.jobs.runAllQueues().catch(backgroundErrors.setValue);
+  discardStagedHistories(storage).catch(backgroundErrors.setValue);
 
   return {
     ...storage,
@@ -67,6 +70,7 @@ export async function createAppCore(
     csv: createCsvService(storage, services.files),
     reports: createReportService(storage, services.files),
     backups: createBackupService(storage, services.files),
+    imports: createImportService(storage, services.files, tasks),
     recovery: createRecoveryService(database),
     acquireWakeLock: services.lifecycle.acquireWakeLock,
 

@@ -27,6 +27,7 @@ export const browserFileService: FileService = {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;
     if (!file) return null;
     return {
+      name: file.name,
       byteLength: file.size,
       readBytes: async (offset, byteCount) =>
         new Uint8Array(

@@ -17,14 +17,20 @@ export function insertSensor(
   );
 }
 
+export async function updateSensorKind(
+  sql: SqlConnection,
+  sensorId: number,
+  kind: SensorKind,
+): Promise<void> {
+  await sql.runStatement("UPDATE sensor SET kind = ? WHERE id = ?", [kind, sensorId]);
+}
+
 /** Hides a sensor and releases its keys. A job then deletes its data. */
 export async function markSensorRemoved(
   sql: SqlConnection,
   sensorId: number,
 ): Promise<void> {
-  await sql.runStatement("UPDATE sensor SET kind = 'removed' WHERE id = ?", [
-    sensorId,
-  ]);
+  await updateSensorKind(sql, sensorId, "removed");
   await sql.runStatement("DELETE FROM sensor_key WHERE sensor_id = ?", [
     sensorId,
   ]);

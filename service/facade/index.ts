@@ -18,6 +18,7 @@ export function createFacade(core: AppCore) {
     csv: core.csv,
     downloads: createDownloadFacade(core),
     history: core.history,
+    imports: core.imports,
     logbook: core.logbook,
     passwords: createPasswordFacade(core),
     places: core.places,

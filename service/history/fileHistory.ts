@@ -1,4 +1,4 @@
-import { insertSensor } from "@/service/database/sensor.queries";
+import { insertSensor, updateSensorKind } from "@/service/database/sensor.queries";
 import {
   assignSensorKeys,
   readKeyOwners,
@@ -6,18 +6,31 @@ import {
 import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
 import type { SqlConnection } from "@/types/platform/database.types";
 
-/**
- * Resolves to the `sensorId` under which an imported file's records are stored, creating it if needed.
- * `key` identifies the import on every phone.
- */
-export async function createFileHistory(
+interface FileIdentity {
+  /** Identifies the import on every phone. */
+  key: string;
+  name: string;
+}
+
+/** Turns a staged history, which no backup includes, into that of an imported file. */
+export async function commitFileHistory(
   sql: SqlConnection,
-  { key, name }: { key: string; name: string },
-): Promise<number> {
-  const existingId = (await readKeyOwners(sql, [key])).at(0)?.sensorId;
-  if (existingId) return existingId;
-  const sensorId = await insertSensor(sql, "file");
+  sensorId: number,
+  { key, name }: FileIdentity,
+): Promise<void> {
+  await updateSensorKind(sql, sensorId, "file");
   await updateSensorProfile(sql, sensorId, { deviceId: key, deviceName: name });
   await assignSensorKeys(sql, sensorId, [key]);
+}
+
+/** Resolves to the `sensorId` under which an imported file's records are stored, creating it if needed. */
+export async function createFileHistory(
+  sql: SqlConnection,
+  identity: FileIdentity,
+): Promise<number> {
+  const existingId = (await readKeyOwners(sql, [identity.key])).at(0)?.sensorId;
+  if (existingId) return existingId;
+  const sensorId = await insertSensor(sql, "staged");
+  await commitFileHistory(sql, sensorId, identity);
   return sensorId;
 }

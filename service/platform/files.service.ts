@@ -5,9 +5,9 @@ import { shareAsync } from "expo-sharing";
 import { PAGE_MARGIN, PAGE_SIZES } from "@/constants/export";
 import type {
   FileService,
-  InputFile,
   OutputFile,
   PaperSize,
+  PickedFile,
 } from "@/types/platform/services.types";
 
 const EXPORT_RETENTION_MS = 24 * 60 * 60 * 1000;
@@ -81,12 +81,27 @@ async function sharePdf(
   await shareAsync(namedFile.uri, { mimeType: "application/pdf" });
 }
 
-async function pickFile(): Promise<InputFile | null> {
+function getPickedDirectory(): Directory {
+  return new Directory(Paths.cache, "picked");
+}
+
+/** Deletes the copies that were still open when the app was killed. */
+export async function deletePickedCopies(): Promise<void> {
+  const directory = getPickedDirectory();
+  if (directory.exists) directory.delete();
+}
+
+async function pickFile(): Promise<PickedFile | null> {
   const result = await getDocumentAsync({ copyToCacheDirectory: true });
   if (result.canceled) return null;
-  const cachedCopy = new File(result.assets[0].uri);
+  const [{ uri, name }] = result.assets;
+  const directory = getPickedDirectory();
+  directory.create({ intermediates: true, idempotent: true });
+  const cachedCopy = new File(directory, String(Date.now()));
+  await new File(uri).move(cachedCopy);
   const handle = cachedCopy.open(FileMode.ReadOnly);
   return {
+    name,
     byteLength: cachedCopy.size,
     async readBytes(offset, byteCount) {
       handle.offset = offset;

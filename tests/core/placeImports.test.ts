@@ -1,41 +1,24 @@
-import { createFileHistory } from "@/service/history/fileHistory";
-import { writeRecords } from "@/service/history/writeRecords";
-import { attachImport } from "@/service/places/attachImport";
 import { createBackup, restoreText } from "@/tests/support/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { convertRowToRecord } from "@/tests/support/logs";
-import {
-  accessPlace,
-  buildRows,
-  daysAgo,
-  launchFridge,
-} from "@/tests/support/placeFixtures";
+import { buildLogLines, importFile, previewFile } from "@/tests/support/importFixtures";
+import { accessPlace, buildRows, daysAgo, launchFridge } from "@/tests/support/placeFixtures";
 import { launchApp } from "@/tests/support/testApp";
 
 registerVirtualTime();
 
 const FILE_ROWS = buildRows(daysAgo(20) + 30, daysAgo(1), [], { celsius: 7 });
+const FILE_LINES = buildLogLines(FILE_ROWS);
+/** Ten days before the log and one inside it. */
+const FILLING_COUNT = 11 * 288;
 
 let app;
 let sensor;
 let fridge;
-
-function importFile(fileName, destination = fridge.id) {
-  return app.core.registry.updateSensors(async (sql) => {
-    const sensorId = await createFileHistory(sql, {
-      key: `key of ${fileName}`,
-      name: fileName,
-    });
-    await writeRecords(sql, sensorId, FILE_ROWS.map(convertRowToRecord));
-    return attachImport(sql, { sensorId, fileName, destination });
-  });
-}
+let outcome;
 
 beforeEach(async () => {
-  ({ app, sensor, fridge } = await launchFridge([
-    [daysAgo(5), daysAgo(4), undefined],
-  ]));
-  await importFile("export.csv");
+  ({ app, sensor, fridge } = await launchFridge([[daysAgo(5), daysAgo(4), undefined]]));
+  [outcome] = await importFile(app, FILE_LINES, [fridge.id]);
 });
 
 test("a file fills only the time for which the place has no log", async () => {
@@ -47,6 +30,10 @@ test("a file fills only the time for which the place has no log", async () => {
   ]);
 });
 
+test("the outcome counts only the records that the place has gained", () => {
+  expect(outcome).toEqual({ placeId: fridge.id, recordCount: FILE_ROWS.length, addedRecordCount: FILLING_COUNT });
+});
+
 test("a file that fills the gaps completes the period", async () => {
   expect(await fridge.readVerdict()).toMatchObject({
     status: "inRange",
@@ -55,7 +42,28 @@ test("a file that fills the gaps completes the period", async () => {
 });
 
 test("importing twice changes nothing", async () => {
-  expect(await importFile("copy.csv")).toBeNull();
+  const backup = await createBackup(app);
+  await importFile(app, FILE_LINES, [fridge.id]);
+  expect(await createBackup(app)).toBe(backup);
+});
+
+test("importing twice reports that no record was added", async () => {
+  expect(await importFile(app, FILE_LINES, [fridge.id])).toMatchObject([{ addedRecordCount: 0 }]);
+});
+
+test("the preview of a second import names the place of the first", async () => {
+  const { preview } = await previewFile(app, FILE_LINES);
+  expect(Object.values(preview.earlierPlaceIds)).toEqual([fridge.id]);
+});
+
+test("another logger's file with the same name and times is no second import", async () => {
+  const lines = buildLogLines(FILE_ROWS.map(([time]) => [time, 3, 50]));
+  expect((await previewFile(app, lines)).preview.earlierPlaceIds).toEqual({});
+});
+
+test("a longer export adds only its new rows", async () => {
+  const lines = buildLogLines(buildRows(daysAgo(21) + 30, daysAgo(1)));
+  expect(await importFile(app, lines, [fridge.id])).toMatchObject([{ addedRecordCount: 288 }]);
 });
 
 test("a log that is downloaded later takes the place of the file", async () => {
@@ -69,8 +77,22 @@ test("an import can be withdrawn", async () => {
   expect(fridge.getOverview().span.from).toBe(daysAgo(10));
 });
 
+test("a withdrawn file can be imported again", async () => {
+  await fridge.withdrawEntry({ type: "import" });
+  expect(await importFile(app, FILE_LINES, [fridge.id])).toEqual([outcome]);
+});
+
+test("reinstating an import after a second one counts no record twice", async () => {
+  const { recordCount } = fridge.getOverview();
+  await fridge.withdrawEntry({ type: "import" });
+  await importFile(app, FILE_LINES, [fridge.id]);
+  const [{ withdrawals }] = (await fridge.readItems()).filter((item) => item.isWithdrawn);
+  await fridge.applyChange({ type: "withdrawal", entryId: withdrawals[0].id });
+  expect(fridge.getOverview().recordCount).toBe(recordCount);
+});
+
 test("a file can go into a new place", async () => {
-  const { placeId } = await importFile("van.csv", { name: "Van" });
+  const [{ placeId }] = await importFile(app, FILE_LINES, [{ name: "Van" }]);
   expect(accessPlace(app, placeId).getOverview()).toMatchObject({
     name: "Van",
     sensorId: null,
@@ -95,4 +117,33 @@ test("an import travels in a backup", async () => {
   expect(other.facade.places.current.getValue()).toEqual([
     fridge.getOverview(),
   ]);
+});
+
+describe("two phones that import the same file and swap backups", () => {
+  const rows = buildRows(daysAgo(30), daysAgo(29), [[daysAgo(29.5), daysAgo(29.25), 12]]);
+  let recordCount;
+  let places;
+
+  beforeEach(async () => {
+    ({ recordCount } = fridge.getOverview());
+    const other = await launchApp();
+    await restoreText(other, await createBackup(app));
+    const otherFridge = accessPlace(other, other.facade.places.current.getValue()[0].id);
+    await importFile(app, buildLogLines(rows), [fridge.id]);
+    await importFile(other, buildLogLines(rows), [otherFridge.id]);
+    await fridge.addNote(await fridge.readExcursions(), "Door open");
+    await otherFridge.addNote(await otherFridge.readExcursions(), "Stock checked");
+    await restoreText(other, await createBackup(app));
+    await restoreText(app, await createBackup(other));
+    places = [fridge, otherFridge];
+  });
+
+  test("count each record once", () => {
+    expect(places.map((place) => place.getOverview().recordCount - recordCount)).toEqual([rows.length, rows.length]);
+  });
+
+  test("have one excursion, with the notes of both", async () => {
+    for (const place of places)
+      expect(await place.readExcursions()).toMatchObject([{ notes: [{}, {}] }]);
+  });
 });

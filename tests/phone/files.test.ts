@@ -5,6 +5,7 @@ import { shareAsync } from "expo-sharing";
 import { buildFileName } from "@/service/export/fileName";
 import {
   deleteExpiredExports,
+  deletePickedCopies,
   fileService,
 } from "@/service/platform/files.service";
 import { fileLogStore } from "@/service/platform/logStore.service";
@@ -135,6 +136,12 @@ describe("a picked file", () => {
     expect(String(await (await fileService.pickFile()).readBytes(3, 4))).toBe(
       "3456",
     );
+  });
+
+  test("has its cached copy deleted at the next launch, if it was never closed", async () => {
+    await fileService.pickFile();
+    await deletePickedCopies();
+    expect(countCachedFiles()).toBe(0);
   });
 
   test("has its cached copy deleted when it is closed", async () => {

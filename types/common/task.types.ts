@@ -1,4 +1,5 @@
 import type { RestoreOutcome } from "@/types/backup/backup.types";
+import type { ImportOutcome } from "@/types/import/import.types";
 import type { ErrorInfo } from "./error.types";
 
 /** Cancellation and progress reporting for a long-running operation. */
@@ -11,7 +12,7 @@ export interface TaskControl {
 /** Each kind of long task, with the value that it resolves to. */
 export interface TaskResults {
   deletion: unknown;
-  import: unknown;
+  import: ImportOutcome;
   restore: RestoreOutcome;
 }
 

@@ -109,13 +109,17 @@ export interface InputFile {
   closeFile(): void;
 }
 
+export interface PickedFile extends InputFile {
+  name: string;
+}
+
 export type PaperSize = "A4" | "Letter";
 
 export interface FileService {
   createFile(fileName: string): OutputFile;
   sharePdf(html: string, fileName: string, paperSize: PaperSize): Promise<void>;
   /** Resolves to null when the user cancels. */
-  pickFile(): Promise<InputFile | null>;
+  pickFile(): Promise<PickedFile | null>;
 }
 
 export interface LifecycleService {

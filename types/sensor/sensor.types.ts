@@ -45,7 +45,7 @@ export interface NearbySensor extends Measurement {
  * What a row of `sensor` holds: a device and its log, a device's spot readings, an imported file,
  * or an entry whose data is being merged or deleted. Only devices are listed as sensors.
  */
-export type SensorKind = "device" | "spot" | "file" | "removed";
+export type SensorKind = "device" | "spot" | "file" | "staged" | "removed";
 
 /** The stored attributes of a sensor that are not derived from its records. */
 export interface SensorProfile {

@@ -4,7 +4,7 @@ export const SENSOR_SCHEMA = `
 
   CREATE TABLE sensor (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
-    kind TEXT NOT NULL CHECK (kind IN ('device', 'spot', 'file', 'removed')),
+    kind TEXT NOT NULL CHECK (kind IN ('device', 'spot', 'file', 'staged', 'removed')),
     -- The device that a row of kind 'spot' belongs to.
     owner_id INTEGER UNIQUE REFERENCES sensor ON DELETE CASCADE,
     device_id TEXT NOT NULL DEFAULT '',

@@ -1,0 +1,3 @@
+export { formatUtcOffset } from "@/service/export/timestampFormat";
+export { DATE_ORDERS } from "@/service/import/cells/dateText";
+export { parseZoneText } from "@/service/import/zoneText";

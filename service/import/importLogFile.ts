@@ -1,0 +1,115 @@
+import { groups, sum } from "d3-array";
+import { generateRandomIds } from "@/service/database/logbook.queries";
+import { insertSensor, readSensorIds } from "@/service/database/sensor.queries";
+import { commitFileHistory } from "@/service/history/fileHistory";
+import { writeRecords } from "@/service/history/writeRecords";
+import { appendEntries } from "@/service/logbook/logbookStore";
+import { attachImport } from "@/service/places/attachImport";
+import { draftDestination } from "@/service/places/draftChange";
+import { forgetSensor } from "@/service/sensors/deleteSensorData";
+import type { StorageContext } from "@/service/storageContext";
+import type { TaskControl } from "@/types/common/task.types";
+import type { HistoryRecord } from "@/types/history/record.types";
+import type { ImportDestination, ImportOutcome, ImportTarget, PlaceImport } from "@/types/import/import.types";
+import type { LogBatch } from "@/types/import/logFile.types";
+import type { LogPreview } from "@/types/import/logPreview.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import type { PickedFile } from "@/types/platform/services.types";
+import { assertNotAborted, ignoreError } from "@/utils/async/appError";
+import { readLogFile } from "./readLogFile";
+
+interface ImportRequest {
+  file: PickedFile;
+  preview: LogPreview;
+  targets: ImportTarget[];
+}
+
+interface StagedChannel extends ImportTarget {
+  sensorId: number;
+  recordCount: number;
+}
+
+function convertBatchToRecords({ timestamps, temperatures, humidities }: LogBatch["columns"]): HistoryRecord[] {
+  return timestamps.map((timestamp, index) => ({
+    timestamp,
+    temperature: temperatures[index],
+    humidity: humidities[index],
+    batteryPercent: null,
+    clockShift: 0,
+  }));
+}
+
+/** Writes each target's records to a staged history, one batch a transaction. */
+async function stageChannels(
+  { database }: StorageContext,
+  { file, preview, targets }: ImportRequest,
+  control: TaskControl,
+): Promise<StagedChannel[]> {
+  const channels = new Map<string, StagedChannel>();
+  await database.runTransaction(async (sql) => {
+    for (const target of targets) {
+      const sensorId = await insertSensor(sql, "staged");
+      channels.set(target.channelId, { ...target, sensorId, recordCount: 0 });
+    }
+  });
+  await readLogFile(file, preview, control, async ({ channelId, columns }) => {
+    const channel = channels.get(channelId);
+    if (!channel) return;
+    channel.recordCount += await database.runTransaction((sql) =>
+      writeRecords(sql, channel.sensorId, convertBatchToRecords(columns)),
+    );
+  });
+  return [...channels.values()];
+}
+
+function getDestinationKey(destination: ImportDestination): string {
+  return typeof destination === "string" ? destination : JSON.stringify([destination.name, destination.site]);
+}
+
+/** `channels` share their destination. One that adds no record stays staged. */
+async function commitChannels(sql: SqlConnection, channels: StagedChannel[], fileName: string): Promise<PlaceImport> {
+  const { placeId, drafts } = await draftDestination(sql, channels[0].destination);
+  await appendEntries(sql, drafts);
+  let addedRecordCount = 0;
+  for (const { sensorId } of channels) {
+    const addedCount = await attachImport(sql, { sensorId, fileName, placeId });
+    if (addedCount === 0) continue;
+    const [key] = await generateRandomIds(sql, 1);
+    await commitFileHistory(sql, sensorId, { key, name: fileName });
+    addedRecordCount += addedCount;
+  }
+  const recordCount = sum(channels, (channel) => channel.recordCount);
+  return { placeId, recordCount, addedRecordCount };
+}
+
+/** Deletes the records that an import wrote but did not commit. No import may be writing. */
+export async function discardStagedHistories({ database, registry }: StorageContext): Promise<void> {
+  const sensorIds = await database.runRead((sql) => readSensorIds(sql, "staged"));
+  for (const sensorId of sensorIds) await forgetSensor(registry, sensorId);
+}
+
+/** Imports all targets or none: no place and no backup has the records before the last transaction. */
+export async function importLogFile(
+  storage: StorageContext,
+  request: ImportRequest,
+  control: TaskControl,
+): Promise<ImportOutcome> {
+  const fileName = request.file.name;
+  try {
+    const staged = await stageChannels(storage, request, control);
+    return await storage.registry.updateSensors(async (sql) => {
+      assertNotAborted(control.signal);
+      // Throws for a place that a merge has removed in the meantime.
+      storage.placeRegistry.getPlaces(
+        staged.map(({ destination }) => destination).filter((destination) => typeof destination === "string"),
+      );
+      const places = [];
+      for (const [, channels] of groups(staged, ({ destination }) => getDestinationKey(destination)))
+        places.push(await commitChannels(sql, channels, fileName));
+      return { fileName, places };
+    });
+  } finally {
+    // After a failure here, the next import or the next start deletes them.
+    await discardStagedHistories(storage).catch(ignoreError);
+  }
+}
