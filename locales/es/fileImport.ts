@@ -65,7 +65,7 @@ export const fileImport = {
     "added_other": "{{count, grouped}} registros añadidos",
     "covered_one": "{{count, grouped}} fila no se usa porque esta ubicación ya tiene registros de ese momento.",
     "covered_other": "{{count, grouped}} filas no se usan porque esta ubicación ya tiene registros de ese periodo.",
-    "noLimits": "Esta ubicación aún no tiene límites, así que su informe no da veredicto.",
+    "noLimits": "Esta ubicación aún no tiene límites, así que su informe no la evalúa.",
     "importAnother": "Importar otro archivo"
   }
 };

@@ -65,7 +65,7 @@ export const fileImport = {
     "added_other": "{{count, grouped}} relevés ajoutés",
     "covered_one": "{{count, grouped}} ligne n’est pas utilisée, car cet emplacement a déjà des relevés à ce moment.",
     "covered_other": "{{count, grouped}} lignes ne sont pas utilisées, car cet emplacement a déjà des relevés sur cette période.",
-    "noLimits": "Cet emplacement n’a pas encore de seuils : son rapport ne donne aucun verdict.",
+    "noLimits": "Cet emplacement n’a pas encore de seuils : son rapport ne donne aucune évaluation.",
     "importAnother": "Importer un autre fichier"
   }
 };
