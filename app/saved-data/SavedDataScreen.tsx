@@ -9,7 +9,7 @@ import { SitePicker } from "@/components/place/SitePicker";
 import { SensorMatchDialog } from "@/components/sensor/SensorMatchDialog";
 import { SensorMatchNotice } from "@/components/sensor/SensorMatchNotice";
 import { AppButton } from "@/components/ui/AppButton";
-import { Column } from "@/components/ui/Stack";
+import { Column, Row } from "@/components/ui/Stack";
 import { PAGE_PADDING } from "@/constants/layout";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useDialog } from "@/hooks/common/useDialog";
@@ -37,6 +37,7 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
   const { matchCount, reviewMatches, matchDialog } = useSensorMatches();
   const [isSelecting, setIsSelecting] = useState(false);
   const deleteDialog = useDialog<Place>();
+  const openImport = () => navigation.navigate("Import");
 
   if (isSelecting)
     return (
@@ -87,13 +88,13 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
         ) : null
       }
       footer={
-        savedCount > 1 && (
-          <AppButton
-            variant="tinted"
-            icon="checkbox-outline"
-            label={t("saved.select")}
-            onPress={() => setIsSelecting(true)}
-          />
+        savedCount > 0 && (
+          <Row isWrapping>
+            <AppButton isFlexible variant="tinted" label={t("fileImport.title")} onPress={openImport} />
+            {savedCount > 1 && (
+              <AppButton isFlexible variant="tinted" label={t("saved.select")} onPress={() => setIsSelecting(true)} />
+            )}
+          </Row>
         )
       }
       ListEmptyComponent={
@@ -121,6 +122,7 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
               label={t("saved.findSensors")}
               onPress={navigation.goBack}
             />
+            <AppButton variant="text" label={t("fileImport.title")} onPress={openImport} />
           </EmptyState>
         )
       }

@@ -48,6 +48,14 @@ export function PlaceChangesCard({ place }: PlaceChangesCardProps) {
           }
         />
       ))}
+      {!place.isStandby && (
+        <LinkRow
+          icon="file-import-outline"
+          label={t("fileImport.title")}
+          value={t("fileImport.placeHint")}
+          onPress={() => navigation.navigate("Import", { placeId: place.id })}
+        />
+      )}
     </AppCard>
   );
 }

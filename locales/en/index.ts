@@ -5,6 +5,7 @@ import { details } from "./details";
 import { download } from "./download";
 import { errors } from "./errors";
 import { excursions } from "./excursions";
+import { fileImport } from "./fileImport";
 import { places } from "./places";
 import { recovery } from "./recovery";
 import { limits } from "./limits";
@@ -28,6 +29,7 @@ export const en = {
   ...recovery,
   ...errors,
   ...excursions,
+  ...fileImport,
   ...limits,
   ...list,
   ...logbook,

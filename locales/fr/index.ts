@@ -6,6 +6,7 @@ import { details } from "./details";
 import { download } from "./download";
 import { errors } from "./errors";
 import { excursions } from "./excursions";
+import { fileImport } from "./fileImport";
 import { places } from "./places";
 import { recovery } from "./recovery";
 import { limits } from "./limits";
@@ -29,6 +30,7 @@ export const fr: Translation = {
   ...recovery,
   ...errors,
   ...excursions,
+  ...fileImport,
   ...limits,
   ...list,
   ...logbook,

@@ -1,9 +1,6 @@
 import { DAY_SECONDS } from "@/constants/time";
-import { createFileHistory } from "@/service/history/fileHistory";
-import { writeRecords } from "@/service/history/writeRecords";
-import { attachImport } from "@/service/places/attachImport";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { convertRowToRecord } from "@/tests/support/logs";
+import { buildLogLines, importFile } from "@/tests/support/importFixtures";
 import {
   addLogger,
   buildRows,
@@ -76,19 +73,8 @@ test("each logger has its span, interval, serial number and calibration", async 
 });
 
 test("a span that came from a file names the file", async () => {
-  const fileName = "usb.csv";
-  await app.core.registry.updateSensors(async (sql) => {
-    const sensorId = await createFileHistory(sql, {
-      key: "key",
-      name: fileName,
-    });
-    await writeRecords(
-      sql,
-      sensorId,
-      buildRows(daysAgo(12), daysAgo(8)).map(convertRowToRecord),
-    );
-    await attachImport(sql, { sensorId, fileName, destination: fridge.id });
-  });
+  const lines = buildLogLines(buildRows(daysAgo(12), daysAgo(8)));
+  await importFile(app, lines, [fridge.id], { name: "usb.csv" });
   expect((await printFridge()).text).toContain(
     "usb.csv Imported from a file | 26 Dec 2026, 19:50 – 28 Dec 2026, 19:49",
   );

@@ -5,6 +5,7 @@ import { visitConnectionStates } from "./connectionStates";
 import { visitDoubtStates } from "./doubtStates";
 import { visitFailureStates } from "./failureStates";
 import { visitHistoryStates } from "./historyStates";
+import { visitImportStates } from "./importStates";
 import { visitListStates } from "./listStates";
 import { visitModelStates } from "./modelStates";
 import { visitPlaceStates } from "./placeStates";
@@ -22,6 +23,7 @@ const STATE_GROUPS = {
   history: visitHistoryStates,
   doubt: visitDoubtStates,
   place: visitPlaceStates,
+  import: visitImportStates,
   round: visitRoundStates,
   check: visitCheckStates,
   storage: visitStorageStates,

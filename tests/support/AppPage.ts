@@ -153,16 +153,20 @@ class AppPage {
     return backup;
   }
 
-  async pickBackupFile(text) {
+  async pickFile(buttonName, fileName, text) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent("filechooser"),
-      this.pressButtons(this.t("backup.restore")),
+      this.pressButtons(buttonName),
     ]);
     await chooser.setFiles({
-      name: "backup.dewline",
+      name: fileName,
       mimeType: "application/octet-stream",
       buffer: Buffer.from(text),
     });
+  }
+
+  pickBackupFile(text) {
+    return this.pickFile(this.t("backup.restore"), "backup.dewline", text);
   }
 
   async openReport() {

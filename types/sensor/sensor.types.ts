@@ -42,8 +42,8 @@ export interface NearbySensor extends Measurement {
 }
 
 /**
- * What a row of `sensor` holds: a device and its log, a device's spot readings, an imported file,
- * or an entry whose data is being merged or deleted. Only devices are listed as sensors.
+ * What a row of `sensor` holds: a device and its log, a device's spot readings, an imported file, a file that
+ * is still being imported, or an entry whose data is being merged or deleted. Only devices are listed as sensors.
  */
 export type SensorKind = "device" | "spot" | "file" | "staged" | "removed";
 
