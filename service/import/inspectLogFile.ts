@@ -6,6 +6,7 @@ import type { InputFile } from "@/types/platform/services.types";
 import { planRead } from "./preview/planRead";
 import { assertReadable, summarizeLog } from "./preview/summarizeLog";
 import { createOffsetLookup } from "./rows/zoneOffsets";
+import { createSlicedFile } from "./text/slicedFile";
 
 /**
  * Reads a logger's text export in bounded memory, and describes what an import would get.
@@ -13,10 +14,11 @@ import { createOffsetLookup } from "./rows/zoneOffsets";
  * `logRefused` when the file cannot be read safely. The caller closes the file.
  */
 export async function inspectLogFile(
-  file: InputFile,
+  inputFile: InputFile,
   options: LogOptions,
   control: TaskControl,
 ): Promise<LogPreview> {
+  const file = createSlicedFile(inputFile);
   const draft = await planRead(file, options, control.signal);
   let { plan } = draft;
   let summary = await summarizeLog(file, plan, control);

@@ -6,6 +6,7 @@ import { assertNotAborted } from "@/utils/async/appError";
 import type { BatchCache } from "./BatchCache";
 import { RowReader } from "./rows/RowReader";
 import { forEachRowChunk } from "./text/rowChunks";
+import { createSlicedFile } from "./text/slicedFile";
 
 /** A channel's rows are released once it holds this many. */
 const BATCH_ROW_COUNT = 5000;
@@ -56,5 +57,5 @@ export async function readLogFile(
     throw new Error(`preview.questions=[${questions}] must be empty`);
   const cache = batchCaches.get(plan);
   if (cache?.isComplete) await cache.replayBatches(control, handleBatch);
-  else await scanLogFile(file, plan, control, handleBatch);
+  else await scanLogFile(createSlicedFile(file), plan, control, handleBatch);
 }

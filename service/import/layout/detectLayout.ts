@@ -1,7 +1,7 @@
 import { greatest } from "d3-array";
 import { isNumberCell } from "@/service/import/cells/numberCell";
 import { createRefusal } from "@/service/import/refusal";
-import { splitLine } from "@/service/import/text/rowChunks";
+import { splitChunk, splitLine } from "@/service/import/text/rowChunks";
 import { forEachTextChunk } from "@/service/import/text/textChunks";
 import type { TaskControl } from "@/types/common/task.types";
 import type { InputFile } from "@/types/platform/services.types";
@@ -42,7 +42,7 @@ function chooseDelimiter(lines: string[]): string {
 
 /** Returns one row for each line. A header with line breaks inside its quoted names is joined on its last line. */
 function splitHeadLines(lines: string[], delimiter: string): string[][] {
-  const rows = lines.map((line) => splitLine(line, delimiter));
+  const rows = splitChunk({ text: lines.join("\n"), lineCount: lines.length }, delimiter);
   let openIndex = -Infinity;
   for (const [index, line] of lines.entries()) {
     const hasUnpairedQuote = line.split('"').length % 2 === 0;

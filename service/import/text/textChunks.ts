@@ -1,6 +1,5 @@
 import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { createRefusal } from "@/service/import/refusal";
-import { createSliceTimer } from "@/utils/async/sliceTimer";
 import type { TaskControl } from "@/types/common/task.types";
 import type { RefusalCause } from "@/types/import/logFile.types";
 import type { InputFile } from "@/types/platform/services.types";
@@ -62,7 +61,7 @@ async function createDecoder(file: InputFile) {
   return decoder;
 }
 
-/** Streams a file's text and yields to the event loop in between. `handleChunk` returns whether to continue. */
+/** Streams a file's text. `handleChunk` returns whether to continue. */
 export async function forEachTextChunk(
   file: InputFile,
   { signal, onProgress }: TaskControl,
@@ -72,7 +71,6 @@ export async function forEachTextChunk(
   let remainder = "";
   let firstLine = 1;
   let isAfterCarriageReturn = false;
-  const yieldIfDue = createSliceTimer();
 
   for (let offset = 0; offset < file.byteLength; offset += CHUNK_BYTES) {
     const bytes = await readByteRange(file, offset, CHUNK_BYTES);
@@ -101,7 +99,6 @@ export async function forEachTextChunk(
     }
 
     onProgress(readFraction);
-    await yieldIfDue();
   }
   assertNotAborted(signal);
   if (remainder !== "")
