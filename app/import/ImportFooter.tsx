@@ -20,7 +20,11 @@ interface InspectionProgressProps {
 function InspectionProgress({ task }: InspectionProgressProps) {
   const label = useLocalization().t("fileImport.reading");
   return useHasElapsed(PROGRESS_DELAY_MS) ? (
-    <TaskProgress label={label} fraction={task.fraction} onCancel={task.cancelTask} />
+    <TaskProgress
+      label={label}
+      fraction={task.fraction}
+      onCancel={task.cancelTask}
+    />
   ) : (
     <AppButton label={label} isBusy onPress={task.cancelTask} />
   );
@@ -34,15 +38,22 @@ interface ImportFooterProps {
   children: ReactNode;
 }
 
-export function ImportFooter({ inspectionTask, error, children }: ImportFooterProps) {
+export function ImportFooter({
+  inspectionTask,
+  error,
+  children,
+}: ImportFooterProps) {
   const localization = useLocalization();
   const { t } = localization;
   const { task, cancelTask } = useLongTask("import");
-  if (inspectionTask.isRunning) return <InspectionProgress task={inspectionTask} />;
+  if (inspectionTask.isRunning)
+    return <InspectionProgress task={inspectionTask} />;
   if (task?.status === "running")
     return (
       <TaskProgress
-        label={t(task.isCancelling ? "download.cancelling" : "fileImport.importing")}
+        label={t(
+          task.isCancelling ? "download.cancelling" : "fileImport.importing",
+        )}
         fraction={task.fraction}
         onCancel={cancelTask}
       />
@@ -52,7 +63,9 @@ export function ImportFooter({ inspectionTask, error, children }: ImportFooterPr
   return (
     <>
       {task && <AppText variant="label">{t("fileImport.notImported")}</AppText>}
-      {shownError && <ErrorText message={describeError(shownError, localization)} />}
+      {shownError && (
+        <ErrorText message={describeError(shownError, localization)} />
+      )}
       {children}
     </>
   );

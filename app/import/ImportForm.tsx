@@ -4,7 +4,10 @@ import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { ChannelCard } from "@/components/import/ChannelCard";
 import { DestinationDialog } from "@/components/import/DestinationDialog";
 import { FileCard } from "@/components/import/FileCard";
-import { QuestionCard, SettledChoicesCard } from "@/components/import/OptionCards";
+import {
+  QuestionCard,
+  SettledChoicesCard,
+} from "@/components/import/OptionCards";
 import { ZoneDialog } from "@/components/import/ZoneDialog";
 import { AppButton } from "@/components/ui/AppButton";
 import { Column } from "@/components/ui/Stack";
@@ -27,11 +30,20 @@ interface ImportFormProps {
   onPickFile(): void;
 }
 
-export function ImportForm({ file, logFile, originId, onPickFile }: ImportFormProps) {
+export function ImportForm({
+  file,
+  logFile,
+  originId,
+  onPickFile,
+}: ImportFormProps) {
   const { t } = useLocalization();
   const { inspection, inspectionTask, pickAction, changeOptions } = logFile;
   const preview = inspection.error ? null : inspection.preview;
-  const { rows, originSite, hasChoices, chooseDestination } = useChannelRows(file.name, preview, originId);
+  const { rows, originSite, hasChoices, chooseDestination } = useChannelRows(
+    file.name,
+    preview,
+    originId,
+  );
   const importAction = useImportAction(file, logFile.closeFile);
   const isBusy = importAction.isPending || inspectionTask.isRunning;
   const leaveGuard = useLeaveGuard(hasChoices && !importAction.isPending);
@@ -52,24 +64,43 @@ export function ImportForm({ file, logFile, originId, onPickFile }: ImportFormPr
       renderItem={({ item }) => (
         <ChannelCard
           row={item}
-          isProvisional={inspectionTask.isRunning || preview?.questions.length !== 0}
-          onChooseDestination={isBusy ? undefined : destinationDialog.openDialog}
+          isProvisional={
+            inspectionTask.isRunning || preview?.questions.length !== 0
+          }
+          onChooseDestination={
+            isBusy ? undefined : destinationDialog.openDialog
+          }
         />
       )}
       ListHeaderComponent={
         <Column gap={PAGE_PADDING}>
-          <FileCard name={file.name} error={inspection.error} isDisabled={isBusy} onPickFile={onPickFile} />
+          <FileCard
+            name={file.name}
+            error={inspection.error}
+            isDisabled={isBusy}
+            onPickFile={onPickFile}
+          />
           <QuestionCard {...optionProps} />
         </Column>
       }
       ListFooterComponent={<SettledChoicesCard {...optionProps} />}
       ListFooterComponentStyle={preview ? styles.listFooter : undefined}
       footer={
-        <ImportFooter inspectionTask={inspectionTask} error={pickAction.error ?? importAction.error}>
+        <ImportFooter
+          inspectionTask={inspectionTask}
+          error={pickAction.error ?? importAction.error}
+        >
           {preview ? (
-            <StartImportButton preview={preview} rows={rows} onImport={importAction.runAction} />
+            <StartImportButton
+              preview={preview}
+              rows={rows}
+              onImport={importAction.runAction}
+            />
           ) : (
-            <AppButton label={t("fileImport.chooseAnother")} onPress={onPickFile} />
+            <AppButton
+              label={t("fileImport.chooseAnother")}
+              onPress={onPickFile}
+            />
           )}
         </ImportFooter>
       }
@@ -84,7 +115,10 @@ export function ImportForm({ file, logFile, originId, onPickFile }: ImportFormPr
         />
       )}
       {zoneDialog.item && (
-        <ZoneDialog onChoose={(timeZone) => changeOptions({ timeZone })} onClose={zoneDialog.closeDialog} />
+        <ZoneDialog
+          onChoose={(timeZone) => changeOptions({ timeZone })}
+          onClose={zoneDialog.closeDialog}
+        />
       )}
       <UnsavedChangesDialog guard={leaveGuard} />
     </ListScreen>

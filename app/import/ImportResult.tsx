@@ -10,7 +10,10 @@ interface ImportResultProps {
   onPickFile(): void;
 }
 
-export function ImportResult({ outcome: { fileName, places }, onPickFile }: ImportResultProps) {
+export function ImportResult({
+  outcome: { fileName, places },
+  onPickFile,
+}: ImportResultProps) {
   const { t } = useLocalization();
   return (
     <ListScreen
@@ -19,12 +22,26 @@ export function ImportResult({ outcome: { fileName, places }, onPickFile }: Impo
       renderItem={({ item }) => <ImportedPlaceCard {...item} />}
       ListHeaderComponent={
         places.some(({ addedRecordCount }) => addedRecordCount > 0) ? (
-          <Notice tone="good" title={t("fileImport.imported")} message={fileName} />
+          <Notice
+            tone="good"
+            title={t("fileImport.imported")}
+            message={fileName}
+          />
         ) : (
-          <Notice tone="warning" title={t("fileImport.nothingNew")} message={`${fileName}\n${t("fileImport.replaceHint")}`} />
+          <Notice
+            tone="warning"
+            title={t("fileImport.nothingNew")}
+            message={`${fileName}\n${t("fileImport.replaceHint")}`}
+          />
         )
       }
-      footer={<AppButton variant="outlined" label={t("fileImport.importAnother")} onPress={onPickFile} />}
+      footer={
+        <AppButton
+          variant="outlined"
+          label={t("fileImport.importAnother")}
+          onPress={onPickFile}
+        />
+      }
     />
   );
 }

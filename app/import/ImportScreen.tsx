@@ -11,7 +11,9 @@ export function ImportScreen({ route }: ScreenProps<"Import">) {
   const { tasks } = useFacade();
   const logFile = useLogFile();
   const { file, inspection, pickAction } = logFile;
-  const outcome = useAppSelector(({ tasks: { import: task } }) => (task?.status === "finished" ? task.result : null));
+  const outcome = useAppSelector(({ tasks: { import: task } }) =>
+    task?.status === "finished" ? task.result : null,
+  );
   // An import that ends after the user has left keeps its outcome for their next visit.
   useEffect(() => () => tasks.dismissTask("import"), [tasks]);
 
@@ -22,6 +24,13 @@ export function ImportScreen({ route }: ScreenProps<"Import">) {
 
   if (outcome) return <ImportResult outcome={outcome} onPickFile={pickFile} />;
   if (file && (inspection.preview || inspection.error))
-    return <ImportForm file={file} logFile={logFile} originId={route.params?.placeId} onPickFile={pickFile} />;
+    return (
+      <ImportForm
+        file={file}
+        logFile={logFile}
+        originId={route.params?.placeId}
+        onPickFile={pickFile}
+      />
+    );
   return <ImportStart logFile={logFile} onPickFile={pickFile} />;
 }

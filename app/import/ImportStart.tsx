@@ -10,7 +10,10 @@ interface ImportStartProps {
   onPickFile(): void;
 }
 
-export function ImportStart({ logFile: { inspectionTask, pickAction }, onPickFile }: ImportStartProps) {
+export function ImportStart({
+  logFile: { inspectionTask, pickAction },
+  onPickFile,
+}: ImportStartProps) {
   const { t } = useLocalization();
   return (
     <ScrollScreen
@@ -25,7 +28,11 @@ export function ImportStart({ logFile: { inspectionTask, pickAction }, onPickFil
         </ImportFooter>
       }
     >
-      <EmptyState icon="document-text-outline" title={t("fileImport.emptyTitle")} message={t("fileImport.emptyMessage")} />
+      <EmptyState
+        icon="document-text-outline"
+        title={t("fileImport.emptyTitle")}
+        message={t("fileImport.emptyMessage")}
+      />
     </ScrollScreen>
   );
 }

@@ -7,7 +7,8 @@ import type { ImportPreview, ImportTarget } from "@/types/import/import.types";
 function findMissingStep({ questions }: ImportPreview, rows: ChannelRow[]) {
   if (questions.length > 0) return "fileImport.answerFirst";
   const lacksPlace =
-    rows.some(({ destination }) => destination === undefined) || rows.every(({ destination }) => destination === null);
+    rows.some(({ destination }) => destination === undefined) ||
+    rows.every(({ destination }) => destination === null);
   return lacksPlace ? "fileImport.choosePlaceFirst" : null;
 }
 
@@ -17,10 +18,16 @@ interface StartImportButtonProps {
   onImport(preview: ImportPreview, targets: ImportTarget[]): void;
 }
 
-export function StartImportButton({ preview, rows, onImport }: StartImportButtonProps) {
+export function StartImportButton({
+  preview,
+  rows,
+  onImport,
+}: StartImportButtonProps) {
   const { t } = useLocalization();
   const missingStep = findMissingStep(preview, rows);
-  const targets = rows.flatMap(({ channel, destination }) => (destination ? { channelId: channel.id, destination } : []));
+  const targets = rows.flatMap(({ channel, destination }) =>
+    destination ? { channelId: channel.id, destination } : [],
+  );
   return (
     <>
       {missingStep && (
@@ -28,7 +35,11 @@ export function StartImportButton({ preview, rows, onImport }: StartImportButton
           {t(missingStep)}
         </AppText>
       )}
-      <AppButton label={t("fileImport.start")} isDisabled={missingStep !== null} onPress={() => onImport(preview, targets)} />
+      <AppButton
+        label={t("fileImport.start")}
+        isDisabled={missingStep !== null}
+        onPress={() => onImport(preview, targets)}
+      />
     </>
   );
 }

@@ -90,9 +90,19 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
       footer={
         savedCount > 0 && (
           <Row isWrapping>
-            <AppButton isFlexible variant="tinted" label={t("fileImport.title")} onPress={openImport} />
+            <AppButton
+              isFlexible
+              variant="tinted"
+              label={t("fileImport.title")}
+              onPress={openImport}
+            />
             {savedCount > 1 && (
-              <AppButton isFlexible variant="tinted" label={t("saved.select")} onPress={() => setIsSelecting(true)} />
+              <AppButton
+                isFlexible
+                variant="tinted"
+                label={t("saved.select")}
+                onPress={() => setIsSelecting(true)}
+              />
             )}
           </Row>
         )
@@ -122,7 +132,11 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
               label={t("saved.findSensors")}
               onPress={navigation.goBack}
             />
-            <AppButton variant="text" label={t("fileImport.title")} onPress={openImport} />
+            <AppButton
+              variant="text"
+              label={t("fileImport.title")}
+              onPress={openImport}
+            />
           </EmptyState>
         )
       }

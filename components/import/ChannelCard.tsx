@@ -20,30 +20,62 @@ interface ChannelCardProps {
   onChooseDestination?(row: ChannelRow): void;
 }
 
-export const ChannelCard = memo(function ChannelCard({ row, isProvisional, onChooseDestination }: ChannelCardProps) {
+export const ChannelCard = memo(function ChannelCard({
+  row,
+  isProvisional,
+  onChooseDestination,
+}: ChannelCardProps) {
   const { t, formatter } = useLocalization();
   const { channel, destination } = row;
-  const { columnName, hasHumidity, span, recordCount, minTemperature, maxTemperature } = channel;
+  const {
+    columnName,
+    hasHumidity,
+    span,
+    recordCount,
+    minTemperature,
+    maxTemperature,
+  } = channel;
   return (
     <AppCard>
       <Column gap={4}>
         <Row isSpread isWrapping>
-          <Heading level={2}>{getDeviceLabel(channel) || t("fileImport.preview")}</Heading>
-          {isProvisional && <Pill tone="warning" label={t("fileImport.provisional")} />}
+          <Heading level={2}>
+            {getDeviceLabel(channel) || t("fileImport.preview")}
+          </Heading>
+          {isProvisional && (
+            <Pill tone="warning" label={t("fileImport.provisional")} />
+          )}
         </Row>
         <AppText variant="detail">{formatter.formatSpan(span)}</AppText>
         <AppText variant="caption" isMuted>
-          {t(hasHumidity ? "fileImport.columnWithHumidity" : "fileImport.columnWithoutHumidity", { name: columnName })}
+          {t(
+            hasHumidity
+              ? "fileImport.columnWithHumidity"
+              : "fileImport.columnWithoutHumidity",
+            { name: columnName },
+          )}
         </AppText>
       </Column>
       <PreviewChart channel={channel} />
       <Row gap={4} isWrapping>
-        <Figure label={t("fileImport.rows")} value={formatter.formatCount(recordCount)} />
-        <Figure label={t("fileImport.lowest")} value={formatter.formatQuantity("temperature", minTemperature)} />
-        <Figure label={t("fileImport.highest")} value={formatter.formatQuantity("temperature", maxTemperature)} />
+        <Figure
+          label={t("fileImport.rows")}
+          value={formatter.formatCount(recordCount)}
+        />
+        <Figure
+          label={t("fileImport.lowest")}
+          value={formatter.formatQuantity("temperature", minTemperature)}
+        />
+        <Figure
+          label={t("fileImport.highest")}
+          value={formatter.formatQuantity("temperature", maxTemperature)}
+        />
       </Row>
       <SkippedRowsNotice channel={channel} />
-      <DestinationRow destination={destination} onPress={() => onChooseDestination?.(row)} />
+      <DestinationRow
+        destination={destination}
+        onPress={() => onChooseDestination?.(row)}
+      />
     </AppCard>
   );
 });

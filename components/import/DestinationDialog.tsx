@@ -14,10 +14,14 @@ import type { ImportDestination } from "@/types/import/import.types";
 import { createDestinationSchema } from "@/utils/validation/importForm";
 import { NEW_PLACE, NO_PLACE } from "@/utils/validation/placeChangeForms";
 
-function getDefaultValues({ destination, suggestedName }: ChannelRow, site: string | undefined) {
+function getDefaultValues(
+  { destination, suggestedName }: ChannelRow,
+  site: string | undefined,
+) {
   const values = { choiceId: NEW_PLACE, name: suggestedName, site };
   if (destination === null) return { ...values, choiceId: NO_PLACE };
-  if (typeof destination === "string") return { ...values, choiceId: destination };
+  if (typeof destination === "string")
+    return { ...values, choiceId: destination };
   return { ...values, ...destination };
 }
 
@@ -29,7 +33,13 @@ interface DestinationDialogProps {
   onClose(): void;
 }
 
-export function DestinationDialog({ row, preferredSite, canLeaveOut, onChoose, onClose }: DestinationDialogProps) {
+export function DestinationDialog({
+  row,
+  preferredSite,
+  canLeaveOut,
+  onChoose,
+  onClose,
+}: DestinationDialogProps) {
   const { t } = useLocalization();
   const places = useAppSelector(selectPlaces);
   const sites = useAppSelector(selectSites).map(({ name }) => name);
@@ -53,15 +63,36 @@ export function DestinationDialog({ row, preferredSite, canLeaveOut, onChoose, o
       confirmLabel={t("common.done")}
       onSubmit={async ({ choiceId, ...newPlace }) => {
         if (choiceId === NO_PLACE) onChoose(row.channel.id, null);
-        else onChoose(row.channel.id, choiceId === NEW_PLACE ? newPlace : choiceId);
+        else
+          onChoose(
+            row.channel.id,
+            choiceId === NEW_PLACE ? newPlace : choiceId,
+          );
       }}
       onClose={onClose}
     >
-      <ChoiceList label={t("fileImport.destination")} choices={choices} value={choiceField.value} onChange={choiceField.onChange} />
+      <ChoiceList
+        label={t("fileImport.destination")}
+        choices={choices}
+        value={choiceField.value}
+        onChange={choiceField.onChange}
+      />
       {choiceField.value === NEW_PLACE && (
         <>
-          <FormTextField control={control} name="name" label={t("placeChange.newPlaceName")} maxLength={MAX_PLACE_NAME_LENGTH} selectTextOnFocus />
-          {sites.length > 1 && <SitePicker sites={sites} value={siteField.value ?? null} onChange={siteField.onChange} />}
+          <FormTextField
+            control={control}
+            name="name"
+            label={t("placeChange.newPlaceName")}
+            maxLength={MAX_PLACE_NAME_LENGTH}
+            selectTextOnFocus
+          />
+          {sites.length > 1 && (
+            <SitePicker
+              sites={sites}
+              value={siteField.value ?? null}
+              onChange={siteField.onChange}
+            />
+          )}
         </>
       )}
     </FormDialog>

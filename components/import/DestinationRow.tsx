@@ -18,13 +18,17 @@ export function DestinationRow({ destination, onPress }: DestinationRowProps) {
     if (destination === null) return t("fileImport.leftOut");
     if (typeof destination === "string") return placeLabels.get(destination);
     const { name, site } = destination;
-    return t("fileImport.newPlace", { name: hasSeveralSites ? `${name} · ${site || t("site.unnamed")}` : name });
+    return t("fileImport.newPlace", {
+      name: hasSeveralSites ? `${name} · ${site || t("site.unnamed")}` : name,
+    });
   }
 
   const emptyTone = destination === null ? "neutral" : "warning";
   return (
     <LinkRow
-      icon={destination === null ? "map-marker-off-outline" : "map-marker-outline"}
+      icon={
+        destination === null ? "map-marker-off-outline" : "map-marker-outline"
+      }
       tone={destination ? "info" : emptyTone}
       label={t("fileImport.destination")}
       value={describeDestination()}

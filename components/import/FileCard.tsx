@@ -14,7 +14,12 @@ interface FileCardProps {
   onPickFile(): void;
 }
 
-export function FileCard({ name, error, isDisabled, onPickFile }: FileCardProps) {
+export function FileCard({
+  name,
+  error,
+  isDisabled,
+  onPickFile,
+}: FileCardProps) {
   const { t } = useLocalization();
   return (
     <AppCard>
@@ -22,7 +27,12 @@ export function FileCard({ name, error, isDisabled, onPickFile }: FileCardProps)
         <IconBadge icon="file-document-outline" tone="neutral" />
         <RowLabel label={name} />
         {!error && (
-          <IconButton icon="folder-open-outline" label={t("fileImport.chooseAnother")} isDisabled={isDisabled} onPress={onPickFile} />
+          <IconButton
+            icon="folder-open-outline"
+            label={t("fileImport.chooseAnother")}
+            isDisabled={isDisabled}
+            onPress={onPickFile}
+          />
         )}
       </Row>
       <ErrorNotice title={t("fileImport.refused")} error={error} />

@@ -9,7 +9,11 @@ import { usePlace } from "@/hooks/place/usePlace";
 import type { PlaceImport } from "@/types/import/import.types";
 import { areLimitsEqual } from "@/utils/sensor/limits";
 
-export function ImportedPlaceCard({ placeId, recordCount, addedRecordCount }: PlaceImport) {
+export function ImportedPlaceCard({
+  placeId,
+  recordCount,
+  addedRecordCount,
+}: PlaceImport) {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const place = usePlace(placeId);

@@ -3,11 +3,20 @@ import { AppText } from "@/components/ui/AppText";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Inspection } from "@/hooks/import/useLogFile";
 import type { LogChoice, RefusalCause } from "@/types/import/logFile.types";
-import { DateOrderControl, DeviceColumnControl, UnitControl, type OptionControlProps } from "./OptionControls";
+import {
+  DateOrderControl,
+  DeviceColumnControl,
+  UnitControl,
+  type OptionControlProps,
+} from "./OptionControls";
 import { ZoneControl } from "./ZoneControl";
 
 const CHOICES: LogChoice[] = ["unit", "dateOrder", "timeZone"];
-const CONTROLS = { unit: UnitControl, dateOrder: DateOrderControl, timeZone: ZoneControl };
+const CONTROLS = {
+  unit: UnitControl,
+  dateOrder: DateOrderControl,
+  timeZone: ZoneControl,
+};
 
 /** The choices that can lift a refusal. They are offered even when the file has never given a preview. */
 const REMEDIES: Partial<Record<RefusalCause, LogChoice[]>> = {
@@ -16,10 +25,17 @@ const REMEDIES: Partial<Record<RefusalCause, LogChoice[]>> = {
   futureTime: ["dateOrder", "timeZone"],
 };
 
-function listSettledChoices({ options, preview, error, askedQuestions }: Inspection): LogChoice[] {
+function listSettledChoices({
+  options,
+  preview,
+  error,
+  askedQuestions,
+}: Inspection): LogChoice[] {
   const remedies = error?.refusal && REMEDIES[error.refusal.cause];
   return CHOICES.filter(
-    (choice) => !askedQuestions.includes(choice) && (preview || options[choice] || remedies?.includes(choice)),
+    (choice) =>
+      !askedQuestions.includes(choice) &&
+      (preview || options[choice] || remedies?.includes(choice)),
   );
 }
 
@@ -34,8 +50,13 @@ export function QuestionCard(props: OptionControlProps) {
   const { preview, askedQuestions, askedColumns } = props.inspection;
   if (askedQuestions.length === 0) return null;
   return (
-    <AppCard title={t("fileImport.questionsTitle")} tone={preview?.questions.length ? "warning" : "neutral"}>
-      {CHOICES.filter((choice) => askedQuestions.includes(choice)).map((choice) => renderControl(choice, props))}
+    <AppCard
+      title={t("fileImport.questionsTitle")}
+      tone={preview?.questions.length ? "warning" : "neutral"}
+    >
+      {CHOICES.filter((choice) => askedQuestions.includes(choice)).map(
+        (choice) => renderControl(choice, props),
+      )}
       {askedColumns.map((column) => (
         <DeviceColumnControl key={column.index} column={column} {...props} />
       ))}
@@ -62,7 +83,9 @@ export function SettledChoicesCard(props: OptionControlProps) {
       )}
       {ignoredColumns.length > 0 && (
         <AppText variant="detail" isMuted>
-          {t("fileImport.ignoredColumns", { names: ignoredColumns.join(" · ") })}
+          {t("fileImport.ignoredColumns", {
+            names: ignoredColumns.join(" · "),
+          })}
         </AppText>
       )}
     </AppCard>

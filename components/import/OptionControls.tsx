@@ -4,7 +4,12 @@ import { RadioGroup } from "@/components/ui/RadioGroup";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Inspection } from "@/hooks/import/useLogFile";
 import { DATE_ORDERS } from "@/service/facade/import.facade";
-import type { GroupColumn, LogChoice, LogOptions, LogUnit } from "@/types/import/logFile.types";
+import type {
+  GroupColumn,
+  LogChoice,
+  LogOptions,
+  LogUnit,
+} from "@/types/import/logFile.types";
 
 const UNITS: LogUnit[] = ["C", "F", "K"];
 
@@ -16,12 +21,19 @@ export interface OptionControlProps {
 }
 
 /** Returns null for an open question, so that the reader's suggestion never passes for an answer. */
-export function getChosenValue<Choice extends LogChoice>({ options, preview }: Inspection, choice: Choice) {
+export function getChosenValue<Choice extends LogChoice>(
+  { options, preview }: Inspection,
+  choice: Choice,
+) {
   const isDetected = preview && !preview.questions.includes(choice);
   return options[choice] ?? (isDetected ? preview[choice] : null);
 }
 
-export function UnitControl({ inspection, isDisabled, onChange }: OptionControlProps) {
+export function UnitControl({
+  inspection,
+  isDisabled,
+  onChange,
+}: OptionControlProps) {
   const label = useLocalization().t("fileImport.unit");
   return (
     <LabeledControl label={label}>
@@ -37,7 +49,11 @@ export function UnitControl({ inspection, isDisabled, onChange }: OptionControlP
   );
 }
 
-export function DateOrderControl({ inspection, isDisabled, onChange }: OptionControlProps) {
+export function DateOrderControl({
+  inspection,
+  isDisabled,
+  onChange,
+}: OptionControlProps) {
   const { t } = useLocalization();
   const { preview, askedQuestions } = inspection;
   const isAsked = preview && askedQuestions.includes("dateOrder");
@@ -64,7 +80,12 @@ interface DeviceColumnControlProps extends OptionControlProps {
   column: GroupColumn;
 }
 
-export function DeviceColumnControl({ column: { index, name, examples }, inspection, isDisabled, onChange }: DeviceColumnControlProps) {
+export function DeviceColumnControl({
+  column: { index, name, examples },
+  inspection,
+  isDisabled,
+  onChange,
+}: DeviceColumnControlProps) {
   const { t } = useLocalization();
   const { deviceColumns } = inspection.options;
   const label = t("fileImport.deviceColumn", { name });
@@ -74,9 +95,13 @@ export function DeviceColumnControl({ column: { index, name, examples }, inspect
         label={label}
         options={[true, false]}
         value={deviceColumns?.[index] ?? null}
-        getOptionLabel={(isDevice) => t(isDevice ? "fileImport.severalSensors" : "fileImport.oneSensor")}
+        getOptionLabel={(isDevice) =>
+          t(isDevice ? "fileImport.severalSensors" : "fileImport.oneSensor")
+        }
         isDisabled={isDisabled}
-        onChange={(isDevice) => onChange({ deviceColumns: { ...deviceColumns, [index]: isDevice } })}
+        onChange={(isDevice) =>
+          onChange({ deviceColumns: { ...deviceColumns, [index]: isDevice } })
+        }
       />
       <AppText variant="caption" isMuted>
         {t("fileImport.columnValues", { values: examples.join(" · ") })}

@@ -20,15 +20,35 @@ export function PreviewChart({ channel }: PreviewChartProps) {
   const { separator, mutedText, series } = usePalette();
   const [width, setWidth] = useState(0);
   const plotWidth = Math.max(0, width - AXIS_WIDTH - MARGIN);
-  const { bandPath, valueTicks } = buildPreviewGeometry(channel, { width: plotWidth, height: PLOT_HEIGHT }, formatter);
+  const { bandPath, valueTicks } = buildPreviewGeometry(
+    channel,
+    { width: plotWidth, height: PLOT_HEIGHT },
+    formatter,
+  );
   return (
-    <View accessible role="img" aria-label={t("fileImport.chart")} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      accessible
+      role="img"
+      aria-label={t("fileImport.chart")}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <Svg width="100%" height={PLOT_HEIGHT + 2 * MARGIN}>
         <G transform={`translate(${AXIS_WIDTH} ${MARGIN})`}>
           {valueTicks.map(({ y, label }) => (
             <G key={label}>
-              <Path d={`M0,${y}H${plotWidth}`} stroke={separator} strokeWidth={0.75} />
-              <Text x={-MARGIN} y={y + 4} textAnchor="end" fill={mutedText} fontFamily={FONTS.regular} fontSize={11}>
+              <Path
+                d={`M0,${y}H${plotWidth}`}
+                stroke={separator}
+                strokeWidth={0.75}
+              />
+              <Text
+                x={-MARGIN}
+                y={y + 4}
+                textAnchor="end"
+                fill={mutedText}
+                fontFamily={FONTS.regular}
+                fontSize={11}
+              >
                 {label}
               </Text>
             </G>

@@ -10,7 +10,9 @@ interface SkippedRowsNoticeProps {
   channel: LogChannel;
 }
 
-export function SkippedRowsNotice({ channel: { skipped, invalidHumidityCount } }: SkippedRowsNoticeProps) {
+export function SkippedRowsNotice({
+  channel: { skipped, invalidHumidityCount },
+}: SkippedRowsNoticeProps) {
   const { t } = useLocalization();
   const descriptions = skipped.map(({ cause, count, lines }) =>
     t("fileImport.skippedCause", {
@@ -19,18 +21,27 @@ export function SkippedRowsNotice({ channel: { skipped, invalidHumidityCount } }
       lines: lines.join(", ") + (count > lines.length ? ", …" : ""),
     }),
   );
-  const isHarmless = skipped.every(({ cause }) => HARMLESS_CAUSES.includes(cause));
+  const isHarmless = skipped.every(({ cause }) =>
+    HARMLESS_CAUSES.includes(cause),
+  );
   return (
     <>
       {skipped.length > 0 && (
         <Notice
           tone={isHarmless ? "neutral" : "warning"}
-          title={t("fileImport.skipped", { count: sum(skipped, ({ count }) => count) })}
+          title={t("fileImport.skipped", {
+            count: sum(skipped, ({ count }) => count),
+          })}
           message={descriptions.join("\n")}
         />
       )}
       {invalidHumidityCount > 0 && (
-        <Notice tone="warning" message={t("fileImport.invalidHumidity", { count: invalidHumidityCount })} />
+        <Notice
+          tone="warning"
+          message={t("fileImport.invalidHumidity", {
+            count: invalidHumidityCount,
+          })}
+        />
       )}
     </>
   );

@@ -5,15 +5,25 @@ import { formatUtcOffset } from "@/service/facade/import.facade";
 import type { LogTimeZone } from "@/types/import/logFile.types";
 import { getChosenValue, type OptionControlProps } from "./OptionControls";
 
-const COMMON_ZONES: LogTimeZone[] = [{ kind: "phone" }, { kind: "fixed", offsetSeconds: 0 }];
+const COMMON_ZONES: LogTimeZone[] = [
+  { kind: "phone" },
+  { kind: "fixed", offsetSeconds: 0 },
+];
 
-export function ZoneControl({ inspection, isDisabled, onChange, onEnterZone }: OptionControlProps) {
+export function ZoneControl({
+  inspection,
+  isDisabled,
+  onChange,
+  onEnterZone,
+}: OptionControlProps) {
   const { t } = useLocalization();
 
   function describeZone(zone: LogTimeZone): string {
     if (zone.kind === "phone") return t("fileImport.phoneZone");
     if (zone.kind === "named") return zone.name;
-    return zone.offsetSeconds === 0 ? "UTC" : formatUtcOffset(zone.offsetSeconds);
+    return zone.offsetSeconds === 0
+      ? "UTC"
+      : formatUtcOffset(zone.offsetSeconds);
   }
 
   const chosenZone = getChosenValue(inspection, "timeZone");

@@ -12,7 +12,10 @@ const ZONE_SCHEMA = v.object({
   zone: v.pipe(
     v.string(),
     v.transform(parseZoneText),
-    v.custom<LogTimeZone>((zone) => zone !== null, "fileImport.unknownZone" satisfies ParseKeys),
+    v.custom<LogTimeZone>(
+      (zone) => zone !== null,
+      "fileImport.unknownZone" satisfies ParseKeys,
+    ),
   ),
 });
 
@@ -23,7 +26,10 @@ interface ZoneDialogProps {
 
 export function ZoneDialog({ onChoose, onClose }: ZoneDialogProps) {
   const { t } = useLocalization();
-  const form = useForm({ resolver: valibotResolver(ZONE_SCHEMA), defaultValues: { zone: "" } });
+  const form = useForm({
+    resolver: valibotResolver(ZONE_SCHEMA),
+    defaultValues: { zone: "" },
+  });
   return (
     <FormDialog
       form={form}

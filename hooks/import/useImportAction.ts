@@ -2,7 +2,11 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { showErrorToast, showSuccessToast } from "@/hooks/common/feedback";
 import { useAction } from "@/hooks/common/useAction";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
-import type { ImportPreview, ImportTarget, PickedLogFile } from "@/types/import/import.types";
+import type {
+  ImportPreview,
+  ImportTarget,
+  PickedLogFile,
+} from "@/types/import/import.types";
 import { getErrorInfo, hasErrorCode } from "@/utils/async/appError";
 import { describeError } from "@/utils/format/errorText";
 
@@ -17,10 +21,15 @@ export function useImportAction(file: PickedLogFile, onImported: () => void) {
       const hasAdded = places.some((place) => place.addedRecordCount > 0);
       onImported();
       if (!navigation.isFocused())
-        showSuccessToast(t(hasAdded ? "fileImport.imported" : "fileImport.nothingNew"), file.name);
+        showSuccessToast(
+          t(hasAdded ? "fileImport.imported" : "fileImport.nothingNew"),
+          file.name,
+        );
     } catch (error) {
       if (!navigation.isFocused() && !hasErrorCode(error, "cancelled"))
-        showErrorToast(`${t("fileImport.notImported")}\n${describeError(getErrorInfo(error), localization)}`);
+        showErrorToast(
+          `${t("fileImport.notImported")}\n${describeError(getErrorInfo(error), localization)}`,
+        );
       throw error;
     }
   });

@@ -6,8 +6,17 @@ import { useTask } from "@/hooks/common/useTask";
 import type { ErrorInfo } from "@/types/common/error.types";
 import type { TaskControl } from "@/types/common/task.types";
 import type { ImportPreview, PickedLogFile } from "@/types/import/import.types";
-import type { GroupColumn, LogOptions, LogQuestion, LogTimeZone } from "@/types/import/logFile.types";
-import { getErrorInfo, hasErrorCode, ignoreError } from "@/utils/async/appError";
+import type {
+  GroupColumn,
+  LogOptions,
+  LogQuestion,
+  LogTimeZone,
+} from "@/types/import/logFile.types";
+import {
+  getErrorInfo,
+  hasErrorCode,
+  ignoreError,
+} from "@/utils/async/appError";
 
 export interface Inspection {
   options: LogOptions;
@@ -64,10 +73,16 @@ export function useLogFile() {
   const [inspection, setInspection] = useState(EMPTY_INSPECTION);
   useEffect(() => () => void file?.closeFile().catch(ignoreError), [file]);
 
-  function startInspection(inspected: PickedLogFile, previous: Inspection, options: LogOptions): void {
+  function startInspection(
+    inspected: PickedLogFile,
+    previous: Inspection,
+    options: LogOptions,
+  ): void {
     inspectionTask.runTask(async (control) => {
       setInspection({ ...previous, options });
-      setInspection(await inspectWithOptions(inspected, previous, options, control));
+      setInspection(
+        await inspectWithOptions(inspected, previous, options, control),
+      );
     });
   }
 
@@ -84,7 +99,11 @@ export function useLogFile() {
     inspectionTask,
     pickAction,
     changeOptions(changes: LogOptions): void {
-      if (file) startInspection(file, inspection, { ...inspection.options, ...changes });
+      if (file)
+        startInspection(file, inspection, {
+          ...inspection.options,
+          ...changes,
+        });
     },
     closeFile(): void {
       setFile(null);

@@ -74,5 +74,8 @@ export async function updateHistoryInfo(
 
 /** Counts the records of all histories. */
 export function readRecordTotal(sql: SqlConnection): Promise<number> {
-  return queryValue(sql, "SELECT ifnull(sum(record_count), 0) FROM sensor WHERE kind NOT IN ('staged', 'removed')");
+  return queryValue(
+    sql,
+    "SELECT ifnull(sum(record_count), 0) FROM sensor WHERE kind NOT IN ('staged', 'removed')",
+  );
 }

@@ -22,7 +22,10 @@ export async function updateSensorKind(
   sensorId: number,
   kind: SensorKind,
 ): Promise<void> {
-  await sql.runStatement("UPDATE sensor SET kind = ? WHERE id = ?", [kind, sensorId]);
+  await sql.runStatement("UPDATE sensor SET kind = ? WHERE id = ?", [
+    kind,
+    sensorId,
+  ]);
 }
 
 /** Hides a sensor and releases its keys. A job then deletes its data. */

@@ -1,4 +1,7 @@
-import { insertSensor, updateSensorKind } from "@/service/database/sensor.queries";
+import {
+  insertSensor,
+  updateSensorKind,
+} from "@/service/database/sensor.queries";
 import {
   assignSensorKeys,
   readKeyOwners,

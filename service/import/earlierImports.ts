@@ -29,15 +29,22 @@ export async function findEarlierPlaceIds(
   const startTimes = new Set(channels.map(({ span }) => span.from));
   const entries = [...places.values()]
     .flatMap(({ activeEntries }) => filterEntries(activeEntries, "import"))
-    .filter((entry) => entry.fileName === fileName && startTimes.has(entry.from));
+    .filter(
+      (entry) => entry.fileName === fileName && startTimes.has(entry.from),
+    );
 
   const imports: { placeId: PlaceId; total: Bucket }[] = [];
   for (const { placeId, sensorId } of entries) {
     const history = await readHistoryInfo(sql, sensorId);
-    const total = computeTotal(await readColumns(sql, history, ALL_TIME, ALL_TIME.to));
+    const total = computeTotal(
+      await readColumns(sql, history, ALL_TIME, ALL_TIME.to),
+    );
     if (total) imports.push({ placeId, total });
   }
   return Object.fromEntries(
-    channels.map((channel) => [channel.id, imports.find(({ total }) => hasSameFigures(channel, total))?.placeId]),
+    channels.map((channel) => [
+      channel.id,
+      imports.find(({ total }) => hasSameFigures(channel, total))?.placeId,
+    ]),
   );
 }

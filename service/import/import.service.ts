@@ -9,7 +9,11 @@ import { findEarlierPlaceIds } from "./earlierImports";
 import { importLogFile } from "./importLogFile";
 import { inspectLogFile } from "./inspectLogFile";
 
-export function createImportService(storage: StorageContext, files: FileService, tasks: TaskService) {
+export function createImportService(
+  storage: StorageContext,
+  files: FileService,
+  tasks: TaskService,
+) {
   return {
     /** Lets the user pick a logger's export. Resolves to null when they cancel. The caller closes the file. */
     async pickLogFile(): Promise<PickedLogFile | null> {
@@ -22,7 +26,11 @@ export function createImportService(storage: StorageContext, files: FileService,
         inspectFile: (options, control) =>
           mutex.runExclusive(async () => {
             const latestTime = getCurrentTime() + CLOCK_TOLERANCE_SECONDS;
-            const preview = await inspectLogFile(file, { ...options, latestTime }, control);
+            const preview = await inspectLogFile(
+              file,
+              { ...options, latestTime },
+              control,
+            );
             const earlierPlaceIds = await storage.database.runRead((sql) =>
               findEarlierPlaceIds(sql, file.name, preview.channels),
             );
@@ -30,7 +38,9 @@ export function createImportService(storage: StorageContext, files: FileService,
           }),
         importFile: (preview, targets) =>
           tasks.runTask("import", (control) =>
-            mutex.runExclusive(() => importLogFile(storage, { file, preview, targets }, control)),
+            mutex.runExclusive(() =>
+              importLogFile(storage, { file, preview, targets }, control),
+            ),
           ),
         closeFile: () => mutex.runExclusive(file.closeFile),
       };

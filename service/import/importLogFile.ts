@@ -10,7 +10,12 @@ import { forgetSensor } from "@/service/sensors/deleteSensorData";
 import type { StorageContext } from "@/service/storageContext";
 import type { TaskControl } from "@/types/common/task.types";
 import type { HistoryRecord } from "@/types/history/record.types";
-import type { ImportDestination, ImportOutcome, ImportTarget, PlaceImport } from "@/types/import/import.types";
+import type {
+  ImportDestination,
+  ImportOutcome,
+  ImportTarget,
+  PlaceImport,
+} from "@/types/import/import.types";
 import type { LogBatch } from "@/types/import/logFile.types";
 import type { LogPreview } from "@/types/import/logPreview.types";
 import type { SqlConnection } from "@/types/platform/database.types";
@@ -29,7 +34,11 @@ interface StagedChannel extends ImportTarget {
   recordCount: number;
 }
 
-function convertBatchToRecords({ timestamps, temperatures, humidities }: LogBatch["columns"]): HistoryRecord[] {
+function convertBatchToRecords({
+  timestamps,
+  temperatures,
+  humidities,
+}: LogBatch["columns"]): HistoryRecord[] {
   return timestamps.map((timestamp, index) => ({
     timestamp,
     temperature: temperatures[index],
@@ -63,12 +72,21 @@ async function stageChannels(
 }
 
 function getDestinationKey(destination: ImportDestination): string {
-  return typeof destination === "string" ? destination : JSON.stringify([destination.name, destination.site]);
+  return typeof destination === "string"
+    ? destination
+    : JSON.stringify([destination.name, destination.site]);
 }
 
 /** `channels` share their destination. One that adds no record stays staged. */
-async function commitChannels(sql: SqlConnection, channels: StagedChannel[], fileName: string): Promise<PlaceImport> {
-  const { placeId, drafts } = await draftDestination(sql, channels[0].destination);
+async function commitChannels(
+  sql: SqlConnection,
+  channels: StagedChannel[],
+  fileName: string,
+): Promise<PlaceImport> {
+  const { placeId, drafts } = await draftDestination(
+    sql,
+    channels[0].destination,
+  );
   await appendEntries(sql, drafts);
   let addedRecordCount = 0;
   for (const { sensorId } of channels) {
@@ -83,8 +101,13 @@ async function commitChannels(sql: SqlConnection, channels: StagedChannel[], fil
 }
 
 /** Deletes the records that an import wrote but did not commit. No import may be writing. */
-export async function discardStagedHistories({ database, registry }: StorageContext): Promise<void> {
-  const sensorIds = await database.runRead((sql) => readSensorIds(sql, "staged"));
+export async function discardStagedHistories({
+  database,
+  registry,
+}: StorageContext): Promise<void> {
+  const sensorIds = await database.runRead((sql) =>
+    readSensorIds(sql, "staged"),
+  );
   for (const sensorId of sensorIds) await forgetSensor(registry, sensorId);
 }
 
@@ -101,10 +124,14 @@ export async function importLogFile(
       assertNotAborted(control.signal);
       // Throws for a place that a merge has removed in the meantime.
       storage.placeRegistry.getPlaces(
-        staged.map(({ destination }) => destination).filter((destination) => typeof destination === "string"),
+        staged
+          .map(({ destination }) => destination)
+          .filter((destination) => typeof destination === "string"),
       );
       const places = [];
-      for (const [, channels] of groups(staged, ({ destination }) => getDestinationKey(destination)))
+      for (const [, channels] of groups(staged, ({ destination }) =>
+        getDestinationKey(destination),
+      ))
         places.push(await commitChannels(sql, channels, fileName));
       return { fileName, places };
     });

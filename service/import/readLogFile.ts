@@ -35,7 +35,9 @@ export async function scanLogFile(
   await forEachRowChunk(file, plan, control, async (chunk) => {
     reader.readChunk(chunk);
     const channelCount = reader.devices.listBuffers().length;
-    await releaseBatches(Math.min(BATCH_ROW_COUNT, MAX_PENDING_ROW_COUNT / channelCount));
+    await releaseBatches(
+      Math.min(BATCH_ROW_COUNT, MAX_PENDING_ROW_COUNT / channelCount),
+    );
     return true;
   });
   await releaseBatches(1);

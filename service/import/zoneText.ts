@@ -8,5 +8,7 @@ export function parseZoneText(text: string): LogTimeZone | null {
   if (offsetSeconds !== null) return { kind: "fixed", offsetSeconds };
   const name = text.trim().replaceAll(" ", "_");
   // Engines also accept abbreviations such as "BST", and resolve them to unexpected regions.
-  return name.includes("/") && isZoneName(name) ? { kind: "named", name } : null;
+  return name.includes("/") && isZoneName(name)
+    ? { kind: "named", name }
+    : null;
 }

@@ -22,7 +22,10 @@ interface Attachment {
  * Lets a file fill the time for which a place has no log and no earlier import. Resolves to the
  * number of records that the place gains. When that is 0, no entry is stored.
  */
-export async function attachImport(sql: SqlConnection, attachment: Attachment): Promise<number> {
+export async function attachImport(
+  sql: SqlConnection,
+  attachment: Attachment,
+): Promise<number> {
   const { sensorId, placeId } = attachment;
   const history = await readHistoryInfo(sql, sensorId);
   const { span, recordCount } = history;
@@ -31,7 +34,13 @@ export async function attachImport(sql: SqlConnection, attachment: Attachment): 
   if (!lastReading) return 0;
 
   const entries = await createEntries(sql, [
-    { ...attachment, type: "import", recordCount, from: span.from, to: lastReading.endAt - 1 },
+    {
+      ...attachment,
+      type: "import",
+      recordCount,
+      from: span.from,
+      to: lastReading.endAt - 1,
+    },
   ]);
   const oldState = await readLogbookState(sql);
   const before = await readRecordFigures(sql, getPlaceState(oldState, placeId));

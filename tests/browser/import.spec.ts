@@ -1,16 +1,30 @@
 import { expect } from "@playwright/test";
 import { range } from "d3-array";
 import { test } from "@/tests/support/AppPage";
-import { installDatabaseFaults, setDatabaseMode } from "@/tests/support/databaseFaults";
-import { nameNewPlace, openDestination, openImport, pickLogFile } from "@/tests/support/importSteps";
+import {
+  installDatabaseFaults,
+  setDatabaseMode,
+} from "@/tests/support/databaseFaults";
+import {
+  nameNewPlace,
+  openDestination,
+  openImport,
+  pickLogFile,
+} from "@/tests/support/importSteps";
 import { buildLog } from "@/tests/support/logs";
-import { downloadAndOpenPlace, submitDialog, withdrawEntry } from "@/tests/support/placeSteps";
+import {
+  downloadAndOpenPlace,
+  submitDialog,
+  withdrawEntry,
+} from "@/tests/support/placeSteps";
 import { buildFreezer, getCurrentMinute } from "@/tests/support/scenarios";
 
 /** One day of hours in °F, with no unit and an ambiguous date. 53.6 °F is 12 °C. */
 const AMBIGUOUS_LINES = [
   "Date,Time,Temperature",
-  ...range(24).map((hour) => `02/03/2025,${hour}:00,${hour === 14 ? 53.6 : "41.0"}`),
+  ...range(24).map(
+    (hour) => `02/03/2025,${hour}:00,${hour === 14 ? 53.6 : "41.0"}`,
+  ),
   "End of log",
 ];
 
@@ -39,7 +53,14 @@ test("a file becomes a report", async ({ app }) => {
   await app.chooseOption("Medicine fridge");
   await app.pressButtons("Save", "Charts: Vaccines", "Export");
   const report = (await app.openReport()).locator("body");
-  for (const text of ["Vaccines", "Out of range", "3 Feb 2025", "12.0", "usb logger.csv", "Imported from a file"])
+  for (const text of [
+    "Vaccines",
+    "Out of range",
+    "3 Feb 2025",
+    "12.0",
+    "usb logger.csv",
+    "Imported from a file",
+  ])
     await expect(report).toContainText(text);
 });
 
@@ -53,7 +74,9 @@ test("a second import of a file says that nothing is new", async ({ app }) => {
   await expect(app.getText("Nothing new in this file")).toBeVisible();
 });
 
-test("a place's import can be withdrawn, and repeated in another zone", async ({ app }) => {
+test("a place's import can be withdrawn, and repeated in another zone", async ({
+  app,
+}) => {
   const sensor = buildFreezer({ log: buildLog(10, getCurrentMinute()) });
   await app.launchApp({ sensors: [sensor] });
   await downloadAndOpenPlace(app, sensor.name);
@@ -78,7 +101,10 @@ test("one of a file's devices can be left out", async ({ app, page }) => {
   await launchImport(app);
   await pickLogFile(app, "site.csv", [
     "Time,Cabinet,Temperature (°C)",
-    ...range(10, 20).flatMap((hour) => [`2025-01-20 ${hour}:00,Left,4.5`, `2025-01-20 ${hour}:01,Right,-18`]),
+    ...range(10, 20).flatMap((hour) => [
+      `2025-01-20 ${hour}:00,Left,4.5`,
+      `2025-01-20 ${hour}:01,Right,-18`,
+    ]),
   ]);
   await app.chooseOption("Yes, several");
   await expect(app.getButton("Import")).toBeEnabled();

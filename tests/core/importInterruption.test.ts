@@ -1,7 +1,15 @@
 import { createBackup } from "@/tests/support/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { buildLogLines, importFile, previewFile } from "@/tests/support/importFixtures";
-import { buildRows, daysAgo, launchFridge } from "@/tests/support/placeFixtures";
+import {
+  buildLogLines,
+  importFile,
+  previewFile,
+} from "@/tests/support/importFixtures";
+import {
+  buildRows,
+  daysAgo,
+  launchFridge,
+} from "@/tests/support/placeFixtures";
 import { dumpTables } from "@/tests/support/storageFixtures";
 import { advanceTime } from "@/tests/support/virtualTime";
 import { ignoreError } from "@/utils/async/appError";
@@ -11,19 +19,31 @@ registerVirtualTime();
 /** Enough for several batches. */
 const FILE_ROWS = buildRows(daysAgo(70), daysAgo(20));
 const FILE_LINES = buildLogLines(FILE_ROWS);
-const TABLE_NAMES = ["sensor", "sensor_key", "record", "summary", "logbook_entry", "job"];
+const TABLE_NAMES = [
+  "sensor",
+  "sensor_key",
+  "record",
+  "summary",
+  "logbook_entry",
+  "job",
+];
 
 let app;
 let fridge;
 let initialTables;
 
 beforeEach(async () => {
-  ({ app, fridge } = await launchFridge([], { rows: buildRows(daysAgo(1), daysAgo(0)) }));
+  ({ app, fridge } = await launchFridge([], {
+    rows: buildRows(daysAgo(1), daysAgo(0)),
+  }));
   initialTables = await dumpTables(app.sql, TABLE_NAMES);
 });
 
 /** Calls `interruptImport` once the first batch is stored. Resolves to its result when the import has ended. */
-async function importWithInterruption(interruptImport, destination = { name: "Van" }) {
+async function importWithInterruption(
+  interruptImport,
+  destination = { name: "Van" },
+) {
   let result;
   const removeListener = app.facade.tasks.states.addListener((states) => {
     if (!states.import.fraction) return;
@@ -43,7 +63,8 @@ function failStatements(pattern, message) {
   };
 }
 
-const fillDisk = () => failStatements(/INSERT INTO record /, "database or disk is full");
+const fillDisk = () =>
+  failStatements(/INSERT INTO record /, "database or disk is full");
 
 test("a cancelled import leaves nothing behind", async () => {
   await importWithInterruption(cancelImport);
@@ -52,12 +73,17 @@ test("a cancelled import leaves nothing behind", async () => {
 
 test("a cancelled import can be repeated", async () => {
   await importWithInterruption(cancelImport, fridge.id);
-  expect(await importFile(app, FILE_LINES, [fridge.id])).toMatchObject([{ addedRecordCount: FILE_ROWS.length }]);
+  expect(await importFile(app, FILE_LINES, [fridge.id])).toMatchObject([
+    { addedRecordCount: FILE_ROWS.length },
+  ]);
 });
 
 test("a full disk is reported", async () => {
   await importWithInterruption(fillDisk);
-  expect(getTask()).toEqual({ status: "failed", error: { code: "storageFull" } });
+  expect(getTask()).toEqual({
+    status: "failed",
+    error: { code: "storageFull" },
+  });
 });
 
 test("a full disk leaves nothing behind", async () => {
@@ -66,7 +92,9 @@ test("a full disk leaves nothing behind", async () => {
 });
 
 test("what a killed import has written is deleted at the next start", async () => {
-  await importWithInterruption(() => failStatements(/^(?!ROLLBACK)/, "The process was killed"));
+  await importWithInterruption(() =>
+    failStatements(/^(?!ROLLBACK)/, "The process was killed"),
+  );
   expect(await dumpTables(app.sql, TABLE_NAMES)).not.toEqual(initialTables);
   await app.restartApp();
   await advanceTime(1000);
@@ -80,19 +108,28 @@ test("a backup made during an import has none of it", async () => {
 
 test("a place has none of the file until the import ends", async () => {
   const span = { from: daysAgo(70), to: daysAgo(20) };
-  const view = await importWithInterruption(() => fridge.readView(span), fridge.id);
+  const view = await importWithInterruption(
+    () => fridge.readView(span),
+    fridge.id,
+  );
   expect(view.columns).toEqual([]);
 });
 
 test("an import into a place that no longer exists stores nothing", async () => {
-  await expect(importFile(app, FILE_LINES, ["removed"])).rejects.toThrow("placeId=removed");
+  await expect(importFile(app, FILE_LINES, ["removed"])).rejects.toThrow(
+    "placeId=removed",
+  );
   expect(await dumpTables(app.sql, TABLE_NAMES)).toEqual(initialTables);
 });
 
 test("closing the file waits for its import", async () => {
   let spanAtClose;
-  const { file, preview } = await previewFile(app, FILE_LINES, { closeFile: () => (spanAtClose = fridge.getOverview().span) });
-  const targets = [{ channelId: preview.channels[0].id, destination: fridge.id }];
+  const { file, preview } = await previewFile(app, FILE_LINES, {
+    closeFile: () => (spanAtClose = fridge.getOverview().span),
+  });
+  const targets = [
+    { channelId: preview.channels[0].id, destination: fridge.id },
+  ];
   await Promise.all([file.importFile(preview, targets), file.closeFile()]);
   expect(spanAtClose.from).toBe(daysAgo(70));
 });

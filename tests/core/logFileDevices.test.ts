@@ -1,12 +1,24 @@
 import { range, sort } from "d3-array";
-import { formatIsoTime, inspectLog, readRefusal } from "@/tests/support/logFiles";
+import {
+  formatIsoTime,
+  inspectLog,
+  readRefusal,
+} from "@/tests/support/logFiles";
 
 const START_TIME = Date.parse("2026-01-20T00:00Z") / 1000;
 /** More than the rows from which the layout is detected. */
 const ROW_COUNT = 150;
 
-function buildDeviceRows(label, celsius, { offsetSeconds = 0, stepSeconds = 300 } = {}) {
-  return range(ROW_COUNT).map((index) => [START_TIME + offsetSeconds + index * stepSeconds, label, celsius]);
+function buildDeviceRows(
+  label,
+  celsius,
+  { offsetSeconds = 0, stepSeconds = 300 } = {},
+) {
+  return range(ROW_COUNT).map((index) => [
+    START_TIME + offsetSeconds + index * stepSeconds,
+    label,
+    celsius,
+  ]);
 }
 
 function buildLines(columnName, rows) {
@@ -19,11 +31,18 @@ function buildLines(columnName, rows) {
 const sortByTime = (rows) => sort(rows, ([time]) => time);
 
 const ARRANGEMENTS = {
-  "share their times": (first, second) => sortByTime([...buildDeviceRows(first, 4), ...buildDeviceRows(second, -18)]),
+  "share their times": (first, second) =>
+    sortByTime([...buildDeviceRows(first, 4), ...buildDeviceRows(second, -18)]),
   "take turns at the same temperature": (first, second) =>
-    sortByTime([...buildDeviceRows(first, 4), ...buildDeviceRows(second, 4, { offsetSeconds: 7 })]),
+    sortByTime([
+      ...buildDeviceRows(first, 4),
+      ...buildDeviceRows(second, 4, { offsetSeconds: 7 }),
+    ]),
   "log at different intervals": (first, second) =>
-    sortByTime([...buildDeviceRows(first, 4), ...buildDeviceRows(second, -18, { offsetSeconds: 7, stepSeconds: 900 })]),
+    sortByTime([
+      ...buildDeviceRows(first, 4),
+      ...buildDeviceRows(second, -18, { offsetSeconds: 7, stepSeconds: 900 }),
+    ]),
   "cover one period in two blocks": (first, second) => [
     ...buildDeviceRows(first, 4),
     ...buildDeviceRows(second, 4, { offsetSeconds: 7 }),
@@ -35,13 +54,16 @@ describe.each([
   ["Enhet", "17", "23"],
   ["Type", "Fridge", "Freezer"],
 ])("a column named %s, with %s and %s", (name, first, second) => {
-  test.each(Object.keys(ARRANGEMENTS))("is asked about when its devices %s", async (arrangement) => {
-    const rows = ARRANGEMENTS[arrangement](first, second);
-    expect(await inspectLog(buildLines(name, rows))).toMatchObject({
-      questions: ["deviceColumn"],
-      doubtfulColumn: { index: 1, name, examples: [first, second] },
-    });
-  });
+  test.each(Object.keys(ARRANGEMENTS))(
+    "is asked about when its devices %s",
+    async (arrangement) => {
+      const rows = ARRANGEMENTS[arrangement](first, second);
+      expect(await inspectLog(buildLines(name, rows))).toMatchObject({
+        questions: ["deviceColumn"],
+        doubtfulColumn: { index: 1, name, examples: [first, second] },
+      });
+    },
+  );
 });
 
 describe("two names that follow each other in time", () => {
@@ -58,13 +80,20 @@ describe("two names that follow each other in time", () => {
     [true, [{ deviceLabels: ["Left"] }, { deviceLabels: ["Right"] }]],
     [false, [{ deviceLabels: [], recordCount: 2 * ROW_COUNT }]],
   ])("follow the answer %p", async (isDevice, channels) => {
-    expect(await inspectLog(lines, { deviceColumns: { 1: isDevice } })).toMatchObject({ questions: [], channels });
+    expect(
+      await inspectLog(lines, { deviceColumns: { 1: isDevice } }),
+    ).toMatchObject({ questions: [], channels });
   });
 });
 
 test("devices that share their times are refused as one sensor", async () => {
-  const lines = buildLines("Cabinet", ARRANGEMENTS["share their times"]("Left", "Right"));
-  expect(await readRefusal(lines, { deviceColumns: { 1: false } })).toMatchObject({ cause: "conflict" });
+  const lines = buildLines(
+    "Cabinet",
+    ARRANGEMENTS["share their times"]("Left", "Right"),
+  );
+  expect(
+    await readRefusal(lines, { deviceColumns: { 1: false } }),
+  ).toMatchObject({ cause: "conflict" });
 });
 
 test.each([
@@ -75,11 +104,17 @@ test.each([
   ["Weekday", (index) => (index < 100 ? "Tue" : "Wed")],
   ["Reference", (index) => `row-${index}`],
 ])("one sensor's column %s raises no question", async (name, getCell) => {
-  const rows = buildDeviceRows("", 0).map(([time], index) => [time, getCell(index), (5 + Math.sin(index / 2)).toFixed(1)]);
+  const rows = buildDeviceRows("", 0).map(([time], index) => [
+    time,
+    getCell(index),
+    (5 + Math.sin(index / 2)).toFixed(1),
+  ]);
   expect((await inspectLog(buildLines(name, rows))).questions).toEqual([]);
 });
 
 test("a column that only describes each known device raises no question", async () => {
   const rows = ARRANGEMENTS["share their times"]("A,Model X", "B,Model Y");
-  expect((await inspectLog(buildLines("Sensor,Product", rows))).questions).toEqual([]);
+  expect(
+    (await inspectLog(buildLines("Sensor,Product", rows))).questions,
+  ).toEqual([]);
 });

@@ -1,7 +1,16 @@
 import { createBackup, restoreText } from "@/tests/support/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { buildLogLines, importFile, previewFile } from "@/tests/support/importFixtures";
-import { accessPlace, buildRows, daysAgo, launchFridge } from "@/tests/support/placeFixtures";
+import {
+  buildLogLines,
+  importFile,
+  previewFile,
+} from "@/tests/support/importFixtures";
+import {
+  accessPlace,
+  buildRows,
+  daysAgo,
+  launchFridge,
+} from "@/tests/support/placeFixtures";
 import { launchApp } from "@/tests/support/testApp";
 
 registerVirtualTime();
@@ -17,7 +26,9 @@ let fridge;
 let outcome;
 
 beforeEach(async () => {
-  ({ app, sensor, fridge } = await launchFridge([[daysAgo(5), daysAgo(4), undefined]]));
+  ({ app, sensor, fridge } = await launchFridge([
+    [daysAgo(5), daysAgo(4), undefined],
+  ]));
   [outcome] = await importFile(app, FILE_LINES, [fridge.id]);
 });
 
@@ -31,7 +42,11 @@ test("a file fills only the time for which the place has no log", async () => {
 });
 
 test("the outcome counts only the records that the place has gained", () => {
-  expect(outcome).toEqual({ placeId: fridge.id, recordCount: FILE_ROWS.length, addedRecordCount: FILLING_COUNT });
+  expect(outcome).toEqual({
+    placeId: fridge.id,
+    recordCount: FILE_ROWS.length,
+    addedRecordCount: FILLING_COUNT,
+  });
 });
 
 test("a file that fills the gaps completes the period", async () => {
@@ -48,7 +63,9 @@ test("importing twice changes nothing", async () => {
 });
 
 test("importing twice reports that no record was added", async () => {
-  expect(await importFile(app, FILE_LINES, [fridge.id])).toMatchObject([{ addedRecordCount: 0 }]);
+  expect(await importFile(app, FILE_LINES, [fridge.id])).toMatchObject([
+    { addedRecordCount: 0 },
+  ]);
 });
 
 test("the preview of a second import names the place of the first", async () => {
@@ -63,7 +80,9 @@ test("another logger's file with the same name and times is no second import", a
 
 test("a longer export adds only its new rows", async () => {
   const lines = buildLogLines(buildRows(daysAgo(21) + 30, daysAgo(1)));
-  expect(await importFile(app, lines, [fridge.id])).toMatchObject([{ addedRecordCount: 288 }]);
+  expect(await importFile(app, lines, [fridge.id])).toMatchObject([
+    { addedRecordCount: 288 },
+  ]);
 });
 
 test("a log that is downloaded later takes the place of the file", async () => {
@@ -86,7 +105,9 @@ test("reinstating an import after a second one counts no record twice", async ()
   const { recordCount } = fridge.getOverview();
   await fridge.withdrawEntry({ type: "import" });
   await importFile(app, FILE_LINES, [fridge.id]);
-  const [{ withdrawals }] = (await fridge.readItems()).filter((item) => item.isWithdrawn);
+  const [{ withdrawals }] = (await fridge.readItems()).filter(
+    (item) => item.isWithdrawn,
+  );
   await fridge.applyChange({ type: "withdrawal", entryId: withdrawals[0].id });
   expect(fridge.getOverview().recordCount).toBe(recordCount);
 });
@@ -120,7 +141,9 @@ test("an import travels in a backup", async () => {
 });
 
 describe("two phones that import the same file and swap backups", () => {
-  const rows = buildRows(daysAgo(30), daysAgo(29), [[daysAgo(29.5), daysAgo(29.25), 12]]);
+  const rows = buildRows(daysAgo(30), daysAgo(29), [
+    [daysAgo(29.5), daysAgo(29.25), 12],
+  ]);
   let recordCount;
   let places;
 
@@ -128,18 +151,26 @@ describe("two phones that import the same file and swap backups", () => {
     ({ recordCount } = fridge.getOverview());
     const other = await launchApp();
     await restoreText(other, await createBackup(app));
-    const otherFridge = accessPlace(other, other.facade.places.current.getValue()[0].id);
+    const otherFridge = accessPlace(
+      other,
+      other.facade.places.current.getValue()[0].id,
+    );
     await importFile(app, buildLogLines(rows), [fridge.id]);
     await importFile(other, buildLogLines(rows), [otherFridge.id]);
     await fridge.addNote(await fridge.readExcursions(), "Door open");
-    await otherFridge.addNote(await otherFridge.readExcursions(), "Stock checked");
+    await otherFridge.addNote(
+      await otherFridge.readExcursions(),
+      "Stock checked",
+    );
     await restoreText(other, await createBackup(app));
     await restoreText(app, await createBackup(other));
     places = [fridge, otherFridge];
   });
 
   test("count each record once", () => {
-    expect(places.map((place) => place.getOverview().recordCount - recordCount)).toEqual([rows.length, rows.length]);
+    expect(
+      places.map((place) => place.getOverview().recordCount - recordCount),
+    ).toEqual([rows.length, rows.length]);
   });
 
   test("have one excursion, with the notes of both", async () => {

@@ -1,13 +1,23 @@
 import { expect } from "@playwright/test";
 import { range } from "d3-array";
-import { installDatabaseFaults, setDatabaseMode } from "@/tests/support/databaseFaults";
-import { openDestination, openImport, pickLogFile } from "@/tests/support/importSteps";
+import {
+  installDatabaseFaults,
+  setDatabaseMode,
+} from "@/tests/support/databaseFaults";
+import {
+  openDestination,
+  openImport,
+  pickLogFile,
+} from "@/tests/support/importSteps";
 import { submitDialog } from "@/tests/support/placeSteps";
 
 const FILE_NAME = "Vaccine_fridge_export_202501200830.csv";
 
 function formatTime(quarterHours) {
-  return new Date(Date.UTC(2025, 0, 13, 0, 15 * quarterHours)).toISOString().slice(0, 16).replace("T", " ");
+  return new Date(Date.UTC(2025, 0, 13, 0, 15 * quarterHours))
+    .toISOString()
+    .slice(0, 16)
+    .replace("T", " ");
 }
 
 function formatTemperature(index, base) {
@@ -17,7 +27,10 @@ function formatTemperature(index, base) {
 
 const WEEK_LINES = [
   "Time,Temperature (°C),Humidity (%),Dew point (°C)",
-  ...range(672).map((index) => `${formatTime(index)},${index % 300 === 299 ? -127 : formatTemperature(index, 4.5)},48.0,-5.2`),
+  ...range(672).map(
+    (index) =>
+      `${formatTime(index)},${index % 300 === 299 ? -127 : formatTemperature(index, 4.5)},48.0,-5.2`,
+  ),
 ];
 
 const AMBIGUOUS_LINES = [
@@ -30,12 +43,16 @@ const AMBIGUOUS_LINES = [
 
 export async function visitImportStates(app, visitState) {
   const { t, page } = app;
-  const pickAnother = (name, lines) => pickLogFile(app, name, lines, t("fileImport.chooseAnother"));
+  const pickAnother = (name, lines) =>
+    pickLogFile(app, name, lines, t("fileImport.chooseAnother"));
   await installDatabaseFaults(page);
   await app.launchApp({ sensors: [] });
   await openImport(app);
   await visitState("start", app.getText(t("fileImport.emptyTitle")));
-  await pickLogFile(app, "future.csv", ["Time,Temp (°C)", "2098-01-20 10:00,4.5"]);
+  await pickLogFile(app, "future.csv", [
+    "Time,Temp (°C)",
+    "2098-01-20 10:00,4.5",
+  ]);
   await visitState("refused", app.getText(t("fileImport.refused")));
 
   await pickAnother("site.csv", AMBIGUOUS_LINES);

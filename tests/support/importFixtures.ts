@@ -10,7 +10,11 @@ export function buildLogLines(rows) {
 }
 
 export async function previewFile(app, content, fileProperties = {}) {
-  app.files.pickFile = async () => ({ name: "export.csv", ...createLogFile(content), ...fileProperties });
+  app.files.pickFile = async () => ({
+    name: "export.csv",
+    ...createLogFile(content),
+    ...fileProperties,
+  });
   const file = await app.facade.imports.pickLogFile();
   return { file, preview: await file.inspectFile({}, createTaskControl()) };
 }
@@ -19,7 +23,10 @@ export async function previewFile(app, content, fileProperties = {}) {
 export async function importFile(app, content, destinations, fileProperties) {
   const { file, preview } = await previewFile(app, content, fileProperties);
   const targets = destinations
-    .map((destination, index) => ({ channelId: preview.channels[index].id, destination }))
+    .map((destination, index) => ({
+      channelId: preview.channels[index].id,
+      destination,
+    }))
     .filter(({ destination }) => destination);
   return (await file.importFile(preview, targets)).places;
 }

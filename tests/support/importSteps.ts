@@ -5,12 +5,19 @@ export function openImport(app) {
   return app.pressButtons(app.t("saved.title"), app.t("fileImport.title"));
 }
 
-export function pickLogFile(app, name, lines, buttonName = app.t("fileImport.chooseFile")) {
+export function pickLogFile(
+  app,
+  name,
+  lines,
+  buttonName = app.t("fileImport.chooseFile"),
+) {
   return app.pickFile(buttonName, name, `${lines.join("\n")}\n`);
 }
 
 export function openDestination(app, channelIndex = 0) {
-  return app.pressControl(app.getButton(app.t("fileImport.destination")).nth(channelIndex));
+  return app.pressControl(
+    app.getButton(app.t("fileImport.destination")).nth(channelIndex),
+  );
 }
 
 export async function nameNewPlace(app, name, channelIndex) {

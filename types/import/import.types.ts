@@ -32,9 +32,15 @@ export interface ImportOutcome {
 export interface PickedLogFile {
   name: string;
   /** Rejects with `logRefused` when the file cannot be read safely with these options. */
-  inspectFile(options: LogOptions, control: TaskControl): Promise<ImportPreview>;
+  inspectFile(
+    options: LogOptions,
+    control: TaskControl,
+  ): Promise<ImportPreview>;
   /** Runs as the long task `import`. */
-  importFile(preview: LogPreview, targets: ImportTarget[]): Promise<ImportOutcome>;
+  importFile(
+    preview: LogPreview,
+    targets: ImportTarget[],
+  ): Promise<ImportOutcome>;
   /** Waits for a running inspection or import. */
   closeFile(): Promise<void>;
 }

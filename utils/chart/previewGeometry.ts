@@ -28,10 +28,14 @@ export function buildPreviewGeometry(
   { width, height }: { width: number; height: number },
   formatter: Formatter,
 ) {
-  const convertValue = (value: Hundredths) => convertToDisplayUnit("temperature", value, formatter.unit);
+  const convertValue = (value: Hundredths) =>
+    convertToDisplayUnit("temperature", value, formatter.unit);
   const getX = scaleLinear([span.from, span.to], [0, width]);
   const getY = scaleLinear(
-    [convertValue(minTemperature) - VALUE_PADDING, convertValue(maxTemperature) + VALUE_PADDING],
+    [
+      convertValue(minTemperature) - VALUE_PADDING,
+      convertValue(maxTemperature) + VALUE_PADDING,
+    ],
     [height, 0],
   );
   const buildBand = area<SeriesPoint>(
@@ -40,7 +44,14 @@ export function buildPreviewGeometry(
     ({ max }) => getY(convertValue(max)),
   ).digits(1);
   return {
-    bandPath: splitAtGaps(series).map((run) => buildBand(run)).join(""),
-    valueTicks: getY.ticks(TICK_COUNT).map((value) => ({ y: getY(value), label: formatter.formatNumber(value, 0) })),
+    bandPath: splitAtGaps(series)
+      .map((run) => buildBand(run))
+      .join(""),
+    valueTicks: getY
+      .ticks(TICK_COUNT)
+      .map((value) => ({
+        y: getY(value),
+        label: formatter.formatNumber(value, 0),
+      })),
   };
 }

@@ -15,14 +15,16 @@ export function createDestinationSchema(places: Place[]) {
     }),
     v.forward(
       v.check(
-        ({ choiceId, name }) => choiceId !== NEW_PLACE || VISIBLE_CHARACTER_PATTERN.test(name),
+        ({ choiceId, name }) =>
+          choiceId !== NEW_PLACE || VISIBLE_CHARACTER_PATTERN.test(name),
         "textError.required" satisfies ParseKeys,
       ),
       ["name"],
     ),
     v.forward(
       v.check(
-        ({ choiceId, ...newPlace }) => choiceId !== NEW_PLACE || !isPlaceNameTaken(places, newPlace),
+        ({ choiceId, ...newPlace }) =>
+          choiceId !== NEW_PLACE || !isPlaceNameTaken(places, newPlace),
         "fileImport.nameTaken" satisfies ParseKeys,
       ),
       ["name"],

@@ -42,7 +42,10 @@ function chooseDelimiter(lines: string[]): string {
 
 /** Returns one row for each line. A header with line breaks inside its quoted names is joined on its last line. */
 function splitHeadLines(lines: string[], delimiter: string): string[][] {
-  const rows = splitChunk({ text: lines.join("\n"), lineCount: lines.length }, delimiter);
+  const rows = splitChunk(
+    { text: lines.join("\n"), lineCount: lines.length },
+    delimiter,
+  );
   let openIndex = -Infinity;
   for (const [index, line] of lines.entries()) {
     const hasUnpairedQuote = line.split('"').length % 2 === 0;

@@ -16,10 +16,16 @@ const MEASUREMENT_PATTERN = /^(-\d+([.,]\d+)?|\d+[.,]\d+|\d+ ?%)\D{0,6}$/;
 const INTEGER_PATTERN = /^\d+$/;
 const QUANTITY_WORDS = [TEMPERATURE_WORDS, HUMIDITY_WORDS, NON_READING_WORDS];
 
-function createCandidate({ index, headerCells, words, samples }: Column): DeviceCandidate | null {
+function createCandidate({
+  index,
+  headerCells,
+  words,
+  samples,
+}: Column): DeviceCandidate | null {
   const cells = samples.filter(isFilled);
   if (cells.length < samples.length / 2) return null;
-  const isTime = CALENDAR_WORDS.test(words) || isClockCell(cells[0]) || hasDate([cells[0]]);
+  const isTime =
+    CALENDAR_WORDS.test(words) || isClockCell(cells[0]) || hasDate([cells[0]]);
   const isInteger = cells.every((cell) => INTEGER_PATTERN.test(cell));
   const isMeasurement =
     cells.some((cell) => MEASUREMENT_PATTERN.test(cell)) ||

@@ -99,7 +99,9 @@ export async function planRead(
   const columns = listColumns(table);
   const deviceIndexes = columns
     .map(({ index }) => index)
-    .filter((index) => deviceColumns[index] ?? layout.deviceIndexes.includes(index));
+    .filter(
+      (index) => deviceColumns[index] ?? layout.deviceIndexes.includes(index),
+    );
   const usedIndexes = listUsedIndexes({ ...layout, deviceIndexes });
 
   return {
@@ -125,7 +127,10 @@ export async function planRead(
       latestTime,
       deviceIndexes,
       deviceCandidates: findDeviceCandidates(
-        columns.filter(({ index }) => !usedIndexes.includes(index) && !(index in deviceColumns)),
+        columns.filter(
+          ({ index }) =>
+            !usedIndexes.includes(index) && !(index in deviceColumns),
+        ),
       ),
     },
   };

@@ -3,7 +3,11 @@ import { BatchCache } from "@/service/import/BatchCache";
 import { batchCaches, scanLogFile } from "@/service/import/readLogFile";
 import { createRefusal } from "@/service/import/refusal";
 import type { TaskControl } from "@/types/common/task.types";
-import type { GroupColumn, LogChannel, SkippedRows } from "@/types/import/logFile.types";
+import type {
+  GroupColumn,
+  LogChannel,
+  SkippedRows,
+} from "@/types/import/logFile.types";
 import type { ReadPlan } from "@/types/import/logPreview.types";
 import type { InputFile } from "@/types/platform/services.types";
 import { ChannelSummary } from "./ChannelSummary";

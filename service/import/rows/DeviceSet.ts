@@ -42,7 +42,12 @@ export class DeviceSet {
     const detectors = this.listDevices()
       .flatMap(({ groupDetectors }) => groupDetectors)
       .filter((detector) => detector.mayNameDevices);
-    return greatest(detectors, (detector) => detector.hasSeparateSeries)?.describeColumn() ?? null;
+    return (
+      greatest(
+        detectors,
+        (detector) => detector.hasSeparateSeries,
+      )?.describeColumn() ?? null
+    );
   }
 
   resolveDevice(cells: string[], line: number): Device {
@@ -66,7 +71,9 @@ export class DeviceSet {
     const device = {
       converter: new WallTimeConverter(this.getOffsetChange, direction),
       checkDayPeriod: createDayPeriodCheck(direction),
-      groupDetectors: deviceCandidates.map((candidate) => new GroupDetector(candidate, direction)),
+      groupDetectors: deviceCandidates.map(
+        (candidate) => new GroupDetector(candidate, direction),
+      ),
       buffers: channels.map(
         ({ name, temperatureIndex }) =>
           new ChannelBuffer({

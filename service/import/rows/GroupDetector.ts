@@ -1,5 +1,8 @@
 import type { CellValue } from "@/service/import/cells/numberCell";
-import { normalizeName, STATUS_VALUE } from "@/service/import/layout/vocabulary";
+import {
+  normalizeName,
+  STATUS_VALUE,
+} from "@/service/import/layout/vocabulary";
 import type { GroupColumn } from "@/types/import/logFile.types";
 import type { DeviceCandidate } from "@/types/import/logPreview.types";
 import type { Hundredths, UnixSeconds } from "@/types/sensor/measurement.types";
@@ -51,21 +54,31 @@ export class GroupDetector {
   /** Names that repeat are reason enough to ask. Numbers and statuses need separate series. */
   get mayNameDevices(): boolean {
     const { size } = this.groups;
-    if (size < 2 || size > Math.min(MAX_GROUP_COUNT, Math.ceil(this.rowCount / 2))) return false;
-    const values = [...this.groups.keys()].map(normalizeName).filter((value) => !STATUS_VALUE.test(value));
-    const hasNames = !this.candidate.isStatus && values.some((value) => /\D/.test(value));
+    if (
+      size < 2 ||
+      size > Math.min(MAX_GROUP_COUNT, Math.ceil(this.rowCount / 2))
+    )
+      return false;
+    const values = [...this.groups.keys()]
+      .map(normalizeName)
+      .filter((value) => !STATUS_VALUE.test(value));
+    const hasNames =
+      !this.candidate.isStatus && values.some((value) => /\D/.test(value));
     return hasNames || (values.length > 0 && this.hasSeparateSeries);
   }
 
   describeColumn(): GroupColumn {
     const { index, name } = this.candidate;
-    const examples = [...this.groups.keys()].filter(Boolean).slice(0, EXAMPLE_COUNT);
+    const examples = [...this.groups.keys()]
+      .filter(Boolean)
+      .slice(0, EXAMPLE_COUNT);
     return { index, name, examples };
   }
 
   addRow(cells: string[], time: UnixSeconds, temperature: CellValue): void {
     const { groups, previous } = this;
-    if (groups.size > MAX_GROUP_COUNT || typeof temperature !== "number") return;
+    if (groups.size > MAX_GROUP_COUNT || typeof temperature !== "number")
+      return;
     const value = (cells[this.candidate.index] ?? "").trim();
     const known = groups.get(value);
     const group = known ?? { time, temperature };
@@ -81,7 +94,11 @@ export class GroupDetector {
     this.rowCount++;
   }
 
-  private countReturn(previous: Group, group: Group, temperature: Hundredths): void {
+  private countReturn(
+    previous: Group,
+    group: Group,
+    temperature: Hundredths,
+  ): void {
     this.returnCount++;
     if (previous.successor === group) this.cycleCount++;
     this.stepSumWithinGroups += Math.abs(temperature - group.temperature);

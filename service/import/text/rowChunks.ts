@@ -30,7 +30,10 @@ export function splitLine(line: string, delimiter: string): string[] {
 }
 
 /** Returns one row for each line, so that an unclosed quote cannot swallow the rows after it. */
-export function splitChunk({ text, lineCount }: Pick<TextChunk, "text" | "lineCount">, delimiter: string) {
+export function splitChunk(
+  { text, lineCount }: Pick<TextChunk, "text" | "lineCount">,
+  delimiter: string,
+) {
   const rows = parseRows(text, delimiter);
   return rows.length === lineCount
     ? rows
