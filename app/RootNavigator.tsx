@@ -25,6 +25,7 @@ import { DeviceDetailsScreen } from "./device-details/DeviceDetailsScreen";
 import { ExcursionsScreen } from "./excursions/ExcursionsScreen";
 import { ExportScreen } from "./export/ExportScreen";
 import { FocusedStoreProvider } from "./FocusedStoreProvider";
+import { ImportScreen } from "./import/ImportScreen";
 import { guardRouter } from "./navigationGuard";
 import { buildHeaderOptions, buildNavigationTheme } from "./navigationTheme";
 import { PlaceScreen } from "./place/PlaceScreen";
@@ -136,6 +137,11 @@ export function RootNavigator({
           name="SavedData"
           component={SavedDataScreen}
           options={{ title: t("saved.title") }}
+        />
+        <Stack.Screen
+          name="Import"
+          component={ImportScreen}
+          options={{ title: t("fileImport.title") }}
         />
         <Stack.Screen
           name="Place"

@@ -22,6 +22,8 @@ export type RootStackParams = {
   /** `chartSpan` is what the chart was showing. It is offered, and All stays the default. */
   Export: { placeIds: PlaceId[]; chartSpan?: TimeSpan };
   SavedData: undefined;
+  /** `placeId` is suggested as the destination. */
+  Import: { placeId: PlaceId } | undefined;
   Place: { placeId: PlaceId };
   PlaceLimits: { placeId: PlaceId };
   PlaceChange: { placeId: PlaceId; kind: PlaceChangeKind };
