@@ -59,7 +59,7 @@ export function ImportFooter({
       />
     );
 
-  const shownError = task?.status === "failed" ? task.error : error;
+  const shownError = error ?? (task?.status === "failed" ? task.error : null);
   return (
     <>
       {task && <AppText variant="label">{t("fileImport.notImported")}</AppText>}

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { ListScreen } from "@/components/common/Screen";
+import { SkeletonCard } from "@/components/common/SkeletonCard";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { ChannelCard } from "@/components/import/ChannelCard";
 import { DestinationDialog } from "@/components/import/DestinationDialog";
@@ -82,6 +83,9 @@ export function ImportForm({
           />
           <QuestionCard {...optionProps} />
         </Column>
+      }
+      ListEmptyComponent={
+        inspection.error ? null : <SkeletonCard bodyHeight={160} />
       }
       ListFooterComponent={<SettledChoicesCard {...optionProps} />}
       ListFooterComponentStyle={preview ? styles.listFooter : undefined}

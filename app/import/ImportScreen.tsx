@@ -10,7 +10,7 @@ import { ImportStart } from "./ImportStart";
 export function ImportScreen({ route }: ScreenProps<"Import">) {
   const { tasks } = useFacade();
   const logFile = useLogFile();
-  const { file, inspection, pickAction } = logFile;
+  const { file, inspection, inspectionTask, pickAction } = logFile;
   const outcome = useAppSelector(({ tasks: { import: task } }) =>
     task?.status === "finished" ? task.result : null,
   );
@@ -23,7 +23,10 @@ export function ImportScreen({ route }: ScreenProps<"Import">) {
   }
 
   if (outcome) return <ImportResult outcome={outcome} onPickFile={pickFile} />;
-  if (file && (inspection.preview || inspection.error))
+  if (
+    file &&
+    (inspectionTask.isRunning || inspection.preview || inspection.error)
+  )
     return (
       <ImportForm
         file={file}

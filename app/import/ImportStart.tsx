@@ -3,6 +3,7 @@ import { ScrollScreen } from "@/components/common/Screen";
 import { AppButton } from "@/components/ui/AppButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { LogFileState } from "@/hooks/import/useLogFile";
+import { useAppSelector } from "@/store/appStore";
 import { ImportFooter } from "./ImportFooter";
 
 interface ImportStartProps {
@@ -15,6 +16,9 @@ export function ImportStart({
   onPickFile,
 }: ImportStartProps) {
   const { t } = useLocalization();
+  const isImporting = useAppSelector(
+    (state) => state.tasks.import?.status === "running",
+  );
   return (
     <ScrollScreen
       footer={
@@ -30,8 +34,12 @@ export function ImportStart({
     >
       <EmptyState
         icon="document-text-outline"
-        title={t("fileImport.emptyTitle")}
-        message={t("fileImport.emptyMessage")}
+        title={t(
+          isImporting ? "fileImport.runningTitle" : "fileImport.emptyTitle",
+        )}
+        message={t(
+          isImporting ? "fileImport.runningMessage" : "fileImport.emptyMessage",
+        )}
       />
     </ScrollScreen>
   );

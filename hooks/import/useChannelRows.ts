@@ -19,7 +19,7 @@ export interface ChannelRow {
   suggestedName: string;
 }
 
-/** Pairs each channel with its destination. The user's choices outlast a new inspection. */
+/** Pairs each channel with its destination. The user's choices outlast a change of options or of the file. */
 export function useChannelRows(
   fileName: string,
   preview: ImportPreview | null,

@@ -26,11 +26,12 @@ export function useImportAction(file: PickedLogFile, onImported: () => void) {
           file.name,
         );
     } catch (error) {
+      // The task publishes every error but that of not starting.
+      if (hasErrorCode(error, "taskBusy")) throw error;
       if (!navigation.isFocused() && !hasErrorCode(error, "cancelled"))
         showErrorToast(
           `${t("fileImport.notImported")}\n${describeError(getErrorInfo(error), localization)}`,
         );
-      throw error;
     }
   });
 }

@@ -64,6 +64,9 @@ export const fileImport = {
     choosePlaceFirst: "Zuerst das Ziel wählen.",
     start: "Importieren",
     importing: "Import läuft…",
+    runningTitle: "Eine Datei wird importiert",
+    runningMessage:
+      "Sie können diese Ansicht verlassen. Lassen Sie Dewline bis zum Ende des Imports geöffnet.",
     notImported: "Es wurde nichts importiert.",
     imported: "Import abge\u00adschlossen",
     nothingNew: "Nichts Neues in dieser Datei",

@@ -62,6 +62,9 @@ export const fileImport = {
     choosePlaceFirst: "Choose where the rows go.",
     start: "Import",
     importing: "Importing…",
+    runningTitle: "A file is being imported",
+    runningMessage:
+      "You can leave this screen. Keep Dewline open until the import has finished.",
     notImported: "Nothing was imported.",
     imported: "Import finished",
     nothingNew: "Nothing new in this file",

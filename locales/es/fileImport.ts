@@ -63,6 +63,9 @@ export const fileImport = {
     choosePlaceFirst: "Elija primero el destino.",
     start: "Importar",
     importing: "Importando…",
+    runningTitle: "Se está importando un archivo",
+    runningMessage:
+      "Puede salir de esta pantalla. Mantenga Dewline abierto hasta que termine.",
     notImported: "No se importó nada.",
     imported: "Importación terminada",
     nothingNew: "Nada nuevo en este archivo",

@@ -63,6 +63,9 @@ export const fileImport = {
     choosePlaceFirst: "Choisissez d’abord la destination.",
     start: "Importer",
     importing: "Import en cours…",
+    runningTitle: "Un fichier est en cours d’import",
+    runningMessage:
+      "Vous pouvez quitter cet écran. Laissez Dewline ouvert jusqu’à la fin de l’import.",
     notImported: "Rien n’a été importé.",
     imported: "Import terminé",
     nothingNew: "Rien de nouveau dans ce fichier",

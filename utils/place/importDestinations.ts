@@ -52,8 +52,9 @@ export function suggestDestination(
   context: ImportContext,
 ): ImportDestination | null | undefined {
   const { preview, places, origin } = context;
+  const label = getDeviceLabel(channel);
   const deviceChannels = preview.channels.filter(
-    (other) => getDeviceLabel(other) === getDeviceLabel(channel),
+    (other) => getDeviceLabel(other) === label,
   );
   if (channel !== deviceChannels[0]) return null;
   if (origin)
