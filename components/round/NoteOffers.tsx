@@ -38,7 +38,7 @@ export function NoteOffers({ place, label, onAddNote }: NoteOffersProps) {
           key={`${excursion.kind} ${excursion.firstAt}`}
           icon="note-edit-outline"
           tone="alarm"
-          label={t("notes.add")}
+          label={t("check.addNote")}
           value={`${describeExcursionLength(excursion, localization)} · ${formatter.formatDateTime(excursion.firstAt)}`}
           onPress={() =>
             onAddNote({ placeId: place.id, excursions: [excursion] })

@@ -91,6 +91,7 @@ export const round = {
     sign: "Sign check",
     message: "The results shown go into each place's logbook.",
     unread: "Recorded as not read: {{names}}",
+    addNote: "Add note",
     confirm: "Sign",
     confirmWithoutNotes: "Sign without notes",
     signed: "Check signed",

@@ -92,6 +92,7 @@ export const round = {
     message:
       "Los resultados mostrados se anotan en la bitácora de cada ubicación.",
     unread: "Se anota como sin leer: {{names}}",
+    addNote: "Añadir nota",
     confirm: "Firmar",
     confirmWithoutNotes: "Firmar sin notas",
     signed: "Control firmado",

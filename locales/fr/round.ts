@@ -93,6 +93,7 @@ export const round = {
     message:
       "Les résultats affichés sont inscrits au journal de chaque emplacement.",
     unread: "Inscrit comme non lu\u00a0: {{names}}",
+    addNote: "Ajouter une note",
     confirm: "Signer",
     confirmWithoutNotes: "Signer sans notes",
     signed: "Contrôle signé",

@@ -51,7 +51,7 @@ export async function visitCheckStates(app, visitState) {
   await app.pressControl(attentionLine);
 
   await app.pressButtons(t("check.sign"));
-  await visitState("sign", app.getButton(t("notes.add")));
+  await visitState("sign", app.getButton(t("check.addNote")));
   await app.getField(t("notes.initials")).fill("AB");
   await app.pressButtons(t("check.confirmWithoutNotes"));
   await app.getText(t("check.signed")).waitFor();
