@@ -1,4 +1,8 @@
-import type { RangeOption, RangePreset, TimeSpan } from "@/types/history/record.types";
+import type {
+  RangeOption,
+  RangePreset,
+  TimeSpan,
+} from "@/types/history/record.types";
 
 export const MINUTE_SECONDS = 60;
 export const HOUR_SECONDS = 3600;
@@ -14,4 +18,7 @@ export const RANGE_PRESETS: readonly RangePreset[] = [
   "all",
 ];
 
-export const RANGE_OPTIONS: readonly RangeOption[] = [...RANGE_PRESETS, "dates"];
+export const RANGE_OPTIONS: readonly RangeOption[] = [
+  ...RANGE_PRESETS,
+  "dates",
+];

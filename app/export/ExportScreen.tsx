@@ -11,7 +11,9 @@ import type { ScreenProps } from "@/types/common/navigation.types";
 
 export function ExportScreen({ route }: ScreenProps<"Export">) {
   const { t } = useLocalization();
-  const form = useExport(route.params.placeIds);
+  const { placeIds, chartSpan } = route.params;
+  const isFromCompare = placeIds.length > 1 && chartSpan !== undefined;
+  const form = useExport(placeIds, isFromCompare);
   const { places, site, task } = form;
   return (
     <ScrollScreen
@@ -36,7 +38,7 @@ export function ExportScreen({ route }: ScreenProps<"Export">) {
       <RangeCard
         places={places}
         range={form.range}
-        chartSpan={route.params.chartSpan}
+        chartSpan={chartSpan}
         recordCount={form.recordCount}
         unit={form.unit}
         onUnitChange={form.setUnit}

@@ -11,8 +11,6 @@ import { useClock } from "@/hooks/common/useClock";
 import type { RangeOption, TimeSpan } from "@/types/history/record.types";
 import { alignSpan, getCurrentTime } from "@/utils/time/timeSpan";
 
-
-
 interface RangeControlProps {
   viewport: Viewport;
 }

@@ -9,11 +9,12 @@ import type { NoteRequest } from "@/types/place/noteRequest.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { Verdict } from "@/types/place/verdict.types";
 import {
+  describeJudged,
   describeShortRuns,
   describeSpotExceedances,
+  describeTimeNotInUse,
   describeUnjudged,
 } from "@/utils/format/verdictText";
-import { sumSpanSeconds } from "@/utils/time/spanSet";
 import { ReasonRow } from "./ReasonRow";
 
 const INITIAL_REASON_COUNT = 2;
@@ -24,17 +25,12 @@ function listVerdictLines(
   { statistics, notInUseSpans }: HistoryView,
   localization: Localization,
 ): string[] {
-  const { t, formatter } = localization;
-  const quantities = verdict.judgedQuantities
-    .map((quantity) => t(`quantity.${quantity}`))
-    .join(", ");
-  const duration = formatter.formatDuration(sumSpanSeconds(notInUseSpans));
   return [
-    verdict.status !== "none" && t("report.judged", { quantities }),
+    verdict.status !== "none" && describeJudged(verdict, localization),
     ...describeUnjudged(verdict, statistics, localization),
     ...describeSpotExceedances(verdict, localization),
     describeShortRuns(verdict.excursionTotals, localization),
-    notInUseSpans.length > 0 && t("report.notInUse", { duration }),
+    describeTimeNotInUse(notInUseSpans, localization),
   ].filter((line) => typeof line === "string");
 }
 

@@ -51,6 +51,7 @@ export function ComparisonChart({
   return (
     <AppCard>
       <AppText variant="label">{formatter.formatSpan(axis.span)}</AppText>
+<AppText variant="caption" isMuted>{`${t("quantity.temperature")} ${formatter.getUnitSymbol("temperature")}`}</AppText>
       <InteractivePlot
         panels={[panel]}
         axis={axis}

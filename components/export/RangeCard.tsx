@@ -16,7 +16,6 @@ import type { TemperatureUnit } from "@/types/sensor/measurement.types";
 import { getLastMonthSpan } from "@/utils/time/pickedSpan";
 import { IncludedPlaces } from "./IncludedPlaces";
 
-
 interface RangeCardProps {
   places: Place[];
   range: ExportRange;

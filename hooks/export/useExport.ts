@@ -17,7 +17,7 @@ import { useSiteName } from "./useSiteName";
 
 const LETTER_PAPER_REGIONS = ["US", "CA", "MX", "PH", "CL", "CO"];
 
-export function useExport(requestedIds: PlaceId[]) {
+export function useExport(requestedIds: PlaceId[], isFromCompare: boolean) {
   const facade = useFacade();
   const { t, formatter } = useLocalization();
   const [{ regionCode }] = useLocales();
@@ -33,7 +33,7 @@ export function useExport(requestedIds: PlaceId[]) {
   const site = useSiteName(places.at(0)?.site ?? "");
   const [unit, setUnit] = useState(formatter.unit);
   const [columns, setColumns] = useState(ALL_CSV_COLUMNS);
-  const [includesComparison, setIncludesComparison] = useState(false);
+  const [includesComparison, setIncludesComparison] = useState(isFromCompare);
 
   const { recordCount, sourceSpans } = exportApi.usePreviewExportQuery(
     { placeIds, span: range.span },

@@ -11,9 +11,9 @@ import { clampValue } from "@/utils/number/rounding";
 import { createTimeScale } from "./panelGeometry";
 import { getTimeAtFraction } from "./viewport";
 
-const SNAP_RADIUS = 6;
+const SNAP_RADIUS = 10;
 /** With no more points than this within the radius, a finger can pick each by its time. */
-const MAX_SPARSE_POINT_COUNT = 3;
+const MAX_SPARSE_POINT_COUNT = 5;
 /** A point this far from the median of its line is a peak. */
 const MIN_PEAK_HEIGHT = 4;
 /** Breaks the tie between peaks whose strokes are equally close. */

@@ -1,8 +1,10 @@
 import { LIMIT_DEFINITIONS, QUANTITIES } from "@/constants/limits";
 import type { Localization } from "@/types/common/localization.types";
 import type { ExcursionTotals } from "@/types/history/excursion.types";
+import type { TimeSpan } from "@/types/history/record.types";
 import type { Statistics } from "@/types/history/statistics.types";
 import type { Verdict, VerdictReason } from "@/types/place/verdict.types";
+import { sumSpanSeconds } from "@/utils/time/spanSet";
 import { describeDoubt } from "./doubtText";
 import { describeExcursion } from "./limitText";
 
@@ -18,6 +20,17 @@ export function describeVerdictReason(
   return "doubt" in reason
     ? `${text} ${describeDoubt(reason.doubt, localization)}`
     : text;
+}
+
+export function describeJudged({ judgedQuantities }: Verdict, { t }: Localization): string {
+  const names = judgedQuantities.map((quantity) => t(`quantity.${quantity}`));
+  return t("report.judged", { quantities: names.join(", ") });
+}
+
+/** Returns null when all of the time was in use. */
+export function describeTimeNotInUse(notInUseSpans: TimeSpan[], { t, formatter }: Localization): string | null {
+  if (notInUseSpans.length === 0) return null;
+  return t("report.notInUse", { duration: formatter.formatDuration(sumSpanSeconds(notInUseSpans)) });
 }
 
 /** Says why there is no verdict, or which quantities it leaves out. */

@@ -39,6 +39,7 @@ function layOutChart(
     <path d="${geometry.notInUsePath}" fill="${tones.neutral.mark}" opacity="0.35"/>
     <path d="${geometry.uncertainPath}" fill="${tones.warning.mark}" opacity="0.3"/>
     <path d="${geometry.bandPath}" fill="${tones.alarm.mark}" opacity="0.2"/>
+    <path d="${geometry.rangePath}" fill="${series[quantity]}" opacity="0.3"/>
     <path d="${geometry.linePath}" stroke="${series[quantity]}" stroke-width="0.8" stroke-linecap="round"/>
     <path d="${geometry.dotPath}" stroke="${series[quantity]}" stroke-width="2.6" stroke-linecap="round"/>
     <path d="${limitPath}" stroke="${bodyText}" stroke-width="0.8" stroke-dasharray="5 3"/>`;

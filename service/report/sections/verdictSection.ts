@@ -9,11 +9,12 @@ import { FONTS, VERDICT_BOX } from "@/service/report/html/metrics";
 import type { Localization } from "@/types/common/localization.types";
 import type { PlaceReport, ReportContext } from "@/types/export/report.types";
 import {
+  describeJudged,
   describeShortRuns,
   describeSpotExceedances,
+  describeTimeNotInUse,
   describeUnjudged,
 } from "@/utils/format/verdictText";
-import { sumSpanSeconds } from "@/utils/time/spanSet";
 import { formatExcursionCounts } from "./figures";
 import { describeReasons } from "./unknownTimeSections";
 import { describeCaveats, describeLimitsInForce } from "./verdictLines";
@@ -22,14 +23,11 @@ function listVerdictLines(
   report: PlaceReport,
   localization: Localization,
 ): Line[] {
-  const { t, formatter } = localization;
+  const { t } = localization;
   const { verdict, view } = report;
-  const quantities = verdict.judgedQuantities
-    .map((quantity) => t(`quantity.${quantity}`))
-    .join(", ");
   return [
     verdict.status !== "none" && {
-      text: t("report.judged", { quantities }),
+      text: describeJudged(verdict, localization),
       font: "strong",
     },
     ...describeLimitsInForce(view, localization),
@@ -38,10 +36,7 @@ function listVerdictLines(
     ...describeSpotExceedances(verdict, localization),
     describeShortRuns(verdict.excursionTotals, localization),
     view.statistics.rangeCount > 0 && t("report.hourlyRanges"),
-    view.notInUseSpans.length > 0 &&
-      t("report.notInUse", {
-        duration: formatter.formatDuration(sumSpanSeconds(view.notInUseSpans)),
-      }),
+describeTimeNotInUse(view.notInUseSpans, localization),
     ...[
       ...describeReasons(verdict, localization),
       ...describeCaveats(report, localization),
