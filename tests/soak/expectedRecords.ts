@@ -2,6 +2,8 @@ import { sum } from "d3-array";
 import { findUncontradictedVisits, findUnobservedOutages } from "./exemptions";
 
 export const TOLERANCE_S = 300;
+/** Both clocks are read in whole seconds. */
+const ROUNDING_S = 2;
 
 const containsIndex = ({ start, end }, index) => start <= index && index < end;
 
@@ -15,10 +17,9 @@ function* generateIndexes(ranges) {
 /** `errorsS` lists the exempt errors that the record's time may have. */
 export function buildExpectedRecord(truth, index, errorsS, isRequired) {
   const { trueTime, values, intervalS } = truth.getRecord(index);
-  const toleranceS = Math.max(
-    TOLERANCE_S,
-    truth.profile.dating === "order" ? intervalS : 0,
-  );
+  const toleranceS =
+    ROUNDING_S +
+    Math.max(TOLERANCE_S, truth.profile.dating === "order" ? intervalS : 0);
   return {
     trueTime,
     values,
