@@ -3,6 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { buildFileName } from "@/service/export/fileName";
+import { inspectLogFile } from "@/service/import/inspectLogFile";
 import {
   deleteExpiredExports,
   deletePickedCopies,
@@ -58,7 +59,7 @@ function writeExport(fileName = "log.csv") {
 
 test("a streamed file is shared whole, under a name that Android accepts", async () => {
   await writeExport(
-    buildFileName([{ name: "Lab [2]|A/B" }], "", { from: 0, to: 0 }, "csv"),
+    buildFileName([{ name: "Lab [2]|A/B" }], { from: 0, to: 0 }, "csv"),
   ).shareFile("text/csv");
   expect(sharedFile).toEqual({
     name: "Lab _2__A_B_1970-01-01_1970-01-01.csv",
@@ -149,3 +150,26 @@ describe("a picked file", () => {
     expect(countCachedFiles()).toBe(0);
   });
 });
+
+test.each(["utf8", "utf16le"])(
+  "a picked log in %s is read",
+  async (encoding) => {
+    const text = "\ufeffTime\tTemp (°C)\n2026-01-20 10:00\t4.5\n";
+    getDocumentAsync.mockResolvedValue({
+      canceled: false,
+      assets: [writeCachedFile("copy", Buffer.from(text, encoding))],
+    });
+    const control = {
+      signal: new AbortController().signal,
+      onProgress: () => undefined,
+    };
+    const { channels } = await inspectLogFile(
+      await fileService.pickFile(),
+      {},
+      control,
+    );
+    expect(channels).toMatchObject([
+      { columnName: "Temp (°C)", maxTemperature: 450 },
+    ]);
+  },
+);
