@@ -38,6 +38,13 @@ test.describe("with a downloaded log", () => {
       expect((await app.shareFile()).lines.slice(1)).toHaveLength(recordCount);
     });
 
+  test("the span that the chart was showing is offered", async ({ app }) => {
+    await app.pressButtons("Charts");
+    await app.chooseOption("24 h");
+    await app.pressButtons("Export", "Use the chart's range");
+    expect((await app.shareFile()).lines.slice(1)).toHaveLength(25);
+  });
+
   test("each page of a site's report prints on one sheet", async ({ app }) => {
     await app.pressButtons("Back");
     await app.downloadSensor("Lab 2");
