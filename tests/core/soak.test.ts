@@ -2,7 +2,7 @@ import { describeLife } from "@/tests/soak/describeLife";
 import { planLife } from "@/tests/soak/planLife";
 import { SOAK_FAMILIES } from "@/tests/soak/soakCase";
 
-const SEEDS = [1, 2, 6, 7, 8, 9];
+const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
 
 describe.each(SOAK_FAMILIES)("the life of a %s", (family) => {
   test.each(SEEDS)(
