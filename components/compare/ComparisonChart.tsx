@@ -51,7 +51,10 @@ export function ComparisonChart({
   return (
     <AppCard>
       <AppText variant="label">{formatter.formatSpan(axis.span)}</AppText>
-<AppText variant="caption" isMuted>{`${t("quantity.temperature")} ${formatter.getUnitSymbol("temperature")}`}</AppText>
+      <AppText
+        variant="caption"
+        isMuted
+      >{`${t("quantity.temperature")} ${formatter.getUnitSymbol("temperature")}`}</AppText>
       <InteractivePlot
         panels={[panel]}
         axis={axis}

@@ -13,16 +13,20 @@ import { describeFigures } from "@/utils/chart/readingText";
 const MIN_COMPARABLE_COVERAGE = 0.95;
 
 /** Says why a place's figures are not like the others'. */
-function describeCaveat(
+function describeCaveats(
   { statistics, coverage, isSpotData, notInUseSpans }: HistoryView,
   { t, formatter }: Localization,
-): string | null {
-  if (notInUseSpans.length > 0) return t("compare.withoutUnusedTime");
-  if (statistics.recordCount === 0) return t("chart.noRecords");
-  if (isSpotData) return t("chart.spotLegend");
-  if (coverage !== null && coverage < MIN_COMPARABLE_COVERAGE)
-    return `${t("statistics.coverage")} ${formatter.formatCoverage(coverage)}`;
-  return statistics.rangeCount > 0 ? t("chart.rangeLegend") : null;
+): string {
+  const isPartial = coverage !== null && coverage < MIN_COMPARABLE_COVERAGE;
+  const isAlwaysInUse = notInUseSpans.length === 0;
+  const caveats = [
+    isSpotData && t("chart.spotLegend"),
+    statistics.rangeCount > 0 && t("chart.rangeLegend"),
+    isPartial && `${t("statistics.coverage")} ${formatter.formatCoverage(coverage)}`,
+    isAlwaysInUse && statistics.recordCount === 0 && t("chart.noRecords"),
+    !isAlwaysInUse && t("compare.withoutUnusedTime"),
+  ];
+  return caveats.filter(Boolean).join(" · ");
 }
 
 interface ComparisonTableProps {
@@ -40,8 +44,8 @@ export const ComparisonTable = memo(function ComparisonTable({
 
   function renderRemarks(index: number) {
     const { isWarmest, isColdest } = marks[index];
-    const caveat = describeCaveat(views[index], localization);
-    if (!isWarmest && !isColdest && caveat === null) return null;
+    const caveats = describeCaveats(views[index], localization);
+    if (!isWarmest && !isColdest && caveats === "") return null;
     return (
       <>
         {isWarmest && (
@@ -50,9 +54,9 @@ export const ComparisonTable = memo(function ComparisonTable({
         {isColdest && (
           <Pill tone="info" label={t("report.comparison.coldest")} />
         )}
-        {caveat !== null && (
+        {caveats !== "" && (
           <AppText variant="caption" isMuted>
-            {caveat}
+            {caveats}
           </AppText>
         )}
       </>

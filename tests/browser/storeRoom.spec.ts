@@ -17,12 +17,19 @@ test("a store room is reviewed and compared", async ({ app, page }) => {
 
   await test.step("a count opens those without a note, longest first", async () => {
     await app.pressButtons("4 excursions without a note");
-    await expect(excursionRows).toContainText(["3 h", "30 min", "15 min", "5 min"]);
+    await expect(excursionRows).toContainText([
+      "3 h",
+      "30 min",
+      "15 min",
+      "5 min",
+    ]);
   });
 
   await test.step("noting all names the longest and the worst", async () => {
     await app.pressButtons("Note all without one (4)");
-    await expect(page.getByRole("dialog")).toContainText(/Longest.*3 h · peak 9\.50.*Worst peak.*5 min · peak 15\.20/);
+    await expect(page.getByRole("dialog")).toContainText(
+      /Longest.*3 h · peak 9\.50.*Worst peak.*5 min · peak 15\.20/,
+    );
     await submitDialog(app, "Cancel");
   });
 

@@ -4,7 +4,13 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import * as placeDescriber from "@/service/places/describePlace";
 import * as verdictReader from "@/service/verdict/readVerdict";
 import { buildLog } from "@/tests/support/logs";
-import { advanceTimers, connectFreezer, pressButton, pressControl, renderApp } from "@/tests/support/phoneApp";
+import {
+  advanceTimers,
+  connectFreezer,
+  pressButton,
+  pressControl,
+  renderApp,
+} from "@/tests/support/phoneApp";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
 /** The log has two excursions. */
@@ -18,7 +24,11 @@ async function openChart() {
 }
 
 function listShownStatuses() {
-  return ["Out of range", "Being worked out", "Working out excursions and verdict"].filter((text) => screen.queryByText(text));
+  return [
+    "Out of range",
+    "Being worked out",
+    "Working out excursions and verdict",
+  ].filter((text) => screen.queryByText(text));
 }
 
 async function noteFirstExcursion() {
@@ -32,10 +42,15 @@ async function noteFirstExcursion() {
 test("another range's verdict is not shown while the new one is read", async () => {
   await openChart();
   const statusesBefore = listShownStatuses();
-  jest.spyOn(verdictReader, "readVerdict").mockReturnValue(new Promise(() => undefined));
+  jest
+    .spyOn(verdictReader, "readVerdict")
+    .mockReturnValue(new Promise(() => undefined));
   await pressControl("radio", "24 h");
   await advanceTimers(100);
-  expect([statusesBefore, listShownStatuses()]).toEqual([["Out of range"], ["Being worked out"]]);
+  expect([statusesBefore, listShownStatuses()]).toEqual([
+    ["Out of range"],
+    ["Being worked out"],
+  ]);
 });
 
 test("progress replaces the verdict while the excursions are worked out", async () => {
@@ -58,13 +73,22 @@ describe("a chart under the excursion list", () => {
   test("does not render when a note is saved", async () => {
     const commits = await recordCommits(noteFirstExcursion);
     const renderedNames = new Set(commits.flat());
-    expect(["ChartScreen", "HistoryContent", "SpanDetails", "ExcursionsContent"].filter((name) => renderedNames.has(name))).toEqual(["ExcursionsContent"]);
+    expect(
+      [
+        "ChartScreen",
+        "HistoryContent",
+        "SpanDetails",
+        "ExcursionsContent",
+      ].filter((name) => renderedNames.has(name)),
+    ).toEqual(["ExcursionsContent"]);
   });
 
   test("shows that note when it is uncovered", async () => {
     await noteFirstExcursion();
     fireEvent.press(screen.getAllByText(/^Above/)[0]);
     await advanceTimers(500);
-    expect(["Verdict", "Door closed"].filter((text) => screen.queryByText(text))).toEqual(["Verdict", "Door closed"]);
+    expect(
+      ["Verdict", "Door closed"].filter((text) => screen.queryByText(text)),
+    ).toEqual(["Verdict", "Door closed"]);
   });
 });

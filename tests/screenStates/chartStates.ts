@@ -1,4 +1,8 @@
-import { confirmChange, enterTime, submitDialog } from "@/tests/support/placeSteps";
+import {
+  confirmChange,
+  enterTime,
+  submitDialog,
+} from "@/tests/support/placeSteps";
 import { compareAllPlaces, launchStoreRoom } from "@/tests/support/storeRoom";
 
 export async function visitChartStates(app, visitState) {
@@ -10,7 +14,10 @@ export async function visitChartStates(app, visitState) {
   await plot.tap();
   await visitState("hourly-ranges", plot.locator("circle"));
 
-  await app.pressButtons(t("common.back"), t("excursions.unnoted", { count: 4 }));
+  await app.pressButtons(
+    t("common.back"),
+    t("excursions.unnoted", { count: 4 }),
+  );
   const noteAllButton = app.getButton(t("notes.addToUnnoted", { total: 4 }));
   await visitState("excursions", noteAllButton);
   await noteAllButton.click();
@@ -20,7 +27,11 @@ export async function visitChartStates(app, visitState) {
   await submitDialog(app);
   await visitState("all-noted", app.getText(t("excursions.allNoted.title")));
 
-  await app.pressButtons(t("common.done"), t("place.openLabel", { name: "Door" }), t("placeChange.title.notInUse"));
+  await app.pressButtons(
+    t("common.done"),
+    t("place.openLabel", { name: "Door" }),
+    t("placeChange.title.notInUse"),
+  );
   await enterTime(app, t("range.from"), "2026-06-20T06:00");
   await app.pressButtons(t("placeChange.continue"));
   await confirmChange(app, "Cleaning");

@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { applyDisplay, DISPLAYS } from "@/tests/support/displays";
+import { visitChartStates } from "./chartStates";
 import { visitCheckStates } from "./checkStates";
 import { visitConnectionStates } from "./connectionStates";
 import { visitDoubtStates } from "./doubtStates";
@@ -21,6 +22,7 @@ const STATE_GROUPS = {
   connection: visitConnectionStates,
   setup: visitSetupStates,
   history: visitHistoryStates,
+  chart: visitChartStates,
   doubt: visitDoubtStates,
   place: visitPlaceStates,
   import: visitImportStates,

@@ -11,7 +11,9 @@ function buildShelfLog(celsius, episodes) {
   const temperatures = Array.from({ length: 96 * 12 + 1 }, (_value, index) => {
     const hours = 96 - index / 12;
     const episode = episodes.find(([from, to]) => hours <= from && hours > to);
-    return episode ? episode[2] : celsius + Math.round(5 * Math.sin(index / 23)) / 10;
+    return episode
+      ? episode[2]
+      : celsius + Math.round(5 * Math.sin(index / 23)) / 10;
   });
   return buildLogFromTemperatures(temperatures, STORE_ROOM_END);
 }
@@ -39,8 +41,18 @@ function buildStoreRoom() {
         [10, 9.75, 8.04],
       ]),
     },
-    { id: "C1:00:00:00:02:02", name: "Floor", temperatureC: 3, log: buildShelfLog(3, []) },
-    { id: "C1:00:00:00:02:03", name: "Ceiling", family: "xiaomi", log: buildHourlyLog() },
+    {
+      id: "C1:00:00:00:02:02",
+      name: "Floor",
+      temperatureC: 3,
+      log: buildShelfLog(3, []),
+    },
+    {
+      id: "C1:00:00:00:02:03",
+      name: "Ceiling",
+      family: "xiaomi",
+      log: buildHourlyLog(),
+    },
   ];
 }
 

@@ -8,7 +8,7 @@ import {
 import type { Palette } from "@/constants/palette";
 import type { Localization } from "@/types/common/localization.types";
 import type {
- ChartPoint,
+  ChartPoint,
   LineMarker,
   Panel,
   PathShape,
@@ -28,9 +28,14 @@ const MARKER_CANDIDATE_COUNT = 7;
 
 /** Returns the point near `targetTime` that has their median value, so that a letter hides no peak. */
 function findMarkerPoint(points: ChartPoint[], targetTime: UnixSeconds) {
-  const nearest = sort(points, ([time]) => Math.abs(time - targetTime)).slice(0, MARKER_CANDIDATE_COUNT);
+  const nearest = sort(points, ([time]) => Math.abs(time - targetTime)).slice(
+    0,
+    MARKER_CANDIDATE_COUNT,
+  );
   const values = sort(nearest.map(([, value]) => value));
-  return nearest.find(([, value]) => value === values[Math.floor(values.length / 2)]);
+  return nearest.find(
+    ([, value]) => value === values[Math.floor(values.length / 2)],
+  );
 }
 
 /** Spreads the letters along the time axis, so that those of close lines do not overlap. */

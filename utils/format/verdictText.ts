@@ -22,15 +22,23 @@ export function describeVerdictReason(
     : text;
 }
 
-export function describeJudged({ judgedQuantities }: Verdict, { t }: Localization): string {
+export function describeJudged(
+  { judgedQuantities }: Verdict,
+  { t }: Localization,
+): string {
   const names = judgedQuantities.map((quantity) => t(`quantity.${quantity}`));
   return t("report.judged", { quantities: names.join(", ") });
 }
 
 /** Returns null when all of the time was in use. */
-export function describeTimeNotInUse(notInUseSpans: TimeSpan[], { t, formatter }: Localization): string | null {
+export function describeTimeNotInUse(
+  notInUseSpans: TimeSpan[],
+  { t, formatter }: Localization,
+): string | null {
   if (notInUseSpans.length === 0) return null;
-  return t("report.notInUse", { duration: formatter.formatDuration(sumSpanSeconds(notInUseSpans)) });
+  return t("report.notInUse", {
+    duration: formatter.formatDuration(sumSpanSeconds(notInUseSpans)),
+  });
 }
 
 /** Says why there is no verdict, or which quantities it leaves out. */

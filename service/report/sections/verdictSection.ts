@@ -36,7 +36,7 @@ function listVerdictLines(
     ...describeSpotExceedances(verdict, localization),
     describeShortRuns(verdict.excursionTotals, localization),
     view.statistics.rangeCount > 0 && t("report.hourlyRanges"),
-describeTimeNotInUse(view.notInUseSpans, localization),
+    describeTimeNotInUse(view.notInUseSpans, localization),
     ...[
       ...describeReasons(verdict, localization),
       ...describeCaveats(report, localization),
