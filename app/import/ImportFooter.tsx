@@ -62,7 +62,9 @@ export function ImportFooter({
   const shownError = error ?? (task?.status === "failed" ? task.error : null);
   return (
     <>
-      {task && <AppText variant="label">{t("fileImport.notImported")}</AppText>}
+      {task?.status === "cancelled" && (
+        <AppText variant="label">{t("fileImport.notImported")}</AppText>
+      )}
       {shownError && (
         <ErrorText message={describeError(shownError, localization)} />
       )}

@@ -51,10 +51,15 @@ export function DestinationDialog({
   const { field: choiceField } = useController({ control, name: "choiceId" });
   const { field: siteField } = useController({ control, name: "site" });
   const choices = [
-    { id: NEW_PLACE, label: t("placeChange.newPlace") },
     ...(canLeaveOut ? [{ id: NO_PLACE, label: t("fileImport.leftOut") }] : []),
-    ...usePlaceChoices(preferredSite),
+    { id: NEW_PLACE, label: t("placeChange.newPlace") },
   ];
+  const placeChoices = usePlaceChoices(preferredSite);
+  const listProps = {
+    label: t("fileImport.destination"),
+    value: choiceField.value,
+    onChange: choiceField.onChange,
+  };
 
   return (
     <FormDialog
@@ -71,12 +76,7 @@ export function DestinationDialog({
       }}
       onClose={onClose}
     >
-      <ChoiceList
-        label={t("fileImport.destination")}
-        choices={choices}
-        value={choiceField.value}
-        onChange={choiceField.onChange}
-      />
+      <ChoiceList {...listProps} choices={choices} />
       {choiceField.value === NEW_PLACE && (
         <>
           <FormTextField
@@ -94,6 +94,9 @@ export function DestinationDialog({
             />
           )}
         </>
+      )}
+      {placeChoices.length > 0 && (
+        <ChoiceList {...listProps} choices={placeChoices} />
       )}
     </FormDialog>
   );

@@ -60,6 +60,7 @@ export function DateOrderControl({
   return (
     <LabeledControl label={t("fileImport.dateOrder")}>
       <RadioGroup
+        appearance="chips"
         label={t("fileImport.dateOrder")}
         options={isAsked ? preview.possibleDateOrders : DATE_ORDERS}
         value={getChosenValue(inspection, "dateOrder")}

@@ -26,7 +26,7 @@ export const logFile = {
       clockUnset:
         "Die Messwerte liegen vor 2001; die Uhr des Loggers war also nicht gestellt. Korrigieren Sie die Datumsangaben in der Datei.",
       futureTime:
-        "Die Messwerte liegen in der Zukunft. Prüfen Sie die Datumsreihenfolge und die Uhren von Logger und Telefon.",
+        "Die Messwerte liegen in der Zukunft. Prüfen Sie die Datums\u00adreihenfolge und die Uhren von Logger und Telefon.",
       dateOrderMismatch:
         "Dieses Datum passt nicht zur Reihenfolge von Tag, Monat und Jahr, die für die Datei gilt. Wählen Sie eine andere oder schreiben Sie alle Datumsangaben gleich.",
       missingDayPeriod:

@@ -51,6 +51,9 @@ export async function inspectLogFile(
     channels: summary.channels,
     questions: [...questions],
     doubtfulColumn,
+    ignoredColumns: draft.ignoredColumns.filter(
+      (name) => name !== doubtfulColumn?.name,
+    ),
     timeZone: summary.isZoneUsed ? plan.timeZone : null,
   };
 }

@@ -11,7 +11,7 @@ import {
 } from "@/tests/support/importSteps";
 import { submitDialog } from "@/tests/support/placeSteps";
 
-const FILE_NAME = "Vaccine_fridge_export_202501200830.csv";
+const FILE_NAME = "Vaccine fridge on the first floor 2025.csv";
 
 function formatTime(quarterHours) {
   return new Date(Date.UTC(2025, 0, 13, 0, 15 * quarterHours))
@@ -84,4 +84,10 @@ export async function visitImportStates(app, visitState) {
   await submitDialog(app, t("common.done"));
   await app.pressButtons(t("fileImport.start"));
   await visitState("nothing-new", app.getText(t("fileImport.nothingNew")));
+
+  await pickLogFile(app, "Van.csv", WEEK_LINES, t("fileImport.importAnother"));
+  await app.pressButtons(t("fileImport.start"));
+  await expect(app.getText(t("fileImport.imported"))).toBeVisible();
+  await app.pressButtons(t("common.back"));
+  await visitState("saved", app.getButton(t("saved.select")));
 }

@@ -35,7 +35,8 @@ export function suggestPlaceName(
       other.deviceLabels[0] === shortLabel && getDeviceLabel(other) !== label,
   );
   const name =
-    (hasNamesake ? label : shortLabel) || fileName.replace(/\.\w+$/, "");
+    (hasNamesake ? label : shortLabel) ||
+    fileName.replace(/\.\w+$/, "").replaceAll("_", " ");
   return normalizeName(name.slice(0, MAX_PLACE_NAME_LENGTH));
 }
 
