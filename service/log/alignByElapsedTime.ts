@@ -14,10 +14,12 @@ import {
   type LogPair,
 } from "./compareOverlap";
 import { movePoint } from "./logPoints";
-import { getLatestReading } from "./receivedRanges";
+import { computeMeanStep } from "./logSpacing";
+import { findMissingRanges, getLatestReading } from "./receivedRanges";
 
 /** A long overlap of values may be further from the expected time than drift explains, by this share of its length. */
 const OVERLAP_ALLOWANCE_RATIO = 0.25;
+const MIN_PARTIAL_OVERLAP_COUNT = 16;
 
 /** An unknown logging phase only ever adds to an offset, so the lowest of similar offsets is the best. */
 function findLowestOffset({ readings }: SensorLog, reading: ClockReading) {
@@ -36,6 +38,15 @@ function findMinOffset({ earlier, later }: LogPair): number {
   return isBounded && stored && received
     ? stored.firstPosition - received.firstPosition
     : -Infinity;
+}
+
+/** With an unknown phase, the first few records of a broken transfer fit in several places. The rest will decide. */
+function awaitsMoreRecords(log: SensorLog): boolean {
+  const { position, precisionSeconds } = getLatestReading(log);
+  return (
+    precisionSeconds >= computeMeanStep(log) / 2 &&
+    findMissingRanges(log, position).at(-1)?.to === position
+  );
 }
 
 /** Aligns two logs where two of their readings put them. Among flat values, it invents no record. */
@@ -71,6 +82,11 @@ async function alignByReadingPair(
   for (const alignment of sort(alignments, getRank)) {
     const overlap = await compareOverlap(pair, alignment);
     if (!overlap?.length) continue;
+    if (
+      awaitsMoreRecords(later.log) &&
+      overlap.length < MIN_PARTIAL_OVERLAP_COUNT
+    )
+      return null;
     const [start = 0, end = 0] = extent(overlap, ({ position, temperature }) =>
       temperature === null ? undefined : position,
     );

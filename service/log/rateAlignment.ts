@@ -122,22 +122,26 @@ export function rateAlignment(
   const isUnsupported =
     !wasClockSet && overlap.every(({ temperature }) => temperature === null);
 
+  // Only a wrong phone clock can have put two readings in the wrong order.
+  if (
+    !areReadingsInOrder(pair, offset) &&
+    doOffsetsAgree(getLatestReading(earlier.log), getLatestReading(later.log))
+  )
+    return SUPPORT.none;
   if ((hasRestartedSince || isUnsupported) && !isDistinctive)
     return SUPPORT.none;
   if (offset === findNumberingOffset(pair) || matchesElapsedTime(pair, offset))
     return SUPPORT.expected;
   if (isDistinctive) return SUPPORT.distinctive;
-  if (
-    !areReadingsInOrder(pair, offset) &&
-    !(wasClockSet && haveSameStart(pair, offset))
-  )
-    return SUPPORT.none;
-  // The rest of the log would show whether the clock was set back.
+  // Unless the logs begin alike, a setting back of the clock may lie among the missing records.
   const mayBeRepeated =
     wasClockSet &&
     before &&
     after &&
-    !isLogComplete(later.log) &&
+    !haveSameStart(pair, offset) &&
     isSetBackByWholeSteps(before, after, earlier.log);
-  return mayBeRepeated ? SUPPORT.none : SUPPORT.plausible;
+  const isPlausible = wasClockSet
+    ? !mayBeRepeated
+    : areReadingsInOrder(pair, offset);
+  return isPlausible ? SUPPORT.plausible : SUPPORT.none;
 }
