@@ -93,8 +93,14 @@ export function buildTimeline(
     const { position, reading } = point;
     const previous = index > 0 ? points[index - 1] : null;
     const isRegular = regularPositions.has(position) && !previous?.reading;
-    const jump = previous && !isRegular ? getJump(previous, point) : null;
     const run = timeline.at(-1);
+    // A change of less than a step next to a reading shows only between the records around it.
+    const skipsReading = index > 1 && !reading && run?.reading && !run.jump;
+    const jump =
+      previous && !isRegular
+        ? (getJump(previous, point) ??
+          (skipsReading ? getJump(points[index - 2], point) : null))
+        : null;
     const startsEntry = reading || jump || pointsAfterOutliers.has(point);
     if (run && !run.reading && !startsEntry) run.last = point;
     else {

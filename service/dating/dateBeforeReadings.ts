@@ -56,7 +56,7 @@ function estimateBeforeJump(
     };
   if (!isCertainJump(jump) && isWithinTolerance(computeExcess(0, jump)))
     return later;
-  if (seemsUntouched && (jump.kind === "gap" || jump.kind === "oddStep"))
+  if (seemsUntouched && !isCertainJump(jump) && jump.kind !== "shortStep")
     return later;
 
   // The likeliest change is the one before which the clock was right.

@@ -1,4 +1,5 @@
 import type {
+  ClockJump,
   ReadingSpan,
   RunEstimate,
   TimelineEntry,
@@ -6,6 +7,7 @@ import type {
 } from "@/types/history/dating.types";
 import type { Doubt } from "@/types/history/evidence.types";
 import type { LogTraits, Run } from "@/types/history/log.types";
+import type { TimeSpan } from "@/types/history/record.types";
 import { hasHole, isWithinTolerance, shiftRun } from "./clockRules";
 import { dateExplainedRun } from "./dateExplainedRun";
 import {
@@ -15,6 +17,12 @@ import {
 } from "./reconcileReadings";
 import { describeContradiction, doClocksAgree } from "./selectReadings";
 
+const VISIBLE_KINDS: ClockJump["kind"][] = [
+  "restart",
+  "set",
+  "gap",
+  "shortStep",
+];
 /** 50 ppm: five minutes in ten weeks. */
 const LIKELY_DRIFT_RATIO = 5e-5;
 
@@ -32,20 +40,17 @@ function findHiddenDoubt(
     return { cause: "flatBattery", seconds: -sumBounds(gaps).min };
   const followsHole = hasHole(entries.slice(0, index + 1));
   return followsHole &&
-    laterJumps.some(({ kind }) => kind !== "hole" && kind !== "oddStep")
+    laterJumps.some(({ kind }) => VISIBLE_KINDS.includes(kind))
     ? { cause: "missingRecords", seconds: null }
     : null;
 }
 
 /** After a restart, no second reading measures the drift of the clock that a run was logged by. */
 function findUnmeasuredDrift(
-  { first, last }: Run,
-  reading: TimelineReading,
+  { from, to }: TimeSpan,
+  { phoneTime }: TimelineReading,
 ): Doubt | null {
-  const distance = Math.max(
-    last.sensorTime - reading.sensorTime,
-    reading.sensorTime - first.sensorTime,
-  );
+  const distance = Math.max(to - phoneTime, phoneTime - from);
   const seconds = Math.round(LIKELY_DRIFT_RATIO * distance);
   return isWithinTolerance(seconds)
     ? null
@@ -110,8 +115,8 @@ export function dateBetweenReadings(
       findHiddenDoubt(span, index, powerLoss) ??
       (followsJump ? end.doubt : start.doubt) ??
       (precedesJump ? start.doubt : end.doubt) ??
-      (result === "unchecked" && followsJump !== precedesJump
-        ? findUnmeasuredDrift({ first, last }, followsJump ? end : start)
+      (result === "unchecked"
+        ? findUnmeasuredDrift(dated.span, precedesJump ? start : end)
         : null);
     return { first, last, span: dated.span, doubt };
   }

@@ -47,7 +47,7 @@ export function findJump(
   const wasFirstSet =
     !isClockSet(previous.sensorTime) && isClockSet(next.sensorTime);
   // The records after a hole can be older than a reading whose download was interrupted.
-  if (isHole && !wasFirstSet) return { kind: "hole", min: 0, max: 0 };
+  if (isHole) return { kind: "hole", min: 0, max: 0 };
   if (isBackward || wasFirstSet) return { kind: "set", min, max };
   // A stopping clock continues from its newest record.
   if (previous.reading?.precedesRestart)
@@ -60,15 +60,15 @@ export function findJump(
   if (doesTimeAddUp && distance > DISTANCE_ACROSS_OUTLIER)
     return { kind: "missing", min: 0, max: 0 };
   if (doesTimeAddUp)
-    return usualStep.hasChanged
-      ? { kind: "oddStep", min: Math.min(min, 0), max: 0 }
-      : null;
+    return usualStep.hasChanged ? { kind: "newInterval", min, max } : null;
   const excess = computeExcess(step, {
     min: minStepCount * usualStep.afterChange.min,
     max: maxStepCount * usualStep.afterChange.max,
   });
   // Among missing records, no interval can be assumed.
-  if (isWithinTolerance(excess) && distance <= 1)
-    return { kind: "oddStep", min, max };
+  if (distance > 1)
+    return { kind: max < 0 ? "oddStep" : "shortStep", min, max };
+  if (isWithinTolerance(excess))
+    return { kind: usualStep.hasChanged ? "newInterval" : "oddStep", min, max };
   return { kind: max < 0 ? "gap" : "shortStep", min, max };
 }

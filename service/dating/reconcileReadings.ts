@@ -12,6 +12,7 @@ import {
   isWithinTolerance,
 } from "./clockRules";
 
+const AMBIGUOUS_KINDS: ClockJump["kind"][] = ["gap", "shortStep", "oddStep"];
 const NO_CHANGE: Bounds = { min: 0, max: 0 };
 
 /** One way to read the log: bounds on the change of offset before each timeline entry. */
@@ -71,7 +72,7 @@ export function reconcileReadings(
 
   const entries = timeline.slice(start.index + 1, end.index + 1);
   const ambiguous = entries.flatMap(({ jump }) =>
-    jump && !isCertainJump(jump) ? jump : [],
+    jump && AMBIGUOUS_KINDS.includes(jump.kind) ? jump : [],
   );
   // Tries none of the ambiguous jumps, each one alone unless that settles it, and all of them, which may cancel.
   const withNone = buildExplanation(entries, () => false);
@@ -83,7 +84,13 @@ export function reconcileReadings(
     ...singles.map((single) =>
       buildExplanation(entries, (jump) => jump === single),
     ),
-    ...(ambiguous.length > 1 ? [buildExplanation(entries, () => true)] : []),
+    ...(ambiguous.length > 1
+      ? [
+          buildExplanation(entries, (jump) =>
+            AMBIGUOUS_KINDS.includes(jump.kind),
+          ),
+        ]
+      : []),
   ];
   const explanations = candidates.filter(addsUp);
   if (explanations.length > 0) {

@@ -1,5 +1,4 @@
-import { extent, min, sort } from "d3-array";
-import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
+import { min, sort } from "d3-array";
 import {
   computeDriftAllowance,
   doOffsetsAgree,
@@ -17,8 +16,6 @@ import { movePoint } from "./logPoints";
 import { computeMeanStep } from "./logSpacing";
 import { findMissingRanges, getLatestReading } from "./receivedRanges";
 
-/** A long overlap of values may be further from the expected time than drift explains, by this share of its length. */
-const OVERLAP_ALLOWANCE_RATIO = 0.25;
 const MIN_PARTIAL_OVERLAP_COUNT = 16;
 
 /** An unknown logging phase only ever adds to an offset, so the lowest of similar offsets is the best. */
@@ -61,7 +58,6 @@ async function alignByReadingPair(
     before,
     movePoint(after, expected, "seconds"),
   );
-  const reach = allowance + CLOCK_TOLERANCE_SECONDS;
   const estimate =
     findLowestOffset(later.log, after) -
     findLowestOffset(earlier.log, before) -
@@ -74,7 +70,10 @@ async function alignByReadingPair(
 
   const alignments = await listAlignments(pair, (source, position, target) => {
     const center = position + (source === later ? expected : -expected);
-    return target.readRange({ from: center - reach, to: center + reach });
+    return target.readRange({
+      from: center - allowance,
+      to: center + allowance + 1,
+    });
   });
   const numberingOffset = findNumberingOffset(pair);
   const getRank = ({ offset }: Alignment) =>
@@ -87,12 +86,7 @@ async function alignByReadingPair(
       overlap.length < MIN_PARTIAL_OVERLAP_COUNT
     )
       return null;
-    const [start = 0, end = 0] = extent(overlap, ({ position, temperature }) =>
-      temperature === null ? undefined : position,
-    );
-    const error = Math.abs(alignment.offset - expected);
-    if (error <= allowance + OVERLAP_ALLOWANCE_RATIO * (end - start))
-      return alignment.offset;
+    return alignment.offset;
   }
   return null;
 }

@@ -49,7 +49,12 @@ export async function compareOverlap(
     if (Math.abs(other.sensorTime - record.sensorTime) > stampTolerance)
       return null;
     if (!areValuesCompatible(record, other)) return null;
-    overlap.push(record);
+    // A value that one side lacks is no evidence.
+    overlap.push({
+      ...record,
+      temperature: other.temperature === null ? null : record.temperature,
+      humidity: other.humidity === null ? null : record.humidity,
+    });
   }
   return overlap;
 }

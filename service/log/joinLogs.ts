@@ -111,13 +111,28 @@ export async function findJoin(
   return null;
 }
 
+/** A restored copy has given its records to the original, so it must join that before it is compared with any other. */
+function findCopiedLog(logs: SensorLog[]): SensorLog | undefined {
+  const oldestOwners = new Map(
+    logs
+      .toReversed()
+      .flatMap((log) => log.readings.map(({ id }) => [id, log] as const)),
+  );
+  return logs.find(
+    (log) =>
+      log.hasChanged &&
+      log.readings.some(({ id }) => oldestOwners.get(id) !== log),
+  );
+}
+
 /** Joins one changed log to a log that it overlaps, if there is any. Resolves to false when no changed log remains. */
 export async function joinChangedLog(
   sql: SqlConnection,
   sensorId: number,
 ): Promise<boolean> {
   const logs = await readLogs(sql, sensorId);
-  const log = logs.findLast(({ hasChanged }) => hasChanged);
+  const log =
+    findCopiedLog(logs) ?? logs.findLast(({ hasChanged }) => hasChanged);
   if (!log) return false;
   const join = await findJoin(sql, log, logs);
   if (join) {

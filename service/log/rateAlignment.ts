@@ -1,51 +1,25 @@
-import { pairs } from "d3-array";
 import {
   computeDriftAllowance,
   doOffsetsAgree,
   getOffset,
   isClockSet,
 } from "@/service/dating/clockRules";
-import { listStamps } from "@/service/dating/outline";
-import type {
-  ClockReading,
-  LogPoint,
-  SensorLog,
-} from "@/types/history/log.types";
+import type { ClockReading, SensorLog } from "@/types/history/log.types";
 import {
   countEvidenceBits,
   findNumberingOffset,
   type LogPair,
 } from "./compareOverlap";
+import { estimateRestartTime, findReadingOfRun } from "./followClock";
 import type { KnownRecord } from "./LogReader";
 import { computeMeanStep } from "./logSpacing";
 import { getLatestReading, isLogComplete } from "./receivedRanges";
 
 /** The stamps leave few alignments to choose from, so the values have little to prove. */
 const MIN_EVIDENCE_BITS = 5;
+const MIN_OVERLAP_COUNT = 2;
 
 export const SUPPORT = { none: 0, plausible: 1, distinctive: 2, expected: 3 };
-
-/** Returns the log's next reading after a record, unless a jump or missing records lie between the two. */
-function findReadingOfRun(log: SensorLog, record: LogPoint) {
-  const reading = log.readings.find(
-    ({ position }) => position > record.position,
-  );
-  if (!reading) return undefined;
-  const between = listStamps(log.segments).filter(
-    ({ position }) => position > record.position && position < reading.position,
-  );
-  const hasJumped =
-    isClockSet(record.sensorTime) !== isClockSet(reading.sensorTime) ||
-    pairs([record, ...between]).some(
-      ([a, b]) => b.sensorTime <= a.sensorTime,
-    ) ||
-    reading.sensorTime + reading.precisionSeconds <
-      (between.at(-1) ?? record).sensorTime;
-  const hasHole =
-    between.some(({ follows }) => follows === "hole") ||
-    (between.at(-1) ?? record).position + 1 < reading.position;
-  return hasJumped || hasHole ? undefined : reading;
-}
 
 /** Only such a change makes a clock that is set repeat its stamps. */
 function isSetBackByWholeSteps(
@@ -86,15 +60,6 @@ function areReadingsInOrder(
   );
 }
 
-/** True when the logs begin with the same record, or the sensor gave their records the same numbers. */
-function haveSameStart({ earlier, later }: LogPair, offset: number): boolean {
-  const getStart = ({ traits, segments, readings: [reading] }: SensorLog) =>
-    traits.numbering === "counter"
-      ? reading.position - reading.sensorPosition
-      : (segments.at(0)?.firstPosition ?? NaN);
-  return getStart(earlier.log) === getStart(later.log) + offset;
-}
-
 /** A steady fridge repeats stamps and values after a restart, so a flat overlap needs further support. */
 export function rateAlignment(
   pair: LogPair,
@@ -104,19 +69,17 @@ export function rateAlignment(
   const { earlier, later } = pair;
   const record = overlap[overlap.length - 1];
   const before = findReadingOfRun(earlier.log, record);
-  const after = findReadingOfRun(later.log, {
-    ...record,
-    position: record.position - offset,
-  });
+  const laterRecord = { ...record, position: record.position - offset };
+  const after = findReadingOfRun(later.log, laterRecord);
   const isDistinctive =
     (before && after && doOffsetsAgree(before, after)) ||
     countEvidenceBits(overlap) >= MIN_EVIDENCE_BITS;
   const wasClockSet = overlap.some(({ sensorTime }) => isClockSet(sensorTime));
-  // The offset of a clock that counts from zero is the time of its restart.
   const hasRestartedSince =
     !wasClockSet &&
-    after &&
-    getOffset(after) >= getLatestReading(earlier.log).phoneTime;
+    later.log.traits.powerLoss !== "clockStops" &&
+    (estimateRestartTime(later.log, laterRecord) ?? 0) >=
+      getLatestReading(earlier.log).phoneTime;
 
   // Every count from zero matches the landmarks of a deleted one.
   const isUnsupported =
@@ -133,12 +96,12 @@ export function rateAlignment(
   if (offset === findNumberingOffset(pair) || matchesElapsedTime(pair, offset))
     return SUPPORT.expected;
   if (isDistinctive) return SUPPORT.distinctive;
-  // Unless the logs begin alike, a setting back of the clock may lie among the missing records.
+  // The rest of the log would show whether the clock was set back.
   const mayBeRepeated =
     wasClockSet &&
     before &&
     after &&
-    !haveSameStart(pair, offset) &&
+    (!isLogComplete(later.log) || overlap.length < MIN_OVERLAP_COUNT) &&
     isSetBackByWholeSteps(before, after, earlier.log);
   const isPlausible = wasClockSet
     ? !mayBeRepeated

@@ -14,13 +14,20 @@ export interface Bounds {
 
 /**
  * A place where the offset (phone time minus sensor time) may have changed, with bounds on the change.
- * After a `restart` or `set` it has. A `gap` may also be time that really passed, a `shortStep` an extra
- * record, and an `oddStep` a new logging interval. `missing` stands for a known number of missing records,
- * whose time adds up, and a `hole` for an unknown number.
  */
 export interface ClockJump extends Bounds {
   kind:
-    "restart" | "set" | "gap" | "shortStep" | "oddStep" | "missing" | "hole";
+    // The clock has certainly changed.
+    | "restart"
+    | "set"
+    // Or else logging paused, an extra record was logged, or the step is too near an end of the log to tell.
+    | "gap"
+    | "shortStep"
+    | "oddStep"
+    // No change shows, but one could hide here: at a new interval, or among a known or unknown number of missing records.
+    | "newInterval"
+    | "missing"
+    | "hole";
 }
 
 /** A run or a clock reading, with the jump that precedes it. */

@@ -1,0 +1,52 @@
+import { pairs, sum } from "d3-array";
+import { isClockSet } from "@/service/dating/clockRules";
+import { listStamps } from "@/service/dating/outline";
+import type { LogPoint, SensorLog } from "@/types/history/log.types";
+import { computeMeanStep } from "./logSpacing";
+
+/** Follows the clock from a record to the log's next reading. Returns null when it goes back on the way. */
+function followClock(log: SensorLog, record: LogPoint) {
+  const reading = log.readings.find(
+    ({ position }) => position > record.position,
+  );
+  if (!reading) return null;
+  const between = listStamps(log.segments).filter(
+    ({ position }) => position > record.position && position < reading.position,
+  );
+  const last = between.at(-1) ?? record;
+  const goesBack =
+    pairs([record, ...between]).some(
+      ([a, b]) => b.sensorTime <= a.sensorTime,
+    ) || reading.sensorTime + reading.precisionSeconds < last.sensorTime;
+  const hasHole =
+    between.some(({ follows }) => follows === "hole") ||
+    last.position + 1 < reading.position;
+  return goesBack
+    ? null
+    : { reading, hasHole, points: [record, ...between, reading] };
+}
+
+/** Returns the log's next reading after a record, unless a jump or missing records lie between the two. */
+export function findReadingOfRun(log: SensorLog, record: LogPoint) {
+  const path = followClock(log, record);
+  const isSameRun =
+    path &&
+    !path.hasHole &&
+    isClockSet(record.sensorTime) === isClockSet(path.reading.sensorTime);
+  return isSameRun ? path.reading : undefined;
+}
+
+/** Estimates when the clock that stamped a record read zero. Returns null when a later outage hides that. */
+export function estimateRestartTime(
+  log: SensorLog,
+  record: LogPoint,
+): number | null {
+  const path = followClock(log, record);
+  if (!path) return null;
+  const elapsedSeconds = sum(pairs(path.points), ([a, b]) =>
+    isClockSet(a.sensorTime) === isClockSet(b.sensorTime)
+      ? b.sensorTime - a.sensorTime
+      : computeMeanStep(log),
+  );
+  return path.reading.phoneTime - elapsedSeconds - record.sensorTime;
+}
