@@ -22,7 +22,8 @@ function describeCaveats(
   const caveats = [
     isSpotData && t("chart.spotLegend"),
     statistics.rangeCount > 0 && t("chart.rangeLegend"),
-    isPartial && `${t("statistics.coverage")} ${formatter.formatCoverage(coverage)}`,
+    isPartial &&
+      `${t("statistics.coverage")} ${formatter.formatCoverage(coverage)}`,
     isAlwaysInUse && statistics.recordCount === 0 && t("chart.noRecords"),
     !isAlwaysInUse && t("compare.withoutUnusedTime"),
   ];
