@@ -1,12 +1,12 @@
 import { AppCard } from "@/components/ui/AppCard";
 import { LinkRow } from "@/components/ui/LinkRow";
-import { NO_LIMITS } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import type { Device } from "@/hooks/sensor/useDevice";
 import type { NameForm } from "@/hooks/sensor/useNameForm";
 import { describeLimits } from "@/utils/format/limitText";
 import { describeRadio } from "@/utils/format/radioText";
+import { getEditableLimits } from "@/utils/place/editableLimits";
 import { NameField } from "./NameField";
 import { SensorUnitToggle } from "./SensorUnitToggle";
 
@@ -25,7 +25,7 @@ export function SetupCard({
   const localization = useLocalization();
   const { t } = localization;
   const navigation = useAppNavigation();
-  const { place, capabilities, isConnected } = device;
+  const { place, stored, capabilities, isConnected } = device;
   const { deviceId } = device.nearby;
   const { unit, radio, radioOptions } = device.connection.config ?? {};
 
@@ -42,7 +42,7 @@ export function SetupCard({
           icon="bell-outline"
           label={t("details.alarms")}
           value={describeLimits(
-            place?.limits ?? NO_LIMITS,
+            getEditableLimits(place, stored),
             localization,
             place?.delays,
           )}

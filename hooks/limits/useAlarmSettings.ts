@@ -1,4 +1,4 @@
-import { NO_DELAYS, NO_LIMITS } from "@/constants/limits";
+import { NO_DELAYS } from "@/constants/limits";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
@@ -7,6 +7,7 @@ import { useSensorWrite } from "@/hooks/sensor/useSensorWrite";
 import { useWriteLeaveGuard } from "@/hooks/sensor/useWaitingWrite";
 import { getLimitStorage } from "@/service/facade/sensor.facade";
 import type { Signature } from "@/types/place/logbook.types";
+import { getEditableLimits } from "@/utils/place/editableLimits";
 import type { LimitSettings } from "@/utils/validation/limitFormValues";
 import { useLimitForm } from "./useLimitForm";
 import { useLimitOutcome } from "./useLimitOutcome";
@@ -18,7 +19,7 @@ export function useAlarmSettings({ nearby, stored, place }: Device) {
   const { rule, isOnSensor } = getLimitStorage(nearby, stored);
   const form = useLimitForm(
     {
-      limits: place?.limits ?? NO_LIMITS,
+      limits: getEditableLimits(place, stored),
       delays: place?.delays ?? NO_DELAYS,
       lowBatteryEnabled: stored?.settings?.alarms?.lowBatteryEnabled,
     },

@@ -6,6 +6,7 @@ import type { SignedLimitOptions } from "@/types/place/change.types";
 import type { AlarmConfig, AlarmRule } from "@/types/sensor/config.types";
 import type { Limits } from "@/types/sensor/measurement.types";
 import { AppError } from "@/utils/async/appError";
+import { getEditableLimits } from "@/utils/place/editableLimits";
 import { canStoreLimits } from "@/utils/validation/limitForm";
 
 export function assertLimitsFit(
@@ -41,7 +42,7 @@ export async function saveLimits(
     );
 
   const alarms = {
-    ...placeRegistry.getPlaceOfSensor(sensorId).limits,
+    ...getEditableLimits(placeRegistry.getPlaceOfSensor(sensorId), sensor),
     lowBatteryEnabled: sensor.settings?.alarms?.lowBatteryEnabled ?? false,
     ...changes,
   };
