@@ -1,6 +1,6 @@
-import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { hasErrorCode } from "@/utils/async/appError";
 import type { ConnectionService } from "./ConnectionService";
+import { connectUnlessAborted } from "./connectUnlessAborted";
 import type { ActiveConnection } from "./establishConnection";
 
 interface ResumableOperation<Result> {
@@ -8,20 +8,6 @@ interface ResumableOperation<Result> {
   /** Grows when an attempt has stored something. */
   getProgress(): number;
   runAttempt(active: ActiveConnection): Promise<Result>;
-}
-
-async function reconnectUnlessAborted(
-  connections: ConnectionService,
-  advert: NearbySensor,
-  signal: AbortSignal,
-): Promise<void> {
-  const cancelAttempt = () => void connections.disconnectSensor();
-  signal.addEventListener("abort", cancelAttempt);
-  try {
-    await connections.reconnectSensor(advert);
-  } finally {
-    signal.removeEventListener("abort", cancelAttempt);
-  }
 }
 
 /** Runs an operation on the active connection, and again on a new link after each drop that followed progress. */
@@ -43,6 +29,8 @@ export async function runWithReconnect<Result>(
         hasErrorCode(error, "disconnected") && getProgress() > progressBefore;
       if (!canResume || !isDropAfterProgress || signal.aborted) throw error;
     }
-    await reconnectUnlessAborted(connections, connection.advert, signal);
+    await connectUnlessAborted(connections, signal, () =>
+      connections.reconnectSensor(connection.advert),
+    );
   }
 }

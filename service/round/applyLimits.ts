@@ -1,4 +1,5 @@
 import { assertLimitsFit, saveLimits } from "@/service/commands/saveLimits";
+import { connectUnlessAborted } from "@/service/connection/connectUnlessAborted";
 import type { RadioContext } from "@/service/radioContext";
 import { getLimitStorage, isLoggerBusy } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
@@ -16,6 +17,7 @@ export interface BulkLimitRequest {
   delays?: Partial<Delays>;
   /** Used for the sensors whose password is not known. */
   password: string;
+  /** Cancels a connection attempt at once. A write that has started is finished and reported. */
   signal: AbortSignal;
   onResult(sensorId: number, result: LimitWriteResult): void;
 }
@@ -72,7 +74,10 @@ export function applyLimits(
     );
     assertLimitsFit(limits, rule);
     try {
-      if (isOnSensor) await connectSensor(radio, sensor, password);
+      if (isOnSensor)
+        await connectUnlessAborted(connections, signal, () =>
+          connectSensor(radio, sensor, password),
+        );
       // Connecting can merge this entry with a restored one.
       const currentId = isOnSensor
         ? connections.getActiveConnection().sensorId
@@ -87,12 +92,12 @@ export function applyLimits(
   return radio.runBatch(async () => {
     for (const sensorId of sensorIds) {
       if (signal.aborted) return;
-      onResult(
-        sensorId,
-        await applyToSensor(sensorId).catch((error: unknown) => ({
-          error: getErrorInfo(error),
-        })),
-      );
+      try {
+        onResult(sensorId, await applyToSensor(sensorId));
+      } catch (error) {
+        if (!hasErrorCode(error, "cancelled"))
+          onResult(sensorId, { error: getErrorInfo(error) });
+      }
     }
   });
 }

@@ -1,6 +1,6 @@
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import { GOVEE_ADVERT, launchRound } from "@/tests/support/roundFixtures";
-import { runUntilSettled } from "@/tests/support/virtualTime";
+import { runUntilSettled, waitUntil } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
 
@@ -74,4 +74,22 @@ describe("applying limits to several sensors", () => {
       0: { error: { code: "bluetoothOff" } },
     });
   });
+});
+
+test("cancelling while a sensor is being connected writes nothing to it", async () => {
+  const app = await launchRound([{ alarms: { tempHighC: 6 } }]);
+  const abortController = new AbortController();
+  const onResult = jest.fn();
+  const completion = app.facade.round.applyLimits({
+    sensorIds: [app.getStoredSensor().id],
+    limits: { temperatureHigh: 800 },
+    password: "",
+    signal: abortController.signal,
+    onResult,
+  });
+  await waitUntil(() => app.bleClient.connections.size > 0);
+  abortController.abort();
+  await runUntilSettled(completion);
+  expect(app.device.spec.alarms.tempHighC).toBe(6);
+  expect(onResult).not.toHaveBeenCalled();
 });
