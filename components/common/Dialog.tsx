@@ -3,10 +3,11 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PAGE_PADDING } from "@/constants/layout";
 import { createStyleHook } from "@/contexts/PaletteContext";
+import { useAction } from "@/hooks/common/useAction";
 import { useDiscardPrompt } from "@/hooks/common/useDiscardPrompt";
-import { DialogCard, type DialogCardProps } from "./DialogCard";
+import { DialogCard, type DialogContent } from "./DialogCard";
 
-interface DialogProps extends DialogCardProps {
+interface DialogProps extends DialogContent {
   /** Cancelling then asks for confirmation. */
   hasUnsavedChanges?: boolean;
 }
@@ -14,6 +15,7 @@ interface DialogProps extends DialogCardProps {
 /** A centred modal dialog. It is open for as long as it is rendered. */
 export function Dialog({
   hasUnsavedChanges,
+  onConfirm,
   onCancel,
   ...content
 }: DialogProps) {
@@ -21,9 +23,10 @@ export function Dialog({
   const { top, bottom } = useSafeAreaInsets();
   const discardPrompt = useDiscardPrompt();
   const [isDiscarding, setIsDiscarding] = useState(false);
+  const { runAction, isPending, error } = useAction(async () => onConfirm());
 
   // The prompt replaces the content, so that iOS never has to dismiss two modals at once.
-  const cardProps: DialogCardProps = isDiscarding
+  const cardProps = isDiscarding
     ? {
         ...discardPrompt,
         onConfirm: onCancel,
@@ -31,8 +34,16 @@ export function Dialog({
       }
     : {
         ...content,
+        isPending,
+        error,
+        onConfirm: runAction,
         onCancel: hasUnsavedChanges ? () => setIsDiscarding(true) : onCancel,
       };
+
+  /** Android's Back is disabled along with Cancel, since closing would not stop the action. */
+  function handleRequestClose(): void {
+    if (!isPending) cardProps.onCancel();
+  }
 
   return (
     <Modal
@@ -41,7 +52,7 @@ export function Dialog({
       navigationBarTranslucent
       aria-label={cardProps.title}
       supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={cardProps.onCancel}
+      onRequestClose={handleRequestClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <View style={[styles.frame, { marginTop: top, marginBottom: bottom }]}>

@@ -9,14 +9,14 @@ import { Column, Row } from "@/components/ui/Stack";
 import { CARD_RADIUS } from "@/constants/layout";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook } from "@/contexts/PaletteContext";
-import { useAction } from "@/hooks/common/useAction";
 import { useHasElapsed } from "@/hooks/common/useHasElapsed";
+import type { ErrorInfo } from "@/types/common/error.types";
 import { describeError } from "@/utils/format/errorText";
 
 /** A destructive button can appear under the finger that opened the dialog. */
 const DESTRUCTIVE_CONFIRM_DELAY_MS = 350;
 
-export interface DialogCardProps {
+export interface DialogContent {
   title: string;
   message?: string;
   children?: ReactNode;
@@ -29,6 +29,12 @@ export interface DialogCardProps {
   onCancel(): void;
 }
 
+interface DialogCardProps extends Omit<DialogContent, "onConfirm"> {
+  isPending?: boolean;
+  error?: ErrorInfo | null;
+  onConfirm(): void;
+}
+
 /** The content scrolls, so that an error and the buttons stay above the keyboard. */
 export function DialogCard({
   title,
@@ -38,12 +44,13 @@ export function DialogCard({
   cancelLabel,
   isDestructive,
   isConfirmDisabled,
+  isPending,
+  error,
   onConfirm,
   onCancel,
 }: DialogCardProps) {
   const localization = useLocalization();
   const styles = useStyles();
-  const { runAction, isPending, error } = useAction(async () => onConfirm());
   const canConfirm = useHasElapsed(
     isDestructive ? DESTRUCTIVE_CONFIRM_DELAY_MS : 0,
   );
@@ -73,7 +80,7 @@ export function DialogCard({
           <AppButton
             variant={isDestructive ? "destructive" : "filled"}
             label={confirmLabel}
-            onPress={runAction}
+            onPress={onConfirm}
             isBusy={isPending}
             isDisabled={isConfirmDisabled || !canConfirm}
             isFlexible

@@ -4,10 +4,10 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 import { Dialog } from "@/components/common/Dialog";
-import type { DialogCardProps } from "@/components/common/DialogCard";
+import type { DialogContent } from "@/components/common/DialogCard";
 
 interface FormDialogProps<Values extends FieldValues, Output> extends Omit<
-  DialogCardProps,
+  DialogContent,
   "onConfirm" | "onCancel"
 > {
   form: UseFormReturn<Values, unknown, Output>;
