@@ -67,6 +67,11 @@ describe("a write during a download", () => {
     expect(await runUntilSettled(write)).toBe("saved");
   });
 
+  test("is not cancelled by another sensor's form", async () => {
+    app.facade.sensorSettings.cancelWrite({ deviceId: "other", kind: "name" });
+    expect(await runUntilSettled(write)).toBe("saved");
+  });
+
   test("is reported as lost when the link drops", async () => {
     app.device.setPower(false);
     expect(await runUntilSettled(write)).toBe("writeLost");
@@ -88,4 +93,14 @@ test("a write that a disconnect interrupts is reported", async () => {
   await advanceTime(4);
   await runUntilSettled(app.facade.session.disconnectSensor());
   expect(await runUntilSettled(write)).toBe("disconnected");
+});
+
+test("a write for another sensor than the connected one is refused", async () => {
+  const app = await launchWithSensor();
+  await app.connectSensor();
+  await expect(
+    runUntilSettled(
+      app.core.connections.writeSettings("other", { name: "Cellar" }),
+    ),
+  ).rejects.toMatchObject({ code: "notConnected" });
 });

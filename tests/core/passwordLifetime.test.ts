@@ -1,0 +1,73 @@
+import { MAX_FAILED_AUTH_COUNT } from "@/constants/bluetooth";
+import { TEST_PASSWORD } from "@/dev/simulator/scenario";
+import {
+  launchWithSensor,
+  registerVirtualTime,
+} from "@/tests/support/coreFixtures";
+import { getEntry } from "@/tests/support/roundFixtures";
+import { DEVICE_ID } from "@/tests/support/testApp";
+import { runUntilSettled } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+let app;
+
+beforeEach(async () => {
+  app = await launchWithSensor();
+  await app.facade.round.addSensors(await app.scanSensors(), {});
+});
+
+/** Resolves to the sensor's error code, which is null for a success. */
+async function runRound() {
+  await runUntilSettled(app.facade.round.startRound());
+  return getEntry(app).visit.errorCode;
+}
+
+async function enterPasswordInRound(credentials) {
+  await runRound();
+  await runUntilSettled(
+    app.facade.round.retryWithPassword([app.getPlace().id], credentials),
+  );
+}
+
+test("forgetting all deletes a password that this launch has not read", async () => {
+  await enterPasswordInRound({ password: TEST_PASSWORD, shouldRemember: true });
+  app = await app.restartApp();
+  expect([...app.passwords.keys()]).toEqual([DEVICE_ID]);
+  await app.facade.passwords.forgetAllPasswords();
+  expect([...app.passwords.keys()]).toEqual([]);
+});
+
+test("forgetting all deletes a password typed in Set limits", async () => {
+  await runUntilSettled(
+    app.facade.round.applyLimits({
+      sensorIds: [app.getStoredSensor().id],
+      limits: { temperatureHigh: 800 },
+      password: TEST_PASSWORD,
+      signal: new AbortController().signal,
+      onResult: () => undefined,
+    }),
+  );
+  expect(await runRound()).toBeNull();
+  await app.facade.passwords.forgetAllPasswords();
+  expect(await runRound()).toBe("passwordRequired");
+});
+
+test("a round's password outlasts a visit to Details", async () => {
+  await enterPasswordInRound({ password: TEST_PASSWORD });
+  await app.connectSensor({});
+  await runUntilSettled(app.facade.session.disconnectSensor());
+  expect(await runRound()).toBeNull();
+});
+
+test("a secure-store entry from an earlier installation is not used", async () => {
+  app.passwords.set(DEVICE_ID, TEST_PASSWORD);
+  expect(await runRound()).toBe("passwordRequired");
+});
+
+test("passwords that are refused in a round cause no lockout", async () => {
+  for (let attempt = 0; attempt < MAX_FAILED_AUTH_COUNT; attempt++)
+    await enterPasswordInRound({ password: "incorrect" });
+  await enterPasswordInRound({ password: TEST_PASSWORD });
+  expect(getEntry(app).visit.errorCode).toBeNull();
+});
