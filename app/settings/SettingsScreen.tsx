@@ -5,6 +5,7 @@ import { SensorMatchDialog } from "@/components/sensor/SensorMatchDialog";
 import { SensorMatchNotice } from "@/components/sensor/SensorMatchNotice";
 import { AboutCard } from "@/components/settings/AboutCard";
 import { BackupCard } from "@/components/settings/BackupCard";
+import { DamagedFileCard } from "@/components/settings/DamagedFileCard";
 import { DisplayCard } from "@/components/settings/DisplayCard";
 import { PrivacyCard } from "@/components/settings/PrivacyCard";
 import { useSensorMatches } from "@/hooks/sensor/useSensorMatches";
@@ -18,6 +19,7 @@ export function SettingsScreen() {
       <BackupCard />
       <SensorMatchNotice matchCount={matchCount} onReview={reviewMatches} />
       <PrivacyCard />
+      <DamagedFileCard />
       <AboutCard />
       <Notice tone="neutral" message={t("common.noAlarmNotice")} />
       {matchDialog.item && (

@@ -1,5 +1,6 @@
 import { Dialog } from "@/components/common/Dialog";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { DamagedFileNotice } from "@/components/history/DamagedFileNotice";
 import { DeletionProgress } from "@/components/history/DeletionProgress";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -23,22 +24,21 @@ export function ForgetSensorDialog({
     error,
     refetch,
   } = logbookApi.useIsSensorInterlinkedQuery(sensor.id);
+  const message = t(
+    isInterlinked ? "forgetSensor.interlinkedMessage" : "forgetSensor.message",
+    { name: sensor.name },
+  );
 
   async function forgetSensor(): Promise<void> {
     await sensors.forgetSensor(sensor.id);
-    showSuccessToast(t("forgetSensor.done"));
+    showSuccessToast(t(isInterlinked ? "saved.deleted" : "forgetSensor.done"));
     onClose();
   }
 
   return (
     <Dialog
       title={t("forgetSensor.title")}
-      message={t(
-        isInterlinked
-          ? "forgetSensor.interlinkedMessage"
-          : "forgetSensor.message",
-        { name: sensor.name },
-      )}
+      message={isInterlinked === undefined ? undefined : message}
       confirmLabel={t("forgetSensor.confirm")}
       isDestructive
       isConfirmDisabled={isInterlinked === undefined}
@@ -46,6 +46,7 @@ export function ForgetSensorDialog({
       onCancel={onClose}
     >
       <ErrorNotice error={error} onRetry={refetch} />
+      <DamagedFileNotice />
       <DeletionProgress />
     </Dialog>
   );

@@ -9,6 +9,7 @@ import { useAppSelector } from "@/store/appStore";
 import { selectPlaceLabels, selectSensorLabels } from "@/store/placeSelectors";
 import type { Place } from "@/types/place/place.types";
 import type { DeletableHistory } from "@/types/place/source.types";
+import { DamagedFileNotice } from "./DamagedFileNotice";
 import { DeletionProgress } from "./DeletionProgress";
 
 interface DeleteHistoryDialogProps {
@@ -85,6 +86,7 @@ export function DeleteHistoryDialog({
             onChange={() => selection.toggleId(history.sensorId)}
           />
         ))}
+      <DamagedFileNotice />
       <DeletionProgress />
     </Dialog>
   );

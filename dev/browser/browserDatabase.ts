@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import { range } from "d3-array";
 import { deleteDatabaseAsync } from "expo-sqlite";
 import {
   getDatabaseName,
@@ -11,9 +12,14 @@ import { waitForDelay } from "@/utils/async/timeout";
 
 const POLL_INTERVAL_MS = 50;
 const GENERATION_KEY = "databaseGeneration";
+const OLDEST_GENERATION_KEY = "oldestDatabaseGeneration";
 
-function readGeneration(): number {
-  return Number(localStorage.getItem(GENERATION_KEY) ?? 1);
+function readGeneration(key = GENERATION_KEY): number {
+  return Number(localStorage.getItem(key) ?? 1);
+}
+
+function listDamagedGenerations(): number[] {
+  return range(readGeneration(OLDEST_GENERATION_KEY), readGeneration());
 }
 
 async function areDatabaseFilesWritable(): Promise<boolean> {
@@ -75,4 +81,10 @@ export const browserDatabaseFiles: DatabaseFiles = {
   },
   activateReplacement: async () =>
     localStorage.setItem(GENERATION_KEY, String(readGeneration() + 1)),
+  hasDamagedFiles: () => listDamagedGenerations().length > 0,
+  async deleteDamagedFiles() {
+    for (const generation of listDamagedGenerations())
+      await deleteDatabaseAsync(getDatabaseName(generation));
+    localStorage.setItem(OLDEST_GENERATION_KEY, String(readGeneration()));
+  },
 };

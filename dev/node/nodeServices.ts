@@ -26,6 +26,7 @@ export function createNodeServices({
   const logs = new Map<string, string>();
   let currentSql = sql;
   let replacementSql = sql;
+  let oldestSql = sql;
   const services: Services = {
     files,
     createBleClient: () => bleClient,
@@ -38,6 +39,8 @@ export function createNodeServices({
         return replacementSql;
       },
       activateReplacement: async () => void (currentSql = replacementSql),
+      hasDamagedFiles: () => oldestSql !== currentSql,
+      deleteDamagedFiles: async () => void (oldestSql = currentSql),
     },
     logStore: {
       readLog: (name) => logs.get(name) ?? "",

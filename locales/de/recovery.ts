@@ -32,7 +32,8 @@ export const recovery = {
     },
     lost_one: "{{name}}: {{count, grouped}} Datensatz fehlt",
     lost_other: "{{name}}: {{count, grouped}} Datensätze fehlen",
-    fileKept: "Die beschädigte Datei bleibt auf diesem Telefon.",
+    fileKept:
+      "Die beschädigte Datei bleibt auf diesem Telefon, bis Sie sie in den Einstellungen löschen.",
     unread: {
       records:
         "Es können Datensätze fehlen. Lesen Sie die Sensoren neu aus, um die noch vorhandenen zu holen.",
@@ -42,5 +43,16 @@ export const recovery = {
         "Einige Grenzwerte, Notizen oder Orte fehlen, Ergebnisse können sich daher geändert haben. Prüfen Sie sie, bevor Sie einen Bericht teilen.",
       settings: "Einstellungen oder der letzte Rundgang fehlen.",
     },
+  },
+  damagedFile: {
+    title: "Beschädigte Datei",
+    hint: "Dewline hat die beschädigte Datei bei der Datenrettung behalten. Sie kann Datensätze und Notizen enthalten, die Sie seither gelöscht haben.",
+    keepsCopy:
+      "Die beschädigte Datei, die nach einer Datenrettung behalten wurde, kann noch eine Kopie enthalten. Sie können diese Datei in den Einstellungen löschen.",
+    delete: "Beschädigte Datei löschen",
+    confirmTitle: "Beschädigte Datei löschen?",
+    confirmMessage:
+      "Ihre geretteten Daten bleiben. Was nicht gerettet werden konnte, ist endgültig verloren, sofern es in keiner Sicherung steht.",
+    deleted: "Beschädigte Datei gelöscht",
   },
 };

@@ -32,7 +32,8 @@ export const recovery = {
     },
     lost_one: "{{name}}: {{count, grouped}} record is missing",
     lost_other: "{{name}}: {{count, grouped}} records are missing",
-    fileKept: "The damaged file stays on this phone.",
+    fileKept:
+      "The damaged file stays on this phone until you delete it in Settings.",
     unread: {
       records:
         "Records may be missing. Download again to fetch those that the sensors still hold.",
@@ -42,5 +43,16 @@ export const recovery = {
         "Some limits, notes or places are missing, so results may have changed. Check them before you share a report.",
       settings: "Settings or the last round are missing.",
     },
+  },
+  damagedFile: {
+    title: "Damaged file",
+    hint: "Dewline kept the damaged file when it recovered your data. It may hold records and notes that you have deleted since.",
+    keepsCopy:
+      "The damaged file that was kept after a recovery may still hold a copy. You can delete that file in Settings.",
+    delete: "Delete damaged file",
+    confirmTitle: "Delete the damaged file?",
+    confirmMessage:
+      "Your recovered data stays. Whatever could not be recovered is lost for good, unless a backup holds it.",
+    deleted: "Damaged file deleted",
   },
 };

@@ -70,7 +70,7 @@ export const details = {
     action: "Olvidar este sensor",
     title: "¿Olvidar este sensor?",
     message:
-      "Se eliminará todo lo que este teléfono guarda sobre {{name}}: registros, notas, límites, nombre y contraseña. El sensor no se modifica. No se puede deshacer.",
+      "Se eliminará todo lo que este teléfono guarda sobre {{name}}: registros, notas, controles firmados, límites, nombre y contraseña. El sensor no se modifica. No se puede deshacer.",
     interlinkedMessage:
       "Se eliminan los registros, notas y contraseña de {{name}} en cada ubicación donde estuvo. Su nombre, ubicaciones y entradas de bitácora permanecen, porque otros historiales dependen de ellos. No se puede deshacer.",
     also: "Olvidar también este sensor, sus límites y su contraseña",

@@ -32,7 +32,8 @@ export const recovery = {
     },
     lost_one: "{{name}}: falta {{count, grouped}} registro",
     lost_other: "{{name}}: faltan {{count, grouped}} registros",
-    fileKept: "El archivo dañado permanece en este teléfono.",
+    fileKept:
+      "El archivo dañado permanece en este teléfono hasta que lo elimine en Ajustes.",
     unread: {
       records:
         "Pueden faltar registros. Vuelva a descargar para obtener los que los sensores aún conservan.",
@@ -42,5 +43,16 @@ export const recovery = {
         "Faltan algunos límites, notas o lugares, y los resultados pueden haber cambiado. Revíselos antes de compartir un informe.",
       settings: "Faltan los ajustes o la última ronda.",
     },
+  },
+  damagedFile: {
+    title: "Archivo dañado",
+    hint: "Dewline conservó el archivo dañado al recuperar sus datos. Puede contener registros y notas que usted haya eliminado después.",
+    keepsCopy:
+      "El archivo dañado que se conservó tras una recuperación aún puede contener una copia. Puede eliminarlo en Ajustes.",
+    delete: "Eliminar archivo dañado",
+    confirmTitle: "¿Eliminar el archivo dañado?",
+    confirmMessage:
+      "Sus datos recuperados se conservan. Lo que no se pudo recuperar se pierde para siempre, salvo que esté en una copia de seguridad.",
+    deleted: "Archivo dañado eliminado",
   },
 };

@@ -32,7 +32,8 @@ export const recovery = {
     },
     lost_one: "{{name}} : il manque {{count, grouped}} relevé",
     lost_other: "{{name}} : il manque {{count, grouped}} relevés",
-    fileKept: "Le fichier endommagé reste sur ce téléphone.",
+    fileKept:
+      "Le fichier endommagé reste sur ce téléphone jusqu’à ce que vous le supprimiez dans les Réglages.",
     unread: {
       records:
         "Des relevés peuvent manquer. Téléchargez de nouveau pour obtenir ceux que les capteurs ont encore.",
@@ -42,5 +43,16 @@ export const recovery = {
         "Des seuils, des notes ou des lieux manquent, et des résultats ont pu changer. Vérifiez-les avant de partager un rapport.",
       settings: "Les réglages ou la dernière tournée manquent.",
     },
+  },
+  damagedFile: {
+    title: "Fichier endommagé",
+    hint: "Dewline a conservé le fichier endommagé lors de la récupération. Il peut contenir des relevés et des notes que vous avez supprimés depuis.",
+    keepsCopy:
+      "Le fichier endommagé conservé après une récupération peut encore en contenir une copie. Vous pouvez le supprimer dans les Réglages.",
+    delete: "Supprimer le fichier endommagé",
+    confirmTitle: "Supprimer le fichier endommagé ?",
+    confirmMessage:
+      "Vos données récupérées restent. Ce qui n’a pas pu être récupéré est définitivement perdu, sauf si une sauvegarde le contient.",
+    deleted: "Fichier endommagé supprimé",
   },
 };

@@ -10,6 +10,8 @@ export function createPlatformFacade(services: Services) {
   return {
     diagnostics,
     launcher: createLauncher(tracedServices),
+    hasDamagedFiles: services.databaseFiles.hasDamagedFiles,
+    deleteDamagedFiles: services.databaseFiles.deleteDamagedFiles,
     setTheme: services.system.setTheme,
     isLocationRequired: services.permissions.isLocationRequired,
     openSettings: services.permissions.openSettings,

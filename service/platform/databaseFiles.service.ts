@@ -1,17 +1,25 @@
-import { File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { DatabaseFiles } from "@/types/platform/databaseFiles.types";
-import { getDatabaseName, openSqliteConnection } from "./sqlite.service";
+import {
+  getDatabaseName,
+  openSqliteConnection,
+  parseGeneration,
+} from "./sqlite.service";
 
 const COPY_NAME = "dewline-copy.db";
 const REPLACEMENT_NAME = "dewline-replacement.db";
 const FIRST_BYTE_COUNT = 512;
-/** A database is its main file together with SQLite's journals. */
-const FILE_SUFFIXES = ["", "-wal", "-shm", "-journal"];
+/** SQLite's journals precede the main file, so that an interrupted deletion can be found and repeated. */
+const FILE_SUFFIXES = ["-wal", "-shm", "-journal", ""];
 
-/** In expo-sqlite's default directory. */
+/** expo-sqlite's default directory. */
+function getDirectory(): Directory {
+  return new Directory(Paths.document, "SQLite");
+}
+
 function getFile(name: string): File {
-  return new File(Paths.document, "SQLite", name);
+  return new File(getDirectory(), name);
 }
 
 function listSuffixes(name: string): string[] {
@@ -22,10 +30,19 @@ function deleteDatabase(name: string): void {
   for (const suffix of listSuffixes(name)) getFile(name + suffix).delete();
 }
 
+function listGenerations(): number[] {
+  const directory = getDirectory();
+  if (!directory.exists) return [];
+  return directory.list().flatMap(({ name }) => parseGeneration(name) ?? []);
+}
+
 function findCurrentGeneration(): number {
-  let generation = 1;
-  while (getFile(getDatabaseName(generation + 1)).exists) generation++;
-  return generation;
+  return Math.max(1, ...listGenerations());
+}
+
+function listDamagedGenerations(): number[] {
+  const current = findCurrentGeneration();
+  return listGenerations().filter((generation) => generation < current);
 }
 
 export function openCurrentDatabase(): Promise<SqlConnection> {
@@ -59,4 +76,11 @@ export const databaseFiles: DatabaseFiles = {
     getFile(REPLACEMENT_NAME).move(
       getFile(getDatabaseName(findCurrentGeneration() + 1)),
     ),
+
+  hasDamagedFiles: () => listDamagedGenerations().length > 0,
+
+  async deleteDamagedFiles() {
+    for (const generation of listDamagedGenerations())
+      deleteDatabase(getDatabaseName(generation));
+  },
 };

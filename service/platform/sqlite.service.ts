@@ -11,6 +11,12 @@ export function getDatabaseName(generation: number): string {
   return generation === 1 ? "dewline.db" : `dewline-${generation}.db`;
 }
 
+/** The inverse of `getDatabaseName`. Returns null for any other file. */
+export function parseGeneration(fileName: string): number | null {
+  const match = /^dewline(?:-(\d+))?\.db$/.exec(fileName);
+  return match && Number(match[1] ?? 1);
+}
+
 /** Calls must not overlap, because prepared statements are reused. `openDatabase` guarantees that. */
 export async function openSqliteConnection(
   fileName = getDatabaseName(1),

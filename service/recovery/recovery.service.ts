@@ -1,19 +1,33 @@
+import { difference } from "d3-array";
 import { openDatabase } from "@/service/database/database.service";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import { recordLogbookLoss } from "@/service/logbook/logbookLoss";
 import { repairSalvagedData } from "@/service/migration/repairSalvagedData";
-import { openStorage } from "@/service/storageContext";
+import { openStorage, type StorageContext } from "@/service/storageContext";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
-import type { Services } from "@/types/platform/services.types";
+import type { DatabaseFiles } from "@/types/platform/databaseFiles.types";
+import type { PasswordStore, Services } from "@/types/platform/services.types";
 import { ignoreError } from "@/utils/async/appError";
 import { copyDatabase } from "./copyDatabase";
 import { readDamagedDatabase } from "./damagedDatabase";
 import { buildSalvageReport } from "./salvageReport";
 
+/** The secure store cannot be listed, so "forget all" would never find a password whose id was lost. */
+async function deleteUnlistedPasswords(
+  { registry, preferences }: StorageContext,
+  passwordStore: PasswordStore,
+): Promise<void> {
+  const deviceIds = registry.sensors.getValue().flatMap(({ keys }) => keys);
+  const { rememberedPasswordIds } = preferences.current.getValue();
+  for (const deviceId of difference(deviceIds, rememberedPasswordIds))
+    await passwordStore.deletePassword(deviceId);
+}
+
 /** Repairs the copy, stores its report and closes it. */
 async function finishReplacement(
   sql: SqlConnection,
   incompleteTables: string[] | null,
+  passwordStore: PasswordStore,
 ): Promise<void> {
   const database = await openDatabase(sql);
   const report = await buildSalvageReport(sql, incompleteTables);
@@ -28,6 +42,7 @@ async function finishReplacement(
   await sql.executeScript("PRAGMA wal_checkpoint(TRUNCATE)");
   // A replacement that does not open must not become the current file.
   const storage = await openStorage(sql);
+  await deleteUnlistedPasswords(storage, passwordStore).catch(ignoreError);
   await storage.database.close();
 }
 
@@ -47,7 +62,7 @@ export async function salvageDatabase(
       (source, sourceSchema) =>
         copyDatabase({ source, sourceSchema, target, onProgress }),
     );
-    await finishReplacement(target, incompleteTables);
+    await finishReplacement(target, incompleteTables, services.passwordStore);
   } catch (error) {
     // A failed `openStorage` has already closed it.
     await target.close().catch(ignoreError);

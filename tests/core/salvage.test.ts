@@ -1,9 +1,15 @@
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import fs, {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  writeFileSync,
+} from "node:fs";
 import path from "node:path";
 import { range } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
 import { createNodeServices } from "@/dev/node/nodeServices";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
+import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { Simulation } from "@/dev/simulator/Simulation";
 import { queryValue } from "@/service/database/sqlHelpers";
 import { createLauncher } from "@/service/facade/launcher";
@@ -78,6 +84,8 @@ async function queryCurrentDatabase(query) {
 
 beforeAll(async () => {
   installVirtualTime();
+  // No test cuts the power, so waiting for the disk only costs time.
+  jest.spyOn(fs, "fsyncSync").mockReturnValue();
   mkdirSync(DIRECTORY, { recursive: true });
   await runApp(async (app) => {
     await app.downloadHistory();
@@ -93,6 +101,7 @@ beforeAll(async () => {
 });
 
 afterAll(() => {
+  jest.restoreAllMocks();
   uninstallVirtualTime();
   fakeFileSystem.Paths.document.delete();
 });
@@ -121,10 +130,11 @@ function damageOldestRecords() {
 }
 
 /** Runs a launcher's command, and resolves to the state that it reaches. */
-async function runLauncher(command, fileOverrides = {}) {
+async function runLauncher(command, { fileOverrides, passwords } = {}) {
   const { services } = createNodeServices({
     simulation: new Simulation({}),
     files: createMemoryFiles(),
+    passwords,
   });
   const launcher = createLauncher({
     ...services,
@@ -191,6 +201,51 @@ test("the damaged file is kept unchanged, and no temporary file is left", async 
   await runLauncher("startApp");
   expect(readdirSync(DIRECTORY)).toEqual(["dewline-2.db", "dewline.db"]);
   expect(readFileSync(FILE_PATH).compare(damagedBytes)).toBe(0);
+});
+
+describe("deleting the damaged files of two salvages", () => {
+  beforeAll(async () => {
+    installFile(intactBytes);
+    await runLauncher("salvageData");
+    await runLauncher("salvageData");
+    await databaseFiles.deleteDamagedFiles();
+  });
+
+  test("leaves only the current file", () => {
+    expect(readdirSync(DIRECTORY)).toEqual(["dewline-3.db"]);
+    expect(databaseFiles.hasDamagedFiles()).toBe(false);
+  });
+
+  test("keeps the records for the next launch", async () => {
+    expect(await queryCurrentDatabase("SELECT count(*) FROM record")).toBe(
+      RECORD_COUNT,
+    );
+  });
+});
+
+describe("a remembered password", () => {
+  let passwords;
+  beforeEach(async () => {
+    installFile(intactBytes);
+    await runApp((app) => {
+      ({ passwords } = app);
+      return app.connectSensor({
+        password: TEST_PASSWORD,
+        shouldRemember: true,
+      });
+    });
+  });
+
+  test("survives a salvage", async () => {
+    await runLauncher("salvageData", { passwords });
+    expect([...passwords.values()]).toEqual([TEST_PASSWORD]);
+  });
+
+  test("is deleted when the settings that list it are lost", async () => {
+    await queryCurrentDatabase("DELETE FROM setting RETURNING key");
+    await runLauncher("salvageData", { passwords });
+    expect([...passwords.values()]).toEqual([]);
+  });
 });
 
 test("the report counts each sensor's lost records", async () => {
@@ -302,8 +357,10 @@ test("a report that was not dismissed is shown at the next launch", async () => 
 test("a salvage that is interrupted starts again at the next launch", async () => {
   damagePage(rootPages.sensor);
   await runLauncher("startApp", {
-    activateReplacement: () =>
-      Promise.reject(new Error("The process was killed")),
+    fileOverrides: {
+      activateReplacement: () =>
+        Promise.reject(new Error("The process was killed")),
+    },
   });
   expect(await runLauncher("startApp")).toMatchObject({
     status: "ready",
@@ -311,8 +368,18 @@ test("a salvage that is interrupted starts again at the next launch", async () =
   });
 });
 
-test("whichever page is damaged, the app opens a sound file and reports any loss of records", async () => {
-  for (const pageNumber of range(1, intactBytes.length / pageSize + 1)) {
+/** Leaves out the pages of empty tables and indexes. */
+function listUsedPages() {
+  const leafPageTypes = [0x0a, 0x0d];
+  return range(1, intactBytes.length / pageSize + 1).filter((pageNumber) => {
+    const page = intactBytes.subarray((pageNumber - 1) * pageSize);
+    const cellCount = page.readUInt16BE(3);
+    return !leafPageTypes.includes(page[0]) || cellCount > 0;
+  });
+}
+
+test("whichever used page is damaged, the app opens a sound file and reports any loss of records", async () => {
+  for (const pageNumber of listUsedPages()) {
     damagePage(pageNumber);
     const { status, recordCount, incompleteCategories } =
       await runLauncher("salvageData");

@@ -12,6 +12,7 @@ import {
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
 import { fileService } from "@/service/platform/files.service";
 import { systemService } from "@/service/platform/system.service";
+import { buildLog } from "@/tests/support/logs";
 import {
   advanceTimers,
   connectFreezer,
@@ -19,6 +20,7 @@ import {
   pressControl,
   renderApp,
 } from "@/tests/support/phoneApp";
+import { getCurrentTime } from "@/utils/time/timeSpan";
 
 jest.mock(
   "expo-file-system",
@@ -126,15 +128,52 @@ test("Settings shares the diagnostics of a failed login", async () => {
   );
 });
 
-test("damage that is met after the start leads to recovery and Restore", async () => {
-  const sql = { ...openNodeSqlite(), close: async () => undefined };
-  await renderApp({ sql });
-  await pressButton("Settings");
-  jest
-    .spyOn(sql, "runStatement")
-    .mockRejectedValueOnce(new Error("database disk image is malformed"));
-  await pressControl("radio", "Dark");
-  await pressButton("Recover data");
-  await screen.findByText("No loss was found");
-  expect(screen.getByRole("button", { name: "Restore" })).toBeOnTheScreen();
+test("Android's Back does not offer to discard a dialog whose write is waiting", async () => {
+  await renderApp({
+    phone: { bytesPerSecond: 1000 },
+    freezer: { family: "kbeacon", log: buildLog(5000, getCurrentTime()) },
+  });
+  await connectFreezer();
+  await pressButton("Download all");
+  await pressButton(/^Change password/);
+  for (const label of ["New password", "Type it again"])
+    await act(async () =>
+      fireEvent.changeText(screen.getByLabelText(label), "new-password"),
+    );
+  await pressButton("Change");
+  await screen.findByRole("button", { name: "Do not send" });
+  fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+  expect(screen.queryByRole("button", { name: "Discard" })).toBeNull();
+});
+
+describe("damage that is met after the start", () => {
+  beforeEach(async () => {
+    const sql = { ...openNodeSqlite(), close: async () => undefined };
+    await renderApp({ sql });
+    await pressButton("Settings");
+    jest
+      .spyOn(sql, "runStatement")
+      .mockRejectedValueOnce(new Error("database disk image is malformed"));
+    await pressControl("radio", "Dark");
+    await pressButton("Recover data");
+    await screen.findByText("No loss was found");
+  });
+
+  test("leads to recovery and Restore", () => {
+    expect(screen.getByRole("button", { name: "Restore" })).toBeOnTheScreen();
+  });
+
+  test("leaves a file that Forget this sensor warns of", async () => {
+    await pressButton("Done");
+    await connectFreezer();
+    await pressButton("Forget this sensor");
+    await screen.findByText(/^All that this phone stores/);
+    expect(screen.getByText(/may still hold a copy/)).toBeOnTheScreen();
+  });
+
+  test("leaves a file that Settings can delete", async () => {
+    for (const name of ["Done", "Settings", "Delete damaged file", "Delete"])
+      await pressButton(name);
+    expect(screen.queryByText("Damaged file")).toBeNull();
+  });
 });

@@ -29,7 +29,25 @@ export async function visitFailureStates(app, visitState) {
   await visitState("salvaging", app.getText(t("recovery.salvaging.title")));
   await setDatabaseMode(page, "working");
   await visitState("salvage-report", app.getText(t("recovery.all.title")));
-  await app.pressButtons(t("common.done"));
+  await app.pressButtons(t("common.done"), t("settings.title"));
+  await visitState("damaged-file", app.getButton(t("damagedFile.delete")));
+  await app.pressButtons(t("common.back"));
+  await app.openSensor(SENSOR_NAME);
+  await app.pressButtons(t("forgetSensor.action"));
+  await visitState(
+    "forget-with-damaged-file",
+    app.getText(t("damagedFile.keepsCopy")),
+  );
+  await app.pressButtons(t("common.cancel"));
+  await app.pressButtons(t("common.back"));
+  await app.pressButtons(t("settings.title"), t("damagedFile.delete"));
+  await visitState(
+    "delete-damaged-file",
+    app.getText(t("damagedFile.confirmTitle")),
+  );
+  await app.pressButtons(t("saved.delete"));
+  await app.getText(t("damagedFile.deleted")).waitFor();
+  await app.pressButtons(t("common.back"));
 
   await app.getCard(SENSOR_NAME).waitFor();
   await app.setSimulatorSwitch(SENSOR_NAME, false);
