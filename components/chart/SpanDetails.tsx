@@ -39,6 +39,8 @@ export const SpanDetails = memo(function SpanDetails({
   const noteDialog = useDialog<NoteRequest>();
   const isRefreshing = place.refreshProgress !== null;
   const shown = error || isRefreshing ? null : loaded;
+  // On opening, the statistics wait for the verdict above them, so that the chart appears sooner.
+  const isOpening = !loaded && !error && !isRefreshing;
 
   return (
     <>
@@ -59,7 +61,7 @@ export const SpanDetails = memo(function SpanDetails({
           onAddNote={noteDialog.openDialog}
         />
       )}
-      <StatisticsCard view={view} />
+      {!isOpening && <StatisticsCard view={view} />}
       {shown && (
         <ExcursionCard
           placeId={place.id}
