@@ -17,11 +17,12 @@ import {
 } from "./reconcileReadings";
 import { describeContradiction, doClocksAgree } from "./selectReadings";
 
-const VISIBLE_KINDS: ClockJump["kind"][] = [
+const SUSPICIOUS_KINDS: ClockJump["kind"][] = [
   "restart",
   "set",
   "gap",
   "shortStep",
+  "missing",
 ];
 /** 50 ppm: five minutes in ten weeks. */
 const LIKELY_DRIFT_RATIO = 5e-5;
@@ -40,7 +41,7 @@ function findHiddenDoubt(
     return { cause: "flatBattery", seconds: -sumBounds(gaps).min };
   const followsHole = hasHole(entries.slice(0, index + 1));
   return followsHole &&
-    laterJumps.some(({ kind }) => VISIBLE_KINDS.includes(kind))
+    laterJumps.some(({ kind }) => SUSPICIOUS_KINDS.includes(kind))
     ? { cause: "missingRecords", seconds: null }
     : null;
 }

@@ -67,7 +67,7 @@ export function findJump(
   });
   // Among missing records, no interval can be assumed.
   if (distance > 1)
-    return { kind: max < 0 ? "oddStep" : "shortStep", min, max };
+    return { kind: max < 0 ? "missing" : "shortStep", min, max };
   if (isWithinTolerance(excess))
     return { kind: usualStep.hasChanged ? "newInterval" : "oddStep", min, max };
   return { kind: max < 0 ? "gap" : "shortStep", min, max };

@@ -50,3 +50,13 @@ export function estimateRestartTime(
   );
   return path.reading.phoneTime - elapsedSeconds - record.sensorTime;
 }
+
+export function hasBackwardStepBefore(
+  log: SensorLog,
+  position: number,
+): boolean {
+  return pairs(listStamps(log.segments)).some(
+    ([previous, next]) =>
+      next.position <= position && next.sensorTime <= previous.sensorTime,
+  );
+}

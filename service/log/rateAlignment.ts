@@ -10,14 +10,17 @@ import {
   findNumberingOffset,
   type LogPair,
 } from "./compareOverlap";
-import { estimateRestartTime, findReadingOfRun } from "./followClock";
+import {
+  estimateRestartTime,
+  findReadingOfRun,
+  hasBackwardStepBefore,
+} from "./followClock";
 import type { KnownRecord } from "./LogReader";
 import { computeMeanStep } from "./logSpacing";
 import { getLatestReading, isLogComplete } from "./receivedRanges";
 
 /** The stamps leave few alignments to choose from, so the values have little to prove. */
 const MIN_EVIDENCE_BITS = 5;
-const MIN_OVERLAP_COUNT = 2;
 
 export const SUPPORT = { none: 0, plausible: 1, distinctive: 2, expected: 3 };
 
@@ -96,12 +99,13 @@ export function rateAlignment(
   if (offset === findNumberingOffset(pair) || matchesElapsedTime(pair, offset))
     return SUPPORT.expected;
   if (isDistinctive) return SUPPORT.distinctive;
-  // The rest of the log would show whether the clock was set back.
+  // Only a whole log with no earlier backward step rules out that the clock was set back.
   const mayBeRepeated =
     wasClockSet &&
     before &&
     after &&
-    (!isLogComplete(later.log) || overlap.length < MIN_OVERLAP_COUNT) &&
+    (!isLogComplete(later.log) ||
+      hasBackwardStepBefore(later.log, overlap[0].position - offset)) &&
     isSetBackByWholeSteps(before, after, earlier.log);
   const isPlausible = wasClockSet
     ? !mayBeRepeated
