@@ -33,7 +33,7 @@ export const SavedPlaceCard = memo(function SavedPlaceCard({
   const { t, formatter } = useLocalization();
   const { mutedText } = usePalette();
   const navigation = useAppNavigation();
-  const { id: placeId, span, lastDownloadAt } = place;
+  const { id: placeId, span, lastDownloadAt, lastCollectedAt } = place;
   const sensor = useStoredSensor(place.sensorId);
   const calibrationWarning = useCalibrationWarning(place.calibration);
   const tone = place.unnotedExcursionCount ? "alarm" : "neutral";
@@ -73,7 +73,7 @@ export const SavedPlaceCard = memo(function SavedPlaceCard({
               {formatter.formatDate(span.to)}
             </AppText>
           )}
-          {lastDownloadAt !== null && (
+          {lastDownloadAt !== null && lastDownloadAt !== lastCollectedAt && (
             <AppText variant="caption" isMuted>
               {t("download.lastDownload")} ·{" "}
               {formatter.formatDateTime(lastDownloadAt)}
