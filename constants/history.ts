@@ -24,6 +24,13 @@ export const MAX_ATTEMPTS_WITHOUT_PROGRESS = 8;
 /** Rows per query when a history is streamed. */
 export const RECORD_PAGE_SIZE = 5000;
 
+/** A transaction takes no further page once it has this many records, or this many pages. */
+export const MAX_BATCH_RECORD_COUNT = 2 * RECORD_PAGE_SIZE;
+export const MAX_BATCH_PAGE_COUNT = 20;
+
+/** Marks the records that the sensor's queue has yet to date. */
+export const PENDING_DOUBT = { cause: "pending", seconds: null } as const;
+
 /** Version 1 stored any value, without its sensor's model. One outside this range becomes null. */
 export const VERSION_1_MEASURING_RANGE = {
   temperatureRange: [-20_000, 20_000],

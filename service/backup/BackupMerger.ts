@@ -1,3 +1,9 @@
+import { sum } from "d3-array";
+import {
+  MAX_BATCH_PAGE_COUNT,
+  MAX_BATCH_RECORD_COUNT,
+  RECORD_PAGE_SIZE,
+} from "@/constants/history";
 import { readKeyOwners } from "@/service/database/sensorKey.queries";
 import { createFileHistory } from "@/service/history/fileHistory";
 import { mergeProfile } from "@/service/sensors/mergeProfile";
@@ -8,6 +14,13 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import { AppError } from "@/utils/async/appError";
 import type { BackupSensor } from "./backupFormat";
 import type { BackupItem } from "./backupItem.types";
+
+type SensorPage = Extract<BackupItem, { type: "sensorPage" }>;
+
+/** A page that counts no dated records may be full of others. */
+function estimateRecordCount({ section, page }: SensorPage): number {
+  return section.countItems?.(page).recordCount || RECORD_PAGE_SIZE;
+}
 
 async function mergeSensor(
   sql: SqlConnection,
@@ -45,12 +58,13 @@ async function createScope(
   };
 }
 
-/** Merges a backup's items in file order, each in a transaction of its own. */
+/** Merges a backup's items in file order, each in one transaction. Consecutive pages of a sensor share theirs. */
 export class BackupMerger {
   /** The devices whose lines have all been merged. */
   restoredSensorCount = 0;
   private readonly sensors: BackupSensor[] = [];
   private currentSensor: BackupSensor | null = null;
+  private batch: SensorPage[] = [];
 
   constructor(
     private readonly registry: SensorRegistry,
@@ -58,7 +72,7 @@ export class BackupMerger {
   ) {}
 
   async mergeItem(item: BackupItem): Promise<void> {
-    if (item.type === "sensorPage") return this.mergeSensorPage(item);
+    if (item.type === "sensorPage") return this.addToBatch(item);
     await this.finishSensor();
     if (item.type === "sensor") return this.startSensor(item);
     await this.registry.updateSensors(async (sql) =>
@@ -71,6 +85,7 @@ export class BackupMerger {
   }
 
   async finishSensor(): Promise<void> {
+    await this.mergeBatch();
     const sensor = this.currentSensor;
     this.currentSensor = null;
     if (sensor?.kind !== "device") return;
@@ -92,20 +107,27 @@ export class BackupMerger {
     this.currentSensor = sensor;
   }
 
-  private async mergeSensorPage({
-    section,
-    page,
-  }: Extract<BackupItem, { type: "sensorPage" }>): Promise<void> {
-    const sensor = this.currentSensor;
+  private async addToBatch(page: SensorPage): Promise<void> {
+    const { batch } = this;
+    batch.push(page);
+    const hasRoomForPage =
+      batch.length < MAX_BATCH_PAGE_COUNT &&
+      sum(batch, estimateRecordCount) + RECORD_PAGE_SIZE <=
+        MAX_BATCH_RECORD_COUNT;
+    if (!hasRoomForPage) await this.mergeBatch();
+  }
+
+  private async mergeBatch(): Promise<void> {
+    const { batch, currentSensor: sensor } = this;
+    if (batch.length === 0) return;
     if (!sensor)
       throw new AppError("backupDamaged", "A page follows no sensor line");
+    this.batch = [];
     await this.registry.updateSensors(async (sql) => {
       const { getLocalSensorId } = await createScope(sql, [sensor]);
-      return section.mergePage(
-        sql,
-        { sensorId: getLocalSensorId(sensor.id) },
-        page,
-      );
+      const sensorId = getLocalSensorId(sensor.id);
+      for (const { section, page } of batch)
+        await section.mergePage(sql, { sensorId }, page);
     });
   }
 }

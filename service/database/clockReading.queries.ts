@@ -2,12 +2,13 @@ import type { ClockReading, ReadingReference } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { queryValue } from "./sqlHelpers";
 
-/** An SQL expression over a row of `log` that gives its readings, in order of position, as JSON. */
-export const READINGS_JSON = `(SELECT json_group_array(json_object(
-  'id', phone_time_ms, 'sequence', sequence, 'phoneTime', phone_time_ms / 1000, 'sensorTime', sensor_time,
-  'position', position, 'sensorPosition', sensor_position, 'precisionSeconds', precision_seconds,
+const READING_FIELDS = `'id', phone_time_ms, 'sequence', sequence, 'phoneTime', phone_time_ms / 1000,
+  'sensorTime', sensor_time, 'position', position, 'sensorPosition', sensor_position, 'precisionSeconds', precision_seconds,
   'precedesRestart', json(iif(precedes_restart, 'true', 'false')),
-  'hasFailedCheck', json(iif(has_failed_check, 'true', 'false'))))
+  'hasFailedCheck', json(iif(has_failed_check, 'true', 'false'))`;
+
+/** An SQL expression over a row of `log` that gives its readings, in order of position, as JSON. */
+export const READINGS_JSON = `(SELECT json_group_array(json_object(${READING_FIELDS}))
   FROM (SELECT * FROM clock_reading WHERE log_id = log.id ORDER BY position, sequence))`;
 
 const SENSOR_READINGS =
@@ -27,17 +28,26 @@ export async function insertReadings(
   );
 }
 
-/** Resolves to the log that holds a reading, and to the reading's position in it. */
+/** Reads readings with the id of their log, in order of that id. Logs that are not yet joined can share one. */
+export async function locateReadings(
+  sql: SqlConnection,
+  sensorId: number,
+  readingIds: number[],
+): Promise<(ClockReading & { logId: number })[]> {
+  const rows = await sql.queryRows<{ json: string }>(
+    `SELECT json_object(${READING_FIELDS}, 'logId', log_id) AS json FROM ${SENSOR_READINGS}
+     AND phone_time_ms IN (SELECT value FROM json_each(?2)) ORDER BY log.id`,
+    [sensorId, JSON.stringify(readingIds)],
+  );
+  return rows.map(({ json }) => JSON.parse(json));
+}
+
 export async function locateReading(
   sql: SqlConnection,
   sensorId: number,
   readingId: number,
 ) {
-  const rows = await sql.queryRows<{ logId: number; position: number }>(
-    `SELECT log_id AS logId, position FROM ${SENSOR_READINGS} AND phone_time_ms = ?2 ORDER BY log_id LIMIT 1`,
-    [sensorId, readingId],
-  );
-  return rows.at(0);
+  return (await locateReadings(sql, sensorId, [readingId])).at(0);
 }
 
 export function readLatestSequence(sql: SqlConnection, sensorId: number) {
@@ -77,7 +87,8 @@ export async function readNextReading(
 ) {
   const [reference] = await sql.queryRows<ReadingReference>(
     `SELECT phone_time_ms AS readingId, position FROM clock_reading WHERE log_id = ?1
-     ORDER BY position <= ?2, abs(position - ?2) LIMIT 1`,
+       AND position >= min(?2 + 1, (SELECT max(position) FROM clock_reading WHERE log_id = ?1))
+     ORDER BY position, sequence LIMIT 1`,
     [logId, position],
   );
   return reference;

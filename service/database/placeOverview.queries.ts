@@ -12,7 +12,7 @@ export async function readStaleSpans(
   placeId: PlaceId,
 ): Promise<TimeSpan[]> {
   const rows = await sql.queryRows<{ spans: string }>(
-    "SELECT stale_spans AS spans FROM place_overview WHERE place_id = ?",
+    "SELECT stale_spans AS spans FROM place_overview WHERE place_id = ? AND stale_spans != '[]'",
     [placeId],
   );
   return JSON.parse(rows.at(0)?.spans ?? "[]");

@@ -4,16 +4,17 @@ import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { insertRows } from "./sqlHelpers";
 
 // SQLite parses a JSON array once for each column taken from it, which doubles the cost of an insert.
-// So each record travels as one 53-bit integer: seconds since its run's start (21 bits), then
-// temperature and humidity (16 bits each, biased so that 0 means null).
+// So each record travels as one integer: its deviation in seconds from the run's regular step (signed),
+// then humidity and temperature (16 bits each, biased so that 0 means null). Most fit 31 bits, which print fastest.
 const FIELD_SIZE = 2 ** 16;
-const MAX_RUN_SECONDS = 2 ** 21 - 1;
+const MAX_DEVIATION_SECONDS = 2 ** 20;
 const TEMPERATURE_BIAS = 32_768;
 const HUMIDITY_BIAS = 1;
 
 /** Consecutive records that share their battery level and clock shift. */
 interface PackedRun {
   startAt: UnixSeconds;
+  stepSeconds: number;
   batteryPercent: number | null;
   clockShift: number;
   codes: number[];
@@ -21,12 +22,13 @@ interface PackedRun {
 
 const INSERT_PACKED_RUNS = `
   WITH run AS MATERIALIZED (
-    SELECT value ->> 'startAt' AS start_at, value ->> 'batteryPercent' AS battery_percent,
+    SELECT value ->> 'startAt' AS start_at, value ->> 'stepSeconds' AS step_seconds,
+      value ->> 'batteryPercent' AS battery_percent,
       value ->> 'clockShift' AS clock_shift, value -> 'codes' AS codes
     FROM json_each(?2))
   INSERT INTO record (sensor_id, timestamp, temperature, humidity, battery_percent, clock_shift)
-  SELECT ?1, start_at + (value >> 32), nullif((value >> 16) & 0xffff, 0) - ${TEMPERATURE_BIAS},
-    nullif(value & 0xffff, 0) - ${HUMIDITY_BIAS}, battery_percent, clock_shift
+  SELECT ?1, start_at + key * step_seconds + (value >> 32), nullif(value & 0xffff, 0) - ${TEMPERATURE_BIAS},
+    nullif((value >> 16) & 0xffff, 0) - ${HUMIDITY_BIAS}, battery_percent, clock_shift
   FROM run, json_each(codes)`;
 
 function encodeField(value: number | null, bias: number): number {
@@ -39,25 +41,36 @@ function encodeField(value: number | null, bias: number): number {
   return code;
 }
 
+function computeDeviation(run: PackedRun, timestamp: UnixSeconds): number {
+  return timestamp - run.startAt - run.codes.length * run.stepSeconds;
+}
+
 function packRecords(records: HistoryRecord[]): PackedRun[] {
   const runs: PackedRun[] = [];
   let run: PackedRun | undefined;
   for (const record of records) {
     const { timestamp, batteryPercent, clockShift } = record;
+    if (run?.codes.length === 1) run.stepSeconds = timestamp - run.startAt;
     if (
       !run ||
       run.batteryPercent !== batteryPercent ||
       run.clockShift !== clockShift ||
-      timestamp - run.startAt > MAX_RUN_SECONDS
+      Math.abs(computeDeviation(run, timestamp)) > MAX_DEVIATION_SECONDS
     ) {
-      run = { startAt: timestamp, batteryPercent, clockShift, codes: [] };
+      run = {
+        startAt: timestamp,
+        stepSeconds: 0,
+        batteryPercent,
+        clockShift,
+        codes: [],
+      };
       runs.push(run);
     }
     const temperature = encodeField(record.temperature, TEMPERATURE_BIAS);
     const humidity = encodeField(record.humidity, HUMIDITY_BIAS);
     run.codes.push(
-      ((timestamp - run.startAt) * FIELD_SIZE + temperature) * FIELD_SIZE +
-        humidity,
+      (computeDeviation(run, timestamp) * FIELD_SIZE + humidity) * FIELD_SIZE +
+        temperature,
     );
   }
   return runs;

@@ -1,6 +1,5 @@
 import { ALL_TIME } from "@/constants/time";
 import type {
-  DatedRun,
   LogColumns,
   PositionRange,
   Segment,
@@ -16,7 +15,7 @@ const SEGMENT_JSON = `json_object(
   'doubt', json(iif(doubt_cause IS NULL, NULL, json_object('cause', doubt_cause, 'seconds', doubt_seconds))),
   'datingKey', dating_key, 'plannedRuns', json(planned_runs), 'isNew', json(iif(is_new, 'true', 'false')))`;
 
-async function querySegments(
+export async function querySegments(
   sql: SqlConnection,
   filter: string,
   parameters: SqlValue[],
@@ -75,15 +74,18 @@ export async function findSegmentAfter(
   return (await querySegments(sql, filter, [sensorId, segmentId])).at(0);
 }
 
-/** Dated segments come first, since their rows must make room for the others. */
-export async function findPlannedSegment(sql: SqlConnection, sensorId: number) {
-  const [next] = await sql.queryRows<{ id: number; remainingCount: number }>(
-    `SELECT id, count(*) OVER () AS remainingCount FROM segment WHERE sensor_id = ? AND planned_runs IS NOT NULL
-     ORDER BY state != 'dated', log_id, first_position LIMIT 1`,
-    [sensorId],
+/** Reads, for each time, the first dated segment that does not end before it. */
+export function readSegmentsAtTimes(
+  sql: SqlConnection,
+  sensorId: number,
+  times: number[],
+) {
+  return querySegments(
+    sql,
+    `segment.id IN (SELECT (SELECT id FROM segment WHERE sensor_id = ?1 AND last_at >= time.value AND state = 'dated'
+       ORDER BY last_at LIMIT 1) FROM json_each(?2) AS time)`,
+    [sensorId, JSON.stringify(times)],
   );
-  const segment = next && (await findSegment(sql, next.id));
-  return segment && { segment, remainingCount: next.remainingCount };
 }
 
 export async function insertSegment(
@@ -119,16 +121,6 @@ export async function deleteSegment(
   segmentId: number,
 ): Promise<void> {
   await sql.runStatement("DELETE FROM segment WHERE id = ?", [segmentId]);
-}
-
-export async function writePlannedRuns(
-  sql: SqlConnection,
-  plans: [segmentId: number, runs: DatedRun[]][],
-): Promise<void> {
-  await sql.runStatement(
-    "UPDATE segment SET planned_runs = value -> 1 FROM json_each(?) WHERE segment.id = value ->> 0",
-    [JSON.stringify(plans)],
-  );
 }
 
 export async function markSegmentsReported(

@@ -6,7 +6,7 @@ import type {
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { floorTime } from "@/utils/time/timeSpan";
-import { insertRows, queryValue } from "./sqlHelpers";
+import { queryValue } from "./sqlHelpers";
 
 // A summary is stored as comma-separated numbers, with times relative to the bucket's start.
 // A whole range then loads as one flat JSON array.
@@ -135,13 +135,13 @@ export async function replaceSummaries(
     from,
     to,
   ]);
-  await insertRows(sql, {
-    table: "summary",
-    sensorId,
-    columns: ["bucket_seconds", "start_at", "data"],
-    rows: buckets.map((bucket) => {
-      const startAt = floorTime(bucket.firstAt, bucketSeconds);
-      return [bucketSeconds, startAt, encodeBucket(bucket, startAt)];
-    }),
+  const dataByStart = buckets.map((bucket) => {
+    const startAt = floorTime(bucket.firstAt, bucketSeconds);
+    return `"${startAt}":"${encodeBucket(bucket, startAt)}"`;
   });
+  // Unlike an array of rows, an object is parsed only once.
+  await sql.runStatement(
+    "INSERT INTO summary (sensor_id, bucket_seconds, start_at, data) SELECT ?, ?, key, value FROM json_each(?)",
+    [sensorId, bucketSeconds, `{${dataByStart.join()}}`],
+  );
 }

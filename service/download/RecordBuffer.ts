@@ -1,7 +1,7 @@
+import { MAX_BATCH_RECORD_COUNT } from "@/constants/history";
 import type { Checkpoint } from "@/service/log/receivedRanges";
 import type { LogRecord, PositionRange } from "@/types/history/log.types";
 
-const MAX_BATCH_SIZE = 10_000;
 const FLUSH_INTERVAL_MS = 1000;
 
 interface RecordBatch extends Checkpoint {
@@ -36,7 +36,7 @@ export class RecordBuffer {
 
   isDue(): boolean {
     return (
-      this.batch.records.length >= MAX_BATCH_SIZE ||
+      this.batch.records.length >= MAX_BATCH_RECORD_COUNT ||
       Date.now() - this.takenAtMs >= FLUSH_INTERVAL_MS
     );
   }

@@ -21,6 +21,7 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import type { LogState } from "@/types/sensor/history.types";
 import { AppError } from "@/utils/async/appError";
 import { movePoint } from "./logPoints";
+import { storeAtProvisionalTimes } from "./provisionalDating";
 import { mergeCheckpoints, type Checkpoint } from "./receivedRanges";
 import { scheduleReconciliation } from "./reconcileLogsJob";
 import { readSegmentRecords } from "./segmentRecords";
@@ -100,7 +101,7 @@ async function reopenLastSegment(
   return records;
 }
 
-/** Stores records, undated, together with the checkpoint that covers them. The sensor's queue dates them. */
+/** Stores records together with the checkpoint that covers them. The sensor's queue dates them. */
 export async function appendToLog(
   sql: SqlConnection,
   sensorId: number,
@@ -127,5 +128,9 @@ export async function appendToLog(
       ? addition.records
       : addition.records.map((record) => movePoint(record, offset, numbering));
   const reopened = await reopenLastSegment(sql, origin);
-  await storePendingRecords(sql, origin, uniteRecords(reopened.concat(added)));
+  const records = uniteRecords(reopened.concat(added));
+  const isStored =
+    records.length >= MIN_SEGMENT_SIZE &&
+    (await storeAtProvisionalTimes(sql, { log, reading, origin, records }));
+  if (!isStored) await storePendingRecords(sql, origin, records);
 }

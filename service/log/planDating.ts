@@ -1,8 +1,10 @@
 import { bisector } from "d3-array";
+import { PENDING_DOUBT } from "@/constants/history";
 import { dateSensorLogs } from "@/service/dating/dateSensorLogs";
 import { getLastStamp } from "@/service/dating/outline";
 import type {
   DatedRun,
+  DatingPlan,
   LogPoint,
   Segment,
   SensorLog,
@@ -55,21 +57,36 @@ export function getPlannedRuns(segment: Segment): DatedRun[] {
   return moveRuns(segment.plannedRuns ?? [], segment, 1);
 }
 
-/** Dates a sensor's logs, and returns the runs of each segment that is not yet stored that way. */
-export function planDating(logs: SensorLog[]): [number, DatedRun[]][] {
+function addSegmentToPlan(
+  plan: DatingPlan,
+  segment: Segment,
+  runs: DatedRun[],
+): void {
+  const { id, datingKey, firstStamp, state } = segment;
+  const getKey = (run: DatedRun) =>
+    computeDatingKey(run, firstStamp, getLastStamp(segment));
+  const run = runs.length === 1 ? runs[0] : null;
+  if (run && datingKey === getKey(run)) return;
+  if (
+    run &&
+    state === "dated" &&
+    datingKey === getKey({ ...run, doubt: PENDING_DOUBT })
+  )
+    plan.confirmations.push({ id, datingKey: getKey(run), doubt: run.doubt });
+  else plan.changes.push({ id, runs: moveRuns(runs, segment, -1) });
+}
+
+/** Dates a sensor's logs, and lists the segments that are not yet stored that way. */
+export function planDating(logs: SensorLog[]): DatingPlan {
   const runsByLog = dateSensorLogs(logs);
-  const plans: [number, DatedRun[]][] = [];
+  const plan: DatingPlan = { changes: [], confirmations: [] };
   for (const segment of logs.flatMap((log) => log.segments)) {
     const logRuns = runsByLog.get(segment.logId) ?? [];
     const runs = logRuns.slice(
       endBisector.left(logRuns, segment.firstPosition),
       startBisector.right(logRuns, segment.lastPosition),
     );
-    const isCurrent =
-      runs.length === 1 &&
-      segment.datingKey ===
-        computeDatingKey(runs[0], segment.firstStamp, getLastStamp(segment));
-    if (!isCurrent) plans.push([segment.id, moveRuns(runs, segment, -1)]);
+    addSegmentToPlan(plan, segment, runs);
   }
-  return plans;
+  return plan;
 }

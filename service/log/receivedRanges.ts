@@ -76,11 +76,3 @@ export function countLogRecords(logs: SensorLog[]): number {
     ({ state, recordCount }) => (state === "duplicate" ? 0 : recordCount),
   );
 }
-
-/** Returns the first reading after a segment, or else the last one. */
-export function findNextReading(readings: ClockReading[], segment: Segment) {
-  return (
-    readings.find(({ position }) => position > segment.lastPosition) ??
-    readings[readings.length - 1]
-  );
-}

@@ -1,12 +1,17 @@
+import { cumsum } from "d3-array";
+import { MAX_BATCH_RECORD_COUNT } from "@/constants/history";
 import { markHistoryChanged } from "@/service/database/changedSensor.queries";
 import { enqueueJobOnce, getSensorQueue } from "@/service/database/job.queries";
 import { readLogs } from "@/service/database/log.queries";
 import {
-  findPlannedSegment,
   findSegment,
   refreshSetAsideCount,
-  writePlannedRuns,
 } from "@/service/database/segment.queries";
+import {
+  countPlannedSegments,
+  readNextPlannedSegments,
+  writeDatingPlan,
+} from "@/service/database/segmentPlan.queries";
 import { createSingleStep } from "@/service/jobs/createSingleStep";
 import type { SensorScope } from "@/types/backup/section.types";
 import type { Job, JobStep } from "@/types/common/job.types";
@@ -46,27 +51,37 @@ const planDatingStep = createSingleStep<SensorScope>(
       listOverlappingSegmentIds(logs).length > 0;
     // Data that arrived during this job must pass through its first steps too.
     if (hasNewData) await scheduleReconciliation(sql, sensorId);
-    else await writePlannedRuns(sql, planDating(logs));
+    else await writeDatingPlan(sql, planDating(logs));
   },
 );
 
-/** The cursor counts the slices so far. */
+async function readNextBatch(sql: SqlConnection, sensorId: number) {
+  const segments = await readNextPlannedSegments(sql, sensorId);
+  const totals = cumsum(segments, ({ recordCount }) => recordCount);
+  return segments.filter(
+    (_segment, index) => totals[index] <= MAX_BATCH_RECORD_COUNT,
+  );
+}
+
+/** The cursor counts the segments so far. */
 const applyDatingStep: JobStep<SensorScope, number> = {
   weight: 20,
   async runSlice(sql, { sensorId }, cursor) {
     await markHistoryChanged(sql, sensorId);
-    const planned = await findPlannedSegment(sql, sensorId);
-    if (!planned) {
+    const segments = await readNextBatch(sql, sensorId);
+    const dated = segments.filter(({ state }) => state === "dated");
+    for (const segment of dated) await withdrawSegment(sql, segment);
+    if (dated.length === 0) await applyDating(sql, sensorId, segments);
+
+    const remainingCount = await countPlannedSegments(sql, sensorId);
+    if (remainingCount === 0) {
       await refreshSetAsideCount(sql, sensorId);
       return null;
     }
-    const { segment, remainingCount } = planned;
-    if (segment.state === "dated") await withdrawSegment(sql, segment);
-    else await applyDating(sql, segment);
-    const sliceCount = (cursor ?? 0) + 1;
+    const finishedCount = (cursor ?? 0) + (dated.length || segments.length);
     return {
-      cursor: sliceCount,
-      fraction: sliceCount / (sliceCount + remainingCount),
+      cursor: finishedCount,
+      fraction: finishedCount / (finishedCount + remainingCount),
     };
   },
 };

@@ -1,17 +1,20 @@
-import { bisectLeft, bisectRight } from "d3-array";
-import { readLogs } from "@/service/database/log.queries";
+import { bisectLeft, bisectRight, extent, group } from "d3-array";
+import {
+  locateReadings,
+  readNextReading,
+} from "@/service/database/clockReading.queries";
+import {
+  readSegmentsAtTimes,
+  readSegmentsInRange,
+} from "@/service/database/segment.queries";
 import type { RecordAnchor, Segment } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import { findNextReading } from "./receivedRanges";
-import { decodeLogColumns, readDatedColumns } from "./segmentRecords";
+import { listPositions, readDatedColumns } from "./segmentRecords";
 
 async function readTimesAndPositions(sql: SqlConnection, segment: Segment) {
   const { timestamps, columns } = await readDatedColumns(sql, segment);
-  const positions = decodeLogColumns(columns, segment).map(
-    (record) => record.position,
-  );
-  return { timestamps, positions };
+  return { timestamps, positions: listPositions(columns.stamps, segment) };
 }
 
 /** Returns a function that finds the indexes of the `values` between two inclusive bounds. */
@@ -36,18 +39,20 @@ export async function createRecordAnchors(
     distance: 0,
   }));
   const findIndexes = createRangeSearch(timestamps);
-  for (const { segments, readings } of await readLogs(sql, sensorId)) {
-    for (const segment of segments.filter(({ state }) => state === "dated")) {
-      const indexes = findIndexes(segment.span.from, segment.span.to);
-      if (indexes.length === 0) continue;
-      const rows = await readTimesAndPositions(sql, segment);
-      const reading = findNextReading(readings, segment);
-      for (const index of indexes) {
-        const position =
-          rows.positions[bisectLeft(rows.timestamps, timestamps[index])];
-        anchors[index].readingId = reading.id;
-        anchors[index].distance = position - reading.position;
-      }
+  for (const segment of await readSegmentsAtTimes(sql, sensorId, timestamps)) {
+    const indexes = findIndexes(segment.span.from, segment.span.to);
+    if (indexes.length === 0) continue;
+    const rows = await readTimesAndPositions(sql, segment);
+    const reading = await readNextReading(
+      sql,
+      segment.logId,
+      segment.lastPosition,
+    );
+    for (const index of indexes) {
+      const position =
+        rows.positions[bisectLeft(rows.timestamps, timestamps[index])];
+      anchors[index].readingId = reading.readingId;
+      anchors[index].distance = position - reading.position;
     }
   }
   return anchors;
@@ -62,7 +67,9 @@ export async function resolveRecordAnchors(
   const times = anchors.map(({ readingId, timestamp }) =>
     readingId === null ? timestamp : null,
   );
-  for (const { segments, readings } of await readLogs(sql, sensorId)) {
+  const readingIds = anchors.flatMap(({ readingId }) => readingId ?? []);
+  const located = await locateReadings(sql, sensorId, [...new Set(readingIds)]);
+  for (const [logId, readings] of group(located, (reading) => reading.logId)) {
     const readingPositions = new Map<number | null, number>(
       readings.map(({ id, position }) => [id, position]),
     );
@@ -71,7 +78,9 @@ export async function resolveRecordAnchors(
         (readingPositions.get(readingId) ?? NaN) + distance,
     );
     const findIndexes = createRangeSearch(positions);
-    for (const segment of segments) {
+    const [from = 0, lastPosition = 0] = extent(positions);
+    const range = { from, to: lastPosition + 1 };
+    for (const segment of await readSegmentsInRange(sql, logId, range)) {
       const indexes = findIndexes(segment.firstPosition, segment.lastPosition);
       if (segment.state === "duplicate")
         for (const index of indexes) times[index] = anchors[index].timestamp;

@@ -16,13 +16,25 @@ export function encodeLogColumns(records: LogRecord[]): LogColumns {
   };
 }
 
+type Numbering = Pick<Segment, "numbering" | "firstPosition">;
+
+export function listPositions(
+  stamps: number[],
+  { numbering, firstPosition }: Numbering,
+): number[] {
+  return numbering === "seconds"
+    ? stamps
+    : stamps.map((_stamp, index) => firstPosition + index);
+}
+
 export function decodeLogColumns(
   columns: LogColumns,
-  { numbering, firstPosition }: Pick<Segment, "numbering" | "firstPosition">,
+  numbering: Numbering,
 ): LogRecord[] {
+  const positions = listPositions(columns.stamps, numbering);
   return columns.stamps.map((sensorTime, index) => {
     const record = {
-      position: numbering === "seconds" ? sensorTime : firstPosition + index,
+      position: positions[index],
       sensorTime,
       temperature: columns.temperatures[index],
       humidity: columns.humidities[index],

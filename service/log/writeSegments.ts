@@ -1,5 +1,5 @@
 import { sort } from "d3-array";
-import { RECORD_PAGE_SIZE } from "@/constants/history";
+import { PENDING_DOUBT, RECORD_PAGE_SIZE } from "@/constants/history";
 import { ALL_TIME } from "@/constants/time";
 import {
   deleteSegment,
@@ -25,19 +25,17 @@ type SegmentDating = Pick<
 const PENDING: SegmentDating = {
   state: "pending",
   span: ALL_TIME,
-  doubt: { cause: "pending", seconds: null },
+  doubt: PENDING_DOUBT,
   datingKey: null,
   plannedRuns: null,
 };
 
-/** The caller writes the rows of a dated segment. */
-export function createSegment(
-  sql: SqlConnection,
+export function buildSegment(
   origin: SegmentOrigin,
   records: LogRecord[],
-  dating: SegmentDating,
-): Promise<void> {
-  const segment = {
+  dating = PENDING,
+) {
+  return {
     ...origin,
     ...dating,
     firstPosition: records[0].position,
@@ -46,6 +44,16 @@ export function createSegment(
     recordCount: records.length,
     outline: buildOutline(records.map((record) => record.sensorTime)),
   };
+}
+
+/** The caller writes the rows of a dated segment. */
+export function createSegment(
+  sql: SqlConnection,
+  origin: SegmentOrigin,
+  records: LogRecord[],
+  dating: SegmentDating,
+): Promise<void> {
+  const segment = buildSegment(origin, records, dating);
   const payload = dating.state === "dated" ? null : encodeLogColumns(records);
   return insertSegment(sql, segment, payload);
 }
@@ -68,13 +76,13 @@ export function uniteRecords(records: LogRecord[]): LogRecord[] {
   return united;
 }
 
-/** Stores united records as pending segments. A segment starts after each hole, and at each of `cutPositions`. */
-export async function storePendingRecords(
-  sql: SqlConnection,
+/** Splits united records into those of each segment. One starts after each hole, and at each of `cutPositions`. */
+export function splitRecords(
   origin: SegmentOrigin,
   records: LogRecord[],
   cutPositions: number[] = [],
-): Promise<void> {
+): LogRecord[][] {
+  const pages: LogRecord[][] = [];
   const cuts = sort(cutPositions);
   const maxDistance = origin.numbering === "seconds" ? Infinity : 1;
   for (let start = 0, end = 1; start < records.length; start = end++) {
@@ -87,8 +95,19 @@ export async function storePendingRecords(
       records[end].position - records[end - 1].position <= maxDistance
     )
       end++;
-    await createSegment(sql, origin, records.slice(start, end), PENDING);
+    pages.push(records.slice(start, end));
   }
+  return pages;
+}
+
+export async function storePendingRecords(
+  sql: SqlConnection,
+  origin: SegmentOrigin,
+  records: LogRecord[],
+  cutPositions?: number[],
+): Promise<void> {
+  for (const page of splitRecords(origin, records, cutPositions))
+    await createSegment(sql, origin, page, PENDING);
 }
 
 /** Deletes a segment with its rows. */

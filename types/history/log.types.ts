@@ -127,3 +127,10 @@ export interface RecordAnchor {
   /** The record's position minus the reading's. */
   distance: number;
 }
+
+export interface DatingPlan {
+  /** The segments that must be stored again, with their runs. */
+  changes: { id: number; runs: DatedRun[] }[];
+  /** The segments whose provisional times are right. */
+  confirmations: Pick<Segment, "id" | "datingKey" | "doubt">[];
+}

@@ -25,6 +25,7 @@ export const LOG_SCHEMA = `
     has_failed_check INTEGER NOT NULL,
     PRIMARY KEY (log_id, phone_time_ms)
   ) WITHOUT ROWID;
+  CREATE INDEX clock_reading_by_position ON clock_reading (log_id, position, sequence);
 
   CREATE TABLE segment (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -47,7 +48,8 @@ export const LOG_SCHEMA = `
   );
   CREATE INDEX segment_by_time ON segment (sensor_id, last_at);
   CREATE INDEX segment_by_position ON segment (log_id, last_position);
-  CREATE INDEX segment_planned ON segment (sensor_id) WHERE planned_runs IS NOT NULL;
+  CREATE INDEX segment_planned ON segment (sensor_id, state != 'dated', log_id, first_position)
+    WHERE planned_runs IS NOT NULL;
 
   -- The records of a segment that has no rows in 'record'.
   CREATE TABLE segment_payload (

@@ -1,0 +1,124 @@
+import { bisectLeft, pairs, sort } from "d3-array";
+import { deleteExcludedCopies } from "@/service/database/excludedRecord.queries";
+import { writeRecords } from "@/service/history/writeRecords";
+import type { DatedRun, LogRecord, Segment } from "@/types/history/log.types";
+import type { HistoryRecord } from "@/types/history/record.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { compareWithUnnumbered } from "./compareWithUnnumbered";
+import { computeDatingKey, createStampConverter } from "./planDating";
+import { createSegment, type SegmentOrigin } from "./writeSegments";
+
+/** The records of one page that lie in one run. */
+export interface RunRecords {
+  origin: SegmentOrigin;
+  run: DatedRun;
+  records: LogRecord[];
+}
+
+const CONFLICT = { cause: "conflict", seconds: null } as const;
+
+/** A record that is set aside gets the earliest time that it can have. */
+function buildRows({ origin, run, records }: RunRecords) {
+  const getTime = run.isSetAside
+    ? () => run.span.from
+    : createStampConverter(run);
+  // The stamps of a log without a clock have no meaningful origin. Small shifts take less space.
+  const { sensorTime } = records[0];
+  const stampOrigin =
+    origin.numbering === "seconds" ? getTime(sensorTime) - sensorTime : 0;
+  return records.map((record): HistoryRecord => {
+    const timestamp = getTime(record.sensorTime);
+    const row = {
+      timestamp,
+      temperature: record.temperature,
+      humidity: record.humidity,
+      batteryPercent: record.batteryPercent,
+      clockShift: timestamp - record.sensorTime - stampOrigin,
+    };
+    return record.high ? { ...row, high: record.high } : row;
+  });
+}
+
+/** Cuts rows into pieces of one state, so that no dated piece encloses an unnumbered record. */
+async function classifyRows(
+  sql: SqlConnection,
+  { sensorId, numbering }: SegmentOrigin,
+  run: DatedRun,
+  rows: HistoryRecord[],
+) {
+  const { copies, occupiedTimes } = await compareWithUnnumbered(
+    sql,
+    sensorId,
+    rows,
+    {
+      hasClock: numbering !== "seconds",
+      isVerified: run.doubt === null,
+    },
+  );
+  const pieces: { start: number; state: Segment["state"] }[] = [];
+  let previousSlot = 0;
+  rows.forEach((row, index) => {
+    const slot =
+      occupiedTimes.length && bisectLeft(occupiedTimes, row.timestamp);
+    const isTimeTaken =
+      occupiedTimes[slot] === row.timestamp ||
+      (index > 0 && rows[index - 1].timestamp === row.timestamp);
+    const ownState = run.isSetAside || isTimeTaken ? "setAside" : "dated";
+    const state = copies.has(row) ? "duplicate" : ownState;
+    const isSamePiece =
+      index > 0 &&
+      pieces[pieces.length - 1].state === state &&
+      (state !== "dated" || slot === previousSlot);
+    if (!isSamePiece) pieces.push({ start: index, state });
+    previousSlot = slot;
+  });
+  return pairs(
+    [...pieces, { ...pieces[0], start: rows.length }],
+    (piece, next) => ({
+      ...piece,
+      end: next.start,
+    }),
+  );
+}
+
+/** Stores the segments of a run, and resolves to the rows of each dated one. */
+async function createRunSegments(
+  sql: SqlConnection,
+  { origin, run, records }: RunRecords,
+): Promise<HistoryRecord[][]> {
+  const rows = buildRows({ origin, run, records });
+  await deleteExcludedCopies(sql, origin.sensorId, rows);
+  const pieces = await classifyRows(sql, origin, run, rows);
+  for (const { start, end, state } of pieces) {
+    const isConflict = state === "setAside" && !run.isSetAside;
+    await createSegment(sql, origin, records.slice(start, end), {
+      state,
+      span: run.isSetAside
+        ? run.span
+        : { from: rows[start].timestamp, to: rows[end - 1].timestamp },
+      doubt: isConflict ? CONFLICT : run.doubt,
+      datingKey: computeDatingKey(
+        run,
+        records[start].sensorTime,
+        records[end - 1].sensorTime,
+      ),
+      plannedRuns: null,
+    });
+  }
+  return pieces
+    .filter(({ state }) => state === "dated")
+    .map(({ start, end }) => rows.slice(start, end));
+}
+
+/** Stores records as their runs date them. All rows go in one write, which updates the summaries once. */
+export async function storeRuns(
+  sql: SqlConnection,
+  sensorId: number,
+  runs: RunRecords[],
+): Promise<void> {
+  const rowsBySegment: HistoryRecord[][] = [];
+  for (const run of runs)
+    rowsBySegment.push(...(await createRunSegments(sql, run)));
+  const [first = [], ...rest] = sort(rowsBySegment, ([row]) => row.timestamp);
+  await writeRecords(sql, sensorId, first.concat(...rest));
+}
