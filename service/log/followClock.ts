@@ -60,3 +60,10 @@ export function hasBackwardStepBefore(
       next.position <= position && next.sensorTime <= previous.sensorTime,
   );
 }
+
+export function doesClockGoBackAfter(
+  log: SensorLog,
+  record: LogPoint,
+): boolean {
+  return followClock(log, record) === null;
+}

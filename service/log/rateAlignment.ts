@@ -11,6 +11,7 @@ import {
   type LogPair,
 } from "./compareOverlap";
 import {
+  doesClockGoBackAfter,
   estimateRestartTime,
   findReadingOfRun,
   hasBackwardStepBefore,
@@ -63,6 +64,18 @@ function areReadingsInOrder(
   );
 }
 
+/** A log that has lost its oldest records is full, and so cannot hold far fewer than it once did. */
+function wasErased({ earlier, later }: LogPair, offset: number): boolean {
+  const { startPosition } = later.log;
+  const earlierStart = earlier.log.segments.at(0)?.firstPosition;
+  if (startPosition === null || earlierStart === undefined) return false;
+  const heldCount = getLatestReading(later.log).position - startPosition;
+  const earlierHeldCount = earlier.log.readings[0].position - earlierStart;
+  return (
+    startPosition + offset > earlierStart && heldCount < earlierHeldCount / 2
+  );
+}
+
 /** A steady fridge repeats stamps and values after a restart, so a flat overlap needs further support. */
 export function rateAlignment(
   pair: LogPair,
@@ -99,6 +112,11 @@ export function rateAlignment(
   if (offset === findNumberingOffset(pair) || matchesElapsedTime(pair, offset))
     return SUPPORT.expected;
   if (isDistinctive) return SUPPORT.distinctive;
+  const lacksKnownJump =
+    areReadingsInOrder(pair, offset) &&
+    doesClockGoBackAfter(earlier.log, record) &&
+    !doesClockGoBackAfter(later.log, laterRecord);
+  if (lacksKnownJump || wasErased(pair, offset)) return SUPPORT.none;
   // Only a whole log with no earlier backward step rules out that the clock was set back.
   const mayBeRepeated =
     wasClockSet &&
