@@ -62,7 +62,7 @@ export class SoakPhone {
   }
 
   async deleteHistory() {
-    const sensor = this.app.getStoredSensor();
+    const [sensor] = this.app.core.registry.sensors.getValue();
     if (sensor)
       await runUntilSettled(this.app.core.sensors.deleteHistory(sensor.id));
   }

@@ -16,7 +16,9 @@ function planFaultyAttempt({ pickInteger, pickItem, pickChance }, recordCount) {
   const faults = {};
   for (let count = pickInteger(0, 3); count > 0; count--) {
     const frameIndex = pickInteger(0, pickItem([3, 12, recordCount]));
-    (faults[pickItem(FRAME_FAULTS)] ??= []).push(frameIndex);
+    const indexes = (faults[pickItem(FRAME_FAULTS)] ??= []);
+    // A repeated index would damage the checking response in the same way, which no protocol reveals.
+    if (!indexes.includes(frameIndex)) indexes.push(frameIndex);
   }
   if (pickChance(0.35)) {
     const fault = pickItem(["powerOffAfterRecords", "silenceAfterRecords"]);
