@@ -88,6 +88,7 @@ export const report = {
       entered: "Eingetragen",
       entry: "Eintrag",
       details: "Einzelheiten",
+      redactedSite: "nicht genannt",
       orphanedNote:
         "Die notierte Abweichung zählt nach einer späteren Änderung nicht mehr.",
     },
@@ -104,7 +105,7 @@ export const report = {
     rules: {
       title: "Angewandte Regeln",
       verdict:
-        "Mit einer Abweichung oder einem Einzelwert jenseits eines Grenzwerts ist ein Zeitraum nicht bestanden. Er besteht nur, wenn für die gesamte Betriebszeit ein Grenzwert und Messwerte mit gesicherten Zeiten vorliegen. Ein Messintervall zu Beginn und zwei Stunden nach einem vollständigen Download werden toleriert.",
+        "Mit einer Abweichung oder einem Einzelwert jenseits eines Grenzwerts ist ein Zeitraum nicht bestanden. Er besteht nur, wenn für die gesamte Betriebszeit ein Grenzwert und Messwerte mit gesicherten Zeiten vorliegen. Zwei Stunden nach einem vollständigen Download werden toleriert.",
       excursion:
         "Eine Abweichung ist eine ununterbrochene Folge von Messwerten jenseits eines Grenzwerts, länger als dessen Verzögerung. Kürzere Folgen eines Tages zählen als eine, wenn sie das Sechsfache der Verzögerung übersteigen. Ein Messwert gleich dem Grenzwert hält ihn ein. Dauer und Spitze umfassen auch Teile außerhalb des Zeitraums.",
       gap: "Eine Lücke ist ein Abstand von über sechs Stunden oder über dem Vierfachen des dort üblichen langen Abstands. Sie beendet eine Abweichung.",

@@ -87,6 +87,7 @@ export const report = {
       entered: "Entered",
       entry: "Entry",
       details: "Details",
+      redactedSite: "not shown",
       orphanedNote:
         "The excursion that was noted no longer counts, after a later change.",
     },
@@ -103,7 +104,7 @@ export const report = {
     rules: {
       title: "Rules used",
       verdict:
-        "Any excursion, or spot reading beyond a limit, fails a period. It passes only if all its time in use had a limit and readings with verified times. One logging interval at the start, and two hours after a complete download, are allowed for.",
+        "Any excursion, or spot reading beyond a limit, fails a period. It passes only if all its time in use had a limit and readings with verified times. Two hours after a complete download are allowed for.",
       excursion:
         "An excursion is an unbroken run of readings beyond a limit, longer than its delay. A day's shorter runs count as one if they exceed six times the delay. A reading equal to a limit is within it. Length and peak include any part outside the period.",
       gap: "A gap is a step between records of over six hours, or over four times the usual long step near it. It ends an excursion.",

@@ -88,6 +88,7 @@ export const report = {
       entered: "Anotado",
       entry: "Entrada",
       details: "Detalles",
+      redactedSite: "no se muestra",
       orphanedNote:
         "La desviación anotada ya no cuenta, tras un cambio posterior.",
     },
@@ -104,7 +105,7 @@ export const report = {
     rules: {
       title: "Reglas aplicadas",
       verdict:
-        "Cualquier desviación, o lectura puntual más allá de un límite, invalida un periodo. Solo es válido si todo su tiempo en uso tuvo un límite y lecturas con horas verificadas. Se toleran un intervalo de registro al inicio y dos horas tras una descarga completa.",
+        "Cualquier desviación, o lectura puntual más allá de un límite, invalida un periodo. Solo es válido si todo su tiempo en uso tuvo un límite y lecturas con horas verificadas. Se toleran dos horas tras una descarga completa.",
       excursion:
         "Una desviación es una serie ininterrumpida de lecturas más allá de un límite, más larga que su retardo. Las series más breves de un día cuentan como una si superan seis veces el retardo. Una lectura igual al límite lo cumple. La duración y el pico incluyen la parte fuera del periodo.",
       gap: "Una laguna es un intervalo de más de seis horas, o de más de cuatro veces el intervalo largo habitual cercano. Pone fin a una desviación.",

@@ -88,6 +88,7 @@ export const report = {
       entered: "Saisie",
       entry: "Entrée",
       details: "Détails",
+      redactedSite: "non indiqué",
       orphanedNote:
         "L’excursion annotée ne compte plus, à la suite d’une modification.",
     },
@@ -104,7 +105,7 @@ export const report = {
     rules: {
       title: "Règles appliquées",
       verdict:
-        "Toute excursion, ou mesure ponctuelle au-delà d’un seuil, invalide une période. Celle-ci n’est validée que si tout son temps en service a un seuil et des mesures aux heures vérifiées. Un intervalle de mesure au début et deux heures après un téléchargement complet sont tolérés.",
+        "Toute excursion, ou mesure ponctuelle au-delà d’un seuil, invalide une période. Celle-ci n’est validée que si tout son temps en service a un seuil et des mesures aux heures vérifiées. Deux heures après un téléchargement complet sont tolérées.",
       excursion:
         "Une excursion est une suite ininterrompue de mesures au-delà d’un seuil, plus longue que son délai. Les suites plus brèves d’un jour comptent pour une si elles dépassent six fois le délai. Une mesure égale au seuil le respecte. La durée et le pic incluent la partie hors période.",
       gap: "Une lacune est un écart de plus de six heures, ou de plus de quatre fois l’écart long habituel alentour. Elle met fin à une excursion.",

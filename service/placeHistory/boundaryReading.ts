@@ -15,7 +15,7 @@ export function getLastDuration({ lastAt, endAt }: Bucket): number {
 }
 
 /** Reads the span's first record as a bucket, with the duration that it has in its own history. */
-export async function readFirstReading(
+async function readFirstReading(
   sql: SqlConnection,
   { sources }: PlaceHistory,
   span: TimeSpan,

@@ -4,11 +4,9 @@ import {
   MAX_STEP_SECONDS,
 } from "@/constants/history";
 import { DOWNLOAD_GRACE_SECONDS } from "@/constants/places";
-import {
-  getLastDuration,
-  readFirstReading,
-} from "@/service/placeHistory/boundaryReading";
+import { getLastDuration } from "@/service/placeHistory/boundaryReading";
 import { getCoveredSpans } from "@/service/placeHistory/placeSources";
+import { readBucketBefore } from "@/service/statistics/bucketReader";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Bucket } from "@/types/history/statistics.types";
 import type { PlaceHistory } from "@/types/place/source.types";
@@ -17,17 +15,21 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import { subtractSpans, unionSpans } from "@/utils/time/spanSet";
 import { containsTime } from "@/utils/time/timeSpan";
 
-/** Use starts at any moment, so up to one logging interval can pass before its first reading. */
-async function precedesFirstReading(
+/** True when use began between two readings of a log that has no gap there, with its sensor already in the place. */
+async function isWithinLoggingStep(
   sql: SqlConnection,
-  place: PlaceHistory,
+  { sources }: PlaceHistory,
   hole: TimeSpan,
   inUse: TimeSpan,
 ): Promise<boolean> {
-  const seconds = hole.to + 1 - hole.from;
-  if (hole.from !== inUse.from || seconds > MAX_STEP_SECONDS) return false;
-  const reading = await readFirstReading(sql, place, inUse);
-  return reading !== null && seconds <= getLastDuration(reading);
+  if (hole.from !== inUse.from || hole.to === inUse.to) return false;
+  const firstReadingAt = hole.to + 1;
+  const source = sources.find(
+    ({ from, to }) => from <= hole.from && to >= firstReadingAt,
+  );
+  const previous =
+    source && (await readBucketBefore(sql, source.history, hole.from));
+  return previous?.endAt === firstReadingAt && previous.temperature.count > 0;
 }
 
 /** True when the log was running at a complete download, and the hole ends soon after that. */
@@ -97,7 +99,7 @@ export async function findUnrecordedTime(
         hole.from === lastBucket?.endAt && hole.from > inUse.from;
       const isExcused = isAfterLastReading
         ? followsRecentDownload(place, hole, lastBucket)
-        : await precedesFirstReading(sql, place, hole, inUse);
+        : await isWithinLoggingStep(sql, place, hole, inUse);
       if (!isExcused) holes.push(hole);
     }
   }

@@ -11,40 +11,34 @@ import { getCurrentTime } from "@/utils/time/timeSpan";
 
 const SEEDS = range(1, 9);
 
-/** Allows only for the wait for a first reading, and for two hours after the last download. */
+/** Tests the period's edges, the end of every reading, and every fourth minute. Only two hours after the last download are excused. */
 function findUnjudgedTimes(
-  { readings, isInUse, getLimit },
+  { readings, isInUse, isLogged, getLimit },
   { from, to },
   lastDownloadAt,
 ) {
   const nearby = readings.filter(
-    ({ timestamp }) => timestamp > from - DAY_SECONDS && timestamp <= to,
+    ({ timestamp, endAt }) => endAt > from && timestamp <= to,
   );
-  const isMeasured = (time) =>
-    nearby.some(({ timestamp, endAt, duration, temperature }) => {
-      const isFirst =
-        timestamp - duration <= from ||
-        range(timestamp - duration - 1, timestamp, 30).some(
-          (earlier) => !isInUse(earlier),
-        );
-      const start = isFirst ? timestamp - duration : timestamp;
-      const end =
-        timestamp === readings.at(-1).timestamp
-          ? Math.max(endAt, lastDownloadAt + 2 * HOUR_SECONDS + 1)
-          : endAt;
-      return temperature !== null && time >= start && time < end;
-    });
+  const isMeasured = (time) => {
+    const reading = nearby.find(
+      ({ timestamp, endAt }) => time >= timestamp && time < endAt,
+    );
+    return reading ? reading.temperature !== null : isLogged(time);
+  };
+  const isExcused = (time) =>
+    time >= readings.at(-1).endAt && time <= lastDownloadAt + 2 * HOUR_SECONDS;
   const isJudged = (time) =>
     getLimit("temperatureHigh", time) || getLimit("temperatureLow", time);
-  const isStanding = (time) =>
-    nearby.some(
-      ({ timestamp, endAt, temperature }) =>
-        temperature !== null && time >= timestamp && time < endAt,
-    );
-  return [...range(from, to, 240), to].filter(
+  return [
+    ...range(from, to, 240),
+    ...nearby.map(({ endAt }) => endAt),
+    to,
+  ].filter(
     (time) =>
+      time <= to &&
       isInUse(time) &&
-      !(isJudged(time) && (isStanding(time) || isMeasured(time))),
+      !(isJudged(time) && (isMeasured(time) || isExcused(time))),
   );
 }
 

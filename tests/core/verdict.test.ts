@@ -265,3 +265,20 @@ test("the report marks days with an excursion or unknown time", async () => {
     { hasExcursion: false, hasUnknownTime: true },
   ]);
 });
+
+test("a period that starts a minute before a gap ends is incomplete", async () => {
+  const { fridge } = await launchFridge([
+    [hoursAgo(9), hoursAgo(5), undefined],
+  ]);
+  const from = hoursAgo(5) - 60;
+  expect(await fridge.readVerdict({ from, to: START_TIME })).toMatchObject({
+    status: "incomplete",
+    reasons: [{ type: "gap", from, to: hoursAgo(5) - 1 }],
+  });
+});
+
+test("a period that starts a minute before the log is incomplete", async () => {
+  const { fridge } = await launchFridge();
+  const period = { from: daysAgo(10) - 60, to: START_TIME };
+  expect((await fridge.readVerdict(period)).status).toBe("incomplete");
+});

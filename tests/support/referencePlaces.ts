@@ -192,6 +192,15 @@ export async function loadReference(sql) {
       readings,
       excursions,
       isInUse,
+      /** True when a reading of the sensor that is here stands, even one taken before use began. */
+      isLogged: (time) =>
+        records.some(
+          ({ sensorId, timestamp, duration, temperature }) =>
+            time >= timestamp &&
+            time < timestamp + duration &&
+            temperature !== null &&
+            isHere(sensorId, time),
+        ),
       getLimit,
     };
   };
