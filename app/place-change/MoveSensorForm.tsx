@@ -5,6 +5,7 @@ import type { InferOutput } from "valibot";
 import { ChoiceList } from "@/components/common/ChoiceList";
 import { FormDateField } from "@/components/form/FormDateField";
 import { FormTextField } from "@/components/form/FormTextField";
+import { SitePicker } from "@/components/place/SitePicker";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
 import { MAX_PLACE_NAME_LENGTH } from "@/constants/places";
@@ -12,6 +13,8 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePlace } from "@/hooks/place/usePlace";
 import { usePlaceChoices } from "@/hooks/place/usePlaceChoices";
 import { useReplacedSensorChoices } from "@/hooks/place/useReplacedSensorChoices";
+import { useAppSelector } from "@/store/appStore";
+import { selectSites } from "@/store/placeSelectors";
 import { AppError } from "@/utils/async/appError";
 import {
   MOVE_SENSOR_SCHEMA,
@@ -33,6 +36,7 @@ export function MoveSensorForm({ place, title }: PlaceFormProps) {
       from: new Date(),
       destination: "",
       name: "",
+      site: place.site,
       replacedSensorDestination: "home" as const,
     },
   });
@@ -45,6 +49,8 @@ export function MoveSensorForm({ place, title }: PlaceFormProps) {
     control,
     name: "replacedSensorDestination",
   });
+  const { field: siteField } = useController({ control, name: "site" });
+  const sites = useAppSelector(selectSites);
   const replacedSensorId = usePlace(destinationField.value)?.sensorId ?? null;
   const replaced = useReplacedSensorChoices(
     replacedSensorId,
@@ -71,8 +77,9 @@ export function MoveSensorForm({ place, title }: PlaceFormProps) {
     from,
     destination,
     name,
+    site,
   }: InferOutput<typeof MOVE_SENSOR_SCHEMA>): DatedChange {
-    const { id: placeId, sensorId, site } = place;
+    const { id: placeId, sensorId } = place;
     if (sensorId === null)
       throw new AppError("invalidEntry", `placeId=${placeId} has no sensor`);
     if (destination === NO_PLACE)
@@ -121,6 +128,13 @@ export function MoveSensorForm({ place, title }: PlaceFormProps) {
             name="name"
             maxLength={MAX_PLACE_NAME_LENGTH}
           />
+          {sites.length > 1 && (
+            <SitePicker
+              sites={sites.map(({ name }) => name)}
+              value={siteField.value}
+              onChange={siteField.onChange}
+            />
+          )}
         </AppCard>
       )}
       {replacedSensorId !== null && (

@@ -1,3 +1,4 @@
+import { draftDefaultSite } from "@/service/logbook/draftDefaultSite";
 import {
   appendEntries,
   readLogbookState,
@@ -62,11 +63,14 @@ export function createPlaceService(
     changes: exposeReadOnly(placeRegistry.changes),
 
     renamePlace: (placeId: PlaceId, name: string) =>
-      writeEntries(async () =>
-        placeRegistry.getPlace(placeId).name === name.trim()
-          ? []
-          : [{ type: "name", placeId, name, isInherited: false }],
-      ),
+      writeEntries(async (sql) => {
+        const place = placeRegistry.getPlace(placeId);
+        if (place.name === name.trim()) return [];
+        return [
+          { type: "name", placeId, name, isInherited: false },
+          ...(place.isStandby ? await draftDefaultSite(sql, placeId) : []),
+        ];
+      }),
 
     /** A site exists while it has a place, so a new name creates one. */
     setSite: (placeIds: PlaceId[], site: string) =>

@@ -24,7 +24,7 @@ export function findSiteEntry({ activeEntries }: PlaceState) {
   return selectLatest(filterEntries(activeEntries, "site"));
 }
 
-/** Returns the site of places without a site entry. It has no name while two phones' defaults disagree. */
+/** Returns the site that new places join. It has no name while two phones' defaults disagree. */
 export function findDefaultSite(places: PlaceState[]): string {
   const sites = new Set(
     places

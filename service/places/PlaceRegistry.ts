@@ -122,7 +122,7 @@ export class PlaceRegistry {
     for (const [placeId, figures] of update.figures)
       this.figures.set(placeId, figures);
 
-    // One entry can concern any place, through the default site or a sensor's calibration.
+    // One entry can concern any place, through a move or a sensor's calibration.
     const placeIds = hasNewEntries
       ? [
           ...this.listPlacesOfSensors([...this.sensors.keys()]),

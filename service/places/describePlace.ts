@@ -81,7 +81,7 @@ export function describePlace(
     ...figures,
     id,
     name,
-    site: findSiteEntry(state)?.site ?? logbook.defaultSite,
+    site: findSiteEntry(state)?.site ?? "",
     isStandby: isStandbyPlace(state),
     sensorId: sensor?.id ?? null,
     hasImports: filterEntries(state.entries, "import").length > 0,

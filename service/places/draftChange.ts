@@ -3,6 +3,7 @@ import {
   generateRandomIds,
   readEntriesById,
 } from "@/service/database/logbook.queries";
+import { draftDefaultSite } from "@/service/logbook/draftDefaultSite";
 import {
   buildLogbookState,
   getPlaceState,
@@ -42,7 +43,9 @@ export async function draftDestination(
   const drafts: EntryDraft[] = [
     { type: "name", placeId, name, isInherited: false },
   ];
-  if (site !== undefined)
+  if (site === undefined)
+    drafts.push(...(await draftDefaultSite(sql, placeId)));
+  else
     drafts.push({
       type: "site",
       placeId,

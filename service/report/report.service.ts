@@ -17,6 +17,7 @@ import { resolvePeriod } from "@/utils/place/period";
 import { assertSingleSite } from "@/utils/place/sites";
 import { getCurrentTime, intersectSpans } from "@/utils/time/timeSpan";
 import { readPlaceReport } from "./placeReport";
+import { redactSensorNames } from "./redaction";
 import { renderReport } from "./renderReport";
 import { createReportLocalization } from "./reportLocalization";
 
@@ -82,13 +83,18 @@ export function createReportService(
         signal,
         onProgress: (fraction) => onProgress(reading * fraction),
       });
+      const places = placeRegistry.places.getValue();
       const context = {
         ...createReportLocalization(formatOptions),
         width: PAGE_SIZES[paperSize].width - 2 * PAGE_MARGIN,
         height: PAGE_SIZES[paperSize].height - 2 * PAGE_MARGIN,
         includesComparison,
-        places: placeRegistry.places.getValue(),
-        sensors: registry.sensors.getValue(),
+        places,
+        sensors: redactSensorNames(
+          registry.sensors.getValue(),
+          places,
+          reports[0].place.site,
+        ),
       };
       const html = await renderReport(reports, context, {
         yieldIfDue: createSliceTimer(),

@@ -9,8 +9,11 @@ import {
   readKeyOwners,
 } from "@/service/database/sensorKey.queries";
 import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { draftDefaultSite } from "@/service/logbook/draftDefaultSite";
+import { appendEntries } from "@/service/logbook/logbookStore";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { SensorProfile } from "@/types/sensor/sensor.types";
+import { getOwnPlaceId } from "@/utils/place/placeId";
 import { isAddressKey, isPlaceholderKey } from "@/utils/sensor/sensorKeys";
 import { mergeSensors } from "./mergeSensors";
 
@@ -58,6 +61,12 @@ async function createDevice(
 ): Promise<number> {
   const sensorId = await insertSensor(sql, "device");
   await updateSensorProfile(sql, sensorId, seed);
+  // A restored sensor's site is among the backup's entries.
+  if (!seed.isFromBackup)
+    await appendEntries(
+      sql,
+      await draftDefaultSite(sql, getOwnPlaceId(sensorId)),
+    );
   return sensorId;
 }
 

@@ -14,7 +14,7 @@ export type OwnPlaceKind = "home" | "standby";
 interface EntryContents {
   /** An inherited name or site was stated by nobody, and yields to any that was. */
   name: { name: string; isInherited: boolean };
-  /** `isDefault` also puts the places without a site entry into this site. */
+  /** `isDefault` makes this the site that new places join. */
   site: { site: string; isDefault: boolean; isInherited: boolean };
   limit: {
     kind: LimitKind;

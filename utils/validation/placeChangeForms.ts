@@ -42,6 +42,7 @@ export const MOVE_SENSOR_SCHEMA = v.pipe(
       v.nonEmpty("placeChange.chooseDestination" satisfies ParseKeys),
     ),
     name: v.pipe(v.string(), v.transform(normalizeName)),
+    site: v.string(),
     replacedSensorDestination: REPLACED_SENSOR_DESTINATION_SCHEMA,
   }),
   v.forward(

@@ -10,10 +10,20 @@ import { MISSING_VALUE } from "@/utils/format/formatter";
 import { getLocalDaySpan } from "@/utils/time/timeSpan";
 
 function describeIdentity(
-  { kind, name, familyId, modelName, deviceId, serialNumber }: SourceSummary,
-  { t }: Localization,
+  {
+    kind,
+    sensorId,
+    name,
+    familyId,
+    modelName,
+    deviceId,
+    serialNumber,
+  }: SourceSummary,
+  { t, sensors }: ReportContext,
 ): Line[] {
-  const title: Line = { text: name, font: "strong" };
+  // The context has the redacted names of devices, and no files.
+  const device = sensors.find(({ id }) => id === sensorId);
+  const title: Line = { text: device?.name ?? name, font: "strong" };
   if (kind === "file") return [title, t("report.source.file")];
   return [
     title,

@@ -1,0 +1,82 @@
+import { createBackup, restoreText } from "@/tests/support/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { addLogger, buildRows, daysAgo } from "@/tests/support/placeFixtures";
+import { printReport } from "@/tests/support/reportFixtures";
+import { launchApp } from "@/tests/support/testApp";
+import { START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+/** The site is named after the first logger is added, and before the second. */
+async function launchSite(site, [firstName, secondName]) {
+  const app = await launchApp();
+  const rows = buildRows(daysAgo(2), START_TIME);
+  const first = await addLogger(app, { name: firstName, rows });
+  await app.facade.places.renameSite("", site);
+  const second = await addLogger(app, { name: secondName, rows });
+  return { app, first, second };
+}
+
+const getSitesByPlace = ({ facade }) =>
+  Object.fromEntries(
+    facade.places.current.getValue().map(({ name, site }) => [name, site]),
+  );
+
+test("a place keeps its site when the place that named it leaves", async () => {
+  const { app, first } = await launchSite("Pharmacy", ["Dough", "Insulin"]);
+  await app.facade.places.setSite([first.home.id], "Bakery");
+  expect(getSitesByPlace(app)).toEqual({
+    Dough: "Bakery",
+    Insulin: "Pharmacy",
+  });
+});
+
+test.each(["Bakery", ""])(
+  "a backup of another site leaves the places of site %p where they are",
+  async (site) => {
+    const { app } = await launchSite(site, ["Dough", "Cream"]);
+    const colleague = await launchSite("Pharmacy", ["Vaccines", "Insulin"]);
+    await restoreText(app, await createBackup(colleague.app));
+    expect(getSitesByPlace(app)).toEqual({
+      Dough: site,
+      Cream: site,
+      Vaccines: "Pharmacy",
+      Insulin: "Pharmacy",
+    });
+  },
+);
+
+describe("a report", () => {
+  let app;
+  let dough;
+  let insulin;
+
+  beforeEach(async () => {
+    ({
+      app,
+      first: dough,
+      second: insulin,
+    } = await launchSite("Pharmacy", ["Dough", "Insulin"]));
+  });
+
+  const printHome = async ({ home }) =>
+    (await printReport(app, { placeIds: [home.id] })).text;
+
+  test("gives an earlier name of the only site", async () => {
+    await app.facade.places.renameSite("Pharmacy", "Chemist");
+    expect(await printHome(dough)).toContain("Site: Pharmacy");
+  });
+
+  test("does not name the site that its place was in before", async () => {
+    await app.facade.places.setSite([dough.home.id], "Bakery");
+    expect(await printHome(dough)).not.toContain("Pharmacy");
+  });
+
+  test("does not give a sensor the name of another site's place", async () => {
+    await app.facade.places.setSite([dough.home.id], "Bakery");
+    await dough.home.putSensor(insulin, daysAgo(1));
+    expect(
+      (await printHome(dough)).replaceAll("id of Insulin", ""),
+    ).not.toContain("Insulin");
+  });
+});
