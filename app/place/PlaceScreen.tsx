@@ -16,22 +16,30 @@ import { SiteDialog } from "@/components/place/SiteDialog";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
 import { Heading } from "@/components/ui/Heading";
+import { RadioGroup } from "@/components/ui/RadioGroup";
 import { Column } from "@/components/ui/Stack";
 import { PAGE_PADDING } from "@/constants/layout";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useDialog } from "@/hooks/common/useDialog";
 import { useLogbook, type LogbookRow } from "@/hooks/place/useLogbook";
 import type { ScreenProps } from "@/types/common/navigation.types";
+import type { LogbookCategory } from "@/types/place/logbookItem.types";
 import type { Place } from "@/types/place/place.types";
+
+const LOGBOOK_CATEGORIES: LogbookCategory[] = ["all", "notes", "changes"];
 
 interface PlaceHeaderProps {
   place: Place;
+  category: LogbookCategory;
   onEdit(field: PlaceField): void;
+  onChangeCategory(category: LogbookCategory): void;
 }
 
 const PlaceHeader = memo(function PlaceHeader({
   place,
+  category,
   onEdit,
+  onChangeCategory,
 }: PlaceHeaderProps) {
   const { t } = useLocalization();
   return (
@@ -39,6 +47,14 @@ const PlaceHeader = memo(function PlaceHeader({
       <PlaceStatusCard place={place} onEdit={onEdit} />
       <PlaceChangesCard place={place} />
       <Heading level={2}>{t("logbook.title")}</Heading>
+      <RadioGroup
+        appearance="chips"
+        label={t("logbook.filter.label")}
+        options={LOGBOOK_CATEGORIES}
+        value={category}
+        getOptionLabel={(option) => t(`logbook.filter.${option}`)}
+        onChange={onChangeCategory}
+      />
     </Column>
   );
 });
@@ -49,7 +65,8 @@ interface PlaceContentProps {
 
 function PlaceContent({ place }: PlaceContentProps) {
   const { t } = useLocalization();
-  const { rows, error, refetch, hasMore, showMore } = useLogbook(place);
+  const { rows, category, setCategory, error, refetch, hasMore, showMore } =
+    useLogbook(place);
   const {
     item: editedField,
     openDialog,
@@ -68,12 +85,21 @@ function PlaceContent({ place }: PlaceContentProps) {
           onWithdraw={withdrawalDialog.openDialog}
         />
       )}
-      ListHeaderComponent={<PlaceHeader place={place} onEdit={openDialog} />}
+      ListHeaderComponent={
+        <PlaceHeader
+          place={place}
+          category={category}
+          onEdit={openDialog}
+          onChangeCategory={setCategory}
+        />
+      }
       ListFooterComponent={
         <>
           {!rows && !error && <SkeletonCard />}
           {rows?.length === 0 && (
-            <AppText isMuted>{t("logbook.empty")}</AppText>
+            <AppText isMuted>
+              {t(category === "all" ? "logbook.empty" : "place.noMatch")}
+            </AppText>
           )}
           <ErrorNotice error={error} onRetry={refetch} />
           {hasMore && (

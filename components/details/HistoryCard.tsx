@@ -43,6 +43,14 @@ export function HistoryCard({
         />
       )}
       <DownloadStatus download={download} onRetry={onRetry} />
+      {place && place.recordCount !== recordCount && !download.isRunning && (
+        <AppText variant="detail" isMuted>
+          {t("download.placeRecords", {
+            place: place.name,
+            records: t("common.records", { count: place.recordCount }),
+          })}
+        </AppText>
+      )}
       {place && <HistoryActions place={place} />}
     </AppCard>
   );

@@ -40,10 +40,15 @@ export function DeleteHistoryDialog({
 
   function describeDeletion(): string {
     if (onlyHistory)
-      return t("saved.deleteMessage", {
-        name: getLabel(onlyHistory),
-        records: describeRecords(onlyHistory),
-      });
+      return t(
+        onlyHistory.isForgettable
+          ? "saved.deleteMessage"
+          : "saved.deleteRecordsMessage",
+        {
+          name: getLabel(onlyHistory),
+          records: describeRecords(onlyHistory),
+        },
+      );
     return histories.length > 0
       ? t("saved.deleteChoice", { name: place.name })
       : place.name;

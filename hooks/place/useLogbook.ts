@@ -3,7 +3,10 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { logbookApi } from "@/store/api/logbook.api";
 import { useAppSelector } from "@/store/appStore";
 import { selectLogbookNames } from "@/store/placeSelectors";
-import type { LogbookItem } from "@/types/place/logbookItem.types";
+import type {
+  LogbookCategory,
+  LogbookItem,
+} from "@/types/place/logbookItem.types";
 import type { LogbookItemText } from "@/types/place/logbookText.types";
 import type { Place } from "@/types/place/place.types";
 import { describeLogbookItem } from "@/utils/format/logbook/logbookText";
@@ -20,9 +23,10 @@ export function useLogbook({ id, site }: Place) {
   const localization = useLocalization();
   const names = useAppSelector(selectLogbookNames);
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  const [category, setCategory] = useState<LogbookCategory>("all");
   // The extra item tells whether there are more.
   const { items, error, refetch } = logbookApi.useReadLogbookQuery(
-    { placeId: id, maxCount: maxCount + 1 },
+    { placeId: id, category, maxCount: maxCount + 1 },
     {
       selectFromResult: (result) => ({
         items: result.data,
@@ -40,6 +44,8 @@ export function useLogbook({ id, site }: Place) {
 
   return {
     rows,
+    category,
+    setCategory,
     error,
     refetch,
     hasMore: items !== undefined && items.length > maxCount,

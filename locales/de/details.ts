@@ -74,8 +74,8 @@ export const details = {
     message:
       "Alles, was dieses Telefon über {{name}} speichert, wird gelöscht: Messwerte, Notizen, Kontrollen, Grenzwerte, Name und Passwort. Der Sensor selbst bleibt unverändert. Das lässt sich nicht rückgängig machen.",
     interlinkedMessage:
-      "Datensätze, Notizen und Passwort von {{name}} werden gelöscht, in jeder Messstelle, in der er war. Name, Messstellen und Logbuch\u00adeinträge bleiben, weil andere Verläufe davon abhängen. Das lässt sich nicht rückgängig machen.",
-    also: "Auch den Sensor samt Grenzwerten und Passwort entfernen",
+      "Datensätze und Passwort von {{name}} werden gelöscht, in jeder Messstelle, in der er war. Name, Messstellen und Logbuch\u00adeinträge bleiben, weil andere Verläufe davon abhängen. Das lässt sich nicht rückgängig machen.",
+    also: "Auch den Sensor samt Grenzwerten, Kontrollen und Passwort entfernen",
     confirm: "Entfernen",
     deleting: "Wird gelöscht…",
     done: "Sensor entfernt",

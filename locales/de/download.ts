@@ -28,6 +28,7 @@ export const download = {
       restarted:
         "Die Uhr des Sensors hat wieder bei null begonnen, wie nach einem Batteriewechsel.",
     },
+    placeRecords: "Diagramme und Export zeigen {{place}}: {{records}}.",
     nothingStored: "Auf diesem Telefon ist noch nichts gespeichert.",
     stored: "{{records}} auf diesem Telefon",
     lastDownload: "Letzter Download",

@@ -3,6 +3,12 @@ export const logbook = {
     title: "Logbuch",
     empty:
       "Noch leer. Hier stehen Grenzwerte, Notizen, Kontrollen und Sensorwechsel.",
+    filter: {
+      label: "Anzeigen",
+      all: "Alle",
+      notes: "Notizen",
+      changes: "Änderungen",
+    },
     reason: "Grund: {{reason}}",
     from: "Ab {{time}}",
     name: "Benannt: „{{name}}“",

@@ -16,8 +16,10 @@ export const saved = {
     deleteTitle: "Diesen Verlauf löschen?",
     deleteMessage:
       "{{name}}: {{records}} und alle Notizen werden von diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen.",
+    deleteRecordsMessage:
+      "Dies löscht {{records}} von {{name}} von diesem Telefon und lässt sich nicht rückgängig machen. Notizen bleiben im Logbuch.",
     deleteChoice:
-      "{{name}} hat Datensätze aus mehreren Sensoren oder Dateien. Was Sie auswählen, wird vollständig und samt Notizen von diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen.",
+      "{{name}} hat Datensätze aus mehreren Sensoren oder Dateien. Was Sie auswählen, wird vollständig von diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen. Notizen bleiben im Logbuch.",
     deleteOtherPlaces: "Das löscht auch Datensätze von: {{places}}",
     deleted: "Verlauf gelöscht",
   },

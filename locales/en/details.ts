@@ -74,8 +74,8 @@ export const details = {
     message:
       "All that this phone stores about {{name}} is deleted: records, notes, signed checks, limits, name and password. The sensor itself is not changed. This cannot be undone.",
     interlinkedMessage:
-      "The records, notes and password of {{name}} are deleted, in every place where it has been. Its name, places and logbook entries stay, because other histories depend on them. This cannot be undone.",
-    also: "Also forget this sensor, with its limits and password",
+      "The records and password of {{name}} are deleted, in every place where it has been. Its name, places and logbook entries stay, because other histories depend on them. This cannot be undone.",
+    also: "Also forget this sensor, with its limits, signed checks and password",
     confirm: "Forget",
     deleting: "Deleting…",
     done: "Sensor forgotten",

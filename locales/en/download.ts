@@ -25,6 +25,7 @@ export const download = {
       restarted:
         "The sensor's clock has restarted from zero, as it does with a new battery.",
     },
+    placeRecords: "Charts and Export show {{place}}: {{records}}.",
     nothingStored: "Nothing is stored on this phone yet.",
     stored: "{{records}} on this phone",
     lastDownload: "Last download",

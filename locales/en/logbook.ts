@@ -3,6 +3,12 @@ export const logbook = {
     title: "Logbook",
     empty:
       "Nothing yet. Limits, notes, checks and sensor changes are listed here.",
+    filter: {
+      label: "Show",
+      all: "All",
+      notes: "Notes",
+      changes: "Changes",
+    },
     reason: "Reason: {{reason}}",
     from: "From {{time}}",
     name: "Named “{{name}}”",
@@ -35,7 +41,7 @@ export const logbook = {
       title: "Note",
       gap: "Gap",
       uncertainTime: "Uncertain time",
-      several: "About {{total, grouped}} events",
+      several: "Covers {{total, grouped}} events",
     },
     check: {
       title: "Check: {{result}}",

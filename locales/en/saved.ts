@@ -16,8 +16,10 @@ export const saved = {
     deleteTitle: "Delete this history?",
     deleteMessage:
       "{{name}}: {{records}} and all notes will be deleted from this phone. This cannot be undone.",
+    deleteRecordsMessage:
+      "This deletes {{records}} of {{name}} from this phone, and cannot be undone. Notes stay in the logbook.",
     deleteChoice:
-      "{{name}} has records from several sensors or files. Each one that you tick is deleted from this phone as a whole, with its notes. This cannot be undone.",
+      "{{name}} has records from several sensors or files. Each one that you tick is deleted from this phone as a whole. This cannot be undone. Notes stay in the logbook.",
     deleteOtherPlaces: "This also deletes records of: {{places}}",
     deleted: "History deleted",
   },

@@ -72,8 +72,8 @@ export const details = {
     message:
       "Se eliminará todo lo que este teléfono guarda sobre {{name}}: registros, notas, controles firmados, límites, nombre y contraseña. El sensor no se modifica. No se puede deshacer.",
     interlinkedMessage:
-      "Se eliminan los registros, notas y contraseña de {{name}} en cada ubicación donde estuvo. Su nombre, ubicaciones y entradas de bitácora permanecen, porque otros historiales dependen de ellos. No se puede deshacer.",
-    also: "Olvidar también este sensor, sus límites y su contraseña",
+      "Se eliminan los registros y la contraseña de {{name}} en cada ubicación donde estuvo. Su nombre, ubicaciones y entradas de bitácora permanecen, porque otros historiales dependen de ellos. No se puede deshacer.",
+    also: "Olvidar también este sensor, sus límites, sus controles y su contraseña",
     confirm: "Olvidar",
     deleting: "Eliminando…",
     done: "Sensor olvidado",

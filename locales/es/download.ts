@@ -26,6 +26,8 @@ export const download = {
       restarted:
         "El reloj del sensor ha vuelto a empezar desde cero, como al cambiar la pila.",
     },
+    placeRecords:
+      "Los gráficos y la exportación muestran {{place}}: {{records}}.",
     nothingStored: "Aún no hay nada guardado en este teléfono.",
     stored: "{{records}} en este teléfono",
     lastDownload: "Última descarga",

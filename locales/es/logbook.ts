@@ -3,6 +3,12 @@ export const logbook = {
     title: "Bitácora",
     empty:
       "Aún no hay nada. Aquí figuran los límites, notas, controles y cambios de sensor.",
+    filter: {
+      label: "Mostrar",
+      all: "Todo",
+      notes: "Notas",
+      changes: "Cambios",
+    },
     reason: "Motivo: {{reason}}",
     from: "Desde el {{time}}",
     name: "Nombre: «{{name}}»",

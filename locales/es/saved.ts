@@ -16,8 +16,10 @@ export const saved = {
     deleteTitle: "¿Eliminar este historial?",
     deleteMessage:
       "{{name}}: se eliminarán de este teléfono {{records}} y todas las notas. No se puede deshacer.",
+    deleteRecordsMessage:
+      "Esto elimina {{records}} de {{name}} de este teléfono y no se puede deshacer. Las notas permanecen en la bitácora.",
     deleteChoice:
-      "{{name}} tiene registros de varios sensores o archivos. Cada uno que marque se elimina entero de este teléfono, con sus notas. No se puede deshacer.",
+      "{{name}} tiene registros de varios sensores o archivos. Cada uno que marque se elimina entero de este teléfono. No se puede deshacer. Las notas permanecen en la bitácora.",
     deleteOtherPlaces: "También se eliminan registros de: {{places}}",
     deleted: "Historial eliminado",
   },

@@ -29,6 +29,8 @@ export const download = {
       restarted:
         "L’horloge du capteur est repartie de zéro, comme après un changement de pile.",
     },
+    placeRecords:
+      "Les graphiques et l’export portent sur {{place}} ({{records}}).",
     nothingStored: "Rien n’est encore enregistré sur ce téléphone.",
     stored: "{{records}} sur ce téléphone",
     lastDownload: "Dernier téléchargement",

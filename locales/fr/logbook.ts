@@ -3,6 +3,12 @@ export const logbook = {
     title: "Journal",
     empty:
       "Rien pour l’instant. Les seuils, notes, contrôles et changements de capteur figureront ici.",
+    filter: {
+      label: "Afficher",
+      all: "Tout",
+      notes: "Notes",
+      changes: "Modifications",
+    },
     reason: "Motif : {{reason}}",
     from: "À partir du {{time}}",
     name: "Nommé « {{name}} »",

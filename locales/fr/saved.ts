@@ -16,8 +16,10 @@ export const saved = {
     deleteTitle: "Supprimer cet historique ?",
     deleteMessage:
       "{{name}} : {{records}} et toutes les notes seront supprimés de ce téléphone. Cette action est irréversible.",
+    deleteRecordsMessage:
+      "Cette action supprime {{records}} de {{name}} de ce téléphone et est irréversible. Les notes restent dans le journal.",
     deleteChoice:
-      "{{name}} a des relevés de plusieurs capteurs ou fichiers. Chaque élément coché est supprimé en entier de ce téléphone, avec ses notes. Cette action est irréversible.",
+      "{{name}} a des relevés de plusieurs capteurs ou fichiers. Chaque élément coché est supprimé en entier de ce téléphone. Cette action est irréversible. Les notes restent dans le journal.",
     deleteOtherPlaces: "Cela supprime aussi des relevés de : {{places}}",
     deleted: "Historique supprimé",
   },

@@ -29,6 +29,7 @@ import type {
 } from "@/types/place/change.types";
 import type { PlaceCheck } from "@/types/place/check.types";
 import type { Signature } from "@/types/place/logbook.types";
+import type { LogbookFilter } from "@/types/place/logbookItem.types";
 import type { Calibration, PlaceId } from "@/types/place/place.types";
 import type { VerdictReason } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
@@ -71,8 +72,8 @@ export function createLogbookService({
   }
 
   return {
-    readItems: (placeId: PlaceId, span: TimeSpan, maxCount?: number) =>
-      database.runRead((sql) => readLogbookItems(sql, placeId, span, maxCount)),
+    readItems: (placeId: PlaceId, span: TimeSpan, filter?: LogbookFilter) =>
+      database.runRead((sql) => readLogbookItems(sql, placeId, span, filter)),
 
     /** When true, forgetting the sensor keeps its name, places and entries. */
     isSensorInterlinked: (sensorId: number) =>

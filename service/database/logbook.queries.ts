@@ -107,12 +107,15 @@ export function readNotesAndChecks(
   sql: SqlConnection,
   placeId: PlaceId,
   { from, to }: TimeSpan,
-  maxCount = NO_ROW_LIMIT,
+  { includesChecks = true, maxCount = NO_ROW_LIMIT },
 ) {
+  const typeFilter = includesChecks
+    ? "type IN ('note', 'check')"
+    : "type = 'note'";
   return queryEntries<"note" | "check">(
     sql,
     `place_id = ?1 AND id IN (
-       SELECT id FROM logbook_entry WHERE type IN ('note', 'check') AND place_id = ?1 AND entered_at BETWEEN ?2 AND ?3
+       SELECT id FROM logbook_entry WHERE ${typeFilter} AND place_id = ?1 AND entered_at BETWEEN ?2 AND ?3
        UNION SELECT entry_id FROM note_target WHERE ${TARGET_OVERLAP_FILTER})
      ORDER BY +sequence DESC, id DESC LIMIT CAST(?4 AS INTEGER)`,
     [placeId, from, to, maxCount],

@@ -4,7 +4,10 @@ import { readNotesAndChecks } from "@/service/database/logbook.queries";
 import { readSubjectSummaries } from "@/service/database/noteTarget.queries";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { LogbookEntry } from "@/types/place/logbook.types";
-import type { LogbookItem } from "@/types/place/logbookItem.types";
+import type {
+  LogbookFilter,
+  LogbookItem,
+} from "@/types/place/logbookItem.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { LogbookState, PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
@@ -65,11 +68,17 @@ function describeDetails(
       return describeLimit(state, entry);
     case "move":
     case "removal":
-    case "backInUse":
+    case "backInUse": {
+      // The entry, and each withdrawal of it, alters all the time from its date until it was entered.
+      const entryTimes = [
+        entry,
+        ...listWithdrawals(state.entries, entry.id),
+      ].map((other) => other.enteredAt);
       return {
-        span: { from: entry.from, to: Math.max(entry.from, enteredAt) },
+        span: { from: entry.from, to: Math.max(entry.from, ...entryTimes) },
         relocations: logbook.relocationsByEntry.get(entry),
       };
+    }
     case "notInUse": {
       const end = filterEntries(state.activeEntries, "backInUse").find(
         (other) => compareEntries(other, entry) > 0,
@@ -124,16 +133,13 @@ function concernsPlace(
   );
 }
 
-/** Reads, newest first, the entries that are about the span, or were entered or withdrawn in it. */
-export async function readLogbookItems(
-  sql: SqlConnection,
+function listChangeItems(
+  logbook: LogbookState,
   placeId: PlaceId,
   span: TimeSpan,
-  maxCount?: number,
-): Promise<LogbookItem[]> {
-  const logbook = await readLogbookState(sql);
+): LogbookItem[] {
   const state = getPlaceState(logbook, placeId);
-  const stateItems = logbook.entries
+  return logbook.entries
     .filter((entry) => entry.type !== "withdrawal")
     .filter((entry) => concernsPlace(logbook, state, entry))
     .map((entry) => describeEntry(logbook, entry))
@@ -144,8 +150,25 @@ export async function readLogbookItems(
           containsTime(span, enteredAt),
         ),
     );
+}
 
-  const entries = await readNotesAndChecks(sql, placeId, span, maxCount);
+/** Reads, newest first, the entries that are about the span, or were entered or withdrawn in it. */
+export async function readLogbookItems(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  span: TimeSpan,
+  { category = "all", maxCount }: LogbookFilter = {},
+): Promise<LogbookItem[]> {
+  const logbook = await readLogbookState(sql);
+  const changeItems =
+    category === "notes" ? [] : listChangeItems(logbook, placeId, span);
+  const entries =
+    category === "changes"
+      ? []
+      : await readNotesAndChecks(sql, placeId, span, {
+          includesChecks: category === "all",
+          maxCount,
+        });
   const summaries = index(
     await readSubjectSummaries(
       sql,
@@ -164,7 +187,7 @@ export async function readLogbookItems(
       subjects: { first: summary, count: summary.count },
     };
   });
-  return [...stateItems, ...otherItems]
+  return [...changeItems, ...otherItems]
     .sort((first, second) => compareEntries(second.entry, first.entry))
     .slice(0, maxCount);
 }

@@ -19,7 +19,11 @@ import { getOwnPlaceId, parseOwnPlaceId } from "@/utils/place/placeId";
 import { listWithdrawals } from "./entryOrder";
 import { getPlaceState } from "./logbookState";
 import { changeEntries, readLogbookState } from "./logbookStore";
-import { mapSensorIds, refersToSensor } from "./sensorReferences";
+import {
+  hasSharedPlace,
+  mapSensorIds,
+  refersToSensor,
+} from "./sensorReferences";
 
 /** Reads the entries of a sensor's own places, and those of other places that name it. */
 async function readSensorEntries(sql: SqlConnection, sensorId: number) {
@@ -75,9 +79,10 @@ export async function mergeSensorEntries(
   });
 }
 
-/** Deletes the notes about a sensor's or a file's records. A note that is also about others stays with those. */
+/** Deletes the notes of a device whose records are its place's whole history. Any other place keeps its notes. */
 export const deleteNotesStep: JobStep<SensorScope, null> = {
   async runSlice(sql, { sensorId }) {
+    if (hasSharedPlace(await readLogbookState(sql), sensorId)) return null;
     const emptyNotes = await deleteTargetPage(sql, sensorId);
     if (!emptyNotes) return null;
     await deleteWithWithdrawals(sql, emptyNotes);

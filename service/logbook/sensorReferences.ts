@@ -28,6 +28,16 @@ export function refersToSensor(entry: LogbookEntry, sensorId: number): boolean {
   );
 }
 
+/** True for a file, and for a device that has been moved or whose own place has had another source. */
+export function hasSharedPlace(
+  { entries }: LogbookState,
+  sensorId: number,
+): boolean {
+  return filterEntries(entries, "move", "removal", "import").some((entry) =>
+    refersToSensor(entry, sensorId),
+  );
+}
+
 /**
  * True when other histories depend on a device's entries. Without them, a replaced sensor's
  * records would return to the place that it had left, or a place would vanish with another's records.

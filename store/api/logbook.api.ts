@@ -1,6 +1,9 @@
 import { ALL_TIME } from "@/constants/time";
 import type { ChangePreview, PlaceChange } from "@/types/place/change.types";
-import type { LogbookItem } from "@/types/place/logbookItem.types";
+import type {
+  LogbookFilter,
+  LogbookItem,
+} from "@/types/place/logbookItem.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { DeletableHistory } from "@/types/place/source.types";
 import { baseApi } from "./base.api";
@@ -12,12 +15,12 @@ export const logbookApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     readLogbook: build.query<
       LogbookItem[],
-      { placeId: PlaceId; maxCount: number }
+      { placeId: PlaceId } & LogbookFilter
     >({
       query:
-        ({ placeId, maxCount }) =>
+        ({ placeId, ...filter }) =>
         (facade) =>
-          facade.logbook.readItems(placeId, ALL_TIME, maxCount),
+          facade.logbook.readItems(placeId, ALL_TIME, filter),
       providesTags: (_result, _error, { placeId }) => [
         { type: "Place", id: placeId },
       ],

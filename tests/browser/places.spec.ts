@@ -74,8 +74,22 @@ test("a spare stands in for a logger that is being calibrated", async ({
     await expect(app.getText("Calibration due on 10 Jul 2026")).toBeVisible();
   });
 
+  await test.step("the logbook can be narrowed", async () => {
+    await app.chooseOption("Notes");
+    await expect(app.getText("Nothing matches.")).toBeVisible();
+    await app.chooseOption("Changes");
+    await expect(app.getText("Sensor replaced")).toHaveCount(2);
+  });
+
+  await test.step("Details tells the place's records from the sensor's", async () => {
+    await app.pressButtons("Back");
+    await expect(
+      app.getText("Charts and Export show Fridge: 192 records."),
+    ).toBeVisible();
+  });
+
   await test.step("the fridge's CSV has the spare's records for those days", async () => {
-    await app.pressButtons("Back", "Back");
+    await app.pressButtons("Back");
     await app.downloadSensor("Spare");
     await app.pressButtons(
       "Back",

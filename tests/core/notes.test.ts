@@ -2,12 +2,14 @@ import { range } from "d3-array";
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import {
+  addLogger,
   accessPlace,
   buildRows,
   daysAgo,
   hoursAgo,
   launchFridge,
 } from "@/tests/support/placeFixtures";
+import { printReport } from "@/tests/support/reportFixtures";
 import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
@@ -74,6 +76,18 @@ test("deleting a history deletes its notes and keeps the limits", async () => {
     "limit",
     "limit",
   ]);
+});
+
+test("deleting a replaced sensor's history leaves its notes in the place", async () => {
+  const { app, sensor, fridge } = await launchFridge([WARM_HOUR]);
+  await fridge.addNote(await fridge.readExcursions(), "40 doses destroyed");
+  await fridge.putSensor(await addLogger(app, { name: "Spare" }), hoursAgo(1));
+  await app.facade.sensors.deleteHistory(sensor.id);
+  const report = await printReport(app, {
+    placeIds: [fridge.id],
+    period: { from: hoursAgo(10), to: hoursAgo(7) },
+  });
+  expect(report.text).toContain("40 doses destroyed");
 });
 
 describe("a year with 1,460 excursions", () => {

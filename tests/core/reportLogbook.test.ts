@@ -1,4 +1,4 @@
-import { DAY_SECONDS } from "@/constants/time";
+import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import { buildLogLines, importFile } from "@/tests/support/importFixtures";
 import {
@@ -39,6 +39,34 @@ test("a note whose excursion has gone says so", async () => {
   await fridge.setLimits({ temperatureHigh: 1500 }, { from: daysAgo(7) });
   expect((await printFridge()).text).toMatch(
     /40 doses destroyed Above 8\.0 °C .* no longer counts/,
+  );
+});
+
+test("a withdrawn move is printed in every period that the withdrawal altered", async () => {
+  await fridge.putSensor(await addLogger(app, { name: "Spare" }), START_TIME);
+  skipTime(60 * DAY_SECONDS);
+  await fridge.withdrawEntry({ type: "move" });
+  const period = { from: daysAgo(-10), to: daysAgo(-40) };
+  expect((await printFridge({ period })).text).toContain("Reason: Mistake");
+});
+
+test.each([
+  ["all", ["check", "note", "limit", "limit"]],
+  ["notes", ["note"]],
+  ["changes", ["limit", "limit"]],
+])("the logbook's category %p lists %j", async (category, expected) => {
+  await fridge.addNote(await fridge.readExcursions());
+  await signCheck(app, fridge.id);
+  const items = await app.facade.logbook.readItems(fridge.id, ALL_TIME, {
+    category,
+  });
+  expect(items.map(({ entry }) => entry.type)).toEqual(expected);
+});
+
+test("a limit dated to the moment of its entry, as in version 1, is not called backdated", async () => {
+  await fridge.setLimits({ temperatureHigh: 700 }, { from: START_TIME });
+  expect((await printFridge()).text).toContain(
+    "7.0 °C | From 7 Jan 2027, 19:50",
   );
 });
 

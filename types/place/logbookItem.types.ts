@@ -20,3 +20,11 @@ export interface LogbookItem {
   /** For a note: its earliest subject, and how many it has. */
   subjects?: { first: NoteSubject; count: number };
 }
+
+/** `changes` are all entries but notes and checks. */
+export type LogbookCategory = "all" | "notes" | "changes";
+
+export interface LogbookFilter {
+  category?: LogbookCategory;
+  maxCount?: number;
+}

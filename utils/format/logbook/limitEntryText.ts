@@ -23,13 +23,15 @@ function describeValue(
 }
 
 function describeStart(
-  { start }: LogbookEntry<"limit">,
+  { start, from, enteredAt }: LogbookEntry<"limit">,
   { span }: LogbookItem,
   { t, formatter }: Localization,
 ): string {
   if (span.from === ALL_TIME.from) return t("logbook.limit.first");
   const time = formatter.formatDateTime(span.from);
-  return t(start === "dated" ? "logbook.limit.backdated" : "logbook.from", {
+  // Every later change of version 1 is dated, most to the moment of its entry.
+  const isBackdated = start === "dated" && from < enteredAt;
+  return t(isBackdated ? "logbook.limit.backdated" : "logbook.from", {
     time,
   });
 }
