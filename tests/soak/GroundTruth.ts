@@ -35,6 +35,15 @@ export class GroundTruth {
     );
   }
 
+  /** True when a record in the range has no stamp, or one that counts from zero. */
+  hasUndatedRecord({ start, end }) {
+    const records = this.sensor.loggedRecords.slice(start, end);
+    return (
+      this.profile.dating !== "stamps" ||
+      records.some(({ row }) => row[0] <= MIN_SET_CLOCK_TIME)
+    );
+  }
+
   isCounterValid() {
     return this.profile.hasCounter && !this.hasUnconfirmedFullLog;
   }

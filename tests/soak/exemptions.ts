@@ -36,7 +36,7 @@ export function findUnalignableVisits(truth, visits) {
   return visits.filter(
     (visit) =>
       visit.phoneClockOffsetS !== 0 &&
-      !visit.isClockSet &&
+      truth.hasUndatedRecord(visit.offered) &&
       visits.some(
         (other) =>
           other.phoneClockOffsetS !== visit.phoneClockOffsetS &&
