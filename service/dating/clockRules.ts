@@ -6,9 +6,10 @@ import { HOUR_SECONDS } from "@/constants/time";
 import type {
   Bounds,
   ClockJump,
+  ReadingSpan,
   TimelineEntry,
 } from "@/types/history/dating.types";
-import type { ClockReading, Run } from "@/types/history/log.types";
+import type { ClockReading, LogTraits, Run } from "@/types/history/log.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import { clampValue } from "@/utils/number/rounding";
 
@@ -56,12 +57,34 @@ export function doOffsetsAgree(
 }
 
 /** True when a clock that is `lagSeconds` behind UTC may be on some zone's local time. */
-export function isZoneLag(lagSeconds: number): boolean {
+function isZoneLag(lagSeconds: number): boolean {
   const wholeHours = Math.round(
     Math.min(lagSeconds, MAX_ZONE_LAG_SECONDS) / HOUR_SECONDS,
   );
   return [wholeHours, ...FRACTIONAL_ZONE_LAG_HOURS].some((hours) =>
     isWithinTolerance(lagSeconds - hours * HOUR_SECONDS),
+  );
+}
+
+/** A stopping clock that was once set, and is behind by other than a zone's offset, has been without power. */
+export function hasClockStopped(
+  powerLoss: LogTraits["powerLoss"],
+  sensorTime: number,
+  lagSeconds: number,
+): boolean {
+  return (
+    powerLoss === "clockStops" &&
+    isClockSet(sensorTime) &&
+    lagSeconds > 0 &&
+    !isZoneLag(lagSeconds)
+  );
+}
+
+/** Returns the larger error that is left in the times at two readings, since small offsets are not corrected. */
+export function computeUncorrectedError({ start, end }: ReadingSpan): number {
+  return Math.max(
+    Math.abs(start.offset - start.shift),
+    Math.abs(end.offset - end.shift),
   );
 }
 

@@ -10,10 +10,10 @@ import type { LogTraits } from "@/types/history/log.types";
 import { clampValue } from "@/utils/number/rounding";
 import {
   computeExcess,
+  hasClockStopped,
   isCertainJump,
   isClockSet,
   isWithinTolerance,
-  isZoneLag,
   MAX_ZONE_LAG_SECONDS,
   shiftRun,
 } from "./clockRules";
@@ -23,17 +23,12 @@ interface ShiftEstimate {
   doubt: Doubt | null;
 }
 
-/** A stopping clock that was once set and is now behind has been without power at some point. */
+/** The newest run takes the shift of the reading, unless the clock has stopped at an unknown point. */
 function estimateNewestRun(
   { shift, doubt, sensorTime }: TimelineReading,
   powerLoss: LogTraits["powerLoss"],
 ): ShiftEstimate {
-  const hasStopped =
-    powerLoss === "clockStops" &&
-    isClockSet(sensorTime) &&
-    shift > 0 &&
-    !isZoneLag(shift);
-  if (!hasStopped) return { shift, doubt };
+  if (!hasClockStopped(powerLoss, sensorTime, shift)) return { shift, doubt };
   return {
     // A lag beyond any zone is most likely a battery that was replaced just now.
     shift: shift > MAX_ZONE_LAG_SECONDS ? 0 : shift,

@@ -1,62 +1,23 @@
 import type {
-  ClockJump,
   ReadingSpan,
   RunEstimate,
   TimelineEntry,
   TimelineReading,
 } from "@/types/history/dating.types";
-import type { Doubt } from "@/types/history/evidence.types";
 import type { LogTraits, Run } from "@/types/history/log.types";
-import type { TimeSpan } from "@/types/history/record.types";
-import { hasHole, isWithinTolerance, shiftRun } from "./clockRules";
+import { shiftRun } from "./clockRules";
 import { dateExplainedRun } from "./dateExplainedRun";
+import {
+  findHiddenJump,
+  findHiddenOutage,
+  findUnmeasuredDrift,
+} from "./hiddenErrors";
 import {
   reconcileReadings,
   sumBounds,
   type Explanation,
 } from "./reconcileReadings";
 import { describeContradiction, doClocksAgree } from "./selectReadings";
-
-const SUSPICIOUS_KINDS: ClockJump["kind"][] = [
-  "restart",
-  "set",
-  "gap",
-  "shortStep",
-  "missing",
-];
-/** 50 ppm: five minutes in ten weeks. */
-const LIKELY_DRIFT_RATIO = 5e-5;
-
-/** A jump may undo a change that left no trace: the outage of a stopping clock, or a jump among missing records. */
-function findHiddenDoubt(
-  { entries }: ReadingSpan,
-  index: number,
-  powerLoss: LogTraits["powerLoss"],
-): Doubt | null {
-  const laterJumps = entries.slice(index + 1).flatMap(({ jump }) => jump ?? []);
-  const gaps = entries.flatMap(({ jump }) =>
-    jump?.kind === "gap" ? jump : [],
-  );
-  if (powerLoss === "clockStops" && gaps.length > 0)
-    return { cause: "flatBattery", seconds: -sumBounds(gaps).min };
-  const followsHole = hasHole(entries.slice(0, index + 1));
-  return followsHole &&
-    laterJumps.some(({ kind }) => SUSPICIOUS_KINDS.includes(kind))
-    ? { cause: "missingRecords", seconds: null }
-    : null;
-}
-
-/** After a restart, no second reading measures the drift of the clock that a run was logged by. */
-function findUnmeasuredDrift(
-  { from, to }: TimeSpan,
-  { phoneTime }: TimelineReading,
-): Doubt | null {
-  const distance = Math.max(to - phoneTime, phoneTime - from);
-  const seconds = Math.round(LIKELY_DRIFT_RATIO * distance);
-  return isWithinTolerance(seconds)
-    ? null
-    : { cause: "clockRestarted", seconds };
-}
 
 /** The jumps do not add up. Uses the reading at which both clocks agree, or else the earlier one. */
 function estimateShift(
@@ -113,7 +74,8 @@ export function dateBetweenReadings(
     const precedesJump = entries.slice(index + 1).some(({ jump }) => jump);
     const doubt =
       dated.doubt ??
-      findHiddenDoubt(span, index, powerLoss) ??
+      (powerLoss === "clockStops" ? findHiddenOutage(span) : null) ??
+      findHiddenJump(span, index) ??
       (followsJump ? end.doubt : start.doubt) ??
       (precedesJump ? start.doubt : end.doubt) ??
       (result === "unchecked"

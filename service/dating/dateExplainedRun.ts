@@ -2,7 +2,12 @@ import { max, min } from "d3-array";
 import type { Bounds, ReadingSpan } from "@/types/history/dating.types";
 import type { Doubt } from "@/types/history/evidence.types";
 import { clampValue } from "@/utils/number/rounding";
-import { computeExcess, isWithinTolerance, shiftRun } from "./clockRules";
+import {
+  computeExcess,
+  computeUncorrectedError,
+  isWithinTolerance,
+  shiftRun,
+} from "./clockRules";
 import { sumBounds, type Explanation } from "./reconcileReadings";
 
 /** Bounds the shift of the entry at `index`, from the jumps before it and those after it. */
@@ -31,13 +36,9 @@ export function dateExplainedRun(
   const allBounds = explanations.map((one) => boundShift(span, one, index));
   const earliest = min(allBounds, (bounds) => bounds.min) ?? 0;
   const latest = max(allBounds, (bounds) => bounds.max) ?? 0;
-  const toleratedError = Math.max(
-    Math.abs(start.offset - start.shift),
-    Math.abs(end.offset - end.shift),
-  );
   const isVerified =
     earliest === latest ||
-    isWithinTolerance((latest - earliest) / 2 + toleratedError);
+    isWithinTolerance((latest - earliest) / 2 + computeUncorrectedError(span));
   const [likeliest] = allBounds;
   const { from, to } = shiftRun(
     entries[index],

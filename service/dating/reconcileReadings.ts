@@ -45,7 +45,7 @@ function buildExplanation(
 }
 
 /** A restart leaves no trace when the clock is set before the next record, so lost time may lie at any jump. */
-function buildWidestExplanation(entries: TimelineEntry[]): Explanation {
+export function buildWidestExplanation(entries: TimelineEntry[]): Explanation {
   return entries.map(({ jump }) => {
     if (!jump) return NO_CHANGE;
     return {

@@ -116,6 +116,24 @@ describe.each(CLOCKED_FAMILIES)("%s", (family) => {
     await expectTrueHistory(app);
   });
 
+  test.each([
+    ["summer", HOUR_SECONDS],
+    ["winter", -HOUR_SECONDS],
+  ])(
+    "another app's change to %s time leaves nothing uncertain",
+    async (_season, changeSeconds) => {
+      const app = await launchWithLogger({
+        family,
+        clockOffsetS: 2 * HOUR_SECONDS,
+      });
+      await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+      skipTime(VISIT_INTERVAL_SECONDS);
+      app.device.setClock(app.device.readClock() + changeSeconds);
+      await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+      await expectTrueHistory(app);
+    },
+  );
+
   test("a wrong clock is left as it is", async () => {
     const app = await launchWithLogger({ family, clockOffsetS: 900 });
     await downloadAfter(app, VISIT_INTERVAL_SECONDS);

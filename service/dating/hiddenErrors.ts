@@ -1,0 +1,71 @@
+// Errors that can lie between two readings although the jumps add up.
+import type {
+  ClockJump,
+  ReadingSpan,
+  TimelineReading,
+} from "@/types/history/dating.types";
+import type { Doubt } from "@/types/history/evidence.types";
+import type { TimeSpan } from "@/types/history/record.types";
+import {
+  computeUncorrectedError,
+  hasHole,
+  isWithinTolerance,
+} from "./clockRules";
+import { buildWidestExplanation, sumBounds } from "./reconcileReadings";
+
+const SUSPICIOUS_KINDS: ClockJump["kind"][] = [
+  "restart",
+  "set",
+  "gap",
+  "shortStep",
+  "missing",
+];
+/** 50 ppm: five minutes in ten weeks. */
+const LIKELY_DRIFT_RATIO = 5e-5;
+
+/**
+ * Setting a stopping clock forward can undo an outage at any earlier record. There was none if the records
+ * fill the phone time between the readings, as they do after a change to summer time.
+ */
+export function findHiddenOutage(span: ReadingSpan): Doubt | null {
+  const { start, end, entries } = span;
+  const gaps = entries.flatMap(({ jump }) =>
+    jump?.kind === "gap" ? jump : [],
+  );
+  const unrecordedSeconds =
+    end.offset - start.offset - sumBounds(buildWidestExplanation(entries)).min;
+  const isTimeFilled =
+    !hasHole(entries) &&
+    isWithinTolerance(
+      Math.abs(unrecordedSeconds) + computeUncorrectedError(span),
+    );
+  return gaps.length === 0 || isTimeFilled
+    ? null
+    : { cause: "flatBattery", seconds: -sumBounds(gaps).min };
+}
+
+/** A jump after the run at `index` can undo one among the missing records before it. */
+export function findHiddenJump(
+  { entries }: ReadingSpan,
+  index: number,
+): Doubt | null {
+  const followsHole = hasHole(entries.slice(0, index + 1));
+  const precedesJump = entries
+    .slice(index + 1)
+    .some(({ jump }) => jump && SUSPICIOUS_KINDS.includes(jump.kind));
+  return followsHole && precedesJump
+    ? { cause: "missingRecords", seconds: null }
+    : null;
+}
+
+/** After a restart, no second reading measures the drift of the clock that a run was logged by. */
+export function findUnmeasuredDrift(
+  { from, to }: TimeSpan,
+  { phoneTime }: TimelineReading,
+): Doubt | null {
+  const distance = Math.max(to - phoneTime, phoneTime - from);
+  const seconds = Math.round(LIKELY_DRIFT_RATIO * distance);
+  return isWithinTolerance(seconds)
+    ? null
+    : { cause: "clockRestarted", seconds };
+}
