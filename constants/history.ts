@@ -42,11 +42,11 @@ const PVVX_LOG_TRAITS: LogTraits = {
   numbering: "index",
 };
 
-/** The logs that version 1 could download, by its family id. */
+/** The logs that version 1 could download, by family id, which can differ from the id of the driver. */
 export const VERSION_1_LOG_TRAITS: Partial<Record<string, LogTraits>> = {
   reference: { powerLoss: "clockRestarts", numbering: "counter" },
-  kbeacon: { powerLoss: "clockRestarts", numbering: "index" },
-  pvvx: PVVX_LOG_TRAITS,
+  kkm: { powerLoss: "clockRestarts", numbering: "index" },
+  atc: PVVX_LOG_TRAITS,
   bthome: PVVX_LOG_TRAITS,
   xiaomi: PVVX_LOG_TRAITS,
   ruuvi: { powerLoss: "logErased", numbering: "seconds" },

@@ -1,13 +1,39 @@
 import { group } from "d3-array";
 import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { insertRows } from "./sqlHelpers";
+import { insertRows, queryValue } from "./sqlHelpers";
 
 export function readUnnumberedSpans(sql: SqlConnection, sensorId: number) {
   return sql.queryRows<TimeSpan & { clockShift: number }>(
     `SELECT clock_shift AS clockShift, first_at AS "from", last_at AS "to"
      FROM unnumbered_span WHERE sensor_id = ? ORDER BY first_at`,
     [sensorId],
+  );
+}
+
+/** Selects the sensors with records that version 1 moved to a later time. */
+export async function findShiftedSensorIds(
+  sql: SqlConnection,
+  sensorIds: number[],
+): Promise<number[]> {
+  const rows = await sql.queryRows<{ id: number }>(
+    `SELECT DISTINCT sensor_id AS id FROM unnumbered_span
+     WHERE sensor_id IN (SELECT value FROM json_each(?)) AND clock_shift > 0`,
+    [JSON.stringify(sensorIds)],
+  );
+  return rows.map((row) => row.id);
+}
+
+export function countShiftedRecords(
+  sql: SqlConnection,
+  sensorId: number,
+  { from, to }: TimeSpan,
+  clockShift: number,
+): Promise<number> {
+  return queryValue(
+    sql,
+    "SELECT count(*) FROM record WHERE sensor_id = ? AND timestamp BETWEEN ? AND ? AND clock_shift = ?",
+    [sensorId, from, to, clockShift],
   );
 }
 

@@ -1,7 +1,5 @@
-import { sort } from "d3-array";
 import { summarizeExcludedRecords } from "@/service/database/excludedRecord.queries";
 import { readSegments } from "@/service/database/segment.queries";
-import { readUnnumberedSpans } from "@/service/database/unnumberedSpan.queries";
 import { isClockSet, isWithinTolerance } from "@/service/dating/clockRules";
 import { getLastStamp } from "@/service/dating/outline";
 import type {
@@ -12,8 +10,10 @@ import type {
 import type { Segment } from "@/types/history/log.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import { clipSpans, sortSpans } from "@/utils/time/spanSet";
 import { intersectSpans } from "@/utils/time/timeSpan";
 import { describeExclusion } from "./setAsideRecords";
+import { readUnnumberedEvidence } from "./unnumberedEvidence";
 
 /** Joins consecutive segments with the same cause of doubt. */
 function listDoubtfulSpans(segments: Segment[]): DoubtfulSpan[] {
@@ -84,22 +84,15 @@ export async function readTimeEvidence(
       return { ...span, doubt, recordCount: summary.recordCount };
     })
     .filter((span) => intersectSpans(span, period));
-  const unnumberedCorrections = (await readUnnumberedSpans(sql, sensorId))
-    .filter(({ clockShift }) => clockShift !== 0)
-    .map((span) => ({
-      ...span,
-      isRestart: !isClockSet(span.from - span.clockShift),
-    }));
-  const corrections = [
-    ...unnumberedCorrections,
-    ...evidence.corrections,
-  ].flatMap((correction) => {
-    const span = intersectSpans(correction, period);
-    return span ? { ...correction, ...span } : [];
-  });
+  const unnumbered = await readUnnumberedEvidence(sql, sensorId, period);
   return {
-    uncertainSpans: evidence.uncertainSpans,
+    uncertainSpans: sortSpans([
+      ...unnumbered.uncertainSpans,
+      ...evidence.uncertainSpans,
+    ]),
     setAsideSpans: [...excludedSpans, ...evidence.setAsideSpans],
-    corrections: sort(corrections, ({ from }) => from),
+    corrections: sortSpans(
+      clipSpans([...unnumbered.corrections, ...evidence.corrections], period),
+    ),
   };
 }

@@ -1,4 +1,5 @@
 import { findUncertainSensorIds } from "@/service/database/segment.queries";
+import { findShiftedSensorIds } from "@/service/database/unnumberedSpan.queries";
 import { readTimeEvidence } from "@/service/log/timeEvidence";
 import type {
   DoubtfulSpan,
@@ -30,16 +31,17 @@ export async function readPlaceEvidence(
   };
 }
 
-/** Reads only what the chart marks. It costs one query when all times are verified. */
+/** Reads only what the chart marks. It reads no segment when all times are verified. */
 export async function readUncertainSpans(
   sql: SqlConnection,
   state: PlaceState,
   span: TimeSpan,
 ): Promise<DoubtfulSpan[]> {
-  const sensorIds = await findUncertainSensorIds(
-    sql,
-    state.placements.map(({ sensorId }) => sensorId),
-  );
+  const placedIds = state.placements.map(({ sensorId }) => sensorId);
+  const sensorIds = [
+    ...(await findUncertainSensorIds(sql, placedIds)),
+    ...(await findShiftedSensorIds(sql, placedIds)),
+  ];
   const placements = state.placements.filter(({ sensorId }) =>
     sensorIds.includes(sensorId),
   );

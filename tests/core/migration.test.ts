@@ -1,3 +1,4 @@
+import { HOUR_SECONDS } from "@/constants/time";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
 import { queryValue } from "@/service/database/sqlHelpers";
 import { openStorage } from "@/service/storageContext";
@@ -9,6 +10,7 @@ import {
 } from "@/tests/fixtures/version1Site";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import { convertRecordToRow } from "@/tests/support/logs";
+import { downloadAfter, interruptBattery } from "@/tests/support/runningLogger";
 import {
   accessHistory,
   dumpTables,
@@ -119,6 +121,16 @@ test.each([
     });
   },
 );
+
+test("version 1's last clock reading reveals an outage that looks like a time zone", async () => {
+  const app = await launchMigratedApp([{ ...FAULTY_PROBE, logIntervalS: 300 }]);
+  skipTime(HOUR_SECONDS);
+  interruptBattery(app, 5 * HOUR_SECONDS);
+  const { outcome } = await downloadAfter(app, HOUR_SECONDS);
+  expect(outcome.uncertainSpans).toMatchObject([
+    { recordCount: 24, doubt: { cause: "flatBattery" } },
+  ]);
+});
 
 test("progress rises to 1", async () => {
   const fractions = [];

@@ -1,3 +1,4 @@
+import { VERSION_1_LOG_TRAITS } from "@/constants/history";
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { mergeUnnumberedRecords } from "@/service/log/mergeUnnumberedRecords";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
@@ -11,6 +12,7 @@ import {
   launchSecondPhone,
   launchWithLogger,
   LOG_FAMILIES,
+  readEvidence,
   readRows,
   restoreBackupFile,
 } from "@/tests/support/runningLogger";
@@ -54,6 +56,15 @@ describe.each(LOG_FAMILIES)("version 1's records of a %s", (family) => {
     ).toEqual(times);
   });
 
+  test("have the traits that the driver declares", async () => {
+    const app = await launchWithLogger({ family });
+    await app.connectSensor();
+    const { connection } = app.core.connections.getActiveConnection();
+    expect(VERSION_1_LOG_TRAITS[app.getStoredSensor().familyId]).toEqual(
+      connection.history.traits,
+    );
+  });
+
   test("add no copies when they are restored after a download", async () => {
     const app = await launchWithLogger({ family }, CLIMATES.constant);
     await downloadAfter(app, VISIT_INTERVAL_SECONDS);
@@ -73,6 +84,37 @@ test("a later restart that repeats version 1's stamps and values loses nothing",
   interruptBattery(app, DAY_SECONDS);
   await downloadAfter(app, VISIT_INTERVAL_SECONDS);
   await expectTrueHistory(app);
+});
+
+describe("records that version 1 moved by two days", () => {
+  async function launchWithMovedRecords(family) {
+    const app = await launchWithLogger({
+      family,
+      clockOffsetS: -2 * DAY_SECONDS,
+    });
+    skipTime(VISIT_INTERVAL_SECONDS);
+    await storeAsVersion1(app);
+    return app;
+  }
+
+  test("are charted as uncertain if the sensor's clock stops without power", async () => {
+    const app = await launchWithMovedRecords("pvvx");
+    const { span } = app.getStoredSensor().history;
+    const view = await app.core.history.readView(app.getPlace().id, span, 195);
+    expect(view.uncertainSpans).toMatchObject([
+      { ...span, recordCount: 48, doubt: { cause: "flatBattery" } },
+    ]);
+  });
+
+  test.each([
+    ["pvvx", 0],
+    ["kbeacon", 1],
+  ])("give a %s %p corrections", async (family, expectedCount) => {
+    const { corrections } = await readEvidence(
+      await launchWithMovedRecords(family),
+    );
+    expect(corrections).toHaveLength(expectedCount);
+  });
 });
 
 describe("records that version 1 lost", () => {
