@@ -1,7 +1,7 @@
 import type { Job } from "@/types/common/job.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 
-interface StoredJob {
+export interface StoredJob {
   id: number;
   name: string;
   input: unknown;

@@ -50,6 +50,14 @@ export async function readLogRow(
   return JSON.parse(await queryValue<string>(sql, query, [logId]));
 }
 
+export async function readLogRows(
+  sql: SqlConnection,
+  sensorId: number,
+): Promise<LogRow[]> {
+  const query = `SELECT json_group_array(json_object(${LOG_FIELDS})) FROM log WHERE sensor_id = ?`;
+  return JSON.parse(await queryValue<string>(sql, query, [sensorId]));
+}
+
 export function insertLog(
   sql: SqlConnection,
   sensorId: number,

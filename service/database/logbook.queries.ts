@@ -145,7 +145,7 @@ export async function findLastCheck(
   const checks = await queryEntries<"check">(
     sql,
     `type = 'check' AND place_id = ? AND id NOT IN (SELECT value FROM json_each(?))
-     AND content ->> 'figures' IS NOT NULL ORDER BY +sequence DESC, id DESC LIMIT 1`,
+     AND content ->> 'figures' IS NOT NULL ORDER BY sequence DESC, id DESC LIMIT 1`,
     [id, JSON.stringify(withdrawnIds)],
   );
   return checks.at(0);

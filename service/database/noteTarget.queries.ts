@@ -54,7 +54,18 @@ export function readTargetPage(sql: SqlConnection, afterRowId: number) {
   );
 }
 
-/** Reads a sensor's targets that start in the span, and those whose anchor has no time. */
+/** The unresolved targets of sensor ?1 whose anchors lie in the segments that end from ?2 to ?3. */
+const ANCHORED_IN_SPAN = `SELECT note_target.rowid FROM
+    (SELECT log_id, min(first_position) AS first_position, max(last_position) AS last_position FROM segment
+     WHERE sensor_id = ?1 AND last_at BETWEEN ?2 AND ?3 GROUP BY +log_id) AS dated
+  CROSS JOIN clock_reading USING (log_id) CROSS JOIN note_target INDEXED BY note_target_unresolved
+  WHERE sensor_id = ?1 AND is_unresolved AND anchor ->> 'readingId' = +phone_time_ms
+    AND anchor ->> 'distance' BETWEEN first_position - position AND last_position - position`;
+
+/**
+ * Reads a sensor's targets that start in the span, and those whose anchor has no time. While the sensor
+ * is being re-dated, the latter can be all of its targets, so only those anchored in the span are read.
+ */
 export function readMovableTargets(
   sql: SqlConnection,
   sensorId: number,
@@ -63,7 +74,9 @@ export function readMovableTargets(
   return queryTargets(
     sql,
     `rowid IN (SELECT rowid FROM note_target WHERE sensor_id = ?1 AND from_at BETWEEN ?2 AND ?3
-       UNION SELECT rowid FROM note_target WHERE sensor_id = ?1 AND is_unresolved)`,
+       UNION ${ANCHORED_IN_SPAN}
+       UNION SELECT rowid FROM note_target WHERE sensor_id = ?1 AND is_unresolved
+         AND NOT EXISTS (SELECT 1 FROM segment WHERE sensor_id = ?1 AND planned_runs IS NOT NULL))`,
     [sensorId, from, to],
   );
 }

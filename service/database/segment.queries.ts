@@ -20,13 +20,13 @@ export async function querySegments(
   filter: string,
   parameters: SqlValue[],
 ): Promise<Segment[]> {
-  const segments = await queryValue<string>(
+  const segments = await queryValue<string | null>(
     sql,
-    `SELECT json_group_array(json(value)) FROM
+    `SELECT group_concat(value) FROM
        (SELECT ${SEGMENT_JSON} AS value FROM segment JOIN log ON log.id = log_id WHERE ${filter})`,
     parameters,
   );
-  return JSON.parse(segments);
+  return JSON.parse(`[${segments ?? ""}]`);
 }
 
 /** Reads the segments whose span overlaps the given one, in order of time. */
@@ -52,6 +52,17 @@ export function readSegmentsInRange(
     "log_id = ? AND last_position >= ? AND first_position < ? ORDER BY last_position",
     [logId, from, to],
   );
+}
+
+/** Reads the last `count` segments of a log, in order of position. */
+export async function readLastSegments(
+  sql: SqlConnection,
+  logId: number,
+  count: number,
+) {
+  const filter =
+    "log_id = ? ORDER BY last_position DESC LIMIT CAST(? AS INTEGER)";
+  return (await querySegments(sql, filter, [logId, count])).reverse();
 }
 
 export async function findSegment(sql: SqlConnection, segmentId: number) {

@@ -6,6 +6,7 @@ import type {
   TimelineEntry,
 } from "@/types/history/dating.types";
 import type { ClockReading, LogTraits } from "@/types/history/log.types";
+import type { Pausable } from "@/utils/async/pausable";
 import { isClockSet } from "./clockRules";
 import { findJump, type TimelinePoint } from "./findJump";
 import { createUsualStepLookup, listSteps } from "./usualSteps";
@@ -66,18 +67,20 @@ function allowLateRecords(
 }
 
 /** Cuts a log into runs at its jumps and readings. A record with a corrupt stamp is left out as an outlier. */
-export function buildTimeline(
+export function* buildTimeline(
   stamps: Stamp[],
   readings: ClockReading[],
   { powerLoss, numbering }: LogTraits,
-) {
+): Pausable<{ timeline: TimelineEntry[]; outliers: TimelinePoint[] }> {
   const allPoints = mergePoints(stamps, readings);
+  yield;
   const outliers = new Set(findOutliers(allPoints));
   const points = allPoints.filter((point) => !outliers.has(point));
   const pointsAfterOutliers = new Set(
     allPoints.filter((_point, index) => outliers.has(allPoints[index - 1])),
   );
   const getUsualStep = createUsualStepLookup(stamps);
+  yield;
   const getJump = (previous: TimelinePoint, next: TimelinePoint) =>
     findJump(previous, next, getUsualStep(next.position), powerLoss);
   allowLateRecords(points, getJump);
@@ -89,7 +92,8 @@ export function buildTimeline(
   );
 
   const timeline: TimelineEntry[] = [];
-  points.forEach((point, index) => {
+  for (const [index, point] of points.entries()) {
+    if (point.reading) yield;
     const { position, reading } = point;
     const previous = index > 0 ? points[index - 1] : null;
     const isRegular = regularPositions.has(position) && !previous?.reading;
@@ -108,6 +112,6 @@ export function buildTimeline(
       const clockJump = numbering === "seconds" ? null : jump;
       timeline.push({ first: point, last: point, reading, jump: clockJump });
     }
-  });
+  }
   return { timeline, outliers: [...outliers] };
 }

@@ -1,6 +1,7 @@
 import { pairs, sort } from "d3-array";
 import type { RunEstimate, Stamp } from "@/types/history/dating.types";
 import type { ClockReading, LogTraits, Run } from "@/types/history/log.types";
+import type { Pausable } from "@/utils/async/pausable";
 import { buildTimeline } from "./buildTimeline";
 import { isClockSet, isWithinTolerance, shiftRun } from "./clockRules";
 import { dateBeforeReadings } from "./dateBeforeReadings";
@@ -16,19 +17,25 @@ function rejectRun({ first, last }: Run): RunEstimate {
  * Dates a log from its stamps, its clock readings (at least one) and its declared behaviour.
  * Returns its runs in order of position. docs/architecture.md works through an example.
  */
-export function dateLog(
+export function* dateLog(
   stamps: Stamp[],
   allReadings: ClockReading[],
   traits: LogTraits,
-): RunEstimate[] {
+): Pausable<RunEstimate[]> {
   const { powerLoss } = traits;
-  const { timeline, outliers } = buildTimeline(stamps, allReadings, traits);
-  const readings = selectReadings(timeline, powerLoss);
+  const { timeline, outliers } = yield* buildTimeline(
+    stamps,
+    allReadings,
+    traits,
+  );
+  const readings = yield* selectReadings(timeline, powerLoss);
   const [first, last] = [readings[0], readings[readings.length - 1]];
 
-  const between = pairs(readings).map((pair) =>
-    dateBetweenReadings(timeline, pair, powerLoss),
-  );
+  const between = [];
+  for (const pair of pairs(readings)) {
+    between.push(dateBetweenReadings(timeline, pair, powerLoss));
+    yield;
+  }
   const shift = between.at(0)?.startShift ?? first.shift;
   const before = dateBeforeReadings(timeline, { ...first, shift }, powerLoss);
   // Only reading error can put a record after the request that fetched it.

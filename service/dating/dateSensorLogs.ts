@@ -2,6 +2,7 @@ import { group, max, pairs, sort } from "d3-array";
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import type { RunEstimate } from "@/types/history/dating.types";
 import type { DatedRun, LogPoint, SensorLog } from "@/types/history/log.types";
+import type { Pausable } from "@/utils/async/pausable";
 import { dateLog } from "./dateLog";
 import { LOG_STRIDE } from "./findJump";
 import { listStamps } from "./outline";
@@ -17,24 +18,24 @@ function getLogIndex({ first }: RunEstimate): number {
 }
 
 /** Logs of one clock are dated together, on one axis of positions. A log without a clock stands alone. */
-function estimateRuns(logs: SensorLog[]): RunEstimate[] {
+function* estimateRuns(logs: SensorLog[]): Pausable<RunEstimate[]> {
   const indexesByClock = group(logs.keys(), (index) => {
     const { numbering, powerLoss } = logs[index].traits;
     return numbering === "seconds" ? index : powerLoss;
   });
-  const runs = [...indexesByClock.values()].flatMap((indexes) =>
-    dateLog(
-      indexes.flatMap((index) =>
-        listStamps(logs[index].segments).map((stamp) =>
-          movePoint(stamp, index),
-        ),
-      ),
-      indexes.flatMap((index) =>
-        logs[index].readings.map((reading) => movePoint(reading, index)),
-      ),
-      logs[indexes[0]].traits,
-    ),
-  );
+  let runs: RunEstimate[] = [];
+  for (const indexes of indexesByClock.values()) {
+    const stamps = indexes.flatMap((index) =>
+      listStamps(logs[index].segments).map((stamp) => movePoint(stamp, index)),
+    );
+    const readings = indexes.flatMap((index) =>
+      logs[index].readings.map((reading) => movePoint(reading, index)),
+    );
+    yield;
+    runs = runs.concat(
+      yield* dateLog(stamps, readings, logs[indexes[0]].traits),
+    );
+  }
   return sort(runs, (run) => run.first.position);
 }
 
@@ -93,9 +94,11 @@ function hasKnownOrder(log: SensorLog, index: number, logs: SensorLog[]) {
 }
 
 /** Dates all logs of a sensor, given oldest first. Returns the runs of each log by its id. */
-export function dateSensorLogs(allLogs: SensorLog[]): Map<number, DatedRun[]> {
+export function* dateSensorLogs(
+  allLogs: SensorLog[],
+): Pausable<Map<number, DatedRun[]>> {
   const logs = allLogs.filter(hasKnownOrder);
-  const estimates = estimateRuns(logs);
+  const estimates = yield* estimateRuns(logs);
   const estimatesByLog = group(estimates, getLogIndex);
   markReversedLogs(logs, estimatesByLog);
   for (const [index, runs] of estimatesByLog) applyLogTraits(logs[index], runs);

@@ -6,6 +6,7 @@ import type {
 } from "@/types/history/dating.types";
 import type { Doubt } from "@/types/history/evidence.types";
 import type { ClockReading, LogTraits } from "@/types/history/log.types";
+import type { Pausable } from "@/utils/async/pausable";
 import { clampValue } from "@/utils/number/rounding";
 import {
   computeDriftAllowance,
@@ -58,10 +59,11 @@ function reconcileGroups(
   return reconcileReadings(timeline, earlier[earlier.length - 1], later[0]);
 }
 
-function groupReadings(timeline: TimelineEntry[]): ReadingGroup[] {
+function* groupReadings(timeline: TimelineEntry[]): Pausable<ReadingGroup[]> {
   const groups: ReadingGroup[] = [];
-  timeline.forEach(({ reading }, index) => {
-    if (!reading) return;
+  for (const [index, { reading }] of timeline.entries()) {
+    if (!reading) continue;
+    yield;
     const offset = getOffset(reading);
     const shift = isWithinTolerance(offset) ? 0 : offset;
     const next = { ...reading, index, offset, shift, doubt: null };
@@ -69,7 +71,7 @@ function groupReadings(timeline: TimelineEntry[]): ReadingGroup[] {
     if (group && reconcileGroups(timeline, group, [next]).result === "agree")
       group.push(next);
     else groups.push([next]);
-  });
+  }
   return groups;
 }
 
@@ -109,11 +111,11 @@ function smoothShift(previous: TimelineReading, next: TimelineReading): number {
 }
 
 /** Returns the readings to date by, each with its shift and any doubt about its phone's clock. */
-export function selectReadings(
+export function* selectReadings(
   timeline: TimelineEntry[],
   powerLoss: LogTraits["powerLoss"],
-): TimelineReading[] {
-  const groups = dropWrongGroups(timeline, groupReadings(timeline));
+): Pausable<TimelineReading[]> {
+  const groups = dropWrongGroups(timeline, yield* groupReadings(timeline));
   for (const [earlier, later] of pairs(groups)) {
     const { result, unexplainedSeconds } = reconcileGroups(
       timeline,

@@ -1,5 +1,3 @@
-import { sort, sum } from "d3-array";
-import { LIMIT_KINDS } from "@/constants/limits";
 import { DAY_SECONDS } from "@/constants/time";
 import { readExcursions } from "@/service/database/excursion.queries";
 import { readRunSpan } from "@/service/database/limitRun.queries";
@@ -7,41 +5,25 @@ import {
   getRecordBounds,
   readPlaceHistory,
 } from "@/service/placeHistory/placeSources";
-import type { LimitRun } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { ExcursionDelta } from "@/types/place/change.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { Database } from "@/types/platform/database.types";
-import { overlapsSpanSet, unionSpans, widenSpan } from "@/utils/time/spanSet";
+import { unionSpans, widenSpan } from "@/utils/time/spanSet";
 import { mergeSpans } from "@/utils/time/timeSpan";
 import { chooseWindow, detectRuns } from "./detectRuns";
-import { classifyRuns, joinRuns } from "./limitRuns";
+import { ExcursionCounter } from "./ExcursionCounter";
 
 /** A change can alter whether a run this far from it counts, through its length or its day's sum. */
 const MARGIN_SECONDS = 3 * DAY_SECONDS;
 
-/** Counts pairs of overlapping excursions, with each excursion in at most one pair. */
-function countPairs(before: LimitRun[], after: LimitRun[]): number {
-  let pairCount = 0;
-  let index = 0;
-  for (const excursion of before) {
-    while (index < after.length && after[index].lastAt < excursion.firstAt)
-      index++;
-    if (index < after.length && after[index].firstAt <= excursion.lastAt) {
-      pairCount++;
-      index++;
-    }
-  }
-  return pairCount;
-}
-
-/** Reads, one window at a time, the stored excursions that start in the span and the runs that `state` would give. */
-async function readBothVersions(
+/** Gives `counter`, one window at a time, the stored excursions that start in the span and the runs that `state` would give. */
+async function compareSpan(
   database: Database,
   state: PlaceState,
   span: TimeSpan,
-) {
-  const windows: { stored: LimitRun[]; detected: LimitRun[] }[] = [];
+  counter: ExcursionCounter,
+): Promise<void> {
   const place = await database.runRead((sql) =>
     readPlaceHistory(sql, state, span),
   );
@@ -58,17 +40,19 @@ async function readBothVersions(
         dataBounds,
       );
       const stored = await readExcursions(sql, state, window, {});
-      windows.push({
-        stored: stored.filter(
+      counter.addStoredExcursions(
+        stored.filter(
           (excursion) =>
             excursion.firstAt >= window.from || window.from === span.from,
         ),
-        detected: await detectRuns(sql, place, window, state.limitPeriods),
-      });
+      );
+      counter.addDetectedRuns(
+        await detectRuns(sql, place, window, state.limitPeriods),
+        window.to < span.to ? window.to : null,
+      );
       return window.to + 1;
     });
   }
-  return windows;
 }
 
 /** Counts the excursions that would come and go if a place had `newState`. It writes nothing. */
@@ -80,29 +64,8 @@ export async function previewExcursions(
   const addMargins = (spans: TimeSpan[]) =>
     unionSpans(spans.map((span) => widenSpan(span, MARGIN_SECONDS)));
   const affectedSpans = addMargins(changedSpans);
-  const windows = [];
+  const counter = new ExcursionCounter(affectedSpans);
   for (const span of addMargins(affectedSpans))
-    windows.push(...(await readBothVersions(database, newState, span)));
-
-  const selectAffected = (runs: LimitRun[]) =>
-    sort(
-      runs.filter((run) =>
-        overlapsSpanSet({ from: run.firstAt, to: run.lastAt }, affectedSpans),
-      ),
-      (run) => run.firstAt,
-    );
-  const before = selectAffected(windows.flatMap((window) => window.stored));
-  const after = selectAffected(
-    classifyRuns(joinRuns(windows.flatMap((window) => window.detected))).filter(
-      ({ role }) => role === "long" || role === "sum",
-    ),
-  );
-  const pairCount = sum(LIMIT_KINDS, (kind) => {
-    const isOfKind = (run: LimitRun) => run.kind === kind;
-    return countPairs(before.filter(isOfKind), after.filter(isOfKind));
-  });
-  return {
-    addedCount: after.length - pairCount,
-    removedCount: before.length - pairCount,
-  };
+    await compareSpan(database, newState, span, counter);
+  return counter.computeDelta();
 }

@@ -5,6 +5,7 @@ import {
   readFirstJob,
   readPendingQueues,
   updateJobPosition,
+  type StoredJob,
 } from "@/service/database/job.queries";
 import type { Job } from "@/types/common/job.types";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
@@ -60,23 +61,34 @@ export class JobRunner {
 
   /** Resolves to the job's progress, or to null when the queue is empty. */
   private async commitNextSlice(queue: string): Promise<number | null> {
-    const slice = await this.database.runTransaction((sql) =>
-      this.runNextSlice(sql, queue),
-    );
-    if (!slice) return null;
+    const { runRead, runTransaction } = this.database;
+    const stored = await runRead((sql) => readFirstJob(sql, queue));
+    if (!stored) return null;
+    const step = this.getJob(stored.name).steps[stored.stepIndex];
+    stored.cursor ??=
+      (await step.prepareCursor?.(runRead, stored.input)) ?? null;
+
+    const slice = await runTransaction(async (sql) => {
+      const first = await readFirstJob(sql, queue);
+      const isStillFirst =
+        first?.id === stored.id && first.name === stored.name;
+      return isStillFirst ? this.runSlice(sql, stored) : null;
+    });
+    if (!slice) return this.commitNextSlice(queue);
     const { afterCommit } = slice.job;
-    if (afterCommit)
-      await this.database.runRead((sql) => afterCommit(sql, slice.isFinished));
+    if (afterCommit) await runRead((sql) => afterCommit(sql, slice.isFinished));
     return slice.fraction;
   }
 
-  private async runNextSlice(sql: SqlConnection, queue: string) {
-    const stored = await readFirstJob(sql, queue);
-    if (!stored) return null;
-    const { id, name, input, stepIndex, cursor } = stored;
+  private getJob(name: string): Job<unknown> {
     const job = this.jobs.find((candidate) => candidate.name === name);
     if (!job) throw new AppError("unexpected", `No job has name=${name}`);
+    return job;
+  }
 
+  private async runSlice(sql: SqlConnection, stored: StoredJob) {
+    const { id, name, input, stepIndex, cursor } = stored;
+    const job = this.getJob(name);
     const result = await job.steps[stepIndex].runSlice(sql, input, cursor);
     const isFinished = !result && stepIndex === job.steps.length - 1;
     if (isFinished) await deleteJob(sql, id);

@@ -1,22 +1,21 @@
-import { readLogs, updateLog } from "@/service/database/log.queries";
+import { readLogRows, updateLog } from "@/service/database/log.queries";
+import { readLastSegments } from "@/service/database/segment.queries";
 import { listStamps } from "@/service/dating/outline";
 import { createRowDeletionStep } from "@/service/history/deletionSteps";
 import { createSingleStep } from "@/service/jobs/createSingleStep";
 import type { SensorScope } from "@/types/backup/section.types";
 import type { JobStep } from "@/types/common/job.types";
-import { selectLandmarks } from "./logPoints";
+import { MAX_LANDMARK_COUNT, selectLandmarks } from "./logPoints";
 
 const clearCheckpointsStep = createSingleStep<SensorScope>(
   async (sql, { sensorId }) => {
-    for (const log of await readLogs(sql, sensorId)) {
+    for (const log of await readLogRows(sql, sensorId)) {
+      const segments = await readLastSegments(sql, log.id, MAX_LANDMARK_COUNT);
       await updateLog(sql, {
         ...log,
         startPosition: null,
         receivedRanges: [],
-        landmarks: selectLandmarks([
-          ...log.landmarks,
-          ...listStamps(log.segments),
-        ]),
+        landmarks: selectLandmarks([...log.landmarks, ...listStamps(segments)]),
       });
     }
   },

@@ -1,7 +1,7 @@
 import { sort } from "d3-array";
 import type { LogPoint, LogTraits } from "@/types/history/log.types";
 
-const MAX_LANDMARK_COUNT = 16;
+export const MAX_LANDMARK_COUNT = 16;
 
 /** Adds `offset` to a position, and to the stamp too where the two are the same. */
 export function movePoint<Point extends LogPoint>(

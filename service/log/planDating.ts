@@ -10,6 +10,7 @@ import type {
   SensorLog,
 } from "@/types/history/log.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import type { Pausable } from "@/utils/async/pausable";
 
 const startBisector = bisector((run: DatedRun) => run.first.position);
 const endBisector = bisector((run: DatedRun) => run.last.position);
@@ -77,8 +78,8 @@ function addSegmentToPlan(
 }
 
 /** Dates a sensor's logs, and lists the segments that are not yet stored that way. */
-export function planDating(logs: SensorLog[]): DatingPlan {
-  const runsByLog = dateSensorLogs(logs);
+export function* planDating(logs: SensorLog[]): Pausable<DatingPlan> {
+  const runsByLog = yield* dateSensorLogs(logs);
   const plan: DatingPlan = { changes: [], confirmations: [] };
   for (const segment of logs.flatMap((log) => log.segments)) {
     const logRuns = runsByLog.get(segment.logId) ?? [];
@@ -87,6 +88,7 @@ export function planDating(logs: SensorLog[]): DatingPlan {
       startBisector.right(logRuns, segment.lastPosition),
     );
     addSegmentToPlan(plan, segment, runs);
+    yield;
   }
   return plan;
 }

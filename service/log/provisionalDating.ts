@@ -8,6 +8,7 @@ import type {
   SensorLog,
 } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import { computeAtOnce } from "@/utils/async/pausable";
 import { storeRuns } from "./storeRuns";
 import {
   buildSegment,
@@ -39,9 +40,9 @@ export async function storeAtProvisionalTimes(
     id,
     rangeSeconds: log.traits.rangeSeconds ?? 0,
   }));
-  const runs = dateSensorLogs([{ ...log, readings: [reading], segments }]).get(
-    log.id,
-  );
+  const runs = computeAtOnce(
+    dateSensorLogs([{ ...log, readings: [reading], segments }]),
+  ).get(log.id);
   if (runs?.length !== 1 || runs[0].isSetAside) return false;
   if (!(await isSpanFree(sql, origin, runs[0].span))) return false;
 

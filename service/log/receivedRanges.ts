@@ -2,7 +2,6 @@ import { greatest, sort, sum } from "d3-array";
 import type {
   ClockReading,
   PositionRange,
-  Segment,
   SensorLog,
 } from "@/types/history/log.types";
 

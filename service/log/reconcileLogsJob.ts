@@ -2,7 +2,7 @@ import { cumsum } from "d3-array";
 import { MAX_BATCH_RECORD_COUNT } from "@/constants/history";
 import { markHistoryChanged } from "@/service/database/changedSensor.queries";
 import { enqueueJobOnce, getSensorQueue } from "@/service/database/job.queries";
-import { readLogs } from "@/service/database/log.queries";
+import { readLogRows, readLogs } from "@/service/database/log.queries";
 import {
   findSegment,
   refreshSetAsideCount,
@@ -12,10 +12,11 @@ import {
   readNextPlannedSegments,
   writeDatingPlan,
 } from "@/service/database/segmentPlan.queries";
-import { createSingleStep } from "@/service/jobs/createSingleStep";
 import type { SensorScope } from "@/types/backup/section.types";
 import type { Job, JobStep } from "@/types/common/job.types";
+import type { DatingPlan } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import { computeInSlices } from "@/utils/async/pausable";
 import { applyDating } from "./applyDating";
 import { joinChangedLog } from "./joinLogs";
 import { planDating } from "./planDating";
@@ -43,17 +44,27 @@ const removeCopiesStep: JobStep<SensorScope, number[]> = {
   },
 };
 
-const planDatingStep = createSingleStep<SensorScope>(
-  async (sql, { sensorId }) => {
-    const logs = await readLogs(sql, sensorId);
+/** The cursor is the plan. It stays null when data has arrived during this job, which must pass through the first steps too. */
+const planDatingStep: JobStep<SensorScope, DatingPlan> = {
+  async prepareCursor(runRead, { sensorId }) {
+    const logs = await runRead((sql) => readLogs(sql, sensorId));
     const hasNewData =
       logs.some(({ hasChanged }) => hasChanged) ||
       listOverlappingSegmentIds(logs).length > 0;
-    // Data that arrived during this job must pass through its first steps too.
-    if (hasNewData) await scheduleReconciliation(sql, sensorId);
-    else await writeDatingPlan(sql, planDating(logs));
+    if (hasNewData) return null;
+    // A query takes the place of a timer, which Android pauses in the background.
+    return computeInSlices(planDating(logs), () =>
+      runRead((sql) => sql.queryRows("SELECT 1")),
+    );
   },
-);
+  async runSlice(sql, { sensorId }, plan) {
+    const logs = await readLogRows(sql, sensorId);
+    if (!plan || logs.some(({ hasChanged }) => hasChanged))
+      await scheduleReconciliation(sql, sensorId);
+    else await writeDatingPlan(sql, plan);
+    return null;
+  },
+};
 
 async function readNextBatch(sql: SqlConnection, sensorId: number) {
   const segments = await readNextPlannedSegments(sql, sensorId);

@@ -6,12 +6,13 @@ import {
   updateTargetTimes,
   type StoredTarget,
 } from "@/service/database/noteTarget.queries";
-import { markPlaceChanged } from "@/service/database/placeOverview.queries";
 import { resolveRecordAnchors } from "@/service/log/recordAnchors";
+import { readPlaceState } from "@/service/logbook/logbookStore";
 import type { HistoryChange } from "@/types/history/record.types";
 import type { NoteTarget } from "@/types/place/note.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { widenSpan } from "@/utils/time/spanSet";
+import { refreshNoteFlags } from "./noteFlags";
 
 type Position = Pick<StoredTarget, "currentFrom" | "isUnresolved">;
 
@@ -45,14 +46,14 @@ async function locateTargets<Target extends NoteTarget>(
   return located;
 }
 
-async function markTargetsStale(
+async function refreshTargetFlags(
   sql: SqlConnection,
   targets: (NoteTarget & Position)[],
 ): Promise<void> {
   for (const [placeId, ofPlace] of group(targets, (target) => target.placeId))
-    await markPlaceChanged(
+    await refreshNoteFlags(
       sql,
-      placeId,
+      await readPlaceState(sql, placeId),
       ofPlace.map(({ from, to, currentFrom }) => ({
         from: currentFrom,
         to: currentFrom + to - from,
@@ -67,7 +68,7 @@ export async function mergeTargets(
 ): Promise<number> {
   const located = await locateTargets(sql, targets);
   const addedCount = await insertTargets(sql, located);
-  if (addedCount > 0) await markTargetsStale(sql, located);
+  if (addedCount > 0) await refreshTargetFlags(sql, located);
   return addedCount;
 }
 
@@ -89,5 +90,5 @@ export async function moveNotesWithRecords(
   const moved = located.filter(hasMoved);
   if (moved.length === 0) return;
   await updateTargetTimes(sql, moved);
-  await markTargetsStale(sql, [...stored.filter(hasMoved), ...moved]);
+  await refreshTargetFlags(sql, [...stored.filter(hasMoved), ...moved]);
 }

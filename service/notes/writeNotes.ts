@@ -3,9 +3,7 @@ import { MAX_STEP_SECONDS } from "@/constants/history";
 import { NOTE_TARGET_PAGE_SIZE } from "@/constants/places";
 import { DAY_SECONDS } from "@/constants/time";
 import { readExcursions } from "@/service/database/excursion.queries";
-import { updateNoteFlags } from "@/service/database/limitRun.queries";
 import { insertTargets } from "@/service/database/noteTarget.queries";
-import { markPlaceChanged } from "@/service/database/placeOverview.queries";
 import { readAdjacentTimestamps } from "@/service/database/record.queries";
 import { createRecordAnchors } from "@/service/log/recordAnchors";
 import { readPlaceState } from "@/service/logbook/logbookStore";
@@ -16,8 +14,8 @@ import type { NoteSubject, NoteTarget } from "@/types/place/note.types";
 import type { PlaceSource } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import { unionSpans, widenSpan } from "@/utils/time/spanSet";
 import { containsTime, mergeAllSpans } from "@/utils/time/timeSpan";
+import { refreshNoteFlags } from "./noteFlags";
 import { describeNoteSubject } from "./noteSubject";
 
 /** Anchoring reads the records around each excursion, so a slice is bounded in time too. */
@@ -93,12 +91,7 @@ export async function addNoteTargets(
       })),
     );
   }
-  // Subjects that are close together share one statement.
-  for (const nearbySpan of unionSpans(
-    subjects.map((subject) => widenSpan(subject, DAY_SECONDS)),
-  ))
-    await updateNoteFlags(sql, state, nearbySpan);
-  await markPlaceChanged(sql, note.placeId);
+  await refreshNoteFlags(sql, state, subjects);
   return addedCount;
 }
 

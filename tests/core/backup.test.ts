@@ -36,7 +36,9 @@ const DATA_TABLES = [
 function dumpTables(app, tables = DATA_TABLES) {
   return Promise.all(
     tables.map(async (table) =>
-      JSON.stringify(await app.sql.queryRows(`SELECT * FROM ${table}`)),
+      JSON.stringify(
+        await app.sql.queryRows(`SELECT * FROM ${table} ORDER BY 1, 2`),
+      ),
     ),
   );
 }

@@ -2,6 +2,9 @@ import { extent, pairs, range } from "d3-array";
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { dateLog } from "@/service/dating/dateLog";
 import { START_TIME } from "@/tests/support/virtualTime";
+import { computeAtOnce } from "@/utils/async/pausable";
+
+const computeRuns = (...input) => computeAtOnce(dateLog(...input));
 
 const STEP = 600;
 
@@ -15,7 +18,7 @@ function buildReading([position, sensorTime, phoneTime]) {
 
 /** Readings are `[position, sensor time, phone time]`. Returns `[first position, shift, cause of doubt]` for each run. */
 function dateStamps(stamps, readings, powerLoss = "clockRestarts") {
-  const runs = dateLog(
+  const runs = computeRuns(
     stamps.map((sensorTime, position) => ({
       position,
       sensorTime,
@@ -212,7 +215,7 @@ describe("a clock that loses 12 s a week for three years, with one-minute record
     const sensorTime = T + 60 * position - 30;
     return buildReading([position, sensorTime, sensorTime + 12 * (week + 1)]);
   });
-  const runs = dateLog(stamps, readings, {
+  const runs = computeRuns(stamps, readings, {
     powerLoss: "clockStops",
     numbering: "index",
   });

@@ -1,5 +1,5 @@
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
-import { enqueueJob } from "@/service/database/job.queries";
+import { cancelJobs, enqueueJob } from "@/service/database/job.queries";
 import { JobRunner } from "@/service/jobs/JobRunner";
 import { openStorage } from "@/service/storageContext";
 
@@ -76,4 +76,14 @@ test("a failing queue does not stop another", async () => {
   await addJob("second", "b");
   await expect(runner.runAllQueues()).rejects.toThrow("disk is full");
   expect(await readOutput()).toBe("b0 b1 b2 b3");
+});
+
+test("a job that is cancelled while its cursor is prepared runs no slice", async () => {
+  async function prepareCursor() {
+    await database.runTransaction((sql) => cancelJobs(sql, "first", JOB));
+    return 2;
+  }
+  const steps = [{ ...JOB.steps[0], prepareCursor }];
+  await new JobRunner(database, [{ ...JOB, steps }]).runQueue("first");
+  expect(await readOutput()).toBe("");
 });

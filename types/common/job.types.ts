@@ -1,4 +1,4 @@
-import type { SqlConnection } from "@/types/platform/database.types";
+import type { Database, SqlConnection } from "@/types/platform/database.types";
 
 export interface SliceResult<Cursor> {
   /** Where the next slice starts. It is stored as JSON. */
@@ -10,8 +10,13 @@ export interface SliceResult<Cursor> {
 export interface JobStep<Input, Cursor = unknown> {
   /** The step's share of the job's progress. The default is 1. */
   weight?: number;
+  /** Computes the first slice's cursor outside a transaction. Writes can intervene, so the slice must check it. */
+  prepareCursor?(
+    runRead: Database["runRead"],
+    input: Input,
+  ): Promise<Cursor | null>;
   /**
-   * Does a bounded amount of work in one transaction. `cursor` is null in the first slice.
+   * Does a bounded amount of work in one transaction. `cursor` is null in the first slice, unless prepared.
    * Resolves to null when the step has finished.
    */
   runSlice(

@@ -1,6 +1,6 @@
 import { waitForDelay } from "@/utils/async/timeout";
 
-const MAX_SLICE_MS = 40;
+export const MAX_SLICE_MS = 40;
 
 /** Returns a function that gives the event loop a turn once the current slice of work has lasted long enough. */
 export function createSliceTimer(): () => Promise<void> {

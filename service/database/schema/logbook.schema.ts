@@ -11,6 +11,7 @@ export const LOGBOOK_SCHEMA = `
   );
   CREATE INDEX logbook_entry_by_sequence ON logbook_entry (sequence);
   CREATE INDEX logbook_entry_by_type ON logbook_entry (type, place_id, entered_at);
+  CREATE INDEX logbook_check_by_sequence ON logbook_entry (place_id, type, sequence, id) WHERE type = 'check';
 
   CREATE TABLE note_target (
     place_id TEXT NOT NULL,
@@ -32,7 +33,8 @@ export const LOGBOOK_SCHEMA = `
   CREATE INDEX note_target_by_time ON note_target (place_id, from_at);
   CREATE INDEX note_target_by_length ON note_target (place_id, length_seconds);
   CREATE INDEX note_target_by_sensor ON note_target (sensor_id, from_at);
-  CREATE INDEX note_target_unresolved ON note_target (sensor_id) WHERE is_unresolved;
+  CREATE INDEX note_target_unresolved ON note_target (sensor_id, anchor ->> 'readingId', anchor ->> 'distance')
+    WHERE is_unresolved;
 
   -- The remaining tables are derived from entries and records.
 
