@@ -49,6 +49,7 @@ function estimateBeforeJump(
       ...later,
       doubt: later.doubt ?? { cause: "unfinishedDownload", seconds: null },
     };
+  // An ambiguous jump counts as no change if its bounds allow that, or if logging may simply have paused.
   if (!isCertainJump(jump) && isWithinTolerance(computeExcess(0, jump)))
     return later;
   if (seemsUntouched && !isCertainJump(jump) && jump.kind !== "shortStep")

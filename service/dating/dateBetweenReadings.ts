@@ -4,7 +4,7 @@ import type {
   TimelineEntry,
   TimelineReading,
 } from "@/types/history/dating.types";
-import type { LogTraits, Run } from "@/types/history/log.types";
+import type { LogTraits } from "@/types/history/log.types";
 import { shiftRun } from "./clockRules";
 import { dateExplainedRun } from "./dateExplainedRun";
 import {
@@ -16,8 +16,12 @@ import {
   reconcileReadings,
   sumBounds,
   type Explanation,
+  type Reconciliation,
 } from "./reconcileReadings";
 import { describeContradiction, doClocksAgree } from "./selectReadings";
+
+/** A span's entries begin after its first reading. */
+const START_READING_INDEX = -1;
 
 /** The jumps do not add up. Uses the reading at which both clocks agree, or else the earlier one. */
 function estimateShift(
@@ -43,6 +47,29 @@ function estimateShift(
     : start.shift + sumBounds(explanation.slice(0, index + 1)).min;
 }
 
+/** The jumps add up. The run is verified unless they leave its shift open, hide an error, or tie it to a doubtful reading. */
+function dateReconciledRun(
+  span: ReadingSpan,
+  { result, explanations }: Reconciliation,
+  index: number,
+  powerLoss: LogTraits["powerLoss"],
+) {
+  const { start, end, entries } = span;
+  const dated = dateExplainedRun(span, explanations, index);
+  const followsJump = entries.slice(0, index + 1).some(({ jump }) => jump);
+  const precedesJump = entries.slice(index + 1).some(({ jump }) => jump);
+  const doubt =
+    dated.doubt ??
+    (powerLoss === "clockStops" ? findHiddenOutage(span) : null) ??
+    findHiddenJump(span, index) ??
+    (followsJump ? end.doubt : start.doubt) ??
+    (precedesJump ? start.doubt : end.doubt) ??
+    (result === "unchecked"
+      ? findUnmeasuredDrift(dated.span, precedesJump ? start : end)
+      : null);
+  return { span: dated.span, doubt };
+}
+
 /** Dates the runs between two readings. `startShift` is the best estimate for the moment of `start`. */
 export function dateBetweenReadings(
   timeline: TimelineEntry[],
@@ -51,46 +78,30 @@ export function dateBetweenReadings(
 ): { runs: RunEstimate[]; startShift: number } {
   const entries = timeline.slice(start.index + 1, end.index + 1);
   const span = { start, end, entries };
-  const { result, explanations, unexplainedSeconds } = reconcileReadings(
-    timeline,
-    start,
-    end,
+  const runs = entries.flatMap(({ first, last, reading }, index) =>
+    reading ? [] : { run: { first, last }, index },
   );
+  const reconciliation = reconcileReadings(timeline, start, end);
 
-  function dateRun({ first, last }: Run, index: number): RunEstimate {
-    if (result === "contradict") {
-      return {
-        first,
-        last,
-        span: shiftRun(
-          { first, last },
-          estimateShift(span, explanations[0], index),
-        ),
-        doubt: describeContradiction(unexplainedSeconds, end, powerLoss),
-      };
-    }
-    const dated = dateExplainedRun(span, explanations, index);
-    const followsJump = entries.slice(0, index + 1).some(({ jump }) => jump);
-    const precedesJump = entries.slice(index + 1).some(({ jump }) => jump);
-    const doubt =
-      dated.doubt ??
-      (powerLoss === "clockStops" ? findHiddenOutage(span) : null) ??
-      findHiddenJump(span, index) ??
-      (followsJump ? end.doubt : start.doubt) ??
-      (precedesJump ? start.doubt : end.doubt) ??
-      (result === "unchecked"
-        ? findUnmeasuredDrift(dated.span, precedesJump ? start : end)
-        : null);
-    return { first, last, span: dated.span, doubt };
+  if (reconciliation.result !== "contradict") {
+    return {
+      runs: runs.map(({ run, index }) => ({
+        ...run,
+        ...dateReconciledRun(span, reconciliation, index, powerLoss),
+      })),
+      startShift: start.shift,
+    };
   }
-
+  const {
+    explanations: [closest],
+    unexplainedSeconds,
+  } = reconciliation;
   return {
-    runs: entries.flatMap((entry, index) =>
-      entry.reading ? [] : dateRun(entry, index),
-    ),
-    startShift:
-      result === "contradict"
-        ? estimateShift(span, explanations[0], -1)
-        : start.shift,
+    runs: runs.map(({ run, index }) => ({
+      ...run,
+      span: shiftRun(run, estimateShift(span, closest, index)),
+      doubt: describeContradiction(unexplainedSeconds, end, powerLoss),
+    })),
+    startShift: estimateShift(span, closest, START_READING_INDEX),
   };
 }

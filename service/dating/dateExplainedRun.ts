@@ -26,7 +26,7 @@ function boundShift(
   };
 }
 
-/** The jumps add up. A run is verified unless they leave its shift open. Drift is spread evenly. */
+/** Dates a run by all explanations that add up, with a doubt if they differ about its shift. Drift is spread evenly. */
 export function dateExplainedRun(
   span: ReadingSpan,
   explanations: Explanation[],

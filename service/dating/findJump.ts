@@ -19,7 +19,10 @@ export interface TimelinePoint extends LogPoint {
   reading: ClockReading | null;
 }
 
-/** Compares the sensor time between two points with the time that the records between them take. */
+/**
+ * Compares the sensor time between two points with the time that the records between them take.
+ * The difference is what the offset gained there, if the clock is its cause. Returns null for a usual step.
+ */
 export function findJump(
   previous: TimelinePoint,
   next: TimelinePoint,
@@ -37,6 +40,7 @@ export function findJump(
   const max = isHole ? Infinity : maxStepCount * usualStep.max - step;
   const isBackward = slack > 0 ? step < -READING_LATENCY_SECONDS : step <= 0;
 
+  // A restart loses at least the time that the clock showed, and an outage of any length on top.
   if (isBackward && !isClockSet(next.sensorTime)) {
     return {
       kind: "restart",

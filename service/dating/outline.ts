@@ -1,3 +1,4 @@
+// An outline is the few stamps of a segment that dating needs, so that it never reads the records.
 import { sort } from "d3-array";
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import type { Stamp } from "@/types/history/dating.types";

@@ -18,7 +18,7 @@ const NO_CHANGE: Bounds = { min: 0, max: 0 };
 /** One way to read the log: bounds on the change of offset before each timeline entry. */
 export type Explanation = Bounds[];
 
-interface Reconciliation {
+export interface Reconciliation {
   /** `unchecked`: a restart explains any lost time, so neither reading confirms the other. */
   result: "agree" | "unchecked" | "contradict";
   /** Those that add up, or else the one that comes closest. */
@@ -55,6 +55,35 @@ export function buildWidestExplanation(entries: TimelineEntry[]): Explanation {
   });
 }
 
+/**
+ * Lists the explanations to try, the simplest first: the certain jumps only, those with
+ * one ambiguous jump, and those with all ambiguous jumps, which may cancel each other.
+ */
+function listCandidates(
+  entries: TimelineEntry[],
+  addsUp: (explanation: Explanation) => boolean,
+): Explanation[] {
+  const isAmbiguous = ({ kind }: ClockJump) => AMBIGUOUS_KINDS.includes(kind);
+  const ambiguousJumps = entries
+    .flatMap(({ jump }) => jump ?? [])
+    .filter(isAmbiguous);
+  const certainOnly = buildExplanation(entries, () => false);
+  // Wide bounds on a certain jump leave room for an ambiguous one beside it.
+  const { min, max } = sumBounds(certainOnly);
+  const hasWideBounds = max < Infinity && !isWithinTolerance(max - min);
+  const singleJumps =
+    addsUp(certainOnly) && !hasWideBounds ? [] : ambiguousJumps;
+  return [
+    certainOnly,
+    ...singleJumps.map((single) =>
+      buildExplanation(entries, (jump) => jump === single),
+    ),
+    ...(ambiguousJumps.length > 1
+      ? [buildExplanation(entries, isAmbiguous)]
+      : []),
+  ];
+}
+
 /** Between two readings, the change of offset must equal the jumps in the log, give or take drift. */
 export function reconcileReadings(
   timeline: TimelineEntry[],
@@ -71,40 +100,22 @@ export function reconcileReadings(
     );
 
   const entries = timeline.slice(start.index + 1, end.index + 1);
-  const ambiguous = entries.flatMap(({ jump }) =>
-    jump && AMBIGUOUS_KINDS.includes(jump.kind) ? jump : [],
-  );
-  // Tries none of the ambiguous jumps, each one alone unless that settles it, and all of them, which may cancel.
-  const withNone = buildExplanation(entries, () => false);
-  const { min, max } = sumBounds(withNone);
-  const hasSlack = max < Infinity && !isWithinTolerance(max - min);
-  const singles = addsUp(withNone) && !hasSlack ? [] : ambiguous;
-  const candidates = [
-    withNone,
-    ...singles.map((single) =>
-      buildExplanation(entries, (jump) => jump === single),
-    ),
-    ...(ambiguous.length > 1
-      ? [
-          buildExplanation(entries, (jump) =>
-            AMBIGUOUS_KINDS.includes(jump.kind),
-          ),
-        ]
-      : []),
-  ];
+  const candidates = listCandidates(entries, addsUp);
+  const [certainOnly] = candidates;
   const explanations = candidates.filter(addsUp);
   if (explanations.length > 0) {
-    return max < Infinity
-      ? { result: "agree", explanations, unexplainedSeconds: 0 }
-      : {
+    const hasUnboundedJump = sumBounds(certainOnly).max === Infinity;
+    return hasUnboundedJump
+      ? {
           result: "unchecked",
           explanations: [explanations[0], buildWidestExplanation(entries)],
           unexplainedSeconds: 0,
-        };
+        }
+      : { result: "agree", explanations, unexplainedSeconds: 0 };
   }
   const closest =
     least(candidates, (candidate) => Math.abs(getUnexplained(candidate))) ??
-    withNone;
+    certainOnly;
   return {
     result: "contradict",
     explanations: [closest],

@@ -62,6 +62,7 @@ export function createUsualStepLookup(stamps: Stamp[]) {
     if (nearbyOddCount >= IRREGULAR_STEP_COUNT)
       return { ...ANY_STEP, afterChange: ANY_STEP };
     if (before === undefined) return { min: 0, max: 0, afterChange: ANY_STEP };
+    // Near an end of the log, a new interval has no regular step to show it.
     if (after === undefined || index === 0)
       return {
         min: before,
