@@ -128,13 +128,15 @@ export function MoveSensorForm({ place, title }: PlaceFormProps) {
             name="name"
             maxLength={MAX_PLACE_NAME_LENGTH}
           />
-          {sites.length > 1 && (
-            <SitePicker
-              sites={sites.map(({ name }) => name)}
-              value={siteField.value}
-              onChange={siteField.onChange}
-            />
-          )}
+        </AppCard>
+      )}
+      {isNewPlace && sites.length > 1 && (
+        <AppCard title={t("site.title")}>
+          <SitePicker
+            sites={sites.map(({ name }) => name)}
+            value={siteField.value}
+            onChange={siteField.onChange}
+          />
         </AppCard>
       )}
       {replacedSensorId !== null && (

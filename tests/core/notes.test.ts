@@ -48,6 +48,18 @@ test.each([
   },
 );
 
+test("an excursion that proves to have begun two hours earlier needs another note", async () => {
+  const { sensor, fridge } = await launchFridge([
+    [hoursAgo(11), hoursAgo(9), undefined],
+    WARM_HOUR,
+  ]);
+  await fridge.addNote(await fridge.readExcursions());
+  await sensor.insertRows(
+    buildRows(hoursAgo(11), hoursAgo(9), [], { celsius: 12 }),
+  );
+  expect(await fridge.readExcursions()).toMatchObject([{ needsNote: true }]);
+});
+
 test("a note does not pass to the excursion of another limit value", async () => {
   const { fridge } = await launchFridge([WARM_HOUR]);
   await fridge.addNote(await fridge.readExcursions());

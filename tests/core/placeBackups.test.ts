@@ -8,7 +8,11 @@ import {
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
 import { setPhoneClockOffset } from "@/tests/support/phoneClock";
-import { accessPlace, FRIDGE_LIMITS } from "@/tests/support/placeFixtures";
+import {
+  accessPlace,
+  FRIDGE_LIMITS,
+  launchFridge,
+} from "@/tests/support/placeFixtures";
 import { registerDatabaseFile } from "@/tests/support/storageFixtures";
 import { launchApp } from "@/tests/support/testApp";
 import { skipTime } from "@/tests/support/virtualTime";
@@ -96,6 +100,37 @@ test("limits that a new phone took from the sensor do not replace the place's", 
   await second.downloadHistory();
   await swapBackups(first, second);
   expect(accessHome(second).getOverview().limits.temperatureHigh).toBe(800);
+});
+
+test("limits entered on two phones in the same millisecond end the same on both", async () => {
+  const phones = [
+    await launchFridge([], { rows: [] }),
+    await launchFridge([], { rows: [] }),
+  ];
+  await phones[0].fridge.setLimits({ temperatureHigh: 700 });
+  await phones[1].fridge.setLimits({ temperatureHigh: 900 });
+  await swapBackups(phones[0].app, phones[1].app);
+  expect(phones[1].fridge.getOverview().limits).toEqual(
+    phones[0].fridge.getOverview().limits,
+  );
+});
+
+test("notes stay on their excursions when two phones had dated a clockless log differently", async () => {
+  const phones = await launchPhones({ family: "thermobeacon" });
+  for (const phone of phones) {
+    await phone.downloadHistory();
+    const place = accessHome(phone);
+    await place.setLimits(FRIDGE_LIMITS);
+    await place.addNote(await place.readExcursions());
+    skipTime(251);
+  }
+  await swapBackups(...phones);
+  for (const phone of phones)
+    expect(
+      (await accessHome(phone).readExcursions()).map(
+        ({ notes }) => notes.length,
+      ),
+    ).toEqual([2, 2, 2, 2]);
 });
 
 test("notes move with records that are dated again", async () => {
