@@ -9,13 +9,13 @@ import { createSensorSettingsService } from "./commands/sensorSettings.service";
 import { createSessionService } from "./commands/session.service";
 import { createCsvService } from "./export/csv.service";
 import { createImportService } from "./import/import.service";
-import { discardStagedHistories } from "./import/importLogFile";
 import { createHistoryService } from "./queries/history.service";
 import { createRadioContext } from "./radioContext";
 import { createRecoveryService } from "./recovery/recovery.service";
 import { createReportService } from "./report/report.service";
 import { createRoundService } from "./round/round.service";
 import { createAdvertRecorder } from "./scan/advertRecorder";
+import { discardStagedHistories } from "./sensors/stagedHistories";
 import { openStorage } from "./storageContext";
 import { createTaskService } from "./tasks/task.service";
 

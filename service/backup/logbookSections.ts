@@ -2,6 +2,8 @@ import * as v from "valibot";
 import { LIMIT_KINDS } from "@/constants/limits";
 import { readEntryPage } from "@/service/database/logbook.queries";
 import { readTargetPage } from "@/service/database/noteTarget.queries";
+import { updateSensorKind } from "@/service/database/sensor.queries";
+import { filterEntries } from "@/service/logbook/entryOrder";
 import { mergeEntries } from "@/service/logbook/logbookStore";
 import { mapSensorIds } from "@/service/logbook/sensorReferences";
 import { mergeTargets } from "@/service/notes/noteAnchors";
@@ -38,11 +40,12 @@ const ENTRY_SECTION: SharedSection<LogbookEntry[], LogbookEntry> = {
     const page = await readEntryPage(sql, cursor, ENTRY_PAGE_SIZE);
     return page.length > 0 ? { page, cursor: page[page.length - 1] } : null;
   },
-  mergePage: (sql, { getLocalSensorId }, page) =>
-    mergeEntries(
-      sql,
-      page.map((entry) => mapSensorIds(entry, getLocalSensorId)),
-    ),
+  async mergePage(sql, { getLocalSensorId }, page) {
+    const entries = page.map((entry) => mapSensorIds(entry, getLocalSensorId));
+    for (const { sensorId } of filterEntries(entries, "import"))
+      await updateSensorKind(sql, sensorId, "file");
+    await mergeEntries(sql, entries);
+  },
   countItems: (page) => ({ entryCount: page.length }),
 };
 

@@ -1,10 +1,15 @@
 import { readRecordTotal } from "@/service/database/historyInfo.queries";
 import { narrowLogbookLoss } from "@/service/logbook/logbookLoss";
+import { discardStagedHistories } from "@/service/sensors/stagedHistories";
 import type { StorageContext } from "@/service/storageContext";
 import type { RestoreOutcome } from "@/types/backup/backup.types";
 import type { TaskControl } from "@/types/common/task.types";
 import type { InputFile } from "@/types/platform/services.types";
-import { assertNotAborted, hasErrorCode } from "@/utils/async/appError";
+import {
+  assertNotAborted,
+  hasErrorCode,
+  ignoreError,
+} from "@/utils/async/appError";
 import { BackupMerger } from "./BackupMerger";
 import { inspectBackup } from "./inspectBackup";
 import { forEachBackupLine } from "./readBackup";
@@ -38,6 +43,9 @@ export async function restoreBackup(
   } catch (error) {
     if (!hasErrorCode(error, "cancelled")) throw error;
     isComplete = false;
+  } finally {
+    // After a failure here, the next start deletes them.
+    await discardStagedHistories({ database, registry }).catch(ignoreError);
   }
   await jobs.runAllQueues();
   const recordCount = await database.runRead(readRecordTotal);

@@ -15,18 +15,26 @@ interface FileIdentity {
   name: string;
 }
 
-/** Turns a staged history, which no backup includes, into that of an imported file. */
-export async function commitFileHistory(
+async function assignIdentity(
   sql: SqlConnection,
   sensorId: number,
   { key, name }: FileIdentity,
 ): Promise<void> {
-  await updateSensorKind(sql, sensorId, "file");
   await updateSensorProfile(sql, sensorId, { deviceId: key, deviceName: name });
   await assignSensorKeys(sql, sensorId, [key]);
 }
 
-/** Resolves to the `sensorId` under which an imported file's records are stored, creating it if needed. */
+/** Turns a staged history, which no backup includes, into that of an imported file. */
+export async function commitFileHistory(
+  sql: SqlConnection,
+  sensorId: number,
+  identity: FileIdentity,
+): Promise<void> {
+  await updateSensorKind(sql, sensorId, "file");
+  await assignIdentity(sql, sensorId, identity);
+}
+
+/** Resolves to the `sensorId` of a restored file's records. A new history stays staged until its logbook entry arrives. */
 export async function createFileHistory(
   sql: SqlConnection,
   identity: FileIdentity,
@@ -34,6 +42,6 @@ export async function createFileHistory(
   const existingId = (await readKeyOwners(sql, [identity.key])).at(0)?.sensorId;
   if (existingId) return existingId;
   const sensorId = await insertSensor(sql, "staged");
-  await commitFileHistory(sql, sensorId, identity);
+  await assignIdentity(sql, sensorId, identity);
   return sensorId;
 }

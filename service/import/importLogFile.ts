@@ -1,12 +1,12 @@
 import { groups, sum } from "d3-array";
 import { generateRandomIds } from "@/service/database/logbook.queries";
-import { insertSensor, readSensorIds } from "@/service/database/sensor.queries";
+import { insertSensor } from "@/service/database/sensor.queries";
 import { commitFileHistory } from "@/service/history/fileHistory";
 import { writeRecords } from "@/service/history/writeRecords";
 import { appendEntries } from "@/service/logbook/logbookStore";
 import { attachImport } from "@/service/places/attachImport";
 import { draftDestination } from "@/service/places/draftChange";
-import { forgetSensor } from "@/service/sensors/deleteSensorData";
+import { discardStagedHistories } from "@/service/sensors/stagedHistories";
 import type { StorageContext } from "@/service/storageContext";
 import type { TaskControl } from "@/types/common/task.types";
 import type { HistoryRecord } from "@/types/history/record.types";
@@ -98,17 +98,6 @@ async function commitChannels(
   }
   const recordCount = sum(channels, (channel) => channel.recordCount);
   return { placeId, recordCount, addedRecordCount };
-}
-
-/** Deletes the records that an import wrote but did not commit. No import may be writing. */
-export async function discardStagedHistories({
-  database,
-  registry,
-}: StorageContext): Promise<void> {
-  const sensorIds = await database.runRead((sql) =>
-    readSensorIds(sql, "staged"),
-  );
-  for (const sensorId of sensorIds) await forgetSensor(registry, sensorId);
 }
 
 /** Imports all targets or none: no place and no backup has the records before the last transaction. */

@@ -1,5 +1,8 @@
-import { createBackup } from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { createBackup, restoreText } from "@/tests/support/backupFixtures";
+import {
+  createTaskControl,
+  registerVirtualTime,
+} from "@/tests/support/coreFixtures";
 import {
   buildLogLines,
   importFile,
@@ -11,6 +14,7 @@ import {
   launchFridge,
 } from "@/tests/support/placeFixtures";
 import { dumpTables } from "@/tests/support/storageFixtures";
+import { launchApp } from "@/tests/support/testApp";
 import { advanceTime } from "@/tests/support/virtualTime";
 import { ignoreError } from "@/utils/async/appError";
 
@@ -132,4 +136,40 @@ test("closing the file waits for its import", async () => {
   ];
   await Promise.all([file.importFile(preview, targets), file.closeFile()]);
   expect(spanAtClose.from).toBe(daysAgo(70));
+});
+
+describe("a restore that is cancelled among a file's records", () => {
+  let backup;
+  let other;
+
+  beforeEach(async () => {
+    const source = await launchApp();
+    await importFile(source, FILE_LINES, [{ name: "Van" }]);
+    backup = await createBackup(source);
+    other = await launchApp();
+    let hasStoredRecords = false;
+    other.sqlFaults.beforeStatement = (statement) => {
+      hasStoredRecords ||= /INTO record\b/.test(statement);
+    };
+    const control = createTaskControl((_fraction, controller) => {
+      if (hasStoredRecords) controller.abort();
+    });
+    await restoreText(other, backup, control);
+  });
+
+  test("leaves none of them behind", async () => {
+    expect(
+      await other.sql.queryRows("SELECT count(*) AS count FROM record"),
+    ).toEqual([{ count: 0 }]);
+  });
+
+  test("stores each of them once when it is repeated twice", async () => {
+    expect([
+      await restoreText(other, backup),
+      await restoreText(other, backup),
+    ]).toMatchObject([
+      { addedRecordCount: FILE_ROWS.length },
+      { addedRecordCount: 0 },
+    ]);
+  });
 });

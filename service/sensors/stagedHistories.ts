@@ -1,0 +1,16 @@
+import { readSensorIds } from "@/service/database/sensor.queries";
+import type { Database } from "@/types/platform/database.types";
+import { forgetSensor } from "./deleteSensorData";
+import type { SensorRegistry } from "./SensorRegistry";
+
+/** Deletes the records of files that got no logbook entry. No import or restore may be writing. */
+export async function discardStagedHistories(storage: {
+  database: Database;
+  registry: SensorRegistry;
+}): Promise<void> {
+  const sensorIds = await storage.database.runRead((sql) =>
+    readSensorIds(sql, "staged"),
+  );
+  for (const sensorId of sensorIds)
+    await forgetSensor(storage.registry, sensorId);
+}
