@@ -22,6 +22,13 @@ test.each([
   ["Fridge;Air", "41.0 °F;55 %RH"],
   ["Fahrenheit;Celsius;Humidity", "41.1;5;55"],
   ["Unit;Value;Humidity", "F;41;55"],
+  ["Temperature;Humidity;Temperature unit", "41;55;Fahrenheit"],
+  ["Value;Unit;Value;Unit", "5;Degree C;55;%RH"],
+  ["Ch1_Value;Ch1_Unit;Ch2_Value;Ch2_Unit", "55;%RH;41;Degree F"],
+  ["Temperature, *F, Lab;RH, %, Lab", "41;55"],
+  ["High Res. Temp. (°C);U.R. (%)", "5;55"],
+  ["Temp (°C) 10 min average;H.R. (%)", "5;55"],
+  ["온도(°C);습도(%)", "5;55"],
   ["Dew point;Temperature;Humidity\n;°F;°F;%", "26;41;55"],
   ["Temp (C);Battery (%);Abs Humidity;Humidity", "5;90;3.7;55"],
 ])("%p above %p is 5 °C and 55 percent", async (names, cells) => {
@@ -42,6 +49,11 @@ test.each([
   "High alarm (°C)",
   "Temperature threshold",
   "Solltemperatur",
+  "Temperatursollwert",
+  "Dauwpuntstemperatuur",
+  "Temperatura massima",
+  "Kanal 3 [°Ctd]",
+  "TP [°C]",
 ])("%p is not a temperature", async (name) => {
   expect(await readRefusal([`Time,${name}`, `${TIME},4.5`])).toEqual({
     cause: "noTemperature",
@@ -95,6 +107,50 @@ describe("the unit", () => {
     await expect(readLogRecords(buildLines("Report"))).rejects.toThrow(
       "questions=[unit]",
     );
+  });
+});
+
+test.each(["Temperature (0.1°C)", "Temp x10 (°C)", "T [1/100 °C]"])(
+  "whole numbers under %p are refused",
+  async (name) => {
+    expect(await readRefusal([`Time,${name}`, `${TIME},45`])).toEqual({
+      cause: "unreadableValue",
+      line: 2,
+    });
+  },
+);
+
+test.each([
+  ["in quotes", (line) => `"${line}"`],
+  ["before empty cells", (line) => `${line};;`],
+])("lines that a spreadsheet saved %s are read", async (_name, resaveLine) => {
+  const lines = ["Time,Temp (C),RH", `${TIME},4.5,55`].map(resaveLine);
+  expect(await readLogRecords(lines)).toEqual([[TIME, 450, 5500]]);
+});
+
+describe("a table with one quantity a row", () => {
+  test("gives only the entities that are temperatures", async () => {
+    const lines = [
+      "entity_id,state,last_changed",
+      `sensor.fridge_humidity,55,${TIME}`,
+      `sensor.fridge_temperature,4.5,${TIME}`,
+      `sensor.temperature_humidity_sensor_signal,-60,${TIME}`,
+    ];
+    expect(await readChannels(lines, { unit: "C" })).toMatchObject([
+      {
+        deviceLabels: ["sensor.fridge_temperature"],
+        records: [[TIME, 450, null]],
+      },
+    ]);
+  });
+
+  test("gives no dew point, although that is in °C", async () => {
+    const lines = [
+      "Time,Measurement,Value,Unit",
+      `${TIME},Dew point,1.5,°C`,
+      `${LATER_TIME},Air,4.5,°C`,
+    ];
+    expect(await readLogRecords(lines)).toEqual([[LATER_TIME, 450, null]]);
   });
 });
 

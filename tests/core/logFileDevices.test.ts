@@ -86,6 +86,14 @@ describe("two names that follow each other in time", () => {
   });
 });
 
+test("two numbers that follow each other at different temperatures are asked about", async () => {
+  const lines = buildLines("Enhet", [
+    ...buildDeviceRows("17", 4),
+    ...buildDeviceRows("23", -18, { offsetSeconds: 86_400 }),
+  ]);
+  expect((await inspectLog(lines)).questions).toEqual(["deviceColumn"]);
+});
+
 test("devices that share their times are refused as one sensor", async () => {
   const lines = buildLines(
     "Cabinet",
@@ -101,6 +109,7 @@ test.each([
   ["Event", (index) => (index % 50 ? "Logged" : "Door opened")],
   ["Compressor", (index) => Math.floor(index / 6) % 2],
   ["PM2.5", (index) => Math.round(5 + 3 * Math.sin(index ** 2))],
+  ["Page", (index) => Math.floor(index / 50)],
   ["Weekday", (index) => (index < 100 ? "Tue" : "Wed")],
   ["Reference", (index) => `row-${index}`],
 ])("one sensor's column %s raises no question", async (name, getCell) => {

@@ -17,6 +17,8 @@ export interface TimeColumns {
   index: number;
   /** Set when the time of day has a column of its own. */
   clockIndex: number | null;
+  /** A column of AM and PM. */
+  dayPeriodIndex: number | null;
   offsetIndex: number | null;
 }
 
@@ -26,6 +28,8 @@ export interface ChannelColumns {
   humidityIndex: number | null;
   /** A column that states each row's unit. */
   unitIndex: number | null;
+  /** A column that says which rows are temperatures. */
+  quantityIndex: number | null;
   /** Applies to cells that state none. */
   unit: LogUnit | null;
 }

@@ -11,6 +11,9 @@ const CLOCK_PATTERN =
 const ZONE_PATTERN =
   /^((?:UTC|GMT)? ?[+-]\d\d?(?::?\d\d)?|UTC|Z|[A-Z]{2,4}[TZ])\b\s*(?:\(.*\)|\[.*\]|[A-Z]{3,5}$)?/;
 
+/** "14h30" or "14.30.00". "14.30" could be decimal hours. */
+const COLONLESS_CELL_PATTERN = /^\s*\d\d?(h\d\d|\.\d\d\.\d\d)\s*$/;
+
 /** Seconds east of UTC, null when no zone is written, or "unknown" for a zone that cannot be resolved. */
 export type StatedOffset = number | null | "unknown";
 
@@ -46,6 +49,10 @@ function parseUncachedClock(text: string): Clock | null {
 /** Parses text that starts with a time of day. Fractions of a second are dropped. */
 export const parseClock = memoizeParser(parseUncachedClock, MAX_CACHED_CLOCKS);
 
-export function isClockCell(cell: string): boolean {
-  return cell.includes(":") && parseClock(cell)?.remainder === "";
-}
+/** Parses a cell that holds a time of day and nothing else. */
+export const parseClockCell = memoizeParser((cell) => {
+  const clock = parseUncachedClock(
+    COLONLESS_CELL_PATTERN.test(cell) ? cell.replace(/[h.]/g, ":") : cell,
+  );
+  return clock?.remainder === "" ? clock : null;
+}, MAX_CACHED_CLOCKS);

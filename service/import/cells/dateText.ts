@@ -1,4 +1,7 @@
 import { isValid } from "date-fns/isValid";
+import { it } from "date-fns/locale/it";
+import { nl } from "date-fns/locale/nl";
+import { pt } from "date-fns/locale/pt";
 import { parse } from "date-fns/parse";
 import type { DateOrder } from "@/types/import/logFile.types";
 import { DATE_LOCALES } from "@/utils/format/formatter";
@@ -9,9 +12,11 @@ export const DATE_ORDERS: DateOrder[] = ["dmy", "mdy", "ymd"];
 /** Makes two-digit years run from 1969 to 2068, so that an unset clock's "70" stays 1970. */
 const REFERENCE_DATE = new Date(2019, 0, 1);
 const MAX_CACHED_DAYS = 64;
+const MONTH_LOCALES = [...Object.values(DATE_LOCALES), it, nl, pt];
 const TOKEN_PATTERN = /\d+|[^\d\s.,/_-]+/g;
 /** Any other unknown word makes a date unreadable, because it could mean "afternoon". */
-const FILLER_PATTERN = /^(t|st|nd|rd|th|at|um|er|à|de|a|las?|г|年|月|日)$/;
+const FILLER_PATTERN =
+  /^(t|st|nd|rd|th|at|um|er|à|de|a|las?|às|alle|om|klo?|г|年|月|日)$/;
 
 function isDigits(token: string): boolean {
   return /^\d/.test(token);
@@ -32,12 +37,11 @@ function parseUncachedDay(text: string, order: DateOrder): number | null {
   );
   if (year.length !== 2 && year.length !== 4) return null;
 
-  const pattern = `d ${isDigits(month) ? "M" : "MMMM"} ${"y".repeat(year.length)}`;
-  const locales = isDigits(month)
-    ? [DATE_LOCALES.en]
-    : Object.values(DATE_LOCALES);
+  const pattern = `${"y".repeat(year.length)} d ${isDigits(month) ? "M" : "MMMM"}`;
+  const locales = isDigits(month) ? [DATE_LOCALES.en] : MONTH_LOCALES;
   for (const locale of locales) {
-    const date = parse(`${day} ${month} ${year}`, pattern, REFERENCE_DATE, {
+    // The Dutch locale expects a character after an abbreviated month.
+    const date = parse(`${year} ${day} ${month} `, pattern, REFERENCE_DATE, {
       locale,
     });
     if (isValid(date))

@@ -1,5 +1,7 @@
 /** Caches results by text. The cache is emptied when it is full, which keeps memory flat. */
-export function memoizeParser<Result extends object | string | number | null>(
+export function memoizeParser<
+  Result extends object | string | number | boolean | null,
+>(
   parseText: (text: string) => Result,
   maxEntryCount: number,
 ): (text: string) => Result {

@@ -5,7 +5,7 @@ import { sanitizeMeasurement } from "@/utils/sensor/plausibility";
 
 /** A degree sign can arrive as "o", or as U+FFFD from a legacy encoding. */
 const NUMBER_PATTERN =
-  /^(?:\+|([\u2010-\u2015\u2212-]))? ?(\d+(?:[.,]\d+)?|[.,]\d+)(?:E([+-]?\d\d?))? ?(?:[°O\ufffd]? ?([CFK])|(%) ?(?:RH|RF|HR)?)?$/;
+  /^(?:\+|([\u2010-\u2015\u2212-]))? ?(\d+(?:[.,]\d+)?|[.,]\d+)(?:E([+-]?\d\d?))? ?(?:(?:[°O\ufffd]|DEG(?:REES?)?|GRAD)? ?([CFK])(?:ELSIUS|AHRENHEIT|ELVIN)?|(%) ?(?:RH|RF|HR)?)?$/;
 /** A spreadsheet can write -1.5 as "(1.5)" or "1.5-". */
 const ACCOUNTING_NEGATIVE_PATTERN = /^\(([\d.,]+)\)$|^([\d.,]+)-$/;
 /** An empty cell, a dash, a word such as "NaN", or a spreadsheet error. */

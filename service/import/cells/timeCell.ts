@@ -3,7 +3,7 @@ import type { TimeSpan } from "@/types/history/record.types";
 import type { DateOrder } from "@/types/import/logFile.types";
 import type { TimeColumns, TimeFormat } from "@/types/import/logPreview.types";
 import { floorTime } from "@/utils/time/timeSpan";
-import { parseClock, type StatedOffset } from "./clockText";
+import { parseClock, parseClockCell, type StatedOffset } from "./clockText";
 import { parseDay } from "./dateText";
 import { memoizeParser } from "./memoizeParser";
 import { parseOffset } from "./offsetText";
@@ -19,7 +19,8 @@ const UNIX_EPOCH_SERIAL_DAY = 25_569;
 /** No exponent: a spreadsheet that writes one has dropped the last digits. */
 const NUMERIC_TIME_PATTERN = /^\s*\d+([.,]\d+)?\s*$/;
 /** "14.30.00" or "14h30" after a date. */
-const COLONLESS_CLOCK_PATTERN = /(\d\s+\d\d?)[.h](\d\d)(?:\.(\d\d))?\s*$/;
+const COLONLESS_CLOCK_PATTERN =
+  /(\d,?\s+(?:\D{1,4} )?\d\d?)[.h](\d\d)(?:\.(\d\d))?\s*$/;
 const MAX_CACHED_OFFSETS = 16;
 
 export interface RowTime {
@@ -74,17 +75,20 @@ export function parseTimeCell(
   return { wallTime: NUMERIC_TIME_CONVERTERS[format](value), offset: null };
 }
 
-/** Joins a row's date, time of day and offset, from one to three columns. */
+/** Joins a row's date, time of day and offset, from one to four columns. */
 export function readRowTime(
   cells: string[],
-  { format, index, clockIndex, offsetIndex }: TimeColumns,
+  { format, index, clockIndex, dayPeriodIndex, offsetIndex }: TimeColumns,
   order: DateOrder,
 ): RowTime | null {
-  const time = parseTimeCell(cells[index] ?? "", format, order);
+  let clockText = cells[clockIndex ?? index] ?? "";
+  if (dayPeriodIndex !== null) clockText += ` ${cells[dayPeriodIndex] ?? ""}`;
+  const dateText = clockIndex === null ? clockText : (cells[index] ?? "");
+  const time = parseTimeCell(dateText, format, order);
   if (!time) return null;
   if (clockIndex !== null) {
-    const clock = parseClock(cells[clockIndex] ?? "");
-    if (clock?.remainder !== "") return null;
+    const clock = parseClockCell(clockText);
+    if (!clock) return null;
     time.wallTime = floorTime(time.wallTime, DAY_SECONDS) + clock.secondOfDay;
     time.offset = clock.offset;
   }

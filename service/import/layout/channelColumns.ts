@@ -6,12 +6,13 @@ import {
   getQualifier,
   isHumidityColumn,
 } from "./quantityColumns";
-import { findColumnUnits, findPreambleUnits } from "./unitHints";
 import {
-  DEVICE_COLUMN_NAME,
-  UNIT_COLUMN_NAME,
-  VALUE_COLUMN_NAME,
-} from "./vocabulary";
+  findQuantityColumn,
+  findUnitColumn,
+  listSampleUnits,
+} from "./rowLabels";
+import { findColumnUnits, findPreambleUnits } from "./unitHints";
+import { DEVICE_COLUMN_NAME, VALUE_COLUMN_NAME } from "./vocabulary";
 
 /** Pairs by name, as "Outdoor temperature" with "Outdoor humidity", and otherwise by position. */
 function pairHumidities(
@@ -31,30 +32,40 @@ function pairHumidities(
   return isPositionClear ? humidities : [];
 }
 
-function isTemperatureUnitColumn({ words, samples }: Column): boolean {
-  return UNIT_COLUMN_NAME.test(words) && findColumnUnits(samples).length > 0;
-}
-
 /** Returns each temperature column with its humidity and its unit, as far as the file states one. */
 export function findChannelColumns(
   columns: Column[],
   preamble: string[][],
 ): ChannelColumns[] {
-  const unitColumns = columns.filter(isTemperatureUnitColumn);
-  const findUnitColumn = (column: Column) =>
-    unitColumns.findLast(({ index }) => Math.abs(index - column.index) === 1);
+  function findUnitIndex(column: Column, expectedUnits = ["C", "F", "K"]) {
+    const unitColumn = findUnitColumn(column, columns);
+    const isMatch =
+      unitColumn &&
+      listSampleUnits(unitColumn).some(
+        (unit) => unit && expectedUnits.includes(unit),
+      );
+    return isMatch ? unitColumn.index : null;
+  }
   const named = findTemperatureColumns(columns);
-  const temperatures =
-    named.length > 0
-      ? named
-      : columns.filter(
-          (column) =>
-            VALUE_COLUMN_NAME.test(column.words) && findUnitColumn(column),
-        );
+  const values = columns.filter(
+    ({ words }) => named.length === 0 && VALUE_COLUMN_NAME.test(words),
+  );
+  const quantityColumn =
+    values.length > 0 ? findQuantityColumn(columns) : undefined;
+  const temperatures = [
+    ...named,
+    ...values.filter(
+      (column) => quantityColumn || findUnitIndex(column) !== null,
+    ),
+  ];
   const humidities = pairHumidities(
     temperatures,
     columns.filter(
-      (column) => !temperatures.includes(column) && isHumidityColumn(column),
+      (column) =>
+        !temperatures.includes(column) &&
+        (values.includes(column)
+          ? findUnitIndex(column, ["%"]) !== null
+          : isHumidityColumn(column)),
     ),
   );
   const preambleUnits = findPreambleUnits(preamble);
@@ -66,7 +77,8 @@ export function findChannelColumns(
       name: column.headerCells.join(" "),
       temperatureIndex: column.index,
       humidityIndex: humidities[position]?.index ?? null,
-      unitIndex: findUnitColumn(column)?.index ?? null,
+      unitIndex: findUnitIndex(column),
+      quantityIndex: quantityColumn?.index ?? null,
       unit: units.length === 1 ? units[0] : null,
     };
   });

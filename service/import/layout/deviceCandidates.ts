@@ -1,4 +1,4 @@
-import { isClockCell } from "@/service/import/cells/clockText";
+import { parseClockCell } from "@/service/import/cells/clockText";
 import { isFilled } from "@/service/import/text/rowChunks";
 import type { DeviceCandidate } from "@/types/import/logPreview.types";
 import type { Column } from "./findTables";
@@ -25,7 +25,9 @@ function createCandidate({
   const cells = samples.filter(isFilled);
   if (cells.length < samples.length / 2) return null;
   const isTime =
-    CALENDAR_WORDS.test(words) || isClockCell(cells[0]) || hasDate([cells[0]]);
+    CALENDAR_WORDS.test(words) ||
+    parseClockCell(cells[0]) ||
+    hasDate([cells[0]]);
   const isInteger = cells.every((cell) => INTEGER_PATTERN.test(cell));
   const isMeasurement =
     cells.some((cell) => MEASUREMENT_PATTERN.test(cell)) ||

@@ -30,6 +30,7 @@ export function getQualifier({ words }: Column): string {
 function isRowCounter({ samples }: Column): boolean {
   return (
     samples.length > 1 &&
+    Number.isInteger(Number(samples[0])) &&
     samples.every((cell, index) => cell === String(Number(samples[0]) + index))
   );
 }

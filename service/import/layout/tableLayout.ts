@@ -7,6 +7,9 @@ import { findTimeColumns } from "./timeColumns";
 
 /** Bounds the work of comparing columns with each other. */
 const MAX_COLUMNS = 500;
+/** "0.1 °C", "x10", "1/100 °C" or "tenths". */
+const SCALE_PATTERN =
+  /(^|[\s([])0[.,]0*1(?!\d)|((\b|_)x|[×*/]) ?10+(?!\d)|tenths|hundredths|zehntel|milli|centi(?!grad)/i;
 
 export function listUsedIndexes({
   time,
@@ -16,6 +19,7 @@ export function listUsedIndexes({
   return [
     time.index,
     time.clockIndex,
+    time.dayPeriodIndex,
     time.offsetIndex,
     ...deviceIndexes,
     ...channels.flatMap((columns) => [
@@ -26,19 +30,34 @@ export function listUsedIndexes({
   ].filter((index) => index !== null);
 }
 
+function hasDecimals(rows: string[][], index: number): boolean {
+  return rows.some((cells) => /[.,]/.test(cells[index] ?? ""));
+}
+
 /** Detects unquoted decimal commas, which would turn "9,83,68,33" into 9 °C and 83 %. */
 function hasSplitDecimals(
   { sampleRows }: Table,
   { channels, headerCells, delimiter }: LogLayout,
 ): boolean {
-  const hasDecimals = sampleRows.some((cells) =>
-    /[.,]/.test(cells[channels[0].temperatureIndex] ?? ""),
-  );
   const namedCount = headerCells.findLastIndex(isFilled) + 1;
   const isOverflowing = (cells: string[]) =>
     (delimiter === "," && cells.length > headerCells.length) ||
     cells.slice(namedCount).some((cell) => /^\s*\d+\s*$/.test(cell));
-  return !hasDecimals && sampleRows.some(isOverflowing);
+  return (
+    !hasDecimals(sampleRows, channels[0].temperatureIndex) &&
+    sampleRows.some(isOverflowing)
+  );
+}
+
+/** Detects whole numbers of tenths, which would turn 4.5 °C into 45 °C. */
+function hasScaledValues(
+  { sampleRows }: Table,
+  { channels }: LogLayout,
+): boolean {
+  return channels.some(
+    ({ name, temperatureIndex }) =>
+      SCALE_PATTERN.test(name) && !hasDecimals(sampleRows, temperatureIndex),
+  );
 }
 
 /** Assigns a meaning to a table's columns. Throws a refusal when a time or a temperature is missing. */
@@ -80,5 +99,7 @@ export function buildLayout(table: Table, delimiter: string): LogLayout {
   };
   if (hasSplitDecimals(table, layout))
     throw createRefusal("extraCells", firstDataLine, detail);
+  if (hasScaledValues(table, layout))
+    throw createRefusal("unreadableValue", firstDataLine, detail);
   return layout;
 }

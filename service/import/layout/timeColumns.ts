@@ -1,20 +1,31 @@
 import { least, sort } from "d3-array";
 import { DAY_SECONDS } from "@/constants/time";
-import { isClockCell } from "@/service/import/cells/clockText";
+import { parseClockCell } from "@/service/import/cells/clockText";
 import type { TimeColumns, TimeFormat } from "@/types/import/logPreview.types";
 import type { Column } from "./findTables";
 import { probeTimeCell, TIME_FORMATS } from "./rowKinds";
 import {
+  CLOCK_COLUMN_NAME,
   DURATION_WORDS,
   EPOCH_WORDS,
   TIME_WORDS,
+  TRANSFER_WORDS,
   UTC_WORDS,
   ZONE_WORDS,
 } from "./vocabulary";
 
-interface Candidate extends Omit<TimeColumns, "offsetIndex"> {
+const DAY_PERIOD_CELL_PATTERN = /^[ap]\.? ?m\.?$/i;
+/** A bare "+1" could be a calibration. */
+const ZONE_CELL_PATTERN =
+  /^((UTC|GMT)\b.*|[+-]\d\d:\d\d|[ECMP][SD]T|[WCE]ES?T|MES?Z|BST)$/;
+
+interface Candidate extends Pick<
+  TimeColumns,
+  "format" | "index" | "clockIndex"
+> {
   /** A column that never changes is something like the date of the download. */
   isConstant: boolean;
+  isTransferTime: boolean;
   hasZone: boolean;
 }
 
@@ -40,6 +51,15 @@ function findTimeFormat(column: Column): TimeFormat | undefined {
   );
 }
 
+/** Without a colon, "14.03.26" is as likely a date, so the column's name decides. */
+function isClockColumn(column: Column): boolean {
+  const isNamed = CLOCK_COLUMN_NAME.test(column.words);
+  return matchesMostSamples(
+    column,
+    (cell) => (isNamed || cell.includes(":")) && parseClockCell(cell),
+  );
+}
+
 function createCandidate(
   column: Column,
   clockColumns: Column[],
@@ -53,7 +73,10 @@ function createCandidate(
     ({ wallTime }) => wallTime % DAY_SECONDS === 0,
   );
   const clockColumn = isAlwaysMidnight
-    ? least(clockColumns, ({ index }) => Math.abs(index - column.index))
+    ? least(
+        clockColumns.filter((other) => other !== column),
+        ({ index }) => Math.abs(index - column.index),
+      )
     : undefined;
   const isDateOnly =
     isAlwaysMidnight &&
@@ -69,37 +92,46 @@ function createCandidate(
     isConstant: [column, clockColumn ?? column].every(
       ({ samples }) => new Set(samples).size === 1,
     ),
+    isTransferTime: TRANSFER_WORDS.test(column.words),
     hasZone:
       zoneWords.test(column.words) || typeof times[0].offset === "number",
   };
 }
 
-/** Prefers a time that changes, then one with a zone, then text to a number, then the leftmost. */
+/** Prefers a time that changes, then that of the reading, then one with a zone, then text to a number, then the leftmost. */
 export function findTimeColumns(allColumns: Column[]): TimeColumns | null {
   const columns = allColumns.filter(({ words }) => !DURATION_WORDS.test(words));
-  const clockColumns = columns.filter((column) =>
-    matchesMostSamples(column, isClockCell),
-  );
+  const clockColumns = columns.filter(isClockColumn);
   const candidates = sort(
     columns.flatMap((column) => createCandidate(column, clockColumns) ?? []),
     ({ isConstant }) => isConstant,
+    ({ isTransferTime }) => isTransferTime,
     ({ hasZone }) => !hasZone,
     ({ format }) => format !== "text",
   );
   if (candidates.length === 0) return null;
 
   const { format, index, clockIndex } = candidates[0];
-  const offsetColumn = columns.find(
+  const otherColumns = columns.filter(
     (column) =>
       !isEpochFormat(format) &&
-      ZONE_WORDS.test(column.words) &&
       column.index !== index &&
       column.index !== clockIndex,
   );
+  const findColumnOf = (pattern: RegExp) =>
+    otherColumns.find((column) =>
+      matchesMostSamples(column, (cell) => pattern.test(cell)),
+    );
+  // Beside a time that is named UTC, a zone says only where the logger was.
+  const offsetColumn = candidates[0].hasZone
+    ? undefined
+    : (findColumnOf(ZONE_CELL_PATTERN) ??
+      otherColumns.find(({ words }) => ZONE_WORDS.test(words)));
   return {
     format,
     index,
     clockIndex,
+    dayPeriodIndex: findColumnOf(DAY_PERIOD_CELL_PATTERN)?.index ?? null,
     offsetIndex: offsetColumn?.index ?? null,
   };
 }

@@ -8,9 +8,9 @@ const UNIT_NAMES: [LogUnit, string][] = [
 
 const UNIT_PATTERNS = UNIT_NAMES.map(([unit, names]) => ({
   unit,
-  // "Celsius", "°C", "deg C" or "Unit: C". A legacy encoding's degree sign is U+FFFD.
+  // "Celsius", "°C", "*C", "deg C" or "Unit: C". A legacy encoding's degree sign is U+FFFD.
   explicit: new RegExp(
-    `${names}|(?:[°\\u030a\\ufffd] ?|(?:deg|degrees?|grad)[ ._]?|(?:units?|einheit|unité|unidad)[ :=]+)${unit}(?![a-z])`,
+    `${names}|(?:[°\\u030a\\ufffd] ?|\\*|(?:deg|degrees?|grad)[ ._]?|(?:units?|einheit|unité|unidad)[ :=]+)${unit}(?![a-z])`,
     "i",
   ),
   // "(C)", "temperature_C", "T/C" or a bare "C". Outside a column's name, "(c)" is a copyright.

@@ -2,7 +2,8 @@
 // letter, which is U+FFFD when the file has a legacy encoding.
 
 function compileWords(...alternatives: string[]): RegExp {
-  return new RegExp(`(?:^| )(?:${alternatives.join("|")})(?= |$)`);
+  const pattern = alternatives.join("|").normalize("NFKD");
+  return new RegExp(`(?:^| )(?:${pattern})(?= |$)`);
 }
 
 /** Returns lower-case words without accents. Numbers and "%" are words of their own. */
@@ -19,33 +20,40 @@ export function normalizeName(name: string): string {
 }
 
 export const TEMPERATURE_WORDS = compileWords(
-  "t|te?mp[cf]?|\\S*temp.rat\\S*|(air|in|out)temp|dry bulb",
-  "teplota|lampotila|homerseklet|температура|\\S*[温溫]度\\S*",
+  "t[ai]?|t(air|amb)|te?mp[cf]?|\\S*temp.rat\\S*|(air|in|out)temp|dry bulb",
+  "teplota|lampotila|homerseklet|s.cakl.k|온도|температура|\\S*[温溫]度\\S*",
 );
 
 export const HUMIDITY_WORDS = compileWords(
-  "rh|r h|hum|humi|h?umid\\S*|\\S*humidity|humedad|\\S*feucht\\S*",
-  "% (rf|r f|hr|ur|rv)|(rf|r f|hr|ur|rv|h) %|\\S*vochtigheid|\\S*fu[kg]tighe[td]",
-  "vlhkost|wilgotnosc|\\S*kosteus|влажность|\\S*[湿濕]度\\S*",
+  "rhi?|r h|hygrom\\S*|hum|humi|h?umid\\S*|\\S*humidity|humedad|\\S*feucht\\S*",
+  "% (r ?[fv]|[hu] ?r)|(r ?[fv]|[hu] ?r|h) %|\\S*vocht(igheid)?|\\S*fu[kg]t(ighe[td])?",
+  "vlhkost|wilgotnosc|\\S*kosteus|paratartalom|nem|습도|влажность|\\S*[湿濕]度\\S*",
 );
+
+const DERIVED_QUANTITIES = [
+  // Dew point
+  "dew|dew(p|temp)\\S*|t?dpt?|d p|tp|[cf]?td|tdew|frost ?point|taupunkt\\S*|ros.e|roc.o|rugiada|orvalho",
+  "dauwpunt\\S*|d[au]gg?punkt\\S*|kastepiste\\S*|harmatpont|ci[gy]|이슬점|rosny|rosy|росы|\\S*露点\\S*",
+  // Other derived quantities
+  "\\S*index|.ndice|humidex|feels?|feelslike|apparent|gef.hlt\\S*|ressentie?|sensaci.n|percepita",
+  "gevoel\\S*|wind ?chill|wet ?bulb|t?wb|feuchtkugel\\S*|humide|h.medo|wbgt|globe|abs|absolu\\S*|assoluta",
+  "абсолютная|\\S*(绝对|絶対|体感)\\S*|specific|ratio|g (m|kg)|vpd|mkt|kinetic",
+];
+
+export const DERIVED_WORDS = compileWords(...DERIVED_QUANTITIES);
 
 /** Marks a column that has the word or the unit of a reading, but is something else. */
 export const NON_READING_WORDS = compileWords(
-  // Dew point
-  "dew|dew ?p\\S*|dpt?|td|tdew|frost ?point|taupunkt\\S*|ros.e|roc.o|rugiada|orvalho",
-  "dauwpunt|dagg?punkt|kastepiste|rosny|rosy|росы|\\S*露点\\S*",
-  // Other derived quantities
-  "\\S*index|.ndice|humidex|feels?|feelslike|apparent|gef.hlt\\S*|ressentie?|sensaci.n|percepita",
-  "wind ?chill|wet ?bulb|feuchtkugel\\S*|humide|h.medo|wbgt|globe|abs|absolu\\S*|assoluta",
-  "абсолютная|\\S*(绝对|絶対|体感)\\S*|specific|ratio|g (m|kg)|vpd|mkt|kinetic",
+  ...DERIVED_QUANTITIES,
   // Extremes and spread
-  "t?m[i\\ufffd]n(im\\S*|temp\\S*)?|t?m[a\\ufffd]x(im\\S*|temp\\S*)?|(?<!ultra )low|lowest|high|highest|lo|hi",
-  "(h.chst|tiefst)\\S*|delta|diff\\S*|std\\S*|deviation|change|rate|trend",
+  "t?m[i\\ufffd]n(im\\S*|temp\\S*)?(?! (avg|average|mean))|t?m[a\\ufffd]x(im\\S*|temp\\S*)?|massim[ao]",
+  "((?<!ultra )low|high|lo|hi)(?! res)|lowest|highest",
+  "\\S*(h.chst|tiefst|differenz)\\S*|delta|diff\\S*|std\\S*|deviation|change|rate|trend",
   // Limits and settings
-  "\\S*alarm\\S*|alert\\S*|l.mit\\S*|threshold|set|setpoint|target|soll\\S*|\\S*grenz\\S*",
-  "seuil|consigne|umbral|consigna|offset|calibration|correction|units?|status|flag",
+  "\\S*alarm\\S*|alert\\S*|l.mit\\S*|threshold|set|setpoint|target|\\S*soll\\S*|\\S*grenz\\S*",
+  "seuil|consigne|umbral|consigna|soglia|impostata|offset|calibration|correction|units?|status|flag",
   // The device itself
-  "batt\\S*|bater.a|cpu|colou?r|voltage|rssi|lux|hpa|ppm",
+  "batt\\S*|bater.a|cpu|ptemp|colou?r|voltage|rssi|lux|hpa|ppm",
 );
 
 export const AVERAGE_WORDS = compileWords(
@@ -59,6 +67,15 @@ export const UNIT_WORDS = compileWords(
 
 export const TIME_WORDS = compileWords(
   "date\\S*|time\\S*|epoch|unix\\S*|datum|\\S*zeit\\S*|heure|horodatage|fecha|hora|tiempo|дата|время",
+  "tijd\\S*|ora|orario|tid|aika|czas|tarih|时间|時間|日時",
+);
+
+export const CLOCK_COLUMN_NAME =
+  /^(time|(uhr)?zeit|heure|h?ora|orario|tijd|tid|aika|klo?)$/;
+
+/** Marks the time at which a reading was passed on, which is not when it was taken. */
+export const TRANSFER_WORDS = compileWords(
+  "received|sent|(upload|download|export|import|sync)\\S*|empfangen|re.u|recibido",
 );
 
 export const EPOCH_WORDS = compileWords("utc|epoch|unix\\S*|time ?stamp|ts");
@@ -73,9 +90,16 @@ export const ZONE_WORDS = compileWords(
   "time ?zone|tz|(utc|gmt) offset|zeitzone|fuseau|zona horaria",
 );
 
-export const UNIT_COLUMN_NAME = /^(units?|uom|einheit|unit.|unidad)$/;
+export const UNIT_COLUMN_WORDS = compileWords(
+  "unit.?|uom|\\S*einheit|unidade?|eenheid",
+);
 
-export const VALUE_COLUMN_NAME = /^(value|reading|(mess)?wert|valeur|valor)$/;
+export const VALUE_COLUMN_NAME =
+  /^(ch \d+ )?(value|reading|state|(mess)?wert|valeur|valore?|waarde)( \d+)?$/;
+
+/** A column that says what each row measures. */
+export const QUANTITY_COLUMN_NAME =
+  /^(entity id|field|metric|parameter|quantity|variable)$/;
 
 const DEVICE_WORDS = [
   "device|sensor|logger|probe|transmitter|node|station|channel|entity|tag|asset|equipment",
@@ -92,7 +116,7 @@ export const DEVICE_COLUMN_NAME = new RegExp(
 /** Marks a column that describes a row's condition. */
 export const STATUS_WORDS = compileWords(
   "status|state|flags?|\\S*alarm\\S*|alert\\S*|events?|type|mode|quality|conditions?|weather|wind|direction",
-  "door|motion|batt\\S*|signal|units?|comments?|notes?|remarks?|mark(ed|er)?",
+  "door|motion|count(er)?|batt\\S*|signal|units?|comments?|notes?|remarks?|mark(ed|er)?",
   "zustand|ereignis|typ|t.r|kommentar|bemerkung|.tat|statut|commentaire|estado|tipo|comentario",
 );
 

@@ -18,8 +18,14 @@ const UTC_OFFSET_PATTERN =
   /\b(?:UTC|GMT)(?: ?[+\u2212-] ?\d\d?(?::?\d\d)?)?(?! ?[+\u2212-]|[.:]?\d|[a-z])/i;
 const ZONE_NAME_PATTERN =
   /\b(?:Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)(?:\/[\w-]+)+/;
-const ABBREVIATION_PATTERN = /[([]([a-z]{2,3}[tz])(?:\/[a-z]+)?[)\]]/i;
-const ZONE_LABEL = /^zone /;
+const BARE_OFFSET_PATTERN = /(^|[\s([])(?=[+-]\d\d:?\d\d\b)/;
+const BRACKETED_ABBREVIATION_PATTERN =
+  /[([]([a-z]{1,3}[tz])(?:\/[a-z]+)?[)\]]/i;
+/** "WET" and "WEST" are left out, because they also name rooms. */
+const BARE_ABBREVIATION_PATTERN =
+  /(?:\b|_)((?:[ECMPAH]|A[ECWK]|NZ)[SD]T|[CE]ES?T|MES?Z|[BIJK]ST)\b/;
+const ZONE_LABEL =
+  /^zone |\b(standard|daylight|eastern|central|mountain|pacific) time\b|\bus (eastern|central|mountain|pacific)\b/;
 
 interface ZoneHint {
   timeZone: LogTimeZone;
@@ -67,7 +73,9 @@ export function findZoneHint(
       // Some loggers count their epoch in local time.
       isDoubtful: !containsWords([columnName], EPOCH_WORDS),
     };
-  const columnOffset = findUtcOffset(columnName);
+  const columnOffset =
+    findUtcOffset(columnName) ??
+    findUtcOffset(columnName.replace(BARE_OFFSET_PATTERN, "$1UTC"));
   if (columnOffset)
     return { timeZone: columnOffset.timeZone, isDoubtful: false };
 
@@ -85,7 +93,8 @@ export function findZoneHint(
         new Set(offsets.map(({ offsetSeconds }) => offsetSeconds)).size > 1,
     };
 
-  const abbreviation = ABBREVIATION_PATTERN.exec(columnName)?.[1];
+  const abbreviation = (BRACKETED_ABBREVIATION_PATTERN.exec(columnName) ??
+    BARE_ABBREVIATION_PATTERN.exec(lines.join("\n")))?.[1];
   return {
     timeZone: PHONE_ZONE,
     isDoubtful: abbreviation

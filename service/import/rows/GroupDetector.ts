@@ -13,6 +13,8 @@ const EXAMPLE_COUNT = 3;
 const MIN_INTERLEAVED_FRACTION = 0.2;
 /** How much smoother the temperature must be within the groups than across them. */
 const SMOOTHNESS_FACTOR = 3;
+/** 1 °C. A smaller step between groups can be one sensor's resolution. */
+const MIN_JUMP = 100;
 
 /** The rows that share a value. The fields describe the latest of them. */
 interface Group {
@@ -34,6 +36,8 @@ export class GroupDetector {
   private cycleCount = 0;
   private stepSumWithinGroups = 0;
   private stepSumAcrossGroups = 0;
+  private maxStepWithinRuns = 0;
+  private minStepBetweenRuns = Infinity;
 
   constructor(
     private readonly candidate: DeviceCandidate,
@@ -51,7 +55,15 @@ export class GroupDetector {
     );
   }
 
-  /** Names that repeat are reason enough to ask. Numbers and statuses need separate series. */
+  /** True when each group is one run of rows, and the temperature jumps between all runs. */
+  private get hasSeparateRuns(): boolean {
+    return (
+      this.returnCount === 0 &&
+      this.minStepBetweenRuns > Math.max(MIN_JUMP, this.maxStepWithinRuns)
+    );
+  }
+
+  /** Names that repeat are reason enough to ask. Numbers need separate runs or series, and statuses separate series. */
   get mayNameDevices(): boolean {
     const { size } = this.groups;
     if (
@@ -62,9 +74,12 @@ export class GroupDetector {
     const values = [...this.groups.keys()]
       .map(normalizeName)
       .filter((value) => !STATUS_VALUE.test(value));
-    const hasNames =
-      !this.candidate.isStatus && values.some((value) => /\D/.test(value));
-    return hasNames || (values.length > 0 && this.hasSeparateSeries);
+    if (values.length === 0) return false;
+    const hasNames = values.some((value) => /\D/.test(value));
+    return (
+      this.hasSeparateSeries ||
+      (!this.candidate.isStatus && (hasNames || this.hasSeparateRuns))
+    );
   }
 
   describeColumn(): GroupColumn {
@@ -83,7 +98,11 @@ export class GroupDetector {
     const known = groups.get(value);
     const group = known ?? { time, temperature };
     if (!known) groups.set(value, group);
-    if (previous && previous !== group) {
+    const step = Math.abs(temperature - (previous ?? group).temperature);
+    if (previous === group)
+      this.maxStepWithinRuns = Math.max(this.maxStepWithinRuns, step);
+    else if (previous) {
+      this.minStepBetweenRuns = Math.min(this.minStepBetweenRuns, step);
       if ((time - previous.time) * this.direction <= 0) this.restartCount++;
       if (known) this.countReturn(previous, known, temperature);
       previous.successor = group;

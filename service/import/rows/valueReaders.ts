@@ -4,6 +4,7 @@ import {
   parseTemperature,
   type CellValue,
 } from "@/service/import/cells/numberCell";
+import { isTemperatureLabel } from "@/service/import/layout/rowLabels";
 import type { ChannelColumns } from "@/types/import/logPreview.types";
 
 const MAX_CACHED_VALUES = 10_000;
@@ -13,6 +14,7 @@ export function createValueReaders({
   temperatureIndex,
   humidityIndex,
   unitIndex,
+  quantityIndex,
   unit,
 }: ChannelColumns) {
   const parseTemperatureCell = memoizeParser(
@@ -20,8 +22,17 @@ export function createValueReaders({
     MAX_CACHED_VALUES,
   );
   const parseHumidityCell = memoizeParser(parseHumidity, MAX_CACHED_VALUES);
+  const isTemperatureRow = memoizeParser(
+    (label) => isTemperatureLabel(label, unitIndex !== null),
+    MAX_CACHED_VALUES,
+  );
   return {
     readTemperature(cells: string[]): CellValue {
+      if (
+        quantityIndex !== null &&
+        !isTemperatureRow(cells[quantityIndex] ?? "")
+      )
+        return "noReading";
       const unitText = unitIndex === null ? "" : (cells[unitIndex] ?? "");
       return parseTemperatureCell((cells[temperatureIndex] ?? "") + unitText);
     },

@@ -5,6 +5,7 @@ import type { InputFile } from "@/types/platform/services.types";
 import { forEachTextChunk, type TextChunk } from "./textChunks";
 
 const PADDED_QUOTE_PATTERN = / {0,8}("[^"\n]*")/g;
+const TRAILING_SEMICOLONS_PATTERN = /;{1,32}$/gm;
 
 export interface RowChunk extends Pick<
   TextChunk,
@@ -25,8 +26,19 @@ function parseRows(text: string, delimiter: string): string[][] {
   return Papa.parse<string[]>(unpadded, { delimiter, newline: "\n" }).data;
 }
 
+/** A spreadsheet that expects another delimiter saves each line as one cell, quoted or followed by semicolons. */
+function parseResavedRows(text: string, delimiter: string): string[][] {
+  const unpadded =
+    delimiter === "," ? text.replace(TRAILING_SEMICOLONS_PATTERN, "") : text;
+  return parseRows(unpadded, delimiter).map((cells) =>
+    cells.length === 1 && cells[0].includes(delimiter)
+      ? parseRows(cells[0], delimiter)[0]
+      : cells,
+  );
+}
+
 export function splitLine(line: string, delimiter: string): string[] {
-  return parseRows(line, delimiter)[0] ?? [""];
+  return parseResavedRows(line, delimiter)[0] ?? [""];
 }
 
 /** Returns one row for each line, so that an unclosed quote cannot swallow the rows after it. */
@@ -34,7 +46,7 @@ export function splitChunk(
   { text, lineCount }: Pick<TextChunk, "text" | "lineCount">,
   delimiter: string,
 ) {
-  const rows = parseRows(text, delimiter);
+  const rows = parseResavedRows(text, delimiter);
   return rows.length === lineCount
     ? rows
     : text.split("\n").map((line) => splitLine(line, delimiter));
