@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { MARKER_RADIUS } from "@/constants/chart";
 import { usePalette } from "@/contexts/PaletteContext";
 import { getLineStyle } from "@/utils/chart/comparison";
-import { LINE_LETTERS } from "@/utils/chart/comparisonPanel";
+import { LINE_LETTERS } from "@/utils/chart/lineMarkers";
 import type { ReadingText } from "@/utils/chart/readingText";
 
 const SAMPLE_WIDTH = 52;

@@ -143,10 +143,16 @@ describe("a site with two logs and two places with spot readings", () => {
   test("can open with a comparison that marks the warmest and the coldest", async () => {
     const { rows } = await printReport(app, { includesComparison: true });
     expect(rows.slice(0, 4)).toEqual([
-      "| Counter | 4.00 | 4.00 | 4.00 | Coldest",
-      "| Display | 11.00 | 11.00 | 11.00 |",
-      "| Fridge | 5.00 | 5.00 | 5.00 |",
-      "| Store | 20.00 | 20.00 | 20.00 | Warmest",
+      "A | Counter | 4.00 | 4.00 | 4.00 | Coldest",
+      "B | Display | 11.00 | 11.00 | 11.00 |",
+      "C | Fridge | 5.00 | 5.00 | 5.00 |",
+      "D | Store | 20.00 | 20.00 | 20.00 | Warmest",
     ]);
+  });
+
+  test("gives each line of the comparison a letter", async () => {
+    const { html } = await printReport(app, { includesComparison: true });
+    const [plot] = html.match(/<svg.*?<\/svg>/s);
+    expect(plot.match(/(?<=>)[A-L](?=<\/text>)/g)).toEqual([..."ABCD"]);
   });
 });

@@ -8,11 +8,13 @@ import { markup, type Markup } from "@/service/report/html/markup";
 import { getPlotArea, layOutPlot } from "@/service/report/html/plot";
 import { buildTable } from "@/service/report/html/table";
 import type { PlaceReport, ReportContext } from "@/types/export/report.types";
+import type { LineMarker } from "@/types/history/chart.types";
 import {
   buildComparisonGeometry,
   getLineStyle,
   markExtremePlaces,
 } from "@/utils/chart/comparison";
+import { LINE_LETTERS, placeMarkers } from "@/utils/chart/lineMarkers";
 import { buildStatisticColumns, formatStatisticCells } from "./figures";
 
 const PLOT_HEIGHT = 170;
@@ -23,6 +25,21 @@ function renderLine(index: number, linePath: string, dotPath = ""): Markup {
     index,
   );
   return markup`<g stroke="${stroke}"><path d="${linePath}" stroke-width="${strokeWidth}" stroke-dasharray="${strokeDasharray.join(" ")}"/><path d="${dotPath}" stroke-width="3" stroke-linecap="round"/></g>`;
+}
+
+function renderMarker({ x, y, letter, color }: LineMarker): Markup {
+  const { bodyText, cardFill } = LIGHT_PALETTE;
+  return markup`<circle cx="${x}" cy="${y}" r="4.6" fill="${cardFill}" stroke="${color}" stroke-width="0.8"/><text x="${x}" y="${y + 2.5}" fill="${bodyText}" font-weight="700" text-anchor="middle">${letter}</text>`;
+}
+
+function renderLineSample(index: number): Markup {
+  const marker = renderMarker({
+    x: 5,
+    y: 5,
+    letter: LINE_LETTERS[index],
+    color: LIGHT_PALETTE.comparison[index],
+  });
+  return markup`<svg width="40pt" height="10pt" viewBox="0 0 40 10">${renderLine(index, "M10,5H40")}${marker}</svg>`;
 }
 
 function buildPlotSection(
@@ -43,6 +60,8 @@ function buildPlotSection(
   const lines = geometries.map(({ linePath, dotPath }, index) =>
     renderLine(index, linePath, dotPath),
   );
+  const markers = placeMarkers(geometries, area, LIGHT_PALETTE);
+  const shapes = [...lines, ...markers.map(renderMarker)];
   return buildSection(
     [
       layOutHeading(
@@ -50,7 +69,7 @@ function buildPlotSection(
         width,
       ),
     ],
-    valueTicks ? [layOutPlot(area, valueTicks, lines, formatter)] : [],
+    valueTicks ? [layOutPlot(area, valueTicks, shapes, formatter)] : [],
   );
 }
 
@@ -72,7 +91,7 @@ export function buildComparisonSections(
       ],
       items: reports.entries(),
       buildCells: ([index, report]) => [
-        markup`<svg width="40pt" height="10pt" viewBox="0 0 40 10">${renderLine(index, "M0,5H40")}</svg>`,
+        renderLineSample(index),
         report.place.name,
         ...formatStatisticCells("temperature", report.view.statistics, context),
         [
