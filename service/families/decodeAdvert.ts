@@ -10,7 +10,7 @@ import {
   SATURATED_HUMIDITY,
 } from "@/utils/sensor/plausibility";
 import { FAMILIES } from "./familyRegistry";
-import { defineModel } from "./shared/advertFields";
+import { defineModel, NO_READING } from "./shared/advertFields";
 
 const EMPTY_SECTIONS = [new DataView(new ArrayBuffer(0))];
 const UNKNOWN_MODEL = defineModel(null);
@@ -32,11 +32,12 @@ function decodeAsFamily(
   const rawFields = family.decodePacket(packet);
   if (!rawFields) return null;
   const model = rawFields.model ?? family.defaultModel ?? UNKNOWN_MODEL;
-  // Unless the model is known to overshoot, over 100 % means a corrupt packet or another product.
-  if (!model.maxHumidity && (rawFields.humidity ?? 0) > SATURATED_HUMIDITY)
-    return null;
-
-  const fields = sanitizeMeasurement(rawFields, model);
+  // Unless the model is known to overshoot, over 100 % means a fault, and the temperature beside it is unreliable.
+  const isFaulty =
+    !model.maxHumidity && (rawFields.humidity ?? 0) > SATURATED_HUMIDITY;
+  const fields = isFaulty
+    ? { ...rawFields, ...NO_READING }
+    : sanitizeMeasurement(rawFields, model);
   if ((fields.batteryPercent ?? 0) > 100) fields.batteryPercent = undefined;
   const isReading =
     typeof fields.temperature === "number" ||
@@ -45,7 +46,8 @@ function decodeAsFamily(
   const isLogger =
     model.driverIds.length > 0 &&
     (model.name !== null || fields.temperature === null);
-  const identifiesSensor = isReading || isLogger || fields.isEncrypted === true;
+  const identifiesSensor =
+    isReading || isLogger || isFaulty || fields.isEncrypted === true;
   return { family, model, fields, isReading, identifiesSensor };
 }
 

@@ -20,6 +20,8 @@ import { getCurrentTime } from "@/utils/time/timeSpan";
 import { readVectors } from "./dataFiles";
 
 const createHexView = (hex) => createView(hexToBytes(hex));
+const createLocalDate = ([year, month, ...rest]) =>
+  new Date(year, month - 1, ...rest);
 const convertSample = (sample) =>
   sample && [sample.temperature / 100, sample.humidity / 100];
 
@@ -81,12 +83,17 @@ const CHECKS = {
         decodeSamples(createHexView(hex.slice(6))).map(convertSample),
       ).toEqual([sample]);
     },
+    clock: (hex, { date }) =>
+      expect(bytesToHex(tp357s.encodeHandshake(createLocalDate(date)))).toBe(
+        hex,
+      ),
     frame(hex, { date, wanted: sampleCount }) {
       if (!date)
         return expect(tp357s.PREAMBLE_FRAMES.map(bytesToHex)).toContain(hex);
-      const localDate = new Date(date[0], date[1] - 1, ...date.slice(2));
       expect(
-        bytesToHex(tp357s.encodeHistoryRequest(localDate, sampleCount)),
+        bytesToHex(
+          tp357s.encodeHistoryRequest(createLocalDate(date), sampleCount),
+        ),
       ).toBe(hex);
     },
     async stream(replay, { newestFirst = [], error }) {
@@ -149,11 +156,11 @@ const CHECKS = {
   },
 };
 
-/** Dewline sets no clock, uses no Govee setting but the firmware version, and does not download the first H5179. */
+/** Dewline uses no Govee setting but the firmware version, and does not download the first H5179. */
 function isSupported({ id, kind }) {
   return kind === "setting"
     ? id === "firmware"
-    : !["clock", "h5179Request", "h5179Data"].includes(kind);
+    : !["h5179Request", "h5179Data"].includes(kind);
 }
 
 for (const [family, checksByKind] of Object.entries(CHECKS)) {

@@ -4,11 +4,8 @@ import {
   launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
-import {
-  buildLog,
-  convertRecordToRow,
-  removeJitter,
-} from "@/tests/support/logs";
+import { snapToExpectedTimes } from "@/tests/support/loggers";
+import { buildLog, convertRecordToRow } from "@/tests/support/logs";
 import { DEVICE_ID } from "@/tests/support/testApp";
 import {
   advanceTime,
@@ -232,7 +229,11 @@ describe("RuuviTag", () => {
       await app.downloadHistory();
       await app.downloadHistory();
       expect(
-        removeJitter((await app.readRecords()).map(convertRecordToRow), log),
+        snapToExpectedTimes(
+          (await app.readRecords()).map(convertRecordToRow),
+          log,
+          3,
+        ),
       ).toEqual(log);
     },
   );

@@ -114,12 +114,21 @@ describe("ThermoBeacon", () => {
     return app;
   }
 
-  test("what lies beyond the last index is not stored", async () => {
-    const app = await launchWithSensor(buildThermoBeacon(4));
-    expect(listStoredCelsius(await downloadRecords(app))).toEqual(
-      listLoggedCelsius(app),
-    );
+  test("a sample above 100 °C is no reading", async () => {
+    const spec = buildThermoBeacon(6);
+    spec.log[1][1] = 120;
+    expect((await downloadFromSensor(spec))[1].temperature).toBeNull();
   });
+
+  test.each([2, 4])(
+    "a log of %p samples is read up to its last index",
+    async (sampleCount) => {
+      const app = await launchWithSensor(buildThermoBeacon(sampleCount));
+      expect(listStoredCelsius(await downloadRecords(app))).toEqual(
+        listLoggedCelsius(app),
+      );
+    },
+  );
 
   test.each(["slides", "wraps", "stops"])(
     "a full log that %s is not verified",
@@ -210,3 +219,12 @@ describe("Blue Maestro", () => {
     });
   });
 });
+
+test.each(["switchbot", "xiaomi", "thermobeacon", "bluemaestro"])(
+  "an impossible humidity in a %s log is null, and its temperature is kept",
+  async (family) => {
+    expect(
+      await downloadFromSensor({ family, log: [[START_TIME - 20, 4.5, null]] }),
+    ).toMatchObject([{ temperature: 450, humidity: null }]);
+  },
+);

@@ -58,6 +58,15 @@ describe("plausibility", () => {
     });
   });
 
+  test("another brand at 655 % keeps its card, with no reading", () => {
+    expect(
+      receiveAdverts([
+        { serviceData: { fcd2: "40 02f401 03a00f" } },
+        { serviceData: { fcd2: "40 02f401 03ffff" } },
+      ]),
+    ).toMatchObject({ temperature: null, humidity: null });
+  });
+
   test("an impossible advertised temperature replaces the last one with no reading", () => {
     const sensor = receiveAdverts([
       { serviceData: { fcd2: "40 02f401" } },

@@ -85,6 +85,17 @@ describe("Govee", () => {
     await expectStoredRows(await downloadFrom(spec), spec.log);
   });
 
+  test("an empty slot does not move the samples after it", async () => {
+    const spec = buildLoggerSpec(
+      { sensor: { family: "govee" }, intervalS: 300 },
+      20,
+      START_TIME - 20,
+    );
+    const app = await launchWithSensor(spec);
+    expect((await app.downloadHistory()).state).toBe("done");
+    await expectStoredRows(app, spec.log);
+  });
+
   test("three downloads of constant values at different phases invent no record", async () => {
     const app = await launchWithSensor({ family: "govee", logIntervalS: 60 });
     for (const seconds of [896, 266, 454]) {

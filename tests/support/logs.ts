@@ -53,14 +53,3 @@ export function parseCsvRows(lines) {
     return [Date.parse(isoTime) / 1000, Number(celsius), Number(humidity)];
   });
 }
-
-/** Replaces each timestamp by the expected one when it is within the RuuviTag's jitter. */
-export function removeJitter(rows, expectedRows) {
-  return rows.map(([time, ...values], index) => {
-    const expectedTime = expectedRows[index]?.[0];
-    return [
-      Math.abs(time - expectedTime) <= 3 ? expectedTime : time,
-      ...values,
-    ];
-  });
-}

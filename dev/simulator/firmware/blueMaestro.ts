@@ -17,7 +17,7 @@ const DISCONNECT_DELAY_MS = 100;
 const getVersion = ({ spec }: SimulatedSensor) => Number(spec.firmware ?? 23);
 
 function encodeTenths(value: number | null): number[] {
-  return encodeBigEndian((value ?? 0) * 10, 2);
+  return encodeBigEndian(value === null ? 0x7fff : value * 10, 2);
 }
 
 function listSeries(rows: LogRow[], version: number): (number | null)[][] {

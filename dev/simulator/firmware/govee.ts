@@ -41,22 +41,21 @@ function buildFrames(
   // On the wire, the newest sample has age 1.
   const rowsByAge = [undefined, ...readRowsByAge(sensor, oldestAge)];
   const frames: HistoryFrame[] = [];
-  let frame: HistoryFrame | null = null;
-  for (let age = rowsByAge.length - 1; age >= newestAge; age--) {
-    const row = rowsByAge[age];
-    if (
-      !row ||
-      frame?.recordCount === SLOTS_PER_FRAME ||
-      age % SHORT_FRAME_PERIOD === 0
-    )
-      frame = null;
-    if (!row) continue;
-    if (!frame) {
-      frame = { value: new Uint8Array(20).fill(0xff), recordCount: 0 };
-      frame.value.set(encodeBigEndian(age, 2));
-      frames.push(frame);
-    }
-    frame.value.set(packSample(row[1], row[2]), 2 + 3 * frame.recordCount++);
+  for (let age = rowsByAge.length - 1; age >= newestAge;) {
+    const slotCount = Math.min(
+      SLOTS_PER_FRAME,
+      age - newestAge + 1,
+      age % SHORT_FRAME_PERIOD || SHORT_FRAME_PERIOD,
+    );
+    const rows = rowsByAge.slice(age - slotCount + 1, age + 1).reverse();
+    const value = new Uint8Array(20).fill(0xff);
+    value.set(encodeBigEndian(age, 2));
+    for (const [slot, row] of rows.entries())
+      if (row) value.set(packSample(row[1], row[2]), 2 + 3 * slot);
+    const recordCount = rows.filter(Boolean).length;
+    if (recordCount > 0) frames.push({ value, recordCount });
+    // Empty slots at a frame's end are padding, so the next frame starts with them.
+    age -= recordCount > 0 ? rows.findLastIndex(Boolean) + 1 : slotCount;
   }
   return frames;
 }

@@ -18,6 +18,7 @@ const DONE = 0x01;
 const ERROR = 0x02;
 const ENCRYPTED = 0x07;
 const PAGE_SIZE = 6;
+const IMPOSSIBLE_HUMIDITY = 0x7f;
 
 function encodeList(sections: Section[]): number[] {
   const newestNumber = sections.at(-1)?.number ?? 0;
@@ -44,7 +45,7 @@ function encodeDescription(
 /** An odd last sample is paired with padding that would read as 0 °C and 1 %. */
 function encodePage(rows: LogRow[]): number[] {
   const samples = rows.map(([, celsius, humidity]) =>
-    encodeSample(celsius, humidity),
+    encodeSample(celsius, humidity ?? IMPOSSIBLE_HUMIDITY),
   );
   const page = [DONE];
   for (let index = 0; index < samples.length; index += 2) {

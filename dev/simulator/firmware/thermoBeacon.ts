@@ -21,7 +21,7 @@ const SAMPLES_PER_PAGE = 3;
 const UNWRITTEN_ROW: LogRow = [0, 33, 33];
 
 function encodeSixteenths(value: number | null): number[] {
-  return encodeLittleEndian((value ?? 0) * 16, 2);
+  return encodeLittleEndian(value === null ? 0x7fff : value * 16, 2);
 }
 
 function padResponse(...bytes: number[]): Uint8Array {
@@ -81,6 +81,11 @@ export function createThermoBeaconFirmware(sensor: SimulatedSensor): Firmware {
       function sendPage(firstIndex: number): void {
         if (sensor.spec.replay)
           return link.startStream(streamHistory(sensor, RESPONSE, []));
+        // Only a log shorter than a page needs a read beyond its end.
+        if (
+          firstIndex > Math.max(0, sensor.readLog().length - SAMPLES_PER_PAGE)
+        )
+          return;
         for (const value of injector.processFrame(
           buildPage(sensor, firstIndex),
         ))

@@ -9,6 +9,7 @@ const [SERVICE, REQUEST, RESPONSE] = ["1910", "2b11", "2b10"].map(
   (suffix) => `00010203-0405-0607-0809-0a0b0c0d${suffix}`,
 );
 const DAY_REQUEST = "a701007a";
+const HANDSHAKE_ANSWER = Uint8Array.of(0xa5, 0x01, 0x13, 0x5a);
 const PREAMBLE_FRAMES = ["cccc0201000001046666", "cccc04000000046666"];
 const SAMPLE_REQUEST_PATTERN = /^cccc0109000000.{18}6666$/;
 const MAX_SAMPLE_COUNT = 28_800;
@@ -93,6 +94,14 @@ function* generateDayPackets(sensor: SimulatedSensor): Generator<HistoryFrame> {
   }
 }
 
+function isHandshake(request: Uint8Array): boolean {
+  return (
+    request.length === 9 &&
+    request[0] === 0xa5 &&
+    sumBytes([...request.subarray(0, 8)]) === request[8]
+  );
+}
+
 /** Returns null for a request that this model answers with a live reading only. */
 function buildResponse(
   sensor: SimulatedSensor,
@@ -141,9 +150,15 @@ export function createThermoProFirmware(sensor: SimulatedSensor): Firmware {
     acceptConnection(link) {
       const sendLiveReading = () =>
         link.sendNotification(RESPONSE, buildLiveReading(sensor));
+      let needsHandshake = model === "TP357S";
       function handleWrite(request: Uint8Array): void {
+        if (model === "TP357S" && isHandshake(request)) {
+          needsHandshake = false;
+          return link.sendNotification(RESPONSE, HANDSHAKE_ANSWER);
+        }
         const frames = buildResponse(sensor, model, request);
-        if (frames) link.startStream(streamHistory(sensor, RESPONSE, frames));
+        if (frames && !needsHandshake)
+          link.startStream(streamHistory(sensor, RESPONSE, frames));
         else sendLiveReading();
       }
       return {

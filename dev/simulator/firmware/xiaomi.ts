@@ -36,8 +36,11 @@ function encodeRecord(index: number, row: LogRow, stepsPerDegree: number) {
   const [time, lowC, lowHumidity, highC = lowC, highHumidity = lowHumidity] =
     row;
   const encodeBound = (celsius: number | null, humidity: number | null) => [
-    ...encodeLittleEndian((celsius ?? 0) * stepsPerDegree, 2),
-    ...encodeLittleEndian(humidity ?? 0, 1),
+    ...encodeLittleEndian(
+      celsius === null ? 0x7fff : celsius * stepsPerDegree,
+      2,
+    ),
+    ...encodeLittleEndian(humidity ?? 0xff, 1),
   ];
   return Uint8Array.of(
     ...encodeLittleEndian(index, 4),

@@ -21,9 +21,10 @@ const SLOT_LENGTH = 3;
 const EMPTY_SLOT = [0xff, 0xff, 0xff];
 
 interface DataFrame {
-  /** The age of the first sample, in minutes. Each further one is a minute younger. */
+  /** The age of the first slot, in minutes. Each further one is a minute younger. */
   oldestAge: number;
-  samples: Measurement[];
+  /** Null is an empty slot before a filled one. */
+  samples: (Measurement | null)[];
 }
 
 function computeXor(view: DataView): number {
@@ -65,10 +66,11 @@ export function parseEndMessage(value: DataView): number | undefined {
 /** A frame can hold fewer than six samples anywhere in a transfer. */
 export function parseDataFrame(value: DataView): DataFrame | undefined {
   if (value.byteLength !== MESSAGE_LENGTH) return undefined;
-  const samples: Measurement[] = [];
+  const samples: DataFrame["samples"] = [];
   for (let offset = 2; offset < MESSAGE_LENGTH; offset += SLOT_LENGTH) {
-    if (!hasBytes(value, EMPTY_SLOT, offset))
-      samples.push(decodePackedMeasurement(value, offset));
+    const isEmpty = hasBytes(value, EMPTY_SLOT, offset);
+    samples.push(isEmpty ? null : decodePackedMeasurement(value, offset));
   }
+  while (samples.at(-1) === null) samples.pop();
   return { oldestAge: value.getUint16(0), samples };
 }

@@ -110,7 +110,7 @@ export function createHistorySource(
         if (firstFrame.number !== 0) return;
         const header = decodeHeader(firstFrame);
         // A page was just recycled, so the transfer may start on a page boundary.
-        if (mayBeDemoBoard && header.sampleCount !== requestedCount) return;
+        if (mayBeDemoBoard && header.sampleCount < requestedCount) return;
         await request.beginTransfer(AGE_LOG_STATE, header.sampleCount);
         request.confirmRange({
           from,

@@ -11,6 +11,7 @@ import {
   LOG_INTERVAL_SECONDS,
   parseCount,
   parsePage,
+  SAMPLES_PER_PAGE,
 } from "./protocol";
 import { createSlideDetector } from "./slideDetector";
 
@@ -78,13 +79,17 @@ export async function requestRecords(
   if (isFull) request.reportFailedCheck();
   const readPage = (index: number) => requestPage(channel, index, signal);
   const detectSlide = createSlideDetector(readPage);
+  // No source says how a read beyond the last index is answered.
+  const lastPageIndex = Math.max(0, sampleCount - SAMPLES_PER_PAGE);
   for (let index = from; index < to;) {
-    const samples = await readPage(index);
-    if (isFull && (await detectSlide(index, samples))) return;
-    // What lies beyond the last index is undefined.
+    const pageIndex = Math.min(index, lastPageIndex);
+    const page = await readPage(pageIndex);
+    if (isFull && (await detectSlide(pageIndex, page))) return;
+    const samples = page.slice(index - pageIndex, to - pageIndex);
+    if (samples.length === 0) return;
     await writeEvenSamples(
       request,
-      samples.slice(0, to - index),
+      samples,
       index * LOG_INTERVAL_SECONDS,
       LOG_INTERVAL_SECONDS,
     );

@@ -8,7 +8,7 @@ const PAGE_HEADER_LENGTH = 6;
 
 export const LOG_INTERVAL_SECONDS = 600;
 /** More would not fit a 20-byte notification. */
-const SAMPLES_PER_PAGE = 3;
+export const SAMPLES_PER_PAGE = 3;
 export const COUNT_REQUEST = Uint8Array.of(OPCODES.count, 0, 0, 0, 0);
 
 export function convertSixteenths(sixteenths: number): Hundredths {

@@ -9,14 +9,17 @@ import { sanitizeMeasurement } from "@/utils/sensor/plausibility";
 import { isLiveReading, type Sample } from "./samples";
 import {
   countSamples,
+  encodeHandshake,
   encodeHistoryRequest,
   endsLikeResponse,
   MAX_SAMPLE_COUNT,
+  parseHandshakeAnswer,
   parseHistoryResponse,
   PREAMBLE_FRAMES,
   readResponseLength,
 } from "./tp357sProtocol";
 
+const HANDSHAKE_TIMEOUT_MS = 1000;
 const PREAMBLE_DELAY_MS = 200;
 const SILENCE_TIMEOUT_MS = 30_000;
 /** Applies once the response appears to have ended with a piece missing. */
@@ -79,6 +82,12 @@ export function createSampleReader(channel: RequestChannel) {
     request: LogRequest,
     sampleCount: number,
   ): Promise<Sample[] | null> => {
+    await channel
+      .sendRequest(encodeHandshake(new Date()), parseHandshakeAnswer, {
+        signal: request.signal,
+        timeoutMs: HANDSHAKE_TIMEOUT_MS,
+      })
+      .catch(ignoreTimeout);
     for (const frame of PREAMBLE_FRAMES) {
       await channel.writeValue(frame);
       await waitForDelay(PREAMBLE_DELAY_MS);

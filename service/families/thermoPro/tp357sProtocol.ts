@@ -1,4 +1,5 @@
 // Protocol: https://github.com/giovannipizzi/pytp357s, PROTOCOL.md
+import { getISODay } from "date-fns/getISODay";
 import {
   createView,
   hasBytes,
@@ -11,6 +12,7 @@ import { decodeSamples, SAMPLE_LENGTH, type Sample } from "./samples";
 export const MAX_SAMPLE_COUNT = 28_800;
 const FRAME_START = [0xcc, 0xcc];
 const FRAME_END = [0x66, 0x66];
+const HANDSHAKE_CODE = 0xa5;
 const HISTORY_CODE = 0x01;
 /** The start, the code and the payload's length. */
 const HEADER_LENGTH = 6;
@@ -37,15 +39,34 @@ export const PREAMBLE_FRAMES = [
   encodeFrame(0x04, []),
 ];
 
-/** The request carries the local time, but is not the command that sets the clock. */
+function encodeLocalDate(date: Date): number[] {
+  return [
+    ...[date.getFullYear() - 2000, date.getMonth() + 1, date.getDate()],
+    ...[date.getHours(), date.getMinutes(), date.getSeconds()],
+  ];
+}
+
+/** Some units give no history without it. It carries the time, but samples have no stamps that it could change. */
+export function encodeHandshake(date: Date): Uint8Array {
+  const body = Uint8Array.of(
+    HANDSHAKE_CODE,
+    ...encodeLocalDate(date),
+    getISODay(date),
+  );
+  return Uint8Array.of(...body, computeChecksum(body));
+}
+
+export function parseHandshakeAnswer(value: DataView): true | undefined {
+  return hasBytes(value, [HANDSHAKE_CODE]) || undefined;
+}
+
 export function encodeHistoryRequest(
   date: Date,
   sampleCount: number,
 ): Uint8Array {
   return encodeFrame(HISTORY_CODE, [
     0,
-    ...[date.getFullYear() - 2000, date.getMonth() + 1, date.getDate()],
-    ...[date.getHours(), date.getMinutes(), date.getSeconds()],
+    ...encodeLocalDate(date),
     ...[sampleCount & 0xff, sampleCount >> 8],
   ]);
 }
