@@ -14,8 +14,10 @@ import {
   buildHistoryPanels,
   listChartedQuantities,
 } from "@/utils/chart/historyPanels";
-import { describeRecordValue } from "@/utils/chart/readingText";
-import { getRecordSpan } from "@/utils/time/recordSpan";
+import {
+  describeRecordTime,
+  describeRecordValue,
+} from "@/utils/chart/readingText";
 import { ChartLegend } from "./ChartLegend";
 import { CursorReadout, type CursorText } from "./CursorReadout";
 import { InteractivePlot } from "./InteractivePlot";
@@ -25,16 +27,11 @@ function describeRecord(
   view: HistoryView,
   localization: Localization,
 ): CursorText {
-  const { t, formatter } = localization;
-  const time = record.high
-    ? formatter.formatSpan(getRecordSpan(record))
-    : formatter.formatExactTime(record.timestamp);
   return {
     figures: listChartedQuantities(view).map((quantity) =>
       describeRecordValue(quantity, record, view, localization),
     ),
-    caption:
-      record.clockShift === 0 ? time : `${time} · ${t("chart.corrected")}`,
+    caption: describeRecordTime(record, view, localization),
   };
 }
 

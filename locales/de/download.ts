@@ -26,7 +26,7 @@ export const download = {
       behind:
         "Die Uhr des Sensors geht gegenüber diesem Telefon {{duration}} nach.",
       restarted:
-        "Die Uhr des Sensors hat wieder bei null begonnen, wie nach einem Batteriewechsel.",
+        "Die Uhr des Sensors zählt seit dem letzten Neustart, etwa einem Batteriewechsel.",
     },
     placeRecords: "Diagramme und Export zeigen {{place}}: {{records}}.",
     nothingStored: "Auf diesem Telefon ist noch nichts gespeichert.",

@@ -23,7 +23,7 @@ export const download = {
       ahead: "The sensor's clock is {{duration}} ahead of this phone's.",
       behind: "The sensor's clock is {{duration}} behind this phone's.",
       restarted:
-        "The sensor's clock has restarted from zero, as it does with a new battery.",
+        "The sensor's clock counts from its last restart, such as a battery change.",
     },
     placeRecords: "Charts and Export show {{place}}: {{records}}.",
     nothingStored: "Nothing is stored on this phone yet.",

@@ -24,7 +24,7 @@ export const download = {
       behind:
         "El reloj del sensor va {{duration}} atrasado respecto a este teléfono.",
       restarted:
-        "El reloj del sensor ha vuelto a empezar desde cero, como al cambiar la pila.",
+        "El reloj del sensor cuenta desde su último reinicio, por ejemplo un cambio de pila.",
     },
     placeRecords:
       "Los gráficos y la exportación muestran {{place}}: {{records}}.",

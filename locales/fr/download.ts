@@ -27,7 +27,7 @@ export const download = {
       behind:
         "L’horloge du capteur retarde de {{duration}} sur celle de ce téléphone.",
       restarted:
-        "L’horloge du capteur est repartie de zéro, comme après un changement de pile.",
+        "L’horloge du capteur compte depuis son dernier redémarrage, par exemple un changement de pile.",
     },
     placeRecords:
       "Les graphiques et l’export portent sur {{place}} ({{records}}).",

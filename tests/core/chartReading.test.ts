@@ -26,6 +26,7 @@ import {
 import { buildPolylines, buildRangeOutlines } from "@/utils/chart/polylines";
 import {
   describeFigures,
+  describeRecordTime,
   describeRecordValue,
 } from "@/utils/chart/readingText";
 import { describeNoteRequest } from "@/utils/format/excursionText";
@@ -293,5 +294,29 @@ test.each(["excursions", "unnoted"])(
       { rank: "Longest", facts: "2 h · peak 95.00\u00a0%" },
       { rank: "Worst peak", facts: "5 min · peak 15.00\u00a0°C" },
     ]);
+  },
+);
+
+test.each([
+  ["a shifted record", { clockShift: 900 }, [], "time corrected"],
+  ["a record that follows drift", { clockShift: 2 }, [], undefined],
+  [
+    "an hour's range from a right clock",
+    { clockShift: -3600, high: { temperature: 600, humidity: null } },
+    [],
+    undefined,
+  ],
+  [
+    "a shifted record in an uncertain span",
+    { clockShift: 900 },
+    [{ from: START_TIME, to: START_TIME }],
+    "Uncertain times",
+  ],
+])(
+  "the cursor's remark on the time of %s",
+  (_description, fields, uncertainSpans, expected) => {
+    const record = { ...convertRowToRecord([START_TIME, 5, null]), ...fields };
+    const text = describeRecordTime(record, { uncertainSpans }, localization);
+    expect(text.split(" · ")[1]).toBe(expected);
   },
 );

@@ -114,7 +114,7 @@ test.each([
   [900, "The sensor's clock is 15 min ahead of this phone's."],
   [
     -START_TIME,
-    "The sensor's clock has restarted from zero, as it does with a new battery.",
+    "The sensor's clock counts from its last restart, such as a battery change.",
   ],
 ])("a clock that is %p s off reads %p", async (clockOffsetS, expected) => {
   const { outcome } = await (

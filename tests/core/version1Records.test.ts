@@ -86,6 +86,16 @@ test("a later restart that repeats version 1's stamps and values loses nothing",
   await expectTrueHistory(app);
 });
 
+test("a clock that is set back over version 1's stamps and values loses nothing", async () => {
+  const app = await launchWithLogger({ family: "kbeacon" }, CLIMATES.constant);
+  skipTime(VISIT_INTERVAL_SECONDS);
+  await storeAsVersion1(app);
+  await downloadAfter(app, HOUR_SECONDS);
+  app.device.setClock(app.device.readClock() - 2 * HOUR_SECONDS);
+  await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+  await expectTrueHistory(app);
+});
+
 describe("records that version 1 moved by two days", () => {
   async function launchWithMovedRecords(family) {
     const app = await launchWithLogger({

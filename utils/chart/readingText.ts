@@ -1,3 +1,4 @@
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { STATISTIC_FIELDS } from "@/constants/statistics";
 import type { Localization } from "@/types/common/localization.types";
 import type { HistoryRecord } from "@/types/history/record.types";
@@ -14,6 +15,7 @@ import type {
 import type { Formatter } from "@/utils/format/formatter";
 import { findExceededLimit, mapLimitKinds } from "@/utils/sensor/limits";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
+import { getRecordSpan } from "@/utils/time/recordSpan";
 import { containsTime } from "@/utils/time/timeSpan";
 
 export interface ReadingText {
@@ -93,4 +95,23 @@ export function describeRecordValue(
           }),
     tone: isBeyondLimit ? "alarm" : undefined,
   };
+}
+
+/** Gives a record's time, and says when it is uncertain or was corrected. */
+export function describeRecordTime(
+  record: HistoryRecord,
+  { uncertainSpans }: Pick<HistoryView, "uncertainSpans">,
+  { t, formatter }: Localization,
+): string {
+  const span = getRecordSpan(record);
+  const time = record.high
+    ? formatter.formatSpan(span)
+    : formatter.formatExactTime(record.timestamp);
+  if (uncertainSpans.some((each) => containsTime(each, record.timestamp)))
+    return `${time} · ${t("doubt.legend")}`;
+  // The sensor stamps a range at its end.
+  const stamp = record.timestamp - record.clockShift;
+  return Math.abs(span.to - stamp) > CLOCK_TOLERANCE_SECONDS
+    ? `${time} · ${t("chart.corrected")}`
+    : time;
 }
