@@ -60,7 +60,7 @@ function dateReconciledRun(
   const precedesJump = entries.slice(index + 1).some(({ jump }) => jump);
   const doubt =
     dated.doubt ??
-    (powerLoss === "clockStops" ? findHiddenOutage(span) : null) ??
+    findHiddenOutage(span, powerLoss) ??
     findHiddenJump(span, index) ??
     (followsJump ? end.doubt : start.doubt) ??
     (precedesJump ? start.doubt : end.doubt) ??
@@ -96,11 +96,22 @@ export function dateBetweenReadings(
     explanations: [closest],
     unexplainedSeconds,
   } = reconciliation;
+  const contradiction = describeContradiction(
+    unexplainedSeconds,
+    end,
+    powerLoss,
+  );
+  // A clock that is set after an outage seldom gets its old offset back.
+  const outage = findHiddenOutage(span, powerLoss);
+  const doubt =
+    outage?.seconds && outage.seconds > Math.abs(unexplainedSeconds)
+      ? outage
+      : contradiction;
   return {
     runs: runs.map(({ run, index }) => ({
       ...run,
       span: shiftRun(run, estimateShift(span, closest, index)),
-      doubt: describeContradiction(unexplainedSeconds, end, powerLoss),
+      doubt,
     })),
     startShift: estimateShift(span, closest, START_READING_INDEX),
   };

@@ -5,6 +5,7 @@ import type {
   TimelineReading,
 } from "@/types/history/dating.types";
 import type { Doubt } from "@/types/history/evidence.types";
+import type { LogTraits } from "@/types/history/log.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import {
   computeUncorrectedError,
@@ -27,7 +28,11 @@ const LIKELY_DRIFT_RATIO = 5e-5;
  * Setting a stopping clock forward can undo an outage at any earlier record. There was none if the records
  * fill the phone time between the readings, as they do after a change to summer time.
  */
-export function findHiddenOutage(span: ReadingSpan): Doubt | null {
+export function findHiddenOutage(
+  span: ReadingSpan,
+  powerLoss: LogTraits["powerLoss"],
+): Doubt | null {
+  if (powerLoss !== "clockStops") return null;
   const { start, end, entries } = span;
   const gaps = entries.flatMap(({ jump }) =>
     jump?.kind === "gap" ? jump : [],
