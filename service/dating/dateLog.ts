@@ -1,5 +1,10 @@
 import { pairs, sort } from "d3-array";
-import type { RunEstimate, Stamp } from "@/types/history/dating.types";
+import type {
+  RunEstimate,
+  Stamp,
+  TimelineEntry,
+  TimelineReading,
+} from "@/types/history/dating.types";
 import type { ClockReading, LogTraits, Run } from "@/types/history/log.types";
 import type { Pausable } from "@/utils/async/pausable";
 import { buildTimeline } from "./buildTimeline";
@@ -13,9 +18,30 @@ function rejectRun({ first, last }: Run): RunEstimate {
   return { first, last, span: null, doubt };
 }
 
+/** Only reading error can put a record after the request that fetched it. */
+function dateAfterReadings(
+  timeline: TimelineEntry[],
+  reading: TimelineReading,
+): RunEstimate[] {
+  return timeline
+    .slice(reading.index + 1)
+    .map((run) =>
+      isWithinTolerance(run.last.sensorTime - reading.sensorTime)
+        ? { ...run, span: shiftRun(run, reading.shift), doubt: reading.doubt }
+        : rejectRun(run),
+    );
+}
+
 /**
  * Dates a log from its stamps, its clock readings (at least one) and its declared behaviour.
- * Returns its runs in order of position. docs/architecture.md works through an example.
+ * Returns its runs in order of position. docs/architecture.md defines the terms and works through an example.
+ *
+ * 1. `buildTimeline` cuts the log into runs, at each jump in the stamps and at each reading.
+ * 2. `selectReadings` drops the readings of a wrong phone, and gives the others their shifts.
+ * 3. `dateBetweenReadings` verifies the runs between two readings if their jumps equal the change of offset.
+ * 4. `dateBeforeReadings` carries the first reading's shift backward, with a doubt from the first jump on.
+ *
+ * A `yield` only lets the caller pause, and has no effect on the result.
  */
 export function* dateLog(
   stamps: Stamp[],
@@ -38,14 +64,7 @@ export function* dateLog(
   }
   const shift = between.at(0)?.startShift ?? first.shift;
   const before = dateBeforeReadings(timeline, { ...first, shift }, powerLoss);
-  // Only reading error can put a record after the request that fetched it.
-  const after = timeline
-    .slice(last.index + 1)
-    .map((run) =>
-      isWithinTolerance(run.last.sensorTime - last.sensorTime)
-        ? { ...run, span: shiftRun(run, last.shift), doubt: last.doubt }
-        : rejectRun(run),
-    );
+  const after = dateAfterReadings(timeline, last);
 
   const runs = [
     ...before,
