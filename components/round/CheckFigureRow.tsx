@@ -4,11 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Column, Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { CheckFigures } from "@/types/place/check.types";
-import type {
-  Hundredths,
-  Limits,
-  Quantity,
-} from "@/types/sensor/measurement.types";
+import type { Hundredths, Quantity } from "@/types/sensor/measurement.types";
 import { findExceededLimit } from "@/utils/sensor/limits";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 
@@ -17,16 +13,12 @@ const NO_MEASUREMENT = { temperature: null, humidity: null };
 interface CheckFigureRowProps {
   quantity: Quantity;
   figures: CheckFigures;
-  limits: Limits;
 }
 
 /** The present, lowest and highest value of one quantity. Humidity stands under the temperature's headings. */
-export function CheckFigureRow({
-  quantity,
-  figures,
-  limits,
-}: CheckFigureRowProps) {
+export function CheckFigureRow({ quantity, figures }: CheckFigureRowProps) {
   const { t, formatter } = useLocalization();
+  const { limits } = figures;
   const isLeading = quantity === "temperature";
   const present = figures.presentReading?.[quantity] ?? null;
 

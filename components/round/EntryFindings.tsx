@@ -8,6 +8,7 @@ import {
   describeExcursionLength,
   describeUnreadCause,
 } from "@/utils/format/roundText";
+import { describeShortRuns } from "@/utils/format/verdictText";
 import { isLimitKind } from "@/utils/sensor/limits";
 
 interface EntryFindingsProps {
@@ -35,6 +36,8 @@ export function EntryFindings({ entry }: EntryFindingsProps) {
   const cause =
     status !== "reading" && describeUnreadCause(entry, localization);
   if (cause) warnings.push(cause);
+  if (check && !check.figures.presentReading)
+    warnings.push(t("round.noPresentReading"));
   if (check?.hasLimits && check.unknownSeconds > 0)
     warnings.push(
       t("round.unknownTime", {
@@ -51,6 +54,9 @@ export function EntryFindings({ entry }: EntryFindingsProps) {
   if (check && place.conflictingSensorLimits)
     warnings.push(t("round.limitConflict"));
 
+  const shortRuns =
+    check && describeShortRuns(check.excursionTotals, localization);
+
   const renderLines = (lines: string[], tone: "alarm" | "warning") =>
     lines.map((line) => (
       <AppText key={line} variant="label" tone={tone}>
@@ -64,6 +70,11 @@ export function EntryFindings({ entry }: EntryFindingsProps) {
           {renderLines(alarms, "alarm")}
           {renderLines(warnings, "warning")}
         </Column>
+      )}
+      {shortRuns && (
+        <AppText variant="label" isMuted>
+          {shortRuns}
+        </AppText>
       )}
       {check && <DoubtNotice {...check.doubts} />}
     </>

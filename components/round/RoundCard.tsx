@@ -35,9 +35,10 @@ export const RoundCard = memo(function RoundCard({
   const { t, formatter } = localization;
   const navigation = useAppNavigation();
   const { place, label, deviceId, status, visit } = entry;
-  const { limits } = place;
   const { edgeTone, ...appearance } = describeEntryStatus(entry, localization);
   const figures = status === "reading" ? null : (visit?.check?.figures ?? null);
+  // A signed check keeps the limits that judged it.
+  const { limits } = figures ?? place;
   const requiredInput = status === "notRead" && findRequiredInput(entry);
   const spokenParts = [
     label,
@@ -60,17 +61,9 @@ export const RoundCard = memo(function RoundCard({
         />
         {figures && (
           <Column gap={2}>
-            <CheckFigureRow
-              quantity="temperature"
-              figures={figures}
-              limits={limits}
-            />
+            <CheckFigureRow quantity="temperature" figures={figures} />
             {figures.humidity && (
-              <CheckFigureRow
-                quantity="humidity"
-                figures={figures}
-                limits={limits}
-              />
+              <CheckFigureRow quantity="humidity" figures={figures} />
             )}
           </Column>
         )}
@@ -89,6 +82,16 @@ export const RoundCard = memo(function RoundCard({
           variant="tinted"
           label={t(`round.input.${requiredInput.type}`)}
           onPress={() => onOpenDialog(requiredInput)}
+        />
+      )}
+      {status === "noLimits" && !visit?.signature && (
+        <AppButton
+          variant="tinted"
+          label={t("bulkLimits.title")}
+          accessibilityLabel={`${t("bulkLimits.title")}: ${label}`}
+          onPress={() =>
+            navigation.navigate("PlaceLimits", { placeId: place.id })
+          }
         />
       )}
       <Row style={styles.captionRow}>

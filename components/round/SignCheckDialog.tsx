@@ -1,4 +1,5 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import * as v from "valibot";
 import { Notice } from "@/components/common/Notice";
@@ -37,14 +38,19 @@ export function SignCheckDialog({ round, onClose }: SignCheckDialogProps) {
     values: { initials: useAppSelector((state) => state.preferences.initials) },
     resetOptions: { keepDirtyValues: true },
   });
-  const { entries } = round;
-  const unread = entries.filter(({ status }) => status === "notRead");
-  const unnoted = entries.filter(({ alerts }) => alerts.includes("unnoted"));
+  // The dialog covers the cards, so figures that change behind it have not been seen.
+  const [shownRound] = useState(round);
+  const unread = shownRound.unsignedEntries.filter(
+    ({ status }) => status === "notRead",
+  );
+  const unnoted = round.entries.filter(({ alerts }) =>
+    alerts.includes("unnoted"),
+  );
 
   async function submitSignature({
     initials,
   }: v.InferOutput<typeof SIGNATURE_SCHEMA>): Promise<void> {
-    await signCheck(round, initials);
+    await signCheck(shownRound, initials);
     showSuccessToast(t("check.signed"));
   }
 

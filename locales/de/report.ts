@@ -96,7 +96,7 @@ export const report = {
       remarks: "Hinweise",
       checks: "Kontrolle und Hinweise",
       checkCaption:
-        "Eine Kontrolle nennt Uhrzeit, Kürzel, den damaligen Messwert sowie Minimum und Maximum seit der vorigen, in {{unit}}.",
+        "Eine Kontrolle nennt Uhrzeit, Kürzel, den damaligen Messwert sowie Minimum und Maximum seit der vorigen, in {{unit}}. Die erste Kontrolle umfasst alle früheren Messwerte.",
       checkFigures: "{{reading}} ({{min}} bis {{max}})",
       noCheck: "Keine Kontrolle",
       excursion: "Abweichung",

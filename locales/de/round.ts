@@ -26,6 +26,7 @@ export const round = {
     issue: {
       notRead: "Nicht gelesen",
       notHeard: "Nicht empfangen",
+      uncertainTimes: "Unsichere Zeiten",
       incomplete: "Unvoll\u00adständig",
       unnoted: "Ohne Notiz",
       downloadDue: "Download fällig",
@@ -61,6 +62,8 @@ export const round = {
       needsPassword: "Passwort eingeben",
       needsConsent: "Download erlauben",
     },
+    noPresentReading:
+      "Er hat keine lesbare aktuelle Temperatur gesendet. Minimum und Maximum stammen aus seiner Aufzeichnung.",
     liveAlert: "Letzter Wert: {{status}}",
     excursion: "{{excursion}} für {{duration}}",
     unknownTime: "{{duration}} ohne Messwert, Grenzwert oder gesicherte Zeit",

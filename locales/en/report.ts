@@ -95,7 +95,7 @@ export const report = {
       remarks: "Remarks",
       checks: "Check and remarks",
       checkCaption:
-        "A check gives its time, the initials, the reading then, and the lowest and highest since the check before, in {{unit}}.",
+        "A check gives its time, the initials, the reading then, and the lowest and highest since the check before, in {{unit}}. The first check covers all earlier records.",
       checkFigures: "{{reading}} ({{min}} to {{max}})",
       noCheck: "No check",
       excursion: "Excursion",

@@ -26,6 +26,7 @@ export const round = {
     issue: {
       notRead: "Not read",
       notHeard: "Not heard",
+      uncertainTimes: "Uncertain times",
       incomplete: "Incomplete",
       unnoted: "Without a note",
       downloadDue: "Download due",
@@ -59,6 +60,8 @@ export const round = {
       needsPassword: "Enter password",
       needsConsent: "Allow download",
     },
+    noPresentReading:
+      "It sent no readable present temperature. Lowest and highest come from its log.",
     liveAlert: "Latest reading: {{status}}",
     excursion: "{{excursion}} for {{duration}}",
     unknownTime: "{{duration}} without a reading, a limit or a verified time",

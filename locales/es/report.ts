@@ -96,7 +96,7 @@ export const report = {
       remarks: "Observaciones",
       checks: "Control y observaciones",
       checkCaption:
-        "Un control indica la hora, las iniciales, la lectura del momento, y el mínimo y el máximo desde el anterior, en {{unit}}.",
+        "Un control indica la hora, las iniciales, la lectura del momento, y el mínimo y el máximo desde el anterior, en {{unit}}. El primer control abarca todos los registros anteriores.",
       checkFigures: "{{reading}} ({{min}} a {{max}})",
       noCheck: "Sin control",
       excursion: "Desviación",

@@ -26,6 +26,7 @@ export const round = {
     issue: {
       notRead: "Sin leer",
       notHeard: "Sin señal",
+      uncertainTimes: "Horas inciertas",
       incomplete: "Incompleto",
       unnoted: "Sin nota",
       downloadDue: "Descarga pendiente",
@@ -59,6 +60,8 @@ export const round = {
       needsPassword: "Escribir contraseña",
       needsConsent: "Permitir descarga",
     },
+    noPresentReading:
+      "No envió una temperatura actual legible. El mínimo y el máximo vienen de su registro.",
     liveAlert: "Última lectura: {{status}}",
     excursion: "{{excursion}} durante {{duration}}",
     unknownTime: "{{duration}} sin lectura, límite u hora verificada",

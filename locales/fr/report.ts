@@ -96,7 +96,7 @@ export const report = {
       remarks: "Remarques",
       checks: "Contrôle et remarques",
       checkCaption:
-        "Un contrôle indique l’heure, les initiales, la mesure du moment, puis le minimum et le maximum depuis le précédent, en {{unit}}.",
+        "Un contrôle indique l’heure, les initiales, la mesure du moment, puis le minimum et le maximum depuis le précédent, en {{unit}}. Le premier contrôle couvre toutes les mesures antérieures.",
       checkFigures: "{{reading}} ({{min}} à {{max}})",
       noCheck: "Aucun contrôle",
       excursion: "Excursion",

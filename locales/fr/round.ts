@@ -26,6 +26,7 @@ export const round = {
     issue: {
       notRead: "Non lu",
       notHeard: "Non reçu",
+      uncertainTimes: "Heures incertaines",
       incomplete: "Incomplet",
       unnoted: "Sans note",
       downloadDue: "À télécharger",
@@ -59,6 +60,8 @@ export const round = {
       needsPassword: "Saisir le mot de passe",
       needsConsent: "Autoriser la lecture",
     },
+    noPresentReading:
+      "Il n’a envoyé aucune température actuelle lisible. Le minimum et le maximum viennent de son historique.",
     liveAlert: "Dernière mesure\u00a0: {{status}}",
     excursion: "{{excursion}} pendant {{duration}}",
     unknownTime: "{{duration}} sans mesure, sans seuil ou sans heure vérifiée",

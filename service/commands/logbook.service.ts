@@ -13,6 +13,7 @@ import { isDeviceInterlinked } from "@/service/logbook/sensorReferences";
 import { describeNoteSubject } from "@/service/notes/noteSubject";
 import { addNoteTargets, NOTE_ALL_JOB } from "@/service/notes/writeNotes";
 import { draftInheritedNames, planChange } from "@/service/places/draftChange";
+import { inheritMembership } from "@/service/places/inheritMembership";
 import { describeLimitChange } from "@/service/places/limitEntries";
 import { getPlaceQueue } from "@/service/places/placeReader";
 import type { StorageContext } from "@/service/storageContext";
@@ -28,7 +29,7 @@ import type {
   PlaceChange,
 } from "@/types/place/change.types";
 import type { PlaceCheck } from "@/types/place/check.types";
-import type { Signature } from "@/types/place/logbook.types";
+import type { LogbookEntry, Signature } from "@/types/place/logbook.types";
 import type { LogbookFilter } from "@/types/place/logbookItem.types";
 import type { Calibration, PlaceId } from "@/types/place/place.types";
 import type { VerdictReason } from "@/types/place/verdict.types";
@@ -126,14 +127,12 @@ export function createLogbookService({
           change,
           signature,
         );
+        const placesBefore = placeRegistry.places.getValue();
         await mergeEntries(sql, entries);
+        await inheritMembership(sql, registry, placesBefore, relocations);
         await appendEntries(
           sql,
-          draftInheritedNames(
-            oldState,
-            placeRegistry.places.getValue(),
-            relocations,
-          ),
+          draftInheritedNames(oldState, placesBefore, relocations),
         );
         return change.type === "move" ? entries[0].placeId : change.placeId;
       }),
@@ -187,8 +186,15 @@ export function createLogbookService({
         );
       }),
 
-    /** Writes one entry for each place, all or none, and resolves to them. */
-    signChecks: (checks: PlaceCheck[], initials: string) =>
+    /** Writes one entry for each place, all or none, and resolves to them. `onWritten` runs in the same transaction. */
+    signChecks: (
+      checks: PlaceCheck[],
+      initials: string,
+      onWritten?: (
+        sql: SqlConnection,
+        entries: LogbookEntry[],
+      ) => Promise<void>,
+    ) =>
       registry.updateSensors(async (sql) => {
         assertText("initials", initials);
         const drafts = checks.map(({ placeId, figures }) => ({
@@ -196,7 +202,9 @@ export function createLogbookService({
           placeId: placeRegistry.getPlace(placeId).id,
           figures,
         }));
-        return appendEntries(sql, drafts, { initials });
+        const entries = await appendEntries(sql, drafts, { initials });
+        await onWritten?.(sql, entries);
+        return entries;
       }),
   };
 }

@@ -1,6 +1,7 @@
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import type { StorageContext } from "@/service/storageContext";
 import type { Place } from "@/types/place/place.types";
+import type { SqlConnection } from "@/types/platform/database.types";
 import type { Round, RoundState, Visit } from "@/types/round/round.types";
 import { createObservable } from "@/utils/async/observable";
 import { getCurrentTime } from "@/utils/time/timeSpan";
@@ -38,6 +39,15 @@ export class RoundStore {
     return this.storage.database.runTransaction((sql) =>
       writeSetting(sql, "round", this.state.getValue()),
     );
+  }
+
+  /** Stores `visits` in the caller's transaction. The caller publishes them once it has committed. */
+  writeVisits(sql: SqlConnection, visits: RoundState["visits"]): Promise<void> {
+    const state = this.state.getValue();
+    return writeSetting(sql, "round", {
+      ...state,
+      visits: { ...state.visits, ...visits },
+    });
   }
 
   /** Without `site`, returns the round that the screen would open. */

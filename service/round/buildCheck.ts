@@ -2,7 +2,7 @@ import { extent, sum } from "d3-array";
 import type { CheckFigures } from "@/types/place/check.types";
 import type { PendingCheck, Verdict } from "@/types/place/verdict.types";
 import type { Readout, RoundCheck } from "@/types/round/round.types";
-import type { Limits, Quantity } from "@/types/sensor/measurement.types";
+import type { Quantity } from "@/types/sensor/measurement.types";
 import { findExceededLimit } from "@/utils/sensor/limits";
 import { unionSpans } from "@/utils/time/spanSet";
 
@@ -23,7 +23,6 @@ function findNewestDoubt(
 export function buildCheck(
   { figures, verdict, longestExcursion }: PendingCheck,
   { reading, source }: Readout,
-  limits: Limits,
 ): RoundCheck {
   function getExtremes(quantity: Quantity): CheckFigures[Quantity] {
     const stored = figures[quantity];
@@ -35,7 +34,7 @@ export function buildCheck(
   }
 
   const exceededLimit =
-    (reading && findExceededLimit(reading, limits)) ??
+    (reading && findExceededLimit(reading, figures.limits)) ??
     longestExcursion?.kind ??
     verdict.spotExceedances.at(0)?.kind ??
     null;
@@ -57,6 +56,7 @@ export function buildCheck(
       limitValue: longestExcursion.limitValue,
       durationSeconds: longestExcursion.durationSeconds,
     },
+    excursionTotals: verdict.excursionTotals,
     unknownSeconds: sum(
       unionSpans(verdict.reasons),
       ({ from, to }) => to + 1 - from,

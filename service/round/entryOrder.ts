@@ -1,10 +1,16 @@
 import { sort } from "d3-array";
-import type { RoundEntry, RoundIssue } from "@/types/round/round.types";
+import type {
+  EntryStatus,
+  RoundEntry,
+  RoundIssue,
+} from "@/types/round/round.types";
+import { hasDoubt } from "@/utils/format/outcomeText";
 import { findExceededLimit, isLimitKind } from "@/utils/sensor/limits";
 
 const ISSUE_ORDER: RoundIssue[] = [
   "notRead",
   "notHeard",
+  "uncertainTimes",
   "incomplete",
   "unnoted",
   "downloadDue",
@@ -17,8 +23,11 @@ const ISSUE_ORDER: RoundIssue[] = [
 export function findMainIssue({
   status,
   alerts,
+  visit,
 }: RoundEntry): RoundIssue | undefined {
-  const conditions = [status, ...alerts];
+  const conditions: (EntryStatus | RoundIssue)[] = [status, ...alerts];
+  if (visit?.check && hasDoubt(visit.check.doubts))
+    conditions.push("uncertainTimes");
   return (
     conditions.find(isLimitKind) ??
     ISSUE_ORDER.find((issue) => conditions.includes(issue))

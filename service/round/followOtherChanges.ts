@@ -32,7 +32,7 @@ export function followManualDownloads(
         {
           source: "log",
           readAt: getCurrentTime(),
-          reading: advert ? findPresentReading(advert, visit) : null,
+          reading: advert ? findPresentReading(advert) : null,
         },
       ),
     });

@@ -1,26 +1,14 @@
 import { greatest, index } from "d3-array";
-import { NO_LIMITS } from "@/constants/limits";
 import { getLogRetentionSeconds } from "@/service/families/logRetention";
 import type { Place } from "@/types/place/place.types";
 import type { RoundMember, RoundState } from "@/types/round/round.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { labelPlaces } from "@/utils/place/distinctNames";
+import { isUnmonitored } from "@/utils/place/isUnmonitored";
 import { listSites } from "@/utils/place/sites";
 import { isBatteryLow } from "@/utils/sensor/battery";
-import { areLimitsEqual } from "@/utils/sensor/limits";
 import { sortByName } from "@/utils/sensor/sensorLookup";
 import { isRoundMember } from "@/utils/sensor/storedRecords";
-
-/** A fridge whose logger was taken out must not drop out of the check unnoticed. */
-function isUnmonitored(place: Place): boolean {
-  return (
-    place.sensorId === null &&
-    place.notInUseSince === null &&
-    place.recordCount > 0 &&
-    !place.hasImports &&
-    !areLimitsEqual(place.limits, NO_LIMITS)
-  );
-}
 
 function getDownloadDueTime(sensor: StoredSensor) {
   const retentionSeconds = getLogRetentionSeconds(sensor);

@@ -1,5 +1,6 @@
 import type { LogbookService } from "@/service/commands/logbook.service";
 import type { PlaceCheck } from "@/types/place/check.types";
+import type { LogbookEntry } from "@/types/place/logbook.types";
 import type { Round, RoundEntry, RoundState } from "@/types/round/round.types";
 import { AppError } from "@/utils/async/appError";
 import type { RoundStore } from "./RoundStore";
@@ -17,6 +18,23 @@ function serializeChecks(entries: RoundEntry[]): string {
     )
     .sort()
     .join();
+}
+
+/** `checks` are in the order of `entries`. */
+function signVisits(
+  entries: RoundEntry[],
+  checks: LogbookEntry[],
+): RoundState["visits"] {
+  const visits: RoundState["visits"] = {};
+  for (const [index, { place, visit }] of entries.entries()) {
+    const { id: entryId, enteredAt: signedAt, initials = "" } = checks[index];
+    if (visit)
+      visits[place.id] = {
+        ...visit,
+        signature: { entryId, initials, signedAt },
+      };
+  }
+  return visits;
 }
 
 /** Writes a logbook entry for each unsigned place. Rejects with `checkOutdated` unless `shown` is the present state. */
@@ -40,16 +58,7 @@ export async function signCheck(
   const written = await logbook.signChecks(
     entries.map(describeCheck),
     initials,
+    (sql, checks) => store.writeVisits(sql, signVisits(entries, checks)),
   );
-  const visits: RoundState["visits"] = {};
-  for (const [index, { place, visit }] of entries.entries()) {
-    const { id: entryId, enteredAt: signedAt } = written[index];
-    if (visit)
-      visits[place.id] = {
-        ...visit,
-        signature: { entryId, initials, signedAt },
-      };
-  }
-  store.updateVisits(visits);
-  await store.saveState();
+  store.updateVisits(signVisits(entries, written));
 }

@@ -44,7 +44,6 @@ export function trackChecks(
           readPendingCheck(sql, state, readout.readAt),
         ),
         readout,
-        place.limits,
       );
     // Meanwhile the visit may have been signed, or replaced by that of a new round.
     if (store.findVisit(place) !== visit) return;

@@ -58,21 +58,22 @@ function isBroadcastOnly({ sensor, nearby }: VisitTarget): boolean {
 /** Returns why a sensor that is in reach cannot be read now, or null when it can. */
 export function findWaitingCause(target: VisitTarget): UnreadCause | null {
   const { sensor, nearby, visit } = target;
-  if (isBroadcastOnly(target))
-    return findPresentReading(nearby, visit) ? null : "noReading";
-  return isLoggerBusy(nearby, sensor) ? "busy" : null;
+  if (!isBroadcastOnly(target))
+    return isLoggerBusy(nearby, sensor) ? "busy" : null;
+  const isFromThisRound = nearby.measuredAt.temperature >= visit.startedAt;
+  return isFromThisRound && findPresentReading(nearby) ? null : "noReading";
 }
 
 async function readSensor(
   {
     registry,
-    radio: { connections, downloads },
+    radio: { connections, downloads, nearby: tracker },
     onDownloaded,
   }: VisitDependencies,
   target: VisitTarget,
 ): Promise<Readout> {
   const { sensor, nearby, visit } = target;
-  const reading = findPresentReading(nearby, visit);
+  const reading = findPresentReading(nearby);
   const readAt = getCurrentTime();
   if (isBroadcastOnly(target)) {
     await storeSpotReading(registry, sensor.id, nearby);
@@ -89,7 +90,13 @@ async function readSensor(
         `The download ended with state=${job.state}`,
       );
     await onDownloaded();
-    return { source: "log", readAt, reading };
+    // Some families send the temperature in only some of their packets.
+    const latest = tracker.findSensor(nearby.deviceId) ?? nearby;
+    return {
+      source: "log",
+      readAt,
+      reading: reading ?? findPresentReading(latest),
+    };
   } finally {
     await connections.disconnectSensor();
   }

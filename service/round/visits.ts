@@ -50,16 +50,11 @@ export function completeVisit(visit: Visit, readout: Readout): Visit {
   };
 }
 
-/** Returns the advertised reading, unless it is old or was received before the round started. */
-export function findPresentReading(
-  nearby: NearbySensor,
-  { startedAt }: Visit,
-): Measurement | null {
+/** Returns the advertised reading, unless it is old. */
+export function findPresentReading(nearby: NearbySensor): Measurement | null {
   const { temperature, humidity } = getLatestReading(nearby);
   const isPresent =
-    temperature !== null &&
-    nearby.measuredAt.temperature >= startedAt &&
-    !isReadingOutdated(nearby, getCurrentTime());
+    temperature !== null && !isReadingOutdated(nearby, getCurrentTime());
   return isPresent ? { temperature, humidity } : null;
 }
 

@@ -1,22 +1,57 @@
 import { max } from "d3-array";
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { ALL_TIME } from "@/constants/time";
-import { findLastCheck } from "@/service/database/logbook.queries";
+import { readCheckCoverage } from "@/service/database/check.queries";
 import { listExcursions } from "@/service/excursions/listExcursions";
+import { getLatestLimits } from "@/service/logbook/limitTimeline";
 import {
   getRecordBounds,
   readPlaceHistory,
 } from "@/service/placeHistory/placeSources";
 import { readSpanFigures } from "@/service/placeHistory/placeStatistics";
 import { computeTotal } from "@/service/statistics/statistics";
+import type { TimeSpan } from "@/types/history/record.types";
 import type { QuantityAggregate } from "@/types/history/statistics.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { PendingCheck } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { containsTime, getCurrentTime } from "@/utils/time/timeSpan";
 import { readVerdict } from "./readVerdict";
 
 function pickExtremes(aggregate: QuantityAggregate | undefined) {
   return aggregate?.count ? { min: aggregate.min, max: aggregate.max } : null;
+}
+
+/** Records can arrive after their time was signed as incomplete, such as a replaced logger's. */
+async function findLateExcursionStart(
+  sql: SqlConnection,
+  state: PlaceState,
+  signedSpan: TimeSpan,
+): Promise<UnixSeconds | undefined> {
+  const excursions = await listExcursions(sql, state, signedSpan, {
+    order: "oldest",
+    maxCount: 1,
+  });
+  return excursions.at(0)?.firstAt;
+}
+
+/** `from` is null before the first check. It reaches back to an excursion that no check has shown. */
+async function readCheckStart(sql: SqlConnection, state: PlaceState) {
+  const { checkedUntil, incompleteFrom } = await readCheckCoverage(
+    sql,
+    state,
+    getCurrentTime() + CLOCK_TOLERANCE_SECONDS,
+  );
+  if (checkedUntil === null) return { checkedUntil, from: null };
+  const lateExcursionStart =
+    incompleteFrom === null
+      ? undefined
+      : await findLateExcursionStart(sql, state, {
+          from: incompleteFrom,
+          to: checkedUntil,
+        });
+  return { checkedUntil, from: lateExcursionStart ?? checkedUntil + 1 };
 }
 
 /** Reads what has happened since the last signed check, or since the first record when there is none. */
@@ -27,10 +62,8 @@ export async function readPendingCheck(
 ): Promise<PendingCheck> {
   const place = await readPlaceHistory(sql, state, ALL_TIME);
   const bounds = getRecordBounds(place);
-  const lastCheck = await findLastCheck(sql, state);
-  const checkedUntil = lastCheck?.figures?.newestRecordAt ?? null;
-  const from =
-    checkedUntil === null ? (bounds?.from ?? readAt) : checkedUntil + 1;
+  const start = await readCheckStart(sql, state);
+  const from = start.from ?? bounds?.from ?? readAt;
   const span = { from, to: Math.max(from, readAt, bounds?.to ?? 0) };
 
   const { buckets, spotBuckets, total, spotTotal } = await readSpanFigures(
@@ -53,12 +86,12 @@ export async function readPendingCheck(
   const coveredBuckets = hasLog ? buckets : [...buckets, ...spotBuckets];
   return {
     verdict,
-    lastCheck: lastCheck ?? null,
     longestExcursion: excursions.at(0) ?? null,
     figures: {
       span,
       newestRecordAt:
-        max(coveredBuckets, (bucket) => bucket.lastAt) ?? checkedUntil,
+        max(coveredBuckets, (bucket) => bucket.lastAt) ?? start.checkedUntil,
+      limits: getLatestLimits(state.limitPeriods).limits,
       temperature: pickExtremes(extremes?.temperature),
       humidity: pickExtremes(extremes?.humidity),
       status: verdict.status,

@@ -56,6 +56,40 @@ test("a withdrawn check covers nothing", async () => {
   expect((await readPendingCheck()).figures.temperature.min).toBe(100);
 });
 
+test("a check that was signed with the clock a month ahead covers nothing", async () => {
+  skipTime(30 * DAY_SECONDS);
+  await signCheck();
+  skipTime(-30 * DAY_SECONDS);
+  expect((await readPendingCheck()).figures.span.from).toBe(START_TIME + 1);
+});
+
+describe("a failure whose records arrive after its time was signed as incomplete", () => {
+  beforeEach(async () => {
+    await signCheck();
+    skipTime(2 * DAY_SECONDS);
+    await sensor.insertRows(buildRows(daysAgo(-4), daysAgo(-5)));
+    await signCheck();
+    await sensor.insertRows(
+      buildRows(daysAgo(-3) + 300, daysAgo(-4) - 300, [
+        [daysAgo(-3.25), daysAgo(-3.75), 19],
+      ]),
+    );
+  });
+
+  test("is shown by the next check", async () => {
+    expect((await readPendingCheck()).figures).toMatchObject({
+      span: { from: daysAgo(-3.25) },
+      temperature: { max: 1900 },
+      status: "outOfRange",
+    });
+  });
+
+  test("is shown only once", async () => {
+    await signCheck();
+    expect((await readPendingCheck()).figures.span.from).toBe(daysAgo(-5) + 1);
+  });
+});
+
 test("the report's days show who checked, with the figures signed", async () => {
   await signCheck();
   expect(

@@ -1,7 +1,11 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import { findMainIssue } from "@/service/facade/round.facade";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { createLocalization } from "@/tests/support/localization";
+import { buildLoggerSpec, LOGGERS } from "@/tests/support/loggers";
 import { repeatValue } from "@/tests/support/logs";
 import { accessPlace } from "@/tests/support/placeFixtures";
+import { printReport } from "@/tests/support/reportFixtures";
 import {
   buildFridge,
   findPreset,
@@ -18,6 +22,7 @@ import {
   skipTime,
   START_TIME,
 } from "@/tests/support/virtualTime";
+import { describeCheckEntry } from "@/utils/format/logbook/observationText";
 
 registerVirtualTime();
 
@@ -146,6 +151,20 @@ describe("signing a round with a dead sensor", () => {
     ]).toEqual(["CD", "signed"]);
   });
 
+  test("keeps the signature when the app is killed as soon as the entries are stored", async () => {
+    const { database } = app.core;
+    const { runTransaction } = database;
+    jest
+      .spyOn(database, "runTransaction")
+      // The first transaction stores the initials, the second the entries.
+      .mockImplementationOnce(runTransaction)
+      .mockImplementationOnce(runTransaction)
+      .mockRejectedValue(new Error("The process was killed"));
+    await Promise.allSettled([signRound(app)]);
+    const { facade } = await app.restartApp();
+    expect(facade.round.getRound().status).toBe("signed");
+  });
+
   test("twice at once writes one entry", async () => {
     await Promise.allSettled([signRound(app), signRound(app)]);
     expect(await readSignedFigures(app, "0")).toHaveLength(1);
@@ -200,4 +219,61 @@ test("a note that is written just before signing counts in the check", async () 
   expect(await readSignedFigures(app)).toMatchObject([
     { excursionCount: 1, unnotedExcursionCount: 0 },
   ]);
+});
+
+test("the summary names uncertain times, also at a place without limits", async () => {
+  const fridge = buildFridge([5, 5, 5], { alarms: null });
+  fridge.log.splice(1, 0, [4_000_000_000, 5, 50]);
+  expect(findMainIssue(getEntry(await runRound([fridge])))).toBe(
+    "uncertainTimes",
+  );
+});
+
+test("a logger whose broadcasts are encrypted is read, with no present temperature", async () => {
+  const logger = LOGGERS.find(({ label }) => label === "xiaomi LYWSD03MMC");
+  const app = await runRound([buildLoggerSpec(logger, 5, START_TIME - 30)]);
+  expect(getEntry(app).visit.readout).toMatchObject({
+    source: "log",
+    reading: null,
+  });
+});
+
+test("a logger that sends only its humidity during the round keeps the temperature of seconds before", async () => {
+  const logger = LOGGERS.find(({ label }) => label === "xiaomi LYWSD02");
+  const app = await launchRound([buildLoggerSpec(logger, 5, START_TIME - 30)]);
+  jest.spyOn(app.device.firmware, "buildAdvert").mockReturnValue({
+    localName: "LYWSD02",
+    serviceData: {
+      "0000fe95-0000-1000-8000-00805f9b34fb": Buffer.from(
+        "40205b0401061002f401",
+        "hex",
+      ),
+    },
+  });
+  await advanceTime(2000);
+  await runUntilSettled(app.facade.round.startRound());
+  expect(getEntry(app).visit.readout.reading).toEqual({
+    temperature: 1800,
+    humidity: 5000,
+  });
+});
+
+describe("a signed 8.04 °C against a limit of 8 keeps its second decimal", () => {
+  let app;
+  beforeEach(async () => {
+    app = await runRound([buildFridge([5, 8.04, 5])]);
+    await signRound(app);
+    await accessFridge(app).setLimits({ temperatureHigh: 1000 });
+  });
+
+  test("in the logbook", async () => {
+    const [figures] = await readSignedFigures(app);
+    expect(
+      describeCheckEntry(figures, createLocalization()).details.join(),
+    ).toContain("8.04");
+  });
+
+  test("in the report", async () => {
+    expect((await printReport(app)).text).toContain("AB · 5.0 (5.0 to 8.04)");
+  });
 });

@@ -3,7 +3,7 @@ import {
   launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
-import { accessPlace } from "@/tests/support/placeFixtures";
+import { accessPlace, addLogger } from "@/tests/support/placeFixtures";
 import {
   buildFridge,
   findPreset,
@@ -99,6 +99,19 @@ describe("a fridge that has been read", () => {
     await runUntilSettled(app.facade.round.startRound());
     expect(getOutcomes(app)).toEqual({ null: "noSensor", 1: "read" });
   });
+
+  test.each([
+    ["has no records yet", null],
+    ["was once removed from the round", false],
+  ])(
+    "stays in the round with a replacement that %s",
+    async (_label, isRoundMember) => {
+      const spare = await addLogger(app, { name: "Spare", rows: [] });
+      await app.core.registry.updateProfile(spare.id, { isRoundMember });
+      await fridge.putSensor(spare, START_TIME);
+      expect(getEntry(app, "id of Spare")?.place.id).toBe(fridge.id);
+    },
+  );
 
   test("is not waited for while it is not in use", async () => {
     await fridge.applyChange({ type: "notInUse", from: START_TIME, to: null });

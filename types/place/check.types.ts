@@ -1,6 +1,7 @@
 import type { TimeSpan } from "@/types/history/record.types";
 import type {
   Hundredths,
+  Limits,
   Measurement,
   Quantity,
   UnixSeconds,
@@ -17,6 +18,8 @@ export interface CheckFigures extends Extremes {
   span: TimeSpan;
   /** The next check starts after this record, so that none is left out. */
   newestRecordAt: UnixSeconds | null;
+  /** Those in force at the check. They decide how many decimals its figures show. */
+  limits: Limits;
   presentReading: Measurement | null;
   status: VerdictStatus;
   excursionCount: number | null;

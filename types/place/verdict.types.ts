@@ -47,7 +47,6 @@ export interface Verdict {
 /** What the next signed check of a place would cover. */
 export interface PendingCheck {
   verdict: Verdict;
-  lastCheck: LogbookEntry<"check"> | null;
   longestExcursion: Excursion | null;
   /** The extremes include spot readings. */
   figures: Omit<CheckFigures, "presentReading">;

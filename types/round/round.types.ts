@@ -1,6 +1,9 @@
 import type { ErrorCode, ErrorInfo } from "@/types/common/error.types";
 import type { TimeEvidence } from "@/types/history/evidence.types";
-import type { LimitRun } from "@/types/history/excursion.types";
+import type {
+  ExcursionTotals,
+  LimitRun,
+} from "@/types/history/excursion.types";
 import type { CheckFigures } from "@/types/place/check.types";
 import type { Place, PlaceId } from "@/types/place/place.types";
 import type {
@@ -36,6 +39,7 @@ export interface RoundCheck {
     LimitRun,
     "kind" | "limitValue" | "durationSeconds"
   > | null;
+  excursionTotals: ExcursionTotals | null;
   /** The time in use that was not both measured and judged. */
   unknownSeconds: number;
   /** The newest span of each kind. */
@@ -118,7 +122,8 @@ export interface RoundEntry extends RoundMember {
   alerts: PlaceAlert[];
 }
 
-export type RoundIssue = PlaceAlert | "notRead" | "incomplete" | "noLimits";
+export type RoundIssue =
+  PlaceAlert | "notRead" | "uncertainTimes" | "incomplete" | "noLimits";
 
 /** Today's round of one site. */
 export interface Round {

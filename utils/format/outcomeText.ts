@@ -20,7 +20,7 @@ function describeClock(
 export function hasDoubt({
   uncertainSpans,
   setAsideSpans,
-}: DownloadOutcome): boolean {
+}: Pick<DownloadOutcome, "uncertainSpans" | "setAsideSpans">): boolean {
   return uncertainSpans.length + setAsideSpans.length > 0;
 }
 

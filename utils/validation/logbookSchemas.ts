@@ -36,6 +36,7 @@ const extremesSchema = v.nullable(
 const checkFiguresSchema = v.object({
   span: spanSchema,
   newestRecordAt: nullableUnsignedSchema,
+  limits: limitsSchema,
   presentReading: v.nullable(measurementSchema),
   temperature: extremesSchema,
   humidity: extremesSchema,

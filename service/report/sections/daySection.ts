@@ -10,6 +10,8 @@ import type {
 } from "@/types/export/report.types";
 import type { HistoryView } from "@/types/history/statistics.types";
 import type { LogbookEntry } from "@/types/place/logbook.types";
+import type { Hundredths } from "@/types/sensor/measurement.types";
+import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 import { buildStatisticColumns, formatStatisticCells } from "./figures";
 import { groupConsecutive } from "./groupConsecutive";
 
@@ -28,13 +30,16 @@ function describeCheck(
       text: `${signature} · ${t("logbook.check.notRead")}`,
       font: "strong",
     };
-  const result = t("report.day.checkFigures", {
-    reading: formatter.formatValue(
+  const formatTemperature = (value: Hundredths | null = null) =>
+    formatter.formatValue(
       "temperature",
-      figures.presentReading?.temperature,
-    ),
-    min: formatter.formatValue("temperature", figures.temperature?.min),
-    max: formatter.formatValue("temperature", figures.temperature?.max),
+      value,
+      getReadingDecimalCount("temperature", value, formatter.unit, figures),
+    );
+  const result = t("report.day.checkFigures", {
+    reading: formatTemperature(figures.presentReading?.temperature),
+    min: formatTemperature(figures.temperature?.min),
+    max: formatTemperature(figures.temperature?.max),
   });
   return `${signature} · ${result}`;
 }

@@ -5,6 +5,7 @@ import type { LogbookItem } from "@/types/place/logbookItem.types";
 import type { EntryText } from "@/types/place/logbookText.types";
 import type { NoteSubject } from "@/types/place/note.types";
 import { describeExcursion } from "@/utils/format/limitText";
+import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 
 function describeSubject(
   { kind, limitValue }: NoteSubject,
@@ -48,7 +49,11 @@ export function describeCheckEntry(
   const details: string[] = [];
   for (const quantity of QUANTITIES) {
     const formatValue = (value: number) =>
-      formatter.formatQuantity(quantity, value);
+      formatter.formatQuantity(
+        quantity,
+        value,
+        getReadingDecimalCount(quantity, value, formatter.unit, figures),
+      );
     const reading = figures.presentReading?.[quantity] ?? null;
     const extremes = figures[quantity];
     if (reading !== null)
