@@ -17,11 +17,11 @@ export const backup = {
       "Erstellt: {{time}}. Sie enthält {{sensors}}, {{records}} und {{entries}}. Sie wird mit den Daten dieses Telefons vereint; nichts geht verloren.",
     entries_one: "{{count, grouped}} Logbucheintrag",
     entries_other: "{{count, grouped}} Logbucheinträge",
-    restored: "Sicherung eingelesen",
-    stopped: "Einlesen abgebrochen",
+    restored: "Sicherung wieder\u00adhergestellt",
+    stopped: "Wieder\u00adherstellung abgebrochen",
     nothingRestored:
       "Aus der Sicherung wurde nichts auf dieses Telefon übernommen.",
     partlyRestored:
-      "Vollständig eingelesene Sensoren: {{restored}} von {{total}}. Grenzwerte und Notizen können fehlen. Stellen Sie dieselbe Datei erneut wieder her, um den Rest zu ergänzen.",
+      "Vollständig wieder\u00adhergestellte Sensoren: {{restored}} von {{total}}. Grenzwerte und Notizen können fehlen. Stellen Sie dieselbe Datei erneut wieder her, um den Rest zu ergänzen.",
   },
 };

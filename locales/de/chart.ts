@@ -3,9 +3,9 @@ export const chart = {
     title: "Diagramm",
     emptyTitle: "Noch kein Verlauf heruntergeladen",
     emptyConnected:
-      "Laden Sie die Aufzeichnung herunter, um sie hier zu sehen.",
+      "Laden Sie den Verlauf herunter, um ihn hier zu sehen.",
     emptyDisconnected:
-      "Verbinden Sie sich mit dem Sensor, um seine Aufzeichnung herunterzuladen.",
+      "Verbinden Sie sich mit dem Sensor, um seinen Verlauf herunterzuladen.",
     download: "Herunter\u00adladen",
     noRecords: "Keine Datensätze in diesem Zeitraum.",
     cursorHint:
@@ -28,7 +28,7 @@ export const chart = {
     outdated: "Der neueste Datensatz ist über einen Tag alt: {{time}}.",
     verdictPending: "Wird ermittelt",
     verdictSpan: "Für {{span}}",
-    setLimits: "Grenzwerte festlegen",
+    setLimits: "Grenzwerte setzen",
   },
   compare: {
     title: "Vergleichen",

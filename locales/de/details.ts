@@ -72,7 +72,7 @@ export const details = {
     action: "Diesen Sensor entfernen",
     title: "Diesen Sensor entfernen?",
     message:
-      "Alles, was dieses Telefon über {{name}} speichert, wird gelöscht: Messwerte, Notizen, Kontrollen, Grenzwerte, Name und Passwort. Der Sensor selbst bleibt unverändert. Das lässt sich nicht rückgängig machen.",
+      "Alles, was dieses Telefon über {{name}} speichert, wird gelöscht: Datensätze, Notizen, Kontrollen, Grenzwerte, Name und Passwort. Der Sensor selbst bleibt unverändert. Das lässt sich nicht rückgängig machen.",
     interlinkedMessage:
       "Datensätze und Passwort von {{name}} werden gelöscht, in jeder Messstelle, in der er war. Name, Messstellen und Logbuch\u00adeinträge bleiben, weil andere Verläufe davon abhängen. Das lässt sich nicht rückgängig machen.",
     also: "Auch den Sensor samt Grenzwerten, Kontrollen und Passwort entfernen",

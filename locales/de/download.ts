@@ -55,7 +55,7 @@ export const download = {
     setAside_other: "{{count, grouped}} Datensätze zurückgestellt.",
     loggedWithin: "Aufgezeichnet irgendwann im Zeitraum {{span}}.",
     loggedBefore: "Aufgezeichnet irgendwann vor dem {{time}}.",
-    size: "Mögliche Abweichung: etwa {{duration}}.",
+    size: "Möglicher Zeitfehler: etwa {{duration}}.",
     cause: {
       flatBattery: "Die Batterie war vielleicht leer (etwa {{duration}}).",
       clocksDisagree:

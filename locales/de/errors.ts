@@ -6,20 +6,20 @@ export const errors = {
     permissionDenied:
       "Dewline darf Bluetooth nicht verwenden. Erlauben Sie es in den Einstellungen des Telefons.",
     locationOff:
-      "Der Standort ist aus. Schalten Sie ihn ein und versuchen Sie es erneut.",
+      "Die Standort\u00adfunktion ist aus. Schalten Sie sie ein und versuchen Sie es erneut.",
     connectTimeout:
       "Der Sensor ist nicht erreichbar. Gehen Sie näher heran und versuchen Sie es erneut.",
     connectFailed:
-      "Die Verbindung ist fehlgeschlagen. Vielleicht nutzt ein anderes Telefon den Sensor.",
+      "Die Verbindung ist fehlgeschlagen. Vielleicht nutzt ein anderes Telefon den Sensor. Versuchen Sie es gleich erneut.",
     connectionBusy:
       "Ein Download oder Rundgang läuft. Warten Sie oder halten Sie ihn an.",
-    disconnected: "Die Verbindung zum Sensor ist abgebrochen.",
+    disconnected: "Die Verbindung zum Sensor ist abgebrochen. Gehen Sie näher heran und versuchen Sie es erneut.",
     notConnected: "Der Sensor ist nicht verbunden. Verbinden Sie sich zuerst.",
-    serviceMissing: "Der Sensor hat seinen Verlauf nicht angeboten.",
+    serviceMissing: "Der Sensor hat seinen Verlauf nicht angeboten. Versuchen Sie die App des Herstellers.",
     logEncrypted:
       "Die Firmware dieses Sensors verschlüsselt seinen Verlauf. Nur die App des Herstellers kann ihn herunterladen.",
     characteristicMissing:
-      "Der Firmware dieses Sensors fehlt eine Funktion, die Dewline braucht.",
+      "Der Firmware dieses Sensors fehlt eine Funktion, die Dewline braucht. Versuchen Sie die App des Herstellers.",
     pairingFailed:
       "Die Kopplung ist fehlgeschlagen. Prüfen Sie die PIN und versuchen Sie es erneut.",
     passwordRequired: "Geben Sie das Passwort des Sensors ein.",
@@ -28,9 +28,9 @@ export const errors = {
       "Der Sensor hat das neue Passwort nicht übernommen. Versuchen Sie es erneut.",
     authTimeout: "Keine Antwort vom Sensor",
     lockedOut: "Zu viele Versuche. Warten Sie 30 Sekunden.",
-    responseTimeout: "Der Sensor antwortet nicht mehr.",
-    requestRefused: "Der Sensor hat die Anfrage abgelehnt.",
-    invalidResponse: "Die Antwort des Sensors war nicht lesbar.",
+    responseTimeout: "Der Sensor antwortet nicht mehr. Gehen Sie näher heran und versuchen Sie es erneut.",
+    requestRefused: "Der Sensor hat die Anfrage abgelehnt. Verbinden Sie sich neu und versuchen Sie es erneut.",
+    invalidResponse: "Die Antwort des Sensors war nicht lesbar. Gehen Sie näher heran und versuchen Sie es erneut.",
     writeLost:
       "Die Änderung wurde nicht an den Sensor gesendet. Speichern Sie sie bei bestehender Verbindung erneut.",
     readBackMismatch:
@@ -46,8 +46,8 @@ export const errors = {
     transferIncomplete:
       "Zu viele Datensätze gingen unterwegs verloren. Gehen Sie näher heran und versuchen Sie es erneut.",
     tooManyRecords:
-      "Der Sensor bietet mehr Datensätze an, als ein Logger fassen kann. Dewline stoppt bei 2.000.000 pro Download.",
-    interrupted: "Dewline wurde während des Downloads geschlossen.",
+      "Der Sensor bietet mehr Datensätze an, als er fassen kann. Dewline stoppt bei 2.000.000 pro Download.",
+    interrupted: "Dewline wurde während des Downloads geschlossen. Ein neuer Download holt den Rest.",
     cancelled: "Abgebrochen.",
     taskBusy:
       "Dewline stellt noch Daten wieder her, importiert oder löscht sie. Versuchen Sie es danach erneut.",
@@ -66,15 +66,15 @@ export const errors = {
     checkOutdated:
       "Der Rundgang hat sich geändert. Prüfen Sie die Werte erneut, bevor Sie abzeichnen.",
     reportTooLarge:
-      "Ein Bericht umfasst höchstens 15.000 Sensortage, etwa 40 Sensoren für ein Jahr. Wählen Sie einen kürzeren Zeitraum oder weniger Sensoren.",
-    backupForeign: "Diese Datei ist keine Dewline-Sicherung.",
+      "Ein Bericht umfasst höchstens 15.000 Tage an Datensätzen, etwa 40 Messstellen für ein Jahr. Wählen Sie einen kürzeren Zeitraum oder weniger Messstellen.",
+    backupForeign: "Diese Datei ist keine Dewline-Sicherung. Wählen Sie eine Datei mit der Endung .dewline.",
     backupTooNew:
       "Diese Sicherung stammt von einer neueren Dewline-Version. Aktualisieren Sie zuerst die App.",
-    backupTooLarge: "Diese Datei überschreitet die Grenze von 2 GB.",
+    backupTooLarge: "Diese Datei überschreitet die Grenze von 2 GB. Wählen Sie eine andere Sicherung.",
     backupTruncated:
       "Diese Sicherung ist unvollständig. Kopieren Sie die Datei erneut.",
     backupDamaged:
-      "Diese Sicherung ist beschädigt oder wurde bearbeitet. Es wurde nichts wiederhergestellt.",
+      "Diese Sicherung ist beschädigt oder wurde bearbeitet. Es wurde nichts wiederhergestellt. Wählen Sie eine andere Sicherung.",
     unexpected: "Ein Fehler ist aufgetreten. Versuchen Sie es erneut.",
   },
 };

@@ -15,7 +15,7 @@ export const excursions = {
     showAll: "Alle Abwei\u00adchungen anzeigen",
     refreshing: "Abweichungen und Ergebnis werden ermittelt",
     summedFacts:
-      "{{duration}} in {{total, grouped}} kurzen Phasen · Spitze {{peak}}",
+      "{{duration}} in {{total, grouped}} kurzen Verlet\u00adzungen · Spitze {{peak}}",
     filter: {
       label: "Anzeigen",
       unnoted: "Ohne Notiz",
@@ -50,6 +50,6 @@ export const excursions = {
     longestAndFarthest: "Längste und stärkste",
     saving: "Notiz wird gespeichert",
     message:
-      "Eine Notiz ist Teil des Nachweises. Zum Korrigieren ziehen Sie sie im Logbuch der Messstelle zurück.",
+      "Eine Notiz lässt sich nicht ändern. Zum Korrigieren ziehen Sie sie im Logbuch der Messstelle zurück.",
   },
 };

@@ -89,7 +89,6 @@ export const limits = {
   },
   bulkLimits: {
     title: "Grenzwerte setzen",
-    sensors: "Sensoren",
     hint: "Sind beide Grenzwerte einer Größe aus, bleibt sie auf jedem Sensor unverändert.",
     passwordHint:
       "Nur für ausgewählte Sensoren nötig, für die dieses Telefon keines kennt.",

@@ -28,7 +28,7 @@ export const list = {
       bluetoothOff:
         "Schalten Sie Bluetooth ein. Die Suche startet dann von selbst.",
       locationOff:
-        "Der Standort ist aus. Android empfängt Bluetooth-Sensoren nur, wenn er an ist. Schalten Sie ihn ein und aktualisieren Sie.",
+        "Die Standort\u00adfunktion ist aus. Android empfängt Bluetooth-Sensoren nur, wenn sie an ist. Schalten Sie sie ein und aktualisieren Sie.",
       bluetoothUnsupported:
         "Dieses Gerät unterstützt kein Bluetooth Low Energy.",
       scanFailed:

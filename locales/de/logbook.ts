@@ -45,7 +45,7 @@ export const logbook = {
     },
     check: {
       title: "Kontrolle: {{result}}",
-      notRead: "Nicht ausgelesen",
+      notRead: "Nicht gelesen",
       present: "Messwert: {{value}}",
       extremes: "Minimum {{min}}, Maximum {{max}}",
     },
@@ -60,9 +60,9 @@ export const logbook = {
         "Er gilt nicht mehr, bleibt aber durchgestrichen im Logbuch und in Berichten.",
     },
     reinstate: {
-      action: "Wieder\u00adherstellen",
-      label: "Wiederherstellen: {{entry}}",
-      title: "Diesen Eintrag wieder\u00adherstellen?",
+      action: "Reakti\u00advieren",
+      label: "Reaktivieren: {{entry}}",
+      title: "Diesen Eintrag reakti\u00advieren?",
       message: "Er gilt wieder. Dass er zurückgezogen war, bleibt im Logbuch.",
     },
     saved: "Im Logbuch gespeichert",

@@ -26,7 +26,7 @@ export const places = {
     goneMessage:
       "Ihr Sensor wurde entfernt oder einem aus der Sicherung zugeordnet.",
     changes: "Änderung eintragen",
-    noMatch: "Kein Treffer.",
+    noMatch: "Kein Treffer. Versuchen Sie einen Teil des Namens.",
   },
   site: {
     title: "Standort",

@@ -23,12 +23,12 @@ export const recovery = {
     part: {
       title: "Einige Daten waren nicht lesbar",
       message:
-        "Dewline hat {{records}} gerettet. Spielen Sie eine Sicherung ein, um Fehlendes zu ergänzen.",
+        "Dewline hat {{records}} gerettet. Stellen Sie eine Sicherung wieder her, um Fehlendes zu ergänzen.",
     },
     nothing: {
       title: "Nichts war lesbar",
       message:
-        "Dewline ist leer gestartet. Spielen Sie eine Sicherung ein und lesen Sie dann Ihre Sensoren neu aus.",
+        "Dewline ist leer gestartet. Stellen Sie eine Sicherung wieder her und lesen Sie dann Ihre Sensoren neu aus.",
     },
     lost_one: "{{name}}: {{count, grouped}} Datensatz fehlt",
     lost_other: "{{name}}: {{count, grouped}} Datensätze fehlen",
@@ -40,7 +40,7 @@ export const recovery = {
       sensors:
         "Angaben zu einigen Sensoren fehlen. Prüfen Sie ihre Namen in den gespeicherten Daten.",
       logbook:
-        "Einige Grenzwerte, Notizen oder Orte fehlen, Ergebnisse können sich daher geändert haben. Prüfen Sie sie, bevor Sie einen Bericht teilen.",
+        "Einige Grenzwerte, Notizen oder Messstellen fehlen, Ergebnisse können sich daher geändert haben. Prüfen Sie sie, bevor Sie einen Bericht teilen.",
       settings: "Einstellungen oder der letzte Rundgang fehlen.",
     },
   },

@@ -52,7 +52,7 @@ export const round = {
       noReading:
         "Er wird empfangen, sendet aber keine lesbare Temperatur. Prüfen Sie Fühler und Verschlüs\u00adselung.",
       needsConsent:
-        "Dieser Sensor löscht seinen Speicher, wenn die Verbindung abbricht.",
+        "Dieser Sensor löscht seine Aufzeichnung, wenn die Verbindung abbricht.",
       outdated:
         "Der Wert ist über zwei Stunden alt und nicht abgezeichnet. Lesen Sie ihn erneut aus.",
       noSensor:
@@ -73,7 +73,7 @@ export const round = {
     since: "Seit {{time}}",
     logRead_one: "Gelesen um {{time}} · {{count, grouped}} neuer Datensatz",
     logRead_other: "Gelesen um {{time}} · {{count, grouped}} neue Datensätze",
-    spotRead: "Gelesen um {{time}} · Einzelwerte, kein Verlauf",
+    spotRead: "Gelesen um {{time}} · Einzelwerte, keine Aufzeichnung",
     lastChecked: "Letzte Kontrolle: {{time}}",
     neverChecked: "Noch keine Werte abgezeichnet",
     remove: "Entfernen",

@@ -2,8 +2,8 @@ export const chart = {
   chart: {
     title: "Chart",
     emptyTitle: "No history downloaded yet",
-    emptyConnected: "Download this sensor's log to see it here.",
-    emptyDisconnected: "Connect to the sensor to download its log.",
+    emptyConnected: "Download this sensor's history to see it here.",
+    emptyDisconnected: "Connect to the sensor to download its history.",
     download: "Download",
     noRecords: "No records in this period.",
     cursorHint: "Drag across the chart to read a record. Pinch to zoom.",

@@ -31,7 +31,7 @@ export const download = {
     lastDownload: "Last download",
     consentTitle: "Stay close to this sensor",
     consentMessage:
-      "Its firmware is older than 3.29.3. If the link drops during the download, the sensor erases its log.",
+      "Its firmware is older than 3.29.3. If the connection drops during the download, the sensor erases its log.",
     consentConfirm: "Download anyway",
   },
   setAside: {
@@ -46,7 +46,7 @@ export const download = {
   doubt: {
     legend: "Uncertain times",
     reportLegend: "Yellow: uncertain times",
-    toast: "{{name}}: some times are in doubt.",
+    toast: "{{name}}: some times are uncertain.",
     uncertain: "Uncertain times: {{span}}.",
     setAside_one: "{{count, grouped}} record set aside.",
     setAside_other: "{{count, grouped}} records set aside.",
@@ -63,7 +63,7 @@ export const download = {
       missingRecords:
         "The sensor's clock jumped, and the records that would explain it are missing.",
       failedCheck:
-        "The sensor's log did not pass Dewline's checks. Download it again.",
+        "The sensor's log could not be verified. Download it again.",
       invalidStamp: "The sensor gave an impossible date.",
       conflict: "Other records have the same time.",
       unfinishedDownload:

@@ -8,25 +8,25 @@ export const errors = {
     connectTimeout:
       "The sensor could not be reached. Move closer and try again.",
     connectFailed:
-      "The connection failed. Another phone may be using the sensor.",
+      "The connection failed. Another phone may be using the sensor. Try again in a moment.",
     connectionBusy:
       "A download or a round is running. Wait for it, or stop it.",
-    disconnected: "The connection to the sensor was lost.",
+    disconnected: "The connection to the sensor was lost. Move closer and try again.",
     notConnected: "The sensor is not connected. Connect to it first.",
-    serviceMissing: "The sensor did not offer its history.",
+    serviceMissing: "The sensor did not offer its history. Try the maker's app.",
     logEncrypted:
       "This sensor's firmware encrypts its log. Only the maker's app can download it.",
     characteristicMissing:
-      "This sensor's firmware lacks a feature that Dewline needs.",
+      "This sensor's firmware lacks a feature that Dewline needs. Try the maker's app.",
     pairingFailed: "Pairing failed. Check the PIN and try again.",
     passwordRequired: "Enter the sensor's password.",
     wrongPassword: "Wrong password",
     passwordUnchanged: "The sensor did not take the new password. Try again.",
     authTimeout: "No answer from the sensor",
     lockedOut: "Too many tries. Wait 30 seconds.",
-    responseTimeout: "The sensor stopped answering.",
-    requestRefused: "The sensor refused the request.",
-    invalidResponse: "The sensor's answer could not be read.",
+    responseTimeout: "The sensor stopped answering. Move closer and try again.",
+    requestRefused: "The sensor refused the request. Connect again, then retry.",
+    invalidResponse: "The sensor's answer could not be read. Move closer and try again.",
     writeLost:
       "The change was never sent to the sensor. Save it again while connected.",
     readBackMismatch:
@@ -38,12 +38,12 @@ export const errors = {
     intervalUnsupported:
       "This firmware cannot use that interval without changing how often it logs. Choose a longer one.",
     consentRequired:
-      "This sensor erases its log if the link drops. Download it from its details.",
+      "This sensor erases its log if the connection drops. Download it from its details.",
     transferIncomplete:
       "Too many records were lost on the way. Move closer and try again.",
     tooManyRecords:
-      "The sensor offers more records than a logger can hold. Dewline stops at 2,000,000 a download.",
-    interrupted: "Dewline was closed during the download.",
+      "The sensor offers more records than it can hold. Dewline stops at 2,000,000 a download.",
+    interrupted: "Dewline was closed during the download. Download again to fetch the rest.",
     cancelled: "Cancelled.",
     taskBusy:
       "Dewline is still restoring, importing or deleting data. Try again when that has finished.",
@@ -59,14 +59,14 @@ export const errors = {
     checkOutdated:
       "The round has changed. Look at its figures again before you sign.",
     reportTooLarge:
-      "A report holds at most 15,000 sensor-days, such as 40 sensors for a year. Choose a shorter period or fewer sensors.",
-    backupForeign: "This file is not a Dewline backup.",
+      "A report holds at most 15,000 days of records, such as 40 places for a year. Choose a shorter period or fewer places.",
+    backupForeign: "This file is not a Dewline backup. Choose a file that ends in .dewline.",
     backupTooNew:
       "This backup was made by a newer version of Dewline. Update the app first.",
-    backupTooLarge: "This file is larger than the limit of 2 GB.",
+    backupTooLarge: "This file is larger than the limit of 2 GB. Choose another backup.",
     backupTruncated: "This backup is cut short. Copy the file again.",
     backupDamaged:
-      "This backup is damaged or was edited. Nothing was restored.",
+      "This backup is damaged or was edited. Nothing was restored. Choose another backup.",
     unexpected: "Something went wrong. Try again.",
   },
 };

@@ -50,6 +50,6 @@ export const excursions = {
     longestAndFarthest: "Longest, with the worst peak",
     saving: "Saving the note",
     message:
-      "A note is part of the record. To correct one, withdraw it in the place's logbook.",
+      "A note cannot be edited. To correct one, withdraw it in the place's logbook.",
   },
 };

@@ -82,7 +82,6 @@ export const limits = {
   },
   bulkLimits: {
     title: "Set limits",
-    sensors: "Sensors",
     hint: "A quantity with both limits off stays as it is on each sensor.",
     passwordHint:
       "Needed only for ticked sensors that this phone has none for.",

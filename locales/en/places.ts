@@ -26,7 +26,7 @@ export const places = {
     goneMessage:
       "Its sensor was forgotten, or was matched with a restored one.",
     changes: "Record a change",
-    noMatch: "Nothing matches.",
+    noMatch: "Nothing matches. Try part of a name.",
   },
   site: {
     title: "Site",

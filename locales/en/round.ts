@@ -50,7 +50,7 @@ export const round = {
       busy: "It accepts no connection. Another phone may be using it.",
       noReading:
         "It is heard, but sends no readable temperature. Check its probe and its encryption.",
-      needsConsent: "This sensor erases its log if the link drops.",
+      needsConsent: "This sensor erases its log if the connection drops.",
       outdated:
         "Its reading is over two hours old and was not signed. Read it again.",
       noSensor:
@@ -71,7 +71,7 @@ export const round = {
     since: "Since {{time}}",
     logRead_one: "Read at {{time}} · {{count, grouped}} new record",
     logRead_other: "Read at {{time}} · {{count, grouped}} new records",
-    spotRead: "Read at {{time}} · single readings, no log",
+    spotRead: "Read at {{time}} · spot readings, no log",
     lastChecked: "Last check: {{time}}",
     neverChecked: "No figures signed yet",
     remove: "Remove",

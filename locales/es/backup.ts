@@ -15,8 +15,8 @@ export const backup = {
     confirmTitle: "¿Restaurar esta copia?",
     confirmMessage:
       "Creada el {{time}}. Contiene {{sensors}}, {{records}} y {{entries}}. Se combinará con los datos de este teléfono sin perder nada.",
-    entries_one: "{{count, grouped}} entrada del diario",
-    entries_other: "{{count, grouped}} entradas del diario",
+    entries_one: "{{count, grouped}} entrada de la bitácora",
+    entries_other: "{{count, grouped}} entradas de la bitácora",
     restored: "Copia restaurada",
     stopped: "Restauración detenida",
     nothingRestored: "No se añadió nada de la copia a este teléfono.",

@@ -16,7 +16,7 @@ export const chart = {
     later: "Después",
     reset: "Restablecer zoom",
     spotNotice:
-      "Son lecturas puntuales recibidas por el teléfono, no un registro continuo.",
+      "Son lecturas puntuales recibidas por el teléfono, no un historial continuo.",
     summary:
       "{{quantity}}, {{span}}: mínimo {{min}}, máximo {{max}}, media {{mean}}.",
     rangeLegend: "Del mínimo al máximo de cada hora",

@@ -24,7 +24,7 @@ export const download = {
       behind:
         "El reloj del sensor va {{duration}} atrasado respecto a este teléfono.",
       restarted:
-        "El reloj del sensor cuenta desde su último reinicio, por ejemplo un cambio de pila.",
+        "El reloj del sensor cuenta desde su último reinicio, por ejemplo un cambio de batería.",
     },
     placeRecords:
       "Los gráficos y la exportación muestran {{place}}: {{records}}.",
@@ -57,11 +57,11 @@ export const download = {
     size: "Las horas pueden desviarse aproximadamente {{duration}}.",
     cause: {
       flatBattery:
-        "Puede que la pila haya estado agotada aproximadamente {{duration}}.",
+        "Puede que la batería haya estado agotada aproximadamente {{duration}}.",
       clocksDisagree:
         "Los relojes del sensor y del teléfono difieren aproximadamente {{duration}}. Puede que la fecha o la hora del teléfono fuera incorrecta.",
       clockRestarted:
-        "El reloj del sensor se reinició, probablemente al cambiar la pila.",
+        "El reloj del sensor se reinició, probablemente al cambiar la batería.",
       clockChanged:
         "Puede que otra aplicación haya cambiado el reloj del sensor.",
       missingRecords:

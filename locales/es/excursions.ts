@@ -50,6 +50,6 @@ export const excursions = {
     longestAndFarthest: "La más larga, con el peor pico",
     saving: "Guardando la nota",
     message:
-      "Una nota forma parte del expediente. Para corregirla, anúlela en la bitácora de la ubicación.",
+      "Una nota no se puede editar. Para corregirla, anúlela en la bitácora de la ubicación.",
   },
 };

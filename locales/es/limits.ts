@@ -86,7 +86,6 @@ export const limits = {
   },
   bulkLimits: {
     title: "Definir límites",
-    sensors: "Sensores",
     hint: "Una magnitud con ambos límites desactivados no cambia en ningún sensor.",
     passwordHint:
       "Solo hace falta para los sensores marcados cuya contraseña no conoce este teléfono.",

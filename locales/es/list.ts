@@ -26,7 +26,7 @@ export const list = {
         "Permita el Bluetooth a Dewline. Android también exige dispositivos cercanos y ubicación precisa. Dewline nunca lee su posición.",
       bluetoothOff: "Active el Bluetooth y la búsqueda empezará sola.",
       locationOff:
-        "La ubicación está desactivada. Sin ella, Android no recibe sensores Bluetooth. Actívela y actualice.",
+        "La localización está desactivada. Sin ella, Android no recibe sensores Bluetooth. Actívela y actualice.",
       bluetoothUnsupported: "Este dispositivo no tiene Bluetooth Low Energy.",
       scanFailed:
         "El teléfono ha rechazado la búsqueda. Espere medio minuto y actualice.",

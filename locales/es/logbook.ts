@@ -39,7 +39,7 @@ export const logbook = {
     },
     note: {
       title: "Nota",
-      gap: "Hueco",
+      gap: "Laguna",
       uncertainTime: "Hora incierta",
       several: "Sobre {{total, grouped}} sucesos",
     },

@@ -25,7 +25,7 @@ export const places = {
     goneTitle: "Esta ubicación ya no figura",
     goneMessage: "Su sensor se olvidó o se asoció a uno restaurado.",
     changes: "Anotar un cambio",
-    noMatch: "Sin resultados.",
+    noMatch: "Sin resultados. Pruebe con parte de un nombre.",
   },
   site: {
     title: "Centro",

@@ -40,7 +40,7 @@ export const recovery = {
       sensors:
         "Faltan datos de algunos sensores. Revise sus nombres en los datos guardados.",
       logbook:
-        "Faltan algunos límites, notas o lugares, y los resultados pueden haber cambiado. Revíselos antes de compartir un informe.",
+        "Faltan algunos límites, notas o ubicaciones, y los resultados pueden haber cambiado. Revíselos antes de compartir un informe.",
       settings: "Faltan los ajustes o la última ronda.",
     },
   },

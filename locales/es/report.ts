@@ -26,14 +26,14 @@ export const report = {
     limits: "Límites: {{limits}}",
     limitsFrom: "Límites desde el {{time}}: {{limits}}",
     hourlyRanges:
-      "El registro contiene el mínimo y el máximo de cada hora. Se usan ambos, y no permiten calcular una media.",
+      "El historial contiene el mínimo y el máximo de cada hora. Se usan ambos, y no permiten calcular una media.",
     notInUse:
       "Fuera de uso durante {{duration}}; ese tiempo no cuenta para las cifras ni el resultado.",
     caveat: {
       outdated:
         "Última lectura el {{time}}, más de un día antes de este informe.",
       unfinished:
-        "Una descarga no había terminado; puede faltar parte del registro.",
+        "Una descarga no había terminado; puede faltar parte del historial.",
       logbookLost:
         "El {{date}} se recuperó una base de datos dañada. Pueden faltar límites, cambios de sensor, notas y controles anteriores.",
     },

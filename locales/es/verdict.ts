@@ -11,7 +11,7 @@ export const verdict = {
         "Solo hay lecturas puntuales, y se desconoce lo ocurrido entre ellas.",
     },
     reason: {
-      gap: "Laguna en el registro.",
+      gap: "Laguna en el historial.",
       noSensor: "Sin sensor en la ubicación.",
       notDownloaded: "Sin descargar.",
       missingValues: {

@@ -2,9 +2,9 @@ export const chart = {
   chart: {
     title: "Graphique",
     emptyTitle: "Aucun historique téléchargé",
-    emptyConnected: "Téléchargez le journal de ce capteur pour le voir ici.",
+    emptyConnected: "Téléchargez l’historique de ce capteur pour le voir ici.",
     emptyDisconnected:
-      "Connectez-vous au capteur pour télécharger son journal.",
+      "Connectez-vous au capteur pour télécharger son historique.",
     download: "Télécharger",
     noRecords: "Aucun relevé sur cette période.",
     cursorHint:
@@ -17,7 +17,7 @@ export const chart = {
     later: "Plus tard",
     reset: "Réinitialiser le zoom",
     spotNotice:
-      "Ce sont des mesures ponctuelles reçues par le téléphone, pas un journal continu.",
+      "Ce sont des mesures ponctuelles reçues par le téléphone, pas un historique continu.",
     summary:
       "{{quantity}}, {{span}} : minimum {{min}}, maximum {{max}}, moyenne {{mean}}.",
     rangeLegend: "Du min. au max. de chaque heure",

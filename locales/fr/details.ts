@@ -71,7 +71,7 @@ export const details = {
     action: "Oublier ce capteur",
     title: "Oublier ce capteur ?",
     message:
-      "Tout ce que ce téléphone conserve sur {{name}} sera supprimé (mesures, notes, contrôles signés, seuils, nom et mot de passe). Le capteur lui-même n’est pas modifié. Cette action est irréversible.",
+      "Tout ce que ce téléphone conserve sur {{name}} sera supprimé (relevés, notes, contrôles signés, seuils, nom et mot de passe). Le capteur lui-même n’est pas modifié. Cette action est irréversible.",
     interlinkedMessage:
       "Les relevés et le mot de passe de {{name}} sont supprimés, dans chaque emplacement où il a servi. Son nom, ses emplacements et ses entrées de journal restent, car d’autres historiques en dépendent. Cette action est irréversible.",
     also: "Oublier aussi ce capteur, ses seuils, ses contrôles et son mot de passe",

@@ -12,8 +12,8 @@ export const download = {
     added_other: "{{count, grouped}} relevés ajoutés.",
     nothingNew: "Aucun nouveau relevé.",
     noGaps: "Aucune lacune.",
-    gaps_one: "{{count, grouped}} lacune dans le journal.",
-    gaps_other: "{{count, grouped}} lacunes dans le journal.",
+    gaps_one: "{{count, grouped}} lacune dans l’historique.",
+    gaps_other: "{{count, grouped}} lacunes dans l’historique.",
     checking_one:
       "Second passage\u00a0: vérification de {{count, grouped}} relevé…",
     checking_other:
@@ -36,7 +36,7 @@ export const download = {
     lastDownload: "Dernier téléchargement",
     consentTitle: "Restez près de ce capteur",
     consentMessage:
-      "Son micrologiciel est antérieur à la version 3.29.3. Si la liaison est coupée pendant le téléchargement, le capteur efface son journal.",
+      "Son micrologiciel est antérieur à la version 3.29.3. Si la connexion est coupée pendant le téléchargement, le capteur efface son historique.",
     consentConfirm: "Télécharger quand même",
   },
   setAside: {
@@ -70,7 +70,7 @@ export const download = {
       missingRecords:
         "L’horloge du capteur a fait un saut, et les relevés qui l’expliqueraient manquent.",
       failedCheck:
-        "Le journal du capteur n’a pas passé les vérifications de Dewline. Téléchargez-le à nouveau.",
+        "L’historique du capteur n’a pas passé les vérifications de Dewline. Téléchargez-le à nouveau.",
       invalidStamp: "Le capteur a donné une date impossible.",
       conflict: "D’autres relevés portent la même heure.",
       unfinishedDownload:

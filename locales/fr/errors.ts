@@ -8,16 +8,16 @@ export const errors = {
     locationOff: "La localisation est désactivée. Activez-la et réessayez.",
     connectTimeout: "Le capteur est injoignable. Rapprochez-vous et réessayez.",
     connectFailed:
-      "La connexion a échoué. Un autre téléphone utilise peut-être le capteur.",
+      "La connexion a échoué. Un autre téléphone utilise peut-être le capteur. Réessayez dans un instant.",
     connectionBusy:
       "Un téléchargement ou une tournée est en cours. Attendez la fin ou arrêtez l’opération.",
-    disconnected: "La connexion au capteur a été perdue.",
+    disconnected: "La connexion au capteur a été perdue. Rapprochez-vous et réessayez.",
     notConnected: "Le capteur n’est pas connecté. Connectez-vous d’abord.",
-    serviceMissing: "Le capteur n’a pas proposé son historique.",
+    serviceMissing: "Le capteur n’a pas proposé son historique. Essayez l’application du fabricant.",
     logEncrypted:
       "Le micrologiciel de ce capteur chiffre son historique. Seule l’application du fabricant peut le télécharger.",
     characteristicMissing:
-      "Il manque au micrologiciel de ce capteur une fonction dont Dewline a besoin.",
+      "Il manque au micrologiciel de ce capteur une fonction dont Dewline a besoin. Essayez l’application du fabricant.",
     pairingFailed: "L’appairage a échoué. Vérifiez le code PIN et réessayez.",
     passwordRequired: "Saisissez le mot de passe du capteur.",
     wrongPassword: "Mot de passe incorrect",
@@ -25,9 +25,9 @@ export const errors = {
       "Le capteur n’a pas pris en compte le nouveau mot de passe. Réessayez.",
     authTimeout: "Aucune réponse du capteur",
     lockedOut: "Trop de tentatives. Attendez 30 secondes.",
-    responseTimeout: "Le capteur ne répond plus.",
-    requestRefused: "Le capteur a refusé la demande.",
-    invalidResponse: "La réponse du capteur est illisible.",
+    responseTimeout: "Le capteur ne répond plus. Rapprochez-vous et réessayez.",
+    requestRefused: "Le capteur a refusé la demande. Reconnectez-vous, puis réessayez.",
+    invalidResponse: "La réponse du capteur est illisible. Rapprochez-vous et réessayez.",
     writeLost:
       "La modification n’a pas été envoyée au capteur. Enregistrez-la de nouveau une fois connecté.",
     readBackMismatch:
@@ -39,12 +39,12 @@ export const errors = {
     intervalUnsupported:
       "Avec ce micrologiciel, cet intervalle modifierait la cadence d’enregistrement. Choisissez-en un plus long.",
     consentRequired:
-      "Ce capteur efface son journal si la liaison est coupée. Téléchargez-le depuis ses détails.",
+      "Ce capteur efface son historique si la connexion est coupée. Téléchargez-le depuis ses détails.",
     transferIncomplete:
       "Trop de relevés se sont perdus en route. Rapprochez-vous et réessayez.",
     tooManyRecords:
-      "Le capteur propose plus de relevés qu’un enregistreur ne peut en contenir. Dewline s’arrête à 2 000 000 par téléchargement.",
-    interrupted: "Dewline a été fermé pendant le téléchargement.",
+      "Le capteur propose plus de relevés qu’il ne peut en contenir. Dewline s’arrête à 2 000 000 par téléchargement.",
+    interrupted: "Dewline a été fermé pendant le téléchargement. Relancez-le pour obtenir le reste.",
     cancelled: "Annulé.",
     taskBusy:
       "Dewline est en train de restaurer, d’importer ou de supprimer des données. Réessayez ensuite.",
@@ -62,15 +62,15 @@ export const errors = {
       "Un fichier couvre un seul site. Sélectionnez des emplacements d’un même site.",
     checkOutdated: "La tournée a changé. Revoyez ses mesures avant de signer.",
     reportTooLarge:
-      "Un rapport couvre au plus 15 000 jours-capteurs, soit 40 capteurs pendant un an. Choisissez une période plus courte ou moins de capteurs.",
-    backupForeign: "Ce fichier n’est pas une sauvegarde Dewline.",
+      "Un rapport couvre au plus 15 000 jours de relevés, soit 40 emplacements pendant un an. Choisissez une période plus courte ou moins d’emplacements.",
+    backupForeign: "Ce fichier n’est pas une sauvegarde Dewline. Choisissez un fichier .dewline.",
     backupTooNew:
       "Cette sauvegarde vient d’une version plus récente de Dewline. Mettez d’abord l’application à jour.",
-    backupTooLarge: "Ce fichier dépasse la limite de 2 Go.",
+    backupTooLarge: "Ce fichier dépasse la limite de 2 Go. Choisissez une autre sauvegarde.",
     backupTruncated:
       "Cette sauvegarde est tronquée. Copiez à nouveau le fichier.",
     backupDamaged:
-      "Cette sauvegarde est endommagée ou a été modifiée. Rien n’a été restauré.",
+      "Cette sauvegarde est endommagée ou a été modifiée. Rien n’a été restauré. Choisissez une autre sauvegarde.",
     unexpected: "Une erreur est survenue. Réessayez.",
   },
 };

@@ -50,6 +50,6 @@ export const excursions = {
     longestAndFarthest: "La plus longue, avec le pire pic",
     saving: "Enregis\u00adtrement de la note",
     message:
-      "Une note fait partie du dossier. Pour la corriger, annulez-la dans le journal de l’emplacement.",
+      "Une note ne se modifie pas. Pour la corriger, invalidez-la dans le journal de l’emplacement.",
   },
 };

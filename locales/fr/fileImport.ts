@@ -70,7 +70,7 @@ export const fileImport = {
     imported: "Import terminé",
     nothingNew: "Rien de nouveau dans ce fichier",
     replaceHint:
-      "Rien n’a changé. Pour remplacer un import précédent, annulez-le d’abord dans le journal.",
+      "Rien n’a changé. Pour remplacer un import précédent, invalidez-le d’abord dans le journal.",
     added_one: "{{count, grouped}} relevé ajouté",
     added_other: "{{count, grouped}} relevés ajoutés",
     covered_one:

@@ -88,7 +88,6 @@ export const limits = {
   },
   bulkLimits: {
     title: "Définir les seuils",
-    sensors: "Capteurs",
     hint: "Une grandeur dont les deux seuils sont désactivés reste inchangée sur chaque capteur.",
     passwordHint:
       "Requis seulement pour les capteurs cochés dont ce téléphone ne le connaît pas.",

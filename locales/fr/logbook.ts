@@ -45,7 +45,7 @@ export const logbook = {
     },
     check: {
       title: "Contrôle : {{result}}",
-      notRead: "Non relevé",
+      notRead: "Non lu",
       present: "Mesure : {{value}}",
       extremes: "Minimum {{min}}, maximum {{max}}",
     },

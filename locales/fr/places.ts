@@ -16,7 +16,7 @@ export const places = {
     },
     statusHint: {
       notInUse:
-        "Depuis le {{time}}. Ce temps est exclu des statistiques et des verdicts.",
+        "Depuis le {{time}}. Ce temps est exclu des statistiques et des résultats.",
       noSensor:
         "Rien n’est mesuré ici, les rapports sont donc incomplets. Installez un capteur ou choisissez « Hors service ».",
       standby:
@@ -25,7 +25,7 @@ export const places = {
     goneTitle: "Cet emplacement n’existe plus",
     goneMessage: "Son capteur a été oublié ou associé à un capteur restauré.",
     changes: "Inscrire un changement",
-    noMatch: "Aucun résultat.",
+    noMatch: "Aucun résultat. Essayez une partie du nom.",
   },
   site: {
     title: "Site",
@@ -61,7 +61,7 @@ export const places = {
         "{{name}} garde son nom, ses seuils et son historique. À partir de ce moment, ses relevés viennent du capteur choisi.",
       move: "{{name}} garde son historique. À partir de ce moment, les relevés de son capteur vont à l’emplacement choisi.",
       notInUse:
-        "Ce temps est exclu des statistiques et des verdicts de {{name}}. Les rapports l’indiquent, et le CSV garde ses relevés.",
+        "Ce temps est exclu des statistiques et des résultats de {{name}}. Les rapports l’indiquent, et le CSV garde ses relevés.",
       backInUse:
         "À partir de ce moment, les relevés de {{name}} sont de nouveau évalués.",
     },

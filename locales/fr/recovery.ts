@@ -40,7 +40,7 @@ export const recovery = {
       sensors:
         "Des informations sur certains capteurs manquent. Vérifiez leurs noms dans les données enregistrées.",
       logbook:
-        "Des seuils, des notes ou des lieux manquent, et des résultats ont pu changer. Vérifiez-les avant de partager un rapport.",
+        "Des seuils, des notes ou des emplace\u00adments manquent, et des résultats ont pu changer. Vérifiez-les avant de partager un rapport.",
       settings: "Les réglages ou la dernière tournée manquent.",
     },
   },

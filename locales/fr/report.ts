@@ -26,14 +26,14 @@ export const report = {
     limits: "Seuils\u00a0: {{limits}}",
     limitsFrom: "Seuils à partir du {{time}}\u00a0: {{limits}}",
     hourlyRanges:
-      "L’enregistrement contient le minimum et le maximum de chaque heure. Les deux sont utilisés, et ne donnent pas de moyenne.",
+      "L’historique contient le minimum et le maximum de chaque heure. Les deux sont utilisés, et ne donnent pas de moyenne.",
     notInUse:
       "Hors service pendant {{duration}}\u00a0; ce temps est exclu des chiffres et du résultat.",
     caveat: {
       outdated:
         "Dernière lecture le {{time}}, plus d’un jour avant ce rapport.",
       unfinished:
-        "Un téléchargement n’était pas terminé\u00a0; une partie de l’enregistrement peut manquer.",
+        "Un téléchargement n’était pas terminé\u00a0; une partie de l’historique peut manquer.",
       logbookLost:
         "Une base de données endommagée a été récupérée le {{date}}. Des seuils, changements de capteur, notes et contrôles antérieurs peuvent manquer.",
     },

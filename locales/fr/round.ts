@@ -25,7 +25,7 @@ export const round = {
     andMore: "{{names}} et {{total, grouped}} de plus",
     issue: {
       notRead: "Non lu",
-      notHeard: "Non reçu",
+      notHeard: "Sans signal",
       uncertainTimes: "Heures incertaines",
       incomplete: "Incomplet",
       unnoted: "Sans note",
@@ -46,11 +46,11 @@ export const round = {
       inRange: "Dans la plage",
     },
     cause: {
-      notHeard: "Non reçu. Approchez-vous ou vérifiez sa pile.",
+      notHeard: "Sans signal. Approchez-vous ou vérifiez sa pile.",
       busy: "Il refuse la connexion. Un autre téléphone l’utilise peut-être.",
       noReading:
         "Il est reçu, mais n’envoie aucune température lisible. Vérifiez sa sonde et son chiffrement.",
-      needsConsent: "Ce capteur efface sa mémoire si la liaison est coupée.",
+      needsConsent: "Ce capteur efface son historique si la connexion est coupée.",
       outdated:
         "Sa mesure a plus de deux heures et n’a pas été signée. Relisez-le.",
       noSensor:

@@ -11,7 +11,7 @@ export const verdict = {
         "Il n’y a que des mesures ponctuelles, et le temps qui les sépare est inconnu.",
     },
     reason: {
-      gap: "Lacune dans l’enregistrement.",
+      gap: "Lacune dans l’historique.",
       noSensor: "Aucun capteur à cet emplacement.",
       notDownloaded: "Non téléchargé.",
       missingValues: {

@@ -148,7 +148,7 @@ test.describe("with two sensors", () => {
     await app.pressButtons("Settings");
     await app.pickBackupFile("name,value\n");
     await expect(
-      app.getText("This file is not a Dewline backup."),
+      app.getText(/^This file is not a Dewline backup/),
     ).toBeVisible();
   });
 
