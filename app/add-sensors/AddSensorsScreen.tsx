@@ -24,7 +24,10 @@ function renderScrollView({
   return <AutoScrollView {...props} contentStyle={contentContainerStyle} />;
 }
 
-export function AddSensorsScreen({ route }: ScreenProps<"AddSensors">) {
+export function AddSensorsScreen({
+  navigation,
+  route,
+}: ScreenProps<"AddSensors">) {
   const { t } = useLocalization();
   const form = useAddSensors(route.params?.site);
   const { choices, selection, selected, presets, addAction } = form;
@@ -68,7 +71,13 @@ export function AddSensorsScreen({ route }: ScreenProps<"AddSensors">) {
           icon="bluetooth-outline"
           title={t("addSensors.emptyTitle")}
           message={t("addSensors.emptyMessage")}
-        />
+        >
+          <AppButton
+            variant="tinted"
+            label={t("common.done")}
+            onPress={navigation.goBack}
+          />
+        </EmptyState>
       }
       footerError={addAction.error}
       footer={

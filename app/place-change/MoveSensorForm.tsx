@@ -3,11 +3,9 @@ import { useEffect } from "react";
 import { useController, useForm } from "react-hook-form";
 import type { InferOutput } from "valibot";
 import { ChoiceList } from "@/components/common/ChoiceList";
-import { FormDateField } from "@/components/form/FormDateField";
 import { FormTextField } from "@/components/form/FormTextField";
 import { SitePicker } from "@/components/place/SitePicker";
 import { AppCard } from "@/components/ui/AppCard";
-import { AppText } from "@/components/ui/AppText";
 import { MAX_PLACE_NAME_LENGTH } from "@/constants/places";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePlace } from "@/hooks/place/usePlace";
@@ -26,6 +24,7 @@ import {
   type DatedChange,
   type PlaceFormProps,
 } from "./ChangeForm";
+import { ChangeTimeCard } from "./ChangeTimeCard";
 
 /** Moves a place's sensor to another place, to a new one, or onto standby. */
 export function MoveSensorForm({ place, title }: PlaceFormProps) {
@@ -101,17 +100,11 @@ export function MoveSensorForm({ place, title }: PlaceFormProps) {
 
   return (
     <ChangeForm title={title} form={form} createChange={createChange}>
-      <AppCard>
-        <AppText variant="detail" isMuted>
-          {t("placeChange.message.move", { name: place.name })}
-        </AppText>
-        <FormDateField
-          mode="datetime"
-          label={t("range.from")}
-          control={control}
-          name="from"
-        />
-      </AppCard>
+      <ChangeTimeCard
+        message={t("placeChange.message.move", { name: place.name })}
+        control={control}
+        name="from"
+      />
       <AppCard title={t("placeChange.destination")}>
         <ChoiceList
           label={t("placeChange.destination")}

@@ -1,13 +1,11 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
 import { fromUnixTime } from "date-fns/fromUnixTime";
 import { useForm } from "react-hook-form";
-import { FormDateField } from "@/components/form/FormDateField";
 import { FormOptionalDateField } from "@/components/form/FormOptionalDateField";
-import { AppCard } from "@/components/ui/AppCard";
-import { AppText } from "@/components/ui/AppText";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { PLACE_USE_SCHEMA } from "@/utils/validation/placeChangeForms";
 import { ChangeForm, type PlaceFormProps } from "./ChangeForm";
+import { ChangeTimeCard } from "./ChangeTimeCard";
 
 interface PlaceUseFormProps extends PlaceFormProps {
   type: "notInUse" | "backInUse";
@@ -33,19 +31,14 @@ export function PlaceUseForm({
           : { type, placeId, from, to: endAt === null ? null : endAt - 1 }
       }
     >
-      <AppCard>
-        <AppText variant="detail" isMuted>
-          {t(`placeChange.message.${type}`, { name })}
-        </AppText>
-        <FormDateField
-          mode="datetime"
-          label={t("range.from")}
-          control={form.control}
-          name="from"
-          minimumDate={
-            notInUseSince === null ? undefined : fromUnixTime(notInUseSince)
-          }
-        />
+      <ChangeTimeCard
+        message={t(`placeChange.message.${type}`, { name })}
+        control={form.control}
+        name="from"
+        minimumDate={
+          notInUseSince === null ? undefined : fromUnixTime(notInUseSince)
+        }
+      >
         {type === "notInUse" && (
           <FormOptionalDateField
             mode="datetime"
@@ -55,7 +48,7 @@ export function PlaceUseForm({
             name="endAt"
           />
         )}
-      </AppCard>
+      </ChangeTimeCard>
     </ChangeForm>
   );
 }

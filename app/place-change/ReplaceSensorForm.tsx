@@ -1,15 +1,14 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
 import { useController, useForm } from "react-hook-form";
 import { ChoiceList } from "@/components/common/ChoiceList";
-import { FormDateField } from "@/components/form/FormDateField";
 import { SensorChoiceCard } from "@/components/place/SensorChoiceCard";
 import { AppCard } from "@/components/ui/AppCard";
-import { AppText } from "@/components/ui/AppText";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useReplacedSensorChoices } from "@/hooks/place/useReplacedSensorChoices";
 import { REPLACE_SENSOR_SCHEMA } from "@/utils/validation/placeChangeForms";
 import { ChangeForm, type PlaceFormProps } from "./ChangeForm";
+import { ChangeTimeCard } from "./ChangeTimeCard";
 
 /** Puts a sensor into a place, whether or not it has one. */
 export function ReplaceSensorForm({ place, title }: PlaceFormProps) {
@@ -46,17 +45,11 @@ export function ReplaceSensorForm({ place, title }: PlaceFormProps) {
         replacedSensorDestination: replaced.value,
       })}
     >
-      <AppCard>
-        <AppText variant="detail" isMuted>
-          {t("placeChange.message.replace", { name: place.name })}
-        </AppText>
-        <FormDateField
-          mode="datetime"
-          label={t("range.from")}
-          control={control}
-          name="from"
-        />
-      </AppCard>
+      <ChangeTimeCard
+        message={t("placeChange.message.replace", { name: place.name })}
+        control={control}
+        name="from"
+      />
       <SensorChoiceCard
         excludedSensorId={place.sensorId}
         deviceId={sensorField.value}

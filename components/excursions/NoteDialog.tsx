@@ -4,10 +4,11 @@ import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import * as v from "valibot";
 import { FormDialog } from "@/components/form/FormDialog";
+import { FormInitialsField } from "@/components/form/FormInitialsField";
 import { FormTextField } from "@/components/form/FormTextField";
 import { AppText } from "@/components/ui/AppText";
 import { ProgressBar } from "@/components/ui/ProgressBar";
-import { MAX_INITIALS_LENGTH, MAX_NOTE_LENGTH } from "@/constants/limits";
+import { MAX_NOTE_LENGTH } from "@/constants/limits";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook } from "@/contexts/PaletteContext";
@@ -85,14 +86,7 @@ export function NoteDialog({ request, onSaved, onClose }: NoteDialogProps) {
         multiline
         maxLength={MAX_NOTE_LENGTH}
       />
-      <FormTextField
-        label={t("notes.initials")}
-        control={form.control}
-        name="initials"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={MAX_INITIALS_LENGTH}
-      />
+      <FormInitialsField control={form.control} name="initials" />
       {progress === null ? (
         <AppText variant="caption" isMuted>
           {t("notes.message")}

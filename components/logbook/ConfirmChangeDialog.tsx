@@ -5,8 +5,9 @@ import * as v from "valibot";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
 import { FormDialog } from "@/components/form/FormDialog";
+import { FormInitialsField } from "@/components/form/FormInitialsField";
 import { FormTextField } from "@/components/form/FormTextField";
-import { MAX_INITIALS_LENGTH, MAX_NOTE_LENGTH } from "@/constants/limits";
+import { MAX_NOTE_LENGTH } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import { logbookApi } from "@/store/api/logbook.api";
@@ -102,14 +103,7 @@ export function ConfirmChangeDialog({
         name="reason"
         maxLength={MAX_NOTE_LENGTH}
       />
-      <FormTextField
-        label={t("placeChange.initials")}
-        control={form.control}
-        name="initials"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={MAX_INITIALS_LENGTH}
-      />
+      <FormInitialsField control={form.control} name="initials" isOptional />
     </FormDialog>
   );
 }

@@ -5,8 +5,7 @@ import * as v from "valibot";
 import { Notice } from "@/components/common/Notice";
 import { NoteDialog } from "@/components/excursions/NoteDialog";
 import { FormDialog } from "@/components/form/FormDialog";
-import { FormTextField } from "@/components/form/FormTextField";
-import { MAX_INITIALS_LENGTH } from "@/constants/limits";
+import { FormInitialsField } from "@/components/form/FormInitialsField";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
@@ -81,14 +80,7 @@ export function SignCheckDialog({ round, onClose }: SignCheckDialogProps) {
           })}
         />
       )}
-      <FormTextField
-        label={t("notes.initials")}
-        control={form.control}
-        name="initials"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={MAX_INITIALS_LENGTH}
-      />
+      <FormInitialsField control={form.control} name="initials" />
       {noteDialog.item && (
         <NoteDialog
           request={noteDialog.item}

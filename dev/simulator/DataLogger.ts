@@ -8,7 +8,7 @@ export type Climate = (
   trueTime: number,
 ) => [number | null, number | null, ...number[]];
 
-export interface LoggedRecord {
+interface LoggedRecord {
   trueTime: number;
   row: LogRow;
 }

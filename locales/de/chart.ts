@@ -7,6 +7,7 @@ export const chart = {
     emptyDisconnected:
       "Verbinden Sie sich mit dem Sensor, um seinen Verlauf herunterzuladen.",
     download: "Herunter\u00adladen",
+    openSensor: "Zum Sensor",
     noRecords: "Keine Datensätze in diesem Zeitraum.",
     cursorHint:
       "Zum Ablesen über das Diagramm ziehen. Mit zwei Fingern zoomen.",

@@ -5,6 +5,7 @@ export const chart = {
     emptyConnected: "Download this sensor's history to see it here.",
     emptyDisconnected: "Connect to the sensor to download its history.",
     download: "Download",
+    openSensor: "Go to the sensor",
     noRecords: "No records in this period.",
     cursorHint: "Drag across the chart to read a record. Pinch to zoom.",
     corrected: "time corrected",

@@ -5,6 +5,7 @@ export const chart = {
     emptyConnected: "Descargue el historial de este sensor para verlo aquí.",
     emptyDisconnected: "Conéctese al sensor para descargar su historial.",
     download: "Descargar",
+    openSensor: "Ir al sensor",
     noRecords: "No hay registros en este periodo.",
     cursorHint:
       "Deslice sobre el gráfico para leer un registro. Pellizque para ampliar.",

@@ -6,6 +6,7 @@ export const chart = {
     emptyDisconnected:
       "Connectez-vous au capteur pour télécharger son historique.",
     download: "Télécharger",
+    openSensor: "Aller au capteur",
     noRecords: "Aucun relevé sur cette période.",
     cursorHint:
       "Glissez sur le graphique pour lire un relevé. Pincez pour zoomer.",

@@ -16,6 +16,11 @@ export function createSensorSettingsService(
 ) {
   const { registry, preferences } = storage;
   const { connections, passwords } = radio;
+
+  async function findOrRegisterSensor(nearby: NearbySensor) {
+    return registry.findByAdvert(nearby) ?? registry.registerSensor(nearby);
+  }
+
   return {
     waitingWrites: exposeReadOnly(connections.writeQueue.waitingWrites),
 
@@ -28,9 +33,7 @@ export function createSensorSettingsService(
         getSensorNameRule(nearby, registry.findByAdvert(nearby)) !== null;
       if (isStoredOnSensor)
         await connections.writeSettings(nearby.deviceId, { name });
-      const { id } =
-        registry.findByAdvert(nearby) ??
-        (await registry.registerSensor(nearby));
+      const { id } = await findOrRegisterSensor(nearby);
       await registry.updateProfile(id, {
         customName: isStoredOnSensor ? null : name,
       });
@@ -42,9 +45,7 @@ export function createSensorSettingsService(
       alarms: AlarmConfig,
       options?: SignedLimitOptions,
     ): Promise<void> {
-      const { id } =
-        registry.findByAdvert(nearby) ??
-        (await registry.registerSensor(nearby));
+      const { id } = await findOrRegisterSensor(nearby);
       await saveLimits(storage, radio, id, alarms, options);
     },
 

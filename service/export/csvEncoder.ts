@@ -78,12 +78,11 @@ export function createCsvEncoder(
       name,
       deviceId,
     }: Pick<StoredSensor, "name" | "deviceId">) {
-      const quotes = (text: string) => DELIMITER_PATTERN.test(text);
       const sensorCells =
         delimiter +
         Papa.unparse([[name, deviceId]], {
           delimiter,
-          quotes,
+          quotes: (text: string) => DELIMITER_PATTERN.test(text),
           escapeFormulae: FORMULA_PATTERN,
         });
       return (

@@ -88,7 +88,7 @@ function listComparisons(log: SensorLog, logs: SensorLog[]) {
 }
 
 /** Finds one of `logs`, which are in order of age, that overlaps `log`. */
-export async function findJoin(
+async function findJoin(
   sql: SqlConnection,
   log: SensorLog,
   logs: SensorLog[],

@@ -99,6 +99,18 @@ test("the unit toggle explains a display unit that differs from the sensor's", a
   await expect(app.getText(/set to °C, while Dewline shows °F/)).toBeVisible();
 });
 
+test("the battery impact stays in view beside the first interval", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launchApp({ sensors: [buildFreezer()] });
+  await app.connectSensor("Freezer A");
+  await app.pressButtons("Radio");
+  await app.chooseOption("100 ms");
+  await expect(app.getText("High")).toBeInViewport();
+});
+
 test.describe("with Keep readings on", () => {
   test.beforeEach(async ({ app, page }) => {
     await page.clock.install();

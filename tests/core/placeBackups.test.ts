@@ -2,7 +2,11 @@ import { readFileSync } from "node:fs";
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
 import { FRIDGE } from "@/tests/fixtures/version1Site";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
+import {
+  createBackup,
+  restoreText,
+  swapBackups,
+} from "@/tests/support/backupFixtures";
 import {
   launchWithSensor,
   registerVirtualTime,
@@ -23,12 +27,6 @@ registerVirtualTime();
 
 const accessHome = (app, deviceId) =>
   accessPlace(app, getOwnPlaceId(app.getStoredSensor(deviceId).id));
-
-async function swapBackups(first, second) {
-  const backups = [await createBackup(first), await createBackup(second)];
-  await restoreText(first, backups[1]);
-  await restoreText(second, backups[0]);
-}
 
 /** The fridge is too warm for twenty minutes in every six hours. */
 async function launchPhones(sensor = {}, platform = "android") {

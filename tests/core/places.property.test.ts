@@ -1,6 +1,6 @@
 import { max, min, range, sum } from "d3-array";
 import { ALL_TIME, DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { playLife } from "@/tests/support/placeLives";
+import { runScenario } from "@/tests/support/placeScenarios";
 import { loadReference } from "@/tests/support/referencePlaces";
 import { printReport } from "@/tests/support/reportFixtures";
 import {
@@ -42,14 +42,14 @@ function findUnjudgedTimes(
   );
 }
 
-describe.each(SEEDS)("the life with seed %i", (seed) => {
-  let life;
+describe.each(SEEDS)("the scenario with seed %i", (seed) => {
+  let scenario;
   let cases;
 
   beforeAll(async () => {
     installVirtualTime();
-    life = await playLife(seed);
-    const [phone] = life.phones;
+    scenario = await runScenario(seed);
+    const [phone] = scenario.phones;
     const describePlace = await loadReference(phone.sql);
     cases = phone
       .listPlaces()
@@ -58,7 +58,7 @@ describe.each(SEEDS)("the life with seed %i", (seed) => {
 
   afterAll(async () => {
     uninstallVirtualTime();
-    for (const phone of life.phones) await phone.sql.close();
+    for (const phone of scenario.phones) await phone.sql.close();
   });
 
   const readVerdict = (phone, place, period) =>
@@ -102,12 +102,12 @@ describe.each(SEEDS)("the life with seed %i", (seed) => {
 
   test("is out of range exactly when the period has an excursion", async () => {
     for (const { place, reference } of cases)
-      for (const period of life.periods) {
+      for (const period of scenario.periods) {
         const hasExcursion = reference.excursions.some(
           ({ firstAt, endAt }) => firstAt <= period.to && endAt > period.from,
         );
         const { status, noVerdictCause } = await readVerdict(
-          life.phones[0],
+          scenario.phones[0],
           place,
           period,
         );
@@ -122,9 +122,9 @@ describe.each(SEEDS)("the life with seed %i", (seed) => {
   test("is never in range unless every moment in use was measured and judged", async () => {
     const unjudgedTimes = [];
     for (const { place, reference } of cases)
-      for (const period of life.periods)
+      for (const period of scenario.periods)
         if (
-          (await readVerdict(life.phones[0], place, period)).status ===
+          (await readVerdict(scenario.phones[0], place, period)).status ===
           "inRange"
         )
           unjudgedTimes.push(
@@ -138,11 +138,11 @@ describe.each(SEEDS)("the life with seed %i", (seed) => {
   });
 
   test("prints everything that a person wrote in its period's report", async () => {
-    for (const { placeKey, time, text } of life.statements) {
+    for (const { placeKey, time, text } of scenario.statements) {
       const { place } = cases.find(
         (candidate) => candidate.place.key === placeKey,
       );
-      const report = await printReport(life.phones[0], {
+      const report = await printReport(scenario.phones[0], {
         placeIds: [place.id],
         period: { from: time, to: time + HOUR_SECONDS },
       });
@@ -151,20 +151,20 @@ describe.each(SEEDS)("the life with seed %i", (seed) => {
   });
 
   test("prints everything that a person wrote in the site's report", async () => {
-    const report = await printReport(life.phones[0], {
+    const report = await printReport(scenario.phones[0], {
       period: {
         from: getCurrentTime() - 220 * DAY_SECONDS,
         to: getCurrentTime(),
       },
     });
     expect(
-      life.statements.filter(({ text }) => !report.text.includes(text)),
+      scenario.statements.filter(({ text }) => !report.text.includes(text)),
     ).toEqual([]);
   });
 
   test("had each change's effect on the excursions predicted", () => {
     expect(
-      life.previews.filter(({ predicted, actual }) => predicted !== actual),
+      scenario.previews.filter(({ predicted, actual }) => predicted !== actual),
     ).toEqual([]);
   });
 
@@ -177,7 +177,7 @@ describe.each(SEEDS)("the life with seed %i", (seed) => {
           excursions: await place.readExcursions(),
           entryIds: (await place.readItems()).map(({ entry }) => entry.id),
           verdicts: await Promise.all(
-            life.periods.map((period) => readVerdict(phone, place, period)),
+            scenario.periods.map((period) => readVerdict(phone, place, period)),
           ),
         })),
       );
@@ -187,8 +187,8 @@ describe.each(SEEDS)("the life with seed %i", (seed) => {
           key === "placeId" ? undefined : item,
         ),
       );
-    expect(omitLocalIds(await describePhone(life.phones[1]))).toEqual(
-      omitLocalIds(await describePhone(life.phones[0])),
+    expect(omitLocalIds(await describePhone(scenario.phones[1]))).toEqual(
+      omitLocalIds(await describePhone(scenario.phones[0])),
     );
   });
 });

@@ -28,7 +28,7 @@ function ignoreKill(error) {
   if (error.message !== "The process was killed") throw error;
 }
 
-class RoundLife {
+class RoundScenario {
   /** Null before the first round. */
   startedAt = null;
   /** For each logger, the number of records that it held when the round started. */
@@ -140,22 +140,22 @@ const ACTIONS = [
 ];
 
 test.each(SEEDS)(
-  "life %p shows a place as read only when it was fetched in that round",
+  "scenario %p shows a place as read only when it was fetched in that round",
   async (seed) => {
     const sensors = ["reference", "kbeacon", "pvvx"].map((family) =>
       buildFridge(undefined, { family }),
     );
-    const life = new RoundLife(
+    const scenario = new RoundScenario(
       await launchRound(sensors, [GOVEE_ADVERT]),
       seed,
     );
     let readCount = 0;
     for (const step of range(STEP_COUNT)) {
-      await life[life.pickItem(ACTIONS)]();
+      await scenario[scenario.pickItem(ACTIONS)]();
       await advanceTime(10);
-      for (const entry of life.listReadEntries()) {
+      for (const entry of scenario.listReadEntries()) {
         readCount++;
-        expect({ step, ...life.describeEvidence(entry) }).toEqual({
+        expect({ step, ...scenario.describeEvidence(entry) }).toEqual({
           step,
           deviceId: entry.deviceId,
           isToday: true,
@@ -165,7 +165,7 @@ test.each(SEEDS)(
         });
       }
     }
-    await life.stopRound();
+    await scenario.stopRound();
     expect(readCount).toBeGreaterThan(0);
   },
 );

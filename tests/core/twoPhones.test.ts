@@ -3,11 +3,15 @@ import {
   createRecordAnchors,
   resolveRecordAnchors,
 } from "@/service/log/recordAnchors";
+import {
+  createBackup,
+  restoreText,
+  swapBackups,
+} from "@/tests/support/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import { setPhoneClockOffset } from "@/tests/support/phoneClock";
 import {
   CLIMATES,
-  createBackupFile,
   downloadAfter,
   expectTrueHistory,
   interruptBattery,
@@ -15,19 +19,12 @@ import {
   launchWithLogger,
   LOG_FAMILIES,
   readRows,
-  restoreBackupFile,
 } from "@/tests/support/runningLogger";
 
 registerVirtualTime();
 
 const VISIT_INTERVAL_SECONDS = 4 * HOUR_SECONDS + 20;
 const WRONG_CLOCK = { clockOffsetS: 3 * HOUR_SECONDS };
-
-async function swapBackups(first, second) {
-  const files = [await createBackupFile(first), await createBackupFile(second)];
-  await restoreBackupFile(second, files[0]);
-  await restoreBackupFile(first, files[1]);
-}
 
 async function anchorRecord(app, index) {
   const { timestamp } = (await app.readRecords())[index];
@@ -81,7 +78,7 @@ test("another phone's clock reading dates records that were set aside", async ()
     await downloadAfter(phone, VISIT_INTERVAL_SECONDS);
   }
   expect(second.getStoredSensor().history.excludedCount).toBe(48);
-  await restoreBackupFile(second, await createBackupFile(app));
+  await restoreText(second, await createBackup(app));
   await expectTrueHistory(second);
 });
 
@@ -92,7 +89,7 @@ test("a restored download that was interrupted is finished without copies", asyn
   });
   await downloadAfter(app, DAY_SECONDS + 20);
   const second = await launchSecondPhone(app);
-  await restoreBackupFile(second, await createBackupFile(app));
+  await restoreText(second, await createBackup(app));
   await second.downloadHistory();
   await expectTrueHistory(second);
 });
@@ -104,10 +101,10 @@ test("restoring a copy of an erased log does not join it to the next, whose valu
     50,
   ]);
   await downloadAfter(app, 21 * 300 + 20);
-  const file = await createBackupFile(app);
+  const backup = await createBackup(app);
   interruptBattery(app, HOUR_SECONDS);
   await downloadAfter(app, 22 * 300 + 20);
-  await restoreBackupFile(app, file);
+  await restoreText(app, backup);
   await expectTrueHistory(app);
 });
 

@@ -1,11 +1,11 @@
 import { VERSION_1_LOG_TRAITS } from "@/constants/history";
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { mergeUnnumberedRecords } from "@/service/log/mergeUnnumberedRecords";
+import { createBackup, restoreText } from "@/tests/support/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import { convertRowToRecord } from "@/tests/support/logs";
 import {
   CLIMATES,
-  createBackupFile,
   downloadAfter,
   expectTrueHistory,
   interruptBattery,
@@ -14,7 +14,6 @@ import {
   LOG_FAMILIES,
   readEvidence,
   readRows,
-  restoreBackupFile,
 } from "@/tests/support/runningLogger";
 import { runUntilSettled, skipTime } from "@/tests/support/virtualTime";
 
@@ -143,7 +142,7 @@ describe("records that version 1 lost", () => {
   test("travel in a backup together with those around them", async () => {
     const app = await downloadAfterLoss();
     const second = await launchSecondPhone(app);
-    await restoreBackupFile(second, await createBackupFile(app));
+    await restoreText(second, await createBackup(app));
     expect(await readRows(second)).toEqual(await readRows(app));
   });
 });

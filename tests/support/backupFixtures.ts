@@ -12,3 +12,9 @@ export function restoreText(app, text, control = createTaskControl()) {
     app.core.backups.restoreBackup(createInputFile(Buffer.from(text)), control),
   );
 }
+
+export async function swapBackups(first, second) {
+  const backups = [await createBackup(first), await createBackup(second)];
+  await restoreText(first, backups[1]);
+  await restoreText(second, backups[0]);
+}

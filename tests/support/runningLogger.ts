@@ -2,11 +2,10 @@ import { max } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
 import { readTimeEvidence } from "@/service/log/timeEvidence";
 import { hashInteger } from "@/tests/soak/sampler";
-import { createTaskControl, launchWithSensor } from "./coreFixtures";
+import { launchWithSensor } from "./coreFixtures";
 import { convertRecordToRow } from "./logs";
-import { createInputFile } from "./memoryFiles";
 import { launchApp } from "./testApp";
-import { runUntilSettled, skipTime } from "./virtualTime";
+import { skipTime } from "./virtualTime";
 
 export const CLOCKED_FAMILIES = ["reference", "kbeacon", "pvvx"];
 export const LOG_FAMILIES = [...CLOCKED_FAMILIES, "ruuvi"];
@@ -46,15 +45,6 @@ export async function readRows(app) {
 
 export function readEvidence(app, span = ALL_TIME) {
   return readTimeEvidence(app.sql, app.getStoredSensor().id, span);
-}
-
-export async function createBackupFile({ core, files }) {
-  await runUntilSettled(core.backups.shareBackup(createTaskControl()));
-  return createInputFile(Buffer.from(files.sharedFiles.pop().text));
-}
-
-export function restoreBackupFile({ core }, file) {
-  return runUntilSettled(core.backups.restoreBackup(file, createTaskControl()));
 }
 
 /** Expects each logged record once, verified, and within `toleranceS` of its true time. */

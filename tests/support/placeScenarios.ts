@@ -1,4 +1,4 @@
-// Random lives of three loggers and two phones, for the property tests of places.
+// Random scenarios with three loggers and two phones, for the property tests of places.
 import { range, sum } from "d3-array";
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { createRandom } from "@/dev/simulator/random";
@@ -57,8 +57,8 @@ async function countExcursions(phone) {
   );
 }
 
-/** Plays one life, which ends with the phones swapping backups. */
-export async function playLife(seed) {
+/** Runs one scenario, which ends with the phones swapping backups. */
+export async function runScenario(seed) {
   const getNumber = createRandom(seed);
   const pickInteger = (count) => Math.floor(getNumber() * count);
   const pickItem = (items) => items[pickInteger(items.length)];
