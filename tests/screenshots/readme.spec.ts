@@ -2,6 +2,8 @@ import { expect } from "@playwright/test";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { test } from "@/tests/support/AppPage";
 import { applyDisplay, DISPLAYS } from "@/tests/support/displays";
+import { downloadAndOpenPlace } from "@/tests/support/placeSteps";
+import { compareAllPlaces } from "@/tests/support/storeRoom";
 
 const ANIMATION_DURATION_MS = 800;
 
@@ -48,6 +50,23 @@ test("captures a chart and its report", async ({ app, page }) => {
     path: "docs/screenshots/report.png",
     scale: "css",
   });
+});
+
+test("captures a place", async ({ app, page }) => {
+  await downloadAndOpenPlace(app, "Medicine Fridge");
+  await captureScreen(page, "place");
+});
+
+test("captures a comparison", async ({ app, page }) => {
+  await app.downloadSensor("Medicine Fridge");
+  for (const name of ["Van 2", "Ruuvi 884F"]) {
+    await app.pressButtons("Back");
+    await app.downloadSensor(name, { hasPassword: false });
+  }
+  await app.pressButtons("Back", "Saved Data");
+  await compareAllPlaces(app);
+  await app.chooseOption("7 d");
+  await captureScreen(page, "compare");
 });
 
 test("captures a round", async ({ app, page }) => {
