@@ -2,8 +2,7 @@ export const chart = {
   chart: {
     title: "Diagramm",
     emptyTitle: "Noch kein Verlauf heruntergeladen",
-    emptyConnected:
-      "Laden Sie den Verlauf herunter, um ihn hier zu sehen.",
+    emptyConnected: "Laden Sie den Verlauf herunter, um ihn hier zu sehen.",
     emptyDisconnected:
       "Verbinden Sie sich mit dem Sensor, um seinen Verlauf herunterzuladen.",
     download: "Herunter\u00adladen",

@@ -20,7 +20,6 @@ export const download = {
       "Zweiter Durchlauf: {{count, grouped}} Datensätze werden geprüft…",
     corrected: "Zeiten wurden nach der Uhr dieses Telefons korrigiert.",
     clock: {
-      accurate: "Die Uhr stimmt auf 5 Minuten.",
       ahead:
         "Die Uhr des Sensors geht gegenüber diesem Telefon {{duration}} vor.",
       behind:

@@ -13,9 +13,11 @@ export const errors = {
       "Die Verbindung ist fehlgeschlagen. Vielleicht nutzt ein anderes Telefon den Sensor. Versuchen Sie es gleich erneut.",
     connectionBusy:
       "Ein Download oder Rundgang läuft. Warten Sie oder halten Sie ihn an.",
-    disconnected: "Die Verbindung zum Sensor ist abgebrochen. Gehen Sie näher heran und versuchen Sie es erneut.",
+    disconnected:
+      "Die Verbindung zum Sensor ist abgebrochen. Gehen Sie näher heran und versuchen Sie es erneut.",
     notConnected: "Der Sensor ist nicht verbunden. Verbinden Sie sich zuerst.",
-    serviceMissing: "Der Sensor hat seinen Verlauf nicht angeboten. Versuchen Sie die App des Herstellers.",
+    serviceMissing:
+      "Der Sensor hat seinen Verlauf nicht angeboten. Versuchen Sie die App des Herstellers.",
     logEncrypted:
       "Die Firmware dieses Sensors verschlüsselt seinen Verlauf. Nur die App des Herstellers kann ihn herunterladen.",
     characteristicMissing:
@@ -28,9 +30,12 @@ export const errors = {
       "Der Sensor hat das neue Passwort nicht übernommen. Versuchen Sie es erneut.",
     authTimeout: "Keine Antwort vom Sensor",
     lockedOut: "Zu viele Versuche. Warten Sie 30 Sekunden.",
-    responseTimeout: "Der Sensor antwortet nicht mehr. Gehen Sie näher heran und versuchen Sie es erneut.",
-    requestRefused: "Der Sensor hat die Anfrage abgelehnt. Verbinden Sie sich neu und versuchen Sie es erneut.",
-    invalidResponse: "Die Antwort des Sensors war nicht lesbar. Gehen Sie näher heran und versuchen Sie es erneut.",
+    responseTimeout:
+      "Der Sensor antwortet nicht mehr. Gehen Sie näher heran und versuchen Sie es erneut.",
+    requestRefused:
+      "Der Sensor hat die Anfrage abgelehnt. Verbinden Sie sich neu und versuchen Sie es erneut.",
+    invalidResponse:
+      "Die Antwort des Sensors war nicht lesbar. Gehen Sie näher heran und versuchen Sie es erneut.",
     writeLost:
       "Die Änderung wurde nicht an den Sensor gesendet. Speichern Sie sie bei bestehender Verbindung erneut.",
     readBackMismatch:
@@ -47,7 +52,8 @@ export const errors = {
       "Zu viele Datensätze gingen unterwegs verloren. Gehen Sie näher heran und versuchen Sie es erneut.",
     tooManyRecords:
       "Der Sensor bietet mehr Datensätze an, als er fassen kann. Dewline stoppt bei 2.000.000 pro Download.",
-    interrupted: "Dewline wurde während des Downloads geschlossen. Ein neuer Download holt den Rest.",
+    interrupted:
+      "Dewline wurde während des Downloads geschlossen. Ein neuer Download holt den Rest.",
     cancelled: "Abgebrochen.",
     taskBusy:
       "Dewline stellt noch Daten wieder her, importiert oder löscht sie. Versuchen Sie es danach erneut.",
@@ -67,10 +73,12 @@ export const errors = {
       "Der Rundgang hat sich geändert. Prüfen Sie die Werte erneut, bevor Sie abzeichnen.",
     reportTooLarge:
       "Ein Bericht umfasst höchstens 15.000 Tage an Datensätzen, etwa 40 Messstellen für ein Jahr. Wählen Sie einen kürzeren Zeitraum oder weniger Messstellen.",
-    backupForeign: "Diese Datei ist keine Dewline-Sicherung. Wählen Sie eine Datei mit der Endung .dewline.",
+    backupForeign:
+      "Diese Datei ist keine Dewline-Sicherung. Wählen Sie eine Datei mit der Endung .dewline.",
     backupTooNew:
       "Diese Sicherung stammt von einer neueren Dewline-Version. Aktualisieren Sie zuerst die App.",
-    backupTooLarge: "Diese Datei überschreitet die Grenze von 2 GB. Wählen Sie eine andere Sicherung.",
+    backupTooLarge:
+      "Diese Datei überschreitet die Grenze von 2 GB. Wählen Sie eine andere Sicherung.",
     backupTruncated:
       "Diese Sicherung ist unvollständig. Kopieren Sie die Datei erneut.",
     backupDamaged:

@@ -19,7 +19,6 @@ export const download = {
     checking_other: "Second pass: checking {{count, grouped}} records…",
     corrected: "Times were corrected by this phone's clock.",
     clock: {
-      accurate: "Its clock is within 5 minutes.",
       ahead: "The sensor's clock is {{duration}} ahead of this phone's.",
       behind: "The sensor's clock is {{duration}} behind this phone's.",
       restarted:
@@ -62,8 +61,7 @@ export const download = {
       clockChanged: "The sensor's clock may have been changed by another app.",
       missingRecords:
         "The sensor's clock jumped, and the records that would explain it are missing.",
-      failedCheck:
-        "The sensor's log could not be verified. Download it again.",
+      failedCheck: "The sensor's log could not be verified. Download it again.",
       invalidStamp: "The sensor gave an impossible date.",
       conflict: "Other records have the same time.",
       unfinishedDownload:

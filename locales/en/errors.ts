@@ -11,9 +11,11 @@ export const errors = {
       "The connection failed. Another phone may be using the sensor. Try again in a moment.",
     connectionBusy:
       "A download or a round is running. Wait for it, or stop it.",
-    disconnected: "The connection to the sensor was lost. Move closer and try again.",
+    disconnected:
+      "The connection to the sensor was lost. Move closer and try again.",
     notConnected: "The sensor is not connected. Connect to it first.",
-    serviceMissing: "The sensor did not offer its history. Try the maker's app.",
+    serviceMissing:
+      "The sensor did not offer its history. Try the maker's app.",
     logEncrypted:
       "This sensor's firmware encrypts its log. Only the maker's app can download it.",
     characteristicMissing:
@@ -25,8 +27,10 @@ export const errors = {
     authTimeout: "No answer from the sensor",
     lockedOut: "Too many tries. Wait 30 seconds.",
     responseTimeout: "The sensor stopped answering. Move closer and try again.",
-    requestRefused: "The sensor refused the request. Connect again, then retry.",
-    invalidResponse: "The sensor's answer could not be read. Move closer and try again.",
+    requestRefused:
+      "The sensor refused the request. Connect again, then retry.",
+    invalidResponse:
+      "The sensor's answer could not be read. Move closer and try again.",
     writeLost:
       "The change was never sent to the sensor. Save it again while connected.",
     readBackMismatch:
@@ -43,7 +47,8 @@ export const errors = {
       "Too many records were lost on the way. Move closer and try again.",
     tooManyRecords:
       "The sensor offers more records than it can hold. Dewline stops at 2,000,000 a download.",
-    interrupted: "Dewline was closed during the download. Download again to fetch the rest.",
+    interrupted:
+      "Dewline was closed during the download. Download again to fetch the rest.",
     cancelled: "Cancelled.",
     taskBusy:
       "Dewline is still restoring, importing or deleting data. Try again when that has finished.",
@@ -60,10 +65,12 @@ export const errors = {
       "The round has changed. Look at its figures again before you sign.",
     reportTooLarge:
       "A report holds at most 15,000 days of records, such as 40 places for a year. Choose a shorter period or fewer places.",
-    backupForeign: "This file is not a Dewline backup. Choose a file that ends in .dewline.",
+    backupForeign:
+      "This file is not a Dewline backup. Choose a file that ends in .dewline.",
     backupTooNew:
       "This backup was made by a newer version of Dewline. Update the app first.",
-    backupTooLarge: "This file is larger than the limit of 2 GB. Choose another backup.",
+    backupTooLarge:
+      "This file is larger than the limit of 2 GB. Choose another backup.",
     backupTruncated: "This backup is cut short. Copy the file again.",
     backupDamaged:
       "This backup is damaged or was edited. Nothing was restored. Choose another backup.",

@@ -18,7 +18,6 @@ export const download = {
     checking_other: "Segunda pasada: comprobando {{count, grouped}} registros…",
     corrected: "Se han corregido horas con el reloj de este teléfono.",
     clock: {
-      accurate: "Su reloj no se desvía más de 5 minutos.",
       ahead:
         "El reloj del sensor va {{duration}} adelantado respecto a este teléfono.",
       behind:

@@ -11,9 +11,11 @@ export const errors = {
       "La conexión ha fallado. Puede que otro teléfono esté usando el sensor. Reinténtelo en un momento.",
     connectionBusy:
       "Hay una descarga o una ronda en curso. Espere o deténgala.",
-    disconnected: "Se ha perdido la conexión con el sensor. Acérquese y reinténtelo.",
+    disconnected:
+      "Se ha perdido la conexión con el sensor. Acérquese y reinténtelo.",
     notConnected: "El sensor no está conectado. Conéctese primero.",
-    serviceMissing: "El sensor no ha ofrecido su historial. Pruebe la aplicación del fabricante.",
+    serviceMissing:
+      "El sensor no ha ofrecido su historial. Pruebe la aplicación del fabricante.",
     logEncrypted:
       "El firmware de este sensor cifra su historial. Solo la aplicación del fabricante puede descargarlo.",
     characteristicMissing:
@@ -26,9 +28,12 @@ export const errors = {
       "El sensor no ha guardado la nueva contraseña. Inténtelo de nuevo.",
     authTimeout: "El sensor no responde",
     lockedOut: "Demasiados intentos. Espere 30 segundos.",
-    responseTimeout: "El sensor ha dejado de responder. Acérquese y reinténtelo.",
-    requestRefused: "El sensor ha rechazado la solicitud. Conéctese de nuevo y reinténtelo.",
-    invalidResponse: "No se ha podido leer la respuesta del sensor. Acérquese y reinténtelo.",
+    responseTimeout:
+      "El sensor ha dejado de responder. Acérquese y reinténtelo.",
+    requestRefused:
+      "El sensor ha rechazado la solicitud. Conéctese de nuevo y reinténtelo.",
+    invalidResponse:
+      "No se ha podido leer la respuesta del sensor. Acérquese y reinténtelo.",
     writeLost:
       "El cambio no llegó a enviarse al sensor. Guárdelo de nuevo con el sensor conectado.",
     readBackMismatch:
@@ -44,7 +49,8 @@ export const errors = {
       "Se han perdido demasiados registros por el camino. Acérquese y reinténtelo.",
     tooManyRecords:
       "El sensor ofrece más registros de los que puede guardar. Dewline se detiene en 2.000.000 por descarga.",
-    interrupted: "Dewline se cerró durante la descarga. Descargue de nuevo para obtener el resto.",
+    interrupted:
+      "Dewline se cerró durante la descarga. Descargue de nuevo para obtener el resto.",
     cancelled: "Cancelado.",
     taskBusy:
       "Dewline aún está restaurando, importando o eliminando datos. Inténtelo de nuevo cuando termine.",
@@ -62,7 +68,8 @@ export const errors = {
     checkOutdated: "La ronda ha cambiado. Revise sus valores antes de firmar.",
     reportTooLarge:
       "Un informe abarca como máximo 15.000 días de registros, por ejemplo 40 ubicaciones durante un año. Elija un periodo más corto o menos ubicaciones.",
-    backupForeign: "Este archivo no es una copia de seguridad de Dewline. Elija un archivo .dewline.",
+    backupForeign:
+      "Este archivo no es una copia de seguridad de Dewline. Elija un archivo .dewline.",
     backupTooNew:
       "Esta copia es de una versión más reciente de Dewline. Actualice primero la aplicación.",
     backupTooLarge: "Este archivo supera el límite de 2 GB. Elija otra copia.",

@@ -21,7 +21,6 @@ export const download = {
     corrected:
       "Des heures ont été corrigées d’après l’horloge de ce téléphone.",
     clock: {
-      accurate: "Son horloge est juste à 5 minutes près.",
       ahead:
         "L’horloge du capteur avance de {{duration}} sur celle de ce téléphone.",
       behind:

@@ -11,9 +11,11 @@ export const errors = {
       "La connexion a échoué. Un autre téléphone utilise peut-être le capteur. Réessayez dans un instant.",
     connectionBusy:
       "Un téléchargement ou une tournée est en cours. Attendez la fin ou arrêtez l’opération.",
-    disconnected: "La connexion au capteur a été perdue. Rapprochez-vous et réessayez.",
+    disconnected:
+      "La connexion au capteur a été perdue. Rapprochez-vous et réessayez.",
     notConnected: "Le capteur n’est pas connecté. Connectez-vous d’abord.",
-    serviceMissing: "Le capteur n’a pas proposé son historique. Essayez l’application du fabricant.",
+    serviceMissing:
+      "Le capteur n’a pas proposé son historique. Essayez l’application du fabricant.",
     logEncrypted:
       "Le micrologiciel de ce capteur chiffre son historique. Seule l’application du fabricant peut le télécharger.",
     characteristicMissing:
@@ -26,8 +28,10 @@ export const errors = {
     authTimeout: "Aucune réponse du capteur",
     lockedOut: "Trop de tentatives. Attendez 30 secondes.",
     responseTimeout: "Le capteur ne répond plus. Rapprochez-vous et réessayez.",
-    requestRefused: "Le capteur a refusé la demande. Reconnectez-vous, puis réessayez.",
-    invalidResponse: "La réponse du capteur est illisible. Rapprochez-vous et réessayez.",
+    requestRefused:
+      "Le capteur a refusé la demande. Reconnectez-vous, puis réessayez.",
+    invalidResponse:
+      "La réponse du capteur est illisible. Rapprochez-vous et réessayez.",
     writeLost:
       "La modification n’a pas été envoyée au capteur. Enregistrez-la de nouveau une fois connecté.",
     readBackMismatch:
@@ -44,7 +48,8 @@ export const errors = {
       "Trop de relevés se sont perdus en route. Rapprochez-vous et réessayez.",
     tooManyRecords:
       "Le capteur propose plus de relevés qu’il ne peut en contenir. Dewline s’arrête à 2 000 000 par téléchargement.",
-    interrupted: "Dewline a été fermé pendant le téléchargement. Relancez-le pour obtenir le reste.",
+    interrupted:
+      "Dewline a été fermé pendant le téléchargement. Relancez-le pour obtenir le reste.",
     cancelled: "Annulé.",
     taskBusy:
       "Dewline est en train de restaurer, d’importer ou de supprimer des données. Réessayez ensuite.",
@@ -63,10 +68,12 @@ export const errors = {
     checkOutdated: "La tournée a changé. Revoyez ses mesures avant de signer.",
     reportTooLarge:
       "Un rapport couvre au plus 15 000 jours de relevés, soit 40 emplacements pendant un an. Choisissez une période plus courte ou moins d’emplacements.",
-    backupForeign: "Ce fichier n’est pas une sauvegarde Dewline. Choisissez un fichier .dewline.",
+    backupForeign:
+      "Ce fichier n’est pas une sauvegarde Dewline. Choisissez un fichier .dewline.",
     backupTooNew:
       "Cette sauvegarde vient d’une version plus récente de Dewline. Mettez d’abord l’application à jour.",
-    backupTooLarge: "Ce fichier dépasse la limite de 2 Go. Choisissez une autre sauvegarde.",
+    backupTooLarge:
+      "Ce fichier dépasse la limite de 2 Go. Choisissez une autre sauvegarde.",
     backupTruncated:
       "Cette sauvegarde est tronquée. Copiez à nouveau le fichier.",
     backupDamaged:

@@ -50,7 +50,8 @@ export const round = {
       busy: "Il refuse la connexion. Un autre téléphone l’utilise peut-être.",
       noReading:
         "Il est reçu, mais n’envoie aucune température lisible. Vérifiez sa sonde et son chiffrement.",
-      needsConsent: "Ce capteur efface son historique si la connexion est coupée.",
+      needsConsent:
+        "Ce capteur efface son historique si la connexion est coupée.",
       outdated:
         "Sa mesure a plus de deux heures et n’a pas été signée. Relisez-le.",
       noSensor:

@@ -125,6 +125,12 @@ test.each([
   );
 });
 
+test("a clock that is within the tolerance is not mentioned", async () => {
+  const app = await launchWithSensor({ clockOffsetS: 60 });
+  const { outcome } = await app.downloadHistory();
+  expect(describeOutcome(outcome, localization)).toBe("No new records.");
+});
+
 test.each([
   [
     { cause: "flatBattery", seconds: 2 * DAY_SECONDS + 900 },

@@ -47,11 +47,9 @@ export function buildPreviewGeometry(
     bandPath: splitAtGaps(series)
       .map((run) => buildBand(run))
       .join(""),
-    valueTicks: getY
-      .ticks(TICK_COUNT)
-      .map((value) => ({
-        y: getY(value),
-        label: formatter.formatNumber(value, 0),
-      })),
+    valueTicks: getY.ticks(TICK_COUNT).map((value) => ({
+      y: getY(value),
+      label: formatter.formatNumber(value, 0),
+    })),
   };
 }

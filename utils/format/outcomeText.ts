@@ -10,8 +10,7 @@ function describeClock(
   if (!clock) return null;
   if (!clock.isSet) return t("download.clock.restarted");
   const errorSeconds = Math.abs(clock.offsetSeconds);
-  if (errorSeconds <= CLOCK_TOLERANCE_SECONDS)
-    return t("download.clock.accurate");
+  if (errorSeconds <= CLOCK_TOLERANCE_SECONDS) return null;
   return t(`download.clock.${clock.offsetSeconds > 0 ? "behind" : "ahead"}`, {
     duration: formatter.formatDuration(errorSeconds),
   });
