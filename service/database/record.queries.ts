@@ -3,6 +3,7 @@ import type {
   HistoryRecord,
   MeasurementColumns,
   RecordColumns,
+  RecordWindow,
   TimeSpan,
 } from "@/types/history/record.types";
 import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
@@ -25,19 +26,24 @@ const RECORD_COLUMNS = {
 const SPAN_FILTER =
   "sensor_id = ?1 AND timestamp BETWEEN ?2 AND ?3 ORDER BY timestamp";
 const PAGE_FILTER = `${SPAN_FILTER} LIMIT CAST(?4 AS INTEGER)`;
+const PREVIOUS_TIME =
+  "(SELECT max(timestamp) FROM record WHERE sensor_id = ?1 AND timestamp < ?2)";
+const NEXT_TIME =
+  "(SELECT min(timestamp) FROM record WHERE sensor_id = ?1 AND timestamp > ?3)";
 
 /** Returns each column as one JSON array, which crosses the native boundary far faster than rows. */
 async function queryColumns<Columns extends MeasurementColumns>(
   sql: SqlConnection,
-  columnNames: Record<Exclude<keyof Columns, "highs">, string>,
+  columnNames: Partial<Record<keyof Columns, string>>,
   filter: string,
   parameters: SqlValue[],
+  extraColumns: string[] = [],
 ): Promise<Columns> {
   const aggregates = Object.entries(columnNames).map(
     ([alias, column]) => `json_group_array(${column}) AS ${alias}`,
   );
   const [{ highs, ...row }] = await sql.queryRows<Record<string, string>>(
-    `SELECT ${aggregates.join()},
+    `SELECT ${[...aggregates, ...extraColumns].join()},
        (SELECT json_group_array(json_array(timestamp, json_object('temperature', temperature, 'humidity', humidity)))
         FROM (SELECT * FROM record_high WHERE ${filter})) AS highs
      FROM (SELECT ${Object.values(columnNames).join()} FROM record WHERE ${filter})`,
@@ -54,16 +60,61 @@ async function queryColumns<Columns extends MeasurementColumns>(
   return columns;
 }
 
+/** Returns SQL for the columns `preceding` and `following`. The arguments are SQL expressions. */
+function selectAdjacentTimestamps(from: string, to: string, count: string) {
+  const selectSide = (condition: string, order: string) =>
+    `(SELECT json_group_array(timestamp) FROM (SELECT timestamp FROM record
+      WHERE sensor_id = ?1 AND ${condition} ORDER BY timestamp ${order} LIMIT CAST(${count} AS INTEGER)))`;
+  return [
+    `${selectSide(`timestamp < ${from}`, "DESC")} AS "preceding"`,
+    `${selectSide(`timestamp > ${to}`, "ASC")} AS "following"`,
+  ];
+}
+
+async function queryWindow(
+  sql: SqlConnection,
+  filter: string,
+  adjacentColumns: string[],
+  parameters: SqlValue[],
+): Promise<RecordWindow> {
+  const window = await queryColumns<RecordWindow>(
+    sql,
+    MEASUREMENT_COLUMNS,
+    filter,
+    parameters,
+    adjacentColumns,
+  );
+  window.preceding.reverse();
+  return window;
+}
+
+/** Reads the span's measurements, and up to `contextCount` timestamps on each side. */
 export function readMeasurements(
   sql: SqlConnection,
   sensorId: number,
   { from, to }: TimeSpan,
+  contextCount: number,
 ) {
-  return queryColumns<MeasurementColumns>(
+  return queryWindow(
     sql,
-    MEASUREMENT_COLUMNS,
     SPAN_FILTER,
-    [sensorId, from, to],
+    selectAdjacentTimestamps("?2", "?3", "?4"),
+    [sensorId, from, to, contextCount],
+  );
+}
+
+/** Like `readMeasurements`, for the last record before `time`. */
+export function readMeasurementBefore(
+  sql: SqlConnection,
+  sensorId: number,
+  time: UnixSeconds,
+  contextCount: number,
+) {
+  return queryWindow(
+    sql,
+    `sensor_id = ?1 AND timestamp = ${PREVIOUS_TIME}`,
+    selectAdjacentTimestamps(PREVIOUS_TIME, PREVIOUS_TIME, "?3"),
+    [sensorId, time, contextCount],
   );
 }
 
@@ -119,12 +170,8 @@ export async function readAdjacentTimestamps(
   { from, to }: TimeSpan,
   count: number,
 ): Promise<Record<"preceding" | "following", UnixSeconds[]>> {
-  const selectTimestamps = (condition: string, order: string) =>
-    `SELECT json_group_array(timestamp) FROM (SELECT timestamp FROM record
-     WHERE sensor_id = ?1 AND ${condition} ORDER BY timestamp ${order} LIMIT CAST(?4 AS INTEGER))`;
   const [row] = await sql.queryRows<{ preceding: string; following: string }>(
-    `SELECT (${selectTimestamps("timestamp < ?2", "DESC")}) AS "preceding",
-       (${selectTimestamps("timestamp > ?3", "ASC")}) AS "following"`,
+    `SELECT ${selectAdjacentTimestamps("?2", "?3", "?4").join()}`,
     [sensorId, from, to, count],
   );
   return {
@@ -139,16 +186,14 @@ export async function readAdjacentRecords(
   sensorId: number,
   span: TimeSpan,
 ) {
-  const { preceding, following } = await readAdjacentTimestamps(
-    sql,
-    sensorId,
-    span,
-    1,
+  const records = convertColumnsToRecords(
+    await queryColumns<RecordColumns>(
+      sql,
+      RECORD_COLUMNS,
+      `sensor_id = ?1 AND timestamp IN (${PREVIOUS_TIME}, ${NEXT_TIME})`,
+      [sensorId, span.from, span.to],
+    ),
   );
-  const records = await readRecordsAt(sql, sensorId, [
-    ...preceding,
-    ...following,
-  ]);
   return {
     previous: records.find(({ timestamp }) => timestamp < span.from) ?? null,
     next: records.find(({ timestamp }) => timestamp > span.to) ?? null,

@@ -20,6 +20,7 @@ export const deleteRecordsStep: JobStep<SensorScope, number> = {
     const deletedCount =
       (cursor ?? 0) + (await removeRecords(sql, sensorId, page));
     const { recordCount } = await readHistoryInfo(sql, sensorId);
+    if (recordCount === 0) return null;
     return {
       cursor: deletedCount,
       fraction: deletedCount / (deletedCount + recordCount),

@@ -86,11 +86,20 @@ export class JobRunner {
     return job;
   }
 
-  private async runSlice(sql: SqlConnection, stored: StoredJob) {
+  private async runSlice(
+    sql: SqlConnection,
+    stored: StoredJob,
+  ): Promise<{ job: Job<unknown>; isFinished: boolean; fraction: number }> {
     const { id, name, input, stepIndex, cursor } = stored;
     const job = this.getJob(name);
     const result = await job.steps[stepIndex].runSlice(sql, input, cursor);
     const isFinished = !result && stepIndex === job.steps.length - 1;
+    if (!result && !isFinished && job.chainsSteps)
+      return this.runSlice(sql, {
+        ...stored,
+        stepIndex: stepIndex + 1,
+        cursor: null,
+      });
     if (isFinished) await deleteJob(sql, id);
     else if (result) await updateJobPosition(sql, id, stepIndex, result.cursor);
     else await updateJobPosition(sql, id, stepIndex + 1, null);

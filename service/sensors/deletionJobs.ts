@@ -42,6 +42,7 @@ export const deleteSensorStep = createSingleStep<SensorScope>(
 export const DELETE_HISTORY_JOB: Job<SensorScope> = {
   name: "deleteHistory",
   steps: [deleteNotesStep, ...MEASUREMENT_DELETION_STEPS],
+  chainsSteps: true,
   afterCommit: reclaimSpace,
 };
 

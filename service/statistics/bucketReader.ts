@@ -1,5 +1,5 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { readAdjacentTimestamps } from "@/service/database/record.queries";
+import { readMeasurementBefore } from "@/service/database/record.queries";
 import { readSummaries } from "@/service/database/summary.queries";
 import type { HistoryInfo, TimeSpan } from "@/types/history/record.types";
 import type { Bucket } from "@/types/history/statistics.types";
@@ -7,6 +7,7 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { alignSpan, floorTime, intersectSpans } from "@/utils/time/timeSpan";
 import { aggregateRecords } from "./aggregateRecords";
+import { CONTEXT_RECORD_COUNT } from "./readingDurations";
 import { readRecordWindow } from "./recordWindow";
 
 /** Bounds the rows that one refinement query loads. */
@@ -94,17 +95,15 @@ export async function readBucketBefore(
   time: UnixSeconds,
 ): Promise<Bucket | null> {
   if (!history.span || time <= history.span.from) return null;
-  const { preceding } = await readAdjacentTimestamps(
-    sql,
-    history.sensorId,
-    { from: time, to: time },
-    1,
-  );
-  const [bucket] = await readBuckets(
-    sql,
-    history,
-    { from: preceding[0], to: preceding[0] },
-    RECORD_RESOLUTION,
+  const [bucket] = aggregateRecords(
+    await readMeasurementBefore(
+      sql,
+      history.sensorId,
+      time,
+      CONTEXT_RECORD_COUNT,
+    ),
+    RECORD_RESOLUTION.recordBucketSeconds,
+    history.isSpotData,
   );
   return bucket;
 }

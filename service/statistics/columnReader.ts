@@ -22,17 +22,17 @@ export function fitsColumn(
 
 async function chooseSummarySizes(
   sql: SqlConnection,
-  sensorId: number,
+  history: HistoryInfo,
   span: TimeSpan,
   columnSeconds: number,
 ): Promise<number[]> {
   const sizes = [DAY_SECONDS, HOUR_SECONDS].filter((seconds) =>
     fitsColumn(seconds, columnSeconds),
   );
-  if (sizes.length > 0) return sizes;
+  if (sizes.length > 0 || history.recordCount <= MAX_RECORD_COUNT) return sizes;
   const hours = await readSummaries(
     sql,
-    sensorId,
+    history.sensorId,
     HOUR_SECONDS,
     alignSpan(span, HOUR_SECONDS),
   );
@@ -48,12 +48,7 @@ export async function readColumns(
   columnSeconds: number,
 ): Promise<Bucket[]> {
   const buckets = await readBuckets(sql, history, span, {
-    summarySeconds: await chooseSummarySizes(
-      sql,
-      history.sensorId,
-      span,
-      columnSeconds,
-    ),
+    summarySeconds: await chooseSummarySizes(sql, history, span, columnSeconds),
     recordBucketSeconds: columnSeconds,
   });
   return mergeBuckets(buckets, columnSeconds);

@@ -1,23 +1,12 @@
-import {
-  readAdjacentTimestamps,
-  readMeasurements,
-} from "@/service/database/record.queries";
+import { readMeasurements } from "@/service/database/record.queries";
 import type { RecordWindow, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { CONTEXT_RECORD_COUNT } from "./readingDurations";
 
-export async function readRecordWindow(
+export function readRecordWindow(
   sql: SqlConnection,
   sensorId: number,
   span: TimeSpan,
 ): Promise<RecordWindow> {
-  return {
-    ...(await readMeasurements(sql, sensorId, span)),
-    ...(await readAdjacentTimestamps(
-      sql,
-      sensorId,
-      span,
-      CONTEXT_RECORD_COUNT,
-    )),
-  };
+  return readMeasurements(sql, sensorId, span, CONTEXT_RECORD_COUNT);
 }

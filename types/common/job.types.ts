@@ -30,6 +30,8 @@ export interface JobStep<Input, Cursor = unknown> {
 export interface Job<Input> {
   name: string;
   steps: JobStep<Input>[];
+  /** Starts each step in the transaction that finishes the one before. No step may have `prepareCursor`. */
+  chainsSteps?: boolean;
   /** Runs after each slice, outside its transaction. */
   afterCommit?(sql: SqlConnection, isFinished: boolean): Promise<void>;
 }
