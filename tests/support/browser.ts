@@ -36,10 +36,12 @@ export function getLaunchOptions() {
   };
 }
 
-/** Serves a web export on a free loopback port. */
-export async function startStaticServer(directory = "dev/dist") {
+/** Serves a web export on the loopback interface, by default on a free port. */
+export async function startStaticServer(directory = "dev/dist", port = 0) {
   const server = createServer(sirv(directory, { dev: true }));
-  await new Promise<void>((resolve) => server.listen(0, "127.0.0.1", resolve));
+  await new Promise<void>((resolve) =>
+    server.listen(port, "127.0.0.1", resolve),
+  );
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     stopServer: () => server.close().closeAllConnections(),
