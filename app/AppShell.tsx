@@ -7,12 +7,12 @@ import { ToastHost } from "@/components/common/ToastHost";
 import { DARK_PALETTE, LIGHT_PALETTE } from "@/constants/palette";
 import { LocalizationProvider } from "@/contexts/LocalizationContext";
 import { PaletteContext } from "@/contexts/PaletteContext";
-import type { Preferences } from "@/types/common/preferences.types";
+import type { DisplayPreferences } from "@/types/common/preferences.types";
 import { caughtErrors, ignoreError } from "@/utils/async/appError";
 import { CrashScreen } from "./failure/FailureScreens";
 
 interface AppShellProps {
-  preferences: Preferences;
+  preferences: DisplayPreferences;
   children: ReactNode;
 }
 

@@ -7,12 +7,18 @@ import {
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
 import { useEffect, useEffectEvent } from "react";
+import { useStore } from "react-redux";
+import { ExportHeaderButton } from "@/components/chart/ExportHeaderButton";
 import { useFacade } from "@/contexts/FacadeContext";
+import { HeaderTitleContext } from "@/contexts/HeaderTitleContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useDamageAlert } from "@/hooks/common/useDamageAlert";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
 import { useDoubtToast } from "@/hooks/history/useDoubtToast";
+import type { RootState } from "@/store/appStore";
+import { selectPlace } from "@/store/placeSelectors";
+import { selectDisplayName, selectNearbySensor } from "@/store/selectors";
 import type { RootStackParams } from "@/types/common/navigation.types";
 import type { SalvageReport } from "@/types/common/recovery.types";
 import { AddSensorsScreen } from "./add-sensors/AddSensorsScreen";
@@ -24,10 +30,10 @@ import { CompareScreen } from "./compare/CompareScreen";
 import { DeviceDetailsScreen } from "./device-details/DeviceDetailsScreen";
 import { ExcursionsScreen } from "./excursions/ExcursionsScreen";
 import { ExportScreen } from "./export/ExportScreen";
-import { FocusedStoreProvider } from "./FocusedStoreProvider";
 import { ImportScreen } from "./import/ImportScreen";
 import { guardRouter } from "./navigationGuard";
 import { buildHeaderOptions, buildNavigationTheme } from "./navigationTheme";
+import { PauseWhileCovered } from "./PauseWhileCovered";
 import { PlaceScreen } from "./place/PlaceScreen";
 import { PlaceChangeScreen } from "./place-change/PlaceChangeScreen";
 import { PlaceLimitsScreen } from "./place-limits/PlaceLimitsScreen";
@@ -43,6 +49,11 @@ import { SettingsScreen } from "./settings/SettingsScreen";
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+const CHART_OPTIONS: NativeStackNavigationOptions = {
+  fullScreenGestureEnabled: false,
+  headerRight: () => <ExportHeaderButton />,
+};
+
 export interface RootNavigatorProps {
   /** Shown on top of the list at the start. */
   salvageReport: SalvageReport | null;
@@ -55,6 +66,7 @@ export function RootNavigator({
 }: RootNavigatorProps) {
   const { t } = useLocalization();
   const palette = usePalette();
+  const store = useStore<RootState>();
   const { backgroundErrors } = useFacade().system;
   const showError = useEffectEvent(useErrorToast());
   useEffect(
@@ -64,6 +76,11 @@ export function RootNavigator({
   const navigationRef = useNavigationContainerRef<RootStackParams>();
   useDoubtToast();
   useDamageAlert(() => navigationRef.navigate("Damage"));
+
+  function findSensorName(deviceId: string): string | undefined {
+    const nearby = selectNearbySensor(store.getState(), deviceId);
+    return nearby && selectDisplayName(store.getState(), nearby);
+  }
 
   return (
     <NavigationContainer
@@ -77,6 +94,13 @@ export function RootNavigator({
       <Stack.Navigator
         UNSTABLE_router={guardRouter}
         screenOptions={{ ...buildHeaderOptions(palette), ...headerOptions }}
+        screenLayout={({ children, options }) => (
+          <PauseWhileCovered>
+            <HeaderTitleContext value={options.title}>
+              {children}
+            </HeaderTitleContext>
+          </PauseWhileCovered>
+        )}
       >
         <Stack.Screen
           name="SensorList"
@@ -89,7 +113,9 @@ export function RootNavigator({
         <Stack.Screen
           name="DeviceDetails"
           component={DeviceDetailsScreen}
-          options={{ title: t("details.title") }}
+          options={({ route }) => ({
+            title: findSensorName(route.params.deviceId) ?? t("details.title"),
+          })}
         />
         <Stack.Screen
           name="AlarmSettings"
@@ -101,33 +127,26 @@ export function RootNavigator({
           component={AdvertisingSettingsScreen}
           options={{ title: t("radio.title") }}
         />
-        <Stack.Group
-          screenLayout={({ children }) => (
-            <FocusedStoreProvider>{children}</FocusedStoreProvider>
-          )}
-        >
-          <Stack.Screen
-            name="Chart"
-            component={ChartScreen}
-            options={{
-              title: t("chart.title"),
-              fullScreenGestureEnabled: false,
-            }}
-          />
-          <Stack.Screen
-            name="Compare"
-            component={CompareScreen}
-            options={{
-              title: t("compare.title"),
-              fullScreenGestureEnabled: false,
-            }}
-          />
-          <Stack.Screen
-            name="Excursions"
-            component={ExcursionsScreen}
-            options={{ title: t("excursions.screenTitle") }}
-          />
-        </Stack.Group>
+        <Stack.Screen
+          name="Chart"
+          component={ChartScreen}
+          options={({ route }) => ({
+            ...CHART_OPTIONS,
+            title:
+              selectPlace(store.getState(), route.params.placeId)?.name ??
+              t("chart.title"),
+          })}
+        />
+        <Stack.Screen
+          name="Compare"
+          component={CompareScreen}
+          options={{ ...CHART_OPTIONS, title: t("compare.title") }}
+        />
+        <Stack.Screen
+          name="Excursions"
+          component={ExcursionsScreen}
+          options={{ title: t("excursions.screenTitle") }}
+        />
         <Stack.Screen
           name="Export"
           component={ExportScreen}
@@ -168,12 +187,14 @@ export function RootNavigator({
         <Stack.Screen
           name="Round"
           component={RoundScreen}
-          options={({ route }) => ({
+          options={{
             title: t("round.title"),
             headerRight: () => (
-              <RoundHeaderActions requestedSite={route.params?.site} />
+              <PauseWhileCovered>
+                <RoundHeaderActions />
+              </PauseWhileCovered>
             ),
-          })}
+          }}
         />
         <Stack.Screen
           name="AddSensors"

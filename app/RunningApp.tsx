@@ -1,16 +1,22 @@
 import { useEffect, useState, type PropsWithChildren } from "react";
-import { Provider } from "react-redux";
+import { Provider, shallowEqual } from "react-redux";
 import { FacadeContext } from "@/contexts/FacadeContext";
 import { usePlatform } from "@/contexts/PlatformContext";
 import type { Facade } from "@/service/facade";
 import { createAppStore, useAppSelector } from "@/store/appStore";
-import { selectPreferences } from "@/store/selectors";
 import { AppShell } from "./AppShell";
 import { RootNavigator, type RootNavigatorProps } from "./RootNavigator";
 
 function StoredPreferencesShell({ children }: PropsWithChildren) {
   const { setTheme } = usePlatform();
-  const preferences = useAppSelector(selectPreferences);
+  const preferences = useAppSelector(
+    ({ preferences: { displayUnit, theme, language } }) => ({
+      displayUnit,
+      theme,
+      language,
+    }),
+    shallowEqual,
+  );
   useEffect(() => setTheme(preferences.theme), [setTheme, preferences.theme]);
   return <AppShell preferences={preferences}>{children}</AppShell>;
 }

@@ -4,7 +4,7 @@ import "@formatjs/intl-pluralrules/locale-data/de.js";
 import "@formatjs/intl-pluralrules/locale-data/en.js";
 import "@formatjs/intl-pluralrules/locale-data/es.js";
 import "@formatjs/intl-pluralrules/locale-data/fr.js";
-import { createInstance } from "i18next";
+import { createInstance, type ParseKeys, type TFunction } from "i18next";
 import { de } from "@/locales/de";
 import { en, type Translation } from "@/locales/en";
 import { es } from "@/locales/es";
@@ -60,4 +60,13 @@ export function createI18n({ language, formatCount }: Formatter) {
   });
   i18n.services.formatter?.add("grouped", formatCount);
   return i18n;
+}
+
+/** i18next resolves a key anew on every call, and most calls have no values to interpolate. */
+export function cachePlainMessages(t: TFunction): TFunction {
+  const messages: Partial<Record<ParseKeys, string>> = {};
+  function translateKey(key: ParseKeys, values?: object): string {
+    return values ? t(key, { ...values }) : (messages[key] ??= t(key));
+  }
+  return translateKey as TFunction;
 }

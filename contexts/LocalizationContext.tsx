@@ -1,15 +1,14 @@
 import { useCalendars, useLocales } from "expo-localization";
 import { createContext, use, useMemo, type ReactNode } from "react";
-import { I18nextProvider } from "react-i18next";
-import { createI18n, resolveLanguage } from "@/config/i18n";
+import { cachePlainMessages, createI18n, resolveLanguage } from "@/config/i18n";
 import type { Localization } from "@/types/common/localization.types";
-import type { Preferences } from "@/types/common/preferences.types";
+import type { DisplayPreferences } from "@/types/common/preferences.types";
 import { createFormatter } from "@/utils/format/formatter";
 
 const LocalizationContext = createContext<Localization | null>(null);
 
 interface LocalizationProviderProps {
-  preferences: Preferences;
+  preferences: DisplayPreferences;
   children: ReactNode;
 }
 
@@ -37,16 +36,13 @@ export function LocalizationProvider({
       }),
     [language, regionCode, decimalSeparator, uses24hourClock, unit],
   );
-  const i18n = useMemo(() => createI18n(formatter), [formatter]);
   const localization = useMemo(
-    () => ({ t: i18n.t, formatter }),
-    [i18n, formatter],
+    () => ({ t: cachePlainMessages(createI18n(formatter).t), formatter }),
+    [formatter],
   );
 
   return (
-    <I18nextProvider i18n={i18n}>
-      <LocalizationContext value={localization}>{children}</LocalizationContext>
-    </I18nextProvider>
+    <LocalizationContext value={localization}>{children}</LocalizationContext>
   );
 }
 

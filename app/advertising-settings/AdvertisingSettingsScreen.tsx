@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { RadioOptionCard } from "@/components/details/RadioOptionCard";
@@ -7,6 +6,7 @@ import { SaveToSensorButton } from "@/components/details/SaveToSensorButton";
 import { AppText } from "@/components/ui/AppText";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useDevice } from "@/hooks/sensor/useDevice";
 import { useRadioSettings } from "@/hooks/sensor/useRadioSettings";
 import type { ScreenProps } from "@/types/common/navigation.types";
@@ -18,7 +18,7 @@ export function AdvertisingSettingsScreen({
   route,
 }: ScreenProps<"AdvertisingSettings">) {
   const { deviceId, radio: storedRadio, radioOptions } = route.params;
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const device = useDevice(deviceId);
   const { radio, setRadio, leaveGuard, write, saveAction } = useRadioSettings(
     deviceId,

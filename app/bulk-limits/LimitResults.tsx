@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { TaskProgress } from "@/components/common/TaskProgress";
 import { LimitResultRow } from "@/components/limits/LimitResultRow";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import type { BulkLimitsForm } from "@/hooks/limits/useBulkLimits";
 
@@ -17,7 +17,7 @@ export function LimitResults({
   form: { sensors, selection, task, clearResults },
   results,
 }: LimitResultsProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const navigation = useAppNavigation();
   const selected = sensors.filter(({ id }) => selection.isSelected(id));
   const done = Object.keys(results).length;

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { ExportHeaderButton } from "@/components/chart/ExportHeaderButton";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollScreen } from "@/components/common/Screen";
 import { ScreenTitle } from "@/components/common/ScreenTitle";
@@ -58,7 +57,6 @@ export function ChartScreen({ route }: ScreenProps<"Chart">) {
   }
   return (
     <ScrollScreen>
-      <ExportHeaderButton placeIds={[placeId]} />
       {title}
       {scanNotice}
       {downloadStatus}

@@ -2,7 +2,6 @@ import { useLayoutEffect, useRef, type ReactNode } from "react";
 import type { ScrollView } from "react-native";
 import { shallowEqual } from "react-redux";
 import useLatestCallback from "use-latest-callback";
-import { ExportHeaderButton } from "@/components/chart/ExportHeaderButton";
 import { HistoryChart } from "@/components/chart/HistoryChart";
 import { RangeControl } from "@/components/chart/RangeControl";
 import { SpanDetails } from "@/components/chart/SpanDetails";
@@ -10,6 +9,7 @@ import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { SkeletonCard } from "@/components/common/SkeletonCard";
 import { CHART_SKELETON_HEIGHT } from "@/constants/chart";
+import { useExportParams } from "@/hooks/chart/useChartExport";
 import { useHistoryViews } from "@/hooks/chart/useHistoryViews";
 import { useViewport } from "@/hooks/chart/useViewport";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -36,6 +36,7 @@ export function HistoryContent({
     viewport.span,
   );
   const view = views?.[0];
+  useExportParams({ placeIds: [place.id], chartSpan: viewport.span });
 
   const zoomToExcursion = useLatestCallback((span: TimeSpan) => {
     viewport.focusSpan(span);
@@ -47,7 +48,6 @@ export function HistoryContent({
 
   return (
     <ScrollScreen scrollRef={scrollRef}>
-      <ExportHeaderButton placeIds={[place.id]} chartSpan={viewport.span} />
       {notice}
       <RangeControl viewport={viewport} />
       {error && <ErrorNotice error={error} onRetry={reloadViews} />}

@@ -1,5 +1,4 @@
 import { shallowEqual } from "react-redux";
-import { ExportHeaderButton } from "@/components/chart/ExportHeaderButton";
 import { RangeControl } from "@/components/chart/RangeControl";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
@@ -10,6 +9,7 @@ import { ComparisonTable } from "@/components/compare/ComparisonTable";
 import { AppButton } from "@/components/ui/AppButton";
 import { CHART_SKELETON_HEIGHT } from "@/constants/chart";
 import { useLocalization } from "@/contexts/LocalizationContext";
+import { useExportParams } from "@/hooks/chart/useChartExport";
 import { useHistoryViews } from "@/hooks/chart/useHistoryViews";
 import { useViewport } from "@/hooks/chart/useViewport";
 import { useAppSelector } from "@/store/appStore";
@@ -39,9 +39,9 @@ function ComparisonContent({ places, historySpan }: ComparisonContentProps) {
     placeIds,
     viewport.span,
   );
+  useExportParams({ placeIds, chartSpan: viewport.span });
   return (
     <ScrollScreen>
-      <ExportHeaderButton placeIds={placeIds} chartSpan={viewport.span} />
       <RangeControl viewport={viewport} />
       {error && <ErrorNotice error={error} onRetry={reloadViews} />}
       {!views && !error && <SkeletonCard bodyHeight={CHART_SKELETON_HEIGHT} />}

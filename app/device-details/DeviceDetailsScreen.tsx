@@ -1,5 +1,4 @@
 import { useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollScreen } from "@/components/common/Screen";
 import { ScreenTitle } from "@/components/common/ScreenTitle";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
@@ -16,6 +15,7 @@ import { DeviceGuard } from "@/components/sensor/DeviceGuard";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { useFacade } from "@/contexts/FacadeContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useDialog } from "@/hooks/common/useDialog";
 import { useLeaveGuard } from "@/hooks/common/useLeaveGuard";
 import { useDownload } from "@/hooks/history/useDownload";
@@ -32,7 +32,7 @@ interface DeviceDetailsProps {
 }
 
 function DeviceDetails({ device }: DeviceDetailsProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { session } = useFacade();
   const { name, stored, place, capabilities, isConnected } = device;
   const { deviceId } = device.nearby;

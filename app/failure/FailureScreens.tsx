@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import type { FallbackComponentProps } from "react-native-error-boundary";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { FullScreenMessage } from "@/components/common/FullScreenMessage";
@@ -16,7 +15,7 @@ interface FailureScreenProps {
 }
 
 function FailureScreen({ title, message, onRetry }: FailureScreenProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const sharing = useAction(usePlatform().diagnostics.shareDiagnostics);
   return (
     <FullScreenMessage
@@ -40,7 +39,7 @@ function FailureScreen({ title, message, onRetry }: FailureScreenProps) {
 }
 
 export function CrashScreen({ resetError }: FallbackComponentProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return (
     <FailureScreen
       title={t("startup.crashTitle")}

@@ -3,15 +3,13 @@ import { TaskProgress } from "@/components/common/TaskProgress";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
 import { ErrorText } from "@/components/ui/ErrorText";
+import { PROGRESS_DELAY_MS } from "@/constants/layout";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useHasElapsed } from "@/hooks/common/useHasElapsed";
 import { useLongTask } from "@/hooks/common/useLongTask";
 import type { Task } from "@/hooks/common/useTask";
 import type { ErrorInfo } from "@/types/common/error.types";
 import { describeError } from "@/utils/format/errorText";
-
-/** For a faster inspection, a progress bar would only flash. */
-const PROGRESS_DELAY_MS = 300;
 
 interface InspectionProgressProps {
   task: Task;

@@ -1,25 +1,22 @@
+import { useRoute } from "@react-navigation/native";
 import { shallowEqual } from "react-redux";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
-import { useFocusedSelector } from "@/hooks/common/useFocusedSelector";
+import { useAppSelector } from "@/store/appStore";
 import { selectRoundMembers, selectRoundSite } from "@/store/roundSelectors";
+import type { ScreenProps } from "@/types/common/navigation.types";
 
-interface RoundHeaderActionsProps {
-  requestedSite: string | undefined;
-}
-
-export function RoundHeaderActions({ requestedSite }: RoundHeaderActionsProps) {
+export function RoundHeaderActions() {
+  const requestedSite = useRoute<ScreenProps<"Round">["route"]>().params?.site;
   const { t } = useLocalization();
   const navigation = useAppNavigation();
-  const site = useFocusedSelector((state) =>
-    selectRoundSite(state, requestedSite),
-  );
-  const isRunning = useFocusedSelector(
+  const site = useAppSelector((state) => selectRoundSite(state, requestedSite));
+  const isRunning = useAppSelector(
     (state) => state.round.run?.isInterrupted === false,
   );
-  const placeIds = useFocusedSelector(
+  const placeIds = useAppSelector(
     (state) =>
       selectRoundMembers(state, requestedSite).map(({ place }) => place.id),
     shallowEqual,

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { SkeletonCard } from "@/components/common/SkeletonCard";
 import { AppButton } from "@/components/ui/AppButton";
 import { Column } from "@/components/ui/Stack";
 import { PAGE_PADDING } from "@/constants/layout";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useScanProblem } from "@/hooks/sensor/useScanProblem";
 import type { SensorList } from "@/hooks/sensor/useSensorList";
 
@@ -14,7 +14,7 @@ interface EmptyListProps {
 export function EmptyList({
   list: { sensorCount, scanStatus, setQuery, refreshScan },
 }: EmptyListProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const scanProblem = useScanProblem();
   if (sensorCount > 0) {
     return (

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Stack";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 
 export function HeaderActions() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const navigation = useAppNavigation();
   return (
     <Row gap={0}>

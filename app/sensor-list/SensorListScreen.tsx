@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import type { ListRenderItem } from "react-native";
 import { ListScreen } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
@@ -6,6 +5,7 @@ import { AttentionLine } from "@/components/round/AttentionLine";
 import { NearbySensorCard } from "@/components/sensor/NearbySensorCard";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { ScanStatusLine } from "@/components/sensor/ScanStatusLine";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useSensorList } from "@/hooks/sensor/useSensorList";
 import { EmptyList } from "./EmptyList";
 
@@ -14,7 +14,7 @@ const renderSensorCard: ListRenderItem<string> = ({ item }) => (
 );
 
 export function SensorListScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const list = useSensorList();
   const { query, setQuery, deviceIds, refreshScan, lockOrder, unlockOrder } =
     list;

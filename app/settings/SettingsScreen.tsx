@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/common/Notice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { SensorMatchDialog } from "@/components/sensor/SensorMatchDialog";
@@ -8,10 +7,11 @@ import { BackupCard } from "@/components/settings/BackupCard";
 import { DamagedFileCard } from "@/components/settings/DamagedFileCard";
 import { DisplayCard } from "@/components/settings/DisplayCard";
 import { PrivacyCard } from "@/components/settings/PrivacyCard";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useSensorMatches } from "@/hooks/sensor/useSensorMatches";
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { matchCount, reviewMatches, matchDialog } = useSensorMatches();
   return (
     <ScrollScreen>

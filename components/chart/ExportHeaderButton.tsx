@@ -1,27 +1,22 @@
-import { useLayoutEffect } from "react";
-import useLatestCallback from "use-latest-callback";
+import { useRoute } from "@react-navigation/native";
 import { IconButton } from "@/components/ui/IconButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { useAppNavigation } from "@/hooks/common/useAppNavigation";
-import type { RootStackParams } from "@/types/common/navigation.types";
+import { useOpenExport } from "@/hooks/chart/useChartExport";
+import type { ScreenProps } from "@/types/common/navigation.types";
 
-/** Puts Export in the screen's header. A change of `params` does not render the header again. */
-export function ExportHeaderButton(params: RootStackParams["Export"]) {
+export function ExportHeaderButton() {
   const { t } = useLocalization();
-  const navigation = useAppNavigation();
-  const openExport = useLatestCallback(() =>
-    navigation.navigate("Export", params),
+  const { params } = useRoute<
+    ScreenProps<"Chart">["route"] | ScreenProps<"Compare">["route"]
+  >();
+  const openExport = useOpenExport({
+    placeIds: "placeIds" in params ? params.placeIds : [params.placeId],
+  });
+  return (
+    <IconButton
+      icon="share-outline"
+      label={t("common.export")}
+      onPress={openExport}
+    />
   );
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <IconButton
-          icon="share-outline"
-          label={t("common.export")}
-          onPress={openExport}
-        />
-      ),
-    });
-  }, [navigation, openExport, t]);
-  return null;
 }

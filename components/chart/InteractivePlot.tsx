@@ -1,5 +1,9 @@
+import { memo } from "react";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
+import {
+  GestureDetector,
+  type ComposedGesture,
+} from "react-native-gesture-handler";
 import { AppText } from "@/components/ui/AppText";
 import { PLOT_MARGINS } from "@/constants/chart";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -22,59 +26,69 @@ interface InteractivePlotProps {
   onLayout(event: LayoutChangeEvent): void;
 }
 
-/** Panels on one time axis, with the cursor, the gestures and the zoom buttons. */
-export function InteractivePlot({
+type PlotProps = Pick<
+  InteractivePlotProps,
+  "panels" | "axis" | "cursor" | "onLayout"
+> & { gesture: ComposedGesture };
+
+/** Memoized, so that choosing a range draws nothing until that range has loaded. */
+const Plot = memo(function Plot({
   panels,
   axis,
-  viewport,
   cursor,
-  onMoveCursor,
+  gesture,
   onLayout,
-}: InteractivePlotProps) {
+}: PlotProps) {
   const { t } = useLocalization();
+  const isEmpty = panels[0].series.every(({ points }) => points.length === 0);
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} onLayout={onLayout}>
+        {panels.map((panel) => (
+          <View
+            key={panel.quantity}
+            accessible
+            role="img"
+            aria-label={panel.summary}
+          >
+            <PanelDrawing
+              panel={panel}
+              axis={axis}
+              hasTimeLabels={panel === panels.at(-1)}
+            />
+            {cursor && (
+              <CursorOverlay
+                panel={panel}
+                records={cursor.records}
+                x={getFractionAtTime(axis.span, cursor.time) * axis.width}
+              />
+            )}
+          </View>
+        ))}
+        {isEmpty && (
+          <AppText variant="detail" isMuted isCentered style={styles.emptyText}>
+            {t("chart.noRecords")}
+          </AppText>
+        )}
+      </View>
+    </GestureDetector>
+  );
+});
+
+/** Panels on one time axis, with the cursor, the gestures and the zoom buttons. */
+export function InteractivePlot({
+  viewport,
+  onMoveCursor,
+  ...plotProps
+}: InteractivePlotProps) {
+  const { panels, axis, cursor } = plotProps;
   const gesture = useChartGesture(viewport, axis.width, (position) =>
     onMoveCursor(snapCursor(panels, axis, position)),
   );
   const fraction = cursor ? getFractionAtTime(axis.span, cursor.time) : 0.5;
-  const isEmpty = panels[0].series.every(({ points }) => points.length === 0);
-
   return (
     <>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} onLayout={onLayout}>
-          {panels.map((panel) => (
-            <View
-              key={panel.quantity}
-              accessible
-              role="img"
-              aria-label={panel.summary}
-            >
-              <PanelDrawing
-                panel={panel}
-                axis={axis}
-                hasTimeLabels={panel === panels.at(-1)}
-              />
-              {cursor && (
-                <CursorOverlay
-                  panel={panel}
-                  records={cursor.records}
-                  x={fraction * axis.width}
-                />
-              )}
-            </View>
-          ))}
-          {isEmpty && (
-            <AppText
-              variant="detail"
-              isMuted
-              isCentered
-              style={styles.emptyText}
-            >
-              {t("chart.noRecords")}
-            </AppText>
-          )}
-        </View>
-      </GestureDetector>
+      <Plot {...plotProps} gesture={gesture} />
       <ZoomControls viewport={viewport} anchorFraction={fraction} />
     </>
   );

@@ -6,15 +6,12 @@ import { AutoScrollView } from "@/components/ui/AutoScrollView";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { Heading } from "@/components/ui/Heading";
 import { Column, Row } from "@/components/ui/Stack";
-import { CARD_RADIUS } from "@/constants/layout";
+import { CARD_RADIUS, DOUBLE_TAP_MS } from "@/constants/layout";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook } from "@/contexts/PaletteContext";
 import { useHasElapsed } from "@/hooks/common/useHasElapsed";
 import type { ErrorInfo } from "@/types/common/error.types";
 import { describeError } from "@/utils/format/errorText";
-
-/** A destructive button can appear under the finger that opened the dialog. */
-const DESTRUCTIVE_CONFIRM_DELAY_MS = 350;
 
 export interface DialogContent {
   title: string;
@@ -51,9 +48,7 @@ export function DialogCard({
 }: DialogCardProps) {
   const localization = useLocalization();
   const styles = useStyles();
-  const canConfirm = useHasElapsed(
-    isDestructive ? DESTRUCTIVE_CONFIRM_DELAY_MS : 0,
-  );
+  const canConfirm = useHasElapsed(isDestructive ? DOUBLE_TAP_MS : 0);
   return (
     <View style={styles.card}>
       <AutoScrollView contentStyle={styles.content}>

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
+import { useLocalization } from "@/contexts/LocalizationContext";
 
 /** Autofill is off, so that the system does not offer to copy a sensor's password to a cloud keychain. */
 export function PasswordField(props: Partial<TextFieldProps>) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const [isVisible, setIsVisible] = useState(false);
   return (
     <TextField

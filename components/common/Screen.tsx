@@ -1,5 +1,5 @@
 import { useHeaderHeight } from "@react-navigation/elements";
-import type { ReactNode, Ref } from "react";
+import { memo, type ReactNode, type Ref } from "react";
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -96,9 +96,13 @@ export function ScrollScreen({
 }
 
 /** With `gap` in its place, FlatList mounts every row whenever its window ends between two cells. */
-function ItemSeparator() {
-  return <View style={useStyles().separator} />;
-}
+const ItemSeparator = memo(
+  function ItemSeparator() {
+    return <View style={useStyles().separator} />;
+  },
+  // It uses none of the props that FlatList passes.
+  () => true,
+);
 
 type ListScreenProps<Item> = FlatListProps<Item> & Partial<ScreenFrameProps>;
 

@@ -1,5 +1,6 @@
-import { useLayoutEffect } from "react";
+import { use, useLayoutEffect } from "react";
 import { Heading } from "@/components/ui/Heading";
+import { HeaderTitleContext } from "@/contexts/HeaderTitleContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 
 /** What fits between two header buttons on a phone 320 points wide. */
@@ -9,10 +10,13 @@ interface ScreenTitleProps {
   title: string;
 }
 
-/** Sets the header's title, and repeats one that the header may truncate. */
+/** Keeps the header's title up to date, and repeats one that the header may truncate. */
 export function ScreenTitle({ title }: ScreenTitleProps) {
   const navigation = useAppNavigation();
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const isShown = use(HeaderTitleContext) === title;
+  useLayoutEffect(() => {
+    if (!isShown) navigation.setOptions({ title });
+  }, [navigation, title, isShown]);
   if (title.length <= MAX_HEADER_TITLE_LENGTH) return null;
   return <Heading level={2}>{title}</Heading>;
 }

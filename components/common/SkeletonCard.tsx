@@ -1,12 +1,12 @@
 import { createElement, use } from "react";
 import { Circle, Rect } from "react-content-loader/native";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppCard } from "@/components/ui/AppCard";
 import {
   ContentLoaderContext,
   type ContentLoaderProps,
 } from "@/contexts/ContentLoaderContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useHasElapsed } from "@/hooks/common/useHasElapsed";
 
@@ -23,7 +23,7 @@ interface SkeletonCardProps {
 }
 
 export function SkeletonCard({ bodyHeight = 48 }: SkeletonCardProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { track, field } = usePalette();
   const isDue = useHasElapsed(APPEARANCE_DELAY_MS);
   if (!isDue) return null;

@@ -1,16 +1,22 @@
-import { useTranslation } from "react-i18next";
 import { AppButton } from "@/components/ui/AppButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Column } from "@/components/ui/Stack";
+import { useLocalization } from "@/contexts/LocalizationContext";
 
 interface TaskProgressProps {
   label: string;
   fraction: number | null;
+  isCancelDisabled?: boolean;
   onCancel(): void;
 }
 
-export function TaskProgress({ label, fraction, onCancel }: TaskProgressProps) {
-  const { t } = useTranslation();
+export function TaskProgress({
+  label,
+  fraction,
+  isCancelDisabled,
+  onCancel,
+}: TaskProgressProps) {
+  const { t } = useLocalization();
   return (
     <Column gap={12}>
       <ProgressBar label={label} fraction={fraction} />
@@ -18,6 +24,7 @@ export function TaskProgress({ label, fraction, onCancel }: TaskProgressProps) {
         variant="outlined"
         label={t("common.cancel")}
         onPress={onCancel}
+        isDisabled={isCancelDisabled}
       />
     </Column>
   );

@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
 import { AppCard } from "@/components/ui/AppCard";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useFacade } from "@/contexts/FacadeContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAction } from "@/hooks/common/useAction";
 import type { Device } from "@/hooks/sensor/useDevice";
 
@@ -15,7 +15,7 @@ interface BroadcastCardProps {
 export function BroadcastCard({
   device: { nearby, stored, modelLabel, logRestriction },
 }: BroadcastCardProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { sensors } = useFacade();
   // Shown while the write is pending, so that the switch does not jump back.
   const [requestedValue, setRequestedValue] = useState(false);

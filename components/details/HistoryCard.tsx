@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { DownloadStatus } from "@/components/history/DownloadStatus";
 import { HistoryActions } from "@/components/history/HistoryActions";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Download } from "@/hooks/history/useDownload";
 import type { Place } from "@/types/place/place.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
@@ -23,7 +23,7 @@ export function HistoryCard({
   download,
   onRetry,
 }: HistoryCardProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { recordCount } = sensor.history;
   return (
     <AppCard title={t("download.title")}>

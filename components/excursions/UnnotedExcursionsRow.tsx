@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { LinkRow } from "@/components/ui/LinkRow";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import type { Place } from "@/types/place/place.types";
 
@@ -11,7 +11,7 @@ interface UnnotedExcursionsRowProps {
 export function UnnotedExcursionsRow({
   place: { id: placeId, unnotedExcursionCount },
 }: UnnotedExcursionsRowProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const navigation = useAppNavigation();
   if (!unnotedExcursionCount) return null;
   return (

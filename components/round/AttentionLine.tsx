@@ -12,7 +12,7 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import { useCurrentMinute } from "@/hooks/common/useCurrentMinute";
-import { useFocusedSelector } from "@/hooks/common/useFocusedSelector";
+import { useAppSelector } from "@/store/appStore";
 import { selectAttention } from "@/store/roundSelectors";
 import { getIssueTone } from "./entryAppearance";
 
@@ -22,7 +22,7 @@ export const AttentionLine = memo(function AttentionLine() {
   const { tones } = usePalette();
   const navigation = useAppNavigation();
   const now = useCurrentMinute();
-  const items = useFocusedSelector((state) =>
+  const items = useAppSelector((state) =>
     selectAttention(state, undefined, now),
   );
   if (items.length === 0) return null;

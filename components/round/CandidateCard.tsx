@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import type { Control } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { FormTextField } from "@/components/form/FormTextField";
@@ -42,10 +42,9 @@ export const CandidateCard = memo(function CandidateCard({
   const localization = useLocalization();
   const { t } = localization;
   const { deviceId, modelLabel, place } = candidate;
-  const limitText = describeLimits(
-    { ...NO_LIMITS, ...place?.limits, ...preset },
-    localization,
-  );
+  // The tick appears at once, however many rows Select all has to expand.
+  const isExpanded = useDeferredValue(isSelected);
+  const hasPasswordField = useDeferredValue(showsPassword);
   const ownSite = place?.recordCount ? place.site : "";
   return (
     <AppCard>
@@ -60,7 +59,7 @@ export const CandidateCard = memo(function CandidateCard({
         </View>
         <LiveTemperature deviceId={deviceId} variant="readingSmall" />
       </Row>
-      {isSelected && (
+      {isExpanded && (
         <>
           <FormTextField
             label={t("details.name")}
@@ -77,12 +76,15 @@ export const CandidateCard = memo(function CandidateCard({
                 ? t(`limits.preset.${preset.id}`)
                 : t("addSensors.choosePreset")
             }
-            value={limitText}
+            value={describeLimits(
+              { ...NO_LIMITS, ...place?.limits, ...preset },
+              localization,
+            )}
             onPress={() => onChoosePreset(candidate)}
           />
         </>
       )}
-      {showsPassword && (
+      {hasPasswordField && (
         <CredentialFields
           control={control}
           hint={t("addSensors.passwordHint")}

@@ -1,11 +1,11 @@
 import type { TFunction } from "i18next";
-import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import {
   MeasurementIcon,
   type MeasurementIconName,
 } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Stack";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import type { BatteryLevel } from "@/types/sensor/measurement.types";
 import { MISSING_VALUE } from "@/utils/format/formatter";
@@ -41,7 +41,7 @@ interface BatteryIndicatorProps {
 }
 
 export function BatteryIndicator({ battery }: BatteryIndicatorProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { mutedText } = usePalette();
   return (
     <Row gap={2} accessible role="img" aria-label={describeBattery(battery, t)}>

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollScreen } from "@/components/common/Screen";
 import { PlaceLinkCard } from "@/components/place/PlaceLinkCard";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
 import { useDevice, type Device } from "@/hooks/sensor/useDevice";
 import { useAppSelector } from "@/store/appStore";
@@ -16,7 +16,7 @@ interface DeviceGuardProps {
 
 /** Renders a screen once its sensor is in the scan list, and scans until then. */
 export function DeviceGuard({ deviceId, children }: DeviceGuardProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const device = useDevice(deviceId);
   const place = useAppSelector((state) =>
     selectPlaceOfSensor(

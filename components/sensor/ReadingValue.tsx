@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Hundredths, Quantity } from "@/types/sensor/measurement.types";
@@ -28,16 +28,16 @@ export function ReadingValue({
     alarmContext,
   );
   return (
-    <View style={styles.container}>
-      <AppText variant={variant}>
-        {formatter.formatValue(quantity, value, decimalCount)}
-        <AppText
-          variant={variant === "readingLarge" ? "unitLarge" : "unit"}
-          isMuted
-        >{` ${formatter.getUnitSymbol(quantity)}`}</AppText>
-      </AppText>
-    </View>
+    <AppText variant={variant} style={styles.reading}>
+      {formatter.formatValue(quantity, value, decimalCount)}
+      <AppText
+        variant={variant === "readingLarge" ? "unitLarge" : "unit"}
+        isMuted
+      >{` ${formatter.getUnitSymbol(quantity)}`}</AppText>
+    </AppText>
   );
 }
 
-const styles = StyleSheet.create({ container: { maxWidth: "100%" } });
+const styles = StyleSheet.create({
+  reading: { flexShrink: 0, maxWidth: "100%" },
+});

@@ -1,10 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { Dot } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useAnnouncement } from "@/hooks/common/useAnnouncement";
 import type { ScanState } from "@/types/bluetooth/link.types";
@@ -20,14 +19,13 @@ export function ScanStatusLine({
   sensorCount,
   onRefresh,
 }: ScanStatusLineProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { brand, tones } = usePalette();
   const isFinished = status === "finished";
   const text = isFinished
     ? t("list.found", { count: sensorCount })
     : t(`list.${status}`);
-  // Other screens scan too, and the list stays mounted under them.
-  useAnnouncement(useIsFocused() ? text : null);
+  useAnnouncement(text);
   return (
     <Row>
       <Row isFlexible>

@@ -1,8 +1,8 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppCard } from "@/components/ui/AppCard";
 import { Checkbox } from "@/components/ui/Checkbox";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook } from "@/contexts/PaletteContext";
 import type { Selection } from "@/hooks/common/useSelection";
 
@@ -45,7 +45,7 @@ export function SensorChecklist<Id extends ItemId>({
   items,
   selection,
 }: SensorChecklistProps<Id>) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const styles = useStyles();
   return (
     <AppCard>

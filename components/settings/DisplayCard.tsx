@@ -1,14 +1,14 @@
-import { useTranslation } from "react-i18next";
 import { LabeledControl } from "@/components/common/LabeledControl";
 import { UnitToggle } from "@/components/common/UnitToggle";
 import { AppCard } from "@/components/ui/AppCard";
 import { RadioGroup } from "@/components/ui/RadioGroup";
 import { LANGUAGE_NAMES } from "@/config/i18n";
 import { LANGUAGE_OPTIONS, THEME_OPTIONS } from "@/constants/preferences";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 
 export function DisplayCard() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { preferences, updatePreferences } = useStoredPreferences();
   return (
     <AppCard title={t("settings.display")}>

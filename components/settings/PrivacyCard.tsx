@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Dialog } from "@/components/common/Dialog";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
@@ -8,12 +7,13 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { RowLabel } from "@/components/ui/RowLabel";
 import { Row } from "@/components/ui/Stack";
 import { useFacade } from "@/contexts/FacadeContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 import { useAppSelector } from "@/store/appStore";
 
 export function PrivacyCard() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { passwords } = useFacade();
   const rememberedCount =
     useStoredPreferences().preferences.rememberedPasswordIds.length;

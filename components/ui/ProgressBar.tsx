@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Bar } from "react-native-progress";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useAnnouncement } from "@/hooks/common/useAnnouncement";
 import { AppText } from "./AppText";
@@ -15,7 +15,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, fraction }: ProgressBarProps) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { brand, track } = usePalette();
   const percent = fraction === null ? undefined : Math.floor(fraction * 100);
   useAnnouncement(

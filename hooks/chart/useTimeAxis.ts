@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
+import useLatestCallback from "use-latest-callback";
 import { PLOT_MARGINS } from "@/constants/chart";
 import {
   CARD_PADDING,
@@ -25,7 +26,8 @@ export function useTimeAxis(viewport: Viewport, loadedSpan: TimeSpan) {
       (): TimeAxis => ({ span: { from, to }, width }),
       [from, to, width],
     ),
-    handleLayout: ({ nativeEvent }: LayoutChangeEvent) =>
+    handleLayout: useLatestCallback(({ nativeEvent }: LayoutChangeEvent) =>
       setOuterWidth(nativeEvent.layout.width || outerWidth),
+    ),
   };
 }

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
+import { useLocalization } from "@/contexts/LocalizationContext";
 
 /** Returns the content of the dialog that confirms discarding unsaved changes. */
 export function useDiscardPrompt() {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   return {
     title: t("unsaved.title"),
     message: t("unsaved.message"),

@@ -90,7 +90,7 @@ export function useExport(requestedIds: PlaceId[], isFromCompare: boolean) {
     site,
     recordCount,
     csvProblem: findCsvProblem(),
-    canShareReport: !task.isRunning && !range.isReversed && places.length > 0,
+    canShareReport: !range.isReversed && places.length > 0,
     unit,
     setUnit,
     columns,

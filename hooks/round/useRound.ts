@@ -4,8 +4,8 @@ import { useFacade } from "@/contexts/FacadeContext";
 import { useCurrentMinute } from "@/hooks/common/useCurrentMinute";
 import { useDialog } from "@/hooks/common/useDialog";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
-import { useFocusedSelector } from "@/hooks/common/useFocusedSelector";
 import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
+import { useAppSelector } from "@/store/appStore";
 import { selectRound, selectRoundSites } from "@/store/roundSelectors";
 import type { RoundEntry } from "@/types/round/round.types";
 
@@ -26,10 +26,10 @@ export function useRound(requestedSite: string | undefined) {
   const showError = useErrorToast();
   const dialog = useDialog<RoundDialogRequest>();
   const now = useCurrentMinute();
-  const round = useFocusedSelector((state) =>
+  const round = useAppSelector((state) =>
     selectRound(state, requestedSite, now),
   );
-  const sites = useFocusedSelector(selectRoundSites, shallowEqual);
+  const sites = useAppSelector(selectRoundSites, shallowEqual);
   useContinuousScan(round.status === "idle" && round.entries.length > 0);
 
   const resumeRound = () =>

@@ -1,14 +1,14 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 import { useFacade } from "@/contexts/FacadeContext";
+import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
 import type { RadioConfig } from "@/types/sensor/config.types";
 import { useSensorWrite } from "./useSensorWrite";
 import { useWriteLeaveGuard } from "./useWaitingWrite";
 
 export function useRadioSettings(deviceId: string, storedRadio: RadioConfig) {
-  const { t } = useTranslation();
+  const { t } = useLocalization();
   const { sensorSettings } = useFacade();
   const [radio, setRadio] = useState(storedRadio);
   const write = { deviceId, kind: "radio" } as const;

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useDeferredValue, useState } from "react";
+import { useCallback, useState } from "react";
 import { shallowEqual } from "react-redux";
 import { useFacade } from "@/contexts/FacadeContext";
 import { formatModel } from "@/service/facade/sensor.facade";
@@ -29,7 +29,6 @@ export type SensorList = ReturnType<typeof useSensorList>;
 export function useSensorList() {
   const { scanner } = useFacade();
   const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query);
 
   useFocusEffect(
     useCallback(() => {
@@ -46,7 +45,7 @@ export function useSensorList() {
     scanProblem: useAppSelector(selectScanProblem),
     sensorCount: useAppSelector((state) => state.nearbySensors.length),
     deviceIds: useAppSelector(
-      (state) => selectMatchingIds(state, deferredQuery),
+      (state) => selectMatchingIds(state, query),
       shallowEqual,
     ),
     refreshScan: scanner.refreshScan,

@@ -72,7 +72,7 @@ describe("a chart under the excursion list", () => {
 
   test("does not render when a note is saved", async () => {
     const commits = await recordCommits(noteFirstExcursion);
-    const renderedNames = new Set(commits.flat());
+    const renderedNames = new Set(commits.flat().map(({ name }) => name));
     expect(
       [
         "ChartScreen",

@@ -75,3 +75,11 @@ export async function renderApp({
   await advanceTimers(1000);
   return { simulation, files };
 }
+
+/** The native header's Back button does not exist under Jest. */
+export async function goBack() {
+  const [topScreen] = screen.UNSAFE_root.findAll(
+    ({ props }) => props.route && props.navigation?.isFocused(),
+  );
+  await act(async () => topScreen.props.navigation.goBack());
+}

@@ -9,23 +9,32 @@ function getComponentName({ type }) {
   return type.displayName || type.name || type.render?.name || "Anonymous";
 }
 
-function collectRenderedNames(fiber, names) {
+/** The navigator gives a screen's component `navigation` and `route`, and nothing else. */
+function isCoveredScreen({ memoizedProps: props }) {
+  return (
+    Object.keys(props ?? {}).join() === "navigation,route" &&
+    !props.navigation.isFocused()
+  );
+}
+
+function collectRenders(fiber, renders, isParentCovered = false) {
+  const isCovered = isParentCovered || isCoveredScreen(fiber);
   if (fiber.type && fiber.flags & PERFORMED_WORK)
-    names.push(getComponentName(fiber));
+    renders.push({ name: getComponentName(fiber), isCovered });
   if (fiber.child !== fiber.alternate?.child)
     for (let child = fiber.child; child; child = child.sibling)
-      collectRenderedNames(child, names);
-  return names;
+      collectRenders(child, renders, isCovered);
+  return renders;
 }
 
 globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
   supportsFiber: true,
   inject: () => 1,
   onCommitFiberRoot: (_rendererId, root) =>
-    commits.push(collectRenderedNames(root.current, [])),
+    commits.push(collectRenders(root.current, [])),
 };
 
-/** Returns the names of the components that rendered in each commit during `action`. */
+/** Returns the components that rendered in each commit during `action`. */
 export async function recordCommits(action) {
   commits = [];
   await action();

@@ -15,3 +15,8 @@ export interface Preferences {
   rememberedPasswordIds: string[];
   lastBackupAt: UnixSeconds | null;
 }
+
+export type DisplayPreferences = Pick<
+  Preferences,
+  "displayUnit" | "theme" | "language"
+>;
