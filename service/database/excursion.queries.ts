@@ -1,4 +1,5 @@
 import { sum } from "d3-array";
+import { ALL_TIME } from "@/constants/time";
 import type {
   ExcursionFilter,
   ExcursionTotals,
@@ -16,6 +17,7 @@ import {
   RUN_COLUMNS,
   RUN_OVERLAP_FILTER,
   RUN_TARGETS,
+  splitByRunCount,
 } from "./limitRun.queries";
 import { NO_ROW_LIMIT, queryValue } from "./sqlHelpers";
 
@@ -55,22 +57,32 @@ export async function readExcursions(
   );
 }
 
+interface RunTotals {
+  kind: LimitKind;
+  role: string;
+  count: number;
+  unnotedCount: number;
+  seconds: number;
+}
+
 export async function readExcursionTotals(
   sql: SqlConnection,
   placeId: PlaceId,
-  { from, to }: TimeSpan,
+  span: TimeSpan,
 ): Promise<ExcursionTotals> {
-  const rows = await sql.queryRows<{
-    kind: LimitKind;
-    role: string;
-    count: number;
-    unnotedCount: number;
-    seconds: number;
-  }>(
-    `SELECT kind, role, count(*) AS count, sum(needs_note) AS unnotedCount, sum(min(end_at, ?3 + 1) - max(first_at, ?2)) AS seconds
-     FROM limit_run WHERE ${RUN_OVERLAP_FILTER} GROUP BY kind, role`,
-    [placeId, from, to],
-  );
+  const rows: RunTotals[] = [];
+  for (const { from, to } of await splitByRunCount(sql, placeId, span)) {
+    // A run adds its seconds to each part that it overlaps, but counts in the first only.
+    const countedFrom = from === span.from ? ALL_TIME.from : from;
+    rows.push(
+      ...(await sql.queryRows<RunTotals>(
+        `SELECT kind, role, sum(first_at >= ?4) AS count, sum(first_at >= ?4 AND needs_note) AS unnotedCount,
+           sum(min(end_at, ?3 + 1) - max(first_at, ?2)) AS seconds
+         FROM limit_run WHERE ${RUN_OVERLAP_FILTER} GROUP BY kind, role`,
+        [placeId, from, to, countedFrom],
+      )),
+    );
+  }
   const selectRoles = (...roles: string[]) =>
     rows.filter((row) => roles.includes(row.role));
   return {

@@ -5,14 +5,14 @@ import { mergeAllSpans } from "@/utils/time/timeSpan";
 /** Spot readings are reported under their device. */
 const REPORTED_ID = "(SELECT ifnull(owner_id, id) FROM sensor WHERE id = ?1)";
 
-/** Adds a changed span, joined with the pending ones that it overlaps. */
+/** Adds a changed span, joined with the pending ones that it overlaps or touches. */
 export async function addHistoryChange(
   sql: SqlConnection,
   sensorId: number,
   span: TimeSpan,
 ): Promise<void> {
   const overlapping = await sql.queryRows<TimeSpan>(
-    `DELETE FROM history_change WHERE sensor_id = ${REPORTED_ID} AND to_at >= ?2 AND from_at <= ?3
+    `DELETE FROM history_change WHERE sensor_id = ${REPORTED_ID} AND to_at >= ?2 - 1 AND from_at <= ?3 + 1
      RETURNING from_at AS "from", to_at AS "to"`,
     [sensorId, span.from, span.to],
   );

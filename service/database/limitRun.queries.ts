@@ -7,6 +7,8 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import { LONGEST_TARGET } from "./noteTarget.queries";
 import { insertRows } from "./sqlHelpers";
 
+const RUN_PAGE_SIZE = 5000;
+
 export const RUN_COLUMNS: Record<keyof ClassifiedRun, string> = {
   kind: "kind",
   role: "role",
@@ -93,4 +95,22 @@ export async function readRunSpan(
     [placeId],
   );
   return spans.at(0) ?? null;
+}
+
+/** Cuts a span into parts in each of which about a page of runs starts. */
+export async function splitByRunCount(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  { from, to }: TimeSpan,
+): Promise<TimeSpan[]> {
+  const [rest] = await sql.queryRows<{ from: number }>(
+    `SELECT first_at AS "from" FROM limit_run WHERE place_id = ? AND first_at BETWEEN ? AND ?
+     ORDER BY first_at LIMIT 1 OFFSET ${RUN_PAGE_SIZE}`,
+    [placeId, from, to],
+  );
+  if (!rest) return [{ from, to }];
+  return [
+    { from, to: rest.from - 1 },
+    ...(await splitByRunCount(sql, placeId, { ...rest, to })),
+  ];
 }

@@ -4,19 +4,23 @@ import type { PlaceId } from "@/types/place/place.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
 import { TARGET_OVERLAP_FILTER } from "./noteTarget.queries";
-import { insertRows, NO_ROW_LIMIT, queryValue } from "./sqlHelpers";
+import {
+  insertRows,
+  NO_ROW_LIMIT,
+  queryJsonRows,
+  queryValue,
+} from "./sqlHelpers";
 
-async function queryEntries<Type extends EntryType = EntryType>(
+function queryEntries<Type extends EntryType = EntryType>(
   sql: SqlConnection,
   filter: string,
   parameters?: SqlValue[],
 ): Promise<LogbookEntry<Type>[]> {
-  const contents = await queryValue<string | null>(
+  return queryJsonRows(
     sql,
-    `SELECT group_concat(content) FROM (SELECT content FROM logbook_entry WHERE ${filter})`,
+    `SELECT content AS json FROM logbook_entry WHERE ${filter}`,
     parameters,
   );
-  return JSON.parse(`[${contents ?? ""}]`);
 }
 
 export async function generateRandomIds(
@@ -67,7 +71,9 @@ export async function deleteEntries(
 export function readStateEntries(sql: SqlConnection) {
   return queryEntries(
     sql,
-    "type < 'check' OR (type > 'check' AND type < 'note') OR type > 'note'",
+    `rowid IN (SELECT rowid FROM logbook_entry WHERE type < 'check'
+       UNION ALL SELECT rowid FROM logbook_entry WHERE type > 'check' AND type < 'note'
+       UNION ALL SELECT rowid FROM logbook_entry WHERE type > 'note')`,
   );
 }
 

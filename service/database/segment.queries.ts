@@ -5,7 +5,7 @@ import type {
   Segment,
 } from "@/types/history/log.types";
 import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
-import { queryValue } from "./sqlHelpers";
+import { queryJsonRows, queryValue } from "./sqlHelpers";
 
 const SEGMENT_JSON = `json_object(
   'id', segment.id, 'sensorId', segment.sensor_id, 'logId', log_id, 'numbering', numbering,
@@ -15,18 +15,16 @@ const SEGMENT_JSON = `json_object(
   'doubt', json(iif(doubt_cause IS NULL, NULL, json_object('cause', doubt_cause, 'seconds', doubt_seconds))),
   'datingKey', dating_key, 'plannedRuns', json(planned_runs), 'isNew', json(iif(is_new, 'true', 'false')))`;
 
-export async function querySegments(
+export function querySegments(
   sql: SqlConnection,
   filter: string,
   parameters: SqlValue[],
 ): Promise<Segment[]> {
-  const segments = await queryValue<string | null>(
+  return queryJsonRows(
     sql,
-    `SELECT group_concat(value) FROM
-       (SELECT ${SEGMENT_JSON} AS value FROM segment JOIN log ON log.id = log_id WHERE ${filter})`,
+    `SELECT ${SEGMENT_JSON} AS json FROM segment JOIN log ON log.id = log_id WHERE ${filter}`,
     parameters,
   );
-  return JSON.parse(`[${segments ?? ""}]`);
 }
 
 /** Reads the segments whose span overlaps the given one, in order of time. */

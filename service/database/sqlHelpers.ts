@@ -12,6 +12,19 @@ export async function queryValue<Value>(
   return Object.values(row)[0];
 }
 
+/** Runs a query whose column `json` holds JSON. The rows cross the native boundary as one value, or none when there are none. */
+export async function queryJsonRows<Row>(
+  sql: SqlConnection,
+  query: string,
+  parameters?: SqlValue[],
+): Promise<Row[]> {
+  const [row] = await sql.queryRows<{ items: string }>(
+    `SELECT group_concat(json) AS items FROM (${query}) HAVING count(*) > 0`,
+    parameters,
+  );
+  return row ? JSON.parse(`[${row.items}]`) : [];
+}
+
 interface BulkInsert {
   table: string;
   /** When given, fills the column `sensor_id` of every row. */

@@ -15,6 +15,9 @@ const QUANTITY_FIELD_COUNT = 7;
 const KINETIC_SIGNIFICANT_DIGITS = 9;
 const NO_NEXT_RECORD = -1;
 
+/** An SQL expression over a row of `summary` that gives its `recordCount`. */
+export const SUMMARY_RECORD_COUNT = "('[' || data || ']') ->> 3";
+
 const SPAN_FILTER =
   "sensor_id = ? AND bucket_seconds = ? AND start_at BETWEEN ? AND ?";
 

@@ -1,5 +1,5 @@
 import { ALL_TIME } from "@/constants/time";
-import { readColumns } from "@/service/statistics/columnReader";
+import { countRecords } from "@/service/database/recordCount.queries";
 import {
   computeStatistics,
   computeTotal,
@@ -97,11 +97,5 @@ export async function countSourceRecords(
     (containsTime(source, span.from) && containsTime(source, span.to))
   )
     return { recordCount, span };
-  const total = computeTotal(
-    await readColumns(sql, source.history, source, ALL_TIME.to),
-  );
-  return {
-    recordCount: total?.recordCount ?? 0,
-    span: total ? { from: total.firstAt, to: total.lastAt } : null,
-  };
+  return countRecords(sql, source.history.sensorId, source);
 }

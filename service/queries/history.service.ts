@@ -1,4 +1,5 @@
 import { readExcursionTotals } from "@/service/database/excursion.queries";
+import { createSlicedRead } from "@/service/database/slicedRead";
 import {
   listExcursions,
   summarizeUnnoted,
@@ -22,6 +23,7 @@ import type { ExcursionFilter } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { createSliceTimer } from "@/utils/async/sliceTimer";
 
 /** Reads a place's history. The queries that judge it wait until its excursions are up to date. */
 export function createHistoryService({
@@ -68,7 +70,11 @@ export function createHistoryService({
       readSettled(placeId, (sql) => readExcursionTotals(sql, placeId, span)),
 
     summarizeUnnoted: (placeId: PlaceId, span: TimeSpan) =>
-      readSettled(placeId, (sql, state) => summarizeUnnoted(sql, state, span)),
+      readSettled(
+        placeId,
+        (sql, state) => summarizeUnnoted(sql, state, span),
+        createSlicedRead(database, createSliceTimer()),
+      ),
 
     readVerdict: (placeId: PlaceId, span: TimeSpan) =>
       readSettled(placeId, async (sql, state) =>
