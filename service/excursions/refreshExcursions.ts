@@ -37,7 +37,10 @@ async function refreshRuns(
       .from,
     to: getLocalDaySpan(window.to + MAX_STEP_SECONDS).to,
   };
-  const storedRuns = await takeRuns(sql, state.id, affectedDays);
+  // A day's sum is derived again from its runs.
+  const storedRuns = (await takeRuns(sql, state.id, affectedDays)).filter(
+    ({ role }) => role !== "sum",
+  );
   const isOutdated = (run: LimitRun) =>
     run.lastAt >= window.from && run.firstAt <= window.to;
   const outdatedRuns = storedRuns.filter(isOutdated);
