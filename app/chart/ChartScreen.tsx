@@ -15,7 +15,7 @@ import { selectIsConnected } from "@/store/selectors";
 import type { ScreenProps } from "@/types/common/navigation.types";
 import { HistoryContent } from "./HistoryContent";
 
-export function ChartScreen({ route }: ScreenProps<"Chart">) {
+export function ChartScreen({ navigation, route }: ScreenProps<"Chart">) {
   const { t } = useLocalization();
   const { placeId, focusSpan } = route.params;
   const place = useAppSelector((state) => selectPlace(state, placeId));
@@ -73,6 +73,18 @@ export function ChartScreen({ route }: ScreenProps<"Chart">) {
             icon="download-outline"
             onPress={download.startDownload}
             isBusy={download.isRunning}
+          />
+        )}
+        {!isConnected && sensor && (
+          <AppButton
+            label={t("chart.openSensor")}
+            onPress={() =>
+              navigation.navigate(
+                "DeviceDetails",
+                { deviceId: sensor.deviceId },
+                { pop: true },
+              )
+            }
           />
         )}
       </EmptyState>

@@ -2,7 +2,9 @@ import type { ReactNode } from "react";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollScreen } from "@/components/common/Screen";
 import { PlaceLinkCard } from "@/components/place/PlaceLinkCard";
+import { AppButton } from "@/components/ui/AppButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
+import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
 import { useDevice, type Device } from "@/hooks/sensor/useDevice";
 import { useAppSelector } from "@/store/appStore";
@@ -17,6 +19,7 @@ interface DeviceGuardProps {
 /** Renders a screen once its sensor is in the scan list, and scans until then. */
 export function DeviceGuard({ deviceId, children }: DeviceGuardProps) {
   const { t } = useLocalization();
+  const navigation = useAppNavigation();
   const device = useDevice(deviceId);
   const place = useAppSelector((state) =>
     selectPlaceOfSensor(
@@ -33,7 +36,13 @@ export function DeviceGuard({ deviceId, children }: DeviceGuardProps) {
         icon="bluetooth-outline"
         title={t("details.goneTitle")}
         message={t("details.goneMessage")}
-      />
+      >
+        <AppButton
+          variant="tinted"
+          label={t("list.showAll")}
+          onPress={navigation.popToTop}
+        />
+      </EmptyState>
       {place && <PlaceLinkCard place={place} />}
     </ScrollScreen>
   );
