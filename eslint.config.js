@@ -119,6 +119,7 @@ module.exports = defineConfig([
   {
     files: ["**/*.{ts,tsx}"],
     extends: [typescriptEslint.configs.strict],
+    settings: { "import/cache": { lifetime: 600 } },
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-duplicates": "error",
@@ -135,6 +136,11 @@ module.exports = defineConfig([
       ],
       "@typescript-eslint/consistent-type-imports": "error",
     },
+  },
+  {
+    // Nothing imports a test, and the rule would rebuild the import graph for each.
+    files: ["tests/**/*.{test,spec}.{ts,tsx}"],
+    rules: { "import/no-cycle": "off" },
   },
   {
     files: APP_FILES,
