@@ -1,10 +1,10 @@
 import { memo, useState } from "react";
 import { Notice } from "@/components/common/Notice";
+import { RangePicker } from "@/components/common/RangePicker";
 import { SpanFields } from "@/components/common/SpanFields";
 import { AppCard } from "@/components/ui/AppCard";
 import { ErrorText } from "@/components/ui/ErrorText";
-import { RadioGroup } from "@/components/ui/RadioGroup";
-import { DAY_SECONDS, MINUTE_SECONDS, RANGE_OPTIONS } from "@/constants/time";
+import { DAY_SECONDS, MINUTE_SECONDS } from "@/constants/time";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Viewport } from "@/hooks/chart/useViewport";
 import { useClock } from "@/hooks/common/useClock";
@@ -36,11 +36,8 @@ export const RangeControl = memo(function RangeControl({
 
   return (
     <>
-      <RadioGroup
-        label={t("range.label")}
-        options={RANGE_OPTIONS}
+      <RangePicker
         value={isZoomed ? null : option}
-        getOptionLabel={(candidate) => t(`range.${candidate}`)}
         onChange={(selected) =>
           selected === "dates"
             ? pickSpan(alignSpan(span, MINUTE_SECONDS))

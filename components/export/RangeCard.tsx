@@ -1,13 +1,12 @@
 import { memo } from "react";
 import { shallowEqual } from "react-redux";
+import { RangePicker } from "@/components/common/RangePicker";
 import { SpanFields } from "@/components/common/SpanFields";
 import { UnitToggle } from "@/components/common/UnitToggle";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
-import { RadioGroup } from "@/components/ui/RadioGroup";
 import { Column } from "@/components/ui/Stack";
-import { RANGE_OPTIONS } from "@/constants/time";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { ExportRange } from "@/hooks/export/useExportRange";
 import type { RangeOption, TimeSpan } from "@/types/history/record.types";
@@ -38,13 +37,7 @@ export const RangeCard = memo(function RangeCard({
   return (
     <AppCard>
       <IncludedPlaces places={places} />
-      <RadioGroup
-        label={t("range.label")}
-        options={RANGE_OPTIONS}
-        value={range.option}
-        getOptionLabel={(option) => t(`range.${option}`)}
-        onChange={range.selectOption}
-      />
+      <RangePicker value={range.option} onChange={range.selectOption} />
       {range.option === "dates" && (
         <>
           <SpanFields span={range.span} onChange={range.pickSpan} />

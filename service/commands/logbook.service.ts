@@ -1,14 +1,10 @@
 import { enqueueJob } from "@/service/database/job.queries";
-import { previewExcursions } from "@/service/excursions/previewExcursions";
-import { compareLogbookStates } from "@/service/logbook/changedSpans";
 import { readLogbookItems } from "@/service/logbook/logbookItems";
-import { getPlaceState } from "@/service/logbook/logbookState";
 import {
   appendEntries,
   mergeEntries,
   readLogbookState,
 } from "@/service/logbook/logbookStore";
-import { isStandbyPlace } from "@/service/logbook/placeLabels";
 import { isDeviceInterlinked } from "@/service/logbook/sensorReferences";
 import { describeNoteSubject } from "@/service/notes/noteSubject";
 import { addNoteTargets, NOTE_ALL_JOB } from "@/service/notes/writeNotes";
@@ -16,6 +12,7 @@ import { draftInheritedNames, planChange } from "@/service/places/draftChange";
 import { inheritMembership } from "@/service/places/inheritMembership";
 import { describeLimitChange } from "@/service/places/limitEntries";
 import { getPlaceQueue } from "@/service/places/placeReader";
+import { previewChange } from "@/service/places/previewChange";
 import type { StorageContext } from "@/service/storageContext";
 import type {
   LimitRun,
@@ -23,11 +20,7 @@ import type {
   UnnotedSummary,
 } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
-import type {
-  ChangePreview,
-  LimitChange,
-  PlaceChange,
-} from "@/types/place/change.types";
+import type { LimitChange, PlaceChange } from "@/types/place/change.types";
 import type { PlaceCheck } from "@/types/place/check.types";
 import type { LogbookEntry, Signature } from "@/types/place/logbook.types";
 import type { LogbookFilter } from "@/types/place/logbookItem.types";
@@ -86,36 +79,8 @@ export function createLogbookService({
     previewLimits: (change: LimitChange) =>
       database.runRead((sql) => describeLimitChange(sql, change)),
 
-    async previewChange(change: PlaceChange): Promise<ChangePreview> {
-      const { oldState, newState, relocations } = await database.runRead(
-        (sql) => planChange(sql, change),
-      );
-      const preview: ChangePreview = {
-        addedCount: 0,
-        removedCount: 0,
-        relocations: relocations.map((relocation) => ({
-          ...relocation,
-          isToStandby: isStandbyPlace(
-            getPlaceState(newState, relocation.destinationId),
-          ),
-        })),
-      };
-      for (const { after, changedSpans } of compareLogbookStates(
-        oldState,
-        newState,
-      )) {
-        if (changedSpans.length === 0) continue;
-        await placeRegistry.finishRefresh(after.id);
-        const { addedCount, removedCount } = await previewExcursions(
-          database,
-          after,
-          changedSpans,
-        );
-        preview.addedCount += addedCount;
-        preview.removedCount += removedCount;
-      }
-      return preview;
-    },
+    previewChange: (change: PlaceChange) =>
+      previewChange(database, placeRegistry, change),
 
     /** Resolves to the id of the place that the change was for, which a move may have created. */
     applyChange: (change: PlaceChange, signature: Signature = {}) =>

@@ -14,12 +14,12 @@ import {
   buildOverviewSection,
   buildSpotSection,
 } from "./sections/overviewSections";
+import { buildRecordTimeSection } from "./sections/recordTimeSection";
 import { buildSourceSection } from "./sections/sourceSection";
 import { buildStatisticsSection } from "./sections/statisticsSection";
 import {
   buildNotInUseSection,
   buildReasonSection,
-  buildRecordTimeSection,
 } from "./sections/unknownTimeSections";
 import { buildVerdictSection } from "./sections/verdictSection";
 

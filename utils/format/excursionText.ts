@@ -5,7 +5,7 @@ import type { Excursion } from "@/types/history/excursion.types";
 import type { NoteRequest } from "@/types/place/noteRequest.types";
 import type { VerdictReason } from "@/types/place/verdict.types";
 import { sumSpanSeconds } from "@/utils/time/spanSet";
-import { describeExcursion } from "./limitText";
+import { describeExcursion, formatPeak } from "./limitText";
 import { describeVerdictReason } from "./verdictText";
 
 /** An excursion, a gap or an uncertain span in words. */
@@ -21,17 +21,13 @@ export function describeExcursionEvent(
   localization: Localization,
 ): EventText {
   const { t, formatter } = localization;
-  const { kind, firstAt, endAt, isOpen, peakValue, runCount } = excursion;
+  const { firstAt, endAt, isOpen, runCount } = excursion;
   return {
     title: describeExcursion(excursion, localization),
     facts: t(runCount > 1 ? "excursions.summedFacts" : "excursions.facts", {
       duration: formatter.formatDuration(excursion.durationSeconds),
       total: runCount,
-      peak: formatter.formatQuantity(
-        LIMIT_DEFINITIONS[kind].quantity,
-        peakValue,
-        2,
-      ),
+      peak: formatPeak(excursion, localization),
     }),
     period: isOpen
       ? t("excursions.since", { time: formatter.formatDateTime(firstAt) })

@@ -21,6 +21,15 @@ export function formatLimit(
   );
 }
 
+/** A peak has two decimals, so that it never reads the same as its limit. */
+export function formatPeak(
+  { kind, peakValue }: Pick<Excursion, "kind" | "peakValue">,
+  { formatter }: Localization,
+): string {
+  const { quantity } = LIMIT_DEFINITIONS[kind];
+  return formatter.formatQuantity(quantity, peakValue, 2);
+}
+
 /** Returns null when the quantity has no limit. */
 function describeQuantityLimits(
   limits: Limits,

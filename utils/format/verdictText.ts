@@ -1,4 +1,4 @@
-import { LIMIT_DEFINITIONS, QUANTITIES } from "@/constants/limits";
+import { QUANTITIES } from "@/constants/limits";
 import type { Localization } from "@/types/common/localization.types";
 import type { ExcursionTotals } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -6,7 +6,7 @@ import type { Statistics } from "@/types/history/statistics.types";
 import type { Verdict, VerdictReason } from "@/types/place/verdict.types";
 import { sumSpanSeconds } from "@/utils/time/spanSet";
 import { describeDoubt } from "./doubtText";
-import { describeExcursion } from "./limitText";
+import { describeExcursion, formatPeak } from "./limitText";
 
 /** Gives the cause without the dates. */
 export function describeVerdictReason(
@@ -68,11 +68,7 @@ export function describeSpotExceedances(
   return spotExceedances.map((exceedance) =>
     t("verdict.spotExceedance", {
       limit: describeExcursion(exceedance, localization),
-      value: formatter.formatQuantity(
-        LIMIT_DEFINITIONS[exceedance.kind].quantity,
-        exceedance.peakValue,
-        2,
-      ),
+      value: formatPeak(exceedance, localization),
       time: formatter.formatDateTime(exceedance.peakAt),
     }),
   );
