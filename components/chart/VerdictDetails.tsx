@@ -25,7 +25,9 @@ function listVerdictLines(
   { statistics, notInUseSpans }: HistoryView,
   localization: Localization,
 ): string[] {
+  const count = verdict.excursionTotals?.excursionCount ?? 0;
   return [
+    count > 0 && localization.t("excursions.count", { count }),
     verdict.status !== "none" && describeJudged(verdict, localization),
     ...describeUnjudged(verdict, statistics, localization),
     ...describeSpotExceedances(verdict, localization),

@@ -12,6 +12,7 @@ import { createStyleHook } from "@/contexts/PaletteContext";
 import { useRelativeTime } from "@/hooks/common/useRelativeTime";
 import type { Device } from "@/hooks/sensor/useDevice";
 import { useIsReadingOutdated } from "@/hooks/sensor/useIsReadingOutdated";
+import { hasUnreadLimits } from "@/service/facade/sensor.facade";
 import { describeDecibels } from "@/utils/format/radioText";
 import { computeDewPoint } from "@/utils/number/thermodynamics";
 import { isBatteryLow } from "@/utils/sensor/battery";
@@ -31,11 +32,10 @@ export function ReadingCard({
   const styles = useStyles();
   const readingAge = useRelativeTime(getReadingTime(nearby));
   const isOutdated = useIsReadingOutdated(nearby.deviceId);
-  const { status, tone } = classifySensorStatus(
-    nearby,
-    place?.limits,
+  const { status, tone } = classifySensorStatus(nearby, place?.limits, {
     isOutdated,
-  );
+    hasUnreadLimits: hasUnreadLimits(nearby, stored),
+  });
   const alarmContext = {
     limits: place?.limits,
     hasAlarmFlag: nearby.hasAlarmFlag,

@@ -13,6 +13,7 @@ import type { RangeOption, TimeSpan } from "@/types/history/record.types";
 import type { Place } from "@/types/place/place.types";
 import type { TemperatureUnit } from "@/types/sensor/measurement.types";
 import { getLastMonthSpan } from "@/utils/time/pickedSpan";
+import { mergeAllSpans } from "@/utils/time/timeSpan";
 import { IncludedPlaces } from "./IncludedPlaces";
 
 interface RangeCardProps {
@@ -34,6 +35,10 @@ export const RangeCard = memo(function RangeCard({
   onUnitChange,
 }: RangeCardProps) {
   const { t, formatter } = useLocalization();
+  const offersChartSpan =
+    chartSpan !== undefined &&
+    !shallowEqual(chartSpan, range.span) &&
+    !shallowEqual(chartSpan, mergeAllSpans(places.map(({ span }) => span)));
   return (
     <AppCard>
       <IncludedPlaces places={places} />
@@ -49,7 +54,7 @@ export const RangeCard = memo(function RangeCard({
           />
         </>
       )}
-      {chartSpan && !shallowEqual(chartSpan, range.span) && (
+      {offersChartSpan && (
         <AppButton
           variant="tinted"
           icon="analytics-outline"

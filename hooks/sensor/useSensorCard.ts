@@ -1,6 +1,6 @@
 import { shallowEqual } from "react-redux";
 import { WEAK_SIGNAL_DBM } from "@/constants/bluetooth";
-import { formatModel } from "@/service/facade/sensor.facade";
+import { formatModel, hasUnreadLimits } from "@/service/facade/sensor.facade";
 import { useAppSelector, type RootState } from "@/store/appStore";
 import { selectPlaceOfSensor } from "@/store/placeSelectors";
 import {
@@ -19,12 +19,13 @@ function selectCardValues(
 ) {
   const nearby = selectNearbySensor(state, deviceId);
   if (!nearby) return null;
-  const limits = selectPlaceOfSensor(
-    state,
-    selectSensorLookup(state)(nearby)?.id,
-  )?.limits;
+  const stored = selectSensorLookup(state)(nearby);
+  const limits = selectPlaceOfSensor(state, stored?.id)?.limits;
   return {
-    ...classifySensorStatus(nearby, limits, isOutdated),
+    ...classifySensorStatus(nearby, limits, {
+      isOutdated,
+      hasUnreadLimits: hasUnreadLimits(nearby, stored),
+    }),
     limits,
     hasAlarmFlag: nearby.hasAlarmFlag,
     name: selectDisplayName(state, nearby),

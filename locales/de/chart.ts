@@ -8,8 +8,7 @@ export const chart = {
     download: "Herunter\u00adladen",
     openSensor: "Zum Sensor",
     noRecords: "Keine Datensätze in diesem Zeitraum.",
-    cursorHint:
-      "Zum Ablesen über das Diagramm ziehen. Mit zwei Fingern zoomen.",
+    cursorHint: "Zum Ablesen ziehen, mit zwei Fingern zoomen.",
     corrected: "Zeit korrigiert",
     limitLegend: "Grenzwert",
     zoomIn: "Vergrößern",

@@ -10,6 +10,9 @@ export const excursions = {
     noNote: "Ohne Notiz",
     unnoted_one: "{{count, grouped}} Abwei\u00adchung ohne Notiz",
     unnoted_other: "{{count, grouped}} Abwei\u00adchungen ohne Notiz",
+    count_one: "{{count, grouped}} Abweichung jenseits eines Grenzwerts.",
+    count_other:
+      "{{count, grouped}} Abwei\u00adchungen jenseits eines Grenzwerts.",
     screenTitle: "Abweichungen",
     preview: "Dies sind die längsten.",
     showAll: "Alle Abwei\u00adchungen anzeigen",

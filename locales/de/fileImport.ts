@@ -1,7 +1,7 @@
 export const fileImport = {
   fileImport: {
     title: "Datei importieren",
-    placeHint: "Zeiten ohne Datensätze aus dem Export eines Loggers füllen",
+    placeHint: "Lücken aus einer CSV-Datei füllen",
     emptyTitle: "Der Verlauf jedes Loggers",
     emptyMessage:
       "Exportieren Sie die Daten in der App oder im Programm des Herstellers als CSV und wählen Sie dann diese Datei. Vor dem Speichern sehen Sie eine Vorschau.",

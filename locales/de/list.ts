@@ -54,6 +54,7 @@ export const list = {
       lowBattery: "Batterie schwach",
       inRange: "Im Bereich",
       noLimits: "Keine Grenzwerte",
+      limitsUnknown: "Grenzwerte unbekannt",
       outdated: "Alter Wert",
     },
   },

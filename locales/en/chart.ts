@@ -7,7 +7,7 @@ export const chart = {
     download: "Download",
     openSensor: "Go to the sensor",
     noRecords: "No records in this period.",
-    cursorHint: "Drag across the chart to read a record. Pinch to zoom.",
+    cursorHint: "Drag to read a record. Pinch to zoom.",
     corrected: "time corrected",
     limitLegend: "Limit",
 

@@ -10,6 +10,8 @@ export const excursions = {
     noNote: "No note",
     unnoted_one: "{{count, grouped}} excursion without a note",
     unnoted_other: "{{count, grouped}} excursions without a note",
+    count_one: "{{count, grouped}} excursion beyond a limit.",
+    count_other: "{{count, grouped}} excursions beyond a limit.",
     screenTitle: "Excursions",
     preview: "These are the longest.",
     showAll: "Show all excursions",

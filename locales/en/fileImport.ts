@@ -1,7 +1,7 @@
 export const fileImport = {
   fileImport: {
     title: "Import a file",
-    placeHint: "Fill time without records from a logger's export",
+    placeHint: "Fill gaps from a CSV file",
     emptyTitle: "Any logger's history",
     emptyMessage:
       "Export the log as CSV from the maker's app or program, then choose that file. You see a preview before anything is saved.",

@@ -51,6 +51,7 @@ export const list = {
       lowBattery: "Low battery",
       inRange: "In range",
       noLimits: "No limits",
+      limitsUnknown: "Limits unknown",
       outdated: "Old reading",
     },
   },

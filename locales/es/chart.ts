@@ -7,8 +7,7 @@ export const chart = {
     download: "Descargar",
     openSensor: "Ir al sensor",
     noRecords: "No hay registros en este periodo.",
-    cursorHint:
-      "Deslice sobre el gráfico para leer un registro. Pellizque para ampliar.",
+    cursorHint: "Deslice para leer. Pellizque para ampliar.",
     corrected: "hora corregida",
     limitLegend: "Límite",
     zoomIn: "Ampliar",

@@ -10,6 +10,8 @@ export const excursions = {
     noNote: "Sin nota",
     unnoted_one: "{{count, grouped}} desviación sin nota",
     unnoted_other: "{{count, grouped}} desvia\u00adciones sin nota",
+    count_one: "{{count, grouped}} desviación más allá de un límite.",
+    count_other: "{{count, grouped}} desvia\u00adciones más allá de un límite.",
     screenTitle: "Desviaciones",
     preview: "Estas son las más largas.",
     showAll: "Ver todas las desvia\u00adciones",

@@ -1,8 +1,7 @@
 export const fileImport = {
   fileImport: {
     title: "Importar un archivo",
-    placeHint:
-      "Completar periodos sin registros con el archivo de un registrador",
+    placeHint: "Completar lagunas con un CSV",
     emptyTitle: "El historial de cualquier registrador",
     emptyMessage:
       "Exporte los datos como CSV desde la aplicación o el programa del fabricante y elija ese archivo. Verá una vista previa antes de guardar nada.",

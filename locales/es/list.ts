@@ -51,6 +51,7 @@ export const list = {
       lowBattery: "Batería baja",
       inRange: "En rango",
       noLimits: "Sin límites",
+      limitsUnknown: "Límites sin leer",
       outdated: "Lectura antigua",
     },
   },

@@ -8,8 +8,7 @@ export const chart = {
     download: "Télécharger",
     openSensor: "Aller au capteur",
     noRecords: "Aucun relevé sur cette période.",
-    cursorHint:
-      "Glissez sur le graphique pour lire un relevé. Pincez pour zoomer.",
+    cursorHint: "Glissez pour lire. Pincez pour zoomer.",
     corrected: "heure corrigée",
     limitLegend: "Seuil",
     zoomIn: "Zoom avant",

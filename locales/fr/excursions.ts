@@ -10,6 +10,8 @@ export const excursions = {
     noNote: "Sans note",
     unnoted_one: "{{count, grouped}} excursion sans note",
     unnoted_other: "{{count, grouped}} excursions sans note",
+    count_one: "{{count, grouped}} excursion au-delà d’un seuil.",
+    count_other: "{{count, grouped}} excursions au-delà d’un seuil.",
     screenTitle: "Excursions",
     preview: "Voici les plus longues.",
     showAll: "Voir toutes les excursions",

@@ -1,8 +1,7 @@
 export const fileImport = {
   fileImport: {
     title: "Importer un fichier",
-    placeHint:
-      "Combler les périodes sans relevés avec l’export d’un enregistreur",
+    placeHint: "Combler les lacunes avec un CSV",
     emptyTitle: "L’historique de tout enregistreur",
     emptyMessage:
       "Exportez les données en CSV depuis l’application ou le logiciel du fabricant, puis choisissez ce fichier. Un aperçu précède tout enregistrement.",

@@ -53,6 +53,7 @@ export const list = {
       lowBattery: "Pile faible",
       inRange: "Dans la plage",
       noLimits: "Aucun seuil",
+      limitsUnknown: "Seuils inconnus",
       outdated: "Mesure ancienne",
     },
   },

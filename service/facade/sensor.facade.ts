@@ -7,6 +7,7 @@ export {
   getLimitStorage,
   getLogRestriction,
   getSensorNameRule,
+  hasUnreadLimits,
   isLoggerBusy,
 } from "@/service/sensors/capabilities";
 

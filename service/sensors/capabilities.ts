@@ -44,6 +44,14 @@ export function getLimitStorage(
   return { isOnSensor: Boolean(rule), rule: rule ?? PHONE_ALARM_RULE };
 }
 
+/** A sensor that holds limits tells them only to a connected phone. */
+export function hasUnreadLimits(
+  nearby: NearbySensor,
+  stored: StoredSensor | undefined,
+): boolean {
+  return !stored?.settings && getLimitStorage(nearby, stored).isOnSensor;
+}
+
 /** A logger advertises as non-connectable while another phone is connected to it. */
 export function isLoggerBusy(
   nearby: NearbySensor,

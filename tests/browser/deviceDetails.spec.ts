@@ -66,6 +66,16 @@ test("a reading turns grey while no advert arrives, and follows the next one", a
   await expect(app.getText("In range")).toBeVisible();
 });
 
+test("a sensor's own limits are unknown until it has been connected", async ({
+  app,
+}) => {
+  await app.launchApp({ sensors: [buildFreezer()] });
+  await expect(app.getCard("Freezer A")).toContainText("Limits unknown");
+  await app.connectSensor("Freezer A");
+  await app.pressButtons("Back");
+  await expect(app.getCard("Freezer A")).toContainText("No limits");
+});
+
 test("8.04 °C keeps its second decimal beside a limit of 8.0", async ({
   app,
 }) => {

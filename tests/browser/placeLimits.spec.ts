@@ -162,7 +162,7 @@ test("two freezers get limits from presets", async ({ app }) => {
 
   await test.step("a sensor is offered only the presets that it can hold", async () => {
     await app.pressButtons("Back");
-    await expect(app.getCard("Ultra-low")).toContainText("No limits");
+    await expect(app.getCard("Ultra-low")).toContainText("Limits unknown");
     await app.connectSensor("Ultra-low");
     await app.pressButtons("Alarms");
     await expect(app.getControl("radio", "Medicine fridge")).toContainText(

@@ -44,7 +44,9 @@ test.each([
   "a reading %s",
   (_description, temperature, limits, isOutdated, expected) => {
     const sensor = { temperature, humidity: null, battery: null };
-    expect(classifySensorStatus(sensor, limits, isOutdated)).toEqual(expected);
+    expect(classifySensorStatus(sensor, limits, { isOutdated })).toEqual(
+      expected,
+    );
   },
 );
 

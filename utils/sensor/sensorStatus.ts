@@ -13,6 +13,7 @@ interface SensorStatus {
     | "lowBattery"
     | "inRange"
     | "noLimits"
+    | "limitsUnknown"
     | "outdated"
     | "encrypted";
   tone: Tone;
@@ -22,7 +23,7 @@ interface SensorStatus {
 export function classifySensorStatus(
   sensor: NearbySensor,
   limits: Limits = NO_LIMITS,
-  isOutdated = false,
+  { isOutdated = false, hasUnreadLimits = false } = {},
 ): SensorStatus {
   if (sensor.isEncrypted) return { status: "encrypted", tone: "neutral" };
   const exceededLimit = findExceededLimit(sensor, limits);
@@ -40,7 +41,9 @@ export function classifySensorStatus(
   )
     return { status: "noReading", tone: "warning" };
   if (isBatteryLow(sensor)) return { status: "lowBattery", tone: "warning" };
-  return limitedQuantities.length > 0
-    ? { status: "inRange", tone: "good" }
-    : { status: "noLimits", tone: "neutral" };
+  if (limitedQuantities.length > 0) return { status: "inRange", tone: "good" };
+  return {
+    status: hasUnreadLimits ? "limitsUnknown" : "noLimits",
+    tone: "neutral",
+  };
 }
