@@ -8,12 +8,14 @@ import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
+import { useClock } from "@/hooks/common/useClock";
 import { useCalibrationWarning } from "@/hooks/place/useCalibrationWarning";
 import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
 import type { Place } from "@/types/place/place.types";
 import { describeCalibration } from "@/utils/format/calibrationText";
 import { describeLimits } from "@/utils/format/limitText";
 import { classifyPlaceUse } from "@/utils/place/placeUse";
+import { isFutureTime } from "@/utils/time/timeSpan";
 
 export type PlaceField = "name" | "site" | "calibration";
 
@@ -30,6 +32,9 @@ export function PlaceStatusCard({ place, onEdit }: PlaceStatusCardProps) {
   const sensor = useStoredSensor(place.sensorId);
   const calibrationWarning = useCalibrationWarning(calibration);
   const { status, tone } = classifyPlaceUse(place);
+  const hasFutureChange = useClock((nowMs) =>
+    isFutureTime(place.lastChangeAt, nowMs / 1000),
+  );
 
   return (
     <AppCard>
@@ -46,6 +51,9 @@ export function PlaceStatusCard({ place, onEdit }: PlaceStatusCardProps) {
           onPress={() => onEdit("name")}
         />
       </Row>
+      {hasFutureChange && (
+        <Notice tone="warning" message={t("verdict.reason.futureChange")} />
+      )}
       {status !== "inUse" && (
         <Notice
           tone={tone}

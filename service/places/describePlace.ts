@@ -2,6 +2,7 @@ import { max } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
 import { listCalibrations } from "@/service/logbook/calibrations";
 import { filterEntries } from "@/service/logbook/entryOrder";
+import { getLastChangeTime } from "@/service/logbook/lastChangeTime";
 import { getLatestLimits } from "@/service/logbook/limitTimeline";
 import { getPlaceState } from "@/service/logbook/logbookState";
 import {
@@ -85,10 +86,14 @@ export function describePlace(
     isStandby: isStandbyPlace(state),
     sensorId: sensor?.id ?? null,
     hasImports: filterEntries(state.entries, "import").length > 0,
+    isDeletable:
+      !parseOwnPlaceId(id) &&
+      filterEntries(state.entries, "move", "removal", "import").length === 0,
     limits,
     delays,
     conflictingSensorLimits: findConflictingLimits(state, limits, sensor),
     notInUseSince: state.notInUseSpans.find(isOpenEnded)?.from ?? null,
+    lastChangeAt: getLastChangeTime(state),
     calibration:
       (sensor && listCalibrations(logbook, sensor.id, ALL_TIME).at(-1)) ?? null,
     lastDownloadAt:

@@ -3,6 +3,7 @@ import { DEFAULT_STEP_SECONDS } from "@/constants/history";
 import { ALL_TIME } from "@/constants/time";
 import { countUnnotedExcursions } from "@/service/database/excursion.queries";
 import { findLastCheck } from "@/service/database/logbook.queries";
+import { hasStatedEntry } from "@/service/database/placeEntry.queries";
 import { readStaleSpans } from "@/service/database/placeOverview.queries";
 import {
   listSources,
@@ -26,6 +27,7 @@ export const EMPTY_FIGURES: PlaceFigures = {
   stepSeconds: DEFAULT_STEP_SECONDS,
   lastCollectedAt: null,
   lastCheckedAt: null,
+  hasOnlyEntries: false,
   unnotedExcursionCount: 0,
   refreshProgress: null,
 };
@@ -56,6 +58,7 @@ export async function readRecordFigures(
       DEFAULT_STEP_SECONDS,
     lastCollectedAt: max(collectedParts, (part) => part.span?.to) ?? null,
     lastCheckedAt: (await findLastCheck(sql, state))?.enteredAt ?? null,
+    hasOnlyEntries: parts.length === 0 && (await hasStatedEntry(sql, state)),
   };
 }
 

@@ -79,9 +79,10 @@ export class NearbyTracker {
 
   /** Removes sensors that were last seen over 60 s ago, and sorts the rest without hysteresis. */
   removeStaleSensors(connectedDeviceId: string | null): void {
-    const minSeenAt = getCurrentTime() - STALE_SENSOR_SECONDS;
+    const now = getCurrentTime();
     for (const { deviceId, lastSeenAt } of this.sensorsById.values()) {
-      if (lastSeenAt < minSeenAt && deviceId !== connectedDeviceId)
+      const isStale = Math.abs(now - lastSeenAt) > STALE_SENSOR_SECONDS;
+      if (isStale && deviceId !== connectedDeviceId)
         this.sensorsById.delete(deviceId);
     }
     this.sensors.setValue(sortBySignal([...this.sensorsById.values()]));

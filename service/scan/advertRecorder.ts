@@ -1,17 +1,30 @@
 import { MINUTE_SECONDS } from "@/constants/time";
 import { readSpotHistoryInfo } from "@/service/database/historyInfo.queries";
+import { findPageSpan } from "@/service/database/record.queries";
 import { addSpotReadings } from "@/service/history/spotReadings";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
-import type { HistoryInfo } from "@/types/history/record.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { getLatestReading } from "@/utils/sensor/latestReading";
+import { widenSpan } from "@/utils/time/spanSet";
 
-function acceptsSpotReading(
-  spotHistory: HistoryInfo | null,
-  nearby: NearbySensor,
-): boolean {
-  const lastAt = spotHistory?.span?.to ?? 0;
-  return getLatestReading(nearby).timestamp - lastAt >= MINUTE_SECONDS;
+/** Either time can be the later one, since the phone's clock may have been set back. */
+function isWithinMinute(time: UnixSeconds, otherTime: UnixSeconds): boolean {
+  return Math.abs(time - otherTime) < MINUTE_SECONDS;
+}
+
+async function hasSpotReadingNear(
+  sql: SqlConnection,
+  sensorId: number,
+  time: UnixSeconds,
+): Promise<boolean> {
+  const history = await readSpotHistoryInfo(sql, sensorId);
+  const span = widenSpan({ from: time, to: time }, MINUTE_SECONDS - 1);
+  return (
+    history !== null &&
+    (await findPageSpan(sql, history.sensorId, span)) !== null
+  );
 }
 
 /** Stores a sensor's advertised reading, at most one a minute. Resolves to the number of records added. */
@@ -24,13 +37,12 @@ export function storeSpotReading(
   const batteryPercent =
     battery && !battery.isEstimate ? battery.percent : null;
   return registry.updateHistory(sensorId, async (sql) => {
-    if (!acceptsSpotReading(await readSpotHistoryInfo(sql, sensorId), nearby))
-      return 0;
     const record = {
       ...getLatestReading(nearby),
       batteryPercent,
       clockShift: 0,
     };
+    if (await hasSpotReadingNear(sql, sensorId, record.timestamp)) return 0;
     return addSpotReadings(sql, sensorId, [record]);
   });
 }
@@ -41,6 +53,7 @@ export function createAdvertRecorder(
   onError: (error: unknown) => void,
 ) {
   const queuedSensors = new Map<string, NearbySensor>();
+  const lastKeptTimes = new Map<number, UnixSeconds>();
   let isWriting = false;
 
   async function storeBatch(batch: NearbySensor[]): Promise<void> {
@@ -49,18 +62,19 @@ export function createAdvertRecorder(
       return (
         stored &&
         (stored.deviceId !== nearby.deviceId ||
-          nearby.lastSeenAt - (stored.lastSeenAt ?? 0) >= MINUTE_SECONDS)
+          !isWithinMinute(nearby.lastSeenAt, stored.lastSeenAt ?? 0))
       );
     });
     if (outdated.length > 0) await registry.registerSensors(outdated);
     for (const nearby of batch) {
       const stored = registry.findByAdvert(nearby);
-      if (
-        stored?.keepsSpotReadings &&
-        acceptsSpotReading(stored.spotHistory, nearby)
-      ) {
-        await storeSpotReading(registry, stored.id, nearby);
-      }
+      if (!stored?.keepsSpotReadings) continue;
+      const { timestamp } = getLatestReading(nearby);
+      const lastKeptAt =
+        lastKeptTimes.get(stored.id) ?? stored.spotHistory?.span?.to ?? 0;
+      if (isWithinMinute(timestamp, lastKeptAt)) continue;
+      lastKeptTimes.set(stored.id, timestamp);
+      await storeSpotReading(registry, stored.id, nearby);
     }
   }
 

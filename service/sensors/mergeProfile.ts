@@ -3,6 +3,7 @@ import { readSensorRows } from "@/service/database/sensor.queries";
 import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { SensorProfile } from "@/types/sensor/sensor.types";
+import { isFutureTime } from "@/utils/time/timeSpan";
 
 type Profile = Partial<SensorProfile>;
 
@@ -37,6 +38,8 @@ export async function mergeProfile(
     ...Object.fromEntries(knownValues),
     isRoundMember: mergeMembership(preferred, other),
     keepsSpotReadings: target.keepsSpotReadings || source.keepsSpotReadings,
-    lastDownloadAt: max([target, source], (profile) => profile.lastDownloadAt),
+    lastDownloadAt: max([target, source], ({ lastDownloadAt }) =>
+      isFutureTime(lastDownloadAt ?? 0) ? null : lastDownloadAt,
+    ),
   });
 }

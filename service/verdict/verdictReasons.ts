@@ -2,6 +2,7 @@ import { MAX_STEP_SECONDS } from "@/constants/history";
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
 import { readEntriesById } from "@/service/database/logbook.queries";
 import { readNotedSpans } from "@/service/database/noteTarget.queries";
+import { getLastChangeTime } from "@/service/logbook/lastChangeTime";
 import { readLogbookLoss } from "@/service/logbook/logbookLoss";
 import { describeNoteSubject } from "@/service/notes/noteSubject";
 import { readRefinedPlaceBuckets } from "@/service/placeHistory/placeBuckets";
@@ -21,7 +22,7 @@ import {
   subtractSpans,
   unionSpans,
 } from "@/utils/time/spanSet";
-import { intersectSpans } from "@/utils/time/timeSpan";
+import { intersectSpans, isFutureTime } from "@/utils/time/timeSpan";
 import { findUnrecordedTime } from "./unknownTime";
 
 /** Reads the buckets in use that stand in the span. In each, a quantity is known throughout or not at all. */
@@ -139,6 +140,9 @@ export async function readVerdictReasons(
       ? clipSpans([{ ...logbookLoss, type: "logbookLost" as const }], span)
       : []),
   ];
+  // A change that was saved under a wrong date may have been made at any earlier time.
+  if (isFutureTime(getLastChangeTime(state)))
+    reasons.push({ from: span.from, to: span.to, type: "futureChange" });
   return attachNotes(
     sql,
     state,

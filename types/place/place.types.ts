@@ -48,6 +48,8 @@ export interface RecordFigures {
   /** The newest record that came from a file or an advert, and so from no download. */
   lastCollectedAt: UnixSeconds | null;
   lastCheckedAt: UnixSeconds | null;
+  /** True when there is no record, but people have stated limits, notes, checks or changes. */
+  hasOnlyEntries: boolean;
 }
 
 export interface PlaceFigures extends RecordFigures {
@@ -68,12 +70,16 @@ export interface Place extends PlaceFigures {
   sensorId: number | null;
   /** Withdrawn imports count too, since their files are still stored. */
   hasImports: boolean;
+  /** True for a created place on which no sensor's or file's history depends. */
+  isDeletable: boolean;
   limits: Limits;
   delays: Delays;
   /** The limits that the sensor last held, while they differ and the user has not chosen. */
   conflictingSensorLimits: Limits | null;
   /** The start of a span not in use that has no end yet. */
   notInUseSince: UnixSeconds | null;
+  /** From when the limits, the sensor and the use above all apply. Only a wrong clock puts it in the future. */
+  lastChangeAt: UnixSeconds;
   /** The latest calibration of the present sensor. */
   calibration: Calibration | null;
   /** The last complete download. A file and a spot reading count with their newest record. */

@@ -16,7 +16,10 @@ import type { LogbookEntry } from "./logbook.types";
 /** Time in use that was not both measured and judged. */
 export type VerdictReason = TimeSpan &
   (
-    | { type: "gap" | "noSensor" | "notDownloaded" | "logbookLost" }
+    | {
+        type:
+          "gap" | "noSensor" | "notDownloaded" | "logbookLost" | "futureChange";
+      }
     | { type: "missingValues" | "noLimit"; quantity: Quantity }
     | ({ type: "uncertainTime" | "setAside" } & DoubtfulSpan)
   );

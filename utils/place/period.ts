@@ -4,7 +4,11 @@ import type { RangePreset, TimeSpan } from "@/types/history/record.types";
 import type { Place } from "@/types/place/place.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type { SensorProfile } from "@/types/sensor/sensor.types";
-import { getPresetSpan, mergeAllSpans } from "@/utils/time/timeSpan";
+import {
+  getPresetSpan,
+  isFutureTime,
+  mergeAllSpans,
+} from "@/utils/time/timeSpan";
 
 /** Returns the one period that a CSV or a report has for all of `places`. */
 export function resolvePeriod(
@@ -33,7 +37,9 @@ export function isDownloadOutdated(
   { lastDownloadAt }: Place,
   now: UnixSeconds,
 ): boolean {
-  return lastDownloadAt !== null && now - lastDownloadAt > DAY_SECONDS;
+  return (
+    lastDownloadAt !== null && Math.abs(now - lastDownloadAt) > DAY_SECONDS
+  );
 }
 
 /** True while a download that may add records to `span` is running, or was left unfinished. */
@@ -41,5 +47,9 @@ export function isDownloadUnfinished(
   { unfinishedJob, lastDownloadAt }: SensorProfile,
   span: TimeSpan,
 ): boolean {
-  return unfinishedJob !== null && span.to >= (lastDownloadAt ?? 0);
+  const completeUntil = lastDownloadAt ?? 0;
+  return (
+    unfinishedJob !== null &&
+    (span.to >= completeUntil || isFutureTime(completeUntil))
+  );
 }

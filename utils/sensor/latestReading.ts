@@ -41,5 +41,5 @@ export function isReadingOutdated(
   sensor: NearbySensor,
   now: UnixSeconds,
 ): boolean {
-  return now - getReadingTime(sensor) > STALE_SENSOR_SECONDS;
+  return Math.abs(now - getReadingTime(sensor)) > STALE_SENSOR_SECONDS;
 }

@@ -2,6 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { fromUnixTime } from "date-fns/fromUnixTime";
 import { getUnixTime } from "date-fns/getUnixTime";
 import { startOfDay } from "date-fns/startOfDay";
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { DAY_SECONDS } from "@/constants/time";
 import type { RangePreset, TimeSpan } from "@/types/history/record.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
@@ -10,6 +11,14 @@ const PRESET_DAY_COUNTS = { "24h": 1, "7d": 7, "30d": 30 };
 
 export function getCurrentTime(): UnixSeconds {
   return Math.floor(Date.now() / 1000);
+}
+
+/** True when `time` is so far ahead that either it or `now` came from a wrong clock. */
+export function isFutureTime(
+  time: UnixSeconds,
+  now = getCurrentTime(),
+): boolean {
+  return time > now + CLOCK_TOLERANCE_SECONDS;
 }
 
 export function floorTime(time: UnixSeconds, stepSeconds: number): UnixSeconds {
