@@ -1,7 +1,9 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import type { PlaceId } from "@/types/place/place.types";
+import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { labelPlaces, labelSensors } from "@/utils/place/distinctNames";
+import { isSavedPlace } from "@/utils/place/savedPlaces";
 import { listSites } from "@/utils/place/sites";
 import { sortByName } from "@/utils/sensor/sensorLookup";
 import { proposeSensorMatches } from "@/utils/sensor/sensorMatches";
@@ -52,20 +54,17 @@ export const selectLogbookNames = createSelector(
   },
 );
 
-/** The places that hold anything that can be deleted, in order of name. */
+/** The places that Saved Data lists, in order of name. */
 export const selectSavedPlaces = createSelector(
   selectPlaces,
   selectStoredSensors,
   (places, sensors) => {
-    const setAsideIds = new Set<number | null>(
-      sensors
-        .filter(({ history }) => history.excludedCount > 0)
-        .map(({ id }) => id),
+    const sensorsById = new Map<number | null, StoredSensor>(
+      sensors.map((sensor) => [sensor.id, sensor]),
     );
     return sortByName(
-      places.filter(
-        ({ recordCount, hasImports, sensorId }) =>
-          recordCount > 0 || hasImports || setAsideIds.has(sensorId),
+      places.filter((place) =>
+        isSavedPlace(place, sensorsById.get(place.sensorId)),
       ),
     );
   },

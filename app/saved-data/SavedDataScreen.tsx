@@ -4,6 +4,7 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { ListScreen } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
 import { DeleteHistoryDialog } from "@/components/history/DeleteHistoryDialog";
+import { DeletePlaceDialog } from "@/components/history/DeletePlaceDialog";
 import { SavedPlaceCard } from "@/components/history/SavedPlaceCard";
 import { SitePicker } from "@/components/place/SitePicker";
 import { SensorMatchDialog } from "@/components/sensor/SensorMatchDialog";
@@ -37,6 +38,9 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
   const { matchCount, reviewMatches, matchDialog } = useSensorMatches();
   const [isSelecting, setIsSelecting] = useState(false);
   const deleteDialog = useDialog<Place>();
+  const DeleteDialog = deleteDialog.item?.isDeletable
+    ? DeletePlaceDialog
+    : DeleteHistoryDialog;
   const openImport = () => navigation.navigate("Import");
 
   if (isSelecting)
@@ -142,7 +146,7 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
       }
     >
       {deleteDialog.item && (
-        <DeleteHistoryDialog
+        <DeleteDialog
           place={deleteDialog.item}
           onClose={deleteDialog.closeDialog}
         />

@@ -14,6 +14,7 @@ import { useCalibrationWarning } from "@/hooks/place/useCalibrationWarning";
 import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
 import type { Place } from "@/types/place/place.types";
 import { classifyPlaceUse } from "@/utils/place/placeUse";
+import { hasStoredHistory } from "@/utils/place/savedPlaces";
 import { HistoryActions } from "./HistoryActions";
 
 interface SavedPlaceCardProps {
@@ -90,12 +91,14 @@ export const SavedPlaceCard = memo(function SavedPlaceCard({
             </AppText>
           )}
         </Column>
-        <IconButton
-          icon="trash-outline"
-          tone="neutral"
-          label={t("saved.deleteLabel", { name: label })}
-          onPress={() => onDelete(place)}
-        />
+        {(hasStoredHistory(place, sensor) || place.isDeletable) && (
+          <IconButton
+            icon="trash-outline"
+            tone="neutral"
+            label={t("saved.deleteLabel", { name: label })}
+            onPress={() => onDelete(place)}
+          />
+        )}
       </Row>
       <HistoryActions place={place} />
     </AppCard>

@@ -20,6 +20,9 @@ export const saved = {
       "Dies löscht {{records}} von {{name}} von diesem Telefon und lässt sich nicht rückgängig machen. Notizen bleiben im Logbuch.",
     deleteChoice:
       "{{name}} hat Datensätze aus mehreren Sensoren oder Dateien. Was Sie auswählen, wird vollständig von diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen. Notizen bleiben im Logbuch.",
+    deletePlaceTitle: "Diese Messstelle löschen?",
+    deletePlaceMessage:
+      "{{name}} wird mit Grenzwerten, Notizen und Kontrollen von diesem Telefon gelöscht. Das lässt sich nicht rückgängig machen.",
     deleteOtherPlaces: "Das löscht auch Datensätze von: {{places}}",
     deleted: "Verlauf gelöscht",
   },

@@ -20,6 +20,9 @@ export const saved = {
       "This deletes {{records}} of {{name}} from this phone, and cannot be undone. Notes stay in the logbook.",
     deleteChoice:
       "{{name}} has records from several sensors or files. Each one that you tick is deleted from this phone as a whole. This cannot be undone. Notes stay in the logbook.",
+    deletePlaceTitle: "Delete this place?",
+    deletePlaceMessage:
+      "{{name}} will be deleted from this phone, with its limits, notes and checks. This cannot be undone.",
     deleteOtherPlaces: "This also deletes records of: {{places}}",
     deleted: "History deleted",
   },

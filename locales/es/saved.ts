@@ -20,6 +20,9 @@ export const saved = {
       "Esto elimina {{records}} de {{name}} de este teléfono y no se puede deshacer. Las notas permanecen en la bitácora.",
     deleteChoice:
       "{{name}} tiene registros de varios sensores o archivos. Cada uno que marque se elimina entero de este teléfono. No se puede deshacer. Las notas permanecen en la bitácora.",
+    deletePlaceTitle: "¿Eliminar esta ubicación?",
+    deletePlaceMessage:
+      "{{name}} se eliminará de este teléfono, con sus límites, notas y controles. No se puede deshacer.",
     deleteOtherPlaces: "También se eliminan registros de: {{places}}",
     deleted: "Historial eliminado",
   },

@@ -20,6 +20,9 @@ export const saved = {
       "Cette action supprime {{records}} de {{name}} de ce téléphone et est irréversible. Les notes restent dans le journal.",
     deleteChoice:
       "{{name}} a des relevés de plusieurs capteurs ou fichiers. Chaque élément coché est supprimé en entier de ce téléphone. Cette action est irréversible. Les notes restent dans le journal.",
+    deletePlaceTitle: "Supprimer cet empla\u00adcement\u00a0?",
+    deletePlaceMessage:
+      "{{name}} sera supprimé de ce téléphone, avec ses seuils, notes et contrôles. Cette action est irréversible.",
     deleteOtherPlaces: "Cela supprime aussi des relevés de : {{places}}",
     deleted: "Historique supprimé",
   },

@@ -1,6 +1,9 @@
+import { deletePlaceEntries } from "@/service/database/placeEntry.queries";
+import { truncateLog } from "@/service/database/reclaimSpace";
 import { draftDefaultSite } from "@/service/logbook/draftDefaultSite";
 import {
   appendEntries,
+  changeEntries,
   readLogbookState,
 } from "@/service/logbook/logbookStore";
 import { draftLimitEntries } from "@/service/places/limitEntries";
@@ -12,6 +15,7 @@ import type { Place, PlaceId } from "@/types/place/place.types";
 import type { SqlOperation } from "@/types/platform/database.types";
 import type { Limits } from "@/types/sensor/measurement.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
+import { AppError } from "@/utils/async/appError";
 import { exposeReadOnly } from "@/utils/async/observable";
 import { canStoreLimits } from "@/utils/validation/limitForm";
 
@@ -34,7 +38,7 @@ function draftSites(
 export type PlaceService = ReturnType<typeof createPlaceService>;
 
 export function createPlaceService(
-  { registry, placeRegistry }: StorageContext,
+  { database, registry, placeRegistry }: StorageContext,
   { connections, nearby }: RadioContext,
 ) {
   async function writeEntries(
@@ -71,6 +75,19 @@ export function createPlaceService(
           ...(place.isStandby ? await draftDefaultSite(sql, placeId) : []),
         ];
       }),
+
+    /** Deletes a place that `isDeletable`, with its logbook. */
+    async deletePlace(placeId: PlaceId): Promise<void> {
+      await registry.updateSensors(async (sql) => {
+        if (!placeRegistry.getPlace(placeId).isDeletable)
+          throw new AppError(
+            "invalidEntry",
+            `A history depends on placeId=${placeId}`,
+          );
+        await changeEntries(sql, () => deletePlaceEntries(sql, placeId));
+      });
+      await database.runRead(truncateLog);
+    },
 
     /** A site exists while it has a place, so a new name creates one. */
     setSite: (placeIds: PlaceId[], site: string) =>

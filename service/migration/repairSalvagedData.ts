@@ -25,7 +25,9 @@ async function adoptOrphanRows(sql: SqlConnection): Promise<void> {
   );
   await sql.executeScript(`
     INSERT INTO sensor (id, kind, is_from_backup)
-      SELECT id, 'device', 1 FROM (SELECT owner_id AS id FROM sensor ${references.join(" ")})
+      SELECT id, 'device', 1 FROM (SELECT owner_id AS id FROM sensor ${references.join(" ")}
+        UNION SELECT content ->> 'sensorId' FROM logbook_entry
+        UNION SELECT CAST(replace(place_id, 'sensor:', '') AS INTEGER) FROM logbook_entry WHERE place_id GLOB 'sensor:*')
       WHERE id IS NOT NULL ON CONFLICT DO NOTHING;
     UPDATE sensor SET device_id = ifnull((SELECT min(key) FROM sensor_key WHERE sensor_id = sensor.id), hex(randomblob(6)))
       WHERE kind = 'device' AND device_id = '';

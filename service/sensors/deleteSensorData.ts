@@ -55,7 +55,7 @@ export async function forgetSensor(
   await registry.updateSensors(async (sql) => {
     if (isDeviceInterlinked(await readLogbookState(sql), sensorId)) {
       await updateSensorProfile(sql, sensorId, {
-        isRoundMember: false,
+        isRoundMember: null,
         keepsSpotReadings: false,
         settings: null,
       });
