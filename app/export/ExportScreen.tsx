@@ -4,6 +4,7 @@ import { PartialLogNotice } from "@/components/export/PartialLogNotice";
 import { RangeCard } from "@/components/export/RangeCard";
 import { ReportCard } from "@/components/export/ReportCard";
 import { ShareCsvFooter } from "@/components/export/ShareCsvFooter";
+import { UnfinishedRestoreNotice } from "@/components/settings/UnfinishedRestoreNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useExport } from "@/hooks/export/useExport";
@@ -34,6 +35,7 @@ export function ExportScreen({ route }: ScreenProps<"Export">) {
         </ShareCsvFooter>
       }
     >
+      <UnfinishedRestoreNotice />
       <PartialLogNotice sourceSpans={form.sourceSpans} />
       <RangeCard
         places={places}

@@ -14,6 +14,7 @@ import { useRestore } from "@/hooks/settings/useRestore";
 import type { PickedBackup } from "@/types/backup/backup.types";
 import type { Localization } from "@/types/common/localization.types";
 import { RestoreStatus } from "./RestoreStatus";
+import { UnfinishedRestoreNotice } from "./UnfinishedRestoreNotice";
 
 function describeBackup(
   { createdAt, sensorCount, recordCount, entryCount }: PickedBackup,
@@ -63,8 +64,10 @@ export function BackupCard() {
           onCancel={backup.task.cancelTask}
         />
       )}
-      {restore.task && (
+      {restore.task ? (
         <RestoreStatus task={restore.task} onCancel={restore.cancelRestore} />
+      ) : (
+        <UnfinishedRestoreNotice />
       )}
       <ErrorNotice error={backup.task.error} />
       <ErrorNotice

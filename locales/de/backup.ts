@@ -21,6 +21,9 @@ export const backup = {
     stopped: "Wieder\u00adherstellung abgebrochen",
     nothingRestored:
       "Aus der Sicherung wurde nichts auf dieses Telefon übernommen.",
+    restoreAgain:
+      "Lesen Sie dieselbe Datei in den Einstellungen erneut ein, um den Rest zu ergänzen.",
+    skipRest: "Rest auslassen",
     partlyRestored:
       "Vollständig wieder\u00adhergestellte Sensoren: {{restored}} von {{total}}. Grenzwerte und Notizen können fehlen. Stellen Sie dieselbe Datei erneut wieder her, um den Rest zu ergänzen.",
   },

@@ -34,6 +34,8 @@ export const report = {
         "Zuletzt ausgelesen am {{time}}, mehr als einen Tag vor diesem Bericht.",
       unfinished:
         "Ein Download war nicht abgeschlossen; ein Teil der Aufzeichnung kann fehlen.",
+      unfinishedRestore:
+        "Eine Sicherung ist nicht vollständig eingelesen; Datensätze, Grenzwerte und Notizen können fehlen.",
       logbookLost:
         "Am {{date}} wurde eine beschädigte Datenbank gerettet. Frühere Grenzwerte, Sensorwechsel, Notizen und Kontrollen können fehlen.",
     },

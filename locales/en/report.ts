@@ -33,6 +33,8 @@ export const report = {
       outdated: "Last read on {{time}}, over a day before this report.",
       unfinished:
         "A download was not finished, so part of the log may be missing.",
+      unfinishedRestore:
+        "A restore is unfinished, so records, limits and notes may be missing.",
       logbookLost:
         "A damaged database was recovered on {{date}}. Earlier limits, sensor changes, notes and checks may be missing.",
     },

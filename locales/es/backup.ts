@@ -20,6 +20,9 @@ export const backup = {
     restored: "Copia restaurada",
     stopped: "Restauración detenida",
     nothingRestored: "No se añadió nada de la copia a este teléfono.",
+    restoreAgain:
+      "Restaure de nuevo el mismo archivo en Ajustes para añadir el resto.",
+    skipRest: "Omitir el resto",
     partlyRestored:
       "Sensores restaurados por completo: {{restored}} de {{total}}. Pueden faltar límites y notas. Restaure de nuevo el mismo archivo para añadir el resto.",
   },

@@ -34,6 +34,8 @@ export const report = {
         "Última lectura el {{time}}, más de un día antes de este informe.",
       unfinished:
         "Una descarga no había terminado; puede faltar parte del historial.",
+      unfinishedRestore:
+        "Hay una restauración sin terminar; pueden faltar registros, límites y notas.",
       logbookLost:
         "El {{date}} se recuperó una base de datos dañada. Pueden faltar límites, cambios de sensor, notas y controles anteriores.",
     },

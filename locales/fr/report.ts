@@ -34,6 +34,8 @@ export const report = {
         "Dernière lecture le {{time}}, plus d’un jour avant ce rapport.",
       unfinished:
         "Un téléchargement n’était pas terminé\u00a0; une partie de l’historique peut manquer.",
+      unfinishedRestore:
+        "Une restauration est inachevée\u00a0; des relevés, des seuils et des notes peuvent manquer.",
       logbookLost:
         "Une base de données endommagée a été récupérée le {{date}}. Des seuils, changements de capteur, notes et contrôles antérieurs peuvent manquer.",
     },

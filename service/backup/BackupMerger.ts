@@ -14,6 +14,7 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import { AppError } from "@/utils/async/appError";
 import type { BackupSensor } from "./backupFormat";
 import type { BackupItem } from "./backupItem.types";
+import { mergeDownloadState } from "./mergeDownloadState";
 
 type SensorPage = Extract<BackupItem, { type: "sensorPage" }>;
 
@@ -92,7 +93,10 @@ export class BackupMerger {
     // Its records must be dated before its last download counts, and before any note refers to them.
     await this.registry.jobs.runAllQueues(this.onDatingProgress);
     this.onDatingProgress(1);
-    await this.registry.updateSensors((sql) => mergeSensor(sql, sensor));
+    await this.registry.updateSensors(async (sql) => {
+      const sensorId = await mergeSensor(sql, sensor);
+      await mergeDownloadState(sql, sensorId, sensor.hasUnfinishedDownload);
+    });
     this.restoredSensorCount++;
   }
 

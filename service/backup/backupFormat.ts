@@ -56,6 +56,7 @@ export const sensorSchema = v.object({
   kind: v.picklist(["device", "file"]),
   keys: v.array(textSchema),
   profile: profileSchema,
+  hasUnfinishedDownload: v.optional(v.boolean(), false),
 });
 
 /** `byteLength` and `crc32` cover everything before this line, as it was written. */

@@ -18,7 +18,7 @@ import { verifyBackup } from "./verifyBackup";
 
 /** Verifies the whole file, then merges it. Merging is idempotent, so an interrupted restore can be repeated. */
 export async function restoreBackup(
-  { database, registry, jobs }: StorageContext,
+  { database, registry, jobs, preferences }: StorageContext,
   file: InputFile,
   { signal, onProgress }: TaskControl,
 ): Promise<RestoreOutcome> {
@@ -26,6 +26,8 @@ export async function restoreBackup(
   const progress = createRestoreProgress(backup.header.version, onProgress);
   await verifyBackup(backup, { signal, onProgress: progress.reportVerified });
 
+  // Records arrive before the logbook that places and judges them, so a kill must not go unnoticed.
+  await preferences.updatePreferences({ isRestoreUnfinished: true });
   const initialRecordCount = await database.runRead(readRecordTotal);
   const merger = new BackupMerger(registry, progress.reportDated);
   let isComplete = true;
@@ -39,6 +41,7 @@ export async function restoreBackup(
     await database.runTransaction((sql) =>
       narrowLogbookLoss(sql, backup.header.createdAt),
     );
+    await preferences.updatePreferences({ isRestoreUnfinished: false });
     progress.reportDated(1);
   } catch (error) {
     if (!hasErrorCode(error, "cancelled")) throw error;

@@ -37,7 +37,12 @@ async function readSensors(sql: SqlConnection) {
   );
   return {
     sensors: rows.map((row) =>
-      v.parse(sensorSchema, { ...row, type: "sensor", profile: row }),
+      v.parse(sensorSchema, {
+        ...row,
+        type: "sensor",
+        profile: row,
+        hasUnfinishedDownload: row.unfinishedJob !== null,
+      }),
     ),
     counts: { sensorCount: deviceIds.length, recordCount },
   };

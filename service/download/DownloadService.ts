@@ -9,19 +9,10 @@ import type {
 import type { LifecycleService } from "@/types/platform/services.types";
 import { AppError, getErrorInfo, ignoreError } from "@/utils/async/appError";
 import { createObservable } from "@/utils/async/observable";
+import { NEW_JOB } from "./newJob";
 import { runDownload } from "./runDownload";
 
 type JobsBySensorId = Partial<Record<number, DownloadJob>>;
-
-const NEW_JOB: DownloadJob = {
-  state: "running",
-  receivedCount: 0,
-  expectedCount: null,
-  isChecking: false,
-  isCancelling: false,
-  error: null,
-  outcome: null,
-};
 
 /** Stored when a job starts, so that it is what the user sees if the app is killed. */
 const INTERRUPTED_JOB: DownloadJob = {

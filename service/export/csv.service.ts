@@ -1,5 +1,9 @@
 import { CSV_MIME_TYPE } from "@/constants/export";
 import { ALL_TIME } from "@/constants/time";
+import {
+  getSensorQueue,
+  readPendingQueues,
+} from "@/service/database/job.queries";
 import { listSources } from "@/service/placeHistory/placeSources";
 import { countSourceRecords } from "@/service/placeHistory/placeStatistics";
 import { readColumns } from "@/service/statistics/columnReader";
@@ -11,15 +15,16 @@ import type { Place, PlaceId } from "@/types/place/place.types";
 import type { FileService } from "@/types/platform/services.types";
 import { AppError } from "@/utils/async/appError";
 import { encodeUtf8 } from "@/utils/binary/bytes";
+import { isDownloadUnfinished } from "@/utils/place/period";
 import { assertSingleSite } from "@/utils/place/sites";
 import { createCsvEncoder } from "./csvEncoder";
 import { streamCsvRows, type CsvSource } from "./csvRows";
 import { buildFileName } from "./fileName";
-import { shareGeneratedFile } from "./shareGeneratedFile";
+import { generateFile } from "./shareGeneratedFile";
 import { shareSetAsideCsv } from "./shareSetAsideCsv";
 
 export function createCsvService(storage: StorageContext, files: FileService) {
-  const { database, placeRegistry, placeReader } = storage;
+  const { database, placeRegistry, placeReader, preferences } = storage;
 
   async function readSources(
     places: Place[],
@@ -58,6 +63,52 @@ export function createCsvService(storage: StorageContext, files: FileService) {
     return false;
   }
 
+  /** True while a download, a restore or a job has stored only a part of the sources' records. */
+  async function mayLackRecords(sources: CsvSource[]): Promise<boolean> {
+    const pendingQueues = await database.runRead(readPendingQueues);
+    return (
+      preferences.current.getValue().isRestoreUnfinished ||
+      sources.some(
+        (source) =>
+          isDownloadUnfinished(source.sensor, source) ||
+          pendingQueues.includes(getSensorQueue(source.sensor.id)),
+      )
+    );
+  }
+
+  async function writeCsv(
+    request: CsvRequest,
+    { signal, onProgress }: TaskControl,
+  ) {
+    const { span } = request;
+    const places = placeRegistry.getPlaces(request.placeIds);
+    assertSingleSite(places);
+    const sources = await readSources(places, span);
+    const totalCount = await countRecords(sources);
+    if (totalCount === 0)
+      throw new AppError(
+        "emptyRange",
+        `No records between from=${span.from} and to=${span.to}`,
+      );
+
+    const encoder = createCsvEncoder(request, await containsRanges(sources));
+    const extension = (await mayLackRecords(sources)) ? "partial.csv" : "csv";
+    let writtenCount = 0;
+    return generateFile(files, {
+      fileName: buildFileName(places, span, extension),
+      mimeType: CSV_MIME_TYPE,
+      signal,
+      async generateContent(writeBytes) {
+        writeBytes(encodeUtf8(encoder.header + encoder.newline));
+        await streamCsvRows(database, sources, encoder, (rows) => {
+          writeBytes(encodeUtf8(rows.join(encoder.newline) + encoder.newline));
+          writtenCount += rows.length;
+          onProgress(writtenCount / totalCount);
+        });
+      },
+    });
+  }
+
   return {
     async previewExport(
       placeIds: PlaceId[],
@@ -78,38 +129,12 @@ export function createCsvService(storage: StorageContext, files: FileService) {
     },
 
     /** Writes the records in time order and opens the share sheet. Rejects with `emptyRange` when there are none. */
-    async shareCsv(
-      request: CsvRequest,
-      { signal, onProgress }: TaskControl,
-    ): Promise<void> {
-      const { span } = request;
-      const places = placeRegistry.getPlaces(request.placeIds);
-      assertSingleSite(places);
-      const sources = await readSources(places, span);
-      const totalCount = await countRecords(sources);
-      if (totalCount === 0)
-        throw new AppError(
-          "emptyRange",
-          `No records between from=${span.from} and to=${span.to}`,
-        );
-
-      const encoder = createCsvEncoder(request, await containsRanges(sources));
-      let writtenCount = 0;
-      await shareGeneratedFile(files, {
-        fileName: buildFileName(places, span, "csv"),
-        mimeType: CSV_MIME_TYPE,
-        signal,
-        async generateContent(writeBytes) {
-          writeBytes(encodeUtf8(encoder.header + encoder.newline));
-          await streamCsvRows(database, sources, encoder, (rows) => {
-            writeBytes(
-              encodeUtf8(rows.join(encoder.newline) + encoder.newline),
-            );
-            writtenCount += rows.length;
-            onProgress(writtenCount / totalCount);
-          });
-        },
-      });
+    async shareCsv(request: CsvRequest, control: TaskControl): Promise<void> {
+      // Re-dating between two pages would drop or repeat rows.
+      const shareFile = await database.runWithoutWrites(() =>
+        writeCsv(request, control),
+      );
+      await shareFile();
     },
 
     shareSetAsideCsv: (sensorId: number, control: TaskControl) =>

@@ -8,21 +8,38 @@ interface GeneratedFile {
   generateContent(writeBytes: (bytes: Uint8Array) => void): Promise<void>;
 }
 
-/** Streams a file and shares it. After a failure or an abort, nothing is shared and the file is deleted. */
-export async function shareGeneratedFile(
+/** Streams a file, and resolves to a function that shares it. After a failure or an abort, the file is deleted. */
+export async function generateFile(
   files: FileService,
   { fileName, mimeType, signal, generateContent }: GeneratedFile,
-): Promise<void> {
+): Promise<() => Promise<void>> {
   const file = files.createFile(fileName);
-  try {
-    await generateContent((bytes) => {
+
+  async function runOrDeleteFile(
+    operation: () => Promise<void>,
+  ): Promise<void> {
+    try {
+      assertNotAborted(signal);
+      await operation();
+    } catch (error) {
+      file.deleteFile();
+      throw error;
+    }
+  }
+
+  await runOrDeleteFile(() =>
+    generateContent((bytes) => {
       assertNotAborted(signal);
       file.writeBytes(bytes);
-    });
-    assertNotAborted(signal);
-    await file.shareFile(mimeType);
-  } catch (error) {
-    file.deleteFile();
-    throw error;
-  }
+    }),
+  );
+  return () => runOrDeleteFile(() => file.shareFile(mimeType));
+}
+
+export async function shareGeneratedFile(
+  files: FileService,
+  file: GeneratedFile,
+): Promise<void> {
+  const shareFile = await generateFile(files, file);
+  await shareFile();
 }

@@ -1,3 +1,4 @@
+import { readSetting } from "@/service/database/setting.queries";
 import { readLogbookLoss } from "@/service/logbook/logbookLoss";
 import { readHistoryView } from "@/service/placeHistory/historyView";
 import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
@@ -37,6 +38,8 @@ export async function readPlaceReport(
     isDownloadUnfinished: listSources(history, span).some((source) =>
       isDownloadUnfinished(source.sensor, source),
     ),
+    isRestoreUnfinished:
+      (await readSetting(sql, "preferences"))?.isRestoreUnfinished ?? false,
     logbookLostAt:
       logbookLoss && logbookLoss.to >= span.from ? logbookLoss.to : null,
     sources: await readSourceSummaries(sql, history, span),

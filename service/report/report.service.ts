@@ -58,7 +58,14 @@ export function createReportService(
       reports.push(
         await placeReader.readSettled(
           place.id,
-          (sql, state) => readPlaceReport(sql, state, { ...place, name }, span),
+          // Settling can change the figures of `place`.
+          (sql, state) =>
+            readPlaceReport(
+              sql,
+              state,
+              { ...placeRegistry.getPlace(place.id), name },
+              span,
+            ),
           runSlicedRead,
         ),
       );

@@ -14,6 +14,8 @@ export interface Preferences {
   /** Bluetooth ids. The passwords themselves are in the secure store. */
   rememberedPasswordIds: string[];
   lastBackupAt: UnixSeconds | null;
+  /** True from the first write of a restore until one completes, or the user skips the rest. */
+  isRestoreUnfinished: boolean;
 }
 
 export type DisplayPreferences = Pick<

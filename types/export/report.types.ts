@@ -49,6 +49,7 @@ export interface PlaceReport {
   /** True when the last download is over a day old. */
   isDownloadOutdated: boolean;
   isDownloadUnfinished: boolean;
+  isRestoreUnfinished: boolean;
   /** When a recovery lost logbook entries, unless that was before the period. */
   logbookLostAt: UnixSeconds | null;
   sources: SourceSummary[];

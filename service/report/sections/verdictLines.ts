@@ -45,6 +45,7 @@ export function describeCaveats(
     place,
     isDownloadOutdated,
     isDownloadUnfinished,
+    isRestoreUnfinished,
     logbookLostAt,
   }: PlaceReport,
   { t, formatter }: Localization,
@@ -57,6 +58,7 @@ export function describeCaveats(
         time: formatter.formatDateTime(lastDownloadAt),
       }),
     isDownloadUnfinished && t("report.caveat.unfinished"),
+    isRestoreUnfinished && t("report.caveat.unfinishedRestore"),
     logbookLostAt !== null &&
       t("report.caveat.logbookLost", {
         date: formatter.formatDate(logbookLostAt),
