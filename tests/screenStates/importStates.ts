@@ -90,4 +90,17 @@ export async function visitImportStates(app, visitState) {
   await expect(app.getText(t("fileImport.imported"))).toBeVisible();
   await app.pressButtons(t("common.back"));
   await visitState("saved", app.getButton(t("saved.select")));
+
+  const deleteLabel = t("saved.deleteLabel", { name: "Van" });
+  await app.pressButtons(
+    t("place.openLabel", { name: "Van" }),
+    t("place.limits"),
+  );
+  await app.chooseOption(t("limits.preset.frozenFood"));
+  await app.pressButtons(t("common.save"));
+  await expect(app.getText(t("place.changes"))).toBeVisible();
+  await app.pressButtons(t("common.back"), deleteLabel);
+  await submitDialog(app, t("saved.delete"));
+  await app.pressButtons(deleteLabel);
+  await visitState("delete-place", app.getText(t("saved.deletePlaceTitle")));
 }

@@ -99,4 +99,15 @@ export async function visitPlaceStates(app, visitState) {
     "selection",
     app.getButton(t("saved.exportSelected", { total: 1 })),
   );
+
+  await app.page.clock.setFixedTime(subDays(new Date(), 3));
+  await app.launchApp({ sensors: [] });
+  await app.pressButtons(
+    t("saved.title"),
+    t("place.openLabel", { name: SENSOR_NAME }),
+  );
+  await visitState(
+    "future-change",
+    app.getText(t("verdict.reason.futureChange")),
+  );
 }

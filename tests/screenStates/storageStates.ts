@@ -1,4 +1,5 @@
 import {
+  failStatement,
   installDatabaseFaults,
   setDatabaseMode,
 } from "@/tests/support/databaseFaults";
@@ -53,4 +54,14 @@ export async function visitStorageStates(app, visitState) {
     t("saved.deleteLabel", { name: SENSOR_NAME }),
   );
   await visitState("delete", app.getText(t("saved.deleteTitle")));
+
+  await app.launchApp({ sensors: [] });
+  await app.pressButtons(t("settings.title"));
+  await failStatement(page, "INSERT INTO logbook_entry");
+  await app.pickBackupFile(backup.text);
+  await app.pressDialogButton(t("backup.restore"));
+  await expect(app.getText(t("backup.stopped"))).toBeVisible();
+  await app.launchApp({ sensors: [] });
+  await app.pressButtons(t("settings.title"));
+  await visitState("restore-unfinished", app.getButton(t("backup.skipRest")));
 }

@@ -24,3 +24,15 @@ export function installDatabaseFaults(page, initialMode = "working") {
 export function setDatabaseMode(page, mode) {
   return page.evaluate((newMode) => window.setDatabaseMode(newMode), mode);
 }
+
+/** Until the next launch, preparing a statement that contains `text` fails. */
+export function failStatement(page, text) {
+  return page.evaluate((failingText) => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source?.includes(failingText))
+        throw new Error("database or disk is full");
+      postMessage.call(this, message);
+    };
+  }, text);
+}
