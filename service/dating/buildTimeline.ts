@@ -99,11 +99,17 @@ export function* buildTimeline(
     const isRegular = regularPositions.has(position) && !previous?.reading;
     const run = timeline.at(-1);
     // A change of less than a step next to a reading shows only between the records around it.
-    const skipsReading = index > 1 && !reading && run?.reading && !run.jump;
+    const earlierRun = timeline.findLast(
+      (entry) => entry.jump ?? !entry.reading,
+    );
+    const skipsReadings =
+      !reading && run?.reading && earlierRun && !earlierRun.reading;
     const jump =
       previous && !isRegular
         ? (getJump(previous, point) ??
-          (skipsReading ? getJump(points[index - 2], point) : null))
+          (skipsReadings
+            ? getJump({ ...earlierRun.last, reading: null }, point)
+            : null))
         : null;
     const startsEntry = reading || jump || pointsAfterOutliers.has(point);
     if (run && !run.reading && !startsEntry) run.last = point;

@@ -13,6 +13,8 @@ import type { ClockReading, LogTraits, Run } from "@/types/history/log.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import { clampValue } from "@/utils/number/rounding";
 
+/** Covers the latency and rounding of reading a clock over Bluetooth. */
+export const DEFAULT_PRECISION_SECONDS = 5;
 /** 100 ppm is a minute a week. */
 export const MAX_DRIFT_RATIO = 1e-4;
 export const MAX_ZONE_LAG_SECONDS = 12 * HOUR_SECONDS;
@@ -20,6 +22,18 @@ const FRACTIONAL_ZONE_LAG_HOURS = [2.5, 3.5, 9.5];
 
 export function isWithinTolerance(seconds: number): boolean {
   return Math.abs(seconds) <= CLOCK_TOLERANCE_SECONDS;
+}
+
+/** An imprecise reading leaves less of the tolerance for any other error. */
+export function isWithinToleranceAt(
+  { precisionSeconds }: ClockReading,
+  seconds: number,
+): boolean {
+  const readingError = Math.max(
+    0,
+    precisionSeconds - DEFAULT_PRECISION_SECONDS,
+  );
+  return isWithinTolerance(Math.abs(seconds) + readingError);
 }
 
 /** False for a clock that counts from zero. */

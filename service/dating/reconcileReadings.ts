@@ -10,6 +10,7 @@ import {
   computeExcess,
   isCertainJump,
   isWithinTolerance,
+  isWithinToleranceAt,
 } from "./clockRules";
 
 const AMBIGUOUS_KINDS: ClockJump["kind"][] = ["gap", "shortStep", "oddStep"];
@@ -92,12 +93,13 @@ export function reconcileReadings(
 ): Reconciliation {
   const getUnexplained = (explanation: Explanation) =>
     computeExcess(end.offset - start.offset, sumBounds(explanation));
+  // A small change can lie anywhere, so a record may have one reading's offset and get the other's shift.
+  const isHarmless = (bounds: Bounds) =>
+    isWithinToleranceAt(end, computeExcess(end.offset - start.shift, bounds)) &&
+    isWithinToleranceAt(start, computeExcess(end.shift - start.offset, bounds));
   const addsUp = (explanation: Explanation) =>
     Math.abs(getUnexplained(explanation)) <=
-      computeDriftAllowance(start, end) ||
-    isWithinTolerance(
-      computeExcess(end.shift - start.shift, sumBounds(explanation)),
-    );
+      computeDriftAllowance(start, end) || isHarmless(sumBounds(explanation));
 
   const entries = timeline.slice(start.index + 1, end.index + 1);
   const candidates = listCandidates(entries, addsUp);

@@ -13,6 +13,7 @@ import {
   getOffset,
   hasHole,
   isWithinTolerance,
+  isWithinToleranceAt,
 } from "./clockRules";
 import { reconcileReadings } from "./reconcileReadings";
 
@@ -65,7 +66,7 @@ function* groupReadings(timeline: TimelineEntry[]): Pausable<ReadingGroup[]> {
     if (!reading) continue;
     yield;
     const offset = getOffset(reading);
-    const shift = isWithinTolerance(offset) ? 0 : offset;
+    const shift = isWithinToleranceAt(reading, offset) ? 0 : offset;
     const next = { ...reading, index, offset, shift, doubt: null };
     const group = groups.at(-1);
     if (group && reconcileGroups(timeline, group, [next]).result === "agree")

@@ -56,12 +56,19 @@ export function createUsualStepLookup(stamps: Stamp[]) {
       bisectLeft(oddPositions, position + NEARBY_RECORD_COUNT) -
       bisectLeft(oddPositions, position - NEARBY_RECORD_COUNT);
     const index = bisectLeft(regularPositions, position);
-    const after = regularSteps.at(index)?.seconds;
+    const nextRegular = regularSteps.at(index)?.seconds;
     const before =
-      index > 0 ? regularSteps[index - 1].seconds : (after ?? shortestStep);
+      index > 0
+        ? regularSteps[index - 1].seconds
+        : (nextRegular ?? shortestStep);
     if (nearbyOddCount >= IRREGULAR_STEP_COUNT)
       return { ...ANY_STEP, afterChange: ANY_STEP };
     if (before === undefined) return { min: 0, max: 0, afterChange: ANY_STEP };
+    const lastStep = steps[steps.length - 1];
+    const hasResumed =
+      lastStep.position > position &&
+      Math.abs(lastStep.seconds - before) <= MAX_JITTER_SECONDS;
+    const after = nextRegular ?? (hasResumed ? before : undefined);
     // Near an end of the log, a new interval has no regular step to show it.
     if (after === undefined || index === 0)
       return {

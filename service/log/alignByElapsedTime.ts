@@ -1,4 +1,5 @@
 import { min, sort } from "d3-array";
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import {
   computeDriftAllowance,
   doOffsetsAgree,
@@ -13,10 +14,10 @@ import {
   type LogPair,
 } from "./compareOverlap";
 import { movePoint } from "./logPoints";
-import { computeMeanStep } from "./logSpacing";
 import { findMissingRanges, getLatestReading } from "./receivedRanges";
 
-const MIN_PARTIAL_OVERLAP_COUNT = 16;
+/** About as many records as each request fetches again. */
+const FULL_OVERLAP_COUNT = 30;
 
 /** An unknown logging phase only ever adds to an offset, so the lowest of similar offsets is the best. */
 function findLowestOffset({ readings }: SensorLog, reading: ClockReading) {
@@ -37,12 +38,20 @@ function findMinOffset({ earlier, later }: LogPair): number {
     : -Infinity;
 }
 
-/** With an unknown phase, the first few records of a broken transfer fit in several places. The rest will decide. */
+/** True for a broken transfer whose positions are not tied to the first record since power-up. */
 function awaitsMoreRecords(log: SensorLog): boolean {
-  const { position, precisionSeconds } = getLatestReading(log);
+  const { position, hasFailedCheck } = getLatestReading(log);
   return (
-    precisionSeconds >= computeMeanStep(log) / 2 &&
+    (log.startPosition === null || hasFailedCheck) &&
     findMissingRanges(log, position).at(-1)?.to === position
+  );
+}
+
+/** A phone clock that has gone back measures no elapsed time. */
+function hasPhoneClockGoneBack(before: ClockReading, after: ClockReading) {
+  return (
+    after.sequence > before.sequence &&
+    after.phoneTime < before.phoneTime - CLOCK_TOLERANCE_SECONDS
   );
 }
 
@@ -78,17 +87,16 @@ async function alignByReadingPair(
   const numberingOffset = findNumberingOffset(pair);
   const getRank = ({ offset }: Alignment) =>
     offset === numberingOffset ? -1 : Math.abs(offset - likeliest);
+  const offsets: number[] = [];
   for (const alignment of sort(alignments, getRank)) {
     const overlap = await compareOverlap(pair, alignment);
     if (!overlap?.length) continue;
-    if (
-      awaitsMoreRecords(later.log) &&
-      overlap.length < MIN_PARTIAL_OVERLAP_COUNT
-    )
-      return null;
-    return alignment.offset;
+    offsets.push(alignment.offset);
+    if (overlap.length >= FULL_OVERLAP_COUNT || !awaitsMoreRecords(later.log))
+      return offsets[0];
   }
-  return null;
+  // Where a few records fit in several places, those that are still to come will decide.
+  return offsets.length === 1 ? offsets[0] : null;
 }
 
 /** Returns the reading nearest to a time and, in case its phone was wrong, the nearest that disagrees with it. */
@@ -110,6 +118,7 @@ export async function alignByElapsedTime(
   const { phoneTime } = getLatestReading(pair.earlier.log);
   for (const before of selectNearestReadings(pair.earlier.log, phoneTime)) {
     for (const after of selectNearestReadings(pair.later.log, phoneTime)) {
+      if (hasPhoneClockGoneBack(before, after)) continue;
       const offset = await alignByReadingPair(pair, before, after);
       if (offset !== null) return offset;
     }

@@ -46,7 +46,7 @@ export function estimateRestartTime(
   const elapsedSeconds = sum(pairs(path.points), ([a, b]) =>
     isClockSet(a.sensorTime) === isClockSet(b.sensorTime)
       ? b.sensorTime - a.sensorTime
-      : computeMeanStep(log),
+      : (b.position - a.position) * computeMeanStep(log),
   );
   return path.reading.phoneTime - elapsedSeconds - record.sensorTime;
 }

@@ -1,42 +1,50 @@
+import { pairs } from "d3-array";
 import {
   computeDriftAllowance,
   doOffsetsAgree,
   getOffset,
   isClockSet,
 } from "@/service/dating/clockRules";
-import type { ClockReading, SensorLog } from "@/types/history/log.types";
 import {
   countEvidenceBits,
   findNumberingOffset,
   type LogPair,
 } from "./compareOverlap";
-import {
-  doesClockGoBackAfter,
-  estimateRestartTime,
-  findReadingOfRun,
-  hasBackwardStepBefore,
-} from "./followClock";
+import { doesClockGoBackAfter, findReadingOfRun } from "./followClock";
 import type { KnownRecord } from "./LogReader";
 import { computeMeanStep } from "./logSpacing";
 import { getLatestReading, isLogComplete } from "./receivedRanges";
+import {
+  hasRestartedSince,
+  wasErased,
+  wasVisiblySetBack,
+  type MatchedRecord,
+} from "./signsOfRepetition";
 
 /** The stamps leave few alignments to choose from, so the values have little to prove. */
 const MIN_EVIDENCE_BITS = 5;
 
 export const SUPPORT = { none: 0, plausible: 1, distinctive: 2, expected: 3 };
 
-/** Only such a change makes a clock that is set repeat its stamps. */
-function isSetBackByWholeSteps(
-  before: ClockReading,
-  after: ClockReading,
-  log: SensorLog,
+/** Stamps repeat only on a clock that has gone back, which raises its offset. */
+function isSameClockRun(
+  { earlier, later }: LogPair,
+  { inEarlier, inLater }: MatchedRecord,
 ): boolean {
-  const change = getOffset(after) - getOffset(before);
-  const step = computeMeanStep(log);
-  const remainder = change - Math.round(change / step) * step;
+  const before = findReadingOfRun(earlier.log, inEarlier);
+  const after = findReadingOfRun(later.log, inLater);
+  if (!before || !after) return false;
   return (
-    change > 0 && Math.abs(remainder) <= computeDriftAllowance(before, after)
+    doOffsetsAgree(before, after) &&
+    getOffset(after) - getOffset(before) <= computeDriftAllowance(before, after)
   );
+}
+
+function hasUnevenSteps(overlap: KnownRecord[]): boolean {
+  const steps = pairs(overlap).flatMap(([a, b]) =>
+    b.position === a.position + 1 ? b.sensorTime - a.sensorTime : [],
+  );
+  return new Set(steps).size > 1;
 }
 
 /** True when an undisturbed clock has run for as long as the records between the latest readings take. */
@@ -64,69 +72,49 @@ function areReadingsInOrder(
   );
 }
 
-/** A log that has lost its oldest records is full, and so cannot hold far fewer than it once did. */
-function wasErased({ earlier, later }: LogPair, offset: number): boolean {
-  const { startPosition } = later.log;
-  const earlierStart = earlier.log.segments.at(0)?.firstPosition;
-  if (startPosition === null || earlierStart === undefined) return false;
-  const heldCount = getLatestReading(later.log).position - startPosition;
-  const earlierHeldCount = earlier.log.readings[0].position - earlierStart;
-  return (
-    startPosition + offset > earlierStart && heldCount < earlierHeldCount / 2
-  );
-}
-
-/** A steady fridge repeats stamps and values after a restart, so a flat overlap needs further support. */
+/** Rates the evidence that an overlap is the same records, and no repetition of their stamps and values. */
 export function rateAlignment(
   pair: LogPair,
   offset: number,
   overlap: KnownRecord[],
 ) {
   const { earlier, later } = pair;
-  const record = overlap[overlap.length - 1];
-  const before = findReadingOfRun(earlier.log, record);
-  const laterRecord = { ...record, position: record.position - offset };
-  const after = findReadingOfRun(later.log, laterRecord);
-  const isDistinctive =
-    (before && after && doOffsetsAgree(before, after)) ||
-    countEvidenceBits(overlap) >= MIN_EVIDENCE_BITS;
-  const wasClockSet = overlap.some(({ sensorTime }) => isClockSet(sensorTime));
-  const hasRestartedSince =
-    !wasClockSet &&
-    later.log.traits.powerLoss !== "clockStops" &&
-    (estimateRestartTime(later.log, laterRecord) ?? 0) >=
-      getLatestReading(earlier.log).phoneTime;
-
-  // Every count from zero matches the landmarks of a deleted one.
-  const isUnsupported =
-    !wasClockSet && overlap.every(({ temperature }) => temperature === null);
-
+  const before = getLatestReading(earlier.log);
+  const after = getLatestReading(later.log);
+  const isInOrder = areReadingsInOrder(pair, offset);
   // Only a wrong phone clock can have put two readings in the wrong order.
-  if (
-    !areReadingsInOrder(pair, offset) &&
-    doOffsetsAgree(getLatestReading(earlier.log), getLatestReading(later.log))
-  )
+  if (!isInOrder && doOffsetsAgree(before, after)) return SUPPORT.none;
+
+  const inEarlier = overlap[overlap.length - 1];
+  const inLater = { ...inEarlier, position: inEarlier.position - offset };
+  const record = { inEarlier, inLater };
+  const isExpected =
+    offset === findNumberingOffset(pair) || matchesElapsedTime(pair, offset);
+  const isDistinctive =
+    isSameClockRun(pair, record) ||
+    hasUnevenSteps(overlap) ||
+    countEvidenceBits(overlap) >= MIN_EVIDENCE_BITS;
+  if (isDistinctive) return isExpected ? SUPPORT.expected : SUPPORT.distinctive;
+
+  const countsFromZero = !isClockSet(inEarlier.sensorTime);
+  // Every count from zero matches the landmarks of a deleted one.
+  const lacksValues = overlap.every(({ temperature }) => temperature === null);
+  if (countsFromZero && (lacksValues || hasRestartedSince(pair, record)))
     return SUPPORT.none;
-  if ((hasRestartedSince || isUnsupported) && !isDistinctive)
-    return SUPPORT.none;
-  if (offset === findNumberingOffset(pair) || matchesElapsedTime(pair, offset))
-    return SUPPORT.expected;
-  if (isDistinctive) return SUPPORT.distinctive;
+  const hadTimeToRepeat =
+    inEarlier.sensorTime - overlap[0].sensorTime <
+    Math.abs(after.phoneTime - before.phoneTime);
+  if (hadTimeToRepeat && wasErased(pair, offset)) return SUPPORT.none;
+  if (isExpected) return SUPPORT.expected;
+
+  // The records that are still to come may show a jump.
+  if (!isLogComplete(later.log)) return SUPPORT.none;
   const lacksKnownJump =
-    areReadingsInOrder(pair, offset) &&
-    doesClockGoBackAfter(earlier.log, record) &&
-    !doesClockGoBackAfter(later.log, laterRecord);
-  if (lacksKnownJump || wasErased(pair, offset)) return SUPPORT.none;
-  // Only a whole log with no earlier backward step rules out that the clock was set back.
-  const mayBeRepeated =
-    wasClockSet &&
-    before &&
-    after &&
-    (!isLogComplete(later.log) ||
-      hasBackwardStepBefore(later.log, overlap[0].position - offset)) &&
-    isSetBackByWholeSteps(before, after, earlier.log);
-  const isPlausible = wasClockSet
-    ? !mayBeRepeated
-    : areReadingsInOrder(pair, offset);
-  return isPlausible ? SUPPORT.plausible : SUPPORT.none;
+    isInOrder &&
+    doesClockGoBackAfter(earlier.log, inEarlier) &&
+    !doesClockGoBackAfter(later.log, inLater);
+  const isRepetition =
+    lacksKnownJump ||
+    (countsFromZero ? !isInOrder : wasVisiblySetBack(pair, record));
+  return isRepetition ? SUPPORT.none : SUPPORT.plausible;
 }

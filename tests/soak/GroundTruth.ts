@@ -67,6 +67,7 @@ export class GroundTruth {
     );
     return {
       trueTime: this.profile.logsRanges ? trueTime - intervalS : trueTime,
+      stamp: row[0],
       values: row.slice(1).join("/"),
       clockRun,
       intervalS,

@@ -13,13 +13,16 @@ function listCopies(truth, { offered, phoneClockOffsetS }) {
 }
 
 /** Among flat values, a log with neither ages nor a counter cannot tell whether 9.5 intervals held 9 records or 10. */
+function hasUnknownPhase(truth) {
+  return (
+    truth.profile.dating === "order" &&
+    !truth.hasDistinctiveValues &&
+    !truth.isCounterValid()
+  );
+}
+
 function listUnknownPhaseCopies(truth, visits) {
-  if (
-    truth.profile.dating !== "order" ||
-    truth.hasDistinctiveValues ||
-    truth.isCounterValid()
-  )
-    return [];
+  if (!hasUnknownPhase(truth)) return [];
   return visits.flatMap((visit) => {
     const copies = listCopies(truth, visit);
     const firstAndLast = [...copies.slice(0, 1), ...copies.slice(-1)];
@@ -27,9 +30,10 @@ function listUnknownPhaseCopies(truth, visits) {
   });
 }
 
-/** After a fault, a part of a log without a counter may be a repetition. It may be kept again, but only marked. */
+/** A part of a log without a counter may be a repetition, or fit in several places. It may be kept again, but only marked. */
 function listAbandonedCopies(truth, visits) {
-  if (!truth.hasFault || truth.isCounterValid()) return [];
+  const mayRepeat = truth.hasFault && !truth.isCounterValid();
+  if (!mayRepeat && !hasUnknownPhase(truth)) return [];
   return visits
     .filter(({ isDone }) => !isDone)
     .flatMap((visit) => listCopies(truth, visit))

@@ -10,6 +10,7 @@ import {
 import { createClimate } from "./climates";
 import { FAMILY_PROFILES } from "./familyProfiles";
 import { GroundTruth } from "./GroundTruth";
+import { hidesRepetition, interruptBatteryVisibly } from "./hiddenEvents";
 import { assertHistoryIsTrue } from "./oracle";
 import { EMPTY_RANGE, runVisit } from "./runVisit";
 import { setClockVisibly } from "./setClockVisibly";
@@ -20,7 +21,7 @@ const TIMER_GRACE_PERIOD_MS = 2500;
 
 const SENSOR_EVENT_HANDLERS = {
   wait: (truth, event) => truth.waitIntervals(event.intervalCount),
-  outage: (truth, event) => truth.interruptBattery(event.seconds),
+  outage: (truth, event) => interruptBatteryVisibly(truth, event.seconds),
   setClock: (truth, event, users) =>
     setClockVisibly(truth, users, event.offsetS),
   setInterval: (truth, event) => truth.setLogInterval(event.intervalS),
@@ -53,6 +54,10 @@ const USER_EVENT_HANDLERS = {
 async function runEvents(events, context, onEvent) {
   const { truth, users } = context;
   for (const event of events) {
+    const isUndecidable =
+      event.type === "visit" &&
+      users.some(({ visits }) => hidesRepetition(truth, visits));
+    if (isUndecidable) return;
     const user = users[event.phone];
     if (user) {
       await USER_EVENT_HANDLERS[event.type](user, event, context);

@@ -12,6 +12,14 @@ const MIN_OBVIOUS_CHANGE_S = 2.5 * HOUR_SECONDS;
  * so the soak avoids that one. docs/figures.md lists these limits.
  */
 export function setClockVisibly(truth, users, offsetS) {
+  const errorS = truth.getClockErrorS();
+  const changeS = offsetS - errorS;
+  // A small correction that brings a clock back within the tolerance looks like one early or late record.
+  const resemblesJitter =
+    Math.abs(errorS) > TOLERANCE_S &&
+    Math.max(Math.abs(offsetS), Math.abs(changeS)) <= TOLERANCE_S;
+  if (resemblesJitter) return;
+
   const hasReadClock = ({ visits }) =>
     visits.some(
       ({ isDone, clockRun, phoneClockOffsetS }) =>
@@ -22,7 +30,6 @@ export function setClockVisibly(truth, users, offsetS) {
   if (hasRegularRecords && users.every(hasReadClock))
     return truth.setClockError(offsetS);
 
-  const changeS = offsetS - truth.getClockErrorS();
   // A slow clock that is put right before its first reading looks like a right one with a pause in logging.
   const resemblesPause =
     truth.isClockSet() &&

@@ -1,0 +1,144 @@
+import { HOUR_SECONDS } from "@/constants/time";
+import { describeLife } from "@/tests/soak/describeLife";
+
+const waitIntervals = (intervalCount) => ({ type: "wait", intervalCount });
+const interruptBattery = (seconds) => ({ type: "outage", seconds });
+const setClock = (offsetS) => ({ type: "setClock", offsetS });
+const ERASE_LOG = { type: "eraseLog" };
+const VISIT = {
+  type: "visit",
+  phone: 0,
+  phoneClockOffsetS: 0,
+  faultyAttempts: [],
+  givesUp: false,
+};
+
+function interruptVisit(...recordCounts) {
+  const faultyAttempts = recordCounts.map((powerOffAfterRecords) => ({
+    faults: { powerOffAfterRecords },
+  }));
+  return { ...VISIT, faultyAttempts };
+}
+
+async function expectLifeToPass(family, climateName, logIntervalS, events) {
+  const { text } = await describeLife({
+    family,
+    seed: 1,
+    events,
+    climateName,
+    phones: [{ platform: "android", mtu: 23, bytesPerSecond: 2000 }],
+    sensor: { logIntervalS, logCapacity: Infinity, clockDriftPpm: 0 },
+  });
+  const visits = events.filter(({ type }) => type === "visit");
+  expect(text.match(/ downloads/g)).toHaveLength(visits.length);
+  expect(text).toMatch(/^Passed$/m);
+}
+
+describe("each record is stored once", () => {
+  test("when a flat log is set back, erased, and shorter than before", () =>
+    expectLifeToPass("kbeacon", "constant", 300, [
+      waitIntervals(22.5),
+      VISIT,
+      setClock(-HOUR_SECONDS),
+      waitIntervals(6),
+      ERASE_LOG,
+      waitIntervals(17),
+      VISIT,
+    ]));
+
+  test("when a flat log is erased, and set back to before its old start", () =>
+    expectLifeToPass("pvvx", "constant", 600, [
+      waitIntervals(16.5),
+      VISIT,
+      setClock(-5 * HOUR_SECONDS),
+      ERASE_LOG,
+      waitIntervals(10),
+      VISIT,
+      waitIntervals(15),
+      VISIT,
+    ]));
+
+  test("when a transfer breaks off before the jump that would show a repetition", () =>
+    expectLifeToPass("pvvx", "constant", 600, [
+      waitIntervals(10),
+      setClock(2 * HOUR_SECONDS),
+      waitIntervals(5.5),
+      VISIT,
+      waitIntervals(1),
+      setClock(0),
+      waitIntervals(26),
+      interruptVisit(16),
+    ]));
+
+  test("when a transfer breaks off in a second count from zero, which has been set since", () =>
+    expectLifeToPass("kbeacon", "constant", HOUR_SECONDS, [
+      interruptBattery(104),
+      waitIntervals(21.4),
+      interruptBattery(23),
+      waitIntervals(19.2),
+      VISIT,
+      waitIntervals(14),
+      setClock(-1500),
+      interruptVisit(15, 10),
+    ]));
+
+  test.each([
+    ["govee", 60],
+    ["thermobeacon", 600],
+  ])("when two short transfers from a %s are abandoned", (family, intervalS) =>
+    expectLifeToPass(family, "varied", intervalS, [
+      waitIntervals(23.5),
+      { ...interruptVisit(8, 9), givesUp: true },
+    ]),
+  );
+});
+
+describe("each record is at its true time or marked", () => {
+  test("when a clock is set just after a retried download, and set back later", () =>
+    expectLifeToPass("reference", "varied", HOUR_SECONDS, [
+      waitIntervals(8.4),
+      interruptVisit(2),
+      setClock(1500),
+      setClock(120),
+      VISIT,
+    ]));
+
+  test("when a clock that is nearly five minutes fast is set along with its interval", () =>
+    expectLifeToPass("reference", "varied", HOUR_SECONDS, [
+      setClock(290),
+      waitIntervals(4),
+      VISIT,
+      waitIntervals(5.9),
+      { type: "setInterval", intervalS: 900 },
+      setClock(2 * HOUR_SECONDS),
+      waitIntervals(1.4),
+      VISIT,
+    ]));
+
+  test("when an outage undoes a forward setting two records later", () =>
+    expectLifeToPass("pvvx", "varied", 1800, [
+      waitIntervals(11.7),
+      VISIT,
+      waitIntervals(19.29),
+      setClock(1500),
+      waitIntervals(1.87),
+      interruptBattery(36),
+      VISIT,
+    ]));
+
+  test("when a clock that is read to the nearest interval is just over five minutes slow", () =>
+    expectLifeToPass("switchbot", "varied", 120, [
+      waitIntervals(16.6),
+      interruptBattery(330),
+      waitIntervals(22.07),
+      VISIT,
+    ]));
+
+  test("when the phone's clock goes back between two downloads of a flat log", () =>
+    expectLifeToPass("bluemaestro", "constant", HOUR_SECONDS, [
+      waitIntervals(17.8),
+      { ...VISIT, phoneClockOffsetS: 86_430 },
+      waitIntervals(17.5),
+      VISIT,
+    ]));
+});

@@ -1,0 +1,58 @@
+// Events that leave the bytes of another life, so that no app could pass both. docs/figures.md lists them.
+import { range } from "d3-array";
+import { TOLERANCE_S } from "./expectedRecords";
+
+const listRecords = (truth, { start, end }) =>
+  range(start, end).map((index) => truth.getRecord(index));
+
+/**
+ * True when a log without a counter has lost a restart or a setting back, and begins with the stamps and values
+ * of records that a phone read before it. A full log that still holds those records gives the same bytes.
+ */
+export function hidesRepetition(truth, visits) {
+  const { dating, hasCounter } = truth.profile;
+  if (dating !== "stamps" || hasCounter) return false;
+  const retained = listRecords(truth, truth.getRetainedRange());
+  const oldestClockRun = retained.at(0)?.clockRun;
+  const canDateRestart =
+    !truth.isClockSet() && oldestClockRun === truth.getClockRun();
+  const hasReadChange = visits.some(
+    ({ isDone, clockRun }) => isDone && clockRun >= oldestClockRun,
+  );
+  const hasShrunk = visits.every(
+    ({ delivered }) => retained.length < delivered.end - delivered.start,
+  );
+  if (canDateRestart || hasReadChange || hasShrunk) return false;
+
+  const valuesByStamp = new Map(
+    retained
+      .filter(({ clockRun }) => clockRun === oldestClockRun)
+      .map(({ stamp, values }) => [stamp, values]),
+  );
+  return visits.some(({ offered }) => {
+    const repeated = listRecords(truth, offered).filter(
+      ({ clockRun, stamp }) =>
+        clockRun < oldestClockRun && valuesByStamp.has(stamp),
+    );
+    return (
+      repeated.length > 0 &&
+      repeated.every(({ stamp, values }) => valuesByStamp.get(stamp) === values)
+    );
+  });
+}
+
+/** An outage can undo a forward setting. With one record between the two, a changed interval gives the same bytes. */
+export function interruptBatteryVisibly(truth, seconds) {
+  const { end } = truth.getRetainedRange();
+  const [previous, newest] = listRecords(truth, {
+    start: Math.max(0, end - 2),
+    end,
+  });
+  const mayUndoSetting =
+    truth.sensor.powerLoss === "clockStops" &&
+    newest?.clockRun > previous?.clockRun &&
+    newest.stamp - previous.stamp - newest.intervalS >
+      Math.max(TOLERANCE_S, seconds - TOLERANCE_S);
+  if (mayUndoSetting) truth.waitIntervals(1);
+  truth.interruptBattery(seconds);
+}
