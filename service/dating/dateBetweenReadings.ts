@@ -5,11 +5,12 @@ import type {
   TimelineReading,
 } from "@/types/history/dating.types";
 import type { LogTraits } from "@/types/history/log.types";
-import { shiftRun } from "./clockRules";
+import { isWithinTolerance, shiftRun } from "./clockRules";
 import { dateExplainedRun } from "./dateExplainedRun";
 import {
   findHiddenJump,
   findHiddenOutage,
+  findOutageInDrift,
   findUnmeasuredDrift,
 } from "./hiddenErrors";
 import {
@@ -50,7 +51,7 @@ function estimateShift(
 /** The jumps add up. The run is verified unless they leave its shift open, hide an error, or tie it to a doubtful reading. */
 function dateReconciledRun(
   span: ReadingSpan,
-  { result, explanations }: Reconciliation,
+  { explanations }: Reconciliation,
   index: number,
   powerLoss: LogTraits["powerLoss"],
 ) {
@@ -58,15 +59,17 @@ function dateReconciledRun(
   const dated = dateExplainedRun(span, explanations, index);
   const followsJump = entries.slice(0, index + 1).some(({ jump }) => jump);
   const precedesJump = entries.slice(index + 1).some(({ jump }) => jump);
+  const change = sumBounds(explanations[0]);
   const doubt =
     dated.doubt ??
     findHiddenOutage(span, powerLoss) ??
+    (powerLoss === "clockStops" ? findOutageInDrift(span, change) : null) ??
     findHiddenJump(span, index) ??
     (followsJump ? end.doubt : start.doubt) ??
     (precedesJump ? start.doubt : end.doubt) ??
-    (result === "unchecked"
-      ? findUnmeasuredDrift(dated.span, precedesJump ? start : end)
-      : null);
+    (isWithinTolerance(change.max - change.min)
+      ? null
+      : findUnmeasuredDrift(dated.span, precedesJump ? start : end));
   return { span: dated.span, doubt };
 }
 

@@ -45,7 +45,7 @@ export function findJump(
     return {
       kind: "restart",
       min: isHole ? 0 : Math.min(previous.sensorTime, max),
-      max: powerLoss === "clockRestarts" ? Infinity : max,
+      max: powerLoss === "clockStops" ? max : Infinity,
     };
   }
   const wasFirstSet =

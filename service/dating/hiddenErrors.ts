@@ -1,5 +1,7 @@
 // Errors that can lie between two readings although the jumps add up.
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import type {
+  Bounds,
   ClockJump,
   ReadingSpan,
   TimelineReading,
@@ -49,6 +51,20 @@ export function findHiddenOutage(
     : { cause: "flatBattery", seconds: -sumBounds(gaps).min };
 }
 
+/** Over months, the allowance for drift also has room for a short outage of a stopping clock. */
+export function findOutageInDrift(
+  { start, end }: ReadingSpan,
+  explainedChange: Bounds,
+): Doubt | null {
+  const seconds = end.offset - start.offset - explainedChange.max;
+  const likelyDrift =
+    end.precisionSeconds +
+    LIKELY_DRIFT_RATIO * (end.phoneTime - start.phoneTime);
+  return seconds > Math.max(CLOCK_TOLERANCE_SECONDS, likelyDrift)
+    ? { cause: "flatBattery", seconds }
+    : null;
+}
+
 /** A jump after the run at `index` can undo one among the missing records before it. */
 export function findHiddenJump(
   { entries }: ReadingSpan,
@@ -63,13 +79,15 @@ export function findHiddenJump(
     : null;
 }
 
-/** After a restart, no second reading measures the drift of the clock that a run was logged by. */
+/** Across a jump of unknown size, no second reading measures the drift of the clock that a run was logged by. */
 export function findUnmeasuredDrift(
   { from, to }: TimeSpan,
-  { phoneTime }: TimelineReading,
+  { phoneTime, offset, shift }: TimelineReading,
 ): Doubt | null {
   const distance = Math.max(to - phoneTime, phoneTime - from);
-  const seconds = Math.round(LIKELY_DRIFT_RATIO * distance);
+  const seconds = Math.round(
+    LIKELY_DRIFT_RATIO * distance + Math.abs(offset - shift),
+  );
   return isWithinTolerance(seconds)
     ? null
     : { cause: "clockRestarted", seconds };

@@ -35,19 +35,15 @@ async function listAlignments(pair: LogPair): Promise<Alignment[]> {
   }));
 }
 
-/** A counter needs no overlap. It holds unless the records contradict it, or a restart may have reset it. */
+/** A counter that no restart resets needs no overlap. It holds unless the records contradict it. */
 async function alignByCounter(pair: LogPair): Promise<number | null> {
   const offset = findNumberingOffset(pair);
   const { traits, segments } = pair.later.log;
-  if (traits.numbering !== "counter" || offset === null) return null;
+  const isPersistent =
+    traits.numbering === "counter" && traits.powerLoss !== "logErased";
+  if (!isPersistent || offset === null) return null;
   const position = (segments.at(0)?.firstPosition ?? 0) + offset;
-  const overlap = await compareOverlap(pair, { offset, position });
-  const isContradicted =
-    !overlap ||
-    (traits.powerLoss === "logErased" &&
-      overlap.length > 0 &&
-      rateAlignment(pair, offset, overlap) === SUPPORT.none);
-  return isContradicted ? null : offset;
+  return (await compareOverlap(pair, { offset, position })) ? offset : null;
 }
 
 /** Aligns two logs whose records carry stamps. Resolves to null when they do not overlap. */

@@ -10,6 +10,7 @@ import {
   updateLog,
 } from "@/service/database/log.queries";
 import { findNewestSegment } from "@/service/database/segment.queries";
+import { DEFAULT_PRECISION_SECONDS } from "@/service/dating/clockRules";
 import type {
   ClockReading,
   LogPoint,
@@ -32,8 +33,6 @@ import {
   type SegmentOrigin,
 } from "./writeSegments";
 
-/** Covers the latency and rounding of reading a clock over Bluetooth. */
-const DEFAULT_PRECISION_SECONDS = 5;
 /** A slow transfer extends its last segment up to this size, so that it leaves few. */
 const MIN_SEGMENT_SIZE = 1000;
 

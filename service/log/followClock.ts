@@ -1,8 +1,12 @@
 import { pairs, sum } from "d3-array";
+import { DAY_SECONDS } from "@/constants/time";
 import { isClockSet } from "@/service/dating/clockRules";
 import { listStamps } from "@/service/dating/outline";
 import type { LogPoint, SensorLog } from "@/types/history/log.types";
 import { computeMeanStep } from "./logSpacing";
+
+/** A stamp that is further ahead of both clocks is corrupt. */
+const MAX_CLOCK_LEAD_SECONDS = 365 * DAY_SECONDS;
 
 /** Follows the clock from a record to the log's next reading. Returns null when it goes back on the way. */
 function followClock(log: SensorLog, record: LogPoint) {
@@ -10,8 +14,13 @@ function followClock(log: SensorLog, record: LogPoint) {
     ({ position }) => position > record.position,
   );
   if (!reading) return null;
+  const maxValidStamp =
+    Math.max(reading.phoneTime, reading.sensorTime) + MAX_CLOCK_LEAD_SECONDS;
   const between = listStamps(log.segments).filter(
-    ({ position }) => position > record.position && position < reading.position,
+    ({ position, sensorTime }) =>
+      position > record.position &&
+      position < reading.position &&
+      sensorTime < maxValidStamp,
   );
   const last = between.at(-1) ?? record;
   const goesBack =

@@ -21,8 +21,8 @@ import {
   type MatchedRecord,
 } from "./signsOfRepetition";
 
-/** The stamps leave few alignments to choose from, so the values have little to prove. */
-const MIN_EVIDENCE_BITS = 5;
+/** The stamps leave few alignments to choose from, so the values need only exceed one short cycle. */
+const MIN_EVIDENCE_BITS = 7;
 
 export const SUPPORT = { none: 0, plausible: 1, distinctive: 2, expected: 3 };
 

@@ -158,6 +158,27 @@ describe("between two readings", () => {
     },
   );
 
+  test("a stopping clock that loses over 50 ppm and five minutes may have been flat", () => {
+    const end = T + 10_000 * STEP;
+    expect(
+      dateStamps(
+        listStamps(T + STEP, 10_000),
+        [RIGHT_AT_START, [10_000, end, end + 500]],
+        "clockStops",
+      ),
+    ).toEqual([[0, 0, "flatBattery"]]);
+  });
+
+  test("a restart leaves open whether a clock that was 295 s fast drifted past five minutes", () => {
+    const stamps = [...listStamps(T + STEP, 300), ...listStamps(STEP, 5)];
+    expect(
+      dateStamps(stamps, [
+        [0, T, T - 295],
+        [305, 3100, T + 200_000],
+      ])[0],
+    ).toEqual([0, 0, "clockRestarted"]);
+  });
+
   test("a contradiction is dated by the reading at which both clocks agree", () => {
     const readings = [
       [5, T + 2500, T + 2500 + DAY_SECONDS],

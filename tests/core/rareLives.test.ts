@@ -82,6 +82,29 @@ describe("each record is stored once", () => {
       interruptVisit(15, 10),
     ]));
 
+  test("when a count from zero and its counter start again, and repeat a cycle of values", () =>
+    expectLifeToPass("xiaomi", "periodic", HOUR_SECONDS, [
+      interruptBattery(60),
+      waitIntervals(5.5),
+      VISIT,
+      ERASE_LOG,
+      interruptBattery(60),
+      waitIntervals(7.5),
+      interruptVisit(0),
+    ]));
+
+  test("when a second count from zero holds a corrupt stamp", () =>
+    expectLifeToPass("kbeacon", "constant", 300, [
+      interruptBattery(60),
+      waitIntervals(11.5),
+      VISIT,
+      ERASE_LOG,
+      interruptBattery(60),
+      waitIntervals(17.5),
+      { type: "corruptStamp" },
+      VISIT,
+    ]));
+
   test.each([
     ["govee", 60],
     ["thermobeacon", 600],
@@ -123,6 +146,16 @@ describe("each record is at its true time or marked", () => {
       setClock(1500),
       waitIntervals(1.87),
       interruptBattery(36),
+      VISIT,
+    ]));
+
+  test("when a log that a flat battery may erase survives two", () =>
+    expectLifeToPass("xiaomi", "varied", HOUR_SECONDS, [
+      waitIntervals(5.4),
+      VISIT,
+      interruptBattery(88),
+      waitIntervals(21),
+      interruptBattery(28),
       VISIT,
     ]));
 
