@@ -41,7 +41,13 @@ export function findJump(
   const isBackward = slack > 0 ? step < -READING_LATENCY_SECONDS : step <= 0;
 
   // A restart loses at least the time that the clock showed, and an outage of any length on top.
-  if (isBackward && !isClockSet(next.sensorTime)) {
+  // With a longer interval, the first stamp of a new count can exceed the last of the old one.
+  const startsCount =
+    slack === 0 &&
+    next.sensorTime === usualStep.max &&
+    previous.sensorTime > READING_LATENCY_SECONDS;
+
+  if (startsCount || (isBackward && !isClockSet(next.sensorTime))) {
     return {
       kind: "restart",
       min: isHole ? 0 : Math.min(previous.sensorTime, max),

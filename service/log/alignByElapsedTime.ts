@@ -6,18 +6,15 @@ import {
   getOffset,
 } from "@/service/dating/clockRules";
 import type { ClockReading, SensorLog } from "@/types/history/log.types";
-import { listAlignments } from "./clocklessAlignments";
 import {
-  compareOverlap,
-  findNumberingOffset,
-  type Alignment,
-  type LogPair,
-} from "./compareOverlap";
+  findCounterOffset,
+  lacksNewestRecords,
+  listAlignments,
+  selectOffset,
+} from "./clocklessAlignments";
+import type { LogPair } from "./compareOverlap";
 import { movePoint } from "./logPoints";
-import { findMissingRanges, getLatestReading } from "./receivedRanges";
-
-/** About as many records as each request fetches again. */
-const FULL_OVERLAP_COUNT = 30;
+import { getLatestReading } from "./receivedRanges";
 
 /** An unknown logging phase only ever adds to an offset, so the lowest of similar offsets is the best. */
 function findLowestOffset({ readings }: SensorLog, reading: ClockReading) {
@@ -36,15 +33,6 @@ function findMinOffset({ earlier, later }: LogPair): number {
   return isBounded && stored && received
     ? stored.firstPosition - received.firstPosition
     : -Infinity;
-}
-
-/** True for a broken transfer whose positions are not tied to the first record since power-up. */
-function awaitsMoreRecords(log: SensorLog): boolean {
-  const { position, hasFailedCheck } = getLatestReading(log);
-  return (
-    (log.startPosition === null || hasFailedCheck) &&
-    findMissingRanges(log, position).at(-1)?.to === position
-  );
 }
 
 /** A phone clock that has gone back measures no elapsed time. */
@@ -84,19 +72,27 @@ async function alignByReadingPair(
       to: center + allowance + 1,
     });
   });
-  const numberingOffset = findNumberingOffset(pair);
-  const getRank = ({ offset }: Alignment) =>
-    offset === numberingOffset ? -1 : Math.abs(offset - likeliest);
-  const offsets: number[] = [];
-  for (const alignment of sort(alignments, getRank)) {
-    const overlap = await compareOverlap(pair, alignment);
-    if (!overlap?.length) continue;
-    offsets.push(alignment.offset);
-    if (overlap.length >= FULL_OVERLAP_COUNT || !awaitsMoreRecords(later.log))
-      return offsets[0];
+  const counterOffset = findCounterOffset(pair);
+  if (counterOffset === null) {
+    const ranked = sort(alignments, ({ offset }) =>
+      Math.abs(offset - likeliest),
+    );
+    return selectOffset(pair, ranked, lacksNewestRecords(later.log));
   }
-  // Where a few records fit in several places, those that are still to come will decide.
-  return offsets.length === 1 ? offsets[0] : null;
+  // A log that has only just filled up can have moved by one record.
+  const candidates = [
+    { offset: counterOffset, position: before.position },
+    ...alignments,
+  ].filter(
+    ({ offset }) =>
+      Math.abs(offset - expected) <= allowance &&
+      Math.abs(offset - counterOffset) <= after.precisionSeconds,
+  );
+  return selectOffset(
+    pair,
+    sort(candidates, ({ offset }) => Math.abs(offset - counterOffset)),
+    false,
+  );
 }
 
 /** Returns the reading nearest to a time and, in case its phone was wrong, the nearest that disagrees with it. */

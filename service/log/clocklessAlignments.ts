@@ -1,8 +1,17 @@
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { listStamps } from "@/service/dating/outline";
 import type { SensorLog } from "@/types/history/log.types";
-import type { Alignment, LogPair } from "./compareOverlap";
+import {
+  compareOverlap,
+  computeCounterOffset,
+  type Alignment,
+  type LogPair,
+} from "./compareOverlap";
 import type { KnownRecord, LogReader } from "./LogReader";
+import { findMissingRanges, getLatestReading } from "./receivedRanges";
+
+/** About as many records as each request fetches again. */
+const FULL_OVERLAP_COUNT = 30;
 
 /** Returns the position of the log's newest record, leaving out any that is stamped in the future. */
 export function findNewestPosition(log: SensorLog): number | undefined {
@@ -31,4 +40,37 @@ export async function listAlignments(
   for (const { position } of await search(later, laterEnd, earlier))
     alignments.push({ offset: position - laterEnd, position });
   return alignments;
+}
+
+/** Positions count from power-up, unless they are ages, which end at 1, or belong to a log that may be full. */
+export function findCounterOffset(pair: LogPair): number | null {
+  const readings = [pair.earlier, pair.later].map(({ log }) =>
+    getLatestReading(log),
+  );
+  const hasCounter =
+    readings.some(({ sensorPosition }) => sensorPosition > 1) &&
+    !readings.some(({ hasFailedCheck }) => hasFailedCheck);
+  return hasCounter ? computeCounterOffset(pair) : null;
+}
+
+export function lacksNewestRecords(log: SensorLog): boolean {
+  const { position } = getLatestReading(log);
+  return findMissingRanges(log, position).at(-1)?.to === position;
+}
+
+/** Returns the first offset that fits. Where a few records fit in several places, those still to come will decide. */
+export async function selectOffset(
+  pair: LogPair,
+  alignments: Alignment[],
+  awaitsRecords: boolean,
+): Promise<number | null> {
+  const offsets: number[] = [];
+  for (const alignment of alignments) {
+    const overlap = await compareOverlap(pair, alignment);
+    if (!overlap?.length) continue;
+    offsets.push(alignment.offset);
+    if (!awaitsRecords || overlap.length >= FULL_OVERLAP_COUNT)
+      return offsets[0];
+  }
+  return new Set(offsets).size === 1 ? offsets[0] : null;
 }

@@ -91,12 +91,21 @@ export function countEvidenceBits(overlap: KnownRecord[]): number {
   return range(1, MAX_PERIOD_RATIO * values.length).some(hasPeriod) ? 0 : bits;
 }
 
-/** Returns the offset under which the sensor has kept its numbering, or null when its log has not grown. */
-export function findNumberingOffset({ earlier, later }: LogPair) {
-  const before = getLatestReading(earlier.log);
-  const after = getLatestReading(later.log);
-  const growth = after.sensorPosition - before.sensorPosition;
+/** Returns the offset under which the sensor has kept its numbering. */
+export function computeCounterOffset({ earlier, later }: LogPair): number {
+  const [earlierOrigin, laterOrigin] = [earlier, later]
+    .map(({ log }) => getLatestReading(log))
+    .map(({ position, sensorPosition }) => position - sensorPosition);
+  return earlierOrigin - laterOrigin;
+}
+
+/** Returns the counter's offset, or null when the sensor's log has not grown. */
+export function findNumberingOffset(pair: LogPair): number | null {
+  const { earlier, later } = pair;
+  const growth =
+    getLatestReading(later.log).sensorPosition -
+    getLatestReading(earlier.log).sensorPosition;
   // An index stays the same both when nothing was logged and when the log is full.
   const minGrowth = earlier.log.traits.numbering === "counter" ? 0 : 1;
-  return growth >= minGrowth ? before.position + growth - after.position : null;
+  return growth >= minGrowth ? computeCounterOffset(pair) : null;
 }

@@ -1,8 +1,9 @@
 // A steady fridge repeats stamps and values after a restart, or when its clock is set back.
+// A wrong phone clock can swap two logs, so restarts and erasures are checked in both orders.
 import { max } from "d3-array";
 import { computeDriftAllowance, getOffset } from "@/service/dating/clockRules";
 import type { LogPoint, SensorLog } from "@/types/history/log.types";
-import type { LogPair } from "./compareOverlap";
+import { computeCounterOffset, type LogPair } from "./compareOverlap";
 import {
   estimateRestartTime,
   findReadingOfRun,
@@ -17,17 +18,24 @@ export interface MatchedRecord {
   inLater: LogPoint;
 }
 
-/** True when the count from zero that stamped the later record began after the earlier one was read. */
+function findLatestReadTime({ readings }: SensorLog, record: LogPoint): number {
+  const laterReadings = readings.filter(
+    ({ position }) => position > record.position,
+  );
+  return max(laterReadings, ({ phoneTime }) => phoneTime) ?? Infinity;
+}
+
+/** True when the count from zero that stamped the record in one log began after the other log's was read. */
 export function hasRestartedSince(
   { earlier, later }: LogPair,
   { inEarlier, inLater }: MatchedRecord,
 ): boolean {
-  const readTime = max(earlier.log.readings, ({ position, phoneTime }) =>
-    position > inEarlier.position ? phoneTime : undefined,
-  );
+  if (later.log.traits.powerLoss === "clockStops") return false;
   return (
-    later.log.traits.powerLoss !== "clockStops" &&
-    (estimateRestartTime(later.log, inLater) ?? 0) >= (readTime ?? Infinity)
+    (estimateRestartTime(later.log, inLater) ?? 0) >=
+      findLatestReadTime(earlier.log, inEarlier) ||
+    (estimateRestartTime(earlier.log, inEarlier) ?? 0) >=
+      findLatestReadTime(later.log, inLater)
   );
 }
 
@@ -44,16 +52,11 @@ function hasShrunk(before: SensorLog, after: SensorLog, offset: number) {
   );
 }
 
-function getCounterOrigin(log: SensorLog): number {
-  const { position, sensorPosition } = getLatestReading(log);
-  return position - sensorPosition;
-}
-
-/** A wrong phone clock can swap the two logs, so both orders are checked. */
-export function wasErased({ earlier, later }: LogPair, offset: number) {
+export function wasErased(pair: LogPair, offset: number): boolean {
+  const { earlier, later } = pair;
   const hasCounterChanged =
     later.log.traits.numbering === "counter" &&
-    getCounterOrigin(later.log) + offset !== getCounterOrigin(earlier.log);
+    offset !== computeCounterOffset(pair);
   return (
     hasCounterChanged ||
     hasShrunk(earlier.log, later.log, offset) ||

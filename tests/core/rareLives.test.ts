@@ -105,6 +105,14 @@ describe("each record is stored once", () => {
       VISIT,
     ]));
 
+  test("when a phone that is an hour ahead contradicts the counter of a flat log", () =>
+    expectLifeToPass("thermobeacon", "constant", 600, [
+      waitIntervals(1.06),
+      { ...VISIT, phoneClockOffsetS: 3630 },
+      waitIntervals(10.97),
+      VISIT,
+    ]));
+
   test.each([
     ["govee", 60],
     ["thermobeacon", 600],
@@ -156,6 +164,16 @@ describe("each record is at its true time or marked", () => {
       interruptBattery(88),
       waitIntervals(21),
       interruptBattery(28),
+      VISIT,
+    ]));
+
+  test("when a restart hides behind a longer interval", () =>
+    expectLifeToPass("kbeacon", "varied", 60, [
+      interruptBattery(60),
+      waitIntervals(4.5),
+      { type: "setInterval", intervalS: 900 },
+      interruptBattery(HOUR_SECONDS),
+      waitIntervals(9.5),
       VISIT,
     ]));
 

@@ -1,4 +1,5 @@
 import { HOUR_SECONDS } from "@/constants/time";
+import { START_TIME } from "@/tests/support/virtualTime";
 import { TOLERANCE_S } from "./expectedRecords";
 
 /** Enough for a log to show its interval. */
@@ -14,11 +15,15 @@ const MIN_OBVIOUS_CHANGE_S = 2.5 * HOUR_SECONDS;
 export function setClockVisibly(truth, users, offsetS) {
   const errorS = truth.getClockErrorS();
   const changeS = offsetS - errorS;
-  // A small correction that brings a clock back within the tolerance looks like one early or late record.
-  const resemblesJitter =
+  const driftS =
+    (Math.abs(truth.sensor.spec.clockDriftPpm) / 1e6) *
+    (truth.world.getTrueTime() - START_TIME);
+  // A clock that has drifted and is put right looks like a right one with an early or late record.
+  const hidesDrift =
     Math.abs(errorS) > TOLERANCE_S &&
-    Math.max(Math.abs(offsetS), Math.abs(changeS)) <= TOLERANCE_S;
-  if (resemblesJitter) return;
+    Math.abs(offsetS) <= TOLERANCE_S &&
+    Math.abs(changeS) <= TOLERANCE_S + driftS;
+  if (hidesDrift) return;
 
   const hasReadClock = ({ visits }) =>
     visits.some(
