@@ -41,18 +41,24 @@ export function hidesRepetition(truth, visits) {
   });
 }
 
-/** An outage can undo a forward setting. With one record between the two, a changed interval gives the same bytes. */
+/** Waits for one more record where an outage would otherwise leave no sign. */
 export function interruptBatteryVisibly(truth, seconds) {
   const { end } = truth.getRetainedRange();
   const [previous, newest] = listRecords(truth, {
     start: Math.max(0, end - 2),
     end,
   });
+  // One long step, with no change of offset, looks like a new interval.
   const mayUndoSetting =
     truth.sensor.powerLoss === "clockStops" &&
     newest?.clockRun > previous?.clockRun &&
     newest.stamp - previous.stamp - newest.intervalS >
       Math.max(TOLERANCE_S, seconds - TOLERANCE_S);
-  if (mayUndoSetting) truth.waitIntervals(1);
+  // After a count of a few minutes, the first stamp at a longer interval looks like the next record.
+  const continuesCount =
+    truth.sensor.powerLoss === "clockRestarts" &&
+    newest?.stamp <= TOLERANCE_S &&
+    newest.stamp < truth.sensor.spec.logIntervalS;
+  if (mayUndoSetting || continuesCount) truth.waitIntervals(1);
   truth.interruptBattery(seconds);
 }
