@@ -13,7 +13,8 @@ const clearCheckpointsStep = createSingleStep<SensorScope>(
       const segments = await readLastSegments(sql, log.id, MAX_LANDMARK_COUNT);
       await updateLog(sql, {
         ...log,
-        startPosition: null,
+        // That the sensor was empty at a reading is evidence, which orders that reading among the other logs.
+        startPosition: log.segments.length === 0 ? log.startPosition : null,
         receivedRanges: [],
         landmarks: selectLandmarks([...log.landmarks, ...listStamps(segments)]),
       });

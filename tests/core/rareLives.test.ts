@@ -177,6 +177,16 @@ describe("each record is at its true time or marked", () => {
       VISIT,
     ]));
 
+  test("when the only reading before an outage is that of an empty, deleted history", () =>
+    expectLifeToPass("pvvx", "varied", 1800, [
+      VISIT,
+      { type: "deleteHistory", phone: 0 },
+      waitIntervals(9.23),
+      interruptBattery(118),
+      setClock(0),
+      VISIT,
+    ]));
+
   test("when a clock that is read to the nearest interval is just over five minutes slow", () =>
     expectLifeToPass("switchbot", "varied", 120, [
       waitIntervals(16.6),
