@@ -1,19 +1,19 @@
 import { cross } from "d3-array";
-import { describeLife } from "@/tests/soak/describeLife";
-import { planLife } from "@/tests/soak/planLife";
+import { describeTrial } from "@/tests/soak/describeTrial";
+import { planTrial } from "@/tests/soak/planTrial";
 import { SOAK_FAMILIES } from "@/tests/soak/soakCase";
 
 const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
 /** A backup that returns to its phone after an erased log, and a backup of a deleted history. */
-const RARE_LIVES = [
+const RARE_TRIALS = [
   ["xiaomi", 37],
   ["ruuvi", 143],
 ];
 
-test.each([...cross(SOAK_FAMILIES, SEEDS), ...RARE_LIVES])(
-  "the life of a %s with seed %p leaves every record once, at its true time or marked",
+test.each([...cross(SOAK_FAMILIES, SEEDS), ...RARE_TRIALS])(
+  "the trial of a %s with seed %p leaves every record once, at its true time or marked",
   async (family, seed) => {
-    const { text } = await describeLife(planLife(family, seed));
+    const { text } = await describeTrial(planTrial(family, seed));
     expect(text).toMatch(/^Passed$/m);
   },
 );

@@ -4,7 +4,7 @@ import { skipTime } from "@/tests/support/virtualTime";
 const MIN_SET_CLOCK_TIME = 1e9;
 const CORRUPT_STAMP_ERROR_S = 5 * 365 * DAY_SECONDS;
 
-/** Applies a life's events to the simulated sensor, and remembers what really happened. */
+/** Applies a trial's events to the simulated sensor, and remembers what really happened. */
 export class GroundTruth {
   /** True once something has happened that can put a record's time in doubt. */
   hasFault = false;

@@ -30,7 +30,7 @@ function openDatabase() {
   };
 }
 
-/** Reuses a database where it can: creating the schema costs more than a life does. */
+/** Reuses a database where it can: creating the schema costs more than a trial does. */
 export function acquireDatabase() {
   return idleDatabases.pop() ?? openDatabase();
 }

@@ -4,7 +4,7 @@
  * - `dating`: the log has `stamps` of a clock that other apps can set, exact `ages`, or only an `order`.
  * - `hasCounter`: the sensor tells how many records it has logged.
  * - `intervalsS`: the logging intervals. With several, another app may change the interval.
- * - `variants`: scenario keys, of which each life gets one set.
+ * - `variants`: scenario keys, of which each trial gets one set.
  * - `canBeErased`: another app may erase the log.
  * - `hasIndependentStamps`: each record stores its own stamp, so a single one can be corrupt.
  * - `logsRanges`: a record is the lowest and highest of the interval that it ends.

@@ -1,4 +1,4 @@
-// Events that leave the bytes of another life, so that no app could pass both. docs/figures.md lists them.
+// Events that leave the bytes of another trial, so that no app could pass both. docs/figures.md lists them.
 import { range } from "d3-array";
 import { TOLERANCE_S } from "./expectedRecords";
 

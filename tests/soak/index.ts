@@ -5,9 +5,9 @@ import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
 import { group, range, sum } from "d3-array";
 import * as v from "valibot";
-import { describeLife } from "./describeLife";
-import { planLife } from "./planLife";
-import { shrinkLife } from "./shrinkLife";
+import { describeTrial } from "./describeTrial";
+import { planTrial } from "./planTrial";
+import { shrinkTrial } from "./shrinkTrial";
 import { SOAK_FAMILIES } from "./soakCase";
 
 const BATCH_SEED_COUNT = 250;
@@ -93,9 +93,9 @@ async function runSoak({ family: families, count, workers, ...options }) {
 async function printStories({ family: families, story: seeds, shrink }) {
   for (const family of families) {
     for (const seed of seeds) {
-      const life = planLife(family, seed);
-      const { text, error } = await describeLife(
-        shrink ? await shrinkLife(life) : life,
+      const trial = planTrial(family, seed);
+      const { text, error } = await describeTrial(
+        shrink ? await shrinkTrial(trial) : trial,
       );
       console.log(text);
       if (error) process.exitCode = 1;

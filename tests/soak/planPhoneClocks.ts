@@ -2,7 +2,7 @@ import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from "@/constants/time";
 
 /** No logging interval divides an error that ends in half a minute. */
 const ERROR_REMAINDER_S = 30;
-/** No sum of a life's outages and clock settings falls in these ranges of days. */
+/** No sum of a trial's outages and clock settings falls in these ranges of days. */
 const DISTINCT_ERROR_DAYS = [
   [10, 30],
   [100, 400],
@@ -10,7 +10,7 @@ const DISTINCT_ERROR_DAYS = [
 
 /**
  * Gives some visits a wrong phone clock. An error that equals a change of the sensor's clock, or a whole number
- * of intervals, leaves the bytes of another life. So errors of an hour or a day meet only a sensor without faults.
+ * of intervals, leaves the bytes of another trial. So errors of an hour or a day meet only a sensor without faults.
  */
 export function planPhoneClocks(
   { pickInteger, pickItem, pickChance },

@@ -9,7 +9,7 @@ const MIN_OBVIOUS_CHANGE_S = 2.5 * HOUR_SECONDS;
 
 /**
  * Sets the sensor's clock as another app would. Until a phone has read a clock, only the log can show that it
- * was changed. Where the bytes would equal those of a life without the change, no app could pass both lives,
+ * was changed. Where the bytes would equal those of a trial without the change, no app could pass both trials,
  * so the soak avoids that one. docs/figures.md lists these limits.
  */
 export function setClockVisibly(truth, users, offsetS) {

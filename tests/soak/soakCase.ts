@@ -1,6 +1,6 @@
 import { FAMILY_PROFILES } from "./familyProfiles";
-import { planLife } from "./planLife";
-import { runLife } from "./runLife";
+import { planTrial } from "./planTrial";
+import { runTrial } from "./runTrial";
 
 export const SOAK_FAMILIES = Object.keys(FAMILY_PROFILES);
 
@@ -13,7 +13,7 @@ export async function runSeeds({ family, firstSeed, seedCount }) {
   const cpuBefore = process.cpuUsage();
   for (let seed = firstSeed; seed < firstSeed + seedCount; seed++) {
     try {
-      const counts = await runLife(planLife(family, seed));
+      const counts = await runTrial(planTrial(family, seed));
       result.recordCount += counts.recordCount;
       result.markedCount += counts.markedCount;
     } catch (error) {

@@ -1,5 +1,5 @@
 import { HOUR_SECONDS } from "@/constants/time";
-import { describeLife } from "@/tests/soak/describeLife";
+import { describeTrial } from "@/tests/soak/describeTrial";
 
 const waitIntervals = (intervalCount) => ({ type: "wait", intervalCount });
 const interruptBattery = (seconds) => ({ type: "outage", seconds });
@@ -20,8 +20,8 @@ function interruptVisit(...recordCounts) {
   return { ...VISIT, faultyAttempts };
 }
 
-async function expectLifeToPass(family, climateName, logIntervalS, events) {
-  const { text } = await describeLife({
+async function expectTrialToPass(family, climateName, logIntervalS, events) {
+  const { text } = await describeTrial({
     family,
     seed: 1,
     events,
@@ -36,7 +36,7 @@ async function expectLifeToPass(family, climateName, logIntervalS, events) {
 
 describe("each record is stored once", () => {
   test("when a flat log is set back, erased, and shorter than before", () =>
-    expectLifeToPass("kbeacon", "constant", 300, [
+    expectTrialToPass("kbeacon", "constant", 300, [
       waitIntervals(22.5),
       VISIT,
       setClock(-HOUR_SECONDS),
@@ -47,7 +47,7 @@ describe("each record is stored once", () => {
     ]));
 
   test("when a flat log is erased, and set back to before its old start", () =>
-    expectLifeToPass("pvvx", "constant", 600, [
+    expectTrialToPass("pvvx", "constant", 600, [
       waitIntervals(16.5),
       VISIT,
       setClock(-5 * HOUR_SECONDS),
@@ -59,7 +59,7 @@ describe("each record is stored once", () => {
     ]));
 
   test("when a transfer breaks off before the jump that would show a repetition", () =>
-    expectLifeToPass("pvvx", "constant", 600, [
+    expectTrialToPass("pvvx", "constant", 600, [
       waitIntervals(10),
       setClock(2 * HOUR_SECONDS),
       waitIntervals(5.5),
@@ -71,7 +71,7 @@ describe("each record is stored once", () => {
     ]));
 
   test("when a transfer breaks off in a second count from zero, which has been set since", () =>
-    expectLifeToPass("kbeacon", "constant", HOUR_SECONDS, [
+    expectTrialToPass("kbeacon", "constant", HOUR_SECONDS, [
       interruptBattery(104),
       waitIntervals(21.4),
       interruptBattery(23),
@@ -83,7 +83,7 @@ describe("each record is stored once", () => {
     ]));
 
   test("when a count from zero and its counter start again, and repeat a cycle of values", () =>
-    expectLifeToPass("xiaomi", "periodic", HOUR_SECONDS, [
+    expectTrialToPass("xiaomi", "periodic", HOUR_SECONDS, [
       interruptBattery(60),
       waitIntervals(5.5),
       VISIT,
@@ -94,7 +94,7 @@ describe("each record is stored once", () => {
     ]));
 
   test("when a second count from zero holds a corrupt stamp", () =>
-    expectLifeToPass("kbeacon", "constant", 300, [
+    expectTrialToPass("kbeacon", "constant", 300, [
       interruptBattery(60),
       waitIntervals(11.5),
       VISIT,
@@ -106,7 +106,7 @@ describe("each record is stored once", () => {
     ]));
 
   test("when a phone that is an hour ahead contradicts the counter of a flat log", () =>
-    expectLifeToPass("thermobeacon", "constant", 600, [
+    expectTrialToPass("thermobeacon", "constant", 600, [
       waitIntervals(1.06),
       { ...VISIT, phoneClockOffsetS: 3630 },
       waitIntervals(10.97),
@@ -117,7 +117,7 @@ describe("each record is stored once", () => {
     ["govee", 60],
     ["thermobeacon", 600],
   ])("when two short transfers from a %s are abandoned", (family, intervalS) =>
-    expectLifeToPass(family, "varied", intervalS, [
+    expectTrialToPass(family, "varied", intervalS, [
       waitIntervals(23.5),
       { ...interruptVisit(8, 9), givesUp: true },
     ]),
@@ -126,7 +126,7 @@ describe("each record is stored once", () => {
 
 describe("each record is at its true time or marked", () => {
   test("when a clock is set just after a retried download, and set back later", () =>
-    expectLifeToPass("reference", "varied", HOUR_SECONDS, [
+    expectTrialToPass("reference", "varied", HOUR_SECONDS, [
       waitIntervals(8.4),
       interruptVisit(2),
       setClock(1500),
@@ -135,7 +135,7 @@ describe("each record is at its true time or marked", () => {
     ]));
 
   test("when a clock that is nearly five minutes fast is set along with its interval", () =>
-    expectLifeToPass("reference", "varied", HOUR_SECONDS, [
+    expectTrialToPass("reference", "varied", HOUR_SECONDS, [
       setClock(290),
       waitIntervals(4),
       VISIT,
@@ -147,7 +147,7 @@ describe("each record is at its true time or marked", () => {
     ]));
 
   test("when an outage undoes a forward setting two records later", () =>
-    expectLifeToPass("pvvx", "varied", 1800, [
+    expectTrialToPass("pvvx", "varied", 1800, [
       waitIntervals(11.7),
       VISIT,
       waitIntervals(19.29),
@@ -158,7 +158,7 @@ describe("each record is at its true time or marked", () => {
     ]));
 
   test("when a log that a flat battery may erase survives two", () =>
-    expectLifeToPass("xiaomi", "varied", HOUR_SECONDS, [
+    expectTrialToPass("xiaomi", "varied", HOUR_SECONDS, [
       waitIntervals(5.4),
       VISIT,
       interruptBattery(88),
@@ -168,7 +168,7 @@ describe("each record is at its true time or marked", () => {
     ]));
 
   test("when a restart hides behind a longer interval", () =>
-    expectLifeToPass("kbeacon", "varied", 60, [
+    expectTrialToPass("kbeacon", "varied", 60, [
       interruptBattery(60),
       waitIntervals(4.5),
       { type: "setInterval", intervalS: 900 },
@@ -178,7 +178,7 @@ describe("each record is at its true time or marked", () => {
     ]));
 
   test("when the only reading before an outage is that of an empty, deleted history", () =>
-    expectLifeToPass("pvvx", "varied", 1800, [
+    expectTrialToPass("pvvx", "varied", 1800, [
       VISIT,
       { type: "deleteHistory", phone: 0 },
       waitIntervals(9.23),
@@ -188,7 +188,7 @@ describe("each record is at its true time or marked", () => {
     ]));
 
   test("when a clock that is read to the nearest interval is just over five minutes slow", () =>
-    expectLifeToPass("switchbot", "varied", 120, [
+    expectTrialToPass("switchbot", "varied", 120, [
       waitIntervals(16.6),
       interruptBattery(330),
       waitIntervals(22.07),
@@ -196,7 +196,7 @@ describe("each record is at its true time or marked", () => {
     ]));
 
   test("when the phone's clock goes back between two downloads of a flat log", () =>
-    expectLifeToPass("bluemaestro", "constant", HOUR_SECONDS, [
+    expectTrialToPass("bluemaestro", "constant", HOUR_SECONDS, [
       waitIntervals(17.8),
       { ...VISIT, phoneClockOffsetS: 86_430 },
       waitIntervals(17.5),

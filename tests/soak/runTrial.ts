@@ -68,18 +68,18 @@ async function runEvents(events, context, onEvent) {
   }
 }
 
-async function createContext(life) {
-  const profile = FAMILY_PROFILES[life.family];
+async function createContext(trial) {
+  const profile = FAMILY_PROFILES[trial.family];
   const simulation = new Simulation({
-    sensors: [{ id: DEVICE_ID, family: life.family, ...life.sensor }],
+    sensors: [{ id: DEVICE_ID, family: trial.family, ...trial.sensor }],
   });
-  const truth = new GroundTruth(simulation.world, profile, life.climateName);
-  truth.sensor.climate = createClimate(life, profile);
+  const truth = new GroundTruth(simulation.world, profile, trial.climateName);
+  truth.sensor.climate = createClimate(trial, profile);
   if (profile.ringSize)
     truth.sensor.lifetimeRecordCount =
       profile.ringSize - RECORDS_BEFORE_RING_WRAP;
   const users = [];
-  for (const spec of life.phones) {
+  for (const spec of trial.phones) {
     const phone = await SoakPhone.launchPhone(simulation.addPhone(spec));
     users.push({ phone, visits: [], storedRecords: [] });
   }
@@ -87,14 +87,14 @@ async function createContext(life) {
 }
 
 /**
- * Runs a planned life in virtual time of its own, and checks a phone after each of its events.
+ * Runs a planned trial in virtual time of its own, and checks a phone after each of its events.
  * A failure's message starts with its kind and a colon.
  */
-export async function runLife(life, onEvent = undefined) {
+export async function runTrial(trial, onEvent = undefined) {
   installVirtualTime();
-  const context = await createContext(life);
+  const context = await createContext(trial);
   try {
-    await runEvents(life.events, context, onEvent);
+    await runEvents(trial.events, context, onEvent);
     await advanceTime(TIMER_GRACE_PERIOD_MS);
     for (const { phone } of context.users) phone.assertResourcesReleased();
     assert.ok(countTimers() === 0, `leak: timerCount=${countTimers()}`);

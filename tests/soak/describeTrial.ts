@@ -1,7 +1,7 @@
 import { inspect } from "node:util";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { listExpectedRecords } from "./expectedRecords";
-import { runLife } from "./runLife";
+import { runTrial } from "./runTrial";
 
 const formatValue = (value) =>
   inspect(value, { breakLength: Infinity, compact: true, depth: 4 });
@@ -66,15 +66,15 @@ function describePhone(truth, { visits, storedRecords }) {
   ];
 }
 
-/** Runs a life, and resolves to its events, the state of the last phone checked and the result. */
-export async function describeLife(life) {
+/** Runs a trial, and resolves to its events, the state of the last phone checked and the result. */
+export async function describeTrial(trial) {
   const lines = [
-    `${life.family}, seed ${life.seed}: ${life.climateName} values, ${formatValue(life.sensor)}`,
-    `Phones: ${life.phones.map(({ platform, mtu }) => `${platform} at MTU ${mtu}`).join(", ")}`,
+    `${trial.family}, seed ${trial.seed}: ${trial.climateName} values, ${formatValue(trial.sensor)}`,
+    `Phones: ${trial.phones.map(({ platform, mtu }) => `${platform} at MTU ${mtu}`).join(", ")}`,
     `${formatTime(START_TIME)}  Logging starts`,
   ];
   let phoneLines = [];
-  const error = await runLife(life, (event, truth, user) => {
+  const error = await runTrial(trial, (event, truth, user) => {
     const { start, end } = truth.getRetainedRange();
     lines.push(
       `${formatTime(truth.world.getTrueTime())}  ${EVENT_DESCRIBERS[event.type](event, user)} (log: ${start} to ${end})`,

@@ -60,8 +60,8 @@ function* planPhoneEvents({ pickInteger, pickChance }, { phoneCount }) {
     yield { type: "restoreBackup", phone: 1 - phone, fromPhone: phone };
 }
 
-/** Returns a sensor's life as plain data, so that it can be printed and shrunk. */
-export function planLife(family, seed) {
+/** Returns a trial's sensor, phones and events as plain data, so that it can be printed and shrunk. */
+export function planTrial(family, seed) {
   const profile = FAMILY_PROFILES[family];
   const sampler = createSampler(seed);
   const { pickInteger, pickItem, pickChance } = sampler;
