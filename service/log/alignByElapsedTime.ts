@@ -1,5 +1,4 @@
 import { min, sort } from "d3-array";
-import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import {
   computeDriftAllowance,
   doOffsetsAgree,
@@ -33,14 +32,6 @@ function findMinOffset({ earlier, later }: LogPair): number {
   return isBounded && stored && received
     ? stored.firstPosition - received.firstPosition
     : -Infinity;
-}
-
-/** A phone clock that has gone back measures no elapsed time. */
-function hasPhoneClockGoneBack(before: ClockReading, after: ClockReading) {
-  return (
-    after.sequence > before.sequence &&
-    after.phoneTime < before.phoneTime - CLOCK_TOLERANCE_SECONDS
-  );
 }
 
 /** Aligns two logs where two of their readings put them. Among flat values, it invents no record. */
@@ -114,7 +105,6 @@ export async function alignByElapsedTime(
   const { phoneTime } = getLatestReading(pair.earlier.log);
   for (const before of selectNearestReadings(pair.earlier.log, phoneTime)) {
     for (const after of selectNearestReadings(pair.later.log, phoneTime)) {
-      if (hasPhoneClockGoneBack(before, after)) continue;
       const offset = await alignByReadingPair(pair, before, after);
       if (offset !== null) return offset;
     }

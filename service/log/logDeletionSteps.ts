@@ -14,7 +14,7 @@ const clearCheckpointsStep = createSingleStep<SensorScope>(
       await updateLog(sql, {
         ...log,
         // That the sensor was empty at a reading is evidence, which orders that reading among the other logs.
-        startPosition: log.segments.length === 0 ? log.startPosition : null,
+        startPosition: segments.length === 0 ? log.startPosition : null,
         receivedRanges: [],
         landmarks: selectLandmarks([...log.landmarks, ...listStamps(segments)]),
       });

@@ -52,6 +52,11 @@ export class GroundTruth {
     return this.sensor.readClock() - Math.floor(this.world.getTrueTime());
   }
 
+  computeDriftSince(trueTime) {
+    const elapsedS = this.world.getTrueTime() - trueTime;
+    return (Math.abs(this.sensor.spec.clockDriftPpm) * elapsedS) / 1e6;
+  }
+
   /** Returns the indexes of the records that are in the sensor's memory now. */
   getRetainedRange() {
     const retainedCount = this.sensor.readLog().length;

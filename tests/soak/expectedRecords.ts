@@ -17,9 +17,12 @@ function* generateIndexes(ranges) {
 /** `errorsS` lists the exempt errors that the record's time may have. */
 export function buildExpectedRecord(truth, index, errorsS, isRequired) {
   const { trueTime, values, intervalS } = truth.getRecord(index);
-  const toleranceS =
-    ROUNDING_S +
-    Math.max(TOLERANCE_S, truth.profile.dating === "order" ? intervalS : 0);
+  // The unknown phase of a log without ages also hides its drift.
+  const phaseErrorS =
+    truth.profile.dating === "order"
+      ? intervalS + Math.min(TOLERANCE_S, truth.computeDriftSince(trueTime))
+      : 0;
+  const toleranceS = ROUNDING_S + Math.max(TOLERANCE_S, phaseErrorS);
   return {
     trueTime,
     values,

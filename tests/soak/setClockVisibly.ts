@@ -15,14 +15,11 @@ const MIN_OBVIOUS_CHANGE_S = 2.5 * HOUR_SECONDS;
 export function setClockVisibly(truth, users, offsetS) {
   const errorS = truth.getClockErrorS();
   const changeS = offsetS - errorS;
-  const driftS =
-    (Math.abs(truth.sensor.spec.clockDriftPpm) / 1e6) *
-    (truth.world.getTrueTime() - START_TIME);
   // A clock that has drifted and is put right looks like a right one with an early or late record.
   const hidesDrift =
     Math.abs(errorS) > TOLERANCE_S &&
     Math.abs(offsetS) <= TOLERANCE_S &&
-    Math.abs(changeS) <= TOLERANCE_S + driftS;
+    Math.abs(changeS) <= TOLERANCE_S + truth.computeDriftSince(START_TIME);
   if (hidesDrift) return;
 
   const hasReadClock = ({ visits }) =>
