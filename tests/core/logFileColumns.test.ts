@@ -21,6 +21,8 @@ test.each([
   ["T/°C;RH/%;set/%", "5;55;50"],
   ["Fridge;Air", "41.0 °F;55 %RH"],
   ["Fahrenheit;Celsius;Humidity", "41.1;5;55"],
+  ["TP357 Temperature (°C);TP357 Humidity", "5;55"],
+  ["Unit 1 temperature;Unit 1 dew point;RH", "5.0 °C;1.0 °C;55"],
   ["Unit;Value;Humidity", "F;41;55"],
   ["Temperature;Humidity;Temperature unit", "41;55;Fahrenheit"],
   ["Value;Unit;Value;Unit", "5;Degree C;55;%RH"],

@@ -110,6 +110,24 @@ test.each([
   },
 );
 
+test.each([
+  [5, null],
+  [6, { cause: "unreadableValue", line: 22 }],
+])(
+  "%p unreadable rows beside 20 good ones give the refusal %j",
+  async (count, refusal) => {
+    expect(
+      await readRefusal([HEADER, ...buildRows(20), ...buildRows(count, ">70")]),
+    ).toEqual(refusal);
+  },
+);
+
+test("a line of exactly 64,000 characters is accepted", async () => {
+  expect(
+    await readRefusal([HEADER, ...buildRows(2), "x".repeat(64_000)]),
+  ).toBeNull();
+});
+
 test("a file over 500 MB is refused without being read", async () => {
   await expect(
     inspectLogFile({ byteLength: 500_000_001 }, {}, createTaskControl()),

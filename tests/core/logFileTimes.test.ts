@@ -207,6 +207,7 @@ test.each([
   ["Date-Time (PDT),Temp (C)", "2025-07-01 10:00,4.5"],
   ["Time zone: (UTC+01:00) Amsterdam\nTime,Temp (C)", "2025-07-01 10:00,4.5"],
   ["Time zone: Eastern\nTime,Temp (C)", "2025-07-01 10:00,4.5"],
+  ["Logger UTC+1\nReport UTC+2\nTime,Temp (C)", "2025-07-01 10:00,4.5"],
   ["Time EST,Temp (C)", "2025-07-01 10:00,4.5"],
   ["Time (US/Eastern),Temp (C)", "2025-07-01 10:00,4.5"],
   ["Date (Eastern Standard Time),Temp (C)", "2025-07-01 10:00,4.5"],

@@ -20,7 +20,9 @@ const PRODUCT_NAME_PATTERN = /\btemp\S* (and )?hum\S*/;
 
 /** Returns the unit that each sample of a unit column states, or null for another text. */
 export function listSampleUnits({ samples }: Column) {
-  return samples.map((cell) => parseNumberCell(`0${cell}`)?.unit ?? null);
+  return samples.map((cell) =>
+    isNumberCell(cell) ? null : (parseNumberCell(`0${cell}`)?.unit ?? null),
+  );
 }
 
 /** Returns the column that states the unit of `column` in each row. */

@@ -32,7 +32,7 @@ export const HUMIDITY_WORDS = compileWords(
 
 const DERIVED_QUANTITIES = [
   // Dew point
-  "dew|dew(p|temp)\\S*|t?dpt?|d p|tp|[cf]?td|tdew|frost ?point|taupunkt\\S*|ros.e|roc.o|rugiada|orvalho",
+  "dew|dew(p|temp)\\S*|t?dpt?|d p|tp(?! \\d\\d)|[cf]?td|tdew|frost ?point|taupunkt\\S*|ros.e|roc.o|rugiada|orvalho",
   "dauwpunt\\S*|d[au]gg?punkt\\S*|kastepiste\\S*|harmatpont|ci[gy]|이슬점|rosny|rosy|росы|\\S*露点\\S*",
   // Other derived quantities
   "\\S*index|.ndice|humidex|feels?|feelslike|apparent|gef.hlt\\S*|ressentie?|sensaci.n|percepita",
@@ -51,7 +51,7 @@ export const NON_READING_WORDS = compileWords(
   "\\S*(h.chst|tiefst|differenz)\\S*|delta|diff\\S*|std\\S*|deviation|change|rate|trend",
   // Limits and settings
   "\\S*alarm\\S*|alert\\S*|l.mit\\S*|threshold|set|setpoint|target|\\S*soll\\S*|\\S*grenz\\S*",
-  "seuil|consigne|umbral|consigna|soglia|impostata|offset|calibration|correction|units?|status|flag",
+  "seuil|consigne|umbral|consigna|soglia|impostata|offset|calibration|correction|units?$|status|flag",
   // The device itself
   "batt\\S*|bater.a|cpu|ptemp|colou?r|voltage|rssi|lux|hpa|ppm",
 );

@@ -1,0 +1,94 @@
+import { ALL_CSV_COLUMNS } from "@/constants/export";
+import { ALL_TIME } from "@/constants/time";
+import {
+  createTaskControl,
+  registerVirtualTime,
+} from "@/tests/support/coreFixtures";
+import { buildLogLines, importFile } from "@/tests/support/importFixtures";
+import { parseCsvRows } from "@/tests/support/logs";
+import {
+  accessPlace,
+  buildRows,
+  daysAgo,
+  FRIDGE_LIMITS,
+} from "@/tests/support/placeFixtures";
+import { buildFridge, launchRound } from "@/tests/support/roundFixtures";
+import { launchApp } from "@/tests/support/testApp";
+import { runUntilSettled, START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+const ROWS = buildRows(daysAgo(3), daysAgo(1), [
+  [daysAgo(2.5), daysAgo(2.25), 12],
+]);
+
+async function exportCsv(app, placeId, spreadsheet = null) {
+  await app.core.csv.shareCsv(
+    {
+      placeIds: [placeId],
+      span: ALL_TIME,
+      unit: "C",
+      columns: ALL_CSV_COLUMNS,
+      spreadsheet,
+    },
+    createTaskControl(),
+  );
+  return app.files.sharedFiles.at(-1).text;
+}
+
+describe("a place that has only a file", () => {
+  let app;
+  let van;
+
+  beforeEach(async () => {
+    app = await launchApp();
+    const [{ placeId }] = await importFile(app, buildLogLines(ROWS), [
+      { name: "Van" },
+    ]);
+    van = accessPlace(app, placeId);
+    await van.setLimits(FRIDGE_LIMITS);
+  });
+
+  test("has the excursions of limits that are set after the import", async () => {
+    expect(await van.readExcursions()).toHaveLength(1);
+  });
+
+  test.each([
+    ["outOfRange", 3, 1],
+    ["inRange", 2, 1],
+    ["incomplete", 2, 0],
+  ])("is %s from %p to %p days ago", async (status, fromDays, toDays) => {
+    const period = { from: daysAgo(fromDays), to: daysAgo(toDays) };
+    expect(await van.readVerdict(period)).toMatchObject({ status });
+  });
+
+  test("exports the file's rows", async () => {
+    const lines = (await exportCsv(app, van.id)).trimEnd().split(/\r?\n/);
+    expect(parseCsvRows(lines)).toEqual(ROWS);
+  });
+
+  test("gains nothing from its own export for spreadsheets", async () => {
+    const text = await exportCsv(app, van.id, { decimalSeparator: "," });
+    expect(await importFile(app, text, [van.id])).toMatchObject([
+      { recordCount: ROWS.length, addedRecordCount: 0 },
+    ]);
+  });
+
+  test("has no excursion once the file is deleted", async () => {
+    const [{ sensorId }] = await app.facade.history.readDeletableHistories(
+      van.id,
+    );
+    await app.facade.sensors.forgetSensor(sensorId);
+    expect(await van.readExcursions()).toEqual([]);
+  });
+});
+
+test("a round finds an excursion in the log where a file was in range", async () => {
+  const app = await launchRound([buildFridge([5, 12, 12, 12, 12, 12, 5])]);
+  const fridge = accessPlace(app, app.getPlace().id);
+  await importFile(app, buildLogLines(buildRows(daysAgo(1), START_TIME)), [
+    fridge.id,
+  ]);
+  await runUntilSettled(app.facade.round.startRound());
+  expect(await fridge.readVerdict()).toMatchObject({ status: "outOfRange" });
+});
