@@ -1,11 +1,32 @@
 import { useCalendars, useLocales } from "expo-localization";
 import { createContext, use, useMemo, type ReactNode } from "react";
+import { I18nextProvider, useTranslation } from "react-i18next";
 import { cachePlainMessages, createI18n, resolveLanguage } from "@/config/i18n";
 import type { Localization } from "@/types/common/localization.types";
 import type { DisplayPreferences } from "@/types/common/preferences.types";
-import { createFormatter } from "@/utils/format/formatter";
+import { createFormatter, type Formatter } from "@/utils/format/formatter";
 
 const LocalizationContext = createContext<Localization | null>(null);
+
+interface TranslationProviderProps {
+  formatter: Formatter;
+  children: ReactNode;
+}
+
+/** Calls `useTranslation` once for the whole app, since a context read costs a component less. */
+function TranslationProvider({
+  formatter,
+  children,
+}: TranslationProviderProps) {
+  const { t } = useTranslation();
+  const localization = useMemo(
+    () => ({ t: cachePlainMessages(t), formatter }),
+    [t, formatter],
+  );
+  return (
+    <LocalizationContext value={localization}>{children}</LocalizationContext>
+  );
+}
 
 interface LocalizationProviderProps {
   preferences: DisplayPreferences;
@@ -36,13 +57,14 @@ export function LocalizationProvider({
       }),
     [language, regionCode, decimalSeparator, uses24hourClock, unit],
   );
-  const localization = useMemo(
-    () => ({ t: cachePlainMessages(createI18n(formatter).t), formatter }),
-    [formatter],
-  );
+  const i18n = useMemo(() => createI18n(formatter), [formatter]);
 
   return (
-    <LocalizationContext value={localization}>{children}</LocalizationContext>
+    <I18nextProvider i18n={i18n}>
+      <TranslationProvider formatter={formatter}>
+        {children}
+      </TranslationProvider>
+    </I18nextProvider>
   );
 }
 
