@@ -21,9 +21,16 @@ export function createSampleSimulation(): Simulation {
   simulation.sensors.forEach((sensor, index) => {
     sensor.climate = loggers[index].climate;
   });
+  const initialNames = simulation.sensors.map(({ name }) => name);
   window.addEventListener("pagehide", () => {
-    for (const { id, name, spec } of simulation.sensors)
-      settingsById[id] = { name, password: spec.password, alarms: spec.alarms };
+    simulation.sensors.forEach(({ id, name, spec }, index) => {
+      settingsById[id] = {
+        // Without `spec.name`, the firmware advertises its brand's own name.
+        name: name === initialNames[index] ? spec.name : name,
+        password: spec.password,
+        alarms: spec.alarms,
+      };
+    });
     localStorage.setItem(SETTINGS_KEY, JSON.stringify(settingsById));
   });
   return simulation;
