@@ -29,7 +29,7 @@ export function EmptyState({
       <AppText isMuted isCentered style={styles.message}>
         {message}
       </AppText>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -43,5 +43,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 40,
   },
+  actions: { minWidth: 200, maxWidth: "100%", gap: 12 },
   message: { maxWidth: 340, marginBottom: 8 },
 });

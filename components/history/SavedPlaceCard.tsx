@@ -13,6 +13,7 @@ import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import { useCalibrationWarning } from "@/hooks/place/useCalibrationWarning";
 import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
 import type { Place } from "@/types/place/place.types";
+import { describeLimits } from "@/utils/format/limitText";
 import { classifyPlaceUse } from "@/utils/place/placeUse";
 import { hasStoredHistory } from "@/utils/place/savedPlaces";
 import { HistoryActions } from "./HistoryActions";
@@ -31,7 +32,8 @@ export const SavedPlaceCard = memo(function SavedPlaceCard({
   showsSite,
   onDelete,
 }: SavedPlaceCardProps) {
-  const { t, formatter } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatter } = localization;
   const { mutedText } = usePalette();
   const navigation = useAppNavigation();
   const { id: placeId, span, lastDownloadAt, lastCollectedAt } = place;
@@ -42,7 +44,8 @@ export const SavedPlaceCard = memo(function SavedPlaceCard({
   const facts = [
     showsSite && !place.isStandby && (place.site || t("site.unnamed")),
     status !== "inUse" && t(`place.status.${status}`),
-    sensor?.deviceId,
+    !place.isStandby && describeLimits(place.limits, localization),
+    label !== place.name && sensor?.deviceId,
   ];
 
   return (

@@ -2,7 +2,7 @@ export const fileImport = {
   fileImport: {
     title: "Datei importieren",
     placeHint: "Lücken aus einer CSV-Datei füllen",
-    emptyTitle: "Der Verlauf jedes Loggers",
+    emptyTitle: "Verlauf aus einer CSV-Datei",
     emptyMessage:
       "Exportieren Sie die Daten in der App oder im Programm des Herstellers als CSV und wählen Sie dann diese Datei. Vor dem Speichern sehen Sie eine Vorschau.",
     chooseFile: "Datei wählen",

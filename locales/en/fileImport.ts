@@ -2,7 +2,7 @@ export const fileImport = {
   fileImport: {
     title: "Import a file",
     placeHint: "Fill gaps from a CSV file",
-    emptyTitle: "Any logger's history",
+    emptyTitle: "History from a CSV file",
     emptyMessage:
       "Export the log as CSV from the maker's app or program, then choose that file. You see a preview before anything is saved.",
     chooseFile: "Choose a file",

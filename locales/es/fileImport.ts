@@ -2,7 +2,7 @@ export const fileImport = {
   fileImport: {
     title: "Importar un archivo",
     placeHint: "Completar lagunas con un CSV",
-    emptyTitle: "El historial de cualquier registrador",
+    emptyTitle: "Historial desde un CSV",
     emptyMessage:
       "Exporte los datos como CSV desde la aplicación o el programa del fabricante y elija ese archivo. Verá una vista previa antes de guardar nada.",
     chooseFile: "Elegir un archivo",

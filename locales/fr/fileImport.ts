@@ -2,7 +2,7 @@ export const fileImport = {
   fileImport: {
     title: "Importer un fichier",
     placeHint: "Combler les lacunes avec un CSV",
-    emptyTitle: "L’historique de tout enregistreur",
+    emptyTitle: "Un historique depuis un CSV",
     emptyMessage:
       "Exportez les données en CSV depuis l’application ou le logiciel du fabricant, puis choisissez ce fichier. Un aperçu précède tout enregistrement.",
     chooseFile: "Choisir un fichier",
