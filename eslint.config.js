@@ -121,8 +121,11 @@ module.exports = defineConfig([
     extends: [typescriptEslint.configs.strict],
     settings: { "import/cache": { lifetime: 600 } },
     rules: {
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-duplicates": "error",
+      // These parse every imported file again, for errors that tsc reports.
+      "import/default": "off",
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
       "import/order": [
         "error",
@@ -138,9 +141,9 @@ module.exports = defineConfig([
     },
   },
   {
-    // Nothing imports a test, and the rule would rebuild the import graph for each.
-    files: ["tests/**/*.{test,spec}.{ts,tsx}"],
-    rules: { "import/no-cycle": "off" },
+    // The rule builds the import graph anew for each entry point, and every test and benchmark is one.
+    files: [...APP_FILES, "dev/**/*.{ts,tsx}"],
+    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
   },
   {
     files: APP_FILES,

@@ -9,7 +9,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Column } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { ExportRange } from "@/hooks/export/useExportRange";
-import type { RangeOption, TimeSpan } from "@/types/history/record.types";
+import type { TimeSpan } from "@/types/history/record.types";
 import type { Place } from "@/types/place/place.types";
 import type { TemperatureUnit } from "@/types/sensor/measurement.types";
 import { getLastMonthSpan } from "@/utils/time/pickedSpan";

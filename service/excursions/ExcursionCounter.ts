@@ -6,8 +6,8 @@ import type { TimeSpan } from "@/types/history/record.types";
 import type { ExcursionDelta } from "@/types/place/change.types";
 import type { LimitKind, UnixSeconds } from "@/types/sensor/measurement.types";
 import { mapLimitKinds } from "@/utils/sensor/limits";
-import { containsTime, getLocalDaySpan } from "@/utils/time/timeSpan";
 import { overlapsSpanSet, sortSpans } from "@/utils/time/spanSet";
+import { getLocalDaySpan } from "@/utils/time/timeSpan";
 import { classifyRuns, joinRuns } from "./limitRuns";
 
 type SpansByKind = Record<LimitKind, TimeSpan[]>;

@@ -8,7 +8,6 @@ import {
 import { readRecordWindow } from "@/service/statistics/recordWindow";
 import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { spliceRecords } from "@/utils/sensor/recordColumns";
 import { getEnclosingSpan } from "@/utils/time/timeSpan";
 import { findAffectedHours, updateSummaries } from "./updateSummaries";

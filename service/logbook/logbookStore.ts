@@ -10,7 +10,7 @@ import {
   readRevision,
   renewRevision,
 } from "@/service/database/logbookRevision.queries";
-import { readNotedDays } from "@/service/database/noteTarget.queries";
+import { readNotedDays } from "@/service/database/notedSpan.queries";
 import { markPlaceChanged } from "@/service/database/placeOverview.queries";
 import type {
   EntryDraft,

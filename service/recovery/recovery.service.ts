@@ -5,7 +5,6 @@ import { recordLogbookLoss } from "@/service/logbook/logbookLoss";
 import { repairSalvagedData } from "@/service/migration/repairSalvagedData";
 import { openStorage, type StorageContext } from "@/service/storageContext";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
-import type { DatabaseFiles } from "@/types/platform/databaseFiles.types";
 import type { PasswordStore, Services } from "@/types/platform/services.types";
 import { ignoreError } from "@/utils/async/appError";
 import { copyDatabase } from "./copyDatabase";

@@ -1,11 +1,9 @@
 import {
   createStoredSensor,
-  createTaskControl,
   launchWithHistory,
   launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
-import { createLocalization } from "@/tests/support/localization";
 import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { printReport } from "@/tests/support/reportFixtures";
 import { launchApp } from "@/tests/support/testApp";

@@ -2,7 +2,7 @@ import { max, range } from "d3-array";
 import { isNumberCell } from "@/service/import/cells/numberCell";
 import { isFilled } from "@/service/import/text/rowChunks";
 import { containsWords, hasDate, isDataRow, isWordRow } from "./rowKinds";
-import { normalizeName, TEMPERATURE_WORDS, TIME_WORDS } from "./vocabulary";
+import { normalizeWords, TEMPERATURE_WORDS, TIME_WORDS } from "./vocabulary";
 
 /** Names, units and a kind of aggregation. */
 const MAX_HEADER_ROWS = 3;
@@ -36,7 +36,7 @@ export function listColumns({ headerRows, sampleRows }: Table): Column[] {
     return {
       index,
       headerCells,
-      words: normalizeName(headerCells.join(" ")),
+      words: normalizeWords(headerCells.join(" ")),
       samples: sampleRows.map(getCell),
     };
   });
@@ -51,7 +51,7 @@ function hasColumnNames(cells: string[]): boolean {
 /** Tests whether `cells` has bare units such as "°C", each below a name in `upperCells`. */
 function isUnitRow(cells: string[], upperCells: string[]): boolean {
   const unitIndexes = range(cells.length).filter((index) =>
-    BARE_UNIT_NAME.test(normalizeName(cells[index])),
+    BARE_UNIT_NAME.test(normalizeWords(cells[index])),
   );
   return (
     unitIndexes.length > 0 &&

@@ -10,7 +10,7 @@ import { containsTime } from "@/utils/time/timeSpan";
 import { findColumnUnits } from "./unitHints";
 import {
   HUMIDITY_WORDS,
-  normalizeName,
+  normalizeWords,
   TEMPERATURE_WORDS,
   TIME_WORDS,
 } from "./vocabulary";
@@ -65,7 +65,7 @@ export function isWordRow(cells: string[]): boolean {
 }
 
 export function containsWords(cells: string[], words: RegExp): boolean {
-  return cells.some((cell) => words.test(normalizeName(cell)));
+  return cells.some((cell) => words.test(normalizeWords(cell)));
 }
 
 /** A row of words that names a time and a quantity. */

@@ -9,7 +9,7 @@ import {
   DERIVED_WORDS,
   HUMIDITY_WORDS,
   NON_READING_WORDS,
-  normalizeName,
+  normalizeWords,
   QUANTITY_COLUMN_NAME,
   TEMPERATURE_WORDS,
   UNIT_COLUMN_WORDS,
@@ -53,7 +53,7 @@ export function findUnitColumn(
 export function findQuantityColumn(columns: Column[]): Column | undefined {
   const namesQuantity = (cell: string) =>
     [TEMPERATURE_WORDS, DERIVED_WORDS].some((words) =>
-      words.test(normalizeName(cell)),
+      words.test(normalizeWords(cell)),
     );
   return (
     columns.find(({ words }) => QUANTITY_COLUMN_NAME.test(words)) ??
@@ -63,7 +63,7 @@ export function findQuantityColumn(columns: Column[]): Column | undefined {
 
 /** `hasUnit` is true when the row states a unit too, which rules out all but the derived quantities. */
 export function isTemperatureLabel(label: string, hasUnit: boolean): boolean {
-  const words = normalizeName(label).replace(PRODUCT_NAME_PATTERN, "");
+  const words = normalizeWords(label).replace(PRODUCT_NAME_PATTERN, "");
   if (hasUnit) return !DERIVED_WORDS.test(words);
   return (
     TEMPERATURE_WORDS.test(words) &&

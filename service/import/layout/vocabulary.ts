@@ -1,4 +1,4 @@
-// These patterns match whole words of a name from `normalizeName`. A "." stands for an accented
+// These patterns match whole words of a name from `normalizeWords`. A "." stands for an accented
 // letter, which is U+FFFD when the file has a legacy encoding.
 
 function compileWords(...alternatives: string[]): RegExp {
@@ -7,7 +7,7 @@ function compileWords(...alternatives: string[]): RegExp {
 }
 
 /** Returns lower-case words without accents. Numbers and "%" are words of their own. */
-export function normalizeName(name: string): string {
+export function normalizeWords(name: string): string {
   return name
     .replace(/[º˚]|\ufffd(?=[CFK]\b)/gi, " ")
     .normalize("NFKD")

@@ -1,6 +1,6 @@
 import type { CellValue } from "@/service/import/cells/numberCell";
 import {
-  normalizeName,
+  normalizeWords,
   STATUS_VALUE,
 } from "@/service/import/layout/vocabulary";
 import type { GroupColumn } from "@/types/import/logFile.types";
@@ -72,7 +72,7 @@ export class GroupDetector {
     )
       return false;
     const values = [...this.groups.keys()]
-      .map(normalizeName)
+      .map(normalizeWords)
       .filter((value) => !STATUS_VALUE.test(value));
     if (values.length === 0) return false;
     const hasNames = values.some((value) => /\D/.test(value));

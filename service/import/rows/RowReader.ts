@@ -5,7 +5,7 @@ import {
 } from "@/service/import/cells/timeCell";
 import { isHeaderRow } from "@/service/import/layout/rowKinds";
 import { listUsedIndexes } from "@/service/import/layout/tableLayout";
-import { normalizeName } from "@/service/import/layout/vocabulary";
+import { normalizeWords } from "@/service/import/layout/vocabulary";
 import { createRefusal } from "@/service/import/refusal";
 import { isFilled, type RowChunk } from "@/service/import/text/rowChunks";
 import type { ReadPlan } from "@/types/import/logPreview.types";
@@ -131,8 +131,8 @@ export class RowReader {
     this.previousWallTime = wallTime;
     if (!laterHeader) return;
     this.laterHeader = null;
-    const names = normalizeName(laterHeader.cells.join());
-    if (step < 0 || names !== normalizeName(plan.headerCells.join()))
+    const names = normalizeWords(laterHeader.cells.join());
+    if (step < 0 || names !== normalizeWords(plan.headerCells.join()))
       throw createRefusal(
         "secondTable",
         laterHeader.line,
