@@ -13,7 +13,8 @@ import {
 } from "./clocklessAlignments";
 import type { LogPair } from "./compareOverlap";
 import { movePoint } from "./logPoints";
-import { getLatestReading } from "./receivedRanges";
+import { computeMeanStep } from "./logSpacing";
+import { getLatestReading, isLogComplete } from "./receivedRanges";
 
 /** An unknown logging phase only ever adds to an offset, so the lowest of similar offsets is the best. */
 function findLowestOffset({ readings }: SensorLog, reading: ClockReading) {
@@ -28,7 +29,10 @@ function findMinOffset({ earlier, later }: LogPair): number {
     log.segments.at(0),
   );
   const isBounded =
-    earlier.log.startPosition !== null && later.log.readings.length === 1;
+    isLogComplete(earlier.log) &&
+    later.log.readings.length === 1 &&
+    getLatestReading(later.log).phoneTime >=
+      getLatestReading(earlier.log).phoneTime;
   return isBounded && stored && received
     ? stored.firstPosition - received.firstPosition
     : -Infinity;
@@ -51,10 +55,10 @@ async function alignByReadingPair(
     findLowestOffset(earlier.log, before) -
     (after.precisionSeconds - 1) / 2;
   const minOffset = findMinOffset(pair);
-  const likeliest =
-    minOffset <= expected + allowance
-      ? Math.max(estimate, minOffset)
-      : estimate;
+  // One step allows for an oldest record that was lost in transfer.
+  if (minOffset > expected + allowance + computeMeanStep(later.log))
+    return null;
+  const likeliest = Math.max(estimate, minOffset);
 
   const alignments = await listAlignments(pair, (source, position, target) => {
     const center = position + (source === later ? expected : -expected);

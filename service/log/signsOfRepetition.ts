@@ -10,7 +10,6 @@ import {
   hasBackwardStepBefore,
 } from "./followClock";
 import { computeMeanStep } from "./logSpacing";
-import { getLatestReading } from "./receivedRanges";
 
 /** The last record of an overlap, at its position in each log. */
 export interface MatchedRecord {
@@ -46,9 +45,10 @@ function hasShrunk(before: SensorLog, after: SensorLog, offset: number) {
   const oldEnd =
     before.readings.find(({ position }) => position > oldStart)?.position ??
     oldStart;
+  const newEnd = after.readings[after.readings.length - 1].position;
   return (
     after.startPosition + offset > oldStart &&
-    getLatestReading(after).position - after.startPosition < oldEnd - oldStart
+    newEnd - after.startPosition < oldEnd - oldStart
   );
 }
 

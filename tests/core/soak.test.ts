@@ -8,6 +8,10 @@ const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
 const RARE_TRIALS = [
   ["xiaomi", 37],
   ["ruuvi", 143],
+  // A backup from a phone that is an hour ahead connects two downloads of a full, flat log.
+  ["kbeacon", 51_985],
+  // A phone that is a day ahead puts the start of a flat log among later records.
+  ["thermopro", 11_537],
 ];
 
 test.each([...cross(SOAK_FAMILIES, SEEDS), ...RARE_TRIALS])(

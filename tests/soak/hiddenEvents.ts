@@ -2,6 +2,9 @@
 import { range } from "d3-array";
 import { TOLERANCE_S } from "./expectedRecords";
 
+/** A record can be logged this long after the clock was read, and still be counted. */
+const READING_LATENCY_S = 10;
+
 const listRecords = (truth, { start, end }) =>
   range(start, end).map((index) => truth.getRecord(index));
 
@@ -9,11 +12,9 @@ const listRecords = (truth, { start, end }) =>
  * True when a log without a counter has lost a restart or a setting back, and begins with the stamps and values
  * of records that a phone read before it. A full log that still holds those records gives the same bytes.
  */
-export function hidesRepetition(truth, visits) {
-  const { dating, hasCounter } = truth.profile;
-  if (dating !== "stamps" || hasCounter) return false;
-  const retained = listRecords(truth, truth.getRetainedRange());
-  const oldestClockRun = retained.at(0)?.clockRun;
+function hidesRepetition(truth, visits, retained) {
+  if (truth.profile.hasCounter) return false;
+  const oldestClockRun = retained[0].clockRun;
   const canDateRestart =
     !truth.isClockSet() && oldestClockRun === truth.getClockRun();
   const hasReadChange = visits.some(
@@ -39,6 +40,43 @@ export function hidesRepetition(truth, visits) {
       repeated.every(({ stamp, values }) => valuesByStamp.get(stamp) === values)
     );
   });
+}
+
+/** True when a new count from zero has no record yet, and has reached the last stamp of an unread one. */
+function hidesRestart(truth, visits, newest) {
+  return (
+    truth.sensor.powerLoss === "clockRestarts" &&
+    !truth.isClockSet() &&
+    newest.clockRun < truth.getClockRun() &&
+    newest.stamp <= truth.sensor.readClock() + READING_LATENCY_S &&
+    !visits.some(
+      ({ isDone, clockRun }) => isDone && clockRun >= newest.clockRun,
+    )
+  );
+}
+
+/** True when outages have undone a forward setting that was overwritten or erased unread. */
+function hidesOutage(truth, visits, oldest) {
+  const lastVisit = visits.findLast(({ isDone }) => isDone);
+  const errorS = truth.getClockErrorS();
+  return (
+    truth.sensor.powerLoss === "clockStops" &&
+    lastVisit?.clockRun < oldest.clockRun &&
+    Math.abs(errorS - lastVisit.clockErrorS) <= TOLERANCE_S &&
+    oldest.stamp - oldest.trueTime - errorS > TOLERANCE_S
+  );
+}
+
+/** True when a phone with these visits would now receive the bytes of another trial. */
+export function isLogAmbiguous(truth, visits) {
+  if (truth.profile.dating !== "stamps") return false;
+  const retained = listRecords(truth, truth.getRetainedRange());
+  return (
+    retained.length > 0 &&
+    (hidesRepetition(truth, visits, retained) ||
+      hidesRestart(truth, visits, retained.at(-1)) ||
+      hidesOutage(truth, visits, retained[0]))
+  );
 }
 
 /** Waits for one more record where an outage would otherwise leave no sign. */

@@ -10,7 +10,7 @@ import {
 import { createClimate } from "./climates";
 import { FAMILY_PROFILES } from "./familyProfiles";
 import { GroundTruth } from "./GroundTruth";
-import { hidesRepetition, interruptBatteryVisibly } from "./hiddenEvents";
+import { interruptBatteryVisibly, isLogAmbiguous } from "./hiddenEvents";
 import { assertHistoryIsTrue } from "./oracle";
 import { EMPTY_RANGE, runVisit } from "./runVisit";
 import { setClockVisibly } from "./setClockVisibly";
@@ -56,7 +56,7 @@ async function runEvents(events, context, onEvent) {
   for (const event of events) {
     const isUndecidable =
       event.type === "visit" &&
-      users.some(({ visits }) => hidesRepetition(truth, visits));
+      users.some(({ visits }) => isLogAmbiguous(truth, visits));
     if (isUndecidable) return;
     const user = users[event.phone];
     if (user) {

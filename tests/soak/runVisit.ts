@@ -42,6 +42,7 @@ export async function runVisit(truth, phone, event) {
     attemptCount,
     isClockSet: truth.isClockSet(),
     phoneClockOffsetS,
+    clockErrorS: truth.getClockErrorS(),
     clockRun: truth.getClockRun(),
     offered: { start: rangeBeforeVisit.start, end },
     delivered: isDone ? { start, end: rangeBeforeAttempt.end } : EMPTY_RANGE,
