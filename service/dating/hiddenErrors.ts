@@ -37,7 +37,9 @@ export function findHiddenOutage(
   if (powerLoss !== "clockStops") return null;
   const { start, end, entries } = span;
   const gaps = entries.flatMap(({ jump }) =>
-    jump?.kind === "gap" ? jump : [],
+    jump?.kind === "gap" || (jump?.kind === "missing" && jump.max < 0)
+      ? jump
+      : [],
   );
   const unrecordedSeconds =
     end.offset - start.offset - sumBounds(buildWidestExplanation(entries)).min;

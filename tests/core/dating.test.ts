@@ -179,6 +179,13 @@ describe("between two readings", () => {
     ).toEqual([0, 0, "clockRestarted"]);
   });
 
+  test("a forward step among missing records may have undone an outage of a stopping clock", () => {
+    const readings = [RIGHT_AT_START, [10, T + 92_500, T + 92_500]];
+    expect(dateStamps(listStamps(T + 100, 5), readings, "clockStops")).toEqual([
+      [0, 0, "flatBattery"],
+    ]);
+  });
+
   test("a contradiction is dated by the reading at which both clocks agree", () => {
     const readings = [
       [5, T + 2500, T + 2500 + DAY_SECONDS],

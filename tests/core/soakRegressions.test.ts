@@ -113,6 +113,16 @@ describe("each record is stored once", () => {
       VISIT,
     ]));
 
+  test("when a phone that is a day ahead puts the start of a flat log among later records", () =>
+    expectTrialToPass("ruuvi", "constant", 300, [
+      waitIntervals(11),
+      { ...VISIT, phoneClockOffsetS: 86_430 },
+      waitIntervals(200),
+      interruptBattery(30),
+      waitIntervals(100),
+      VISIT,
+    ]));
+
   test.each([
     ["govee", 60],
     ["thermobeacon", 600],
