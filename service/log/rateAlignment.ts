@@ -10,7 +10,11 @@ import {
   findNumberingOffset,
   type LogPair,
 } from "./compareOverlap";
-import { doesClockGoBackAfter, findReadingOfRun } from "./followClock";
+import {
+  doesClockGoBackAfter,
+  findReadingOfRun,
+  hasBackwardStepBefore,
+} from "./followClock";
 import type { KnownRecord } from "./LogReader";
 import { computeMeanStep } from "./logSpacing";
 import { getLatestReading, isLogComplete } from "./receivedRanges";
@@ -34,10 +38,12 @@ function isSameClockRun(
   const before = findReadingOfRun(earlier.log, inEarlier);
   const after = findReadingOfRun(later.log, inLater);
   if (!before || !after) return false;
-  return (
-    doOffsetsAgree(before, after) &&
-    getOffset(after) - getOffset(before) <= computeDriftAllowance(before, after)
-  );
+  const change = getOffset(after) - getOffset(before);
+  const wasSetForward =
+    change < 0 && !hasBackwardStepBefore(later.log, inLater.position);
+  return wasSetForward
+    ? doOffsetsAgree(before, after)
+    : Math.abs(change) <= computeDriftAllowance(before, after);
 }
 
 function hasUnevenSteps(overlap: KnownRecord[]): boolean {

@@ -197,6 +197,18 @@ describe("each record is at its true time or marked", () => {
       VISIT,
     ]));
 
+  test("when the stamps of a deleted history come again, before the clock is put nearly right", () =>
+    expectTrialToPass("kbeacon", "varied", 60, [
+      waitIntervals(10),
+      VISIT,
+      waitIntervals(6),
+      setClock(-1500),
+      waitIntervals(18),
+      setClock(120),
+      { type: "deleteHistory", phone: 0 },
+      VISIT,
+    ]));
+
   test("when a clock that is read to the nearest interval is just over five minutes slow", () =>
     expectTrialToPass("switchbot", "varied", 120, [
       waitIntervals(16.6),
