@@ -20,7 +20,7 @@ async function readClock(history: HistorySource) {
       from: endPosition - REQUESTED_RECORD_COUNT,
       to: endPosition,
     }),
-    beginTransfer: async (state) =>
+    beginTransfer: (state) =>
       void states.push({ readAtMs: Date.now(), ...state }),
     writeRecords: async (records) => void points.push(...records),
     confirmRange: ignoreCall,

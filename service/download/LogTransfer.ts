@@ -8,6 +8,7 @@ import type {
   ReadingReference,
 } from "@/types/history/log.types";
 import type { LogState } from "@/types/sensor/history.types";
+import { ignoreError } from "@/utils/async/appError";
 import { sanitizeMeasurement } from "@/utils/sensor/plausibility";
 import type { DownloadProgress } from "./DownloadProgress";
 import { contradictsLiveReading } from "./liveReadingCheck";
@@ -21,8 +22,9 @@ export interface TransferContext {
 }
 
 interface OpenRequest {
-  reference: ReadingReference;
-  sensorTime: number;
+  /** Resolves once the clock reading is stored. */
+  reference: Promise<ReadingReference>;
+  state: LogState;
   newestRecord: LogRecord | null;
 }
 
@@ -68,23 +70,21 @@ export class LogTransfer {
     }
   }
 
-  private async beginTransfer(
-    state: LogState,
-    expectedCount?: number,
-  ): Promise<void> {
+  /** Does not wait for the database: a backup can hold it for minutes, and ages count from the request. */
+  private beginTransfer(state: LogState, expectedCount?: number): void {
     const { sensorId, connection } = this.context;
     const reading = { ...state, readAtMs: state.readAtMs ?? Date.now() };
     this.progress.updateRequest({ expectedCount: expectedCount ?? null });
     const log = { traits: connection.history.traits, landmarks: [] };
-    const reference = await this.registry.updateSensors((sql) =>
+    const reference = this.registry.updateSensors((sql) =>
       storeClockReading(sql, sensorId, log, reading),
     );
-    this.readingIds.push(reference.readingId);
-    this.request = {
-      reference,
-      sensorTime: state.sensorTime,
-      newestRecord: null,
-    };
+    // The next flush reports a failure.
+    reference.then(
+      ({ readingId }) => this.readingIds.push(readingId),
+      ignoreError,
+    );
+    this.request = { reference, state, newestRecord: null };
     if (state.firstPosition !== undefined)
       this.buffer.addRange({ from: -Infinity, to: state.firstPosition });
   }
@@ -101,7 +101,7 @@ export class LogTransfer {
     for (const received of records) {
       const { position, high } = received;
       // What was logged after the clock reading is left for the next request.
-      if (isIndexed && position >= request.reference.position) continue;
+      if (isIndexed && position >= request.state.endPosition) continue;
       const values = high
         ? { ...received, high: sanitizeMeasurement(high, advert.model) }
         : received;
@@ -117,10 +117,10 @@ export class LogTransfer {
 
   private checkNewestRecord(): void {
     if (!this.request?.newestRecord) return;
-    const { newestRecord, sensorTime } = this.request;
+    const { newestRecord, state } = this.request;
     this.hasFailedCheck ||= contradictsLiveReading(
       newestRecord,
-      sensorTime,
+      state.sensorTime,
       this.context.connection.advert,
     );
   }
@@ -129,7 +129,7 @@ export class LogTransfer {
     const { sensorId } = this.context;
     const batch = this.buffer.takeBatch();
     if (!this.request) return;
-    const { reference } = this.request;
+    const reference = await this.request.reference;
     await this.registry.updateSensors(async (sql) => {
       await appendToLog(sql, sensorId, { ...batch, reference, isNew: true });
       if (this.hasFailedCheck)

@@ -4,9 +4,16 @@ import { runDownload } from "@/service/download/runDownload";
 import { readTimeEvidence } from "@/service/log/timeEvidence";
 import {
   launchWithHistory,
+  launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/coreFixtures";
-import { skipTime, START_TIME } from "@/tests/support/virtualTime";
+import { buildLoggerSpec, LOGGERS } from "@/tests/support/loggers";
+import {
+  runUntilSettled,
+  skipTime,
+  START_TIME,
+} from "@/tests/support/virtualTime";
+import { waitForDelay } from "@/utils/async/timeout";
 
 registerVirtualTime();
 
@@ -32,7 +39,7 @@ async function createDownloader() {
       traits: { powerLoss: "logErased", numbering: "seconds" },
       isUnconfirmed: true,
       async requestRecords(request) {
-        await request.beginTransfer(STATE);
+        request.beginTransfer(STATE);
         await request.writeRecords(records, { from: -Infinity, to: 1 });
       },
     };
@@ -86,3 +93,25 @@ describe("an unconfirmed log whose newest sample is far from the live reading", 
     ).toEqual([]);
   });
 });
+
+test.each(LOGGERS.filter(({ toleranceS }) => toleranceS > 0))(
+  "a backup that holds writes for six minutes does not shift the records of $label",
+  async (logger) => {
+    const spec = buildLoggerSpec(logger, 50, START_TIME);
+    const app = await launchWithSensor(spec);
+    await app.connectSensor();
+    let writeHold;
+    app.sqlFaults.beforeStatement = () => {
+      writeHold ??= app.core.database.runWithoutWrites(() =>
+        waitForDelay(360_000),
+      );
+    };
+
+    await runUntilSettled(app.core.downloads.downloadHistory());
+
+    const [{ timestamp }] = await app.readRecords();
+    expect(Math.abs(timestamp - spec.log[0][0])).toBeLessThanOrEqual(
+      logger.toleranceS,
+    );
+  },
+);

@@ -53,7 +53,7 @@ export interface LogRequest {
   /** Returns the positions to ask for, overlap included. `from` is -Infinity for "all". Sending more does no harm. */
   selectRange(state: LogState): PositionRange;
   /** Stores the clock reading. Call it once, before the first record. */
-  beginTransfer(state: LogState, expectedCount?: number): Promise<void>;
+  beginTransfer(state: LogState, expectedCount?: number): void;
   /** Takes records in any order. With `seconds` numbering, `coveredRange` says where they leave none out. */
   writeRecords(
     records: LogRecord[],

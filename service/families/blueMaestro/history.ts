@@ -33,7 +33,7 @@ async function writeTransfer(
   const firstPosition = (overallCount - recordCount) * intervalSeconds;
   // At the request, the newest record was up to one interval old.
   const sensorTime = (overallCount - 1) * intervalSeconds;
-  await request.beginTransfer(
+  request.beginTransfer(
     {
       sensorTime,
       readAtMs,

@@ -105,7 +105,7 @@ export function createHistorySource(
         KEEP_ALIVE_INTERVAL_MS,
       );
       try {
-        await request.beginTransfer(LOG_STATE);
+        request.beginTransfer(LOG_STATE);
         await receiveFrames(request, range, dataController.signal);
       } finally {
         clearInterval(keepAliveTimer);

@@ -12,7 +12,7 @@ export function createHistorySource(sendMessage: SendMessage): HistorySource {
       const { recordCount, sensorTime } = await readLogInfo(sendMessage);
       const state = { sensorTime, firstPosition: 0, endPosition: recordCount };
       const { from, to } = request.selectRange(state);
-      await request.beginTransfer(state, to - from);
+      request.beginTransfer(state, to - from);
 
       // A full log renumbers its records whenever it adds one, so pages overlap by a record.
       let previous: LogRecord | undefined;

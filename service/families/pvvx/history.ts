@@ -44,7 +44,7 @@ export function createHistorySource(
     const { from, to } = request.selectRange(state);
     const lastNumber = Math.min(-from, MAX_RECORD_NUMBER);
     let reachedNumber = Math.min(-to, lastNumber);
-    await request.beginTransfer(state);
+    request.beginTransfer(state);
     await channel.writeValue(encodeHistoryRequest(lastNumber, reachedNumber));
     for (;;) {
       const frame = await channel.readNext(parseHistoryFrame, request);

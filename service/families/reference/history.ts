@@ -80,7 +80,7 @@ export function createHistorySource({
         request,
       );
       if (firstPosition === resumePoint.position && recordCount > 0) {
-        await request.beginTransfer(state, recordCount - 1);
+        request.beginTransfer(state, recordCount - 1);
         return receiveFrames(
           getFrameReader(),
           request,
@@ -95,7 +95,7 @@ export function createHistorySource({
       WHOLE_LOG,
       request,
     );
-    await request.beginTransfer({ ...state, firstPosition }, recordCount);
+    request.beginTransfer({ ...state, firstPosition }, recordCount);
     return receiveFrames(
       getFrameReader(),
       request,

@@ -56,7 +56,7 @@ export function createHistorySource(
   ) {
     const readAtMs = Date.now();
     const samples = new SampleAssembler(getCurrentTime());
-    await request.beginTransfer({ ...STATE, readAtMs });
+    request.beginTransfer({ ...STATE, readAtMs });
     try {
       await receiveResponse(
         encodeLogRequest(getCurrentTime(), earliestTime),

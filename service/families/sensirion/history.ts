@@ -111,7 +111,7 @@ export function createHistorySource(
         const header = decodeHeader(firstFrame);
         // A page was just recycled, so the transfer may start on a page boundary.
         if (mayBeDemoBoard && header.sampleCount < requestedCount) return;
-        await request.beginTransfer(AGE_LOG_STATE, header.sampleCount);
+        request.beginTransfer(AGE_LOG_STATE, header.sampleCount);
         request.confirmRange({
           from,
           to:

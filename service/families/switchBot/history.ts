@@ -102,7 +102,7 @@ export function createHistorySource(channel: RequestChannel): HistorySource {
 
       const state = buildLogState(sections);
       const range = request.selectRange(state);
-      await request.beginTransfer(state, range.to - range.from);
+      request.beginTransfer(state, range.to - range.from);
       if (!described.every(isConsistent)) request.reportFailedCheck();
       let firstPosition = 0;
       for (const section of sections) {

@@ -72,7 +72,7 @@ export async function requestRecords(
   const range = request.selectRange(state);
   const from = Math.max(0, Math.floor(range.from / LOG_INTERVAL_SECONDS));
   const to = Math.min(sampleCount, Math.ceil(range.to / LOG_INTERVAL_SECONDS));
-  await request.beginTransfer(state, Math.max(0, to - from));
+  request.beginTransfer(state, Math.max(0, to - from));
 
   // Whether a full log slides, wraps or stops is unknown, so its times cannot be verified.
   const isFull = isLogFull(sampleCount, advert);

@@ -45,7 +45,7 @@ export const thermoProDriver: Driver = {
         isUnconfirmed: true,
         async requestRecords(request) {
           const { from } = request.selectRange(LOG_STATE);
-          await request.beginTransfer(LOG_STATE);
+          request.beginTransfer(LOG_STATE);
           const samples = await readSamples(
             request,
             1 + Math.ceil(-from / MINUTE_SECONDS),

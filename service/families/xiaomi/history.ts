@@ -33,7 +33,7 @@ export async function requestRecords(
   const range = request.selectRange(state);
   const from = Math.max(range.from, state.firstPosition);
   const lastIndex = Math.min(range.to, state.endPosition) - 1;
-  await request.beginTransfer(state, Math.max(0, lastIndex + 1 - from));
+  request.beginTransfer(state, Math.max(0, lastIndex + 1 - from));
   if (from > lastIndex) return;
 
   await gatt.writeValue(START_INDEX, encodeStartIndex(from));
