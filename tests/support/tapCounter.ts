@@ -36,6 +36,11 @@ export function openDelayedSqlite() {
   };
 }
 
+/** On Android, JavaScript drives the toast's slide, and under Jest each of its frames commits. */
+function isAnimationFrame(renders) {
+  return renders.length === 2 && renders[0].name.startsWith("Animated");
+}
+
 /** Presses the first control with this label. Returns each commit's renders, and what rendered in covered screens. */
 export async function countTap(label) {
   const [control] = await screen.findAllByLabelText(label);
@@ -47,7 +52,9 @@ export async function countTap(label) {
     advanceTimers(TOAST_DURATION_MS),
   );
   return {
-    renderCounts: commits.map((renders) => renders.length),
+    renderCounts: commits
+      .filter((renders) => !isAnimationFrame(renders))
+      .map((renders) => renders.length),
     coveredNames: [...commits, ...laterCommits]
       .flat()
       .flatMap(({ name, isCovered }) => (isCovered ? name : [])),
