@@ -121,6 +121,7 @@ export function rateAlignment(
     !doesClockGoBackAfter(later.log, inLater);
   const isRepetition =
     lacksKnownJump ||
+    (lacksValues && hasBackwardStepBefore(later.log, inLater.position)) ||
     (countsFromZero ? !isInOrder : wasVisiblySetBack(pair, record));
   return isRepetition ? SUPPORT.none : SUPPORT.plausible;
 }
