@@ -91,9 +91,12 @@ export function rateAlignment(
   // Only a wrong phone clock can have put two readings in the wrong order.
   if (!isInOrder && doOffsetsAgree(before, after)) return SUPPORT.none;
 
-  const inEarlier = overlap[overlap.length - 1];
-  const inLater = { ...inEarlier, position: inEarlier.position - offset };
-  const record = { inEarlier, inLater };
+  const matchRecord = (point: KnownRecord): MatchedRecord => ({
+    inEarlier: point,
+    inLater: { ...point, position: point.position - offset },
+  });
+  const record = matchRecord(overlap[overlap.length - 1]);
+  const { inEarlier, inLater } = record;
   const isExpected =
     offset === findNumberingOffset(pair) || matchesElapsedTime(pair, offset);
   const isDistinctive =
@@ -105,7 +108,8 @@ export function rateAlignment(
   const countsFromZero = !isClockSet(inEarlier.sensorTime);
   // Every count from zero matches the landmarks of a deleted one.
   const lacksValues = overlap.every(({ temperature }) => temperature === null);
-  if (countsFromZero && (lacksValues || hasRestartedSince(pair, record)))
+  const firstRecord = matchRecord(overlap[0]);
+  if (countsFromZero && (lacksValues || hasRestartedSince(pair, firstRecord)))
     return SUPPORT.none;
   const hadTimeToRepeat =
     inEarlier.sensorTime - overlap[0].sensorTime <

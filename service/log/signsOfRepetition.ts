@@ -11,7 +11,7 @@ import {
 } from "./followClock";
 import { computeMeanStep } from "./logSpacing";
 
-/** The last record of an overlap, at its position in each log. */
+/** A record of an overlap, at its position in each log. */
 export interface MatchedRecord {
   inEarlier: LogPoint;
   inLater: LogPoint;
