@@ -1,7 +1,12 @@
 import { range } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { daysAgo, hoursAgo, launchFridge } from "@/tests/support/placeFixtures";
+import {
+  buildRows,
+  daysAgo,
+  hoursAgo,
+  launchFridge,
+} from "@/tests/support/placeFixtures";
 
 registerVirtualTime();
 
@@ -12,12 +17,14 @@ const buildHourlyRuns = (count, firstHoursAgo) =>
   );
 
 async function launchChiller(episodes) {
-  const { app, fridge } = await launchFridge(episodes, { limits: undefined });
+  const { app, sensor, fridge } = await launchFridge(episodes, {
+    limits: undefined,
+  });
   await fridge.setLimits(
     { temperatureHigh: 500 },
     { delays: { temperatureHigh: 1800 } },
   );
-  return { app, chiller: fridge };
+  return { app, sensor, chiller: fridge };
 }
 
 test.each([
@@ -132,4 +139,13 @@ describe("a list of excursions", () => {
       farthest: { peakValue: 2000 },
     });
   });
+});
+
+test("a day's sum stays one excursion while the next days are downloaded", async () => {
+  const { sensor, chiller } = await launchChiller(buildHourlyRuns(7, 10));
+
+  for (const day of range(3))
+    await sensor.insertRows(buildRows(daysAgo(-day), daysAgo(-day - 1)));
+
+  expect(await chiller.readExcursions()).toMatchObject([{ runCount: 7 }]);
 });
