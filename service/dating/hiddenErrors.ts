@@ -36,11 +36,11 @@ export function findHiddenOutage(
 ): Doubt | null {
   if (powerLoss !== "clockStops") return null;
   const { start, end, entries } = span;
-  const gaps = entries.flatMap(({ jump }) =>
-    jump?.kind === "gap" || (jump?.kind === "missing" && jump.max < 0)
-      ? jump
-      : [],
-  );
+  // Missing records that follow no run may simply have had a longer interval.
+  const gaps = entries.flatMap(({ jump }, index) => {
+    const skipsTime = jump?.kind === "missing" && jump.max < 0 && index > 0;
+    return jump && (jump.kind === "gap" || skipsTime) ? jump : [];
+  });
   const unrecordedSeconds =
     end.offset - start.offset - sumBounds(buildWidestExplanation(entries)).min;
   const isTimeFilled =
