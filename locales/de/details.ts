@@ -59,7 +59,7 @@ export const details = {
     done: "Passwort geändert",
   },
   write: {
-    waiting: "Noch nicht gespeichert. Der Sensor ist beschäftigt.",
+    waiting: "Noch nicht gespeichert. Sensor belegt.",
     cancel: "Nicht senden",
     notSaved: {
       name: "Speichern des Namens fehlgeschlagen.",

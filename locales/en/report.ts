@@ -81,7 +81,7 @@ export const report = {
     times: {
       title: "Record times",
       verified:
-        "No downloaded record's time is in doubt, and none was corrected.",
+        "No downloaded record's time is uncertain, and none was corrected.",
       fromFile:
         "Imported records are as their file states them. Dewline cannot verify them.",
     },

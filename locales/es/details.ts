@@ -57,7 +57,7 @@ export const details = {
     done: "Contraseña cambiada",
   },
   write: {
-    waiting: "Aún sin guardar. Esperando al sensor.",
+    waiting: "Envío pendiente.",
     cancel: "No enviar",
     notSaved: {
       name: "No se pudo guardar el nombre.",

@@ -58,7 +58,7 @@ export const details = {
     done: "Mot de passe changé",
   },
   write: {
-    waiting: "Pas encore enregistré. Le capteur est occupé.",
+    waiting: "Envoi en attente du capteur.",
     cancel: "Ne pas envoyer",
     notSaved: {
       name: "L’enregistrement du nom a échoué.",

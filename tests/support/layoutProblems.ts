@@ -47,8 +47,8 @@ function inspectLayout() {
     return [...node.data.matchAll(/[\p{L}\d\u00ad]+([.,:]\d+)*/gu)].flatMap(
       ({ 0: word, index }) => {
         const boxes = measureText(node, index, index + word.length);
-        // A device id may break anywhere, and a word at its soft hyphen.
-        const mayBreak = /^[\dA-F:]{12,}$|\u00ad/.test(word);
+        // A device id or model code may break anywhere, and a word at its soft hyphen.
+        const mayBreak = /^[\dA-Z:]{10,}$|\u00ad/.test(word);
         const lineCount = new Set(boxes.map((box) => box.top)).size;
         if (boxes.some((box) => overflowsAncestor(box, node.parentElement)))
           return `"${word}" is clipped or overflows`;
