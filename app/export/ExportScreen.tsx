@@ -1,3 +1,4 @@
+import { Notice } from "@/components/common/Notice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { CsvOptionsCard } from "@/components/export/CsvOptionsCard";
 import { PartialLogNotice } from "@/components/export/PartialLogNotice";
@@ -45,6 +46,13 @@ export function ExportScreen({ route }: ScreenProps<"Export">) {
         unit={form.unit}
         onUnitChange={form.setUnit}
       />
+      {form.hasDoubt && (
+        <Notice
+          tone="warning"
+          title={t("doubt.legend")}
+          message={t("export.doubtMessage")}
+        />
+      )}
       <CsvOptionsCard
         columns={form.columns}
         onColumnsChange={form.setColumns}

@@ -35,16 +35,18 @@ export function useExport(requestedIds: PlaceId[], isFromCompare: boolean) {
   const [columns, setColumns] = useState(ALL_CSV_COLUMNS);
   const [includesComparison, setIncludesComparison] = useState(isFromCompare);
 
-  const { recordCount, sourceSpans } = exportApi.usePreviewExportQuery(
-    { placeIds, span: range.span },
-    {
-      // The previous sources stay, and with them any warning, while another range is being counted.
-      selectFromResult: ({ currentData, data }) => ({
-        recordCount: currentData?.recordCount,
-        sourceSpans: data?.sourceSpans,
-      }),
-    },
-  );
+  const { recordCount, sourceSpans, hasDoubt } =
+    exportApi.usePreviewExportQuery(
+      { placeIds, span: range.span },
+      {
+        // The previous sources stay, and with them any warning, while another range is being counted.
+        selectFromResult: ({ currentData, data }) => ({
+          recordCount: currentData?.recordCount,
+          sourceSpans: data?.sourceSpans,
+          hasDoubt: data?.hasDoubt ?? false,
+        }),
+      },
+    );
 
   function findCsvProblem(): string | null {
     if (range.isReversed) return t("export.reversedDates");
@@ -86,6 +88,7 @@ export function useExport(requestedIds: PlaceId[], isFromCompare: boolean) {
   return {
     places,
     sourceSpans,
+    hasDoubt,
     range,
     site,
     recordCount,

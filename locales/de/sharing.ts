@@ -18,6 +18,8 @@ export const sharing = {
     partialTitle: "Download nicht beendet: {{names}}",
     partialMessage:
       "Einer jetzt geteilten Datei können Datensätze fehlen. Schließen Sie zuerst den Download ab.",
+    doubtMessage:
+      "Die CSV-Datei kennzeichnet unsichere Zeiten nicht und enthält keine zurück\u00adgestellten Datensätze. Teilen Sie auch den PDF-Bericht, der beides aufführt.",
     siteName: "Name des Standorts",
     shareReport: "PDF-Bericht teilen",
     preparing: "Datei wird erstellt",

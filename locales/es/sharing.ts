@@ -19,6 +19,8 @@ export const sharing = {
     partialTitle: "Descarga sin terminar: {{names}}",
     partialMessage:
       "Un archivo compartido ahora puede estar incompleto. Termine antes la descarga.",
+    doubtMessage:
+      "El CSV no marca las horas inciertas y omite los registros apartados. Comparta también el informe PDF, que indica ambos.",
     siteName: "Nombre del centro",
     shareReport: "Compartir PDF",
     preparing: "Preparando el archivo",

@@ -19,6 +19,8 @@ export const sharing = {
     partialTitle: "Télé\u00adchargement inachevé\u00a0: {{names}}",
     partialMessage:
       "Un fichier partagé maintenant peut être incomplet. Terminez d’abord le télé\u00adchargement.",
+    doubtMessage:
+      "Le CSV ne signale pas les heures incertaines et omet les relevés mis de côté. Partagez aussi le rapport PDF, qui indique les deux.",
     siteName: "Nom du site",
     shareReport: "Partager le PDF",
     preparing: "Préparation du fichier",

@@ -4,6 +4,7 @@ import {
   getSensorQueue,
   readPendingQueues,
 } from "@/service/database/job.queries";
+import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
 import { listSources } from "@/service/placeHistory/placeSources";
 import { countSourceRecords } from "@/service/placeHistory/placeStatistics";
 import { readColumns } from "@/service/statistics/columnReader";
@@ -15,6 +16,7 @@ import type { Place, PlaceId } from "@/types/place/place.types";
 import type { FileService } from "@/types/platform/services.types";
 import { AppError } from "@/utils/async/appError";
 import { encodeUtf8 } from "@/utils/binary/bytes";
+import { hasDoubt } from "@/utils/format/outcomeText";
 import { isDownloadUnfinished } from "@/utils/place/period";
 import { assertSingleSite } from "@/utils/place/sites";
 import { createCsvEncoder } from "./csvEncoder";
@@ -59,6 +61,21 @@ export function createCsvService(storage: StorageContext, files: FileService) {
         readColumns(sql, source.history, source, ALL_TIME.to),
       );
       if (buckets.some(({ rangeCount }) => rangeCount > 0)) return true;
+    }
+    return false;
+  }
+
+  async function containsDoubt(
+    placeIds: PlaceId[],
+    span: TimeSpan,
+  ): Promise<boolean> {
+    for (const placeId of placeIds) {
+      const evidence = await placeReader.readRecords(
+        placeId,
+        span,
+        (sql, place) => readPlaceEvidence(sql, place.state, span),
+      );
+      if (hasDoubt(evidence)) return true;
     }
     return false;
   }
@@ -120,6 +137,7 @@ export function createCsvService(storage: StorageContext, files: FileService) {
       );
       return {
         recordCount: await countRecords(sources),
+        hasDoubt: await containsDoubt(placeIds, span),
         sourceSpans: sources.map(({ sensor, from, to }) => ({
           sensorId: sensor.id,
           from,
