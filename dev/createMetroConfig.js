@@ -1,5 +1,6 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
+const { getTransformOptions } = require("../config/metroTransform");
 
 /** Configures Metro for a browser entry in a subdirectory of the repository. */
 function createMetroConfig(projectDirectory) {
@@ -8,6 +9,7 @@ function createMetroConfig(projectDirectory) {
   config.watchFolders = [path.dirname(require.resolve("../package.json"))];
   // expo-sqlite runs as WebAssembly in a browser.
   config.resolver.assetExts.push("wasm");
+  config.transformer.getTransformOptions = getTransformOptions;
   return config;
 }
 
