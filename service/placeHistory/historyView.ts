@@ -40,7 +40,9 @@ export async function readHistoryView(
     columns: mergeBuckets(buckets, columnSeconds),
     spotColumns: mergeBuckets(spotBuckets, columnSeconds),
     statistics,
-    coverage: total ? await readCoverage(sql, place, span, total) : null,
+    coverage: total
+      ? await readCoverage(sql, place, span, total, buckets[buckets.length - 1])
+      : null,
     limitPeriods: clipSpans(state.limitPeriods, span),
     notInUseSpans: clipSpans(state.notInUseSpans, span),
     uncertainSpans: await readUncertainSpans(sql, state, span),

@@ -51,21 +51,27 @@ export async function readCoverage(
   place: PlaceHistory,
   span: TimeSpan,
   total: Bucket,
+  lastBucket: Bucket,
 ): Promise<number> {
   const quantity = total.temperature.count > 0 ? "temperature" : "humidity";
 
-  async function readRemainingSeconds(time: UnixSeconds): Promise<number> {
-    const reading = await readStandingReading(sql, place, time);
+  function getRemainingSeconds(reading: Bucket | null, time: UnixSeconds) {
     const isCounted =
       reading?.[quantity].count &&
       filterInUse(place.state, [reading]).length > 0;
-    return isCounted ? reading.endAt - time : 0;
+    return isCounted ? Math.max(0, reading.endAt - time) : 0;
   }
 
+  const startReading = await readStandingReading(sql, place, span.from);
+  // A bucket ends with its last reading, which need not be read if it is sure to have the quantity.
+  const endReading =
+    lastBucket[quantity].count === lastBucket.recordCount
+      ? lastBucket
+      : await readStandingReading(sql, place, span.to + 1);
   const knownSeconds =
-    (await readRemainingSeconds(span.from)) +
+    getRemainingSeconds(startReading, span.from) +
     total[quantity].weightSeconds -
-    (await readRemainingSeconds(span.to + 1));
+    getRemainingSeconds(endReading, span.to + 1);
   return (
     knownSeconds /
     sumSpanSeconds(subtractSpans([span], place.state.notInUseSpans))
