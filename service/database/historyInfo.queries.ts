@@ -59,6 +59,16 @@ export async function updateRecordTotals(
   );
 }
 
+export async function clearRecordTotals(
+  sql: SqlConnection,
+  sensorId: number,
+): Promise<void> {
+  await sql.runStatement(
+    "UPDATE sensor SET record_count = 0, first_record_at = NULL, last_record_at = NULL WHERE id = ?",
+    [sensorId],
+  );
+}
+
 export async function updateHistoryInfo(
   sql: SqlConnection,
   sensorId: number,

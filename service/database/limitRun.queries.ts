@@ -58,6 +58,25 @@ export function takeRuns(
   );
 }
 
+export async function deleteRuns(
+  sql: SqlConnection,
+  placeId: PlaceId,
+): Promise<void> {
+  await sql.runStatement("DELETE FROM limit_run WHERE place_id = ?", [placeId]);
+}
+
+export async function exceedsRunCount(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  maxCount: number,
+): Promise<boolean> {
+  const rows = await sql.queryRows(
+    "SELECT 1 FROM limit_run WHERE place_id = ? LIMIT 1 OFFSET CAST(? AS INTEGER)",
+    [placeId, maxCount],
+  );
+  return rows.length > 0;
+}
+
 export async function insertRuns(
   sql: SqlConnection,
   placeId: PlaceId,

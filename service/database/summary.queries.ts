@@ -1,3 +1,4 @@
+import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import type { TimeSpan } from "@/types/history/record.types";
 import type {
   Bucket,
@@ -122,6 +123,18 @@ export async function readSummaries(
     buckets.push(decodeBucket(fields, offset));
   }
   return buckets;
+}
+
+/** Deletes the summaries that start at or before `time`. */
+export async function deleteSummariesUntil(
+  sql: SqlConnection,
+  sensorId: number,
+  time: UnixSeconds,
+): Promise<void> {
+  await sql.runStatement(
+    `DELETE FROM summary WHERE sensor_id = ? AND bucket_seconds IN (${HOUR_SECONDS}, ${DAY_SECONDS}) AND start_at <= ?`,
+    [sensorId, time],
+  );
 }
 
 /** Replaces the summaries that start within the span. */

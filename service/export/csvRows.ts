@@ -34,7 +34,7 @@ function createRowCursor(
     getLastTimestamp: () => buffer.timestamps.at(-1),
 
     async fillBuffer(): Promise<void> {
-      if (buffer.rows.length > 0 || nextFrom > span.to) return;
+      if (!history.span || buffer.rows.length > 0 || nextFrom > span.to) return;
       const { timestamps, temperatures, humidities, batteryPercents, highs } =
         await database.runRead((sql) =>
           readRecordPage(

@@ -1,34 +1,51 @@
+import { RECORD_PAGE_SIZE } from "@/constants/history";
 import { ALL_TIME } from "@/constants/time";
 import {
   readHistoryInfo,
   readSpotHistoryInfo,
 } from "@/service/database/historyInfo.queries";
 import { findPageSpan } from "@/service/database/record.queries";
+import { deleteRecordRows } from "@/service/database/recordWrite.queries";
 import { deleteSensor } from "@/service/database/sensor.queries";
+import { deleteSummariesUntil } from "@/service/database/summary.queries";
 import type { SensorScope } from "@/types/backup/section.types";
 import type { JobStep } from "@/types/common/job.types";
+import { hideHistory } from "./hideHistory";
 import { removeRecords } from "./writeRecords";
 
 const ROWS_PER_SLICE = 1000;
 
-/** Deletes the oldest page, so that each state in between is a shorter history. The cursor counts the deleted records. */
-export const deleteRecordsStep: JobStep<SensorScope, number> = {
+interface DeletionCursor {
+  deletedCount: number;
+  initialCount: number;
+}
+
+/** Deletes the oldest page, so that each state in between is an empty history or a shorter one. */
+export const deleteRecordsStep: JobStep<SensorScope, DeletionCursor> = {
   weight: 50,
   async runSlice(sql, { sensorId }, cursor) {
     const page = await findPageSpan(sql, sensorId, ALL_TIME);
     if (!page) return null;
-    const deletedCount =
-      (cursor ?? 0) + (await removeRecords(sql, sensorId, page));
-    const { recordCount } = await readHistoryInfo(sql, sensorId);
-    if (recordCount === 0) return null;
+    const history = await readHistoryInfo(sql, sensorId);
+    const isHidden = await hideHistory(sql, history);
+    if (isHidden) {
+      await deleteRecordRows(sql, sensorId, page);
+      await deleteSummariesUntil(sql, sensorId, page.to);
+    } else {
+      await removeRecords(sql, sensorId, page);
+    }
+    if (page.recordCount < RECORD_PAGE_SIZE) return null;
+
+    const deletedCount = (cursor?.deletedCount ?? 0) + page.recordCount;
+    const initialCount = cursor?.initialCount ?? history.recordCount;
     return {
-      cursor: deletedCount,
-      fraction: deletedCount / (deletedCount + recordCount),
+      cursor: { deletedCount, initialCount },
+      fraction: Math.min(1, deletedCount / initialCount),
     };
   },
 };
 
-export const deleteSpotReadingsStep: JobStep<SensorScope, number> = {
+export const deleteSpotReadingsStep: JobStep<SensorScope, DeletionCursor> = {
   async runSlice(sql, { sensorId }, cursor) {
     const spotHistory = await readSpotHistoryInfo(sql, sensorId);
     if (!spotHistory) return null;

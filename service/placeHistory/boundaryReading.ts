@@ -21,6 +21,7 @@ async function readFirstReading(
   span: TimeSpan,
 ): Promise<Bucket | null> {
   for (const { history, from, to } of clipSpans(sources, span)) {
+    if (!history.span) continue;
     const { following } = await readAdjacentTimestamps(
       sql,
       history.sensorId,

@@ -62,6 +62,7 @@ export async function readNearestRecord(
 ): Promise<HistoryRecord | null> {
   const candidates: HistoryRecord[] = [];
   for (const source of listSources(place, span)) {
+    if (!source.history.span) continue;
     const from = clampValue(time, source.from, source.to);
     const { previous, next } = await readAdjacentRecords(
       sql,

@@ -68,7 +68,7 @@ export interface HistoryInfo {
   /** True when the records come from adverts instead of a log. */
   isSpotData: boolean;
   recordCount: number;
-  /** Null when there are no records. */
+  /** Null when there are no records. A deletion may then still have rows to remove, which must not be read. */
   span: TimeSpan | null;
   /** The usual step between the newest records. */
   medianStepSeconds: number;
