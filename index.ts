@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 import { getRandomBytes } from "expo-crypto";
+import { preventAutoHideAsync } from "expo-splash-screen";
 import { createElement } from "react";
 import { BleManager } from "react-native-ble-plx";
 import { App } from "@/app/App";
@@ -20,6 +21,9 @@ import { permissionService } from "@/service/platform/permissions.service";
 import { systemService } from "@/service/platform/system.service";
 import type { Services } from "@/types/platform/services.types";
 import { ignoreError } from "@/utils/async/appError";
+
+// This must precede the first render. `App` hides the splash screen when it is ready.
+void preventAutoHideAsync();
 
 const services: Services = {
   createBleClient: () => new BleManager(),

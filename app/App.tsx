@@ -20,8 +20,6 @@ import { StartupFailureScreen } from "./failure/FailureScreens";
 import { LaunchProgressScreen } from "./recovery/LaunchProgressScreen";
 import { RunningApp } from "./RunningApp";
 
-void SplashScreen.preventAutoHideAsync();
-
 interface AppProps {
   services: Services;
   DateInput: ComponentType<DateInputProps>;
