@@ -4,7 +4,13 @@ import type { AddressInfo } from "node:net";
 import path from "node:path";
 import sirv from "sirv";
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+/** The headless shell comes first, because it builds no browser window for each test. */
+const CHROMIUM_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 export const PHONE_CONTEXT = {
   viewport: { width: 390, height: 844 },
