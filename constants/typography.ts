@@ -52,7 +52,7 @@ export const MAX_FONT_SCALE = 2;
 /** Headers do not scroll, so they must leave room for the content. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
 
-/** Headings stop near the largest size of body text. Readings must stay on one line. */
+/** Headings stop near the largest size of body text. Readings, and model codes in captions, must stay on one line. */
 export const VARIANT_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   readingLarge: 1.25,
   unitLarge: 1.25,
@@ -61,4 +61,5 @@ export const VARIANT_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   unit: 1.5,
   title: 1.6,
   heading: 1.8,
+  caption: 1.8,
 };

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
-import { Notice } from "@/components/common/Notice";
 import { AppCard } from "@/components/ui/AppCard";
+import { AppText } from "@/components/ui/AppText";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -29,10 +29,9 @@ export function BroadcastCard({
   return (
     <AppCard title={t("details.broadcastTitle")}>
       {logRestriction && (
-        <Notice
-          tone="info"
-          message={t(`model.${logRestriction}`, { model: modelLabel })}
-        />
+        <AppText variant="detail">
+          {t(`model.${logRestriction}`, { model: modelLabel })}
+        </AppText>
       )}
       {!nearby.isEncrypted && (
         <SwitchRow

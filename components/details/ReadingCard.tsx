@@ -1,5 +1,4 @@
 import { StyleSheet } from "react-native";
-import { Notice } from "@/components/common/Notice";
 import { formatBattery } from "@/components/sensor/BatteryIndicator";
 import { ReadingValue } from "@/components/sensor/ReadingValue";
 import { AppCard } from "@/components/ui/AppCard";
@@ -67,10 +66,9 @@ export function ReadingCard({
         </Row>
       </Column>
       {nearby.isEncrypted && (
-        <Notice
-          tone="info"
-          message={t("model.readingEncrypted", { model: modelLabel })}
-        />
+        <AppText variant="detail" isCentered>
+          {t("model.readingEncrypted", { model: modelLabel })}
+        </AppText>
       )}
       <Row isWrapping style={styles.figures}>
         <Figure

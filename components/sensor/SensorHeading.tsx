@@ -6,6 +6,9 @@ import { Pill } from "@/components/ui/Pill";
 import { Column, Row } from "@/components/ui/Stack";
 import type { Tone } from "@/constants/palette";
 
+/** At a larger scale, a factory name such as LYWSD03MMC breaks beside the icon at 320 points. */
+const MAX_NAME_FONT_SCALE = 1.65;
+
 interface SensorHeadingProps {
   name: string;
   caption: ReactNode;
@@ -27,7 +30,9 @@ export function SensorHeading({
       <IconBadge icon={icon} tone={tone} />
       <Column gap={1} isFlexible>
         <Row gap={4} isSpread isWrapping>
-          <AppText variant="strong">{name}</AppText>
+          <AppText variant="strong" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+            {name}
+          </AppText>
           {statusLabel ? <Pill tone={tone} label={statusLabel} /> : null}
         </Row>
         <AppText variant="caption" isMuted>
