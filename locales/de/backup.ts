@@ -15,8 +15,8 @@ export const backup = {
     confirmTitle: "Diese Sicherung wieder\u00adherstellen?",
     confirmMessage:
       "Erstellt: {{time}}. Sie enthält {{sensors}}, {{records}} und {{entries}}. Sie wird mit den Daten dieses Telefons vereint; nichts geht verloren.",
-    entries_one: "{{count, grouped}} Logbucheintrag",
-    entries_other: "{{count, grouped}} Logbucheinträge",
+    entries_one: "{{count, grouped}} Logbuch\u00adeintrag",
+    entries_other: "{{count, grouped}} Logbuch\u00adeinträge",
     restored: "Sicherung wieder\u00adhergestellt",
     stopped: "Wieder\u00adherstellung abgebrochen",
     nothingRestored:
