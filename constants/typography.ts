@@ -49,8 +49,9 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 /** Text follows the system's font scale up to this factor. */
 export const MAX_FONT_SCALE = 2;
 
-/** Headers do not scroll, so they must leave room for the content. */
+/** Headers and footers do not scroll, so they must leave room for the content. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
+export const MAX_FOOTER_ERROR_FONT_SCALE = 1.5;
 
 /** Headings stop near the largest size of body text. Readings, and model codes in captions, must stay on one line. */
 export const VARIANT_FONT_SCALES: Partial<Record<TextVariant, number>> = {

@@ -82,7 +82,9 @@ export function AddSensorsScreen({
       footerError={addAction.error}
       footer={
         <>
-          {form.hasErrors && <ErrorText message={t("limits.rejected")} />}
+          {form.hasErrors && (
+            <ErrorText message={t("limits.rejected")} isInFooter />
+          )}
           <AppButton
             label={t("addSensors.add")}
             onPress={addAction.runAction}

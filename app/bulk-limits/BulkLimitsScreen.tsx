@@ -28,7 +28,7 @@ function LimitEntry({ form }: LimitEntryProps) {
     <ScrollScreen
       footer={
         <>
-          {formErrorKey && <ErrorText message={t(formErrorKey)} />}
+          {formErrorKey && <ErrorText message={t(formErrorKey)} isInFooter />}
           <AppButton label={t("bulkLimits.apply")} onPress={form.applyLimits} />
         </>
       }

@@ -64,7 +64,10 @@ export function ImportFooter({
         <AppText variant="label">{t("fileImport.notImported")}</AppText>
       )}
       {shownError && (
-        <ErrorText message={describeError(shownError, localization)} />
+        <ErrorText
+          message={describeError(shownError, localization)}
+          isInFooter
+        />
       )}
       {children}
     </>

@@ -79,7 +79,7 @@ export function ChangeForm<Values extends FieldValues, Output>({
       footerError={continueAction.error}
       footer={
         <>
-          {errorKey && <ErrorText message={t(errorKey)} />}
+          {errorKey && <ErrorText message={t(errorKey)} isInFooter />}
           <AppButton
             label={t("placeChange.continue")}
             onPress={continueAction.runAction}

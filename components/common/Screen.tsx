@@ -52,7 +52,10 @@ function ScreenFrame({
         <View style={[styles.footer, { paddingBottom: bottom }]}>
           <View style={[styles.column, styles.footerContent]}>
             {footerError && (
-              <ErrorText message={describeError(footerError, localization)} />
+              <ErrorText
+                message={describeError(footerError, localization)}
+                isInFooter
+              />
             )}
             {footer}
           </View>

@@ -40,7 +40,9 @@ export function ShareCsvFooter({
   if (task.isRunning) return <ExportProgress task={task} />;
   return (
     <>
-      {blockingMessage ? <ErrorText message={blockingMessage} /> : null}
+      {blockingMessage ? (
+        <ErrorText message={blockingMessage} isInFooter />
+      ) : null}
       <Row isWrapping>
         <AppButton
           label={t("export.shareCsv")}

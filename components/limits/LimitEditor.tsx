@@ -69,7 +69,9 @@ export function LimitEditor({
       footerError={saveAction.error}
       footer={
         <>
-          {form.isRejected && <ErrorText message={t("limits.rejected")} />}
+          {form.isRejected && (
+            <ErrorText message={t("limits.rejected")} isInFooter />
+          )}
           {write ? (
             <SaveToSensorButton
               write={write}
