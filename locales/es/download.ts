@@ -53,12 +53,12 @@ export const download = {
     setAside_other: "{{count, grouped}} registros apartados.",
     loggedWithin: "Periodo de registro posible: {{span}}.",
     loggedBefore: "Fecha de registro anterior al {{time}}.",
-    size: "Las horas pueden desviarse aproximadamente {{duration}}.",
+    size: "Las horas pueden desviarse aproximada\u00admente {{duration}}.",
     cause: {
       flatBattery:
-        "Puede que la batería haya estado agotada aproximadamente {{duration}}.",
+        "Puede que la batería haya estado agotada aproximada\u00admente {{duration}}.",
       clocksDisagree:
-        "Los relojes del sensor y del teléfono difieren aproximadamente {{duration}}. Puede que la fecha o la hora del teléfono fuera incorrecta.",
+        "Los relojes del sensor y del teléfono difieren aproximada\u00admente {{duration}}. Puede que la fecha o la hora del teléfono fuera incorrecta.",
       clockRestarted:
         "El reloj del sensor se reinició, probablemente al cambiar la batería.",
       clockChanged:
