@@ -61,7 +61,12 @@ test("the report of the office log has the published figures", async ({
   await expect(
     report.getByRole("heading", { name: "Excursions (55)" }).first(),
   ).toBeVisible();
-  await expect(report.getByText("Gap in the log.")).toHaveCount(2);
+  // The report runs to the download, so the time since the last record is a third gap.
+  await expect(report.getByText("Gap in the log.")).toContainText([
+    "· 7 h 7 min ·",
+    "· 1 d 5 h 14 min ·",
+    "18 Feb 2015, 10:20 –",
+  ]);
 });
 
 test("the excursions of the office log hold 3,480 readings", async () => {
