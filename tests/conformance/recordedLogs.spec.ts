@@ -62,10 +62,10 @@ test("the report of the office log has the published figures", async ({
     report.getByRole("heading", { name: "Excursions (55)" }).first(),
   ).toBeVisible();
   // The report runs to the download, so the time since the last record is a third gap.
-  await expect(report.getByText("Gap in the log.")).toContainText([
-    "· 7 h 7 min ·",
-    "· 1 d 5 h 14 min ·",
-    "18 Feb 2015, 10:20 –",
+  await expect(report.getByText("Gap in the log.")).toHaveText([
+    /· 7\sh\s7\smin ·/,
+    /· 1\sd\s5\sh\s14\smin ·/,
+    /^18 Feb 2015, 10:20/,
   ]);
 });
 
