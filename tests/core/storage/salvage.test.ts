@@ -42,6 +42,9 @@ jest.mock("@/service/platform/sqlite.service", () => ({
   openSqliteConnection: async (fileName) => mockOpenFile(fileName),
 }));
 
+// The last two tests salvage a database once for each damaged page.
+jest.setTimeout(600_000);
+
 const RECORD_COUNT = 1500;
 const SCENARIO = {
   sensors: [
