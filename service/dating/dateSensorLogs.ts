@@ -61,13 +61,19 @@ function markReversedLogs(
   }
 }
 
-function applyLogTraits({ readings, traits }: SensorLog, runs: RunEstimate[]) {
+function applyLogTraits(log: SensorLog, index: number, runs: RunEstimate[]) {
+  const { readings, traits, startPosition, landmarks } = log;
   const { rangeSeconds = 0 } = traits;
   const checkedEnd =
     readings.findLast((reading) => !reading.hasFailedCheck)?.position ??
     -Infinity;
   const hasFailedCheck = readings[readings.length - 1].hasFailedCheck;
+  const isFirstDownload = index === 0 && landmarks.length === 0;
+  const lacksStart = traits.numbering === "index" && startPosition === null;
   for (const run of runs) {
+    // Records that arrive newest first may repeat earlier ones, or follow a jump.
+    if (lacksStart && !isFirstDownload)
+      run.doubt ??= { cause: "unfinishedDownload", seconds: null };
     if (hasFailedCheck && run.first.position >= checkedEnd)
       run.doubt = { cause: "failedCheck", seconds: null };
     // A range is stored at the start of its interval.
@@ -101,7 +107,8 @@ export function* dateSensorLogs(
   const estimates = yield* estimateRuns(logs);
   const estimatesByLog = group(estimates, getLogIndex);
   markReversedLogs(logs, estimatesByLog);
-  for (const [index, runs] of estimatesByLog) applyLogTraits(logs[index], runs);
+  for (const [index, runs] of estimatesByLog)
+    applyLogTraits(logs[index], index, runs);
 
   const readings = logs.flatMap((log) => log.readings);
   const latestTime = max(readings, ({ phoneTime }) => phoneTime) ?? 0;

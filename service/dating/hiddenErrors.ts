@@ -36,6 +36,9 @@ export function findHiddenOutage(
 ): Doubt | null {
   if (powerLoss !== "clockStops") return null;
   const { start, end, entries } = span;
+  // A restart in a hole explains any lost time, including that of a later outage.
+  if (entries.some(({ jump }) => jump?.max === Infinity))
+    return { cause: "clockRestarted", seconds: null };
   // Missing records that follow no run may simply have had a longer interval.
   const gaps = entries.flatMap(({ jump }, index) => {
     const skipsTime = jump?.kind === "missing" && jump.max < 0 && index > 0;
@@ -72,11 +75,13 @@ export function findHiddenJump(
   { entries }: ReadingSpan,
   index: number,
 ): Doubt | null {
-  const followsHole = hasHole(entries.slice(0, index + 1));
+  const followsMissingRecords = entries
+    .slice(0, index + 1)
+    .some(({ jump }) => jump?.kind === "hole" || jump?.kind === "missing");
   const precedesJump = entries
     .slice(index + 1)
     .some(({ jump }) => jump && SUSPICIOUS_KINDS.includes(jump.kind));
-  return followsHole && precedesJump
+  return followsMissingRecords && precedesJump
     ? { cause: "missingRecords", seconds: null }
     : null;
 }

@@ -39,10 +39,20 @@ export function listSteps(stamps: Stamp[]) {
   });
 }
 
+/** A step at an end of the log has one neighbour, so it also counts if it equals the nearest regular step. */
+function selectRegularSteps(steps: ReturnType<typeof listSteps>) {
+  const regular = steps.filter(({ isOdd }) => !isOdd);
+  return steps.filter(({ isOdd, seconds }, index) => {
+    if (!isOdd || (index > 0 && index < steps.length - 1)) return !isOdd;
+    const nearest = regular.at(index === 0 ? 0 : -1);
+    return nearest && Math.abs(seconds - nearest.seconds) <= MAX_JITTER_SECONDS;
+  });
+}
+
 /** Returns a function that gives the usual step into a position, from the nearest regular step on each side. */
 export function createUsualStepLookup(stamps: Stamp[]) {
   const steps = listSteps(stamps).filter(({ seconds }) => seconds > 0);
-  const regularSteps = steps.filter(({ isOdd }) => !isOdd);
+  const regularSteps = selectRegularSteps(steps);
   const regularPositions = regularSteps.map(({ position }) => position);
   const oddPositions = steps.flatMap((step) =>
     step.isOdd ? step.position : [],
@@ -56,19 +66,12 @@ export function createUsualStepLookup(stamps: Stamp[]) {
       bisectLeft(oddPositions, position + NEARBY_RECORD_COUNT) -
       bisectLeft(oddPositions, position - NEARBY_RECORD_COUNT);
     const index = bisectLeft(regularPositions, position);
-    const nextRegular = regularSteps.at(index)?.seconds;
+    const after = regularSteps.at(index)?.seconds;
     const before =
-      index > 0
-        ? regularSteps[index - 1].seconds
-        : (nextRegular ?? shortestStep);
+      index > 0 ? regularSteps[index - 1].seconds : (after ?? shortestStep);
     if (nearbyOddCount >= IRREGULAR_STEP_COUNT)
       return { ...ANY_STEP, afterChange: ANY_STEP };
     if (before === undefined) return { min: 0, max: 0, afterChange: ANY_STEP };
-    const lastStep = steps[steps.length - 1];
-    const hasResumed =
-      lastStep.position > position &&
-      Math.abs(lastStep.seconds - before) <= MAX_JITTER_SECONDS;
-    const after = nextRegular ?? (hasResumed ? before : undefined);
     // Near an end of the log, a new interval has no regular step to show it.
     if (after === undefined || index === 0)
       return {

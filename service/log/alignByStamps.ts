@@ -3,7 +3,8 @@ import { listStamps } from "@/service/dating/outline";
 import type { LogPoint, SensorLog } from "@/types/history/log.types";
 import {
   compareOverlap,
-  findNumberingOffset,
+  computeCountChange,
+  computeCounterOffset,
   type Alignment,
   type LogPair,
 } from "./compareOverlap";
@@ -37,11 +38,11 @@ async function listAlignments(pair: LogPair): Promise<Alignment[]> {
 
 /** A counter that no restart resets needs no overlap. It holds unless the records contradict it. */
 async function alignByCounter(pair: LogPair): Promise<number | null> {
-  const offset = findNumberingOffset(pair);
+  const offset = computeCounterOffset(pair);
   const { traits, segments } = pair.later.log;
   const isPersistent =
     traits.numbering === "counter" && traits.powerLoss !== "logErased";
-  if (!isPersistent || offset === null) return null;
+  if (!isPersistent || computeCountChange(pair) < 0) return null;
   const position = (segments.at(0)?.firstPosition ?? 0) + offset;
   return (await compareOverlap(pair, { offset, position })) ? offset : null;
 }

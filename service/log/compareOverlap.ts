@@ -99,13 +99,10 @@ export function computeCounterOffset({ earlier, later }: LogPair): number {
   return earlierOrigin - laterOrigin;
 }
 
-/** Returns the counter's offset, or null when the sensor's log has not grown. */
-export function findNumberingOffset(pair: LogPair): number | null {
-  const { earlier, later } = pair;
-  const growth =
+/** Returns the change of the sensor's own counter or record count between the latest readings. */
+export function computeCountChange({ earlier, later }: LogPair): number {
+  return (
     getLatestReading(later.log).sensorPosition -
-    getLatestReading(earlier.log).sensorPosition;
-  // An index stays the same both when nothing was logged and when the log is full.
-  const minGrowth = earlier.log.traits.numbering === "counter" ? 0 : 1;
-  return growth >= minGrowth ? computeCounterOffset(pair) : null;
+    getLatestReading(earlier.log).sensorPosition
+  );
 }

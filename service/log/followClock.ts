@@ -1,70 +1,56 @@
-import { pairs, sum } from "d3-array";
-import { DAY_SECONDS } from "@/constants/time";
-import { isClockSet } from "@/service/dating/clockRules";
+import { pairs, sort } from "d3-array";
+import { buildTimeline } from "@/service/dating/buildTimeline";
+import { getOffset, isCertainJump } from "@/service/dating/clockRules";
 import { listStamps } from "@/service/dating/outline";
-import type { LogPoint, SensorLog } from "@/types/history/log.types";
-import { computeMeanStep } from "./logSpacing";
+import { sumBounds } from "@/service/dating/reconcileReadings";
+import type { Stamp } from "@/types/history/dating.types";
+import type { LogPoint, Segment, SensorLog } from "@/types/history/log.types";
+import { computeAtOnce } from "@/utils/async/pausable";
 
-/** A stamp that is further ahead of both clocks is corrupt. */
-const MAX_CLOCK_LEAD_SECONDS = 365 * DAY_SECONDS;
-
-/** Follows the clock from a record to the log's next reading. Returns null when it goes back on the way. */
-function followClock(log: SensorLog, record: LogPoint) {
-  const reading = log.readings.find(
-    ({ position }) => position > record.position,
-  );
-  if (!reading) return null;
-  const maxValidStamp =
-    Math.max(reading.phoneTime, reading.sensorTime) + MAX_CLOCK_LEAD_SECONDS;
-  const between = listStamps(log.segments).filter(
-    ({ position, sensorTime }) =>
-      position > record.position &&
-      position < reading.position &&
-      sensorTime < maxValidStamp,
-  );
-  const last = between.at(-1) ?? record;
-  const goesBack =
-    pairs([record, ...between]).some(
-      ([a, b]) => b.sensorTime <= a.sensorTime,
-    ) || reading.sensorTime + reading.precisionSeconds < last.sensorTime;
-  const hasHole =
-    between.some(({ follows }) => follows === "hole") ||
-    last.position + 1 < reading.position;
-  return goesBack
-    ? null
-    : { reading, hasHole, points: [record, ...between, reading] };
+/** A log that was just joined still holds some records twice. */
+function listDistinctStamps(segments: Segment[]): Stamp[] {
+  const stamps = sort(listStamps(segments), ({ position }) => position);
+  return stamps.flatMap((stamp, index) => {
+    const distance = stamp.position - stamps[index - 1]?.position;
+    if (distance === 0) return [];
+    if (stamp.follows === "hole") return stamp;
+    return { ...stamp, follows: distance > 1 ? "regularSteps" : "neighbor" };
+  });
 }
 
-/** Returns the log's next reading after a record, unless a jump or missing records lie between the two. */
-export function findReadingOfRun(log: SensorLog, record: LogPoint) {
-  const path = followClock(log, record);
-  const isSameRun =
-    path &&
-    !path.hasHole &&
-    isClockSet(record.sensorTime) === isClockSet(path.reading.sensorTime);
-  return isSameRun ? path.reading : undefined;
+/** Returns the log's next reading after a record or landmark, and the jumps between the two. */
+function followClock(log: SensorLog, { position, sensorTime }: LogPoint) {
+  const reading = log.readings.find((each) => each.position > position);
+  if (!reading) return { reading, jumps: [] };
+  const stamps = listDistinctStamps(
+    log.segments.filter(
+      ({ firstPosition, lastPosition }) =>
+        lastPosition >= position && firstPosition < reading.position,
+    ),
+  );
+  const isLandmark = stamps.every((stamp) => stamp.position > position);
+  if (isLandmark) stamps.unshift({ position, sensorTime, follows: "hole" });
+  const jumps = computeAtOnce(buildTimeline(stamps, [reading], log.traits))
+    .timeline.filter(({ first }) => first.position > position)
+    .flatMap(({ jump }) => jump ?? [])
+    .filter(({ kind }) => kind !== "newInterval" && kind !== "oddStep");
+  return { reading, jumps };
 }
 
-/** Estimates when the clock that stamped a record read zero. Returns null when a later outage hides that. */
-export function estimateRestartTime(
-  log: SensorLog,
-  record: LogPoint,
-): number | null {
-  const path = followClock(log, record);
-  if (!path) return null;
-  const elapsedSeconds = sum(pairs(path.points), ([a, b]) =>
-    isClockSet(a.sensorTime) === isClockSet(b.sensorTime)
-      ? b.sensorTime - a.sensorTime
-      : (b.position - a.position) * computeMeanStep(log),
-  );
-  return path.reading.phoneTime - elapsedSeconds - record.sensorTime;
+/** Bounds the offset of the clock that stamped a record, from the next reading. Returns null across a restart. */
+export function boundOffset(log: SensorLog, record: LogPoint) {
+  const { reading, jumps } = followClock(log, record);
+  if (!reading || jumps.some(({ kind }) => kind === "restart")) return null;
+  const offset = getOffset(reading);
+  const change = sumBounds(jumps);
+  return { reading, min: offset - change.max, max: offset - change.min };
 }
 
 export function hasBackwardStepBefore(
   log: SensorLog,
   position: number,
 ): boolean {
-  return pairs(listStamps(log.segments)).some(
+  return pairs(listDistinctStamps(log.segments)).some(
     ([previous, next]) =>
       next.position <= position && next.sensorTime <= previous.sensorTime,
   );
@@ -74,5 +60,6 @@ export function doesClockGoBackAfter(
   log: SensorLog,
   record: LogPoint,
 ): boolean {
-  return followClock(log, record) === null;
+  const { jumps } = followClock(log, record);
+  return jumps.some((jump) => isCertainJump(jump) && jump.max >= 0);
 }

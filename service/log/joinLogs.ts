@@ -42,19 +42,19 @@ async function mergeLogs(
   sql: SqlConnection,
   { target, source, offset }: Join,
 ): Promise<void> {
-  const move = (point: LogPoint) =>
+  const convertPoint = (point: LogPoint) =>
     movePoint(point, offset, source.traits.numbering);
   await moveLogContents(
     sql,
     source.id,
     target.id,
-    move({ position: 0, sensorTime: 0 }),
+    convertPoint({ position: 0, sensorTime: 0 }),
   );
   await updateLog(sql, {
     ...target,
     ...mergeCheckpoints(target, source, offset),
     landmarks: selectLandmarks([
-      ...source.landmarks.map(move),
+      ...source.landmarks.map(convertPoint),
       ...target.landmarks,
     ]),
     hasChanged: true,

@@ -43,14 +43,14 @@ export function computeDatingKey(
 
 /** Planned runs are stored relative to their segment, whose positions a later join may change. */
 function moveRuns(runs: DatedRun[], segment: Segment, direction: 1 | -1) {
-  const move = ({ position, sensorTime }: LogPoint) => ({
+  const movePoint = ({ position, sensorTime }: LogPoint) => ({
     position: position + direction * segment.firstPosition,
     sensorTime: sensorTime + direction * segment.firstStamp,
   });
   return runs.map((run) => ({
     ...run,
-    first: move(run.first),
-    last: move(run.last),
+    first: movePoint(run.first),
+    last: movePoint(run.last),
   }));
 }
 

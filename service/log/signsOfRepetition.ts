@@ -1,20 +1,42 @@
 // A steady fridge repeats stamps and values after a restart, or when its clock is set back.
 // A wrong phone clock can swap two logs, so restarts and erasures are checked in both orders.
 import { max } from "d3-array";
-import { computeDriftAllowance, getOffset } from "@/service/dating/clockRules";
+import {
+  computeDriftAllowance,
+  computeExcess,
+  isClockSet,
+} from "@/service/dating/clockRules";
 import type { LogPoint, SensorLog } from "@/types/history/log.types";
 import { computeCounterOffset, type LogPair } from "./compareOverlap";
-import {
-  estimateRestartTime,
-  findReadingOfRun,
-  hasBackwardStepBefore,
-} from "./followClock";
+import { boundOffset, hasBackwardStepBefore } from "./followClock";
 import { computeMeanStep } from "./logSpacing";
+import { getLatestReading } from "./receivedRanges";
 
 /** A record of an overlap, at its position in each log. */
 export interface MatchedRecord {
   inEarlier: LogPoint;
   inLater: LogPoint;
+}
+
+/** Bounds how much later a record was logged according to the later log than according to the earlier. */
+function boundTimeDifference(
+  { earlier, later }: LogPair,
+  { inEarlier, inLater }: MatchedRecord,
+) {
+  const before = boundOffset(earlier.log, inEarlier);
+  const after = boundOffset(later.log, inLater);
+  if (!before || !after) return null;
+  const allowance = computeDriftAllowance(before.reading, after.reading);
+  return {
+    min: after.min - before.max - allowance,
+    max: after.max - before.min + allowance,
+  };
+}
+
+/** A repeated stamp was logged at another time. */
+export function isSameClockRun(pair: LogPair, record: MatchedRecord): boolean {
+  const difference = boundTimeDifference(pair, record);
+  return difference !== null && computeExcess(0, difference) === 0;
 }
 
 function findLatestReadTime({ readings }: SensorLog, record: LogPoint): number {
@@ -29,11 +51,16 @@ export function hasRestartedSince(
   { earlier, later }: LogPair,
   { inEarlier, inLater }: MatchedRecord,
 ): boolean {
-  if (later.log.traits.powerLoss === "clockStops") return false;
+  // Between two readings of a set clock, a wrong phone is likelier than an equal count that was set again.
+  const isSetAtBoth = [earlier, later].every(({ log }) =>
+    isClockSet(getLatestReading(log).sensorTime),
+  );
+  if (isSetAtBoth || later.log.traits.powerLoss === "clockStops") return false;
+  // The offset of a count from zero is the time at which it began.
   return (
-    (estimateRestartTime(later.log, inLater) ?? 0) >=
+    (boundOffset(later.log, inLater)?.min ?? 0) >=
       findLatestReadTime(earlier.log, inEarlier) ||
-    (estimateRestartTime(earlier.log, inEarlier) ?? 0) >=
+    (boundOffset(earlier.log, inEarlier)?.min ?? 0) >=
       findLatestReadTime(later.log, inLater)
   );
 }
@@ -45,10 +72,12 @@ function hasShrunk(before: SensorLog, after: SensorLog, offset: number) {
   const oldEnd =
     before.readings.find(({ position }) => position > oldStart)?.position ??
     oldStart;
+  const isIndexed = before.traits.numbering === "index";
+  const statedCount = isIndexed ? getLatestReading(before).sensorPosition : 0;
   const newEnd = after.readings[after.readings.length - 1].position;
   return (
     after.startPosition + offset > oldStart &&
-    newEnd - after.startPosition < oldEnd - oldStart
+    newEnd - after.startPosition < Math.max(oldEnd - oldStart, statedCount)
   );
 }
 
@@ -65,24 +94,20 @@ export function wasErased(pair: LogPair, offset: number): boolean {
 }
 
 /** Only a change of whole steps makes a clock that is set repeat its stamps. */
-export function wasVisiblySetBack(
-  { earlier, later }: LogPair,
-  { inEarlier, inLater }: MatchedRecord,
-): boolean {
-  const before = findReadingOfRun(earlier.log, inEarlier);
-  const after = findReadingOfRun(later.log, inLater);
-  if (!before || !after) return false;
-  const change = getOffset(after) - getOffset(before);
+export function wasVisiblySetBack(pair: LogPair, record: MatchedRecord) {
+  const difference = boundTimeDifference(pair, record);
+  if (!difference) return false;
+  const { earlier, later } = pair;
+  const { min, max } = difference;
   const step = computeMeanStep(earlier.log);
-  const remainder = change - Math.round(change / step) * step;
-  const allowance = computeDriftAllowance(before, after);
-  const isWholeSteps = Math.abs(remainder) <= allowance && allowance < step / 2;
-  const offset = inEarlier.position - inLater.position;
+  const isWholeSteps = max - min < step && Math.ceil(min / step) * step <= max;
+  const before = getLatestReading(earlier.log);
+  const offset = record.inEarlier.position - record.inLater.position;
   const goesBack =
-    hasBackwardStepBefore(later.log, inLater.position) ||
+    hasBackwardStepBefore(later.log, record.inLater.position) ||
     later.log.readings.some(
       ({ sequence, position }) =>
         sequence > before.sequence && position + offset < before.position,
     );
-  return change > 0 && isWholeSteps && goesBack;
+  return min > 0 && isWholeSteps && goesBack;
 }

@@ -82,10 +82,10 @@ export function isLogAmbiguous(truth, visits) {
 /** Waits for one more record where an outage would otherwise leave no sign. */
 export function interruptBatteryVisibly(truth, seconds) {
   const { end } = truth.getRetainedRange();
-  const [previous, newest] = listRecords(truth, {
+  const [newest, previous] = listRecords(truth, {
     start: Math.max(0, end - 2),
     end,
-  });
+  }).reverse();
   // One long step, with no change of offset, looks like a new interval.
   const mayUndoSetting =
     truth.sensor.powerLoss === "clockStops" &&

@@ -186,6 +186,15 @@ describe("between two readings", () => {
     ]);
   });
 
+  test("a forward step after the second record is no new interval if the old one continues", () => {
+    const stamps = [...listStamps(T + 100, 2), ...listStamps(T + 3100, 8)];
+    const readings = [RIGHT_AT_START, [10, T + 7400, T + 7400]];
+    expect(dateStamps(stamps, readings, "clockStops")).toEqual([
+      [0, 0, "flatBattery"],
+      [2, 0, "flatBattery"],
+    ]);
+  });
+
   test("a contradiction is dated by the reading at which both clocks agree", () => {
     const readings = [
       [5, T + 2500, T + 2500 + DAY_SECONDS],

@@ -39,6 +39,16 @@ test("a second count from zero that has overwritten an equal first one is stored
   await expectTrueHistory(app);
 });
 
+test("a repetition of stored stamps is stored too when the log is shorter than at its latest download", async () => {
+  const app = await launchWithLogger({ family: "kbeacon" }, CLIMATES.constant);
+  await downloadAfter(app, HOUR_SECONDS + 20);
+  await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+  app.device.setClock(app.device.readClock() - HOUR_SECONDS);
+  app.device.eraseLog();
+  await downloadAfter(app, 2 * HOUR_SECONDS);
+  expect(await app.readRecords()).toHaveLength(app.device.loggedRecords.length);
+});
+
 test("after a deletion, the retry of an interrupted download fetches the rest", async () => {
   const app = await launchWithLogger({ family: "pvvx" });
   await downloadAfter(app, DAY_SECONDS + 20);

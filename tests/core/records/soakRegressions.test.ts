@@ -4,7 +4,11 @@ import { describeTrial } from "@/tests/soak/describeTrial";
 const waitIntervals = (intervalCount) => ({ type: "wait", intervalCount });
 const interruptBattery = (seconds) => ({ type: "outage", seconds });
 const setClock = (offsetS) => ({ type: "setClock", offsetS });
+const setLogInterval = (intervalS) => ({ type: "setInterval", intervalS });
+const DELETE_HISTORY = { type: "deleteHistory", phone: 0 };
 const ERASE_LOG = { type: "eraseLog" };
+const RESTORE_BACKUP = { type: "restoreBackup", phone: 0, fromPhone: 1 };
+const PHONE = { platform: "android", mtu: 23, bytesPerSecond: 2000 };
 const VISIT = {
   type: "visit",
   phone: 0,
@@ -20,14 +24,25 @@ function interruptVisit(...recordCounts) {
   return { ...VISIT, faultyAttempts };
 }
 
-async function expectTrialToPass(family, climateName, logIntervalS, events) {
+function abandonVisit(silenceAfterRecords) {
+  const faultyAttempts = [{ faults: { silenceAfterRecords } }];
+  return { ...VISIT, faultyAttempts, givesUp: true };
+}
+
+async function expectTrialToPass(
+  family,
+  climateName,
+  logIntervalS,
+  events,
+  logCapacity = Infinity,
+) {
   const { text } = await describeTrial({
     family,
     seed: 1,
     events,
     climateName,
-    phones: [{ platform: "android", mtu: 23, bytesPerSecond: 2000 }],
-    sensor: { logIntervalS, logCapacity: Infinity, clockDriftPpm: 0 },
+    phones: events.includes(RESTORE_BACKUP) ? [PHONE, PHONE] : [PHONE],
+    sensor: { logIntervalS, logCapacity, clockDriftPpm: 0 },
   });
   const visits = events.filter(({ type }) => type === "visit");
   expect(text.match(/ downloads/g)).toHaveLength(visits.length);
@@ -123,6 +138,65 @@ describe("each record is stored once", () => {
       VISIT,
     ]));
 
+  test("when a transfer from a full log is abandoned after a change of interval", () =>
+    expectTrialToPass(
+      "kbeacon",
+      "constant",
+      60,
+      [
+        waitIntervals(60.03),
+        VISIT,
+        setLogInterval(300),
+        waitIntervals(75.78),
+        abandonVisit(100),
+      ],
+      130,
+    ));
+
+  test("when a count from zero is set along with its interval", () =>
+    expectTrialToPass("kbeacon", "varied", 60, [
+      interruptBattery(60),
+      waitIntervals(2.5),
+      VISIT,
+      setLogInterval(HOUR_SECONDS),
+      setClock(290),
+      waitIntervals(8.98),
+      VISIT,
+    ]));
+
+  test("when a phone that is a day ahead reverses the order of two downloads", () =>
+    expectTrialToPass("reference", "constant", 300, [
+      waitIntervals(22.68),
+      { ...abandonVisit(9), phoneClockOffsetS: 86_430 },
+      waitIntervals(19.9),
+      { ...VISIT, phone: 1 },
+      RESTORE_BACKUP,
+    ]));
+
+  test("when a wrong phone suggests a restart of a clock that has been set", () =>
+    expectTrialToPass("xiaomi", "varied", HOUR_SECONDS, [
+      interruptBattery(60),
+      setClock(120),
+      { ...VISIT, phoneClockOffsetS: 864_030 },
+      VISIT,
+    ]));
+
+  test("when a count from zero repeats an erased one, and restarts before it is read", () =>
+    expectTrialToPass("kbeacon", "constant", 60, [
+      waitIntervals(23.83),
+      interruptBattery(2856),
+      VISIT,
+      waitIntervals(23.9),
+      VISIT,
+      interruptBattery(45_541),
+      ERASE_LOG,
+      waitIntervals(18.8),
+      VISIT,
+      waitIntervals(17.35),
+      interruptBattery(49),
+      VISIT,
+    ]));
+
   test.each([
     ["govee", 60],
     ["thermobeacon", 600],
@@ -150,7 +224,7 @@ describe("each record is at its true time or marked", () => {
       waitIntervals(4),
       VISIT,
       waitIntervals(5.9),
-      { type: "setInterval", intervalS: 900 },
+      setLogInterval(900),
       setClock(2 * HOUR_SECONDS),
       waitIntervals(1.4),
       VISIT,
@@ -181,7 +255,7 @@ describe("each record is at its true time or marked", () => {
     expectTrialToPass("kbeacon", "varied", 60, [
       interruptBattery(60),
       waitIntervals(4.5),
-      { type: "setInterval", intervalS: 900 },
+      setLogInterval(900),
       interruptBattery(HOUR_SECONDS),
       waitIntervals(9.5),
       VISIT,
@@ -190,7 +264,7 @@ describe("each record is at its true time or marked", () => {
   test("when the only reading before an outage is that of an empty, deleted history", () =>
     expectTrialToPass("pvvx", "varied", 1800, [
       VISIT,
-      { type: "deleteHistory", phone: 0 },
+      DELETE_HISTORY,
       waitIntervals(9.23),
       interruptBattery(118),
       setClock(0),
@@ -205,8 +279,67 @@ describe("each record is at its true time or marked", () => {
       setClock(-1500),
       waitIntervals(18),
       setClock(120),
-      { type: "deleteHistory", phone: 0 },
+      DELETE_HISTORY,
       VISIT,
+    ]));
+
+  test("when an overwritten setting back repeats the stamps of a deleted history", () =>
+    expectTrialToPass(
+      "kbeacon",
+      "varied",
+      60,
+      [
+        waitIntervals(50),
+        VISIT,
+        waitIntervals(6),
+        setClock(-1500),
+        waitIntervals(40),
+        setClock(0),
+        DELETE_HISTORY,
+        VISIT,
+      ],
+      40,
+    ));
+
+  test("when a short step undoes a setting among missing records", () =>
+    expectTrialToPass(
+      "reference",
+      "varied",
+      HOUR_SECONDS,
+      [
+        waitIntervals(12.4),
+        VISIT,
+        setClock(1500),
+        waitIntervals(6),
+        setClock(120),
+        waitIntervals(22.31),
+        VISIT,
+      ],
+      28,
+    ));
+
+  test("when a stopping clock restarts with an empty log, and then stops", () =>
+    expectTrialToPass("pvvx", "varied", 600, [
+      VISIT,
+      interruptBattery(107),
+      waitIntervals(13.35),
+      interruptBattery(129_385),
+      VISIT,
+    ]));
+
+  test("when a transfer is abandoned before the setting that an outage undid", () =>
+    expectTrialToPass("pvvx", "varied", 1800, [
+      waitIntervals(14.5),
+      VISIT,
+      waitIntervals(5),
+      setClock(5100),
+      waitIntervals(2.83),
+      interruptBattery(4500),
+      waitIntervals(3.43),
+      VISIT,
+      DELETE_HISTORY,
+      waitIntervals(14.9),
+      abandonVisit(19),
     ]));
 
   test("when a clock that is read to the nearest interval is just over five minutes slow", () =>
@@ -225,3 +358,22 @@ describe("each record is at its true time or marked", () => {
       VISIT,
     ]));
 });
+
+test("nothing is marked when records of a longer interval are deleted and overwritten", () =>
+  expectTrialToPass(
+    "pvvx",
+    "varied",
+    600,
+    [
+      waitIntervals(5.07),
+      VISIT,
+      waitIntervals(23),
+      setLogInterval(60),
+      VISIT,
+      waitIntervals(13.13),
+      DELETE_HISTORY,
+      waitIntervals(18.98),
+      VISIT,
+    ],
+    34,
+  ));
