@@ -1,3 +1,4 @@
+import { rollup, sort } from "d3-array";
 import { findNewestPosition, listAlignments } from "./clocklessAlignments";
 import {
   compareOverlap,
@@ -14,9 +15,20 @@ const SEARCHED_RECORD_COUNT = 100_000;
 const MIN_EVIDENCE_BITS = 13;
 const PATTERN_LENGTH = 64;
 const MAX_MATCH_COUNT = 30;
-function readRecordsUpTo(reader: LogReader, position: number, count: number) {
+
+/** Resolves to each record once, in order. A log that was just joined still holds some twice. */
+async function readRecordsUpTo(
+  reader: LogReader,
+  position: number,
+  count: number,
+) {
   const from = position - count * computeMeanStep(reader.log);
-  return reader.readRange({ from, to: position + 1 });
+  const recordsByPosition = rollup(
+    await reader.readRange({ from, to: position + 1 }),
+    ([record]) => record,
+    (record) => record.position,
+  );
+  return sort(recordsByPosition.values(), (record) => record.position);
 }
 
 /** Finds the records of `target` that end the same values as those of `source` up to `position`. */

@@ -43,8 +43,10 @@ function matchesElapsedTime(pair: LogPair, offset: number): boolean {
   const { earlier, later } = pair;
   const before = getLatestReading(earlier.log);
   const after = getLatestReading(later.log);
+  // A deleted history has no records that could show its step.
+  const { log } = earlier.log.segments.length > 0 ? earlier : later;
   const expectedCount =
-    (after.sensorTime - before.sensorTime) / computeMeanStep(earlier.log);
+    (after.sensorTime - before.sensorTime) / computeMeanStep(log);
   const count = after.position + offset - before.position;
   return doOffsetsAgree(before, after) && Math.abs(count - expectedCount) <= 1;
 }

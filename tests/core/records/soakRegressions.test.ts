@@ -50,6 +50,30 @@ async function expectTrialToPass(
 }
 
 describe("each record is stored once", () => {
+  test("when a download that needs repeats follows that of a wrong phone", () =>
+    expectTrialToPass(
+      "govee",
+      "varied",
+      60,
+      [
+        waitIntervals(1239.49),
+        { ...VISIT, phoneClockOffsetS: -86_430 },
+        {
+          ...VISIT,
+          faultyAttempts: [
+            {
+              faults: {
+                truncateFrames: [3],
+                dropFrames: [11],
+                repeatFrames: [2],
+              },
+            },
+          ],
+        },
+      ],
+      35,
+    ));
+
   test("when a flat log is set back, erased, and shorter than before", () =>
     expectTrialToPass("kbeacon", "constant", 300, [
       waitIntervals(22.5),
@@ -209,6 +233,17 @@ describe("each record is stored once", () => {
 });
 
 describe("each record is at its true time or marked", () => {
+  test("when a history is deleted after the download that showed an outage", () =>
+    expectTrialToPass("pvvx", "varied", 1800, [
+      waitIntervals(18.93),
+      VISIT,
+      interruptBattery(177_972),
+      VISIT,
+      DELETE_HISTORY,
+      waitIntervals(10.03),
+      VISIT,
+    ]));
+
   test("when a clock is set just after a retried download, and set back later", () =>
     expectTrialToPass("reference", "varied", HOUR_SECONDS, [
       waitIntervals(8.4),
