@@ -3,6 +3,8 @@ import { defineConfig } from "@playwright/test";
 import { getLaunchOptions, PHONE_CONTEXT } from "./tests/support/browser";
 
 const MAX_WORKER_COUNT = 4;
+/** A test changes screens so quickly that a scan can wait 30 s for Android's rate limit. */
+const STEP_TIMEOUT_MS = 60_000;
 
 export default defineConfig({
   fullyParallel: true,
@@ -10,12 +12,12 @@ export default defineConfig({
   workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   forbidOnly: true,
   reporter: "list",
-  timeout: 180_000,
-  expect: { timeout: 30_000 },
+  timeout: 300_000,
+  expect: { timeout: STEP_TIMEOUT_MS },
   use: {
     ...PHONE_CONTEXT,
     launchOptions: getLaunchOptions(),
-    actionTimeout: 30_000,
+    actionTimeout: STEP_TIMEOUT_MS,
     screenshot: "only-on-failure",
   },
   projects: [
