@@ -16,7 +16,7 @@ const LAYERS = [
 const APP_DIRECTORIES = LAYERS.flat();
 const APP_FILES = [
   "index.ts",
-  ...APP_DIRECTORIES.map((directory) => `${directory}/**`),
+  ...APP_DIRECTORIES.map((directory) => `${directory}/**/*.{ts,tsx}`),
 ];
 
 /** Inside service/, each entry may import only those after it. */
