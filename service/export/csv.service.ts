@@ -4,6 +4,7 @@ import {
   getSensorQueue,
   readPendingQueues,
 } from "@/service/database/job.queries";
+import { readPlaceState } from "@/service/logbook/logbookStore";
 import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
 import { listSources } from "@/service/placeHistory/placeSources";
 import { countSourceRecords } from "@/service/placeHistory/placeStatistics";
@@ -70,10 +71,8 @@ export function createCsvService(storage: StorageContext, files: FileService) {
     span: TimeSpan,
   ): Promise<boolean> {
     for (const placeId of placeIds) {
-      const evidence = await placeReader.readRecords(
-        placeId,
-        span,
-        (sql, place) => readPlaceEvidence(sql, place.state, span),
+      const evidence = await database.runRead(async (sql) =>
+        readPlaceEvidence(sql, await readPlaceState(sql, placeId), span),
       );
       if (hasDoubt(evidence)) return true;
     }

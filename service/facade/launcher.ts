@@ -6,6 +6,7 @@ import type { SalvageReport } from "@/types/common/recovery.types";
 import type { Services } from "@/types/platform/services.types";
 import { getErrorInfo, ignoreError } from "@/utils/async/appError";
 import { createObservable, exposeReadOnly } from "@/utils/async/observable";
+import { roundProgress } from "@/utils/async/progress";
 import { createFacade, type Facade } from ".";
 
 export type LaunchPhase = "upgrading" | "salvaging";
@@ -34,7 +35,7 @@ export function createLauncher(services: Services) {
   function reportProgress(phase: LaunchPhase) {
     let lastFraction: number | undefined;
     return (exactFraction: number) => {
-      const fraction = Math.floor(exactFraction * 100) / 100;
+      const fraction = roundProgress(exactFraction);
       if (fraction !== lastFraction)
         state.setValue({ status: "working", phase, fraction });
       lastFraction = fraction;

@@ -1,10 +1,10 @@
-import { extent, sum } from "d3-array";
+import { extent } from "d3-array";
 import type { CheckFigures } from "@/types/place/check.types";
 import type { PendingCheck, Verdict } from "@/types/place/verdict.types";
 import type { Readout, RoundCheck } from "@/types/round/round.types";
 import type { Quantity } from "@/types/sensor/measurement.types";
 import { findExceededLimit } from "@/utils/sensor/limits";
-import { unionSpans } from "@/utils/time/spanSet";
+import { sumSpanSeconds, unionSpans } from "@/utils/time/spanSet";
 
 function findNewestDoubt(
   { reasons }: Verdict,
@@ -57,10 +57,7 @@ export function buildCheck(
       durationSeconds: longestExcursion.durationSeconds,
     },
     excursionTotals: verdict.excursionTotals,
-    unknownSeconds: sum(
-      unionSpans(verdict.reasons),
-      ({ from, to }) => to + 1 - from,
-    ),
+    unknownSeconds: sumSpanSeconds(unionSpans(verdict.reasons)),
     doubts: {
       uncertainSpans: findNewestDoubt(verdict, "uncertainTime"),
       setAsideSpans: findNewestDoubt(verdict, "setAside"),

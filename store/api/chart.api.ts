@@ -12,21 +12,17 @@ import type {
 import type { PlaceId } from "@/types/place/place.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { baseApi } from "./base.api";
-import { buildPlaceTag, providePlaceTag, type SpanQuery } from "./history.api";
+import {
+  providePlaceTag,
+  providePlaceTags,
+  type SpanQuery,
+} from "./history.api";
 
 const PREVIEW_EXCURSION_COUNT = 3;
 
 interface ChartQuery {
   placeIds: PlaceId[];
   span: TimeSpan;
-}
-
-function providePlaceTags(
-  _result: unknown,
-  _error: unknown,
-  { placeIds }: ChartQuery,
-) {
-  return placeIds.map(buildPlaceTag);
 }
 
 export const chartApi = baseApi.injectEndpoints({

@@ -1,6 +1,6 @@
 import type { CsvRequest, ExportPreview } from "@/types/export/export.types";
 import { baseApi } from "./base.api";
-import { buildPlaceTag } from "./history.api";
+import { providePlaceTags } from "./history.api";
 
 export const exportApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -12,8 +12,7 @@ export const exportApi = baseApi.injectEndpoints({
         ({ placeIds, span }) =>
         (facade) =>
           facade.csv.previewExport(placeIds, span),
-      providesTags: (_result, _error, { placeIds }) =>
-        placeIds.map(buildPlaceTag),
+      providesTags: providePlaceTags,
     }),
   }),
 });

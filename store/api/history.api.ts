@@ -14,7 +14,7 @@ export interface SpanQuery {
   span: TimeSpan;
 }
 
-export function buildPlaceTag(placeId: PlaceId) {
+function buildPlaceTag(placeId: PlaceId) {
   return { type: "Place", id: placeId } as const;
 }
 
@@ -24,6 +24,14 @@ export function providePlaceTag(
   { placeId }: { placeId: PlaceId },
 ) {
   return [buildPlaceTag(placeId)];
+}
+
+export function providePlaceTags(
+  _result: unknown,
+  _error: unknown,
+  { placeIds }: { placeIds: PlaceId[] },
+) {
+  return placeIds.map(buildPlaceTag);
 }
 
 function buildHistoryTag(sensorId: number) {

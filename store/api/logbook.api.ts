@@ -7,6 +7,7 @@ import type {
 import type { PlaceId } from "@/types/place/place.types";
 import type { DeletableHistory } from "@/types/place/source.types";
 import { baseApi } from "./base.api";
+import { providePlaceTag } from "./history.api";
 
 /** A dialog reads these once, on opening. They have no tags, so that its text stays while its own change is applied. */
 const READ_ONCE = { keepUnusedDataFor: 0 };
@@ -21,9 +22,7 @@ export const logbookApi = baseApi.injectEndpoints({
         ({ placeId, ...filter }) =>
         (facade) =>
           facade.logbook.readItems(placeId, ALL_TIME, filter),
-      providesTags: (_result, _error, { placeId }) => [
-        { type: "Place", id: placeId },
-      ],
+      providesTags: providePlaceTag,
     }),
     previewChange: build.query<ChangePreview, PlaceChange>({
       ...READ_ONCE,
