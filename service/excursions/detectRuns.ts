@@ -1,5 +1,7 @@
 import { DAY_SECONDS } from "@/constants/time";
+import { readRunSpan } from "@/service/database/limitRun.queries";
 import { readRefinedPlaceBuckets } from "@/service/placeHistory/placeBuckets";
+import { getRecordBounds } from "@/service/placeHistory/placeSources";
 import { filterInUse } from "@/service/placeHistory/placeUse";
 import type { LimitRun } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -7,7 +9,7 @@ import type { LimitPeriod } from "@/types/place/place.types";
 import type { PlaceHistory } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { clipSpans } from "@/utils/time/spanSet";
-import { alignSpan } from "@/utils/time/timeSpan";
+import { alignSpan, mergeSpans } from "@/utils/time/timeSpan";
 import { convertBucketsToRuns, isMixedBucket, joinRuns } from "./limitRuns";
 
 const MAX_WINDOW_SECONDS = 92 * DAY_SECONDS;
@@ -33,13 +35,16 @@ export async function detectRuns(
   );
 }
 
-/** Returns the first part of `span` that can be searched in bounded time. Time outside `dataBounds` costs nothing. */
+/** Returns the first part of `span` that can be searched in bounded time. Time without records or runs costs nothing. */
 export async function chooseWindow(
   sql: SqlConnection,
   place: PlaceHistory,
   span: TimeSpan,
-  dataBounds: TimeSpan | null,
 ): Promise<TimeSpan> {
+  const dataBounds = mergeSpans(
+    getRecordBounds(place),
+    await readRunSpan(sql, place.state.id),
+  );
   if (!dataBounds) return span;
   const { from } = span;
   const latestEnd = Math.max(from, dataBounds.from) + MAX_WINDOW_SECONDS;

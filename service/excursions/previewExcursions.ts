@@ -1,16 +1,11 @@
 import { DAY_SECONDS } from "@/constants/time";
 import { readExcursions } from "@/service/database/excursion.queries";
-import { readRunSpan } from "@/service/database/limitRun.queries";
-import {
-  getRecordBounds,
-  readPlaceHistory,
-} from "@/service/placeHistory/placeSources";
+import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { ExcursionDelta } from "@/types/place/change.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { Database } from "@/types/platform/database.types";
 import { unionSpans, widenSpan } from "@/utils/time/spanSet";
-import { mergeSpans } from "@/utils/time/timeSpan";
 import { chooseWindow, detectRuns } from "./detectRuns";
 import { ExcursionCounter } from "./ExcursionCounter";
 
@@ -29,16 +24,7 @@ async function compareSpan(
   );
   for (let { from } = span; from <= span.to;) {
     from = await database.runRead(async (sql) => {
-      const dataBounds = mergeSpans(
-        getRecordBounds(place),
-        await readRunSpan(sql, state.id),
-      );
-      const window = await chooseWindow(
-        sql,
-        place,
-        { from, to: span.to },
-        dataBounds,
-      );
+      const window = await chooseWindow(sql, place, { from, to: span.to });
       const stored = await readExcursions(sql, state, window, {});
       counter.addStoredExcursions(
         stored.filter(

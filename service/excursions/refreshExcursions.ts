@@ -3,7 +3,6 @@ import { MAX_STEP_SECONDS } from "@/constants/history";
 import { MAX_DELAY_SECONDS } from "@/constants/places";
 import {
   insertRuns,
-  readRunSpan,
   takeRuns,
   updateNoteFlags,
 } from "@/service/database/limitRun.queries";
@@ -12,16 +11,13 @@ import {
   writeStaleSpans,
 } from "@/service/database/placeOverview.queries";
 import { refreshBoundaryDays } from "@/service/placeHistory/placeBuckets";
-import {
-  getRecordBounds,
-  readPlaceHistory,
-} from "@/service/placeHistory/placeSources";
+import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import type { LimitRun } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { clipSpans, subtractSpans } from "@/utils/time/spanSet";
-import { getLocalDaySpan, mergeSpans } from "@/utils/time/timeSpan";
+import { getLocalDaySpan } from "@/utils/time/timeSpan";
 import { chooseWindow, detectRuns } from "./detectRuns";
 import { classifyRuns, joinRuns } from "./limitRuns";
 
@@ -83,11 +79,7 @@ export async function refreshNextWindow(
   const staleSpans = await readStaleSpans(sql, state.id);
   if (staleSpans.length === 0) return;
   const place = await readPlaceHistory(sql, state, staleSpans[0]);
-  const dataBounds = mergeSpans(
-    getRecordBounds(place),
-    await readRunSpan(sql, state.id),
-  );
-  const window = await chooseWindow(sql, place, staleSpans[0], dataBounds);
+  const window = await chooseWindow(sql, place, staleSpans[0]);
 
   await refreshBoundaryDays(sql, place, window);
   const cutOffSpans = await refreshRuns(sql, state, window);
