@@ -12,10 +12,7 @@ import {
 } from "@/service/placeHistory/historyView";
 import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import { readDayStatistics } from "@/service/placeHistory/placeStatistics";
-import {
-  readDeletableHistories,
-  readSourceSummaries,
-} from "@/service/placeHistory/sourceSummaries";
+import { readDeletableHistories } from "@/service/placeHistory/sourceSummaries";
 import type { StorageContext } from "@/service/storageContext";
 import { readPendingCheck } from "@/service/verdict/checkFigures";
 import { readVerdict } from "@/service/verdict/readVerdict";
@@ -45,11 +42,6 @@ export function createHistoryService({
     readNearestRecord: (placeId: PlaceId, span: TimeSpan, time: UnixSeconds) =>
       readRecords(placeId, span, (sql, place) =>
         readNearestRecord(sql, place, span, time),
-      ),
-
-    readSources: (placeId: PlaceId, span: TimeSpan) =>
-      readRecords(placeId, span, (sql, place) =>
-        readSourceSummaries(sql, place, span),
       ),
 
     readDeletableHistories: (placeId: PlaceId) =>
