@@ -6,15 +6,30 @@ import { hasDate } from "./rowKinds";
 import {
   CALENDAR_WORDS,
   HUMIDITY_WORDS,
+  NON_DEVICE_NUMBER_WORDS,
   NON_READING_WORDS,
   STATUS_WORDS,
   TEMPERATURE_WORDS,
+  UNIT_COLUMN_WORDS,
 } from "./vocabulary";
 
 /** A negative or fractional number, or a percentage. A short unit may follow. */
 const MEASUREMENT_PATTERN = /^(-\d+([.,]\d+)?|\d+[.,]\d+|\d+ ?%)\D{0,6}$/;
 const INTEGER_PATTERN = /^\d+$/;
-const QUANTITY_WORDS = [TEMPERATURE_WORDS, HUMIDITY_WORDS, NON_READING_WORDS];
+const QUANTITY_WORDS = [
+  TEMPERATURE_WORDS,
+  HUMIDITY_WORDS,
+  NON_READING_WORDS,
+  NON_DEVICE_NUMBER_WORDS,
+];
+
+/** A "unit" that holds whole numbers is an appliance. */
+function namesQuantity(words: string): boolean {
+  return (
+    !UNIT_COLUMN_WORDS.test(words) &&
+    QUANTITY_WORDS.some((pattern) => pattern.test(words))
+  );
+}
 
 function createCandidate({
   index,
@@ -31,7 +46,7 @@ function createCandidate({
   const isInteger = cells.every((cell) => INTEGER_PATTERN.test(cell));
   const isMeasurement =
     cells.some((cell) => MEASUREMENT_PATTERN.test(cell)) ||
-    (isInteger && QUANTITY_WORDS.some((pattern) => pattern.test(words)));
+    (isInteger && namesQuantity(words));
   if (isTime || isMeasurement) return null;
   return {
     index,

@@ -116,8 +116,13 @@ export const DEVICE_COLUMN_NAME = new RegExp(
 /** Marks a column that describes a row's condition. */
 export const STATUS_WORDS = compileWords(
   "status|state|flags?|\\S*alarm\\S*|alert\\S*|events?|type|mode|quality|conditions?|weather|wind|direction",
-  "door|motion|count(er)?|batt\\S*|signal|units?|comments?|notes?|remarks?|mark(ed|er)?",
+  "door|motion|count(er)?|batt\\S*|signal|comments?|notes?|remarks?|mark(ed|er)?",
   "zustand|ereignis|typ|t.r|kommentar|bemerkung|.tat|statut|commentaire|estado|tipo|comentario",
+);
+
+/** Marks a column whose whole numbers can stay equal for many rows without numbering a device. */
+export const NON_DEVICE_NUMBER_WORDS = compileWords(
+  "page|seite|p.gina|pressure|\\S*druck|pression|presi.n|mbar|co 2|t?voc|pm \\d+|aqi|light|vbat|mv",
 );
 
 export const STATUS_VALUE =

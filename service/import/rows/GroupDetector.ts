@@ -15,6 +15,9 @@ const MIN_INTERLEAVED_FRACTION = 0.2;
 const SMOOTHNESS_FACTOR = 3;
 /** 1 °C. A smaller step between groups can be one sensor's resolution. */
 const MIN_JUMP = 100;
+/** A number that returns after shorter runs than this, on average, is a measurement or a state. */
+const MIN_BLOCK_ROW_COUNT = 20;
+const FLAG_VALUES = ["0", "1"];
 
 /** The rows that share a value. The fields describe the latest of them. */
 interface Group {
@@ -63,7 +66,16 @@ export class GroupDetector {
     );
   }
 
-  /** Names that repeat are reason enough to ask. Numbers need separate runs or series, and statuses separate series. */
+  /** True when the groups follow each other in time. A flag that returns to its earlier value does not count. */
+  private get hasConsecutiveBlocks(): boolean {
+    const { groups, returnCount, rowCount } = this;
+    if (returnCount === 0) return true;
+    const isFlag = [...groups.keys()].every((key) => FLAG_VALUES.includes(key));
+    const runCount = groups.size + returnCount;
+    return !isFlag && rowCount / runCount >= MIN_BLOCK_ROW_COUNT;
+  }
+
+  /** Names that repeat are reason enough to ask. Without separate series, numbers need blocks and statuses separate runs. */
   get mayNameDevices(): boolean {
     const { size } = this.groups;
     if (
@@ -75,11 +87,10 @@ export class GroupDetector {
       .map(normalizeWords)
       .filter((value) => !STATUS_VALUE.test(value));
     if (values.length === 0) return false;
+    if (this.hasSeparateSeries) return true;
+    if (this.candidate.isStatus) return this.hasSeparateRuns;
     const hasNames = values.some((value) => /\D/.test(value));
-    return (
-      this.hasSeparateSeries ||
-      (!this.candidate.isStatus && (hasNames || this.hasSeparateRuns))
-    );
+    return hasNames || this.hasConsecutiveBlocks;
   }
 
   describeColumn(): GroupColumn {

@@ -86,10 +86,29 @@ describe("two names that follow each other in time", () => {
   });
 });
 
-test("two numbers that follow each other at different temperatures are asked about", async () => {
-  const lines = buildLines("Enhet", [
-    ...buildDeviceRows("17", 4),
-    ...buildDeviceRows("23", -18, { offsetSeconds: 86_400 }),
+test.each([
+  ["Enhet", ["17", "23"]],
+  ["Enhet", ["0", "1"]],
+  ["Enhet", ["17", "23", "17"]],
+  ["Unit", ["1", "2"]],
+  ["Unit", ["Left", "Right"]],
+])(
+  "a column %s is asked about when %j follow each other at one temperature",
+  async (name, labels) => {
+    const rows = labels.flatMap((label, index) =>
+      buildDeviceRows(label, 4, { offsetSeconds: index * ROW_COUNT * 300 }),
+    );
+    expect(await inspectLog(buildLines(name, rows))).toMatchObject({
+      questions: ["deviceColumn"],
+      doubtfulColumn: { name },
+    });
+  },
+);
+
+test("a column named like a status is asked about when the temperature jumps between its values", async () => {
+  const lines = buildLines("Type", [
+    ...buildDeviceRows("Fridge", 4),
+    ...buildDeviceRows("Freezer", -18, { offsetSeconds: 86_400 }),
   ]);
   expect((await inspectLog(lines)).questions).toEqual(["deviceColumn"]);
 });
@@ -110,6 +129,8 @@ test.each([
   ["Compressor", (index) => Math.floor(index / 6) % 2],
   ["PM2.5", (index) => Math.round(5 + 3 * Math.sin(index ** 2))],
   ["Page", (index) => Math.floor(index / 50)],
+  ["Defrost", (index) => Math.floor(index / 50) % 2],
+  ["Pressure", (index) => 1012 + Math.floor(index / 50)],
   ["Weekday", (index) => (index < 100 ? "Tue" : "Wed")],
   ["Reference", (index) => `row-${index}`],
 ])("one sensor's column %s raises no question", async (name, getCell) => {
