@@ -12,7 +12,7 @@ import type { Database, SqlConnection } from "@/types/platform/database.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { AppError } from "@/utils/async/appError";
 import { createObservable } from "@/utils/async/observable";
-import { getOwnPlaceId } from "@/utils/place/placeId";
+import { getOwnPlaceId, parseOwnPlaceId } from "@/utils/place/placeId";
 import { sortByName } from "@/utils/sensor/sensorLookup";
 import { describePlace } from "./describePlace";
 import { EMPTY_FIGURES } from "./placeFigures";
@@ -127,6 +127,7 @@ export class PlaceRegistry {
       ? [
           ...this.listPlacesOfSensors([...this.sensors.keys()]),
           ...this.logbook.places.keys(),
+          ...this.figures.keys(),
           ...this.placesById.keys(),
         ]
       : [
@@ -142,18 +143,29 @@ export class PlaceRegistry {
     if (!this.isRefreshing) void this.refreshStalePlaces();
   }
 
+  /** A standby place lapses when the move that led to it is withdrawn, unless something was written about it. */
+  private isLapsedStandby(placeId: PlaceId): boolean {
+    return (
+      (parseOwnPlaceId(placeId)?.index ?? 0) > 0 &&
+      !this.logbook.places.has(placeId) &&
+      !this.getFigures(placeId).hasOnlyEntries
+    );
+  }
+
   private publishPlaces(placeIds: PlaceId[]): void {
     let hasChanges = false;
     for (const placeId of new Set(placeIds)) {
       const previous = this.placesById.get(placeId);
       const place = copyWithStructuralSharing(
         previous,
-        describePlace(
-          this.logbook,
-          this.sensors,
-          placeId,
-          this.getFigures(placeId),
-        ),
+        this.isLapsedStandby(placeId)
+          ? undefined
+          : describePlace(
+              this.logbook,
+              this.sensors,
+              placeId,
+              this.getFigures(placeId),
+            ),
       );
       hasChanges ||= place !== previous;
       if (place) this.placesById.set(placeId, place);

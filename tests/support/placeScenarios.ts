@@ -4,28 +4,43 @@ import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { createRandom } from "@/dev/simulator/random";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 import { createBackup, restoreText } from "./backupFixtures";
+import { buildLogLines, importFile } from "./importFixtures";
 import { accessPlace, addLogger } from "./placeFixtures";
 import { launchApp } from "./testApp";
 import { skipTime } from "./virtualTime";
 
 const LOGGER_NAMES = ["A", "B", "C"];
-const STEP_COUNT = 36;
+const STEP_COUNT = 44;
+const USUAL_VALUES = [5, 50];
+/** Each is `[°C, %]`, or null for missing records. */
+const EPISODE_VALUES = [
+  [9, 50],
+  [9, 50],
+  [9, 50],
+  [9, 80],
+  [12, 50],
+  [1, 50],
+  [5, 80],
+  [5, 20],
+  [null, 50],
+  [5, null],
+  null,
+];
 
-/** Mostly 5 °C, with short and long episodes that are warm, cold, without a value or without records. */
+/** Mostly 5 °C, with short and long episodes that are beyond a limit, without a value or without records. */
 function generateLog(random, from, to, stepSeconds) {
   const rows = [];
+  const hasHumidity = random.getNumber() < 0.8;
   const episodeChance = random.pickItem([0.001, 0.01, 0.2]);
   for (let time = from + random.pickInteger(stepSeconds); time < to;) {
     const isEpisode = random.getNumber() < episodeChance;
-    const celsius = isEpisode
-      ? random.pickItem([9, 9, 9, 9, 12, 1, null, undefined])
-      : 5;
+    const values = isEpisode ? random.pickItem(EPISODE_VALUES) : USUAL_VALUES;
     for (
       let count = isEpisode ? random.pickItem([1, 1, 1, 1, 1, 2, 2, 7, 60]) : 1;
       count > 0;
       count--, time += stepSeconds
     )
-      if (celsius !== undefined) rows.push([time, celsius, 50]);
+      if (values) rows.push([time, values[0], hasHumidity ? values[1] : null]);
   }
   return rows;
 }
@@ -62,6 +77,7 @@ export async function runScenario(seed) {
   const getNumber = createRandom(seed);
   const pickInteger = (count) => Math.floor(getNumber() * count);
   const pickItem = (items) => items[pickInteger(items.length)];
+  const random = { getNumber, pickInteger, pickItem };
   const [dayCount, stepSeconds] = pickItem([
     [6, 900],
     [6, 900],
@@ -73,7 +89,7 @@ export async function runScenario(seed) {
     startTime + pickInteger(getCurrentTime() - startTime);
   const logs = LOGGER_NAMES.map(() =>
     generateLog(
-      { getNumber, pickInteger, pickItem },
+      random,
       startTime,
       getCurrentTime() + 10 * DAY_SECONDS,
       stepSeconds,
@@ -127,6 +143,8 @@ export async function runScenario(seed) {
     const [kind, value] = pickItem([
       ...[800, 800, 1000, null].map((high) => ["temperatureHigh", high]),
       ["temperatureLow", 200],
+      ["humidityHigh", 7000],
+      ["humidityLow", pickItem([3000, null])],
     ]);
     const from = pickItem([undefined, undefined, pickPastTime()]);
     const delays = { [kind]: pickItem([0, stepSeconds, 2 * stepSeconds]) };
@@ -145,9 +163,41 @@ export async function runScenario(seed) {
     return applyChange(
       phone,
       { ...place, key: name ?? place.key },
-      { type: "move", sensorId, destination: name ? { name } : place.id, from },
+      {
+        type: "move",
+        sensorId,
+        destination: name ? { name } : place.id,
+        from,
+        replacedSensorDestination: pickItem(["home", "standby", "swap"]),
+      },
       from,
     );
+  }
+
+  async function removeSensor(phone, place) {
+    const { sensorId } = place.getOverview();
+    const from = pickPastTime();
+    const destination = pickItem(["home", "standby"]);
+    if (sensorId !== null)
+      await applyChange(
+        phone,
+        place,
+        { type: "removal", sensorId, from, destination },
+        from,
+      );
+  }
+
+  async function importLog(phone, place) {
+    const from = pickPastTime();
+    const to = Math.min(getCurrentTime(), from + 200 * stepSeconds);
+    const rows = generateLog(
+      random,
+      from,
+      to,
+      stepSeconds * pickItem([0.5, 1, 2]),
+    ).filter(([time, celsius]) => time <= to && celsius !== null);
+    if (rows.length > 0)
+      await importFile(phone, buildLogLines(rows), [place.id]);
   }
 
   function markNotInUse(phone, place) {
@@ -204,7 +254,12 @@ export async function runScenario(seed) {
     changeLimit,
     changeLimit,
     changeLimit,
+    changeLimit,
     moveSensor,
+    moveSensor,
+    removeSensor,
+    importLog,
+    importLog,
     markNotInUse,
     noteExcursion,
     noteExcursion,

@@ -1,6 +1,13 @@
 // The rules for places, written plainly over raw rows. It shares no logic with the app.
-import { groups, sum } from "d3-array";
+import { groups, sort, sum } from "d3-array";
 import { addDurations } from "./referenceDurations";
+
+const LIMIT_KINDS = [
+  "humidityHigh",
+  "humidityLow",
+  "temperatureHigh",
+  "temperatureLow",
+];
 
 function isActive(entry, entries) {
   return !entries.some(
@@ -13,19 +20,33 @@ function isActive(entry, entries) {
 
 function locateSensors(entries, sensorIds, time) {
   const places = new Map(sensorIds.map((id) => [id, `sensor:${id}:0`]));
+  function findFreeOwnPlace(sensorId, kind) {
+    let index = kind === "home" ? 0 : 1;
+    while ([...places.values()].includes(`sensor:${sensorId}:${index}`))
+      index++;
+    return `sensor:${sensorId}:${index}`;
+  }
   const moves = entries.filter(
-    ({ type, from }) => type === "move" && from <= time,
+    ({ type, from }) => (type === "move" || type === "removal") && from <= time,
   );
   for (const move of moves.sort((first, second) => first.from - second.from)) {
+    const { sensorId, placeId } = move;
+    const originId = places.get(sensorId);
+    if (move.type === "removal") {
+      if (originId === placeId)
+        places.set(sensorId, findFreeOwnPlace(sensorId, move.destination));
+      continue;
+    }
     const replacedId = sensorIds.find(
-      (id) => id !== move.sensorId && places.get(id) === move.placeId,
+      (id) => id !== sensorId && places.get(id) === placeId,
     );
-    places.set(move.sensorId, move.placeId);
+    places.set(sensorId, placeId);
     if (replacedId === undefined) continue;
-    let index = 0;
-    while ([...places.values()].includes(`sensor:${replacedId}:${index}`))
-      index++;
-    places.set(replacedId, `sensor:${replacedId}:${index}`);
+    const kind = move.replacedSensorDestination;
+    places.set(
+      replacedId,
+      kind === "swap" ? originId : findFreeOwnPlace(replacedId, kind),
+    );
   }
   return places;
 }
@@ -44,14 +65,11 @@ function findLimit(placeEntries, kind, time) {
 
 function findRuns(readings, kind, getLimit) {
   const runs = [];
-  for (const { timestamp, temperature, endAt } of readings) {
+  const quantity = kind.replace(/High|Low/, "");
+  for (const { timestamp, endAt, [quantity]: value } of readings) {
     const limit = getLimit(kind, timestamp);
-    if (!limit || temperature === null) continue;
-    if (
-      kind === "temperatureHigh"
-        ? temperature <= limit.value
-        : temperature >= limit.value
-    )
+    if (!limit || value === null) continue;
+    if (kind.endsWith("High") ? value <= limit.value : value >= limit.value)
       continue;
     const last = runs.at(-1);
     if (last?.endAt === timestamp && last.limitValue === limit.value)
@@ -108,6 +126,24 @@ function isCoveredByNote(excursion, target) {
   );
 }
 
+/** Adds the file's records at whose time none of `records` stands. A record's source is in the place until `sourceEnd`. */
+function addFileRecords(records, fileRecords) {
+  const isCovered = (time) =>
+    records.some(
+      ({ timestamp, duration, sourceEnd }) =>
+        time >= timestamp && time < Math.min(timestamp + duration, sourceEnd),
+    );
+  const added = fileRecords
+    .filter(({ timestamp }) => !isCovered(timestamp))
+    .map((record) => ({
+      ...record,
+      sourceEnd:
+        records.find(({ timestamp }) => timestamp > record.timestamp)
+          ?.timestamp ?? Infinity,
+    }));
+  return sort([...records, ...added], ({ timestamp }) => timestamp);
+}
+
 /** Reads a phone's raw rows, and returns a function that works out one place from them. */
 export async function loadReference(sql) {
   const rows = await sql.queryRows(
@@ -117,17 +153,17 @@ export async function loadReference(sql) {
     .map(({ content }) => JSON.parse(content))
     .filter((entry, _index, all) => isActive(entry, all));
   const targets = await sql.queryRows("SELECT * FROM note_target");
-  const sensorIds = (await sql.queryRows("SELECT id FROM sensor")).map(
-    ({ id }) => id,
-  );
+  const sensorIds = (
+    await sql.queryRows("SELECT id FROM sensor WHERE kind = 'device'")
+  ).map(({ id }) => id);
   const recordRows = await sql.queryRows(
-    "SELECT sensor_id AS sensorId, timestamp, temperature FROM record",
+    "SELECT sensor_id AS sensorId, timestamp, temperature, humidity FROM record",
   );
   const records = groups(recordRows, (record) => record.sensorId)
     .flatMap(([, log]) => addDurations(log))
     .sort((first, second) => first.timestamp - second.timestamp);
   const eventTimes = entries
-    .filter(({ type }) => type === "move" || type === "notInUse")
+    .filter(({ type }) => ["move", "removal", "notInUse"].includes(type))
     .flatMap(({ from, to }) => (to ? [from, to + 1] : from))
     .sort((first, second) => first - second);
   const locations = [0, ...eventTimes].map((time) => ({
@@ -148,14 +184,14 @@ export async function loadReference(sql) {
         .findLast((location) => location.time <= time)
         .places.get(sensorId) === placeId;
 
-    function findEnd({ sensorId, timestamp, duration, nextAt }, next) {
-      const laterTimes = eventTimes.filter((time) => time > timestamp);
-      const useEnd = laterTimes.find((time) => !isInUse(time)) ?? Infinity;
-      const boundary = Math.min(
-        useEnd,
-        laterTimes.find((time) => !isHere(sensorId, time)) ?? Infinity,
-      );
-      if (nextAt && nextAt < boundary) return timestamp + duration;
+    const findEventAfter = (timestamp, isMatch) =>
+      eventTimes.find((time) => time > timestamp && isMatch(time)) ?? Infinity;
+
+    function findEnd({ timestamp, duration, nextAt, sourceEnd }, next) {
+      const useEnd = findEventAfter(timestamp, (time) => !isInUse(time));
+      const boundary = Math.min(useEnd, sourceEnd);
+      if (next && nextAt === next.timestamp && nextAt < boundary)
+        return timestamp + duration;
       const isUnbroken =
         next &&
         next.timestamp < useEnd &&
@@ -166,9 +202,23 @@ export async function loadReference(sql) {
         : Math.min(timestamp + duration, boundary);
     }
 
-    const placeRecords = records.filter(({ sensorId, timestamp }) =>
-      isHere(sensorId, timestamp),
-    );
+    const logRecords = records
+      .filter(({ sensorId, timestamp }) => isHere(sensorId, timestamp))
+      .map((record) => ({
+        ...record,
+        sourceEnd: findEventAfter(
+          record.timestamp,
+          (time) => !isHere(record.sensorId, time),
+        ),
+      }));
+    const imports = placeEntries.filter(({ type }) => type === "import");
+    const placeRecords = imports
+      .map((entry) =>
+        records.filter(({ sensorId }) => sensorId === entry.sensorId),
+      )
+      .reduce(addFileRecords, logRecords);
+    const isImported = (sensorId) =>
+      imports.some((entry) => entry.sensorId === sensorId);
     const readings = placeRecords
       .map((record, index) => ({
         ...record,
@@ -178,8 +228,9 @@ export async function loadReference(sql) {
     const activeTargets = targets.filter((target) =>
       placeEntries.some(({ id }) => id === target.entry_id),
     );
-    const excursions = ["temperatureHigh", "temperatureLow"]
-      .flatMap((kind) => selectExcursions(findRuns(readings, kind, getLimit)))
+    const excursions = LIMIT_KINDS.flatMap((kind) =>
+      selectExcursions(findRuns(readings, kind, getLimit)),
+    )
       .sort((first, second) => first.firstAt - second.firstAt)
       .map((excursion) => ({
         ...excursion,
@@ -192,16 +243,19 @@ export async function loadReference(sql) {
       readings,
       excursions,
       isInUse,
-      /** True when a reading of the sensor that is here stands, even one taken before use began. */
-      isLogged: (time) =>
+      /** True when a reading of a file or of the sensor that is here stands, even one taken before use began. */
+      isLogged: (quantity, time) =>
         records.some(
-          ({ sensorId, timestamp, duration, temperature }) =>
+          ({ sensorId, timestamp, duration, [quantity]: value }) =>
             time >= timestamp &&
             time < timestamp + duration &&
-            temperature !== null &&
-            isHere(sensorId, time),
+            value !== null &&
+            (isHere(sensorId, time) || isImported(sensorId)),
         ),
-      getLimit,
+      hasLimit: (quantity, time) =>
+        Boolean(
+          getLimit(`${quantity}High`, time) ?? getLimit(`${quantity}Low`, time),
+        ),
     };
   };
 }

@@ -126,3 +126,43 @@ test("a backup restores after a recovery has lost a sensor that had only logbook
     { limits: FRIDGE_LIMITS },
   ]);
 });
+
+describe("a standby place whose sensor's removal is withdrawn", () => {
+  let app;
+  let fridge;
+  let standby;
+
+  beforeEach(async () => {
+    const launched = await launchFridge([
+      [hoursAgo(9), hoursAgo(2), undefined],
+    ]);
+    ({ app, fridge } = launched);
+    const sensorId = launched.sensor.id;
+    await fridge.applyChange({
+      type: "removal",
+      sensorId,
+      from: daysAgo(1),
+      destination: "standby",
+    });
+    standby = accessPlace(
+      app,
+      app.core.placeRegistry.getPlaceOfSensor(sensorId).id,
+    );
+  });
+
+  test("is no longer a place", async () => {
+    await fridge.withdrawEntry({ type: "removal" });
+
+    expect(standby.getOverview()).toBeUndefined();
+  });
+
+  test("stays in Saved Data after a restart if it has a note", async () => {
+    await standby.addNote((await standby.readVerdict()).reasons);
+    await fridge.withdrawEntry({ type: "removal" });
+
+    expect(listSavedNames(await app.restartApp())).toEqual([
+      "Fridge",
+      "Fridge (2)",
+    ]);
+  });
+});

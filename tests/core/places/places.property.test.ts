@@ -1,4 +1,4 @@
-import { max, min, range, sum } from "d3-array";
+import { max, min, range, sum, union } from "d3-array";
 import { ALL_TIME, DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { runScenario } from "@/tests/support/placeScenarios";
 import { loadReference } from "@/tests/support/referencePlaces";
@@ -11,10 +11,24 @@ import { getCurrentTime } from "@/utils/time/timeSpan";
 
 const SEEDS = range(1, 9);
 
+/** Lists the quantities that have both a value and a limit at some reading of the period. */
+function listLimitedQuantities({ readings, hasLimit }, { from, to }) {
+  return ["temperature", "humidity"].filter((quantity) =>
+    readings.some(
+      ({ timestamp, [quantity]: value }) =>
+        timestamp >= from &&
+        timestamp <= to &&
+        value !== null &&
+        hasLimit(quantity, timestamp),
+    ),
+  );
+}
+
 /** Tests the period's edges, the end of every reading, and every fourth minute. Only two hours after the last download are excused. */
 function findUnjudgedTimes(
-  { readings, isInUse, isLogged, getLimit },
+  { readings, isInUse, isLogged, hasLimit },
   { from, to },
+  quantity,
   lastDownloadAt,
 ) {
   const nearby = readings.filter(
@@ -24,12 +38,10 @@ function findUnjudgedTimes(
     const reading = nearby.find(
       ({ timestamp, endAt }) => time >= timestamp && time < endAt,
     );
-    return reading ? reading.temperature !== null : isLogged(time);
+    return reading ? reading[quantity] !== null : isLogged(quantity, time);
   };
   const isExcused = (time) =>
     time >= readings.at(-1).endAt && time <= lastDownloadAt + 2 * HOUR_SECONDS;
-  const isJudged = (time) =>
-    getLimit("temperatureHigh", time) || getLimit("temperatureLow", time);
   return [
     ...range(from, to, 240),
     ...nearby.map(({ endAt }) => endAt),
@@ -38,7 +50,7 @@ function findUnjudgedTimes(
     (time) =>
       time <= to &&
       isInUse(time) &&
-      !(isJudged(time) && (isMeasured(time) || isExcused(time))),
+      !(hasLimit(quantity, time) && (isMeasured(time) || isExcused(time))),
   );
 }
 
@@ -122,18 +134,22 @@ describe.each(SEEDS)("the scenario with seed %i", (seed) => {
   test("is never in range unless every moment in use was measured and judged", async () => {
     const unjudgedTimes = [];
     for (const { place, reference } of cases)
-      for (const period of scenario.periods)
-        if (
-          (await readVerdict(scenario.phones[0], place, period)).status ===
-          "inRange"
-        )
+      for (const period of scenario.periods) {
+        const verdict = await readVerdict(scenario.phones[0], place, period);
+        if (verdict.status !== "inRange") continue;
+        for (const quantity of union(
+          verdict.judgedQuantities,
+          listLimitedQuantities(reference, period),
+        ))
           unjudgedTimes.push(
             ...findUnjudgedTimes(
               reference,
               period,
+              quantity,
               place.getOverview().lastDownloadAt,
             ),
           );
+      }
     expect(unjudgedTimes).toEqual([]);
   });
 
