@@ -37,25 +37,20 @@ async function mergeSensor(
 }
 
 /** Ids are looked up by key in every transaction, because a scan can merge entries during a restore. */
-async function createScope(
+async function readSensorIdLookup(
   sql: SqlConnection,
   sensors: BackupSensor[],
-): Promise<SharedScope> {
+): Promise<SharedScope["getLocalSensorId"]> {
   const keysById = new Map(
     sensors.map(({ id, profile }) => [id, profile.deviceId]),
   );
   const owners = await readKeyOwners(sql, [...keysById.values()]);
   const localIdsByKey = new Map(owners.map((row) => [row.key, row.sensorId]));
-  return {
-    getLocalSensorId(idInFile) {
-      const sensorId = localIdsByKey.get(keysById.get(idInFile) ?? "");
-      if (!sensorId)
-        throw new AppError(
-          "backupDamaged",
-          `No sensor line has id=${idInFile}`,
-        );
-      return sensorId;
-    },
+  return (idInFile) => {
+    const sensorId = localIdsByKey.get(keysById.get(idInFile) ?? "");
+    if (!sensorId)
+      throw new AppError("backupDamaged", `No sensor line has id=${idInFile}`);
+    return sensorId;
   };
 }
 
@@ -69,6 +64,7 @@ export class BackupMerger {
 
   constructor(
     private readonly registry: SensorRegistry,
+    private readonly renumberEntry: SharedScope["renumberEntry"],
     private readonly onDatingProgress: (fraction: number) => void,
   ) {}
 
@@ -79,7 +75,10 @@ export class BackupMerger {
     await this.registry.updateSensors(async (sql) =>
       item.section.mergePage(
         sql,
-        await createScope(sql, this.sensors),
+        {
+          getLocalSensorId: await readSensorIdLookup(sql, this.sensors),
+          renumberEntry: this.renumberEntry,
+        },
         item.page,
       ),
     );
@@ -128,7 +127,7 @@ export class BackupMerger {
       throw new AppError("backupDamaged", "A page follows no sensor line");
     this.batch = [];
     await this.registry.updateSensors(async (sql) => {
-      const { getLocalSensorId } = await createScope(sql, [sensor]);
+      const getLocalSensorId = await readSensorIdLookup(sql, [sensor]);
       const sensorId = getLocalSensorId(sensor.id);
       for (const { section, page } of batch)
         await section.mergePage(sql, { sensorId }, page);

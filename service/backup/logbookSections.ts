@@ -2,8 +2,15 @@ import * as v from "valibot";
 import { LIMIT_KINDS } from "@/constants/limits";
 import { readEntryPage } from "@/service/database/logbook.queries";
 import { readTargetPage } from "@/service/database/noteTarget.queries";
-import { updateSensorKind } from "@/service/database/sensor.queries";
+import {
+  readSensorIds,
+  updateSensorKind,
+} from "@/service/database/sensor.queries";
 import { filterEntries } from "@/service/logbook/entryOrder";
+import {
+  mergeLogbookLoss,
+  readLogbookLosses,
+} from "@/service/logbook/logbookLoss";
 import { mergeEntries } from "@/service/logbook/logbookStore";
 import { mapSensorIds } from "@/service/logbook/sensorReferences";
 import { mergeTargets } from "@/service/notes/noteAnchors";
@@ -16,7 +23,10 @@ import {
   spanSchema,
 } from "@/utils/validation/logbookSchemas";
 import { recordAnchorSchema } from "@/utils/validation/logSchemas";
-import { nullableIntegerSchema } from "@/utils/validation/storedDataSchemas";
+import {
+  nullableIntegerSchema,
+  unsignedSchema,
+} from "@/utils/validation/storedDataSchemas";
 
 const ENTRY_PAGE_SIZE = 200;
 
@@ -33,6 +43,35 @@ const targetsSchema = v.array(
   }),
 );
 
+const lossesSchema = v.array(
+  v.object({ ...spanSchema.entries, sensorIds: v.array(unsignedSchema) }),
+);
+
+const LOSS_SECTION: SharedSection<v.InferOutput<typeof lossesSchema>, true> = {
+  type: "logbookLosses",
+  schema: lossesSchema,
+  async readPage(sql, _scope, isRead) {
+    const losses = isRead ? [] : await readLogbookLosses(sql);
+    if (losses.length === 0) return null;
+    const idsInFile = [
+      ...(await readSensorIds(sql, "device")),
+      ...(await readSensorIds(sql, "file")),
+    ];
+    const page = losses.map(({ sensorIds, ...span }) => ({
+      ...span,
+      sensorIds: idsInFile.filter((id) => sensorIds?.includes(id) ?? true),
+    }));
+    return { page, cursor: true };
+  },
+  async mergePage(sql, { getLocalSensorId }, page) {
+    for (const { sensorIds, ...span } of page)
+      await mergeLogbookLoss(sql, {
+        ...span,
+        sensorIds: sensorIds.map(getLocalSensorId),
+      });
+  },
+};
+
 const ENTRY_SECTION: SharedSection<LogbookEntry[], LogbookEntry> = {
   type: "entries",
   schema: v.array(entrySchema),
@@ -40,8 +79,10 @@ const ENTRY_SECTION: SharedSection<LogbookEntry[], LogbookEntry> = {
     const page = await readEntryPage(sql, cursor, ENTRY_PAGE_SIZE);
     return page.length > 0 ? { page, cursor: page[page.length - 1] } : null;
   },
-  async mergePage(sql, { getLocalSensorId }, page) {
-    const entries = page.map((entry) => mapSensorIds(entry, getLocalSensorId));
+  async mergePage(sql, { getLocalSensorId, renumberEntry }, page) {
+    const entries = page.map((entry) =>
+      mapSensorIds(renumberEntry(entry), getLocalSensorId),
+    );
     for (const { sensorId } of filterEntries(entries, "import"))
       await updateSensorKind(sql, sensorId, "file");
     await mergeEntries(sql, entries);
@@ -69,6 +110,7 @@ const NOTE_TARGET_SECTION: SharedSection<NoteTarget[], number> = {
 };
 
 export const LOGBOOK_SECTIONS: SharedSection[] = [
+  LOSS_SECTION,
   ENTRY_SECTION,
   NOTE_TARGET_SECTION,
 ];

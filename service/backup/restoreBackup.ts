@@ -1,5 +1,9 @@
 import { readRecordTotal } from "@/service/database/historyInfo.queries";
-import { narrowLogbookLoss } from "@/service/logbook/logbookLoss";
+import { narrowLogbookLosses } from "@/service/logbook/logbookLoss";
+import {
+  createEntryRenumberer,
+  renumberStoredEntries,
+} from "@/service/logbook/renumberEntries";
 import { discardStagedHistories } from "@/service/sensors/stagedHistories";
 import type { StorageContext } from "@/service/storageContext";
 import type { RestoreOutcome } from "@/types/backup/backup.types";
@@ -10,6 +14,7 @@ import {
   hasErrorCode,
   ignoreError,
 } from "@/utils/async/appError";
+import { getCurrentTime } from "@/utils/time/timeSpan";
 import { BackupMerger } from "./BackupMerger";
 import { inspectBackup } from "./inspectBackup";
 import { forEachBackupLine } from "./readBackup";
@@ -29,7 +34,14 @@ export async function restoreBackup(
   // Records arrive before the logbook that places and judges them, so a kill must not go unnoticed.
   await preferences.updatePreferences({ isRestoreUnfinished: true });
   const initialRecordCount = await database.runRead(readRecordTotal);
-  const merger = new BackupMerger(registry, progress.reportDated);
+  // One clock alone may be behind, so an entry lies in the future only if both say so.
+  const now = Math.max(getCurrentTime(), backup.header.createdAt);
+  await registry.updateSensors((sql) => renumberStoredEntries(sql, now));
+  const merger = new BackupMerger(
+    registry,
+    createEntryRenumberer(now),
+    progress.reportDated,
+  );
   let isComplete = true;
   try {
     await forEachBackupLine(backup, async ({ items, readFraction }) => {
@@ -39,7 +51,7 @@ export async function restoreBackup(
     });
     await merger.finishSensor();
     await database.runTransaction((sql) =>
-      narrowLogbookLoss(sql, backup.header.createdAt),
+      narrowLogbookLosses(sql, backup.header.createdAt),
     );
     await preferences.updatePreferences({ isRestoreUnfinished: false });
     progress.reportDated(1);

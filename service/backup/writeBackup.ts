@@ -103,7 +103,7 @@ async function writeLines(
     await forEachPage(
       database,
       section,
-      { getLocalSensorId: (id) => id },
+      { getLocalSensorId: (id) => id, renumberEntry: (entry) => entry },
       (page) =>
         writeLine(
           { type: section.type, page },

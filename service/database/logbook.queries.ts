@@ -38,7 +38,16 @@ export function readMaxSequence(sql: SqlConnection): Promise<number> {
   return queryValue(sql, "SELECT ifnull(max(sequence), 0) FROM logbook_entry");
 }
 
-/** Resolves to the number of entries that were not already stored. */
+/** Reads, in order, the last entry at or before `sequence` and all that follow it. */
+export function readEntriesFrom(sql: SqlConnection, sequence: number) {
+  return queryEntries(
+    sql,
+    "sequence >= (SELECT ifnull(max(sequence), 0) FROM logbook_entry WHERE sequence <= ?) ORDER BY sequence, id, place_id",
+    [sequence],
+  );
+}
+
+/** An entry that is already stored keeps the lower of its two sequences. Resolves to the number of changed rows. */
 export function insertEntries(
   sql: SqlConnection,
   entries: LogbookEntry[],
@@ -54,6 +63,8 @@ export function insertEntries(
       entry.enteredAt,
       JSON.stringify(entry),
     ]),
+    onConflict:
+      "DO UPDATE SET sequence = excluded.sequence, content = json_set(content, '$.sequence', excluded.sequence) WHERE excluded.sequence < sequence",
   });
 }
 

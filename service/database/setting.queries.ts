@@ -1,12 +1,12 @@
 import type { Preferences } from "@/types/common/preferences.types";
 import type { SalvageReport } from "@/types/common/recovery.types";
-import type { TimeSpan } from "@/types/history/record.types";
+import type { LogbookLoss } from "@/types/place/logbook.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { RoundState } from "@/types/round/round.types";
 
 interface Settings {
   excursionTimeZone: string;
-  logbookLoss: TimeSpan;
+  logbookLosses: LogbookLoss[];
   preferences: Partial<Preferences>;
   round: RoundState;
   salvageReport: SalvageReport | null;

@@ -1,31 +1,96 @@
+import { union } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { LogbookLoss } from "@/types/place/logbook.types";
+import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { containsTime, getCurrentTime } from "@/utils/time/timeSpan";
+import { filterEntries } from "./entryOrder";
 
-/** Reads the span whose entries may have been lost to damage. It ends at the recovery. */
-export function readLogbookLoss(sql: SqlConnection) {
-  return readSetting(sql, "logbookLoss");
+export async function readLogbookLosses(
+  sql: SqlConnection,
+): Promise<LogbookLoss[]> {
+  return (await readSetting(sql, "logbookLosses")) ?? [];
+}
+
+/** Reads the spans of the losses that concern a sensor or a file of the place. */
+export async function readLostSpans(
+  sql: SqlConnection,
+  { placements, activeEntries }: PlaceState,
+): Promise<TimeSpan[]> {
+  const sources = [...placements, ...filterEntries(activeEntries, "import")];
+  return (await readLogbookLosses(sql))
+    .filter(
+      ({ sensorIds }) =>
+        sensorIds === null ||
+        sources.some(({ sensorId }) => sensorIds.includes(sensorId)),
+    )
+    .map(({ from, to }) => ({ from, to }));
+}
+
+/** Either phone's backup holds the entries that it has got back, so the shorter span applies. */
+function combineLosses(first: LogbookLoss, second: LogbookLoss): LogbookLoss {
+  return {
+    from: Math.max(first.from, second.from),
+    to: first.to,
+    sensorIds:
+      first.sensorIds && second.sensorIds
+        ? [...union(first.sensorIds, second.sensorIds)]
+        : null,
+  };
+}
+
+/** A loss is identified by the time of its recovery. */
+export async function mergeLogbookLoss(
+  sql: SqlConnection,
+  loss: LogbookLoss,
+): Promise<void> {
+  const losses = await readLogbookLosses(sql);
+  const stored = losses.find(({ to }) => to === loss.to);
+  await writeSetting(sql, "logbookLosses", [
+    ...losses.filter((other) => other !== stored),
+    stored ? combineLosses(stored, loss) : loss,
+  ]);
 }
 
 /** Nothing is known about a lost entry, so it may concern any place and any earlier time. */
 export function recordLogbookLoss(sql: SqlConnection): Promise<void> {
-  return writeSetting(sql, "logbookLoss", {
+  return mergeLogbookLoss(sql, {
     from: ALL_TIME.from,
     to: getCurrentTime() - 1,
+    sensorIds: null,
   });
 }
 
-/** A restored backup from before the recovery brings back the entries up to its own time. */
-export async function narrowLogbookLoss(
+async function updateLosses(
+  sql: SqlConnection,
+  updateLoss: (loss: LogbookLoss) => LogbookLoss,
+): Promise<void> {
+  const losses = await readLogbookLosses(sql);
+  if (losses.length > 0)
+    await writeSetting(sql, "logbookLosses", losses.map(updateLoss));
+}
+
+/** A restored backup from before a recovery brings back the entries up to its own time. */
+export function narrowLogbookLosses(
   sql: SqlConnection,
   backupCreatedAt: UnixSeconds,
 ): Promise<void> {
-  const loss = await readLogbookLoss(sql);
-  if (loss && containsTime(loss, backupCreatedAt))
-    await writeSetting(sql, "logbookLoss", {
-      from: backupCreatedAt + 1,
-      to: loss.to,
-    });
+  return updateLosses(sql, (loss) =>
+    containsTime(loss, backupCreatedAt)
+      ? { ...loss, from: backupCreatedAt + 1 }
+      : loss,
+  );
+}
+
+export function remapLossSensorIds(
+  sql: SqlConnection,
+  getSensorId: (sensorId: number) => number,
+): Promise<void> {
+  return updateLosses(sql, (loss) => ({
+    ...loss,
+    sensorIds: loss.sensorIds?.map(getSensorId) ?? null,
+  }));
 }

@@ -70,7 +70,7 @@ export async function changeEntries<Result>(
   return result;
 }
 
-/** Stores the entries that are new, and resolves to their number. */
+/** Stores the entries that are new or renumbered, and resolves to their number. */
 export async function mergeEntries(
   sql: SqlConnection,
   entries: LogbookEntry[],

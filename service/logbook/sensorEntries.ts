@@ -17,6 +17,7 @@ import type { JobStep } from "@/types/common/job.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { getOwnPlaceId, parseOwnPlaceId } from "@/utils/place/placeId";
 import { listWithdrawals } from "./entryOrder";
+import { remapLossSensorIds } from "./logbookLoss";
 import { getPlaceState } from "./logbookState";
 import { changeEntries, readLogbookState } from "./logbookStore";
 import {
@@ -64,6 +65,7 @@ export async function mergeSensorEntries(
   const getSensorId = (sensorId: number) =>
     sensorId === sourceId ? targetId : sensorId;
   const { entries, ownPlaceIds } = await readSensorEntries(sql, sourceId);
+  await remapLossSensorIds(sql, getSensorId);
   await reassignSensorTargets(sql, sourceId, targetId);
   for (const placeId of ownPlaceIds) {
     const newPlaceId = mapSensorIds({ placeId }, getSensorId).placeId;

@@ -1,5 +1,6 @@
+import { max } from "d3-array";
 import { readSetting } from "@/service/database/setting.queries";
-import { readLogbookLoss } from "@/service/logbook/logbookLoss";
+import { readLostSpans } from "@/service/logbook/logbookLoss";
 import { readHistoryView } from "@/service/placeHistory/historyView";
 import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
 import {
@@ -29,7 +30,7 @@ export async function readPlaceReport(
   span: TimeSpan,
 ): Promise<PlaceReport> {
   const history = await readPlaceHistory(sql, state, span);
-  const logbookLoss = await readLogbookLoss(sql);
+  const recoveredAt = max(await readLostSpans(sql, state), ({ to }) => to);
   const report = {
     place,
     view: await readHistoryView(sql, history, span, CHART_COLUMN_COUNT),
@@ -40,8 +41,7 @@ export async function readPlaceReport(
     ),
     isRestoreUnfinished:
       (await readSetting(sql, "preferences"))?.isRestoreUnfinished ?? false,
-    logbookLostAt:
-      logbookLoss && logbookLoss.to >= span.from ? logbookLoss.to : null,
+    logbookLostAt: recoveredAt && recoveredAt >= span.from ? recoveredAt : null,
     sources: await readSourceSummaries(sql, history, span),
     ...(await readReportExcursions(sql, state, span)),
     logbook: await readReportLogbook(sql, place.id, span),

@@ -3,7 +3,7 @@ import { LIMIT_DEFINITIONS } from "@/constants/limits";
 import { readEntriesById } from "@/service/database/logbook.queries";
 import { readNotedSpans } from "@/service/database/notedSpan.queries";
 import { getLastChangeTime } from "@/service/logbook/lastChangeTime";
-import { readLogbookLoss } from "@/service/logbook/logbookLoss";
+import { readLostSpans } from "@/service/logbook/logbookLoss";
 import { describeNoteSubject } from "@/service/notes/noteSubject";
 import { readRefinedPlaceBuckets } from "@/service/placeHistory/placeBuckets";
 import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
@@ -120,7 +120,7 @@ export async function readVerdictReasons(
     state,
     span,
   );
-  const logbookLoss = await readLogbookLoss(sql);
+  const lostSpans = clipSpans(await readLostSpans(sql, state), span);
   const reasons: VerdictReason[] = [
     ...(await findUnrecordedTime(
       sql,
@@ -136,9 +136,10 @@ export async function readVerdictReasons(
       type: "uncertainTime" as const,
     })),
     ...setAsideSpans.map((part) => ({ ...part, type: "setAside" as const })),
-    ...(logbookLoss
-      ? clipSpans([{ ...logbookLoss, type: "logbookLost" as const }], span)
-      : []),
+    ...unionSpans(lostSpans).map((part) => ({
+      ...part,
+      type: "logbookLost" as const,
+    })),
   ];
   // A change that was saved under a wrong date may have been made at any earlier time.
   if (isFutureTime(getLastChangeTime(state)))

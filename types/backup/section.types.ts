@@ -1,4 +1,5 @@
 import type { GenericSchema } from "valibot";
+import type { LogbookEntry } from "@/types/place/logbook.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 
 export interface ItemCounts {
@@ -29,6 +30,8 @@ export interface SensorScope {
 
 export interface SharedScope {
   getLocalSensorId(idInFile: number): number;
+  /** Must be called for each of the file's entries, in order. */
+  renumberEntry(entry: LogbookEntry): LogbookEntry;
 }
 
 /** Data of one sensor. */

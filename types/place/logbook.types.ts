@@ -72,10 +72,16 @@ export interface Signature {
 export interface EntryHeader extends Signature {
   /** Unique within the place. */
   id: string;
-  /** The time in milliseconds, raised above that of every entry that the phone knew. */
+  /** The time in milliseconds, raised above that of every entry that the phone knew. A restore lowers a future one. */
   sequence: number;
   enteredAt: UnixSeconds;
 }
 
 export type LogbookEntry<Type extends EntryType = EntryType> = EntryHeader &
   EntryDraft<Type>;
+
+/** The time whose entries may have been lost to damage. It ends at the recovery. */
+export interface LogbookLoss extends TimeSpan {
+  /** The sensors that another phone had when it reported the loss. Null for this phone's own, which concerns all. */
+  sensorIds: number[] | null;
+}

@@ -1,0 +1,109 @@
+import { HOUR_SECONDS } from "@/constants/time";
+import { recordLogbookLoss } from "@/service/logbook/logbookLoss";
+import { createBackup, restoreText } from "@/tests/support/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import {
+  addLogger,
+  daysAgo,
+  launchFridge,
+} from "@/tests/support/placeFixtures";
+import { registerDevice } from "@/tests/support/storageFixtures";
+import { skipTime, START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+const PERIOD = { from: daysAgo(2), to: daysAgo(1) };
+const INCOMPLETE = {
+  status: "incomplete",
+  reasons: [{ type: "logbookLost", ...PERIOD }],
+};
+
+let recovered;
+let earlierBackup;
+
+beforeEach(async () => {
+  recovered = await launchFridge();
+  earlierBackup = await createBackup(recovered.app);
+  skipTime(HOUR_SECONDS);
+  await recovered.app.core.registry.updateSensors(recordLogbookLoss);
+});
+
+async function launchAndRestore(sourceApp, options) {
+  const phone = await launchFridge([], options);
+  await restoreText(phone.app, await createBackup(sourceApp));
+  return phone;
+}
+
+test("a backup carries the loss to a second phone", async () => {
+  const { fridge } = await launchAndRestore(recovered.app);
+  expect(await fridge.readVerdict(PERIOD)).toMatchObject(INCOMPLETE);
+});
+
+test("the second phone's report names the recovery", async () => {
+  const { fridge } = await launchAndRestore(recovered.app);
+  expect((await fridge.readReport(PERIOD)).logbookLostAt).toBe(
+    START_TIME + HOUR_SECONDS - 1,
+  );
+});
+
+test("the second phone's backup carries the loss to a third", async () => {
+  const second = await launchAndRestore(recovered.app);
+  const { fridge } = await launchAndRestore(second.app);
+  expect(await fridge.readVerdict(PERIOD)).toMatchObject(INCOMPLETE);
+});
+
+test("the loss spares a sensor that the recovered phone never had, on later phones too", async () => {
+  const second = await launchAndRestore(recovered.app, { name: "Other" });
+  const { fridge } = await launchAndRestore(second.app, { name: "Other" });
+  expect((await fridge.readVerdict(PERIOD)).status).toBe("inRange");
+});
+
+test("the loss follows a restored sensor that is merged into another entry", async () => {
+  const { app, fridge } = await launchAndRestore(recovered.app, {
+    name: "Other",
+  });
+  await registerDevice(app.core, "id of Other", ["id of Fridge"]);
+  expect(await fridge.readVerdict(PERIOD)).toMatchObject(INCOMPLETE);
+});
+
+test("the loss still concerns new sensors of the recovered phone after it restores its own backup", async () => {
+  await restoreText(recovered.app, await createBackup(recovered.app));
+  const { home } = await addLogger(recovered.app, { name: "Found again" });
+  expect((await home.readVerdict(PERIOD)).reasons).toContainEqual(
+    expect.objectContaining({ type: "logbookLost" }),
+  );
+});
+
+test("a backup restores after a sensor of the loss was forgotten", async () => {
+  const second = await launchAndRestore(recovered.app);
+  await second.app.facade.sensors.forgetSensor(second.sensor.id);
+  const { fridge } = await launchAndRestore(second.app);
+  expect((await fridge.readVerdict(PERIOD)).status).toBe("inRange");
+});
+
+describe("after the recovered phone has restored an earlier backup", () => {
+  let second;
+
+  beforeEach(async () => {
+    second = await launchAndRestore(recovered.app);
+    await restoreText(recovered.app, earlierBackup);
+  });
+
+  test("its next backup lifts the loss on the second phone", async () => {
+    await restoreText(second.app, await createBackup(recovered.app));
+    expect((await second.fridge.readVerdict(PERIOD)).status).toBe("inRange");
+  });
+
+  test("the second phone's backup does not bring the loss back", async () => {
+    await restoreText(recovered.app, await createBackup(second.app));
+    expect((await recovered.fridge.readVerdict(PERIOD)).status).toBe("inRange");
+  });
+
+  test("a second recovery concerns all earlier time again", async () => {
+    skipTime(HOUR_SECONDS);
+    await recovered.app.core.registry.updateSensors(recordLogbookLoss);
+    expect(await recovered.fridge.readVerdict(PERIOD)).toMatchObject(
+      INCOMPLETE,
+    );
+  });
+});
