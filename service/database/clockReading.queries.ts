@@ -1,15 +1,40 @@
 import type { ClockReading, ReadingReference } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { queryValue } from "./sqlHelpers";
+import { queryJsonRows, queryValue } from "./sqlHelpers";
 
-const READING_FIELDS = `'id', phone_time_ms, 'sequence', sequence, 'phoneTime', phone_time_ms / 1000,
-  'sensorTime', sensor_time, 'position', position, 'sensorPosition', sensor_position, 'precisionSeconds', precision_seconds,
-  'precedesRestart', json(iif(precedes_restart, 'true', 'false')),
-  'hasFailedCheck', json(iif(has_failed_check, 'true', 'false'))`;
+const READING_COLUMNS =
+  "phone_time_ms, sequence, sensor_time, position, sensor_position, precision_seconds, precedes_restart, has_failed_check";
 
-/** An SQL expression over a row of `log` that gives its readings, in order of position, as JSON. */
-export const READINGS_JSON = `(SELECT json_group_array(json_object(${READING_FIELDS}))
+function decodeReading([
+  id,
+  sequence,
+  sensorTime,
+  position,
+  sensorPosition,
+  precisionSeconds,
+  precedesRestart,
+  hasFailedCheck,
+]: number[]): ClockReading {
+  return {
+    id,
+    sequence,
+    phoneTime: Math.floor(id / 1000),
+    sensorTime,
+    position,
+    sensorPosition,
+    precisionSeconds,
+    precedesRestart: precedesRestart === 1,
+    hasFailedCheck: hasFailedCheck === 1,
+  };
+}
+
+/** An SQL expression over a row of `log` that gives its readings, in order of position, for `parseReadings`. */
+export const READINGS_JSON = `(SELECT json_group_array(json_array(${READING_COLUMNS}))
   FROM (SELECT * FROM clock_reading WHERE log_id = log.id ORDER BY position, sequence))`;
+
+export function parseReadings(json: string): ClockReading[] {
+  return (JSON.parse(json) as number[][]).map(decodeReading);
+}
 
 const SENSOR_READINGS =
   "clock_reading JOIN log ON log.id = log_id WHERE sensor_id = ?1";
@@ -34,12 +59,16 @@ export async function locateReadings(
   sensorId: number,
   readingIds: number[],
 ): Promise<(ClockReading & { logId: number })[]> {
-  const rows = await sql.queryRows<{ json: string }>(
-    `SELECT json_object(${READING_FIELDS}, 'logId', log_id) AS json FROM ${SENSOR_READINGS}
+  const rows = await queryJsonRows<number[]>(
+    sql,
+    `SELECT json_array(log_id, ${READING_COLUMNS}) AS json FROM ${SENSOR_READINGS}
      AND phone_time_ms IN (SELECT value FROM json_each(?2)) ORDER BY log.id`,
     [sensorId, JSON.stringify(readingIds)],
   );
-  return rows.map(({ json }) => JSON.parse(json));
+  return rows.map(([logId, ...fields]) => ({
+    ...decodeReading(fields),
+    logId,
+  }));
 }
 
 export async function locateReading(

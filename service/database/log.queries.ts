@@ -1,7 +1,7 @@
 import { group, sort } from "d3-array";
 import type { LogPoint, LogTraits, SensorLog } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { READINGS_JSON } from "./clockReading.queries";
+import { READINGS_JSON, parseReadings } from "./clockReading.queries";
 import { readSegments } from "./segment.queries";
 import { queryValue } from "./sqlHelpers";
 
@@ -17,13 +17,16 @@ export async function readLogReadings(
   sql: SqlConnection,
   sensorId: number,
 ): Promise<Omit<SensorLog, "segments">[]> {
-  const rows = await sql.queryRows<{ json: string }>(
-    `SELECT json_object(${LOG_FIELDS}, 'readings', json(${READINGS_JSON})) AS json FROM log WHERE sensor_id = ?
+  const rows = await sql.queryRows<{ json: string; readings: string }>(
+    `SELECT json_object(${LOG_FIELDS}) AS json, ${READINGS_JSON} AS readings FROM log WHERE sensor_id = ?
      ORDER BY (SELECT min(sequence) FROM clock_reading WHERE log_id = log.id),
        (SELECT min(phone_time_ms) FROM clock_reading WHERE log_id = log.id), id`,
     [sensorId],
   );
-  return rows.map(({ json }) => JSON.parse(json));
+  return rows.map(({ json, readings }) => ({
+    ...JSON.parse(json),
+    readings: parseReadings(readings),
+  }));
 }
 
 /** Reads everything about a sensor's logs but their records, oldest first. */
@@ -85,6 +88,18 @@ export async function updateLog(
       log.id,
     ],
   );
+}
+
+/** Clears `hasChanged` of a log that has no other to be compared with. Resolves to false unless the sensor has exactly one. */
+export async function markOnlyLogCompared(
+  sql: SqlConnection,
+  sensorId: number,
+): Promise<boolean> {
+  const changedCount = await sql.runStatement(
+    "UPDATE log SET has_changed = 0 WHERE sensor_id = ?1 AND (SELECT count(*) FROM log WHERE sensor_id = ?1) = 1",
+    [sensorId],
+  );
+  return changedCount > 0;
 }
 
 /** Adds `offset` to the positions and stamps of a log's readings and segments, gives them to another log, and deletes it. */

@@ -93,8 +93,9 @@ export class JobRunner {
     const { id, name, input, stepIndex, cursor } = stored;
     const job = this.getJob(name);
     const result = await job.steps[stepIndex].runSlice(sql, input, cursor);
-    const isFinished = !result && stepIndex === job.steps.length - 1;
-    if (!result && !isFinished && job.chainsSteps)
+    const nextStep = result ? undefined : job.steps.at(stepIndex + 1);
+    const isFinished = !result && !nextStep;
+    if (job.chainsSteps && nextStep && !nextStep.prepareCursor)
       return this.runSlice(sql, {
         ...stored,
         stepIndex: stepIndex + 1,

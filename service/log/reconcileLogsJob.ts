@@ -2,8 +2,13 @@ import { cumsum } from "d3-array";
 import { MAX_BATCH_RECORD_COUNT } from "@/constants/history";
 import { markHistoryChanged } from "@/service/database/changedSensor.queries";
 import { enqueueJobOnce, getSensorQueue } from "@/service/database/job.queries";
-import { readLogRows, readLogs } from "@/service/database/log.queries";
 import {
+  markOnlyLogCompared,
+  readLogRows,
+  readLogs,
+} from "@/service/database/log.queries";
+import {
+  findOverlappingSegmentIds,
   findSegment,
   refreshSetAsideCount,
 } from "@/service/database/segment.queries";
@@ -20,21 +25,25 @@ import { computeInSlices } from "@/utils/async/pausable";
 import { applyDating } from "./applyDating";
 import { joinChangedLog } from "./joinLogs";
 import { planDating } from "./planDating";
-import { listOverlappingSegmentIds, separateSegment } from "./separateSegments";
+import { separateSegment } from "./separateSegments";
 import { withdrawSegment } from "./writeSegments";
 
 const joinLogsStep: JobStep<SensorScope, true> = {
-  runSlice: async (sql, { sensorId }) =>
-    (await joinChangedLog(sql, sensorId))
-      ? { cursor: true, fraction: 0 }
-      : null,
+  async runSlice(sql, { sensorId }) {
+    // Most sensors have one log, or two that become one. Neither case needs the logs to be read again.
+    const isFinished =
+      (await markOnlyLogCompared(sql, sensorId)) ||
+      !(await joinChangedLog(sql, sensorId)) ||
+      (await markOnlyLogCompared(sql, sensorId));
+    return isFinished ? null : { cursor: true, fraction: 0 };
+  },
 };
 
 /** The cursor lists the segments that remain. */
 const removeCopiesStep: JobStep<SensorScope, number[]> = {
   async runSlice(sql, { sensorId }, cursor) {
     const segmentIds =
-      cursor ?? listOverlappingSegmentIds(await readLogs(sql, sensorId));
+      cursor ?? (await findOverlappingSegmentIds(sql, sensorId));
     if (segmentIds.length === 0) return null;
     const segment = await findSegment(sql, segmentIds[0]);
     if (segment) await separateSegment(sql, segment);
@@ -48,9 +57,11 @@ const removeCopiesStep: JobStep<SensorScope, number[]> = {
 const planDatingStep: JobStep<SensorScope, DatingPlan> = {
   async prepareCursor(runRead, { sensorId }) {
     const logs = await runRead((sql) => readLogs(sql, sensorId));
+    const overlappingIds = await runRead((sql) =>
+      findOverlappingSegmentIds(sql, sensorId),
+    );
     const hasNewData =
-      logs.some(({ hasChanged }) => hasChanged) ||
-      listOverlappingSegmentIds(logs).length > 0;
+      logs.some(({ hasChanged }) => hasChanged) || overlappingIds.length > 0;
     if (hasNewData) return null;
     // A query takes the place of a timer, which Android pauses in the background.
     return computeInSlices(planDating(logs), () =>
@@ -101,6 +112,7 @@ const applyDatingStep: JobStep<SensorScope, number> = {
 export const RECONCILE_LOGS_JOB: Job<SensorScope> = {
   name: "reconcileLogs",
   steps: [joinLogsStep, removeCopiesStep, planDatingStep, applyDatingStep],
+  chainsSteps: true,
 };
 
 export function scheduleReconciliation(

@@ -17,11 +17,9 @@ import type { PlaceId } from "@/types/place/place.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { encodeUtf8 } from "@/utils/binary/bytes";
 import { getOwnPlaceId } from "@/utils/place/placeId";
+import { limitsSchema } from "@/utils/validation/logbookSchemas";
 import {
-  limitsSchema,
   millisecondsSchema,
-} from "@/utils/validation/logbookSchemas";
-import {
   textSchema,
   unsignedSchema,
 } from "@/utils/validation/storedDataSchemas";

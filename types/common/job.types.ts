@@ -30,7 +30,7 @@ export interface JobStep<Input, Cursor = unknown> {
 export interface Job<Input> {
   name: string;
   steps: JobStep<Input>[];
-  /** Starts each step in the transaction that finishes the one before. No step may have `prepareCursor`. */
+  /** Starts each step in the transaction that finishes the one before, unless it has `prepareCursor`. */
   chainsSteps?: boolean;
   /** Runs after each slice, outside its transaction. */
   afterCommit?(sql: SqlConnection, isFinished: boolean): Promise<void>;

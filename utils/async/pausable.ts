@@ -1,4 +1,4 @@
-import { MAX_SLICE_MS } from "./sliceTimer";
+import { createSliceTimer } from "./sliceTimer";
 
 /** A computation that yields wherever it may be paused. */
 export type Pausable<Result> = Generator<void, Result, void>;
@@ -15,11 +15,10 @@ export async function computeInSlices<Result>(
   computation: Pausable<Result>,
   pause: () => Promise<unknown>,
 ): Promise<Result> {
-  for (let sliceStartMs = Date.now(); ;) {
+  const pauseIfDue = createSliceTimer(pause);
+  for (;;) {
     const step = computation.next();
     if (step.done) return step.value;
-    if (Date.now() - sliceStartMs < MAX_SLICE_MS) continue;
-    await pause();
-    sliceStartMs = Date.now();
+    await pauseIfDue();
   }
 }

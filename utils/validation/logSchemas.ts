@@ -3,11 +3,11 @@ import { getCurrentTime } from "@/utils/time/timeSpan";
 import {
   integerSchema,
   logColumnsSchema,
+  millisecondsSchema,
   nullableIntegerSchema,
   unsignedSchema,
 } from "./storedDataSchemas";
 
-const millisecondsSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const numberingSchema = v.picklist(["counter", "index", "seconds"]);
 const pointSchema = v.object({
   position: integerSchema,

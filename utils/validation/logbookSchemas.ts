@@ -7,18 +7,13 @@ import { mapLimitKinds } from "@/utils/sensor/limits";
 import {
   integerSchema,
   measurementSchema,
+  millisecondsSchema,
   nullableIntegerSchema,
   textSchema,
   unsignedSchema,
 } from "./storedDataSchemas";
 
 export const idSchema = v.pipe(v.string(), v.regex(/^[\w:]{1,64}$/));
-export const millisecondsSchema = v.pipe(
-  v.number(),
-  v.integer(),
-  v.minValue(0),
-  v.maxValue(ALL_TIME.to * 1000),
-);
 export const limitsSchema = v.object(
   mapLimitKinds(() => nullableIntegerSchema),
 );

@@ -15,6 +15,7 @@ function createIntegerSchema([min, max]: Bounds) {
 
 export const integerSchema = createIntegerSchema(SIGNED_BOUNDS);
 export const unsignedSchema = createIntegerSchema(UNSIGNED_BOUNDS);
+export const millisecondsSchema = createIntegerSchema([0, ALL_TIME.to * 1000]);
 export const nullableIntegerSchema = v.nullable(integerSchema);
 export const textSchema = v.pipe(v.string(), v.maxLength(4000));
 
