@@ -3,6 +3,7 @@ import {
   formatModel,
   getCapabilities,
   getLimitStorage,
+  hasUnreadLimits,
 } from "@/service/facade/sensor.facade";
 import type { Place } from "@/types/place/place.types";
 import type { AlarmRule } from "@/types/sensor/config.types";
@@ -21,6 +22,7 @@ export interface Candidate {
   modelLabel: string;
   place: Place | undefined;
   limitRule: AlarmRule;
+  hasUnreadLimits: boolean;
   /** True when the sensor has a password and the phone does not know it. */
   needsPassword: boolean;
 }
@@ -59,6 +61,7 @@ const selectCandidatesById = createSelector(
           name: getDisplayName(nearby, stored),
           modelLabel: formatModel(nearby.familyId, nearby.model.name),
           limitRule: getLimitStorage(nearby, stored).rule,
+          hasUnreadLimits: hasUnreadLimits(nearby, stored),
           needsPassword:
             Boolean(getCapabilities(nearby, stored)?.password) &&
             !isPasswordKnown,

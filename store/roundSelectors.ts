@@ -17,6 +17,7 @@ import { shareStructure } from "./shareStructure";
 /** The sensor cards already show a low battery. */
 const ATTENTION_ALERTS = [
   ...LIMIT_KINDS,
+  "alarm",
   "notHeard",
   "unnoted",
   "downloadDue",

@@ -52,9 +52,8 @@ export function selectIsConnected(
   return selectConnection(state, deviceId).status === "connected";
 }
 
-/** Returns what prevents scanning, or null. */
+/** Returns what prevents scanning, or null. A deferred scan starts by itself. */
 export function selectScanProblem({ scan: { status, cause } }: RootState) {
-  return status === "permissionNeeded" || status === "bluetoothOff"
-    ? status
-    : cause;
+  if (status === "permissionNeeded" || status === "bluetoothOff") return status;
+  return cause === "deferred" ? null : cause;
 }

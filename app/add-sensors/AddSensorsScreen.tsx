@@ -4,6 +4,7 @@ import { ListScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { CandidateCard } from "@/components/round/CandidateCard";
 import { PresetDialog } from "@/components/round/PresetDialog";
+import { DeferredScanNotice } from "@/components/sensor/DeferredScanNotice";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { AutoScrollView } from "@/components/ui/AutoScrollView";
@@ -53,6 +54,7 @@ export function AddSensorsScreen({
       ListHeaderComponent={
         <Column>
           <ScanNotice />
+          {choices.length === 0 && <DeferredScanNotice />}
           {choices.length > 0 && (
             <Checkbox
               label={t("common.selectAll")}

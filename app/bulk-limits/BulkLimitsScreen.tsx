@@ -13,7 +13,7 @@ import {
   type BulkLimitsForm,
 } from "@/hooks/limits/useBulkLimits";
 import type { ScreenProps } from "@/types/common/navigation.types";
-import { describeLimits } from "@/utils/format/limitText";
+import { describePlaceLimits } from "@/utils/format/limitText";
 import { LimitResults } from "./LimitResults";
 
 interface LimitEntryProps {
@@ -36,10 +36,10 @@ function LimitEntry({ form }: LimitEntryProps) {
       <Notice tone="info" message={t("bulkLimits.hint")} />
       <LimitFormCards form={form.limitForm} />
       <SensorChecklist
-        items={sensors.map(({ id, name, limits }) => ({
+        items={sensors.map(({ id, name, place }) => ({
           id,
           name,
-          hint: describeLimits(limits, localization),
+          hint: describePlaceLimits(place, localization),
         }))}
         selection={selection}
       />

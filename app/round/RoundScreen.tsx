@@ -5,6 +5,7 @@ import { SitePicker } from "@/components/place/SitePicker";
 import { RoundCard } from "@/components/round/RoundCard";
 import { RoundDialog } from "@/components/round/RoundDialog";
 import { RoundSummary } from "@/components/round/RoundSummary";
+import { DeferredScanNotice } from "@/components/sensor/DeferredScanNotice";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { Column } from "@/components/ui/Stack";
@@ -54,6 +55,7 @@ export function RoundScreen({ navigation, route }: ScreenProps<"Round">) {
             />
           )}
           {round.readCount < round.totalCount && <ScanNotice />}
+          {round.status === "running" && <DeferredScanNotice />}
           <RoundSummary round={round} onContinue={continueRound} />
         </Column>
       }

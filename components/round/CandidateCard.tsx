@@ -10,7 +10,7 @@ import { Row } from "@/components/ui/Stack";
 import { NO_LIMITS, PHONE_NAME_RULE } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Candidate } from "@/store/candidateSelectors";
-import { describeLimits } from "@/utils/format/limitText";
+import { describePlaceLimits } from "@/utils/format/limitText";
 import {
   getNameKey,
   type AddSensorsValues,
@@ -41,7 +41,8 @@ export const CandidateCard = memo(function CandidateCard({
 }: CandidateCardProps) {
   const localization = useLocalization();
   const { t } = localization;
-  const { deviceId, modelLabel, place } = candidate;
+  const { deviceId, modelLabel, place, hasUnreadLimits } = candidate;
+  const limits = { ...NO_LIMITS, ...place?.limits, ...preset };
   // The tick appears at once, however many rows Select all has to expand.
   const isExpanded = useDeferredValue(isSelected);
   const hasPasswordField = useDeferredValue(showsPassword);
@@ -76,8 +77,8 @@ export const CandidateCard = memo(function CandidateCard({
                 ? t(`limits.preset.${preset.id}`)
                 : t("addSensors.choosePreset")
             }
-            value={describeLimits(
-              { ...NO_LIMITS, ...place?.limits, ...preset },
+            value={describePlaceLimits(
+              { limits, hasUnreadLimits },
               localization,
             )}
             onPress={() => onChoosePreset(candidate)}

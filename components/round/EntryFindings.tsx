@@ -4,12 +4,8 @@ import { Column } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useCalibrationWarning } from "@/hooks/place/useCalibrationWarning";
 import type { RoundEntry } from "@/types/round/round.types";
-import {
-  describeExcursionLength,
-  describeUnreadCause,
-} from "@/utils/format/roundText";
+import { describeUnreadCause, listAlarmLines } from "@/utils/format/roundText";
 import { describeShortRuns } from "@/utils/format/verdictText";
-import { isLimitKind } from "@/utils/sensor/limits";
 
 interface EntryFindingsProps {
   entry: RoundEntry;
@@ -22,15 +18,7 @@ export function EntryFindings({ entry }: EntryFindingsProps) {
   const { place, status, alerts, downloadDueAt } = entry;
   const check = status === "reading" ? null : entry.visit?.check;
   const calibrationWarning = useCalibrationWarning(place.calibration);
-  const liveAlert = alerts.find(isLimitKind);
-
-  const alarms: string[] = [];
-  if (liveAlert && liveAlert !== status && status !== "idle")
-    alarms.push(
-      t("round.liveAlert", { status: t(`sensor.status.${liveAlert}`) }),
-    );
-  if (check?.longestExcursion)
-    alarms.push(describeExcursionLength(check.longestExcursion, localization));
+  const alarms = listAlarmLines(entry, localization);
 
   const warnings: string[] = [];
   const cause =

@@ -16,7 +16,7 @@ import {
   type RoundDialogRequest,
 } from "@/hooks/round/useRound";
 import type { RoundEntry } from "@/types/round/round.types";
-import { describeLimits } from "@/utils/format/limitText";
+import { describePlaceLimits } from "@/utils/format/limitText";
 import { describeCheckEntry } from "@/utils/format/logbook/observationText";
 import { describeReadout } from "@/utils/format/roundText";
 import { CheckFigureRow } from "./CheckFigureRow";
@@ -56,7 +56,7 @@ export const RoundCard = memo(function RoundCard({
       >
         <SensorHeading
           name={label}
-          caption={describeLimits(limits, localization)}
+          caption={describePlaceLimits({ ...place, limits }, localization)}
           {...appearance}
         />
         {figures && (

@@ -5,8 +5,8 @@ import { Column, Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { findMainIssue } from "@/service/facade/round.facade";
 import type { Round } from "@/types/round/round.types";
-import { listLabels } from "@/utils/format/roundText";
-import { isLimitKind } from "@/utils/sensor/limits";
+import { summarizeIssues, type IssueGroup } from "@/utils/format/roundText";
+import { isAlarm } from "@/utils/sensor/sensorStatus";
 import { describeIssue } from "./entryAppearance";
 
 const ICONS = {
@@ -18,16 +18,16 @@ const ICONS = {
 
 interface IssueLineProps {
   tone: keyof typeof ICONS;
-  texts: string[];
+  text: string;
 }
 
-function IssueLine({ tone, texts }: IssueLineProps) {
-  if (texts.length === 0) return null;
+function IssueLine({ tone, text }: IssueLineProps) {
+  if (text === "") return null;
   return (
     <Row role="listitem" gap={12}>
       <IconBadge icon={ICONS[tone]} tone={tone} />
       <AppText variant="label" tone={tone}>
-        {texts.join(" · ")}
+        {text}
       </AppText>
     </Row>
   );
@@ -43,28 +43,27 @@ export function RoundIssues({
 }: RoundIssuesProps) {
   const localization = useLocalization();
   const { t } = localization;
-  const alarms: string[] = [];
-  const warnings: string[] = [];
+  const alarms: IssueGroup[] = [];
+  const warnings: IssueGroup[] = [];
   const issues = entries.flatMap((entry) => {
     const issue = findMainIssue(entry);
     return issue ? { entry, issue } : [];
   });
   for (const [label, members] of groups(issues, ({ issue, entry }) =>
     describeIssue(issue, entry, localization),
-  )) {
-    const names = listLabels(
-      members.map(({ entry }) => entry),
-      localization,
-    );
-    (isLimitKind(members[0].issue) ? alarms : warnings).push(
-      t("round.issueLine", { issue: label, names }),
-    );
-  }
-  if (alarms.length + warnings.length > 0)
+  ))
+    (isAlarm(members[0].issue) ? alarms : warnings).push({
+      issue: label,
+      entries: members.map(({ entry }) => entry),
+    });
+  if (issues.length > 0)
     return (
       <Column role="list">
-        <IssueLine tone="alarm" texts={alarms} />
-        <IssueLine tone="warning" texts={warnings} />
+        <IssueLine tone="alarm" text={summarizeIssues(alarms, localization)} />
+        <IssueLine
+          tone="warning"
+          text={summarizeIssues(warnings, localization)}
+        />
       </Column>
     );
 
@@ -77,7 +76,7 @@ export function RoundIssues({
     <Column role="list">
       <IssueLine
         tone={hasSpotReadings ? "neutral" : "good"}
-        texts={[t(hasSpotReadings ? "round.noAction" : "round.allInRange")]}
+        text={t(hasSpotReadings ? "round.noAction" : "round.allInRange")}
       />
     </Column>
   );

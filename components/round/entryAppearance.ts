@@ -7,10 +7,13 @@ import type {
   RoundEntry,
   RoundIssue,
 } from "@/types/round/round.types";
-import { findExceededLimit, isLimitKind } from "@/utils/sensor/limits";
+import type { LiveAlarm } from "@/types/sensor/measurement.types";
+import { describeAbsentLimits } from "@/utils/format/limitText";
+import { findExceededLimit } from "@/utils/sensor/limits";
+import { isAlarm } from "@/utils/sensor/sensorStatus";
 
 const APPEARANCES: Record<
-  EntryStatus,
+  EntryStatus | LiveAlarm,
   { tone: Tone; icon: MeasurementIconName }
 > = {
   idle: { tone: "neutral", icon: "thermometer" },
@@ -22,17 +25,23 @@ const APPEARANCES: Record<
   temperatureLow: { tone: "alarm", icon: "snowflake" },
   humidityHigh: { tone: "alarm", icon: "water-alert" },
   humidityLow: { tone: "alarm", icon: "water-alert" },
+  alarm: { tone: "alarm", icon: "bell-ring" },
   incomplete: { tone: "warning", icon: "alert-outline" },
   noLimits: { tone: "neutral", icon: "thermometer" },
   inRangeNow: { tone: "neutral", icon: "thermometer" },
   inRange: { tone: "good", icon: "check" },
 };
 
-/** A live reading beyond a limit is shown in place of these. */
-const REPLACEABLE_STATUSES: EntryStatus[] = ["idle", "inRange", "inRangeNow"];
+/** A live alarm is shown in place of these. */
+const REPLACEABLE_STATUSES: EntryStatus[] = [
+  "idle",
+  "noLimits",
+  "inRange",
+  "inRangeNow",
+];
 
 export function getIssueTone(issue: RoundIssue): Tone {
-  if (isLimitKind(issue)) return "alarm";
+  if (isAlarm(issue)) return "alarm";
   return issue === "noLimits" ? "neutral" : "warning";
 }
 
@@ -40,9 +49,12 @@ export function getIssueTone(issue: RoundIssue): Tone {
 export function describeIssue(
   issue: RoundIssue,
   { place, visit, alerts }: RoundEntry,
-  { t }: Localization,
+  localization: Localization,
 ): string {
-  if (!isLimitKind(issue)) return t(`round.issue.${issue}`);
+  const { t } = localization;
+  if (issue === "noLimits") return describeAbsentLimits(place, localization);
+  if (issue === "alarm") return t("sensor.status.alarm");
+  if (!isAlarm(issue)) return t(`round.issue.${issue}`);
   const reading = visit?.readout?.reading;
   const isPresent =
     alerts.includes(issue) ||
@@ -56,7 +68,7 @@ export function describeEntryStatus(
 ) {
   const issue = findMainIssue(entry);
   const status =
-    issue && isLimitKind(issue) && REPLACEABLE_STATUSES.includes(entry.status)
+    issue && isAlarm(issue) && REPLACEABLE_STATUSES.includes(entry.status)
       ? issue
       : entry.status;
   const { tone, icon } = APPEARANCES[status];
@@ -64,8 +76,9 @@ export function describeEntryStatus(
     tone,
     icon,
     edgeTone: issue ? getIssueTone(issue) : tone,
-    statusLabel: isLimitKind(status)
-      ? describeIssue(status, entry, localization)
-      : localization.t(`round.status.${status}`),
+    statusLabel:
+      isAlarm(status) || status === "noLimits"
+        ? describeIssue(status, entry, localization)
+        : localization.t(`round.status.${status}`),
   };
 }

@@ -9,6 +9,7 @@ import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
 import { useDevice, type Device } from "@/hooks/sensor/useDevice";
 import { useAppSelector } from "@/store/appStore";
 import { selectPlaceOfSensor } from "@/store/placeSelectors";
+import { DeferredScanNotice } from "./DeferredScanNotice";
 import { ScanNotice } from "./ScanNotice";
 
 interface DeviceGuardProps {
@@ -32,6 +33,7 @@ export function DeviceGuard({ deviceId, children }: DeviceGuardProps) {
   return (
     <ScrollScreen>
       <ScanNotice />
+      <DeferredScanNotice />
       <EmptyState
         icon="bluetooth-outline"
         title={t("details.goneTitle")}

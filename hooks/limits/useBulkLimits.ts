@@ -37,8 +37,8 @@ export function useBulkLimits(site: string) {
   const facade = useFacade();
   const sensors = useAppSelector((state) =>
     selectRoundMembers(state, site),
-  ).flatMap(({ place: { sensorId, limits }, label }) =>
-    sensorId === null ? [] : { id: sensorId, name: label, limits },
+  ).flatMap(({ place, label }) =>
+    place.sensorId === null ? [] : { id: place.sensorId, name: label, place },
   );
   const selection = useSelection(sensors.map((sensor) => sensor.id));
   const limitForm = useLimitForm(

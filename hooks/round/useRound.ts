@@ -30,7 +30,9 @@ export function useRound(requestedSite: string | undefined) {
     selectRound(state, requestedSite, now),
   );
   const sites = useAppSelector(selectRoundSites, shallowEqual);
-  useContinuousScan(round.status === "idle" && round.entries.length > 0);
+  // The scan goes on into the round, since another start would count against Android's rate limit.
+  const isScanning = round.status === "idle" || round.status === "running";
+  useContinuousScan(isScanning && round.entries.length > 0);
 
   const resumeRound = () =>
     void commands.continueRound(round.site).catch(showError);

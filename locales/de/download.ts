@@ -48,7 +48,8 @@ export const download = {
   doubt: {
     legend: "Unsichere Zeiten",
     reportLegend: "Gelb: unsichere Zeiten",
-    toast: "{{name}}: Einige Zeiten sind unsicher.",
+    toast:
+      "{{name}}: Einige Zeiten sind unsicher. Das Diagramm zeigt, welche und warum.",
     uncertain: "Unsichere Zeiten: {{span}}.",
     setAside_one: "{{count, grouped}} Datensatz zurückgestellt.",
     setAside_other: "{{count, grouped}} Datensätze zurückgestellt.",

@@ -39,11 +39,11 @@ export const errors = {
     writeLost:
       "Die Änderung wurde nicht an den Sensor gesendet. Speichern Sie sie bei bestehender Verbindung erneut.",
     readBackMismatch:
-      "Der Sensor hat die Änderung nicht übernommen. Er enthält: {{actual}}",
+      "Der Sensor hat die Änderung nicht übernommen. Speichern Sie erneut. Er enthält: {{actual}}",
     alarmSlotsFull:
       "Dieser Sensor hat keinen Platz für so viele Alarme. Schalten Sie einen aus.",
     limitsUnsupported:
-      "Dieser Sensor speichert nur ganze °C und ganze % von 1 bis 99.",
+      "Dieser Sensor speichert nur ganze °C und ganze % von 1 bis 99. Runden Sie die Grenzwerte.",
     intervalUnsupported:
       "Mit dieser Firmware würde das Intervall den Aufzeichnungstakt ändern. Wählen Sie ein längeres.",
     consentRequired:
@@ -51,7 +51,7 @@ export const errors = {
     transferIncomplete:
       "Zu viele Datensätze gingen unterwegs verloren. Gehen Sie näher heran und versuchen Sie es erneut.",
     tooManyRecords:
-      "Der Sensor bietet mehr Datensätze an, als er fassen kann. Dewline stoppt bei 2.000.000 pro Download.",
+      "Der Sensor bietet mehr Datensätze an, als er fassen kann. Dewline stoppt bei 2.000.000 pro Download. Versuchen Sie es mit der App des Herstellers.",
     interrupted:
       "Dewline wurde während des Downloads geschlossen. Ein neuer Download holt den Rest.",
     cancelled: "Abgebrochen.",
@@ -83,6 +83,7 @@ export const errors = {
       "Diese Sicherung ist unvollständig. Kopieren Sie die Datei erneut.",
     backupDamaged:
       "Diese Sicherung ist beschädigt oder wurde bearbeitet. Es wurde nichts wiederhergestellt. Wählen Sie eine andere Sicherung.",
-    unexpected: "Ein Fehler ist aufgetreten. Versuchen Sie es erneut.",
+    unexpected:
+      "Ein Fehler ist aufgetreten. Versuchen Sie es erneut oder teilen Sie in den Einstellungen die Diagnose.",
   },
 };

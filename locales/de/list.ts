@@ -33,6 +33,8 @@ export const list = {
         "Dieses Gerät unterstützt kein Bluetooth Low Energy.",
       scanFailed:
         "Das Telefon hat die Suche abgelehnt. Warten Sie eine halbe Minute und aktualisieren Sie.",
+      deferred:
+        "Die Suche pausiert, weil sie in 30 Sekunden fünfmal gestartet wurde. Sie geht binnen einer halben Minute von selbst weiter.",
     },
   },
   sensor: {

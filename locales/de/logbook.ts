@@ -3,6 +3,7 @@ export const logbook = {
     title: "Logbuch",
     empty:
       "Noch leer. Hier stehen Grenzwerte, Notizen, Kontrollen und Sensorwechsel.",
+    noMatch: "Es gibt keinen Eintrag dieser Art.",
     filter: {
       label: "Anzeigen",
       all: "Alle",

@@ -8,6 +8,7 @@ export const places = {
       "Diagramme, Berichte und Dateien verwenden diesen Namen. Der Sensor behält seinen eigenen.",
     sensor: "Sensor",
     limits: "Grenz\u00adwerte",
+    newestRecord: "Neuester Datensatz",
     status: {
       inUse: "In Betrieb",
       notInUse: "Außer Betrieb",
@@ -40,6 +41,7 @@ export const places = {
     nameHint: "Ein neuer Name gilt für alle seine Messstellen.",
     nameTaken: "Ein anderer Standort heißt schon so.",
     change: "Standort ändern",
+    moveToNew: "An neuen Standort verschieben",
     saved: "Standort gespeichert",
   },
   placeChange: {
@@ -132,8 +134,13 @@ export const places = {
     review: "Treffer prüfen",
     title: "Sind das dieselben Sensoren?",
     message:
-      "Nur die Namen stimmen überein. Jeder ausgewählte Sensor setzt den Verlauf aus der Sicherung fort. Das lässt sich nicht rückgängig machen. Wählen Sie im Zweifel ab.",
+      "Nur die Namen stimmen überein. Jeder ausgewählte Sensor setzt den Verlauf aus der Sicherung fort. Das lässt sich nicht rückgängig machen. Lassen Sie ihn im Zweifel aus.",
     hint: "In der Nähe: {{reading}} · Sicherung: {{records}}",
+    chooseHint:
+      "Mehrere Sensoren heißen gleich. Vergleichen Sie die Temperaturen oder halten Sie das Telefon neben einen: Sein Signal wird das stärkste.",
+    lastReading: "Neuester Datensatz: {{reading}} am {{time}}",
+    strongest: "Stärkstes Signal",
+    none: "Keiner davon",
     confirm: "Es sind dieselben",
     done: "Sensoren zugeordnet",
   },

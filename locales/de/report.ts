@@ -98,9 +98,10 @@ export const report = {
       remarks: "Hinweise",
       checks: "Kontrolle und Hinweise",
       checkCaption:
-        "Eine Kontrolle nennt Uhrzeit, Kürzel, den damaligen Messwert sowie Minimum und Maximum seit der vorigen, in {{unit}}. Die erste Kontrolle umfasst alle früheren Messwerte.",
+        "Eine Kontrolle nennt Uhrzeit, Kürzel, Messwert sowie Minimum und Maximum seit der vorigen oder dem ersten Datensatz, in {{unit}}.",
       checkFigures: "{{reading}} ({{min}} bis {{max}})",
       noCheck: "Keine Kontrolle",
+      coveringCheck: "Siehe {{day}}",
       excursion: "Abweichung",
       unknownTime: "Unbekannte Zeit",
     },

@@ -32,7 +32,6 @@ export const round = {
       downloadDue: "Download fällig",
       calibrationDue: "Kalibrierung fällig",
       lowBattery: "Batterie schwach",
-      noLimits: "Keine Grenzwerte",
     },
     status: {
       idle: "Offen",
@@ -41,7 +40,6 @@ export const round = {
       reading: "Wird gelesen…",
       notRead: "Nicht gelesen",
       incomplete: "Unvoll\u00adständig",
-      noLimits: "Keine Grenzwerte",
       inRangeNow: "Wert im Bereich",
       inRange: "Im Bereich",
     },
@@ -65,11 +63,14 @@ export const round = {
     noPresentReading:
       "Er hat keine lesbare aktuelle Temperatur gesendet. Minimum und Maximum stammen aus seiner Aufzeichnung.",
     liveAlert: "Letzter Wert: {{status}}",
+    sensorAlarm:
+      "Der Sensor meldet einen Alarm nach seinen eigenen Grenzwerten.",
     excursion: "{{excursion}} für {{duration}}",
     unknownTime: "{{duration}} ohne Messwert, Grenzwert oder gesicherte Zeit",
     downloadDue:
       "Lesen Sie ihn aus. Etwa ab {{time}} können ungelesene Datensätze verloren gehen.",
-    limitConflict: "Der Sensor hat andere Grenzwerte als diese Messstelle.",
+    limitConflict:
+      "Der Sensor hat andere Grenzwerte als diese Messstelle. Verbinden Sie sich mit ihm, um zu wählen.",
     since: "Seit {{time}}",
     logRead_one: "Gelesen um {{time}} · {{count, grouped}} neuer Datensatz",
     logRead_other: "Gelesen um {{time}} · {{count, grouped}} neue Datensätze",
@@ -107,6 +108,7 @@ export const round = {
     temperatureLow: "{{count, grouped}} zu kalt",
     humidityHigh: "{{count, grouped}} zu feucht",
     humidityLow: "{{count, grouped}} zu trocken",
+    alarm: "{{count, grouped}} mit Alarm",
     notHeard: "{{count, grouped}} nicht empfangen",
     unnoted: "{{count, grouped}} ohne Notiz",
     downloadDue_one: "{{count, grouped}} Download fällig",

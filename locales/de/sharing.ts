@@ -8,6 +8,7 @@ export const sharing = {
     spreadsheetHint: "Ortszeit, mit Trenn- und Dezimalzeichen Ihrer Region.",
     shareCsv: "CSV teilen",
     reversedDates: "Das erste Datum liegt nach dem letzten.",
+    countFailed: "Die Datensätze ließen sich nicht zählen",
     report: "Prüfbericht",
     reportHint:
       "Ein PDF zum Unterschreiben, mit Ergebnis, Diagramm, Abweichungen, Notizen und Logbuch.",

@@ -45,7 +45,8 @@ export const download = {
   doubt: {
     legend: "Uncertain times",
     reportLegend: "Yellow: uncertain times",
-    toast: "{{name}}: some times are uncertain.",
+    toast:
+      "{{name}}: some times are uncertain. Its chart shows which, and why.",
     uncertain: "Uncertain times: {{span}}.",
     setAside_one: "{{count, grouped}} record set aside.",
     setAside_other: "{{count, grouped}} records set aside.",

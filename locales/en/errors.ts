@@ -34,11 +34,11 @@ export const errors = {
     writeLost:
       "The change was never sent to the sensor. Save it again while connected.",
     readBackMismatch:
-      "The sensor did not keep the change. It holds: {{actual}}",
+      "The sensor did not keep the change. Save it again. It holds: {{actual}}",
     alarmSlotsFull:
       "This sensor has no room for that many alarms. Switch one off.",
     limitsUnsupported:
-      "This sensor holds only whole °C, and whole % from 1 to 99.",
+      "This sensor holds only whole °C, and whole % from 1 to 99. Round the limits.",
     intervalUnsupported:
       "This firmware cannot use that interval without changing how often it logs. Choose a longer one.",
     consentRequired:
@@ -46,7 +46,7 @@ export const errors = {
     transferIncomplete:
       "Too many records were lost on the way. Move closer and try again.",
     tooManyRecords:
-      "The sensor offers more records than it can hold. Dewline stops at 2,000,000 a download.",
+      "The sensor offers more records than it can hold. Dewline stops at 2,000,000 a download. Try the maker's app.",
     interrupted:
       "Dewline was closed during the download. Download again to fetch the rest.",
     cancelled: "Cancelled.",
@@ -74,6 +74,7 @@ export const errors = {
     backupTruncated: "This backup is cut short. Copy the file again.",
     backupDamaged:
       "This backup is damaged or was edited. Nothing was restored. Choose another backup.",
-    unexpected: "Something went wrong. Try again.",
+    unexpected:
+      "Something went wrong. Try again, or share diagnostics in Settings.",
   },
 };

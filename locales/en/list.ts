@@ -30,6 +30,8 @@ export const list = {
       bluetoothUnsupported: "This device has no Bluetooth Low Energy.",
       scanFailed:
         "The phone refused to scan. Wait half a minute, then refresh.",
+      deferred:
+        "Scanning is paused, because it was started five times in 30 seconds. It goes on by itself within half a minute.",
     },
   },
   sensor: {

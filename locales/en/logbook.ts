@@ -3,6 +3,7 @@ export const logbook = {
     title: "Logbook",
     empty:
       "Nothing yet. Limits, notes, checks and sensor changes are listed here.",
+    noMatch: "There is no entry of this kind.",
     filter: {
       label: "Show",
       all: "All",

@@ -8,6 +8,7 @@ export const places = {
       "Charts, reports and files use this name. The sensor keeps its own.",
     sensor: "Sensor",
     limits: "Limits",
+    newestRecord: "Newest record",
     status: {
       inUse: "In use",
       notInUse: "Not in use",
@@ -40,6 +41,7 @@ export const places = {
     nameHint: "A new name applies to all its places.",
     nameTaken: "Another site has this name.",
     change: "Change site",
+    moveToNew: "Move to a new site",
     saved: "Site saved",
   },
   placeChange: {
@@ -130,8 +132,13 @@ export const places = {
     review: "Review matches",
     title: "Are these the same sensors?",
     message:
-      "Only their names match. Each ticked sensor continues the restored history. This cannot be undone, so untick any that you are not sure of.",
+      "Only their names match. Each chosen sensor continues the restored history. This cannot be undone, so leave out any that you are not sure of.",
     hint: "Nearby: {{reading}} · Restored: {{records}}",
+    chooseHint:
+      "Several sensors share a name. Compare their temperatures, or hold the phone beside one: its signal becomes the strongest.",
+    lastReading: "Newest record: {{reading}} on {{time}}",
+    strongest: "Strongest signal",
+    none: "None of these",
     confirm: "They are the same",
     done: "Sensors matched",
   },

@@ -97,9 +97,10 @@ export const report = {
       remarks: "Remarks",
       checks: "Check and remarks",
       checkCaption:
-        "A check gives its time, the initials, the reading then, and the lowest and highest since the check before, in {{unit}}. The first check covers all earlier records.",
+        "A check gives its time, initials and reading, and the lowest and highest since the one before or the first record, in {{unit}}.",
       checkFigures: "{{reading}} ({{min}} to {{max}})",
       noCheck: "No check",
+      coveringCheck: "See {{day}}",
       excursion: "Excursion",
       unknownTime: "Unknown time",
     },

@@ -32,7 +32,6 @@ export const round = {
       downloadDue: "Download due",
       calibrationDue: "Calibration due",
       lowBattery: "Low battery",
-      noLimits: "No limits",
     },
     status: {
       idle: "To read",
@@ -41,7 +40,6 @@ export const round = {
       reading: "Reading…",
       notRead: "Not read",
       incomplete: "Incomplete",
-      noLimits: "No limits",
       inRangeNow: "Reading in range",
       inRange: "In range",
     },
@@ -63,11 +61,13 @@ export const round = {
     noPresentReading:
       "It sent no readable present temperature. Lowest and highest come from its log.",
     liveAlert: "Latest reading: {{status}}",
+    sensorAlarm: "The sensor reports an alarm by its own limits.",
     excursion: "{{excursion}} for {{duration}}",
     unknownTime: "{{duration}} without a reading, a limit or a verified time",
     downloadDue:
       "Download it. From about {{time}}, records not yet downloaded may be lost.",
-    limitConflict: "The sensor holds other limits than this place.",
+    limitConflict:
+      "The sensor holds other limits than this place. Connect to it to choose.",
     since: "Since {{time}}",
     logRead_one: "Read at {{time}} · {{count, grouped}} new record",
     logRead_other: "Read at {{time}} · {{count, grouped}} new records",
@@ -104,6 +104,7 @@ export const round = {
     temperatureLow: "{{count, grouped}} too cold",
     humidityHigh: "{{count, grouped}} too humid",
     humidityLow: "{{count, grouped}} too dry",
+    alarm: "{{count, grouped}} in alarm",
     notHeard: "{{count, grouped}} not heard",
     unnoted: "{{count, grouped}} without a note",
     downloadDue_one: "{{count, grouped}} download due",

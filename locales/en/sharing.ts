@@ -9,6 +9,7 @@ export const sharing = {
       "Local time, with your region's separator and decimal mark.",
     shareCsv: "Share CSV",
     reversedDates: "The first date is after the last date.",
+    countFailed: "The records could not be counted",
     report: "Audit report",
     reportHint:
       "A PDF to sign, with the verdict, chart, excursions, notes and logbook.",

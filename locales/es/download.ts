@@ -47,7 +47,8 @@ export const download = {
   doubt: {
     legend: "Horas inciertas",
     reportLegend: "En amarillo: horas inciertas",
-    toast: "{{name}}: algunas horas son inciertas.",
+    toast:
+      "{{name}}: algunas horas son inciertas. Su gráfico muestra cuáles y por qué.",
     uncertain: "Horas inciertas: {{span}}.",
     setAside_one: "{{count, grouped}} registro apartado.",
     setAside_other: "{{count, grouped}} registros apartados.",

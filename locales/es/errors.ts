@@ -37,10 +37,10 @@ export const errors = {
     writeLost:
       "El cambio no llegó a enviarse al sensor. Guárdelo de nuevo con el sensor conectado.",
     readBackMismatch:
-      "El sensor no ha conservado el cambio. Contiene: {{actual}}",
+      "El sensor no ha conservado el cambio. Guárdelo de nuevo. Contiene: {{actual}}",
     alarmSlotsFull: "Este sensor no admite tantas alarmas. Desactive una.",
     limitsUnsupported:
-      "Este sensor solo admite °C enteros y % enteros de 1 a 99.",
+      "Este sensor solo admite °C enteros y % enteros de 1 a 99. Redondee los límites.",
     intervalUnsupported:
       "Con este firmware, ese intervalo cambiaría la frecuencia de registro. Elija uno más largo.",
     consentRequired:
@@ -48,7 +48,7 @@ export const errors = {
     transferIncomplete:
       "Se han perdido demasiados registros por el camino. Acérquese y reinténtelo.",
     tooManyRecords:
-      "El sensor ofrece más registros de los que puede guardar. Dewline se detiene en 2.000.000 por descarga.",
+      "El sensor ofrece más registros de los que puede guardar. Dewline se detiene en 2.000.000 por descarga. Pruebe la aplicación del fabricante.",
     interrupted:
       "Dewline se cerró durante la descarga. Descargue de nuevo para obtener el resto.",
     cancelled: "Cancelado.",
@@ -76,6 +76,7 @@ export const errors = {
     backupTruncated: "Esta copia está incompleta. Vuelva a copiar el archivo.",
     backupDamaged:
       "Esta copia está dañada o se ha editado. No se ha restaurado nada. Elija otra copia.",
-    unexpected: "Se ha producido un error. Reinténtelo.",
+    unexpected:
+      "Se ha producido un error. Reinténtelo o comparta el diagnóstico en Ajustes.",
   },
 };

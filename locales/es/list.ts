@@ -30,6 +30,8 @@ export const list = {
       bluetoothUnsupported: "Este dispositivo no tiene Bluetooth Low Energy.",
       scanFailed:
         "El teléfono ha rechazado la búsqueda. Espere medio minuto y actualice.",
+      deferred:
+        "La búsqueda está en pausa porque se inició cinco veces en 30 segundos. Continúa sola en menos de medio minuto.",
     },
   },
   sensor: {

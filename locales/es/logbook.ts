@@ -3,6 +3,7 @@ export const logbook = {
     title: "Bitácora",
     empty:
       "Aún no hay nada. Aquí figuran los límites, notas, controles y cambios de sensor.",
+    noMatch: "No hay ninguna entrada de este tipo.",
     filter: {
       label: "Mostrar",
       all: "Todo",

@@ -8,6 +8,7 @@ export const places = {
       "Los gráficos, informes y archivos usan este nombre. El sensor conserva el suyo.",
     sensor: "Sensor",
     limits: "Límites",
+    newestRecord: "Último registro",
     status: {
       inUse: "En uso",
       notInUse: "Fuera de uso",
@@ -39,6 +40,7 @@ export const places = {
     nameHint: "Un nombre nuevo vale para todas sus ubicaciones.",
     nameTaken: "Otro centro tiene este nombre.",
     change: "Cambiar de centro",
+    moveToNew: "Mover a un centro nuevo",
     saved: "Centro guardado",
   },
   placeChange: {
@@ -131,8 +133,13 @@ export const places = {
     review: "Revisar",
     title: "¿Son los mismos sensores?",
     message:
-      "Solo coinciden sus nombres. Cada sensor marcado continúa el historial restaurado. No se puede deshacer: desmarque los dudosos.",
+      "Solo coinciden sus nombres. Cada sensor elegido continúa el historial restaurado. No se puede deshacer: omita los dudosos.",
     hint: "Cerca: {{reading}} · Restaurado: {{records}}",
+    chooseHint:
+      "Varios sensores se llaman igual. Compare sus temperaturas o acerque el teléfono a uno: su señal pasa a ser la más fuerte.",
+    lastReading: "Último registro: {{reading}} el {{time}}",
+    strongest: "Señal más fuerte",
+    none: "Ninguno de estos",
     confirm: "Son los mismos",
     done: "Sensores asociados",
   },

@@ -98,9 +98,10 @@ export const report = {
       remarks: "Observaciones",
       checks: "Control y observaciones",
       checkCaption:
-        "Un control indica la hora, las iniciales, la lectura del momento, y el mínimo y el máximo desde el anterior, en {{unit}}. El primer control abarca todos los registros anteriores.",
+        "Un control indica la hora, las iniciales, la lectura, y el mínimo y el máximo desde el anterior o el primer registro, en {{unit}}.",
       checkFigures: "{{reading}} ({{min}} a {{max}})",
       noCheck: "Sin control",
+      coveringCheck: "Véase {{day}}",
       excursion: "Desviación",
       unknownTime: "Tiempo desconocido",
     },

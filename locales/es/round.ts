@@ -32,7 +32,6 @@ export const round = {
       downloadDue: "Descarga pendiente",
       calibrationDue: "Calibración pendiente",
       lowBattery: "Batería baja",
-      noLimits: "Sin límites",
     },
     status: {
       idle: "Por leer",
@@ -41,7 +40,6 @@ export const round = {
       reading: "Leyendo…",
       notRead: "Sin leer",
       incomplete: "Incompleto",
-      noLimits: "Sin límites",
       inRangeNow: "Lectura en rango",
       inRange: "En rango",
     },
@@ -63,11 +61,13 @@ export const round = {
     noPresentReading:
       "No envió una temperatura actual legible. El mínimo y el máximo vienen de su registro.",
     liveAlert: "Última lectura: {{status}}",
+    sensorAlarm: "El sensor indica una alarma según sus propios límites.",
     excursion: "{{excursion}} durante {{duration}}",
     unknownTime: "{{duration}} sin lectura, límite u hora verificada",
     downloadDue:
       "Descárguelo. Hacia el {{time}} pueden empezar a perderse registros sin leer.",
-    limitConflict: "El sensor tiene otros límites que esta ubicación.",
+    limitConflict:
+      "El sensor tiene otros límites que esta ubicación. Conéctese a él para elegir.",
     since: "Desde el {{time}}",
     logRead_one: "Leído: {{time}} · {{count, grouped}} registro nuevo",
     logRead_other: "Leído: {{time}} · {{count, grouped}} registros nuevos",
@@ -105,6 +105,7 @@ export const round = {
     temperatureLow: "{{count, grouped}} con temperatura baja",
     humidityHigh: "{{count, grouped}} con humedad alta",
     humidityLow: "{{count, grouped}} con humedad baja",
+    alarm: "{{count, grouped}} en alarma",
     notHeard: "{{count, grouped}} sin señal",
     unnoted: "{{count, grouped}} sin nota",
     downloadDue_one: "{{count, grouped}} descarga pendiente",

@@ -9,6 +9,7 @@ export const sharing = {
       "Hora local, con el separador y el signo decimal de su región.",
     shareCsv: "Compartir CSV",
     reversedDates: "La fecha inicial es posterior a la final.",
+    countFailed: "No se han podido contar los registros",
     report: "Informe de auditoría",
     reportHint:
       "Un PDF para firmar, con el resultado, el gráfico, las desviaciones, las notas y la bitácora.",

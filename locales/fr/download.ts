@@ -50,7 +50,8 @@ export const download = {
   doubt: {
     legend: "Heures incertaines",
     reportLegend: "En jaune\u00a0: heures incertaines",
-    toast: "{{name}}\u00a0: certaines heures sont incertaines.",
+    toast:
+      "{{name}}\u00a0: certaines heures sont incertaines. Son graphique montre lesquelles, et pourquoi.",
     uncertain: "Heures incertaines\u00a0: {{span}}.",
     setAside_one: "{{count, grouped}} relevé mis de côté.",
     setAside_other: "{{count, grouped}} relevés mis de côté.",

@@ -35,11 +35,11 @@ export const errors = {
     writeLost:
       "La modification n’a pas été envoyée au capteur. Enregistrez-la de nouveau une fois connecté.",
     readBackMismatch:
-      "Le capteur n’a pas conservé la modification. Il contient : {{actual}}",
+      "Le capteur n’a pas conservé la modification. Réessayez. Il contient\u00a0: {{actual}}",
     alarmSlotsFull:
       "Ce capteur ne peut pas stocker autant d’alarmes. Désactivez-en une.",
     limitsUnsupported:
-      "Ce capteur ne stocke que des °C entiers et des % entiers de 1 à 99.",
+      "Ce capteur ne stocke que des °C entiers et des % entiers de 1 à 99. Arrondissez les seuils.",
     intervalUnsupported:
       "Avec ce micrologiciel, cet intervalle modifierait la cadence d’enregistrement. Choisissez-en un plus long.",
     consentRequired:
@@ -47,7 +47,7 @@ export const errors = {
     transferIncomplete:
       "Trop de relevés se sont perdus en route. Rapprochez-vous et réessayez.",
     tooManyRecords:
-      "Le capteur propose plus de relevés qu’il ne peut en contenir. Dewline s’arrête à 2 000 000 par téléchargement.",
+      "Le capteur propose plus de relevés qu’il ne peut en contenir. Dewline s’arrête à 2 000 000 par téléchargement. Essayez l’application du fabricant.",
     interrupted:
       "Dewline a été fermé pendant le téléchargement. Relancez-le pour obtenir le reste.",
     cancelled: "Annulé.",
@@ -78,6 +78,7 @@ export const errors = {
       "Cette sauvegarde est tronquée. Copiez à nouveau le fichier.",
     backupDamaged:
       "Cette sauvegarde est endommagée ou a été modifiée. Rien n’a été restauré. Choisissez une autre sauvegarde.",
-    unexpected: "Une erreur est survenue. Réessayez.",
+    unexpected:
+      "Une erreur est survenue. Réessayez, ou partagez le diagnostic dans les Réglages.",
   },
 };

@@ -32,6 +32,8 @@ export const list = {
         "Cet appareil ne prend pas en charge le Bluetooth Low Energy.",
       scanFailed:
         "Le téléphone a refusé la recherche. Attendez trente secondes, puis actualisez.",
+      deferred:
+        "La recherche est en pause, car elle a été lancée cinq fois en 30 secondes. Elle reprend seule d’ici trente secondes.",
     },
   },
   sensor: {

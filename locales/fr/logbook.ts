@@ -3,6 +3,7 @@ export const logbook = {
     title: "Journal",
     empty:
       "Rien pour l’instant. Les seuils, notes, contrôles et changements de capteur figureront ici.",
+    noMatch: "Il n’y a aucune entrée de ce type.",
     filter: {
       label: "Afficher",
       all: "Tout",

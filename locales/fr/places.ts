@@ -8,6 +8,7 @@ export const places = {
       "Les graphiques, rapports et fichiers portent ce nom. Le capteur garde le sien.",
     sensor: "Capteur",
     limits: "Seuils",
+    newestRecord: "Dernier relevé",
     status: {
       inUse: "En service",
       notInUse: "Hors service",
@@ -39,6 +40,7 @@ export const places = {
     nameHint: "Un nouveau nom vaut pour tous ses emplacements.",
     nameTaken: "Un autre site porte ce nom.",
     change: "Changer de site",
+    moveToNew: "Déplacer vers un nouveau site",
     saved: "Site enregistré",
   },
   placeChange: {
@@ -132,8 +134,13 @@ export const places = {
     review: "Vérifier",
     title: "S’agit-il des mêmes capteurs ?",
     message:
-      "Seuls leurs noms concordent. Chaque capteur coché poursuit l’historique restauré. C’est irréversible : décochez en cas de doute.",
+      "Seuls leurs noms concordent. Chaque capteur choisi poursuit l’historique restauré. C’est irréversible\u00a0: en cas de doute, ne le choisissez pas.",
     hint: "À proximité : {{reading}} · Restauré : {{records}}",
+    chooseHint:
+      "Plusieurs capteurs portent le même nom. Comparez leurs températures, ou tenez le téléphone près de l’un d’eux\u00a0: son signal devient le plus fort.",
+    lastReading: "Dernier relevé\u00a0: {{reading}} le {{time}}",
+    strongest: "Signal le plus fort",
+    none: "Aucun de ceux-ci",
     confirm: "Ce sont les mêmes",
     done: "Capteurs associés",
   },

@@ -98,9 +98,10 @@ export const report = {
       remarks: "Remarques",
       checks: "Contrôle et remarques",
       checkCaption:
-        "Un contrôle indique l’heure, les initiales, la mesure du moment, puis le minimum et le maximum depuis le précédent, en {{unit}}. Le premier contrôle couvre toutes les mesures antérieures.",
+        "Un contrôle indique l’heure, les initiales, la mesure, puis le minimum et le maximum depuis le précédent ou le premier relevé, en {{unit}}.",
       checkFigures: "{{reading}} ({{min}} à {{max}})",
       noCheck: "Aucun contrôle",
+      coveringCheck: "Voir {{day}}",
       excursion: "Excursion",
       unknownTime: "Temps inconnu",
     },

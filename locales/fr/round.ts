@@ -32,7 +32,6 @@ export const round = {
       downloadDue: "À télécharger",
       calibrationDue: "À étalonner",
       lowBattery: "Pile faible",
-      noLimits: "Aucun seuil",
     },
     status: {
       idle: "À lire",
@@ -41,7 +40,6 @@ export const round = {
       reading: "Lecture…",
       notRead: "Non lu",
       incomplete: "Incomplet",
-      noLimits: "Aucun seuil",
       inRangeNow: "Mesure dans la plage",
       inRange: "Dans la plage",
     },
@@ -64,11 +62,13 @@ export const round = {
     noPresentReading:
       "Il n’a envoyé aucune température actuelle lisible. Le minimum et le maximum viennent de son historique.",
     liveAlert: "Dernière mesure\u00a0: {{status}}",
+    sensorAlarm: "Le capteur signale une alarme selon ses propres seuils.",
     excursion: "{{excursion}} pendant {{duration}}",
     unknownTime: "{{duration}} sans mesure, sans seuil ou sans heure vérifiée",
     downloadDue:
       "Téléchargez-le. À partir du {{time}} environ, des relevés non lus peuvent être perdus.",
-    limitConflict: "Le capteur a d’autres seuils que cet emplacement.",
+    limitConflict:
+      "Le capteur a d’autres seuils que cet emplacement. Connectez-vous à lui pour choisir.",
     since: "Depuis le {{time}}",
     logRead_one: "Lu à {{time}} · {{count, grouped}} nouveau relevé",
     logRead_other: "Lu à {{time}} · {{count, grouped}} nouveaux relevés",
@@ -107,6 +107,7 @@ export const round = {
     temperatureLow: "{{count, grouped}} en température basse",
     humidityHigh: "{{count, grouped}} en humidité haute",
     humidityLow: "{{count, grouped}} en humidité basse",
+    alarm: "{{count, grouped}} en alarme",
     notHeard: "{{count, grouped}} sans signal",
     unnoted: "{{count, grouped}} sans note",
     downloadDue_one: "{{count, grouped}} à télécharger",

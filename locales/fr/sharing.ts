@@ -9,6 +9,7 @@ export const sharing = {
       "Heure locale, avec le séparateur et le signe décimal de votre région.",
     shareCsv: "Partager le CSV",
     reversedDates: "La date de début est postérieure à la date de fin.",
+    countFailed: "Les relevés n’ont pas pu être comptés",
     report: "Rapport d’audit",
     reportHint:
       "Un PDF à signer, avec le résultat, le graphique, les excursions, les notes et le journal.",

@@ -55,7 +55,11 @@ export class ScanController {
     private readonly onStateChange: (state: ScanState) => void,
   ) {
     this.scan = new ThrottledScan(getClient, {
-      onStart: () => this.startDurationTimer(),
+      onDefer: () => onStateChange({ status: "scanning", cause: "deferred" }),
+      onStart: () => {
+        onStateChange({ status: "scanning", cause: null });
+        this.startDurationTimer();
+      },
       onAdvert: (advert) =>
         this.activeListeners.forEach((listener) => listener(advert)),
       onError: ({ code }) => {

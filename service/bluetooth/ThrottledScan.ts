@@ -12,6 +12,7 @@ const RESTART_INTERVAL_MS = 240_000;
 const LOW_LATENCY_SCAN_MODE = 2;
 
 interface ScanHandlers {
+  onDefer(): void;
   onStart(): void;
   onAdvert(advert: Advert): void;
   onError(error: AppError): void;
@@ -40,6 +41,7 @@ export class ThrottledScan {
         () => this.startScan(),
         this.recentStartTimesMs[0] + THROTTLE_WINDOW_MS - nowMs,
       );
+      this.handlers.onDefer();
       return;
     }
     this.recentStartTimesMs.push(nowMs);

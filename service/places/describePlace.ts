@@ -10,6 +10,7 @@ import {
   findStatedName,
   isStandbyPlace,
 } from "@/service/logbook/placeLabels";
+import { hasUnreadLimits } from "@/service/sensors/capabilities";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Place, PlaceFigures, PlaceId } from "@/types/place/place.types";
 import type { LogbookState, PlaceState } from "@/types/place/placeState.types";
@@ -91,6 +92,7 @@ export function describePlace(
       filterEntries(state.entries, "move", "removal", "import").length === 0,
     limits,
     delays,
+    hasUnreadLimits: hasUnreadLimits(undefined, sensor),
     conflictingSensorLimits: findConflictingLimits(state, limits, sensor),
     notInUseSince: state.notInUseSpans.find(isOpenEnded)?.from ?? null,
     lastChangeAt: getLastChangeTime(state),

@@ -3,6 +3,7 @@ import type { PlaceRegistry } from "@/service/places/PlaceRegistry";
 import type { PlaceId } from "@/types/place/place.types";
 import type { RoundState, UnreadCause, Visit } from "@/types/round/round.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
+import { isReceivingAdverts } from "@/utils/sensor/scanState";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 import type { RoundStore } from "./RoundStore";
 import type { CheckTracker } from "./trackChecks";
@@ -85,8 +86,7 @@ export class RoundRun {
       else await new Promise<void>((resolve) => (this.resumeQueue = resolve));
       pending = this.listPendingVisits();
     }
-    // With Bluetooth off, silence says nothing about a sensor.
-    if (this.dependencies.radio.scanState.getValue().status === "scanning")
+    if (isReceivingAdverts(this.dependencies.radio.scanState.getValue()))
       this.publishCauses(pending, ({ target }) => (target ? null : "notHeard"));
   }
 

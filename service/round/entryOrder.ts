@@ -5,7 +5,8 @@ import type {
   RoundIssue,
 } from "@/types/round/round.types";
 import { hasDoubt } from "@/utils/format/outcomeText";
-import { findExceededLimit, isLimitKind } from "@/utils/sensor/limits";
+import { findExceededLimit } from "@/utils/sensor/limits";
+import { isAlarm } from "@/utils/sensor/sensorStatus";
 
 const ISSUE_ORDER: RoundIssue[] = [
   "notRead",
@@ -29,14 +30,14 @@ export function findMainIssue({
   if (visit?.check && hasDoubt(visit.check.doubts))
     conditions.push("uncertainTimes");
   return (
-    conditions.find(isLimitKind) ??
+    conditions.find(isAlarm) ??
     ISSUE_ORDER.find((issue) => conditions.includes(issue))
   );
 }
 
 function getRank(entry: RoundEntry): number {
   const issue = findMainIssue(entry);
-  if (issue) return isLimitKind(issue) ? 0 : 1 + ISSUE_ORDER.indexOf(issue);
+  if (issue) return isAlarm(issue) ? 0 : 1 + ISSUE_ORDER.indexOf(issue);
   if (entry.status === "notInUse") return Infinity;
   return ISSUE_ORDER.length + (entry.visit?.check ? 2 : 1);
 }
@@ -47,7 +48,7 @@ function getSecondsBeyondLimit({ place, visit, alerts }: RoundEntry): number {
   if (readout?.source === "log")
     return check?.longestExcursion?.durationSeconds ?? 0;
   const isBeyondLimit =
-    alerts.some(isLimitKind) ||
+    alerts.some(isAlarm) ||
     (readout?.reading && findExceededLimit(readout.reading, place.limits));
   return isBeyondLimit ? Infinity : 0;
 }

@@ -6,7 +6,7 @@ import type { PlaceAlert, RoundMember } from "@/types/round/round.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { isCalibrationDue } from "@/utils/place/calibration";
-import { findExceededLimit } from "@/utils/sensor/limits";
+import { findLiveAlarm } from "@/utils/sensor/sensorStatus";
 
 /** The warning covers this part of a log's retention, up to `MAX_WARNING_SECONDS`. */
 const WARNING_FRACTION = 1 / 4;
@@ -49,9 +49,9 @@ function listPlaceAlerts(
   const { place } = member;
   const alerts: PlaceAlert[] = [];
   const isInUse = place.notInUseSince === null;
-  const exceededLimit = nearby && findExceededLimit(nearby, place.limits);
+  const alarm = nearby && findLiveAlarm(nearby, place.limits);
   if (isInUse && isMissing) alerts.push("notHeard");
-  else if (isInUse && exceededLimit) alerts.push(exceededLimit);
+  else if (isInUse && alarm) alerts.push(alarm);
   if (place.unnotedExcursionCount) alerts.push("unnoted");
   if (!isInUse) return alerts;
 

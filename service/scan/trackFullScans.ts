@@ -2,6 +2,7 @@ import { SCAN_DURATION_MS } from "@/constants/bluetooth";
 import type { ScanState } from "@/types/bluetooth/link.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { createObservable, type Observable } from "@/utils/async/observable";
+import { isReceivingAdverts } from "@/utils/sensor/scanState";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
 /** A timer can fire slightly early by the wall clock. */
@@ -13,8 +14,8 @@ export function trackFullScans(
 ): Observable<UnixSeconds | null> {
   const lastFullScanAt = createObservable<UnixSeconds | null>(null);
   let startedAtMs: number | null = null;
-  scanState.addListener(({ status }) => {
-    if (status === "scanning") {
+  scanState.addListener((state) => {
+    if (isReceivingAdverts(state)) {
       startedAtMs ??= Date.now();
       return;
     }

@@ -46,10 +46,11 @@ export function getLimitStorage(
 
 /** A sensor that holds limits tells them only to a connected phone. */
 export function hasUnreadLimits(
-  nearby: NearbySensor,
+  nearby: NearbySensor | undefined,
   stored: StoredSensor | undefined,
 ): boolean {
-  return !stored?.settings && getLimitStorage(nearby, stored).isOnSensor;
+  if (stored?.settings || stored?.lacksService) return false;
+  return getLimitStorage(nearby, stored).isOnSensor;
 }
 
 /** A logger advertises as non-connectable while another phone is connected to it. */

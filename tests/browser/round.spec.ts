@@ -30,7 +30,7 @@ test("a round of 40 with an offline sensor, another password and a dropout ends 
 
   await expect(page.getByRole("listitem")).toHaveText([
     /Was too cold: Unit 5$/,
-    /Not read: Unit 1, Unit 2 · Low battery: Unit 6 · No limits: .* and 33 more$/,
+    /Not read: Unit 1, Unit 2 · Low battery\s\(1\) · No limits\s\(36\)$/,
   ]);
   await app.pressButtons("Report or CSV for the site");
   const [header, ...lines] = (await app.shareFile()).lines;

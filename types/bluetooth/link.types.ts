@@ -7,7 +7,9 @@ import type { NearbySensor } from "@/types/sensor/sensor.types";
 export interface ScanState {
   status:
     "scanning" | "finished" | "stopped" | "bluetoothOff" | "permissionNeeded";
-  cause: "locationOff" | "bluetoothUnsupported" | "scanFailed" | null;
+  /** `deferred` is a scan that waits for Android's rate limit, and hears nothing meanwhile. */
+  cause:
+    "locationOff" | "bluetoothUnsupported" | "scanFailed" | "deferred" | null;
 }
 
 export type AdvertListener = (advert: Advert) => void;

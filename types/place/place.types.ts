@@ -74,6 +74,8 @@ export interface Place extends PlaceFigures {
   isDeletable: boolean;
   limits: Limits;
   delays: Delays;
+  /** True while the sensor may hold limits that no connection has read. */
+  hasUnreadLimits: boolean;
   /** The limits that the sensor last held, while they differ and the user has not chosen. */
   conflictingSensorLimits: Limits | null;
   /** The start of a span not in use that has no end yet. */

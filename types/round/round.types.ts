@@ -8,6 +8,7 @@ import type { CheckFigures } from "@/types/place/check.types";
 import type { Place, PlaceId } from "@/types/place/place.types";
 import type {
   LimitKind,
+  LiveAlarm,
   Measurement,
   UnixSeconds,
 } from "@/types/sensor/measurement.types";
@@ -94,9 +95,9 @@ export interface RoundMember {
   downloadDueAt: UnixSeconds | null;
 }
 
-/** What needs attention whether or not a round has run. A limit is exceeded by the live reading. */
+/** What needs attention whether or not a round has run. */
 export type PlaceAlert =
-  | LimitKind
+  | LiveAlarm
   | "notHeard"
   | "unnoted"
   | "downloadDue"

@@ -21,3 +21,6 @@ export type LimitKind =
 
 /** A null limit is disabled. */
 export type Limits = Record<LimitKind, Hundredths | null>;
+
+/** The limit that an advert exceeds, or `alarm` when only the sensor's own flag is set. */
+export type LiveAlarm = LimitKind | "alarm";

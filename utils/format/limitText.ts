@@ -1,12 +1,18 @@
-import { LIMIT_DEFINITIONS, NO_DELAYS, QUANTITIES } from "@/constants/limits";
+import {
+  LIMIT_DEFINITIONS,
+  NO_DELAYS,
+  NO_LIMITS,
+  QUANTITIES,
+} from "@/constants/limits";
 import type { Localization } from "@/types/common/localization.types";
 import type { Excursion } from "@/types/history/excursion.types";
-import type { Delays } from "@/types/place/place.types";
+import type { Delays, Place } from "@/types/place/place.types";
 import type {
   Hundredths,
   Limits,
   Quantity,
 } from "@/types/sensor/measurement.types";
+import { areLimitsEqual } from "@/utils/sensor/limits";
 import { getLimitDecimalCount } from "@/utils/validation/limitForm";
 
 export function formatLimit(
@@ -90,6 +96,24 @@ export function describeLimits(
     return delay ? `${range}, ${delay}` : (range ?? []);
   });
   return descriptions.join(" · ") || localization.t("limits.none");
+}
+
+/** A place has no limits only once its sensor's own are known. */
+export function describeAbsentLimits(
+  { hasUnreadLimits }: Pick<Place, "hasUnreadLimits">,
+  { t }: Localization,
+): string {
+  return t(hasUnreadLimits ? "sensor.status.limitsUnknown" : "limits.none");
+}
+
+export function describePlaceLimits(
+  place: Pick<Place, "limits" | "hasUnreadLimits">,
+  localization: Localization,
+  delays?: Delays,
+): string {
+  return areLimitsEqual(place.limits, NO_LIMITS)
+    ? describeAbsentLimits(place, localization)
+    : describeLimits(place.limits, localization, delays);
 }
 
 export function describeLimitConflict(

@@ -1,14 +1,13 @@
 import { LIMIT_DEFINITIONS, LIMIT_KINDS, NO_LIMITS } from "@/constants/limits";
 import type { Tone } from "@/constants/palette";
-import type { LimitKind, Limits } from "@/types/sensor/measurement.types";
+import type { Limits, LiveAlarm } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { isBatteryLow } from "./battery";
-import { findExceededLimit } from "./limits";
+import { findExceededLimit, isLimitKind } from "./limits";
 
 interface SensorStatus {
   status:
-    | LimitKind
-    | "alarm"
+    | LiveAlarm
     | "noReading"
     | "lowBattery"
     | "inRange"
@@ -19,6 +18,18 @@ interface SensorStatus {
   tone: Tone;
 }
 
+export function findLiveAlarm(
+  sensor: NearbySensor,
+  limits: Limits,
+): LiveAlarm | undefined {
+  const flaggedAlarm = sensor.hasAlarmFlag ? "alarm" : undefined;
+  return findExceededLimit(sensor, limits) ?? flaggedAlarm;
+}
+
+export function isAlarm(condition: string): condition is LiveAlarm {
+  return condition === "alarm" || isLimitKind(condition);
+}
+
 /** Returns the most urgent condition of a sensor's latest advert. An alarm stands until a newer reading ends it. */
 export function classifySensorStatus(
   sensor: NearbySensor,
@@ -26,9 +37,8 @@ export function classifySensorStatus(
   { isOutdated = false, hasUnreadLimits = false } = {},
 ): SensorStatus {
   if (sensor.isEncrypted) return { status: "encrypted", tone: "neutral" };
-  const exceededLimit = findExceededLimit(sensor, limits);
-  if (exceededLimit || sensor.hasAlarmFlag)
-    return { status: exceededLimit ?? "alarm", tone: "alarm" };
+  const alarm = findLiveAlarm(sensor, limits);
+  if (alarm) return { status: alarm, tone: "alarm" };
   if (isOutdated) return { status: "outdated", tone: "neutral" };
 
   const limitedQuantities = LIMIT_KINDS.filter(

@@ -1,5 +1,6 @@
 import { parseAdvertLine } from "@/scripts/advertLine";
 import { createAppStore } from "@/store/appStore";
+import { selectScanProblem } from "@/store/selectors";
 import {
   launchWithSensor,
   registerVirtualTime,
@@ -105,9 +106,17 @@ describe("returning to the list 8 times in 20 s", () => {
   });
 
   test("shows no error", () => {
+    expect(selectScanProblem(createAppStore(app.facade).getState())).toBeNull();
+  });
+
+  test.each([
+    [0, "deferred"],
+    [11_000, null],
+  ])("is scanning %p ms later, with the cause %p", async (delayMs, cause) => {
+    await advanceTime(delayMs);
     expect(app.core.scanState.getValue()).toEqual({
       status: "scanning",
-      cause: null,
+      cause,
     });
   });
 
