@@ -1,10 +1,13 @@
 import { min } from "d3-array";
-import { ALL_TIME } from "@/constants/time";
+import { fromUnixTime } from "date-fns/fromUnixTime";
+import { isWeekend } from "date-fns/isWeekend";
+import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import { readChecks } from "@/service/database/logbook.queries";
 import { readSpanFigures } from "@/service/placeHistory/placeStatistics";
 import type { PlaceReport, ReportDay } from "@/types/export/report.types";
 import type { Excursion } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
+import type { PlaceState } from "@/types/place/placeState.types";
 import type { PlaceHistory } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import {
@@ -13,6 +16,32 @@ import {
   unionSpans,
 } from "@/utils/time/spanSet";
 import { getCurrentTime, getLocalDaySpan } from "@/utils/time/timeSpan";
+
+/** A weekend day is a working day at a place that was checked on that weekday within this time. */
+const WORKING_WEEK_LOOKBACK_SECONDS = 29 * DAY_SECONDS;
+const MAX_COVERING_DELAY_SECONDS = 4 * DAY_SECONDS;
+
+/** Finds the check that stands for a day off: a Saturday or Sunday on which the place is not usually checked. */
+async function findCoveringCheck(
+  sql: SqlConnection,
+  state: PlaceState,
+  day: TimeSpan,
+) {
+  const date = fromUnixTime(day.from);
+  if (!isWeekend(date)) return undefined;
+  const checks = await readChecks(sql, state, {
+    from: day.from - WORKING_WEEK_LOOKBACK_SECONDS,
+    to: day.to + MAX_COVERING_DELAY_SECONDS,
+  });
+  const isWorkingDay = checks.some(
+    ({ enteredAt }) => fromUnixTime(enteredAt).getDay() === date.getDay(),
+  );
+  if (isWorkingDay) return undefined;
+  return checks.find(
+    ({ figures }) =>
+      figures && figures.span.from <= day.from && figures.span.to >= day.to,
+  );
+}
 
 /** Returns a test for whether a span has an excursion. Both the excursions and the spans must come in time order. */
 function createExcursionScanner(excursions: Excursion[]) {
@@ -66,6 +95,14 @@ export async function readReportDays(
     const checks = haveChecksBegun
       ? await readChecks(sql, state, wholeDay)
       : [];
+    const lacksCheck =
+      haveChecksBegun &&
+      isInUse &&
+      checks.length === 0 &&
+      wholeDay.to < getCurrentTime();
+    const coveringCheck = lacksCheck
+      ? await findCoveringCheck(sql, state, wholeDay)
+      : undefined;
     days.push({
       ...statistics,
       span,
@@ -74,11 +111,8 @@ export async function readReportDays(
       hasExcursion: hasExcursion(span),
       hasUnknownTime: overlapsSpanSet(span, unknownSpans),
       checks,
-      isCheckMissed:
-        haveChecksBegun &&
-        isInUse &&
-        checks.length === 0 &&
-        wholeDay.to < getCurrentTime(),
+      isCheckMissed: lacksCheck && !coveringCheck,
+      coveringCheckAt: coveringCheck?.enteredAt,
     });
     from = span.to + 1;
   }

@@ -146,8 +146,8 @@ test("a week with a weekend failure, a dead sensor and a missed day", async ({
     expect(antibiotics).toEqual({
       "Thu 2": atFour,
       "Fri 3": atFour,
-      "Sat 4": "No check",
-      "Sun 5": "No check",
+      "Sat 4": "See Mon 6 Jul",
+      "Sun 5": "See Mon 6 Jul",
       "Mon 6": atFour,
       "Tue 7": "No check",
       "Wed 8": atFour,
@@ -164,8 +164,8 @@ test("a week with a weekend failure, a dead sensor and a missed day", async ({
     expect(vaccines).toEqual({
       "Thu 2": atFive,
       "Fri 3": atFive,
-      "Sat 4": "No check · Excursion",
-      "Sun 5": "No check · Excursion",
+      "Sat 4": "See Mon 6 Jul Excursion",
+      "Sun 5": "See Mon 6 Jul Excursion",
       "Mon 6": "AB · 5.0 (5.0 to 15.2)",
       "Tue 7": "No check",
       "Wed 8": atFive,

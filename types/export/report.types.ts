@@ -39,6 +39,8 @@ export interface ReportDay extends DayStatistics {
   checks: LogbookEntry<"check">[];
   /** True for a past day in use without a check, once the place has had its first. */
   isCheckMissed: boolean;
+  /** For a weekend day on which no check was due, the time of the later check that covers it. */
+  coveringCheckAt: UnixSeconds | undefined;
 }
 
 /** Lists are in time order. */

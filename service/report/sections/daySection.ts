@@ -1,5 +1,6 @@
 import { fromUnixTime } from "date-fns/fromUnixTime";
 import { QUANTITIES } from "@/constants/limits";
+import { DAY_SECONDS } from "@/constants/time";
 import type { Line, Section } from "@/service/report/html/blocks";
 import { buildTable } from "@/service/report/html/table";
 import type { Localization } from "@/types/common/localization.types";
@@ -17,6 +18,8 @@ import { groupConsecutive } from "./groupConsecutive";
 
 /** A longer run of days without records or checks, and with the same remarks, shares one row. */
 const MAX_EMPTY_ROW_COUNT = 7;
+/** A check that covers more, as a first one can, states its start. Its extremes would otherwise pass for recent ones. */
+const MAX_UNDATED_CHECK_SECONDS = 7 * DAY_SECONDS;
 
 function describeCheck(
   { enteredAt, initials, figures }: LogbookEntry<"check">,
@@ -41,7 +44,11 @@ function describeCheck(
     min: formatTemperature(figures.temperature?.min),
     max: formatTemperature(figures.temperature?.max),
   });
-  return `${signature} · ${result}`;
+  const { from } = figures.span;
+  const start =
+    enteredAt - from > MAX_UNDATED_CHECK_SECONDS &&
+    t("round.since", { time: formatter.formatDate(from) });
+  return [signature, result, start].filter(Boolean).join(" · ");
 }
 
 function listRemarks(
@@ -49,7 +56,7 @@ function listRemarks(
   view: HistoryView,
   localization: Localization,
 ): Line[] {
-  const { t } = localization;
+  const { t, formatter } = localization;
   const marks = [
     day.isCheckMissed && t("report.day.noCheck"),
     day.hasExcursion && t("report.day.excursion"),
@@ -57,6 +64,10 @@ function listRemarks(
   ].filter(Boolean);
   return [
     ...day.checks.map((check) => describeCheck(check, localization)),
+    day.coveringCheckAt !== undefined &&
+      t("report.day.coveringCheck", {
+        day: formatter.formatWeekday(day.coveringCheckAt),
+      }),
     marks.length > 0 && { text: marks.join(" · "), font: "strong" },
     day.isSpotData && !view.isSpotData && t("report.spot.title"),
     !day.isInUse && t("placeChange.title.notInUse"),
@@ -70,6 +81,7 @@ function* groupEmptyDays(days: ReportDay[]): Generator<ReportDay[]> {
       ? day.span.from
       : [
           day.isCheckMissed,
+          day.coveringCheckAt,
           day.hasExcursion,
           day.hasUnknownTime,
           day.isInUse,
