@@ -43,6 +43,8 @@ export function ExportScreen({ route }: ScreenProps<"Export">) {
         range={form.range}
         chartSpan={chartSpan}
         recordCount={form.recordCount}
+        countError={form.countError}
+        onRecount={form.recountRecords}
         unit={form.unit}
         onUnitChange={form.setUnit}
       />

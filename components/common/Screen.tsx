@@ -14,6 +14,7 @@ import { ErrorText } from "@/components/ui/ErrorText";
 import { MAX_CONTENT_WIDTH, PAGE_PADDING } from "@/constants/layout";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook } from "@/contexts/PaletteContext";
+import { useFooterLayout } from "@/hooks/common/useFooterHeight";
 import type { ErrorInfo } from "@/types/common/error.types";
 import { describeError } from "@/utils/format/errorText";
 
@@ -36,6 +37,7 @@ function ScreenFrame({
   const localization = useLocalization();
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
+  const handleFooterLayout = useFooterLayout(Boolean(footer));
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -50,7 +52,10 @@ function ScreenFrame({
       {children}
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottom }]}>
-          <View style={[styles.column, styles.footerContent]}>
+          <View
+            style={[styles.column, styles.footerContent]}
+            onLayout={handleFooterLayout}
+          >
             {footerError && (
               <ErrorText
                 message={describeError(footerError, localization)}

@@ -5,9 +5,8 @@ import { AppText } from "@/components/ui/AppText";
 import { ActionIcon, type ActionIconName } from "@/components/ui/Icon";
 import { PAGE_PADDING } from "@/constants/layout";
 import { createStyleHook, usePalette } from "@/contexts/PaletteContext";
+import { useFooterHeight } from "@/hooks/common/useFooterHeight";
 
-/** Keeps a toast above a screen's footer button. */
-const BOTTOM_OFFSET = 88;
 const VISIBILITY_MS = 2500;
 
 interface ToastBodyProps {
@@ -18,8 +17,10 @@ interface ToastBodyProps {
 function ToastBody({ icon, message }: ToastBodyProps) {
   const styles = useStyles();
   const { cardFill } = usePalette();
+  // The library reads `bottomOffset` once, but the footer can change while a toast shows.
+  const marginBottom = useFooterHeight();
   return (
-    <View role="alert" style={styles.toast}>
+    <View role="alert" style={[styles.toast, { marginBottom }]}>
       <ActionIcon name={icon} color={cardFill} />
       <AppText variant="label" style={{ color: cardFill }}>
         {message}
@@ -42,7 +43,7 @@ export function ToastHost() {
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
+      bottomOffset={bottom + PAGE_PADDING}
       visibilityTime={VISIBILITY_MS}
       swipeable={false}
     />

@@ -1,5 +1,7 @@
+import type { SerializedError } from "@reduxjs/toolkit";
 import { memo } from "react";
 import { shallowEqual } from "react-redux";
+import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { RangePicker } from "@/components/common/RangePicker";
 import { SpanFields } from "@/components/common/SpanFields";
 import { UnitToggle } from "@/components/common/UnitToggle";
@@ -9,6 +11,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Column } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { ExportRange } from "@/hooks/export/useExportRange";
+import type { ErrorInfo } from "@/types/common/error.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Place } from "@/types/place/place.types";
 import type { TemperatureUnit } from "@/types/sensor/measurement.types";
@@ -22,6 +25,8 @@ interface RangeCardProps {
   chartSpan?: TimeSpan;
   /** Undefined while the records are being counted. */
   recordCount?: number;
+  countError?: ErrorInfo | SerializedError;
+  onRecount(): void;
   unit: TemperatureUnit;
   onUnitChange(unit: TemperatureUnit): void;
 }
@@ -31,6 +36,8 @@ export const RangeCard = memo(function RangeCard({
   range,
   chartSpan,
   recordCount,
+  countError,
+  onRecount,
   unit,
   onUnitChange,
 }: RangeCardProps) {
@@ -62,16 +69,24 @@ export const RangeCard = memo(function RangeCard({
           onPress={() => range.pickSpan(chartSpan)}
         />
       )}
-      <Column gap={2} accessible aria-live="polite">
-        <AppText variant="strong">
-          {recordCount === undefined
-            ? t("common.loading")
-            : t("common.records", { count: recordCount })}
-        </AppText>
-        <AppText variant="caption" isMuted>
-          {formatter.formatSpan(range.span)}
-        </AppText>
-      </Column>
+      {countError ? (
+        <ErrorNotice
+          title={t("export.countFailed")}
+          error={countError}
+          onRetry={onRecount}
+        />
+      ) : (
+        <Column gap={2} accessible aria-live="polite">
+          <AppText variant="strong">
+            {recordCount === undefined
+              ? t("common.loading")
+              : t("common.records", { count: recordCount })}
+          </AppText>
+          <AppText variant="caption" isMuted>
+            {formatter.formatSpan(range.span)}
+          </AppText>
+        </Column>
+      )}
       <UnitToggle
         label={t("common.unit")}
         value={unit}

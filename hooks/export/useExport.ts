@@ -35,12 +35,13 @@ export function useExport(requestedIds: PlaceId[], isFromCompare: boolean) {
   const [columns, setColumns] = useState(ALL_CSV_COLUMNS);
   const [includesComparison, setIncludesComparison] = useState(isFromCompare);
 
-  const { recordCount, sourceSpans, hasDoubt } =
+  const { recordCount, sourceSpans, hasDoubt, countError, refetch } =
     exportApi.usePreviewExportQuery(
       { placeIds, span: range.span },
       {
         // The previous sources stay, and with them any warning, while another range is being counted.
-        selectFromResult: ({ currentData, data }) => ({
+        selectFromResult: ({ currentData, data, error, isError }) => ({
+          countError: isError ? error : undefined,
           recordCount: currentData?.recordCount,
           sourceSpans: data?.sourceSpans,
           hasDoubt: data?.hasDoubt ?? false,
@@ -92,6 +93,8 @@ export function useExport(requestedIds: PlaceId[], isFromCompare: boolean) {
     range,
     site,
     recordCount,
+    countError,
+    recountRecords: refetch,
     csvProblem: findCsvProblem(),
     canShareReport: !range.isReversed && places.length > 0,
     unit,
