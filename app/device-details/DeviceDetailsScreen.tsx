@@ -9,6 +9,7 @@ import { ForgetSensorDialog } from "@/components/details/ForgetSensorDialog";
 import { HistoryCard } from "@/components/details/HistoryCard";
 import { ReadingCard } from "@/components/details/ReadingCard";
 import { SetupCard } from "@/components/details/SetupCard";
+import { DownloadConsentDialog } from "@/components/history/DownloadConsentDialog";
 import { LimitConflictNotice } from "@/components/limits/LimitConflictNotice";
 import { PlaceLinkCard } from "@/components/place/PlaceLinkCard";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
@@ -130,6 +131,7 @@ function DeviceDetails({ device }: DeviceDetailsProps) {
           onClose={() => setIsChangingPassword(false)}
         />
       )}
+      <DownloadConsentDialog download={download} />
       <UnsavedChangesDialog guard={leaveGuard} />
     </ScrollScreen>
   );

@@ -1,12 +1,15 @@
 import { Notice } from "@/components/common/Notice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { BackupCard } from "@/components/settings/BackupCard";
+import { BackupDialogs } from "@/components/settings/BackupDialogs";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAction } from "@/hooks/common/useAction";
+import { useBackup } from "@/hooks/settings/useBackup";
+import { useRestore } from "@/hooks/settings/useRestore";
 import type { ScreenProps } from "@/types/common/navigation.types";
 import type { SalvageReport } from "@/types/common/recovery.types";
 
@@ -28,6 +31,8 @@ export function SalvageReportScreen({
   const { t } = useLocalization();
   const { dismissReport } = useFacade().recovery;
   const dismissal = useAction(() => dismissReport().then(navigation.goBack));
+  const backup = useBackup();
+  const restore = useRestore();
   const outcome = classifyOutcome(report);
   return (
     <ScrollScreen
@@ -65,7 +70,8 @@ export function SalvageReportScreen({
           {t("recovery.fileKept")}
         </AppText>
       </AppCard>
-      <BackupCard />
+      <BackupCard backup={backup} restore={restore} />
+      <BackupDialogs backup={backup} restore={restore} />
     </ScrollScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { Dialog } from "@/components/common/Dialog";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
 import { TaskProgress } from "@/components/common/TaskProgress";
@@ -65,15 +64,6 @@ export function DownloadStatus({ download, onRetry }: DownloadStatusProps) {
           tone={hasDoubt(job.outcome) ? "warning" : "good"}
           title={t("download.done")}
           message={describeOutcome(job.outcome, localization)}
-        />
-      )}
-      {download.isAskingConsent && (
-        <Dialog
-          title={t("download.consentTitle")}
-          message={t("download.consentMessage")}
-          confirmLabel={t("download.consentConfirm")}
-          onConfirm={download.grantConsent}
-          onCancel={download.declineConsent}
         />
       )}
     </>

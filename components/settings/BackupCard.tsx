@@ -1,4 +1,3 @@
-import { Dialog } from "@/components/common/Dialog";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { TaskProgress } from "@/components/common/TaskProgress";
 import { AppButton } from "@/components/ui/AppButton";
@@ -9,33 +8,19 @@ import { RowLabel } from "@/components/ui/RowLabel";
 import { Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
-import { useBackup } from "@/hooks/settings/useBackup";
-import { useRestore } from "@/hooks/settings/useRestore";
-import type { PickedBackup } from "@/types/backup/backup.types";
-import type { Localization } from "@/types/common/localization.types";
+import type { BackupControl } from "@/hooks/settings/useBackup";
+import type { RestoreControl } from "@/hooks/settings/useRestore";
 import { RestoreStatus } from "./RestoreStatus";
 import { UnfinishedRestoreNotice } from "./UnfinishedRestoreNotice";
 
-function describeBackup(
-  { createdAt, sensorCount, recordCount, entryCount }: PickedBackup,
-  { t, formatter }: Localization,
-): string {
-  return t("backup.confirmMessage", {
-    time: formatter.formatDateTime(createdAt),
-    sensors: t("common.sensors", { count: sensorCount }),
-    records: t("common.records", { count: recordCount }),
-    entries: t("backup.entries", { count: entryCount }),
-  });
+interface BackupCardProps {
+  backup: BackupControl;
+  restore: RestoreControl;
 }
 
-export function BackupCard() {
-  const localization = useLocalization();
-  const { t, formatter } = localization;
+export function BackupCard({ backup, restore }: BackupCardProps) {
+  const { t, formatter } = useLocalization();
   const { lastBackupAt } = useStoredPreferences().preferences;
-  const backup = useBackup();
-  const restore = useRestore();
-  const { pickedBackup } = restore;
-  const { item: unconfirmedAt, closeDialog } = backup.savedDialog;
   const isBusy = backup.task.isRunning || restore.task?.status === "running";
 
   return (
@@ -91,25 +76,6 @@ export function BackupCard() {
           isFlexible
         />
       </Row>
-      {unconfirmedAt !== null && (
-        <Dialog
-          title={t("backup.savedTitle")}
-          message={t("backup.savedMessage")}
-          confirmLabel={t("backup.saved")}
-          cancelLabel={t("backup.notSaved")}
-          onConfirm={() => backup.confirmSaved(unconfirmedAt)}
-          onCancel={closeDialog}
-        />
-      )}
-      {pickedBackup && (
-        <Dialog
-          title={t("backup.confirmTitle")}
-          message={describeBackup(pickedBackup, localization)}
-          confirmLabel={t("backup.restore")}
-          onConfirm={() => restore.startRestore(pickedBackup)}
-          onCancel={() => restore.discardBackup(pickedBackup)}
-        />
-      )}
     </AppCard>
   );
 }

@@ -3,6 +3,8 @@ import { useDialog } from "@/hooks/common/useDialog";
 import { useTask } from "@/hooks/common/useTask";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 
+export type BackupControl = ReturnType<typeof useBackup>;
+
 export function useBackup() {
   const { backups } = useFacade();
   const task = useTask();

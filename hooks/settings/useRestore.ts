@@ -4,6 +4,8 @@ import { useDialog } from "@/hooks/common/useDialog";
 import { useLongTask } from "@/hooks/common/useLongTask";
 import type { PickedBackup } from "@/types/backup/backup.types";
 
+export type RestoreControl = ReturnType<typeof useRestore>;
+
 export function useRestore() {
   const { backups } = useFacade();
   const { task, cancelTask, dismissTask } = useLongTask("restore");
