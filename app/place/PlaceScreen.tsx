@@ -7,10 +7,8 @@ import { WithdrawalDialog } from "@/components/logbook/WithdrawalDialog";
 import { CalibrationDialog } from "@/components/place/CalibrationDialog";
 import { PlaceChangesCard } from "@/components/place/PlaceChangesCard";
 import { PlaceGuard } from "@/components/place/PlaceGuard";
-import {
-  PlaceStatusCard,
-  type PlaceField,
-} from "@/components/place/PlaceStatusCard";
+import { PlaceSetupCard } from "@/components/place/PlaceSetupCard";
+import { PlaceStatusCard } from "@/components/place/PlaceStatusCard";
 import { RenamePlaceDialog } from "@/components/place/RenamePlaceDialog";
 import { SiteDialog } from "@/components/place/SiteDialog";
 import { AppButton } from "@/components/ui/AppButton";
@@ -28,6 +26,8 @@ import type { Place } from "@/types/place/place.types";
 
 const LOGBOOK_CATEGORIES: LogbookCategory[] = ["all", "notes", "changes"];
 
+type PlaceField = "name" | "site" | "calibration";
+
 interface PlaceHeaderProps {
   place: Place;
   category: LogbookCategory;
@@ -44,7 +44,8 @@ const PlaceHeader = memo(function PlaceHeader({
   const { t } = useLocalization();
   return (
     <Column gap={PAGE_PADDING}>
-      <PlaceStatusCard place={place} onEdit={onEdit} />
+      <PlaceStatusCard place={place} onRename={() => onEdit("name")} />
+      <PlaceSetupCard place={place} onEdit={onEdit} />
       <PlaceChangesCard place={place} />
       <Heading level={2}>{t("logbook.title")}</Heading>
       <RadioGroup
@@ -97,9 +98,18 @@ function PlaceContent({ place }: PlaceContentProps) {
         <>
           {!rows && !error && <SkeletonCard />}
           {rows?.length === 0 && (
-            <AppText isMuted>
-              {t(category === "all" ? "logbook.empty" : "place.noMatch")}
-            </AppText>
+            <Column gap={12}>
+              <AppText isMuted>
+                {t(category === "all" ? "logbook.empty" : "logbook.noMatch")}
+              </AppText>
+              {category !== "all" && (
+                <AppButton
+                  variant="tinted"
+                  label={t("saved.showAll")}
+                  onPress={() => setCategory("all")}
+                />
+              )}
+            </Column>
           )}
           <ErrorNotice error={error} onRetry={refetch} />
           {hasMore && (

@@ -35,6 +35,8 @@ export function PlaceSelection({ initialSite, onCancel }: PlaceSelectionProps) {
   const placeIds = selection.selectedIds;
   const isOverCompareLimit = placeIds.length > MAX_COMPARED_PLACE_COUNT;
   const hasSeveralSites = site !== undefined && sites.length > 1;
+  // With one site, ticking some of its places is the way to make a second.
+  const canSplitSite = placeIds.length > 0 && !selection.isAllSelected;
 
   return (
     <ScrollScreen
@@ -72,10 +74,10 @@ export function PlaceSelection({ initialSite, onCancel }: PlaceSelectionProps) {
         />
       )}
       <SensorChecklist items={items} selection={selection} />
-      {hasSeveralSites && (
+      {(hasSeveralSites || canSplitSite) && (
         <AppButton
           variant="text"
-          label={t("site.change")}
+          label={t(hasSeveralSites ? "site.change" : "site.moveToNew")}
           onPress={() => setIsChangingSite(true)}
           isDisabled={placeIds.length === 0}
         />
@@ -84,6 +86,7 @@ export function PlaceSelection({ initialSite, onCancel }: PlaceSelectionProps) {
         <SiteDialog
           placeIds={placeIds}
           currentSite={site.name}
+          initialSite={hasSeveralSites ? site.name : null}
           onClose={() => setIsChangingSite(false)}
         />
       )}

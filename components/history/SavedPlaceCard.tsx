@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { Pressable, StyleSheet } from "react-native";
+import { NewestRecord } from "@/components/place/NewestRecord";
 import { SensorHeading } from "@/components/sensor/SensorHeading";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
@@ -13,7 +14,7 @@ import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import { useCalibrationWarning } from "@/hooks/place/useCalibrationWarning";
 import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
 import type { Place } from "@/types/place/place.types";
-import { describeLimits } from "@/utils/format/limitText";
+import { describePlaceLimits } from "@/utils/format/limitText";
 import { classifyPlaceUse } from "@/utils/place/placeUse";
 import { hasStoredHistory } from "@/utils/place/savedPlaces";
 import { HistoryActions } from "./HistoryActions";
@@ -44,7 +45,7 @@ export const SavedPlaceCard = memo(function SavedPlaceCard({
   const facts = [
     showsSite && !place.isStandby && (place.site || t("site.unnamed")),
     status !== "inUse" && t(`place.status.${status}`),
-    !place.isStandby && describeLimits(place.limits, localization),
+    !place.isStandby && describePlaceLimits(place, localization),
     label !== place.name && sensor?.deviceId,
   ];
 
@@ -66,9 +67,10 @@ export const SavedPlaceCard = memo(function SavedPlaceCard({
         </Column>
         <ActionIcon name="chevron-forward" color={mutedText} />
       </Pressable>
+      {span && <NewestRecord placeId={placeId} time={span.to} />}
       <Row>
-        <Column gap={3} isFlexible>
-          <AppText variant="readingSmall">
+        <Column gap={2} isFlexible>
+          <AppText variant="strongLabel">
             {t("common.records", { count: place.recordCount })}
           </AppText>
           {span && (

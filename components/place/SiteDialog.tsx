@@ -19,6 +19,8 @@ interface SiteDialogProps {
   placeIds: PlaceId[];
   /** The site that all of those places are in. */
   currentSite: string;
+  /** The site that is chosen on opening. Null is a new one. */
+  initialSite?: string | null;
   onClose(): void;
 }
 
@@ -26,6 +28,7 @@ interface SiteDialogProps {
 export function SiteDialog({
   placeIds,
   currentSite,
+  initialSite = currentSite,
   onClose,
 }: SiteDialogProps) {
   const { t } = useLocalization();
@@ -33,7 +36,7 @@ export function SiteDialog({
   const sites = useAppSelector(selectSites).map(({ name }) => name);
   const form = useForm({
     resolver: valibotResolver(createSiteSchema(currentSite, sites)),
-    defaultValues: { site: currentSite, currentName: currentSite, newName: "" },
+    defaultValues: { site: initialSite, currentName: currentSite, newName: "" },
   });
   const { control } = form;
   const { value: chosenSite, onChange } = useController({

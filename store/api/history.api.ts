@@ -5,8 +5,10 @@ import type {
   Excursion,
   ExcursionFilter,
 } from "@/types/history/excursion.types";
-import type { TimeSpan } from "@/types/history/record.types";
+import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
+import type { HistoryView } from "@/types/history/statistics.types";
 import type { PlaceId } from "@/types/place/place.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { baseApi } from "./base.api";
 
 export interface SpanQuery {
@@ -66,6 +68,22 @@ export const historyApi = baseApi.injectEndpoints({
         ({ placeId, span, ...filter }) =>
         (facade) =>
           facade.history.readExcursions(placeId, span, filter),
+      providesTags: providePlaceTag,
+    }),
+    /** The view gives the limits and doubts of the record's own time. */
+    readRecord: build.query<
+      { record: HistoryRecord | null; view: HistoryView },
+      { placeId: PlaceId; time: UnixSeconds }
+    >({
+      query:
+        ({ placeId, time }) =>
+        async ({ history }) => {
+          const span = { from: time, to: time };
+          return {
+            record: await history.readNearestRecord(placeId, span, time),
+            view: await history.readView(placeId, span, 1),
+          };
+        },
       providesTags: providePlaceTag,
     }),
     readSetAsideRecords: build.query<

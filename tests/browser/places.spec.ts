@@ -7,7 +7,7 @@ import {
   downloadAndOpenPlace,
   enterTime,
   expectUnnotedCount,
-  moveToNewSite,
+  moveToSecondSite,
   previewReplacement,
   submitDialog,
   withdrawEntry,
@@ -201,10 +201,15 @@ test("two customers each have a sensor named Fridge", async ({ app, page }) => {
     await expect(app.getText(/site/i)).toHaveCount(0);
   });
 
-  await test.step("a search finds a place by its site", async () => {
+  await test.step("with one site, a place has no site control", async () => {
     await app.pressButtons("Cancel", "Place and logbook: Fridge · 0002");
-    await moveToNewSite(app, "Bakery");
+    await expect(app.getButton("Limits")).toBeVisible();
+    await expect(app.getText(/site/i)).toHaveCount(0);
+  });
+
+  await test.step("a search finds a place by its site", async () => {
     await app.pressButtons("Back");
+    await moveToSecondSite(app, "Fridge · 0002", "Bakery");
     await app.getField("Search").fill("bak");
     await expect(
       page.getByRole("button", { name: "Place and logbook" }),

@@ -1,16 +1,19 @@
-import { format } from "date-fns/format";
 import { subDays } from "date-fns/subDays";
+import { PHONE_CONTEXT } from "@/tests/support/browser";
 import {
   confirmChange,
   downloadAndOpenPlace,
   enterTime,
-  moveToNewSite,
+  moveToSecondSite,
   submitDialog,
 } from "@/tests/support/placeSteps";
 import { buildLab } from "@/tests/support/scenarios";
 import { buildLongNameSensor, CUSTOM_NAME, SENSOR_NAME } from "./longNames";
 
-const YESTERDAY = format(subDays(new Date(), 1), "yyyy-MM-dd");
+/** As yyyy-MM-dd in the browser's time zone, whose date can differ from the host's. */
+const YESTERDAY = subDays(new Date(), 1).toLocaleDateString("sv-SE", {
+  timeZone: PHONE_CONTEXT.timezoneId,
+});
 
 async function visitLimitStates(app, visitState) {
   const { t } = app;
@@ -83,15 +86,14 @@ export async function visitPlaceStates(app, visitState) {
   await visitState("logbook", app.getText(t("logbook.reinstate.action")));
 
   await visitMoveStates(app, visitState);
-  await moveToNewSite(app, "Market Street Pharmacy");
+  await app.pressButtons(t("common.back"), t("common.back"), t("saved.title"));
+  await moveToSecondSite(app, SENSOR_NAME, "Market Street Pharmacy");
+  await app.pressButtons(t("place.openLabel", { name: SENSOR_NAME }));
+  await app.chooseOption(t("logbook.filter.notes"));
+  await visitState("no-notes", app.getText(t("logbook.noMatch")));
   await app.pressButtons(t("site.title"));
   await visitState("site", app.getText(t("site.message")));
-  await app.pressButtons(
-    t("common.cancel"),
-    t("common.back"),
-    t("common.back"),
-    t("saved.title"),
-  );
+  await app.pressButtons(t("common.cancel"), t("common.back"));
   await visitState("saved-sites", app.getText(t("site.all")));
   await app.pressButtons(t("saved.select"));
   await app.toggleCheckbox(SENSOR_NAME);

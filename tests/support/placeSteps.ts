@@ -42,12 +42,14 @@ export async function previewReplacement(app, sensorLabel, time) {
   await app.pressButtons(app.t("placeChange.continue"));
 }
 
-/** Starts and ends on a place. */
-export async function moveToNewSite(app, site) {
-  await app.pressButtons(app.t("site.title"));
-  await app.chooseOption(app.t("site.new"));
+/** Starts and ends in Saved Data. */
+export async function moveToSecondSite(app, placeLabel, site) {
+  await app.pressButtons(app.t("saved.select"));
+  await app.toggleCheckbox(placeLabel);
+  await app.pressButtons(app.t("site.moveToNew"));
   await app.getField(app.t("site.newName")).fill(site);
   await submitDialog(app);
+  await app.pressButtons(app.t("common.cancel"));
 }
 
 /** Pass 0 to expect that every excursion has a note. */

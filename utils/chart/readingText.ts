@@ -25,7 +25,7 @@ export interface ReadingText {
 }
 
 /** No limit applies to time that is not in use. */
-function getLimitsAt(
+export function getLimitsAt(
   { limitPeriods, notInUseSpans }: HistoryView,
   time: UnixSeconds,
 ): Limits {
