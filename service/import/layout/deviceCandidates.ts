@@ -1,5 +1,4 @@
 import { parseClockCell } from "@/service/import/cells/clockText";
-import { isFilled } from "@/service/import/text/rowChunks";
 import type { DeviceCandidate } from "@/types/import/logPreview.types";
 import type { Column } from "./findTables";
 import { hasDate } from "./rowKinds";
@@ -8,6 +7,7 @@ import {
   HUMIDITY_WORDS,
   NON_DEVICE_NUMBER_WORDS,
   NON_READING_WORDS,
+  normalizeWords,
   STATUS_WORDS,
   TEMPERATURE_WORDS,
   UNIT_COLUMN_WORDS,
@@ -37,7 +37,8 @@ function createCandidate({
   words,
   samples,
 }: Column): DeviceCandidate | null {
-  const cells = samples.filter(isFilled);
+  // A dash stands for an empty cell.
+  const cells = samples.filter((cell) => normalizeWords(cell) !== "");
   if (cells.length < samples.length / 2) return null;
   const isTime =
     CALENDAR_WORDS.test(words) ||

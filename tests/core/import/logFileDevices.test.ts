@@ -131,6 +131,7 @@ test.each([
   ["Page", (index) => Math.floor(index / 50)],
   ["Defrost", (index) => Math.floor(index / 50) % 2],
   ["Pressure", (index) => 1012 + Math.floor(index / 50)],
+  ["Bewegungen", (index) => (index < 6 ? Math.floor(index / 2) : "-")],
   ["Weekday", (index) => (index < 100 ? "Tue" : "Wed")],
   ["Reference", (index) => `row-${index}`],
 ])("one sensor's column %s raises no question", async (name, getCell) => {
