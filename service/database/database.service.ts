@@ -5,8 +5,10 @@ import type {
   SqlOperation,
 } from "@/types/platform/database.types";
 import { AppError, ignoreError } from "@/utils/async/appError";
+import { advanceLogbookRevision } from "./logbookRevision";
 import { createRevisionTable } from "./logbookRevision.queries";
 import { MIGRATIONS } from "./migrations";
+import { runWithReadCache, type ReadCache } from "./readCache";
 import { queryValue } from "./sqlHelpers";
 
 async function runInTransaction<Result>(
@@ -21,6 +23,7 @@ async function runInTransaction<Result>(
   } catch (error) {
     // After a full disk, SQLite has already rolled back and rejects this statement.
     await sql.executeScript("ROLLBACK").catch(ignoreError);
+    advanceLogbookRevision();
     throw error;
   }
 }
@@ -78,13 +81,22 @@ export async function openDatabase(
     throw error;
   }
 
+  advanceLogbookRevision();
+
+  const readCache: ReadCache = new Map();
   const accessMutex = new Mutex();
   const writeMutex = new Mutex();
   return {
-    runRead: (operation) => accessMutex.runExclusive(() => operation(sql)),
+    runRead: (operation) =>
+      accessMutex.runExclusive(() =>
+        runWithReadCache(sql, readCache, operation),
+      ),
     runTransaction: (operation) =>
       writeMutex.runExclusive(() =>
-        accessMutex.runExclusive(() => runInTransaction(sql, operation)),
+        accessMutex.runExclusive(() => {
+          readCache.clear();
+          return runInTransaction(sql, operation);
+        }),
       ),
     runWithoutWrites: (operation) => writeMutex.runExclusive(operation),
     close: () =>

@@ -5,9 +5,9 @@ import type { PlaceFigures, PlaceId } from "@/types/place/place.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { unionSpans, widenSpan } from "@/utils/time/spanSet";
 import { alignSpan } from "@/utils/time/timeSpan";
+import { memoizeRead } from "./readCache";
 
-/** Reads the whole UTC days, in time order, whose derived rows are out of date. */
-export async function readStaleSpans(
+async function queryStaleSpans(
   sql: SqlConnection,
   placeId: PlaceId,
 ): Promise<TimeSpan[]> {
@@ -17,6 +17,9 @@ export async function readStaleSpans(
   );
   return JSON.parse(rows.at(0)?.spans ?? "[]");
 }
+
+/** Reads the whole UTC days, in time order, whose derived rows are out of date. */
+export const readStaleSpans = memoizeRead(queryStaleSpans);
 
 export async function writeStaleSpans(
   sql: SqlConnection,

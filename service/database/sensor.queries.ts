@@ -2,6 +2,7 @@ import type { HistoryInfo } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { SensorKind } from "@/types/sensor/sensor.types";
 import { HISTORY_INFO_JSON } from "./historyInfo.queries";
+import { memoizeRead } from "./readCache";
 import { decodeProfile, PROFILE_COLUMN_NAMES } from "./sensorProfile.queries";
 import { queryValue } from "./sqlHelpers";
 
@@ -57,10 +58,9 @@ export async function readSensorIds(
   return rows.map((row) => row.id);
 }
 
-export type SensorRow = Awaited<ReturnType<typeof readSensorRows>>[number];
+export type SensorRow = Awaited<ReturnType<typeof querySensorRows>>[number];
 
-/** Reads the sensors that exist among `sensorIds`, oldest first. */
-export async function readSensorRows(sql: SqlConnection, sensorIds: number[]) {
+async function querySensorRows(sql: SqlConnection, sensorIds: number[]) {
   const rows = await sql.queryRows<{
     id: number;
     kind: SensorKind;
@@ -83,3 +83,6 @@ export async function readSensorRows(sql: SqlConnection, sensorIds: number[]) {
     spotHistory: JSON.parse(row.spotHistory ?? "null") as HistoryInfo | null,
   }));
 }
+
+/** Reads the sensors that exist among `sensorIds`, oldest first. */
+export const readSensorRows = memoizeRead(querySensorRows);

@@ -1,3 +1,4 @@
+import { memoizeRead } from "@/service/database/readCache";
 import { findUncertainSensorIds } from "@/service/database/segment.queries";
 import { findShiftedSensorIds } from "@/service/database/unnumberedSpan.queries";
 import { readTimeEvidence } from "@/service/log/timeEvidence";
@@ -31,6 +32,11 @@ export async function readPlaceEvidence(
   };
 }
 
+const findDoubtfulSensorIds = memoizeRead(async (sql, sensorIds: number[]) => [
+  ...(await findUncertainSensorIds(sql, sensorIds)),
+  ...(await findShiftedSensorIds(sql, sensorIds)),
+]);
+
 /** Reads only what the chart marks. It reads no segment when all times are verified. */
 export async function readUncertainSpans(
   sql: SqlConnection,
@@ -38,10 +44,7 @@ export async function readUncertainSpans(
   span: TimeSpan,
 ): Promise<DoubtfulSpan[]> {
   const placedIds = state.placements.map(({ sensorId }) => sensorId);
-  const sensorIds = [
-    ...(await findUncertainSensorIds(sql, placedIds)),
-    ...(await findShiftedSensorIds(sql, placedIds)),
-  ];
+  const sensorIds = await findDoubtfulSensorIds(sql, placedIds);
   const placements = state.placements.filter(({ sensorId }) =>
     sensorIds.includes(sensorId),
   );

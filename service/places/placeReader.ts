@@ -3,6 +3,7 @@ import {
   readPendingQueues,
 } from "@/service/database/job.queries";
 import { readStaleSpans } from "@/service/database/placeOverview.queries";
+import { memoizeRead } from "@/service/database/readCache";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import { readPlaceState } from "@/service/logbook/logbookStore";
 import { readPlaceHistory } from "@/service/placeHistory/placeSources";
@@ -28,11 +29,13 @@ function listQueues({ id, placements, activeEntries }: PlaceState): string[] {
   ];
 }
 
+const readCachedQueues = memoizeRead(readPendingQueues);
+
 async function isSettled(
   sql: SqlConnection,
   state: PlaceState,
 ): Promise<boolean> {
-  const pendingQueues = await readPendingQueues(sql);
+  const pendingQueues = await readCachedQueues(sql);
   const hasPendingJob = listQueues(state).some((queue) =>
     pendingQueues.includes(queue),
   );
