@@ -11,7 +11,12 @@ export const DAY_SECONDS = 86_400;
 /** Contains every timestamp that a sensor can send. */
 export const ALL_TIME: TimeSpan = { from: 0, to: 2 ** 33 };
 
-const RANGE_PRESETS: readonly RangePreset[] = ["24h", "7d", "30d", "all"];
+export const RANGE_PRESETS: readonly RangePreset[] = [
+  "24h",
+  "7d",
+  "30d",
+  "all",
+];
 
 export const RANGE_OPTIONS: readonly RangeOption[] = [
   ...RANGE_PRESETS,

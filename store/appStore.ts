@@ -1,5 +1,5 @@
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import type { Facade } from "@/service/facade";
 import { baseApi } from "./api/base.api";
 import { subscribeToHistoryChanges } from "./api/history.api";
@@ -9,6 +9,7 @@ export type AppStore = ReturnType<typeof createAppStore>;
 export type RootState = ReturnType<AppStore["getState"]>;
 
 export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppDispatch = useDispatch.withTypes<AppStore["dispatch"]>();
 
 /** Creates the store and subscribes it to the services. */
 export function createAppStore(facade: Facade) {

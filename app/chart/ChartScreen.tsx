@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
+import type { ScrollView } from "react-native";
 import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollScreen } from "@/components/common/Screen";
 import { ScreenTitle } from "@/components/common/ScreenTitle";
@@ -18,6 +19,7 @@ import { HistoryContent } from "./HistoryContent";
 export function ChartScreen({ navigation, route }: ScreenProps<"Chart">) {
   const { t } = useLocalization();
   const { placeId, focusSpan } = route.params;
+  const scrollRef = useRef<ScrollView>(null);
   const place = useAppSelector((state) => selectPlace(state, placeId));
   const sensor = useStoredSensor(place?.sensorId ?? null);
   const download = useDownload(sensor);
@@ -40,19 +42,19 @@ export function ChartScreen({ navigation, route }: ScreenProps<"Chart">) {
   );
   if (place?.span) {
     return (
-      <HistoryContent
-        place={place}
-        historySpan={place.span}
-        focusSpan={focusSpan}
-        notice={
-          <>
-            {title}
-            {scanNotice}
-            {(!earlierOutcome || download.job?.outcome !== earlierOutcome) &&
-              downloadStatus}
-          </>
-        }
-      />
+      <ScrollScreen scrollRef={scrollRef}>
+        {title}
+        {scanNotice}
+        {(!earlierOutcome || download.job?.outcome !== earlierOutcome) &&
+          downloadStatus}
+        <HistoryContent
+          place={place}
+          historySpan={place.span}
+          focusSpan={focusSpan}
+          isDownloading={download.isRunning}
+          scrollRef={scrollRef}
+        />
+      </ScrollScreen>
     );
   }
   return (

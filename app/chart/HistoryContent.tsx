@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ReactNode } from "react";
+import { useLayoutEffect, type RefObject } from "react";
 import type { ScrollView } from "react-native";
 import { shallowEqual } from "react-redux";
 import useLatestCallback from "use-latest-callback";
@@ -6,13 +6,15 @@ import { HistoryChart } from "@/components/chart/HistoryChart";
 import { RangeControl } from "@/components/chart/RangeControl";
 import { SpanDetails } from "@/components/chart/SpanDetails";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
-import { ScrollScreen } from "@/components/common/Screen";
 import { SkeletonCard } from "@/components/common/SkeletonCard";
+import { NoteDialog } from "@/components/excursions/NoteDialog";
 import { CHART_SKELETON_HEIGHT } from "@/constants/chart";
 import { useExportParams } from "@/hooks/chart/useChartExport";
 import { useHistoryViews } from "@/hooks/chart/useHistoryViews";
 import { useViewport } from "@/hooks/chart/useViewport";
+import { useDialog } from "@/hooks/common/useDialog";
 import type { TimeSpan } from "@/types/history/record.types";
+import type { NoteRequest } from "@/types/place/noteRequest.types";
 import type { Place } from "@/types/place/place.types";
 
 interface HistoryContentProps {
@@ -20,16 +22,18 @@ interface HistoryContentProps {
   historySpan: TimeSpan;
   /** The chart zooms to it whenever it changes. */
   focusSpan?: TimeSpan;
-  notice: ReactNode;
+  isDownloading: boolean;
+  scrollRef: RefObject<ScrollView | null>;
 }
 
 export function HistoryContent({
   place,
   historySpan,
   focusSpan,
-  notice,
+  isDownloading,
+  scrollRef,
 }: HistoryContentProps) {
-  const scrollRef = useRef<ScrollView>(null);
+  const noteDialog = useDialog<NoteRequest>();
   const viewport = useViewport(historySpan, place.stepSeconds);
   const { views, error, reloadViews } = useHistoryViews(
     [place.id],
@@ -47,8 +51,7 @@ export function HistoryContent({
   }, [focusSpan, zoomToExcursion]);
 
   return (
-    <ScrollScreen scrollRef={scrollRef}>
-      {notice}
+    <>
       <RangeControl viewport={viewport} />
       {error && <ErrorNotice error={error} onRetry={reloadViews} />}
       {!view && !error && <SkeletonCard bodyHeight={CHART_SKELETON_HEIGHT} />}
@@ -61,10 +64,18 @@ export function HistoryContent({
             isSettled={
               !viewport.isPinching && shallowEqual(view.span, viewport.span)
             }
+            isDownloading={isDownloading}
             onZoom={zoomToExcursion}
+            onAddNote={noteDialog.openDialog}
           />
         </>
       )}
-    </ScrollScreen>
+      {noteDialog.item && (
+        <NoteDialog
+          request={noteDialog.item}
+          onClose={noteDialog.closeDialog}
+        />
+      )}
+    </>
   );
 }

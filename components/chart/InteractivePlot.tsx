@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import {
   GestureDetector,
@@ -12,6 +12,7 @@ import type { Viewport } from "@/hooks/chart/useViewport";
 import type { ChartCursor, Panel, TimeAxis } from "@/types/history/chart.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { snapCursor } from "@/utils/chart/cursorSnap";
+import { buildTimeTicks } from "@/utils/chart/timeTicks";
 import { getFractionAtTime } from "@/utils/chart/viewport";
 import { CursorOverlay } from "./CursorOverlay";
 import { PanelDrawing } from "./PanelDrawing";
@@ -39,7 +40,11 @@ const Plot = memo(function Plot({
   gesture,
   onLayout,
 }: PlotProps) {
-  const { t } = useLocalization();
+  const { t, formatter } = useLocalization();
+  const timeTicks = useMemo(
+    () => buildTimeTicks(axis.span, axis.width, formatter),
+    [axis, formatter],
+  );
   const isEmpty = panels[0].series.every(({ points }) => points.length === 0);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -53,7 +58,8 @@ const Plot = memo(function Plot({
           >
             <PanelDrawing
               panel={panel}
-              axis={axis}
+              width={axis.width}
+              timeTicks={timeTicks}
               hasTimeLabels={panel === panels.at(-1)}
             />
             {cursor && (

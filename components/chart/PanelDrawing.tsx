@@ -2,14 +2,9 @@ import { memo, useId } from "react";
 import Svg, { ClipPath, Defs, G, Path, Rect, Text } from "react-native-svg";
 import { DOT_SIZE, PLOT_MARGINS, TIME_AXIS_HEIGHT } from "@/constants/chart";
 import { FONTS } from "@/constants/typography";
-import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
-import type {
-  Panel,
-  PlotPosition,
-  TimeAxis,
-} from "@/types/history/chart.types";
-import { buildTimeTicks } from "@/utils/chart/timeTicks";
+import type { Panel, PlotPosition } from "@/types/history/chart.types";
+import type { TimeTick } from "@/utils/chart/timeTicks";
 import { LetterMarker } from "./LetterMarker";
 
 const HALF_LABEL_WIDTH = 22;
@@ -21,12 +16,16 @@ interface AxisLabelProps extends PlotPosition {
 
 const AxisLabel = memo(function AxisLabel({
   label,
-  ...placement
+  x,
+  y,
+  textAnchor,
 }: AxisLabelProps) {
   const { mutedText } = usePalette();
   return (
     <Text
-      {...placement}
+      x={x}
+      y={y}
+      textAnchor={textAnchor}
       fill={mutedText}
       fontFamily={FONTS.regular}
       fontSize={11}
@@ -38,21 +37,21 @@ const AxisLabel = memo(function AxisLabel({
 
 interface PanelDrawingProps {
   panel: Panel;
-  axis: TimeAxis;
+  width: number;
+  timeTicks: TimeTick[];
   hasTimeLabels: boolean;
 }
 
 /** The static part of a panel. It is memoized, so that moving the cursor does not redraw it. */
 export const PanelDrawing = memo(function PanelDrawing({
   panel: { height, valueTicks, shapes, markers },
-  axis: { span, width },
+  width,
+  timeTicks,
   hasTimeLabels,
 }: PanelDrawingProps) {
-  const { formatter } = useLocalization();
   const { separator } = usePalette();
   const clipId = useId();
   const { left, right, top, bottom } = PLOT_MARGINS;
-  const timeTicks = buildTimeTicks(span, width, formatter);
   const labelledTicks = hasTimeLabels
     ? timeTicks.filter(({ x }) => x + HALF_LABEL_WIDTH <= width + right)
     : [];

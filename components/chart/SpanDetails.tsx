@@ -1,12 +1,11 @@
 import { memo } from "react";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { ExcursionCard } from "@/components/excursions/ExcursionCard";
-import { NoteDialog } from "@/components/excursions/NoteDialog";
 import { AppCard } from "@/components/ui/AppCard";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useFindings } from "@/hooks/chart/useFindings";
-import { useDialog } from "@/hooks/common/useDialog";
+import { usePresetPrefetch } from "@/hooks/chart/usePresetPrefetch";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { HistoryView } from "@/types/history/statistics.types";
 import type { NoteRequest } from "@/types/place/noteRequest.types";
@@ -20,7 +19,9 @@ interface SpanDetailsProps {
   view: HistoryView;
   /** False during a pinch, and while the chart loads another span. */
   isSettled: boolean;
+  isDownloading: boolean;
   onZoom(span: TimeSpan): void;
+  onAddNote(request: NoteRequest): void;
 }
 
 /** The cards under a place's chart. */
@@ -28,7 +29,9 @@ export const SpanDetails = memo(function SpanDetails({
   place,
   view,
   isSettled,
+  isDownloading,
   onZoom,
+  onAddNote,
 }: SpanDetailsProps) {
   const { t } = useLocalization();
   const { loaded, isCurrent, error, reloadFindings } = useFindings(
@@ -36,11 +39,12 @@ export const SpanDetails = memo(function SpanDetails({
     view,
     isSettled,
   );
-  const noteDialog = useDialog<NoteRequest>();
   const isRefreshing = place.refreshProgress !== null;
   const shown = error || isRefreshing ? null : loaded;
   // On opening, the statistics wait for the verdict above them, so that the chart appears sooner.
   const isOpening = !loaded && !error && !isRefreshing;
+  // Prefetching waits for these cards, and pauses while each write would load every preset again.
+  usePresetPrefetch(place, shown !== null && !isDownloading);
 
   return (
     <>
@@ -58,7 +62,7 @@ export const SpanDetails = memo(function SpanDetails({
           placeId={place.id}
           loaded={loaded}
           isCurrent={isCurrent}
-          onAddNote={noteDialog.openDialog}
+          onAddNote={onAddNote}
         />
       )}
       {!isOpening && <StatisticsCard view={view} />}
@@ -67,7 +71,7 @@ export const SpanDetails = memo(function SpanDetails({
           placeId={place.id}
           findings={shown.findings}
           onZoom={onZoom}
-          onAddNote={noteDialog.openDialog}
+          onAddNote={onAddNote}
         />
       )}
       {shown && shown.findings.newestDays.length > 0 && (
@@ -75,12 +79,6 @@ export const SpanDetails = memo(function SpanDetails({
           placeId={place.id}
           view={shown.view}
           newestDays={shown.findings.newestDays}
-        />
-      )}
-      {noteDialog.item && (
-        <NoteDialog
-          request={noteDialog.item}
-          onClose={noteDialog.closeDialog}
         />
       )}
     </>

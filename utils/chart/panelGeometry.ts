@@ -37,6 +37,7 @@ export function createTimeScale({ span, width }: TimeAxis) {
 
 /** Returns a full-height rectangle for each span. */
 function buildBandPath(spans: TimeSpan[], area: PlotArea): string {
+  if (spans.length === 0) return "";
   const getX = createTimeScale(area);
   return spans
     .filter(({ to }) => getX(to) >= 0)

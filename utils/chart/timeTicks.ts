@@ -11,6 +11,11 @@ const PREFERRED_TICK_SPACING = 58;
 const MIN_TICK_SPACING = 52;
 const MIN_MONTH_LABEL_SECONDS = 120 * DAY_SECONDS;
 
+export interface TimeTick {
+  x: number;
+  label: string;
+}
+
 function isMidnight(date: Date): boolean {
   return date.getHours() === 0 && date.getMinutes() === 0;
 }
@@ -45,7 +50,7 @@ export function buildTimeTicks(
   const stride = Math.ceil(MIN_TICK_SPACING / spacing);
   // Only midnights are labelled with a date, so thinning must keep them.
   const anchorIndex = Math.max(0, dates.findIndex(isMidnight));
-  const ticks: { x: number; label: string }[] = [];
+  const ticks: TimeTick[] = [];
   dates.forEach((date, index) => {
     const x = scale(date);
     // Day ticks restart on the first of a month, which can leave two close together.
