@@ -10,9 +10,19 @@ import { en, type Translation } from "@/locales/en";
 import { es } from "@/locales/es";
 import { fr } from "@/locales/fr";
 import type { Language, Preferences } from "@/types/common/preferences.types";
+import { createBoundedCache } from "@/utils/async/boundedCache";
 import type { Formatter } from "@/utils/format/formatter";
 
-export const TRANSLATIONS: Record<Language, Translation> = { en, de, fr, es };
+/** Functions, so that only the modules of the language in use are evaluated. */
+export const TRANSLATION_LOADERS: Record<Language, () => Translation> = {
+  en: () => en,
+  de: () => de,
+  fr: () => fr,
+  es: () => es,
+};
+
+const LANGUAGES_WITH_MANY_PLURAL: Language[] = ["fr", "es"];
+const MAX_CACHED_MESSAGE_COUNT = 1000;
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: "English",
@@ -22,7 +32,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 };
 
 function isSupportedLanguage(code: string | null): code is Language {
-  return code !== null && code in TRANSLATIONS;
+  return code !== null && code in TRANSLATION_LOADERS;
 }
 
 /** Returns the chosen language, or else the first supported one in the phone's order of preference. */
@@ -48,12 +58,14 @@ function addManyPlurals(messages: object): object {
 }
 
 export function createI18n({ language, formatCount }: Formatter) {
+  const messages = TRANSLATION_LOADERS[language]();
+  const translation = LANGUAGES_WITH_MANY_PLURAL.includes(language)
+    ? addManyPlurals(messages)
+    : messages;
   const i18n = createInstance();
   void i18n.init({
     lng: language,
-    resources: {
-      [language]: { translation: addManyPlurals(TRANSLATIONS[language]) },
-    },
+    resources: { [language]: { translation } },
     initAsync: false,
     // React and the report's template tag both escape on output.
     interpolation: { escapeValue: false },
@@ -62,11 +74,12 @@ export function createI18n({ language, formatCount }: Formatter) {
   return i18n;
 }
 
-/** i18next resolves a key anew on every call, and most calls have no values to interpolate. */
-export function cachePlainMessages(t: TFunction): TFunction {
-  const messages: Partial<Record<ParseKeys, string>> = {};
+/** i18next resolves a key and selects its plural anew on every call. */
+export function cacheMessages(t: TFunction): TFunction {
+  const getMessage = createBoundedCache<string>(MAX_CACHED_MESSAGE_COUNT);
   function translateKey(key: ParseKeys, values?: object): string {
-    return values ? t(key, { ...values }) : (messages[key] ??= t(key));
+    const cacheKey = values ? key + JSON.stringify(values) : key;
+    return getMessage(cacheKey, () => t(key, { ...values }));
   }
   return translateKey as TFunction;
 }

@@ -1,7 +1,7 @@
 import { useCalendars, useLocales } from "expo-localization";
 import { createContext, use, useMemo, type ReactNode } from "react";
 import { I18nextProvider, useTranslation } from "react-i18next";
-import { cachePlainMessages, createI18n, resolveLanguage } from "@/config/i18n";
+import { cacheMessages, createI18n, resolveLanguage } from "@/config/i18n";
 import type { Localization } from "@/types/common/localization.types";
 import type { DisplayPreferences } from "@/types/common/preferences.types";
 import { createFormatter, type Formatter } from "@/utils/format/formatter";
@@ -20,7 +20,7 @@ function TranslationProvider({
 }: TranslationProviderProps) {
   const { t } = useTranslation();
   const localization = useMemo(
-    () => ({ t: cachePlainMessages(t), formatter }),
+    () => ({ t: cacheMessages(t), formatter }),
     [t, formatter],
   );
   return (

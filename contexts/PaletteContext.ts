@@ -1,5 +1,5 @@
 import { createContext, use } from "react";
-import { LIGHT_PALETTE, type Palette } from "@/constants/palette";
+import { LIGHT_PALETTE, type Palette, type Tone } from "@/constants/palette";
 
 export const PaletteContext = createContext(LIGHT_PALETTE);
 
@@ -15,5 +15,16 @@ export function createStyleHook<Styles>(
   return function useStyles() {
     const palette = usePalette();
     return (stylesByScheme[palette.scheme] ??= buildStyles(palette));
+  };
+}
+
+/** Like `createStyleHook`, with a sheet for each tone of each theme. */
+export function createToneStyleHook<Styles>(
+  buildStyles: (colors: Palette["tones"][Tone]) => Styles,
+): (tone: Tone) => Styles {
+  const stylesByKey: Record<string, Styles> = {};
+  return function useToneStyles(tone) {
+    const { scheme, tones } = usePalette();
+    return (stylesByKey[`${scheme} ${tone}`] ??= buildStyles(tones[tone]));
   };
 }

@@ -1,6 +1,5 @@
-import { createSelector, lruMemoize } from "@reduxjs/toolkit";
-import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
-import type { PlaceId } from "@/types/place/place.types";
+import { createSelector } from "@reduxjs/toolkit";
+import type { Place, PlaceId } from "@/types/place/place.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { labelPlaces, labelSensors } from "@/utils/place/distinctNames";
 import { isSavedPlace } from "@/utils/place/savedPlaces";
@@ -9,6 +8,7 @@ import { sortByName } from "@/utils/sensor/sensorLookup";
 import { proposeSensorMatches } from "@/utils/sensor/sensorMatches";
 import type { RootState } from "./appStore";
 import { selectNearbySensors, selectStoredSensors } from "./selectors";
+import { shareStructure } from "./shareStructure";
 
 export const selectPlaces = (state: RootState) => state.places;
 
@@ -36,7 +36,7 @@ export const selectSensorLabels = createSelector(
 /** The names that logbook entries refer to. The result keeps its identity while downloads change only figures. */
 export const selectLogbookNames = createSelector(
   [selectPlaces, selectStoredSensors],
-  (places, sensors) => ({
+  shareStructure((places: Place[], sensors: StoredSensor[]) => ({
     places: places.map(({ id, name, site, isStandby }) => ({
       id,
       name,
@@ -44,14 +44,7 @@ export const selectLogbookNames = createSelector(
       isStandby,
     })),
     sensors: sensors.map(({ id, name, deviceId }) => ({ id, name, deviceId })),
-  }),
-  {
-    memoize: lruMemoize,
-    memoizeOptions: {
-      resultEqualityCheck: (previous, next) =>
-        copyWithStructuralSharing(previous, next) === previous,
-    },
-  },
+  })),
 );
 
 /** The places that Saved Data lists, in order of name. */

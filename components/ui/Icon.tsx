@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { memo, type ComponentProps } from "react";
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, type TextStyle } from "react-native";
 
 export const ICON_FONTS = { ...Ionicons.font, ...MaterialCommunityIcons.font };
 
@@ -22,15 +22,20 @@ interface IconProps<Name> {
  */
 function createIcon<Name extends string>(iconSet: IconSet<Name>) {
   const codePoints = iconSet.getRawGlyphMap();
-  const styles = StyleSheet.create({
-    glyph: { fontFamily: iconSet.getFontFamily() },
-  });
+  const fontFamily = iconSet.getFontFamily();
+  const stylesByKey: Record<string, TextStyle> = {};
+  function getGlyphStyle(color: string, fontSize: number): TextStyle {
+    return (stylesByKey[`${color} ${fontSize}`] ??= StyleSheet.create({
+      glyph: { fontFamily, color, fontSize },
+    }).glyph);
+  }
+
   return memo(function Icon({ name, color, size = 20 }: IconProps<Name>) {
     return (
       <Text
         aria-hidden
         allowFontScaling={false}
-        style={[styles.glyph, { color, fontSize: size }]}
+        style={getGlyphStyle(color, size)}
       >
         {String.fromCodePoint(Number(codePoints[name]))}
       </Text>

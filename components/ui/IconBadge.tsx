@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/palette";
-import { usePalette } from "@/contexts/PaletteContext";
+import { createToneStyleHook, usePalette } from "@/contexts/PaletteContext";
 import { MeasurementIcon, type MeasurementIconName } from "./Icon";
 
 interface IconBadgeProps {
@@ -13,20 +13,24 @@ export const IconBadge = memo(function IconBadge({
   icon,
   tone,
 }: IconBadgeProps) {
-  const { text, tint } = usePalette().tones[tone];
+  const styles = useToneStyles(tone);
+  const { text } = usePalette().tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: tint }]}>
+    <View style={styles.badge}>
       <MeasurementIcon name={icon} color={text} />
     </View>
   );
 });
 
-const styles = StyleSheet.create({
-  badge: {
-    width: 36,
-    height: 36,
-    borderRadius: 18,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-});
+const useToneStyles = createToneStyleHook(({ tint }) =>
+  StyleSheet.create({
+    badge: {
+      width: 36,
+      height: 36,
+      borderRadius: 18,
+      alignItems: "center",
+      justifyContent: "center",
+      backgroundColor: tint,
+    },
+  }),
+);

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "@/constants/palette";
-import { usePalette } from "@/contexts/PaletteContext";
+import { createToneStyleHook } from "@/contexts/PaletteContext";
 import { AppText } from "./AppText";
 
 interface DotProps {
@@ -18,10 +18,10 @@ interface PillProps {
 }
 
 export const Pill = memo(function Pill({ label, tone }: PillProps) {
-  const { mark, tint } = usePalette().tones[tone];
+  const toneStyles = useToneStyles(tone);
   return (
-    <View style={[styles.pill, { backgroundColor: tint }]}>
-      <View style={[styles.dot, { backgroundColor: mark }]} />
+    <View style={[styles.pill, toneStyles.pill]}>
+      <View style={[styles.dot, toneStyles.dot]} />
       <AppText variant="pill" tone={tone}>
         {label}
       </AppText>
@@ -41,3 +41,10 @@ const styles = StyleSheet.create({
   },
   dot: { width: 8, height: 8, borderRadius: 4 },
 });
+
+const useToneStyles = createToneStyleHook(({ mark, tint }) =>
+  StyleSheet.create({
+    pill: { backgroundColor: tint },
+    dot: { backgroundColor: mark },
+  }),
+);

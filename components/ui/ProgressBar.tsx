@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Bar } from "react-native-progress";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
@@ -44,7 +44,7 @@ export function ProgressBar({ label, fraction }: ProgressBarProps) {
         <Bar
           // Without a remount, the sliding segment lingers once the total is known.
           key={fraction === null ? "indeterminate" : "determinate"}
-          useNativeDriver
+          useNativeDriver={Platform.OS !== "web"}
           progress={fraction ?? 0}
           indeterminate={fraction === null}
           width={null}

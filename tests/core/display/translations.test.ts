@@ -1,4 +1,4 @@
-import { resolveLanguage, TRANSLATIONS } from "@/config/i18n";
+import { resolveLanguage, TRANSLATION_LOADERS } from "@/config/i18n";
 import { createLocalization } from "@/tests/support/localization";
 import { START_TIME } from "@/tests/support/virtualTime";
 
@@ -17,8 +17,8 @@ function extractPlaceholders(messages) {
 test.each(["de", "fr", "es"])(
   "%s has every English key, with the same placeholders",
   (language) => {
-    expect(extractPlaceholders(TRANSLATIONS[language])).toEqual(
-      extractPlaceholders(TRANSLATIONS.en),
+    expect(extractPlaceholders(TRANSLATION_LOADERS[language]())).toEqual(
+      extractPlaceholders(TRANSLATION_LOADERS.en()),
     );
   },
 );
