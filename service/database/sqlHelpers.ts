@@ -52,10 +52,11 @@ export async function insertRows(
     values.push("?2");
     parameters.push(sensorId);
   }
+  // OFFSET keeps SQLite from flattening the subquery, which would render each row again for every column.
   // Without "WHERE true", SQLite parses ON CONFLICT as a join constraint.
   return sql.runStatement(
     `INSERT INTO ${table} (${names.join()})
-     SELECT ${values.join()} FROM json_each(?1) WHERE true ON CONFLICT ${onConflict}`,
+     SELECT ${values.join()} FROM (SELECT value FROM json_each(?1) LIMIT -1 OFFSET 0) WHERE true ON CONFLICT ${onConflict}`,
     parameters,
   );
 }
