@@ -1,52 +1,53 @@
 import { useRef, useState } from "react";
 import type { ScrollView } from "react-native";
-import { EmptyState } from "@/components/common/EmptyState";
 import { ScrollScreen } from "@/components/common/Screen";
 import { ScreenTitle } from "@/components/common/ScreenTitle";
+import { DownloadConsentDialog } from "@/components/history/DownloadConsentDialog";
 import { DownloadStatus } from "@/components/history/DownloadStatus";
+import { PlaceGuard } from "@/components/place/PlaceGuard";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
-import { AppButton } from "@/components/ui/AppButton";
-import { useLocalization } from "@/contexts/LocalizationContext";
 import { useDownload } from "@/hooks/history/useDownload";
 import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
 import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
 import { useAppSelector } from "@/store/appStore";
-import { selectPlace } from "@/store/placeSelectors";
 import { selectIsConnected } from "@/store/selectors";
 import type { ScreenProps } from "@/types/common/navigation.types";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { Place } from "@/types/place/place.types";
+import { EmptyHistory } from "./EmptyHistory";
 import { HistoryContent } from "./HistoryContent";
 
-export function ChartScreen({ navigation, route }: ScreenProps<"Chart">) {
-  const { t } = useLocalization();
-  const { placeId, focusSpan } = route.params;
+interface PlaceChartProps {
+  place: Place;
+  focusSpan?: TimeSpan;
+}
+
+function PlaceChart({ place, focusSpan }: PlaceChartProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const place = useAppSelector((state) => selectPlace(state, placeId));
-  const sensor = useStoredSensor(place?.sensorId ?? null);
+  const sensor = useStoredSensor(place.sensorId);
   const download = useDownload(sensor);
-  // A download that ended before this screen opened has shown its outcome elsewhere.
   const [earlierOutcome] = useState(download.job?.outcome);
   const isConnected = useAppSelector((state) =>
     selectIsConnected(state, sensor?.deviceId),
   );
-  const title = place && <ScreenTitle title={place.name} />;
   const keepsSpotReadings = sensor?.keepsSpotReadings ?? false;
-  const scanNotice = keepsSpotReadings && <ScanNotice />;
+  // A download that ended before this screen opened has shown its outcome elsewhere.
+  const showsDownload =
+    !place.span || !earlierOutcome || download.job?.outcome !== earlierOutcome;
 
   useContinuousScan(keepsSpotReadings);
 
-  const downloadStatus = (
-    <DownloadStatus
-      download={download}
-      onRetry={isConnected ? download.startDownload : undefined}
-    />
-  );
-  if (place?.span) {
-    return (
-      <ScrollScreen scrollRef={scrollRef}>
-        {title}
-        {scanNotice}
-        {(!earlierOutcome || download.job?.outcome !== earlierOutcome) &&
-          downloadStatus}
+  return (
+    <ScrollScreen scrollRef={scrollRef}>
+      <ScreenTitle title={place.name} />
+      {keepsSpotReadings && <ScanNotice />}
+      {showsDownload && (
+        <DownloadStatus
+          download={download}
+          onRetry={isConnected ? download.startDownload : undefined}
+        />
+      )}
+      {place.span ? (
         <HistoryContent
           place={place}
           historySpan={place.span}
@@ -54,42 +55,23 @@ export function ChartScreen({ navigation, route }: ScreenProps<"Chart">) {
           isDownloading={download.isRunning}
           scrollRef={scrollRef}
         />
-      </ScrollScreen>
-    );
-  }
-  return (
-    <ScrollScreen>
-      {title}
-      {scanNotice}
-      {downloadStatus}
-      <EmptyState
-        icon="analytics-outline"
-        title={t("chart.emptyTitle")}
-        message={t(
-          isConnected ? "chart.emptyConnected" : "chart.emptyDisconnected",
-        )}
-      >
-        {isConnected && (
-          <AppButton
-            label={t("chart.download")}
-            icon="download-outline"
-            onPress={download.startDownload}
-            isBusy={download.isRunning}
-          />
-        )}
-        {!isConnected && sensor && (
-          <AppButton
-            label={t("chart.openSensor")}
-            onPress={() =>
-              navigation.navigate(
-                "DeviceDetails",
-                { deviceId: sensor.deviceId },
-                { pop: true },
-              )
-            }
-          />
-        )}
-      </EmptyState>
+      ) : (
+        <EmptyHistory
+          placeId={place.id}
+          deviceId={sensor?.deviceId}
+          isConnected={isConnected}
+          download={download}
+        />
+      )}
+      <DownloadConsentDialog download={download} />
     </ScrollScreen>
+  );
+}
+
+export function ChartScreen({ route: { params } }: ScreenProps<"Chart">) {
+  return (
+    <PlaceGuard placeId={params.placeId}>
+      {(place) => <PlaceChart place={place} focusSpan={params.focusSpan} />}
+    </PlaceGuard>
   );
 }

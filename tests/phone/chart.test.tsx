@@ -75,7 +75,7 @@ describe("a chart under the excursion list", () => {
     const renderedNames = new Set(commits.flat().map(({ name }) => name));
     expect(
       [
-        "ChartScreen",
+        "PlaceChart",
         "HistoryContent",
         "SpanDetails",
         "ExcursionsContent",
