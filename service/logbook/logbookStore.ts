@@ -7,9 +7,9 @@ import {
   readStateEntries,
 } from "@/service/database/logbook.queries";
 import {
-  readRevision,
-  renewRevision,
-} from "@/service/database/logbookRevision.queries";
+  getLogbookRevision,
+  advanceLogbookRevision,
+} from "@/service/database/logbookRevision";
 import { readNotedDays } from "@/service/database/notedSpan.queries";
 import { markPlaceChanged } from "@/service/database/placeOverview.queries";
 import type {
@@ -28,13 +28,13 @@ import { buildLogbookState, getPlaceState } from "./logbookState";
 
 const cachedStates = new WeakMap<
   SqlConnection,
-  { revision: string; state: LogbookState }
+  { revision: number; state: LogbookState }
 >();
 
 export async function readLogbookState(
   sql: SqlConnection,
 ): Promise<LogbookState> {
-  const revision = await readRevision(sql);
+  const revision = getLogbookRevision();
   const cached = cachedStates.get(sql);
   if (cached?.revision === revision) return cached.state;
   const state = buildLogbookState(await readStateEntries(sql));
@@ -53,7 +53,7 @@ export async function changeEntries<Result>(
 ): Promise<Result> {
   const oldState = await readLogbookState(sql);
   const result = await operation();
-  await renewRevision(sql);
+  advanceLogbookRevision();
 
   for (const { before, after, changedSpans } of compareLogbookStates(
     oldState,

@@ -1,6 +1,6 @@
 import { ALL_TIME } from "@/constants/time";
 import { enqueueJob } from "@/service/database/job.queries";
-import { renewRevision } from "@/service/database/logbookRevision.queries";
+import { advanceLogbookRevision } from "@/service/database/logbookRevision";
 import { createSummaryRebuildStep } from "@/service/history/rebuildSummaries";
 import { JobRunner } from "@/service/jobs/JobRunner";
 import { repairLogs } from "@/service/log/repairLogs";
@@ -53,7 +53,7 @@ async function resetPlaces(sql: SqlConnection): Promise<void> {
     DELETE FROM boundary_day;
     DELETE FROM place_overview;
   `);
-  await renewRevision(sql);
+  advanceLogbookRevision();
   await markAllPlacesStale(sql);
 }
 
