@@ -1,13 +1,20 @@
+import { useState } from "react";
 import { Dialog } from "@/components/common/Dialog";
+import { AppText } from "@/components/ui/AppText";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
-import { useSelection } from "@/hooks/common/useSelection";
-import type { SensorMatch } from "@/types/sensor/sensor.types";
+import type {
+  MatchProposal,
+  NearbySensor,
+  StoredSensor,
+} from "@/types/sensor/sensor.types";
+import { listDefaultMatches, replaceMatch } from "@/utils/sensor/sensorMatches";
+import { SensorMatchChoice } from "./SensorMatchChoice";
 
 interface SensorMatchDialogProps {
-  matches: SensorMatch[];
+  matches: MatchProposal[];
   onClose(): void;
 }
 
@@ -17,16 +24,21 @@ export function SensorMatchDialog({
 }: SensorMatchDialogProps) {
   const { t, formatter } = useLocalization();
   const { sensors } = useFacade();
-  const sensorIds = matches.map(({ restored }) => restored.id);
-  const { selectedIds, isSelected, toggleId } = useSelection(
-    sensorIds,
-    sensorIds,
+  const [chosenMatches, setChosenMatches] = useState(() =>
+    listDefaultMatches(matches),
   );
+  const ambiguousMatches = matches.filter(({ isAmbiguous }) => isAmbiguous);
+
+  function findChosenSensor(restored: StoredSensor) {
+    return chosenMatches.find((match) => match.restored === restored)?.nearby;
+  }
+
+  function chooseSensor(restored: StoredSensor, nearby?: NearbySensor): void {
+    setChosenMatches((current) => replaceMatch(current, restored, nearby));
+  }
 
   async function confirmMatches(): Promise<void> {
-    await sensors.confirmMatches(
-      matches.filter(({ restored }) => isSelected(restored.id)),
-    );
+    await sensors.confirmMatches(chosenMatches);
     showSuccessToast(t("sensorMatch.done"));
     onClose();
   }
@@ -36,11 +48,11 @@ export function SensorMatchDialog({
       title={t("sensorMatch.title")}
       message={t("sensorMatch.message")}
       confirmLabel={t("sensorMatch.confirm")}
-      isConfirmDisabled={selectedIds.length === 0}
+      isConfirmDisabled={chosenMatches.length === 0}
       onConfirm={confirmMatches}
       onCancel={onClose}
     >
-      {matches.map(({ restored, nearby }) => (
+      {listDefaultMatches(matches).map(({ restored, nearby }) => (
         <Checkbox
           key={restored.id}
           label={restored.name}
@@ -53,8 +65,22 @@ export function SensorMatchDialog({
               count: restored.history.recordCount,
             }),
           })}
-          isChecked={isSelected(restored.id)}
-          onChange={() => toggleId(restored.id)}
+          isChecked={findChosenSensor(restored) !== undefined}
+          onChange={(isChecked) =>
+            chooseSensor(restored, isChecked ? nearby : undefined)
+          }
+        />
+      ))}
+      {ambiguousMatches.length > 0 && (
+        <AppText isMuted>{t("sensorMatch.chooseHint")}</AppText>
+      )}
+      {ambiguousMatches.map(({ restored, candidates }) => (
+        <SensorMatchChoice
+          key={restored.id}
+          restored={restored}
+          candidates={candidates}
+          value={findChosenSensor(restored)}
+          onChange={(nearby) => chooseSensor(restored, nearby)}
         />
       ))}
     </Dialog>

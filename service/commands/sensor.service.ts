@@ -80,7 +80,7 @@ export function createSensorService(
         await forgetSensor(registry, sensorId, onProgress);
       }),
 
-    /** Links restored sensors to the nearby ones that `proposeSensorMatches` paired them with. */
+    /** Links restored sensors to the nearby ones that the user chose among the candidates of `proposeSensorMatches`. */
     async confirmMatches(matches: SensorMatch[]): Promise<void> {
       if (isBatchRunning() || downloads.getRunningSensorId() !== null)
         throw new AppError(

@@ -89,8 +89,17 @@ export interface StoredSensor extends SensorProfile {
   spotHistory: HistoryInfo | null;
 }
 
-/** A restored sensor, and the nearby one that is probably the same device. */
+/** A restored sensor, and the nearby one that the user takes for the same device. */
 export interface SensorMatch {
   restored: StoredSensor;
   nearby: NearbySensor;
+}
+
+/** A restored sensor, and the nearby ones that could be the same device. */
+export interface MatchProposal {
+  restored: StoredSensor;
+  /** Never empty. */
+  candidates: NearbySensor[];
+  /** True when the name does not single out one pair, so the user must choose. */
+  isAmbiguous: boolean;
 }

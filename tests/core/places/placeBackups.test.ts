@@ -21,7 +21,10 @@ import { registerDatabaseFile } from "@/tests/support/storageFixtures";
 import { launchApp } from "@/tests/support/testApp";
 import { skipTime } from "@/tests/support/virtualTime";
 import { getOwnPlaceId } from "@/utils/place/placeId";
-import { proposeSensorMatches } from "@/utils/sensor/sensorMatches";
+import {
+  listDefaultMatches,
+  proposeSensorMatches,
+} from "@/utils/sensor/sensorMatches";
 
 registerVirtualTime();
 
@@ -159,9 +162,11 @@ describe("a restored sensor without an address, on an iPhone", () => {
   let iphone;
   let nearby;
   const proposeMatches = (nearbySensors) =>
-    proposeSensorMatches(
-      iphone.core.registry.sensors.getValue(),
-      nearbySensors,
+    listDefaultMatches(
+      proposeSensorMatches(
+        iphone.core.registry.sensors.getValue(),
+        nearbySensors,
+      ),
     );
 
   beforeEach(async () => {
@@ -195,7 +200,7 @@ describe("a restored sensor without an address, on an iPhone", () => {
       "the namesake is of another family",
       () => [{ ...nearby, familyId: "govee" }],
     ],
-  ])("is not proposed when %s", (_description, listNearby) => {
+  ])("is not matched by default when %s", (_description, listNearby) => {
     expect(proposeMatches(listNearby())).toEqual([]);
   });
 });
