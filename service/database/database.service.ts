@@ -6,7 +6,6 @@ import type {
 } from "@/types/platform/database.types";
 import { AppError, ignoreError } from "@/utils/async/appError";
 import { advanceLogbookRevision } from "./logbookRevision";
-import { createRevisionTable } from "./logbookRevision.queries";
 import { MIGRATIONS } from "./migrations";
 import { runWithReadCache, type ReadCache } from "./readCache";
 import { queryValue } from "./sqlHelpers";
@@ -68,7 +67,6 @@ export async function openDatabase(
       `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
        PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY`,
     );
-    await createRevisionTable(sql);
     if (version < migrations.length) {
       const script = [
         ...migrations.slice(version),
