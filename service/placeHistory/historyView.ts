@@ -7,7 +7,10 @@ import { readStaleSpans } from "@/service/database/placeOverview.queries";
 import { readAdjacentRecords } from "@/service/database/record.queries";
 import { mergeBuckets } from "@/service/statistics/aggregation";
 import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
-import type { HistoryView } from "@/types/history/statistics.types";
+import type {
+  HistoryView,
+  SpanConditions,
+} from "@/types/history/statistics.types";
 import type { PlaceHistory } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
@@ -18,6 +21,18 @@ import { containsTime } from "@/utils/time/timeSpan";
 import { readUncertainSpans } from "./placeEvidence";
 import { listSources } from "./placeSources";
 import { readCoverage, readSpanFigures } from "./placeStatistics";
+
+export async function readSpanConditions(
+  sql: SqlConnection,
+  { state }: PlaceHistory,
+  span: TimeSpan,
+): Promise<SpanConditions> {
+  return {
+    limitPeriods: clipSpans(state.limitPeriods, span),
+    notInUseSpans: clipSpans(state.notInUseSpans, span),
+    uncertainSpans: await readUncertainSpans(sql, state, span),
+  };
+}
 
 /** Reads the figures of a span for the chart and the report. The cost does not grow with the record count. */
 export async function readHistoryView(
@@ -43,9 +58,7 @@ export async function readHistoryView(
     coverage: total
       ? await readCoverage(sql, place, span, total, buckets[buckets.length - 1])
       : null,
-    limitPeriods: clipSpans(state.limitPeriods, span),
-    notInUseSpans: clipSpans(state.notInUseSpans, span),
-    uncertainSpans: await readUncertainSpans(sql, state, span),
+    ...(await readSpanConditions(sql, place, span)),
     excursionBands: excursionTotals?.excursionCount
       ? await readExcursionBands(sql, state.id, span, columnSeconds)
       : [],

@@ -9,6 +9,7 @@ import { readPlaceState } from "@/service/logbook/logbookStore";
 import {
   readHistoryView,
   readNearestRecord,
+  readSpanConditions,
 } from "@/service/placeHistory/historyView";
 import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import { readDayStatistics } from "@/service/placeHistory/placeStatistics";
@@ -43,6 +44,15 @@ export function createHistoryService({
       readRecords(placeId, span, (sql, place) =>
         readNearestRecord(sql, place, span, time),
       ),
+
+    /** Reads the record at exactly `time`, with the limits and doubts of that time. */
+    readRecord(placeId: PlaceId, time: UnixSeconds) {
+      const span = { from: time, to: time };
+      return readRecords(placeId, span, async (sql, place) => ({
+        record: await readNearestRecord(sql, place, span, time),
+        conditions: await readSpanConditions(sql, place, span),
+      }));
+    },
 
     readDeletableHistories: (placeId: PlaceId) =>
       database.runRead(async (sql) =>

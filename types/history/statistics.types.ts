@@ -68,8 +68,15 @@ export interface ExcursionBand extends TimeSpan {
   kind: LimitKind;
 }
 
+/** What the records of a span are judged by. */
+export interface SpanConditions {
+  limitPeriods: LimitPeriod[];
+  notInUseSpans: TimeSpan[];
+  uncertainSpans: DoubtfulSpan[];
+}
+
 /** Everything that the chart and the report show for one span. */
-export interface HistoryView {
+export interface HistoryView extends SpanConditions {
   span: TimeSpan;
   /** True when the span has only spot readings. `statistics` are then theirs. */
   isSpotData: boolean;
@@ -80,9 +87,6 @@ export interface HistoryView {
   statistics: Statistics;
   /** The known fraction of the time in use, from 0 to 1. */
   coverage: number | null;
-  limitPeriods: LimitPeriod[];
-  notInUseSpans: TimeSpan[];
-  uncertainSpans: DoubtfulSpan[];
   excursionBands: ExcursionBand[];
   /** Null, with no bands, while the excursions are being worked out. */
   excursionTotals: ExcursionTotals | null;
