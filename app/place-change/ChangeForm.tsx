@@ -50,8 +50,8 @@ export function ChangeForm<Values extends FieldValues, Output>({
   const { isDirty, errors } = useFormState({ control });
   const leaveGuard = useLeaveGuard(isDirty);
   const { item: change, openDialog, closeDialog } = useDialog<DatedChange>();
-  const continueAction = useAction(
-    handleSubmit(async (values) => openDialog(await createChange(values))),
+  const continueAction = useAction(async (values: Output) =>
+    openDialog(await createChange(values)),
   );
   const errorKey = Object.values(errors).at(0)?.message as
     ParseKeys | undefined;
@@ -82,7 +82,7 @@ export function ChangeForm<Values extends FieldValues, Output>({
           {errorKey && <ErrorText message={t(errorKey)} isInFooter />}
           <AppButton
             label={t("placeChange.continue")}
-            onPress={continueAction.runAction}
+            onPress={() => void handleSubmit(continueAction.runAction)()}
           />
         </>
       }

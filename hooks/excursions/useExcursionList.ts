@@ -38,7 +38,7 @@ export function useExcursionList(
   });
   const { data, error, isPending, refetch } =
     chartApi.useReadExcursionListQuery(
-      { placeId: place.id, span, ...filter },
+      { placeId: place.id, span, includesTotals: true, ...filter },
       { selectFromResult: selectOutcome },
     );
   const list = place.refreshProgress === null && !error ? data : undefined;

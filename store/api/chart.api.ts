@@ -76,14 +76,16 @@ export const chartApi = baseApi.injectEndpoints({
       providesTags: providePlaceTag,
     }),
     readExcursionList: build.query<
-      { excursions: Excursion[]; totals: ExcursionTotals },
-      SpanQuery & ExcursionFilter
+      { excursions: Excursion[]; totals?: ExcursionTotals },
+      SpanQuery & ExcursionFilter & { includesTotals?: boolean }
     >({
       query:
-        ({ placeId, span, ...filter }) =>
+        ({ placeId, span, includesTotals, ...filter }) =>
         async ({ history }) => ({
           excursions: await history.readExcursions(placeId, span, filter),
-          totals: await history.readExcursionTotals(placeId, span),
+          totals: includesTotals
+            ? await history.readExcursionTotals(placeId, span)
+            : undefined,
         }),
       providesTags: providePlaceTag,
     }),
