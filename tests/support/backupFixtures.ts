@@ -1,3 +1,4 @@
+import { buf as computeCrc32 } from "crc-32";
 import { createTaskControl } from "./coreFixtures";
 import { createInputFile } from "./memoryFiles";
 import { runUntilSettled } from "./virtualTime";
@@ -17,4 +18,16 @@ export async function swapBackups(first, second) {
   const backups = [await createBackup(first), await createBackup(second)];
   await restoreText(first, backups[1]);
   await restoreText(second, backups[0]);
+}
+
+/** Gives an edited backup a correct trailer. */
+export function updateChecksum(text) {
+  const trailerIndex = text.lastIndexOf('{"type":"trailer"');
+  const body = Buffer.from(text.slice(0, trailerIndex));
+  const trailer = {
+    ...JSON.parse(text.slice(trailerIndex)),
+    byteLength: body.length,
+    crc32: computeCrc32(body) >>> 0,
+  };
+  return `${body}${JSON.stringify(trailer)}\n`;
 }

@@ -48,6 +48,15 @@ export function accessPlace({ facade }, placeId) {
         from,
         ...options,
       }),
+    removeSensor: (sensor, from) =>
+      place.applyChange({
+        type: "removal",
+        sensorId: sensor.id,
+        from,
+        destination: "standby",
+      }),
+    markNotInUse: (from, to = null) =>
+      place.applyChange({ type: "notInUse", from, to }),
     addNote: (subjects, text = "Door closed") =>
       facade.logbook.addNote(placeId, subjects, { text, initials: "QA" }),
     /** Withdraws the oldest entry that has the given properties. */
@@ -102,4 +111,10 @@ export async function launchFridge(episodes = [], options = {}) {
     ...options,
   });
   return { app, sensor, fridge: sensor.home };
+}
+
+/** Like `launchFridge`, with one day of records. */
+export function launchFridgeDay(episodes = [], options = {}) {
+  const rows = buildRows(daysAgo(1), START_TIME, episodes);
+  return launchFridge([], { rows, ...options });
 }

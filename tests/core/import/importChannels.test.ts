@@ -1,5 +1,9 @@
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { buildLogLines, importFile } from "@/tests/support/importFixtures";
+import {
+  buildLogLines,
+  importFile,
+  previewFile,
+} from "@/tests/support/importFixtures";
 import {
   accessPlace,
   buildRows,
@@ -81,4 +85,69 @@ test("a file of several batches gives the same statistics when it is newest firs
   expect(await readStatistics(descending)).toEqual(
     await readStatistics(ascending),
   );
+});
+
+test("new places with one name in two sites stay apart", async () => {
+  await importFile(app, DEVICE_LINES, [
+    { name: "A", site: "North" },
+    { name: "A", site: "South" },
+  ]);
+  expect(getPlaces()).toMatchObject([{ site: "North" }, { site: "South" }]);
+});
+
+test("the outcome adds up the devices of one place", async () => {
+  expect(
+    await importFile(app, DEVICE_LINES, [{ name: "A" }, { name: "A" }]),
+  ).toMatchObject([{ recordCount: 4, addedRecordCount: 4 }]);
+});
+
+describe("after both devices of a file were imported into one place", () => {
+  let placeId;
+
+  async function listSuggestedPlaces(lines, fileProperties) {
+    const { preview } = await previewFile(app, lines, fileProperties);
+    return Object.values(preview.earlierPlaceIds);
+  }
+
+  beforeEach(async () => {
+    [{ placeId }] = await importFile(app, DEVICE_LINES, [
+      { name: "A" },
+      { name: "A" },
+    ]);
+  });
+
+  test("that place is suggested for both", async () => {
+    expect(await listSuggestedPlaces(DEVICE_LINES)).toEqual([placeId, placeId]);
+  });
+
+  test("it is not suggested for a file of another name", async () => {
+    expect(
+      await listSuggestedPlaces(DEVICE_LINES, { name: "other.csv" }),
+    ).toEqual([undefined, undefined]);
+  });
+
+  test.each([
+    [
+      "another lowest value",
+      DEVICE_LINES.with(1, "2026-12-20T10:00Z,Fridge,3"),
+    ],
+    [
+      "another highest value",
+      DEVICE_LINES.with(2, "2026-12-20T10:05Z,Fridge,6"),
+    ],
+    ["one more row", [...DEVICE_LINES, "2026-12-20T10:10Z,Fridge,5"]],
+  ])(
+    "it is not suggested for a device with %s",
+    async (_description, lines) => {
+      expect(await listSuggestedPlaces(lines)).toEqual([undefined, placeId]);
+    },
+  );
+
+  test("it is not suggested for a device whose import was withdrawn", async () => {
+    await accessPlace(app, placeId).withdrawEntry({ type: "import" });
+    expect(await listSuggestedPlaces(DEVICE_LINES)).toEqual([
+      undefined,
+      placeId,
+    ]);
+  });
 });

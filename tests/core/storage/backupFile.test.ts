@@ -1,5 +1,4 @@
 import { readFileSync } from "node:fs";
-import { buf as computeCrc32 } from "crc-32";
 import { sort } from "d3-array";
 import { DEFAULT_PREFERENCES } from "@/constants/preferences";
 import {
@@ -8,7 +7,11 @@ import {
   FRIDGE,
   INTERRUPTED_LOGGER,
 } from "@/tests/fixtures/version1Site";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
+import {
+  createBackup,
+  restoreText,
+  updateChecksum,
+} from "@/tests/support/backupFixtures";
 import {
   createTaskControl,
   registerVirtualTime,
@@ -29,18 +32,6 @@ async function launchAndRestore(...backups) {
   const app = await launchApp();
   for (const backup of backups) await restoreText(app, backup);
   return app;
-}
-
-/** Gives an edited backup a correct trailer. */
-function updateChecksum(text) {
-  const trailerIndex = text.lastIndexOf('{"type":"trailer"');
-  const body = Buffer.from(text.slice(0, trailerIndex));
-  const trailer = {
-    ...JSON.parse(text.slice(trailerIndex)),
-    byteLength: body.length,
-    crc32: computeCrc32(body) >>> 0,
-  };
-  return `${body}${JSON.stringify(trailer)}\n`;
 }
 
 const readFridgeRows = async (app) =>

@@ -1,0 +1,110 @@
+import { HOUR_SECONDS } from "@/constants/time";
+import {
+  createBackup,
+  restoreText,
+  updateChecksum,
+} from "@/tests/support/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { buildLogLines, importFile } from "@/tests/support/importFixtures";
+import { createInputFile } from "@/tests/support/memoryFiles";
+import { hoursAgo, launchFridge } from "@/tests/support/placeFixtures";
+import { launchApp } from "@/tests/support/testApp";
+import { skipTime, START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+const ROWS = [
+  [hoursAgo(2), 5, 50],
+  [hoursAgo(1), 5, 50],
+];
+
+let source;
+let backup;
+let app;
+
+beforeEach(async () => {
+  source = await launchFridge([], { rows: ROWS });
+  await importFile(source.app, buildLogLines(ROWS), [{ name: "Van" }]);
+  backup = await createBackup(source.app);
+  app = await launchApp();
+});
+
+function pickBackup(text, closeFile = jest.fn()) {
+  app.files.pickFile = async () => ({
+    ...createInputFile(Buffer.from(text)),
+    closeFile,
+  });
+  return app.core.backups.pickBackup();
+}
+
+test("a picked backup counts an imported file's records, but not the file as a sensor", async () => {
+  skipTime(HOUR_SECONDS);
+  expect(await pickBackup(backup)).toMatchObject({
+    createdAt: START_TIME,
+    sensorCount: 1,
+    recordCount: 4,
+    entryCount: 4,
+  });
+});
+
+test("a picked file that is refused is closed", async () => {
+  const closeFile = jest.fn();
+  await expect(pickBackup("name,value\n", closeFile)).rejects.toThrow();
+  expect(closeFile).toHaveBeenCalledTimes(1);
+});
+
+test("the outcome counts only the records that the phone lacked", async () => {
+  ({ app } = await launchFridge([], { rows: ROWS.slice(0, 1) }));
+  expect(await restoreText(app, backup)).toEqual({
+    isComplete: true,
+    addedRecordCount: 3,
+    restoredSensorCount: 1,
+    sensorCount: 1,
+  });
+});
+
+test.each([
+  ["an invalid header", /"createdAt":\d+/, '"createdAt":-1'],
+  ["a wrong sensor count", '"sensorCount":1', '"sensorCount":2'],
+  ["a wrong entry count", '"entryCount":4', '"entryCount":5'],
+  ["a line of an unknown type", "\n", '\n{"type":"other","page":[]}\n'],
+  ["a line that is not JSON", "\n", "\ntext\n"],
+  ["an invalid entry", '"kind":"temperatureLow"', '"kind":"other"'],
+  ["an entry of an unknown sensor", "sensor:1:0", "sensor:7:0"],
+])(
+  "a file with %s is refused despite its checksum",
+  async (_description, pattern, replacement) => {
+    const edited = updateChecksum(backup.replace(pattern, replacement));
+    await expect(restoreText(app, edited)).rejects.toMatchObject({
+      code: "backupDamaged",
+    });
+  },
+);
+
+test("a file that is cut within its header is truncated, not foreign", async () => {
+  await expect(restoreText(app, backup.slice(0, 40))).rejects.toMatchObject({
+    code: "backupTruncated",
+  });
+});
+
+test("a file that is refused leaves no restore unfinished", async () => {
+  await expect(restoreText(app, backup.replace("Van", "Car"))).rejects.toThrow(
+    "crc32",
+  );
+  expect(app.core.preferences.current.getValue().isRestoreUnfinished).toBe(
+    false,
+  );
+});
+
+test("a sensor's lockout and settings stay on their phone", async () => {
+  await source.app.core.registry.updateProfile(source.sensor.id, {
+    lockedUntilMs: 1,
+    settings: { name: "A" },
+  });
+  await restoreText(app, await createBackup(source.app));
+  expect(app.getStoredSensor("id of Fridge")).toMatchObject({
+    isFromBackup: true,
+    lockedUntilMs: 0,
+    settings: null,
+  });
+});

@@ -1,0 +1,265 @@
+import { HOUR_SECONDS } from "@/constants/time";
+import {
+  launchWithSensor,
+  registerVirtualTime,
+} from "@/tests/support/coreFixtures";
+import {
+  addLogger,
+  buildRows,
+  daysAgo,
+  FRIDGE_LIMITS,
+  hoursAgo,
+} from "@/tests/support/placeFixtures";
+import { accessHistory, registerDevice } from "@/tests/support/storageFixtures";
+import { DEVICE_ID } from "@/tests/support/testApp";
+import { START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+const RESTORED = { isFromBackup: true };
+const SERIAL = "reference:F-001";
+
+let app;
+
+beforeEach(async () => {
+  app = await launchWithSensor();
+});
+
+const listSensors = () => app.core.registry.sensors.getValue();
+
+/** Shows that two loggers are one device. The older entry remains. */
+function linkLoggers(name, otherName) {
+  return registerDevice(app.core, `id of ${name}`, [`id of ${otherName}`]);
+}
+
+describe.each([
+  ["older", (profiles) => profiles],
+  ["newer", (profiles) => profiles.toReversed()],
+])(
+  "when the first of two merged profiles is the %s entry",
+  (_age, orderProfiles) => {
+    test.each([
+      [
+        "this phone's outranks a restored one",
+        { lastSeenAt: 10, customName: "A" },
+        { ...RESTORED, lastSeenAt: 20, customName: "B" },
+        { customName: "A", isFromBackup: false },
+      ],
+      [
+        "the more recently seen one applies",
+        { lastSeenAt: START_TIME, customName: "A" },
+        { lastSeenAt: 10, customName: "B" },
+        { customName: "A" },
+      ],
+      [
+        "an unknown value is taken from the other",
+        {},
+        { ...RESTORED, firmware: "1.2" },
+        { firmware: "1.2" },
+      ],
+      [
+        "either one keeps spot readings",
+        {},
+        { ...RESTORED, keepsSpotReadings: true },
+        { keepsSpotReadings: true },
+      ],
+      [
+        "the later download counts",
+        { lastDownloadAt: 10 },
+        { ...RESTORED, lastDownloadAt: 20 },
+        { lastDownloadAt: 20 },
+      ],
+      [
+        "this phone's removal from the round stays",
+        { isRoundMember: false },
+        { ...RESTORED, isRoundMember: true },
+        { isRoundMember: false },
+      ],
+      [
+        "a restored member joins the round",
+        {},
+        { ...RESTORED, isRoundMember: true },
+        { isRoundMember: true },
+      ],
+      [
+        "a restored removal decides nothing",
+        {},
+        { ...RESTORED, isRoundMember: false },
+        { isRoundMember: null },
+      ],
+      [
+        "a restored removal yields to a restored member",
+        { ...RESTORED, lastSeenAt: 20, isRoundMember: false },
+        { ...RESTORED, isRoundMember: true },
+        { isRoundMember: true },
+      ],
+      [
+        "two restored removals stay",
+        { ...RESTORED, isRoundMember: false },
+        { ...RESTORED, isRoundMember: false },
+        { isRoundMember: false },
+      ],
+    ])("%s", async (_rule, first, second, expected) => {
+      const [older, newer] = orderProfiles([first, second]);
+      await registerDevice(app.core, "id of A", [], older);
+      await registerDevice(app.core, "id of B", [], newer);
+      await linkLoggers("A", "B");
+      expect(listSensors()).toMatchObject([expected]);
+    });
+  },
+);
+
+test.each([
+  [HOUR_SECONDS - 1, {}, 2],
+  [HOUR_SECONDS, {}, 1],
+  [-HOUR_SECONDS, {}, 1],
+  [0, RESTORED, 1],
+])(
+  "a second id with one serial number, seen %p s later with %j, leaves %p sensors",
+  async (seconds, profile, count) => {
+    await registerDevice(app.core, "ios-1", [SERIAL], {
+      lastSeenAt: START_TIME,
+    });
+    await registerDevice(app.core, "ios-2", [SERIAL], {
+      ...profile,
+      lastSeenAt: START_TIME + seconds,
+    });
+    expect(listSensors()).toHaveLength(count);
+  },
+);
+
+test("an id without an address does not join two entries whose addresses differ", async () => {
+  await registerDevice(app.core, "ios-1", [DEVICE_ID]);
+  await registerDevice(app.core, "C1:00:00:00:00:02", [SERIAL]);
+  await registerDevice(app.core, "ios-1", [SERIAL]);
+  expect(listSensors()).toHaveLength(2);
+});
+
+describe("an entry that is merged into an older one", () => {
+  let older;
+  let newer;
+
+  async function mergeLoggers() {
+    await linkLoggers("Newer", "Older");
+    await app.core.registry.finishJobs([older.id]);
+  }
+
+  beforeEach(async () => {
+    older = await addLogger(app, { name: "Older" });
+    newer = await addLogger(app, {
+      name: "Newer",
+      rows: buildRows(hoursAgo(3), START_TIME - 1, [
+        [hoursAgo(2), hoursAgo(1), 12],
+      ]),
+      limits: FRIDGE_LIMITS,
+    });
+  });
+
+  test("brings its keys, records and spot readings", async () => {
+    await accessHistory(app.core, newer.id).addSpotRows([[START_TIME, 5, 50]]);
+    await mergeLoggers();
+    expect(listSensors()).toMatchObject([
+      {
+        id: older.id,
+        keys: expect.arrayContaining(["id of Older", "id of Newer"]),
+        history: { recordCount: 36 },
+        spotHistory: { recordCount: 1 },
+      },
+    ]);
+  });
+
+  test("leaves no row behind", async () => {
+    await mergeLoggers();
+    expect(
+      await app.sql.queryRows(
+        "SELECT id FROM sensor UNION SELECT sensor_id FROM record",
+      ),
+    ).toEqual([{ id: older.id }]);
+  });
+
+  test("brings its limits and notes", async () => {
+    await newer.home.addNote(await newer.home.readExcursions());
+    await mergeLoggers();
+    expect(await older.home.readExcursions()).toMatchObject([
+      { needsNote: false },
+    ]);
+  });
+
+  test("has its notes deleted with the merged history", async () => {
+    await newer.home.addNote(await newer.home.readExcursions());
+    await mergeLoggers();
+    await app.facade.sensors.deleteHistory(older.id);
+    expect(await app.sql.queryRows("SELECT type FROM logbook_entry")).toEqual([
+      { type: "limit" },
+      { type: "limit" },
+    ]);
+  });
+
+  test("stays in the place that it was moved to", async () => {
+    const room = await addLogger(app, { name: "Room" });
+    await room.home.putSensor(newer, daysAgo(1));
+    await mergeLoggers();
+    expect(room.home.getOverview()).toMatchObject({
+      sensorId: older.id,
+      recordCount: 36,
+    });
+  });
+
+  test("brings the records of a merge that it has not finished itself", async () => {
+    await addLogger(app, { name: "Newest", rows: [[daysAgo(1), 5, 50]] });
+    await linkLoggers("Newest", "Newer");
+    await mergeLoggers();
+    expect(older.getHistory().recordCount).toBe(37);
+  });
+});
+
+describe("a scan of a restored sensor", () => {
+  let nearby;
+
+  beforeEach(async () => {
+    [nearby] = await app.scanSensors();
+    await registerDevice(app.core, DEVICE_ID, [], {
+      ...RESTORED,
+      modelName: "M1",
+      battery: { percent: 40, isEstimate: false },
+    });
+  });
+
+  test("recognizes it by its advertised address, under this phone's id", async () => {
+    await app.core.registry.registerSensor({
+      ...nearby,
+      deviceId: "ios-1",
+      addressKey: DEVICE_ID,
+    });
+    expect(listSensors()).toMatchObject([
+      { deviceId: "ios-1", deviceName: "Freezer A", isFromBackup: false },
+    ]);
+  });
+
+  test("keeps what the advert does not say", async () => {
+    await app.core.registry.registerSensor({
+      ...nearby,
+      name: "Cached",
+      isNameAdvertised: false,
+      battery: null,
+      model: { name: null },
+    });
+    expect(listSensors()).toMatchObject([
+      { deviceName: "Fridge", modelName: "M1", battery: { percent: 40 } },
+    ]);
+  });
+});
+
+test("a forgotten sensor that other places depend on keeps no setting", async () => {
+  const logger = await addLogger(app);
+  await logger.home.removeSensor(logger, hoursAgo(1));
+  await app.core.registry.updateProfile(logger.id, {
+    isRoundMember: true,
+    keepsSpotReadings: true,
+    settings: { name: "A" },
+  });
+  await app.facade.sensors.forgetSensor(logger.id);
+  expect(listSensors()).toMatchObject([
+    { isRoundMember: null, keepsSpotReadings: false, settings: null },
+  ]);
+});
