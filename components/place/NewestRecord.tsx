@@ -1,5 +1,5 @@
 import { ErrorNotice } from "@/components/common/ErrorNotice";
-import { ReadingValue } from "@/components/sensor/ReadingValue";
+import { ReadingPair } from "@/components/sensor/ReadingPair";
 import { AppText } from "@/components/ui/AppText";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { historyApi } from "@/store/api/history.api";
@@ -44,11 +44,10 @@ function RecordSummary({ record, view }: RecordSummaryProps) {
           {describeRecordValue("temperature", record, view, localization).text}
         </AppText>
       ) : (
-        <ReadingValue
-          quantity="temperature"
-          value={record.temperature}
+        <ReadingPair
+          temperature={record.temperature}
+          humidity={record.humidity ?? undefined}
           alarmContext={{ limits }}
-          variant="reading"
         />
       )}
     </ReadingSummary>
@@ -73,12 +72,7 @@ export function NewestRecord({ placeId, time }: NewestRecordProps) {
   // It has the record's height, so that the buttons below do not move.
   return (
     <ReadingSummary caption={t("place.newestRecord")}>
-      <ReadingValue
-        quantity="temperature"
-        value={null}
-        alarmContext={{}}
-        variant="reading"
-      />
+      <ReadingPair temperature={null} alarmContext={{}} />
     </ReadingSummary>
   );
 }

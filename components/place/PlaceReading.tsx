@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ReadingAgeText } from "@/components/sensor/ReadingAgeText";
-import { ReadingValue } from "@/components/sensor/ReadingValue";
+import { ReadingPair } from "@/components/sensor/ReadingPair";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useLiveTemperature } from "@/hooks/sensor/useLiveTemperature";
 import { useSensorCard } from "@/hooks/sensor/useSensorCard";
@@ -24,11 +24,10 @@ function LiveReading({ deviceId, fallback }: LiveReadingProps) {
       status={{ label: t(`sensor.status.${card.status}`), tone: card.tone }}
       caption={<ReadingAgeText deviceId={deviceId} />}
     >
-      <ReadingValue
-        quantity="temperature"
-        value={temperature}
+      <ReadingPair
+        temperature={temperature}
+        humidity={card.humidity ?? undefined}
         alarmContext={card}
-        variant="reading"
       />
     </ReadingSummary>
   );

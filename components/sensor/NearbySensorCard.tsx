@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { AppCard } from "@/components/ui/AppCard";
 import { MeasurementIcon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Stack";
@@ -11,7 +11,7 @@ import { useSensorCard } from "@/hooks/sensor/useSensorCard";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 import { BatteryIndicator, describeBattery } from "./BatteryIndicator";
 import { ReadingAgeText } from "./ReadingAgeText";
-import { ReadingValue } from "./ReadingValue";
+import { ReadingPair } from "./ReadingPair";
 import { SensorHeading } from "./SensorHeading";
 
 const STATUS_ICONS = {
@@ -28,7 +28,7 @@ export const NearbySensorCard = memo(function NearbySensorCard({
   deviceId,
 }: NearbySensorCardProps) {
   const { t, formatter } = useLocalization();
-  const { tones, series } = usePalette();
+  const { tones } = usePalette();
   const navigation = useAppNavigation();
   const card = useSensorCard(deviceId);
   if (!card) return null;
@@ -77,23 +77,11 @@ export const NearbySensorCard = memo(function NearbySensorCard({
         statusLabel={t(`sensor.status.${card.status}`)}
       />
       <Row isSpread isWrapping>
-        <Row isWrapping style={styles.readings}>
-          <ReadingValue
-            quantity="temperature"
-            value={card.temperature}
-            alarmContext={card}
-            variant="reading"
-          />
-          <Row gap={1} style={styles.humidity}>
-            <MeasurementIcon name="water" color={series.humidity} size={17} />
-            <ReadingValue
-              quantity="humidity"
-              value={card.humidity}
-              alarmContext={card}
-              variant="readingSmall"
-            />
-          </Row>
-        </Row>
+        <ReadingPair
+          temperature={card.temperature}
+          humidity={card.humidity}
+          alarmContext={card}
+        />
         <Row gap={4}>
           {activeFlags.map((flag) => (
             <View key={flag} role="img" aria-label={t(`sensor.${flag}`)}>
@@ -109,9 +97,4 @@ export const NearbySensorCard = memo(function NearbySensorCard({
       </Row>
     </AppCard>
   );
-});
-
-const styles = StyleSheet.create({
-  readings: { columnGap: 10, rowGap: 0, alignItems: "flex-end" },
-  humidity: { paddingBottom: 2 },
 });

@@ -32,7 +32,13 @@ export function ScanStatusLine({
         {status === "scanning" ? (
           <ActivityIndicator color={brand} aria-hidden />
         ) : (
-          <Dot color={isFinished ? tones.good.mark : tones.warning.mark} />
+          <Dot
+            color={
+              isFinished && sensorCount > 0
+                ? tones.good.mark
+                : tones.warning.mark
+            }
+          />
         )}
         <AppText role="status" variant="label" isMuted>
           {text}

@@ -7,7 +7,7 @@ export const download = {
     done: "Download ab\u00adgeschlossen",
     failed: "Download fehl\u00adgeschlagen",
     cancelled: "Download abgebrochen",
-    kept: "Alles bisher Gespeicherte bleibt erhalten.",
+    kept: "Alles bisher Gespeicherte bleibt erhalten. Ein neuer Download holt den Rest.",
     added_one: "{{count, grouped}} Datensatz hinzugefügt.",
     added_other: "{{count, grouped}} Datensätze hinzugefügt.",
     nothingNew: "Keine neuen Datensätze.",

@@ -8,7 +8,7 @@ export const download = {
     done: "Download complete",
     failed: "Download failed",
     cancelled: "Download cancelled",
-    kept: "Everything stored so far is kept.",
+    kept: "Everything stored so far is kept. Download again to fetch the rest.",
     added_one: "{{count, grouped}} record added.",
     added_other: "{{count, grouped}} records added.",
     nothingNew: "No new records.",

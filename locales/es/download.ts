@@ -7,7 +7,7 @@ export const download = {
     done: "Descarga completada",
     failed: "Error en la descarga",
     cancelled: "Descarga cancelada",
-    kept: "Se conserva todo lo guardado hasta ahora.",
+    kept: "Se conserva todo lo guardado hasta ahora. Descargue de nuevo para obtener el resto.",
     added_one: "{{count, grouped}} registro añadido.",
     added_other: "{{count, grouped}} registros añadidos.",
     nothingNew: "No hay registros nuevos.",

@@ -51,6 +51,8 @@ export async function visitHistoryStates(app, visitState) {
   await visitState("export-running", page.getByRole("progressbar"));
   await setDatabaseMode(page, "failing");
   await visitState("export-error", app.getText(t("error.storageFull")));
+  await app.chooseOption(t("range.24h"));
+  await visitState("export-count-error", app.getText(t("export.countFailed")));
   await setDatabaseMode(page, "working");
   await app.pressButtons(t("common.back"), t("common.export"));
   await visitState("export", app.getText(t("common.records", { count: 480 })));

@@ -10,6 +10,7 @@ import {
 import { buildLab } from "@/tests/support/scenarios";
 import { buildLongNameSensor, CUSTOM_NAME, SENSOR_NAME } from "./longNames";
 
+const SITE_NAME = "Market Street Pharmacy";
 /** As yyyy-MM-dd in the browser's time zone, whose date can differ from the host's. */
 const YESTERDAY = subDays(new Date(), 1).toLocaleDateString("sv-SE", {
   timeZone: PHONE_CONTEXT.timezoneId,
@@ -87,7 +88,7 @@ export async function visitPlaceStates(app, visitState) {
 
   await visitMoveStates(app, visitState);
   await app.pressButtons(t("common.back"), t("common.back"), t("saved.title"));
-  await moveToSecondSite(app, SENSOR_NAME, "Market Street Pharmacy");
+  await moveToSecondSite(app, SENSOR_NAME, SITE_NAME);
   await app.pressButtons(t("place.openLabel", { name: SENSOR_NAME }));
   await app.chooseOption(t("logbook.filter.notes"));
   await visitState("no-notes", app.getText(t("logbook.noMatch")));
@@ -96,6 +97,7 @@ export async function visitPlaceStates(app, visitState) {
   await app.pressButtons(t("common.cancel"), t("common.back"));
   await visitState("saved-sites", app.getText(t("site.all")));
   await app.pressButtons(t("saved.select"));
+  await app.chooseOption(SITE_NAME);
   await app.toggleCheckbox(SENSOR_NAME);
   await visitState(
     "selection",

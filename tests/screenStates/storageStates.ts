@@ -56,6 +56,16 @@ export async function visitStorageStates(app, visitState) {
   );
   await visitState("delete", app.getText(t("saved.deleteTitle")));
 
+  await app.launchApp({
+    sensors: [
+      buildLongNameSensor({ id: "7B1E52C8-884F-4D0A-9C3B-52C8884F0A03" }),
+      buildLongNameSensor({ id: "7B1E52C8-884F-4D0A-9C3B-52C8884F0A04" }),
+    ],
+  });
+  await expect(app.getCard(SENSOR_NAME)).toHaveCount(2);
+  await app.pressButtons(t("saved.title"), t("sensorMatch.review"));
+  await visitState("matches-choose", app.getText(t("sensorMatch.chooseHint")));
+
   await app.launchApp({ sensors: [] });
   await app.pressButtons(t("settings.title"));
   await failStatement(page, "INSERT INTO logbook_entry");

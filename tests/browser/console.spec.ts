@@ -1,0 +1,21 @@
+import { expect } from "@playwright/test";
+import { test } from "@/tests/support/AppPage";
+import { buildLog } from "@/tests/support/logs";
+import { buildFreezer, getCurrentMinute } from "@/tests/support/scenarios";
+
+const SCENARIO = {
+  sensors: [buildFreezer({ log: buildLog(2000, getCurrentMinute()) })],
+};
+
+test("nothing is logged on the way from the list to a CSV", async ({
+  app,
+  page,
+}) => {
+  const messages = [];
+  page.on("console", (message) => messages.push(message.text()));
+  await app.launchApp(SCENARIO);
+  await app.downloadSensor("Freezer A");
+  await app.pressButtons("Charts", "Export");
+  await app.shareFile();
+  expect(messages).toEqual([]);
+});
