@@ -59,7 +59,7 @@ test("a spare stands in for a logger that is being calibrated", async ({
       "Sensor Fridge goes on standby.1 excursion will no longer count.",
     );
     await confirmChange(app, "Sent for calibration");
-    await expect(app.getButton("Sensor")).toContainText(spare.id);
+    await expect(app.getButton("Sensor")).toContainText(spare.name);
     await expectUnnotedCount(app, 0);
   });
 
