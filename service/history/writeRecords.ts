@@ -8,8 +8,12 @@ import {
 import { readRecordWindow } from "@/service/statistics/recordWindow";
 import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { spliceRecords } from "@/utils/sensor/recordColumns";
+import {
+  convertRecordsToColumns,
+  spliceColumns,
+} from "@/utils/sensor/recordColumns";
 import { getEnclosingSpan } from "@/utils/time/timeSpan";
+import { assertStorableValues } from "@/utils/validation/storedDataSchemas";
 import { findAffectedHours, updateSummaries } from "./updateSummaries";
 
 /** Bounds the stored records that are loaded when a few new ones lie far apart. */
@@ -31,7 +35,9 @@ async function writeBatch(
   sensorId: number,
   records: HistoryRecord[],
 ): Promise<number> {
-  const timestamps = records.map((record) => record.timestamp);
+  const columns = convertRecordsToColumns(records);
+  assertStorableValues(columns);
+  const { timestamps } = columns;
   const { from, to } = getEnclosingSpan(timestamps);
   const span = await findAffectedHours(sql, sensorId, { from, to });
   const stored = await readRecordWindow(sql, sensorId, span);
@@ -39,12 +45,12 @@ async function writeBatch(
   const overlapsStored = insertIndex < bisectRight(stored.timestamps, to);
 
   if (overlapsStored) await deleteRecordRowsAt(sql, sensorId, timestamps);
-  await insertRecordRows(sql, sensorId, records);
+  await insertRecordRows(sql, sensorId, columns);
 
   // Usually nothing is stored between the new records, so they need not be read back.
   const window = overlapsStored
     ? await readRecordWindow(sql, sensorId, span)
-    : { ...stored, ...spliceRecords(stored, insertIndex, records) };
+    : { ...stored, ...spliceColumns(stored, insertIndex, columns) };
   const countDelta = window.timestamps.length - stored.timestamps.length;
   await updateSummaries(sql, sensorId, { span, window, countDelta });
   return countDelta;

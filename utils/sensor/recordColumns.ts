@@ -20,27 +20,52 @@ export function convertColumnsToRecords(
   });
 }
 
-/** Returns a copy of `columns` with `records` inserted at `index`. */
-export function spliceRecords(
-  { timestamps, temperatures, humidities, highs }: MeasurementColumns,
-  index: number,
+export function convertRecordsToColumns(
   records: HistoryRecord[],
-): MeasurementColumns {
-  const spliceColumn = <Value>(
-    column: Value[],
-    getValue: (record: HistoryRecord) => Value,
-  ) =>
-    column.slice(0, index).concat(records.map(getValue), column.slice(index));
-  const hasRanges = highs !== undefined || records.some(({ high }) => high);
+): RecordColumns {
   return {
-    timestamps: spliceColumn(timestamps, (record) => record.timestamp),
-    temperatures: spliceColumn(temperatures, (record) => record.temperature),
-    humidities: spliceColumn(humidities, (record) => record.humidity),
-    ...(hasRanges && {
-      highs: spliceColumn(
-        highs ?? timestamps.map(() => null),
-        (record) => record.high ?? null,
-      ),
+    timestamps: records.map((record) => record.timestamp),
+    temperatures: records.map((record) => record.temperature),
+    humidities: records.map((record) => record.humidity),
+    batteryPercents: records.map((record) => record.batteryPercent),
+    clockShifts: records.map((record) => record.clockShift),
+    ...(records.some((record) => record.high) && {
+      highs: records.map((record) => record.high ?? null),
+    }),
+  };
+}
+
+export function sliceColumns(
+  columns: RecordColumns,
+  start: number,
+  end?: number,
+): RecordColumns {
+  return {
+    timestamps: columns.timestamps.slice(start, end),
+    temperatures: columns.temperatures.slice(start, end),
+    humidities: columns.humidities.slice(start, end),
+    batteryPercents: columns.batteryPercents.slice(start, end),
+    clockShifts: columns.clockShifts.slice(start, end),
+    highs: columns.highs?.slice(start, end),
+  };
+}
+
+/** Returns a copy of `columns` with `added` inserted at `index`. */
+export function spliceColumns(
+  columns: MeasurementColumns,
+  index: number,
+  added: MeasurementColumns,
+): MeasurementColumns {
+  const spliceColumn = <Value>(column: Value[], addedValues: Value[]) =>
+    column.slice(0, index).concat(addedValues, column.slice(index));
+  const listHighs = ({ timestamps, highs }: MeasurementColumns) =>
+    highs ?? timestamps.map(() => null);
+  return {
+    timestamps: spliceColumn(columns.timestamps, added.timestamps),
+    temperatures: spliceColumn(columns.temperatures, added.temperatures),
+    humidities: spliceColumn(columns.humidities, added.humidities),
+    ...((columns.highs || added.highs) && {
+      highs: spliceColumn(listHighs(columns), listHighs(added)),
     }),
   };
 }

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { RECORD_PAGE_SIZE } from "@/constants/history";
 import { ALL_TIME } from "@/constants/time";
+import type { MeasurementColumns } from "@/types/history/record.types";
 
 type Bounds = readonly [min: number, max: number];
 
@@ -19,22 +20,50 @@ export const millisecondsSchema = createIntegerSchema([0, ALL_TIME.to * 1000]);
 export const nullableIntegerSchema = v.nullable(integerSchema);
 export const textSchema = v.pipe(v.string(), v.maxLength(4000));
 
-/** Checks a whole column in one step, since a schema per element is too slow for millions of records. */
-function isIntegerColumn(
-  input: unknown,
+/** Checks a whole column in one loop, since a schema per element is too slow for millions of records. */
+function findInvalidIndex(
+  values: (number | null)[],
   [min, max]: Bounds,
   allowsNull: boolean,
-): boolean {
-  if (!Array.isArray(input) || input.length > RECORD_PAGE_SIZE) return false;
-  for (let index = 0; index < input.length; index++) {
-    const value = input[index];
+): number {
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index];
     const isValid =
       value === null
         ? allowsNull
         : Number.isInteger(value) && value >= min && value <= max;
-    if (!isValid) return false;
+    if (!isValid) return index;
   }
-  return true;
+  return -1;
+}
+
+function isIntegerColumn(
+  input: unknown,
+  bounds: Bounds,
+  allowsNull: boolean,
+): boolean {
+  return (
+    Array.isArray(input) &&
+    input.length <= RECORD_PAGE_SIZE &&
+    findInvalidIndex(input, bounds, allowsNull) < 0
+  );
+}
+
+/** Throws for a value that would make every later backup fail. */
+export function assertStorableValues({
+  temperatures,
+  humidities,
+}: MeasurementColumns): void {
+  for (const [values, bounds] of [
+    [temperatures, TEMPERATURE_BOUNDS],
+    [humidities, HUMIDITY_BOUNDS],
+  ] as const) {
+    const index = findInvalidIndex(values, bounds, true);
+    if (index >= 0)
+      throw new RangeError(
+        `value=${values[index]} is not an integer from ${bounds.join(" to ")}`,
+      );
+  }
 }
 
 function createColumnSchema(bounds: Bounds) {
