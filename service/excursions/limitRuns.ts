@@ -46,29 +46,33 @@ export function isMixedBucket(bucket: Bucket, period: LimitPeriod): boolean {
   );
 }
 
-/** Returns a run for each bucket beyond the limit. No bucket may be mixed. */
+/** Returns the runs beyond the limit. No bucket may be mixed. */
 export function convertBucketsToRuns(
   buckets: Bucket[],
   period: LimitPeriod,
 ): LimitRun[] {
-  return buckets
-    .filter(
-      (bucket) =>
-        containsTime(period, bucket.firstAt) &&
-        hasReadingBeyond(bucket, period),
-    )
-    .map((bucket) => ({
-      kind: period.kind,
-      limitValue: period.value,
-      delaySeconds: period.delaySeconds,
-      firstAt: bucket.firstAt,
-      lastAt: bucket.lastAt,
-      endAt: bucket.endAt,
-      durationSeconds: bucket.endAt - bucket.firstAt,
+  const { kind, value, delaySeconds } = period;
+  const runs: LimitRun[] = [];
+  for (const bucket of buckets) {
+    const { firstAt, lastAt, endAt } = bucket;
+    if (!containsTime(period, firstAt) || !hasReadingBeyond(bucket, period))
+      continue;
+    const { peakValue, peakAt } = getPeak(bucket, kind);
+    appendRun(runs, {
+      kind,
+      limitValue: value,
+      delaySeconds,
+      firstAt,
+      lastAt,
+      endAt,
+      durationSeconds: endAt - firstAt,
       readingCount: bucket.recordCount,
       runCount: 1,
-      ...getPeak(bucket, period.kind),
-    }));
+      peakValue,
+      peakAt,
+    });
+  }
+  return runs;
 }
 
 function combineRuns(earlier: LimitRun, later: LimitRun): LimitRun {
@@ -79,8 +83,13 @@ function combineRuns(earlier: LimitRun, later: LimitRun): LimitRun {
   )
     ? later
     : earlier;
+  // A spread is several times slower, and this runs for every reading beyond a limit.
   return {
-    ...earlier,
+    kind: earlier.kind,
+    limitValue: earlier.limitValue,
+    delaySeconds: earlier.delaySeconds,
+    runCount: earlier.runCount,
+    firstAt: earlier.firstAt,
     lastAt: later.lastAt,
     endAt: later.endAt,
     durationSeconds: earlier.durationSeconds + later.durationSeconds,
@@ -90,6 +99,17 @@ function combineRuns(earlier: LimitRun, later: LimitRun): LimitRun {
   };
 }
 
+function appendRun(runs: LimitRun[], run: LimitRun): void {
+  const previous = runs.at(-1);
+  if (
+    previous?.kind === run.kind &&
+    previous.limitValue === run.limitValue &&
+    previous.endAt === run.firstAt
+  )
+    runs[runs.length - 1] = combineRuns(previous, run);
+  else runs.push(run);
+}
+
 /** Joins runs beyond one limit value that follow each other without a gap. The first one's delay applies. */
 export function joinRuns(runs: LimitRun[]): LimitRun[] {
   const joined: LimitRun[] = [];
@@ -97,16 +117,8 @@ export function joinRuns(runs: LimitRun[]): LimitRun[] {
     runs,
     ({ kind }) => kind,
     ({ firstAt }) => firstAt,
-  )) {
-    const previous = joined.at(-1);
-    if (
-      previous?.kind === run.kind &&
-      previous.limitValue === run.limitValue &&
-      previous.endAt === run.firstAt
-    )
-      joined[joined.length - 1] = combineRuns(previous, run);
-    else joined.push(run);
-  }
+  ))
+    appendRun(joined, run);
   return joined;
 }
 

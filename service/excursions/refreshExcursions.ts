@@ -15,6 +15,7 @@ import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import type { LimitRun } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { PlaceState } from "@/types/place/placeState.types";
+import type { PlaceHistory } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { clipSpans, subtractSpans } from "@/utils/time/spanSet";
 import { getLocalDaySpan } from "@/utils/time/timeSpan";
@@ -24,9 +25,10 @@ import { classifyRuns, joinRuns } from "./limitRuns";
 /** Detects the window's runs again. Resolves to the later parts of the runs that it had to cut off. */
 async function refreshRuns(
   sql: SqlConnection,
-  state: PlaceState,
+  place: PlaceHistory,
   window: TimeSpan,
 ): Promise<TimeSpan[]> {
+  const { state } = place;
   // A run beside the window can join one in it, and so change the sum of its own day.
   const affectedDays = {
     from: getLocalDaySpan(window.from - MAX_DELAY_SECONDS - MAX_STEP_SECONDS)
@@ -55,7 +57,7 @@ async function refreshRuns(
   );
   const detectedRuns = await detectRuns(
     sql,
-    await readPlaceHistory(sql, state, span),
+    span.from < window.from ? await readPlaceHistory(sql, state, span) : place,
     span,
     periods,
   );
@@ -82,7 +84,7 @@ export async function refreshNextWindow(
   const window = await chooseWindow(sql, place, staleSpans[0]);
 
   await refreshBoundaryDays(sql, place, window);
-  const cutOffSpans = await refreshRuns(sql, state, window);
+  const cutOffSpans = await refreshRuns(sql, place, window);
   await writeStaleSpans(sql, state.id, [
     ...subtractSpans(staleSpans, [window]),
     ...cutOffSpans,

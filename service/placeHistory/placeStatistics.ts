@@ -1,3 +1,4 @@
+import { bisectRight, group } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
 import { countRecords } from "@/service/database/recordCount.queries";
 import {
@@ -13,23 +14,18 @@ import { subtractSpans, sumSpanSeconds } from "@/utils/time/spanSet";
 import { containsTime, splitIntoLocalDays } from "@/utils/time/timeSpan";
 import {
   readPlaceColumns,
+  readRefinedPlaceBuckets,
   readSpotColumns,
   readStandingReading,
 } from "./placeBuckets";
 import { filterInUse } from "./placeUse";
 
-/**
- * Reads the span's buckets and the statistics of its time in use. Spot readings never mix with
- * logged ones: they give the statistics only when there are no others.
- */
-export async function readSpanFigures(
-  sql: SqlConnection,
+/** Spot readings never mix with logged ones: they give the statistics only when there are no others. */
+function computeSpanFigures(
   place: PlaceHistory,
-  span: TimeSpan,
-  columnSeconds = ALL_TIME.to,
+  buckets: Bucket[],
+  spotBuckets: Bucket[],
 ) {
-  const buckets = await readPlaceColumns(sql, place, span, columnSeconds);
-  const spotBuckets = await readSpotColumns(sql, place, span, columnSeconds);
   const total = computeTotal(filterInUse(place.state, buckets));
   const spotTotal = computeTotal(filterInUse(place.state, spotBuckets));
   const isSpotData = buckets.length === 0 && spotBuckets.length > 0;
@@ -43,6 +39,20 @@ export async function readSpanFigures(
       isSpotData,
     }),
   };
+}
+
+/** Reads the span's buckets and the statistics of its time in use. */
+export async function readSpanFigures(
+  sql: SqlConnection,
+  place: PlaceHistory,
+  span: TimeSpan,
+  columnSeconds = ALL_TIME.to,
+) {
+  return computeSpanFigures(
+    place,
+    await readPlaceColumns(sql, place, span, columnSeconds),
+    await readSpotColumns(sql, place, span, columnSeconds),
+  );
 }
 
 /** Returns the fraction of the time in use with a known temperature, or humidity when there is no temperature. */
@@ -84,9 +94,26 @@ export async function readDayStatistics(
   place: PlaceHistory,
   span: TimeSpan,
 ): Promise<DayStatistics[]> {
+  const daySpans = splitIntoLocalDays(span);
+  const dayStarts = daySpans.map(({ from }) => from);
+  const findDay = (time: UnixSeconds) =>
+    daySpans[bisectRight(dayStarts, time) - 1];
+  const bucketsByDay = group(
+    await readRefinedPlaceBuckets(
+      sql,
+      place,
+      span,
+      ({ firstAt, lastAt }) => lastAt > findDay(firstAt).to,
+    ),
+    ({ firstAt }) => findDay(firstAt).from,
+  );
   const days: DayStatistics[] = [];
-  for (const day of splitIntoLocalDays(span)) {
-    const { statistics, isSpotData } = await readSpanFigures(sql, place, day);
+  for (const day of daySpans) {
+    const { statistics, isSpotData } = computeSpanFigures(
+      place,
+      bucketsByDay.get(day.from) ?? [],
+      await readSpotColumns(sql, place, day, ALL_TIME.to),
+    );
     days.push({ ...statistics, isSpotData, span: day });
   }
   return days;

@@ -12,6 +12,8 @@ import { readRecordWindow } from "./recordWindow";
 
 /** Bounds the rows that one refinement query loads. */
 const MAX_BUCKETS_PER_REFINEMENT = 168;
+/** Refining this many records needlessly costs about as much as a query that would skip them. */
+const MAX_NEEDLESS_RECORD_COUNT = 100;
 
 interface Resolution {
   /** The summary sizes to use, coarsest first. */
@@ -30,7 +32,7 @@ const RECORD_RESOLUTION: Resolution = {
   recordBucketSeconds: 1,
 };
 
-const TRAVERSAL_RESOLUTIONS: readonly Resolution[] = [
+const REFINEMENT_RESOLUTIONS: readonly Resolution[] = [
   COARSEST_RESOLUTION,
   { summarySeconds: [HOUR_SECONDS], recordBucketSeconds: HOUR_SECONDS },
   RECORD_RESOLUTION,
@@ -108,58 +110,63 @@ export async function readBucketBefore(
   return bucket;
 }
 
-interface BucketVisitor {
-  /** Returns true to replace a day by its hours, or an hour by its records. */
-  needsRefinement(bucket: Bucket): boolean;
-  visitBucket(bucket: Bucket): void;
-}
+type BucketPredicate = (bucket: Bucket) => boolean;
 
-/** Visits the span in time order, reading records only where the visitor asks for them. */
-export async function traverseBuckets(
-  sql: SqlConnection,
-  history: HistoryInfo,
-  span: TimeSpan,
-  visitor: BucketVisitor,
-  depth = 0,
-): Promise<void> {
-  const resolution = TRAVERSAL_RESOLUTIONS[depth];
-  let coarseBuckets: Bucket[] = [];
-
-  async function refineCoarseBuckets() {
-    const recordSpan = {
-      from: coarseBuckets[0].firstAt,
-      to: coarseBuckets[coarseBuckets.length - 1].lastAt,
-    };
-    const hourSpan =
-      intersectSpans(alignSpan(recordSpan, HOUR_SECONDS), span) ?? recordSpan;
-    coarseBuckets = [];
-    await traverseBuckets(sql, history, hourSpan, visitor, depth + 1);
-  }
-
-  for (const bucket of await readBuckets(sql, history, span, resolution)) {
-    if (bucket.recordCount > 1 && visitor.needsRefinement(bucket)) {
-      coarseBuckets.push(bucket);
-      if (coarseBuckets.length >= MAX_BUCKETS_PER_REFINEMENT)
-        await refineCoarseBuckets();
-    } else {
-      if (coarseBuckets.length > 0) await refineCoarseBuckets();
-      visitor.visitBucket(bucket);
+/** Returns the index ranges, with exclusive ends, that are each refined by one query. */
+function findRefinementRanges(
+  buckets: Bucket[],
+  needsRefinement: BucketPredicate,
+) {
+  const ranges: { start: number; end: number }[] = [];
+  let needlessCount = 0;
+  buckets.forEach((bucket, index) => {
+    if (bucket.recordCount === 1 || !needsRefinement(bucket)) {
+      needlessCount += bucket.recordCount;
+      return;
     }
-  }
-  if (coarseBuckets.length > 0) await refineCoarseBuckets();
+    const last = ranges.at(-1);
+    const extendsLast =
+      last &&
+      needlessCount <= MAX_NEEDLESS_RECORD_COUNT &&
+      index - last.start < MAX_BUCKETS_PER_REFINEMENT;
+    if (extendsLast) last.end = index + 1;
+    else ranges.push({ start: index, end: index + 1 });
+    needlessCount = 0;
+  });
+  return ranges;
 }
 
-/** Reads the span's days, with hours and then records in place of those that need refinement. */
+/** Reads the span's days, with hours and then records in place of those that need refinement, and of a few between them. */
 export async function readRefinedBuckets(
   sql: SqlConnection,
   history: HistoryInfo,
   span: TimeSpan,
-  needsRefinement: BucketVisitor["needsRefinement"],
+  needsRefinement: BucketPredicate,
+  depth = 0,
 ): Promise<Bucket[]> {
-  const buckets: Bucket[] = [];
-  await traverseBuckets(sql, history, span, {
-    needsRefinement,
-    visitBucket: (bucket) => buckets.push(bucket),
-  });
-  return buckets;
+  const buckets = await readBuckets(
+    sql,
+    history,
+    span,
+    REFINEMENT_RESOLUTIONS[depth],
+  );
+  const refined: Bucket[] = [];
+  let index = 0;
+  for (const { start, end } of findRefinementRanges(buckets, needsRefinement)) {
+    const recordSpan = {
+      from: buckets[start].firstAt,
+      to: buckets[end - 1].lastAt,
+    };
+    const finerBuckets = await readRefinedBuckets(
+      sql,
+      history,
+      intersectSpans(alignSpan(recordSpan, HOUR_SECONDS), span) ?? recordSpan,
+      needsRefinement,
+      depth + 1,
+    );
+    for (const bucket of buckets.slice(index, start).concat(finerBuckets))
+      refined.push(bucket);
+    index = end;
+  }
+  return refined.concat(buckets.slice(index));
 }

@@ -1,7 +1,7 @@
 import { readAdjacentRecords } from "@/service/database/record.queries";
 import type { HistoryInfo, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { traverseBuckets } from "./bucketReader";
+import { readRefinedBuckets } from "./bucketReader";
 
 /** Returns each gap whose unknown time overlaps the span, from the record before it to the one after. */
 export async function findGaps(
@@ -9,24 +9,17 @@ export async function findGaps(
   history: HistoryInfo,
   span: TimeSpan,
 ): Promise<TimeSpan[]> {
-  const gaps: TimeSpan[] = [];
-  if (history.isSpotData) return gaps;
+  if (history.isSpotData) return [];
   const { previous } = await readAdjacentRecords(sql, history.sensorId, span);
-  await traverseBuckets(
+  const buckets = await readRefinedBuckets(
     sql,
     history,
     { from: previous?.timestamp ?? span.from, to: span.to },
-    {
-      needsRefinement: (bucket) => bucket.innerGapCount > 0,
-      visitBucket({ lastAt, endAt, nextAt }) {
-        if (
-          nextAt !== null &&
-          nextAt > Math.max(endAt, span.from) &&
-          endAt < span.to
-        )
-          gaps.push({ from: lastAt, to: nextAt });
-      },
-    },
+    (bucket) => bucket.innerGapCount > 0,
   );
-  return gaps;
+  return buckets.flatMap(({ lastAt, endAt, nextAt }) =>
+    nextAt !== null && nextAt > Math.max(endAt, span.from) && endAt < span.to
+      ? { from: lastAt, to: nextAt }
+      : [],
+  );
 }
