@@ -1,9 +1,17 @@
 import type { ClockReading, ReadingReference } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { queryJsonRows, queryValue } from "./sqlHelpers";
+import { insertRows, queryJsonRows, queryValue } from "./sqlHelpers";
 
-const READING_COLUMNS =
-  "phone_time_ms, sequence, sensor_time, position, sensor_position, precision_seconds, precedes_restart, has_failed_check";
+const READING_COLUMNS = [
+  "phone_time_ms",
+  "sequence",
+  "sensor_time",
+  "position",
+  "sensor_position",
+  "precision_seconds",
+  "precedes_restart",
+  "has_failed_check",
+];
 
 function decodeReading([
   id,
@@ -29,7 +37,7 @@ function decodeReading([
 }
 
 /** An SQL expression over a row of `log` that gives its readings, in order of position, for `parseReadings`. */
-export const READINGS_JSON = `(SELECT json_group_array(json_array(${READING_COLUMNS}))
+export const READINGS_JSON = `(SELECT json_group_array(json_array(${READING_COLUMNS.join()}))
   FROM (SELECT * FROM clock_reading WHERE log_id = log.id ORDER BY position, sequence))`;
 
 export function parseReadings(json: string): ClockReading[] {
@@ -44,13 +52,21 @@ export async function insertReadings(
   logId: number,
   readings: Omit<ClockReading, "phoneTime">[],
 ): Promise<void> {
-  await sql.runStatement(
-    `INSERT OR IGNORE INTO clock_reading
-     SELECT ?, value ->> 'id', value ->> 'sequence', value ->> 'sensorTime', value ->> 'position', value ->> 'sensorPosition',
-       value ->> 'precisionSeconds', value ->> 'precedesRestart', value ->> 'hasFailedCheck'
-     FROM json_each(?)`,
-    [logId, JSON.stringify(readings)],
-  );
+  await insertRows(sql, {
+    table: "clock_reading",
+    columns: ["log_id", ...READING_COLUMNS],
+    rows: readings.map((reading) => [
+      logId,
+      reading.id,
+      reading.sequence,
+      reading.sensorTime,
+      reading.position,
+      reading.sensorPosition,
+      reading.precisionSeconds,
+      Number(reading.precedesRestart),
+      Number(reading.hasFailedCheck),
+    ]),
+  });
 }
 
 /** Reads readings with the id of their log, in order of that id. Logs that are not yet joined can share one. */
@@ -61,7 +77,7 @@ export async function locateReadings(
 ): Promise<(ClockReading & { logId: number })[]> {
   const rows = await queryJsonRows<number[]>(
     sql,
-    `SELECT json_array(log_id, ${READING_COLUMNS}) AS json FROM ${SENSOR_READINGS}
+    `SELECT json_array(log_id, ${READING_COLUMNS.join()}) AS json FROM ${SENSOR_READINGS}
      AND phone_time_ms IN (SELECT value FROM json_each(?2)) ORDER BY log.id`,
     [sensorId, JSON.stringify(readingIds)],
   );

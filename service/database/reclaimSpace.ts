@@ -10,8 +10,12 @@ export function truncateLog(sql: SqlConnection): Promise<void> {
   return sql.executeScript("PRAGMA wal_checkpoint(TRUNCATE)");
 }
 
-/** Rewrites a small file. This also enables `auto_vacuum` in one that version 1 created without it. */
-async function vacuumSmallFile(sql: SqlConnection): Promise<void> {
+/** Enables `auto_vacuum` in a file that version 1 created without it, once the file is small enough to be rewritten. */
+async function enableAutoVacuum(sql: SqlConnection): Promise<void> {
+  if (
+    await queryValue<number>(sql, "SELECT auto_vacuum FROM pragma_auto_vacuum")
+  )
+    return;
   const usedBytes = await queryValue<number>(
     sql,
     "SELECT (page_count - freelist_count) * page_size FROM pragma_page_count, pragma_freelist_count, pragma_page_size",
@@ -26,6 +30,6 @@ export async function reclaimSpace(
   isLastSlice: boolean,
 ): Promise<void> {
   // A full disk can refuse the rewrite, but the deletion has succeeded.
-  if (isLastSlice) await vacuumSmallFile(sql).catch(ignoreError);
+  if (isLastSlice) await enableAutoVacuum(sql).catch(ignoreError);
   await truncateLog(sql);
 }

@@ -11,10 +11,12 @@ export async function writeDatingPlan(
   sql: SqlConnection,
   { changes, confirmations }: DatingPlan,
 ): Promise<void> {
+  const runsById = changes.map(({ id, runs }) => [id, runs]);
   await sql.runStatement(
-    "UPDATE segment SET planned_runs = value -> 'runs' FROM json_each(?) WHERE segment.id = value ->> 'id'",
-    [JSON.stringify(changes)],
+    "UPDATE segment SET planned_runs = value FROM json_each(?) WHERE segment.id = key",
+    [JSON.stringify(Object.fromEntries(runsById))],
   );
+  if (confirmations.length === 0) return;
   await sql.runStatement(
     `UPDATE segment SET dating_key = value ->> 'datingKey', doubt_cause = value ->> '$.doubt.cause',
        doubt_seconds = value ->> '$.doubt.seconds', planned_runs = NULL
