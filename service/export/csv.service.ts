@@ -56,14 +56,19 @@ export function createCsvService(storage: StorageContext, files: FileService) {
     return totalCount;
   }
 
-  async function containsRanges(sources: CsvSource[]): Promise<boolean> {
+  /** Like `countRecords`, but it also counts the records that hold a range, which needs each day's summary. */
+  async function readTotals(sources: CsvSource[]) {
+    const totals = { recordCount: 0, rangeCount: 0 };
     for (const source of sources) {
       const buckets = await database.runRead((sql) =>
         readColumns(sql, source.history, source, ALL_TIME.to),
       );
-      if (buckets.some(({ rangeCount }) => rangeCount > 0)) return true;
+      for (const { recordCount, rangeCount } of buckets) {
+        totals.recordCount += recordCount;
+        totals.rangeCount += rangeCount;
+      }
     }
-    return false;
+    return totals;
   }
 
   async function containsDoubt(
@@ -100,14 +105,14 @@ export function createCsvService(storage: StorageContext, files: FileService) {
     const places = placeRegistry.getPlaces(request.placeIds);
     assertSingleSite(places);
     const sources = await readSources(places, span);
-    const totalCount = await countRecords(sources);
-    if (totalCount === 0)
+    const { recordCount, rangeCount } = await readTotals(sources);
+    if (recordCount === 0)
       throw new AppError(
         "emptyRange",
         `No records between from=${span.from} and to=${span.to}`,
       );
 
-    const encoder = createCsvEncoder(request, await containsRanges(sources));
+    const encoder = createCsvEncoder(request, rangeCount > 0);
     const extension = (await mayLackRecords(sources)) ? "partial.csv" : "csv";
     let writtenCount = 0;
     return generateFile(files, {
@@ -119,7 +124,7 @@ export function createCsvService(storage: StorageContext, files: FileService) {
         await streamCsvRows(database, sources, encoder, (rows) => {
           writeBytes(encodeUtf8(rows.join(encoder.newline) + encoder.newline));
           writtenCount += rows.length;
-          onProgress(writtenCount / totalCount);
+          onProgress(writtenCount / recordCount);
         });
       },
     });
