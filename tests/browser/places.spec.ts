@@ -76,7 +76,7 @@ test("a spare stands in for a logger that is being calibrated", async ({
 
   await test.step("the logbook can be narrowed", async () => {
     await app.chooseOption("Notes");
-    await expect(app.getText(/^Nothing matches/)).toBeVisible();
+    await expect(app.getText("There is no entry of this kind.")).toBeVisible();
     await app.chooseOption("Changes");
     await expect(app.getText("Sensor replaced")).toHaveCount(2);
   });
