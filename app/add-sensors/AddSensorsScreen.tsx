@@ -31,7 +31,7 @@ export function AddSensorsScreen({
 }: ScreenProps<"AddSensors">) {
   const { t } = useLocalization();
   const form = useAddSensors(route.params?.site);
-  const { choices, selection, selected, presets, addAction } = form;
+  const { choices, selection, selected, presets } = form;
   const presetDialog = useDialog<Candidate>();
   return (
     <ListScreen
@@ -81,7 +81,7 @@ export function AddSensorsScreen({
           />
         </EmptyState>
       }
-      footerError={addAction.error}
+      footerError={form.error}
       footer={
         <>
           {form.hasErrors && (
@@ -89,8 +89,8 @@ export function AddSensorsScreen({
           )}
           <AppButton
             label={t("addSensors.add")}
-            onPress={addAction.runAction}
-            isBusy={addAction.isPending}
+            onPress={form.submitForm}
+            isBusy={form.isAdding}
             isDisabled={selected.length === 0}
           />
         </>

@@ -1,77 +1,21 @@
-import { useState } from "react";
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { PAGE_PADDING } from "@/constants/layout";
-import { createStyleHook } from "@/contexts/PaletteContext";
 import { useAction } from "@/hooks/common/useAction";
-import { useDiscardPrompt } from "@/hooks/common/useDiscardPrompt";
-import { DialogCard, type DialogContent } from "./DialogCard";
+import { ControlledDialog } from "./ControlledDialog";
+import type { DialogContent } from "./DialogCard";
 
 interface DialogProps extends DialogContent {
   /** Cancelling then asks for confirmation. */
   hasUnsavedChanges?: boolean;
 }
 
-/** A centred modal dialog. It is open for as long as it is rendered. */
-export function Dialog({
-  hasUnsavedChanges,
-  onConfirm,
-  onCancel,
-  ...content
-}: DialogProps) {
-  const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  const discardPrompt = useDiscardPrompt();
-  const [isDiscarding, setIsDiscarding] = useState(false);
+/** A `ControlledDialog` that is busy while `onConfirm` is pending, and shows its rejection. */
+export function Dialog({ onConfirm, ...dialogProps }: DialogProps) {
   const { runAction, isPending, error } = useAction(async () => onConfirm());
-
-  // The prompt replaces the content, so that iOS never has to dismiss two modals at once.
-  const cardProps = isDiscarding
-    ? {
-        ...discardPrompt,
-        onConfirm: onCancel,
-        onCancel: () => setIsDiscarding(false),
-      }
-    : {
-        ...content,
-        isPending,
-        error,
-        onConfirm: runAction,
-        onCancel: hasUnsavedChanges ? () => setIsDiscarding(true) : onCancel,
-      };
-
-  /** Android's Back is disabled along with Cancel, since closing would not stop the action. */
-  function handleRequestClose(): void {
-    if (!isPending) cardProps.onCancel();
-  }
-
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={cardProps.title}
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={handleRequestClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-        <View style={[styles.frame, { marginTop: top, marginBottom: bottom }]}>
-          <DialogCard key={cardProps.title} {...cardProps} />
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+    <ControlledDialog
+      {...dialogProps}
+      isPending={isPending}
+      error={error}
+      onConfirm={runAction}
+    />
   );
 }
-
-const useStyles = createStyleHook((palette) =>
-  StyleSheet.create({
-    overlay: { flex: 1, backgroundColor: palette.scrim },
-    frame: {
-      flex: 1,
-      alignItems: "center",
-      justifyContent: "center",
-      paddingHorizontal: PAGE_PADDING,
-      paddingVertical: 8,
-    },
-  }),
-);

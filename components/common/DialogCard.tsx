@@ -26,7 +26,7 @@ export interface DialogContent {
   onCancel(): void;
 }
 
-interface DialogCardProps extends Omit<DialogContent, "onConfirm"> {
+export interface DialogCardProps extends Omit<DialogContent, "onConfirm"> {
   isPending?: boolean;
   error?: ErrorInfo | null;
   onConfirm(): void;

@@ -26,6 +26,8 @@ interface ScreenFrameProps {
   footer?: ReactNode;
   /** Why the footer's action failed. It is shown in the footer, which is always in view. */
   footerError?: ErrorInfo | null;
+  /** False, for a screen without a text field, saves a commit on opening. */
+  avoidsKeyboard?: boolean;
 }
 
 function ScreenFrame({
@@ -33,6 +35,7 @@ function ScreenFrame({
   header,
   footer,
   footerError,
+  avoidsKeyboard,
 }: ScreenFrameProps) {
   const localization = useLocalization();
   const styles = useStyles();
@@ -41,6 +44,7 @@ function ScreenFrame({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={avoidsKeyboard}
       keyboardVerticalOffset={useHeaderHeight()}
       style={[styles.page, { paddingLeft: left, paddingRight: right }]}
     >
@@ -112,7 +116,8 @@ const ItemSeparator = memo(
   () => true,
 );
 
-type ListScreenProps<Item> = FlatListProps<Item> & Partial<ScreenFrameProps>;
+type ListScreenProps<Item> = FlatListProps<Item> &
+  Partial<Omit<ScreenFrameProps, "avoidsKeyboard">>;
 
 /** `children` are the screen's dialogs, which stand outside the list. */
 export function ListScreen<Item>({

@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { historyApi } from "@/store/api/history.api";
 import type { HistoryRecord } from "@/types/history/record.types";
-import type { HistoryView } from "@/types/history/statistics.types";
+import type { SpanConditions } from "@/types/history/statistics.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { describeRecordValue, getLimitsAt } from "@/utils/chart/readingText";
@@ -13,21 +13,21 @@ import { ReadingSummary } from "./ReadingSummary";
 
 interface RecordSummaryProps {
   record: HistoryRecord;
-  view: HistoryView;
+  conditions: SpanConditions;
 }
 
 /** A single record is never green: only a verdict says that a period is in range. */
-function RecordSummary({ record, view }: RecordSummaryProps) {
+function RecordSummary({ record, conditions }: RecordSummaryProps) {
   const localization = useLocalization();
   const { t, formatter } = localization;
-  const limits = getLimitsAt(view, record.timestamp);
+  const limits = getLimitsAt(conditions, record.timestamp);
   const exceededLimit =
     findExceededLimit(record, limits) ??
     (record.high && findExceededLimit(record.high, limits));
   const captionParts = [
     t("place.newestRecord"),
     formatter.formatDateTime(record.timestamp),
-    view.uncertainSpans.length > 0 && t("doubt.legend"),
+    conditions.uncertainSpans.length > 0 && t("doubt.legend"),
   ];
   return (
     <ReadingSummary
@@ -41,7 +41,10 @@ function RecordSummary({ record, view }: RecordSummaryProps) {
     >
       {record.high ? (
         <AppText variant="readingSmall">
-          {describeRecordValue("temperature", record, view, localization).text}
+          {
+            describeRecordValue("temperature", record, conditions, localization)
+              .text
+          }
         </AppText>
       ) : (
         <ReadingPair
@@ -68,7 +71,7 @@ export function NewestRecord({ placeId, time }: NewestRecordProps) {
   );
   if (error) return <ErrorNotice error={error} onRetry={refetch} />;
   if (data?.record)
-    return <RecordSummary record={data.record} view={data.view} />;
+    return <RecordSummary record={data.record} conditions={data.conditions} />;
   // It has the record's height, so that the buttons below do not move.
   return (
     <ReadingSummary caption={t("place.newestRecord")}>

@@ -3,7 +3,7 @@ import { LinkRow } from "@/components/ui/LinkRow";
 import { Column } from "@/components/ui/Stack";
 import { ALL_TIME } from "@/constants/time";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { historyApi } from "@/store/api/history.api";
+import { chartApi } from "@/store/api/chart.api";
 import type { NoteRequest } from "@/types/place/noteRequest.types";
 import type { Place } from "@/types/place/place.types";
 import { describeExcursionLength } from "@/utils/format/roundText";
@@ -20,7 +20,7 @@ interface NoteOffersProps {
 export function NoteOffers({ place, label, onAddNote }: NoteOffersProps) {
   const localization = useLocalization();
   const { t, formatter } = localization;
-  const { data: excursions = [] } = historyApi.useReadExcursionsQuery({
+  const { data } = chartApi.useReadExcursionListQuery({
     placeId: place.id,
     span: ALL_TIME,
     order: "longest",
@@ -33,7 +33,7 @@ export function NoteOffers({ place, label, onAddNote }: NoteOffersProps) {
         {label} ·{" "}
         {t("excursions.unnoted", { count: place.unnotedExcursionCount ?? 0 })}
       </AppText>
-      {excursions.map((excursion) => (
+      {data?.excursions.map((excursion) => (
         <LinkRow
           key={`${excursion.kind} ${excursion.firstAt}`}
           icon="note-edit-outline"

@@ -9,8 +9,11 @@ import { matchesSearch } from "@/utils/sensor/search";
 export function useSavedPlaces() {
   const savedPlaces = useAppSelector(selectSavedPlaces);
   const sites = useAppSelector(selectSavedSites);
-  const sensors = useAppSelector(selectStoredSensors);
   const [query, setQuery] = useState("");
+  // Only a search needs the sensors, which change more often than the places.
+  const sensors = useAppSelector((state) =>
+    query === "" ? null : selectStoredSensors(state),
+  );
   const [chosenSite, setSite] = useState<string | null>(null);
   const hasSeveralSites = sites.length > 1;
   // A site ends with its last place.
@@ -19,7 +22,7 @@ export function useSavedPlaces() {
     : undefined;
 
   function matchesQuery(place: Place): boolean {
-    const sensor = sensors.find(({ id }) => id === place.sensorId);
+    const sensor = sensors?.find(({ id }) => id === place.sensorId);
     return matchesSearch(
       query,
       [place.name, place.site, sensor?.name ?? ""],

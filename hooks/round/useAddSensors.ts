@@ -22,7 +22,12 @@ export function useAddSensors(site: string | undefined) {
   const { t } = useLocalization();
   const { round, scanner } = useFacade();
   useContinuousScan();
-  const choices = useAppSelector(selectCandidates);
+  const addAction = useAction((operation: () => Promise<void>) => operation());
+  // The rows stay as they are while their sensors are being added.
+  const choices = useAppSelector(
+    selectCandidates,
+    (previous, next) => addAction.isPending || previous === next,
+  );
   const candidates = choices.map(({ candidate }) => candidate);
   const selection = useSelection(candidates.map(({ deviceId }) => deviceId));
   const selected = candidates.filter(({ deviceId }) =>
@@ -65,7 +70,12 @@ export function useAddSensors(site: string | undefined) {
     hasErrors: form.formState.errors.names !== undefined,
     /** The one password field stands in this sensor's row. */
     passwordOwner: selected.find(({ needsPassword }) => needsPassword),
-    addAction: useAction(() => form.handleSubmit(addSensors)()),
+    isAdding: addAction.isPending,
+    error: addAction.error,
+    submitForm: () =>
+      void form.handleSubmit((values) =>
+        addAction.runAction(() => addSensors(values)),
+      )(),
     assignPreset: (targets: Candidate[], preset: LimitPreset | undefined) =>
       setPresets((current) => ({
         ...current,

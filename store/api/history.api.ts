@@ -1,12 +1,8 @@
 import type { Dispatch } from "@reduxjs/toolkit";
 import type { Facade } from "@/service/facade";
 import type { SetAsideRecord } from "@/types/history/evidence.types";
-import type {
-  Excursion,
-  ExcursionFilter,
-} from "@/types/history/excursion.types";
 import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
-import type { HistoryView } from "@/types/history/statistics.types";
+import type { SpanConditions } from "@/types/history/statistics.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { baseApi } from "./base.api";
@@ -63,27 +59,14 @@ export function subscribeToHistoryChanges(
 
 export const historyApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    readExcursions: build.query<Excursion[], SpanQuery & ExcursionFilter>({
-      query:
-        ({ placeId, span, ...filter }) =>
-        (facade) =>
-          facade.history.readExcursions(placeId, span, filter),
-      providesTags: providePlaceTag,
-    }),
-    /** The view gives the limits and doubts of the record's own time. */
     readRecord: build.query<
-      { record: HistoryRecord | null; view: HistoryView },
+      { record: HistoryRecord | null; conditions: SpanConditions },
       { placeId: PlaceId; time: UnixSeconds }
     >({
       query:
         ({ placeId, time }) =>
-        async ({ history }) => {
-          const span = { from: time, to: time };
-          return {
-            record: await history.readNearestRecord(placeId, span, time),
-            view: await history.readView(placeId, span, 1),
-          };
-        },
+        ({ history }) =>
+          history.readRecord(placeId, time),
       providesTags: providePlaceTag,
     }),
     readSetAsideRecords: build.query<

@@ -3,7 +3,7 @@ import { STATISTIC_FIELDS } from "@/constants/statistics";
 import type { Localization } from "@/types/common/localization.types";
 import type { HistoryRecord } from "@/types/history/record.types";
 import type {
-  HistoryView,
+  SpanConditions,
   QuantityStatistics,
 } from "@/types/history/statistics.types";
 import type {
@@ -26,7 +26,7 @@ export interface ReadingText {
 
 /** No limit applies to time that is not in use. */
 export function getLimitsAt(
-  { limitPeriods, notInUseSpans }: HistoryView,
+  { limitPeriods, notInUseSpans }: SpanConditions,
   time: UnixSeconds,
 ): Limits {
   const isInUse = !notInUseSpans.some((span) => containsTime(span, time));
@@ -51,14 +51,14 @@ function exceedsLimits(
 export function describeFigures(
   quantity: Quantity,
   figures: QuantityStatistics | null,
-  view: HistoryView,
+  conditions: SpanConditions,
   formatter: Formatter,
 ): ReadingText[] {
   return STATISTIC_FIELDS.map((field) => {
     if (!figures || field === "mean")
       return { text: formatter.formatValue(quantity, figures?.mean) };
     const value = figures[field];
-    const limits = getLimitsAt(view, figures[`${field}At`]);
+    const limits = getLimitsAt(conditions, figures[`${field}At`]);
     const decimalCount = getReadingDecimalCount(
       quantity,
       value,
@@ -76,12 +76,12 @@ export function describeFigures(
 export function describeRecordValue(
   quantity: Quantity,
   record: HistoryRecord,
-  view: HistoryView,
+  conditions: SpanConditions,
   { t, formatter }: Localization,
 ): ReadingText {
   const low = record[quantity];
   const high = record.high?.[quantity] ?? null;
-  const limits = getLimitsAt(view, record.timestamp);
+  const limits = getLimitsAt(conditions, record.timestamp);
   const isBeyondLimit = [low, high].some(
     (value) => value !== null && exceedsLimits(quantity, value, limits),
   );
@@ -100,7 +100,7 @@ export function describeRecordValue(
 /** Gives a record's time, and says when it is uncertain or was corrected. */
 export function describeRecordTime(
   record: HistoryRecord,
-  { uncertainSpans }: Pick<HistoryView, "uncertainSpans">,
+  { uncertainSpans }: Pick<SpanConditions, "uncertainSpans">,
   { t, formatter }: Localization,
 ): string {
   const span = getRecordSpan(record);
