@@ -40,7 +40,7 @@ export function RoundScreen({ navigation, route }: ScreenProps<"Round">) {
   return (
     <ListScreen
       data={round.entries}
-      initialNumToRender={4}
+      initialNumToRender={3}
       keyExtractor={({ place }) => place.id}
       renderItem={({ item }) => (
         <RoundCard {...item} onOpenDialog={dialog.openDialog} />

@@ -64,7 +64,7 @@ export function SavedDataScreen({ navigation }: ScreenProps<"SavedData">) {
         )
       }
       data={places}
-      initialNumToRender={3}
+      initialNumToRender={2}
       renderItem={({ item }) => (
         <SavedPlaceCard
           place={item}

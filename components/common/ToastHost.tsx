@@ -4,6 +4,7 @@ import Toast, { type ToastConfig } from "react-native-toast-message";
 import { AppText } from "@/components/ui/AppText";
 import { ActionIcon, type ActionIconName } from "@/components/ui/Icon";
 import { PAGE_PADDING } from "@/constants/layout";
+import { MAX_FOOTER_ERROR_FONT_SCALE } from "@/constants/typography";
 import { createStyleHook, usePalette } from "@/contexts/PaletteContext";
 import { useFooterHeight } from "@/hooks/common/useFooterHeight";
 
@@ -22,7 +23,11 @@ function ToastBody({ icon, message }: ToastBodyProps) {
   return (
     <View role="alert" style={[styles.toast, { marginBottom }]}>
       <ActionIcon name={icon} color={cardFill} />
-      <AppText variant="label" style={{ color: cardFill }}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={MAX_FOOTER_ERROR_FONT_SCALE}
+        style={{ color: cardFill }}
+      >
         {message}
       </AppText>
     </View>

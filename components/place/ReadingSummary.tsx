@@ -17,7 +17,7 @@ export function ReadingSummary({
   caption,
 }: ReadingSummaryProps) {
   return (
-    <Column gap={0} accessible>
+    <Column gap={4} accessible>
       <Row gap={4} isSpread isWrapping>
         {children}
         {status && <Pill {...status} />}

@@ -19,7 +19,7 @@ import type { RoundEntry } from "@/types/round/round.types";
 import { describePlaceLimits } from "@/utils/format/limitText";
 import { describeCheckEntry } from "@/utils/format/logbook/observationText";
 import { describeReadout } from "@/utils/format/roundText";
-import { CheckFigureRow } from "./CheckFigureRow";
+import { CheckFigureColumns } from "./CheckFigureColumns";
 import { describeEntryStatus } from "./entryAppearance";
 import { EntryFindings } from "./EntryFindings";
 
@@ -59,14 +59,7 @@ export const RoundCard = memo(function RoundCard({
           caption={describePlaceLimits({ ...place, limits }, localization)}
           {...appearance}
         />
-        {figures && (
-          <Column gap={2}>
-            <CheckFigureRow quantity="temperature" figures={figures} />
-            {figures.humidity && (
-              <CheckFigureRow quantity="humidity" figures={figures} />
-            )}
-          </Column>
-        )}
+        {figures && <CheckFigureColumns figures={figures} />}
         {!visit && deviceId !== null && (
           <LiveTemperature
             deviceId={deviceId}

@@ -109,7 +109,7 @@ test("a week with a weekend failure, a dead sensor and a missed day", async ({
     ]);
     await expect(app.getCard("Vaccines")).toBeInViewport({ ratio: 1 });
     await expect(app.getCard("Vaccines")).toContainText(
-      "5.0 °CLowest5.0 °CHighest15.2 °C",
+      "5.0 °C46.2 %Lowest5.0 °C46.2 %Highest15.2 °C50.0 %",
     );
     await expect(app.getText("Above 8.0 °C for 1 d 3 h")).toBeInViewport({
       ratio: 1,

@@ -10,33 +10,26 @@ import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 
 const NO_MEASUREMENT = { temperature: null, humidity: null };
 
-interface CheckFigureRowProps {
-  quantity: Quantity;
+interface CheckFigureColumnsProps {
   figures: CheckFigures;
 }
 
-/** The present, lowest and highest value of one quantity. Humidity stands under the temperature's headings. */
-export function CheckFigureRow({ quantity, figures }: CheckFigureRowProps) {
+/** The present, lowest and highest values. Each humidity stays under its heading when the columns wrap. */
+export function CheckFigureColumns({ figures }: CheckFigureColumnsProps) {
   const { t, formatter } = useLocalization();
-  const { limits } = figures;
-  const isLeading = quantity === "temperature";
-  const present = figures.presentReading?.[quantity] ?? null;
+  const { limits, temperature, humidity } = figures;
+  const present = figures.presentReading ?? NO_MEASUREMENT;
 
-  function renderValue(value: Hundredths | null) {
+  function renderValue(quantity: Quantity, value: Hundredths | null) {
     const isBeyondLimit =
       figures.status === "outOfRange" &&
       findExceededLimit({ ...NO_MEASUREMENT, [quantity]: value }, limits);
-    const decimalCount = getReadingDecimalCount(
-      quantity,
-      value,
-      formatter.unit,
-      { limits },
-    );
+    const decimalCount = getReadingDecimalCount(quantity, value, formatter.unit, { limits });
     return (
       <AppText
-        variant={isLeading ? "figure" : "label"}
+        variant={quantity === "temperature" ? "figure" : "label"}
         tone={isBeyondLimit ? "alarm" : undefined}
-        isMuted={!isLeading}
+        isMuted={quantity === "humidity"}
       >
         {formatter.formatQuantity(quantity, value, decimalCount)}
       </AppText>
@@ -44,26 +37,19 @@ export function CheckFigureRow({ quantity, figures }: CheckFigureRowProps) {
   }
 
   return (
-    <Row isSpread isWrapping>
-      {isLeading ? (
-        <ReadingValue
-          quantity={quantity}
-          value={present}
-          alarmContext={{ limits }}
-          variant="reading"
-        />
-      ) : (
-        renderValue(present)
-      )}
+    <Row isSpread isWrapping style={styles.columns}>
+      <Column gap={2}>
+        <ReadingValue quantity="temperature" value={present.temperature} alarmContext={{ limits }} variant="reading" />
+        {humidity && renderValue("humidity", present.humidity)}
+      </Column>
       <Row isWrapping>
         {(["min", "max"] as const).map((extreme) => (
-          <Column key={extreme} gap={1} style={styles.extreme}>
-            {isLeading && (
-              <AppText variant="caption" isMuted>
-                {t(`statistics.${extreme}`)}
-              </AppText>
-            )}
-            {renderValue(figures[quantity]?.[extreme] ?? null)}
+          <Column key={extreme} gap={3} style={styles.extreme}>
+            <AppText variant="caption" isMuted>
+              {t(`statistics.${extreme}`)}
+            </AppText>
+            {renderValue("temperature", temperature?.[extreme] ?? null)}
+            {humidity && renderValue("humidity", humidity[extreme])}
           </Column>
         ))}
       </Row>
@@ -72,5 +58,6 @@ export function CheckFigureRow({ quantity, figures }: CheckFigureRowProps) {
 }
 
 const styles = StyleSheet.create({
+  columns: { alignItems: "flex-end" },
   extreme: { minWidth: 66, alignItems: "flex-end" },
 });
