@@ -1,13 +1,13 @@
-import { min } from "d3-array";
+import { bisector, min } from "d3-array";
 import { fromUnixTime } from "date-fns/fromUnixTime";
 import { isWeekend } from "date-fns/isWeekend";
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import { readChecks } from "@/service/database/logbook.queries";
-import { readSpanFigures } from "@/service/placeHistory/placeStatistics";
+import { readDayStatistics } from "@/service/placeHistory/placeStatistics";
 import type { PlaceReport, ReportDay } from "@/types/export/report.types";
 import type { Excursion } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
-import type { PlaceState } from "@/types/place/placeState.types";
+import type { DayStatistics } from "@/types/history/statistics.types";
 import type { PlaceHistory } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import {
@@ -20,16 +20,25 @@ import { getCurrentTime, getLocalDaySpan } from "@/utils/time/timeSpan";
 /** A weekend day is a working day at a place that was checked on that weekday within this time. */
 const WORKING_WEEK_LOOKBACK_SECONDS = 29 * DAY_SECONDS;
 const MAX_COVERING_DELAY_SECONDS = 4 * DAY_SECONDS;
+/** Days are read a quarter at a time, so that no query grows with the period. */
+const WINDOW_SECONDS = 92 * DAY_SECONDS;
+
+type Checks = ReportDay["checks"];
+
+const checkBisector = bisector((check: Checks[number]) => check.enteredAt);
+
+function filterChecks(checks: Checks, { from, to }: TimeSpan): Checks {
+  return checks.slice(
+    checkBisector.left(checks, from),
+    checkBisector.right(checks, to),
+  );
+}
 
 /** Finds the check that stands for a day off: a Saturday or Sunday on which the place is not usually checked. */
-async function findCoveringCheck(
-  sql: SqlConnection,
-  state: PlaceState,
-  day: TimeSpan,
-) {
+function findCoveringCheck(nearbyChecks: Checks, day: TimeSpan) {
   const date = fromUnixTime(day.from);
   if (!isWeekend(date)) return undefined;
-  const checks = await readChecks(sql, state, {
+  const checks = filterChecks(nearbyChecks, {
     from: day.from - WORKING_WEEK_LOOKBACK_SECONDS,
     to: day.to + MAX_COVERING_DELAY_SECONDS,
   });
@@ -78,43 +87,43 @@ export async function readReportDays(
   const hasExcursion = createExcursionScanner(excursions);
   const unknownSpans = unionSpans(verdict.reasons);
 
-  const days: ReportDay[] = [];
-  let from = Math.max(period.from, getLocalDaySpan(firstUseAt).from);
-  while (from <= period.to) {
-    const wholeDay = getLocalDaySpan(from);
-    const span = { from, to: Math.min(wholeDay.to, period.to) };
-    const { statistics, isSpotData } = await readSpanFigures(
-      sql,
-      history,
-      span,
-    );
-    const isInUse = subtractSpans([span], state.notInUseSpans).length > 0;
-    const haveChecksBegun =
-      firstCheckAt !== undefined && firstCheckAt <= wholeDay.to;
+  function describeDay(day: DayStatistics, nearbyChecks: Checks): ReportDay {
+    const { span } = day;
     // A day that the period cuts may have been checked in its other part.
-    const checks = haveChecksBegun
-      ? await readChecks(sql, state, wholeDay)
-      : [];
+    const wholeDay = getLocalDaySpan(span.from);
+    const checks = filterChecks(nearbyChecks, wholeDay);
+    const isInUse = subtractSpans([span], state.notInUseSpans).length > 0;
     const lacksCheck =
-      haveChecksBegun &&
+      firstCheckAt !== undefined &&
+      firstCheckAt <= wholeDay.to &&
       isInUse &&
       checks.length === 0 &&
       wholeDay.to < getCurrentTime();
     const coveringCheck = lacksCheck
-      ? await findCoveringCheck(sql, state, wholeDay)
+      ? findCoveringCheck(nearbyChecks, wholeDay)
       : undefined;
-    days.push({
-      ...statistics,
-      span,
-      isSpotData,
+    return {
+      ...day,
       isInUse,
       hasExcursion: hasExcursion(span),
       hasUnknownTime: overlapsSpanSet(span, unknownSpans),
       checks,
       isCheckMissed: lacksCheck && !coveringCheck,
       coveringCheckAt: coveringCheck?.enteredAt,
+    };
+  }
+
+  const days: ReportDay[] = [];
+  let from = Math.max(period.from, getLocalDaySpan(firstUseAt).from);
+  while (from <= period.to) {
+    const to = Math.min(getLocalDaySpan(from + WINDOW_SECONDS).to, period.to);
+    const nearbyChecks = await readChecks(sql, state, {
+      from: getLocalDaySpan(from).from - WORKING_WEEK_LOOKBACK_SECONDS,
+      to: getLocalDaySpan(to).to + MAX_COVERING_DELAY_SECONDS,
     });
-    from = span.to + 1;
+    for (const day of await readDayStatistics(sql, history, { from, to }))
+      days.push(describeDay(day, nearbyChecks));
+    from = to + 1;
   }
   return days;
 }
