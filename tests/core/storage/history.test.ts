@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { ALL_TIME } from "@/constants/time";
 import { takeHistoryChanges } from "@/service/database/historyChange.queries";
 import { createFileHistory } from "@/service/history/fileHistory";
@@ -102,6 +103,26 @@ test("extreme and missing values are read back as they were written", async () =
   ];
   await history.writeRecords(records);
   expect(await history.readRecords()).toEqual(records);
+});
+
+test("any records are read back as they were written", () => {
+  const recordArbitrary = fc.record({
+    timestamp: fc.integer({ min: OCTOBER.from, max: NOVEMBER.to }),
+    temperature: fc.option(fc.integer({ min: -32_767, max: 32_767 })),
+    humidity: fc.option(fc.nat(65_534)),
+    batteryPercent: fc.option(fc.nat(100)),
+    clockShift: fc.constantFrom(0, 0, 0, -3600, START),
+  });
+  const property = fc.asyncProperty(
+    fc.uniqueArray(recordArbitrary, { selector: ({ timestamp }) => timestamp }),
+    async (unsorted) => {
+      const records = unsorted.toSorted((a, b) => a.timestamp - b.timestamp);
+      ({ history } = await openEmptyHistory());
+      await history.writeRecords(records);
+      expect(await history.readRecords()).toEqual(records);
+    },
+  );
+  return fc.assert(property, { seed: 1, numRuns: 25 });
 });
 
 test.each([
