@@ -126,11 +126,14 @@ export class BackupMerger {
     if (!sensor)
       throw new AppError("backupDamaged", "A page follows no sensor line");
     this.batch = [];
-    await this.registry.updateSensors(async (sql) => {
-      const getLocalSensorId = await readSensorIdLookup(sql, [sensor]);
-      const sensorId = getLocalSensorId(sensor.id);
-      for (const { section, page } of batch)
-        await section.mergePage(sql, { sensorId }, page);
-    });
+    await this.registry.updateSensors(
+      async (sql) => {
+        const getLocalSensorId = await readSensorIdLookup(sql, [sensor]);
+        const sensorId = getLocalSensorId(sensor.id);
+        for (const { section, page } of batch)
+          await section.mergePage(sql, { sensorId }, page);
+      },
+      { isDurable: false },
+    );
   }
 }

@@ -84,15 +84,24 @@ export async function openDatabase(
   const readCache: ReadCache = new Map();
   const accessMutex = new Mutex();
   const writeMutex = new Mutex();
+  let syncMode = "FULL";
+
+  async function setSyncMode(mode: "FULL" | "NORMAL"): Promise<void> {
+    if (mode === syncMode) return;
+    await sql.executeScript(`PRAGMA synchronous = ${mode}`);
+    syncMode = mode;
+  }
+
   return {
     runRead: (operation) =>
       accessMutex.runExclusive(() =>
         runWithReadCache(sql, readCache, operation),
       ),
-    runTransaction: (operation) =>
+    runTransaction: (operation, { isDurable = true } = {}) =>
       writeMutex.runExclusive(() =>
-        accessMutex.runExclusive(() => {
+        accessMutex.runExclusive(async () => {
           readCache.clear();
+          await setSyncMode(isDurable ? "FULL" : "NORMAL");
           return runInTransaction(sql, operation);
         }),
       ),

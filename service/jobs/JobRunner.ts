@@ -11,6 +11,9 @@ import type { Job } from "@/types/common/job.types";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
 import { AppError } from "@/utils/async/appError";
 
+/** A transaction that has lasted this long takes no further step. */
+const MAX_CHAINING_DELAY_MS = 10;
+
 function computeJobFraction(
   { steps }: Job<unknown>,
   stepIndex: number,
@@ -68,12 +71,15 @@ export class JobRunner {
     stored.cursor ??=
       (await step.prepareCursor?.(runRead, stored.input)) ?? null;
 
-    const slice = await runTransaction(async (sql) => {
-      const first = await readFirstJob(sql, queue);
-      const isStillFirst =
-        first?.id === stored.id && first.name === stored.name;
-      return isStillFirst ? this.runSlice(sql, stored) : null;
-    });
+    const slice = await runTransaction(
+      async (sql) => {
+        const first = await readFirstJob(sql, queue);
+        const isStillFirst =
+          first?.id === stored.id && first.name === stored.name;
+        return isStillFirst ? this.runSlice(sql, stored) : null;
+      },
+      { isDurable: false },
+    );
     if (!slice) return this.commitNextSlice(queue);
     const { afterCommit } = slice.job;
     if (afterCommit) await runRead((sql) => afterCommit(sql, slice.isFinished));
@@ -89,18 +95,19 @@ export class JobRunner {
   private async runSlice(
     sql: SqlConnection,
     stored: StoredJob,
+    startedAtMs = Date.now(),
   ): Promise<{ job: Job<unknown>; isFinished: boolean; fraction: number }> {
     const { id, name, input, stepIndex, cursor } = stored;
     const job = this.getJob(name);
     const result = await job.steps[stepIndex].runSlice(sql, input, cursor);
     const nextStep = result ? undefined : job.steps.at(stepIndex + 1);
     const isFinished = !result && !nextStep;
-    if (job.chainsSteps && nextStep && !nextStep.prepareCursor)
-      return this.runSlice(sql, {
-        ...stored,
-        stepIndex: stepIndex + 1,
-        cursor: null,
-      });
+    const canChain =
+      job.chainsSteps && Date.now() - startedAtMs < MAX_CHAINING_DELAY_MS;
+    if (canChain && nextStep && !nextStep.prepareCursor) {
+      const next = { ...stored, stepIndex: stepIndex + 1, cursor: null };
+      return this.runSlice(sql, next, startedAtMs);
+    }
     if (isFinished) await deleteJob(sql, id);
     else if (result) await updateJobPosition(sql, id, stepIndex, result.cursor);
     else await updateJobPosition(sql, id, stepIndex + 1, null);

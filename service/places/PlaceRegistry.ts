@@ -75,8 +75,10 @@ export class PlaceRegistry {
   async finishRefresh(placeId: PlaceId): Promise<void> {
     while (this.getFigures(placeId).refreshProgress !== null) {
       this.publishUpdate(
-        await this.database.runTransaction((sql) =>
-          updatePlaces(sql, new Map([[placeId, this.getFigures(placeId)]])),
+        await this.database.runTransaction(
+          (sql) =>
+            updatePlaces(sql, new Map([[placeId, this.getFigures(placeId)]])),
+          { isDurable: false },
         ),
       );
     }

@@ -12,7 +12,11 @@ import { readSensorIds } from "@/service/database/sensor.queries";
 import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
 import { JobRunner } from "@/service/jobs/JobRunner";
 import type { Job } from "@/types/common/job.types";
-import type { Database, SqlOperation } from "@/types/platform/database.types";
+import type {
+  Database,
+  SqlOperation,
+  TransactionOptions,
+} from "@/types/platform/database.types";
 import type {
   NearbySensor,
   SensorProfile,
@@ -49,7 +53,7 @@ export class SensorRegistry {
     this.jobs = new JobRunner(
       {
         runRead: database.runRead,
-        runTransaction: (operation) => this.updateSensors(operation),
+        runTransaction: (...call) => this.updateSensors(...call),
       },
       jobs,
     );
@@ -133,6 +137,7 @@ export class SensorRegistry {
   /** Runs a transaction that may add, change or remove any sensor, and reloads those that it did. */
   async updateSensors<Result>(
     operation: SqlOperation<Result>,
+    options?: TransactionOptions,
   ): Promise<Result> {
     const committed = await this.database.runTransaction(async (sql) => {
       const result = await operation(sql);
@@ -140,7 +145,7 @@ export class SensorRegistry {
       const changes = await takeChangedSensors(sql);
       const sensors = await readStoredSensors(sql, changes.sensorIds);
       return { ...changes, result, sensors, onCommit };
-    });
+    }, options);
     this.publishSensors(committed.sensorIds, committed.sensors);
     committed.onCommit(this.sensorsById, committed);
     for (const sensorId of committed.historyIds)

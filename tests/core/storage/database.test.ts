@@ -118,3 +118,20 @@ test("a process killed in the middle of a write reopens whole", async () => {
     await queryValue(sql, "SELECT count(*) FROM record"),
   ]).toEqual(["SIGKILL", "ok", 1060]);
 });
+
+test.each([
+  [
+    "a transaction waits for the disk, also after one that did not",
+    undefined,
+    2,
+  ],
+  ["a transaction that need not be durable does not", { isDurable: false }, 1],
+])("%s", async (_description, options, expectedMode) => {
+  const database = await openDatabase(openNodeSqlite(file.path));
+  const readSyncMode = (sql) =>
+    queryValue(sql, "SELECT synchronous FROM pragma_synchronous");
+  await database.runTransaction(readSyncMode, { isDurable: false });
+  expect(await database.runTransaction(readSyncMode, options)).toBe(
+    expectedMode,
+  );
+});
