@@ -112,14 +112,3 @@ export function readExcursionBands(
     [placeId, from, to, columnSeconds],
   );
 }
-
-export function countUnnotedExcursions(
-  sql: SqlConnection,
-  placeId: PlaceId,
-): Promise<number> {
-  return queryValue(
-    sql,
-    "SELECT count(*) FROM limit_run INDEXED BY limit_run_unnoted WHERE place_id = ? AND needs_note",
-    [placeId],
-  );
-}

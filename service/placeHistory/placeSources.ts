@@ -1,6 +1,9 @@
 import { index } from "d3-array";
 import { MAX_STEP_SECONDS } from "@/constants/history";
-import { readSensorRows } from "@/service/database/sensor.queries";
+import {
+  readSensorRows,
+  type SensorRow,
+} from "@/service/database/sensor.queries";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import { readRefinedBuckets } from "@/service/statistics/bucketReader";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -49,11 +52,11 @@ async function fillFromFile(
   return sortSpans([...subtractSpans(sources, fileParts), ...fileParts]);
 }
 
-/** Works out which stored history supplies each part of the span. All reading of a place starts here. */
-export async function readPlaceHistory(
+async function buildPlaceHistory(
   sql: SqlConnection,
   state: PlaceState,
   span: TimeSpan,
+  sensors: ReadonlyMap<number, SensorRow>,
 ): Promise<PlaceHistory> {
   // A reading before the span can stand in it, and its duration depends on its own neighbours.
   const bounds = widenSpan(span, 2 * MAX_STEP_SECONDS);
@@ -63,13 +66,6 @@ export async function readPlaceHistory(
       ({ sensorId, from, to }) => ({ sensorId, from, to }),
     ),
     bounds,
-  );
-  const sensors = index(
-    await readSensorRows(
-      sql,
-      [...placements, ...imports].map(({ sensorId }) => sensorId),
-    ),
-    (sensor) => sensor.id,
   );
 
   const place: PlaceHistory = { state, sources: [], spotSources: [] };
@@ -103,6 +99,35 @@ export async function readPlaceHistory(
         to,
       });
   }
+  return place;
+}
+
+/** Like `readPlaceHistory`, with one query for the sensors of all places. */
+export async function readPlaceHistories(
+  sql: SqlConnection,
+  states: PlaceState[],
+  span: TimeSpan,
+): Promise<PlaceHistory[]> {
+  const sensorIds = states
+    .flatMap(({ placements, activeEntries }) => [
+      ...placements,
+      ...filterEntries(activeEntries, "import"),
+    ])
+    .map(({ sensorId }) => sensorId);
+  const sensors = index(await readSensorRows(sql, sensorIds), ({ id }) => id);
+  const places: PlaceHistory[] = [];
+  for (const state of states)
+    places.push(await buildPlaceHistory(sql, state, span, sensors));
+  return places;
+}
+
+/** Works out which stored history supplies each part of the span. All reading of a place starts here. */
+export async function readPlaceHistory(
+  sql: SqlConnection,
+  state: PlaceState,
+  span: TimeSpan,
+): Promise<PlaceHistory> {
+  const [place] = await readPlaceHistories(sql, [state], span);
   return place;
 }
 

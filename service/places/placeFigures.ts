@@ -1,12 +1,14 @@
 import { max, min, sum } from "d3-array";
 import { DEFAULT_STEP_SECONDS } from "@/constants/history";
 import { ALL_TIME } from "@/constants/time";
-import { countUnnotedExcursions } from "@/service/database/excursion.queries";
-import { findLastCheck } from "@/service/database/logbook.queries";
 import { hasStatedEntry } from "@/service/database/placeEntry.queries";
-import { readStaleSpans } from "@/service/database/placeOverview.queries";
+import {
+  readPlaceTotals,
+  type PlaceTotals,
+} from "@/service/database/placeFigures.queries";
 import {
   listSources,
+  readPlaceHistories,
   readPlaceHistory,
 } from "@/service/placeHistory/placeSources";
 import { countSourceRecords } from "@/service/placeHistory/placeStatistics";
@@ -16,9 +18,12 @@ import type {
   RecordFigures,
 } from "@/types/place/place.types";
 import type { PlaceState } from "@/types/place/placeState.types";
+import type { PlaceHistory } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { roundProgress } from "@/utils/async/progress";
 import { mergeAllSpans } from "@/utils/time/timeSpan";
+
+type SourceFigures = Omit<RecordFigures, "lastCheckedAt">;
 
 export const EMPTY_FIGURES: PlaceFigures = {
   recordCount: 0,
@@ -32,15 +37,12 @@ export const EMPTY_FIGURES: PlaceFigures = {
   refreshProgress: null,
 };
 
-export async function readRecordFigures(
+async function computeRecordFigures(
   sql: SqlConnection,
-  state: PlaceState,
-): Promise<RecordFigures> {
+  place: PlaceHistory,
+): Promise<SourceFigures> {
   const parts = [];
-  for (const source of listSources(
-    await readPlaceHistory(sql, state, ALL_TIME),
-    ALL_TIME,
-  )) {
+  for (const source of listSources(place, ALL_TIME)) {
     const records = await countSourceRecords(sql, source);
     if (records.recordCount > 0) parts.push({ ...source, ...records });
   }
@@ -57,30 +59,53 @@ export async function readRecordFigures(
       min(parts, (part) => part.history.medianStepSeconds) ??
       DEFAULT_STEP_SECONDS,
     lastCollectedAt: max(collectedParts, (part) => part.span?.to) ?? null,
-    lastCheckedAt: (await findLastCheck(sql, state))?.enteredAt ?? null,
-    hasOnlyEntries: parts.length === 0 && (await hasStatedEntry(sql, state)),
+    hasOnlyEntries:
+      parts.length === 0 && (await hasStatedEntry(sql, place.state)),
   };
 }
 
-export async function addExcursionFigures(
+export async function readRecordFigures(
   sql: SqlConnection,
-  placeId: PlaceId,
-  figures: RecordFigures,
-): Promise<PlaceFigures> {
+  state: PlaceState,
+): Promise<SourceFigures> {
+  return computeRecordFigures(
+    sql,
+    await readPlaceHistory(sql, state, ALL_TIME),
+  );
+}
+
+function addTotals(
+  figures: SourceFigures,
+  { staleFrom, ...totals }: PlaceTotals,
+): PlaceFigures {
+  if (staleFrom === null)
+    return { ...figures, ...totals, refreshProgress: null };
   const { span } = figures;
-  const stale = (await readStaleSpans(sql, placeId)).at(0);
-  if (!stale)
-    return {
-      ...figures,
-      unnotedExcursionCount: await countUnnotedExcursions(sql, placeId),
-      refreshProgress: null,
-    };
   const fraction = span
-    ? (stale.from - span.from) / (span.to + 1 - span.from)
+    ? (staleFrom - span.from) / (span.to + 1 - span.from)
     : 0;
   return {
     ...figures,
-    unnotedExcursionCount: null,
+    ...totals,
     refreshProgress: roundProgress(Math.max(0, fraction)),
   };
+}
+
+/** Reads many places with a few queries. The records of those in `unchanged` are not counted again. */
+export async function readPlaceFigures(
+  sql: SqlConnection,
+  states: PlaceState[],
+  unchanged: ReadonlyMap<PlaceId, SourceFigures>,
+): Promise<Map<PlaceId, PlaceFigures>> {
+  const changedStates = states.filter(({ id }) => !unchanged.has(id));
+  const recordFigures = Object.fromEntries(unchanged);
+  for (const place of await readPlaceHistories(sql, changedStates, ALL_TIME))
+    recordFigures[place.state.id] = await computeRecordFigures(sql, place);
+  const totals = await readPlaceTotals(sql, states);
+  return new Map(
+    states.map(({ id }, index) => [
+      id,
+      addTotals(recordFigures[id], totals[index]),
+    ]),
+  );
 }

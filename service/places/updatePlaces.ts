@@ -1,9 +1,9 @@
 import { union } from "d3-array";
 import { takeHistoryChanges } from "@/service/database/historyChange.queries";
+import { writePlaceFigures } from "@/service/database/placeFigures.queries";
 import {
   markPlaceChanged,
   takeChangedPlaces,
-  writePlaceFigures,
 } from "@/service/database/placeOverview.queries";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import { refreshNextWindow } from "@/service/excursions/refreshExcursions";
@@ -17,7 +17,7 @@ import type { PlaceFigures, PlaceId } from "@/types/place/place.types";
 import type { LogbookState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { clipSpans } from "@/utils/time/spanSet";
-import { addExcursionFigures, readRecordFigures } from "./placeFigures";
+import { readPlaceFigures } from "./placeFigures";
 
 /** A move touches up to three places. Any others are refreshed in transactions of their own. */
 const MAX_WINDOWS_PER_TRANSACTION = 3;
@@ -65,29 +65,21 @@ export async function updatePlaces(
   const placeIds = [...union(continued.keys(), markedIds)];
   if (placeIds.length === 0) return null;
 
-  const update: PlaceUpdate = {
-    logbook: await readLogbookState(sql),
-    figures: new Map(),
-    changedIds: [],
-  };
-  for (const [index, placeId] of placeIds.entries()) {
-    const state = getPlaceState(update.logbook, placeId);
-    if (index < MAX_WINDOWS_PER_TRANSACTION)
-      await refreshNextWindow(sql, state);
-    const unchangedFigures = markedIds.includes(placeId)
-      ? undefined
-      : continued.get(placeId);
-    const figures = await addExcursionFigures(
-      sql,
-      placeId,
-      unchangedFigures ?? (await readRecordFigures(sql, state)),
-    );
-    await writePlaceFigures(sql, placeId, figures);
-    update.figures.set(placeId, figures);
-    if (!unchangedFigures || figures.refreshProgress === null)
-      update.changedIds.push(placeId);
-  }
-  return update;
+  const logbook = await readLogbookState(sql);
+  const states = placeIds.map((placeId) => getPlaceState(logbook, placeId));
+  for (const state of states.slice(0, MAX_WINDOWS_PER_TRANSACTION))
+    await refreshNextWindow(sql, state);
+
+  const unchanged = new Map(
+    [...continued].filter(([placeId]) => !markedIds.includes(placeId)),
+  );
+  const figures = await readPlaceFigures(sql, states, unchanged);
+  await writePlaceFigures(sql, figures);
+  const changedIds = placeIds.filter(
+    (placeId) =>
+      !unchanged.has(placeId) || figures.get(placeId)?.refreshProgress === null,
+  );
+  return { logbook, figures, changedIds };
 }
 
 /** Short runs are summed by local day, so another time zone can give other excursions. */
