@@ -22,11 +22,11 @@ export function useAddSensors(site: string | undefined) {
   const { t } = useLocalization();
   const { round, scanner } = useFacade();
   useContinuousScan();
-  const addAction = useAction((operation: () => Promise<void>) => operation());
   // The rows stay as they are while their sensors are being added.
+  const [submittedChoices, setSubmittedChoices] =
+    useState<ReturnType<typeof selectCandidates>>();
   const choices = useAppSelector(
-    selectCandidates,
-    (previous, next) => addAction.isPending || previous === next,
+    (state) => submittedChoices ?? selectCandidates(state),
   );
   const candidates = choices.map(({ candidate }) => candidate);
   const selection = useSelection(candidates.map(({ deviceId }) => deviceId));
@@ -55,10 +55,14 @@ export function useAddSensors(site: string | undefined) {
         { name: names[getNameKey(deviceId)], preset: presets[deviceId] },
       ]),
     );
-    await round.addSensors(sensors, credentials, { site, setups });
+    setSubmittedChoices(choices);
+    await round
+      .addSensors(sensors, credentials, { site, setups })
+      .finally(() => setSubmittedChoices(undefined));
     showSuccessToast(t("addSensors.done", { count: sensors.length }));
     leaveGuard.leaveAfterSave();
   }
+  const addAction = useAction(addSensors);
 
   return {
     choices,
@@ -72,10 +76,7 @@ export function useAddSensors(site: string | undefined) {
     passwordOwner: selected.find(({ needsPassword }) => needsPassword),
     isAdding: addAction.isPending,
     error: addAction.error,
-    submitForm: () =>
-      void form.handleSubmit((values) =>
-        addAction.runAction(() => addSensors(values)),
-      )(),
+    submitForm: () => void form.handleSubmit(addAction.runAction)(),
     assignPreset: (targets: Candidate[], preset: LimitPreset | undefined) =>
       setPresets((current) => ({
         ...current,
