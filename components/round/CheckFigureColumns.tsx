@@ -24,7 +24,12 @@ export function CheckFigureColumns({ figures }: CheckFigureColumnsProps) {
     const isBeyondLimit =
       figures.status === "outOfRange" &&
       findExceededLimit({ ...NO_MEASUREMENT, [quantity]: value }, limits);
-    const decimalCount = getReadingDecimalCount(quantity, value, formatter.unit, { limits });
+    const decimalCount = getReadingDecimalCount(
+      quantity,
+      value,
+      formatter.unit,
+      { limits },
+    );
     return (
       <AppText
         variant={quantity === "temperature" ? "figure" : "label"}
@@ -39,7 +44,12 @@ export function CheckFigureColumns({ figures }: CheckFigureColumnsProps) {
   return (
     <Row isSpread isWrapping style={styles.columns}>
       <Column gap={2}>
-        <ReadingValue quantity="temperature" value={present.temperature} alarmContext={{ limits }} variant="reading" />
+        <ReadingValue
+          quantity="temperature"
+          value={present.temperature}
+          alarmContext={{ limits }}
+          variant="reading"
+        />
         {humidity && renderValue("humidity", present.humidity)}
       </Column>
       <Row isWrapping>

@@ -40,6 +40,8 @@ export const RoundCard = memo(function RoundCard({
   // A signed check keeps the limits that judged it.
   const { limits } = figures ?? place;
   const requiredInput = status === "notRead" && findRequiredInput(entry);
+  // Beside "Not read", a temperature would seem to be signed for.
+  const showsLiveReading = !figures && status !== "notRead";
   const spokenParts = [
     label,
     appearance.statusLabel,
@@ -60,7 +62,7 @@ export const RoundCard = memo(function RoundCard({
           {...appearance}
         />
         {figures && <CheckFigureColumns figures={figures} />}
-        {!visit && deviceId !== null && (
+        {showsLiveReading && deviceId !== null && (
           <LiveTemperature
             deviceId={deviceId}
             limits={limits}

@@ -1,5 +1,4 @@
 import { skipToken } from "@reduxjs/toolkit/query";
-import { greatest } from "d3-array";
 import { shallowEqual } from "react-redux";
 import { ChoiceList } from "@/components/common/ChoiceList";
 import { AppText } from "@/components/ui/AppText";
@@ -25,6 +24,19 @@ function useLastRecord(place: Place | undefined) {
   return data?.records[0];
 }
 
+/** False when another signal is as strong or unknown, or there is no other. */
+function hasStrongestSignal(
+  sensor: NearbySensor,
+  sensors: NearbySensor[],
+): boolean {
+  const others = sensors.filter((other) => other !== sensor);
+  const ownRssi = sensor.rssi ?? -Infinity;
+  return (
+    others.length > 0 &&
+    others.every(({ rssi }) => rssi !== null && rssi < ownRssi)
+  );
+}
+
 /** Follows the adverts, so that the user can find a sensor by walking up to it. */
 function useCandidateChoices(candidates: NearbySensor[]): Choice[] {
   const { t, formatter } = useLocalization();
@@ -35,16 +47,14 @@ function useCandidateChoices(candidates: NearbySensor[]): Choice[] {
       ),
     shallowEqual,
   );
-  const strongest = sensors.length > 1 && greatest(sensors, ({ rssi }) => rssi);
   return [...labelSensors(sensors)].map(([sensor, label]) => {
     const reading = formatter.formatQuantity("temperature", sensor.temperature);
     return {
       id: sensor.deviceId,
       label,
-      hint:
-        sensor === strongest
-          ? `${reading} · ${t("sensorMatch.strongest")}`
-          : reading,
+      hint: hasStrongestSignal(sensor, sensors)
+        ? `${reading} · ${t("sensorMatch.strongest")}`
+        : reading,
     };
   });
 }

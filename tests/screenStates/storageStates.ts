@@ -65,6 +65,7 @@ export async function visitStorageStates(app, visitState) {
   await expect(app.getCard(SENSOR_NAME)).toHaveCount(2);
   await app.pressButtons(t("saved.title"), t("sensorMatch.review"));
   await visitState("matches-choose", app.getText(t("sensorMatch.chooseHint")));
+  await expect(page.getByText(t("sensorMatch.strongest"))).toBeHidden();
 
   await app.launchApp({ sensors: [] });
   await app.pressButtons(t("settings.title"));
