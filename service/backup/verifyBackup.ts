@@ -1,12 +1,9 @@
 import type { TaskControl } from "@/types/common/task.types";
 import { AppError, assertNotAborted } from "@/utils/async/appError";
-import { waitForDelay } from "@/utils/async/timeout";
+import { createSliceTimer } from "@/utils/async/sliceTimer";
 import { BackupTotals } from "./BackupTotals";
 import type { InspectedBackup } from "./inspectBackup";
 import { forEachBackupLine } from "./readBackup";
-
-/** File reads are synchronous on a phone, so the event loop gets a turn after this many bytes. */
-const BYTES_PER_YIELD = 250_000;
 
 /** Checks every line, the checksum and the counts, and writes nothing. */
 export async function verifyBackup(
@@ -14,13 +11,12 @@ export async function verifyBackup(
   { signal, onProgress }: TaskControl,
 ): Promise<void> {
   const totals = new BackupTotals();
-  let nextYieldAt = 0;
+  // File reads are synchronous on a phone.
+  const yieldIfDue = createSliceTimer();
   await forEachBackupLine(backup, async ({ bytes, items, readFraction }) => {
     totals.addLine(bytes, items);
-    if (totals.values.byteLength < nextYieldAt) return;
-    nextYieldAt = totals.values.byteLength + BYTES_PER_YIELD;
     onProgress(readFraction);
-    await waitForDelay(0);
+    await yieldIfDue();
     assertNotAborted(signal);
   });
 

@@ -7,7 +7,7 @@ import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { insertRows } from "./sqlHelpers";
 
 /** Small, since restoring a target can read a whole segment of records. */
-const BACKUP_PAGE_SIZE = 100;
+const BACKUP_PAGE_SIZE = 50;
 
 /** The length of the longest target of place ?1. It bounds the index range of an overlap search. */
 export const LONGEST_TARGET =

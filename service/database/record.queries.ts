@@ -133,6 +133,21 @@ export function readRecordPage(
   ]);
 }
 
+/** Reads only the times of the span's records. */
+export function readRecordTimes(
+  sql: SqlConnection,
+  sensorId: number,
+  { from, to }: TimeSpan,
+): Promise<Pick<RecordColumns, "timestamps" | "clockShifts">> {
+  const { timestamps, clockShifts } = RECORD_COLUMNS;
+  return queryColumns<RecordColumns>(
+    sql,
+    { timestamps, clockShifts },
+    SPAN_FILTER,
+    [sensorId, from, to],
+  );
+}
+
 /** Finds the bounds and count of the first page of the span. Resolves to null when it has no records. */
 export async function findPageSpan(
   sql: SqlConnection,

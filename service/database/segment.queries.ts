@@ -106,8 +106,10 @@ export async function findSegment(sql: SqlConnection, segmentId: number) {
   return (await querySegments(sql, "segment.id = ?", [segmentId])).at(0);
 }
 
-export async function findNewestSegment(sql: SqlConnection) {
-  const filter = "segment.id = (SELECT max(id) FROM segment)";
+/** Finds the segment that was stored last, unless it has been dated since. */
+export async function findNewestPendingSegment(sql: SqlConnection) {
+  const filter =
+    "segment.id = (SELECT max(id) FROM segment) AND state = 'pending'";
   return (await querySegments(sql, filter, [])).at(0);
 }
 

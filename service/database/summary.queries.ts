@@ -61,6 +61,15 @@ function decodeQuantity(
   };
 }
 
+/** Rounds buckets, in place, to the precision with which they are stored. */
+export function roundBuckets(buckets: Bucket[]): Bucket[] {
+  for (const bucket of buckets)
+    bucket.kineticSum = Number(
+      bucket.kineticSum.toPrecision(KINETIC_SIGNIFICANT_DIGITS),
+    );
+  return buckets;
+}
+
 function encodeBucket(bucket: Bucket, startAt: UnixSeconds): string {
   return [
     bucket.firstAt - startAt,
@@ -68,7 +77,7 @@ function encodeBucket(bucket: Bucket, startAt: UnixSeconds): string {
     bucket.nextAt === null ? NO_NEXT_RECORD : bucket.nextAt - startAt,
     bucket.recordCount,
     bucket.innerGapCount,
-    Number(bucket.kineticSum.toPrecision(KINETIC_SIGNIFICANT_DIGITS)),
+    bucket.kineticSum,
     bucket.endAt - bucket.lastAt,
     bucket.rangeCount,
     ...encodeQuantity(bucket.temperature, startAt),
@@ -137,13 +146,12 @@ export async function deleteSummariesUntil(
   );
 }
 
-/** Replaces the summaries that start within the span. */
-export async function replaceSummaries(
+/** Deletes the summaries that start within the span. */
+export async function deleteSummaries(
   sql: SqlConnection,
   sensorId: number,
   bucketSeconds: number,
   { from, to }: TimeSpan,
-  buckets: Bucket[],
 ): Promise<void> {
   await sql.runStatement(`DELETE FROM summary WHERE ${SPAN_FILTER}`, [
     sensorId,
@@ -151,6 +159,15 @@ export async function replaceSummaries(
     from,
     to,
   ]);
+}
+
+/** `buckets` must have passed through `roundBuckets`. */
+export async function insertSummaries(
+  sql: SqlConnection,
+  sensorId: number,
+  bucketSeconds: number,
+  buckets: Bucket[],
+): Promise<void> {
   const dataByStart = buckets.map((bucket) => {
     const startAt = floorTime(bucket.firstAt, bucketSeconds);
     return `"${startAt}":"${encodeBucket(bucket, startAt)}"`;

@@ -11,6 +11,19 @@ export function readUnnumberedSpans(sql: SqlConnection, sensorId: number) {
   );
 }
 
+/** True when the sensor has records without a position, dated or set aside. */
+export async function hasUnnumberedRecords(
+  sql: SqlConnection,
+  sensorId: number,
+): Promise<boolean> {
+  const rows = await sql.queryRows(
+    `SELECT 1 FROM unnumbered_span WHERE sensor_id = ?1
+     UNION ALL SELECT 1 FROM excluded_record WHERE sensor_id = ?1 LIMIT 1`,
+    [sensorId],
+  );
+  return rows.length > 0;
+}
+
 /** Selects the sensors with records that version 1 moved to a later time. */
 export async function findShiftedSensorIds(
   sql: SqlConnection,

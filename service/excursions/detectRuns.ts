@@ -12,6 +12,8 @@ import { clipSpans } from "@/utils/time/spanSet";
 import { alignSpan, mergeSpans } from "@/utils/time/timeSpan";
 import { convertBucketsToRuns, isMixedBucket, joinRuns } from "./limitRuns";
 
+/** A daily download changes up to three UTC days. */
+const MIN_WINDOW_SECONDS = 3 * DAY_SECONDS;
 const MAX_WINDOW_SECONDS = 92 * DAY_SECONDS;
 /** Counts the records of days that cross a limit, since only those may have to be read. */
 const MAX_WINDOW_RECORD_COUNT = 5000;
@@ -35,24 +37,29 @@ export async function detectRuns(
   );
 }
 
-/** Returns the first part of `span` that can be searched in bounded time. Time without records or runs costs nothing. */
+/** Cuts a span to `MAX_WINDOW_SECONDS`. Time without records or runs does not count. */
+async function limitDuration(
+  sql: SqlConnection,
+  place: PlaceHistory,
+  { from, to }: TimeSpan,
+): Promise<TimeSpan> {
+  const dataBounds =
+    to - from > MAX_WINDOW_SECONDS &&
+    mergeSpans(getRecordBounds(place), await readRunSpan(sql, place.state.id));
+  if (!dataBounds) return { from, to };
+  const latestEnd = Math.max(from, dataBounds.from) + MAX_WINDOW_SECONDS;
+  return { from, to: latestEnd < dataBounds.to ? Math.min(to, latestEnd) : to };
+}
+
+/** Returns the first part of `span` that can be searched in bounded time. */
 export async function chooseWindow(
   sql: SqlConnection,
   place: PlaceHistory,
   span: TimeSpan,
 ): Promise<TimeSpan> {
-  const dataBounds = mergeSpans(
-    getRecordBounds(place),
-    await readRunSpan(sql, place.state.id),
-  );
-  if (!dataBounds) return span;
   const { from } = span;
-  const latestEnd = Math.max(from, dataBounds.from) + MAX_WINDOW_SECONDS;
-  const longest = {
-    from,
-    to: Math.min(span.to, latestEnd < dataBounds.to ? latestEnd : span.to),
-  };
-
+  if (span.to - from < MIN_WINDOW_SECONDS) return span;
+  const longest = await limitDuration(sql, place, span);
   const periods = clipSpans(place.state.limitPeriods, longest);
   let recordCount = 0;
   const lastDay = (

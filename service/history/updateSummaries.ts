@@ -6,8 +6,10 @@ import {
 } from "@/service/database/historyInfo.queries";
 import { readAdjacentTimestamps } from "@/service/database/record.queries";
 import {
+  deleteSummaries,
+  insertSummaries,
   readSummaries,
-  replaceSummaries,
+  roundBuckets,
 } from "@/service/database/summary.queries";
 import { aggregateRecords } from "@/service/statistics/aggregateRecords";
 import { mergeBuckets } from "@/service/statistics/aggregation";
@@ -48,15 +50,21 @@ export async function updateSummaries(
   { span, window, countDelta }: ChangedHours,
 ): Promise<void> {
   const { isSpotData } = await readHistoryInfo(sql, sensorId);
-  const hours = aggregateRecords(window, HOUR_SECONDS, isSpotData);
-  await replaceSummaries(sql, sensorId, HOUR_SECONDS, span, hours);
-
   const daySpan = alignSpan(span, DAY_SECONDS);
-  const days = mergeBuckets(
-    await readSummaries(sql, sensorId, HOUR_SECONDS, daySpan),
-    DAY_SECONDS,
+  await deleteSummaries(sql, sensorId, HOUR_SECONDS, span);
+  await deleteSummaries(sql, sensorId, DAY_SECONDS, daySpan);
+  const otherHours = await readSummaries(sql, sensorId, HOUR_SECONDS, daySpan);
+  const hours = roundBuckets(
+    aggregateRecords(window, HOUR_SECONDS, isSpotData),
   );
-  await replaceSummaries(sql, sensorId, DAY_SECONDS, daySpan, days);
+  const hoursOfDays = [
+    ...otherHours.filter(({ firstAt }) => firstAt < span.from),
+    ...hours,
+    ...otherHours.filter(({ firstAt }) => firstAt > span.to),
+  ];
+  const days = roundBuckets(mergeBuckets(hoursOfDays, DAY_SECONDS));
+  await insertSummaries(sql, sensorId, HOUR_SECONDS, hours);
+  await insertSummaries(sql, sensorId, DAY_SECONDS, days);
 
   // The newest reading stands for the median step.
   const lastHour = hours.at(-1);

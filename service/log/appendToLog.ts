@@ -9,7 +9,7 @@ import {
   readLogRow,
   updateLog,
 } from "@/service/database/log.queries";
-import { findNewestSegment } from "@/service/database/segment.queries";
+import { findNewestPendingSegment } from "@/service/database/segment.queries";
 import { DEFAULT_PRECISION_SECONDS } from "@/service/dating/clockRules";
 import type {
   ClockReading,
@@ -88,11 +88,10 @@ async function reopenLastSegment(
   sql: SqlConnection,
   { logId, isNew }: SegmentOrigin,
 ): Promise<LogRecord[]> {
-  const segment = isNew ? await findNewestSegment(sql) : undefined;
+  const segment = isNew ? await findNewestPendingSegment(sql) : undefined;
   const canExtend =
     segment?.logId === logId &&
     segment.isNew &&
-    segment.state === "pending" &&
     segment.recordCount < MIN_SEGMENT_SIZE;
   if (!canExtend) return [];
   const records = await readSegmentRecords(sql, segment);

@@ -1,6 +1,10 @@
-import { readRecordPage } from "@/service/database/record.queries";
+import {
+  readRecordPage,
+  readRecordTimes,
+} from "@/service/database/record.queries";
 import { readSegmentPayload } from "@/service/database/segment.queries";
 import type { LogColumns, LogRecord, Segment } from "@/types/history/log.types";
+import type { RecordColumns } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { Measurement } from "@/types/sensor/measurement.types";
 
@@ -51,29 +55,43 @@ function rebaseStamps(stamps: number[], firstStamp: number): number[] {
   return offset === 0 ? stamps : stamps.map((stamp) => stamp + offset);
 }
 
-/** Reads the rows of a dated segment, with the stamp of each. */
-export async function readDatedColumns(
-  sql: SqlConnection,
-  { sensorId, span, firstStamp }: Segment,
-) {
-  const { timestamps, clockShifts, ...values } = await readRecordPage(
-    sql,
-    sensorId,
-    span,
-  );
-  const stamps = rebaseStamps(
+function computeStamps(
+  {
+    timestamps,
+    clockShifts,
+  }: Pick<RecordColumns, "timestamps" | "clockShifts">,
+  { firstStamp }: Segment,
+): number[] {
+  return rebaseStamps(
     timestamps.map((timestamp, index) => timestamp - clockShifts[index]),
     firstStamp,
   );
-  return { timestamps, columns: { stamps, ...values } satisfies LogColumns };
+}
+
+/** Reads the time and the stamp of each row of a dated segment. */
+export async function readDatedColumns(sql: SqlConnection, segment: Segment) {
+  const times = await readRecordTimes(sql, segment.sensorId, segment.span);
+  return {
+    timestamps: times.timestamps,
+    columns: { stamps: computeStamps(times, segment) },
+  };
 }
 
 export async function readSegmentColumns(
   sql: SqlConnection,
   segment: Segment,
 ): Promise<LogColumns> {
-  if (segment.state === "dated")
-    return (await readDatedColumns(sql, segment)).columns;
+  if (segment.state === "dated") {
+    const { timestamps, clockShifts, ...values } = await readRecordPage(
+      sql,
+      segment.sensorId,
+      segment.span,
+    );
+    return {
+      stamps: computeStamps({ timestamps, clockShifts }, segment),
+      ...values,
+    };
+  }
   const columns = await readSegmentPayload(sql, segment.id);
   return {
     ...columns,

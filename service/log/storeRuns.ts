@@ -1,5 +1,6 @@
 import { bisectLeft, pairs, sort } from "d3-array";
 import { deleteExcludedCopies } from "@/service/database/excludedRecord.queries";
+import { hasUnnumberedRecords } from "@/service/database/unnumberedSpan.queries";
 import { writeRecords } from "@/service/history/writeRecords";
 import type { DatedRun, LogRecord, Segment } from "@/types/history/log.types";
 import type { HistoryRecord } from "@/types/history/record.types";
@@ -16,6 +17,10 @@ export interface RunRecords {
 }
 
 const CONFLICT = { cause: "conflict", seconds: null } as const;
+
+type UnnumberedMatches = Awaited<ReturnType<typeof compareWithUnnumbered>>;
+
+const NO_MATCHES: UnnumberedMatches = { copies: new Set(), occupiedTimes: [] };
 
 /** A record that is set aside gets the earliest time that it can have. */
 function buildRows({ origin, run, records }: RunRecords) {
@@ -39,22 +44,25 @@ function buildRows({ origin, run, records }: RunRecords) {
   });
 }
 
-/** Cuts rows into pieces of one state, so that no dated piece encloses an unnumbered record. */
-async function classifyRows(
+/** Also deletes the copies of `rows` that version 1 set aside. */
+async function matchUnnumberedRecords(
   sql: SqlConnection,
-  { sensorId, numbering }: SegmentOrigin,
+  { origin, run }: RunRecords,
+  rows: HistoryRecord[],
+): Promise<UnnumberedMatches> {
+  await deleteExcludedCopies(sql, origin.sensorId, rows);
+  return compareWithUnnumbered(sql, origin.sensorId, rows, {
+    hasClock: origin.numbering !== "seconds",
+    isVerified: run.doubt === null,
+  });
+}
+
+/** Cuts rows into pieces of one state, so that no dated piece encloses an unnumbered record. */
+function classifyRows(
   run: DatedRun,
   rows: HistoryRecord[],
+  { copies, occupiedTimes }: UnnumberedMatches,
 ) {
-  const { copies, occupiedTimes } = await compareWithUnnumbered(
-    sql,
-    sensorId,
-    rows,
-    {
-      hasClock: numbering !== "seconds",
-      isVerified: run.doubt === null,
-    },
-  );
   const pieces: { start: number; state: Segment["state"] }[] = [];
   let previousSlot = 0;
   rows.forEach((row, index) => {
@@ -85,10 +93,10 @@ async function classifyRows(
 async function createRunSegments(
   sql: SqlConnection,
   { origin, run, records }: RunRecords,
+  rows: HistoryRecord[],
+  matches: UnnumberedMatches,
 ): Promise<HistoryRecord[][]> {
-  const rows = buildRows({ origin, run, records });
-  await deleteExcludedCopies(sql, origin.sensorId, rows);
-  const pieces = await classifyRows(sql, origin, run, rows);
+  const pieces = classifyRows(run, rows, matches);
   for (const { start, end, state } of pieces) {
     const isConflict = state === "setAside" && !run.isSetAside;
     await createSegment(sql, origin, records.slice(start, end), {
@@ -117,8 +125,14 @@ export async function storeRuns(
   runs: RunRecords[],
 ): Promise<void> {
   const rowsBySegment: HistoryRecord[][] = [];
-  for (const run of runs)
-    rowsBySegment.push(...(await createRunSegments(sql, run)));
+  const hasUnnumbered = await hasUnnumberedRecords(sql, sensorId);
+  for (const run of runs) {
+    const rows = buildRows(run);
+    const matches = hasUnnumbered
+      ? await matchUnnumberedRecords(sql, run, rows)
+      : NO_MATCHES;
+    rowsBySegment.push(...(await createRunSegments(sql, run, rows, matches)));
+  }
   const [first = [], ...rest] = sort(rowsBySegment, ([row]) => row.timestamp);
   await writeRecords(sql, sensorId, first.concat(...rest));
 }

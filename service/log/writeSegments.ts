@@ -60,6 +60,11 @@ export function createSegment(
 
 /** Sorts records by position. Of two at one position the first stays, and takes any value that it lacks from the second. */
 export function uniteRecords(records: LogRecord[]): LogRecord[] {
+  const isUnited = records.every(
+    ({ position }, index) =>
+      index === 0 || position > records[index - 1].position,
+  );
+  if (isUnited) return records;
   const united: LogRecord[] = [];
   const sorted = [...records].sort((a, b) => a.position - b.position);
   for (const record of sorted) {

@@ -56,13 +56,15 @@ function findUsualStep(steps: number[], index: number): number {
 export function computeReadingDurations(timestamps: UnixSeconds[]): number[] {
   if (timestamps.length === 0) return [];
   const steps = computeSteps(timestamps);
-  const alwaysUsualSeconds = GAP_FACTOR * (min(steps) ?? 0);
+  const alwaysUsualSeconds = Math.min(
+    GAP_FACTOR * (min(steps) ?? 0),
+    MAX_STEP_SECONDS,
+  );
   const durations = steps.map((step, index) => {
+    if (step <= alwaysUsualSeconds) return step;
     const isGap =
       step > MAX_STEP_SECONDS ||
-      (step > alwaysUsualSeconds &&
-        !isUsualStep(steps, index, -1) &&
-        !isUsualStep(steps, index, 1));
+      (!isUsualStep(steps, index, -1) && !isUsualStep(steps, index, 1));
     return isGap ? findUsualStep(steps, index) : step;
   });
   durations.push(findUsualStep(steps, steps.length));
