@@ -88,7 +88,12 @@ export class GroundTruth {
   }
 
   interruptBattery(seconds) {
-    const errorBeforeS = this.getClockErrorS();
+    const newest = this.sensor.loggedRecords.at(-1);
+    // A stopping clock resumes from its newest record, and so forgets a setting after it.
+    const errorBeforeS = Math.max(
+      this.getClockErrorS(),
+      newest ? newest.row[0] - newest.trueTime : -Infinity,
+    );
     this.sensor.removeBattery();
     skipTime(seconds);
     this.sensor.insertBattery();

@@ -36,6 +36,17 @@ function listAbandonedCopies(truth, visits) {
   if (!mayRepeat && !hasUnknownPhase(truth)) return [];
   return visits
     .filter(({ isDone }) => !isDone)
+    .flatMap((visit) =>
+      range(visit.attemptCount).flatMap(() => listCopies(truth, visit)),
+    )
+    .map((copy) => ({ ...copy, ...EMPTY_WINDOW }));
+}
+
+/** Flat records that a wrong phone put in the wrong place can keep a later download from matching. It is kept again, but only marked. */
+function listMismatchedCopies(truth, visits) {
+  if (truth.hasDistinctiveValues) return [];
+  return visits
+    .slice(-1)
     .flatMap((visit) => listCopies(truth, visit))
     .map((copy) => ({ ...copy, ...EMPTY_WINDOW }));
 }
@@ -49,6 +60,9 @@ export function findAmbiguousRecords(truth, visits) {
   return {
     copies: [
       ...wrongPhoneCopies,
+      ...(wrongPhoneCopies.length > 0
+        ? listMismatchedCopies(truth, visits)
+        : []),
       ...unknownPhaseCopies,
       ...listAbandonedCopies(truth, visits),
     ],

@@ -9,7 +9,9 @@ function openDatabase() {
   const appliedPragmas = new Set();
 
   function executeStatement(sql, method, parameters) {
-    const statement = statements.get(sql) ?? database.prepare(sql);
+    // This build of SQLite compiles `column = ?` again for each bound value. The unary plus changes no result.
+    const statement =
+      statements.get(sql) ?? database.prepare(sql.replaceAll("= ?", "= +?"));
     // A statement that has failed cannot be bound again.
     statements.set(sql, undefined);
     const result = statement[method](parameters);

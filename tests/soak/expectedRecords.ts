@@ -60,14 +60,18 @@ export function listExpectedRecords(truth, visits) {
       .filter(
         (visit) =>
           isLastReadingBefore(visit, clockRun, visits) ||
-          containsIndex(visit.offered, index),
+          containsIndex(visit.retained, index),
       )
       .map(({ phoneClockOffsetS }) => phoneClockOffsetS);
     const stoppedS = sum(unobservedOutages, (outage) =>
       clockRun <= outage.endedClockRun ? outage.lostSeconds : 0,
     );
+    // A later setting hides the outages that had made this record's stamp slow.
+    const lagS = hasRightReading
+      ? 0
+      : sum(unobservedOutages, (outage) => outage.lostSeconds) - stoppedS;
     const errorsS = [0, ...phoneErrorsS].flatMap((errorS) => [
-      errorS,
+      errorS - lagS,
       errorS + stoppedS,
     ]);
     return buildExpectedRecord(truth, index, errorsS, deliveries.length > 0);

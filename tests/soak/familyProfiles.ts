@@ -7,6 +7,8 @@
  * - `variants`: scenario keys, of which each trial gets one set.
  * - `canBeErased`: another app may erase the log.
  * - `hasIndependentStamps`: each record stores its own stamp, so a single one can be corrupt.
+ * - `hidesClock`: no command reads the clock.
+ * - `stampJitterS`: stamps are computed from a start time that can move by this much between downloads.
  * - `logsRanges`: a record is the lowest and highest of the interval that it ends.
  * - `isFullLogUnconfirmed`: no source says what a full log does, so it counts as a fault.
  * - `hidesAddress`: an iPhone cannot learn the address, so a restored sensor is joined by hand.
@@ -52,6 +54,8 @@ export const FAMILY_PROFILES = {
     dating: "stamps",
     intervalsS: [60, 120],
     variants: [{ model: "Meter Plus" }, { model: "Outdoor Meter" }],
+    hidesClock: true,
+    stampJitterS: 20,
     canBeErased: true,
   },
   sensirion: {

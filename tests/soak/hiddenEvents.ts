@@ -8,6 +8,12 @@ const READING_LATENCY_S = 10;
 const listRecords = (truth, { start, end }) =>
   range(start, end).map((index) => truth.getRecord(index));
 
+/** Where no command reads the clock, a visit learns only of the one that stamped the newest record. */
+function getReadClockRun(truth, { clockRun, retained: { start, end } }) {
+  if (!truth.profile.hidesClock) return clockRun;
+  return start < end ? truth.getRecord(end - 1).clockRun : -1;
+}
+
 /**
  * True when a log without a counter has lost a restart or a setting back, and begins with the stamps and values
  * of records that a phone read before it. A full log that still holds those records gives the same bytes.
@@ -18,26 +24,29 @@ function hidesRepetition(truth, visits, retained) {
   const canDateRestart =
     !truth.isClockSet() && oldestClockRun === truth.getClockRun();
   const hasReadChange = visits.some(
-    ({ isDone, clockRun }) => isDone && clockRun >= oldestClockRun,
+    (visit) => visit.isDone && getReadClockRun(truth, visit) >= oldestClockRun,
   );
   const hasShrunk = visits.every(
     ({ delivered }) => retained.length < delivered.end - delivered.start,
   );
   if (canDateRestart || hasReadChange || hasShrunk) return false;
 
-  const valuesByStamp = new Map(
-    retained
-      .filter(({ clockRun }) => clockRun === oldestClockRun)
-      .map(({ stamp, values }) => [stamp, values]),
-  );
+  const { stampJitterS = 0 } = truth.profile;
+  const findByStamp = (stamp) =>
+    retained.find(
+      (record) =>
+        record.clockRun === oldestClockRun &&
+        Math.abs(record.stamp - stamp) <= stampJitterS,
+    );
   return visits.some(({ offered }) => {
     const repeated = listRecords(truth, offered).filter(
-      ({ clockRun, stamp }) =>
-        clockRun < oldestClockRun && valuesByStamp.has(stamp),
+      ({ clockRun, stamp }) => clockRun < oldestClockRun && findByStamp(stamp),
     );
     return (
       repeated.length > 0 &&
-      repeated.every(({ stamp, values }) => valuesByStamp.get(stamp) === values)
+      repeated.every(
+        ({ stamp, values }) => findByStamp(stamp).values === values,
+      )
     );
   });
 }

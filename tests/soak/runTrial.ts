@@ -75,6 +75,8 @@ async function createContext(trial) {
   });
   const truth = new GroundTruth(simulation.world, profile, trial.climateName);
   truth.sensor.climate = createClimate(trial, profile);
+  // Until its first record, the sensor would otherwise advertise a room's temperature.
+  [truth.sensor.spec.temperatureC] = createClimate(trial, profile)();
   if (profile.ringSize)
     truth.sensor.lifetimeRecordCount =
       profile.ringSize - RECORDS_BEFORE_RING_WRAP;

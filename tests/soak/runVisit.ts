@@ -10,6 +10,7 @@ export const EMPTY_RANGE = { start: 0, end: 0 };
 /**
  * Downloads as a visit event says, and returns what the oracle needs to know. `offered` spans the records
  * that were in the sensor at any moment. `delivered` spans those that were there throughout a finished download.
+ * A deletion empties both, and leaves `retained`: the records that the visit's clock reading can still date.
  */
 export async function runVisit(truth, phone, event) {
   const { phoneClockOffsetS, faultyAttempts, givesUp } = event;
@@ -44,6 +45,7 @@ export async function runVisit(truth, phone, event) {
     phoneClockOffsetS,
     clockErrorS: truth.getClockErrorS(),
     clockRun: truth.getClockRun(),
+    retained: { start: rangeBeforeVisit.start, end },
     offered: { start: rangeBeforeVisit.start, end },
     delivered: isDone ? { start, end: rangeBeforeAttempt.end } : EMPTY_RANGE,
   };
