@@ -118,10 +118,14 @@ export class LogTransfer {
   private checkNewestRecord(): void {
     if (!this.request?.newestRecord) return;
     const { newestRecord, state } = this.request;
+    const { history, advert } = this.context.connection;
+    const isIndexed = history.traits.numbering !== "seconds";
+    // The request that fetches the rest will check.
+    if (isIndexed && newestRecord.position < state.endPosition - 1) return;
     this.hasFailedCheck ||= contradictsLiveReading(
       newestRecord,
       state.sensorTime,
-      this.context.connection.advert,
+      advert,
     );
   }
 

@@ -35,6 +35,12 @@ export function createHistorySource(
     return frame !== "end";
   }
 
+  /** Asks twice, since a repeated end marker can pass for the first answer. */
+  async function isOldestRecord(recordNumber: number, request: LogRequest) {
+    if (await hasRecordAfter(recordNumber, request)) return false;
+    return !(await hasRecordAfter(recordNumber, request));
+  }
+
   async function transferRecords(request: LogRequest): Promise<void> {
     const state = {
       sensorTime: await readClock(),
@@ -52,10 +58,7 @@ export function createHistorySource(
       reachedNumber = Math.max(reachedNumber, -frame.position);
       await request.writeRecords([frame]);
     }
-    if (
-      reachedNumber < -from &&
-      !(await hasRecordAfter(reachedNumber, request))
-    )
+    if (reachedNumber < -from && (await isOldestRecord(reachedNumber, request)))
       request.confirmRange({ from: -Infinity, to: -reachedNumber });
   }
 

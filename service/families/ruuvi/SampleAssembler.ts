@@ -1,3 +1,4 @@
+import { max } from "d3-array";
 import type { LogRecord } from "@/types/history/log.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type { LogValue } from "./protocol";
@@ -38,8 +39,15 @@ export class SampleAssembler {
 
   /** True when a later response has no value that this one lacks, apart from what was logged since. */
   includesResponse(later: SampleAssembler): boolean {
+    const newestTime = max(this.samples.keys(), (timestamp) =>
+      timestamp <= this.requestTime + MAX_JITTER_SECONDS ? timestamp : null,
+    );
+    const endTime = Math.max(
+      this.requestTime,
+      (newestTime ?? 0) + MAX_JITTER_SECONDS,
+    );
     const laterSamples = [...later.samples].filter(
-      ([timestamp]) => timestamp < this.requestTime - MAX_JITTER_SECONDS,
+      ([timestamp]) => timestamp <= endTime,
     );
     for (
       let jitter = -MAX_JITTER_SECONDS;

@@ -2,6 +2,7 @@ import { ignoreTimeout } from "@/service/families/shared/ignoreTimeout";
 import type { RequestChannel } from "@/types/bluetooth/gatt.types";
 import type { Measurement } from "@/types/sensor/measurement.types";
 import { AppError } from "@/utils/async/appError";
+import { hasBytes, sliceBytes } from "@/utils/binary/bytes";
 import {
   encodeDescribeRequest,
   encodePageRequest,
@@ -68,14 +69,18 @@ export class SectionReader {
   ): Promise<Measurement[] | null> {
     const samples: Measurement[] = [];
     let isIntact = true;
+    let previous: DataView | null = null;
     for (
       let index = firstIndex;
       index < endIndex && isIntact;
       index += PAGE_SIZE
     ) {
-      const answer = await this.sendRequest(
-        encodePageRequest(section, index),
-      ).catch(ignoreTimeout);
+      const answer: DataView | null = await this.readPage(
+        section,
+        index,
+        previous,
+      );
+      previous = answer;
       if (answer && isRefusal(answer)) break;
       const page = (answer && parsePage(answer)) ?? [];
       isIntact = page.length >= Math.min(PAGE_SIZE, endIndex - index);
@@ -85,6 +90,20 @@ export class SectionReader {
     return isIntact && isVerified
       ? samples.slice(0, endIndex - firstIndex)
       : null;
+  }
+
+  /** Asks again when a page equals the previous one, whose repetition could stand in for a lost answer. */
+  private async readPage(
+    section: Section,
+    index: number,
+    previous: DataView | null,
+  ): Promise<DataView | null> {
+    const requestPage = () =>
+      this.sendRequest(encodePageRequest(section, index)).catch(ignoreTimeout);
+    const answer = await requestPage();
+    const mayBeRepetition =
+      answer && previous && hasBytes(answer, sliceBytes(previous));
+    return mayBeRepetition ? requestPage() : answer;
   }
 
   /**

@@ -228,3 +228,11 @@ test.each(["switchbot", "xiaomi", "thermobeacon", "bluemaestro"])(
     ).toMatchObject([{ temperature: 450, humidity: null }]);
   },
 );
+
+test("a SwitchBot log that stopped exactly three hours ago is uncertain", async () => {
+  const logger = { sensor: { family: "switchbot" }, intervalS: 60 };
+  const sensor = buildLoggerSpec(logger, 30, START_TIME - 3 * 3600);
+  expect(listCertainties(await downloadFromSensor(sensor))).toEqual([
+    "uncertain",
+  ]);
+});
