@@ -70,7 +70,7 @@ function allowLateRecords(
 export function* buildTimeline(
   stamps: Stamp[],
   readings: ClockReading[],
-  { powerLoss, numbering }: LogTraits,
+  { powerLoss, numbering, rangeSeconds }: LogTraits,
 ): Pausable<{ timeline: TimelineEntry[]; outliers: TimelinePoint[] }> {
   const allPoints = mergePoints(stamps, readings);
   yield;
@@ -79,7 +79,7 @@ export function* buildTimeline(
   const pointsAfterOutliers = new Set(
     allPoints.filter((_point, index) => outliers.has(allPoints[index - 1])),
   );
-  const getUsualStep = createUsualStepLookup(stamps);
+  const getUsualStep = createUsualStepLookup(stamps, rangeSeconds);
   yield;
   const getJump = (previous: TimelinePoint, next: TimelinePoint) =>
     findJump(previous, next, getUsualStep(next.position), powerLoss);

@@ -24,6 +24,11 @@ export function isWithinTolerance(seconds: number): boolean {
   return Math.abs(seconds) <= CLOCK_TOLERANCE_SECONDS;
 }
 
+/** False for a reading that a driver inferred from the newest record. */
+export function isPrecise({ precisionSeconds }: ClockReading): boolean {
+  return precisionSeconds <= DEFAULT_PRECISION_SECONDS;
+}
+
 /** An imprecise reading leaves less of the tolerance for any other error. */
 export function isWithinToleranceAt(
   { precisionSeconds }: ClockReading,

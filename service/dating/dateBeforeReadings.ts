@@ -13,6 +13,7 @@ import {
   hasClockStopped,
   isCertainJump,
   isClockSet,
+  isPrecise,
   isWithinTolerance,
   MAX_ZONE_LAG_SECONDS,
   shiftRun,
@@ -25,10 +26,16 @@ interface ShiftEstimate {
 
 /** The newest run takes the shift of the reading, unless the clock has stopped at an unknown point. */
 function estimateNewestRun(
-  { shift, doubt, sensorTime }: TimelineReading,
+  reading: TimelineReading,
   powerLoss: LogTraits["powerLoss"],
 ): ShiftEstimate {
-  if (!hasClockStopped(powerLoss, sensorTime, shift)) return { shift, doubt };
+  const { shift, doubt, sensorTime } = reading;
+  // A clock that is inferred from the newest record falls behind by any amount when logging stops.
+  const isInferred = powerLoss === "clockStops" && !isPrecise(reading);
+  const hasStopped = isInferred
+    ? isClockSet(sensorTime) && shift > CLOCK_TOLERANCE_SECONDS
+    : hasClockStopped(powerLoss, sensorTime, shift);
+  if (!hasStopped) return { shift, doubt };
   return {
     // A lag beyond any zone is most likely a battery that was replaced just now.
     shift: shift > MAX_ZONE_LAG_SECONDS ? 0 : shift,

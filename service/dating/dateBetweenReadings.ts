@@ -8,9 +8,10 @@ import type { LogTraits } from "@/types/history/log.types";
 import { isWithinTolerance, shiftRun } from "./clockRules";
 import { dateExplainedRun } from "./dateExplainedRun";
 import {
+  findEarlierOutage,
   findHiddenJump,
   findHiddenOutage,
-  findOutageInDrift,
+  findMisattributedOutage,
   findUnmeasuredDrift,
 } from "./hiddenErrors";
 import {
@@ -50,6 +51,7 @@ function estimateShift(
 
 /** The jumps add up. The run is verified unless they leave its shift open, hide an error, or tie it to a doubtful reading. */
 function dateReconciledRun(
+  timeline: TimelineEntry[],
   span: ReadingSpan,
   { explanations }: Reconciliation,
   index: number,
@@ -63,7 +65,10 @@ function dateReconciledRun(
   const doubt =
     dated.doubt ??
     findHiddenOutage(span, powerLoss) ??
-    (powerLoss === "clockStops" ? findOutageInDrift(span, change) : null) ??
+    (powerLoss === "clockStops"
+      ? (findMisattributedOutage(span, change) ??
+        findEarlierOutage(timeline, span, index))
+      : null) ??
     findHiddenJump(span, index) ??
     (followsJump ? end.doubt : start.doubt) ??
     (precedesJump ? start.doubt : end.doubt) ??
@@ -90,7 +95,7 @@ export function dateBetweenReadings(
     return {
       runs: runs.map(({ run, index }) => ({
         ...run,
-        ...dateReconciledRun(span, reconciliation, index, powerLoss),
+        ...dateReconciledRun(timeline, span, reconciliation, index, powerLoss),
       })),
       startShift: start.shift,
     };

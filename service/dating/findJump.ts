@@ -62,7 +62,7 @@ export function findJump(
   // A stopping clock continues from its newest record.
   if (previous.reading?.precedesRestart)
     return {
-      kind: "oddStep",
+      kind: "reboot",
       min: 0,
       max: usualStep.max || usualStep.afterChange.max,
     };

@@ -1,9 +1,11 @@
 // Errors that can lie between two readings although the jumps add up.
+import { max } from "d3-array";
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import type {
   Bounds,
   ClockJump,
   ReadingSpan,
+  TimelineEntry,
   TimelineReading,
 } from "@/types/history/dating.types";
 import type { Doubt } from "@/types/history/evidence.types";
@@ -11,10 +13,16 @@ import type { LogTraits } from "@/types/history/log.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import {
   computeUncorrectedError,
+  doOffsetsAgree,
+  getOffset,
   hasHole,
   isWithinTolerance,
 } from "./clockRules";
-import { buildWidestExplanation, sumBounds } from "./reconcileReadings";
+import {
+  buildExplanation,
+  buildWidestExplanation,
+  sumBounds,
+} from "./reconcileReadings";
 
 const SUSPICIOUS_KINDS: ClockJump["kind"][] = [
   "restart",
@@ -56,16 +64,21 @@ export function findHiddenOutage(
     : { cause: "flatBattery", seconds: -sumBounds(gaps).min };
 }
 
-/** Over months, the allowance for drift also has room for a short outage of a stopping clock. */
-export function findOutageInDrift(
-  { start, end }: ReadingSpan,
+/** The outage of a stopping clock can pass for months of drift, or for a setting at a short step. */
+export function findMisattributedOutage(
+  { start, end, entries }: ReadingSpan,
   explainedChange: Bounds,
 ): Doubt | null {
-  const seconds = end.offset - start.offset - explainedChange.max;
+  const knownChange = sumBounds(
+    buildExplanation(entries, ({ kind }) => kind === "reboot"),
+  );
+  const seconds =
+    end.offset - start.offset - Math.min(explainedChange.max, knownChange.max);
   const likelyDrift =
     end.precisionSeconds +
     LIKELY_DRIFT_RATIO * (end.phoneTime - start.phoneTime);
-  return seconds > Math.max(CLOCK_TOLERANCE_SECONDS, likelyDrift)
+  // A fast clock makes up for a part of an outage.
+  return seconds > Math.max(likelyDrift, CLOCK_TOLERANCE_SECONDS - likelyDrift)
     ? { cause: "flatBattery", seconds }
     : null;
 }
@@ -84,6 +97,24 @@ export function findHiddenJump(
   return followsMissingRecords && precedesJump
     ? { cause: "missingRecords", seconds: null }
     : null;
+}
+
+/** A history that was deleted and downloaded again can reach back past its span, to before an outage. */
+export function findEarlierOutage(
+  timeline: TimelineEntry[],
+  { start, entries }: ReadingSpan,
+  index: number,
+): Doubt | null {
+  const predatesSpan =
+    hasHole(entries.slice(0, index + 1)) &&
+    entries[index].first.sensorTime < start.sensorTime;
+  if (!predatesSpan) return null;
+  const seconds = max(timeline.slice(0, start.index), ({ reading }) =>
+    reading && !doOffsetsAgree(reading, start)
+      ? Math.abs(start.offset - getOffset(reading))
+      : null,
+  );
+  return seconds ? { cause: "flatBattery", seconds } : null;
 }
 
 /** Across a jump of unknown size, no second reading measures the drift of the clock that a run was logged by. */

@@ -13,7 +13,12 @@ import {
   isWithinToleranceAt,
 } from "./clockRules";
 
-const AMBIGUOUS_KINDS: ClockJump["kind"][] = ["gap", "shortStep", "oddStep"];
+const AMBIGUOUS_KINDS: ClockJump["kind"][] = [
+  "gap",
+  "shortStep",
+  "oddStep",
+  "reboot",
+];
 const NO_CHANGE: Bounds = { min: 0, max: 0 };
 
 /** One way to read the log: bounds on the change of offset before each timeline entry. */
@@ -36,7 +41,7 @@ export function sumBounds(explanation: Explanation): Bounds {
 }
 
 /** Takes the certain jumps as changes of offset, and of the others those for which `isChange` holds. */
-function buildExplanation(
+export function buildExplanation(
   entries: TimelineEntry[],
   isChange: (jump: ClockJump) => boolean,
 ): Explanation {
@@ -105,7 +110,13 @@ export function reconcileReadings(
   const candidates = listCandidates(entries, addsUp);
   const [certainOnly] = candidates;
   const explanations = candidates.filter(addsUp);
-  if (explanations.length > 0) {
+  // Near an end of the log, a new interval can imitate a change of almost any size.
+  const isProof = (explanation: Explanation) =>
+    entries.every(
+      ({ jump }, index) =>
+        jump?.kind !== "oddStep" || explanation[index] === NO_CHANGE,
+    );
+  if (explanations.some(isProof)) {
     const hasUnboundedJump = sumBounds(certainOnly).max === Infinity;
     return hasUnboundedJump
       ? {
@@ -116,8 +127,9 @@ export function reconcileReadings(
       : { result: "agree", explanations, unexplainedSeconds: 0 };
   }
   const closest =
-    least(candidates, (candidate) => Math.abs(getUnexplained(candidate))) ??
-    certainOnly;
+    least(candidates.filter(isProof), (candidate) =>
+      Math.abs(getUnexplained(candidate)),
+    ) ?? certainOnly;
   return {
     result: "contradict",
     explanations: [closest],

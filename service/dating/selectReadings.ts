@@ -1,4 +1,5 @@
 import { pairs } from "d3-array";
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { HOUR_SECONDS } from "@/constants/time";
 import type {
   TimelineEntry,
@@ -15,7 +16,7 @@ import {
   isWithinTolerance,
   isWithinToleranceAt,
 } from "./clockRules";
-import { reconcileReadings } from "./reconcileReadings";
+import { reconcileReadings, type Reconciliation } from "./reconcileReadings";
 
 /** A phone's clock is not wrong in the same way on this many visits. */
 export const CONFIRMING_VISIT_COUNT = 3;
@@ -76,8 +77,24 @@ function* groupReadings(timeline: TimelineEntry[]): Pausable<ReadingGroup[]> {
   return groups;
 }
 
+/** A phone is wrong by a zone or a date. A smaller lag may be an outage, undone by a setting too small to show. */
+function mayBeUndoneOutage(
+  { unexplainedSeconds: lagSeconds }: Reconciliation,
+  powerLoss: LogTraits["powerLoss"],
+): boolean {
+  return (
+    powerLoss === "clockStops" &&
+    lagSeconds > 0 &&
+    lagSeconds < HOUR_SECONDS - CLOCK_TOLERANCE_SECONDS
+  );
+}
+
 /** Drops each group that contradicts two neighbours which agree with each other: its phone was wrong. */
-function dropWrongGroups(timeline: TimelineEntry[], groups: ReadingGroup[]) {
+function dropWrongGroups(
+  timeline: TimelineEntry[],
+  groups: ReadingGroup[],
+  powerLoss: LogTraits["powerLoss"],
+) {
   const kept: ReadingGroup[] = [];
   for (const next of groups) {
     const [previous, suspect] = [kept.at(-2), kept.at(-1)];
@@ -86,6 +103,10 @@ function dropWrongGroups(timeline: TimelineEntry[], groups: ReadingGroup[]) {
       suspect &&
       !suspect.some(doClocksAgree) &&
       countVisits(suspect) <= countVisits(previous) + countVisits(next) &&
+      !mayBeUndoneOutage(
+        reconcileGroups(timeline, previous, suspect),
+        powerLoss,
+      ) &&
       !hasHole(
         timeline.slice(
           previous[previous.length - 1].index + 1,
@@ -116,7 +137,11 @@ export function* selectReadings(
   timeline: TimelineEntry[],
   powerLoss: LogTraits["powerLoss"],
 ): Pausable<TimelineReading[]> {
-  const groups = dropWrongGroups(timeline, yield* groupReadings(timeline));
+  const groups = dropWrongGroups(
+    timeline,
+    yield* groupReadings(timeline),
+    powerLoss,
+  );
   for (const [earlier, later] of pairs(groups)) {
     const { result, unexplainedSeconds } = reconcileGroups(
       timeline,

@@ -50,16 +50,18 @@ function selectRegularSteps(steps: ReturnType<typeof listSteps>) {
 }
 
 /** Returns a function that gives the usual step into a position, from the nearest regular step on each side. */
-export function createUsualStepLookup(stamps: Stamp[]) {
+export function createUsualStepLookup(stamps: Stamp[], declaredStep?: number) {
   const steps = listSteps(stamps).filter(({ seconds }) => seconds > 0);
   const regularSteps = selectRegularSteps(steps);
   const regularPositions = regularSteps.map(({ position }) => position);
   const oddPositions = steps.flatMap((step) =>
     step.isOdd ? step.position : [],
   );
-  const shortestStep = min(steps, ({ seconds }) =>
-    seconds <= MAX_STEP_SECONDS ? seconds : undefined,
-  );
+  const fallbackStep =
+    declaredStep ||
+    min(steps, ({ seconds }) =>
+      seconds <= MAX_STEP_SECONDS ? seconds : undefined,
+    );
 
   return (position: number): UsualStep => {
     const nearbyOddCount =
@@ -68,7 +70,7 @@ export function createUsualStepLookup(stamps: Stamp[]) {
     const index = bisectLeft(regularPositions, position);
     const after = regularSteps.at(index)?.seconds;
     const before =
-      index > 0 ? regularSteps[index - 1].seconds : (after ?? shortestStep);
+      index > 0 ? regularSteps[index - 1].seconds : (after ?? fallbackStep);
     if (nearbyOddCount >= IRREGULAR_STEP_COUNT)
       return { ...ANY_STEP, afterChange: ANY_STEP };
     if (before === undefined) return { min: 0, max: 0, afterChange: ANY_STEP };

@@ -3,6 +3,7 @@ import {
   computeDriftAllowance,
   doOffsetsAgree,
   getOffset,
+  isPrecise,
 } from "@/service/dating/clockRules";
 import type { ClockReading, SensorLog } from "@/types/history/log.types";
 import {
@@ -28,11 +29,12 @@ function findMinOffset({ earlier, later }: LogPair): number {
   const [stored, received] = [earlier, later].map(({ log }) =>
     log.segments.at(0),
   );
-  const isBounded =
-    isLogComplete(earlier.log) &&
-    later.log.readings.length === 1 &&
+  const isInOrder =
+    received?.isNew ||
     getLatestReading(later.log).phoneTime >=
       getLatestReading(earlier.log).phoneTime;
+  const isBounded =
+    isLogComplete(earlier.log) && later.log.readings.length === 1 && isInOrder;
   return isBounded && stored && received
     ? stored.firstPosition - received.firstPosition
     : -Infinity;
@@ -69,6 +71,11 @@ async function alignByReadingPair(
   });
   const counterOffset = findCounterOffset(pair);
   if (counterOffset === null) {
+    // Without ages or values the offset is a guess, which the deleted records would contradict once restored.
+    const lacksValues = [earlier, later].some(
+      ({ log }) => !log.segments.length,
+    );
+    if (lacksValues && !isPrecise(after)) return null;
     const ranked = sort(alignments, ({ offset }) =>
       Math.abs(offset - likeliest),
     );

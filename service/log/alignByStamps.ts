@@ -55,7 +55,7 @@ export async function alignByStamps(pair: LogPair): Promise<number | null> {
   for (const alignment of await listAlignments(pair)) {
     const overlap = await compareOverlap(pair, alignment);
     if (!overlap?.length) continue;
-    const support = rateAlignment(pair, alignment.offset, overlap);
+    const support = await rateAlignment(pair, alignment.offset, overlap);
     if (support !== SUPPORT.none)
       candidates.push({ ...alignment, support, recordCount: overlap.length });
   }

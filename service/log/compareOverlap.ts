@@ -24,11 +24,16 @@ export interface Alignment {
   position: number;
 }
 
+export interface OverlapRecord extends KnownRecord {
+  /** The later log's stamp minus the earlier's. Only stamps that a driver computes can differ. */
+  stampDifference: number;
+}
+
 /** Resolves to the records that both logs hold under an alignment, or to null when any two differ. */
 export async function compareOverlap(
   { earlier, later }: LogPair,
   { offset, position }: Alignment,
-): Promise<KnownRecord[] | null> {
+): Promise<OverlapRecord[] | null> {
   const reach = RECORD_PAGE_SIZE * computePositionStep(earlier.log);
   const window = { from: position - reach, to: position + reach };
   const laterRecords = await later.readRange(moveRange(window, -offset));
@@ -40,18 +45,19 @@ export async function compareOverlap(
   const stampTolerance = hasClock ? getStampTolerance(earlier.log) : Infinity;
   const from = laterRecords[0].position + offset;
 
-  const overlap: KnownRecord[] = [];
+  const overlap: OverlapRecord[] = [];
   for (const record of await earlier.readRange({ from, to: window.to })) {
     const other = laterByPosition.get(record.position);
     if (!other) continue;
     // A log that was just joined still holds some records twice.
     laterByPosition.delete(record.position);
-    if (Math.abs(other.sensorTime - record.sensorTime) > stampTolerance)
-      return null;
+    const stampDifference = other.sensorTime - record.sensorTime;
+    if (Math.abs(stampDifference) > stampTolerance) return null;
     if (!areValuesCompatible(record, other)) return null;
     // A value that one side lacks is no evidence.
     overlap.push({
       ...record,
+      stampDifference,
       temperature: other.temperature === null ? null : record.temperature,
       humidity: other.humidity === null ? null : record.humidity,
     });

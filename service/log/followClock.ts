@@ -1,6 +1,10 @@
 import { pairs, sort } from "d3-array";
 import { buildTimeline } from "@/service/dating/buildTimeline";
-import { getOffset, isCertainJump } from "@/service/dating/clockRules";
+import {
+  getOffset,
+  isCertainJump,
+  isClockSet,
+} from "@/service/dating/clockRules";
 import { listStamps } from "@/service/dating/outline";
 import { sumBounds } from "@/service/dating/reconcileReadings";
 import type { Stamp } from "@/types/history/dating.types";
@@ -32,8 +36,10 @@ function followClock(log: SensorLog, { position, sensorTime }: LogPoint) {
   if (isLandmark) stamps.unshift({ position, sensorTime, follows: "hole" });
   const jumps = computeAtOnce(buildTimeline(stamps, [reading], log.traits))
     .timeline.filter(({ first }) => first.position > position)
-    .flatMap(({ jump }) => jump ?? [])
-    .filter(({ kind }) => kind !== "newInterval" && kind !== "oddStep");
+    .flatMap(({ jump, first }) =>
+      jump ? { ...jump, position: first.position } : [],
+    )
+    .filter(({ kind }) => !["newInterval", "oddStep", "reboot"].includes(kind));
   return { reading, jumps };
 }
 
@@ -42,24 +48,29 @@ export function boundOffset(log: SensorLog, record: LogPoint) {
   const { reading, jumps } = followClock(log, record);
   if (!reading || jumps.some(({ kind }) => kind === "restart")) return null;
   const offset = getOffset(reading);
-  const change = sumBounds(jumps);
+  // A clock that still counts from zero has not been set forward, however long its steps.
+  const change = sumBounds(
+    jumps.filter(({ max }) => max >= 0 || isClockSet(reading.sensorTime)),
+  );
   return { reading, min: offset - change.max, max: offset - change.min };
 }
 
-export function hasBackwardStepBefore(
-  log: SensorLog,
-  position: number,
-): boolean {
-  return pairs(listDistinctStamps(log.segments)).some(
-    ([previous, next]) =>
-      next.position <= position && next.sensorTime <= previous.sensorTime,
+/** Lists by how many seconds the stamps go back, at each such step up to a record. */
+export function listBackwardSteps(log: SensorLog, record: LogPoint): number[] {
+  const stamps = listDistinctStamps(log.segments).filter(
+    ({ position }) => position <= record.position,
+  );
+  return pairs(stamps, (a, b) => a.sensorTime - b.sensorTime).filter(
+    (seconds) => seconds >= 0,
   );
 }
 
-export function doesClockGoBackAfter(
+/** Counts the positions from a record to where the clock goes back. Infinity if it does not before the next reading. */
+export function countStepsToBackwardJump(
   log: SensorLog,
   record: LogPoint,
-): boolean {
+): number {
   const { jumps } = followClock(log, record);
-  return jumps.some((jump) => isCertainJump(jump) && jump.max >= 0);
+  const backward = jumps.find((jump) => isCertainJump(jump) && jump.max >= 0);
+  return Math.ceil(backward?.position ?? Infinity) - record.position;
 }

@@ -1,15 +1,21 @@
 import { pairs } from "d3-array";
 import { doOffsetsAgree, isClockSet } from "@/service/dating/clockRules";
+import type { LogPoint } from "@/types/history/log.types";
 import {
   computeCountChange,
   computeCounterOffset,
   countEvidenceBits,
   type LogPair,
+  type OverlapRecord,
 } from "./compareOverlap";
-import { doesClockGoBackAfter } from "./followClock";
-import type { KnownRecord } from "./LogReader";
+import { countStepsToBackwardJump, listBackwardSteps } from "./followClock";
+import type { KnownRecord, LogReader } from "./LogReader";
 import { computeMeanStep } from "./logSpacing";
-import { getLatestReading, isLogComplete } from "./receivedRanges";
+import {
+  getLatestReading,
+  isJustDownloaded,
+  isLogComplete,
+} from "./receivedRanges";
 import {
   hasRestartedSince,
   isSameClockRun,
@@ -23,11 +29,30 @@ const MIN_EVIDENCE_BITS = 7;
 
 export const SUPPORT = { none: 0, plausible: 1, distinctive: 2, expected: 3 };
 
+interface Overlap {
+  offset: number;
+  first: MatchedRecord;
+  last: MatchedRecord;
+  /** True when one of the histories was deleted. */
+  lacksValues: boolean;
+  /** False when the offset puts the later reading first, and the phones' clocks give no reason for that. */
+  isInOrder: boolean;
+}
+
 function hasUnevenSteps(overlap: KnownRecord[]): boolean {
   const steps = pairs(overlap).flatMap(([a, b]) =>
     b.position === a.position + 1 ? b.sensorTime - a.sensorTime : [],
   );
   return new Set(steps).size > 1;
+}
+
+/** A log of evenly spaced sections shrinks without being erased, when it drops its oldest section. */
+async function beginsSection(
+  log: LogReader,
+  { position, sensorTime }: LogPoint,
+) {
+  const records = await log.readRange({ from: position - 2, to: position + 2 });
+  return isClockSet(sensorTime) && hasUnevenSteps(records.slice(0, 3));
 }
 
 /** An index stays the same both when nothing was logged and when the log is full. */
@@ -51,57 +76,82 @@ function matchesElapsedTime(pair: LogPair, offset: number): boolean {
   return doOffsetsAgree(before, after) && Math.abs(count - expectedCount) <= 1;
 }
 
-/** Rates the evidence that an overlap is the same records, and no repetition of their stamps and values. */
-export function rateAlignment(
+/** Rates an overlap whose stamps and values could be a repetition. */
+async function rateFlatOverlap(
   pair: LogPair,
-  offset: number,
-  overlap: KnownRecord[],
+  { offset, first, last, lacksValues, isInOrder }: Overlap,
+  isExpected: boolean,
 ) {
   const { earlier, later } = pair;
   const before = getLatestReading(earlier.log);
   const after = getLatestReading(later.log);
-  const isInOrder =
-    after.position + offset >= before.position ||
-    after.phoneTime < before.phoneTime;
-  // Only a wrong phone clock can have put two readings in the wrong order.
-  if (!isInOrder && doOffsetsAgree(before, after)) return SUPPORT.none;
+  const isComplete = isLogComplete(later.log);
+  const lacksKnownJump =
+    isInOrder &&
+    isComplete &&
+    countStepsToBackwardJump(earlier.log, last.inEarlier) <
+      countStepsToBackwardJump(later.log, last.inLater);
 
-  const matchRecord = (point: KnownRecord): MatchedRecord => ({
-    inEarlier: point,
-    inLater: { ...point, position: point.position - offset },
-  });
-  const record = matchRecord(overlap[overlap.length - 1]);
-  const { inEarlier, inLater } = record;
-  const isExpected =
-    matchesNumbering(pair, offset) || matchesElapsedTime(pair, offset);
-  const isDistinctive =
-    isSameClockRun(pair, record) ||
-    hasUnevenSteps(overlap) ||
-    countEvidenceBits(overlap) >= MIN_EVIDENCE_BITS;
-  if (isDistinctive) return isExpected ? SUPPORT.expected : SUPPORT.distinctive;
-
-  const countsFromZero = !isClockSet(inEarlier.sensorTime);
+  const countsFromZero = !isClockSet(last.inEarlier.sensorTime);
   // Every count from zero matches the landmarks of a deleted one.
-  const lacksValues = overlap.every(({ temperature }) => temperature === null);
-  const firstRecord = matchRecord(overlap[0]);
   const mayBeNewCount =
-    lacksValues || !isInOrder || hasRestartedSince(pair, firstRecord);
+    lacksValues ||
+    !isInOrder ||
+    lacksKnownJump ||
+    hasRestartedSince(pair, first);
   if (countsFromZero && mayBeNewCount) return SUPPORT.none;
   const hadTimeToRepeat =
-    inEarlier.sensorTime - overlap[0].sensorTime <
+    last.inEarlier.sensorTime - first.inEarlier.sensorTime <
     Math.abs(after.phoneTime - before.phoneTime);
-  if (hadTimeToRepeat && wasErased(pair, offset)) return SUPPORT.none;
+  const mayRepeat = hadTimeToRepeat && wasErased(pair, offset);
+  if (mayRepeat && !(await beginsSection(earlier, first.inEarlier)))
+    return SUPPORT.none;
   if (isExpected) return SUPPORT.expected;
 
   // Stamps alone prove nothing, unless a restart that the app caused explains the new offset.
   if (lacksValues && !before.precedesRestart) return SUPPORT.none;
   // The records that are still to come may show a jump.
-  if (!isLogComplete(later.log)) return SUPPORT.none;
-  const lacksKnownJump =
-    isInOrder &&
-    doesClockGoBackAfter(earlier.log, inEarlier) &&
-    !doesClockGoBackAfter(later.log, inLater);
+  if (!isComplete) return SUPPORT.none;
   const isRepetition =
-    lacksKnownJump || (!countsFromZero && wasVisiblySetBack(pair, record));
+    lacksKnownJump || (!countsFromZero && wasVisiblySetBack(pair, last));
   return isRepetition ? SUPPORT.none : SUPPORT.plausible;
+}
+
+/** Rates the evidence that an overlap is the same records, and no repetition of their stamps and values. */
+export async function rateAlignment(
+  pair: LogPair,
+  offset: number,
+  records: OverlapRecord[],
+) {
+  const { earlier, later } = pair;
+  const before = getLatestReading(earlier.log);
+  const after = getLatestReading(later.log);
+  const hasGrown = after.position + offset >= before.position;
+  const isInOrder = hasGrown || after.phoneTime < before.phoneTime;
+  // Only a wrong clock on one of two phones can have put two readings in the wrong order.
+  if (!hasGrown && isJustDownloaded(later.log)) return SUPPORT.none;
+  if (!isInOrder && doOffsetsAgree(before, after)) return SUPPORT.none;
+
+  const [first, last] = [records[0], records[records.length - 1]].map(
+    (record) => ({
+      inEarlier: record,
+      inLater: { ...record, position: record.position - offset },
+    }),
+  );
+  const lacksValues = records.every(({ temperature }) => temperature === null);
+  const mayRepeatLandmarks =
+    lacksValues && listBackwardSteps(later.log, last.inLater).length > 0;
+  const isExpected =
+    matchesNumbering(pair, offset) ||
+    (!mayRepeatLandmarks && matchesElapsedTime(pair, offset));
+  const haveSameSteps = records.every(
+    ({ stampDifference }) => stampDifference === records[0].stampDifference,
+  );
+  const isDistinctive =
+    isSameClockRun(pair, last) ||
+    (haveSameSteps && hasUnevenSteps(records)) ||
+    countEvidenceBits(records) >= MIN_EVIDENCE_BITS;
+  if (isDistinctive) return isExpected ? SUPPORT.expected : SUPPORT.distinctive;
+  const overlap = { offset, first, last, lacksValues, isInOrder };
+  return rateFlatOverlap(pair, overlap, isExpected);
 }

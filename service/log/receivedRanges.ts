@@ -68,6 +68,11 @@ export function isLogComplete(log: SensorLog): boolean {
   return findMissingRanges(log, getLatestReading(log).position).length === 0;
 }
 
+/** True for the log of a download that is finishing, which no stored reading can be later than. */
+export function isJustDownloaded(log: SensorLog): boolean {
+  return log.segments.some(({ isNew }) => isNew) && isLogComplete(log);
+}
+
 /** Copies of unnumbered records do not count. */
 export function countLogRecords(logs: SensorLog[]): number {
   return sum(

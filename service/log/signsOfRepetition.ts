@@ -8,7 +8,7 @@ import {
 } from "@/service/dating/clockRules";
 import type { LogPoint, SensorLog } from "@/types/history/log.types";
 import { computeCounterOffset, type LogPair } from "./compareOverlap";
-import { boundOffset, hasBackwardStepBefore } from "./followClock";
+import { boundOffset, listBackwardSteps } from "./followClock";
 import { computeMeanStep } from "./logSpacing";
 import { getLatestReading } from "./receivedRanges";
 
@@ -103,11 +103,17 @@ export function wasVisiblySetBack(pair: LogPair, record: MatchedRecord) {
   const isWholeSteps = max - min < step && Math.ceil(min / step) * step <= max;
   const before = getLatestReading(earlier.log);
   const offset = record.inEarlier.position - record.inLater.position;
+  const backwardSteps = listBackwardSteps(later.log, record.inLater);
+  const equalsNewStep =
+    listBackwardSteps(earlier.log, record.inEarlier).length === 0 &&
+    backwardSteps.some(
+      (seconds) => computeExcess(seconds + step, difference) === 0,
+    );
   const goesBack =
-    hasBackwardStepBefore(later.log, record.inLater.position) ||
+    backwardSteps.length > 0 ||
     later.log.readings.some(
       ({ sequence, position }) =>
         sequence > before.sequence && position + offset < before.position,
     );
-  return min > 0 && isWholeSteps && goesBack;
+  return min > 0 && (equalsNewStep || (isWholeSteps && goesBack));
 }

@@ -24,6 +24,8 @@ export interface ClockJump extends Bounds {
     | "gap"
     | "shortStep"
     | "oddStep"
+    // The app restarted the sensor, which may have cost a stopping clock up to one interval.
+    | "reboot"
     // No change shows, but one could hide here: at a new interval, or among a known or unknown number of missing records.
     | "newInterval"
     | "missing"
