@@ -19,32 +19,32 @@ export const selectPlacesBySensor = createSelector(
   (places) => new Map(places.map((place) => [place.sensorId, place])),
 );
 
-/** Maps each place id to a name that no other place has. */
-export const selectPlaceLabels = createSelector(
-  selectPlaces,
-  selectStoredSensors,
-  labelPlaces,
-);
-
-/** Maps each stored sensor's id to a name that no other has. */
-export const selectSensorLabels = createSelector(
-  selectStoredSensors,
-  (sensors) =>
-    new Map([...labelSensors(sensors)].map(([{ id }, label]) => [id, label])),
-);
-
 /** The names that logbook entries refer to. The result keeps its identity while downloads change only figures. */
 export const selectLogbookNames = createSelector(
   [selectPlaces, selectStoredSensors],
   shareStructure((places: Place[], sensors: StoredSensor[]) => ({
-    places: places.map(({ id, name, site, isStandby }) => ({
+    places: places.map(({ id, name, site, isStandby, sensorId }) => ({
       id,
       name,
       site,
       isStandby,
+      sensorId,
     })),
     sensors: sensors.map(({ id, name, deviceId }) => ({ id, name, deviceId })),
   })),
+);
+
+/** Maps each place id to a name that no other place has. */
+export const selectPlaceLabels = createSelector(
+  selectLogbookNames,
+  ({ places, sensors }) => labelPlaces(places, sensors),
+);
+
+/** Maps each stored sensor's id to a name that no other has. */
+export const selectSensorLabels = createSelector(
+  selectLogbookNames,
+  ({ sensors }) =>
+    new Map([...labelSensors(sensors)].map(([{ id }, label]) => [id, label])),
 );
 
 /** The places that Saved Data lists, in order of name. */

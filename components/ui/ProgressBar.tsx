@@ -7,6 +7,7 @@ import { AppText } from "./AppText";
 import { Column, Row } from "./Stack";
 
 const ANNOUNCEMENT_STEP_PERCENT = 25;
+const HAS_NATIVE_DRIVER = Platform.OS !== "web";
 
 interface ProgressBarProps {
   label: string;
@@ -44,7 +45,9 @@ export function ProgressBar({ label, fraction }: ProgressBarProps) {
         <Bar
           // Without a remount, the sliding segment lingers once the total is known.
           key={fraction === null ? "indeterminate" : "determinate"}
-          useNativeDriver={Platform.OS !== "web"}
+          useNativeDriver={HAS_NATIVE_DRIVER}
+          // Without the driver, each frame would render on the thread that does the work.
+          animated={HAS_NATIVE_DRIVER}
           progress={fraction ?? 0}
           indeterminate={fraction === null}
           width={null}

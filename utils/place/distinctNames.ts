@@ -2,6 +2,8 @@ import { group } from "d3-array";
 import type { Place } from "@/types/place/place.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 
+type NamedPlace = Pick<Place, "id" | "name" | "site" | "sensorId">;
+
 /** Returns the last four digits of a Bluetooth id, with its channel if it has one. */
 function abbreviateDeviceId(deviceId: string): string {
   return deviceId.replace(/[:-]/g, "").replace(/^[^#]*([^#]{4})/, "$1");
@@ -42,8 +44,11 @@ export function labelSensors<Sensor extends { name: string; deviceId: string }>(
 }
 
 /** Maps each place id to a name that no other place has. */
-export function labelPlaces(places: Place[], sensors: StoredSensor[]) {
-  const findDeviceId = ({ sensorId }: Place) =>
+export function labelPlaces(
+  places: NamedPlace[],
+  sensors: Pick<StoredSensor, "id" | "deviceId">[],
+) {
+  const findDeviceId = ({ sensorId }: NamedPlace) =>
     sensors.find(({ id }) => id === sensorId)?.deviceId ?? "";
   const labels = labelItems(places, [
     ({ site }) => site,
