@@ -15,37 +15,20 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useDamageAlert } from "@/hooks/common/useDamageAlert";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
+import { useModulePreload } from "@/hooks/common/useModulePreload";
 import { useDoubtToast } from "@/hooks/history/useDoubtToast";
 import type { RootState } from "@/store/appStore";
 import { selectPlace } from "@/store/placeSelectors";
 import { selectDisplayName, selectNearbySensor } from "@/store/selectors";
 import type { RootStackParams } from "@/types/common/navigation.types";
 import type { SalvageReport } from "@/types/common/recovery.types";
-import { AddSensorsScreen } from "./add-sensors/AddSensorsScreen";
-import { AdvertisingSettingsScreen } from "./advertising-settings/AdvertisingSettingsScreen";
-import { AlarmSettingsScreen } from "./alarm-settings/AlarmSettingsScreen";
-import { BulkLimitsScreen } from "./bulk-limits/BulkLimitsScreen";
-import { ChartScreen } from "./chart/ChartScreen";
-import { CompareScreen } from "./compare/CompareScreen";
-import { DeviceDetailsScreen } from "./device-details/DeviceDetailsScreen";
-import { ExcursionsScreen } from "./excursions/ExcursionsScreen";
-import { ExportScreen } from "./export/ExportScreen";
-import { ImportScreen } from "./import/ImportScreen";
 import { guardRouter } from "./navigationGuard";
 import { buildHeaderOptions, buildNavigationTheme } from "./navigationTheme";
 import { PauseWhileCovered } from "./PauseWhileCovered";
-import { PlaceScreen } from "./place/PlaceScreen";
-import { PlaceChangeScreen } from "./place-change/PlaceChangeScreen";
-import { PlaceLimitsScreen } from "./place-limits/PlaceLimitsScreen";
-import { DamageScreen } from "./recovery/DamageScreen";
-import { SalvageReportScreen } from "./recovery/SalvageReportScreen";
 import { RoundHeaderActions } from "./round/RoundHeaderActions";
-import { RoundScreen } from "./round/RoundScreen";
-import { SavedDataScreen } from "./saved-data/SavedDataScreen";
+import { FREQUENT_SCREEN_LOADERS, SCREEN_LOADERS } from "./screenLoaders";
 import { HeaderActions } from "./sensor-list/HeaderActions";
 import { SensorListScreen } from "./sensor-list/SensorListScreen";
-import { SetAsideScreen } from "./set-aside/SetAsideScreen";
-import { SettingsScreen } from "./settings/SettingsScreen";
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -74,6 +57,7 @@ export function RootNavigator({
     [backgroundErrors],
   );
   const navigationRef = useNavigationContainerRef<RootStackParams>();
+  useModulePreload(FREQUENT_SCREEN_LOADERS);
   useDoubtToast();
   useDamageAlert(() => navigationRef.navigate("Damage"));
 
@@ -112,24 +96,24 @@ export function RootNavigator({
         />
         <Stack.Screen
           name="DeviceDetails"
-          component={DeviceDetailsScreen}
+          getComponent={SCREEN_LOADERS.DeviceDetails}
           options={({ route }) => ({
             title: findSensorName(route.params.deviceId) ?? t("details.title"),
           })}
         />
         <Stack.Screen
           name="AlarmSettings"
-          component={AlarmSettingsScreen}
+          getComponent={SCREEN_LOADERS.AlarmSettings}
           options={{ title: t("limits.title") }}
         />
         <Stack.Screen
           name="AdvertisingSettings"
-          component={AdvertisingSettingsScreen}
+          getComponent={SCREEN_LOADERS.AdvertisingSettings}
           options={{ title: t("radio.title") }}
         />
         <Stack.Screen
           name="Chart"
-          component={ChartScreen}
+          getComponent={SCREEN_LOADERS.Chart}
           options={({ route }) => ({
             ...CHART_OPTIONS,
             title:
@@ -139,54 +123,54 @@ export function RootNavigator({
         />
         <Stack.Screen
           name="Compare"
-          component={CompareScreen}
+          getComponent={SCREEN_LOADERS.Compare}
           options={{ ...CHART_OPTIONS, title: t("compare.title") }}
         />
         <Stack.Screen
           name="Excursions"
-          component={ExcursionsScreen}
+          getComponent={SCREEN_LOADERS.Excursions}
           options={{ title: t("excursions.screenTitle") }}
         />
         <Stack.Screen
           name="Export"
-          component={ExportScreen}
+          getComponent={SCREEN_LOADERS.Export}
           options={{ title: t("export.title") }}
         />
         <Stack.Screen
           name="SavedData"
-          component={SavedDataScreen}
+          getComponent={SCREEN_LOADERS.SavedData}
           options={{ title: t("saved.title") }}
         />
         <Stack.Screen
           name="Import"
-          component={ImportScreen}
+          getComponent={SCREEN_LOADERS.Import}
           options={{ title: t("fileImport.title") }}
         />
         <Stack.Screen
           name="Place"
-          component={PlaceScreen}
+          getComponent={SCREEN_LOADERS.Place}
           options={{ title: t("place.title") }}
         />
         <Stack.Screen
           name="PlaceLimits"
-          component={PlaceLimitsScreen}
+          getComponent={SCREEN_LOADERS.PlaceLimits}
           options={{ title: t("place.limits") }}
         />
         <Stack.Screen
           name="PlaceChange"
-          component={PlaceChangeScreen}
+          getComponent={SCREEN_LOADERS.PlaceChange}
           options={({ route }) => ({
             title: t(`placeChange.title.${route.params.kind}`),
           })}
         />
         <Stack.Screen
           name="SetAside"
-          component={SetAsideScreen}
+          getComponent={SCREEN_LOADERS.SetAside}
           options={{ title: t("setAside.title") }}
         />
         <Stack.Screen
           name="Round"
-          component={RoundScreen}
+          getComponent={SCREEN_LOADERS.Round}
           options={{
             title: t("round.title"),
             headerRight: () => (
@@ -198,22 +182,25 @@ export function RootNavigator({
         />
         <Stack.Screen
           name="AddSensors"
-          component={AddSensorsScreen}
+          getComponent={SCREEN_LOADERS.AddSensors}
           options={{ title: t("addSensors.title") }}
         />
         <Stack.Screen
           name="BulkLimits"
-          component={BulkLimitsScreen}
+          getComponent={SCREEN_LOADERS.BulkLimits}
           options={{ title: t("bulkLimits.title") }}
         />
         <Stack.Screen
           name="Settings"
-          component={SettingsScreen}
+          getComponent={SCREEN_LOADERS.Settings}
           options={{ title: t("settings.title") }}
         />
         <Stack.Group screenOptions={{ title: t("recovery.title") }}>
-          <Stack.Screen name="Damage" component={DamageScreen} />
-          <Stack.Screen name="SalvageReport" component={SalvageReportScreen} />
+          <Stack.Screen name="Damage" getComponent={SCREEN_LOADERS.Damage} />
+          <Stack.Screen
+            name="SalvageReport"
+            getComponent={SCREEN_LOADERS.SalvageReport}
+          />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
