@@ -33,16 +33,25 @@ export async function writeStaleSpans(
   );
 }
 
-/** Has the place published at the end of the transaction, and its derived rows in `changedSpans` refreshed. */
+/** Has the places published at the end of the transaction. */
+export async function markPlacesChanged(
+  sql: SqlConnection,
+  placeIds: PlaceId[],
+): Promise<void> {
+  await sql.runStatement(
+    `INSERT INTO place_overview (place_id) SELECT DISTINCT value FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET is_unpublished = 1`,
+    [JSON.stringify(placeIds)],
+  );
+}
+
+/** Also has the place's derived rows in `changedSpans` refreshed. */
 export async function markPlaceChanged(
   sql: SqlConnection,
   placeId: PlaceId,
   changedSpans: TimeSpan[] = [],
 ): Promise<void> {
-  await sql.runStatement(
-    "INSERT INTO place_overview (place_id) VALUES (?) ON CONFLICT DO UPDATE SET is_unpublished = 1",
-    [placeId],
-  );
+  await markPlacesChanged(sql, [placeId]);
   if (changedSpans.length === 0) return;
   // The duration of a source's last reading depends on the next source's first.
   const staleSpans = changedSpans.map((span) =>
@@ -71,15 +80,4 @@ export async function readAllPlaceFigures(
     "SELECT place_id AS id, figures FROM place_overview WHERE figures IS NOT NULL",
   );
   return new Map(rows.map(({ id, figures }) => [id, JSON.parse(figures)]));
-}
-
-export async function writePlaceFigures(
-  sql: SqlConnection,
-  placeId: PlaceId,
-  figures: PlaceFigures,
-): Promise<void> {
-  await sql.runStatement(
-    "UPDATE place_overview SET figures = ? WHERE place_id = ?",
-    [JSON.stringify(figures), placeId],
-  );
 }
