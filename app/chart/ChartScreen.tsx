@@ -38,7 +38,7 @@ function PlaceChart({ place, focusSpan }: PlaceChartProps) {
   useContinuousScan(keepsSpotReadings);
 
   return (
-    <ScrollScreen scrollRef={scrollRef}>
+    <ScrollScreen scrollRef={scrollRef} avoidsKeyboard={false}>
       <ScreenTitle title={place.name} />
       {keepsSpotReadings && <ScanNotice />}
       {showsDownload && (

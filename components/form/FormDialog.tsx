@@ -3,8 +3,9 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from "react-hook-form";
-import { Dialog } from "@/components/common/Dialog";
+import { ControlledDialog } from "@/components/common/ControlledDialog";
 import type { DialogContent } from "@/components/common/DialogCard";
+import { useAction } from "@/hooks/common/useAction";
 
 interface FormDialogProps<Values extends FieldValues, Output> extends Omit<
   DialogContent,
@@ -24,14 +25,17 @@ export function FormDialog<Values extends FieldValues, Output>({
   ...content
 }: FormDialogProps<Values, Output>) {
   const { isDirty } = useFormState({ control });
+  const { runAction, isPending, error } = useAction(async (values: Output) => {
+    await onSubmit(values);
+    onClose();
+  });
   return (
-    <Dialog
+    <ControlledDialog
       {...content}
       hasUnsavedChanges={isDirty}
-      onConfirm={handleSubmit(async (values) => {
-        await onSubmit(values);
-        onClose();
-      })}
+      isPending={isPending}
+      error={error}
+      onConfirm={() => void handleSubmit(runAction)()}
       onCancel={onClose}
     />
   );

@@ -1,6 +1,7 @@
 // eslint-disable-next-line import/order -- The counter must be installed before the renderer loads.
 import { recordCommits } from "@/tests/support/renderCounter";
 import { fireEvent, screen } from "@testing-library/react-native";
+import * as viewReader from "@/service/placeHistory/historyView";
 import * as placeDescriber from "@/service/places/describePlace";
 import * as verdictReader from "@/service/verdict/readVerdict";
 import { buildLog } from "@/tests/support/logs";
@@ -53,6 +54,18 @@ test("another range's verdict is not shown while the new one is read", async () 
   ]);
 });
 
+test("a preset range is drawn without waiting for the database", async () => {
+  const getSummary = () =>
+    screen.getByRole("img", { name: /^Temperature/ }).props["aria-label"];
+  await openChart();
+  const summaryBefore = getSummary();
+  jest
+    .spyOn(viewReader, "readHistoryView")
+    .mockReturnValue(new Promise(() => undefined));
+  await pressControl("radio", "24 h");
+  expect(getSummary()).not.toBe(summaryBefore);
+});
+
 test("progress replaces the verdict while the excursions are worked out", async () => {
   const { describePlace } = placeDescriber;
   jest.spyOn(placeDescriber, "describePlace").mockImplementation((...args) => {
@@ -87,6 +100,8 @@ describe("a chart under the excursion list", () => {
     await noteFirstExcursion();
     fireEvent.press(screen.getAllByText(/^Above/)[0]);
     await advanceTimers(500);
+    // `act` holds back the deferred render that starts the verdict's query.
+    await screen.findByText("Out of range");
     expect(
       ["Verdict", "Door closed"].filter((text) => screen.queryByText(text)),
     ).toEqual(["Verdict", "Door closed"]);

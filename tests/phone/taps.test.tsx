@@ -12,15 +12,8 @@ import {
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
 const MAX_COMMIT_COUNT = 3;
-/** These miss that aim. Most publish several writes, one after another. */
-const HIGHER_COMMIT_COUNTS = {
-  "Open a chart": 4,
-  "Save a note": 4,
-  "Add a sensor": 8,
-  "Start a round": 4,
-  "Preview a change": 4,
-  "Save a change": 4,
-};
+/** The round reads its first sensor within the counted time, and shows each step. */
+const HIGHER_COMMIT_COUNTS = { "Start a round": 4 };
 
 const countsByTap = {};
 
