@@ -154,20 +154,6 @@ export function readChecks(
   );
 }
 
-/** Finds the latest check that is not withdrawn and at which the place was read. */
-export async function findLastCheck(
-  sql: SqlConnection,
-  { id, withdrawnIds }: PlaceState,
-) {
-  const checks = await queryEntries<"check">(
-    sql,
-    `type = 'check' AND place_id = ? AND id NOT IN (SELECT value FROM json_each(?))
-     AND content ->> 'figures' IS NOT NULL ORDER BY sequence DESC, id DESC LIMIT 1`,
-    [id, JSON.stringify(withdrawnIds)],
-  );
-  return checks.at(0);
-}
-
 /** Reads all entries of a sensor's home and standby places. */
 export function readOwnPlaceEntries(sql: SqlConnection, sensorId: number) {
   return queryEntries(sql, "place_id GLOB ?", [`sensor:${sensorId}:*`]);

@@ -11,7 +11,10 @@ import {
   advanceLogbookRevision,
 } from "@/service/database/logbookRevision";
 import { readNotedDays } from "@/service/database/notedSpan.queries";
-import { markPlaceChanged } from "@/service/database/placeOverview.queries";
+import {
+  markPlaceChanged,
+  markPlacesChanged,
+} from "@/service/database/placeOverview.queries";
 import type {
   EntryDraft,
   LogbookEntry,
@@ -75,8 +78,10 @@ export async function mergeEntries(
   sql: SqlConnection,
   entries: LogbookEntry[],
 ): Promise<number> {
-  for (const placeId of new Set(entries.map((entry) => entry.placeId)))
-    await markPlaceChanged(sql, placeId);
+  await markPlacesChanged(
+    sql,
+    entries.map((entry) => entry.placeId),
+  );
   const affectsState = entries.some(
     ({ type }) => type !== "note" && type !== "check",
   );

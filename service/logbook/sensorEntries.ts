@@ -9,7 +9,10 @@ import {
   reassignPlaceTargets,
   reassignSensorTargets,
 } from "@/service/database/noteTarget.queries";
-import { markPlaceChanged } from "@/service/database/placeOverview.queries";
+import {
+  markPlaceChanged,
+  markPlacesChanged,
+} from "@/service/database/placeOverview.queries";
 import { readSensorIds } from "@/service/database/sensor.queries";
 import { createSingleStep } from "@/service/jobs/createSingleStep";
 import type { SensorScope } from "@/types/backup/section.types";
@@ -52,8 +55,10 @@ async function deleteWithWithdrawals(
   await changeEntries(sql, () =>
     deleteEntries(sql, [...entries, ...withdrawals]),
   );
-  for (const placeId of new Set(entries.map((entry) => entry.placeId)))
-    await markPlaceChanged(sql, placeId);
+  await markPlacesChanged(
+    sql,
+    entries.map((entry) => entry.placeId),
+  );
 }
 
 /** Makes the entries of `sourceId`, and its own places, those of `targetId`. */
