@@ -51,7 +51,7 @@ export const selectSensorLabels = createSelector(
 export const selectSavedPlaces = createSelector(
   selectPlaces,
   selectStoredSensors,
-  (places, sensors) => {
+  shareStructure((places: Place[], sensors: StoredSensor[]) => {
     const sensorsById = new Map<number | null, StoredSensor>(
       sensors.map((sensor) => [sensor.id, sensor]),
     );
@@ -60,7 +60,7 @@ export const selectSavedPlaces = createSelector(
         isSavedPlace(place, sensorsById.get(place.sensorId)),
       ),
     );
-  },
+  }),
 );
 
 export const selectSavedSites = createSelector(selectSavedPlaces, listSites);
