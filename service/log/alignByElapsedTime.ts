@@ -1,4 +1,4 @@
-import { min, sort } from "d3-array";
+import { min, range, sort } from "d3-array";
 import {
   computeDriftAllowance,
   doOffsetsAgree,
@@ -12,7 +12,7 @@ import {
   listAlignments,
   selectOffset,
 } from "./clocklessAlignments";
-import type { LogPair } from "./compareOverlap";
+import type { Alignment, LogPair } from "./compareOverlap";
 import { movePoint } from "./logPoints";
 import { computeMeanStep } from "./logSpacing";
 import { getLatestReading, isLogComplete } from "./receivedRanges";
@@ -38,6 +38,32 @@ function findMinOffset({ earlier, later }: LogPair): number {
   return isBounded && stored && received
     ? stored.firstPosition - received.firstPosition
     : -Infinity;
+}
+
+/** Lists each number of records that a log without ages can have gained between two readings. */
+function listPhaseAlignments(
+  { earlier, later }: LogPair,
+  before: ClockReading,
+  after: ClockReading,
+  allowance: number,
+): Alignment[] {
+  const [earlierEnd, laterEnd] = [earlier, later].map(
+    ({ log }) => log.segments.at(-1)?.lastPosition,
+  );
+  // Without values the offset is a guess, which deleted records would contradict once restored.
+  if (earlierEnd === undefined || laterEnd === undefined) return [];
+  const step = after.precisionSeconds;
+  const elapsedSeconds = after.phoneTime - before.phoneTime;
+  return range(
+    Math.ceil((elapsedSeconds - allowance) / step),
+    Math.floor((elapsedSeconds + allowance) / step) + 1,
+  )
+    .filter((count) => (after.id < before.id ? count <= 0 : count >= 0))
+    .map((count) => before.position - after.position + count * step)
+    .map((offset) => ({
+      offset,
+      position: Math.min(earlierEnd, laterEnd + offset),
+    }));
 }
 
 /** Aligns two logs where two of their readings put them. Among flat values, it invents no record. */
@@ -71,13 +97,11 @@ async function alignByReadingPair(
   });
   const counterOffset = findCounterOffset(pair);
   if (counterOffset === null) {
-    // Without ages or values the offset is a guess, which the deleted records would contradict once restored.
-    const lacksValues = [earlier, later].some(
-      ({ log }) => !log.segments.length,
-    );
-    if (lacksValues && !isPrecise(after)) return null;
-    const ranked = sort(alignments, ({ offset }) =>
-      Math.abs(offset - likeliest),
+    const ranked = sort(
+      isPrecise(after)
+        ? alignments
+        : listPhaseAlignments(pair, before, after, allowance),
+      ({ offset }) => Math.abs(offset - likeliest),
     );
     return selectOffset(pair, ranked, lacksNewestRecords(later.log));
   }

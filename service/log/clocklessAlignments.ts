@@ -64,13 +64,13 @@ export async function selectOffset(
   alignments: Alignment[],
   awaitsRecords: boolean,
 ): Promise<number | null> {
-  const offsets: number[] = [];
+  const offsets = new Set<number | null>();
   for (const alignment of alignments) {
     const overlap = await compareOverlap(pair, alignment);
-    if (!overlap?.length) continue;
-    offsets.push(alignment.offset);
-    if (!awaitsRecords || overlap.length >= FULL_OVERLAP_COUNT)
-      return offsets[0];
+    if (!overlap) continue;
+    const minCount = awaitsRecords ? FULL_OVERLAP_COUNT : 1;
+    if (overlap.length >= minCount) return alignment.offset;
+    offsets.add(overlap.length > 0 ? alignment.offset : null);
   }
-  return new Set(offsets).size === 1 ? offsets[0] : null;
+  return offsets.size === 1 ? [...offsets][0] : null;
 }

@@ -1,7 +1,7 @@
 import { bisectRight, sort } from "d3-array";
 import { readReadingPositions } from "@/service/database/clockReading.queries";
 import { readSegmentsInRange } from "@/service/database/segment.queries";
-import type { LogRecord, Segment, SensorLog } from "@/types/history/log.types";
+import type { LogRecord, Segment } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { readSegmentRecords } from "./segmentRecords";
 import {
@@ -21,23 +21,6 @@ function countValues(records: LogRecord[]): number {
     records.filter(({ temperature }) => temperature !== null).length +
     records.filter(({ humidity }) => humidity !== null).length
   );
-}
-
-/** Lists the segments that overlap another or contain a reading, newest first, so that stored rows stay where possible. */
-export function listOverlappingSegmentIds(logs: SensorLog[]): number[] {
-  const segments = logs.flatMap((log) => {
-    const readingPositions = log.readings.map(({ position }) => position);
-    let reachedPosition = -Infinity;
-    return log.segments.filter((segment, index) => {
-      const overlaps =
-        segment.firstPosition <= reachedPosition ||
-        segment.lastPosition >=
-          (log.segments.at(index + 1)?.firstPosition ?? Infinity);
-      reachedPosition = Math.max(reachedPosition, segment.lastPosition);
-      return overlaps || containsReading(segment, readingPositions);
-    });
-  });
-  return sort(segments.map(({ id }) => id)).reverse();
 }
 
 /** Adds to a segment the records and values that it lacks. */

@@ -5,6 +5,8 @@ import { buildExpectedRecord } from "./expectedRecords";
 
 /** No unmarked record matches it. */
 const EMPTY_WINDOW = { from: 1, to: 0 };
+/** An attempt repeats its request after each of up to three frame faults. */
+const MAX_REQUEST_COUNT = 4;
 
 function listCopies(truth, { offered, phoneClockOffsetS }) {
   return range(offered.start, offered.end).map((index) =>
@@ -37,7 +39,9 @@ function listAbandonedCopies(truth, visits) {
   return visits
     .filter(({ isDone }) => !isDone)
     .flatMap((visit) =>
-      range(visit.attemptCount).flatMap(() => listCopies(truth, visit)),
+      range(visit.attemptCount * MAX_REQUEST_COUNT).flatMap(() =>
+        listCopies(truth, visit),
+      ),
     )
     .map((copy) => ({ ...copy, ...EMPTY_WINDOW }));
 }
