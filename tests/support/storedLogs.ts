@@ -46,9 +46,10 @@ async function storeLog(
     startPosition = undefined,
     offset = 0,
     reading = {},
+    earlierReadings = [],
     traits = {},
     isDeleted = false,
-    sequence,
+    logIndex,
   },
 ) {
   const logTraits = {
@@ -64,16 +65,19 @@ async function storeLog(
   const readAt = stamps.at(-1) + 100;
   const endPosition = hasClock ? firstPosition + stamps.length : readAt + 1;
   const stored = buildReading(endPosition, readAt, offset, reading);
-  const id = stored.phoneTime * 1000 + sequence;
+  const readings = [...earlierReadings, stored].map((each, index) => {
+    const sequence = 10 * logIndex + index;
+    return { ...each, sequence, id: each.phoneTime * 1000 + sequence };
+  });
   const from = points.at(0)?.position ?? endPosition;
   await createLog(sql, sensorId, {
     traits: logTraits,
     landmarks: isDeleted ? points : [],
-    readings: [{ ...stored, id, sequence }],
+    readings,
   });
   if (isDeleted) return;
   await appendToLog(sql, sensorId, {
-    reference: { readingId: id, position: stored.position },
+    reference: { readingId: readings.at(-1).id, position: stored.position },
     startPosition: startPosition === undefined ? from : startPosition,
     receivedRanges: [{ from, to: endPosition }],
     records: points.map((point, index) => ({
@@ -90,8 +94,8 @@ async function storeLog(
 export async function storeLogs(...descriptions) {
   const { sql, history } = await openEmptyHistory();
   const { sensorId } = history;
-  for (const [sequence, description] of descriptions.entries())
-    await storeLog(sql, sensorId, { ...description, sequence });
+  for (const [logIndex, description] of descriptions.entries())
+    await storeLog(sql, sensorId, { ...description, logIndex });
   return { sql, sensorId, logs: await readLogs(sql, sensorId) };
 }
 

@@ -1,5 +1,8 @@
 import { range } from "d3-array";
 import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
+import { chooseWindow } from "@/service/excursions/detectRuns";
+import { readPlaceState } from "@/service/logbook/logbookStore";
+import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import {
   addLogger,
@@ -275,3 +278,25 @@ describe("an excursion that is longer than one search window", () => {
     },
   );
 });
+
+test.each([
+  [5, ALL_TIME.to],
+  [12, Date.parse("2027-01-05T23:59:59Z") / 1000],
+])(
+  "with a daily peak of %p °C in six days of minutes, the first search window ends at %p",
+  async (celsius, expectedEnd) => {
+    const peaks = range(1, 7).map((dayCount) => [
+      daysAgo(dayCount),
+      daysAgo(dayCount) + 1,
+      celsius,
+    ]);
+    const rows = buildRows(daysAgo(6), START_TIME, peaks, { stepSeconds: 60 });
+    const { app, fridge } = await launchFridgeDay([], { rows });
+    const place = await readPlaceHistory(
+      app.sql,
+      await readPlaceState(app.sql, fridge.id),
+      ALL_TIME,
+    );
+    expect((await chooseWindow(app.sql, place, ALL_TIME)).to).toBe(expectedEnd);
+  },
+);

@@ -1,7 +1,11 @@
 import { DAY_SECONDS } from "@/constants/time";
 import { dateSensorLogs } from "@/service/dating/dateSensorLogs";
 import { resolveOverlaps } from "@/service/dating/resolveOverlaps";
-import { buildStamps, storeLogs } from "@/tests/support/storedLogs";
+import {
+  buildReading,
+  buildStamps,
+  storeLogs,
+} from "@/tests/support/storedLogs";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { computeAtOnce } from "@/utils/async/pausable";
 
@@ -155,6 +159,31 @@ describe("the logs of one sensor", () => {
       "a failed check marks only its own log",
       [FIRST, { ...SECOND, reading: { hasFailedCheck: true } }],
       [null, "failedCheck"],
+    ],
+    [
+      "and only what follows the last check that passed",
+      [
+        {
+          ...FIRST,
+          earlierReadings: [buildReading(3, T + 1300)],
+          reading: { hasFailedCheck: true },
+        },
+      ],
+      [null, "failedCheck"],
+    ],
+    [
+      "three visits confirm a log without a clock",
+      [
+        {
+          ...CLOCKLESS,
+          offset: T,
+          earlierReadings: [-20_000, -10_000].map((time) =>
+            buildReading(time + 1, time, T),
+          ),
+        },
+        { ...CLOCKLESS, offset: T - DAY_SECONDS },
+      ],
+      [null, DISAGREE],
     ],
     [
       "the reading of an empty sensor can contradict a log",

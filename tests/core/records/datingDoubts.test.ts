@@ -286,6 +286,48 @@ describe("after a reading at which both clocks agreed", () => {
   });
 });
 
+describe("across a restart, a run takes the doubt of its own side's reading", () => {
+  const DOUBT = ["clocksDisagree", 7200];
+
+  test("when that before the restart is contradicted", () => {
+    const stamps = [...buildStamps(0, 10), ...COUNT_FROM_ZERO];
+    const readings = [
+      buildReading(0, T - 100),
+      buildReading(5, T + 2500, 7200),
+      buildFinalReading(stamps, T + DAY_SECONDS),
+    ];
+    expect(describeRuns(stamps, readings)).toEqual([
+      [0, ...DOUBT],
+      [7200, ...DOUBT],
+      [T + DAY_SECONDS],
+    ]);
+  });
+
+  test("when that after the restart is contradicted", () => {
+    const stamps = [...buildStamps(0, 5), ...buildStamps(1, 10, 0)];
+    const offset = T + DAY_SECONDS;
+    const readings = [
+      buildReading(0, T - 100),
+      buildReading(10, 3100, offset),
+      buildFinalReading(stamps, offset + 7200),
+    ];
+    expect(describeRuns(stamps, readings)).toEqual([
+      [0],
+      [offset, ...DOUBT],
+      [offset, ...DOUBT],
+    ]);
+  });
+});
+
+test("a shift that passes the tolerance between two close readings follows gradually", () => {
+  const readings = [
+    buildReading(5, T + 2900, 299),
+    buildReading(6, T + 3100, 302),
+    buildReading(7, T + 3700, 302),
+  ];
+  expect(describeRuns(buildStamps(0, 7), readings)).toEqual([[0], [25], [175]]);
+});
+
 test("drift is spread evenly between two readings", () => {
   const stamps = [
     ...buildStamps(0, 5),

@@ -297,6 +297,13 @@ describe("a timeline", () => {
     },
   );
 
+  test("takes a count from zero that is behind a reading for a restart", () => {
+    const timeline = computeTimeline(buildStamps(1, 10, 0), [
+      buildReading(5, 3650),
+    ]);
+    expect(listJumpKinds(timeline)).toEqual(["restart"]);
+  });
+
   test("shows a change of less than a step next to a reading", () => {
     const stamps = [...buildStamps(0, 5), ...buildStamps(5, 5, T + 500)];
     expect(

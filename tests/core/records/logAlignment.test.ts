@@ -6,6 +6,7 @@ import { alignByStamps } from "@/service/log/alignByStamps";
 import { alignByValues } from "@/service/log/alignByValues";
 import { joinChangedLog } from "@/service/log/joinLogs";
 import {
+  buildReading,
   buildStamps,
   storeLogPair,
   storeLogs,
@@ -56,6 +57,24 @@ describe("by stamps", () => {
 
   test.each([
     [0, "a log that has grown", FLAT, buildFlatLog(0, 15)],
+    [
+      null,
+      "a log that was read before it reached the stored end",
+      FLAT,
+      buildFlatLog(5, 10, {
+        ...WRONG_CLOCK,
+        earlierReadings: [buildReading(2, T + 3700, 7200)],
+      }),
+    ],
+    [
+      5,
+      "a log that has restarted since",
+      FLAT,
+      {
+        stamps: [...buildStamps(5, 5), ...buildStamps(1, 5, 0)],
+        offset: T + DAY_SECONDS,
+      },
+    ],
     [5, "a full log", FLAT, buildFlatLog(5, 10)],
     [null, "a log with only newer records", FLAT, buildFlatLog(20, 10)],
     [
@@ -263,6 +282,21 @@ describe("by elapsed time", () => {
     buildAgedLog(seconds, { stamps: buildStamps(1, count, 0), ...fields });
 
   test.each([
+    [
+      3000,
+      "a log whose latest reading is wrong",
+      buildAgedLog(DAY_SECONDS, { earlierReadings: [buildReading(1, 0, T)] }),
+      buildAgedLog(3000),
+    ],
+    [
+      3000,
+      "a log without ages whose earlier reading was closer to its newest record",
+      buildAgedLog(500, {
+        ...WITHOUT_AGES,
+        earlierReadings: [buildReading(1, 0, T, WITHOUT_AGES.reading)],
+      }),
+      buildAgedLog(3400, WITHOUT_AGES),
+    ],
     [3000, "a download 50 minutes later", FIRST, buildAgedLog(3000)],
     [3000, "a reading that is 4 s late", FIRST, buildAgedLog(3004)],
     [3000, "a reading that is 4 s early", FIRST, buildAgedLog(2996)],
