@@ -1,14 +1,16 @@
 import { waitForDelay } from "@/utils/async/timeout";
 
-const MAX_SLICE_MS = 40;
+/** A timer can wait for a whole frame on a phone, so its slices are long. */
+const TIMER_SLICE_MS = 40;
 
-/** Returns a function that calls `pause` once the current slice of work has lasted long enough. */
+/** Returns a function that calls `pause` once the current slice of work has lasted `sliceMs`. */
 export function createSliceTimer(
   pause: () => Promise<unknown> = () => waitForDelay(0),
+  sliceMs = TIMER_SLICE_MS,
 ): () => Promise<void> {
   let sliceStartMs = Date.now();
   return async () => {
-    if (Date.now() - sliceStartMs < MAX_SLICE_MS) return;
+    if (Date.now() - sliceStartMs < sliceMs) return;
     await pause();
     sliceStartMs = Date.now();
   };
