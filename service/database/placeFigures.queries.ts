@@ -23,9 +23,7 @@ export function readPlaceTotals(
     sql,
     `SELECT json_object(
        'staleFrom', stale_spans ->> '$[0].from',
-       'unnotedExcursionCount', iif(stale_spans != '[]', NULL, (
-         SELECT count(*) FROM limit_run INDEXED BY limit_run_unnoted
-         WHERE place_id = place.value ->> 'id' AND needs_note)),
+       'unnotedExcursionCount', iif(stale_spans != '[]', NULL, ifnull(unnoted_count, 0)),
        'lastCheckedAt', (
          SELECT entered_at FROM logbook_entry
          WHERE type = 'check' AND place_id = place.value ->> 'id' AND content ->> 'figures' IS NOT NULL

@@ -72,6 +72,16 @@ export const LOGBOOK_SCHEMA = `
     figures TEXT,
     -- The spans whose derived rows are out of date, as JSON.
     stale_spans TEXT NOT NULL DEFAULT '[]',
-    is_unpublished INTEGER NOT NULL DEFAULT 1
+    is_unpublished INTEGER NOT NULL DEFAULT 1,
+    -- The place's runs with 'needs_note', which no new run has.
+    unnoted_count INTEGER NOT NULL DEFAULT 0
   ) WITHOUT ROWID;
+  CREATE TRIGGER note_flag_changed AFTER UPDATE OF needs_note ON limit_run WHEN new.needs_note != old.needs_note
+  BEGIN
+    UPDATE place_overview SET unnoted_count = unnoted_count + new.needs_note - old.needs_note WHERE place_id = new.place_id;
+  END;
+  CREATE TRIGGER unnoted_run_deleted AFTER DELETE ON limit_run WHEN old.needs_note
+  BEGIN
+    UPDATE place_overview SET unnoted_count = unnoted_count - 1 WHERE place_id = old.place_id;
+  END;
 `;
