@@ -1,7 +1,6 @@
 import * as v from "valibot";
 import { LIMIT_KINDS } from "@/constants/limits";
 import { MAX_DELAY_SECONDS } from "@/constants/places";
-import { ALL_TIME } from "@/constants/time";
 import type { LogbookEntry } from "@/types/place/logbook.types";
 import { mapLimitKinds } from "@/utils/sensor/limits";
 import {
