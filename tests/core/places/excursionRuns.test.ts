@@ -1,6 +1,7 @@
 import { range } from "d3-array";
 import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
 import { chooseWindow } from "@/service/excursions/detectRuns";
+import { isMixedBucket } from "@/service/excursions/limitRuns";
 import { readPlaceState } from "@/service/logbook/logbookStore";
 import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
@@ -298,5 +299,27 @@ test.each([
       ALL_TIME,
     );
     expect((await chooseWindow(app.sql, place, ALL_TIME)).to).toBe(expectedEnd);
+  },
+);
+
+test.each([
+  [{ from: 0, to: 99 }, false],
+  [{ from: 0, to: 100 }, true],
+  [{ from: 100, to: 200 }, false],
+  [{ from: 200, to: 300 }, true],
+  [{ from: 201, to: 300 }, false],
+])(
+  "under a limit in %j, warm records from 100 to 200 must be read singly: %p",
+  (span, expected) => {
+    const bucket = {
+      firstAt: 100,
+      lastAt: 200,
+      recordCount: 2,
+      innerGapCount: 0,
+      temperature: { count: 2, min: 900, max: 1000 },
+    };
+    expect(
+      isMixedBucket(bucket, { ...span, kind: "temperatureHigh", value: 800 }),
+    ).toBe(expected);
   },
 );

@@ -205,6 +205,14 @@ describe("visits to a log without jumps, ten records apart", () => {
       [[0], [0, DISAGREE, 7200], [7200], [7200], [0, DISAGREE, 7200]],
     ],
     ["clockStops", [0, 5000, 5000], [[0], [0, "flatBattery", 5000], [5000]]],
+    [
+      "clockStops",
+      [0, 1000, 0],
+      [[0], [0, "flatBattery", 1000], [0, DISAGREE, 1000]],
+    ],
+    ["clockStops", [0, 3600, 0], [[0], [0], [0]]],
+    ["clockStops", [0, -1000, 0], [[0], [0], [0]]],
+    ["clockRestarts", [0, 1000, 0], [[0], [0], [0]]],
     ["clockStops", [0, -5000], [[0], [0, DISAGREE, 5000]]],
     [
       "clockStops",
@@ -239,6 +247,13 @@ describe("after a reading at which both clocks agreed", () => {
       [...WITH_GAP, ...buildStamps(34, 5)],
       -7200,
       [[0], [-7200, "clockChanged", 7200], [-7200]],
+    ],
+    [
+      "a skipped record is no change, although drift could hide one",
+      "clockRestarts",
+      [...buildStamps(0, 5), ...buildStamps(6, 10_000)],
+      0,
+      [[0], [0]],
     ],
     [
       "two forward steps can both be changes",
@@ -326,6 +341,15 @@ test("a shift that passes the tolerance between two close readings follows gradu
     buildReading(7, T + 3700, 302),
   ];
   expect(describeRuns(buildStamps(0, 7), readings)).toEqual([[0], [25], [175]]);
+});
+
+test("a setting next to a reading leaves room for an earlier change of one step", () => {
+  const stamps = [...buildStamps(0, 5), ...buildStamps(6, 5)];
+  const readings = [
+    buildReading(0, T - 100),
+    buildReading(10, stamps.at(-1) - 5000, 5000),
+  ];
+  expect(describeRuns(stamps, readings)).toEqual([[0], [-300]]);
 });
 
 test("drift is spread evenly between two readings", () => {

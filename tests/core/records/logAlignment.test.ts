@@ -75,6 +75,18 @@ describe("by stamps", () => {
         offset: T + DAY_SECONDS,
       },
     ],
+    [
+      8,
+      "a shorter log that has dropped a section",
+      { stamps: UNEVEN },
+      { stamps: buildStamps(8, 6, T + 30), ...WRONG_CLOCK },
+    ],
+    [
+      null,
+      "the same in a count from zero",
+      { stamps: UNEVEN.map((stamp) => stamp - T), offset: T },
+      { stamps: buildStamps(8, 6, 30), offset: T + 3000 },
+    ],
     [5, "a full log", FLAT, buildFlatLog(5, 10)],
     [null, "a log with only newer records", FLAT, buildFlatLog(20, 10)],
     [

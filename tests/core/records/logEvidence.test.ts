@@ -3,9 +3,13 @@ import {
   findCounterOffset,
   findNewestPosition,
 } from "@/service/log/clocklessAlignments";
-import { countEvidenceBits } from "@/service/log/compareOverlap";
+import {
+  compareOverlap,
+  countEvidenceBits,
+} from "@/service/log/compareOverlap";
 import { boundOffset } from "@/service/log/followClock";
 import { computeMeanStep } from "@/service/log/logSpacing";
+import { rateAlignment, SUPPORT } from "@/service/log/rateAlignment";
 import { wasErased } from "@/service/log/signsOfRepetition";
 import {
   buildStamps,
@@ -102,6 +106,22 @@ test.each([
         offset,
       ),
     ).toBe(expected);
+  },
+);
+
+test.each([
+  ["expected", 0, [1, 2, 3, 4, 5]],
+  ["distinctive", 7200, [1, 2, 3, 4, 5]],
+  ["plausible", 7200, [1, 1, 2, 3, 4]],
+])(
+  "an overlap is %s when the offset has changed by %p s and its values are %j",
+  async (support, offset, temperatures) => {
+    const pair = await storeLogPair(
+      { stamps: buildStamps(0, 6), temperatures: [0, ...temperatures] },
+      { stamps: buildStamps(1, 6), temperatures, offset },
+    );
+    const overlap = await compareOverlap(pair, { offset: 1, position: 5 });
+    expect(await rateAlignment(pair, 1, overlap)).toBe(SUPPORT[support]);
   },
 );
 

@@ -4,7 +4,10 @@ import {
   restoreText,
   updateChecksum,
 } from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import {
+  createTaskControl,
+  registerVirtualTime,
+} from "@/tests/support/coreFixtures";
 import { buildLogLines, importFile } from "@/tests/support/importFixtures";
 import { createInputFile } from "@/tests/support/memoryFiles";
 import { hoursAgo, launchFridge } from "@/tests/support/placeFixtures";
@@ -107,4 +110,25 @@ test("a sensor's lockout and settings stay on their phone", async () => {
     lockedUntilMs: 0,
     settings: null,
   });
+});
+
+test.each([
+  ["a backup", (control) => createBackup(source.app, control)],
+  ["a restore", (control) => restoreText(app, backup, control)],
+])("the progress of %s ends at 1", async (_name, runTask) => {
+  const fractions = [];
+  await runTask(createTaskControl((fraction) => fractions.push(fraction)));
+  expect(fractions.at(-1)).toBeCloseTo(1);
+});
+
+test("a restore that is cancelled while the file is checked changes nothing", async () => {
+  const control = createTaskControl((_fraction, controller) =>
+    controller.abort(),
+  );
+  await expect(restoreText(app, backup, control)).rejects.toMatchObject({
+    code: "cancelled",
+  });
+  expect(app.core.preferences.current.getValue().isRestoreUnfinished).toBe(
+    false,
+  );
 });
