@@ -10,6 +10,8 @@ export class GroundTruth {
   hasFault = false;
   hasUnconfirmedFullLog = false;
   outages = [];
+  /** The clock run that the latest setting started. */
+  lastSetClockRun = 0;
   /** Each period starts at an index of `sensor.loggedRecords`. */
   periods;
 
@@ -107,6 +109,7 @@ export class GroundTruth {
   setClockError(offsetS) {
     this.sensor.setClock(Math.floor(this.world.getTrueTime()) + offsetS);
     this.startClockRun();
+    this.lastSetClockRun = this.getClockRun();
   }
 
   eraseLog() {

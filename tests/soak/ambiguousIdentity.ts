@@ -5,8 +5,6 @@ import { buildExpectedRecord } from "./expectedRecords";
 
 /** No unmarked record matches it. */
 const EMPTY_WINDOW = { from: 1, to: 0 };
-/** An attempt repeats its request after each of up to three frame faults. */
-const MAX_REQUEST_COUNT = 4;
 
 function listCopies(truth, { offered, phoneClockOffsetS }) {
   return range(offered.start, offered.end).map((index) =>
@@ -32,14 +30,14 @@ function listUnknownPhaseCopies(truth, visits) {
   });
 }
 
-/** A part of a log without a counter may be a repetition, or fit in several places. It may be kept again, but only marked. */
+/** A part of a log without a counter may be a repetition, or fit in several places. Each request may keep it again, but only marked. */
 function listAbandonedCopies(truth, visits) {
   const mayRepeat = truth.hasFault && !truth.isCounterValid();
   if (!mayRepeat && !hasUnknownPhase(truth)) return [];
   return visits
     .filter(({ isDone }) => !isDone)
     .flatMap((visit) =>
-      range(visit.attemptCount * MAX_REQUEST_COUNT).flatMap(() =>
+      range(visit.attemptCount + visit.frameFaultCount).flatMap(() =>
         listCopies(truth, visit),
       ),
     )

@@ -67,9 +67,10 @@ export function listExpectedRecords(truth, visits) {
       clockRun <= outage.endedClockRun ? outage.lostSeconds : 0,
     );
     // A later setting hides the outages that had made this record's stamp slow.
-    const lagS = hasRightReading
-      ? 0
-      : sum(unobservedOutages, (outage) => outage.lostSeconds) - stoppedS;
+    const lagS =
+      hasRightReading || truth.lastSetClockRun <= clockRun
+        ? 0
+        : sum(unobservedOutages, (outage) => outage.lostSeconds) - stoppedS;
     const errorsS = [0, ...phoneErrorsS].flatMap((errorS) => [
       errorS - lagS,
       errorS + stoppedS,

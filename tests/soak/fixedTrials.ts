@@ -1,5 +1,6 @@
 // Builds trials by hand, for the cases that random ones reach too seldom.
 import { describeTrial } from "./describeTrial";
+import { runTrial } from "./runTrial";
 
 export const waitIntervals = (intervalCount) => ({
   type: "wait",
@@ -35,22 +36,32 @@ export function abandonVisit(silenceAfterRecords) {
   return { ...VISIT, faultyAttempts, givesUp: true };
 }
 
-export async function expectTrialToPass(
+function buildTrial(
   family,
   climateName,
   logIntervalS,
   events,
   logCapacity = Infinity,
 ) {
-  const { text } = await describeTrial({
+  return {
     family,
     seed: 1,
     events,
     climateName,
     phones: events.some(({ phone }) => phone === 1) ? [PHONE, PHONE] : [PHONE],
     sensor: { logIntervalS, logCapacity, clockDriftPpm: 0 },
-  });
-  const visits = events.filter(({ type }) => type === "visit");
+  };
+}
+
+export async function expectTrialToPass(...parameters) {
+  const trial = buildTrial(...parameters);
+  const { text } = await describeTrial(trial);
+  const visits = trial.events.filter(({ type }) => type === "visit");
   expect(text.match(/ downloads/g)).toHaveLength(visits.length);
   expect(text).toMatch(/^Passed$/m);
+}
+
+/** For cases in which the oracle would accept more copies or marks than the evidence requires. */
+export function countTrialRecords(...parameters) {
+  return runTrial(buildTrial(...parameters));
 }

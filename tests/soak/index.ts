@@ -51,7 +51,7 @@ function printFamilyResult(family, results) {
     (100 * sumField("markedCount")) / sumField("recordCount");
   const cpuMsPerSeed = sumField("cpuMs") / sumField("seedCount");
   console.log(
-    `${family}: ${failures.length} of ${sumField("seedCount")} seeds failed; ${sumField("recordCount")} records, ` +
+    `${family}: ${failures.length} of ${sumField("seedCount")} seeds failed, ${sumField("truncatedCount")} ended early; ${sumField("recordCount")} records, ` +
       `${markedPercent.toFixed(1)} % marked; ${cpuMsPerSeed.toFixed(1)} ms of CPU a seed`,
   );
   for (const [kind, cases] of group(failures, (failure) => failure.kind)) {

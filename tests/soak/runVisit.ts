@@ -41,6 +41,9 @@ export async function runVisit(truth, phone, event) {
   return {
     isDone,
     attemptCount,
+    frameFaultCount: faultyAttempts
+      .flatMap(({ faults }) => Object.values(faults).filter(Array.isArray))
+      .flat().length,
     isClockSet: truth.isClockSet(),
     phoneClockOffsetS,
     clockErrorS: truth.getClockErrorS(),

@@ -8,7 +8,13 @@ export const getFailureKind = (error) => error.message.split(/[:\n]/)[0];
 
 /** Runs consecutive seeds of one family. Resolves to their totals and failures. */
 export async function runSeeds({ family, firstSeed, seedCount }) {
-  const result = { family, seedCount, recordCount: 0, markedCount: 0 };
+  const result = {
+    family,
+    seedCount,
+    recordCount: 0,
+    markedCount: 0,
+    truncatedCount: 0,
+  };
   const failures = [];
   const cpuBefore = process.cpuUsage();
   for (let seed = firstSeed; seed < firstSeed + seedCount; seed++) {
@@ -16,6 +22,7 @@ export async function runSeeds({ family, firstSeed, seedCount }) {
       const counts = await runTrial(planTrial(family, seed));
       result.recordCount += counts.recordCount;
       result.markedCount += counts.markedCount;
+      if (!counts.isComplete) result.truncatedCount++;
     } catch (error) {
       failures.push({ seed, kind: getFailureKind(error) });
     }
