@@ -10,6 +10,7 @@ import type { LogTraits } from "@/types/history/log.types";
 import { clampValue } from "@/utils/number/rounding";
 import {
   computeExcess,
+  doOffsetsAgree,
   hasClockStopped,
   isCertainJump,
   isClockSet,
@@ -24,17 +25,34 @@ interface ShiftEstimate {
   doubt: Doubt | null;
 }
 
+/** A clock that is inferred from the newest record lags by any amount once logging stops. A later reading rules that out. */
+function mayLogHaveStopped(
+  timeline: TimelineEntry[],
+  first: TimelineReading,
+): boolean {
+  return (
+    !isPrecise(first) &&
+    isClockSet(first.sensorTime) &&
+    first.shift > CLOCK_TOLERANCE_SECONDS &&
+    !timeline.some(
+      ({ reading }) =>
+        reading &&
+        reading.position > first.position &&
+        doOffsetsAgree(first, reading),
+    )
+  );
+}
+
 /** The newest run takes the shift of the reading, unless the clock has stopped at an unknown point. */
 function estimateNewestRun(
+  timeline: TimelineEntry[],
   reading: TimelineReading,
   powerLoss: LogTraits["powerLoss"],
 ): ShiftEstimate {
   const { shift, doubt, sensorTime } = reading;
-  // A clock that is inferred from the newest record falls behind by any amount when logging stops.
-  const isInferred = powerLoss === "clockStops" && !isPrecise(reading);
-  const hasStopped = isInferred
-    ? isClockSet(sensorTime) && shift > CLOCK_TOLERANCE_SECONDS
-    : hasClockStopped(powerLoss, sensorTime, shift);
+  const hasStopped =
+    hasClockStopped(powerLoss, sensorTime, shift) ||
+    mayLogHaveStopped(timeline, reading);
   if (!hasStopped) return { shift, doubt };
   return {
     // A lag beyond any zone is most likely a battery that was replaced just now.
@@ -96,7 +114,7 @@ export function dateBeforeReadings(
     isClockSet(first.sensorTime),
   );
   const runs: RunEstimate[] = [];
-  let estimate = estimateNewestRun(reading, powerLoss);
+  let estimate = estimateNewestRun(timeline, reading, powerLoss);
   let precedesJump = false;
   for (let index = reading.index - 1; index >= 0; index--) {
     const { first, last } = timeline[index];

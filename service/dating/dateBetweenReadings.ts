@@ -53,7 +53,7 @@ function estimateShift(
 function dateReconciledRun(
   timeline: TimelineEntry[],
   span: ReadingSpan,
-  { explanations }: Reconciliation,
+  { result, explanations }: Reconciliation,
   index: number,
   powerLoss: LogTraits["powerLoss"],
 ) {
@@ -69,7 +69,7 @@ function dateReconciledRun(
       ? (findMisattributedOutage(span, change) ??
         findEarlierOutage(timeline, span, index))
       : null) ??
-    findHiddenJump(span, index) ??
+    findHiddenJump(span, index, result) ??
     (followsJump ? end.doubt : start.doubt) ??
     (precedesJump ? start.doubt : end.doubt) ??
     (isWithinTolerance(change.max - change.min)

@@ -1,13 +1,12 @@
-import { group, max, pairs, sort } from "d3-array";
-import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
+import { group, max, sort } from "d3-array";
 import type { RunEstimate } from "@/types/history/dating.types";
 import type { DatedRun, LogPoint, SensorLog } from "@/types/history/log.types";
 import type { Pausable } from "@/utils/async/pausable";
+import { markContradictedLogs } from "./clocklessContradictions";
 import { dateLog } from "./dateLog";
 import { LOG_STRIDE } from "./findJump";
 import { listStamps } from "./outline";
 import { resolveOverlaps } from "./resolveOverlaps";
-import { CONFIRMING_VISIT_COUNT, countVisits } from "./selectReadings";
 
 function movePoint<Point extends LogPoint>(point: Point, logIndex: number) {
   return { ...point, position: point.position + logIndex * LOG_STRIDE };
@@ -37,28 +36,6 @@ function* estimateRuns(logs: SensorLog[]): Pausable<RunEstimate[]> {
     );
   }
   return sort(runs, (run) => run.first.position);
-}
-
-/** Two logs without a clock contradict each other when the later one begins before the earlier one ends. */
-function markReversedLogs(
-  logs: SensorLog[],
-  runsByLog: Map<number, RunEstimate[]>,
-): void {
-  for (const pair of pairs(runsByLog)) {
-    const [[, earlierRuns], [, laterRuns]] = pair;
-    const end = earlierRuns.findLast(({ span }) => span)?.span?.to ?? 0;
-    const start = laterRuns.find(({ span }) => span)?.span?.from ?? Infinity;
-    for (const [logIndex, runs] of pair) {
-      const { traits, readings } = logs[logIndex];
-      const isDoubtful =
-        traits.numbering === "seconds" &&
-        end - start > CLOCK_TOLERANCE_SECONDS + readings[0].precisionSeconds &&
-        countVisits(readings) < CONFIRMING_VISIT_COUNT;
-      if (!isDoubtful) continue;
-      for (const run of runs)
-        run.doubt ??= { cause: "clocksDisagree", seconds: end - start };
-    }
-  }
 }
 
 function applyLogTraits(log: SensorLog, index: number, runs: RunEstimate[]) {
@@ -106,7 +83,7 @@ export function* dateSensorLogs(
   const logs = allLogs.filter(hasKnownOrder);
   const estimates = yield* estimateRuns(logs);
   const estimatesByLog = group(estimates, getLogIndex);
-  markReversedLogs(logs, estimatesByLog);
+  markContradictedLogs(logs, estimatesByLog);
   for (const [index, runs] of estimatesByLog)
     applyLogTraits(logs[index], index, runs);
 

@@ -22,6 +22,7 @@ import {
   buildExplanation,
   buildWidestExplanation,
   sumBounds,
+  type Reconciliation,
 } from "./reconcileReadings";
 
 const SUSPICIOUS_KINDS: ClockJump["kind"][] = [
@@ -77,23 +78,29 @@ export function findMisattributedOutage(
   const likelyDrift =
     end.precisionSeconds +
     LIKELY_DRIFT_RATIO * (end.phoneTime - start.phoneTime);
-  // A fast clock makes up for a part of an outage.
-  return seconds > Math.max(likelyDrift, CLOCK_TOLERANCE_SECONDS - likelyDrift)
+  // A shift that follows the offset would add the outage to the records of a clock that was running fast.
+  const tolerance =
+    CLOCK_TOLERANCE_SECONDS - (end.shift === 0 ? 0 : likelyDrift);
+  return seconds > Math.max(likelyDrift, tolerance)
     ? { cause: "flatBattery", seconds }
     : null;
 }
 
-/** A jump after the run at `index` can undo one among the missing records before it. */
+/** A jump after the run at `index` can undo one among the missing records before it, or be taken for it. */
 export function findHiddenJump(
   { entries }: ReadingSpan,
   index: number,
+  result: Reconciliation["result"],
 ): Doubt | null {
   const followsMissingRecords = entries
     .slice(0, index + 1)
     .some(({ jump }) => jump?.kind === "hole" || jump?.kind === "missing");
   const precedesJump = entries
     .slice(index + 1)
-    .some(({ jump }) => jump && SUSPICIOUS_KINDS.includes(jump.kind));
+    .some(
+      ({ jump }) =>
+        jump && (result === "unproven" || SUSPICIOUS_KINDS.includes(jump.kind)),
+    );
   return followsMissingRecords && precedesJump
     ? { cause: "missingRecords", seconds: null }
     : null;

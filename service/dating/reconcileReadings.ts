@@ -25,11 +25,14 @@ const NO_CHANGE: Bounds = { min: 0, max: 0 };
 export type Explanation = Bounds[];
 
 export interface Reconciliation {
-  /** `unchecked`: a restart explains any lost time, so neither reading confirms the other. */
-  result: "agree" | "unchecked" | "contradict";
+  /**
+   * `unchecked`: a restart explains any lost time, so neither reading confirms the other.
+   * `unproven`: it adds up only by an odd step at an end of the log, which may be a new interval instead.
+   */
+  result: "agree" | "unchecked" | "unproven" | "contradict";
   /** Those that add up, or else the one that comes closest. */
   explanations: Explanation[];
-  /** The part of the change of offset that the first explanation leaves over. */
+  /** The part of the change of offset that the jumps do not prove. */
   unexplainedSeconds: number;
 }
 
@@ -110,7 +113,6 @@ export function reconcileReadings(
   const candidates = listCandidates(entries, addsUp);
   const [certainOnly] = candidates;
   const explanations = candidates.filter(addsUp);
-  // Near an end of the log, a new interval can imitate a change of almost any size.
   const isProof = (explanation: Explanation) =>
     entries.every(
       ({ jump }, index) =>
@@ -130,9 +132,8 @@ export function reconcileReadings(
     least(candidates.filter(isProof), (candidate) =>
       Math.abs(getUnexplained(candidate)),
     ) ?? certainOnly;
-  return {
-    result: "contradict",
-    explanations: [closest],
-    unexplainedSeconds: getUnexplained(closest),
-  };
+  const unexplainedSeconds = getUnexplained(closest);
+  return explanations.length > 0
+    ? { result: "unproven", explanations, unexplainedSeconds }
+    : { result: "contradict", explanations: [closest], unexplainedSeconds };
 }

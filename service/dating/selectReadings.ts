@@ -20,8 +20,8 @@ import { reconcileReadings, type Reconciliation } from "./reconcileReadings";
 
 /** A phone's clock is not wrong in the same way on this many visits. */
 export const CONFIRMING_VISIT_COUNT = 3;
-/** Fewer suffice when a flat battery explains the contradiction. */
-const CONFIRMING_VISIT_COUNT_AFTER_OUTAGE = 2;
+/** Fewer suffice when a flat battery or an odd step explains the contradiction. */
+const CONFIRMING_VISIT_COUNT_IF_EXPLAINED = 2;
 /** Keeps a drift correction from opening a gap or reordering records. */
 const MAX_SLEW_RATIO = 0.25;
 
@@ -148,15 +148,15 @@ export function* selectReadings(
       earlier,
       later,
     );
-    if (result !== "contradict") continue;
+    if (result === "agree" || result === "unchecked") continue;
     const doubt = describeContradiction(
       unexplainedSeconds,
       later[0],
       powerLoss,
     );
     const requiredCount =
-      doubt.cause === "flatBattery"
-        ? CONFIRMING_VISIT_COUNT_AFTER_OUTAGE
+      doubt.cause === "flatBattery" || result === "unproven"
+        ? CONFIRMING_VISIT_COUNT_IF_EXPLAINED
         : CONFIRMING_VISIT_COUNT;
     const unconfirmed = [earlier, later].filter(
       (group) =>

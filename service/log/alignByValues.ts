@@ -1,10 +1,7 @@
 import { rollup, sort } from "d3-array";
 import { findNewestPosition, listAlignments } from "./clocklessAlignments";
-import {
-  compareOverlap,
-  countEvidenceBits,
-  type LogPair,
-} from "./compareOverlap";
+import { compareOverlap, type LogPair } from "./compareOverlap";
+import { countEvidenceBits } from "./countEvidenceBits";
 import type { KnownRecord, LogReader } from "./LogReader";
 import { computeMeanStep } from "./logSpacing";
 import { areValuesCompatible } from "./segmentRecords";

@@ -1,15 +1,8 @@
-import { greatest, pairs, range } from "d3-array";
 import { RECORD_PAGE_SIZE } from "@/constants/history";
-import { computePercentile, computeSteps } from "@/utils/number/percentile";
 import type { KnownRecord, LogReader } from "./LogReader";
 import { computePositionStep, getStampTolerance } from "./logSpacing";
 import { getLatestReading, moveRange } from "./receivedRanges";
 import { areValuesCompatible } from "./segmentRecords";
-
-/** A cycle shows once it has run one and a half times. */
-const MAX_PERIOD_RATIO = 0.7;
-const MAX_STEP_RATIO = 1.5;
-const MAX_EXAMINED_CHANGE_COUNT = 1000;
 
 /** `later` has the more recent reading. */
 export interface LogPair {
@@ -63,38 +56,6 @@ export async function compareOverlap(
     });
   }
   return overlap;
-}
-
-/** A missing record would hide a cycle. */
-function findLongestStretch(records: KnownRecord[]): KnownRecord[] {
-  const steps = computeSteps(records.map(({ position }) => position));
-  const maxStep = MAX_STEP_RATIO * (computePercentile(steps, 0.5) ?? 0);
-  const starts = steps.flatMap((step, index) =>
-    step > maxStep ? index + 1 : [],
-  );
-  const stretches = pairs([0, ...starts, records.length], (start, end) =>
-    records.slice(start, end),
-  );
-  return greatest(stretches, ({ length }) => length) ?? [];
-}
-
-/** Estimates the bits of evidence in an overlap's values. Values that are flat, or repeat in a cycle, carry none. */
-export function countEvidenceBits(overlap: KnownRecord[]): number {
-  const hasHumidity = overlap.some(({ humidity }) => humidity !== null);
-  const complete = overlap.filter(
-    ({ temperature, humidity }) =>
-      temperature !== null && (humidity !== null || !hasHumidity),
-  );
-  const values = findLongestStretch(complete)
-    .map(({ temperature, humidity }) => `${temperature}/${humidity}`)
-    .filter((value, index, all) => value !== all[index - 1])
-    .slice(-MAX_EXAMINED_CHANGE_COUNT);
-  const bits = (values.length - 1) * Math.log2(new Set(values).size || 1);
-  const hasPeriod = (period: number) =>
-    values.every(
-      (value, index) => index < period || value === values[index - period],
-    );
-  return range(1, MAX_PERIOD_RATIO * values.length).some(hasPeriod) ? 0 : bits;
 }
 
 /** Returns the offset under which the sensor has kept its numbering. */

@@ -4,10 +4,10 @@ import type { LogPoint } from "@/types/history/log.types";
 import {
   computeCountChange,
   computeCounterOffset,
-  countEvidenceBits,
   type LogPair,
   type OverlapRecord,
 } from "./compareOverlap";
+import { countEvidenceBits } from "./countEvidenceBits";
 import { countStepsToBackwardJump, listBackwardSteps } from "./followClock";
 import type { KnownRecord, LogReader } from "./LogReader";
 import { computeMeanStep } from "./logSpacing";

@@ -1,5 +1,6 @@
-import { HOUR_SECONDS } from "@/constants/time";
+import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import {
+  countTrialRecords,
   abandonVisit,
   DELETE_HISTORY,
   ERASE_LOG,
@@ -266,3 +267,49 @@ test("nothing is marked when records of a longer interval are deleted and overwr
     ],
     34,
   ));
+
+test("a setting just before a download marks only the record after it", async () => {
+  const counts = await countTrialRecords("kbeacon", "constant", 300, [
+    waitIntervals(50),
+    VISIT,
+    waitIntervals(200.5),
+    setClock(HOUR_SECONDS),
+    waitIntervals(1),
+    VISIT,
+  ]);
+  expect(counts).toMatchObject({ recordCount: 251, markedCount: 1 });
+});
+
+test("a second download verifies a SwitchBot that is a zone behind", async () => {
+  const counts = await countTrialRecords("switchbot", "varied", 120, [
+    setClock(-5 * HOUR_SECONDS),
+    ERASE_LOG,
+    waitIntervals(20.4),
+    VISIT,
+    waitIntervals(20),
+    VISIT,
+  ]);
+  expect(counts).toMatchObject({ recordCount: 40, markedCount: 0 });
+});
+
+describe("a phone is a year ahead for the second of three downloads from a Govee", () => {
+  const events = [0, 365 * DAY_SECONDS, 0].flatMap((phoneClockOffsetS) => [
+    waitIntervals(200.2),
+    { ...VISIT, phoneClockOffsetS },
+  ]);
+
+  test("door openings identify the copies", async () => {
+    const counts = await countTrialRecords(
+      "govee",
+      "nearlyConstant",
+      60,
+      events,
+    );
+    expect(counts).toMatchObject({ recordCount: 600, markedCount: 0 });
+  });
+
+  test("among constant values, its 400 records are marked", async () => {
+    const counts = await countTrialRecords("govee", "constant", 60, events);
+    expect(counts.markedCount).toBe(400);
+  });
+});
