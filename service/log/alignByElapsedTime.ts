@@ -1,4 +1,4 @@
-import { min, range, sort } from "d3-array";
+import { max, min, range, sort } from "d3-array";
 import {
   computeDriftAllowance,
   doOffsetsAgree,
@@ -47,8 +47,8 @@ function listPhaseAlignments(
   after: ClockReading,
   allowance: number,
 ): Alignment[] {
-  const [earlierEnd, laterEnd] = [earlier, later].map(
-    ({ log }) => log.segments.at(-1)?.lastPosition,
+  const [earlierEnd, laterEnd] = [earlier, later].map(({ log }) =>
+    max(log.segments, ({ lastPosition }) => lastPosition),
   );
   // Without values the offset is a guess, which deleted records would contradict once restored.
   if (earlierEnd === undefined || laterEnd === undefined) return [];

@@ -1,5 +1,4 @@
 import { greatest } from "d3-array";
-import { listStamps } from "@/service/dating/outline";
 import type { LogPoint, SensorLog } from "@/types/history/log.types";
 import {
   compareOverlap,
@@ -8,13 +7,14 @@ import {
   type Alignment,
   type LogPair,
 } from "./compareOverlap";
+import { listDistinctStamps } from "./followClock";
 import { rateAlignment, SUPPORT } from "./rateAlignment";
 
 const MAX_PROBE_COUNT = 4;
 
 /** Two logs overlap only if one holds a record at which the other breaks off. */
 function listProbes({ segments, landmarks }: SensorLog): LogPoint[] {
-  const lastStamps = listStamps(segments).filter(
+  const lastStamps = listDistinctStamps(segments).filter(
     (_stamp, index, stamps) =>
       (stamps.at(index + 1)?.follows ?? "hole") === "hole",
   );

@@ -1,3 +1,4 @@
+import { max } from "d3-array";
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { listStamps } from "@/service/dating/outline";
 import type { SensorLog } from "@/types/history/log.types";
@@ -17,9 +18,9 @@ const FULL_OVERLAP_COUNT = 30;
 export function findNewestPosition(log: SensorLog): number | undefined {
   const limit =
     log.readings[log.readings.length - 1].position + CLOCK_TOLERANCE_SECONDS;
-  return [...log.landmarks, ...listStamps(log.segments)].findLast(
-    ({ position }) => position < limit,
-  )?.position;
+  return max([...log.landmarks, ...listStamps(log.segments)], ({ position }) =>
+    position < limit ? position : null,
+  );
 }
 
 /** Two logs overlap only if one holds the other's newest record. `search` finds the candidates for it. */

@@ -12,7 +12,7 @@ import type { LogPoint, Segment, SensorLog } from "@/types/history/log.types";
 import { computeAtOnce } from "@/utils/async/pausable";
 
 /** A log that was just joined still holds some records twice. */
-function listDistinctStamps(segments: Segment[]): Stamp[] {
+export function listDistinctStamps(segments: Segment[]): Stamp[] {
   const stamps = sort(listStamps(segments), ({ position }) => position);
   return stamps.flatMap((stamp, index) => {
     const distance = stamp.position - stamps[index - 1]?.position;

@@ -263,4 +263,24 @@ describe("each record is stored once", () => {
       waitIntervals(14.15),
       VISIT,
     ]));
+
+  test("when a backup brings a part of a stored log, and a separate log that overlaps its end", () =>
+    expectTrialToPass(
+      "xiaomi",
+      "varied",
+      HOUR_SECONDS,
+      [
+        waitIntervals(3.06),
+        { ...VISIT, phone: 1 },
+        RESTORE_BACKUP,
+        waitIntervals(16.12),
+        { ...VISIT, phone: 1 },
+        waitIntervals(13.74),
+        VISIT,
+        waitIntervals(19.51),
+        { ...VISIT, phone: 1 },
+        RESTORE_BACKUP,
+      ],
+      33,
+    ));
 });
