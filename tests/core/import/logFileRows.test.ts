@@ -134,6 +134,15 @@ test("a file over 500 MB is refused without being read", async () => {
   ).rejects.toMatchObject({ refusal: { cause: "fileTooLarge" } });
 });
 
+test("a cancellation during the last chunk gives no preview", async () => {
+  const control = createTaskControl((_fraction, controller) =>
+    controller.abort(),
+  );
+  await expect(
+    inspectLogFile(createLogFile([HEADER, ...buildRows(2)]), {}, control),
+  ).rejects.toMatchObject({ code: "cancelled" });
+});
+
 test("a refusal is shown with its line, in the user's language", async () => {
   const errorInfo = await inspectLog(buildRows(2)).catch(getErrorInfo);
   expect(

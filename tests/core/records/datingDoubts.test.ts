@@ -256,6 +256,16 @@ describe("after a reading at which both clocks agreed", () => {
       [[0], [0]],
     ],
     [
+      "a stopping clock that gains more than its step may hide an outage",
+      "clockStops",
+      WITH_GAP,
+      -8200,
+      [
+        [0, "flatBattery", 7200],
+        [-7200, "flatBattery", 7200],
+      ],
+    ],
+    [
       "two forward steps can both be changes",
       "clockRestarts",
       [...WITH_GAP, ...buildStamps(34, 5)],

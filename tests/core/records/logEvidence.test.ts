@@ -2,6 +2,7 @@ import { DEFAULT_STEP_SECONDS } from "@/constants/history";
 import {
   findCounterOffset,
   findNewestPosition,
+  selectOffset,
 } from "@/service/log/clocklessAlignments";
 import {
   compareOverlap,
@@ -137,6 +138,25 @@ describe("without a clock", () => {
       expect(
         findCounterOffset(
           await storeLogPair({ traits, stamps: [-100] }, { traits, stamps }),
+        ),
+      ).toBe(expected);
+    },
+  );
+
+  test.each([
+    [[3000], true, 3000],
+    [[3000, 3600], true, null],
+    [[3000, 3600], false, 3000],
+  ])(
+    "of the offsets %j that fit, with awaitsRecords=%p, %p is chosen",
+    async (offsets, awaitsRecords, expected) => {
+      const log = { traits, stamps: buildStamps(-9, 10, -100) };
+      const alignments = offsets.map((offset) => ({ offset, position: -100 }));
+      expect(
+        await selectOffset(
+          await storeLogPair(log, log),
+          alignments,
+          awaitsRecords,
         ),
       ).toBe(expected);
     },

@@ -168,6 +168,25 @@ describe("an entry that is merged into an older one", () => {
     ]);
   });
 
+  test.each([
+    ["one sensor", (nearby) => app.core.registry.registerSensor(nearby)],
+    [
+      "several sensors",
+      (nearby) => app.core.registry.registerSensors([nearby]),
+    ],
+  ])(
+    "has brought its records when the scan result of %s is stored",
+    async (_description, storeScanResult) => {
+      const [nearby] = await app.scanSensors();
+      await storeScanResult({
+        ...nearby,
+        deviceId: "id of Newer",
+        addressKey: "id of Older",
+      });
+      expect(older.getHistory().recordCount).toBe(36);
+    },
+  );
+
   test("leaves no row behind", async () => {
     await mergeLoggers();
     expect(
