@@ -64,8 +64,11 @@ async function stageChannels(
   await readLogFile(file, preview, control, async ({ channelId, columns }) => {
     const channel = channels.get(channelId);
     if (!channel) return;
-    channel.recordCount += await database.runTransaction((sql) =>
-      writeRecords(sql, channel.sensorId, convertBatchToRecords(columns)),
+    channel.recordCount += await database.runTransaction(
+      (sql) =>
+        writeRecords(sql, channel.sensorId, convertBatchToRecords(columns)),
+      // A staged history is deleted after a power cut, and the last commit flushes it.
+      { isDurable: false },
     );
   });
   return [...channels.values()];

@@ -143,6 +143,15 @@ test("a cancellation during the last chunk gives no preview", async () => {
   ).rejects.toMatchObject({ code: "cancelled" });
 });
 
+test("a cancellation also stops the reading of lines without data", async () => {
+  const handleProgress = jest.fn((_fraction, controller) => controller.abort());
+  const lines = [HEADER, ...buildRows(2), ...range(20_000).map(() => "Remark")];
+  await expect(
+    inspectLogFile(createLogFile(lines), {}, createTaskControl(handleProgress)),
+  ).rejects.toThrow();
+  expect(handleProgress).toHaveBeenCalledTimes(1);
+});
+
 test("a refusal is shown with its line, in the user's language", async () => {
   const errorInfo = await inspectLog(buildRows(2)).catch(getErrorInfo);
   expect(

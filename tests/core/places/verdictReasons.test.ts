@@ -111,6 +111,16 @@ test("reasons are in time order, and end with the period", async () => {
   ]);
 });
 
+test("missing values that stand across the period's edges are reasons only within it", async () => {
+  const { fridge } = await launchFridgeDay([
+    [hoursAgo(14), hoursAgo(10), null],
+  ]);
+  const period = { from: hoursAgo(13) + 100, to: hoursAgo(11) + 100 };
+  expect((await fridge.readVerdict(period)).reasons).toMatchObject([
+    { type: "missingValues", ...period },
+  ]);
+});
+
 test("a period that is out of range still lists its gap", async () => {
   const { fridge } = await launchFridgeDay([
     GAP,

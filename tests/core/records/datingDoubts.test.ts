@@ -362,6 +362,18 @@ test("a setting next to a reading leaves room for an earlier change of one step"
   expect(describeRuns(stamps, readings)).toEqual([[0], [-300]]);
 });
 
+test("an uncorrected offset and a rough setting together leave room for an outage", () => {
+  const readings = [
+    buildReading(0, T - 100, 200),
+    buildFinalReading(WITH_GAP, -7200),
+  ];
+  expect(describeRuns(WITH_GAP, readings, "clockStops")[0]).toEqual([
+    0,
+    "flatBattery",
+    7200,
+  ]);
+});
+
 test("drift is spread evenly between two readings", () => {
   const stamps = [
     ...buildStamps(0, 5),
