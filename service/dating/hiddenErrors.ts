@@ -73,8 +73,13 @@ export function findMisattributedOutage(
   const knownChange = sumBounds(
     buildExplanation(entries, ({ kind }) => kind === "reboot"),
   );
+  // No record bounds a setting just before the last reading to less than an interval.
+  const { jump } = entries[entries.length - 1];
+  const slack = jump?.kind === "set" ? jump.max - jump.min : 0;
   const seconds =
-    end.offset - start.offset - Math.min(explainedChange.max, knownChange.max);
+    end.offset -
+    start.offset -
+    Math.min(explainedChange.max, knownChange.max - slack);
   const likelyDrift =
     end.precisionSeconds +
     LIKELY_DRIFT_RATIO * (end.phoneTime - start.phoneTime);

@@ -9,7 +9,11 @@ import {
   type LogPair,
 } from "./compareOverlap";
 import type { KnownRecord, LogReader } from "./LogReader";
-import { findMissingRanges, getLatestReading } from "./receivedRanges";
+import {
+  findMissingRanges,
+  getLatestReading,
+  isLogComplete,
+} from "./receivedRanges";
 
 /** About as many records as each request fetches again. */
 const FULL_OVERLAP_COUNT = 30;
@@ -23,7 +27,10 @@ export function findNewestPosition(log: SensorLog): number | undefined {
   );
 }
 
-/** Two logs overlap only if one holds the other's newest record. `search` finds the candidates for it. */
+/**
+ * Two logs overlap only if one holds the other's newest record, or lost it in transfer and holds the later
+ * one's oldest. `search` finds the candidates for a record.
+ */
 export async function listAlignments(
   { earlier, later }: LogPair,
   search: (
@@ -38,8 +45,12 @@ export async function listAlignments(
   if (earlierEnd === undefined || laterEnd === undefined) return [];
   for (const { position } of await search(earlier, earlierEnd, later))
     alignments.push({ offset: earlierEnd - position, position: earlierEnd });
-  for (const { position } of await search(later, laterEnd, earlier))
-    alignments.push({ offset: position - laterEnd, position });
+  const laterStarts = isLogComplete(later.log)
+    ? []
+    : later.log.segments.slice(0, 1).map((segment) => segment.firstPosition);
+  for (const probe of [laterEnd, ...laterStarts])
+    for (const { position } of await search(later, probe, earlier))
+      alignments.push({ offset: position - probe, position });
   return alignments;
 }
 

@@ -42,13 +42,10 @@ export function countEvidenceBits(overlap: KnownRecord[]): number {
   const starts = range(values.length)
     .filter((index) => values[index] !== values[index - 1])
     .slice(-MAX_EXAMINED_CHANGE_COUNT);
-  // Two alternating values are no cycle if their durations vary. The first and last may be truncated.
-  const timedValues = pairs(
-    starts.slice(1),
-    (start, end) => `${values[start]}x${end - start}`,
-  );
-  return Math.max(
-    countSequenceBits(starts.map((index) => values[index])),
-    countSequenceBits(timedValues),
+  if (new Set(values).size > 2)
+    return countSequenceBits(starts.map((index) => values[index]));
+  // Two values always alternate, so their durations are the evidence. The first and last may be truncated.
+  return countSequenceBits(
+    pairs(starts.slice(1), (start, end) => `${values[start]}x${end - start}`),
   );
 }

@@ -225,6 +225,15 @@ describe("each record is at its true time or marked", () => {
       45,
     ));
 
+  test("when a setting just before a download hides an earlier outage", () =>
+    expectTrialToPass("pvvx", "varied", 600, [
+      waitIntervals(4.97),
+      VISIT,
+      interruptBattery(87),
+      setClock(-40 * DAY_SECONDS),
+      VISIT,
+    ]));
+
   test("when a deleted history comes again from before an outage", () =>
     expectTrialToPass(
       "switchbot",

@@ -283,4 +283,22 @@ describe("each record is stored once", () => {
       ],
       33,
     ));
+
+  test("when an abandoned transfer has lost the frame with the newest stored record", () =>
+    expectTrialToPass("sensirion", "varied", 60, [
+      waitIntervals(9.08),
+      VISIT,
+      waitIntervals(10.5),
+      {
+        ...VISIT,
+        faultyAttempts: [
+          {
+            faults: { dropFrames: [3], silenceAfterRecords: 16 },
+            interruption: "cancel",
+            interruptAfterMs: 200,
+          },
+        ],
+        givesUp: true,
+      },
+    ]));
 });
