@@ -87,6 +87,25 @@ describe("by stamps", () => {
       { stamps: UNEVEN.map((stamp) => stamp - T), offset: T },
       { stamps: buildStamps(8, 6, 30), offset: T + 3000 },
     ],
+    [
+      5,
+      "a log that was also read past the stored end",
+      FLAT,
+      buildFlatLog(5, 10, {
+        ...WRONG_CLOCK,
+        earlierReadings: [buildReading(7, T + 6700, 7200)],
+      }),
+    ],
+    [
+      0,
+      "an unfinished log whose counter has not moved",
+      FLAT,
+      buildFlatLog(0, 10, {
+        ...WRONG_CLOCK,
+        ...UNFINISHED,
+        traits: { numbering: "counter", powerLoss: "logErased" },
+      }),
+    ],
     [5, "a full log", FLAT, buildFlatLog(5, 10)],
     [null, "a log with only newer records", FLAT, buildFlatLog(20, 10)],
     [
