@@ -20,6 +20,8 @@ import {
   shiftRun,
 } from "./clockRules";
 
+const MAX_DRIFT_SHIFT_SECONDS = 2 * CLOCK_TOLERANCE_SECONDS;
+
 interface ShiftEstimate {
   shift: number;
   doubt: Doubt | null;
@@ -68,7 +70,9 @@ function estimateBeforeJump(
   sensorTime: number,
 ): ShiftEstimate {
   // Nothing suggests that a clock has been changed if it is right now, or was never set.
-  const seemsUntouched = later.shift === 0 || !isClockSet(sensorTime);
+  // Nor does a step that may be a new interval, if the clock has only drifted.
+  const maxShift = jump.kind === "oddStep" ? MAX_DRIFT_SHIFT_SECONDS : 0;
+  const seemsUntouched = Math.abs(later.shift) <= maxShift || !isClockSet(sensorTime);
   if (jump.kind === "missing" && !seemsUntouched)
     return {
       ...later,

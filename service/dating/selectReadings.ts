@@ -77,19 +77,33 @@ function* groupReadings(timeline: TimelineEntry[]): Pausable<ReadingGroup[]> {
   return groups;
 }
 
-/** A phone is wrong by a zone or a date. A smaller lag may be an outage, undone by a setting too small to show. */
-function mayBeUndoneOutage(
-  { unexplainedSeconds: lagSeconds }: Reconciliation,
+/** True when a group contradicts two neighbours which agree with each other. */
+function isPhoneWrong(
+  timeline: TimelineEntry[],
+  [previous, suspect, next]: ReadingGroup[],
   powerLoss: LogTraits["powerLoss"],
 ): boolean {
-  return (
+  const before = reconcileGroups(timeline, previous, suspect);
+  // A phone is wrong by a zone or a date. A smaller lag may be an outage, undone by a setting too small to show.
+  const mayBeOutage =
     powerLoss === "clockStops" &&
-    lagSeconds > 0 &&
-    lagSeconds < HOUR_SECONDS - CLOCK_TOLERANCE_SECONDS
+    before.unexplainedSeconds > 0 &&
+    before.unexplainedSeconds < HOUR_SECONDS - CLOCK_TOLERANCE_SECONDS;
+  const entries = timeline.slice(
+    previous[previous.length - 1].index + 1,
+    next[0].index + 1,
+  );
+  return (
+    !mayBeOutage &&
+    !hasHole(entries) &&
+    !suspect.some(doClocksAgree) &&
+    countVisits(suspect) <= countVisits(previous) + countVisits(next) &&
+    before.result === "contradict" &&
+    reconcileGroups(timeline, suspect, next).result === "contradict" &&
+    reconcileGroups(timeline, previous, next).result === "agree"
   );
 }
 
-/** Drops each group that contradicts two neighbours which agree with each other: its phone was wrong. */
 function dropWrongGroups(
   timeline: TimelineEntry[],
   groups: ReadingGroup[],
@@ -97,24 +111,9 @@ function dropWrongGroups(
 ) {
   const kept: ReadingGroup[] = [];
   for (const next of groups) {
-    const [previous, suspect] = [kept.at(-2), kept.at(-1)];
-    const isWrong =
-      previous &&
-      suspect &&
-      !suspect.some(doClocksAgree) &&
-      countVisits(suspect) <= countVisits(previous) + countVisits(next) &&
-      !mayBeUndoneOutage(
-        reconcileGroups(timeline, previous, suspect),
-        powerLoss,
-      ) &&
-      !hasHole(
-        timeline.slice(
-          previous[previous.length - 1].index + 1,
-          next[0].index + 1,
-        ),
-      ) &&
-      reconcileGroups(timeline, previous, next).result === "agree";
-    if (isWrong) kept.splice(-2, 2, [...previous, ...next]);
+    const triple = [...kept.slice(-2), next];
+    if (triple.length === 3 && isPhoneWrong(timeline, triple, powerLoss))
+      kept.splice(-2, 2, [...triple[0], ...next]);
     else kept.push(next);
   }
   return kept;

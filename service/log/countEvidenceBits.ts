@@ -21,7 +21,8 @@ function findLongestStretch(records: KnownRecord[]): KnownRecord[] {
 }
 
 function countSequenceBits(symbols: string[]): number {
-  const bits = (symbols.length - 1) * Math.log2(new Set(symbols).size || 1);
+  if (symbols.length === 0) return 0;
+  const bits = (symbols.length - 1) * Math.log2(new Set(symbols).size);
   const hasPeriod = (period: number) =>
     symbols.every(
       (symbol, index) => index < period || symbol === symbols[index - period],

@@ -25,7 +25,7 @@ export function listDistinctStamps(segments: Segment[]): Stamp[] {
 /** Returns the log's next reading after a record or landmark, and the jumps between the two. */
 function followClock(log: SensorLog, { position, sensorTime }: LogPoint) {
   const reading = log.readings.find((each) => each.position > position);
-  if (!reading) return { reading, jumps: [] };
+  if (!reading) return { reading, jumps: [], isOutlier: false };
   const stamps = listDistinctStamps(
     log.segments.filter(
       ({ firstPosition, lastPosition }) =>
@@ -34,13 +34,14 @@ function followClock(log: SensorLog, { position, sensorTime }: LogPoint) {
   );
   const isLandmark = stamps.every((stamp) => stamp.position > position);
   if (isLandmark) stamps.unshift({ position, sensorTime, follows: "hole" });
-  const jumps = computeAtOnce(buildTimeline(stamps, [reading], log.traits))
-    .timeline.filter(({ first }) => first.position > position)
+  const { timeline, outliers } = computeAtOnce(buildTimeline(stamps, [reading], log.traits));
+  const isOutlier = outliers.some((point) => point.position === position);
+  const jumps = timeline.filter(({ first }) => first.position > position)
     .flatMap(({ jump, first }) =>
       jump ? { ...jump, position: first.position } : [],
     )
     .filter(({ kind }) => !["newInterval", "oddStep", "reboot"].includes(kind));
-  return { reading, jumps };
+  return { reading, jumps, isOutlier };
 }
 
 /** Bounds the offset of the clock that stamped a record, from the next reading. Returns null across a restart. */
@@ -48,9 +49,14 @@ export function boundOffset(log: SensorLog, record: LogPoint) {
   const { reading, jumps } = followClock(log, record);
   if (!reading || jumps.some(({ kind }) => kind === "restart")) return null;
   const offset = getOffset(reading);
-  // A clock that still counts from zero has not been set forward, however long its steps.
+  // A clock that still counts from zero has not been set forward, and missing records may have a longer interval.
   const change = sumBounds(
-    jumps.filter(({ max }) => max >= 0 || isClockSet(reading.sensorTime)),
+    jumps
+      .filter(({ max }) => max >= 0 || isClockSet(reading.sensorTime))
+      .map(({ kind, min, max }) => ({
+        min,
+        max: kind === "missing" ? Math.max(max, 0) : max,
+      })),
   );
   return { reading, min: offset - change.max, max: offset - change.min };
 }
@@ -70,7 +76,9 @@ export function countStepsToBackwardJump(
   log: SensorLog,
   record: LogPoint,
 ): number {
-  const { jumps } = followClock(log, record);
+  const { jumps, isOutlier } = followClock(log, record);
+  // The last record of a clock that was far ahead looks corrupt once those before it are overwritten.
+  if (isOutlier) return 1;
   const backward = jumps.find((jump) => isCertainJump(jump) && jump.max >= 0);
   return Math.ceil(backward?.position ?? Infinity) - record.position;
 }
