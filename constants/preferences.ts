@@ -22,5 +22,5 @@ export const DEFAULT_PREFERENCES: Preferences = {
   isCsvForSpreadsheet: false,
   rememberedPasswordIds: [],
   lastBackupAt: null,
-  isRestoreUnfinished: false,
+  unfinishedRestores: [],
 };

@@ -4,21 +4,25 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { useLongTask } from "@/hooks/common/useLongTask";
 import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
 
-/** Warns while a restore runs, and after one that was cancelled, failed or was killed. */
+/** Warns while a restore runs, and after one that was cancelled, failed or was killed, here or on a restored phone. */
 export function UnfinishedRestoreNotice() {
-  const { t } = useLocalization();
+  const { t, formatter } = useLocalization();
   const { preferences, updatePreferences } = useStoredPreferences();
   const { task } = useLongTask("restore");
-  if (!preferences.isRestoreUnfinished) return null;
+  const backup = preferences.unfinishedRestores.at(0);
+  if (!backup) return null;
   const message = t("report.caveat.unfinishedRestore");
   if (task?.status === "running")
     return <Notice tone="warning" message={message} />;
+  const advice = t("backup.restoreAgain", {
+    time: formatter.formatDateTime(backup.createdAt),
+  });
   return (
-    <Notice tone="warning" message={`${message}\n${t("backup.restoreAgain")}`}>
+    <Notice tone="warning" message={`${message}\n${advice}`}>
       <AppButton
         variant="outlined"
         label={t("backup.skipRest")}
-        onPress={() => updatePreferences({ isRestoreUnfinished: false })}
+        onPress={() => updatePreferences({ unfinishedRestores: [] })}
       />
     </Notice>
   );

@@ -21,7 +21,7 @@ export const backup = {
     stopped: "Restauración detenida",
     nothingRestored: "No se añadió nada de la copia a este teléfono.",
     restoreAgain:
-      "Restaure de nuevo el mismo archivo en Ajustes para añadir el resto.",
+      "Restaure la copia del {{time}} en Ajustes para añadir el resto.",
     skipRest: "Omitir el resto",
     partlyRestored:
       "Sensores restaurados por completo: {{restored}} de {{total}}. Pueden faltar límites y notas. Restaure de nuevo el mismo archivo para añadir el resto.",

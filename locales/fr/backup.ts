@@ -22,7 +22,7 @@ export const backup = {
     nothingRestored:
       "Aucune donnée de la sauvegarde n’a été ajoutée à ce téléphone.",
     restoreAgain:
-      "Restaurez de nouveau le même fichier dans les réglages pour ajouter le reste.",
+      "Restaurez la sauvegarde du {{time}} dans les réglages pour ajouter le reste.",
     skipRest: "Ignorer le reste",
     partlyRestored:
       "Capteurs entièrement restaurés : {{restored}} sur {{total}}. Des seuils et des notes peuvent manquer. Restaurez de nouveau le même fichier pour ajouter le reste.",

@@ -1,5 +1,6 @@
 // The format is documented in docs/file-formats.md.
 import * as v from "valibot";
+import { idSchema } from "@/utils/validation/logbookSchemas";
 import {
   textSchema,
   unsignedSchema,
@@ -15,6 +16,12 @@ export const signatureSchema = v.object({
   version: unsignedSchema,
 });
 
+const identitySchema = v.object({
+  installationId: v.nullable(idSchema),
+  createdAt: unsignedSchema,
+  crc32: unsignedSchema,
+});
+
 export const headerSchema = v.object({
   format: v.literal(BACKUP_FORMAT),
   version: v.picklist([1, BACKUP_VERSION]),
@@ -22,6 +29,10 @@ export const headerSchema = v.object({
   createdAt: unsignedSchema,
   sensorCount: unsignedSchema,
   recordCount: unsignedSchema,
+  /** Absent in version 1. */
+  installationId: v.nullish(idSchema, null),
+  /** The backups of which the phone held only a part. Absent in version 1. */
+  unfinishedRestores: v.optional(v.array(identitySchema), []),
   /** Version 1 only. */
   noteCount: v.optional(unsignedSchema),
   /** Version 1 only. Parsing strips its personal settings. */

@@ -44,7 +44,11 @@ const targetsSchema = v.array(
 );
 
 const lossesSchema = v.array(
-  v.object({ ...spanSchema.entries, sensorIds: v.array(unsignedSchema) }),
+  v.object({
+    ...spanSchema.entries,
+    installationId: v.nullable(idSchema),
+    sensorIds: v.array(unsignedSchema),
+  }),
 );
 
 const LOSS_SECTION: SharedSection<v.InferOutput<typeof lossesSchema>, true> = {
@@ -57,16 +61,16 @@ const LOSS_SECTION: SharedSection<v.InferOutput<typeof lossesSchema>, true> = {
       ...(await readSensorIds(sql, "device")),
       ...(await readSensorIds(sql, "file")),
     ];
-    const page = losses.map(({ sensorIds, ...span }) => ({
-      ...span,
+    const page = losses.map(({ sensorIds, ...loss }) => ({
+      ...loss,
       sensorIds: idsInFile.filter((id) => sensorIds?.includes(id) ?? true),
     }));
     return { page, cursor: true };
   },
   async mergePage(sql, { getLocalSensorId }, page) {
-    for (const { sensorIds, ...span } of page)
+    for (const { sensorIds, ...loss } of page)
       await mergeLogbookLoss(sql, {
-        ...span,
+        ...loss,
         sensorIds: sensorIds.map(getLocalSensorId),
       });
   },

@@ -19,23 +19,27 @@ import { BackupMerger } from "./BackupMerger";
 import { inspectBackup } from "./inspectBackup";
 import { forEachBackupLine } from "./readBackup";
 import { createRestoreProgress } from "./restoreProgress";
+import { markRestoreFinished, markRestoreStarted } from "./unfinishedRestores";
 import { verifyBackup } from "./verifyBackup";
 
 /** Verifies the whole file, then merges it. Merging is idempotent, so an interrupted restore can be repeated. */
 export async function restoreBackup(
-  { database, registry, jobs, preferences }: StorageContext,
+  storage: StorageContext,
   file: InputFile,
   { signal, onProgress }: TaskControl,
 ): Promise<RestoreOutcome> {
+  const { database, registry, jobs } = storage;
   const backup = await inspectBackup(file);
+  const { installationId, createdAt, unfinishedRestores } = backup.header;
+  const identity = { installationId, createdAt, crc32: backup.trailer.crc32 };
   const progress = createRestoreProgress(backup.header.version, onProgress);
   await verifyBackup(backup, { signal, onProgress: progress.reportVerified });
 
   // Records arrive before the logbook that places and judges them, so a kill must not go unnoticed.
-  await preferences.updatePreferences({ isRestoreUnfinished: true });
+  await markRestoreStarted(storage, identity, unfinishedRestores);
   const initialRecordCount = await database.runRead(readRecordTotal);
   // One clock alone may be behind, so an entry lies in the future only if both say so.
-  const now = Math.max(getCurrentTime(), backup.header.createdAt);
+  const now = Math.max(getCurrentTime(), createdAt);
   await registry.updateSensors((sql) => renumberStoredEntries(sql, now));
   const merger = new BackupMerger(
     registry,
@@ -50,10 +54,8 @@ export async function restoreBackup(
       progress.reportRead(readFraction);
     });
     await merger.finishSensor();
-    await database.runTransaction((sql) =>
-      narrowLogbookLosses(sql, backup.header.createdAt),
-    );
-    await preferences.updatePreferences({ isRestoreUnfinished: false });
+    await database.runTransaction((sql) => narrowLogbookLosses(sql, identity));
+    await markRestoreFinished(storage, identity);
     progress.reportDated(1);
   } catch (error) {
     if (!hasErrorCode(error, "cancelled")) throw error;

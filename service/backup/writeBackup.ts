@@ -1,10 +1,12 @@
 import { sum } from "d3-array";
 import * as v from "valibot";
 import { readPendingQueues } from "@/service/database/job.queries";
+import { generateRandomIds } from "@/service/database/logbook.queries";
 import {
   readSensorIds,
   readSensorRows,
 } from "@/service/database/sensor.queries";
+import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import type { StorageContext } from "@/service/storageContext";
 import type { Section } from "@/types/backup/section.types";
 import type { TaskControl } from "@/types/common/task.types";
@@ -25,6 +27,20 @@ import { BackupTotals, LINE_END } from "./BackupTotals";
 
 interface BackupOutput extends Pick<TaskControl, "onProgress"> {
   writeBytes(bytes: Uint8Array): void;
+}
+
+async function ensureInstallationId(sql: SqlConnection): Promise<void> {
+  if (await readSetting(sql, "installationId")) return;
+  const [installationId] = await generateRandomIds(sql, 1);
+  await writeSetting(sql, "installationId", installationId);
+}
+
+async function readOrigin(sql: SqlConnection) {
+  const preferences = await readSetting(sql, "preferences");
+  return {
+    installationId: await readSetting(sql, "installationId"),
+    unfinishedRestores: preferences?.unfinishedRestores ?? [],
+  };
 }
 
 async function readSensors(sql: SqlConnection) {
@@ -88,6 +104,7 @@ async function writeLines(
     type: "header",
     createdAt: getCurrentTime(),
     ...counts,
+    ...(await database.runRead(readOrigin)),
   } satisfies BackupHeader);
   for (const sensor of sensors) {
     writeLine(sensor, sensor);
@@ -128,6 +145,7 @@ export async function writeBackup(
   output: BackupOutput,
 ): Promise<void> {
   const { database, jobs } = storage;
+  await database.runTransaction(ensureInstallationId);
   for (let isWritten = false; !isWritten;) {
     // A job that is under way may have moved only a part of its records.
     await jobs.runAllQueues();

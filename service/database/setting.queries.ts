@@ -1,3 +1,4 @@
+import type { BackupIdentity } from "@/types/backup/backup.types";
 import type { Preferences } from "@/types/common/preferences.types";
 import type { SalvageReport } from "@/types/common/recovery.types";
 import type { LogbookLoss } from "@/types/place/logbook.types";
@@ -6,6 +7,9 @@ import type { RoundState } from "@/types/round/round.types";
 
 interface Settings {
   excursionTimeZone: string;
+  finishedRestores: BackupIdentity[];
+  /** Random, and created with the first backup. */
+  installationId: string;
   logbookLosses: LogbookLoss[];
   preferences: Partial<Preferences>;
   round: RoundState;

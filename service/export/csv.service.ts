@@ -88,7 +88,7 @@ export function createCsvService(storage: StorageContext, files: FileService) {
   async function mayLackRecords(sources: CsvSource[]): Promise<boolean> {
     const pendingQueues = await database.runRead(readPendingQueues);
     return (
-      preferences.current.getValue().isRestoreUnfinished ||
+      preferences.current.getValue().unfinishedRestores.length > 0 ||
       sources.some(
         (source) =>
           isDownloadUnfinished(source.sensor, source) ||

@@ -1,11 +1,11 @@
 import { union } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
+import type { BackupIdentity } from "@/types/backup/backup.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { LogbookLoss } from "@/types/place/logbook.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { containsTime, getCurrentTime } from "@/utils/time/timeSpan";
 import { filterEntries } from "./entryOrder";
 
@@ -33,8 +33,8 @@ export async function readLostSpans(
 /** Either phone's backup holds the entries that it has got back, so the shorter span applies. */
 function combineLosses(first: LogbookLoss, second: LogbookLoss): LogbookLoss {
   return {
+    ...first,
     from: Math.max(first.from, second.from),
-    to: first.to,
     sensorIds:
       first.sensorIds && second.sensorIds
         ? [...union(first.sensorIds, second.sensorIds)]
@@ -42,13 +42,16 @@ function combineLosses(first: LogbookLoss, second: LogbookLoss): LogbookLoss {
   };
 }
 
-/** A loss is identified by the time of its recovery. */
+/** A loss is identified by its installation and the time of its recovery. */
 export async function mergeLogbookLoss(
   sql: SqlConnection,
   loss: LogbookLoss,
 ): Promise<void> {
   const losses = await readLogbookLosses(sql);
-  const stored = losses.find(({ to }) => to === loss.to);
+  const stored = losses.find(
+    ({ installationId, to }) =>
+      installationId === loss.installationId && to === loss.to,
+  );
   await writeSetting(sql, "logbookLosses", [
     ...losses.filter((other) => other !== stored),
     stored ? combineLosses(stored, loss) : loss,
@@ -56,10 +59,11 @@ export async function mergeLogbookLoss(
 }
 
 /** Nothing is known about a lost entry, so it may concern any place and any earlier time. */
-export function recordLogbookLoss(sql: SqlConnection): Promise<void> {
-  return mergeLogbookLoss(sql, {
+export async function recordLogbookLoss(sql: SqlConnection): Promise<void> {
+  await mergeLogbookLoss(sql, {
     from: ALL_TIME.from,
     to: getCurrentTime() - 1,
+    installationId: await readSetting(sql, "installationId"),
     sensorIds: null,
   });
 }
@@ -73,14 +77,16 @@ async function updateLosses(
     await writeSetting(sql, "logbookLosses", losses.map(updateLoss));
 }
 
-/** A restored backup from before a recovery brings back the entries up to its own time. */
+/** Only a backup of the installation that had the loss is known to hold its entries, up to `createdAt`. */
 export function narrowLogbookLosses(
   sql: SqlConnection,
-  backupCreatedAt: UnixSeconds,
+  { installationId, createdAt }: BackupIdentity,
 ): Promise<void> {
   return updateLosses(sql, (loss) =>
-    containsTime(loss, backupCreatedAt)
-      ? { ...loss, from: backupCreatedAt + 1 }
+    installationId !== null &&
+    installationId === loss.installationId &&
+    containsTime(loss, createdAt)
+      ? { ...loss, from: createdAt + 1 }
       : loss,
   );
 }

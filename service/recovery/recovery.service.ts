@@ -36,6 +36,8 @@ async function finishReplacement(
   await repairSalvagedData(database, hasLostRows ?? false);
   if (report.incompleteCategories?.includes("logbook") ?? true)
     await recordLogbookLoss(sql);
+  // The data of an earlier restore may be among the lost rows.
+  await writeSetting(sql, "finishedRestores", []);
   await writeSetting(sql, "salvageReport", report);
   // Only the main file is activated, and closing ignores a failed checkpoint.
   await sql.executeScript("PRAGMA wal_checkpoint(TRUNCATE)");

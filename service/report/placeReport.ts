@@ -31,6 +31,8 @@ export async function readPlaceReport(
 ): Promise<PlaceReport> {
   const history = await readPlaceHistory(sql, state, span);
   const recoveredAt = max(await readLostSpans(sql, state), ({ to }) => to);
+  const { unfinishedRestores = [] } =
+    (await readSetting(sql, "preferences")) ?? {};
   const report = {
     place,
     view: await readHistoryView(sql, history, span, CHART_COLUMN_COUNT),
@@ -39,8 +41,7 @@ export async function readPlaceReport(
     isDownloadUnfinished: listSources(history, span).some((source) =>
       isDownloadUnfinished(source.sensor, source),
     ),
-    isRestoreUnfinished:
-      (await readSetting(sql, "preferences"))?.isRestoreUnfinished ?? false,
+    isRestoreUnfinished: unfinishedRestores.length > 0,
     logbookLostAt: recoveredAt && recoveredAt >= span.from ? recoveredAt : null,
     sources: await readSourceSummaries(sql, history, span),
     ...(await readReportExcursions(sql, state, span)),

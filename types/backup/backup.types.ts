@@ -9,6 +9,14 @@ export interface PickedBackup extends ItemCounts {
   sensorCount: number;
 }
 
+/** Identifies one backup file. */
+export interface BackupIdentity {
+  /** Null in version 1. */
+  installationId: string | null;
+  createdAt: UnixSeconds;
+  crc32: number;
+}
+
 export interface RestoreOutcome {
   /** False when the user cancelled after merging had begun. */
   isComplete: boolean;

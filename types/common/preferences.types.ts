@@ -1,3 +1,4 @@
+import type { BackupIdentity } from "@/types/backup/backup.types";
 import type {
   TemperatureUnit,
   UnixSeconds,
@@ -14,8 +15,8 @@ export interface Preferences {
   /** Bluetooth ids. The passwords themselves are in the secure store. */
   rememberedPasswordIds: string[];
   lastBackupAt: UnixSeconds | null;
-  /** True from the first write of a restore until one completes, or the user skips the rest. */
-  isRestoreUnfinished: boolean;
+  /** The backups of which this phone may hold only a part, until the rest arrives or the user skips it. */
+  unfinishedRestores: BackupIdentity[];
 }
 
 export type DisplayPreferences = Pick<

@@ -82,6 +82,8 @@ export type LogbookEntry<Type extends EntryType = EntryType> = EntryHeader &
 
 /** The time whose entries may have been lost to damage. It ends at the recovery. */
 export interface LogbookLoss extends TimeSpan {
+  /** The installation that had the loss. Null if it had no id yet, or lost that too. */
+  installationId: string | null;
   /** The sensors that another phone had when it reported the loss. Null for this phone's own, which concerns all. */
   sensorIds: number[] | null;
 }

@@ -1,6 +1,10 @@
 import { HOUR_SECONDS } from "@/constants/time";
 import { recordLogbookLoss } from "@/service/logbook/logbookLoss";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
+import {
+  createBackup,
+  restoreText,
+  updateChecksum,
+} from "@/tests/support/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import {
   addLogger,
@@ -79,6 +83,56 @@ test("a backup restores after a sensor of the loss was forgotten", async () => {
   await second.app.facade.sensors.forgetSensor(second.sensor.id);
   const { fridge } = await launchAndRestore(second.app);
   expect((await fridge.readVerdict(PERIOD)).status).toBe("inRange");
+});
+
+test("an earlier backup of the recovered phone lifts the loss on a second phone", async () => {
+  const { app, fridge } = await launchAndRestore(recovered.app);
+  await restoreText(app, earlierBackup);
+  expect((await fridge.readVerdict(PERIOD)).status).toBe("inRange");
+});
+
+describe("the loss stays after restoring an earlier backup", () => {
+  let app;
+  let fridge;
+  let ownBackup;
+
+  beforeEach(async () => {
+    ({ app, fridge } = await launchFridge());
+    ownBackup = await createBackup(app);
+    skipTime(HOUR_SECONDS);
+  });
+
+  const deleteSettings = () => app.sql.runStatement("DELETE FROM setting");
+
+  async function recoverAndRestore(backup) {
+    await app.core.registry.updateSensors(recordLogbookLoss);
+    await restoreText(app, backup);
+    return fridge.readVerdict(PERIOD);
+  }
+
+  test("of a colleague", async () => {
+    expect(await recoverAndRestore(earlierBackup)).toMatchObject(INCOMPLETE);
+  });
+
+  test("if the installation id was lost too", async () => {
+    await deleteSettings();
+    expect(await recoverAndRestore(ownBackup)).toMatchObject(INCOMPLETE);
+  });
+
+  test("if neither the phone nor the backup has an installation id", async () => {
+    await deleteSettings();
+    const backup = updateChecksum(
+      ownBackup.replace(/"installationId":"\w+",/, ""),
+    );
+    expect(await recoverAndRestore(backup)).toMatchObject(INCOMPLETE);
+  });
+});
+
+test("two phones' losses in the same second are lifted separately", async () => {
+  const { app, fridge } = await launchAndRestore(recovered.app);
+  await app.core.registry.updateSensors(recordLogbookLoss);
+  await restoreText(app, earlierBackup);
+  expect(await fridge.readVerdict(PERIOD)).toMatchObject(INCOMPLETE);
 });
 
 describe("after the recovered phone has restored an earlier backup", () => {

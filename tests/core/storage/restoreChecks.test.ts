@@ -94,8 +94,8 @@ test("a file that is refused leaves no restore unfinished", async () => {
   await expect(restoreText(app, backup.replace("Van", "Car"))).rejects.toThrow(
     "crc32",
   );
-  expect(app.core.preferences.current.getValue().isRestoreUnfinished).toBe(
-    false,
+  expect(app.core.preferences.current.getValue().unfinishedRestores).toEqual(
+    [],
   );
 });
 
@@ -128,7 +128,7 @@ test("a restore that is cancelled while the file is checked changes nothing", as
   await expect(restoreText(app, backup, control)).rejects.toMatchObject({
     code: "cancelled",
   });
-  expect(app.core.preferences.current.getValue().isRestoreUnfinished).toBe(
-    false,
+  expect(app.core.preferences.current.getValue().unfinishedRestores).toEqual(
+    [],
   );
 });

@@ -351,6 +351,17 @@ describe("after logbook entries were lost", () => {
   });
 });
 
+test("a recovery no longer counts an earlier restore's data as present", async () => {
+  installFile(intactBytes);
+  await runApp((app) => restoreText(app, backupText));
+  await runLauncher("salvageData");
+  expect(
+    await queryCurrentDatabase(
+      "SELECT value FROM setting WHERE key = 'finishedRestores'",
+    ),
+  ).toBe("[]");
+});
+
 test("a report that was not dismissed is shown at the next launch", async () => {
   damageOldestRecords();
   const firstState = await runLauncher("salvageData");
