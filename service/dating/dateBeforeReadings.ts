@@ -72,7 +72,8 @@ function estimateBeforeJump(
   // Nothing suggests that a clock has been changed if it is right now, or was never set.
   // Nor does a step that may be a new interval, if the clock has only drifted.
   const maxShift = jump.kind === "oddStep" ? MAX_DRIFT_SHIFT_SECONDS : 0;
-  const seemsUntouched = Math.abs(later.shift) <= maxShift || !isClockSet(sensorTime);
+  const seemsUntouched =
+    Math.abs(later.shift) <= maxShift || !isClockSet(sensorTime);
   if (jump.kind === "missing" && !seemsUntouched)
     return {
       ...later,

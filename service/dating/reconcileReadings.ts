@@ -66,7 +66,8 @@ export function buildWidestExplanation(entries: TimelineEntry[]): Explanation {
 
 /**
  * Lists the explanations to try, the simplest first: the certain jumps only, those with
- * one ambiguous jump, and those with all ambiguous jumps, which may cancel each other.
+ * one ambiguous jump, and those with all ambiguous jumps, which may cancel each other
+ * or a change that hides at a new interval.
  */
 function listCandidates(
   entries: TimelineEntry[],
@@ -76,6 +77,8 @@ function listCandidates(
   const ambiguousJumps = entries
     .flatMap(({ jump }) => jump ?? [])
     .filter(isAmbiguous);
+  const hasKind = (kind: ClockJump["kind"]) =>
+    entries.some(({ jump }) => jump?.kind === kind);
   const certainOnly = buildExplanation(entries, () => false);
   // Wide bounds on a certain jump leave room for an ambiguous one beside it.
   const { min, max } = sumBounds(certainOnly);
@@ -89,6 +92,14 @@ function listCandidates(
     ),
     ...(ambiguousJumps.length > 1
       ? [buildExplanation(entries, isAmbiguous)]
+      : []),
+    ...(hasKind("newInterval") && (hasKind("gap") || hasKind("shortStep"))
+      ? [
+          buildExplanation(
+            entries,
+            (jump) => isAmbiguous(jump) || jump.kind === "newInterval",
+          ),
+        ]
       : []),
   ];
 }

@@ -2,6 +2,7 @@ import { extent, sort } from "d3-array";
 import { computeExcess } from "@/service/dating/clockRules";
 import type {
   LogPoint,
+  LogRecord,
   PositionRange,
   Segment,
   SensorLog,
@@ -10,6 +11,7 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import type { Measurement } from "@/types/sensor/measurement.types";
 import { getStampTolerance } from "./logSpacing";
 import { readSegmentRecords } from "./segmentRecords";
+import { uniteRecords } from "./writeSegments";
 
 /** A record, or a landmark, whose values are null. */
 export type KnownRecord = LogPoint & Measurement;
@@ -24,7 +26,7 @@ function getStampBounds({ firstStamp, outline }: Segment) {
 
 /** Reads a log's records for comparison with another log, loading each segment at most once. */
 export class LogReader {
-  private readonly recordsBySegment = new Map<Segment, KnownRecord[]>();
+  private readonly recordsBySegment = new Map<Segment, LogRecord[]>();
 
   constructor(
     private readonly sql: SqlConnection,
@@ -54,7 +56,7 @@ export class LogReader {
     isNeeded: (segment: Segment) => boolean,
   ): Promise<KnownRecord[]> {
     const { segments, landmarks } = this.log;
-    let records: KnownRecord[] = [];
+    let records: LogRecord[] = [];
     for (const segment of segments.filter(isNeeded)) {
       const loaded =
         this.recordsBySegment.get(segment) ??
@@ -62,6 +64,8 @@ export class LogReader {
       this.recordsBySegment.set(segment, loaded);
       records = records.concat(loaded);
     }
+    // A log that was just joined still holds some records twice.
+    records = uniteRecords(records);
     const unstored = landmarks
       .filter(({ position }) =>
         segments.every(

@@ -1,4 +1,3 @@
-import { rollup, sort } from "d3-array";
 import { findNewestPosition, listAlignments } from "./clocklessAlignments";
 import { compareOverlap, type LogPair } from "./compareOverlap";
 import { countEvidenceBits } from "./countEvidenceBits";
@@ -13,19 +12,9 @@ const MIN_EVIDENCE_BITS = 13;
 const PATTERN_LENGTH = 64;
 const MAX_MATCH_COUNT = 30;
 
-/** Resolves to each record once, in order. A log that was just joined still holds some twice. */
-async function readRecordsUpTo(
-  reader: LogReader,
-  position: number,
-  count: number,
-) {
+function readRecordsUpTo(reader: LogReader, position: number, count: number) {
   const from = position - count * computeMeanStep(reader.log);
-  const recordsByPosition = rollup(
-    await reader.readRange({ from, to: position + 1 }),
-    ([record]) => record,
-    (record) => record.position,
-  );
-  return sort(recordsByPosition.values(), (record) => record.position);
+  return reader.readRange({ from, to: position + 1 });
 }
 
 /** Finds the records of `target` that end the same values as those of `source` up to `position`. */

@@ -42,8 +42,6 @@ export async function compareOverlap(
   for (const record of await earlier.readRange({ from, to: window.to })) {
     const other = laterByPosition.get(record.position);
     if (!other) continue;
-    // A log that was just joined still holds some records twice.
-    laterByPosition.delete(record.position);
     const stampDifference = other.sensorTime - record.sensorTime;
     if (Math.abs(stampDifference) > stampTolerance) return null;
     if (!areValuesCompatible(record, other)) return null;

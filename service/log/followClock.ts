@@ -34,9 +34,15 @@ function followClock(log: SensorLog, { position, sensorTime }: LogPoint) {
   );
   const isLandmark = stamps.every((stamp) => stamp.position > position);
   if (isLandmark) stamps.unshift({ position, sensorTime, follows: "hole" });
-  const { timeline, outliers } = computeAtOnce(buildTimeline(stamps, [reading], log.traits));
+  const { timeline, outliers } = computeAtOnce(
+    buildTimeline(stamps, [reading], log.traits),
+  );
   const isOutlier = outliers.some((point) => point.position === position);
-  const jumps = timeline.filter(({ first }) => first.position > position)
+  const jumps = timeline
+    .filter(
+      ({ first }) =>
+        first.position > position && first.position < reading.position,
+    )
     .flatMap(({ jump, first }) =>
       jump ? { ...jump, position: first.position } : [],
     )
@@ -47,12 +53,18 @@ function followClock(log: SensorLog, { position, sensorTime }: LogPoint) {
 /** Bounds the offset of the clock that stamped a record, from the next reading. Returns null across a restart. */
 export function boundOffset(log: SensorLog, record: LogPoint) {
   const { reading, jumps } = followClock(log, record);
-  if (!reading || jumps.some(({ kind }) => kind === "restart")) return null;
+  if (!reading) return null;
+  const isSet = isClockSet(reading.sensorTime);
+  // Only a restart can leave a count from zero too little time for its records.
+  const hasRestart = jumps.some(
+    ({ kind }) => kind === "restart" || (kind === "shortStep" && !isSet),
+  );
+  if (hasRestart) return null;
   const offset = getOffset(reading);
   // A clock that still counts from zero has not been set forward, and missing records may have a longer interval.
   const change = sumBounds(
     jumps
-      .filter(({ max }) => max >= 0 || isClockSet(reading.sensorTime))
+      .filter(({ max }) => max >= 0 || isSet)
       .map(({ kind, min, max }) => ({
         min,
         max: kind === "missing" ? Math.max(max, 0) : max,

@@ -8,7 +8,7 @@ import {
   type OverlapRecord,
 } from "./compareOverlap";
 import { countEvidenceBits } from "./countEvidenceBits";
-import { countStepsToBackwardJump, listBackwardSteps } from "./followClock";
+import { countStepsToBackwardJump } from "./followClock";
 import type { KnownRecord, LogReader } from "./LogReader";
 import { computeMeanStep } from "./logSpacing";
 import {
@@ -27,7 +27,13 @@ import {
 /** The stamps leave few alignments to choose from, so the values need only exceed one short cycle. */
 const MIN_EVIDENCE_BITS = 7;
 
-export const SUPPORT = { none: 0, plausible: 1, distinctive: 2, expected: 3 };
+export const SUPPORT = {
+  none: 0,
+  plausible: 1,
+  expected: 2,
+  distinctive: 3,
+  conclusive: 4,
+};
 
 interface Overlap {
   offset: number;
@@ -68,10 +74,8 @@ function matchesElapsedTime(pair: LogPair, offset: number): boolean {
   const { earlier, later } = pair;
   const before = getLatestReading(earlier.log);
   const after = getLatestReading(later.log);
-  // A deleted history has no records that could show its step.
-  const { log } = earlier.log.segments.length > 0 ? earlier : later;
   const expectedCount =
-    (after.sensorTime - before.sensorTime) / computeMeanStep(log);
+    (after.sensorTime - before.sensorTime) / computeMeanStep(earlier.log);
   const count = after.position + offset - before.position;
   return doOffsetsAgree(before, after) && Math.abs(count - expectedCount) <= 1;
 }
@@ -139,11 +143,9 @@ export async function rateAlignment(
     }),
   );
   const lacksValues = records.every(({ temperature }) => temperature === null);
-  const mayRepeatLandmarks =
-    lacksValues && listBackwardSteps(later.log, last.inLater).length > 0;
   const isExpected =
     matchesNumbering(pair, offset) ||
-    (!mayRepeatLandmarks && matchesElapsedTime(pair, offset));
+    (!lacksValues && matchesElapsedTime(pair, offset));
   const haveSameSteps = records.every(
     ({ stampDifference }) => stampDifference === records[0].stampDifference,
   );
@@ -151,7 +153,8 @@ export async function rateAlignment(
     isSameClockRun(pair, last) ||
     (haveSameSteps && hasUnevenSteps(records)) ||
     countEvidenceBits(records) >= MIN_EVIDENCE_BITS;
-  if (isDistinctive) return isExpected ? SUPPORT.expected : SUPPORT.distinctive;
+  if (isDistinctive)
+    return isExpected ? SUPPORT.conclusive : SUPPORT.distinctive;
   const overlap = { offset, first, last, lacksValues, isInOrder };
   return rateFlatOverlap(pair, overlap, isExpected);
 }

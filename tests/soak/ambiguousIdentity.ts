@@ -12,17 +12,21 @@ function listCopies(truth, { offered, phoneClockOffsetS }) {
   );
 }
 
+function hasOnlyOrder(truth) {
+  return truth.profile.dating === "order" && !truth.isCounterValid();
+}
+
 /** Among flat values, a log with neither ages nor a counter cannot tell whether 9.5 intervals held 9 records or 10. */
 function hasUnknownPhase(truth) {
-  return (
-    truth.profile.dating === "order" &&
-    !truth.hasDistinctiveValues &&
-    !truth.isCounterValid()
-  );
+  return hasOnlyOrder(truth) && !truth.hasDistinctiveValues;
 }
 
 function listUnknownPhaseCopies(truth, visits) {
-  if (!hasUnknownPhase(truth)) return [];
+  // An abandoned download may share a single record, whose value proves nothing.
+  const isAmbiguous = visits.some(({ isDone }) => !isDone)
+    ? hasOnlyOrder(truth)
+    : hasUnknownPhase(truth);
+  if (!isAmbiguous) return [];
   return visits.flatMap((visit) => {
     const copies = listCopies(truth, visit);
     const firstAndLast = [...copies.slice(0, 1), ...copies.slice(-1)];

@@ -40,17 +40,19 @@ export class SectionReader {
     return [...new Set(numbers)];
   }
 
-  /** Resolves to the sections that hold samples, oldest first. */
-  async listSections(): Promise<Section[]> {
+  /** Resolves to the sections that hold samples, oldest first, or to null when a new one has changed their order. */
+  async listSections(): Promise<Section[] | null> {
     const sections: Section[] = [];
-    for (const number of await this.listSectionNumbers()) {
+    const numbers = await this.listSectionNumbers();
+    for (const number of numbers) {
       const answer = await this.sendRequest(encodeDescribeRequest(number));
       if (isRefusal(answer)) continue;
       const section = parseDescription(answer, number);
       if (!section) throw createLengthError(answer);
       if (section.sampleCount > 0) sections.unshift(section);
     }
-    return sections;
+    const [newestNumber] = await this.listSectionNumbers();
+    return newestNumber === numbers[0] ? sections : null;
   }
 
   /** Leaves out a last page that the meter refuses until it is full. Resolves to null after a lost answer. */

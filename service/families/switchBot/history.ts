@@ -93,6 +93,7 @@ export function createHistorySource(channel: RequestChannel): HistorySource {
     async requestRecords(request) {
       const reader = new SectionReader(channel, request.signal);
       const described = await reader.listSections();
+      if (!described) return;
       const sections: Section[] = [];
       for (const section of described) {
         const sampleCount = await reader.countReadableSamples(section);

@@ -10,6 +10,27 @@ const RARE_TRIALS = [
   ["ruuvi", 143],
   // A backup from a phone that is an hour ahead connects two downloads of a full, flat log.
   ["kbeacon", 51_985],
+  // A full log begins with the last record of a fast clock, or of an old interval.
+  ["kbeacon", 20_869],
+  ["kbeacon", 25_620],
+  // A setting hides at a new interval, and a later one undoes it.
+  ["kbeacon", 49_715],
+  // An abandoned download holds only the one stored record.
+  ["pvvx", 31_467],
+  // A clock is put right just before the download after the one that showed its outage.
+  ["pvvx", 25_629],
+  // A setting back repeats the stamps of a deleted history, and is undone.
+  ["pvvx", 61_109],
+  // A download that ends in a restart is joined before its copies are removed.
+  ["kbeacon", 160_610],
+  // Two counts from zero both hold the newest stored stamp.
+  ["kbeacon", 161_234],
+  // A restart lies among the records that an abandoned download left out.
+  ["xiaomi", 183_683],
+  // A section begins between listing and describing the sections.
+  ["switchbot", 185_736],
+  // A wrong phone's download gets two of its values only in a second request.
+  ["ruuvi", 205_189],
 ];
 
 test.each([...cross(SOAK_FAMILIES, SEEDS), ...RARE_TRIALS])(
