@@ -99,9 +99,12 @@ export async function readReportDays(
       isInUse &&
       checks.length === 0 &&
       wholeDay.to < getCurrentTime();
-    const coveringCheck = lacksCheck
-      ? findCoveringCheck(nearbyChecks, wholeDay)
-      : undefined;
+    // A later check's lowest and highest say nothing about a day that was not logged.
+    const isLogged = day.recordCount > 0 && !day.isSpotData;
+    const coveringCheck =
+      lacksCheck && isLogged
+        ? findCoveringCheck(nearbyChecks, wholeDay)
+        : undefined;
     return {
       ...day,
       isInUse,

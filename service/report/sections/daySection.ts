@@ -81,7 +81,6 @@ function* groupEmptyDays(days: ReportDay[]): Generator<ReportDay[]> {
       ? day.span.from
       : [
           day.isCheckMissed,
-          day.coveringCheckAt,
           day.hasExcursion,
           day.hasUnknownTime,
           day.isInUse,

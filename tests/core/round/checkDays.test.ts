@@ -4,6 +4,7 @@ import { repeatValue } from "@/tests/support/logs";
 import { printReport } from "@/tests/support/reportFixtures";
 import {
   buildFridge,
+  GOVEE_ADVERT,
   runRound,
   signRound,
   walkRound,
@@ -58,6 +59,13 @@ describe("a day without a check", () => {
     app.device.setPower(false);
     await signLaterCheck(app, 3);
     expect(await readRemarks(app, "Sat 9 Jan")).toBe("No check · Unknown time");
+  });
+
+  test("is missed on a Saturday at a place whose sensor has no log", async () => {
+    const app = await runRound([], [GOVEE_ADVERT]);
+    await signRound(app);
+    await signLaterCheck(app, 4);
+    expect(await readRemarks(app, "Sat 9 Jan")).toBe("No check");
   });
 });
 
