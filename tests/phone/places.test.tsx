@@ -36,6 +36,10 @@ describe("a place", () => {
     expect(await screen.findByText(/^.18\.0\s°C$/)).toBeOnTheScreen();
   });
 
+  test("says only of the present reading that it is in range", async () => {
+    expect(await screen.findByText("Reading in range")).toBeOnTheScreen();
+  });
+
   test("shows its newest record once that reading is old", async () => {
     await advanceTimers(70_000);
     expect(await screen.findByText(/^.7\.5\s°C$/)).toBeOnTheScreen();
