@@ -47,6 +47,7 @@ beforeEach(async () => {
 async function importWithInterruption(
   interruptImport,
   destination = { name: "Van" },
+  lines = FILE_LINES,
 ) {
   let result;
   const removeListener = app.facade.tasks.states.addListener((states) => {
@@ -54,7 +55,7 @@ async function importWithInterruption(
     removeListener();
     result = interruptImport();
   });
-  await importFile(app, FILE_LINES, [destination]).catch(ignoreError);
+  await importFile(app, lines, [destination]).catch(ignoreError);
   return result;
 }
 
@@ -107,7 +108,15 @@ test("what a killed import has written is deleted at the next start", async () =
 
 test("a backup made during an import has none of it", async () => {
   const backup = await createBackup(app);
-  expect(await importWithInterruption(() => createBackup(app))).toBe(backup);
+  // Batches are stored until the backup locks the database, so the import needs many.
+  const lines = buildLogLines(buildRows(daysAgo(200), daysAgo(20)));
+  expect(
+    await importWithInterruption(
+      () => createBackup(app),
+      { name: "Van" },
+      lines,
+    ),
+  ).toBe(backup);
 });
 
 test("a place has none of the file until the import ends", async () => {

@@ -17,6 +17,7 @@ test.each([
   ["Température ℃;Humidité", "5,00;55"],
   ["Humedad (%);Temperatura (ºC)", "55;+5"],
   ['"Dew point\n(°F)";"Temp\n(°F)";"RH\n(%)"', "26;41;55"],
+  ["°C;%RH", "5;55"],
   ["tempF;RH", "4.1E+01;55"],
   ["T/°C;RH/%;set/%", "5;55;50"],
   ["Fridge;Air", "41.0 °F;55 %RH"],
@@ -172,6 +173,20 @@ test("names above a row of units tell a dew point from a temperature", async () 
     `${TIME},1.5,4.5`,
   ]);
   expect(channels.map(({ columnName }) => columnName)).toEqual(["Air °C"]);
+});
+
+test("columns that only their cells' units identify may have an empty cell", async () => {
+  expect(
+    await readLogRecords([
+      "Time,Fridge,Air",
+      `${TIME},4.5 °C,`,
+      `${LATER_TIME},5.0 °C,55 %RH`,
+      "2025-01-20T10:10:00Z,,55 %RH",
+    ]),
+  ).toEqual([
+    [TIME, 450, null],
+    [LATER_TIME, 500, 5500],
+  ]);
 });
 
 test("humidity that may be a fraction is left out", async () => {

@@ -1,4 +1,4 @@
-import { range } from "d3-array";
+import { range, sum } from "d3-array";
 import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
 import { chooseWindow } from "@/service/excursions/detectRuns";
 import { isMixedBucket } from "@/service/excursions/limitRuns";
@@ -61,6 +61,14 @@ describe("six hours beyond the limit", () => {
       [hoursAgo(9), MIDDLE_TIME],
       [MIDDLE_TIME + 1200, hoursAgo(3)],
     ]);
+  });
+
+  test("do not count a record without a temperature as a reading", async () => {
+    const episodes = [[MIDDLE_TIME, MIDDLE_TIME + 1, null], FAILURE];
+    const { fridge } = await launchFridgeDay(episodes);
+    expect(
+      sum(await fridge.readExcursions(), ({ readingCount }) => readingCount),
+    ).toBe(71);
   });
 
   test("are split where the limit's value changes", async () => {
