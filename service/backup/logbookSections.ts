@@ -113,8 +113,9 @@ const NOTE_TARGET_SECTION: SharedSection<NoteTarget[], number> = {
     ),
 };
 
+/** Losses follow the entries, so that an interrupted restore narrows none whose entries are missing. */
 export const LOGBOOK_SECTIONS: SharedSection[] = [
-  LOSS_SECTION,
   ENTRY_SECTION,
+  LOSS_SECTION,
   NOTE_TARGET_SECTION,
 ];

@@ -1,3 +1,4 @@
+import { ALL_TIME } from "@/constants/time";
 import { readRecordTotal } from "@/service/database/historyInfo.queries";
 import { narrowLogbookLosses } from "@/service/logbook/logbookLoss";
 import {
@@ -14,7 +15,7 @@ import {
   hasErrorCode,
   ignoreError,
 } from "@/utils/async/appError";
-import { getCurrentTime } from "@/utils/time/timeSpan";
+import { getCurrentTime, isFutureTime } from "@/utils/time/timeSpan";
 import { BackupMerger } from "./BackupMerger";
 import { inspectBackup } from "./inspectBackup";
 import { forEachBackupLine } from "./readBackup";
@@ -38,8 +39,8 @@ export async function restoreBackup(
   // Records arrive before the logbook that places and judges them, so a kill must not go unnoticed.
   await markRestoreStarted(storage, identity, unfinishedRestores);
   const initialRecordCount = await database.runRead(readRecordTotal);
-  // One clock alone may be behind, so an entry lies in the future only if both say so.
-  const now = Math.max(getCurrentTime(), createdAt);
+  // A clock that is behind the backup's may be behind by any amount, so no entry then counts as future.
+  const now = isFutureTime(createdAt) ? ALL_TIME.to : getCurrentTime();
   await registry.updateSensors((sql) => renumberStoredEntries(sql, now));
   const merger = new BackupMerger(
     registry,
@@ -54,7 +55,7 @@ export async function restoreBackup(
       progress.reportRead(readFraction);
     });
     await merger.finishSensor();
-    await database.runTransaction((sql) => narrowLogbookLosses(sql, identity));
+    await registry.updateSensors((sql) => narrowLogbookLosses(sql, identity));
     await markRestoreFinished(storage, identity);
     progress.reportDated(1);
   } catch (error) {

@@ -1,5 +1,6 @@
 import { union } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
+import { markPlacesChanged } from "@/service/database/placeOverview.queries";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import type { BackupIdentity } from "@/types/backup/backup.types";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -8,11 +9,22 @@ import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { containsTime, getCurrentTime } from "@/utils/time/timeSpan";
 import { filterEntries } from "./entryOrder";
+import { readLogbookState } from "./logbookStore";
 
 export async function readLogbookLosses(
   sql: SqlConnection,
 ): Promise<LogbookLoss[]> {
   return (await readSetting(sql, "logbookLosses")) ?? [];
+}
+
+async function writeLosses(
+  sql: SqlConnection,
+  losses: LogbookLoss[],
+): Promise<void> {
+  await writeSetting(sql, "logbookLosses", losses);
+  // Verdicts that are already shown must be read again.
+  const { places } = await readLogbookState(sql);
+  await markPlacesChanged(sql, [...places.keys()]);
 }
 
 /** Reads the spans of the losses that concern a sensor or a file of the place. */
@@ -52,7 +64,7 @@ export async function mergeLogbookLoss(
     ({ installationId, to }) =>
       installationId === loss.installationId && to === loss.to,
   );
-  await writeSetting(sql, "logbookLosses", [
+  await writeLosses(sql, [
     ...losses.filter((other) => other !== stored),
     stored ? combineLosses(stored, loss) : loss,
   ]);
@@ -73,8 +85,7 @@ async function updateLosses(
   updateLoss: (loss: LogbookLoss) => LogbookLoss,
 ): Promise<void> {
   const losses = await readLogbookLosses(sql);
-  if (losses.length > 0)
-    await writeSetting(sql, "logbookLosses", losses.map(updateLoss));
+  if (losses.length > 0) await writeLosses(sql, losses.map(updateLoss));
 }
 
 /** Only a backup of the installation that had the loss is known to hold its entries, up to `createdAt`. */

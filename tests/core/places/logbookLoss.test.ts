@@ -56,6 +56,16 @@ test("the second phone's backup carries the loss to a third", async () => {
   expect(await fridge.readVerdict(PERIOD)).toMatchObject(INCOMPLETE);
 });
 
+test("the second phone's own earlier backup does not lift the loss", async () => {
+  skipTime(-HOUR_SECONDS / 2);
+  const { app, fridge } = await launchFridge();
+  const ownBackup = await createBackup(app);
+  skipTime(HOUR_SECONDS);
+  await restoreText(app, await createBackup(recovered.app));
+  await restoreText(app, ownBackup);
+  expect(await fridge.readVerdict(PERIOD)).toMatchObject(INCOMPLETE);
+});
+
 test("the loss spares a sensor that the recovered phone never had, on later phones too", async () => {
   const second = await launchAndRestore(recovered.app, { name: "Other" });
   const { fridge } = await launchAndRestore(second.app, { name: "Other" });
@@ -146,6 +156,17 @@ describe("after the recovered phone has restored an earlier backup", () => {
   test("its next backup lifts the loss on the second phone", async () => {
     await restoreText(second.app, await createBackup(recovered.app));
     expect((await second.fridge.readVerdict(PERIOD)).status).toBe("inRange");
+  });
+
+  test("its next backup lifts nothing when the restore fails before the entries", async () => {
+    second.app.sqlFaults.beforeStatement = (statement) => {
+      if (statement.includes("INSERT INTO logbook_entry"))
+        throw new Error("database or disk is full");
+    };
+    await expect(
+      restoreText(second.app, await createBackup(recovered.app)),
+    ).rejects.toThrow("disk is full");
+    expect(await second.fridge.readVerdict(PERIOD)).toMatchObject(INCOMPLETE);
   });
 
   test("the second phone's backup does not bring the loss back", async () => {
