@@ -189,6 +189,22 @@ test("columns that only their cells' units identify may have an empty cell", asy
   ]);
 });
 
+test.each([
+  ["no quote", ["Site A;Lab"]],
+  ["a quote 21 lines above", ['Rack 19";Lab', ...Array(20).fill("")]],
+])(
+  "an inch mark in the header does not join it to a title with %s",
+  async (_description, titleLines) => {
+    expect(
+      await readLogRecords([
+        ...titleLines,
+        'Time;Temp (C);Shelf 19"',
+        `${TIME};4.5;2`,
+      ]),
+    ).toEqual([[TIME, 450, null]]);
+  },
+);
+
 test("humidity that may be a fraction is left out", async () => {
   expect(
     (await inspectLog(["Time,Temp (C),Humidity", `${TIME},4.5,0.55`]))

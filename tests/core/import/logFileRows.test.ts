@@ -95,6 +95,7 @@ test.each([
   ],
   ["secondTable", 4, [HEADER, ...buildRows(2), HEADER, buildRow(0.5)]],
   ["lineTooLong", 4, [HEADER, ...buildRows(2), "x".repeat(64_001)]],
+  ["lineTooLong", 4, [HEADER, ...buildRows(2), "x".repeat(64_001)].join("\n")],
   [
     "tooManyChannels",
     202,

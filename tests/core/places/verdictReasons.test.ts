@@ -6,6 +6,7 @@ import {
 import { buildLogLines, importFile } from "@/tests/support/importFixtures";
 import {
   accessPlace,
+  addLogger,
   buildRows,
   daysAgo,
   FRIDGE_LIMITS,
@@ -198,6 +199,17 @@ test.each([
     expect(await fridge.readVerdict("24h")).toMatchObject(expected);
   },
 );
+
+test("humidity stays unmeasured when its sensor's replacement has no records yet", async () => {
+  const { app, fridge } = await launchFridgeDay([], {
+    rows: buildRows(daysAgo(1), hoursAgo(2), [], { humidity: null }),
+    limits: { ...FRIDGE_LIMITS, humidityHigh: 6000 },
+  });
+  await fridge.putSensor(await addLogger(app, { name: "Spare" }), hoursAgo(2));
+  expect((await fridge.readVerdict("24h")).unmeasuredQuantities).toEqual([
+    "humidity",
+  ]);
+});
 
 describe("a spot reading of 12 °C beside a log that is in range", () => {
   let fridge;

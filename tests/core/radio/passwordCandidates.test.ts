@@ -196,6 +196,20 @@ describe("two sensors' remembered passwords", () => {
   });
 });
 
+test("a password that an earlier installation left in the secure store is not offered", async () => {
+  await app.services.passwordStore.writePassword(DEVICE_ID, "a");
+  expect(await passwords.readCandidates(DEVICE_ID)).toEqual([]);
+});
+
+test("a password that was never remembered is forgotten although the secure store is locked", async () => {
+  await addCandidates(["a"]);
+  jest
+    .spyOn(app.services.passwordStore, "deletePassword")
+    .mockRejectedValue(new Error("The store is locked"));
+  await passwords.forgetPassword(DEVICE_ID);
+  expect(await passwords.readCandidates(DEVICE_ID)).toEqual([]);
+});
+
 test("a password whose id cannot be listed does not reach the secure store", async () => {
   app.sqlFaults.beforeStatement = (statement) => {
     if (statement.includes("INTO setting")) throw new Error("The write failed");

@@ -7,6 +7,7 @@ import {
 import { dateLog } from "@/service/dating/dateLog";
 import {
   findHiddenJump,
+  findHiddenOutage,
   findUnmeasuredDrift,
 } from "@/service/dating/hiddenErrors";
 import {
@@ -169,6 +170,16 @@ describe("visits to a log without jumps, ten records apart", () => {
   test.each([
     ["clockRestarts", [200, -200], [[0], [0]]],
     ["clockRestarts", [1000, 1003], [[1000], [1000]]],
+    ["clockRestarts", [1000, 1300], [[1000], [1025]]],
+    ["clockRestarts", [1300, 1000], [[1300], [1275]]],
+    [
+      "clockRestarts",
+      [1000, 1301],
+      [
+        [1000, DISAGREE, 301],
+        [1000, DISAGREE, 301],
+      ],
+    ],
     ["clockRestarts", [0, 7200], [[0], [0, DISAGREE, 7200]]],
     [
       "clockRestarts",
@@ -309,6 +320,18 @@ describe("after a reading at which both clocks agreed", () => {
     ];
     expect(describeRuns(stamps, readings, powerLoss)).toEqual(expected);
   });
+});
+
+test("a run before a jump that does not add up is dated back from the reading at which both clocks agree", () => {
+  const stamps = [...buildStamps(0, 5), ...buildStamps(-1, 5)];
+  const readings = [
+    buildReading(0, T - 100, -5000),
+    buildFinalReading(stamps, 0),
+  ];
+  expect(describeRuns(stamps, readings)).toEqual([
+    [-3600, "clocksDisagree", 1400],
+    [0, "clocksDisagree", 1400],
+  ]);
 });
 
 describe("across a restart, a run takes the doubt of its own side's reading", () => {
@@ -453,3 +476,39 @@ test.each([
     ).toEqual(expected);
   },
 );
+
+describe("an outage of a stopping clock that lost 1000 s", () => {
+  const OUTAGE = { cause: "flatBattery", seconds: 7200 };
+  const buildJump = (kind, seconds) => ({ kind, min: seconds, max: seconds });
+
+  test.each([
+    ["may hide in a gap", [null, buildJump("gap", -7200)], OUTAGE],
+    [
+      "may hide among missing records that skip time",
+      [null, buildJump("missing", -7200)],
+      OUTAGE,
+    ],
+    [
+      "does not hide among missing records that fill their time",
+      [null, buildJump("missing", 0)],
+      null,
+    ],
+    [
+      "does not hide among missing records that follow no run",
+      [buildJump("missing", -7200), null],
+      null,
+    ],
+    [
+      "does not hide in a short step",
+      [null, buildJump("shortStep", 500)],
+      null,
+    ],
+  ])("%s", (_rule, jumps, expected) => {
+    const span = {
+      start: { offset: 0, shift: 0 },
+      end: { offset: 1000, shift: 1000 },
+      entries: jumps.map((jump) => ({ jump })),
+    };
+    expect(findHiddenOutage(span, "clockStops")).toEqual(expected);
+  });
+});

@@ -2,6 +2,7 @@ import { DEFAULT_STEP_SECONDS } from "@/constants/history";
 import {
   findCounterOffset,
   findNewestPosition,
+  listAlignments,
   selectOffset,
 } from "@/service/log/clocklessAlignments";
 import { compareOverlap } from "@/service/log/compareOverlap";
@@ -160,6 +161,23 @@ describe("without a clock", () => {
           awaitsRecords,
         ),
       ).toBe(expected);
+    },
+  );
+
+  test.each([
+    ["earlier", [700], [-100]],
+    ["later", [-100], [700]],
+  ])(
+    "no alignment is listed when the %s log has only records from the future",
+    async (_side, earlierStamps, laterStamps) => {
+      const reading = { position: 1 };
+      const pair = await storeLogPair(
+        { traits, stamps: earlierStamps, reading },
+        { traits, stamps: laterStamps, reading },
+      );
+      expect(
+        await listAlignments(pair, async () => [{ position: -100 }]),
+      ).toEqual([]);
     },
   );
 

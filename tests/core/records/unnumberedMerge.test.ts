@@ -1,4 +1,5 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import { readSegments } from "@/service/database/segment.queries";
 import {
   mergeExcludedRecords,
   mergeUnnumberedRecords,
@@ -133,3 +134,18 @@ test("downloaded records are recognized by their stamps in copies that version 1
   await mergeDated(buildRecords(2 * DAY_SECONDS));
   expect(getCounts()).toEqual([3, 0]);
 });
+
+test.each([-2, 2])(
+  "downloaded records stay dated while records %p days away are merged",
+  async (dayCount) => {
+    await app.downloadHistory();
+    const { id } = app.getStoredSensor();
+    const expected = await readSegments(app.sql, id);
+    await mergeUnnumberedRecords(
+      app.sql,
+      id,
+      buildRecords(dayCount * DAY_SECONDS, { clockShift: 0 }),
+    );
+    expect(await readSegments(app.sql, id)).toEqual(expected);
+  },
+);
