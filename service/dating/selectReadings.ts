@@ -119,6 +119,21 @@ function dropWrongGroups(
   return kept;
 }
 
+/** A phone that is behind sorts its reading before those of other phones, where no neighbour may contradict it. */
+function markMisorderedGroups(groups: ReadingGroup[]): void {
+  const rightReadings = groups.flat().filter(doClocksAgree);
+  for (const group of groups) {
+    if (group.some(doClocksAgree) || countVisits(group) > 1) continue;
+    const [{ phoneTime, sensorTime, offset }] = group;
+    const isMisordered = rightReadings.some(
+      (right) => phoneTime < right.phoneTime && right.sensorTime < sensorTime,
+    );
+    if (!isMisordered) continue;
+    for (const reading of group)
+      reading.doubt ??= { cause: "clocksDisagree", seconds: -offset };
+  }
+}
+
 /** Ignores reading error, and lets the shift follow drift gradually. */
 function smoothShift(previous: TimelineReading, next: TimelineReading): number {
   const allowance = computeDriftAllowance(previous, next);
@@ -163,6 +178,7 @@ export function* selectReadings(
     );
     for (const reading of unconfirmed.flat()) reading.doubt = doubt;
   }
+  markMisorderedGroups(groups);
   const readings = groups.flat();
   for (const [previous, next] of pairs(readings))
     next.shift = smoothShift(previous, next);

@@ -42,9 +42,13 @@ async function alignByCounter(pair: LogPair): Promise<number | null> {
   const { traits, segments } = pair.later.log;
   const isPersistent =
     traits.numbering === "counter" && traits.powerLoss !== "logErased";
-  if (!isPersistent || computeCountChange(pair) < 0) return null;
+  // In a download, a lower count means that the counter was reset. In a restore, a wrong phone may have swapped the logs.
+  const hasDecreased = computeCountChange(pair) < 0;
+  const wasReset = hasDecreased && segments.some(({ isNew }) => isNew);
+  if (!isPersistent || wasReset) return null;
   const position = (segments.at(0)?.firstPosition ?? 0) + offset;
-  return (await compareOverlap(pair, { offset, position })) ? offset : null;
+  const overlap = await compareOverlap(pair, { offset, position });
+  return overlap && (overlap.length > 0 || !hasDecreased) ? offset : null;
 }
 
 /** Aligns two logs whose records carry stamps. Resolves to null when they do not overlap. */

@@ -8,6 +8,8 @@ import { areValuesCompatible } from "./segmentRecords";
 export interface LogPair {
   earlier: LogReader;
   later: LogReader;
+  /** True when a third, whole log was read between the two. Records that it lacks cannot have come back. */
+  hasLogBetween: boolean;
 }
 
 export interface Alignment {

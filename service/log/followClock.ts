@@ -7,7 +7,7 @@ import {
 } from "@/service/dating/clockRules";
 import { listStamps } from "@/service/dating/outline";
 import { sumBounds } from "@/service/dating/reconcileReadings";
-import type { Stamp } from "@/types/history/dating.types";
+import type { Bounds, Stamp } from "@/types/history/dating.types";
 import type { LogPoint, Segment, SensorLog } from "@/types/history/log.types";
 import { computeAtOnce } from "@/utils/async/pausable";
 
@@ -83,14 +83,15 @@ export function listBackwardSteps(log: SensorLog, record: LogPoint): number[] {
   );
 }
 
-/** Counts the positions from a record to where the clock goes back. Infinity if it does not before the next reading. */
-export function countStepsToBackwardJump(
-  log: SensorLog,
-  record: LogPoint,
-): number {
+/** Bounds how many positions after a record the clock first goes back. Infinity if it does not before the next reading. */
+export function boundBackwardJump(log: SensorLog, record: LogPoint): Bounds {
   const { jumps, isOutlier } = followClock(log, record);
   // The last record of a clock that was far ahead looks corrupt once those before it are overwritten.
-  if (isOutlier) return 1;
-  const backward = jumps.find((jump) => isCertainJump(jump) && jump.max >= 0);
-  return Math.ceil(backward?.position ?? Infinity) - record.position;
+  if (isOutlier) return { min: 1, max: 1 };
+  const certain = jumps.find((jump) => isCertainJump(jump) && jump.max >= 0);
+  // Any jump can hide a backward one that was undone before the next record.
+  const [min, max] = [jumps.at(0), certain].map(
+    (jump) => Math.ceil(jump?.position ?? Infinity) - record.position,
+  );
+  return { min, max };
 }

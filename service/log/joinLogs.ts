@@ -12,12 +12,20 @@ import { alignByValues } from "./alignByValues";
 import type { LogPair } from "./compareOverlap";
 import { movePoint, selectLandmarks } from "./logPoints";
 import { LogReader } from "./LogReader";
-import { getLatestReading, mergeCheckpoints } from "./receivedRanges";
+import {
+  getLatestReading,
+  isLogComplete,
+  mergeCheckpoints,
+} from "./receivedRanges";
 
 /** Searching by values reads whole logs, so it is tried only on those that were read most recently. */
 const MAX_SEARCHED_LOG_COUNT = 4;
 
 type Aligner = (pair: LogPair) => Promise<number | null>;
+
+function getSequence(log: SensorLog): number {
+  return getLatestReading(log).sequence;
+}
 
 /** A log from a backup shares readings with the log that it was copied from. */
 async function alignByReadings({ earlier, later }: LogPair) {
@@ -64,10 +72,7 @@ async function mergeLogs(
 /** Lists the comparisons to try for a log, the most reliable first. */
 function listComparisons(log: SensorLog, logs: SensorLog[]) {
   const { numbering, powerLoss } = log.traits;
-  const others = sort(
-    logs,
-    (other) => -getLatestReading(other).sequence,
-  ).filter(
+  const others = sort(logs, (other) => -getSequence(other)).filter(
     (other) =>
       other !== log &&
       other.traits.numbering === numbering &&
@@ -94,15 +99,22 @@ async function findJoin(
   logs: SensorLog[],
 ): Promise<Join | null> {
   const reader = new LogReader(sql, log);
+  const settledSequences = logs
+    .filter((each) => !each.hasChanged && isLogComplete(each))
+    .map(getSequence);
 
   for (const { align, other } of listComparisons(log, logs)) {
     // Both phones of a swap must compare in the same direction, and keep the same log's positions.
     const [earlier, later] = sort(
       [reader, new LogReader(sql, other)],
-      (each) => getLatestReading(each.log).sequence,
+      (each) => getSequence(each.log),
       (each) => getLatestReading(each.log).id,
     );
-    const offset = await align({ earlier, later });
+    const [from, to] = [earlier, later].map((each) => getSequence(each.log));
+    const hasLogBetween = settledSequences.some(
+      (each) => from < each && each < to,
+    );
+    const offset = await align({ earlier, later, hasLogBetween });
     if (offset === null) continue;
     return logs.indexOf(earlier.log) < logs.indexOf(later.log)
       ? { target: earlier.log, source: later.log, offset }

@@ -8,7 +8,7 @@ import {
   type OverlapRecord,
 } from "./compareOverlap";
 import { countEvidenceBits } from "./countEvidenceBits";
-import { countStepsToBackwardJump } from "./followClock";
+import { boundBackwardJump } from "./followClock";
 import type { KnownRecord, LogReader } from "./LogReader";
 import { computeMeanStep } from "./logSpacing";
 import {
@@ -86,19 +86,20 @@ async function rateFlatOverlap(
   { offset, first, last, lacksValues, isInOrder }: Overlap,
   isExpected: boolean,
 ) {
-  const { earlier, later } = pair;
+  const { earlier, later, hasLogBetween } = pair;
   const before = getLatestReading(earlier.log);
   const after = getLatestReading(later.log);
   const isComplete = isLogComplete(later.log);
   const lacksKnownJump =
     isInOrder &&
     isComplete &&
-    countStepsToBackwardJump(earlier.log, last.inEarlier) <
-      countStepsToBackwardJump(later.log, last.inLater);
+    boundBackwardJump(earlier.log, last.inEarlier).max <
+      boundBackwardJump(later.log, last.inLater).min;
 
   const countsFromZero = !isClockSet(last.inEarlier.sensorTime);
   // Every count from zero matches the landmarks of a deleted one.
   const mayBeNewCount =
+    hasLogBetween ||
     lacksValues ||
     !isInOrder ||
     lacksKnownJump ||
@@ -117,7 +118,9 @@ async function rateFlatOverlap(
   // The records that are still to come may show a jump.
   if (!isComplete) return SUPPORT.none;
   const isRepetition =
-    lacksKnownJump || (!countsFromZero && wasVisiblySetBack(pair, last));
+    hasLogBetween ||
+    lacksKnownJump ||
+    (!countsFromZero && wasVisiblySetBack(pair, last));
   return isRepetition ? SUPPORT.none : SUPPORT.plausible;
 }
 

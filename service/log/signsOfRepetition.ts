@@ -1,6 +1,7 @@
 // A steady fridge repeats stamps and values after a restart, or when its clock is set back.
 // A wrong phone clock can swap two logs, so restarts and erasures are checked in both orders.
 import { max } from "d3-array";
+import { DAY_SECONDS } from "@/constants/time";
 import {
   computeDriftAllowance,
   computeExcess,
@@ -109,11 +110,12 @@ export function wasVisiblySetBack(pair: LogPair, record: MatchedRecord) {
     backwardSteps.some(
       (seconds) => computeExcess(seconds + step, difference) === 0,
     );
+  const endsEarlier = later.log.readings.some(
+    ({ sequence, position }) =>
+      sequence > before.sequence && position + offset < before.position,
+  );
+  // With no step to show for it, a difference of more than a day is a phone with the wrong date.
   const goesBack =
-    backwardSteps.length > 0 ||
-    later.log.readings.some(
-      ({ sequence, position }) =>
-        sequence > before.sequence && position + offset < before.position,
-    );
+    backwardSteps.length > 0 || (endsEarlier && min <= DAY_SECONDS);
   return min > 0 && (equalsNewStep || (isWholeSteps && goesBack));
 }

@@ -31,6 +31,15 @@ const RARE_TRIALS = [
   ["switchbot", 185_736],
   // A wrong phone's download gets two of its values only in a second request.
   ["ruuvi", 205_189],
+  // A phone that is months out swaps two flat logs.
+  ["pvvx", 221_161],
+  ["reference", 260_266],
+  // A setting back shows first at a reading, and later only as a short step.
+  ["pvvx", 232_380],
+  // A count from zero repeats the one before last.
+  ["kbeacon", 330_138],
+  // A wrong phone's reading sorts before the right one that contradicts it.
+  ["kbeacon", 332_214],
 ];
 
 test.each([...cross(SOAK_FAMILIES, SEEDS), ...RARE_TRIALS])(
