@@ -79,6 +79,14 @@ test.each([
       [500, null],
     ],
   ],
+  [
+    "Temp;Temp (°F)",
+    "4 °C;41",
+    [
+      [400, null],
+      [500, null],
+    ],
+  ],
   ["Temp (C);Temp accuracy (%)", "4;2", [[400, null]]],
   ["Temp (C);Shelf", "4;4C", [[400, null]]],
   ["Temp (C);Ch 2 (%)", "4;40", [[400, 4000]]],

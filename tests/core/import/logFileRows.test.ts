@@ -27,6 +27,7 @@ const inspectChannel = async (content, options) =>
 test.each([
   ["notData", "Average,21.5"],
   ["notData", 'Note,"door open'],
+  ["notData", "Page 1 of 2,"],
   ["notData", HEADER],
   ["noReading", buildRow(2, "")],
   ["noReading", buildRow(2, "---")],

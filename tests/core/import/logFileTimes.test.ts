@@ -1,3 +1,4 @@
+import { parseDay } from "@/service/import/cells/dateText";
 import {
   buildTimeLines,
   inspectLog,
@@ -216,4 +217,19 @@ test.each([
   ["Time,Temp (C)", "1741962600,4.5"],
 ])("the zone is asked for %p above %p", async (header, row) => {
   expect((await inspectLog([header, row])).questions).toEqual(["timeZone"]);
+});
+
+test.each(["2025-03-14T9:30", "2025-03-14 9:30", "2025年3月14日9:30"])(
+  "%p, whose hour has one digit, is read as 08:30 UTC",
+  async (text) => {
+    expect(await readTimes([text])).toEqual(["2025-03-14T08:30:00Z"]);
+  },
+);
+
+test.each([
+  ["7 14/03/2025", "a fourth number"],
+  ["14/03", "no year"],
+  ["14/03/202", "a year of three digits"],
+])("%p is no date, since it has %s", (text) => {
+  expect(parseDay(text, "dmy")).toBeNull();
 });

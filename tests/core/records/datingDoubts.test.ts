@@ -4,6 +4,7 @@ import {
   computeUncorrectedError,
   doOffsetsAgree,
 } from "@/service/dating/clockRules";
+import { dateExplainedRun } from "@/service/dating/dateExplainedRun";
 import { dateLog } from "@/service/dating/dateLog";
 import {
   findHiddenJump,
@@ -510,5 +511,52 @@ describe("an outage of a stopping clock that lost 1000 s", () => {
       entries: jumps.map((jump) => ({ jump })),
     };
     expect(findHiddenOutage(span, "clockStops")).toEqual(expected);
+  });
+});
+
+test.each([
+  [400, 100, null],
+  [400, 101, { cause: "clockChanged", seconds: 400 }],
+  [0, 400, null],
+])(
+  "a run whose shift is open by %p s, with %p s left uncorrected, has the doubt %j",
+  (width, offset, expected) => {
+    const reading = { sensorTime: T, offset, shift: 0 };
+    const entry = { first: reading, last: reading, jump: null };
+    const span = { start: reading, end: reading, entries: [entry, entry] };
+    const explanation = [
+      { min: 0, max: width },
+      { min: -width, max: 0 },
+    ];
+    expect(dateExplainedRun(span, [explanation], 0).doubt).toEqual(expected);
+  },
+);
+
+describe("a clock that is inferred from the newest record", () => {
+  const INFERRED = { precisionSeconds: 60 };
+
+  test.each([
+    [
+      "may have stopped if it is behind",
+      buildStamps(0, 5),
+      1000,
+      [1000, "flatBattery", 1000],
+    ],
+    ["has not stopped if it is ahead", buildStamps(0, 5), -1000, [-1000]],
+    ["has not stopped if it was never set", COUNT_FROM_ZERO, T, [T]],
+  ])("%s", (_rule, stamps, offset, expected) => {
+    expect(
+      describeRuns(stamps, [buildFinalReading(stamps, offset, INFERRED)]),
+    ).toEqual([expected]);
+  });
+
+  test("has not stopped if a later reading is as far behind", () => {
+    const readings = [5, 10].map((count) =>
+      buildFinalReading(buildStamps(0, count), 1000, INFERRED),
+    );
+    expect(describeRuns(buildStamps(0, 10), readings)).toEqual([
+      [1000],
+      [1000],
+    ]);
   });
 });

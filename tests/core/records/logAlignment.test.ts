@@ -106,6 +106,15 @@ describe("by stamps", () => {
         traits: { numbering: "counter", powerLoss: "logErased" },
       }),
     ],
+    [
+      -5,
+      "a download from before a backward jump, under a phone that is ahead",
+      {
+        stamps: [...buildStamps(0, 10), ...buildStamps(-50, 3)],
+        offset: 36_000,
+      },
+      buildFlatLog(-5, 13, { offset: DAY_SECONDS + 250 }),
+    ],
     [5, "a full log", FLAT, buildFlatLog(5, 10)],
     [null, "a log with only newer records", FLAT, buildFlatLog(20, 10)],
     [
@@ -389,6 +398,18 @@ describe("by elapsed time", () => {
       buildUptimeLog(15, 600, {
         reading: { precisionSeconds: 600, hasFailedCheck: true },
       }),
+    ],
+    [
+      600,
+      "a count whose stored positions are one step ahead of the sensor's",
+      buildUptimeLog(10, 0, {
+        reading: {
+          precisionSeconds: 600,
+          position: 6101,
+          sensorPosition: 5501,
+        },
+      }),
+      buildUptimeLog(15, 600),
     ],
     [
       null,

@@ -128,6 +128,20 @@ test.each([
   },
 );
 
+test("one missing temperature does not make an overlap count as a deleted history", async () => {
+  const pair = await storeLogPair(
+    { stamps: buildStamps(0, 6) },
+    { stamps: buildStamps(1, 6), offset: 7200 },
+  );
+  const [first, ...others] = await compareOverlap(pair, {
+    offset: 1,
+    position: 5,
+  });
+  expect(
+    await rateAlignment(pair, 1, [{ ...first, temperature: null }, ...others]),
+  ).toBe(SUPPORT.plausible);
+});
+
 describe("without a clock", () => {
   const traits = { numbering: "seconds" };
 

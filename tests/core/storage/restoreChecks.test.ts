@@ -1,4 +1,5 @@
 import { HOUR_SECONDS } from "@/constants/time";
+import { MAX_LINE_BYTES } from "@/service/backup/backupFormat";
 import {
   createBackup,
   restoreText,
@@ -83,6 +84,17 @@ test.each([
     });
   },
 );
+
+test("a backup that is longer than one read restores in full", async () => {
+  const padding = " ".repeat(MAX_LINE_BYTES / 2);
+  const padded = updateChecksum(
+    backup.replaceAll('"page":', `"page":${padding}`),
+  );
+  expect(await restoreText(app, padded)).toMatchObject({
+    isComplete: true,
+    addedRecordCount: 4,
+  });
+});
 
 test("a file that is cut within its header is truncated, not foreign", async () => {
   await expect(restoreText(app, backup.slice(0, 40))).rejects.toMatchObject({
