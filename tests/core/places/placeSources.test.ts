@@ -1,4 +1,5 @@
-import { ALL_TIME } from "@/constants/time";
+import { max } from "d3-array";
+import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/coreFixtures";
 import { buildLogLines, importFile } from "@/tests/support/importFixtures";
 import {
@@ -303,4 +304,15 @@ describe("the histories that a place can delete", () => {
     await app.facade.sensors.deleteHistory(sensor.id);
     expect(await readHistories()).toEqual([]);
   });
+});
+
+test("a chart of three days keeps its resolution on the day of a change of use", async () => {
+  const { fridge } = await launchFridgeDay([], {
+    rows: buildRows(daysAgo(3), START_TIME),
+  });
+  await fridge.markNotInUse(daysAgo(2), daysAgo(2) + HOUR_SECONDS);
+  const { columns } = await fridge.readView();
+  expect(max(columns, ({ firstAt, lastAt }) => lastAt - firstAt)).toBeLessThan(
+    HOUR_SECONDS,
+  );
 });

@@ -251,6 +251,12 @@ describe("over Bluetooth", () => {
     expect(app.bleClient.connections.size).toBe(0);
   });
 
+  test("a sensor that cannot change its password refuses the request", async () => {
+    app = await launchWithSensor();
+    await app.connectSensor();
+    expect(await changePassword()).toBe("requestRefused");
+  });
+
   test("a changed password outlasts the session", async () => {
     await app.connectSensor();
     await changePassword();

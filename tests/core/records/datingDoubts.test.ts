@@ -9,6 +9,7 @@ import { dateLog } from "@/service/dating/dateLog";
 import {
   findHiddenJump,
   findHiddenOutage,
+  findMisattributedOutage,
   findUnmeasuredDrift,
 } from "@/service/dating/hiddenErrors";
 import {
@@ -560,3 +561,26 @@ describe("a clock that is inferred from the newest record", () => {
     ]);
   });
 });
+
+test.each([
+  ["reboot", 1000, null],
+  ["set", 1000, null],
+  ["reboot", 600, { cause: "flatBattery", seconds: 400 }],
+  ["shortStep", 1000, { cause: "flatBattery", seconds: 1000 }],
+])(
+  "a stopping clock that lost 1000 s, with the jump %s of up to %p s, has the doubt %j",
+  (kind, max, expected) => {
+    const jump = { kind, min: 0, max };
+    const span = {
+      start: { phoneTime: T, offset: 0 },
+      end: {
+        phoneTime: T + DAY_SECONDS,
+        offset: 1000,
+        shift: 1000,
+        precisionSeconds: 5,
+      },
+      entries: [{ jump }, { jump: null }],
+    };
+    expect(findMisattributedOutage(span, jump)).toEqual(expected);
+  },
+);

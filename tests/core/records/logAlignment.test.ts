@@ -199,7 +199,7 @@ describe("by stamps", () => {
       buildFlatLog(5, 10),
     ],
     [
-      5,
+      null,
       "a deleted log of a clock that was put right",
       { ...FLAT, ...DELETED },
       buildFlatLog(5, 10, { offset: 200 }),
@@ -468,6 +468,18 @@ describe("joining", () => {
         receivedRanges: [{ from: 0, to: 15 }],
         readings: [{ position: 10 }, { position: 15 }],
       },
+    ]);
+  });
+
+  test("starts with the newest log when none is a restored copy", async () => {
+    const { sql, sensorId } = await storeLogs(
+      buildFlatLog(0, 10),
+      buildFlatLog(50, 10),
+    );
+    await joinChangedLog(sql, sensorId);
+    expect(await readLogs(sql, sensorId)).toMatchObject([
+      { hasChanged: true },
+      { hasChanged: false },
     ]);
   });
 

@@ -113,7 +113,7 @@ test.each([
 );
 
 test.each([
-  ["expected", 0, [1, 2, 3, 4, 5]],
+  ["conclusive", 0, [1, 2, 3, 4, 5]],
   ["distinctive", 7200, [1, 2, 3, 4, 5]],
   ["plausible", 7200, [1, 1, 2, 3, 4]],
 ])(
@@ -125,6 +125,20 @@ test.each([
     );
     const overlap = await compareOverlap(pair, { offset: 1, position: 5 });
     expect(await rateAlignment(pair, 1, overlap)).toBe(SUPPORT[support]);
+  },
+);
+
+test.each(["earlier", "later"])(
+  "an overlap has no values when the %s history was deleted",
+  async (side) => {
+    const stamps = buildStamps(0, 3);
+    const pair = await storeLogPair(
+      { stamps, isDeleted: side === "earlier" },
+      { stamps, isDeleted: side === "later" },
+    );
+    expect(
+      await compareOverlap(pair, { offset: 0, position: 2 }),
+    ).toMatchObject(Array(3).fill({ temperature: null }));
   },
 );
 

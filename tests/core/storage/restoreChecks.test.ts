@@ -96,6 +96,17 @@ test("a backup that is longer than one read restores in full", async () => {
   });
 });
 
+test("an imported file does not become a sensor when the restore fails before its entry", async () => {
+  app.sqlFaults.beforeStatement = (statement) => {
+    if (statement.includes("INSERT INTO logbook_entry"))
+      throw new Error("Injected write failure");
+  };
+  await expect(restoreText(app, backup)).rejects.toThrow("Injected");
+  expect(app.core.registry.sensors.getValue()).toMatchObject([
+    { deviceName: "Fridge" },
+  ]);
+});
+
 test("a file that is cut within its header is truncated, not foreign", async () => {
   await expect(restoreText(app, backup.slice(0, 40))).rejects.toMatchObject({
     code: "backupTruncated",

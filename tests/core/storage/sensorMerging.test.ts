@@ -282,3 +282,12 @@ test("a forgotten sensor that other places depend on keeps no setting", async ()
     { isRoundMember: null, keepsSpotReadings: false, settings: null },
   ]);
 });
+
+test("a history update is published although it writes no record", async () => {
+  const { registry } = app.core;
+  const { id } = await addLogger(app, { name: "Fridge" });
+  const listener = jest.fn();
+  registry.historyChanges.addListener(listener);
+  await registry.updateHistory(id, async () => undefined);
+  expect(listener.mock.calls).toEqual([[id]]);
+});
