@@ -118,9 +118,7 @@ async function rateFlatOverlap(
   // The records that are still to come may show a jump.
   if (!isComplete) return SUPPORT.none;
   const isRepetition =
-    hasLogBetween ||
-    lacksKnownJump ||
-    (!countsFromZero && wasVisiblySetBack(pair, last));
+    lacksKnownJump || (!countsFromZero && wasVisiblySetBack(pair, last));
   return isRepetition ? SUPPORT.none : SUPPORT.plausible;
 }
 
