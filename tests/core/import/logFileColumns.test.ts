@@ -205,6 +205,14 @@ test.each([
   },
 );
 
+test("a column without a name is not listed as ignored", async () => {
+  const { ignoredColumns } = await inspectLog([
+    "Time,,Temp (C),Door",
+    `${TIME},,4.5,closed`,
+  ]);
+  expect(ignoredColumns).toEqual(["Door"]);
+});
+
 test("humidity that may be a fraction is left out", async () => {
   expect(
     (await inspectLog(["Time,Temp (C),Humidity", `${TIME},4.5,0.55`]))

@@ -109,3 +109,9 @@ describe("a phone whose date is a year behind leaves the order alone", () => {
     expect(listHighLimits()).toEqual([700, 700]);
   });
 });
+
+test("entries that are saved together get consecutive sequences", async () => {
+  await first.fridge.setLimits({ temperatureLow: 100, temperatureHigh: 700 });
+  const [later, earlier] = await first.fridge.readItems();
+  expect(later.entry.sequence).toBe(earlier.entry.sequence + 1);
+});

@@ -153,6 +153,13 @@ describe("after the recovered phone has restored an earlier backup", () => {
     await restoreText(recovered.app, earlierBackup);
   });
 
+  test("the loss starts one second after that backup", async () => {
+    const period = { from: daysAgo(1), to: START_TIME + 60 };
+    expect((await recovered.fridge.readVerdict(period)).reasons).toMatchObject([
+      { type: "logbookLost", from: START_TIME + 1 },
+    ]);
+  });
+
   test("its next backup lifts the loss on the second phone", async () => {
     await restoreText(second.app, await createBackup(recovered.app));
     expect((await second.fridge.readVerdict(PERIOD)).status).toBe("inRange");

@@ -107,6 +107,12 @@ test("an imported file does not become a sensor when the restore fails before it
   ]);
 });
 
+test("a first character that only begins like a byte-order mark is not skipped", async () => {
+  await expect(restoreText(app, `\ufffd${backup}`)).rejects.toMatchObject({
+    code: "backupForeign",
+  });
+});
+
 test("a file that is cut within its header is truncated, not foreign", async () => {
   await expect(restoreText(app, backup.slice(0, 40))).rejects.toMatchObject({
     code: "backupTruncated",

@@ -255,6 +255,14 @@ describe("a scan of a restored sensor", () => {
     ]);
   });
 
+  test("takes the model that the advert names", async () => {
+    await app.core.registry.registerSensor({
+      ...nearby,
+      model: { name: "M2" },
+    });
+    expect(listSensors()).toMatchObject([{ modelName: "M2" }]);
+  });
+
   test("keeps what the advert does not say", async () => {
     await app.core.registry.registerSensor({
       ...nearby,
