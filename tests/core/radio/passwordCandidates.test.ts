@@ -257,6 +257,11 @@ describe("over Bluetooth", () => {
     expect(await changePassword()).toBe("requestRefused");
   });
 
+  test("a sensor without a password connects without one", async () => {
+    app = await launchWithSensor({ family: "ruuvi" });
+    expect(await connectWith({})).toBe("connected");
+  });
+
   test("a changed password outlasts the session", async () => {
     await app.connectSensor();
     await changePassword();
