@@ -114,14 +114,14 @@ export function findHiddenJump(
 /** A history that was deleted and downloaded again can reach back past its span, to before an outage. */
 export function findEarlierOutage(
   timeline: TimelineEntry[],
-  { start, entries }: ReadingSpan,
+  { start, end, entries }: ReadingSpan,
   index: number,
 ): Doubt | null {
   const predatesSpan =
     hasHole(entries.slice(0, index + 1)) &&
     entries[index].first.sensorTime < start.sensorTime;
   if (!predatesSpan) return null;
-  const seconds = max(timeline.slice(0, start.index), ({ reading }) =>
+  const seconds = max(timeline.slice(0, end.index + 1), ({ reading }) =>
     reading && !doOffsetsAgree(reading, start)
       ? Math.abs(start.offset - getOffset(reading))
       : null,

@@ -40,6 +40,8 @@ const RARE_TRIALS = [
   ["kbeacon", 330_138],
   // A wrong phone's reading sorts before the right one that contradicts it.
   ["kbeacon", 332_214],
+  // A jump in a deleted history equals the outages since its last reading.
+  ["pvvx", 7_176_998],
 ];
 
 test.each([...cross(SOAK_FAMILIES, SEEDS), ...RARE_TRIALS])(
