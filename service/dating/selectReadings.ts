@@ -16,7 +16,7 @@ import {
   isWithinTolerance,
   isWithinToleranceAt,
 } from "./clockRules";
-import { reconcileReadings, type Reconciliation } from "./reconcileReadings";
+import { reconcileReadings } from "./reconcileReadings";
 
 /** A phone's clock is not wrong in the same way on this many visits. */
 export const CONFIRMING_VISIT_COUNT = 3;
