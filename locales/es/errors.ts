@@ -55,7 +55,7 @@ export const errors = {
     taskBusy:
       "Dewline aún está restaurando, importando o eliminando datos. Inténtelo de nuevo cuando termine.",
     storageFull:
-      "El almacenamiento del teléfono está lleno. Libere espacio y reinténtelo.",
+      "La memoria del teléfono está llena. Libere espacio y reinténtelo.",
     databaseDamaged:
       "Los datos de este teléfono están dañados. Recupérelos cuando Dewline lo ofrezca, o reinicie la aplicación.",
     databaseTooNew:

@@ -7,7 +7,7 @@ export const download = {
     done: "Télé\u00adchargement terminé",
     failed: "Échec du télé\u00adchargement",
     cancelled: "Télé\u00adchargement annulé",
-    kept: "Tout ce qui a déjà été enregistré est conservé. Relancez le téléchargement pour obtenir le reste.",
+    kept: "Tout ce qui a déjà été enregistré est conservé. Relancez pour obtenir le reste.",
     added_one: "{{count, grouped}} relevé ajouté.",
     added_other: "{{count, grouped}} relevés ajoutés.",
     nothingNew: "Aucun nouveau relevé.",
