@@ -12,7 +12,7 @@ import {
   listAlignments,
   selectOffset,
 } from "./clocklessAlignments";
-import type { Alignment, LogPair } from "./compareOverlap";
+import { compareOverlap, type Alignment, type LogPair } from "./compareOverlap";
 import { movePoint } from "./logPoints";
 import { computeMeanStep } from "./logSpacing";
 import { getLatestReading, isLogComplete } from "./receivedRanges";
@@ -105,11 +105,10 @@ async function alignByReadingPair(
     );
     return selectOffset(pair, ranked, lacksNewestRecords(later.log));
   }
-  // A log that has only just filled up can have moved by one record.
-  const candidates = [
-    { offset: counterOffset, position: before.position },
-    ...alignments,
-  ].filter(
+  const counted = { offset: counterOffset, position: before.position };
+  if ((await compareOverlap(pair, counted))?.length === 0) return null;
+  // A log that has only just filled up can have moved by one record, which only an overlap can show.
+  const candidates = [counted, ...alignments].filter(
     ({ offset }) =>
       Math.abs(offset - expected) <= allowance &&
       Math.abs(offset - counterOffset) <= after.precisionSeconds,

@@ -42,6 +42,9 @@ const RARE_TRIALS = [
   ["kbeacon", 332_214],
   // A jump in a deleted history equals the outages since its last reading.
   ["pvvx", 7_176_998],
+  // By the counter, a download begins or ends one record beside those that are known.
+  ["bluemaestro", 4_923_878],
+  ["thermobeacon", 4_926_286],
 ];
 
 test.each([...cross(SOAK_FAMILIES, SEEDS), ...RARE_TRIALS])(
