@@ -31,7 +31,7 @@ module.exports = {
       preset: `jest-expo/${platform}`,
       // The preset supplies the platform's own transform for the other extensions.
       transform: { "\\.mjs$": "babel-jest" },
-      setupFilesAfterEnv: ["<rootDir>/tests/support/loadPhoneDecoder.ts"],
+      setupFilesAfterEnv: ["<rootDir>/tests/support/phone/loadPhoneDecoder.ts"],
       testMatch: ["<rootDir>/tests/phone/**/*.test.{ts,tsx}"],
     })),
   ],

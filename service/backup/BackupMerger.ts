@@ -4,7 +4,7 @@ import {
   MAX_BATCH_RECORD_COUNT,
   RECORD_PAGE_SIZE,
 } from "@/constants/history";
-import { readKeyOwners } from "@/service/database/sensorKey.queries";
+import { readKeyOwners } from "@/service/database/sensors/sensorKey.queries";
 import { createFileHistory } from "@/service/history/fileHistory";
 import { mergeProfile } from "@/service/sensors/mergeProfile";
 import { resolveSensorId } from "@/service/sensors/sensorIdentity";

@@ -1,11 +1,11 @@
 import * as v from "valibot";
 import { LIMIT_KINDS } from "@/constants/limits";
-import { readEntryPage } from "@/service/database/logbook.queries";
-import { readTargetPage } from "@/service/database/noteTarget.queries";
+import { readEntryPage } from "@/service/database/places/logbook.queries";
+import { readTargetPage } from "@/service/database/places/noteTarget.queries";
 import {
   readSensorIds,
   updateSensorKind,
-} from "@/service/database/sensor.queries";
+} from "@/service/database/sensors/sensor.queries";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import {
   mergeLogbookLoss,

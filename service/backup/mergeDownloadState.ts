@@ -1,7 +1,7 @@
 import { greatest } from "d3-array";
-import { readLogs } from "@/service/database/log.queries";
-import { readSensorRows } from "@/service/database/sensor.queries";
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { readLogs } from "@/service/database/logs/log.queries";
+import { readSensorRows } from "@/service/database/sensors/sensor.queries";
+import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import { NEW_JOB } from "@/service/download/newJob";
 import { getLatestReading, isLogComplete } from "@/service/log/receivedRanges";
 import type { DownloadJob } from "@/types/history/download.types";

@@ -1,5 +1,5 @@
 import { ALL_TIME } from "@/constants/time";
-import { readRecordTotal } from "@/service/database/historyInfo.queries";
+import { readRecordTotal } from "@/service/database/records/historyInfo.queries";
 import { narrowLogbookLosses } from "@/service/logbook/logbookLoss";
 import {
   createEntryRenumberer,

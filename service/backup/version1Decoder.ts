@@ -6,7 +6,7 @@ import { SPOT_READING_SECTION } from "@/service/history/recordSections";
 import {
   EXCLUDED_RECORD_SECTION,
   UNNUMBERED_RECORD_SECTION,
-} from "@/service/log/unnumberedSections";
+} from "@/service/log/unnumbered/unnumberedSections";
 import {
   mergeVersion1Notes,
   mergeVersion1Settings,

@@ -1,11 +1,11 @@
 import { sum } from "d3-array";
 import * as v from "valibot";
 import { readPendingQueues } from "@/service/database/job.queries";
-import { generateRandomIds } from "@/service/database/logbook.queries";
+import { generateRandomIds } from "@/service/database/places/logbook.queries";
 import {
   readSensorIds,
   readSensorRows,
-} from "@/service/database/sensor.queries";
+} from "@/service/database/sensors/sensor.queries";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import type { StorageContext } from "@/service/storageContext";
 import type { Section } from "@/types/backup/section.types";

@@ -1,4 +1,4 @@
-import { deletePlaceEntries } from "@/service/database/placeEntry.queries";
+import { deletePlaceEntries } from "@/service/database/places/placeEntry.queries";
 import { truncateLog } from "@/service/database/reclaimSpace";
 import { draftDefaultSite } from "@/service/logbook/draftDefaultSite";
 import {

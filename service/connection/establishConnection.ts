@@ -1,4 +1,4 @@
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import { getCandidateDrivers } from "@/service/families/driverRegistry";
 import type { PasswordService } from "@/service/passwords/password.service";
 import {

@@ -1,11 +1,11 @@
 import { Mutex } from "async-mutex";
+import { advanceLogbookRevision } from "@/service/database/places/logbookRevision";
 import type {
   Database,
   SqlConnection,
   SqlOperation,
 } from "@/types/platform/database.types";
 import { AppError, ignoreError } from "@/utils/async/appError";
-import { advanceLogbookRevision } from "./logbookRevision";
 import { MIGRATIONS } from "./migrations";
 import { runWithReadCache, type ReadCache } from "./readCache";
 import { queryValue } from "./sqlHelpers";

@@ -1,4 +1,4 @@
-import { markChecksFailed } from "@/service/database/clockReading.queries";
+import { markChecksFailed } from "@/service/database/logs/clockReading.queries";
 import { appendToLog, storeClockReading } from "@/service/log/appendToLog";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { SensorConnection } from "@/types/bluetooth/link.types";

@@ -1,6 +1,6 @@
 import { sum } from "d3-array";
-import { readHistoryInfo } from "@/service/database/historyInfo.queries";
-import { readSegments } from "@/service/database/segment.queries";
+import { readSegments } from "@/service/database/logs/segment.queries";
+import { readHistoryInfo } from "@/service/database/records/historyInfo.queries";
 import { getOffset, isClockSet } from "@/service/dating/clockRules";
 import { getLatestReading } from "@/service/log/receivedRanges";
 import { summarizeSegments } from "@/service/log/timeEvidence";

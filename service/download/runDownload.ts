@@ -1,7 +1,7 @@
 import { max } from "d3-array";
-import { readLogs } from "@/service/database/log.queries";
-import { markSegmentsReported } from "@/service/database/segment.queries";
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { readLogs } from "@/service/database/logs/log.queries";
+import { markSegmentsReported } from "@/service/database/logs/segment.queries";
+import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import { countLogRecords, isLogComplete } from "@/service/log/receivedRanges";
 import type { StorageContext } from "@/service/storageContext";
 import type { DownloadOutcome } from "@/types/history/download.types";

@@ -1,5 +1,5 @@
 import { DAY_SECONDS } from "@/constants/time";
-import { readRunSpan } from "@/service/database/limitRun.queries";
+import { readRunSpan } from "@/service/database/places/limitRun.queries";
 import { readRefinedPlaceBuckets } from "@/service/placeHistory/placeBuckets";
 import { getRecordBounds } from "@/service/placeHistory/placeSources";
 import { filterInUse } from "@/service/placeHistory/placeUse";

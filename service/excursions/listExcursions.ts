@@ -3,9 +3,9 @@ import { ALL_TIME } from "@/constants/time";
 import {
   readExcursions,
   readExcursionTotals,
-} from "@/service/database/excursion.queries";
-import { readEntriesById } from "@/service/database/logbook.queries";
-import { readSensorRows } from "@/service/database/sensor.queries";
+} from "@/service/database/places/excursion.queries";
+import { readEntriesById } from "@/service/database/places/logbook.queries";
+import { readSensorRows } from "@/service/database/sensors/sensor.queries";
 import { compareEntries } from "@/service/logbook/entryOrder";
 import type {
   Excursion,

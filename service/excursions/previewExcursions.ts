@@ -1,5 +1,5 @@
 import { DAY_SECONDS } from "@/constants/time";
-import { readExcursions } from "@/service/database/excursion.queries";
+import { readExcursions } from "@/service/database/places/excursion.queries";
 import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { ExcursionDelta } from "@/types/place/change.types";

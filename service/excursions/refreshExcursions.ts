@@ -5,11 +5,11 @@ import {
   insertRuns,
   takeRuns,
   updateNoteFlags,
-} from "@/service/database/limitRun.queries";
+} from "@/service/database/places/limitRun.queries";
 import {
   readStaleSpans,
   writeStaleSpans,
-} from "@/service/database/placeOverview.queries";
+} from "@/service/database/places/placeOverview.queries";
 import { refreshBoundaryDays } from "@/service/placeHistory/placeBuckets";
 import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import type { LimitRun } from "@/types/history/excursion.types";

@@ -1,6 +1,6 @@
 import { bisectRight, min } from "d3-array";
 import { RECORD_PAGE_SIZE } from "@/constants/history";
-import { readRecordPage } from "@/service/database/record.queries";
+import { readRecordPage } from "@/service/database/records/record.queries";
 import type { PlaceSource } from "@/types/place/source.types";
 import type { Database } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";

@@ -3,11 +3,11 @@ import { ALL_TIME } from "@/constants/time";
 import {
   readHistoryInfo,
   readSpotHistoryInfo,
-} from "@/service/database/historyInfo.queries";
-import { findPageSpan } from "@/service/database/record.queries";
-import { deleteRecordRows } from "@/service/database/recordWrite.queries";
-import { deleteSensor } from "@/service/database/sensor.queries";
-import { deleteSummariesUntil } from "@/service/database/summary.queries";
+} from "@/service/database/records/historyInfo.queries";
+import { findPageSpan } from "@/service/database/records/record.queries";
+import { deleteRecordRows } from "@/service/database/records/recordWrite.queries";
+import { deleteSummariesUntil } from "@/service/database/records/summary.queries";
+import { deleteSensor } from "@/service/database/sensors/sensor.queries";
 import type { SensorScope } from "@/types/backup/section.types";
 import type { JobStep } from "@/types/common/job.types";
 import { hideHistory } from "./hideHistory";

@@ -1,12 +1,12 @@
 import {
   insertSensor,
   updateSensorKind,
-} from "@/service/database/sensor.queries";
+} from "@/service/database/sensors/sensor.queries";
 import {
   assignSensorKeys,
   readKeyOwners,
-} from "@/service/database/sensorKey.queries";
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+} from "@/service/database/sensors/sensorKey.queries";
+import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import type { SqlConnection } from "@/types/platform/database.types";
 
 interface FileIdentity {

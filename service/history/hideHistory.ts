@@ -1,9 +1,9 @@
-import { addHistoryChange } from "@/service/database/historyChange.queries";
-import { clearRecordTotals } from "@/service/database/historyInfo.queries";
 import {
   deleteRuns,
   exceedsRunCount,
-} from "@/service/database/limitRun.queries";
+} from "@/service/database/places/limitRun.queries";
+import { addHistoryChange } from "@/service/database/records/historyChange.queries";
+import { clearRecordTotals } from "@/service/database/records/historyInfo.queries";
 import { readLogbookState } from "@/service/logbook/logbookStore";
 import { hasSharedPlace } from "@/service/logbook/sensorReferences";
 import type { HistoryInfo } from "@/types/history/record.types";

@@ -1,5 +1,5 @@
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
-import { findPageSpan } from "@/service/database/record.queries";
+import { findPageSpan } from "@/service/database/records/record.queries";
 import { queryValue } from "@/service/database/sqlHelpers";
 import { readRecordWindow } from "@/service/statistics/recordWindow";
 import type { JobStep } from "@/types/common/job.types";

@@ -1,6 +1,6 @@
 import { ALL_TIME } from "@/constants/time";
-import { readSpotHistoryInfo } from "@/service/database/historyInfo.queries";
-import { readRecordPage } from "@/service/database/record.queries";
+import { readSpotHistoryInfo } from "@/service/database/records/historyInfo.queries";
+import { readRecordPage } from "@/service/database/records/record.queries";
 import type { SensorSection } from "@/types/backup/section.types";
 import type {
   HistoryRecord,

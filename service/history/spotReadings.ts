@@ -1,6 +1,6 @@
-import { readSpotHistoryInfo } from "@/service/database/historyInfo.queries";
-import { readRecordsAt } from "@/service/database/record.queries";
-import { insertSensor } from "@/service/database/sensor.queries";
+import { readSpotHistoryInfo } from "@/service/database/records/historyInfo.queries";
+import { readRecordsAt } from "@/service/database/records/record.queries";
+import { insertSensor } from "@/service/database/sensors/sensor.queries";
 import type { HistoryRecord } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { writeRecords } from "./writeRecords";

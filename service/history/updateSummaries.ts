@@ -1,16 +1,16 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { addHistoryChange } from "@/service/database/historyChange.queries";
+import { addHistoryChange } from "@/service/database/records/historyChange.queries";
 import {
   readHistoryInfo,
   updateRecordTotals,
-} from "@/service/database/historyInfo.queries";
-import { readAdjacentTimestamps } from "@/service/database/record.queries";
+} from "@/service/database/records/historyInfo.queries";
+import { readAdjacentTimestamps } from "@/service/database/records/record.queries";
 import {
   deleteSummaries,
   insertSummaries,
   readSummaries,
   roundBuckets,
-} from "@/service/database/summary.queries";
+} from "@/service/database/records/summary.queries";
 import { aggregateRecords } from "@/service/statistics/aggregateRecords";
 import { mergeBuckets } from "@/service/statistics/aggregation";
 import { CONTEXT_RECORD_COUNT } from "@/service/statistics/readingDurations";

@@ -4,7 +4,7 @@ import {
   deleteRecordRows,
   deleteRecordRowsAt,
   insertRecordRows,
-} from "@/service/database/recordWrite.queries";
+} from "@/service/database/records/recordWrite.queries";
 import { readRecordWindow } from "@/service/statistics/recordWindow";
 import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";

@@ -1,5 +1,5 @@
 import { ALL_TIME } from "@/constants/time";
-import { readHistoryInfo } from "@/service/database/historyInfo.queries";
+import { readHistoryInfo } from "@/service/database/records/historyInfo.queries";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import { readLogbookState } from "@/service/logbook/logbookStore";
 import { readColumns } from "@/service/statistics/columnReader";

@@ -1,6 +1,6 @@
 import { groups, sum } from "d3-array";
-import { generateRandomIds } from "@/service/database/logbook.queries";
-import { insertSensor } from "@/service/database/sensor.queries";
+import { generateRandomIds } from "@/service/database/places/logbook.queries";
+import { insertSensor } from "@/service/database/sensors/sensor.queries";
 import { commitFileHistory } from "@/service/history/fileHistory";
 import { writeRecords } from "@/service/history/writeRecords";
 import { appendEntries } from "@/service/logbook/logbookStore";

@@ -3,14 +3,21 @@ import {
   insertReadings,
   locateReading,
   readLatestSequence,
-} from "@/service/database/clockReading.queries";
+} from "@/service/database/logs/clockReading.queries";
 import {
   insertLog,
   readLogRow,
   updateLog,
-} from "@/service/database/log.queries";
-import { findNewestPendingSegment } from "@/service/database/segment.queries";
+} from "@/service/database/logs/log.queries";
+import { findNewestPendingSegment } from "@/service/database/logs/segment.queries";
 import { DEFAULT_PRECISION_SECONDS } from "@/service/dating/clockRules";
+import { storeAtProvisionalTimes } from "@/service/log/storing/provisionalDating";
+import {
+  removeSegment,
+  storePendingRecords,
+  uniteRecords,
+  type SegmentOrigin,
+} from "@/service/log/storing/writeSegments";
 import type {
   ClockReading,
   LogPoint,
@@ -22,16 +29,9 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import type { LogState } from "@/types/sensor/history.types";
 import { AppError } from "@/utils/async/appError";
 import { movePoint } from "./logPoints";
-import { storeAtProvisionalTimes } from "./provisionalDating";
 import { mergeCheckpoints, type Checkpoint } from "./receivedRanges";
 import { scheduleReconciliation } from "./reconcileLogsJob";
 import { readSegmentRecords } from "./segmentRecords";
-import {
-  removeSegment,
-  storePendingRecords,
-  uniteRecords,
-  type SegmentOrigin,
-} from "./writeSegments";
 
 /** A slow transfer extends its last segment up to this size, so that it leaves few. */
 const MIN_SEGMENT_SIZE = 1000;

@@ -1,5 +1,5 @@
-import { readLogRows, updateLog } from "@/service/database/log.queries";
-import { readLastSegments } from "@/service/database/segment.queries";
+import { readLogRows, updateLog } from "@/service/database/logs/log.queries";
+import { readLastSegments } from "@/service/database/logs/segment.queries";
 import { listStamps } from "@/service/dating/outline";
 import { createRowDeletionStep } from "@/service/history/deletionSteps";
 import { createSingleStep } from "@/service/jobs/createSingleStep";

@@ -1,8 +1,8 @@
 import { range } from "d3-array";
 import type { InferOutput } from "valibot";
-import { readNextReading } from "@/service/database/clockReading.queries";
-import { readLogReadings } from "@/service/database/log.queries";
-import { findSegmentAfter } from "@/service/database/segment.queries";
+import { readNextReading } from "@/service/database/logs/clockReading.queries";
+import { readLogReadings } from "@/service/database/logs/log.queries";
+import { findSegmentAfter } from "@/service/database/logs/segment.queries";
 import type { SensorSection } from "@/types/backup/section.types";
 import {
   checkpointPageSchema,

@@ -1,32 +1,32 @@
 import { cumsum } from "d3-array";
 import { MAX_BATCH_RECORD_COUNT } from "@/constants/history";
-import { markHistoryChanged } from "@/service/database/changedSensor.queries";
 import { enqueueJobOnce, getSensorQueue } from "@/service/database/job.queries";
 import {
   markOnlyLogCompared,
   readLogRows,
   readLogs,
-} from "@/service/database/log.queries";
+} from "@/service/database/logs/log.queries";
 import {
   findOverlappingSegmentIds,
   findSegment,
   refreshSetAsideCount,
-} from "@/service/database/segment.queries";
+} from "@/service/database/logs/segment.queries";
 import {
   countPlannedSegments,
   readNextPlannedSegments,
   writeDatingPlan,
-} from "@/service/database/segmentPlan.queries";
+} from "@/service/database/logs/segmentPlan.queries";
+import { markHistoryChanged } from "@/service/database/sensors/changedSensor.queries";
+import { joinChangedLog } from "@/service/log/identity/joinLogs";
+import { applyDating } from "@/service/log/storing/applyDating";
+import { planDating } from "@/service/log/storing/planDating";
+import { separateSegment } from "@/service/log/storing/separateSegments";
+import { withdrawSegment } from "@/service/log/storing/writeSegments";
 import type { SensorScope } from "@/types/backup/section.types";
 import type { Job, JobStep } from "@/types/common/job.types";
 import type { DatingPlan } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { computeInSlices } from "@/utils/async/pausable";
-import { applyDating } from "./applyDating";
-import { joinChangedLog } from "./joinLogs";
-import { planDating } from "./planDating";
-import { separateSegment } from "./separateSegments";
-import { withdrawSegment } from "./writeSegments";
 
 const joinLogsStep: JobStep<SensorScope, true> = {
   async runSlice(sql, { sensorId }) {

@@ -2,11 +2,11 @@ import { bisectLeft, bisectRight, extent, group } from "d3-array";
 import {
   locateReadings,
   readNextReading,
-} from "@/service/database/clockReading.queries";
+} from "@/service/database/logs/clockReading.queries";
 import {
   readSegmentsAtTimes,
   readSegmentsInRange,
-} from "@/service/database/segment.queries";
+} from "@/service/database/logs/segment.queries";
 import type { RecordAnchor, Segment } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";

@@ -1,5 +1,5 @@
-import { refreshSetAsideCount } from "@/service/database/segment.queries";
-import { readSensorIds } from "@/service/database/sensor.queries";
+import { refreshSetAsideCount } from "@/service/database/logs/segment.queries";
+import { readSensorIds } from "@/service/database/sensors/sensor.queries";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 

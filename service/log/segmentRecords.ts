@@ -1,8 +1,8 @@
+import { readSegmentPayload } from "@/service/database/logs/segment.queries";
 import {
   readRecordPage,
   readRecordTimes,
-} from "@/service/database/record.queries";
-import { readSegmentPayload } from "@/service/database/segment.queries";
+} from "@/service/database/records/record.queries";
 import type { LogColumns, LogRecord, Segment } from "@/types/history/log.types";
 import type { RecordColumns } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";

@@ -1,6 +1,6 @@
 import { DAY_SECONDS } from "@/constants/time";
-import { readExcludedPage } from "@/service/database/excludedRecord.queries";
-import { readSegments } from "@/service/database/segment.queries";
+import { readSegments } from "@/service/database/logs/segment.queries";
+import { readExcludedPage } from "@/service/database/records/excludedRecord.queries";
 import type { SetAsideRecord } from "@/types/history/evidence.types";
 import type { Segment } from "@/types/history/log.types";
 import type { ExcludedRecord } from "@/types/history/record.types";

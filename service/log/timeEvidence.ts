@@ -1,7 +1,8 @@
-import { summarizeExcludedRecords } from "@/service/database/excludedRecord.queries";
-import { readSegments } from "@/service/database/segment.queries";
+import { readSegments } from "@/service/database/logs/segment.queries";
+import { summarizeExcludedRecords } from "@/service/database/records/excludedRecord.queries";
 import { isClockSet, isWithinTolerance } from "@/service/dating/clockRules";
 import { getLastStamp } from "@/service/dating/outline";
+import { readUnnumberedEvidence } from "@/service/log/unnumbered/unnumberedEvidence";
 import type {
   ClockCorrection,
   DoubtfulSpan,
@@ -13,7 +14,6 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import { clipSpans, sortSpans } from "@/utils/time/spanSet";
 import { intersectSpans } from "@/utils/time/timeSpan";
 import { describeExclusion } from "./setAsideRecords";
-import { readUnnumberedEvidence } from "./unnumberedEvidence";
 
 /** Joins consecutive segments with the same cause of doubt. */
 function listDoubtfulSpans(segments: Segment[]): DoubtfulSpan[] {

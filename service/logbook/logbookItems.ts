@@ -1,6 +1,6 @@
 import { index } from "d3-array";
-import { readNotesAndChecks } from "@/service/database/logbook.queries";
-import { readSubjectSummaries } from "@/service/database/notedSpan.queries";
+import { readNotesAndChecks } from "@/service/database/places/logbook.queries";
+import { readSubjectSummaries } from "@/service/database/places/notedSpan.queries";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { LogbookEntry } from "@/types/place/logbook.types";
 import type {

@@ -1,6 +1,6 @@
 import { union } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
-import { markPlacesChanged } from "@/service/database/placeOverview.queries";
+import { markPlacesChanged } from "@/service/database/places/placeOverview.queries";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import type { BackupIdentity } from "@/types/backup/backup.types";
 import type { TimeSpan } from "@/types/history/record.types";

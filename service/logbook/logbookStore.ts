@@ -5,16 +5,16 @@ import {
   insertEntries,
   readMaxSequence,
   readStateEntries,
-} from "@/service/database/logbook.queries";
+} from "@/service/database/places/logbook.queries";
 import {
   getLogbookRevision,
   advanceLogbookRevision,
-} from "@/service/database/logbookRevision";
-import { readNotedDays } from "@/service/database/notedSpan.queries";
+} from "@/service/database/places/logbookRevision";
+import { readNotedDays } from "@/service/database/places/notedSpan.queries";
 import {
   markPlaceChanged,
   markPlacesChanged,
-} from "@/service/database/placeOverview.queries";
+} from "@/service/database/places/placeOverview.queries";
 import type {
   EntryDraft,
   LogbookEntry,

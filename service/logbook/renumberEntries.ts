@@ -1,4 +1,4 @@
-import { readEntriesFrom } from "@/service/database/logbook.queries";
+import { readEntriesFrom } from "@/service/database/places/logbook.queries";
 import type { LogbookEntry } from "@/types/place/logbook.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";

@@ -3,17 +3,17 @@ import {
   deleteEntries,
   insertEntries,
   readOwnPlaceEntries,
-} from "@/service/database/logbook.queries";
+} from "@/service/database/places/logbook.queries";
 import {
   deleteTargetPage,
   reassignPlaceTargets,
   reassignSensorTargets,
-} from "@/service/database/noteTarget.queries";
+} from "@/service/database/places/noteTarget.queries";
 import {
   markPlaceChanged,
   markPlacesChanged,
-} from "@/service/database/placeOverview.queries";
-import { readSensorIds } from "@/service/database/sensor.queries";
+} from "@/service/database/places/placeOverview.queries";
+import { readSensorIds } from "@/service/database/sensors/sensor.queries";
 import { createSingleStep } from "@/service/jobs/createSingleStep";
 import type { SensorScope } from "@/types/backup/section.types";
 import type { JobStep } from "@/types/common/job.types";

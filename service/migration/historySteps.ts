@@ -1,6 +1,6 @@
 import { VERSION_1_MEASURING_RANGE } from "@/constants/history";
 import { ALL_TIME } from "@/constants/time";
-import { readRecordPage } from "@/service/database/record.queries";
+import { readRecordPage } from "@/service/database/records/record.queries";
 import { createSummaryRebuildStep } from "@/service/history/rebuildSummaries";
 import { addSpotReadings } from "@/service/history/spotReadings";
 import { removeRecords } from "@/service/history/writeRecords";

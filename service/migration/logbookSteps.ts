@@ -1,5 +1,5 @@
 import { NOTE_TARGET_PAGE_SIZE } from "@/constants/places";
-import { readSensorIds } from "@/service/database/sensor.queries";
+import { readSensorIds } from "@/service/database/sensors/sensor.queries";
 import { queryValue } from "@/service/database/sqlHelpers";
 import { createSingleStep } from "@/service/jobs/createSingleStep";
 import { markAllPlacesStale } from "@/service/logbook/sensorEntries";

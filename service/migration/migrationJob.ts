@@ -3,7 +3,7 @@ import {
   MIGRATION_JOB_NAME,
   MIGRATION_QUEUE,
 } from "@/service/database/schema/job.schema";
-import { readSensorIds } from "@/service/database/sensor.queries";
+import { readSensorIds } from "@/service/database/sensors/sensor.queries";
 import { JobRunner } from "@/service/jobs/JobRunner";
 import type { Job } from "@/types/common/job.types";
 import type { Database } from "@/types/platform/database.types";

@@ -1,6 +1,6 @@
 import { ALL_TIME } from "@/constants/time";
 import { enqueueJob } from "@/service/database/job.queries";
-import { advanceLogbookRevision } from "@/service/database/logbookRevision";
+import { advanceLogbookRevision } from "@/service/database/places/logbookRevision";
 import { createSummaryRebuildStep } from "@/service/history/rebuildSummaries";
 import { JobRunner } from "@/service/jobs/JobRunner";
 import { repairLogs } from "@/service/log/repairLogs";

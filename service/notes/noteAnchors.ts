@@ -5,7 +5,7 @@ import {
   readMovableTargets,
   updateTargetTimes,
   type StoredTarget,
-} from "@/service/database/noteTarget.queries";
+} from "@/service/database/places/noteTarget.queries";
 import { resolveRecordAnchors } from "@/service/log/recordAnchors";
 import { readPlaceState } from "@/service/logbook/logbookStore";
 import type { HistoryChange } from "@/types/history/record.types";

@@ -1,6 +1,6 @@
 import { DAY_SECONDS } from "@/constants/time";
-import { updateNoteFlags } from "@/service/database/limitRun.queries";
-import { markPlaceChanged } from "@/service/database/placeOverview.queries";
+import { updateNoteFlags } from "@/service/database/places/limitRun.queries";
+import { markPlaceChanged } from "@/service/database/places/placeOverview.queries";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";

@@ -1,5 +1,5 @@
 import { GAP_FACTOR, MAX_STEP_SECONDS } from "@/constants/history";
-import { readAdjacentTimestamps } from "@/service/database/record.queries";
+import { readAdjacentTimestamps } from "@/service/database/records/record.queries";
 import { readBucketBefore } from "@/service/statistics/bucketReader";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Bucket } from "@/types/history/statistics.types";

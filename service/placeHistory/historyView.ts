@@ -2,9 +2,9 @@ import { least } from "d3-array";
 import {
   readExcursionBands,
   readExcursionTotals,
-} from "@/service/database/excursion.queries";
-import { readStaleSpans } from "@/service/database/placeOverview.queries";
-import { readAdjacentRecords } from "@/service/database/record.queries";
+} from "@/service/database/places/excursion.queries";
+import { readStaleSpans } from "@/service/database/places/placeOverview.queries";
+import { readAdjacentRecords } from "@/service/database/records/record.queries";
 import { mergeBuckets } from "@/service/statistics/aggregation";
 import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
 import type {

@@ -4,7 +4,7 @@ import { DAY_SECONDS } from "@/constants/time";
 import {
   readBoundaryDays,
   replaceBoundaryDays,
-} from "@/service/database/boundaryDay.queries";
+} from "@/service/database/places/boundaryDay.queries";
 import {
   readBucketBefore,
   readRefinedBuckets,

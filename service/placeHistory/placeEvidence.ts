@@ -1,6 +1,6 @@
+import { findUncertainSensorIds } from "@/service/database/logs/segment.queries";
+import { findShiftedSensorIds } from "@/service/database/logs/unnumberedSpan.queries";
 import { memoizeRead } from "@/service/database/readCache";
-import { findUncertainSensorIds } from "@/service/database/segment.queries";
-import { findShiftedSensorIds } from "@/service/database/unnumberedSpan.queries";
 import { readTimeEvidence } from "@/service/log/timeEvidence";
 import type {
   DoubtfulSpan,

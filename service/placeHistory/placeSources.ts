@@ -3,7 +3,7 @@ import { MAX_STEP_SECONDS } from "@/constants/history";
 import {
   readSensorRows,
   type SensorRow,
-} from "@/service/database/sensor.queries";
+} from "@/service/database/sensors/sensor.queries";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import { readRefinedBuckets } from "@/service/statistics/bucketReader";
 import type { TimeSpan } from "@/types/history/record.types";

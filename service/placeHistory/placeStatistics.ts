@@ -1,6 +1,6 @@
 import { bisectRight, group } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
-import { countRecords } from "@/service/database/recordCount.queries";
+import { countRecords } from "@/service/database/records/recordCount.queries";
 import {
   computeStatistics,
   computeTotal,

@@ -1,5 +1,5 @@
 import { ALL_TIME } from "@/constants/time";
-import { readSensorRows } from "@/service/database/sensor.queries";
+import { readSensorRows } from "@/service/database/sensors/sensor.queries";
 import { listCalibrations } from "@/service/logbook/calibrations";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import { readLogbookState } from "@/service/logbook/logbookStore";

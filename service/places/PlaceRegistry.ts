@@ -1,5 +1,5 @@
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
-import { readAllPlaceFigures } from "@/service/database/placeOverview.queries";
+import { readAllPlaceFigures } from "@/service/database/places/placeOverview.queries";
 import { buildLogbookState } from "@/service/logbook/logbookState";
 import { readLogbookState } from "@/service/logbook/logbookStore";
 import {

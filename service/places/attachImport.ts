@@ -1,4 +1,4 @@
-import { readHistoryInfo } from "@/service/database/historyInfo.queries";
+import { readHistoryInfo } from "@/service/database/records/historyInfo.queries";
 import { getPlaceState } from "@/service/logbook/logbookState";
 import {
   createEntries,

@@ -2,7 +2,7 @@ import { PHONE_ALARM_RULE } from "@/constants/limits";
 import {
   generateRandomIds,
   readEntriesById,
-} from "@/service/database/logbook.queries";
+} from "@/service/database/places/logbook.queries";
 import { draftDefaultSite } from "@/service/logbook/draftDefaultSite";
 import {
   buildLogbookState,

@@ -1,4 +1,4 @@
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { Place, Relocation } from "@/types/place/place.types";
 import type { SqlConnection } from "@/types/platform/database.types";

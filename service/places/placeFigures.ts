@@ -1,11 +1,11 @@
 import { max, min, sum } from "d3-array";
 import { DEFAULT_STEP_SECONDS } from "@/constants/history";
 import { ALL_TIME } from "@/constants/time";
-import { hasStatedEntry } from "@/service/database/placeEntry.queries";
+import { hasStatedEntry } from "@/service/database/places/placeEntry.queries";
 import {
   readPlaceTotals,
   type PlaceTotals,
-} from "@/service/database/placeFigures.queries";
+} from "@/service/database/places/placeFigures.queries";
 import {
   listSources,
   readPlaceHistories,

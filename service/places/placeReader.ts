@@ -2,7 +2,7 @@ import {
   getSensorQueue,
   readPendingQueues,
 } from "@/service/database/job.queries";
-import { readStaleSpans } from "@/service/database/placeOverview.queries";
+import { readStaleSpans } from "@/service/database/places/placeOverview.queries";
 import { memoizeRead } from "@/service/database/readCache";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import { readPlaceState } from "@/service/logbook/logbookStore";

@@ -1,10 +1,10 @@
 import { union } from "d3-array";
-import { takeHistoryChanges } from "@/service/database/historyChange.queries";
-import { writePlaceFigures } from "@/service/database/placeFigures.queries";
+import { writePlaceFigures } from "@/service/database/places/placeFigures.queries";
 import {
   markPlaceChanged,
   takeChangedPlaces,
-} from "@/service/database/placeOverview.queries";
+} from "@/service/database/places/placeOverview.queries";
+import { takeHistoryChanges } from "@/service/database/records/historyChange.queries";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import { refreshNextWindow } from "@/service/excursions/refreshExcursions";
 import { filterEntries } from "@/service/logbook/entryOrder";

@@ -1,4 +1,4 @@
-import { readExcursionTotals } from "@/service/database/excursion.queries";
+import { readExcursionTotals } from "@/service/database/places/excursion.queries";
 import { createSlicedRead } from "@/service/database/slicedRead";
 import {
   listExcursions,

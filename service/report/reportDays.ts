@@ -2,7 +2,7 @@ import { bisector, min } from "d3-array";
 import { fromUnixTime } from "date-fns/fromUnixTime";
 import { isWeekend } from "date-fns/isWeekend";
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
-import { readChecks } from "@/service/database/logbook.queries";
+import { readChecks } from "@/service/database/places/logbook.queries";
 import { readDayStatistics } from "@/service/placeHistory/placeStatistics";
 import type { PlaceReport, ReportDay } from "@/types/export/report.types";
 import type { Excursion } from "@/types/history/excursion.types";

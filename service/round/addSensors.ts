@@ -1,6 +1,6 @@
 import { union } from "d3-array";
 import type { PlaceService } from "@/service/commands/place.service";
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import { appendEntries } from "@/service/logbook/logbookStore";
 import { draftLimitEntries } from "@/service/places/limitEntries";
 import { getLimitStorage } from "@/service/sensors/capabilities";

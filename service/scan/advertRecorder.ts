@@ -1,6 +1,6 @@
 import { MINUTE_SECONDS } from "@/constants/time";
-import { readSpotHistoryInfo } from "@/service/database/historyInfo.queries";
-import { findPageSpan } from "@/service/database/record.queries";
+import { readSpotHistoryInfo } from "@/service/database/records/historyInfo.queries";
+import { findPageSpan } from "@/service/database/records/record.queries";
 import { addSpotReadings } from "@/service/history/spotReadings";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { SqlConnection } from "@/types/platform/database.types";

@@ -1,15 +1,15 @@
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import {
-  markHistoryChanged,
-  takeChangedSensors,
-  trackChangedSensors,
-} from "@/service/database/changedSensor.queries";
-import {
   getSensorQueue,
   readPendingQueues,
 } from "@/service/database/job.queries";
-import { readSensorIds } from "@/service/database/sensor.queries";
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import {
+  markHistoryChanged,
+  takeChangedSensors,
+  trackChangedSensors,
+} from "@/service/database/sensors/changedSensor.queries";
+import { readSensorIds } from "@/service/database/sensors/sensor.queries";
+import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import { JobRunner } from "@/service/jobs/JobRunner";
 import type { Job } from "@/types/common/job.types";
 import type {

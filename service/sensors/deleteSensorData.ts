@@ -3,8 +3,8 @@ import {
   enqueueJob,
   getSensorQueue,
 } from "@/service/database/job.queries";
-import { markSensorRemoved } from "@/service/database/sensor.queries";
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { markSensorRemoved } from "@/service/database/sensors/sensor.queries";
+import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import { RECONCILE_LOGS_JOB } from "@/service/log/reconcileLogsJob";
 import { readLogbookState } from "@/service/logbook/logbookStore";
 import { isDeviceInterlinked } from "@/service/logbook/sensorReferences";

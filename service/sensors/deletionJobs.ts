@@ -1,7 +1,7 @@
-import { updateHistoryInfo } from "@/service/database/historyInfo.queries";
 import { reclaimSpace } from "@/service/database/reclaimSpace";
-import { deleteSensor } from "@/service/database/sensor.queries";
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { updateHistoryInfo } from "@/service/database/records/historyInfo.queries";
+import { deleteSensor } from "@/service/database/sensors/sensor.queries";
+import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import {
   deleteRecordsStep,
   deleteSpotReadingsStep,

@@ -3,7 +3,7 @@ import { LOG_SECTIONS } from "@/service/log/logSections";
 import {
   EXCLUDED_RECORD_SECTION,
   UNNUMBERED_RECORD_SECTION,
-} from "@/service/log/unnumberedSections";
+} from "@/service/log/unnumbered/unnumberedSections";
 import type { SensorSection } from "@/types/backup/section.types";
 
 /** All measurements of a device, in the order in which they are merged. */

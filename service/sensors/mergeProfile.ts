@@ -1,6 +1,6 @@
 import { max } from "d3-array";
-import { readSensorRows } from "@/service/database/sensor.queries";
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { readSensorRows } from "@/service/database/sensors/sensor.queries";
+import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { SensorProfile } from "@/types/sensor/sensor.types";
 import { isFutureTime } from "@/utils/time/timeSpan";

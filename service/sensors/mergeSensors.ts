@@ -6,8 +6,8 @@ import {
 import {
   markSensorRemoved,
   type SensorRow,
-} from "@/service/database/sensor.queries";
-import { assignSensorKeys } from "@/service/database/sensorKey.queries";
+} from "@/service/database/sensors/sensor.queries";
+import { assignSensorKeys } from "@/service/database/sensors/sensorKey.queries";
 import { mergeSensorEntries } from "@/service/logbook/sensorEntries";
 import type { SensorScope, SensorSection } from "@/types/backup/section.types";
 import type { Job, JobStep } from "@/types/common/job.types";

@@ -1,4 +1,4 @@
-import { readSensorRows } from "@/service/database/sensor.queries";
+import { readSensorRows } from "@/service/database/sensors/sensor.queries";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 

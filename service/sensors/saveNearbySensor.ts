@@ -1,4 +1,4 @@
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { resolveSensorId } from "./sensorIdentity";

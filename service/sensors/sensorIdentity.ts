@@ -3,12 +3,12 @@ import {
   insertSensor,
   readSensorRows,
   type SensorRow,
-} from "@/service/database/sensor.queries";
+} from "@/service/database/sensors/sensor.queries";
 import {
   assignSensorKeys,
   readKeyOwners,
-} from "@/service/database/sensorKey.queries";
-import { updateSensorProfile } from "@/service/database/sensorProfile.queries";
+} from "@/service/database/sensors/sensorKey.queries";
+import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import { draftDefaultSite } from "@/service/logbook/draftDefaultSite";
 import { appendEntries } from "@/service/logbook/logbookStore";
 import type { SqlConnection } from "@/types/platform/database.types";

@@ -1,4 +1,4 @@
-import { readSensorIds } from "@/service/database/sensor.queries";
+import { readSensorIds } from "@/service/database/sensors/sensor.queries";
 import type { Database } from "@/types/platform/database.types";
 import { forgetSensor } from "./deleteSensorData";
 import type { SensorRegistry } from "./SensorRegistry";

@@ -1,6 +1,6 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { readMeasurementBefore } from "@/service/database/record.queries";
-import { readSummaries } from "@/service/database/summary.queries";
+import { readMeasurementBefore } from "@/service/database/records/record.queries";
+import { readSummaries } from "@/service/database/records/summary.queries";
 import type { HistoryInfo, TimeSpan } from "@/types/history/record.types";
 import type { Bucket } from "@/types/history/statistics.types";
 import type { SqlConnection } from "@/types/platform/database.types";

@@ -1,6 +1,6 @@
 import { sum } from "d3-array";
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { readSummaries } from "@/service/database/summary.queries";
+import { readSummaries } from "@/service/database/records/summary.queries";
 import type { HistoryInfo, TimeSpan } from "@/types/history/record.types";
 import type { Bucket } from "@/types/history/statistics.types";
 import type { SqlConnection } from "@/types/platform/database.types";

@@ -1,4 +1,4 @@
-import { readAdjacentRecords } from "@/service/database/record.queries";
+import { readAdjacentRecords } from "@/service/database/records/record.queries";
 import type { HistoryInfo, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { readRefinedBuckets } from "./bucketReader";

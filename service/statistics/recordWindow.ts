@@ -1,4 +1,4 @@
-import { readMeasurements } from "@/service/database/record.queries";
+import { readMeasurements } from "@/service/database/records/record.queries";
 import type { RecordWindow, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { CONTEXT_RECORD_COUNT } from "./readingDurations";

@@ -1,7 +1,7 @@
 import { max } from "d3-array";
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { ALL_TIME } from "@/constants/time";
-import { readCheckCoverage } from "@/service/database/check.queries";
+import { readCheckCoverage } from "@/service/database/places/check.queries";
 import { listExcursions } from "@/service/excursions/listExcursions";
 import { getLatestLimits } from "@/service/logbook/limitTimeline";
 import {

@@ -1,6 +1,6 @@
 import { LIMIT_DEFINITIONS, QUANTITIES } from "@/constants/limits";
 import { ALL_TIME } from "@/constants/time";
-import { readExcursionTotals } from "@/service/database/excursion.queries";
+import { readExcursionTotals } from "@/service/database/places/excursion.queries";
 import { getPeak, hasReadingBeyond } from "@/service/excursions/limitRuns";
 import { readSpotColumns } from "@/service/placeHistory/placeBuckets";
 import { listSources } from "@/service/placeHistory/placeSources";

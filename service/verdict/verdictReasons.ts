@@ -1,7 +1,7 @@
 import { MAX_STEP_SECONDS } from "@/constants/history";
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
-import { readEntriesById } from "@/service/database/logbook.queries";
-import { readNotedSpans } from "@/service/database/notedSpan.queries";
+import { readEntriesById } from "@/service/database/places/logbook.queries";
+import { readNotedSpans } from "@/service/database/places/notedSpan.queries";
 import { getLastChangeTime } from "@/service/logbook/lastChangeTime";
 import { readLostSpans } from "@/service/logbook/logbookLoss";
 import { describeNoteSubject } from "@/service/notes/noteSubject";

@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs";
 import { expect } from "@playwright/test";
-import { test } from "@/tests/support/AppPage";
+import { test } from "@/tests/support/browser/AppPage";
 import {
   installDatabaseFaults,
   setDatabaseMode,
-} from "@/tests/support/databaseFaults";
+} from "@/tests/support/browser/databaseFaults";
 
 const BACKUP = readFileSync("tests/fixtures/version-1-site.dewline", "utf8");
 

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { range } from "d3-array";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
-import { test } from "@/tests/support/AppPage";
+import { test } from "@/tests/support/browser/AppPage";
 
 const STEP_SECONDS = 1800;
 const NOTE_TEXT = "Stock moved";

@@ -1,10 +1,10 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import { GROUP_NAMES, visitStateGroup } from "@/tests/screenStates/stateGroups";
-import { test } from "@/tests/support/AppPage";
-import { applyTheme, THEMES } from "@/tests/support/displays";
-import { expectFieldsAboveKeyboard } from "@/tests/support/keyboard";
-import { expectNoLayoutProblems } from "@/tests/support/layoutProblems";
+import { test } from "@/tests/support/browser/AppPage";
+import { applyTheme, THEMES } from "@/tests/support/browser/displays";
+import { expectFieldsAboveKeyboard } from "@/tests/support/browser/keyboard";
+import { expectNoLayoutProblems } from "@/tests/support/browser/layoutProblems";
 
 test.slow();
 

@@ -1,22 +1,22 @@
 import { expect } from "@playwright/test";
 import { range } from "d3-array";
-import { test } from "@/tests/support/AppPage";
+import { test } from "@/tests/support/browser/AppPage";
 import {
   installDatabaseFaults,
   setDatabaseMode,
-} from "@/tests/support/databaseFaults";
+} from "@/tests/support/browser/databaseFaults";
 import {
   nameNewPlace,
   openDestination,
   openImport,
   pickLogFile,
-} from "@/tests/support/importSteps";
-import { buildLog } from "@/tests/support/logs";
+} from "@/tests/support/browser/importSteps";
 import {
   downloadAndOpenPlace,
   submitDialog,
   withdrawEntry,
-} from "@/tests/support/placeSteps";
+} from "@/tests/support/browser/placeSteps";
+import { buildLog } from "@/tests/support/logs";
 import { buildFreezer, getCurrentMinute } from "@/tests/support/scenarios";
 
 /** One day of hours in °F, with no unit and an ambiguous date. 53.6 °F is 12 °C. */

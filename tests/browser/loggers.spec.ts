@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { test } from "@/tests/support/AppPage";
+import { test } from "@/tests/support/browser/AppPage";
 import {
   buildLoggerSpec,
   LOGGERS,

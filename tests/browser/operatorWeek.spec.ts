@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
-import { test } from "@/tests/support/AppPage";
+import { test } from "@/tests/support/browser/AppPage";
 import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { buildFreezer, buildLab } from "@/tests/support/scenarios";
 

@@ -1,13 +1,13 @@
 import { expect } from "@playwright/test";
-import { test } from "@/tests/support/AppPage";
-import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
+import { test } from "@/tests/support/browser/AppPage";
 import {
   confirmChange,
   downloadAndOpenPlace,
   enterTime,
   expectUnnotedCount,
   withdrawEntry,
-} from "@/tests/support/placeSteps";
+} from "@/tests/support/browser/placeSteps";
+import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { buildFreezer, buildLab } from "@/tests/support/scenarios";
 
 const NOW = new Date("2026-06-20T08:00:00Z");

@@ -1,7 +1,6 @@
 import { expect } from "@playwright/test";
 import { rollups } from "d3-array";
-import { test } from "@/tests/support/AppPage";
-import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
+import { test } from "@/tests/support/browser/AppPage";
 import {
   confirmChange,
   downloadAndOpenPlace,
@@ -11,7 +10,8 @@ import {
   previewReplacement,
   submitDialog,
   withdrawEntry,
-} from "@/tests/support/placeSteps";
+} from "@/tests/support/browser/placeSteps";
+import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { buildFreezer, buildLab } from "@/tests/support/scenarios";
 
 /** Logs are hourly from 11 June, 00:00 local time, to this moment. */

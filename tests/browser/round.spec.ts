@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
-import { test } from "@/tests/support/AppPage";
+import { test } from "@/tests/support/browser/AppPage";
 import { snapToExpectedTimes } from "@/tests/support/loggers";
 import { parseCsvRows } from "@/tests/support/logs";
 import { buildSite } from "@/tests/support/scenarios";

@@ -1,7 +1,10 @@
 import { expect } from "@playwright/test";
-import { test } from "@/tests/support/AppPage";
-import { enterTime, submitDialog } from "@/tests/support/placeSteps";
-import { compareAllPlaces, launchStoreRoom } from "@/tests/support/storeRoom";
+import { test } from "@/tests/support/browser/AppPage";
+import { enterTime, submitDialog } from "@/tests/support/browser/placeSteps";
+import {
+  compareAllPlaces,
+  launchStoreRoom,
+} from "@/tests/support/browser/storeRoom";
 
 test("a store room is reviewed and compared", async ({ app, page }) => {
   const excursionRows = app.getButton(/^Above 8\.0/);

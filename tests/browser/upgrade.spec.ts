@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { expect } from "@playwright/test";
-import { test } from "@/tests/support/AppPage";
-import { installDatabaseFaults } from "@/tests/support/databaseFaults";
+import { test } from "@/tests/support/browser/AppPage";
+import { installDatabaseFaults } from "@/tests/support/browser/databaseFaults";
 
 const UPGRADE_TITLE = "Updating your data";
 

@@ -2,7 +2,7 @@ import { hexToBytes } from "@noble/hashes/utils.js";
 import { expect } from "@playwright/test";
 import { extent, sum } from "d3-array";
 import { parseEndMessage } from "@/service/families/govee/protocol";
-import { test } from "@/tests/support/AppPage";
+import { test } from "@/tests/support/browser/AppPage";
 import { parseCsvRows } from "@/tests/support/logs";
 import { buildFreezer } from "@/tests/support/scenarios";
 import { createView } from "@/utils/binary/bytes";

@@ -9,7 +9,7 @@ import {
 } from "@/service/families/thermoPro/samples";
 import { parseDayPacket } from "@/service/families/thermoPro/tp357";
 import * as tp357s from "@/service/families/thermoPro/tp357sProtocol";
-import { launchWithSensor } from "@/tests/support/coreFixtures";
+import { launchWithSensor } from "@/tests/support/core/coreFixtures";
 import { convertRecordToRow } from "@/tests/support/logs";
 import {
   installVirtualTime,

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { sum } from "d3-array";
-import { test } from "@/tests/support/AppPage";
-import { launchWithHistory } from "@/tests/support/coreFixtures";
+import { test } from "@/tests/support/browser/AppPage";
+import { launchWithHistory } from "@/tests/support/core/coreFixtures";
 import { parseCsvRows } from "@/tests/support/logs";
 import { buildFreezer } from "@/tests/support/scenarios";
 import { readDataLines, readVectors } from "./dataFiles";

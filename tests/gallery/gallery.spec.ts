@@ -3,13 +3,13 @@ import {
   TRANSLATED_LOCALES,
   visitStateGroup,
 } from "@/tests/screenStates/stateGroups";
-import { test } from "@/tests/support/AppPage";
+import { test } from "@/tests/support/browser/AppPage";
 import {
   applyDisplay,
   applyTheme,
   DISPLAYS,
   THEMES,
-} from "@/tests/support/displays";
+} from "@/tests/support/browser/displays";
 
 test.slow();
 

@@ -3,8 +3,8 @@ import {
   TRANSLATED_LOCALES,
   visitStateGroup,
 } from "@/tests/screenStates/stateGroups";
-import { test } from "@/tests/support/AppPage";
-import { expectNoLayoutProblems } from "@/tests/support/layoutProblems";
+import { test } from "@/tests/support/browser/AppPage";
+import { expectNoLayoutProblems } from "@/tests/support/browser/layoutProblems";
 
 test.slow();
 

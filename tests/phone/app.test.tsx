@@ -8,7 +8,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
-} from "@/tests/support/phoneApp";
+} from "@/tests/support/phone/phoneApp";
 
 test("pulling down removes stale sensors and scans again", async () => {
   const { simulation } = await renderApp();

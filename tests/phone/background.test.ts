@@ -1,11 +1,11 @@
 import { AppState, Platform } from "react-native";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { lifecycleService } from "@/service/platform/lifecycle.service";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { buildLog } from "@/tests/support/logs";
 import { observeNotifications } from "@/tests/support/observeNotifications";
 import { buildFreezer, buildLab } from "@/tests/support/scenarios";
-import { launchApp } from "@/tests/support/testApp";
 import {
   runUntilSettled,
   START_TIME,

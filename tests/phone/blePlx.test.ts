@@ -1,10 +1,10 @@
 import { NativeModules, Platform } from "react-native";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { SOAK_FAMILIES } from "@/tests/soak/soakCase";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { createFakeBleNativeModule } from "@/tests/support/fakeBleNativeModule";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { DEVICE_ID, launchApp } from "@/tests/support/core/testApp";
 import { buildLog } from "@/tests/support/logs";
-import { DEVICE_ID, launchApp } from "@/tests/support/testApp";
+import { createFakeBleNativeModule } from "@/tests/support/phone/fakeBleNativeModule";
 import { advanceTime, START_TIME } from "@/tests/support/virtualTime";
 
 // The library reads its native module once, when it is first imported.

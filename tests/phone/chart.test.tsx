@@ -1,5 +1,4 @@
 // eslint-disable-next-line import/order -- The counter must be installed before the renderer loads.
-import { recordCommits } from "@/tests/support/renderCounter";
 import { fireEvent, screen } from "@testing-library/react-native";
 import * as viewReader from "@/service/placeHistory/historyView";
 import * as placeDescriber from "@/service/places/describePlace";
@@ -11,7 +10,8 @@ import {
   pressButton,
   pressControl,
   renderApp,
-} from "@/tests/support/phoneApp";
+} from "@/tests/support/phone/phoneApp";
+import { recordCommits } from "@/tests/support/phone/renderCounter";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
 /** The log has two excursions. */

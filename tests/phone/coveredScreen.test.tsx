@@ -5,7 +5,7 @@ import {
   goBack,
   pressButton,
   renderApp,
-} from "@/tests/support/phoneApp";
+} from "@/tests/support/phone/phoneApp";
 
 function getCardLabel() {
   return screen.getByLabelText(/^Lab 2, /, { includeHiddenElements: true })

@@ -5,7 +5,7 @@ import {
   connectFreezer,
   pressButton,
   renderApp,
-} from "@/tests/support/phoneApp";
+} from "@/tests/support/phone/phoneApp";
 
 describe("when Export cannot count the records", () => {
   let querySpy;

@@ -10,11 +10,12 @@ import {
   fileService,
 } from "@/service/platform/files.service";
 import { fileLogStore } from "@/service/platform/logStore.service";
-import { fakeFileSystem } from "@/tests/support/fakeFileSystem";
+import { fakeFileSystem } from "@/tests/support/phone/fakeFileSystem";
 
 jest.mock(
   "expo-file-system",
-  () => jest.requireActual("@/tests/support/fakeFileSystem").fakeFileSystem,
+  () =>
+    jest.requireActual("@/tests/support/phone/fakeFileSystem").fakeFileSystem,
 );
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));

@@ -7,7 +7,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
-} from "@/tests/support/phoneApp";
+} from "@/tests/support/phone/phoneApp";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
 /** The freezer's limit is −10 °C. It logged −7.5 °C last, and now advertises −18 °C. */

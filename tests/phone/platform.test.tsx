@@ -19,12 +19,13 @@ import {
   pressButton,
   pressControl,
   renderApp,
-} from "@/tests/support/phoneApp";
+} from "@/tests/support/phone/phoneApp";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
 jest.mock(
   "expo-file-system",
-  () => jest.requireActual("@/tests/support/fakeFileSystem").fakeFileSystem,
+  () =>
+    jest.requireActual("@/tests/support/phone/fakeFileSystem").fakeFileSystem,
 );
 // Both platforms resolve alike whether the user shares or cancels.
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));

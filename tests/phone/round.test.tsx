@@ -5,7 +5,7 @@ import {
   goBack,
   pressButton,
   renderApp,
-} from "@/tests/support/phoneApp";
+} from "@/tests/support/phone/phoneApp";
 
 const DEFERRED_SCAN_TEXT = /^Scanning is paused/;
 

@@ -1,5 +1,4 @@
 // eslint-disable-next-line import/order -- The counter must be installed before the renderer loads.
-import { countTap, openDelayedSqlite } from "@/tests/support/tapCounter";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { buildLog } from "@/tests/support/logs";
@@ -8,7 +7,8 @@ import {
   goBack,
   pressButton,
   renderApp,
-} from "@/tests/support/phoneApp";
+} from "@/tests/support/phone/phoneApp";
+import { countTap, openDelayedSqlite } from "@/tests/support/phone/tapCounter";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
 const MAX_COMMIT_COUNT = 3;

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { showErrorToast } from "@/hooks/common/feedback";
-import { goBack, pressButton, renderApp } from "@/tests/support/phoneApp";
+import { goBack, pressButton, renderApp } from "@/tests/support/phone/phoneApp";
 
 function setFooterHeight(height) {
   // The event bubbles from the button to the footer that holds it.

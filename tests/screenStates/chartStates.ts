@@ -2,8 +2,11 @@ import {
   confirmChange,
   enterTime,
   submitDialog,
-} from "@/tests/support/placeSteps";
-import { compareAllPlaces, launchStoreRoom } from "@/tests/support/storeRoom";
+} from "@/tests/support/browser/placeSteps";
+import {
+  compareAllPlaces,
+  launchStoreRoom,
+} from "@/tests/support/browser/storeRoom";
 
 export async function visitChartStates(app, visitState) {
   const { t, page } = app;

@@ -1,7 +1,7 @@
 import {
   installDatabaseFaults,
   setDatabaseMode,
-} from "@/tests/support/databaseFaults";
+} from "@/tests/support/browser/databaseFaults";
 import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
 
 /** Runs in the page. The details screen encodes the name while it renders. */

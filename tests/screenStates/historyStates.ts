@@ -1,7 +1,7 @@
 import {
   installDatabaseFaults,
   setDatabaseMode,
-} from "@/tests/support/databaseFaults";
+} from "@/tests/support/browser/databaseFaults";
 import { buildLog } from "@/tests/support/logs";
 import { getCurrentMinute } from "@/tests/support/scenarios";
 import { buildLongNameSensor, SENSOR_NAME } from "./longNames";

@@ -3,13 +3,13 @@ import { range } from "d3-array";
 import {
   installDatabaseFaults,
   setDatabaseMode,
-} from "@/tests/support/databaseFaults";
+} from "@/tests/support/browser/databaseFaults";
 import {
   openDestination,
   openImport,
   pickLogFile,
-} from "@/tests/support/importSteps";
-import { submitDialog } from "@/tests/support/placeSteps";
+} from "@/tests/support/browser/importSteps";
+import { submitDialog } from "@/tests/support/browser/placeSteps";
 
 const FILE_NAME = "Vaccine fridge on the first floor 2025.csv";
 

@@ -1,12 +1,12 @@
 import { subDays } from "date-fns/subDays";
-import { PHONE_CONTEXT } from "@/tests/support/browser";
+import { PHONE_CONTEXT } from "@/tests/support/browser/browserSetup";
 import {
   confirmChange,
   downloadAndOpenPlace,
   enterTime,
   moveToSecondSite,
   submitDialog,
-} from "@/tests/support/placeSteps";
+} from "@/tests/support/browser/placeSteps";
 import { buildLab } from "@/tests/support/scenarios";
 import { buildLongNameSensor, CUSTOM_NAME, SENSOR_NAME } from "./longNames";
 

@@ -1,4 +1,4 @@
-import { confirmChange } from "@/tests/support/placeSteps";
+import { confirmChange } from "@/tests/support/browser/placeSteps";
 import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
 
 export async function visitSetupStates(app, visitState) {

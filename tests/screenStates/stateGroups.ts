@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { applyDisplay, DISPLAYS } from "@/tests/support/displays";
+import { applyDisplay, DISPLAYS } from "@/tests/support/browser/displays";
 import { visitChartStates } from "./chartStates";
 import { visitCheckStates } from "./checkStates";
 import { visitConnectionStates } from "./connectionStates";

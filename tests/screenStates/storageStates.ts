@@ -3,7 +3,7 @@ import {
   failStatement,
   installDatabaseFaults,
   setDatabaseMode,
-} from "@/tests/support/databaseFaults";
+} from "@/tests/support/browser/databaseFaults";
 import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
 
 export async function visitStorageStates(app, visitState) {

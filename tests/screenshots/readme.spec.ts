@@ -1,9 +1,9 @@
 import { expect } from "@playwright/test";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
-import { test } from "@/tests/support/AppPage";
-import { applyDisplay, DISPLAYS } from "@/tests/support/displays";
-import { downloadAndOpenPlace } from "@/tests/support/placeSteps";
-import { compareAllPlaces } from "@/tests/support/storeRoom";
+import { test } from "@/tests/support/browser/AppPage";
+import { applyDisplay, DISPLAYS } from "@/tests/support/browser/displays";
+import { downloadAndOpenPlace } from "@/tests/support/browser/placeSteps";
+import { compareAllPlaces } from "@/tests/support/browser/storeRoom";
 
 const ANIMATION_DURATION_MS = 800;
 

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
-import { readRecordsWithCertainty } from "@/tests/support/certainty";
-import { createTaskControl } from "@/tests/support/coreFixtures";
-import { createInputFile } from "@/tests/support/memoryFiles";
-import { launchApp } from "@/tests/support/testApp";
+import { readRecordsWithCertainty } from "@/tests/support/core/certainty";
+import { createTaskControl } from "@/tests/support/core/coreFixtures";
+import { createInputFile } from "@/tests/support/core/memoryFiles";
+import { launchApp } from "@/tests/support/core/testApp";
 import {
   advanceTime,
   runUntilSettled,

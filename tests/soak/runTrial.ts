@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { Simulation } from "@/dev/simulator/Simulation";
-import { DEVICE_ID } from "@/tests/support/testApp";
+import { DEVICE_ID } from "@/tests/support/core/testApp";
 import {
   advanceTime,
   countTimers,

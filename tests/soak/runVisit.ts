@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { setPhoneClockOffset } from "@/tests/support/phoneClock";
+import { setPhoneClockOffset } from "@/tests/support/core/phoneClock";
 import { TOLERANCE_S } from "./expectedRecords";
 
 /** A log can slide during a transfer, which may cost one attempt. */

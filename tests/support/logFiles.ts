@@ -1,8 +1,8 @@
 import { sort, zip } from "d3-array";
 import { inspectLogFile } from "@/service/import/inspectLogFile";
 import { readLogFile } from "@/service/import/readLogFile";
-import { createTaskControl } from "./coreFixtures";
-import { createInputFile } from "./memoryFiles";
+import { createTaskControl } from "@/tests/support/core/coreFixtures";
+import { createInputFile } from "@/tests/support/core/memoryFiles";
 
 /** `content` is bytes, text, or an array of lines. */
 export function createLogFile(content) {

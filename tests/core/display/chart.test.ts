@@ -2,7 +2,7 @@ import fc from "fast-check";
 import {
   launchWithHistory,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import { createLocalization } from "@/tests/support/localization";
 import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";

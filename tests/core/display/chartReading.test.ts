@@ -2,9 +2,7 @@ import fc from "fast-check";
 import { LIGHT_PALETTE } from "@/constants/palette";
 import { addSpotReadings } from "@/service/history/spotReadings";
 import { writeRecords } from "@/service/history/writeRecords";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { createLocalization } from "@/tests/support/localization";
-import { convertRowToRecord } from "@/tests/support/logs";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   addLogger,
   buildRows,
@@ -12,7 +10,9 @@ import {
   FRIDGE_LIMITS,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/placeFixtures";
+import { createLocalization } from "@/tests/support/localization";
+import { convertRowToRecord } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { buildComparisonPanel } from "@/utils/chart/comparisonPanel";
 import { alignCursorRecords } from "@/utils/chart/cursorRecords";

@@ -2,8 +2,8 @@ import { NO_LIMITS } from "@/constants/limits";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { DEVICE_ID } from "@/tests/support/testApp";
+} from "@/tests/support/core/coreFixtures";
+import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { runUntilSettled, skipTime } from "@/tests/support/virtualTime";
 import { isReadingOutdated } from "@/utils/sensor/latestReading";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";

@@ -12,7 +12,7 @@ import {
   launchWithHistory,
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import { buildLog, parseCsvRows } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { getLocalDaySpan } from "@/utils/time/timeSpan";

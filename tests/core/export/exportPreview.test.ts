@@ -1,10 +1,10 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   downloadAfter,
   interruptBattery,
   launchWithLogger,
-} from "@/tests/support/runningLogger";
+} from "@/tests/support/core/runningLogger";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -3,10 +3,10 @@ import {
   launchWithHistory,
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
+import { printReport } from "@/tests/support/core/reportFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
-import { printReport } from "@/tests/support/reportFixtures";
-import { launchApp } from "@/tests/support/testApp";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -1,14 +1,14 @@
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { buildLogLines, importFile } from "@/tests/support/importFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
   addLogger,
   buildRows,
   daysAgo,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
-import { printReport, signCheck } from "@/tests/support/reportFixtures";
+} from "@/tests/support/core/placeFixtures";
+import { printReport, signCheck } from "@/tests/support/core/reportFixtures";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -2,8 +2,7 @@ import { range } from "d3-array";
 import { DAY_SECONDS } from "@/constants/time";
 import { createSlicedRead } from "@/service/database/slicedRead";
 import { addSpotReadings } from "@/service/history/spotReadings";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { convertRowToRecord } from "@/tests/support/logs";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   addLogger,
   buildRows,
@@ -11,9 +10,10 @@ import {
   FRIDGE_LIMITS,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
-import { printReport, signCheck } from "@/tests/support/reportFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/placeFixtures";
+import { printReport, signCheck } from "@/tests/support/core/reportFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
+import { convertRowToRecord } from "@/tests/support/logs";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -1,13 +1,13 @@
 import { writeRecords } from "@/service/history/writeRecords";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { convertRowToRecord } from "@/tests/support/logs";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   buildRows,
   daysAgo,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
-import { printReport } from "@/tests/support/reportFixtures";
+} from "@/tests/support/core/placeFixtures";
+import { printReport } from "@/tests/support/core/reportFixtures";
+import { convertRowToRecord } from "@/tests/support/logs";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -3,10 +3,10 @@ import { DownloadProgress } from "@/service/download/DownloadProgress";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
+import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { snapToExpectedTimes } from "@/tests/support/loggers";
 import { buildLog, convertRecordToRow } from "@/tests/support/logs";
-import { DEVICE_ID } from "@/tests/support/testApp";
 import {
   advanceTime,
   runUntilSettled,

@@ -3,7 +3,8 @@ import { readTimeEvidence } from "@/service/log/timeEvidence";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
+import { DEVICE_ID } from "@/tests/support/core/testApp";
 import {
   buildLoggerRow,
   buildLoggerSpec,
@@ -11,7 +12,6 @@ import {
   snapToExpectedTimes,
 } from "@/tests/support/loggers";
 import { convertRecordToRow } from "@/tests/support/logs";
-import { DEVICE_ID } from "@/tests/support/testApp";
 import {
   runUntilSettled,
   skipTime,

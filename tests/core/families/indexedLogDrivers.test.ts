@@ -1,8 +1,8 @@
-import { readRecordsWithCertainty } from "@/tests/support/certainty";
+import { readRecordsWithCertainty } from "@/tests/support/core/certainty";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import { buildLoggerRow, buildLoggerSpec } from "@/tests/support/loggers";
 import {
   advanceTime,

@@ -3,7 +3,7 @@ import { readTimeEvidence } from "@/service/log/timeEvidence";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import {
   buildLoggerRow,
   buildLoggerSpec,

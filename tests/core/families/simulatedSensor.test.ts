@@ -2,10 +2,10 @@ import { Simulation } from "@/dev/simulator/Simulation";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
+import { setPhoneClockOffset } from "@/tests/support/core/phoneClock";
+import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { buildLog } from "@/tests/support/logs";
-import { setPhoneClockOffset } from "@/tests/support/phoneClock";
-import { DEVICE_ID } from "@/tests/support/testApp";
 import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

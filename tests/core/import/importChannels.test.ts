@@ -1,16 +1,16 @@
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   buildLogLines,
   importFile,
   previewFile,
-} from "@/tests/support/importFixtures";
+} from "@/tests/support/core/importFixtures";
 import {
   accessPlace,
   buildRows,
   daysAgo,
   hoursAgo,
-} from "@/tests/support/placeFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/placeFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 
 registerVirtualTime();
 

@@ -1,20 +1,20 @@
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import {
   createTaskControl,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import {
   buildLogLines,
   importFile,
   previewFile,
-} from "@/tests/support/importFixtures";
+} from "@/tests/support/core/importFixtures";
 import {
   buildRows,
   daysAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
-import { dumpTables } from "@/tests/support/storageFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/placeFixtures";
+import { dumpTables } from "@/tests/support/core/storageFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { advanceTime } from "@/tests/support/virtualTime";
 import { ignoreError } from "@/utils/async/appError";
 

@@ -3,17 +3,17 @@ import { ALL_TIME } from "@/constants/time";
 import {
   createTaskControl,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { buildLogLines, importFile } from "@/tests/support/importFixtures";
-import { parseCsvRows } from "@/tests/support/logs";
+} from "@/tests/support/core/coreFixtures";
+import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
   accessPlace,
   buildRows,
   daysAgo,
   FRIDGE_LIMITS,
-} from "@/tests/support/placeFixtures";
-import { buildFridge, launchRound } from "@/tests/support/roundFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/placeFixtures";
+import { buildFridge, launchRound } from "@/tests/support/core/roundFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
+import { parseCsvRows } from "@/tests/support/logs";
 import { runUntilSettled, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

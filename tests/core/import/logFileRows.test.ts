@@ -2,7 +2,7 @@ import { range } from "d3-array";
 import { BatchCache } from "@/service/import/BatchCache";
 import { inspectLogFile } from "@/service/import/inspectLogFile";
 import { readLogFile } from "@/service/import/readLogFile";
-import { createTaskControl } from "@/tests/support/coreFixtures";
+import { createTaskControl } from "@/tests/support/core/coreFixtures";
 import { createLocalization } from "@/tests/support/localization";
 import {
   createLogFile,

@@ -1,17 +1,17 @@
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   buildLogLines,
   importFile,
   previewFile,
-} from "@/tests/support/importFixtures";
+} from "@/tests/support/core/importFixtures";
 import {
   accessPlace,
   buildRows,
   daysAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/placeFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 
 registerVirtualTime();
 

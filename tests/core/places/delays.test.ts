@@ -1,12 +1,12 @@
 import { range } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   buildRows,
   daysAgo,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/placeFixtures";
 
 registerVirtualTime();
 

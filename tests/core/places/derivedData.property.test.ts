@@ -4,8 +4,8 @@ import { createRandom } from "@/dev/simulator/random";
 import {
   launchWithHistory,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { addDurations } from "@/tests/support/referenceDurations";
+} from "@/tests/support/core/coreFixtures";
+import { addDurations } from "@/tests/support/core/referenceDurations";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

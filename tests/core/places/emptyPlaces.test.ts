@@ -1,7 +1,7 @@
 import { repairSalvagedData } from "@/service/migration/repairSalvagedData";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { buildLogLines, importFile } from "@/tests/support/importFixtures";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
   accessPlace,
   addLogger,
@@ -10,9 +10,9 @@ import {
   FRIDGE_LIMITS,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
-import { dumpTables } from "@/tests/support/storageFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/placeFixtures";
+import { dumpTables } from "@/tests/support/core/storageFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { isSavedPlace } from "@/utils/place/savedPlaces";
 

@@ -3,9 +3,9 @@ import {
   createBackup,
   restoreText,
   swapBackups,
-} from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { launchFridge } from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { launchFridge } from "@/tests/support/core/placeFixtures";
 import { skipTime } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -4,14 +4,14 @@ import { chooseWindow } from "@/service/excursions/detectRuns";
 import { isMixedBucket } from "@/service/excursions/limitRuns";
 import { readPlaceState } from "@/service/logbook/logbookStore";
 import { readPlaceHistory } from "@/service/placeHistory/placeSources";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   addLogger,
   buildRows,
   daysAgo,
   hoursAgo,
   launchFridgeDay,
-} from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/placeFixtures";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

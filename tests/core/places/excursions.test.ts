@@ -1,7 +1,7 @@
 import {
   launchWithHistory,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 

@@ -1,12 +1,12 @@
 import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   addLogger,
   hoursAgo,
   launchFridgeDay,
-} from "@/tests/support/placeFixtures";
-import { signCheck } from "@/tests/support/reportFixtures";
-import { dumpTables } from "@/tests/support/storageFixtures";
+} from "@/tests/support/core/placeFixtures";
+import { signCheck } from "@/tests/support/core/reportFixtures";
+import { dumpTables } from "@/tests/support/core/storageFixtures";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -4,14 +4,14 @@ import {
   createBackup,
   restoreText,
   updateChecksum,
-} from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   addLogger,
   daysAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
-import { registerDevice } from "@/tests/support/storageFixtures";
+} from "@/tests/support/core/placeFixtures";
+import { registerDevice } from "@/tests/support/core/storageFixtures";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

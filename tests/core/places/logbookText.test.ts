@@ -1,10 +1,10 @@
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { createLocalization } from "@/tests/support/localization";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   addLogger,
   daysAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/placeFixtures";
+import { createLocalization } from "@/tests/support/localization";
 import { describeLogbookItem } from "@/utils/format/logbook/logbookText";
 import { draftWithdrawal } from "@/utils/place/draftWithdrawal";
 

@@ -1,6 +1,6 @@
 import { range } from "d3-array";
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   addLogger,
   accessPlace,
@@ -8,8 +8,8 @@ import {
   daysAgo,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
-import { printReport } from "@/tests/support/reportFixtures";
+} from "@/tests/support/core/placeFixtures";
+import { printReport } from "@/tests/support/core/reportFixtures";
 import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

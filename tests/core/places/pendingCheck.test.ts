@@ -1,14 +1,14 @@
 import { HOUR_SECONDS } from "@/constants/time";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   buildRows,
   daysAgo,
   FRIDGE_LIMITS,
   hoursAgo,
   launchFridgeDay,
-} from "@/tests/support/placeFixtures";
-import { signCheck } from "@/tests/support/reportFixtures";
-import { accessHistory } from "@/tests/support/storageFixtures";
+} from "@/tests/support/core/placeFixtures";
+import { signCheck } from "@/tests/support/core/reportFixtures";
+import { accessHistory } from "@/tests/support/core/storageFixtures";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -6,19 +6,19 @@ import {
   createBackup,
   restoreText,
   swapBackups,
-} from "@/tests/support/backupFixtures";
+} from "@/tests/support/core/backupFixtures";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { setPhoneClockOffset } from "@/tests/support/phoneClock";
+} from "@/tests/support/core/coreFixtures";
+import { setPhoneClockOffset } from "@/tests/support/core/phoneClock";
 import {
   accessPlace,
   FRIDGE_LIMITS,
   launchFridge,
-} from "@/tests/support/placeFixtures";
-import { registerDatabaseFile } from "@/tests/support/storageFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/placeFixtures";
+import { registerDatabaseFile } from "@/tests/support/core/storageFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { skipTime } from "@/tests/support/virtualTime";
 import { getOwnPlaceId } from "@/utils/place/placeId";
 import {

@@ -3,7 +3,7 @@ import { DAY_SECONDS } from "@/constants/time";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import {
   accessPlace,
   buildRows,
@@ -11,7 +11,7 @@ import {
   FRIDGE_LIMITS,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/placeFixtures";
 import {
   runUntilSettled,
   skipTime,

@@ -3,14 +3,14 @@ import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import {
   createTaskControl,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import {
   accessPlace,
   addLogger,
   buildRows,
   daysAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/placeFixtures";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { isCalibrationDue } from "@/utils/place/calibration";
 import { listSites } from "@/utils/place/sites";

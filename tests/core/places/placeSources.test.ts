@@ -1,15 +1,18 @@
 import { max } from "d3-array";
 import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { buildLogLines, importFile } from "@/tests/support/importFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
   addLogger,
   buildRows,
   daysAgo,
   hoursAgo,
   launchFridgeDay,
-} from "@/tests/support/placeFixtures";
-import { accessHistory, registerDevice } from "@/tests/support/storageFixtures";
+} from "@/tests/support/core/placeFixtures";
+import {
+  accessHistory,
+  registerDevice,
+} from "@/tests/support/core/storageFixtures";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

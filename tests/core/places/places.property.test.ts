@@ -1,8 +1,8 @@
 import { max, min, range, sum, union } from "d3-array";
 import { ALL_TIME, DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { runScenario } from "@/tests/support/placeScenarios";
-import { loadReference } from "@/tests/support/referencePlaces";
-import { printReport } from "@/tests/support/reportFixtures";
+import { runScenario } from "@/tests/support/core/placeScenarios";
+import { loadReference } from "@/tests/support/core/referencePlaces";
+import { printReport } from "@/tests/support/core/reportFixtures";
 import {
   installVirtualTime,
   uninstallVirtualTime,

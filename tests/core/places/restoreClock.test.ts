@@ -1,7 +1,7 @@
 import { DAY_SECONDS } from "@/constants/time";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { launchFridgeDay } from "@/tests/support/placeFixtures";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { launchFridgeDay } from "@/tests/support/core/placeFixtures";
 import { skipTime } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

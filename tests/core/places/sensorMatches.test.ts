@@ -1,7 +1,7 @@
 import { HOUR_SECONDS } from "@/constants/time";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { launchApp } from "@/tests/support/testApp";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { skipTime } from "@/tests/support/virtualTime";
 import {
   listDefaultMatches,

@@ -1,8 +1,12 @@
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { addLogger, buildRows, daysAgo } from "@/tests/support/placeFixtures";
-import { printReport } from "@/tests/support/reportFixtures";
-import { launchApp } from "@/tests/support/testApp";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import {
+  addLogger,
+  buildRows,
+  daysAgo,
+} from "@/tests/support/core/placeFixtures";
+import { printReport } from "@/tests/support/core/reportFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -2,8 +2,8 @@ import { NO_LIMITS } from "@/constants/limits";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { accessPlace } from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/coreFixtures";
+import { accessPlace } from "@/tests/support/core/placeFixtures";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { getEditableLimits } from "@/utils/place/editableLimits";
 

@@ -4,8 +4,7 @@ import { writeRecords } from "@/service/history/writeRecords";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { convertRowToRecord } from "@/tests/support/logs";
+} from "@/tests/support/core/coreFixtures";
 import {
   accessPlace,
   addLogger,
@@ -14,7 +13,8 @@ import {
   FRIDGE_LIMITS,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/placeFixtures";
+import { convertRowToRecord } from "@/tests/support/logs";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 import { getOwnPlaceId } from "@/utils/place/placeId";
 

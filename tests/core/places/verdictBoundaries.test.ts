@@ -2,7 +2,7 @@ import { HOUR_SECONDS } from "@/constants/time";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import {
   accessPlace,
   addLogger,
@@ -11,7 +11,7 @@ import {
   FRIDGE_LIMITS,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/placeFixtures";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 import { getOwnPlaceId } from "@/utils/place/placeId";
 

@@ -2,8 +2,8 @@ import { HOUR_SECONDS } from "@/constants/time";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { buildLogLines, importFile } from "@/tests/support/importFixtures";
+} from "@/tests/support/core/coreFixtures";
+import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
   accessPlace,
   addLogger,
@@ -12,9 +12,9 @@ import {
   FRIDGE_LIMITS,
   hoursAgo,
   launchFridgeDay,
-} from "@/tests/support/placeFixtures";
-import { accessHistory } from "@/tests/support/storageFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/placeFixtures";
+import { accessHistory } from "@/tests/support/core/storageFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

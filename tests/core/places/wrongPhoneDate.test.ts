@@ -1,14 +1,14 @@
 import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from "@/constants/time";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   addLogger,
   daysAgo,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
-import { GOVEE_ADVERT } from "@/tests/support/roundFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/placeFixtures";
+import { GOVEE_ADVERT } from "@/tests/support/core/roundFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
 import { isReadingOutdated } from "@/utils/sensor/latestReading";
 import { getCurrentTime } from "@/utils/time/timeSpan";

@@ -2,10 +2,10 @@ import { getLogRestriction } from "@/service/facade/sensor.facade";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
+import { getEntry } from "@/tests/support/core/roundFixtures";
+import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { buildLog } from "@/tests/support/logs";
-import { getEntry } from "@/tests/support/roundFixtures";
-import { DEVICE_ID } from "@/tests/support/testApp";
 import {
   advanceTime,
   runUntilSettled,

@@ -3,9 +3,9 @@ import { createAppStore } from "@/store/appStore";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
+import { DEVICE_ID, launchApp } from "@/tests/support/core/testApp";
 import { buildLog } from "@/tests/support/logs";
-import { DEVICE_ID, launchApp } from "@/tests/support/testApp";
 import {
   advanceTime,
   runUntilSettled,

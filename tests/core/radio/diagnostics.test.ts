@@ -4,10 +4,10 @@ import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { Simulation } from "@/dev/simulator/Simulation";
 import { MAX_LOG_LENGTH } from "@/service/diagnostics/BoundedLog";
 import { createDiagnosticsService } from "@/service/diagnostics/diagnostics.service";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { createMemoryFiles } from "@/tests/support/memoryFiles";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { createMemoryFiles } from "@/tests/support/core/memoryFiles";
+import { DEVICE_ID, launchApp } from "@/tests/support/core/testApp";
 import { observeNotifications } from "@/tests/support/observeNotifications";
-import { DEVICE_ID, launchApp } from "@/tests/support/testApp";
 import { runUntilSettled } from "@/tests/support/virtualTime";
 import { getErrorInfo } from "@/utils/async/appError";
 

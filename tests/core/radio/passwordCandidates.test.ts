@@ -8,9 +8,9 @@ import { createPasswordService } from "@/service/passwords/password.service";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { registerDevice } from "@/tests/support/storageFixtures";
-import { DEVICE_ID } from "@/tests/support/testApp";
+} from "@/tests/support/core/coreFixtures";
+import { registerDevice } from "@/tests/support/core/storageFixtures";
+import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { runUntilSettled, skipTime } from "@/tests/support/virtualTime";
 import { AppError } from "@/utils/async/appError";
 

@@ -3,9 +3,9 @@ import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { getEntry } from "@/tests/support/roundFixtures";
-import { DEVICE_ID } from "@/tests/support/testApp";
+} from "@/tests/support/core/coreFixtures";
+import { getEntry } from "@/tests/support/core/roundFixtures";
+import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { runUntilSettled } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -3,8 +3,8 @@ import { kbeaconDriver } from "@/service/families/kbeacon/driver";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { DEVICE_ID, launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/coreFixtures";
+import { DEVICE_ID, launchApp } from "@/tests/support/core/testApp";
 import {
   advanceTime,
   runUntilSettled,

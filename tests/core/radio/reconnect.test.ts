@@ -1,7 +1,7 @@
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import { buildLog } from "@/tests/support/logs";
 import {
   runUntilSettled,

@@ -4,8 +4,8 @@ import { selectScanProblem } from "@/store/selectors";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { DEVICE_ID, launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/coreFixtures";
+import { DEVICE_ID, launchApp } from "@/tests/support/core/testApp";
 import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
 import { classifySensorStatus } from "@/utils/sensor/sensorStatus";
 

@@ -3,7 +3,7 @@ import { getLogRestriction } from "@/service/facade/sensor.facade";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import { buildLog } from "@/tests/support/logs";
 import {
   advanceTime,

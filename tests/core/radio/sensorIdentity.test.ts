@@ -1,6 +1,6 @@
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
 import { openStorage } from "@/service/storageContext";
-import { registerDevice } from "@/tests/support/storageFixtures";
+import { registerDevice } from "@/tests/support/core/storageFixtures";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 const FIRST_ADDRESS = "C1:00:00:00:00:01";

@@ -1,8 +1,8 @@
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { getOutcomes, launchRound } from "@/tests/support/roundFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { getOutcomes, launchRound } from "@/tests/support/core/roundFixtures";
+import { DEVICE_ID, launchApp } from "@/tests/support/core/testApp";
 import { buildFreezer, buildLab } from "@/tests/support/scenarios";
-import { DEVICE_ID, launchApp } from "@/tests/support/testApp";
 import {
   advanceTime,
   runUntilSettled,

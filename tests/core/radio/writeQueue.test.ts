@@ -1,9 +1,9 @@
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
+import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { buildLog } from "@/tests/support/logs";
-import { DEVICE_ID } from "@/tests/support/testApp";
 import {
   advanceTime,
   runUntilSettled,

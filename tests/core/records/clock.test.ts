@@ -1,7 +1,6 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { buildLog } from "@/tests/support/logs";
-import { setPhoneClockOffset } from "@/tests/support/phoneClock";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { setPhoneClockOffset } from "@/tests/support/core/phoneClock";
 import {
   CLIMATES,
   CLOCKED_FAMILIES,
@@ -11,7 +10,8 @@ import {
   launchWithLogger,
   LOG_FAMILIES,
   readRows,
-} from "@/tests/support/runningLogger";
+} from "@/tests/support/core/runningLogger";
+import { buildLog } from "@/tests/support/logs";
 import {
   runUntilSettled,
   skipTime,

@@ -1,14 +1,14 @@
 import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from "@/constants/time";
 import { resolveOverlaps } from "@/service/dating/resolveOverlaps";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { setPhoneClockOffset } from "@/tests/support/phoneClock";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { setPhoneClockOffset } from "@/tests/support/core/phoneClock";
 import {
   downloadAfter,
   expectTrueHistory,
   interruptBattery,
   launchWithLogger,
   readRows,
-} from "@/tests/support/runningLogger";
+} from "@/tests/support/core/runningLogger";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -6,7 +6,7 @@ import {
   launchWithHistory,
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import { buildLoggerSpec, LOGGERS } from "@/tests/support/loggers";
 import {
   runUntilSettled,

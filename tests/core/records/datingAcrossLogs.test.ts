@@ -5,7 +5,7 @@ import {
   buildReading,
   buildStamps,
   storeLogs,
-} from "@/tests/support/storedLogs";
+} from "@/tests/support/core/storedLogs";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { computeAtOnce } from "@/utils/async/pausable";
 

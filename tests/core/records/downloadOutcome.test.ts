@@ -3,19 +3,19 @@ import {
   createTaskControl,
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
+import {
+  downloadAfter,
+  interruptBattery,
+  launchWithLogger,
+  readEvidence,
+} from "@/tests/support/core/runningLogger";
 import { createLocalization } from "@/tests/support/localization";
 import {
   buildLog,
   buildLogFromTemperatures,
   repeatValue,
 } from "@/tests/support/logs";
-import {
-  downloadAfter,
-  interruptBattery,
-  launchWithLogger,
-  readEvidence,
-} from "@/tests/support/runningLogger";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { describeDoubt, describeTimeEvidence } from "@/utils/format/doubtText";
 import { describeOutcome } from "@/utils/format/outcomeText";

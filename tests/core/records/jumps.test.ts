@@ -5,12 +5,12 @@ import { buildTimeline } from "@/service/dating/buildTimeline";
 import { findJump, LOG_STRIDE } from "@/service/dating/findJump";
 import { buildOutline, listStamps } from "@/service/dating/outline";
 import { createUsualStepLookup } from "@/service/dating/usualSteps";
-import { repeatValue } from "@/tests/support/logs";
 import {
   buildReading,
   buildStamps,
   convertToStamps,
-} from "@/tests/support/storedLogs";
+} from "@/tests/support/core/storedLogs";
+import { repeatValue } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { computeAtOnce } from "@/utils/async/pausable";
 

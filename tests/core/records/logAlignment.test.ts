@@ -1,16 +1,16 @@
 import { range } from "d3-array";
 import { DAY_SECONDS } from "@/constants/time";
-import { readLogs } from "@/service/database/log.queries";
-import { alignByElapsedTime } from "@/service/log/alignByElapsedTime";
-import { alignByStamps } from "@/service/log/alignByStamps";
-import { alignByValues } from "@/service/log/alignByValues";
-import { joinChangedLog } from "@/service/log/joinLogs";
+import { readLogs } from "@/service/database/logs/log.queries";
+import { alignByElapsedTime } from "@/service/log/identity/alignByElapsedTime";
+import { alignByStamps } from "@/service/log/identity/alignByStamps";
+import { alignByValues } from "@/service/log/identity/alignByValues";
+import { joinChangedLog } from "@/service/log/identity/joinLogs";
 import {
   buildReading,
   buildStamps,
   storeLogPair,
   storeLogs,
-} from "@/tests/support/storedLogs";
+} from "@/tests/support/core/storedLogs";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 const T = START_TIME;

@@ -4,18 +4,18 @@ import {
   findNewestPosition,
   listAlignments,
   selectOffset,
-} from "@/service/log/clocklessAlignments";
-import { compareOverlap } from "@/service/log/compareOverlap";
-import { countEvidenceBits } from "@/service/log/countEvidenceBits";
-import { boundOffset } from "@/service/log/followClock";
+} from "@/service/log/identity/clocklessAlignments";
+import { compareOverlap } from "@/service/log/identity/compareOverlap";
+import { countEvidenceBits } from "@/service/log/identity/countEvidenceBits";
+import { boundOffset } from "@/service/log/identity/followClock";
+import { rateAlignment, SUPPORT } from "@/service/log/identity/rateAlignment";
+import { wasErased } from "@/service/log/identity/signsOfRepetition";
 import { computeMeanStep } from "@/service/log/logSpacing";
-import { rateAlignment, SUPPORT } from "@/service/log/rateAlignment";
-import { wasErased } from "@/service/log/signsOfRepetition";
 import {
   buildStamps,
   storeLogPair,
   storeLogs,
-} from "@/tests/support/storedLogs";
+} from "@/tests/support/core/storedLogs";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 const storeLog = async (description) => (await storeLogs(description)).logs[0];

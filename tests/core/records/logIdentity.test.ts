@@ -3,14 +3,14 @@ import {
   findMissingRanges,
   mergeCheckpoints,
 } from "@/service/log/receivedRanges";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   CLIMATES,
   downloadAfter,
   expectTrueHistory,
   interruptBattery,
   launchWithLogger,
-} from "@/tests/support/runningLogger";
+} from "@/tests/support/core/runningLogger";
 import { runUntilSettled } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

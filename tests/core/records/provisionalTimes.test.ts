@@ -2,7 +2,7 @@ import { range } from "d3-array";
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import { appendToLog, storeClockReading } from "@/service/log/appendToLog";
 import { readTimeEvidence } from "@/service/log/timeEvidence";
-import { openEmptyHistory } from "@/tests/support/storageFixtures";
+import { openEmptyHistory } from "@/tests/support/core/storageFixtures";
 
 const READ_AT = 1_790_000_000;
 const RECORD_COUNT = 3000;

@@ -7,9 +7,9 @@ import {
   createBackup,
   restoreText,
   swapBackups,
-} from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { setPhoneClockOffset } from "@/tests/support/phoneClock";
+} from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { setPhoneClockOffset } from "@/tests/support/core/phoneClock";
 import {
   CLIMATES,
   downloadAfter,
@@ -19,7 +19,7 @@ import {
   launchWithLogger,
   LOG_FAMILIES,
   readRows,
-} from "@/tests/support/runningLogger";
+} from "@/tests/support/core/runningLogger";
 
 registerVirtualTime();
 

@@ -1,16 +1,16 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { readSegments } from "@/service/database/segment.queries";
+import { readSegments } from "@/service/database/logs/segment.queries";
 import {
   mergeExcludedRecords,
   mergeUnnumberedRecords,
-} from "@/service/log/mergeUnnumberedRecords";
+} from "@/service/log/unnumbered/mergeUnnumberedRecords";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
+import { registerDevice } from "@/tests/support/core/storageFixtures";
+import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { convertRowToRecord } from "@/tests/support/logs";
-import { registerDevice } from "@/tests/support/storageFixtures";
-import { DEVICE_ID } from "@/tests/support/testApp";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

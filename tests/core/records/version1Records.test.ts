@@ -1,9 +1,8 @@
 import { VERSION_1_LOG_TRAITS } from "@/constants/history";
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { mergeUnnumberedRecords } from "@/service/log/mergeUnnumberedRecords";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { convertRowToRecord } from "@/tests/support/logs";
+import { mergeUnnumberedRecords } from "@/service/log/unnumbered/mergeUnnumberedRecords";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   CLIMATES,
   downloadAfter,
@@ -14,7 +13,8 @@ import {
   LOG_FAMILIES,
   readEvidence,
   readRows,
-} from "@/tests/support/runningLogger";
+} from "@/tests/support/core/runningLogger";
+import { convertRowToRecord } from "@/tests/support/logs";
 import { runUntilSettled, skipTime } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

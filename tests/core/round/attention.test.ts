@@ -2,8 +2,8 @@ import { SCAN_DURATION_MS } from "@/constants/bluetooth";
 import { DAY_SECONDS } from "@/constants/time";
 import { createAppStore } from "@/store/appStore";
 import { selectAttention } from "@/store/roundSelectors";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { buildFridge, runRound } from "@/tests/support/roundFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { buildFridge, runRound } from "@/tests/support/core/roundFixtures";
 import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 

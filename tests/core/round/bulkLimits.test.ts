@@ -1,5 +1,5 @@
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { GOVEE_ADVERT, launchRound } from "@/tests/support/roundFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { GOVEE_ADVERT, launchRound } from "@/tests/support/core/roundFixtures";
 import { runUntilSettled, waitUntil } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

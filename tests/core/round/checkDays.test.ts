@@ -1,14 +1,14 @@
 import { DAY_SECONDS } from "@/constants/time";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { repeatValue } from "@/tests/support/logs";
-import { printReport } from "@/tests/support/reportFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { printReport } from "@/tests/support/core/reportFixtures";
 import {
   buildFridge,
   GOVEE_ADVERT,
   runRound,
   signRound,
   walkRound,
-} from "@/tests/support/roundFixtures";
+} from "@/tests/support/core/roundFixtures";
+import { repeatValue } from "@/tests/support/logs";
 import { skipTime } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

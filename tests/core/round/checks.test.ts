@@ -1,10 +1,10 @@
 import { DAY_SECONDS } from "@/constants/time";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   buildRows,
   daysAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/placeFixtures";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -1,11 +1,8 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { findMainIssue } from "@/service/facade/round.facade";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { createLocalization } from "@/tests/support/localization";
-import { buildLoggerSpec, LOGGERS } from "@/tests/support/loggers";
-import { repeatValue } from "@/tests/support/logs";
-import { accessPlace } from "@/tests/support/placeFixtures";
-import { printReport } from "@/tests/support/reportFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { accessPlace } from "@/tests/support/core/placeFixtures";
+import { printReport } from "@/tests/support/core/reportFixtures";
 import {
   buildFridge,
   findPreset,
@@ -15,7 +12,10 @@ import {
   runRound,
   signRound,
   walkRound,
-} from "@/tests/support/roundFixtures";
+} from "@/tests/support/core/roundFixtures";
+import { createLocalization } from "@/tests/support/localization";
+import { buildLoggerSpec, LOGGERS } from "@/tests/support/loggers";
+import { repeatValue } from "@/tests/support/logs";
 import {
   advanceTime,
   runUntilSettled,

@@ -1,10 +1,10 @@
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   buildFridge,
   getOutcomes,
   launchRound,
   walkRound,
-} from "@/tests/support/roundFixtures";
+} from "@/tests/support/core/roundFixtures";
 
 registerVirtualTime();
 

@@ -1,15 +1,15 @@
 import { range } from "d3-array";
 import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from "@/constants/time";
 import { createRandom } from "@/dev/simulator/random";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   buildFridge,
   GOVEE_ADVERT,
   launchRound,
   signRound,
-} from "@/tests/support/roundFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/roundFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import {
   advanceTime,
   runUntilSettled,

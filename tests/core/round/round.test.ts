@@ -1,16 +1,16 @@
 import { NO_LIMITS } from "@/constants/limits";
 import { DAY_SECONDS } from "@/constants/time";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { buildLog } from "@/tests/support/logs";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   getEntry,
   getOutcomes,
   GOVEE_ADVERT,
   launchRound,
   runRound,
-} from "@/tests/support/roundFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/roundFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
+import { buildLog } from "@/tests/support/logs";
 import {
   advanceTime,
   runUntilSettled,

@@ -1,14 +1,14 @@
 import { describeEntryStatus } from "@/components/round/entryAppearance";
 import { createAppStore } from "@/store/appStore";
 import { selectRound } from "@/store/roundSelectors";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { createLocalization } from "@/tests/support/localization";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   buildFridge,
   GOVEE_ADVERT,
   launchRound,
   runRound,
-} from "@/tests/support/roundFixtures";
+} from "@/tests/support/core/roundFixtures";
+import { createLocalization } from "@/tests/support/localization";
 import { describePlaceLimits } from "@/utils/format/limitText";
 import { listAlarmLines, summarizeIssues } from "@/utils/format/roundText";
 import { getCurrentTime } from "@/utils/time/timeSpan";

@@ -1,9 +1,9 @@
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { accessPlace, addLogger } from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/coreFixtures";
+import { accessPlace, addLogger } from "@/tests/support/core/placeFixtures";
 import {
   buildFridge,
   findPreset,
@@ -12,7 +12,7 @@ import {
   launchRound,
   runRound,
   walkRound,
-} from "@/tests/support/roundFixtures";
+} from "@/tests/support/core/roundFixtures";
 import { runUntilSettled, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

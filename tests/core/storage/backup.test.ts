@@ -2,22 +2,22 @@ import { readFileSync } from "node:fs";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { inspectBackup } from "@/service/backup/inspectBackup";
 import { resolveSensorId } from "@/service/sensors/sensorIdentity";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import {
   createStoredSensor,
   createTaskControl,
   launchWithHistory,
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
+import { createInputFile } from "@/tests/support/core/memoryFiles";
+import { DEVICE_ID, launchApp } from "@/tests/support/core/testApp";
 import {
   buildLog,
   buildLogFromTemperatures,
   convertRecordToRow,
   repeatValue,
 } from "@/tests/support/logs";
-import { createInputFile } from "@/tests/support/memoryFiles";
-import { DEVICE_ID, launchApp } from "@/tests/support/testApp";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -11,14 +11,17 @@ import {
   createBackup,
   restoreText,
   updateChecksum,
-} from "@/tests/support/backupFixtures";
+} from "@/tests/support/core/backupFixtures";
 import {
   createTaskControl,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
+import {
+  accessHistory,
+  registerDevice,
+} from "@/tests/support/core/storageFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { convertRecordToRow } from "@/tests/support/logs";
-import { accessHistory, registerDevice } from "@/tests/support/storageFixtures";
-import { launchApp } from "@/tests/support/testApp";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

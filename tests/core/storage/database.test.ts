@@ -5,8 +5,8 @@ import { openDatabase } from "@/service/database/database.service";
 import { MIGRATIONS } from "@/service/database/migrations";
 import { queryValue } from "@/service/database/sqlHelpers";
 import { openStorage } from "@/service/storageContext";
-import { registerDatabaseFile } from "@/tests/support/storageFixtures";
-import { launchApp } from "@/tests/support/testApp";
+import { registerDatabaseFile } from "@/tests/support/core/storageFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { getErrorInfo } from "@/utils/async/appError";
 
 const file = registerDatabaseFile();

@@ -10,9 +10,7 @@ import {
 } from "@/service/sensors/deleteSensorData";
 import { openStorage } from "@/service/storageContext";
 import { BEACON, FRIDGE } from "@/tests/fixtures/version1Site";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { measureDirectoryBytes } from "@/tests/support/directoryBytes";
-import { buildLog } from "@/tests/support/logs";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   addLogger,
   buildRows,
@@ -20,15 +18,17 @@ import {
   FRIDGE_LIMITS,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
+} from "@/tests/support/core/placeFixtures";
 import {
   accessHistory,
   dumpTables,
   limitCommits,
   openEmptyHistory,
   registerDatabaseFile,
-} from "@/tests/support/storageFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/storageFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
+import { measureDirectoryBytes } from "@/tests/support/directoryBytes";
+import { buildLog } from "@/tests/support/logs";
 import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

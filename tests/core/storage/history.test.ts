@@ -1,18 +1,18 @@
 import fc from "fast-check";
 import { ALL_TIME } from "@/constants/time";
-import { takeHistoryChanges } from "@/service/database/historyChange.queries";
+import { takeHistoryChanges } from "@/service/database/records/historyChange.queries";
 import { createFileHistory } from "@/service/history/fileHistory";
 import { writeRecords } from "@/service/history/writeRecords";
 import { computeStatistics } from "@/service/statistics/statistics";
+import {
+  accessHistory,
+  openEmptyHistory,
+} from "@/tests/support/core/storageFixtures";
 import {
   buildLog,
   buildLogFromTemperatures,
   convertRowToRecord,
 } from "@/tests/support/logs";
-import {
-  accessHistory,
-  openEmptyHistory,
-} from "@/tests/support/storageFixtures";
 
 const parseTime = (date) => Date.parse(date) / 1000;
 const OCTOBER = {

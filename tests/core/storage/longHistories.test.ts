@@ -1,14 +1,14 @@
 import { range } from "d3-array";
 import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
-import { countRecords } from "@/service/database/recordCount.queries";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
+import { countRecords } from "@/service/database/records/recordCount.queries";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   buildRows,
   daysAgo,
   hoursAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
-import { openEmptyHistory } from "@/tests/support/storageFixtures";
+} from "@/tests/support/core/placeFixtures";
+import { openEmptyHistory } from "@/tests/support/core/storageFixtures";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -8,17 +8,20 @@ import {
   FRIDGE,
   INTERRUPTED_LOGGER,
 } from "@/tests/fixtures/version1Site";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { convertRecordToRow } from "@/tests/support/logs";
-import { downloadAfter, interruptBattery } from "@/tests/support/runningLogger";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import {
+  downloadAfter,
+  interruptBattery,
+} from "@/tests/support/core/runningLogger";
 import {
   accessHistory,
   dumpTables,
   limitCommits,
   openEmptyHistory,
   registerDatabaseFile,
-} from "@/tests/support/storageFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/storageFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
+import { convertRecordToRow } from "@/tests/support/logs";
 import { skipTime } from "@/tests/support/virtualTime";
 import { getErrorInfo } from "@/utils/async/appError";
 

@@ -1,21 +1,21 @@
 import { cross } from "d3-array";
 import { ALL_CSV_COLUMNS } from "@/constants/export";
 import { HOUR_SECONDS } from "@/constants/time";
-import { createBackup } from "@/tests/support/backupFixtures";
+import { createBackup } from "@/tests/support/core/backupFixtures";
 import {
   createTaskControl,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { buildLogLines, importFile } from "@/tests/support/importFixtures";
-import { createInputFile } from "@/tests/support/memoryFiles";
+} from "@/tests/support/core/coreFixtures";
+import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
+import { createInputFile } from "@/tests/support/core/memoryFiles";
 import {
   accessPlace,
   buildRows,
   hoursAgo,
-} from "@/tests/support/placeFixtures";
-import { buildFridge, runRound } from "@/tests/support/roundFixtures";
-import { expectTrueHistory } from "@/tests/support/runningLogger";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/placeFixtures";
+import { buildFridge, runRound } from "@/tests/support/core/roundFixtures";
+import { expectTrueHistory } from "@/tests/support/core/runningLogger";
+import { launchApp } from "@/tests/support/core/testApp";
 import { runUntilSettled, skipTime } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -3,7 +3,7 @@ import { openDatabase } from "@/service/database/database.service";
 import {
   insertSensor,
   readSensorRows,
-} from "@/service/database/sensor.queries";
+} from "@/service/database/sensors/sensor.queries";
 
 let connection;
 let database;

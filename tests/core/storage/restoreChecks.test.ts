@@ -4,15 +4,15 @@ import {
   createBackup,
   restoreText,
   updateChecksum,
-} from "@/tests/support/backupFixtures";
+} from "@/tests/support/core/backupFixtures";
 import {
   createTaskControl,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { buildLogLines, importFile } from "@/tests/support/importFixtures";
-import { createInputFile } from "@/tests/support/memoryFiles";
-import { hoursAgo, launchFridge } from "@/tests/support/placeFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/coreFixtures";
+import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
+import { createInputFile } from "@/tests/support/core/memoryFiles";
+import { hoursAgo, launchFridge } from "@/tests/support/core/placeFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

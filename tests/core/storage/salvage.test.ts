@@ -17,13 +17,13 @@ import {
   databaseFiles,
   openCurrentDatabase,
 } from "@/service/platform/databaseFiles.service";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
-import { fakeFileSystem } from "@/tests/support/fakeFileSystem";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import { createMemoryFiles } from "@/tests/support/core/memoryFiles";
+import { printReport } from "@/tests/support/core/reportFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { buildLog } from "@/tests/support/logs";
-import { createMemoryFiles } from "@/tests/support/memoryFiles";
-import { printReport } from "@/tests/support/reportFixtures";
+import { fakeFileSystem } from "@/tests/support/phone/fakeFileSystem";
 import { buildFreezer } from "@/tests/support/scenarios";
-import { launchApp } from "@/tests/support/testApp";
 import {
   installVirtualTime,
   runUntilSettled,
@@ -34,7 +34,8 @@ import {
 
 jest.mock(
   "expo-file-system",
-  () => jest.requireActual("@/tests/support/fakeFileSystem").fakeFileSystem,
+  () =>
+    jest.requireActual("@/tests/support/phone/fakeFileSystem").fakeFileSystem,
 );
 jest.mock("expo-sqlite", () => ({}));
 jest.mock("@/service/platform/sqlite.service", () => ({

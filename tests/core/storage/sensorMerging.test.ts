@@ -2,16 +2,19 @@ import { HOUR_SECONDS } from "@/constants/time";
 import {
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
+} from "@/tests/support/core/coreFixtures";
 import {
   addLogger,
   buildRows,
   daysAgo,
   FRIDGE_LIMITS,
   hoursAgo,
-} from "@/tests/support/placeFixtures";
-import { accessHistory, registerDevice } from "@/tests/support/storageFixtures";
-import { DEVICE_ID } from "@/tests/support/testApp";
+} from "@/tests/support/core/placeFixtures";
+import {
+  accessHistory,
+  registerDevice,
+} from "@/tests/support/core/storageFixtures";
+import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -1,8 +1,11 @@
 import { sum } from "d3-array";
 import fc from "fast-check";
+import { addDurations } from "@/tests/support/core/referenceDurations";
+import {
+  dumpTables,
+  openEmptyHistory,
+} from "@/tests/support/core/storageFixtures";
 import { buildLog } from "@/tests/support/logs";
-import { addDurations } from "@/tests/support/referenceDurations";
-import { dumpTables, openEmptyHistory } from "@/tests/support/storageFixtures";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 const timeArbitrary = fc

@@ -1,9 +1,9 @@
 import { readFileSync } from "node:fs";
 import { HOUR_SECONDS } from "@/constants/time";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { addLogger, launchFridgeDay } from "@/tests/support/placeFixtures";
-import { launchApp } from "@/tests/support/testApp";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { addLogger, launchFridgeDay } from "@/tests/support/core/placeFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -1,21 +1,21 @@
 import { ALL_CSV_COLUMNS } from "@/constants/export";
 import { ALL_TIME } from "@/constants/time";
 import { removeRecords } from "@/service/history/writeRecords";
-import { createBackup, restoreText } from "@/tests/support/backupFixtures";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import {
   createTaskControl,
   launchWithSensor,
   registerVirtualTime,
-} from "@/tests/support/coreFixtures";
-import { buildLog } from "@/tests/support/logs";
+} from "@/tests/support/core/coreFixtures";
 import {
   buildRows,
   daysAgo,
   launchFridge,
-} from "@/tests/support/placeFixtures";
-import { printReport } from "@/tests/support/reportFixtures";
-import { launchSecondPhone } from "@/tests/support/runningLogger";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/placeFixtures";
+import { printReport } from "@/tests/support/core/reportFixtures";
+import { launchSecondPhone } from "@/tests/support/core/runningLogger";
+import { launchApp } from "@/tests/support/core/testApp";
+import { buildLog } from "@/tests/support/logs";
 import { advanceTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -1,21 +1,21 @@
 import { readFileSync } from "node:fs";
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
-import { readEntryPage } from "@/service/database/logbook.queries";
-import { readRecordPage } from "@/service/database/record.queries";
+import { readEntryPage } from "@/service/database/places/logbook.queries";
+import { readRecordPage } from "@/service/database/records/record.queries";
 import { listSources } from "@/service/placeHistory/placeSources";
 import {
   ENTRIES_BY_PLACE,
   RECORDS_BY_PLACE,
 } from "@/tests/fixtures/version2Content";
-import { restoreText } from "@/tests/support/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/coreFixtures";
-import { accessPlace } from "@/tests/support/placeFixtures";
+import { restoreText } from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { accessPlace } from "@/tests/support/core/placeFixtures";
 import {
   dumpTables,
   registerDatabaseFile,
-} from "@/tests/support/storageFixtures";
-import { launchApp } from "@/tests/support/testApp";
+} from "@/tests/support/core/storageFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
 import { skipTime } from "@/tests/support/virtualTime";
 
 registerVirtualTime();

@@ -1,0 +1,46 @@
+import { VERSION_1_LOG_TRAITS } from "@/constants/history";
+import {
+  countShiftedRecords,
+  readUnnumberedSpans,
+} from "@/service/database/logs/unnumberedSpan.queries";
+import { readSensorRows } from "@/service/database/sensors/sensor.queries";
+import { hasClockStopped, isClockSet } from "@/service/dating/clockRules";
+import type { TimeEvidence } from "@/types/history/evidence.types";
+import type { TimeSpan } from "@/types/history/record.types";
+import type { SqlConnection } from "@/types/platform/database.types";
+import { intersectSpans } from "@/utils/time/timeSpan";
+
+type UnnumberedEvidence = Omit<TimeEvidence, "setAsideSpans">;
+
+/**
+ * Judges the shifts that version 1 applied in a period as dating judges a first reading. Version 1 moved
+ * the whole log of a clock that had stopped, although only the records after the outage were behind.
+ */
+export async function readUnnumberedEvidence(
+  sql: SqlConnection,
+  sensorId: number,
+  period: TimeSpan,
+): Promise<UnnumberedEvidence> {
+  const evidence: UnnumberedEvidence = { uncertainSpans: [], corrections: [] };
+  const shiftedSpans = (await readUnnumberedSpans(sql, sensorId)).filter(
+    (span) => span.clockShift !== 0 && intersectSpans(span, period),
+  );
+  if (shiftedSpans.length === 0) return evidence;
+
+  const [{ familyId }] = await readSensorRows(sql, [sensorId]);
+  const traits = VERSION_1_LOG_TRAITS[familyId];
+  for (const { clockShift, ...span } of shiftedSpans) {
+    const stamp = span.from - clockShift;
+    if (traits && hasClockStopped(traits.powerLoss, stamp, clockShift)) {
+      evidence.uncertainSpans.push({
+        ...span,
+        doubt: { cause: "flatBattery", seconds: clockShift },
+        recordCount: await countShiftedRecords(sql, sensorId, span, clockShift),
+      });
+    } else {
+      const isRestart = !isClockSet(stamp);
+      evidence.corrections.push({ ...span, clockShift, isRestart });
+    }
+  }
+  return evidence;
+}

@@ -1,0 +1,85 @@
+import "react-native-gesture-handler/jestSetup";
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from "@testing-library/react-native";
+import { App } from "@/app/App";
+import { NativeDateInput } from "@/components/common/NativeDateInput";
+import { createNodeServices } from "@/dev/node/nodeServices";
+import { openNodeSqlite } from "@/dev/node/nodeSqlite";
+import { TEST_PASSWORD } from "@/dev/simulator/scenario";
+import { Simulation } from "@/dev/simulator/Simulation";
+import { createMemoryFiles } from "@/tests/support/core/memoryFiles";
+import { buildLog } from "@/tests/support/logs";
+import { getCurrentTime } from "@/utils/time/timeSpan";
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+
+configure({ asyncUtilTimeout: 20_000 });
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.restoreAllMocks());
+
+export function advanceTimers(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name) {
+  return pressControl("button", name);
+}
+
+export async function connectFreezer(password = TEST_PASSWORD) {
+  await pressButton(/^Freezer A/);
+  fireEvent.changeText(await screen.findByLabelText("Password"), password);
+  await pressButton("Connect");
+}
+
+/** Renders the app's native components over the simulator. `services` replace the stand-ins. */
+export async function renderApp({
+  sql = openNodeSqlite(),
+  phone = {},
+  services = {},
+  freezer = {},
+} = {}) {
+  const simulation = new Simulation({
+    phone,
+    sensors: [
+      {
+        id: "first",
+        name: "Freezer A",
+        alarms: { tempHighC: -10 },
+        log: buildLog(50, getCurrentTime()),
+        ...freezer,
+      },
+      { id: "second", name: "Lab 2" },
+    ],
+  });
+  const files = createMemoryFiles();
+  const standIns = createNodeServices({ simulation, sql, files }).services;
+  render(
+    <App services={{ ...standIns, ...services }} DateInput={NativeDateInput} />,
+  );
+  await advanceTimers(100);
+  await advanceTimers(1000);
+  return { simulation, files };
+}
+
+/** The native header's Back button does not exist under Jest. */
+export async function goBack() {
+  const [topScreen] = screen.UNSAFE_root.findAll(
+    ({ props }) => props.route && props.navigation?.isFocused(),
+  );
+  await act(async () => topScreen.props.navigation.goBack());
+}
