@@ -1,6 +1,8 @@
 import { expect } from "@playwright/test";
 import { applyDisplay, DISPLAYS } from "./displays";
 
+const expectSettled = expect.configure({ soft: true, timeout: 10_000 });
+
 /** Runs in the page. Describes whatever is clipped, overflows, breaks a word or is too small to touch. */
 function inspectLayout() {
   const MIN_TOUCH_SIZE = 44;
@@ -102,8 +104,13 @@ function inspectLayout() {
 export async function expectNoLayoutProblems(page, stateName) {
   for (const [displayName, display] of Object.entries(DISPLAYS)) {
     await applyDisplay(page, display);
-    const problems = new Set(await page.evaluate(inspectLayout));
-    expect.soft([...problems], `${stateName}, ${displayName}`).toEqual([]);
+    // Polls, because a toast that slides in is outside the screen for some frames.
+    await expectSettled
+      .poll(
+        async () => [...new Set(await page.evaluate(inspectLayout))],
+        `${stateName}, ${displayName}`,
+      )
+      .toEqual([]);
   }
   await applyDisplay(page, DISPLAYS.phone);
 }
