@@ -6,7 +6,11 @@ import {
   readSensorIds,
   readSensorRows,
 } from "@/service/database/sensors/sensor.queries";
-import { readSetting, writeSetting } from "@/service/database/setting.queries";
+import {
+  readSetting,
+  readUnfinishedRestores,
+  writeSetting,
+} from "@/service/database/setting.queries";
 import type { StorageContext } from "@/service/storageContext";
 import type { Section } from "@/types/backup/section.types";
 import type { TaskControl } from "@/types/common/task.types";
@@ -36,10 +40,9 @@ async function ensureInstallationId(sql: SqlConnection): Promise<void> {
 }
 
 async function readOrigin(sql: SqlConnection) {
-  const preferences = await readSetting(sql, "preferences");
   return {
     installationId: await readSetting(sql, "installationId"),
-    unfinishedRestores: preferences?.unfinishedRestores ?? [],
+    unfinishedRestores: await readUnfinishedRestores(sql),
   };
 }
 

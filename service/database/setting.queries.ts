@@ -37,3 +37,9 @@ export async function writeSetting<Key extends keyof Settings>(
     JSON.stringify(value),
   ]);
 }
+
+export async function readUnfinishedRestores(
+  sql: SqlConnection,
+): Promise<BackupIdentity[]> {
+  return (await readSetting(sql, "preferences"))?.unfinishedRestores ?? [];
+}

@@ -8,8 +8,8 @@ import type { LogbookLoss } from "@/types/place/logbook.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { containsTime, getCurrentTime } from "@/utils/time/timeSpan";
-import { filterEntries } from "./entryOrder";
 import { readLogbookState } from "./logbookStore";
+import { listSourceIds } from "./sensorReferences";
 
 export async function readLogbookLosses(
   sql: SqlConnection,
@@ -30,14 +30,14 @@ async function writeLosses(
 /** Reads the spans of the losses that concern a sensor or a file of the place. */
 export async function readLostSpans(
   sql: SqlConnection,
-  { placements, activeEntries }: PlaceState,
+  state: PlaceState,
 ): Promise<TimeSpan[]> {
-  const sources = [...placements, ...filterEntries(activeEntries, "import")];
+  const sourceIds = listSourceIds(state);
   return (await readLogbookLosses(sql))
     .filter(
       ({ sensorIds }) =>
         sensorIds === null ||
-        sources.some(({ sensorId }) => sensorIds.includes(sensorId)),
+        sourceIds.some((sensorId) => sensorIds.includes(sensorId)),
     )
     .map(({ from, to }) => ({ from, to }));
 }

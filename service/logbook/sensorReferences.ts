@@ -1,7 +1,7 @@
 // Entries name sensors by local id, which differs between phones and changes when two entries merge.
 import type { LogbookEntry } from "@/types/place/logbook.types";
 import type { PlaceId } from "@/types/place/place.types";
-import type { LogbookState } from "@/types/place/placeState.types";
+import type { LogbookState, PlaceState } from "@/types/place/placeState.types";
 import { getOwnPlaceId, parseOwnPlaceId } from "@/utils/place/placeId";
 import { filterEntries } from "./entryOrder";
 
@@ -19,6 +19,15 @@ export function mapSensorIds<
       sensorId: getSensorId(item.sensorId),
     }),
   };
+}
+
+/** Lists the devices that were ever in the place, and its imported files. */
+export function listSourceIds({
+  placements,
+  activeEntries,
+}: PlaceState): number[] {
+  const sources = [...placements, ...filterEntries(activeEntries, "import")];
+  return [...new Set(sources.map(({ sensorId }) => sensorId))];
 }
 
 export function refersToSensor(entry: LogbookEntry, sensorId: number): boolean {

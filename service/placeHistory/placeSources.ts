@@ -5,6 +5,7 @@ import {
   type SensorRow,
 } from "@/service/database/sensors/sensor.queries";
 import { filterEntries } from "@/service/logbook/entryOrder";
+import { listSourceIds } from "@/service/logbook/sensorReferences";
 import { readRefinedBuckets } from "@/service/statistics/bucketReader";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Bucket } from "@/types/history/statistics.types";
@@ -108,12 +109,7 @@ export async function readPlaceHistories(
   states: PlaceState[],
   span: TimeSpan,
 ): Promise<PlaceHistory[]> {
-  const sensorIds = states
-    .flatMap(({ placements, activeEntries }) => [
-      ...placements,
-      ...filterEntries(activeEntries, "import"),
-    ])
-    .map(({ sensorId }) => sensorId);
+  const sensorIds = states.flatMap(listSourceIds);
   const sensors = index(await readSensorRows(sql, sensorIds), ({ id }) => id);
   const places: PlaceHistory[] = [];
   for (const state of states)

@@ -4,8 +4,8 @@ import {
 } from "@/service/database/job.queries";
 import { readStaleSpans } from "@/service/database/places/placeOverview.queries";
 import { memoizeRead } from "@/service/database/readCache";
-import { filterEntries } from "@/service/logbook/entryOrder";
 import { readPlaceState } from "@/service/logbook/logbookStore";
+import { listSourceIds } from "@/service/logbook/sensorReferences";
 import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -21,12 +21,8 @@ export function getPlaceQueue(placeId: PlaceId): string {
   return `place:${placeId}`;
 }
 
-function listQueues({ id, placements, activeEntries }: PlaceState): string[] {
-  const sources = [...placements, ...filterEntries(activeEntries, "import")];
-  return [
-    ...new Set(sources.map(({ sensorId }) => getSensorQueue(sensorId))),
-    getPlaceQueue(id),
-  ];
+function listQueues(state: PlaceState): string[] {
+  return [...listSourceIds(state).map(getSensorQueue), getPlaceQueue(state.id)];
 }
 
 const readCachedQueues = memoizeRead(readPendingQueues);

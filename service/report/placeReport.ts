@@ -1,5 +1,5 @@
 import { max } from "d3-array";
-import { readSetting } from "@/service/database/setting.queries";
+import { readUnfinishedRestores } from "@/service/database/setting.queries";
 import { readLostSpans } from "@/service/logbook/logbookLoss";
 import { readHistoryView } from "@/service/placeHistory/historyView";
 import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
@@ -31,8 +31,6 @@ export async function readPlaceReport(
 ): Promise<PlaceReport> {
   const history = await readPlaceHistory(sql, state, span);
   const recoveredAt = max(await readLostSpans(sql, state), ({ to }) => to);
-  const { unfinishedRestores = [] } =
-    (await readSetting(sql, "preferences")) ?? {};
   const report = {
     place,
     view: await readHistoryView(sql, history, span, CHART_COLUMN_COUNT),
@@ -41,7 +39,7 @@ export async function readPlaceReport(
     isDownloadUnfinished: listSources(history, span).some((source) =>
       isDownloadUnfinished(source.sensor, source),
     ),
-    isRestoreUnfinished: unfinishedRestores.length > 0,
+    isRestoreUnfinished: (await readUnfinishedRestores(sql)).length > 0,
     logbookLostAt: recoveredAt && recoveredAt >= span.from ? recoveredAt : null,
     sources: await readSourceSummaries(sql, history, span),
     ...(await readReportExcursions(sql, state, span)),
