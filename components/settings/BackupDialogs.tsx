@@ -2,20 +2,7 @@ import { Dialog } from "@/components/common/Dialog";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { BackupControl } from "@/hooks/settings/useBackup";
 import type { RestoreControl } from "@/hooks/settings/useRestore";
-import type { PickedBackup } from "@/types/backup/backup.types";
-import type { Localization } from "@/types/common/localization.types";
-
-function describeBackup(
-  { createdAt, sensorCount, recordCount, entryCount }: PickedBackup,
-  { t, formatter }: Localization,
-): string {
-  return t("backup.confirmMessage", {
-    time: formatter.formatDateTime(createdAt),
-    sensors: t("common.sensors", { count: sensorCount }),
-    records: t("common.records", { count: recordCount }),
-    entries: t("backup.entries", { count: entryCount }),
-  });
-}
+import { RestoreDialog } from "./RestoreDialog";
 
 interface BackupDialogsProps {
   backup: BackupControl;
@@ -24,8 +11,7 @@ interface BackupDialogsProps {
 
 /** The question after a backup was shared, and the one before a restore. */
 export function BackupDialogs({ backup, restore }: BackupDialogsProps) {
-  const localization = useLocalization();
-  const { t } = localization;
+  const { t } = useLocalization();
   const { pickedBackup } = restore;
   const { item: unconfirmedAt, closeDialog } = backup.savedDialog;
   return (
@@ -41,13 +27,7 @@ export function BackupDialogs({ backup, restore }: BackupDialogsProps) {
         />
       )}
       {pickedBackup && (
-        <Dialog
-          title={t("backup.confirmTitle")}
-          message={describeBackup(pickedBackup, localization)}
-          confirmLabel={t("backup.restore")}
-          onConfirm={() => restore.startRestore(pickedBackup)}
-          onCancel={() => restore.discardBackup(pickedBackup)}
-        />
+        <RestoreDialog backup={pickedBackup} restore={restore} />
       )}
     </>
   );

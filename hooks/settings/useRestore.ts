@@ -2,7 +2,7 @@ import { useFacade } from "@/contexts/FacadeContext";
 import { useAction } from "@/hooks/common/useAction";
 import { useDialog } from "@/hooks/common/useDialog";
 import { useLongTask } from "@/hooks/common/useLongTask";
-import type { PickedBackup } from "@/types/backup/backup.types";
+import type { PickedBackup, RestoreOptions } from "@/types/backup/backup.types";
 
 export type RestoreControl = ReturnType<typeof useRestore>;
 
@@ -29,9 +29,9 @@ export function useRestore() {
         const backup = await backups.pickBackup();
         if (backup) openDialog(backup);
       }),
-    startRestore(backup: PickedBackup): void {
+    startRestore(backup: PickedBackup, options: RestoreOptions): void {
       closeDialog();
-      runAction(() => backups.restoreBackup(backup));
+      runAction(() => backups.restoreBackup(backup, options));
     },
     discardBackup({ file }: PickedBackup): void {
       closeDialog();

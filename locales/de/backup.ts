@@ -15,6 +15,13 @@ export const backup = {
     confirmTitle: "Diese Sicherung wieder\u00adherstellen?",
     confirmMessage:
       "Erstellt: {{time}}. Sie enthält {{sensors}}, {{records}} und {{entries}}. Sie wird mit den Daten dieses Telefons vereint; nichts geht verloren.",
+    clock: {
+      question: "Ist jetzt {{time}}?",
+      cause:
+        "Das Logbuch dieses Telefons reicht schon bis {{time}}. Ihre Antwort entscheidet, welche von zwei Änderungen als die neuere gilt.",
+      yes: "Ja",
+      no: "Nein",
+    },
     entries_one: "{{count, grouped}} Logbuch\u00adeintrag",
     entries_other: "{{count, grouped}} Logbuch\u00adeinträge",
     restored: "Sicherung wieder\u00adhergestellt",

@@ -15,6 +15,13 @@ export const backup = {
     confirmTitle: "Restore this backup?",
     confirmMessage:
       "Made {{time}}. It holds {{sensors}}, {{records}} and {{entries}}. It is merged with this phone's data, and nothing is lost.",
+    clock: {
+      question: "Is it {{time}} now?",
+      cause:
+        "This phone's logbook already reaches {{time}}. Your answer decides which of two changes counts as the newer.",
+      yes: "Yes",
+      no: "No",
+    },
     entries_one: "{{count, grouped}} logbook entry",
     entries_other: "{{count, grouped}} logbook entries",
     restored: "Restore complete",

@@ -15,6 +15,13 @@ export const backup = {
     confirmTitle: "¿Restaurar esta copia?",
     confirmMessage:
       "Creada el {{time}}. Contiene {{sensors}}, {{records}} y {{entries}}. Se combinará con los datos de este teléfono sin perder nada.",
+    clock: {
+      question: "¿Es ahora {{time}}?",
+      cause:
+        "La bitácora de este teléfono ya llega al {{time}}. Su respuesta decide cuál de dos cambios cuenta como el más reciente.",
+      yes: "Sí",
+      no: "No",
+    },
     entries_one: "{{count, grouped}} entrada de la bitácora",
     entries_other: "{{count, grouped}} entradas de la bitácora",
     restored: "Copia restaurada",

@@ -15,6 +15,13 @@ export const backup = {
     confirmTitle: "Restaurer cette sauvegarde ?",
     confirmMessage:
       "Créée le {{time}}. Elle contient {{sensors}}, {{records}} et {{entries}}. Elle sera fusionnée avec les données de ce téléphone, sans aucune perte.",
+    clock: {
+      question: "Sommes-nous le {{time}} ?",
+      cause:
+        "Le journal de ce téléphone va déjà jusqu’au {{time}}. Votre réponse décide lequel de deux changements compte comme le plus récent.",
+      yes: "Oui",
+      no: "Non",
+    },
     entries_one: "{{count, grouped}} entrée du journal",
     entries_other: "{{count, grouped}} entrées du journal",
     restored: "Restauration terminée",

@@ -1,7 +1,8 @@
 import { formatFileDate } from "@/service/export/fileName";
 import { shareGeneratedFile } from "@/service/export/shareGeneratedFile";
+import { findClockConflict } from "@/service/logbook/renumberEntries";
 import type { StorageContext } from "@/service/storageContext";
-import type { PickedBackup } from "@/types/backup/backup.types";
+import type { PickedBackup, RestoreOptions } from "@/types/backup/backup.types";
 import type { TaskControl } from "@/types/common/task.types";
 import type { FileService, InputFile } from "@/types/platform/services.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
@@ -43,14 +44,27 @@ export function createBackupService(
         const { header, trailer } = await inspectBackup(file);
         const { createdAt, sensorCount, recordCount, noteCount = 0 } = header;
         const entryCount = trailer.entryCount ?? noteCount;
-        return { file, createdAt, sensorCount, recordCount, entryCount };
+        const conflictingTime = await storage.database.runRead((sql) =>
+          findClockConflict(sql, createdAt),
+        );
+        return {
+          file,
+          createdAt,
+          sensorCount,
+          recordCount,
+          entryCount,
+          conflictingTime,
+        };
       } catch (error) {
         file.closeFile();
         throw error;
       }
     },
 
-    restoreBackup: (file: InputFile, control: TaskControl) =>
-      restoreBackup(storage, file, control),
+    restoreBackup: (
+      file: InputFile,
+      control: TaskControl,
+      options?: RestoreOptions,
+    ) => restoreBackup(storage, file, control, options),
   };
 }

@@ -1,13 +1,16 @@
-import { ALL_TIME } from "@/constants/time";
 import { readRecordTotal } from "@/service/database/records/historyInfo.queries";
 import { narrowLogbookLosses } from "@/service/logbook/logbookLoss";
 import {
   createEntryRenumberer,
+  readTrustedTime,
   renumberStoredEntries,
 } from "@/service/logbook/renumberEntries";
 import { discardStagedHistories } from "@/service/sensors/stagedHistories";
 import type { StorageContext } from "@/service/storageContext";
-import type { RestoreOutcome } from "@/types/backup/backup.types";
+import type {
+  RestoreOptions,
+  RestoreOutcome,
+} from "@/types/backup/backup.types";
 import type { TaskControl } from "@/types/common/task.types";
 import type { InputFile } from "@/types/platform/services.types";
 import {
@@ -15,7 +18,6 @@ import {
   hasErrorCode,
   ignoreError,
 } from "@/utils/async/appError";
-import { getCurrentTime, isFutureTime } from "@/utils/time/timeSpan";
 import { BackupMerger } from "./BackupMerger";
 import { inspectBackup } from "./inspectBackup";
 import { forEachBackupLine } from "./readBackup";
@@ -28,6 +30,7 @@ export async function restoreBackup(
   storage: StorageContext,
   file: InputFile,
   { signal, onProgress }: TaskControl,
+  { isClockConfirmed = false }: RestoreOptions = {},
 ): Promise<RestoreOutcome> {
   const { database, registry, jobs } = storage;
   const backup = await inspectBackup(file);
@@ -39,8 +42,9 @@ export async function restoreBackup(
   // Records arrive before the logbook that places and judges them, so a kill must not go unnoticed.
   await markRestoreStarted(storage, identity, unfinishedRestores);
   const initialRecordCount = await database.runRead(readRecordTotal);
-  // A clock that is behind the backup's may be behind by any amount, so no entry then counts as future.
-  const now = isFutureTime(createdAt) ? ALL_TIME.to : getCurrentTime();
+  const now = await database.runRead((sql) =>
+    readTrustedTime(sql, createdAt, isClockConfirmed),
+  );
   await registry.updateSensors((sql) => renumberStoredEntries(sql, now));
   const merger = new BackupMerger(
     registry,

@@ -1,5 +1,5 @@
 import type { AppCore } from "@/service/appCore";
-import type { PickedBackup } from "@/types/backup/backup.types";
+import type { PickedBackup, RestoreOptions } from "@/types/backup/backup.types";
 
 export function createBackupFacade({ backups, tasks }: AppCore) {
   return {
@@ -7,9 +7,11 @@ export function createBackupFacade({ backups, tasks }: AppCore) {
     confirmBackupSaved: backups.confirmBackupSaved,
     pickBackup: backups.pickBackup,
     /** Runs as the long task `restore`, and closes the file. */
-    restoreBackup: ({ file }: PickedBackup) =>
+    restoreBackup: ({ file }: PickedBackup, options?: RestoreOptions) =>
       tasks
-        .runTask("restore", (control) => backups.restoreBackup(file, control))
+        .runTask("restore", (control) =>
+          backups.restoreBackup(file, control, options),
+        )
         .finally(file.closeFile),
   };
 }

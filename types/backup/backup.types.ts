@@ -7,6 +7,13 @@ export interface PickedBackup extends ItemCounts {
   file: InputFile;
   createdAt: UnixSeconds;
   sensorCount: number;
+  /** A time in this phone's logbook that lies ahead of its clock. The user is then asked whether the clock is right. */
+  conflictingTime: UnixSeconds | null;
+}
+
+export interface RestoreOptions {
+  /** The user has stated that the phone's clock is right. */
+  isClockConfirmed?: boolean;
 }
 
 /** Identifies one backup file. */

@@ -1,9 +1,5 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import {
-  createBackup,
-  restoreText,
-  swapBackups,
-} from "@/tests/support/core/backupFixtures";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import { launchFridge } from "@/tests/support/core/placeFixtures";
 import { skipTime } from "@/tests/support/virtualTime";
@@ -27,8 +23,18 @@ async function setHighLimit({ fridge }, temperatureHigh, clockError = 0) {
   skipTime(-clockError);
 }
 
+function restoreWithConfirmedClock({ app }, backup) {
+  return restoreText(app, backup, undefined, { isClockConfirmed: true });
+}
+
 async function sendBackup(source, target) {
-  await restoreText(target.app, await createBackup(source.app));
+  await restoreWithConfirmedClock(target, await createBackup(source.app));
+}
+
+async function crossBackups() {
+  const backup = await createBackup(second.app);
+  await sendBackup(first, second);
+  await restoreWithConfirmedClock(first, backup);
 }
 
 function listHighLimits() {
@@ -38,7 +44,7 @@ function listHighLimits() {
 }
 
 describe.each([
-  ["at the same time", () => swapBackups(first.app, second.app)],
+  ["at the same time", crossBackups],
   [
     "starting with its own",
     () => sendBackup(first, second).then(() => sendBackup(second, first)),

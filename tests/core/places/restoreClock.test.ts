@@ -1,8 +1,9 @@
 import { DAY_SECONDS } from "@/constants/time";
 import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { createInputFile } from "@/tests/support/core/memoryFiles";
 import { launchFridgeDay } from "@/tests/support/core/placeFixtures";
-import { skipTime } from "@/tests/support/virtualTime";
+import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
 
@@ -23,4 +24,37 @@ test("the newest limit still wins after a restore under a date that was behind",
   await restoreText(first.app, await createBackup(second.app));
 
   expect(first.fridge.getOverview().limits.temperatureHigh).toBe(700);
+});
+
+describe("under a date that is behind the logbook, but not behind the backup", () => {
+  let first;
+  let backup;
+
+  beforeEach(async () => {
+    first = await launchFridgeDay();
+    const second = await launchFridgeDay();
+    skipTime(DAY_SECONDS);
+    await second.fridge.setLimits({ temperatureHigh: 1200 });
+    backup = await createBackup(second.app);
+    skipTime(9 * DAY_SECONDS);
+    await first.fridge.setLimits({ temperatureHigh: 700 });
+    skipTime(-5 * DAY_SECONDS);
+    first.app.files.pickFile = async () => createInputFile(Buffer.from(backup));
+  });
+
+  test("a restore keeps the newest limit", async () => {
+    await restoreText(first.app, backup);
+    expect(first.fridge.getOverview().limits.temperatureHigh).toBe(700);
+  });
+
+  test("picking the backup reports the logbook's time", async () => {
+    const { conflictingTime } = await first.app.facade.backups.pickBackup();
+    expect(conflictingTime).toBe(START_TIME + 10 * DAY_SECONDS);
+  });
+
+  test("there is no conflict once the date is corrected", async () => {
+    skipTime(5 * DAY_SECONDS);
+    const { conflictingTime } = await first.app.facade.backups.pickBackup();
+    expect(conflictingTime).toBeNull();
+  });
 });

@@ -8,9 +8,18 @@ export async function createBackup(app, control = createTaskControl()) {
   return app.files.sharedFiles.at(-1).text;
 }
 
-export function restoreText(app, text, control = createTaskControl()) {
+export function restoreText(
+  app,
+  text,
+  control = createTaskControl(),
+  options = {},
+) {
   return runUntilSettled(
-    app.core.backups.restoreBackup(createInputFile(Buffer.from(text)), control),
+    app.core.backups.restoreBackup(
+      createInputFile(Buffer.from(text)),
+      control,
+      options,
+    ),
   );
 }
 
