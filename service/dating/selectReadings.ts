@@ -8,22 +8,19 @@ import type {
 import type { Doubt } from "@/types/history/evidence.types";
 import type { ClockReading, LogTraits } from "@/types/history/log.types";
 import type { Pausable } from "@/utils/async/pausable";
-import { clampValue } from "@/utils/number/rounding";
 import {
-  computeDriftAllowance,
   getOffset,
   hasHole,
   isWithinTolerance,
   isWithinToleranceAt,
 } from "./clockRules";
 import { reconcileReadings } from "./reconcileReadings";
+import { smoothShift } from "./smoothShift";
 
 /** A phone's clock is not wrong in the same way on this many visits. */
 export const CONFIRMING_VISIT_COUNT = 3;
 /** Fewer suffice when a flat battery or an odd step explains the contradiction. */
 const CONFIRMING_VISIT_COUNT_IF_EXPLAINED = 2;
-/** Keeps a drift correction from opening a gap or reordering records. */
-const MAX_SLEW_RATIO = 0.25;
 
 /** Consecutive readings that agree with one another. */
 type ReadingGroup = TimelineReading[];
@@ -132,18 +129,6 @@ function markMisorderedGroups(groups: ReadingGroup[]): void {
     for (const reading of group)
       reading.doubt ??= { cause: "clocksDisagree", seconds: -offset };
   }
-}
-
-/** Ignores reading error, and lets the shift follow drift gradually. */
-function smoothShift(previous: TimelineReading, next: TimelineReading): number {
-  const allowance = computeDriftAllowance(previous, next);
-  if (Math.abs(next.offset - previous.offset) > allowance) return next.shift;
-  const change = next.shift - previous.shift;
-  if (Math.abs(change) <= next.precisionSeconds) return previous.shift;
-  const maxChange = Math.floor(
-    MAX_SLEW_RATIO * Math.abs(next.sensorTime - previous.sensorTime),
-  );
-  return previous.shift + clampValue(change, -maxChange, maxChange);
 }
 
 /** Returns the readings to date by, each with its shift and any doubt about its phone's clock. */
