@@ -36,13 +36,15 @@ export function dateExplainedRun(
   const allBounds = explanations.map((one) => boundShift(span, one, index));
   const earliest = min(allBounds, (bounds) => bounds.min) ?? 0;
   const latest = max(allBounds, (bounds) => bounds.max) ?? 0;
+  const [likeliest] = allBounds;
+  const shift = (likeliest.min + likeliest.max) / 2;
+  const maxError = Math.max(shift - earliest, latest - shift);
   const isVerified =
     earliest === latest ||
-    isWithinTolerance((latest - earliest) / 2 + computeUncorrectedError(span));
-  const [likeliest] = allBounds;
+    isWithinTolerance(maxError + computeUncorrectedError(span));
   const { from, to } = shiftRun(
     entries[index],
-    isVerified ? (earliest + latest) / 2 : likeliest.min,
+    isVerified ? shift : likeliest.min,
   );
 
   const startTime = start.sensorTime + start.shift;
