@@ -1,5 +1,10 @@
 import { pairs } from "d3-array";
-import { doOffsetsAgree, isClockSet } from "@/service/dating/clockRules";
+import {
+  doOffsetsAgree,
+  getOffset,
+  isClockSet,
+  isWithinTolerance,
+} from "@/service/dating/clockRules";
 import { computeMeanStep } from "@/service/log/logSpacing";
 import {
   getLatestReading,
@@ -97,9 +102,12 @@ async function rateFlatOverlap(
       boundBackwardJump(later.log, last.inLater).min;
 
   const countsFromZero = !isClockSet(last.inEarlier.sensorTime);
+  // A phone that is behind can put its log before others that were read earlier.
+  const mayBeMisordered =
+    !countsFromZero && !isWithinTolerance(getOffset(before));
+  if (hasLogBetween && !mayBeMisordered) return SUPPORT.none;
   // Every count from zero matches the landmarks of a deleted one.
   const mayBeNewCount =
-    hasLogBetween ||
     lacksValues ||
     !isInOrder ||
     lacksKnownJump ||

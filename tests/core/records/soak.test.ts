@@ -45,6 +45,12 @@ const RARE_TRIALS = [
   // By the counter, a download begins or ends one record beside those that are known.
   ["bluemaestro", 4_923_878],
   ["thermobeacon", 4_926_286],
+  // A fast logger without ages is read twice just before a sample.
+  ["thermobeacon", 4_076_218],
+  // A setting back repeats stamps that a download in between had found erased.
+  ["kbeacon", 163_681],
+  // A small setting lies between overwritten records and a restart.
+  ["reference", 474_019],
 ];
 
 test.each([...cross(SOAK_FAMILIES, SEEDS), ...RARE_TRIALS])(
