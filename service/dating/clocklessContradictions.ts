@@ -1,5 +1,5 @@
 // A log without a clock has only the phone's time, which other logs of its sensor can contradict.
-import { min, pairs } from "d3-array";
+import { pairs, sort } from "d3-array";
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import type { RunEstimate } from "@/types/history/dating.types";
 import type { SensorLog } from "@/types/history/log.types";
@@ -18,14 +18,22 @@ function markUnconfirmedLog(
   for (const run of runs) run.doubt ??= { cause: "clocksDisagree", seconds };
 }
 
-/** Returns how far a log's last reading is ahead of the readings that were made after it. */
-function computeLead({ readings }: SensorLog, logs: SensorLog[]): number {
-  const { phoneTime, sequence } = readings[readings.length - 1];
-  const laterTime = min(
-    logs.map((log) => log.readings[log.readings.length - 1]),
-    (other) => (other.sequence > sequence ? other.phoneTime : null),
+/** Returns how far each log's last reading is ahead of the last readings that were made after it. */
+function computeLeads(logs: SensorLog[]): number[] {
+  const lastReadings = logs.map(
+    ({ readings }) => readings[readings.length - 1],
   );
-  return phoneTime - (laterTime ?? phoneTime);
+  const newestFirst = sort(
+    lastReadings.entries(),
+    ([, { sequence }]) => -sequence,
+  );
+  const leads: number[] = new Array(logs.length);
+  let earliestTime = Infinity;
+  for (const [index, { phoneTime }] of newestFirst) {
+    earliestTime = Math.min(earliestTime, phoneTime);
+    leads[index] = phoneTime - earliestTime;
+  }
+  return leads;
 }
 
 /** Marks the logs that begin before the previous one ends, with that one, and those that lie in the future. */
@@ -40,6 +48,7 @@ export function markContradictedLogs(
     for (const [index, runs] of pair)
       markUnconfirmedLog(logs[index], runs, end - start);
   }
+  const leads = computeLeads(logs);
   for (const [index, runs] of runsByLog)
-    markUnconfirmedLog(logs[index], runs, computeLead(logs[index], logs));
+    markUnconfirmedLog(logs[index], runs, leads[index]);
 }

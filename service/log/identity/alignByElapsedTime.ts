@@ -17,6 +17,16 @@ import {
 } from "./clocklessAlignments";
 import { compareOverlap, type Alignment, type LogPair } from "./compareOverlap";
 
+/** A reading of the earlier log and one of the later. */
+interface ReadingPair {
+  before: ClockReading;
+  after: ClockReading;
+  /** The offset between the two logs by the phone's clock. */
+  expectedOffset: number;
+  /** How far drift and reading error can have moved it. */
+  allowance: number;
+}
+
 /** An unknown logging phase only ever adds to an offset, so the lowest of similar offsets is the best. */
 function findLowestOffset({ readings }: SensorLog, reading: ClockReading) {
   const floor = getOffset(reading) - reading.precisionSeconds;
@@ -43,9 +53,7 @@ function findMinOffset({ earlier, later }: LogPair): number {
 /** Lists each number of records that a log without ages can have gained between two readings. */
 function listPhaseAlignments(
   { earlier, later }: LogPair,
-  before: ClockReading,
-  after: ClockReading,
-  allowance: number,
+  { before, after, allowance }: ReadingPair,
 ): Alignment[] {
   const [earlierEnd, laterEnd] = [earlier, later].map(({ log }) =>
     max(log.segments, ({ lastPosition }) => lastPosition),
@@ -66,51 +74,55 @@ function listPhaseAlignments(
     }));
 }
 
-/** Aligns two logs where two of their readings put them. Among flat values, it invents no record. */
-async function alignByReadingPair(
+function listNearbyAlignments(
   pair: LogPair,
-  before: ClockReading,
-  after: ClockReading,
-): Promise<number | null> {
-  const { earlier, later } = pair;
-  const expected = getOffset(after) - getOffset(before);
-  const allowance = computeDriftAllowance(
-    before,
-    movePoint(after, expected, "seconds"),
-  );
-  const estimate =
-    findLowestOffset(later.log, after) -
-    findLowestOffset(earlier.log, before) -
-    (after.precisionSeconds - 1) / 2;
-  const minOffset = findMinOffset(pair);
-  // One step allows for an oldest record that was lost in transfer.
-  if (minOffset > expected + allowance + computeMeanStep(later.log))
-    return null;
-  const likeliest = Math.max(estimate, minOffset);
-
-  const alignments = await listAlignments(pair, (source, position, target) => {
-    const center = position + (source === later ? expected : -expected);
+  { expectedOffset, allowance }: ReadingPair,
+): Promise<Alignment[]> {
+  return listAlignments(pair, (source, position, target) => {
+    const center =
+      position + (source === pair.later ? expectedOffset : -expectedOffset);
     return target.readRange({
       from: center - allowance,
       to: center + allowance + 1,
     });
   });
-  const counterOffset = findCounterOffset(pair);
-  if (counterOffset === null) {
-    const ranked = sort(
-      isPrecise(after)
-        ? alignments
-        : listPhaseAlignments(pair, before, after, allowance),
-      ({ offset }) => Math.abs(offset - likeliest),
-    );
-    return selectOffset(pair, ranked, lacksNewestRecords(later.log));
-  }
+}
+
+/** Among flat values, the offset nearest to the readings' own invents no record. */
+async function alignWithoutCounter(
+  pair: LogPair,
+  readings: ReadingPair,
+  minOffset: number,
+): Promise<number | null> {
+  const { before, after } = readings;
+  const estimate =
+    findLowestOffset(pair.later.log, after) -
+    findLowestOffset(pair.earlier.log, before) -
+    (after.precisionSeconds - 1) / 2;
+  const likeliest = Math.max(estimate, minOffset);
+  const candidates = isPrecise(after)
+    ? await listNearbyAlignments(pair, readings)
+    : listPhaseAlignments(pair, readings);
+  return selectOffset(
+    pair,
+    sort(candidates, ({ offset }) => Math.abs(offset - likeliest)),
+    lacksNewestRecords(pair.later.log),
+  );
+}
+
+async function alignWithCounter(
+  pair: LogPair,
+  readings: ReadingPair,
+  counterOffset: number,
+): Promise<number | null> {
+  const { before, after, expectedOffset, allowance } = readings;
   const counted = { offset: counterOffset, position: before.position };
   if ((await compareOverlap(pair, counted))?.length === 0) return null;
   // A log that has only just filled up can have moved by one record, which only an overlap can show.
-  const candidates = [counted, ...alignments].filter(
+  const nearby = await listNearbyAlignments(pair, readings);
+  const candidates = [counted, ...nearby].filter(
     ({ offset }) =>
-      Math.abs(offset - expected) <= allowance &&
+      Math.abs(offset - expectedOffset) <= allowance &&
       Math.abs(offset - counterOffset) <= after.precisionSeconds,
   );
   return selectOffset(
@@ -118,6 +130,28 @@ async function alignByReadingPair(
     sort(candidates, ({ offset }) => Math.abs(offset - counterOffset)),
     false,
   );
+}
+
+/** Aligns two logs where two of their readings put them. */
+async function alignByReadingPair(
+  pair: LogPair,
+  before: ClockReading,
+  after: ClockReading,
+): Promise<number | null> {
+  const expectedOffset = getOffset(after) - getOffset(before);
+  const allowance = computeDriftAllowance(
+    before,
+    movePoint(after, expectedOffset, "seconds"),
+  );
+  const minOffset = findMinOffset(pair);
+  // One step allows for an oldest record that was lost in transfer.
+  if (minOffset > expectedOffset + allowance + computeMeanStep(pair.later.log))
+    return null;
+  const readings = { before, after, expectedOffset, allowance };
+  const counterOffset = findCounterOffset(pair);
+  return counterOffset === null
+    ? alignWithoutCounter(pair, readings, minOffset)
+    : alignWithCounter(pair, readings, counterOffset);
 }
 
 /** Returns the reading nearest to a time and, in case its phone was wrong, the nearest that disagrees with it. */
