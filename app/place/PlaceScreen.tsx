@@ -3,6 +3,7 @@ import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { ListScreen } from "@/components/common/Screen";
 import { SkeletonCard } from "@/components/common/SkeletonCard";
 import { LogbookEntryCard } from "@/components/logbook/LogbookEntryCard";
+import { ReviewDialog } from "@/components/logbook/ReviewDialog";
 import { WithdrawalDialog } from "@/components/logbook/WithdrawalDialog";
 import { CalibrationDialog } from "@/components/place/CalibrationDialog";
 import { PlaceChangesCard } from "@/components/place/PlaceChangesCard";
@@ -10,6 +11,7 @@ import { PlaceGuard } from "@/components/place/PlaceGuard";
 import { PlaceSetupCard } from "@/components/place/PlaceSetupCard";
 import { PlaceStatusCard } from "@/components/place/PlaceStatusCard";
 import { RenamePlaceDialog } from "@/components/place/RenamePlaceDialog";
+import { ReviewNotice } from "@/components/place/ReviewNotice";
 import { SiteDialog } from "@/components/place/SiteDialog";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
@@ -21,6 +23,7 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { useDialog } from "@/hooks/common/useDialog";
 import { useLogbook, type LogbookRow } from "@/hooks/place/useLogbook";
 import type { ScreenProps } from "@/types/common/navigation.types";
+import type { PlaceChange } from "@/types/place/change.types";
 import type { LogbookCategory } from "@/types/place/logbookItem.types";
 import type { Place } from "@/types/place/place.types";
 
@@ -32,6 +35,7 @@ interface PlaceHeaderProps {
   place: Place;
   category: LogbookCategory;
   onEdit(field: PlaceField): void;
+  onReview(review: PlaceChange): void;
   onChangeCategory(category: LogbookCategory): void;
 }
 
@@ -39,12 +43,14 @@ const PlaceHeader = memo(function PlaceHeader({
   place,
   category,
   onEdit,
+  onReview,
   onChangeCategory,
 }: PlaceHeaderProps) {
   const { t } = useLocalization();
   return (
     <Column gap={PAGE_PADDING}>
       <PlaceStatusCard place={place} onRename={() => onEdit("name")} />
+      <ReviewNotice placeId={place.id} onReview={onReview} />
       <PlaceSetupCard place={place} onEdit={onEdit} />
       <PlaceChangesCard place={place} />
       <Heading level={2}>{t("logbook.title")}</Heading>
@@ -74,6 +80,7 @@ function PlaceContent({ place }: PlaceContentProps) {
     closeDialog,
   } = useDialog<PlaceField>();
   const withdrawalDialog = useDialog<LogbookRow>();
+  const reviewDialog = useDialog<PlaceChange>();
   return (
     <ListScreen
       data={rows}
@@ -91,6 +98,7 @@ function PlaceContent({ place }: PlaceContentProps) {
           place={place}
           category={category}
           onEdit={openDialog}
+          onReview={reviewDialog.openDialog}
           onChangeCategory={setCategory}
         />
       }
@@ -143,6 +151,12 @@ function PlaceContent({ place }: PlaceContentProps) {
         <WithdrawalDialog
           row={withdrawalDialog.item}
           onClose={withdrawalDialog.closeDialog}
+        />
+      )}
+      {reviewDialog.item && (
+        <ReviewDialog
+          review={reviewDialog.item}
+          onClose={reviewDialog.closeDialog}
         />
       )}
     </ListScreen>

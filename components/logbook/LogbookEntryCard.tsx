@@ -32,6 +32,7 @@ const APPEARANCES: Record<
   note: { icon: "note-text-outline", tone: "warning" },
   calibration: { icon: "certificate-outline", tone: "info" },
   check: { icon: "clipboard-text-outline", tone: "info" },
+  review: { icon: "clipboard-text-outline", tone: "warning" },
   import: { icon: "file-import-outline", tone: "info" },
 };
 

@@ -3,7 +3,7 @@ import { Dialog } from "@/components/common/Dialog";
 import { Notice } from "@/components/common/Notice";
 import { RadioGroup } from "@/components/ui/RadioGroup";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { useClock } from "@/hooks/common/useClock";
+import { useCurrentMinute } from "@/hooks/common/useCurrentMinute";
 import type { RestoreControl } from "@/hooks/settings/useRestore";
 import type { PickedBackup } from "@/types/backup/backup.types";
 
@@ -17,10 +17,12 @@ interface RestoreDialogProps {
 export function RestoreDialog({ backup, restore }: RestoreDialogProps) {
   const { t, formatter } = useLocalization();
   const [isClockRight, setIsClockRight] = useState<boolean | null>(null);
-  const clockText = useClock((nowMs) => formatter.formatDateTime(nowMs / 1000));
+  const now = useCurrentMinute();
   const { createdAt, sensorCount, recordCount, entryCount, conflictingTime } =
     backup;
-  const clockQuestion = t("backup.clock.question", { time: clockText });
+  const clockQuestion = t("backup.clock.question", {
+    time: formatter.formatDateTime(now),
+  });
   return (
     <Dialog
       title={t("backup.confirmTitle")}

@@ -44,6 +44,17 @@ export const recovery = {
       settings: "Einstellungen oder der letzte Rundgang fehlen.",
     },
   },
+  review: {
+    notice:
+      "Beim Schaden an der Datenbank können Logbuch\u00adeinträge verloren gegangen sein. Die Zeit davor gilt daher als unvoll\u00adständig.\nStellen Sie die neueste Sicherung dieses Telefons wieder her. Tragen Sie fehlende Grenzwerte und Sensor\u00adwechsel nach, und bestätigen Sie dann das Logbuch.",
+    action: "Logbuch bestätigen",
+    title: "Ist dieses Logbuch voll\u00adständig?",
+    message:
+      "Bestätigen Sie nur, wenn Grenzwerte, Sensor\u00adwechsel und Zeiten außer Betrieb zu Ihren Unterlagen passen. Berichte nennen die Daten\u00adrettung weiterhin.",
+    confirm: "Bestätigen",
+    entry: "Logbuch als voll\u00adständig bestätigt",
+    recoveredOn: "Nach der Daten\u00adrettung vom {{date}}",
+  },
   damagedFile: {
     title: "Beschädigte Datei",
     hint: "Dewline hat die beschädigte Datei bei der Datenrettung behalten. Sie kann Datensätze und Notizen enthalten, die Sie seither gelöscht haben.",

@@ -44,6 +44,17 @@ export const recovery = {
       settings: "Settings or the last round are missing.",
     },
   },
+  review: {
+    notice:
+      "Logbook entries may have been lost when the database was damaged, so earlier time cannot be In range.\nRestore this phone's newest backup. Enter any limit or sensor change that is still missing, then confirm the logbook.",
+    action: "Confirm logbook",
+    title: "Is this logbook complete?",
+    message:
+      "Confirm only if its limits, sensor changes and time not in use match your own records. Reports will still name the recovery.",
+    confirm: "Confirm",
+    entry: "Logbook confirmed as complete",
+    recoveredOn: "After the recovery of {{date}}",
+  },
   damagedFile: {
     title: "Damaged file",
     hint: "Dewline kept the damaged file when it recovered your data. It may hold records and notes that you have deleted since.",

@@ -44,6 +44,17 @@ export const recovery = {
       settings: "Faltan los ajustes o la última ronda.",
     },
   },
+  review: {
+    notice:
+      "Pueden haberse perdido entradas de la bitácora al dañarse la base de datos, así que el tiempo anterior queda incompleto.\nRestaure la última copia de este teléfono. Introduzca los límites y cambios de sensor que aún falten y confirme después la bitácora.",
+    action: "Confirmar bitácora",
+    title: "¿Está completa esta bitácora?",
+    message:
+      "Confirme solo si sus límites, cambios de sensor y periodos fuera de uso coinciden con sus documentos. Los informes seguirán citando la recuperación.",
+    confirm: "Confirmar",
+    entry: "Bitácora confirmada como completa",
+    recoveredOn: "Tras la recuperación del {{date}}",
+  },
   damagedFile: {
     title: "Archivo dañado",
     hint: "Dewline conservó el archivo dañado al recuperar sus datos. Puede contener registros y notas que usted haya eliminado después.",

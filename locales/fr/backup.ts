@@ -5,7 +5,7 @@ export const backup = {
     last: "Dernière sauvegarde",
     create: "Sauvegarder",
     creating: "Sauvegarde en cours",
-    savedTitle: "Sauvegarde enregistrée ?",
+    savedTitle: "Sauvegarde enregistrée ?",
     savedMessage:
       "Dewline ne peut pas savoir si le fichier a été enregistré. Il ne compte comme dernière sauvegarde que s’il se trouve ailleurs que sur ce téléphone.",
     saved: "Enregistrée",
@@ -16,7 +16,7 @@ export const backup = {
     confirmMessage:
       "Créée le {{time}}. Elle contient {{sensors}}, {{records}} et {{entries}}. Elle sera fusionnée avec les données de ce téléphone, sans aucune perte.",
     clock: {
-      question: "Sommes-nous le {{time}} ?",
+      question: "Sommes-nous le {{time}} ?",
       cause:
         "Le journal de ce téléphone va déjà jusqu’au {{time}}. Votre réponse décide lequel de deux changements compte comme le plus récent.",
       yes: "Oui",

@@ -44,13 +44,24 @@ export const recovery = {
       settings: "Les réglages ou la dernière tournée manquent.",
     },
   },
+  review: {
+    notice:
+      "Des entrées du journal ont pu être perdues quand la base de données a été endommagée. La période antérieure reste donc incomplète.\nRestaurez la dernière sauvegarde de ce téléphone. Saisissez les seuils et changements de capteur qui manquent encore, puis confirmez le journal.",
+    action: "Confirmer le journal",
+    title: "Ce journal est-il complet ?",
+    message:
+      "Ne confirmez que si ses seuils, changements de capteur et périodes hors service concordent avec vos documents. Les rapports citeront toujours la récupération.",
+    confirm: "Confirmer",
+    entry: "Journal confirmé comme complet",
+    recoveredOn: "Après la récupération du {{date}}",
+  },
   damagedFile: {
     title: "Fichier endommagé",
     hint: "Dewline a conservé le fichier endommagé lors de la récupération. Il peut contenir des relevés et des notes que vous avez supprimés depuis.",
     keepsCopy:
       "Le fichier endommagé conservé après une récupération peut encore en contenir une copie. Vous pouvez le supprimer dans les Réglages.",
     delete: "Supprimer le fichier endommagé",
-    confirmTitle: "Supprimer le fichier endommagé ?",
+    confirmTitle: "Supprimer le fichier endommagé ?",
     confirmMessage:
       "Vos données récupérées restent. Ce qui n’a pas pu être récupéré est définitivement perdu, sauf si une sauvegarde le contient.",
     deleted: "Fichier endommagé supprimé",

@@ -1,16 +1,14 @@
 import * as v from "valibot";
 import { LIMIT_KINDS } from "@/constants/limits";
 import { readEntryPage } from "@/service/database/places/logbook.queries";
+import { readLogbookLosses } from "@/service/database/places/logbookLoss.queries";
 import { readTargetPage } from "@/service/database/places/noteTarget.queries";
 import {
   readSensorIds,
   updateSensorKind,
 } from "@/service/database/sensors/sensor.queries";
 import { filterEntries } from "@/service/logbook/entryOrder";
-import {
-  mergeLogbookLoss,
-  readLogbookLosses,
-} from "@/service/logbook/logbookLoss";
+import { mergeLogbookLoss } from "@/service/logbook/logbookLoss";
 import { mergeEntries } from "@/service/logbook/logbookStore";
 import { mapSensorIds } from "@/service/logbook/sensorReferences";
 import { mergeTargets } from "@/service/notes/noteAnchors";

@@ -1,5 +1,6 @@
 import { enqueueJob } from "@/service/database/job.queries";
 import { readLogbookItems } from "@/service/logbook/logbookItems";
+import { draftReview } from "@/service/logbook/logbookLoss";
 import {
   appendEntries,
   mergeEntries,
@@ -74,6 +75,10 @@ export function createLogbookService({
       database.runRead(async (sql) =>
         isDeviceInterlinked(await readLogbookState(sql), sensorId),
       ),
+
+    /** Resolves to the change that lifts a recovery's mark from the place, or to null when it has none. */
+    draftReview: (placeId: PlaceId) =>
+      database.runRead((sql) => draftReview(sql, placeId)),
 
     /** Says from when each limit would apply, and what would judge the earlier records. */
     previewLimits: (change: LimitChange) =>

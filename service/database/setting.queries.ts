@@ -1,7 +1,6 @@
 import type { BackupIdentity } from "@/types/backup/backup.types";
 import type { Preferences } from "@/types/common/preferences.types";
 import type { SalvageReport } from "@/types/common/recovery.types";
-import type { LogbookLoss } from "@/types/place/logbook.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { RoundState } from "@/types/round/round.types";
 
@@ -10,7 +9,6 @@ interface Settings {
   finishedRestores: BackupIdentity[];
   /** Random, and created with the first backup. */
   installationId: string;
-  logbookLosses: LogbookLoss[];
   preferences: Partial<Preferences>;
   round: RoundState;
   salvageReport: SalvageReport | null;

@@ -80,6 +80,13 @@ function describeDetails(
         },
       };
     }
+    case "review":
+      return {
+        span: {
+          from: ALL_TIME.from,
+          to: Math.max(ALL_TIME.from, ...entry.recoveryTimes),
+        },
+      };
     case "import":
       return { span: { from: entry.from, to: entry.to } };
     default:

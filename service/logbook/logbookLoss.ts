@@ -1,27 +1,27 @@
-import { union } from "d3-array";
+import { sort, union } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
+import {
+  readLogbookLosses,
+  replaceLogbookLosses,
+} from "@/service/database/places/logbookLoss.queries";
 import { markPlacesChanged } from "@/service/database/places/placeOverview.queries";
-import { readSetting, writeSetting } from "@/service/database/setting.queries";
+import { readSetting } from "@/service/database/setting.queries";
 import type { BackupIdentity } from "@/types/backup/backup.types";
 import type { TimeSpan } from "@/types/history/record.types";
-import type { LogbookLoss } from "@/types/place/logbook.types";
+import type { EntryDraft, LogbookLoss } from "@/types/place/logbook.types";
+import type { PlaceId } from "@/types/place/place.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { containsTime, getCurrentTime } from "@/utils/time/timeSpan";
-import { readLogbookState } from "./logbookStore";
+import { filterEntries } from "./entryOrder";
+import { readLogbookState, readPlaceState } from "./logbookStore";
 import { listSourceIds } from "./sensorReferences";
-
-export async function readLogbookLosses(
-  sql: SqlConnection,
-): Promise<LogbookLoss[]> {
-  return (await readSetting(sql, "logbookLosses")) ?? [];
-}
 
 async function writeLosses(
   sql: SqlConnection,
   losses: LogbookLoss[],
 ): Promise<void> {
-  await writeSetting(sql, "logbookLosses", losses);
+  await replaceLogbookLosses(sql, losses);
   // Verdicts that are already shown must be read again.
   const { places } = await readLogbookState(sql);
   await markPlacesChanged(sql, [...places.keys()]);
@@ -40,6 +40,32 @@ export async function readLostSpans(
         sourceIds.some((sensorId) => sensorIds.includes(sensorId)),
     )
     .map(({ from, to }) => ({ from, to }));
+}
+
+/** Leaves out the losses after which someone has reviewed the place. */
+export async function readUnreviewedSpans(
+  sql: SqlConnection,
+  state: PlaceState,
+): Promise<TimeSpan[]> {
+  const reviewedTimes = filterEntries(state.activeEntries, "review").flatMap(
+    ({ recoveryTimes }) => recoveryTimes,
+  );
+  return (await readLostSpans(sql, state)).filter(
+    ({ to }) => !reviewedTimes.includes(to),
+  );
+}
+
+/** Resolves to null when the place needs no review. */
+export async function draftReview(
+  sql: SqlConnection,
+  placeId: PlaceId,
+): Promise<EntryDraft<"review"> | null> {
+  const spans = await readUnreviewedSpans(
+    sql,
+    await readPlaceState(sql, placeId),
+  );
+  const recoveryTimes = sort(spans.map(({ to }) => to));
+  return spans.length > 0 ? { type: "review", placeId, recoveryTimes } : null;
 }
 
 /** Either phone's backup holds the entries that it has got back, so the shorter span applies. */

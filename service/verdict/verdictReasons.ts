@@ -3,7 +3,7 @@ import { LIMIT_DEFINITIONS } from "@/constants/limits";
 import { readEntriesById } from "@/service/database/places/logbook.queries";
 import { readNotedSpans } from "@/service/database/places/notedSpan.queries";
 import { getLastChangeTime } from "@/service/logbook/lastChangeTime";
-import { readLostSpans } from "@/service/logbook/logbookLoss";
+import { readUnreviewedSpans } from "@/service/logbook/logbookLoss";
 import { describeNoteSubject } from "@/service/notes/noteSubject";
 import { readRefinedPlaceBuckets } from "@/service/placeHistory/placeBuckets";
 import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
@@ -120,7 +120,7 @@ export async function readVerdictReasons(
     state,
     span,
   );
-  const lostSpans = clipSpans(await readLostSpans(sql, state), span);
+  const lostSpans = clipSpans(await readUnreviewedSpans(sql, state), span);
   const reasons: VerdictReason[] = [
     ...(await findUnrecordedTime(
       sql,

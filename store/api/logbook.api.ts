@@ -24,6 +24,13 @@ export const logbookApi = baseApi.injectEndpoints({
           facade.logbook.readItems(placeId, ALL_TIME, filter),
       providesTags: providePlaceTag,
     }),
+    draftReview: build.query<PlaceChange | null, { placeId: PlaceId }>({
+      query:
+        ({ placeId }) =>
+        (facade) =>
+          facade.logbook.draftReview(placeId),
+      providesTags: providePlaceTag,
+    }),
     previewChange: build.query<ChangePreview, PlaceChange>({
       ...READ_ONCE,
       query: (change) => (facade) => facade.logbook.previewChange(change),

@@ -34,7 +34,7 @@ export type PlaceChange =
       /** The default is `home`. */
       replacedSensorDestination?: OwnPlaceKind | "swap";
     }
-  | EntryDraft<"removal" | "notInUse" | "backInUse" | "withdrawal">;
+  | EntryDraft<"removal" | "notInUse" | "backInUse" | "review" | "withdrawal">;
 
 export interface ExcursionDelta {
   addedCount: number;

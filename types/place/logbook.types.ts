@@ -54,6 +54,8 @@ interface EntryContents {
     fileName: string;
     recordCount: number;
   };
+  /** Someone found the place's entries complete after the recoveries at these times. */
+  review: { recoveryTimes: UnixSeconds[] };
   withdrawal: { entryId: string };
 }
 

@@ -108,6 +108,7 @@ export const entrySchema: v.GenericSchema<unknown, LogbookEntry> = v.variant(
       fileName: textSchema,
       recordCount: unsignedSchema,
     }),
+    defineEntry("review", { recoveryTimes: v.array(unsignedSchema) }),
     defineEntry("withdrawal", { entryId: idSchema }),
   ],
 );

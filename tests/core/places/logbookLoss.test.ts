@@ -11,6 +11,7 @@ import {
   daysAgo,
   launchFridge,
 } from "@/tests/support/core/placeFixtures";
+import { printReport } from "@/tests/support/core/reportFixtures";
 import { registerDevice } from "@/tests/support/core/storageFixtures";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
@@ -187,5 +188,64 @@ describe("after the recovered phone has restored an earlier backup", () => {
     expect(await recovered.fridge.readVerdict(PERIOD)).toMatchObject(
       INCOMPLETE,
     );
+  });
+});
+
+describe("a review of the place", () => {
+  const draftReview = () =>
+    recovered.app.facade.logbook.draftReview(recovered.fridge.id);
+
+  beforeEach(async () => {
+    await recovered.fridge.applyChange(
+      await draftReview(),
+      "Compared with the paper log",
+    );
+  });
+
+  test("lifts the loss", async () => {
+    expect((await recovered.fridge.readVerdict(PERIOD)).status).toBe("inRange");
+  });
+
+  test("is not offered again", async () => {
+    expect(await draftReview()).toBeNull();
+  });
+
+  test("is printed with its reason in a report of an earlier period", async () => {
+    const { text } = await printReport(recovered.app, { period: PERIOD });
+    expect(text).toMatch(
+      /Logbook confirmed as complete.*Compared with the paper log/,
+    );
+  });
+
+  test("leaves the recovery in the report", async () => {
+    const { text } = await printReport(recovered.app, { period: PERIOD });
+    expect(text).toContain("A damaged database was recovered on");
+  });
+
+  test("does not lift the loss from another place", async () => {
+    const { home } = await addLogger(recovered.app, { name: "Other" });
+    expect((await home.readVerdict(PERIOD)).reasons).toContainEqual(
+      expect.objectContaining({ type: "logbookLost" }),
+    );
+  });
+
+  test("does not cover a later recovery", async () => {
+    skipTime(HOUR_SECONDS);
+    await recovered.app.core.registry.updateSensors(recordLogbookLoss);
+    expect(await recovered.fridge.readVerdict(PERIOD)).toMatchObject(
+      INCOMPLETE,
+    );
+  });
+
+  test("stops counting when it is withdrawn", async () => {
+    await recovered.fridge.withdrawEntry({ type: "review" });
+    expect(await recovered.fridge.readVerdict(PERIOD)).toMatchObject(
+      INCOMPLETE,
+    );
+  });
+
+  test("counts on a second phone", async () => {
+    const { fridge } = await launchAndRestore(recovered.app);
+    expect((await fridge.readVerdict(PERIOD)).status).toBe("inRange");
   });
 });

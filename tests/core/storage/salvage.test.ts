@@ -13,6 +13,7 @@ import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { Simulation } from "@/dev/simulator/Simulation";
 import { queryValue } from "@/service/database/sqlHelpers";
 import { createLauncher } from "@/service/facade/launcher";
+import { recordLogbookLoss } from "@/service/logbook/logbookLoss";
 import {
   databaseFiles,
   openCurrentDatabase,
@@ -117,9 +118,9 @@ function installFile(bytes) {
   return bytes;
 }
 
-function damagePage(pageNumber) {
+function damagePage(pageNumber, bytes = intactBytes) {
   return installFile(
-    Buffer.from(intactBytes).fill(
+    Buffer.from(bytes).fill(
       0xff,
       (pageNumber - 1) * pageSize,
       pageNumber * pageSize,
@@ -294,6 +295,14 @@ async function readExcursions() {
   return excursions;
 }
 
+async function readVerdictReasons() {
+  let verdict;
+  await runApp(async ({ facade, getPlace }) => {
+    verdict = await facade.history.readVerdict(getPlace().id, getPlace().span);
+  });
+  return verdict.reasons.map(({ type }) => type);
+}
+
 test("damaged excursions are worked out again", async () => {
   installFile(intactBytes);
   const expected = await readExcursions();
@@ -350,6 +359,27 @@ describe("after logbook entries were lost", () => {
       "A damaged database was recovered on",
     );
   });
+});
+
+describe("a second recovery keeps the mark of the first", () => {
+  test.each(["setting", "logbook_loss"])(
+    "when the table %s is damaged",
+    async (tableName) => {
+      installFile(intactBytes);
+      await runApp(({ core }) =>
+        core.registry.updateSensors(recordLogbookLoss),
+      );
+      damagePage(rootPages[tableName], readFileSync(FILE_PATH));
+      await runLauncher("salvageData");
+      expect(await readVerdictReasons()).toContain("logbookLost");
+    },
+  );
+});
+
+test("damaged settings alone mark no logbook entries as lost", async () => {
+  damagePage(rootPages.setting);
+  await runLauncher("salvageData");
+  expect(await readVerdictReasons()).toEqual([]);
 });
 
 test("a recovery no longer counts an earlier restore's data as present", async () => {

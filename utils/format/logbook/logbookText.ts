@@ -72,6 +72,13 @@ function describeEntry(
       };
     case "check":
       return describeCheckEntry(entry.figures, context);
+    case "review":
+      return {
+        title: t("review.entry"),
+        details: entry.recoveryTimes.map((time) =>
+          t("review.recoveredOn", { date: formatter.formatDate(time) }),
+        ),
+      };
     case "import":
       return {
         title: t("logbook.import"),
