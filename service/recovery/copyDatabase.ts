@@ -6,6 +6,7 @@ import { ignoreError } from "@/utils/async/appError";
 import { copyTable } from "./copyTable";
 import { readSchema, readSchemaVersion, type Schema } from "./damagedDatabase";
 import { ignoreDamage } from "./salvage.queries";
+import { isDerivedTable } from "./salvageReport";
 
 interface DatabaseCopy {
   source: SqlConnection;
@@ -73,7 +74,7 @@ export async function copyDatabase(copy: DatabaseCopy): Promise<string[]> {
 
   const incompleteTables: string[] = [];
   for (const { type, name, sql } of (await readSchema(target)).entries) {
-    if (type !== "table") continue;
+    if (type !== "table" || isDerivedTable(name)) continue;
     const isComplete =
       sourceSchema.entries.some((entry) => entry.sql === sql) &&
       (await copyTable({ source, target, tableName: name, onBatch }));

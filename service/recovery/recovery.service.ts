@@ -2,14 +2,25 @@ import { difference } from "d3-array";
 import { openDatabase } from "@/service/database/database.service";
 import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import { recordLogbookLoss } from "@/service/logbook/logbookLoss";
-import { repairSalvagedData } from "@/service/migration/repairSalvagedData";
 import { openStorage, type StorageContext } from "@/service/storageContext";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
 import type { PasswordStore, Services } from "@/types/platform/services.types";
 import { ignoreError } from "@/utils/async/appError";
 import { copyDatabase } from "./copyDatabase";
 import { readDamagedDatabase } from "./damagedDatabase";
+import { repairSalvagedData } from "./repairSalvagedData";
 import { buildSalvageReport } from "./salvageReport";
+
+/** Of the progress bar. The rest is the repair. */
+const COPY_SHARE = 0.8;
+
+/** No place can show a file whose import entry is lost. A staged one is reported as missing, and then deleted. */
+async function stageUnattachedFiles(sql: SqlConnection): Promise<void> {
+  await sql.runStatement(
+    `UPDATE sensor SET kind = 'staged' WHERE kind = 'file'
+     AND id NOT IN (SELECT content ->> 'sensorId' FROM logbook_entry WHERE type = 'import')`,
+  );
+}
 
 /** The secure store cannot be listed, so "forget all" would never find a password whose id was lost. */
 async function deleteUnlistedPasswords(
@@ -27,13 +38,12 @@ async function finishReplacement(
   sql: SqlConnection,
   incompleteTables: string[] | null,
   passwordStore: PasswordStore,
+  onProgress: (fraction: number) => void,
 ): Promise<void> {
   const database = await openDatabase(sql);
+  await stageUnattachedFiles(sql);
   const report = await buildSalvageReport(sql, incompleteTables);
-  const hasLostRows = report.incompleteCategories?.some(
-    (category) => category === "records" || category === "sensors",
-  );
-  await repairSalvagedData(database, hasLostRows ?? false);
+  await repairSalvagedData(database, incompleteTables ?? [], onProgress);
   if (report.incompleteCategories?.includes("logbook") ?? true)
     await recordLogbookLoss(sql);
   // The data of an earlier restore may be among the lost rows.
@@ -61,9 +71,19 @@ export async function salvageDatabase(
     const incompleteTables = await readDamagedDatabase(
       services,
       (source, sourceSchema) =>
-        copyDatabase({ source, sourceSchema, target, onProgress }),
+        copyDatabase({
+          source,
+          sourceSchema,
+          target,
+          onProgress: (fraction) => onProgress(fraction * COPY_SHARE),
+        }),
     );
-    await finishReplacement(target, incompleteTables, services.passwordStore);
+    await finishReplacement(
+      target,
+      incompleteTables,
+      services.passwordStore,
+      (fraction) => onProgress(COPY_SHARE + fraction * (1 - COPY_SHARE)),
+    );
   } catch (error) {
     // A failed `openStorage` has already closed it.
     await target.close().catch(ignoreError);

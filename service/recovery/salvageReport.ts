@@ -30,7 +30,11 @@ const CATEGORIES_BY_TABLE: Partial<Record<string, DataCategory | null>> = {
   place_overview: null,
 };
 
-function listCategories(tableNames: string[]): DataCategory[] {
+export function isDerivedTable(tableName: string): boolean {
+  return CATEGORIES_BY_TABLE[tableName] === null;
+}
+
+export function listCategories(tableNames: string[]): DataCategory[] {
   const categories = tableNames.flatMap((name) =>
     name in CATEGORIES_BY_TABLE ? (CATEGORIES_BY_TABLE[name] ?? []) : "logbook",
   );
@@ -47,9 +51,9 @@ export async function buildSalvageReport(
     incompleteCategories: incompleteTables && listCategories(incompleteTables),
     sensorLosses: await sql.queryRows(
       `SELECT ifnull(device.custom_name, device.device_name) AS name,
-         sum(history.record_count - (SELECT count(*) FROM record WHERE sensor_id = history.id)) AS lostCount
+         sum(history.record_count - iif(history.kind = 'staged', 0, (SELECT count(*) FROM record WHERE sensor_id = history.id))) AS lostCount
        FROM sensor AS history JOIN sensor AS device ON device.id = ifnull(history.owner_id, history.id)
-       WHERE device.kind <> 'removed' GROUP BY device.id HAVING lostCount > 0`,
+       WHERE device.kind <> 'removed' AND device.device_id <> '' GROUP BY device.id HAVING lostCount > 0`,
     ),
   };
 }

@@ -11,6 +11,8 @@ export async function discardStagedHistories(storage: {
   const sensorIds = await storage.database.runRead((sql) =>
     readSensorIds(sql, "staged"),
   );
-  for (const sensorId of sensorIds)
-    await forgetSensor(storage.registry, sensorId);
+  // All lose their keys before the first is deleted, so that a restore which starts meanwhile reuses none.
+  await Promise.all(
+    sensorIds.map((sensorId) => forgetSensor(storage.registry, sensorId)),
+  );
 }

@@ -1,4 +1,4 @@
-import { repairSalvagedData } from "@/service/migration/repairSalvagedData";
+import { repairSalvagedData } from "@/service/recovery/repairSalvagedData";
 import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
@@ -117,7 +117,7 @@ describe("a fridge whose two loggers are both forgotten", () => {
 test("a backup restores after a recovery has lost a sensor that had only logbook entries", async () => {
   const { app } = await launchFridge([], { rows: [] });
   await app.sql.executeScript("DELETE FROM sensor");
-  await repairSalvagedData(app.core.database, true);
+  await repairSalvagedData(app.core.database, ["sensor"], jest.fn());
   const other = await launchApp();
 
   await restoreText(other, await createBackup(await app.restartApp()));

@@ -382,6 +382,16 @@ test("damaged settings alone mark no logbook entries as lost", async () => {
   expect(await readVerdictReasons()).toEqual([]);
 });
 
+test("an imported file whose logbook entry is lost is reported as missing", async () => {
+  installFile(readFileSync("tests/fixtures/version-2.db"));
+  await queryCurrentDatabase(
+    "DELETE FROM logbook_entry WHERE type = 'import' RETURNING id",
+  );
+  expect((await runLauncher("salvageData")).sensorLosses).toEqual([
+    { name: "export.csv", lostCount: 2 },
+  ]);
+});
+
 test("a recovery no longer counts an earlier restore's data as present", async () => {
   installFile(intactBytes);
   await runApp((app) => restoreText(app, backupText));

@@ -1,0 +1,174 @@
+import { ALL_TIME } from "@/constants/time";
+import { enqueueJob } from "@/service/database/job.queries";
+import { refreshSetAsideCount } from "@/service/database/logs/segment.queries";
+import { advanceLogbookRevision } from "@/service/database/places/logbookRevision";
+import { addHistoryChange } from "@/service/database/records/historyChange.queries";
+import { findPageSpan } from "@/service/database/records/record.queries";
+import { readSensorIds } from "@/service/database/sensors/sensor.queries";
+import { createSummaryRebuildStep } from "@/service/history/rebuildSummaries";
+import { JobRunner } from "@/service/jobs/JobRunner";
+import {
+  repairOrphanRecords,
+  repairSegmentPage,
+  resetCheckpoints,
+} from "@/service/log/repairLogs";
+import { markAllPlacesStale } from "@/service/logbook/sensorEntries";
+import { finishMigration } from "@/service/migration/migrationJob";
+import type { Job } from "@/types/common/job.types";
+import type { TaskControl } from "@/types/common/task.types";
+import type {
+  Database,
+  SqlConnection,
+  SqlOperation,
+} from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { listCategories } from "./salvageReport";
+
+const LOG_REPAIR_SHARE = 0.3;
+
+const REBUILD_JOB: Job<null> = {
+  name: "rebuildSummaries",
+  steps: [createSummaryRebuildStep()],
+};
+
+/** An interrupted recovery starts again, so only its last transaction waits for the disk. */
+function runSlice<Result>(
+  database: Database,
+  operation: SqlOperation<Result>,
+): Promise<Result> {
+  return database.runTransaction(operation, { isDurable: false });
+}
+
+/** Gives the rows of a lost sensor a placeholder, which also keeps its id from being reused. */
+async function adoptOrphanRows(sql: SqlConnection): Promise<void> {
+  const tables = await sql.queryRows<{ name: string }>(
+    `SELECT entry.name FROM sqlite_schema AS entry, pragma_table_info(entry.name) AS field
+     WHERE entry.type = 'table' AND field.name = 'sensor_id'`,
+  );
+  const references = tables.map(
+    ({ name }) => `UNION SELECT DISTINCT sensor_id FROM ${name}`,
+  );
+  await sql.executeScript(`
+    INSERT INTO sensor (id, kind, is_from_backup)
+      SELECT id, 'device', 1 FROM (SELECT owner_id AS id FROM sensor ${references.join(" ")}
+        UNION SELECT content ->> 'sensorId' FROM logbook_entry
+        UNION SELECT CAST(replace(place_id, 'sensor:', '') AS INTEGER) FROM logbook_entry WHERE place_id GLOB 'sensor:*')
+      WHERE id IS NOT NULL ON CONFLICT DO NOTHING;
+    UPDATE sensor SET device_id = ifnull((SELECT min(key) FROM sensor_key WHERE sensor_id = sensor.id), hex(randomblob(6)))
+      WHERE kind = 'device' AND device_id = '';
+    UPDATE sensor SET device_name = device_id WHERE device_name = '';
+    INSERT OR IGNORE INTO sensor_key (key, sensor_id) SELECT device_id, id FROM sensor WHERE kind IN ('device', 'file');
+  `);
+}
+
+/** The migration places version 1's clock reading after the newest record, which may be lost. */
+async function discardVersion1Clocks(sql: SqlConnection): Promise<void> {
+  const columns = await sql.queryRows(
+    "SELECT 1 FROM pragma_table_info('sensor') WHERE name = 'clock_observations'",
+  );
+  if (columns.length > 0)
+    await sql.runStatement("UPDATE sensor SET clock_observations = NULL");
+}
+
+/** An excursion whose note was lost needs one again. */
+async function resetPlaces(sql: SqlConnection): Promise<void> {
+  await sql.runStatement(
+    "DELETE FROM note_target WHERE (place_id, entry_id) NOT IN (SELECT place_id, id FROM logbook_entry)",
+  );
+  advanceLogbookRevision();
+  await markAllPlacesStale(sql);
+}
+
+async function repairDeviceRecords(
+  database: Database,
+  sensorId: number,
+  hasLostSegments: boolean,
+): Promise<void> {
+  const findPage = (from: UnixSeconds) =>
+    database.runRead((sql) =>
+      findPageSpan(sql, sensorId, { from, to: ALL_TIME.to }),
+    );
+  for (
+    let page = await findPage(ALL_TIME.from);
+    page;
+    page = await findPage(page.to + 1)
+  ) {
+    const span = page;
+    await runSlice(database, (sql) =>
+      repairOrphanRecords(sql, sensorId, span, hasLostSegments),
+    );
+  }
+}
+
+async function repairLogs(
+  database: Database,
+  hasLostSegments: boolean,
+  onProgress: TaskControl["onProgress"],
+): Promise<void> {
+  const sensorIds = await database.runRead((sql) =>
+    readSensorIds(sql, "device"),
+  );
+  for (const [index, sensorId] of sensorIds.entries()) {
+    await repairDeviceRecords(database, sensorId, hasLostSegments);
+    onProgress((index + 1) / sensorIds.length);
+  }
+  const repairPage = (previousId: number) =>
+    runSlice(database, (sql) => repairSegmentPage(sql, previousId));
+  let segmentId = await repairPage(0);
+  while (segmentId !== null) segmentId = await repairPage(segmentId);
+  await runSlice(database, resetCheckpoints);
+}
+
+/** Counts a history's records again, and clears what the rebuild of its summaries derives. */
+async function resetHistory(
+  sql: SqlConnection,
+  sensorId: number,
+): Promise<void> {
+  for (const statement of [
+    "DELETE FROM summary WHERE sensor_id = ?1",
+    `DELETE FROM record_high WHERE sensor_id = ?1 AND NOT EXISTS
+       (SELECT 1 FROM record WHERE sensor_id = ?1 AND timestamp = record_high.timestamp)`,
+    `UPDATE sensor SET first_record_at = NULL, last_record_at = NULL,
+       record_count = (SELECT count(*) FROM record WHERE sensor_id = ?1) WHERE id = ?1`,
+  ])
+    await sql.runStatement(statement, [sensorId]);
+  await refreshSetAsideCount(sql, sensorId);
+  await addHistoryChange(sql, sensorId, ALL_TIME);
+}
+
+/** Makes the rows that were copied from a damaged database consistent with each other. */
+export async function repairSalvagedData(
+  database: Database,
+  incompleteTables: string[],
+  onProgress: TaskControl["onProgress"],
+): Promise<void> {
+  const hasLostRows = listCategories(incompleteTables).some(
+    (category) => category === "records" || category === "sensors",
+  );
+  await runSlice(database, async (sql) => {
+    await adoptOrphanRows(sql);
+    if (hasLostRows) await discardVersion1Clocks(sql);
+  });
+  await finishMigration(database);
+  if (hasLostRows)
+    await repairLogs(
+      database,
+      incompleteTables.includes("segment"),
+      (fraction) => onProgress(fraction * LOG_REPAIR_SHARE),
+    );
+
+  const histories = await database.runRead((sql) =>
+    sql.queryRows<{ id: number }>("SELECT id FROM sensor"),
+  );
+  for (const { id } of histories)
+    await runSlice(database, (sql) => resetHistory(sql, id));
+  await runSlice(database, (sql) =>
+    enqueueJob(sql, REBUILD_JOB.name, REBUILD_JOB, null),
+  );
+  await new JobRunner(database, [REBUILD_JOB]).runQueue(
+    REBUILD_JOB.name,
+    (fraction) =>
+      onProgress(LOG_REPAIR_SHARE + fraction * (1 - LOG_REPAIR_SHARE)),
+  );
+  await database.runTransaction(resetPlaces);
+}

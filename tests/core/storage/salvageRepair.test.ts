@@ -1,0 +1,142 @@
+import { DAY_SECONDS } from "@/constants/time";
+import { openNodeSqlite } from "@/dev/node/nodeSqlite";
+import { queryValue } from "@/service/database/sqlHelpers";
+import { repairSalvagedData } from "@/service/recovery/repairSalvagedData";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import {
+  accessPlace,
+  buildRows,
+  daysAgo,
+} from "@/tests/support/core/placeFixtures";
+import {
+  openEmptyHistory,
+  registerDatabaseFile,
+} from "@/tests/support/core/storageFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
+import { skipTime, START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+const file = registerDatabaseFile();
+
+/** Repairs the version 2 fixture after it has lost all rows of one table. */
+async function repairWithoutTable(tableName) {
+  skipTime(DAY_SECONDS);
+  file.copyFixture("version-2.db");
+  const damaged = await launchApp({}, { sql: openNodeSqlite(file.path) });
+  const backup = await createBackup(damaged);
+  await damaged.sql.runStatement(`DELETE FROM ${tableName}`);
+  await repairSalvagedData(damaged.core.database, [tableName], jest.fn());
+  const app = await damaged.restartApp();
+  const findPlace = (name) =>
+    accessPlace(
+      app,
+      app.facade.places.current.getValue().find((place) => place.name === name)
+        .id,
+    );
+  return { app, backup, findPlace };
+}
+
+describe("when segments were lost", () => {
+  test("records of uncertain time do not become verified", async () => {
+    const { findPlace } = await repairWithoutTable("segment");
+    expect(
+      (await findPlace("Cold room").readVerdict("7d")).reasons,
+    ).toContainEqual(expect.objectContaining({ type: "setAside" }));
+  });
+
+  test("a backup brings them back with their doubt", async () => {
+    const { app, backup, findPlace } = await repairWithoutTable("segment");
+    await restoreText(app, backup);
+    expect(
+      (await findPlace("Cold room").readReport()).timeEvidence,
+    ).toMatchObject({
+      uncertainSpans: [{ doubt: { cause: "flatBattery" } }],
+      setAsideSpans: [],
+    });
+  });
+
+  test("records of a sensor whose clock was always right keep their times", async () => {
+    const { findPlace } = await repairWithoutTable("segment");
+    expect(findPlace("Fridge").getOverview().recordCount).toBe(3);
+  });
+
+  test("version 1's records keep their times", async () => {
+    const { findPlace } = await repairWithoutTable("segment");
+    expect(findPlace("Freezer A").getOverview().recordCount).toBe(60);
+  });
+});
+
+describe("when the highest values of hourly records were lost", () => {
+  test("their lowest values do not stand for those hours", async () => {
+    const { findPlace } = await repairWithoutTable("record_high");
+    expect(findPlace("Office").getOverview().recordCount).toBe(0);
+  });
+
+  test("a backup brings them back", async () => {
+    const { app, backup, findPlace } = await repairWithoutTable("record_high");
+    await restoreText(app, backup);
+    expect(
+      (await findPlace("Office").readView()).statistics.temperature.max,
+    ).toBe(2200);
+  });
+});
+
+test.each([
+  "log",
+  "clock_reading",
+  "segment",
+  "segment_payload",
+  "unnumbered_span",
+  "excluded_record",
+  "record",
+  "record_high",
+  "sensor_key",
+  "logbook_entry",
+  "note_target",
+])(
+  "a backup brings back every place's records after the table %s was lost",
+  async (tableName) => {
+    const { app, backup } = await repairWithoutTable(tableName);
+    await restoreText(app, backup);
+    const other = await launchApp();
+    await restoreText(other, await createBackup(app));
+    expect(
+      Object.fromEntries(
+        other.facade.places.current
+          .getValue()
+          .map(({ name, recordCount }) => [name, recordCount]),
+      ),
+    ).toEqual({
+      "Freezer A": 60,
+      Fridge: 3,
+      Cellar: 1,
+      "Cold room": 2,
+      Office: 2,
+      Shelf: 1,
+      Van: 2,
+    });
+  },
+);
+
+test("a transaction of the repair sets aside at most a page of records", async () => {
+  const { storage, history } = await openEmptyHistory();
+  await history.writeRows(buildRows(daysAgo(20), START_TIME - 1));
+  const setAsideCounts = new Set();
+  const database = {
+    ...storage.database,
+    async runTransaction(operation) {
+      const result = await storage.database.runTransaction(operation);
+      setAsideCounts.add(
+        await database.runRead((sql) =>
+          queryValue(sql, "SELECT count(*) FROM excluded_record"),
+        ),
+      );
+      return result;
+    },
+  };
+
+  await repairSalvagedData(database, ["segment"], jest.fn());
+
+  expect([...setAsideCounts]).toEqual([0, 5000, 20 * 288]);
+});
