@@ -3,6 +3,7 @@ import type { TaskControl } from "@/types/common/task.types";
 import type { LogOptions } from "@/types/import/logFile.types";
 import type { LogPreview } from "@/types/import/logPreview.types";
 import type { InputFile } from "@/types/platform/services.types";
+import { hasErrorCode } from "@/utils/async/appError";
 import { planRead } from "./preview/planRead";
 import { assertReadable, summarizeLog } from "./preview/summarizeLog";
 import { createOffsetLookup } from "./rows/zoneOffsets";
@@ -27,8 +28,14 @@ export async function inspectLogFile(
   const doubtfulColumn = summary.groupColumn;
   if (doubtfulColumn) {
     const deviceIndexes = sort([...plan.deviceIndexes, doubtfulColumn.index]);
-    plan = { ...plan, deviceIndexes };
-    summary = await summarizeLog(file, plan, control);
+    const splitPlan = { ...plan, deviceIndexes };
+    try {
+      summary = await summarizeLog(file, splitPlan, control);
+      plan = splitPlan;
+    } catch (error) {
+      // A suggestion must not refuse the file before the user can answer.
+      if (!hasErrorCode(error, "logRefused")) throw error;
+    }
     questions.add("deviceColumn");
   }
   if (!options.timeZone) {

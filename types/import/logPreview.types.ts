@@ -49,6 +49,8 @@ export interface DeviceCandidate {
   name: string;
   /** True when it is named like a status, such as "Type" or "Alarm". */
   isStatus: boolean;
+  /** The rows that each value needs, on average, to count as a device. */
+  minGroupSize: number;
 }
 
 /** Everything that determines how a file's rows become records. */
@@ -59,6 +61,8 @@ export interface ReadPlan extends LogLayout {
   direction: 1 | -1;
   latestTime: UnixSeconds;
   deviceCandidates: DeviceCandidate[];
+  /** The device columns and candidates whose names also apply to the empty cells below them. */
+  headingIndexes: number[];
 }
 
 export interface LogPreview {

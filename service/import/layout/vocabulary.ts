@@ -120,9 +120,10 @@ export const STATUS_WORDS = compileWords(
   "zustand|ereignis|typ|t.r|kommentar|bemerkung|.tat|statut|commentaire|estado|tipo|comentario",
 );
 
-/** Marks a column whose whole numbers can stay equal for many rows without numbering a device. */
+/** Marks a column whose numbers can stay equal for many rows without numbering a device. */
 export const NON_DEVICE_NUMBER_WORDS = compileWords(
   "page|seite|p.gina|pressure|\\S*druck|pression|presi.n|mbar|co 2|t?voc|pm \\d+|aqi|light|vbat|mv",
+  "v|volts?|\\S*spannung|напряжение|давление|accel\\S*|beschleunigung|ускорение|speed|altitude",
 );
 
 export const STATUS_VALUE =

@@ -6,7 +6,10 @@ import {
 import { PLAUSIBLE_TIMES, readRowTime } from "@/service/import/cells/timeCell";
 import { detectDateOrders } from "@/service/import/layout/dateOrder";
 import { detectLayout } from "@/service/import/layout/detectLayout";
-import { findDeviceCandidates } from "@/service/import/layout/deviceCandidates";
+import {
+  findDeviceCandidates,
+  holdsHeadings,
+} from "@/service/import/layout/deviceCandidates";
 import { listColumns } from "@/service/import/layout/findTables";
 import { listUsedIndexes } from "@/service/import/layout/tableLayout";
 import { findZoneHint } from "@/service/import/layout/zoneHints";
@@ -103,6 +106,15 @@ export async function planRead(
       (index) => deviceColumns[index] ?? layout.deviceIndexes.includes(index),
     );
   const usedIndexes = listUsedIndexes({ ...layout, deviceIndexes });
+  const deviceCandidates = findDeviceCandidates(
+    columns.filter(
+      ({ index }) => !usedIndexes.includes(index) && !(index in deviceColumns),
+    ),
+  );
+  const headingIndexes = [
+    ...deviceIndexes,
+    ...deviceCandidates.map(({ index }) => index),
+  ].filter((index) => holdsHeadings(columns[index]));
 
   return {
     questions: (["unit", "dateOrder", "timeZone"] as const).filter(
@@ -126,12 +138,8 @@ export async function planRead(
       direction: trend < 0 ? -1 : 1,
       latestTime,
       deviceIndexes,
-      deviceCandidates: findDeviceCandidates(
-        columns.filter(
-          ({ index }) =>
-            !usedIndexes.includes(index) && !(index in deviceColumns),
-        ),
-      ),
+      deviceCandidates,
+      headingIndexes,
     },
   };
 }

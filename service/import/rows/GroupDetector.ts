@@ -1,3 +1,5 @@
+import { sum } from "d3-array";
+import { isLabel } from "@/service/import/cells/labelCell";
 import type { CellValue } from "@/service/import/cells/numberCell";
 import {
   normalizeWords,
@@ -19,10 +21,11 @@ const MIN_JUMP = 100;
 const MIN_BLOCK_ROW_COUNT = 20;
 const FLAG_VALUES = ["0", "1"];
 
-/** The rows that share a value. The fields describe the latest of them. */
+/** The rows that share a value. The time and temperature are those of the latest. */
 interface Group {
   time: UnixSeconds;
   temperature: Hundredths;
+  rowCount: number;
   successor?: Group;
 }
 
@@ -75,12 +78,27 @@ export class GroupDetector {
     return !isFlag && rowCount / runCount >= MIN_BLOCK_ROW_COUNT;
   }
 
+  /** True when most cells are empty, and no value fills a block. */
+  private get hasOnlyRemarks(): boolean {
+    const rowCounts = [...this.groups].flatMap(([value, { rowCount }]) =>
+      isLabel(value) ? rowCount : [],
+    );
+    return (
+      sum(rowCounts) < this.rowCount / 2 &&
+      Math.max(...rowCounts) < MIN_BLOCK_ROW_COUNT
+    );
+  }
+
   /** Names that repeat are reason enough to ask. Without separate series, numbers need blocks and statuses separate runs. */
   get mayNameDevices(): boolean {
     const { size } = this.groups;
     if (
       size < 2 ||
-      size > Math.min(MAX_GROUP_COUNT, Math.ceil(this.rowCount / 2))
+      size >
+        Math.min(
+          MAX_GROUP_COUNT,
+          Math.ceil(this.rowCount / this.candidate.minGroupSize),
+        )
     )
       return false;
     const values = [...this.groups.keys()]
@@ -88,8 +106,9 @@ export class GroupDetector {
       .filter((value) => !STATUS_VALUE.test(value));
     if (values.length === 0) return false;
     if (this.hasSeparateSeries) return true;
-    if (this.candidate.isStatus) return this.hasSeparateRuns;
-    const hasNames = values.some((value) => /\D/.test(value));
+    if (this.candidate.isStatus || this.hasOnlyRemarks)
+      return this.hasSeparateRuns;
+    const hasNames = values.some((value) => /[^\d ]/.test(value));
     return hasNames || this.hasConsecutiveBlocks;
   }
 
@@ -107,7 +126,7 @@ export class GroupDetector {
       return;
     const value = (cells[this.candidate.index] ?? "").trim();
     const known = groups.get(value);
-    const group = known ?? { time, temperature };
+    const group = known ?? { time, temperature, rowCount: 0 };
     if (!known) groups.set(value, group);
     const step = Math.abs(temperature - (previous ?? group).temperature);
     if (previous === group)
@@ -118,6 +137,7 @@ export class GroupDetector {
       if (known) this.countReturn(previous, known, temperature);
       previous.successor = group;
     }
+    group.rowCount++;
     group.time = time;
     group.temperature = temperature;
     this.previous = group;

@@ -10,6 +10,7 @@ import { createRefusal } from "@/service/import/refusal";
 import { isFilled, type RowChunk } from "@/service/import/text/rowChunks";
 import type { ReadPlan } from "@/types/import/logPreview.types";
 import { DeviceSet } from "./DeviceSet";
+import { HeadingTracker } from "./HeadingTracker";
 import { SkipCounter } from "./SkipCounter";
 import { isTruncatedRow } from "./truncatedRow";
 import { classifyUndatedRow } from "./undatedRow";
@@ -27,6 +28,7 @@ export class RowReader {
   isZoneUsed = false;
   private hasUnknownZone = false;
   private readonly valueReaders;
+  private readonly headings: HeadingTracker;
   private recentRows: string[][] = [];
   private previousWallTime = NaN;
   /** A header between the previous dated row and the next. */
@@ -34,6 +36,7 @@ export class RowReader {
 
   constructor(private readonly plan: ReadPlan) {
     this.devices = new DeviceSet(plan);
+    this.headings = new HeadingTracker(plan.headingIndexes);
     this.valueReaders = plan.channels.map(createValueReaders);
   }
 
@@ -82,6 +85,8 @@ export class RowReader {
     const repeatsTimeName = Boolean(timeName) && cells[time.index] === timeName;
     if (repeatsTimeName || isHeaderRow(cells))
       this.laterHeader = { cells, line };
+    // A heading can have a row of its own.
+    else if (cells.filter(isFilled).length === 1) this.headings.fillRow(cells);
     this.skips.countRow(classifyUndatedRow(cells, line, this.plan), line);
   }
 
@@ -100,7 +105,8 @@ export class RowReader {
     if (wallTime < PLAUSIBLE_TIMES.from)
       return this.skips.countRow("clockUnset", line);
 
-    const device = this.devices.resolveDevice(cells, line);
+    const labelledCells = this.headings.fillRow(cells);
+    const device = this.devices.resolveDevice(labelledCells, line);
     device.checkDayPeriod(wallTime, line);
     const hasOffset = typeof offset === "number";
     this.isZoneUsed ||= !hasOffset;
@@ -112,7 +118,11 @@ export class RowReader {
     if (time > latestTime) return this.skips.countRow("futureTime", line);
 
     for (const detector of device.groupDetectors)
-      detector.addRow(cells, time, this.valueReaders[0].readTemperature(cells));
+      detector.addRow(
+        labelledCells,
+        time,
+        this.valueReaders[0].readTemperature(cells),
+      );
     for (let index = 0; index < device.buffers.length; index++) {
       const { readTemperature, readHumidity } = this.valueReaders[index];
       device.buffers[index].addRow(

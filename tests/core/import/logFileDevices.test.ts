@@ -52,6 +52,8 @@ const ARRANGEMENTS = {
 describe.each([
   ["Kühlgerät", "Links", "Rechts"],
   ["Enhet", "17", "23"],
+  ["Enhet", "1.1", "1.2"],
+  ["Sensor", "1.1", "1.2"],
   ["Type", "Fridge", "Freezer"],
 ])("a column named %s, with %s and %s", (name, first, second) => {
   test.each(Object.keys(ARRANGEMENTS))(
@@ -89,6 +91,8 @@ describe("two names that follow each other in time", () => {
 test.each([
   ["Enhet", ["17", "23"]],
   ["Enhet", ["0", "1"]],
+  ["Enhet", ["2.1", "2.10"]],
+  ["Room", ["-1.04", "-1.05"]],
   ["Enhet", ["1", "2", "1"]],
   ["Unit", ["1", "2"]],
   ["Unit", ["Left", "Right"]],
@@ -178,4 +182,89 @@ test("of two columns, the one whose values take turns is asked about first", asy
   expect(
     (await inspectLog(buildLines("Operator,", rows))).doubtfulColumn,
   ).toMatchObject({ name: "3" });
+});
+
+describe.each(["Logger", "Cabinet"])("a mostly empty column %s", (name) => {
+  /** Two devices at one temperature, the second a day after the first. */
+  function buildBlocks(getCell) {
+    return ["Left", "Right"].flatMap((label, block) =>
+      buildDeviceRows(label, 4, { offsetSeconds: block * 86_400 }).map(
+        ([time], index) => [time, getCell(label, index), 4],
+      ),
+    );
+  }
+  const emptyLines = buildLines(
+    name,
+    buildBlocks(() => ""),
+  );
+
+  describe.each([
+    [
+      "each device in its first row",
+      buildLines(
+        name,
+        buildBlocks((label, index) => (index ? "" : label)),
+      ),
+      ["Left", "Right"],
+    ],
+    [
+      "the device at the top of each page",
+      buildLines(
+        name,
+        buildBlocks((label, index) => (index % 50 ? "" : label)),
+      ),
+      ["Left", "Right"],
+    ],
+    [
+      "only the second device",
+      buildLines(
+        name,
+        buildBlocks((label) => (label === "Left" ? "" : label)),
+      ),
+      ["", "Right"],
+    ],
+    [
+      "a device in a row of its own",
+      emptyLines.toSpliced(1 + ROW_COUNT, 0, ",Right,"),
+      ["", "Right"],
+    ],
+  ])("that names %s", (_description, lines, labels) => {
+    test("is asked about", async () => {
+      expect((await inspectLog(lines)).questions).toEqual(["deviceColumn"]);
+    });
+
+    test("gives each device all of its rows", async () => {
+      const { channels } = await inspectLog(lines, {
+        deviceColumns: { 1: true },
+      });
+      expect(channels).toMatchObject(
+        labels.map((label) => ({
+          deviceLabels: [label],
+          recordCount: ROW_COUNT,
+        })),
+      );
+    });
+  });
+
+  test("keeps a named hourly device apart from an unnamed one between its rows", async () => {
+    const rows = sortByTime([
+      ...buildDeviceRows("Left", -18, { stepSeconds: 3600 }),
+      ...buildDeviceRows("", 4, { offsetSeconds: 7 }),
+    ]);
+    expect((await inspectLog(buildLines(name, rows))).channels).toMatchObject([
+      { deviceLabels: ["Left"], maxTemperature: -1800 },
+      { deviceLabels: [""], minTemperature: 400 },
+    ]);
+  });
+});
+
+test("a column that would give too many channels is still asked about", async () => {
+  const rows = range(600).map((index) => [
+    START_TIME + index * 300,
+    index % 150,
+    4,
+    5,
+  ]);
+  const lines = buildLines("Enhet,Core temp (°C)", rows);
+  expect((await inspectLog(lines)).questions).toEqual(["deviceColumn"]);
 });
