@@ -1,12 +1,12 @@
 import { markChecksFailed } from "@/service/database/logs/clockReading.queries";
 import { appendToLog, storeClockReading } from "@/service/log/appendToLog";
-import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { SensorConnection } from "@/types/bluetooth/link.types";
 import type {
   LogRecord,
   PositionRange,
   ReadingReference,
 } from "@/types/history/log.types";
+import type { Database } from "@/types/platform/database.types";
 import type { LogState } from "@/types/sensor/history.types";
 import { ignoreError } from "@/utils/async/appError";
 import { sanitizeMeasurement } from "@/utils/sensor/plausibility";
@@ -28,7 +28,10 @@ interface OpenRequest {
   newestRecord: LogRecord | null;
 }
 
-/** Runs the requests of one download. Each is stored as a log of its own, which starts with a clock reading. */
+/**
+ * Runs the requests of one download. Each is stored as a log of its own, which starts with a clock reading.
+ * Every write schedules the sensor's reconciliation, which publishes the records and refreshes their places.
+ */
 export class LogTransfer {
   readonly readingIds: number[] = [];
   private readonly buffer = new RecordBuffer();
@@ -36,7 +39,7 @@ export class LogTransfer {
   private hasFailedCheck = false;
 
   constructor(
-    private readonly registry: SensorRegistry,
+    private readonly database: Database,
     private readonly context: TransferContext,
     private readonly progress: DownloadProgress,
   ) {}
@@ -76,7 +79,7 @@ export class LogTransfer {
     const reading = { ...state, readAtMs: state.readAtMs ?? Date.now() };
     this.progress.updateRequest({ expectedCount: expectedCount ?? null });
     const log = { traits: connection.history.traits, landmarks: [] };
-    const reference = this.registry.updateSensors((sql) =>
+    const reference = this.database.runTransaction((sql) =>
       storeClockReading(sql, sensorId, log, reading),
     );
     // The next flush reports a failure.
@@ -134,7 +137,7 @@ export class LogTransfer {
     const batch = this.buffer.takeBatch();
     if (!this.request) return;
     const reference = await this.request.reference;
-    await this.registry.updateSensors(async (sql) => {
+    await this.database.runTransaction(async (sql) => {
       await appendToLog(sql, sensorId, { ...batch, reference, isNew: true });
       if (this.hasFailedCheck)
         await markChecksFailed(sql, sensorId, this.readingIds);

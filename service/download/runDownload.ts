@@ -26,7 +26,7 @@ export async function runDownload(
 ): Promise<DownloadOutcome> {
   const { sensorId, connection, signal } = request;
   const progress = new DownloadProgress(request.onProgress);
-  const transfer = new LogTransfer(registry, request, progress);
+  const transfer = new LogTransfer(database, request, progress);
   const assertProgress = createProgressGuard();
 
   /** Joins and dates what has arrived. Logs of other firmware, from before a reflash, are left out. */
