@@ -1,7 +1,7 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { addHistoryChange } from "@/service/database/records/historyChange.queries";
 import {
-  readHistoryInfo,
+  isSpotHistory,
   updateRecordTotals,
 } from "@/service/database/records/historyInfo.queries";
 import { readAdjacentTimestamps } from "@/service/database/records/record.queries";
@@ -49,7 +49,7 @@ export async function updateSummaries(
   sensorId: number,
   { span, window, countDelta }: ChangedHours,
 ): Promise<void> {
-  const { isSpotData } = await readHistoryInfo(sql, sensorId);
+  const isSpotData = await isSpotHistory(sql, sensorId);
   const daySpan = alignSpan(span, DAY_SECONDS);
   await deleteSummaries(sql, sensorId, HOUR_SECONDS, span);
   await deleteSummaries(sql, sensorId, DAY_SECONDS, daySpan);

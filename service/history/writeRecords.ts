@@ -1,4 +1,4 @@
-import { bisectLeft, bisector, bisectRight } from "d3-array";
+import { bisectLeft, bisectRight } from "d3-array";
 import { DAY_SECONDS } from "@/constants/time";
 import {
   deleteRecordRows,
@@ -6,11 +6,18 @@ import {
   insertRecordRows,
 } from "@/service/database/records/recordWrite.queries";
 import { readRecordWindow } from "@/service/statistics/recordWindow";
-import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
+import type {
+  HistoryRecord,
+  RecordColumns,
+  RecordWindow,
+  TimeSpan,
+} from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import {
+  concatColumns,
   convertRecordsToColumns,
-  spliceColumns,
+  sliceColumns,
 } from "@/utils/sensor/recordColumns";
 import { getEnclosingSpan } from "@/utils/time/timeSpan";
 import { assertStorableValues } from "@/utils/validation/storedDataSchemas";
@@ -19,23 +26,33 @@ import { findAffectedHours, updateSummaries } from "./updateSummaries";
 /** Bounds the stored records that are loaded when a few new ones lie far apart. */
 const MAX_BATCH_SECONDS = 30 * DAY_SECONDS;
 
-const recordBisector = bisector((record: HistoryRecord) => record.timestamp);
-
-function assertAscending(records: HistoryRecord[]): void {
-  for (let index = 1; index < records.length; index++) {
-    if (records[index].timestamp <= records[index - 1].timestamp)
+function assertAscending(timestamps: UnixSeconds[]): void {
+  for (let index = 1; index < timestamps.length; index++) {
+    if (timestamps[index] <= timestamps[index - 1])
       throw new RangeError(
-        `timestamp=${records[index].timestamp} at index=${index} is not ascending`,
+        `timestamp=${timestamps[index]} at index=${index} is not ascending`,
       );
   }
+}
+
+function insertIntoWindow(
+  { preceding, following, ...stored }: RecordWindow,
+  index: number,
+  added: RecordColumns,
+): RecordWindow {
+  const parts = [
+    sliceColumns(stored, 0, index),
+    added,
+    sliceColumns(stored, index),
+  ];
+  return { preceding, following, ...concatColumns(parts) };
 }
 
 async function writeBatch(
   sql: SqlConnection,
   sensorId: number,
-  records: HistoryRecord[],
+  columns: RecordColumns,
 ): Promise<number> {
-  const columns = convertRecordsToColumns(records);
   assertStorableValues(columns);
   const { timestamps } = columns;
   const { from, to } = getEnclosingSpan(timestamps);
@@ -50,7 +67,7 @@ async function writeBatch(
   // Usually nothing is stored between the new records, so they need not be read back.
   const window = overlapsStored
     ? await readRecordWindow(sql, sensorId, span)
-    : { ...stored, ...spliceColumns(stored, insertIndex, columns) };
+    : insertIntoWindow(stored, insertIndex, columns);
   const countDelta = window.timestamps.length - stored.timestamps.length;
   await updateSummaries(sql, sensorId, { span, window, countDelta });
   return countDelta;
@@ -60,21 +77,32 @@ async function writeBatch(
  * Writes records, given in strictly ascending order, over any at the same times.
  * Resolves to the number of times that had no record.
  */
-export async function writeRecords(
+export async function writeRecordColumns(
+  sql: SqlConnection,
+  sensorId: number,
+  columns: RecordColumns,
+): Promise<number> {
+  const { timestamps } = columns;
+  assertAscending(timestamps);
+  let addedCount = 0;
+  for (let start = 0, end = 0; start < timestamps.length; start = end) {
+    end = bisectRight(timestamps, timestamps[start] + MAX_BATCH_SECONDS);
+    addedCount += await writeBatch(
+      sql,
+      sensorId,
+      sliceColumns(columns, start, end),
+    );
+  }
+  return addedCount;
+}
+
+/** Like `writeRecordColumns`. */
+export function writeRecords(
   sql: SqlConnection,
   sensorId: number,
   records: HistoryRecord[],
 ): Promise<number> {
-  assertAscending(records);
-  let addedCount = 0;
-  for (let start = 0, end = 0; start < records.length; start = end) {
-    end = recordBisector.right(
-      records,
-      records[start].timestamp + MAX_BATCH_SECONDS,
-    );
-    addedCount += await writeBatch(sql, sensorId, records.slice(start, end));
-  }
-  return addedCount;
+  return writeRecordColumns(sql, sensorId, convertRecordsToColumns(records));
 }
 
 /** Resolves to the number of records removed. */

@@ -10,12 +10,7 @@ import {
 import type { RecordAnchor, Segment } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import { listPositions, readDatedColumns } from "./segmentRecords";
-
-async function readTimesAndPositions(sql: SqlConnection, segment: Segment) {
-  const { timestamps, columns } = await readDatedColumns(sql, segment);
-  return { timestamps, positions: listPositions(columns.stamps, segment) };
-}
+import { readTimesAndPositions } from "./segmentRecords";
 
 /** Returns a function that finds the indexes of the `values` between two inclusive bounds. */
 function createRangeSearch(values: number[]) {

@@ -3,26 +3,19 @@ import {
   readRecordPage,
   readRecordTimes,
 } from "@/service/database/records/record.queries";
-import type { LogColumns, LogRecord, Segment } from "@/types/history/log.types";
+import type {
+  LogColumns,
+  LogPage,
+  LogRecord,
+  Segment,
+} from "@/types/history/log.types";
 import type { RecordColumns } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { Measurement } from "@/types/sensor/measurement.types";
 
-export function encodeLogColumns(records: LogRecord[]): LogColumns {
-  return {
-    stamps: records.map((record) => record.sensorTime),
-    temperatures: records.map((record) => record.temperature),
-    humidities: records.map((record) => record.humidity),
-    batteryPercents: records.map((record) => record.batteryPercent),
-    ...(records.some((record) => record.high) && {
-      highs: records.map((record) => record.high ?? null),
-    }),
-  };
-}
-
 type Numbering = Pick<Segment, "numbering" | "firstPosition">;
 
-export function listPositions(
+function listPositions(
   stamps: number[],
   { numbering, firstPosition }: Numbering,
 ): number[] {
@@ -68,12 +61,15 @@ function computeStamps(
   );
 }
 
-/** Reads the time and the stamp of each row of a dated segment. */
-export async function readDatedColumns(sql: SqlConnection, segment: Segment) {
+/** Reads the time and the position of each row of a dated segment. */
+export async function readTimesAndPositions(
+  sql: SqlConnection,
+  segment: Segment,
+) {
   const times = await readRecordTimes(sql, segment.sensorId, segment.span);
   return {
     timestamps: times.timestamps,
-    columns: { stamps: computeStamps(times, segment) },
+    positions: listPositions(computeStamps(times, segment), segment),
   };
 }
 
@@ -97,6 +93,14 @@ export async function readSegmentColumns(
     ...columns,
     stamps: rebaseStamps(columns.stamps, segment.firstStamp),
   };
+}
+
+export async function readSegmentPage(
+  sql: SqlConnection,
+  segment: Segment,
+): Promise<LogPage> {
+  const columns = await readSegmentColumns(sql, segment);
+  return { positions: listPositions(columns.stamps, segment), ...columns };
 }
 
 export async function readSegmentRecords(

@@ -35,6 +35,11 @@ export interface LogColumns extends Omit<
   stamps: number[];
 }
 
+/** The records of one segment. */
+export interface LogPage extends LogColumns {
+  positions: number[];
+}
+
 /** Consecutive records with no clock jump or reading between them. */
 export interface Run {
   first: LogPoint;

@@ -2,6 +2,7 @@ import type {
   HistoryRecord,
   MeasurementColumns,
   RecordColumns,
+  SensorRecord,
 } from "@/types/history/record.types";
 
 export function convertColumnsToRecords(
@@ -20,52 +21,51 @@ export function convertColumnsToRecords(
   });
 }
 
-export function convertRecordsToColumns(
-  records: HistoryRecord[],
-): RecordColumns {
+/** Returns the columns that dated and undated records have in common. */
+export function collectValueColumns(
+  records: Omit<SensorRecord, "timestamp">[],
+) {
   return {
-    timestamps: records.map((record) => record.timestamp),
     temperatures: records.map((record) => record.temperature),
     humidities: records.map((record) => record.humidity),
     batteryPercents: records.map((record) => record.batteryPercent),
-    clockShifts: records.map((record) => record.clockShift),
     ...(records.some((record) => record.high) && {
       highs: records.map((record) => record.high ?? null),
     }),
   };
 }
 
-export function sliceColumns(
-  columns: RecordColumns,
-  start: number,
-  end?: number,
+export function convertRecordsToColumns(
+  records: HistoryRecord[],
 ): RecordColumns {
   return {
-    timestamps: columns.timestamps.slice(start, end),
-    temperatures: columns.temperatures.slice(start, end),
-    humidities: columns.humidities.slice(start, end),
-    batteryPercents: columns.batteryPercents.slice(start, end),
-    clockShifts: columns.clockShifts.slice(start, end),
-    highs: columns.highs?.slice(start, end),
+    timestamps: records.map((record) => record.timestamp),
+    ...collectValueColumns(records),
+    clockShifts: records.map((record) => record.clockShift),
   };
 }
 
-/** Returns a copy of `columns` with `added` inserted at `index`. */
-export function spliceColumns(
-  columns: MeasurementColumns,
-  index: number,
-  added: MeasurementColumns,
-): MeasurementColumns {
-  const spliceColumn = <Value>(column: Value[], addedValues: Value[]) =>
-    column.slice(0, index).concat(addedValues, column.slice(index));
-  const listHighs = ({ timestamps, highs }: MeasurementColumns) =>
-    highs ?? timestamps.map(() => null);
-  return {
-    timestamps: spliceColumn(columns.timestamps, added.timestamps),
-    temperatures: spliceColumn(columns.temperatures, added.temperatures),
-    humidities: spliceColumn(columns.humidities, added.humidities),
-    ...((columns.highs || added.highs) && {
-      highs: spliceColumn(listHighs(columns), listHighs(added)),
-    }),
-  };
+export function sliceColumns<Columns extends object>(
+  columns: Columns,
+  start: number,
+  end?: number,
+): Columns {
+  return Object.fromEntries(
+    Object.entries(columns).map(([name, values]) => [
+      name,
+      values.slice(start, end),
+    ]),
+  ) as Columns;
+}
+
+/** Joins at least one part. A column that a part lacks is null for its records. */
+export function concatColumns<Columns extends MeasurementColumns>(
+  parts: Columns[],
+): Columns {
+  const joined = Object.assign({}, ...parts);
+  for (const name of Object.keys(joined) as (keyof Columns)[])
+    joined[name] = ([] as unknown[]).concat(
+      ...parts.map((part) => part[name] ?? part.timestamps.map(() => null)),
+    );
+  return joined;
 }

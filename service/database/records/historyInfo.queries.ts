@@ -41,6 +41,14 @@ export function readSpotHistoryInfo(sql: SqlConnection, sensorId: number) {
   return findHistoryInfo(sql, "owner_id", sensorId);
 }
 
+export async function isSpotHistory(
+  sql: SqlConnection,
+  sensorId: number,
+): Promise<boolean> {
+  const query = "SELECT 1 FROM sensor WHERE id = ? AND kind = 'spot'";
+  return (await sql.queryRows(query, [sensorId])).length > 0;
+}
+
 /** Updates the cached count and span after a write. A null `medianStepSeconds` keeps the stored one. */
 export async function updateRecordTotals(
   sql: SqlConnection,

@@ -6,25 +6,12 @@ import type { SqlValue } from "@/types/platform/database.types";
 
 const SAFE_INTEGER_BIT_COUNT = 53;
 
-/** A value is encoded as its difference from `base`, and null as 0. */
+/** A value is encoded as its difference from `base`, and null as 0. A constant field is just `base`, and has no bits. */
 interface Field {
   values: (number | null)[];
-  base: number;
+  base: number | null;
   bitCount: number;
 }
-
-/** Returns SQL that decodes a field. Its bit offset, mask and base are three consecutive parameters. */
-function selectField(index: number, isNullable = true): string {
-  const [offset, mask, base] = [4, 5, 6].map((first) => first + 3 * index);
-  const code = `(value >> ?${offset} & ?${mask})`;
-  return `?${base} + ${isNullable ? `nullif(${code}, 0)` : code}`;
-}
-
-// OFFSET keeps SQLite from flattening the subquery, which would parse `value` again for every field.
-export const INSERT_PACKED_RECORDS = `
-  INSERT INTO record (sensor_id, timestamp, temperature, humidity, battery_percent, clock_shift)
-  SELECT ?1, key * ?3 + ${selectField(0, false)}, ${selectField(1)}, ${selectField(2)}, ${selectField(3)}, ${selectField(4, false)}
-  FROM (SELECT key, value FROM json_each(?2) LIMIT -1 OFFSET 0)`;
 
 function measureField(values: Field["values"]): Field {
   let min = Infinity;
@@ -37,16 +24,25 @@ function measureField(values: Field["values"]): Field {
     if (value < min) min = value;
     if (value > max) max = value;
   }
-  return min > max
-    ? { values, base: 0, bitCount: 0 }
+  const isConstant = min > max || (min === max && !values.includes(null));
+  return isConstant
+    ? { values, base: values[0], bitCount: 0 }
     : { values, base: min - 1, bitCount: (max - min + 1).toString(2).length };
 }
 
-/** Returns the parameters of `INSERT_PACKED_RECORDS`, or null when the records vary too much to share a statement. */
+/** Returns SQL that decodes a field. Its bit offset, mask and base are three consecutive parameters. */
+function selectField({ values, bitCount }: Field, index: number): string {
+  const [offset, mask, base] = [4, 5, 6].map((first) => first + 3 * index);
+  if (bitCount === 0) return `?${base}`;
+  const code = `(value >> ?${offset} & ?${mask})`;
+  return `?${base} + ${values.includes(null) ? `nullif(${code}, 0)` : code}`;
+}
+
+/** Returns the statement that inserts the records, or null when they vary too much to share one. */
 export function packRecords(
   sensorId: number,
   columns: RecordColumns,
-): SqlValue[] | null {
+): { statement: string; parameters: SqlValue[] } | null {
   const { timestamps } = columns;
   const stepSeconds = Math.round(
     (timestamps[timestamps.length - 1] - timestamps[0]) /
@@ -62,20 +58,27 @@ export function packRecords(
   const offsets = [0, ...cumsum(fields, (field) => field.bitCount)];
   if (offsets[fields.length] > SAFE_INTEGER_BIT_COUNT) return null;
 
-  const codes = timestamps.map(() => 0);
-  fields.forEach(({ values, base }, fieldIndex) => {
+  const codes = new Array<number>(timestamps.length).fill(0);
+  fields.forEach(({ values, base, bitCount }, fieldIndex) => {
+    if (base === null || bitCount === 0) return;
     const scale = 2 ** offsets[fieldIndex];
     for (let index = 0; index < values.length; index++)
       codes[index] += ((values[index] ?? base) - base) * scale;
   });
-  return [
-    sensorId,
-    JSON.stringify(codes),
-    stepSeconds,
-    ...fields.flatMap(({ base, bitCount }, fieldIndex) => [
-      offsets[fieldIndex],
-      2 ** bitCount - 1,
-      base,
-    ]),
-  ];
+  return {
+    // OFFSET keeps SQLite from flattening the subquery, which would parse `value` again for every field.
+    statement: `INSERT INTO record (sensor_id, timestamp, temperature, humidity, battery_percent, clock_shift)
+      SELECT ?1, key * ?3 + ${fields.map(selectField).join()}
+      FROM (SELECT key, value FROM json_each(?2) LIMIT -1 OFFSET 0)`,
+    parameters: [
+      sensorId,
+      JSON.stringify(codes),
+      stepSeconds,
+      ...fields.flatMap(({ base, bitCount }, fieldIndex) => [
+        offsets[fieldIndex],
+        2 ** bitCount - 1,
+        base,
+      ]),
+    ],
+  };
 }

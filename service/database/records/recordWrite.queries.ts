@@ -3,7 +3,7 @@ import type { RecordColumns, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { sliceColumns } from "@/utils/sensor/recordColumns";
-import { INSERT_PACKED_RECORDS, packRecords } from "./packRecords";
+import { packRecords } from "./packRecords";
 
 /** Inserts records, given in time order, at times that have no row. */
 export async function insertRecordRows(
@@ -12,13 +12,13 @@ export async function insertRecordRows(
   columns: RecordColumns,
 ): Promise<void> {
   const { timestamps, highs = [] } = columns;
-  const parameters = packRecords(sensorId, columns);
-  if (!parameters) {
+  const insert = packRecords(sensorId, columns);
+  if (!insert) {
     const middle = Math.floor(timestamps.length / 2);
     await insertRecordRows(sql, sensorId, sliceColumns(columns, 0, middle));
     return insertRecordRows(sql, sensorId, sliceColumns(columns, middle));
   }
-  await sql.runStatement(INSERT_PACKED_RECORDS, parameters);
+  await sql.runStatement(insert.statement, insert.parameters);
   await insertRows(sql, {
     table: "record_high",
     sensorId,

@@ -1,7 +1,8 @@
 import { bisectLeft } from "d3-array";
-import { readSegmentRecords } from "@/service/log/segmentRecords";
+import { readSegmentPage } from "@/service/log/segmentRecords";
 import type { Segment } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import { sliceColumns } from "@/utils/sensor/recordColumns";
 import { getPlannedRuns } from "./planDating";
 import { storeRuns, type RunRecords } from "./storeRuns";
 import { removeSegment } from "./writeSegments";
@@ -10,17 +11,17 @@ async function readRunRecords(
   sql: SqlConnection,
   segment: Segment,
 ): Promise<RunRecords[]> {
-  const records = await readSegmentRecords(sql, segment);
-  const positions = records.map((record) => record.position);
+  const page = await readSegmentPage(sql, segment);
+  const { positions } = page;
   const runs: RunRecords[] = [];
   let start = 0;
   for (const run of getPlannedRuns(segment)) {
     const end = bisectLeft(positions, run.last.position + 1);
     if (end > start)
-      runs.push({ origin: segment, run, records: records.slice(start, end) });
+      runs.push({ origin: segment, run, page: sliceColumns(page, start, end) });
     start = end;
   }
-  if (start < records.length)
+  if (start < positions.length)
     throw new Error(
       `No planned run covers position=${positions[start]} of segmentId=${segment.id}`,
     );

@@ -50,7 +50,7 @@ export async function storeAtProvisionalTimes(
   await storeRuns(
     sql,
     origin.sensorId,
-    pages.map((page) => ({ origin, run, records: page })),
+    pages.map((page) => ({ origin, run, page })),
   );
   return true;
 }

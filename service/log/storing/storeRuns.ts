@@ -1,11 +1,17 @@
 import { bisectLeft, pairs, sort } from "d3-array";
 import { hasUnnumberedRecords } from "@/service/database/logs/unnumberedSpan.queries";
 import { deleteExcludedCopies } from "@/service/database/records/excludedRecord.queries";
-import { writeRecords } from "@/service/history/writeRecords";
+import { writeRecordColumns } from "@/service/history/writeRecords";
 import { compareWithUnnumbered } from "@/service/log/unnumbered/compareWithUnnumbered";
-import type { DatedRun, LogRecord, Segment } from "@/types/history/log.types";
-import type { HistoryRecord } from "@/types/history/record.types";
+import type { DatedRun, LogPage, Segment } from "@/types/history/log.types";
+import type { RecordColumns } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import {
+  concatColumns,
+  convertColumnsToRecords,
+  sliceColumns,
+} from "@/utils/sensor/recordColumns";
 import { computeDatingKey, createStampConverter } from "./planDating";
 import { createSegment, type SegmentOrigin } from "./writeSegments";
 
@@ -13,66 +19,75 @@ import { createSegment, type SegmentOrigin } from "./writeSegments";
 export interface RunRecords {
   origin: SegmentOrigin;
   run: DatedRun;
-  records: LogRecord[];
+  page: LogPage;
 }
 
 const CONFLICT = { cause: "conflict", seconds: null } as const;
 
-type UnnumberedMatches = Awaited<ReturnType<typeof compareWithUnnumbered>>;
+interface UnnumberedMatches {
+  /** The indexes of the rows that are already stored. */
+  copyIndexes: Set<number>;
+  occupiedTimes: UnixSeconds[];
+}
 
-const NO_MATCHES: UnnumberedMatches = { copies: new Set(), occupiedTimes: [] };
+const NO_MATCHES: UnnumberedMatches = {
+  copyIndexes: new Set(),
+  occupiedTimes: [],
+};
 
 /** A record that is set aside gets the earliest time that it can have. */
-function buildRows({ origin, run, records }: RunRecords) {
-  const getTime = run.isSetAside
-    ? () => run.span.from
-    : createStampConverter(run);
+function buildRows({ origin, run, page }: RunRecords): RecordColumns {
+  const { positions: _positions, stamps, ...values } = page;
+  const timestamps = stamps.map(
+    run.isSetAside ? () => run.span.from : createStampConverter(run),
+  );
   // The stamps of a log without a clock have no meaningful origin. Small shifts take less space.
-  const { sensorTime } = records[0];
   const stampOrigin =
-    origin.numbering === "seconds" ? getTime(sensorTime) - sensorTime : 0;
-  return records.map((record): HistoryRecord => {
-    const timestamp = getTime(record.sensorTime);
-    const row = {
-      timestamp,
-      temperature: record.temperature,
-      humidity: record.humidity,
-      batteryPercent: record.batteryPercent,
-      clockShift: timestamp - record.sensorTime - stampOrigin,
-    };
-    return record.high ? { ...row, high: record.high } : row;
-  });
+    origin.numbering === "seconds" ? timestamps[0] - stamps[0] : 0;
+  const clockShifts = stamps.map(
+    (stamp, index) => timestamps[index] - stamp - stampOrigin,
+  );
+  return { timestamps, ...values, clockShifts };
 }
 
 /** Also deletes the copies of `rows` that version 1 set aside. */
 async function matchUnnumberedRecords(
   sql: SqlConnection,
   { origin, run }: RunRecords,
-  rows: HistoryRecord[],
+  rows: RecordColumns,
 ): Promise<UnnumberedMatches> {
-  await deleteExcludedCopies(sql, origin.sensorId, rows);
-  return compareWithUnnumbered(sql, origin.sensorId, rows, {
-    hasClock: origin.numbering !== "seconds",
-    isVerified: run.doubt === null,
-  });
+  const records = convertColumnsToRecords(rows);
+  await deleteExcludedCopies(sql, origin.sensorId, records);
+  const { copies, occupiedTimes } = await compareWithUnnumbered(
+    sql,
+    origin.sensorId,
+    records,
+    {
+      hasClock: origin.numbering !== "seconds",
+      isVerified: run.doubt === null,
+    },
+  );
+  const copyIndexes = records.flatMap((record, index) =>
+    copies.has(record) ? index : [],
+  );
+  return { copyIndexes: new Set(copyIndexes), occupiedTimes };
 }
 
 /** Cuts rows into pieces of one state, so that no dated piece encloses an unnumbered record. */
 function classifyRows(
   run: DatedRun,
-  rows: HistoryRecord[],
-  { copies, occupiedTimes }: UnnumberedMatches,
+  { timestamps }: RecordColumns,
+  { copyIndexes, occupiedTimes }: UnnumberedMatches,
 ) {
   const pieces: { start: number; state: Segment["state"] }[] = [];
   let previousSlot = 0;
-  rows.forEach((row, index) => {
-    const slot =
-      occupiedTimes.length && bisectLeft(occupiedTimes, row.timestamp);
+  timestamps.forEach((timestamp, index) => {
+    const slot = occupiedTimes.length && bisectLeft(occupiedTimes, timestamp);
     const isTimeTaken =
-      occupiedTimes[slot] === row.timestamp ||
-      (index > 0 && rows[index - 1].timestamp === row.timestamp);
+      occupiedTimes[slot] === timestamp ||
+      (index > 0 && timestamps[index - 1] === timestamp);
     const ownState = run.isSetAside || isTimeTaken ? "setAside" : "dated";
-    const state = copies.has(row) ? "duplicate" : ownState;
+    const state = copyIndexes.has(index) ? "duplicate" : ownState;
     const isSamePiece =
       index > 0 &&
       pieces[pieces.length - 1].state === state &&
@@ -81,7 +96,7 @@ function classifyRows(
     previousSlot = slot;
   });
   return pairs(
-    [...pieces, { ...pieces[0], start: rows.length }],
+    [...pieces, { ...pieces[0], start: timestamps.length }],
     (piece, next) => ({
       ...piece,
       end: next.start,
@@ -92,30 +107,30 @@ function classifyRows(
 /** Stores the segments of a run, and resolves to the rows of each dated one. */
 async function createRunSegments(
   sql: SqlConnection,
-  { origin, run, records }: RunRecords,
-  rows: HistoryRecord[],
+  { origin, run, page }: RunRecords,
+  rows: RecordColumns,
   matches: UnnumberedMatches,
-): Promise<HistoryRecord[][]> {
+): Promise<RecordColumns[]> {
   const pieces = classifyRows(run, rows, matches);
   for (const { start, end, state } of pieces) {
     const isConflict = state === "setAside" && !run.isSetAside;
-    await createSegment(sql, origin, records.slice(start, end), {
+    await createSegment(sql, origin, sliceColumns(page, start, end), {
       state,
       span: run.isSetAside
         ? run.span
-        : { from: rows[start].timestamp, to: rows[end - 1].timestamp },
+        : { from: rows.timestamps[start], to: rows.timestamps[end - 1] },
       doubt: isConflict ? CONFLICT : run.doubt,
       datingKey: computeDatingKey(
         run,
-        records[start].sensorTime,
-        records[end - 1].sensorTime,
+        page.stamps[start],
+        page.stamps[end - 1],
       ),
       plannedRuns: null,
     });
   }
   return pieces
     .filter(({ state }) => state === "dated")
-    .map(({ start, end }) => rows.slice(start, end));
+    .map(({ start, end }) => sliceColumns(rows, start, end));
 }
 
 /** Stores records as their runs date them. All rows go in one write, which updates the summaries once. */
@@ -124,7 +139,7 @@ export async function storeRuns(
   sensorId: number,
   runs: RunRecords[],
 ): Promise<void> {
-  const rowsBySegment: HistoryRecord[][] = [];
+  const rowsBySegment: RecordColumns[] = [];
   const hasUnnumbered = await hasUnnumberedRecords(sql, sensorId);
   for (const run of runs) {
     const rows = buildRows(run);
@@ -133,6 +148,7 @@ export async function storeRuns(
       : NO_MATCHES;
     rowsBySegment.push(...(await createRunSegments(sql, run, rows, matches)));
   }
-  const [first = [], ...rest] = sort(rowsBySegment, ([row]) => row.timestamp);
-  await writeRecords(sql, sensorId, first.concat(...rest));
+  if (rowsBySegment.length === 0) return;
+  const sorted = sort(rowsBySegment, ({ timestamps }) => timestamps[0]);
+  await writeRecordColumns(sql, sensorId, concatColumns(sorted));
 }

@@ -7,12 +7,10 @@ import {
 } from "@/service/database/logs/segment.queries";
 import { buildOutline } from "@/service/dating/outline";
 import { removeRecords } from "@/service/history/writeRecords";
-import {
-  encodeLogColumns,
-  readSegmentRecords,
-} from "@/service/log/segmentRecords";
-import type { LogRecord, Segment } from "@/types/history/log.types";
+import { readSegmentPage } from "@/service/log/segmentRecords";
+import type { LogPage, LogRecord, Segment } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import { collectValueColumns } from "@/utils/sensor/recordColumns";
 
 /** What a segment passes on to those that replace it. */
 export type SegmentOrigin = Pick<
@@ -35,17 +33,17 @@ const PENDING: SegmentDating = {
 
 export function buildSegment(
   origin: SegmentOrigin,
-  records: LogRecord[],
+  { positions, stamps }: LogPage,
   dating = PENDING,
 ) {
   return {
     ...origin,
     ...dating,
-    firstPosition: records[0].position,
-    lastPosition: records[records.length - 1].position,
-    firstStamp: records[0].sensorTime,
-    recordCount: records.length,
-    outline: buildOutline(records.map((record) => record.sensorTime)),
+    firstPosition: positions[0],
+    lastPosition: positions[positions.length - 1],
+    firstStamp: stamps[0],
+    recordCount: stamps.length,
+    outline: buildOutline(stamps),
   };
 }
 
@@ -53,12 +51,12 @@ export function buildSegment(
 export function createSegment(
   sql: SqlConnection,
   origin: SegmentOrigin,
-  records: LogRecord[],
+  page: LogPage,
   dating: SegmentDating,
 ): Promise<void> {
-  const segment = buildSegment(origin, records, dating);
-  const payload = dating.state === "dated" ? null : encodeLogColumns(records);
-  return insertSegment(sql, segment, payload);
+  const { positions: _positions, ...columns } = page;
+  const payload = dating.state === "dated" ? null : columns;
+  return insertSegment(sql, buildSegment(origin, page, dating), payload);
 }
 
 /** Sorts records by position. Of two at one position the first stays, and takes any value that it lacks from the second. */
@@ -84,13 +82,21 @@ export function uniteRecords(records: LogRecord[]): LogRecord[] {
   return united;
 }
 
+function convertRecordsToPage(records: LogRecord[]): LogPage {
+  return {
+    positions: records.map((record) => record.position),
+    stamps: records.map((record) => record.sensorTime),
+    ...collectValueColumns(records),
+  };
+}
+
 /** Splits united records into those of each segment. One starts after each hole, and at each of `cutPositions`. */
 export function splitRecords(
   origin: SegmentOrigin,
   records: LogRecord[],
   cutPositions: number[] = [],
-): LogRecord[][] {
-  const pages: LogRecord[][] = [];
+): LogPage[] {
+  const pages: LogPage[] = [];
   const cuts = sort(cutPositions);
   const maxDistance = origin.numbering === "seconds" ? Infinity : 1;
   for (let start = 0, end = 1; start < records.length; start = end++) {
@@ -103,7 +109,7 @@ export function splitRecords(
       records[end].position - records[end - 1].position <= maxDistance
     )
       end++;
-    pages.push(records.slice(start, end));
+    pages.push(convertRecordsToPage(records.slice(start, end)));
   }
   return pages;
 }
@@ -133,8 +139,8 @@ export async function withdrawSegment(
   sql: SqlConnection,
   segment: Segment,
 ): Promise<void> {
-  const records = await readSegmentRecords(sql, segment);
+  const page = await readSegmentPage(sql, segment);
   await removeSegment(sql, segment);
   const { plannedRuns } = segment;
-  await createSegment(sql, segment, records, { ...PENDING, plannedRuns });
+  await createSegment(sql, segment, page, { ...PENDING, plannedRuns });
 }
