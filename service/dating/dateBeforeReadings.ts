@@ -68,13 +68,15 @@ function estimateBeforeJump(
   later: ShiftEstimate,
   jump: ClockJump,
   sensorTime: number,
+  hasSkippedTime: boolean,
 ): ShiftEstimate {
   // Nothing suggests that a clock has been changed if it is right now, or was never set.
   // Nor does a step that may be a new interval, if the clock has only drifted.
   const maxShift = jump.kind === "oddStep" ? MAX_DRIFT_SHIFT_SECONDS : 0;
   const seemsUntouched =
     Math.abs(later.shift) <= maxShift || !isClockSet(sensorTime);
-  if (jump.kind === "missing" && !seemsUntouched)
+  // Missing records can hide the restart or setting back that explains a forward step.
+  if (jump.kind === "missing" && (hasSkippedTime || !seemsUntouched))
     return {
       ...later,
       doubt: later.doubt ?? { cause: "unfinishedDownload", seconds: null },
@@ -118,13 +120,21 @@ export function dateBeforeReadings(
   const firstSetIndex = timeline.findIndex(({ first }) =>
     isClockSet(first.sensorTime),
   );
+  const firstSkipIndex = timeline.findIndex(({ jump }) => jump && jump.max < 0);
   const runs: RunEstimate[] = [];
   let estimate = estimateNewestRun(timeline, reading, powerLoss);
   let precedesJump = false;
   for (let index = reading.index - 1; index >= 0; index--) {
     const { first, last } = timeline[index];
     const { jump } = timeline[index + 1];
-    if (jump) estimate = estimateBeforeJump(estimate, jump, last.sensorTime);
+    const hasSkippedTime = firstSkipIndex >= 0 && firstSkipIndex <= index + 1;
+    if (jump)
+      estimate = estimateBeforeJump(
+        estimate,
+        jump,
+        last.sensorTime,
+        hasSkippedTime,
+      );
     precedesJump ||= isCertainJump(jump);
     // A count from zero that has ended, with no set clock before it, could be of any age.
     const hasDate =

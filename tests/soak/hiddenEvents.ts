@@ -1,5 +1,5 @@
 // Events that leave the bytes of another trial, so that no app could pass both. docs/figures.md lists them.
-import { range } from "d3-array";
+import { range, sort } from "d3-array";
 import { TOLERANCE_S } from "./expectedRecords";
 
 /** A record can be logged this long after the clock was read, and still be counted. */
@@ -66,7 +66,10 @@ function hidesRestart(truth, visits, newest) {
 
 /** True when outages have undone a forward setting that was overwritten or erased unread. */
 function hidesOutage(truth, visits, oldest) {
-  const lastVisit = visits.findLast(({ isDone }) => isDone);
+  // A restore appends the other phone's visits, which may be older.
+  const lastVisit = sort(visits, ({ clockRun }) => clockRun).findLast(
+    ({ isDone }) => isDone,
+  );
   const errorS = truth.getClockErrorS();
   return (
     truth.sensor.powerLoss === "clockStops" &&

@@ -57,6 +57,15 @@ describe("each record is at its true time or marked", () => {
       VISIT,
     ]));
 
+  test("when an abandoned download leaves out the setting that undid a forward one", () =>
+    expectTrialToPass("xiaomi", "varied", HOUR_SECONDS, [
+      waitIntervals(2.43),
+      setClock(1500),
+      waitIntervals(17.21),
+      setClock(0),
+      abandonVisit(16),
+    ]));
+
   test("when a log that a flat battery may erase survives two", () =>
     expectTrialToPass("xiaomi", "varied", HOUR_SECONDS, [
       waitIntervals(5.4),
