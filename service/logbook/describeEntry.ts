@@ -10,6 +10,7 @@ import {
   selectEffectiveEntries,
 } from "./limitTimeline";
 import { getPlaceState } from "./logbookState";
+import { getNotInUseSpan } from "./notInUseSpans";
 
 type ItemDetails = Pick<
   LogbookItem,
@@ -69,16 +70,8 @@ function describeDetails(
       };
     }
     case "notInUse": {
-      const end = filterEntries(state.activeEntries, "backInUse").find(
-        (other) => compareEntries(other, entry) > 0,
-      );
-      return {
-        span: {
-          from: entry.from,
-          to:
-            entry.to ?? Math.max(entry.from, end ? end.from - 1 : ALL_TIME.to),
-        },
-      };
+      const { from, to } = getNotInUseSpan(entry, state.activeEntries);
+      return { span: { from, to: Math.max(from, to) } };
     }
     case "review":
       return {

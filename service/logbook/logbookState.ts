@@ -1,6 +1,4 @@
 import { group, rollup, union } from "d3-array";
-import { ALL_TIME } from "@/constants/time";
-import type { TimeSpan } from "@/types/history/record.types";
 import type { LogbookEntry } from "@/types/place/logbook.types";
 import type { PlaceId, Placement } from "@/types/place/place.types";
 import type { LogbookState, PlaceState } from "@/types/place/placeState.types";
@@ -8,22 +6,9 @@ import { parseOwnPlaceId } from "@/utils/place/placeId";
 import { sortSpans, unionSpans } from "@/utils/time/spanSet";
 import { compareEntries, filterEntries, findWithdrawnIds } from "./entryOrder";
 import { buildLimitPeriods } from "./limitTimeline";
+import { getNotInUseSpan } from "./notInUseSpans";
 import { findDefaultSite } from "./placeLabels";
 import { getSensorPlacements, replayMoves } from "./placements";
-
-function buildNotInUseSpans(entries: LogbookEntry[]): TimeSpan[] {
-  let spans: TimeSpan[] = [];
-  for (const entry of entries) {
-    if (entry.type === "notInUse")
-      spans.push({ from: entry.from, to: entry.to ?? ALL_TIME.to });
-    if (entry.type === "backInUse")
-      spans = spans.map(({ from, to }) => ({
-        from,
-        to: to === ALL_TIME.to ? entry.from - 1 : to,
-      }));
-  }
-  return unionSpans(spans);
-}
 
 function buildPlaceState(
   id: PlaceId,
@@ -39,7 +24,11 @@ function buildPlaceState(
     withdrawnIds: [...withdrawnIds],
     placements: sortSpans(placements),
     limitPeriods: buildLimitPeriods(filterEntries(activeEntries, "limit")),
-    notInUseSpans: buildNotInUseSpans(activeEntries),
+    notInUseSpans: unionSpans(
+      filterEntries(activeEntries, "notInUse").map((entry) =>
+        getNotInUseSpan(entry, activeEntries),
+      ),
+    ),
   };
 }
 

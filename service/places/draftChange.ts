@@ -4,6 +4,7 @@ import {
   readEntriesById,
 } from "@/service/database/places/logbook.queries";
 import { draftDefaultSite } from "@/service/logbook/draftDefaultSite";
+import { filterEntries } from "@/service/logbook/entryOrder";
 import {
   buildLogbookState,
   getPlaceState,
@@ -11,6 +12,7 @@ import {
 import {
   createEntries,
   readLogbookState,
+  readPlaceState,
 } from "@/service/logbook/logbookStore";
 import { findStatedName } from "@/service/logbook/placeLabels";
 import type { PlaceChange } from "@/types/place/change.types";
@@ -56,6 +58,26 @@ export async function draftDestination(
   return { placeId, drafts };
 }
 
+/** Two phones can each withdraw an entry. Reinstating it cancels all of those withdrawals. */
+async function draftWithdrawals(
+  sql: SqlConnection,
+  change: EntryDraft<"withdrawal">,
+): Promise<EntryDraft[]> {
+  const { placeId, entryId } = change;
+  const target = (await readEntriesById(sql, placeId, [entryId])).at(0);
+  if (!target)
+    throw new AppError(
+      "invalidEntry",
+      `placeId=${placeId} has no entryId=${entryId}`,
+    );
+  if (target.type !== "withdrawal") return [change];
+  const { activeEntries } = await readPlaceState(sql, placeId);
+  const others = filterEntries(activeEntries, "withdrawal").filter(
+    (other) => other.entryId === target.entryId && other.id !== target.id,
+  );
+  return [change, ...others.map(({ id }) => ({ ...change, entryId: id }))];
+}
+
 async function draftChange(
   sql: SqlConnection,
   change: PlaceChange,
@@ -89,15 +111,7 @@ async function draftChange(
         );
       return [change];
     case "withdrawal":
-      if (
-        (await readEntriesById(sql, change.placeId, [change.entryId]))
-          .length === 0
-      )
-        throw new AppError(
-          "invalidEntry",
-          `placeId=${change.placeId} has no entryId=${change.entryId}`,
-        );
-      return [change];
+      return draftWithdrawals(sql, change);
     default:
       return [change];
   }

@@ -33,11 +33,16 @@ export async function mergeProfile(
   const knownValues = Object.entries(preferred).filter(
     ([, value]) => value !== null,
   );
+  // A phone that has spot readings and keeps no more has made its choice.
+  const hasDeclinedReadings =
+    source.isFromBackup && target.spotHistory !== null;
   await updateSensorProfile(sql, targetId, {
     ...other,
     ...Object.fromEntries(knownValues),
     isRoundMember: mergeMembership(preferred, other),
-    keepsSpotReadings: target.keepsSpotReadings || source.keepsSpotReadings,
+    keepsSpotReadings:
+      target.keepsSpotReadings ||
+      (source.keepsSpotReadings && !hasDeclinedReadings),
     lastDownloadAt: max([target, source], ({ lastDownloadAt }) =>
       isFutureTime(lastDownloadAt ?? 0) ? null : lastDownloadAt,
     ),
