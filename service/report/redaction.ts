@@ -1,10 +1,11 @@
 // A report goes to one customer, and must not carry the names of another's site or places.
 import { formatModel } from "@/service/families/familyRegistry";
+import { getSensorPlacements } from "@/service/logbook/placements";
 import type { ReportContext } from "@/types/export/report.types";
 import type { LogbookItem } from "@/types/place/logbookItem.types";
 import type { Place } from "@/types/place/place.types";
+import type { LogbookState } from "@/types/place/placeState.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
-import { getOwnPlaceId } from "@/utils/place/placeId";
 
 function isInOtherSite(
   place: Pick<Place, "site" | "isStandby">,
@@ -13,17 +14,19 @@ function isInOtherSite(
   return !place.isStandby && place.site !== site;
 }
 
-/** Sensors are named after their places, so one that started or now is in another site is called by its model. */
+/** Sensors are named after their places, so one that has ever been in another site is called by its model. */
 export function redactSensorNames(
   sensors: StoredSensor[],
   places: Place[],
   site: string,
+  logbook: LogbookState,
 ): StoredSensor[] {
-  const otherPlaces = places.filter((place) => isInOtherSite(place, site));
+  const otherPlaceIds = new Set(
+    places.filter((place) => isInOtherSite(place, site)).map(({ id }) => id),
+  );
   return sensors.map((sensor) =>
-    otherPlaces.some(
-      ({ id, sensorId }) =>
-        id === getOwnPlaceId(sensor.id) || sensorId === sensor.id,
+    getSensorPlacements(logbook, sensor.id).some(({ placeId }) =>
+      otherPlaceIds.has(placeId),
     )
       ? { ...sensor, name: formatModel(sensor.familyId, sensor.modelName) }
       : sensor,

@@ -3,6 +3,7 @@ import { PAGE_MARGIN, PAGE_SIZES } from "@/constants/export";
 import { DAY_SECONDS } from "@/constants/time";
 import { createSlicedRead } from "@/service/database/slicedRead";
 import { buildFileName } from "@/service/export/fileName";
+import { readLogbookState } from "@/service/logbook/logbookStore";
 import type { StorageContext } from "@/service/storageContext";
 import type { TaskControl } from "@/types/common/task.types";
 import type { PlaceReport, ReportRequest } from "@/types/export/report.types";
@@ -101,6 +102,7 @@ export function createReportService(
           registry.sensors.getValue(),
           places,
           reports[0].place.site,
+          await database.runRead(readLogbookState),
         ),
       };
       const html = await renderReport(reports, context, {
