@@ -29,7 +29,7 @@ export async function saveLimits(
   { connections, nearby }: RadioContext,
   sensorId: number,
   changes: Partial<AlarmConfig>,
-  options?: SignedLimitOptions,
+  options: SignedLimitOptions = {},
 ): Promise<void> {
   const sensor = registry.getSensor(sensorId);
   const { rule, isOnSensor } = getLimitStorage(

@@ -141,11 +141,14 @@ export class ConnectionService {
     );
   }
 
-  /** Writes one setting and reads it back. Rejects with `readBackMismatch` when the sensor holds other values. */
+  /**
+   * Writes one setting and reads it back. Rejects with `readBackMismatch` when the sensor holds other values.
+   * With `limitOptions`, confirmed alarms also become the limits of its place.
+   */
   writeSettings(
     deviceId: string,
     settings: DeviceSettings,
-    limitOptions: SignedLimitOptions = {},
+    limitOptions?: SignedLimitOptions,
   ): Promise<void> {
     const [kind] = Object.keys(settings) as SettingName[];
     return this.runWrite({ deviceId, kind }, async (active) => {
@@ -153,9 +156,12 @@ export class ConnectionService {
         await active.connection.writeSettings(settings);
       if (isConfirmed && settings.alarms)
         this.dependencies.nearby.clearAlarmFlag(deviceId);
-      if (isConfirmed && settings.alarms)
-        await storeConfig(this.dependencies, active, config, limitOptions);
-      else await storeConfig(this.dependencies, active, config);
+      await storeConfig(
+        this.dependencies,
+        active,
+        config,
+        isConfirmed ? limitOptions : undefined,
+      );
       if (this.sensorId === active.sensorId) this.updateState({ config });
       if (settings.name)
         await readClockAfterRename(this.dependencies.registry, active);

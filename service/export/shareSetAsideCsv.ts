@@ -9,13 +9,13 @@ import { encodeUtf8 } from "@/utils/binary/bytes";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 import { createCsvEncoder } from "./csvEncoder";
 import { buildFileName } from "./fileName";
-import { shareGeneratedFile } from "./shareGeneratedFile";
+import { generateFile } from "./shareGeneratedFile";
 import { createTimestampFormatter } from "./timestampFormat";
 
 const EXTRA_COLUMNS = ["reason", "earliest_iso", "latest_iso"];
 
 /** Shares the records that are set aside in the standard format, with the sensor's own stamps, their cause and their span. */
-export function shareSetAsideCsv(
+export async function shareSetAsideCsv(
   { database, registry, preferences }: StorageContext,
   files: FileService,
   sensorId: number,
@@ -54,22 +54,26 @@ export function shareSetAsideCsv(
 
   const now = getCurrentTime();
   const span = sensor.history.span ?? { from: now, to: now };
-  return shareGeneratedFile(files, {
-    fileName: buildFileName([sensor], span, "set-aside.csv"),
-    mimeType: CSV_MIME_TYPE,
-    signal,
-    async generateContent(writeBytes) {
-      writeBytes(
-        encodeUtf8([header, ...EXTRA_COLUMNS].join(delimiter) + newline),
-      );
-      for (let offset = 0; ; offset += RECORD_PAGE_SIZE) {
-        const records = await database.runRead((sql) =>
-          readSetAsidePage(sql, sensorId, offset, RECORD_PAGE_SIZE),
+  // Dating between two pages would drop or repeat rows.
+  const shareFile = await database.runWithoutWrites(() =>
+    generateFile(files, {
+      fileName: buildFileName([sensor], span, "set-aside.csv"),
+      mimeType: CSV_MIME_TYPE,
+      signal,
+      async generateContent(writeBytes) {
+        writeBytes(
+          encodeUtf8([header, ...EXTRA_COLUMNS].join(delimiter) + newline),
         );
-        if (records.length === 0) return;
-        writeBytes(encodeUtf8(records.flatMap(encodeRecord).join("")));
-        onProgress((offset + records.length) / sensor.history.excludedCount);
-      }
-    },
-  });
+        for (let offset = 0; ; offset += RECORD_PAGE_SIZE) {
+          const records = await database.runRead((sql) =>
+            readSetAsidePage(sql, sensorId, offset, RECORD_PAGE_SIZE),
+          );
+          if (records.length === 0) return;
+          writeBytes(encodeUtf8(records.flatMap(encodeRecord).join("")));
+          onProgress((offset + records.length) / sensor.history.excludedCount);
+        }
+      },
+    }),
+  );
+  await shareFile();
 }

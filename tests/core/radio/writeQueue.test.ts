@@ -2,6 +2,7 @@ import {
   launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/core/coreFixtures";
+import { accessPlace } from "@/tests/support/core/placeFixtures";
 import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { buildLog } from "@/tests/support/logs";
 import {
@@ -103,4 +104,22 @@ test("a write for another sensor than the connected one is refused", async () =>
       app.core.connections.writeSettings("other", { name: "Cellar" }),
     ),
   ).rejects.toMatchObject({ code: "notConnected" });
+});
+
+test("keeping a place's limits does not undo a change that was saved while the write waited", async () => {
+  const app = await launchWithSensor(
+    { alarms: { tempHighC: 12 }, log: buildLog(500, START_TIME) },
+    { bytesPerSecond: 1000 },
+  );
+  await app.connectSensor();
+  const place = accessPlace(app, app.getPlace().id);
+  await place.setLimits({ temperatureHigh: 1000 });
+  void app.core.downloads.downloadHistory();
+  await advanceTime(500);
+
+  const write = app.facade.places.resolveLimitConflict(place.id, "place");
+  await place.setLimits({ temperatureHigh: 800 });
+  await runUntilSettled(write);
+
+  expect(place.getOverview().limits.temperatureHigh).toBe(800);
 });
