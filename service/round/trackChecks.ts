@@ -1,3 +1,4 @@
+import { readEntriesById } from "@/service/database/places/logbook.queries";
 import { readPlaceState } from "@/service/logbook/logbookStore";
 import type { StorageContext } from "@/service/storageContext";
 import { readPendingCheck } from "@/service/verdict/checkFigures";
@@ -8,7 +9,7 @@ import type { RoundStore } from "./RoundStore";
 
 export type CheckTracker = ReturnType<typeof trackChecks>;
 
-/** Keeps each visit's figures in step with its place until it is signed. A withdrawn check is unsigned again. */
+/** Keeps each visit's figures in step with its place until it is signed. A withdrawn or lost check is unsigned again. */
 export function trackChecks(
   { database, placeRegistry, placeReader }: StorageContext,
   store: RoundStore,
@@ -22,10 +23,12 @@ export function trackChecks(
     { signature }: Visit,
   ): Promise<boolean> {
     if (!signature) return false;
-    const { withdrawnIds } = await database.runRead((sql) =>
-      readPlaceState(sql, placeId),
-    );
-    return !withdrawnIds.includes(signature.entryId);
+    const { entryId } = signature;
+    return database.runRead(async (sql) => {
+      const { withdrawnIds } = await readPlaceState(sql, placeId);
+      const entries = await readEntriesById(sql, placeId, [entryId]);
+      return entries.length > 0 && !withdrawnIds.includes(entryId);
+    });
   }
 
   async function refreshCheck(placeId: PlaceId): Promise<void> {

@@ -10,11 +10,16 @@ import {
   daysAgo,
 } from "@/tests/support/core/placeFixtures";
 import {
+  buildFridge,
+  runRound,
+  signRound,
+} from "@/tests/support/core/roundFixtures";
+import {
   openEmptyHistory,
   registerDatabaseFile,
 } from "@/tests/support/core/storageFixtures";
 import { launchApp } from "@/tests/support/core/testApp";
-import { skipTime, START_TIME } from "@/tests/support/virtualTime";
+import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
 const file = registerDatabaseFile();
@@ -139,4 +144,17 @@ test("a transaction of the repair sets aside at most a page of records", async (
   await repairSalvagedData(database, ["segment"], jest.fn());
 
   expect([...setAsideCounts]).toEqual([0, 5000, 20 * 288]);
+});
+
+test("a round whose checks were lost is no longer signed", async () => {
+  const damaged = await runRound([buildFridge()]);
+  await signRound(damaged);
+  await damaged.sql.runStatement(
+    "DELETE FROM logbook_entry WHERE type = 'check'",
+  );
+
+  const app = await damaged.restartApp();
+  await advanceTime(1000);
+
+  expect(app.facade.round.getRound().status).toBe("finished");
 });
