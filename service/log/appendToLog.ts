@@ -42,11 +42,13 @@ interface NewLog {
   readings: Omit<ClockReading, "phoneTime">[];
 }
 
-interface LogAddition extends Checkpoint {
+interface LogAddition extends Partial<Checkpoint> {
+  /** A stored reading, which names the log and relates the addition's positions to its own. */
   reference: ReadingReference;
-  records: LogRecord[];
+  readings?: NewLog["readings"];
+  records?: LogRecord[];
   /** True for the records of a download. */
-  isNew: boolean;
+  isNew?: boolean;
 }
 
 /** The sensor's queue joins the log to any other that it overlaps. */
@@ -99,13 +101,19 @@ async function reopenLastSegment(
   return records;
 }
 
-/** Stores records together with the checkpoint that covers them. The sensor's queue dates them. */
+/** Stores readings, or records together with the checkpoint that covers them. The sensor's queue dates them. */
 export async function appendToLog(
   sql: SqlConnection,
   sensorId: number,
-  addition: LogAddition,
+  {
+    reference,
+    readings = [],
+    records = [],
+    startPosition = null,
+    receivedRanges = [],
+    isNew = false,
+  }: LogAddition,
 ): Promise<void> {
-  const { reference, isNew } = addition;
   const reading = await locateReading(sql, sensorId, reference.readingId);
   if (!reading)
     throw new AppError(
@@ -113,22 +121,33 @@ export async function appendToLog(
       `No log has readingId=${reference.readingId}`,
     );
   const log = await readLogRow(sql, reading.logId);
-  const offset = reading.position - reference.position;
-  const checkpoint = mergeCheckpoints(log, addition, offset);
-  await updateLog(sql, { ...log, ...checkpoint, hasChanged: true });
-  await scheduleReconciliation(sql, sensorId);
-  if (addition.records.length === 0) return;
-
   const { numbering } = log.traits;
-  const origin = { sensorId, logId: log.id, numbering, isNew };
-  const added =
+  const offset = reading.position - reference.position;
+  const movePoints = <Point extends LogPoint>(points: Point[]) =>
     offset === 0
-      ? addition.records
-      : addition.records.map((record) => movePoint(record, offset, numbering));
+      ? points
+      : points.map((point) => movePoint(point, offset, numbering));
+
+  const checkpoint = mergeCheckpoints(
+    log,
+    { startPosition, receivedRanges },
+    offset,
+  );
+  await updateLog(sql, { ...log, ...checkpoint, hasChanged: true });
+  await insertReadings(sql, log.id, movePoints(readings));
+  await scheduleReconciliation(sql, sensorId);
+  if (records.length === 0) return;
+
+  const origin = { sensorId, logId: log.id, numbering, isNew };
   const reopened = await reopenLastSegment(sql, origin);
-  const records = uniteRecords(reopened.concat(added));
+  const united = uniteRecords(reopened.concat(movePoints(records)));
   const isStored =
-    records.length >= MIN_SEGMENT_SIZE &&
-    (await storeAtProvisionalTimes(sql, { log, reading, origin, records }));
-  if (!isStored) await storePendingRecords(sql, origin, records);
+    united.length >= MIN_SEGMENT_SIZE &&
+    (await storeAtProvisionalTimes(sql, {
+      log,
+      reading,
+      origin,
+      records: united,
+    }));
+  if (!isStored) await storePendingRecords(sql, origin, united);
 }

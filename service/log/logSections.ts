@@ -4,6 +4,7 @@ import { readNextReading } from "@/service/database/logs/clockReading.queries";
 import { readLogReadings } from "@/service/database/logs/log.queries";
 import { findSegmentAfter } from "@/service/database/logs/segment.queries";
 import type { SensorSection } from "@/types/backup/section.types";
+import type { ClockReading, ReadingReference } from "@/types/history/log.types";
 import {
   checkpointPageSchema,
   readingPageSchema,
@@ -12,7 +13,11 @@ import {
 import { appendToLog, createLog } from "./appendToLog";
 import { decodeLogColumns, readSegmentColumns } from "./segmentRecords";
 
-const READINGS_PER_PAGE = 2000;
+const READINGS_PER_PAGE = 500;
+
+function getReference({ id, position }: ClockReading): ReadingReference {
+  return { readingId: id, position };
+}
 
 function selectPage<Page>(pages: Page[], cursor: number | null) {
   const index = cursor ?? 0;
@@ -21,7 +26,6 @@ function selectPage<Page>(pages: Page[], cursor: number | null) {
     : null;
 }
 
-/** The pages of one log share a reading, by which they are joined again. */
 const readingSection: SensorSection<
   InferOutput<typeof readingPageSchema>,
   number
@@ -32,15 +36,18 @@ const readingSection: SensorSection<
     const pages = (await readLogReadings(sql, sensorId)).flatMap(
       ({ traits, landmarks, readings }) =>
         range(0, readings.length, READINGS_PER_PAGE).map((start) => ({
+          ...(start > 0 && { reference: getReference(readings[0]) }),
           traits,
           landmarks,
-          readings: readings.slice(start, start + READINGS_PER_PAGE + 1),
+          readings: readings.slice(start, start + READINGS_PER_PAGE),
         })),
     );
     return selectPage(pages, cursor);
   },
-  async mergePage(sql, { sensorId }, page) {
-    await createLog(sql, sensorId, page);
+  async mergePage(sql, { sensorId }, { reference, ...log }) {
+    if (reference)
+      await appendToLog(sql, sensorId, { reference, readings: log.readings });
+    else await createLog(sql, sensorId, log);
     return 0;
   },
 };
@@ -72,9 +79,6 @@ const segmentSection: SensorSection<
     await appendToLog(sql, sensorId, {
       reference: page.reference,
       records: decodeLogColumns(page.columns, page),
-      startPosition: null,
-      receivedRanges: [],
-      isNew: false,
     });
     return 0;
   },
@@ -91,19 +95,16 @@ const checkpointSection: SensorSection<
   schema: checkpointPageSchema,
   async readPage(sql, { sensorId }, cursor) {
     const pages = (await readLogReadings(sql, sensorId)).map(
-      ({ readings, startPosition, receivedRanges }) => {
-        const { id, position } = readings[readings.length - 1];
-        return {
-          reference: { readingId: id, position },
-          startPosition,
-          receivedRanges,
-        };
-      },
+      ({ readings, startPosition, receivedRanges }) => ({
+        reference: getReference(readings[readings.length - 1]),
+        startPosition,
+        receivedRanges,
+      }),
     );
     return selectPage(pages, cursor);
   },
   async mergePage(sql, { sensorId }, page) {
-    await appendToLog(sql, sensorId, { ...page, records: [], isNew: false });
+    await appendToLog(sql, sensorId, page);
     return 0;
   },
 };

@@ -25,6 +25,8 @@ export const recordAnchorSchema = v.object({
 });
 
 export const readingPageSchema = v.object({
+  /** Absent on the first page of a log. */
+  reference: v.optional(referenceSchema),
   traits: v.object({
     powerLoss: v.picklist(["clockRestarts", "clockStops", "logErased"]),
     numbering: numberingSchema,
