@@ -1,5 +1,5 @@
 import { sum } from "d3-array";
-import { readSegments } from "@/service/database/logs/segment.queries";
+import { readUnreportedSegments } from "@/service/database/logs/segment.queries";
 import { readHistoryInfo } from "@/service/database/records/historyInfo.queries";
 import { getOffset, isClockSet } from "@/service/dating/clockRules";
 import { getLatestReading } from "@/service/log/receivedRanges";
@@ -31,10 +31,7 @@ export async function readOutcome(
   log: SensorLog,
   lastSegmentId: number,
 ): Promise<DownloadOutcome> {
-  const changed = (await readSegments(sql, sensorId)).filter(
-    ({ id, isNew, state }) =>
-      (isNew || id > lastSegmentId) && state !== "duplicate",
-  );
+  const changed = await readUnreportedSegments(sql, sensorId, lastSegmentId);
   const added = changed.filter(
     ({ isNew, state }) => isNew && state === "dated",
   );

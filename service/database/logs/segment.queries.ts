@@ -91,6 +91,19 @@ export function readSegmentsInRange(
   );
 }
 
+/** Reads the segments that no download has reported or that follow `segmentId`, without copies, in order of time. */
+export function readUnreportedSegments(
+  sql: SqlConnection,
+  sensorId: number,
+  segmentId: number,
+) {
+  return querySegments(
+    sql,
+    "segment.sensor_id = ? AND (is_new OR segment.id > ?) AND state != 'duplicate' ORDER BY last_at, segment.id",
+    [sensorId, segmentId],
+  );
+}
+
 /** Reads the last `count` segments of a log, in order of position. */
 export async function readLastSegments(
   sql: SqlConnection,
