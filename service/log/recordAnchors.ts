@@ -7,7 +7,7 @@ import {
   readSegmentsAtTimes,
   readSegmentsInRange,
 } from "@/service/database/logs/segment.queries";
-import type { RecordAnchor, Segment } from "@/types/history/log.types";
+import type { RecordAnchor } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { readTimesAndPositions } from "./segmentRecords";

@@ -1,6 +1,9 @@
 import fc from "fast-check";
 import { ALL_TIME } from "@/constants/time";
-import { takeHistoryChanges } from "@/service/database/records/historyChange.queries";
+import {
+  addHistoryChange,
+  takeHistoryChanges,
+} from "@/service/database/records/historyChange.queries";
 import { createFileHistory } from "@/service/history/fileHistory";
 import { writeRecords } from "@/service/history/writeRecords";
 import { computeStatistics } from "@/service/statistics/statistics";
@@ -105,6 +108,21 @@ test("extreme and missing values are read back as they were written", async () =
   expect(await history.readRecords()).toEqual(records);
 });
 
+test("a missing value among equal ones stays missing", async () => {
+  const rows = [
+    [START, 5, 50],
+    [START + 60, null, 50],
+    [START + 120, 5, 50],
+  ];
+  await history.writeRows(rows);
+  const records = await history.readRecords();
+  expect(records.map(({ temperature }) => temperature)).toEqual([
+    500,
+    null,
+    500,
+  ]);
+});
+
 test("any records are read back as they were written", () => {
   const recordArbitrary = fc.record({
     timestamp: fc.integer({ min: OCTOBER.from, max: NOVEMBER.to }),
@@ -153,6 +171,24 @@ test("a write reports only the hours near it as changed", async () => {
       from: NOVEMBER.from - 5 * 3600,
       to: NOVEMBER.from + 3599,
     },
+  ]);
+});
+
+test("changes that overlap or touch are reported as one", async () => {
+  const { sensorId } = history;
+  const changes = await storage.database.runTransaction(async (sql) => {
+    for (const [from, to] of [
+      [100, 199],
+      [100, 149],
+      [200, 299],
+      [400, 499],
+    ])
+      await addHistoryChange(sql, sensorId, { from, to });
+    return takeHistoryChanges(sql);
+  });
+  expect(changes).toEqual([
+    { sensorId, from: 100, to: 299 },
+    { sensorId, from: 400, to: 499 },
   ]);
 });
 
