@@ -47,7 +47,7 @@ export interface LogLayout {
 export interface DeviceCandidate {
   index: number;
   name: string;
-  /** True when it is named like a status, such as "Type" or "Alarm". */
+  /** True when it is named like a status, such as "Type" or "Alarm", or its values could be dates. */
   isStatus: boolean;
   /** The rows that each value needs, on average, to count as a device. */
   minGroupSize: number;

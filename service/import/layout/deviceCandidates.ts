@@ -2,6 +2,7 @@ import { parseClockCell } from "@/service/import/cells/clockText";
 import { isLabel } from "@/service/import/cells/labelCell";
 import type { DeviceCandidate } from "@/types/import/logPreview.types";
 import type { Column } from "./findTables";
+import { identifiesProbe } from "./quantityColumns";
 import { hasDate } from "./rowKinds";
 import { findColumnUnits } from "./unitHints";
 import {
@@ -12,15 +13,15 @@ import {
   NON_READING_WORDS,
   STATUS_WORDS,
   TEMPERATURE_WORDS,
+  TIME_WORDS,
   UNIT_COLUMN_WORDS,
 } from "./vocabulary";
 
-/** A percentage, or a negative or fractional number with a short unit. */
-const MEASUREMENT_PATTERN = /^((-\d+([.,]\d+)?|\d+[.,]\d+)\D|\d+ ?%)\D{0,6}$/;
-const NUMBER_PATTERN = /^[+-]?\d+([.,]\d+)?$/;
-const FRACTION_PATTERN = /^[+-]?\d+[.,]\d+$/;
-/** Fractions that repeat less often are a measurement with an unknown name. */
-const MIN_FRACTION_GROUP_SIZE = 20;
+/** A negative or fractional number, or a percentage. A short unit may follow. */
+const MEASUREMENT_PATTERN = /^(-\d+([.,]\d+)?|\d+[.,]\d+|\d+ ?%)\D{0,6}$/;
+const INTEGER_PATTERN = /^\d+$/;
+/** Ids that look like a measurement must repeat this often. */
+const MIN_MEASUREMENT_GROUP_SIZE = 20;
 /** A name may be repeated after this many rows, as at the top of a page. */
 const MIN_PAGE_ROW_COUNT = 20;
 const QUANTITY_WORDS = [
@@ -31,40 +32,37 @@ const QUANTITY_WORDS = [
 ];
 
 /** A "unit" that holds numbers is an appliance. */
-function namesQuantity(words: string): boolean {
+function namesQuantity(column: Column): boolean {
+  const { words, headerCells } = column;
+  if (UNIT_COLUMN_WORDS.test(words) || identifiesProbe(column)) return false;
   return (
-    !UNIT_COLUMN_WORDS.test(words) &&
+    findColumnUnits(headerCells).length > 0 ||
     QUANTITY_WORDS.some((pattern) => pattern.test(words))
   );
 }
 
-function createCandidate({
-  index,
-  headerCells,
-  words,
-  samples,
-}: Column): DeviceCandidate | null {
+function createCandidate(column: Column): DeviceCandidate | null {
+  const { index, headerCells, words, samples } = column;
   const cells = samples.filter(isLabel);
   const [firstCell = ""] = cells;
+  const resemblesDate = hasDate([firstCell]);
   const isTime =
     CALENDAR_WORDS.test(words) ||
     parseClockCell(firstCell) ||
-    hasDate([firstCell]);
-  const hasQuantityName =
-    namesQuantity(words) || findColumnUnits(headerCells).length > 0;
-  const isMeasurement =
-    cells.some((cell) => MEASUREMENT_PATTERN.test(cell)) ||
-    (hasQuantityName &&
-      (cells.length === 0 || cells.some((cell) => NUMBER_PATTERN.test(cell))));
-  if (isTime || isMeasurement) return null;
-  const holdsFractions = cells.some((cell) => FRACTION_PATTERN.test(cell));
+    (resemblesDate && (firstCell.includes(":") || TIME_WORDS.test(words)));
+  const resemblesMeasurement = cells.some((cell) =>
+    MEASUREMENT_PATTERN.test(cell),
+  );
+  const isNumeric =
+    resemblesMeasurement || cells.every((cell) => INTEGER_PATTERN.test(cell));
+  if (isTime || (isNumeric && namesQuantity(column))) return null;
   return {
     index,
     name: headerCells.join(" ") || String(index + 1),
-    isStatus: STATUS_WORDS.test(words),
+    isStatus: STATUS_WORDS.test(words) || resemblesDate,
     minGroupSize:
-      holdsFractions && !DEVICE_COLUMN_NAME.test(words)
-        ? MIN_FRACTION_GROUP_SIZE
+      resemblesMeasurement && !DEVICE_COLUMN_NAME.test(words)
+        ? MIN_MEASUREMENT_GROUP_SIZE
         : 2,
   };
 }

@@ -1,6 +1,7 @@
 import { sort } from "d3-array";
 import {
   hasTemperatureUnit,
+  isNumberCell,
   parseNumberCell,
 } from "@/service/import/cells/numberCell";
 import type { Column } from "./findTables";
@@ -8,7 +9,11 @@ import { findColumnUnits } from "./unitHints";
 import {
   AVERAGE_WORDS,
   HUMIDITY_WORDS,
+  IDENTIFIER_SUFFIX,
   NON_READING_WORDS,
+  normalizeWords,
+  PROBE_WORDS,
+  STATUS_VALUE,
   TEMPERATURE_WORDS,
   UNIT_WORDS,
 } from "./vocabulary";
@@ -35,8 +40,30 @@ function isRowCounter({ samples }: Column): boolean {
   );
 }
 
-function isTemperatureColumn({ words, headerCells, samples }: Column): boolean {
-  if (NON_READING_WORDS.test(words) || words.includes("%")) return false;
+/** True for a column that says which probe measured, although its name may have a quantity's word. */
+export function identifiesProbe({
+  words,
+  headerCells,
+  samples,
+}: Column): boolean {
+  if (words.includes("%") || findColumnUnits(headerCells).length > 0)
+    return false;
+  const isName = (cell: string) =>
+    !isNumberCell(cell) && !STATUS_VALUE.test(normalizeWords(cell));
+  return (
+    PROBE_WORDS.test(words) &&
+    (IDENTIFIER_SUFFIX.test(words) || samples.every(isName))
+  );
+}
+
+function isTemperatureColumn(column: Column): boolean {
+  const { words, headerCells, samples } = column;
+  if (
+    NON_READING_WORDS.test(words) ||
+    words.includes("%") ||
+    identifiesProbe(column)
+  )
+    return false;
   return (
     (TEMPERATURE_WORDS.test(words) && !HUMIDITY_WORDS.test(words)) ||
     findColumnUnits(headerCells).length > 0 ||
@@ -84,7 +111,7 @@ function holdsFractions({ samples }: Column): boolean {
 
 export function isHumidityColumn(column: Column): boolean {
   const { words, samples } = column;
-  if (NON_READING_WORDS.test(words)) return false;
+  if (NON_READING_WORDS.test(words) || identifiesProbe(column)) return false;
   if (!HUMIDITY_WORDS.test(words))
     return (
       BARE_PERCENT_NAME.test(words) ||

@@ -113,6 +113,13 @@ export const DEVICE_COLUMN_NAME = new RegExp(
   `^(?:(?:${DEVICE_WORDS})(?: |$)){1,4}$`,
 );
 
+/** As in "Temperature sensor". */
+export const PROBE_WORDS = compileWords(
+  "\\S*(sensor|f.hler|logger)|probe|device|capteur|sond[ae]",
+);
+/** As in "Temp probe ID". */
+export const IDENTIFIER_SUFFIX = / (id|name|serial|number|no|nr)$/;
+
 /** Marks a column that describes a row's condition. */
 export const STATUS_WORDS = compileWords(
   "status|state|flags?|\\S*alarm\\S*|alert\\S*|events?|type|mode|quality|conditions?|weather|wind|direction",

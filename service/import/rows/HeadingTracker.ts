@@ -13,9 +13,8 @@ export class HeadingTracker {
     for (const index of this.indexes) {
       const heading = this.headings.get(index);
       if (isLabel(cells[index])) {
-        // Where a name is written in every row, an empty cell is another device.
-        if (cells[index] === this.previousCells[index])
-          this.headings.delete(index);
+        // Where every row has a value, the last one is no heading.
+        if (isLabel(this.previousCells[index])) this.headings.delete(index);
         else this.headings.set(index, cells[index]);
       } else if (heading) {
         filledCells = [...filledCells];

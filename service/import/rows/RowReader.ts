@@ -1,3 +1,4 @@
+import type { CellValue } from "@/service/import/cells/numberCell";
 import {
   PLAUSIBLE_TIMES,
   readRowTime,
@@ -117,21 +118,21 @@ export class RowReader {
     if (time === null) return this.skips.countRow("missingHour", line);
     if (time > latestTime) return this.skips.countRow("futureTime", line);
 
-    for (const detector of device.groupDetectors)
-      detector.addRow(
-        labelledCells,
-        time,
-        this.valueReaders[0].readTemperature(cells),
-      );
+    // The first column's probe may be unplugged.
+    let firstTemperature: CellValue = "noReading";
     for (let index = 0; index < device.buffers.length; index++) {
       const { readTemperature, readHumidity } = this.valueReaders[index];
+      const temperature = readTemperature(cells);
       device.buffers[index].addRow(
         time,
-        readTemperature(cells),
+        temperature,
         readHumidity(cells),
         line,
       );
+      if (typeof firstTemperature !== "number") firstTemperature = temperature;
     }
+    for (const detector of device.groupDetectors)
+      detector.addRow(labelledCells, time, firstTemperature);
   }
 
   /** A header may repeat at a page break. Other names, or times that start again, belong to another log. */

@@ -52,6 +52,11 @@ const ARRANGEMENTS = {
 describe.each([
   ["Kühlgerät", "Links", "Rechts"],
   ["Enhet", "17", "23"],
+  ["Cabinet", "Fridge", "-80 ULT"],
+  ["Cabinet", "1.2.13", "1.2.14"],
+  ["Temperature sensor", "T1", "T2"],
+  ["Temp probe ID", "17", "23"],
+  ["Humidity sensor", "A", "B"],
   ["Enhet", "1.1", "1.2"],
   ["Sensor", "1.1", "1.2"],
   ["Type", "Fridge", "Freezer"],
@@ -266,5 +271,11 @@ test("a column that would give too many channels is still asked about", async ()
     5,
   ]);
   const lines = buildLines("Enhet,Core temp (°C)", rows);
+  expect((await inspectLog(lines)).questions).toEqual(["deviceColumn"]);
+});
+
+test("devices are asked about although the first temperature column is empty", async () => {
+  const rows = ARRANGEMENTS["log at different intervals"]("Left,", "Right,");
+  const lines = buildLines("Cabinet,Probe temp (°C)", rows);
   expect((await inspectLog(lines)).questions).toEqual(["deviceColumn"]);
 });
