@@ -50,12 +50,12 @@ export async function readPlaceState(sql: SqlConnection, placeId: PlaceId) {
 }
 
 /** Runs an operation that changes entry rows, and marks what it invalidates as stale. */
-export async function changeEntries<Result>(
+export async function changeEntries(
   sql: SqlConnection,
-  operation: () => Promise<Result>,
-): Promise<Result> {
+  operation: () => Promise<unknown>,
+): Promise<void> {
   const oldState = await readLogbookState(sql);
-  const result = await operation();
+  await operation();
   advanceLogbookRevision();
 
   for (const { before, after, changedSpans } of compareLogbookStates(
@@ -70,14 +70,13 @@ export async function changeEntries<Result>(
     if (staleSpans.length > 0 || before.entries.length !== after.entries.length)
       await markPlaceChanged(sql, after.id, staleSpans);
   }
-  return result;
 }
 
-/** Stores the entries that are new or renumbered, and resolves to their number. */
+/** Stores the entries that are new or renumbered. */
 export async function mergeEntries(
   sql: SqlConnection,
   entries: LogbookEntry[],
-): Promise<number> {
+): Promise<void> {
   await markPlacesChanged(
     sql,
     entries.map((entry) => entry.placeId),
@@ -85,9 +84,8 @@ export async function mergeEntries(
   const affectsState = entries.some(
     ({ type }) => type !== "note" && type !== "check",
   );
-  return affectsState
-    ? changeEntries(sql, () => insertEntries(sql, entries))
-    : insertEntries(sql, entries);
+  if (affectsState) await changeEntries(sql, () => insertEntries(sql, entries));
+  else await insertEntries(sql, entries);
 }
 
 /** Completes drafts so that they sort after every stored entry. Rejects with `invalidEntry`. */

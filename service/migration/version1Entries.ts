@@ -94,7 +94,7 @@ export function mergeVersion1Settings(
   sensorId: number,
   changes: Version1LimitChange[],
   site = "",
-): Promise<number> {
+): Promise<void> {
   const placeId = getOwnPlaceId(sensorId);
   const entries = convertLimitChanges(placeId, changes);
   if (site !== "")
@@ -116,7 +116,7 @@ export async function mergeVersion1Notes(
   sql: SqlConnection,
   sensorId: number,
   notes: Version1Note[],
-): Promise<number> {
+): Promise<void> {
   const placeId = getOwnPlaceId(sensorId);
   const state = await readPlaceState(sql, placeId);
   const limitEntries = filterEntries(state.entries, "limit");
@@ -158,5 +158,5 @@ export async function mergeVersion1Notes(
     }
   }
   await mergeEntries(sql, entries);
-  return mergeTargets(sql, targets);
+  await mergeTargets(sql, targets);
 }

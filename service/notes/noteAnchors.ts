@@ -61,15 +61,14 @@ async function refreshTargetFlags(
     );
 }
 
-/** Stores targets that were written elsewhere, and resolves to the number that are new. */
+/** Stores targets that were written elsewhere. */
 export async function mergeTargets(
   sql: SqlConnection,
   targets: NoteTarget[],
-): Promise<number> {
+): Promise<void> {
   const located = await locateTargets(sql, targets);
   const addedCount = await insertTargets(sql, located);
   if (addedCount > 0) await refreshTargetFlags(sql, located);
-  return addedCount;
 }
 
 /** Lets notes follow the records that a change has re-dated. */

@@ -4,7 +4,7 @@ import type { Preferences } from "@/types/common/preferences.types";
 import type { Database } from "@/types/platform/database.types";
 import { createObservable } from "@/utils/async/observable";
 
-/** Stores only the preferences that were set, so that a restore can tell them from defaults. */
+/** Stores only the preferences that were set. The others take their defaults. */
 export class PreferenceService {
   readonly current = createObservable(DEFAULT_PREFERENCES);
 

@@ -1,11 +1,11 @@
 import { sort } from "d3-array";
+import { findLimitPeriod } from "@/service/logbook/limitTimeline";
 import type { Localization } from "@/types/common/localization.types";
 import type { PlaceReport } from "@/types/export/report.types";
 import type { HistoryView } from "@/types/history/statistics.types";
 import type { LimitKind } from "@/types/sensor/measurement.types";
 import { describeLimits } from "@/utils/format/limitText";
 import { mapLimitKinds } from "@/utils/sensor/limits";
-import { containsTime } from "@/utils/time/timeSpan";
 
 /** Returns a line for each set of limits in the period. They are dated when there are several. */
 export function describeLimitsInForce(
@@ -22,9 +22,7 @@ export function describeLimitsInForce(
   ).filter((time) => time <= span.to);
   return startTimes.map((time) => {
     const findPeriod = (kind: LimitKind) =>
-      limitPeriods.find(
-        (period) => period.kind === kind && containsTime(period, time),
-      );
+      findLimitPeriod(limitPeriods, kind, time);
     const limits = describeLimits(
       mapLimitKinds((kind) => findPeriod(kind)?.value ?? null),
       localization,
