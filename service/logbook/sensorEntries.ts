@@ -19,9 +19,7 @@ import type { SensorScope } from "@/types/backup/section.types";
 import type { JobStep } from "@/types/common/job.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { getOwnPlaceId, parseOwnPlaceId } from "@/utils/place/placeId";
-import { listWithdrawals } from "./entryOrder";
 import { remapLossSensorIds } from "./logbookLoss";
-import { getPlaceState } from "./logbookState";
 import { changeEntries, readLogbookState } from "./logbookStore";
 import {
   hasSharedPlace,
@@ -43,18 +41,13 @@ async function readSensorEntries(sql: SqlConnection, sensorId: number) {
   };
 }
 
-async function deleteWithWithdrawals(
+/** Their withdrawals stay, so that an entry which a backup brings back is still withdrawn. */
+async function removeEntries(
   sql: SqlConnection,
   entries: Parameters<typeof deleteEntries>[1],
 ): Promise<void> {
   if (entries.length === 0) return;
-  const logbook = await readLogbookState(sql);
-  const withdrawals = entries.flatMap(({ placeId, id }) =>
-    listWithdrawals(getPlaceState(logbook, placeId).entries, id),
-  );
-  await changeEntries(sql, () =>
-    deleteEntries(sql, [...entries, ...withdrawals]),
-  );
+  await changeEntries(sql, () => deleteEntries(sql, entries));
   await markPlacesChanged(
     sql,
     entries.map((entry) => entry.placeId),
@@ -92,7 +85,7 @@ export const deleteNotesStep: JobStep<SensorScope, null> = {
     if (hasSharedPlace(await readLogbookState(sql), sensorId)) return null;
     const emptyNotes = await deleteTargetPage(sql, sensorId);
     if (!emptyNotes) return null;
-    await deleteWithWithdrawals(sql, emptyNotes);
+    await removeEntries(sql, emptyNotes);
     return { cursor: null, fraction: 0 };
   },
 };
@@ -103,7 +96,7 @@ export const deleteEntriesStep = createSingleStep<SensorScope>(
     const { entries, ownPlaceIds } = await readSensorEntries(sql, sensorId);
     for (const placeId of ownPlaceIds)
       await reassignPlaceTargets(sql, placeId, null);
-    await deleteWithWithdrawals(sql, entries);
+    await removeEntries(sql, entries);
   },
 );
 

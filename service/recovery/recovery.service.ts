@@ -14,12 +14,13 @@ import { buildSalvageReport } from "./salvageReport";
 /** Of the progress bar. The rest is the repair. */
 const COPY_SHARE = 0.8;
 
-/** No place can show a file whose import entry is lost. A staged one is reported as missing, and then deleted. */
+/** No place can show a file whose import entry is lost. A staged one is reported as missing, and deleted without its notes. */
 async function stageUnattachedFiles(sql: SqlConnection): Promise<void> {
-  await sql.runStatement(
-    `UPDATE sensor SET kind = 'staged' WHERE kind = 'file'
-     AND id NOT IN (SELECT content ->> 'sensorId' FROM logbook_entry WHERE type = 'import')`,
-  );
+  await sql.executeScript(`
+    UPDATE sensor SET kind = 'staged' WHERE kind = 'file'
+      AND id NOT IN (SELECT content ->> 'sensorId' FROM logbook_entry WHERE type = 'import');
+    UPDATE note_target SET sensor_id = NULL WHERE sensor_id IN (SELECT id FROM sensor WHERE kind = 'staged');
+  `);
 }
 
 /** The secure store cannot be listed, so "forget all" would never find a password whose id was lost. */

@@ -39,7 +39,10 @@ function runSlice<Result>(
   return database.runTransaction(operation, { isDurable: false });
 }
 
-/** Gives the rows of a lost sensor a placeholder, which also keeps its id from being reused. */
+/**
+ * Gives the rows of a lost sensor a placeholder, which also keeps its id from being reused.
+ * A sensor whose deletion or merge was lost is listed again.
+ */
 async function adoptOrphanRows(sql: SqlConnection): Promise<void> {
   const tables = await sql.queryRows<{ name: string }>(
     `SELECT entry.name FROM sqlite_schema AS entry, pragma_table_info(entry.name) AS field
@@ -54,6 +57,8 @@ async function adoptOrphanRows(sql: SqlConnection): Promise<void> {
         UNION SELECT content ->> 'sensorId' FROM logbook_entry
         UNION SELECT CAST(replace(place_id, 'sensor:', '') AS INTEGER) FROM logbook_entry WHERE place_id GLOB 'sensor:*')
       WHERE id IS NOT NULL ON CONFLICT DO NOTHING;
+    UPDATE sensor SET kind = 'device'
+      WHERE kind = 'removed' AND NOT EXISTS (SELECT 1 FROM job WHERE input ->> 'sensorId' = sensor.id);
     UPDATE sensor SET device_id = ifnull((SELECT min(key) FROM sensor_key WHERE sensor_id = sensor.id), hex(randomblob(6)))
       WHERE kind = 'device' AND device_id = '';
     UPDATE sensor SET device_name = device_id WHERE device_name = '';

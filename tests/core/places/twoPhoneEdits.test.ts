@@ -5,7 +5,12 @@ import {
   swapBackups,
 } from "@/tests/support/core/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
-import { hoursAgo, launchFridgeDay } from "@/tests/support/core/placeFixtures";
+import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
+import {
+  buildRows,
+  hoursAgo,
+  launchFridgeDay,
+} from "@/tests/support/core/placeFixtures";
 import { GOVEE_ADVERT } from "@/tests/support/core/roundFixtures";
 import { launchApp } from "@/tests/support/core/testApp";
 import { skipTime } from "@/tests/support/virtualTime";
@@ -85,4 +90,21 @@ describe("a backup of a sensor whose readings were kept", () => {
     await restoreText(other, backup);
     expect(other.getStoredSensor(GOVEE_ADVERT.id).keepsSpotReadings).toBe(true);
   });
+});
+
+test("a withdrawn file that was deleted stays withdrawn when a backup brings it back", async () => {
+  const { app, fridge } = await launchFridgeDay([
+    [hoursAgo(12), hoursAgo(4), undefined],
+  ]);
+  await importFile(app, buildLogLines(buildRows(hoursAgo(12), hoursAgo(4))), [
+    fridge.id,
+  ]);
+  const backup = await createBackup(app);
+  const [{ entry }] = await fridge.readItems();
+  await fridge.withdrawEntry({ type: "import" });
+  await app.facade.sensors.forgetSensor(entry.sensorId);
+
+  await restoreText(app, backup);
+
+  expect((await fridge.readVerdict()).status).toBe("incomplete");
 });

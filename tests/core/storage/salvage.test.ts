@@ -18,8 +18,15 @@ import {
   databaseFiles,
   openCurrentDatabase,
 } from "@/service/platform/databaseFiles.service";
+import { discardStagedHistories } from "@/service/sensors/stagedHistories";
 import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import { createMemoryFiles } from "@/tests/support/core/memoryFiles";
+import {
+  accessPlace,
+  buildRows,
+  daysAgo,
+} from "@/tests/support/core/placeFixtures";
 import { printReport } from "@/tests/support/core/reportFixtures";
 import { launchApp } from "@/tests/support/core/testApp";
 import { buildLog } from "@/tests/support/logs";
@@ -390,6 +397,30 @@ test("an imported file whose logbook entry is lost is reported as missing", asyn
   expect((await runLauncher("salvageData")).sensorLosses).toEqual([
     { name: "export.csv", lostCount: 2 },
   ]);
+});
+
+test("the notes on an imported file outlive its lost logbook entry", async () => {
+  installFile(intactBytes);
+  await runApp(async (app) => {
+    const place = accessPlace(app, app.getPlace().id);
+    await importFile(app, buildLogLines(buildRows(daysAgo(100), daysAgo(99))), [
+      place.id,
+    ]);
+    await place.addNote((await place.readExcursions()).slice(0, 1));
+    await app.sql.runStatement(
+      "DELETE FROM logbook_entry WHERE type = 'import'",
+    );
+  });
+  await runLauncher("salvageData");
+  await runApp(async ({ core }) => {
+    await discardStagedHistories(core);
+    await core.jobs.runAllQueues();
+  });
+  expect(
+    await queryCurrentDatabase(
+      "SELECT count(*) FROM logbook_entry WHERE type = 'note'",
+    ),
+  ).toBe(1);
 });
 
 test("a recovery no longer counts an earlier restore's data as present", async () => {

@@ -1,5 +1,6 @@
 import { DAY_SECONDS } from "@/constants/time";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
+import { markSensorRemoved } from "@/service/database/sensors/sensor.queries";
 import { queryValue } from "@/service/database/sqlHelpers";
 import { repairSalvagedData } from "@/service/recovery/repairSalvagedData";
 import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
@@ -8,6 +9,7 @@ import {
   accessPlace,
   buildRows,
   daysAgo,
+  launchFridgeDay,
 } from "@/tests/support/core/placeFixtures";
 import {
   buildFridge,
@@ -157,4 +159,19 @@ test("a round whose checks were lost is no longer signed", async () => {
   await advanceTime(1000);
 
   expect(app.facade.round.getRound().status).toBe("finished");
+});
+
+test("a backup restores after the job that was forgetting a sensor was lost", async () => {
+  const { app, sensor } = await launchFridgeDay();
+  await app.core.registry.updateSensors((sql) =>
+    markSensorRemoved(sql, sensor.id),
+  );
+  await repairSalvagedData(app.core.database, ["job"], jest.fn());
+
+  const backup = await createBackup(await app.restartApp());
+
+  expect(await restoreText(await launchApp(), backup)).toMatchObject({
+    isComplete: true,
+    sensorCount: 1,
+  });
 });
