@@ -54,9 +54,8 @@ export function createUsualStepLookup(stamps: Stamp[], declaredStep?: number) {
   const steps = listSteps(stamps).filter(({ seconds }) => seconds > 0);
   const regularSteps = selectRegularSteps(steps);
   const regularPositions = regularSteps.map(({ position }) => position);
-  const oddPositions = steps.flatMap((step) =>
-    step.isOdd ? step.position : [],
-  );
+  const oddSteps = steps.filter(({ isOdd }) => isOdd);
+  const oddPositions = oddSteps.map(({ position }) => position);
   const fallbackStep =
     declaredStep ||
     min(steps, ({ seconds }) =>
@@ -64,14 +63,19 @@ export function createUsualStepLookup(stamps: Stamp[], declaredStep?: number) {
     );
 
   return (position: number): UsualStep => {
-    const nearbyOddCount =
-      bisectLeft(oddPositions, position + NEARBY_RECORD_COUNT) -
-      bisectLeft(oddPositions, position - NEARBY_RECORD_COUNT);
     const index = bisectLeft(regularPositions, position);
     const after = regularSteps.at(index)?.seconds;
     const before =
       index > 0 ? regularSteps[index - 1].seconds : (after ?? fallbackStep);
-    if (nearbyOddCount >= IRREGULAR_STEP_COUNT)
+    const nearbyOddSteps = oddSteps.slice(
+      bisectLeft(oddPositions, position - NEARBY_RECORD_COUNT),
+      bisectLeft(oddPositions, position + NEARBY_RECORD_COUNT),
+    );
+    // A usual step also counts as odd when it lies between two jumps.
+    const unusualSteps = nearbyOddSteps.filter(
+      ({ seconds }) => seconds !== before,
+    );
+    if (unusualSteps.length >= IRREGULAR_STEP_COUNT)
       return { ...ANY_STEP, afterChange: ANY_STEP };
     if (before === undefined) return { min: 0, max: 0, afterChange: ANY_STEP };
     // Near an end of the log, a new interval has no regular step to show it.

@@ -51,6 +51,8 @@ const RARE_TRIALS = [
   ["kbeacon", 163_681],
   // A small setting lies between overwritten records and a restart.
   ["reference", 474_019],
+  // A corrupt stamp and two settings lie within a few records.
+  ["reference", 614_258],
 ];
 
 test.each([...cross(SOAK_FAMILIES, SEEDS), ...RARE_TRIALS])(
