@@ -79,11 +79,13 @@ export function* buildTimeline(
   const pointsAfterOutliers = new Set(
     allPoints.filter((_point, index) => outliers.has(allPoints[index - 1])),
   );
+  yield;
   const getUsualStep = createUsualStepLookup(stamps, rangeSeconds);
   yield;
   const getJump = (previous: TimelinePoint, next: TimelinePoint) =>
     findJump(previous, next, getUsualStep(next.position), powerLoss);
   allowLateRecords(points, getJump);
+  yield;
   const regularPositions = new Set(
     [
       ...stamps.filter(({ follows }) => follows === "regularSteps"),

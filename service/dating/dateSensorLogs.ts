@@ -9,6 +9,7 @@ import { listStamps } from "./outline";
 import { resolveOverlaps } from "./resolveOverlaps";
 
 function movePoint<Point extends LogPoint>(point: Point, logIndex: number) {
+  if (logIndex === 0) return point;
   return { ...point, position: point.position + logIndex * LOG_STRIDE };
 }
 
@@ -82,6 +83,7 @@ export function* dateSensorLogs(
 ): Pausable<Map<number, DatedRun[]>> {
   const logs = allLogs.filter(hasKnownOrder);
   const estimates = yield* estimateRuns(logs);
+  yield;
   const estimatesByLog = group(estimates, getLogIndex);
   markContradictedLogs(logs, estimatesByLog);
   for (const [index, runs] of estimatesByLog)
@@ -90,6 +92,7 @@ export function* dateSensorLogs(
   const readings = logs.flatMap((log) => log.readings);
   const latestTime = max(readings, ({ phoneTime }) => phoneTime) ?? 0;
   const runsByLog = group(resolveOverlaps(estimates, latestTime), getLogIndex);
+  yield;
   return new Map(
     Array.from(runsByLog, ([index, runs]) => [
       logs[index].id,
