@@ -68,9 +68,8 @@ export function ImportForm({
           isProvisional={
             inspectionTask.isRunning || preview?.questions.length !== 0
           }
-          onChooseDestination={
-            isBusy ? undefined : destinationDialog.openDialog
-          }
+          isDisabled={isBusy}
+          onChooseDestination={destinationDialog.openDialog}
         />
       )}
       ListHeaderComponent={

@@ -16,13 +16,15 @@ interface ChannelCardProps {
   row: ChannelRow;
   /** True while the figures rest on an answer that the user has not given. */
   isProvisional: boolean;
-  /** Absent while the destination cannot be changed. */
-  onChooseDestination?(row: ChannelRow): void;
+  /** True while the destination cannot be changed. */
+  isDisabled: boolean;
+  onChooseDestination(row: ChannelRow): void;
 }
 
 export const ChannelCard = memo(function ChannelCard({
   row,
   isProvisional,
+  isDisabled,
   onChooseDestination,
 }: ChannelCardProps) {
   const { t, formatter } = useLocalization();
@@ -74,7 +76,8 @@ export const ChannelCard = memo(function ChannelCard({
       <SkippedRowsNotice channel={channel} />
       <DestinationRow
         destination={destination}
-        onPress={() => onChooseDestination?.(row)}
+        isDisabled={isDisabled}
+        onPress={() => onChooseDestination(row)}
       />
     </AppCard>
   );

@@ -5,10 +5,15 @@ import { useAppSelector } from "@/store/appStore";
 import { selectPlaceLabels, selectSites } from "@/store/placeSelectors";
 
 interface DestinationRowProps extends Pick<ChannelRow, "destination"> {
+  isDisabled: boolean;
   onPress(): void;
 }
 
-export function DestinationRow({ destination, onPress }: DestinationRowProps) {
+export function DestinationRow({
+  destination,
+  isDisabled,
+  onPress,
+}: DestinationRowProps) {
   const { t } = useLocalization();
   const placeLabels = useAppSelector(selectPlaceLabels);
   const hasSeveralSites = useAppSelector(selectSites).length > 1;
@@ -32,6 +37,7 @@ export function DestinationRow({ destination, onPress }: DestinationRowProps) {
       tone={destination ? "info" : emptyTone}
       label={t("fileImport.destination")}
       value={describeDestination()}
+      isDisabled={isDisabled}
       onPress={onPress}
     />
   );

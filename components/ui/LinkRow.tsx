@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from "react-native";
-import { PRESSED_OPACITY } from "@/constants/layout";
+import { DISABLED_OPACITY, PRESSED_OPACITY } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
 import { usePalette } from "@/contexts/PaletteContext";
 import { ActionIcon, type MeasurementIconName } from "./Icon";
@@ -11,6 +11,7 @@ interface LinkRowProps {
   label: string;
   value?: string;
   tone?: Tone;
+  isDisabled?: boolean;
   onPress(): void;
 }
 
@@ -19,6 +20,7 @@ export function LinkRow({
   label,
   value,
   tone = "good",
+  isDisabled,
   onPress,
 }: LinkRowProps) {
   const { mutedText } = usePalette();
@@ -27,8 +29,13 @@ export function LinkRow({
       role="button"
       aria-label={label}
       accessibilityHint={value}
+      disabled={isDisabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
     >
       <IconBadge icon={icon} tone={tone} />
       <RowLabel label={label} hint={value} />
@@ -40,4 +47,5 @@ export function LinkRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 48 },
   pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
 });
