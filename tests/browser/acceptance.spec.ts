@@ -1,11 +1,10 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/browser/AppPage";
+import { freezePageTime } from "@/tests/support/browser/pageTime";
+import { expectToast } from "@/tests/support/browser/toasts";
 import { buildLog, parseCsvRows } from "@/tests/support/logs";
-import {
-  buildFreezer,
-  buildLab,
-  getCurrentMinute,
-} from "@/tests/support/scenarios";
+import { buildFreezer, buildLab } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 test("1. a scan starts by itself and finds two sensors", async ({ app }) => {
   await app.launchApp({ sensors: [buildFreezer(), buildLab()] });
@@ -34,17 +33,17 @@ test("4. three wrong passwords disable Connect for 30 s", async ({
   app,
   page,
 }) => {
-  await page.clock.install();
+  await freezePageTime(page, START_TIME);
   await app.launchApp({ sensors: [buildFreezer()] });
   await app.openSensor("Freezer A");
   for (let attempt = 0; attempt < 3; attempt++) {
     await app.submitWrongPassword();
     await expect(app.getText("Wrong password")).toBeVisible();
   }
-  await page.clock.fastForward(20_000);
-  await expect(app.getText(/Try again in (10|\d) s/)).toBeVisible();
+  await freezePageTime(page, START_TIME + 29);
+  await expect(app.getText(/Try again in 1 s/)).toBeVisible();
   await expect(app.getButton("Connect")).toBeDisabled();
-  await page.clock.fastForward(10_000);
+  await freezePageTime(page, START_TIME + 30);
   await expect(app.getButton("Connect")).toBeEnabled();
 });
 
@@ -53,7 +52,7 @@ test("5. a new name shows on the card", async ({ app }) => {
   await app.connectSensor("Freezer A");
   await app.getField("Name").fill("Cold Room 1");
   await app.pressButtons("Save");
-  await expect(app.getText("Name saved")).toBeInViewport();
+  await expectToast(app, "Name saved");
   await app.pressButtons("Back", "Refresh");
   await expect(app.getStatusLine()).toHaveText("Found 1 sensor");
   await expect(app.getCard("Cold Room 1")).toBeVisible();
@@ -93,10 +92,11 @@ test("7. a low limit above the high one blocks Save", async ({ app }) => {
 test("8. switching to °F changes the card but not the stored history", async ({
   app,
 }) => {
-  const log = buildLog(20, getCurrentMinute());
+  const log = buildLog(20, START_TIME);
   await app.launchApp({ sensors: [buildLab({ log })] });
   await app.downloadSensor("Lab 2");
   await app.chooseOption("°F");
+  await expectToast(app, "Unit saved");
   await app.pressButtons("Back");
   await expect(app.getCard("Lab 2")).toContainText("68.0 °F");
   await app.pressButtons("Saved Data", "Export");
@@ -107,7 +107,7 @@ test("8. switching to °F changes the card but not the stored history", async ({
 test("9. Retry completes an interrupted download with exactly the sensor's records", async ({
   app,
 }) => {
-  const log = buildLog(5000, getCurrentMinute());
+  const log = buildLog(5000, START_TIME);
   await app.launchApp({
     sensors: [buildFreezer({ log, faults: { powerOffAfterRecords: 2500 } })],
   });
@@ -145,7 +145,7 @@ test("10. the 7 d chart covers seven days, with dashed limits", async ({
 });
 
 test("11. the last 24 h export in °F", async ({ app }) => {
-  const time = getCurrentMinute() - 3600;
+  const time = START_TIME - 3600;
   await app.launchApp({
     sensors: [
       buildFreezer({

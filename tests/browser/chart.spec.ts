@@ -39,6 +39,7 @@ test("pinching zooms, and one tap resets", async ({ app }) => {
 
 test("the keyboard zooms and pans", async ({ app }) => {
   await app.getButton("Zoom in").press("Enter");
+  await expect(app.getButton("Earlier")).toBeEnabled();
   await app.getButton("Earlier").press("Enter");
   await expect(
     app.getText("19 Jun 2026, 12:00 – 20 Jun 2026, 00:00"),

@@ -2,6 +2,8 @@ import { expect } from "@playwright/test";
 import { range } from "d3-array";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { test } from "@/tests/support/browser/AppPage";
+import { setPageTime } from "@/tests/support/browser/pageTime";
+import { expectToast } from "@/tests/support/browser/toasts";
 
 const STEP_SECONDS = 1800;
 const NOTE_TEXT = "Stock moved";
@@ -31,7 +33,7 @@ function buildFridge(index, name, now, getTemperature = () => 4) {
 /** Opens the app at 08:00. The dairy's sensor is dead from Sunday on. */
 async function launchOnDay(app, day) {
   const now = getJulyTime(day, 8);
-  await app.page.clock.setSystemTime(now * 1000);
+  await setPageTime(app.page, now);
   await app.launchApp({
     sensors: [
       buildFridge(1, "Antibiotics", now),
@@ -43,7 +45,7 @@ async function launchOnDay(app, day) {
 
 async function signCheck(app) {
   await app.pressButtons("Sign check", "Sign");
-  await expect(app.getText("Check signed")).toBeVisible();
+  await expectToast(app, "Check signed");
 }
 
 async function walkPastDeadSensor(app) {
@@ -73,8 +75,6 @@ test("a week with a weekend failure, a dead sensor and a missed day", async ({
   app,
   page,
 }) => {
-  await page.clock.install({ time: getJulyTime(2, 8) * 1000 });
-
   await test.step("Thursday: three fridges are added and checked", async () => {
     await launchOnDay(app, 2);
     await app.pressButtons("Round", "Add sensors");
@@ -90,7 +90,7 @@ test("a week with a weekend failure, a dead sensor and a missed day", async ({
     await app.pressButtons("Sign check");
     await app.getField("Initials").fill("AB");
     await app.pressButtons("Sign");
-    await expect(app.getText("Check signed")).toBeVisible();
+    await expectToast(app, "Check signed");
   });
 
   await test.step("Friday: nothing has to be typed", async () => {
@@ -116,6 +116,13 @@ test("a week with a weekend failure, a dead sensor and a missed day", async ({
     });
   });
 
+  // The logbook's read is queued behind the write of the stopped round, which the restart needs.
+  await test.step("Monday: its card opens the earlier checks", async () => {
+    await app.openSensor("Vaccines");
+
+    await expect(app.getText("Check: In range")).toHaveCount(2);
+  });
+
   await test.step("Monday: after a restart, the list leads back to it", async () => {
     await page.reload();
     await app.pressButtons(
@@ -125,7 +132,7 @@ test("a week with a weekend failure, a dead sensor and a missed day", async ({
     );
     await app.getField("Action taken").fill(NOTE_TEXT);
     await app.pressButtons("Save", "Sign");
-    await expect(app.getText("Check signed")).toBeVisible();
+    await expectToast(app, "Check signed");
   });
 
   await test.step("Wednesday: the check covers the missed Tuesday", async () => {

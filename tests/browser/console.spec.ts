@@ -1,10 +1,11 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/browser/AppPage";
 import { buildLog } from "@/tests/support/logs";
-import { buildFreezer, getCurrentMinute } from "@/tests/support/scenarios";
+import { buildFreezer } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 const SCENARIO = {
-  sensors: [buildFreezer({ log: buildLog(2000, getCurrentMinute()) })],
+  sensors: [buildFreezer({ log: buildLog(2000, START_TIME) })],
 };
 
 test("nothing is logged on the way from the list to a CSV", async ({

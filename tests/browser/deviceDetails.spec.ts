@@ -1,13 +1,18 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/browser/AppPage";
+import {
+  freezePageTime,
+  suspendTimeouts,
+} from "@/tests/support/browser/pageTime";
 import { buildLog } from "@/tests/support/logs";
-import { buildFreezer, getCurrentMinute } from "@/tests/support/scenarios";
+import { buildFreezer } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 test.describe("limits saved during a download", () => {
   test.beforeEach(async ({ app }) => {
     await app.launchApp({
       phone: { bytesPerSecond: 300 },
-      sensors: [buildFreezer({ log: buildLog(9000, getCurrentMinute()) })],
+      sensors: [buildFreezer({ log: buildLog(9000, START_TIME) })],
     });
     await app.connectSensor("Freezer A");
     await app.pressButtons("Download all", "Alarms");
@@ -54,12 +59,12 @@ test("a reading turns grey while no advert arrives, and follows the next one", a
   app,
   page,
 }) => {
-  await page.clock.install();
+  await freezePageTime(page, START_TIME);
   await app.launchApp({
     sensors: [buildFreezer({ alarms: { tempHighC: 25 } })],
   });
   await app.connectSensor("Freezer A");
-  await page.clock.fastForward(120_000);
+  await freezePageTime(page, START_TIME + 120);
   await expect(app.getText("Old reading")).toBeVisible();
   await expect(app.getText("2 minutes ago")).toBeVisible();
   await app.pressButtons("Disconnect");
@@ -93,6 +98,7 @@ test("Cancel ends a slow connection attempt without an error", async ({
     sensors: [buildFreezer({ family: "pvvx", advertIntervalMs: 10_000 })],
   });
   await app.openSensor("Freezer A");
+  await suspendTimeouts(page);
   await app.pressButtons("Connect", "Cancel");
   await expect(app.getButton("Connect")).toBeEnabled();
   await expect(page.getByRole("alert")).toHaveCount(0);
@@ -123,7 +129,7 @@ test("the battery impact stays in view beside the first interval", async ({
 
 test.describe("with Keep readings on", () => {
   test.beforeEach(async ({ app, page }) => {
-    await page.clock.install();
+    await freezePageTime(page, START_TIME);
     await app.launchApp({
       sensors: [buildFreezer({ family: "ruuvi", isBusy: true })],
     });
@@ -138,8 +144,8 @@ test.describe("with Keep readings on", () => {
 
   test("readings are kept while the chart is open", async ({ app, page }) => {
     await app.pressButtons("Charts");
-    await page.clock.fastForward(61_000);
-    await page.clock.runFor(1500);
+    await freezePageTime(page, START_TIME + 61);
+    await expect(app.getText("Records").locator("..")).toHaveText("Records2");
     await app.setSimulatorSwitch("Bluetooth", false);
     await app.pressButtons("Back");
     await expect(app.getText(/^2 records/)).toBeVisible();
@@ -150,7 +156,7 @@ test("forgetting a sensor removes its history and its password", async ({
   app,
 }) => {
   await app.launchApp({
-    sensors: [buildFreezer({ log: buildLog(20, getCurrentMinute()) })],
+    sensors: [buildFreezer({ log: buildLog(20, START_TIME) })],
   });
   await app.openSensor("Freezer A");
   await app.toggleCheckbox("Remember on this phone");

@@ -1,7 +1,9 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/browser/AppPage";
+import { freezePageTime } from "@/tests/support/browser/pageTime";
 import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { buildFreezer } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 const LOG = buildLogFromTemperatures(
   repeatValue(5, 49).with(24, 9),
@@ -15,7 +17,9 @@ test.beforeEach(({ app }) =>
   }),
 );
 
-test("Connect counts as one attempt", async ({ app }) => {
+test("Connect counts as one attempt", async ({ app, page }) => {
+  // A lockout would then never end.
+  await freezePageTime(page, START_TIME);
   await app.openSensor("Freezer A");
   for (let attempt = 0; attempt < 2; attempt++) {
     await app.getField("Password").fill("incorrect");
@@ -23,7 +27,7 @@ test("Connect counts as one attempt", async ({ app }) => {
     await expect(app.getField("Password")).toHaveValue("");
   }
   await expect(app.getText("Wrong password")).toBeVisible();
-  await expect(app.getButton("Connect")).toBeEnabled({ timeout: 5000 });
+  await expect(app.getButton("Connect")).toBeEnabled();
 });
 
 test("Add leaves one screen", async ({ app }) => {

@@ -1,24 +1,31 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { expect } from "@playwright/test";
 import { GROUP_NAMES, visitStateGroup } from "@/tests/screenStates/stateGroups";
 import { test } from "@/tests/support/browser/AppPage";
-import { applyTheme, THEMES } from "@/tests/support/browser/displays";
+import {
+  applyTheme,
+  expectSettled,
+  THEMES,
+} from "@/tests/support/browser/displays";
 import { expectFieldsAboveKeyboard } from "@/tests/support/browser/keyboard";
 import { expectNoLayoutProblems } from "@/tests/support/browser/layoutProblems";
 
 test.slow();
 
+async function listAxeViolations(page) {
+  // The default mode opens another page for each run, to support frames.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .analyze();
+  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
 async function expectNoAxeViolations(page, stateName) {
   for (const theme of THEMES) {
     await applyTheme(page, theme);
-    // The default mode opens another page for each run, to support frames.
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .analyze();
-    const summaries = violations.map(
-      ({ id, nodes }) => `${id}: ${nodes[0].html}`,
-    );
-    expect.soft(summaries, `${stateName}, ${theme}`).toEqual([]);
+    // axe yields between its rules, so a run can see the page both before and after a render.
+    await expectSettled
+      .poll(() => listAxeViolations(page), `${stateName}, ${theme}`)
+      .toEqual([]);
   }
 }
 

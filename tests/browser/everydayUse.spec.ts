@@ -1,14 +1,10 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/browser/AppPage";
 import { buildLog, parseCsvRows } from "@/tests/support/logs";
-import {
-  buildFreezer,
-  buildLab,
-  buildSite,
-  getCurrentMinute,
-} from "@/tests/support/scenarios";
+import { buildFreezer, buildLab, buildSite } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 
-const LOG = buildLog(100, getCurrentMinute());
+const LOG = buildLog(100, START_TIME);
 
 test.describe("with two sensors", () => {
   test.beforeEach(({ app }) =>
@@ -57,7 +53,7 @@ test.describe("with two sensors", () => {
     await app.openSensor("Freezer A");
     await app.toggleCheckbox("Remember on this phone");
     await app.submitPassword();
-    await expect(app.getText("Connected")).toBeVisible();
+    await expect(app.getButton("Forget password")).toBeVisible();
     await page.reload();
     await app.connectSensor("Freezer A", { hasPassword: false });
   });
@@ -194,6 +190,7 @@ test("a long list mounts only the cards near the viewport", async ({
   for (let step = 0; step < 6; step++) {
     expect(await cards.count()).toBeLessThan(50);
     await page.mouse.wheel(0, 1777);
+    // No event marks the last batch of rows. Too short a wait mounts fewer, so it cannot fail the test.
     await page.waitForTimeout(1500);
   }
 });

@@ -1,11 +1,8 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/browser/AppPage";
 import { buildLog } from "@/tests/support/logs";
-import {
-  buildFreezer,
-  buildLab,
-  getCurrentMinute,
-} from "@/tests/support/scenarios";
+import { buildFreezer, buildLab } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 /** Hourly, over the weekend on which the clocks went back. */
 const LOG = buildLog(960, Date.parse("2025-10-28T00:00Z") / 1000, 3600);
@@ -67,7 +64,7 @@ test("an export during a download says that the log is not whole", async ({
 }) => {
   await app.launchApp({
     phone: { bytesPerSecond: 300 },
-    sensors: [buildFreezer({ log: buildLog(9000, getCurrentMinute()) })],
+    sensors: [buildFreezer({ log: buildLog(9000, START_TIME) })],
   });
   await app.connectSensor("Freezer A");
   await app.pressButtons("Download all", "Export");

@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/browser/AppPage";
 import { buildLog } from "@/tests/support/logs";
-import { buildFreezer, getCurrentMinute } from "@/tests/support/scenarios";
+import { buildFreezer } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 const GOVEE_ADVERT = {
   id: "A4:00:00:00:00:02",
@@ -47,7 +48,7 @@ test("old RuuviTag firmware asks before downloading", async ({ app }) => {
       buildFreezer({
         family: "ruuvi",
         firmware: "3.28.0",
-        log: buildLog(5, getCurrentMinute() - 60),
+        log: buildLog(5, START_TIME - 60),
       }),
     ],
   });

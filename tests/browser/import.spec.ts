@@ -16,8 +16,10 @@ import {
   submitDialog,
   withdrawEntry,
 } from "@/tests/support/browser/placeSteps";
+import { expectToast } from "@/tests/support/browser/toasts";
 import { buildLog } from "@/tests/support/logs";
-import { buildFreezer, getCurrentMinute } from "@/tests/support/scenarios";
+import { buildFreezer } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 /** One day of hours in °F, with no unit and an ambiguous date. 53.6 °F is 12 °C. */
 const AMBIGUOUS_LINES = [
@@ -77,7 +79,7 @@ test("a second import of a file says that nothing is new", async ({ app }) => {
 test("a place's import can be withdrawn, and repeated in another zone", async ({
   app,
 }) => {
-  const sensor = buildFreezer({ log: buildLog(10, getCurrentMinute()) });
+  const sensor = buildFreezer({ log: buildLog(10, START_TIME) });
   await app.launchApp({ sensors: [sensor] });
   await downloadAndOpenPlace(app, sensor.name);
   await app.pressButtons("Import a file");
@@ -123,6 +125,6 @@ test("an import goes on after Back", async ({ app, page }) => {
   await setDatabaseMode(page, "paused");
   await app.pressButtons("Import", "Back");
   await setDatabaseMode(page, "working");
-  await expect(app.getText("Import finished Van.csv")).toBeVisible();
+  await expectToast(app, "Import finished\nVan.csv");
   await expect(app.getText("Van")).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/browser/AppPage";
+import { freezePageTime } from "@/tests/support/browser/pageTime";
 import {
   buildLoggerSpec,
   LOGGERS,
@@ -7,7 +8,7 @@ import {
 } from "@/tests/support/loggers";
 import { parseCsvRows } from "@/tests/support/logs";
 import { buildFreezer } from "@/tests/support/scenarios";
-import { getCurrentTime } from "@/utils/time/timeSpan";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 for (const logger of LOGGERS) {
   const {
@@ -17,8 +18,10 @@ for (const logger of LOGGERS) {
     convertRow = (row) => row,
   } = logger;
 
-  test(`a ${label} log goes from the list to a CSV`, async ({ app }) => {
-    const spec = buildLoggerSpec(logger, 400, getCurrentTime() - 10);
+  test(`a ${label} log goes from the list to a CSV`, async ({ app, page }) => {
+    const spec = buildLoggerSpec(logger, 400, START_TIME - 10);
+    // A log without a clock is dated by the time of its download.
+    await freezePageTime(page, START_TIME);
     await app.launchApp({
       sensors: [buildFreezer({ ...spec, faults: { dropFrames: [3] } })],
     });

@@ -1,15 +1,16 @@
 import { expect } from "@playwright/test";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { test } from "@/tests/support/browser/AppPage";
+import { setPageTime } from "@/tests/support/browser/pageTime";
 import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { buildFreezer, buildLab } from "@/tests/support/scenarios";
 
-const NOW = new Date("2026-07-03T08:00:00Z");
+const NOW = Date.parse("2026-07-03T08:00:00Z") / 1000;
 const HOUR_COUNT = 40 * 24;
 const NOTE_TEXT = "Tür stand offen, Ware geprüft";
 
 function buildHourlyLog(temperatures) {
-  return buildLogFromTemperatures(temperatures, NOW.getTime() / 1000, 3600);
+  return buildLogFromTemperatures(temperatures, NOW, 3600);
 }
 
 const FREEZER = buildFreezer({
@@ -39,7 +40,7 @@ async function readMonthlyReportRows(app) {
 }
 
 test("an operator's week on a German phone", async ({ app, page }) => {
-  await page.clock.install({ time: NOW });
+  await setPageTime(page, NOW);
   await app.launchApp({ sensors: [FREEZER, LAB] });
 
   await test.step("sets a freezer to −25 to −15", async () => {

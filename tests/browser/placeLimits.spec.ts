@@ -1,5 +1,7 @@
 import { expect } from "@playwright/test";
+import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { test } from "@/tests/support/browser/AppPage";
+import { setPageTime } from "@/tests/support/browser/pageTime";
 import {
   confirmChange,
   downloadAndOpenPlace,
@@ -7,11 +9,11 @@ import {
   expectUnnotedCount,
   withdrawEntry,
 } from "@/tests/support/browser/placeSteps";
+import { expectToast } from "@/tests/support/browser/toasts";
 import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { buildFreezer, buildLab } from "@/tests/support/scenarios";
 
-const NOW = new Date("2026-06-20T08:00:00Z");
-const NOW_SECONDS = NOW.getTime() / 1000;
+const NOW = Date.parse("2026-06-20T08:00:00Z") / 1000;
 
 /** Ten days of hours at 5 °C, with 27 hours at 15.22 °C. */
 const FRIDGE = buildFreezer({
@@ -19,12 +21,12 @@ const FRIDGE = buildFreezer({
   temperatureC: 5,
   log: buildLogFromTemperatures(
     repeatValue(5, 240).fill(15.22, 100, 127),
-    NOW_SECONDS,
+    NOW,
     3600,
   ),
 });
 
-test.beforeEach(({ page }) => page.clock.install({ time: NOW }));
+test.beforeEach(({ page }) => setPageTime(page, NOW));
 
 async function saveLimit(app, label, text, backdateDay) {
   await app.pressButtons("Limits");
@@ -43,9 +45,7 @@ test("changes to a fridge's limits leave a trace", async ({ app, page }) => {
 
   await test.step("a first limit typed as 80 for 8 is taken back", async () => {
     await saveLimit(app, "High temperature", "80");
-    await expect(
-      app.getText(/A first limit also applies to all earlier records/),
-    ).toBeVisible();
+    await expectToast(app, /A first limit also applies to all earlier records/);
     await withdrawEntry(
       app,
       "High temperature limit: 80.0 °C",
@@ -61,11 +61,10 @@ test("changes to a fridge's limits leave a trace", async ({ app, page }) => {
 
   await test.step("a wider limit applies from now", async () => {
     await saveLimit(app, "High temperature", "16");
-    await expect(
-      app.getText(
-        /applies from now\. Earlier records keep their limits \(latest: Up to 8\.0\s°C\)/,
-      ),
-    ).toBeVisible();
+    await expectToast(
+      app,
+      /applies from now\. Earlier records keep their limits \(latest: Up to 8\.0\s°C\)/,
+    );
     await expectUnnotedCount(app, 1);
   });
 
@@ -80,11 +79,11 @@ test("changes to a fridge's limits leave a trace", async ({ app, page }) => {
   });
 
   await test.step("a change with the phone's date a year behind keeps it too", async () => {
-    await page.clock.setSystemTime("2025-06-20T08:00:00Z");
+    await setPageTime(page, NOW - 365 * DAY_SECONDS);
     await saveLimit(app, "High temperature", "17");
-    await expect(app.getText(/applies from 20 Jun 2026, 10:00/)).toBeVisible();
+    await expectToast(app, /applies from 20 Jun 2026, 10:00/);
     await expectUnnotedCount(app, 1);
-    await page.clock.setSystemTime("2026-06-20T09:00:00Z");
+    await setPageTime(page, NOW + HOUR_SECONDS);
   });
 
   await test.step("a note is withdrawn and reinstated", async () => {
@@ -116,6 +115,8 @@ test("a reset that clears a logger's limits hides no failure", async ({
     sensors: [{ ...FRIDGE, alarms: { tempLowC: 2, tempHighC: 8 } }],
   });
   await app.connectSensor("Fridge");
+  await app.pressButtons("Place and logbook");
+  await expect(app.getButton("Limits")).toContainText("2.0 °C to 8.0 °C");
   await app.launchApp({ sensors: [FRIDGE] });
   await app.downloadSensor("Fridge");
   await expectUnnotedCount(app, 1);
@@ -145,7 +146,7 @@ test("two freezers get limits from presets", async ({ app }) => {
     sensors: [
       buildFreezer({
         temperatureC: -21,
-        log: buildLogFromTemperatures(temperatures, NOW_SECONDS),
+        log: buildLogFromTemperatures(temperatures, NOW),
       }),
       buildLab({ name: "Ultra-low", temperatureC: -55 }),
     ],

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { rollups } from "d3-array";
 import { test } from "@/tests/support/browser/AppPage";
+import { setPageTime } from "@/tests/support/browser/pageTime";
 import {
   confirmChange,
   downloadAndOpenPlace,
@@ -15,11 +16,11 @@ import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
 import { buildFreezer, buildLab } from "@/tests/support/scenarios";
 
 /** Logs are hourly from 11 June, 00:00 local time, to this moment. */
-const NOW = new Date("2026-06-20T21:00:00Z");
+const NOW = Date.parse("2026-06-20T21:00:00Z") / 1000;
 const HOUR_COUNT = 240;
 
 function buildHourlyLog(temperatures = repeatValue(5, HOUR_COUNT)) {
-  return buildLogFromTemperatures(temperatures, NOW.getTime() / 1000, 3600);
+  return buildLogFromTemperatures(temperatures, NOW, 3600);
 }
 
 /** Its logger lay at −20 °C on 15 and 16 June. */
@@ -39,7 +40,7 @@ function countCsvLines({ lines }) {
   );
 }
 
-test.beforeEach(({ page }) => page.clock.install({ time: NOW }));
+test.beforeEach(({ page }) => setPageTime(page, NOW));
 
 test("a spare stands in for a logger that is being calibrated", async ({
   app,

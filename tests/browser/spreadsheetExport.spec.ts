@@ -1,12 +1,13 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/browser/AppPage";
 import { buildLog } from "@/tests/support/logs";
-import { buildFreezer, getCurrentMinute } from "@/tests/support/scenarios";
+import { buildFreezer } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 test("Export remembers the spreadsheet format after a restart", async ({
   app,
 }) => {
-  const sensor = buildFreezer({ log: buildLog(10, getCurrentMinute()) });
+  const sensor = buildFreezer({ log: buildLog(10, START_TIME) });
   await app.launchApp({ sensors: [sensor] });
   await app.downloadSensor(sensor.name);
   await app.pressButtons("Export");

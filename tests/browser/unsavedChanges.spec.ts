@@ -1,11 +1,8 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/browser/AppPage";
 import { buildLog } from "@/tests/support/logs";
-import {
-  buildFreezer,
-  buildLab,
-  getCurrentMinute,
-} from "@/tests/support/scenarios";
+import { buildFreezer, buildLab } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 /** `path` lists the buttons that lead from the sensor's details to the form. */
 const FORMS = [
@@ -25,7 +22,7 @@ test.beforeEach(async ({ app }) => {
   const freezer = buildFreezer({
     family: "kbeacon",
     alarms: { tempHighC: -15 },
-    log: buildLog(50, getCurrentMinute()),
+    log: buildLog(50, START_TIME),
   });
   await app.launchApp({ sensors: [freezer, buildLab()] });
   await app.downloadSensor("Freezer A");

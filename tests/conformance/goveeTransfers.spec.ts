@@ -3,8 +3,10 @@ import { expect } from "@playwright/test";
 import { extent, sum } from "d3-array";
 import { parseEndMessage } from "@/service/families/govee/protocol";
 import { test } from "@/tests/support/browser/AppPage";
+import { freezePageTime } from "@/tests/support/browser/pageTime";
 import { parseCsvRows } from "@/tests/support/logs";
 import { buildFreezer } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 import { createView } from "@/utils/binary/bytes";
 import { readDataLines } from "./dataFiles";
 
@@ -17,17 +19,18 @@ for (const line of readDataLines("govee-transfers.jsonl")) {
 
   test(`the recorded ${model} transfer goes through the screens to its published figures`, async ({
     app,
+    page,
   }) => {
+    await freezePageTime(page, START_TIME);
     await app.launchApp({
       sensors: [buildFreezer({ family: "govee", model, replay: data })],
     });
     await app.connectSensor("Freezer A", { hasPassword: false });
-    const requestTime = Date.now() / 1000;
     await app.downloadHistory();
     await app.pressButtons("Export");
 
     const samples = parseCsvRows((await app.shareFile()).lines).map(
-      ([time, ...values]) => [Math.round((requestTime - time) / 60), ...values],
+      ([time, ...values]) => [Math.round((START_TIME - time) / 60), ...values],
     );
     const [minC, maxC] = extent(samples, ([, celsius]) => celsius);
     expect({

@@ -1,6 +1,6 @@
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { buildLogFromTemperatures, repeatValue } from "@/tests/support/logs";
-import { getCurrentMinute } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 function buildFridge(index, name, temperatures, overrides = {}) {
   return {
@@ -8,7 +8,7 @@ function buildFridge(index, name, temperatures, overrides = {}) {
     name,
     temperatureC: temperatures.at(-1),
     alarms: { tempLowC: 2, tempHighC: 8 },
-    log: buildLogFromTemperatures(temperatures, getCurrentMinute(), 3600),
+    log: buildLogFromTemperatures(temperatures, START_TIME, 3600),
     ...overrides,
   };
 }
@@ -54,6 +54,5 @@ export async function visitCheckStates(app, visitState) {
   await visitState("sign", app.getButton(t("check.addNote")));
   await app.getField(t("notes.initials")).fill("AB");
   await app.pressButtons(t("check.confirmWithoutNotes"));
-  await app.getText(t("check.signed")).waitFor();
   await visitState("signed", app.getText(t("round.heading.signed")));
 }

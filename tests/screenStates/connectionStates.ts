@@ -1,6 +1,15 @@
+import { HOUR_SECONDS } from "@/constants/time";
+import {
+  freezePageTime,
+  setPageTime,
+  suspendTimeouts,
+} from "@/tests/support/browser/pageTime";
 import { buildLog } from "@/tests/support/logs";
-import { getCurrentMinute } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
+
+/** Later than all the states before it. */
+const LOCKOUT_TIME = START_TIME + HOUR_SECONDS;
 
 export async function visitConnectionStates(app, visitState) {
   const { t } = app;
@@ -9,12 +18,13 @@ export async function visitConnectionStates(app, visitState) {
     sensors: [buildLongNameSensor()],
   });
   await app.openSensor(SENSOR_NAME);
+  await suspendTimeouts(app.page);
   await app.submitPassword();
   await visitState("connecting", app.getButton(t("connection.connecting")));
 
   await app.launchApp({
     phone: { bytesPerSecond: 300 },
-    sensors: [buildLongNameSensor({ log: buildLog(9000, getCurrentMinute()) })],
+    sensors: [buildLongNameSensor({ log: buildLog(9000, START_TIME) })],
   });
   await app.openSensor(SENSOR_NAME);
   await app.toggleCheckbox(t("connection.remember"));
@@ -48,8 +58,13 @@ export async function visitConnectionStates(app, visitState) {
     sensors: [buildLongNameSensor({ id: "C1:00:00:00:00:01" })],
   });
   await app.openSensor(SENSOR_NAME);
+  await freezePageTime(app.page, LOCKOUT_TIME);
   for (let attempt = 0; attempt < 3; attempt++) await app.submitWrongPassword();
-  await visitState("locked-out", app.getText(t("error.wrongPassword")));
+  await visitState(
+    "locked-out",
+    app.getText(t("connection.lockout", { seconds: 30 })),
+  );
+  await setPageTime(app.page, LOCKOUT_TIME);
 
   await app.launchApp({
     sensors: [

@@ -1,11 +1,11 @@
 import { HOUR_SECONDS } from "@/constants/time";
 import { buildLog } from "@/tests/support/logs";
-import { getCurrentMinute } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
 
 /** It counted from zero, was set, and was later set back by an hour. One stamp is corrupt. */
 function buildTroubledLog() {
-  const rows = buildLog(280, getCurrentMinute() - 60).map(
+  const rows = buildLog(280, START_TIME - 60).map(
     ([time, ...values], index) => [
       index < 120 ? time : time - HOUR_SECONDS,
       ...values,
@@ -27,9 +27,6 @@ export async function visitDoubtStates(app, visitState) {
   });
   await app.launchApp({ sensors: [sensor] });
   await app.downloadSensor(SENSOR_NAME);
-  await app
-    .getText(t("doubt.toast", { name: SENSOR_NAME }))
-    .waitFor({ state: "detached" });
   await visitState("outcome", page.getByText(t("doubt.cause.clockChanged")));
   await app.pressButtons(t("setAside.row"));
   await visitState("set-aside", app.getText(t("doubt.cause.invalidStamp")));

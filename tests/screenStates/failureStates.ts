@@ -2,6 +2,7 @@ import {
   installDatabaseFaults,
   setDatabaseMode,
 } from "@/tests/support/browser/databaseFaults";
+import { expectToast } from "@/tests/support/browser/toasts";
 import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
 
 /** Runs in the page. The details screen encodes the name while it renders. */
@@ -20,8 +21,10 @@ export async function visitFailureStates(app, visitState) {
   await app.pressButtons(t("common.retry"));
 
   await app.downloadSensor(SENSOR_NAME);
-  await setDatabaseMode(page, "damaged");
+  // Otherwise a background write could meet the damage first, and cover the button.
+  await setDatabaseMode(page, "paused");
   await app.pressButtons(t("common.charts"));
+  await setDatabaseMode(page, "damaged");
   await app.getButton(t("recovery.start")).waitFor();
   await setDatabaseMode(page, "paused");
   await visitState("damage", app.getText(t("recovery.damagedTitle")));
@@ -46,7 +49,7 @@ export async function visitFailureStates(app, visitState) {
     app.getText(t("damagedFile.confirmTitle")),
   );
   await app.pressButtons(t("saved.delete"));
-  await app.getText(t("damagedFile.deleted")).waitFor();
+  await expectToast(app, t("damagedFile.deleted"));
   await app.pressButtons(t("common.back"));
 
   await app.getCard(SENSOR_NAME).waitFor();

@@ -2,8 +2,9 @@ import {
   installDatabaseFaults,
   setDatabaseMode,
 } from "@/tests/support/browser/databaseFaults";
+import { expectToast } from "@/tests/support/browser/toasts";
 import { buildLog } from "@/tests/support/logs";
-import { getCurrentMinute } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 import { buildLongNameSensor, SENSOR_NAME } from "./longNames";
 
 const NOTE_TEXT =
@@ -16,7 +17,7 @@ export async function visitHistoryStates(app, visitState) {
     sensors: [
       buildLongNameSensor({
         clockOffsetS: 4000,
-        log: buildLog(480, getCurrentMinute() + 4000),
+        log: buildLog(480, START_TIME + 4000),
       }),
     ],
   });
@@ -40,7 +41,7 @@ export async function visitHistoryStates(app, visitState) {
   await visitState("note", app.getText(t("textError.required")));
   await app.getField(t("notes.initials")).fill("QA");
   await app.pressButtons(t("common.save"));
-  await app.getText(t("notes.saved")).waitFor();
+  await expectToast(app, t("notes.saved"));
   await page.getByRole("img", { name: t("quantity.temperature") }).tap();
   await visitState("chart", app.getText(new RegExp(t("chart.corrected"))));
 

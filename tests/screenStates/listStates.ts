@@ -1,3 +1,4 @@
+import { suspendTimeouts } from "@/tests/support/browser/pageTime";
 import {
   buildLongNameSensor,
   CUSTOM_NAME,
@@ -15,15 +16,18 @@ export async function visitListStates(app, visitState) {
   await visitState("location-off", app.getText(t("list.notice.locationOff")));
 
   await app.launchApp({});
-  await visitState("scanning", app.getControl("img", t("common.loading")));
+  await app.getText(t("list.found", { count: 0 })).waitFor();
   await visitState("empty", app.getText(t("list.emptyTitle")));
+  await suspendTimeouts(app.page);
+  await app.pressButtons(t("list.scanAgain"));
+  await visitState("scanning", app.getControl("img", t("common.loading")));
 
   await app.launchApp({
     sensors: [buildLongNameSensor()],
     adverts: [LONG_NAME_BEACON],
   });
   await renameBeacon(app);
-  await visitState("broadcast-details", app.getText(t("details.nameSaved")));
+  await visitState("broadcast-details", app.getText(CUSTOM_NAME));
   await app.getControl("switch", t("details.keepReadings")).check();
   await app.pressButtons(t("common.charts"));
   await visitState("spot-chart", app.getText(t("statistics.byDay")));

@@ -1,5 +1,6 @@
+import { expectToast } from "@/tests/support/browser/toasts";
 import { buildLog } from "@/tests/support/logs";
-import { getCurrentMinute } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 /** The most that a sensor stores: 20 bytes. */
 export const SENSOR_NAME = "Vaccine Freezer W-12";
@@ -18,7 +19,7 @@ export function buildLongNameSensor(overrides = {}) {
     humidity: 100,
     batteryPct: 19,
     alarms: { tempLowC: -25.5, tempHighC: 15.5, humLow: 10, humHigh: 90 },
-    log: buildLog(480, getCurrentMinute()),
+    log: buildLog(480, START_TIME),
     ...overrides,
   };
 }
@@ -34,4 +35,5 @@ export async function renameBeacon(app) {
   await app.openSensor(LONG_NAME_BEACON.localName);
   await app.getField(app.t("details.name")).fill(CUSTOM_NAME);
   await app.pressButtons(app.t("common.save"));
+  await expectToast(app, app.t("details.nameSaved"));
 }

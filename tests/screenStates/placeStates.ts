@@ -1,5 +1,5 @@
-import { subDays } from "date-fns/subDays";
-import { PHONE_CONTEXT } from "@/tests/support/browser/browserSetup";
+import { DAY_SECONDS } from "@/constants/time";
+import { setPageTime } from "@/tests/support/browser/pageTime";
 import {
   confirmChange,
   downloadAndOpenPlace,
@@ -8,13 +8,12 @@ import {
   submitDialog,
 } from "@/tests/support/browser/placeSteps";
 import { buildLab } from "@/tests/support/scenarios";
+import { START_TIME } from "@/tests/support/virtualTime";
 import { buildLongNameSensor, CUSTOM_NAME, SENSOR_NAME } from "./longNames";
 
 const SITE_NAME = "Market Street Pharmacy";
-/** As yyyy-MM-dd in the browser's time zone, whose date can differ from the host's. */
-const YESTERDAY = subDays(new Date(), 1).toLocaleDateString("sv-SE", {
-  timeZone: PHONE_CONTEXT.timezoneId,
-});
+/** The day before `START_TIME`. */
+const YESTERDAY = "2027-01-06";
 
 async function visitLimitStates(app, visitState) {
   const { t } = app;
@@ -104,7 +103,7 @@ export async function visitPlaceStates(app, visitState) {
     app.getButton(t("saved.exportSelected", { total: 1 })),
   );
 
-  await app.page.clock.setFixedTime(subDays(new Date(), 3));
+  await setPageTime(app.page, START_TIME - 3 * DAY_SECONDS);
   await app.launchApp({ sensors: [] });
   await app.pressButtons(
     t("saved.title"),

@@ -26,7 +26,6 @@ export async function visitRoundStates(app, visitState) {
     adverts: [LONG_NAME_BEACON],
   });
   await renameBeacon(app);
-  await app.getText(t("details.nameSaved")).waitFor();
   await app.pressButtons(
     t("common.back"),
     t("round.title"),

@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { applyDisplay, DISPLAYS } from "@/tests/support/browser/displays";
+import { runWithoutToasts } from "@/tests/support/browser/toasts";
 import { visitChartStates } from "./chartStates";
 import { visitCheckStates } from "./checkStates";
 import { visitConnectionStates } from "./connectionStates";
@@ -13,6 +14,7 @@ import { visitPlaceStates } from "./placeStates";
 import { visitRoundStates } from "./roundStates";
 import { visitSetupStates } from "./setupStates";
 import { visitStorageStates } from "./storageStates";
+import { visitToastStates } from "./toastStates";
 
 export const TRANSLATED_LOCALES = ["de-DE", "fr-FR", "es-ES"];
 
@@ -30,15 +32,19 @@ const STATE_GROUPS = {
   check: visitCheckStates,
   storage: visitStorageStates,
   failure: visitFailureStates,
+  toast: visitToastStates,
 };
 
 export const GROUP_NAMES = Object.keys(STATE_GROUPS);
 
-/** Brings the app into each state of a group, and calls `inspectState(name)` there. */
+/** Brings the app into each state of a group, and calls `inspectState(name)` there. Only the `toast` group shows toasts. */
 export function visitStateGroup(app, groupName, inspectState) {
   return STATE_GROUPS[groupName](app, async (stateName, locator) => {
     await expect(locator.first()).toBeVisible();
-    await inspectState(`${groupName}-${stateName}`);
+    const runInspection = () => inspectState(`${groupName}-${stateName}`);
+    await (groupName === "toast"
+      ? runInspection()
+      : runWithoutToasts(app, runInspection));
     await applyDisplay(app.page, DISPLAYS.phone);
   });
 }

@@ -1,8 +1,5 @@
 import { buildLog } from "./logs";
-
-export function getCurrentMinute() {
-  return Math.floor(Date.now() / 60_000) * 60;
-}
+import { START_TIME } from "./virtualTime";
 
 export function buildFreezer(overrides = {}) {
   return {
@@ -25,11 +22,7 @@ export function buildLab(overrides = {}) {
 }
 
 /** Sensors of the four connectable families in turn, named "Unit 1" and so on. */
-export function buildSite(
-  sensorCount,
-  recordCount,
-  endTime = getCurrentMinute(),
-) {
+export function buildSite(sensorCount, recordCount, endTime = START_TIME) {
   return Array.from({ length: sensorCount }, (_sensor, index) => ({
     id: `C1:00:00:00:01:${index.toString(16).toUpperCase().padStart(2, "0")}`,
     name: `Unit ${index + 1}`,

@@ -2,7 +2,10 @@ import { readFile } from "node:fs/promises";
 import { expect, test as baseTest } from "@playwright/test";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { createLocalization } from "@/tests/support/localization";
+import { START_TIME } from "@/tests/support/virtualTime";
 import { startStaticServer } from "./browserSetup";
+import { setPageTime } from "./pageTime";
+import { installToastRecorder } from "./toasts";
 
 /** Drives the app's screens by role and name. Covered screens stay in the DOM, so only visible elements match. */
 class AppPage {
@@ -174,15 +177,18 @@ class AppPage {
       this.page.waitForEvent("popup"),
       this.pressButtons(this.t("export.shareReport")),
     ]);
+    await reportPage.getByRole("article").first().waitFor();
     await reportPage.waitForLoadState();
     return reportPage;
   }
 
   /** Each finger is a pair of start and end positions, as fractions of the temperature panel's width. */
   async dragOnChart(fingers, stepCount = 12) {
-    const { x, y, width, height } = await this.page
-      .getByRole("img", { name: /^Temperature/ })
-      .boundingBox();
+    const panel = this.page.getByRole("img", { name: /^Temperature/ });
+    // The gestures are attached before the statistics appear, and scrolling waits for a stable position.
+    await this.getControl("heading", this.t("statistics.title")).waitFor();
+    await panel.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await panel.boundingBox();
     const session = await this.page.context().newCDPSession(this.page);
     for (let step = 0; step <= stepCount; step++) {
       const touchPoints = fingers.map(([start, end], id) => ({
@@ -211,7 +217,7 @@ class AppPage {
   }
 }
 
-/** Every test also checks that the page threw no error and requested only the app's own files. */
+/** Every test starts at `START_TIME`. It also checks that the page threw no error and requested only the app's own files. */
 export const test = baseTest.extend({
   app: async ({ context, page, locale }, provideFixture) => {
     const { url, stopServer } = await startStaticServer();
@@ -221,6 +227,9 @@ export const test = baseTest.extend({
     context.on("request", (request) =>
       requests.add(`${request.method()} ${new URL(request.url()).origin}`),
     );
+    await setPageTime(page, START_TIME);
+    await installToastRecorder(page);
+
     await provideFixture(
       new AppPage(page, url, new Intl.Locale(locale).language),
     );

@@ -2,6 +2,9 @@ import { expect } from "@playwright/test";
 
 const SIMULATOR_BAR_HEIGHT = 44;
 
+/** For polling a check until the page has settled. A failure fails the test, but the other states are still checked. */
+export const expectSettled = expect.configure({ soft: true, timeout: 30_000 });
+
 export const DISPLAYS = {
   phone: { width: 390, height: 844, fontScale: 1 },
   smallPhone: { width: 320, height: 568, fontScale: 1 },

@@ -1,5 +1,4 @@
-import { expect } from "@playwright/test";
-import { applyDisplay, DISPLAYS } from "./displays";
+import { applyDisplay, DISPLAYS, expectSettled } from "./displays";
 
 const KEYBOARD_CASES = [
   { display: DISPLAYS.smallPhone, keyboardHeight: 260 },
@@ -54,8 +53,7 @@ export async function expectFieldsAboveKeyboard({ page, t }, stateName) {
         ...display,
         height: display.height - keyboardHeight,
       });
-      await expect
-        .configure({ soft: true, timeout: 5000 })
+      await expectSettled
         .poll(
           () => field.evaluate(findHiddenControls, submitLabels),
           `${stateName} with a keyboard at width=${display.width}`,

@@ -1,7 +1,4 @@
-import { expect } from "@playwright/test";
-import { applyDisplay, DISPLAYS } from "./displays";
-
-const expectSettled = expect.configure({ soft: true, timeout: 10_000 });
+import { applyDisplay, DISPLAYS, expectSettled } from "./displays";
 
 /** Runs in the page. Describes whatever is clipped, overflows, breaks a word or is too small to touch. */
 function inspectLayout() {
@@ -104,7 +101,7 @@ function inspectLayout() {
 export async function expectNoLayoutProblems(page, stateName) {
   for (const [displayName, display] of Object.entries(DISPLAYS)) {
     await applyDisplay(page, display);
-    // Polls, because a toast that slides in is outside the screen for some frames.
+    // Whatever measures itself follows a new display some frames later.
     await expectSettled
       .poll(
         async () => [...new Set(await page.evaluate(inspectLayout))],

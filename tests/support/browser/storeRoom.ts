@@ -1,5 +1,6 @@
 import { HOUR_SECONDS } from "@/constants/time";
 import { buildLogFromTemperatures } from "@/tests/support/logs";
+import { setPageTime } from "./pageTime";
 
 /** 20 June 2026, 12:00 in Berlin. */
 const STORE_ROOM_END = Date.parse("2026-06-20T10:00:00Z") / 1000;
@@ -59,7 +60,7 @@ function buildStoreRoom() {
 /** Downloads the three loggers, and leaves Saved Data open. */
 export async function launchStoreRoom(app) {
   const sensors = buildStoreRoom();
-  await app.page.clock.install({ time: (STORE_ROOM_END + 60) * 1000 });
+  await setPageTime(app.page, STORE_ROOM_END + 60);
   await app.launchApp({ sensors });
   for (const { name, family } of sensors) {
     await app.downloadSensor(name, { hasPassword: family === undefined });

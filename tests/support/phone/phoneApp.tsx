@@ -14,6 +14,7 @@ import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { Simulation } from "@/dev/simulator/Simulation";
 import { createMemoryFiles } from "@/tests/support/core/memoryFiles";
 import { buildLog } from "@/tests/support/logs";
+import { START_TIME } from "@/tests/support/virtualTime";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
 jest.mock(
@@ -24,7 +25,7 @@ jest.mock(
 jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 
 configure({ asyncUtilTimeout: 20_000 });
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ now: START_TIME * 1000 }));
 afterEach(() => jest.restoreAllMocks());
 
 export function advanceTimers(durationMs) {
