@@ -31,7 +31,10 @@ module.exports = {
       preset: `jest-expo/${platform}`,
       // The preset supplies the platform's own transform for the other extensions.
       transform: { "\\.mjs$": "babel-jest" },
-      setupFilesAfterEnv: ["<rootDir>/tests/support/phone/loadPhoneDecoder.ts"],
+      setupFilesAfterEnv: [
+        "<rootDir>/tests/support/phone/loadPhoneDecoder.ts",
+        "<rootDir>/tests/support/phone/renderCounter.ts",
+      ],
       testMatch: ["<rootDir>/tests/phone/**/*.test.{ts,tsx}"],
     })),
   ],

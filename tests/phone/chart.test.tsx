@@ -1,4 +1,3 @@
-// eslint-disable-next-line import/order -- The counter must be installed before the renderer loads.
 import { fireEvent, screen } from "@testing-library/react-native";
 import * as viewReader from "@/service/placeHistory/historyView";
 import * as placeDescriber from "@/service/places/describePlace";

@@ -1,9 +1,10 @@
-// React reports each commit to the hook that its developer tools install. Import this file before the renderer.
+// React reports each commit to the hook that its developer tools install. Jest loads this file before the renderer.
 
 /** React sets this flag on a fiber whose component ran. */
 const PERFORMED_WORK = 1;
 
-let commits = [];
+/** Undefined until a test records. */
+let commits;
 
 function getComponentName({ type }) {
   return type.displayName || type.name || type.render?.name || "Anonymous";
@@ -31,7 +32,7 @@ globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
   supportsFiber: true,
   inject: () => 1,
   onCommitFiberRoot: (_rendererId, root) =>
-    commits.push(collectRenders(root.current, [])),
+    commits?.push(collectRenders(root.current, [])),
 };
 
 /** Returns the components that rendered in each commit during `action`. */
