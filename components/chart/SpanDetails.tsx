@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { ExcursionCard } from "@/components/excursions/ExcursionCard";
 import { AppCard } from "@/components/ui/AppCard";
@@ -27,19 +27,17 @@ interface SpanDetailsProps {
 /** The cards under a place's chart. */
 export const SpanDetails = memo(function SpanDetails({
   place,
-  view: drawnView,
+  view,
   isSettled,
   isDownloading,
   onZoom,
   onAddNote,
 }: SpanDetailsProps) {
   const { t } = useLocalization();
-  // The chart is drawn first. These cards follow in a render that a touch can interrupt.
-  const view = useDeferredValue(drawnView);
   const { loaded, isCurrent, error, reloadFindings } = useFindings(
     place,
     view,
-    isSettled && view === drawnView,
+    isSettled,
   );
   const isRefreshing = place.refreshProgress !== null;
   const shown = error || isRefreshing ? null : loaded;

@@ -55,6 +55,8 @@ export const chartApi = baseApi.injectEndpoints({
     // One query, so that the cards under the chart render in one commit.
     readFindings: build.query<SpanFindings, SpanQuery & { daySpan?: TimeSpan }>(
       {
+        // A cached result would render its cards with the chart, and so delay it.
+        keepUnusedDataFor: 0,
         query:
           ({ placeId, span, daySpan }) =>
           async ({ history }): Promise<SpanFindings> => ({

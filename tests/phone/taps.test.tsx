@@ -1,4 +1,3 @@
-// eslint-disable-next-line import/order -- The counter must be installed before the renderer loads.
 import { fireEvent, screen } from "@testing-library/react-native";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { buildLog } from "@/tests/support/logs";
@@ -33,6 +32,8 @@ function enterText(label, text) {
 async function recordChartTaps() {
   await recordTap("Open a chart", "Charts");
   await recordTap("Change the range", "7 d");
+  await recordTap("Zoom a chart", "Zoom in");
+  await recordTap("Reset the zoom", "Reset zoom");
   await recordTap("Open Export", "Export");
   await goBack();
   await recordTap("Open Excursions", "Show all excursions");
@@ -86,6 +87,14 @@ beforeAll(async () => {
   await recordRoundTaps();
   await recordPlaceTaps();
   if (process.env.PRINT_RENDERS) printRenderCounts();
+});
+
+test("every tap is counted", () => {
+  expect(
+    Object.keys(countsByTap).filter(
+      (tap) => countsByTap[tap].renderCounts.length === 0,
+    ),
+  ).toEqual([]);
 });
 
 test("no tap exceeds its number of commits", () => {
