@@ -21,7 +21,7 @@ function findNewestDoubt(
 
 /** Joins the stored records with the present reading, which may be newer than any of them. */
 export function buildCheck(
-  { figures, verdict, longestExcursion }: PendingCheck,
+  { figures, verdict, longestExcursions }: PendingCheck,
   { reading, source }: Readout,
 ): RoundCheck {
   function getExtremes(quantity: Quantity): CheckFigures[Quantity] {
@@ -35,7 +35,7 @@ export function buildCheck(
 
   const exceededLimit =
     (reading && findExceededLimit(reading, figures.limits)) ??
-    longestExcursion?.kind ??
+    longestExcursions.at(0)?.kind ??
     verdict.spotExceedances.at(0)?.kind ??
     null;
   const lacksJudgedValue =
@@ -51,11 +51,7 @@ export function buildCheck(
       status: exceededLimit ? "outOfRange" : storedStatus,
     },
     exceededLimit,
-    longestExcursion: longestExcursion && {
-      kind: longestExcursion.kind,
-      limitValue: longestExcursion.limitValue,
-      durationSeconds: longestExcursion.durationSeconds,
-    },
+    longestExcursions,
     excursionTotals: verdict.excursionTotals,
     unknownSeconds: sumSpanSeconds(unionSpans(verdict.reasons)),
     doubts: {

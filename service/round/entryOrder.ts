@@ -46,7 +46,7 @@ function getRank(entry: RoundEntry): number {
 function getSecondsBeyondLimit({ place, visit, alerts }: RoundEntry): number {
   const { readout, check } = visit ?? {};
   if (readout?.source === "log")
-    return check?.longestExcursion?.durationSeconds ?? 0;
+    return check?.longestExcursions.at(0)?.durationSeconds ?? 0;
   const isBeyondLimit =
     alerts.some(isAlarm) ||
     (readout?.reading && findExceededLimit(readout.reading, place.limits));

@@ -1,7 +1,10 @@
 import { max } from "d3-array";
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { ALL_TIME } from "@/constants/time";
-import { readCheckCoverage } from "@/service/database/places/check.queries";
+import {
+  readCheckCoverage,
+  readLongestExcursions,
+} from "@/service/database/places/check.queries";
 import { listExcursions } from "@/service/excursions/listExcursions";
 import { getLatestLimits } from "@/service/logbook/limitTimeline";
 import {
@@ -75,10 +78,6 @@ export async function readPendingCheck(
     [total, spotTotal].filter((bucket) => bucket !== undefined),
   );
   const verdict = await readVerdict(sql, place, span);
-  const excursions = await listExcursions(sql, state, span, {
-    order: "longest",
-    maxCount: 1,
-  });
   // A spot reading can be newer than log records that are still on the sensor.
   const hasLog = place.sources.some(
     (source) => containsTime(source, readAt) && source.history.recordCount > 0,
@@ -86,7 +85,7 @@ export async function readPendingCheck(
   const coveredBuckets = hasLog ? buckets : [...buckets, ...spotBuckets];
   return {
     verdict,
-    longestExcursion: excursions.at(0) ?? null,
+    longestExcursions: await readLongestExcursions(sql, state, span),
     figures: {
       span,
       newestRecordAt:

@@ -40,6 +40,11 @@ export interface Excursion extends LimitRun {
   needsNote: boolean;
 }
 
+export type ExcursionLength = Pick<
+  LimitRun,
+  "kind" | "limitValue" | "durationSeconds"
+>;
+
 export interface ExcursionFilter {
   /** The default is `newest`. `farthest` sorts by the peak's distance from the limit, temperature first. */
   order?: "newest" | "oldest" | "longest" | "farthest";

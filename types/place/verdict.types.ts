@@ -1,6 +1,6 @@
 import type { DoubtfulSpan } from "@/types/history/evidence.types";
 import type {
-  Excursion,
+  ExcursionLength,
   ExcursionTotals,
 } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -50,7 +50,8 @@ export interface Verdict {
 /** What the next signed check of a place would cover. */
 export interface PendingCheck {
   verdict: Verdict;
-  longestExcursion: Excursion | null;
+  /** One for each limit that has any, longest first. */
+  longestExcursions: ExcursionLength[];
   /** The extremes include spot readings. */
   figures: Omit<CheckFigures, "presentReading">;
 }

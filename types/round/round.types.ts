@@ -1,8 +1,8 @@
 import type { ErrorCode, ErrorInfo } from "@/types/common/error.types";
 import type { TimeEvidence } from "@/types/history/evidence.types";
 import type {
+  ExcursionLength,
   ExcursionTotals,
-  LimitRun,
 } from "@/types/history/excursion.types";
 import type { CheckFigures } from "@/types/place/check.types";
 import type { Place, PlaceId } from "@/types/place/place.types";
@@ -36,10 +36,8 @@ export interface RoundCheck {
   figures: CheckFigures;
   /** Set when the status is `outOfRange`. */
   exceededLimit: LimitKind | null;
-  longestExcursion: Pick<
-    LimitRun,
-    "kind" | "limitValue" | "durationSeconds"
-  > | null;
+  /** One for each limit that has any, longest first. */
+  longestExcursions: ExcursionLength[];
   excursionTotals: ExcursionTotals | null;
   /** The time in use that was not both measured and judged. */
   unknownSeconds: number;

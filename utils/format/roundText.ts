@@ -1,5 +1,6 @@
 import type { Localization } from "@/types/common/localization.types";
-import type { RoundCheck, RoundEntry } from "@/types/round/round.types";
+import type { ExcursionLength } from "@/types/history/excursion.types";
+import type { RoundEntry } from "@/types/round/round.types";
 import { isAlarm } from "@/utils/sensor/sensorStatus";
 import { describeError } from "./errorText";
 import { describeExcursion } from "./limitText";
@@ -64,7 +65,7 @@ export function summarizeIssues(
 }
 
 export function describeExcursionLength(
-  excursion: NonNullable<RoundCheck["longestExcursion"]>,
+  excursion: ExcursionLength,
   localization: Localization,
 ): string {
   return localization.t("round.excursion", {
@@ -87,8 +88,8 @@ export function listAlarmLines(
       t("round.liveAlert", { status: t(`sensor.status.${liveAlarm}`) }),
     );
 
-  const excursion = status !== "reading" && visit?.check?.longestExcursion;
-  if (excursion) {
+  const check = status === "reading" ? null : visit?.check;
+  for (const excursion of check?.longestExcursions ?? []) {
     const length = describeExcursionLength(excursion, localization);
     lines.push(
       excursion.kind === status

@@ -1,6 +1,9 @@
+import type { ExcursionLength } from "@/types/history/excursion.types";
+import type { TimeSpan } from "@/types/history/record.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { IS_EXCURSION, RUN_OVERLAP_FILTER } from "./limitRun.queries";
 
 interface CheckCoverage {
   /** The newest record that the latest check covered. */
@@ -27,4 +30,19 @@ export async function readCheckCoverage(
     [id, now, JSON.stringify(withdrawnIds)],
   );
   return coverage;
+}
+
+/** Reads the longest excursion beyond each of the four limits that overlaps the span, longest first. */
+export function readLongestExcursions(
+  sql: SqlConnection,
+  { id }: PlaceState,
+  { from, to }: TimeSpan,
+): Promise<ExcursionLength[]> {
+  // Beside max(), SQLite takes the other columns from the row that holds the maximum.
+  return sql.queryRows<ExcursionLength>(
+    `SELECT kind, limit_value AS limitValue, max(duration_seconds) AS durationSeconds
+     FROM limit_run WHERE ${RUN_OVERLAP_FILTER} AND ${IS_EXCURSION}
+     GROUP BY kind ORDER BY durationSeconds DESC, kind DESC`,
+    [id, from, to],
+  );
 }

@@ -87,9 +87,9 @@ describe("with three excursions", () => {
   );
 
   test("a check names the longest", async () => {
-    expect((await readPendingCheck()).longestExcursion.firstAt).toBe(
-      hoursAgo(9),
-    );
+    expect((await readPendingCheck()).longestExcursions).toEqual([
+      { kind: "temperatureHigh", limitValue: 800, durationSeconds: 3 * 3600 },
+    ]);
   });
 
   test("a check counts those without a note", async () => {

@@ -88,6 +88,15 @@ describe("the line of a warm excursion", () => {
   });
 });
 
+test("a short freeze has its own line beside a long warm spell", async () => {
+  const app = await runRound([buildFridge([5, 9, 9, 9, 5, -1, 5, 9, 5])]);
+
+  expect(listAlarmLines(listEntries(app)[0], localization)).toEqual([
+    "Above 8.0\u00a0°C for 30 min",
+    "Was too cold · Below 2.0\u00a0°C for 10 min",
+  ]);
+});
+
 test.each([
   [["Dairy"], "Not read: Dairy · Low battery: Vaccine fridge"],
   [
