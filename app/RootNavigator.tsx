@@ -58,7 +58,7 @@ export function RootNavigator({
   );
   const navigationRef = useNavigationContainerRef<RootStackParams>();
   useModulePreload(FREQUENT_SCREEN_LOADERS);
-  useDoubtToast();
+  useDoubtToast(() => navigationRef.getCurrentRoute());
   useDamageAlert(() => navigationRef.navigate("Damage"));
 
   function findSensorName(deviceId: string): string | undefined {

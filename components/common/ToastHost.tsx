@@ -8,8 +8,6 @@ import { MAX_FOOTER_ERROR_FONT_SCALE } from "@/constants/typography";
 import { createStyleHook, usePalette } from "@/contexts/PaletteContext";
 import { useFooterHeight } from "@/hooks/common/useFooterHeight";
 
-const VISIBILITY_MS = 2500;
-
 interface ToastBodyProps {
   icon: ActionIconName;
   message: string | undefined;
@@ -49,7 +47,7 @@ export function ToastHost() {
       config={TOAST_CONFIG}
       position="bottom"
       bottomOffset={bottom + PAGE_PADDING}
-      visibilityTime={VISIBILITY_MS}
+
       swipeable={false}
     />
   );

@@ -8,26 +8,26 @@ import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
 import { ignoreError } from "@/utils/async/appError";
 
-const LONG_TOAST_DURATION_MS = 6000;
+const BASE_DURATION_MS = 2000;
+/** About 200 words a minute. */
+const DURATION_PER_CHARACTER_MS = 60;
 
-/** A toast with `details` stays longer. */
-export function showSuccessToast(title: string, details?: string): void {
-  const message = details ? `${title}\n${details}` : title;
+function showToast(type: "success" | "error", message: string): void {
   Toast.show({
-    type: "success",
+    type,
     text1: message,
-    ...(details && { visibilityTime: LONG_TOAST_DURATION_MS }),
+    visibilityTime:
+      BASE_DURATION_MS + DURATION_PER_CHARACTER_MS * message.length,
   });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showSuccessToast(title: string, details?: string): void {
+  showToast("success", details ? `${title}\n${details}` : title);
   impactAsync(ImpactFeedbackStyle.Light).catch(ignoreError);
 }
 
 export function showErrorToast(message: string): void {
-  Toast.show({
-    type: "error",
-    text1: message,
-    visibilityTime: LONG_TOAST_DURATION_MS,
-  });
-  AccessibilityInfo.announceForAccessibility(message);
+  showToast("error", message);
   notificationAsync(NotificationFeedbackType.Error).catch(ignoreError);
 }

@@ -38,3 +38,8 @@ export type RootStackParams = {
 
 export type ScreenProps<Name extends keyof RootStackParams> =
   NativeStackScreenProps<RootStackParams, Name>;
+
+/** The route of any screen. Its name tells its params. */
+export type ScreenRoute = {
+  [Name in keyof RootStackParams]: ScreenProps<Name>["route"];
+}[keyof RootStackParams];
