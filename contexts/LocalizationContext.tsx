@@ -1,5 +1,12 @@
 import { useCalendars, useLocales } from "expo-localization";
-import { createContext, use, useMemo, type ReactNode } from "react";
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useMemo,
+  useState,
+} from "react";
 import { I18nextProvider, useTranslation } from "react-i18next";
 import { cacheMessages, createI18n, resolveLanguage } from "@/config/i18n";
 import type { Localization } from "@/types/common/localization.types";
@@ -65,6 +72,14 @@ export function LocalizationProvider({
         {children}
       </TranslationProvider>
     </I18nextProvider>
+  );
+}
+
+/** Keeps the unit that it was mounted with, so that a typed number never changes its meaning. */
+export function FixedUnitProvider({ children }: PropsWithChildren) {
+  const [localization] = useState(useLocalization());
+  return (
+    <LocalizationContext value={localization}>{children}</LocalizationContext>
   );
 }
 

@@ -2,7 +2,10 @@ import { Notice } from "@/components/common/Notice";
 import { ReconnectCard } from "@/components/details/ReconnectCard";
 import { LimitEditor } from "@/components/limits/LimitEditor";
 import { DeviceGuard } from "@/components/sensor/DeviceGuard";
-import { useLocalization } from "@/contexts/LocalizationContext";
+import {
+  FixedUnitProvider,
+  useLocalization,
+} from "@/contexts/LocalizationContext";
 import { useAlarmSettings } from "@/hooks/limits/useAlarmSettings";
 import type { Device } from "@/hooks/sensor/useDevice";
 import type { ScreenProps } from "@/types/common/navigation.types";
@@ -46,7 +49,11 @@ function AlarmForm({ device }: AlarmFormProps) {
 export function AlarmSettingsScreen({ route }: ScreenProps<"AlarmSettings">) {
   return (
     <DeviceGuard deviceId={route.params.deviceId}>
-      {(device) => <AlarmForm device={device} />}
+      {(device) => (
+        <FixedUnitProvider>
+          <AlarmForm device={device} />
+        </FixedUnitProvider>
+      )}
     </DeviceGuard>
   );
 }

@@ -7,7 +7,10 @@ import { SensorChecklist } from "@/components/sensor/SensorChecklist";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { ErrorText } from "@/components/ui/ErrorText";
-import { useLocalization } from "@/contexts/LocalizationContext";
+import {
+  FixedUnitProvider,
+  useLocalization,
+} from "@/contexts/LocalizationContext";
 import {
   useBulkLimits,
   type BulkLimitsForm,
@@ -54,8 +57,12 @@ function LimitEntry({ form }: LimitEntryProps) {
   );
 }
 
-export function BulkLimitsScreen({ route }: ScreenProps<"BulkLimits">) {
-  const form = useBulkLimits(route.params.site);
+interface BulkLimitsContentProps {
+  site: string;
+}
+
+function BulkLimitsContent({ site }: BulkLimitsContentProps) {
+  const form = useBulkLimits(site);
   return (
     <>
       {form.results ? (
@@ -65,5 +72,13 @@ export function BulkLimitsScreen({ route }: ScreenProps<"BulkLimits">) {
       )}
       <UnsavedChangesDialog guard={form.leaveGuard} />
     </>
+  );
+}
+
+export function BulkLimitsScreen({ route }: ScreenProps<"BulkLimits">) {
+  return (
+    <FixedUnitProvider>
+      <BulkLimitsContent site={route.params.site} />
+    </FixedUnitProvider>
   );
 }

@@ -1,7 +1,10 @@
 import { Notice } from "@/components/common/Notice";
 import { LimitEditor } from "@/components/limits/LimitEditor";
 import { PlaceGuard } from "@/components/place/PlaceGuard";
-import { useLocalization } from "@/contexts/LocalizationContext";
+import {
+  FixedUnitProvider,
+  useLocalization,
+} from "@/contexts/LocalizationContext";
 import { usePlaceLimits } from "@/hooks/limits/usePlaceLimits";
 import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
 import type { ScreenProps } from "@/types/common/navigation.types";
@@ -33,7 +36,11 @@ function PlaceLimitsForm({ place }: PlaceLimitsFormProps) {
 export function PlaceLimitsScreen({ route }: ScreenProps<"PlaceLimits">) {
   return (
     <PlaceGuard placeId={route.params.placeId}>
-      {(place) => <PlaceLimitsForm place={place} />}
+      {(place) => (
+        <FixedUnitProvider>
+          <PlaceLimitsForm place={place} />
+        </FixedUnitProvider>
+      )}
     </PlaceGuard>
   );
 }

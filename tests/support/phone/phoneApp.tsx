@@ -7,6 +7,7 @@ import {
   screen,
 } from "@testing-library/react-native";
 import { App } from "@/app/App";
+import { RunningApp } from "@/app/RunningApp";
 import { NativeDateInput } from "@/components/common/NativeDateInput";
 import { createNodeServices } from "@/dev/node/nodeServices";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
@@ -83,4 +84,9 @@ export async function goBack() {
     ({ props }) => props.route && props.navigation?.isFocused(),
   );
   await act(async () => topScreen.props.navigation.goBack());
+}
+
+/** For a change that another screen or a background task would make. */
+export function getFacade() {
+  return screen.UNSAFE_getByType(RunningApp).props.facade;
 }
