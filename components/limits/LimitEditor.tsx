@@ -1,11 +1,10 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Notice } from "@/components/common/Notice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
 import { SaveToSensorButton } from "@/components/details/SaveToSensorButton";
 import { FormOptionalDateField } from "@/components/form/FormOptionalDateField";
 import { FormSwitchRow } from "@/components/form/FormSwitchRow";
-import { ConfirmChangeDialog } from "@/components/logbook/ConfirmChangeDialog";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { ErrorText } from "@/components/ui/ErrorText";
@@ -17,8 +16,8 @@ import type { ErrorInfo } from "@/types/common/error.types";
 import type { Signature } from "@/types/place/logbook.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { SensorWrite } from "@/types/sensor/write.types";
-import { describeLimits } from "@/utils/format/limitText";
 import type { LimitSettings } from "@/utils/validation/limitFormValues";
+import { BackdateLimitsDialog } from "./BackdateLimitsDialog";
 import { LimitFormCards } from "./LimitFormCards";
 
 interface LimitEditorProps {
@@ -50,18 +49,13 @@ export function LimitEditor({
   temperatureHint,
   children,
 }: LimitEditorProps) {
-  const localization = useLocalization();
-  const { t, formatter } = localization;
-  const {
-    item: backdated,
-    openDialog,
-    closeDialog,
-  } = useDialog<LimitSettings>();
-  // The dialog closes before the save, which can wait for a download and then fail.
-  const [lastReason, setLastReason] = useState<string>();
+  const { t } = useLocalization();
+  const backdateDialog = useDialog<LimitSettings>();
   const { runAction: saveLimits, isPending } = saveAction;
   const submitForm = form.handleSubmit((settings) =>
-    settings.from === undefined ? saveLimits(settings) : openDialog(settings),
+    settings.from === undefined
+      ? saveLimits(settings)
+      : backdateDialog.openDialog(settings),
   );
 
   return (
@@ -110,24 +104,12 @@ export function LimitEditor({
         </AppCard>
       )}
       <Notice tone="neutral" message={t("common.noAlarmNotice")} />
-      {placeId && backdated?.from !== undefined && (
-        <ConfirmChangeDialog
-          title={t("limits.backdateTitle", {
-            date: formatter.formatDate(backdated.from),
-          })}
-          message={describeLimits(
-            backdated.limits,
-            localization,
-            backdated.delays,
-          )}
-          confirmLabel={t("common.save")}
-          change={{ ...backdated, type: "limits", placeId }}
-          initialReason={lastReason}
-          onConfirm={(signature) => {
-            setLastReason(signature.reason);
-            saveLimits(backdated, signature);
-          }}
-          onClose={closeDialog}
+      {placeId && (
+        <BackdateLimitsDialog
+          placeId={placeId}
+          settings={backdateDialog.item}
+          onConfirm={saveLimits}
+          onClose={backdateDialog.closeDialog}
         />
       )}
       <UnsavedChangesDialog guard={leaveGuard} />
