@@ -13,6 +13,7 @@ import type {
   UnixSeconds,
 } from "@/types/sensor/measurement.types";
 import type { Formatter } from "@/utils/format/formatter";
+import { parseDecimal } from "@/utils/number/decimal";
 import { mapLimitKinds } from "@/utils/sensor/limits";
 import {
   createLimitField,
@@ -43,8 +44,13 @@ export function formatDelayMinutes(delaySeconds: number): string {
 
 /** Returns seconds, or null for invalid text. An empty field means no delay. */
 function parseDelayMinutes(text: string): number | null {
-  const seconds = Number(text) * MINUTE_SECONDS;
-  return /^\d*$/.test(text.trim()) && seconds <= MAX_DELAY_SECONDS
+  const typed = parseDecimal(text);
+  if ("error" in typed) return typed.error === "empty" ? 0 : null;
+  const minutes = typed.value / 100;
+  const seconds = minutes * MINUTE_SECONDS;
+  return Number.isInteger(minutes) &&
+    seconds >= 0 &&
+    seconds <= MAX_DELAY_SECONDS
     ? seconds
     : null;
 }

@@ -1,9 +1,14 @@
-import { NO_LIMITS, PHONE_ALARM_RULE } from "@/constants/limits";
+import { NO_DELAYS, NO_LIMITS, PHONE_ALARM_RULE } from "@/constants/limits";
+import { createLocalization } from "@/tests/support/localization";
 import { mapLimitKinds } from "@/utils/sensor/limits";
 import {
   createLimitField,
   validateLimitFields,
 } from "@/utils/validation/limitForm";
+import {
+  createLimitFormValues,
+  parseLimitFormValues,
+} from "@/utils/validation/limitFormValues";
 
 const SENSOR_ALARM_RULE = { ...PHONE_ALARM_RULE, temperatureRange: undefined };
 
@@ -104,5 +109,33 @@ describe("limit validation", () => {
     expect(
       validateLimitFields(fields, PHONE_ALARM_RULE, "F").limits.temperatureLow,
     ).toBe(237);
+  });
+});
+
+describe("a delay", () => {
+  function parseDelay(text) {
+    const values = createLimitFormValues(
+      { limits: { ...NO_LIMITS, temperatureHigh: 800 }, delays: NO_DELAYS },
+      createLocalization().formatter,
+    );
+    values.hasDelay.temperature = true;
+    values.delayMinutes.temperatureHigh = text;
+    return parseLimitFormValues(values, PHONE_ALARM_RULE, "C");
+  }
+
+  test.each([
+    ["", 0],
+    ["\u200e30", 1800],
+    ["٣٠", 1800],
+    ["1440", 86_400],
+  ])("of %j is %p s", (text, seconds) => {
+    expect(parseDelay(text)).toMatchObject({
+      isValid: true,
+      settings: { delays: { temperatureHigh: seconds } },
+    });
+  });
+
+  test.each(["1.5", "-1", "1441", "1e1"])("of %j is refused", (text) => {
+    expect(parseDelay(text).invalidDelayKinds).toEqual(["temperatureHigh"]);
   });
 });
