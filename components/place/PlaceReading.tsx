@@ -19,14 +19,9 @@ function LiveReading({ deviceId, fallback }: LiveReadingProps) {
   const card = useSensorCard(deviceId);
   const temperature = useLiveTemperature(deviceId);
   if (!card || temperature === null) return fallback;
-  // Under a place's name, a green "In range" would be taken for its verdict.
-  const status =
-    card.status === "inRange"
-      ? { label: t("round.status.inRangeNow"), tone: "neutral" as const }
-      : { label: t(`sensor.status.${card.status}`), tone: card.tone };
   return (
     <ReadingSummary
-      status={status}
+      status={{ label: t(`sensor.status.${card.status}`), tone: card.tone }}
       caption={<ReadingAgeText deviceId={deviceId} />}
     >
       <ReadingPair

@@ -54,7 +54,7 @@ export const list = {
       encrypted: "Verschlüsselt",
       noReading: "Kein Messwert",
       lowBattery: "Batterie schwach",
-      inRange: "Im Bereich",
+      inRange: "Jetzt im Bereich",
       noLimits: "Keine Grenzwerte",
       limitsUnknown: "Grenzwerte unbekannt",
       outdated: "Alter Wert",

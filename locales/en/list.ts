@@ -51,7 +51,7 @@ export const list = {
       encrypted: "Encrypted",
       noReading: "No reading",
       lowBattery: "Low battery",
-      inRange: "In range",
+      inRange: "In range now",
       noLimits: "No limits",
       limitsUnknown: "Limits unknown",
       outdated: "Old reading",

@@ -51,7 +51,7 @@ export const list = {
       encrypted: "Cifrado",
       noReading: "Sin lectura",
       lowBattery: "Batería baja",
-      inRange: "En rango",
+      inRange: "Ahora en rango",
       noLimits: "Sin límites",
       limitsUnknown: "Límites sin leer",
       outdated: "Lectura antigua",

@@ -53,7 +53,7 @@ export const list = {
       encrypted: "Chiffré",
       noReading: "Sans mesure",
       lowBattery: "Pile faible",
-      inRange: "Dans la plage",
+      inRange: "Mesure dans la plage",
       noLimits: "Aucun seuil",
       limitsUnknown: "Seuils inconnus",
       outdated: "Mesure ancienne",

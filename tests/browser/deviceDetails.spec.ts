@@ -68,7 +68,7 @@ test("a reading turns grey while no advert arrives, and follows the next one", a
   await expect(app.getText("Old reading")).toBeVisible();
   await expect(app.getText("2 minutes ago")).toBeVisible();
   await app.pressButtons("Disconnect");
-  await expect(app.getText("In range")).toBeVisible();
+  await expect(app.getText("In range now")).toBeVisible();
 });
 
 test("a sensor's own limits are unknown until it has been connected", async ({

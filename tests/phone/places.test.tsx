@@ -37,7 +37,7 @@ describe("a place", () => {
   });
 
   test("says only of the present reading that it is in range", async () => {
-    expect(await screen.findByText("Reading in range")).toBeOnTheScreen();
+    expect(await screen.findByText("In range now")).toBeOnTheScreen();
   });
 
   test("shows its newest record once that reading is old", async () => {
