@@ -29,9 +29,9 @@ export function SettingsScreen() {
   const deleteDialog = useDialog<"passwords" | "damagedFiles">();
   return (
     <ScrollScreen>
-      <DisplayCard />
       <BackupCard backup={backup} restore={restore} />
       <SensorMatchNotice matchCount={matchCount} onReview={reviewMatches} />
+      <DisplayCard />
       <PrivacyCard
         onForgetPasswords={() => deleteDialog.openDialog("passwords")}
       />

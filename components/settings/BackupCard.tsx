@@ -21,7 +21,10 @@ interface BackupCardProps {
 export function BackupCard({ backup, restore }: BackupCardProps) {
   const { t, formatter } = useLocalization();
   const { lastBackupAt } = useStoredPreferences().preferences;
-  const isBusy = backup.task.isRunning || restore.task?.status === "running";
+  const isRestoring = restore.task?.status === "running";
+  const isBusy = backup.task.isRunning || isRestoring;
+  const showsPartialRestore =
+    restore.task?.status === "finished" && !restore.task.result.isComplete;
 
   return (
     <AppCard title={t("backup.title")}>
@@ -49,16 +52,15 @@ export function BackupCard({ backup, restore }: BackupCardProps) {
           onCancel={backup.task.cancelTask}
         />
       )}
-      {restore.task ? (
+      {restore.task && (
         <RestoreStatus task={restore.task} onCancel={restore.cancelRestore} />
-      ) : (
-        <UnfinishedRestoreNotice />
       )}
       <ErrorNotice error={backup.task.error} />
       <ErrorNotice
         error={restore.error}
         title={restore.task && t("backup.stopped")}
       />
+      {!isRestoring && !showsPartialRestore && <UnfinishedRestoreNotice />}
       <Row isWrapping>
         <AppButton
           icon="share-outline"

@@ -22,7 +22,11 @@ export function UnfinishedRestoreNotice() {
       <AppButton
         variant="outlined"
         label={t("backup.skipRest")}
-        onPress={() => updatePreferences({ unfinishedRestores: [] })}
+        onPress={() =>
+          updatePreferences({
+            unfinishedRestores: preferences.unfinishedRestores.slice(1),
+          })
+        }
       />
     </Notice>
   );
