@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { index } from "d3-array";
+import { index, rollup } from "d3-array";
 import { DISCONNECTED_STATE } from "@/constants/bluetooth";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import {
@@ -19,6 +19,18 @@ const selectNearbyIndex = createSelector(selectNearbySensors, (sensors) =>
 export const selectSensorLookup = createSelector(
   selectStoredSensors,
   createSensorLookup,
+);
+
+/** Maps each name in the list to the number of sensors that bear it. */
+export const selectNameCounts = createSelector(
+  selectNearbySensors,
+  selectSensorLookup,
+  (sensors, findStoredSensor) =>
+    rollup(
+      sensors,
+      ({ length }) => length,
+      (nearby) => getDisplayName(nearby, findStoredSensor(nearby)),
+    ),
 );
 
 export function selectNearbySensor(state: RootState, deviceId: string) {

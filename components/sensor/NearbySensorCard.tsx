@@ -8,6 +8,7 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { usePalette } from "@/contexts/PaletteContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import { useSensorCard } from "@/hooks/sensor/useSensorCard";
+import { abbreviateDeviceId } from "@/utils/place/distinctNames";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 import { BatteryIndicator, describeBattery } from "./BatteryIndicator";
 import { ReadingAgeText } from "./ReadingAgeText";
@@ -45,6 +46,7 @@ export const NearbySensorCard = memo(function NearbySensorCard({
   const activeFlags = (
     ["alarmActive", "lowBattery", "weakSignal"] as const
   ).filter((flag) => flags[flag]);
+  const statusLabel = t(`sensor.status.${card.status}`);
   const label = [
     card.name,
     ...QUANTITIES.map((quantity) =>
@@ -63,6 +65,7 @@ export const NearbySensorCard = memo(function NearbySensorCard({
       tone={card.tone}
       action={{
         label,
+        hint: statusLabel,
         onPress: () => navigation.navigate("DeviceDetails", { deviceId }),
       }}
     >
@@ -71,10 +74,11 @@ export const NearbySensorCard = memo(function NearbySensorCard({
         tone={card.tone}
         caption={
           <>
+            {card.isNameShared && `${abbreviateDeviceId(deviceId)} · `}
             {card.modelLabel} · <ReadingAgeText deviceId={deviceId} />
           </>
         }
-        statusLabel={t(`sensor.status.${card.status}`)}
+        statusLabel={statusLabel}
       />
       <Row isSpread isWrapping>
         <ReadingPair

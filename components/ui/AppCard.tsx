@@ -13,7 +13,7 @@ interface AppCardProps {
   /** Colours the left edge. */
   tone?: Tone;
   /** Makes the whole card a button. */
-  action?: { label: string; onPress(): void };
+  action?: { label: string; hint: string; onPress(): void };
 }
 
 export function AppCard({ children, title, tone, action }: AppCardProps) {
@@ -24,6 +24,7 @@ export function AppCard({ children, title, tone, action }: AppCardProps) {
       <Pressable
         role="button"
         aria-label={action.label}
+        accessibilityHint={action.hint}
         onPress={() => action.onPress()}
         style={({ pressed }) => [cardStyle, pressed && styles.pressed]}
       >

@@ -5,6 +5,7 @@ import { useAppSelector, type RootState } from "@/store/appStore";
 import { selectPlaceOfSensor } from "@/store/placeSelectors";
 import {
   selectDisplayName,
+  selectNameCounts,
   selectNearbySensor,
   selectSensorLookup,
 } from "@/store/selectors";
@@ -21,6 +22,7 @@ function selectCardValues(
   if (!nearby) return null;
   const stored = selectSensorLookup(state)(nearby);
   const limits = selectPlaceOfSensor(state, stored?.id)?.limits;
+  const name = selectDisplayName(state, nearby);
   return {
     ...classifySensorStatus(nearby, limits, {
       isOutdated,
@@ -28,7 +30,8 @@ function selectCardValues(
     }),
     limits,
     hasAlarmFlag: nearby.hasAlarmFlag,
-    name: selectDisplayName(state, nearby),
+    name,
+    isNameShared: selectNameCounts(state).get(name) !== 1,
     modelLabel: formatModel(nearby.familyId, nearby.model.name),
     temperature: nearby.temperature,
     humidity: nearby.humidity,

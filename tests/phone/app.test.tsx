@@ -1,14 +1,16 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, RefreshControl } from "react-native";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
 import * as sensorCardHook from "@/hooks/sensor/useSensorCard";
 import {
   advanceTimers,
   connectFreezer,
+  getFacade,
   pressButton,
   pressControl,
   renderApp,
 } from "@/tests/support/phone/phoneApp";
+import { START_TIME } from "@/tests/support/virtualTime";
 
 test("pulling down removes stale sensors and scans again", async () => {
   const { simulation } = await renderApp();
@@ -31,6 +33,29 @@ test("only a card whose reading changed renders again", async () => {
   expect(cardHookSpy.mock.calls).toEqual([["second"]]);
 });
 
+test("cards of one name show the ends of their ids", async () => {
+  await renderApp({ freezer: { id: "C1:00:00:00:0A:01", name: "Lab 2" } });
+
+  expect(screen.getByText(/^0A01 · Reference/)).toBeOnTheScreen();
+});
+
+test("Skip the rest applies only to the restore that it names", async () => {
+  const unfinishedRestores = [START_TIME, START_TIME - 60].map((createdAt) => ({
+    createdAt,
+  }));
+  await renderApp();
+  await act(() =>
+    getFacade().preferences.updatePreferences({ unfinishedRestores }),
+  );
+  await pressButton("Settings");
+
+  await pressButton("Skip the rest");
+
+  expect(
+    await screen.findByText(/backup of .*2027, (19|7):49/),
+  ).toBeOnTheScreen();
+});
+
 test("the native components run from the list to a shared CSV", async () => {
   const { files } = await renderApp();
   await connectFreezer();
@@ -50,6 +75,12 @@ describe("a screen reader", () => {
   beforeEach(async () => {
     await renderApp();
     announceForAccessibility.mockClear();
+  });
+
+  test("is told that a card's reading is old", async () => {
+    await advanceTimers(80_000);
+
+    expect(screen.getByHintText("Old reading")).toHaveAccessibleName(/^Lab 2/);
   });
 
   test("announces an error", async () => {

@@ -5,7 +5,7 @@ import type { StoredSensor } from "@/types/sensor/sensor.types";
 type NamedPlace = Pick<Place, "id" | "name" | "site" | "sensorId">;
 
 /** Returns the last four digits of a Bluetooth id, with its channel if it has one. */
-function abbreviateDeviceId(deviceId: string): string {
+export function abbreviateDeviceId(deviceId: string): string {
   return deviceId.replace(/[:-]/g, "").replace(/^[^#]*([^#]{4})/, "$1");
 }
 
