@@ -134,10 +134,10 @@ export const places = {
     review: "Treffer prüfen",
     title: "Sind das dieselben Sensoren?",
     message:
-      "Nur die Namen stimmen überein. Jeder ausgewählte Sensor setzt den Verlauf aus der Sicherung fort. Das lässt sich nicht rückgängig machen. Lassen Sie ihn im Zweifel aus.",
+      "Nur die Namen stimmen überein. Wenn Sie bestätigen, werden die Verläufe für immer verbunden.",
     hint: "In der Nähe: {{reading}} · Sicherung: {{records}}",
     chooseHint:
-      "Mehrere Sensoren heißen gleich. Vergleichen Sie die Temperaturen oder halten Sie das Telefon neben einen: Sein Signal wird das stärkste.",
+      "Halten Sie das Telefon neben einen der Sensoren: Sein Signal ist dann das stärkste.",
     lastReading: "Neuester Datensatz: {{reading}} am {{time}}",
     strongest: "Stärkstes Signal",
     none: "Keiner davon",

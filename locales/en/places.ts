@@ -132,10 +132,10 @@ export const places = {
     review: "Review matches",
     title: "Are these the same sensors?",
     message:
-      "Only their names match. Each chosen sensor continues the restored history. This cannot be undone, so leave out any that you are not sure of.",
+      "Only their names match. Confirming joins their histories, and cannot be undone.",
     hint: "Nearby: {{reading}} · Restored: {{records}}",
     chooseHint:
-      "Several sensors share a name. Compare their temperatures, or hold the phone beside one: its signal becomes the strongest.",
+      "To tell them apart, hold the phone beside one: its signal is then the strongest.",
     lastReading: "Newest record: {{reading}} on {{time}}",
     strongest: "Strongest signal",
     none: "None of these",

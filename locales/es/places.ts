@@ -133,10 +133,10 @@ export const places = {
     review: "Revisar",
     title: "¿Son los mismos sensores?",
     message:
-      "Solo coinciden sus nombres. Cada sensor elegido continúa el historial restaurado. No se puede deshacer: omita los dudosos.",
+      "Solo coinciden sus nombres. Al confirmar se unen sus historiales, y no se puede deshacer.",
     hint: "Cerca: {{reading}} · Restaurado: {{records}}",
     chooseHint:
-      "Varios sensores se llaman igual. Compare sus temperaturas o acerque el teléfono a uno: su señal pasa a ser la más fuerte.",
+      "Para distinguirlos, acerque el teléfono a uno: su señal será la más fuerte.",
     lastReading: "Último registro: {{reading}} el {{time}}",
     strongest: "Señal más fuerte",
     none: "Ninguno de estos",

@@ -134,10 +134,10 @@ export const places = {
     review: "Vérifier",
     title: "S’agit-il des mêmes capteurs ?",
     message:
-      "Seuls leurs noms concordent. Chaque capteur choisi poursuit l’historique restauré. C’est irréversible\u00a0: en cas de doute, ne le choisissez pas.",
+      "Seuls leurs noms concordent. Confirmer réunit leurs historiques, sans retour possible.",
     hint: "À proximité : {{reading}} · Restauré : {{records}}",
     chooseHint:
-      "Plusieurs capteurs portent le même nom. Comparez leurs températures, ou tenez le téléphone près de l’un d’eux\u00a0: son signal devient le plus fort.",
+      "Pour les distinguer, tenez le téléphone près de l’un d’eux\u00a0: son signal est alors le plus fort.",
     lastReading: "Dernier relevé\u00a0: {{reading}} le {{time}}",
     strongest: "Signal le plus fort",
     none: "Aucun de ceux-ci",

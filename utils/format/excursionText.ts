@@ -5,8 +5,9 @@ import type { Excursion } from "@/types/history/excursion.types";
 import type { NoteRequest } from "@/types/place/noteRequest.types";
 import type { VerdictReason } from "@/types/place/verdict.types";
 import { sumSpanSeconds } from "@/utils/time/spanSet";
+import { describeDoubt } from "./doubtText";
 import { describeExcursion, formatPeak } from "./limitText";
-import { describeVerdictReason } from "./verdictText";
+import { describeReasonType } from "./verdictText";
 
 /** An excursion, a gap or an uncertain span in words. */
 export interface EventText {
@@ -40,9 +41,13 @@ export function describeReasonEvent(
   localization: Localization,
 ): EventText {
   const { formatter } = localization;
+  const duration = formatter.formatDuration(sumSpanSeconds([reason]));
   return {
-    title: describeVerdictReason(reason, localization),
-    facts: formatter.formatDuration(sumSpanSeconds([reason])),
+    title: describeReasonType(reason, localization),
+    facts:
+      "doubt" in reason
+        ? `${duration} · ${describeDoubt(reason.doubt, localization)}`
+        : duration,
     period: formatter.formatSpan(reason),
   };
 }

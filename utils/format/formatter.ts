@@ -18,6 +18,7 @@ import type {
 } from "@/types/sensor/measurement.types";
 import { formatDecimal } from "@/utils/number/decimal";
 import { convertToDisplayUnit } from "@/utils/number/rounding";
+import { floorTime } from "@/utils/time/timeSpan";
 
 export const MISSING_VALUE = "–";
 
@@ -159,6 +160,8 @@ export function createFormatter(options: FormatOptions) {
         roundingMethod: "floor",
       }),
     formatSpan({ from, to }: TimeSpan): string {
+      if (floorTime(from, MINUTE_SECONDS) === floorTime(to, MINUTE_SECONDS))
+        return formatDateTime(from);
       const isOneDay = isSameDay(fromUnixTime(from), fromUnixTime(to));
       return `${formatDateTime(from)} – ${isOneDay ? formatTime(to) : formatDateTime(to)}`;
     },

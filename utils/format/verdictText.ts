@@ -8,15 +8,21 @@ import { sumSpanSeconds } from "@/utils/time/spanSet";
 import { describeDoubt } from "./doubtText";
 import { describeExcursion, formatPeak } from "./limitText";
 
+export function describeReasonType(
+  reason: VerdictReason,
+  { t }: Localization,
+): string {
+  return "quantity" in reason
+    ? t(`verdict.reason.${reason.type}.${reason.quantity}`)
+    : t(`verdict.reason.${reason.type}`);
+}
+
 /** Gives the cause without the dates. */
 export function describeVerdictReason(
   reason: VerdictReason,
   localization: Localization,
 ): string {
-  const { t } = localization;
-  if ("quantity" in reason)
-    return t(`verdict.reason.${reason.type}.${reason.quantity}`);
-  const text = t(`verdict.reason.${reason.type}`);
+  const text = describeReasonType(reason, localization);
   return "doubt" in reason
     ? `${text} ${describeDoubt(reason.doubt, localization)}`
     : text;
