@@ -5,7 +5,7 @@ import { Column, Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { CheckFigures } from "@/types/place/check.types";
 import type { Hundredths, Quantity } from "@/types/sensor/measurement.types";
-import { findExceededLimit } from "@/utils/sensor/limits";
+import { exceedsLimits } from "@/utils/sensor/limits";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 
 const NO_MEASUREMENT = { temperature: null, humidity: null };
@@ -22,8 +22,7 @@ export function CheckFigureColumns({ figures }: CheckFigureColumnsProps) {
 
   function renderValue(quantity: Quantity, value: Hundredths | null) {
     const isBeyondLimit =
-      figures.status === "outOfRange" &&
-      findExceededLimit({ ...NO_MEASUREMENT, [quantity]: value }, limits);
+      figures.status === "outOfRange" && exceedsLimits(quantity, value, limits);
     const decimalCount = getReadingDecimalCount(
       quantity,
       value,

@@ -13,7 +13,7 @@ import type {
   UnixSeconds,
 } from "@/types/sensor/measurement.types";
 import type { Formatter } from "@/utils/format/formatter";
-import { findExceededLimit, mapLimitKinds } from "@/utils/sensor/limits";
+import { exceedsLimits, mapLimitKinds } from "@/utils/sensor/limits";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 import { getRecordSpan } from "@/utils/time/recordSpan";
 import { containsTime } from "@/utils/time/timeSpan";
@@ -36,15 +36,6 @@ export function getLimitsAt(
   return mapLimitKinds(
     (kind) => periods.find((period) => period.kind === kind)?.value ?? null,
   );
-}
-
-function exceedsLimits(
-  quantity: Quantity,
-  value: Hundredths,
-  limits: Limits,
-): boolean {
-  const measurement = { temperature: null, humidity: null, [quantity]: value };
-  return findExceededLimit(measurement, limits) !== undefined;
 }
 
 /** Returns the texts of `STATISTIC_FIELDS`, without a unit. Each extreme is judged by the limits of its own time. */
@@ -82,8 +73,8 @@ export function describeRecordValue(
   const low = record[quantity];
   const high = record.high?.[quantity] ?? null;
   const limits = getLimitsAt(conditions, record.timestamp);
-  const isBeyondLimit = [low, high].some(
-    (value) => value !== null && exceedsLimits(quantity, value, limits),
+  const isBeyondLimit = [low, high].some((value) =>
+    exceedsLimits(quantity, value, limits),
   );
   return {
     text:

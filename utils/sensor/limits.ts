@@ -4,6 +4,7 @@ import type {
   LimitKind,
   Limits,
   Measurement,
+  Quantity,
 } from "@/types/sensor/measurement.types";
 
 export function isLimitKind(value: string): value is LimitKind {
@@ -34,6 +35,15 @@ export function findExceededLimit(
       exceedsLimit(kind, value, limitValue)
     );
   });
+}
+
+export function exceedsLimits(
+  quantity: Quantity,
+  value: Hundredths | null,
+  limits: Limits,
+): boolean {
+  const measurement = { temperature: null, humidity: null, [quantity]: value };
+  return findExceededLimit(measurement, limits) !== undefined;
 }
 
 export function areLimitsEqual(first: Limits, second: Limits): boolean {
