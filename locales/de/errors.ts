@@ -43,7 +43,7 @@ export const errors = {
     alarmSlotsFull:
       "Dieser Sensor hat keinen Platz für so viele Alarme. Schalten Sie einen aus.",
     limitsUnsupported:
-      "Dieser Sensor speichert nur ganze °C und ganze % von 1 bis 99. Runden Sie die Grenzwerte.",
+      "Dieser Sensor kann diese Grenzwerte nicht speichern. Runden Sie sie oder legen Sie sie unter „Messstelle und Logbuch“ fest.",
     intervalUnsupported:
       "Mit dieser Firmware würde das Intervall den Aufzeichnungstakt ändern. Wählen Sie ein längeres.",
     consentRequired:

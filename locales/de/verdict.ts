@@ -27,7 +27,7 @@ export const verdict = {
       futureChange:
         "Eine Änderung an dieser Messstelle ist in die Zukunft datiert und gilt noch nicht. Prüfen Sie das Datum des Telefons. Stimmt es, ziehen Sie den Eintrag im Logbuch zurück und erfassen Sie ihn mit dem richtigen Datum neu.",
       logbookLost:
-        "Beim Schaden an der Datenbank können Logbuch\u00adeinträge verloren gegangen sein.",
+        "Beim Schaden an der Datenbank können Logbuch\u00adeinträge verloren gegangen sein. Öffnen Sie „Messstelle und Logbuch“, um sie zu prüfen und zu bestätigen.",
     },
     unmeasured: "{{quantity}}: nicht gemessen, daher nicht bewertet.",
     unlimited: "{{quantity}}: kein Grenzwert, daher nicht bewertet.",

@@ -38,7 +38,7 @@ export const errors = {
     alarmSlotsFull:
       "This sensor has no room for that many alarms. Switch one off.",
     limitsUnsupported:
-      "This sensor holds only whole °C, and whole % from 1 to 99. Round the limits.",
+      "This sensor cannot hold these limits. Round them, or set them in “Place and logbook”.",
     intervalUnsupported:
       "This firmware cannot use that interval without changing how often it logs. Choose a longer one.",
     consentRequired:

@@ -27,7 +27,7 @@ export const verdict = {
       futureChange:
         "A change to this place is dated in the future, and does not apply yet. Check the phone's date. If it is right, withdraw that logbook entry and enter it again with the right date.",
       logbookLost:
-        "Logbook entries may have been lost when the database was damaged.",
+        "Logbook entries may have been lost when the database was damaged. Open the place to check and confirm its logbook.",
     },
     unmeasured: "{{quantity}}: not measured, so not judged.",
     unlimited: "{{quantity}}: no limit, so not judged.",

@@ -40,7 +40,7 @@ export const errors = {
       "El sensor no ha conservado el cambio. Guárdelo de nuevo. Contiene: {{actual}}",
     alarmSlotsFull: "Este sensor no admite tantas alarmas. Desactive una.",
     limitsUnsupported:
-      "Este sensor solo admite °C enteros y % enteros de 1 a 99. Redondee los límites.",
+      "Este sensor no admite estos límites. Redondéelos o defínalos en «Ubicación y bitácora».",
     intervalUnsupported:
       "Con este firmware, ese intervalo cambiaría la frecuencia de registro. Elija uno más largo.",
     consentRequired:

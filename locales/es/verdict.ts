@@ -27,7 +27,7 @@ export const verdict = {
       futureChange:
         "Un cambio de esta ubicación tiene fecha futura y aún no se aplica. Compruebe la fecha del teléfono. Si es correcta, anule esa entrada de la bitácora y vuelva a introducirla con la fecha correcta.",
       logbookLost:
-        "Pueden haberse perdido entradas de la bitácora al dañarse la base de datos.",
+        "Pueden haberse perdido entradas de la bitácora al dañarse la base de datos. Abra «Ubicación y bitácora» para revisar y confirmar las entradas.",
     },
     unmeasured: "{{quantity}}: no se mide, por lo que no se evalúa.",
     unlimited: "{{quantity}}: sin límite, por lo que no se evalúa.",

@@ -39,7 +39,7 @@ export const errors = {
     alarmSlotsFull:
       "Ce capteur ne peut pas stocker autant d’alarmes. Désactivez-en une.",
     limitsUnsupported:
-      "Ce capteur ne stocke que des °C entiers et des % entiers de 1 à 99. Arrondissez les seuils.",
+      "Ce capteur ne peut pas stocker ces seuils. Arrondissez-les, ou définissez-les dans «\u00a0Emplace\u00adment et journal\u00a0».",
     intervalUnsupported:
       "Avec ce micrologiciel, cet intervalle modifierait la cadence d’enregistrement. Choisissez-en un plus long.",
     consentRequired:

@@ -27,7 +27,7 @@ export const verdict = {
       futureChange:
         "Un changement de cet emplacement est daté dans le futur et ne s’applique pas encore. Vérifiez la date du téléphone. Si elle est juste, invalidez cette entrée du journal et ressaisissez-la avec la bonne date.",
       logbookLost:
-        "Des entrées du journal ont pu être perdues quand la base de données a été endommagée.",
+        "Des entrées du journal ont pu être perdues quand la base de données a été endommagée. Ouvrez «\u00a0Emplace\u00adment et journal\u00a0» pour les vérifier et les confirmer.",
     },
     unmeasured: "{{quantity}}\u00a0: non mesurée, donc non évaluée.",
     unlimited: "{{quantity}}\u00a0: sans seuil, donc non évaluée.",
