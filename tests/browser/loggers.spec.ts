@@ -1,6 +1,5 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/browser/AppPage";
-import { freezePageTime } from "@/tests/support/browser/pageTime";
 import {
   buildLoggerSpec,
   LOGGERS,
@@ -18,10 +17,8 @@ for (const logger of LOGGERS) {
     convertRow = (row) => row,
   } = logger;
 
-  test(`a ${label} log goes from the list to a CSV`, async ({ app, page }) => {
+  test(`a ${label} log goes from the list to a CSV`, async ({ app }) => {
     const spec = buildLoggerSpec(logger, 400, START_TIME - 10);
-    // A log without a clock is dated by the time of its download.
-    await freezePageTime(page, START_TIME);
     await app.launchApp({
       sensors: [buildFreezer({ ...spec, faults: { dropFrames: [3] } })],
     });

@@ -3,12 +3,15 @@ import { expect } from "@playwright/test";
 import { extent, sum } from "d3-array";
 import { parseEndMessage } from "@/service/families/govee/protocol";
 import { test } from "@/tests/support/browser/AppPage";
-import { freezePageTime } from "@/tests/support/browser/pageTime";
+import { setPageTime } from "@/tests/support/browser/pageTime";
 import { parseCsvRows } from "@/tests/support/logs";
 import { buildFreezer } from "@/tests/support/scenarios";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { createView } from "@/utils/binary/bytes";
 import { readDataLines } from "./dataFiles";
+
+/** Later than the connection, since the simulated radio needs a clock that moves forward. */
+const REQUEST_TIME = START_TIME + 300;
 
 for (const line of readDataLines("govee-transfers.jsonl")) {
   const { model, data, end, expect: expected } = JSON.parse(line);
@@ -21,16 +24,19 @@ for (const line of readDataLines("govee-transfers.jsonl")) {
     app,
     page,
   }) => {
-    await freezePageTime(page, START_TIME);
     await app.launchApp({
       sensors: [buildFreezer({ family: "govee", model, replay: data })],
     });
     await app.connectSensor("Freezer A", { hasPassword: false });
+    await setPageTime(page, REQUEST_TIME);
     await app.downloadHistory();
     await app.pressButtons("Export");
 
     const samples = parseCsvRows((await app.shareFile()).lines).map(
-      ([time, ...values]) => [Math.round((START_TIME - time) / 60), ...values],
+      ([time, ...values]) => [
+        Math.round((REQUEST_TIME - time) / 60),
+        ...values,
+      ],
     );
     const [minC, maxC] = extent(samples, ([, celsius]) => celsius);
     expect({

@@ -11,6 +11,7 @@ import { visitImportStates } from "./importStates";
 import { visitListStates } from "./listStates";
 import { visitModelStates } from "./modelStates";
 import { visitPlaceStates } from "./placeStates";
+import { visitRecoveryStates } from "./recoveryStates";
 import { visitRoundStates } from "./roundStates";
 import { visitSetupStates } from "./setupStates";
 import { visitStorageStates } from "./storageStates";
@@ -32,6 +33,7 @@ const STATE_GROUPS = {
   check: visitCheckStates,
   storage: visitStorageStates,
   failure: visitFailureStates,
+  recovery: visitRecoveryStates,
   toast: visitToastStates,
 };
 

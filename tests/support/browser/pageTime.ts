@@ -26,7 +26,7 @@ export function setPageTime(page, time) {
   return applyPageTime(page, time, Date.now());
 }
 
-/** The page's clock stays at `time`, in Unix seconds. Timers still fire. */
+/** The page's clock stays at `time`, in Unix seconds. Timers still fire, but a simulated link delivers only its first notification. */
 export function freezePageTime(page, time) {
   return applyPageTime(page, time, null);
 }
