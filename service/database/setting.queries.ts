@@ -7,8 +7,8 @@ import type { RoundState } from "@/types/round/round.types";
 interface Settings {
   excursionTimeZone: string;
   finishedRestores: BackupIdentity[];
-  /** Random, and created with the first backup. */
-  installationId: string;
+  /** Random, and created with the first backup, or the first after a loss of logbook entries. */
+  installationId: string | null;
   preferences: Partial<Preferences>;
   round: RoundState;
   salvageReport: SalvageReport | null;

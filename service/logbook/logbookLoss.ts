@@ -2,10 +2,11 @@ import { sort, union } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
 import {
   readLogbookLosses,
+  readNewestRecordTime,
   replaceLogbookLosses,
 } from "@/service/database/places/logbookLoss.queries";
 import { markPlacesChanged } from "@/service/database/places/placeOverview.queries";
-import { readSetting } from "@/service/database/setting.queries";
+import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import type { BackupIdentity } from "@/types/backup/backup.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { EntryDraft, LogbookLoss } from "@/types/place/logbook.types";
@@ -98,12 +99,19 @@ export async function mergeLogbookLoss(
 
 /** Nothing is known about a lost entry, so it may concern any place and any earlier time. */
 export async function recordLogbookLoss(sql: SqlConnection): Promise<void> {
+  // The phone's date may be behind.
+  const recoveredAt = Math.max(
+    getCurrentTime(),
+    await readNewestRecordTime(sql),
+  );
   await mergeLogbookLoss(sql, {
     from: ALL_TIME.from,
-    to: getCurrentTime() - 1,
+    to: recoveredAt - 1,
     installationId: await readSetting(sql, "installationId"),
     sensorIds: null,
   });
+  // Later backups lack the lost entries whatever their dates, so they get a new id.
+  await writeSetting(sql, "installationId", null);
 }
 
 async function updateLosses(

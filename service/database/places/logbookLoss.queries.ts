@@ -1,6 +1,11 @@
-import { insertRows, queryJsonRows } from "@/service/database/sqlHelpers";
+import {
+  insertRows,
+  queryJsonRows,
+  queryValue,
+} from "@/service/database/sqlHelpers";
 import type { LogbookLoss } from "@/types/place/logbook.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 
 export function readLogbookLosses(sql: SqlConnection): Promise<LogbookLoss[]> {
   return queryJsonRows(sql, "SELECT content AS json FROM logbook_loss");
@@ -16,4 +21,8 @@ export async function replaceLogbookLosses(
     columns: ["content"],
     rows: losses.map((loss) => [JSON.stringify(loss)]),
   });
+}
+
+export function readNewestRecordTime(sql: SqlConnection): Promise<UnixSeconds> {
+  return queryValue(sql, "SELECT ifnull(max(last_record_at), 0) FROM sensor");
 }

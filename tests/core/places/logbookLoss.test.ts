@@ -1,4 +1,4 @@
-import { HOUR_SECONDS } from "@/constants/time";
+import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { recordLogbookLoss } from "@/service/logbook/logbookLoss";
 import {
   createBackup,
@@ -189,6 +189,20 @@ describe("after the recovered phone has restored an earlier backup", () => {
       INCOMPLETE,
     );
   });
+});
+
+test("a backup from after the recovery lifts nothing, although its date is earlier", async () => {
+  skipTime(-HOUR_SECONDS / 2);
+  const { fridge } = await launchAndRestore(recovered.app);
+  expect(await fridge.readVerdict(PERIOD)).toMatchObject(INCOMPLETE);
+});
+
+test("a recovery under a date that is behind marks all stored records", async () => {
+  const { app, fridge } = await launchFridge();
+  skipTime(-400 * DAY_SECONDS);
+  await app.core.registry.updateSensors(recordLogbookLoss);
+  skipTime(400 * DAY_SECONDS);
+  expect(await fridge.readVerdict(PERIOD)).toMatchObject(INCOMPLETE);
 });
 
 describe("a review of the place", () => {
