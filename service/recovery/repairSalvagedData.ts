@@ -4,7 +4,10 @@ import { refreshSetAsideCount } from "@/service/database/logs/segment.queries";
 import { advanceLogbookRevision } from "@/service/database/places/logbookRevision";
 import { addHistoryChange } from "@/service/database/records/historyChange.queries";
 import { findPageSpan } from "@/service/database/records/record.queries";
-import { readSensorIds } from "@/service/database/sensors/sensor.queries";
+import {
+  readSensorIds,
+  readSensorRows,
+} from "@/service/database/sensors/sensor.queries";
 import { createSummaryRebuildStep } from "@/service/history/rebuildSummaries";
 import { JobRunner } from "@/service/jobs/JobRunner";
 import {
@@ -12,6 +15,12 @@ import {
   repairSegmentPage,
   resetCheckpoints,
 } from "@/service/log/repairLogs";
+import { filterEntries } from "@/service/logbook/entryOrder";
+import {
+  appendEntries,
+  readLogbookState,
+} from "@/service/logbook/logbookStore";
+import { findStatedName } from "@/service/logbook/placeLabels";
 import { markAllPlacesStale } from "@/service/logbook/sensorEntries";
 import { finishMigration } from "@/service/migration/migrationJob";
 import type { Job } from "@/types/common/job.types";
@@ -22,6 +31,7 @@ import type {
   SqlOperation,
 } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { parseOwnPlaceId } from "@/utils/place/placeId";
 import { listCategories } from "./salvageReport";
 
 const LOG_REPAIR_SHARE = 0.3;
@@ -75,12 +85,28 @@ async function discardVersion1Clocks(sql: SqlConnection): Promise<void> {
     await sql.runStatement("UPDATE sensor SET clock_observations = NULL");
 }
 
+/** A created place exists only while it has a name. One that lost it takes that of its first sensor or file. */
+async function nameUnnamedPlaces(sql: SqlConnection): Promise<void> {
+  for (const place of (await readLogbookState(sql)).places.values()) {
+    const source = filterEntries(place.entries, "move", "removal", "import").at(
+      0,
+    );
+    if (!source || parseOwnPlaceId(place.id) || findStatedName(place)) continue;
+    const [sensor] = await readSensorRows(sql, [source.sensorId]);
+    const name = sensor.customName ?? sensor.deviceName;
+    await appendEntries(sql, [
+      { type: "name", placeId: place.id, name, isInherited: true },
+    ]);
+  }
+}
+
 /** An excursion whose note was lost needs one again. */
 async function resetPlaces(sql: SqlConnection): Promise<void> {
   await sql.runStatement(
     "DELETE FROM note_target WHERE (place_id, entry_id) NOT IN (SELECT place_id, id FROM logbook_entry)",
   );
   advanceLogbookRevision();
+  await nameUnnamedPlaces(sql);
   await markAllPlacesStale(sql);
 }
 

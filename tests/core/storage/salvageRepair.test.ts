@@ -26,13 +26,13 @@ import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
 registerVirtualTime();
 const file = registerDatabaseFile();
 
-/** Repairs the version 2 fixture after it has lost all rows of one table. */
-async function repairWithoutTable(tableName) {
+/** Repairs the version 2 fixture after it has lost the rows of one table that match `filter`. */
+async function repairWithoutRows(tableName, filter = "true") {
   skipTime(DAY_SECONDS);
   file.copyFixture("version-2.db");
   const damaged = await launchApp({}, { sql: openNodeSqlite(file.path) });
   const backup = await createBackup(damaged);
-  await damaged.sql.runStatement(`DELETE FROM ${tableName}`);
+  await damaged.sql.runStatement(`DELETE FROM ${tableName} WHERE ${filter}`);
   await repairSalvagedData(damaged.core.database, [tableName], jest.fn());
   const app = await damaged.restartApp();
   const findPlace = (name) =>
@@ -46,14 +46,14 @@ async function repairWithoutTable(tableName) {
 
 describe("when segments were lost", () => {
   test("records of uncertain time do not become verified", async () => {
-    const { findPlace } = await repairWithoutTable("segment");
+    const { findPlace } = await repairWithoutRows("segment");
     expect(
       (await findPlace("Cold room").readVerdict("7d")).reasons,
     ).toContainEqual(expect.objectContaining({ type: "setAside" }));
   });
 
   test("a backup brings them back with their doubt", async () => {
-    const { app, backup, findPlace } = await repairWithoutTable("segment");
+    const { app, backup, findPlace } = await repairWithoutRows("segment");
     await restoreText(app, backup);
     expect(
       (await findPlace("Cold room").readReport()).timeEvidence,
@@ -64,24 +64,24 @@ describe("when segments were lost", () => {
   });
 
   test("records of a sensor whose clock was always right keep their times", async () => {
-    const { findPlace } = await repairWithoutTable("segment");
+    const { findPlace } = await repairWithoutRows("segment");
     expect(findPlace("Fridge").getOverview().recordCount).toBe(3);
   });
 
   test("version 1's records keep their times", async () => {
-    const { findPlace } = await repairWithoutTable("segment");
+    const { findPlace } = await repairWithoutRows("segment");
     expect(findPlace("Freezer A").getOverview().recordCount).toBe(60);
   });
 });
 
 describe("when the highest values of hourly records were lost", () => {
   test("their lowest values do not stand for those hours", async () => {
-    const { findPlace } = await repairWithoutTable("record_high");
+    const { findPlace } = await repairWithoutRows("record_high");
     expect(findPlace("Office").getOverview().recordCount).toBe(0);
   });
 
   test("a backup brings them back", async () => {
-    const { app, backup, findPlace } = await repairWithoutTable("record_high");
+    const { app, backup, findPlace } = await repairWithoutRows("record_high");
     await restoreText(app, backup);
     expect(
       (await findPlace("Office").readView()).statistics.temperature.max,
@@ -104,7 +104,7 @@ test.each([
 ])(
   "a backup brings back every place's records after the table %s was lost",
   async (tableName) => {
-    const { app, backup } = await repairWithoutTable(tableName);
+    const { app, backup } = await repairWithoutRows(tableName);
     await restoreText(app, backup);
     const other = await launchApp();
     await restoreText(other, await createBackup(app));
@@ -173,5 +173,25 @@ test("a backup restores after the job that was forgetting a sensor was lost", as
   expect(await restoreText(await launchApp(), backup)).toMatchObject({
     isComplete: true,
     sensorCount: 1,
+  });
+});
+
+describe("a created place whose name was lost", () => {
+  const DEVICE_ID = "C1:00:00:00:00:03";
+  const repairWithoutNames = () =>
+    repairWithoutRows("logbook_entry", "type = 'name'");
+
+  test("keeps its records under its sensor's name", async () => {
+    const { app } = await repairWithoutNames();
+    expect(app.getPlace(DEVICE_ID)).toMatchObject({
+      name: "Cellar",
+      recordCount: 2,
+    });
+  });
+
+  test("gets its name back from a backup", async () => {
+    const { app, backup } = await repairWithoutNames();
+    await restoreText(app, backup);
+    expect(app.getPlace(DEVICE_ID).name).toBe("Cold room");
   });
 });
