@@ -5,12 +5,9 @@ import {
   withdrawEntry,
 } from "@/tests/support/browser/placeSteps";
 
-/** The entries of the version 2 fixture are up to four hours later. */
-const PHONE_TIME = "2027-01-07T18:50:00Z";
-
+/** The entries of the version 2 fixture are up to four hours ahead of the test's clock. */
 export async function visitRecoveryStates(app, visitState) {
   const { t, page } = app;
-  await page.clock.install({ time: PHONE_TIME });
   await app.launchApp({ sensors: [] });
   await app.pressButtons(t("settings.title"));
   const earlierBackup = await app.createBackup();
