@@ -1,10 +1,16 @@
 // The logs of a salvaged database are repaired in slices, in the order of the exported functions.
 import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { readLogReadings } from "@/service/database/logs/log.queries";
-import { deleteSegment } from "@/service/database/logs/segment.queries";
+import {
+  deleteSegment,
+  findSegment,
+} from "@/service/database/logs/segment.queries";
+import type { Segment } from "@/types/history/log.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
+import { scheduleReconciliation } from "./reconcileLogsJob";
+import { withdrawSegment } from "./storing/writeSegments";
 
 const SEGMENT_PAGE_SIZE = 10;
 
@@ -21,7 +27,7 @@ const WITHOUT_HIGH = `${IN_SPAN} AND NOT EXISTS (
 interface SegmentCondition extends TimeSpan {
   id: number;
   sensorId: number;
-  isDated: number;
+  state: Segment["state"];
   isUncertain: number;
   holdsRanges: number;
   isWhole: number;
@@ -98,16 +104,28 @@ async function repairSegment(
   segment: SegmentCondition,
 ): Promise<void> {
   const parameters = [segment.sensorId, segment.from, segment.to];
+  const isDated = segment.state === "dated";
   // An interval's lowest values must not pass for all of it.
   const deletedCount =
-    segment.isDated && segment.holdsRanges
+    isDated && segment.holdsRanges
       ? await deleteRows(sql, WITHOUT_HIGH, parameters)
       : 0;
   if (segment.isWhole && deletedCount === 0) return;
   await deleteSegment(sql, segment.id);
-  if (!segment.isDated) return;
+  if (!isDated) return;
   if (segment.isUncertain) await setRowsAside(sql, IN_SPAN, parameters);
   else await markRowsUnnumbered(sql, IN_SPAN, parameters);
+}
+
+/** Has copies of unnumbered records dated again, so that they replace any that were lost. */
+async function withdrawCopies(
+  sql: SqlConnection,
+  segmentId: number,
+): Promise<void> {
+  const segment = await findSegment(sql, segmentId);
+  if (!segment) return;
+  await withdrawSegment(sql, segment);
+  await scheduleReconciliation(sql, segment.sensorId);
 }
 
 /** Repairs a page of the segments after `previousId`. Resolves to the last one's id, or to null when there is none. */
@@ -117,7 +135,7 @@ export async function repairSegmentPage(
 ): Promise<number | null> {
   const segments = await sql.queryRows<SegmentCondition>(
     `SELECT id, sensor_id AS sensorId, first_at AS "from", last_at AS "to",
-       state = 'dated' AS isDated, doubt_cause IS NOT NULL AS isUncertain,
+       state, doubt_cause IS NOT NULL AS isUncertain,
        EXISTS (SELECT 1 FROM log WHERE id = log_id AND range_seconds > 0) AS holdsRanges,
        EXISTS (SELECT 1 FROM clock_reading JOIN log ON log.id = log_id WHERE log_id = segment.log_id) AND iif(
          state = 'dated',
@@ -126,7 +144,11 @@ export async function repairSegmentPage(
      FROM segment WHERE id > ? ORDER BY id LIMIT ${SEGMENT_PAGE_SIZE}`,
     [previousId],
   );
-  for (const segment of segments) await repairSegment(sql, segment);
+  for (const segment of segments) {
+    if (segment.isWhole && segment.state === "duplicate")
+      await withdrawCopies(sql, segment.id);
+    else await repairSegment(sql, segment);
+  }
   return segments.at(-1)?.id ?? null;
 }
 

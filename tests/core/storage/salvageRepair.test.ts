@@ -4,7 +4,11 @@ import { markSensorRemoved } from "@/service/database/sensors/sensor.queries";
 import { queryValue } from "@/service/database/sqlHelpers";
 import { repairSalvagedData } from "@/service/recovery/repairSalvagedData";
 import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import {
+  createStoredSensor,
+  launchWithSensor,
+  registerVirtualTime,
+} from "@/tests/support/core/coreFixtures";
 import {
   accessPlace,
   buildRows,
@@ -194,4 +198,24 @@ describe("a created place whose name was lost", () => {
     await restoreText(app, backup);
     expect(app.getPlace(DEVICE_ID).name).toBe("Cold room");
   });
+});
+
+test("lost records of version 1 return from the copies that a download has stored", async () => {
+  const damaged = await launchWithSensor(buildFridge([4, 5, 6]));
+  const rows = [4, 5, 6].map((celsius, index) => [
+    START_TIME - 1260 + 600 * index,
+    celsius,
+    null,
+  ]);
+  await createStoredSensor(damaged, { rows });
+  await damaged.downloadHistory();
+  await damaged.sql.runStatement("DELETE FROM record WHERE temperature = 500");
+
+  await repairSalvagedData(damaged.core.database, ["record"], jest.fn());
+  const app = await damaged.restartApp();
+  await app.core.jobs.runAllQueues();
+
+  expect(
+    (await app.readRecords()).map(({ temperature }) => temperature),
+  ).toEqual([400, 500, 600]);
 });
