@@ -16,6 +16,7 @@ test.beforeEach(async ({ app, page }) => {
 
 async function startPausedRestore(app) {
   await app.pickBackupFile(BACKUP);
+  await expect(app.getText("Restore this backup?")).toBeVisible();
   await setDatabaseMode(app.page, "paused");
   await app.pressDialogButton("Restore");
   await expect(app.page.getByRole("progressbar")).toBeVisible();
