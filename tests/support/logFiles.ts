@@ -1,5 +1,6 @@
 import { sort, zip } from "d3-array";
 import { inspectLogFile } from "@/service/import/inspectLogFile";
+import { listColumns } from "@/service/import/layout/findTables";
 import { readLogFile } from "@/service/import/readLogFile";
 import { createTaskControl } from "@/tests/support/core/coreFixtures";
 import { createInputFile } from "@/tests/support/core/memoryFiles";
@@ -17,6 +18,14 @@ export function buildTimeLines(timeTexts) {
     "Time;Temperature (°C)",
     ...timeTexts.map((text, index) => `${text};${index}.0`),
   ];
+}
+
+/** Builds the columns of a table from lines whose cells are separated by semicolons. */
+export function buildColumns(header, ...rows) {
+  return listColumns({
+    headerRows: [header.split(";")],
+    sampleRows: rows.map((row) => row.split(";")),
+  });
 }
 
 export function formatIsoTime(time) {

@@ -1,5 +1,10 @@
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
-import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { openConnection } from "@/service/connection/openConnection";
+import { getCandidateDrivers } from "@/service/families/driverRegistry";
+import {
+  launchWithSensor,
+  registerVirtualTime,
+} from "@/tests/support/core/coreFixtures";
 import { getOutcomes, launchRound } from "@/tests/support/core/roundFixtures";
 import { DEVICE_ID, launchApp } from "@/tests/support/core/testApp";
 import { buildFreezer, buildLab } from "@/tests/support/scenarios";
@@ -86,6 +91,18 @@ describe("with a sensor connected", () => {
     expect(getStatus()).toBe("connected");
   });
 
+  test("leaving Details closes the link", async () => {
+    leaveDetails();
+    await advanceTime(1000);
+    expect(getStatus()).toBe("disconnected");
+  });
+
+  test("leaving Details lets a download finish", async () => {
+    const download = app.core.downloads.downloadHistory();
+    leaveDetails();
+    expect((await runUntilSettled(download)).state).toBe("done");
+  });
+
   test("leaving Details lets a write finish", async () => {
     const write = app.core.connections.writeSettings(DEVICE_ID, {
       name: "Van",
@@ -103,4 +120,26 @@ test("opening Details after a restart shows that the password is remembered", as
   expect(app.facade.passwords.statuses.getValue()).toMatchObject({
     0: { lifetime: "remembered" },
   });
+});
+
+test("a connection that is cancelled as its link opens sends no password", async () => {
+  app = await launchWithSensor();
+  const [nearby] = await app.scanSensors();
+  const stored = await app.core.registry.registerSensor(nearby);
+  const controller = new AbortController();
+  const connection = { authenticate: jest.fn(), disconnect: jest.fn() };
+  const link = {
+    async connect() {
+      controller.abort();
+      return connection;
+    },
+  };
+  const opening = openConnection(
+    { ...app.core, link },
+    { nearby, stored, drivers: getCandidateDrivers(nearby.model) },
+    { password: TEST_PASSWORD },
+    { signal: controller.signal, onAuthenticating: jest.fn() },
+  );
+  await expect(opening).rejects.toMatchObject({ code: "cancelled" });
+  expect(connection.authenticate).not.toHaveBeenCalled();
 });

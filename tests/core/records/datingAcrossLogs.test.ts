@@ -1,6 +1,5 @@
 import { DAY_SECONDS } from "@/constants/time";
 import { dateSensorLogs } from "@/service/dating/dateSensorLogs";
-import { resolveOverlaps } from "@/service/dating/resolveOverlaps";
 import {
   buildReading,
   buildStamps,
@@ -10,107 +9,6 @@ import { START_TIME } from "@/tests/support/virtualTime";
 import { computeAtOnce } from "@/utils/async/pausable";
 
 const T = START_TIME;
-
-describe("runs whose times overlap", () => {
-  const DOUBT = { cause: "clockChanged", seconds: 3600 };
-  const LATEST_TIME = 1000;
-
-  test.each([
-    [
-      "rounding is absorbed",
-      [
-        [100, 200],
-        [195, 300],
-      ],
-      { span: { from: 201, to: 300 }, doubt: null },
-    ],
-    [
-      "a larger overlap is a doubt",
-      [
-        [100, 200],
-        [180, 300],
-      ],
-      {
-        span: { from: 201, to: 300 },
-        doubt: { cause: "clocksDisagree", seconds: 21 },
-      },
-    ],
-    [
-      "a run that loses over half its time is set aside",
-      [
-        [100, 200],
-        [140, 240],
-      ],
-      {
-        span: { from: 201, to: LATEST_TIME },
-        doubt: { cause: "conflict" },
-        isSetAside: true,
-      },
-    ],
-    [
-      "a run inside another is set aside",
-      [
-        [100, 200],
-        [150, 150],
-      ],
-      { isSetAside: true },
-    ],
-    [
-      "an uncertain run moves after the one before",
-      [
-        [100, 200],
-        [150, 250, DOUBT],
-      ],
-      { span: { from: 201, to: 301 }, doubt: DOUBT },
-    ],
-    [
-      "an uncertain run moves before the next",
-      [
-        [0, 10],
-        [100, 200, DOUBT],
-        [150, 250],
-      ],
-      { span: { from: 49, to: 149 } },
-    ],
-    [
-      "an uncertain run is compressed between verified ones",
-      [
-        [100, 200],
-        [150, 250, DOUBT],
-        [281, 400],
-      ],
-      { span: { from: 201, to: 280 }, isSetAside: false },
-    ],
-    [
-      "without room it is set aside between them",
-      [
-        [100, 200],
-        [150, 250, DOUBT],
-        [231, 400],
-      ],
-      { span: { from: 201, to: 230 }, doubt: DOUBT, isSetAside: true },
-    ],
-    [
-      "uncertain runs do not bound one that has no date",
-      [
-        [100, 200, DOUBT],
-        [null, null, DOUBT],
-        [300, 400, DOUBT],
-        [500, 600],
-      ],
-      { span: { from: 0, to: 499 }, isSetAside: true },
-    ],
-  ])("%s", (_rule, runs, expectedSecond) => {
-    const estimates = runs.map(([from, to, doubt = null], position) => ({
-      first: { position },
-      span: from === null ? null : { from, to },
-      doubt,
-    }));
-    expect(resolveOverlaps(estimates, LATEST_TIME)[1]).toMatchObject(
-      expectedSecond,
-    );
-  });
-});
 
 describe("the logs of one sensor", () => {
   const FIRST = { stamps: buildStamps(0, 5) };
@@ -165,11 +63,14 @@ describe("the logs of one sensor", () => {
       [
         {
           ...FIRST,
-          earlierReadings: [buildReading(3, T + 1300)],
+          earlierReadings: [
+            buildReading(2, T + 700),
+            buildReading(3, T + 1300),
+          ],
           reading: { hasFailedCheck: true },
         },
       ],
-      [null, "failedCheck"],
+      [null, null, "failedCheck"],
     ],
     [
       "three visits confirm a log without a clock",
@@ -237,6 +138,30 @@ describe("the logs of one sensor", () => {
       });
     },
   );
+
+  test("the reading of an empty sensor is ignored behind a log that was read later", async () => {
+    const { logs } = await storeLogs(WITHOUT_RECORDS, {
+      ...FIRST,
+      offset: 1000,
+    });
+    const runsByLog = computeAtOnce(dateSensorLogs(logs.toReversed()));
+    expect([...runsByLog.values()].flat()).toMatchObject([{ doubt: null }]);
+  });
+
+  test("a last run that is set aside ends at the latest reading", async () => {
+    const readAt = T + 61_900;
+    const runs = await computeRuns([
+      FIRST,
+      {
+        ...SECOND,
+        reading: { position: 4, sensorTime: readAt, phoneTime: readAt },
+      },
+    ]);
+    expect(runs.at(-1)).toMatchObject({
+      isSetAside: true,
+      span: { from: T + 61_801, to: readAt },
+    });
+  });
 
   test("a record that holds a range is dated to the start of its interval", async () => {
     expect(

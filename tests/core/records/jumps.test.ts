@@ -1,18 +1,12 @@
 import { cumsum } from "d3-array";
 import { MAX_STEP_SECONDS } from "@/constants/history";
-import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
-import { buildTimeline } from "@/service/dating/buildTimeline";
+import { HOUR_SECONDS } from "@/constants/time";
 import { findJump, LOG_STRIDE } from "@/service/dating/findJump";
-import { buildOutline, listStamps } from "@/service/dating/outline";
 import { createUsualStepLookup } from "@/service/dating/usualSteps";
-import {
-  buildReading,
-  buildStamps,
-  convertToStamps,
-} from "@/tests/support/core/storedLogs";
+import { buildJump } from "@/tests/support/core/datedRuns";
+import { convertToStamps } from "@/tests/support/core/storedLogs";
 import { repeatValue } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";
-import { computeAtOnce } from "@/utils/async/pausable";
 
 const T = START_TIME;
 const TEN_MINUTES = { min: 600, max: 600 };
@@ -37,16 +31,17 @@ const buildReadingPoint = (position, sensorTime, reading = {}) => ({
   sensorTime,
   reading,
 });
-const buildJump = (kind, min, max = min) => ({ kind, min, max });
 
 describe("the jump after a record", () => {
   test.each([
     [1, 900, null],
     [1, 901, buildJump("gap", -301)],
     [1, 299, buildJump("shortStep", 301)],
+    [1, 1, buildJump("shortStep", 599)],
     [1, 0, buildJump("set", 600)],
     [1, -1000, buildJump("set", 1600)],
     [2, 1200, null],
+    [2, 1800, buildJump("missing", -600)],
     [3, 1800, buildJump("missing", 0)],
     [3, 9000, buildJump("missing", -7200)],
     [3, 600, buildJump("shortStep", 1200)],
@@ -106,7 +101,8 @@ describe("the jump after a record", () => {
     [T, 100, "clockStops", buildJump("restart", T, T + 500)],
     [T, 5000, "clockRestarts", buildJump("restart", T - 4400, Infinity)],
     [100, 600, "clockRestarts", buildJump("restart", 100, Infinity)],
-    [5, 600, "clockRestarts", null],
+    [11, 600, "clockRestarts", buildJump("restart", 11, Infinity)],
+    [10, 600, "clockRestarts", null],
     [1200, T, "clockRestarts", buildJump("set", 1800 - T)],
   ])(
     "stamped %p to the next stamped %p, with %s, is %j",
@@ -139,6 +135,8 @@ test.each([300, 590])(
 
 test.each([
   [REGULAR, 600],
+  [NEAR_END, 600],
+  [CHANGED, 1800],
   [UNKNOWN, MAX_STEP_SECONDS],
 ])(
   "with the usual step %j, a restart that the app caused loses up to %p s",
@@ -149,6 +147,28 @@ test.each([
     ).toMatchObject({ min: 0, max });
   },
 );
+
+test("a stamp that equals a new, longer interval starts a count", () => {
+  expect(
+    findJump(
+      buildRecordPoint(0, 1200),
+      buildRecordPoint(1, 1800),
+      CHANGED,
+      "clockRestarts",
+    ),
+  ).toEqual(buildJump("restart", 1200, Infinity));
+});
+
+test("a clock that goes back between two readings without a record has lost at least that step", () => {
+  expect(
+    findJump(
+      buildReadingPoint(1, T),
+      buildReadingPoint(1, T - 400),
+      REGULAR,
+      "clockRestarts",
+    ),
+  ).toEqual(buildJump("set", 400, 1000));
+});
 
 describe("the usual step", () => {
   const SHORT = repeatValue(600, 3);
@@ -173,6 +193,49 @@ describe("the usual step", () => {
       [600],
       REGULAR,
     ],
+    [
+      "before one step that is 10 s longer",
+      SHORT,
+      [610],
+      { min: 600, max: 610, hasChanged: false },
+    ],
+    ["before one step that is 11 s longer", SHORT, [611], NEAR_END],
+    [
+      "before an interval that is 11 s longer",
+      SHORT,
+      [611, 611],
+      { hasChanged: true },
+    ],
+    [
+      "at the start, after one short step",
+      [100],
+      LONG,
+      { min: 1800, max: 1800 },
+    ],
+    [
+      "among five odd steps",
+      SHORT,
+      [...IRREGULAR.slice(0, 4), ...SHORT],
+      REGULAR,
+    ],
+    [
+      "among six odd steps",
+      SHORT,
+      [...IRREGULAR.slice(0, 5), ...SHORT],
+      { ...ANY_STEP, afterChange: ANY_STEP },
+    ],
+    [
+      "ten records before irregular steps",
+      SHORT,
+      [...repeatValue(600, 9), ...IRREGULAR],
+      ANY_STEP,
+    ],
+    [
+      "ten records after irregular steps",
+      [...IRREGULAR, ...repeatValue(600, 9)],
+      SHORT,
+      ANY_STEP,
+    ],
     ["before one shorter step", SHORT, [200], NEAR_END],
     ["with no regular step", [], [600], NEAR_END],
     ["before irregular steps", [], IRREGULAR, ANY_STEP],
@@ -196,7 +259,21 @@ describe("the usual step", () => {
     );
   });
 
-  test.each([-600, DAY_SECONDS])(
+  test.each([
+    [undefined, 6 * HOUR_SECONDS],
+    [3600, 3600],
+  ])(
+    "with a declared step of %p s and only one step, of six hours, is %p s",
+    (declaredStep, expected) => {
+      const stamps = convertToStamps([T, T + 6 * HOUR_SECONDS]);
+      expect(createUsualStepLookup(stamps, declaredStep)(1)).toMatchObject({
+        min: expected,
+        max: expected,
+      });
+    },
+  );
+
+  test.each([-600, 0, 6 * HOUR_SECONDS + 1])(
     "is unknown when the only step is %p s",
     (seconds) => {
       expect(
@@ -204,117 +281,4 @@ describe("the usual step", () => {
       ).toEqual(UNKNOWN);
     },
   );
-});
-
-test.each([
-  ["one record", [T], [0]],
-  ["regular steps", buildStamps(0, 10), [0, 1, 2, 7, 8, 9]],
-  [
-    "a gap",
-    [...buildStamps(0, 7), ...buildStamps(20, 7)],
-    [0, 1, 2, 5, 6, 7, 8, 11, 12, 13],
-  ],
-  ["one stamp throughout", repeatValue(T, 7), [0, 1, 2, 3, 4, 5, 6]],
-])(
-  "the outline of a segment with %s keeps the records that dating needs",
-  (_description, stamps, indexes) => {
-    expect(buildOutline(stamps)).toEqual(
-      indexes.map((index) => [index, stamps[index] - T]),
-    );
-  },
-);
-
-test.each([
-  ["index", 10, "neighbor"],
-  ["index", 11, "hole"],
-  ["seconds", 11, "neighbor"],
-])(
-  "numbered by %s, a segment at position %p follows position 9 as %s",
-  (numbering, firstPosition, follows) => {
-    const segment = { numbering, firstStamp: T, outline: [[0, 0]] };
-    const stamps = listStamps([
-      { ...segment, firstPosition: 9, lastPosition: 9 },
-      { ...segment, firstPosition },
-    ]);
-    expect(stamps[1].follows).toBe(follows);
-  },
-);
-
-describe("a timeline", () => {
-  const computeTimeline = (sensorTimes, readings, numbering = "index") =>
-    computeAtOnce(
-      buildTimeline(convertToStamps(sensorTimes), readings, {
-        powerLoss: "clockRestarts",
-        numbering,
-      }),
-    );
-  const listJumpKinds = ({ timeline }) =>
-    timeline.flatMap(({ jump }) => jump?.kind ?? []);
-  const FINAL_READING = buildReading(10, T + 5500);
-
-  test.each([
-    [5, 2 * DAY_SECONDS, [5]],
-    [5, -2 * DAY_SECONDS, [5]],
-    [5, HOUR_SECONDS, []],
-    [5, -HOUR_SECONDS, []],
-    [0, 9 * DAY_SECONDS, [0]],
-    [0, 5 * DAY_SECONDS + 9000, []],
-    [0, -2 * DAY_SECONDS, []],
-  ])(
-    "read five days later, whose record %p is off by %p s, has the outliers %j",
-    (index, seconds, expected) => {
-      const stamps = buildStamps(0, 10);
-      stamps[index] += seconds;
-      const { outliers } = computeTimeline(stamps, [
-        buildReading(10, T + 5500, 5 * DAY_SECONDS),
-      ]);
-      expect(outliers.map(({ position }) => position)).toEqual(expected);
-    },
-  );
-
-  test("has a run on each side of an outlier, with no jump", () => {
-    expect(
-      computeTimeline(buildStamps(0, 10).with(5, 0), [FINAL_READING]).timeline,
-    ).toMatchObject([
-      { last: { position: 4 } },
-      { first: { position: 6 }, jump: null },
-      { reading: FINAL_READING },
-    ]);
-  });
-
-  test.each([
-    ["follow on", 5, []],
-    ["have a gap", 9, ["gap"]],
-    ["go back", 2, ["set"]],
-  ])(
-    "whose records %s around a reading that is later than the next record has the jumps of the records",
-    (_description, nextIndex, expected) => {
-      const stamps = [...buildStamps(0, 5), ...buildStamps(nextIndex, 5)];
-      const reading = buildReading(5, Math.max(stamps[4], stamps[5]) + 50);
-      expect(listJumpKinds(computeTimeline(stamps, [reading]))).toEqual(
-        expected,
-      );
-    },
-  );
-
-  test("takes a count from zero that is behind a reading for a restart", () => {
-    const timeline = computeTimeline(buildStamps(1, 10, 0), [
-      buildReading(5, 3650),
-    ]);
-    expect(listJumpKinds(timeline)).toEqual(["restart"]);
-  });
-
-  test("shows a change of less than a step next to a reading", () => {
-    const stamps = [...buildStamps(0, 5), ...buildStamps(5, 5, T + 500)];
-    expect(
-      listJumpKinds(computeTimeline(stamps, [buildReading(5, T + 2950)])),
-    ).toEqual(["gap"]);
-  });
-
-  test("has no jump in a log without a clock", () => {
-    const stamps = [...buildStamps(-20, 5), ...buildStamps(5, 5)];
-    expect(
-      listJumpKinds(computeTimeline(stamps, [FINAL_READING], "seconds")),
-    ).toEqual([]);
-  });
 });

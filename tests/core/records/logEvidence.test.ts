@@ -1,16 +1,11 @@
+import { range } from "d3-array";
 import { DEFAULT_STEP_SECONDS } from "@/constants/history";
-import {
-  findCounterOffset,
-  findNewestPosition,
-  listAlignments,
-  selectOffset,
-} from "@/service/log/identity/clocklessAlignments";
 import { compareOverlap } from "@/service/log/identity/compareOverlap";
 import { countEvidenceBits } from "@/service/log/identity/countEvidenceBits";
-import { boundOffset } from "@/service/log/identity/followClock";
+import { LogReader } from "@/service/log/identity/LogReader";
 import { rateAlignment, SUPPORT } from "@/service/log/identity/rateAlignment";
-import { wasErased } from "@/service/log/identity/signsOfRepetition";
 import { computeMeanStep } from "@/service/log/logSpacing";
+import { buildFlatLog } from "@/tests/support/core/logDescriptions";
 import {
   buildStamps,
   storeLogPair,
@@ -65,54 +60,6 @@ test.each([
 );
 
 test.each([
-  ["no jump", buildStamps(5, 5), { min: 5000, max: 5000 }],
-  ["a backward jump of an hour", buildStamps(-1, 5), { min: 1400, max: 1400 }],
-  ["a restart", buildStamps(1, 5, 0), null],
-])(
-  "an offset of 5000 s is carried back over %s",
-  async (_description, laterStamps, expected) => {
-    const log = await storeLog({
-      stamps: [...buildStamps(0, 5), ...laterStamps],
-      offset: 5000,
-    });
-    expect(boundOffset(log, { position: 0, sensorTime: START_TIME })).toEqual(
-      expected && { ...expected, reading: log.readings[0] },
-    );
-  },
-);
-
-test("a jump before a record does not change its offset", async () => {
-  const stamps = [...buildStamps(0, 5), ...buildStamps(-1, 5)];
-  const log = await storeLog({ stamps, offset: 5000 });
-  expect(
-    boundOffset(log, { position: 5, sensorTime: stamps[5] }),
-  ).toMatchObject({ min: 5000, max: 5000 });
-});
-
-test.each([
-  [true, "starts later and is shorter", 5, { stamps: buildStamps(5, 9) }],
-  [false, "starts later and is as long", 5, { stamps: buildStamps(5, 10) }],
-  [
-    false,
-    "has no known start",
-    5,
-    { stamps: buildStamps(5, 9), startPosition: null },
-  ],
-  [false, "starts at the same record", 0, { stamps: buildStamps(0, 9) }],
-  [true, "starts earlier and is longer", -5, { stamps: buildStamps(-5, 11) }],
-])(
-  "an erasure is %p when, after ten records, the log %s",
-  async (expected, _description, offset, later) => {
-    expect(
-      wasErased(
-        await storeLogPair({ stamps: buildStamps(0, 10) }, later),
-        offset,
-      ),
-    ).toBe(expected);
-  },
-);
-
-test.each([
   ["conclusive", 0, [1, 2, 3, 4, 5]],
   ["distinctive", 7200, [1, 2, 3, 4, 5]],
   ["plausible", 7200, [1, 1, 2, 3, 4]],
@@ -155,66 +102,30 @@ test("one missing temperature does not make an overlap count as a deleted histor
     await rateAlignment(pair, 1, [{ ...first, temperature: null }, ...others]),
   ).toBe(SUPPORT.plausible);
 });
+describe("a log's reader", () => {
+  test("lists the landmarks that no stored record covers, up to the end of the range", async () => {
+    const { sql, logs } = await storeLogs(
+      buildFlatLog(3, 2, { firstPosition: 3 }),
+    );
+    const landmarks = range(2, 7).map((position) => ({
+      position,
+      sensorTime: START_TIME,
+    }));
+    const reader = new LogReader(sql, { ...logs[0], landmarks });
+    expect(await reader.readRange({ from: 0, to: 6 })).toMatchObject([
+      { position: 2, temperature: null },
+      { position: 3, temperature: 500 },
+      { position: 4, temperature: 500 },
+      { position: 5, temperature: null },
+    ]);
+  });
 
-describe("without a clock", () => {
-  const traits = { numbering: "seconds" };
-
-  test.each([
-    [[-100], null],
-    [[600], 0],
-  ])(
-    "after a log that ends at 1, one with the stamps %j has the counter offset %p",
-    async (stamps, expected) => {
-      expect(
-        findCounterOffset(
-          await storeLogPair({ traits, stamps: [-100] }, { traits, stamps }),
-        ),
-      ).toBe(expected);
-    },
-  );
-
-  test.each([
-    [[3000], true, 3000],
-    [[3000, 3600], true, null],
-    [[3000, 3600], false, 3000],
-  ])(
-    "of the offsets %j that fit, with awaitsRecords=%p, %p is chosen",
-    async (offsets, awaitsRecords, expected) => {
-      const log = { traits, stamps: buildStamps(-9, 10, -100) };
-      const alignments = offsets.map((offset) => ({ offset, position: -100 }));
-      expect(
-        await selectOffset(
-          await storeLogPair(log, log),
-          alignments,
-          awaitsRecords,
-        ),
-      ).toBe(expected);
-    },
-  );
-
-  test.each([
-    ["earlier", [700], [-100]],
-    ["later", [-100], [700]],
-  ])(
-    "no alignment is listed when the %s log has only records from the future",
-    async (_side, earlierStamps, laterStamps) => {
-      const reading = { position: 1 };
-      const pair = await storeLogPair(
-        { traits, stamps: earlierStamps, reading },
-        { traits, stamps: laterStamps, reading },
-      );
-      expect(
-        await listAlignments(pair, async () => [{ position: -100 }]),
-      ).toEqual([]);
-    },
-  );
-
-  test("a record that is stamped over five minutes after the reading is not the newest", async () => {
-    const log = await storeLog({
-      traits,
-      stamps: [-500, 100, 700],
-      reading: { position: 1 },
+  test("finds only the records with a given stamp", async () => {
+    const { sql, logs } = await storeLogs({
+      stamps: [...buildStamps(0, 3), ...buildStamps(0, 3)],
     });
-    expect(findNewestPosition(log)).toBe(100);
+    expect(
+      await new LogReader(sql, logs[0]).findByStamp(START_TIME + 600),
+    ).toMatchObject([{ position: 1 }, { position: 4 }]);
   });
 });

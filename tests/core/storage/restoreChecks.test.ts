@@ -161,3 +161,38 @@ test("a restore that is cancelled while the file is checked changes nothing", as
     [],
   );
 });
+
+test("cancelling the picker gives no backup", async () => {
+  expect(await app.core.backups.pickBackup()).toBeNull();
+});
+
+test("a file that has lost a line is refused as soon as it is picked", async () => {
+  const shortened = backup.split("\n").toSpliced(2, 1).join("\n");
+  await expect(pickBackup(shortened)).rejects.toMatchObject({
+    code: "backupDamaged",
+  });
+});
+
+test("a line that exceeds one read is refused", async () => {
+  const padded = backup.replace(
+    '"page":',
+    `"page":${" ".repeat(MAX_LINE_BYTES)}`,
+  );
+  await expect(restoreText(app, padded)).rejects.toMatchObject({
+    code: "backupDamaged",
+  });
+});
+
+test("records that follow the logbook, and so no sensor, are refused", async () => {
+  const lines = backup.trimEnd().split("\n");
+  const recordLine = lines.findLast((line) => line.includes('"temperatures"'));
+  const edited = updateChecksum(
+    lines
+      .toSpliced(-1, 0, recordLine)
+      .join("\n")
+      .replace('"recordCount":4', '"recordCount":6'),
+  );
+  await expect(restoreText(app, edited)).rejects.toThrow(
+    "A page follows no sensor line",
+  );
+});

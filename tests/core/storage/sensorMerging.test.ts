@@ -35,83 +35,6 @@ function linkLoggers(name, otherName) {
   return registerDevice(app.core, `id of ${name}`, [`id of ${otherName}`]);
 }
 
-describe.each([
-  ["older", (profiles) => profiles],
-  ["newer", (profiles) => profiles.toReversed()],
-])(
-  "when the first of two merged profiles is the %s entry",
-  (_age, orderProfiles) => {
-    test.each([
-      [
-        "this phone's outranks a restored one",
-        { lastSeenAt: 10, customName: "A" },
-        { ...RESTORED, lastSeenAt: 20, customName: "B" },
-        { customName: "A", isFromBackup: false },
-      ],
-      [
-        "the more recently seen one applies",
-        { lastSeenAt: START_TIME, customName: "A" },
-        { lastSeenAt: 10, customName: "B" },
-        { customName: "A" },
-      ],
-      [
-        "an unknown value is taken from the other",
-        {},
-        { ...RESTORED, firmware: "1.2" },
-        { firmware: "1.2" },
-      ],
-      [
-        "either one keeps spot readings",
-        {},
-        { ...RESTORED, keepsSpotReadings: true },
-        { keepsSpotReadings: true },
-      ],
-      [
-        "the later download counts",
-        { lastDownloadAt: 10 },
-        { ...RESTORED, lastDownloadAt: 20 },
-        { lastDownloadAt: 20 },
-      ],
-      [
-        "this phone's removal from the round stays",
-        { isRoundMember: false },
-        { ...RESTORED, isRoundMember: true },
-        { isRoundMember: false },
-      ],
-      [
-        "a restored member joins the round",
-        {},
-        { ...RESTORED, isRoundMember: true },
-        { isRoundMember: true },
-      ],
-      [
-        "a restored removal decides nothing",
-        {},
-        { ...RESTORED, isRoundMember: false },
-        { isRoundMember: null },
-      ],
-      [
-        "a restored removal yields to a restored member",
-        { ...RESTORED, lastSeenAt: 20, isRoundMember: false },
-        { ...RESTORED, isRoundMember: true },
-        { isRoundMember: true },
-      ],
-      [
-        "two restored removals stay",
-        { ...RESTORED, isRoundMember: false },
-        { ...RESTORED, isRoundMember: false },
-        { isRoundMember: false },
-      ],
-    ])("%s", async (_rule, first, second, expected) => {
-      const [older, newer] = orderProfiles([first, second]);
-      await registerDevice(app.core, "id of A", [], older);
-      await registerDevice(app.core, "id of B", [], newer);
-      await linkLoggers("A", "B");
-      expect(listSensors()).toMatchObject([expected]);
-    });
-  },
-);
-
 test.each([
   [HOUR_SECONDS - 1, {}, 2],
   [HOUR_SECONDS, {}, 1],
@@ -301,4 +224,38 @@ test("a history update is published although it writes no record", async () => {
   registry.historyChanges.addListener(listener);
   await registry.updateHistory(id, async () => undefined);
   expect(listener.mock.calls).toEqual([[id]]);
+});
+
+test("two addresses with one serial number stay two sensors, however long apart they are seen", async () => {
+  await registerDevice(app.core, DEVICE_ID, [SERIAL], { lastSeenAt: 10 });
+  await registerDevice(app.core, "C1:00:00:00:00:02", [SERIAL], {
+    lastSeenAt: START_TIME,
+  });
+  expect(listSensors()).toHaveLength(2);
+});
+
+test("a sensor whose serial number turns out to be shared keeps its other keys", async () => {
+  await registerDevice(app.core, "ios-1", [DEVICE_ID, SERIAL]);
+  await registerDevice(app.core, "C1:00:00:00:00:02", [SERIAL]);
+  expect(app.getStoredSensor("ios-1").keys.toSorted()).toEqual([
+    DEVICE_ID,
+    "ios-1",
+  ]);
+});
+
+test("a scan updates the stored name and battery", async () => {
+  await registerDevice(app.core, DEVICE_ID);
+  const [nearby] = await app.scanSensors();
+  const battery = { percent: 12, isEstimate: false };
+  expect(
+    await app.core.registry.registerSensor({
+      ...nearby,
+      battery,
+      hasLowBatteryFlag: true,
+    }),
+  ).toMatchObject({
+    deviceName: "Freezer A",
+    battery,
+    hasLowBatteryFlag: true,
+  });
 });

@@ -2,8 +2,8 @@ import { range } from "d3-array";
 import { readLogs } from "@/service/database/logs/log.queries";
 import { appendToLog, createLog } from "@/service/log/appendToLog";
 import { LogReader } from "@/service/log/identity/LogReader";
+import { openEmptyHistory } from "@/tests/support/core/storageFixtures";
 import { START_TIME } from "@/tests/support/virtualTime";
-import { openEmptyHistory } from "./storageFixtures";
 
 const STEP_SECONDS = 600;
 
@@ -49,6 +49,7 @@ async function storeLog(
     earlierReadings = [],
     traits = {},
     isDeleted = false,
+    isNew = false,
     logIndex,
   },
 ) {
@@ -86,17 +87,17 @@ async function storeLog(
       humidity: null,
       batteryPercent: null,
     })),
-    isNew: false,
+    isNew,
   });
 }
 
 /** Stores logs in the order in which they were read, and neither joins nor dates them. */
 export async function storeLogs(...descriptions) {
-  const { sql, history } = await openEmptyHistory();
+  const { sql, storage, history } = await openEmptyHistory();
   const { sensorId } = history;
   for (const [logIndex, description] of descriptions.entries())
     await storeLog(sql, sensorId, { ...description, logIndex });
-  return { sql, sensorId, logs: await readLogs(sql, sensorId) };
+  return { sql, storage, sensorId, logs: await readLogs(sql, sensorId) };
 }
 
 export async function storeLogPair(first, second) {

@@ -1,0 +1,59 @@
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import {
+  buildLogLines,
+  importFile,
+  previewFile,
+} from "@/tests/support/core/importFixtures";
+import { daysAgo } from "@/tests/support/core/placeFixtures";
+import { launchApp } from "@/tests/support/core/testApp";
+import { formatIsoTime } from "@/tests/support/logFiles";
+import { START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+test("cancelling the picker gives no file", async () => {
+  const app = await launchApp();
+  expect(await app.facade.imports.pickLogFile()).toBeNull();
+});
+
+test("rows up to five minutes ahead of the phone are read", async () => {
+  const lines = buildLogLines(
+    [300, 301].map((seconds) => [START_TIME + seconds, 5, 50]),
+  );
+  const { preview } = await previewFile(await launchApp(), lines);
+  expect(preview.channels).toMatchObject([
+    {
+      span: { to: START_TIME + 300 },
+      skipped: [{ cause: "futureTime", count: 1 }],
+    },
+  ]);
+});
+
+describe("of a file's two columns", () => {
+  const buildLines = (...cells) => [
+    "Time,Temp 1 (°C),Temp 2 (°C)",
+    ...cells.map(
+      (values, index) => `${formatIsoTime(daysAgo(9 - index))},${values}`,
+    ),
+  ];
+
+  test("the second is imported although the first adds nothing", async () => {
+    const app = await launchApp();
+    const lines = buildLines("4.5,", ",5.5");
+    const [{ placeId }] = await importFile(app, lines, [{ name: "Van" }, null]);
+    expect(await importFile(app, lines, [placeId, placeId])).toEqual([
+      { placeId, recordCount: 2, addedRecordCount: 1 },
+    ]);
+  });
+
+  test("one with equal figures at another time does not count as imported", async () => {
+    const app = await launchApp();
+    const lines = buildLines("4.5,", ",4.5");
+    const [{ placeId }] = await importFile(app, lines, [{ name: "Van" }, null]);
+    const { preview } = await previewFile(app, lines);
+    expect(Object.values(preview.earlierPlaceIds)).toEqual([
+      placeId,
+      undefined,
+    ]);
+  });
+});

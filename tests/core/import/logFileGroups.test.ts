@@ -1,0 +1,211 @@
+import { range } from "d3-array";
+import { findDeviceIndexes } from "@/service/import/layout/channelColumns";
+import { findDeviceCandidates } from "@/service/import/layout/deviceCandidates";
+import { GroupDetector } from "@/service/import/rows/GroupDetector";
+import { buildColumns, inspectLog } from "@/tests/support/logFiles";
+import { repeatValue } from "@/tests/support/logs";
+import { START_TIME } from "@/tests/support/virtualTime";
+
+/** Adds one row for each of `values`. By default they are a minute apart, at 4 °C. */
+function detectGroups(
+  values,
+  { temperatures = [], minutes = [], direction = 1, isStatus = false } = {},
+) {
+  const detector = new GroupDetector(
+    { index: 0, name: "Unit", isStatus, minGroupSize: 2 },
+    direction,
+  );
+  for (const [index, value] of [...values].entries())
+    detector.addRow(
+      [value],
+      START_TIME + 60 * (minutes[index] ?? index),
+      temperatures[index] ?? 400,
+    );
+  return detector;
+}
+
+describe("groups are separate series", () => {
+  test.each([
+    [[0, 1, 2, 3, 4, 5], 1, false],
+    [[0, 1, 2, 2, 3, 4], 1, true],
+    [[0, 1, 2, 1, 2, 3], 1, true],
+    [[5, 4, 3, 2, 1, 0], -1, false],
+    [[2, 1, 0, 2, 1, 0], -1, true],
+  ])(
+    "as two blocks at the minutes %j, read in the direction %p: %p",
+    (minutes, direction, expected) => {
+      expect(
+        detectGroups("AAABBB", { minutes, direction }).hasSeparateSeries,
+      ).toBe(expected);
+    },
+  );
+
+  test.each([
+    ["ABAB", true],
+    ["ABABB", false],
+  ])("by taking the turns %s: %p", (values, expected) => {
+    expect(detectGroups(values).hasSeparateSeries).toBe(expected);
+  });
+
+  test.each([
+    ["ABAAA", [400, 801, 500], true],
+    ["ABAAA", [400, 800, 500], false],
+    ["ABAAA", [500, 99, 400], true],
+    ["ABAAA", [500, 100, 400], false],
+    ["AABAA", [100, 400, 900, 400], true],
+    ["ABAAAA", [400, 900, 400], false],
+    ["ABAACA", [400, 900, 600, 600, 1000, 600], true],
+    ["ABAACA", [400, 700, 600, 600, 1000, 600], false],
+  ])(
+    "in the order %s with the temperatures %j: %p",
+    (values, temperatures, expected) => {
+      expect(detectGroups(values, { temperatures }).hasSeparateSeries).toBe(
+        expected,
+      );
+    },
+  );
+});
+
+describe("a column may name devices", () => {
+  test.each([
+    ["AABB", [400, 400, 501, 501], true],
+    ["AABB", [501, 501, 400, 400], true],
+    ["AABB", [400, 400, 500, 500], false],
+    ["AABB", [100, 400, 700, 700], false],
+    ["AABBCC", [400, 400, 400, 400, 900, 900], false],
+  ])(
+    "with the statuses %s and the temperatures %j: %p",
+    (values, temperatures, expected) => {
+      expect(
+        detectGroups(values, { temperatures, isStatus: true }).mayNameDevices,
+      ).toBe(expected);
+    },
+  );
+
+  test.each([
+    ["121", 20, true],
+    ["121", 19, false],
+    ["010", 20, false],
+  ])(
+    "with the numbers %s in blocks of %p rows: %p",
+    (digits, rowCount, expected) => {
+      const values = [...digits].flatMap((digit) =>
+        repeatValue(digit, rowCount),
+      );
+      expect(detectGroups(values).mayNameDevices).toBe(expected);
+    },
+  );
+
+  test.each([
+    ["AA11AA", true],
+    ["221122", false],
+    ["1122", true],
+    ["AAB", true],
+    ["AABC", false],
+  ])("with the values %s: %p", (values, expected) => {
+    expect(detectGroups(values).mayNameDevices).toBe(expected);
+  });
+
+  test.each([
+    [200, true],
+    [201, false],
+  ])("with %p names: %p", (count, expected) => {
+    const values = range(count).flatMap((index) =>
+      repeatValue(`Van ${index}`, 3),
+    );
+    expect(detectGroups(values).mayNameDevices).toBe(expected);
+  });
+});
+
+test.each(
+  "OK Normal Good Alarm Alert Warning Error High Low On Off Open Closed Yes No True False NaN N/A Null None".split(
+    " ",
+  ),
+)("%p names no device, although it takes turns with empty cells", (value) => {
+  expect(detectGroups([value, "", value, ""]).mayNameDevices).toBe(false);
+});
+
+test("rows without a temperature form no group", () => {
+  const temperatures = [400, 400, "noReading", "noReading"];
+  expect(detectGroups("AABB", { temperatures }).mayNameDevices).toBe(false);
+});
+
+test("the question shows a column's first three names", () => {
+  expect(
+    detectGroups(["", " A ", "A", "B", "C", "D"]).describeColumn().examples,
+  ).toEqual(["A", "B", "C"]);
+});
+
+test.each([
+  ["At", "14:30"],
+  ["At", "2025-03-14 14:30"],
+  ["Battery", "87 %"],
+  ["RSSI", "-70"],
+  ["Pressure", "990"],
+  ["Voltage", "3.1"],
+])("a column named %p that holds %p cannot name devices", (name, cell) => {
+  expect(findDeviceCandidates(buildColumns(name, cell))).toEqual([]);
+});
+
+test.each([
+  ["Pressure", ["A1"], 2],
+  ["Pressure", ["1A"], 2],
+  ["Pressure", ["1", "A"], 2],
+  ["Wing", ["A1.5"], 2],
+  ["Wing", ["1.5 north wing"], 2],
+  ["Wing", ["1", "1.5"], 20],
+])(
+  "in a column named %p that holds %j, a device needs %p rows",
+  (name, cells, minGroupSize) => {
+    expect(findDeviceCandidates(buildColumns(name, ...cells))).toMatchObject([
+      { name, minGroupSize },
+    ]);
+  },
+);
+
+test("a column without a name is called by its number", () => {
+  expect(findDeviceCandidates(buildColumns("Hour;", "14;Van"))).toMatchObject([
+    { name: "2" },
+  ]);
+});
+
+test.each([
+  ["Gerätename", ["Van"], [0]],
+  ["Nombre del sensor", ["Van"], [0]],
+  ["Sensor", ["1", "Van"], [0]],
+  ["Sensor", ["1A", "2A"], [0]],
+  ["Sensor", ["4", "4", "4.5", "4.5"], []],
+])(
+  "a column named %p that holds %j gives the device columns %j",
+  (name, cells, expected) => {
+    expect(findDeviceIndexes(buildColumns(name, ...cells))).toEqual(expected);
+  },
+);
+
+describe("beside a known device column", () => {
+  const buildLines = (name) => [
+    `Time;Site;${name};Temp (°C)`,
+    ...["10:00", "10:10"].flatMap((time) =>
+      [" North ;A", " North ;B", "South;A"].map(
+        (labels) => `2025-01-20 ${time};${labels};4.5`,
+      ),
+    ),
+  ];
+  const LABELS = [
+    ["North", "A"],
+    ["North", "B"],
+    ["South", "A"],
+  ];
+
+  test.each(["Sensor", "Shelf"])(
+    "a column named %p splits each of its devices",
+    async (name) => {
+      const { channels } = await inspectLog(buildLines(name));
+      expect(channels.map(({ deviceLabels }) => deviceLabels)).toEqual(LABELS);
+    },
+  );
+
+  test("the column in question is not listed as unread", async () => {
+    expect((await inspectLog(buildLines("Shelf"))).ignoredColumns).toEqual([]);
+  });
+});
