@@ -35,12 +35,16 @@ interface Observation {
   offsetSeconds: number;
 }
 
-/** After a complete download, version 1's last look at the clock directly follows its newest record. */
+/**
+ * After a complete download, version 1's last look at the clock directly follows its newest record.
+ * If their shifts differ, it had set the clock in between, and that look dates no record.
+ */
 const convertClockObservations = createSingleStep<null>(async (sql) => {
   const observations = await sql.queryRows<Observation>(
     `SELECT id AS sensorId, family_id AS familyId, clock_observations ->> '$[#-1].sensorTime' AS sensorTime,
        clock_observations ->> '$[#-1].offsetSeconds' AS offsetSeconds
-     FROM sensor WHERE unfinished_job IS NULL AND sensorTime IS NOT NULL`,
+     FROM sensor WHERE unfinished_job IS NULL AND clock_observations ->> '$[#-1].clockShift' = (
+       SELECT clock_shift FROM record WHERE sensor_id = sensor.id ORDER BY timestamp DESC LIMIT 1)`,
   );
   for (const {
     sensorId,

@@ -8,6 +8,7 @@ import {
   FRIDGE,
   INTERRUPTED_LOGGER,
 } from "@/tests/fixtures/version1Site";
+import { RECORDS_BY_PLACE } from "@/tests/fixtures/version2Content";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   downloadAfter,
@@ -20,7 +21,7 @@ import {
   openEmptyHistory,
   registerDatabaseFile,
 } from "@/tests/support/core/storageFixtures";
-import { launchApp } from "@/tests/support/core/testApp";
+import { DEVICE_ID, launchApp } from "@/tests/support/core/testApp";
 import { convertRecordToRow } from "@/tests/support/logs";
 import { skipTime } from "@/tests/support/virtualTime";
 import { getErrorInfo } from "@/utils/async/appError";
@@ -133,6 +134,27 @@ test("version 1's last clock reading reveals an outage that looks like a time zo
   expect(outcome.uncertainSpans).toMatchObject([
     { recordCount: 24, doubt: { cause: "flatBattery" } },
   ]);
+});
+
+test("the records after version 1 set a fast clock back keep their stamps, verified", async () => {
+  file.copyFixture("version-1.db");
+  const { timestamps, temperatures } = RECORDS_BY_PLACE["Freezer A"];
+  const log = timestamps.map((time, index) => [
+    time + 900,
+    temperatures[index] / 100,
+    50,
+  ]);
+  const app = await launchMigratedApp([
+    { id: DEVICE_ID, family: "reference", logIntervalS: 300, log },
+  ]);
+
+  const { outcome } = await downloadAfter(app, 4 * HOUR_SECONDS + 20);
+
+  const newRecords = (await app.readRecords()).slice(log.length);
+  expect(outcome.uncertainSpans).toEqual([]);
+  expect(new Set(newRecords.map(({ clockShift }) => clockShift))).toEqual(
+    new Set([0]),
+  );
 });
 
 test("progress rises to 1", async () => {
