@@ -2,13 +2,16 @@ import { max } from "d3-array";
 import { readLogs } from "@/service/database/logs/log.queries";
 import { markSegmentsReported } from "@/service/database/logs/segment.queries";
 import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
-import { countLogRecords, isLogComplete } from "@/service/log/receivedRanges";
+import {
+  countLogRecords,
+  getLatestReading,
+  isLogComplete,
+} from "@/service/log/receivedRanges";
 import type { StorageContext } from "@/service/storageContext";
 import type { DownloadOutcome } from "@/types/history/download.types";
 import type { SensorLog } from "@/types/history/log.types";
 import type { TransferProgress } from "@/types/sensor/history.types";
 import { assertNotAborted } from "@/utils/async/appError";
-import { getCurrentTime } from "@/utils/time/timeSpan";
 import { DownloadProgress } from "./DownloadProgress";
 import { LogTransfer, type TransferContext } from "./LogTransfer";
 import { selectRequestBase } from "./planRequest";
@@ -69,7 +72,8 @@ export async function runDownload(
     );
     await markSegmentsReported(sql, sensorId);
     await updateSensorProfile(sql, sensorId, {
-      lastDownloadAt: getCurrentTime(),
+      // What the sensor logged during the transfer is left for the next download.
+      lastDownloadAt: getLatestReading(completeLog).phoneTime,
       unfinishedJob: null,
     });
     return outcome;

@@ -53,19 +53,29 @@ function followsRecentDownload(
   );
 }
 
+/** Returns the time for which all of a source's records are on the phone. */
+function getCollectedSpan(
+  { from, to, sensor, history }: PlaceHistory["sources"][number],
+  holes: TimeSpan[],
+): TimeSpan {
+  const newestAt = history.span?.to ?? 0;
+  const downloadedAt = Math.max(sensor.lastDownloadAt ?? 0, newestAt);
+  // A record's time can be early, so a running log may seem to end just before its download.
+  const wasRunning = holes.some(
+    (hole) =>
+      hole.from >= downloadedAt - CLOCK_TOLERANCE_SECONDS &&
+      containsTime(hole, downloadedAt),
+  );
+  return { from, to: Math.min(to, wasRunning ? newestAt : downloadedAt) };
+}
+
 function explainHoles(
   { state, sources }: PlaceHistory,
   holes: TimeSpan[],
 ): VerdictReason[] {
   const suppliedSpans = unionSpans([...state.placements, ...sources]);
   const collectedSpans = unionSpans(
-    sources.map(({ from, to, sensor, history }) => ({
-      from,
-      to: Math.min(
-        to,
-        Math.max(sensor.lastDownloadAt ?? 0, history.span?.to ?? 0),
-      ),
-    })),
+    sources.map((source) => getCollectedSpan(source, holes)),
   );
   const withoutSensor = subtractSpans(holes, suppliedSpans);
   const withSensor = subtractSpans(holes, withoutSensor);
