@@ -42,10 +42,11 @@ function* estimateRuns(logs: SensorLog[]): Pausable<RunEstimate[]> {
 function applyLogTraits(log: SensorLog, index: number, runs: RunEstimate[]) {
   const { readings, traits, startPosition, landmarks } = log;
   const { rangeSeconds = 0 } = traits;
+  const checked = readings.filter((reading) => reading.hasFailedCheck !== null);
   const checkedEnd =
-    readings.findLast((reading) => !reading.hasFailedCheck)?.position ??
+    checked.findLast((reading) => !reading.hasFailedCheck)?.position ??
     -Infinity;
-  const hasFailedCheck = readings[readings.length - 1].hasFailedCheck;
+  const hasFailedCheck = checked.at(-1)?.hasFailedCheck;
   const isFirstDownload = index === 0 && landmarks.length === 0;
   const lacksStart = traits.numbering === "index" && startPosition === null;
   for (const run of runs) {

@@ -1,4 +1,4 @@
-import { markChecksFailed } from "@/service/database/logs/clockReading.queries";
+import { writeCheckResult } from "@/service/database/logs/clockReading.queries";
 import { appendToLog, storeClockReading } from "@/service/log/appendToLog";
 import type { SensorConnection } from "@/types/bluetooth/link.types";
 import type {
@@ -36,7 +36,7 @@ export class LogTransfer {
   readonly readingIds: number[] = [];
   private readonly buffer = new RecordBuffer();
   private request: OpenRequest | null = null;
-  private hasFailedCheck = false;
+  private hasFailedCheck: boolean | null = null;
 
   constructor(
     private readonly database: Database,
@@ -137,10 +137,11 @@ export class LogTransfer {
     const batch = this.buffer.takeBatch();
     if (!this.request) return;
     const reference = await this.request.reference;
+    const { readingIds, hasFailedCheck } = this;
     await this.database.runTransaction(async (sql) => {
       await appendToLog(sql, sensorId, { ...batch, reference, isNew: true });
-      if (this.hasFailedCheck)
-        await markChecksFailed(sql, sensorId, this.readingIds);
+      if (hasFailedCheck !== null)
+        await writeCheckResult(sql, sensorId, readingIds, hasFailedCheck);
     });
   }
 }

@@ -79,7 +79,7 @@ export async function storeClockReading(
     sensorPosition: state.endPosition,
     precisionSeconds: state.precisionSeconds ?? DEFAULT_PRECISION_SECONDS,
     precedesRestart: state.precedesRestart ?? false,
-    hasFailedCheck: false,
+    hasFailedCheck: null,
   };
   await createLog(sql, sensorId, { ...log, readings: [reading] });
   return { readingId: id, position: reading.position };

@@ -66,7 +66,8 @@ export interface ClockReading extends LogPoint {
   precisionSeconds: number;
   /** True when the sensor was about to restart, for example after a rename. */
   precedesRestart: boolean;
-  hasFailedCheck: boolean;
+  /** Null when its download ended without a check of the records. */
+  hasFailedCheck: boolean | null;
 }
 
 /** A record's index in its segment, and its stamp minus that of the segment's first record. */

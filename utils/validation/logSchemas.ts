@@ -42,7 +42,7 @@ export const readingPageSchema = v.object({
         sensorPosition: integerSchema,
         precisionSeconds: unsignedSchema,
         precedesRestart: v.boolean(),
-        hasFailedCheck: v.boolean(),
+        hasFailedCheck: v.nullable(v.boolean()),
       }),
     ),
     v.minLength(1),

@@ -36,7 +36,7 @@ function decodeReading([
     sensorPosition,
     precisionSeconds,
     precedesRestart: precedesRestart === 1,
-    hasFailedCheck: hasFailedCheck === 1,
+    hasFailedCheck: hasFailedCheck === null ? null : hasFailedCheck === 1,
   };
 }
 
@@ -68,7 +68,7 @@ export async function insertReadings(
       reading.sensorPosition,
       reading.precisionSeconds,
       Number(reading.precedesRestart),
-      Number(reading.hasFailedCheck),
+      reading.hasFailedCheck === null ? null : Number(reading.hasFailedCheck),
     ]),
   });
 }
@@ -116,15 +116,16 @@ export async function readReadingPositions(
   return JSON.parse(await queryValue<string>(sql, query, [logId]));
 }
 
-export async function markChecksFailed(
+export async function writeCheckResult(
   sql: SqlConnection,
   sensorId: number,
   readingIds: number[],
+  hasFailed: boolean,
 ): Promise<void> {
   await sql.runStatement(
-    `UPDATE clock_reading SET has_failed_check = 1
+    `UPDATE clock_reading SET has_failed_check = ?
      WHERE log_id IN (SELECT id FROM log WHERE sensor_id = ?) AND phone_time_ms IN (SELECT value FROM json_each(?))`,
-    [sensorId, JSON.stringify(readingIds)],
+    [Number(hasFailed), sensorId, JSON.stringify(readingIds)],
   );
 }
 

@@ -22,7 +22,7 @@ export const LOG_SCHEMA = `
     sensor_position INTEGER NOT NULL,
     precision_seconds INTEGER NOT NULL,
     precedes_restart INTEGER NOT NULL,
-    has_failed_check INTEGER NOT NULL,
+    has_failed_check INTEGER,
     PRIMARY KEY (log_id, phone_time_ms)
   ) WITHOUT ROWID;
   CREATE INDEX clock_reading_by_position ON clock_reading (log_id, position, sequence);
