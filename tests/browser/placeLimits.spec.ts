@@ -26,7 +26,7 @@ const FRIDGE = buildFreezer({
   ),
 });
 
-test.beforeEach(({ page }) => setPageTime(page, NOW));
+test.beforeEach(({ app }) => setPageTime(app.page, NOW));
 
 async function saveLimit(app, label, text, backdateDay) {
   await app.pressButtons("Limits");

@@ -40,7 +40,7 @@ function countCsvLines({ lines }) {
   );
 }
 
-test.beforeEach(({ page }) => setPageTime(page, NOW));
+test.beforeEach(({ app }) => setPageTime(app.page, NOW));
 
 test("a spare stands in for a logger that is being calibrated", async ({
   app,
