@@ -7,6 +7,7 @@ import { compareEntries, filterEntries, listWithdrawals } from "./entryOrder";
 import {
   buildLimitPeriods,
   getLimitStart,
+  listLimitEntries,
   selectEffectiveEntries,
 } from "./limitTimeline";
 import { getPlaceState } from "./logbookState";
@@ -19,10 +20,10 @@ type ItemDetails = Pick<
 
 /** A limit is about all the time that it ever judged, also where a later entry has replaced it. */
 function describeLimit(
-  { activeEntries }: PlaceState,
+  state: PlaceState,
   entry: LogbookEntry<"limit">,
 ): ItemDetails {
-  const limitEntries = filterEntries(activeEntries, "limit");
+  const limitEntries = listLimitEntries(state);
   const earlier = limitEntries.filter(
     (other) => compareEntries(other, entry) < 0,
   );
@@ -43,7 +44,9 @@ function describeLimit(
       to: next ? Math.max(entry.from, next.from, next.enteredAt) : ALL_TIME.to,
     },
     replacedLimits: replacedLimits.filter(({ kind }) => kind === entry.kind),
-    isIgnored: !selectEffectiveEntries([...earlier, entry]).includes(entry),
+    isIgnored: !selectEffectiveEntries(
+      filterEntries(state.entries, "limit"),
+    ).includes(entry),
   };
 }
 

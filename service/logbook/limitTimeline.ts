@@ -1,15 +1,19 @@
 import { ALL_TIME } from "@/constants/time";
-import type { EntryDraft } from "@/types/place/logbook.types";
+import type { EntryDraft, LogbookEntry } from "@/types/place/logbook.types";
 import type { LimitPeriod } from "@/types/place/place.types";
+import type { PlaceState } from "@/types/place/placeState.types";
 import type { LimitKind, UnixSeconds } from "@/types/sensor/measurement.types";
 import { mapLimitKinds } from "@/utils/sensor/limits";
 import { sortSpans, subtractSpans } from "@/utils/time/spanSet";
 import { containsTime } from "@/utils/time/timeSpan";
+import { filterEntries } from "./entryOrder";
 
 type LimitEntry = EntryDraft<"limit">;
 
 /** Drops the adopted entries of a phone that did not know that the place already had limits. */
-export function selectEffectiveEntries(entries: LimitEntry[]): LimitEntry[] {
+export function selectEffectiveEntries<Entry extends LimitEntry>(
+  entries: Entry[],
+): Entry[] {
   return entries.filter(
     ({ start, kind }, index) =>
       start !== "adopted" ||
@@ -21,12 +25,22 @@ export function selectEffectiveEntries(entries: LimitEntry[]): LimitEntry[] {
   );
 }
 
-/** Returns the time from which `entry` applies when it follows `earlierEntries`. */
+/** A withdrawn entry still outranks an adopted one, which may be a copy of the same mistake. */
+export function listLimitEntries({
+  entries,
+  withdrawnIds,
+}: Pick<PlaceState, "entries" | "withdrawnIds">): LogbookEntry<"limit">[] {
+  return selectEffectiveEntries(filterEntries(entries, "limit")).filter(
+    ({ id }) => !withdrawnIds.includes(id),
+  );
+}
+
+/** Returns the time from which `entry` applies when it follows the effective `earlierEntries`. */
 export function getLimitStart(
   entry: LimitEntry,
   earlierEntries: LimitEntry[],
 ): UnixSeconds {
-  const hasEarlierValue = selectEffectiveEntries(earlierEntries).some(
+  const hasEarlierValue = earlierEntries.some(
     ({ kind, value }) => kind === entry.kind && value !== null,
   );
   return entry.start === "dated" || hasEarlierValue

@@ -5,7 +5,7 @@ import type { LogbookState, PlaceState } from "@/types/place/placeState.types";
 import { parseOwnPlaceId } from "@/utils/place/placeId";
 import { sortSpans, unionSpans } from "@/utils/time/spanSet";
 import { compareEntries, filterEntries, findWithdrawnIds } from "./entryOrder";
-import { buildLimitPeriods } from "./limitTimeline";
+import { buildLimitPeriods, listLimitEntries } from "./limitTimeline";
 import { getNotInUseSpan } from "./notInUseSpans";
 import { findDefaultSite } from "./placeLabels";
 import { getSensorPlacements, replayMoves } from "./placements";
@@ -15,15 +15,19 @@ function buildPlaceState(
   entries: LogbookEntry[],
   placements: Placement[],
 ): PlaceState {
-  const withdrawnIds = findWithdrawnIds(entries);
-  const activeEntries = entries.filter((entry) => !withdrawnIds.has(entry.id));
+  const withdrawnIds = [...findWithdrawnIds(entries)];
+  const activeEntries = entries.filter(
+    (entry) => !withdrawnIds.includes(entry.id),
+  );
   return {
     id,
     entries,
     activeEntries,
-    withdrawnIds: [...withdrawnIds],
+    withdrawnIds,
     placements: sortSpans(placements),
-    limitPeriods: buildLimitPeriods(filterEntries(activeEntries, "limit")),
+    limitPeriods: buildLimitPeriods(
+      listLimitEntries({ entries, withdrawnIds }),
+    ),
     notInUseSpans: unionSpans(
       filterEntries(activeEntries, "notInUse").map((entry) =>
         getNotInUseSpan(entry, activeEntries),

@@ -6,6 +6,7 @@ import {
   findLimitPeriod,
   getLatestLimits,
   getLimitStart,
+  listLimitEntries,
 } from "@/service/logbook/limitTimeline";
 import {
   appendEntries,
@@ -72,7 +73,7 @@ export async function draftLimitEntries(
       value !== latest.limits[kind] || delaySeconds !== latest.delays[kind],
   );
   if (edited.length > 0) return edited;
-  const entries = filterEntries(state.activeEntries, "limit");
+  const entries = listLimitEntries(state);
   const altering = drafts.filter(
     (draft) =>
       JSON.stringify(buildLimitPeriods([...entries, draft])) !==
@@ -88,18 +89,16 @@ export async function describeLimitChange(
   sql: SqlConnection,
   change: LimitChange,
 ): Promise<LimitOutcome[]> {
-  const { activeEntries, limitPeriods } = await readPlaceState(
-    sql,
-    change.placeId,
-  );
+  const state = await readPlaceState(sql, change.placeId);
   return (await draftLimitEntries(sql, change)).map((draft) => {
-    const from = getLimitStart(draft, filterEntries(activeEntries, "limit"));
+    const from = getLimitStart(draft, listLimitEntries(state));
     return {
       kind: draft.kind,
       value: draft.value,
       from: from === ALL_TIME.from ? null : from,
       earlierValue:
-        findLimitPeriod(limitPeriods, draft.kind, from - 1)?.value ?? null,
+        findLimitPeriod(state.limitPeriods, draft.kind, from - 1)?.value ??
+        null,
     };
   });
 }

@@ -4,14 +4,19 @@ import {
   restoreText,
   swapBackups,
 } from "@/tests/support/core/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import {
+  launchWithSensor,
+  registerVirtualTime,
+} from "@/tests/support/core/coreFixtures";
 import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
+  accessPlace,
   buildRows,
   hoursAgo,
   launchFridgeDay,
 } from "@/tests/support/core/placeFixtures";
-import { GOVEE_ADVERT } from "@/tests/support/core/roundFixtures";
+import { buildFridge, GOVEE_ADVERT } from "@/tests/support/core/roundFixtures";
+import { launchSecondPhone } from "@/tests/support/core/runningLogger";
 import { launchApp } from "@/tests/support/core/testApp";
 import { skipTime } from "@/tests/support/virtualTime";
 import { draftWithdrawal } from "@/utils/place/draftWithdrawal";
@@ -107,4 +112,20 @@ test("a withdrawn file that was deleted stays withdrawn when a backup brings it 
   await restoreText(app, backup);
 
   expect((await fridge.readVerdict()).status).toBe("incomplete");
+});
+
+test("a mistyped limit that was withdrawn stays so when another phone had taken it from the sensor", async () => {
+  const app = await launchWithSensor(
+    buildFridge([5, 15, 5], { alarms: { tempHighC: 80 } }),
+  );
+  await app.downloadHistory();
+  const other = await launchSecondPhone(app);
+  await other.downloadHistory();
+  const fridge = accessPlace(app, app.getPlace().id);
+  await fridge.withdrawEntry({ value: 8000 });
+  await fridge.setLimits({ temperatureHigh: 800 });
+
+  await swapBackups(app, other);
+
+  expect((await fridge.readVerdict()).status).toBe("outOfRange");
 });
