@@ -1,13 +1,20 @@
 import { bisector, min } from "d3-array";
 import { fromUnixTime } from "date-fns/fromUnixTime";
 import { isWeekend } from "date-fns/isWeekend";
+import { QUANTITIES } from "@/constants/limits";
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import { readChecks } from "@/service/database/places/logbook.queries";
 import { readDayStatistics } from "@/service/placeHistory/placeStatistics";
-import type { PlaceReport, ReportDay } from "@/types/export/report.types";
+import type {
+  PlaceReport,
+  ReportCheck,
+  ReportDay,
+} from "@/types/export/report.types";
 import type { Excursion } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { DayStatistics } from "@/types/history/statistics.types";
+import type { CheckFigures } from "@/types/place/check.types";
+import type { LogbookEntry } from "@/types/place/logbook.types";
 import type { PlaceHistory } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import {
@@ -23,19 +30,48 @@ const MAX_COVERING_DELAY_SECONDS = 4 * DAY_SECONDS;
 /** Days are read a quarter at a time, so that no query grows with the period. */
 const WINDOW_SECONDS = 92 * DAY_SECONDS;
 
-type Checks = ReportDay["checks"];
+const checkBisector = bisector((check: ReportCheck) => check.enteredAt);
 
-const checkBisector = bisector((check: Checks[number]) => check.enteredAt);
-
-function filterChecks(checks: Checks, { from, to }: TimeSpan): Checks {
+function filterChecks(
+  checks: ReportCheck[],
+  { from, to }: TimeSpan,
+): ReportCheck[] {
   return checks.slice(
     checkBisector.left(checks, from),
     checkBisector.right(checks, to),
   );
 }
 
+/** Takes checks in time order. */
+function markOverlaps(checks: LogbookEntry<"check">[]): ReportCheck[] {
+  let checkedUntil = -Infinity;
+  return checks.map((check) => {
+    const { enteredAt, figures } = check;
+    if (!figures) return { ...check, overlapsPrevious: false };
+    const overlapsPrevious = figures.span.from <= checkedUntil;
+    checkedUntil = Math.min(enteredAt, figures.newestRecordAt ?? -Infinity);
+    return { ...check, overlapsPrevious };
+  });
+}
+
+/** The span alone proves nothing, since the day's records may have arrived after the check. */
+function includesExtremes(figures: CheckFigures, day: DayStatistics): boolean {
+  return QUANTITIES.every((quantity) => {
+    const signed = figures[quantity];
+    const logged = day[quantity];
+    if (!logged) return true;
+    return (
+      signed !== null && signed.min <= logged.min && signed.max >= logged.max
+    );
+  });
+}
+
 /** Finds the check that stands for a day off: a Saturday or Sunday on which the place is not usually checked. */
-function findCoveringCheck(nearbyChecks: Checks, day: TimeSpan) {
+function findCoveringCheck(
+  nearbyChecks: ReportCheck[],
+  statistics: DayStatistics,
+) {
+  const day = getLocalDaySpan(statistics.span.from);
   const date = fromUnixTime(day.from);
   if (!isWeekend(date)) return undefined;
   const checks = filterChecks(nearbyChecks, {
@@ -48,7 +84,10 @@ function findCoveringCheck(nearbyChecks: Checks, day: TimeSpan) {
   if (isWorkingDay) return undefined;
   return checks.find(
     ({ figures }) =>
-      figures && figures.span.from <= day.from && figures.span.to >= day.to,
+      figures &&
+      figures.span.from <= day.from &&
+      figures.span.to >= day.to &&
+      includesExtremes(figures, statistics),
   );
 }
 
@@ -87,7 +126,10 @@ export async function readReportDays(
   const hasExcursion = createExcursionScanner(excursions);
   const unknownSpans = unionSpans(verdict.reasons);
 
-  function describeDay(day: DayStatistics, nearbyChecks: Checks): ReportDay {
+  function describeDay(
+    day: DayStatistics,
+    nearbyChecks: ReportCheck[],
+  ): ReportDay {
     const { span } = day;
     // A day that the period cuts may have been checked in its other part.
     const wholeDay = getLocalDaySpan(span.from);
@@ -102,9 +144,7 @@ export async function readReportDays(
     // A later check's lowest and highest say nothing about a day that was not logged.
     const isLogged = day.recordCount > 0 && !day.isSpotData;
     const coveringCheck =
-      lacksCheck && isLogged
-        ? findCoveringCheck(nearbyChecks, wholeDay)
-        : undefined;
+      lacksCheck && isLogged ? findCoveringCheck(nearbyChecks, day) : undefined;
     return {
       ...day,
       isInUse,
@@ -120,10 +160,12 @@ export async function readReportDays(
   let from = Math.max(period.from, getLocalDaySpan(firstUseAt).from);
   while (from <= period.to) {
     const to = Math.min(getLocalDaySpan(from + WINDOW_SECONDS).to, period.to);
-    const nearbyChecks = await readChecks(sql, state, {
-      from: getLocalDaySpan(from).from - WORKING_WEEK_LOOKBACK_SECONDS,
-      to: getLocalDaySpan(to).to + MAX_COVERING_DELAY_SECONDS,
-    });
+    const nearbyChecks = markOverlaps(
+      await readChecks(sql, state, {
+        from: getLocalDaySpan(from).from - WORKING_WEEK_LOOKBACK_SECONDS,
+        to: getLocalDaySpan(to).to + MAX_COVERING_DELAY_SECONDS,
+      }),
+    );
     for (const day of await readDayStatistics(sql, history, { from, to }))
       days.push(describeDay(day, nearbyChecks));
     from = to + 1;

@@ -30,13 +30,18 @@ export interface ReportContext extends Omit<LogbookTextContext, "place"> {
   includesComparison: boolean;
 }
 
+export type ReportCheck = LogbookEntry<"check"> & {
+  /** True when its figures reach back into the time that the check before it covered. */
+  overlapsPrevious: boolean;
+};
+
 export interface ReportDay extends DayStatistics {
   hasExcursion: boolean;
   /** True when a reason of the verdict falls on the day. */
   hasUnknownTime: boolean;
   /** False when the place was not in use all day. */
   isInUse: boolean;
-  checks: LogbookEntry<"check">[];
+  checks: ReportCheck[];
   /** True for a past day in use without a check, once the place has had its first. */
   isCheckMissed: boolean;
   /** For a weekend day on which no check was due, the time of the later check that covers it. */

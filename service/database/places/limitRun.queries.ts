@@ -26,7 +26,7 @@ export const RUN_COLUMNS: Record<keyof ClassifiedRun, string> = {
 const RUN_KEYS = Object.keys(RUN_COLUMNS) as (keyof ClassifiedRun)[];
 
 /** The length of the longest run of place ?1. It bounds the index range of an overlap search. */
-const LONGEST_RUN =
+export const LONGEST_RUN =
   "(SELECT end_at - first_at FROM limit_run WHERE place_id = ?1 ORDER BY end_at - first_at DESC LIMIT 1)";
 
 /** Selects the runs of place ?1 that overlap the span from ?2 to ?3. */

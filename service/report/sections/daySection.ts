@@ -6,11 +6,11 @@ import { buildTable } from "@/service/report/html/table";
 import type { Localization } from "@/types/common/localization.types";
 import type {
   PlaceReport,
+  ReportCheck,
   ReportContext,
   ReportDay,
 } from "@/types/export/report.types";
 import type { HistoryView } from "@/types/history/statistics.types";
-import type { LogbookEntry } from "@/types/place/logbook.types";
 import type { Hundredths } from "@/types/sensor/measurement.types";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 import { buildStatisticColumns, formatStatisticCells } from "./figures";
@@ -22,7 +22,7 @@ const MAX_EMPTY_ROW_COUNT = 7;
 const MAX_UNDATED_CHECK_SECONDS = 7 * DAY_SECONDS;
 
 function describeCheck(
-  { enteredAt, initials, figures }: LogbookEntry<"check">,
+  { enteredAt, initials, figures, overlapsPrevious }: ReportCheck,
   { t, formatter }: Localization,
 ): Line {
   const signature = [formatter.formatTime(enteredAt), initials]
@@ -46,7 +46,7 @@ function describeCheck(
   });
   const { from } = figures.span;
   const start =
-    enteredAt - from > MAX_UNDATED_CHECK_SECONDS &&
+    (overlapsPrevious || enteredAt - from > MAX_UNDATED_CHECK_SECONDS) &&
     t("round.since", { time: formatter.formatDate(from) });
   return [signature, result, start].filter(Boolean).join(" · ");
 }

@@ -1,6 +1,11 @@
 import { DAY_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
-import { printReport } from "@/tests/support/core/reportFixtures";
+import {
+  buildRows,
+  daysAgo,
+  launchFridgeDay,
+} from "@/tests/support/core/placeFixtures";
+import { printReport, signCheck } from "@/tests/support/core/reportFixtures";
 import {
   buildFridge,
   GOVEE_ADVERT,
@@ -81,3 +86,39 @@ test.each([
     ).toMatch(expected);
   },
 );
+
+describe("a Saturday's failure that is downloaded after Monday's check", () => {
+  let app;
+  let sensor;
+
+  beforeEach(async () => {
+    ({ app, sensor } = await launchFridgeDay());
+    await signCheck(app, sensor.placeId);
+    skipTime(4 * DAY_SECONDS);
+    await sensor.insertRows(buildRows(daysAgo(-3.75), daysAgo(-4)));
+    await signCheck(app, sensor.placeId);
+    await sensor.insertRows(
+      buildRows(daysAgo(0) + 300, daysAgo(-3.75) - 300, [
+        [daysAgo(-1.75), daysAgo(-2), 19],
+      ]),
+    );
+  });
+
+  test("is not said to be covered by that check", async () => {
+    expect(await readRemarks(app, "Sat 9 Jan")).toBe("No check · Excursion");
+  });
+
+  test("gives Tuesday's check a start date", async () => {
+    skipTime(DAY_SECONDS);
+    await signCheck(app, sensor.placeId);
+    expect(await readRemarks(app, "Tue 12 Jan")).toContain(
+      "(5.0 to 19.0) · Since 9 Jan 2027",
+    );
+  });
+});
+
+test("a check that starts where the one before ended has no start date", async () => {
+  expect(await readRemarks(await signChecks([1]), "Fri 8 Jan")).toMatch(
+    /\(5\.0 to 5\.0\)$/,
+  );
+});
