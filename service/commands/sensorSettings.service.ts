@@ -33,10 +33,10 @@ export function createSensorSettingsService(
         getSensorNameRule(nearby, registry.findByAdvert(nearby)) !== null;
       if (isStoredOnSensor)
         await connections.writeSettings(nearby.deviceId, { name });
-      const { id } = await findOrRegisterSensor(nearby);
-      await registry.updateProfile(id, {
-        customName: isStoredOnSensor ? null : name,
-      });
+      const { id, customName } = await findOrRegisterSensor(nearby);
+      // The phone's name is replaced, not cleared: a restore fills a null from the backup.
+      if (!isStoredOnSensor || customName !== null)
+        await registry.updateProfile(id, { customName: name });
     },
 
     /** Writes the alarms to the sensor if it can hold any. Either way, they become the limits of its place. */

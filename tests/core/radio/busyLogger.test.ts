@@ -1,4 +1,5 @@
 import { getLogRestriction } from "@/service/facade/sensor.facade";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import {
   launchWithSensor,
   registerVirtualTime,
@@ -45,6 +46,21 @@ test("a later rename replaces the name given while the logger was busy", async (
     ),
   );
   expect(app.getStoredSensor().name).toBe("Second");
+});
+
+test("a restore does not bring back the name that a rename replaced", async () => {
+  await app.facade.sensorSettings.saveName(nearby, "First");
+  const backup = await createBackup(app);
+  app.device.spec.isBusy = false;
+  await app.connectSensor();
+  await runUntilSettled(
+    app.facade.sensorSettings.saveName(
+      app.core.nearby.findSensor(DEVICE_ID),
+      "Second",
+    ),
+  );
+  await restoreText(app, backup);
+  expect(app.getPlace().name).toBe("Second");
 });
 
 test("a round waits for a busy logger and then downloads its log", async () => {
