@@ -12,6 +12,8 @@ interface PackedBatch {
   timestamps: Uint32Array;
   temperatures: Int16Array;
   humidities: Int16Array;
+  /** Not packed, since only hourly logs have them. */
+  highs: LogBatch["columns"]["highs"];
 }
 
 function unpackBatch(batch: PackedBatch): LogBatch {
@@ -19,6 +21,7 @@ function unpackBatch(batch: PackedBatch): LogBatch {
     timestamps: [],
     temperatures: [],
     humidities: [],
+    highs: batch.highs,
   };
   batch.humidities.forEach((humidity, index) => {
     columns.timestamps.push(batch.timestamps[index]);
@@ -50,6 +53,7 @@ export class BatchCache {
       humidities: new Int16Array(
         columns.humidities.map((humidity) => humidity ?? NO_HUMIDITY),
       ),
+      highs: columns.highs,
     });
   }
 

@@ -38,11 +38,13 @@ function convertBatchToRecords({
   timestamps,
   temperatures,
   humidities,
+  highs,
 }: LogBatch["columns"]): HistoryRecord[] {
   return timestamps.map((timestamp, index) => ({
     timestamp,
     temperature: temperatures[index],
     humidity: humidities[index],
+    high: highs?.[index] ?? undefined,
     batteryPercent: null,
     clockShift: 0,
   }));

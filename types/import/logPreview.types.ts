@@ -26,6 +26,11 @@ export interface ChannelColumns {
   name: string;
   temperatureIndex: number;
   humidityIndex: number | null;
+  /** In a row that fills these, the two columns above hold an interval's lowest values. */
+  highIndexes: Pick<
+    ChannelColumns,
+    "temperatureIndex" | "humidityIndex"
+  > | null;
   /** A column that states each row's unit. */
   unitIndex: number | null;
   /** A column that says which rows are temperatures. */

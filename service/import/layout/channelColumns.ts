@@ -32,6 +32,16 @@ function pairHumidities(
   return isPositionClear ? humidities : [];
 }
 
+/** Finds the columns that Dewline's own CSV adds for records that hold a range. */
+function findHighIndexes(columns: Column[]): ChannelColumns["highIndexes"] {
+  const findIndex = (name: RegExp) =>
+    columns.find(({ headerCells }) => name.test(headerCells.join()))?.index ??
+    null;
+  const temperatureIndex = findIndex(/^temperature_max_[CF]$/);
+  if (temperatureIndex === null) return null;
+  return { temperatureIndex, humidityIndex: findIndex(/^humidity_max_pct$/) };
+}
+
 /** Returns each temperature column with its humidity and its unit, as far as the file states one. */
 export function findChannelColumns(
   columns: Column[],
@@ -77,6 +87,7 @@ export function findChannelColumns(
       name: column.headerCells.join(" "),
       temperatureIndex: column.index,
       humidityIndex: humidities[position]?.index ?? null,
+      highIndexes: temperatures.length === 1 ? findHighIndexes(columns) : null,
       unitIndex: findUnitIndex(column),
       quantityIndex: quantityColumn?.index ?? null,
       unit: units.length === 1 ? units[0] : null,

@@ -25,6 +25,7 @@ export function listUsedIndexes({
     ...channels.flatMap((columns) => [
       columns.temperatureIndex,
       columns.humidityIndex,
+      ...Object.values(columns.highIndexes ?? []),
       columns.unitIndex,
     ]),
   ].filter((index) => index !== null);

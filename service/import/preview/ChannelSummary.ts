@@ -19,9 +19,17 @@ export class ChannelSummary {
   private bucketSeconds = 1;
   private buckets = new Map<number, SeriesPoint>();
 
-  addColumns({ timestamps, temperatures, humidities }: LogBatch["columns"]) {
+  addColumns({
+    timestamps,
+    temperatures,
+    humidities,
+    highs,
+  }: LogBatch["columns"]) {
     this.recordCount += timestamps.length;
     this.hasHumidity ||= humidities.some((humidity) => humidity !== null);
+    const maxima = highs?.map(
+      (high, index) => high?.temperature ?? temperatures[index],
+    );
     for (let start = 0; start < timestamps.length;) {
       const from = timestamps[start];
       const bucketEnd =
@@ -32,7 +40,7 @@ export class ChannelSummary {
         from,
         to: timestamps[end - 1],
         min: Math.min(...values),
-        max: Math.max(...values),
+        max: Math.max(...(maxima?.slice(start, end) ?? values)),
       });
       while (this.buckets.size > MAX_SERIES_POINTS) this.widenBuckets();
       start = end;

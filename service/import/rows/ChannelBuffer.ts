@@ -2,7 +2,11 @@ import { DAY_SECONDS } from "@/constants/time";
 import type { CellValue } from "@/service/import/cells/numberCell";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { LogBatch, LogChannel } from "@/types/import/logFile.types";
-import type { Hundredths, UnixSeconds } from "@/types/sensor/measurement.types";
+import type {
+  Hundredths,
+  Measurement,
+  UnixSeconds,
+} from "@/types/sensor/measurement.types";
 import { containsTime, floorTime } from "@/utils/time/timeSpan";
 import { SkipCounter } from "./SkipCounter";
 
@@ -11,6 +15,7 @@ interface PendingRow {
   temperature: Hundredths;
   humidity: Hundredths | null;
   line: number;
+  high?: Measurement | null;
 }
 
 /** Collects one channel's rows and releases them as sorted batches, in which no time occurs twice. */
@@ -35,6 +40,7 @@ export class ChannelBuffer {
     temperature: CellValue,
     humidityValue: CellValue,
     line: number,
+    high?: Measurement | null,
   ): void {
     if (typeof temperature !== "number")
       return this.skips.countRow(temperature, line);
@@ -42,7 +48,7 @@ export class ChannelBuffer {
     if (humidity === null && humidityValue !== "noReading")
       this.invalidHumidityCount++;
     this.rowCount++;
-    this.pendingRows.push({ time, temperature, humidity, line });
+    this.pendingRows.push({ time, temperature, humidity, line, high });
   }
 
   /** Of the rows that share a second, the first in the file is kept. */
@@ -50,6 +56,7 @@ export class ChannelBuffer {
     const timestamps: UnixSeconds[] = [];
     const temperatures: Hundredths[] = [];
     const humidities: (Hundredths | null)[] = [];
+    const highs: (Measurement | null)[] = [];
     let previous: PendingRow | undefined;
     const claimTime = this.createTimeClaimer();
     for (const row of this.takeSortedRows()) {
@@ -60,6 +67,7 @@ export class ChannelBuffer {
         timestamps.push(row.time);
         temperatures.push(row.temperature);
         humidities.push(row.humidity);
+        highs.push(row.high ?? null);
         previous = row;
       } else {
         this.skips.countRow("overlap", row.line);
@@ -67,7 +75,12 @@ export class ChannelBuffer {
     }
     return {
       channelId: this.identity.id,
-      columns: { timestamps, temperatures, humidities },
+      columns: {
+        timestamps,
+        temperatures,
+        humidities,
+        ...(highs.some(Boolean) && { highs }),
+      },
     };
   }
 

@@ -15,7 +15,7 @@ import { HeadingTracker } from "./HeadingTracker";
 import { SkipCounter } from "./SkipCounter";
 import { isTruncatedRow } from "./truncatedRow";
 import { classifyUndatedRow } from "./undatedRow";
-import { createValueReaders } from "./valueReaders";
+import { createHighReader, createValueReaders } from "./valueReaders";
 
 /** How many rows an unterminated last row is compared with. */
 const RECENT_ROW_COUNT = 50;
@@ -29,6 +29,7 @@ export class RowReader {
   isZoneUsed = false;
   private hasUnknownZone = false;
   private readonly valueReaders;
+  private readonly highReaders;
   private readonly headings: HeadingTracker;
   private recentRows: string[][] = [];
   private previousWallTime = NaN;
@@ -39,6 +40,7 @@ export class RowReader {
     this.devices = new DeviceSet(plan);
     this.headings = new HeadingTracker(plan.headingIndexes);
     this.valueReaders = plan.channels.map(createValueReaders);
+    this.highReaders = plan.channels.map(createHighReader);
   }
 
   get isZoneDoubtful(): boolean {
@@ -128,6 +130,7 @@ export class RowReader {
         temperature,
         readHumidity(cells),
         line,
+        this.highReaders[index]?.(cells),
       );
       if (typeof firstTemperature !== "number") firstTemperature = temperature;
     }

@@ -6,6 +6,7 @@ import {
 } from "@/service/import/cells/numberCell";
 import { isTemperatureLabel } from "@/service/import/layout/rowLabels";
 import type { ChannelColumns } from "@/types/import/logPreview.types";
+import type { Measurement } from "@/types/sensor/measurement.types";
 
 const MAX_CACHED_VALUES = 10_000;
 
@@ -40,5 +41,23 @@ export function createValueReaders({
       humidityIndex === null
         ? "noReading"
         : parseHumidityCell(cells[humidityIndex] ?? ""),
+  };
+}
+
+/** Returns null for a channel without ranges. The reader returns null for a row that is one reading. */
+export function createHighReader(columns: ChannelColumns) {
+  if (!columns.highIndexes) return null;
+  const { readTemperature, readHumidity } = createValueReaders({
+    ...columns,
+    ...columns.highIndexes,
+  });
+  return (cells: string[]): Measurement | null => {
+    const temperature = readTemperature(cells);
+    const humidity = readHumidity(cells);
+    if (typeof temperature !== "number") return null;
+    return {
+      temperature,
+      humidity: typeof humidity === "number" ? humidity : null,
+    };
   };
 }

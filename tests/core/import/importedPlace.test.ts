@@ -2,9 +2,14 @@ import { ALL_CSV_COLUMNS } from "@/constants/export";
 import { ALL_TIME } from "@/constants/time";
 import {
   createTaskControl,
+  launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/core/coreFixtures";
-import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
+import {
+  buildLogLines,
+  importFile,
+  previewFile,
+} from "@/tests/support/core/importFixtures";
 import {
   accessPlace,
   buildRows,
@@ -13,6 +18,7 @@ import {
 } from "@/tests/support/core/placeFixtures";
 import { buildFridge, launchRound } from "@/tests/support/core/roundFixtures";
 import { launchApp } from "@/tests/support/core/testApp";
+import { buildLoggerSpec } from "@/tests/support/loggers";
 import { parseCsvRows } from "@/tests/support/logs";
 import { runUntilSettled, START_TIME } from "@/tests/support/virtualTime";
 
@@ -91,4 +97,44 @@ test("a round finds an excursion in the log where a file was in range", async ()
   ]);
   await runUntilSettled(app.facade.round.startRound());
   expect(await fridge.readVerdict()).toMatchObject({ status: "outOfRange" });
+});
+
+describe("an export of hourly lowest and highest values", () => {
+  const LINES = [
+    "timestamp_iso,device_name,device_id,temperature_F,temperature_max_F",
+    "2026-01-20T10:00:00Z,Fridge,A4,41.00,42.80",
+    "2026-01-20T11:00:00Z,Fridge,A4,41.00,57.20",
+    "2026-01-20T12:00:00Z,Fridge,A4,41.00,42.80",
+  ];
+
+  test("shows its highest value in the preview", async () => {
+    const { preview } = await previewFile(await launchApp(), LINES);
+    expect(preview.channels).toMatchObject([
+      { minTemperature: 500, maxTemperature: 1400 },
+    ]);
+  });
+
+  test("is out of range when only an hour's highest value is", async () => {
+    const app = await launchApp();
+    const [{ placeId }] = await importFile(app, LINES, [{ name: "Fridge" }]);
+    const fridge = accessPlace(app, placeId);
+    await fridge.setLimits(FRIDGE_LIMITS);
+    expect(await fridge.readVerdict()).toMatchObject({ status: "outOfRange" });
+  });
+
+  test("gives the same values when it is exported again", async () => {
+    const app = await launchWithSensor(
+      buildLoggerSpec(
+        { sensor: { family: "xiaomi" }, intervalS: 3600 },
+        24,
+        START_TIME - 3600,
+      ),
+    );
+    await app.downloadHistory();
+    const text = await exportCsv(app, app.getPlace().id);
+    const [{ placeId }] = await importFile(app, text, [{ name: "Copy" }]);
+    const listValues = (csv) =>
+      csv.split("\n").map((line) => line.split(",").toSpliced(1, 2).join());
+    expect(listValues(await exportCsv(app, placeId))).toEqual(listValues(text));
+  });
 });
