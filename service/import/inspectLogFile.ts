@@ -23,6 +23,10 @@ export async function inspectLogFile(
   const draft = await planRead(file, options, control.signal);
   let { plan } = draft;
   let summary = await summarizeLog(file, plan, control);
+  if (summary.headingIndexes.length < plan.headingIndexes.length) {
+    plan = { ...plan, headingIndexes: summary.headingIndexes };
+    summary = await summarizeLog(file, plan, control);
+  }
 
   const questions = new Set(draft.questions);
   const doubtfulColumn = summary.groupColumn;

@@ -54,6 +54,8 @@ export interface DeviceCandidate {
   name: string;
   /** True when it is named like a status, such as "Type" or "Alarm", or its values could be dates. */
   isStatus: boolean;
+  /** True when neither its name nor a value in its first row suggests devices. */
+  mayHoldRemarks: boolean;
   /** The rows that each value needs, on average, to count as a device. */
   minGroupSize: number;
 }

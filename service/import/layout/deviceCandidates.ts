@@ -8,6 +8,7 @@ import { findColumnUnits } from "./unitHints";
 import {
   CALENDAR_WORDS,
   DEVICE_COLUMN_NAME,
+  DURATION_WORDS,
   HUMIDITY_WORDS,
   NON_DEVICE_NUMBER_WORDS,
   NON_READING_WORDS,
@@ -29,6 +30,7 @@ const QUANTITY_WORDS = [
   HUMIDITY_WORDS,
   NON_READING_WORDS,
   NON_DEVICE_NUMBER_WORDS,
+  DURATION_WORDS,
 ];
 
 /** A "unit" that holds numbers is an appliance. */
@@ -56,14 +58,14 @@ function createCandidate(column: Column): DeviceCandidate | null {
   const isNumeric =
     resemblesMeasurement || cells.every((cell) => INTEGER_PATTERN.test(cell));
   if (isTime || (isNumeric && namesQuantity(column))) return null;
+  const hasDeviceName = DEVICE_COLUMN_NAME.test(words);
   return {
     index,
     name: headerCells.join(" ") || String(index + 1),
     isStatus: STATUS_WORDS.test(words) || resemblesDate,
+    mayHoldRemarks: !hasDeviceName && !isLabel(samples[0]),
     minGroupSize:
-      resemblesMeasurement && !DEVICE_COLUMN_NAME.test(words)
-        ? MIN_MEASUREMENT_GROUP_SIZE
-        : 2,
+      resemblesMeasurement && !hasDeviceName ? MIN_MEASUREMENT_GROUP_SIZE : 2,
   };
 }
 
@@ -73,7 +75,7 @@ export function findDeviceCandidates(columns: Column[]): DeviceCandidate[] {
 }
 
 /** True when each name stands only at the start of its rows, and so also applies to the empty cells below it. */
-export function holdsHeadings({ samples }: Column): boolean {
+export function holdsHeadings(samples: string[]): boolean {
   const labels = samples.filter(isLabel);
   return (
     labels.length <= samples.length / 2 &&

@@ -6,7 +6,7 @@ import { normalizeWords, TEMPERATURE_WORDS, TIME_WORDS } from "./vocabulary";
 
 /** Names, units and a kind of aggregation. */
 const MAX_HEADER_ROWS = 3;
-const MAX_SAMPLE_ROWS = 100;
+export const MAX_SAMPLE_ROWS = 100;
 const BARE_UNIT_NAME = /^(deg )?[cfk]$/;
 
 export interface Column {

@@ -114,7 +114,7 @@ export async function planRead(
   const headingIndexes = [
     ...deviceIndexes,
     ...deviceCandidates.map(({ index }) => index),
-  ].filter((index) => holdsHeadings(columns[index]));
+  ].filter((index) => holdsHeadings(columns[index].samples));
 
   return {
     questions: (["unit", "dateOrder", "timeZone"] as const).filter(

@@ -34,6 +34,8 @@ interface LogSummary {
   /** Of the whole file, including the channels that have no record. A cause can occur more than once. */
   skipped: SkippedRows[];
   groupColumn: GroupColumn | null;
+  /** Those of the plan that the rows confirm. */
+  headingIndexes: number[];
   isZoneUsed: boolean;
   isZoneDoubtful: boolean;
 }
@@ -72,6 +74,7 @@ export async function summarizeLog(
       ...buffers.flatMap(({ skips }) => skips.listSkippedRows()),
     ],
     groupColumn: reader.devices.findGroupColumn(),
+    headingIndexes: reader.headings.listConfirmedIndexes(),
     isZoneUsed: reader.isZoneUsed,
     isZoneDoubtful: reader.isZoneDoubtful,
   };

@@ -34,6 +34,7 @@ export class GroupDetector {
   private readonly groups = new Map<string, Group>();
   private previous: Group | undefined;
   private rowCount = 0;
+  private remarkCount = 0;
   /** Changes of group at which the time does not advance. */
   private restartCount = 0;
   /** Changes to a group that has earlier rows. */
@@ -78,11 +79,13 @@ export class GroupDetector {
     return !isFlag && rowCount / runCount >= MIN_BLOCK_ROW_COUNT;
   }
 
-  /** True when most cells are empty, and no value fills a block. */
+  /** True when most cells are empty, and no value fills a block other than by being carried down from a remark. */
   private get hasOnlyRemarks(): boolean {
     const rowCounts = [...this.groups].flatMap(([value, { rowCount }]) =>
       isLabel(value) ? rowCount : [],
     );
+    if (this.remarkCount > 0 && this.remarkCount < sum(rowCounts) / 2)
+      return this.remarkCount < rowCounts.length * MIN_BLOCK_ROW_COUNT;
     return (
       sum(rowCounts) < this.rowCount / 2 &&
       Math.max(...rowCounts) < MIN_BLOCK_ROW_COUNT
@@ -118,6 +121,12 @@ export class GroupDetector {
       .filter(Boolean)
       .slice(0, EXAMPLE_COUNT);
     return { index, name, examples };
+  }
+
+  /** Takes a row as it was written, before any heading is carried into it. */
+  countRemark(cells: string[]): void {
+    const { mayHoldRemarks, index } = this.candidate;
+    if (mayHoldRemarks && isLabel(cells[index])) this.remarkCount++;
   }
 
   addRow(cells: string[], time: UnixSeconds, temperature: CellValue): void {

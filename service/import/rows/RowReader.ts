@@ -23,6 +23,7 @@ const RECENT_ROW_COUNT = 50;
 /** Dates each row and passes its values to the channels of its device, or counts it as skipped. */
 export class RowReader {
   readonly devices: DeviceSet;
+  readonly headings: HeadingTracker;
   /** The rows that reach no channel. */
   readonly skips = new SkipCounter();
   /** True once a row has been dated by the plan's zone, for lack of an offset of its own. */
@@ -30,7 +31,6 @@ export class RowReader {
   private hasUnknownZone = false;
   private readonly valueReaders;
   private readonly highReaders;
-  private readonly headings: HeadingTracker;
   private recentRows: string[][] = [];
   private previousWallTime = NaN;
   /** A header between the previous dated row and the next. */
@@ -109,6 +109,7 @@ export class RowReader {
       return this.skips.countRow("clockUnset", line);
 
     const labelledCells = this.headings.fillRow(cells);
+    this.headings.sampleRow(cells);
     const device = this.devices.resolveDevice(labelledCells, line);
     device.checkDayPeriod(wallTime, line);
     const hasOffset = typeof offset === "number";
@@ -134,8 +135,10 @@ export class RowReader {
       );
       if (typeof firstTemperature !== "number") firstTemperature = temperature;
     }
-    for (const detector of device.groupDetectors)
+    for (const detector of device.groupDetectors) {
+      detector.countRemark(cells);
       detector.addRow(labelledCells, time, firstTemperature);
+    }
   }
 
   /** A header may repeat at a page break. Other names, or times that start again, belong to another log. */

@@ -145,6 +145,12 @@ test.each([
   ["Mode", (index) => (index < 75 ? "Day" : "Night")],
   ["Weekday", (index) => (index < 100 ? "Tue" : "Wed")],
   ["Reference", (index) => `row-${index}`],
+  ["Host Connected", (index) => (index === 40 ? "Logged" : "")],
+  ["Action taken", (index) => ({ 30: "Defrosted", 110: "Restocked" })[index]],
+  ["Charge (%)", (index) => 90 - Math.floor(index / 50)],
+  ["Akku", (index) => 90 - Math.floor(index / 50)],
+  ["Elapsed", (index) => Math.floor(index / 50)],
+  ["Result", (index) => (index < 100 ? "Pass" : "Fail")],
 ])("one sensor's column %s raises no question", async (name, getCell) => {
   const rows = buildDeviceRows("", 0).map(([time], index) => [
     time,
@@ -261,6 +267,38 @@ describe.each(["Logger", "Cabinet"])("a mostly empty column %s", (name) => {
       { deviceLabels: [""], minTemperature: 400 },
     ]);
   });
+
+  test("does so when the named device starts after the sampled rows", async () => {
+    const rows = sortByTime([
+      ...buildDeviceRows("", 4),
+      ...buildDeviceRows("Left", -18, { offsetSeconds: 110 * 300 + 7 }),
+    ]);
+    expect((await inspectLog(buildLines(name, rows))).channels).toMatchObject([
+      { deviceLabels: [""], recordCount: ROW_COUNT },
+      { deviceLabels: ["Left"], maxTemperature: -1800 },
+    ]);
+  });
+
+  test("is asked about when the temperature jumps at its only name", async () => {
+    const rows = [
+      ...buildDeviceRows("", 4),
+      [START_TIME + 86_100, "Right", -18],
+      ...buildDeviceRows("", -18, { offsetSeconds: 86_400 }),
+    ];
+    expect((await inspectLog(buildLines(name, rows))).questions).toEqual([
+      "deviceColumn",
+    ]);
+  });
+});
+
+test("names in rows of their own are headings however often they change", async () => {
+  const [header, ...rowLines] = buildLines("Cabinet", buildDeviceRows("", 4));
+  const lines = rowLines.flatMap((line, index) =>
+    index % 5 ? line : [index % 10 ? ",Right," : ",Left,", line],
+  );
+  expect((await inspectLog([header, ...lines])).questions).toEqual([
+    "deviceColumn",
+  ]);
 });
 
 test("a column that would give too many channels is still asked about", async () => {
