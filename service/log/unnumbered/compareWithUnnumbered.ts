@@ -108,7 +108,8 @@ export async function compareWithUnnumbered(
   const isRepetition = (record: HistoryRecord, stored: HistoryRecord) =>
     isVerified &&
     (isClockSet(getStamp(record))
-      ? record.timestamp > fullSpan.to + CLOCK_TOLERANCE_SECONDS
+      ? record.timestamp >
+        Math.max(fullSpan.to, stored.timestamp + CLOCK_TOLERANCE_SECONDS)
       : Math.abs(record.timestamp - stored.timestamp) > HOUR_SECONDS);
   const copies = new Set<HistoryRecord>();
   for (const span of spans) {
@@ -120,15 +121,16 @@ export async function compareWithUnnumbered(
       sensorId,
       await readRecordsAt(sql, sensorId, times),
     );
+    if (rows.length === 0) continue;
     const storedByStamp = new Map(rows.map((row) => [getStamp(row), row]));
-    for (const record of rows.length > 0 ? records : []) {
+    for (const [index, record] of records.entries()) {
       const stored = storedByStamp.get(getStamp(record));
-      if (
-        stored &&
-        areValuesCompatible(stored, record) &&
-        !isRepetition(record, stored)
-      )
-        copies.add(record);
+      if (!stored || !areValuesCompatible(stored, record)) continue;
+      // A repetition begins with a step back, whatever time a clock reading gives it.
+      const previous = records[index - 1];
+      const followsCopy =
+        copies.has(previous) && getStamp(previous) < getStamp(record);
+      if (followsCopy || !isRepetition(record, stored)) copies.add(record);
     }
   }
   return { copies, occupiedTimes };

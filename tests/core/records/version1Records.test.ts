@@ -146,3 +146,14 @@ describe("records that version 1 lost", () => {
     expect(await readRows(second)).toEqual(await readRows(app));
   });
 });
+
+test("an outage that resembles a time zone doubles none of version 1's records", async () => {
+  const app = await launchWithLogger({ family: "pvvx" });
+  skipTime(VISIT_INTERVAL_SECONDS);
+  await storeAsVersion1(app);
+  interruptBattery(app, HOUR_SECONDS);
+
+  await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+
+  expect(await readRows(app)).toHaveLength(app.device.loggedRecords.length);
+});
