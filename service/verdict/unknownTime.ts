@@ -9,7 +9,7 @@ import { getCoveredSpans } from "@/service/placeHistory/placeSources";
 import { readBucketBefore } from "@/service/statistics/bucketReader";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Bucket } from "@/types/history/statistics.types";
-import type { PlaceHistory } from "@/types/place/source.types";
+import type { PlaceHistory, PlaceSource } from "@/types/place/source.types";
 import type { VerdictReason } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { subtractSpans, unionSpans } from "@/utils/time/spanSet";
@@ -32,6 +32,15 @@ async function isWithinLoggingStep(
   return previous?.endAt === firstReadingAt && previous.temperature.count > 0;
 }
 
+/** Returns how old the newest record of a running log can be. */
+function computeMaxRecordAge(lastBucket: Bucket | undefined): number {
+  const stepSeconds = lastBucket ? getLastDuration(lastBucket) : 0;
+  return (
+    Math.min(GAP_FACTOR * stepSeconds, MAX_STEP_SECONDS) +
+    CLOCK_TOLERANCE_SECONDS
+  );
+}
+
 /** True when the log was running at a complete download, and the hole ends soon after that. */
 function followsRecentDownload(
   { sources }: PlaceHistory,
@@ -44,38 +53,31 @@ function followsRecentDownload(
   const downloadedAt = source?.sensor.lastDownloadAt;
   if (!downloadedAt || lastBucket.nextAt !== null || hole.to > source.to)
     return false;
-  const maxAgeSeconds =
-    Math.min(GAP_FACTOR * getLastDuration(lastBucket), MAX_STEP_SECONDS) +
-    CLOCK_TOLERANCE_SECONDS;
   return (
-    downloadedAt - lastBucket.lastAt <= maxAgeSeconds &&
+    downloadedAt - lastBucket.lastAt <= computeMaxRecordAge(lastBucket) &&
     hole.to - downloadedAt <= DOWNLOAD_GRACE_SECONDS
   );
 }
 
-/** Returns the time for which all of a source's records are on the phone. */
+/** Returns the time for which all of a source's records are on the phone. A running log sends the rest later. */
 function getCollectedSpan(
-  { from, to, sensor, history }: PlaceHistory["sources"][number],
-  holes: TimeSpan[],
+  { from, to, sensor, history }: PlaceSource,
+  maxAgeSeconds: number,
 ): TimeSpan {
   const newestAt = history.span?.to ?? 0;
-  const downloadedAt = Math.max(sensor.lastDownloadAt ?? 0, newestAt);
-  // A record's time can be early, so a running log may seem to end just before its download.
-  const wasRunning = holes.some(
-    (hole) =>
-      hole.from >= downloadedAt - CLOCK_TOLERANCE_SECONDS &&
-      containsTime(hole, downloadedAt),
-  );
-  return { from, to: Math.min(to, wasRunning ? newestAt : downloadedAt) };
+  const downloadedAt = sensor.lastDownloadAt ?? 0;
+  const hadStopped = downloadedAt - newestAt > maxAgeSeconds;
+  return { from, to: Math.min(to, hadStopped ? downloadedAt : newestAt) };
 }
 
 function explainHoles(
   { state, sources }: PlaceHistory,
   holes: TimeSpan[],
+  maxAgeSeconds: number,
 ): VerdictReason[] {
   const suppliedSpans = unionSpans([...state.placements, ...sources]);
   const collectedSpans = unionSpans(
-    sources.map((source) => getCollectedSpan(source, holes)),
+    sources.map((source) => getCollectedSpan(source, maxAgeSeconds)),
   );
   const withoutSensor = subtractSpans(holes, suppliedSpans);
   const withSensor = subtractSpans(holes, withoutSensor);
@@ -113,5 +115,5 @@ export async function findUnrecordedTime(
       if (!isExcused) holes.push(hole);
     }
   }
-  return explainHoles(place, holes);
+  return explainHoles(place, holes, computeMaxRecordAge(lastBucket));
 }

@@ -46,3 +46,17 @@ test("all the time since a running log's newest record is not downloaded", async
     { type: "notDownloaded" },
   ]);
 });
+
+test("the hour that a Xiaomi has yet to log is no gap", async () => {
+  const app = await launchWithSensor({
+    family: "xiaomi",
+    logIntervalS: HOUR_SECONDS,
+  });
+  await downloadAfter(app, 10.75 * HOUR_SECONDS);
+
+  skipTime(3 * HOUR_SECONDS);
+
+  expect((await readPendingVerdict(app)).reasons).toMatchObject([
+    { type: "notDownloaded" },
+  ]);
+});
