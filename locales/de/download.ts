@@ -67,7 +67,7 @@ export const download = {
       missingRecords:
         "Die Uhr des Sensors ist gesprungen, und die Datensätze, die das erklären würden, fehlen.",
       failedCheck:
-        "Die Aufzeichnung des Sensors hat die Prüfung durch Dewline nicht bestanden. Laden Sie sie erneut herunter.",
+        "Die Aufzeichnung ließ sich nicht bestätigen. Falls Sie den Sensor entnommen haben, legen Sie ihn zurück und laden Sie sie später erneut herunter.",
       invalidStamp: "Der Sensor hat ein unmögliches Datum angegeben.",
       conflict: "Andere Datensätze haben dieselbe Zeit.",
       unfinishedDownload:

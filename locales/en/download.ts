@@ -62,7 +62,8 @@ export const download = {
       clockChanged: "The sensor's clock may have been changed by another app.",
       missingRecords:
         "The sensor's clock jumped, and the records that would explain it are missing.",
-      failedCheck: "The sensor's log could not be verified. Download it again.",
+      failedCheck:
+        "The sensor's log could not be verified. If you took the sensor out, put it back and download it again later.",
       invalidStamp: "The sensor gave an impossible date.",
       conflict: "Other records have the same time.",
       unfinishedDownload:

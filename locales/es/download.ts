@@ -67,7 +67,7 @@ export const download = {
       missingRecords:
         "El reloj del sensor dio un salto y faltan los registros que lo explicarían.",
       failedCheck:
-        "El historial del sensor no ha superado las comprobaciones de Dewline. Vuelva a descargarlo.",
+        "No se ha podido verificar el historial. Si ha sacado el sensor, devuélvalo a su sitio y repita la descarga más tarde.",
       invalidStamp: "El sensor dio una fecha imposible.",
       conflict: "Otros registros tienen la misma hora.",
       unfinishedDownload:

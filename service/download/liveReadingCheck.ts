@@ -8,18 +8,18 @@ import { getCurrentTime } from "@/utils/time/timeSpan";
 const MAX_DIFFERENCE = 500;
 const MAX_AGE_SECONDS = HOUR_SECONDS;
 
-/** True when a record and the advertised temperature are far apart. Null unless both are recent. */
+/** True when a record and the advertised temperature are both recent, and far apart. */
 export function contradictsLiveReading(
   { temperature, high, sensorTime }: LogRecord,
   presentSensorTime: number,
   advert: NearbySensor,
-): boolean | null {
+): boolean {
   const areRecent =
     Math.abs(presentSensorTime - sensorTime) <= MAX_AGE_SECONDS &&
     Math.abs(getCurrentTime() - advert.measuredAt.temperature) <=
       MAX_AGE_SECONDS;
   if (!areRecent || temperature === null || advert.temperature === null)
-    return null;
+    return false;
   const bounds = { min: temperature, max: high?.temperature ?? temperature };
   return Math.abs(computeExcess(advert.temperature, bounds)) > MAX_DIFFERENCE;
 }

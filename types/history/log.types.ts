@@ -66,7 +66,7 @@ export interface ClockReading extends LogPoint {
   precisionSeconds: number;
   /** True when the sensor was about to restart, for example after a rename. */
   precedesRestart: boolean;
-  /** Null when its download ended without a check of the records. */
+  /** Null when its download ended before the newest record could be checked. */
   hasFailedCheck: boolean | null;
 }
 
