@@ -6,10 +6,12 @@ import {
 } from "@/constants/history";
 import { readKeyOwners } from "@/service/database/sensors/sensorKey.queries";
 import { createFileHistory } from "@/service/history/fileHistory";
+import { inheritMembership } from "@/service/places/inheritMembership";
 import { mergeProfile } from "@/service/sensors/mergeProfile";
 import { resolveSensorId } from "@/service/sensors/sensorIdentity";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { SharedScope } from "@/types/backup/section.types";
+import type { Place } from "@/types/place/place.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { AppError } from "@/utils/async/appError";
 import type { BackupSensor } from "./backupFormat";
@@ -64,6 +66,7 @@ export class BackupMerger {
 
   constructor(
     private readonly registry: SensorRegistry,
+    private readonly roundPlaces: Place[],
     private readonly renumberEntry: SharedScope["renumberEntry"],
     private readonly onDatingProgress: (fraction: number) => void,
   ) {}
@@ -72,16 +75,17 @@ export class BackupMerger {
     if (item.type === "sensorPage") return this.addToBatch(item);
     await this.finishSensor();
     if (item.type === "sensor") return this.startSensor(item);
-    await this.registry.updateSensors(async (sql) =>
-      item.section.mergePage(
+    await this.registry.updateSensors(async (sql) => {
+      await item.section.mergePage(
         sql,
         {
           getLocalSensorId: await readSensorIdLookup(sql, this.sensors),
           renumberEntry: this.renumberEntry,
         },
         item.page,
-      ),
-    );
+      );
+      await inheritMembership(sql, this.roundPlaces);
+    });
   }
 
   async finishSensor(): Promise<void> {

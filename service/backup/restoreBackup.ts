@@ -5,6 +5,7 @@ import {
   readTrustedTime,
   renumberStoredEntries,
 } from "@/service/logbook/renumberEntries";
+import { filterRoundPlaces } from "@/service/places/inheritMembership";
 import { discardStagedHistories } from "@/service/sensors/stagedHistories";
 import type { StorageContext } from "@/service/storageContext";
 import type {
@@ -32,7 +33,7 @@ export async function restoreBackup(
   { signal, onProgress }: TaskControl,
   { isClockConfirmed = false }: RestoreOptions = {},
 ): Promise<RestoreOutcome> {
-  const { database, registry, jobs } = storage;
+  const { database, registry, placeRegistry, jobs } = storage;
   const backup = await inspectBackup(file);
   const { installationId, createdAt, unfinishedRestores } = backup.header;
   const identity = { installationId, createdAt, crc32: backup.trailer.crc32 };
@@ -48,6 +49,7 @@ export async function restoreBackup(
   await registry.updateSensors((sql) => renumberStoredEntries(sql, now));
   const merger = new BackupMerger(
     registry,
+    filterRoundPlaces(placeRegistry.places.getValue(), registry),
     createEntryRenumberer(now),
     progress.reportDated,
   );

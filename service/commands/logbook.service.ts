@@ -10,7 +10,10 @@ import { isDeviceInterlinked } from "@/service/logbook/sensorReferences";
 import { describeNoteSubject } from "@/service/notes/noteSubject";
 import { addNoteTargets, NOTE_ALL_JOB } from "@/service/notes/writeNotes";
 import { draftInheritedNames, planChange } from "@/service/places/draftChange";
-import { inheritMembership } from "@/service/places/inheritMembership";
+import {
+  filterRoundPlaces,
+  inheritMembership,
+} from "@/service/places/inheritMembership";
 import { describeLimitChange } from "@/service/places/limitEntries";
 import { getPlaceQueue } from "@/service/places/placeReader";
 import { previewChange } from "@/service/places/previewChange";
@@ -99,7 +102,7 @@ export function createLogbookService({
         );
         const placesBefore = placeRegistry.places.getValue();
         await mergeEntries(sql, entries);
-        await inheritMembership(sql, registry, placesBefore, relocations);
+        await inheritMembership(sql, filterRoundPlaces(placesBefore, registry));
         await appendEntries(
           sql,
           draftInheritedNames(oldState, placesBefore, relocations),

@@ -1,24 +1,32 @@
+import { ALL_TIME } from "@/constants/time";
 import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
+import { readPlaceState } from "@/service/logbook/logbookStore";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
-import type { Place, Relocation } from "@/types/place/place.types";
+import type { Place } from "@/types/place/place.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { isUnmonitored } from "@/utils/place/isUnmonitored";
 import { isRoundMember } from "@/utils/sensor/storedRecords";
 
-/** A sensor that is put in a place of the round joins it, so that the place stays in it. */
-export async function inheritMembership(
-  sql: SqlConnection,
+export function filterRoundPlaces(
+  places: Place[],
   registry: SensorRegistry,
-  placesBefore: Place[],
-  relocations: Relocation[],
-): Promise<void> {
-  const isInRound = (place: Place) =>
+): Place[] {
+  return places.filter((place) =>
     place.sensorId === null
       ? isUnmonitored(place)
-      : isRoundMember(registry.getSensor(place.sensorId));
-  for (const { sensorId, destinationId } of relocations) {
-    const destination = placesBefore.find(({ id }) => id === destinationId);
-    if (destination && isInRound(destination))
+      : isRoundMember(registry.getSensor(place.sensorId)),
+  );
+}
+
+/** Takes the round's places from before new entries. A sensor that has come into one joins the round, so that the place stays in it. */
+export async function inheritMembership(
+  sql: SqlConnection,
+  roundPlaces: Place[],
+): Promise<void> {
+  for (const place of roundPlaces) {
+    const { placements } = await readPlaceState(sql, place.id);
+    const sensorId = placements.find(({ to }) => to === ALL_TIME.to)?.sensorId;
+    if (sensorId !== undefined && sensorId !== place.sensorId)
       await updateSensorProfile(sql, sensorId, { isRoundMember: true });
   }
 }

@@ -1,4 +1,8 @@
-import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import {
+  createBackup,
+  restoreText,
+  swapBackups,
+} from "@/tests/support/core/backupFixtures";
 import {
   launchWithSensor,
   registerVirtualTime,
@@ -13,6 +17,7 @@ import {
   runRound,
   walkRound,
 } from "@/tests/support/core/roundFixtures";
+import { launchSecondPhone } from "@/tests/support/core/runningLogger";
 import { runUntilSettled, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
@@ -112,6 +117,35 @@ describe("a fridge that has been read", () => {
       expect(getEntry(app, "id of Spare")?.place.id).toBe(fridge.id);
     },
   );
+
+  test("stays in the round when a colleague puts in a spare that this phone had removed", async () => {
+    const colleague = await launchSecondPhone(app);
+    await swapBackups(app, colleague);
+    await app.facade.round.removeSensor(app.getStoredSensor("1").id);
+    await accessPlace(colleague, colleague.getPlace("0").id).putSensor(
+      colleague.getStoredSensor("1"),
+      START_TIME,
+    );
+    await swapBackups(app, colleague);
+    expect(getEntry(app, "1")?.place.id).toBe(fridge.id);
+  });
+
+  test("stays in the round when a withdrawal brings back a logger that was removed", async () => {
+    await fridge.putSensor(app.getStoredSensor("1"), START_TIME, {
+      replacedSensorDestination: "swap",
+    });
+    await app.facade.round.removeSensor(app.getStoredSensor("0").id);
+    await fridge.withdrawEntry({ type: "move" });
+    expect(getEntry(app, "0")?.place.id).toBe(fridge.id);
+  });
+
+  test("stays removed when a backup repeats its replacement", async () => {
+    await fridge.putSensor(app.getStoredSensor("1"), START_TIME);
+    const backup = await createBackup(app);
+    await app.facade.round.removeSensor(app.getStoredSensor("1").id);
+    await restoreText(app, backup);
+    expect(listDeviceIds(app)).not.toContain("1");
+  });
 
   test("is not waited for while it is not in use", async () => {
     await fridge.applyChange({ type: "notInUse", from: START_TIME, to: null });
