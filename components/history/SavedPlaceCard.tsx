@@ -16,7 +16,7 @@ import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
 import type { Place } from "@/types/place/place.types";
 import { describePlaceLimits } from "@/utils/format/limitText";
 import { classifyPlaceUse } from "@/utils/place/placeUse";
-import { hasStoredHistory } from "@/utils/place/savedPlaces";
+import { findLastDownload, hasStoredHistory } from "@/utils/place/savedPlaces";
 import { HistoryActions } from "./HistoryActions";
 
 interface SavedPlaceCardProps {
@@ -37,8 +37,9 @@ export const SavedPlaceCard = memo(function SavedPlaceCard({
   const { t, formatter } = localization;
   const { mutedText } = usePalette();
   const navigation = useAppNavigation();
-  const { id: placeId, span, lastDownloadAt, lastCollectedAt } = place;
+  const { id: placeId, span } = place;
   const sensor = useStoredSensor(place.sensorId);
+  const lastDownloadAt = findLastDownload(place, sensor);
   const calibrationWarning = useCalibrationWarning(place.calibration);
   const tone = place.unnotedExcursionCount ? "alarm" : "neutral";
   const { status } = classifyPlaceUse(place);
@@ -79,7 +80,7 @@ export const SavedPlaceCard = memo(function SavedPlaceCard({
               {formatter.formatDate(span.to)}
             </AppText>
           )}
-          {lastDownloadAt !== null && lastDownloadAt !== lastCollectedAt && (
+          {lastDownloadAt !== null && (
             <AppText variant="caption" isMuted>
               {t("download.lastDownload")} ·{" "}
               {formatter.formatDateTime(lastDownloadAt)}

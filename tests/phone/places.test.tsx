@@ -1,8 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { buildLogFromTemperatures } from "@/tests/support/logs";
 import {
   advanceTimers,
   connectFreezer,
+  getFacade,
   goBack,
   pressButton,
   pressControl,
@@ -27,6 +28,27 @@ test("Saved Data shows the newest record's temperature", async () => {
 
 test("Saved Data says when the newest record was beyond a limit", async () => {
   expect(await screen.findByText("Was too warm")).toBeOnTheScreen();
+});
+
+test("Saved Data gives the time of the last download", async () => {
+  expect(await screen.findByText(/^Last download · /)).toBeOnTheScreen();
+});
+
+test("Saved Data does not call the removal of a sensor a download", async () => {
+  const { places, logbook } = getFacade();
+  const [{ id: placeId, sensorId }] = places.current.getValue();
+  const from = getCurrentTime() - 300;
+
+  await act(() =>
+    logbook.applyChange(
+      { type: "removal", placeId, sensorId, from, destination: "standby" },
+      { reason: "Flat battery" },
+    ),
+  );
+
+  expect(screen.getByText(/^No sensor/)).toBeOnTheScreen();
+  // The one that remains is that of the standby place.
+  expect(screen.getAllByText(/^Last download/)).toHaveLength(1);
 });
 
 describe("a place", () => {

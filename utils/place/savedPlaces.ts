@@ -1,4 +1,5 @@
 import type { Place } from "@/types/place/place.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { hasStoredRecords } from "@/utils/sensor/storedRecords";
 import { getOwnPlaceId } from "./placeId";
@@ -27,4 +28,16 @@ export function isSavedPlace(
     hasStoredHistory(place, sensor) ||
     (place.hasOnlyEntries && !belongsToSensor)
   );
+}
+
+/**
+ * Returns when the place's sensor was last downloaded, unless the place is not read up to that time.
+ * The place's own `lastDownloadAt` can be a file's newest record, or the time at which a sensor left.
+ */
+export function findLastDownload(
+  place: Place,
+  sensor: StoredSensor | undefined,
+): UnixSeconds | null {
+  const downloadedAt = sensor?.lastDownloadAt ?? Infinity;
+  return downloadedAt <= (place.lastDownloadAt ?? 0) ? downloadedAt : null;
 }
