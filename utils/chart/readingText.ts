@@ -7,7 +7,6 @@ import type {
   QuantityStatistics,
 } from "@/types/history/statistics.types";
 import type {
-  Hundredths,
   Limits,
   Quantity,
   UnixSeconds,
