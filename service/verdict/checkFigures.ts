@@ -5,7 +5,6 @@ import {
   readCheckCoverage,
   readLongestExcursions,
 } from "@/service/database/places/check.queries";
-import { listExcursions } from "@/service/excursions/listExcursions";
 import { getLatestLimits } from "@/service/logbook/limitTimeline";
 import {
   getRecordBounds,
@@ -13,12 +12,10 @@ import {
 } from "@/service/placeHistory/placeSources";
 import { readSpanFigures } from "@/service/placeHistory/placeStatistics";
 import { computeTotal } from "@/service/statistics/statistics";
-import type { TimeSpan } from "@/types/history/record.types";
 import type { QuantityAggregate } from "@/types/history/statistics.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { PendingCheck } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { containsTime, getCurrentTime } from "@/utils/time/timeSpan";
 import { readVerdict } from "./readVerdict";
 
@@ -26,38 +23,10 @@ function pickExtremes(aggregate: QuantityAggregate | undefined) {
   return aggregate?.count ? { min: aggregate.min, max: aggregate.max } : null;
 }
 
-/** Records can arrive after their time was signed as incomplete, such as a replaced logger's. */
-async function findLateExcursionStart(
-  sql: SqlConnection,
-  state: PlaceState,
-  signedSpan: TimeSpan,
-): Promise<UnixSeconds | undefined> {
-  const excursions = await listExcursions(sql, state, signedSpan, {
-    order: "oldest",
-    maxCount: 1,
-  });
-  return excursions.at(0)?.firstAt;
-}
-
-/** `from` is null before the first check. It reaches back to an excursion that no check has shown. */
-async function readCheckStart(sql: SqlConnection, state: PlaceState) {
-  const { checkedUntil, incompleteFrom } = await readCheckCoverage(
-    sql,
-    state,
-    getCurrentTime() + CLOCK_TOLERANCE_SECONDS,
-  );
-  if (checkedUntil === null) return { checkedUntil, from: null };
-  const lateExcursionStart =
-    incompleteFrom === null
-      ? undefined
-      : await findLateExcursionStart(sql, state, {
-          from: incompleteFrom,
-          to: checkedUntil,
-        });
-  return { checkedUntil, from: lateExcursionStart ?? checkedUntil + 1 };
-}
-
-/** Reads what has happened since the last signed check, or since the first record when there is none. */
+/**
+ * Reads what has happened since the last signed check, or since the first record when there is none.
+ * It reaches back to an excursion that a late download or a backdated change has added to signed time.
+ */
 export async function readPendingCheck(
   sql: SqlConnection,
   state: PlaceState,
@@ -65,8 +34,15 @@ export async function readPendingCheck(
 ): Promise<PendingCheck> {
   const place = await readPlaceHistory(sql, state, ALL_TIME);
   const bounds = getRecordBounds(place);
-  const start = await readCheckStart(sql, state);
-  const from = start.from ?? bounds?.from ?? readAt;
+  const { checkedUntil, unshownFrom } = await readCheckCoverage(
+    sql,
+    state,
+    getCurrentTime() + CLOCK_TOLERANCE_SECONDS,
+  );
+  const from =
+    checkedUntil === null
+      ? (bounds?.from ?? readAt)
+      : (unshownFrom ?? checkedUntil + 1);
   const span = { from, to: Math.max(from, readAt, bounds?.to ?? 0) };
 
   const { buckets, spotBuckets, total, spotTotal } = await readSpanFigures(
@@ -89,7 +65,7 @@ export async function readPendingCheck(
     figures: {
       span,
       newestRecordAt:
-        max(coveredBuckets, (bucket) => bucket.lastAt) ?? start.checkedUntil,
+        max(coveredBuckets, (bucket) => bucket.lastAt) ?? checkedUntil,
       limits: getLatestLimits(state.limitPeriods).limits,
       temperature: pickExtremes(extremes?.temperature),
       humidity: pickExtremes(extremes?.humidity),
