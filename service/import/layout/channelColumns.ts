@@ -6,6 +6,7 @@ import {
   getQualifier,
   isHumidityColumn,
 } from "./quantityColumns";
+import { findValueIndexes } from "./rangeColumns";
 import {
   findQuantityColumn,
   findUnitColumn,
@@ -30,16 +31,6 @@ function pairHumidities(
     temperatures.length === 1 ||
     humidities.length === 1;
   return isPositionClear ? humidities : [];
-}
-
-/** Finds the columns that Dewline's own CSV adds for records that hold a range. */
-function findHighIndexes(columns: Column[]): ChannelColumns["highIndexes"] {
-  const findIndex = (name: RegExp) =>
-    columns.find(({ headerCells }) => name.test(headerCells.join()))?.index ??
-    null;
-  const temperatureIndex = findIndex(/^temperature_max_[CF]$/);
-  if (temperatureIndex === null) return null;
-  return { temperatureIndex, humidityIndex: findIndex(/^humidity_max_pct$/) };
 }
 
 /** Returns each temperature column with its humidity and its unit, as far as the file states one. */
@@ -85,9 +76,7 @@ export function findChannelColumns(
     const units = columnUnits.length > 0 ? columnUnits : preambleUnits;
     return {
       name: column.headerCells.join(" "),
-      temperatureIndex: column.index,
-      humidityIndex: humidities[position]?.index ?? null,
-      highIndexes: temperatures.length === 1 ? findHighIndexes(columns) : null,
+      ...findValueIndexes(column, humidities[position], columns),
       unitIndex: findUnitIndex(column),
       quantityIndex: quantityColumn?.index ?? null,
       unit: units.length === 1 ? units[0] : null,

@@ -60,6 +60,10 @@ export const AVERAGE_WORDS = compileWords(
   "avg|average|mean|mittel\\S*|moyenne|media|promedio",
 );
 
+export const MINIMUM_WORDS = compileWords("m.n(im\\S*)?|lo|low(est)?");
+
+export const MAXIMUM_WORDS = compileWords("m.x(im\\S*)?|hi|high(est)?");
+
 export const UNIT_WORDS = compileWords(
   "(deg|o)?[cfk]|deg|degrees?|grad|celsius|centigrade|fahrenheit|kelvin",
   "цельси\\S*|фаренгеит\\S*|кельвин\\S*|%|pct|percent|rel|relativ\\S*",
