@@ -3,7 +3,7 @@ import type { Column } from "./findTables";
 import { AVERAGE_WORDS, MAXIMUM_WORDS, MINIMUM_WORDS } from "./vocabulary";
 
 /** In Dewline's own CSV, the column without "max" holds the lowest values. */
-const OWN_HIGH_NAME = /^(temperature_max_[CF]|humidity_max_pct)$/;
+const OWN_HIGH_NAME = /^(temperature max [cf]|humidity max pct)\b/;
 
 /** Returns the columns with the extremes of the intervals that `column` summarizes, or null if it holds plain readings. */
 function findRange(column: Column, columns: Column[]) {
@@ -17,9 +17,7 @@ function findRange(column: Column, columns: Column[]) {
   if (!high) return null;
   const low = findExtreme(MINIMUM_WORDS);
   if (low) return AVERAGE_WORDS.test(column.words) ? { low, high } : null;
-  return OWN_HIGH_NAME.test(high.headerCells.join())
-    ? { low: column, high }
-    : null;
+  return OWN_HIGH_NAME.test(high.words) ? { low: column, high } : null;
 }
 
 /** Prefers an interval's extremes to its average, which can hide an excursion. */

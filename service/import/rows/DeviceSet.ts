@@ -52,7 +52,8 @@ export class DeviceSet {
 
   resolveDevice(cells: string[], line: number): Device {
     let key = "";
-    for (const index of this.plan.deviceIndexes) key += `${cells[index]}\n`;
+    for (const index of this.plan.deviceIndexes)
+      key += `${(cells[index] ?? "").trim()}\n`;
     return this.devices.get(key) ?? this.addDevice(key, cells, line);
   }
 

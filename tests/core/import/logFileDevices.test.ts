@@ -317,3 +317,10 @@ test("devices are asked about although the first temperature column is empty", a
   const lines = buildLines("Cabinet,Probe temp (°C)", rows);
   expect((await inspectLog(lines)).questions).toEqual(["deviceColumn"]);
 });
+
+test("spaces around a device's name do not make a second device", async () => {
+  const rows = buildDeviceRows("Fridge", 4).with(0, [START_TIME, "Fridge ", 4]);
+  expect((await inspectLog(buildLines("Sensor", rows))).channels).toMatchObject(
+    [{ deviceLabels: ["Fridge"], recordCount: ROW_COUNT }],
+  );
+});
