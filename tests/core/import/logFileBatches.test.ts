@@ -10,6 +10,7 @@ import { createTaskControl } from "@/tests/support/core/coreFixtures";
 import {
   buildTimeLines,
   createLogFile,
+  formatIsoTime,
   inspectLog,
 } from "@/tests/support/logFiles";
 
@@ -224,4 +225,18 @@ test("a file whose cache has overflowed is read a second time", async () => {
     ({ columns }) => void times.push(...columns.timestamps),
   );
   expect(times).toEqual([MIDNIGHT]);
+});
+
+test("the preview of several batches counts all records and lines", async () => {
+  const times = range(8000).map((minute) =>
+    formatIsoTime(MIDNIGHT + minute * 60),
+  );
+  const lines = [
+    "Time,Temp (°C)",
+    ...times.map((time) => `${time},21.5`),
+    "End",
+  ];
+  expect((await inspectLog(lines)).channels).toMatchObject([
+    { recordCount: 8000, skipped: [{ lines: [8002] }] },
+  ]);
 });

@@ -107,6 +107,21 @@ describe("a column may name devices", () => {
   });
 
   test.each([
+    [20, true],
+    [19, false],
+  ])(
+    "with a remark and a block of %p names among empty cells: %p",
+    (rowCount, expected) => {
+      const values = [
+        "Door",
+        ...repeatValue("", 50),
+        ...repeatValue("Van", rowCount),
+      ];
+      expect(detectGroups(values).mayNameDevices).toBe(expected);
+    },
+  );
+
+  test.each([
     [200, true],
     [201, false],
   ])("with %p names: %p", (count, expected) => {
@@ -139,6 +154,8 @@ test("the question shows a column's first three names", () => {
 test.each([
   ["At", "14:30"],
   ["At", "2025-03-14 14:30"],
+  ["Due date", "2025-03-14"],
+  ["Shelf (°C)", "4"],
   ["Battery", "87 %"],
   ["RSSI", "-70"],
   ["Pressure", "990"],
@@ -151,6 +168,8 @@ test.each([
   ["Pressure", ["A1"], 2],
   ["Pressure", ["1A"], 2],
   ["Pressure", ["1", "A"], 2],
+  ["Radio", ["C1:00:AB"], 2],
+  ["Sensor", ["1.5"], 2],
   ["Wing", ["A1.5"], 2],
   ["Wing", ["1.5 north wing"], 2],
   ["Wing", ["1", "1.5"], 20],
@@ -208,4 +227,14 @@ describe("beside a known device column", () => {
   test("the column in question is not listed as unread", async () => {
     expect((await inspectLog(buildLines("Shelf"))).ignoredColumns).toEqual([]);
   });
+});
+
+test("an unplugged second probe does not hide a device column", async () => {
+  const rows = ["10:00", "10:10"].flatMap((time) =>
+    ["A", "B"].map((shelf) => `2025-01-20 ${time};${shelf};4.5;`),
+  );
+  expect(
+    (await inspectLog(["Time;Shelf;Temp 1 (°C);Temp 2 (°C)", ...rows]))
+      .questions,
+  ).toEqual(["deviceColumn"]);
 });

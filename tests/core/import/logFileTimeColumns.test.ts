@@ -192,6 +192,12 @@ describe("the date order", () => {
     });
   });
 
+  test("that is suggested for an ambiguous date has the day first", async () => {
+    expect(
+      await inspectLog(buildTimeLines(["01/02/2025 10:00"])),
+    ).toMatchObject({ dateOrder: "dmy", questions: ["dateOrder"] });
+  });
+
   test("is not offered for Unix times", async () => {
     expect(
       (await inspectLog(buildTimeLines(["1741962600"]))).dateOrder,

@@ -38,6 +38,7 @@ test.each([
   ["Value before;Unit", "4.5;°C"],
   ["Value;Unit", "4.5;4C"],
   ["Temp/Humidity", "4.5"],
+  ["Level", "45.5%"],
 ])("the columns %p with %p hold no temperature", (header, row) => {
   expect(findChannels(header, row)).toEqual([]);
 });
@@ -201,4 +202,29 @@ test("only the columns that give no time, device or value are listed as not read
     "2025-03-14;02:30;PM;+01:00;Van;4.5;none",
   ];
   expect((await inspectLog(lines)).ignoredColumns).toEqual(["Note"]);
+});
+
+test.each(["ID", "name", "serial", "number", "no", "nr"])(
+  "a column named Temp probe %s holds no temperature",
+  (suffix) => {
+    expect(findChannels(`Temp probe ${suffix}`, "7")).toEqual([]);
+  },
+);
+
+test.each([
+  ["Temp probe no 2", ["7"]],
+  ["Temp probe ID (°C)", ["7"]],
+  ["Temp serial", ["7"]],
+  ["Temp probe", ["N/A"]],
+  ["Temp probe", ["unplugged", "7"]],
+])("a column named %p with the cells %j holds temperatures", (name, cells) => {
+  expect(findChannels(name, ...cells)).toHaveLength(1);
+});
+
+test("a chosen unit applies only to the column that states none", async () => {
+  const lines = ["Time;Temp 1 (°F);Temp 2", "2025-03-14 14:30;41.0;41.0"];
+  expect((await inspectLog(lines, { unit: "C" })).channels).toMatchObject([
+    { maxTemperature: 500 },
+    { maxTemperature: 4100 },
+  ]);
 });

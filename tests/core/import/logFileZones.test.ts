@@ -137,6 +137,15 @@ describe("rows that ignore a clock change", () => {
     ]);
   });
 
+  test.each([
+    ["04:01:00", ["timeZone"]],
+    ["04:01:01", []],
+  ])("with the last at %s raise the questions %j", async (time, expected) => {
+    expect(await listQuestions(TIMES.with(2, `2025-10-26 ${time}`))).toEqual(
+      expected,
+    );
+  });
+
   test("raise the question although another device's rows do not", async () => {
     const lines = [
       "Time;Sensor;Temp (°C)",

@@ -1,4 +1,5 @@
 import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
+import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   addLogger,
@@ -6,7 +7,6 @@ import {
   launchFridgeDay,
 } from "@/tests/support/core/placeFixtures";
 import { signCheck } from "@/tests/support/core/reportFixtures";
-import { dumpTables } from "@/tests/support/core/storageFixtures";
 import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
@@ -116,11 +116,13 @@ test("an entry that a restore would refuse is not stored", async () => {
   });
 });
 
-test("deleting a history deletes the withdrawals of its notes", async () => {
+test("deleting a history keeps its notes withdrawn against an older backup", async () => {
   await noteGap();
+  const backup = await createBackup(app);
   await fridge.withdrawEntry({ type: "note" });
   await app.facade.sensors.deleteHistory(sensor.id);
-  expect(await dumpTables(app.sql, ["logbook_entry"])).toEqual({
-    logbook_entry: [],
-  });
+  await restoreText(app, backup);
+  expect(await fridge.readItems()).toMatchObject([
+    { entry: { type: "note" }, isWithdrawn: true },
+  ]);
 });

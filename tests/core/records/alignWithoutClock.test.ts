@@ -39,6 +39,34 @@ describe("by elapsed time", () => {
       }),
       buildAgedLog(3400, WITHOUT_AGES),
     ],
+    [
+      3000,
+      "a log without ages that a phone read a day too early",
+      buildAgedLog(0, {
+        ...WITHOUT_AGES,
+        earlierReadings: [
+          buildReading(1, 0, T - DAY_SECONDS, WITHOUT_AGES.reading),
+        ],
+      }),
+      buildAgedLog(3100, WITHOUT_AGES),
+    ],
+    [
+      3000,
+      "a log that a phone once read ten minutes too early",
+      buildAgedLog(0, { earlierReadings: [buildReading(1, 0, T - 600)] }),
+      buildAgedLog(3000),
+    ],
+    [
+      3000,
+      "a log whose two latest readings are wrong",
+      buildAgedLog(DAY_SECONDS, {
+        earlierReadings: [
+          buildReading(1, 0, T),
+          buildReading(1, 0, T + DAY_SECONDS - 1),
+        ],
+      }),
+      buildAgedLog(3000),
+    ],
     [3000, "a download 50 minutes later", FIRST, buildAgedLog(3000)],
     [3000, "a reading that is 4 s late", FIRST, buildAgedLog(3004)],
     [3000, "a reading that is 4 s early", FIRST, buildAgedLog(2996)],
@@ -145,6 +173,24 @@ describe("by elapsed time", () => {
         },
       }),
       buildUptimeLog(15, 600),
+    ],
+    [
+      null,
+      "a count that is ahead of the phone",
+      buildUptimeLog(10, 0, { ...WITHOUT_AGES, ...UNFINISHED }),
+      buildUptimeLog(15, -3000),
+    ],
+    [
+      600,
+      "a count in a log that has just lost its oldest record",
+      buildUptimeLog(10, 0, { ...WITHOUT_AGES, temperatures: range(10) }),
+      buildUptimeLog(10, 600, { ...WITHOUT_AGES, temperatures: range(1, 11) }),
+    ],
+    [
+      null,
+      "a count in a log that has lost two records",
+      buildUptimeLog(10, 0, { ...WITHOUT_AGES, temperatures: range(10) }),
+      buildUptimeLog(10, 1200, { ...WITHOUT_AGES, temperatures: range(2, 12) }),
     ],
     [
       null,

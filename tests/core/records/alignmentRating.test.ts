@@ -69,6 +69,27 @@ test.each([
   },
 );
 
+test("uneven steps that only one log's computed stamps have are no evidence", async () => {
+  const reading = { precisionSeconds: 60 };
+  const stamps = [...buildStamps(0, 8), ...buildStamps(8, 2, T + 5)];
+  const later = buildFlatLog(5, 7, { ...WRONG_CLOCK, reading });
+  expect(await alignLogs({ stamps, reading }, later)).toBeNull();
+});
+
+test("a shorter flat log is not joined under a phone that is behind", async () => {
+  expect(
+    await alignLogs(FLAT, buildFlatLog(5, 7, { offset: -7200 })),
+  ).toBeNull();
+});
+
+test("a stamp that also occurs with other values is joined where the values match", async () => {
+  const later = {
+    stamps: [...buildStamps(0, 3), ...buildStamps(0, 3)],
+    temperatures: [900],
+  };
+  expect(await alignLogs(buildFlatLog(0, 1), later)).toBe(-3);
+});
+
 test("a restored log that was read earlier is joined to its continuation", async () => {
   expect(await alignLogs(buildFlatLog(0, 15), FLAT)).toBe(0);
 });

@@ -73,6 +73,19 @@ describe("the logs of one sensor", () => {
       [null, null, "failedCheck"],
     ],
     [
+      "a reading without a check does not clear a failed one",
+      [
+        {
+          ...FIRST,
+          earlierReadings: [
+            buildReading(3, T + 1300, 0, { hasFailedCheck: true }),
+          ],
+          reading: { hasFailedCheck: null },
+        },
+      ],
+      ["failedCheck", "failedCheck"],
+    ],
+    [
       "three visits confirm a log without a clock",
       [
         {

@@ -115,6 +115,16 @@ describe("after a reading at which both clocks agreed", () => {
       3600,
       [[0], [3600], [3600]],
     ],
+    [
+      "if both clocks agree at both readings, the earlier one dates a contradiction",
+      "clockRestarts",
+      [...buildStamps(0, 5), ...buildStamps(-1, 5)],
+      0,
+      [
+        [0, "clocksDisagree", 3600],
+        [3600, "clocksDisagree", 3600],
+      ],
+    ],
   ])("%s", (_rule, powerLoss, stamps, offset, expected) => {
     const readings = [
       buildReading(0, T - 100),
@@ -136,6 +146,18 @@ test("a run before a jump that does not add up is dated back from the reading at
   ]);
 });
 
+test.each([
+  ["first", [buildReading(0, T + 5000), buildReading(5, T + 2500, 9000)], 5000],
+  ["last", [buildReading(0, T - 100, -9000), buildReading(5, T - 2600)], -5000],
+])(
+  "a setting next to the %s reading that does not add up counts at its smallest size",
+  (_side, readings, shift) => {
+    expect(describeRuns(buildStamps(0, 5), readings)).toEqual([
+      [shift, "clocksDisagree", 3400],
+    ]);
+  },
+);
+
 describe("across a restart, a run takes the doubt of its own side's reading", () => {
   const DOUBT = ["clocksDisagree", 7200];
 
@@ -149,6 +171,19 @@ describe("across a restart, a run takes the doubt of its own side's reading", ()
     expect(describeRuns(stamps, readings)).toEqual([
       [0, ...DOUBT],
       [7200, ...DOUBT],
+      [T + DAY_SECONDS],
+    ]);
+  });
+
+  test("when the restart directly follows a contradicted one", () => {
+    const stamps = [...buildStamps(0, 5), ...COUNT_FROM_ZERO];
+    const readings = [
+      buildReading(0, T - 100),
+      buildReading(5, T + 2500, 7200),
+      buildFinalReading(stamps, T + DAY_SECONDS),
+    ];
+    expect(describeRuns(stamps, readings)).toEqual([
+      [0, ...DOUBT],
       [T + DAY_SECONDS],
     ]);
   });

@@ -217,6 +217,7 @@ describe("a run that one jump separates from the first reading", () => {
     [buildJump("oddStep", -2400), -600],
     [buildJump("newInterval", -600, 600), 5000],
     [buildJump("newInterval", -900, -300), 5000],
+    [buildJump("missing", -600, 600), 0],
   ])("is verified across %j under a shift of %p s", (jump, shift) => {
     expect(dateRunBefore(jump, shift)).toEqual({ shift, doubt: null });
   });

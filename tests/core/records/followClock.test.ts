@@ -86,6 +86,20 @@ test.each([
   },
 );
 
+test("missing records that skip time may have had a longer interval", async () => {
+  const log = await storeLog({
+    stamps: buildStamps(0, 5),
+    reading: {
+      position: 10,
+      sensorTime: START_TIME + 9000,
+      phoneTime: START_TIME + 9000,
+    },
+  });
+  expect(
+    boundOffset(log, { position: 0, sensorTime: START_TIME }),
+  ).toMatchObject({ min: 0, max: 3600 });
+});
+
 test("a setting between a deleted record and its reading is known to one interval", async () => {
   const log = await storeLog({
     stamps: buildStamps(0, 5),

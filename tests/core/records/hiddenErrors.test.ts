@@ -124,6 +124,7 @@ test.each([
   [-7200, null, null],
   [-6900, null, null],
   [-6899, null, "flatBattery"],
+  [-7501, null, "flatBattery"],
   [-7200, buildJump("hole", 0), "flatBattery"],
 ])(
   "a forward step of 7200 s that changes a stopping clock's offset by %p s, after the jump %j, has the doubt %p",

@@ -236,6 +236,18 @@ describe("the usual step", () => {
       SHORT,
       ANY_STEP,
     ],
+    [
+      "before many steps of a longer interval",
+      SHORT,
+      repeatValue(1800, 9),
+      CHANGED,
+    ],
+    [
+      "among four jumps with one usual step between each",
+      SHORT,
+      [600, 3000, 600, 5000, 600, 2000, ...SHORT],
+      REGULAR,
+    ],
     ["before one shorter step", SHORT, [200], NEAR_END],
     ["with no regular step", [], [600], NEAR_END],
     ["before irregular steps", [], IRREGULAR, ANY_STEP],

@@ -1,11 +1,17 @@
 import { range } from "d3-array";
 import { DEFAULT_STEP_SECONDS } from "@/constants/history";
-import { compareOverlap } from "@/service/log/identity/compareOverlap";
+import {
+  compareOverlap,
+  computeCounterOffset,
+} from "@/service/log/identity/compareOverlap";
 import { countEvidenceBits } from "@/service/log/identity/countEvidenceBits";
 import { LogReader } from "@/service/log/identity/LogReader";
 import { rateAlignment, SUPPORT } from "@/service/log/identity/rateAlignment";
 import { computeMeanStep } from "@/service/log/logSpacing";
-import { buildFlatLog } from "@/tests/support/core/logDescriptions";
+import {
+  buildAgedLog,
+  buildFlatLog,
+} from "@/tests/support/core/logDescriptions";
 import {
   buildStamps,
   storeLogPair,
@@ -102,6 +108,26 @@ test("one missing temperature does not make an overlap count as a deleted histor
     await rateAlignment(pair, 1, [{ ...first, temperature: null }, ...others]),
   ).toBe(SUPPORT.plausible);
 });
+test("a record that one log lacks does not hide a later difference", async () => {
+  const stamps = buildStamps(-2, 3, -100);
+  const pair = await storeLogPair(
+    buildAgedLog(0, { stamps }),
+    buildAgedLog(0, {
+      stamps: stamps.toSpliced(1, 1),
+      temperatures: [500, 501],
+    }),
+  );
+  expect(await compareOverlap(pair, { offset: 0, position: -100 })).toBeNull();
+});
+
+test("the counter offset allows for an earlier alignment of either log", async () => {
+  const pair = await storeLogPair(
+    buildFlatLog(0, 10, { reading: { sensorPosition: 9 } }),
+    buildFlatLog(0, 10, { reading: { sensorPosition: 7 } }),
+  );
+  expect(computeCounterOffset(pair)).toBe(-2);
+});
+
 describe("a log's reader", () => {
   test("lists the landmarks that no stored record covers, up to the end of the range", async () => {
     const { sql, logs } = await storeLogs(

@@ -148,6 +148,17 @@ test.each([
   },
 );
 
+test("a reading that an odd step may explain is not dropped", () => {
+  const visits = [
+    [0, 0],
+    [DAY_SECONDS, -2400, buildJump("oddStep", -2400)],
+    [2 * DAY_SECONDS, 0],
+  ];
+  expect(selectFromVisits(visits).map(({ offset }) => offset)).toEqual([
+    0, -2400, 0,
+  ]);
+});
+
 test("readings that drift out of the tolerance are trusted between two wrong ones", () => {
   const visits = [7200, 290, 310, 7200].map((offset, index) => [
     index * 10 * DAY_SECONDS,
@@ -190,6 +201,19 @@ describe("a reading by a phone two hours behind the sensor, which a restart sepa
       { cause: "clocksDisagree", seconds: 7200 },
       null,
     ]);
+  });
+
+  test("is uncertain whatever readings come before it", () => {
+    const visits = [
+      [-90_000, 0],
+      [-80_000, -9000],
+      [1000, -7200, RESTART],
+      [0, 0, RESTART],
+    ];
+    expect(selectFromVisits(visits)[2].doubt).toEqual({
+      cause: "clocksDisagree",
+      seconds: 7200,
+    });
   });
 
   test.each([
