@@ -48,7 +48,9 @@ function describeCheck(
   const start =
     (overlapsPrevious || enteredAt - from > MAX_UNDATED_CHECK_SECONDS) &&
     t("round.since", { time: formatter.formatDate(from) });
-  return [signature, result, start].filter(Boolean).join(" · ");
+  // Once the missing records have arrived, nothing else shows that the extremes leave them out.
+  const caveat = figures.status === "incomplete" && t("verdict.incomplete");
+  return [signature, result, start, caveat].filter(Boolean).join(" · ");
 }
 
 function listRemarks(

@@ -108,6 +108,12 @@ describe("a Saturday's failure that is downloaded after Monday's check", () => {
     expect(await readRemarks(app, "Sat 9 Jan")).toBe("No check · Excursion");
   });
 
+  test("leaves Monday's check marked as incomplete", async () => {
+    expect(await readRemarks(app, "Mon 11 Jan")).toContain(
+      "(5.0 to 5.0) · Incomplete",
+    );
+  });
+
   test("gives Tuesday's check a start date", async () => {
     skipTime(DAY_SECONDS);
     await signCheck(app, sensor.placeId);
