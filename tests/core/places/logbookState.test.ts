@@ -3,6 +3,7 @@ import { listCalibrations } from "@/service/logbook/calibrations";
 import { compareLogbookStates } from "@/service/logbook/changedSpans";
 import { getLastChangeTime } from "@/service/logbook/lastChangeTime";
 import { createEntryRenumberer } from "@/service/logbook/renumberEntries";
+import { splitByUse } from "@/service/placeHistory/placeUse";
 import {
   buildLogbook,
   buildPlace,
@@ -53,6 +54,24 @@ test.each([
     [draftNotInUse(30), draftBackInUse(40), draftWithdrawal(1)],
     [{ from: 30, to: END }],
   ],
+  [
+    "of two phones' returns, the earlier date applies",
+    [draftNotInUse(30), draftBackInUse(50), draftBackInUse(40)],
+    [{ from: 30, to: 39 }],
+  ],
+  [
+    "a later entry's return does not end a span before its start",
+    [
+      draftNotInUse(30),
+      draftBackInUse(40),
+      draftNotInUse(10),
+      draftBackInUse(20),
+    ],
+    [
+      { from: 10, to: 19 },
+      { from: 30, to: 39 },
+    ],
+  ],
 ])("time not in use: %s", (_rule, drafts, expected) => {
   expect(buildPlace(drafts).notInUseSpans).toEqual(expected);
 });
@@ -86,6 +105,33 @@ test.each([
     buildLogbook([first, draft]),
   );
   expect(home.changedSpans).toEqual([span]);
+});
+
+test.each([
+  [9000, 9000],
+  [6000, 7000],
+  [1000, 7000],
+])(
+  "after calibrations due at 5000 and 7000, an undated one due at %p leaves that due at %p",
+  (dueAt, expected) => {
+    const logbook = buildLogbook([
+      { ...draftCalibration(10), dueAt: 5000 },
+      { ...draftCalibration(20), dueAt: 7000 },
+      { ...draftCalibration(null), dueAt },
+    ]);
+    expect(listCalibrations(logbook, 1, { from: 2000, to: END })).toMatchObject(
+      [{ dueAt: expected }],
+    );
+  },
+);
+
+test("a span is split, in order, wherever the place's use changes", () => {
+  const place = buildPlace([draftNotInUse(10, 20), draftNotInUse(30)]);
+  expect(splitByUse(place, { from: 15, to: 40 })).toEqual([
+    { from: 15, to: 20 },
+    { from: 21, to: 29 },
+    { from: 30, to: 40 },
+  ]);
 });
 
 test("the last change of a place is the first moment after its time not in use", () => {

@@ -1,4 +1,4 @@
-import { ALL_TIME } from "@/constants/time";
+import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import { readPlaceState } from "@/service/logbook/logbookStore";
 import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import { readSourceSummaries } from "@/service/placeHistory/sourceSummaries";
@@ -11,7 +11,7 @@ import {
   launchFridgeDay,
 } from "@/tests/support/core/placeFixtures";
 import { accessHistory } from "@/tests/support/core/storageFixtures";
-import { START_TIME } from "@/tests/support/virtualTime";
+import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
 
@@ -88,6 +88,22 @@ test("a replaced sensor's later download does not make its successor's time a ga
   expect((await fridge.readVerdict("24h")).reasons).toMatchObject([
     { type: "notDownloaded", from: hoursAgo(2), to: START_TIME },
   ]);
+});
+
+test("a change that is dated in the future puts the whole period in doubt", async () => {
+  const { fridge } = await launchFridgeDay();
+  skipTime(DAY_SECONDS);
+  await fridge.markNotInUse(START_TIME + DAY_SECONDS);
+  skipTime(-DAY_SECONDS);
+  const period = { from: hoursAgo(9), to: hoursAgo(3) };
+  expect((await fridge.readVerdict(period)).reasons).toMatchObject([
+    { type: "futureChange", ...period },
+  ]);
+});
+
+test("an excursion that reaches the newest record is open", async () => {
+  const { fridge } = await launchFridgeDay([[hoursAgo(1), Infinity, 9]]);
+  expect(await fridge.readExcursions()).toMatchObject([{ isOpen: true }]);
 });
 
 describe("an excursion of three hours", () => {

@@ -1,5 +1,6 @@
 import { range } from "d3-array";
 import { DEFAULT_STEP_SECONDS } from "@/constants/history";
+import { DAY_SECONDS } from "@/constants/time";
 import {
   compareOverlap,
   computeCounterOffset,
@@ -56,6 +57,13 @@ test.each([
     600,
     "a clock that was set",
     [...buildStamps(1, 9, 0), ...buildStamps(0, 9)],
+  ],
+  [600, "a gap of three days", [...buildStamps(0, 9), ...buildStamps(440, 9)]],
+  [600, "two records", buildStamps(0, 2)],
+  [
+    DAY_SECONDS,
+    "daily records",
+    range(3).map((day) => START_TIME + day * DAY_SECONDS),
   ],
   [DEFAULT_STEP_SECONDS, "one record", [START_TIME]],
 ])(

@@ -1,12 +1,17 @@
+import { ALL_TIME } from "@/constants/time";
 import { buildOutline } from "@/service/dating/outline";
 import {
   readTimeEvidence,
   summarizeSegments,
 } from "@/service/log/timeEvidence";
 import { mergeUnnumberedRecords } from "@/service/log/unnumbered/mergeUnnumberedRecords";
-import { storeLogs } from "@/tests/support/core/storedLogs";
+import { readPlaceState } from "@/service/logbook/logbookStore";
+import { readUncertainSpans } from "@/service/placeHistory/placeEvidence";
+import { buildFlatLog } from "@/tests/support/core/logDescriptions";
+import { storeDatedLogs, storeLogs } from "@/tests/support/core/storedLogs";
 import { convertRowToRecord } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";
+import { getOwnPlaceId } from "@/utils/place/placeId";
 
 const T = START_TIME;
 
@@ -167,4 +172,14 @@ describe("corrections", () => {
       ).toEqual([{ ...period, clockShift, isRestart }]);
     },
   );
+});
+
+test("a place's chart marks uncertain records that were not shifted", async () => {
+  const { sql, sensorId } = await storeDatedLogs(
+    buildFlatLog(0, 5, { reading: { hasFailedCheck: true } }),
+  );
+  const state = await readPlaceState(sql, getOwnPlaceId(sensorId));
+  expect(await readUncertainSpans(sql, state, ALL_TIME)).toMatchObject([
+    { from: T, to: T + 2400, doubt: { cause: "failedCheck" } },
+  ]);
 });

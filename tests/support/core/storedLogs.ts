@@ -42,6 +42,7 @@ async function storeLog(
   {
     stamps,
     temperatures = [],
+    humidities = [],
     firstPosition = 0,
     startPosition = undefined,
     offset = 0,
@@ -84,7 +85,7 @@ async function storeLog(
     records: points.map((point, index) => ({
       ...point,
       temperature: temperatures[index] ?? 500,
-      humidity: null,
+      humidity: humidities[index] ?? null,
       batteryPercent: null,
     })),
     isNew,
@@ -98,6 +99,13 @@ export async function storeLogs(...descriptions) {
   for (const [logIndex, description] of descriptions.entries())
     await storeLog(sql, sensorId, { ...description, logIndex });
   return { sql, storage, sensorId, logs: await readLogs(sql, sensorId) };
+}
+
+/** Like `storeLogs`, and then joins, dates and stores them. */
+export async function storeDatedLogs(...descriptions) {
+  const stored = await storeLogs(...descriptions);
+  await stored.storage.jobs.runAllQueues();
+  return { ...stored, logs: await readLogs(stored.sql, stored.sensorId) };
 }
 
 export async function storeLogPair(first, second) {

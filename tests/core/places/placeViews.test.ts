@@ -1,0 +1,106 @@
+import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
+import { readPlaceState } from "@/service/logbook/logbookStore";
+import { readDeletableHistories } from "@/service/placeHistory/sourceSummaries";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { buildCount } from "@/tests/support/core/logDescriptions";
+import {
+  addLogger,
+  buildRows,
+  daysAgo,
+  hoursAgo,
+  launchFridgeDay,
+} from "@/tests/support/core/placeFixtures";
+import { accessHistory } from "@/tests/support/core/storageFixtures";
+import { storeDatedLogs } from "@/tests/support/core/storedLogs";
+import { START_TIME } from "@/tests/support/virtualTime";
+import { getOwnPlaceId } from "@/utils/place/placeId";
+import { floorTime } from "@/utils/time/timeSpan";
+
+registerVirtualTime();
+
+const HOURLY = { stepSeconds: HOUR_SECONDS };
+
+async function launchWithReplacement(firstRows, spareRows, replacedAt) {
+  const launched = await launchFridgeDay([], { rows: firstRows });
+  const spare = await addLogger(launched.app, {
+    name: "Spare",
+    rows: spareRows,
+  });
+  await launched.fridge.putSensor(spare, replacedAt);
+  return launched;
+}
+
+test("an hourly logger's last reading stands for up to four hours, until a faster one's first", async () => {
+  const { fridge } = await launchWithReplacement(
+    buildRows(hoursAgo(15), hoursAgo(5), [], HOURLY),
+    buildRows(hoursAgo(1), START_TIME),
+    hoursAgo(1),
+  );
+  expect((await fridge.readVerdict()).reasons).toEqual([]);
+});
+
+test("a chart of years has the day of a change of sensor among the others, in order", async () => {
+  const rows = buildRows(daysAgo(6), START_TIME, [], HOURLY);
+  const { app, fridge } = await launchWithReplacement(rows, rows, daysAgo(3));
+  const { columns } = await app.core.history.readView(
+    fridge.id,
+    { from: daysAgo(400), to: START_TIME },
+    100,
+  );
+  const times = columns.flatMap(({ firstAt, lastAt }) => [firstAt, lastAt]);
+  expect(times).toEqual(times.toSorted((first, second) => first - second));
+  expect([times[0], times.at(-1)]).toEqual([daysAgo(6), START_TIME]);
+});
+
+test("the cursor finds a record although the place's first sensor has none", async () => {
+  const { app, fridge } = await launchWithReplacement(
+    [],
+    buildRows(hoursAgo(1), START_TIME),
+    hoursAgo(1),
+  );
+  expect(
+    await app.core.history.readNearestRecord(
+      fridge.id,
+      ALL_TIME,
+      hoursAgo(1) + 300,
+    ),
+  ).toMatchObject({ timestamp: hoursAgo(1) + 300 });
+});
+
+test.each([
+  ["first", 0],
+  ["last", 3],
+])(
+  "an hour of four readings whose %s is missing is covered for three quarters",
+  async (_position, index) => {
+    const from = floorTime(hoursAgo(3), HOUR_SECONDS);
+    const missing = [from + index * 900, from + (index + 1) * 900, null];
+    const { app, fridge } = await launchFridgeDay([], {
+      rows: buildRows(from, START_TIME, [missing], { stepSeconds: 900 }),
+    });
+    const view = await app.core.history.readView(
+      fridge.id,
+      { from, to: from + 3599 },
+      1,
+    );
+    expect(view.coverage).toBe(0.75);
+  },
+);
+
+test("a history that is wholly set aside can be deleted, under the sensor's own name", async () => {
+  const { sql, storage, sensorId } = await storeDatedLogs(buildCount(5, 0));
+  await storage.registry.updateProfile(sensorId, { customName: "Logger 7" });
+  const state = await readPlaceState(sql, getOwnPlaceId(sensorId));
+  expect(await readDeletableHistories(sql, state)).toMatchObject([
+    { recordCount: 5, name: "Logger 7" },
+  ]);
+});
+
+test("a log that is wholly set aside does not give way to spot readings", async () => {
+  const { storage, sensorId } = await storeDatedLogs(buildCount(5, 0));
+  await accessHistory(storage, sensorId).addSpotRows([[START_TIME, 5, 50]]);
+  expect(storage.registry.getSensor(sensorId).history).toMatchObject({
+    isSpotData: false,
+    excludedCount: 5,
+  });
+});
