@@ -1,6 +1,5 @@
 import { holdsHeadings } from "@/service/import/layout/deviceCandidates";
 import { HeadingTracker } from "@/service/import/rows/HeadingTracker";
-import { buildColumns } from "@/tests/support/logFiles";
 import { repeatValue } from "@/tests/support/logs";
 
 const buildPage = (name, rowCount) => [name, ...repeatValue("", rowCount - 1)];
@@ -19,7 +18,7 @@ test.each([
     [...buildPage("A", 19), ...buildPage("A", 19)],
   ],
 ])("a column of %s holds headings: %p", (_description, expected, cells) => {
-  expect(holdsHeadings(buildColumns("Shelf", ...cells)[0])).toBe(expected);
+  expect(holdsHeadings(cells)).toBe(expected);
 });
 
 test.each([
