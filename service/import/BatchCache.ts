@@ -21,7 +21,7 @@ function unpackBatch(batch: PackedBatch): LogBatch {
     timestamps: [],
     temperatures: [],
     humidities: [],
-    highs: batch.highs,
+    ...(batch.highs && { highs: batch.highs }),
   };
   batch.humidities.forEach((humidity, index) => {
     columns.timestamps.push(batch.timestamps[index]);

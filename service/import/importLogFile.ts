@@ -2,14 +2,14 @@ import { groups, sum } from "d3-array";
 import { generateRandomIds } from "@/service/database/places/logbook.queries";
 import { insertSensor } from "@/service/database/sensors/sensor.queries";
 import { commitFileHistory } from "@/service/history/fileHistory";
-import { writeRecords } from "@/service/history/writeRecords";
+import { writeRecordColumns } from "@/service/history/writeRecords";
 import { appendEntries } from "@/service/logbook/logbookStore";
 import { attachImport } from "@/service/places/attachImport";
 import { draftDestination } from "@/service/places/draftChange";
 import { discardStagedHistories } from "@/service/sensors/stagedHistories";
 import type { StorageContext } from "@/service/storageContext";
 import type { TaskControl } from "@/types/common/task.types";
-import type { HistoryRecord } from "@/types/history/record.types";
+import type { RecordColumns } from "@/types/history/record.types";
 import type {
   ImportDestination,
   ImportOutcome,
@@ -34,20 +34,12 @@ interface StagedChannel extends ImportTarget {
   recordCount: number;
 }
 
-function convertBatchToRecords({
-  timestamps,
-  temperatures,
-  humidities,
-  highs,
-}: LogBatch["columns"]): HistoryRecord[] {
-  return timestamps.map((timestamp, index) => ({
-    timestamp,
-    temperature: temperatures[index],
-    humidity: humidities[index],
-    high: highs?.[index] ?? undefined,
-    batteryPercent: null,
-    clockShift: 0,
-  }));
+function addDefaultColumns(columns: LogBatch["columns"]): RecordColumns {
+  return {
+    ...columns,
+    batteryPercents: columns.timestamps.map(() => null),
+    clockShifts: columns.timestamps.map(() => 0),
+  };
 }
 
 /** Writes each target's records to a staged history, one batch a transaction. */
@@ -68,7 +60,7 @@ async function stageChannels(
     if (!channel) return;
     channel.recordCount += await database.runTransaction(
       (sql) =>
-        writeRecords(sql, channel.sensorId, convertBatchToRecords(columns)),
+        writeRecordColumns(sql, channel.sensorId, addDefaultColumns(columns)),
       // A staged history is deleted after a power cut, and the last commit flushes it.
       { isDurable: false },
     );
