@@ -133,12 +133,19 @@ describe("a column may name devices", () => {
 });
 
 test.each(
-  "OK Normal Good Alarm Alert Warning Error High Low On Off Open Closed Yes No True False NaN N/A Null None".split(
+  "OK Normal Good Alarm Alert Warning Error High Low On Off Open Closed Pass Fail Y N Yes No True False NaN N/A Null None".split(
     " ",
   ),
 )("%p names no device, although it takes turns with empty cells", (value) => {
   expect(detectGroups([value, "", value, ""]).mayNameDevices).toBe(false);
 });
+
+test.each(["Lower", "Salon"])(
+  "%p is a name, although it contains a status",
+  (value) => {
+    expect(detectGroups([value, "", value, ""]).mayNameDevices).toBe(true);
+  },
+);
 
 test("rows without a temperature form no group", () => {
   const temperatures = [400, 400, "noReading", "noReading"];

@@ -34,3 +34,23 @@ test.each([
   const tracker = new HeadingTracker([0]);
   expect(cells.flatMap((cell) => tracker.fillRow([cell]))).toEqual(expected);
 });
+
+test.each([
+  ["each name stands once", [0], ["A", "", "", "B", ""]],
+  ["a name is frequent", [], ["A", "", "A", "", "A", ""]],
+  [
+    "a frequent name first appears late",
+    [],
+    [...repeatValue("", 99), "A", "", "A", "", "A", ""],
+  ],
+])(
+  "if %s, the confirmed heading columns are %j",
+  (_condition, expected, cells) => {
+    const tracker = new HeadingTracker([0]);
+    for (const cell of cells) {
+      tracker.fillRow([cell]);
+      tracker.sampleRow([cell]);
+    }
+    expect(tracker.listConfirmedIndexes()).toEqual(expected);
+  },
+);

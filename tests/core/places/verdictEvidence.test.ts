@@ -90,6 +90,19 @@ test("a replaced sensor's later download does not make its successor's time a ga
   ]);
 });
 
+test("use that resumes between two sensors' readings is incomplete until the second", async () => {
+  const { app, fridge } = await launchFridgeDay();
+  const spare = await addLogger(app, {
+    name: "Spare",
+    rows: buildRows(hoursAgo(5), START_TIME),
+  });
+  await fridge.markNotInUse(hoursAgo(6), hoursAgo(5) - 100);
+  await fridge.putSensor(spare, hoursAgo(5) - 50);
+  expect((await fridge.readVerdict()).reasons).toMatchObject([
+    { from: hoursAgo(5) - 99, to: hoursAgo(5) - 1 },
+  ]);
+});
+
 test("a change that is dated in the future puts the whole period in doubt", async () => {
   const { fridge } = await launchFridgeDay();
   skipTime(DAY_SECONDS);

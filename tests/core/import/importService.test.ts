@@ -1,4 +1,8 @@
-import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { importLogFile } from "@/service/import/importLogFile";
+import {
+  createTaskControl,
+  registerVirtualTime,
+} from "@/tests/support/core/coreFixtures";
 import {
   buildLogLines,
   importFile,
@@ -6,7 +10,7 @@ import {
 } from "@/tests/support/core/importFixtures";
 import { daysAgo } from "@/tests/support/core/placeFixtures";
 import { launchApp } from "@/tests/support/core/testApp";
-import { formatIsoTime } from "@/tests/support/logFiles";
+import { createLogFile, formatIsoTime } from "@/tests/support/logFiles";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
@@ -27,6 +31,25 @@ test("rows up to five minutes ahead of the phone are read", async () => {
       skipped: [{ cause: "futureTime", count: 1 }],
     },
   ]);
+});
+
+test("an import that is cancelled after its last batch is not committed", async () => {
+  const app = await launchApp();
+  const lines = buildLogLines([[START_TIME, 5, 50]]);
+  const { preview } = await previewFile(app, lines);
+  const request = {
+    file: { ...createLogFile(lines), name: "export.csv" },
+    preview,
+    targets: [
+      { channelId: preview.channels[0].id, destination: { name: "Van" } },
+    ],
+  };
+  const control = createTaskControl((_fraction, controller) =>
+    controller.abort(),
+  );
+  await expect(importLogFile(app.core, request, control)).rejects.toMatchObject(
+    { code: "cancelled" },
+  );
 });
 
 describe("of a file's two columns", () => {
