@@ -12,8 +12,6 @@ interface PackedBatch {
   timestamps: Uint32Array;
   temperatures: Int16Array;
   humidities: Int16Array;
-  /** Not packed, since only hourly logs have them. */
-  highs: LogBatch["columns"]["highs"];
 }
 
 function unpackBatch(batch: PackedBatch): LogBatch {
@@ -21,7 +19,6 @@ function unpackBatch(batch: PackedBatch): LogBatch {
     timestamps: [],
     temperatures: [],
     humidities: [],
-    ...(batch.highs && { highs: batch.highs }),
   };
   batch.humidities.forEach((humidity, index) => {
     columns.timestamps.push(batch.timestamps[index]);
@@ -35,13 +32,16 @@ function unpackBatch(batch: PackedBatch): LogBatch {
 export class BatchCache {
   private batches: PackedBatch[] = [];
   private recordCount = 0;
+  /** Highest values are not packed, so a file that has them is read again. */
+  private hasRanges = false;
 
   get isComplete(): boolean {
-    return this.recordCount <= MAX_CACHED_RECORDS;
+    return this.recordCount <= MAX_CACHED_RECORDS && !this.hasRanges;
   }
 
   addBatch({ channelId, columns }: LogBatch): void {
     this.recordCount += columns.timestamps.length;
+    this.hasRanges ||= columns.highs !== undefined;
     if (!this.isComplete) {
       this.batches = [];
       return;
@@ -53,7 +53,6 @@ export class BatchCache {
       humidities: new Int16Array(
         columns.humidities.map((humidity) => humidity ?? NO_HUMIDITY),
       ),
-      highs: columns.highs,
     });
   }
 

@@ -1,4 +1,5 @@
 import { findValueIndexes } from "@/service/import/layout/rangeColumns";
+import { batchCaches } from "@/service/import/readLogFile";
 import { buildColumns, inspectLog } from "@/tests/support/logFiles";
 
 /** Each row holds 5, 1 and 12 under `names`. */
@@ -40,3 +41,11 @@ test.each([
     });
   },
 );
+
+test("the preview keeps no ranges in memory", async () => {
+  const { plan } = await inspectLog([
+    "Time;Avg Temp (°C);Min Temp (°C);Max Temp (°C)",
+    "2026-01-20 10:00;5.0;1.0;12.0",
+  ]);
+  expect(batchCaches.get(plan).isComplete).toBe(false);
+});
