@@ -6,6 +6,9 @@ export const ALL_CSV_COLUMNS = {
   battery: true,
 };
 
+/** They follow the usual columns in the CSV of records that are set aside. */
+export const SET_ASIDE_CSV_COLUMNS = ["reason", "earliest_iso", "latest_iso"];
+
 export const CSV_MIME_TYPE = "text/csv";
 
 /** In points. */

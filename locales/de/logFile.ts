@@ -39,6 +39,8 @@ export const logFile = {
         "Viele Zeilen stehen nicht in zeitlicher Reihenfolge. Sortieren Sie die Datei nach der Zeit oder exportieren Sie jeden Sensor einzeln.",
       secondTable:
         "Hier beginnt eine zweite Tabelle. Speichern Sie jede Tabelle als eigene Datei.",
+      setAside:
+        "Diese Datensätze wurden zurückgestellt, weil ihre Zeiten nicht verlässlich sind. Um sie zu übertragen, stellen Sie stattdessen eine Sicherung wieder her.",
       tooManyChannels:
         "Eine Datei darf höchstens 200 Sensoren und 500 Spalten enthalten. Exportieren Sie weniger auf einmal.",
     },

@@ -39,6 +39,8 @@ export const logFile = {
         "Many rows are out of time order. Sort the file by time, or export one sensor at a time.",
       secondTable:
         "A second table starts here. Save each table as a file of its own.",
+      setAside:
+        "These records were set aside because their times cannot be trusted. To transfer them, restore a backup instead.",
       tooManyChannels:
         "A file may hold at most 200 sensors and 500 columns. Export fewer at a time.",
     },

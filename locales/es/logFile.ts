@@ -39,6 +39,8 @@ export const logFile = {
         "Muchas filas no están en orden cronológico. Ordene el archivo por fecha o exporte cada sensor por separado.",
       secondTable:
         "Aquí empieza una segunda tabla. Guarde cada tabla en su propio archivo.",
+      setAside:
+        "Estos registros se apartaron porque sus horas no son fiables. Para transferirlos, restaure una copia de seguridad.",
       tooManyChannels:
         "Un archivo puede contener como máximo 200 sensores y 500 columnas. Exporte menos a la vez.",
     },

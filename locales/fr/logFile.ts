@@ -39,6 +39,8 @@ export const logFile = {
         "De nombreuses lignes ne sont pas dans l’ordre chronologique. Triez le fichier par date ou exportez un capteur à la fois.",
       secondTable:
         "Un second tableau commence ici. Enregistrez chaque tableau dans son propre fichier.",
+      setAside:
+        "Ces relevés ont été mis de côté, car leurs heures ne sont pas fiables. Pour les transférer, restaurez plutôt une sauvegarde.",
       tooManyChannels:
         "Un fichier peut contenir au plus 200 capteurs et 500 colonnes. Exportez-en moins à la fois.",
     },

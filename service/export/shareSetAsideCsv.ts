@@ -1,4 +1,8 @@
-import { ALL_CSV_COLUMNS, CSV_MIME_TYPE } from "@/constants/export";
+import {
+  ALL_CSV_COLUMNS,
+  CSV_MIME_TYPE,
+  SET_ASIDE_CSV_COLUMNS,
+} from "@/constants/export";
 import { RECORD_PAGE_SIZE } from "@/constants/history";
 import { readSetAsidePage } from "@/service/log/setAsideRecords";
 import type { StorageContext } from "@/service/storageContext";
@@ -11,8 +15,6 @@ import { createCsvEncoder } from "./csvEncoder";
 import { buildFileName } from "./fileName";
 import { generateFile } from "./shareGeneratedFile";
 import { createTimestampFormatter } from "./timestampFormat";
-
-const EXTRA_COLUMNS = ["reason", "earliest_iso", "latest_iso"];
 
 /** Shares the records that are set aside in the standard format, with the sensor's own stamps, their cause and their span. */
 export async function shareSetAsideCsv(
@@ -62,7 +64,9 @@ export async function shareSetAsideCsv(
       signal,
       async generateContent(writeBytes) {
         writeBytes(
-          encodeUtf8([header, ...EXTRA_COLUMNS].join(delimiter) + newline),
+          encodeUtf8(
+            [header, ...SET_ASIDE_CSV_COLUMNS].join(delimiter) + newline,
+          ),
         );
         for (let offset = 0; ; offset += RECORD_PAGE_SIZE) {
           const records = await database.runRead((sql) =>

@@ -83,6 +83,7 @@ export type RefusalCause =
   | "conflict"
   | "overlap"
   | "secondTable"
+  | "setAside"
   | "tooManyChannels";
 
 export interface LogRefusal {

@@ -1,3 +1,4 @@
+import { SET_ASIDE_CSV_COLUMNS } from "@/constants/export";
 import { createRefusal } from "@/service/import/refusal";
 import { isFilled } from "@/service/import/text/rowChunks";
 import type { LogLayout } from "@/types/import/logPreview.types";
@@ -74,6 +75,8 @@ export function buildLayout(table: Table, delimiter: string): LogLayout {
       headerLine,
       `columnCount=${columns.length} exceeds ${MAX_COLUMNS}`,
     );
+  if (SET_ASIDE_CSV_COLUMNS.every((name) => headerCells.includes(name)))
+    throw createRefusal("setAside", null, detail);
 
   const time = findTimeColumns(columns);
   if (!time) throw createRefusal("unreadableTime", firstDataLine, detail);

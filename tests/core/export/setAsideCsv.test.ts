@@ -5,6 +5,7 @@ import {
   launchWithHistory,
   registerVirtualTime,
 } from "@/tests/support/core/coreFixtures";
+import { readRefusal } from "@/tests/support/logFiles";
 import { convertRowToRecord } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";
 
@@ -13,19 +14,23 @@ registerVirtualTime();
 /** More than a page. */
 const RECORD_COUNT = 5100;
 
-test("a write between two pages takes no row out of the set-aside export", async () => {
+async function launchWithSetAsideRecords(stamps) {
   const { app, sensor } = await launchWithHistory();
-  const { registry } = app.core;
-  const records = range(RECORD_COUNT).map((time) => ({
-    ...convertRowToRecord([time, 5, 50]),
+  const records = stamps.map((stamp) => ({
+    ...convertRowToRecord([stamp, 5, 50]),
     reason: "undatable",
     receivedBy: START_TIME,
   }));
-  await registry.updateSensors((sql) =>
+  await app.core.registry.updateSensors((sql) =>
     mergeExcludedRecords(sql, sensor.id, records),
   );
+  return { app, sensor };
+}
+
+test("a write between two pages takes no row out of the set-aside export", async () => {
+  const { app, sensor } = await launchWithSetAsideRecords(range(RECORD_COUNT));
   const deleteRecords = () =>
-    registry.updateSensors((sql) =>
+    app.core.registry.updateSensors((sql) =>
       sql.runStatement("DELETE FROM excluded_record"),
     );
   let deletion;
@@ -36,4 +41,15 @@ test("a write between two pages takes no row out of the set-aside export", async
 
   const [, ...rows] = app.files.sharedFiles[0].text.trimEnd().split("\n");
   expect(rows.length).toBe(RECORD_COUNT);
+});
+
+test("the set-aside export cannot be imported at its stamps", async () => {
+  const { app, sensor } = await launchWithSetAsideRecords(
+    range(START_TIME - 6000, START_TIME, 600),
+  );
+  await app.facade.csv.shareSetAsideCsv(sensor.id, createTaskControl());
+  expect(await readRefusal(app.files.sharedFiles[0].text)).toEqual({
+    cause: "setAside",
+    line: null,
+  });
 });
