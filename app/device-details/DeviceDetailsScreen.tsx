@@ -90,7 +90,12 @@ function DeviceDetails({ device }: DeviceDetailsProps) {
           hiddenErrorCode={download.job?.error?.code}
         />
       )}
-      {showsLiveReadings && <BroadcastCard device={device} />}
+      {showsLiveReadings && (
+        <BroadcastCard
+          device={device}
+          onRetry={() => connectForm.connectSensor()}
+        />
+      )}
       <SetupCard
         device={device}
         nameForm={nameForm}

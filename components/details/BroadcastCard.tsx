@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
+import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
 import { SwitchRow } from "@/components/ui/SwitchRow";
@@ -10,10 +11,12 @@ import type { Device } from "@/hooks/sensor/useDevice";
 
 interface BroadcastCardProps {
   device: Device;
+  onRetry(): void;
 }
 
 export function BroadcastCard({
   device: { nearby, stored, modelLabel, logRestriction },
+  onRetry,
 }: BroadcastCardProps) {
   const { t } = useLocalization();
   const { sensors } = useFacade();
@@ -32,6 +35,13 @@ export function BroadcastCard({
         <AppText variant="detail">
           {t(`model.${logRestriction}`, { model: modelLabel })}
         </AppText>
+      )}
+      {logRestriction && logRestriction !== "logNotPublic" && (
+        <AppButton
+          variant="outlined"
+          label={t("common.retry")}
+          onPress={onRetry}
+        />
       )}
       {!nearby.isEncrypted && (
         <SwitchRow

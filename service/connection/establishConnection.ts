@@ -18,6 +18,8 @@ import { AppError, hasErrorCode } from "@/utils/async/appError";
 import type { ConnectRequest } from "./authenticator";
 import { openConnection, type OpenOptions } from "./openConnection";
 
+const NO_LOG_RESTRICTION = { lacksService: false, hasEncryptedLog: false };
+
 export interface ActiveConnection {
   sensorId: number;
   deviceId: string;
@@ -63,6 +65,9 @@ export async function establishConnection(
   if (drivers.length === 0)
     throw new AppError("serviceMissing", `familyId=${familyId} has no driver`);
   const stored = await registry.registerSensor(sensor);
+  // The firmware may have changed, or an earlier attempt may have misread a failure.
+  if (stored.lacksService || stored.hasEncryptedLog)
+    await registry.updateProfile(stored.id, NO_LOG_RESTRICTION);
 
   let connection: SensorConnection | undefined;
   try {
@@ -83,7 +88,7 @@ export async function establishConnection(
       ? stored.id
       : (await registry.registerSensor(sensor, hardwareKey)).id;
     const config = await connection.readConfig();
-    await registry.updateProfile(sensorId, { firmware, lacksService: false });
+    await registry.updateProfile(sensorId, { firmware, ...NO_LOG_RESTRICTION });
     await storeConfig(dependencies, { sensorId, deviceId, connection }, config);
     return {
       sensorId,

@@ -46,3 +46,17 @@ test("forgetting a sensor during its download leaves no sensor, password or link
     app.bleClient.countOpenResources(),
   ]).toEqual([undefined, 0, 0]);
 });
+
+test("a log that is no longer encrypted is offered after the next connection", async () => {
+  const app = await launchWithSensor({
+    family: "switchbot",
+    isEncrypted: true,
+  });
+  await expect(app.connectSensor()).rejects.toMatchObject({
+    code: "logEncrypted",
+  });
+  app.device.spec.isEncrypted = false;
+  const [nearby] = await app.scanSensors();
+  await app.connectSensor();
+  expect(getLogRestriction(nearby, app.getStoredSensor())).toBeNull();
+});
