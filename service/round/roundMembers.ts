@@ -26,25 +26,22 @@ export function listRoundMembers(
     sensors.filter(isRoundMember),
     (sensor): number | null => sensor.id,
   );
-  const hasMember = (place: Place) => sensorsById.has(place.sensorId);
-  return listSites(places)
-    .filter((site) => site.places.some(hasMember))
-    .flatMap((site) => {
-      const memberPlaces = site.places.filter(
-        (place) => hasMember(place) || isUnmonitored(place),
-      );
-      const labels = labelPlaces(memberPlaces, sensors);
-      return memberPlaces.map((place) => {
-        const sensor = sensorsById.get(place.sensorId);
-        return {
-          place,
-          label: labels.get(place.id) ?? place.name,
-          deviceId: sensor?.deviceId ?? null,
-          hasLowBattery: sensor !== undefined && isBatteryLow(sensor),
-          downloadDueAt: sensor ? getDownloadDueTime(sensor) : null,
-        };
-      });
+  return listSites(places).flatMap((site) => {
+    const memberPlaces = site.places.filter(
+      (place) => sensorsById.has(place.sensorId) || isUnmonitored(place),
+    );
+    const labels = labelPlaces(memberPlaces, sensors);
+    return memberPlaces.map((place) => {
+      const sensor = sensorsById.get(place.sensorId);
+      return {
+        place,
+        label: labels.get(place.id) ?? place.name,
+        deviceId: sensor?.deviceId ?? null,
+        hasLowBattery: sensor !== undefined && isBatteryLow(sensor),
+        downloadDueAt: sensor ? getDownloadDueTime(sensor) : null,
+      };
     });
+  });
 }
 
 /** Returns a site's members in order of name. */
@@ -59,7 +56,7 @@ export function listSiteMembers(
   ).map(({ member }) => member);
 }
 
-/** Prefers the site whose round is running, then `requestedSite`, then the site of the latest round. */
+/** Prefers the site whose round is running, then `requestedSite`, then that of the sensor that was last visited. */
 export function resolveRoundSite(
   { run, visits }: RoundState,
   members: RoundMember[],
@@ -68,6 +65,8 @@ export function resolveRoundSite(
   const preferredSite = run && !run.isInterrupted ? run.site : requestedSite;
   const member =
     members.find(({ place }) => place.site === preferredSite) ??
-    greatest(members, ({ place }) => visits[place.id]?.startedAt ?? 0);
+    greatest(members, ({ place }) =>
+      place.sensorId === null ? -Infinity : (visits[place.id]?.startedAt ?? 0),
+    );
   return member?.place.site ?? "";
 }
