@@ -103,6 +103,7 @@ export const report = {
       noCheck: "Keine Kontrolle",
       coveringCheck: "Siehe {{day}}",
       excursion: "Abweichung",
+      spotExceedance: "Einzelwert außerhalb der Grenzwerte",
       unknownTime: "Unbekannte Zeit",
     },
     rules: {

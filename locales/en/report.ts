@@ -102,6 +102,7 @@ export const report = {
       noCheck: "No check",
       coveringCheck: "See {{day}}",
       excursion: "Excursion",
+      spotExceedance: "Spot reading beyond a limit",
       unknownTime: "Unknown time",
     },
     rules: {

@@ -103,6 +103,7 @@ export const report = {
       noCheck: "Sin control",
       coveringCheck: "Véase {{day}}",
       excursion: "Desviación",
+      spotExceedance: "Lectura puntual fuera de límites",
       unknownTime: "Tiempo desconocido",
     },
     rules: {

@@ -103,6 +103,7 @@ export const report = {
       noCheck: "Aucun contrôle",
       coveringCheck: "Voir {{day}}",
       excursion: "Excursion",
+      spotExceedance: "Mesure ponctuelle au-delà d’un seuil",
       unknownTime: "Temps inconnu",
     },
     rules: {

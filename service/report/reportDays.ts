@@ -5,6 +5,7 @@ import { QUANTITIES } from "@/constants/limits";
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import { readChecks } from "@/service/database/places/logbook.queries";
 import { readDayStatistics } from "@/service/placeHistory/placeStatistics";
+import { findSpotExceedances } from "@/service/verdict/spotExceedances";
 import type {
   PlaceReport,
   ReportCheck,
@@ -126,10 +127,10 @@ export async function readReportDays(
   const hasExcursion = createExcursionScanner(excursions);
   const unknownSpans = unionSpans(verdict.reasons);
 
-  function describeDay(
+  async function describeDay(
     day: DayStatistics,
     nearbyChecks: ReportCheck[],
-  ): ReportDay {
+  ): Promise<ReportDay> {
     const { span } = day;
     // A day that the period cuts may have been checked in its other part.
     const wholeDay = getLocalDaySpan(span.from);
@@ -149,6 +150,9 @@ export async function readReportDays(
       ...day,
       isInUse,
       hasExcursion: hasExcursion(span),
+      hasSpotExceedance:
+        verdict.spotExceedances.length > 0 &&
+        (await findSpotExceedances(sql, history, span)).length > 0,
       hasUnknownTime: overlapsSpanSet(span, unknownSpans),
       checks,
       isCheckMissed: lacksCheck && !coveringCheck,
@@ -167,7 +171,7 @@ export async function readReportDays(
       }),
     );
     for (const day of await readDayStatistics(sql, history, { from, to }))
-      days.push(describeDay(day, nearbyChecks));
+      days.push(await describeDay(day, nearbyChecks));
     from = to + 1;
   }
   return days;

@@ -1,52 +1,18 @@
 import { LIMIT_DEFINITIONS, QUANTITIES } from "@/constants/limits";
 import { ALL_TIME } from "@/constants/time";
 import { readExcursionTotals } from "@/service/database/places/excursion.queries";
-import { getPeak, hasReadingBeyond } from "@/service/excursions/limitRuns";
-import { readSpotColumns } from "@/service/placeHistory/placeBuckets";
 import { listSources } from "@/service/placeHistory/placeSources";
-import { filterInUse } from "@/service/placeHistory/placeUse";
 import { readColumns } from "@/service/statistics/columnReader";
-import { computeTotal } from "@/service/statistics/statistics";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Bucket } from "@/types/history/statistics.types";
 import type { VerdictStatus } from "@/types/place/check.types";
 import type { PlaceHistory } from "@/types/place/source.types";
-import type { SpotExceedance, Verdict } from "@/types/place/verdict.types";
+import type { Verdict } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { Quantity } from "@/types/sensor/measurement.types";
 import { clipSpans, subtractSpans } from "@/utils/time/spanSet";
+import { findSpotExceedances, readSpotTotal } from "./spotExceedances";
 import { readUniformBuckets, readVerdictReasons } from "./verdictReasons";
-
-async function readSpotTotal(
-  sql: SqlConnection,
-  place: PlaceHistory,
-  span: TimeSpan,
-) {
-  return computeTotal(
-    filterInUse(
-      place.state,
-      await readSpotColumns(sql, place, span, ALL_TIME.to),
-    ),
-  );
-}
-
-async function findSpotExceedances(
-  sql: SqlConnection,
-  place: PlaceHistory,
-  span: TimeSpan,
-): Promise<SpotExceedance[]> {
-  const exceedances: SpotExceedance[] = [];
-  for (const period of clipSpans(place.state.limitPeriods, span)) {
-    const total = await readSpotTotal(sql, place, period);
-    if (total && hasReadingBeyond(total, period))
-      exceedances.push({
-        kind: period.kind,
-        limitValue: period.value,
-        ...getPeak(total, period.kind),
-      });
-  }
-  return exceedances;
-}
 
 /** True when the span's sensors have records, but never a humidity. A missing temperature is always a fault. */
 async function lacksHumiditySensor(

@@ -37,6 +37,7 @@ export type ReportCheck = LogbookEntry<"check"> & {
 
 export interface ReportDay extends DayStatistics {
   hasExcursion: boolean;
+  hasSpotExceedance: boolean;
   /** True when a reason of the verdict falls on the day. */
   hasUnknownTime: boolean;
   /** False when the place was not in use all day. */

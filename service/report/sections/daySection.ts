@@ -62,6 +62,7 @@ function listRemarks(
   const marks = [
     day.isCheckMissed && t("report.day.noCheck"),
     day.hasExcursion && t("report.day.excursion"),
+    day.hasSpotExceedance && t("report.day.spotExceedance"),
     day.hasUnknownTime && t("report.day.unknownTime"),
   ].filter(Boolean);
   return [
@@ -134,8 +135,8 @@ export function buildDaySection(
         ),
         listRemarks(rowDays[0], view, context),
       ],
-      getRowTint([{ hasExcursion, hasUnknownTime }]) {
-        if (hasExcursion) return "alarm";
+      getRowTint([{ hasExcursion, hasSpotExceedance, hasUnknownTime }]) {
+        if (hasExcursion || hasSpotExceedance) return "alarm";
         return hasUnknownTime ? "warning" : null;
       },
       isDense: true,
