@@ -3,6 +3,7 @@ import type { Preferences } from "@/types/common/preferences.types";
 import type { SalvageReport } from "@/types/common/recovery.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { RoundState } from "@/types/round/round.types";
+import { queryJsonRows, replaceJsonRows } from "./sqlHelpers";
 
 interface Settings {
   excursionTimeZone: string;
@@ -36,8 +37,25 @@ export async function writeSetting<Key extends keyof Settings>(
   ]);
 }
 
-export async function readUnfinishedRestores(
+export function readUnfinishedRestores(
   sql: SqlConnection,
 ): Promise<BackupIdentity[]> {
-  return (await readSetting(sql, "preferences"))?.unfinishedRestores ?? [];
+  return queryJsonRows(sql, "SELECT content AS json FROM unfinished_restore");
+}
+
+export async function readPreferences(
+  sql: SqlConnection,
+): Promise<Partial<Preferences>> {
+  return {
+    ...(await readSetting(sql, "preferences")),
+    unfinishedRestores: await readUnfinishedRestores(sql),
+  };
+}
+
+export async function writePreferences(
+  sql: SqlConnection,
+  { unfinishedRestores = [], ...others }: Partial<Preferences>,
+): Promise<void> {
+  await writeSetting(sql, "preferences", others);
+  await replaceJsonRows(sql, "unfinished_restore", unfinishedRestores);
 }

@@ -60,3 +60,17 @@ export async function insertRows(
     parameters,
   );
 }
+
+/** Replaces all rows of a table whose only column, `content`, holds JSON. */
+export async function replaceJsonRows(
+  sql: SqlConnection,
+  table: string,
+  items: object[],
+): Promise<void> {
+  await sql.runStatement(`DELETE FROM ${table}`);
+  await insertRows(sql, {
+    table,
+    columns: ["content"],
+    rows: items.map((item) => [JSON.stringify(item)]),
+  });
+}

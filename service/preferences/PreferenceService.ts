@@ -1,5 +1,8 @@
 import { DEFAULT_PREFERENCES } from "@/constants/preferences";
-import { readSetting, writeSetting } from "@/service/database/setting.queries";
+import {
+  readPreferences,
+  writePreferences,
+} from "@/service/database/setting.queries";
 import type { Preferences } from "@/types/common/preferences.types";
 import type { Database } from "@/types/platform/database.types";
 import { createObservable } from "@/utils/async/observable";
@@ -11,9 +14,7 @@ export class PreferenceService {
   constructor(private readonly database: Database) {}
 
   async loadPreferences(): Promise<void> {
-    const stored = await this.database.runRead((sql) =>
-      readSetting(sql, "preferences"),
-    );
+    const stored = await this.database.runRead(readPreferences);
     this.current.setValue({ ...DEFAULT_PREFERENCES, ...stored });
   }
 
@@ -25,10 +26,8 @@ export class PreferenceService {
     transform: (stored: Partial<Preferences>) => Partial<Preferences>,
   ): Promise<void> {
     const updated = await this.database.runTransaction(async (sql) => {
-      const transformed = transform(
-        (await readSetting(sql, "preferences")) ?? {},
-      );
-      await writeSetting(sql, "preferences", transformed);
+      const transformed = transform(await readPreferences(sql));
+      await writePreferences(sql, transformed);
       return transformed;
     });
     this.current.setValue({ ...DEFAULT_PREFERENCES, ...updated });

@@ -1,7 +1,7 @@
 import {
-  insertRows,
   queryJsonRows,
   queryValue,
+  replaceJsonRows,
 } from "@/service/database/sqlHelpers";
 import type { LogbookLoss } from "@/types/place/logbook.types";
 import type { SqlConnection } from "@/types/platform/database.types";
@@ -11,16 +11,11 @@ export function readLogbookLosses(sql: SqlConnection): Promise<LogbookLoss[]> {
   return queryJsonRows(sql, "SELECT content AS json FROM logbook_loss");
 }
 
-export async function replaceLogbookLosses(
+export function replaceLogbookLosses(
   sql: SqlConnection,
   losses: LogbookLoss[],
 ): Promise<void> {
-  await sql.runStatement("DELETE FROM logbook_loss");
-  await insertRows(sql, {
-    table: "logbook_loss",
-    columns: ["content"],
-    rows: losses.map((loss) => [JSON.stringify(loss)]),
-  });
+  return replaceJsonRows(sql, "logbook_loss", losses);
 }
 
 export function readNewestRecordTime(sql: SqlConnection): Promise<UnixSeconds> {

@@ -36,8 +36,9 @@ export const LOGBOOK_SCHEMA = `
   CREATE INDEX note_target_unresolved ON note_target (sensor_id, anchor ->> 'readingId', anchor ->> 'distance')
     WHERE is_unresolved;
 
-  -- What earlier recoveries lost, as JSON. It is no setting, so that damage to it counts as a new loss.
+  -- What recoveries lost and restores have yet to bring, as JSON. They are no settings, so that damage to them counts as a new loss.
   CREATE TABLE logbook_loss (content TEXT NOT NULL);
+  CREATE TABLE unfinished_restore (content TEXT NOT NULL);
 
   -- The remaining tables are derived from entries and records.
 

@@ -11,6 +11,7 @@ import { createNodeServices } from "@/dev/node/nodeServices";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { Simulation } from "@/dev/simulator/Simulation";
+import { markRestoreStarted } from "@/service/backup/unfinishedRestores";
 import { queryValue } from "@/service/database/sqlHelpers";
 import { createLauncher } from "@/service/facade/launcher";
 import { recordLogbookLoss } from "@/service/logbook/logbookLoss";
@@ -387,6 +388,22 @@ test("damaged settings alone mark no logbook entries as lost", async () => {
   damagePage(rootPages.setting);
   await runLauncher("salvageData");
   expect(await readVerdictReasons()).toEqual([]);
+});
+
+test("a restore stays unfinished when the settings are damaged", async () => {
+  installFile(intactBytes);
+  await runApp(({ core }) =>
+    markRestoreStarted(
+      core,
+      { installationId: null, createdAt: START_TIME, crc32: 0 },
+      [],
+    ),
+  );
+  damagePage(rootPages.setting, readFileSync(FILE_PATH));
+  await runLauncher("salvageData");
+  await runApp(async (app) =>
+    expect((await printReport(app)).text).toContain("A restore is unfinished"),
+  );
 });
 
 test("an imported file whose logbook entry is lost is reported as missing", async () => {
