@@ -61,6 +61,8 @@ export function ImportForm({
     <ListScreen
       data={rows}
       initialNumToRender={2}
+      // With every control disabled, a keyboard could not scroll the list otherwise.
+      tabIndex={isBusy ? 0 : undefined}
       keyExtractor={({ channel }) => channel.id}
       renderItem={({ item }) => (
         <ChannelCard
