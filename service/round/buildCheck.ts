@@ -59,5 +59,6 @@ export function buildCheck(
       setAsideSpans: findNewestDoubt(verdict, "setAside"),
     },
     hasLimits: verdict.judgedQuantities.length > 0,
+    isNotInUse: verdict.noVerdictCause === "notInUse",
   };
 }

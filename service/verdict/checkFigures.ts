@@ -18,6 +18,7 @@ import type { PendingCheck } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { containsTime, getCurrentTime } from "@/utils/time/timeSpan";
 import { readVerdict } from "./readVerdict";
+import { findUnshownSpotStart } from "./spotExceedances";
 
 function pickExtremes(aggregate: QuantityAggregate | undefined) {
   return aggregate?.count ? { min: aggregate.min, max: aggregate.max } : null;
@@ -25,7 +26,7 @@ function pickExtremes(aggregate: QuantityAggregate | undefined) {
 
 /**
  * Reads what has happened since the last signed check, or since the first record when there is none.
- * It reaches back to an excursion that a late download or a backdated change has added to signed time.
+ * It reaches back to an excursion, or a spot reading beyond a limit, that a late download or a backdated change has added to signed time.
  */
 export async function readPendingCheck(
   sql: SqlConnection,
@@ -42,7 +43,10 @@ export async function readPendingCheck(
   const from =
     checkedUntil === null
       ? (bounds?.from ?? readAt)
-      : (unshownFrom ?? checkedUntil + 1);
+      : Math.min(
+          unshownFrom ?? checkedUntil + 1,
+          (await findUnshownSpotStart(sql, place)) ?? Infinity,
+        );
   const span = { from, to: Math.max(from, readAt, bounds?.to ?? 0) };
 
   const { buckets, spotBuckets, total, spotTotal } = await readSpanFigures(

@@ -44,6 +44,8 @@ export interface RoundCheck {
   /** The newest span of each kind. */
   doubts: Omit<TimeEvidence, "corrections">;
   hasLimits: boolean;
+  /** True when all of the check's span is marked as not in use. */
+  isNotInUse: boolean;
 }
 
 /** One place's part in one round. */
