@@ -27,8 +27,10 @@ function getCheckStatus({
   figures,
   exceededLimit,
   hasLimits,
+  isNotInUse,
 }: RoundCheck): EntryStatus {
   if (exceededLimit) return exceededLimit;
+  if (isNotInUse) return "notInUse";
   if (!hasLimits) return "noLimits";
   if (figures.status === "none") return "inRangeNow";
   return figures.status === "inRange" ? "inRange" : "incomplete";

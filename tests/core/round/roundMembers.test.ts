@@ -18,7 +18,11 @@ import {
   walkRound,
 } from "@/tests/support/core/roundFixtures";
 import { launchSecondPhone } from "@/tests/support/core/runningLogger";
-import { runUntilSettled, START_TIME } from "@/tests/support/virtualTime";
+import {
+  advanceTime,
+  runUntilSettled,
+  START_TIME,
+} from "@/tests/support/virtualTime";
 
 registerVirtualTime();
 
@@ -147,12 +151,42 @@ describe("a fridge that has been read", () => {
     expect(listDeviceIds(app)).not.toContain("1");
   });
 
+  test("is not in use, rather than without limits, once all of its check's time is marked so", async () => {
+    await fridge.markNotInUse(
+      0,
+      getEntry(app, "0").visit.check.figures.span.to,
+    );
+    await advanceTime(1000);
+    expect(getEntry(app, "0").status).toBe("notInUse");
+  });
+
   test("is not waited for while it is not in use", async () => {
     await fridge.applyChange({ type: "notInUse", from: START_TIME, to: null });
     app.device.setPower(false);
     await runUntilSettled(app.facade.round.startRound());
     expect(getOutcomes(app)).toEqual({ 0: "notInUse", 1: "read" });
   });
+});
+
+test("a site's only fridge stays in the round without its logger", async () => {
+  const app = await runRound([buildFridge()]);
+  await accessPlace(app, app.getPlace("0").id).removeSensor(
+    app.getStoredSensor("0"),
+    START_TIME,
+  );
+  await runUntilSettled(app.facade.round.startRound());
+  expect(getOutcomes(app)).toEqual({ null: "noSensor" });
+});
+
+test("the round opens at a site with a sensor, rather than at the last one visited", async () => {
+  const app = await launchRound([buildFridge(), buildFridge()]);
+  await app.facade.places.setSite([app.getPlace("1").id], "Bakery");
+  await runUntilSettled(app.facade.round.startRound(""));
+  await accessPlace(app, app.getPlace("0").id).removeSensor(
+    app.getStoredSensor("0"),
+    START_TIME,
+  );
+  expect(app.facade.round.getRound().site).toBe("Bakery");
 });
 
 describe("adding a sensor with a name and a preset", () => {
