@@ -1,6 +1,5 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
-const { resolveRequest } = require("../config/metroResolver");
 const { getTransformOptions } = require("../config/metroTransform");
 
 /** Configures Metro for a browser entry in a subdirectory of the repository. */
@@ -10,7 +9,6 @@ function createMetroConfig(projectDirectory) {
   config.watchFolders = [path.dirname(require.resolve("../package.json"))];
   // expo-sqlite runs as WebAssembly in a browser.
   config.resolver.assetExts.push("wasm");
-  config.resolver.resolveRequest = resolveRequest;
   config.transformer.getTransformOptions = getTransformOptions;
   return config;
 }
