@@ -1,11 +1,11 @@
 // The logs of a salvaged database are repaired in slices, in the order of the exported functions.
-import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { readLogReadings } from "@/service/database/logs/log.queries";
 import {
   deleteSegment,
   findSegment,
 } from "@/service/database/logs/segment.queries";
 import type { Segment } from "@/types/history/log.types";
+import { getOffset, isWithinTolerance } from "@/service/dating/clockRules";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
@@ -78,8 +78,7 @@ async function hasReliableClock(
       (reading) =>
         !reading.hasFailedCheck &&
         (traits.numbering === "seconds" ||
-          Math.abs(reading.phoneTime - reading.sensorTime) <=
-            CLOCK_TOLERANCE_SECONDS),
+          isWithinTolerance(getOffset(reading))),
     ),
   );
   return results.length > 0 && results.every(Boolean);
