@@ -128,6 +128,16 @@ test("a record that one log lacks does not hide a later difference", async () =>
   expect(await compareOverlap(pair, { offset: 0, position: -100 })).toBeNull();
 });
 
+test("a humidity that one log lacks is no evidence", async () => {
+  const pair = await storeLogPair(
+    buildFlatLog(0, 1, { humidities: [5000] }),
+    buildFlatLog(0, 1),
+  );
+  expect(await compareOverlap(pair, { offset: 0, position: 0 })).toMatchObject([
+    { temperature: 500, humidity: null },
+  ]);
+});
+
 test("the counter offset allows for an earlier alignment of either log", async () => {
   const pair = await storeLogPair(
     buildFlatLog(0, 10, { reading: { sensorPosition: 9 } }),

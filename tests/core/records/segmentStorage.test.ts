@@ -1,6 +1,7 @@
 import { range } from "d3-array";
 import { readLogs } from "@/service/database/logs/log.queries";
 import { areValuesCompatible } from "@/service/log/segmentRecords";
+import { applyDating } from "@/service/log/storing/applyDating";
 import {
   computeDatingKey,
   createStampConverter,
@@ -125,6 +126,23 @@ describe.each(["temperature", "humidity"])(
     );
   },
 );
+
+test("two records that compression puts into one second do not share a row", async () => {
+  const { sql, sensorId, logs } = await storeLogs({ stamps: [T, T + 1] });
+  const [segment] = logs[0].segments;
+  const run = {
+    first: { position: 0, sensorTime: 0 },
+    last: { position: 1, sensorTime: 1 },
+    span: { from: T, to: T },
+    doubt: null,
+    isSetAside: false,
+  };
+  await applyDating(sql, sensorId, [{ ...segment, plannedRuns: [run] }]);
+  expect((await readLogs(sql, sensorId))[0].segments).toMatchObject([
+    { state: "dated" },
+    { state: "setAside", doubt: { cause: "conflict" } },
+  ]);
+});
 
 describe("five records beside an unnumbered one", () => {
   test.each([
