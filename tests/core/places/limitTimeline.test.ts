@@ -4,6 +4,7 @@ import {
   ADOPTED,
   buildPlace,
   draftLimit,
+  draftWithdrawal,
   LOW,
 } from "@/tests/support/core/logbookDrafts";
 
@@ -74,6 +75,16 @@ test.each([
     "the periods of all limits are in time order",
     [draftLimit(2, 20, { ...LOW, start: "dated" }), draftLimit(8, 10)],
     [{ value: 8 }, { value: 2 }],
+  ],
+  [
+    "a withdrawn value leaves the earlier one in force",
+    [draftLimit(8, 10), draftLimit(9, 20), draftWithdrawal(1)],
+    [{ value: 8, to: END }],
+  ],
+  [
+    "a later value starts at its date, whatever other limits are set",
+    [draftLimit(2, 10, LOW), draftLimit(8, 10), draftLimit(9, 20)],
+    [{ value: 2 }, { value: 8, to: 19 }, { value: 9, from: 20 }],
   ],
 ])("limits: %s", (_rule, drafts, expected) => {
   expect(buildPlace(drafts).limitPeriods).toMatchObject(expected);

@@ -52,6 +52,24 @@ test("a chart of years has the day of a change of sensor among the others, in or
   expect([times[0], times.at(-1)]).toEqual([daysAgo(6), START_TIME]);
 });
 
+test("a reading after local midnight belongs to the new day, although it is in the old UTC day", async () => {
+  const halfPastMidnight = Date.parse("2027-01-05T00:30+01:00") / 1000;
+  const rows = buildRows(
+    daysAgo(4),
+    START_TIME,
+    [[halfPastMidnight, halfPastMidnight + 1800, 7]],
+    HOURLY,
+  );
+  const { app, fridge } = await launchFridgeDay([], { rows });
+  const days = await app.core.history.readDays(fridge.id, {
+    from: daysAgo(4),
+    to: START_TIME,
+  });
+  expect(days.map(({ temperature }) => temperature.max)).toEqual([
+    500, 500, 700, 500, 500,
+  ]);
+});
+
 test("the cursor finds a record although the place's first sensor has none", async () => {
   const { app, fridge } = await launchWithReplacement(
     [],

@@ -8,7 +8,11 @@ import { mergeUnnumberedRecords } from "@/service/log/unnumbered/mergeUnnumbered
 import { readPlaceState } from "@/service/logbook/logbookStore";
 import { readUncertainSpans } from "@/service/placeHistory/placeEvidence";
 import { buildFlatLog } from "@/tests/support/core/logDescriptions";
-import { storeDatedLogs, storeLogs } from "@/tests/support/core/storedLogs";
+import {
+  buildStamps,
+  storeDatedLogs,
+  storeLogs,
+} from "@/tests/support/core/storedLogs";
 import { convertRowToRecord } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { getOwnPlaceId } from "@/utils/place/placeId";
@@ -182,4 +186,13 @@ test("a place's chart marks uncertain records that were not shifted", async () =
   expect(await readUncertainSpans(sql, state, ALL_TIME)).toMatchObject([
     { from: T, to: T + 2400, doubt: { cause: "failedCheck" } },
   ]);
+});
+
+test("a record that dating sets aside lies between its neighbours", async () => {
+  const { sql, sensorId } = await storeDatedLogs({
+    stamps: buildStamps(0, 5).with(2, 0),
+  });
+  expect(
+    (await readTimeEvidence(sql, sensorId, ALL_TIME)).setAsideSpans,
+  ).toMatchObject([{ from: T + 601, to: T + 1799, recordCount: 1 }]);
 });

@@ -1,0 +1,89 @@
+import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
+import { readPlaceState } from "@/service/logbook/logbookStore";
+import { readPlaceHistory } from "@/service/placeHistory/placeSources";
+import { findUnshownSpotStart } from "@/service/verdict/spotExceedances";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import {
+  daysAgo,
+  hoursAgo,
+  launchFridgeDay,
+} from "@/tests/support/core/placeFixtures";
+import { signCheck } from "@/tests/support/core/reportFixtures";
+import { accessHistory } from "@/tests/support/core/storageFixtures";
+import { skipTime, START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+const TOO_WARM = { temperatureHigh: 600 };
+const TOO_COLD = { temperatureLow: 400 };
+
+let app;
+let fridge;
+let history;
+
+beforeEach(async () => {
+  const launched = await launchFridgeDay([], { rows: [] });
+  ({ app, fridge } = launched);
+  history = accessHistory(app.core, launched.sensor.id);
+  await history.addSpotRows([
+    [daysAgo(3), 7, null],
+    [daysAgo(3) + 600, 7, null],
+    [daysAgo(2), 3, null],
+    [daysAgo(1), 7, null],
+  ]);
+});
+
+const backdateLimits = (limits) =>
+  fridge.setLimits(limits, { from: daysAgo(5) });
+
+async function findStart() {
+  const state = await readPlaceState(app.sql, fridge.id);
+  return findUnshownSpotStart(
+    app.sql,
+    await readPlaceHistory(app.sql, state, ALL_TIME),
+  );
+}
+
+test.each([
+  [TOO_WARM, daysAgo(3)],
+  [TOO_COLD, daysAgo(2)],
+  [{ ...TOO_COLD, ...TOO_WARM }, daysAgo(3)],
+  [{ temperatureHigh: 700 }, undefined],
+])(
+  "backdating %j behind a check makes the next one reach back to %p",
+  async (limits, expected) => {
+    await signCheck(app, fridge.id);
+    await backdateLimits(limits);
+    expect(await findStart()).toBe(expected);
+  },
+);
+
+test.each([TOO_WARM, TOO_COLD])(
+  "readings beyond %j that a check has shown are not shown again",
+  async (limits) => {
+    await backdateLimits(limits);
+    await signCheck(app, fridge.id);
+    expect(await findStart()).toBeUndefined();
+  },
+);
+
+test("a check that was too cold has not shown a warm reading that arrives later", async () => {
+  await backdateLimits(TOO_COLD);
+  await signCheck(app, fridge.id);
+  await history.addSpotRows([[hoursAgo(1), 12, null]]);
+  expect(await findStart()).toBe(hoursAgo(1));
+});
+
+test("a reading after the last check was not missed by it", async () => {
+  await signCheck(app, fridge.id);
+  skipTime(HOUR_SECONDS);
+  await history.addSpotRows([[START_TIME + HOUR_SECONDS, 12, null]]);
+  expect(await findStart()).toBeUndefined();
+});
+
+test("a check that lies five minutes ahead of the clock still counts", async () => {
+  await signCheck(app, fridge.id);
+  await backdateLimits(TOO_WARM);
+  skipTime(-300);
+  expect(await findStart()).toBe(daysAgo(3));
+});
