@@ -240,3 +240,13 @@ test("the preview of several batches counts all records and lines", async () => 
     { recordCount: 8000, skipped: [{ lines: [8002] }] },
   ]);
 });
+
+test("a short value in a later chunk is not taken for a truncated row", async () => {
+  const rows = range(3000).map(
+    (minute) =>
+      `${formatIsoTime(MIDNIGHT + minute * 60)},${minute === 2900 ? "2" : "21.5"}`,
+  );
+  expect(
+    (await inspectLog(["Time,Temp (°C)", ...rows])).channels,
+  ).toMatchObject([{ recordCount: 3000 }]);
+});

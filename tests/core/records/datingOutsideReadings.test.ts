@@ -80,6 +80,16 @@ describe("at the first reading", () => {
       [[null, "invalidStamp", null]],
     ],
     [
+      "a count between two restarts is dated just before the second",
+      [...buildStamps(0, 5), ...COUNT_FROM_ZERO, ...COUNT_FROM_ZERO],
+      T + 90_000,
+      [
+        [0, "clockRestarted", null],
+        [T + 87_000, "clockRestarted", null],
+        [T + 90_000],
+      ],
+    ],
+    [
       "a phone that is not set dates nothing",
       COUNT_FROM_ZERO,
       2000,
