@@ -92,7 +92,7 @@ export const report = {
       details: "Einzelheiten",
       redactedSite: "nicht genannt",
       orphanedNote:
-        "Die notierte Abweichung zählt nach einer späteren Änderung nicht mehr.",
+        "Die notierte Abweichung wird nicht mehr aufgeführt: Es gilt eine spätere Änderung, oder ihre Datensätze wurden gelöscht.",
     },
     day: {
       remarks: "Hinweise",

@@ -91,7 +91,7 @@ export const report = {
       details: "Details",
       redactedSite: "not shown",
       orphanedNote:
-        "The excursion that was noted no longer counts, after a later change.",
+        "The excursion that was noted is no longer listed: a later change applies, or its records were deleted.",
     },
     day: {
       remarks: "Remarks",

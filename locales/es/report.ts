@@ -92,7 +92,7 @@ export const report = {
       details: "Detalles",
       redactedSite: "no se muestra",
       orphanedNote:
-        "La desviación anotada ya no cuenta, tras un cambio posterior.",
+        "La desviación anotada ya no figura: rige un cambio posterior o se eliminaron sus registros.",
     },
     day: {
       remarks: "Observaciones",

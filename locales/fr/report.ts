@@ -92,7 +92,7 @@ export const report = {
       details: "Détails",
       redactedSite: "non indiqué",
       orphanedNote:
-        "L’excursion annotée ne compte plus, à la suite d’une modification.",
+        "L’excursion annotée ne figure plus, à la suite d’une modification ou de la suppression de ses relevés.",
     },
     day: {
       remarks: "Remarques",

@@ -7,7 +7,7 @@ import type { LogbookItem } from "@/types/place/logbookItem.types";
 import { describeLogbookItem } from "@/utils/format/logbook/logbookText";
 import { intersectSpans } from "@/utils/time/timeSpan";
 
-/** True for a note on an excursion of the period that a later change has removed. */
+/** True for a note on an excursion of the period that a later change or a deletion has removed. */
 function isOrphanedNote(
   { entry, span, subjects, isWithdrawn }: LogbookItem,
   { view, attachedNoteIds }: PlaceReport,

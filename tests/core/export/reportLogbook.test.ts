@@ -38,7 +38,34 @@ test("a note whose excursion has gone says so", async () => {
   await fridge.addNote(await fridge.readExcursions(), "40 doses destroyed");
   await fridge.setLimits({ temperatureHigh: 1500 }, { from: daysAgo(7) });
   expect((await printFridge()).text).toMatch(
-    /40 doses destroyed Above 8\.0 °C .* no longer counts/,
+    /40 doses destroyed Above 8\.0 °C .* is no longer listed/,
+  );
+});
+
+test("a note whose records were deleted names that as a cause", async () => {
+  await fridge.addNote(await fridge.readExcursions(), "40 doses destroyed");
+  await fridge.putSensor(await addLogger(app, { name: "Spare" }), START_TIME);
+  await app.facade.sensors.forgetSensor(sensor.id);
+  expect((await printFridge({ period: "24h" })).text).toMatch(
+    /40 doses destroyed Above 8\.0 °C .* its records were deleted/,
+  );
+});
+
+test("a withdrawn check is printed although it was signed after the last download", async () => {
+  skipTime(60);
+  await signCheck(app, fridge.id);
+  await fridge.withdrawEntry({ type: "check" });
+  expect((await printFridge()).text).toMatch(
+    /Check: Out of range .* Reason: Mistake/,
+  );
+});
+
+test("a withdrawn check is printed when the period starts later on its day", async () => {
+  await signCheck(app, fridge.id);
+  await fridge.withdrawEntry({ type: "check" });
+  skipTime(DAY_SECONDS + 60);
+  expect((await printFridge({ period: "24h" })).text).toMatch(
+    /Check: Out of range .* Reason: Mistake/,
   );
 });
 
