@@ -29,7 +29,7 @@ export const backup = {
     nothingRestored:
       "Aus der Sicherung wurde nichts auf dieses Telefon übernommen.",
     restoreAgain:
-      "Lesen Sie die Sicherung vom {{time}} in den Einstellungen ein, um den Rest zu ergänzen.",
+      "Lesen Sie die Sicherung vom {{time}} ein, um den Rest zu ergänzen.",
     skipRest: "Rest auslassen",
     partlyRestored:
       "Vollständig wieder\u00adhergestellte Sensoren: {{restored}} von {{total}}. Grenzwerte und Notizen können fehlen. Stellen Sie dieselbe Datei erneut wieder her, um den Rest zu ergänzen.",

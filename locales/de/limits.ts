@@ -85,7 +85,7 @@ export const limits = {
     keep: "Gültige behalten",
     adopt: "Die des Sensors übernehmen",
     lastHeld:
-      "Der Sensor hatte zuletzt andere Grenzwerte: {{limits}}. Es gelten die unten genannten. Verbinden Sie sich, um zu wählen.",
+      "Der Sensor hatte zuletzt andere Grenzwerte: {{limits}}. Es gelten die unten genannten. Wählen Sie in seinen Details, während er verbunden ist.",
   },
   bulkLimits: {
     title: "Grenzwerte setzen",

@@ -27,8 +27,7 @@ export const backup = {
     restored: "Restore complete",
     stopped: "Restore stopped",
     nothingRestored: "Nothing from the backup was added to this phone.",
-    restoreAgain:
-      "To add the rest, restore the backup of {{time}} in Settings.",
+    restoreAgain: "To add the rest, restore the backup of {{time}}.",
     skipRest: "Skip the rest",
     partlyRestored:
       "Sensors restored in full: {{restored}} of {{total}}. Limits and notes may be missing. Restore the same file again to add the rest.",

@@ -78,7 +78,7 @@ export const limits = {
     keep: "Keep those in force",
     adopt: "Use the sensor's",
     lastHeld:
-      "The sensor last held other limits: {{limits}}. Those below are in force. Connect to it to choose.",
+      "The sensor last held other limits: {{limits}}. Those below are in force. Choose in its details while connected.",
   },
   bulkLimits: {
     title: "Set limits",

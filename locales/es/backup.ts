@@ -27,8 +27,7 @@ export const backup = {
     restored: "Copia restaurada",
     stopped: "Restauración detenida",
     nothingRestored: "No se añadió nada de la copia a este teléfono.",
-    restoreAgain:
-      "Restaure la copia del {{time}} en Ajustes para añadir el resto.",
+    restoreAgain: "Restaure la copia del {{time}} para añadir el resto.",
     skipRest: "Omitir el resto",
     partlyRestored:
       "Sensores restaurados por completo: {{restored}} de {{total}}. Pueden faltar límites y notas. Restaure de nuevo el mismo archivo para añadir el resto.",

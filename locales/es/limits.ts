@@ -82,7 +82,7 @@ export const limits = {
     keep: "Mantener los vigentes",
     adopt: "Usar los del sensor",
     lastHeld:
-      "El sensor tenía otros límites: {{limits}}. Rigen los de abajo. Conéctese para elegir.",
+      "El sensor tenía otros límites: {{limits}}. Rigen los de abajo. Elija en sus detalles mientras esté conectado.",
   },
   bulkLimits: {
     title: "Definir límites",

@@ -28,8 +28,7 @@ export const backup = {
     stopped: "Restauration arrêtée",
     nothingRestored:
       "Aucune donnée de la sauvegarde n’a été ajoutée à ce téléphone.",
-    restoreAgain:
-      "Restaurez la sauvegarde du {{time}} dans les réglages pour ajouter le reste.",
+    restoreAgain: "Restaurez la sauvegarde du {{time}} pour ajouter le reste.",
     skipRest: "Ignorer le reste",
     partlyRestored:
       "Capteurs entièrement restaurés : {{restored}} sur {{total}}. Des seuils et des notes peuvent manquer. Restaurez de nouveau le même fichier pour ajouter le reste.",

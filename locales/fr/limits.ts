@@ -84,7 +84,7 @@ export const limits = {
     keep: "Garder ceux en vigueur",
     adopt: "Prendre ceux du capteur",
     lastHeld:
-      "Le capteur avait d’autres seuils : {{limits}}. Ceux ci-dessous sont en vigueur. Connectez-vous pour choisir.",
+      "Le capteur avait d’autres seuils : {{limits}}. Ceux ci-dessous sont en vigueur. Choisissez dans ses détails quand il est connecté.",
   },
   bulkLimits: {
     title: "Définir les seuils",
