@@ -37,6 +37,7 @@ test.each([
 
 test.each([
   ["each name stands once", [0], ["A", "", "", "B", ""]],
+  ["the first name returns once", [0], ["A", "", "A", ""]],
   ["a name is frequent", [], ["A", "", "A", "", "A", ""]],
   [
     "a frequent name first appears late",

@@ -64,3 +64,12 @@ test("a password that is refused in Set limits does not count as a failure", asy
   );
   expect(await tryPasswords(WRONG, WRONG, TEST_PASSWORD)).toBe("connected");
 });
+
+test("a password that is refused when the app reconnects does not count as a failure", async () => {
+  const [nearby] = await app.scanSensors();
+  await app.connectSensor();
+  await expect(
+    runUntilSettled(app.core.connections.reconnectSensor(nearby, WRONG)),
+  ).rejects.toMatchObject({ code: "wrongPassword" });
+  expect(await tryPasswords(WRONG, WRONG, TEST_PASSWORD)).toBe("connected");
+});

@@ -71,3 +71,13 @@ test("passwords that are refused in a round cause no lockout", async () => {
   await enterPasswordInRound({ password: TEST_PASSWORD });
   expect(getEntry(app).visit.errorCode).toBeNull();
 });
+
+test("reading a remembered password keeps it for the next launch", async () => {
+  await enterPasswordInRound({ password: TEST_PASSWORD, shouldRemember: true });
+  app = await app.restartApp();
+  await app.core.passwords.readCandidates(DEVICE_ID);
+  app = await app.restartApp();
+  expect(await app.core.passwords.readCandidates(DEVICE_ID)).toEqual([
+    TEST_PASSWORD,
+  ]);
+});

@@ -1,9 +1,12 @@
 import { range } from "d3-array";
 import { PENDING_DOUBT } from "@/constants/history";
-import { readLogs } from "@/service/database/logs/log.queries";
+import { readLogs, updateLog } from "@/service/database/logs/log.queries";
+import { countPlannedSegments } from "@/service/database/logs/segmentPlan.queries";
 import { NEW_JOB } from "@/service/download/newJob";
 import { appendToLog } from "@/service/log/appendToLog";
 import { countLogRecords } from "@/service/log/receivedRanges";
+import { RECONCILE_LOGS_JOB } from "@/service/log/reconcileLogsJob";
+import { planDating } from "@/service/log/storing/planDating";
 import { deleteHistory } from "@/service/sensors/deleteSensorData";
 import {
   buildAgedLog,
@@ -19,6 +22,7 @@ import {
   storeLogs,
 } from "@/tests/support/core/storedLogs";
 import { START_TIME } from "@/tests/support/virtualTime";
+import { computeAtOnce } from "@/utils/async/pausable";
 
 const T = START_TIME;
 
@@ -155,6 +159,23 @@ test.each([
   expect(logs[0].segments).toMatchObject([
     { ...expected, doubt: PENDING_DOUBT },
   ]);
+});
+
+test("a dating plan is discarded if one of the logs has changed since", async () => {
+  const { sql, sensorId, logs } = await storeLogs(
+    buildFlatLog(0, 5),
+    buildFlatLog(50, 5),
+  );
+  await updateLog(sql, { ...logs[0], hasChanged: false });
+  const planningStep = RECONCILE_LOGS_JOB.steps.find(
+    (step) => step.prepareCursor,
+  );
+  await planningStep.runSlice(
+    sql,
+    { sensorId },
+    computeAtOnce(planDating(logs)),
+  );
+  expect(await countPlannedSegments(sql, sensorId)).toBe(0);
 });
 
 describe("a history that is deleted twice", () => {

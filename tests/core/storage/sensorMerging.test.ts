@@ -259,3 +259,10 @@ test("a scan updates the stored name and battery", async () => {
     hasLowBatteryFlag: true,
   });
 });
+
+test("a write that changes no sensor publishes no new list", async () => {
+  const sensorId = await registerDevice(app.core, DEVICE_ID);
+  const sensors = listSensors();
+  await app.core.registry.updateProfile(sensorId, { deviceName: "Fridge" });
+  expect(listSensors()).toBe(sensors);
+});
