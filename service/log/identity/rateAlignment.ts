@@ -11,7 +11,7 @@ import {
   isJustDownloaded,
   isLogComplete,
 } from "@/service/log/receivedRanges";
-import type { LogPoint } from "@/types/history/log.types";
+import type { ClockReading, LogPoint } from "@/types/history/log.types";
 import {
   computeCountChange,
   computeCounterOffset,
@@ -85,6 +85,12 @@ function matchesElapsedTime(pair: LogPair, offset: number): boolean {
   return doOffsetsAgree(before, after) && Math.abs(count - expectedCount) <= 1;
 }
 
+function mayPhoneBeWrong(reading: ClockReading): boolean {
+  return (
+    isClockSet(reading.sensorTime) && !isWithinTolerance(getOffset(reading))
+  );
+}
+
 /** Rates an overlap whose stamps and values could be a repetition. */
 async function rateFlatOverlap(
   pair: LogPair,
@@ -102,9 +108,9 @@ async function rateFlatOverlap(
       boundBackwardJump(later.log, last.inLater).min;
 
   const countsFromZero = !isClockSet(last.inEarlier.sensorTime);
-  // A phone that is behind can put its log before others that were read earlier.
+  // A wrong phone can put its log on the wrong side of the third.
   const mayBeMisordered =
-    !countsFromZero && !isWithinTolerance(getOffset(before));
+    !countsFromZero && [before, after].some(mayPhoneBeWrong);
   if (hasLogBetween && !mayBeMisordered) return SUPPORT.none;
   // Every count from zero matches the landmarks of a deleted one.
   const mayBeNewCount =

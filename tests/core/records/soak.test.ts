@@ -49,6 +49,8 @@ const RARE_TRIALS = [
   ["thermobeacon", 4_076_218],
   // A setting back repeats stamps that a download in between had found erased.
   ["kbeacon", 163_681],
+  // A phone that is a year ahead sorts its log after a later erasure.
+  ["xiaomi", 9796],
   // A small setting lies between overwritten records and a restart.
   ["reference", 474_019],
   // A corrupt stamp and two settings lie within a few records.
