@@ -52,13 +52,15 @@ export const LogbookEntryCard = memo(function LogbookEntryCard({
   const styles = useStyles();
   const { tones } = usePalette();
   const {
-    item: { entry, isWithdrawn },
+    item: { entry, isWithdrawn, isIgnored },
     text,
   } = row;
   const { icon, tone: activeTone } = APPEARANCES[entry.type];
   const tone = isWithdrawn ? "neutral" : activeTone;
   const textProps = isWithdrawn && { isMuted: true, style: styles.struckOut };
   const action = isWithdrawn ? "reinstate" : "withdraw";
+  // Withdrawing a copy that has no effect would withdraw the limit in force.
+  const hasAction = !isIgnored;
   return (
     <View style={styles.entry}>
       <View style={styles.rail}>
@@ -90,14 +92,16 @@ export const LogbookEntryCard = memo(function LogbookEntryCard({
           <AppText variant="pill" isMuted style={styles.timeBadge}>
             {text.signature}
           </AppText>
-          <AppButton
-            variant="text"
-            label={t(`logbook.${action}.action`)}
-            accessibilityLabel={t(`logbook.${action}.label`, {
-              entry: text.title,
-            })}
-            onPress={() => onWithdraw(row)}
-          />
+          {hasAction && (
+            <AppButton
+              variant="text"
+              label={t(`logbook.${action}.action`)}
+              accessibilityLabel={t(`logbook.${action}.label`, {
+                entry: text.title,
+              })}
+              onPress={() => onWithdraw(row)}
+            />
+          )}
         </Row>
       </Column>
     </View>

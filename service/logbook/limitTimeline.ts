@@ -25,6 +25,30 @@ export function selectEffectiveEntries<Entry extends LimitEntry>(
   );
 }
 
+/**
+ * Takes one place's entries in order. An adopted limit can be a copy of another phone's entry.
+ * Its withdrawal then applies to that entry, which would otherwise bring the mistake back.
+ */
+export function redirectCopyWithdrawals(
+  entries: LogbookEntry[],
+): LogbookEntry[] {
+  const limitEntries = filterEntries(entries, "limit");
+  const effectiveEntries = new Set(selectEffectiveEntries(limitEntries));
+  const latestByKind = new Map<LimitKind, LogbookEntry<"limit">>();
+  const originalIdsByCopyId = new Map<string, string>();
+  for (const entry of limitEntries) {
+    const latest = latestByKind.get(entry.kind);
+    if (effectiveEntries.has(entry)) latestByKind.set(entry.kind, entry);
+    else if (latest?.value === entry.value)
+      originalIdsByCopyId.set(entry.id, latest.id);
+  }
+  return entries.map((entry) => {
+    if (entry.type !== "withdrawal") return entry;
+    const originalId = originalIdsByCopyId.get(entry.entryId);
+    return originalId ? { ...entry, entryId: originalId } : entry;
+  });
+}
+
 /** A withdrawn entry still outranks an adopted one, which may be a copy of the same mistake. */
 export function listLimitEntries({
   entries,

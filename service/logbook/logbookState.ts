@@ -5,7 +5,11 @@ import type { LogbookState, PlaceState } from "@/types/place/placeState.types";
 import { parseOwnPlaceId } from "@/utils/place/placeId";
 import { sortSpans, unionSpans } from "@/utils/time/spanSet";
 import { compareEntries, filterEntries, findWithdrawnIds } from "./entryOrder";
-import { buildLimitPeriods, listLimitEntries } from "./limitTimeline";
+import {
+  buildLimitPeriods,
+  listLimitEntries,
+  redirectCopyWithdrawals,
+} from "./limitTimeline";
 import { getNotInUseSpan } from "./notInUseSpans";
 import { findDefaultSite } from "./placeLabels";
 import { getSensorPlacements, replayMoves } from "./placements";
@@ -71,7 +75,7 @@ export function buildLogbookState(
   ].map((id) =>
     buildPlaceState(
       id,
-      entriesByPlace.get(id) ?? [],
+      redirectCopyWithdrawals(entriesByPlace.get(id) ?? []),
       placementsByPlace.get(id) ?? getOwnerPlacements(moves, id),
     ),
   );

@@ -64,14 +64,17 @@ async function draftWithdrawals(
   change: EntryDraft<"withdrawal">,
 ): Promise<EntryDraft[]> {
   const { placeId, entryId } = change;
-  const target = (await readEntriesById(sql, placeId, [entryId])).at(0);
+  const { entries, activeEntries } = await readPlaceState(sql, placeId);
+  // The state has redirected withdrawals, but no notes or checks.
+  const target =
+    entries.find(({ id }) => id === entryId) ??
+    (await readEntriesById(sql, placeId, [entryId])).at(0);
   if (!target)
     throw new AppError(
       "invalidEntry",
       `placeId=${placeId} has no entryId=${entryId}`,
     );
   if (target.type !== "withdrawal") return [change];
-  const { activeEntries } = await readPlaceState(sql, placeId);
   const others = filterEntries(activeEntries, "withdrawal").filter(
     (other) => other.entryId === target.entryId && other.id !== target.id,
   );

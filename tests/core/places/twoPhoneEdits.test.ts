@@ -114,18 +114,42 @@ test("a withdrawn file that was deleted stays withdrawn when a backup brings it 
   expect((await fridge.readVerdict()).status).toBe("incomplete");
 });
 
-test("a mistyped limit that was withdrawn stays so when another phone had taken it from the sensor", async () => {
-  const app = await launchWithSensor(
-    buildFridge([5, 15, 5], { alarms: { tempHighC: 80 } }),
+describe("when two phones have taken a mistyped limit from the sensor", () => {
+  let phones;
+  let fridges;
+
+  beforeEach(async () => {
+    const app = await launchWithSensor(
+      buildFridge([5, 15, 5], { alarms: { tempHighC: 80 } }),
+    );
+    phones = [app, await launchSecondPhone(app)];
+    for (const phone of phones) await phone.downloadHistory();
+    fridges = phones.map((phone) => accessPlace(phone, phone.getPlace().id));
+  });
+
+  test.each([0, 1])(
+    "its correction on phone %p holds on both",
+    async (index) => {
+      await fridges[index].withdrawEntry({ value: 8000 });
+      await fridges[index].setLimits({ temperatureHigh: 800 });
+
+      await swapBackups(...phones);
+
+      for (const fridge of fridges)
+        expect((await fridge.readVerdict()).status).toBe("outOfRange");
+    },
   );
-  await app.downloadHistory();
-  const other = await launchSecondPhone(app);
-  await other.downloadHistory();
-  const fridge = accessPlace(app, app.getPlace().id);
-  await fridge.withdrawEntry({ value: 8000 });
-  await fridge.setLimits({ temperatureHigh: 800 });
 
-  await swapBackups(app, other);
+  test("reinstating it cancels the withdrawals of both", async () => {
+    for (const fridge of fridges) await fridge.withdrawEntry({ value: 8000 });
+    await swapBackups(...phones);
+    const [fridge] = fridges;
+    const item = (await fridge.readItems()).find(
+      ({ isWithdrawn }) => isWithdrawn,
+    );
 
-  expect((await fridge.readVerdict()).status).toBe("outOfRange");
+    await fridge.applyChange(draftWithdrawal(item));
+
+    expect(fridge.getOverview().limits.temperatureHigh).toBe(8000);
+  });
 });
