@@ -25,6 +25,7 @@ import type {
   SignedLimitOptions,
 } from "@/types/place/change.types";
 import type { EntryDraft } from "@/types/place/logbook.types";
+import type { PlaceId } from "@/types/place/place.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { Limits, UnixSeconds } from "@/types/sensor/measurement.types";
@@ -115,6 +116,22 @@ export async function recordUserLimits(
     sql,
     await draftLimitEntries(sql, { ...options, placeId, limits }),
     options,
+  );
+}
+
+/** A place that has never had humidity limits takes those that its sensor holds. */
+export async function adoptHumidityLimits(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  { humidityLow, humidityHigh }: Limits,
+): Promise<void> {
+  const limits = { humidityLow, humidityHigh };
+  const { entries } = await readPlaceState(sql, placeId);
+  if (filterEntries(entries, "limit").some(({ kind }) => kind in limits))
+    return;
+  await appendEntries(
+    sql,
+    await draftLimitEntries(sql, { placeId, limits }, "sensor"),
   );
 }
 

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import type { LogbookService } from "@/service/commands/logbook.service";
 import type { PlaceService } from "@/service/commands/place.service";
+import { adoptHumidityLimits } from "@/service/places/limitEntries";
 import type { RadioContext } from "@/service/radioContext";
 import { getCapabilities } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
@@ -62,9 +63,15 @@ export async function createRoundService({
 
   async function sendPreset(): Promise<void> {
     const { sensorId } = radio.connections.getActiveConnection();
-    const placeId = placeRegistry.getPlaceOfSensor(sensorId).id;
+    const { id: placeId, conflictingSensorLimits } =
+      placeRegistry.getPlaceOfSensor(sensorId);
     const getUnsentIds = () => store.state.getValue().unsentPresetIds;
     if (!getUnsentIds().includes(placeId)) return;
+    // A preset states only temperatures, and must not clear the sensor's other alarms.
+    if (conflictingSensorLimits)
+      await registry.updateSensors((sql) =>
+        adoptHumidityLimits(sql, placeId, conflictingSensorLimits),
+      );
     await places.resolveLimitConflict(placeId, "place");
     store.updateState({
       unsentPresetIds: getUnsentIds().filter((id) => id !== placeId),

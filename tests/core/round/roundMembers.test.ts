@@ -192,7 +192,7 @@ test("the round opens at a site with a sensor, rather than at the last one visit
 describe("adding a sensor with a name and a preset", () => {
   let app;
   beforeEach(async () => {
-    app = await launchRound([{}], [], {
+    app = await launchRound([{ alarms: { humLow: 30, humHigh: 70 } }], [], {
       site: "Bakery",
       setups: { 0: { name: "Dairy", preset: findPreset("chilledFood") } },
     });
@@ -213,5 +213,22 @@ describe("adding a sensor with a name and a preset", () => {
       app.device.spec.alarms.tempHighC,
       app.getPlace().delays.temperatureHigh,
     ]).toEqual([5, 1800]);
+  });
+
+  test("keeps the sensor's humidity alarms, and judges by them", async () => {
+    await walkRound(app);
+    expect([app.device.spec.alarms, app.getPlace().limits]).toMatchObject([
+      { humLow: 30, humHigh: 70 },
+      { humidityLow: 3000, humidityHigh: 7000 },
+    ]);
+  });
+
+  test("prefers the humidity limits that the place was given meanwhile", async () => {
+    await accessPlace(app, app.getPlace().id).setLimits({ humidityHigh: 6000 });
+    await walkRound(app);
+    expect(app.getPlace().limits).toMatchObject({
+      humidityLow: null,
+      humidityHigh: 6000,
+    });
   });
 });
