@@ -1,8 +1,7 @@
-import { extent, sort } from "d3-array";
+import { sort } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { LogbookEntry } from "@/types/place/logbook.types";
-import type { Calibration } from "@/types/place/place.types";
 import type { LogbookState } from "@/types/place/placeState.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { getOwnPlaceId } from "@/utils/place/placeId";
@@ -15,22 +14,25 @@ export function listCalibrations(
   logbook: LogbookState,
   sensorId: number,
   span: TimeSpan,
-): Calibration[] {
+): LogbookEntry<"calibration">[] {
   const { activeEntries } = getPlaceState(logbook, getOwnPlaceId(sensorId));
   const calibrations = filterEntries(activeEntries, "calibration");
-  const [earliestDueAt, latestDueAt] = extent(
-    calibrations,
-    ({ dueAt }) => dueAt,
-  );
 
-  /** One without a date counts as the oldest, unless the latest due date shows that it is a renewal. */
-  function getStart({
-    calibratedAt,
-    dueAt,
-    enteredAt,
-  }: LogbookEntry<"calibration">): UnixSeconds {
-    const isRenewal = dueAt === latestDueAt && dueAt !== earliestDueAt;
-    return calibratedAt ?? (isRenewal ? enteredAt : ALL_TIME.from);
+  /** A renewal extends the validity of another calibration, and was not entered after its own successor. */
+  function isRenewal(entry: LogbookEntry<"calibration">): boolean {
+    const dueAt = entry.dueAt ?? ALL_TIME.from;
+    const earlierEntries = calibrations.slice(0, calibrations.indexOf(entry));
+    return (
+      calibrations.some((other) => (other.dueAt ?? dueAt) < dueAt) &&
+      earlierEntries.every((other) => (other.dueAt ?? dueAt) <= dueAt)
+    );
+  }
+
+  /** One without a date counts as the oldest, unless it is a renewal. */
+  function getStart(entry: LogbookEntry<"calibration">): UnixSeconds {
+    return (
+      entry.calibratedAt ?? (isRenewal(entry) ? entry.enteredAt : ALL_TIME.from)
+    );
   }
 
   return sort(calibrations, getStart).filter((entry, index, entries) => {

@@ -1,6 +1,7 @@
 import type { HistoryInfo, TimeSpan } from "@/types/history/record.types";
 import type { SensorProfile } from "@/types/sensor/sensor.types";
-import type { Calibration, PlaceId } from "./place.types";
+import type { LogbookEntry } from "./logbook.types";
+import type { PlaceId } from "./place.types";
 import type { PlaceState } from "./placeState.types";
 
 type SourceKind = "log" | "file" | "spot";
@@ -35,7 +36,7 @@ export interface SourceSummary
   /** The logging interval, gaps left out. Null for spot readings, and without readings. */
   meanStepSeconds: number | null;
   /** Those that applied at some time in the span, oldest first. */
-  calibrations: Calibration[];
+  calibrations: LogbookEntry<"calibration">[];
 }
 
 /** A sensor's or a file's whole history, which is the unit of deletion. */

@@ -48,7 +48,8 @@ function describeCalibrations(
   if (kind === "file") return [MISSING_VALUE];
   const lines = calibrations.flatMap((calibration, index): Line[] => {
     const { dueAt } = calibration;
-    const appliedUntil = calibrations.at(index + 1)?.calibratedAt ?? to;
+    const renewal = calibrations.at(index + 1);
+    const appliedUntil = renewal?.calibratedAt ?? renewal?.enteredAt ?? to;
     const isOverdue =
       dueAt !== null && getLocalDaySpan(dueAt).to < appliedUntil;
     const facts = describeCalibration(

@@ -1,3 +1,4 @@
+import { DAY_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
@@ -8,6 +9,7 @@ import {
   launchFridgeDay,
 } from "@/tests/support/core/placeFixtures";
 import { printReport } from "@/tests/support/core/reportFixtures";
+import { skipTime } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
 
@@ -76,4 +78,35 @@ test("a renewal with only a due date replaces an overdue calibration", async () 
   await recordCalibration(sensor.id, renewal);
 
   expect(fridge.getOverview().calibration).toMatchObject(renewal);
+});
+
+test("a report does not call a calibration overdue that an undated one renewed in time", async () => {
+  for (const dueAt of [daysAgo(-5), daysAgo(-365)])
+    await app.facade.logbook.recordCalibration(sensor.id, {
+      serialNumber: "",
+      certificateNumber: "",
+      calibratedAt: null,
+      dueAt,
+    });
+  skipTime(10 * DAY_SECONDS);
+
+  const { text } = await printReport(app, { period: "30d" });
+
+  expect(text).toContain("Due date: 12 Jan 2027");
+});
+
+test("a second undated renewal leaves the certificate of an earlier period alone", async () => {
+  for (const [year, certificateNumber] of ["A", "B", "C"].entries()) {
+    await app.facade.logbook.recordCalibration(sensor.id, {
+      serialNumber: "",
+      certificateNumber,
+      calibratedAt: null,
+      dueAt: daysAgo(-365 * (year + 1)),
+    });
+    skipTime(360 * DAY_SECONDS);
+  }
+
+  const { sources } = await fridge.readReport();
+
+  expect(sources[0].calibrations).toMatchObject([{ certificateNumber: "A" }]);
 });
