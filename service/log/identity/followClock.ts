@@ -22,10 +22,10 @@ export function listDistinctStamps(segments: Segment[]): Stamp[] {
   });
 }
 
-/** Returns the log's next reading after a record or landmark, and the jumps between the two. */
+/** Returns the log's next reading after a record or landmark, with the jumps and the first outlier between the two. */
 function followClock(log: SensorLog, { position, sensorTime }: LogPoint) {
   const reading = log.readings.find((each) => each.position > position);
-  if (!reading) return { reading, jumps: [], isOutlier: false };
+  if (!reading) return { reading, jumps: [], outlier: undefined };
   const stamps = listDistinctStamps(
     log.segments.filter(
       ({ firstPosition, lastPosition }) =>
@@ -37,7 +37,7 @@ function followClock(log: SensorLog, { position, sensorTime }: LogPoint) {
   const { timeline, outliers } = computeAtOnce(
     buildTimeline(stamps, [reading], log.traits),
   );
-  const isOutlier = outliers.some((point) => point.position === position);
+  const outlier = outliers.find((point) => point.position >= position);
   const jumps = timeline
     .filter(
       ({ first }) =>
@@ -47,7 +47,7 @@ function followClock(log: SensorLog, { position, sensorTime }: LogPoint) {
       jump ? { ...jump, position: first.position } : [],
     )
     .filter(({ kind }) => !["newInterval", "oddStep", "reboot"].includes(kind));
-  return { reading, jumps, isOutlier };
+  return { reading, jumps, outlier };
 }
 
 /** Bounds the offset of the clock that stamped a record, from the next reading. Returns null across a restart. */
@@ -85,13 +85,13 @@ export function listBackwardSteps(log: SensorLog, record: LogPoint): number[] {
 
 /** Bounds how many positions after a record the clock first goes back. Infinity if it does not before the next reading. */
 export function boundBackwardJump(log: SensorLog, record: LogPoint): Bounds {
-  const { jumps, isOutlier } = followClock(log, record);
+  const { jumps, outlier } = followClock(log, record);
   // The last record of a clock that was far ahead looks corrupt once those before it are overwritten.
-  if (isOutlier) return { min: 1, max: 1 };
+  if (outlier?.position === record.position) return { min: 1, max: 1 };
   const certain = jumps.find((jump) => isCertainJump(jump) && jump.max >= 0);
-  // Any jump can hide a backward one that was undone before the next record.
-  const [min, max] = [jumps.at(0), certain].map(
-    (jump) => Math.ceil(jump?.position ?? Infinity) - record.position,
+  // Any jump can hide a backward one that was undone before the next record, and an outlier one that was undone after it.
+  const [toJump, toOutlier, max] = [jumps.at(0), outlier, certain].map(
+    (point) => Math.ceil(point?.position ?? Infinity) - record.position,
   );
-  return { min, max };
+  return { min: Math.min(toJump, toOutlier), max };
 }

@@ -46,7 +46,9 @@ interface Overlap {
   last: MatchedRecord;
   /** True when one of the histories was deleted. */
   lacksValues: boolean;
-  /** False when the offset puts the later reading first, and the phones' clocks give no reason for that. */
+  /** False when the offset puts the later reading first. */
+  hasGrown: boolean;
+  /** False when it does so, and the phones' clocks give no reason for that. */
   isInOrder: boolean;
 }
 
@@ -94,7 +96,7 @@ function mayPhoneBeWrong(reading: ClockReading): boolean {
 /** Rates an overlap whose stamps and values could be a repetition. */
 async function rateFlatOverlap(
   pair: LogPair,
-  { offset, first, last, lacksValues, isInOrder }: Overlap,
+  { offset, first, last, lacksValues, hasGrown, isInOrder }: Overlap,
   isExpected: boolean,
 ) {
   const { earlier, later, hasLogBetween } = pair;
@@ -102,7 +104,7 @@ async function rateFlatOverlap(
   const after = getLatestReading(later.log);
   const isComplete = isLogComplete(later.log);
   const lacksKnownJump =
-    isInOrder &&
+    hasGrown &&
     isComplete &&
     boundBackwardJump(earlier.log, last.inEarlier).max <
       boundBackwardJump(later.log, last.inLater).min;
@@ -117,7 +119,7 @@ async function rateFlatOverlap(
     lacksValues ||
     !isInOrder ||
     lacksKnownJump ||
-    hasRestartedSince(pair, first);
+    [first, last].some((record) => hasRestartedSince(pair, record));
   if (countsFromZero && mayBeNewCount) return SUPPORT.none;
   const hadTimeToRepeat =
     last.inEarlier.sensorTime - first.inEarlier.sensorTime <
@@ -164,12 +166,17 @@ export async function rateAlignment(
   const haveSameSteps = records.every(
     ({ stampDifference }) => stampDifference === records[0].stampDifference,
   );
+  // Two counts from zero that are equally long end in the same step.
+  const mayRepeatSteps =
+    !isClockSet(last.inEarlier.sensorTime) &&
+    !isClockSet(first.inEarlier.sensorTime) &&
+    hasRestartedSince(pair, last);
   const isDistinctive =
     isSameClockRun(pair, last) ||
-    (haveSameSteps && hasUnevenSteps(records)) ||
+    (haveSameSteps && hasUnevenSteps(records) && !mayRepeatSteps) ||
     countEvidenceBits(records) >= MIN_EVIDENCE_BITS;
   if (isDistinctive)
     return isExpected ? SUPPORT.conclusive : SUPPORT.distinctive;
-  const overlap = { offset, first, last, lacksValues, isInOrder };
+  const overlap = { offset, first, last, lacksValues, hasGrown, isInOrder };
   return rateFlatOverlap(pair, overlap, isExpected);
 }

@@ -4,6 +4,7 @@ import {
   buildFlatLog,
   COUNTER,
   UNFINISHED,
+  RESTARTED_CLOCK,
   WRONG_CLOCK,
 } from "@/tests/support/core/logDescriptions";
 import { buildStamps, storeLogPair } from "@/tests/support/core/storedLogs";
@@ -101,10 +102,14 @@ test.each([
 ])(
   "flat records that a log in between lacks, first read by a phone that was %p s out, have the offset %p",
   async (offset, expected) => {
-    const later = buildFlatLog(5, 10, WRONG_CLOCK);
+    const later = buildFlatLog(5, 10, RESTARTED_CLOCK);
     expect(await alignLogs({ ...FLAT, offset }, later, true)).toBe(expected);
   },
 );
+
+test("a log that seems to lie in between does not part flat records from a wrong phone's", async () => {
+  expect(await alignLogs(FLAT, buildFlatLog(5, 10, WRONG_CLOCK), true)).toBe(5);
+});
 
 test("a count from zero is new if the earlier reading already showed a restart", async () => {
   const earlier = buildCount(10, T, {

@@ -124,12 +124,7 @@ test.each([
   ["a gap before a backward jump", [...WITH_GAP, ...buildStamps(10, 5)], 3, 8],
   ["a first setting", [...COUNT_FROM_ZERO, ...buildStamps(0, 5)], 3, Infinity],
   ["a corrupt stamp at that record", buildStamps(0, 10).with(2, 4e9), 1, 1],
-  [
-    "a later corrupt stamp",
-    buildStamps(0, 10).with(5, 4e9),
-    Infinity,
-    Infinity,
-  ],
+  ["a later corrupt stamp", buildStamps(0, 10).with(5, 4e9), 3, Infinity],
 ])(
   "the distance from the third record to a backward jump is bounded in a log with %s",
   async (_description, stamps, min, max) => {

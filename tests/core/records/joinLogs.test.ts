@@ -9,7 +9,7 @@ import {
   COUNTER,
   DELETED,
   UNFINISHED,
-  WRONG_CLOCK,
+  RESTARTED_CLOCK,
 } from "@/tests/support/core/logDescriptions";
 import { storeLogs } from "@/tests/support/core/storedLogs";
 
@@ -88,9 +88,9 @@ describe("joining", () => {
     expect(await joinLogs(...descriptions)).toHaveLength(expectedCount);
   });
 
-  describe("of two flat logs that a wrong phone separates", () => {
+  describe("of two flat logs that a restart separates", () => {
     const FIRST = buildFlatLog(0, 10);
-    const SECOND = buildFlatLog(5, 10, WRONG_CLOCK);
+    const SECOND = buildFlatLog(5, 10, RESTARTED_CLOCK);
     const OTHER = buildFlatLog(50, 10);
 
     test.each([

@@ -51,6 +51,12 @@ const RARE_TRIALS = [
   ["kbeacon", 163_681],
   // A phone that is a year ahead sorts its log after a later erasure.
   ["xiaomi", 9796],
+  // The same, for a log that ends before the other's restart.
+  ["kbeacon", 9_381_103],
+  // Among constant values, two counts from zero are equally long.
+  ["kbeacon", 9_381_313],
+  // A restart that one download saw leaves a single record for the next.
+  ["kbeacon", 660_543],
   // A small setting lies between overwritten records and a restart.
   ["reference", 474_019],
   // A corrupt stamp and two settings lie within a few records.

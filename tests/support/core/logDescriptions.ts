@@ -3,6 +3,9 @@ import { buildStamps } from "@/tests/support/core/storedLogs";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 export const WRONG_CLOCK = { offset: 7200 };
+export const RESTARTED_CLOCK = {
+  reading: { sensorTime: 50, phoneTime: START_TIME + 20_000 },
+};
 export const UNFINISHED = { startPosition: null };
 export const DELETED = { isDeleted: true };
 export const COUNTER = { traits: { numbering: "counter" } };
