@@ -1,3 +1,4 @@
+import { LIMIT_KINDS, NO_LIMITS } from "@/constants/limits";
 import { recordUserLimits } from "@/service/places/limitEntries";
 import type { RadioContext } from "@/service/radioContext";
 import { getLimitStorage } from "@/service/sensors/capabilities";
@@ -6,7 +7,6 @@ import type { SignedLimitOptions } from "@/types/place/change.types";
 import type { AlarmConfig, AlarmRule } from "@/types/sensor/config.types";
 import type { Limits } from "@/types/sensor/measurement.types";
 import { AppError } from "@/utils/async/appError";
-import { getEditableLimits } from "@/utils/place/editableLimits";
 import { canStoreLimits } from "@/utils/validation/limitForm";
 
 export function assertLimitsFit(
@@ -22,10 +22,10 @@ export function assertLimitsFit(
 
 /**
  * Makes `changes` the limits of the sensor's place. A sensor that can hold limits gets them too,
- * and must be connected. An absent limit keeps its value.
+ * and must be connected. An absent limit keeps its value in both, also where they differ.
  */
 export async function saveLimits(
-  { registry, placeRegistry }: StorageContext,
+  { registry }: StorageContext,
   { connections, nearby }: RadioContext,
   sensorId: number,
   changes: Partial<AlarmConfig>,
@@ -42,10 +42,16 @@ export async function saveLimits(
     );
 
   const alarms = {
-    ...getEditableLimits(placeRegistry.getPlaceOfSensor(sensorId), sensor),
-    lowBatteryEnabled: sensor.settings?.alarms?.lowBatteryEnabled ?? false,
+    ...NO_LIMITS,
+    lowBatteryEnabled: false,
+    ...sensor.settings?.alarms,
     ...changes,
   };
   assertLimitsFit(alarms, rule);
-  return connections.writeSettings(sensor.deviceId, { alarms }, options);
+  const kinds = LIMIT_KINDS.filter((kind) => kind in changes);
+  return connections.writeSettings(
+    sensor.deviceId,
+    { alarms },
+    { ...options, kinds },
+  );
 }

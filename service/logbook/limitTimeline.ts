@@ -1,3 +1,4 @@
+import { LIMIT_DEFINITIONS } from "@/constants/limits";
 import { ALL_TIME } from "@/constants/time";
 import type { EntryDraft, LogbookEntry } from "@/types/place/logbook.types";
 import type { LimitPeriod } from "@/types/place/place.types";
@@ -10,7 +11,7 @@ import { filterEntries } from "./entryOrder";
 
 type LimitEntry = EntryDraft<"limit">;
 
-/** Drops the adopted entries of a phone that did not know that the place already had limits. */
+/** Drops the adopted entries of a phone that did not know that the place already had limits for their quantity. */
 export function selectEffectiveEntries<Entry extends LimitEntry>(
   entries: Entry[],
 ): Entry[] {
@@ -19,6 +20,11 @@ export function selectEffectiveEntries<Entry extends LimitEntry>(
       start !== "adopted" ||
       entries
         .slice(0, index)
+        .filter(
+          (earlier) =>
+            LIMIT_DEFINITIONS[earlier.kind].quantity ===
+            LIMIT_DEFINITIONS[kind].quantity,
+        )
         .every(
           (earlier) => earlier.start === "adopted" && earlier.kind !== kind,
         ),

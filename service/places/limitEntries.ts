@@ -25,7 +25,6 @@ import type {
   SignedLimitOptions,
 } from "@/types/place/change.types";
 import type { EntryDraft } from "@/types/place/logbook.types";
-import type { PlaceId } from "@/types/place/place.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { Limits, UnixSeconds } from "@/types/sensor/measurement.types";
@@ -43,7 +42,7 @@ async function readUndatedStart(
 /** Drafts one entry for each limit whose timeline the change alters. */
 export async function draftLimitEntries(
   sql: SqlConnection,
-  { placeId, limits, delays = {}, from }: LimitChange,
+  { placeId, limits, delays = {}, from, kinds = LIMIT_KINDS }: LimitChange,
   source: "sensor" | "user" = "user",
 ): Promise<EntryDraft<"limit">[]> {
   const state = await readPlaceState(sql, placeId);
@@ -52,22 +51,22 @@ export async function draftLimitEntries(
     from === undefined
       ? { start: "undated" as const, from: await readUndatedStart(sql, state) }
       : { start: "dated" as const, from };
-  const drafts = LIMIT_KINDS.filter(
-    (kind) => kind in limits || kind in delays,
-  ).map((kind): EntryDraft<"limit"> => {
-    const { [kind]: value = latest.limits[kind] } = limits;
-    const delaySeconds =
-      value === null ? 0 : (delays[kind] ?? latest.delays[kind]);
-    return {
-      type: "limit",
-      placeId,
-      kind,
-      value,
-      delaySeconds,
-      source,
-      ...timing,
-    };
-  });
+  const drafts = kinds
+    .filter((kind) => kind in limits || kind in delays)
+    .map((kind): EntryDraft<"limit"> => {
+      const { [kind]: value = latest.limits[kind] } = limits;
+      const delaySeconds =
+        value === null ? 0 : (delays[kind] ?? latest.delays[kind]);
+      return {
+        type: "limit",
+        placeId,
+        kind,
+        value,
+        delaySeconds,
+        source,
+        ...timing,
+      };
+    });
 
   const edited = drafts.filter(
     ({ kind, value, delaySeconds }) =>
@@ -119,31 +118,18 @@ export async function recordUserLimits(
   );
 }
 
-/** A place that has never had humidity limits takes those that its sensor holds. */
-export async function adoptHumidityLimits(
-  sql: SqlConnection,
-  placeId: PlaceId,
-  { humidityLow, humidityHigh }: Limits,
-): Promise<void> {
-  const limits = { humidityLow, humidityHigh };
-  const { entries } = await readPlaceState(sql, placeId);
-  if (filterEntries(entries, "limit").some(({ kind }) => kind in limits))
-    return;
-  await appendEntries(
-    sql,
-    await draftLimitEntries(sql, { placeId, limits }, "sensor"),
-  );
-}
-
-/** A place that has never had limits takes those that its sensor holds. A sensor on standby monitors nothing. */
+/** A place that has never had a limit of the kinds in `limits` takes them from its sensor. A sensor on standby monitors nothing. */
 export async function adoptSensorLimits(
   sql: SqlConnection,
   sensorId: number,
-  limits: Limits,
+  limits: Partial<Limits>,
 ): Promise<void> {
   const placeId = getLatestPlaceId(await readLogbookState(sql), sensorId);
   const state = await readPlaceState(sql, placeId);
-  if (isStandbyPlace(state) || filterEntries(state.entries, "limit").length > 0)
+  if (
+    isStandbyPlace(state) ||
+    filterEntries(state.entries, "limit").some(({ kind }) => kind in limits)
+  )
     return;
   const drafts = await draftLimitEntries(sql, { placeId, limits }, "sensor");
   await appendEntries(

@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import type { LogbookService } from "@/service/commands/logbook.service";
 import type { PlaceService } from "@/service/commands/place.service";
-import { adoptHumidityLimits } from "@/service/places/limitEntries";
+import { adoptSensorLimits } from "@/service/places/limitEntries";
 import type { RadioContext } from "@/service/radioContext";
 import { getCapabilities } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
@@ -68,10 +68,12 @@ export async function createRoundService({
     const getUnsentIds = () => store.state.getValue().unsentPresetIds;
     if (!getUnsentIds().includes(placeId)) return;
     // A preset states only temperatures, and must not clear the sensor's other alarms.
-    if (conflictingSensorLimits)
+    if (conflictingSensorLimits) {
+      const { humidityLow, humidityHigh } = conflictingSensorLimits;
       await registry.updateSensors((sql) =>
-        adoptHumidityLimits(sql, placeId, conflictingSensorLimits),
+        adoptSensorLimits(sql, sensorId, { humidityLow, humidityHigh }),
       );
+    }
     await places.resolveLimitConflict(placeId, "place");
     store.updateState({
       unsentPresetIds: getUnsentIds().filter((id) => id !== placeId),

@@ -8,6 +8,8 @@ import type { EntryDraft, OwnPlaceKind, Signature } from "./logbook.types";
 import type { Delays, NewPlace, PlaceId, Relocation } from "./place.types";
 
 export interface LimitOptions {
+  /** Restricts the change to these limits. */
+  kinds?: readonly LimitKind[];
   /** An absent delay keeps its value. */
   delays?: Partial<Delays>;
   /** Backdates the limits that change, or all that are given when none does. */

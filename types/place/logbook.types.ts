@@ -24,7 +24,7 @@ interface EntryContents {
     from: UnixSeconds;
     /**
      * `dated` starts at `from`. So does `undated`, but a first value also covers earlier time.
-     * `adopted` was taken from the sensor unasked, and counts only as the place's first.
+     * `adopted` was taken from the sensor unasked, and counts only as the place's first for its quantity.
      */
     start: "dated" | "undated" | "adopted";
     source: "sensor" | "user";

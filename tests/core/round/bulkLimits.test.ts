@@ -1,5 +1,9 @@
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
-import { GOVEE_ADVERT, launchRound } from "@/tests/support/core/roundFixtures";
+import {
+  findPreset,
+  GOVEE_ADVERT,
+  launchRound,
+} from "@/tests/support/core/roundFixtures";
 import { runUntilSettled, waitUntil } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
@@ -52,6 +56,30 @@ describe("applying limits to several sensors", () => {
       tempHighC: 8,
       humLow: null,
       humHigh: 60,
+    });
+  });
+
+  describe("when only the sensor has a humidity limit, and temperatures are set", () => {
+    let app;
+    beforeEach(async () => {
+      app = await launchRound([{ alarms: { humHigh: 60 } }], [], {
+        setups: { 0: { preset: findPreset("chilledFood") } },
+      });
+      await applyToAll(app, { temperatureLow: 200, temperatureHigh: 800 });
+    });
+
+    test("the sensor keeps it", () => {
+      expect(app.device.spec.alarms).toMatchObject({
+        tempHighC: 8,
+        humHigh: 60,
+      });
+    });
+
+    test("the place does not take it as the user's", () => {
+      expect(app.getPlace().limits).toMatchObject({
+        temperatureHigh: 800,
+        humidityHigh: null,
+      });
     });
   });
 
