@@ -3,7 +3,7 @@ import { defineConfig } from "@playwright/test";
 import {
   getLaunchOptions,
   PHONE_CONTEXT,
-} from "@/tests/support/browser/browserSetup";
+} from "./tests/support/browser/browserSetup";
 
 const MAX_WORKER_COUNT = 4;
 /** A test changes screens so quickly that a scan can wait 30 s for Android's rate limit. */

@@ -4,8 +4,8 @@ import {
   deleteSegment,
   findSegment,
 } from "@/service/database/logs/segment.queries";
-import type { Segment } from "@/types/history/log.types";
 import { getOffset, isWithinTolerance } from "@/service/dating/clockRules";
+import type { Segment } from "@/types/history/log.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
