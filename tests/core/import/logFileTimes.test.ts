@@ -86,6 +86,21 @@ test("an unknown word beside a time is refused, since it could mean afternoon", 
   });
 });
 
+test.each([
+  ["east", "23:30 +09:00", "23:31 +09:00"],
+  ["west", "09:30 -05:00", "09:31 -05:00"],
+])(
+  "%s of UTC, only the row after latestTime is skipped as future",
+  async (_side, latestText, futureText) => {
+    const latestTime = Date.parse("2025-03-14T14:30:00Z") / 1000;
+    expect(
+      await readTimes(addDate("2025-03-14", [latestText, futureText]), {
+        latestTime,
+      }),
+    ).toEqual(["2025-03-14T14:30:00Z"]);
+  },
+);
+
 describe("date order", () => {
   test.each([
     ["one day", ["01/02/2025 10:00", "01/02/2025 11:00"]],
@@ -116,6 +131,16 @@ describe("date order", () => {
     expect(
       await inspectLog(["Time(mm/dd/yyyy),Temp (C)", `${date} 10:00,4.5`]),
     ).toMatchObject({ dateOrder, questions: [] });
+  });
+
+  test("follows from a midnight that contradicts the hint", async () => {
+    expect(
+      await inspectLog([
+        "Time(mm/dd/yyyy),Temp (C)",
+        "01/02/2025 23:00,4.5",
+        "02/02/2025 00:00,4.5",
+      ]),
+    ).toMatchObject({ dateOrder: "dmy", questions: [] });
   });
 
   test("must be the same in every row", async () => {

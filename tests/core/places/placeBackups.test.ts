@@ -14,6 +14,7 @@ import {
 import { setPhoneClockOffset } from "@/tests/support/core/phoneClock";
 import {
   accessPlace,
+  addLogger,
   FRIDGE_LIMITS,
   launchFridge,
 } from "@/tests/support/core/placeFixtures";
@@ -132,6 +133,18 @@ test("notes stay on their excursions when two phones had dated a clockless log d
         ({ notes }) => notes.length,
       ),
     ).toEqual([2, 2, 2, 2]);
+});
+
+test("a restored note outlasts the history of the sensor that has its id from the backup", async () => {
+  const [first, second] = await launchPhones({ alarms: { tempHighC: 8 } });
+  await first.downloadHistory();
+  await accessHome(first).addNote(await accessHome(first).readExcursions());
+  const room = await addLogger(second, { name: "Room" });
+  expect(room.id).toBe(first.getStoredSensor().id);
+  await swapBackups(first, second);
+  await second.facade.sensors.deleteHistory(room.id);
+  const excursions = await accessHome(second).readExcursions();
+  expect(excursions.map(({ notes }) => notes.length)).toEqual([1, 1, 1, 1]);
 });
 
 test("notes move with records that are dated again", async () => {

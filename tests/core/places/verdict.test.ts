@@ -127,7 +127,8 @@ test("a quantity that the sensor does not measure is not judged", async () => {
   });
 });
 
-test("records of uncertain time are never in range", async () => {
+/** The records from 5 to 29 hours after the start are uncertain. */
+async function launchFridgeAfterOutage() {
   const app = await launchWithSensor({
     family: "pvvx",
     temperatureC: 5,
@@ -142,11 +143,29 @@ test("records of uncertain time are never in range", async () => {
   skipTime(48 * HOUR_SECONDS);
   app.device.insertBattery();
   await app.downloadHistory();
+  return { app, fridge };
+}
+
+test("records of uncertain time are never in range", async () => {
+  const { fridge } = await launchFridgeAfterOutage();
   const span = { from: hoursAgo(-10), to: hoursAgo(-20) };
   expect(await fridge.readVerdict(span)).toMatchObject({
     status: "incomplete",
     reasons: [{ type: "uncertainTime", ...span }],
   });
+});
+
+test("a sensor's uncertain times count only while it was in the place", async () => {
+  const { app, fridge } = await launchFridgeAfterOutage();
+  await fridge.removeSensor(app.getStoredSensor(), hoursAgo(-15));
+  const { reasons } = await fridge.readVerdict({
+    from: hoursAgo(-10),
+    to: hoursAgo(-20),
+  });
+  expect(reasons).toMatchObject([
+    { type: "uncertainTime", from: hoursAgo(-10), to: hoursAgo(-15) - 1 },
+    { type: "noSensor", from: hoursAgo(-15), to: hoursAgo(-20) },
+  ]);
 });
 
 describe("the days in the box, marked as not in use", () => {

@@ -53,6 +53,21 @@ describe("a place with only spot readings", () => {
   });
 });
 
+test("a spot reading of a time not in use is left out of the statistics", async () => {
+  const { app, sensor, fridge } = await launchFridgeDay([], { rows: [] });
+  await addSpotRows(app, sensor, [
+    [hoursAgo(3), 4, 50],
+    [hoursAgo(2), 20, 50],
+    [hoursAgo(1), 6, 50],
+  ]);
+  await fridge.markNotInUse(hoursAgo(2.5), hoursAgo(1.5));
+  const { statistics } = await fridge.readView({
+    from: hoursAgo(4),
+    to: START_TIME,
+  });
+  expect(statistics.temperature).toMatchObject({ min: 400, max: 600 });
+});
+
 test("each of two gaps shows only its own note", async () => {
   const { fridge } = await launchFridgeDay([
     [hoursAgo(10), hoursAgo(8), undefined],

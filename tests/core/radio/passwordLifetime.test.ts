@@ -5,6 +5,7 @@ import {
   registerVirtualTime,
 } from "@/tests/support/core/coreFixtures";
 import { getEntry } from "@/tests/support/core/roundFixtures";
+import { registerDevice } from "@/tests/support/core/storageFixtures";
 import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { runUntilSettled } from "@/tests/support/virtualTime";
 
@@ -58,6 +59,25 @@ test("a round's password outlasts a visit to Details", async () => {
   await app.connectSensor({});
   await runUntilSettled(app.facade.session.disconnectSensor());
   expect(await runRound()).toBeNull();
+});
+
+test("a round's password without Remember stays out of the secure store", async () => {
+  await enterPasswordInRound({ password: TEST_PASSWORD });
+  expect([...app.passwords.keys()]).toEqual([]);
+});
+
+test("forgetting a sensor deletes the password of each id that it has had", async () => {
+  const deviceIds = [DEVICE_ID, "second id"];
+  await registerDevice(app.core, DEVICE_ID, ["second id"]);
+  for (const deviceId of deviceIds)
+    await app.core.passwords.storePassword(
+      deviceId,
+      TEST_PASSWORD,
+      "remembered",
+    );
+  expect([...app.passwords.keys()]).toEqual(deviceIds);
+  await app.facade.sensors.forgetSensor(app.getStoredSensor().id);
+  expect([...app.passwords.keys()]).toEqual([]);
 });
 
 test("a secure-store entry from an earlier installation is not used", async () => {
