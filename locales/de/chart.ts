@@ -20,7 +20,7 @@ export const chart = {
       "Dies sind vom Telefon empfangene Einzelwerte, keine durchgehende Aufzeichnung.",
     summary:
       "{{quantity}}, {{span}}: Minimum {{min}}, Maximum {{max}}, Mittel {{mean}}.",
-    rangeLegend: "Minimum bis Maximum je Stunde",
+    rangeLegend: "Minimum bis Maximum",
     spotLegend: "Einzelwerte",
     invalidSpan:
       "„Von“ muss vor „Bis“ liegen und darf nicht in der Zukunft sein.",

@@ -26,7 +26,7 @@ export const report = {
     limits: "Grenzwerte: {{limits}}",
     limitsFrom: "Grenzwerte ab {{time}}: {{limits}}",
     hourlyRanges:
-      "Die Aufzeichnung enthält Minimum und Maximum jeder Stunde. Beide werden verwendet; ein Mittelwert ergibt sich daraus nicht.",
+      "Die Aufzeichnung enthält Minimum und Maximum jedes Intervalls. Beide werden verwendet; ein Mittelwert ergibt sich daraus nicht.",
     notInUse:
       "{{duration}} außer Betrieb; diese Zeit zählt weder für die Kennzahlen noch für das Ergebnis.",
     caveat: {

@@ -20,7 +20,7 @@ export const chart = {
       "These are spot readings heard by the phone, not a continuous log.",
     summary:
       "{{quantity}}, {{span}}: lowest {{min}}, highest {{max}}, mean {{mean}}.",
-    rangeLegend: "Hourly lowest to highest",
+    rangeLegend: "Lowest to highest",
     spotLegend: "Spot readings",
     invalidSpan: "From must be before To, and not in the future.",
     outdated: "The newest record is from {{time}}, over a day ago.",

@@ -26,7 +26,7 @@ export const report = {
     limits: "Limits: {{limits}}",
     limitsFrom: "Limits from {{time}}: {{limits}}",
     hourlyRanges:
-      "The log holds each hour's lowest and highest value. Both are used, and they give no mean.",
+      "The log holds each interval's lowest and highest value. Both are used, and they give no mean.",
     notInUse:
       "Not in use for {{duration}}, which is left out of the figures and the verdict.",
     caveat: {

@@ -19,7 +19,7 @@ export const chart = {
       "Son lecturas puntuales recibidas por el teléfono, no un historial continuo.",
     summary:
       "{{quantity}}, {{span}}: mínimo {{min}}, máximo {{max}}, media {{mean}}.",
-    rangeLegend: "Del mínimo al máximo de cada hora",
+    rangeLegend: "Del mínimo al máximo",
     spotLegend: "Lecturas puntuales",
     invalidSpan:
       "El inicio debe ser anterior al final, y no estar en el futuro.",

@@ -26,7 +26,7 @@ export const report = {
     limits: "Límites: {{limits}}",
     limitsFrom: "Límites desde el {{time}}: {{limits}}",
     hourlyRanges:
-      "El historial contiene el mínimo y el máximo de cada hora. Se usan ambos, y no permiten calcular una media.",
+      "El historial contiene el mínimo y el máximo de cada intervalo. Se usan ambos, y no permiten calcular una media.",
     notInUse:
       "Fuera de uso durante {{duration}}; ese tiempo no cuenta para las cifras ni el resultado.",
     caveat: {

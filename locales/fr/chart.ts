@@ -20,7 +20,7 @@ export const chart = {
       "Ce sont des mesures ponctuelles reçues par le téléphone, pas un historique continu.",
     summary:
       "{{quantity}}, {{span}} : minimum {{min}}, maximum {{max}}, moyenne {{mean}}.",
-    rangeLegend: "Du min. au max. de chaque heure",
+    rangeLegend: "Du min. au max.",
     spotLegend: "Mesures ponctuelles",
     invalidSpan: "Le début doit précéder la fin, et ne pas être dans le futur.",
     outdated: "Le dernier relevé a plus d’un jour\u00a0: {{time}}.",

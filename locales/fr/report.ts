@@ -26,7 +26,7 @@ export const report = {
     limits: "Seuils\u00a0: {{limits}}",
     limitsFrom: "Seuils à partir du {{time}}\u00a0: {{limits}}",
     hourlyRanges:
-      "L’historique contient le minimum et le maximum de chaque heure. Les deux sont utilisés, et ne donnent pas de moyenne.",
+      "L’historique contient le minimum et le maximum de chaque intervalle. Les deux sont utilisés, et ne donnent pas de moyenne.",
     notInUse:
       "Hors service pendant {{duration}}\u00a0; ce temps est exclu des chiffres et du résultat.",
     caveat: {

@@ -7,8 +7,7 @@ import { createSliceTimer } from "@/utils/async/sliceTimer";
 const MAX_CACHED_RECORDS = 1_100_000;
 const NO_HUMIDITY = -1;
 
-interface PackedBatch {
-  channelId: string;
+interface PackedBatch extends Omit<LogBatch, "columns"> {
   timestamps: Uint32Array;
   temperatures: Int16Array;
   humidities: Int16Array;
@@ -25,7 +24,11 @@ function unpackBatch(batch: PackedBatch): LogBatch {
     columns.temperatures.push(batch.temperatures[index]);
     columns.humidities.push(humidity === NO_HUMIDITY ? null : humidity);
   });
-  return { channelId: batch.channelId, columns };
+  return {
+    channelId: batch.channelId,
+    columns,
+    failedTimes: batch.failedTimes,
+  };
 }
 
 /** Keeps an inspection's batches, up to a fixed size, so that the import need not parse the file again. */
@@ -39,8 +42,8 @@ export class BatchCache {
     return this.recordCount <= MAX_CACHED_RECORDS && !this.hasRanges;
   }
 
-  addBatch({ channelId, columns }: LogBatch): void {
-    this.recordCount += columns.timestamps.length;
+  addBatch({ channelId, columns, failedTimes }: LogBatch): void {
+    this.recordCount += columns.timestamps.length + (failedTimes?.length ?? 0);
     this.hasRanges ||= columns.highs !== undefined;
     if (!this.isComplete) {
       this.batches = [];
@@ -48,6 +51,7 @@ export class BatchCache {
     }
     this.batches.push({
       channelId,
+      failedTimes,
       timestamps: new Uint32Array(columns.timestamps),
       temperatures: new Int16Array(columns.temperatures),
       humidities: new Int16Array(

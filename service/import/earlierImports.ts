@@ -13,7 +13,7 @@ import type { SqlConnection } from "@/types/platform/database.types";
 function hasSameFigures(channel: LogChannel, total: Bucket): boolean {
   return (
     total.firstAt === channel.span.from &&
-    total.recordCount === channel.recordCount &&
+    total.temperature.count === channel.recordCount &&
     total.temperature.min === channel.minTemperature &&
     total.temperature.max === channel.maxTemperature
   );

@@ -9,7 +9,11 @@ import { draftDestination } from "@/service/places/draftChange";
 import { discardStagedHistories } from "@/service/sensors/stagedHistories";
 import type { StorageContext } from "@/service/storageContext";
 import type { TaskControl } from "@/types/common/task.types";
-import type { RecordColumns } from "@/types/history/record.types";
+import type {
+  MeasurementColumns,
+  RecordColumns,
+  TimeSpan,
+} from "@/types/history/record.types";
 import type {
   ImportDestination,
   ImportOutcome,
@@ -21,6 +25,8 @@ import type { LogPreview } from "@/types/import/logPreview.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { PickedFile } from "@/types/platform/services.types";
 import { assertNotAborted, ignoreError } from "@/utils/async/appError";
+import { RANGE_CLOCK_SHIFT } from "@/utils/time/recordSpan";
+import { containsTime } from "@/utils/time/timeSpan";
 import { readLogFile } from "./readLogFile";
 
 interface ImportRequest {
@@ -34,12 +40,37 @@ interface StagedChannel extends ImportTarget {
   recordCount: number;
 }
 
-function addDefaultColumns(columns: LogBatch["columns"]): RecordColumns {
+function addDefaultColumns(columns: MeasurementColumns): RecordColumns {
   return {
     ...columns,
     batteryPercents: columns.timestamps.map(() => null),
-    clockShifts: columns.timestamps.map(() => 0),
+    clockShifts: columns.timestamps.map((_time, index) =>
+      columns.highs?.[index] ? RANGE_CLOCK_SHIFT : 0,
+    ),
   };
+}
+
+/** A failed reading within `channelSpan` becomes a record without values, so that the reading before it does not cover its time. */
+async function writeLogBatch(
+  sql: SqlConnection,
+  sensorId: number,
+  { columns, failedTimes = [] }: LogBatch,
+  channelSpan: TimeSpan,
+): Promise<number> {
+  const timestamps = failedTimes.filter((time) =>
+    containsTime(channelSpan, time),
+  );
+  const nulls = timestamps.map(() => null);
+  const failures = { timestamps, temperatures: nulls, humidities: nulls };
+  let addedCount = 0;
+  // In this order, a reading overwrites a failure of the same second.
+  for (const part of [failures, columns])
+    addedCount += await writeRecordColumns(
+      sql,
+      sensorId,
+      addDefaultColumns(part),
+    );
+  return addedCount;
 }
 
 /** Writes each target's records to a staged history, one batch a transaction. */
@@ -55,12 +86,14 @@ async function stageChannels(
       channels.set(target.channelId, { ...target, sensorId, recordCount: 0 });
     }
   });
-  await readLogFile(file, preview, control, async ({ channelId, columns }) => {
-    const channel = channels.get(channelId);
-    if (!channel) return;
+  await readLogFile(file, preview, control, async (batch) => {
+    const channel = channels.get(batch.channelId);
+    const span = preview.channels.find(
+      ({ id }) => id === batch.channelId,
+    )?.span;
+    if (!channel || !span) return;
     channel.recordCount += await database.runTransaction(
-      (sql) =>
-        writeRecordColumns(sql, channel.sensorId, addDefaultColumns(columns)),
+      (sql) => writeLogBatch(sql, channel.sensorId, batch, span),
       // A staged history is deleted after a power cut, and the last commit flushes it.
       { isDurable: false },
     );

@@ -84,7 +84,9 @@ export async function readNearestRecord(
     );
     for (const record of [previous, next])
       if (record && containsTime(source, record.timestamp))
-        candidates.unshift(record);
+        candidates.unshift(
+          source.kind === "file" ? { ...record, isImported: true } : record,
+        );
   }
   return (
     least(candidates, (record) => Math.abs(getRecordMidpoint(record) - time)) ??

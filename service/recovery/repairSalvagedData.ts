@@ -33,6 +33,7 @@ import type {
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { parseOwnPlaceId } from "@/utils/place/placeId";
 import { listCategories } from "./salvageReport";
+import { RANGE_CLOCK_SHIFT } from "@/utils/time/recordSpan";
 
 const LOG_REPAIR_SHARE = 0.3;
 
@@ -157,6 +158,10 @@ async function resetHistory(
 ): Promise<void> {
   for (const statement of [
     "DELETE FROM summary WHERE sensor_id = ?1",
+    // The lowest values of a file's range must not pass for a reading.
+    `DELETE FROM record WHERE sensor_id = (SELECT id FROM sensor WHERE id = ?1 AND kind = 'file')
+       AND clock_shift = ${RANGE_CLOCK_SHIFT}
+       AND NOT EXISTS (SELECT 1 FROM record_high WHERE sensor_id = ?1 AND timestamp = record.timestamp)`,
     `DELETE FROM record_high WHERE sensor_id = ?1 AND NOT EXISTS
        (SELECT 1 FROM record WHERE sensor_id = ?1 AND timestamp = record_high.timestamp)`,
     `UPDATE sensor SET first_record_at = NULL, last_record_at = NULL,

@@ -28,6 +28,8 @@ export interface SensorRecord extends Measurement {
 /** A record in UTC. The sensor's own timestamp is `timestamp - clockShift`. */
 export interface HistoryRecord extends SensorRecord {
   clockShift: number;
+  /** Set on the record under a chart's cursor when it comes from a file. */
+  isImported?: boolean;
 }
 
 /** A record that version 1 set aside. A `pending` one awaited the end of its download. */

@@ -126,6 +126,8 @@ export interface LogBatch {
   columns: Omit<MeasurementColumns, "temperatures"> & {
     temperatures: Hundredths[];
   };
+  /** The times of rows whose temperature is an error code or a text such as "NaN", in ascending order. */
+  failedTimes?: UnixSeconds[];
 }
 
 export type LogBatchHandler = (batch: LogBatch) => Promise<void> | void;

@@ -14,7 +14,7 @@ import type {
 import type { Formatter } from "@/utils/format/formatter";
 import { exceedsLimits, mapLimitKinds } from "@/utils/sensor/limits";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
-import { getRecordSpan } from "@/utils/time/recordSpan";
+import { getRecordSpan, RANGE_CLOCK_SHIFT } from "@/utils/time/recordSpan";
 import { containsTime } from "@/utils/time/timeSpan";
 
 export interface ReadingText {
@@ -94,14 +94,14 @@ export function describeRecordTime(
   { t, formatter }: Localization,
 ): string {
   const span = getRecordSpan(record);
-  const time = record.high
-    ? formatter.formatSpan(span)
-    : formatter.formatExactTime(record.timestamp);
+  const time =
+    span.to > span.from
+      ? formatter.formatSpan(span)
+      : formatter.formatExactTime(record.timestamp);
   if (uncertainSpans.some((each) => containsTime(each, record.timestamp)))
     return `${time} · ${t("doubt.legend")}`;
-  // The sensor stamps a range at its end.
-  const stamp = record.timestamp - record.clockShift;
-  return Math.abs(span.to - stamp) > CLOCK_TOLERANCE_SECONDS
+  const correction = record.clockShift - (record.high ? RANGE_CLOCK_SHIFT : 0);
+  return Math.abs(correction) > CLOCK_TOLERANCE_SECONDS
     ? `${time} · ${t("chart.corrected")}`
     : time;
 }

@@ -1,3 +1,4 @@
+import { sort } from "d3-array";
 import { DAY_SECONDS } from "@/constants/time";
 import type { CellValue } from "@/service/import/cells/numberCell";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -24,6 +25,7 @@ export class ChannelBuffer {
   rowCount = 0;
   invalidHumidityCount = 0;
   private pendingRows: PendingRow[] = [];
+  private readonly failedTimes = new Set<UnixSeconds>();
   /** What earlier batches cover of each day. Spans take the place of a set of times, to keep memory flat. */
   private readonly releasedSpans = new Map<number, TimeSpan[]>();
 
@@ -32,7 +34,11 @@ export class ChannelBuffer {
   ) {}
 
   get pendingCount(): number {
-    return this.pendingRows.length;
+    return this.pendingRows.length + this.failedTimes.size;
+  }
+
+  addFailure(time: UnixSeconds): void {
+    this.failedTimes.add(time);
   }
 
   addRow(
@@ -58,6 +64,7 @@ export class ChannelBuffer {
     const humidities: (Hundredths | null)[] = [];
     const highs: (Measurement | null)[] = [];
     let previous: PendingRow | undefined;
+    const failedTimes = this.takeFailedTimes();
     const claimTime = this.createTimeClaimer();
     for (const row of this.takeSortedRows()) {
       if (row.time === previous?.time) {
@@ -81,7 +88,18 @@ export class ChannelBuffer {
         humidities,
         ...(highs.some(Boolean) && { highs }),
       },
+      failedTimes,
     };
+  }
+
+  /** Omits the times that an earlier batch covers, which may have a reading. */
+  private takeFailedTimes(): UnixSeconds[] {
+    const times = sort(this.failedTimes);
+    this.failedTimes.clear();
+    return times.filter((time) => {
+      const spans = this.releasedSpans.get(floorTime(time, DAY_SECONDS));
+      return !spans?.some((span) => containsTime(span, time));
+    });
   }
 
   private takeSortedRows(): PendingRow[] {

@@ -124,14 +124,18 @@ export class RowReader {
     // The first column's probe may be unplugged.
     let firstTemperature: CellValue = "noReading";
     for (let index = 0; index < device.buffers.length; index++) {
-      const { readTemperature, readHumidity } = this.valueReaders[index];
-      const temperature = readTemperature(cells);
+      const { readTemperature, readHumidity, isFailure } =
+        this.valueReaders[index];
+      const high = this.highReaders[index]?.(cells);
+      const hasFailedHigh = high === "impossibleValue";
+      const temperature = hasFailedHigh ? high : readTemperature(cells);
+      if (isFailure(cells, temperature)) device.buffers[index].addFailure(time);
       device.buffers[index].addRow(
         time,
         temperature,
         readHumidity(cells),
         line,
-        this.highReaders[index]?.(cells),
+        hasFailedHigh ? null : high,
       );
       if (typeof firstTemperature !== "number") firstTemperature = temperature;
     }

@@ -1,10 +1,12 @@
 import { memoizeParser } from "@/service/import/cells/memoizeParser";
 import {
+  isNumberCell,
   parseHumidity,
   parseTemperature,
   type CellValue,
 } from "@/service/import/cells/numberCell";
 import { isTemperatureLabel } from "@/service/import/layout/rowLabels";
+import { isFilled } from "@/service/import/text/rowChunks";
 import type { ChannelColumns } from "@/types/import/logPreview.types";
 import type { Measurement } from "@/types/sensor/measurement.types";
 
@@ -27,13 +29,21 @@ export function createValueReaders({
     (label) => isTemperatureLabel(label, unitIndex !== null),
     MAX_CACHED_VALUES,
   );
+  const holdsOtherQuantity = (cells: string[]) =>
+    quantityIndex !== null && !isTemperatureRow(cells[quantityIndex] ?? "");
   return {
+    /** Takes the result of `readTemperature`. An empty cell is no failure: its row may be an event or another channel's. */
+    isFailure(cells: string[], temperature: CellValue): boolean {
+      if (typeof temperature === "number" || holdsOtherQuantity(cells))
+        return false;
+      const cell = cells[temperatureIndex] ?? "";
+      return (
+        temperature === "impossibleValue" ||
+        (isFilled(cell) && !isNumberCell(cell))
+      );
+    },
     readTemperature(cells: string[]): CellValue {
-      if (
-        quantityIndex !== null &&
-        !isTemperatureRow(cells[quantityIndex] ?? "")
-      )
-        return "noReading";
+      if (holdsOtherQuantity(cells)) return "noReading";
       const unitText = unitIndex === null ? "" : (cells[unitIndex] ?? "");
       return parseTemperatureCell((cells[temperatureIndex] ?? "") + unitText);
     },
@@ -47,13 +57,14 @@ export function createValueReaders({
 /** Returns null for a channel without ranges. The reader returns null for a row that is one reading. */
 export function createHighReader(columns: ChannelColumns) {
   if (!columns.highIndexes) return null;
-  const { readTemperature, readHumidity } = createValueReaders({
+  const { readTemperature, readHumidity, isFailure } = createValueReaders({
     ...columns,
     ...columns.highIndexes,
   });
-  return (cells: string[]): Measurement | null => {
+  return (cells: string[]): Measurement | "impossibleValue" | null => {
     const temperature = readTemperature(cells);
     const humidity = readHumidity(cells);
+    if (isFailure(cells, temperature)) return "impossibleValue";
     if (typeof temperature !== "number") return null;
     return {
       temperature,

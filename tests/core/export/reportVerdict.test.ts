@@ -107,7 +107,7 @@ test("a log of hourly extremes says so, and has no mean", async () => {
     writeRecords(sql, sensor.id, records),
   );
   expect(await printText(app)).toMatch(
-    /each hour's lowest and highest .* Thu 7 Jan 2027 \| 5 \| 5\.00 \| – \| 7\.00/s,
+    /each interval's lowest and highest .* Thu 7 Jan 2027 \| 5 \| 5\.00 \| – \| 7\.00/s,
   );
 });
 
