@@ -242,6 +242,12 @@ describe("skipped rows", () => {
     );
   });
 
+  test("are tolerated up to a quarter of the rows of all channels", () => {
+    const channels = [{ rowCount: 4 }, { rowCount: 36 }];
+    const skipped = [{ cause: "unreadableValue", count: 10, lines: [7] }];
+    expect(() => assertReadable({ channels, skipped })).not.toThrow();
+  });
+
   test.each([
     [3, "overlap"],
     [99, "futureTime"],

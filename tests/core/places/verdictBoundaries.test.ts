@@ -55,6 +55,17 @@ test.each([
   },
 );
 
+test("a period between two readings of a four-hourly log is in range", async () => {
+  const { fridge } = await launchFridge([], {
+    rows: buildRows(daysAgo(3), START_TIME, [], {
+      stepSeconds: 4 * HOUR_SECONDS,
+    }),
+  });
+  expect(
+    await fridge.readVerdict({ from: hoursAgo(6), to: hoursAgo(5) }),
+  ).toMatchObject({ status: "inRange", reasons: [] });
+});
+
 test("a record that was set aside makes its period incomplete", async () => {
   const log = buildRows(hoursAgo(2), START_TIME - 1);
   log.splice(5, 0, [4_000_000_000, 5, 50]);

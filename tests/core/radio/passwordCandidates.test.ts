@@ -134,6 +134,11 @@ test.each([
   },
 );
 
+test("a typed password is not remembered when the sensor does not answer", async () => {
+  await attemptLogin({ password: "a", shouldRemember: true }, "authTimeout");
+  expect([...app.passwords.values()]).toEqual([]);
+});
+
 describe("a lockout", () => {
   beforeEach(async () => {
     for (let count = 0; count < MAX_FAILED_AUTH_COUNT; count++)

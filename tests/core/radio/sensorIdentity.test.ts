@@ -49,6 +49,13 @@ test.each([
     ],
   ],
   [
+    "two restored iOS ids with the serial number 0000",
+    [
+      ["ios-1", ["reference:0000"], RESTORED],
+      ["ios-2", ["reference:0000"], RESTORED],
+    ],
+  ],
+  [
     "two iOS ids seen side by side with one serial number",
     [
       ["ios-1", [SERIAL], SEEN_NOW],

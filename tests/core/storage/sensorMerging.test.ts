@@ -150,6 +150,17 @@ describe("an entry that is merged into an older one", () => {
     });
   });
 
+  test("stays out of the place that it was taken out of", async () => {
+    const room = await addLogger(app, { name: "Room" });
+    await room.home.putSensor(newer, daysAgo(1));
+    await room.home.removeSensor(newer, hoursAgo(2));
+    await mergeLoggers();
+    expect(room.home.getOverview()).toMatchObject({
+      sensorId: null,
+      recordCount: 12,
+    });
+  });
+
   test("brings the records of a merge that it has not finished itself", async () => {
     await addLogger(app, { name: "Newest", rows: [[daysAgo(1), 5, 50]] });
     await linkLoggers("Newest", "Newer");
