@@ -47,7 +47,6 @@ export function ToastHost() {
       config={TOAST_CONFIG}
       position="bottom"
       bottomOffset={bottom + PAGE_PADDING}
-
       swipeable={false}
     />
   );

@@ -32,8 +32,8 @@ import type {
 } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { parseOwnPlaceId } from "@/utils/place/placeId";
-import { listCategories } from "./salvageReport";
 import { RANGE_CLOCK_SHIFT } from "@/utils/time/recordSpan";
+import { listCategories } from "./salvageReport";
 
 const LOG_REPAIR_SHARE = 0.3;
 
