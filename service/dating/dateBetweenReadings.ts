@@ -5,7 +5,7 @@ import type {
   TimelineReading,
 } from "@/types/history/dating.types";
 import type { LogTraits } from "@/types/history/log.types";
-import { isWithinTolerance, shiftRun } from "./clockRules";
+import { computeExcess, isWithinTolerance, shiftRun } from "./clockRules";
 import { dateExplainedRun } from "./dateExplainedRun";
 import {
   findEarlierOutage,
@@ -62,9 +62,10 @@ function dateReconciledRun(
   const followsJump = entries.slice(0, index + 1).some(({ jump }) => jump);
   const precedesJump = entries.slice(index + 1).some(({ jump }) => jump);
   const change = sumBounds(explanations[0]);
+  const driftSeconds = computeExcess(end.shift - start.shift, change);
   const doubt =
     dated.doubt ??
-    findHiddenOutage(span, powerLoss) ??
+    findHiddenOutage(span, powerLoss, driftSeconds) ??
     (powerLoss === "clockStops"
       ? (findMisattributedOutage(span, change) ??
         findEarlierOutage(timeline, span, index))

@@ -38,10 +38,12 @@ const LIKELY_DRIFT_RATIO = 5e-5;
 /**
  * Setting a stopping clock forward can undo an outage at any earlier record. There was none if the records
  * fill the phone time between the readings, as they do after a change to summer time.
+ * `driftSeconds` is what dating spreads over the span, which can add to the error of a short outage.
  */
 export function findHiddenOutage(
   span: ReadingSpan,
   powerLoss: LogTraits["powerLoss"],
+  driftSeconds = 0,
 ): Doubt | null {
   if (powerLoss !== "clockStops") return null;
   const { start, end, entries } = span;
@@ -58,7 +60,8 @@ export function findHiddenOutage(
   const isTimeFilled =
     !hasHole(entries) &&
     isWithinTolerance(
-      Math.abs(unrecordedSeconds) + computeUncorrectedError(span),
+      Math.max(Math.abs(unrecordedSeconds), unrecordedSeconds - driftSeconds) +
+        computeUncorrectedError(span),
     );
   return gaps.length === 0 || isTimeFilled
     ? null

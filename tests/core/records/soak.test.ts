@@ -57,6 +57,8 @@ const RARE_TRIALS = [
   ["kbeacon", 9_381_313],
   // A restart that one download saw leaves a single record for the next.
   ["kbeacon", 660_543],
+  // A small setting passes for drift, which adds to a short outage.
+  ["pvvx", 8_781_775],
   // A small setting lies between overwritten records and a restart.
   ["reference", 474_019],
   // A corrupt stamp and two settings lie within a few records.
