@@ -2,6 +2,7 @@
 import * as v from "valibot";
 import { idSchema } from "@/utils/validation/logbookSchemas";
 import {
+  millisecondsSchema,
   textSchema,
   unsignedSchema,
 } from "@/utils/validation/storedDataSchemas";
@@ -46,6 +47,7 @@ const profileSchema = v.object({
   modelName: v.nullish(textSchema, null),
   deviceName: textSchema,
   customName: v.nullable(textSchema),
+  renamedAtMs: v.optional(millisecondsSchema, 0),
   firmware: v.nullable(textSchema),
   lacksService: v.boolean(),
   keepsSpotReadings: v.boolean(),

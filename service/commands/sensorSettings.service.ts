@@ -1,4 +1,5 @@
 import { changePassword } from "@/service/connection/changePassword";
+import { recordRename } from "@/service/database/sensors/sensorProfile.queries";
 import type { RadioContext } from "@/service/radioContext";
 import { getSensorNameRule } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
@@ -33,10 +34,10 @@ export function createSensorSettingsService(
         getSensorNameRule(nearby, registry.findByAdvert(nearby)) !== null;
       if (isStoredOnSensor)
         await connections.writeSettings(nearby.deviceId, { name });
-      const { id, customName } = await findOrRegisterSensor(nearby);
-      // The phone's name is replaced, not cleared: a restore fills a null from the backup.
-      if (!isStoredOnSensor || customName !== null)
-        await registry.updateProfile(id, { customName: name });
+      const { id } = await findOrRegisterSensor(nearby);
+      await registry.updateSensors((sql) =>
+        recordRename(sql, id, isStoredOnSensor ? null : name),
+      );
     },
 
     /** Writes the alarms to the sensor if it can hold any. Either way, they become the limits of its place. */

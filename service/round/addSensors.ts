@@ -1,6 +1,9 @@
 import { union } from "d3-array";
 import type { PlaceService } from "@/service/commands/place.service";
-import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
+import {
+  recordRename,
+  updateSensorProfile,
+} from "@/service/database/sensors/sensorProfile.queries";
 import { appendEntries } from "@/service/logbook/logbookStore";
 import { draftLimitEntries } from "@/service/places/limitEntries";
 import { getLimitStorage } from "@/service/sensors/capabilities";
@@ -61,10 +64,8 @@ export async function addSensors(
   await registry.updateSensors(async (sql) => {
     const drafts: EntryDraft[] = [];
     for (const { sensor, place, name, preset } of additions) {
-      await updateSensorProfile(sql, sensor.id, {
-        isRoundMember: true,
-        ...(name && { customName: name }),
-      });
+      await updateSensorProfile(sql, sensor.id, { isRoundMember: true });
+      if (name) await recordRename(sql, sensor.id, name);
       if (preset) drafts.push(...(await draftPreset(sql, place.id, preset)));
     }
     await appendEntries(sql, drafts);

@@ -3,6 +3,7 @@ import { readSensorRows } from "@/service/database/sensors/sensor.queries";
 import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { SensorProfile } from "@/types/sensor/sensor.types";
+import { unionSpans } from "@/utils/time/spanSet";
 import { isFutureTime } from "@/utils/time/timeSpan";
 
 type Profile = Partial<SensorProfile>;
@@ -14,6 +15,19 @@ function mergeMembership(preferred: Profile, other: Profile): boolean | null {
     (!preferred.isFromBackup || other.isRoundMember === false);
   if (isRemoved) return false;
   return preferred.isRoundMember || other.isRoundMember || null;
+}
+
+/** The later rename applies, whichever phone made it. Returns no field when neither is later. */
+function selectLaterRename(first: Profile, second: Profile): Profile {
+  const differenceMs = (first.renamedAtMs ?? 0) - (second.renamedAtMs ?? 0);
+  if (differenceMs === 0) return {};
+  const { customName, deviceName, renamedAtMs } =
+    differenceMs > 0 ? first : second;
+  return {
+    customName,
+    renamedAtMs,
+    ...(customName === null && { deviceName }),
+  };
 }
 
 /** This phone's profile takes priority over a restored one. Otherwise the more recently seen one does. */
@@ -39,6 +53,11 @@ export async function mergeProfile(
   await updateSensorProfile(sql, targetId, {
     ...other,
     ...Object.fromEntries(knownValues),
+    ...selectLaterRename(target, source),
+    deletedSpans: unionSpans([
+      ...target.deletedSpans,
+      ...(source.deletedSpans ?? []),
+    ]),
     isRoundMember: mergeMembership(preferred, other),
     keepsSpotReadings:
       target.keepsSpotReadings ||

@@ -1,5 +1,5 @@
 import type { DownloadJob } from "@/types/history/download.types";
-import type { HistoryInfo } from "@/types/history/record.types";
+import type { HistoryInfo, TimeSpan } from "@/types/history/record.types";
 import type { DeviceSettings } from "./config.types";
 import type {
   BatteryLevel,
@@ -57,6 +57,8 @@ export interface SensorProfile {
   deviceName: string;
   /** The name stored on the phone for a sensor that cannot store one. */
   customName: string | null;
+  /** Orders the renames of all phones. It is 0 before the first, and for a name from version 1. */
+  renamedAtMs: number;
   firmware: string | null;
   /** The settings last read from the sensor. */
   settings: DeviceSettings | null;
@@ -75,6 +77,8 @@ export interface SensorProfile {
   lastDownloadAt: UnixSeconds | null;
   /** The last job, unless it completed. */
   unfinishedJob: DownloadJob | null;
+  /** The span set in which the log records stood that were deleted from this phone. */
+  deletedSpans: TimeSpan[];
   failedAuthCount: number;
   lockedUntilMs: number;
 }

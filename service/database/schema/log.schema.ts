@@ -67,4 +67,6 @@ export const LOG_SCHEMA = `
   ) WITHOUT ROWID;
 
   ALTER TABLE excluded_record ADD COLUMN received_by INTEGER NOT NULL DEFAULT 0;
+  -- The highest values of a record that holds an interval's range, as JSON.
+  ALTER TABLE excluded_record ADD COLUMN high TEXT;
 `;

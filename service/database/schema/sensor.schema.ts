@@ -11,6 +11,7 @@ export const SENSOR_SCHEMA = `
     family_id TEXT NOT NULL DEFAULT '',
     device_name TEXT NOT NULL DEFAULT '',
     custom_name TEXT,
+    renamed_at_ms INTEGER NOT NULL DEFAULT 0,
     model_name TEXT,
     firmware TEXT,
     settings TEXT,
@@ -25,6 +26,8 @@ export const SENSOR_SCHEMA = `
     has_low_battery_flag INTEGER NOT NULL DEFAULT 0,
     last_download_at INTEGER,
     unfinished_job TEXT,
+    -- The span set in which deleted log records stood, as JSON.
+    deleted_spans TEXT NOT NULL DEFAULT '[]',
     failed_auth_count INTEGER NOT NULL DEFAULT 0,
     locked_until_ms INTEGER NOT NULL DEFAULT 0,
     -- Dropped once the migration has converted it.
@@ -33,7 +36,9 @@ export const SENSOR_SCHEMA = `
     first_record_at INTEGER,
     last_record_at INTEGER,
     median_step_seconds INTEGER,
-    excluded_count INTEGER NOT NULL DEFAULT 0
+    excluded_count INTEGER NOT NULL DEFAULT 0,
+    -- Tells a recovery whether a lost segment was uncertain. Null when unknown.
+    uncertain_count INTEGER DEFAULT 0
   );
 
   INSERT INTO sensor (id, kind) SELECT id, 'device' FROM sensor_v1;

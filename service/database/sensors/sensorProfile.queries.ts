@@ -14,6 +14,7 @@ const COLUMNS_BY_FIELD: Record<keyof FlatProfile, [string, ColumnType]> = {
   modelName: ["model_name", "scalar"],
   deviceName: ["device_name", "scalar"],
   customName: ["custom_name", "scalar"],
+  renamedAtMs: ["renamed_at_ms", "scalar"],
   firmware: ["firmware", "scalar"],
   settings: ["settings", "json"],
   hasEncryptedLog: ["has_encrypted_log", "boolean"],
@@ -27,6 +28,7 @@ const COLUMNS_BY_FIELD: Record<keyof FlatProfile, [string, ColumnType]> = {
   hasLowBatteryFlag: ["has_low_battery_flag", "boolean"],
   lastDownloadAt: ["last_download_at", "scalar"],
   unfinishedJob: ["unfinished_job", "json"],
+  deletedSpans: ["deleted_spans", "json"],
   failedAuthCount: ["failed_auth_count", "scalar"],
   lockedUntilMs: ["locked_until_ms", "scalar"],
 };
@@ -84,5 +86,17 @@ export async function updateSensorProfile(
       ...columns.map(({ field, type }) => encodeValue(values[field], type)),
       sensorId,
     ],
+  );
+}
+
+/** Stores a rename that outranks every one known so far, whatever the phone's date. `customName` is null when the sensor holds the name. */
+export async function recordRename(
+  sql: SqlConnection,
+  sensorId: number,
+  customName: string | null,
+): Promise<void> {
+  await sql.runStatement(
+    "UPDATE sensor SET custom_name = ?, renamed_at_ms = max(?, renamed_at_ms + 1) WHERE id = ?",
+    [customName, Date.now(), sensorId],
   );
 }
