@@ -77,6 +77,8 @@ export const LOGBOOK_SCHEMA = `
     -- The spans whose derived rows are out of date, as JSON.
     stale_spans TEXT NOT NULL DEFAULT '[]',
     is_unpublished INTEGER NOT NULL DEFAULT 1,
+    -- Signed checks have shown every exceedance before this time.
+    shown_before INTEGER NOT NULL DEFAULT 0,
     -- The place's runs with 'needs_note', which no new run has.
     unnoted_count INTEGER NOT NULL DEFAULT 0
   ) WITHOUT ROWID;
