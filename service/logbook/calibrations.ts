@@ -1,4 +1,4 @@
-import { sort } from "d3-array";
+import { min, sort } from "d3-array";
 import { ALL_TIME } from "@/constants/time";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { LogbookEntry } from "@/types/place/logbook.types";
@@ -9,37 +9,38 @@ import { intersectSpans } from "@/utils/time/timeSpan";
 import { filterEntries } from "./entryOrder";
 import { getPlaceState } from "./logbookState";
 
+type CalibrationEntry = LogbookEntry<"calibration">;
+
+/**
+ * Takes entries in logbook order. One without a date counts as the oldest, unless it is a renewal:
+ * it extends the validity of another, and was not entered after its own successor.
+ */
+function addStartTimes(entries: CalibrationEntry[]) {
+  const earliestDueAt = min(entries, ({ dueAt }) => dueAt) ?? ALL_TIME.to;
+  let latestDueAt: UnixSeconds = ALL_TIME.from;
+  return entries.map((entry) => {
+    const dueAt = entry.dueAt ?? ALL_TIME.from;
+    latestDueAt = Math.max(latestDueAt, dueAt);
+    const isRenewal = dueAt > earliestDueAt && dueAt === latestDueAt;
+    const undatedStart = isRenewal ? entry.enteredAt : ALL_TIME.from;
+    return { entry, from: entry.calibratedAt ?? undatedStart };
+  });
+}
+
 /** Returns, oldest first, the calibrations that applied in `span`. Each applies from its date until the next one's. */
 export function listCalibrations(
   logbook: LogbookState,
   sensorId: number,
   span: TimeSpan,
-): LogbookEntry<"calibration">[] {
+): CalibrationEntry[] {
   const { activeEntries } = getPlaceState(logbook, getOwnPlaceId(sensorId));
-  const calibrations = filterEntries(activeEntries, "calibration");
-
-  /** A renewal extends the validity of another calibration, and was not entered after its own successor. */
-  function isRenewal(entry: LogbookEntry<"calibration">): boolean {
-    const dueAt = entry.dueAt ?? ALL_TIME.from;
-    const earlierEntries = calibrations.slice(0, calibrations.indexOf(entry));
-    return (
-      calibrations.some((other) => (other.dueAt ?? dueAt) < dueAt) &&
-      earlierEntries.every((other) => (other.dueAt ?? dueAt) <= dueAt)
-    );
-  }
-
-  /** One without a date counts as the oldest, unless it is a renewal. */
-  function getStart(entry: LogbookEntry<"calibration">): UnixSeconds {
-    return (
-      entry.calibratedAt ?? (isRenewal(entry) ? entry.enteredAt : ALL_TIME.from)
-    );
-  }
-
-  return sort(calibrations, getStart).filter((entry, index, entries) => {
-    const next = entries.at(index + 1);
-    return intersectSpans(span, {
-      from: getStart(entry),
-      to: next ? getStart(next) - 1 : ALL_TIME.to,
-    });
+  const calibrations = sort(
+    addStartTimes(filterEntries(activeEntries, "calibration")),
+    ({ from }) => from,
+  );
+  return calibrations.flatMap(({ entry, from }, index) => {
+    const next = calibrations.at(index + 1);
+    const to = next ? next.from - 1 : ALL_TIME.to;
+    return intersectSpans(span, { from, to }) ? entry : [];
   });
 }

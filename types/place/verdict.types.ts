@@ -50,7 +50,7 @@ export interface Verdict {
 /** What the next signed check of a place would cover. */
 export interface PendingCheck {
   verdict: Verdict;
-  /** One for each limit that has any, longest first. */
+  /** The longest excursion of each exceeded limit, longest first. */
   longestExcursions: ExcursionLength[];
   /** The extremes include spot readings. */
   figures: Omit<CheckFigures, "presentReading">;

@@ -36,7 +36,7 @@ export interface RoundCheck {
   figures: CheckFigures;
   /** Set when the status is `outOfRange`. */
   exceededLimit: LimitKind | null;
-  /** One for each limit that has any, longest first. */
+  /** The longest excursion of each exceeded limit, longest first. */
   longestExcursions: ExcursionLength[];
   excursionTotals: ExcursionTotals | null;
   /** The time in use that was not both measured and judged. */
