@@ -53,6 +53,8 @@ interface EntryContents {
     sensorId: number;
     fileName: string;
     recordCount: number;
+    /** Set for a CSV from Dewline that may hold spot readings or uncertain times. */
+    isUnverified?: boolean;
   };
   /** Someone found the place's entries complete after the recoveries at these times. */
   review: { recoveryTimes: UnixSeconds[] };

@@ -18,7 +18,12 @@ export type VerdictReason = TimeSpan &
   (
     | {
         type:
-          "gap" | "noSensor" | "notDownloaded" | "logbookLost" | "futureChange";
+          | "gap"
+          | "noSensor"
+          | "notDownloaded"
+          | "logbookLost"
+          | "futureChange"
+          | "unverifiedFile";
       }
     | { type: "missingValues" | "noLimit"; quantity: Quantity }
     | ({ type: "uncertainTime" | "setAside" } & DoubtfulSpan)
