@@ -6,7 +6,7 @@ import {
   changeEntries,
   readLogbookState,
 } from "@/service/logbook/logbookStore";
-import { draftLimitEntries } from "@/service/places/limitEntries";
+import { draftSensorLimits } from "@/service/places/limitEntries";
 import type { RadioContext } from "@/service/radioContext";
 import { getCapabilities } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
@@ -122,12 +122,7 @@ export function createPlaceService(
       if (sensorId === null || !conflictingSensorLimits) return;
       if (choice === "sensor")
         return writeEntries(
-          (sql) =>
-            draftLimitEntries(
-              sql,
-              { placeId, limits: conflictingSensorLimits },
-              "sensor",
-            ),
+          (sql) => draftSensorLimits(sql, placeId, conflictingSensorLimits),
           signature,
         );
       const sensor = registry.getSensor(sensorId);

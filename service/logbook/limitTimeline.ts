@@ -7,7 +7,7 @@ import type { LimitKind, UnixSeconds } from "@/types/sensor/measurement.types";
 import { mapLimitKinds } from "@/utils/sensor/limits";
 import { sortSpans, subtractSpans } from "@/utils/time/spanSet";
 import { containsTime } from "@/utils/time/timeSpan";
-import { filterEntries } from "./entryOrder";
+import { compareEntries, filterEntries } from "./entryOrder";
 
 type LimitEntry = EntryDraft<"limit">;
 
@@ -39,15 +39,20 @@ export function redirectCopyWithdrawals(
   entries: LogbookEntry[],
 ): LogbookEntry[] {
   const limitEntries = filterEntries(entries, "limit");
-  const effectiveEntries = new Set(selectEffectiveEntries(limitEntries));
-  const latestByKind = new Map<LimitKind, LogbookEntry<"limit">>();
-  const originalIdsByCopyId = new Map<string, string>();
-  for (const entry of limitEntries) {
-    const latest = latestByKind.get(entry.kind);
-    if (effectiveEntries.has(entry)) latestByKind.set(entry.kind, entry);
-    else if (latest?.value === entry.value)
-      originalIdsByCopyId.set(entry.id, latest.id);
-  }
+  const effectiveEntries = selectEffectiveEntries(limitEntries);
+  const copies = limitEntries.filter(
+    (entry) => entry.start === "adopted" && !effectiveEntries.includes(entry),
+  );
+  const findOriginal = (copy: LogbookEntry<"limit">) =>
+    effectiveEntries.findLast(
+      (entry) =>
+        entry.kind === copy.kind &&
+        entry.value === copy.value &&
+        compareEntries(entry, copy) < 0,
+    );
+  const originalIdsByCopyId = new Map(
+    copies.map((copy) => [copy.id, findOriginal(copy)?.id]),
+  );
   return entries.map((entry) => {
     if (entry.type !== "withdrawal") return entry;
     const originalId = originalIdsByCopyId.get(entry.entryId);
@@ -78,11 +83,14 @@ export function getLimitStart(
     : ALL_TIME.from;
 }
 
-/** Each entry, in logbook order, replaces its own limit from its start onward. */
+/** Each entry, in logbook order, replaces its own limit from its start onward. A sensor holds no delay, so its value changes none. */
 export function buildLimitPeriods(entries: LimitEntry[]): LimitPeriod[] {
   const timelines = mapLimitKinds((): LimitPeriod[] => []);
   selectEffectiveEntries(entries).forEach((entry, index, effectiveEntries) => {
-    const { kind, value, delaySeconds } = entry;
+    const { kind, value, source } = entry;
+    const latest = findLimitPeriod(timelines[kind], kind, ALL_TIME.to);
+    const delaySeconds =
+      source === "sensor" ? (latest?.delaySeconds ?? 0) : entry.delaySeconds;
     const span = {
       from: getLimitStart(entry, effectiveEntries.slice(0, index)),
       to: ALL_TIME.to,

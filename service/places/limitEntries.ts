@@ -25,6 +25,7 @@ import type {
   SignedLimitOptions,
 } from "@/types/place/change.types";
 import type { EntryDraft } from "@/types/place/logbook.types";
+import type { PlaceId } from "@/types/place/place.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { Limits, UnixSeconds } from "@/types/sensor/measurement.types";
@@ -43,7 +44,6 @@ async function readUndatedStart(
 export async function draftLimitEntries(
   sql: SqlConnection,
   { placeId, limits, delays = {}, from, kinds = LIMIT_KINDS }: LimitChange,
-  source: "sensor" | "user" = "user",
 ): Promise<EntryDraft<"limit">[]> {
   const state = await readPlaceState(sql, placeId);
   const latest = getLatestLimits(state.limitPeriods);
@@ -63,7 +63,7 @@ export async function draftLimitEntries(
         kind,
         value,
         delaySeconds,
-        source,
+        source: "user",
         ...timing,
       };
     });
@@ -83,6 +83,20 @@ export async function draftLimitEntries(
   // A backdating that alters nothing is still recorded, since it has a reason.
   const withValue = drafts.filter(({ value }) => value !== null);
   return withValue.length > 0 ? withValue : drafts;
+}
+
+/** Drafts the entries that give a place the values that its sensor holds. They state no delay. */
+export async function draftSensorLimits(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  limits: Partial<Limits>,
+): Promise<EntryDraft<"limit">[]> {
+  const drafts = await draftLimitEntries(sql, { placeId, limits });
+  return drafts.map((draft) => ({
+    ...draft,
+    source: "sensor",
+    delaySeconds: 0,
+  }));
 }
 
 export async function describeLimitChange(
@@ -131,7 +145,7 @@ export async function adoptSensorLimits(
     filterEntries(state.entries, "limit").some(({ kind }) => kind in limits)
   )
     return;
-  const drafts = await draftLimitEntries(sql, { placeId, limits }, "sensor");
+  const drafts = await draftSensorLimits(sql, placeId, limits);
   await appendEntries(
     sql,
     drafts.map((draft) => ({ ...draft, start: "adopted" })),

@@ -27,6 +27,7 @@ interface EntryContents {
      * `adopted` was taken from the sensor unasked, and counts only as the place's first for its quantity.
      */
     start: "dated" | "undated" | "adopted";
+    /** A value from a sensor keeps the delay that is in force before it. */
     source: "sensor" | "user";
   };
   /** The user left the sensor with other limits than its place. */
