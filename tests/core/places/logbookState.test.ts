@@ -72,6 +72,25 @@ test.each([
       { from: 30, to: 39 },
     ],
   ],
+  [
+    "another phone's late return does not cancel the next span",
+    [
+      draftNotInUse(10),
+      draftBackInUse(20),
+      draftNotInUse(30),
+      draftBackInUse(20),
+      draftBackInUse(40),
+    ],
+    [
+      { from: 10, to: 19 },
+      { from: 30, to: 39 },
+    ],
+  ],
+  [
+    "a return ends a span that a wrong clock has dated ahead",
+    [draftNotInUse(9000), draftBackInUse(40)],
+    [],
+  ],
 ])("time not in use: %s", (_rule, drafts, expected) => {
   expect(buildPlace(drafts).notInUseSpans).toEqual(expected);
 });
