@@ -1,7 +1,10 @@
+import { useState } from "react";
 import { SensorHeading } from "@/components/sensor/SensorHeading";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { LimitWriteResult } from "@/types/round/round.types";
 import { describeError } from "@/utils/format/errorText";
+import { describeLimitOutcomes } from "@/utils/format/limitOutcomeText";
+import { getCurrentTime } from "@/utils/time/timeSpan";
 
 interface LimitResultRowProps {
   name: string;
@@ -16,6 +19,7 @@ export function LimitResultRow({
 }: LimitResultRowProps) {
   const localization = useLocalization();
   const { t } = localization;
+  const [startedAt] = useState(getCurrentTime);
   if (!result)
     return (
       <SensorHeading
@@ -34,12 +38,16 @@ export function LimitResultRow({
         caption={describeError(result.error, localization)}
       />
     );
+  const lines = [
+    t(`bulkLimits.storedOn.${result.storedOn}`),
+    describeLimitOutcomes(result.outcomes, startedAt, localization),
+  ];
   return (
     <SensorHeading
       name={name}
       tone="good"
       icon="check"
-      caption={t(`bulkLimits.storedOn.${result.storedOn}`)}
+      caption={lines.filter(Boolean).join("\n")}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { assertLimitsFit, saveLimits } from "@/service/commands/saveLimits";
 import { connectUnlessAborted } from "@/service/connection/connectUnlessAborted";
+import { describeLimitChange } from "@/service/places/limitEntries";
 import type { RadioContext } from "@/service/radioContext";
 import { getLimitStorage, isLoggerBusy } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
@@ -82,8 +83,12 @@ export function applyLimits(
       const currentId = isOnSensor
         ? connections.getActiveConnection().sensorId
         : sensorId;
+      const placeId = storage.placeRegistry.getPlaceOfSensor(currentId).id;
+      const outcomes = await storage.database.runRead((sql) =>
+        describeLimitChange(sql, { placeId, limits, delays }),
+      );
       await saveLimits(storage, radio, currentId, limits, { delays });
-      return { storedOn: isOnSensor ? "sensor" : "phone" };
+      return { storedOn: isOnSensor ? "sensor" : "phone", outcomes };
     } finally {
       await connections.disconnectSensor();
     }

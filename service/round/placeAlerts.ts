@@ -28,11 +28,11 @@ interface Reception {
 }
 
 function isDownloadDue(
-  { place, downloadDueAt }: RoundMember,
+  { lastDownloadAt, downloadDueAt }: RoundMember,
   now: UnixSeconds,
 ): boolean {
   if (downloadDueAt === null) return false;
-  const retentionSeconds = downloadDueAt - (place.lastDownloadAt ?? 0);
+  const retentionSeconds = downloadDueAt - (lastDownloadAt ?? 0);
   const warningSeconds = Math.min(
     retentionSeconds * WARNING_FRACTION,
     MAX_WARNING_SECONDS,

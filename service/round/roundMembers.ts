@@ -38,6 +38,7 @@ export function listRoundMembers(
         label: labels.get(place.id) ?? place.name,
         deviceId: sensor?.deviceId ?? null,
         hasLowBattery: sensor !== undefined && isBatteryLow(sensor),
+        lastDownloadAt: sensor?.lastDownloadAt ?? null,
         downloadDueAt: sensor ? getDownloadDueTime(sensor) : null,
       };
     });

@@ -4,6 +4,7 @@ import type {
   ExcursionLength,
   ExcursionTotals,
 } from "@/types/history/excursion.types";
+import type { LimitOutcome } from "@/types/place/change.types";
 import type { CheckFigures } from "@/types/place/check.types";
 import type { Place, PlaceId } from "@/types/place/place.types";
 import type {
@@ -91,6 +92,8 @@ export interface RoundMember {
   label: string;
   deviceId: string | null;
   hasLowBattery: boolean;
+  /** That of the present sensor, which may precede its time in the place. */
+  lastDownloadAt: UnixSeconds | null;
   /** When the log may start to lose records that were never downloaded. Null when unknown. */
   downloadDueAt: UnixSeconds | null;
 }
@@ -144,4 +147,5 @@ export interface Round {
 }
 
 export type LimitWriteResult =
-  { storedOn: "sensor" | "phone" } | { error: ErrorInfo };
+  | { storedOn: "sensor" | "phone"; outcomes: LimitOutcome[] }
+  | { error: ErrorInfo };

@@ -41,6 +41,13 @@ describe("applying limits to several sensors", () => {
     });
   });
 
+  test("a result says that the sensor's old limit judges the earlier records", async () => {
+    const app = await launchRound([{ alarms: { tempHighC: 60 } }]);
+    expect(await applyToAll(app, { temperatureHigh: 800 })).toMatchObject({
+      0: { outcomes: [{ value: 800, earlierValue: 6000 }] },
+    });
+  });
+
   test("a limit outside a sensor's range is refused", async () => {
     const app = await launchRound([{ family: "kbeacon" }]);
     expect(await applyToAll(app, { humidityHigh: 10_000 })).toMatchObject({

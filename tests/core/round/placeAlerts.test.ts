@@ -131,7 +131,9 @@ test.each([
     const downloadDueAt = START_TIME + seconds;
     const member = buildMember("a", {
       downloadDueAt,
-      place: { lastDownloadAt: downloadDueAt - dayCount * DAY_SECONDS },
+      lastDownloadAt: downloadDueAt - dayCount * DAY_SECONDS,
+      // The sensor that it replaced was downloaded just now.
+      place: { lastDownloadAt: START_TIME },
     });
     expect(listAlerts([member], [buildAdvert("a")]).a).toEqual(expected);
   },
