@@ -17,6 +17,9 @@ import {
 } from "./clocklessAlignments";
 import { compareOverlap, type Alignment, type LogPair } from "./compareOverlap";
 
+/** Loggers without a clock count their records in 16 bits. */
+const COUNTER_MODULUS = 2 ** 16;
+
 /** A reading of the earlier log and one of the later. */
 interface ReadingPair {
   before: ClockReading;
@@ -113,9 +116,12 @@ async function alignWithoutCounter(
 async function alignWithCounter(
   pair: LogPair,
   readings: ReadingPair,
-  counterOffset: number,
+  wrappedOffset: number,
 ): Promise<number | null> {
   const { before, after, expectedOffset, allowance } = readings;
+  const wrapSeconds = COUNTER_MODULUS * after.precisionSeconds;
+  const wrapCount = Math.round((expectedOffset - wrappedOffset) / wrapSeconds);
+  const counterOffset = wrappedOffset + wrapCount * wrapSeconds;
   const counted = { offset: counterOffset, position: before.position };
   if ((await compareOverlap(pair, counted))?.length === 0) return null;
   // A log that has only just filled up can have moved by one record, which only an overlap can show.

@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import { readRecordsWithCertainty } from "@/tests/support/core/certainty";
 import {
   launchWithSensor,
@@ -198,6 +199,23 @@ describe("Blue Maestro", () => {
     expect(after.slice(0, -3).map(({ timestamp }) => timestamp)).toEqual(
       before.map(({ timestamp }) => timestamp),
     );
+  });
+
+  test("constant values are stored once when the count wraps at 65,536", async () => {
+    const log = range(-39, 1).map((age) => [START_TIME + age * 900, 5, 50]);
+    const app = await launchWithSensor({
+      family: "bluemaestro",
+      temperatureC: 5,
+      humidity: 50,
+      logIntervalS: 900,
+      log,
+    });
+    app.device.lifetimeRecordCount = 65_533;
+    await downloadRecords(app);
+    skipTime(10 * 900);
+    const records = await downloadRecords(app);
+    expect(records).toHaveLength(50);
+    expect(listCertainties(records)).toEqual(["verified"]);
   });
 
   test("the session outlasts the link that the sensor drops", async () => {
