@@ -50,6 +50,10 @@ export function getOffset({ phoneTime, sensorTime }: ClockReading): number {
   return phoneTime - sensorTime;
 }
 
+export function doClocksAgree(reading: ClockReading): boolean {
+  return isWithinTolerance(getOffset(reading));
+}
+
 /** How far drift and reading error can move the offset between two readings. */
 export function computeDriftAllowance(
   first: ClockReading,

@@ -5,7 +5,12 @@ import type {
   TimelineReading,
 } from "@/types/history/dating.types";
 import type { LogTraits } from "@/types/history/log.types";
-import { computeExcess, isWithinTolerance, shiftRun } from "./clockRules";
+import {
+  computeExcess,
+  doClocksAgree,
+  isWithinTolerance,
+  shiftRun,
+} from "./clockRules";
 import { dateExplainedRun } from "./dateExplainedRun";
 import {
   findEarlierOutage,
@@ -20,7 +25,7 @@ import {
   type Explanation,
   type Reconciliation,
 } from "./reconcileReadings";
-import { describeContradiction, doClocksAgree } from "./selectReadings";
+import { describeContradiction } from "./selectReadings";
 
 /** A span's entries begin after its first reading. */
 const START_READING_INDEX = -1;

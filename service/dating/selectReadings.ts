@@ -9,9 +9,9 @@ import type { Doubt } from "@/types/history/evidence.types";
 import type { ClockReading, LogTraits } from "@/types/history/log.types";
 import type { Pausable } from "@/utils/async/pausable";
 import {
+  doClocksAgree,
   getOffset,
   hasHole,
-  isWithinTolerance,
   isWithinToleranceAt,
 } from "./clockRules";
 import { reconcileReadings } from "./reconcileReadings";
@@ -31,10 +31,6 @@ export function countVisits(readings: ClockReading[]): number {
     ([earlier, later]) => later.phoneTime - earlier.phoneTime > HOUR_SECONDS,
   );
   return pauses.length + 1;
-}
-
-export function doClocksAgree({ offset }: TimelineReading): boolean {
-  return isWithinTolerance(offset);
 }
 
 export function describeContradiction(

@@ -1,9 +1,8 @@
 import { pairs } from "d3-array";
 import {
+  doClocksAgree,
   doOffsetsAgree,
-  getOffset,
   isClockSet,
-  isWithinTolerance,
 } from "@/service/dating/clockRules";
 import { computeMeanStep } from "@/service/log/logSpacing";
 import {
@@ -88,9 +87,7 @@ function matchesElapsedTime(pair: LogPair, offset: number): boolean {
 }
 
 function mayPhoneBeWrong(reading: ClockReading): boolean {
-  return (
-    isClockSet(reading.sensorTime) && !isWithinTolerance(getOffset(reading))
-  );
+  return isClockSet(reading.sensorTime) && !doClocksAgree(reading);
 }
 
 /** Rates an overlap whose stamps and values could be a repetition. */
