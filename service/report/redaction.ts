@@ -1,18 +1,11 @@
 // A report goes to one customer, and must not carry the names of another's site or places.
 import { formatModel } from "@/service/families/familyRegistry";
 import { getSensorPlacements } from "@/service/logbook/placements";
-import type { ReportContext } from "@/types/export/report.types";
+import type { Localization } from "@/types/common/localization.types";
 import type { LogbookItem } from "@/types/place/logbookItem.types";
 import type { Place } from "@/types/place/place.types";
 import type { LogbookState } from "@/types/place/placeState.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
-
-function isInOtherSite(
-  place: Pick<Place, "site" | "isStandby">,
-  site: string,
-): boolean {
-  return !place.isStandby && place.site !== site;
-}
 
 /** Sensors are named after their places, so one that has ever been in another site is called by its model. */
 export function redactSensorNames(
@@ -22,7 +15,9 @@ export function redactSensorNames(
   logbook: LogbookState,
 ): StoredSensor[] {
   const otherPlaceIds = new Set(
-    places.filter((place) => isInOtherSite(place, site)).map(({ id }) => id),
+    places
+      .filter((place) => !place.isStandby && place.site !== site)
+      .map(({ id }) => id),
   );
   return sensors.map((sensor) =>
     getSensorPlacements(logbook, sensor.id).some(({ placeId }) =>
@@ -33,18 +28,14 @@ export function redactSensorNames(
   );
 }
 
-/** Hides a place's earlier site. On a phone with one site, that is only an earlier name, which stays. */
+/** Hides a place's earlier site. An earlier name of this site counts too, since it may be the previous customer's. */
 export function redactSiteName(
   item: LogbookItem,
   site: string,
-  { t, places }: ReportContext,
+  { t }: Localization,
 ): LogbookItem {
   const { entry } = item;
-  const isOtherSite =
-    entry.type === "site" &&
-    entry.site !== site &&
-    places.some((place) => isInOtherSite(place, site));
-  return isOtherSite
+  return entry.type === "site" && entry.site !== site
     ? { ...item, entry: { ...entry, site: t("report.logbook.redactedSite") } }
     : item;
 }

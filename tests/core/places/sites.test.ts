@@ -66,9 +66,15 @@ describe("a report", () => {
   const printHome = async ({ home }) =>
     (await printReport(app, { placeIds: [home.id] })).text;
 
-  test("gives an earlier name of the only site", async () => {
-    await app.facade.places.renameSite("Pharmacy", "Chemist");
-    expect(await printHome(dough)).toContain("Site: Pharmacy");
+  test("does not name the previous customer after the only site is renamed", async () => {
+    await app.facade.places.renameSite("Pharmacy", "Bakery");
+    expect(await printHome(dough)).not.toContain("Pharmacy");
+  });
+
+  test("does not name a site whose last place has left it", async () => {
+    await app.facade.places.setSite([dough.home.id], "Bakery");
+    await app.facade.places.setSite([dough.home.id], "Pharmacy");
+    expect(await printHome(dough)).not.toContain("Bakery");
   });
 
   test("does not name the site that its place was in before", async () => {
