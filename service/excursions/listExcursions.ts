@@ -6,7 +6,7 @@ import {
 } from "@/service/database/places/excursion.queries";
 import { readEntriesById } from "@/service/database/places/logbook.queries";
 import { readSensorRows } from "@/service/database/sensors/sensor.queries";
-import { compareEntries } from "@/service/logbook/entryOrder";
+import { compareEntries, filterEntries } from "@/service/logbook/entryOrder";
 import type {
   Excursion,
   ExcursionFilter,
@@ -15,6 +15,7 @@ import type {
 import type { TimeSpan } from "@/types/history/record.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 
 /** Reads the time of the newest record of the sensor that is in the place now. */
 async function readNewestLogTime(
@@ -31,6 +32,18 @@ async function readNewestLogTime(
   return sensors.at(0)?.history.span?.to;
 }
 
+/** Returns the latest time at which a sensor was put in, use stopped, or a file has a record. */
+function findLastInterruption({
+  placements,
+  notInUseSpans,
+  activeEntries,
+}: PlaceState): UnixSeconds {
+  return Math.max(
+    ...[...placements, ...notInUseSpans].map(({ from }) => from),
+    ...filterEntries(activeEntries, "import").map(({ to }) => to),
+  );
+}
+
 /** Lists the excursions that overlap the span, with their notes. */
 export async function listExcursions(
   sql: SqlConnection,
@@ -41,6 +54,7 @@ export async function listExcursions(
   const rows = await readExcursions(sql, state, span, filter);
   if (rows.length === 0) return [];
   const newestLogTime = await readNewestLogTime(sql, state);
+  const interruptedAt = findLastInterruption(state);
   const notesById = index(
     await readEntriesById<"note">(
       sql,
@@ -51,7 +65,8 @@ export async function listExcursions(
   );
   return rows.map(({ noteIds, ...excursion }) => ({
     ...excursion,
-    isOpen: excursion.lastAt === newestLogTime,
+    isOpen:
+      excursion.lastAt === newestLogTime && excursion.endAt > interruptedAt,
     startsBeforeSpan: excursion.firstAt < span.from,
     endsAfterSpan: excursion.lastAt > span.to,
     notes: noteIds

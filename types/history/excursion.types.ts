@@ -30,7 +30,7 @@ export interface ClassifiedRun extends LimitRun {
 }
 
 export interface Excursion extends LimitRun {
-  /** True when it includes the newest record of the place's present sensor. */
+  /** True when it includes the newest record of the place's present sensor, and no move, file or time not in use follows. */
   isOpen: boolean;
   /** These two compare it with the span that it was listed for. */
   startsBeforeSpan: boolean;
