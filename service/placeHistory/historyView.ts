@@ -88,7 +88,9 @@ export async function readNearestRecord(
           source.kind === "file" ? { ...record, isImported: true } : record,
         );
   }
+  // The cursor snaps to a timestamp, which for a range can be nearer to another record than to its own midpoint.
   return (
+    candidates.find(({ timestamp }) => timestamp === time) ??
     least(candidates, (record) => Math.abs(getRecordMidpoint(record) - time)) ??
     null
   );

@@ -11,7 +11,7 @@ function estimateStepSeconds(
   { timestamp }: HistoryRecord,
 ): number {
   const readings = columns.find(
-    ({ firstAt, lastAt }) => firstAt <= timestamp && timestamp <= lastAt,
+    ({ firstAt, endAt }) => firstAt <= timestamp && timestamp < endAt,
   )?.temperature;
   return readings?.count
     ? readings.weightSeconds / readings.count
