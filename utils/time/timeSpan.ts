@@ -85,10 +85,11 @@ export function getPresetSpan(
 
 /** Returns the local calendar day that contains `time`. It lasts 23 to 25 hours. */
 export function getLocalDaySpan(time: UnixSeconds): TimeSpan {
-  const date = fromUnixTime(time);
+  // Counting from `time` would skip a day where a clock change leaves out 23:00, as in America/Nuuk.
+  const dayStart = startOfDay(fromUnixTime(time));
   return {
-    from: getUnixTime(startOfDay(date)),
-    to: getUnixTime(startOfDay(addDays(date, 1))) - 1,
+    from: getUnixTime(dayStart),
+    to: getUnixTime(startOfDay(addDays(dayStart, 1))) - 1,
   };
 }
 
