@@ -2,6 +2,7 @@ import { memo, useState } from "react";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
+import { AppText } from "@/components/ui/AppText";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { chartApi } from "@/store/api/chart.api";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -21,17 +22,21 @@ interface DayRowsProps {
 }
 
 const DayRows = memo(function DayRows({ days, view }: DayRowsProps) {
-  const { formatter } = useLocalization();
+  const { t, formatter } = useLocalization();
   const [quantity] = listChartedQuantities(view);
-  return days
-    .toReversed()
-    .map((day, index) => (
-      <FigureRow
-        key={index}
-        label={formatter.formatWeekday(day.span.from)}
-        figures={describeFigures(quantity, day[quantity], view, formatter)}
-      />
-    ));
+  return days.toReversed().map((day, index) => (
+    <FigureRow
+      key={index}
+      label={formatter.formatWeekday(day.span.from)}
+      figures={describeFigures(quantity, day[quantity], view, formatter)}
+    >
+      {day.isSpotData && !view.isSpotData && (
+        <AppText variant="caption" isMuted>
+          {t("chart.spotLegend")}
+        </AppText>
+      )}
+    </FigureRow>
+  ));
 });
 
 interface OlderDayRowsProps {

@@ -8,7 +8,10 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import type { HistoryView } from "@/types/history/statistics.types";
 import type { Quantity } from "@/types/sensor/measurement.types";
 import { listChartedQuantities } from "@/utils/chart/historyPanels";
-import { describeFigures } from "@/utils/chart/readingText";
+import {
+  describeFigures,
+  describeSpotReadings,
+} from "@/utils/chart/readingText";
 import { MISSING_VALUE } from "@/utils/format/formatter";
 
 interface StatisticsCardProps {
@@ -19,8 +22,9 @@ interface StatisticsCardProps {
 export const StatisticsCard = memo(function StatisticsCard({
   view,
 }: StatisticsCardProps) {
-  const { t, formatter } = useLocalization();
-  const { statistics, coverage, isSpotData } = view;
+  const localization = useLocalization();
+  const { t, formatter } = localization;
+  const { statistics, coverage } = view;
   const { recordCount, rangeCount, meanKineticTemperature } = statistics;
   if (recordCount === 0) return null;
 
@@ -38,10 +42,7 @@ export const StatisticsCard = memo(function StatisticsCard({
     );
   const remarks = [
     rangeCount > 0 && t("report.hourlyRanges"),
-    isSpotData && t("chart.spotNotice"),
-    !isSpotData &&
-      view.spotColumns.length > 0 &&
-      t("statistics.withoutSpotReadings"),
+    describeSpotReadings(view, localization),
   ].filter((remark) => remark !== false);
 
   return (

@@ -20,7 +20,7 @@ import {
 } from "./placeBuckets";
 import { filterInUse } from "./placeUse";
 
-/** Spot readings never mix with logged ones: they give the statistics only when there are no others. */
+/** Spot readings never mix with logged ones: they give the statistics only when the time in use has no others. */
 function computeSpanFigures(
   place: PlaceHistory,
   buckets: Bucket[],
@@ -28,7 +28,9 @@ function computeSpanFigures(
 ) {
   const total = computeTotal(filterInUse(place.state, buckets));
   const spotTotal = computeTotal(filterInUse(place.state, spotBuckets));
-  const isSpotData = buckets.length === 0 && spotBuckets.length > 0;
+  const isSpotData = spotTotal
+    ? !total
+    : buckets.length === 0 && spotBuckets.length > 0;
   return {
     buckets,
     spotBuckets,

@@ -22,7 +22,14 @@ import { clipSpans, sortSpans } from "@/utils/time/spanSet";
 import { mergeSpans } from "@/utils/time/timeSpan";
 import { listSources } from "./placeSources";
 
-function computeMeanStep({ temperature, humidity }: Bucket): number | null {
+/** Returns null when every step is a gap, since the durations are then defaults or come from other records. */
+function computeMeanStep({
+  temperature,
+  humidity,
+  recordCount,
+  innerGapCount,
+}: Bucket): number | null {
+  if (innerGapCount === recordCount - 1) return null;
   const { count, weightSeconds } =
     temperature.count > 0 ? temperature : humidity;
   return count > 0 ? Math.round(weightSeconds / count) : null;

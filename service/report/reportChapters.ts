@@ -10,6 +10,7 @@ import {
   buildTitleSection,
 } from "./sections/frameSections";
 import { buildLogbookSection } from "./sections/logbookSection";
+import { createNoteDescriber } from "./sections/noteLines";
 import {
   buildOverviewSection,
   buildSpotSection,
@@ -33,6 +34,7 @@ function buildPlaceSections(
   report: PlaceReport,
   context: ReportContext,
 ): Section[] {
+  const describeNotes = createNoteDescriber(context);
   return [
     buildVerdictSection,
     buildChartSection,
@@ -44,7 +46,9 @@ function buildPlaceSections(
     buildRecordTimeSection,
     buildLogbookSection,
     buildDaySection,
-  ].flatMap((buildSections) => buildSections(report, context));
+  ].flatMap((buildSections) =>
+    buildSections(report, { ...context, describeNotes }),
+  );
 }
 
 /** What the site's table of spot readings has no room for. These places share pages, so each title names its place. */

@@ -78,7 +78,7 @@ export interface SpanConditions {
 /** Everything that the chart and the report show for one span. */
 export interface HistoryView extends SpanConditions {
   span: TimeSpan;
-  /** True when the span has only spot readings. `statistics` are then theirs. */
+  /** True when the span, or its time in use, has only spot readings. `statistics` are then theirs. */
   isSpotData: boolean;
   /** Logged and imported records, as at most one bucket per chart column. Time not in use is included. */
   columns: Bucket[];

@@ -1,11 +1,15 @@
 import { extent } from "d3-array";
 import type { Palette } from "@/constants/palette";
+import type { Localization } from "@/types/common/localization.types";
 import type { HistoryView, Statistics } from "@/types/history/statistics.types";
 import type { Quantity } from "@/types/sensor/measurement.types";
 import type { Formatter } from "@/utils/format/formatter";
 import { buildPanelGeometry, type PlotArea } from "./panelGeometry";
 
 export const MAX_COMPARED_PLACE_COUNT = 12;
+
+/** Logs start and end a few minutes apart, which does not affect the comparison. */
+const MIN_COMPARABLE_COVERAGE = 0.95;
 
 const DASH_PATTERNS = [
   [],
@@ -66,4 +70,29 @@ export function markExtremePlaces(statistics: Statistics[]) {
     isWarmest,
     isColdest: coldestMarks[index],
   }));
+}
+
+/** Says why a place's figures are not like the others'. Returns "" when they are. */
+export function describeComparisonCaveats(
+  {
+    statistics,
+    coverage,
+    isSpotData,
+    notInUseSpans,
+    uncertainSpans,
+  }: HistoryView,
+  { t, formatter }: Localization,
+): string {
+  const isPartial = coverage !== null && coverage < MIN_COMPARABLE_COVERAGE;
+  const isAlwaysInUse = notInUseSpans.length === 0;
+  const caveats = [
+    isSpotData && t("chart.spotLegend"),
+    statistics.rangeCount > 0 && t("chart.rangeLegend"),
+    uncertainSpans.length > 0 && t("doubt.legend"),
+    isPartial &&
+      `${t("statistics.coverage")} ${formatter.formatCoverage(coverage)}`,
+    isAlwaysInUse && statistics.recordCount === 0 && t("chart.noRecords"),
+    !isAlwaysInUse && t("compare.withoutUnusedTime"),
+  ];
+  return caveats.filter(Boolean).join(" · ");
 }

@@ -3,6 +3,7 @@ import { STATISTIC_FIELDS } from "@/constants/statistics";
 import type { Localization } from "@/types/common/localization.types";
 import type { HistoryRecord } from "@/types/history/record.types";
 import type {
+  HistoryView,
   SpanConditions,
   QuantityStatistics,
 } from "@/types/history/statistics.types";
@@ -60,6 +61,17 @@ export function describeFigures(
       tone: exceedsLimits(quantity, value, limits) ? "alarm" : undefined,
     };
   });
+}
+
+/** Says whether the view's statistics are those of its spot readings, or leave them out. */
+export function describeSpotReadings(
+  { isSpotData, spotColumns }: HistoryView,
+  { t }: Localization,
+): string | false {
+  return (
+    spotColumns.length > 0 &&
+    t(isSpotData ? "chart.spotNotice" : "statistics.withoutSpotReadings")
+  );
 }
 
 /** Gives a record's exact value, or both ends of its range. */

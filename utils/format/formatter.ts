@@ -23,6 +23,7 @@ import { floorTime } from "@/utils/time/timeSpan";
 export const MISSING_VALUE = "–";
 
 const CLOCK_CHANGE_MARGIN_SECONDS = 4 * HOUR_SECONDS;
+const MAX_EXACT_INTERVAL_SECONDS = 10 * MINUTE_SECONDS;
 const NO_BREAK_SPACE = "\u00a0";
 export const DATE_LOCALES: Record<Language, Locale> = { en: enGB, de, fr, es };
 /** The symbols for hours, minutes and seconds are the same in every language. */
@@ -127,6 +128,11 @@ export function createFormatter(options: FormatOptions) {
     formatTime,
     formatDateTime,
     formatDuration: (seconds: number) => formatDuration(seconds, language),
+    /** Like `formatDuration`, but a short interval such as 90 s is not rounded to minutes. */
+    formatInterval: (seconds: number) =>
+      seconds < MAX_EXACT_INTERVAL_SECONDS && seconds % MINUTE_SECONDS !== 0
+        ? `${seconds} s`
+        : formatDuration(seconds, language),
     /** In words and in one unit, such as "2 days". */
     formatApproximateDuration: (seconds: number) =>
       formatDistanceStrict(0, fromUnixTime(seconds), { locale }),

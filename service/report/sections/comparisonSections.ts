@@ -2,15 +2,18 @@ import { LIGHT_PALETTE } from "@/constants/palette";
 import {
   buildSection,
   layOutHeading,
+  type Line,
   type Section,
 } from "@/service/report/html/blocks";
 import { markup, type Markup } from "@/service/report/html/markup";
 import { getPlotArea, layOutPlot } from "@/service/report/html/plot";
 import { buildTable } from "@/service/report/html/table";
+import type { Localization } from "@/types/common/localization.types";
 import type { PlaceReport, ReportContext } from "@/types/export/report.types";
 import type { LineMarker } from "@/types/history/chart.types";
 import {
   buildComparisonGeometry,
+  describeComparisonCaveats,
   getLineStyle,
   markExtremePlaces,
 } from "@/utils/chart/comparison";
@@ -73,6 +76,14 @@ function buildPlotSection(
   );
 }
 
+function buildPlaceCell(
+  { place, view }: PlaceReport,
+  localization: Localization,
+): Line[] {
+  const text = describeComparisonCaveats(view, localization);
+  return [place.name, text && { text, font: "small", tone: "muted" }];
+}
+
 export function buildComparisonSections(
   reports: PlaceReport[],
   context: ReportContext,
@@ -92,7 +103,7 @@ export function buildComparisonSections(
       items: reports.entries(),
       buildCells: ([index, report]) => [
         renderLineSample(index),
-        report.place.name,
+        buildPlaceCell(report, context),
         ...formatStatisticCells("temperature", report.view.statistics, context),
         [
           marks[index].isWarmest && {

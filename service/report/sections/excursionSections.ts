@@ -9,16 +9,12 @@ import {
   type Column,
 } from "@/service/report/html/table";
 import type { Localization } from "@/types/common/localization.types";
-import type { PlaceReport, ReportContext } from "@/types/export/report.types";
+import type { PlaceReport } from "@/types/export/report.types";
 import type { Excursion } from "@/types/history/excursion.types";
 import { describeExcursion } from "@/utils/format/limitText";
 import { getLocalDaySpan } from "@/utils/time/timeSpan";
 import { groupConsecutive } from "./groupConsecutive";
-import { createNoteDescriber, type NoteDescriber } from "./noteLines";
-
-interface ExcursionContext extends ReportContext {
-  describeNotes: NoteDescriber;
-}
+import type { NoteContext } from "./noteLines";
 
 function describeMissingNotes(
   excursions: Excursion[],
@@ -33,10 +29,7 @@ function describeMissingNotes(
     : t("excursions.unnoted", { count });
 }
 
-function listRemarks(
-  excursions: Excursion[],
-  context: ExcursionContext,
-): Line[] {
+function listRemarks(excursions: Excursion[], context: NoteContext): Line[] {
   const { t, describeNotes } = context;
   const notesById = new Map(
     excursions.flatMap(({ notes }) => notes).map((note) => [note.id, note]),
@@ -68,7 +61,7 @@ function buildTotalColumns({ t }: Localization): Column[] {
 /** The excursions must be of one limit. */
 function buildTotalCells(
   excursions: Excursion[],
-  context: ExcursionContext,
+  context: NoteContext,
 ): Cell[] {
   const { formatter } = context;
   const { quantity, isUpper } = LIMIT_DEFINITIONS[excursions[0].kind];
@@ -89,7 +82,7 @@ function buildTotalCells(
 function buildList(
   title: string,
   excursions: Excursion[],
-  context: ExcursionContext,
+  context: NoteContext,
 ): Section {
   const { t, formatter, width } = context;
   return buildTable(
@@ -129,7 +122,7 @@ function* groupByDayAndLimit(excursions: Excursion[]): Generator<Excursion[]> {
 function buildDailyTotals(
   title: string,
   excursions: Excursion[],
-  context: ExcursionContext,
+  context: NoteContext,
 ): Section {
   const { t, formatter, width } = context;
   return buildTable(
@@ -159,12 +152,8 @@ function buildDailyTotals(
 
 export function buildExcursionSections(
   { excursions, longestExcursions }: PlaceReport,
-  reportContext: ReportContext,
+  context: NoteContext,
 ): Section[] {
-  const context = {
-    ...reportContext,
-    describeNotes: createNoteDescriber(reportContext),
-  };
   const title = context.t("excursions.title", { total: excursions.length });
   return excursions.length <= MAX_LISTED_EXCURSION_COUNT
     ? [buildList(title, excursions, context)]

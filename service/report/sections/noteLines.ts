@@ -1,8 +1,14 @@
 import type { Line } from "@/service/report/html/blocks";
 import type { Localization } from "@/types/common/localization.types";
+import type { ReportContext } from "@/types/export/report.types";
 import type { LogbookEntry } from "@/types/place/logbook.types";
 
-export type NoteDescriber = (notes: LogbookEntry<"note">[]) => Line[];
+type NoteDescriber = (notes: LogbookEntry<"note">[]) => Line[];
+
+export interface NoteContext extends ReportContext {
+  /** Shared by a place's tables, so that each number names one note. */
+  describeNotes: NoteDescriber;
+}
 
 /** One note can cover hundreds of rows, so the first prints its text and the others its number. */
 export function createNoteDescriber({

@@ -107,7 +107,7 @@ export function buildSourceSection(
         ],
         source.meanStepSeconds === null
           ? MISSING_VALUE
-          : formatter.formatDuration(source.meanStepSeconds),
+          : formatter.formatInterval(source.meanStepSeconds),
         formatter.formatCount(source.recordCount),
         describeCalibrations(source, context),
       ],

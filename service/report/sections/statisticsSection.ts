@@ -5,6 +5,7 @@ import { buildTable, type Cell } from "@/service/report/html/table";
 import type { Localization } from "@/types/common/localization.types";
 import type { PlaceReport, ReportContext } from "@/types/export/report.types";
 import type { LimitKind, Quantity } from "@/types/sensor/measurement.types";
+import { describeSpotReadings } from "@/utils/chart/readingText";
 import { MISSING_VALUE } from "@/utils/format/formatter";
 
 /** Counts only time within the period. It is a dash when no such limit judged a log. */
@@ -38,6 +39,7 @@ export function buildStatisticsSection(
   return buildTable(
     {
       title: t("statistics.title"),
+      caption: describeSpotReadings(report.view, context),
       columns: [
         { title: "", width: 58 },
         ...[

@@ -8,7 +8,7 @@ import type { Verdict } from "@/types/place/verdict.types";
 import { describeVerdictReason } from "@/utils/format/verdictText";
 import { sumSpanSeconds, unionSpans } from "@/utils/time/spanSet";
 import { intersectSpans } from "@/utils/time/timeSpan";
-import { createNoteDescriber } from "./noteLines";
+import type { NoteContext } from "./noteLines";
 
 /** More reasons than this get a table of their own. */
 const MAX_INLINE_REASON_COUNT = 4;
@@ -70,10 +70,9 @@ function formatSpanCells(
 
 export function buildReasonSection(
   { verdict: { reasons } }: PlaceReport,
-  context: ReportContext,
+  context: NoteContext,
 ): Section {
-  const { t, width } = context;
-  const describeNotes = createNoteDescriber(context);
+  const { t, width, describeNotes } = context;
   return buildTable(
     {
       title: t("report.unknown.title", { total: reasons.length }),

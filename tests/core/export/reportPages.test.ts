@@ -143,8 +143,8 @@ describe("a site with two logs and two places with spot readings", () => {
   test("can open with a comparison that marks the warmest and the coldest", async () => {
     const { rows } = await printReport(app, { includesComparison: true });
     expect(rows.slice(0, 4)).toEqual([
-      "A | Counter | 4.00 | 4.00 | 4.00 | Coldest",
-      "B | Display | 11.00 | 11.00 | 11.00 |",
+      "A | Counter Spot readings | 4.00 | 4.00 | 4.00 | Coldest",
+      "B | Display Spot readings | 11.00 | 11.00 | 11.00 |",
       "C | Fridge | 5.00 | 5.00 | 5.00 |",
       "D | Store | 20.00 | 20.00 | 20.00 | Warmest",
     ]);

@@ -1,0 +1,101 @@
+import { HOUR_SECONDS } from "@/constants/time";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import {
+  addLogger,
+  buildRows,
+  daysAgo,
+  hoursAgo,
+  launchFridgeDay,
+} from "@/tests/support/core/placeFixtures";
+import { printReport } from "@/tests/support/core/reportFixtures";
+import { accessHistory } from "@/tests/support/core/storageFixtures";
+import { START_TIME } from "@/tests/support/virtualTime";
+
+registerVirtualTime();
+
+const addSpotRows = (app, sensor, rows) =>
+  accessHistory(app.core, sensor.id).addSpotRows(rows);
+
+test.each([
+  [90, "90 s"],
+  [300, "5 min"],
+  [HOUR_SECONDS + 1, "1 h"],
+  [12 * HOUR_SECONDS, "–"],
+])(
+  "a log with steps of %i s has the interval %p",
+  async (stepSeconds, expectedText) => {
+    const rows = buildRows(daysAgo(1), START_TIME, [], { stepSeconds });
+    const { app } = await launchFridgeDay([], { rows });
+    const sourceRow = (await printReport(app)).rows.find((row) =>
+      row.includes("Serial number"),
+    );
+    expect(sourceRow.split(" | ")[2]).toBe(expectedText);
+  },
+);
+
+describe("spot readings", () => {
+  test("are said to be left out of a log's statistics", async () => {
+    const { app, sensor } = await launchFridgeDay();
+    await addSpotRows(app, sensor, [[hoursAgo(2) + 1, 7, 50]]);
+    expect((await printReport(app)).text).toContain(
+      "Statistics Spot readings are left out of these figures.",
+    );
+  });
+
+  test("give the statistics when all logged time was not in use", async () => {
+    const { app, sensor, fridge } = await launchFridgeDay([], {
+      rows: buildRows(daysAgo(3), daysAgo(2)),
+    });
+    await fridge.markNotInUse(daysAgo(3), daysAgo(1.5));
+    await addSpotRows(app, sensor, [
+      [daysAgo(1), 6, 50],
+      [START_TIME, 7, 50],
+    ]);
+    expect((await fridge.readReport()).view).toMatchObject({
+      isSpotData: true,
+      statistics: { recordCount: 2, temperature: { min: 600, max: 700 } },
+    });
+  });
+});
+
+describe("the comparison", () => {
+  async function printWarmestRow(app) {
+    const { rows } = await printReport(app, { includesComparison: true });
+    return rows.find((row) => row.includes("Warmest"));
+  }
+
+  test("gives the coverage of a place that was logged for part of the period", async () => {
+    const { app } = await launchFridgeDay();
+    await addLogger(app, {
+      name: "Shelf",
+      rows: buildRows(hoursAgo(6), START_TIME, [], { celsius: 7 }),
+    });
+    expect(await printWarmestRow(app)).toContain("Coverage 25.0 %");
+  });
+
+  test("marks a place that has only spot readings", async () => {
+    const { app } = await launchFridgeDay();
+    const shelf = await addLogger(app, { name: "Shelf" });
+    await addSpotRows(app, shelf, [[hoursAgo(6), 7, 50]]);
+    expect(await printWarmestRow(app)).toContain("Spot readings");
+  });
+});
+
+test("a note on an excursion and one on a gap have different numbers", async () => {
+  const gaps = [20, 17, 14, 11, 8].map((hours) => [
+    hoursAgo(hours),
+    hoursAgo(hours - 1),
+    undefined,
+  ]);
+  const { app, fridge } = await launchFridgeDay([
+    ...gaps,
+    [hoursAgo(3), hoursAgo(2), 9],
+  ]);
+  await fridge.addNote(await fridge.readExcursions(), "Door closed");
+  const [gap] = (await fridge.readVerdict("all")).reasons;
+  await fridge.addNote([gap], "Battery changed");
+  expect((await printReport(app)).text.match(/\[\d] \w+/g)).toEqual([
+    "[1] Door",
+    "[2] Battery",
+  ]);
+});
