@@ -1,12 +1,18 @@
+import { QUANTITIES } from "@/constants/limits";
 import { MINUTE_SECONDS } from "@/constants/time";
 import { readSpotHistoryInfo } from "@/service/database/records/historyInfo.queries";
-import { findPageSpan } from "@/service/database/records/record.queries";
+import { readRecordPage } from "@/service/database/records/record.queries";
 import { addSpotReadings } from "@/service/history/spotReadings";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
+import type { HistoryRecord } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import type {
+  Measurement,
+  UnixSeconds,
+} from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { getLatestReading } from "@/utils/sensor/latestReading";
+import { convertColumnsToRecords } from "@/utils/sensor/recordColumns";
 import { widenSpan } from "@/utils/time/spanSet";
 
 /** Either time can be the later one, since the phone's clock may have been set back. */
@@ -14,36 +20,52 @@ function isWithinMinute(time: UnixSeconds, otherTime: UnixSeconds): boolean {
   return Math.abs(time - otherTime) < MINUTE_SECONDS;
 }
 
-async function hasSpotReadingNear(
-  sql: SqlConnection,
-  sensorId: number,
-  time: UnixSeconds,
-): Promise<boolean> {
-  const history = await readSpotHistoryInfo(sql, sensorId);
-  const span = widenSpan({ from: time, to: time }, MINUTE_SECONDS - 1);
-  return (
-    history !== null &&
-    (await findPageSpan(sql, history.sensorId, span)) !== null
+function addsQuantity(reading: Measurement, kept: Measurement): boolean {
+  return QUANTITIES.some(
+    (quantity) => kept[quantity] === null && reading[quantity] !== null,
   );
 }
 
-/** Stores a sensor's advertised reading, at most one a minute. Resolves to the number of records added. */
+async function findSpotReadingNear(
+  sql: SqlConnection,
+  sensorId: number,
+  time: UnixSeconds,
+): Promise<HistoryRecord | undefined> {
+  const history = await readSpotHistoryInfo(sql, sensorId);
+  if (!history) return undefined;
+  const span = widenSpan({ from: time, to: time }, MINUTE_SECONDS - 1);
+  const page = await readRecordPage(sql, history.sensorId, span);
+  return convertColumnsToRecords(page).at(0);
+}
+
+/**
+ * Stores a sensor's advertised reading, at most one a minute, and resolves to that minute's record.
+ * Some families send each quantity in its own packet, so a later packet adds what the record lacks.
+ */
 export function storeSpotReading(
   registry: SensorRegistry,
   sensorId: number,
   nearby: NearbySensor,
-): Promise<number> {
+): Promise<HistoryRecord> {
   const { battery } = nearby;
-  const batteryPercent =
-    battery && !battery.isEstimate ? battery.percent : null;
+  const reading = getLatestReading(nearby);
+  const { timestamp } = reading;
   return registry.updateHistory(sensorId, async (sql) => {
-    const record = {
-      ...getLatestReading(nearby),
-      batteryPercent,
+    const kept = (await findSpotReadingNear(sql, sensorId, timestamp)) ?? {
+      timestamp,
+      temperature: null,
+      humidity: null,
+      batteryPercent: battery && !battery.isEstimate ? battery.percent : null,
       clockShift: 0,
     };
-    if (await hasSpotReadingNear(sql, sensorId, record.timestamp)) return 0;
-    return addSpotReadings(sql, sensorId, [record]);
+    const record = {
+      ...kept,
+      temperature: kept.temperature ?? reading.temperature,
+      humidity: kept.humidity ?? reading.humidity,
+    };
+    if (addsQuantity(reading, kept))
+      await addSpotReadings(sql, sensorId, [record]);
+    return record;
   });
 }
 
@@ -53,7 +75,11 @@ export function createAdvertRecorder(
   onError: (error: unknown) => void,
 ) {
   const queuedSensors = new Map<string, NearbySensor>();
-  const lastKeptTimes = new Map<number, UnixSeconds>();
+  /** Spares the database the adverts that would add nothing. */
+  const lastKeptReadings = new Map<
+    number,
+    ReturnType<typeof getLatestReading>
+  >();
   let isWriting = false;
 
   async function storeBatch(batch: NearbySensor[]): Promise<void> {
@@ -69,12 +95,20 @@ export function createAdvertRecorder(
     for (const nearby of batch) {
       const stored = registry.findByAdvert(nearby);
       if (!stored?.keepsSpotReadings) continue;
-      const { timestamp } = getLatestReading(nearby);
-      const lastKeptAt =
-        lastKeptTimes.get(stored.id) ?? stored.spotHistory?.span?.to ?? 0;
-      if (isWithinMinute(timestamp, lastKeptAt)) continue;
-      lastKeptTimes.set(stored.id, timestamp);
-      await storeSpotReading(registry, stored.id, nearby);
+      const reading = getLatestReading(nearby);
+      const kept = lastKeptReadings.get(stored.id);
+      if (
+        kept &&
+        isWithinMinute(reading.timestamp, kept.timestamp) &&
+        !addsQuantity(reading, kept)
+      )
+        continue;
+      // A write that fails is not repeated for each advert.
+      lastKeptReadings.set(stored.id, reading);
+      lastKeptReadings.set(
+        stored.id,
+        await storeSpotReading(registry, stored.id, nearby),
+      );
     }
   }
 
