@@ -3,12 +3,14 @@ import type { ScanState } from "@/types/bluetooth/link.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { createObservable, type Observable } from "@/utils/async/observable";
 import { isReceivingAdverts } from "@/utils/sensor/scanState";
-import { getCurrentTime } from "@/utils/time/timeSpan";
 
 /** A timer can fire slightly early by the wall clock. */
 const MIN_DURATION_MS = SCAN_DURATION_MS - 100;
 
-/** Publishes when the last scan ended that was long enough to hear every sensor in reach. */
+/**
+ * After each scan that was long enough to hear every sensor in reach, publishes when it started.
+ * A round is one scan, and the sensors that it heard first are out of reach by its end.
+ */
 export function trackFullScans(
   scanState: Observable<ScanState>,
 ): Observable<UnixSeconds | null> {
@@ -20,7 +22,7 @@ export function trackFullScans(
       return;
     }
     if (startedAtMs !== null && Date.now() - startedAtMs >= MIN_DURATION_MS)
-      lastFullScanAt.setValue(getCurrentTime());
+      lastFullScanAt.setValue(Math.floor(startedAtMs / 1000));
     startedAtMs = null;
   });
   return lastFullScanAt;

@@ -3,8 +3,17 @@ import { DAY_SECONDS } from "@/constants/time";
 import { createAppStore } from "@/store/appStore";
 import { selectAttention } from "@/store/roundSelectors";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
-import { buildFridge, runRound } from "@/tests/support/core/roundFixtures";
-import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
+import {
+  buildFridge,
+  launchRound,
+  runRound,
+} from "@/tests/support/core/roundFixtures";
+import {
+  advanceTime,
+  runUntilSettled,
+  skipTime,
+  START_TIME,
+} from "@/tests/support/virtualTime";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
 registerVirtualTime();
@@ -61,6 +70,19 @@ describe("with the sensor absent", () => {
       unnoted: 2,
     });
   });
+});
+
+test("a sensor that a round has read and left behind is not missed", async () => {
+  const app = await launchRound([buildFridge(), buildFridge()]);
+  const [first, last] = app.simulation.sensors;
+  last.setPower(false);
+  const completion = app.facade.round.startRound();
+  await advanceTime(10_000);
+  first.setPower(false);
+  await advanceTime(120_000);
+  last.setPower(true);
+  await runUntilSettled(completion);
+  expect(countAlerts(app)).toEqual({});
 });
 
 test("a sensor at another site is not missed", async () => {
