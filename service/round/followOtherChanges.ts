@@ -1,6 +1,7 @@
 import type { RadioContext } from "@/service/radioContext";
 import type { StorageContext } from "@/service/storageContext";
 import type { PlaceId } from "@/types/place/place.types";
+import type { Readout } from "@/types/round/round.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 import type { RoundStore } from "./RoundStore";
 import { completeVisit, findPresentReading } from "./visits";
@@ -8,10 +9,34 @@ import { completeVisit, findPresentReading } from "./visits";
 /** Counts a download from Details toward today's round. `lastDownloadAt` cannot tell, since a restore raises it too. */
 export function followManualDownloads(
   { placeRegistry, registry }: StorageContext,
-  { downloads, nearby }: RadioContext,
+  { connections, downloads, nearby }: RadioContext,
   store: RoundStore,
   onRead: (placeId: PlaceId) => void,
 ): void {
+  function createReadout(deviceId: string): Readout {
+    const advert = nearby.findSensor(deviceId);
+    return {
+      source: "log",
+      readAt: getCurrentTime(),
+      reading: advert ? findPresentReading(advert) : null,
+    };
+  }
+
+  // Many sensors send no reading while they are connected, so the one before that stands, as in a round.
+  let readoutAtConnect: Readout | null = null;
+  connections.state.addListener(({ deviceId, status }) => {
+    const isReconnect = downloads.getRunningSensorId() !== null;
+    if (deviceId && status === "connecting" && !isReconnect)
+      readoutAtConnect = createReadout(deviceId);
+  });
+
+  function selectReadout(deviceId: string): Readout {
+    const present = createReadout(deviceId);
+    return !present.reading && readoutAtConnect?.reading
+      ? readoutAtConnect
+      : present;
+  }
+
   let previousJobs = downloads.jobs.getValue();
   downloads.jobs.addListener((jobs) => {
     const sensor = registry.sensors
@@ -23,17 +48,14 @@ export function followManualDownloads(
     if (!sensor || store.state.getValue().run?.activePlaceId) return;
 
     const place = placeRegistry.getPlaceOfSensor(sensor.id);
-    const visit = store.findVisit(place);
+    const visit = store
+      .getRound(place.site)
+      .entries.find((entry) => entry.place.id === place.id)?.visit;
     if (!visit || visit.status === "read") return;
-    const advert = nearby.findSensor(sensor.deviceId);
     store.updateVisits({
       [place.id]: completeVisit(
         { ...visit, addedCount: jobs[sensor.id]?.outcome?.addedCount ?? 0 },
-        {
-          source: "log",
-          readAt: getCurrentTime(),
-          reading: advert ? findPresentReading(advert) : null,
-        },
+        selectReadout(sensor.deviceId),
       ),
     });
     onRead(place.id);
