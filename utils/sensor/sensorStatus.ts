@@ -3,6 +3,7 @@ import type { Tone } from "@/constants/palette";
 import type { Limits, LiveAlarm } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { isBatteryLow } from "./battery";
+import { getLatestReading } from "./latestReading";
 import { findExceededLimit, isLimitKind } from "./limits";
 
 interface SensorStatus {
@@ -50,6 +51,10 @@ export function classifySensorStatus(
     limitedQuantities.some((quantity) => sensor[quantity] === null)
   )
     return { status: "noReading", tone: "warning" };
+  // Where each quantity has its own packet, one can be much older than the other.
+  const latest = getLatestReading(sensor);
+  if (limitedQuantities.some((quantity) => latest[quantity] === null))
+    return { status: "outdated", tone: "neutral" };
   if (isBatteryLow(sensor)) return { status: "lowBattery", tone: "warning" };
   if (limitedQuantities.length > 0) return { status: "inRange", tone: "good" };
   return {

@@ -4,7 +4,11 @@ import {
   registerVirtualTime,
 } from "@/tests/support/core/coreFixtures";
 import { DEVICE_ID } from "@/tests/support/core/testApp";
-import { runUntilSettled, skipTime } from "@/tests/support/virtualTime";
+import {
+  runUntilSettled,
+  skipTime,
+  START_TIME,
+} from "@/tests/support/virtualTime";
 import { isReadingOutdated } from "@/utils/sensor/latestReading";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 import { classifySensorStatus } from "@/utils/sensor/sensorStatus";
@@ -43,10 +47,33 @@ test.each([
 ])(
   "a reading %s",
   (_description, temperature, limits, isOutdated, expected) => {
-    const sensor = { temperature, humidity: null, battery: null };
+    const sensor = {
+      temperature,
+      humidity: null,
+      battery: null,
+      measuredAt: { temperature: START_TIME, humidity: 0 },
+    };
     expect(classifySensorStatus(sensor, limits, { isOutdated })).toEqual(
       expected,
     );
+  },
+);
+
+test.each([
+  [{}, "inRange"],
+  [{ humidityHigh: 6000 }, "outdated"],
+])(
+  "a new temperature beside an hour-old humidity, with the humidity limits %j, is %s",
+  (limits, expected) => {
+    const sensor = {
+      temperature: 500,
+      humidity: 5000,
+      battery: null,
+      measuredAt: { temperature: START_TIME, humidity: START_TIME - 3600 },
+    };
+    expect(
+      classifySensorStatus(sensor, { ...FRIDGE_LIMITS, ...limits }).status,
+    ).toBe(expected);
   },
 );
 

@@ -31,6 +31,7 @@ test.each([
       temperature: 500,
       humidity: 5000,
       battery: null,
+      measuredAt: { temperature: 0, humidity: 0 },
       ...fields,
     };
     const limits = { ...NO_LIMITS, temperatureHigh: 800 };
