@@ -79,7 +79,11 @@ export function createPasswordService(
         LIFETIME_RANKS[minLifetime] > LIFETIME_RANKS[previous.lifetime]
           ? minLifetime
           : previous.lifetime;
-      if (lifetime === "remembered")
+      // A locked iPhone refuses the write, which would fail a reconnection.
+      const isUnchanged =
+        lifetime === previous.lifetime &&
+        JSON.stringify(candidates) === JSON.stringify(previous.candidates);
+      if (lifetime === "remembered" && !isUnchanged)
         await remembered.writePasswords(deviceId, candidates);
       setEntry(deviceId, { candidates, lifetime });
     });

@@ -101,3 +101,10 @@ test("reading a remembered password keeps it for the next launch", async () => {
     TEST_PASSWORD,
   ]);
 });
+
+test("a login with the remembered password does not write to the secure store, which a locked iPhone refuses", async () => {
+  await app.connectSensor({ password: TEST_PASSWORD, shouldRemember: true });
+  const writePassword = jest.spyOn(app.services.passwordStore, "writePassword");
+  await app.connectSensor({});
+  expect(writePassword).not.toHaveBeenCalled();
+});
