@@ -77,3 +77,22 @@ export function followPlaceRemovals(
     onRemoved();
   });
 }
+
+/** A preset that was sent or declined in Details must not overwrite what the sensor is given later. */
+export function followResolvedPresets(
+  { placeRegistry }: StorageContext,
+  store: RoundStore,
+  onResolved: () => void,
+): void {
+  placeRegistry.places.addListener((places) => {
+    const { unsentPresetIds } = store.state.getValue();
+    const remaining = places.filter(
+      (place) =>
+        unsentPresetIds.includes(place.id) &&
+        (place.hasUnreadLimits || place.conflictingSensorLimits),
+    );
+    if (remaining.length === unsentPresetIds.length) return;
+    store.updateState({ unsentPresetIds: remaining.map(({ id }) => id) });
+    onResolved();
+  });
+}
