@@ -76,7 +76,8 @@ async function readSensor(
   const reading = findPresentReading(nearby);
   const readAt = getCurrentTime();
   if (isBroadcastOnly(target)) {
-    await storeSpotReading(registry, sensor.id, nearby);
+    // The check rests on this reading, so one of a few seconds earlier cannot stand in for it.
+    await storeSpotReading(registry, sensor.id, nearby, { minStepSeconds: 1 });
     return { source: "spot", readAt, reading };
   }
   try {

@@ -3,8 +3,9 @@ import { MINUTE_SECONDS } from "@/constants/time";
 import { readSpotHistoryInfo } from "@/service/database/records/historyInfo.queries";
 import { readRecordPage } from "@/service/database/records/record.queries";
 import { addSpotReadings } from "@/service/history/spotReadings";
+import { saveNearbySensor } from "@/service/sensors/saveNearbySensor";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
-import type { HistoryRecord } from "@/types/history/record.types";
+import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type {
   Measurement,
@@ -26,32 +27,36 @@ function addsQuantity(reading: Measurement, kept: Measurement): boolean {
   );
 }
 
-async function findSpotReadingNear(
+async function findSpotReading(
   sql: SqlConnection,
   sensorId: number,
-  time: UnixSeconds,
+  span: TimeSpan,
 ): Promise<HistoryRecord | undefined> {
   const history = await readSpotHistoryInfo(sql, sensorId);
   if (!history) return undefined;
-  const span = widenSpan({ from: time, to: time }, MINUTE_SECONDS - 1);
   const page = await readRecordPage(sql, history.sensorId, span);
   return convertColumnsToRecords(page).at(0);
 }
 
 /**
- * Stores a sensor's advertised reading, at most one a minute, and resolves to that minute's record.
+ * Stores a sensor's advertised reading, at most one in `minStepSeconds`, and resolves to that record.
  * Some families send each quantity in its own packet, so a later packet adds what the record lacks.
  */
 export function storeSpotReading(
   registry: SensorRegistry,
   sensorId: number,
   nearby: NearbySensor,
+  { minStepSeconds = MINUTE_SECONDS } = {},
 ): Promise<HistoryRecord> {
   const { battery } = nearby;
   const reading = getLatestReading(nearby);
   const { timestamp } = reading;
+  const span = widenSpan(
+    { from: timestamp, to: timestamp },
+    minStepSeconds - 1,
+  );
   return registry.updateHistory(sensorId, async (sql) => {
-    const kept = (await findSpotReadingNear(sql, sensorId, timestamp)) ?? {
+    const kept = (await findSpotReading(sql, sensorId, span)) ?? {
       timestamp,
       temperature: null,
       humidity: null,
@@ -67,6 +72,20 @@ export function storeSpotReading(
       await addSpotReadings(sql, sensorId, [record]);
     return record;
   });
+}
+
+/** Checks inside the transaction, so that a sensor that was forgotten just before it is not stored again. */
+async function updateKnownSensors(
+  registry: SensorRegistry,
+  sensors: NearbySensor[],
+): Promise<void> {
+  const sensorIds: number[] = [];
+  await registry.updateSensors(async (sql) => {
+    for (const nearby of sensors)
+      if (registry.findByAdvert(nearby))
+        sensorIds.push(await saveNearbySensor(sql, nearby));
+  });
+  await registry.finishJobs(sensorIds);
 }
 
 /** Returns a listener that stores, for known sensors, the last-seen time, battery and spot readings. */
@@ -91,7 +110,7 @@ export function createAdvertRecorder(
           !isWithinMinute(nearby.lastSeenAt, stored.lastSeenAt ?? 0))
       );
     });
-    if (outdated.length > 0) await registry.registerSensors(outdated);
+    if (outdated.length > 0) await updateKnownSensors(registry, outdated);
     for (const nearby of batch) {
       const stored = registry.findByAdvert(nearby);
       if (!stored?.keepsSpotReadings) continue;

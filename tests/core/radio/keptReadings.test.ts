@@ -1,6 +1,11 @@
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import { launchApp } from "@/tests/support/core/testApp";
-import { advanceTime, skipTime } from "@/tests/support/virtualTime";
+import {
+  advanceTime,
+  runUntilSettled,
+  skipTime,
+} from "@/tests/support/virtualTime";
+import { getCurrentTime } from "@/utils/time/timeSpan";
 
 registerVirtualTime();
 
@@ -58,4 +63,28 @@ test("a sensor that has since been encrypted adds no reading", async () => {
   const app = await relaunchWithKeptReading();
   await receivePacket(app, PACKETS.encrypted);
   expect(await app.readRecords()).toMatchObject([{ temperature: 500 }]);
+});
+
+test("an advert that arrives while its sensor is being forgotten does not store it again", async () => {
+  const app = await relaunchWithKeptReading();
+  await receivePacket(app, PACKETS.temperature5);
+  const { nearby, registry, sensors } = app.core;
+  const advert = {
+    ...nearby.findSensor("cgg1"),
+    lastSeenAt: getCurrentTime() + 60,
+  };
+  app.sqlFaults.beforeStatement = () => {
+    app.sqlFaults.beforeStatement = undefined;
+    nearby.readings.setValue([advert]);
+  };
+  await runUntilSettled(sensors.forgetSensor(app.getStoredSensor().id));
+  expect(registry.sensors.getValue()).toEqual([]);
+});
+
+test("a round stores its reading although one was kept seconds before", async () => {
+  const app = await relaunchWithKeptReading();
+  await receivePacket(app, PACKETS.temperature5);
+  await receivePacket(app, PACKETS.temperature11);
+  await runUntilSettled(app.facade.round.startRound());
+  expect((await app.readRecords()).at(-1)).toMatchObject({ temperature: 1100 });
 });
