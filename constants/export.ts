@@ -9,6 +9,9 @@ export const ALL_CSV_COLUMNS = {
 /** They follow the usual columns in the CSV of records that are set aside. */
 export const SET_ASIDE_CSV_COLUMNS = ["reason", "earliest_iso", "latest_iso"];
 
+/** The last column of a CSV for spreadsheets that holds spot readings or doubts. */
+export const CAVEAT_CSV_COLUMN = "caveat";
+
 export const CSV_MIME_TYPE = "text/csv";
 
 /** In points. */

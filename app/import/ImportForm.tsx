@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { Notice } from "@/components/common/Notice";
 import { ListScreen } from "@/components/common/Screen";
 import { SkeletonCard } from "@/components/common/SkeletonCard";
 import { UnsavedChangesDialog } from "@/components/common/UnsavedChangesDialog";
@@ -82,6 +83,9 @@ export function ImportForm({
             isDisabled={isBusy}
             onPickFile={onPickFile}
           />
+          {preview?.isUnverified && (
+            <Notice tone="warning" message={t("fileImport.unverified")} />
+          )}
           <QuestionCard {...optionProps} />
         </Column>
       }

@@ -9,6 +9,8 @@ export const fileImport = {
     chooseAnother: "Andere Datei wählen",
     reading: "Datei wird gelesen…",
     refused: "Diese Datei lässt sich nicht importieren",
+    unverified:
+      "Diese Dewline-CSV kann unsichere Zeiten oder Einzelwerte enthalten. Ihr Zeitraum gilt daher nie als „Im Bereich“. Um die Bewertung zu behalten, stellen Sie stattdessen eine Sicherung wieder her.",
     questionsTitle: "Das lässt die Datei offen",
     choicesTitle: "So wird die Datei gelesen",
     unit: "Einheit in der Datei",

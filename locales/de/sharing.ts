@@ -20,7 +20,7 @@ export const sharing = {
     partialMessage:
       "Einer jetzt geteilten Datei können Datensätze fehlen. Schließen Sie zuerst den Download ab.",
     doubtMessage:
-      "Die CSV-Datei kennzeichnet unsichere Zeiten nicht und enthält keine zurück\u00adgestellten Datensätze. Teilen Sie auch den PDF-Bericht, der beides aufführt.",
+      "Eine CSV-Datei enthält keine zurück\u00adgestellten Datensätze und kennzeichnet unsichere Zeiten nur mit „Für Tabellen“. Teilen Sie auch den PDF-Bericht, der beides aufführt.",
     siteName: "Name des Standorts",
     shareReport: "PDF-Bericht teilen",
     preparing: "Datei wird erstellt",

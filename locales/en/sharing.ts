@@ -21,7 +21,7 @@ export const sharing = {
     partialMessage:
       "A file shared now may lack part of the log. Finish the download first.",
     doubtMessage:
-      "The CSV does not mark uncertain times, and leaves out records that are set aside. Share the PDF report too, which lists both.",
+      "A CSV leaves out records that are set aside, and marks uncertain times only with “For spreadsheets”. Share the PDF report too, which lists both.",
     siteName: "Site name",
     shareReport: "Share PDF report",
     preparing: "Preparing the file",

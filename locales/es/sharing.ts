@@ -21,7 +21,7 @@ export const sharing = {
     partialMessage:
       "Un archivo compartido ahora puede estar incompleto. Termine antes la descarga.",
     doubtMessage:
-      "El CSV no marca las horas inciertas y omite los registros apartados. Comparta también el informe PDF, que indica ambos.",
+      "Un CSV omite los registros apartados y solo marca las horas inciertas con «Para hojas de cálculo». Comparta también el informe PDF, que indica ambos.",
     siteName: "Nombre del centro",
     shareReport: "Compartir PDF",
     preparing: "Preparando el archivo",

@@ -21,7 +21,7 @@ export const sharing = {
     partialMessage:
       "Un fichier partagé maintenant peut être incomplet. Terminez d’abord le télé\u00adchargement.",
     doubtMessage:
-      "Le CSV ne signale pas les heures incertaines et omet les relevés mis de côté. Partagez aussi le rapport PDF, qui indique les deux.",
+      "Un CSV omet les relevés mis de côté et ne signale les heures incertaines qu’avec «\u00a0Pour tableur\u00a0». Partagez aussi le rapport PDF, qui indique les deux.",
     siteName: "Nom du site",
     shareReport: "Partager le PDF",
     preparing: "Préparation du fichier",

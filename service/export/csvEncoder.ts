@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { CAVEAT_CSV_COLUMN } from "@/constants/export";
 import type { CsvFormat } from "@/types/export/export.types";
 import type {
   Hundredths,
@@ -19,10 +20,11 @@ type CellEncoder = (value: number | null) => string;
 
 export type CsvEncoder = ReturnType<typeof createCsvEncoder>;
 
-/** `hasRanges` appends columns for the highest values of records that hold a range. */
+/** `hasRanges` appends columns for the highest values of records that hold a range, and `hasCaveats` one for caveats. */
 export function createCsvEncoder(
   { unit, columns, spreadsheet }: CsvFormat,
   hasRanges = false,
+  hasCaveats = false,
 ) {
   const decimalSeparator = spreadsheet?.decimalSeparator ?? ".";
   const delimiter = decimalSeparator === "," ? ";" : ",";
@@ -64,6 +66,7 @@ export function createCsvEncoder(
     columns.battery && "battery_pct",
     hasRanges && columns.temperature && `temperature_max_${unit}`,
     hasRanges && columns.humidity && "humidity_max_pct",
+    hasCaveats && CAVEAT_CSV_COLUMN,
   ];
 
   return {
@@ -91,13 +94,15 @@ export function createCsvEncoder(
         humidity: Hundredths | null,
         batteryPercent: number | null,
         high?: Measurement | null,
+        caveat = "",
       ) =>
         formatTimestamp(timestamp) +
         sensorCells +
         encodeTemperature(temperature) +
         encodeHumidity(humidity) +
         encodeBattery(batteryPercent) +
-        (hasRanges ? encodeHigh(high) : "");
+        (hasRanges ? encodeHigh(high) : "") +
+        (hasCaveats ? delimiter + caveat : "");
     },
   };
 }

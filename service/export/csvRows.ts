@@ -4,6 +4,7 @@ import { readRecordPage } from "@/service/database/records/record.queries";
 import type { PlaceSource } from "@/types/place/source.types";
 import type { Database } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { findCaveat, type CaveatSpans } from "./csvCaveats";
 import type { CsvEncoder } from "./csvEncoder";
 
 const MIN_PAGE_SIZE = 1000;
@@ -15,12 +16,13 @@ interface RowBatch {
 
 export interface CsvSource extends PlaceSource {
   placeName: string;
+  caveats?: CaveatSpans[];
 }
 
 /** Buffers one page of a source's encoded rows. */
 function createRowCursor(
   database: Database,
-  { placeName, kind, sensor, history, ...span }: CsvSource,
+  { placeName, caveats = [], kind, sensor, history, ...span }: CsvSource,
   encoder: CsvEncoder,
   pageSize: number,
 ) {
@@ -51,6 +53,7 @@ function createRowCursor(
           humidities[index],
           batteryPercents[index],
           highs?.[index],
+          findCaveat(caveats, timestamp),
         ),
       );
       buffer = { timestamps, rows };

@@ -43,7 +43,7 @@ export class BatchCache {
   }
 
   addBatch({ channelId, columns, failedTimes }: LogBatch): void {
-    this.recordCount += columns.timestamps.length + (failedTimes?.length ?? 0);
+    this.recordCount += columns.timestamps.length + failedTimes.length;
     this.hasRanges ||= columns.highs !== undefined;
     if (!this.isComplete) {
       this.batches = [];

@@ -9,10 +9,13 @@ import type { ImportPreview } from "@/types/import/import.types";
 import type { LogChannel } from "@/types/import/logFile.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import { containsTime } from "@/utils/time/timeSpan";
 
+/** Failed readings can extend `total` beyond the channel's span. */
 function hasSameFigures(channel: LogChannel, total: Bucket): boolean {
   return (
-    total.firstAt === channel.span.from &&
+    total.firstAt <= channel.span.from &&
+    total.lastAt >= channel.span.to &&
     total.temperature.count === channel.recordCount &&
     total.temperature.min === channel.minTemperature &&
     total.temperature.max === channel.maxTemperature
@@ -26,11 +29,12 @@ export async function findEarlierPlaceIds(
   channels: LogChannel[],
 ): Promise<ImportPreview["earlierPlaceIds"]> {
   const { places } = await readLogbookState(sql);
-  const startTimes = new Set(channels.map(({ span }) => span.from));
   const entries = [...places.values()]
     .flatMap(({ activeEntries }) => filterEntries(activeEntries, "import"))
     .filter(
-      (entry) => entry.fileName === fileName && startTimes.has(entry.from),
+      (entry) =>
+        entry.fileName === fileName &&
+        channels.some(({ span }) => containsTime(entry, span.from)),
     );
 
   const imports: { placeId: PlaceId; total: Bucket }[] = [];

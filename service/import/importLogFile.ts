@@ -12,7 +12,6 @@ import type { TaskControl } from "@/types/common/task.types";
 import type {
   MeasurementColumns,
   RecordColumns,
-  TimeSpan,
 } from "@/types/history/record.types";
 import type {
   ImportDestination,
@@ -26,7 +25,6 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import type { PickedFile } from "@/types/platform/services.types";
 import { assertNotAborted, ignoreError } from "@/utils/async/appError";
 import { RANGE_CLOCK_SHIFT } from "@/utils/time/recordSpan";
-import { containsTime } from "@/utils/time/timeSpan";
 import { readLogFile } from "./readLogFile";
 
 interface ImportRequest {
@@ -50,27 +48,20 @@ function addDefaultColumns(columns: MeasurementColumns): RecordColumns {
   };
 }
 
-/** A failed reading within `channelSpan` becomes a record without values, so that the reading before it does not cover its time. */
+/** A failed reading becomes a record without values, so that the reading before it does not cover its time. */
 async function writeLogBatch(
   sql: SqlConnection,
   sensorId: number,
-  { columns, failedTimes = [] }: LogBatch,
-  channelSpan: TimeSpan,
-): Promise<number> {
-  const timestamps = failedTimes.filter((time) =>
-    containsTime(channelSpan, time),
-  );
-  const nulls = timestamps.map(() => null);
-  const failures = { timestamps, temperatures: nulls, humidities: nulls };
-  let addedCount = 0;
-  // In this order, a reading overwrites a failure of the same second.
-  for (const part of [failures, columns])
-    addedCount += await writeRecordColumns(
-      sql,
-      sensorId,
-      addDefaultColumns(part),
-    );
-  return addedCount;
+  { columns, failedTimes }: LogBatch,
+): Promise<void> {
+  const nulls = failedTimes.map(() => null);
+  const failures = {
+    timestamps: failedTimes,
+    temperatures: nulls,
+    humidities: nulls,
+  };
+  for (const part of [columns, failures])
+    await writeRecordColumns(sql, sensorId, addDefaultColumns(part));
 }
 
 /** Writes each target's records to a staged history, one batch a transaction. */
@@ -88,12 +79,10 @@ async function stageChannels(
   });
   await readLogFile(file, preview, control, async (batch) => {
     const channel = channels.get(batch.channelId);
-    const span = preview.channels.find(
-      ({ id }) => id === batch.channelId,
-    )?.span;
-    if (!channel || !span) return;
-    channel.recordCount += await database.runTransaction(
-      (sql) => writeLogBatch(sql, channel.sensorId, batch, span),
+    if (!channel) return;
+    channel.recordCount += batch.columns.timestamps.length;
+    await database.runTransaction(
+      (sql) => writeLogBatch(sql, channel.sensorId, batch),
       // A staged history is deleted after a power cut, and the last commit flushes it.
       { isDurable: false },
     );
@@ -111,7 +100,7 @@ function getDestinationKey(destination: ImportDestination): string {
 async function commitChannels(
   sql: SqlConnection,
   channels: StagedChannel[],
-  fileName: string,
+  { file, preview }: ImportRequest,
 ): Promise<PlaceImport> {
   const { placeId, drafts } = await draftDestination(
     sql,
@@ -119,11 +108,17 @@ async function commitChannels(
   );
   await appendEntries(sql, drafts);
   let addedRecordCount = 0;
-  for (const { sensorId } of channels) {
-    const addedCount = await attachImport(sql, { sensorId, fileName, placeId });
+  for (const { sensorId, recordCount } of channels) {
+    const addedCount = await attachImport(sql, {
+      sensorId,
+      recordCount,
+      placeId,
+      fileName: file.name,
+      isUnverified: preview.isUnverified,
+    });
     if (addedCount === 0) continue;
     const [key] = await generateRandomIds(sql, 1);
-    await commitFileHistory(sql, sensorId, { key, name: fileName });
+    await commitFileHistory(sql, sensorId, { key, name: file.name });
     addedRecordCount += addedCount;
   }
   const recordCount = sum(channels, (channel) => channel.recordCount);
@@ -136,7 +131,6 @@ export async function importLogFile(
   request: ImportRequest,
   control: TaskControl,
 ): Promise<ImportOutcome> {
-  const fileName = request.file.name;
   try {
     const staged = await stageChannels(storage, request, control);
     return await storage.registry.updateSensors(async (sql) => {
@@ -151,8 +145,8 @@ export async function importLogFile(
       for (const [, channels] of groups(staged, ({ destination }) =>
         getDestinationKey(destination),
       ))
-        places.push(await commitChannels(sql, channels, fileName));
-      return { fileName, places };
+        places.push(await commitChannels(sql, channels, request));
+      return { fileName: request.file.name, places };
     });
   } finally {
     // After a failure here, the next import or the next start deletes them.

@@ -29,7 +29,8 @@ export async function scanLogFile(
       if (buffer.pendingCount < minRowCount) continue;
       assertNotAborted(control.signal);
       const batch = buffer.takeBatch();
-      if (batch.columns.timestamps.length > 0) await handleBatch(batch);
+      if (batch.columns.timestamps.length + batch.failedTimes.length > 0)
+        await handleBatch(batch);
     }
   }
   await forEachRowChunk(file, plan, control, async (chunk) => {

@@ -1,3 +1,5 @@
+import { sum } from "d3-array";
+import { ALL_TIME } from "@/constants/time";
 import { readHistoryInfo } from "@/service/database/records/historyInfo.queries";
 import { getPlaceState } from "@/service/logbook/logbookState";
 import {
@@ -5,22 +7,35 @@ import {
   mergeEntries,
   readLogbookState,
 } from "@/service/logbook/logbookStore";
+import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import { readBucketBefore } from "@/service/statistics/bucketReader";
-import type { PlaceId } from "@/types/place/place.types";
+import { readColumns } from "@/service/statistics/columnReader";
+import type { EntryDraft } from "@/types/place/logbook.types";
+import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { simulateEntries } from "./draftChange";
-import { readRecordFigures } from "./placeFigures";
 
-interface Attachment {
-  /** The file's history, with all its records written. */
-  sensorId: number;
-  fileName: string;
-  placeId: PlaceId;
+/** `sensorId` is the file's history, with all its records written. */
+type Attachment = Omit<EntryDraft<"import">, "type" | "from" | "to">;
+
+/** Counts the temperatures that the history `sensorId` supplies to the place. */
+async function countSuppliedReadings(
+  sql: SqlConnection,
+  state: PlaceState,
+  sensorId: number,
+): Promise<number> {
+  const { sources } = await readPlaceHistory(sql, state, ALL_TIME);
+  let readingCount = 0;
+  for (const source of sources.filter(({ sensor }) => sensor.id === sensorId)) {
+    const buckets = await readColumns(sql, source.history, source, ALL_TIME.to);
+    readingCount += sum(buckets, ({ temperature }) => temperature.count);
+  }
+  return readingCount;
 }
 
 /**
  * Lets a file fill the time for which a place has no log and no earlier import. Resolves to the
- * number of records that the place gains. When that is 0, no entry is stored.
+ * number of readings that the place gains. When that is 0, no entry is stored.
  */
 export async function attachImport(
   sql: SqlConnection,
@@ -28,7 +43,7 @@ export async function attachImport(
 ): Promise<number> {
   const { sensorId, placeId } = attachment;
   const history = await readHistoryInfo(sql, sensorId);
-  const { span, recordCount } = history;
+  const { span } = history;
   const lastReading =
     span && (await readBucketBefore(sql, history, span.to + 1));
   if (!lastReading) return 0;
@@ -37,18 +52,16 @@ export async function attachImport(
     {
       ...attachment,
       type: "import",
-      recordCount,
       from: span.from,
       to: lastReading.endAt - 1,
     },
   ]);
-  const oldState = await readLogbookState(sql);
-  const before = await readRecordFigures(sql, getPlaceState(oldState, placeId));
-  const after = await readRecordFigures(
+  const { newState } = simulateEntries(await readLogbookState(sql), entries);
+  const addedRecordCount = await countSuppliedReadings(
     sql,
-    getPlaceState(simulateEntries(oldState, entries).newState, placeId),
+    getPlaceState(newState, placeId),
+    sensorId,
   );
-  const addedRecordCount = after.recordCount - before.recordCount;
   if (addedRecordCount > 0) await mergeEntries(sql, entries);
   return addedRecordCount;
 }

@@ -9,6 +9,7 @@ import { readRefinedPlaceBuckets } from "@/service/placeHistory/placeBuckets";
 import { readPlaceEvidence } from "@/service/placeHistory/placeEvidence";
 import { getCoveredSpans } from "@/service/placeHistory/placeSources";
 import { filterInUse } from "@/service/placeHistory/placeUse";
+import { isUnverifiedSource } from "@/service/placeHistory/unverifiedSource";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Bucket } from "@/types/history/statistics.types";
 import type { PlaceState } from "@/types/place/placeState.types";
@@ -77,6 +78,15 @@ function findUnjudgedTime(
   ];
 }
 
+function findUnverifiedTime(
+  { state, sources }: PlaceHistory,
+  span: TimeSpan,
+): VerdictReason[] {
+  return clipSpans(sources, span)
+    .filter((source) => isUnverifiedSource(state, source))
+    .map(({ from, to }) => ({ from, to, type: "unverifiedFile" }));
+}
+
 async function attachNotes(
   sql: SqlConnection,
   state: PlaceState,
@@ -136,6 +146,7 @@ export async function readVerdictReasons(
       type: "uncertainTime" as const,
     })),
     ...setAsideSpans.map((part) => ({ ...part, type: "setAside" as const })),
+    ...findUnverifiedTime(place, span),
     ...unionSpans(lostSpans).map((part) => ({
       ...part,
       type: "logbookLost" as const,

@@ -41,6 +41,14 @@ const AMBIGUOUS_LINES = [
   ]),
 ];
 
+const OWN_LINES = [
+  "timestamp_iso,device_name,device_id,temperature_C",
+  ...range(24).map(
+    (index) =>
+      `${formatTime(index)}Z,Fridge,C1:00:00:00:00:01,${formatTemperature(index, 4.5)}`,
+  ),
+];
+
 export async function visitImportStates(app, visitState) {
   const { t, page } = app;
   const pickAnother = (name, lines) =>
@@ -54,6 +62,9 @@ export async function visitImportStates(app, visitState) {
     "2098-01-20 10:00,4.5",
   ]);
   await visitState("refused", app.getText(t("fileImport.refused")));
+
+  await pickAnother("Fridge_2025-01-13_2025-01-13.csv", OWN_LINES);
+  await visitState("unverified", app.getText(t("fileImport.unverified")));
 
   await pickAnother("site.csv", AMBIGUOUS_LINES);
   await visitState("questions", app.getText(t("fileImport.answerFirst")));

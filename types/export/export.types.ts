@@ -22,7 +22,7 @@ export interface CsvRequest extends CsvFormat {
 
 export interface ExportPreview {
   recordCount: number;
-  /** True when the span has uncertain times or records set aside, which a CSV cannot show. */
+  /** True when the span has uncertain times or records set aside, which the standard CSV cannot show. */
   hasDoubt: boolean;
   /** The span that each sensor or file supplies. */
   sourceSpans: (TimeSpan & { sensorId: number })[];

@@ -18,7 +18,7 @@ export interface ImportPreview extends LogPreview {
 
 export interface PlaceImport {
   placeId: PlaceId;
-  /** The file's records for this place. */
+  /** The file's readings for this place. Failed ones do not count. */
   recordCount: number;
   /** Those at times for which the place had none. */
   addedRecordCount: number;

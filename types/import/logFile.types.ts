@@ -117,7 +117,7 @@ export interface LogChannel {
   invalidHumidityCount: number;
   /** In time order. */
   series: SeriesPoint[];
-  /** Includes the rows that belong to no channel. Blank rows are not counted. */
+  /** Includes the rows that belong to no device, or to one without readings. Blank rows are not counted. */
   skipped: SkippedRows[];
 }
 
@@ -126,8 +126,8 @@ export interface LogBatch {
   columns: Omit<MeasurementColumns, "temperatures"> & {
     temperatures: Hundredths[];
   };
-  /** The times of rows whose temperature is an error code or a text such as "NaN", in ascending order. */
-  failedTimes?: UnixSeconds[];
+  /** The first and last time of each run of failed readings, in ascending order. */
+  failedTimes: UnixSeconds[];
 }
 
 export type LogBatchHandler = (batch: LogBatch) => Promise<void> | void;

@@ -54,8 +54,6 @@ export interface DeviceCandidate {
   name: string;
   /** True when it is named like a status, such as "Type" or "Alarm", or its values could be dates. */
   isStatus: boolean;
-  /** True when neither its name nor a value in its first row suggests devices. */
-  mayHoldRemarks: boolean;
   /** The rows that each value needs, on average, to count as a device. */
   minGroupSize: number;
 }
@@ -91,5 +89,7 @@ export interface LogPreview {
   firstTimeText: string;
   /** The names of the columns that are not read. */
   ignoredColumns: string[];
+  /** True for a CSV from Dewline that may hold spot readings or uncertain times. */
+  isUnverified: boolean;
   plan: ReadPlan;
 }

@@ -107,6 +107,7 @@ export const entrySchema: v.GenericSchema<unknown, LogbookEntry> = v.variant(
       sensorId: unsignedSchema,
       fileName: textSchema,
       recordCount: unsignedSchema,
+      isUnverified: v.optional(v.boolean()),
     }),
     defineEntry("review", { recoveryTimes: v.array(unsignedSchema) }),
     defineEntry("withdrawal", { entryId: idSchema }),

@@ -18,7 +18,7 @@ const MEASURING_RANGE = {
   maxHumidity: 11_000,
 } as const;
 /** Values that loggers write for a failed probe, and that the range alone would let through. */
-const PROBE_ERROR_VALUES = [-32_768, -12_700, -9999, -9990, 32_767];
+const PROBE_ERROR_VALUES = [-32_768, -19_660, -12_700, -9999, -9990, 32_767];
 
 interface NumberCell {
   /** Not rounded. */

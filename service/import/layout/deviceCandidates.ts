@@ -63,7 +63,6 @@ function createCandidate(column: Column): DeviceCandidate | null {
     index,
     name: headerCells.join(" ") || String(index + 1),
     isStatus: STATUS_WORDS.test(words) || resemblesDate,
-    mayHoldRemarks: !hasDeviceName && !isLabel(samples[0]),
     minGroupSize:
       resemblesMeasurement && !hasDeviceName ? MIN_MEASUREMENT_GROUP_SIZE : 2,
   };

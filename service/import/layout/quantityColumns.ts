@@ -8,6 +8,7 @@ import type { Column } from "./findTables";
 import { findColumnUnits } from "./unitHints";
 import {
   AVERAGE_WORDS,
+  DEVICE_COLUMN_NAME,
   HUMIDITY_WORDS,
   IDENTIFIER_SUFFIX,
   NON_READING_WORDS,
@@ -37,6 +38,13 @@ function isRowCounter({ samples }: Column): boolean {
     samples.length > 1 &&
     Number.isInteger(Number(samples[0])) &&
     samples.every((cell, index) => cell === String(Number(samples[0]) + index))
+  );
+}
+
+/** Appliances are often named after their set point, such as "37°C". */
+function holdsDeviceNames({ words, samples }: Column): boolean {
+  return (
+    DEVICE_COLUMN_NAME.test(words) && !samples.some((cell) => /[.,]/.test(cell))
   );
 }
 
@@ -86,7 +94,13 @@ function isConversion(column: Column, other: Column): boolean {
 
 /** Returns the measured temperatures. Averages, and columns known only by their unit, come last. */
 export function findTemperatureColumns(columns: Column[]): Column[] {
-  const matches = columns.filter(isTemperatureColumn);
+  const candidates = columns.filter(isTemperatureColumn);
+  const hasNamedColumn = candidates.some(({ words }) =>
+    TEMPERATURE_WORDS.test(words),
+  );
+  const matches = candidates.filter(
+    (column) => !hasNamedColumn || !holdsDeviceNames(column),
+  );
   const measured = matches.every(isRowCounter)
     ? matches
     : matches.filter((column) => !isRowCounter(column));

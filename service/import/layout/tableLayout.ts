@@ -4,6 +4,7 @@ import { isFilled } from "@/service/import/text/rowChunks";
 import type { LogLayout } from "@/types/import/logPreview.types";
 import { findChannelColumns, findDeviceIndexes } from "./channelColumns";
 import { listColumns, type Table } from "./findTables";
+import { findOwnDeviceIndexes } from "./ownCsv";
 import { findTimeColumns } from "./timeColumns";
 
 /** Bounds the work of comparing columns with each other. */
@@ -89,9 +90,11 @@ export function buildLayout(table: Table, delimiter: string): LogLayout {
   if (channels.length === 0)
     throw createRefusal("noTemperature", headerLine, detail);
   const usedIndexes = listUsedIndexes({ time, channels, deviceIndexes: [] });
-  const deviceIndexes = findDeviceIndexes(
-    columns.filter(({ index }) => !usedIndexes.includes(index)),
-  );
+  const deviceIndexes =
+    findOwnDeviceIndexes(headerCells) ??
+    findDeviceIndexes(
+      columns.filter(({ index }) => !usedIndexes.includes(index)),
+    );
 
   const layout = {
     delimiter,

@@ -15,9 +15,9 @@ import {
 } from "./vocabulary";
 
 const DAY_PERIOD_CELL_PATTERN = /^[ap]\.? ?m\.?$/i;
-/** A bare "+1" could be a calibration. */
+/** A bare "+1" could be a calibration, and "WEST" or "WET" a room. */
 const ZONE_CELL_PATTERN =
-  /^((UTC|GMT)\b.*|[+-]\d\d:\d\d|[ECMP][SD]T|[WCE]ES?T|MES?Z|BST)$/;
+  /^((UTC|GMT)\b.*|[+-]\d\d:\d\d|[ECMP][SD]T|[CE]ES?T|MES?Z|BST)$/;
 
 interface Candidate extends Pick<
   TimeColumns,

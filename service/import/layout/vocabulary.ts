@@ -127,19 +127,20 @@ export const IDENTIFIER_SUFFIX = / (id|name|serial|number|no|nr)$/;
 /** Marks a column that describes a row's condition. */
 export const STATUS_WORDS = compileWords(
   "status|state|flags?|\\S*alarm\\S*|alert\\S*|events?|type|mode|quality|conditions?|weather|wind|direction",
-  "door|motion|count(er)?|batt\\S*|signal|comments?|notes?|remarks?|mark(ed|er)?|checked|initials",
-  "zustand|ereignis|typ|t.r|kommentar|bemerkung|.tat|statut|commentaire|estado|tipo|comentario",
+  "door|motion|count(er)?|batt\\S*|signal|comments?|notes?|remarks?|mark(ed|er)?|checked|initials|actions?",
+  "zustand|ereignis|typ|t.r|kommentar|bemerkung|.tat|statut|commentaire|estado|tipo|comentarios?",
+  "bemerkungen|ma(ss|.)nahmen?|remarques?|observaci.n(es)?|notas?",
 );
 
 /** Marks a column whose numbers can stay equal for many rows without numbering a device. */
 export const NON_DEVICE_NUMBER_WORDS = compileWords(
   "page|seite|p.gina|pressure|\\S*druck|pression|presi.n|mbar|co 2|t?voc|pm \\d+|aqi|light|vbat|mv",
   "v|volts?|\\S*spannung|напряжение|давление|accel\\S*|beschleunigung|ускорение|speed|altitude",
-  "%|bat|akku|accu|pile|power|energy|baro\\S*|moisture|lat(itude)?|lon(gitude)?",
+  "%|bat|akku|accu|pile|power|energy|baro\\S*|moisture|lat(itude)?|lon(gitude)?|movements?|bewegung\\S*",
 );
 
 export const STATUS_VALUE =
-  /^(|ok|normal|good|alarm|alert|warning|error|high|low|on|off|open|closed?|pass|fail|y|n|yes|no|true|false|nan?|n a|null|none)$/;
+  /^(|ok|normal|good|alarm|alert|warning|error|high|low|on|off|open|closed?|pass|fail|y|n|yes|no|true|false|nan?|n a|null|none|logged)$/;
 
 export const CALENDAR_WORDS = compileWords(
   "year|month|week|(week)?day|hour|minute|seconds?|jahr|monat|woche(ntag)?|stunde|jour|mois|dia|mes",

@@ -11,6 +11,7 @@ import {
   holdsHeadings,
 } from "@/service/import/layout/deviceCandidates";
 import { listColumns } from "@/service/import/layout/findTables";
+import { isOwnCsv, isUnverifiedCsv } from "@/service/import/layout/ownCsv";
 import { listUsedIndexes } from "@/service/import/layout/tableLayout";
 import { findZoneHint } from "@/service/import/layout/zoneHints";
 import { isFilled } from "@/service/import/text/rowChunks";
@@ -106,11 +107,14 @@ export async function planRead(
       (index) => deviceColumns[index] ?? layout.deviceIndexes.includes(index),
     );
   const usedIndexes = listUsedIndexes({ ...layout, deviceIndexes });
-  const deviceCandidates = findDeviceCandidates(
-    columns.filter(
-      ({ index }) => !usedIndexes.includes(index) && !(index in deviceColumns),
-    ),
-  );
+  const deviceCandidates = isOwnCsv(layout.headerCells)
+    ? []
+    : findDeviceCandidates(
+        columns.filter(
+          ({ index }) =>
+            !usedIndexes.includes(index) && !(index in deviceColumns),
+        ),
+      );
   const headingIndexes = [
     ...deviceIndexes,
     ...deviceCandidates.map(({ index }) => index),
@@ -130,6 +134,7 @@ export async function planRead(
     ignoredColumns: layout.headerCells
       .filter((name, index) => isFilled(name) && !usedIndexes.includes(index))
       .map((name) => name.trim()),
+    isUnverified: isUnverifiedCsv(layout.headerCells),
     plan: {
       ...layout,
       channels: units.channels,

@@ -1,7 +1,8 @@
-import { greatest, min, sum } from "d3-array";
+import { greatest, sum } from "d3-array";
 import { BatchCache } from "@/service/import/BatchCache";
 import { batchCaches, scanLogFile } from "@/service/import/readLogFile";
 import { createRefusal } from "@/service/import/refusal";
+import { mergeSkippedRows } from "@/service/import/rows/SkipCounter";
 import type { TaskControl } from "@/types/common/task.types";
 import type {
   GroupColumn,
@@ -48,15 +49,21 @@ export async function summarizeLog(
   const summaries = new Map<string, ChannelSummary>();
   const cache = new BatchCache();
   const reader = await scanLogFile(file, plan, control, (batch) => {
+    cache.addBatch(batch);
+    if (batch.columns.timestamps.length === 0) return;
     const summary = summaries.get(batch.channelId) ?? new ChannelSummary();
     summaries.set(batch.channelId, summary);
     summary.addColumns(batch.columns);
-    cache.addBatch(batch);
   });
   batchCaches.set(plan, cache);
 
   const buffers = reader.devices.listBuffers();
   const sharedSkips = reader.skips.listSkippedRows();
+  // A device without a reading has no preview of its own.
+  const emptyDeviceSkips = reader.devices
+    .listDevices()
+    .filter((device) => device.buffers.every(({ rowCount }) => rowCount === 0))
+    .flatMap((device) => device.buffers[0].skips.listSkippedRows());
   return {
     channels: buffers.flatMap((buffer) => {
       const summary = summaries.get(buffer.identity.id);
@@ -66,7 +73,11 @@ export async function summarizeLog(
         ...summary.getFigures(),
         rowCount: buffer.rowCount,
         invalidHumidityCount: buffer.invalidHumidityCount,
-        skipped: [...sharedSkips, ...buffer.skips.listSkippedRows()],
+        skipped: mergeSkippedRows([
+          ...sharedSkips,
+          ...emptyDeviceSkips,
+          ...buffer.skips.listSkippedRows(),
+        ]),
       };
     }),
     skipped: [
@@ -87,13 +98,10 @@ export function assertReadable({ channels, skipped }: LogSummary): void {
     rowCount > 0
       ? SUSPICIOUS_CAUSES
       : [...SUSPICIOUS_CAUSES, ...LOGGER_FAULT_CAUSES];
-  const totals = causes.map((cause) => {
-    const entries = skipped.filter((entry) => entry.cause === cause);
-    return {
-      cause,
-      count: sum(entries, ({ count }) => count),
-      line: min(entries, ({ lines }) => lines[0]) ?? null,
-    };
+  const merged = mergeSkippedRows(skipped);
+  const totals = causes.flatMap((cause) => {
+    const entry = merged.find((each) => each.cause === cause);
+    return entry ? { ...entry, cause } : [];
   });
   const worst = greatest(totals, ({ count }) => count);
   const toleratedCount =
@@ -103,7 +111,7 @@ export function assertReadable({ channels, skipped }: LogSummary): void {
   if (worst && worst.count > toleratedCount)
     throw createRefusal(
       worst.cause,
-      worst.line,
+      worst.lines[0],
       `skippedCount=${worst.count} is too high for rowCount=${rowCount}`,
     );
   if (rowCount === 0)

@@ -1,4 +1,3 @@
-import { sort } from "d3-array";
 import { DAY_SECONDS } from "@/constants/time";
 import type { CellValue } from "@/service/import/cells/numberCell";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -9,6 +8,7 @@ import type {
   UnixSeconds,
 } from "@/types/sensor/measurement.types";
 import { containsTime, floorTime } from "@/utils/time/timeSpan";
+import { FailureTracker } from "./FailureTracker";
 import { SkipCounter } from "./SkipCounter";
 
 interface PendingRow {
@@ -22,10 +22,13 @@ interface PendingRow {
 /** Collects one channel's rows and releases them as sorted batches, in which no time occurs twice. */
 export class ChannelBuffer {
   readonly skips = new SkipCounter();
+  readonly failures = new FailureTracker();
   rowCount = 0;
   invalidHumidityCount = 0;
   private pendingRows: PendingRow[] = [];
-  private readonly failedTimes = new Set<UnixSeconds>();
+  /** The time of the file's latest reading, and whether a damaged row has followed it. */
+  private previousTime: UnixSeconds | null = null;
+  private followsDamagedRow = false;
   /** What earlier batches cover of each day. Spans take the place of a set of times, to keep memory flat. */
   private readonly releasedSpans = new Map<number, TimeSpan[]>();
 
@@ -34,42 +37,46 @@ export class ChannelBuffer {
   ) {}
 
   get pendingCount(): number {
-    return this.pendingRows.length + this.failedTimes.size;
+    return this.pendingRows.length + this.failures.pendingCount;
   }
 
-  addFailure(time: UnixSeconds): void {
-    this.failedTimes.add(time);
+  /** Notes a row whose time or device is unreadable. It is placed midway between the readings around it. */
+  addDamagedRow(): void {
+    this.followsDamagedRow = true;
   }
 
   addRow(
     time: UnixSeconds,
-    temperature: CellValue,
+    temperature: Hundredths,
     humidityValue: CellValue,
     line: number,
     high?: Measurement | null,
   ): void {
-    if (typeof temperature !== "number")
-      return this.skips.countRow(temperature, line);
     const humidity = typeof humidityValue === "number" ? humidityValue : null;
     if (humidity === null && humidityValue !== "noReading")
       this.invalidHumidityCount++;
     this.rowCount++;
     this.pendingRows.push({ time, temperature, humidity, line, high });
+    if (this.followsDamagedRow && this.previousTime !== null)
+      this.failures.addEmptyRow(Math.round((this.previousTime + time) / 2));
+    this.followsDamagedRow = false;
+    this.previousTime = time;
   }
 
-  /** Of the rows that share a second, the first in the file is kept. */
+  /** Of the rows that share a second, the first in the file is kept. If they differ, it stands for that second only. */
   takeBatch(): LogBatch {
     const timestamps: UnixSeconds[] = [];
     const temperatures: Hundredths[] = [];
     const humidities: (Hundredths | null)[] = [];
     const highs: (Measurement | null)[] = [];
     let previous: PendingRow | undefined;
-    const failedTimes = this.takeFailedTimes();
+    const earlierSpans = new Map(this.releasedSpans);
     const claimTime = this.createTimeClaimer();
     for (const row of this.takeSortedRows()) {
       if (row.time === previous?.time) {
         const isEqual = row.temperature === previous.temperature;
         this.skips.countRow(isEqual ? "duplicate" : "conflict", row.line);
+        if (!isEqual) this.failures.addFailure(row.time + 1);
       } else if (claimTime(row.time)) {
         timestamps.push(row.time);
         temperatures.push(row.temperature);
@@ -80,6 +87,15 @@ export class ChannelBuffer {
         this.skips.countRow("overlap", row.line);
       }
     }
+    // A time that an earlier batch covers may have a reading.
+    const failedTimes = this.failures
+      .takeFailedTimes(timestamps)
+      .filter(
+        (time) =>
+          !earlierSpans
+            .get(floorTime(time, DAY_SECONDS))
+            ?.some((span) => containsTime(span, time)),
+      );
     return {
       channelId: this.identity.id,
       columns: {
@@ -90,16 +106,6 @@ export class ChannelBuffer {
       },
       failedTimes,
     };
-  }
-
-  /** Omits the times that an earlier batch covers, which may have a reading. */
-  private takeFailedTimes(): UnixSeconds[] {
-    const times = sort(this.failedTimes);
-    this.failedTimes.clear();
-    return times.filter((time) => {
-      const spans = this.releasedSpans.get(floorTime(time, DAY_SECONDS));
-      return !spans?.some((span) => containsTime(span, time));
-    });
   }
 
   private takeSortedRows(): PendingRow[] {

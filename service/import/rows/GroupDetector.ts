@@ -1,6 +1,3 @@
-import { sum } from "d3-array";
-import { isLabel } from "@/service/import/cells/labelCell";
-import type { CellValue } from "@/service/import/cells/numberCell";
 import {
   normalizeWords,
   STATUS_VALUE,
@@ -16,7 +13,7 @@ const MIN_INTERLEAVED_FRACTION = 0.2;
 /** How much smoother the temperature must be within the groups than across them. */
 const SMOOTHNESS_FACTOR = 3;
 /** 1 °C. A smaller step between groups can be one sensor's resolution. */
-const MIN_JUMP = 100;
+export const MIN_JUMP = 100;
 /** A number that returns after shorter runs than this, on average, is a measurement or a state. */
 const MIN_BLOCK_ROW_COUNT = 20;
 const FLAG_VALUES = ["0", "1"];
@@ -34,7 +31,6 @@ export class GroupDetector {
   private readonly groups = new Map<string, Group>();
   private previous: Group | undefined;
   private rowCount = 0;
-  private remarkCount = 0;
   /** Changes of group at which the time does not advance. */
   private restartCount = 0;
   /** Changes to a group that has earlier rows. */
@@ -62,12 +58,9 @@ export class GroupDetector {
     );
   }
 
-  /** True when each group is one run of rows, and the temperature jumps between all runs. */
-  private get hasSeparateRuns(): boolean {
-    return (
-      this.returnCount === 0 &&
-      this.minStepBetweenRuns > Math.max(MIN_JUMP, this.maxStepWithinRuns)
-    );
+  /** True when the temperature jumps at every change of group. */
+  private get hasJumpsBetweenRuns(): boolean {
+    return this.minStepBetweenRuns > Math.max(MIN_JUMP, this.maxStepWithinRuns);
   }
 
   /** True when the groups follow each other in time. A flag that returns to its earlier value does not count. */
@@ -79,20 +72,7 @@ export class GroupDetector {
     return !isFlag && rowCount / runCount >= MIN_BLOCK_ROW_COUNT;
   }
 
-  /** True when most cells are empty, and no value fills a block other than by being carried down from a remark. */
-  private get hasOnlyRemarks(): boolean {
-    const rowCounts = [...this.groups].flatMap(([value, { rowCount }]) =>
-      isLabel(value) ? rowCount : [],
-    );
-    if (this.remarkCount > 0 && this.remarkCount < sum(rowCounts) / 2)
-      return this.remarkCount < rowCounts.length * MIN_BLOCK_ROW_COUNT;
-    return (
-      sum(rowCounts) < this.rowCount / 2 &&
-      Math.max(...rowCounts) < MIN_BLOCK_ROW_COUNT
-    );
-  }
-
-  /** Names that repeat are reason enough to ask. Without separate series, numbers need blocks and statuses separate runs. */
+  /** Names are reason enough to ask. Without separate series, numbers need blocks or jumps, and statuses need both. */
   get mayNameDevices(): boolean {
     const { size } = this.groups;
     if (
@@ -109,10 +89,10 @@ export class GroupDetector {
       .filter((value) => !STATUS_VALUE.test(value));
     if (values.length === 0) return false;
     if (this.hasSeparateSeries) return true;
-    if (this.candidate.isStatus || this.hasOnlyRemarks)
-      return this.hasSeparateRuns;
+    if (this.candidate.isStatus)
+      return this.returnCount === 0 && this.hasJumpsBetweenRuns;
     const hasNames = values.some((value) => /[^\d ]/.test(value));
-    return hasNames || this.hasConsecutiveBlocks;
+    return hasNames || this.hasConsecutiveBlocks || this.hasJumpsBetweenRuns;
   }
 
   describeColumn(): GroupColumn {
@@ -123,16 +103,9 @@ export class GroupDetector {
     return { index, name, examples };
   }
 
-  /** Takes a row as it was written, before any heading is carried into it. */
-  countRemark(cells: string[]): void {
-    const { mayHoldRemarks, index } = this.candidate;
-    if (mayHoldRemarks && isLabel(cells[index])) this.remarkCount++;
-  }
-
-  addRow(cells: string[], time: UnixSeconds, temperature: CellValue): void {
+  addRow(cells: string[], time: UnixSeconds, temperature: Hundredths): void {
     const { groups, previous } = this;
-    if (groups.size > MAX_GROUP_COUNT || typeof temperature !== "number")
-      return;
+    if (groups.size > MAX_GROUP_COUNT) return;
     const value = (cells[this.candidate.index] ?? "").trim();
     const known = groups.get(value);
     const group = known ?? { time, temperature, rowCount: 0 };

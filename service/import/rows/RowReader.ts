@@ -4,12 +4,16 @@ import {
   readRowTime,
   type RowTime,
 } from "@/service/import/cells/timeCell";
+import { isOwnCsv } from "@/service/import/layout/ownCsv";
 import { isHeaderRow } from "@/service/import/layout/rowKinds";
 import { listUsedIndexes } from "@/service/import/layout/tableLayout";
 import { normalizeWords } from "@/service/import/layout/vocabulary";
 import { createRefusal } from "@/service/import/refusal";
 import { isFilled, type RowChunk } from "@/service/import/text/rowChunks";
+import type { SkipCause } from "@/types/import/logFile.types";
 import type { ReadPlan } from "@/types/import/logPreview.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import type { ChannelBuffer } from "./ChannelBuffer";
 import { DeviceSet } from "./DeviceSet";
 import { HeadingTracker } from "./HeadingTracker";
 import { SkipCounter } from "./SkipCounter";
@@ -31,6 +35,8 @@ export class RowReader {
   private hasUnknownZone = false;
   private readonly valueReaders;
   private readonly highReaders;
+  /** Dewline writes no events, so each of its empty cells is a failed reading. */
+  private readonly isOwnCsv;
   private recentRows: string[][] = [];
   private previousWallTime = NaN;
   /** A header between the previous dated row and the next. */
@@ -41,6 +47,7 @@ export class RowReader {
     this.headings = new HeadingTracker(plan.headingIndexes);
     this.valueReaders = plan.channels.map(createValueReaders);
     this.highReaders = plan.channels.map(createHighReader);
+    this.isOwnCsv = isOwnCsv(plan.headerCells);
   }
 
   get isZoneDoubtful(): boolean {
@@ -54,7 +61,7 @@ export class RowReader {
 
   readChunk({ rows, firstLine, isUnterminated }: RowChunk): void {
     if (isUnterminated && rows.some((cells) => this.isTruncated(cells)))
-      return this.skips.countRow("truncated", firstLine);
+      return this.skipRow("truncated", firstLine);
     rows.forEach((cells, index) => {
       const rowTime = this.readTime(cells);
       if (rowTime) this.readDatedRow(cells, rowTime, firstLine + index);
@@ -81,6 +88,12 @@ export class RowReader {
     );
   }
 
+  private skipRow(cause: SkipCause, line: number): void {
+    this.skips.countRow(cause, line);
+    if (cause === "notData") return;
+    for (const buffer of this.devices.listBuffers()) buffer.addDamagedRow();
+  }
+
   private skipUndatedRow(cells: string[], line: number): void {
     if (!cells.some(isFilled)) return;
     const { headerCells, time } = this.plan;
@@ -90,7 +103,7 @@ export class RowReader {
       this.laterHeader = { cells, line };
     // A heading can have a row of its own.
     else if (cells.filter(isFilled).length === 1) this.headings.fillRow(cells);
-    this.skips.countRow(classifyUndatedRow(cells, line, this.plan), line);
+    this.skipRow(classifyUndatedRow(cells, line, this.plan), line);
   }
 
   private readDatedRow(
@@ -104,9 +117,9 @@ export class RowReader {
       cells.length > headerCells.length &&
       cells.slice(headerCells.length).some(isFilled)
     )
-      return this.skips.countRow("extraCells", line);
+      return this.skipRow("extraCells", line);
     if (wallTime < PLAUSIBLE_TIMES.from)
-      return this.skips.countRow("clockUnset", line);
+      return this.skipRow("clockUnset", line);
 
     const labelledCells = this.headings.fillRow(cells);
     this.headings.sampleRow(cells);
@@ -118,31 +131,57 @@ export class RowReader {
     const time = hasOffset
       ? wallTime - offset
       : device.converter.convertWallTime(wallTime);
-    if (time === null) return this.skips.countRow("missingHour", line);
-    if (time > latestTime) return this.skips.countRow("futureTime", line);
+    if (time === null) return this.skipRow("missingHour", line);
+    if (time > latestTime) return this.skipRow("futureTime", line);
 
     // The first column's probe may be unplugged.
     let firstTemperature: CellValue = "noReading";
     for (let index = 0; index < device.buffers.length; index++) {
-      const { readTemperature, readHumidity, isFailure } =
-        this.valueReaders[index];
-      const high = this.highReaders[index]?.(cells);
-      const hasFailedHigh = high === "impossibleValue";
-      const temperature = hasFailedHigh ? high : readTemperature(cells);
-      if (isFailure(cells, temperature)) device.buffers[index].addFailure(time);
-      device.buffers[index].addRow(
+      const temperature = this.readChannel(
+        index,
+        device.buffers[index],
+        cells,
         time,
-        temperature,
-        readHumidity(cells),
         line,
-        hasFailedHigh ? null : high,
       );
       if (typeof firstTemperature !== "number") firstTemperature = temperature;
     }
-    for (const detector of device.groupDetectors) {
-      detector.countRemark(cells);
+    if (typeof firstTemperature !== "number") return;
+    this.headings.addReading(cells, time, firstTemperature);
+    for (const detector of device.groupDetectors)
       detector.addRow(labelledCells, time, firstTemperature);
+  }
+
+  /** Passes the values of the plan's channel `index` to `buffer`, and returns the temperature. */
+  private readChannel(
+    index: number,
+    buffer: ChannelBuffer,
+    cells: string[],
+    time: UnixSeconds,
+    line: number,
+  ): CellValue {
+    const { readTemperature, readHumidity, classifyMissingValue } =
+      this.valueReaders[index];
+    const temperature = readTemperature(cells);
+    if (typeof temperature !== "number") {
+      const kind = classifyMissingValue(cells, temperature);
+      if (kind === "empty" && !this.isOwnCsv) buffer.failures.addEmptyRow(time);
+      else if (kind) buffer.failures.addFailure(time);
+      buffer.skips.countRow(temperature, line);
+      return temperature;
     }
+
+    // A range's lowest value must not pass for the whole interval.
+    const high = this.highReaders[index]?.(cells);
+    if (high === "impossibleValue") {
+      buffer.failures.addFailure(time);
+      buffer.skips.countRow(high, line);
+      return high;
+    }
+    const humidity =
+      high?.humidity === null ? "noReading" : readHumidity(cells);
+    buffer.addRow(time, temperature, humidity, line, high);
+    return temperature;
   }
 
   /** A header may repeat at a page break. Other names, or times that start again, belong to another log. */

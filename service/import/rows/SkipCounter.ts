@@ -1,3 +1,4 @@
+import { groups, sort, sum } from "d3-array";
 import type { SkipCause, SkippedRows } from "@/types/import/logFile.types";
 
 const MAX_LISTED_LINES = 10;
@@ -15,4 +16,13 @@ export class SkipCounter {
   listSkippedRows(): SkippedRows[] {
     return [...this.entries.values()];
   }
+}
+
+/** Returns one entry for each cause. */
+export function mergeSkippedRows(entries: SkippedRows[]): SkippedRows[] {
+  return groups(entries, ({ cause }) => cause).map(([cause, parts]) => ({
+    cause,
+    count: sum(parts, ({ count }) => count),
+    lines: sort(parts.flatMap(({ lines }) => lines)).slice(0, MAX_LISTED_LINES),
+  }));
 }

@@ -15,7 +15,8 @@ export function classifyUndatedRow(
   { time, channels, dateOrder }: ReadPlan,
 ): SkipCause {
   const timeText = (cells[time.index] ?? "").trim();
-  const isLabel = /^\D+$/.test(timeText || cells[0].trim());
+  // A spreadsheet writes "#####" or "#VALUE!" for a time that it cannot show.
+  const isLabel = /^(?!#)\D+$/.test(timeText || cells[0].trim());
   const hasReading = channels.some(({ temperatureIndex }) =>
     isNumberCell(cells[temperatureIndex] ?? ""),
   );

@@ -1,3 +1,4 @@
+import { isLabel } from "@/service/import/cells/labelCell";
 import { memoizeParser } from "@/service/import/cells/memoizeParser";
 import {
   isNumberCell,
@@ -6,7 +7,10 @@ import {
   type CellValue,
 } from "@/service/import/cells/numberCell";
 import { isTemperatureLabel } from "@/service/import/layout/rowLabels";
-import { isFilled } from "@/service/import/text/rowChunks";
+import {
+  AVERAGE_WORDS,
+  normalizeWords,
+} from "@/service/import/layout/vocabulary";
 import type { ChannelColumns } from "@/types/import/logPreview.types";
 import type { Measurement } from "@/types/sensor/measurement.types";
 
@@ -32,15 +36,18 @@ export function createValueReaders({
   const holdsOtherQuantity = (cells: string[]) =>
     quantityIndex !== null && !isTemperatureRow(cells[quantityIndex] ?? "");
   return {
-    /** Takes the result of `readTemperature`. An empty cell is no failure: its row may be an event or another channel's. */
-    isFailure(cells: string[], temperature: CellValue): boolean {
+    /** Takes the result of `readTemperature`. Returns null for a reading, and for a row of another quantity. */
+    classifyMissingValue(
+      cells: string[],
+      temperature: CellValue,
+    ): "empty" | "failed" | null {
       if (typeof temperature === "number" || holdsOtherQuantity(cells))
-        return false;
+        return null;
       const cell = cells[temperatureIndex] ?? "";
-      return (
-        temperature === "impossibleValue" ||
-        (isFilled(cell) && !isNumberCell(cell))
-      );
+      if (!isLabel(cell)) return "empty";
+      return temperature === "impossibleValue" || !isNumberCell(cell)
+        ? "failed"
+        : null;
     },
     readTemperature(cells: string[]): CellValue {
       if (holdsOtherQuantity(cells)) return "noReading";
@@ -57,15 +64,21 @@ export function createValueReaders({
 /** Returns null for a channel without ranges. The reader returns null for a row that is one reading. */
 export function createHighReader(columns: ChannelColumns) {
   if (!columns.highIndexes) return null;
-  const { readTemperature, readHumidity, isFailure } = createValueReaders({
-    ...columns,
-    ...columns.highIndexes,
-  });
+  const { readTemperature, readHumidity, classifyMissingValue } =
+    createValueReaders({
+      ...columns,
+      ...columns.highIndexes,
+    });
+  // Only Dewline's own CSV, which has no average, mixes readings with ranges.
+  const hasOnlyRanges = AVERAGE_WORDS.test(normalizeWords(columns.name));
   return (cells: string[]): Measurement | "impossibleValue" | null => {
     const temperature = readTemperature(cells);
     const humidity = readHumidity(cells);
-    if (isFailure(cells, temperature)) return "impossibleValue";
-    if (typeof temperature !== "number") return null;
+    if (typeof temperature !== "number")
+      return hasOnlyRanges ||
+        classifyMissingValue(cells, temperature) === "failed"
+        ? "impossibleValue"
+        : null;
     return {
       temperature,
       humidity: typeof humidity === "number" ? humidity : null,

@@ -32,7 +32,7 @@ async function importRows(rows) {
   return { app, van };
 }
 
-test.each(["NaN", "---", ">70", "-127"])(
+test.each(["NaN", "---", ">70", "-127", ""])(
   "three hours of %p are not In range",
   async (cell) => {
     const { van } = await importRows(buildRowsWith(cell));
@@ -48,7 +48,8 @@ test("failed readings are left out of the coverage", async () => {
 test.each([
   ["an empty cell between two readings", [hoursAgo(10.5), "", 50]],
   ["a failure in the second of a reading", [hoursAgo(10), "NaN", 50]],
-  ["a failure before the first reading", [hoursAgo(31), "NaN", 50]],
+  ["a dash between two readings", [hoursAgo(10.1), "-", 50]],
+  ["an empty cell after the last reading", [hoursAgo(0.1), "", 50]],
 ])("%s leaves no unknown time", async (_description, row) => {
   const { van } = await importRows([...buildRowsWith(5), row]);
   expect((await van.readVerdict()).status).toBe("inRange");
@@ -65,4 +66,46 @@ test("a file with failed readings is recognized the second time", async () => {
   const { app, van } = await importRows(rows);
   const { preview } = await previewFile(app, buildLogLines(rows));
   expect(Object.values(preview.earlierPlaceIds)).toEqual([van.id]);
+});
+
+test.each([
+  ["a failure before the first reading", [hoursAgo(31), ">70", 50]],
+  ["a failure after the last reading", [hoursAgo(0), ">70", 50]],
+  ["a second temperature for one time", [hoursAgo(10), 12, 50]],
+])("%s is not In range", async (_description, row) => {
+  const { van } = await importRows([...buildRowsWith(5), row]);
+  expect((await van.readVerdict()).status).toBe("incomplete");
+});
+
+test("a file that starts with a failure is recognized the second time", async () => {
+  const rows = [[hoursAgo(31), "NaN", 50], ...buildRowsWith(5)];
+  const { app, van } = await importRows(rows);
+  const { preview } = await previewFile(app, buildLogLines(rows));
+  expect(Object.values(preview.earlierPlaceIds)).toEqual([van.id]);
+});
+
+test("failed readings do not count as added records", async () => {
+  const lines = buildLogLines(buildRowsWith("NaN"));
+  expect(
+    await importFile(await launchApp(), lines, [{ name: "Van" }]),
+  ).toMatchObject([{ recordCount: 27, addedRecordCount: 27 }]);
+});
+
+test("a longer export that adds only failures adds nothing", async () => {
+  const { app, van } = await importRows(buildRowsWith(5));
+  const lines = buildLogLines([...buildRowsWith(5), [hoursAgo(0), "NaN", 50]]);
+  expect(await importFile(app, lines, [van.id])).toMatchObject([
+    { addedRecordCount: 0 },
+  ]);
+});
+
+test("another logger's file shows an excursion during a long failure", async () => {
+  const { app, van } = await importRows(
+    buildRows(daysAgo(4), daysAgo(1), [[daysAgo(3), daysAgo(2), "NaN"]]),
+  );
+  const rows = buildRows(daysAgo(4), daysAgo(1), [
+    [daysAgo(2.5), daysAgo(2.25), 12],
+  ]);
+  await importFile(app, buildLogLines(rows), [van.id]);
+  expect((await van.readVerdict()).status).toBe("outOfRange");
 });

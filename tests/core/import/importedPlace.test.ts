@@ -1,12 +1,10 @@
-import { ALL_CSV_COLUMNS } from "@/constants/export";
-import { ALL_TIME } from "@/constants/time";
 import {
-  createTaskControl,
   launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/core/coreFixtures";
 import {
   buildLogLines,
+  exportCsv,
   importFile,
   previewFile,
 } from "@/tests/support/core/importFixtures";
@@ -27,20 +25,6 @@ registerVirtualTime();
 const ROWS = buildRows(daysAgo(3), daysAgo(1), [
   [daysAgo(2.5), daysAgo(2.25), 12],
 ]);
-
-async function exportCsv(app, placeId, spreadsheet = null) {
-  await app.core.csv.shareCsv(
-    {
-      placeIds: [placeId],
-      span: ALL_TIME,
-      unit: "C",
-      columns: ALL_CSV_COLUMNS,
-      spreadsheet,
-    },
-    createTaskControl(),
-  );
-  return app.files.sharedFiles.at(-1).text;
-}
 
 describe("a place that has only a file", () => {
   let app;

@@ -206,8 +206,12 @@ test("the cache counts the records of all batches towards its limit", () => {
       temperatures: [450],
       humidities: [null],
     },
+    failedTimes: [],
   });
-  cache.addBatch({ columns: { timestamps: new Array(1_100_000) } });
+  cache.addBatch({
+    columns: { timestamps: new Array(1_100_000) },
+    failedTimes: [],
+  });
   expect(cache.isComplete).toBe(false);
 });
 
@@ -216,7 +220,10 @@ test("a file whose cache has overflowed is read a second time", async () => {
   const preview = await inspectLog(lines);
   batchCaches
     .get(preview.plan)
-    .addBatch({ columns: { timestamps: new Array(1_100_001) } });
+    .addBatch({
+      columns: { timestamps: new Array(1_100_001) },
+      failedTimes: [],
+    });
   const times = [];
   await readLogFile(
     createLogFile(lines),

@@ -279,6 +279,47 @@ describe.each(["Logger", "Cabinet"])("a mostly empty column %s", (name) => {
     ]);
   });
 
+  describe.each([
+    [
+      "at times of its own",
+      "Left",
+      sortByTime([
+        ...buildDeviceRows("", 4),
+        ...buildDeviceRows("Left", 4, {
+          offsetSeconds: 3007,
+          stepSeconds: 15_000,
+        }).slice(0, 3),
+      ]),
+    ],
+    ...[
+      ["from the first row", "Left", 0],
+      ["from a later row", "Left", 10],
+      ["by a number", "17", 10],
+    ].map(([description, label, firstIndex]) => [
+      description,
+      label,
+      buildDeviceRows("", 4).map((row, index) =>
+        index % 50 === firstIndex ? [row[0], label, -18] : row,
+      ),
+    ]),
+  ])("that names a rare device %s", (_description, label, rows) => {
+    test("is asked about", async () => {
+      expect((await inspectLog(buildLines(name, rows))).questions).toEqual([
+        "deviceColumn",
+      ]);
+    });
+
+    test("gives that device only its own rows", async () => {
+      const { channels } = await inspectLog(buildLines(name, rows), {
+        deviceColumns: { 1: true },
+      });
+      expect(
+        channels.find(({ deviceLabels }) => deviceLabels[0] === label)
+          .recordCount,
+      ).toBe(3);
+    });
+  });
+
   test("is asked about when the temperature jumps at its only name", async () => {
     const rows = [
       ...buildDeviceRows("", 4),
@@ -323,4 +364,19 @@ test("spaces around a device's name do not make a second device", async () => {
   expect((await inspectLog(buildLines("Sensor", rows))).channels).toMatchObject(
     [{ deviceLabels: ["Fridge"], recordCount: ROW_COUNT }],
   );
+});
+
+test("devices that are named like temperatures are kept apart", async () => {
+  const rows = ARRANGEMENTS["log at different intervals"]("4°C", "-20 °C");
+  expect(
+    (await inspectLog(buildLines("Location", rows))).channels,
+  ).toMatchObject([
+    { deviceLabels: ["4°C"], minTemperature: 400 },
+    { deviceLabels: ["-20 °C"], maxTemperature: -1800 },
+  ]);
+});
+
+test("a location named WEST is no time zone", async () => {
+  const lines = ["Time,Location,Temp (°C)", "2026-07-20 10:00,WEST,4.5"];
+  expect((await inspectLog(lines)).timeZone).toEqual({ kind: "phone" });
 });

@@ -243,6 +243,9 @@ describe("a file of several chunks and batches", () => {
 
 test("the cache of batches is incomplete beyond 1.1 million records", () => {
   const cache = new BatchCache();
-  cache.addBatch({ columns: { timestamps: new Array(1_100_001) } });
+  cache.addBatch({
+    columns: { timestamps: new Array(1_100_001) },
+    failedTimes: [],
+  });
   expect(cache.isComplete).toBe(false);
 });

@@ -1,3 +1,5 @@
+import { ALL_CSV_COLUMNS } from "@/constants/export";
+import { ALL_TIME } from "@/constants/time";
 import { createLogFile, formatIsoTime } from "@/tests/support/logFiles";
 import { createTaskControl } from "./coreFixtures";
 
@@ -29,4 +31,18 @@ export async function importFile(app, content, destinations, fileProperties) {
     }))
     .filter(({ destination }) => destination);
   return (await file.importFile(preview, targets)).places;
+}
+
+export async function exportCsv(app, placeId, spreadsheet = null) {
+  await app.core.csv.shareCsv(
+    {
+      placeIds: [placeId],
+      span: ALL_TIME,
+      unit: "C",
+      columns: ALL_CSV_COLUMNS,
+      spreadsheet,
+    },
+    createTaskControl(),
+  );
+  return app.files.sharedFiles.at(-1).text;
 }
