@@ -41,6 +41,8 @@ export interface ChannelColumns {
 
 export interface LogLayout {
   delimiter: string;
+  /** Each line above the header, as normalized words. */
+  preambleWords: string[];
   headerCells: string[];
   firstDataLine: number;
   time: TimeColumns;

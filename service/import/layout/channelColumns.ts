@@ -1,3 +1,4 @@
+import { groups } from "d3-array";
 import { isFilled } from "@/service/import/text/rowChunks";
 import type { ChannelColumns } from "@/types/import/logPreview.types";
 import type { Column } from "./findTables";
@@ -6,7 +7,7 @@ import {
   getQualifier,
   isHumidityColumn,
 } from "./quantityColumns";
-import { findValueIndexes } from "./rangeColumns";
+import { getColumnsKey, listValueColumns } from "./rangeColumns";
 import {
   findQuantityColumn,
   findUnitColumn,
@@ -71,17 +72,20 @@ export function findChannelColumns(
   );
   const preambleUnits = findPreambleUnits(preamble);
 
-  return temperatures.map((column, position) => {
+  const channels = temperatures.flatMap((column, position) => {
     const columnUnits = findColumnUnits(column.headerCells);
     const units = columnUnits.length > 0 ? columnUnits : preambleUnits;
-    return {
-      name: column.headerCells.join(" "),
-      ...findValueIndexes(column, humidities[position], columns),
-      unitIndex: findUnitIndex(column),
-      quantityIndex: quantityColumn?.index ?? null,
-      unit: units.length === 1 ? units[0] : null,
-    };
+    return listValueColumns(column, humidities[position], columns).map(
+      (valueColumns) => ({
+        ...valueColumns,
+        unitIndex: findUnitIndex(column),
+        quantityIndex: quantityColumn?.index ?? null,
+        unit: units.length === 1 ? units[0] : null,
+      }),
+    );
   });
+  // A reading and an average can share their extremes.
+  return groups(channels, getColumnsKey).map(([, [first]]) => first);
 }
 
 /** A number is a device's only when it is whole and repeats. Otherwise it is a reading or a row's id. */

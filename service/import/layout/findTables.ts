@@ -42,6 +42,10 @@ export function listColumns({ headerRows, sampleRows }: Table): Column[] {
   });
 }
 
+export function isConstantColumn({ samples }: Column): boolean {
+  return new Set(samples).size === 1;
+}
+
 function hasColumnNames(cells: string[]): boolean {
   return (
     containsWords(cells, TEMPERATURE_WORDS) || containsWords(cells, TIME_WORDS)

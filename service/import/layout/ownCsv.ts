@@ -28,8 +28,7 @@ export function findOwnDeviceIndexes(headerCells: string[]): number[] | null {
 /** The standard form cannot mark spot readings or doubts. The spreadsheet form has a column if it holds any. */
 export function isUnverifiedCsv(headerCells: string[]): boolean {
   return (
-    isOwnCsv(headerCells) &&
-    (hasColumns(headerCells, "timestamp_iso") ||
-      hasColumns(headerCells, CAVEAT_CSV_COLUMN))
+    hasColumns(headerCells, "timestamp_iso", ...DEVICE_COLUMNS) ||
+    hasColumns(headerCells, "timestamp_local", CAVEAT_CSV_COLUMN)
   );
 }

@@ -4,7 +4,7 @@ import {
   isNumberCell,
   parseNumberCell,
 } from "@/service/import/cells/numberCell";
-import type { Column } from "./findTables";
+import { isConstantColumn, type Column } from "./findTables";
 import { findColumnUnits } from "./unitHints";
 import {
   AVERAGE_WORDS,
@@ -92,6 +92,10 @@ function isConversion(column: Column, other: Column): boolean {
   );
 }
 
+function isKnownOnlyByUnit(column: Column): boolean {
+  return !TEMPERATURE_WORDS.test(column.words) && getQualifier(column) !== "";
+}
+
 /** Returns the measured temperatures. Averages, and columns known only by their unit, come last. */
 export function findTemperatureColumns(columns: Column[]): Column[] {
   const candidates = columns.filter(isTemperatureColumn);
@@ -109,8 +113,9 @@ export function findTemperatureColumns(columns: Column[]): Column[] {
       (column) => !measured.some((other) => isConversion(column, other)),
     ),
     ({ words }) => AVERAGE_WORDS.test(words),
-    (column) =>
-      !TEMPERATURE_WORDS.test(column.words) && getQualifier(column) !== "",
+    isKnownOnlyByUnit,
+    // Such a column may be a limit or a set point.
+    (column) => isKnownOnlyByUnit(column) && isConstantColumn(column),
   );
 }
 

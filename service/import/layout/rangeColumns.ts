@@ -1,39 +1,123 @@
+import { parseNumberCell } from "@/service/import/cells/numberCell";
 import type { ChannelColumns } from "@/types/import/logPreview.types";
-import type { Column } from "./findTables";
-import { AVERAGE_WORDS, MAXIMUM_WORDS, MINIMUM_WORDS } from "./vocabulary";
+import { isConstantColumn, type Column } from "./findTables";
+import { getQualifier } from "./quantityColumns";
+import { findColumnUnits } from "./unitHints";
+import {
+  AVERAGE_WORDS,
+  HUMIDITY_WORDS,
+  MAXIMUM_WORDS,
+  MINIMUM_WORDS,
+} from "./vocabulary";
 
 /** In Dewline's own CSV, the column without "max" holds the lowest values. */
 const OWN_HIGH_NAME = /^(temperature max [cf]|humidity max pct)\b/;
+const STATISTIC_WORDS = [AVERAGE_WORDS, MINIMUM_WORDS, MAXIMUM_WORDS];
 
-/** Returns the columns with the extremes of the intervals that `column` summarizes, or null if it holds plain readings. */
-function findRange(column: Column, columns: Column[]) {
-  const quantity = column.words.replace(AVERAGE_WORDS, "").trim();
-  const findExtreme = (pattern: RegExp) =>
-    columns.find(
-      ({ words }) =>
-        pattern.test(words) && words.replace(pattern, "").trim() === quantity,
-    );
-  const high = findExtreme(MAXIMUM_WORDS);
-  if (!high) return null;
-  const low = findExtreme(MINIMUM_WORDS);
-  if (low) return AVERAGE_WORDS.test(column.words) ? { low, high } : null;
-  return OWN_HIGH_NAME.test(high.words) ? { low: column, high } : null;
+type ValueColumns = Pick<
+  ChannelColumns,
+  "name" | "temperatureIndex" | "humidityIndex" | "highIndexes"
+>;
+
+interface ColumnRange {
+  low: Column;
+  high: Column;
 }
 
-/** Prefers an interval's extremes to its average, which can hide an excursion. */
-export function findValueIndexes(
+function isOwnRange(column: Column, { low, high }: ColumnRange): boolean {
+  return low === column && OWN_HIGH_NAME.test(high.words);
+}
+
+/** The result is equal for the average, minimum and maximum of one probe's quantity. */
+function getSeriesKey(column: Column): string {
+  const qualifiers = getQualifier(column)
+    .split(" ")
+    .filter(
+      (word) => word && !STATISTIC_WORDS.some((pattern) => pattern.test(word)),
+    );
+  const isHumidity =
+    HUMIDITY_WORDS.test(column.words) || column.words.includes("%");
+  return JSON.stringify([qualifiers, isHumidity]);
+}
+
+/** `sign` is 1 for an upper bound and -1 for a lower one. A few damaged rows are tolerated. */
+function isBound(bound: Column, column: Column, sign: number): boolean {
+  const parseCell = (cell: string) => parseNumberCell(cell)?.hundredths ?? NaN;
+  const violations = column.samples.filter(
+    (cell, index) =>
+      sign * (parseCell(cell) - parseCell(bound.samples[index])) > 0,
+  );
+  return violations.length <= column.samples.length / 2;
+}
+
+/** Returns the columns with the extremes of `column`, which itself replaces a missing one. */
+function findExtremes(column: Column, columns: Column[]): ColumnRange | null {
+  const key = getSeriesKey(column);
+  const units = findColumnUnits(column.headerCells);
+  const findExtreme = (pattern: RegExp, sign: number) =>
+    columns.find(
+      (other) =>
+        other !== column &&
+        pattern.test(other.words) &&
+        getSeriesKey(other) === key &&
+        findColumnUnits(other.headerCells).every((unit) =>
+          units.includes(unit),
+        ) &&
+        isBound(other, column, sign),
+    );
+  const low = findExtreme(MINIMUM_WORDS, -1);
+  const high = findExtreme(MAXIMUM_WORDS, 1);
+  const extremes = [low, high].filter((extreme) => extreme !== undefined);
+  const range = { low: low ?? column, high: high ?? column };
+  const areLimits =
+    extremes.every(isConstantColumn) &&
+    !isConstantColumn(column) &&
+    !isOwnRange(column, range);
+  return extremes.length === 0 || areLimits ? null : range;
+}
+
+/**
+ * Returns the ways to read `temperature`. An interval's extremes replace its average, which can hide an
+ * excursion. Beside a plain reading they may run since a reset, so the user chooses between two channels.
+ */
+export function listValueColumns(
   temperature: Column,
   humidity: Column | undefined,
   columns: Column[],
-): Pick<ChannelColumns, "temperatureIndex" | "humidityIndex" | "highIndexes"> {
-  const range = findRange(temperature, columns);
-  const humidityRange = range && humidity && findRange(humidity, columns);
-  return {
-    temperatureIndex: (range?.low ?? temperature).index,
+): ValueColumns[] {
+  const readings = {
+    name: temperature.headerCells.join(" "),
+    temperatureIndex: temperature.index,
+    humidityIndex: humidity?.index ?? null,
+    highIndexes: null,
+  };
+  const range = findExtremes(temperature, columns);
+  if (!range) return [readings];
+
+  const { low, high } = range;
+  const humidityRange = humidity && findExtremes(humidity, columns);
+  const ranges = {
+    name: [low, high]
+      .map(({ headerCells }) => headerCells.join(" "))
+      .join(" / "),
+    temperatureIndex: low.index,
     humidityIndex: (humidityRange?.low ?? humidity)?.index ?? null,
-    highIndexes: range && {
-      temperatureIndex: range.high.index,
+    highIndexes: {
+      temperatureIndex: high.index,
       humidityIndex: (humidityRange?.high ?? humidity)?.index ?? null,
     },
   };
+  return isOwnRange(temperature, range) || AVERAGE_WORDS.test(temperature.words)
+    ? [ranges]
+    : [readings, ranges];
+}
+
+/** Identifies a channel among those of one device. */
+export function getColumnsKey({
+  temperatureIndex,
+  highIndexes,
+}: ValueColumns): string {
+  return highIndexes
+    ? `${temperatureIndex}-${highIndexes.temperatureIndex}`
+    : String(temperatureIndex);
 }

@@ -6,6 +6,7 @@ import { findChannelColumns, findDeviceIndexes } from "./channelColumns";
 import { listColumns, type Table } from "./findTables";
 import { findOwnDeviceIndexes } from "./ownCsv";
 import { findTimeColumns } from "./timeColumns";
+import { normalizeWords } from "./vocabulary";
 
 /** Bounds the work of comparing columns with each other. */
 const MAX_COLUMNS = 500;
@@ -98,6 +99,7 @@ export function buildLayout(table: Table, delimiter: string): LogLayout {
 
   const layout = {
     delimiter,
+    preambleWords: preamble.map((cells) => normalizeWords(cells.join())),
     headerCells,
     firstDataLine,
     time,

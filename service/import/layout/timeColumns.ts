@@ -2,12 +2,14 @@ import { least, sort } from "d3-array";
 import { DAY_SECONDS } from "@/constants/time";
 import { parseClockCell } from "@/service/import/cells/clockText";
 import type { TimeColumns, TimeFormat } from "@/types/import/logPreview.types";
-import type { Column } from "./findTables";
+import { isConstantColumn, type Column } from "./findTables";
 import { probeTimeCell, TIME_FORMATS } from "./rowKinds";
 import {
   CLOCK_COLUMN_NAME,
   DURATION_WORDS,
   EPOCH_WORDS,
+  MAXIMUM_WORDS,
+  MINIMUM_WORDS,
   TIME_WORDS,
   TRANSFER_WORDS,
   UTC_WORDS,
@@ -60,6 +62,16 @@ function isClockColumn(column: Column): boolean {
   );
 }
 
+/** A daily summary has the times of its extremes, and none of the row. */
+function findClockColumns(columns: Column[]): Column[] {
+  const clockColumns = columns.filter(isClockColumn);
+  const isSummary = clockColumns.some(({ words }) => MAXIMUM_WORDS.test(words));
+  return clockColumns.filter(
+    ({ words }) =>
+      !isSummary || !(MAXIMUM_WORDS.test(words) || MINIMUM_WORDS.test(words)),
+  );
+}
+
 function createCandidate(
   column: Column,
   clockColumns: Column[],
@@ -89,9 +101,7 @@ function createCandidate(
     format,
     index: column.index,
     clockIndex: clockColumn?.index ?? null,
-    isConstant: [column, clockColumn ?? column].every(
-      ({ samples }) => new Set(samples).size === 1,
-    ),
+    isConstant: [column, clockColumn ?? column].every(isConstantColumn),
     isTransferTime: TRANSFER_WORDS.test(column.words),
     hasZone:
       zoneWords.test(column.words) || typeof times[0].offset === "number",
@@ -101,7 +111,7 @@ function createCandidate(
 /** Prefers a time that changes, then that of the reading, then one with a zone, then text to a number, then the leftmost. */
 export function findTimeColumns(allColumns: Column[]): TimeColumns | null {
   const columns = allColumns.filter(({ words }) => !DURATION_WORDS.test(words));
-  const clockColumns = columns.filter(isClockColumn);
+  const clockColumns = findClockColumns(columns);
   const candidates = sort(
     columns.flatMap((column) => createCandidate(column, clockColumns) ?? []),
     ({ isConstant }) => isConstant,

@@ -47,22 +47,27 @@ export const NON_READING_WORDS = compileWords(
   ...DERIVED_QUANTITIES,
   // Extremes and spread
   "t?m[i\\ufffd]n(im\\S*|temp\\S*)?(?! (avg|average|mean))|t?m[a\\ufffd]x(im\\S*|temp\\S*)?|massim[ao]",
+  "temp\\S* (mini|maxi)(?= [cf]$|$)",
   "((?<!ultra )low|high|lo|hi)(?! res)|lowest|highest",
   "\\S*(h.chst|tiefst|differenz)\\S*|delta|diff\\S*|std\\S*|deviation|change|rate|trend",
   // Limits and settings
-  "\\S*alarm\\S*|alert\\S*|l.mit\\S*|threshold|set|setpoint|target|\\S*soll\\S*|\\S*grenz\\S*",
+  "\\S*alarm\\S*|alert\\S*|l.mit\\S*|threshold|set|set(p|temp|ting)\\S*|sp|desired|nominal|target|\\S*soll\\S*|\\S*grenz\\S*",
   "seuil|consigne|umbral|consigna|soglia|impostata|offset|calibration|correction|units?$|status|flag",
   // The device itself
   "batt\\S*|bater.a|cpu|ptemp|colou?r|voltage|rssi|lux|hpa|ppm",
 );
 
 export const AVERAGE_WORDS = compileWords(
-  "avg|average|mean|mittel\\S*|moyenne|media|promedio",
+  "t?avr?g|average|t?mean|mittel\\S*|durchschnitt\\S*|moy(enne)?|media|promedio|gemiddeld\\S*",
 );
 
-export const MINIMUM_WORDS = compileWords("m.n(im\\S*)?|lo|low(est)?");
+export const MINIMUM_WORDS = compileWords(
+  "t?m[i\\ufffd]n(i|im\\S*|temp\\S*)?|lo|low(est)?|tiefst\\S*",
+);
 
-export const MAXIMUM_WORDS = compileWords("m.x(im\\S*)?|hi|high(est)?");
+export const MAXIMUM_WORDS = compileWords(
+  "t?m[a\\ufffd]x(i|im\\S*|temp\\S*)?|massim[ao]|hi|high(est)?|h.chst\\S*",
+);
 
 export const UNIT_WORDS = compileWords(
   "(deg|o)?[cfk]|deg|degrees?|grad|celsius|centigrade|fahrenheit|kelvin",
@@ -132,11 +137,16 @@ export const STATUS_WORDS = compileWords(
   "bemerkungen|ma(ss|.)nahmen?|remarques?|observaci.n(es)?|notas?",
 );
 
+const PAGE_NAMES = "page|seite|p.gina";
+
+export const PAGE_WORDS = compileWords(PAGE_NAMES);
+
 /** Marks a column whose numbers can stay equal for many rows without numbering a device. */
 export const NON_DEVICE_NUMBER_WORDS = compileWords(
-  "page|seite|p.gina|pressure|\\S*druck|pression|presi.n|mbar|co 2|t?voc|pm \\d+|aqi|light|vbat|mv",
+  PAGE_NAMES,
+  "pressure|\\S*druck|pression|presi.n|mbar|co 2|t?voc|pm \\d+|aqi|light|vbat|mv",
   "v|volts?|\\S*spannung|напряжение|давление|accel\\S*|beschleunigung|ускорение|speed|altitude",
-  "%|bat|akku|accu|pile|power|energy|baro\\S*|moisture|lat(itude)?|lon(gitude)?|movements?|bewegung\\S*",
+  "%|bat|akku|accu|pile|power|energy|baro\\S*|moisture|lat(itude)?|lon(gitude)?|movements?|bewegung\\S*|движени\\S*",
 );
 
 export const STATUS_VALUE =

@@ -1,4 +1,5 @@
 import { greatest } from "d3-array";
+import { getColumnsKey } from "@/service/import/layout/rangeColumns";
 import { createRefusal } from "@/service/import/refusal";
 import type { GroupColumn } from "@/types/import/logFile.types";
 import type { ReadPlan } from "@/types/import/logPreview.types";
@@ -18,6 +19,10 @@ interface Device {
   groupDetectors: GroupDetector[];
   /** In the order of the plan's channels. */
   buffers: ChannelBuffer[];
+}
+
+function normalizeLabel(cell = ""): string {
+  return cell.trim().replaceAll("\u00a0", " ");
 }
 
 /** Holds the state of each device that a file's rows name. A file that names none has one. */
@@ -53,7 +58,7 @@ export class DeviceSet {
   resolveDevice(cells: string[], line: number): Device {
     let key = "";
     for (const index of this.plan.deviceIndexes)
-      key += `${(cells[index] ?? "").trim()}\n`;
+      key += `${normalizeLabel(cells[index])}\n`;
     return this.devices.get(key) ?? this.addDevice(key, cells, line);
   }
 
@@ -67,7 +72,7 @@ export class DeviceSet {
         `channelCount=${channelCount} exceeds ${MAX_CHANNELS}`,
       );
     const deviceLabels = deviceIndexes.map((index) =>
-      (cells[index] ?? "").trim().replace(FORMULA_ESCAPE_PATTERN, ""),
+      normalizeLabel(cells[index]).replace(FORMULA_ESCAPE_PATTERN, ""),
     );
     const device = {
       converter: new WallTimeConverter(this.getOffsetChange, direction),
@@ -76,11 +81,11 @@ export class DeviceSet {
         (candidate) => new GroupDetector(candidate, direction),
       ),
       buffers: channels.map(
-        ({ name, temperatureIndex }) =>
+        (columns) =>
           new ChannelBuffer({
-            id: key + temperatureIndex,
+            id: key + getColumnsKey(columns),
             deviceLabels,
-            columnName: name,
+            columnName: columns.name,
           }),
       ),
     };

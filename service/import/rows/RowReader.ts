@@ -18,7 +18,7 @@ import { DeviceSet } from "./DeviceSet";
 import { HeadingTracker } from "./HeadingTracker";
 import { SkipCounter } from "./SkipCounter";
 import { isTruncatedRow } from "./truncatedRow";
-import { classifyUndatedRow } from "./undatedRow";
+import { classifyUndatedRow, contradictsPreamble } from "./undatedRow";
 import { createHighReader, createValueReaders } from "./valueReaders";
 
 /** How many rows an unterminated last row is compared with. */
@@ -35,19 +35,23 @@ export class RowReader {
   private hasUnknownZone = false;
   private readonly valueReaders;
   private readonly highReaders;
-  /** Dewline writes no events, so each of its empty cells is a failed reading. */
+  /** Dewline writes no events, so an empty temperature is a failed reading. It mixes readings with ranges. */
   private readonly isOwnCsv;
   private recentRows: string[][] = [];
   private previousWallTime = NaN;
   /** A header between the previous dated row and the next. */
   private laterHeader: { cells: string[]; line: number } | null = null;
+  /** True when a row since the previous dated one states another device, unit or zone. */
+  private hasOtherPreamble = false;
 
   constructor(private readonly plan: ReadPlan) {
     this.devices = new DeviceSet(plan);
     this.headings = new HeadingTracker(plan.headingIndexes);
     this.valueReaders = plan.channels.map(createValueReaders);
-    this.highReaders = plan.channels.map(createHighReader);
     this.isOwnCsv = isOwnCsv(plan.headerCells);
+    this.highReaders = plan.channels.map((columns) =>
+      createHighReader(columns, this.isOwnCsv),
+    );
   }
 
   get isZoneDoubtful(): boolean {
@@ -99,6 +103,10 @@ export class RowReader {
     const { headerCells, time } = this.plan;
     const timeName = headerCells[time.index];
     const repeatsTimeName = Boolean(timeName) && cells[time.index] === timeName;
+    this.hasOtherPreamble ||= contradictsPreamble(
+      cells,
+      this.plan.preambleWords,
+    );
     if (repeatsTimeName || isHeaderRow(cells))
       this.laterHeader = { cells, line };
     // A heading can have a row of its own.
@@ -172,7 +180,7 @@ export class RowReader {
     }
 
     // A range's lowest value must not pass for the whole interval.
-    const high = this.highReaders[index]?.(cells);
+    const high = this.highReaders[index]?.(cells, temperature);
     if (high === "impossibleValue") {
       buffer.failures.addFailure(time);
       buffer.skips.countRow(high, line);
@@ -184,15 +192,20 @@ export class RowReader {
     return temperature;
   }
 
-  /** A header may repeat at a page break. Other names, or times that start again, belong to another log. */
+  /** A header may repeat at a page break. Other names, other details above it, or times that start again, belong to another log. */
   private assertSameTable(wallTime: number): void {
-    const { laterHeader, plan } = this;
+    const { laterHeader, hasOtherPreamble, plan } = this;
     const step = (wallTime - this.previousWallTime) * plan.direction;
     this.previousWallTime = wallTime;
+    this.hasOtherPreamble = false;
     if (!laterHeader) return;
     this.laterHeader = null;
     const names = normalizeWords(laterHeader.cells.join());
-    if (step < 0 || names !== normalizeWords(plan.headerCells.join()))
+    if (
+      step < 0 ||
+      hasOtherPreamble ||
+      names !== normalizeWords(plan.headerCells.join())
+    )
       throw createRefusal(
         "secondTable",
         laterHeader.line,

@@ -1,6 +1,7 @@
 import { DATE_ORDERS } from "@/service/import/cells/dateText";
 import { isNumberCell } from "@/service/import/cells/numberCell";
 import { readRowTime } from "@/service/import/cells/timeCell";
+import { normalizeWords, PAGE_WORDS } from "@/service/import/layout/vocabulary";
 import { createRefusal } from "@/service/import/refusal";
 import type { SkipCause } from "@/types/import/logFile.types";
 import type { ReadPlan } from "@/types/import/logPreview.types";
@@ -28,4 +29,18 @@ export function classifyUndatedRow(
       `"${timeText}" is valid, but not with dateOrder=${dateOrder}`,
     );
   return "unreadableTime";
+}
+
+/** Tests whether a row starts like a line above the first header but ends differently, as "Unit: °F" after "Unit: °C". */
+export function contradictsPreamble(
+  cells: string[],
+  preambleWords: string[],
+): boolean {
+  const words = normalizeWords(cells.join());
+  const [firstWord] = words.split(" ");
+  return (
+    !PAGE_WORDS.test(words) &&
+    !preambleWords.includes(words) &&
+    preambleWords.some((other) => other.startsWith(`${firstWord} `))
+  );
 }

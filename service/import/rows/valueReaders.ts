@@ -7,12 +7,8 @@ import {
   type CellValue,
 } from "@/service/import/cells/numberCell";
 import { isTemperatureLabel } from "@/service/import/layout/rowLabels";
-import {
-  AVERAGE_WORDS,
-  normalizeWords,
-} from "@/service/import/layout/vocabulary";
 import type { ChannelColumns } from "@/types/import/logPreview.types";
-import type { Measurement } from "@/types/sensor/measurement.types";
+import type { Hundredths, Measurement } from "@/types/sensor/measurement.types";
 
 const MAX_CACHED_VALUES = 10_000;
 
@@ -61,24 +57,29 @@ export function createValueReaders({
   };
 }
 
-/** Returns null for a channel without ranges. The reader returns null for a row that is one reading. */
-export function createHighReader(columns: ChannelColumns) {
+/** Returns null for a channel without ranges. With `allowsPlainRows`, the reader returns null for a row that is one reading. */
+export function createHighReader(
+  columns: ChannelColumns,
+  allowsPlainRows: boolean,
+) {
   if (!columns.highIndexes) return null;
   const { readTemperature, readHumidity, classifyMissingValue } =
     createValueReaders({
       ...columns,
       ...columns.highIndexes,
     });
-  // Only Dewline's own CSV, which has no average, mixes readings with ranges.
-  const hasOnlyRanges = AVERAGE_WORDS.test(normalizeWords(columns.name));
-  return (cells: string[]): Measurement | "impossibleValue" | null => {
+  return (
+    cells: string[],
+    lowTemperature: Hundredths,
+  ): Measurement | "impossibleValue" | null => {
     const temperature = readTemperature(cells);
     const humidity = readHumidity(cells);
     if (typeof temperature !== "number")
-      return hasOnlyRanges ||
+      return !allowsPlainRows ||
         classifyMissingValue(cells, temperature) === "failed"
         ? "impossibleValue"
         : null;
+    if (temperature < lowTemperature) return "impossibleValue";
     return {
       temperature,
       humidity: typeof humidity === "number" ? humidity : null,

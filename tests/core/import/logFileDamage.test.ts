@@ -111,6 +111,27 @@ test.each([
   },
 );
 
+test.each([
+  ["Serial,17", "Serial,23", { cause: "secondTable", line: 6 }],
+  ["Unit: °C", "Unit: °F", { cause: "secondTable", line: 6 }],
+  ["Serial,17", "Serial,17", null],
+  ["Page 1 of 2", "Page 2 of 2", null],
+])(
+  "a header below %p that repeats below %p gives the refusal %j",
+  async (first, second, expected) => {
+    const lines = [
+      first,
+      HEADER,
+      buildRow(0),
+      buildRow(1),
+      second,
+      HEADER,
+      buildRow(2),
+    ];
+    expect(await readRefusal(lines)).toEqual(expected);
+  },
+);
+
 test.each(["Time,Pressure", "Date,Humidity"])(
   "a second table under %p is refused",
   async (header) => {

@@ -380,3 +380,14 @@ test("a location named WEST is no time zone", async () => {
   const lines = ["Time,Location,Temp (°C)", "2026-07-20 10:00,WEST,4.5"];
   expect((await inspectLog(lines)).timeZone).toEqual({ kind: "phone" });
 });
+
+test("a no-break space in a device's name does not make a second device", async () => {
+  const rows = buildDeviceRows("Van 1", 4).with(0, [
+    START_TIME,
+    "Van\u00a01",
+    4,
+  ]);
+  expect((await inspectLog(buildLines("Sensor", rows))).channels).toHaveLength(
+    1,
+  );
+});

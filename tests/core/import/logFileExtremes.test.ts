@@ -15,20 +15,20 @@ test.each([
   ["Temp (°C);Max temp (°C);RH;Max RH", null],
   ["air_temperature_C;air_temperature_max_C;RH;Max RH", null],
 ])(
-  "under the names %p, the highest values are in %j",
+  "under the names %p, the main channel's highest values are in %j",
   (header, highIndexes) => {
     expect(
-      findChannelColumns(buildColumns(header, "4.5;9.5;40;60"), []),
-    ).toMatchObject([{ temperatureIndex: 0, highIndexes }]);
+      findChannelColumns(buildColumns(header, "4.5;9.5;40;60"), [])[0],
+    ).toMatchObject({ temperatureIndex: 0, highIndexes });
   },
 );
 
 test("each row keeps the highest values that it has", async () => {
   const lines = [
-    "Time;temperature_C;temperature_max_C;humidity_pct;humidity_max_pct",
-    "2025-01-20 10:00;4.5;9.5;40;60",
-    "2025-01-20 11:00;4.5;9.5;40;",
-    "2025-01-20 12:00;4.5;;40;",
+    "timestamp_iso;device_name;device_id;temperature_C;temperature_max_C;humidity_pct;humidity_max_pct",
+    "2025-01-20T10:00Z;Van;A1;4.5;9.5;40;60",
+    "2025-01-20T11:00Z;Van;A1;4.5;9.5;40;",
+    "2025-01-20T12:00Z;Van;A1;4.5;;40;",
   ];
   const highs = [];
   await readLogFile(

@@ -134,6 +134,12 @@ describe("in a file of averages and extremes", () => {
     ).toEqual([0]);
   });
 
+  test("a row whose highest temperature is below its lowest is a failure", async () => {
+    expect(
+      await readFailedMinutes(buildRangeRows("9,9,6,50,40,60"), header),
+    ).toEqual([0]);
+  });
+
   test("a row without its highest humidity has no humidity", async () => {
     const [[, , humidity]] = await readLogRecords([
       header,

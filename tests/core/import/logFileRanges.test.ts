@@ -1,6 +1,10 @@
-import { findValueIndexes } from "@/service/import/layout/rangeColumns";
+import { listValueColumns } from "@/service/import/layout/rangeColumns";
 import { batchCaches } from "@/service/import/readLogFile";
-import { buildColumns, inspectLog } from "@/tests/support/logFiles";
+import {
+  buildColumns,
+  inspectLog,
+  readRefusal,
+} from "@/tests/support/logFiles";
 
 /** Each row holds 5, 1 and 12 under `names`. */
 async function readExtremes(names) {
@@ -16,6 +20,11 @@ test.each([
   "Avg Temp (°C);Min Temp (°C);Max Temp (°C)",
   "Temperatur Mittelwert °C;Temperatur Minimum °C;Temperatur Maximum °C",
   "temperature_mean_C;temperature_min_C;temperature_max_C",
+  "Temperature avg (°C);Min;Max",
+  "Tavg (°C);Tmin (°C);Tmax (°C)",
+  "AirTC_Avg Deg C Avg;AirTC_Min Deg C Min;AirTC_Max Deg C Max",
+  "Durchschnittstemperatur °C;Tiefsttemperatur °C;Höchsttemperatur °C",
+  "Temp. moy. (°C);Temp. mini (°C);Temp. maxi (°C)",
 ])("the extremes are read in place of the average in %s", async (names) => {
   expect(await readExtremes(names)).toEqual([100, 1200]);
 });
@@ -23,6 +32,9 @@ test.each([
 test.each([
   ["a plain reading", "Temp (°C);Min Temp (°C);Max Temp (°C)"],
   ["another probe", "Avg Air Temp (°C);Min Core Temp (°C);Max Core Temp (°C)"],
+  ["another unit", "Avg Temp (°C);Min Temp (°F);Max Temp (°F)"],
+  ["another quantity", "Avg Temp (°C);Min RH;Max RH"],
+  ["columns that do not bound it", "Avg Temp (°C);High;Low"],
   ["limits", "Avg Temp (°C);Low Temp Limit (°C);High Temp Limit (°C)"],
 ])("the first column is read in a file with %s", async (_case, names) => {
   expect(await readExtremes(names)).toEqual([500, 500]);
@@ -35,7 +47,7 @@ test.each([
   "beside a range, %s gives the humidity columns %p and %p",
   (names, lowIndex, highIndex) => {
     const columns = buildColumns(`Avg Temp;Min Temp;Max Temp;${names}`);
-    expect(findValueIndexes(columns[0], columns[3], columns)).toMatchObject({
+    expect(listValueColumns(columns[0], columns[3], columns)[0]).toMatchObject({
       humidityIndex: lowIndex,
       highIndexes: { humidityIndex: highIndex },
     });
@@ -48,4 +60,56 @@ test("the preview keeps no ranges in memory", async () => {
     "2026-01-20 10:00;5.0;1.0;12.0",
   ]);
   expect(batchCaches.get(plan).isComplete).toBe(false);
+});
+
+test("a maximum is read beside an average that has no minimum", async () => {
+  expect(await readExtremes("Avg Temp (°C);Voltage;Max Temp (°C)")).toEqual([
+    500, 1200,
+  ]);
+});
+
+test.each([
+  "Temp (°C);Min Temp (°C);Max Temp (°C);Voltage",
+  "Temp (°C);Min Temp (°C);Max Temp (°C);Avg Temp (°C)",
+])("the extremes in %s are offered as a second channel", async (names) => {
+  const { channels } = await inspectLog([
+    `Time;${names}`,
+    "2026-01-20 10:00;5.0;1.0;12.0;3.0",
+  ]);
+  expect(channels).toMatchObject([
+    { maxTemperature: 500 },
+    { maxTemperature: 1200, columnName: "Min Temp (°C) / Max Temp (°C)" },
+  ]);
+});
+
+test("a constant minimum and maximum are limits, and do not hide the average", async () => {
+  const { channels } = await inspectLog([
+    "Time;Avg Temp (°C);Min Temp (°C);Max Temp (°C)",
+    "2026-01-20 10:00;5.0;2.0;8.0",
+    "2026-01-20 11:00;12.0;2.0;8.0",
+  ]);
+  expect(channels).toMatchObject([{ maxTemperature: 1200 }]);
+});
+
+test.each(["SP", "Desired temperature", "Temperature setting", "Upper"])(
+  "a constant column named %p is not the main temperature",
+  async (name) => {
+    const { channels } = await inspectLog([
+      `Time;${name} (°C);Actual (°C)`,
+      "2026-01-20 10:00;5.0;4.5",
+      "2026-01-20 11:00;5.0;12.0",
+    ]);
+    expect(channels[0].columnName).toBe("Actual (°C)");
+  },
+);
+
+test("a daily summary is not dated by the time of its minimum", async () => {
+  const lines = [
+    "Date;Avg Temp (°C);Min Temp (°C);Time of min;Max Temp (°C);Time of max",
+    "2026-01-20;5.0;1.0;03:10;12.0;15:20",
+  ];
+  expect(await readRefusal(lines)).toEqual({
+    cause: "unreadableTime",
+    line: 2,
+  });
 });
