@@ -146,7 +146,7 @@ export const NON_DEVICE_NUMBER_WORDS = compileWords(
   PAGE_NAMES,
   "pressure|\\S*druck|pression|presi.n|mbar|co 2|t?voc|pm \\d+|aqi|light|vbat|mv",
   "v|volts?|\\S*spannung|напряжение|давление|accel\\S*|beschleunigung|ускорение|speed|altitude",
-  "%|bat|akku|accu|pile|power|energy|baro\\S*|moisture|lat(itude)?|lon(gitude)?|movements?|bewegung\\S*|движени\\S*",
+  "%|bat|akku|accu|pile|power|energy|baro\\S*|moisture|lat(itude)?|lon(gitude)?",
 );
 
 export const STATUS_VALUE =

@@ -1,3 +1,5 @@
+import { sum } from "d3-array";
+import { isLabel } from "@/service/import/cells/labelCell";
 import {
   normalizeWords,
   STATUS_VALUE,
@@ -63,6 +65,17 @@ export class GroupDetector {
     return this.minStepBetweenRuns > Math.max(MIN_JUMP, this.maxStepWithinRuns);
   }
 
+  /** True when most cells are empty and no value fills a block, as with a counter that only some rows have. */
+  private get isSparse(): boolean {
+    const rowCounts = [...this.groups].flatMap(([value, { rowCount }]) =>
+      isLabel(value) ? rowCount : [],
+    );
+    return (
+      sum(rowCounts) < this.rowCount / 2 &&
+      Math.max(...rowCounts) < MIN_BLOCK_ROW_COUNT
+    );
+  }
+
   /** True when the groups follow each other in time. A flag that returns to its earlier value does not count. */
   private get hasConsecutiveBlocks(): boolean {
     const { groups, returnCount, rowCount } = this;
@@ -92,7 +105,11 @@ export class GroupDetector {
     if (this.candidate.isStatus)
       return this.returnCount === 0 && this.hasJumpsBetweenRuns;
     const hasNames = values.some((value) => /[^\d ]/.test(value));
-    return hasNames || this.hasConsecutiveBlocks || this.hasJumpsBetweenRuns;
+    return (
+      hasNames ||
+      (this.hasConsecutiveBlocks && !this.isSparse) ||
+      this.hasJumpsBetweenRuns
+    );
   }
 
   describeColumn(): GroupColumn {
