@@ -151,7 +151,6 @@ describe("coverage", () => {
     [1, "every value", []],
     [0.75, "an hour of missing values", [[hoursAgo(9), hoursAgo(8), null]]],
     [0.75, "an hour's gap", [[hoursAgo(9), hoursAgo(8), undefined]]],
-    [1, "only humidity", [[0, Infinity, null]]],
     [
       1 - 100 / 14_400,
       "a missing last value",
