@@ -40,6 +40,7 @@ const SERVICE_LAYERS = [
   "places",
   "migration",
   "preferences",
+  "restores",
   "verdict",
   "notes",
   "excursions",

@@ -22,5 +22,4 @@ export const DEFAULT_PREFERENCES: Preferences = {
   isCsvForSpreadsheet: false,
   rememberedPasswordIds: [],
   lastBackupAt: null,
-  unfinishedRestores: [],
 };

@@ -9,6 +9,7 @@ import { createPlaceReader, type PlaceReader } from "./places/placeReader";
 import { PlaceRegistry } from "./places/PlaceRegistry";
 import { markTimeZoneChange } from "./places/updatePlaces";
 import { PreferenceService } from "./preferences/PreferenceService";
+import { RestoreTracker } from "./restores/RestoreTracker";
 import { DELETE_HISTORY_JOB, FORGET_SENSOR_JOB } from "./sensors/deletionJobs";
 import { MERGE_SENSORS_JOB } from "./sensors/mergeSensors";
 import { SensorRegistry } from "./sensors/SensorRegistry";
@@ -30,6 +31,7 @@ export interface StorageContext {
   placeRegistry: PlaceRegistry;
   placeReader: PlaceReader;
   preferences: PreferenceService;
+  restoreTracker: RestoreTracker;
 }
 
 export async function openStorage(
@@ -43,6 +45,7 @@ export async function openStorage(
   );
   const placeReader = createPlaceReader(database, registry, placeRegistry);
   const preferences = new PreferenceService(database);
+  const restoreTracker = new RestoreTracker(database);
   try {
     await finishMigration(database, onMigrationProgress);
     await registry.loadSensors();
@@ -50,6 +53,7 @@ export async function openStorage(
     // This transaction also publishes the places that a migration has marked.
     await registry.updateSensors(markTimeZoneChange);
     await preferences.loadPreferences();
+    await restoreTracker.loadRestores();
   } catch (error) {
     await database.close();
     throw error;
@@ -61,5 +65,6 @@ export async function openStorage(
     placeRegistry,
     placeReader,
     preferences,
+    restoreTracker,
   };
 }

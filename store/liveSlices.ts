@@ -39,6 +39,7 @@ export function createLiveSlices(facade: Facade) {
     createLiveSlice("scan", facade.scanner.state),
     createLiveSlice("storedSensors", facade.sensors.storedSensors),
     createLiveSlice("tasks", facade.tasks.states),
+    createLiveSlice("unfinishedRestores", facade.backups.unfinishedRestores),
     createLiveSlice("waitingWrites", facade.sensorSettings.waitingWrites),
   ] as const;
 }

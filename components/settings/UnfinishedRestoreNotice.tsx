@@ -1,15 +1,18 @@
 import { Notice } from "@/components/common/Notice";
 import { AppButton } from "@/components/ui/AppButton";
+import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
+import { useErrorToast } from "@/hooks/common/useErrorToast";
 import { useLongTask } from "@/hooks/common/useLongTask";
-import { useStoredPreferences } from "@/hooks/common/useStoredPreferences";
+import { useAppSelector } from "@/store/appStore";
 
 /** Warns while a restore runs, and after one that was cancelled, failed or was killed, here or on a restored phone. */
 export function UnfinishedRestoreNotice() {
   const { t, formatter } = useLocalization();
-  const { preferences, updatePreferences } = useStoredPreferences();
+  const { backups } = useFacade();
+  const showError = useErrorToast();
   const { task } = useLongTask("restore");
-  const backup = preferences.unfinishedRestores.at(0);
+  const backup = useAppSelector((state) => state.unfinishedRestores.at(0));
   if (!backup) return null;
   const message = t("report.caveat.unfinishedRestore");
   if (task?.status === "running")
@@ -22,11 +25,7 @@ export function UnfinishedRestoreNotice() {
       <AppButton
         variant="outlined"
         label={t("backup.skipRest")}
-        onPress={() =>
-          updatePreferences({
-            unfinishedRestores: preferences.unfinishedRestores.slice(1),
-          })
-        }
+        onPress={() => void backups.skipRestore(backup).catch(showError)}
       />
     </Notice>
   );

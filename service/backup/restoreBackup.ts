@@ -23,7 +23,6 @@ import { BackupMerger } from "./BackupMerger";
 import { inspectBackup } from "./inspectBackup";
 import { forEachBackupLine } from "./readBackup";
 import { createRestoreProgress } from "./restoreProgress";
-import { markRestoreFinished, markRestoreStarted } from "./unfinishedRestores";
 import { verifyBackup } from "./verifyBackup";
 
 /** Verifies the whole file, then merges it. Merging is idempotent, so an interrupted restore can be repeated. */
@@ -33,7 +32,7 @@ export async function restoreBackup(
   { signal, onProgress }: TaskControl,
   { isClockConfirmed = false }: RestoreOptions = {},
 ): Promise<RestoreOutcome> {
-  const { database, registry, placeRegistry, jobs } = storage;
+  const { database, registry, placeRegistry, jobs, restoreTracker } = storage;
   const backup = await inspectBackup(file);
   const { installationId, createdAt, unfinishedRestores } = backup.header;
   const identity = { installationId, createdAt, crc32: backup.trailer.crc32 };
@@ -41,7 +40,7 @@ export async function restoreBackup(
   await verifyBackup(backup, { signal, onProgress: progress.reportVerified });
 
   // Records arrive before the logbook that places and judges them, so a kill must not go unnoticed.
-  await markRestoreStarted(storage, identity, unfinishedRestores);
+  await restoreTracker.markRestoreStarted(identity, unfinishedRestores);
   const initialRecordCount = await database.runRead(readRecordTotal);
   const now = await database.runRead((sql) =>
     readTrustedTime(sql, createdAt, isClockConfirmed),
@@ -62,7 +61,7 @@ export async function restoreBackup(
     });
     await merger.finishSensor();
     await registry.updateSensors((sql) => narrowLogbookLosses(sql, identity));
-    await markRestoreFinished(storage, identity);
+    await restoreTracker.markRestoreFinished(identity, unfinishedRestores);
     progress.reportDated(1);
   } catch (error) {
     if (!hasErrorCode(error, "cancelled")) throw error;

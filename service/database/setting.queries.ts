@@ -43,19 +43,9 @@ export function readUnfinishedRestores(
   return queryJsonRows(sql, "SELECT content AS json FROM unfinished_restore");
 }
 
-export async function readPreferences(
+export function replaceUnfinishedRestores(
   sql: SqlConnection,
-): Promise<Partial<Preferences>> {
-  return {
-    ...(await readSetting(sql, "preferences")),
-    unfinishedRestores: await readUnfinishedRestores(sql),
-  };
-}
-
-export async function writePreferences(
-  sql: SqlConnection,
-  { unfinishedRestores = [], ...others }: Partial<Preferences>,
+  backups: BackupIdentity[],
 ): Promise<void> {
-  await writeSetting(sql, "preferences", others);
-  await replaceJsonRows(sql, "unfinished_restore", unfinishedRestores);
+  return replaceJsonRows(sql, "unfinished_restore", backups);
 }

@@ -27,7 +27,7 @@ import { generateFile } from "./shareGeneratedFile";
 import { shareSetAsideCsv } from "./shareSetAsideCsv";
 
 export function createCsvService(storage: StorageContext, files: FileService) {
-  const { database, placeRegistry, placeReader, preferences } = storage;
+  const { database, placeRegistry, placeReader, restoreTracker } = storage;
 
   async function readSources(
     places: Place[],
@@ -88,7 +88,7 @@ export function createCsvService(storage: StorageContext, files: FileService) {
   async function mayLackRecords(sources: CsvSource[]): Promise<boolean> {
     const pendingQueues = await database.runRead(readPendingQueues);
     return (
-      preferences.current.getValue().unfinishedRestores.length > 0 ||
+      restoreTracker.unfinishedRestores.getValue().length > 0 ||
       sources.some(
         (source) =>
           isDownloadUnfinished(source.sensor, source) ||

@@ -1,8 +1,19 @@
 import type { AppCore } from "@/service/appCore";
-import type { PickedBackup, RestoreOptions } from "@/types/backup/backup.types";
+import type {
+  BackupIdentity,
+  PickedBackup,
+  RestoreOptions,
+} from "@/types/backup/backup.types";
+import { exposeReadOnly } from "@/utils/async/observable";
 
-export function createBackupFacade({ backups, tasks }: AppCore) {
+export function createBackupFacade({
+  backups,
+  restoreTracker,
+  tasks,
+}: AppCore) {
   return {
+    unfinishedRestores: exposeReadOnly(restoreTracker.unfinishedRestores),
+    skipRestore: (backup: BackupIdentity) => restoreTracker.skipRestore(backup),
     shareBackup: backups.shareBackup,
     confirmBackupSaved: backups.confirmBackupSaved,
     pickBackup: backups.pickBackup,

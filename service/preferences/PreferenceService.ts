@@ -1,8 +1,5 @@
 import { DEFAULT_PREFERENCES } from "@/constants/preferences";
-import {
-  readPreferences,
-  writePreferences,
-} from "@/service/database/setting.queries";
+import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import type { Preferences } from "@/types/common/preferences.types";
 import type { Database } from "@/types/platform/database.types";
 import { createObservable } from "@/utils/async/observable";
@@ -14,7 +11,9 @@ export class PreferenceService {
   constructor(private readonly database: Database) {}
 
   async loadPreferences(): Promise<void> {
-    const stored = await this.database.runRead(readPreferences);
+    const stored = await this.database.runRead((sql) =>
+      readSetting(sql, "preferences"),
+    );
     this.current.setValue({ ...DEFAULT_PREFERENCES, ...stored });
   }
 
@@ -26,8 +25,10 @@ export class PreferenceService {
     transform: (stored: Partial<Preferences>) => Partial<Preferences>,
   ): Promise<void> {
     const updated = await this.database.runTransaction(async (sql) => {
-      const transformed = transform(await readPreferences(sql));
-      await writePreferences(sql, transformed);
+      const transformed = transform(
+        (await readSetting(sql, "preferences")) ?? {},
+      );
+      await writeSetting(sql, "preferences", transformed);
       return transformed;
     });
     this.current.setValue({ ...DEFAULT_PREFERENCES, ...updated });

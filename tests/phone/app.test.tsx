@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, RefreshControl } from "react-native";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
 import * as sensorCardHook from "@/hooks/sensor/useSensorCard";
+import { openStorage } from "@/service/storageContext";
 import {
   advanceTimers,
   connectFreezer,
-  getFacade,
   pressButton,
   pressControl,
   renderApp,
@@ -40,13 +40,11 @@ test("cards of one name show the ends of their ids", async () => {
 });
 
 test("Skip the rest applies only to the restore that it names", async () => {
-  const unfinishedRestores = [START_TIME, START_TIME - 60].map((createdAt) => ({
-    createdAt,
-  }));
-  await renderApp();
-  await act(() =>
-    getFacade().preferences.updatePreferences({ unfinishedRestores }),
-  );
+  const sql = openNodeSqlite();
+  const { restoreTracker } = await openStorage(sql);
+  for (const createdAt of [START_TIME, START_TIME - 60])
+    await restoreTracker.markRestoreStarted({ createdAt }, []);
+  await renderApp({ sql });
   await pressButton("Settings");
 
   await pressButton("Skip the rest");

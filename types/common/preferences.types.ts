@@ -1,4 +1,3 @@
-import type { BackupIdentity } from "@/types/backup/backup.types";
 import type {
   TemperatureUnit,
   UnixSeconds,
@@ -15,8 +14,6 @@ export interface Preferences {
   /** Bluetooth ids. The passwords themselves are in the secure store. */
   rememberedPasswordIds: string[];
   lastBackupAt: UnixSeconds | null;
-  /** The backups of which this phone may hold only a part, until the rest arrives or the user skips it. */
-  unfinishedRestores: BackupIdentity[];
 }
 
 export type DisplayPreferences = Pick<

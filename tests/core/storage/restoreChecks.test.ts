@@ -123,9 +123,7 @@ test("a file that is refused leaves no restore unfinished", async () => {
   await expect(restoreText(app, backup.replace("Van", "Car"))).rejects.toThrow(
     "crc32",
   );
-  expect(app.core.preferences.current.getValue().unfinishedRestores).toEqual(
-    [],
-  );
+  expect(app.facade.backups.unfinishedRestores.getValue()).toEqual([]);
 });
 
 test("a sensor's lockout and settings stay on their phone", async () => {
@@ -157,9 +155,7 @@ test("a restore that is cancelled while the file is checked changes nothing", as
   await expect(restoreText(app, backup, control)).rejects.toMatchObject({
     code: "cancelled",
   });
-  expect(app.core.preferences.current.getValue().unfinishedRestores).toEqual(
-    [],
-  );
+  expect(app.facade.backups.unfinishedRestores.getValue()).toEqual([]);
 });
 
 test("cancelling the picker gives no backup", async () => {

@@ -11,7 +11,6 @@ import { createNodeServices } from "@/dev/node/nodeServices";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { Simulation } from "@/dev/simulator/Simulation";
-import { markRestoreStarted } from "@/service/backup/unfinishedRestores";
 import { queryValue } from "@/service/database/sqlHelpers";
 import { createLauncher } from "@/service/facade/launcher";
 import { recordLogbookLoss } from "@/service/logbook/logbookLoss";
@@ -393,8 +392,7 @@ test("damaged settings alone mark no logbook entries as lost", async () => {
 test("a restore stays unfinished when the settings are damaged", async () => {
   installFile(intactBytes);
   await runApp(({ core }) =>
-    markRestoreStarted(
-      core,
+    core.restoreTracker.markRestoreStarted(
       { installationId: null, createdAt: START_TIME, crc32: 0 },
       [],
     ),

@@ -11,8 +11,8 @@ registerVirtualTime();
 const BACKUP_TIME = START_TIME + HOUR_SECONDS;
 const UNFINISHED = [{ createdAt: BACKUP_TIME }];
 
-const getUnfinishedRestores = ({ core }) =>
-  core.preferences.current.getValue().unfinishedRestores;
+const getUnfinishedRestores = ({ facade }) =>
+  facade.backups.unfinishedRestores.getValue();
 
 const parseHeader = (backup) => JSON.parse(backup.split("\n", 1)[0]);
 
@@ -73,6 +73,17 @@ describe("an interrupted restore", () => {
     expect(getUnfinishedRestores(app)).toMatchObject(UNFINISHED);
   });
 
+  test("is still listed after a restart", async () => {
+    expect(getUnfinishedRestores(await app.restartApp())).toMatchObject(
+      UNFINISHED,
+    );
+  });
+
+  test("stays skipped after a restart", async () => {
+    await app.facade.backups.skipRestore(getUnfinishedRestores(app)[0]);
+    expect(getUnfinishedRestores(await app.restartApp())).toEqual([]);
+  });
+
   test("is listed once after a second interruption", async () => {
     await interruptRestore(app, backup);
     expect(getUnfinishedRestores(app)).toMatchObject(UNFINISHED);
@@ -109,6 +120,34 @@ describe("an interrupted restore", () => {
       await restoreText(source, partialBackup);
       expect(getUnfinishedRestores(source)).toEqual([]);
     });
+  });
+});
+
+describe("a backup made while a phone's restore of its own backup is unfinished", () => {
+  let app;
+  let partialBackup;
+
+  beforeEach(async () => {
+    const fridge = await launchFridgeDay();
+    app = fridge.app;
+    skipTime(HOUR_SECONDS);
+    const backup = await createBackup(app);
+    await app.facade.sensors.forgetSensor(fridge.sensor.id);
+    await interruptRestore(app, backup);
+    skipTime(HOUR_SECONDS);
+    partialBackup = await createBackup(app);
+  });
+
+  test("does not finish that restore", async () => {
+    await restoreText(app, partialBackup);
+    expect(getUnfinishedRestores(app)).toMatchObject(UNFINISHED);
+  });
+
+  test("passes the warning to another phone, however often it is restored", async () => {
+    const other = await launchApp();
+    await restoreText(other, partialBackup);
+    await restoreText(other, partialBackup);
+    expect(getUnfinishedRestores(other)).toMatchObject(UNFINISHED);
   });
 });
 
