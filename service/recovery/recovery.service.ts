@@ -9,19 +9,10 @@ import { ignoreError } from "@/utils/async/appError";
 import { copyDatabase } from "./copyDatabase";
 import { readDamagedDatabase } from "./damagedDatabase";
 import { repairSalvagedData } from "./repairSalvagedData";
-import { buildSalvageReport } from "./salvageReport";
+import { listCategories } from "./salvageReport";
 
 /** Of the progress bar. The rest is the repair. */
 const COPY_SHARE = 0.8;
-
-/** No place can show a file whose import entry is lost. A staged one is reported as missing, and deleted without its notes. */
-async function stageUnattachedFiles(sql: SqlConnection): Promise<void> {
-  await sql.executeScript(`
-    UPDATE sensor SET kind = 'staged' WHERE kind = 'file'
-      AND id NOT IN (SELECT content ->> 'sensorId' FROM logbook_entry WHERE type = 'import');
-    UPDATE note_target SET sensor_id = NULL WHERE sensor_id IN (SELECT id FROM sensor WHERE kind = 'staged');
-  `);
-}
 
 /** The secure store cannot be listed, so "forget all" would never find a password whose id was lost. */
 async function deleteUnlistedPasswords(
@@ -42,9 +33,10 @@ async function finishReplacement(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const database = await openDatabase(sql);
-  await stageUnattachedFiles(sql);
-  const report = await buildSalvageReport(sql, incompleteTables);
-  await repairSalvagedData(database, incompleteTables ?? [], onProgress);
+  const report = {
+    ...(await repairSalvagedData(database, incompleteTables ?? [], onProgress)),
+    incompleteCategories: incompleteTables && listCategories(incompleteTables),
+  };
   if (report.incompleteCategories?.includes("logbook") ?? true)
     await recordLogbookLoss(sql);
   // The data of an earlier restore may be among the lost rows.

@@ -3,18 +3,9 @@ import { enqueueJob } from "@/service/database/job.queries";
 import { refreshSetAsideCount } from "@/service/database/logs/segment.queries";
 import { advanceLogbookRevision } from "@/service/database/places/logbookRevision";
 import { addHistoryChange } from "@/service/database/records/historyChange.queries";
-import { findPageSpan } from "@/service/database/records/record.queries";
-import {
-  readSensorIds,
-  readSensorRows,
-} from "@/service/database/sensors/sensor.queries";
+import { readSensorRows } from "@/service/database/sensors/sensor.queries";
 import { createSummaryRebuildStep } from "@/service/history/rebuildSummaries";
 import { JobRunner } from "@/service/jobs/JobRunner";
-import {
-  repairOrphanRecords,
-  repairSegmentPage,
-  resetCheckpoints,
-} from "@/service/log/repairLogs";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import {
   appendEntries,
@@ -25,30 +16,27 @@ import { markAllPlacesStale } from "@/service/logbook/sensorEntries";
 import { finishMigration } from "@/service/migration/migrationJob";
 import type { Job } from "@/types/common/job.types";
 import type { TaskControl } from "@/types/common/task.types";
-import type {
-  Database,
-  SqlConnection,
-  SqlOperation,
-} from "@/types/platform/database.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import type { Database, SqlConnection } from "@/types/platform/database.types";
 import { parseOwnPlaceId } from "@/utils/place/placeId";
 import { RANGE_CLOCK_SHIFT } from "@/utils/time/recordSpan";
-import { listCategories } from "./salvageReport";
+import { repairLogs } from "./repairLogs";
+import { runSlice } from "./runSlice";
+import {
+  countSalvagedRecords,
+  listCategories,
+  readSensorTotals,
+  type RecordCounts,
+} from "./salvageReport";
 
 const LOG_REPAIR_SHARE = 0.3;
+
+const IMPORTED_IDS =
+  "SELECT content ->> 'sensorId' FROM logbook_entry WHERE type = 'import'";
 
 const REBUILD_JOB: Job<null> = {
   name: "rebuildSummaries",
   steps: [createSummaryRebuildStep()],
 };
-
-/** An interrupted recovery starts again, so only its last transaction waits for the disk. */
-function runSlice<Result>(
-  database: Database,
-  operation: SqlOperation<Result>,
-): Promise<Result> {
-  return database.runTransaction(operation, { isDurable: false });
-}
 
 /**
  * Gives the rows of a lost sensor a placeholder, which also keeps its id from being reused.
@@ -64,16 +52,26 @@ async function adoptOrphanRows(sql: SqlConnection): Promise<void> {
   );
   await sql.executeScript(`
     INSERT INTO sensor (id, kind, is_from_backup)
-      SELECT id, 'device', 1 FROM (SELECT owner_id AS id FROM sensor ${references.join(" ")}
+      SELECT id, iif(id IN (${IMPORTED_IDS}), 'file', 'device'), 1
+      FROM (SELECT owner_id AS id FROM sensor ${references.join(" ")}
         UNION SELECT content ->> 'sensorId' FROM logbook_entry
         UNION SELECT CAST(replace(place_id, 'sensor:', '') AS INTEGER) FROM logbook_entry WHERE place_id GLOB 'sensor:*')
       WHERE id IS NOT NULL ON CONFLICT DO NOTHING;
     UPDATE sensor SET kind = 'device'
       WHERE kind = 'removed' AND NOT EXISTS (SELECT 1 FROM job WHERE input ->> 'sensorId' = sensor.id);
     UPDATE sensor SET device_id = ifnull((SELECT min(key) FROM sensor_key WHERE sensor_id = sensor.id), hex(randomblob(6)))
-      WHERE kind = 'device' AND device_id = '';
+      WHERE kind IN ('device', 'file') AND device_id = '';
     UPDATE sensor SET device_name = device_id WHERE device_name = '';
     INSERT OR IGNORE INTO sensor_key (key, sensor_id) SELECT device_id, id FROM sensor WHERE kind IN ('device', 'file');
+  `);
+}
+
+/** No place can show a file whose import entry is lost. A staged one is reported as missing, and deleted without its notes. */
+async function stageUnattachedFiles(sql: SqlConnection): Promise<void> {
+  await sql.executeScript(`
+    UPDATE sensor SET kind = 'staged' WHERE kind = 'file'
+      AND id NOT IN (${IMPORTED_IDS});
+    UPDATE note_target SET sensor_id = NULL WHERE sensor_id IN (SELECT id FROM sensor WHERE kind = 'staged');
   `);
 }
 
@@ -111,46 +109,6 @@ async function resetPlaces(sql: SqlConnection): Promise<void> {
   await markAllPlacesStale(sql);
 }
 
-async function repairDeviceRecords(
-  database: Database,
-  sensorId: number,
-  hasLostSegments: boolean,
-): Promise<void> {
-  const findPage = (from: UnixSeconds) =>
-    database.runRead((sql) =>
-      findPageSpan(sql, sensorId, { from, to: ALL_TIME.to }),
-    );
-  for (
-    let page = await findPage(ALL_TIME.from);
-    page;
-    page = await findPage(page.to + 1)
-  ) {
-    const span = page;
-    await runSlice(database, (sql) =>
-      repairOrphanRecords(sql, sensorId, span, hasLostSegments),
-    );
-  }
-}
-
-async function repairLogs(
-  database: Database,
-  hasLostSegments: boolean,
-  onProgress: TaskControl["onProgress"],
-): Promise<void> {
-  const sensorIds = await database.runRead((sql) =>
-    readSensorIds(sql, "device"),
-  );
-  for (const [index, sensorId] of sensorIds.entries()) {
-    await repairDeviceRecords(database, sensorId, hasLostSegments);
-    onProgress((index + 1) / sensorIds.length);
-  }
-  const repairPage = (previousId: number) =>
-    runSlice(database, (sql) => repairSegmentPage(sql, previousId));
-  let segmentId = await repairPage(0);
-  while (segmentId !== null) segmentId = await repairPage(segmentId);
-  await runSlice(database, resetCheckpoints);
-}
-
 /** Counts a history's records again, and clears what the rebuild of its summaries derives. */
 async function resetHistory(
   sql: SqlConnection,
@@ -177,20 +135,21 @@ export async function repairSalvagedData(
   database: Database,
   incompleteTables: string[],
   onProgress: TaskControl["onProgress"],
-): Promise<void> {
+): Promise<RecordCounts> {
   const hasLostRows = listCategories(incompleteTables).some(
     (category) => category === "records" || category === "sensors",
   );
   await runSlice(database, async (sql) => {
+    await stageUnattachedFiles(sql);
     await adoptOrphanRows(sql);
     if (hasLostRows) await discardVersion1Clocks(sql);
   });
+  // Until the repair counts again, the cached totals include the lost records.
+  const expectedTotals = await database.runRead(readSensorTotals);
   await finishMigration(database);
   if (hasLostRows)
-    await repairLogs(
-      database,
-      incompleteTables.includes("segment"),
-      (fraction) => onProgress(fraction * LOG_REPAIR_SHARE),
+    await repairLogs(database, incompleteTables, (fraction) =>
+      onProgress(fraction * LOG_REPAIR_SHARE),
     );
 
   const histories = await database.runRead((sql) =>
@@ -207,4 +166,5 @@ export async function repairSalvagedData(
       onProgress(LOG_REPAIR_SHARE + fraction * (1 - LOG_REPAIR_SHARE)),
   );
   await database.runTransaction(resetPlaces);
+  return database.runRead((sql) => countSalvagedRecords(sql, expectedTotals));
 }

@@ -1,4 +1,4 @@
-import { queryValue } from "@/service/database/sqlHelpers";
+import { readRecordTotal } from "@/service/database/records/historyInfo.queries";
 import type {
   DataCategory,
   SalvageReport,
@@ -41,19 +41,43 @@ export function listCategories(tableNames: string[]): DataCategory[] {
   return [...new Set(categories)];
 }
 
-/** Must run before the repair, while each sensor's cached count still includes the lost records. */
-export async function buildSalvageReport(
+export type RecordCounts = Pick<SalvageReport, "recordCount" | "sensorLosses">;
+
+interface SensorTotal {
+  id: number;
+  name: string;
+  isStaged: number;
+  /** Includes spot readings and records set aside. */
+  recordCount: number;
+}
+
+/** Reads the cached total of each device and imported file. */
+export function readSensorTotals(sql: SqlConnection): Promise<SensorTotal[]> {
+  return sql.queryRows(
+    `SELECT device.id, ifnull(device.custom_name, device.device_name) AS name, device.kind = 'staged' AS isStaged,
+       sum(history.record_count + history.excluded_count) AS recordCount
+     FROM sensor AS history JOIN sensor AS device ON device.id = ifnull(history.owner_id, history.id)
+     WHERE device.kind <> 'removed' AND device.device_id <> '' GROUP BY device.id`,
+  );
+}
+
+/** Must run after the repair, so that the records which it dropped count as lost. */
+export async function countSalvagedRecords(
   sql: SqlConnection,
-  incompleteTables: string[] | null,
-): Promise<SalvageReport> {
+  expectedTotals: SensorTotal[],
+): Promise<RecordCounts> {
+  const keptCounts = new Map(
+    (await readSensorTotals(sql))
+      .filter(({ isStaged }) => !isStaged)
+      .map(({ id, recordCount }) => [id, recordCount]),
+  );
   return {
-    recordCount: await queryValue<number>(sql, "SELECT count(*) FROM record"),
-    incompleteCategories: incompleteTables && listCategories(incompleteTables),
-    sensorLosses: await sql.queryRows(
-      `SELECT ifnull(device.custom_name, device.device_name) AS name,
-         sum(history.record_count - iif(history.kind = 'staged', 0, (SELECT count(*) FROM record WHERE sensor_id = history.id))) AS lostCount
-       FROM sensor AS history JOIN sensor AS device ON device.id = ifnull(history.owner_id, history.id)
-       WHERE device.kind <> 'removed' AND device.device_id <> '' GROUP BY device.id HAVING lostCount > 0`,
-    ),
+    recordCount: await readRecordTotal(sql),
+    sensorLosses: expectedTotals
+      .map(({ id, name, recordCount }) => ({
+        name,
+        lostCount: recordCount - (keptCounts.get(id) ?? 0),
+      }))
+      .filter(({ lostCount }) => lostCount > 0),
   };
 }

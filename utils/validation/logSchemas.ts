@@ -3,6 +3,7 @@ import { getCurrentTime } from "@/utils/time/timeSpan";
 import {
   integerSchema,
   logColumnsSchema,
+  measurementSchema,
   millisecondsSchema,
   nullableIntegerSchema,
   unsignedSchema,
@@ -69,6 +70,7 @@ export const excludedRecordSchema = v.object({
   humidity: nullableIntegerSchema,
   batteryPercent: nullableIntegerSchema,
   clockShift: integerSchema,
+  high: v.exactOptional(measurementSchema),
   reason: v.picklist(["undatable", "conflict", "pending"]),
   // A version 1 backup does not say when it received the record.
   receivedBy: v.optional(unsignedSchema, getCurrentTime),

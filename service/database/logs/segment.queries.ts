@@ -214,6 +214,10 @@ export async function markSegmentsReported(
   );
 }
 
+const UNCERTAIN_COUNT = `(SELECT ifnull(sum(record_count), 0) FROM segment
+  WHERE sensor_id = ?1 AND state = 'dated' AND doubt_cause IS NOT NULL)`;
+
+/** Refreshes the cached counts of a sensor's set-aside and uncertain records. */
 export async function refreshSetAsideCount(
   sql: SqlConnection,
   sensorId: number,
@@ -221,10 +225,24 @@ export async function refreshSetAsideCount(
   await sql.runStatement(
     `UPDATE sensor SET excluded_count =
        (SELECT ifnull(sum(record_count), 0) FROM segment WHERE sensor_id = ?1 AND state = 'setAside') +
-       (SELECT count(*) FROM excluded_record WHERE sensor_id = ?1)
+       (SELECT count(*) FROM excluded_record WHERE sensor_id = ?1),
+       uncertain_count = ${UNCERTAIN_COUNT}
      WHERE id = ?1`,
     [sensorId],
   );
+}
+
+/** True when the segments hold all the uncertain records that the sensor's row counts, and no job has outdated that count. */
+export async function hasAllUncertainSegments(
+  sql: SqlConnection,
+  sensorId: number,
+): Promise<boolean> {
+  const rows = await sql.queryRows(
+    `SELECT 1 FROM sensor WHERE id = ?1 AND uncertain_count = ${UNCERTAIN_COUNT}
+     AND NOT EXISTS (SELECT 1 FROM job WHERE input ->> 'sensorId' = ?1)`,
+    [sensorId],
+  );
+  return rows.length > 0;
 }
 
 /** Finds those of the sensors that have records of uncertain time. */

@@ -1,4 +1,4 @@
-// The records that version 1 set aside. They have no position, and so belong to no log.
+// The records that version 1 or a recovery set aside. They have no position, and so belong to no log.
 import { insertRows } from "@/service/database/sqlHelpers";
 import type {
   ExcludedRecord,
@@ -23,6 +23,7 @@ export function insertExcludedRecords(
       "clock_shift",
       "reason",
       "received_by",
+      "high",
     ],
     rows: records.map((record) => [
       record.timestamp - record.clockShift,
@@ -32,6 +33,7 @@ export function insertExcludedRecords(
       record.clockShift,
       record.reason,
       record.receivedBy,
+      record.high ? JSON.stringify(record.high) : null,
     ]),
   });
 }
@@ -64,17 +66,22 @@ export async function deleteExcludedCopies(
   );
 }
 
-export function readExcludedPage(
+export async function readExcludedPage(
   sql: SqlConnection,
   sensorId: number,
   offset: number,
   pageSize: number,
-) {
-  return sql.queryRows<ExcludedRecord>(
+): Promise<ExcludedRecord[]> {
+  const rows = await sql.queryRows<
+    Omit<ExcludedRecord, "high"> & { high: string | null }
+  >(
     `SELECT sensor_time + clock_shift AS timestamp, temperature, humidity, battery_percent AS batteryPercent,
-       clock_shift AS clockShift, reason, received_by AS receivedBy
+       clock_shift AS clockShift, reason, received_by AS receivedBy, high
      FROM excluded_record WHERE sensor_id = ? ORDER BY sensor_time LIMIT CAST(? AS INTEGER) OFFSET CAST(? AS INTEGER)`,
     [sensorId, pageSize, offset],
+  );
+  return rows.map(({ high, ...record }) =>
+    high ? { ...record, high: JSON.parse(high) } : record,
   );
 }
 

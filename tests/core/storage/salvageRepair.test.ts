@@ -21,6 +21,7 @@ import {
   signRound,
 } from "@/tests/support/core/roundFixtures";
 import {
+  loseRows,
   openEmptyHistory,
   registerDatabaseFile,
 } from "@/tests/support/core/storageFixtures";
@@ -36,8 +37,12 @@ async function repairWithoutRows(tableName, filter = "true") {
   file.copyFixture("version-2.db");
   const damaged = await launchApp({}, { sql: openNodeSqlite(file.path) });
   const backup = await createBackup(damaged);
-  await damaged.sql.runStatement(`DELETE FROM ${tableName} WHERE ${filter}`);
-  await repairSalvagedData(damaged.core.database, [tableName], jest.fn());
+  await loseRows(damaged.sql, tableName, filter);
+  const report = await repairSalvagedData(
+    damaged.core.database,
+    [tableName],
+    jest.fn(),
+  );
   const app = await damaged.restartApp();
   const findPlace = (name) =>
     accessPlace(
@@ -45,7 +50,7 @@ async function repairWithoutRows(tableName, filter = "true") {
       app.facade.places.current.getValue().find((place) => place.name === name)
         .id,
     );
-  return { app, backup, findPlace };
+  return { app, backup, report, findPlace };
 }
 
 describe("when segments were lost", () => {
@@ -82,6 +87,15 @@ describe("when the highest values of hourly records were lost", () => {
   test("their lowest values do not stand for those hours", async () => {
     const { findPlace } = await repairWithoutRows("record_high");
     expect(findPlace("Office").getOverview().recordCount).toBe(0);
+  });
+
+  test("the report counts them as missing", async () => {
+    const { report } = await repairWithoutRows("record_high");
+
+    expect(report).toEqual({
+      recordCount: 69,
+      sensorLosses: [{ name: "Office", lostCount: 2 }],
+    });
   });
 
   test("a backup brings them back", async () => {
@@ -130,8 +144,33 @@ test.each([
   },
 );
 
+test.each([
+  ["segment_payload", "Fridge"],
+  ["excluded_record", "Freezer A"],
+])(
+  "a record set aside that %s lost is reported as missing",
+  async (tableName, name) => {
+    const { report } = await repairWithoutRows(tableName);
+
+    expect(report.sensorLosses).toEqual([{ name, lostCount: 1 }]);
+  },
+);
+
+test("no record is lost with its log", async () => {
+  const { report } = await repairWithoutRows("log");
+
+  expect(report.sensorLosses).toEqual([]);
+});
+
+test("an imported file whose row was lost does not become a sensor", async () => {
+  const { app } = await repairWithoutRows("sensor", "kind = 'file'");
+
+  expect(app.facade.sensors.storedSensors.getValue()).toHaveLength(5);
+});
+
 test("a transaction of the repair sets aside at most a page of records", async () => {
-  const { storage, history } = await openEmptyHistory();
+  const { sql, storage, history } = await openEmptyHistory();
+  await sql.runStatement("UPDATE sensor SET uncertain_count = 1");
   await history.writeRows(buildRows(daysAgo(20), START_TIME - 1));
   const setAsideCounts = new Set();
   const database = {
@@ -139,9 +178,7 @@ test("a transaction of the repair sets aside at most a page of records", async (
     async runTransaction(operation) {
       const result = await storage.database.runTransaction(operation);
       setAsideCounts.add(
-        await database.runRead((sql) =>
-          queryValue(sql, "SELECT count(*) FROM excluded_record"),
-        ),
+        await queryValue(sql, "SELECT count(*) FROM excluded_record"),
       );
       return result;
     },

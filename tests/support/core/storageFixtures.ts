@@ -43,6 +43,13 @@ export function limitCommits(sql, commitCount) {
   };
 }
 
+/** Deletes rows as damage does, without those that refer to them. */
+export function loseRows(sql, tableName, filter = "true") {
+  return sql.executeScript(
+    `PRAGMA foreign_keys = OFF; DELETE FROM ${tableName} WHERE ${filter}; PRAGMA foreign_keys = ON`,
+  );
+}
+
 /** Returns functions that write and read one history directly, below dating and places. */
 export function accessHistory({ database, registry }, sensorId) {
   const history = {
