@@ -4,10 +4,12 @@ import {
   MAX_BATCH_RECORD_COUNT,
   RECORD_PAGE_SIZE,
 } from "@/constants/history";
+import { isJobPending } from "@/service/database/job.queries";
 import { readKeyOwners } from "@/service/database/sensors/sensorKey.queries";
 import { createFileHistory } from "@/service/history/fileHistory";
 import { inheritMembership } from "@/service/places/inheritMembership";
 import { mergeProfile } from "@/service/sensors/mergeProfile";
+import { MERGE_SENSORS_JOB } from "@/service/sensors/mergeSensors";
 import { resolveSensorId } from "@/service/sensors/sensorIdentity";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { SharedScope } from "@/types/backup/section.types";
@@ -129,15 +131,23 @@ export class BackupMerger {
     if (batch.length === 0) return;
     if (!sensor)
       throw new AppError("backupDamaged", "A page follows no sensor line");
-    this.batch = [];
-    await this.registry.updateSensors(
+    const isMerged = await this.registry.updateSensors(
       async (sql) => {
+        // A page refers to earlier ones, which a merge may still be moving to their new sensor.
+        if (await isJobPending(sql, MERGE_SENSORS_JOB)) return false;
         const getLocalSensorId = await readSensorIdLookup(sql, [sensor]);
         const sensorId = getLocalSensorId(sensor.id);
         for (const { section, page } of batch)
           await section.mergePage(sql, { sensorId }, page);
+        return true;
       },
       { isDurable: false },
     );
+    if (isMerged) {
+      this.batch = [];
+    } else {
+      await this.registry.jobs.runAllQueues();
+      await this.mergeBatch();
+    }
   }
 }

@@ -39,6 +39,8 @@ export async function restoreBackup(
   const progress = createRestoreProgress(backup.header.version, onProgress);
   await verifyBackup(backup, { signal, onProgress: progress.reportVerified });
 
+  // An interrupted deletion would otherwise go on to delete what this restore adds.
+  await jobs.runAllQueues();
   // Records arrive before the logbook that places and judges them, so a kill must not go unnoticed.
   await restoreTracker.markRestoreStarted(identity, unfinishedRestores);
   const initialRecordCount = await database.runRead(readRecordTotal);
@@ -67,8 +69,9 @@ export async function restoreBackup(
     if (!hasErrorCode(error, "cancelled")) throw error;
     isComplete = false;
   } finally {
-    // After a failure here, the next start deletes them.
+    // After a failure here, the next start deletes the staged records and dates the others.
     await discardStagedHistories({ database, registry }).catch(ignoreError);
+    await jobs.runAllQueues().catch(ignoreError);
   }
   await jobs.runAllQueues();
   const recordCount = await database.runRead(readRecordTotal);

@@ -6,7 +6,7 @@ import type {
 } from "@/types/bluetooth/link.types";
 import type { SignedLimitOptions } from "@/types/place/change.types";
 import type { DeviceSettings } from "@/types/sensor/config.types";
-import type { NearbySensor } from "@/types/sensor/sensor.types";
+import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";
 import type { SensorWrite, SettingName } from "@/types/sensor/write.types";
 import {
   AppError,
@@ -39,7 +39,11 @@ export class ConnectionService {
   private connection: SensorConnection | null = null;
   private sensorId: number | null = null;
 
-  constructor(private readonly dependencies: ConnectionDependencies) {}
+  constructor(private readonly dependencies: ConnectionDependencies) {
+    dependencies.registry.sensors.addListener((sensors) =>
+      this.disconnectMergedSensor(sensors),
+    );
+  }
 
   /** Closes any other connection first. A failure is both published and thrown. */
   async connectSensor(
@@ -194,6 +198,15 @@ export class ConnectionService {
         throw error;
       }
     };
+  }
+
+  /** A restore or a scan can merge the connected sensor into an older entry. Its id must then not be used again. */
+  private disconnectMergedSensor(sensors: StoredSensor[]): void {
+    const { sensorId } = this;
+    if (sensorId === null || sensors.some(({ id }) => id === sensorId)) return;
+    void this.disconnectSensor(
+      new AppError("disconnected", `sensorId=${sensorId} is no longer stored`),
+    );
   }
 
   private updateState(changes: Partial<ConnectionState>): void {

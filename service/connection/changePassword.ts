@@ -31,6 +31,8 @@ export async function changePassword(
     },
   );
 
+  // A lost link keeps its device id. One that was closed on purpose stays closed.
+  if (connections.state.getValue().deviceId !== deviceId) return "unconfirmed";
   try {
     await connections.reconnectSensor(advert, password);
     return "changed";

@@ -49,6 +49,14 @@ export async function readPendingQueues(sql: SqlConnection): Promise<string[]> {
   return rows.map((row) => row.queue);
 }
 
+export async function isJobPending(
+  sql: SqlConnection,
+  { name }: Job<unknown>,
+): Promise<boolean> {
+  const rows = await sql.queryRows("SELECT 1 FROM job WHERE name = ?", [name]);
+  return rows.length > 0;
+}
+
 export async function readFirstJob(
   sql: SqlConnection,
   queue: string,

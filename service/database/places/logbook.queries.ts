@@ -9,6 +9,8 @@ import type { EntryType, LogbookEntry } from "@/types/place/logbook.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection, SqlValue } from "@/types/platform/database.types";
+import { AppError } from "@/utils/async/appError";
+import { parseOwnPlaceId } from "@/utils/place/placeId";
 import { TARGET_OVERLAP_FILTER } from "./noteTarget.queries";
 
 function queryEntries<Type extends EntryType = EntryType>(
@@ -47,11 +49,29 @@ export function readEntriesFrom(sql: SqlConnection, sequence: number) {
   );
 }
 
+/** An entry that names a forgotten or merged sensor would make every later backup unreadable. */
+async function assertSensorsExist(
+  sql: SqlConnection,
+  entries: LogbookEntry[],
+): Promise<void> {
+  const sensorIds = entries.flatMap((entry) => [
+    parseOwnPlaceId(entry.placeId)?.sensorId,
+    "sensorId" in entry ? entry.sensorId : null,
+  ]);
+  const [missing] = await sql.queryRows<{ id: number }>(
+    "SELECT value AS id FROM json_each(?) WHERE value IS NOT NULL EXCEPT SELECT id FROM sensor WHERE kind != 'removed'",
+    [JSON.stringify(sensorIds)],
+  );
+  if (missing)
+    throw new AppError("invalidEntry", `No sensor has sensorId=${missing.id}`);
+}
+
 /** An entry that is already stored keeps the lower of its two sequences. Resolves to the number of changed rows. */
-export function insertEntries(
+export async function insertEntries(
   sql: SqlConnection,
   entries: LogbookEntry[],
 ): Promise<number> {
+  await assertSensorsExist(sql, entries);
   return insertRows(sql, {
     table: "logbook_entry",
     columns: ["place_id", "id", "sequence", "type", "entered_at", "content"],
