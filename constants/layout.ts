@@ -6,7 +6,5 @@ export const CONTROL_RADIUS = 10;
 export const MAX_CONTENT_WIDTH = 720;
 export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.45;
-/** A button that appears under the finger and destroys work stays disabled for this long. */
-export const DOUBLE_TAP_MS = 350;
 /** For faster work, a progress bar would only flash. */
 export const PROGRESS_DELAY_MS = 300;

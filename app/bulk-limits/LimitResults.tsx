@@ -4,6 +4,7 @@ import { TaskProgress } from "@/components/common/TaskProgress";
 import { LimitResultRow } from "@/components/limits/LimitResultRow";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
+import { DelayedButton } from "@/components/ui/DelayedButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import type { BulkLimitsForm } from "@/hooks/limits/useBulkLimits";
@@ -31,7 +32,7 @@ export function LimitResults({
             onCancel={task.cancelTask}
           />
         ) : (
-          <AppButton label={t("common.done")} onPress={navigation.goBack} />
+          <DelayedButton label={t("common.done")} onPress={navigation.goBack} />
         )
       }
     >

@@ -1,4 +1,5 @@
 import { AppButton } from "@/components/ui/AppButton";
+import { DelayedButton } from "@/components/ui/DelayedButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Round } from "@/types/round/round.types";
 
@@ -19,7 +20,7 @@ export function RoundFooter({
   const { t } = useLocalization();
   if (status === "running" || status === "interrupted")
     return (
-      <AppButton
+      <DelayedButton
         variant="outlined"
         icon="stop-outline"
         label={t("round.stop")}

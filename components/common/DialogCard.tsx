@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
 import { AutoScrollView } from "@/components/ui/AutoScrollView";
+import { DelayedButton } from "@/components/ui/DelayedButton";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { Heading } from "@/components/ui/Heading";
 import { Column, Row } from "@/components/ui/Stack";
-import { CARD_RADIUS, DOUBLE_TAP_MS } from "@/constants/layout";
+import { CARD_RADIUS } from "@/constants/layout";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook } from "@/contexts/PaletteContext";
-import { useHasElapsed } from "@/hooks/common/useHasElapsed";
 import type { ErrorInfo } from "@/types/common/error.types";
 import { describeError } from "@/utils/format/errorText";
 
@@ -20,6 +20,8 @@ export interface DialogContent {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Makes the confirm button a `DelayedButton`. Defaults to `isDestructive`. */
+  isConfirmDelayed?: boolean;
   isConfirmDisabled?: boolean;
   /** While a returned promise is pending the dialog is busy. A rejection is shown in it. */
   onConfirm(): Promise<void> | void;
@@ -40,6 +42,7 @@ export function DialogCard({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  isConfirmDelayed = isDestructive,
   isConfirmDisabled,
   isPending,
   error,
@@ -48,7 +51,7 @@ export function DialogCard({
 }: DialogCardProps) {
   const localization = useLocalization();
   const styles = useStyles();
-  const canConfirm = useHasElapsed(isDestructive ? DOUBLE_TAP_MS : 0);
+  const ConfirmButton = isConfirmDelayed ? DelayedButton : AppButton;
   return (
     <View style={styles.card}>
       <AutoScrollView contentStyle={styles.content}>
@@ -72,12 +75,12 @@ export function DialogCard({
             isDisabled={isPending}
             isFlexible
           />
-          <AppButton
+          <ConfirmButton
             variant={isDestructive ? "destructive" : "filled"}
             label={confirmLabel}
             onPress={onConfirm}
             isBusy={isPending}
-            isDisabled={isConfirmDisabled || !canConfirm}
+            isDisabled={isConfirmDisabled}
             isFlexible
           />
         </Row>

@@ -1,5 +1,5 @@
 import { Notice } from "@/components/common/Notice";
-import { AppButton } from "@/components/ui/AppButton";
+import { DelayedButton } from "@/components/ui/DelayedButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useWaitingWrite } from "@/hooks/sensor/useWaitingWrite";
 import type { SensorWrite } from "@/types/sensor/write.types";
@@ -11,7 +11,7 @@ export function WaitingWriteNotice(write: SensorWrite) {
   if (!isWaiting) return null;
   return (
     <Notice tone="warning" message={t("write.waiting")}>
-      <AppButton
+      <DelayedButton
         variant="outlined"
         label={t("write.cancel")}
         onPress={cancelWrite}

@@ -3,9 +3,7 @@ import { TaskProgress } from "@/components/common/TaskProgress";
 import { AppButton } from "@/components/ui/AppButton";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { Row } from "@/components/ui/Stack";
-import { DOUBLE_TAP_MS } from "@/constants/layout";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { useHasElapsed } from "@/hooks/common/useHasElapsed";
 import type { Task } from "@/hooks/common/useTask";
 
 interface ShareCsvFooterProps {
@@ -16,19 +14,6 @@ interface ShareCsvFooterProps {
   children?: ReactNode;
 }
 
-function ExportProgress({ task }: Pick<ShareCsvFooterProps, "task">) {
-  const { t } = useLocalization();
-  const canCancel = useHasElapsed(DOUBLE_TAP_MS);
-  return (
-    <TaskProgress
-      label={t("export.preparing")}
-      fraction={task.fraction}
-      isCancelDisabled={!canCancel}
-      onCancel={task.cancelTask}
-    />
-  );
-}
-
 /** The progress replaces the buttons, since both would fill a small screen. */
 export function ShareCsvFooter({
   task,
@@ -37,7 +22,14 @@ export function ShareCsvFooter({
   children,
 }: ShareCsvFooterProps) {
   const { t } = useLocalization();
-  if (task.isRunning) return <ExportProgress task={task} />;
+  if (task.isRunning)
+    return (
+      <TaskProgress
+        label={t("export.preparing")}
+        fraction={task.fraction}
+        onCancel={task.cancelTask}
+      />
+    );
   return (
     <>
       {blockingMessage ? (

@@ -17,6 +17,7 @@ export function DownloadConsentDialog({
       title={t("download.consentTitle")}
       message={t("download.consentMessage")}
       confirmLabel={t("download.consentConfirm")}
+      isConfirmDelayed
       onConfirm={download.grantConsent}
       onCancel={download.declineConsent}
     />

@@ -32,6 +32,7 @@ export function RoundDialog({ round, request, onClose }: RoundDialogProps) {
         title={t("download.consentTitle")}
         message={`${label}\n${t("download.consentMessage")}`}
         confirmLabel={t("download.consentConfirm")}
+        isConfirmDelayed
         onConfirm={() => {
           retryWithConsent(place.id).catch(showError);
           onClose();

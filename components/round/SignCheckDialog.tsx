@@ -60,6 +60,7 @@ export function SignCheckDialog({ round, onClose }: SignCheckDialogProps) {
       confirmLabel={t(
         unnoted.length > 0 ? "check.confirmWithoutNotes" : "check.confirm",
       )}
+      isConfirmDelayed
       form={form}
       onSubmit={submitSignature}
       onClose={onClose}

@@ -12,7 +12,7 @@ import { ActionIcon, type ActionIconName } from "./Icon";
 type AppButtonVariant =
   "filled" | "tinted" | "outlined" | "text" | "destructive";
 
-interface AppButtonProps {
+export interface AppButtonProps {
   label: string;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;

@@ -48,6 +48,12 @@ export async function connectFreezer(password = TEST_PASSWORD) {
   await pressButton("Connect");
 }
 
+export async function downloadFreezer() {
+  await connectFreezer();
+  await pressButton("Download all");
+  await screen.findByText("Download complete");
+}
+
 /** Renders the app's native components over the simulator. `services` replace the stand-ins. */
 export async function renderApp({
   sql = openNodeSqlite(),
