@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { index, rollup } from "d3-array";
 import { DISCONNECTED_STATE } from "@/constants/bluetooth";
-import type { NearbySensor } from "@/types/sensor/sensor.types";
+import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";
 import {
   createSensorLookup,
   getDisplayName,
@@ -62,6 +62,14 @@ export function selectIsConnected(
   deviceId: string | undefined,
 ): boolean {
   return selectConnection(state, deviceId).status === "connected";
+}
+
+/** Returns the sensor's download of this launch, or else one that an earlier launch left unfinished. */
+export function selectDownloadJob(
+  state: RootState,
+  sensor: StoredSensor | undefined,
+) {
+  return sensor ? (state.downloads[sensor.id] ?? sensor.unfinishedJob) : null;
 }
 
 /** Returns what prevents scanning, or null. A deferred scan starts by itself. */

@@ -1,8 +1,10 @@
 import { DownloadStatus } from "@/components/history/DownloadStatus";
 import { HistoryActions } from "@/components/history/HistoryActions";
+import { LastDownloadText } from "@/components/history/LastDownloadText";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
+import { Column } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Download } from "@/hooks/history/useDownload";
 import type { Place } from "@/types/place/place.types";
@@ -27,13 +29,16 @@ export function HistoryCard({
   const { recordCount } = sensor.history;
   return (
     <AppCard title={t("download.title")}>
-      <AppText variant="detail" isMuted>
-        {recordCount > 0
-          ? t("download.stored", {
-              records: t("common.records", { count: recordCount }),
-            })
-          : t("download.nothingStored")}
-      </AppText>
+      <Column gap={2}>
+        <AppText variant="detail" isMuted>
+          {recordCount > 0
+            ? t("download.stored", {
+                records: t("common.records", { count: recordCount }),
+              })
+            : t("download.nothingStored")}
+        </AppText>
+        <LastDownloadText time={sensor.lastDownloadAt} />
+      </Column>
       {isConnected && (
         <AppButton
           label={t("download.start")}

@@ -18,6 +18,7 @@ import { describePlaceLimits } from "@/utils/format/limitText";
 import { classifyPlaceUse } from "@/utils/place/placeUse";
 import { findLastDownload, hasStoredHistory } from "@/utils/place/savedPlaces";
 import { HistoryActions } from "./HistoryActions";
+import { LastDownloadText } from "./LastDownloadText";
 
 interface SavedPlaceCardProps {
   place: Place;
@@ -39,7 +40,6 @@ export const SavedPlaceCard = memo(function SavedPlaceCard({
   const navigation = useAppNavigation();
   const { id: placeId, span } = place;
   const sensor = useStoredSensor(place.sensorId);
-  const lastDownloadAt = findLastDownload(place, sensor);
   const calibrationWarning = useCalibrationWarning(place.calibration);
   const tone = place.unnotedExcursionCount ? "alarm" : "neutral";
   const { status } = classifyPlaceUse(place);
@@ -80,12 +80,7 @@ export const SavedPlaceCard = memo(function SavedPlaceCard({
               {formatter.formatDate(span.to)}
             </AppText>
           )}
-          {lastDownloadAt !== null && (
-            <AppText variant="caption" isMuted>
-              {t("download.lastDownload")} ·{" "}
-              {formatter.formatDateTime(lastDownloadAt)}
-            </AppText>
-          )}
+          <LastDownloadText time={findLastDownload(place, sensor)} />
           {sensor?.unfinishedJob && (
             <AppText variant="caption" tone="warning">
               {t("round.unfinished")}

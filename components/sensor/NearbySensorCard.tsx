@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { AppCard } from "@/components/ui/AppCard";
+import { AppText } from "@/components/ui/AppText";
 import { MeasurementIcon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Stack";
 import { QUANTITIES } from "@/constants/limits";
@@ -19,6 +20,14 @@ const STATUS_ICONS = {
   alarmActive: { icon: "bell-ring", tone: "alarm" },
   lowBattery: { icon: "flash-alert", tone: "warning" },
   weakSignal: { icon: "signal-cellular-1", tone: "warning" },
+} as const;
+
+/** A download goes on, and can fail, after the user has returned to the list. */
+const DOWNLOAD_CAPTIONS = {
+  running: { key: "download.running", tone: "info" },
+  failed: { key: "round.unfinished", tone: "warning" },
+  cancelled: { key: "round.unfinished", tone: "warning" },
+  done: null,
 } as const;
 
 interface NearbySensorCardProps {
@@ -47,6 +56,8 @@ export const NearbySensorCard = memo(function NearbySensorCard({
     ["alarmActive", "lowBattery", "weakSignal"] as const
   ).filter((flag) => flags[flag]);
   const statusLabel = t(`sensor.status.${card.status}`);
+  const downloadCaption =
+    card.downloadState && DOWNLOAD_CAPTIONS[card.downloadState];
   const label = [
     card.name,
     ...QUANTITIES.map((quantity) =>
@@ -58,6 +69,7 @@ export const NearbySensorCard = memo(function NearbySensorCard({
     ),
     describeBattery(battery, t),
     ...activeFlags.map((flag) => t(`sensor.${flag}`)),
+    ...(downloadCaption ? [t(downloadCaption.key)] : []),
   ].join(", ");
 
   return (
@@ -99,6 +111,11 @@ export const NearbySensorCard = memo(function NearbySensorCard({
           <BatteryIndicator battery={battery} />
         </Row>
       </Row>
+      {downloadCaption && (
+        <AppText variant="label" tone={downloadCaption.tone}>
+          {t(downloadCaption.key)}
+        </AppText>
+      )}
     </AppCard>
   );
 });

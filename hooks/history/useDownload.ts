@@ -1,8 +1,10 @@
 import { useState } from "react";
+import { DOWNLOAD_GRACE_SECONDS } from "@/constants/places";
 import { useFacade } from "@/contexts/FacadeContext";
+import { useClock } from "@/hooks/common/useClock";
 import { useErrorToast } from "@/hooks/common/useErrorToast";
 import { useAppSelector } from "@/store/appStore";
-import { selectConnection } from "@/store/selectors";
+import { selectConnection, selectDownloadJob } from "@/store/selectors";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { hasErrorCode } from "@/utils/async/appError";
 
@@ -12,9 +14,14 @@ export function useDownload(sensor: StoredSensor | undefined) {
   const { downloads } = useFacade();
   const showError = useErrorToast();
   const [isAskingConsent, setIsAskingConsent] = useState(false);
-  const job = useAppSelector((state) =>
-    sensor ? (state.downloads[sensor.id] ?? sensor.unfinishedJob) : null,
+  const latestJob = useAppSelector((state) => selectDownloadJob(state, sensor));
+  const isOutcomeOutdated = useClock(
+    (nowMs) =>
+      Math.abs(nowMs / 1000 - (sensor?.lastDownloadAt ?? 0)) >
+      DOWNLOAD_GRACE_SECONDS,
   );
+  // The app can stay in memory for weeks, and an old "Download complete" would pass for today's.
+  const job = latestJob?.outcome && isOutcomeOutdated ? null : latestJob;
   const { status } = useAppSelector((state) =>
     selectConnection(state, sensor?.deviceId),
   );

@@ -5,6 +5,7 @@ import { useAppSelector, type RootState } from "@/store/appStore";
 import { selectPlaceOfSensor } from "@/store/placeSelectors";
 import {
   selectDisplayName,
+  selectDownloadJob,
   selectNameCounts,
   selectNearbySensor,
   selectSensorLookup,
@@ -40,6 +41,7 @@ function selectCardValues(
     hasLowBattery: isBatteryLow(nearby),
     hasWeakSignal:
       nearby.rssi !== null && Math.round(nearby.rssi) < WEAK_SIGNAL_DBM,
+    downloadState: selectDownloadJob(state, stored)?.state,
   };
 }
 

@@ -2,6 +2,7 @@ export const download = {
   download: {
     title: "Verlauf",
     start: "Alles herunter\u00adladen",
+    running: "Download läuft…",
     cancelling: "Wird sicher beendet…",
     progress: "{{received, grouped}} von {{expected, grouped}} Datensätzen",
     done: "Download ab\u00adgeschlossen",

@@ -3,6 +3,7 @@ export const download = {
     title: "History",
     start: "Download all",
 
+    running: "Downloading…",
     cancelling: "Stopping safely…",
     progress: "{{received, grouped}} of {{expected, grouped}} records",
     done: "Download complete",

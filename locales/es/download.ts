@@ -2,6 +2,7 @@ export const download = {
   download: {
     title: "Historial",
     start: "Descargar todo",
+    running: "Descargando…",
     cancelling: "Deteniendo con seguridad…",
     progress: "{{received, grouped}} de {{expected, grouped}} registros",
     done: "Descarga completada",

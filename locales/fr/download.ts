@@ -2,6 +2,7 @@ export const download = {
   download: {
     title: "Historique",
     start: "Tout télécharger",
+    running: "Téléchargement…",
     cancelling: "Arrêt sécurisé…",
     progress: "{{received, grouped}} sur {{expected, grouped}} relevés",
     done: "Télé\u00adchargement terminé",

@@ -33,6 +33,12 @@ export function advanceTimers(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** The time passes without timers, as while the app is suspended. Then the screens' clock ticks. */
+export function skipPhoneTime(durationSeconds) {
+  jest.setSystemTime(Date.now() + durationSeconds * 1000);
+  return advanceTimers(1000);
+}
+
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
