@@ -6,6 +6,7 @@ import { DownloadConsentDialog } from "@/components/history/DownloadConsentDialo
 import { DownloadStatus } from "@/components/history/DownloadStatus";
 import { PlaceGuard } from "@/components/place/PlaceGuard";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
+import { UnfinishedRestoreNotice } from "@/components/settings/UnfinishedRestoreNotice";
 import { useDownload } from "@/hooks/history/useDownload";
 import { useContinuousScan } from "@/hooks/sensor/useContinuousScan";
 import { useStoredSensor } from "@/hooks/sensor/useStoredSensor";
@@ -40,6 +41,7 @@ function PlaceChart({ place, focusSpan }: PlaceChartProps) {
   return (
     <ScrollScreen scrollRef={scrollRef} avoidsKeyboard={false}>
       <ScreenTitle title={place.name} />
+      <UnfinishedRestoreNotice />
       {keepsSpotReadings && <ScanNotice />}
       {showsDownload && (
         <DownloadStatus
@@ -71,7 +73,9 @@ function PlaceChart({ place, focusSpan }: PlaceChartProps) {
 export function ChartScreen({ route: { params } }: ScreenProps<"Chart">) {
   return (
     <PlaceGuard placeId={params.placeId}>
-      {(place) => <PlaceChart place={place} focusSpan={params.focusSpan} />}
+      {(place) => (
+        <PlaceChart key={place.id} place={place} focusSpan={params.focusSpan} />
+      )}
     </PlaceGuard>
   );
 }

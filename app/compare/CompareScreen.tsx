@@ -6,6 +6,7 @@ import { ScrollScreen } from "@/components/common/Screen";
 import { SkeletonCard } from "@/components/common/SkeletonCard";
 import { ComparisonChart } from "@/components/compare/ComparisonChart";
 import { ComparisonTable } from "@/components/compare/ComparisonTable";
+import { UnfinishedRestoreNotice } from "@/components/settings/UnfinishedRestoreNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { CHART_SKELETON_HEIGHT } from "@/constants/chart";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -42,6 +43,7 @@ function ComparisonContent({ places, historySpan }: ComparisonContentProps) {
   useExportParams({ placeIds, chartSpan: viewport.span });
   return (
     <ScrollScreen>
+      <UnfinishedRestoreNotice />
       <RangeControl viewport={viewport} />
       {error && <ErrorNotice error={error} onRetry={reloadViews} />}
       {!views && !error && <SkeletonCard bodyHeight={CHART_SKELETON_HEIGHT} />}

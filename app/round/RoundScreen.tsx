@@ -7,6 +7,7 @@ import { RoundDialog } from "@/components/round/RoundDialog";
 import { RoundSummary } from "@/components/round/RoundSummary";
 import { DeferredScanNotice } from "@/components/sensor/DeferredScanNotice";
 import { ScanNotice } from "@/components/sensor/ScanNotice";
+import { UnfinishedRestoreNotice } from "@/components/settings/UnfinishedRestoreNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { Column } from "@/components/ui/Stack";
 import { PAGE_PADDING } from "@/constants/layout";
@@ -56,6 +57,7 @@ export function RoundScreen({ navigation, route }: ScreenProps<"Round">) {
           )}
           {round.readCount < round.totalCount && <ScanNotice />}
           {round.status === "running" && <DeferredScanNotice />}
+          <UnfinishedRestoreNotice />
           <RoundSummary round={round} onContinue={continueRound} />
         </Column>
       }

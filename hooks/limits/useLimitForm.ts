@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { shallowEqual } from "react-redux";
+import { LIMIT_DEFINITIONS, LIMIT_KINDS } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { AlarmRule } from "@/types/sensor/config.types";
+import type { Hundredths, LimitKind } from "@/types/sensor/measurement.types";
 import { startTimeout } from "@/utils/async/timeout";
 import {
   createLimitField,
@@ -33,13 +34,23 @@ function matchesPreset(
   );
 }
 
+function isLimitEqual(
+  kind: LimitKind,
+  first: LimitSettings,
+  second: LimitSettings,
+): boolean {
+  return (
+    first.limits[kind] === second.limits[kind] &&
+    first.delays[kind] === second.delays[kind]
+  );
+}
+
 function areSettingsEqual(
   first: LimitSettings,
   second: LimitSettings,
 ): boolean {
   return (
-    shallowEqual(first.limits, second.limits) &&
-    shallowEqual(first.delays, second.delays) &&
+    LIMIT_KINDS.every((kind) => isLimitEqual(kind, first, second)) &&
     Boolean(first.lowBatteryEnabled) === Boolean(second.lowBatteryEnabled) &&
     first.from === second.from
   );
@@ -47,11 +58,11 @@ function areSettingsEqual(
 
 export type LimitForm = ReturnType<typeof useLimitForm>;
 
-export function useLimitForm(initialSettings: LimitSettings, rule: AlarmRule) {
+export function useLimitForm(storedSettings: LimitSettings, rule: AlarmRule) {
   const localization = useLocalization();
   const { formatter } = localization;
   const [defaultValues] = useState(() =>
-    createLimitFormValues(initialSettings, formatter),
+    createLimitFormValues(storedSettings, formatter),
   );
   const {
     control,
@@ -66,7 +77,7 @@ export function useLimitForm(initialSettings: LimitSettings, rule: AlarmRule) {
     reValidateMode: "onSubmit",
   });
   const values = useWatch({ control }) as LimitFormValues;
-  const { settings, isValid } = parseLimitFormValues(
+  const { settings, limitErrors, isValid } = parseLimitFormValues(
     values,
     rule,
     formatter.unit,
@@ -83,17 +94,42 @@ export function useLimitForm(initialSettings: LimitSettings, rule: AlarmRule) {
     [serializedValues],
   );
 
-  function applyPreset(preset: LimitPreset): void {
-    for (const kind of PRESET_KINDS) {
-      setValue(
-        `limits.${kind}`,
-        createLimitField(kind, preset[kind], formatter),
-      );
-      setValue(
-        `delayMinutes.${kind}`,
-        formatDelayMinutes(preset[kind] === null ? 0 : preset.delaySeconds),
-      );
+  function setLimit(
+    kind: LimitKind,
+    value: Hundredths | null,
+    delaySeconds: number,
+  ): void {
+    setValue(`limits.${kind}`, createLimitField(kind, value, formatter));
+    setValue(
+      `delayMinutes.${kind}`,
+      formatDelayMinutes(value === null ? 0 : delaySeconds),
+    );
+  }
+
+  // A restore or a reconnection can change the stored limits. Saving must not revert one that the user left alone.
+  const previousStoredRef = useRef(storedSettings);
+  const updateUneditedLimits = useEffectEvent(() => {
+    const previous = previousStoredRef.current;
+    previousStoredRef.current = storedSettings;
+    for (const kind of LIMIT_KINDS) {
+      const isEdited =
+        limitErrors[kind] !== undefined ||
+        !isLimitEqual(kind, settings, previous);
+      if (isEdited || isLimitEqual(kind, storedSettings, previous)) continue;
+      const delaySeconds = storedSettings.delays[kind];
+      setLimit(kind, storedSettings.limits[kind], delaySeconds);
+      if (delaySeconds > 0)
+        setValue(`hasDelay.${LIMIT_DEFINITIONS[kind].quantity}`, true);
     }
+  });
+  useEffect(
+    () => updateUneditedLimits(),
+    [storedSettings.limits, storedSettings.delays],
+  );
+
+  function applyPreset(preset: LimitPreset): void {
+    for (const kind of PRESET_KINDS)
+      setLimit(kind, preset[kind], preset.delaySeconds);
     setValue("hasDelay.temperature", preset.delaySeconds > 0);
     clearErrors();
   }
@@ -108,7 +144,7 @@ export function useLimitForm(initialSettings: LimitSettings, rule: AlarmRule) {
     matchingPreset:
       presets.find((preset) => matchesPreset(settings, preset)) ?? null,
     applyPreset,
-    isChanged: !isValid || !areSettingsEqual(settings, initialSettings),
+    isChanged: !isValid || !areSettingsEqual(settings, storedSettings),
     isRejected: isSubmitted && showsErrors,
   };
 }

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useAction } from "@/hooks/common/useAction";
 import { useDialog } from "@/hooks/common/useDialog";
@@ -7,7 +8,7 @@ import type { PickedBackup, RestoreOptions } from "@/types/backup/backup.types";
 export type RestoreControl = ReturnType<typeof useRestore>;
 
 export function useRestore() {
-  const { backups } = useFacade();
+  const { backups, tasks } = useFacade();
   const { task, cancelTask, dismissTask } = useLongTask("restore");
   const {
     item: pickedBackup,
@@ -17,6 +18,9 @@ export function useRestore() {
   const { runAction, error } = useAction((step: () => Promise<unknown>) =>
     step(),
   );
+
+  // A restore that ends after the user has left keeps its outcome for their next visit.
+  useEffect(() => () => tasks.dismissTask("restore"), [tasks]);
 
   return {
     task,

@@ -1,0 +1,82 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { createInputFile } from "@/tests/support/core/memoryFiles";
+import {
+  advanceTimers,
+  downloadFreezer,
+  getFacade,
+  goBack,
+  pressButton,
+  renderApp,
+} from "@/tests/support/phone/phoneApp";
+import { START_TIME } from "@/tests/support/virtualTime";
+
+let files;
+
+beforeEach(async () => {
+  ({ files } = await renderApp());
+  await downloadFreezer();
+  await goBack();
+});
+
+test.each([
+  ["Chart", ["Saved Data", "Charts"]],
+  ["Round", ["Round"]],
+])("%s warns that a restore is unfinished", async (_screenName, path) => {
+  const unfinishedRestores = [{ createdAt: START_TIME }];
+  await act(() =>
+    getFacade().preferences.updatePreferences({ unfinishedRestores }),
+  );
+
+  for (const name of path) await pressButton(name);
+
+  expect(screen.getByText(/^A restore is unfinished/)).toBeOnTheScreen();
+});
+
+test("Settings does not repeat a restore's outcome on the next visit", async () => {
+  await pressButton("Settings");
+  await pressButton("Back up");
+  await pressButton("Saved");
+  files.pickFile = async () =>
+    createInputFile(Buffer.from(files.sharedFiles[0].text));
+  const { backups } = getFacade();
+  await act(async () => void backups.pickBackup().then(backups.restoreBackup));
+  await screen.findByText("Restore complete");
+
+  await goBack();
+  await pressButton("Settings");
+
+  expect(screen.queryByText("Restore complete")).toBeNull();
+});
+
+describe("limits that change under an open form", () => {
+  const getPlace = () => getFacade().places.current.getValue()[0];
+
+  beforeEach(async () => {
+    await pressButton("Saved Data");
+    await pressButton("Place and logbook: Freezer A");
+    await pressButton("Limits");
+    fireEvent.changeText(screen.getByDisplayValue("-10.0"), "-12");
+    const { id: placeId, limits, delays } = getPlace();
+    await act(() =>
+      getFacade().logbook.applyChange({
+        type: "limits",
+        placeId,
+        limits: { ...limits, temperatureHigh: -1500, humidityHigh: 8000 },
+        delays: { ...delays, humidityHigh: 600 },
+      }),
+    );
+    await pressButton("Save");
+    await advanceTimers(500);
+  });
+
+  test("are kept where the user typed nothing", () => {
+    expect(getPlace()).toMatchObject({
+      limits: { humidityHigh: 8000 },
+      delays: { humidityHigh: 600 },
+    });
+  });
+
+  test("do not replace what the user typed", () => {
+    expect(getPlace().limits.temperatureHigh).toBe(-1200);
+  });
+});
