@@ -18,8 +18,15 @@ import { RoundFooter } from "./RoundFooter";
 
 export function RoundScreen({ navigation, route }: ScreenProps<"Round">) {
   const { t } = useLocalization();
-  const { round, sites, dialog, startRound, stopRound, continueRound } =
-    useRound(route.params?.site);
+  const {
+    round,
+    sites,
+    dialog,
+    startRound,
+    restartRound,
+    stopRound,
+    continueRound,
+  } = useRound(route.params?.site);
 
   if (round.entries.length === 0) {
     return (
@@ -66,7 +73,7 @@ export function RoundScreen({ navigation, route }: ScreenProps<"Round">) {
           <AppButton
             variant="text"
             label={t("round.restart")}
-            onPress={startRound}
+            onPress={restartRound}
           />
         ) : null
       }
@@ -84,6 +91,7 @@ export function RoundScreen({ navigation, route }: ScreenProps<"Round">) {
         <RoundDialog
           round={round}
           request={dialog.item}
+          onStart={startRound}
           onClose={dialog.closeDialog}
         />
       )}

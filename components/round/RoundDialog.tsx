@@ -10,15 +10,35 @@ import { SignCheckDialog } from "./SignCheckDialog";
 interface RoundDialogProps {
   round: Round;
   request: RoundDialogRequest;
+  onStart(): void;
   onClose(): void;
 }
 
-export function RoundDialog({ round, request, onClose }: RoundDialogProps) {
+export function RoundDialog({
+  round,
+  request,
+  onStart,
+  onClose,
+}: RoundDialogProps) {
   const { t } = useLocalization();
   const { retryWithConsent, removeSensor } = useFacade().round;
   const showError = useErrorToast();
   if (request.type === "sign")
     return <SignCheckDialog round={round} onClose={onClose} />;
+  if (request.type === "restart")
+    return (
+      <Dialog
+        title={t("round.restartTitle")}
+        message={t("round.restartMessage")}
+        confirmLabel={t("unsaved.discard")}
+        isDestructive
+        onConfirm={() => {
+          onStart();
+          onClose();
+        }}
+        onCancel={onClose}
+      />
+    );
 
   const { type, entry } = request;
   const { place, label } = entry;

@@ -11,6 +11,7 @@ import type { RoundEntry } from "@/types/round/round.types";
 
 export type RoundDialogRequest =
   | { type: "sign" }
+  | { type: "restart" }
   | { type: "needsPassword" | "needsConsent" | "remove"; entry: RoundEntry };
 
 /** Returns the dialog that has to be answered before the place can be read. */
@@ -48,12 +49,22 @@ export function useRound(requestedSite: string | undefined) {
     else resumeRound();
   }
 
+  const startRound = () =>
+    void commands.startRound(round.site).catch(showError);
+  const hasUnsignedResults = round.unsignedEntries.some(
+    ({ visit }) => visit?.status === "read",
+  );
+
   return {
     round,
     sites,
     dialog,
     continueRound,
-    startRound: () => void commands.startRound(round.site).catch(showError),
+    startRound,
+    restartRound: () =>
+      hasUnsignedResults
+        ? dialog.openDialog({ type: "restart" })
+        : startRound(),
     stopRound: () => void commands.stopRound().catch(showError),
   };
 }

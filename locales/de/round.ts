@@ -8,6 +8,9 @@ export const round = {
       "Starten Sie und gehen Sie an Ihren Sensoren vorbei. Jeder wird ausgelesen, sobald er in Reichweite ist.",
     start: "Rundgang starten",
     restart: "Neuer Rundgang",
+    restartTitle: "Diesen Rundgang verwerfen?",
+    restartMessage:
+      "Die Kontrolle ist nicht abgezeichnet. Die Datensätze bleiben, aber jeder Sensor muss erneut gelesen werden.",
     stop: "Rundgang anhalten",
     continue: "Rundgang fortsetzen",
     progress: "{{done, grouped}} von {{total, grouped}}",
@@ -19,7 +22,7 @@ export const round = {
       finished: "Rundgang beendet",
       signed: "Heute abgezeichnet",
     },
-    allInRange: "Alle Messstellen sind im Bereich.",
+    allInRange: "Alle Messstellen blieben im Bereich.",
     noAction: "Kein Wert liegt außerhalb der Grenzen.",
     issueLine: "{{issue}}: {{names}}",
     andMore: "{{names}} und {{total, grouped}} weitere",

@@ -8,6 +8,9 @@ export const round = {
       "Start, then walk past your sensors. Each is read as it comes into reach.",
     start: "Start round",
     restart: "Start a new round",
+    restartTitle: "Discard this round?",
+    restartMessage:
+      "Its check is not signed. The records stay, but every sensor has to be read again.",
     stop: "Stop round",
     continue: "Continue round",
     progress: "{{done, grouped}} of {{total, grouped}}",
@@ -19,7 +22,7 @@ export const round = {
       finished: "Round finished",
       signed: "Signed today",
     },
-    allInRange: "Every place is in range.",
+    allInRange: "Every place stayed in range.",
     noAction: "No reading is beyond a limit.",
     issueLine: "{{issue}}: {{names}}",
     andMore: "{{names}} and {{total, grouped}} more",

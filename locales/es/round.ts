@@ -8,6 +8,9 @@ export const round = {
       "Empiece y pase junto a sus sensores. Cada uno se lee en cuanto está al alcance.",
     start: "Iniciar ronda",
     restart: "Nueva ronda",
+    restartTitle: "¿Descartar esta ronda?",
+    restartMessage:
+      "El control no está firmado. Los registros se conservan, pero habrá que volver a leer cada sensor.",
     stop: "Detener ronda",
     continue: "Continuar ronda",
     progress: "{{done, grouped}} de {{total, grouped}}",
@@ -19,7 +22,7 @@ export const round = {
       finished: "Ronda terminada",
       signed: "Firmado hoy",
     },
-    allInRange: "Todo está en rango.",
+    allInRange: "Todo se mantuvo en rango.",
     noAction: "Ninguna lectura supera un límite.",
     issueLine: "{{issue}}: {{names}}",
     andMore: "{{names}} y {{total, grouped}} más",

@@ -8,6 +8,9 @@ export const round = {
       "Démarrez, puis passez près de vos capteurs. Chacun est lu dès qu’il est à portée.",
     start: "Démarrer la tournée",
     restart: "Nouvelle tournée",
+    restartTitle: "Abandonner cette tournée\u00a0?",
+    restartMessage:
+      "Le contrôle n’est pas signé. Les relevés sont conservés, mais chaque capteur devra être relu.",
     stop: "Arrêter la tournée",
     continue: "Reprendre la tournée",
     progress: "{{done, grouped}} sur {{total, grouped}}",
@@ -19,7 +22,7 @@ export const round = {
       finished: "Tournée terminée",
       signed: "Signé aujourd’hui",
     },
-    allInRange: "Tout est dans la plage.",
+    allInRange: "Tout est resté dans la plage.",
     noAction: "Aucune mesure ne dépasse un seuil.",
     issueLine: "{{issue}}\u00a0: {{names}}",
     andMore: "{{names}} et {{total, grouped}} de plus",

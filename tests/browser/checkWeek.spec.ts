@@ -86,7 +86,7 @@ test("a week with a weekend failure, a dead sensor and a missed day", async ({
     await app.chooseOption("Medicine fridge");
     await app.toggleCheckbox("Use for 3 ticked sensors");
     await app.pressButtons("Done", "Add", "Start round");
-    await expect(app.getText("Every place is in range.")).toBeVisible();
+    await expect(app.getText("Every place stayed in range.")).toBeVisible();
     await app.pressButtons("Sign check");
     await app.getField("Initials").fill("AB");
     await app.pressButtons("Sign");
