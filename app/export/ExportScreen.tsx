@@ -5,6 +5,7 @@ import { PartialLogNotice } from "@/components/export/PartialLogNotice";
 import { RangeCard } from "@/components/export/RangeCard";
 import { ReportCard } from "@/components/export/ReportCard";
 import { ShareCsvFooter } from "@/components/export/ShareCsvFooter";
+import { MissingPlaceScreen } from "@/components/place/MissingPlaceScreen";
 import { UnfinishedRestoreNotice } from "@/components/settings/UnfinishedRestoreNotice";
 import { AppButton } from "@/components/ui/AppButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -17,6 +18,7 @@ export function ExportScreen({ route }: ScreenProps<"Export">) {
   const isFromCompare = placeIds.length > 1 && chartSpan !== undefined;
   const form = useExport(placeIds, isFromCompare);
   const { places, site, task } = form;
+  if (places.length === 0) return <MissingPlaceScreen />;
   return (
     <ScrollScreen
       footerError={task.error}
@@ -27,10 +29,11 @@ export function ExportScreen({ route }: ScreenProps<"Export">) {
           onShare={form.shareCsv}
         >
           <AppButton
+            variant="tinted"
             icon="document-text-outline"
             label={t("export.shareReport")}
             onPress={form.shareReport}
-            isDisabled={!form.canShareReport}
+            isDisabled={form.range.isReversed}
             isFlexible
           />
         </ShareCsvFooter>

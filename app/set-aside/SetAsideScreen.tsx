@@ -1,10 +1,12 @@
 import { groups } from "d3-array";
+import { EmptyState } from "@/components/common/EmptyState";
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { Notice } from "@/components/common/Notice";
 import { ScrollScreen } from "@/components/common/Screen";
 import { SkeletonCard } from "@/components/common/SkeletonCard";
 import { ShareCsvFooter } from "@/components/export/ShareCsvFooter";
 import { SetAsideCard } from "@/components/history/SetAsideCard";
+import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
@@ -15,7 +17,7 @@ import type { ScreenProps } from "@/types/common/navigation.types";
 
 const MAX_LISTED_COUNT = 50;
 
-export function SetAsideScreen({ route }: ScreenProps<"SetAside">) {
+export function SetAsideScreen({ navigation, route }: ScreenProps<"SetAside">) {
   const { sensorId } = route.params;
   const { t } = useLocalization();
   const { csv } = useFacade();
@@ -31,6 +33,18 @@ export function SetAsideScreen({ route }: ScreenProps<"SetAside">) {
     maxCount: MAX_LISTED_COUNT,
   });
 
+  if (records?.length === 0)
+    return (
+      <ScrollScreen>
+        <EmptyState
+          icon="time-outline"
+          title={t("setAside.emptyTitle")}
+          message={t("setAside.emptyMessage")}
+        >
+          <AppButton label={t("common.done")} onPress={navigation.goBack} />
+        </EmptyState>
+      </ScrollScreen>
+    );
   return (
     <ScrollScreen
       footerError={task.error}

@@ -96,7 +96,6 @@ export function useExport(requestedIds: PlaceId[], isFromCompare: boolean) {
     countError,
     recountRecords: refetch,
     csvProblem: findCsvProblem(),
-    canShareReport: !range.isReversed && places.length > 0,
     unit,
     setUnit,
     columns,

@@ -1,4 +1,5 @@
 import { useMemo, useState } from "react";
+import { useCurrentMinute } from "@/hooks/common/useCurrentMinute";
 import type { RangeOption, TimeSpan } from "@/types/history/record.types";
 import type { Place } from "@/types/place/place.types";
 import { resolvePeriod } from "@/utils/place/period";
@@ -15,17 +16,18 @@ export function useExportRange(places: Place[]) {
       resolvePeriod(places, "all", getCurrentTime()),
     ),
   }));
+  const currentMinute = useCurrentMinute();
 
   return useMemo(() => {
     const { option, selectedAt, pickedSpan } = selection;
     const span =
       option === "dates"
         ? pickedSpan
-        : resolvePeriod(places, option, selectedAt);
+        : resolvePeriod(places, option, Math.max(selectedAt, currentMinute));
     return {
       option,
       period: option === "dates" ? pickedSpan : option,
-      /** A preset ends at the time of selection, so that it stays the same between renders. */
+      /** A preset moves once a minute, so that it stays the same between renders and matches the shared file. */
       span,
       isReversed: span.from > span.to,
       selectOption: (selected: RangeOption) =>
@@ -37,5 +39,5 @@ export function useExportRange(places: Place[]) {
       pickSpan: (picked: TimeSpan) =>
         setSelection({ selectedAt, option: "dates", pickedSpan: picked }),
     };
-  }, [places, selection]);
+  }, [places, selection, currentMinute]);
 }

@@ -44,6 +44,9 @@ export const download = {
       "Diese Datensätze bleiben erhalten, fehlen aber in Diagrammen und Statistiken, weil ihre Zeit nicht verlässlich ist.",
     truncated:
       "Die ersten {{limit, grouped}} von {{total, grouped}} sind aufgeführt. Die CSV-Datei enthält alle.",
+    emptyTitle: "Keine Datensätze",
+    emptyMessage:
+      "Datensätze stehen hier nur, solange ihre Zeit unbekannt ist.",
     afterRestart: "{{duration}} nach einem Neustart",
   },
   doubt: {

@@ -41,6 +41,8 @@ export const download = {
       "These records are kept, but stay out of charts and statistics because their time cannot be trusted.",
     truncated:
       "The first {{limit, grouped}} of {{total, grouped}} are listed. The CSV holds them all.",
+    emptyTitle: "Nothing is set aside",
+    emptyMessage: "Records are listed here only while their time is unknown.",
     afterRestart: "{{duration}} after a restart",
   },
   doubt: {

@@ -43,6 +43,9 @@ export const download = {
       "Estos registros se conservan, pero quedan fuera de los gráficos y las estadísticas porque su hora no es fiable.",
     truncated:
       "Se muestran los primeros {{limit, grouped}} de {{total, grouped}}. El CSV los contiene todos.",
+    emptyTitle: "No hay registros apartados",
+    emptyMessage:
+      "Los registros solo aparecen aquí mientras se desconoce su hora.",
     afterRestart: "{{duration}} tras un reinicio",
   },
   doubt: {

@@ -46,6 +46,9 @@ export const download = {
       "Ces relevés sont conservés, mais exclus des graphiques et des statistiques, car leur heure n’est pas fiable.",
     truncated:
       "Les {{limit, grouped}} premiers sur {{total, grouped}} sont affichés. Le CSV les contient tous.",
+    emptyTitle: "Aucun relevé mis de côté",
+    emptyMessage:
+      "Les relevés ne figurent ici que tant que leur heure est inconnue.",
     afterRestart: "{{duration}} après un redémarrage",
   },
   doubt: {
