@@ -118,7 +118,7 @@ function DeviceDetails({ device }: DeviceDetailsProps) {
       )}
       {stored && (
         <AppButton
-          variant="text"
+          variant="destructiveText"
           label={t("forgetSensor.action")}
           onPress={() => forgetDialog.openDialog(stored)}
         />

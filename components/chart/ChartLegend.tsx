@@ -49,6 +49,9 @@ export const ChartLegend = memo(function ChartLegend({
       {view.limitPeriods.length > 0 && (
         <LegendItem symbol="limit" label={t("chart.limitLegend")} />
       )}
+      {view.excursionBands.length > 0 && (
+        <LegendItem symbol="excursion" label={t("report.day.excursion")} />
+      )}
       {view.columns.some(holdsRanges) && (
         <LegendItem symbol="range" label={t("chart.rangeLegend")} />
       )}
@@ -89,6 +92,7 @@ const useSymbolStyles = createStyleHook(({ series, tones }) => {
       borderColor: tones.alarm.mark,
     },
     spot: { ...dot, borderWidth: 2, borderColor: series.temperature },
+    excursion: { ...shade, backgroundColor: tones.alarm.mark },
     range: { ...shade, backgroundColor: series.temperature },
     notInUse: { ...shade, backgroundColor: tones.neutral.mark },
     uncertain: { ...shade, backgroundColor: tones.warning.mark },

@@ -14,7 +14,13 @@ const MIN_COMPARABLE_COVERAGE = 0.95;
 
 /** Says why a place's figures are not like the others'. */
 function describeCaveats(
-  { statistics, coverage, isSpotData, notInUseSpans }: HistoryView,
+  {
+    statistics,
+    coverage,
+    isSpotData,
+    notInUseSpans,
+    uncertainSpans,
+  }: HistoryView,
   { t, formatter }: Localization,
 ): string {
   const isPartial = coverage !== null && coverage < MIN_COMPARABLE_COVERAGE;
@@ -22,6 +28,7 @@ function describeCaveats(
   const caveats = [
     isSpotData && t("chart.spotLegend"),
     statistics.rangeCount > 0 && t("chart.rangeLegend"),
+    uncertainSpans.length > 0 && t("doubt.legend"),
     isPartial &&
       `${t("statistics.coverage")} ${formatter.formatCoverage(coverage)}`,
     isAlwaysInUse && statistics.recordCount === 0 && t("chart.noRecords"),

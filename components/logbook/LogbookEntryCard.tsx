@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import type { MeasurementIconName } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Column, Row } from "@/components/ui/Stack";
-import { CARD_RADIUS, PAGE_PADDING } from "@/constants/layout";
+import { CARD_RADIUS, MIN_TOUCH_SIZE, PAGE_PADDING } from "@/constants/layout";
 import type { Tone } from "@/constants/palette";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook, usePalette } from "@/contexts/PaletteContext";
@@ -56,8 +56,12 @@ export const LogbookEntryCard = memo(function LogbookEntryCard({
     text,
   } = row;
   const { icon, tone: activeTone } = APPEARANCES[entry.type];
-  const tone = isWithdrawn ? "neutral" : activeTone;
-  const textProps = isWithdrawn && { isMuted: true, style: styles.struckOut };
+  const isInactive = isWithdrawn || isIgnored;
+  const tone = isInactive ? "neutral" : activeTone;
+  const textProps = {
+    isMuted: isInactive,
+    style: isWithdrawn && styles.struckOut,
+  };
   const action = isWithdrawn ? "reinstate" : "withdraw";
   // Withdrawing a copy that has no effect would withdraw the limit in force.
   const hasAction = !isIgnored;
@@ -88,7 +92,7 @@ export const LogbookEntryCard = memo(function LogbookEntryCard({
             {line}
           </AppText>
         ))}
-        <Row gap={0} isSpread isWrapping>
+        <Row gap={0} isSpread isWrapping style={styles.footer}>
           <AppText variant="pill" isMuted style={styles.timeBadge}>
             {text.signature}
           </AppText>
@@ -128,6 +132,7 @@ const useStyles = createStyleHook((palette) =>
       backgroundColor: palette.cardFill,
       boxShadow: `0 4px 12px ${palette.cardShadow}`,
     },
+    footer: { minHeight: MIN_TOUCH_SIZE },
     timeBadge: {
       paddingHorizontal: 8,
       paddingVertical: 4,

@@ -39,6 +39,7 @@ export const RoundCard = memo(function RoundCard({
   const figures = status === "reading" ? null : (visit?.check?.figures ?? null);
   // A signed check keeps the limits that judged it.
   const { limits } = figures ?? place;
+  const limitText = describePlaceLimits({ ...place, limits }, localization);
   const requiredInput = status === "notRead" && findRequiredInput(entry);
   // Beside "Not read", a temperature would seem to be signed for.
   const showsLiveReading = !figures && status !== "notRead";
@@ -58,7 +59,7 @@ export const RoundCard = memo(function RoundCard({
       >
         <SensorHeading
           name={label}
-          caption={describePlaceLimits({ ...place, limits }, localization)}
+          caption={limitText === appearance.statusLabel ? null : limitText}
           {...appearance}
         />
         {figures && <CheckFigureColumns figures={figures} />}

@@ -35,9 +35,11 @@ export function SensorHeading({
           </AppText>
           {statusLabel ? <Pill tone={tone} label={statusLabel} /> : null}
         </Row>
-        <AppText variant="caption" isMuted>
-          {caption}
-        </AppText>
+        {caption ? (
+          <AppText variant="caption" isMuted>
+            {caption}
+          </AppText>
+        ) : null}
       </Column>
     </Row>
   );

@@ -31,7 +31,7 @@ export function BackupCard({ backup, restore }: BackupCardProps) {
       <Row gap={12}>
         <IconBadge
           icon="backup-restore"
-          tone={lastBackupAt ? "good" : "warning"}
+          tone={lastBackupAt ? "info" : "warning"}
         />
         <RowLabel
           label={t("backup.last")}

@@ -10,7 +10,7 @@ import { AppText } from "./AppText";
 import { ActionIcon, type ActionIconName } from "./Icon";
 
 type AppButtonVariant =
-  "filled" | "tinted" | "outlined" | "text" | "destructive";
+  "filled" | "tinted" | "outlined" | "text" | "destructive" | "destructiveText";
 
 export interface AppButtonProps {
   label: string;
@@ -31,13 +31,13 @@ const LABEL_TONES = {
   outlined: undefined,
   text: "good",
   destructive: "onBrand",
+  destructiveText: "alarm",
 } as const;
 
 function getIconColor(palette: Palette, variant: AppButtonVariant): string {
   const tone = LABEL_TONES[variant];
-  return tone === "good"
-    ? palette.tones.good.text
-    : palette[tone ?? "bodyText"];
+  if (tone === undefined) return palette.bodyText;
+  return tone === "onBrand" ? palette.onBrand : palette.tones[tone].text;
 }
 
 export function AppButton({
@@ -99,6 +99,7 @@ const useStyles = createStyleHook(({ brand, outline, tones }) =>
     outlined: { borderColor: outline },
     text: {},
     destructive: { backgroundColor: tones.alarm.mark },
+    destructiveText: {},
     flexible: { flexGrow: 1 },
     pressed: { opacity: PRESSED_OPACITY },
     disabled: { opacity: DISABLED_OPACITY },

@@ -71,7 +71,7 @@ export const download = {
       missingRecords:
         "Die Uhr des Sensors ist gesprungen, und die Datensätze, die das erklären würden, fehlen.",
       failedCheck:
-        "Die Aufzeichnung ließ sich nicht bestätigen. Falls Sie den Sensor entnommen haben, legen Sie ihn zurück und laden Sie sie später erneut herunter.",
+        "Die Aufzeichnung ließ sich nicht bestätigen, etwa weil ihr neuester Wert stark von der aktuellen Temperatur abweicht. Falls Sie den Sensor entnommen haben, legen Sie ihn zurück und laden Sie sie später erneut herunter.",
       invalidStamp: "Der Sensor hat ein unmögliches Datum angegeben.",
       conflict: "Andere Datensätze haben dieselbe Zeit.",
       unfinishedDownload:

@@ -66,7 +66,7 @@ export const download = {
       missingRecords:
         "The sensor's clock jumped, and the records that would explain it are missing.",
       failedCheck:
-        "The sensor's log could not be verified. If you took the sensor out, put it back and download it again later.",
+        "The sensor's log could not be verified, as when its newest record is far from the present temperature. If you took the sensor out, put it back and download it again later.",
       invalidStamp: "The sensor gave an impossible date.",
       conflict: "Other records have the same time.",
       unfinishedDownload:

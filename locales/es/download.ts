@@ -71,7 +71,7 @@ export const download = {
       missingRecords:
         "El reloj del sensor dio un salto y faltan los registros que lo explicarían.",
       failedCheck:
-        "No se ha podido verificar el historial. Si ha sacado el sensor, devuélvalo a su sitio y repita la descarga más tarde.",
+        "No se ha podido verificar el historial, por ejemplo porque su último registro difiere mucho de la temperatura actual. Si ha sacado el sensor, devuélvalo a su sitio y repita la descarga más tarde.",
       invalidStamp: "El sensor dio una fecha imposible.",
       conflict: "Otros registros tienen la misma hora.",
       unfinishedDownload:

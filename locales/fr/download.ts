@@ -74,7 +74,7 @@ export const download = {
       missingRecords:
         "L’horloge du capteur a fait un saut, et les relevés qui l’expliqueraient manquent.",
       failedCheck:
-        "L’historique n’a pas pu être vérifié. Si vous avez sorti le capteur, remettez-le en place et relancez le téléchargement plus tard.",
+        "L’historique n’a pas pu être vérifié, par exemple parce que son dernier relevé est loin de la température actuelle. Si vous avez sorti le capteur, remettez-le en place et relancez le téléchargement plus tard.",
       invalidStamp: "Le capteur a donné une date impossible.",
       conflict: "D’autres relevés portent la même heure.",
       unfinishedDownload:

@@ -126,7 +126,7 @@ test("a week with a weekend failure, a dead sensor and a missed day", async ({
   await test.step("Monday: after a restart, the list leads back to it", async () => {
     await page.reload();
     await app.pressButtons(
-      "1 not heard · 1 without a note",
+      "1 not heard · 1 excursion without a note",
       "Sign check",
       "Add note",
     );

@@ -39,6 +39,12 @@ async function noteFirstExcursion() {
   await advanceTimers(500);
 }
 
+test("the legend names the red shading", async () => {
+  await openChart();
+
+  expect(screen.getByText("Excursion")).toBeOnTheScreen();
+});
+
 test("another range's verdict is not shown while the new one is read", async () => {
   await openChart();
   const statusesBefore = listShownStatuses();

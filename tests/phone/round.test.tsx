@@ -4,6 +4,7 @@ import {
   downloadFreezer,
   goBack,
   pressButton,
+  pressControl,
   renderApp,
 } from "@/tests/support/phone/phoneApp";
 

@@ -5,6 +5,7 @@ import {
   fireEvent,
   render,
   screen,
+  within,
 } from "@testing-library/react-native";
 import { App } from "@/app/App";
 import { RunningApp } from "@/app/RunningApp";
@@ -13,7 +14,10 @@ import { createNodeServices } from "@/dev/node/nodeServices";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { Simulation } from "@/dev/simulator/Simulation";
-import { createMemoryFiles } from "@/tests/support/core/memoryFiles";
+import {
+  createInputFile,
+  createMemoryFiles,
+} from "@/tests/support/core/memoryFiles";
 import { buildLog } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";
 import { getCurrentTime } from "@/utils/time/timeSpan";
@@ -58,6 +62,22 @@ export async function downloadFreezer() {
   await connectFreezer();
   await pressButton("Download all");
   await screen.findByText("Download complete");
+}
+
+/** Starts in Settings, and resolves to the file's text. */
+export async function createBackup(files) {
+  await pressButton("Back up");
+  await pressButton("Saved");
+  return files.sharedFiles.at(-1).text;
+}
+
+/** Starts in Settings. */
+export async function restoreBackup(files, text) {
+  files.pickFile = async () => createInputFile(Buffer.from(text));
+  await pressButton("Restore");
+  const dialog = await screen.findByLabelText("Restore this backup?");
+  await act(async () => fireEvent.press(within(dialog).getByText("Restore")));
+  await screen.findByText("Restore complete");
 }
 
 /** Renders the app's native components over the simulator. `services` replace the stand-ins. */
