@@ -48,6 +48,7 @@ export function SensorMatchDialog({
       title={t("sensorMatch.title")}
       message={t("sensorMatch.message")}
       confirmLabel={t("sensorMatch.confirm")}
+      isConfirmDelayed
       isConfirmDisabled={chosenMatches.length === 0}
       onConfirm={confirmMatches}
       onCancel={onClose}

@@ -1,16 +1,20 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackupMerger } from "@/service/backup/BackupMerger";
 import {
   advanceTimers,
+  createBackup,
   downloadFreezer,
   getFacade,
   goBack,
   pressButton,
   renderApp,
+  restoreBackup,
 } from "@/tests/support/phone/phoneApp";
-import { START_TIME } from "@/tests/support/virtualTime";
+
+let files;
 
 beforeEach(async () => {
-  await renderApp();
+  ({ files } = await renderApp());
   await downloadFreezer();
   await goBack();
 });
@@ -19,10 +23,12 @@ test.each([
   ["Chart", ["Saved Data", "Charts"]],
   ["Round", ["Round"]],
 ])("%s warns that a restore is unfinished", async (_screenName, path) => {
-  const unfinishedRestores = [{ createdAt: START_TIME }];
-  await act(() =>
-    getFacade().preferences.updatePreferences({ unfinishedRestores }),
-  );
+  jest
+    .spyOn(BackupMerger.prototype, "mergeItem")
+    .mockRejectedValue(new Error("Injected merge error"));
+  await pressButton("Settings");
+  await restoreBackup(files, await createBackup(files));
+  await goBack();
 
   for (const name of path) await pressButton(name);
 
