@@ -132,7 +132,7 @@ const useStyles = createStyleHook((palette) =>
       backgroundColor: palette.cardFill,
       boxShadow: `0 4px 12px ${palette.cardShadow}`,
     },
-    footer: { minHeight: MIN_TOUCH_SIZE },
+    footer: { minHeight: MIN_TOUCH_SIZE, alignContent: "center" },
     timeBadge: {
       paddingHorizontal: 8,
       paddingVertical: 4,
