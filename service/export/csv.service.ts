@@ -20,6 +20,7 @@ import { encodeUtf8 } from "@/utils/binary/bytes";
 import { hasDoubt } from "@/utils/format/outcomeText";
 import { isDownloadUnfinished } from "@/utils/place/period";
 import { assertSingleSite } from "@/utils/place/sites";
+import { readCaveats } from "./csvCaveats";
 import { createCsvEncoder } from "./csvEncoder";
 import { streamCsvRows, type CsvSource } from "./csvRows";
 import { buildFileName } from "./fileName";
@@ -32,18 +33,18 @@ export function createCsvService(storage: StorageContext, files: FileService) {
   async function readSources(
     places: Place[],
     span: TimeSpan,
+    includesCaveats = false,
   ): Promise<CsvSource[]> {
     const sources: CsvSource[] = [];
-    for (const { id, name } of places) {
-      const ofPlace = await placeReader.readRecords(
-        id,
-        span,
-        async (_sql, place) => listSources(place, span),
-      );
-      sources.push(
-        ...ofPlace.map((source) => ({ ...source, placeName: name })),
-      );
-    }
+    for (const { id, name } of places)
+      await placeReader.readRecords(id, span, async (sql, place) => {
+        for (const source of listSources(place, span)) {
+          const caveats = includesCaveats
+            ? await readCaveats(sql, place.state, source)
+            : [];
+          sources.push({ ...source, placeName: name, caveats });
+        }
+      });
     return sources;
   }
 
@@ -104,7 +105,9 @@ export function createCsvService(storage: StorageContext, files: FileService) {
     const { span } = request;
     const places = placeRegistry.getPlaces(request.placeIds);
     assertSingleSite(places);
-    const sources = await readSources(places, span);
+    // The header of the standard form is fixed.
+    const includesCaveats = request.spreadsheet !== null;
+    const sources = await readSources(places, span, includesCaveats);
     const { recordCount, rangeCount } = await readTotals(sources);
     if (recordCount === 0)
       throw new AppError(
@@ -112,7 +115,8 @@ export function createCsvService(storage: StorageContext, files: FileService) {
         `No records between from=${span.from} and to=${span.to}`,
       );
 
-    const encoder = createCsvEncoder(request, rangeCount > 0);
+    const hasCaveats = sources.some(({ caveats }) => caveats?.length);
+    const encoder = createCsvEncoder(request, rangeCount > 0, hasCaveats);
     const extension = (await mayLackRecords(sources)) ? "partial.csv" : "csv";
     let writtenCount = 0;
     return generateFile(files, {
