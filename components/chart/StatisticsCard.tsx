@@ -3,11 +3,11 @@ import { AppCard } from "@/components/ui/AppCard";
 import { AppText } from "@/components/ui/AppText";
 import { Figure } from "@/components/ui/Figure";
 import { Column, Row } from "@/components/ui/Stack";
+import { QUANTITIES } from "@/constants/limits";
 import { STATISTIC_FIELDS } from "@/constants/statistics";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { HistoryView } from "@/types/history/statistics.types";
 import type { Quantity } from "@/types/sensor/measurement.types";
-import { listChartedQuantities } from "@/utils/chart/historyPanels";
 import {
   describeFigures,
   describeSpotReadings,
@@ -47,7 +47,7 @@ export const StatisticsCard = memo(function StatisticsCard({
 
   return (
     <AppCard title={t("statistics.title")}>
-      {listChartedQuantities(view).map((quantity) => (
+      {QUANTITIES.filter((quantity) => statistics[quantity]).map((quantity) => (
         <Column key={quantity} gap={4}>
           <AppText variant="label">{t(`quantity.${quantity}`)}</AppText>
           <Row isWrapping>{renderFigures(quantity)}</Row>

@@ -1,5 +1,11 @@
 import { expect } from "@playwright/test";
 import { test } from "@/tests/support/browser/AppPage";
+import {
+  openDestination,
+  openImport,
+  pickLogFile,
+} from "@/tests/support/browser/importSteps";
+import { submitDialog } from "@/tests/support/browser/placeSteps";
 import { buildLog } from "@/tests/support/logs";
 import { buildFreezer } from "@/tests/support/scenarios";
 import { START_TIME } from "@/tests/support/virtualTime";
@@ -68,6 +74,39 @@ test("a sensor that only broadcasts exports its spot readings", async ({
   expect((await app.shareFile()).lines[1]).toContain(
     "GVH5051,A4:00:00:00:00:02,20.50,14.90,100",
   );
+});
+
+test.describe("the chart of a spot reading beside a log without humidity", () => {
+  test.beforeEach(async ({ app }) => {
+    await app.launchApp({ adverts: [GOVEE_ADVERT] });
+    await app.openSensor("GVH5051");
+    await app.getControl("switch", "Keep readings").check();
+    await app.pressButtons("Back");
+    await openImport(app);
+    await pickLogFile(app, "spare.csv", [
+      "Time,Temperature (°C)",
+      "2027-01-05T10:00:00Z,20",
+      "2027-01-05T11:00:00Z,21",
+      "2027-01-05T12:00:00Z,22",
+    ]);
+    await openDestination(app);
+    await app.chooseOption(/GVH5051/);
+    await submitDialog(app, "Done");
+    await app.pressButtons("Import", "Charts: GVH5051");
+  });
+
+  test("marks the spot reading's day", async ({ app }) => {
+    await expect(
+      app.getControl("group", /^Thu 7 Jan/).locator(".."),
+    ).toContainText("Spot readings");
+  });
+
+  test("has no heading for humidity statistics", async ({ app }) => {
+    await expect(app.getText("Mean kinetic")).toBeVisible();
+    await expect(
+      app.page.getByText("Humidity", { exact: true }).filter({ visible: true }),
+    ).toHaveCount(0);
+  });
 });
 
 test("limits stored on the phone light the card's alarm icon", async ({
