@@ -57,7 +57,7 @@ export async function readSpanFigures(
   );
 }
 
-/** Returns the fraction of the time in use with a known temperature, or humidity when there is no temperature. */
+/** Returns the fraction of the time in use with a known temperature. */
 export async function readCoverage(
   sql: SqlConnection,
   place: PlaceHistory,
@@ -65,24 +65,22 @@ export async function readCoverage(
   total: Bucket,
   lastBucket: Bucket,
 ): Promise<number> {
-  const quantity = total.temperature.count > 0 ? "temperature" : "humidity";
-
   function getRemainingSeconds(reading: Bucket | null, time: UnixSeconds) {
     const isCounted =
-      reading?.[quantity].count &&
+      reading?.temperature.count &&
       filterInUse(place.state, [reading]).length > 0;
     return isCounted ? Math.max(0, reading.endAt - time) : 0;
   }
 
   const startReading = await readStandingReading(sql, place, span.from);
-  // A bucket ends with its last reading, which need not be read if it is sure to have the quantity.
+  // A bucket ends with its last reading, which need not be read if it is sure to have a temperature.
   const endReading =
-    lastBucket[quantity].count === lastBucket.recordCount
+    lastBucket.temperature.count === lastBucket.recordCount
       ? lastBucket
       : await readStandingReading(sql, place, span.to + 1);
   const knownSeconds =
     getRemainingSeconds(startReading, span.from) +
-    total[quantity].weightSeconds -
+    total.temperature.weightSeconds -
     getRemainingSeconds(endReading, span.to + 1);
   return (
     knownSeconds /

@@ -16,6 +16,11 @@ registerVirtualTime();
 const addSpotRows = (app, sensor, rows) =>
   accessHistory(app.core, sensor.id).addSpotRows(rows);
 
+test("humidity gives no coverage while the temperature probe has failed", async () => {
+  const { app } = await launchFridgeDay([[daysAgo(1), START_TIME + 1, null]]);
+  expect((await printReport(app)).text).toContain("Coverage 0.0 %");
+});
+
 test.each([
   [90, "90 s"],
   [300, "5 min"],
