@@ -123,6 +123,8 @@ export class DownloadService {
     signal: AbortSignal,
   ): Promise<DownloadOutcome> {
     const earlierCount = this.getReceivedCount(sensorId);
+    // A deletion that is still running ends by clearing the stored job.
+    await this.storage.registry.finishJobs([sensorId]);
     await this.storage.registry.updateProfile(sensorId, {
       unfinishedJob: INTERRUPTED_JOB,
     });

@@ -62,11 +62,17 @@ function findCopiesByTime(records: HistoryRecord[], stored: HistoryRecord[]) {
   const storedTimes = stored.map(getTime);
   const stepSeconds =
     median(computeSteps(records.map(getTime))) ?? DEFAULT_STEP_SECONDS;
+  // Two downloads of a log without ages can give one record times that are a few steps apart.
+  const maxStepCount = Math.ceil(CLOCK_TOLERANCE_SECONDS / stepSeconds);
   return records.filter((record) => {
-    const nearest = stored[bisectCenter(storedTimes, record.timestamp)];
+    const index = bisectCenter(storedTimes, record.timestamp);
+    const isTimeCovered =
+      Math.abs(storedTimes[index] - record.timestamp) <= stepSeconds / 2;
     return (
-      Math.abs(nearest.timestamp - record.timestamp) < stepSeconds / 2 &&
-      areValuesCompatible(nearest, record)
+      isTimeCovered &&
+      stored
+        .slice(Math.max(0, index - maxStepCount), index + maxStepCount + 1)
+        .some((other) => areValuesCompatible(other, record))
     );
   });
 }

@@ -84,7 +84,8 @@ test.each([
     [3, 0],
     buildRecords(-299, { clockShift: 0 }),
   ],
-  ["ruuvi", "times that are half a step later", [6, 0], buildRecords(300)],
+  ["ruuvi", "times that are half a step later", [3, 0], buildRecords(300)],
+  ["ruuvi", "times that are 301 s later", [4, 0], buildRecords(301)],
   [
     "ruuvi",
     "other values 2 s later",

@@ -107,6 +107,18 @@ test("records are dated although their job was lost", async () => {
   await expectTrueHistory(await recoverWithout(damaged, { job: "true" }));
 });
 
+test("a log without ages that is downloaded again adds at most one copy", async () => {
+  const damaged = await launchWithLogger({ family: "govee", logIntervalS: 60 });
+  await downloadAfter(damaged, HOUR_SECONDS + 5);
+  const app = await recoverWithout(damaged, { log: "true" });
+
+  await downloadAfter(app, HOUR_SECONDS + 40);
+
+  expect((await app.readRecords()).length).toBeLessThanOrEqual(
+    app.device.loggedRecords.length + 1,
+  );
+});
+
 describe("an hour's range", () => {
   let damaged;
 
