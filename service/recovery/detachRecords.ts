@@ -1,12 +1,16 @@
 // Records that their log no longer accounts for leave it. Verified ones keep their times, and the others are set aside.
+import { readLogRow, updateLog } from "@/service/database/logs/log.queries";
 import {
   deleteSegment,
+  findSegment,
   readSegmentPayload,
 } from "@/service/database/logs/segment.queries";
 import { extendUnnumberedSpans } from "@/service/database/logs/unnumberedSpan.queries";
 import { insertExcludedRecords } from "@/service/database/records/excludedRecord.queries";
 import { readRecordPage } from "@/service/database/records/record.queries";
 import { deleteRecordRowsAt } from "@/service/database/records/recordWrite.queries";
+import { listStamps } from "@/service/dating/outline";
+import { selectLandmarks } from "@/service/log/logPoints";
 import { decodeLogColumns } from "@/service/log/segmentRecords";
 import type { HistoryRecord } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
@@ -56,6 +60,21 @@ async function readPayloadRecords(
   }));
 }
 
+/** Keeps a few stamps, by which the next download places the log's clock readings. */
+async function keepLandmarks(
+  sql: SqlConnection,
+  segmentId: number,
+): Promise<void> {
+  const segment = await findSegment(sql, segmentId);
+  if (!segment) return;
+  const log = await readLogRow(sql, segment.logId);
+  const landmarks = selectLandmarks([
+    ...log.landmarks,
+    ...listStamps([segment]),
+  ]);
+  await updateLog(sql, { ...log, landmarks });
+}
+
 /** Deletes a segment, and keeps whatever remains of its records. */
 export async function detachSegment(
   sql: SqlConnection,
@@ -75,5 +94,6 @@ export async function detachSegment(
       await readPayloadRecords(sql, id),
     );
   }
+  await keepLandmarks(sql, id);
   await deleteSegment(sql, id);
 }

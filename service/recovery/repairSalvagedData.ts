@@ -32,6 +32,7 @@ const LOG_REPAIR_SHARE = 0.3;
 
 const IMPORTED_IDS =
   "SELECT content ->> 'sensorId' FROM logbook_entry WHERE type = 'import'";
+const ORPHAN_KIND = `iif(id IN (${IMPORTED_IDS}), 'file', 'device')`;
 
 const REBUILD_JOB: Job<null> = {
   name: "rebuildSummaries",
@@ -52,12 +53,12 @@ async function adoptOrphanRows(sql: SqlConnection): Promise<void> {
   );
   await sql.executeScript(`
     INSERT INTO sensor (id, kind, is_from_backup)
-      SELECT id, iif(id IN (${IMPORTED_IDS}), 'file', 'device'), 1
+      SELECT id, ${ORPHAN_KIND}, 1
       FROM (SELECT owner_id AS id FROM sensor ${references.join(" ")}
         UNION SELECT content ->> 'sensorId' FROM logbook_entry
         UNION SELECT CAST(replace(place_id, 'sensor:', '') AS INTEGER) FROM logbook_entry WHERE place_id GLOB 'sensor:*')
       WHERE id IS NOT NULL ON CONFLICT DO NOTHING;
-    UPDATE sensor SET kind = 'device'
+    UPDATE sensor SET kind = ${ORPHAN_KIND}
       WHERE kind = 'removed' AND NOT EXISTS (SELECT 1 FROM job WHERE input ->> 'sensorId' = sensor.id);
     UPDATE sensor SET device_id = ifnull((SELECT min(key) FROM sensor_key WHERE sensor_id = sensor.id), hex(randomblob(6)))
       WHERE kind IN ('device', 'file') AND device_id = '';

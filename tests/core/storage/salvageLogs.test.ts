@@ -1,16 +1,17 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { readSegments } from "@/service/database/logs/segment.queries";
 import { withdrawSegment } from "@/service/log/storing/writeSegments";
-import { repairSalvagedData } from "@/service/recovery/repairSalvagedData";
 import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import { readRecordsWithCertainty } from "@/tests/support/core/certainty";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   downloadAfter,
   expectTrueHistory,
+  interruptBattery,
   launchWithLogger,
+  readEvidence,
 } from "@/tests/support/core/runningLogger";
-import { loseRows } from "@/tests/support/core/storageFixtures";
+import { recoverWithout } from "@/tests/support/core/storageFixtures";
 import { skipTime } from "@/tests/support/virtualTime";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
@@ -18,20 +19,6 @@ registerVirtualTime();
 
 const NEWEST_READING =
   "phone_time_ms = (SELECT max(phone_time_ms) FROM clock_reading)";
-
-/** Resolves to the app after its recovery. `filtersByTable` selects the rows that it lost. */
-async function recoverWithout(damaged, filtersByTable) {
-  for (const [tableName, filter] of Object.entries(filtersByTable))
-    await loseRows(damaged.sql, tableName, filter);
-  await repairSalvagedData(
-    damaged.core.database,
-    Object.keys(filtersByTable),
-    jest.fn(),
-  );
-  const app = await damaged.restartApp();
-  await app.core.jobs.runAllQueues();
-  return app;
-}
 
 async function readVerifiedTimes(app) {
   return (await readRecordsWithCertainty(app))
@@ -93,6 +80,21 @@ test("verified records of a wrong clock keep their times when their segment is l
   await downloadAfter(damaged, 4 * HOUR_SECONDS);
 
   await expectTrueHistory(await recoverWithout(damaged, { segment: "true" }));
+});
+
+test("the next download still knows of an outage that only earlier clock readings show", async () => {
+  const damaged = await launchWithLogger({ family: "pvvx" });
+  await downloadAfter(damaged, 4 * HOUR_SECONDS);
+  interruptBattery(damaged, 20_000);
+  await downloadAfter(damaged, 4 * HOUR_SECONDS);
+  const app = await recoverWithout(damaged, { record: "true" });
+  app.device.setClock(getCurrentTime());
+
+  await downloadAfter(app, 4 * HOUR_SECONDS);
+
+  expect((await readEvidence(app)).uncertainSpans).toMatchObject([
+    { doubt: { cause: "flatBattery" } },
+  ]);
 });
 
 test("records are dated although their job was lost", async () => {

@@ -217,6 +217,20 @@ test("a backup restores after the job that was forgetting a sensor was lost", as
   });
 });
 
+test("a file whose deletion job was lost does not become a sensor", async () => {
+  file.copyFixture("version-2.db");
+  const damaged = await launchApp({}, { sql: openNodeSqlite(file.path) });
+  await damaged.core.jobs.runAllQueues();
+  await damaged.sql.runStatement(
+    "UPDATE sensor SET kind = 'removed' WHERE kind = 'file'",
+  );
+
+  await repairSalvagedData(damaged.core.database, ["job"], jest.fn());
+  const app = await damaged.restartApp();
+
+  expect(app.facade.sensors.storedSensors.getValue()).toHaveLength(5);
+});
+
 describe("a created place whose name was lost", () => {
   const DEVICE_ID = "C1:00:00:00:00:03";
   const repairWithoutNames = () =>

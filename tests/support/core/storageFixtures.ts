@@ -7,6 +7,7 @@ import { readHistoryInfo } from "@/service/database/records/historyInfo.queries"
 import { readRecordPage } from "@/service/database/records/record.queries";
 import { addSpotReadings } from "@/service/history/spotReadings";
 import { removeRecords, writeRecords } from "@/service/history/writeRecords";
+import { repairSalvagedData } from "@/service/recovery/repairSalvagedData";
 import { resolveSensorId } from "@/service/sensors/sensorIdentity";
 import {
   COARSEST_RESOLUTION,
@@ -48,6 +49,20 @@ export function loseRows(sql, tableName, filter = "true") {
   return sql.executeScript(
     `PRAGMA foreign_keys = OFF; DELETE FROM ${tableName} WHERE ${filter}; PRAGMA foreign_keys = ON`,
   );
+}
+
+/** Resolves to the app after its recovery. `filtersByTable` selects the rows that it lost. */
+export async function recoverWithout(damaged, filtersByTable) {
+  for (const [tableName, filter] of Object.entries(filtersByTable))
+    await loseRows(damaged.sql, tableName, filter);
+  await repairSalvagedData(
+    damaged.core.database,
+    Object.keys(filtersByTable),
+    jest.fn(),
+  );
+  const app = await damaged.restartApp();
+  await app.core.jobs.runAllQueues();
+  return app;
 }
 
 /** Returns functions that write and read one history directly, below dating and places. */
