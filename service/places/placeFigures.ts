@@ -9,7 +9,6 @@ import {
 import {
   listSources,
   readPlaceHistories,
-  readPlaceHistory,
 } from "@/service/placeHistory/placeSources";
 import { countSourceRecords } from "@/service/placeHistory/placeStatistics";
 import type {
@@ -62,16 +61,6 @@ async function computeRecordFigures(
     hasOnlyEntries:
       parts.length === 0 && (await hasStatedEntry(sql, place.state)),
   };
-}
-
-export async function readRecordFigures(
-  sql: SqlConnection,
-  state: PlaceState,
-): Promise<SourceFigures> {
-  return computeRecordFigures(
-    sql,
-    await readPlaceHistory(sql, state, ALL_TIME),
-  );
 }
 
 function addTotals(

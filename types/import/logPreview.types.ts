@@ -56,6 +56,8 @@ export interface DeviceCandidate {
   name: string;
   /** True when it is named like a status, such as "Type" or "Alarm", or its values could be dates. */
   isStatus: boolean;
+  /** True when it is named like a device, such as "Logger" or "Room". */
+  hasDeviceName: boolean;
   /** The rows that each value needs, on average, to count as a device. */
   minGroupSize: number;
 }

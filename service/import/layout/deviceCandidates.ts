@@ -63,6 +63,7 @@ function createCandidate(column: Column): DeviceCandidate | null {
     index,
     name: headerCells.join(" ") || String(index + 1),
     isStatus: STATUS_WORDS.test(words) || resemblesDate,
+    hasDeviceName,
     minGroupSize:
       resemblesMeasurement && !hasDeviceName ? MIN_MEASUREMENT_GROUP_SIZE : 2,
   };

@@ -1,10 +1,11 @@
-import { parseNumberCell } from "@/service/import/cells/numberCell";
+import { parseTemperature } from "@/service/import/cells/numberCell";
 import type { ChannelColumns } from "@/types/import/logPreview.types";
 import { isConstantColumn, type Column } from "./findTables";
 import { getQualifier } from "./quantityColumns";
 import { findColumnUnits } from "./unitHints";
 import {
   AVERAGE_WORDS,
+  CURRENT_WORDS,
   HUMIDITY_WORDS,
   MAXIMUM_WORDS,
   MINIMUM_WORDS,
@@ -12,7 +13,18 @@ import {
 
 /** In Dewline's own CSV, the column without "max" holds the lowest values. */
 const OWN_HIGH_NAME = /^(temperature max [cf]|humidity max pct)\b/;
-const STATISTIC_WORDS = [AVERAGE_WORDS, MINIMUM_WORDS, MAXIMUM_WORDS];
+/** Without a quantity or a unit, such a column may hold minutes, flags or another quantity. */
+const BARE_EXTREME_NAME = /^(min|max|lo|low|hi|high)$/;
+/** The minutes in "Temp 10 min max". */
+const INTERVAL_PATTERN = /\d min(?= .*\b(min|max))/;
+/** One degree. The extremes may be rounded more coarsely than the average. */
+const ROUNDING_TOLERANCE = 100;
+const STATISTIC_WORDS = [
+  CURRENT_WORDS,
+  AVERAGE_WORDS,
+  MINIMUM_WORDS,
+  MAXIMUM_WORDS,
+];
 
 type ValueColumns = Pick<
   ChannelColumns,
@@ -40,31 +52,48 @@ function getSeriesKey(column: Column): string {
   return JSON.stringify([qualifiers, isHumidity]);
 }
 
-/** `sign` is 1 for an upper bound and -1 for a lower one. A few damaged rows are tolerated. */
+/** `sign` is 1 for an upper bound and -1 for a lower one. Error codes are not compared. */
 function isBound(bound: Column, column: Column, sign: number): boolean {
-  const parseCell = (cell: string) => parseNumberCell(cell)?.hundredths ?? NaN;
-  const violations = column.samples.filter(
-    (cell, index) =>
-      sign * (parseCell(cell) - parseCell(bound.samples[index])) > 0,
+  return column.samples.every((cell, index) => {
+    // A limit stays the same when it is crossed. A damaged cell does not.
+    if (bound.samples[index] !== bound.samples[index - 1]) return true;
+    const value = parseTemperature(cell, "C");
+    const boundValue = parseTemperature(bound.samples[index], "C");
+    return (
+      typeof value !== "number" ||
+      typeof boundValue !== "number" ||
+      sign * (value - boundValue) <= ROUNDING_TOLERANCE
+    );
+  });
+}
+
+function isSameSeries(first: Column, second: Column): boolean {
+  const units = [first, second].flatMap(({ headerCells }) =>
+    findColumnUnits(headerCells),
   );
-  return violations.length <= column.samples.length / 2;
+  return (
+    new Set(units).size <= 1 && getSeriesKey(first) === getSeriesKey(second)
+  );
 }
 
 /** Returns the columns with the extremes of `column`, which itself replaces a missing one. */
 function findExtremes(column: Column, columns: Column[]): ColumnRange | null {
-  const key = getSeriesKey(column);
-  const units = findColumnUnits(column.headerCells);
-  const findExtreme = (pattern: RegExp, sign: number) =>
-    columns.find(
-      (other) =>
-        other !== column &&
-        pattern.test(other.words) &&
-        getSeriesKey(other) === key &&
-        findColumnUnits(other.headerCells).every((unit) =>
-          units.includes(unit),
-        ) &&
-        isBound(other, column, sign),
-    );
+  // Probes whose columns have equal names are paired by position.
+  const position = columns
+    .filter(({ words }) => words === column.words)
+    .indexOf(column);
+  function findExtreme(pattern: RegExp, sign: number): Column | undefined {
+    const extreme = columns
+      .filter(
+        (other) =>
+          other !== column &&
+          pattern.test(other.words.replace(INTERVAL_PATTERN, "")) &&
+          !BARE_EXTREME_NAME.test(other.words) &&
+          isSameSeries(other, column),
+      )
+      .at(position);
+    return extreme && isBound(extreme, column, sign) ? extreme : undefined;
+  }
   const low = findExtreme(MINIMUM_WORDS, -1);
   const high = findExtreme(MAXIMUM_WORDS, 1);
   const extremes = [low, high].filter((extreme) => extreme !== undefined);

@@ -61,6 +61,10 @@ export const AVERAGE_WORDS = compileWords(
   "t?avr?g|average|t?mean|mittel\\S*|durchschnitt\\S*|moy(enne)?|media|promedio|gemiddeld\\S*",
 );
 
+export const CURRENT_WORDS = compileWords(
+  "current|actual|aktuell\\S*|actuelle",
+);
+
 export const MINIMUM_WORDS = compileWords(
   "t?m[i\\ufffd]n(i|im\\S*|temp\\S*)?|lo|low(est)?|tiefst\\S*",
 );

@@ -101,7 +101,7 @@ export class GroupDetector {
       .map(normalizeWords)
       .filter((value) => !STATUS_VALUE.test(value));
     if (values.length === 0) return false;
-    if (this.hasSeparateSeries) return true;
+    if (this.candidate.hasDeviceName || this.hasSeparateSeries) return true;
     if (this.candidate.isStatus)
       return this.returnCount === 0 && this.hasJumpsBetweenRuns;
     const hasNames = values.some((value) => /[^\d ]/.test(value));

@@ -391,3 +391,13 @@ test("a no-break space in a device's name does not make a second device", async 
     1,
   );
 });
+
+test("a column named like a device is asked about for one rare number", async () => {
+  const rows = sortByTime([
+    ...buildDeviceRows("", 4),
+    [START_TIME + 3007, "17", 4],
+  ]);
+  expect((await inspectLog(buildLines("Logger", rows))).questions).toEqual([
+    "deviceColumn",
+  ]);
+});

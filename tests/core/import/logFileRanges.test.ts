@@ -20,7 +20,9 @@ test.each([
   "Avg Temp (°C);Min Temp (°C);Max Temp (°C)",
   "Temperatur Mittelwert °C;Temperatur Minimum °C;Temperatur Maximum °C",
   "temperature_mean_C;temperature_min_C;temperature_max_C",
-  "Temperature avg (°C);Min;Max",
+  "Temperature avg (°C);Min (°C);Max (°C)",
+  "Avg Temp;Min Temp (°C);Max Temp (°C)",
+  "Temp 10 min avg (°C);Temp 10 min min (°C);Temp 10 min max (°C)",
   "Tavg (°C);Tmin (°C);Tmax (°C)",
   "AirTC_Avg Deg C Avg;AirTC_Min Deg C Min;AirTC_Max Deg C Max",
   "Durchschnittstemperatur °C;Tiefsttemperatur °C;Höchsttemperatur °C",
@@ -34,7 +36,8 @@ test.each([
   ["another probe", "Avg Air Temp (°C);Min Core Temp (°C);Max Core Temp (°C)"],
   ["another unit", "Avg Temp (°C);Min Temp (°F);Max Temp (°F)"],
   ["another quantity", "Avg Temp (°C);Min RH;Max RH"],
-  ["columns that do not bound it", "Avg Temp (°C);High;Low"],
+  ["columns that do not bound it", "Avg Temp (°C);High (°C);Low (°C)"],
+  ["columns that name no quantity", "Avg Temp (°C);Low;High"],
   ["limits", "Avg Temp (°C);Low Temp Limit (°C);High Temp Limit (°C)"],
 ])("the first column is read in a file with %s", async (_case, names) => {
   expect(await readExtremes(names)).toEqual([500, 500]);
@@ -70,6 +73,7 @@ test("a maximum is read beside an average that has no minimum", async () => {
 
 test.each([
   "Temp (°C);Min Temp (°C);Max Temp (°C);Voltage",
+  "Current (°C);Min Temp (°C);Max Temp (°C);Voltage",
   "Temp (°C);Min Temp (°C);Max Temp (°C);Avg Temp (°C)",
 ])("the extremes in %s are offered as a second channel", async (names) => {
   const { channels } = await inspectLog([
@@ -112,4 +116,28 @@ test("a daily summary is not dated by the time of its minimum", async () => {
     cause: "unreadableTime",
     line: 2,
   });
+});
+
+test("two probes with equal column names keep their own extremes", async () => {
+  const { channels } = await inspectLog([
+    "Time;Avg (°C);Min (°C);Max (°C);Avg (°C);Min (°C);Max (°C)",
+    "2026-01-20 10:00;5.0;4.0;6.0;5.0;1.0;12.0",
+  ]);
+  expect(channels).toMatchObject([
+    { maxTemperature: 600 },
+    { maxTemperature: 1200 },
+  ]);
+});
+
+test.each([
+  ["a rounded minimum above the average", "4.6;5;5"],
+  ["an error code", "-127;4;6"],
+])("the extremes are read despite %s", async (_case, cells) => {
+  const { channels } = await inspectLog([
+    "Time;Avg Temp (°C);Min Temp (°C);Max Temp (°C)",
+    `2026-01-20 09:00;${cells}`,
+    `2026-01-20 10:00;${cells}`,
+    "2026-01-20 11:00;5.0;1.0;12.0",
+  ]);
+  expect(channels).toMatchObject([{ minTemperature: 100 }]);
 });
