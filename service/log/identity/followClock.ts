@@ -46,7 +46,7 @@ function followClock(log: SensorLog, { position, sensorTime }: LogPoint) {
     .flatMap(({ jump, first }) =>
       jump ? { ...jump, position: first.position } : [],
     )
-    .filter(({ kind }) => !["newInterval", "oddStep", "reboot"].includes(kind));
+    .filter(({ kind }) => !["newInterval", "oddStep"].includes(kind));
   return { reading, jumps, outlier };
 }
 
