@@ -3,11 +3,17 @@ import {
   countShiftedRecords,
   readUnnumberedSpans,
 } from "@/service/database/logs/unnumberedSpan.queries";
+import { readRecordsAt } from "@/service/database/records/record.queries";
 import { readSensorRows } from "@/service/database/sensors/sensor.queries";
-import { hasClockStopped, isClockSet } from "@/service/dating/clockRules";
+import {
+  hasClockStopped,
+  isClockSet,
+  isWithinTolerance,
+} from "@/service/dating/clockRules";
 import type { TimeEvidence } from "@/types/history/evidence.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import { RANGE_CLOCK_SHIFT } from "@/utils/time/recordSpan";
 import { intersectSpans } from "@/utils/time/timeSpan";
 
 type UnnumberedEvidence = Omit<TimeEvidence, "setAsideSpans">;
@@ -29,14 +35,37 @@ export async function readUnnumberedEvidence(
 
   const [{ familyId }] = await readSensorRows(sql, [sensorId]);
   const traits = VERSION_1_LOG_TRAITS[familyId];
-  for (const { clockShift, ...span } of shiftedSpans) {
-    const stamp = span.from - clockShift;
+  const firstRecords = await readRecordsAt(
+    sql,
+    sensorId,
+    shiftedSpans.map(({ from }) => from),
+  );
+  const rangeTimes = new Set(
+    firstRecords.flatMap(({ timestamp, high }) => (high ? timestamp : [])),
+  );
+  for (const { clockShift: storedShift, ...span } of shiftedSpans) {
+    // A recovery can leave ranges, and a shift for each second of drift.
+    const clockShift =
+      storedShift - (rangeTimes.has(span.from) ? RANGE_CLOCK_SHIFT : 0);
+    if (isWithinTolerance(clockShift)) continue;
+    const stamp = span.from - storedShift;
+    const previous = evidence.corrections.at(-1);
     if (traits && hasClockStopped(traits.powerLoss, stamp, clockShift)) {
       evidence.uncertainSpans.push({
         ...span,
         doubt: { cause: "flatBattery", seconds: clockShift },
-        recordCount: await countShiftedRecords(sql, sensorId, span, clockShift),
+        recordCount: await countShiftedRecords(
+          sql,
+          sensorId,
+          span,
+          storedShift,
+        ),
       });
+    } else if (
+      previous &&
+      isWithinTolerance(clockShift - previous.clockShift)
+    ) {
+      previous.to = Math.max(previous.to, span.to);
     } else {
       const isRestart = !isClockSet(stamp);
       evidence.corrections.push({ ...span, clockShift, isRestart });
