@@ -103,8 +103,8 @@ test("an unnumbered record is recognized while a download awaits dating", async 
 });
 
 test.each([
-  [29, 1],
-  [30, 0],
+  [30, 1],
+  [31, 0],
 ])(
   "a single record without a clock, %p s from an equal unnumbered one, gives %p copies",
   async (seconds, expectedCount) => {
