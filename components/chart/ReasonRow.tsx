@@ -10,6 +10,8 @@ import { describeReasonEvent } from "@/utils/format/excursionText";
 /** The reasons that the logbook can name as a gap or an uncertain span. */
 const NOTABLE_TYPES: VerdictReason["type"][] = [
   "gap",
+  "beforeLog",
+  "deleted",
   "missingValues",
   "noSensor",
   "uncertainTime",

@@ -13,6 +13,8 @@ export const verdict = {
     reason: {
       gap: "Lücke in der Aufzeichnung.",
       noSensor: "Kein Sensor an der Messstelle.",
+      deleted: "Die Datensätze wurden vom Telefon gelöscht.",
+      beforeLog: "Vor Beginn der gespeicherten Aufzeichnung.",
       notDownloaded: "Nicht heruntergeladen.",
       missingValues: {
         temperature: "Temperaturwerte fehlen.",

@@ -13,6 +13,8 @@ export const verdict = {
     reason: {
       gap: "Gap in the log.",
       noSensor: "No sensor in the place.",
+      deleted: "The records were deleted from the phone.",
+      beforeLog: "Before the stored log begins.",
       notDownloaded: "Not downloaded.",
       missingValues: {
         temperature: "Temperature values are missing.",

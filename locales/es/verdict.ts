@@ -13,6 +13,8 @@ export const verdict = {
     reason: {
       gap: "Laguna en el historial.",
       noSensor: "Sin sensor en la ubicación.",
+      deleted: "Los registros se eliminaron del teléfono.",
+      beforeLog: "Antes del inicio del historial guardado.",
       notDownloaded: "Sin descargar.",
       missingValues: {
         temperature: "Faltan valores de temperatura.",

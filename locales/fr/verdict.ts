@@ -13,6 +13,8 @@ export const verdict = {
     reason: {
       gap: "Lacune dans l’historique.",
       noSensor: "Aucun capteur à cet emplacement.",
+      deleted: "Les relevés ont été supprimés du téléphone.",
+      beforeLog: "Avant le début de l’historique enregistré.",
       notDownloaded: "Non téléchargé.",
       missingValues: {
         temperature: "Des valeurs de température manquent.",

@@ -6,9 +6,8 @@ import {
 } from "@/service/database/sensors/sensor.queries";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import { listSourceIds } from "@/service/logbook/sensorReferences";
-import { readRefinedBuckets } from "@/service/statistics/bucketReader";
+import { readCoveredSpans } from "@/service/statistics/coveredSpans";
 import type { TimeSpan } from "@/types/history/record.types";
-import type { Bucket } from "@/types/history/statistics.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { PlaceHistory, PlaceSource } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
@@ -16,17 +15,9 @@ import {
   clipSpans,
   sortSpans,
   subtractSpans,
-  unionSpans,
   widenSpan,
 } from "@/utils/time/spanSet";
 import { intersectSpans, mergeAllSpans } from "@/utils/time/timeSpan";
-
-/** Returns the span set in which the readings of gapless buckets stand. */
-export function getCoveredSpans(buckets: Bucket[]): TimeSpan[] {
-  return unionSpans(
-    buckets.map(({ firstAt, endAt }) => ({ from: firstAt, to: endAt - 1 })),
-  );
-}
 
 /** Adds the parts of `file` in which no reading of `sources` stands. */
 async function fillFromFile(
@@ -39,16 +30,8 @@ async function fillFromFile(
     from: file.from - MAX_STEP_SECONDS,
     to: file.to,
   })) {
-    const buckets = await readRefinedBuckets(
-      sql,
-      source.history,
-      source,
-      (bucket) => bucket.innerGapCount > 0,
-    );
-    fileParts = subtractSpans(
-      fileParts,
-      clipSpans(getCoveredSpans(buckets), source),
-    );
+    const coveredSpans = await readCoveredSpans(sql, source.history, source);
+    fileParts = subtractSpans(fileParts, clipSpans(coveredSpans, source));
   }
   return sortSpans([...subtractSpans(sources, fileParts), ...fileParts]);
 }

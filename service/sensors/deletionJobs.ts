@@ -6,6 +6,7 @@ import {
   deleteRecordsStep,
   deleteSpotReadingsStep,
 } from "@/service/history/deletionSteps";
+import { recordDeletedSpansStep } from "@/service/history/recordDeletedSpans";
 import { createSingleStep } from "@/service/jobs/createSingleStep";
 import { LOG_DELETION_STEPS } from "@/service/log/logDeletionSteps";
 import {
@@ -41,13 +42,22 @@ export const deleteSensorStep = createSingleStep<SensorScope>(
 /** Keeps the sensor, its clock readings, and all logbook entries but the notes about its records. */
 export const DELETE_HISTORY_JOB: Job<SensorScope> = {
   name: "deleteHistory",
-  steps: [deleteNotesStep, ...MEASUREMENT_DELETION_STEPS],
+  steps: [
+    recordDeletedSpansStep,
+    deleteNotesStep,
+    ...MEASUREMENT_DELETION_STEPS,
+  ],
   chainsSteps: true,
   afterCommit: reclaimSpace,
 };
 
 export const FORGET_SENSOR_JOB: Job<SensorScope> = {
   name: "forgetSensor",
-  steps: [...DELETE_HISTORY_JOB.steps, deleteEntriesStep, deleteSensorStep],
+  steps: [
+    deleteNotesStep,
+    ...MEASUREMENT_DELETION_STEPS,
+    deleteEntriesStep,
+    deleteSensorStep,
+  ],
   afterCommit: reclaimSpace,
 };

@@ -4,16 +4,20 @@ import {
   MAX_STEP_SECONDS,
 } from "@/constants/history";
 import { DOWNLOAD_GRACE_SECONDS } from "@/constants/places";
+import { ALL_TIME } from "@/constants/time";
 import { getLastDuration } from "@/service/placeHistory/boundaryReading";
-import { getCoveredSpans } from "@/service/placeHistory/placeSources";
 import { readBucketBefore } from "@/service/statistics/bucketReader";
+import { getCoveredSpans } from "@/service/statistics/coveredSpans";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Bucket } from "@/types/history/statistics.types";
 import type { PlaceHistory, PlaceSource } from "@/types/place/source.types";
-import type { VerdictReason } from "@/types/place/verdict.types";
+import type {
+  UnrecordedCause,
+  VerdictReason,
+} from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { subtractSpans, unionSpans } from "@/utils/time/spanSet";
-import { containsTime } from "@/utils/time/timeSpan";
+import { clipSpans, subtractSpans, unionSpans } from "@/utils/time/spanSet";
+import { containsTime, mergeAllSpans } from "@/utils/time/timeSpan";
 
 /** True when use began between two readings of a log that has no gap there, with its sensor already in the place. */
 async function isWithinLoggingStep(
@@ -59,40 +63,60 @@ function followsRecentDownload(
   );
 }
 
-/** Returns the time for which all of a source's records are on the phone. A running log sends the rest later. */
-function getCollectedSpan(
-  { from, to, sensor, history }: PlaceSource,
+/** Returns the time for which a source may have records that are not on the phone. A running log sends them later. */
+function listUncollectedSpans(
+  source: PlaceSource,
   maxAgeSeconds: number,
-): TimeSpan {
-  const newestAt = history.span?.to ?? 0;
+): TimeSpan[] {
+  const { sensor, history } = source;
+  const newestAt = Math.max(
+    history.span?.to ?? 0,
+    sensor.deletedSpans.at(-1)?.to ?? 0,
+  );
   const downloadedAt = sensor.lastDownloadAt ?? 0;
   const hadStopped = downloadedAt - newestAt > maxAgeSeconds;
-  return { from, to: Math.min(to, hadStopped ? downloadedAt : newestAt) };
+  // An unfinished download can have brought the newest records first.
+  const collectedUntil =
+    hadStopped || sensor.unfinishedJob ? downloadedAt : newestAt;
+  return clipSpans([{ from: collectedUntil + 1, to: ALL_TIME.to }], source);
 }
 
+function listSpansBeforeLog(source: PlaceSource): TimeSpan[] {
+  const { sensor, history } = source;
+  const logSpan = mergeAllSpans([history.span, ...sensor.deletedSpans]);
+  if (!logSpan) return [];
+  return clipSpans([{ from: ALL_TIME.from, to: logSpan.from - 1 }], source);
+}
+
+/** Gives each part of `holes` the first cause that applies to it. */
 function explainHoles(
   { state, sources }: PlaceHistory,
   holes: TimeSpan[],
   maxAgeSeconds: number,
 ): VerdictReason[] {
   const suppliedSpans = unionSpans([...state.placements, ...sources]);
-  const collectedSpans = unionSpans(
-    sources.map((source) => getCollectedSpan(source, maxAgeSeconds)),
-  );
-  const withoutSensor = subtractSpans(holes, suppliedSpans);
-  const withSensor = subtractSpans(holes, withoutSensor);
-  const notDownloaded = subtractSpans(withSensor, collectedSpans);
-  return [
-    ...withoutSensor.map((span) => ({ ...span, type: "noSensor" as const })),
-    ...notDownloaded.map((span) => ({
-      ...span,
-      type: "notDownloaded" as const,
-    })),
-    ...subtractSpans(withSensor, notDownloaded).map((span) => ({
-      ...span,
-      type: "gap" as const,
-    })),
+  const causes: [UnrecordedCause, TimeSpan[]][] = [
+    ["noSensor", subtractSpans([ALL_TIME], suppliedSpans)],
+    [
+      "deleted",
+      sources.flatMap((source) =>
+        clipSpans(source.sensor.deletedSpans, source),
+      ),
+    ],
+    [
+      "notDownloaded",
+      sources.flatMap((source) => listUncollectedSpans(source, maxAgeSeconds)),
+    ],
+    ["beforeLog", sources.flatMap(listSpansBeforeLog)],
+    ["gap", holes],
   ];
+  let remaining = holes;
+  return causes.flatMap(([type, spans]) => {
+    const unexplained = subtractSpans(remaining, unionSpans(spans));
+    const explained = subtractSpans(remaining, unexplained);
+    remaining = unexplained;
+    return explained.map((span) => ({ ...span, type }));
+  });
 }
 
 /** Finds the time in use at which no record stands. `buckets` are those in use, and have no inner gaps. */

@@ -13,18 +13,15 @@ import type {
 import type { CheckFigures, VerdictStatus } from "./check.types";
 import type { LogbookEntry } from "./logbook.types";
 
+/** Why no record stands at a time. */
+export type UnrecordedCause =
+  "noSensor" | "deleted" | "notDownloaded" | "beforeLog" | "gap";
+
 /** Time in use that was not both measured and judged. */
 export type VerdictReason = TimeSpan &
   (
-    | {
-        type:
-          | "gap"
-          | "noSensor"
-          | "notDownloaded"
-          | "logbookLost"
-          | "futureChange"
-          | "unverifiedFile";
-      }
+    | { type: UnrecordedCause }
+    | { type: "logbookLost" | "futureChange" | "unverifiedFile" }
     | { type: "missingValues" | "noLimit"; quantity: Quantity }
     | ({ type: "uncertainTime" | "setAside" } & DoubtfulSpan)
   );

@@ -40,7 +40,10 @@ async function launchWithSwap(stepSeconds) {
 describe("the last reading before a change of sensor", () => {
   test.each([
     [1200, []],
-    [1201, [{ type: "gap", from: SWAP_TIME, to: LAST_READING_AT + 1200 }]],
+    [
+      1201,
+      [{ type: "beforeLog", from: SWAP_TIME, to: LAST_READING_AT + 1200 }],
+    ],
   ])(
     "%p s before the next leaves the reasons %j",
     async (stepSeconds, reasons) => {

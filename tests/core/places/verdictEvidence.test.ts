@@ -114,7 +114,8 @@ test("use that resumes between two sensors' readings is incomplete until the sec
   await fridge.markNotInUse(hoursAgo(6), hoursAgo(5) - 100);
   await fridge.putSensor(spare, hoursAgo(5) - 50);
   expect((await fridge.readVerdict()).reasons).toMatchObject([
-    { from: hoursAgo(5) - 99, to: hoursAgo(5) - 1 },
+    { from: hoursAgo(5) - 99, to: hoursAgo(5) - 51 },
+    { from: hoursAgo(5) - 50, to: hoursAgo(5) - 1 },
   ]);
 });
 
