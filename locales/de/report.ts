@@ -22,6 +22,8 @@ export const report = {
     reason: "Grund",
     notes: "Notizen",
     sameNote: "Siehe Notiz [{{number}}]",
+    judgedFrom:
+      "Bewertet ab dem ersten Datensatz, {{duration}} nach Beginn des Zeitraums.",
     judged: "Bewertet: {{quantities}}",
     limits: "Grenzwerte: {{limits}}",
     limitsFrom: "Grenzwerte ab {{time}}: {{limits}}",

@@ -22,6 +22,8 @@ export const report = {
     reason: "Reason",
     notes: "Notes",
     sameNote: "See note [{{number}}]",
+    judgedFrom:
+      "Judged from its first record, {{duration}} after the period starts.",
     judged: "Judged: {{quantities}}",
     limits: "Limits: {{limits}}",
     limitsFrom: "Limits from {{time}}: {{limits}}",

@@ -22,6 +22,8 @@ export const report = {
     reason: "Motivo",
     notes: "Notas",
     sameNote: "Véase la nota [{{number}}]",
+    judgedFrom:
+      "Se evalúa desde su primer registro, {{duration}} después del inicio del periodo.",
     judged: "Se evalúa: {{quantities}}",
     limits: "Límites: {{limits}}",
     limitsFrom: "Límites desde el {{time}}: {{limits}}",

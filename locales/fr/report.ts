@@ -22,6 +22,8 @@ export const report = {
     reason: "Motif",
     notes: "Notes",
     sameNote: "Voir la note [{{number}}]",
+    judgedFrom:
+      "Évaluation dès le premier relevé, {{duration}} après le début de la période.",
     judged: "Évaluation\u00a0: {{quantities}}",
     limits: "Seuils\u00a0: {{limits}}",
     limitsFrom: "Seuils à partir du {{time}}\u00a0: {{limits}}",

@@ -10,11 +10,15 @@ import {
 import { readSourceSummaries } from "@/service/placeHistory/sourceSummaries";
 import { readVerdict } from "@/service/verdict/readVerdict";
 import type { PlaceReport } from "@/types/export/report.types";
-import type { TimeSpan } from "@/types/history/record.types";
+import type { RangePreset, TimeSpan } from "@/types/history/record.types";
 import type { Place } from "@/types/place/place.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { isDownloadOutdated, isDownloadUnfinished } from "@/utils/place/period";
+import {
+  getJudgedSpan,
+  isDownloadOutdated,
+  isDownloadUnfinished,
+} from "@/utils/place/period";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 import { readReportDays } from "./reportDays";
 import { readReportExcursions } from "./reportExcursions";
@@ -27,6 +31,7 @@ export async function readPlaceReport(
   sql: SqlConnection,
   state: PlaceState,
   place: Place,
+  period: RangePreset | TimeSpan,
   span: TimeSpan,
 ): Promise<PlaceReport> {
   const history = await readPlaceHistory(sql, state, span);
@@ -34,7 +39,11 @@ export async function readPlaceReport(
   const report = {
     place,
     view: await readHistoryView(sql, history, span, CHART_COLUMN_COUNT),
-    verdict: await readVerdict(sql, history, span),
+    verdict: await readVerdict(
+      sql,
+      history,
+      getJudgedSpan(place, period, span),
+    ),
     isDownloadOutdated: isDownloadOutdated(place, getCurrentTime()),
     isDownloadUnfinished: listSources(history, span).some((source) =>
       isDownloadUnfinished(source.sensor, source),

@@ -65,6 +65,7 @@ export function createReportService(
               sql,
               state,
               { ...placeRegistry.getPlace(place.id), name },
+              period,
               span,
             ),
           runSlicedRead,

@@ -1,4 +1,5 @@
 import { max } from "d3-array";
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { DAY_SECONDS } from "@/constants/time";
 import type { RangePreset, TimeSpan } from "@/types/history/record.types";
 import type { Place } from "@/types/place/place.types";
@@ -30,6 +31,23 @@ export function resolvePeriod(
   // Time that has not passed yet is not missing.
   const latestTime = Math.max(now, recordSpan.to);
   return { from, to: Math.max(from, Math.min(to, latestTime)) };
+}
+
+/**
+ * Returns the part of `period`'s `span` that a place's verdict is about. Loggers that were started together
+ * log at different moments, so All judges each from its own first record if that is at most a step late.
+ */
+export function getJudgedSpan(
+  place: Place,
+  period: RangePreset | TimeSpan,
+  span: TimeSpan,
+): TimeSpan {
+  if (period !== "all" || !place.span || place.isSpotData) return span;
+  const delaySeconds = place.span.from - span.from;
+  const maxDelaySeconds = Math.max(place.stepSeconds, CLOCK_TOLERANCE_SECONDS);
+  return delaySeconds > 0 && delaySeconds <= maxDelaySeconds
+    ? { from: place.span.from, to: span.to }
+    : span;
 }
 
 /** When true, a report says so beside the verdict. */

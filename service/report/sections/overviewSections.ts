@@ -12,7 +12,11 @@ import {
   formatStatisticCells,
 } from "./figures";
 import { describeUnknownTotal } from "./unknownTimeSections";
-import { describeCaveats, describeLimitsInForce } from "./verdictLines";
+import {
+  describeCaveats,
+  describeJudgedStart,
+  describeLimitsInForce,
+} from "./verdictLines";
 
 const PLACE_COLUMN_WIDTH = 104;
 
@@ -36,6 +40,7 @@ function buildVerdictCell(
 ): Line[] {
   const { verdict, view } = report;
   const remarks = [
+    describeJudgedStart(report, localization),
     ...describeUnjudged(verdict, view.statistics, localization),
     ...describeSpotExceedances(verdict, localization),
     describeUnknownTotal(verdict, localization),

@@ -37,6 +37,19 @@ export function describeLimitsInForce(
   });
 }
 
+/** Returns false when the verdict is about the whole period. */
+export function describeJudgedStart(
+  { verdict, view }: PlaceReport,
+  { t, formatter }: Localization,
+): string | false {
+  const delaySeconds = verdict.span.from - view.span.from;
+  return (
+    delaySeconds > 0 &&
+    verdict.status !== "none" &&
+    t("report.judgedFrom", { duration: formatter.formatDuration(delaySeconds) })
+  );
+}
+
 /** Returns what a reader must know before relying on the verdict. It is printed wherever the verdict is. */
 export function describeCaveats(
   {

@@ -17,7 +17,11 @@ import {
 } from "@/utils/format/verdictText";
 import { formatExcursionCounts } from "./figures";
 import { describeReasons } from "./unknownTimeSections";
-import { describeCaveats, describeLimitsInForce } from "./verdictLines";
+import {
+  describeCaveats,
+  describeJudgedStart,
+  describeLimitsInForce,
+} from "./verdictLines";
 
 function listVerdictLines(
   report: PlaceReport,
@@ -31,6 +35,7 @@ function listVerdictLines(
       font: "strong",
     },
     ...describeLimitsInForce(view, localization),
+    describeJudgedStart(report, localization),
     ...describeUnjudged(verdict, view.statistics, localization),
     view.columns.length + view.spotColumns.length === 0 && t("chart.noRecords"),
     ...describeSpotExceedances(verdict, localization),
