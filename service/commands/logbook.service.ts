@@ -15,9 +15,10 @@ import {
   inheritMembership,
 } from "@/service/places/inheritMembership";
 import { describeLimitChange } from "@/service/places/limitEntries";
-import { getPlaceQueue } from "@/service/places/placeReader";
+import { getPlaceQueue } from "@/service/places/placeQueues";
 import { previewChange } from "@/service/places/previewChange";
 import type { StorageContext } from "@/service/storageContext";
+import { appendChecks } from "@/service/verdict/appendChecks";
 import type {
   LimitRun,
   NoteContent,
@@ -170,12 +171,8 @@ export function createLogbookService({
     ) =>
       registry.updateSensors(async (sql) => {
         assertText("initials", initials);
-        const drafts = checks.map(({ placeId, figures }) => ({
-          type: "check" as const,
-          placeId: placeRegistry.getPlace(placeId).id,
-          figures,
-        }));
-        const entries = await appendEntries(sql, drafts, { initials });
+        for (const { placeId } of checks) placeRegistry.getPlace(placeId);
+        const entries = await appendChecks(sql, checks, initials);
         await onWritten?.(sql, entries);
         return entries;
       }),

@@ -1,6 +1,7 @@
 import { min } from "d3-array";
 import { MAX_STEP_SECONDS } from "@/constants/history";
 import { MAX_DELAY_SECONDS } from "@/constants/places";
+import { lowerShownBefore } from "@/service/database/places/check.queries";
 import {
   insertRuns,
   takeRuns,
@@ -67,6 +68,7 @@ async function refreshRuns(
     ...detectedRuns,
   ]);
   await insertRuns(sql, state.id, classifyRuns(runs));
+  await lowerShownBefore(sql, [state.id], extendWindow(runs).from);
   if (runs.length > 0) await updateNoteFlags(sql, state, affectedDays);
   return outdatedRuns
     .filter((run) => run.lastAt > window.to)

@@ -1,5 +1,7 @@
 import { difference } from "d3-array";
 import * as v from "valibot";
+import { ALL_TIME } from "@/constants/time";
+import { lowerShownBefore } from "@/service/database/places/check.queries";
 import {
   generateRandomIds,
   insertEntries,
@@ -27,6 +29,7 @@ import { AppError } from "@/utils/async/appError";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 import { entrySchema } from "@/utils/validation/logbookSchemas";
 import { compareLogbookStates } from "./changedSpans";
+import { filterEntries } from "./entryOrder";
 import { buildLogbookState, getPlaceState } from "./logbookState";
 
 const cachedStates = new WeakMap<
@@ -80,6 +83,12 @@ export async function mergeEntries(
   await markPlacesChanged(
     sql,
     entries.map((entry) => entry.placeId),
+  );
+  // A check can add signed time, and a withdrawal can cancel the check that showed an exceedance.
+  await lowerShownBefore(
+    sql,
+    filterEntries(entries, "check", "withdrawal").map(({ placeId }) => placeId),
+    ALL_TIME.from,
   );
   const affectsState = entries.some(
     ({ type }) => type !== "note" && type !== "check",

@@ -1,11 +1,7 @@
-import {
-  getSensorQueue,
-  readPendingQueues,
-} from "@/service/database/job.queries";
+import { readPendingQueues } from "@/service/database/job.queries";
 import { readStaleSpans } from "@/service/database/places/placeOverview.queries";
 import { memoizeRead } from "@/service/database/readCache";
 import { readPlaceState } from "@/service/logbook/logbookStore";
-import { listSourceIds } from "@/service/logbook/sensorReferences";
 import { readPlaceHistory } from "@/service/placeHistory/placeSources";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -13,17 +9,10 @@ import type { PlaceId } from "@/types/place/place.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { PlaceHistory } from "@/types/place/source.types";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
+import { listQueues } from "./placeQueues";
 import type { PlaceRegistry } from "./PlaceRegistry";
 
 export type PlaceReader = ReturnType<typeof createPlaceReader>;
-
-export function getPlaceQueue(placeId: PlaceId): string {
-  return `place:${placeId}`;
-}
-
-function listQueues(state: PlaceState): string[] {
-  return [...listSourceIds(state).map(getSensorQueue), getPlaceQueue(state.id)];
-}
 
 const readCachedQueues = memoizeRead(readPendingQueues);
 

@@ -25,9 +25,25 @@ function pickExtremes(aggregate: QuantityAggregate | undefined) {
 }
 
 /**
- * Reads what has happened since the last signed check, or since the first record when there is none.
- * It reaches back to an excursion, or a spot reading beyond a limit, that a late download or a backdated change has added to signed time.
+ * Resolves to null before the first signed check. The next one reaches back to an excursion, or a
+ * spot reading beyond a limit, that a late download or a backdated change has added to signed time.
  */
+export async function findCheckStart(sql: SqlConnection, state: PlaceState) {
+  const now = getCurrentTime() + CLOCK_TOLERANCE_SECONDS;
+  const { checkedUntil, searchFrom, unshownFrom } = await readCheckCoverage(
+    sql,
+    state,
+    now,
+  );
+  if (checkedUntil === null || searchFrom === null) return null;
+  const searchSpan = { from: searchFrom, to: checkedUntil };
+  const place = await readPlaceHistory(sql, state, searchSpan);
+  const spotFrom = await findUnshownSpotStart(sql, place, searchSpan, now);
+  const from = Math.min(unshownFrom ?? checkedUntil + 1, spotFrom ?? Infinity);
+  return { from, checkedUntil };
+}
+
+/** Reads what has happened since the last signed check, or since the first record when there is none. */
 export async function readPendingCheck(
   sql: SqlConnection,
   state: PlaceState,
@@ -35,18 +51,8 @@ export async function readPendingCheck(
 ): Promise<PendingCheck> {
   const place = await readPlaceHistory(sql, state, ALL_TIME);
   const bounds = getRecordBounds(place);
-  const { checkedUntil, unshownFrom } = await readCheckCoverage(
-    sql,
-    state,
-    getCurrentTime() + CLOCK_TOLERANCE_SECONDS,
-  );
-  const from =
-    checkedUntil === null
-      ? (bounds?.from ?? readAt)
-      : Math.min(
-          unshownFrom ?? checkedUntil + 1,
-          (await findUnshownSpotStart(sql, place)) ?? Infinity,
-        );
+  const start = await findCheckStart(sql, state);
+  const from = start?.from ?? bounds?.from ?? readAt;
   const span = { from, to: Math.max(from, readAt, bounds?.to ?? 0) };
 
   const { buckets, spotBuckets, total, spotTotal } = await readSpanFigures(
@@ -69,7 +75,9 @@ export async function readPendingCheck(
     figures: {
       span,
       newestRecordAt:
-        max(coveredBuckets, (bucket) => bucket.lastAt) ?? checkedUntil,
+        max(coveredBuckets, (bucket) => bucket.lastAt) ??
+        start?.checkedUntil ??
+        null,
       limits: getLatestLimits(state.limitPeriods).limits,
       temperature: pickExtremes(extremes?.temperature),
       humidity: pickExtremes(extremes?.humidity),

@@ -1,5 +1,4 @@
 import { min } from "d3-array";
-import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import { readChecks } from "@/service/database/places/logbook.queries";
@@ -16,7 +15,6 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { exceedsLimit } from "@/utils/sensor/limits";
 import { clipSpans, subtractSpans, unionSpans } from "@/utils/time/spanSet";
-import { getCurrentTime, mergeAllSpans } from "@/utils/time/timeSpan";
 
 async function readSpotsInUse(
   sql: SqlConnection,
@@ -70,19 +68,19 @@ function showsExceedance(
   );
 }
 
-/** Resolves to the time from which a check would include every spot reading beyond a limit that the signed ones missed. */
+/** Resolves to the time from which a check would include every spot reading of `signedSpan` beyond a limit that the signed ones missed. */
 export async function findUnshownSpotStart(
   sql: SqlConnection,
   place: PlaceHistory,
+  signedSpan: TimeSpan,
+  now: UnixSeconds,
 ): Promise<UnixSeconds | undefined> {
   if (place.spotSources.length === 0) return undefined;
   const checks = await readChecks(sql, place.state, {
-    from: ALL_TIME.from,
-    to: getCurrentTime() + CLOCK_TOLERANCE_SECONDS,
+    from: signedSpan.from,
+    to: now,
   });
   const signedFigures = checks.flatMap(({ figures }) => figures ?? []);
-  const signedSpan = mergeAllSpans(signedFigures.map(({ span }) => span));
-  if (!signedSpan) return undefined;
 
   const startTimes: UnixSeconds[] = [];
   for (const period of clipSpans(place.state.limitPeriods, signedSpan)) {

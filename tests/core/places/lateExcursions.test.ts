@@ -35,6 +35,13 @@ async function logNextDay(episodes) {
   await sensor.insertRows(buildRows(from, getCurrentTime(), episodes));
 }
 
+async function signNextWeek() {
+  for (let day = 0; day < 7; day++) {
+    await logNextDay();
+    await signCheck(app, fridge.id);
+  }
+}
+
 const insertMissingRecords = () =>
   sensor.insertRows(buildRows(hoursAgo(12), hoursAgo(4) - 1, [FAILURE]));
 
@@ -88,6 +95,28 @@ describe.each([
     async () => {
       await launchAndSign([MISSING_RECORDS, [hoursAgo(3), hoursAgo(2), 9]]);
       await insertMissingRecords();
+    },
+  ],
+  [
+    "a download a week of checks later",
+    async () => {
+      await launchAndSign([MISSING_RECORDS]);
+      await signNextWeek();
+      await insertMissingRecords();
+    },
+  ],
+  [
+    "the withdrawal of its check a week of checks later",
+    async () => {
+      await launchAndSign([[hoursAgo(12), Infinity, undefined]]);
+      await sensor.insertRows(buildRows(hoursAgo(12), START_TIME, [FAILURE]));
+      skipTime(300);
+      await signCheck(app, fridge.id);
+      await signNextWeek();
+      await fridge.withdrawEntry({
+        type: "check",
+        enteredAt: START_TIME + 300,
+      });
     },
   ],
 ])("an excursion in signed time that comes from %s", (_cause, addExcursion) => {

@@ -184,6 +184,14 @@ describe.each(SEEDS)("the scenario with seed %i", (seed) => {
     ).toEqual([]);
   });
 
+  test("started each check after the last, or at the oldest excursion that none had shown", () => {
+    expect(
+      scenario.checkStarts.filter(
+        ({ expected, actual }) => expected !== actual,
+      ),
+    ).toEqual([]);
+  });
+
   test("ends the same on both phones", async () => {
     const describePhone = (phone) =>
       Promise.all(

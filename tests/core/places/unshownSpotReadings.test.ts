@@ -1,7 +1,4 @@
-import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
-import { readPlaceState } from "@/service/logbook/logbookStore";
-import { readPlaceHistory } from "@/service/placeHistory/placeSources";
-import { findUnshownSpotStart } from "@/service/verdict/spotExceedances";
+import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   daysAgo,
@@ -14,6 +11,7 @@ import { skipTime, START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
 
+const AFTER_LAST_READING = daysAgo(1) + 1;
 const TOO_WARM = { temperatureHigh: 600 };
 const TOO_COLD = { temperatureLow: 400 };
 
@@ -37,18 +35,15 @@ const backdateLimits = (limits) =>
   fridge.setLimits(limits, { from: daysAgo(5) });
 
 async function findStart() {
-  const state = await readPlaceState(app.sql, fridge.id);
-  return findUnshownSpotStart(
-    app.sql,
-    await readPlaceHistory(app.sql, state, ALL_TIME),
-  );
+  return (await app.facade.history.readPendingCheck(fridge.id)).figures.span
+    .from;
 }
 
 test.each([
   [TOO_WARM, daysAgo(3)],
   [TOO_COLD, daysAgo(2)],
   [{ ...TOO_COLD, ...TOO_WARM }, daysAgo(3)],
-  [{ temperatureHigh: 700 }, undefined],
+  [{ temperatureHigh: 700 }, AFTER_LAST_READING],
 ])(
   "backdating %j behind a check makes the next one reach back to %p",
   async (limits, expected) => {
@@ -63,22 +58,22 @@ test.each([TOO_WARM, TOO_COLD])(
   async (limits) => {
     await backdateLimits(limits);
     await signCheck(app, fridge.id);
-    expect(await findStart()).toBeUndefined();
+    expect(await findStart()).toBe(AFTER_LAST_READING);
   },
 );
 
 test("a check that was too cold has not shown a warm reading that arrives later", async () => {
   await backdateLimits(TOO_COLD);
   await signCheck(app, fridge.id);
-  await history.addSpotRows([[hoursAgo(1), 12, null]]);
-  expect(await findStart()).toBe(hoursAgo(1));
+  await history.addSpotRows([[hoursAgo(30), 12, null]]);
+  expect(await findStart()).toBe(hoursAgo(30));
 });
 
 test("a reading after the last check was not missed by it", async () => {
   await signCheck(app, fridge.id);
   skipTime(HOUR_SECONDS);
   await history.addSpotRows([[START_TIME + HOUR_SECONDS, 12, null]]);
-  expect(await findStart()).toBeUndefined();
+  expect(await findStart()).toBe(AFTER_LAST_READING);
 });
 
 test("a check that lies five minutes ahead of the clock still counts", async () => {
@@ -86,4 +81,14 @@ test("a check that lies five minutes ahead of the clock still counts", async () 
   await backdateLimits(TOO_WARM);
   skipTime(-300);
   expect(await findStart()).toBe(daysAgo(3));
+});
+
+test("a reading that arrives several checks late is shown", async () => {
+  for (let day = 1; day <= 3; day++) {
+    skipTime(DAY_SECONDS);
+    await history.addSpotRows([[daysAgo(-day), 5, null]]);
+    await signCheck(app, fridge.id);
+  }
+  await history.addSpotRows([[hoursAgo(1), 12, null]]);
+  expect(await findStart()).toBe(hoursAgo(1));
 });

@@ -7,10 +7,12 @@ import { getCurrentTime } from "@/utils/time/timeSpan";
 import { createBackup, restoreText } from "./backupFixtures";
 import { buildLogLines, importFile } from "./importFixtures";
 import { accessPlace, addLogger } from "./placeFixtures";
+import { loadReference } from "./referencePlaces";
+import { signCheck } from "./reportFixtures";
 import { launchApp } from "./testApp";
 
 const LOGGER_NAMES = ["A", "B", "C"];
-const STEP_COUNT = 44;
+const STEP_COUNT = 56;
 const USUAL_VALUES = [5, 50];
 /** Each is `[°C, %]`, or null for missing records. */
 const EPISODE_VALUES = [
@@ -101,6 +103,7 @@ export async function runScenario(seed) {
   ];
   const statements = [];
   const previews = [];
+  const checkStarts = [];
 
   function createStatement(place, time) {
     statements.push({
@@ -214,6 +217,28 @@ export async function runScenario(seed) {
     );
   }
 
+  function toggleUse(phone, place) {
+    const { notInUseSince } = place.getOverview();
+    const earliest = notInUseSince ?? getCurrentTime() - DAY_SECONDS;
+    const from = earliest + pickInteger(getCurrentTime() - earliest);
+    const change =
+      notInUseSince === null
+        ? { type: "notInUse", from, to: null }
+        : { type: "backInUse", from };
+    return applyChange(phone, place, change, from);
+  }
+
+  async function signChecks(phone) {
+    const describePlace = await loadReference(phone.sql);
+    for (const { id } of phone.listPlaces()) {
+      const expected = describePlace(id).nextCheckStart;
+      const { figures } = await phone.facade.history.readPendingCheck(id);
+      if (expected !== null)
+        checkStarts.push({ expected, actual: figures.span.from });
+      await signCheck(phone, id);
+    }
+  }
+
   async function noteExcursion(_phone, place) {
     const excursion = pickItem(await place.readExcursions());
     if (excursion)
@@ -261,6 +286,10 @@ export async function runScenario(seed) {
     importLog,
     importLog,
     markNotInUse,
+    toggleUse,
+    signChecks,
+    signChecks,
+    signChecks,
     noteExcursion,
     noteExcursion,
     withdrawEntry,
@@ -283,5 +312,5 @@ export async function runScenario(seed) {
       ),
     };
   });
-  return { seed, phones, statements, previews, periods };
+  return { seed, phones, statements, previews, checkStarts, periods };
 }

@@ -1,5 +1,5 @@
 // The rules for places, written plainly over raw rows. It shares no logic with the app.
-import { groups, sort, sum } from "d3-array";
+import { greatest, groups, min, sort, sum } from "d3-array";
 import { addDurations } from "./referenceDurations";
 
 const LIMIT_KINDS = [
@@ -88,6 +88,7 @@ function findRuns(readings, kind, getLimit) {
     ...run,
     durationSeconds: run.endAt - run.firstAt,
     runCount: 1,
+    runs: [run],
   }));
 }
 
@@ -102,11 +103,25 @@ function selectExcursions(runs) {
     firstAt: dayRuns[0].firstAt,
     durationSeconds: sum(dayRuns, (run) => run.durationSeconds),
     runCount: dayRuns.length,
+    runs: dayRuns,
   }));
   return [
     ...runs.filter((run) => run.durationSeconds > run.delaySeconds),
     ...sums.filter((run) => run.durationSeconds > 6 * run.delaySeconds),
   ];
+}
+
+/** Returns the first of the excursion's readings that lie farthest beyond its limit. */
+function findPeak(kind, runs, readings) {
+  const quantity = kind.replace(/High|Low/, "");
+  const sign = kind.endsWith("High") ? 1 : -1;
+  const peak = greatest(
+    readings.filter(({ timestamp }) =>
+      runs.some((run) => timestamp >= run.firstAt && timestamp <= run.lastAt),
+    ),
+    (reading) => sign * reading[quantity],
+  );
+  return { peakValue: peak[quantity], peakAt: peak.timestamp };
 }
 
 function isCoveredByNote(excursion, target) {
@@ -124,6 +139,49 @@ function isCoveredByNote(excursion, target) {
     noteEnd >= excursion.firstAt &&
     growthSeconds <= 3600
   );
+}
+
+/** Gives an open span not in use the end that later returns state. A wrong clock can date the next return before its start. */
+function endOpenSpan(entry, index, entries) {
+  if (entry.type !== "notInUse" || entry.to !== null) return entry;
+  const returns = entries
+    .slice(index)
+    .filter(
+      ({ type, placeId }) => type === "backInUse" && placeId === entry.placeId,
+    );
+  const endTimes = returns
+    .map(({ from }) => from)
+    .filter((from) => from >= entry.from);
+  if (returns[0]?.enteredAt < entry.from) endTimes.push(returns[0].from);
+  return { ...entry, to: Math.min(...endTimes) - 1 };
+}
+
+/** Returns null unless a check has covered a record. */
+function findNextCheckStart(placeEntries, excursions) {
+  const checks = placeEntries
+    .filter(({ type }) => type === "check")
+    .map(({ figures }) => figures);
+  const checkedUntil = checks.at(-1)?.newestRecordAt;
+  if (!checkedUntil) return null;
+  const signedFrom = min(checks, ({ span }) => span.from);
+  const isShown = ({ kind, firstAt, lastAt, peakValue }) =>
+    checks.some((check) => {
+      const extremes = check[kind.replace(/High|Low/, "")];
+      return (
+        check.excursionCount > 0 &&
+        check.span.from <= lastAt &&
+        check.newestRecordAt >= firstAt &&
+        extremes?.min <= peakValue &&
+        extremes?.max >= peakValue
+      );
+    });
+  const unshown = excursions.find(
+    (excursion) =>
+      excursion.peakAt >= signedFrom &&
+      excursion.peakAt <= checkedUntil &&
+      !isShown(excursion),
+  );
+  return unshown?.firstAt ?? checkedUntil + 1;
 }
 
 /** Adds the file's records at whose time none of `records` stands. A record's source is in the place until `sourceEnd`. */
@@ -151,7 +209,8 @@ export async function loadReference(sql) {
   );
   const entries = rows
     .map(({ content }) => JSON.parse(content))
-    .filter((entry, _index, all) => isActive(entry, all));
+    .filter((entry, _index, all) => isActive(entry, all))
+    .map(endOpenSpan);
   const targets = await sql.queryRows("SELECT * FROM note_target");
   const sensorIds = (
     await sql.queryRows("SELECT id FROM sensor WHERE kind = 'device'")
@@ -232,8 +291,9 @@ export async function loadReference(sql) {
       selectExcursions(findRuns(readings, kind, getLimit)),
     )
       .sort((first, second) => first.firstAt - second.firstAt)
-      .map((excursion) => ({
+      .map(({ runs, ...excursion }) => ({
         ...excursion,
+        ...findPeak(excursion.kind, runs, readings),
         needsNote: !activeTargets.some((target) =>
           isCoveredByNote(excursion, target),
         ),
@@ -242,6 +302,7 @@ export async function loadReference(sql) {
       recordCount: placeRecords.length,
       readings,
       excursions,
+      nextCheckStart: findNextCheckStart(placeEntries, excursions),
       isInUse,
       /** True when a reading of a file or of the sensor that is here stands, even one taken before use began. */
       isLogged: (quantity, time) =>
