@@ -51,6 +51,9 @@ export async function createAppCore(
     createAdvertRecorder(registry, backgroundErrors.setValue),
   );
   storage.placeRegistry.refreshErrors.addListener(backgroundErrors.setValue);
+  storage.jobs.failedQueues.addListener((queues) =>
+    storage.placeRegistry.setFailedQueues(queues),
+  );
   // Resumes the jobs that a kill or a failure interrupted.
   storage.jobs.runAllQueues().catch(backgroundErrors.setValue);
   discardStagedHistories(storage).catch(backgroundErrors.setValue);

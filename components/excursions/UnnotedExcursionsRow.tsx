@@ -7,18 +7,23 @@ interface UnnotedExcursionsRowProps {
   place: Place;
 }
 
-/** Opens the list of them. Renders nothing when every excursion has a note. */
+/** Opens the list of them, which counts them if need be. Renders nothing when every excursion has a note. */
 export function UnnotedExcursionsRow({
   place: { id: placeId, unnotedExcursionCount },
 }: UnnotedExcursionsRowProps) {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
-  if (!unnotedExcursionCount) return null;
+  if (unnotedExcursionCount === 0) return null;
+  const isCounted = unnotedExcursionCount !== null;
   return (
     <LinkRow
-      icon="thermometer-alert"
-      tone="alarm"
-      label={t("excursions.unnoted", { count: unnotedExcursionCount })}
+      icon={isCounted ? "thermometer-alert" : "clock-outline"}
+      tone={isCounted ? "alarm" : "neutral"}
+      label={
+        isCounted
+          ? t("excursions.unnoted", { count: unnotedExcursionCount })
+          : t("excursions.uncounted")
+      }
       onPress={() =>
         navigation.navigate("Excursions", { placeId, isUnnotedOnly: true })
       }

@@ -68,10 +68,11 @@ export function RoundIssues({
     );
 
   const statuses = entries.map(({ status }) => status);
-  if (readCount === 0 || readCount < totalCount || statuses.includes("reading"))
-    return null;
   // A spot reading says nothing about the time before it.
   const hasSpotReadings = statuses.includes("inRangeNow");
+  const hasResult = hasSpotReadings || statuses.includes("inRange");
+  if (!hasResult || readCount < totalCount || statuses.includes("reading"))
+    return null;
   return (
     <Column role="list">
       <IssueLine

@@ -97,7 +97,7 @@ export const limits = {
     results: "Ergebnisse",
     edit: "Zurück zum Formular",
     storedOn: {
-      sensor: "Geschrieben und geprüft",
+      sensor: "Auf dem Sensor gespeichert",
       phone: "Auf diesem Telefon gespeichert",
     },
     skipped: "Nicht geändert",

@@ -89,7 +89,7 @@ export const limits = {
     apply: "Apply",
     results: "Results",
     edit: "Back to the form",
-    storedOn: { sensor: "Written and read back", phone: "Kept on this phone" },
+    storedOn: { sensor: "Saved on the sensor", phone: "Kept on this phone" },
     skipped: "Not changed",
   },
 };

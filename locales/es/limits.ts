@@ -94,7 +94,7 @@ export const limits = {
     results: "Resultados",
     edit: "Volver al formulario",
     storedOn: {
-      sensor: "Escrito y comprobado",
+      sensor: "Guardado en el sensor",
       phone: "Guardado en este teléfono",
     },
     skipped: "Sin cambios",

@@ -96,7 +96,7 @@ export const limits = {
     results: "Résultats",
     edit: "Revenir au formulaire",
     storedOn: {
-      sensor: "Écrit et vérifié",
+      sensor: "Enregistré sur le capteur",
       phone: "Conservé sur ce téléphone",
     },
     skipped: "Non modifié",

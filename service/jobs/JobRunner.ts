@@ -10,6 +10,7 @@ import {
 import type { Job } from "@/types/common/job.types";
 import type { Database, SqlConnection } from "@/types/platform/database.types";
 import { AppError } from "@/utils/async/appError";
+import { createObservable } from "@/utils/async/observable";
 
 /** A transaction that has lasted this long takes no further step. */
 const MAX_CHAINING_DELAY_MS = 10;
@@ -30,6 +31,8 @@ function computeJobFraction(
  * so a job survives a kill or a failure, and two callers can run the same queue.
  */
 export class JobRunner {
+  /** The queues whose last run failed, as on a full disk. */
+  readonly failedQueues = createObservable<string[]>([]);
   /** Keeps a second caller from finding the queue empty before `afterCommit` has run. */
   private readonly sliceMutex = new Mutex();
 
@@ -43,12 +46,12 @@ export class JobRunner {
     queue: string,
     onProgress?: (fraction: number) => void,
   ): Promise<void> {
-    for (;;) {
-      const fraction = await this.sliceMutex.runExclusive(() =>
-        this.commitNextSlice(queue),
-      );
-      if (fraction === null) return;
-      onProgress?.(fraction);
+    try {
+      await this.runSlices(queue, onProgress);
+      this.setQueueFailed(queue, false);
+    } catch (error) {
+      this.setQueueFailed(queue, true);
+      throw error;
     }
   }
 
@@ -60,6 +63,29 @@ export class JobRunner {
         errors.push(error),
       );
     if (errors.length > 0) throw errors[0];
+  }
+
+  private setQueueFailed(queue: string, hasFailed: boolean): void {
+    const queues = this.failedQueues.getValue();
+    if (queues.includes(queue) === hasFailed) return;
+    this.failedQueues.setValue(
+      hasFailed
+        ? [...queues, queue]
+        : queues.filter((other) => other !== queue),
+    );
+  }
+
+  private async runSlices(
+    queue: string,
+    onProgress?: (fraction: number) => void,
+  ): Promise<void> {
+    for (;;) {
+      const fraction = await this.sliceMutex.runExclusive(() =>
+        this.commitNextSlice(queue),
+      );
+      if (fraction === null) return;
+      onProgress?.(fraction);
+    }
   }
 
   /** Resolves to the job's progress, or to null when the queue is empty. */

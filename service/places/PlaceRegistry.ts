@@ -1,6 +1,9 @@
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import { readAllPlaceFigures } from "@/service/database/places/placeOverview.queries";
-import { buildLogbookState } from "@/service/logbook/logbookState";
+import {
+  buildLogbookState,
+  getPlaceState,
+} from "@/service/logbook/logbookState";
 import { readLogbookState } from "@/service/logbook/logbookStore";
 import {
   getLatestPlaceId,
@@ -16,6 +19,7 @@ import { getOwnPlaceId, parseOwnPlaceId } from "@/utils/place/placeId";
 import { sortByName } from "@/utils/sensor/sensorLookup";
 import { describePlace } from "./describePlace";
 import { EMPTY_FIGURES } from "./placeFigures";
+import { listQueues } from "./placeQueues";
 import { updatePlaces, type PlaceUpdate } from "./updatePlaces";
 
 /** An in-memory view of every place. It also works off stale excursions in the background. */
@@ -30,6 +34,7 @@ export class PlaceRegistry {
   private figures = new Map<PlaceId, PlaceFigures>();
   private logbook = buildLogbookState([]);
   private sensors: ReadonlyMap<number, StoredSensor> = new Map();
+  private failedQueues: string[] = [];
   private isRefreshing = false;
 
   constructor(private readonly database: Database) {}
@@ -82,6 +87,20 @@ export class PlaceRegistry {
         ),
       );
     }
+  }
+
+  /** A place has no excursion count while a job that would change its records has failed. */
+  setFailedQueues(queues: string[]): void {
+    this.failedQueues = queues;
+    this.publishPlaces([...this.placesById.keys()]);
+  }
+
+  private getPublishedFigures(placeId: PlaceId): PlaceFigures {
+    const figures = this.getFigures(placeId);
+    const hasFailedJob = this.failedQueues.some((queue) =>
+      listQueues(getPlaceState(this.logbook, placeId)).includes(queue),
+    );
+    return hasFailedJob ? { ...figures, unnotedExcursionCount: null } : figures;
   }
 
   private getFigures(placeId: PlaceId): PlaceFigures {
@@ -166,7 +185,7 @@ export class PlaceRegistry {
               this.logbook,
               this.sensors,
               placeId,
-              this.getFigures(placeId),
+              this.getPublishedFigures(placeId),
             ),
       );
       hasChanges ||= place !== previous;

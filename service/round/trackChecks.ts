@@ -3,7 +3,8 @@ import { readPlaceState } from "@/service/logbook/logbookStore";
 import type { StorageContext } from "@/service/storageContext";
 import { readPendingCheck } from "@/service/verdict/checkFigures";
 import type { PlaceId } from "@/types/place/place.types";
-import type { Visit } from "@/types/round/round.types";
+import type { Readout, Visit } from "@/types/round/round.types";
+import { getErrorInfo } from "@/utils/async/appError";
 import { buildCheck } from "./buildCheck";
 import type { RoundStore } from "./RoundStore";
 
@@ -31,6 +32,27 @@ export function trackChecks(
     });
   }
 
+  /** A place whose figures cannot be worked out is not read, so that its older ones cannot be signed. */
+  async function readCheck(
+    placeId: PlaceId,
+    readout: Readout,
+  ): Promise<Partial<Visit>> {
+    try {
+      const pending = await placeReader.readSettled(placeId, (sql, state) =>
+        readPendingCheck(sql, state, readout.readAt),
+      );
+      return { check: buildCheck(pending, readout) };
+    } catch (error) {
+      return {
+        status: "failed",
+        cause: "error",
+        errorCode: getErrorInfo(error).code,
+        readout: null,
+        check: null,
+      };
+    }
+  }
+
   async function refreshCheck(placeId: PlaceId): Promise<void> {
     const place = placeRegistry.places
       .getValue()
@@ -40,17 +62,12 @@ export function trackChecks(
     const { readout, signature } = visit;
     if (!readout && !signature) return;
 
-    const check =
-      readout &&
-      buildCheck(
-        await placeReader.readSettled(placeId, (sql, state) =>
-          readPendingCheck(sql, state, readout.readAt),
-        ),
-        readout,
-      );
+    const changes = readout && (await readCheck(placeId, readout));
     // Meanwhile the visit may have been signed, or replaced by that of a new round.
     if (store.findVisit(place) !== visit) return;
-    store.updateVisits({ [placeId]: { ...visit, check, signature: null } });
+    store.updateVisits({
+      [placeId]: { ...visit, ...changes, signature: null },
+    });
     if (signature) await store.saveState();
   }
 

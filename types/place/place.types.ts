@@ -53,7 +53,7 @@ export interface RecordFigures {
 }
 
 export interface PlaceFigures extends RecordFigures {
-  /** Null while the excursions are being worked out. */
+  /** Null while the excursions are being worked out, and after that has failed. */
   unnotedExcursionCount: number | null;
   /** From 0 to 1 while the excursions are being worked out, and otherwise null. */
   refreshProgress: number | null;
