@@ -91,18 +91,12 @@ export class SensorRegistry {
     return this.getSensor(sensorId);
   }
 
-  /** Stores scan results in one transaction, and applies `changes` to each sensor. */
-  async registerSensors(
-    sensors: NearbySensor[],
-    changes: Partial<SensorProfile> = {},
-  ): Promise<void> {
+  /** Stores scan results in one transaction. */
+  async registerSensors(sensors: NearbySensor[]): Promise<void> {
     const sensorIds: number[] = [];
     await this.updateSensors(async (sql) => {
-      for (const nearby of sensors) {
-        const sensorId = await saveNearbySensor(sql, nearby);
-        await updateSensorProfile(sql, sensorId, changes);
-        sensorIds.push(sensorId);
-      }
+      for (const nearby of sensors)
+        sensorIds.push(await saveNearbySensor(sql, nearby));
     });
     await this.finishJobs(sensorIds);
   }
