@@ -71,6 +71,8 @@ export const errors = {
       "Eine Datei umfasst einen Standort. Wählen Sie Messstellen eines Standorts.",
     checkOutdated:
       "Der Rundgang hat sich geändert. Prüfen Sie die Werte erneut, bevor Sie abzeichnen.",
+    noteOutdated:
+      "Weitere Abweichungen sind hinzugekommen. Brechen Sie ab und prüfen Sie diese, bevor Sie die Notiz hinzufügen.",
     reportTooLarge:
       "Ein Bericht umfasst höchstens 15.000 Tage an Datensätzen, etwa 40 Messstellen für ein Jahr. Wählen Sie einen kürzeren Zeitraum oder weniger Messstellen.",
     backupForeign:

@@ -1,4 +1,6 @@
 import { enqueueJob } from "@/service/database/job.queries";
+import { readExcursionTotals } from "@/service/database/places/excursion.queries";
+import { createSlicedRead } from "@/service/database/slicedRead";
 import { readLogbookItems } from "@/service/logbook/logbookItems";
 import { draftReview } from "@/service/logbook/logbookLoss";
 import {
@@ -33,6 +35,7 @@ import type { Calibration, PlaceId } from "@/types/place/place.types";
 import type { VerdictReason } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { AppError } from "@/utils/async/appError";
+import { createSliceTimer } from "@/utils/async/sliceTimer";
 import { getOwnPlaceId } from "@/utils/place/placeId";
 import { requiresReason } from "@/utils/place/requiresReason";
 
@@ -126,7 +129,7 @@ export function createLogbookService({
         await addNoteTargets(sql, note, subjects.map(describeNoteSubject));
       }),
 
-    /** Writes one note for all the excursions that `summarizeUnnoted` described, however many. */
+    /** Writes one note for all the excursions that `summarizeUnnoted` described. Rejects with `noteOutdated` if there are now more. */
     async noteAllExcursions(
       placeId: PlaceId,
       { span, count }: UnnotedSummary,
@@ -134,7 +137,16 @@ export function createLogbookService({
       onProgress?: (fraction: number) => void,
     ): Promise<void> {
       const queue = getPlaceQueue(placeId);
-      await placeRegistry.finishRefresh(placeId);
+      const { unnotedCount } = await placeReader.readSettled(
+        placeId,
+        (sql) => readExcursionTotals(sql, placeId, span),
+        createSlicedRead(database, createSliceTimer()),
+      );
+      if (unnotedCount > count)
+        throw new AppError(
+          "noteOutdated",
+          `unnotedCount=${unnotedCount} exceeds the shown count=${count}`,
+        );
       await registry.updateSensors(async (sql) => {
         const note = await appendNote(
           sql,

@@ -41,6 +41,7 @@ export type ErrorCode =
   | "invalidEntry"
   | "mixedSites"
   | "checkOutdated"
+  | "noteOutdated"
   | "reportTooLarge"
   | "backupForeign"
   | "backupTooNew"

@@ -177,3 +177,14 @@ describe("a year with 1,460 excursions", () => {
     expect((await readOverviewAfterRestart()).unnotedExcursionCount).toBe(660);
   });
 });
+
+test("a note for all is refused when an excursion has arrived since they were shown", async () => {
+  const missingHour = [hoursAgo(20), hoursAgo(19), undefined];
+  const { app, sensor, fridge } = await launchFridge([missingHour, WARM_HOUR]);
+  const shown = await app.facade.history.summarizeUnnoted(fridge.id, ALL_TIME);
+  await sensor.insertRows([[hoursAgo(20), 25, 50]]);
+
+  await expect(
+    app.facade.logbook.noteAllExcursions(fridge.id, shown, NOTE),
+  ).rejects.toMatchObject({ code: "noteOutdated" });
+});
