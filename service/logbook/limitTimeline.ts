@@ -78,9 +78,8 @@ export function getLimitStart(
   const hasEarlierValue = earlierEntries.some(
     ({ kind, value }) => kind === entry.kind && value !== null,
   );
-  return entry.start === "dated" || hasEarlierValue
-    ? entry.from
-    : ALL_TIME.from;
+  const isFirstValue = entry.value !== null && !hasEarlierValue;
+  return isFirstValue && entry.start !== "dated" ? ALL_TIME.from : entry.from;
 }
 
 /** Each entry, in logbook order, replaces its own limit from its start onward. A sensor holds no delay, so its value changes none. */

@@ -30,6 +30,7 @@ import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { Limits, UnixSeconds } from "@/types/sensor/measurement.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
+import type { LimitPreset } from "@/utils/validation/limitForm";
 
 /** A phone whose date is behind must not change how stored records are judged. */
 async function readUndatedStart(
@@ -97,6 +98,26 @@ export async function draftSensorLimits(
     source: "sensor",
     delaySeconds: 0,
   }));
+}
+
+/** A preset without a low limit clears it even if this phone knows none, since another phone's could lie above the high one. */
+export async function draftPreset(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  { temperatureLow, temperatureHigh, delaySeconds }: LimitPreset,
+): Promise<EntryDraft<"limit">[]> {
+  const drafts = await draftLimitEntries(sql, {
+    placeId,
+    limits: { temperatureLow, temperatureHigh },
+    delays: { temperatureLow: delaySeconds, temperatureHigh: delaySeconds },
+  });
+  const changesOnlyHigh =
+    drafts.length === 1 && drafts[0].kind === "temperatureHigh";
+  if (temperatureLow !== null || !changesOnlyHigh) return drafts;
+  return [
+    { ...drafts[0], kind: "temperatureLow", value: null, delaySeconds: 0 },
+    ...drafts,
+  ];
 }
 
 export async function describeLimitChange(

@@ -5,12 +5,10 @@ import {
   updateSensorProfile,
 } from "@/service/database/sensors/sensorProfile.queries";
 import { appendEntries } from "@/service/logbook/logbookStore";
-import { draftLimitEntries } from "@/service/places/limitEntries";
+import { draftPreset } from "@/service/places/limitEntries";
 import { getLimitStorage } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
 import type { EntryDraft } from "@/types/place/logbook.types";
-import type { PlaceId } from "@/types/place/place.types";
-import type { SqlConnection } from "@/types/platform/database.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import type { LimitPreset } from "@/utils/validation/limitForm";
 import type { RoundStore } from "./RoundStore";
@@ -20,18 +18,6 @@ export interface AdditionOptions {
   site?: string;
   /** Keyed by device id. A name is kept on the phone. */
   setups?: Partial<Record<string, { name?: string; preset?: LimitPreset }>>;
-}
-
-function draftPreset(
-  sql: SqlConnection,
-  placeId: PlaceId,
-  { temperatureLow, temperatureHigh, delaySeconds }: LimitPreset,
-) {
-  return draftLimitEntries(sql, {
-    placeId,
-    limits: { temperatureLow, temperatureHigh },
-    delays: { temperatureLow: delaySeconds, temperatureHigh: delaySeconds },
-  });
 }
 
 /** Needs no connection. A preset is in force at once, and reaches the sensor in the next round. */
@@ -71,8 +57,8 @@ export async function addSensors(
     await appendEntries(sql, drafts);
   });
 
-  const unsentIds = additions.flatMap(({ place, preset, isOnSensor }) =>
-    preset && isOnSensor ? place.id : [],
+  const unsentIds = additions.flatMap(({ sensor, preset, isOnSensor }) =>
+    preset && isOnSensor ? sensor.deviceId : [],
   );
   store.updateState({
     unsentPresetIds: [

@@ -62,21 +62,24 @@ export async function createRoundService({
   });
 
   async function sendPreset(): Promise<void> {
-    const { sensorId } = radio.connections.getActiveConnection();
-    const { id: placeId, conflictingSensorLimits } =
-      placeRegistry.getPlaceOfSensor(sensorId);
+    const { sensorId, deviceId } = radio.connections.getActiveConnection();
     const getUnsentIds = () => store.state.getValue().unsentPresetIds;
-    if (!getUnsentIds().includes(placeId)) return;
-    // A preset states only temperatures, and must not clear the sensor's other alarms.
-    if (conflictingSensorLimits) {
-      const { humidityLow, humidityHigh } = conflictingSensorLimits;
+    if (!getUnsentIds().includes(deviceId)) return;
+    const place = placeRegistry.getPlaceOfSensor(sensorId);
+    // Every preset has a high limit, unless it was withdrawn or cleared meanwhile.
+    if (
+      place.conflictingSensorLimits &&
+      place.limits.temperatureHigh !== null
+    ) {
+      // A preset states only temperatures, and must not clear the sensor's other alarms.
+      const { humidityLow, humidityHigh } = place.conflictingSensorLimits;
       await registry.updateSensors((sql) =>
         adoptSensorLimits(sql, sensorId, { humidityLow, humidityHigh }),
       );
+      await places.resolveLimitConflict(place.id, "place");
     }
-    await places.resolveLimitConflict(placeId, "place");
     store.updateState({
-      unsentPresetIds: getUnsentIds().filter((id) => id !== placeId),
+      unsentPresetIds: getUnsentIds().filter((id) => id !== deviceId),
     });
   }
 

@@ -82,8 +82,8 @@ export interface RoundState {
     /** True when the app was closed while the round was running. */
     isInterrupted: boolean;
   } | null;
-  /** Places whose preset is written to the sensor when a round next connects to it. */
-  unsentPresetIds: PlaceId[];
+  /** The device ids of the sensors that get their preset when a round next connects. Unlike a place id, they survive a merge. */
+  unsentPresetIds: string[];
 }
 
 export interface RoundMember {

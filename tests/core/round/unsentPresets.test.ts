@@ -1,0 +1,70 @@
+import { TEST_PASSWORD } from "@/dev/simulator/scenario";
+import {
+  createBackup,
+  restoreText,
+  swapBackups,
+} from "@/tests/support/core/backupFixtures";
+import {
+  launchWithSensor,
+  registerVirtualTime,
+} from "@/tests/support/core/coreFixtures";
+import { accessPlace } from "@/tests/support/core/placeFixtures";
+import {
+  buildFridge,
+  findPreset,
+  walkRound,
+} from "@/tests/support/core/roundFixtures";
+import { launchSecondPhone } from "@/tests/support/core/runningLogger";
+import { launchApp } from "@/tests/support/core/testApp";
+
+registerVirtualTime();
+
+let app;
+
+async function addAsFreezer(phone) {
+  const [nearby] = await phone.scanSensors();
+  await phone.facade.round.addSensors(
+    [nearby],
+    { password: TEST_PASSWORD, shouldRemember: true },
+    { setups: { [nearby.deviceId]: { preset: findPreset("frozenFood") } } },
+  );
+}
+
+beforeEach(async () => {
+  app = await launchWithSensor(buildFridge());
+});
+
+test("a preset that was withdrawn does not clear the sensor's alarms", async () => {
+  await addAsFreezer(app);
+  await accessPlace(app, app.getPlace().id).withdrawEntry({ value: -1800 });
+
+  await walkRound(app);
+
+  expect(app.device.spec.alarms).toMatchObject({ tempLowC: 2, tempHighC: 8 });
+});
+
+test("a preset is written to a sensor that turns out to be a restored one", async () => {
+  await app.downloadHistory();
+  const iphone = await launchApp(undefined, {
+    simulation: app.simulation.addPhone({ platform: "ios" }),
+  });
+  await restoreText(iphone, await createBackup(app));
+  await addAsFreezer(iphone);
+
+  await walkRound(iphone);
+
+  expect(app.device.spec.alarms.tempHighC).toBe(-18);
+});
+
+test("a preset without a low limit clears the one that a colleague had taken from the sensor", async () => {
+  await app.downloadHistory();
+  const other = await launchSecondPhone(app);
+  await addAsFreezer(other);
+
+  await swapBackups(app, other);
+
+  expect(other.getPlace().limits).toMatchObject({
+    temperatureLow: null,
+    temperatureHigh: -1800,
+  });
+});
