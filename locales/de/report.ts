@@ -33,7 +33,7 @@ export const report = {
       "{{duration}} außer Betrieb; diese Zeit zählt weder für die Kennzahlen noch für das Ergebnis.",
     caveat: {
       outdated:
-        "Zuletzt ausgelesen am {{time}}, mehr als einen Tag vor diesem Bericht.",
+        "Nur bis {{time}} ausgelesen, mehr als einen Tag vor diesem Bericht.",
       unfinished:
         "Ein Download war nicht abgeschlossen; ein Teil der Aufzeichnung kann fehlen.",
       unfinishedRestore:

@@ -32,7 +32,7 @@ export const report = {
     notInUse:
       "Not in use for {{duration}}, which is left out of the figures and the verdict.",
     caveat: {
-      outdated: "Last read on {{time}}, over a day before this report.",
+      outdated: "Read only up to {{time}}, over a day before this report.",
       unfinished:
         "A download was not finished, so part of the log may be missing.",
       unfinishedRestore:

@@ -33,7 +33,7 @@ export const report = {
       "Fuera de uso durante {{duration}}; ese tiempo no cuenta para las cifras ni el resultado.",
     caveat: {
       outdated:
-        "Última lectura el {{time}}, más de un día antes de este informe.",
+        "Leído solo hasta el {{time}}, más de un día antes de este informe.",
       unfinished:
         "Una descarga no había terminado; puede faltar parte del historial.",
       unfinishedRestore:

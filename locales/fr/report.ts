@@ -33,7 +33,7 @@ export const report = {
       "Hors service pendant {{duration}}\u00a0; ce temps est exclu des chiffres et du résultat.",
     caveat: {
       outdated:
-        "Dernière lecture le {{time}}, plus d’un jour avant ce rapport.",
+        "Relevé seulement jusqu’au {{time}}, plus d’un jour avant ce rapport.",
       unfinished:
         "Un téléchargement n’était pas terminé\u00a0; une partie de l’historique peut manquer.",
       unfinishedRestore:

@@ -4,6 +4,7 @@ import type { Localization } from "@/types/common/localization.types";
 import type { PlaceReport, ReportContext } from "@/types/export/report.types";
 import {
   describeSpotExceedances,
+  describeTimeNotInUse,
   describeUnjudged,
 } from "@/utils/format/verdictText";
 import {
@@ -43,6 +44,7 @@ function buildVerdictCell(
     describeJudgedStart(report, localization),
     ...describeUnjudged(verdict, view.statistics, localization),
     ...describeSpotExceedances(verdict, localization),
+    describeTimeNotInUse(view.notInUseSpans, localization),
     describeUnknownTotal(verdict, localization),
     ...describeCaveats(report, localization),
   ];

@@ -63,7 +63,7 @@ test("a period without records is incomplete, and names the last download", asyn
   const { app } = await launchFridge();
   skipTime(30 * 86_400);
   expect(await printText(app, { period: "7d" })).toMatch(
-    /Incomplete .* No records in this period\. .* Not downloaded\. Last read on 7 Jan 2027, 19:50/,
+    /Incomplete .* No records in this period\. .* Not downloaded\. Read only up to 7 Jan 2027, 19:50/,
   );
 });
 
