@@ -76,4 +76,11 @@ export async function visitStorageStates(app, visitState) {
   await app.launchApp({ sensors: [] });
   await app.pressButtons(t("settings.title"));
   await visitState("restore-unfinished", app.getButton(t("backup.skipRest")));
+
+  await failStatement(page, "DELETE FROM job");
+  await app.pickBackupFile(backup.text);
+  await app.pressDialogButton(t("backup.restore"));
+  await expect(app.getText(t("error.storageFull")).first()).toBeVisible();
+  await app.pressButtons(t("common.back"), t("saved.title"));
+  await visitState("saved-uncounted", app.getButton(t("excursions.uncounted")));
 }
