@@ -83,6 +83,7 @@ export async function createRoundService({
     });
   }
 
+  /** A sensor whose password is known keeps it alone, with its own lifetime. */
   async function addPassword(
     deviceIds: string[],
     { password, shouldRemember }: Credentials,
@@ -90,7 +91,8 @@ export async function createRoundService({
     if (!password) return;
     const lifetime = shouldRemember ? "remembered" : "launch";
     for (const deviceId of deviceIds)
-      await radio.passwords.addCandidate(deviceId, password, lifetime);
+      if ((await radio.passwords.readCandidates(deviceId)).length === 0)
+        await radio.passwords.addCandidate(deviceId, password, lifetime);
   }
 
   function retryPlaces(placeIds: PlaceId[], changes?: Partial<Visit>) {
