@@ -104,3 +104,13 @@ test("a note on an excursion and one on a gap have different numbers", async () 
     "[2] Battery",
   ]);
 });
+
+test("the overview gives the time not in use beside a verdict", async () => {
+  const { app, fridge } = await launchFridgeDay();
+  await addLogger(app, { name: "Shelf" });
+  await fridge.markNotInUse(hoursAgo(23));
+  const { rows } = await printReport(app);
+  expect(rows.find((row) => row.includes("In range"))).toContain(
+    "Not in use for 23 h",
+  );
+});
