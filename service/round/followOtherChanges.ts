@@ -80,19 +80,23 @@ export function followPlaceRemovals(
 
 /** A preset that was sent or declined in Details must not overwrite what the sensor is given later. */
 export function followResolvedPresets(
-  { placeRegistry }: StorageContext,
+  { placeRegistry, registry }: StorageContext,
   store: RoundStore,
   onResolved: () => void,
 ): void {
   placeRegistry.places.addListener((places) => {
     const { unsentPresetIds } = store.state.getValue();
-    const remaining = places.filter(
-      (place) =>
-        unsentPresetIds.includes(place.id) &&
-        (place.hasUnreadLimits || place.conflictingSensorLimits),
-    );
+    if (unsentPresetIds.length === 0) return;
+    const unresolvedIds = places
+      .filter((place) => place.hasUnreadLimits || place.conflictingSensorLimits)
+      .map(({ sensorId }) => sensorId);
+    const remaining = registry.sensors
+      .getValue()
+      .filter(({ id }) => unresolvedIds.includes(id))
+      .map(({ deviceId }) => deviceId)
+      .filter((deviceId) => unsentPresetIds.includes(deviceId));
     if (remaining.length === unsentPresetIds.length) return;
-    store.updateState({ unsentPresetIds: remaining.map(({ id }) => id) });
+    store.updateState({ unsentPresetIds: remaining });
     onResolved();
   });
 }
