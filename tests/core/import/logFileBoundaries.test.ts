@@ -351,3 +351,18 @@ test.each([
     expect(tracker.listConfirmedIndexes()).toEqual(expected);
   },
 );
+
+test.each([
+  ["Max", ["5;6", "7;8", "9;8"], true],
+  ["Max", ["5;6", "7;8", "9.01;8"], false],
+  ["Min", ["5;4", "3;2", "0.99;2"], false],
+])(
+  "a %s that stays the same in the rows %j is an extreme, not a limit: %p",
+  (name, rows, expected) => {
+    const [{ highIndexes }] = findChannelColumns(
+      buildColumns(`Avg Temp;${name} Temp`, ...rows),
+      [],
+    );
+    expect(highIndexes !== null).toBe(expected);
+  },
+);

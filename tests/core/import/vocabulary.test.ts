@@ -2,6 +2,7 @@ import { findColumnUnits } from "@/service/import/layout/unitHints";
 import {
   AVERAGE_WORDS,
   CALENDAR_WORDS,
+  CURRENT_WORDS,
   DERIVED_WORDS,
   DEVICE_COLUMN_NAME,
   DURATION_WORDS,
@@ -75,6 +76,12 @@ describe.each([
     `Avg, Avrg, Tavg, Average, Mean, Tmean, Mittelwert, Durchschnitt, Moy, Moyenne
      Media, Promedio, Gemiddelde`,
     "Median, Meaning",
+  ],
+  [
+    "a plain reading",
+    CURRENT_WORDS,
+    "Current, Actual, Aktuelle, Actuelle",
+    "Currency",
   ],
   [
     "a minimum",

@@ -1,13 +1,14 @@
 import { range } from "d3-array";
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { mergeLogbookLoss } from "@/service/logbook/logbookLoss";
-import { mergeEntries } from "@/service/logbook/logbookStore";
+import { appendEntries, mergeEntries } from "@/service/logbook/logbookStore";
 import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
   buildPlace,
   draftBackInUse,
+  draftMove,
   draftNotInUse,
 } from "@/tests/support/core/logbookDrafts";
 import { createInputFile } from "@/tests/support/core/memoryFiles";
@@ -293,4 +294,14 @@ describe("a place cannot be deleted with its logbook", () => {
     );
     expect(accessPlace(app, placeId).getOverview().isDeletable).toBe(false);
   });
+});
+
+test("no entry can name a sensor that is being merged away", async () => {
+  const copy = await addLogger(app, { name: "Copy" });
+  await registerDevice(app.core, "id of Copy", ["id of Fridge"]);
+  await expect(
+    app.core.registry.updateSensors((sql) =>
+      appendEntries(sql, [draftMove(copy.id, fridge.id, START_TIME)]),
+    ),
+  ).rejects.toMatchObject({ code: "invalidEntry" });
 });
