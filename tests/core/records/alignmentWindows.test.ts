@@ -143,6 +143,17 @@ describe("a log without ages", () => {
     expect(await alignLogs(earlier, later)).toBe(3000);
   });
 
+  test("is compared where it overlaps, however far earlier joins have moved its positions", async () => {
+    const origin = 9_000_000;
+    const later = buildAgedLog(3000 - origin, {
+      stamps: buildAges(10).map((age) => origin + age),
+      reading: { ...WITHOUT_AGES.reading, sensorPosition: 1 },
+    });
+    expect(await alignLogs(buildAgedLog(0, WITHOUT_AGES), later)).toBe(
+      3000 - origin,
+    );
+  });
+
   test("cannot lose its newest record within one second, in either order of comparison", async () => {
     const { earlier, later } = await storeLogPair(
       buildValuesLog(0, 1),
@@ -214,7 +225,7 @@ describe("a log that counts from power-up", () => {
     const earlier = buildUptimeLog(range(2 ** 16 - 10, 2 ** 16));
     const later = {
       ...buildUptimeLog(range(-5, 5)),
-      offset: START_TIME + wrapSeconds,
+      offset: START_TIME + wrapSeconds - 100,
     };
     expect(await alignLogs(earlier, later)).toBe(wrapSeconds);
   });

@@ -9,6 +9,7 @@ import {
   createRecordAnchors,
   resolveRecordAnchors,
 } from "@/service/log/recordAnchors";
+import { readSetAsidePage } from "@/service/log/setAsideRecords";
 import { mergeUnnumberedRecords } from "@/service/log/unnumbered/mergeUnnumberedRecords";
 import { EXCLUDED_RECORD_SECTION } from "@/service/log/unnumbered/unnumberedSections";
 import { deleteHistory } from "@/service/sensors/deleteSensorData";
@@ -129,6 +130,37 @@ describe("an anchor", () => {
       ).toEqual([timestamp]);
     },
   );
+});
+
+test("a time without a record does not keep a later time from being anchored", async () => {
+  const { sql, sensorId } = await storeDatedLogs({
+    stamps: buildStamps(0, 10).with(5, 0),
+  });
+  expect(
+    await createRecordAnchors(sql, sensorId, [T - 600, T + 5400]),
+  ).toMatchObject([{ readingId: null }, { distance: -1 }]);
+});
+
+test("the anchor of a record that is set aside does not name an uncertain row within its span", async () => {
+  const { sql, sensorId, logs } = await storeDatedLogs({
+    stamps: buildStamps(0, 10).with(5, 0),
+    reading: { hasFailedCheck: true },
+  });
+  const anchor = {
+    timestamp: T,
+    readingId: logs[0].readings[0].id,
+    distance: -5,
+  };
+  expect(await resolveRecordAnchors(sql, sensorId, [anchor])).toEqual([null]);
+});
+
+test("an export of the records set aside has all of a long segment after a short one", async () => {
+  const undatedStamps = [...buildStamps(1, 3, 0), ...buildStamps(1, 5, 0)];
+  const { sql, sensorId } = await storeDatedLogs({
+    stamps: [...undatedStamps, ...buildStamps(0, 5)],
+  });
+  const page = await readSetAsidePage(sql, sensorId, 0, 100);
+  expect(page.map(({ sensorTime }) => sensorTime)).toEqual(undatedStamps);
 });
 
 describe("deleting a history", () => {

@@ -1,8 +1,10 @@
 import { range } from "d3-array";
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { hasClockStopped } from "@/service/dating/clockRules";
+import { findHiddenOutage } from "@/service/dating/hiddenErrors";
 import {
   buildFinalReading,
+  buildJump,
   COUNT_FROM_ZERO,
   describeRuns,
   WITH_GAP,
@@ -79,6 +81,18 @@ describe("a stopping clock", () => {
     const stamps = [...WITH_GAP, ...buildStamps(28, 5)];
     const [firstRun] = describeRunsUpToOffset(stamps, 0, "clockStops");
     expect(firstRun).toEqual([0, "flatBattery", 7200 + 3600]);
+  });
+
+  test("may hide an outage in 400 unrecorded seconds, although half of them pass for drift", () => {
+    const span = {
+      start: { offset: 0, shift: 0 },
+      end: { offset: -6800, shift: -6800 },
+      entries: [{ jump: buildJump("gap", -7200) }],
+    };
+    expect(findHiddenOutage(span, "clockStops", 200)).toEqual({
+      cause: "flatBattery",
+      seconds: 7200,
+    });
   });
 
   test("may be half an hour off whole hours only in the zones west of UTC that are", () => {

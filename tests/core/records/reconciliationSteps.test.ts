@@ -145,6 +145,17 @@ test("storing reports the share of the planned segments that it has finished", a
   expect([first.fraction, second.fraction]).toEqual([0.4, 0.8]);
 });
 
+test("a later reading extends the span of records that are set aside", async () => {
+  const { logs } = await storeDatedLogs({
+    stamps: COUNT_FROM_ZERO,
+    reading: { sensorTime: 50, phoneTime: T },
+  });
+  const readings = [...logs[0].readings, buildReading(5, 150, T - 50)];
+  expect(
+    computeAtOnce(planDating([{ ...logs[0], readings }])).changes,
+  ).toMatchObject([{ runs: [{ span: { from: 0, to: T + 100 } }] }]);
+});
+
 test("setting records aside counts as a change of the history, although it writes no row", async () => {
   const stored = await storePlannedLogs({
     stamps: COUNT_FROM_ZERO,

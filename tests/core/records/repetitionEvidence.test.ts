@@ -115,6 +115,19 @@ test("a missing record does not make the steps of an overlap distinctive", async
   );
 });
 
+test.each([
+  ["steps that differ by a second do not end them", [1, 2, 3, 4], 6],
+  ["a return to the first value is no cycle", [1, 2, 3, 4, 1], 8],
+])("in values that are evidence, %s", (_rule, temperatures, expectedBits) => {
+  const positions = [0, 600, 1201, 1800, 2400];
+  const overlap = temperatures.map((temperature, index) => ({
+    position: positions[index],
+    temperature,
+    humidity: null,
+  }));
+  expect(countEvidenceBits(overlap)).toBe(expectedBits);
+});
+
 test("varied temperatures are evidence beside a flat humidity", () => {
   const overlap = range(4).map((position) => ({
     position,

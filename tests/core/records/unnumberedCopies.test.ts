@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import { DAY_SECONDS } from "@/constants/time";
 import { readSegments } from "@/service/database/logs/segment.queries";
 import { compareWithUnnumbered } from "@/service/log/unnumbered/compareWithUnnumbered";
@@ -115,6 +116,28 @@ test.each([
         false,
       ),
     ).toHaveLength(expectedCount);
+  },
+);
+
+test.each([
+  [-6, 0],
+  [-5, 1],
+  [5, 1],
+  [6, 0],
+])(
+  "a record without a clock whose value was stored %p minutes later gives %p copies",
+  async (minutes, expectedCount) => {
+    const unnumbered = range(-10, 11).map((minute) =>
+      buildUnnumberedRecord(T + 60 * minute, { temperature: minute }),
+    );
+    const records = range(-2, 3).map((minute) =>
+      buildUnnumberedRecord(T + 60 * minute, {
+        temperature: minute === 0 ? minutes : 900,
+      }),
+    );
+    expect(await findCopies(unnumbered, records, false)).toHaveLength(
+      expectedCount,
+    );
   },
 );
 

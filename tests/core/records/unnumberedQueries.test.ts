@@ -82,6 +82,19 @@ test("the records that version 1 set aside give one span for each cause, which c
   ]);
 });
 
+test("consecutive shifts of unnumbered records are one correction while they are alike, and none while they are small", async () => {
+  const { sql, sensorId } = await storeLogs();
+  const records = [200, 1000, 1001, 5000, 5001].map((clockShift, day) =>
+    buildUnnumberedRecord(T + day * DAY_SECONDS, { clockShift }),
+  );
+  await mergeUnnumberedRecords(sql, sensorId, records);
+  const { corrections } = await readTimeEvidence(sql, sensorId, ALL_TIME);
+  expect(corrections).toMatchObject([
+    { from: T + DAY_SECONDS, to: T + 2 * DAY_SECONDS, clockShift: 1000 },
+    { from: T + 3 * DAY_SECONDS, to: T + 4 * DAY_SECONDS, clockShift: 5000 },
+  ]);
+});
+
 describe("the shifts that version 1 applied to a stopping clock", () => {
   const DAY_LATER = T + DAY_SECONDS;
 
