@@ -16,6 +16,7 @@ import { applyLimits, type BulkLimitRequest } from "./applyLimits";
 import {
   followManualDownloads,
   followPlaceRemovals,
+  followResolvedPresets,
 } from "./followOtherChanges";
 import { RoundController } from "./RoundController";
 import { RoundStore } from "./RoundStore";
@@ -56,6 +57,7 @@ export async function createRoundService({
   const saveInBackground = () =>
     void store.saveState().catch(onBackgroundError);
   followPlaceRemovals(storage, store, saveInBackground);
+  followResolvedPresets(storage, store, saveInBackground);
   followManualDownloads(storage, radio, store, (placeId) => {
     checks.markStale([placeId]);
     saveInBackground();
