@@ -31,12 +31,12 @@ export function useAlarmSettings({ nearby, stored, place }: Device) {
   const saveAction = useSensorWrite(
     write,
     async (settings: LimitSettings, signature?: Signature) => {
-      const { limits, lowBatteryEnabled = false, delays, from } = settings;
+      const { limits, lowBatteryEnabled = false, ...options } = settings;
       const outcome = place && (await describeOutcome(place.id, settings));
       await sensorSettings.saveAlarms(
         nearby,
         { ...limits, lowBatteryEnabled },
-        { ...signature, delays, from },
+        { ...signature, ...options },
       );
       showSuccessToast(t("limits.saved"), outcome);
       leaveGuard.leaveAfterSave();

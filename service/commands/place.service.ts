@@ -6,7 +6,10 @@ import {
   changeEntries,
   readLogbookState,
 } from "@/service/logbook/logbookStore";
-import { draftSensorLimits } from "@/service/places/limitEntries";
+import {
+  draftLimitEntries,
+  draftSensorLimits,
+} from "@/service/places/limitEntries";
 import type { RadioContext } from "@/service/radioContext";
 import { getCapabilities } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
@@ -17,6 +20,7 @@ import type { Limits } from "@/types/sensor/measurement.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { AppError } from "@/utils/async/appError";
 import { exposeReadOnly } from "@/utils/async/observable";
+import { listDifferingKinds } from "@/utils/sensor/limits";
 import { canStoreLimits } from "@/utils/validation/limitForm";
 
 function draftSites(
@@ -127,12 +131,20 @@ export function createPlaceService(
         );
       const sensor = registry.getSensor(sensorId);
       const alarms = sensor.settings?.alarms;
-      if (alarms && canWriteLimits(sensor, limits))
-        return connections.writeSettings(sensor.deviceId, {
+      const shouldWrite = alarms && canWriteLimits(sensor, limits);
+      if (shouldWrite)
+        await connections.writeSettings(sensor.deviceId, {
           alarms: { ...alarms, ...limits },
         });
-      return writeEntries(
-        async () => [
+      return writeEntries(async (sql) => {
+        const confirmations = await draftLimitEntries(sql, {
+          placeId,
+          limits: {},
+          confirmedKinds: listDifferingKinds(limits, conflictingSensorLimits),
+        });
+        if (shouldWrite) return confirmations;
+        return [
+          ...confirmations,
           {
             type: "limitsKept",
             placeId,
@@ -140,9 +152,8 @@ export function createPlaceService(
             sensorLimits: conflictingSensorLimits,
             placeLimits: limits,
           },
-        ],
-        signature,
-      );
+        ];
+      }, signature);
     },
   };
 }

@@ -7,6 +7,7 @@ import type { SignedLimitOptions } from "@/types/place/change.types";
 import type { AlarmConfig, AlarmRule } from "@/types/sensor/config.types";
 import type { Limits } from "@/types/sensor/measurement.types";
 import { AppError } from "@/utils/async/appError";
+import { listDifferingKinds } from "@/utils/sensor/limits";
 import { canStoreLimits } from "@/utils/validation/limitForm";
 
 export function assertLimitsFit(
@@ -41,17 +42,22 @@ export async function saveLimits(
       recordUserLimits(sql, sensorId, changes, options),
     );
 
-  const alarms = {
+  const oldAlarms = {
     ...NO_LIMITS,
     lowBatteryEnabled: false,
     ...sensor.settings?.alarms,
-    ...changes,
   };
+  const alarms = { ...oldAlarms, ...changes };
   assertLimitsFit(alarms, rule);
   const kinds = LIMIT_KINDS.filter((kind) => kind in changes);
+  // An overwritten value may be another phone's change.
+  const confirmedKinds = [
+    ...(options.confirmedKinds ?? []),
+    ...listDifferingKinds(oldAlarms, alarms),
+  ];
   return connections.writeSettings(
     sensor.deviceId,
     { alarms },
-    { ...options, kinds },
+    { ...options, kinds, confirmedKinds },
   );
 }

@@ -31,6 +31,20 @@ export function selectEffectiveEntries<Entry extends LimitEntry>(
   );
 }
 
+/** Finds the entry whose value an adopted or confirmed entry repeats. */
+function findOriginal(
+  copy: LogbookEntry<"limit">,
+  effectiveEntries: LogbookEntry<"limit">[],
+) {
+  return effectiveEntries.findLast(
+    (entry) =>
+      entry.start !== "confirmed" &&
+      entry.kind === copy.kind &&
+      entry.value === copy.value &&
+      compareEntries(entry, copy) < 0,
+  );
+}
+
 /**
  * Takes one place's entries in order. An adopted limit can be a copy of another phone's entry.
  * Its withdrawal then applies to that entry, which would otherwise bring the mistake back.
@@ -43,15 +57,8 @@ export function redirectCopyWithdrawals(
   const copies = limitEntries.filter(
     (entry) => entry.start === "adopted" && !effectiveEntries.includes(entry),
   );
-  const findOriginal = (copy: LogbookEntry<"limit">) =>
-    effectiveEntries.findLast(
-      (entry) =>
-        entry.kind === copy.kind &&
-        entry.value === copy.value &&
-        compareEntries(entry, copy) < 0,
-    );
   const originalIdsByCopyId = new Map(
-    copies.map((copy) => [copy.id, findOriginal(copy)?.id]),
+    copies.map((copy) => [copy.id, findOriginal(copy, effectiveEntries)?.id]),
   );
   return entries.map((entry) => {
     if (entry.type !== "withdrawal") return entry;
@@ -60,14 +67,40 @@ export function redirectCopyWithdrawals(
   });
 }
 
-/** A withdrawn entry still outranks an adopted one, which may be a copy of the same mistake. */
+function altersLatestLimit(
+  { kind, value, delaySeconds }: LimitEntry,
+  earlierEntries: LimitEntry[],
+): boolean {
+  const { limits, delays } = getLatestLimits(buildLimitPeriods(earlierEntries));
+  return value !== limits[kind] || delaySeconds !== delays[kind];
+}
+
+/**
+ * Lists the entries that count. A withdrawn one still outranks an adopted one, and cancels its
+ * confirmations, since both may be copies of the same mistake.
+ */
 export function listLimitEntries({
   entries,
   withdrawnIds,
 }: Pick<PlaceState, "entries" | "withdrawnIds">): LogbookEntry<"limit">[] {
-  return selectEffectiveEntries(filterEntries(entries, "limit")).filter(
-    ({ id }) => !withdrawnIds.includes(id),
-  );
+  const limitEntries = selectEffectiveEntries(filterEntries(entries, "limit"));
+
+  function confirmsWithdrawnEntry(confirmation: LogbookEntry<"limit">) {
+    const original = findOriginal(confirmation, limitEntries);
+    return original !== undefined && withdrawnIds.includes(original.id);
+  }
+
+  const countedEntries: LogbookEntry<"limit">[] = [];
+  for (const entry of limitEntries) {
+    if (withdrawnIds.includes(entry.id)) continue;
+    if (
+      entry.start !== "confirmed" ||
+      (altersLatestLimit(entry, countedEntries) &&
+        !confirmsWithdrawnEntry(entry))
+    )
+      countedEntries.push(entry);
+  }
+  return countedEntries;
 }
 
 /** Returns the time from which `entry` applies when it follows the effective `earlierEntries`. */

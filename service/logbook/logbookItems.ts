@@ -13,6 +13,7 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import { containsTime, intersectSpans } from "@/utils/time/timeSpan";
 import { describeEntry } from "./describeEntry";
 import { compareEntries } from "./entryOrder";
+import { listLimitEntries } from "./limitTimeline";
 import { getPlaceState } from "./logbookState";
 import { readLogbookState } from "./logbookStore";
 
@@ -44,10 +45,17 @@ function listChangeItems(
   span: TimeSpan,
 ): LogbookItem[] {
   const state = getPlaceState(logbook, placeId);
+  const countedLimits = listLimitEntries(state);
+  const isRedundantConfirmation = ({ entry, withdrawals }: LogbookItem) =>
+    entry.type === "limit" &&
+    entry.start === "confirmed" &&
+    withdrawals.length === 0 &&
+    !countedLimits.includes(entry);
   return logbook.entries
     .filter((entry) => entry.type !== "withdrawal")
     .filter((entry) => concernsPlace(logbook, state, entry))
     .map((entry) => describeEntry(logbook, entry))
+    .filter((item) => !isRedundantConfirmation(item))
     .filter(
       (item) =>
         intersectSpans(item.span, span) ||

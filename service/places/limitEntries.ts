@@ -1,3 +1,4 @@
+import { difference } from "d3-array";
 import { LIMIT_KINDS } from "@/constants/limits";
 import { ALL_TIME } from "@/constants/time";
 import { filterEntries } from "@/service/logbook/entryOrder";
@@ -28,7 +29,11 @@ import type { EntryDraft } from "@/types/place/logbook.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import type { Limits, UnixSeconds } from "@/types/sensor/measurement.types";
+import type {
+  LimitKind,
+  Limits,
+  UnixSeconds,
+} from "@/types/sensor/measurement.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 import type { LimitPreset } from "@/utils/validation/limitForm";
 
@@ -42,7 +47,7 @@ async function readUndatedStart(
 }
 
 /** Drafts one entry for each limit whose timeline the change alters. */
-export async function draftLimitEntries(
+async function draftAlterations(
   sql: SqlConnection,
   { placeId, limits, delays = {}, from, kinds = LIMIT_KINDS }: LimitChange,
 ): Promise<EntryDraft<"limit">[]> {
@@ -86,6 +91,45 @@ export async function draftLimitEntries(
   return withValue.length > 0 ? withValue : drafts;
 }
 
+/** A limit that was never set has no entry to confirm, so it gets an ordinary one that clears it. */
+async function draftConfirmations(
+  sql: SqlConnection,
+  placeId: PlaceId,
+  kinds: LimitKind[],
+): Promise<EntryDraft<"limit">[]> {
+  if (kinds.length === 0) return [];
+  const state = await readPlaceState(sql, placeId);
+  const { limits, delays } = getLatestLimits(state.limitPeriods);
+  const statedKinds = listLimitEntries(state).map(({ kind }) => kind);
+  const from = await readUndatedStart(sql, state);
+  return kinds.map((kind) => ({
+    type: "limit",
+    placeId,
+    kind,
+    value: limits[kind],
+    delaySeconds: delays[kind],
+    source: "user",
+    start: statedKinds.includes(kind) ? "confirmed" : "undated",
+    from,
+  }));
+}
+
+/** Drafts one entry for each limit that the change alters or confirms. */
+export async function draftLimitEntries(
+  sql: SqlConnection,
+  change: LimitChange,
+): Promise<EntryDraft<"limit">[]> {
+  const alterations = await draftAlterations(sql, change);
+  const unalteredKinds = difference(
+    change.confirmedKinds ?? [],
+    alterations.map(({ kind }) => kind),
+  );
+  return [
+    ...(await draftConfirmations(sql, change.placeId, [...unalteredKinds])),
+    ...alterations,
+  ];
+}
+
 /** Drafts the entries that give a place the values that its sensor holds. They state no delay. */
 export async function draftSensorLimits(
   sql: SqlConnection,
@@ -100,24 +144,18 @@ export async function draftSensorLimits(
   }));
 }
 
-/** A preset without a low limit clears it even if this phone knows none, since another phone's could lie above the high one. */
-export async function draftPreset(
+/** A preset states both temperature limits, so that neither merges with another phone's. */
+export function draftPreset(
   sql: SqlConnection,
   placeId: PlaceId,
   { temperatureLow, temperatureHigh, delaySeconds }: LimitPreset,
 ): Promise<EntryDraft<"limit">[]> {
-  const drafts = await draftLimitEntries(sql, {
+  return draftLimitEntries(sql, {
     placeId,
     limits: { temperatureLow, temperatureHigh },
     delays: { temperatureLow: delaySeconds, temperatureHigh: delaySeconds },
+    confirmedKinds: ["temperatureLow", "temperatureHigh"],
   });
-  const changesOnlyHigh =
-    drafts.length === 1 && drafts[0].kind === "temperatureHigh";
-  if (temperatureLow !== null || !changesOnlyHigh) return drafts;
-  return [
-    { ...drafts[0], kind: "temperatureLow", value: null, delaySeconds: 0 },
-    ...drafts,
-  ];
 }
 
 export async function describeLimitChange(
@@ -125,7 +163,7 @@ export async function describeLimitChange(
   change: LimitChange,
 ): Promise<LimitOutcome[]> {
   const state = await readPlaceState(sql, change.placeId);
-  return (await draftLimitEntries(sql, change)).map((draft) => {
+  return (await draftAlterations(sql, change)).map((draft) => {
     const from = getLimitStart(draft, listLimitEntries(state));
     return {
       kind: draft.kind,

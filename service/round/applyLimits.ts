@@ -1,3 +1,4 @@
+import { LIMIT_KINDS } from "@/constants/limits";
 import { assertLimitsFit, saveLimits } from "@/service/commands/saveLimits";
 import { connectUnlessAborted } from "@/service/connection/connectUnlessAborted";
 import { describeLimitChange } from "@/service/places/limitEntries";
@@ -66,6 +67,7 @@ export function applyLimits(
   { sensorIds, limits, delays, password, signal, onResult }: BulkLimitRequest,
 ): Promise<void> {
   const { connections, nearby } = radio;
+  const confirmedKinds = LIMIT_KINDS.filter((kind) => kind in limits);
 
   async function applyToSensor(sensorId: number): Promise<LimitWriteResult> {
     const sensor = storage.registry.getSensor(sensorId);
@@ -87,7 +89,10 @@ export function applyLimits(
       const outcomes = await storage.database.runRead((sql) =>
         describeLimitChange(sql, { placeId, limits, delays }),
       );
-      await saveLimits(storage, radio, currentId, limits, { delays });
+      await saveLimits(storage, radio, currentId, limits, {
+        delays,
+        confirmedKinds,
+      });
       return { storedOn: isOnSensor ? "sensor" : "phone", outcomes };
     } finally {
       await connections.disconnectSensor();

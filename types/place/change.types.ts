@@ -10,6 +10,8 @@ import type { Delays, NewPlace, PlaceId, Relocation } from "./place.types";
 export interface LimitOptions {
   /** Restricts the change to these limits. */
   kinds?: readonly LimitKind[];
+  /** The limits that the user chose even if they do not change. They outrank another phone's earlier change. */
+  confirmedKinds?: readonly LimitKind[];
   /** An absent delay keeps its value. */
   delays?: Partial<Delays>;
   /** Backdates the limits that change, or all that are given when none does. */

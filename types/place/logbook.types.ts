@@ -25,8 +25,9 @@ interface EntryContents {
     /**
      * `dated` starts at `from`. So does `undated`, but a first value also covers earlier time.
      * `adopted` was taken from the sensor unasked, and counts only as the place's first for its quantity.
+     * `confirmed` repeats the value in force, and counts only after a change that its phone did not know.
      */
-    start: "dated" | "undated" | "adopted";
+    start: "dated" | "undated" | "adopted" | "confirmed";
     /** A value from a sensor keeps the delay that is in force before it. */
     source: "sensor" | "user";
   };

@@ -46,8 +46,12 @@ export function exceedsLimits(
   return findExceededLimit(measurement, limits) !== undefined;
 }
 
+export function listDifferingKinds(first: Limits, second: Limits): LimitKind[] {
+  return LIMIT_KINDS.filter((kind) => first[kind] !== second[kind]);
+}
+
 export function areLimitsEqual(first: Limits, second: Limits): boolean {
-  return LIMIT_KINDS.every((kind) => first[kind] === second[kind]);
+  return listDifferingKinds(first, second).length === 0;
 }
 
 export function mapLimitKinds<Value>(

@@ -28,6 +28,7 @@ export interface LimitSettings {
   lowBatteryEnabled?: boolean;
   /** Set when the change is backdated. */
   from?: UnixSeconds;
+  confirmedKinds?: LimitKind[];
 }
 
 export interface LimitFormValues {
@@ -36,6 +37,8 @@ export interface LimitFormValues {
   delayMinutes: Record<LimitKind, string>;
   lowBatteryEnabled: boolean;
   backdateDay: Date | null;
+  /** The limits that a preset has filled in. */
+  confirmedKinds?: LimitKind[];
 }
 
 export function formatDelayMinutes(delaySeconds: number): string {
@@ -94,6 +97,7 @@ export function parseLimitFormValues(
     delays: mapLimitKinds((kind) => delays[kind] ?? 0),
     lowBatteryEnabled,
     from: backdateDay ? getUnixTime(startOfDay(backdateDay)) : undefined,
+    confirmedKinds: values.confirmedKinds,
   };
   return {
     settings,

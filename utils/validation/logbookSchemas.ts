@@ -70,7 +70,7 @@ export const entrySchema: v.GenericSchema<unknown, LogbookEntry> = v.variant(
       value: nullableIntegerSchema,
       delaySeconds: v.pipe(unsignedSchema, v.maxValue(MAX_DELAY_SECONDS)),
       from: unsignedSchema,
-      start: v.picklist(["dated", "undated", "adopted"]),
+      start: v.picklist(["dated", "undated", "adopted", "confirmed"]),
       source: v.picklist(["sensor", "user"]),
     }),
     defineEntry("limitsKept", {
