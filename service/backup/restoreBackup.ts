@@ -1,4 +1,9 @@
 import { readRecordTotal } from "@/service/database/records/historyInfo.queries";
+import {
+  countDownloadedRecords,
+  countSpotReadings,
+  trackDownloadedRecords,
+} from "@/service/database/records/receivedRecord.queries";
 import { narrowLogbookLosses } from "@/service/logbook/logbookLoss";
 import {
   createEntryRenumberer,
@@ -13,17 +18,35 @@ import type {
   RestoreOutcome,
 } from "@/types/backup/backup.types";
 import type { TaskControl } from "@/types/common/task.types";
+import type { Database } from "@/types/platform/database.types";
 import type { InputFile } from "@/types/platform/services.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import {
   assertNotAborted,
   hasErrorCode,
   ignoreError,
 } from "@/utils/async/appError";
+import { getCurrentTime } from "@/utils/time/timeSpan";
 import { BackupMerger } from "./BackupMerger";
 import { inspectBackup } from "./inspectBackup";
 import { forEachBackupLine } from "./readBackup";
 import { createRestoreProgress } from "./restoreProgress";
 import { verifyBackup } from "./verifyBackup";
+
+/** Reads a total that only the restore raises, although downloads and spot readings go on beside it. */
+function readRestoreTotal(
+  database: Database,
+  backupCreatedAt: UnixSeconds,
+): Promise<number> {
+  return database.runRead(async (sql) => {
+    const sinceBackup = { from: backupCreatedAt + 1, to: getCurrentTime() };
+    return (
+      (await readRecordTotal(sql)) -
+      (await countDownloadedRecords(sql)) -
+      (await countSpotReadings(sql, sinceBackup))
+    );
+  });
+}
 
 /** Verifies the whole file, then merges it. Merging is idempotent, so an interrupted restore can be repeated. */
 export async function restoreBackup(
@@ -43,7 +66,8 @@ export async function restoreBackup(
   await jobs.runAllQueues();
   // Records arrive before the logbook that places and judges them, so a kill must not go unnoticed.
   await restoreTracker.markRestoreStarted(identity, unfinishedRestores);
-  const initialRecordCount = await database.runRead(readRecordTotal);
+  await database.runRead(trackDownloadedRecords);
+  const initialTotal = await readRestoreTotal(database, createdAt);
   const now = await database.runRead((sql) =>
     readTrustedTime(sql, createdAt, isClockConfirmed),
   );
@@ -74,11 +98,11 @@ export async function restoreBackup(
     await jobs.runAllQueues().catch(ignoreError);
   }
   await jobs.runAllQueues();
-  const recordCount = await database.runRead(readRecordTotal);
+  const finalTotal = await readRestoreTotal(database, createdAt);
 
   return {
     isComplete,
-    addedRecordCount: Math.max(0, recordCount - initialRecordCount),
+    addedRecordCount: Math.max(0, finalTotal - initialTotal),
     restoredSensorCount: merger.restoredSensorCount,
     sensorCount: backup.header.sensorCount,
   };
