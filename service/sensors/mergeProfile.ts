@@ -21,12 +21,14 @@ function mergeMembership(preferred: Profile, other: Profile): boolean | null {
 function selectLaterRename(first: Profile, second: Profile): Profile {
   const differenceMs = (first.renamedAtMs ?? 0) - (second.renamedAtMs ?? 0);
   if (differenceMs === 0) return {};
-  const { customName, deviceName, renamedAtMs } =
-    differenceMs > 0 ? first : second;
+  const [renamed, other] = differenceMs > 0 ? [first, second] : [second, first];
+  const { customName, deviceName, renamedAtMs = 0 } = renamed;
+  // A later advert carries the sensor's present name, whoever gave it.
+  const isSeenSinceRename = (other.lastSeenAt ?? 0) * 1000 > renamedAtMs;
   return {
     customName,
     renamedAtMs,
-    ...(customName === null && { deviceName }),
+    ...(customName === null && !isSeenSinceRename && { deviceName }),
   };
 }
 

@@ -82,3 +82,17 @@ test("a name written to the sensor replaces an earlier one that another phone ke
 
   expect(getNames()).toEqual(["Van", "Van"]);
 });
+
+test("an older backup does not undo a name that the sensor has advertised since", async () => {
+  await launchPhones("reference");
+  await first.connectSensor();
+  await renameSensor(first, "Cellar");
+  const backup = await createBackup(first);
+  await renameSensor(first, "Van");
+  await runUntilSettled(first.facade.session.disconnectSensor());
+  await second.downloadHistory();
+
+  await restoreText(second, backup);
+
+  expect(second.getStoredSensor().name).toBe("Van");
+});
