@@ -70,8 +70,9 @@ export class ConnectionService {
           }),
         );
       assertNotAborted(signal);
-      this.sensorId = sensorId;
       this.connection = connection;
+      // Throws after a merge that `disconnectMergedSensor` could not yet see.
+      this.sensorId = this.dependencies.registry.getSensor(sensorId).id;
       this.updateState({ ...details, status: "connected" });
     } catch (error) {
       if (!signal.aborted) await this.disconnectSensor(error);

@@ -82,12 +82,9 @@ export async function establishConnection(
       firmware,
       erasesLogOnDisconnect = false,
     } = await connection.readIdentity();
-    const isKnownKey =
-      hardwareKey === null || stored.keys.includes(hardwareKey);
-    const sensorId = isKnownKey
-      ? stored.id
-      : (await registry.registerSensor(sensor, hardwareKey)).id;
     const config = await connection.readConfig();
+    // Its key can merge `stored` into an older entry, and so can a restore that ran meanwhile.
+    const { id: sensorId } = await registry.registerSensor(sensor, hardwareKey);
     await registry.updateProfile(sensorId, { firmware, ...NO_LOG_RESTRICTION });
     await storeConfig(dependencies, { sensorId, deviceId, connection }, config);
     return {

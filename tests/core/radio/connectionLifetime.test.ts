@@ -84,6 +84,39 @@ describe("when the connected sensor is merged into an older entry", () => {
   });
 });
 
+describe("when a sensor is merged into an older entry while it connects", () => {
+  const mergeEntries = () =>
+    registerDevice(app.core, DEVICE_ID, ["id on another phone"]);
+
+  beforeEach(async () => {
+    app = await launchWithSensor({ family: "pvvx" });
+    await registerDevice(app.core, "id on another phone");
+    await app.downloadHistory();
+  });
+
+  test("it can be downloaded if the link was still opening", async () => {
+    setTimeout(async () => {
+      await mergeEntries();
+      await app.core.jobs.runAllQueues();
+    }, 1);
+    await app.connectSensor();
+
+    expect(
+      await runUntilSettled(app.core.downloads.downloadHistory()),
+    ).toMatchObject({ state: "done" });
+  });
+
+  test("the attempt fails if its settings were being stored", async () => {
+    app.sqlFaults.beforeStatement = (statement) => {
+      if (statement.includes("SET firmware")) void mergeEntries();
+    };
+
+    await app.connectSensor().catch(ignoreError);
+
+    expect(getStatus()).toBe("failed");
+  });
+});
+
 test("limits that are saved as their sensor is forgotten are refused", async () => {
   const sensor = await createStoredSensor(app);
   await runUntilSettled(app.facade.sensors.forgetSensor(sensor.id));
