@@ -13,12 +13,20 @@ export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-/** Converts hundredths of °C to hundredths of `unit`, without rounding. */
+/**
+ * Converts hundredths of °C to hundredths of `unit`. It inverts `convertToCelsius` for every tenth of °F:
+ * 40.0 °F is stored as 4.44 °C, which would otherwise give 39.992 °F. Other results are not rounded.
+ */
 export function convertFromCelsius(
   celsius: number,
   unit: TemperatureUnit,
 ): number {
-  return unit === "C" ? celsius : (celsius * 9) / 5 + 3200;
+  if (unit === "C") return celsius;
+  const fahrenheit = (celsius * 9) / 5 + 3200;
+  const nearestTenth = roundToInteger(fahrenheit / 10) * 10;
+  return convertToCelsius(nearestTenth, unit) === roundToInteger(celsius)
+    ? nearestTenth
+    : fahrenheit;
 }
 
 export function convertToDisplayUnit(

@@ -60,9 +60,7 @@ export function getLimitDecimalCount(
   value: Hundredths,
   unit: TemperatureUnit,
 ): number {
-  const roundedValue =
-    roundToInteger(convertToDisplayUnit(quantity, value, unit) / 10) * 10;
-  return convertToStoredUnit(quantity, roundedValue, unit) === value ? 1 : 2;
+  return convertToDisplayUnit(quantity, value, unit) % 10 === 0 ? 1 : 2;
 }
 
 export function createLimitField(

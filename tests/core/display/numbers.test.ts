@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import fc from "fast-check";
 import { createLocalization } from "@/tests/support/localization";
 import {
@@ -5,6 +6,7 @@ import {
   parseDecimal,
   toggleSign,
 } from "@/utils/number/decimal";
+import { convertToCelsius } from "@/utils/number/rounding";
 import { computeDewPoint } from "@/utils/number/thermodynamics";
 import { estimateBatteryImpact, isBatteryLow } from "@/utils/sensor/battery";
 import { matchesSearch } from "@/utils/sensor/search";
@@ -34,6 +36,32 @@ describe("formatting", () => {
         2000,
       ),
     ).toBe("68.0\u00a0°F");
+  });
+
+  describe("with two decimals in °F", () => {
+    const { formatter } = createLocalization({ unit: "F" });
+    const formatStored = (celsius) =>
+      formatter.formatValue("temperature", celsius, 2);
+
+    test("shows every stored tenth as it was entered", () => {
+      const changedValues = range(-4000, 18_501, 10).filter(
+        (fahrenheit) =>
+          formatStored(convertToCelsius(fahrenheit, "F")) !==
+          formatter.formatNumber(fahrenheit, 2),
+      );
+      expect(changedValues).toEqual([]);
+    });
+
+    test("tells neighbouring stored values apart", () => {
+      const ambiguousValues = range(-4000, 8500).filter(
+        (celsius) => formatStored(celsius) === formatStored(celsius + 1),
+      );
+      expect(ambiguousValues).toEqual([]);
+    });
+
+    test("does not show a mean below its lowest reading", () => {
+      expect([444, 444.1].map(formatStored)).toEqual(["40.00", "40.00"]);
+    });
   });
 
   test("uses the region's decimal separator whatever the language", () => {
