@@ -90,3 +90,36 @@ describe("a report", () => {
     ).not.toContain("Insulin");
   });
 });
+
+describe("a sensor whose place has another name", () => {
+  async function launchRenamedPlace(site) {
+    const { app, first } = await launchSite(site, ["Insulin", "Vaccines"]);
+    await app.facade.places.renamePlace(first.home.id, "Cold room");
+    return { app, placeIds: [first.home.id] };
+  }
+
+  async function printSensorName(app, placeIds) {
+    const { rows } = await printReport(app, { placeIds });
+    return rows.find((row) => row.includes("Serial number")).split(" ")[0];
+  }
+
+  test("keeps its own name in the reports of its only site", async () => {
+    const { app, placeIds } = await launchRenamedPlace("Pharmacy");
+    expect(await printSensorName(app, placeIds)).toBe("Insulin");
+  });
+
+  test.each(["Pharmacy", ""])(
+    "is called by its model once the place has left site %p",
+    async (site) => {
+      const { app, placeIds } = await launchRenamedPlace(site);
+      await app.facade.places.setSite(placeIds, "Bakery");
+      expect(await printSensorName(app, placeIds)).toBe("Reference");
+    },
+  );
+
+  test("is called by its model once the site is renamed", async () => {
+    const { app, placeIds } = await launchRenamedPlace("Pharmacy");
+    await app.facade.places.renameSite("Pharmacy", "Bakery");
+    expect(await printSensorName(app, placeIds)).toBe("Reference");
+  });
+});
