@@ -60,6 +60,7 @@ function buildSpotDetails(
   const addName = (title: string) => `${report.place.name} · ${title}`;
   const sections = [
     buildSourceSection(report, context, addName(t("report.source.title"))),
+    buildRecordTimeSection(report, context, addName(t("report.times.title"))),
     buildLogbookSection(report, context, addName(t("logbook.title"))),
   ];
   if (report.days.some(({ checks }) => checks.length > 0))

@@ -11,6 +11,7 @@ import { describeVerdictReason } from "@/utils/format/verdictText";
 export function buildRecordTimeSection(
   { timeEvidence, sources }: PlaceReport,
   context: ReportContext,
+  title: string = context.t("report.times.title"),
 ): Section {
   const { t, formatter, width } = context;
   // A set-aside span is cut to the period, so its records may lie outside it.
@@ -26,9 +27,7 @@ export function buildRecordTimeSection(
     .filter(({ recordCount }) => recordCount > 0)
     .map(({ kind }) => kind);
   return buildSection(
-    evidenceLines.length > 0
-      ? [layOutHeading(t("report.times.title"), width)]
-      : [],
+    evidenceLines.length > 0 ? [layOutHeading(title, width)] : [],
     layOutLines(
       [
         ...evidenceLines,

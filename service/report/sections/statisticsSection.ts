@@ -7,6 +7,7 @@ import type { PlaceReport, ReportContext } from "@/types/export/report.types";
 import type { LimitKind, Quantity } from "@/types/sensor/measurement.types";
 import { describeSpotReadings } from "@/utils/chart/readingText";
 import { MISSING_VALUE } from "@/utils/format/formatter";
+import { subtractSpans } from "@/utils/time/spanSet";
 
 /** Counts only time within the period. It is a dash when no such limit judged a log. */
 function formatTimeBeyond(
@@ -15,9 +16,10 @@ function formatTimeBeyond(
   { formatter }: Localization,
 ): string {
   const totals = verdict.excursionTotals;
+  const periodsInUse = subtractSpans(view.limitPeriods, view.notInUseSpans);
   return totals &&
     !view.isSpotData &&
-    view.limitPeriods.some((period) => period.kind === kind)
+    periodsInUse.some((period) => period.kind === kind)
     ? formatter.formatDuration(totals.secondsBeyond[kind])
     : MISSING_VALUE;
 }

@@ -1,4 +1,5 @@
 import { HOUR_SECONDS } from "@/constants/time";
+import { mergeExcludedRecords } from "@/service/log/unnumbered/mergeUnnumberedRecords";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   addLogger,
@@ -9,6 +10,7 @@ import {
 } from "@/tests/support/core/placeFixtures";
 import { printReport } from "@/tests/support/core/reportFixtures";
 import { accessHistory } from "@/tests/support/core/storageFixtures";
+import { convertRowToRecord } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";
 
 registerVirtualTime();
@@ -19,6 +21,15 @@ const addSpotRows = (app, sensor, rows) =>
 test("humidity gives no coverage while the temperature probe has failed", async () => {
   const { app } = await launchFridgeDay([[daysAgo(1), START_TIME + 1, null]]);
   expect((await printReport(app)).text).toContain("Coverage 0.0 %");
+});
+
+test("a limit that applied only while not in use has no time above it", async () => {
+  const { app, fridge } = await launchFridgeDay();
+  await fridge.markNotInUse(hoursAgo(4));
+  await fridge.setLimits({ humidityHigh: 4000 }, { from: hoursAgo(2) });
+  const { rows } = await printReport(app);
+  const humidityRow = rows.find((row) => row.startsWith("Humidity"));
+  expect(humidityRow.split(" | ").at(-2)).toBe("–");
 });
 
 test.each([
@@ -44,6 +55,23 @@ describe("spot readings", () => {
     await addSpotRows(app, sensor, [[hoursAgo(2) + 1, 7, 50]]);
     expect((await printReport(app)).text).toContain(
       "Statistics Spot readings are left out of these figures.",
+    );
+  });
+
+  test("do not hide a place's set-aside records in a site's report", async () => {
+    const { app } = await launchFridgeDay();
+    const shelf = await addLogger(app, { name: "Shelf" });
+    await addSpotRows(app, shelf, [[hoursAgo(1), 5, 50]]);
+    const record = {
+      ...convertRowToRecord([0, 15, 50]),
+      reason: "undatable",
+      receivedBy: START_TIME,
+    };
+    await app.core.registry.updateSensors((sql) =>
+      mergeExcludedRecords(sql, shelf.id, [record]),
+    );
+    expect((await printReport(app)).text).toMatch(
+      /Shelf · Record times .* 1 record set aside/,
     );
   });
 
