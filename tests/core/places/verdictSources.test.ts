@@ -218,7 +218,7 @@ test("the overview of several places says that a download is old", async () => {
   await addSpare(app);
   skipTime(2 * DAY_SECONDS);
   const { rows } = await printReport(app);
-  expect(rows[0]).toMatch(/^Fridge .* In range .* Last read on 7 Jan 2027/);
+  expect(rows[0]).toMatch(/^Fridge .* In range .* Read only up to 7 Jan 2027/);
 });
 
 test("a report names the spot reading that puts a log out of range", async () => {
