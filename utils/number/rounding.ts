@@ -13,28 +13,26 @@ export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-/**
- * Converts hundredths of °C to hundredths of `unit`. It inverts `convertToCelsius` for every tenth of °F:
- * 40.0 °F is stored as 4.44 °C, which would otherwise give 39.992 °F. Other results are not rounded.
- */
+/** Converts hundredths of °C to hundredths of `unit`, without rounding. */
 export function convertFromCelsius(
   celsius: number,
   unit: TemperatureUnit,
 ): number {
-  if (unit === "C") return celsius;
-  const fahrenheit = (celsius * 9) / 5 + 3200;
-  const nearestTenth = roundToInteger(fahrenheit / 10) * 10;
-  return convertToCelsius(nearestTenth, unit) === roundToInteger(celsius)
-    ? nearestTenth
-    : fahrenheit;
+  return unit === "C" ? celsius : (celsius * 9) / 5 + 3200;
 }
 
+/** Inverts `convertToCelsius` for every tenth of °F: 40.0 °F is stored as 4.44 °C, which is exactly 39.992 °F. */
 export function convertToDisplayUnit(
   quantity: Quantity,
   value: number,
   unit: TemperatureUnit,
 ): number {
-  return quantity === "temperature" ? convertFromCelsius(value, unit) : value;
+  if (quantity !== "temperature" || unit === "C") return value;
+  const fahrenheit = convertFromCelsius(value, unit);
+  const nearestTenth = roundToInteger(fahrenheit / 10) * 10;
+  return convertToCelsius(nearestTenth, unit) === roundToInteger(value)
+    ? nearestTenth
+    : fahrenheit;
 }
 
 /** Converts hundredths of `unit` to whole hundredths of °C. */

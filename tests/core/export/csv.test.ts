@@ -85,6 +85,14 @@ test("unticked columns are left out, and °F is converted", async () => {
   ]);
 });
 
+test("°F is converted exactly, also where the screen shows a tenth", async () => {
+  const [, row] = await exportLines(
+    { rows: [[START_TIME, 4.44, 50]] },
+    { unit: "F" },
+  );
+  expect(row).toContain(",39.99,");
+});
+
 test("the spreadsheet format has a byte-order mark, local time and regional separators", async () => {
   const lines = await exportLines(
     {},
