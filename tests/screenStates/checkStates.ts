@@ -44,6 +44,9 @@ export async function visitCheckStates(app, visitState) {
   );
   await app.getButton(t("check.sign")).click({ trial: true });
   await visitState("finished", app.getText(t("round.heading.finished")));
+  await app.pressButtons(t("round.restart"));
+  await visitState("restart", app.getText(t("round.restartTitle")));
+  await app.pressButtons(t("common.cancel"));
 
   const attentionLine = app.getButton(t("attention.unnoted", { count: 1 }));
   await app.pressButtons(t("common.back"));

@@ -47,6 +47,8 @@ export async function visitConnectionStates(app, visitState) {
   await visitState("failed", app.getText(t("download.failed")));
   await app.pressButtons(t("forgetSensor.action"));
   await visitState("forget", app.getText(t("forgetSensor.title")));
+  await app.pressButtons(t("common.cancel"), t("common.back"));
+  await visitState("list-unfinished", app.getText(t("round.unfinished")));
 
   await app.launchApp({
     sensors: [buildLongNameSensor({ id: "C1:00:00:00:00:03", isBusy: true })],
