@@ -1,7 +1,6 @@
 import { Mutex } from "async-mutex";
 import type { LogbookService } from "@/service/commands/logbook.service";
 import type { PlaceService } from "@/service/commands/place.service";
-import { adoptSensorLimits } from "@/service/places/limitEntries";
 import type { RadioContext } from "@/service/radioContext";
 import { getCapabilities } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
@@ -20,6 +19,7 @@ import {
 } from "./followOtherChanges";
 import { RoundController } from "./RoundController";
 import { RoundStore } from "./RoundStore";
+import { sendPreset } from "./sendPreset";
 import { signCheck } from "./signCheck";
 import { trackChecks } from "./trackChecks";
 
@@ -50,7 +50,7 @@ export async function createRoundService({
     store,
     checks,
     // A preset that fails stays unsent, and does not fail the download.
-    onDownloaded: () => sendPreset().catch(ignoreError),
+    onDownloaded: () => sendPreset(storage, radio, store).catch(ignoreError),
   });
   const signingMutex = new Mutex();
 
@@ -62,28 +62,6 @@ export async function createRoundService({
     checks.markStale([placeId]);
     saveInBackground();
   });
-
-  async function sendPreset(): Promise<void> {
-    const { sensorId, deviceId } = radio.connections.getActiveConnection();
-    const getUnsentIds = () => store.state.getValue().unsentPresetIds;
-    if (!getUnsentIds().includes(deviceId)) return;
-    const place = placeRegistry.getPlaceOfSensor(sensorId);
-    // Every preset has a high limit, unless it was withdrawn or cleared meanwhile.
-    if (
-      place.conflictingSensorLimits &&
-      place.limits.temperatureHigh !== null
-    ) {
-      // A preset states only temperatures, and must not clear the sensor's other alarms.
-      const { humidityLow, humidityHigh } = place.conflictingSensorLimits;
-      await registry.updateSensors((sql) =>
-        adoptSensorLimits(sql, sensorId, { humidityLow, humidityHigh }),
-      );
-      await places.resolveLimitConflict(place.id, "place");
-    }
-    store.updateState({
-      unsentPresetIds: getUnsentIds().filter((id) => id !== deviceId),
-    });
-  }
 
   /** A sensor whose password is known keeps it alone, with its own lifetime. */
   async function addPassword(

@@ -43,6 +43,26 @@ test("a preset that was withdrawn does not clear the sensor's alarms", async () 
   expect(app.device.spec.alarms).toMatchObject({ tempLowC: 2, tempHighC: 8 });
 });
 
+test("a preset whose link closes just before its write is sent by the next round", async () => {
+  await addAsFreezer(app);
+  const removeListener = app.core.downloads.jobs.addListener((jobs) => {
+    if (jobs[app.getStoredSensor().id].state !== "done") return;
+    removeListener();
+    app.sqlFaults.beforeStatement = () => {
+      app.sqlFaults.beforeStatement = undefined;
+      void app.core.connections.disconnectSensor();
+    };
+  });
+  await walkRound(app);
+  expect(app.getPlace().conflictingSensorLimits).toMatchObject({
+    temperatureHigh: 800,
+  });
+
+  await walkRound(app);
+
+  expect(app.device.spec.alarms.tempHighC).toBe(-18);
+});
+
 test("a preset is written to a sensor that turns out to be a restored one", async () => {
   await app.downloadHistory();
   const iphone = await launchApp(undefined, {
