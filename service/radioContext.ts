@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 import type { ScanState } from "@/types/bluetooth/link.types";
 import type { Services } from "@/types/platform/services.types";
 import { createObservable } from "@/utils/async/observable";
+import { waitForAbort } from "@/utils/async/timeout";
 import { createSensorLink } from "./bluetooth/sensorLink.service";
 import { ConnectionService } from "./connection/ConnectionService";
 import { DownloadService } from "./download/DownloadService";
@@ -40,9 +41,14 @@ export function createRadioContext(
   );
   const batchMutex = new Mutex();
 
+  async function waitUntilIdle(): Promise<void> {
+    await downloads.waitUntilIdle();
+    await connections.waitForPendingWrites();
+  }
+
   return {
     scanState,
-    lastFullScanAt: trackFullScans(scanState),
+    lastFullScan: trackFullScans(scanState, nearby.sensors),
     link,
     nearby,
     passwords,
@@ -50,14 +56,17 @@ export function createRadioContext(
     downloads,
     isBatchRunning: () => batchMutex.isLocked(),
 
-    /** Runs an operation on several sensors, with the connection reserved, a scan running and the screen on. */
-    runBatch: (operation: () => Promise<void>) =>
+    /**
+     * Runs an operation on several sensors, with the connection reserved, a scan running and the screen on.
+     * It waits for a running download. If `signal` aborts meanwhile, it resolves and that download goes on.
+     */
+    runBatch: (operation: () => Promise<void>, signal?: AbortSignal) =>
       batchMutex.runExclusive(async () => {
         const releaseWakeLock = services.lifecycle.acquireWakeLock("batch");
         const stopScan = link.startContinuousScan(nearby.handleAdvert);
         try {
-          await downloads.waitUntilIdle();
-          await connections.waitForPendingWrites();
+          await Promise.race([waitUntilIdle(), waitForAbort(signal)]);
+          if (signal?.aborted) return;
           // A connected sensor may not advertise, and would never be found.
           await connections.disconnectSensor();
           await operation();

@@ -30,7 +30,7 @@ export function createLiveSlices(facade: Facade) {
   return [
     createLiveSlice("connection", facade.session.state),
     createLiveSlice("downloads", facade.downloads.jobs),
-    createLiveSlice("lastFullScanAt", facade.scanner.lastFullScanAt),
+    createLiveSlice("lastFullScan", facade.scanner.lastFullScan),
     createLiveSlice("nearbySensors", facade.scanner.nearbySensors),
     createLiveSlice("passwordStatuses", facade.passwords.statuses),
     createLiveSlice("places", facade.places.current),

@@ -58,13 +58,13 @@ export const selectRoundMembers = createSelector(
 
 const selectRadioSnapshot = createSelector(
   selectNearbySensors,
-  (state: RootState) => state.lastFullScanAt,
+  (state: RootState) => state.lastFullScan,
   ({ connection }: RootState) =>
     connection.status === "connected" ? connection.deviceId : null,
   (state: RootState) => selectRoundSite(state, undefined),
-  (nearbySensors, lastFullScanAt, connectedDeviceId, defaultSite) => ({
+  (nearbySensors, lastFullScan, connectedDeviceId, defaultSite) => ({
     nearbySensors,
-    lastFullScanAt,
+    lastFullScan,
     connectedDeviceId,
     defaultSite,
   }),

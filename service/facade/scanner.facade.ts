@@ -4,13 +4,13 @@ import { exposeReadOnly } from "@/utils/async/observable";
 export function createScannerFacade({
   scanner,
   scanState,
-  lastFullScanAt,
+  lastFullScan,
   nearby,
 }: AppCore) {
   return {
     ...scanner,
     state: exposeReadOnly(scanState),
-    lastFullScanAt,
+    lastFullScan,
     nearbySensors: exposeReadOnly(nearby.sensors),
     setOrderLocked: (isLocked: boolean) => nearby.setOrderLocked(isLocked),
   };

@@ -37,7 +37,7 @@ export class RoundRun {
   private readonly advertsByDeviceId = new Map<string | null, NearbySensor>();
   /** A retry must wait for a new advert. */
   private readonly usedAdverts = new WeakSet<NearbySensor>();
-  private isStopRequested = false;
+  private readonly abortController = new AbortController();
   private resumeQueue?: () => void;
 
   constructor(
@@ -58,25 +58,28 @@ export class RoundRun {
     ];
     const timer = setInterval(() => this.resumeQueue?.(), POLL_INTERVAL_MS);
     try {
-      await radio.runBatch(() => this.processQueue());
+      await radio.runBatch(
+        () => this.processQueue(),
+        this.abortController.signal,
+      );
     } finally {
       clearInterval(timer);
       for (const removeListener of removeListeners) removeListener();
     }
   }
 
+  /** Cancels the run's own connection attempt or download. A write to the sensor is finished first. */
   async requestStop(): Promise<void> {
     const { radio, store } = this.dependencies;
-    this.isStopRequested = true;
+    this.abortController.abort();
     this.resumeQueue?.();
-    if (!store.state.getValue().run?.activePlaceId) return;
-    await radio.downloads.cancelDownload();
-    await radio.connections.disconnectSensor();
+    if (store.state.getValue().run?.activePlaceId)
+      await radio.downloads.cancelDownload();
   }
 
   private async processQueue(): Promise<void> {
     let pending = this.listPendingVisits();
-    while (pending.length > 0 && !this.isStopRequested) {
+    while (pending.length > 0 && !this.abortController.signal.aborted) {
       this.publishCauses(
         pending,
         ({ target }) => target && findWaitingCause(target),
@@ -126,7 +129,8 @@ export class RoundRun {
     const { store, placeRegistry, checks } = this.dependencies;
     const { run } = store.state.getValue();
     store.updateState({ run: run && { ...run, activePlaceId: placeId } });
-    const visit = await visitPlace(this.dependencies, target);
+    const { signal } = this.abortController;
+    const visit = await visitPlace(this.dependencies, target, signal);
     this.usedAdverts.add(
       this.advertsByDeviceId.get(target.nearby.deviceId) ?? target.nearby,
     );

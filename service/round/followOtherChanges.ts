@@ -4,7 +4,7 @@ import type { PlaceId } from "@/types/place/place.types";
 import type { Readout } from "@/types/round/round.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 import type { RoundStore } from "./RoundStore";
-import { completeVisit, findPresentReading } from "./visits";
+import { completeVisit, findPresentReading, isReadoutOutdated } from "./visits";
 
 /** Counts a download from Details toward today's round. `lastDownloadAt` cannot tell, since a restore raises it too. */
 export function followManualDownloads(
@@ -32,9 +32,10 @@ export function followManualDownloads(
 
   function selectReadout(deviceId: string): Readout {
     const present = createReadout(deviceId);
-    return !present.reading && readoutAtConnect?.reading
-      ? readoutAtConnect
-      : present;
+    if (present.reading || !readoutAtConnect?.reading) return present;
+    return isReadoutOutdated(readoutAtConnect, present.readAt)
+      ? present
+      : readoutAtConnect;
   }
 
   let previousJobs = downloads.jobs.getValue();
@@ -54,8 +55,9 @@ export function followManualDownloads(
     if (!visit || visit.status === "read") return;
     store.updateVisits({
       [place.id]: completeVisit(
-        { ...visit, addedCount: jobs[sensor.id]?.outcome?.addedCount ?? 0 },
+        visit,
         selectReadout(sensor.deviceId),
+        jobs[sensor.id]?.outcome?.addedCount,
       ),
     });
     onRead(place.id);

@@ -1,6 +1,6 @@
-import { index } from "d3-array";
 import { STALE_SENSOR_SECONDS } from "@/constants/bluetooth";
 import { DAY_SECONDS } from "@/constants/time";
+import type { FullScan } from "@/types/bluetooth/link.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { PlaceAlert, RoundMember } from "@/types/round/round.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
@@ -14,7 +14,7 @@ const MAX_WARNING_SECONDS = 7 * DAY_SECONDS;
 
 interface RadioSnapshot {
   nearbySensors: NearbySensor[];
-  lastFullScanAt: UnixSeconds | null;
+  lastFullScan: FullScan | null;
   /** A connected sensor may not advertise. */
   connectedDeviceId: string | null;
   /** Where the user is taken to be while no member is heard. */
@@ -66,17 +66,20 @@ export function findAlerts(
   members: RoundMember[],
   {
     nearbySensors,
-    lastFullScanAt,
+    lastFullScan,
     connectedDeviceId,
     defaultSite,
   }: RadioSnapshot,
   now: UnixSeconds,
 ): Record<PlaceId, PlaceAlert[]> {
-  const nearbyById = index(
-    nearbySensors,
-    (sensor): string | null => sensor.deviceId,
+  // Refresh drops sensors from the list before any scan has missed them.
+  const nearbyById = new Map<string | null, NearbySensor>(
+    [...(lastFullScan?.sensors ?? []), ...nearbySensors].map((sensor) => [
+      sensor.deviceId,
+      sensor,
+    ]),
   );
-  const minSeenAt = (lastFullScanAt ?? now) - STALE_SENSOR_SECONDS;
+  const minSeenAt = (lastFullScan?.startedAt ?? now) - STALE_SENSOR_SECONDS;
   const isHeard = ({ deviceId }: RoundMember) =>
     deviceId === connectedDeviceId ||
     (nearbyById.get(deviceId)?.lastSeenAt ?? 0) >= minSeenAt;
@@ -91,7 +94,7 @@ export function findAlerts(
     members.map((member) => {
       const { place, deviceId } = member;
       const isMissing =
-        lastFullScanAt !== null &&
+        lastFullScan !== null &&
         deviceId !== null &&
         heardSites.has(place.site) &&
         !isHeard(member);

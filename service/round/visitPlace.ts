@@ -1,3 +1,4 @@
+import { connectUnlessAborted } from "@/service/connection/connectUnlessAborted";
 import type { RadioContext } from "@/service/radioContext";
 import { storeSpotReading } from "@/service/scan/advertRecorder";
 import {
@@ -6,7 +7,7 @@ import {
 } from "@/service/sensors/capabilities";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { ErrorCode } from "@/types/common/error.types";
-import type { Readout, UnreadCause, Visit } from "@/types/round/round.types";
+import type { UnreadCause, Visit } from "@/types/round/round.types";
 import type { NearbySensor, StoredSensor } from "@/types/sensor/sensor.types";
 import { AppError, getErrorInfo } from "@/utils/async/appError";
 import { getCurrentTime } from "@/utils/time/timeSpan";
@@ -71,17 +72,20 @@ async function readSensor(
     onDownloaded,
   }: VisitDependencies,
   target: VisitTarget,
-): Promise<Readout> {
+  signal: AbortSignal,
+): Promise<Visit> {
   const { sensor, nearby, visit } = target;
   const reading = findPresentReading(nearby);
   const readAt = getCurrentTime();
   if (isBroadcastOnly(target)) {
     // The check rests on this reading, so one of a few seconds earlier cannot stand in for it.
     await storeSpotReading(registry, sensor.id, nearby, { minStepSeconds: 1 });
-    return { source: "spot", readAt, reading };
+    return completeVisit(visit, { source: "spot", readAt, reading });
   }
   try {
-    await connections.connectSensor(nearby, { isAutomatic: true });
+    await connectUnlessAborted(connections, signal, () =>
+      connections.connectSensor(nearby, { isAutomatic: true }),
+    );
     const job = await downloads.downloadHistory({
       hasConsent: visit.hasConsent,
     });
@@ -93,12 +97,14 @@ async function readSensor(
     await onDownloaded();
     // Some families send the temperature in only some of their packets.
     const latest = tracker.findSensor(nearby.deviceId) ?? nearby;
-    return {
-      source: "log",
-      readAt,
-      reading: reading ?? findPresentReading(latest),
-    };
+    return completeVisit(
+      visit,
+      { source: "log", readAt, reading: reading ?? findPresentReading(latest) },
+      job.outcome?.addedCount,
+    );
   } finally {
+    // A change that was saved in Details during the download starts as that ends.
+    await connections.waitForPendingWrites();
     await connections.disconnectSensor();
   }
 }
@@ -126,27 +132,25 @@ function recordFailure(
 export async function visitPlace(
   dependencies: VisitDependencies,
   target: VisitTarget,
+  signal: AbortSignal,
 ): Promise<Visit & { sensorId: number }> {
   const { registry } = dependencies;
   const sensorsBefore = registry.sensors.getValue();
-  const outcome = await readSensor(dependencies, target).catch(getErrorInfo);
+  const outcome = await readSensor(dependencies, target, signal).catch(
+    getErrorInfo,
+  );
 
   // Connecting can reveal a serial number, which joins this entry to a restored one.
   const after = registry.findByAdvert(target.nearby) ?? target.sensor;
   const before =
     sensorsBefore.find(({ id }) => id === after.id) ?? target.sensor;
-  const addedCount = Math.max(
-    0,
-    after.history.recordCount - before.history.recordCount,
-  );
   const hasProgressed =
-    addedCount > 0 ||
+    after.history.recordCount > before.history.recordCount ||
     after.history.excludedCount > before.history.excludedCount;
   return {
     ...("code" in outcome
       ? recordFailure(target.visit, outcome.code, hasProgressed)
-      : completeVisit(target.visit, outcome)),
+      : outcome),
     sensorId: after.id,
-    addedCount: target.visit.addedCount + addedCount,
   };
 }

@@ -38,10 +38,15 @@ export function createVisit(
 }
 
 /** A place that was signed as not read has to be signed again. */
-export function completeVisit(visit: Visit, readout: Readout): Visit {
+export function completeVisit(
+  visit: Visit,
+  readout: Readout,
+  addedCount = 0,
+): Visit {
   return {
     ...visit,
     readout,
+    addedCount,
     status: "read",
     cause: null,
     errorCode: null,
@@ -56,6 +61,13 @@ export function findPresentReading(nearby: NearbySensor): Measurement | null {
   const isPresent =
     temperature !== null && !isReadingOutdated(nearby, getCurrentTime());
   return isPresent ? { temperature, humidity } : null;
+}
+
+export function isReadoutOutdated(
+  { readAt }: Readout,
+  now: UnixSeconds,
+): boolean {
+  return Math.abs(now - readAt) > DOWNLOAD_GRACE_SECONDS;
 }
 
 /**
@@ -73,7 +85,7 @@ export function createVisitLookup({ visits }: RoundState, now: UnixSeconds) {
     const isOutdated =
       visit.readout !== null &&
       visit.signature === null &&
-      Math.abs(minute - visit.readout.readAt) > DOWNLOAD_GRACE_SECONDS;
+      isReadoutOutdated(visit.readout, minute);
     if (!isOutdated) return visit;
     return { ...createVisit(place, visit.startedAt), cause: "outdated" };
   };

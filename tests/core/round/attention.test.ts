@@ -85,6 +85,21 @@ test("a sensor that a round has read and left behind is not missed", async () =>
   expect(countAlerts(app)).toEqual({});
 });
 
+test.each([
+  [5, {}],
+  [11, { temperatureHigh: 1 }],
+])(
+  "Refresh with Bluetooth off leaves a sensor that the last scan heard at %p °C with %j",
+  async (temperatureC, expected) => {
+    const app = await runRound([buildFridge(undefined, { temperatureC })]);
+    await runFullScan(app);
+    skipTime(120);
+    app.simulation.updatePhone({ bluetooth: "off" });
+    app.facade.scanner.refreshScan();
+    expect(countAlerts(app)).toEqual(expected);
+  },
+);
+
 test("a sensor at another site is not missed", async () => {
   const app = await runRound([buildFridge(), buildFridge()]);
   await app.facade.places.setSite([app.getPlace("0").id], "Bakery");

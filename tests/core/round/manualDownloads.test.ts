@@ -1,3 +1,4 @@
+import { HOUR_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   buildFridge,
@@ -7,7 +8,11 @@ import {
   walkRound,
 } from "@/tests/support/core/roundFixtures";
 import { launchApp } from "@/tests/support/core/testApp";
-import { advanceTime, runUntilSettled } from "@/tests/support/virtualTime";
+import {
+  advanceTime,
+  runUntilSettled,
+  skipTime,
+} from "@/tests/support/virtualTime";
 
 registerVirtualTime();
 
@@ -25,6 +30,21 @@ test("a download from Details keeps the reading from before its connection", asy
   expect(getEntry(app).visit.check.figures).toMatchObject({
     status: "outOfRange",
     presentReading: { temperature: 1100 },
+  });
+});
+
+test("a download from Details counts after a connection of three hours", async () => {
+  const app = await launchRound([buildFridge()]);
+  app.device.setPower(false);
+  await walkRound(app);
+  app.device.setPower(true);
+  await app.scanSensors();
+  await app.connectSensor();
+  skipTime(3 * HOUR_SECONDS);
+  await runUntilSettled(app.core.downloads.downloadHistory());
+  expect(getEntry(app).visit).toMatchObject({
+    status: "read",
+    readout: { reading: null },
   });
 });
 

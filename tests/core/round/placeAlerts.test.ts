@@ -38,7 +38,7 @@ function listAlerts(members, nearbySensors, radio = {}) {
     members,
     {
       nearbySensors,
-      lastFullScanAt: SCAN_TIME,
+      lastFullScan: { startedAt: SCAN_TIME, sensors: [] },
       connectedDeviceId: null,
       defaultSite: "Store",
       ...radio,

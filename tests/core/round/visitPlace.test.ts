@@ -40,11 +40,19 @@ function visitLogger(
     findByAdvert: () => sensorAfter,
   };
   const radio = {
-    connections: { connectSensor: jest.fn(), disconnectSensor: jest.fn() },
+    connections: {
+      connectSensor: jest.fn(),
+      disconnectSensor: jest.fn(),
+      waitForPendingWrites: jest.fn(),
+    },
     downloads: { downloadHistory: async () => job },
     nearby: { findSensor: () => nearbyAfter },
   };
-  return visitPlace({ registry, radio, onDownloaded: jest.fn() }, target);
+  return visitPlace(
+    { registry, radio, onDownloaded: jest.fn() },
+    target,
+    new AbortController().signal,
+  );
 }
 
 const DONE = { state: "done" };
@@ -196,22 +204,22 @@ test.each([
 });
 
 test.each([
-  [105, 7],
-  [90, 2],
+  [105, 0],
+  [100, 1],
 ])(
-  "joined to an entry of 100 records that then has %p, a visit's 2 added records become %p",
-  async (recordCount, addedCount) => {
-    const target = buildTarget({ visit: { addedCount: 2 } });
+  "joined to an entry of 100 records that then has %p, a lost connection counts as %p failures",
+  async (recordCount, failedAttemptCount) => {
+    const target = buildTarget();
     const buildRestored = (count) => ({
       id: 9,
       history: { ...HISTORY, recordCount: count },
     });
     expect(
-      await visitLogger(DONE, {
+      await visitLogger(buildFailedJob("disconnected"), {
         target,
         sensorsBefore: [target.sensor, buildRestored(100)],
         sensorAfter: buildRestored(recordCount),
       }),
-    ).toMatchObject({ sensorId: 9, addedCount });
+    ).toMatchObject({ sensorId: 9, failedAttemptCount });
   },
 );
