@@ -109,5 +109,5 @@ export function applyLimits(
           onResult(sensorId, { error: getErrorInfo(error) });
       }
     }
-  });
+  }, signal);
 }
