@@ -60,13 +60,13 @@ export function createRadioContext(
      * Runs an operation on several sensors, with the connection reserved, a scan running and the screen on.
      * It waits for a running download. If `signal` aborts meanwhile, it resolves and that download goes on.
      */
-    runBatch: (operation: () => Promise<void>, signal?: AbortSignal) =>
+    runBatch: (operation: () => Promise<void>, signal: AbortSignal) =>
       batchMutex.runExclusive(async () => {
         const releaseWakeLock = services.lifecycle.acquireWakeLock("batch");
         const stopScan = link.startContinuousScan(nearby.handleAdvert);
         try {
           await Promise.race([waitUntilIdle(), waitForAbort(signal)]);
-          if (signal?.aborted) return;
+          if (signal.aborted) return;
           // A connected sensor may not advertise, and would never be found.
           await connections.disconnectSensor();
           await operation();

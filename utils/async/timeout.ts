@@ -52,10 +52,10 @@ export function awaitWithTimeout<Result>(
   });
 }
 
-export function waitForAbort(signal: AbortSignal | undefined): Promise<void> {
+export function waitForAbort(signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
-    if (signal?.aborted) resolve();
-    else signal?.addEventListener("abort", () => resolve());
+    if (signal.aborted) resolve();
+    else signal.addEventListener("abort", () => resolve());
   });
 }
 

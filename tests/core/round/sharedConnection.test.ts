@@ -56,6 +56,21 @@ describe("a download that was started from Details", () => {
     await runUntilSettled(download);
     expect(getOutcomes(app)).toEqual({ 0: "read" });
   });
+
+  test("does not delay cancelling Set limits", async () => {
+    const abortController = new AbortController();
+    const completion = app.facade.round.applyLimits({
+      sensorIds: [app.getStoredSensor().id],
+      limits: { temperatureHigh: 800 },
+      password: "",
+      signal: abortController.signal,
+      onResult: jest.fn(),
+    });
+    await advanceTime(10);
+    abortController.abort();
+    await runUntilSettled(completion);
+    expect(getJob().state).toBe("running");
+  });
 });
 
 describe("during a round's download", () => {
