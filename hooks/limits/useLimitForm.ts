@@ -113,6 +113,7 @@ export function useLimitForm(storedSettings: LimitSettings, rule: AlarmRule) {
     previousStoredRef.current = storedSettings;
     for (const kind of LIMIT_KINDS) {
       const isEdited =
+        values.confirmedKinds?.includes(kind) ||
         limitErrors[kind] !== undefined ||
         !isLimitEqual(kind, settings, previous);
       if (isEdited || isLimitEqual(kind, storedSettings, previous)) continue;
@@ -131,6 +132,7 @@ export function useLimitForm(storedSettings: LimitSettings, rule: AlarmRule) {
     for (const kind of PRESET_KINDS)
       setLimit(kind, preset[kind], preset.delaySeconds);
     setValue("hasDelay.temperature", preset.delaySeconds > 0);
+    setValue("confirmedKinds", [...PRESET_KINDS]);
     clearErrors();
   }
 
