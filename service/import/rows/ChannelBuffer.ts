@@ -1,14 +1,13 @@
-import { DAY_SECONDS } from "@/constants/time";
+import { sort } from "d3-array";
 import type { CellValue } from "@/service/import/cells/numberCell";
-import type { TimeSpan } from "@/types/history/record.types";
 import type { LogBatch, LogChannel } from "@/types/import/logFile.types";
 import type {
   Hundredths,
   Measurement,
   UnixSeconds,
 } from "@/types/sensor/measurement.types";
-import { containsTime, floorTime } from "@/utils/time/timeSpan";
 import { FailureTracker } from "./FailureTracker";
+import { ReleasedBatches } from "./ReleasedBatches";
 import { SkipCounter } from "./SkipCounter";
 
 interface PendingRow {
@@ -22,22 +21,36 @@ interface PendingRow {
 /** Collects one channel's rows and releases them as sorted batches, in which no time occurs twice. */
 export class ChannelBuffer {
   readonly skips = new SkipCounter();
-  readonly failures = new FailureTracker();
   rowCount = 0;
   invalidHumidityCount = 0;
+  private readonly failures = new FailureTracker();
+  private readonly released = new ReleasedBatches();
   private pendingRows: PendingRow[] = [];
+  /** The times of skipped rows that contradict the readings around them. */
+  private conflictTimes: UnixSeconds[] = [];
   /** The time of the file's latest reading, and whether a damaged row has followed it. */
   private previousTime: UnixSeconds | null = null;
   private followsDamagedRow = false;
-  /** What earlier batches cover of each day. Spans take the place of a set of times, to keep memory flat. */
-  private readonly releasedSpans = new Map<number, TimeSpan[]>();
 
   constructor(
     readonly identity: Pick<LogChannel, "id" | "deviceLabels" | "columnName">,
   ) {}
 
   get pendingCount(): number {
-    return this.pendingRows.length + this.failures.pendingCount;
+    return (
+      this.pendingRows.length +
+      this.conflictTimes.length +
+      this.failures.pendingCount
+    );
+  }
+
+  addFailure(time: UnixSeconds): void {
+    if (!this.released.coversTime(time)) this.failures.addFailure(time);
+    else if (this.isVacantTime(time)) this.conflictTimes.push(time);
+  }
+
+  addEmptyRow(time: UnixSeconds): void {
+    if (!this.released.coversTime(time)) this.failures.addEmptyRow(time);
   }
 
   /** Notes a row whose time or device is unreadable. It is placed midway between the readings around it. */
@@ -58,7 +71,7 @@ export class ChannelBuffer {
     this.rowCount++;
     this.pendingRows.push({ time, temperature, humidity, line, high });
     if (this.followsDamagedRow && this.previousTime !== null)
-      this.failures.addEmptyRow(Math.round((this.previousTime + time) / 2));
+      this.addEmptyRow(Math.round((this.previousTime + time) / 2));
     this.followsDamagedRow = false;
     this.previousTime = time;
   }
@@ -70,32 +83,20 @@ export class ChannelBuffer {
     const humidities: (Hundredths | null)[] = [];
     const highs: (Measurement | null)[] = [];
     let previous: PendingRow | undefined;
-    const earlierSpans = new Map(this.releasedSpans);
-    const claimTime = this.createTimeClaimer();
     for (const row of this.takeSortedRows()) {
       if (row.time === previous?.time) {
-        const isEqual = row.temperature === previous.temperature;
-        this.skips.countRow(isEqual ? "duplicate" : "conflict", row.line);
-        if (!isEqual) this.failures.addFailure(row.time + 1);
-      } else if (claimTime(row.time)) {
+        this.skipRow(row, previous.temperature);
+      } else if (this.released.coversTime(row.time)) {
+        this.skipRow(row, this.released.findRecentTemperature(row.time));
+      } else {
         timestamps.push(row.time);
         temperatures.push(row.temperature);
         humidities.push(row.humidity);
         highs.push(row.high ?? null);
         previous = row;
-      } else {
-        this.skips.countRow("overlap", row.line);
       }
     }
-    // A time that an earlier batch covers may have a reading.
-    const failedTimes = this.failures
-      .takeFailedTimes(timestamps)
-      .filter(
-        (time) =>
-          !earlierSpans
-            .get(floorTime(time, DAY_SECONDS))
-            ?.some((span) => containsTime(span, time)),
-      );
+    this.released.addBatch(timestamps, temperatures);
     return {
       channelId: this.identity.id,
       columns: {
@@ -104,7 +105,7 @@ export class ChannelBuffer {
         humidities,
         ...(highs.some(Boolean) && { highs }),
       },
-      failedTimes,
+      failedTimes: this.takeFailedTimes(timestamps),
     };
   }
 
@@ -119,25 +120,35 @@ export class ChannelBuffer {
       : rows.sort((first, second) => first.time - second.time);
   }
 
-  /** The result takes one batch's ascending times, and returns false for those that an earlier batch covers. */
-  private createTimeClaimer(): (time: UnixSeconds) => boolean {
-    let day = -Infinity;
-    let earlierSpans: TimeSpan[] = [];
-    let currentSpan: TimeSpan | null = null;
-    return (time) => {
-      if (time >= day + DAY_SECONDS) {
-        day = floorTime(time, DAY_SECONDS);
-        earlierSpans = this.releasedSpans.get(day) ?? [];
-        currentSpan = null;
-      }
-      for (const span of earlierSpans)
-        if (containsTime(span, time)) return false;
-      if (!currentSpan) {
-        currentSpan = { from: time, to: time };
-        this.releasedSpans.set(day, [...earlierSpans, currentSpan]);
-      }
-      currentSpan.to = time;
-      return true;
-    };
+  /** `keptTemperature` is that of the reading at the row's second, if one is known. */
+  private skipRow(
+    { time, temperature, line }: PendingRow,
+    keptTemperature: Hundredths | undefined,
+  ): void {
+    if (temperature === keptTemperature)
+      return this.skips.countRow("duplicate", line);
+    const cause = keptTemperature === undefined ? "overlap" : "conflict";
+    this.skips.countRow(cause, line);
+    this.conflictTimes.push(time);
+  }
+
+  private isVacantTime(time: UnixSeconds): boolean {
+    return this.released.findRecentTemperature(time) === undefined;
+  }
+
+  private takeFailedTimes(batchTimes: UnixSeconds[]): UnixSeconds[] {
+    // A failure would overwrite a reading at the same second.
+    const conflictFailures = this.conflictTimes
+      .splice(0)
+      .flatMap(
+        (time) =>
+          [time + 1, time].find((each) => this.isVacantTime(each)) ?? [],
+      );
+    return sort(
+      new Set([
+        ...this.failures.takeFailedTimes(batchTimes),
+        ...conflictFailures,
+      ]),
+    );
   }
 }

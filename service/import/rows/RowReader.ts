@@ -173,8 +173,8 @@ export class RowReader {
     const temperature = readTemperature(cells);
     if (typeof temperature !== "number") {
       const kind = classifyMissingValue(cells, temperature);
-      if (kind === "empty" && !this.isOwnCsv) buffer.failures.addEmptyRow(time);
-      else if (kind) buffer.failures.addFailure(time);
+      if (kind === "empty" && !this.isOwnCsv) buffer.addEmptyRow(time);
+      else if (kind) buffer.addFailure(time);
       buffer.skips.countRow(temperature, line);
       return temperature;
     }
@@ -182,7 +182,7 @@ export class RowReader {
     // A range's lowest value must not pass for the whole interval.
     const high = this.highReaders[index]?.(cells, temperature);
     if (high === "impossibleValue") {
-      buffer.failures.addFailure(time);
+      buffer.addFailure(time);
       buffer.skips.countRow(high, line);
       return high;
     }

@@ -40,7 +40,7 @@ function readFailedTimes(log) {
   for (const { time, isEmpty } of log.isNewestFirst
     ? rows.toReversed()
     : rows) {
-    if (isEmpty) buffer.failures.addEmptyRow(time);
+    if (isEmpty) buffer.addEmptyRow(time);
     else buffer.addRow(time, 450, "noReading", 1);
     if (buffer.pendingCount >= log.batchSize)
       failedTimes.push(...buffer.takeBatch().failedTimes);
