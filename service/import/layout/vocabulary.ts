@@ -137,8 +137,10 @@ export const IDENTIFIER_SUFFIX = / (id|name|serial|number|no|nr)$/;
 export const STATUS_WORDS = compileWords(
   "status|state|flags?|\\S*alarm\\S*|alert\\S*|events?|type|mode|quality|conditions?|weather|wind|direction",
   "door|motion|count(er)?|batt\\S*|signal|comments?|notes?|remarks?|mark(ed|er)?|checked|initials|actions?",
-  "zustand|ereignis|typ|t.r|kommentar|bemerkung|.tat|statut|commentaire|estado|tipo|comentarios?",
-  "bemerkungen|ma(ss|.)nahmen?|remarques?|observaci.n(es)?|notas?",
+  "messages?|annotations?|observations?|reasons?|errors?|result|excursions?|violations?|(in|of) range",
+  "defrost|operator|signature|zustand|ereignis(se)?|typ|t.r|kommentare?|(be|an)merkung(en)?|notiz(en)?",
+  "hinweise?|meldung(en)?|ma(ss|.)nahmen?|.tat|statut|commentaires?|remarques?|.v.nements?",
+  "estado|tipo|comentarios?|eventos?|observaci.n(es)?|notas?|opmerking(en)?",
 );
 
 const PAGE_NAMES = "page|seite|p.gina";

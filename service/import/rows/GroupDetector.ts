@@ -103,7 +103,12 @@ export class GroupDetector {
     if (values.length === 0) return false;
     if (this.candidate.hasDeviceName || this.hasSeparateSeries) return true;
     if (this.candidate.isStatus)
-      return this.returnCount === 0 && this.hasJumpsBetweenRuns;
+      return (
+        this.returnCount === 0 &&
+        this.hasJumpsBetweenRuns &&
+        // Remarks and alarms leave ordinary rows empty.
+        [...this.groups.keys()].every(isLabel)
+      );
     const hasNames = values.some((value) => /[^\d ]/.test(value));
     return (
       hasNames ||
