@@ -8,8 +8,8 @@ const NUMBER_PATTERN =
   /^(?:\+|([\u2010-\u2015\u2212-]))? ?(\d+(?:[.,]\d+)?|[.,]\d+)(?:E([+-]?\d\d?))? ?(?:(?:[°O\ufffd]|DEG(?:REES?)?|GRAD)? ?([CFK])(?:ELSIUS|AHRENHEIT|ELVIN)?|(%) ?(?:RH|RF|HR)?)?$/;
 /** A spreadsheet can write -1.5 as "(1.5)" or "1.5-". */
 const ACCOUNTING_NEGATIVE_PATTERN = /^\(([\d.,]+)\)$|^([\d.,]+)-$/;
-/** An empty cell, a dash, a word such as "NaN", or a spreadsheet error. */
-const NO_READING_PATTERN = /^\D*$|^\s*#/;
+/** An empty cell, a dash, a word such as "NaN", a spreadsheet error, or an error code such as "E01". */
+const NO_READING_PATTERN = /^\D*$|^\s*(#|E(rr(or)?)?[ .:-]?\d+\s*$)/i;
 
 const ZERO_CELSIUS_IN_KELVIN = 27_315;
 /** A file names no model, so this spans liquid nitrogen to a sterilizing oven. */

@@ -32,7 +32,10 @@ async function readHeadLines(file: InputFile, control: TaskControl) {
 function chooseDelimiter(lines: string[]): string {
   const textLines = lines.filter((line) => /\w/.test(line));
   const stride = Math.ceil(textLines.length / DELIMITER_SAMPLE_LINES);
-  const sampleLines = textLines.filter((_line, index) => index % stride === 0);
+  // The stride can miss a short table below a long report.
+  const sampleLines = textLines.filter(
+    (_line, index) => index % stride === 0 || index === textLines.length - 1,
+  );
   const countTableRows = (delimiter: string) =>
     sampleLines
       .map((line) => splitLine(line, delimiter))

@@ -374,3 +374,13 @@ test("all skipped rows are counted, and the first ten are listed", async () => {
     { cause: "notData", count: 12, lines: range(3, 13) },
   ]);
 });
+
+test("a table of two rows is found below a long report", async () => {
+  const { channels } = await inspectLog([
+    ...new Array(199).fill("A line of the report"),
+    "Time;Temp (°C)",
+    "2026-01-20 10:00;4,5",
+    "2026-01-20 10:10;4,6",
+  ]);
+  expect(channels).toMatchObject([{ recordCount: 2 }]);
+});
