@@ -96,18 +96,24 @@ function findExtremes(column: Column, columns: Column[]): ColumnRange | null {
   }
   const low = findExtreme(MINIMUM_WORDS, -1);
   const high = findExtreme(MAXIMUM_WORDS, 1);
-  const extremes = [low, high].filter((extreme) => extreme !== undefined);
-  const range = { low: low ?? column, high: high ?? column };
-  const areLimits =
-    extremes.every(isConstantColumn) &&
-    !isConstantColumn(column) &&
-    !isOwnRange(column, range);
-  return extremes.length === 0 || areLimits ? null : range;
+  return low || high ? { low: low ?? column, high: high ?? column } : null;
+}
+
+/** Extremes that are constant in the sample rows may be limits, or may change in a later row. */
+function mayBeLimits(column: Column, range: ColumnRange): boolean {
+  return (
+    column.samples.length > 1 &&
+    !isOwnRange(column, range) &&
+    [range.low, range.high].every(
+      (bound) => bound === column || isConstantColumn(bound),
+    )
+  );
 }
 
 /**
  * Returns the ways to read `temperature`. An interval's extremes replace its average, which can hide an
- * excursion. Beside a plain reading they may run since a reset, so the user chooses between two channels.
+ * excursion. The user chooses between two channels where they may be limits beside an average, or may run
+ * since a reset beside a plain reading.
  */
 export function listValueColumns(
   temperature: Column,
@@ -124,7 +130,11 @@ export function listValueColumns(
   if (!range) return [readings];
 
   const { low, high } = range;
-  const humidityRange = humidity && findExtremes(humidity, columns);
+  const humidityExtremes = humidity && findExtremes(humidity, columns);
+  const humidityRange =
+    humidityExtremes && !mayBeLimits(humidity, humidityExtremes)
+      ? humidityExtremes
+      : null;
   const ranges = {
     name: [low, high]
       .map(({ headerCells }) => headerCells.join(" "))
@@ -136,7 +146,10 @@ export function listValueColumns(
       humidityIndex: (humidityRange?.high ?? humidity)?.index ?? null,
     },
   };
-  return isOwnRange(temperature, range) || AVERAGE_WORDS.test(temperature.words)
+  const isAverage = AVERAGE_WORDS.test(temperature.words);
+  if (mayBeLimits(temperature, range))
+    return isAverage ? [readings, ranges] : [readings];
+  return isAverage || isOwnRange(temperature, range)
     ? [ranges]
     : [readings, ranges];
 }
