@@ -4,6 +4,7 @@ import { ImportedPlaceCard } from "@/components/import/ImportedPlaceCard";
 import { AppButton } from "@/components/ui/AppButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { ImportOutcome } from "@/types/import/import.types";
+import { formatFileName } from "@/utils/format/fileNameText";
 
 interface ImportResultProps {
   outcome: ImportOutcome;
@@ -25,13 +26,13 @@ export function ImportResult({
           <Notice
             tone="good"
             title={t("fileImport.imported")}
-            message={fileName}
+            message={formatFileName(fileName)}
           />
         ) : (
           <Notice
             tone="warning"
             title={t("fileImport.nothingNew")}
-            message={`${fileName}\n${t("fileImport.replaceHint")}`}
+            message={`${formatFileName(fileName)}\n${t("fileImport.replaceHint")}`}
           />
         )
       }

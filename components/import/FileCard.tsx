@@ -6,6 +6,7 @@ import { RowLabel } from "@/components/ui/RowLabel";
 import { Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { ErrorInfo } from "@/types/common/error.types";
+import { formatFileName } from "@/utils/format/fileNameText";
 
 interface FileCardProps {
   name: string;
@@ -25,7 +26,7 @@ export function FileCard({
     <AppCard>
       <Row gap={12}>
         <IconBadge icon="file-document-outline" tone="neutral" />
-        <RowLabel label={name} />
+        <RowLabel label={formatFileName(name)} />
         {!error && (
           <IconButton
             icon="folder-open-outline"
