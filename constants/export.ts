@@ -12,6 +12,9 @@ export const SET_ASIDE_CSV_COLUMNS = ["reason", "earliest_iso", "latest_iso"];
 /** The last column of a CSV for spreadsheets that holds spot readings or doubts. */
 export const CAVEAT_CSV_COLUMN = "caveat";
 
+/** They precede a CSV's extension. `unverified` takes the place of the caveat column in the standard form. */
+export const CSV_NAME_MARKS = { unverified: "unverified", partial: "partial" };
+
 export const CSV_MIME_TYPE = "text/csv";
 
 /** In points. */

@@ -10,7 +10,7 @@ export const fileImport = {
     reading: "Reading the file…",
     refused: "This file cannot be imported",
     unverified:
-      "This Dewline CSV may hold uncertain times or spot readings, so its period will never count as In range. To keep the verdict, restore a backup instead.",
+      "Dewline marked this CSV because it may lack records, or hold uncertain times or spot readings. Its period will never count as In range. To keep the verdict, restore a backup instead.",
     questionsTitle: "The file does not say",
     choicesTitle: "How the file is read",
     unit: "Unit in the file",

@@ -10,7 +10,7 @@ export const fileImport = {
     reading: "Leyendo el archivo…",
     refused: "Este archivo no se puede importar",
     unverified:
-      "Este CSV de Dewline puede contener horas inciertas o lecturas puntuales, así que su periodo nunca contará como «En rango». Para conservar la evaluación, restaure una copia de seguridad.",
+      "Dewline marcó este CSV porque puede estar incompleto o contener horas inciertas o lecturas puntuales. Su periodo nunca contará como «En rango». Para conservar la evaluación, restaure una copia de seguridad.",
     questionsTitle: "Lo que el archivo no indica",
     choicesTitle: "Cómo se lee el archivo",
     unit: "Unidad en el archivo",

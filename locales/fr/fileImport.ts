@@ -10,7 +10,7 @@ export const fileImport = {
     reading: "Lecture du fichier…",
     refused: "Ce fichier ne peut pas être importé",
     unverified:
-      "Ce CSV Dewline peut contenir des heures incertaines ou des mesures ponctuelles. Sa période ne sera donc jamais «\u00a0Dans la plage\u00a0». Pour garder l’évaluation, restaurez plutôt une sauvegarde.",
+      "Dewline a marqué ce CSV, car il peut être incomplet ou contenir des heures incertaines ou des mesures ponctuelles. Sa période ne sera donc jamais «\u00a0Dans la plage\u00a0». Pour garder l’évaluation, restaurez plutôt une sauvegarde.",
     questionsTitle: "Ce que le fichier ne dit pas",
     choicesTitle: "Lecture du fichier",
     unit: "Unité dans le fichier",

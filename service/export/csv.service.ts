@@ -1,4 +1,4 @@
-import { CSV_MIME_TYPE } from "@/constants/export";
+import { CSV_MIME_TYPE, CSV_NAME_MARKS } from "@/constants/export";
 import { ALL_TIME } from "@/constants/time";
 import {
   getSensorQueue,
@@ -33,7 +33,7 @@ export function createCsvService(storage: StorageContext, files: FileService) {
   async function readSources(
     places: Place[],
     span: TimeSpan,
-    includesCaveats = false,
+    { includesCaveats = false } = {},
   ): Promise<CsvSource[]> {
     const sources: CsvSource[] = [];
     for (const { id, name } of places)
@@ -105,9 +105,7 @@ export function createCsvService(storage: StorageContext, files: FileService) {
     const { span } = request;
     const places = placeRegistry.getPlaces(request.placeIds);
     assertSingleSite(places);
-    // The header of the standard form is fixed.
-    const includesCaveats = request.spreadsheet !== null;
-    const sources = await readSources(places, span, includesCaveats);
+    const sources = await readSources(places, span, { includesCaveats: true });
     const { recordCount, rangeCount } = await readTotals(sources);
     if (recordCount === 0)
       throw new AppError(
@@ -116,8 +114,16 @@ export function createCsvService(storage: StorageContext, files: FileService) {
       );
 
     const hasCaveats = sources.some(({ caveats }) => caveats?.length);
-    const encoder = createCsvEncoder(request, rangeCount > 0, hasCaveats);
-    const extension = (await mayLackRecords(sources)) ? "partial.csv" : "csv";
+    // The header of the standard form is fixed, so its name is marked instead.
+    const hasCaveatColumn = hasCaveats && request.spreadsheet !== null;
+    const encoder = createCsvEncoder(request, rangeCount > 0, hasCaveatColumn);
+    const extension = [
+      hasCaveats && !hasCaveatColumn && CSV_NAME_MARKS.unverified,
+      (await mayLackRecords(sources)) && CSV_NAME_MARKS.partial,
+      "csv",
+    ]
+      .filter(Boolean)
+      .join(".");
     let writtenCount = 0;
     return generateFile(files, {
       fileName: buildFileName(places, span, extension),

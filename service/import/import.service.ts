@@ -8,6 +8,7 @@ import { getCurrentTime } from "@/utils/time/timeSpan";
 import { findEarlierPlaceIds } from "./earlierImports";
 import { importLogFile } from "./importLogFile";
 import { inspectLogFile } from "./inspectLogFile";
+import { isUnverifiedCsv } from "./layout/ownCsv";
 
 export function createImportService(
   storage: StorageContext,
@@ -34,7 +35,11 @@ export function createImportService(
             const earlierPlaceIds = await storage.database.runRead((sql) =>
               findEarlierPlaceIds(sql, file.name, preview.channels),
             );
-            return { ...preview, earlierPlaceIds };
+            const isUnverified = isUnverifiedCsv(
+              file.name,
+              preview.plan.headerCells,
+            );
+            return { ...preview, earlierPlaceIds, isUnverified };
           }),
         importFile: (preview, targets) =>
           tasks.runTask("import", (control) =>

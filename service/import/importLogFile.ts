@@ -16,11 +16,11 @@ import type {
 import type {
   ImportDestination,
   ImportOutcome,
+  ImportPreview,
   ImportTarget,
   PlaceImport,
 } from "@/types/import/import.types";
 import type { LogBatch } from "@/types/import/logFile.types";
-import type { LogPreview } from "@/types/import/logPreview.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { PickedFile } from "@/types/platform/services.types";
 import { assertNotAborted, ignoreError } from "@/utils/async/appError";
@@ -29,7 +29,7 @@ import { readLogFile } from "./readLogFile";
 
 interface ImportRequest {
   file: PickedFile;
-  preview: LogPreview;
+  preview: ImportPreview;
   targets: ImportTarget[];
 }
 

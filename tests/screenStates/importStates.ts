@@ -63,7 +63,10 @@ export async function visitImportStates(app, visitState) {
   ]);
   await visitState("refused", app.getText(t("fileImport.refused")));
 
-  await pickAnother(FILE_NAME, OWN_LINES);
+  await pickAnother(
+    "Vaccine_fridge_first_floor_2025-01-13_2025-01-13.unverified.csv",
+    OWN_LINES,
+  );
   await visitState("unverified", app.getText(t("fileImport.unverified")));
 
   await pickAnother("site.csv", AMBIGUOUS_LINES);

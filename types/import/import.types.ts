@@ -14,6 +14,8 @@ export interface ImportTarget {
 export interface ImportPreview extends LogPreview {
   /** By channel id, the place that already has an import with this file's name and the channel's figures. */
   earlierPlaceIds: Partial<Record<string, PlaceId>>;
+  /** True for a CSV from Dewline that is marked as holding a caveat or as lacking records. */
+  isUnverified: boolean;
 }
 
 export interface PlaceImport {
@@ -38,7 +40,7 @@ export interface PickedLogFile {
   ): Promise<ImportPreview>;
   /** Runs as the long task `import`. */
   importFile(
-    preview: LogPreview,
+    preview: ImportPreview,
     targets: ImportTarget[],
   ): Promise<ImportOutcome>;
   /** Waits for a running inspection or import. */

@@ -93,7 +93,5 @@ export interface LogPreview {
   firstTimeText: string;
   /** The names of the columns that are not read. */
   ignoredColumns: string[];
-  /** True for a CSV from Dewline that may hold spot readings or uncertain times. */
-  isUnverified: boolean;
   plan: ReadPlan;
 }

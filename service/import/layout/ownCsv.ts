@@ -1,7 +1,12 @@
-import { CAVEAT_CSV_COLUMN } from "@/constants/export";
+import { CAVEAT_CSV_COLUMN, CSV_NAME_MARKS } from "@/constants/export";
 import { normalizeWords } from "./vocabulary";
 
 const DEVICE_COLUMNS = ["device_name", "device_id"];
+/** A mark follows a dot, or the name's two dates where an app has replaced the dot. A copy may add " (1)". */
+const NAME_MARK_PATTERN = new RegExp(
+  `(\\.|(\\d{4}.\\d\\d.\\d\\d.){2})(${Object.values(CSV_NAME_MARKS).join("|")})(?![a-z])`,
+  "i",
+);
 
 function findColumnIndex(headerCells: string[], name: string): number {
   return headerCells.map(normalizeWords).indexOf(normalizeWords(name));
@@ -25,10 +30,13 @@ export function findOwnDeviceIndexes(headerCells: string[]): number[] | null {
     : null;
 }
 
-/** The standard form cannot mark spot readings or doubts. The spreadsheet form has a column if it holds any. */
-export function isUnverifiedCsv(headerCells: string[]): boolean {
+/** Tests whether an export was marked as holding a caveat or as lacking records. */
+export function isUnverifiedCsv(
+  fileName: string,
+  headerCells: string[],
+): boolean {
   return (
-    hasColumns(headerCells, "timestamp_iso", ...DEVICE_COLUMNS) ||
-    hasColumns(headerCells, "timestamp_local", CAVEAT_CSV_COLUMN)
+    NAME_MARK_PATTERN.test(fileName) ||
+    hasColumns(headerCells, CAVEAT_CSV_COLUMN)
   );
 }

@@ -11,7 +11,7 @@ import {
   holdsHeadings,
 } from "@/service/import/layout/deviceCandidates";
 import { listColumns } from "@/service/import/layout/findTables";
-import { isOwnCsv, isUnverifiedCsv } from "@/service/import/layout/ownCsv";
+import { isOwnCsv } from "@/service/import/layout/ownCsv";
 import { listUsedIndexes } from "@/service/import/layout/tableLayout";
 import { findZoneHint } from "@/service/import/layout/zoneHints";
 import { isFilled } from "@/service/import/text/rowChunks";
@@ -134,7 +134,6 @@ export async function planRead(
     ignoredColumns: layout.headerCells
       .filter((name, index) => isFilled(name) && !usedIndexes.includes(index))
       .map((name) => name.trim()),
-    isUnverified: isUnverifiedCsv(layout.headerCells),
     plan: {
       ...layout,
       channels: units.channels,

@@ -233,7 +233,7 @@ describe("the suggested destination of a device", () => {
   });
 });
 
-test("Dewline's standard CSV does not make another file's time unverified", async () => {
+test("a marked CSV does not make another file's time unverified", async () => {
   const [{ placeId }] = await importFile(
     app,
     buildLogLines(buildRows(hoursAgo(2), hoursAgo(1) - 1)),
@@ -245,7 +245,7 @@ test("Dewline's standard CSV does not make another file's time unverified", asyn
       ([time]) => `${formatIsoTime(time)},Van,A1,5.00`,
     ),
   ];
-  await importFile(app, ownLines, [placeId]);
+  await importFile(app, ownLines, [placeId], { name: "Van.unverified.csv" });
   const period = { from: hoursAgo(2), to: hoursAgo(0.5) };
   const { reasons } = await accessPlace(app, placeId).readVerdict(period);
   expect(reasons).toMatchObject([

@@ -1,5 +1,4 @@
 import { range } from "d3-array";
-import { isUnverifiedCsv } from "@/service/import/layout/ownCsv";
 import { readLogFile } from "@/service/import/readLogFile";
 import { FailureTracker } from "@/service/import/rows/FailureTracker";
 import { mergeSkippedRows } from "@/service/import/rows/SkipCounter";
@@ -99,16 +98,3 @@ test("the skipped rows of several devices are listed by their first ten lines", 
     { cause: "noReading", count: 30, lines: range(2, 12) },
   ]);
 });
-
-test.each([
-  ["timestamp_iso,device_name,device_id", true],
-  ["timestamp_local,utc_offset,device_name,device_id,caveat", true],
-  ["timestamp_local,utc_offset,device_name,device_id", false],
-  ["timestamp_iso,device_id", false],
-  ["Time,device_name,device_id,caveat", false],
-])(
-  "a file with the columns %s may hide spot readings or uncertain times: %p",
-  (header, expected) => {
-    expect(isUnverifiedCsv(header.split(","))).toBe(expected);
-  },
-);

@@ -3,7 +3,11 @@ import { addSpotReadings } from "@/service/history/spotReadings";
 import { mergeExcludedRecords } from "@/service/log/unnumbered/mergeUnnumberedRecords";
 import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
-import { exportCsv, importFile } from "@/tests/support/core/importFixtures";
+import {
+  exportCsv,
+  importFile,
+  previewFile,
+} from "@/tests/support/core/importFixtures";
 import {
   accessPlace,
   buildRows,
@@ -67,16 +71,23 @@ async function launchWithSetAsideRecord() {
   return { app, fridge };
 }
 
-async function importOnNewPhone(text) {
+async function exportFile({ app, fridge }, spreadsheet = null) {
+  await exportCsv(app, fridge.id, spreadsheet);
+  return app.files.sharedFiles.at(-1);
+}
+
+async function importOnNewPhone({ fileName, text }) {
   const app = await launchApp();
-  const [{ placeId }] = await importFile(app, text, [{ name: "Copy" }]);
+  const [{ placeId }] = await importFile(app, text, [{ name: "Copy" }], {
+    name: fileName,
+  });
   const copy = accessPlace(app, placeId);
   await copy.setLimits(FRIDGE_LIMITS);
   return { app, copy };
 }
 
-async function exportAndImport({ app, fridge }, spreadsheet = null) {
-  return importOnNewPhone(await exportCsv(app, fridge.id, spreadsheet));
+async function exportAndImport(source, spreadsheet = null) {
+  return importOnNewPhone(await exportFile(source, spreadsheet));
 }
 
 async function exportLastColumn(app, placeId) {
@@ -96,6 +107,18 @@ describe.each([
     expect((await exportCsv(app, fridge.id)).split("\n")[0]).toBe(
       STANDARD_HEADER,
     );
+  });
+
+  test("marks the name of the standard CSV", async () => {
+    expect((await exportFile(await launchSource())).fileName).toMatch(
+      /\d\.unverified\.csv$/,
+    );
+  });
+
+  test("keeps the name of the CSV for spreadsheets", async () => {
+    expect(
+      (await exportFile(await launchSource(), SPREADSHEET)).fileName,
+    ).toMatch(/\d\.csv$/);
   });
 
   test("marks those rows for spreadsheets", async () => {
@@ -127,10 +150,19 @@ test("the row before the span of a record set aside is marked too", async () => 
   expect(cells.filter((cell) => cell === "recordsSetAside")).toHaveLength(25);
 });
 
-test("a verified log stays In range through its CSV for spreadsheets", async () => {
-  const { copy } = await exportAndImport(await launchFridgeDay(), SPREADSHEET);
-  expect((await copy.readVerdict()).status).toBe("inRange");
-});
+test.each([
+  ["standard", null],
+  ["spreadsheet", SPREADSHEET],
+])(
+  "a verified log stays In range through its %s CSV",
+  async (_form, spreadsheet) => {
+    const { copy } = await exportAndImport(
+      await launchFridgeDay(),
+      spreadsheet,
+    );
+    expect((await copy.readVerdict()).status).toBe("inRange");
+  },
+);
 
 test("an excursion stays Out of range through the standard CSV", async () => {
   const { copy } = await exportAndImport(
@@ -139,12 +171,18 @@ test("an excursion stays Out of range through the standard CSV", async () => {
   expect((await copy.readVerdict()).status).toBe("outOfRange");
 });
 
-describe("an imported standard CSV", () => {
+describe("an imported unverified CSV", () => {
   let app;
   let copy;
 
   beforeEach(async () => {
-    ({ app, copy } = await exportAndImport(await launchFridgeDay()));
+    ({ app, copy } = await exportAndImport(await launchWithSpotReadings()));
+  });
+
+  test("is marked when it is exported in the standard form", async () => {
+    expect((await exportFile({ app, fridge: copy })).fileName).toMatch(
+      /\.unverified\.csv$/,
+    );
   });
 
   test("is marked when it is exported for spreadsheets", async () => {
@@ -163,7 +201,7 @@ describe("an imported standard CSV", () => {
   });
 });
 
-describe("a standard CSV that fills a gap in a log", () => {
+describe("a partial CSV that fills a gap in a log", () => {
   const GAP = { from: hoursAgo(10), to: hoursAgo(5) - 1 };
   let sensor;
   let fridge;
@@ -173,7 +211,9 @@ describe("a standard CSV that fills a gap in a log", () => {
     const text = await exportCsv(source.app, source.fridge.id);
     const target = await launchFridgeDay([[GAP.from, GAP.to, undefined]]);
     ({ sensor, fridge } = target);
-    await importFile(target.app, text, [fridge.id]);
+    await importFile(target.app, text, [fridge.id], {
+      name: "Fridge.partial.csv",
+    });
   });
 
   test("leaves only that time unverified", async () => {
@@ -188,13 +228,32 @@ describe("a standard CSV that fills a gap in a log", () => {
   });
 });
 
+async function readIsUnverified(name, header = STANDARD_HEADER) {
+  const lines = [header, "2026-01-20T10:00:00Z,Van,A1,4.50,,"];
+  const { preview } = await previewFile(await launchApp(), lines, { name });
+  return preview.isUnverified;
+}
+
 test.each([
-  ["TIMESTAMP_ISO;Device Name;DEVICE_ID;temperature_C", true],
-  ["timestamp_local;device_name;caveat;temperature_C", true],
-  ["timestamp_iso;room;device_id;temperature_C", false],
-])("a file with the header %p is unverified: %p", async (header, expected) => {
-  const lines = [header, "2026-01-20T10:00:00Z;Van;A1;4.50"];
-  expect((await inspectLog(lines)).isUnverified).toBe(expected);
+  ["Van_2026-01-20_2026-01-21.csv", false],
+  ["Van_2026-01-20_2026-01-21.unverified.csv", true],
+  ["Van_2026-01-20_2026-01-21.partial.csv", true],
+  ["Van_2026_01_20_2026_01_21_unverified.csv", true],
+  ["Van.unverified (1).csv", true],
+  ["Van.unverified_2.csv", true],
+  ["Van.partial - Copy.csv.txt", true],
+  ["VAN.UNVERIFIED.CSV", true],
+  ["Unverified stock_2026-01-20_2026-01-21.csv", false],
+  ["Van 2 partial load_2026-01-20_2026-01-21.csv", false],
+  ["Van.partially loaded.csv", false],
+])("a file named %p is unverified: %p", async (name, expected) => {
+  expect(await readIsUnverified(name)).toBe(expected);
+});
+
+test("a caveat column makes a renamed file unverified", async () => {
+  const header =
+    "TIMESTAMP_LOCAL,DEVICE_NAME,DEVICE_ID,TEMPERATURE_C,HUMIDITY_PCT,CAVEAT";
+  expect(await readIsUnverified("Van.csv", header)).toBe(true);
 });
 
 test("places that are named by numbers stay apart without a question", async () => {
