@@ -1,6 +1,5 @@
 import { ErrorNotice } from "@/components/common/ErrorNotice";
 import { AppCard } from "@/components/ui/AppCard";
-import { IconBadge } from "@/components/ui/IconBadge";
 import { IconButton } from "@/components/ui/IconButton";
 import { RowLabel } from "@/components/ui/RowLabel";
 import { Row } from "@/components/ui/Stack";
@@ -25,7 +24,6 @@ export function FileCard({
   return (
     <AppCard>
       <Row gap={12}>
-        <IconBadge icon="file-document-outline" tone="neutral" />
         <RowLabel label={formatFileName(name)} />
         {!error && (
           <IconButton
