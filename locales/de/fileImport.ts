@@ -10,7 +10,7 @@ export const fileImport = {
     reading: "Datei wird gelesen…",
     refused: "Diese Datei lässt sich nicht importieren",
     unverified:
-      "Dewline hat diese CSV markiert, weil sie unvollständig sein oder unsichere Zeiten oder Einzelwerte enthalten kann. Ihr Zeitraum gilt daher nie als „Im Bereich“. Um die Bewertung zu behalten, stellen Sie stattdessen eine Sicherung wieder her.",
+      "Dewline hat diese CSV markiert, weil sie unvoll\u00adständig sein oder unsichere Zeiten oder Einzelwerte enthalten kann. Ihr Zeitraum gilt daher nie als „Im Bereich“. Um die Bewertung zu behalten, stellen Sie stattdessen eine Sicherung wieder her.",
     questionsTitle: "Das lässt die Datei offen",
     choicesTitle: "So wird die Datei gelesen",
     unit: "Einheit in der Datei",

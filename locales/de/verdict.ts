@@ -27,7 +27,7 @@ export const verdict = {
       uncertainTime: "Unsichere Zeiten.",
       setAside: "Zurückgestellte Datensätze können in diese Zeit gehören.",
       unverifiedFile:
-        "Aus einer Dewline-CSV importiert, die unsichere Zeiten oder Einzelwerte enthalten kann.",
+        "Aus einer Dewline-CSV importiert, die unvoll\u00adständig sein oder unsichere Zeiten oder Einzelwerte enthalten kann.",
       futureChange:
         "Eine Änderung an dieser Messstelle ist in die Zukunft datiert und gilt noch nicht. Prüfen Sie das Datum des Telefons. Stimmt es, ziehen Sie den Eintrag im Logbuch zurück und erfassen Sie ihn mit dem richtigen Datum neu.",
       logbookLost:

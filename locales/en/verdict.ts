@@ -27,7 +27,7 @@ export const verdict = {
       uncertainTime: "Uncertain times.",
       setAside: "Records that were set aside may belong to this time.",
       unverifiedFile:
-        "Imported from a Dewline CSV that may hold uncertain times or spot readings.",
+        "Imported from a Dewline CSV that may lack records, or hold uncertain times or spot readings.",
       futureChange:
         "A change to this place is dated in the future, and does not apply yet. Check the phone's date. If it is right, withdraw that logbook entry and enter it again with the right date.",
       logbookLost:

@@ -27,7 +27,7 @@ export const verdict = {
       uncertainTime: "Horas inciertas.",
       setAside: "Algunos registros apartados pueden ser de este intervalo.",
       unverifiedFile:
-        "Importado de un CSV de Dewline que puede contener horas inciertas o lecturas puntuales.",
+        "Importado de un CSV de Dewline que puede estar incompleto o contener horas inciertas o lecturas puntuales.",
       futureChange:
         "Un cambio de esta ubicación tiene fecha futura y aún no se aplica. Compruebe la fecha del teléfono. Si es correcta, anule esa entrada de la bitácora y vuelva a introducirla con la fecha correcta.",
       logbookLost:

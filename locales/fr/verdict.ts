@@ -27,7 +27,7 @@ export const verdict = {
       uncertainTime: "Heures incertaines.",
       setAside: "Des relevés mis de côté peuvent dater de ce moment.",
       unverifiedFile:
-        "Importé d’un CSV Dewline qui peut contenir des heures incertaines ou des mesures ponctuelles.",
+        "Importé d’un CSV Dewline qui peut être incomplet ou contenir des heures incertaines ou des mesures ponctuelles.",
       futureChange:
         "Un changement de cet emplacement est daté dans le futur et ne s’applique pas encore. Vérifiez la date du téléphone. Si elle est juste, invalidez cette entrée du journal et ressaisissez-la avec la bonne date.",
       logbookLost:
