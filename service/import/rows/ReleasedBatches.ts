@@ -16,6 +16,7 @@ interface PackedReadings {
 export class ReleasedBatches {
   private readonly spansByDay = new Map<number, TimeSpan[]>();
   private readonly recentBatches: PackedReadings[] = [];
+  private lastTime = -Infinity;
 
   /** `timestamps` must be ascending. */
   addBatch(timestamps: UnixSeconds[], temperatures: Hundredths[]): void {
@@ -24,6 +25,7 @@ export class ReleasedBatches {
       end = bisectLeft(timestamps, day + DAY_SECONDS, start);
       const span = { from: timestamps[start], to: timestamps[end - 1] };
       this.spansByDay.set(day, [...(this.spansByDay.get(day) ?? []), span]);
+      this.lastTime = Math.max(this.lastTime, span.to);
     }
     if (this.recentBatches.length === RECENT_BATCH_COUNT)
       this.recentBatches.shift();
@@ -34,6 +36,8 @@ export class ReleasedBatches {
   }
 
   coversTime(time: UnixSeconds): boolean {
+    // Saves the lookup for each row of a file that starts with its oldest.
+    if (time > this.lastTime) return false;
     const spans = this.spansByDay.get(floorTime(time, DAY_SECONDS));
     return spans?.some((span) => containsTime(span, time)) ?? false;
   }
