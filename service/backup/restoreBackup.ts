@@ -2,7 +2,6 @@ import { readRecordTotal } from "@/service/database/records/historyInfo.queries"
 import {
   countDownloadedRecords,
   countSpotReadings,
-  trackDownloadedRecords,
 } from "@/service/database/records/receivedRecord.queries";
 import { narrowLogbookLosses } from "@/service/logbook/logbookLoss";
 import {
@@ -48,6 +47,12 @@ function readRestoreTotal(
   });
 }
 
+/** Deletes the staged records and dates the others. After a failure, the next start does both. */
+async function finishMerge(storage: StorageContext): Promise<void> {
+  await discardStagedHistories(storage).catch(ignoreError);
+  await storage.jobs.runAllQueues();
+}
+
 /** Verifies the whole file, then merges it. Merging is idempotent, so an interrupted restore can be repeated. */
 export async function restoreBackup(
   storage: StorageContext,
@@ -66,7 +71,6 @@ export async function restoreBackup(
   await jobs.runAllQueues();
   // Records arrive before the logbook that places and judges them, so a kill must not go unnoticed.
   await restoreTracker.markRestoreStarted(identity, unfinishedRestores);
-  await database.runRead(trackDownloadedRecords);
   const initialTotal = await readRestoreTotal(database, createdAt);
   const now = await database.runRead((sql) =>
     readTrustedTime(sql, createdAt, isClockConfirmed),
@@ -90,14 +94,13 @@ export async function restoreBackup(
     await restoreTracker.markRestoreFinished(identity, unfinishedRestores);
     progress.reportDated(1);
   } catch (error) {
-    if (!hasErrorCode(error, "cancelled")) throw error;
+    if (!hasErrorCode(error, "cancelled")) {
+      await finishMerge(storage).catch(ignoreError);
+      throw error;
+    }
     isComplete = false;
-  } finally {
-    // After a failure here, the next start deletes the staged records and dates the others.
-    await discardStagedHistories({ database, registry }).catch(ignoreError);
-    await jobs.runAllQueues().catch(ignoreError);
   }
-  await jobs.runAllQueues();
+  await finishMerge(storage);
   const finalTotal = await readRestoreTotal(database, createdAt);
 
   return {

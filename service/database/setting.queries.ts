@@ -6,6 +6,8 @@ import type { RoundState } from "@/types/round/round.types";
 import { queryJsonRows, replaceJsonRows } from "./sqlHelpers";
 
 interface Settings {
+  /** The number of records that complete downloads have added. Only differences of it are used. */
+  downloadTotal: number;
   excursionTimeZone: string;
   finishedRestores: BackupIdentity[];
   /** Random, and created with the first backup, or the first after a loss of logbook entries. */

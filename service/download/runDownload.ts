@@ -1,6 +1,7 @@
 import { max } from "d3-array";
 import { readLogs } from "@/service/database/logs/log.queries";
 import { markSegmentsReported } from "@/service/database/logs/segment.queries";
+import { addToDownloadTotal } from "@/service/database/records/receivedRecord.queries";
 import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import {
   countLogRecords,
@@ -71,6 +72,7 @@ export async function runDownload(
       lastSegmentId,
     );
     await markSegmentsReported(sql, sensorId);
+    await addToDownloadTotal(sql, outcome.addedCount);
     await updateSensorProfile(sql, sensorId, {
       // What the sensor logged during the transfer is left for the next download.
       lastDownloadAt: getLatestReading(completeLog).phoneTime,

@@ -1,25 +1,31 @@
 // Counts the records that arrive over Bluetooth, which a restore must tell from its own.
+import { readSetting, writeSetting } from "@/service/database/setting.queries";
 import { queryValue } from "@/service/database/sqlHelpers";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 
-/** A complete download clears `is_new`. This makes the connection keep count of those records. */
-export function trackDownloadedRecords(sql: SqlConnection): Promise<void> {
-  return sql.executeScript(`
-    CREATE TEMP TABLE IF NOT EXISTS reported_total AS SELECT 0 AS record_count;
-    CREATE TEMP TRIGGER IF NOT EXISTS segment_reported AFTER UPDATE OF is_new ON main.segment
-      WHEN old.is_new AND NOT new.is_new AND new.state = 'dated'
-      BEGIN UPDATE reported_total SET record_count = record_count + new.record_count; END;
-  `);
+async function readDownloadTotal(sql: SqlConnection): Promise<number> {
+  return (await readSetting(sql, "downloadTotal")) ?? 0;
 }
 
-/** Counts the dated records of unfinished downloads, and of those completed since `trackDownloadedRecords`. */
-export function countDownloadedRecords(sql: SqlConnection): Promise<number> {
-  return queryValue(
+/** Call it in the transaction that clears `is_new` for these records. */
+export async function addToDownloadTotal(
+  sql: SqlConnection,
+  recordCount: number,
+): Promise<void> {
+  const total = await readDownloadTotal(sql);
+  await writeSetting(sql, "downloadTotal", total + recordCount);
+}
+
+/** Counts the dated records that complete and unfinished downloads have added. */
+export async function countDownloadedRecords(
+  sql: SqlConnection,
+): Promise<number> {
+  const unfinishedCount = await queryValue<number>(
     sql,
-    `SELECT (SELECT record_count FROM reported_total) + ifnull(sum(record_count), 0)
-     FROM segment WHERE is_new AND state = 'dated'`,
+    "SELECT ifnull(sum(record_count), 0) FROM segment WHERE is_new AND state = 'dated'",
   );
+  return (await readDownloadTotal(sql)) + unfinishedCount;
 }
 
 /** Counts the spot readings of all devices. */
