@@ -10,14 +10,9 @@ interface FormDateFieldProps<Values extends FieldValues, Output>
 export function FormDateField<Values extends FieldValues, Output>({
   control,
   name,
-  errorValues,
   ...dateProps
 }: FormDateFieldProps<Values, Output>) {
-  const { value, onChange, errorMessage } = useFormField({
-    control,
-    name,
-    errorValues,
-  });
+  const { value, onChange, errorMessage } = useFormField({ control, name });
   return (
     <DateField
       {...dateProps}

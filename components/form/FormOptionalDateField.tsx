@@ -18,17 +18,12 @@ interface FormOptionalDateFieldProps<Values extends FieldValues, Output>
 export function FormOptionalDateField<Values extends FieldValues, Output>({
   control,
   name,
-  errorValues,
   switchLabel,
   hint,
   getInitialDate = () => new Date(),
   ...dateProps
 }: FormOptionalDateFieldProps<Values, Output>) {
-  const { value, onChange, errorMessage } = useFormField({
-    control,
-    name,
-    errorValues,
-  });
+  const { value, onChange, errorMessage } = useFormField({ control, name });
   return (
     <Column>
       <SwitchRow

@@ -8,6 +8,8 @@ interface FormTextFieldProps<Values extends FieldValues, Output>
     FormFieldProps<Values, Output>,
     Omit<TextFieldProps, "value" | "onChangeText" | "errorMessage"> {
   isPassword?: boolean;
+  /** Interpolated into the error's text. */
+  errorValues?: object;
 }
 
 export function FormTextField<Values extends FieldValues, Output>({
@@ -17,11 +19,10 @@ export function FormTextField<Values extends FieldValues, Output>({
   isPassword,
   ...inputProps
 }: FormTextFieldProps<Values, Output>) {
-  const { ref, value, onChange, onBlur, errorMessage } = useFormField({
-    control,
-    name,
+  const { ref, value, onChange, onBlur, errorMessage } = useFormField(
+    { control, name },
     errorValues,
-  });
+  );
   const Field = isPassword ? PasswordField : TextField;
   return (
     <Field

@@ -10,16 +10,13 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 export interface FormFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
-  /** Interpolated into the error's text. */
-  errorValues?: object;
 }
 
 /** Binds one field of a form. The messages of the form's schema are translation keys. */
-export function useFormField<Values extends FieldValues, Output>({
-  control,
-  name,
-  errorValues,
-}: FormFieldProps<Values, Output>) {
+export function useFormField<Values extends FieldValues, Output>(
+  { control, name }: FormFieldProps<Values, Output>,
+  errorValues?: object,
+) {
   const { t } = useLocalization();
   const { field, fieldState } = useController({ control, name });
   const errorKey = fieldState.error?.message as ParseKeys | undefined;

@@ -10,13 +10,8 @@ export interface Selection<Id> {
   setAllSelected(isSelected: boolean): void;
 }
 
-export function useSelection<Id>(
-  availableIds: Id[],
-  initialIds: Id[] = [],
-): Selection<Id> {
-  const [chosenIds, setChosenIds] = useState<ReadonlySet<Id>>(
-    () => new Set(initialIds),
-  );
+export function useSelection<Id>(availableIds: Id[]): Selection<Id> {
+  const [chosenIds, setChosenIds] = useState<ReadonlySet<Id>>(new Set());
   const selectedIds = availableIds.filter((id) => chosenIds.has(id));
   const toggleId = useCallback((id: Id) => {
     setChosenIds((ids) =>

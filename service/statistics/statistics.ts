@@ -19,7 +19,7 @@ function computeQuantityStatistics(
   quantity: Quantity,
 ): QuantityStatistics | null {
   if (!total || total[quantity].count === 0) return null;
-  const { count, min, minAt, max, maxAt, weightSeconds, weightedSum } =
+  const { min, minAt, max, maxAt, weightSeconds, weightedSum } =
     total[quantity];
   return {
     min,
@@ -27,7 +27,6 @@ function computeQuantityStatistics(
     max,
     maxAt,
     mean: total.rangeCount === 0 ? weightedSum / weightSeconds : null,
-    missingCount: total.recordCount - count,
   };
 }
 

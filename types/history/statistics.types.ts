@@ -45,7 +45,6 @@ export interface QuantityStatistics {
   maxAt: UnixSeconds;
   /** In hundredths, not rounded. Null when a record holds a range. */
   mean: number | null;
-  missingCount: number;
 }
 
 export interface Statistics extends Record<
