@@ -24,8 +24,8 @@ import { separateSegment } from "@/service/log/storing/separateSegments";
 import { withdrawSegment } from "@/service/log/storing/writeSegments";
 import type { SensorScope } from "@/types/backup/section.types";
 import type { Job, JobStep } from "@/types/common/job.types";
-import type { DatingPlan } from "@/types/history/log.types";
-import type { SqlConnection } from "@/types/platform/database.types";
+import type { DatingPlan, SensorLog } from "@/types/history/log.types";
+import type { Database, SqlConnection } from "@/types/platform/database.types";
 import { computeInSlices } from "@/utils/async/pausable";
 
 const joinLogsStep: JobStep<SensorScope, true> = {
@@ -53,6 +53,16 @@ const removeCopiesStep: JobStep<SensorScope, number[]> = {
   },
 };
 
+/** Awaits a query between slices instead of a timer, which Android pauses in the background. */
+export function planDatingInSlices(
+  runRead: Database["runRead"],
+  logs: SensorLog[],
+): Promise<DatingPlan> {
+  return computeInSlices(planDating(logs), () =>
+    runRead((sql) => sql.queryRows("SELECT 1")),
+  );
+}
+
 /** The cursor is the plan. It stays null when data has arrived during this job, which must pass through the first steps too. */
 const planDatingStep: JobStep<SensorScope, DatingPlan> = {
   async prepareCursor(runRead, { sensorId }) {
@@ -62,11 +72,7 @@ const planDatingStep: JobStep<SensorScope, DatingPlan> = {
     );
     const hasNewData =
       logs.some(({ hasChanged }) => hasChanged) || overlappingIds.length > 0;
-    if (hasNewData) return null;
-    // A query takes the place of a timer, which Android pauses in the background.
-    return computeInSlices(planDating(logs), () =>
-      runRead((sql) => sql.queryRows("SELECT 1")),
-    );
+    return hasNewData ? null : planDatingInSlices(runRead, logs);
   },
   async runSlice(sql, { sensorId }, plan) {
     const logs = await readLogRows(sql, sensorId);

@@ -10,14 +10,15 @@ import {
   readRecordsAt,
 } from "@/service/database/records/record.queries";
 import { readSensorIds } from "@/service/database/sensors/sensor.queries";
-import { scheduleReconciliation } from "@/service/log/reconcileLogsJob";
-import { planDating } from "@/service/log/storing/planDating";
+import {
+  planDatingInSlices,
+  scheduleReconciliation,
+} from "@/service/log/reconcileLogsJob";
 import { withdrawSegment } from "@/service/log/storing/writeSegments";
 import type { TaskControl } from "@/types/common/task.types";
 import type { SensorLog } from "@/types/history/log.types";
 import type { Database } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
-import { computeInSlices } from "@/utils/async/pausable";
 import { detachSegment, setRowsAside } from "./detachRecords";
 import {
   deleteIncompleteRanges,
@@ -85,9 +86,7 @@ async function findUnsupportedSegmentIds(
   sensorId: number,
 ): Promise<number[]> {
   const logs = omitUndatedData(await runRead((sql) => readLogs(sql, sensorId)));
-  const { changes } = await computeInSlices(planDating(logs), () =>
-    runRead((sql) => sql.queryRows("SELECT 1")),
-  );
+  const { changes } = await planDatingInSlices(runRead, logs);
   const changedIds = new Set(changes.map(({ id }) => id));
   return logs
     .flatMap((log) => log.segments)
