@@ -7,6 +7,9 @@ export const AUTH_TIMEOUT_MS = 5000;
 /** Applies to one GATT operation, and to silence during a transfer. */
 export const RESPONSE_TIMEOUT_MS = 10_000;
 
+/** The ATT MTU of a link that has negotiated none. */
+export const DEFAULT_MTU = 23;
+
 export const MAX_FAILED_AUTH_COUNT = 3;
 export const LOCKOUT_DURATION_MS = 30_000;
 

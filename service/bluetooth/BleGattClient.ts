@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import { fromByteArray } from "base64-js";
 import type { Subscription } from "react-native-ble-plx";
-import { RESPONSE_TIMEOUT_MS } from "@/constants/bluetooth";
+import { DEFAULT_MTU, RESPONSE_TIMEOUT_MS } from "@/constants/bluetooth";
 import type {
   CharacteristicId,
   GattClient,
@@ -15,8 +15,6 @@ import { awaitWithTimeout } from "@/utils/async/timeout";
 import { convertBleError } from "./bleErrors";
 import { NotificationQueue } from "./NotificationQueue";
 import { decodeBase64 } from "./parseScanResult";
-
-const DEFAULT_MTU = 23;
 
 export class BleGattClient implements GattClient {
   mtu = DEFAULT_MTU;

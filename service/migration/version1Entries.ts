@@ -17,6 +17,7 @@ import type { PlaceId } from "@/types/place/place.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { encodeUtf8 } from "@/utils/binary/bytes";
 import { getOwnPlaceId } from "@/utils/place/placeId";
+import { listDifferingKinds } from "@/utils/sensor/limits";
 import { limitsSchema } from "@/utils/validation/logbookSchemas";
 import {
   millisecondsSchema,
@@ -61,9 +62,7 @@ function convertLimitChanges(
 ): LogbookEntry[] {
   return changes.flatMap((change, index) => {
     const previous = index > 0 ? changes[index - 1] : NO_LIMITS;
-    const changedKinds = LIMIT_KINDS.filter(
-      (kind) => change[kind] !== previous[kind],
-    );
+    const changedKinds = listDifferingKinds(change, previous);
     const isOnlyBackdated =
       changedKinds.length === 0 && change.backdateReason !== null;
     const kinds = isOnlyBackdated

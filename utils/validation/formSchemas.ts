@@ -14,3 +14,8 @@ export const NAME_SCHEMA = v.pipe(
   REQUIRED_TEXT_SCHEMA,
   v.transform(normalizeName),
 );
+
+export const OPTIONAL_NAME_SCHEMA = v.pipe(
+  v.string(),
+  v.transform(normalizeName),
+);

@@ -3,7 +3,8 @@ import { isFuture } from "date-fns/isFuture";
 import { startOfMinute } from "date-fns/startOfMinute";
 import type { ParseKeys } from "i18next";
 import * as v from "valibot";
-import { normalizeName, VISIBLE_CHARACTER_PATTERN } from "./textValidation";
+import { OPTIONAL_NAME_SCHEMA } from "./formSchemas";
+import { VISIBLE_CHARACTER_PATTERN } from "./textValidation";
 
 /** Destinations of a move that are not stored places. A place id has no space. */
 export const NEW_PLACE = "new place";
@@ -41,7 +42,7 @@ export const MOVE_SENSOR_SCHEMA = v.pipe(
       v.string(),
       v.nonEmpty("placeChange.chooseDestination" satisfies ParseKeys),
     ),
-    name: v.pipe(v.string(), v.transform(normalizeName)),
+    name: OPTIONAL_NAME_SCHEMA,
     site: v.string(),
     replacedSensorDestination: REPLACED_SENSOR_DESTINATION_SCHEMA,
   }),

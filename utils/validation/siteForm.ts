@@ -1,8 +1,7 @@
 import type { ParseKeys } from "i18next";
 import * as v from "valibot";
-import { normalizeName, VISIBLE_CHARACTER_PATTERN } from "./textValidation";
-
-const SITE_NAME_SCHEMA = v.pipe(v.string(), v.transform(normalizeName));
+import { OPTIONAL_NAME_SCHEMA } from "./formSchemas";
+import { VISIBLE_CHARACTER_PATTERN } from "./textValidation";
 
 export type SiteFormValues = v.InferOutput<ReturnType<typeof createSiteSchema>>;
 
@@ -15,8 +14,8 @@ export function createSiteSchema(currentSite: string, sites: string[]) {
   return v.pipe(
     v.object({
       site: v.nullable(v.string()),
-      currentName: SITE_NAME_SCHEMA,
-      newName: SITE_NAME_SCHEMA,
+      currentName: OPTIONAL_NAME_SCHEMA,
+      newName: OPTIONAL_NAME_SCHEMA,
     }),
     v.forward(
       v.check(

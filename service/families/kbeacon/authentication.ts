@@ -1,6 +1,7 @@
 // Challenge and response as in KKM's KBAuthHandler.
 import { md5 } from "@noble/hashes/legacy.js";
 import { hexToBytes } from "@noble/hashes/utils.js";
+import { DEFAULT_MTU } from "@/constants/bluetooth";
 import type { RequestChannel } from "@/types/bluetooth/gatt.types";
 import { encodeUtf8, hasBytes, sliceBytes } from "@/utils/binary/bytes";
 
@@ -14,7 +15,6 @@ const STEPS = {
 };
 const PROOF_SALT = [0xa9, 0xb1];
 const PROOF_OFFSET = 6;
-const DEFAULT_MTU = 23;
 
 interface Credentials {
   macAddress: string;
