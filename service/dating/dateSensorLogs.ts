@@ -8,7 +8,8 @@ import { LOG_STRIDE } from "./findJump";
 import { listStamps } from "./outline";
 import { resolveOverlaps } from "./resolveOverlaps";
 
-function movePoint<Point extends LogPoint>(point: Point, logIndex: number) {
+/** Moves a point to its log's part of the shared axis. A negated `logIndex` moves it back. */
+function addLogStride<Point extends LogPoint>(point: Point, logIndex: number) {
   if (logIndex === 0) return point;
   return { ...point, position: point.position + logIndex * LOG_STRIDE };
 }
@@ -26,10 +27,12 @@ function* estimateRuns(logs: SensorLog[]): Pausable<RunEstimate[]> {
   let runs: RunEstimate[] = [];
   for (const indexes of indexesByClock.values()) {
     const stamps = indexes.flatMap((index) =>
-      listStamps(logs[index].segments).map((stamp) => movePoint(stamp, index)),
+      listStamps(logs[index].segments).map((stamp) =>
+        addLogStride(stamp, index),
+      ),
     );
     const readings = indexes.flatMap((index) =>
-      logs[index].readings.map((reading) => movePoint(reading, index)),
+      logs[index].readings.map((reading) => addLogStride(reading, index)),
     );
     yield;
     runs = runs.concat(
@@ -99,8 +102,8 @@ export function* dateSensorLogs(
       logs[index].id,
       runs.map((run) => ({
         ...run,
-        first: movePoint(run.first, -index),
-        last: movePoint(run.last, -index),
+        first: addLogStride(run.first, -index),
+        last: addLogStride(run.last, -index),
       })),
     ]),
   );

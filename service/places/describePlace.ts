@@ -54,7 +54,7 @@ function findConflictingLimits(
   return isChosen ? null : pickLimits(alarms);
 }
 
-function findLastDownload({ placements }: PlaceState, sensors: Sensors) {
+function findDownloadedUntil({ placements }: PlaceState, sensors: Sensors) {
   return max(placements, ({ sensorId, from, to }) => {
     const downloadedAt = sensors.get(sensorId)?.lastDownloadAt;
     return downloadedAt && downloadedAt >= from
@@ -100,7 +100,7 @@ export function describePlace(
       (sensor && listCalibrations(logbook, sensor.id, ALL_TIME).at(-1)) ?? null,
     lastDownloadAt:
       max(
-        [findLastDownload(state, sensors), figures.lastCollectedAt],
+        [findDownloadedUntil(state, sensors), figures.lastCollectedAt],
         (time) => time,
       ) ?? null,
   };

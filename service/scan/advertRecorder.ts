@@ -94,7 +94,7 @@ export function createAdvertRecorder(
   onError: (error: unknown) => void,
 ) {
   const queuedSensors = new Map<string, NearbySensor>();
-  /** Spares the database the adverts that would add nothing. */
+  /** Avoids a transaction for each advert that would add nothing. */
   const lastKeptReadings = new Map<
     number,
     ReturnType<typeof getLatestReading>

@@ -9,21 +9,21 @@ export function abbreviateDeviceId(deviceId: string): string {
   return deviceId.replace(/[:-]/g, "").replace(/^[^#]*([^#]{4})/, "$1");
 }
 
-/** Extends each shared name by the first qualifier that tells its bearers apart, or else by a number. */
+/** Appends to each duplicate name the first qualifier that is unique among its items, or else a number. */
 function labelItems<Item extends { name: string }>(
   items: Item[],
   qualifiers: ((item: Item) => string)[],
 ): [Item, string][] {
   return [...group(items, ({ name }) => name)].flatMap(
-    ([name, namesakes]): [Item, string][] => {
-      if (namesakes.length === 1) return [[namesakes[0], name]];
+    ([name, sameNameItems]): [Item, string][] => {
+      if (sameNameItems.length === 1) return [[sameNameItems[0], name]];
       const suffixes =
         qualifiers
-          .map((getQualifier) => namesakes.map(getQualifier))
+          .map((getQualifier) => sameNameItems.map(getQualifier))
           .find(
-            (candidates) => new Set(candidates).size === namesakes.length,
-          ) ?? namesakes.map((_item, index) => String(index + 1));
-      return namesakes.map((item, index) => [
+            (candidates) => new Set(candidates).size === sameNameItems.length,
+          ) ?? sameNameItems.map((_item, index) => String(index + 1));
+      return sameNameItems.map((item, index) => [
         item,
         suffixes[index] ? `${name} · ${suffixes[index]}` : name,
       ]);
