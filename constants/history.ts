@@ -42,6 +42,9 @@ const PVVX_LOG_TRAITS: LogTraits = {
   numbering: "index",
 };
 
+/** The position of version 1's clock reading, which had none. It is beyond any sensor's counter. */
+export const UNKNOWN_POSITION = 2 ** 32;
+
 /** The logs that version 1 could download, by family id, which can differ from the id of the driver. */
 export const VERSION_1_LOG_TRAITS: Partial<Record<string, LogTraits>> = {
   reference: { powerLoss: "clockRestarts", numbering: "counter" },

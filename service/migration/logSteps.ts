@@ -1,4 +1,4 @@
-import { VERSION_1_LOG_TRAITS } from "@/constants/history";
+import { UNKNOWN_POSITION, VERSION_1_LOG_TRAITS } from "@/constants/history";
 import { createSingleStep } from "@/service/jobs/createSingleStep";
 import { storeClockReading } from "@/service/log/appendToLog";
 import type { JobStep } from "@/types/common/job.types";
@@ -6,8 +6,6 @@ import type { LogPoint } from "@/types/history/log.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
 const LANDMARK_COUNT = 3;
-/** Version 1 kept no position. This one is beyond any sensor's counter, so only the landmarks can place a reading. */
-const UNKNOWN_POSITION = 2 ** 32;
 
 /** Version 1's rows stay as they are: they become unnumbered records, and its pending ones are set aside. */
 const convertRecordTables = createSingleStep<null>(async (sql) => {

@@ -1,4 +1,6 @@
 import { greatest } from "d3-array";
+import { UNKNOWN_POSITION } from "@/constants/history";
+import { getLatestReading } from "@/service/log/receivedRanges";
 import type { LogPoint, SensorLog } from "@/types/history/log.types";
 import {
   compareOverlap,
@@ -36,12 +38,21 @@ async function listAlignments(pair: LogPair): Promise<Alignment[]> {
   }));
 }
 
+function hasPersistentCounter(log: SensorLog): boolean {
+  return (
+    log.traits.numbering === "counter" &&
+    log.traits.powerLoss !== "logErased" &&
+    getLatestReading(log).sensorPosition !== UNKNOWN_POSITION
+  );
+}
+
 /** A counter that no restart resets needs no overlap. It holds unless the records contradict it. */
 async function alignByCounter(pair: LogPair): Promise<number | null> {
   const offset = computeCounterOffset(pair);
-  const { traits, segments } = pair.later.log;
-  const isPersistent =
-    traits.numbering === "counter" && traits.powerLoss !== "logErased";
+  const { segments } = pair.later.log;
+  const isPersistent = [pair.earlier.log, pair.later.log].every(
+    hasPersistentCounter,
+  );
   // In a download, a lower count means that the counter was reset. In a restore, a wrong phone may have swapped the logs.
   const hasDecreased = computeCountChange(pair) < 0;
   const wasReset = hasDecreased && segments.some(({ isNew }) => isNew);

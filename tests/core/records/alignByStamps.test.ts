@@ -1,3 +1,4 @@
+import { UNKNOWN_POSITION } from "@/constants/history";
 import { DAY_SECONDS } from "@/constants/time";
 import { alignByStamps } from "@/service/log/identity/alignByStamps";
 import {
@@ -281,4 +282,30 @@ describe("by stamps", () => {
       );
     },
   );
+});
+
+describe("version 1's clock reading", () => {
+  const buildVersion1Log = (firstIndex) =>
+    buildFlatLog(firstIndex, 3, {
+      ...COUNTER,
+      ...DELETED,
+      firstPosition: UNKNOWN_POSITION - 3,
+    });
+
+  test.each([
+    ["an earlier download", buildFlatLog(0, 10, COUNTER)],
+    ["that of another upgraded phone", buildVersion1Log(7)],
+  ])("has no counter that aligns it with %s", async (_description, earlier) => {
+    expect(
+      await alignByStamps(await storeLogPair(earlier, buildVersion1Log(20))),
+    ).toBeNull();
+  });
+
+  test("is aligned with a later download by its landmarks", async () => {
+    const pair = await storeLogPair(
+      buildVersion1Log(20),
+      buildFlatLog(0, 30, COUNTER),
+    );
+    expect(await alignByStamps(pair)).toBe(UNKNOWN_POSITION - 23);
+  });
 });
