@@ -11,6 +11,14 @@ import type { RecordAnchor } from "@/types/history/log.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { readTimesAndPositions } from "./segmentRecords";
+import { readOriginalTimes } from "./unnumbered/readOriginalTimes";
+
+const TIME_READERS = {
+  dated: readTimesAndPositions,
+  duplicate: readOriginalTimes,
+  pending: null,
+  setAside: null,
+};
 
 /** Returns a function that finds the indexes of the `values` between two inclusive bounds. */
 function createRangeSearch(values: number[]) {
@@ -77,10 +85,9 @@ export async function resolveRecordAnchors(
     const range = { from, to: lastPosition + 1 };
     for (const segment of await readSegmentsInRange(sql, logId, range)) {
       const indexes = findIndexes(segment.firstPosition, segment.lastPosition);
-      if (segment.state === "duplicate")
-        for (const index of indexes) times[index] = anchors[index].timestamp;
-      if (segment.state !== "dated" || indexes.length === 0) continue;
-      const rows = await readTimesAndPositions(sql, segment);
+      const readTimes = TIME_READERS[segment.state];
+      if (!readTimes || indexes.length === 0) continue;
+      const rows = await readTimes(sql, segment);
       for (const index of indexes)
         times[index] =
           rows.timestamps[bisectLeft(rows.positions, positions[index])] ?? null;

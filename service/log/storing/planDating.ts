@@ -15,12 +15,14 @@ import type { Pausable } from "@/utils/async/pausable";
 const startBisector = bisector((run: DatedRun) => run.first.position);
 const endBisector = bisector((run: DatedRun) => run.last.position);
 
-function computeClockRate({ first, last, span }: DatedRun): number {
+type RunEnds = Pick<DatedRun, "first" | "last" | "span">;
+
+function computeClockRate({ first, last, span }: RunEnds): number {
   const duration = last.sensorTime - first.sensorTime;
   return duration > 0 ? (span.to - span.from) / duration : 1;
 }
 
-export function createStampConverter(run: DatedRun) {
+export function createStampConverter(run: RunEnds) {
   const rate = computeClockRate(run);
   return (stamp: number): UnixSeconds =>
     run.span.from + Math.round((stamp - run.first.sensorTime) * rate);

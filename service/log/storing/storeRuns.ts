@@ -1,6 +1,7 @@
 import { bisectLeft, pairs, sort } from "d3-array";
 import { hasUnnumberedRecords } from "@/service/database/logs/unnumberedSpan.queries";
 import { deleteExcludedCopies } from "@/service/database/records/excludedRecord.queries";
+import { addHistoryChange } from "@/service/database/records/historyChange.queries";
 import { writeRecordColumns } from "@/service/history/writeRecords";
 import { compareWithUnnumbered } from "@/service/log/unnumbered/compareWithUnnumbered";
 import type { DatedRun, LogPage, Segment } from "@/types/history/log.types";
@@ -50,6 +51,11 @@ function buildRows({ origin, run, page }: RunRecords): RecordColumns {
   return { timestamps, ...values, clockShifts };
 }
 
+function getDoubtSeconds({ doubt, isSetAside }: DatedRun): number {
+  if (isSetAside) return Infinity;
+  return doubt ? (doubt.seconds ?? Infinity) : 0;
+}
+
 /** Also deletes the copies of `rows` that version 1 set aside. */
 async function matchUnnumberedRecords(
   sql: SqlConnection,
@@ -58,17 +64,17 @@ async function matchUnnumberedRecords(
 ): Promise<UnnumberedMatches> {
   const records = convertColumnsToRecords(rows);
   await deleteExcludedCopies(sql, origin.sensorId, records);
-  const { copies, occupiedTimes } = await compareWithUnnumbered(
+  const { originals, occupiedTimes } = await compareWithUnnumbered(
     sql,
     origin.sensorId,
     records,
     {
       hasClock: origin.numbering !== "seconds",
-      isVerified: run.doubt === null,
+      doubtSeconds: getDoubtSeconds(run),
     },
   );
   const copyIndexes = records.flatMap((record, index) =>
-    copies.has(record) ? index : [],
+    originals.has(record) ? index : [],
   );
   return { copyIndexes: new Set(copyIndexes), occupiedTimes };
 }
@@ -114,11 +120,12 @@ async function createRunSegments(
   const pieces = classifyRows(run, rows, matches);
   for (const { start, end, state } of pieces) {
     const isConflict = state === "setAside" && !run.isSetAside;
+    const span = run.isSetAside
+      ? run.span
+      : { from: rows.timestamps[start], to: rows.timestamps[end - 1] };
     await createSegment(sql, origin, sliceColumns(page, start, end), {
       state,
-      span: run.isSetAside
-        ? run.span
-        : { from: rows.timestamps[start], to: rows.timestamps[end - 1] },
+      span,
       doubt: isConflict ? CONFLICT : run.doubt,
       datingKey: computeDatingKey(
         run,
@@ -127,6 +134,9 @@ async function createRunSegments(
       ),
       plannedRuns: null,
     });
+    // Copies get no rows, but their notes must move to the originals.
+    if (state === "duplicate")
+      await addHistoryChange(sql, origin.sensorId, span);
   }
   return pieces
     .filter(({ state }) => state === "dated")

@@ -13,7 +13,7 @@ import {
 } from "@/service/database/records/record.queries";
 import { isClockSet } from "@/service/dating/clockRules";
 import { areValuesCompatible } from "@/service/log/segmentRecords";
-import type { HistoryRecord } from "@/types/history/record.types";
+import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import { computeSteps } from "@/utils/number/percentile";
 import { convertColumnsToRecords } from "@/utils/sensor/recordColumns";
@@ -27,13 +27,28 @@ import {
 interface ComparisonOptions {
   /** Without a clock, stamps differ between downloads, and records are compared by time. */
   hasClock: boolean;
-  /** True when the records' times can prove that they are not copies. */
-  isVerified: boolean;
+  /** How wrong the records' times can be: 0 when they are verified, and Infinity when it is unknown. */
+  doubtSeconds: number;
 }
+
+type OriginalsByCopy = Map<HistoryRecord, HistoryRecord>;
 
 const getStamp = (record: HistoryRecord) =>
   record.timestamp - record.clockShift;
 const getTime = (record: HistoryRecord) => record.timestamp;
+const getDistance = (first: HistoryRecord, second: HistoryRecord) =>
+  Math.abs(first.timestamp - second.timestamp);
+
+/** Of several rows that a record may copy, the nearest in time stays. */
+function addOriginal(
+  originals: OriginalsByCopy,
+  copy: HistoryRecord,
+  row: HistoryRecord,
+): void {
+  const known = originals.get(copy);
+  if (!known || getDistance(copy, row) < getDistance(copy, known))
+    originals.set(copy, row);
+}
 
 /** `rows` are in time order. */
 async function selectUnnumbered(
@@ -57,40 +72,64 @@ async function selectUnnumbered(
   );
 }
 
-function findCopiesByTime(records: HistoryRecord[], stored: HistoryRecord[]) {
-  if (stored.length === 0) return [];
+function findOriginalsByTime(
+  records: HistoryRecord[],
+  stored: HistoryRecord[],
+) {
+  const originals: OriginalsByCopy = new Map();
+  if (stored.length === 0) return originals;
   const storedTimes = stored.map(getTime);
   const stepSeconds =
     median(computeSteps(records.map(getTime))) ?? DEFAULT_STEP_SECONDS;
   // Two downloads of a log without ages can give one record times that are a few steps apart.
   const maxStepCount = Math.ceil(CLOCK_TOLERANCE_SECONDS / stepSeconds);
-  return records.filter((record) => {
+  for (const record of records) {
     const index = bisectCenter(storedTimes, record.timestamp);
-    const isTimeCovered =
-      Math.abs(storedTimes[index] - record.timestamp) <= stepSeconds / 2;
-    return (
-      isTimeCovered &&
-      stored
-        .slice(Math.max(0, index - maxStepCount), index + maxStepCount + 1)
-        .some((other) => areValuesCompatible(other, record))
-    );
-  });
+    if (getDistance(record, stored[index]) > stepSeconds / 2) continue;
+    const start = Math.max(0, index - maxStepCount);
+    for (const row of stored.slice(start, index + maxStepCount + 1))
+      if (areValuesCompatible(row, record)) addOriginal(originals, record, row);
+  }
+  return originals;
+}
+
+/** Resolves, for each record, to the unnumbered row that has its stamp and the shift of `span`. */
+async function readRowsAtStamps(
+  sql: SqlConnection,
+  sensorId: number,
+  records: HistoryRecord[],
+  span: TimeSpan & { clockShift: number },
+): Promise<(HistoryRecord | undefined)[]> {
+  const times = records
+    .map((record) => getStamp(record) + span.clockShift)
+    .filter((time) => containsTime(span, time));
+  const rows = await selectUnnumbered(
+    sql,
+    sensorId,
+    await readRecordsAt(sql, sensorId, times),
+  );
+  const rowsByStamp = new Map(
+    rows
+      .filter(({ clockShift }) => clockShift === span.clockShift)
+      .map((row) => [getStamp(row), row]),
+  );
+  return records.map((record) => rowsByStamp.get(getStamp(record)));
 }
 
 /**
- * Compares records, given in time order, with the unnumbered ones. Resolves to those that are
- * already stored, and to the times of the unnumbered records among them.
+ * Compares records, given in time order, with the unnumbered ones. Resolves to the original of each
+ * that is already stored, and to the times of the unnumbered records among them.
  */
 export async function compareWithUnnumbered(
   sql: SqlConnection,
   sensorId: number,
   records: HistoryRecord[],
-  { hasClock, isVerified }: ComparisonOptions,
-): Promise<{ copies: Set<HistoryRecord>; occupiedTimes: number[] }> {
+  { hasClock, doubtSeconds }: ComparisonOptions,
+): Promise<{ originals: OriginalsByCopy; occupiedTimes: number[] }> {
   const spans = await readUnnumberedSpans(sql, sensorId);
   const fullSpan = mergeAllSpans(spans);
   if (!fullSpan || records.length === 0)
-    return { copies: new Set(), occupiedTimes: [] };
+    return { originals: new Map(), occupiedTimes: [] };
 
   const overlap = intersectSpans(fullSpan, {
     from: records[0].timestamp - CLOCK_TOLERANCE_SECONDS,
@@ -105,39 +144,34 @@ export async function compareWithUnnumbered(
   );
   const occupiedTimes = nearby.map(getTime);
   if (!hasClock)
-    return {
-      copies: new Set(findCopiesByTime(records, nearby)),
-      occupiedTimes,
-    };
+    return { originals: findOriginalsByTime(records, nearby), occupiedTimes };
 
-  // A steady fridge repeats stamps and values once its clock has restarted or been set back.
-  const isRepetition = (record: HistoryRecord, stored: HistoryRecord) =>
-    isVerified &&
-    (isClockSet(getStamp(record))
-      ? record.timestamp >
-        Math.max(fullSpan.to, stored.timestamp + CLOCK_TOLERANCE_SECONDS)
-      : Math.abs(record.timestamp - stored.timestamp) > HOUR_SECONDS);
-  const copies = new Set<HistoryRecord>();
+  const originals: OriginalsByCopy = new Map();
   for (const span of spans) {
-    const times = records
-      .map((record) => getStamp(record) + span.clockShift)
-      .filter((time) => containsTime(span, time));
-    const rows = await selectUnnumbered(
-      sql,
-      sensorId,
-      await readRecordsAt(sql, sensorId, times),
+    const rows = await readRowsAtStamps(sql, sensorId, records, span);
+    // Other values at one stamp prove that the stamps repeat, however doubtful the times are.
+    const hasOtherValues = rows.some(
+      (row, index) => row && !areValuesCompatible(row, records[index]),
     );
-    if (rows.length === 0) continue;
-    const storedByStamp = new Map(rows.map((row) => [getStamp(row), row]));
+    const [errorSeconds, maxDistanceSeconds] = hasOtherValues
+      ? [0, CLOCK_TOLERANCE_SECONDS]
+      : [doubtSeconds, Math.max(doubtSeconds, HOUR_SECONDS)];
+    // A steady fridge repeats stamps and values once its clock has restarted or been set back.
+    const isRepetition = (record: HistoryRecord, row: HistoryRecord) =>
+      isClockSet(getStamp(record))
+        ? record.timestamp - errorSeconds >
+          Math.max(fullSpan.to, row.timestamp + CLOCK_TOLERANCE_SECONDS)
+        : getDistance(record, row) > maxDistanceSeconds;
     for (const [index, record] of records.entries()) {
-      const stored = storedByStamp.get(getStamp(record));
-      if (!stored || !areValuesCompatible(stored, record)) continue;
+      const row = rows[index];
+      if (!row || !areValuesCompatible(row, record)) continue;
       // A repetition begins with a step back, whatever time a clock reading gives it.
       const previous = records[index - 1];
       const followsCopy =
-        copies.has(previous) && getStamp(previous) < getStamp(record);
-      if (followsCopy || !isRepetition(record, stored)) copies.add(record);
+        originals.has(previous) && getStamp(previous) < getStamp(record);
+      if (followsCopy || !isRepetition(record, row))
+        addOriginal(originals, record, row);
     }
   }
-  return { copies, occupiedTimes };
+  return { originals, occupiedTimes };
 }

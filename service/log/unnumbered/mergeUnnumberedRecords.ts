@@ -31,17 +31,17 @@ async function selectNewRecords<Item extends HistoryRecord>(
   records: Item[],
 ) {
   const [{ familyId }] = await readSensorRows(sql, [sensorId]);
-  const { copies, occupiedTimes } = await compareWithUnnumbered(
+  const { originals, occupiedTimes } = await compareWithUnnumbered(
     sql,
     sensorId,
     records,
     {
       hasClock: VERSION_1_LOG_TRAITS[familyId]?.numbering !== "seconds",
-      isVerified: false,
+      doubtSeconds: Infinity,
     },
   );
   return {
-    newRecords: records.filter((record) => !copies.has(record)),
+    newRecords: records.filter((record) => !originals.has(record)),
     occupiedTimes: new Set(occupiedTimes),
   };
 }

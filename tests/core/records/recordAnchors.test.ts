@@ -68,11 +68,13 @@ test.each([
   ]);
 });
 
-test("the anchor of an unnumbered record's copy keeps its time", async () => {
+test("the anchor of an unnumbered record's copy resolves to the original's time", async () => {
   await mergeUnnumberedRecords(sql, sensorId, [
-    convertRowToRecord([T, 5, null]),
+    { ...convertRowToRecord([T - 100, 5, null]), clockShift: -100 },
   ]);
   await storage.jobs.runAllQueues();
   const anchor = { timestamp: T, readingId, distance: -10 };
-  expect(await resolveRecordAnchors(sql, sensorId, [anchor])).toEqual([T]);
+  expect(await resolveRecordAnchors(sql, sensorId, [anchor])).toEqual([
+    T - 100,
+  ]);
 });

@@ -198,16 +198,20 @@ describe("five records beside an unnumbered one", () => {
 });
 
 test.each([
-  [T, 300, true, 1],
-  [T, 301, true, 0],
-  [T, 301, false, 1],
-  [600, 3600, true, 1],
-  [600, 3601, true, 0],
-  [600, -3600, true, 1],
-  [600, -3601, true, 0],
+  [T, 300, 0, 1],
+  [T, 301, 0, 0],
+  [T, 301, Infinity, 1],
+  [T, 1300, 1000, 1],
+  [T, 1301, 1000, 0],
+  [600, 3600, 0, 1],
+  [600, 3601, 0, 0],
+  [600, -3600, 0, 1],
+  [600, -3601, 0, 0],
+  [600, -7200, 7200, 1],
+  [600, -7201, 7200, 0],
 ])(
-  "a record with an unnumbered one's stamp %p, dated %p s later with isVerified=%p, gives %p copies",
-  async (stamp, seconds, isVerified, expectedCount) => {
+  "a record with an unnumbered one's stamp %p, dated %p s later with doubtSeconds=%p, gives %p copies",
+  async (stamp, seconds, doubtSeconds, expectedCount) => {
     const { sql, sensorId } = await storeLogs();
     const buildRecord = (time) => ({
       ...convertRowToRecord([time, 5, null]),
@@ -217,13 +221,13 @@ test.each([
       convertRowToRecord([T - 9000, 9, null]),
       buildRecord(T),
     ]);
-    const { copies } = await compareWithUnnumbered(
+    const { originals } = await compareWithUnnumbered(
       sql,
       sensorId,
       [buildRecord(T + seconds)],
-      { hasClock: true, isVerified },
+      { hasClock: true, doubtSeconds },
     );
-    expect(copies.size).toBe(expectedCount);
+    expect(originals.size).toBe(expectedCount);
   },
 );
 
@@ -237,7 +241,7 @@ test("the rows of a dated segment are not taken for unnumbered records", async (
     sql,
     sensorId,
     buildRecords([0, 600]),
-    { hasClock: true, isVerified: true },
+    { hasClock: true, doubtSeconds: 0 },
   );
   expect(occupiedTimes).toEqual([T - 100, T + 700]);
 });

@@ -32,11 +32,11 @@ async function mergeIntoLog(description, mergeRecords, records) {
 async function findCopies(unnumberedRecords, records, hasClock = true) {
   const { sql, sensorId } = await storeLogs();
   await mergeUnnumberedRecords(sql, sensorId, unnumberedRecords);
-  const { copies } = await compareWithUnnumbered(sql, sensorId, records, {
+  const { originals } = await compareWithUnnumbered(sql, sensorId, records, {
     hasClock,
-    isVerified: true,
+    doubtSeconds: 0,
   });
-  return [...copies];
+  return [...originals.keys()];
 }
 
 const buildShiftedRecord = (stamp, clockShift) =>
@@ -163,3 +163,47 @@ test.each([
     expect(await findCopies(unnumbered, records)).toHaveLength(expectedCount);
   },
 );
+
+test("records are recognized although a clock that was set back gave two of them one stamp", async () => {
+  const records = [
+    buildShiftedRecord(T, 0),
+    { ...buildShiftedRecord(T, 3600), temperature: 600 },
+    buildShiftedRecord(T + 3600, 3600),
+    buildShiftedRecord(T + DAY_SECONDS, 0),
+  ];
+  expect(await findCopies(records, records)).toHaveLength(4);
+});
+
+test("of several equal rows with its stamp, a record copies the nearest", async () => {
+  const { sql, sensorId } = await storeLogs();
+  const rows = [T, T + DAY_SECONDS, T + 2 * DAY_SECONDS].map((shift) =>
+    buildShiftedRecord(600, shift),
+  );
+  await mergeUnnumberedRecords(sql, sensorId, rows);
+  const { originals } = await compareWithUnnumbered(sql, sensorId, [rows[1]], {
+    hasClock: true,
+    doubtSeconds: Infinity,
+  });
+  expect([...originals.values()]).toEqual([rows[1]]);
+});
+
+test("another count from zero is restored whole, although some of its values equal the stored ones", async () => {
+  const { sql, sensorId } = await storeLogs();
+  const buildCountFromZero = (clockShift, temperatures) =>
+    temperatures.map((temperature, index) => ({
+      ...buildShiftedRecord(600 * index, clockShift),
+      temperature,
+    }));
+  await mergeUnnumberedRecords(
+    sql,
+    sensorId,
+    buildCountFromZero(T, [500, 510, 520]),
+  );
+  expect(
+    await mergeUnnumberedRecords(
+      sql,
+      sensorId,
+      buildCountFromZero(T + 1800, [500, 490, 520]),
+    ),
+  ).toBe(3);
+});

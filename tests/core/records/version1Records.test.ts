@@ -3,6 +3,7 @@ import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { mergeUnnumberedRecords } from "@/service/log/unnumbered/mergeUnnumberedRecords";
 import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { accessPlace, FRIDGE_LIMITS } from "@/tests/support/core/placeFixtures";
 import {
   CLIMATES,
   downloadAfter,
@@ -70,6 +71,24 @@ describe.each(LOG_FAMILIES)("version 1's records of a %s", (family) => {
     await storeAsVersion1(app, (index) => index < 30);
     await expectTrueHistory(app);
   });
+
+  test("take over the note of a downloaded excursion when they are restored", async () => {
+    let loggedCount = 0;
+    const app = await launchWithLogger({ family }, () => [
+      ++loggedCount === 20 ? 12 : 5,
+      50,
+    ]);
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+    const fridge = accessPlace(app, app.getPlace().id);
+    await fridge.setLimits(FRIDGE_LIMITS);
+    await fridge.addNote(await fridge.readExcursions(), "Door open");
+
+    const times = await storeAsVersion1(app);
+
+    expect(await fridge.readExcursions()).toMatchObject([
+      { firstAt: times[19], notes: [{ text: "Door open" }] },
+    ]);
+  });
 });
 
 test("a later restart that repeats version 1's stamps and values loses nothing", async () => {
@@ -84,6 +103,23 @@ test("a later restart that repeats version 1's stamps and values loses nothing",
   await downloadAfter(app, VISIT_INTERVAL_SECONDS);
   await expectTrueHistory(app);
 });
+
+test.each(["constant", "steady"])(
+  "an uncertain count from zero with %s values is not taken for a later one that version 1 stored",
+  async (climate) => {
+    const app = await launchWithLogger({}, CLIMATES[climate]);
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+    interruptBattery(app, 3 * HOUR_SECONDS);
+    skipTime(VISIT_INTERVAL_SECONDS);
+    interruptBattery(app, 3 * HOUR_SECONDS);
+    const earlierCount = app.device.loggedRecords.length;
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+
+    await storeAsVersion1(app, (index) => index >= earlierCount);
+
+    expect(await readRows(app)).toHaveLength(app.device.loggedRecords.length);
+  },
+);
 
 test("a clock that is set back over version 1's stamps and values loses nothing", async () => {
   const app = await launchWithLogger({ family: "kbeacon" }, CLIMATES.constant);
