@@ -111,6 +111,8 @@ export function useLimitForm(storedSettings: LimitSettings, rule: AlarmRule) {
   const updateUneditedLimits = useEffectEvent(() => {
     const previous = previousStoredRef.current;
     previousStoredRef.current = storedSettings;
+    if (storedSettings.lowBatteryEnabled !== previous.lowBatteryEnabled)
+      setValue("lowBatteryEnabled", Boolean(storedSettings.lowBatteryEnabled));
     for (const kind of LIMIT_KINDS) {
       const isEdited =
         values.confirmedKinds?.includes(kind) ||
@@ -125,7 +127,11 @@ export function useLimitForm(storedSettings: LimitSettings, rule: AlarmRule) {
   });
   useEffect(
     () => updateUneditedLimits(),
-    [storedSettings.limits, storedSettings.delays],
+    [
+      storedSettings.limits,
+      storedSettings.delays,
+      storedSettings.lowBatteryEnabled,
+    ],
   );
 
   function applyPreset(preset: LimitPreset): void {
