@@ -54,6 +54,10 @@ export const round = {
         "Er wird empfangen, sendet aber keine lesbare Temperatur. Prüfen Sie Fühler und Verschlüs\u00adselung.",
       needsConsent:
         "Dieser Sensor löscht seine Aufzeichnung, wenn die Verbindung abbricht.",
+      cancelled:
+        "Der Download wurde abgebrochen. Lesen Sie den Sensor erneut aus.",
+      deleted:
+        "Die Datensätze wurden vom Telefon gelöscht. Lesen Sie den Sensor erneut aus.",
       outdated:
         "Der Wert ist über zwei Stunden alt und nicht abgezeichnet. Lesen Sie ihn erneut aus.",
       noSensor:

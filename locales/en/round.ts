@@ -52,6 +52,8 @@ export const round = {
       noReading:
         "It is heard, but sends no readable temperature. Check its probe and its encryption.",
       needsConsent: "This sensor erases its log if the connection drops.",
+      cancelled: "Its download was cancelled. Read it again.",
+      deleted: "Its records were deleted from the phone. Read it again.",
       outdated:
         "Its reading is over two hours old and was not signed. Read it again.",
       noSensor:

@@ -52,6 +52,8 @@ export const round = {
       noReading:
         "Hay señal, pero no envía una temperatura legible. Revise su sonda y su cifrado.",
       needsConsent: "Este sensor borra su memoria si se corta la conexión.",
+      cancelled: "Su descarga se canceló. Léalo de nuevo.",
+      deleted: "Sus registros se eliminaron del teléfono. Léalo de nuevo.",
       outdated:
         "Su lectura tiene más de dos horas y no se firmó. Léalo de nuevo.",
       noSensor:

@@ -53,6 +53,8 @@ export const round = {
         "Il est reçu, mais n’envoie aucune température lisible. Vérifiez sa sonde et son chiffrement.",
       needsConsent:
         "Ce capteur efface son historique si la connexion est coupée.",
+      cancelled: "Son téléchargement a été annulé. Relisez-le.",
+      deleted: "Ses relevés ont été supprimés du téléphone. Relisez-le.",
       outdated:
         "Sa mesure a plus de deux heures et n’a pas été signée. Relisez-le.",
       noSensor:
