@@ -65,7 +65,7 @@ export async function createAppCore(
     round,
     tasks,
     backgroundErrors,
-    sensors: createSensorService(registry, radio, tasks),
+    sensors: createSensorService(registry, radio, session, tasks),
     sensorSettings: createSensorSettingsService(storage, radio),
     history: createHistoryService(storage),
     places,

@@ -8,6 +8,7 @@ import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { TaskService } from "@/service/tasks/task.service";
 import type { NearbySensor, SensorMatch } from "@/types/sensor/sensor.types";
 import { AppError } from "@/utils/async/appError";
+import type { SessionService } from "./session.service";
 
 /** Edits what the phone stores about a sensor. None of it needs a connection. */
 export function createSensorService(
@@ -19,6 +20,7 @@ export function createSensorService(
     passwords,
     isBatchRunning,
   }: RadioContext,
+  session: SessionService,
   tasks: TaskService,
 ) {
   /** A running download would store its position beyond the deleted records. */
@@ -71,12 +73,12 @@ export function createSensorService(
         const keys =
           registry.sensors.getValue().find(({ id }) => id === sensorId)?.keys ??
           [];
-        await discardDownload(sensorId);
         for (const key of keys) {
           if (connections.state.getValue().deviceId === key)
-            await connections.disconnectSensor();
+            await session.disconnectSensor();
           await passwords.forgetPassword(key);
         }
+        await discardDownload(sensorId);
         await forgetSensor(registry, sensorId, onProgress);
       }),
 

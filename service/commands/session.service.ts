@@ -3,6 +3,8 @@ import type { Credentials } from "@/types/sensor/password.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { AppError, ignoreError } from "@/utils/async/appError";
 
+export type SessionService = ReturnType<typeof createSessionService>;
+
 /** The connection as the screens use it: it yields to a running download or round. */
 export function createSessionService({
   connections,
@@ -33,6 +35,7 @@ export function createSessionService({
           "A download or a batch holds the connection",
         );
       }
+      await connections.waitForPendingWrites();
       await connections.connectSensor(sensor, credentials);
     },
 

@@ -32,9 +32,11 @@ type ConnectionOperation<Result> = (
 /** Owns the app's single connection: opening, authentication, settings writes and closing. */
 export class ConnectionService {
   readonly state = createObservable(DISCONNECTED_STATE);
-  /** Held while connecting and during each operation, so that requests never interleave. */
-  private readonly mutex = new Mutex();
-  readonly writeQueue = new WriteQueue(this.mutex);
+  /** Held while connecting, so that a cancelled attempt ends before the next starts. */
+  private readonly connectMutex = new Mutex();
+  /** Held during each operation, also one that reconnects, so that requests never interleave. */
+  private readonly operationMutex = new Mutex();
+  readonly writeQueue = new WriteQueue(this.operationMutex);
   private abortController = new AbortController();
   private connection: SensorConnection | null = null;
   private sensorId: number | null = null;
@@ -61,7 +63,7 @@ export class ConnectionService {
     await closing;
     try {
       const { sensorId, connection, ...details } =
-        await this.mutex.runExclusive(() =>
+        await this.connectMutex.runExclusive(() =>
           establishConnection(this.dependencies, sensor, request, {
             signal,
             onAuthenticating: () =>
@@ -116,8 +118,8 @@ export class ConnectionService {
     return { sensorId, deviceId, connection };
   }
 
-  async waitForPendingWrites(): Promise<void> {
-    if (this.sensorId !== null) await this.mutex.waitForUnlock();
+  waitForPendingWrites(): Promise<void> {
+    return this.operationMutex.waitForUnlock();
   }
 
   /** Runs `operation` with exclusive use of the connection to `deviceId`. */
@@ -125,7 +127,9 @@ export class ConnectionService {
     deviceId: string,
     operation: ConnectionOperation<Result>,
   ): Promise<Result> {
-    return this.mutex.runExclusive(this.bindOperation(deviceId, operation));
+    return this.operationMutex.runExclusive(
+      this.bindOperation(deviceId, operation),
+    );
   }
 
   /** Like `runExclusive`, but as an entry of the write queue. */
@@ -177,21 +181,17 @@ export class ConnectionService {
     });
   }
 
-  /** Binds before queueing, so that a queued operation can never reach another sensor. */
+  /** Throws unless `deviceId` is connected. The result uses the link to that device that is open when it runs. */
   private bindOperation<Result>(
     deviceId: string,
     operation: ConnectionOperation<Result>,
   ): () => Promise<Result> {
-    const active = this.getActiveConnection();
-    if (active.deviceId !== deviceId)
-      throw new AppError(
-        "notConnected",
-        `deviceId=${deviceId} is not the connected device`,
-      );
-    const { signal } = this.abortController;
+    this.assertConnected(deviceId);
     return async () => {
+      this.assertConnected(deviceId);
+      const { signal } = this.abortController;
       try {
-        return await operation(active);
+        return await operation(this.getActiveConnection());
       } catch (error) {
         // After a timeout, a late response could be mistaken for that of the next request.
         if (hasErrorCode(error, "responseTimeout") && !signal.aborted)
@@ -199,6 +199,14 @@ export class ConnectionService {
         throw error;
       }
     };
+  }
+
+  private assertConnected(deviceId: string): void {
+    if (this.getActiveConnection().deviceId !== deviceId)
+      throw new AppError(
+        "notConnected",
+        `deviceId=${deviceId} is not the connected device`,
+      );
   }
 
   /** A restore or a scan can merge the connected sensor into an older entry. Its id must then not be used again. */

@@ -7,7 +7,12 @@ import type {
   DownloadOutcome,
 } from "@/types/history/download.types";
 import type { LifecycleService } from "@/types/platform/services.types";
-import { AppError, getErrorInfo, ignoreError } from "@/utils/async/appError";
+import {
+  AppError,
+  getErrorInfo,
+  hasErrorCode,
+  ignoreError,
+} from "@/utils/async/appError";
 import { createObservable } from "@/utils/async/observable";
 import { NEW_JOB } from "./newJob";
 import { runDownload } from "./runDownload";
@@ -154,8 +159,12 @@ export class DownloadService {
     if (signal.aborted && errorInfo.code === "cancelled")
       return { state: "cancelled" };
     // The connection may know why the link closed, for example that Bluetooth was switched off.
-    const isLinkError =
-      errorInfo.code === "disconnected" || errorInfo.code === "cancelled";
+    const isLinkError = hasErrorCode(
+      error,
+      "disconnected",
+      "notConnected",
+      "cancelled",
+    );
     const linkError = this.connections.state.getValue().error ?? {
       code: "disconnected",
     };
