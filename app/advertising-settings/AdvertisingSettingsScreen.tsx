@@ -17,10 +17,11 @@ const IMPACT_TONES = { low: "good", medium: "warning", high: "alarm" } as const;
 export function AdvertisingSettingsScreen({
   route,
 }: ScreenProps<"AdvertisingSettings">) {
-  const { deviceId, radio: storedRadio, radioOptions } = route.params;
+  const { deviceId, radio: initialRadio, radioOptions } = route.params;
   const { t } = useLocalization();
   const device = useDevice(deviceId);
-  const { radio, setRadio, leaveGuard, write, saveAction } = useRadioSettings(
+  const storedRadio = device?.connection.config?.radio ?? initialRadio;
+  const { radio, editRadio, leaveGuard, write, saveAction } = useRadioSettings(
     deviceId,
     storedRadio,
   );
@@ -48,14 +49,14 @@ export function AdvertisingSettingsScreen({
         options={radioOptions.intervalsMs}
         storedValue={storedRadio.intervalMs}
         value={radio.intervalMs}
-        onChange={(intervalMs) => setRadio({ ...radio, intervalMs })}
+        onChange={(intervalMs) => editRadio({ intervalMs })}
       />
       <RadioOptionCard
         setting="power"
         options={radioOptions.txPowersDbm}
         storedValue={storedRadio.txPowerDbm}
         value={radio.txPowerDbm}
-        onChange={(txPowerDbm) => setRadio({ ...radio, txPowerDbm })}
+        onChange={(txPowerDbm) => editRadio({ txPowerDbm })}
       />
       <UnsavedChangesDialog guard={leaveGuard} />
     </ScrollScreen>

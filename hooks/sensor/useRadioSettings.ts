@@ -10,7 +10,9 @@ import { useWriteLeaveGuard } from "./useWaitingWrite";
 export function useRadioSettings(deviceId: string, storedRadio: RadioConfig) {
   const { t } = useLocalization();
   const { sensorSettings } = useFacade();
-  const [radio, setRadio] = useState(storedRadio);
+  // A reconnection can change `storedRadio`. Saving must not revert a value that the user left alone.
+  const [edits, setEdits] = useState<Partial<RadioConfig>>({});
+  const radio = { ...storedRadio, ...edits };
   const write = { deviceId, kind: "radio" } as const;
   const leaveGuard = useWriteLeaveGuard(
     write,
@@ -24,5 +26,8 @@ export function useRadioSettings(deviceId: string, storedRadio: RadioConfig) {
     leaveGuard.leaveAfterSave();
   });
 
-  return { radio, setRadio, leaveGuard, write, saveAction };
+  const editRadio = (edit: Partial<RadioConfig>) =>
+    setEdits({ ...edits, ...edit });
+
+  return { radio, editRadio, leaveGuard, write, saveAction };
 }
