@@ -51,10 +51,7 @@ export function ConnectCard({
   // The countdown itself would be spoken every second.
   useAnnouncement(isLockedOut ? t("error.lockedOut") : null);
 
-  function submitForm(): void {
-    if (!isLockedOut) form.connectSensor();
-  }
-
+  const submitForm = () => form.connectSensor();
   const hasInlineButton = isInForm && showsPasswordField;
   const connectButton = (
     <AppButton

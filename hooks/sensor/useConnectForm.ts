@@ -18,8 +18,12 @@ export function useConnectForm({ nearby, stored, connection }: Device) {
   const showError = useErrorToast();
   const [password, setPassword] = useState("");
   const [shouldRemember, setShouldRemember] = useState(false);
+  const lockoutSeconds = useClock((nowMs) =>
+    getLockoutSeconds(stored?.lockedUntilMs ?? 0, nowMs),
+  );
 
   const { runAction, error } = useAction(async (onConnected?: () => void) => {
+    if (lockoutSeconds > 0) return;
     Keyboard.dismiss();
     try {
       await session.connectSensor(nearby, { password, shouldRemember });
@@ -43,9 +47,7 @@ export function useConnectForm({ nearby, stored, connection }: Device) {
     isRemembered: useAppSelector((state) =>
       state.preferences.rememberedPasswordIds.includes(deviceId),
     ),
-    lockoutSeconds: useClock((nowMs) =>
-      getLockoutSeconds(stored?.lockedUntilMs ?? 0, nowMs),
-    ),
+    lockoutSeconds,
     error: currentError ?? connection.error,
     connectSensor: runAction,
     forgetPassword: () =>
