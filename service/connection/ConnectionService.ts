@@ -61,6 +61,7 @@ export class ConnectionService {
       status: "connecting",
     });
     await closing;
+    let linkError: unknown;
     try {
       const { sensorId, connection, ...details } =
         await this.connectMutex.runExclusive(() =>
@@ -68,7 +69,10 @@ export class ConnectionService {
             signal,
             onAuthenticating: () =>
               this.updateState({ status: "authenticating" }),
-            onLinkLost: (error) => void this.disconnectSensor(error),
+            onLinkLost: (error) => {
+              linkError = error;
+              void this.disconnectSensor(error);
+            },
           }),
         );
       assertNotAborted(signal);
@@ -78,7 +82,8 @@ export class ConnectionService {
       this.updateState({ ...details, status: "connected" });
     } catch (error) {
       if (!signal.aborted) await this.disconnectSensor(error);
-      throw error;
+      // A lost link aborts `signal` too, but is a failure and not a cancellation.
+      throw linkError && hasErrorCode(error, "cancelled") ? linkError : error;
     }
   }
 
