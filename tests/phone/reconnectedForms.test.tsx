@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { launchApp } from "@/tests/support/core/testApp";
 import {
@@ -47,4 +47,20 @@ test("saving an interval keeps the power that another phone set meanwhile", asyn
   await screen.findByText("Radio settings saved");
 
   expect(getConfig().radio).toEqual({ intervalMs: 5000, txPowerDbm: -20 });
+});
+
+test("saving a limit keeps the low-battery alarm that another phone set meanwhile", async () => {
+  await pressButton(/^Alarms/);
+  fireEvent.changeText(screen.getByDisplayValue("-10.0"), "-12");
+  await writeFromOtherPhone({
+    alarms: { ...getConfig().alarms, lowBatteryEnabled: false },
+  });
+
+  await pressButton("Save");
+  await advanceTimers(1000);
+
+  expect(getConfig().alarms).toMatchObject({
+    temperatureHigh: -1200,
+    lowBatteryEnabled: false,
+  });
 });

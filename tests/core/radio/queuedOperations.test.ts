@@ -41,6 +41,10 @@ describe("during a change of password", () => {
 
   beforeEach(async () => {
     await launchAndConnect("kbeacon");
+    await app.facade.round.addSensors(
+      [app.core.nearby.findSensor(DEVICE_ID)],
+      {},
+    );
     change = app.facade.sensorSettings
       .changePassword(DEVICE_ID, "new password")
       .catch((error) => error.code);
@@ -72,10 +76,10 @@ describe("during a change of password", () => {
     });
   });
 
-  test("a batch waits for the login that confirms it", async () => {
+  test("a round waits for the login that confirms it", async () => {
     await waitUntil(() => app.bleClient.connections.size === 0);
 
-    await runUntilSettled(app.core.runBatch(async () => undefined));
+    await runUntilSettled(app.facade.round.startRound());
 
     expect(await runUntilSettled(change)).toBe("changed");
   });
