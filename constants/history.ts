@@ -37,7 +37,7 @@ export const VERSION_1_MEASURING_RANGE = {
   maxHumidity: 12_000,
 } as const;
 
-const PVVX_LOG_TRAITS: LogTraits = {
+export const PVVX_LOG_TRAITS: LogTraits = {
   powerLoss: "clockStops",
   numbering: "index",
 };

@@ -87,6 +87,16 @@ export async function updateJobPosition(
   );
 }
 
+export async function restartJobs(
+  sql: SqlConnection,
+  { name }: Job<unknown>,
+): Promise<void> {
+  await sql.runStatement(
+    "UPDATE job SET step_index = 0, cursor = 'null' WHERE name = ?",
+    [name],
+  );
+}
+
 export async function deleteJob(
   sql: SqlConnection,
   jobId: number,

@@ -1,4 +1,5 @@
 import { ALL_TIME } from "@/constants/time";
+import { restartJobs } from "@/service/database/job.queries";
 import { readLogs } from "@/service/database/logs/log.queries";
 import {
   hasAllUncertainSegments,
@@ -15,6 +16,7 @@ import {
   scheduleReconciliation,
 } from "@/service/log/reconcileLogsJob";
 import { withdrawSegment } from "@/service/log/storing/writeSegments";
+import { MERGE_SENSORS_JOB } from "@/service/sensors/mergeSensors";
 import type { TaskControl } from "@/types/common/task.types";
 import type { SensorLog } from "@/types/history/log.types";
 import type { Database } from "@/types/platform/database.types";
@@ -35,9 +37,12 @@ async function repairRows(
   sensorId: number,
   incompleteTables: string[],
 ): Promise<void> {
+  // Only a pending job shows that the count of uncertain records is outdated.
+  const isCountConfirmed =
+    !incompleteTables.includes("job") &&
+    (await database.runRead((sql) => hasAllUncertainSegments(sql, sensorId)));
   const hasLostMarks =
-    incompleteTables.includes("segment") &&
-    !(await database.runRead((sql) => hasAllUncertainSegments(sql, sensorId)));
+    incompleteTables.includes("segment") && !isCountConfirmed;
   const repairPage = (from: UnixSeconds) =>
     runSlice(database, async (sql) => {
       const page = await findPageSpan(sql, sensorId, { ...ALL_TIME, from });
@@ -137,6 +142,8 @@ export async function repairLogs(
     onProgress((index + 1) / sensorIds.length);
   }
   await runSlice(database, resetCheckpoints);
+  // Detached records belong to sections that a merge may already have copied.
+  await runSlice(database, (sql) => restartJobs(sql, MERGE_SENSORS_JOB));
   for (const sensorId of sensorIds) {
     await detachUnsupportedSegments(database, sensorId);
     await withdrawCopies(database, sensorId);

@@ -52,8 +52,8 @@ async function adoptOrphanRows(sql: SqlConnection): Promise<void> {
     ({ name }) => `UNION SELECT DISTINCT sensor_id FROM ${name}`,
   );
   await sql.executeScript(`
-    INSERT INTO sensor (id, kind, is_from_backup)
-      SELECT id, ${ORPHAN_KIND}, 1
+    INSERT INTO sensor (id, kind, is_from_backup, uncertain_count)
+      SELECT id, ${ORPHAN_KIND}, 1, NULL
       FROM (SELECT owner_id AS id FROM sensor ${references.join(" ")}
         UNION SELECT content ->> 'sensorId' FROM logbook_entry
         UNION SELECT CAST(replace(place_id, 'sensor:', '') AS INTEGER) FROM logbook_entry WHERE place_id GLOB 'sensor:*')

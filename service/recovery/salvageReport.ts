@@ -1,4 +1,5 @@
 import { readRecordTotal } from "@/service/database/records/historyInfo.queries";
+import { MERGE_SENSORS_JOB } from "@/service/sensors/mergeSensors";
 import type {
   DataCategory,
   SalvageReport,
@@ -51,13 +52,16 @@ interface SensorTotal {
   recordCount: number;
 }
 
-/** Reads the cached total of each device and imported file. */
+/** Reads the cached total of each device, imported file and source of an unfinished merge. */
 export function readSensorTotals(sql: SqlConnection): Promise<SensorTotal[]> {
   return sql.queryRows(
     `SELECT device.id, ifnull(device.custom_name, device.device_name) AS name, device.kind = 'staged' AS isStaged,
        sum(history.record_count + history.excluded_count) AS recordCount
      FROM sensor AS history JOIN sensor AS device ON device.id = ifnull(history.owner_id, history.id)
-     WHERE device.kind <> 'removed' AND device.device_id <> '' GROUP BY device.id`,
+     WHERE device.device_id <> ''
+       AND (device.kind <> 'removed' OR device.id IN (SELECT input ->> 'sensorId' FROM job WHERE name = ?))
+     GROUP BY device.id`,
+    [MERGE_SENSORS_JOB.name],
   );
 }
 

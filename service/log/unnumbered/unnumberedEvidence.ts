@@ -1,4 +1,4 @@
-import { VERSION_1_LOG_TRAITS } from "@/constants/history";
+import { PVVX_LOG_TRAITS, VERSION_1_LOG_TRAITS } from "@/constants/history";
 import {
   countShiftedRecords,
   readUnnumberedSpans,
@@ -34,7 +34,8 @@ export async function readUnnumberedEvidence(
   if (shiftedSpans.length === 0) return evidence;
 
   const [{ familyId }] = await readSensorRows(sql, [sensorId]);
-  const traits = VERSION_1_LOG_TRAITS[familyId];
+  // A sensor whose row a recovery lost has no family, so its clock may be one that stops.
+  const traits = familyId ? VERSION_1_LOG_TRAITS[familyId] : PVVX_LOG_TRAITS;
   const firstRecords = await readRecordsAt(
     sql,
     sensorId,
