@@ -54,7 +54,8 @@ export async function inspectLogFile(
     }
   }
   if (!summary.isZoneUsed) questions.delete("timeZone");
-  assertReadable(summary);
+  // Rows that conflict now may belong to the devices of the next column in question.
+  if (!summary.groupColumn) assertReadable(summary);
 
   return {
     ...draft,

@@ -1,4 +1,4 @@
-import { greatest } from "d3-array";
+import { sort } from "d3-array";
 import { getColumnsKey } from "@/service/import/layout/rangeColumns";
 import { createRefusal } from "@/service/import/refusal";
 import type { GroupColumn } from "@/types/import/logFile.types";
@@ -47,12 +47,12 @@ export class DeviceSet {
     const detectors = this.listDevices()
       .flatMap(({ groupDetectors }) => groupDetectors)
       .filter((detector) => detector.mayNameDevices);
-    return (
-      greatest(
-        detectors,
-        (detector) => detector.hasSeparateSeries,
-      )?.describeColumn() ?? null
+    const ranked = sort(
+      detectors,
+      (detector) => !detector.hasSeparateSeries,
+      (detector) => -detector.restartFraction,
     );
+    return ranked.at(0)?.describeColumn() ?? null;
   }
 
   resolveDevice(cells: string[], line: number): Device {

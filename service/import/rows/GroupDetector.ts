@@ -60,6 +60,11 @@ export class GroupDetector {
     );
   }
 
+  /** The fraction of runs at whose start the time does not advance. */
+  get restartFraction(): number {
+    return this.restartCount / (this.groups.size + this.returnCount);
+  }
+
   /** True when the temperature jumps at every change of group. */
   private get hasJumpsBetweenRuns(): boolean {
     return this.minStepBetweenRuns > Math.max(MIN_JUMP, this.maxStepWithinRuns);

@@ -2,7 +2,11 @@ import { range } from "d3-array";
 import { findDeviceIndexes } from "@/service/import/layout/channelColumns";
 import { findDeviceCandidates } from "@/service/import/layout/deviceCandidates";
 import { GroupDetector } from "@/service/import/rows/GroupDetector";
-import { buildColumns, inspectLog } from "@/tests/support/logFiles";
+import {
+  buildColumns,
+  inspectLog,
+  readRefusal,
+} from "@/tests/support/logFiles";
 import { repeatValue } from "@/tests/support/logs";
 import { START_TIME } from "@/tests/support/virtualTime";
 
@@ -238,4 +242,44 @@ test("an unplugged second probe does not hide a device column", async () => {
     (await inspectLog(["Time;Shelf;Temp 1 (°C);Temp 2 (°C)", ...rows]))
       .questions,
   ).toEqual(["deviceColumn"]);
+});
+
+describe("with two unknown columns that name a device together", () => {
+  const LINES = [
+    "Time;Building;Shelf;Temp (°C)",
+    ...range(5).flatMap((minute) =>
+      ["North;A;4.5", "North;B;5.5", "South;A;6.5", "South;B;7.5"].map(
+        (cells) => `2025-01-20 10:0${minute};${cells}`,
+      ),
+    ),
+  ];
+
+  test.each([
+    [{}, "Shelf"],
+    [{ 2: true }, "Building"],
+  ])(
+    "the answers %j lead to a question about %p",
+    async (deviceColumns, name) => {
+      const { doubtfulColumn } = await inspectLog(LINES, { deviceColumns });
+      expect(doubtfulColumn).toMatchObject({ name });
+    },
+  );
+
+  test("rows that conflict after the last answer refuse the file", async () => {
+    const deviceColumns = { 1: true, 2: false };
+    expect(await readRefusal(LINES, { deviceColumns })).toMatchObject({
+      cause: "conflict",
+    });
+  });
+});
+
+test("the question is about the column that changes whenever the times start again", async () => {
+  const rows = ["North;A", "North;B", "South;C"].flatMap((labels) =>
+    range(3).map((minute) => `2025-01-20 10:0${minute};${labels};4.5`),
+  );
+  const { doubtfulColumn } = await inspectLog([
+    "Time;Building;Shelf;Temp (°C)",
+    ...rows,
+  ]);
+  expect(doubtfulColumn).toMatchObject({ name: "Shelf" });
 });
