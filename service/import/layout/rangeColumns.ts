@@ -18,7 +18,7 @@ const BARE_EXTREME_NAME = /^(min|max|lo|low|hi|high)$/;
 /** The minutes in "Temp 10 min max". */
 const INTERVAL_PATTERN = /\d min(?= .*\b(min|max))/;
 /** One degree. The extremes may be rounded more coarsely than the average. */
-const ROUNDING_TOLERANCE = 100;
+export const ROUNDING_TOLERANCE = 100;
 const STATISTIC_WORDS = [
   CURRENT_WORDS,
   AVERAGE_WORDS,

@@ -48,7 +48,7 @@ export const NON_READING_WORDS = compileWords(
   // Extremes and spread
   "t?m[i\\ufffd]n(im\\S*|temp\\S*)?(?! (avg|average|mean))|t?m[a\\ufffd]x(im\\S*|temp\\S*)?|massim[ao]",
   "temp\\S* (mini|maxi)(?= [cf]$|$)",
-  "((?<!ultra )low|high|lo|hi)(?! res)|lowest|highest",
+  "((?<!ultra )low|high|lo|hi)(?! res)|lowest|highest|tm[nx]",
   "\\S*(h.chst|tiefst|differenz)\\S*|delta|diff\\S*|std\\S*|deviation|change|rate|trend",
   // Limits and settings
   "\\S*alarm\\S*|alert\\S*|l.mit\\S*|threshold|set|set(p|temp|ting)\\S*|sp|desired|nominal|target|\\S*soll\\S*|\\S*grenz\\S*",

@@ -6,6 +6,7 @@ import {
   parseTemperature,
   type CellValue,
 } from "@/service/import/cells/numberCell";
+import { ROUNDING_TOLERANCE } from "@/service/import/layout/rangeColumns";
 import { isTemperatureLabel } from "@/service/import/layout/rowLabels";
 import type { ChannelColumns } from "@/types/import/logPreview.types";
 import type { Hundredths, Measurement } from "@/types/sensor/measurement.types";
@@ -79,9 +80,10 @@ export function createHighReader(
         classifyMissingValue(cells, temperature) === "failed"
         ? "impossibleValue"
         : null;
-    if (temperature < lowTemperature) return "impossibleValue";
+    if (temperature < lowTemperature - ROUNDING_TOLERANCE)
+      return "impossibleValue";
     return {
-      temperature,
+      temperature: Math.max(temperature, lowTemperature),
       humidity: typeof humidity === "number" ? humidity : null,
     };
   };

@@ -167,3 +167,26 @@ test.each([
   ]);
   expect(channels).toMatchObject([{ minTemperature: 100 }]);
 });
+
+test.each([
+  ["maximum is rounded below", "Max", "4.53;4.5"],
+  ["minimum is rounded above", "Min", "4.47;4.5"],
+])("a row whose %s its average is read", async (_case, extreme, cells) => {
+  const { channels } = await inspectLog([
+    `Time;Avg Temp (°C);${extreme} Temp (°C)`,
+    "2026-01-20 09:00;4.00;4.0",
+    `2026-01-20 10:00;${cells}`,
+  ]);
+  expect(channels).toMatchObject([{ recordCount: 2, skipped: [] }]);
+});
+
+test("the time of a maximum is no temperature, although it is named like one", async () => {
+  const { channels } = await inspectLog([
+    "TIMESTAMP,Temp_C_Avg,Temp_C_Max,Temp_C_TMx",
+    "TS,Deg C,Deg C,",
+    ...[1, 2, 3, 4].map(
+      (hour) => `2026-01-20 0${hour}:30,5.0,6.${hour},2026-01-20 0${hour}:12`,
+    ),
+  ]);
+  expect(channels).toMatchObject([{ recordCount: 4, maxTemperature: 640 }]);
+});
