@@ -18,7 +18,11 @@ import { DeviceSet } from "./DeviceSet";
 import { HeadingTracker } from "./HeadingTracker";
 import { SkipCounter } from "./SkipCounter";
 import { isTruncatedRow } from "./truncatedRow";
-import { classifyUndatedRow, contradictsPreamble } from "./undatedRow";
+import {
+  classifyUndatedRow,
+  contradictsPreamble,
+  hasTemperature,
+} from "./undatedRow";
 import { createHighReader, createValueReaders } from "./valueReaders";
 
 /** How many rows an unterminated last row is compared with. */
@@ -94,7 +98,6 @@ export class RowReader {
 
   private skipRow(cause: SkipCause, line: number): void {
     this.skips.countRow(cause, line);
-    if (cause === "notData") return;
     for (const buffer of this.devices.listBuffers()) buffer.addDamagedRow();
   }
 
@@ -111,6 +114,9 @@ export class RowReader {
       this.laterHeader = { cells, line };
     // A heading can have a row of its own.
     else if (cells.filter(isFilled).length === 1) this.headings.fillRow(cells);
+    if (!hasTemperature(cells, this.plan))
+      return this.skips.countRow("notData", line);
+    // What resembles a total can be a reading whose time is "Invalid Date".
     this.skipRow(classifyUndatedRow(cells, line, this.plan), line);
   }
 

@@ -6,22 +6,31 @@ import { createRefusal } from "@/service/import/refusal";
 import type { SkipCause } from "@/types/import/logFile.types";
 import type { ReadPlan } from "@/types/import/logPreview.types";
 
+export function hasTemperature(
+  cells: string[],
+  { channels }: ReadPlan,
+): boolean {
+  return channels.some(({ temperatureIndex }) =>
+    isNumberCell(cells[temperatureIndex] ?? ""),
+  );
+}
+
 /**
- * Tells a damaged reading from a remark or a total. Throws on a date that is valid in another
+ * Tells a damaged reading from a total. Throws on a date that is valid in another
  * order, because the rows around it could then have their day and month swapped unnoticed.
  */
 export function classifyUndatedRow(
   cells: string[],
   line: number,
-  { time, channels, dateOrder }: ReadPlan,
+  { time, dateOrder }: ReadPlan,
 ): SkipCause {
-  const timeText = (cells[time.index] ?? "").trim();
+  const timeText = [time.index, time.clockIndex]
+    .map((index) => (index === null ? "" : cells[index]))
+    .join(" ")
+    .trim();
   // A spreadsheet writes "#####" or "#VALUE!" for a time that it cannot show.
   const isLabel = /^(?!#)\D+$/.test(timeText || cells[0].trim());
-  const hasReading = channels.some(({ temperatureIndex }) =>
-    isNumberCell(cells[temperatureIndex] ?? ""),
-  );
-  if (isLabel || !hasReading) return "notData";
+  if (isLabel) return "notData";
   if (DATE_ORDERS.some((order) => readRowTime(cells, time, order)))
     throw createRefusal(
       "dateOrderMismatch",

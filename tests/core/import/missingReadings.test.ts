@@ -7,6 +7,7 @@ import {
   createLogFile,
   formatIsoTime,
   inspectLog,
+  readRefusal,
 } from "@/tests/support/logFiles";
 import { START_TIME } from "@/tests/support/virtualTime";
 
@@ -53,6 +54,7 @@ test.each([
 test.each([
   ["a time in the future", "2099-01-01 00:00,4.5,5.5"],
   ["a time in the skipped hour", "2025-03-30 02:30,4.5,5.5"],
+  ["words for a time", "Invalid Date,15.2,5.5"],
 ])("a row with %s is one failure in each column", async (_description, row) => {
   expect(await readFailedMinutes(row)).toEqual([[50], [50]]);
 });
@@ -98,3 +100,17 @@ test("the skipped rows of several devices are listed by their first ten lines", 
     { cause: "noReading", count: 30, lines: range(2, 12) },
   ]);
 });
+
+test.each(["", "-", "same"])(
+  "a file is refused if each day's later readings have the date %p",
+  async (dateCell) => {
+    const rows = range(20, 25).flatMap((day) => [
+      `Vaccines,2025-01-${day},08:00,4.5`,
+      `Vaccines,${dateCell},16:00,12.5`,
+    ]);
+    expect(await readRefusal(["Fridge,Date,Time,Temp (°C)", ...rows])).toEqual({
+      cause: "unreadableTime",
+      line: 3,
+    });
+  },
+);
