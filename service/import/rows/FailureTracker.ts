@@ -88,7 +88,7 @@ export class FailureTracker {
       ...batchTimes.slice(0, NEARBY_STEP_COUNT),
       ...batchTimes.slice(-NEARBY_STEP_COUNT),
     ];
-    if (rows.length === 0 || knownTimes.length === 0) return [];
+    if (rows.length === 0) return [];
 
     const readingTimeSet = new Set(knownTimes);
     const readingTimes = sort(readingTimeSet);

@@ -218,12 +218,10 @@ test("the cache counts the records of all batches towards its limit", () => {
 test("a file whose cache has overflowed is read a second time", async () => {
   const lines = buildTimeLines(["2025-01-20 00:00Z"]);
   const preview = await inspectLog(lines);
-  batchCaches
-    .get(preview.plan)
-    .addBatch({
-      columns: { timestamps: new Array(1_100_001) },
-      failedTimes: [],
-    });
+  batchCaches.get(preview.plan).addBatch({
+    columns: { timestamps: new Array(1_100_001) },
+    failedTimes: [],
+  });
   const times = [];
   await readLogFile(
     createLogFile(lines),
@@ -257,3 +255,27 @@ test("a short value in a later chunk is not taken for a truncated row", async ()
     (await inspectLog(["Time,Temp (°C)", ...rows])).channels,
   ).toMatchObject([{ recordCount: 3000 }]);
 });
+
+test.each([
+  ["starts", (minute) => minute < 12_000, 0],
+  ["ends", (minute) => minute >= 3000, 14_999],
+])(
+  "a run of failures that %s the file and fills whole batches keeps its outermost row",
+  async (_position, isFailure, outermostMinute) => {
+    const lines = [
+      "Time,Temperature (°C)",
+      ...range(15_000).map(
+        (minute) =>
+          `${formatIsoTime(MIDNIGHT + minute * 60)},${isFailure(minute) ? "-127" : "4.5"}`,
+      ),
+    ];
+    const failedTimes = [];
+    await readLogFile(
+      createLogFile(lines),
+      await inspectLog(lines),
+      createTaskControl(),
+      (batch) => void failedTimes.push(...batch.failedTimes),
+    );
+    expect(failedTimes).toContain(MIDNIGHT + outermostMinute * 60);
+  },
+);
