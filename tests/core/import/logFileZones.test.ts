@@ -176,3 +176,12 @@ test("an unknown zone raises the question although a later row has an offset", a
     await listQuestions(["2025-01-20 10:00 IST", "2025-01-20 11:00 UTC"]),
   ).toEqual(["timeZone"]);
 });
+
+test("an ambiguous zone in a column of its own raises the question", async () => {
+  const { questions } = await inspectLog([
+    "Time;Info;Temp (°C)",
+    "2025-01-20 10:00;GMT;4.5",
+    "2025-07-20 10:00;BST;4.5",
+  ]);
+  expect(questions).toEqual(["timeZone"]);
+});

@@ -176,12 +176,12 @@ describe("forgetting sensor 1", () => {
 });
 
 describe("lost logbook entries", () => {
-  function mergeLoss(span) {
+  function mergeLoss(span, sensorIds = null) {
     return app.core.registry.updateSensors((sql) =>
       mergeLogbookLoss(sql, {
         ...span,
         installationId: "phone",
-        sensorIds: null,
+        sensorIds,
       }),
     );
   }
@@ -223,6 +223,16 @@ describe("lost logbook entries", () => {
     app.facade.places.changes.addListener(listener);
     await mergeLoss({ from: 0, to: hoursAgo(4) });
     expect(listener.mock.calls).toEqual([[[fridge.id]]]);
+  });
+
+  test("follow their sensor into an older entry", async () => {
+    const copy = await addLogger(app, { name: "Copy" });
+    await mergeLoss({ from: 0, to: hoursAgo(4) }, [copy.id]);
+    await registerDevice(app.core, "id of Copy", ["id of Fridge"]);
+    await app.core.registry.finishJobs([sensor.id]);
+    expect((await fridge.readVerdict()).reasons).toMatchObject([
+      { type: "logbookLost" },
+    ]);
   });
 
   test("concern a place of imported records on a second phone too", async () => {
@@ -304,4 +314,18 @@ test("no entry can name a sensor that is being merged away", async () => {
       appendEntries(sql, [draftMove(copy.id, fridge.id, START_TIME)]),
     ),
   ).rejects.toMatchObject({ code: "invalidEntry" });
+});
+
+test("deleted time is still named as deleted once its entry is merged", async () => {
+  const period = { from: daysAgo(3), to: daysAgo(2) };
+  const copy = await addLogger(app, {
+    name: "Copy",
+    rows: buildRows(period.from, period.to),
+  });
+  await app.facade.sensors.deleteHistory(copy.id);
+  await registerDevice(app.core, "id of Copy", ["id of Fridge"]);
+  await app.core.registry.finishJobs([sensor.id]);
+  expect((await fridge.readVerdict(period)).reasons).toMatchObject([
+    { type: "deleted", ...period },
+  ]);
 });

@@ -112,3 +112,10 @@ test("a check reaches back to the first of the excursions that arrived late", as
   );
   expect((await readFigures()).span.from).toBe(hoursAgo(11));
 });
+
+test("a spot reading covers nothing more when the log has no new record", async () => {
+  await launchAnHourAfterLog();
+  await signCheck(app, fridge.id);
+  await addSpotReading();
+  expect((await readFigures()).newestRecordAt).toBe(START_TIME);
+});

@@ -217,6 +217,28 @@ describe("in a round of two sensors", () => {
     expect(await readCandidates(OTHER_ID)).toEqual([]);
   });
 
+  describe("a password typed with Remember, when one sensor's is known,", () => {
+    beforeEach(async () => {
+      await app.core.passwords.storePassword(
+        DEVICE_ID,
+        TEST_PASSWORD,
+        "launch",
+      );
+      await app.facade.round.addSensors(await app.scanSensors(), {
+        ...WRONG,
+        shouldRemember: true,
+      });
+    });
+
+    test("is not added beside the known one", async () => {
+      expect(await readCandidates()).toEqual([TEST_PASSWORD]);
+    });
+
+    test("does not make the known one remembered", () => {
+      expect(getLifetime()).toBe("launch");
+    });
+  });
+
   test("a password typed in Set limits is kept until the app closes", async () => {
     await runUntilSettled(
       app.facade.round.applyLimits({

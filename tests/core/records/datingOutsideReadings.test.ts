@@ -192,6 +192,15 @@ describe("a clock that is inferred from the newest record", () => {
     ]);
   });
 
+  test("may have stopped if a retry finds no new record", () => {
+    const readings = [1000, 1060].map((offset) =>
+      buildFinalReading(buildStamps(0, 5), offset, INFERRED),
+    );
+    expect(describeRuns(buildStamps(0, 5), readings)).toEqual([
+      [1000, "flatBattery", 1000],
+    ]);
+  });
+
   test("may have stopped if a later reading is further behind", () => {
     const readings = [
       buildReading(5, T + 2500, 1000, INFERRED),
