@@ -31,48 +31,34 @@ export function selectEffectiveEntries<Entry extends LimitEntry>(
   );
 }
 
-/** Finds the entry whose value an adopted or confirmed entry repeats. */
-function findOriginal(
-  copy: LogbookEntry<"limit">,
-  effectiveEntries: LogbookEntry<"limit">[],
-) {
-  return effectiveEntries.findLast(
-    (entry) =>
-      entry.start !== "confirmed" &&
-      entry.kind === copy.kind &&
-      entry.value === copy.value &&
-      compareEntries(entry, copy) < 0,
-  );
-}
-
-/**
- * Takes one place's entries in order. An adopted limit can be a copy of another phone's entry.
- * Its withdrawal then applies to that entry, which would otherwise bring the mistake back.
- */
-export function redirectCopyWithdrawals(
-  entries: LogbookEntry[],
-): LogbookEntry[] {
+/** An adopted limit that has no effect can be a copy of another phone's entry. Maps each copy's id to that entry's. */
+function indexOriginalIds(entries: LogbookEntry[]) {
   const limitEntries = filterEntries(entries, "limit");
   const effectiveEntries = selectEffectiveEntries(limitEntries);
   const copies = limitEntries.filter(
-    (entry) => entry.start === "adopted" && !effectiveEntries.includes(entry),
+    (entry) => !effectiveEntries.includes(entry),
   );
-  const originalIdsByCopyId = new Map(
-    copies.map((copy) => [copy.id, findOriginal(copy, effectiveEntries)?.id]),
-  );
-  return entries.map((entry) => {
-    if (entry.type !== "withdrawal") return entry;
-    const originalId = originalIdsByCopyId.get(entry.entryId);
-    return originalId ? { ...entry, entryId: originalId } : entry;
-  });
+  const findOriginal = (copy: LogbookEntry<"limit">) =>
+    effectiveEntries.findLast(
+      (entry) =>
+        entry.start !== "confirmed" &&
+        entry.kind === copy.kind &&
+        entry.value === copy.value &&
+        compareEntries(entry, copy) < 0,
+    );
+  return new Map(copies.map((copy) => [copy.id, findOriginal(copy)?.id]));
 }
 
-function altersLatestLimit(
-  { kind, value, delaySeconds }: LimitEntry,
-  earlierEntries: LimitEntry[],
-): boolean {
-  const { limits, delays } = getLatestLimits(buildLimitPeriods(earlierEntries));
-  return value !== limits[kind] || delaySeconds !== delays[kind];
+/** Takes one place's entries in order. A copy's withdrawal applies to its original, which would otherwise bring the mistake back. */
+export function redirectCopyWithdrawals(
+  entries: LogbookEntry[],
+): LogbookEntry[] {
+  const originalIds = indexOriginalIds(entries);
+  return entries.map((entry) => {
+    if (entry.type !== "withdrawal") return entry;
+    const originalId = originalIds.get(entry.entryId);
+    return originalId ? { ...entry, entryId: originalId } : entry;
+  });
 }
 
 /**
@@ -83,23 +69,25 @@ export function listLimitEntries({
   entries,
   withdrawnIds,
 }: Pick<PlaceState, "entries" | "withdrawnIds">): LogbookEntry<"limit">[] {
-  const limitEntries = selectEffectiveEntries(filterEntries(entries, "limit"));
-
-  function confirmsWithdrawnEntry(confirmation: LogbookEntry<"limit">) {
-    const original = findOriginal(confirmation, limitEntries);
-    return original !== undefined && withdrawnIds.includes(original.id);
-  }
-
+  const originalIds = indexOriginalIds(entries);
+  const isWithdrawn = (id: string) =>
+    withdrawnIds.includes(originalIds.get(id) ?? id);
   const countedEntries: LogbookEntry<"limit">[] = [];
-  for (const entry of limitEntries) {
-    if (withdrawnIds.includes(entry.id)) continue;
-    if (
-      entry.start !== "confirmed" ||
-      (altersLatestLimit(entry, countedEntries) &&
-        !confirmsWithdrawnEntry(entry))
-    )
-      countedEntries.push(entry);
+
+  function hasEffect({ kind, value, delaySeconds, confirms }: LimitEntry) {
+    if (!confirms) return true;
+    if (isWithdrawn(confirms.entryId)) return false;
+    const { limits, delays } = getLatestLimits(
+      buildLimitPeriods(countedEntries),
+    );
+    return (
+      value !== limits[kind] ||
+      (confirms.includesDelay && delaySeconds !== delays[kind])
+    );
   }
+
+  for (const entry of selectEffectiveEntries(filterEntries(entries, "limit")))
+    if (!isWithdrawn(entry.id) && hasEffect(entry)) countedEntries.push(entry);
   return countedEntries;
 }
 

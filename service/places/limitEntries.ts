@@ -91,27 +91,34 @@ async function draftAlterations(
   return withValue.length > 0 ? withValue : drafts;
 }
 
-/** A limit that was never set has no entry to confirm, so it gets an ordinary one that clears it. */
+/** A limit that was never set has no entry to confirm, so it gets an ordinary one that clears it and can be withdrawn. */
 async function draftConfirmations(
   sql: SqlConnection,
-  placeId: PlaceId,
+  { placeId, delays: statedDelays = {} }: LimitChange,
   kinds: LimitKind[],
 ): Promise<EntryDraft<"limit">[]> {
   if (kinds.length === 0) return [];
   const state = await readPlaceState(sql, placeId);
   const { limits, delays } = getLatestLimits(state.limitPeriods);
-  const statedKinds = listLimitEntries(state).map(({ kind }) => kind);
+  const entries = listLimitEntries(state);
   const from = await readUndatedStart(sql, state);
-  return kinds.map((kind) => ({
-    type: "limit",
-    placeId,
-    kind,
-    value: limits[kind],
-    delaySeconds: delays[kind],
-    source: "user",
-    start: statedKinds.includes(kind) ? "confirmed" : "undated",
-    from,
-  }));
+  return kinds.map((kind) => {
+    const latest = entries.findLast((entry) => entry.kind === kind);
+    return {
+      type: "limit",
+      placeId,
+      kind,
+      value: limits[kind],
+      delaySeconds: delays[kind],
+      source: "user",
+      start: latest ? "confirmed" : "undated",
+      from,
+      confirms: latest && {
+        entryId: latest.confirms?.entryId ?? latest.id,
+        includesDelay: kind in statedDelays,
+      },
+    };
+  });
 }
 
 /** Drafts one entry for each limit that the change alters or confirms. */
@@ -125,7 +132,7 @@ export async function draftLimitEntries(
     alterations.map(({ kind }) => kind),
   );
   return [
-    ...(await draftConfirmations(sql, change.placeId, [...unalteredKinds])),
+    ...(await draftConfirmations(sql, change, [...unalteredKinds])),
     ...alterations,
   ];
 }

@@ -30,6 +30,11 @@ interface EntryContents {
     start: "dated" | "undated" | "adopted" | "confirmed";
     /** A value from a sensor keeps the delay that is in force before it. */
     source: "sensor" | "user";
+    /**
+     * The entry that a `confirmed` one repeats. Without `includesDelay`, the user chose only
+     * between values, so a change of the delay alone stays in force.
+     */
+    confirms?: { entryId: string; includesDelay: boolean };
   };
   /** The user left the sensor with other limits than its place. */
   limitsKept: { sensorId: number; sensorLimits: Limits; placeLimits: Limits };

@@ -72,6 +72,9 @@ export const entrySchema: v.GenericSchema<unknown, LogbookEntry> = v.variant(
       from: unsignedSchema,
       start: v.picklist(["dated", "undated", "adopted", "confirmed"]),
       source: v.picklist(["sensor", "user"]),
+      confirms: v.optional(
+        v.object({ entryId: idSchema, includesDelay: v.boolean() }),
+      ),
     }),
     defineEntry("limitsKept", {
       sensorId: unsignedSchema,

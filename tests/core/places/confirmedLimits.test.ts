@@ -17,6 +17,9 @@ let colleague;
 
 const accessFridge = (app) => accessPlace(app, app.getPlace().id);
 
+const setHighDelay = (app, temperatureHigh) =>
+  accessFridge(app).setLimits({}, { delays: { temperatureHigh } });
+
 async function saveAlarms(app, changes = {}) {
   await app.connectSensor();
   await runUntilSettled(
@@ -90,6 +93,26 @@ describe("after a colleague's unseen change from 8 to 10 °C", () => {
     },
   );
 
+  test("an earlier withdrawal of the same value does not cancel the confirmation", async () => {
+    await setHighDelay(phone, HOUR_SECONDS);
+    await accessFridge(phone).withdrawEntry({ delaySeconds: HOUR_SECONDS });
+    await keepLimitsInForce(phone);
+
+    await swapBackups(phone, colleague);
+
+    expect(colleague.getPlace().limits.temperatureHigh).toBe(800);
+  });
+
+  test("Keep those in force does not take the delay of the value that it replaces", async () => {
+    await setHighDelay(colleague, HOUR_SECONDS);
+    skipTime(HOUR_SECONDS);
+    await keepLimitsInForce(phone);
+
+    await swapBackups(phone, colleague);
+
+    expect(colleague.getPlace().delays.temperatureHigh).toBe(0);
+  });
+
   test("the merged logbook says what the confirmation replaced", async () => {
     await keepLimitsInForce(phone);
 
@@ -131,6 +154,53 @@ describe("after a colleague's unseen change from 8 to 10 °C", () => {
 
     expect(phone.getPlace().limits.temperatureLow).toBe(300);
   });
+});
+
+describe("after a colleague's unseen removal of a delay", () => {
+  beforeEach(async () => {
+    await addWithPreset(phone, "chilledFood");
+    await swapBackups(phone, colleague);
+    await setHighDelay(colleague, 0);
+    skipTime(HOUR_SECONDS);
+  });
+
+  test("Keep those in force does not restore the delay", async () => {
+    await keepLimitsInForce(phone);
+
+    await swapBackups(phone, colleague);
+
+    expect(colleague.getPlace().delays.temperatureHigh).toBe(0);
+  });
+
+  test("choosing the preset again restores the delay", async () => {
+    await addWithPreset(phone, "chilledFood");
+
+    await swapBackups(phone, colleague);
+
+    expect(colleague.getPlace().delays.temperatureHigh).toBe(1800);
+  });
+});
+
+test("withdrawing a value cancels the confirmation of another phone's copy", async () => {
+  await applyBulkLimits(phone, 8000);
+  skipTime(HOUR_SECONDS);
+  const newPhone = await launchSecondPhone(phone);
+  await newPhone.downloadHistory();
+  await applyBulkLimits(newPhone, 8000);
+  await accessFridge(phone).withdrawEntry({ value: 8000 });
+
+  await swapBackups(phone, newPhone);
+
+  expect(newPhone.getPlace().limits.temperatureHigh).toBe(800);
+});
+
+test("a limit that was chosen to be off still takes its first value for earlier records", async () => {
+  const fridge = accessFridge(phone);
+  await fridge.setLimits({}, { confirmedKinds: ["humidityHigh"] });
+
+  await fridge.setLimits({ humidityHigh: 1000 });
+
+  expect((await fridge.readVerdict()).status).toBe("outOfRange");
 });
 
 test("a preset restores the low limit that a colleague had cleared", async () => {
