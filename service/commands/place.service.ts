@@ -104,7 +104,7 @@ export function createPlaceService(
       writeEntries(async (sql) => {
         const members = placeRegistry.places
           .getValue()
-          .filter((place) => place.site === site);
+          .filter((place) => place.site === site && !place.isStandby);
         return draftSites(
           members,
           newName,

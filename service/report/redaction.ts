@@ -2,22 +2,29 @@
 import { formatModel } from "@/service/families/familyRegistry";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import { getPlaceState } from "@/service/logbook/logbookState";
+import { findStatedName } from "@/service/logbook/placeLabels";
 import { getSensorPlacements } from "@/service/logbook/placements";
 import type { Localization } from "@/types/common/localization.types";
+import type { PlaceReport } from "@/types/export/report.types";
 import type { LogbookItem } from "@/types/place/logbookItem.types";
 import type { Place } from "@/types/place/place.types";
 import type { LogbookState } from "@/types/place/placeState.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { parseOwnPlaceId } from "@/utils/place/placeId";
 
-/** Lists every site that the place has been in, under each name that the site had. */
-function listSiteNames({ id, site }: Place, logbook: LogbookState): string[] {
-  const entries = filterEntries(getPlaceState(logbook, id).entries, "site");
-  const names = [site, ...entries.map((entry) => entry.site)];
+/** An earlier name of the place's site counts as another site, since it may be the previous customer's. */
+function hasBeenInOtherSite(
+  place: Place,
+  site: string,
+  logbook: LogbookState,
+): boolean {
+  const { entries } = getPlaceState(logbook, place.id);
+  const siteEntries = filterEntries(entries, "site");
+  const names = [place.site, ...siteEntries.map((entry) => entry.site)];
   // A sensor's own place starts in the default site, which has no entry while it is unnamed.
-  return parseOwnPlaceId(id) && !entries.at(0)?.isDefault
-    ? [...names, ""]
-    : names;
+  if (parseOwnPlaceId(place.id) && !siteEntries.at(0)?.isDefault)
+    names.push("");
+  return names.some((name) => name !== site);
 }
 
 /** Sensors are named after their places, so one that has ever been in another site is called by its model. */
@@ -30,9 +37,7 @@ export function redactSensorNames(
   const otherPlaceIds = new Set(
     places
       .filter(
-        (place) =>
-          !place.isStandby &&
-          listSiteNames(place, logbook).some((name) => name !== site),
+        (place) => !place.isStandby && hasBeenInOtherSite(place, site, logbook),
       )
       .map(({ id }) => id),
   );
@@ -45,14 +50,29 @@ export function redactSensorNames(
   );
 }
 
-/** Hides a place's earlier site. An earlier name of this site counts too, since it may be the previous customer's. */
-export function redactSiteName(
-  item: LogbookItem,
-  site: string,
+/** Hides the earlier sites and earlier names of a place that has been in another site. */
+export function redactLogbook(
+  report: PlaceReport,
+  logbook: LogbookState,
   { t }: Localization,
-): LogbookItem {
-  const { entry } = item;
-  return entry.type === "site" && entry.site !== site
-    ? { ...item, entry: { ...entry, site: t("report.logbook.redactedSite") } }
-    : item;
+): PlaceReport {
+  const { place } = report;
+  if (!hasBeenInOtherSite(place, place.site, logbook)) return report;
+  const name = findStatedName(getPlaceState(logbook, place.id));
+
+  function redactEntry(entry: LogbookItem["entry"]): LogbookItem["entry"] {
+    if (entry.type === "site" && entry.site !== place.site)
+      return { ...entry, site: t("report.logbook.redactedSite") };
+    if (entry.type === "name" && entry.name !== name)
+      return { ...entry, name: "…" };
+    return entry;
+  }
+
+  return {
+    ...report,
+    logbook: report.logbook.map((item) => ({
+      ...item,
+      entry: redactEntry(item.entry),
+    })),
+  };
 }

@@ -18,7 +18,7 @@ import { resolvePeriod } from "@/utils/place/period";
 import { assertSingleSite } from "@/utils/place/sites";
 import { getCurrentTime, intersectSpans } from "@/utils/time/timeSpan";
 import { readPlaceReport } from "./placeReport";
-import { redactSensorNames } from "./redaction";
+import { redactLogbook, redactSensorNames } from "./redaction";
 import { renderReport } from "./renderReport";
 import { createReportLocalization } from "./reportLocalization";
 
@@ -93,6 +93,7 @@ export function createReportService(
         onProgress: (fraction) => onProgress(reading * fraction),
       });
       const places = placeRegistry.places.getValue();
+      const logbook = await database.runRead(readLogbookState);
       const context = {
         ...createReportLocalization(formatOptions),
         width: PAGE_SIZES[paperSize].width - 2 * PAGE_MARGIN,
@@ -103,10 +104,13 @@ export function createReportService(
           registry.sensors.getValue(),
           places,
           reports[0].place.site,
-          await database.runRead(readLogbookState),
+          logbook,
         ),
       };
-      const html = await renderReport(reports, context, {
+      const redactedReports = reports.map((report) =>
+        redactLogbook(report, logbook, context),
+      );
+      const html = await renderReport(redactedReports, context, {
         yieldIfDue: createSliceTimer(),
         onProgress(fraction) {
           assertNotAborted(signal);

@@ -1,7 +1,6 @@
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
 import type { Line, Section } from "@/service/report/html/blocks";
 import { buildTable, type Cell } from "@/service/report/html/table";
-import { redactSiteName } from "@/service/report/redaction";
 import type { PlaceReport, ReportContext } from "@/types/export/report.types";
 import type { LogbookItem } from "@/types/place/logbookItem.types";
 import { describeLogbookItem } from "@/utils/format/logbook/logbookText";
@@ -26,13 +25,10 @@ function buildEntryCells(
   report: PlaceReport,
   context: ReportContext,
 ): Cell[] {
-  const { title, details, signature, withdrawals } = describeLogbookItem(
-    redactSiteName(item, report.place.site, context),
-    {
-      ...context,
-      place: report.place,
-    },
-  );
+  const { title, details, signature, withdrawals } = describeLogbookItem(item, {
+    ...context,
+    place: report.place,
+  });
   const tone = item.isWithdrawn ? "withdrawn" : undefined;
   const remarks = isOrphanedNote(item, report)
     ? [...withdrawals, context.t("report.logbook.orphanedNote")]

@@ -50,6 +50,18 @@ test.each(["Bakery", ""])(
   },
 );
 
+test("naming the unnamed site leaves standby records out of it", async () => {
+  const { app, second } = await launchSite("", ["Dough", "Insulin"]);
+  await app.facade.places.setSite([second.home.id], "Pharmacy");
+  await second.home.removeSensor(second, daysAgo(1));
+  await app.facade.places.renameSite("", "Bakery");
+  expect(getSitesByPlace(app)).toEqual({
+    Dough: "Bakery",
+    Insulin: "Pharmacy",
+    "Insulin (2)": "",
+  });
+});
+
 describe("a report", () => {
   let app;
   let dough;
@@ -80,6 +92,19 @@ describe("a report", () => {
   test("does not name the site that its place was in before", async () => {
     await app.facade.places.setSite([dough.home.id], "Bakery");
     expect(await printHome(dough)).not.toContain("Pharmacy");
+  });
+
+  test("does not print the name that its place had in another site", async () => {
+    await app.facade.places.renamePlace(dough.home.id, "Dr. Lee's vaccines");
+    await app.facade.places.setSite([dough.home.id], "Bakery");
+    await app.facade.places.renamePlace(dough.home.id, "Cream");
+    expect(await printHome(dough)).not.toContain("Dr. Lee");
+  });
+
+  test("prints the earlier name of a place that has stayed in its site", async () => {
+    await app.facade.places.renamePlace(dough.home.id, "Vaccines");
+    await app.facade.places.renamePlace(dough.home.id, "Cream");
+    expect(await printHome(dough)).toContain("Named “Vaccines”");
   });
 
   test("does not give a sensor the name of another site's place", async () => {
