@@ -18,9 +18,8 @@ import { thermoProFamily } from "./thermoPro/family";
 import { xiaomiFamily } from "./xiaomi/family";
 
 export const FAMILIES: readonly Family[] = [
-  // These three send measurements in the company-id bytes, so they must be tried first.
+  // These two send measurements in the company-id bytes, so they must be tried first.
   inkbirdFamily,
-  thermoProFamily,
   sensorPushFamily,
   referenceFamily,
   kbeaconFamily,
@@ -36,6 +35,8 @@ export const FAMILIES: readonly Family[] = [
   sensirionFamily,
   jaaleeFamily,
   teltonikaFamily,
+  // Only its name identifies it, and a user can give that name to any sensor.
+  thermoProFamily,
 ];
 
 export function findFamily(familyId: string): Family | undefined {

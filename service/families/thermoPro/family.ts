@@ -7,16 +7,26 @@ import { hasBytes } from "@/utils/binary/bytes";
 
 const MODEL_NAME_PATTERN = /^TP3[59]\d?S?/;
 const LOGGER_MODEL_NAMES = ["TP357", "TP357S"];
+const USUAL_PREFIX = [0xc2];
+const MIN_LENGTH = 6;
+const MAX_KNOWN_LENGTH = 7;
 const NO_READING_BYTES = [0xff, 0xff, 0xff];
 /** The packet holds one of three steps: nearly empty, half, full. */
 const BATTERY_STEP_PERCENTS = [5, 50, 100];
+
+/** Rules out the iBeacon frame or scan response of another maker's sensor that was named "TP35". */
+function hasReadingLayout(data: DataView): boolean {
+  return data.byteLength > MAX_KNOWN_LENGTH
+    ? hasBytes(data, USUAL_PREFIX)
+    : data.byteLength >= MIN_LENGTH;
+}
 
 export const thermoProFamily: Family = {
   id: "thermopro",
   brand: "ThermoPro",
   decodePacket({ manufacturerData: data, name }) {
     const modelName = MODEL_NAME_PATTERN.exec(name)?.[0];
-    if (data.byteLength < 6 || !modelName) return null;
+    if (!modelName || !hasReadingLayout(data)) return null;
     const measurement = hasBytes(data, NO_READING_BYTES, 1)
       ? NO_READING
       : {

@@ -51,7 +51,21 @@ test.each(FREEZER_ADVERTS)(
   },
 );
 
+test.each(FREEZER_ADVERTS.filter(([, , , , advert]) => !advert.localName))(
+  "%s keeps its %p °C under a name that starts like a ThermoPro's",
+  (family, temperatureC, _humidity, _batteryPct, advert) => {
+    expect(decodeAdvertLine({ ...advert, localName: "TP35" })).toMatchObject({
+      family,
+      temperatureC,
+    });
+  },
+);
+
 test.each([
+  [
+    "the iBeacon frame of a sensor named TP35",
+    { localName: "TP35", manufacturerData: `4c000215${"00".repeat(21)}` },
+  ],
   [
     "the reference layout without its service",
     { manufacturerData: "ffff0b090c125700" },
