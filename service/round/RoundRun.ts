@@ -32,6 +32,13 @@ interface PendingVisit {
   target?: VisitTarget;
 }
 
+function isInReach({ target }: PendingVisit): boolean {
+  return (
+    target !== undefined &&
+    getCurrentTime() - target.nearby.lastSeenAt <= IN_REACH_SECONDS
+  );
+}
+
 /** Reads each pending place of one site as its sensor comes into reach. */
 export class RoundRun {
   private readonly advertsByDeviceId = new Map<string | null, NearbySensor>();
@@ -80,11 +87,12 @@ export class RoundRun {
   private async processQueue(): Promise<void> {
     let pending = this.listPendingVisits();
     while (pending.length > 0 && !this.abortController.signal.aborted) {
+      const inReach = pending.filter(isInReach);
       this.publishCauses(
-        pending,
+        inReach,
         ({ target }) => target && findWaitingCause(target),
       );
-      const next = this.selectNextVisit(pending);
+      const next = this.selectNextVisit(inReach);
       if (next?.target) await this.executeVisit(next.placeId, next.target);
       else await new Promise<void>((resolve) => (this.resumeQueue = resolve));
       pending = this.listPendingVisits();
@@ -107,12 +115,11 @@ export class RoundRun {
   }
 
   /** Prefers a sensor that has not failed yet, then the strongest signal. */
-  private selectNextVisit(pending: PendingVisit[]): PendingVisit | undefined {
-    const ready = pending.filter(
+  private selectNextVisit(inReach: PendingVisit[]): PendingVisit | undefined {
+    const ready = inReach.filter(
       ({ target }) =>
         target &&
         !this.usedAdverts.has(target.nearby) &&
-        getCurrentTime() - target.nearby.lastSeenAt <= IN_REACH_SECONDS &&
         !findWaitingCause(target),
     );
     const untried = ready.filter(({ visit }) => visit.errorCode === null);

@@ -2,17 +2,20 @@ import { readEntriesById } from "@/service/database/places/logbook.queries";
 import { readPlaceState } from "@/service/logbook/logbookStore";
 import type { StorageContext } from "@/service/storageContext";
 import { readPendingCheck } from "@/service/verdict/checkFigures";
-import type { PlaceId } from "@/types/place/place.types";
+import type { Place, PlaceId } from "@/types/place/place.types";
 import type { Readout, Visit } from "@/types/round/round.types";
 import { getErrorInfo } from "@/utils/async/appError";
+import { hasStoredRecords } from "@/utils/sensor/storedRecords";
 import { buildCheck } from "./buildCheck";
 import type { RoundStore } from "./RoundStore";
 
 export type CheckTracker = ReturnType<typeof trackChecks>;
 
+const NOT_READ = { status: "failed", readout: null, check: null } as const;
+
 /** Keeps each visit's figures in step with its place until it is signed. A withdrawn or lost check is unsigned again. */
 export function trackChecks(
-  { database, placeRegistry, placeReader }: StorageContext,
+  { database, registry, placeRegistry, placeReader }: StorageContext,
   store: RoundStore,
   onError: (error: unknown) => void,
 ) {
@@ -32,23 +35,31 @@ export function trackChecks(
     });
   }
 
-  /** A place whose figures cannot be worked out is not read, so that its older ones cannot be signed. */
+  function isReadoutStored({ sensorId }: Place, { source }: Readout): boolean {
+    if (sensorId === null) return false;
+    const sensor = registry.getSensor(sensorId);
+    return source === "log"
+      ? sensor.lastDownloadAt !== null
+      : hasStoredRecords(sensor);
+  }
+
+  /** A place whose records were deleted, or whose figures cannot be worked out, is not read. */
   async function readCheck(
-    placeId: PlaceId,
+    place: Place,
     readout: Readout,
   ): Promise<Partial<Visit>> {
     try {
-      const pending = await placeReader.readSettled(placeId, (sql, state) =>
+      const pending = await placeReader.readSettled(place.id, (sql, state) =>
         readPendingCheck(sql, state, readout.readAt),
       );
-      return { check: buildCheck(pending, readout) };
+      return isReadoutStored(place, readout)
+        ? { check: buildCheck(pending, readout) }
+        : { ...NOT_READ, cause: "deleted" };
     } catch (error) {
       return {
-        status: "failed",
+        ...NOT_READ,
         cause: "error",
         errorCode: getErrorInfo(error).code,
-        readout: null,
-        check: null,
       };
     }
   }
@@ -62,7 +73,7 @@ export function trackChecks(
     const { readout, signature } = visit;
     if (!readout && !signature) return;
 
-    const changes = readout && (await readCheck(placeId, readout));
+    const changes = readout && (await readCheck(place, readout));
     // Meanwhile the visit may have been signed, or replaced by that of a new round.
     if (store.findVisit(place) !== visit) return;
     store.updateVisits({

@@ -20,17 +20,14 @@ const FINAL_CAUSES: Partial<Record<ErrorCode, UnreadCause>> = {
   wrongPassword: "needsPassword",
   passwordRequired: "needsPassword",
   consentRequired: "needsConsent",
+  cancelled: "cancelled",
   pairingFailed: "error",
   storageFull: "error",
   tooManyRecords: "error",
 };
 
 /** These say nothing about the sensor, which stays in the queue. */
-const INTERRUPTION_CODES: ErrorCode[] = [
-  "cancelled",
-  "bluetoothOff",
-  "permissionDenied",
-];
+const INTERRUPTION_CODES: ErrorCode[] = ["bluetoothOff", "permissionDenied"];
 
 export interface VisitTarget {
   sensor: StoredSensor;
@@ -112,9 +109,9 @@ async function readSensor(
 function recordFailure(
   visit: Visit,
   errorCode: ErrorCode,
-  hasProgressed: boolean,
+  { hasProgressed, isStopped }: { hasProgressed: boolean; isStopped: boolean },
 ): Visit {
-  if (INTERRUPTION_CODES.includes(errorCode))
+  if (isStopped || INTERRUPTION_CODES.includes(errorCode))
     return { ...visit, cause: null, errorCode: null };
   const failedAttemptCount = hasProgressed ? 0 : visit.failedAttemptCount + 1;
   const finalCause = FINAL_CAUSES[errorCode];
@@ -149,7 +146,10 @@ export async function visitPlace(
     after.history.excludedCount > before.history.excludedCount;
   return {
     ...("code" in outcome
-      ? recordFailure(target.visit, outcome.code, hasProgressed)
+      ? recordFailure(target.visit, outcome.code, {
+          hasProgressed,
+          isStopped: signal.aborted,
+        })
       : outcome),
     sensorId: after.id,
   };

@@ -21,6 +21,8 @@ export type UnreadCause =
   | "needsPassword"
   | "needsConsent"
   | "error"
+  | "cancelled"
+  | "deleted"
   | "outdated"
   | "noSensor";
 

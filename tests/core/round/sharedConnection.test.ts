@@ -128,10 +128,20 @@ describe("during a round's download", () => {
     ]);
   });
 
+  test.each([
+    ["Cancel", () => app.core.downloads.cancelDownload()],
+    ["Disconnect", () => app.facade.session.disconnectSensor()],
+  ])("%s in Details is not undone by the round", async (_label, tapButton) => {
+    await startDownload();
+    await runUntilSettled(Promise.all([tapButton(), completion]));
+    expect(getOutcomes(app)).toEqual({ 0: "cancelled", 1: "read" });
+  });
+
   test("records that are deleted and fetched again count once as new", async () => {
     await startDownload();
     const deletion = app.core.sensors.deleteHistory(app.getStoredSensor().id);
     await runUntilSettled(Promise.all([deletion, completion]));
+    await runUntilSettled(app.facade.round.continueRound());
     expect(getEntry(app, "0").visit.addedCount).toBe(RECORD_COUNT);
   });
 });

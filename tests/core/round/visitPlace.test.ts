@@ -170,7 +170,7 @@ describe("a lost connection", () => {
   );
 });
 
-test.each(["cancelled", "bluetoothOff", "permissionDenied"])(
+test.each(["bluetoothOff", "permissionDenied"])(
   "%s is not held against the sensor",
   async (code) => {
     const target = buildTarget({
