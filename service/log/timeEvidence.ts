@@ -60,8 +60,9 @@ function listCorrections(datedSegments: Segment[]): ClockCorrection[] {
 /** `segments` are in order of time. Records that await dating count as set aside. */
 export function summarizeSegments(segments: Segment[]): TimeEvidence {
   const dated = segments.filter(({ state }) => state === "dated");
+  const duplicates = segments.filter(({ state }) => state === "duplicate");
   return {
-    uncertainSpans: listDoubtfulSpans(dated),
+    uncertainSpans: sortSpans([dated, duplicates].flatMap(listDoubtfulSpans)),
     setAsideSpans: listDoubtfulSpans(
       segments.filter(
         ({ state }) => state === "setAside" || state === "pending",

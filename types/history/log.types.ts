@@ -93,6 +93,7 @@ export interface Segment {
   state: "pending" | "dated" | "setAside" | "duplicate";
   /** Unless the segment is dated, this is the span that its records must belong to. */
   span: TimeSpan;
+  /** A duplicate has one only if it contradicts its originals' times, which its span then includes. */
   doubt: Doubt | null;
   /** Summarizes the dating that was applied, so that a change can be detected. */
   datingKey: string | null;

@@ -91,7 +91,7 @@ export function readSegmentsInRange(
   );
 }
 
-/** Reads the segments that no download has reported or that follow `segmentId`, without copies, in order of time. */
+/** Reads the segments that no download has reported or that follow `segmentId`, in order of time. */
 export function readUnreportedSegments(
   sql: SqlConnection,
   sensorId: number,
@@ -99,7 +99,7 @@ export function readUnreportedSegments(
 ) {
   return querySegments(
     sql,
-    "segment.sensor_id = ? AND (is_new OR segment.id > ?) AND state != 'duplicate' ORDER BY last_at, segment.id",
+    "segment.sensor_id = ? AND (is_new OR segment.id > ?) ORDER BY last_at, segment.id",
     [sensorId, segmentId],
   );
 }
@@ -214,8 +214,10 @@ export async function markSegmentsReported(
   );
 }
 
+const IS_UNCERTAIN =
+  "state IN ('dated', 'duplicate') AND doubt_cause IS NOT NULL";
 const UNCERTAIN_COUNT = `(SELECT ifnull(sum(record_count), 0) FROM segment
-  WHERE sensor_id = ?1 AND state = 'dated' AND doubt_cause IS NOT NULL)`;
+  WHERE sensor_id = ?1 AND ${IS_UNCERTAIN})`;
 
 /** Refreshes the cached counts of a sensor's set-aside and uncertain records. */
 export async function refreshSetAsideCount(
@@ -252,7 +254,7 @@ export async function findUncertainSensorIds(
 ): Promise<number[]> {
   const rows = await sql.queryRows<{ id: number }>(
     `SELECT DISTINCT sensor_id AS id FROM segment
-     WHERE sensor_id IN (SELECT value FROM json_each(?)) AND state = 'dated' AND doubt_cause IS NOT NULL`,
+     WHERE sensor_id IN (SELECT value FROM json_each(?)) AND ${IS_UNCERTAIN}`,
     [JSON.stringify(sensorIds)],
   );
   return rows.map((row) => row.id);

@@ -1,7 +1,9 @@
-import { bisectLeft, pairs, sort } from "d3-array";
+import { bisectLeft, sort } from "d3-array";
+import { CLOCK_TOLERANCE_SECONDS } from "@/constants/history";
 import { hasUnnumberedRecords } from "@/service/database/logs/unnumberedSpan.queries";
 import { deleteExcludedCopies } from "@/service/database/records/excludedRecord.queries";
 import { addHistoryChange } from "@/service/database/records/historyChange.queries";
+import { isWithinTolerance } from "@/service/dating/clockRules";
 import { writeRecordColumns } from "@/service/history/writeRecords";
 import { compareWithUnnumbered } from "@/service/log/unnumbered/compareWithUnnumbered";
 import type { DatedRun, LogPage, Segment } from "@/types/history/log.types";
@@ -26,13 +28,22 @@ export interface RunRecords {
 const CONFLICT = { cause: "conflict", seconds: null } as const;
 
 interface UnnumberedMatches {
-  /** The indexes of the rows that are already stored. */
-  copyIndexes: Set<number>;
+  /** For each row that is already stored: its original's time minus its own, or 0 if both can be right. */
+  errorsByCopyIndex: Map<number, number>;
   occupiedTimes: UnixSeconds[];
 }
 
+/** The rows of one segment. `end` is exclusive. */
+interface Piece {
+  start: number;
+  end: number;
+  state: Segment["state"];
+  /** How late the originals of a duplicate are stored. */
+  errorSeconds: number;
+}
+
 const NO_MATCHES: UnnumberedMatches = {
-  copyIndexes: new Set(),
+  errorsByCopyIndex: new Map(),
   occupiedTimes: [],
 };
 
@@ -64,28 +75,35 @@ async function matchUnnumberedRecords(
 ): Promise<UnnumberedMatches> {
   const records = convertColumnsToRecords(rows);
   await deleteExcludedCopies(sql, origin.sensorId, records);
+  const hasClock = origin.numbering !== "seconds";
+  const doubtSeconds = getDoubtSeconds(run);
   const { originals, occupiedTimes } = await compareWithUnnumbered(
     sql,
     origin.sensorId,
     records,
-    {
-      hasClock: origin.numbering !== "seconds",
-      doubtSeconds: getDoubtSeconds(run),
-    },
+    { hasClock, doubtSeconds },
   );
-  const copyIndexes = records.flatMap((record, index) =>
-    originals.has(record) ? index : [],
-  );
-  return { copyIndexes: new Set(copyIndexes), occupiedTimes };
+  // Either time may be off by the tolerance.
+  const maxDistanceSeconds = doubtSeconds + 2 * CLOCK_TOLERANCE_SECONDS;
+  const errorsByCopyIndex = new Map<number, number>();
+  records.forEach((record, index) => {
+    const original = originals.get(record);
+    if (!original) return;
+    const seconds = original.timestamp - record.timestamp;
+    // Without a clock, the times themselves have identified the copy.
+    const isMisdated = hasClock && Math.abs(seconds) > maxDistanceSeconds;
+    errorsByCopyIndex.set(index, isMisdated ? seconds : 0);
+  });
+  return { errorsByCopyIndex, occupiedTimes };
 }
 
-/** Cuts rows into pieces of one state, so that no dated piece encloses an unnumbered record. */
+/** Cuts rows into pieces of one state and error, so that no dated piece encloses an unnumbered record. */
 function classifyRows(
   run: DatedRun,
   { timestamps }: RecordColumns,
-  { copyIndexes, occupiedTimes }: UnnumberedMatches,
-) {
-  const pieces: { start: number; state: Segment["state"] }[] = [];
+  { errorsByCopyIndex, occupiedTimes }: UnnumberedMatches,
+): Piece[] {
+  const pieces: Piece[] = [];
   let previousSlot = 0;
   timestamps.forEach((timestamp, index) => {
     const slot = occupiedTimes.length && bisectLeft(occupiedTimes, timestamp);
@@ -93,21 +111,41 @@ function classifyRows(
       occupiedTimes[slot] === timestamp ||
       (index > 0 && timestamps[index - 1] === timestamp);
     const ownState = run.isSetAside || isTimeTaken ? "setAside" : "dated";
-    const state = copyIndexes.has(index) ? "duplicate" : ownState;
+    const state = errorsByCopyIndex.has(index) ? "duplicate" : ownState;
+    const errorSeconds = errorsByCopyIndex.get(index) ?? 0;
+    const last = pieces.at(-1);
     const isSamePiece =
-      index > 0 &&
-      pieces[pieces.length - 1].state === state &&
-      (state !== "dated" || slot === previousSlot);
-    if (!isSamePiece) pieces.push({ start: index, state });
+      last?.state === state &&
+      (state === "dated"
+        ? slot === previousSlot
+        : isWithinTolerance(errorSeconds - last.errorSeconds));
+    if (isSamePiece) last.end++;
+    else pieces.push({ start: index, end: index + 1, state, errorSeconds });
     previousSlot = slot;
   });
-  return pairs(
-    [...pieces, { ...pieces[0], start: timestamps.length }],
-    (piece, next) => ({
-      ...piece,
-      end: next.start,
-    }),
-  );
+  return pieces;
+}
+
+function describePiece(
+  run: DatedRun,
+  { timestamps }: RecordColumns,
+  { start, end, state, errorSeconds }: Piece,
+): Pick<Segment, "span" | "doubt"> {
+  const span = run.isSetAside
+    ? run.span
+    : { from: timestamps[start], to: timestamps[end - 1] };
+  if (state !== "duplicate") {
+    const isConflict = state === "setAside" && !run.isSetAside;
+    return { span, doubt: isConflict ? CONFLICT : run.doubt };
+  }
+  if (errorSeconds === 0) return { span, doubt: null };
+  return {
+    span: {
+      from: span.from + Math.min(errorSeconds, 0),
+      to: span.to + Math.max(errorSeconds, 0),
+    },
+    doubt: { cause: "clocksDisagree", seconds: Math.abs(errorSeconds) },
+  };
 }
 
 /** Stores the segments of a run, and resolves to the rows of each dated one. */
@@ -118,15 +156,13 @@ async function createRunSegments(
   matches: UnnumberedMatches,
 ): Promise<RecordColumns[]> {
   const pieces = classifyRows(run, rows, matches);
-  for (const { start, end, state } of pieces) {
-    const isConflict = state === "setAside" && !run.isSetAside;
-    const span = run.isSetAside
-      ? run.span
-      : { from: rows.timestamps[start], to: rows.timestamps[end - 1] };
+  for (const piece of pieces) {
+    const { start, end, state } = piece;
+    const { span, doubt } = describePiece(run, rows, piece);
     await createSegment(sql, origin, sliceColumns(page, start, end), {
       state,
       span,
-      doubt: isConflict ? CONFLICT : run.doubt,
+      doubt,
       datingKey: computeDatingKey(
         run,
         page.stamps[start],

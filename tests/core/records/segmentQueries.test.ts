@@ -103,7 +103,7 @@ test("a time belongs to a dated segment, not to one that is set aside around it"
   ]);
 });
 
-test("a download reports unreported segments and those stored since it began, but no copies", async () => {
+test("a download reports unreported segments and those stored since it began", async () => {
   const { sql, sensorId } = await storeSegments(
     { isNew: true },
     {},
@@ -111,7 +111,7 @@ test("a download reports unreported segments and those stored since it began, bu
     { state: "duplicate", isNew: true },
   );
   expect(listIds(await readUnreportedSegments(sql, sensorId, 2))).toEqual([
-    1, 3,
+    1, 3, 4,
   ]);
 });
 

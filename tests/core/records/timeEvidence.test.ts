@@ -58,13 +58,11 @@ describe("uncertain segments", () => {
       [CHANGED, {}, CHANGED],
       ["0-99", "200-299"],
     ],
+    ["do not include those set aside", [{ ...CHANGED, state: "setAside" }], []],
     [
-      "do not include those without rows",
-      [
-        { ...CHANGED, state: "setAside" },
-        { ...CHANGED, state: "duplicate" },
-      ],
-      [],
+      "include a duplicate that contradicts its originals",
+      [{ ...CHANGED, state: "duplicate" }, STOPPED],
+      ["0-99", "100-199"],
     ],
   ])("%s", (_rule, descriptions, expected) => {
     expect(

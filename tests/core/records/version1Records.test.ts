@@ -17,6 +17,7 @@ import {
 } from "@/tests/support/core/runningLogger";
 import { convertRowToRecord } from "@/tests/support/logs";
 import { runUntilSettled, skipTime } from "@/tests/support/virtualTime";
+import { getEnclosingSpan, mergeAllSpans } from "@/utils/time/timeSpan";
 
 registerVirtualTime();
 
@@ -25,7 +26,11 @@ const VISIT_INTERVAL_SECONDS = 4 * HOUR_SECONDS + 20;
 const ERROR_SECONDS = 2;
 
 /** Stores the chosen logged records as version 1 did, without positions. Resolves to their times. */
-async function storeAsVersion1(app, isIncluded = (_index) => true) {
+async function storeAsVersion1(
+  app,
+  isIncluded = (_index) => true,
+  errorSeconds = ERROR_SECONDS,
+) {
   await app.connectSensor();
   await runUntilSettled(app.core.session.disconnectSensor());
   const { id } = app.getStoredSensor();
@@ -34,8 +39,8 @@ async function storeAsVersion1(app, isIncluded = (_index) => true) {
     .filter((_record, index) => isIncluded(index))
     .map(({ trueTime, row }) => ({
       ...convertRowToRecord(row),
-      timestamp: trueTime + ERROR_SECONDS,
-      clockShift: trueTime + ERROR_SECONDS - row[0],
+      timestamp: trueTime + errorSeconds,
+      clockShift: trueTime + errorSeconds - row[0],
     }));
   await app.core.registry.updateHistory(id, (sql) =>
     mergeUnnumberedRecords(sql, id, records),
@@ -160,6 +165,88 @@ describe("records that version 1 moved by two days", () => {
     );
     expect(corrections).toHaveLength(expectedCount);
   });
+});
+
+describe.each([HOUR_SECONDS, -HOUR_SECONDS])(
+  "records that version 1 misdated by %p s",
+  (errorSeconds) => {
+    const UNCERTAIN_SPAN = {
+      recordCount: 48,
+      doubt: { cause: "clocksDisagree", seconds: HOUR_SECONDS },
+    };
+
+    async function restoreAfterDownload() {
+      const app = await launchWithLogger({ family: "kbeacon" });
+      await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+      const fridge = accessPlace(app, app.getPlace().id);
+      await fridge.setLimits(FRIDGE_LIMITS);
+      const trueSpan = app.getStoredSensor().history.span;
+      await storeAsVersion1(app, undefined, errorSeconds);
+      const storedSpan = app.getStoredSensor().history.span;
+      return { app, fridge, trueSpan, storedSpan };
+    }
+
+    test("are charted as uncertain at their stored and their true times", async () => {
+      const { fridge, trueSpan, storedSpan } = await restoreAfterDownload();
+      const span = mergeAllSpans([trueSpan, storedSpan]);
+      expect((await fridge.readView(span)).uncertainSpans).toEqual([
+        { ...span, ...UNCERTAIN_SPAN },
+      ]);
+    });
+
+    test("make their period incomplete", async () => {
+      const { fridge, storedSpan } = await restoreAfterDownload();
+      expect(await fridge.readVerdict(storedSpan)).toMatchObject({
+        status: "incomplete",
+        reasons: [{ type: "uncertainTime" }],
+      });
+    });
+
+    test("stay uncertain in a backup", async () => {
+      const { app } = await restoreAfterDownload();
+      const second = await launchSecondPhone(app);
+      await restoreText(second, await createBackup(app));
+      expect((await readEvidence(second)).uncertainSpans).toMatchObject([
+        UNCERTAIN_SPAN,
+      ]);
+    });
+
+    test("are reported by the download that contradicts them, without the correct ones before them", async () => {
+      const app = await launchWithLogger({ family: "kbeacon" });
+      skipTime(2 * VISIT_INTERVAL_SECONDS);
+      await storeAsVersion1(app, (index) => index < 48);
+      await storeAsVersion1(app, (index) => index >= 48, errorSeconds);
+      const { outcome } = await app.downloadHistory();
+      expect(outcome.uncertainSpans).toMatchObject([UNCERTAIN_SPAN]);
+    });
+  },
+);
+
+test.each([
+  [600, 0],
+  [601, 1],
+])(
+  "version 1's records that lie %p s from their verified copies give %p uncertain spans",
+  async (errorSeconds, expectedCount) => {
+    const app = await launchWithLogger({ family: "kbeacon" });
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+    await storeAsVersion1(app, undefined, errorSeconds);
+    expect((await readEvidence(app)).uncertainSpans).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
+test("an uncertain copy casts no doubt on a time of version 1 that it allows", async () => {
+  const app = await launchWithLogger({ family: "pvvx" });
+  skipTime(VISIT_INTERVAL_SECONDS);
+  const times = await storeAsVersion1(app, undefined, -HOUR_SECONDS);
+  interruptBattery(app, 2 * DAY_SECONDS);
+
+  await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+
+  const evidence = await readEvidence(app, getEnclosingSpan(times));
+  expect(evidence.uncertainSpans).toEqual([]);
 });
 
 describe("records that version 1 lost", () => {
