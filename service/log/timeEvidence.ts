@@ -1,3 +1,4 @@
+import { sort } from "d3-array";
 import { readSegments } from "@/service/database/logs/segment.queries";
 import { summarizeExcludedRecords } from "@/service/database/records/excludedRecord.queries";
 import { isClockSet, isWithinTolerance } from "@/service/dating/clockRules";
@@ -11,7 +12,7 @@ import type {
 import type { Segment } from "@/types/history/log.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { clipSpans, sortSpans } from "@/utils/time/spanSet";
+import { clipSpans, sortSpans, unionSpans } from "@/utils/time/spanSet";
 import { intersectSpans } from "@/utils/time/timeSpan";
 import { describeExclusion } from "./setAsideRecords";
 
@@ -33,6 +34,20 @@ function listDoubtfulSpans(segments: Segment[]): DoubtfulSpan[] {
       last.doubt = doubt;
   });
   return spans;
+}
+
+/** The originals that a duplicate contradicts lie at one end of its span, and belong at the other. */
+function listMisdatedSpans(duplicates: Segment[]): DoubtfulSpan[] {
+  const ends = duplicates.flatMap((segment) => {
+    const { from, to } = segment.span;
+    const errorSeconds = segment.doubt?.seconds;
+    if (!errorSeconds) return [];
+    return unionSpans([
+      { from, to: to - errorSeconds },
+      { from: from + errorSeconds, to },
+    ]).map((span) => ({ ...segment, span }));
+  });
+  return listDoubtfulSpans(sort(ends, ({ span }) => span.to));
 }
 
 /** Joins consecutive verified segments whose stamps were shifted by about the same amount. */
@@ -62,7 +77,10 @@ export function summarizeSegments(segments: Segment[]): TimeEvidence {
   const dated = segments.filter(({ state }) => state === "dated");
   const duplicates = segments.filter(({ state }) => state === "duplicate");
   return {
-    uncertainSpans: sortSpans([dated, duplicates].flatMap(listDoubtfulSpans)),
+    uncertainSpans: sortSpans([
+      ...listDoubtfulSpans(dated),
+      ...listMisdatedSpans(duplicates),
+    ]),
     setAsideSpans: listDoubtfulSpans(
       segments.filter(
         ({ state }) => state === "setAside" || state === "pending",

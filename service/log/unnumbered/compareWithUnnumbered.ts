@@ -12,6 +12,7 @@ import {
   readRecordsAt,
 } from "@/service/database/records/record.queries";
 import { isClockSet } from "@/service/dating/clockRules";
+import { countEvidenceBits } from "@/service/log/identity/countEvidenceBits";
 import { areValuesCompatible } from "@/service/log/segmentRecords";
 import type { HistoryRecord, TimeSpan } from "@/types/history/record.types";
 import type { SqlConnection } from "@/types/platform/database.types";
@@ -33,6 +34,9 @@ interface ComparisonOptions {
 
 type OriginalsByCopy = Map<HistoryRecord, HistoryRecord>;
 
+/** Values with this much evidence do not recur at the same stamps by chance. */
+const CONCLUSIVE_EVIDENCE_BITS = 20;
+
 const getStamp = (record: HistoryRecord) =>
   record.timestamp - record.clockShift;
 const getTime = (record: HistoryRecord) => record.timestamp;
@@ -48,6 +52,15 @@ function addOriginal(
   const known = originals.get(copy);
   if (!known || getDistance(copy, row) < getDistance(copy, known))
     originals.set(copy, row);
+}
+
+function areValuesConclusive(records: HistoryRecord[]): boolean {
+  const overlap = records.map((record, position) => ({
+    ...record,
+    position,
+    sensorTime: getStamp(record),
+  }));
+  return countEvidenceBits(overlap) >= CONCLUSIVE_EVIDENCE_BITS;
 }
 
 /** `rows` are in time order. */
@@ -156,6 +169,9 @@ export async function compareWithUnnumbered(
     const [errorSeconds, maxDistanceSeconds] = hasOtherValues
       ? [0, CLOCK_TOLERANCE_SECONDS]
       : [doubtSeconds, Math.max(doubtSeconds, HOUR_SECONDS)];
+    const mayRepeat =
+      hasOtherValues ||
+      !areValuesConclusive(rows.filter((row) => row !== undefined));
     // A steady fridge repeats stamps and values once its clock has restarted or been set back.
     const isRepetition = (record: HistoryRecord, row: HistoryRecord) =>
       isClockSet(getStamp(record))
@@ -169,7 +185,7 @@ export async function compareWithUnnumbered(
       const previous = records[index - 1];
       const followsCopy =
         originals.has(previous) && getStamp(previous) < getStamp(record);
-      if (followsCopy || !isRepetition(record, row))
+      if (followsCopy || !mayRepeat || !isRepetition(record, row))
         addOriginal(originals, record, row);
     }
   }

@@ -61,7 +61,7 @@ describe("uncertain segments", () => {
     ["do not include those set aside", [{ ...CHANGED, state: "setAside" }], []],
     [
       "include a duplicate that contradicts its originals",
-      [{ ...CHANGED, state: "duplicate" }, STOPPED],
+      [{ ...markUncertain("clocksDisagree", 40), state: "duplicate" }, STOPPED],
       ["0-99", "100-199"],
     ],
   ])("%s", (_rule, descriptions, expected) => {

@@ -223,6 +223,35 @@ describe.each([HOUR_SECONDS, -HOUR_SECONDS])(
 );
 
 test.each([
+  ["is set", false, -3 * DAY_SECONDS],
+  ["counts from zero", true, 2 * HOUR_SECONDS],
+])(
+  "varied records of a clock that %s are not doubled by version 1's wrong times",
+  async (_clock, hasRestarted, errorSeconds) => {
+    const app = await launchWithLogger({ family: "kbeacon" });
+    if (hasRestarted) interruptBattery(app, 60);
+    await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+
+    const times = await storeAsVersion1(app, undefined, errorSeconds);
+
+    expect((await readRows(app)).map(([time]) => time)).toEqual(times);
+  },
+);
+
+test("the time between misdated records and their true times stays certain", async () => {
+  const app = await launchWithLogger({ family: "kbeacon" });
+  await downloadAfter(app, VISIT_INTERVAL_SECONDS);
+  const trueSpan = app.getStoredSensor().history.span;
+
+  const times = await storeAsVersion1(app, undefined, 365 * DAY_SECONDS);
+
+  expect((await readEvidence(app)).uncertainSpans).toMatchObject([
+    trueSpan,
+    getEnclosingSpan(times),
+  ]);
+});
+
+test.each([
   [600, 0],
   [601, 1],
 ])(
