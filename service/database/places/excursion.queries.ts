@@ -33,7 +33,7 @@ const ORDERINGS: Record<NonNullable<ExcursionFilter["order"]>, string> = {
 /** Reads the excursions that overlap the span. */
 export async function readExcursions(
   sql: SqlConnection,
-  { id, withdrawnIds }: PlaceState,
+  { id, withdrawnIds, placements }: PlaceState,
   { from, to }: TimeSpan,
   {
     order = "newest",
@@ -51,8 +51,15 @@ export async function readExcursions(
          'needsNote', json(iif(needs_note, 'true', 'false')),
          'noteIds', json((SELECT json_group_array(DISTINCT entry_id) FROM ${RUN_TARGETS}))))
        FROM (SELECT * FROM limit_run WHERE ${RUN_OVERLAP_FILTER} AND ${isUnnotedOnly ? "needs_note" : IS_EXCURSION}
-         ORDER BY ${ORDERINGS[order]} LIMIT CAST(?5 AS INTEGER)) AS run`,
-      [id, from, to, JSON.stringify(withdrawnIds), maxCount],
+         ORDER BY ${ORDERINGS[order]} LIMIT CAST(?6 AS INTEGER)) AS run`,
+      [
+        id,
+        from,
+        to,
+        JSON.stringify(withdrawnIds),
+        JSON.stringify(placements),
+        maxCount,
+      ],
     ),
   );
 }

@@ -34,13 +34,18 @@ export const RUN_OVERLAP_FILTER = `place_id = ?1 AND first_at BETWEEN ?2 - ${LON
 
 export const IS_EXCURSION = "role IN ('long', 'sum')";
 
-/** The note targets that belong to the excursion `run` of place ?1. ?4 lists the withdrawn entries. */
+/**
+ * The note targets that belong to the excursion `run` of place ?1. ?4 lists the withdrawn entries, and ?5 the
+ * placements: re-dating can move a target to a time at which another sensor was in the place.
+ */
 export const RUN_TARGETS = `note_target AS target WHERE target.place_id = ?1
   AND target.from_at BETWEEN run.first_at - ${LONGEST_TARGET} AND run.last_at
   AND target.from_at + target.length_seconds >= run.first_at
   AND target.kind = run.kind AND target.limit_value = run.limit_value
   AND (target.summed_seconds IS NOT NULL) = (run.role = 'sum')
-  AND target.entry_id NOT IN (SELECT value FROM json_each(?4))`;
+  AND target.entry_id NOT IN (SELECT value FROM json_each(?4))
+  AND (target.from_at = target.noted_from OR target.sensor_id IN (SELECT value ->> 'sensorId' FROM json_each(?5)
+    WHERE value ->> 'from' <= run.last_at AND value ->> 'to' >= run.first_at))`;
 
 const GROWTH_SINCE_NOTE = `iif(run.role = 'sum', run.duration_seconds - target.summed_seconds,
   max(0, target.from_at - run.first_at) + max(0, run.last_at - target.from_at - target.length_seconds))`;
@@ -92,14 +97,14 @@ export async function insertRuns(
 /** Works out which of the excursions that overlap the span need a note. */
 export async function updateNoteFlags(
   sql: SqlConnection,
-  { id, withdrawnIds }: PlaceState,
+  { id, withdrawnIds, placements }: PlaceState,
   { from, to }: TimeSpan,
 ): Promise<void> {
   await sql.runStatement(
     `UPDATE limit_run AS run
      SET needs_note = NOT EXISTS (SELECT 1 FROM ${RUN_TARGETS} AND ${GROWTH_SINCE_NOTE} <= ${MAX_NOTED_GROWTH_SECONDS})
      WHERE ${RUN_OVERLAP_FILTER} AND ${IS_EXCURSION}`,
-    [id, from, to, JSON.stringify(withdrawnIds)],
+    [id, from, to, JSON.stringify(withdrawnIds), JSON.stringify(placements)],
   );
 }
 

@@ -1,0 +1,53 @@
+import { HOUR_SECONDS } from "@/constants/time";
+import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { setPhoneClockOffset } from "@/tests/support/core/phoneClock";
+import {
+  accessPlace,
+  addLogger,
+  buildRows,
+  FRIDGE_LIMITS,
+} from "@/tests/support/core/placeFixtures";
+import {
+  downloadAfter,
+  launchWithLogger,
+} from "@/tests/support/core/runningLogger";
+import { START_TIME } from "@/tests/support/virtualTime";
+import { containsTime } from "@/utils/time/timeSpan";
+
+registerVirtualTime();
+
+const getHourTime = (hour) => START_TIME + hour * HOUR_SECONDS;
+const WARM_SPAN = { from: getHourTime(9), to: getHourTime(10) };
+
+/** Notes an excursion that a wrong phone clock has dated five hours early. */
+async function launchWithMisdatedNote() {
+  const app = await launchWithLogger({ family: "kbeacon" }, (time) => [
+    containsTime(WARM_SPAN, time) ? 12 : 5,
+    50,
+  ]);
+  setPhoneClockOffset(app.simulation, -5 * HOUR_SECONDS);
+  await downloadAfter(app, 12 * HOUR_SECONDS);
+  setPhoneClockOffset(app.simulation, 0);
+  const fridge = accessPlace(app, app.getPlace().id);
+  await fridge.setLimits(FRIDGE_LIMITS);
+  await fridge.addNote(await fridge.readExcursions());
+  return { app, fridge };
+}
+
+test("a note that is re-dated past a change of sensor does not cover the next sensor's excursion", async () => {
+  const { app, fridge } = await launchWithMisdatedNote();
+  const spare = await addLogger(app, {
+    name: "Spare",
+    rows: buildRows(START_TIME, getHourTime(12), [
+      [WARM_SPAN.from, WARM_SPAN.to, 20],
+    ]),
+  });
+  await fridge.putSensor(spare, getHourTime(7));
+
+  await downloadAfter(app, HOUR_SECONDS);
+  await downloadAfter(app, HOUR_SECONDS);
+
+  expect(await fridge.readExcursions()).toMatchObject([
+    { peakValue: 2000, needsNote: true, notes: [] },
+  ]);
+});
