@@ -38,9 +38,11 @@ export function createCsvService(storage: StorageContext, files: FileService) {
     const sources: CsvSource[] = [];
     for (const { id, name } of places)
       await placeReader.readRecords(id, span, async (sql, place) => {
+        const evidence =
+          includesCaveats && (await readPlaceEvidence(sql, place.state, span));
         for (const source of listSources(place, span)) {
-          const caveats = includesCaveats
-            ? await readCaveats(sql, place.state, source)
+          const caveats = evidence
+            ? await readCaveats(sql, place.state, evidence, source)
             : [];
           sources.push({ ...source, placeName: name, caveats });
         }
