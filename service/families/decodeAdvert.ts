@@ -43,11 +43,9 @@ function decodeAsFamily(
     typeof fields.temperature === "number" ||
     typeof fields.humidity === "number";
   // A logger without a reading is still listed, so that its history can be downloaded.
-  const isLogger =
-    model.driverIds.length > 0 &&
-    (model.name !== null || fields.temperature === null);
-  const identifiesSensor =
-    isReading || isLogger || isFaulty || fields.isEncrypted === true;
+  const isLogger = model.driverIds.length > 0 && model.name !== null;
+  // A faulty or encrypted temperature is null, and an absent one is undefined.
+  const identifiesSensor = isReading || isLogger || fields.temperature === null;
   return { family, model, fields, isReading, identifiesSensor };
 }
 

@@ -19,6 +19,8 @@ registerVirtualTime();
 
 /** Broadcasts 5 °C, and has no driver. */
 const BEACON_ADVERT = { id: "beacon", manufacturerData: "9a08010301f42e" };
+/** The same model at 327.67 °C, without a humidity. */
+const FAILED_PROBE_PACKET = "9a0801817fff64";
 
 async function deleteHistory(app) {
   await runUntilSettled(
@@ -67,6 +69,28 @@ test("a sensor that was left behind during a long download is not said to send n
   setTimeout(() => (beacon.isPowered = false), 5000);
   await walkRound(app, 300_000);
   expect(getOutcomes(app)).toEqual({ 0: "read", beacon: "notRead" });
+});
+
+describe("a broadcast-only sensor whose probe has failed", () => {
+  let app;
+  beforeEach(async () => {
+    app = await launchRound([], [BEACON_ADVERT]);
+    app.simulation.peripherals[0].firmware.buildAdvert = () => ({
+      manufacturerSections: [Buffer.from(FAILED_PROBE_PACKET, "hex")],
+      serviceData: {},
+    });
+  });
+
+  test("is said to send no temperature", async () => {
+    await walkRound(app);
+    expect(getOutcomes(app)).toEqual({ beacon: "noReading" });
+  });
+
+  test("is still heard after a restart", async () => {
+    const restarted = await app.restartApp();
+    await walkRound(restarted);
+    expect(getOutcomes(restarted)).toEqual({ beacon: "noReading" });
+  });
 });
 
 describe("a sensor whose link always drops during service discovery", () => {
