@@ -58,7 +58,9 @@ export function findWaitingCause(target: VisitTarget): UnreadCause | null {
   const { sensor, nearby, visit } = target;
   if (!isBroadcastOnly(target))
     return isLoggerBusy(nearby, sensor) ? "busy" : null;
-  const isFromThisRound = nearby.measuredAt.temperature >= visit.startedAt;
+  // The advert is from this run, so it predates the round only when the phone's clock was set back.
+  const startedAt = Math.min(visit.startedAt, nearby.lastSeenAt);
+  const isFromThisRound = nearby.measuredAt.temperature >= startedAt;
   return isFromThisRound && findPresentReading(nearby) ? null : "noReading";
 }
 
