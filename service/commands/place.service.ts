@@ -13,7 +13,7 @@ import {
 import type { RadioContext } from "@/service/radioContext";
 import { getCapabilities } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
-import type { EntryDraft, Signature } from "@/types/place/logbook.types";
+import type { EntryDraft } from "@/types/place/logbook.types";
 import type { Place, PlaceId } from "@/types/place/place.types";
 import type { SqlOperation } from "@/types/platform/database.types";
 import type { Limits } from "@/types/sensor/measurement.types";
@@ -47,10 +47,9 @@ export function createPlaceService(
 ) {
   async function writeEntries(
     createDrafts: SqlOperation<EntryDraft[]>,
-    signature?: Signature,
   ): Promise<void> {
     await registry.updateSensors(async (sql) =>
-      appendEntries(sql, await createDrafts(sql), signature),
+      appendEntries(sql, await createDrafts(sql)),
     );
   }
 
@@ -119,15 +118,13 @@ export function createPlaceService(
     async resolveLimitConflict(
       placeId: PlaceId,
       choice: "place" | "sensor",
-      signature?: Signature,
     ): Promise<void> {
       const { sensorId, limits, conflictingSensorLimits } =
         placeRegistry.getPlace(placeId);
       if (sensorId === null || !conflictingSensorLimits) return;
       if (choice === "sensor")
-        return writeEntries(
-          (sql) => draftSensorLimits(sql, placeId, conflictingSensorLimits),
-          signature,
+        return writeEntries((sql) =>
+          draftSensorLimits(sql, placeId, conflictingSensorLimits),
         );
       const sensor = registry.getSensor(sensorId);
       const alarms = sensor.settings?.alarms;
@@ -153,7 +150,7 @@ export function createPlaceService(
             placeLimits: limits,
           },
         ];
-      }, signature);
+      });
     },
   };
 }
