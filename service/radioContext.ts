@@ -48,7 +48,7 @@ export function createRadioContext(
 
   return {
     scanState,
-    lastFullScan: trackFullScans(scanState, nearby.sensors),
+    lastFullScanAt: trackFullScans(scanState),
     link,
     nearby,
     passwords,

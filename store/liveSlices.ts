@@ -30,11 +30,12 @@ export function createLiveSlices(facade: Facade) {
   return [
     createLiveSlice("connection", facade.session.state),
     createLiveSlice("downloads", facade.downloads.jobs),
-    createLiveSlice("lastFullScan", facade.scanner.lastFullScan),
+    createLiveSlice("lastFullScanAt", facade.scanner.lastFullScanAt),
     createLiveSlice("nearbySensors", facade.scanner.nearbySensors),
     createLiveSlice("passwordStatuses", facade.passwords.statuses),
     createLiveSlice("places", facade.places.current),
     createLiveSlice("preferences", facade.preferences.current),
+    createLiveSlice("removedSensors", facade.scanner.removedSensors),
     createLiveSlice("round", facade.round.state),
     createLiveSlice("scan", facade.scanner.state),
     createLiveSlice("storedSensors", facade.sensors.storedSensors),

@@ -58,13 +58,15 @@ export const selectRoundMembers = createSelector(
 
 const selectRadioSnapshot = createSelector(
   selectNearbySensors,
-  (state: RootState) => state.lastFullScan,
+  (state: RootState) => state.removedSensors,
+  (state: RootState) => state.lastFullScanAt,
   ({ connection }: RootState) =>
     connection.status === "connected" ? connection.deviceId : null,
   (state: RootState) => selectRoundSite(state, undefined),
-  (nearbySensors, lastFullScan, connectedDeviceId, defaultSite) => ({
-    nearbySensors,
-    lastFullScan,
+  (listed, removed, lastFullScanAt, connectedDeviceId, defaultSite) => ({
+    // Refresh removes sensors from the list before any scan has missed them.
+    nearbySensors: [...Object.values(removed), ...listed],
+    lastFullScanAt,
     connectedDeviceId,
     defaultSite,
   }),

@@ -4,14 +4,15 @@ import { exposeReadOnly } from "@/utils/async/observable";
 export function createScannerFacade({
   scanner,
   scanState,
-  lastFullScan,
+  lastFullScanAt,
   nearby,
 }: AppCore) {
   return {
     ...scanner,
     state: exposeReadOnly(scanState),
-    lastFullScan,
+    lastFullScanAt,
     nearbySensors: exposeReadOnly(nearby.sensors),
+    removedSensors: exposeReadOnly(nearby.removedSensors),
     setOrderLocked: (isLocked: boolean) => nearby.setOrderLocked(isLocked),
   };
 }

@@ -1,6 +1,5 @@
 import { STALE_SENSOR_SECONDS } from "@/constants/bluetooth";
 import { DAY_SECONDS } from "@/constants/time";
-import type { FullScan } from "@/types/bluetooth/link.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { PlaceAlert, RoundMember } from "@/types/round/round.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
@@ -13,8 +12,9 @@ const WARNING_FRACTION = 1 / 4;
 const MAX_WARNING_SECONDS = 7 * DAY_SECONDS;
 
 interface RadioSnapshot {
+  /** Of two with one device id, the later applies. */
   nearbySensors: NearbySensor[];
-  lastFullScan: FullScan | null;
+  lastFullScanAt: UnixSeconds | null;
   /** A connected sensor may not advertise. */
   connectedDeviceId: string | null;
   /** Where the user is taken to be while no member is heard. */
@@ -66,20 +66,16 @@ export function findAlerts(
   members: RoundMember[],
   {
     nearbySensors,
-    lastFullScan,
+    lastFullScanAt,
     connectedDeviceId,
     defaultSite,
   }: RadioSnapshot,
   now: UnixSeconds,
 ): Record<PlaceId, PlaceAlert[]> {
-  // Refresh drops sensors from the list before any scan has missed them.
   const nearbyById = new Map<string | null, NearbySensor>(
-    [...(lastFullScan?.sensors ?? []), ...nearbySensors].map((sensor) => [
-      sensor.deviceId,
-      sensor,
-    ]),
+    nearbySensors.map((sensor) => [sensor.deviceId, sensor]),
   );
-  const minSeenAt = (lastFullScan?.startedAt ?? now) - STALE_SENSOR_SECONDS;
+  const minSeenAt = (lastFullScanAt ?? now) - STALE_SENSOR_SECONDS;
   const isHeard = ({ deviceId }: RoundMember) =>
     deviceId === connectedDeviceId ||
     (nearbyById.get(deviceId)?.lastSeenAt ?? 0) >= minSeenAt;
@@ -94,7 +90,7 @@ export function findAlerts(
     members.map((member) => {
       const { place, deviceId } = member;
       const isMissing =
-        lastFullScan !== null &&
+        lastFullScanAt !== null &&
         deviceId !== null &&
         heardSites.has(place.site) &&
         !isHeard(member);

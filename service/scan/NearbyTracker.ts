@@ -15,7 +15,9 @@ const PUBLISH_INTERVAL_MS = 300;
 export class NearbyTracker {
   /** In display order. */
   readonly sensors = createObservable<NearbySensor[]>([]);
-  /** Emits, with each batch, the sensors that sent a temperature or humidity since the last one. */
+  /** The state in which each sensor last left the list. It may have returned since. */
+  readonly removedSensors = createObservable<Record<string, NearbySensor>>({});
+  /** Emits, with each batch, the sensors that sent a packet with `identifiesSensor` since the last one. */
   readonly readings = createObservable<NearbySensor[]>([]);
   private readonly assembler = new AdvertAssembler();
   private readonly sensorsById = new Map<string, NearbySensor>();
@@ -80,11 +82,15 @@ export class NearbyTracker {
   /** Removes sensors that were last seen over 60 s ago, and sorts the rest without hysteresis. */
   removeStaleSensors(connectedDeviceId: string | null): void {
     const now = getCurrentTime();
-    for (const { deviceId, lastSeenAt } of this.sensorsById.values()) {
-      const isStale = Math.abs(now - lastSeenAt) > STALE_SENSOR_SECONDS;
-      if (isStale && deviceId !== connectedDeviceId)
-        this.sensorsById.delete(deviceId);
+    const removedSensors = { ...this.removedSensors.getValue() };
+    for (const [deviceId, sensor] of this.sensorsById) {
+      const isStale = Math.abs(now - sensor.lastSeenAt) > STALE_SENSOR_SECONDS;
+      if (!isStale || deviceId === connectedDeviceId) continue;
+      this.sensorsById.delete(deviceId);
+      // After the phone's clock was set back, `lastSeenAt` would pass for recent.
+      if (sensor.lastSeenAt < now) removedSensors[deviceId] = sensor;
     }
+    this.removedSensors.setValue(removedSensors);
     this.sensors.setValue(sortBySignal([...this.sensorsById.values()]));
   }
 

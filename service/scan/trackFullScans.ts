@@ -1,6 +1,6 @@
 import { SCAN_DURATION_MS } from "@/constants/bluetooth";
-import type { FullScan, ScanState } from "@/types/bluetooth/link.types";
-import type { NearbySensor } from "@/types/sensor/sensor.types";
+import type { ScanState } from "@/types/bluetooth/link.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { createObservable, type Observable } from "@/utils/async/observable";
 import { isReceivingAdverts } from "@/utils/sensor/scanState";
 
@@ -8,14 +8,13 @@ import { isReceivingAdverts } from "@/utils/sensor/scanState";
 const MIN_DURATION_MS = SCAN_DURATION_MS - 100;
 
 /**
- * Publishes each full scan as it ends, with the time of its start.
+ * Publishes the start time of each scan that was long enough to hear every sensor in reach, as it ends.
  * A round is one scan, and the sensors that it heard first are out of reach by its end.
  */
 export function trackFullScans(
   scanState: Observable<ScanState>,
-  nearbySensors: Observable<NearbySensor[]>,
-): Observable<FullScan | null> {
-  const lastFullScan = createObservable<FullScan | null>(null);
+): Observable<UnixSeconds | null> {
+  const lastFullScanAt = createObservable<UnixSeconds | null>(null);
   let startedAtMs: number | null = null;
   scanState.addListener((state) => {
     if (isReceivingAdverts(state)) {
@@ -23,11 +22,8 @@ export function trackFullScans(
       return;
     }
     if (startedAtMs !== null && Date.now() - startedAtMs >= MIN_DURATION_MS)
-      lastFullScan.setValue({
-        startedAt: Math.floor(startedAtMs / 1000),
-        sensors: nearbySensors.getValue(),
-      });
+      lastFullScanAt.setValue(Math.floor(startedAtMs / 1000));
     startedAtMs = null;
   });
-  return lastFullScan;
+  return lastFullScanAt;
 }

@@ -2,7 +2,6 @@ import type { ErrorInfo } from "@/types/common/error.types";
 import type { Advert } from "@/types/sensor/advert.types";
 import type { DeviceConfig, DeviceSettings } from "@/types/sensor/config.types";
 import type { Driver, DriverSession } from "@/types/sensor/family.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 
 export interface ScanState {
@@ -11,13 +10,6 @@ export interface ScanState {
   /** `deferred` is a scan that waits for Android's rate limit, and hears nothing meanwhile. */
   cause:
     "locationOff" | "bluetoothUnsupported" | "scanFailed" | "deferred" | null;
-}
-
-/** A scan that was long enough to hear every sensor in reach. */
-export interface FullScan {
-  startedAt: UnixSeconds;
-  /** The scan list when it ended. */
-  sensors: NearbySensor[];
 }
 
 export type AdvertListener = (advert: Advert) => void;

@@ -72,17 +72,59 @@ describe("with the sensor absent", () => {
   });
 });
 
-test("a sensor that a round has read and left behind is not missed", async () => {
-  const app = await launchRound([buildFridge(), buildFridge()]);
-  const [first, last] = app.simulation.sensors;
-  last.setPower(false);
-  const completion = app.facade.round.startRound();
-  await advanceTime(10_000);
-  first.setPower(false);
-  await advanceTime(120_000);
-  last.setPower(true);
-  await runUntilSettled(completion);
-  expect(countAlerts(app)).toEqual({});
+describe("a sensor that a round has read and left behind", () => {
+  let app, completion;
+  beforeEach(async () => {
+    app = await launchRound([buildFridge(), buildFridge()]);
+    const [first, last] = app.simulation.sensors;
+    last.setPower(false);
+    completion = app.facade.round.startRound();
+    await advanceTime(10_000);
+    first.setPower(false);
+    await advanceTime(120_000);
+  });
+
+  function finishRound() {
+    app.simulation.sensors[1].setPower(true);
+    return runUntilSettled(completion);
+  }
+
+  test("is not missed", async () => {
+    await finishRound();
+    expect(countAlerts(app)).toEqual({});
+  });
+
+  test("is not missed after Refresh during that round", async () => {
+    app.facade.scanner.refreshScan();
+    await advanceTime(2 * SCAN_DURATION_MS);
+    await finishRound();
+    expect(countAlerts(app)).toEqual({});
+  });
+});
+
+test.each([
+  [11, 5, {}],
+  [5, 11, { temperatureHigh: 1 }],
+])(
+  "Refresh leaves a sensor that sent %p °C in a full scan and then %p °C with %j",
+  async (temperatureC, latestTemperatureC, expected) => {
+    const app = await runRound([buildFridge(undefined, { temperatureC })]);
+    await runFullScan(app);
+    app.device.spec.temperatureC = latestTemperatureC;
+    await app.scanSensors();
+    skipTime(120);
+    app.facade.scanner.refreshScan();
+    expect(countAlerts(app)).toEqual(expected);
+  },
+);
+
+test("Refresh misses a sensor that was last heard before the phone's clock was set back", async () => {
+  const app = await runRound([buildFridge()]);
+  app.device.setPower(false);
+  skipTime(-600);
+  app.facade.scanner.refreshScan();
+  await advanceTime(2 * SCAN_DURATION_MS);
+  expect(countAlerts(app)).toEqual({ notHeard: 1 });
 });
 
 test.each([

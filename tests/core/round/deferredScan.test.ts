@@ -27,6 +27,6 @@ describe("a round that starts after five scans in 30 s", () => {
 
   test("does not count the wait as a full scan", async () => {
     await walkRound(app, 20_000);
-    expect(app.core.lastFullScan.getValue()).toBeNull();
+    expect(app.core.lastFullScanAt.getValue()).toBeNull();
   });
 });

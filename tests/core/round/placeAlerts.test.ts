@@ -38,7 +38,7 @@ function listAlerts(members, nearbySensors, radio = {}) {
     members,
     {
       nearbySensors,
-      lastFullScan: { startedAt: SCAN_TIME, sensors: [] },
+      lastFullScanAt: SCAN_TIME,
       connectedDeviceId: null,
       defaultSite: "Store",
       ...radio,
