@@ -1,8 +1,9 @@
+import { Dialog } from "@/components/common/Dialog";
 import { Notice } from "@/components/common/Notice";
 import { AppButton } from "@/components/ui/AppButton";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { useErrorToast } from "@/hooks/common/useErrorToast";
+import { useDialog } from "@/hooks/common/useDialog";
 import { useLongTask } from "@/hooks/common/useLongTask";
 import { useAppSelector } from "@/store/appStore";
 
@@ -10,7 +11,7 @@ import { useAppSelector } from "@/store/appStore";
 export function UnfinishedRestoreNotice() {
   const { t, formatter } = useLocalization();
   const { backups } = useFacade();
-  const showError = useErrorToast();
+  const skipDialog = useDialog<true>();
   const { task } = useLongTask("restore");
   const backup = useAppSelector((state) => state.unfinishedRestores.at(0));
   if (!backup) return null;
@@ -21,12 +22,26 @@ export function UnfinishedRestoreNotice() {
     time: formatter.formatDateTime(backup.createdAt),
   });
   return (
-    <Notice tone="warning" message={`${message}\n${advice}`}>
-      <AppButton
-        variant="outlined"
-        label={t("backup.skipRest")}
-        onPress={() => void backups.skipRestore(backup).catch(showError)}
-      />
-    </Notice>
+    <>
+      <Notice tone="warning" message={`${message}\n${advice}`}>
+        <AppButton
+          variant="outlined"
+          label={t("backup.skipRest")}
+          onPress={() => skipDialog.openDialog(true)}
+        />
+      </Notice>
+      {skipDialog.item && (
+        <Dialog
+          title={t("backup.skipTitle")}
+          message={t("backup.skipMessage")}
+          confirmLabel={t("backup.skipConfirm")}
+          isDestructive
+          onConfirm={() =>
+            backups.skipRestore(backup).then(skipDialog.closeDialog)
+          }
+          onCancel={skipDialog.closeDialog}
+        />
+      )}
+    </>
   );
 }

@@ -31,6 +31,10 @@ export const backup = {
     restoreAgain:
       "Lesen Sie die Sicherung vom {{time}} ein, um den Rest zu ergänzen.",
     skipRest: "Rest auslassen",
+    skipTitle: "Rest auslassen?",
+    skipMessage:
+      "Fehlende Datensätze, Grenzwerte und Notizen fehlen dann weiterhin. Diagramme, Rundgänge und Berichte warnen nicht mehr davor.",
+    skipConfirm: "Auslassen",
     partlyRestored:
       "Vollständig wieder\u00adhergestellte Sensoren: {{restored}} von {{total}}. Grenzwerte und Notizen können fehlen. Stellen Sie dieselbe Datei erneut wieder her, um den Rest zu ergänzen.",
   },

@@ -29,6 +29,10 @@ export const backup = {
     nothingRestored: "Nothing from the backup was added to this phone.",
     restoreAgain: "To add the rest, restore the backup of {{time}}.",
     skipRest: "Skip the rest",
+    skipTitle: "Skip the rest?",
+    skipMessage:
+      "Missing records, limits and notes will stay missing. Charts, rounds and reports will no longer warn of this.",
+    skipConfirm: "Skip",
     partlyRestored:
       "Sensors restored in full: {{restored}} of {{total}}. Limits and notes may be missing. Restore the same file again to add the rest.",
   },

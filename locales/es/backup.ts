@@ -29,6 +29,10 @@ export const backup = {
     nothingRestored: "No se añadió nada de la copia a este teléfono.",
     restoreAgain: "Restaure la copia del {{time}} para añadir el resto.",
     skipRest: "Omitir el resto",
+    skipTitle: "¿Omitir el resto?",
+    skipMessage:
+      "Los registros, límites y notas que falten seguirán faltando. Los gráficos, las rondas y los informes dejarán de advertirlo.",
+    skipConfirm: "Omitir",
     partlyRestored:
       "Sensores restaurados por completo: {{restored}} de {{total}}. Pueden faltar límites y notas. Restaure de nuevo el mismo archivo para añadir el resto.",
   },

@@ -30,6 +30,10 @@ export const backup = {
       "Aucune donnée de la sauvegarde n’a été ajoutée à ce téléphone.",
     restoreAgain: "Restaurez la sauvegarde du {{time}} pour ajouter le reste.",
     skipRest: "Ignorer le reste",
+    skipTitle: "Ignorer le reste\u00a0?",
+    skipMessage:
+      "Les relevés, seuils et notes manquants resteront absents. Les graphiques, les tournées et les rapports ne le signaleront plus.",
+    skipConfirm: "Ignorer",
     partlyRestored:
       "Capteurs entièrement restaurés : {{restored}} sur {{total}}. Des seuils et des notes peuvent manquer. Restaurez de nouveau le même fichier pour ajouter le reste.",
   },

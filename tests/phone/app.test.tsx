@@ -39,19 +39,31 @@ test("cards of one name show the ends of their ids", async () => {
   expect(screen.getByText(/^0A01 · Reference/)).toBeOnTheScreen();
 });
 
-test("Skip the rest applies only to the restore that it names", async () => {
-  const sql = openNodeSqlite();
-  const { restoreTracker } = await openStorage(sql);
-  for (const createdAt of [START_TIME, START_TIME - 60])
-    await restoreTracker.markRestoreStarted({ createdAt }, []);
-  await renderApp({ sql });
-  await pressButton("Settings");
+describe("Skip the rest", () => {
+  beforeEach(async () => {
+    const sql = openNodeSqlite();
+    const { restoreTracker } = await openStorage(sql);
+    for (const createdAt of [START_TIME, START_TIME - 60])
+      await restoreTracker.markRestoreStarted({ createdAt }, []);
+    await renderApp({ sql });
+    await pressButton("Settings");
+    await pressButton("Skip the rest");
+  });
 
-  await pressButton("Skip the rest");
+  test("keeps the warning unless it is confirmed", async () => {
+    await pressButton("Cancel");
+    await advanceTimers(500);
 
-  expect(
-    await screen.findByText(/backup of .*2027, (19|7):49/),
-  ).toBeOnTheScreen();
+    expect(screen.getByText(/backup of .*2027, (19|7):50/)).toBeOnTheScreen();
+  });
+
+  test("applies only to the restore that it names", async () => {
+    await pressButton("Skip");
+
+    expect(
+      await screen.findByText(/backup of .*2027, (19|7):49/),
+    ).toBeOnTheScreen();
+  });
 });
 
 test("the native components run from the list to a shared CSV", async () => {

@@ -76,6 +76,9 @@ export async function visitStorageStates(app, visitState) {
   await app.launchApp({ sensors: [] });
   await app.pressButtons(t("settings.title"));
   await visitState("restore-unfinished", app.getButton(t("backup.skipRest")));
+  await app.pressButtons(t("backup.skipRest"));
+  await visitState("restore-skip", app.getText(t("backup.skipMessage")));
+  await app.pressButtons(t("common.cancel"));
 
   await failStatement(page, "DELETE FROM job");
   await app.pickBackupFile(backup.text);
