@@ -27,11 +27,10 @@ export const RangeControl = memo(function RangeControl({
 
   // The chart keeps the last valid span, since the fields are edited one at a time.
   function pickSpan(picked: TimeSpan): void {
-    // Time that has not passed yet is not missing.
-    const to = Math.min(picked.to, Math.max(getCurrentTime(), newestRecordAt));
-    const isValid = picked.from < to;
+    const latestTime = Math.max(getCurrentTime(), newestRecordAt);
+    const isValid = picked.from < Math.min(picked.to, latestTime);
     setFields({ span: picked, isValid });
-    if (isValid) selectRange({ from: picked.from, to });
+    if (isValid) selectRange(picked);
   }
 
   return (

@@ -1,10 +1,11 @@
-import { endOfToday } from "date-fns/endOfToday";
+import { endOfDay } from "date-fns/endOfDay";
 import { startOfMinute } from "date-fns/startOfMinute";
 import { createElement, use } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { ErrorText } from "@/components/ui/ErrorText";
 import { Column, Row } from "@/components/ui/Stack";
 import { DateInputContext } from "@/contexts/DateInputContext";
+import { useClock } from "@/hooks/common/useClock";
 import type { DateInputProps } from "@/types/platform/dateInput.types";
 
 export interface DateFieldProps extends Omit<
@@ -13,8 +14,8 @@ export interface DateFieldProps extends Omit<
 > {
   /** `datetime` adds a time of day, in whole minutes. */
   mode?: DateInputProps["mode"];
-  /** The end of today by default. Null allows any future date. */
-  maximumDate?: Date | null;
+  /** Otherwise the latest date is the end of today. */
+  allowsFuture?: boolean;
   errorMessage?: string | null;
 }
 
@@ -23,10 +24,13 @@ export function DateField({
   mode = "date",
   value,
   minimumDate,
-  maximumDate = endOfToday(),
+  allowsFuture,
   errorMessage,
   onChange,
 }: DateFieldProps) {
+  const todayEndMs = useClock((nowMs) => endOfDay(nowMs).getTime());
+  const maximumDate = allowsFuture ? undefined : new Date(todayEndMs);
+
   // Android's time dialog ignores the bounds.
   function handleChange(pickedDate: Date): void {
     const date = startOfMinute(pickedDate);
@@ -44,7 +48,7 @@ export function DateField({
           mode,
           value,
           minimumDate,
-          maximumDate: maximumDate ?? undefined,
+          maximumDate,
           onChange: handleChange,
         })}
       </Row>

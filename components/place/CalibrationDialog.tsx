@@ -80,7 +80,7 @@ export function CalibrationDialog({
         label={t("calibration.dueOn")}
         control={control}
         name="dueAt"
-        maximumDate={null}
+        allowsFuture
         getInitialDate={() =>
           addYears(form.getValues("calibratedAt") ?? new Date(), 1)
         }

@@ -6,12 +6,11 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
-import { useClock } from "@/hooks/common/useClock";
 import { useCalibrationWarning } from "@/hooks/place/useCalibrationWarning";
+import { useHasFutureChange } from "@/hooks/place/useHasFutureChange";
 import type { Place } from "@/types/place/place.types";
 import { describeLimits } from "@/utils/format/limitText";
 import { classifyPlaceUse } from "@/utils/place/placeUse";
-import { isFutureTime } from "@/utils/time/timeSpan";
 import { PlaceReading } from "./PlaceReading";
 
 interface PlaceStatusCardProps {
@@ -25,9 +24,7 @@ export function PlaceStatusCard({ place, onRename }: PlaceStatusCardProps) {
   const { calibration, conflictingSensorLimits, notInUseSince } = place;
   const calibrationWarning = useCalibrationWarning(calibration);
   const { status, tone } = classifyPlaceUse(place);
-  const hasFutureChange = useClock((nowMs) =>
-    isFutureTime(place.lastChangeAt, nowMs / 1000),
-  );
+  const hasFutureChange = useHasFutureChange(place);
 
   return (
     <AppCard>

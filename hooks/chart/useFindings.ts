@@ -1,5 +1,6 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useState } from "react";
+import { useHasFutureChange } from "@/hooks/place/useHasFutureChange";
 import { chartApi } from "@/store/api/chart.api";
 import { selectOutcome } from "@/store/api/queryOutcome";
 import type { SpanFindings } from "@/types/history/chart.types";
@@ -21,12 +22,14 @@ export function useFindings(
   view: HistoryView,
   isSettled: boolean,
 ) {
+  const hasFutureChange = useHasFutureChange(place);
   const { data, error, isPending, refetch } = chartApi.useReadFindingsQuery(
     isSettled
       ? {
           placeId: place.id,
           span: view.span,
           daySpan: listDayPages(view, 1).at(0),
+          hasFutureChange,
         }
       : skipToken,
     { selectFromResult: selectOutcome },

@@ -1,8 +1,10 @@
 import { useMemo, useState, type Dispatch, type SetStateAction } from "react";
 import { MINUTE_SECONDS } from "@/constants/time";
+import { useClock } from "@/hooks/common/useClock";
 import type { RangePreset, TimeSpan } from "@/types/history/record.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { transformSpan, type ViewportTransform } from "@/utils/chart/viewport";
-import { getPresetSpan } from "@/utils/time/timeSpan";
+import { floorTime, getPresetSpan } from "@/utils/time/timeSpan";
 
 const MIN_VISIBLE_STEP_COUNT = 5;
 const ZOOM_BUTTON_SCALE = 2;
@@ -10,7 +12,7 @@ const ZOOM_BUTTON_SCALE = 2;
 const FOCUS_FRACTION = 0.4;
 
 interface ViewportState {
-  /** A preset follows new records. */
+  /** A preset follows new records. Dates may end in the future. */
   range: RangePreset | TimeSpan;
   /** Absent while the range's own span is shown. */
   zoomedSpan?: TimeSpan;
@@ -21,10 +23,25 @@ interface ViewportState {
 
 export type Viewport = ReturnType<typeof createViewport>;
 
+/** Time that has not passed yet is not missing, so `dates` are cut at the present minute. At least a minute remains. */
+function computeElapsedEnd(
+  dates: TimeSpan,
+  newestRecordAt: UnixSeconds,
+  now: UnixSeconds,
+): UnixSeconds {
+  const latestTime = Math.max(
+    floorTime(now, MINUTE_SECONDS),
+    newestRecordAt,
+    dates.from + MINUTE_SECONDS,
+  );
+  return Math.min(dates.to, latestTime);
+}
+
 function createViewport(
   { range, zoomedSpan, pinch, isPinching = false }: ViewportState,
   setState: Dispatch<SetStateAction<ViewportState>>,
   historySpan: TimeSpan,
+  rangeEndAt: UnixSeconds,
   stepSeconds: number,
 ) {
   const minSpanSeconds = Math.max(
@@ -36,7 +53,9 @@ function createViewport(
     ? { from: historySpan.to - minSpanSeconds, to: historySpan.to }
     : historySpan;
   const rangeSpan =
-    typeof range === "string" ? getPresetSpan(range, recordedSpan) : range;
+    typeof range === "string"
+      ? getPresetSpan(range, recordedSpan)
+      : { from: range.from, to: rangeEndAt };
   const span = zoomedSpan ?? rangeSpan;
   const fullSpan = {
     from: Math.min(rangeSpan.from, recordedSpan.from),
@@ -111,8 +130,14 @@ export function useViewport(
   stepSeconds: number,
 ): Viewport {
   const [state, setState] = useState<ViewportState>({ range: "all" });
+  const rangeEndAt = useClock((nowMs) =>
+    typeof state.range === "string"
+      ? to
+      : computeElapsedEnd(state.range, to, nowMs / 1000),
+  );
   return useMemo(
-    () => createViewport(state, setState, { from, to }, stepSeconds),
-    [state, from, to, stepSeconds],
+    () =>
+      createViewport(state, setState, { from, to }, rangeEndAt, stepSeconds),
+    [state, from, to, rangeEndAt, stepSeconds],
   );
 }

@@ -25,6 +25,12 @@ interface ChartQuery {
   span: TimeSpan;
 }
 
+interface FindingsQuery extends SpanQuery {
+  daySpan?: TimeSpan;
+  /** Only part of the cache key: the verdict depends on it, and a clock change invalidates no tag. */
+  hasFutureChange: boolean;
+}
+
 export const chartApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     readViews: build.query<HistoryView[], ChartQuery & { columnCount: number }>(
@@ -53,23 +59,21 @@ export const chartApi = baseApi.injectEndpoints({
       providesTags: providePlaceTags,
     }),
     // One query, so that the cards under the chart render in one commit.
-    readFindings: build.query<SpanFindings, SpanQuery & { daySpan?: TimeSpan }>(
-      {
-        // A cached result would render its cards with the chart, and so delay it.
-        keepUnusedDataFor: 0,
-        query:
-          ({ placeId, span, daySpan }) =>
-          async ({ history }): Promise<SpanFindings> => ({
-            verdict: await history.readVerdict(placeId, span),
-            longestExcursions: await history.readExcursions(placeId, span, {
-              order: "longest",
-              maxCount: PREVIEW_EXCURSION_COUNT,
-            }),
-            newestDays: daySpan ? await history.readDays(placeId, daySpan) : [],
+    readFindings: build.query<SpanFindings, FindingsQuery>({
+      // A cached result would render its cards with the chart, and so delay it.
+      keepUnusedDataFor: 0,
+      query:
+        ({ placeId, span, daySpan }) =>
+        async ({ history }): Promise<SpanFindings> => ({
+          verdict: await history.readVerdict(placeId, span),
+          longestExcursions: await history.readExcursions(placeId, span, {
+            order: "longest",
+            maxCount: PREVIEW_EXCURSION_COUNT,
           }),
-        providesTags: providePlaceTag,
-      },
-    ),
+          newestDays: daySpan ? await history.readDays(placeId, daySpan) : [],
+        }),
+      providesTags: providePlaceTag,
+    }),
     readDays: build.query<DayStatistics[], SpanQuery>({
       query:
         ({ placeId, span }) =>

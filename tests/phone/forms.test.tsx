@@ -24,7 +24,6 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 }));
 
 const INITIAL_DATE = new Date("2026-06-20T10:30");
-const MAXIMUM_DATE = new Date("2026-06-20T12:00");
 const onSubmit = jest.fn();
 const onClose = jest.fn();
 
@@ -49,14 +48,13 @@ function ReasonDialog() {
         name="date"
         label="From"
         mode="datetime"
-        maximumDate={MAXIMUM_DATE}
       />
     </FormDialog>
   );
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: INITIAL_DATE });
   jest.clearAllMocks();
   render(
     <LocalizationProvider preferences={DEFAULT_PREFERENCES}>
@@ -143,7 +141,7 @@ test.each([
 
 test.each([
   ["2026-06-20T08:15:42", "2026-06-20T08:15"],
-  ["2026-06-20T18:00", "2026-06-20T12:00"],
+  ["2026-06-21T18:00", "2026-06-20T23:59:59.999"],
 ])("picking %s submits %s", async (picked, expected) => {
   await enterReason("Defrost");
   await pickTime(new Date(picked));
