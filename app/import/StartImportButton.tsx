@@ -1,5 +1,5 @@
-import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
+import { DelayedButton } from "@/components/ui/DelayedButton";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { ChannelRow } from "@/hooks/import/useChannelRows";
 import type { ImportPreview, ImportTarget } from "@/types/import/import.types";
@@ -35,7 +35,7 @@ export function StartImportButton({
           {t(missingStep)}
         </AppText>
       )}
-      <AppButton
+      <DelayedButton
         label={t("fileImport.start")}
         isDisabled={missingStep !== null}
         onPress={() => onImport(preview, targets)}

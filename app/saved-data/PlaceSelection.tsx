@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollScreen } from "@/components/common/Screen";
 import { SiteDialog } from "@/components/place/SiteDialog";
@@ -17,7 +18,7 @@ interface PlaceSelectionProps {
   onCancel(): void;
 }
 
-/** Selects several places, all of one site. */
+/** Selects several places, all of one site. Back cancels the selection. */
 export function PlaceSelection({ initialSite, onCancel }: PlaceSelectionProps) {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
@@ -37,6 +38,8 @@ export function PlaceSelection({ initialSite, onCancel }: PlaceSelectionProps) {
   const hasSeveralSites = site !== undefined && sites.length > 1;
   // With one site, ticking some of its places is the way to make a second.
   const canSplitSite = placeIds.length > 0 && !selection.isAllSelected;
+
+  usePreventRemove(true, onCancel);
 
   return (
     <ScrollScreen
