@@ -12,17 +12,17 @@ export const logFile = {
       notText:
         "Diese Datei ist kein Text in einer Kodierung, die Dewline liest. Exportieren oder speichern Sie sie als CSV (UTF-8).",
       noReadings:
-        "Es wurden keine Zeilen mit Datum, Uhrzeit und Temperatur gefunden. Exportieren Sie die Messwerte als CSV.",
+        "Es wurden keine Zeilen mit Datum, Uhrzeit und Temperatur gefunden. Exportieren Sie die Messwerte als CSV, mit Kommas, Semikolons oder Tabulatoren zwischen den Spalten.",
       noHeader:
         "Die Spalten haben keine Namen. Fügen Sie darüber eine Kopfzeile ein, etwa Zeit und Temperatur (°C).",
       noTemperature:
-        "Keine Spalte ist eine gemessene Temperatur. Taupunkte, Grenzwerte, Minima und Maxima zählen nicht. Falls es eine gibt, nennen Sie sie Temperatur.",
+        "Diese Zeile gilt als Kopfzeile, nennt aber keine gemessene Temperatur. Taupunkte, Grenzwerte, Minima und Maxima zählen nicht. Setzen Sie eine Kopfzeile mit der Spalte Temperatur direkt über die Messwerte.",
       unreadableTime:
         "Datum und Uhrzeit sind nicht lesbar. Exportieren oder speichern Sie sie wie 2026-10-25 14:30:00.",
       unreadableValue:
         "Die Temperaturen sind keine einfachen Zahlen. Exportieren oder speichern Sie sie wie 21,5.",
       impossibleValue:
-        "Keine der Temperaturen ist möglich. Prüfen Sie den Fühler und die Einheit.",
+        "Keine der Temperaturen ist möglich. Prüfen Sie den Fühler, die Einheit und ob die Kopfzeile zu diesen Zeilen gehört.",
       clockUnset:
         "Die Messwerte liegen vor 2001; die Uhr des Loggers war also nicht gestellt. Korrigieren Sie die Datumsangaben in der Datei.",
       futureTime:
@@ -32,7 +32,7 @@ export const logFile = {
       missingDayPeriod:
         "Die Uhrzeiten stehen im 12-Stunden-Format ohne AM und PM. Exportieren Sie sie im 24-Stunden-Format.",
       extraCells:
-        "Zeilen haben mehr Zellen als die Kopfzeile, etwa weil das Komma zugleich Trenn- und Dezimalzeichen ist. Exportieren Sie mit Semikolons oder Dezimalpunkten.",
+        "Zeilen haben mehr Zellen als die Kopfzeile. Geben Sie jeder Spalte einen Namen. Ist das Komma zugleich Trenn- und Dezimalzeichen, exportieren Sie mit Semikolons oder Dezimalpunkten.",
       conflict:
         "Viele Zeilen haben dieselbe Zeit, aber verschiedene Temperaturen. Exportieren Sie jeden Sensor einzeln und mit Sekunden.",
       overlap:

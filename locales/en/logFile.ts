@@ -12,17 +12,17 @@ export const logFile = {
       notText:
         "This file is not text in an encoding that Dewline reads. Export or save it as CSV (UTF-8).",
       noReadings:
-        "No rows with a date, a time and a temperature were found. Export the readings as CSV.",
+        "No rows with a date, a time and a temperature were found. Export the readings as CSV, with commas, semicolons or tabs between the columns.",
       noHeader:
         "The columns have no names. Add a header row above this line, such as Time and Temperature (°C).",
       noTemperature:
-        "No column is a measured temperature. Dew points, limits, minimums and maximums do not count. If there is one, name it Temperature.",
+        "This line is taken as the header, but names no measured temperature. Dew points, limits, minimums and maximums do not count. Put a header with a Temperature column directly above the readings.",
       unreadableTime:
         "The date and time cannot be read. Export or save them like 2026-10-25 14:30:00.",
       unreadableValue:
         "The temperatures are not plain numbers. Export or save them like 21.5.",
       impossibleValue:
-        "None of the temperatures is possible. Check the probe and the unit.",
+        "None of the temperatures is possible. Check the probe, the unit, and that the header belongs to these rows.",
       clockUnset:
         "The readings are dated before 2001, so the logger's clock was not set. Correct the dates in the file.",
       futureTime:
@@ -32,7 +32,7 @@ export const logFile = {
       missingDayPeriod:
         "The times use a 12-hour clock without AM and PM. Export them with a 24-hour clock.",
       extraCells:
-        "Rows have more cells than the header, as when a comma is both separator and decimal mark. Export with semicolons or decimal points.",
+        "Rows have more cells than the header. Give every column a name. If a comma is both separator and decimal mark, export with semicolons or decimal points.",
       conflict:
         "Many rows share a time but differ in temperature. Export one sensor at a time, with seconds.",
       overlap:

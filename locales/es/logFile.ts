@@ -12,17 +12,17 @@ export const logFile = {
       notText:
         "Este archivo no es texto en una codificación que Dewline pueda leer. Expórtelo o guárdelo como CSV (UTF-8).",
       noReadings:
-        "No se encontraron filas con fecha, hora y temperatura. Exporte las lecturas como CSV.",
+        "No se encontraron filas con fecha, hora y temperatura. Exporte las lecturas como CSV, con comas, punto y coma o tabulaciones entre las columnas.",
       noHeader:
         "Las columnas no tienen nombre. Añada encima un encabezado, por ejemplo Fecha y Temperatura (°C).",
       noTemperature:
-        "Ninguna columna es una temperatura medida. Los puntos de rocío, límites, mínimos y máximos no cuentan. Si hay una, llámela Temperatura.",
+        "Esta línea se toma como encabezado, pero no nombra ninguna temperatura medida. Los puntos de rocío, límites, mínimos y máximos no cuentan. Ponga un encabezado con una columna Temperatura justo encima de las lecturas.",
       unreadableTime:
         "No se pueden leer la fecha y la hora. Expórtelas o guárdelas como 2026-10-25 14:30:00.",
       unreadableValue:
         "Las temperaturas no son números simples. Expórtelas o guárdelas como 21,5.",
       impossibleValue:
-        "Ninguna de las temperaturas es posible. Compruebe la sonda y la unidad.",
+        "Ninguna de las temperaturas es posible. Compruebe la sonda, la unidad y que el encabezado corresponda a estas filas.",
       clockUnset:
         "Las lecturas son anteriores a 2001, así que el reloj del registrador no estaba ajustado. Corrija las fechas en el archivo.",
       futureTime:
@@ -32,7 +32,7 @@ export const logFile = {
       missingDayPeriod:
         "Las horas están en formato de 12 horas sin a. m. ni p. m. Expórtelas en formato de 24 horas.",
       extraCells:
-        "Hay filas con más celdas que el encabezado, como cuando la coma es a la vez separador y signo decimal. Exporte con punto y coma o con punto decimal.",
+        "Hay filas con más celdas que el encabezado. Dé un nombre a cada columna. Si la coma es a la vez separador y signo decimal, exporte con punto y coma o con punto decimal.",
       conflict:
         "Muchas filas tienen la misma hora pero distinta temperatura. Exporte cada sensor por separado y con segundos.",
       overlap:

@@ -12,17 +12,17 @@ export const logFile = {
       notText:
         "Ce fichier n’est pas du texte dans un encodage que Dewline sait lire. Exportez-le ou enregistrez-le en CSV (UTF-8).",
       noReadings:
-        "Aucune ligne avec une date, une heure et une température n’a été trouvée. Exportez les relevés en CSV.",
+        "Aucune ligne avec une date, une heure et une température n’a été trouvée. Exportez les relevés en CSV, avec des virgules, des points-virgules ou des tabulations entre les colonnes.",
       noHeader:
         "Les colonnes n’ont pas de nom. Ajoutez un en-tête au-dessus, par exemple Date et Température (°C).",
       noTemperature:
-        "Aucune colonne n’est une température mesurée. Points de rosée, seuils, minimums et maximums ne comptent pas. S’il y en a une, nommez-la Température.",
+        "Cette ligne est lue comme l’en-tête, mais ne nomme aucune température mesurée. Points de rosée, seuils, minimums et maximums ne comptent pas. Placez un en-tête avec une colonne Température juste au-dessus des relevés.",
       unreadableTime:
         "La date et l’heure sont illisibles. Exportez-les ou enregistrez-les sous la forme 2026-10-25 14:30:00.",
       unreadableValue:
         "Les températures ne sont pas de simples nombres. Exportez-les ou enregistrez-les sous la forme 21,5.",
       impossibleValue:
-        "Aucune des températures n’est possible. Vérifiez la sonde et l’unité.",
+        "Aucune des températures n’est possible. Vérifiez la sonde, l’unité et que l’en-tête correspond à ces lignes.",
       clockUnset:
         "Les relevés sont antérieurs à 2001, l’horloge de l’enregistreur n’était donc pas réglée. Corrigez les dates dans le fichier.",
       futureTime:
@@ -32,7 +32,7 @@ export const logFile = {
       missingDayPeriod:
         "Les heures sont au format 12 heures, sans AM ni PM. Exportez-les au format 24 heures.",
       extraCells:
-        "Des lignes ont plus de cellules que l’en-tête, par exemple quand la virgule sert de séparateur et de signe décimal. Exportez avec des points-virgules ou des points décimaux.",
+        "Des lignes ont plus de cellules que l’en-tête. Donnez un nom à chaque colonne. Si la virgule sert de séparateur et de signe décimal, exportez avec des points-virgules ou des points décimaux.",
       conflict:
         "De nombreuses lignes ont la même heure mais des températures différentes. Exportez un capteur à la fois, avec les secondes.",
       overlap:

@@ -1,7 +1,13 @@
 import { max, range } from "d3-array";
 import { isNumberCell } from "@/service/import/cells/numberCell";
 import { isFilled } from "@/service/import/text/rowChunks";
-import { containsWords, hasDate, isDataRow, isWordRow } from "./rowKinds";
+import {
+  containsWords,
+  hasDate,
+  isDataRow,
+  isUndatedEntry,
+  isWordRow,
+} from "./rowKinds";
 import { normalizeWords, TEMPERATURE_WORDS, TIME_WORDS } from "./vocabulary";
 
 /** Names, units and a kind of aggregation. */
@@ -77,12 +83,17 @@ function findHeaderIndex(rows: string[][], wordRowIndexes: number[]): number {
   );
 }
 
-function createTable(rows: string[][], headerIndex: number): Table {
+function createTable(
+  rows: string[][],
+  headerIndex: number,
+  dataCells: string[],
+): Table {
   const dataIndex = rows.findIndex(
     (cells, index) =>
       index > headerIndex &&
       (isDataRow(cells) ||
         hasDate(cells) ||
+        isUndatedEntry(cells, dataCells) ||
         (cells.some(isNumberCell) && !isWordRow(cells))),
   );
   return {
@@ -102,12 +113,15 @@ export function findTables(rows: string[][]): Table[] {
       if (isWordRow(cells)) wordRowIndexes.push(index);
       continue;
     }
-    if (wordRowIndexes.length > 0) {
-      const headerIndex = findHeaderIndex(rows, wordRowIndexes);
+    const candidateIndexes = wordRowIndexes.filter(
+      (rowIndex) => !isUndatedEntry(rows[rowIndex], cells),
+    );
+    wordRowIndexes = [];
+    if (candidateIndexes.length > 0) {
+      const headerIndex = findHeaderIndex(rows, candidateIndexes);
       // A remark between data rows starts no table.
       if (tables.length === 0 || hasColumnNames(rows[headerIndex]))
-        tables.push(createTable(rows, headerIndex));
-      wordRowIndexes = [];
+        tables.push(createTable(rows, headerIndex, cells));
     }
     const sampleRows = tables.at(-1)?.sampleRows;
     sampleRows?.push(cells);

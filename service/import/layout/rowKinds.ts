@@ -55,13 +55,27 @@ export function hasDate(cells: string[]): boolean {
   return cells.some((cell) => probeTimeCell(cell, "text"));
 }
 
+function isWordCell(cell = ""): boolean {
+  return LETTER_PATTERN.test(cell) && !isNumberCell(cell);
+}
+
 /** A row that could name columns: mostly words, and no date. */
 export function isWordRow(cells: string[]): boolean {
   const numberCount = cells.filter(isNumberCell).length;
-  const wordCount = cells.filter(
-    (cell) => LETTER_PATTERN.test(cell) && !isNumberCell(cell),
-  ).length;
+  const wordCount = cells.filter(isWordCell).length;
   return wordCount >= 2 && wordCount > numberCount && !hasDate(cells);
+}
+
+/** Tests whether `cells` is an entry of the log, not a header: it repeats a word of `dataCells`, and names none of its numbers. */
+export function isUndatedEntry(cells: string[], dataCells: string[]): boolean {
+  return (
+    dataCells.some(
+      (cell, index) => cell === cells[index] && isWordCell(cell),
+    ) &&
+    !dataCells.some(
+      (cell, index) => isWordCell(cells[index]) && isNumberCell(cell),
+    )
+  );
 }
 
 export function containsWords(cells: string[], words: RegExp): boolean {

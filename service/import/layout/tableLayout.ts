@@ -1,12 +1,12 @@
 import { SET_ASIDE_CSV_COLUMNS } from "@/constants/export";
 import { createRefusal } from "@/service/import/refusal";
 import { isFilled } from "@/service/import/text/rowChunks";
-import type { LogLayout } from "@/types/import/logPreview.types";
+import type { LogLayout, TimeColumns } from "@/types/import/logPreview.types";
 import { findChannelColumns, findDeviceIndexes } from "./channelColumns";
 import { listColumns, type Table } from "./findTables";
 import { findOwnDeviceIndexes } from "./ownCsv";
 import { findTimeColumns } from "./timeColumns";
-import { normalizeWords } from "./vocabulary";
+import { normalizeWords, TIME_WORDS } from "./vocabulary";
 
 /** Bounds the work of comparing columns with each other. */
 const MAX_COLUMNS = 500;
@@ -53,6 +53,20 @@ function hasSplitDecimals(
   );
 }
 
+/** Detects a header that has no cell above the row numbers, which puts each name above the wrong column. */
+function hasShiftedHeader(
+  { headerRows: [headerCells], sampleRows }: Table,
+  { index, clockIndex }: TimeColumns,
+): boolean {
+  const namesTime = (name = "") => TIME_WORDS.test(normalizeWords(name));
+  const timeIndexes = [index, clockIndex ?? index];
+  return (
+    sampleRows.every((cells) => cells.length > headerCells.length) &&
+    namesTime(headerCells[Math.min(...timeIndexes) - 1]) &&
+    !namesTime(headerCells[Math.max(...timeIndexes)])
+  );
+}
+
 /** Detects whole numbers of tenths, which would turn 4.5 °C into 45 °C. */
 function hasScaledValues(
   { sampleRows }: Table,
@@ -82,6 +96,8 @@ export function buildLayout(table: Table, delimiter: string): LogLayout {
 
   const time = findTimeColumns(columns);
   if (!time) throw createRefusal("unreadableTime", firstDataLine, detail);
+  if (hasShiftedHeader(table, time))
+    throw createRefusal("extraCells", firstDataLine, detail);
   const channels = findChannelColumns(
     columns.filter(
       ({ index }) => index !== time.index && index !== time.clockIndex,

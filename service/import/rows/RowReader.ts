@@ -110,12 +110,12 @@ export class RowReader {
       cells,
       this.plan.preambleWords,
     );
-    if (repeatsTimeName || isHeaderRow(cells))
+    const isReading = hasTemperature(cells, this.plan);
+    if (repeatsTimeName || (!isReading && isHeaderRow(cells)))
       this.laterHeader = { cells, line };
     // A heading can have a row of its own.
     else if (cells.filter(isFilled).length === 1) this.headings.fillRow(cells);
-    if (!hasTemperature(cells, this.plan))
-      return this.skips.countRow("notData", line);
+    if (!isReading) return this.skips.countRow("notData", line);
     // What resembles a total can be a reading whose time is "Invalid Date".
     this.skipRow(classifyUndatedRow(cells, line, this.plan), line);
   }

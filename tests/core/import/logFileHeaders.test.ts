@@ -1,6 +1,6 @@
 import { range } from "d3-array";
 import { findTables } from "@/service/import/layout/findTables";
-import { readRefusal } from "@/tests/support/logFiles";
+import { inspectLog, readRefusal } from "@/tests/support/logFiles";
 
 const ROW = "2025-03-14 14:30;4.5;4.5";
 
@@ -65,4 +65,41 @@ test("each temperature column of each device counts towards the 200 channels", a
   expect(
     await readRefusal(["Time;Temp 1 (°C);Temp 2 (°C);Sensor", ...rows]),
   ).toEqual({ cause: "tooManyChannels", line: 102 });
+});
+
+test("entries without a date below the header are skipped and counted", async () => {
+  const { channels } = await inspectLog([
+    "Time;Sensor;Type;Temp (°C)",
+    ...range(4).map(() => "undefined;Van;Power up;"),
+    "9s after start (time not set);Van;Temperature;22.5",
+    "2025-03-14 14:30;Van;Temperature;4.5",
+  ]);
+  expect(channels).toMatchObject([
+    {
+      columnName: "Temp (°C)",
+      maxTemperature: 450,
+      skipped: [
+        { cause: "notData", count: 4 },
+        { cause: "unreadableTime", count: 1 },
+      ],
+    },
+  ]);
+});
+
+test.each([
+  ["only states a zone", "UTC;name;"],
+  ["repeats a device beside a unit", "local;Van;°F"],
+])("a row that %s stays in the header", (_rule, line) => {
+  const rows = ["Time;Sensor;Temp", line, "2025-03-14 14:30;Van;4.5"].map(
+    (text) => text.split(";"),
+  );
+  expect(findTables(rows)[0].headerRows).toEqual(rows.slice(0, 2));
+});
+
+test.each([
+  ["Date;Temp (°C);Light", "1;2025-03-14 14:30;4.5;20.5"],
+  ["Date;Light;Temp (°C);Note", "1;2025-03-14 14:30;20.5;4.5;"],
+  ["Date;Time;Light;Temp (°C);Note", "1;2025-03-14;14:30;20.5;4.5;"],
+])("the header %p is refused above the numbered row %p", async (...lines) => {
+  expect(await readRefusal(lines)).toEqual({ cause: "extraCells", line: 2 });
 });
