@@ -6,6 +6,7 @@ import { forEachTextChunk } from "@/service/import/text/textChunks";
 import type { TaskControl } from "@/types/common/task.types";
 import type { InputFile } from "@/types/platform/services.types";
 import { findTables, listColumns, type Table } from "./findTables";
+import { sampleLateReadings } from "./lateReadings";
 import { findTemperatureColumns } from "./quantityColumns";
 import { isDataRow, isHeaderRow } from "./rowKinds";
 import { buildLayout } from "./tableLayout";
@@ -104,7 +105,8 @@ export async function detectLayout(file: InputFile, control: TaskControl) {
   const lines = await readHeadLines(file, control);
   const delimiter = chooseDelimiter(lines);
   const rows = splitHeadLines(lines, delimiter);
-  const table = chooseTable(findTables(rows));
-  if (!table) throw createNoTableRefusal(rows);
+  const chosen = chooseTable(findTables(rows));
+  if (!chosen) throw createNoTableRefusal(rows);
+  const table = await sampleLateReadings(file, chosen, delimiter, control);
   return { table, layout: buildLayout(table, delimiter) };
 }

@@ -64,6 +64,16 @@ export function identifiesProbe({
   );
 }
 
+/** True for a column that would be a quantity if one of its samples were a number. */
+export function mayHoldLateReadings(column: Column): boolean {
+  const { words } = column;
+  return (
+    (TEMPERATURE_WORDS.test(words) || HUMIDITY_WORDS.test(words)) &&
+    !IDENTIFIER_SUFFIX.test(words) &&
+    identifiesProbe(column)
+  );
+}
+
 function isTemperatureColumn(column: Column): boolean {
   const { words, headerCells, samples } = column;
   if (

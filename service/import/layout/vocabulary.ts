@@ -108,7 +108,7 @@ export const UNIT_COLUMN_WORDS = compileWords(
 );
 
 export const VALUE_COLUMN_NAME =
-  /^(ch \d+ )?(value|reading|state|(mess)?wert|valeur|valore?|waarde)( \d+)?$/;
+  /^(ch \d+ )?(value|reading|data|state|(mess)?wert|valeur|valore?|waarde)( \d+)?$/;
 
 /** A column that says what each row measures. */
 export const QUANTITY_COLUMN_NAME =
@@ -136,7 +136,7 @@ export const IDENTIFIER_SUFFIX = / (id|name|serial|number|no|nr)$/;
 /** Marks a column that describes a row's condition. */
 export const STATUS_WORDS = compileWords(
   "status|state|flags?|\\S*alarm\\S*|alert\\S*|events?|type|mode|quality|conditions?|weather|wind|direction",
-  "door|motion|count(er)?|batt\\S*|signal|comments?|notes?|remarks?|mark(ed|er)?|checked|initials|actions?",
+  "door|motion|detect(ed|ion)?|count(er)?|batt\\S*|signal|comments?|notes?|remarks?|mark(ed|er)?|checked|initials|actions?",
   "messages?|annotations?|observations?|reasons?|errors?|result|excursions?|violations?|(in|of) range",
   "defrost|operator|signature|zustand|ereignis(se)?|typ|t.r|kommentare?|(be|an)merkung(en)?|notiz(en)?",
   "hinweise?|meldung(en)?|ma(ss|.)nahmen?|.tat|statut|commentaires?|remarques?|.v.nements?",

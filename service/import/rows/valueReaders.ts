@@ -1,8 +1,10 @@
 import { isLabel } from "@/service/import/cells/labelCell";
 import { memoizeParser } from "@/service/import/cells/memoizeParser";
 import {
+  hasTemperatureUnit,
   isNumberCell,
   parseHumidity,
+  parseNumberCell,
   parseTemperature,
   type CellValue,
 } from "@/service/import/cells/numberCell";
@@ -26,12 +28,35 @@ export function createValueReaders({
     MAX_CACHED_VALUES,
   );
   const parseHumidityCell = memoizeParser(parseHumidity, MAX_CACHED_VALUES);
-  const isTemperatureRow = memoizeParser(
+  const allowsTemperature = memoizeParser(
     (label) => isTemperatureLabel(label, unitIndex !== null),
     MAX_CACHED_VALUES,
   );
-  const holdsOtherQuantity = (cells: string[]) =>
-    quantityIndex !== null && !isTemperatureRow(cells[quantityIndex] ?? "");
+  const namesTemperature = memoizeParser(
+    (label) => isTemperatureLabel(label, false),
+    MAX_CACHED_VALUES,
+  );
+  const isTemperatureUnit = memoizeParser(
+    (unitText) => hasTemperatureUnit(`0${unitText}`),
+    MAX_CACHED_VALUES,
+  );
+  const isUnitlessNumber = memoizeParser(
+    (cell) => parseNumberCell(cell)?.unit === null,
+    MAX_CACHED_VALUES,
+  );
+  const getUnitText = (cells: string[]) =>
+    unitIndex === null ? "" : (cells[unitIndex] ?? "");
+  function holdsOtherQuantity(cells: string[]): boolean {
+    if (quantityIndex === null) return false;
+    const label = cells[quantityIndex] ?? "";
+    if (namesTemperature(label)) return false;
+    if (!allowsTemperature(label)) return true;
+    // A failed reading, such as "unavailable", may have no unit.
+    return (
+      !isTemperatureUnit(getUnitText(cells)) &&
+      isUnitlessNumber(cells[temperatureIndex] ?? "")
+    );
+  }
   return {
     /** Takes the result of `readTemperature`. Returns null for a reading, and for a row of another quantity. */
     classifyMissingValue(
@@ -48,8 +73,9 @@ export function createValueReaders({
     },
     readTemperature(cells: string[]): CellValue {
       if (holdsOtherQuantity(cells)) return "noReading";
-      const unitText = unitIndex === null ? "" : (cells[unitIndex] ?? "");
-      return parseTemperatureCell((cells[temperatureIndex] ?? "") + unitText);
+      return parseTemperatureCell(
+        (cells[temperatureIndex] ?? "") + getUnitText(cells),
+      );
     },
     readHumidity: (cells: string[]): CellValue =>
       humidityIndex === null

@@ -55,7 +55,7 @@ export function splitChunk(
 /** Streams the rows below the header. `handleChunk` returns whether to continue. */
 export function forEachRowChunk(
   file: InputFile,
-  { delimiter, firstDataLine }: LogLayout,
+  { delimiter, firstDataLine }: Pick<LogLayout, "delimiter" | "firstDataLine">,
   control: TaskControl,
   handleChunk: (chunk: RowChunk) => boolean | Promise<boolean>,
 ): Promise<void> {

@@ -1,7 +1,9 @@
+import { range } from "d3-array";
 import { findChannelColumns } from "@/service/import/layout/channelColumns";
 import { isTemperatureLabel } from "@/service/import/layout/rowLabels";
 import {
   buildColumns,
+  formatIsoTime,
   inspectLog,
   readRefusal,
 } from "@/tests/support/logFiles";
@@ -226,5 +228,52 @@ test("a chosen unit applies only to the column that states none", async () => {
   expect((await inspectLog(lines, { unit: "C" })).channels).toMatchObject([
     { maxTemperature: 500 },
     { maxTemperature: 4100 },
+  ]);
+});
+
+describe("a Probe temperature column with one word in its first 150 rows", () => {
+  const firstTime = Date.parse("2025-03-14T00:00Z") / 1000;
+  const inspectProbe = (word, laterCell) =>
+    inspectLog(
+      [
+        "Time;Air temperature;Probe temperature",
+        ...range(200).map(
+          (index) =>
+            `${formatIsoTime(firstTime + index * 60)};20.5;${index < 150 ? word : laterCell}`,
+        ),
+      ],
+      { unit: "C" },
+    );
+
+  test("is read if readings follow", async () => {
+    expect(await inspectProbe("Unplugged", "4.5")).toMatchObject({
+      questions: [],
+      channels: [
+        { recordCount: 200, maxTemperature: 2050 },
+        { recordCount: 50, maxTemperature: 450 },
+      ],
+    });
+  });
+
+  test.each(["Right", "17"])("is asked about if %p follows", async (name) => {
+    expect((await inspectProbe("Left", name)).questions).toEqual([
+      "deviceColumn",
+    ]);
+  });
+});
+
+test.each([
+  ["Value", "Door openings;12;"],
+  ["Value", "Supply;207.6;mV"],
+  ["Data", "Supply;207.6;mV"],
+])("in a column named %p, %p is no temperature", async (name, cells) => {
+  const { channels } = await inspectLog([
+    "Alarm above 8 °C",
+    `Time;Description;${name};Unit`,
+    "2025-03-14 14:00;Temperature;4.5;°C",
+    ...range(1, 6).map((minute) => `2025-03-14 14:0${minute};${cells}`),
+  ]);
+  expect(channels).toMatchObject([
+    { maxTemperature: 450, skipped: [{ cause: "noReading", count: 5 }] },
   ]);
 });
