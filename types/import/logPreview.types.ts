@@ -58,6 +58,10 @@ export interface DeviceCandidate {
   isStatus: boolean;
   /** True when it is named like a device, such as "Logger" or "Room". */
   hasDeviceName: boolean;
+  /** True when its header cell is empty. */
+  isUnnamed: boolean;
+  /** True when it starts empty and then has fractions, which apply to their own rows only. */
+  hasSpotValues: boolean;
   /** The rows that each value needs, on average, to count as a device. */
   minGroupSize: number;
 }

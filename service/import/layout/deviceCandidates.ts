@@ -1,5 +1,6 @@
 import { parseClockCell } from "@/service/import/cells/clockText";
 import { isLabel } from "@/service/import/cells/labelCell";
+import { isNumberCell } from "@/service/import/cells/numberCell";
 import type { DeviceCandidate } from "@/types/import/logPreview.types";
 import type { Column } from "./findTables";
 import { identifiesProbe } from "./quantityColumns";
@@ -59,13 +60,16 @@ function createCandidate(column: Column): DeviceCandidate | null {
     resemblesMeasurement || cells.every((cell) => INTEGER_PATTERN.test(cell));
   if (isTime || (isNumeric && namesQuantity(column))) return null;
   const hasDeviceName = DEVICE_COLUMN_NAME.test(words);
+  const mayBeMeasurement = resemblesMeasurement && !hasDeviceName;
   return {
     index,
     name: headerCells.join(" ") || String(index + 1),
     isStatus: STATUS_WORDS.test(words) || resemblesDate,
     hasDeviceName,
-    minGroupSize:
-      resemblesMeasurement && !hasDeviceName ? MIN_MEASUREMENT_GROUP_SIZE : 2,
+    isUnnamed: headerCells.length === 0,
+    hasSpotValues:
+      mayBeMeasurement && !isLabel(samples[0]) && cells.every(isNumberCell),
+    minGroupSize: mayBeMeasurement ? MIN_MEASUREMENT_GROUP_SIZE : 2,
   };
 }
 

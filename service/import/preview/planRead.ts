@@ -117,7 +117,9 @@ export async function planRead(
       );
   const headingIndexes = [
     ...deviceIndexes,
-    ...deviceCandidates.map(({ index }) => index),
+    ...deviceCandidates
+      .filter(({ hasSpotValues }) => !hasSpotValues)
+      .map(({ index }) => index),
   ].filter((index) => holdsHeadings(columns[index].samples));
 
   return {

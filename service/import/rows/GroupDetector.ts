@@ -115,8 +115,9 @@ export class GroupDetector {
         [...this.groups.keys()].every(isLabel)
       );
     const hasNames = values.some((value) => /[^\d ]/.test(value));
+    const holdsRemarks = this.candidate.isUnnamed && this.isSparse;
     return (
-      hasNames ||
+      (hasNames && !holdsRemarks) ||
       (this.hasConsecutiveBlocks && !this.isSparse) ||
       this.hasJumpsBetweenRuns
     );

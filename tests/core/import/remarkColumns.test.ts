@@ -41,3 +41,22 @@ test("a type that heads each block of rows raises the question", async () => {
     await readQuestions("Type", { 0: "Fridge", [JUMP_INDEX]: "Van" }),
   ).toEqual(["deviceColumn"]);
 });
+
+test.each([
+  ["events", "Water detect", { 10: "In", 60: "Out" }],
+  ["spot measurements", "Level", { 10: "0.569", 60: "0.612" }],
+  ["a remark", "", { 80: "Replace soon" }],
+])("%s under the name %p raise no question", async (_kind, name, cells) => {
+  expect(await readQuestions(name, cells)).toEqual([]);
+});
+
+test.each([
+  ["fractions from the first row on", "Shelf", { 0: "1.1", 60: "1.2" }],
+  ["a late fraction", "Logger", { 60: "1.2" }],
+  ["a word above 30 rows", "", { 60: "Van" }],
+])(
+  "headings of %s under the name %p raise the question",
+  async (_kind, name, cells) => {
+    expect(await readQuestions(name, cells)).toEqual(["deviceColumn"]);
+  },
+);
