@@ -19,6 +19,7 @@ const ATTENTION_ALERTS = [
   ...LIMIT_KINDS,
   "alarm",
   "notHeard",
+  "noReading",
   "unnoted",
   "downloadDue",
   "calibrationDue",

@@ -29,6 +29,7 @@ export const round = {
     issue: {
       notRead: "Nicht gelesen",
       notHeard: "Nicht empfangen",
+      noReading: "Kein Messwert",
       uncertainTimes: "Unsichere Zeiten",
       incomplete: "Unvoll\u00adständig",
       unnoted: "Ohne Notiz",
@@ -117,6 +118,7 @@ export const round = {
     humidityLow: "{{count, grouped}} zu trocken",
     alarm: "{{count, grouped}} mit Alarm",
     notHeard: "{{count, grouped}} nicht empfangen",
+    noReading: "{{count, grouped}} ohne Messwert",
     unnoted_one: "{{count, grouped}} Abwei\u00adchung ohne Notiz",
     unnoted_other: "{{count, grouped}} Abwei\u00adchungen ohne Notiz",
     downloadDue_one: "{{count, grouped}} Download fällig",

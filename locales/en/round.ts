@@ -29,6 +29,7 @@ export const round = {
     issue: {
       notRead: "Not read",
       notHeard: "Not heard",
+      noReading: "No reading",
       uncertainTimes: "Uncertain times",
       incomplete: "Incomplete",
       unnoted: "Without a note",
@@ -111,6 +112,7 @@ export const round = {
     humidityLow: "{{count, grouped}} too dry",
     alarm: "{{count, grouped}} in alarm",
     notHeard: "{{count, grouped}} not heard",
+    noReading: "{{count, grouped}} without a reading",
     unnoted_one: "{{count, grouped}} excursion without a note",
     unnoted_other: "{{count, grouped}} excursions without a note",
     downloadDue_one: "{{count, grouped}} download due",

@@ -29,6 +29,7 @@ export const round = {
     issue: {
       notRead: "Sin leer",
       notHeard: "Sin señal",
+      noReading: "Sin lectura",
       uncertainTimes: "Horas inciertas",
       incomplete: "Incompleto",
       unnoted: "Sin nota",
@@ -112,6 +113,7 @@ export const round = {
     humidityLow: "{{count, grouped}} con humedad baja",
     alarm: "{{count, grouped}} en alarma",
     notHeard: "{{count, grouped}} sin señal",
+    noReading: "{{count, grouped}} sin lectura",
     unnoted_one: "{{count, grouped}} desviación sin nota",
     unnoted_other: "{{count, grouped}} desvia\u00adciones sin nota",
     downloadDue_one: "{{count, grouped}} descarga pendiente",

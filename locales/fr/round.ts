@@ -29,6 +29,7 @@ export const round = {
     issue: {
       notRead: "Non lu",
       notHeard: "Sans signal",
+      noReading: "Sans mesure",
       uncertainTimes: "Heures incertaines",
       incomplete: "Incomplet",
       unnoted: "Sans note",
@@ -114,6 +115,7 @@ export const round = {
     humidityLow: "{{count, grouped}} en humidité basse",
     alarm: "{{count, grouped}} en alarme",
     notHeard: "{{count, grouped}} sans signal",
+    noReading: "{{count, grouped}} sans mesure",
     unnoted_one: "{{count, grouped}} excursion sans note",
     unnoted_other: "{{count, grouped}} excursions sans note",
     downloadDue_one: "{{count, grouped}} à télécharger",

@@ -11,6 +11,7 @@ import { isAlarm } from "@/utils/sensor/sensorStatus";
 const ISSUE_ORDER: RoundIssue[] = [
   "notRead",
   "notHeard",
+  "noReading",
   "uncertainTimes",
   "incomplete",
   "unnoted",

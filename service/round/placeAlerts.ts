@@ -40,6 +40,11 @@ function isDownloadDue(
   return now >= downloadDueAt - Math.max(0, warningSeconds);
 }
 
+/** A temperature that has not been advertised yet, or is encrypted, is no fault. */
+function hasProbeFault({ temperature, measuredAt, isEncrypted }: NearbySensor) {
+  return temperature === null && measuredAt.temperature > 0 && !isEncrypted;
+}
+
 /** Lists what needs attention at a place, the most urgent first. */
 function listPlaceAlerts(
   member: RoundMember,
@@ -52,6 +57,7 @@ function listPlaceAlerts(
   const alarm = nearby && findLiveAlarm(nearby, place.limits);
   if (isInUse && isMissing) alerts.push("notHeard");
   else if (isInUse && alarm) alerts.push(alarm);
+  else if (isInUse && nearby && hasProbeFault(nearby)) alerts.push("noReading");
   if (place.unnotedExcursionCount) alerts.push("unnoted");
   if (!isInUse) return alerts;
 

@@ -104,6 +104,7 @@ export interface RoundMember {
 export type PlaceAlert =
   | LiveAlarm
   | "notHeard"
+  | "noReading"
   | "unnoted"
   | "downloadDue"
   | "calibrationDue"

@@ -106,11 +106,13 @@ export function describeUnreadCause(
   localization: Localization,
 ): string | null {
   const { t } = localization;
-  if (!visit?.cause)
-    return alerts.includes("notHeard") ? t("round.cause.notHeard") : null;
-  return visit.cause === "error" || visit.cause === "needsPassword"
-    ? describeError({ code: visit.errorCode ?? "unexpected" }, localization)
-    : t(`round.cause.${visit.cause}`);
+  const cause =
+    visit?.cause ??
+    alerts.find((alert) => alert === "notHeard" || alert === "noReading");
+  if (!cause) return null;
+  return cause === "error" || cause === "needsPassword"
+    ? describeError({ code: visit?.errorCode ?? "unexpected" }, localization)
+    : t(`round.cause.${cause}`);
 }
 
 /** Says how the place was read, or else when it was last checked. */

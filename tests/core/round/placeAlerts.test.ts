@@ -58,6 +58,22 @@ test.each([
   },
 );
 
+test.each([
+  ["faulty", ["noReading"], START_TIME, false],
+  ["not advertised yet", [], 0, false],
+  ["encrypted", [], START_TIME, true],
+])(
+  "a sensor whose temperature is %s has the alerts %j",
+  (_state, expected, measuredAt, isEncrypted) => {
+    const advert = buildAdvert("a", {
+      temperature: null,
+      measuredAt: { temperature: measuredAt },
+      isEncrypted,
+    });
+    expect(listAlerts([buildMember("a")], [advert]).a).toEqual(expected);
+  },
+);
+
 test("a connected sensor is not missed", () => {
   expect(
     listAlerts([buildMember("a")], [], { connectedDeviceId: "a" }).a,
