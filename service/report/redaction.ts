@@ -27,7 +27,10 @@ function hasBeenInOtherSite(
   return names.some((name) => name !== site);
 }
 
-/** Sensors are named after their places, so one that has ever been in another site is called by its model. */
+/**
+ * Sensors are named after their places, so one that has ever been in another site is called by its model,
+ * unless a place of `site` now has its name.
+ */
 export function redactSensorNames(
   sensors: StoredSensor[],
   places: Place[],
@@ -41,7 +44,13 @@ export function redactSensorNames(
       )
       .map(({ id }) => id),
   );
+  const namesInSite = new Set(
+    places
+      .filter((place) => !place.isStandby && place.site === site)
+      .map(({ name }) => name),
+  );
   return sensors.map((sensor) =>
+    !namesInSite.has(sensor.name) &&
     getSensorPlacements(logbook, sensor.id).some(({ placeId }) =>
       otherPlaceIds.has(placeId),
     )

@@ -142,6 +142,13 @@ describe("a sensor whose place has another name", () => {
     },
   );
 
+  test("keeps its name once a place of its new site has that name", async () => {
+    const { app, placeIds } = await launchRenamedPlace("Pharmacy");
+    await app.facade.places.setSite(placeIds, "Bakery");
+    await app.facade.places.renamePlace(placeIds[0], "Insulin");
+    expect(await printSensorName(app, placeIds)).toBe("Insulin");
+  });
+
   test("is called by its model once the site is renamed", async () => {
     const { app, placeIds } = await launchRenamedPlace("Pharmacy");
     await app.facade.places.renameSite("Pharmacy", "Bakery");
