@@ -106,6 +106,19 @@ describe.each([
     ]);
   });
 
+  test("has the time of a sensor's rename", () => {
+    expect(app.getStoredSensor("C1:00:00:00:00:04")).toMatchObject({
+      name: "Office",
+      renamedAtMs: 1_799_347_801_500,
+    });
+  });
+
+  test("marks the records of its unverified file", async () => {
+    const { reasons } = await accessPlaceByName("Van").readVerdict();
+
+    expect(reasons.map(({ type }) => type)).toContain("unverifiedFile");
+  });
+
   test("has its excursions with their notes", async () => {
     expect(
       await readEachPlace((placeId) =>
