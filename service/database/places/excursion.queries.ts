@@ -15,6 +15,7 @@ import type { LimitKind } from "@/types/sensor/measurement.types";
 import { mapLimitKinds } from "@/utils/sensor/limits";
 import {
   IS_EXCURSION,
+  listTargetParameters,
   RUN_COLUMNS,
   RUN_OVERLAP_FILTER,
   RUN_TARGETS,
@@ -33,7 +34,7 @@ const ORDERINGS: Record<NonNullable<ExcursionFilter["order"]>, string> = {
 /** Reads the excursions that overlap the span. */
 export async function readExcursions(
   sql: SqlConnection,
-  { id, withdrawnIds, placements }: PlaceState,
+  state: PlaceState,
   { from, to }: TimeSpan,
   {
     order = "newest",
@@ -52,14 +53,7 @@ export async function readExcursions(
          'noteIds', json((SELECT json_group_array(DISTINCT entry_id) FROM ${RUN_TARGETS}))))
        FROM (SELECT * FROM limit_run WHERE ${RUN_OVERLAP_FILTER} AND ${isUnnotedOnly ? "needs_note" : IS_EXCURSION}
          ORDER BY ${ORDERINGS[order]} LIMIT CAST(?6 AS INTEGER)) AS run`,
-      [
-        id,
-        from,
-        to,
-        JSON.stringify(withdrawnIds),
-        JSON.stringify(placements),
-        maxCount,
-      ],
+      [state.id, from, to, ...listTargetParameters(state), maxCount],
     ),
   );
 }

@@ -35,8 +35,8 @@ export const RUN_OVERLAP_FILTER = `place_id = ?1 AND first_at BETWEEN ?2 - ${LON
 export const IS_EXCURSION = "role IN ('long', 'sum')";
 
 /**
- * The note targets that belong to the excursion `run` of place ?1. ?4 lists the withdrawn entries, and ?5 the
- * placements: re-dating can move a target to a time at which another sensor was in the place.
+ * The note targets that belong to the excursion `run` of place ?1. `listTargetParameters` gives ?4 and ?5.
+ * A backdated move or re-dating can put another sensor's excursion at a noted time, so the noted source must be in the place.
  */
 export const RUN_TARGETS = `note_target AS target WHERE target.place_id = ?1
   AND target.from_at BETWEEN run.first_at - ${LONGEST_TARGET} AND run.last_at
@@ -44,8 +44,24 @@ export const RUN_TARGETS = `note_target AS target WHERE target.place_id = ?1
   AND target.kind = run.kind AND target.limit_value = run.limit_value
   AND (target.summed_seconds IS NOT NULL) = (run.role = 'sum')
   AND target.entry_id NOT IN (SELECT value FROM json_each(?4))
-  AND (target.from_at = target.noted_from OR target.sensor_id IN (SELECT value ->> 'sensorId' FROM json_each(?5)
-    WHERE value ->> 'from' <= run.last_at AND value ->> 'to' >= run.first_at))`;
+  AND (target.sensor_id IS NULL OR EXISTS (SELECT 1 FROM json_each(?5)
+    WHERE value ->> 'sensorId' = target.sensor_id AND value ->> 'from' <= run.last_at AND value ->> 'to' >= run.first_at))`;
+
+/** Returns, as JSON, the withdrawn entries and the spans of the place's sensors and files. */
+export function listTargetParameters({
+  withdrawnIds,
+  placements,
+  activeEntries,
+}: PlaceState): string[] {
+  const sources = [
+    ...placements,
+    ...activeEntries.filter((entry) => entry.type === "import"),
+  ];
+  return [
+    JSON.stringify(withdrawnIds),
+    JSON.stringify(sources, ["sensorId", "from", "to"]),
+  ];
+}
 
 const GROWTH_SINCE_NOTE = `iif(run.role = 'sum', run.duration_seconds - target.summed_seconds,
   max(0, target.from_at - run.first_at) + max(0, run.last_at - target.from_at - target.length_seconds))`;
@@ -97,14 +113,14 @@ export async function insertRuns(
 /** Works out which of the excursions that overlap the span need a note. */
 export async function updateNoteFlags(
   sql: SqlConnection,
-  { id, withdrawnIds, placements }: PlaceState,
+  state: PlaceState,
   { from, to }: TimeSpan,
 ): Promise<void> {
   await sql.runStatement(
     `UPDATE limit_run AS run
      SET needs_note = NOT EXISTS (SELECT 1 FROM ${RUN_TARGETS} AND ${GROWTH_SINCE_NOTE} <= ${MAX_NOTED_GROWTH_SECONDS})
      WHERE ${RUN_OVERLAP_FILTER} AND ${IS_EXCURSION}`,
-    [id, from, to, JSON.stringify(withdrawnIds), JSON.stringify(placements)],
+    [state.id, from, to, ...listTargetParameters(state)],
   );
 }
 

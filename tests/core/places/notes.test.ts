@@ -1,6 +1,7 @@
 import { range } from "d3-array";
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
   addLogger,
   accessPlace,
@@ -67,6 +68,54 @@ test("a note does not pass to the excursion of another limit value", async () =>
   expect(await fridge.readExcursions()).toMatchObject([
     { needsNote: true, notes: [] },
   ]);
+});
+
+describe("a note on an excursion", () => {
+  async function launchNotedFridge() {
+    const { app, fridge } = await launchFridge([
+      [hoursAgo(30), hoursAgo(2), 21],
+    ]);
+    await fridge.addNote(await fridge.readExcursions(), "Logger on the desk");
+    const rows = buildRows(daysAgo(2), START_TIME, [WARM_HOUR]);
+    return { fridge, spare: await addLogger(app, { name: "Spare", rows }) };
+  }
+
+  test("does not pass to the excursion of a sensor whose move is backdated", async () => {
+    const { fridge, spare } = await launchNotedFridge();
+    await fridge.putSensor(spare, hoursAgo(29));
+    expect(await fridge.readExcursions()).toMatchObject([
+      { peakValue: 2100, needsNote: false },
+      { peakValue: 1200, needsNote: true, notes: [] },
+    ]);
+  });
+
+  test("returns with it when that move is withdrawn", async () => {
+    const { fridge, spare } = await launchNotedFridge();
+    await fridge.putSensor(spare, hoursAgo(30));
+    await fridge.withdrawEntry({ type: "move" });
+    expect(await fridge.readExcursions()).toMatchObject([
+      { peakValue: 2100, needsNote: false },
+    ]);
+  });
+
+  test("does not pass from a withdrawn file to the next", async () => {
+    const { app, fridge } = await launchFridge([
+      [hoursAgo(12), hoursAgo(4), undefined],
+    ]);
+    const importEpisode = (episode) =>
+      importFile(
+        app,
+        buildLogLines(buildRows(hoursAgo(11), hoursAgo(5), [episode])),
+        [fridge.id],
+      );
+    await importEpisode([hoursAgo(11), hoursAgo(5), 21]);
+    await fridge.addNote(await fridge.readExcursions(), "Wrong file");
+    await fridge.withdrawEntry({ type: "import" });
+    await importEpisode(WARM_HOUR);
+    expect(await fridge.readExcursions()).toMatchObject([
+      { needsNote: true, notes: [] },
+    ]);
+  });
 });
 
 test("a gap can be noted", async () => {

@@ -287,6 +287,19 @@ export async function loadReference(sql) {
     const activeTargets = targets.filter((target) =>
       placeEntries.some(({ id }) => id === target.entry_id),
     );
+    const isSourceOf = ({ firstAt, lastAt }, sensorId) =>
+      imports.some(
+        (entry) =>
+          entry.sensorId === sensorId &&
+          entry.from <= lastAt &&
+          entry.to >= firstAt,
+      ) ||
+      readings.some(
+        ({ timestamp }) =>
+          timestamp >= firstAt &&
+          timestamp <= lastAt &&
+          isHere(sensorId, timestamp),
+      );
     const excursions = LIMIT_KINDS.flatMap((kind) =>
       selectExcursions(findRuns(readings, kind, getLimit)),
     )
@@ -294,8 +307,10 @@ export async function loadReference(sql) {
       .map(({ runs, ...excursion }) => ({
         ...excursion,
         ...findPeak(excursion.kind, runs, readings),
-        needsNote: !activeTargets.some((target) =>
-          isCoveredByNote(excursion, target),
+        needsNote: !activeTargets.some(
+          (target) =>
+            isCoveredByNote(excursion, target) &&
+            isSourceOf(excursion, target.sensor_id),
         ),
       }));
     return {
