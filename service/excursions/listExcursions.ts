@@ -91,13 +91,14 @@ export async function summarizeUnnoted(
         maxCount: 1,
       })
     )[0];
+  const { lastAt } = await findFirst("latestEnd");
   return {
     count: unnotedCount,
     longest: await findFirst("longest"),
     farthest: await findFirst("farthest"),
     span: {
       from: span.from,
-      to: Math.max(span.from, (await findFirst("newest")).firstAt),
+      to: Math.max(span.from, Math.min(span.to, lastAt)),
     },
   };
 }

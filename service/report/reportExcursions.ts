@@ -1,4 +1,5 @@
 import { MAX_LISTED_EXCURSION_COUNT } from "@/constants/export";
+import { readNoteIdsAt } from "@/service/database/places/excursion.queries";
 import { listExcursions } from "@/service/excursions/listExcursions";
 import type { PlaceReport } from "@/types/export/report.types";
 import type { Excursion } from "@/types/history/excursion.types";
@@ -18,7 +19,8 @@ export async function readReportExcursions(
   Pick<PlaceReport, "excursions" | "longestExcursions" | "attachedNoteIds">
 > {
   const excursions: Excursion[] = [];
-  const attachedNoteIds = new Set<string>();
+  // A span between the runs of a day's sum does not list it, yet its note has not lost its excursion.
+  const attachedNoteIds = new Set(await readNoteIdsAt(sql, state, span.from));
   let pageStart = -Infinity;
   while (pageStart <= span.to) {
     const page = await listExcursions(

@@ -47,7 +47,7 @@ export type ExcursionLength = Pick<
 
 export interface ExcursionFilter {
   /** The default is `newest`. `farthest` sorts by the peak's distance from the limit, temperature first. */
-  order?: "newest" | "oldest" | "longest" | "farthest";
+  order?: "newest" | "oldest" | "latestEnd" | "longest" | "farthest";
   isUnnotedOnly?: boolean;
   maxCount?: number;
 }
@@ -67,7 +67,7 @@ export interface UnnotedSummary {
   count: number;
   longest: Excursion;
   farthest: Excursion;
-  /** Ends with the newest of them, so that noting it leaves out any that arrive later. */
+  /** Ends with their last reading, so that noting it leaves out any that arrive later. */
   span: TimeSpan;
 }
 

@@ -7,7 +7,7 @@ import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import {
   IS_EXCURSION,
   LONGEST_RUN,
-  RUN_OVERLAP_FILTER,
+  RUN_IN_SPAN_FILTER,
 } from "./limitRun.queries";
 
 interface CheckCoverage {
@@ -98,7 +98,7 @@ export function readLongestExcursions(
   // Beside max(), SQLite takes the other columns from the row that holds the maximum.
   return sql.queryRows<ExcursionLength>(
     `SELECT kind, limit_value AS limitValue, max(duration_seconds) AS durationSeconds
-     FROM limit_run WHERE ${RUN_OVERLAP_FILTER} AND ${IS_EXCURSION}
+     FROM limit_run WHERE ${RUN_IN_SPAN_FILTER} AND ${IS_EXCURSION}
      GROUP BY kind ORDER BY durationSeconds DESC, kind DESC`,
     [id, from, to],
   );

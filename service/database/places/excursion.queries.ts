@@ -11,12 +11,13 @@ import type { ExcursionBand } from "@/types/history/statistics.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import type { LimitKind } from "@/types/sensor/measurement.types";
+import type { LimitKind, UnixSeconds } from "@/types/sensor/measurement.types";
 import { mapLimitKinds } from "@/utils/sensor/limits";
 import {
   IS_EXCURSION,
   listTargetParameters,
   RUN_COLUMNS,
+  RUN_IN_SPAN_FILTER,
   RUN_OVERLAP_FILTER,
   RUN_TARGETS,
   splitByRunCount,
@@ -26,6 +27,7 @@ const DEVIATION = "abs(peak_value - limit_value)";
 const ORDERINGS: Record<NonNullable<ExcursionFilter["order"]>, string> = {
   newest: "first_at DESC, kind DESC",
   oldest: "first_at, kind",
+  latestEnd: "last_at DESC",
   longest: `duration_seconds DESC, ${DEVIATION} DESC, first_at DESC`,
   // Degrees and percent cannot be compared.
   farthest: `kind LIKE 'temperature%' DESC, ${DEVIATION} DESC, duration_seconds DESC, first_at DESC`,
@@ -51,11 +53,25 @@ export async function readExcursions(
       `SELECT json_group_array(json_object(${fields.join()},
          'needsNote', json(iif(needs_note, 'true', 'false')),
          'noteIds', json((SELECT json_group_array(DISTINCT entry_id) FROM ${RUN_TARGETS}))))
-       FROM (SELECT * FROM limit_run WHERE ${RUN_OVERLAP_FILTER} AND ${isUnnotedOnly ? "needs_note" : IS_EXCURSION}
+       FROM (SELECT * FROM limit_run WHERE ${RUN_IN_SPAN_FILTER} AND ${isUnnotedOnly ? "needs_note" : IS_EXCURSION}
          ORDER BY ${ORDERINGS[order]} LIMIT CAST(?6 AS INTEGER)) AS run`,
       [state.id, from, to, ...listTargetParameters(state), maxCount],
     ),
   );
+}
+
+/** Reads the ids of the notes on the excursions that have begun, and not ended, at `time`. */
+export async function readNoteIdsAt(
+  sql: SqlConnection,
+  state: PlaceState,
+  time: UnixSeconds,
+): Promise<string[]> {
+  const notes = await sql.queryRows<{ id: string }>(
+    `SELECT DISTINCT entry_id AS id
+     FROM (SELECT * FROM limit_run WHERE ${RUN_OVERLAP_FILTER} AND ${IS_EXCURSION}) AS run CROSS JOIN ${RUN_TARGETS}`,
+    [state.id, time, time, ...listTargetParameters(state)],
+  );
+  return notes.map(({ id }) => id);
 }
 
 interface RunTotals {
@@ -79,7 +95,7 @@ export async function readExcursionTotals(
       ...(await sql.queryRows<RunTotals>(
         `SELECT kind, role, sum(first_at >= ?4) AS count, sum(first_at >= ?4 AND needs_note) AS unnotedCount,
            sum(min(end_at, ?3 + 1) - max(first_at, ?2)) AS seconds
-         FROM limit_run WHERE ${RUN_OVERLAP_FILTER} GROUP BY kind, role`,
+         FROM limit_run WHERE ${RUN_IN_SPAN_FILTER} GROUP BY kind, role`,
         [placeId, from, to, countedFrom],
       )),
     );

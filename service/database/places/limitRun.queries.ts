@@ -32,6 +32,11 @@ export const LONGEST_RUN =
 /** Selects the runs of place ?1 that overlap the span from ?2 to ?3. */
 export const RUN_OVERLAP_FILTER = `place_id = ?1 AND first_at BETWEEN ?2 - ${LONGEST_RUN} AND ?3 AND end_at > ?2`;
 
+/** Like `RUN_OVERLAP_FILTER`, without a day's sum whose runs are all before or after the span. */
+export const RUN_IN_SPAN_FILTER = `${RUN_OVERLAP_FILTER} AND (role != 'sum' OR EXISTS (SELECT 1 FROM limit_run AS part
+  WHERE part.place_id = ?1 AND part.first_at BETWEEN limit_run.first_at AND min(limit_run.last_at, ?3)
+    AND part.end_at > ?2 AND part.kind = limit_run.kind AND part.role = 'summed'))`;
+
 export const IS_EXCURSION = "role IN ('long', 'sum')";
 
 /**

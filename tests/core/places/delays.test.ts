@@ -7,6 +7,7 @@ import {
   hoursAgo,
   launchFridge,
 } from "@/tests/support/core/placeFixtures";
+import { printReport } from "@/tests/support/core/reportFixtures";
 
 registerVirtualTime();
 
@@ -83,6 +84,55 @@ test("a note on a day's short runs does not cover a failure between them", async
   expect(
     await chiller.readExcursions(ALL_TIME, { isUnnotedOnly: true }),
   ).toMatchObject([{ peakValue: 1200, notes: [] }]);
+});
+
+describe("a day's sum of morning and evening runs", () => {
+  const RUNS = [...buildHourlyRuns(4, 15), ...buildHourlyRuns(4, 6)];
+  const BETWEEN_RUNS = { from: hoursAgo(11.5), to: hoursAgo(6) - 1 };
+
+  test.each([
+    ["none of them", "inRange", BETWEEN_RUNS],
+    [
+      "a morning run",
+      "outOfRange",
+      { ...BETWEEN_RUNS, from: BETWEEN_RUNS.from - 1 },
+    ],
+    [
+      "an evening run",
+      "outOfRange",
+      { ...BETWEEN_RUNS, to: BETWEEN_RUNS.to + 1 },
+    ],
+  ])("leaves a period with %s %s", async (_name, status, period) => {
+    const { chiller } = await launchChiller(RUNS);
+    expect(await chiller.readVerdict(period)).toMatchObject({ status });
+  });
+
+  test("is not listed between them", async () => {
+    const { chiller } = await launchChiller(RUNS);
+    expect(await chiller.readExcursions(BETWEEN_RUNS)).toEqual([]);
+  });
+
+  test("is not said to have gone beside its note in a report between them", async () => {
+    const { app, chiller } = await launchChiller(RUNS);
+    await chiller.addNote(await chiller.readExcursions());
+    const { text } = await printReport(app, { period: BETWEEN_RUNS });
+    expect(text).not.toContain("no longer listed");
+  });
+
+  test("is noted with all the excursions of a period that starts between them", async () => {
+    const { app, chiller } = await launchChiller([
+      ...RUNS,
+      [hoursAgo(10), hoursAgo(8), 12],
+    ]);
+    const summary = await app.facade.history.summarizeUnnoted(chiller.id, {
+      ...ALL_TIME,
+      from: BETWEEN_RUNS.from,
+    });
+    await app.facade.logbook.noteAllExcursions(chiller.id, summary, {
+      text: "Door seal replaced",
+    });
+    expect(chiller.getOverview().unnotedExcursionCount).toBe(0);
+  });
 });
 
 test("changing the delay during a run does not split it", async () => {

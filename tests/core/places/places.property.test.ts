@@ -115,7 +115,7 @@ describe.each(SEEDS)("the scenario with seed %i", (seed) => {
   test("is out of range exactly when the period has an excursion", async () => {
     for (const { place, reference } of cases)
       for (const period of scenario.periods) {
-        const hasExcursion = reference.excursions.some(
+        const hasExcursion = reference.excursionRuns.some(
           ({ firstAt, endAt }) => firstAt <= period.to && endAt > period.from,
         );
         const { status, noVerdictCause } = await readVerdict(

@@ -300,9 +300,10 @@ export async function loadReference(sql) {
           timestamp <= lastAt &&
           isHere(sensorId, timestamp),
       );
-    const excursions = LIMIT_KINDS.flatMap((kind) =>
+    const detectedExcursions = LIMIT_KINDS.flatMap((kind) =>
       selectExcursions(findRuns(readings, kind, getLimit)),
-    )
+    );
+    const excursions = detectedExcursions
       .sort((first, second) => first.firstAt - second.firstAt)
       .map(({ runs, ...excursion }) => ({
         ...excursion,
@@ -317,6 +318,7 @@ export async function loadReference(sql) {
       recordCount: placeRecords.length,
       readings,
       excursions,
+      excursionRuns: detectedExcursions.flatMap(({ runs }) => runs),
       nextCheckStart: findNextCheckStart(placeEntries, excursions),
       isInUse,
       /** True when a reading of a file or of the sensor that is here stands, even one taken before use began. */
