@@ -72,7 +72,7 @@ export const errors = {
     checkOutdated:
       "Der Rundgang hat sich geändert. Prüfen Sie die Werte erneut, bevor Sie abzeichnen.",
     noteOutdated:
-      "Weitere Abweichungen sind hinzugekommen. Brechen Sie ab und prüfen Sie diese, bevor Sie die Notiz hinzufügen.",
+      "Die Abweichungen haben sich geändert. Brechen Sie ab und prüfen Sie diese, bevor Sie die Notiz hinzufügen.",
     reportTooLarge:
       "Ein Bericht umfasst höchstens 15.000 Tage an Datensätzen, etwa 40 Messstellen für ein Jahr. Wählen Sie einen kürzeren Zeitraum oder weniger Messstellen.",
     backupForeign:

@@ -64,7 +64,7 @@ export const errors = {
     checkOutdated:
       "The round has changed. Look at its figures again before you sign.",
     noteOutdated:
-      "More excursions have arrived. Cancel, and look at them before you add the note.",
+      "The excursions have changed. Cancel, and look at them before you add the note.",
     reportTooLarge:
       "A report holds at most 15,000 days of records, such as 40 places for a year. Choose a shorter period or fewer places.",
     backupForeign:

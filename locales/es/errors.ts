@@ -67,7 +67,7 @@ export const errors = {
       "Un archivo abarca un solo centro. Seleccione ubicaciones de un mismo centro.",
     checkOutdated: "La ronda ha cambiado. Revise sus valores antes de firmar.",
     noteOutdated:
-      "Han llegado más desviaciones. Cancele y revíselas antes de añadir la nota.",
+      "Las desviaciones han cambiado. Cancele y revíselas antes de añadir la nota.",
     reportTooLarge:
       "Un informe abarca como máximo 15.000 días de registros, por ejemplo 40 ubicaciones durante un año. Elija un periodo más corto o menos ubicaciones.",
     backupForeign:

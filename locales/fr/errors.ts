@@ -67,7 +67,7 @@ export const errors = {
       "Un fichier couvre un seul site. Sélectionnez des emplacements d’un même site.",
     checkOutdated: "La tournée a changé. Revoyez ses mesures avant de signer.",
     noteOutdated:
-      "D’autres excursions sont arrivées. Annulez et examinez-les avant d’ajouter la note.",
+      "Les excursions ont changé. Annulez et examinez-les avant d’ajouter la note.",
     reportTooLarge:
       "Un rapport couvre au plus 15 000 jours de relevés, soit 40 emplacements pendant un an. Choisissez une période plus courte ou moins d’emplacements.",
     backupForeign:

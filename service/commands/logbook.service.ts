@@ -1,6 +1,6 @@
 import { enqueueJob } from "@/service/database/job.queries";
-import { readExcursionTotals } from "@/service/database/places/excursion.queries";
 import { createSlicedRead } from "@/service/database/slicedRead";
+import { summarizeUnnoted } from "@/service/excursions/listExcursions";
 import { readLogbookItems } from "@/service/logbook/logbookItems";
 import { draftReview } from "@/service/logbook/logbookLoss";
 import {
@@ -42,6 +42,19 @@ import { requiresReason } from "@/utils/place/requiresReason";
 function assertText(name: string, text = ""): void {
   if (text.trim() === "")
     throw new AppError("invalidEntry", `${name} is required`);
+}
+
+function assertSameSummary(
+  shown: UnnotedSummary,
+  current: UnnotedSummary | null,
+): void {
+  const [expected, actual] = [shown, current].map(
+    (summary) =>
+      summary &&
+      `count=${summary.count} durationSeconds=${summary.longest.durationSeconds} peakValue=${summary.farthest.peakValue}`,
+  );
+  if (actual !== expected)
+    throw new AppError("noteOutdated", `Expected ${expected}, found ${actual}`);
 }
 
 async function appendNote(
@@ -129,24 +142,21 @@ export function createLogbookService({
         await addNoteTargets(sql, note, subjects.map(describeNoteSubject));
       }),
 
-    /** Writes one note for all the excursions that `summarizeUnnoted` described. Rejects with `noteOutdated` if there are now more. */
+    /** Writes one note for all the excursions that `summarizeUnnoted` described. Rejects with `noteOutdated` if it would now describe them otherwise. */
     async noteAllExcursions(
       placeId: PlaceId,
-      { span, count }: UnnotedSummary,
+      shown: UnnotedSummary,
       content: NoteContent,
       onProgress?: (fraction: number) => void,
     ): Promise<void> {
       const queue = getPlaceQueue(placeId);
-      const { unnotedCount } = await placeReader.readSettled(
+      const { span, count } = shown;
+      const current = await placeReader.readSettled(
         placeId,
-        (sql) => readExcursionTotals(sql, placeId, span),
+        (sql, state) => summarizeUnnoted(sql, state, span),
         createSlicedRead(database, createSliceTimer()),
       );
-      if (unnotedCount > count)
-        throw new AppError(
-          "noteOutdated",
-          `unnotedCount=${unnotedCount} exceeds the shown count=${count}`,
-        );
+      assertSameSummary(shown, current);
       await registry.updateSensors(async (sql) => {
         const note = await appendNote(
           sql,

@@ -1,5 +1,5 @@
 import { range } from "d3-array";
-import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
+import { ALL_TIME, DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
@@ -237,3 +237,30 @@ test("a note for all is refused when an excursion has arrived since they were sh
     app.facade.logbook.noteAllExcursions(fridge.id, shown, NOTE),
   ).rejects.toMatchObject({ code: "noteOutdated" });
 });
+
+test.each([
+  ["the longest", 20, 9],
+  ["the worst", 0.25, 25],
+])(
+  "a note for all is refused when an open excursion has since become %s",
+  async (_name, hourCount, celsius) => {
+    const { app, sensor, fridge } = await launchFridge([
+      WARM_HOUR,
+      [hoursAgo(0.25), START_TIME + 1, 9],
+    ]);
+    skipTime(DAY_SECONDS);
+    const shown = await app.facade.history.summarizeUnnoted(
+      fridge.id,
+      ALL_TIME,
+    );
+    await sensor.insertRows(
+      buildRows(START_TIME + 300, START_TIME + hourCount * HOUR_SECONDS, [], {
+        celsius,
+      }),
+    );
+
+    await expect(
+      app.facade.logbook.noteAllExcursions(fridge.id, shown, NOTE),
+    ).rejects.toMatchObject({ code: "noteOutdated" });
+  },
+);
