@@ -35,19 +35,25 @@ export function useExport(requestedIds: PlaceId[], isFromCompare: boolean) {
   const [columns, setColumns] = useState(ALL_CSV_COLUMNS);
   const [includesComparison, setIncludesComparison] = useState(isFromCompare);
 
-  const { recordCount, sourceSpans, hasDoubt, countError, refetch } =
+  const { latestCount, isCounted, sourceSpans, hasDoubt, countError, refetch } =
     exportApi.usePreviewExportQuery(
       { placeIds, span: range.span },
       {
         // The previous sources stay, and with them any warning, while another range is being counted.
         selectFromResult: ({ currentData, data, error, isError }) => ({
           countError: isError ? error : undefined,
-          recordCount: currentData?.recordCount,
+          latestCount: data?.recordCount,
+          isCounted: currentData !== undefined,
           sourceSpans: data?.sourceSpans,
           hasDoubt: data?.hasDoubt ?? false,
         }),
       },
     );
+  // A preset's count stays while its span moves with the clock, or a screen reader would announce each reload.
+  const [countedPeriod, setCountedPeriod] = useState(range.period);
+  if (isCounted && countedPeriod !== range.period)
+    setCountedPeriod(range.period);
+  const recordCount = countedPeriod === range.period ? latestCount : undefined;
 
   function findCsvProblem(): string | null {
     if (range.isReversed) return t("export.reversedDates");

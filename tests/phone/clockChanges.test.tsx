@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import { DAY_SECONDS, HOUR_SECONDS, MINUTE_SECONDS } from "@/constants/time";
 import { buildLogFromTemperatures } from "@/tests/support/logs";
 import {
   advanceTimers,
@@ -99,13 +99,27 @@ describe("an open chart", () => {
   });
 });
 
-test("Export's last 24 hours follow a clock that is set back", async () => {
-  await pressButton("Export");
-  await pressControl("radio", "24 h");
-  await screen.findByText("24 records");
+describe("Export's count of the last 24 hours", () => {
+  beforeEach(async () => {
+    await pressButton("Export");
+    await pressControl("radio", "24 h");
+    await screen.findByText("24 records");
+  });
 
-  await skipPhoneTime(-40 * HOUR_SECONDS);
-  await advanceTimers(500);
+  test("follows a clock that is set back", async () => {
+    await skipPhoneTime(-40 * HOUR_SECONDS);
+    await advanceTimers(500);
 
-  expect(screen.getByText(/^\d+ records$/)).toHaveTextContent("10 records");
+    expect(screen.getByText(/^\d+ records$/)).toHaveTextContent("10 records");
+  });
+
+  test("stays while the next minute's is read", async () => {
+    jest
+      .spyOn(getFacade().csv, "previewExport")
+      .mockReturnValue(new Promise(() => undefined));
+
+    await skipPhoneTime(MINUTE_SECONDS);
+
+    expect(screen.queryByText("24 records")).toBeOnTheScreen();
+  });
 });
