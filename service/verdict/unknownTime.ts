@@ -4,7 +4,8 @@ import {
   MAX_STEP_SECONDS,
 } from "@/constants/history";
 import { DOWNLOAD_GRACE_SECONDS } from "@/constants/places";
-import { ALL_TIME } from "@/constants/time";
+import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
+import { readChecks } from "@/service/database/places/logbook.queries";
 import { getLastDuration } from "@/service/placeHistory/boundaryReading";
 import { readBucketBefore } from "@/service/statistics/bucketReader";
 import { getCoveredSpans } from "@/service/statistics/coveredSpans";
@@ -16,6 +17,8 @@ import type {
   VerdictReason,
 } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
+import { findExceededLimit } from "@/utils/sensor/limits";
 import { clipSpans, subtractSpans, unionSpans } from "@/utils/time/spanSet";
 import { containsTime, mergeAllSpans } from "@/utils/time/timeSpan";
 
@@ -61,6 +64,27 @@ function followsRecentDownload(
     downloadedAt - lastBucket.lastAt <= computeMaxRecordAge(lastBucket) &&
     hole.to - downloadedAt <= DOWNLOAD_GRACE_SECONDS
   );
+}
+
+/** Resolves to the time of the first reading beyond a limit that a check took after a log's newest record. */
+async function findUnloggedExceedanceTime(
+  sql: SqlConnection,
+  { state }: PlaceHistory,
+  lastBucket: Bucket | undefined,
+): Promise<UnixSeconds | undefined> {
+  if (!lastBucket || lastBucket.nextAt !== null) return undefined;
+  const { lastAt } = lastBucket;
+  // Time that follows the newest record by over a day is unknown in any case.
+  const unloggedSpan = { from: lastAt + 1, to: lastAt + DAY_SECONDS };
+  const checks = await readChecks(sql, state, unloggedSpan);
+  return checks
+    .flatMap(({ figures }) => figures ?? [])
+    .find(
+      ({ span, presentReading, limits }) =>
+        containsTime(unloggedSpan, span.to) &&
+        presentReading &&
+        findExceededLimit(presentReading, limits),
+    )?.span.to;
 }
 
 /** Returns the time for which a source may have records that are not on the phone. A running log sends them later. */
@@ -139,5 +163,13 @@ export async function findUnrecordedTime(
       if (!isExcused) holes.push(hole);
     }
   }
-  return explainHoles(place, holes, computeMaxRecordAge(lastBucket));
+  // The newest record cannot stand for time in which the place is known to have been beyond a limit.
+  const exceededAt = await findUnloggedExceedanceTime(sql, place, lastBucket);
+  if (exceededAt !== undefined)
+    holes.push(...clipSpans(inUseSpans, { from: exceededAt, to: ALL_TIME.to }));
+  return explainHoles(
+    place,
+    unionSpans(holes),
+    computeMaxRecordAge(lastBucket),
+  );
 }

@@ -12,6 +12,7 @@ import type {
 } from "@/types/export/report.types";
 import type { HistoryView } from "@/types/history/statistics.types";
 import type { Hundredths } from "@/types/sensor/measurement.types";
+import { findExceededLimit } from "@/utils/sensor/limits";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 import { buildStatisticColumns, formatStatisticCells } from "./figures";
 import { groupConsecutive } from "./groupConsecutive";
@@ -50,7 +51,12 @@ function describeCheck(
     t("round.since", { time: formatter.formatDate(from) });
   // Once the missing records have arrived, nothing else shows that the extremes leave them out.
   const caveat = figures.status === "incomplete" && t("verdict.incomplete");
-  return [signature, result, start, caveat].filter(Boolean).join(" · ");
+  // A reading between two records can be beyond a limit on a day without an excursion.
+  const exceededLimit =
+    figures.presentReading &&
+    findExceededLimit(figures.presentReading, figures.limits);
+  const alarm = exceededLimit && t(`sensor.status.${exceededLimit}`);
+  return [signature, result, alarm, start, caveat].filter(Boolean).join(" · ");
 }
 
 function listRemarks(
