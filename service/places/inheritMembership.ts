@@ -1,19 +1,21 @@
+import { NO_LIMITS } from "@/constants/limits";
 import { ALL_TIME } from "@/constants/time";
 import { updateSensorProfile } from "@/service/database/sensors/sensorProfile.queries";
 import { readPlaceState } from "@/service/logbook/logbookStore";
 import type { SensorRegistry } from "@/service/sensors/SensorRegistry";
 import type { Place } from "@/types/place/place.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import { isUnmonitored } from "@/utils/place/isUnmonitored";
+import { areLimitsEqual } from "@/utils/sensor/limits";
 import { isRoundMember } from "@/utils/sensor/storedRecords";
 
+/** A place with limits and no sensor counts even while the round omits it, as when it is not in use. */
 export function filterRoundPlaces(
   places: Place[],
   registry: SensorRegistry,
 ): Place[] {
   return places.filter((place) =>
     place.sensorId === null
-      ? isUnmonitored(place)
+      ? !areLimitsEqual(place.limits, NO_LIMITS)
       : isRoundMember(registry.getSensor(place.sensorId)),
   );
 }
