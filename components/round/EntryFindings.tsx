@@ -4,6 +4,7 @@ import { Column } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useCalibrationWarning } from "@/hooks/place/useCalibrationWarning";
 import type { RoundEntry } from "@/types/round/round.types";
+import { describeUnmeasuredHumidity } from "@/utils/format/logbook/observationText";
 import { describeUnreadCause, listAlarmLines } from "@/utils/format/roundText";
 import { describeShortRuns } from "@/utils/format/verdictText";
 
@@ -32,6 +33,9 @@ export function EntryFindings({ entry }: EntryFindingsProps) {
         duration: formatter.formatDuration(check.unknownSeconds),
       }),
     );
+  const unmeasuredText =
+    check && describeUnmeasuredHumidity(check.figures, localization);
+  if (unmeasuredText) warnings.push(unmeasuredText);
   if (alerts.includes("downloadDue") && downloadDueAt !== null)
     warnings.push(
       t("round.downloadDue", { time: formatter.formatDateTime(downloadDueAt) }),

@@ -36,10 +36,22 @@ export function describeNoteEntry(
   };
 }
 
+/** Returns null unless the place had a humidity limit, and its sensor measured only temperature. */
+export function describeUnmeasuredHumidity(
+  { limits, temperature, humidity }: CheckFigures,
+  { t }: Localization,
+): string | null {
+  const hasLimit = limits.humidityLow !== null || limits.humidityHigh !== null;
+  return hasLimit && temperature && !humidity
+    ? t("verdict.unmeasured", { quantity: t("quantity.humidity") })
+    : null;
+}
+
 export function describeCheckEntry(
   figures: CheckFigures | null,
-  { t, formatter }: Localization,
+  localization: Localization,
 ): EntryText {
+  const { t, formatter } = localization;
   const result = t(
     figures ? `verdict.${figures.status}` : "logbook.check.notRead",
   );
@@ -66,5 +78,7 @@ export function describeCheckEntry(
         }),
       );
   }
+  const unmeasuredText = describeUnmeasuredHumidity(figures, localization);
+  if (unmeasuredText) details.push(unmeasuredText);
   return { title, details: [...details, formatter.formatSpan(figures.span)] };
 }
