@@ -29,12 +29,16 @@ import type { Place } from "@/types/place/place.types";
 
 const LOGBOOK_CATEGORIES: LogbookCategory[] = ["all", "notes", "changes"];
 
-type PlaceField = "name" | "site" | "calibration";
+interface PlaceEdit {
+  field: "name" | "site" | "calibration";
+  /** As it was when the dialog opened: a restore can change its sensor or site meanwhile. */
+  place: Place;
+}
 
 interface PlaceHeaderProps {
   place: Place;
   category: LogbookCategory;
-  onEdit(field: PlaceField): void;
+  onEdit(edit: PlaceEdit): void;
   onReview(review: PlaceChange): void;
   onChangeCategory(category: LogbookCategory): void;
 }
@@ -49,9 +53,15 @@ const PlaceHeader = memo(function PlaceHeader({
   const { t } = useLocalization();
   return (
     <Column gap={PAGE_PADDING}>
-      <PlaceStatusCard place={place} onRename={() => onEdit("name")} />
+      <PlaceStatusCard
+        place={place}
+        onRename={() => onEdit({ field: "name", place })}
+      />
       <ReviewNotice placeId={place.id} onReview={onReview} />
-      <PlaceSetupCard place={place} onEdit={onEdit} />
+      <PlaceSetupCard
+        place={place}
+        onEdit={(field) => onEdit({ field, place })}
+      />
       <PlaceChangesCard place={place} />
       <Heading level={2}>{t("logbook.title")}</Heading>
       <RadioGroup
@@ -74,11 +84,7 @@ function PlaceContent({ place }: PlaceContentProps) {
   const { t } = useLocalization();
   const { rows, category, setCategory, error, refetch, hasMore, showMore } =
     useLogbook(place);
-  const {
-    item: editedField,
-    openDialog,
-    closeDialog,
-  } = useDialog<PlaceField>();
+  const { item: edit, openDialog, closeDialog } = useDialog<PlaceEdit>();
   const withdrawalDialog = useDialog<LogbookRow>();
   const reviewDialog = useDialog<PlaceChange>();
   return (
@@ -130,20 +136,20 @@ function PlaceContent({ place }: PlaceContentProps) {
         </>
       }
     >
-      {editedField === "name" && (
-        <RenamePlaceDialog place={place} onClose={closeDialog} />
+      {edit?.field === "name" && (
+        <RenamePlaceDialog place={edit.place} onClose={closeDialog} />
       )}
-      {editedField === "site" && (
+      {edit?.field === "site" && (
         <SiteDialog
           placeIds={[place.id]}
-          currentSite={place.site}
+          currentSite={edit.place.site}
           onClose={closeDialog}
         />
       )}
-      {editedField === "calibration" && place.sensorId !== null && (
+      {edit?.field === "calibration" && edit.place.sensorId !== null && (
         <CalibrationDialog
-          sensorId={place.sensorId}
-          latest={place.calibration}
+          sensorId={edit.place.sensorId}
+          latest={edit.place.calibration}
           onClose={closeDialog}
         />
       )}

@@ -1,13 +1,14 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollScreen } from "@/components/common/Screen";
-import { SiteDialog } from "@/components/place/SiteDialog";
+import { SiteDialog, type SiteRequest } from "@/components/place/SiteDialog";
 import { SitePicker } from "@/components/place/SitePicker";
 import { SensorChecklist } from "@/components/sensor/SensorChecklist";
 import { AppButton } from "@/components/ui/AppButton";
 import { Row } from "@/components/ui/Stack";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
+import { useDialog } from "@/hooks/common/useDialog";
 import { useSelection } from "@/hooks/common/useSelection";
 import { useAppSelector } from "@/store/appStore";
 import { selectPlaceLabels, selectSavedSites } from "@/store/placeSelectors";
@@ -25,7 +26,7 @@ export function PlaceSelection({ initialSite, onCancel }: PlaceSelectionProps) {
   const sites = useAppSelector(selectSavedSites);
   const labels = useAppSelector(selectPlaceLabels);
   const [chosenSite, setChosenSite] = useState(initialSite);
-  const [isChangingSite, setIsChangingSite] = useState(false);
+  const siteDialog = useDialog<SiteRequest>();
   const site = sites.find(({ name }) => name === chosenSite) ?? sites.at(0);
   const items = (site?.places ?? []).map(({ id, name, recordCount }) => ({
     id,
@@ -77,21 +78,22 @@ export function PlaceSelection({ initialSite, onCancel }: PlaceSelectionProps) {
         />
       )}
       <SensorChecklist items={items} selection={selection} />
-      {(hasSeveralSites || canSplitSite) && (
+      {site && (hasSeveralSites || canSplitSite) && (
         <AppButton
           variant="text"
           label={t(hasSeveralSites ? "site.change" : "site.moveToNew")}
-          onPress={() => setIsChangingSite(true)}
+          onPress={() =>
+            siteDialog.openDialog({
+              placeIds,
+              currentSite: site.name,
+              initialSite: hasSeveralSites ? site.name : null,
+            })
+          }
           isDisabled={placeIds.length === 0}
         />
       )}
-      {isChangingSite && site && (
-        <SiteDialog
-          placeIds={placeIds}
-          currentSite={site.name}
-          initialSite={hasSeveralSites ? site.name : null}
-          onClose={() => setIsChangingSite(false)}
-        />
+      {siteDialog.item && (
+        <SiteDialog {...siteDialog.item} onClose={siteDialog.closeDialog} />
       )}
     </ScrollScreen>
   );

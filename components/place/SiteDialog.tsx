@@ -1,11 +1,13 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { FormDialog } from "@/components/form/FormDialog";
 import { FormTextField } from "@/components/form/FormTextField";
+import { ErrorText } from "@/components/ui/ErrorText";
 import { MAX_SITE_NAME_LENGTH } from "@/constants/limits";
 import { useFacade } from "@/contexts/FacadeContext";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { showSuccessToast } from "@/hooks/common/feedback";
+import { useFormField } from "@/hooks/common/useFormField";
 import { useAppSelector } from "@/store/appStore";
 import { selectSites } from "@/store/placeSelectors";
 import type { PlaceId } from "@/types/place/place.types";
@@ -15,12 +17,15 @@ import {
 } from "@/utils/validation/siteForm";
 import { SitePicker } from "./SitePicker";
 
-interface SiteDialogProps {
+export interface SiteRequest {
   placeIds: PlaceId[];
   /** The site that all of those places are in. */
   currentSite: string;
   /** The site that is chosen on opening. Null is a new one. */
   initialSite?: string | null;
+}
+
+interface SiteDialogProps extends SiteRequest {
   onClose(): void;
 }
 
@@ -39,10 +44,11 @@ export function SiteDialog({
     defaultValues: { site: initialSite, currentName: currentSite, newName: "" },
   });
   const { control } = form;
-  const { value: chosenSite, onChange } = useController({
-    control,
-    name: "site",
-  }).field;
+  const {
+    value: chosenSite,
+    errorMessage,
+    onChange,
+  } = useFormField({ control, name: "site" });
 
   async function saveSite({
     site,
@@ -69,6 +75,7 @@ export function SiteDialog({
         value={chosenSite}
         onChange={onChange}
       />
+      {errorMessage && <ErrorText message={errorMessage} />}
       {chosenSite === currentSite && (
         <FormTextField
           label={t("site.name")}

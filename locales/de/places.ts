@@ -39,6 +39,7 @@ export const places = {
     newName: "Name des neuen Standorts",
     name: "Name dieses Standorts",
     nameHint: "Ein neuer Name gilt für alle seine Messstellen.",
+    gone: "Diesen Standort gibt es nicht mehr. Wählen Sie einen anderen.",
     nameTaken: "Ein anderer Standort heißt schon so.",
     change: "Standort ändern",
     moveToNew: "An neuen Standort verschieben",

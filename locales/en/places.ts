@@ -39,6 +39,7 @@ export const places = {
     newName: "Name of the new site",
     name: "Name of this site",
     nameHint: "A new name applies to all its places.",
+    gone: "This site is no longer listed. Choose another.",
     nameTaken: "Another site has this name.",
     change: "Change site",
     moveToNew: "Move to a new site",

@@ -38,6 +38,7 @@ export const places = {
     newName: "Nombre del centro nuevo",
     name: "Nombre de este centro",
     nameHint: "Un nombre nuevo vale para todas sus ubicaciones.",
+    gone: "Este centro ya no está en la lista. Elija otro.",
     nameTaken: "Otro centro tiene este nombre.",
     change: "Cambiar de centro",
     moveToNew: "Mover a un centro nuevo",

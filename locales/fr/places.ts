@@ -38,6 +38,7 @@ export const places = {
     newName: "Nom du nouveau site",
     name: "Nom de ce site",
     nameHint: "Un nouveau nom vaut pour tous ses emplacements.",
+    gone: "Ce site n’est plus dans la liste. Choisissez-en un autre.",
     nameTaken: "Un autre site porte ce nom.",
     change: "Changer de site",
     moveToNew: "Déplacer vers un nouveau site",

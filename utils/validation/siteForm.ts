@@ -9,11 +9,12 @@ export type SiteFormValues = v.InferOutput<ReturnType<typeof createSiteSchema>>;
 export function createSiteSchema(currentSite: string, sites: string[]) {
   const required = "textError.required" satisfies ParseKeys;
   const taken = "site.nameTaken" satisfies ParseKeys;
+  const gone = "site.gone" satisfies ParseKeys;
   const isRename = (site: string | null, name: string) =>
     site === currentSite && name !== currentSite;
   return v.pipe(
     v.object({
-      site: v.nullable(v.string()),
+      site: v.nullable(v.picklist(sites, gone)),
       currentName: OPTIONAL_NAME_SCHEMA,
       newName: OPTIONAL_NAME_SCHEMA,
     }),
