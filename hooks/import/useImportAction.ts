@@ -20,11 +20,9 @@ export function useImportAction(file: PickedLogFile, onImported: () => void) {
       const { places } = await file.importFile(preview, targets);
       const hasAdded = places.some((place) => place.addedRecordCount > 0);
       onImported();
-      if (!navigation.isFocused())
-        showSuccessToast(
-          t(hasAdded ? "fileImport.imported" : "fileImport.nothingNew"),
-          file.name,
-        );
+      if (navigation.isFocused()) return;
+      if (hasAdded) showSuccessToast(t("fileImport.imported"), file.name);
+      else showErrorToast(`${t("fileImport.nothingNew")}\n${file.name}`);
     } catch (error) {
       // The task publishes every error but that of not starting.
       if (hasErrorCode(error, "taskBusy")) throw error;
