@@ -21,6 +21,7 @@ import { containsTime } from "@/utils/time/timeSpan";
 import { readUncertainSpans } from "./placeEvidence";
 import { listSources } from "./placeSources";
 import { readCoverage, readSpanFigures } from "./placeStatistics";
+import { isUnverifiedSource } from "./unverifiedSource";
 
 export async function readSpanConditions(
   sql: SqlConnection,
@@ -41,7 +42,7 @@ export async function readHistoryView(
   span: TimeSpan,
   columnCount: number,
 ): Promise<HistoryView> {
-  const { state } = place;
+  const { state, sources } = place;
   const columnSeconds = Math.ceil((span.to + 1 - span.from) / columnCount);
   const { buckets, spotBuckets, total, isSpotData, statistics } =
     await readSpanFigures(sql, place, span, columnSeconds);
@@ -52,6 +53,9 @@ export async function readHistoryView(
   return {
     span,
     isSpotData,
+    hasUnverifiedFile: clipSpans(sources, span).some((source) =>
+      isUnverifiedSource(state, source),
+    ),
     columns: mergeBuckets(buckets, columnSeconds),
     spotColumns: mergeBuckets(spotBuckets, columnSeconds),
     statistics,

@@ -79,6 +79,8 @@ export interface HistoryView extends SpanConditions {
   span: TimeSpan;
   /** True when the span, or its time in use, has only spot readings. `statistics` are then theirs. */
   isSpotData: boolean;
+  /** True when part of the span is filled from a CSV that Dewline marked as unverified or partial. */
+  hasUnverifiedFile: boolean;
   /** Logged and imported records, as at most one bucket per chart column. Time not in use is included. */
   columns: Bucket[];
   spotColumns: Bucket[];

@@ -78,6 +78,7 @@ export function describeComparisonCaveats(
     statistics,
     coverage,
     isSpotData,
+    hasUnverifiedFile,
     notInUseSpans,
     uncertainSpans,
   }: HistoryView,
@@ -93,6 +94,7 @@ export function describeComparisonCaveats(
       `${t("statistics.coverage")} ${formatter.formatCoverage(coverage)}`,
     isAlwaysInUse && statistics.recordCount === 0 && t("chart.noRecords"),
     !isAlwaysInUse && t("compare.withoutUnusedTime"),
+    hasUnverifiedFile && t("verdict.reason.unverifiedFile"),
   ];
   return caveats.filter(Boolean).join(" · ");
 }
