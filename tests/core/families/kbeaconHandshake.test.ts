@@ -1,24 +1,32 @@
-import { runHandshake } from "@/service/families/kbeacon/authentication";
+import {
+  computeProof,
+  runHandshake,
+} from "@/service/families/kbeacon/authentication";
+import { repeatValue } from "@/tests/support/logs";
 import { AppError } from "@/utils/async/appError";
 
 const CREDENTIALS = { macAddress: "BC:57:29:00:00:01", password: "password" };
 const NONCE = Uint8Array.of(1, 2, 3, 4);
 
-/** The sensor sends one challenge, whose proof is `proofLength` zeros. */
-function receiveChallenge(step, proofLength) {
-  const frame = Uint8Array.of(
-    0x13,
-    step,
-    ...NONCE,
-    ...new Uint8Array(proofLength),
+/** The sensor answers each request with the next of `frames`. */
+function receiveFrames(frames) {
+  const views = frames.map(
+    (frame) => new DataView(Uint8Array.from(frame).buffer),
   );
   async function sendRequest(_request, parseNotification) {
-    const result = parseNotification(new DataView(frame.buffer));
+    const result = parseNotification(views.shift());
     if (result === undefined)
       throw new AppError("responseTimeout", "No notification matched");
     return result;
   }
   return runHandshake({ sendRequest }, CREDENTIALS, NONCE);
+}
+
+/** The sensor sends one challenge, whose proof is `proofLength` zeros. */
+function receiveChallenge(step, proofLength) {
+  return receiveFrames([
+    [0x13, step, ...NONCE, ...repeatValue(0, proofLength)],
+  ]);
 }
 
 describe.each([
@@ -34,4 +42,36 @@ describe.each([
       { code: "responseTimeout" },
     );
   });
+});
+
+const VALID_CHALLENGE = [
+  0x13,
+  0x01,
+  ...NONCE,
+  ...computeProof(CREDENTIALS, NONCE),
+];
+
+describe.each([
+  ["challenge", []],
+  ["result", [VALID_CHALLENGE]],
+])("in place of the %s", (_step, earlierFrames) => {
+  test("a refusal means a wrong password", async () => {
+    expect(await receiveFrames([...earlierFrames, [0x13, 0xf1]])).toBeNull();
+  });
+
+  test("an unrelated notification is ignored", async () => {
+    await expect(
+      receiveFrames([...earlierFrames, repeatValue(0x23, 22)]),
+    ).rejects.toMatchObject({ code: "responseTimeout" });
+  });
+});
+
+test.each([
+  [[], 23],
+  [[0], 23],
+  [[247], 247],
+])("a result that ends with %j gives an MTU of %p", async (bytes, mtu) => {
+  expect(
+    await receiveFrames([VALID_CHALLENGE, [0x13, 0x02, ...bytes]]),
+  ).toEqual({ mtu });
 });

@@ -1,4 +1,7 @@
-import { suggestDestination } from "@/utils/place/importDestinations";
+import {
+  isPlaceNameTaken,
+  suggestDestination,
+} from "@/utils/place/importDestinations";
 
 const FRIDGE = { id: "fridge", name: "Fridge", site: "Bakery" };
 
@@ -62,4 +65,32 @@ test("the user must choose when a place has the device's name", () => {
 test("the user must choose when there are several sites", () => {
   const places = [FRIDGE, { id: "lab", name: "Lab", site: "Clinic" }];
   expect(suggestDestinations([[]], { places })).toEqual([undefined]);
+});
+
+test("devices with different names are named without their ids", () => {
+  expect(
+    suggestDestinations([
+      ["Van", "A1"],
+      ["Truck", "B2"],
+    ]),
+  ).toMatchObject([{ name: "Van" }, { name: "Truck" }]);
+});
+
+test("an empty id adds nothing to a name", () => {
+  expect(
+    suggestDestinations([
+      ["Van", "A1"],
+      ["Van", ""],
+    ]),
+  ).toMatchObject([{ name: "Van · A1" }, { name: "Van" }]);
+});
+
+test("a name with a trailing space is recognized as a place's", () => {
+  expect(suggestDestinations([["Fridge "]])).toEqual([undefined]);
+});
+
+test("a place's name is free in another site", () => {
+  expect(isPlaceNameTaken([FRIDGE], { name: "Fridge", site: "Clinic" })).toBe(
+    false,
+  );
 });

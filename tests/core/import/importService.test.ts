@@ -1,3 +1,4 @@
+import { range } from "d3-array";
 import { importLogFile } from "@/service/import/importLogFile";
 import {
   createTaskControl,
@@ -8,7 +9,12 @@ import {
   importFile,
   previewFile,
 } from "@/tests/support/core/importFixtures";
-import { daysAgo } from "@/tests/support/core/placeFixtures";
+import {
+  buildRows,
+  daysAgo,
+  hoursAgo,
+  launchFridgeDay,
+} from "@/tests/support/core/placeFixtures";
 import { launchApp } from "@/tests/support/core/testApp";
 import { createLogFile, formatIsoTime } from "@/tests/support/logFiles";
 import { START_TIME } from "@/tests/support/virtualTime";
@@ -79,4 +85,43 @@ describe("of a file's two columns", () => {
       undefined,
     ]);
   });
+});
+
+test.each([
+  ["starts earlier", [0, 2, 3, 5]],
+  ["has fewer readings", [1, 3, 5]],
+])(
+  "a column that %s than an imported one does not count as imported",
+  async (_difference, hours) => {
+    const app = await launchApp();
+    const formatCell = (hour, filledHours) =>
+      filledHours.includes(hour) ? "4.5" : "";
+    const lines = [
+      "Time,Temp 1 (°C),Temp 2 (°C)",
+      ...range(6).map((hour) =>
+        [
+          formatIsoTime(hoursAgo(9 - hour)),
+          formatCell(hour, [1, 2, 3, 5]),
+          formatCell(hour, hours),
+        ].join(),
+      ),
+    ];
+    const [{ placeId }] = await importFile(app, lines, [{ name: "Van" }, null]);
+    const { preview } = await previewFile(app, lines);
+    expect(Object.values(preview.earlierPlaceIds)).toEqual([
+      placeId,
+      undefined,
+    ]);
+  },
+);
+
+test("a file adds its readings in each gap of a log", async () => {
+  const { app, fridge } = await launchFridgeDay([
+    [hoursAgo(9), hoursAgo(8), undefined],
+    [hoursAgo(5), hoursAgo(4), undefined],
+  ]);
+  const lines = buildLogLines(buildRows(hoursAgo(10), hoursAgo(3)));
+  expect(await importFile(app, lines, [fridge.id])).toMatchObject([
+    { addedRecordCount: 24 },
+  ]);
 });

@@ -366,3 +366,26 @@ test.each([
     expect(highIndexes !== null).toBe(expected);
   },
 );
+
+test("a file is refused for its most frequent damage", () => {
+  const skipped = [
+    { cause: "extraCells", count: 1, lines: [2] },
+    { cause: "unreadableValue", count: 50, lines: [3] },
+  ];
+  expect(() =>
+    assertReadable({ channels: [{ rowCount: 100 }], skipped }),
+  ).toThrow("cause=unreadableValue");
+});
+
+test("a remark among the rows does not make a later page a second table", async () => {
+  const lines = [
+    "Logger: A1",
+    HEADER,
+    `${TIME};4.5`,
+    "Logger checked",
+    `${LATER_TIME};4.5`,
+    HEADER,
+    "2025-01-20 10:10;4.5",
+  ];
+  expect(await readRefusal(lines)).toBeNull();
+});

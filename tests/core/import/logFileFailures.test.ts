@@ -70,6 +70,20 @@ test("an empty cell is judged by the interval near it", async () => {
   expect(await readFailedMinutes(rows)).toEqual([1010]);
 });
 
+test("an empty cell is a failure by the shorter interval before it", async () => {
+  const rows = buildRows([...range(12), ...range(12, 400, 10)]);
+  expect(await readFailedMinutes(rows.with(11, buildRow(11, "")))).toEqual([
+    11,
+  ]);
+});
+
+test("an event is no failure by a short interval of long ago", async () => {
+  const rows = buildRows([...range(200), ...range(200, 1000, 10)]);
+  expect(
+    await readFailedMinutes(rows.toSpliced(241, 0, buildRow(605, ""))),
+  ).toEqual([]);
+});
+
 test("a probe that fills every fifth row has no failures", async () => {
   const rows = range(50).map((minute) =>
     buildRow(minute, `4.5,${minute % 5 ? "" : "5.5"}`),
@@ -113,6 +127,16 @@ describe.each([
   });
 });
 
+test.each([
+  ["after", 1991, [2000, 2010]],
+  ["before", 999, [980, 990]],
+])("an event just %s a long batch is no failure", (_side, time, nextTimes) => {
+  const tracker = new FailureTracker();
+  tracker.takeFailedTimes(range(1000, 2000, 10));
+  tracker.addEmptyRow(time);
+  expect(tracker.takeFailedTimes(nextTimes)).toEqual([]);
+});
+
 test("an event inside a batch is no failure for the next batch", () => {
   const tracker = new FailureTracker();
   tracker.addEmptyRow(505);
@@ -143,6 +167,16 @@ describe("in a file of averages and extremes", () => {
     expect(
       await readFailedMinutes(buildRangeRows("9,4,,50,40,60"), header),
     ).toEqual([0]);
+  });
+
+  test("a row without its highest temperature is shown as skipped", async () => {
+    const { channels } = await inspectLog([
+      header,
+      ...buildRangeRows("9,4,,50,40,60"),
+    ]);
+    expect(channels).toMatchObject([
+      { skipped: [{ cause: "impossibleValue", lines: [2] }] },
+    ]);
   });
 
   test("a row whose highest temperature is below its lowest is a failure", async () => {

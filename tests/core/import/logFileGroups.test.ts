@@ -283,3 +283,26 @@ test("the question is about the column that changes whenever the times start aga
   ]);
   expect(doubtfulColumn).toMatchObject({ name: "Shelf" });
 });
+
+test.each([
+  ["most rows", true, [..."11111", ...repeatValue("", 3)]],
+  ["a few rows", false, [..."11111", ...repeatValue("", 30)]],
+  [
+    "a block and a few rows",
+    true,
+    [...repeatValue("1", 20), ..."22", ...repeatValue("", 30)],
+  ],
+])("numbers that fill %s may name devices: %p", (_rows, expected, values) => {
+  expect(detectGroups(values).mayNameDevices).toBe(expected);
+});
+
+test("the question is about the column whose values take turns", async () => {
+  const { doubtfulColumn } = await inspectLog([
+    "Time,Temp (°C),Crew,Box",
+    ...range(8).map(
+      (minute) =>
+        `2025-01-20 10:0${minute},4.5,${minute < 4 ? "Ann" : "Bob"},${minute % 2 ? "Red" : "Blue"}`,
+    ),
+  ]);
+  expect(doubtfulColumn.name).toBe("Box");
+});

@@ -55,3 +55,40 @@ test.each([
     expect(tracker.listConfirmedIndexes()).toEqual(expected);
   },
 );
+
+describe("lone names", () => {
+  /** Each character of `names` is one row's cell, and a dash is an empty one. */
+  function listConfirmedIndexes(names, minutes, temperatures = []) {
+    const tracker = new HeadingTracker([0]);
+    for (const [index, name] of [...names].entries())
+      tracker.addReading(
+        [name],
+        minutes[index] * 60,
+        temperatures[index] ?? 400,
+      );
+    return tracker.listConfirmedIndexes();
+  }
+
+  test("are headings where the time starts again", () => {
+    expect(listConfirmedIndexes("--B-", [10, 20, 0, 10])).toEqual([0]);
+  });
+
+  test("are headings where a colder device follows", () => {
+    expect(
+      listConfirmedIndexes("--B-", [0, 10, 20, 30], [400, 400, -1800, -1800]),
+    ).toEqual([0]);
+  });
+
+  test("are not judged by the times of another name's rows", () => {
+    expect(listConfirmedIndexes("A-B-", [0, 10, 15, 20])).toEqual([0]);
+  });
+
+  test("are no headings when most interrupt a series", () => {
+    expect(
+      listConfirmedIndexes(
+        "--A--B--C-",
+        [0, 10, 15, 20, 30, 35, 40, 50, 60, 70],
+      ),
+    ).toEqual([]);
+  });
+});

@@ -204,3 +204,16 @@ describe("the date order", () => {
     ).toBeNull();
   });
 });
+
+test.each([
+  ["Date;Time of max;Time", "2025-01-20;09:12;10:00", 2],
+  ["Date;Time (h:min)", "2025-01-20;10:00", 1],
+])(
+  "under %p, the row's own time of day is found",
+  (header, row, clockIndex) => {
+    expect(findTimeColumns(buildColumns(header, row))).toMatchObject({
+      index: 0,
+      clockIndex,
+    });
+  },
+);

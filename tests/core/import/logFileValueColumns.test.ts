@@ -1,5 +1,6 @@
 import { range } from "d3-array";
 import { findChannelColumns } from "@/service/import/layout/channelColumns";
+import { findTemperatureColumns } from "@/service/import/layout/quantityColumns";
 import { isTemperatureLabel } from "@/service/import/layout/rowLabels";
 import {
   buildColumns,
@@ -276,4 +277,30 @@ test.each([
   expect(channels).toMatchObject([
     { maxTemperature: 450, skipped: [{ cause: "noReading", count: 5 }] },
   ]);
+});
+
+test.each([
+  [
+    ["Temp (°C);Probe", "4.5;5.5 °C"],
+    [0, 1],
+  ],
+  [["Probe", "5 °C"], [0]],
+])(
+  "in %j, the column named like a device holds temperatures",
+  ([header, row], expected) => {
+    expect(
+      findTemperatureColumns(buildColumns(header, row)).map(
+        ({ index }) => index,
+      ),
+    ).toEqual(expected);
+  },
+);
+
+test("a temperature column that is named like a device does not split the log", async () => {
+  const { channels } = await inspectLog([
+    "Time;Probe",
+    "2025-01-20 10:00;4.5 °C",
+    "2025-01-20 10:05;5.5 °C",
+  ]);
+  expect(channels).toMatchObject([{ recordCount: 2 }]);
 });

@@ -88,3 +88,22 @@ test.each([
     expect(buffer.takeBatch().failedTimes).toEqual(expected);
   },
 );
+
+function releaseBatch(buffer, times) {
+  for (const time of times) buffer.addRow(time, 500, "noReading", 1);
+  return buffer.takeBatch();
+}
+
+test("an empty cell at the time of an earlier batch's reading is no failure", () => {
+  const buffer = new ChannelBuffer({ id: "1" });
+  releaseBatch(buffer, range(0, 1000, 10));
+  buffer.addEmptyRow(500);
+  expect(releaseBatch(buffer, [1000]).failedTimes).toEqual([]);
+});
+
+test("a row of the first batch is a duplicate in a file that is newest first", () => {
+  const buffer = new ChannelBuffer({ id: "1" });
+  releaseBatch(buffer, [210, 200]);
+  releaseBatch(buffer, [110, 100]);
+  expect(releaseBatch(buffer, [210]).columns.timestamps).toEqual([]);
+});

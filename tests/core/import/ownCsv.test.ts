@@ -1,5 +1,6 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { addSpotReadings } from "@/service/history/spotReadings";
+import { isOwnCsv } from "@/service/import/layout/ownCsv";
 import { mergeExcludedRecords } from "@/service/log/unnumbered/mergeUnnumberedRecords";
 import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
@@ -278,4 +279,13 @@ test("a constant highest value is not taken for a limit", async () => {
     "2026-01-20T11:00:00Z,Van,A1,4.60,,,9.00",
   ]);
   expect(channels).toMatchObject([{ maxTemperature: 900 }]);
+});
+
+test.each([
+  ["timestamp_iso,device_name,device_id", true],
+  ["timestamp_local,device_name,device_id", true],
+  ["timestamp_iso,device_name", false],
+  ["time,device_name,device_id", false],
+])("the columns %p are Dewline's own: %p", (header, expected) => {
+  expect(isOwnCsv(header.split(","))).toBe(expected);
 });

@@ -113,6 +113,16 @@ describe("after a colleague's unseen change from 8 to 10 °C", () => {
     expect(colleague.getPlace().delays.temperatureHigh).toBe(0);
   });
 
+  test("Keep those in force needs no connection to outrank that change", async () => {
+    await phone.downloadHistory();
+    await phone.facade.places.resolveLimitConflict(
+      phone.getPlace().id,
+      "place",
+    );
+    await swapBackups(phone, colleague);
+    expect(colleague.getPlace().limits.temperatureHigh).toBe(800);
+  });
+
   test("the merged logbook says what the confirmation replaced", async () => {
     await keepLimitsInForce(phone);
 
@@ -233,3 +243,17 @@ test("one withdrawal covers a mistyped limit that was applied twice", async () =
 
   expect(phone.getPlace().limits.temperatureHigh).toBe(800);
 });
+
+test.each([
+  ["Set limits", applyBulkLimits],
+  ["a preset", (app) => addWithPreset(app, "medicineFridge")],
+])(
+  "%s outranks a colleague's change that never reached the sensor",
+  async (_name, confirmLimits) => {
+    await accessFridge(colleague).setLimits({ temperatureHigh: 1000 });
+    skipTime(HOUR_SECONDS);
+    await confirmLimits(phone);
+    await swapBackups(phone, colleague);
+    expect(colleague.getPlace().limits.temperatureHigh).toBe(800);
+  },
+);

@@ -68,6 +68,12 @@ describe("after a day's log with a gap was deleted", () => {
     ]);
   });
 
+  test("a backup without those records leaves their time deleted", async () => {
+    const expected = await readReasons(fridge);
+    await restoreText(app, await createBackup(app));
+    expect(await readReasons(fridge)).toEqual(expected);
+  });
+
   test("a restore leaves only the gap", async () => {
     await restoreText(app, backup);
     expect(await readReasons(fridge)).toMatchObject([{ type: "gap" }]);
@@ -118,5 +124,16 @@ test("what an unfinished download has skipped is not downloaded", async () => {
   });
   expect(await readReasons(fridge)).toMatchObject([
     { type: "notDownloaded", from: hoursAgo(10), to: hoursAgo(8) - 1 },
+  ]);
+});
+
+test("all of a deleted log's time is deleted, although it had a spot reading", async () => {
+  const { app, sensor, fridge } = await launchFridgeDay();
+  await accessHistory(app.core, sensor.id).addSpotRows([
+    [hoursAgo(2), 5, null],
+  ]);
+  await app.facade.sensors.deleteHistory(sensor.id);
+  expect(await readReasons(fridge)).toMatchObject([
+    { type: "deleted", from: daysAgo(1), to: START_TIME },
   ]);
 });

@@ -101,3 +101,16 @@ test("a cleared limit leaves neither its value nor its delay", () => {
     delays: { temperatureLow: 30, temperatureHigh: 0 },
   });
 });
+
+test("a copy's withdrawal applies to the latest earlier entry that set its value", () => {
+  const { withdrawnIds } = buildPlace([
+    draftLimit(800, 10),
+    draftLimit(1000, 20),
+    draftLimit(800, 30),
+    draftLimit(800, 40, { start: "confirmed" }),
+    draftLimit(800, 50, ADOPTED),
+    draftLimit(800, 60),
+    draftWithdrawal(4),
+  ]);
+  expect(withdrawnIds).toEqual(["2"]);
+});

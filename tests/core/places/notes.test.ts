@@ -1,14 +1,20 @@
 import { range } from "d3-array";
 import { ALL_TIME, DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import {
+  createBackup,
+  restoreText,
+  swapBackups,
+} from "@/tests/support/core/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
-  addLogger,
   accessPlace,
+  addLogger,
   buildRows,
   daysAgo,
   hoursAgo,
   launchFridge,
+  launchFridgeDay,
 } from "@/tests/support/core/placeFixtures";
 import { printReport } from "@/tests/support/core/reportFixtures";
 import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
@@ -264,3 +270,86 @@ test.each([
     ).rejects.toMatchObject({ code: "noteOutdated" });
   },
 );
+
+test("an excursion lists its notes in the order of their entry", async () => {
+  const { fridge } = await launchFridgeDay([WARM_HOUR]);
+  const texts = [
+    "Door open",
+    "Door shut",
+    "Maker called",
+    "Stock held",
+    "Stock released",
+  ];
+  for (const text of texts)
+    await fridge.addNote(await fridge.readExcursions(), text);
+  const [{ notes }] = await fridge.readExcursions();
+  expect(notes.map(({ text }) => text)).toEqual(texts);
+});
+
+test("an excursion in an imported file can be noted", async () => {
+  const { app, fridge } = await launchFridgeDay([], { rows: [] });
+  const rows = buildRows(hoursAgo(10), hoursAgo(7), [WARM_HOUR]);
+  await importFile(app, buildLogLines(rows), [fridge.id]);
+  await fridge.addNote(await fridge.readExcursions());
+  expect(await fridge.readExcursions()).toMatchObject([
+    { needsNote: false, notes: [{ text: "Door closed" }] },
+  ]);
+});
+
+test("a restored note covers an excursion that the phone already had", async () => {
+  const { app, fridge } = await launchFridgeDay([WARM_HOUR]);
+  const colleague = await launchFridgeDay([WARM_HOUR]);
+  await swapBackups(app, colleague.app);
+  await colleague.fridge.addNote(await colleague.fridge.readExcursions());
+  await swapBackups(app, colleague.app);
+  expect(fridge.getOverview().unnotedExcursionCount).toBe(0);
+});
+
+test("a note covers its excursion again once a restore brings the records back", async () => {
+  const { app, sensor, fridge } = await launchFridgeDay([WARM_HOUR]);
+  await fridge.addNote(await fridge.readExcursions());
+  await fridge.removeSensor(sensor, hoursAgo(1));
+  const backup = await createBackup(app);
+  await app.facade.sensors.deleteHistory(sensor.id);
+  await restoreText(app, backup);
+  expect(await fridge.readExcursions()).toMatchObject([{ needsNote: false }]);
+});
+
+describe("a note for all", () => {
+  let app;
+  let fridge;
+
+  beforeEach(async () => {
+    ({ app, fridge } = await launchFridgeDay([
+      [hoursAgo(20), hoursAgo(19), 12],
+      WARM_HOUR,
+    ]));
+  });
+
+  async function noteSpan(span) {
+    const shown = await app.facade.history.summarizeUnnoted(fridge.id, span);
+    await app.facade.logbook.noteAllExcursions(fridge.id, shown, NOTE);
+  }
+
+  test("leaves out an excursion before its period", async () => {
+    await noteSpan({ from: hoursAgo(12), to: START_TIME });
+    expect(await fridge.readExcursions()).toMatchObject([
+      { notes: [] },
+      { notes: [NOTE] },
+    ]);
+  });
+
+  test("leaves out an excursion that has its own note", async () => {
+    await fridge.addNote((await fridge.readExcursions()).slice(0, 1));
+    await noteSpan(ALL_TIME);
+    expect(await fridge.readExcursions()).toMatchObject([
+      { notes: [{ text: "Door closed" }] },
+      { notes: [NOTE] },
+    ]);
+  });
+
+  test("resolves only when no excursion is left unnoted", async () => {
+    await noteSpan(ALL_TIME);
+    expect(fridge.getOverview().unnotedExcursionCount).toBe(0);
+  });
+});

@@ -119,3 +119,9 @@ test("a spot reading covers nothing more when the log has no new record", async 
   await addSpotReading();
   expect((await readFigures()).newestRecordAt).toBe(START_TIME);
 });
+
+test("a place whose logger was taken out is covered up to its last record", async () => {
+  await launchAnHourAfterLog();
+  await fridge.removeSensor(sensor, hoursAgo(2) + 1);
+  expect((await readFigures()).newestRecordAt).toBe(hoursAgo(2));
+});

@@ -1,5 +1,6 @@
 import { ALL_TIME, HOUR_SECONDS } from "@/constants/time";
 import { readPlaceState } from "@/service/logbook/logbookStore";
+import { readNearestRecord } from "@/service/placeHistory/historyView";
 import { readDeletableHistories } from "@/service/placeHistory/sourceSummaries";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import { buildCount } from "@/tests/support/core/logDescriptions";
@@ -121,4 +122,105 @@ test("a log that is wholly set aside does not give way to spot readings", async 
     isSpotData: false,
     excludedCount: 5,
   });
+});
+
+test("a missing value that stands past a period's end takes only its time in the period from the coverage", async () => {
+  const from = hoursAgo(2);
+  const { fridge } = await launchFridgeDay([[from + 900, from + 1200, null]]);
+  expect((await fridge.readView({ from, to: from + 999 })).coverage).toBe(0.9);
+});
+
+test("the cursor does not call a logged record imported", async () => {
+  const { app, fridge } = await launchFridgeDay();
+  const record = await app.core.placeReader.readRecords(
+    fridge.id,
+    ALL_TIME,
+    (sql, place) => readNearestRecord(sql, place, ALL_TIME, hoursAgo(2)),
+  );
+  expect(record).not.toHaveProperty("isImported");
+});
+
+test.each([
+  [
+    "only a spot reading is in use",
+    hoursAgo(3),
+    { from: hoursAgo(6), to: START_TIME },
+    true,
+  ],
+  [
+    "neither the log nor a spot reading is in use",
+    hoursAgo(1),
+    { from: hoursAgo(6), to: START_TIME },
+    false,
+  ],
+  [
+    "its only record is a spot reading not in use",
+    hoursAgo(1),
+    { from: hoursAgo(3), to: START_TIME },
+    true,
+  ],
+])(
+  "a period says whether it shows spot data when %s",
+  async (_case, unusedUntil, span, expected) => {
+    const { app, sensor, fridge } = await launchFridgeDay([], {
+      rows: buildRows(hoursAgo(6), hoursAgo(5)),
+    });
+    await accessHistory(app.core, sensor.id).addSpotRows([
+      [hoursAgo(2), 7, null],
+    ]);
+    await fridge.markNotInUse(hoursAgo(6), unusedUntil);
+    expect((await fridge.readView(span)).isSpotData).toBe(expected);
+  },
+);
+
+test("a log of one record has no interval", async () => {
+  const { fridge } = await launchFridgeDay([], {
+    rows: [[hoursAgo(1), 5, 50]],
+  });
+  expect((await fridge.readReport()).sources).toMatchObject([
+    { recordCount: 1, meanStepSeconds: null },
+  ]);
+});
+
+describe("of two sensors that each gave a spot reading", () => {
+  async function readSourceKinds(from) {
+    const { app, sensor, fridge } = await launchFridgeDay();
+    const spare = await addLogger(app, { name: "Spare" });
+    await fridge.putSensor(spare, hoursAgo(6));
+    await accessHistory(app.core, sensor.id).addSpotRows([
+      [hoursAgo(12), 5, null],
+    ]);
+    await accessHistory(app.core, spare.id).addSpotRows([
+      [hoursAgo(2), 5, null],
+    ]);
+    const { sources } = await fridge.readReport({ from, to: START_TIME });
+    return sources.map(({ kind }) => kind);
+  }
+
+  test("the sources are listed in time order", async () => {
+    expect(await readSourceKinds(hoursAgo(20))).toEqual([
+      "log",
+      "spot",
+      "log",
+      "spot",
+    ]);
+  });
+
+  test("only the spot readings of the period are a source", async () => {
+    expect(await readSourceKinds(hoursAgo(10))).toEqual(["log", "log", "spot"]);
+  });
+});
+
+test("deleting a history is known to affect a later place of its spot readings", async () => {
+  const { app, sensor, fridge } = await launchFridgeDay([], {
+    rows: buildRows(hoursAgo(6), hoursAgo(5)),
+  });
+  const { home: van } = await addLogger(app, { name: "Van" });
+  await van.putSensor(sensor, hoursAgo(3));
+  await accessHistory(app.core, sensor.id).addSpotRows([
+    [hoursAgo(2), 5, null],
+  ]);
+  expect(
+    await app.facade.history.readDeletableHistories(fridge.id),
+  ).toMatchObject([{ otherPlaceIds: [van.id] }]);
 });

@@ -1,4 +1,6 @@
+import { MAX_STEP_SECONDS } from "@/constants/history";
 import { HOUR_SECONDS } from "@/constants/time";
+import { readTargetPage } from "@/service/database/places/noteTarget.queries";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import { setPhoneClockOffset } from "@/tests/support/core/phoneClock";
 import {
@@ -51,3 +53,19 @@ test("a note that is re-dated past a change of sensor does not cover the next se
     { peakValue: 2000, needsNote: true, notes: [] },
   ]);
 });
+
+test.each([
+  [600, 5 * HOUR_SECONDS],
+  [MAX_STEP_SECONDS + 600, 0],
+])(
+  "a note on a gap that starts %p s after a re-dated record moves by %p s",
+  async (delaySeconds, expected) => {
+    const { app, fridge } = await launchWithMisdatedNote();
+    const from = fridge.getOverview().span.to + delaySeconds;
+    await fridge.addNote([{ type: "gap", from, to: from + 600 }]);
+    await downloadAfter(app, HOUR_SECONDS);
+    await downloadAfter(app, HOUR_SECONDS);
+    const { currentFrom } = (await readTargetPage(app.sql, 0)).at(-1);
+    expect(currentFrom - from).toBeCloseTo(expected, -1);
+  },
+);

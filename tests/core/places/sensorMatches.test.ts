@@ -52,6 +52,15 @@ describe("two restored sensors with one name and no address", () => {
     expect(listDefaultMatches(proposeMatches([nearby[0]]))).toEqual([]);
   });
 
+  test("can each be matched with its own nearby sensor", () => {
+    const [first, second] = listSensors(newPhone);
+    const matches = replaceMatch([], first, nearby[0]);
+    expect(replaceMatch(matches, second, nearby[1])).toEqual([
+      { restored: first, nearby: nearby[0] },
+      { restored: second, nearby: nearby[1] },
+    ]);
+  });
+
   test("cannot both be matched with one nearby sensor", () => {
     const [first, second] = listSensors(newPhone);
     const matches = replaceMatch([], first, nearby[0]);

@@ -8,6 +8,7 @@ import {
 } from "@/tests/support/core/placeFixtures";
 import { printReport } from "@/tests/support/core/reportFixtures";
 import { START_TIME } from "@/tests/support/virtualTime";
+import { getJudgedSpan } from "@/utils/place/period";
 
 registerVirtualTime();
 
@@ -58,4 +59,22 @@ test("a logger that started over a step later is incomplete in All", async () =>
 test("a period whose start was chosen is judged whole", async () => {
   const { readLaterVerdict } = await launchSite(7);
   expect((await readLaterVerdict("24h")).status).toBe("incomplete");
+});
+
+test.each([
+  ["spot readings that start late", 1007, true],
+  ["a log that starts before it", 993, false],
+])("All judges the whole period for %s", (_records, from, isSpotData) => {
+  const span = { from: 1000, to: 5000 };
+  const place = { span: { from, to: 5000 }, stepSeconds: 600, isSpotData };
+  expect(getJudgedSpan(place, "all", span)).toEqual(span);
+});
+
+test("a place without a verdict is not said to be judged from its first record", async () => {
+  const { app } = await launchFridgeDay();
+  await addLogger(app, {
+    name: "Later",
+    rows: buildRows(daysAgo(1) + 7, START_TIME),
+  });
+  expect((await printReport(app)).text).not.toContain("Judged from");
 });

@@ -62,6 +62,26 @@ test("naming the unnamed site leaves standby records out of it", async () => {
   });
 });
 
+test("renaming another site does not change the site of a new sensor", async () => {
+  const { app, first } = await launchSite("Pharmacy", ["Dough", "Insulin"]);
+  await app.facade.places.setSite([first.home.id], "Bakery");
+  await app.facade.places.renameSite("Bakery", "Patisserie");
+  await addLogger(app, { name: "Vaccines" });
+  expect(getSitesByPlace(app)).toEqual({
+    Dough: "Patisserie",
+    Insulin: "Pharmacy",
+    Vaccines: "Pharmacy",
+  });
+});
+
+test("renaming a restored place without a site does not put it in the default one", async () => {
+  const { app } = await launchSite("Pharmacy", ["Vaccines", "Insulin"]);
+  const colleague = await launchSite("", ["Dough", "Cream"]);
+  await restoreText(app, await createBackup(colleague.app));
+  await app.facade.places.renamePlace(app.getPlace("id of Dough").id, "Yeast");
+  expect(getSitesByPlace(app).Yeast).toBe("");
+});
+
 describe("a report", () => {
   let app;
   let dough;

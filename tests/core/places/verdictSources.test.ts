@@ -230,3 +230,20 @@ test("a report names the spot reading that puts a log out of range", async () =>
     /Out of range .* 12\.50? °C.*7 Jan 2027, 18:50/,
   );
 });
+
+test("a gap in a replacement's log is not blamed on its predecessor's last download", async () => {
+  const { app, fridge } = await launchFridgeDay([], {
+    rows: buildRows(daysAgo(1), hoursAgo(12)),
+    downloadedAt: hoursAgo(12),
+  });
+  const rows = buildRows(daysAgo(1), START_TIME, [
+    [hoursAgo(6), hoursAgo(4), undefined],
+  ]);
+  await fridge.putSensor(
+    await addLogger(app, { name: "Spare", rows }),
+    hoursAgo(12),
+  );
+  expect((await fridge.readVerdict()).reasons).toMatchObject([
+    { type: "gap", from: hoursAgo(6) },
+  ]);
+});

@@ -15,6 +15,7 @@ const PACKETS = {
   temperature5: "40204703010410023200",
   temperature11: "40204703020410026e00",
   humidity50: "4020470303061002f401",
+  humidity60: "40204703050610025802",
   encrypted: "48204703041122334455",
 };
 
@@ -57,6 +58,17 @@ test("a later packet of the same minute replaces no kept value", async () => {
     { temperature: 500 },
     { temperature: 1100, humidity: 5000 },
   ]);
+});
+
+test("a temperature that completes a reading does not bring a later humidity with it", async () => {
+  const app = await relaunchWithKeptReading();
+  await receivePacket(app, PACKETS.humidity50);
+  await receivePacket(app, PACKETS.humidity60);
+  await receivePacket(app, PACKETS.temperature11);
+  expect((await app.readRecords()).at(-1)).toMatchObject({
+    temperature: 1100,
+    humidity: 5000,
+  });
 });
 
 test("a sensor that has since been encrypted adds no reading", async () => {

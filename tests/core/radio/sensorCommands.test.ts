@@ -1,9 +1,12 @@
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { getLogRestriction } from "@/service/facade/sensor.facade";
 import {
+  launchWithHistory,
   launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/core/coreFixtures";
+import { launchRound } from "@/tests/support/core/roundFixtures";
+import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { buildLog } from "@/tests/support/logs";
 import {
   advanceTime,
@@ -59,4 +62,112 @@ test("a log that is no longer encrypted is offered after the next connection", a
   const [nearby] = await app.scanSensors();
   await app.connectSensor();
   expect(getLogRestriction(nearby, app.getStoredSensor())).toBeNull();
+});
+
+describe("during a download", () => {
+  let app;
+  let download;
+
+  beforeEach(async () => {
+    app = await launchRound([{ log: buildLog(1000, START_TIME) }, {}]);
+    app.simulation.updatePhone({ bytesPerSecond: 2000 });
+    await app.connectSensor();
+    download = app.core.downloads.downloadHistory();
+    await advanceTime(2000);
+  });
+
+  const forgetOtherSensor = () =>
+    runUntilSettled(
+      app.facade.sensors.forgetSensor(app.getStoredSensor("1").id),
+    );
+
+  test("deleting its sensor's history cancels it, and leaves no record or outcome", async () => {
+    await runUntilSettled(
+      app.facade.sensors.deleteHistory(app.getStoredSensor().id),
+    );
+    await runUntilSettled(download);
+    expect(app.getStoredSensor().history.recordCount).toBe(0);
+    expect(app.core.downloads.jobs.getValue()).toEqual({});
+  });
+
+  test("forgetting another sensor lets it finish", async () => {
+    await forgetOtherSensor();
+    expect((await runUntilSettled(download)).state).toBe("done");
+  });
+
+  test("forgetting another sensor deletes only that one's password", async () => {
+    await forgetOtherSensor();
+    expect(
+      app.core.preferences.current.getValue().rememberedPasswordIds,
+    ).toEqual(["0"]);
+  });
+
+  test("restored sensors cannot be matched", async () => {
+    await expect(app.facade.sensors.confirmMatches([])).rejects.toMatchObject({
+      code: "connectionBusy",
+    });
+  });
+});
+
+test.each([
+  [
+    "forgetting a sensor",
+    (app) => app.facade.sensors.forgetSensor(app.getStoredSensor().id),
+  ],
+  ["matching restored sensors", (app) => app.facade.sensors.confirmMatches([])],
+])("%s is refused during a round", async (_command, runCommand) => {
+  const app = await launchRound([{}]);
+  app.device.setPower(false);
+  void app.facade.round.startRound();
+  await advanceTime(1000);
+  await expect(runCommand(app)).rejects.toMatchObject({
+    code: "connectionBusy",
+  });
+});
+
+test.each(["F", "C"])(
+  "a saved unit of °%s applies to the sensor and to the display",
+  async (unit) => {
+    const app = await launchWithSensor();
+    await app.connectSensor();
+    await runUntilSettled(app.facade.sensorSettings.saveUnit(DEVICE_ID, unit));
+    expect(app.core.connections.state.getValue().config.unit).toBe(unit);
+    expect(app.core.preferences.current.getValue().displayUnit).toBe(unit);
+  },
+);
+
+test("a stored sensor's id is resolved while it is out of range", async () => {
+  const { app, sensor } = await launchWithHistory({});
+  expect(await app.core.sensors.resolveSensorId(DEVICE_ID)).toBe(sensor.id);
+});
+
+test("a nearby sensor is stored when its id is resolved", async () => {
+  const app = await launchWithSensor();
+  await app.scanSensors();
+  const sensorId = await app.core.sensors.resolveSensorId(DEVICE_ID);
+  expect(app.getStoredSensor().id).toBe(sensorId);
+});
+
+test("switching Keep readings off stores no reading", async () => {
+  const app = await launchWithSensor();
+  const [nearby] = await app.scanSensors();
+  await app.core.sensors.setKeepsSpotReadings(nearby, false);
+  expect(app.getStoredSensor().spotHistory).toBeNull();
+});
+
+test("a connection stores the sensor's firmware", async () => {
+  const app = await launchWithSensor({ family: "kbeacon" });
+  await app.connectSensor();
+  expect(app.getStoredSensor().firmware).toMatch(/\d\.\d/);
+});
+
+test("a failed connection does not mark an ambiguous advert as another product", async () => {
+  const app = await launchWithSensor({
+    family: "pvvx",
+    faults: { failedConnectCount: 99 },
+  });
+  await expect(app.connectSensor()).rejects.toMatchObject({
+    code: "connectFailed",
+  });
+  expect(app.getStoredSensor().lacksService).toBe(false);
 });

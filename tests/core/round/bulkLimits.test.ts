@@ -55,6 +55,33 @@ describe("applying limits to several sensors", () => {
     });
   });
 
+  test("a sensor that is out of range is not blamed on the phone", async () => {
+    const app = await launchRound([{}]);
+    app.device.setPower(false);
+    expect(await applyToAll(app, { temperatureHigh: 800 })).toMatchObject({
+      0: { error: { code: "connectTimeout" } },
+    });
+  });
+
+  test("a refused password is named as the cause", async () => {
+    const app = await launchRound([{ password: "different" }]);
+    expect(await applyToAll(app, { temperatureHigh: 800 })).toMatchObject({
+      0: { error: { code: "wrongPassword" } },
+    });
+  });
+
+  test("a sensor that cannot hold the limits is not contacted", async () => {
+    const app = await launchRound([{ family: "kbeacon" }]);
+    await applyToAll(app, { temperatureHigh: 850 });
+    expect(app.bleClient.usage.connectionCount).toBe(0);
+  });
+
+  test("the last link is closed", async () => {
+    const app = await launchRound([{}]);
+    await applyToAll(app, { temperatureHigh: 800 });
+    expect(app.bleClient.connections.size).toBe(0);
+  });
+
   test("limits that are not part of the request stay", async () => {
     const app = await launchRound([{ alarms: { humHigh: 60 } }]);
     await applyToAll(app, { temperatureLow: 200, temperatureHigh: 800 });
@@ -127,4 +154,19 @@ test("cancelling while a sensor is being connected writes nothing to it", async 
   await runUntilSettled(completion);
   expect(app.device.spec.alarms.tempHighC).toBe(6);
   expect(onResult).not.toHaveBeenCalled();
+});
+
+test("cancelling after one result leaves the next sensor alone", async () => {
+  const app = await launchRound([{}, { alarms: { tempHighC: 6 } }]);
+  const abortController = new AbortController();
+  await runUntilSettled(
+    app.facade.round.applyLimits({
+      sensorIds: ["0", "1"].map((deviceId) => app.getStoredSensor(deviceId).id),
+      limits: { temperatureHigh: 800 },
+      password: "",
+      signal: abortController.signal,
+      onResult: () => abortController.abort(),
+    }),
+  );
+  expect(app.simulation.sensors[1].spec.alarms.tempHighC).toBe(6);
 });

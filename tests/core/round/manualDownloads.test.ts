@@ -5,6 +5,7 @@ import {
   getEntry,
   getOutcomes,
   launchRound,
+  runRound,
   walkRound,
 } from "@/tests/support/core/roundFixtures";
 import { launchApp } from "@/tests/support/core/testApp";
@@ -56,4 +57,13 @@ test("a first download counts for the round that it adds its sensor to", async (
   await walkRound(app);
   await app.downloadHistory("1");
   expect(getOutcomes(app)[1]).toBe("read");
+});
+
+test("a download from Details still counts after a restart", async () => {
+  const app = await runRound([
+    buildFridge(undefined, { password: "different" }),
+  ]);
+  await app.connectSensor({ password: "different" });
+  await runUntilSettled(app.core.downloads.downloadHistory());
+  expect(getOutcomes(await app.restartApp())).toEqual({ 0: "read" });
 });

@@ -1,4 +1,8 @@
 import {
+  listSiteMembers,
+  resolveRoundSite,
+} from "@/service/round/roundMembers";
+import {
   createBackup,
   restoreText,
   swapBackups,
@@ -7,7 +11,12 @@ import {
   launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/core/coreFixtures";
-import { accessPlace, addLogger } from "@/tests/support/core/placeFixtures";
+import {
+  accessPlace,
+  addLogger,
+  hoursAgo,
+  launchFridgeDay,
+} from "@/tests/support/core/placeFixtures";
 import {
   buildFridge,
   findPreset,
@@ -231,4 +240,47 @@ describe("adding a sensor with a name and a preset", () => {
       humidityHigh: 6000,
     });
   });
+});
+
+test.each([
+  [{ site: "Bakery", isInterrupted: false }, "Bakery"],
+  [{ site: "Bakery", isInterrupted: true }, "Clinic"],
+  [null, "Clinic"],
+])(
+  "with the run %j, a request for the Clinic's round opens that of the %s",
+  (run, expected) => {
+    const members = ["Annex", "Bakery", "Clinic"].map((site) => ({
+      place: { site },
+    }));
+    expect(resolveRoundSite({ run, visits: {} }, members, "Clinic")).toBe(
+      expected,
+    );
+  },
+);
+
+test("a site's members leave out those of another", () => {
+  const members = ["Bakery", "Clinic"].map((site) => ({
+    place: { site },
+    label: "Fridge",
+  }));
+  expect(listSiteMembers(members, "Clinic")).toEqual([members[1]]);
+});
+
+test("two members of one name have different labels", async () => {
+  const app = await launchRound([{ name: "Van" }, { name: "Van" }]);
+  expect(getEntry(app, "1").label).toBe("Van · 1");
+});
+
+test.each([
+  [5, true],
+  [80, false],
+])("a member's battery at %p %% is low: %p", async (batteryPct, expected) => {
+  expect(getEntry(await launchRound([{ batteryPct }])).hasLowBattery).toBe(
+    expected,
+  );
+});
+
+test("a member has the time of its sensor's last download", async () => {
+  const { app } = await launchFridgeDay([], { downloadedAt: hoursAgo(1) });
+  expect(getEntry(app).lastDownloadAt).toBe(hoursAgo(1));
 });

@@ -12,6 +12,7 @@ import { accessPlace } from "@/tests/support/core/placeFixtures";
 import {
   buildFridge,
   findPreset,
+  launchRound,
   walkRound,
 } from "@/tests/support/core/roundFixtures";
 import { launchSecondPhone } from "@/tests/support/core/runningLogger";
@@ -87,4 +88,52 @@ test("a preset without a low limit clears the one that a colleague had taken fro
     temperatureLow: null,
     temperatureHigh: -1800,
   });
+});
+
+test("an unsent preset survives a restart", async () => {
+  await addAsFreezer(app);
+  await walkRound(await app.restartApp());
+  expect(app.device.spec.alarms.tempHighC).toBe(-18);
+});
+
+test("an unsent preset survives a new name for its place", async () => {
+  await addAsFreezer(app);
+  await app.facade.places.renamePlace(app.getPlace().id, "Cellar");
+  await walkRound(app);
+  expect(app.device.spec.alarms.tempHighC).toBe(-18);
+});
+
+describe("of two added sensors", () => {
+  const FREEZER_SETUP = { preset: findPreset("frozenFood") };
+  const launchPair = (setups) =>
+    launchRound([buildFridge(), buildFridge()], [], { setups });
+  const listHighAlarms = ({ simulation }) =>
+    simulation.sensors.map(({ spec }) => spec.alarms.tempHighC);
+
+  test("each gets its preset", async () => {
+    const phone = await launchPair({ 0: FREEZER_SETUP, 1: FREEZER_SETUP });
+    await walkRound(phone, 30_000);
+    expect(listHighAlarms(phone)).toEqual([-18, -18]);
+  });
+
+  test("the one without a preset is not sent its place's limits", async () => {
+    const phone = await launchPair({ 0: FREEZER_SETUP });
+    await accessPlace(phone, phone.getPlace("1").id).setLimits({
+      temperatureHigh: 1000,
+    });
+    await walkRound(phone, 30_000);
+    expect(listHighAlarms(phone)).toEqual([-18, 8]);
+  });
+});
+
+test("a preset that was edited to a value that the sensor cannot hold is not written", async () => {
+  const phone = await launchWithSensor(
+    buildFridge(undefined, { family: "kbeacon" }),
+  );
+  await addAsFreezer(phone);
+  await accessPlace(phone, phone.getPlace().id).setLimits({
+    temperatureHigh: -1750,
+  });
+  await walkRound(phone);
+  expect(phone.device.spec.alarms.tempHighC).toBe(8);
 });

@@ -87,3 +87,12 @@ test("a job that is cancelled while its cursor is prepared runs no slice", async
   await new JobRunner(database, [{ ...JOB, steps }]).runQueue("first");
   expect(await readOutput()).toBe("");
 });
+
+test("a queue is listed as failed until it has finished, whatever the others do", async () => {
+  failingLabel = "a2";
+  await addJob("second", "a");
+  await expect(runner.runAllQueues()).rejects.toThrow("disk is full");
+  failingLabel = null;
+  await runner.runQueue("second");
+  expect(runner.failedQueues.getValue()).toEqual(["first"]);
+});

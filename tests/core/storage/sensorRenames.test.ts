@@ -1,10 +1,14 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import { mergeProfile } from "@/service/sensors/mergeProfile";
 import {
   createBackup,
   restoreText,
   swapBackups,
 } from "@/tests/support/core/backupFixtures";
-import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import {
+  launchWithHistory,
+  registerVirtualTime,
+} from "@/tests/support/core/coreFixtures";
 import { setPhoneClockOffset } from "@/tests/support/core/phoneClock";
 import {
   launchSecondPhone,
@@ -95,4 +99,20 @@ test("an older backup does not undo a name that the sensor has advertised since"
   await restoreText(second, backup);
 
   expect(second.getStoredSensor().name).toBe("Van");
+});
+
+test("a name that another phone kept does not replace the advertised one", async () => {
+  const { app, sensor } = await launchWithHistory({ name: "Freezer A" });
+  await app.core.registry.updateSensors((sql) =>
+    mergeProfile(sql, sensor.id, {
+      isFromBackup: true,
+      deviceName: "Old name",
+      customName: "Van",
+      renamedAtMs: Date.now(),
+    }),
+  );
+  expect(app.getStoredSensor()).toMatchObject({
+    customName: "Van",
+    deviceName: "Freezer A",
+  });
 });

@@ -143,6 +143,14 @@ describe("a backup made while a phone's restore of its own backup is unfinished"
     expect(getUnfinishedRestores(app)).toMatchObject(UNFINISHED);
   });
 
+  test("warns again when it is restored after the warning was skipped", async () => {
+    const other = await launchApp();
+    await restoreText(other, partialBackup);
+    await other.facade.backups.skipRestore(getUnfinishedRestores(other)[0]);
+    await restoreText(other, partialBackup);
+    expect(getUnfinishedRestores(other)).toMatchObject(UNFINISHED);
+  });
+
   test("passes the warning to another phone, however often it is restored", async () => {
     const other = await launchApp();
     await restoreText(other, partialBackup);
