@@ -1,5 +1,6 @@
 import { ALL_CSV_COLUMNS } from "@/constants/export";
-import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import { ALL_TIME, DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
+import { readCaveats } from "@/service/export/csvCaveats";
 import {
   mergeExcludedRecords,
   mergeUnnumberedRecords,
@@ -12,6 +13,7 @@ import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
   accessPlace,
   buildRows,
+  daysAgo,
   FRIDGE_LIMITS,
   hoursAgo,
   launchFridgeDay,
@@ -123,4 +125,37 @@ describe("a gap with a record set aside that an imported file fills", () => {
       "",
     ]);
   });
+});
+
+test.each([
+  [
+    "a log that left before a doubtful time",
+    { to: hoursAgo(5) },
+    "uncertainSpans",
+  ],
+  [
+    "a log that left before records were set aside",
+    { to: hoursAgo(5) },
+    "setAsideSpans",
+  ],
+  ["a file within a log's doubtful time", { kind: "file" }, "uncertainSpans"],
+  [
+    "spot readings outside the period",
+    { kind: "spot", to: daysAgo(2) },
+    "uncertainSpans",
+  ],
+])("there is no caveat for %s", async (_source, sourceFields, evidenceKey) => {
+  const { app, fridge } = await launchFridgeDay();
+  const evidence = {
+    uncertainSpans: [],
+    setAsideSpans: [],
+    [evidenceKey]: [{ from: hoursAgo(2), to: hoursAgo(1) }],
+  };
+  const caveats = await app.core.placeReader.readRecords(
+    fridge.id,
+    ALL_TIME,
+    (sql, { state, sources }) =>
+      readCaveats(sql, state, evidence, { ...sources[0], ...sourceFields }),
+  );
+  expect(caveats).toEqual([]);
 });

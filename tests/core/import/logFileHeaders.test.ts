@@ -1,5 +1,6 @@
 import { range } from "d3-array";
 import { findTables } from "@/service/import/layout/findTables";
+import { isUndatedEntry } from "@/service/import/layout/rowKinds";
 import { inspectLog, readRefusal } from "@/tests/support/logFiles";
 
 const ROW = "2025-03-14 14:30;4.5;4.5";
@@ -102,4 +103,18 @@ test.each([
   ["Date;Time;Light;Temp (°C);Note", "1;2025-03-14;14:30;20.5;4.5;"],
 ])("the header %p is refused above the numbered row %p", async (...lines) => {
   expect(await readRefusal(lines)).toEqual({ cause: "extraCells", line: 2 });
+});
+
+test.each([
+  ["Time zone;When;Temp (°C)", "UTC;2025-03-14 14:30;4.5"],
+  ["Time zone;Time;Temp (°C)", "UTC;2025-03-14 14:30;4.5;"],
+  ["No;When;Temp (°C)", "1;2025-03-14 14:30;4.5;"],
+])("the header %p fits the row %p", async (...lines) => {
+  expect(await readRefusal(lines)).toBeNull();
+});
+
+test("an empty cell that a row shares with the data does not make it an entry", () => {
+  expect(isUndatedEntry(["UTC", "", ""], ["2025-03-14 14:30", "4.5", ""])).toBe(
+    false,
+  );
 });

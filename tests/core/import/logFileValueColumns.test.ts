@@ -1,7 +1,11 @@
 import { range } from "d3-array";
 import { findChannelColumns } from "@/service/import/layout/channelColumns";
-import { findTemperatureColumns } from "@/service/import/layout/quantityColumns";
+import {
+  findTemperatureColumns,
+  mayHoldLateReadings,
+} from "@/service/import/layout/quantityColumns";
 import { isTemperatureLabel } from "@/service/import/layout/rowLabels";
+import { createValueReaders } from "@/service/import/rows/valueReaders";
 import {
   buildColumns,
   formatIsoTime,
@@ -256,11 +260,14 @@ describe("a Probe temperature column with one word in its first 150 rows", () =>
     });
   });
 
-  test.each(["Right", "17"])("is asked about if %p follows", async (name) => {
-    expect((await inspectProbe("Left", name)).questions).toEqual([
-      "deviceColumn",
-    ]);
-  });
+  test.each(["Right", "17", "St. Anne"])(
+    "is asked about if %p follows",
+    async (name) => {
+      expect((await inspectProbe("Left", name)).questions).toEqual([
+        "deviceColumn",
+      ]);
+    },
+  );
 });
 
 test.each([
@@ -303,4 +310,59 @@ test("a temperature column that is named like a device does not split the log", 
     "2025-01-20 10:05;5.5 °C",
   ]);
   expect(channels).toMatchObject([{ recordCount: 2 }]);
+});
+
+test.each([
+  ["Probe temperature", true],
+  ["Probe humidity", true],
+  ["Temp probe ID", false],
+  ["Probe", false],
+])("a word under %p may be followed by readings: %p", (name, expected) => {
+  expect(mayHoldLateReadings(buildColumns(name, "Unplugged")[0])).toBe(
+    expected,
+  );
+});
+
+describe("after 3,000 rows of two unplugged probes", () => {
+  const formatMinute = (minute) =>
+    formatIsoTime(Date.parse("2025-01-20T00:00Z") / 1000 + minute * 60);
+  const inspectLastLine = (line) =>
+    inspectLog(
+      [
+        "Time;Air temperature;Left probe temperature;Right probe temperature",
+        ...range(3000).map(
+          (minute) => `${formatMinute(minute)};20.5;Unplugged;Unplugged`,
+        ),
+        line,
+      ],
+      { unit: "C" },
+    );
+
+  test("a reading of the second one is found", async () => {
+    const { channels } = await inspectLastLine(
+      `${formatMinute(3000)};20.5;Unplugged;4.5`,
+    );
+    expect(channels).toMatchObject([{ recordCount: 3001 }, { recordCount: 1 }]);
+  });
+
+  test("a number in a summary is no reading", async () => {
+    const { ignoredColumns } = await inspectLastLine("Average;20.5;0.0;0.0");
+    expect(ignoredColumns).toEqual([
+      "Left probe temperature",
+      "Right probe temperature",
+    ]);
+  });
+});
+
+test("a row of values that says unavailable and has no unit is a failed reading", () => {
+  const { classifyMissingValue } = createValueReaders({
+    quantityIndex: 0,
+    temperatureIndex: 1,
+    unitIndex: 2,
+    humidityIndex: null,
+    unit: null,
+  });
+  expect(
+    classifyMissingValue(["sensor.fridge", "unavailable", ""], "noReading"),
+  ).toBe("failed");
 });

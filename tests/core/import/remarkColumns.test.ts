@@ -60,3 +60,7 @@ test.each([
     expect(await readQuestions(name, cells)).toEqual(["deviceColumn"]);
   },
 );
+
+test("a lone word in a named column raises the question", async () => {
+  expect(await readQuestions("Shelf", { 80: "Van" })).toEqual(["deviceColumn"]);
+});

@@ -1,10 +1,12 @@
 import { ALL_TIME } from "@/constants/time";
 import { listCalibrations } from "@/service/logbook/calibrations";
 import { compareLogbookStates } from "@/service/logbook/changedSpans";
+import { describeEntry } from "@/service/logbook/describeEntry";
 import { getLastChangeTime } from "@/service/logbook/lastChangeTime";
 import { createEntryRenumberer } from "@/service/logbook/renumberEntries";
 import { splitByUse } from "@/service/placeHistory/placeUse";
 import {
+  ADOPTED,
   buildLogbook,
   buildPlace,
   draftBackInUse,
@@ -195,4 +197,21 @@ describe("renumbering at the time 1000", () => {
     const entries = [{ sequence: 500_000, enteredAt: 500 }, entry];
     expect(entries.map(createEntryRenumberer(1000))[1].sequence).toBe(expected);
   });
+});
+
+test("a span that was dated ahead and has ended ignores a later return dated before it", () => {
+  const { notInUseSpans } = buildPlace([
+    draftNotInUse(4000),
+    draftBackInUse(5000),
+    draftBackInUse(1500),
+  ]);
+  expect(notInUseSpans).toEqual([{ from: 4000, to: 4999 }]);
+});
+
+test("an ignored copy from a sensor does not end the time that a limit is about", () => {
+  const logbook = buildLogbook([
+    draftLimit(800, 10),
+    draftLimit(900, 20, ADOPTED),
+  ]);
+  expect(describeEntry(logbook, logbook.entries[0]).span).toEqual(ALL_TIME);
 });

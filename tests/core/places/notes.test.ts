@@ -348,6 +348,16 @@ describe("a note for all", () => {
     ]);
   });
 
+  test("that has failed is finished before the next verdict", async () => {
+    app.sqlFaults.beforeStatement = (statement) => {
+      if (statement.includes("INTO note_target"))
+        throw new Error("Injected write failure");
+    };
+    await expect(noteSpan(ALL_TIME)).rejects.toThrow("Injected");
+    app.sqlFaults.beforeStatement = undefined;
+    expect((await fridge.readVerdict()).excursionTotals.unnotedCount).toBe(0);
+  });
+
   test("resolves only when no excursion is left unnoted", async () => {
     await noteSpan(ALL_TIME);
     expect(fridge.getOverview().unnotedExcursionCount).toBe(0);

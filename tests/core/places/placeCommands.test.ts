@@ -2,6 +2,7 @@ import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
   accessPlace,
   addLogger,
+  buildRows,
   FRIDGE_LIMITS,
   hoursAgo,
   launchFridgeDay,
@@ -110,4 +111,76 @@ test("a sensor that is put into a place outside the round does not join it", asy
   const spare = await addLogger(app, { name: "Spare", downloadedAt: null });
   await fridge.putSensor(spare, hoursAgo(1));
   expect(app.facade.round.getRound().entries).toEqual([]);
+});
+
+describe("a backdated form", () => {
+  beforeEach(() => fridge.setLimits({ temperatureHigh: 1000 }));
+
+  test.each([
+    [
+      "the edited limit",
+      { temperatureHigh: 1000, humidityHigh: 6000 },
+      "humidityHigh",
+    ],
+    [
+      "the limit whose start moves",
+      { temperatureLow: 200, temperatureHigh: 1000 },
+      "temperatureHigh",
+    ],
+    [
+      "its reason when no limit has a value",
+      { humidityHigh: null },
+      "humidityHigh",
+    ],
+  ])("records only %s", async (_subject, limits, kind) => {
+    await fridge.setLimits(limits, { from: hoursAgo(5) });
+    const items = await fridge.readItems();
+    expect(items.filter(({ entry }) => entry.start === "dated")).toMatchObject([
+      { entry: { kind } },
+    ]);
+  });
+});
+
+test("a withdrawal cancels the confirmation of its own limit, although another was set since", async () => {
+  await fridge.setLimits({ temperatureLow: -2000 });
+  await fridge.setLimits({ temperatureHigh: 900 });
+  await fridge.setLimits({}, { confirmedKinds: ["temperatureLow"] });
+  await fridge.withdrawEntry({ value: -2000 });
+  expect(fridge.getOverview().limits.temperatureLow).toBe(200);
+});
+
+test("a created place's logbook lists its name and its site", async () => {
+  const placeId = await fridge.putSensor(sensor, hoursAgo(1), {
+    destination: { name: "Van", site: "Depot" },
+  });
+  const items = await accessPlace(app, placeId).readItems();
+  expect(items.map(({ entry }) => entry.type)).toEqual([
+    "move",
+    "site",
+    "name",
+  ]);
+});
+
+test("a preview counts the excursions of a place that is not the phone's first", async () => {
+  const { home } = await addLogger(app, {
+    name: "Van",
+    rows: buildRows(hoursAgo(2), hoursAgo(1)),
+  });
+  expect(
+    await home.previewChange({
+      type: "limits",
+      limits: { temperatureHigh: 400 },
+    }),
+  ).toMatchObject({ addedCount: 1 });
+});
+
+test("a forgotten sensor leaves the list although its deletion has failed", async () => {
+  app.sqlFaults.beforeStatement = (statement) => {
+    if (statement.includes("DELETE FROM record"))
+      throw new Error("Injected write failure");
+  };
+  await expect(app.facade.sensors.forgetSensor(sensor.id)).rejects.toThrow(
+    "Injected",
+  );
+  expect(app.core.registry.sensors.getValue()).toEqual([]);
 });

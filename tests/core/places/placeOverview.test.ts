@@ -2,6 +2,7 @@ import { DAY_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
+  addLogger,
   buildRows,
   daysAgo,
   FRIDGE_LIMITS,
@@ -52,6 +53,16 @@ describe("a place is read up to", () => {
     await importRows(app, fridge, hoursAgo(4), hoursAgo(3));
     await importRows(app, fridge, hoursAgo(9), hoursAgo(8));
     expect(fridge.getOverview().lastDownloadAt).toBe(hoursAgo(3));
+  });
+
+  test("the download of its latest sensor", async () => {
+    const { app, fridge } = await launchFridgeDay();
+    const spare = await addLogger(app, {
+      name: "Spare",
+      downloadedAt: hoursAgo(1),
+    });
+    await fridge.putSensor(spare, hoursAgo(5));
+    expect(fridge.getOverview().lastDownloadAt).toBe(hoursAgo(1));
   });
 
   test("the removal of a sensor that was downloaded later", async () => {

@@ -69,3 +69,14 @@ test.each([
     expect(currentFrom - from).toBeCloseTo(expected, -1);
   },
 );
+
+test("a note whose record is deleted keeps its written time, as unresolved", async () => {
+  const { app, fridge } = await launchWithMisdatedNote();
+  const sensor = app.getStoredSensor();
+  const [{ from }] = await readTargetPage(app.sql, 0);
+  await fridge.removeSensor(sensor, getHourTime(11));
+  await app.facade.sensors.deleteHistory(sensor.id);
+  expect(await readTargetPage(app.sql, 0)).toMatchObject([
+    { currentFrom: from, isUnresolved: 1 },
+  ]);
+});

@@ -1,6 +1,7 @@
 import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
+  accessPlace,
   addLogger,
   buildRows,
   daysAgo,
@@ -121,6 +122,14 @@ describe("a report", () => {
     expect(await printHome(dough)).not.toContain("Dr. Lee");
   });
 
+  test("prints the present site and name of a place that has changed site", async () => {
+    await app.facade.places.setSite([dough.home.id], "Bakery");
+    await app.facade.places.renamePlace(dough.home.id, "Cream");
+    const text = await printHome(dough);
+    expect(text).toContain("Site: Bakery");
+    expect(text).toContain("Named “Cream”");
+  });
+
   test("prints the earlier name of a place that has stayed in its site", async () => {
     await app.facade.places.renamePlace(dough.home.id, "Vaccines");
     await app.facade.places.renamePlace(dough.home.id, "Cream");
@@ -161,6 +170,15 @@ describe("a sensor whose place has another name", () => {
       expect(await printSensorName(app, placeIds)).toBe("Reference");
     },
   );
+
+  test("keeps its own name after a time on standby", async () => {
+    const { app, placeIds } = await launchRenamedPlace("Pharmacy");
+    await accessPlace(app, placeIds[0]).removeSensor(
+      app.getStoredSensor("id of Insulin"),
+      daysAgo(1),
+    );
+    expect(await printSensorName(app, placeIds)).toBe("Insulin");
+  });
 
   test("keeps its name once a place of its new site has that name", async () => {
     const { app, placeIds } = await launchRenamedPlace("Pharmacy");

@@ -5,7 +5,7 @@ import {
   launchWithSensor,
   registerVirtualTime,
 } from "@/tests/support/core/coreFixtures";
-import { launchRound } from "@/tests/support/core/roundFixtures";
+import { buildFridge, launchRound } from "@/tests/support/core/roundFixtures";
 import { DEVICE_ID } from "@/tests/support/core/testApp";
 import { buildLog } from "@/tests/support/logs";
 import {
@@ -102,6 +102,23 @@ describe("during a download", () => {
     ).toEqual(["0"]);
   });
 
+  test.each([
+    [
+      "is cancelled",
+      (settings) => settings.cancelWrite({ deviceId: "0", kind: "unit" }),
+    ],
+    ["has been sent", () => undefined],
+  ])(
+    "a write is no longer listed as waiting once it %s",
+    async (_outcome, endWait) => {
+      const { sensorSettings } = app.facade;
+      const saving = sensorSettings.saveUnit("0", "F");
+      endWait(sensorSettings);
+      await runUntilSettled(Promise.allSettled([saving]));
+      expect(sensorSettings.waitingWrites.getValue()).toEqual([]);
+    },
+  );
+
   test("restored sensors cannot be matched", async () => {
     await expect(app.facade.sensors.confirmMatches([])).rejects.toMatchObject({
       code: "connectionBusy",
@@ -171,3 +188,37 @@ test("a failed connection does not mark an ambiguous advert as another product",
   });
   expect(app.getStoredSensor().lacksService).toBe(false);
 });
+
+test("a failed connection names its sensor", async () => {
+  const app = await launchWithSensor({ password: "different" });
+  await expect(app.connectSensor()).rejects.toMatchObject({
+    code: "wrongPassword",
+  });
+  expect(app.core.connections.state.getValue()).toMatchObject({
+    status: "failed",
+    deviceId: DEVICE_ID,
+  });
+});
+
+test("a connection that fails after its login closes the link", async () => {
+  const app = await launchWithSensor(buildFridge());
+  app.sqlFaults.beforeStatement = (statement) => {
+    if (statement.includes("INSERT INTO logbook_entry"))
+      throw new Error("Injected write failure");
+  };
+  await expect(app.connectSensor()).rejects.toThrow("Injected");
+  expect(app.bleClient.connections.size).toBe(0);
+});
+
+test.each([
+  ["reference", 80],
+  ["ruuvi", null],
+])(
+  "a kept reading of a %s has the battery level %p, which is never an estimate",
+  async (family, batteryPercent) => {
+    const app = await launchWithSensor({ family, batteryPct: 80 });
+    const [nearby] = await app.scanSensors();
+    await app.core.sensors.setKeepsSpotReadings(nearby, true);
+    expect(await app.readRecords()).toMatchObject([{ batteryPercent }]);
+  },
+);

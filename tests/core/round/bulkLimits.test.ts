@@ -120,6 +120,7 @@ describe("applying limits to several sensors", () => {
   test.each([
     [{ bluetooth: "off" }, "bluetoothOff"],
     [{ permission: "denied" }, "permissionDenied"],
+    [{ location: "off" }, "locationOff"],
   ])("on a phone with %j, the cause is %p", async (phone, code) => {
     const app = await (await launchRound([{}])).restartApp();
     app.simulation.updatePhone(phone);

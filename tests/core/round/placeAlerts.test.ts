@@ -74,6 +74,15 @@ test.each([
   },
 );
 
+test("a faulty probe raises no alert in a place that is not in use", () => {
+  const member = buildMember("a", { place: { notInUseSince: SCAN_TIME } });
+  const advert = buildAdvert("a", {
+    temperature: null,
+    measuredAt: { temperature: START_TIME },
+  });
+  expect(listAlerts([member], [advert]).a).toEqual([]);
+});
+
 test("a connected sensor is not missed", () => {
   expect(
     listAlerts([buildMember("a")], [], { connectedDeviceId: "a" }).a,

@@ -7,6 +7,7 @@ import {
   launchRound,
   runRound,
   signRound,
+  walkRound,
 } from "@/tests/support/core/roundFixtures";
 import {
   advanceTime,
@@ -43,6 +44,42 @@ test("a sensor that failed waits for those that have not been tried", async () =
       { rssi: -80 },
     ]),
   ).toEqual(["0", "1", "2", "3", "0", "0"]);
+});
+
+test("a sensor that failed is not tried again until it advertises", async () => {
+  const app = await launchRound([{ faults: { failedConnectCount: 99 } }]);
+  app.core.connections.state.addListener(({ status }) => {
+    if (status === "failed") app.device.setPower(false);
+  });
+  await walkRound(app, 120_000);
+  expect(getEntry(app).visit.failedAttemptCount).toBe(1);
+});
+
+test("a round that hears no sensor stops at once", async () => {
+  const app = await launchRound([{}]);
+  app.device.setPower(false);
+  const startedAtMs = Date.now();
+  await walkRound(app, 5000);
+  expect(Date.now() - startedAtMs).toBeLessThan(6000);
+});
+
+test("starting another site's round ends the running one", async () => {
+  const app = await launchRound([{}, {}]);
+  await app.facade.places.setSite([app.getPlace("1").id], "Bakery");
+  app.device.setPower(false);
+  void app.facade.round.startRound("");
+  await advanceTime(5000);
+  await runUntilSettled(app.facade.round.startRound("Bakery"));
+  expect(
+    ["", "Bakery"].map((site) => app.facade.round.getRound(site)),
+  ).toMatchObject([
+    { status: "stopped", entries: [{ visit: { cause: "notHeard" } }] },
+    { status: "finished" },
+  ]);
+});
+
+test("a logger whose log is empty counts as read", async () => {
+  expect(getOutcomes(await runRound([{ log: [] }]))).toEqual({ 0: "read" });
 });
 
 test("continuing gives a failed sensor three more attempts", async () => {

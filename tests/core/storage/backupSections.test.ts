@@ -11,7 +11,11 @@ import {
   EXCLUDED_RECORD_SECTION,
   UNNUMBERED_RECORD_SECTION,
 } from "@/service/log/unnumbered/unnumberedSections";
-import { createBackup, restoreText } from "@/tests/support/core/backupFixtures";
+import {
+  createBackup,
+  restoreText,
+  updateChecksum,
+} from "@/tests/support/core/backupFixtures";
 import {
   launchWithSensor,
   registerVirtualTime,
@@ -190,3 +194,14 @@ test.each([
     );
   },
 );
+
+test("an entry with an unknown kind of limit is damage, although the checksum is right", async () => {
+  const { app: source } = await launchFridgeDay();
+  const text = await createBackup(source);
+  const edited = updateChecksum(
+    text.replace("temperatureHigh", "pressureHigh"),
+  );
+  await expect(restoreText(source, edited)).rejects.toMatchObject({
+    code: "backupDamaged",
+  });
+});
