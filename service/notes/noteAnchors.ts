@@ -67,8 +67,8 @@ export async function mergeTargets(
   targets: NoteTarget[],
 ): Promise<void> {
   const located = await locateTargets(sql, targets);
-  const addedCount = await insertTargets(sql, located);
-  if (addedCount > 0) await refreshTargetFlags(sql, located);
+  const changedCount = await insertTargets(sql, located);
+  if (changedCount > 0) await refreshTargetFlags(sql, located);
 }
 
 /** Lets notes follow the records that a change has re-dated. */

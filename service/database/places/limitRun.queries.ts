@@ -49,8 +49,8 @@ export const RUN_TARGETS = `note_target AS target WHERE target.place_id = ?1
   AND target.kind = run.kind AND target.limit_value = run.limit_value
   AND (target.summed_seconds IS NOT NULL) = (run.role = 'sum')
   AND target.entry_id NOT IN (SELECT value FROM json_each(?4))
-  AND (target.sensor_id IS NULL OR EXISTS (SELECT 1 FROM json_each(?5)
-    WHERE value ->> 'sensorId' = target.sensor_id AND value ->> 'from' <= run.last_at AND value ->> 'to' >= run.first_at))`;
+  AND EXISTS (SELECT 1 FROM json_each(?5)
+    WHERE value ->> 'sensorId' = target.sensor_id AND value ->> 'from' <= run.last_at AND value ->> 'to' >= run.first_at)`;
 
 /** Returns, as JSON, the withdrawn entries and the spans of the place's sensors and files. */
 export function listTargetParameters({

@@ -80,7 +80,7 @@ export function readMovableTargets(
   );
 }
 
-/** Resolves to the number of targets that were not already stored. */
+/** A stored target whose file was deleted regains it from a restored copy. Resolves to the number of new or changed targets. */
 export function insertTargets(
   sql: SqlConnection,
   targets: Omit<StoredTarget, "rowId">[],
@@ -113,6 +113,8 @@ export function insertTargets(
       target.currentFrom,
       target.isUnresolved,
     ]),
+    onConflict: `DO UPDATE SET sensor_id = excluded.sensor_id
+      WHERE sensor_id IS NULL AND excluded.sensor_id IS NOT NULL`,
   });
 }
 
