@@ -11,6 +11,7 @@ import { NO_LIMITS, PHONE_NAME_RULE } from "@/constants/limits";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import type { Candidate } from "@/store/candidateSelectors";
 import { describePlaceLimits } from "@/utils/format/limitText";
+import { hasSiteHistory } from "@/utils/place/sites";
 import {
   getNameKey,
   type AddSensorsValues,
@@ -46,7 +47,7 @@ export const CandidateCard = memo(function CandidateCard({
   // The tick appears at once, however many rows Select all has to expand.
   const isExpanded = useDeferredValue(isSelected);
   const hasPasswordField = useDeferredValue(showsPassword);
-  const ownSite = place?.recordCount ? place.site : "";
+  const ownSite = place && hasSiteHistory(place) ? place.site : "";
   return (
     <AppCard>
       <Row isWrapping>

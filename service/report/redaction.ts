@@ -3,7 +3,10 @@ import { formatModel } from "@/service/families/familyRegistry";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import { getPlaceState } from "@/service/logbook/logbookState";
 import { findStatedName } from "@/service/logbook/placeLabels";
-import { getSensorPlacements } from "@/service/logbook/placements";
+import {
+  getLatestPlaceId,
+  getSensorPlacements,
+} from "@/service/logbook/placements";
 import type { Localization } from "@/types/common/localization.types";
 import type { PlaceReport } from "@/types/export/report.types";
 import type { LogbookItem } from "@/types/place/logbookItem.types";
@@ -11,6 +14,9 @@ import type { Place } from "@/types/place/place.types";
 import type { LogbookState } from "@/types/place/placeState.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { parseOwnPlaceId } from "@/utils/place/placeId";
+import { listSites } from "@/utils/place/sites";
+
+const REDACTED_NAME = "…";
 
 /** An earlier name of the place's site counts as another site, since it may be the previous customer's. */
 function hasBeenInOtherSite(
@@ -28,8 +34,8 @@ function hasBeenInOtherSite(
 }
 
 /**
- * Sensors are named after their places, so one that has ever been in another site is called by its model,
- * unless a place of `site` now has its name.
+ * Sensors are named after their places, so one that has been in another site, or may be on its way to one,
+ * is called by its model, unless a place of `site` now has its name.
  */
 export function redactSensorNames(
   sensors: StoredSensor[],
@@ -49,31 +55,55 @@ export function redactSensorNames(
       .filter((place) => !place.isStandby && place.site === site)
       .map(({ name }) => name),
   );
+  const standbyIds = new Set(
+    places.filter((place) => place.isStandby).map(({ id }) => id),
+  );
+  const hasOtherSite = listSites(places).some(({ name }) => name !== site);
+
+  function mayBeNamedForOtherSite({ id }: StoredSensor): boolean {
+    const isOnStandby = standbyIds.has(getLatestPlaceId(logbook, id));
+    return (
+      (isOnStandby && hasOtherSite) ||
+      getSensorPlacements(logbook, id).some(({ placeId }) =>
+        otherPlaceIds.has(placeId),
+      )
+    );
+  }
+
   return sensors.map((sensor) =>
-    !namesInSite.has(sensor.name) &&
-    getSensorPlacements(logbook, sensor.id).some(({ placeId }) =>
-      otherPlaceIds.has(placeId),
-    )
+    !namesInSite.has(sensor.name) && mayBeNamedForOtherSite(sensor)
       ? { ...sensor, name: formatModel(sensor.familyId, sensor.modelName) }
       : sensor,
   );
 }
 
-/** Hides the earlier sites and earlier names of a place that has been in another site. */
+/**
+ * Hides the earlier sites and earlier names of a place that has been in another site.
+ * It also hides the names in withdrawn entries, which may have been meant for another site's place.
+ */
 export function redactLogbook(
   report: PlaceReport,
   logbook: LogbookState,
   { t }: Localization,
 ): PlaceReport {
   const { place } = report;
-  if (!hasBeenInOtherSite(place, place.site, logbook)) return report;
+  const hasChangedSite = hasBeenInOtherSite(place, place.site, logbook);
   const name = findStatedName(getPlaceState(logbook, place.id));
 
-  function redactEntry(entry: LogbookItem["entry"]): LogbookItem["entry"] {
+  function redactEntry({
+    entry,
+    isWithdrawn,
+  }: LogbookItem): LogbookItem["entry"] {
     if (entry.type === "site" && entry.site !== place.site)
       return { ...entry, site: t("report.logbook.redactedSite") };
-    if (entry.type === "name" && entry.name !== name)
-      return { ...entry, name: "…" };
+    if (
+      entry.type === "name" &&
+      entry.name !== name &&
+      (hasChangedSite || isWithdrawn)
+    )
+      return { ...entry, name: REDACTED_NAME };
+    if (entry.type === "import" && isWithdrawn)
+      return { ...entry, fileName: REDACTED_NAME };
     return entry;
   }
 
@@ -81,7 +111,7 @@ export function redactLogbook(
     ...report,
     logbook: report.logbook.map((item) => ({
       ...item,
-      entry: redactEntry(item.entry),
+      entry: redactEntry(item),
     })),
   };
 }

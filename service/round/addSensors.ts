@@ -10,11 +10,12 @@ import { getLimitStorage } from "@/service/sensors/capabilities";
 import type { StorageContext } from "@/service/storageContext";
 import type { EntryDraft } from "@/types/place/logbook.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
+import { hasSiteHistory } from "@/utils/place/sites";
 import type { LimitPreset } from "@/utils/validation/limitForm";
 import type { RoundStore } from "./RoundStore";
 
 export interface AdditionOptions {
-  /** A place that already has records stays in its own site. */
+  /** A place that already has records or checks stays in its own site. */
   site?: string;
   /** Keyed by device id. A name is kept on the phone. */
   setups?: Partial<Record<string, { name?: string; preset?: LimitPreset }>>;
@@ -41,9 +42,7 @@ export async function addSensors(
   });
   if (site !== undefined)
     await places.setSite(
-      additions.flatMap(({ place }) =>
-        place.recordCount === 0 ? place.id : [],
-      ),
+      additions.flatMap(({ place }) => (hasSiteHistory(place) ? [] : place.id)),
       site,
     );
 

@@ -16,6 +16,11 @@ export function listSites(
   );
 }
 
+/** When true, adding the place's sensor to another site's round leaves the place in its own site. */
+export function hasSiteHistory(place: Place): boolean {
+  return place.recordCount > 0 || place.lastCheckedAt !== null;
+}
+
 /** A shared file must not hold another customer's places. */
 export function assertSingleSite(places: Place[]): void {
   const siteCount = new Set(places.map((place) => place.site)).size;
