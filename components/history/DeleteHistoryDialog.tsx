@@ -38,6 +38,16 @@ export function DeleteHistoryDialog({
     return places && t("saved.deleteOtherPlaces", { places });
   }
 
+  function describeHistory(history: DeletableHistory): string {
+    return [
+      describeRecords(history),
+      history.isWithdrawn && t("logbook.withdrawn"),
+      describeOtherPlaces(history),
+    ]
+      .filter(Boolean)
+      .join("\n");
+  }
+
   function describeDeletion(): string {
     if (onlyHistory)
       return t(
@@ -86,7 +96,7 @@ export function DeleteHistoryDialog({
           <Checkbox
             key={history.sensorId}
             label={getLabel(history)}
-            hint={`${describeRecords(history)}\n${describeOtherPlaces(history)}`.trim()}
+            hint={describeHistory(history)}
             isChecked={selection.isSelected(history.sensorId)}
             onChange={() => selection.toggleId(history.sensorId)}
           />

@@ -86,10 +86,13 @@ export async function readSourceSummaries(
 /** Lists the stored histories that reach into the place, withdrawn imports included. */
 export async function readDeletableHistories(
   sql: SqlConnection,
-  { id, placements, entries }: PlaceState,
+  { id, placements, entries, activeEntries }: PlaceState,
 ): Promise<DeletableHistory[]> {
   const logbook = await readLogbookState(sql);
   const sensorIds = [...placements, ...filterEntries(entries, "import")].map(
+    ({ sensorId }) => sensorId,
+  );
+  const activeFileIds = filterEntries(activeEntries, "import").map(
     ({ sensorId }) => sensorId,
   );
   return (await readSensorRows(sql, sensorIds)).flatMap(
@@ -110,6 +113,7 @@ export async function readDeletableHistories(
       return {
         sensorId: sensor.id,
         isFile,
+        isWithdrawn: isFile && !activeFileIds.includes(sensor.id),
         isForgettable: !isFile && !isDeviceInterlinked(logbook, sensor.id),
         name: sensor.customName ?? sensor.deviceName,
         recordCount,

@@ -43,6 +43,8 @@ export interface SourceSummary
 export interface DeletableHistory {
   sensorId: number;
   isFile: boolean;
+  /** True for a file whose import is withdrawn. */
+  isWithdrawn: boolean;
   /** True for a device that can be forgotten entirely, since no other history depends on it. */
   isForgettable: boolean;
   name: string;
