@@ -14,7 +14,7 @@ import type { SpotExceedance } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { exceedsLimit } from "@/utils/sensor/limits";
-import { clipSpans, subtractSpans, unionSpans } from "@/utils/time/spanSet";
+import { clipSpans, subtractSpans } from "@/utils/time/spanSet";
 
 async function readSpotsInUse(
   sql: SqlConnection,
@@ -55,17 +55,26 @@ export async function findSpotExceedances(
   return exceedances;
 }
 
-function showsExceedance(
-  figures: CheckFigures,
-  { kind, value }: LimitPeriod,
-): boolean {
-  const { quantity, isUpper } = LIMIT_DEFINITIONS[kind];
-  const extremes = figures[quantity];
-  return (
-    figures.status === "outOfRange" &&
-    extremes !== null &&
-    exceedsLimit(kind, isUpper ? extremes.max : extremes.min, value)
-  );
+/** Splits `period` so that each part's `value` is the worst one signed for its time, or else the limit. */
+function applySignedPeaks(
+  period: LimitPeriod,
+  signedFigures: CheckFigures[],
+): LimitPeriod[] {
+  const { quantity, isUpper } = LIMIT_DEFINITIONS[period.kind];
+  let parts = [period];
+  for (const { status, span, [quantity]: extremes } of signedFigures) {
+    if (status !== "outOfRange" || !extremes) continue;
+    const value = isUpper ? extremes.max : extremes.min;
+    parts = parts.flatMap((part) =>
+      exceedsLimit(part.kind, value, part.value)
+        ? [
+            ...subtractSpans([part], [span]),
+            ...clipSpans([{ ...part, value }], span),
+          ]
+        : part,
+    );
+  }
+  return parts;
 }
 
 /** Resolves to the time from which a check would include every spot reading of `signedSpan` beyond a limit that the signed ones missed. */
@@ -84,12 +93,9 @@ export async function findUnshownSpotStart(
 
   const startTimes: UnixSeconds[] = [];
   for (const period of clipSpans(place.state.limitPeriods, signedSpan)) {
-    const shownSpans = signedFigures
-      .filter((figures) => showsExceedance(figures, period))
-      .map(({ span }) => span);
-    for (const span of subtractSpans([period], unionSpans(shownSpans))) {
-      const days = await readSpotsInUse(sql, place, span, DAY_SECONDS);
-      const firstDay = days.find((day) => hasReadingBeyond(day, period));
+    for (const part of applySignedPeaks(period, signedFigures)) {
+      const days = await readSpotsInUse(sql, place, part, DAY_SECONDS);
+      const firstDay = days.find((day) => hasReadingBeyond(day, part));
       if (firstDay) startTimes.push(firstDay.firstAt);
     }
   }

@@ -92,3 +92,26 @@ test("a reading that arrives several checks late is shown", async () => {
   await history.addSpotRows([[hoursAgo(1), 12, null]]);
   expect(await findStart()).toBe(hoursAgo(1));
 });
+
+test.each([
+  [TOO_WARM, 7.1, hoursAgo(30)],
+  [TOO_WARM, 7, AFTER_LAST_READING],
+  [TOO_COLD, 2.9, hoursAgo(30)],
+  [TOO_COLD, 3, AFTER_LAST_READING],
+])(
+  "after a check of 3 to 7 °C against %j, a late reading of %p °C starts the next at %p",
+  async (limits, celsius, expected) => {
+    await backdateLimits(limits);
+    await signCheck(app, fridge.id);
+    await history.addSpotRows([[hoursAgo(30), celsius, null]]);
+    expect(await findStart()).toBe(expected);
+  },
+);
+
+test("a worse reading that arrived late is shown only once", async () => {
+  await backdateLimits(TOO_WARM);
+  await signCheck(app, fridge.id);
+  await history.addSpotRows([[hoursAgo(30), 19, null]]);
+  await signCheck(app, fridge.id);
+  expect(await findStart()).toBe(AFTER_LAST_READING);
+});
