@@ -16,6 +16,9 @@ export const verdict = {
       deleted: "Die Datensätze wurden vom Telefon gelöscht.",
       beforeLog: "Vor Beginn der gespeicherten Aufzeichnung.",
       notDownloaded: "Nicht heruntergeladen.",
+      onlySpotReadings: "Nur Einzelwerte.",
+      dividedRange:
+        "Im Intervall dieser Änderung von Betrieb oder Grenzwerten wurde ein Grenzwert verletzt. Ob davor oder danach, ist nicht aufgezeichnet.",
       missingValues: {
         temperature: "Temperaturwerte fehlen.",
         humidity: "Feuchtewerte fehlen.",

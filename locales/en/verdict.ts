@@ -16,6 +16,9 @@ export const verdict = {
       deleted: "The records were deleted from the phone.",
       beforeLog: "Before the stored log begins.",
       notDownloaded: "Not downloaded.",
+      onlySpotReadings: "Only spot readings.",
+      dividedRange:
+        "A limit was exceeded in the logging interval of this change of use or limits. The log does not say whether before or after the change.",
       missingValues: {
         temperature: "Temperature values are missing.",
         humidity: "Humidity values are missing.",

@@ -16,6 +16,9 @@ export const verdict = {
       deleted: "Los registros se eliminaron del teléfono.",
       beforeLog: "Antes del inicio del historial guardado.",
       notDownloaded: "Sin descargar.",
+      onlySpotReadings: "Solo lecturas puntuales.",
+      dividedRange:
+        "Se superó un límite en el intervalo de este cambio de uso o de límites. No consta si fue antes o después del cambio.",
       missingValues: {
         temperature: "Faltan valores de temperatura.",
         humidity: "Faltan valores de humedad.",

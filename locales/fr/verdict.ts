@@ -16,6 +16,9 @@ export const verdict = {
       deleted: "Les relevés ont été supprimés du téléphone.",
       beforeLog: "Avant le début de l’historique enregistré.",
       notDownloaded: "Non téléchargé.",
+      onlySpotReadings: "Mesures ponctuelles seulement.",
+      dividedRange:
+        "Un seuil a été dépassé dans l’intervalle de cette remise en service ou de ce changement de seuils. On ignore si c’était avant ou après.",
       missingValues: {
         temperature: "Des valeurs de température manquent.",
         humidity: "Des valeurs d’humidité manquent.",

@@ -7,6 +7,7 @@ import type { PlaceHistory, PlaceSource } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { Quantity, UnixSeconds } from "@/types/sensor/measurement.types";
 import { clipSpans } from "@/utils/time/spanSet";
+import { containsTime } from "@/utils/time/timeSpan";
 import { splitByUse } from "./placeUse";
 
 /** Returns for how long the bucket's last reading stands. */
@@ -14,13 +15,23 @@ export function getLastDuration({ lastAt, endAt }: Bucket): number {
   return endAt - lastAt;
 }
 
+/** Returns when the source's sensor was put in the place, or when its file starts. */
+function getArrivalTime({ state }: PlaceHistory, source: PlaceSource) {
+  const presence =
+    source.kind === "file"
+      ? source.history.span
+      : state.placements.find((span) => containsTime(span, source.from));
+  return (presence ?? source).from;
+}
+
 /** Reads the span's first record as a bucket, with the duration that it has in its own history. */
 async function readFirstReading(
   sql: SqlConnection,
   { sources }: PlaceHistory,
   span: TimeSpan,
-): Promise<Bucket | null> {
-  for (const { history, from, to } of clipSpans(sources, span)) {
+): Promise<{ reading: Bucket; source: PlaceSource } | null> {
+  for (const source of clipSpans(sources, span)) {
+    const { history, from, to } = source;
     if (!history.span) continue;
     const { following } = await readAdjacentTimestamps(
       sql,
@@ -28,8 +39,9 @@ async function readFirstReading(
       { from, to: from - 1 },
       1,
     );
-    if (following.length > 0 && following[0] <= to)
-      return readBucketBefore(sql, history, following[0] + 1);
+    if (following.length === 0 || following[0] > to) continue;
+    const reading = await readBucketBefore(sql, history, following[0] + 1);
+    return reading && { reading, source };
   }
   return null;
 }
@@ -63,6 +75,7 @@ function resizeLastReading(
 /**
  * Gives the last reading before a change of source or of use its duration in the place. It stands
  * until the next source's first reading, unless that step is a gap. Otherwise it ends with `part`.
+ * The next source's longer interval does not excuse the time before its arrival.
  */
 export async function endLastReading(
   sql: SqlConnection,
@@ -79,11 +92,16 @@ export async function endLastReading(
     from: part.to + 1,
     to: reach.to,
   });
+  const duration = getLastDuration(bucket);
   const isUnbroken =
     next !== null &&
-    next.firstAt - bucket.lastAt <=
-      GAP_FACTOR * Math.max(getLastDuration(bucket), getLastDuration(next));
-  const endAt = isUnbroken ? next.firstAt : Math.min(bucket.endAt, part.to + 1);
+    getArrivalTime(place, next.source) - bucket.lastAt <=
+      GAP_FACTOR * duration &&
+    next.reading.firstAt - bucket.lastAt <=
+      GAP_FACTOR * Math.max(duration, getLastDuration(next.reading));
+  const endAt = isUnbroken
+    ? next.reading.firstAt
+    : Math.min(bucket.endAt, part.to + 1);
   const reading =
     endAt !== bucket.endAt &&
     (await readBucketBefore(sql, part.history, bucket.lastAt + 1));

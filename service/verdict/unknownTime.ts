@@ -17,7 +17,6 @@ import type {
   VerdictReason,
 } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
-import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { findExceededLimit } from "@/utils/sensor/limits";
 import { clipSpans, subtractSpans, unionSpans } from "@/utils/time/spanSet";
 import { containsTime, mergeAllSpans } from "@/utils/time/timeSpan";
@@ -40,8 +39,7 @@ async function isWithinLoggingStep(
 }
 
 /** Returns how old the newest record of a running log can be. */
-function computeMaxRecordAge(lastBucket: Bucket | undefined): number {
-  const stepSeconds = lastBucket ? getLastDuration(lastBucket) : 0;
+function computeMaxRecordAge(stepSeconds: number): number {
   return (
     Math.min(GAP_FACTOR * stepSeconds, MAX_STEP_SECONDS) +
     CLOCK_TOLERANCE_SECONDS
@@ -61,44 +59,51 @@ function followsRecentDownload(
   if (!downloadedAt || lastBucket.nextAt !== null || hole.to > source.to)
     return false;
   return (
-    downloadedAt - lastBucket.lastAt <= computeMaxRecordAge(lastBucket) &&
+    downloadedAt - lastBucket.lastAt <=
+      computeMaxRecordAge(getLastDuration(lastBucket)) &&
     hole.to - downloadedAt <= DOWNLOAD_GRACE_SECONDS
   );
 }
 
-/** Resolves to the time of the first reading beyond a limit that a check took after a log's newest record. */
-async function findUnloggedExceedanceTime(
+/** Finds the time from a signed reading beyond a limit, taken after a log's newest record, until the place's next record. */
+async function findUnloggedExceedances(
   sql: SqlConnection,
   { state }: PlaceHistory,
-  lastBucket: Bucket | undefined,
-): Promise<UnixSeconds | undefined> {
-  if (!lastBucket || lastBucket.nextAt !== null) return undefined;
-  const { lastAt } = lastBucket;
-  // Time that follows the newest record by over a day is unknown in any case.
-  const unloggedSpan = { from: lastAt + 1, to: lastAt + DAY_SECONDS };
-  const checks = await readChecks(sql, state, unloggedSpan);
-  return checks
-    .flatMap(({ figures }) => figures ?? [])
-    .find(
-      ({ span, presentReading, limits }) =>
-        containsTime(unloggedSpan, span.to) &&
-        presentReading &&
-        findExceededLimit(presentReading, limits),
-    )?.span.to;
+  buckets: Bucket[],
+): Promise<TimeSpan[]> {
+  const spans: TimeSpan[] = [];
+  for (const [index, { lastAt, nextAt }] of buckets.entries()) {
+    if (nextAt !== null) continue;
+    const from = lastAt + 1;
+    const to = (buckets.at(index + 1)?.firstAt ?? ALL_TIME.to) - 1;
+    // Time that follows the newest record by over a day is unknown in any case.
+    const checks = await readChecks(sql, state, {
+      from,
+      to: lastAt + DAY_SECONDS,
+    });
+    const exceedance = checks
+      .flatMap(({ figures }) => figures ?? [])
+      .find(
+        ({ span, presentReading, limits }) =>
+          containsTime({ from, to }, span.to) &&
+          presentReading &&
+          findExceededLimit(presentReading, limits),
+      );
+    if (exceedance) spans.push({ from: exceedance.span.to, to });
+  }
+  return spans;
 }
 
 /** Returns the time for which a source may have records that are not on the phone. A running log sends them later. */
-function listUncollectedSpans(
-  source: PlaceSource,
-  maxAgeSeconds: number,
-): TimeSpan[] {
+function listUncollectedSpans(source: PlaceSource): TimeSpan[] {
   const { sensor, history } = source;
   const newestAt = Math.max(
     history.span?.to ?? 0,
     sensor.deletedSpans.at(-1)?.to ?? 0,
   );
   const downloadedAt = sensor.lastDownloadAt ?? 0;
-  const hadStopped = downloadedAt - newestAt > maxAgeSeconds;
+  const hadStopped =
+    downloadedAt - newestAt > computeMaxRecordAge(history.medianStepSeconds);
   // An unfinished download can have brought the newest records first.
   const collectedUntil =
     hadStopped || sensor.unfinishedJob ? downloadedAt : newestAt;
@@ -112,12 +117,19 @@ function listSpansBeforeLog(source: PlaceSource): TimeSpan[] {
   return clipSpans([{ from: ALL_TIME.from, to: logSpan.from - 1 }], source);
 }
 
+/** Returns the time of the sensors that have spot readings, and have never given a log. */
+function listSpotOnlySpans({ sources, spotSources }: PlaceHistory): TimeSpan[] {
+  return sources.filter(
+    ({ sensor, history }) =>
+      sensor.lastDownloadAt === null &&
+      history.recordCount === 0 &&
+      spotSources.some((spotSource) => spotSource.sensor.id === sensor.id),
+  );
+}
+
 /** Gives each part of `holes` the first cause that applies to it. */
-function explainHoles(
-  { state, sources }: PlaceHistory,
-  holes: TimeSpan[],
-  maxAgeSeconds: number,
-): VerdictReason[] {
+function explainHoles(place: PlaceHistory, holes: TimeSpan[]): VerdictReason[] {
+  const { state, sources } = place;
   const suppliedSpans = unionSpans([...state.placements, ...sources]);
   const causes: [UnrecordedCause, TimeSpan[]][] = [
     ["noSensor", subtractSpans([ALL_TIME], suppliedSpans)],
@@ -127,10 +139,8 @@ function explainHoles(
         clipSpans(source.sensor.deletedSpans, source),
       ),
     ],
-    [
-      "notDownloaded",
-      sources.flatMap((source) => listUncollectedSpans(source, maxAgeSeconds)),
-    ],
+    ["onlySpotReadings", listSpotOnlySpans(place)],
+    ["notDownloaded", sources.flatMap(listUncollectedSpans)],
     ["beforeLog", sources.flatMap(listSpansBeforeLog)],
     ["gap", holes],
   ];
@@ -164,12 +174,7 @@ export async function findUnrecordedTime(
     }
   }
   // The newest record cannot stand for time in which the place is known to have been beyond a limit.
-  const exceededAt = await findUnloggedExceedanceTime(sql, place, lastBucket);
-  if (exceededAt !== undefined)
-    holes.push(...clipSpans(inUseSpans, { from: exceededAt, to: ALL_TIME.to }));
-  return explainHoles(
-    place,
-    unionSpans(holes),
-    computeMaxRecordAge(lastBucket),
-  );
+  for (const span of await findUnloggedExceedances(sql, place, buckets))
+    holes.push(...clipSpans(inUseSpans, span));
+  return explainHoles(place, unionSpans(holes));
 }

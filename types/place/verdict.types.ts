@@ -15,13 +15,21 @@ import type { LogbookEntry } from "./logbook.types";
 
 /** Why no record stands at a time. */
 export type UnrecordedCause =
-  "noSensor" | "deleted" | "notDownloaded" | "beforeLog" | "gap";
+  | "noSensor"
+  | "deleted"
+  | "onlySpotReadings"
+  | "notDownloaded"
+  | "beforeLog"
+  | "gap";
 
 /** Time in use that was not both measured and judged. */
 export type VerdictReason = TimeSpan &
   (
     | { type: UnrecordedCause }
-    | { type: "logbookLost" | "futureChange" | "unverifiedFile" }
+    | {
+        type:
+          "logbookLost" | "futureChange" | "unverifiedFile" | "dividedRange";
+      }
     | { type: "missingValues" | "noLimit"; quantity: Quantity }
     | ({ type: "uncertainTime" | "setAside" } & DoubtfulSpan)
   );

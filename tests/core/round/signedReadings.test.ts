@@ -1,6 +1,10 @@
 import { HOUR_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
-import { accessPlace } from "@/tests/support/core/placeFixtures";
+import {
+  accessPlace,
+  addLogger,
+  buildRows,
+} from "@/tests/support/core/placeFixtures";
 import { printReport } from "@/tests/support/core/reportFixtures";
 import {
   buildFridge,
@@ -63,6 +67,20 @@ describe("a signed reading of 12 °C that follows the newest record", () => {
     app.device.spec.temperatureC = 5;
     await downloadAfter(app, HOUR_SECONDS);
     expect((await fridge.readVerdict()).status).toBe("inRange");
+  });
+
+  test("is not covered by the last reading of a sensor that is then replaced", async () => {
+    const swapTime = START_TIME + 1800;
+    skipTime(HOUR_SECONDS);
+    const spare = await addLogger(app, {
+      name: "Spare",
+      rows: buildRows(swapTime, FOLLOWING_HOUR.to),
+      downloadedAt: FOLLOWING_HOUR.to,
+    });
+    await fridge.putSensor(spare, swapTime);
+    expect((await fridge.readVerdict()).reasons).toMatchObject([
+      { type: "notDownloaded", from: START_TIME, to: swapTime - 1 },
+    ]);
   });
 
   test("is marked in the report's table by day", async () => {

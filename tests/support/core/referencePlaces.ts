@@ -195,6 +195,7 @@ function addFileRecords(records, fileRecords) {
     .filter(({ timestamp }) => !isCovered(timestamp))
     .map((record) => ({
       ...record,
+      sourceStart: fileRecords[0].timestamp,
       sourceEnd:
         records.find(({ timestamp }) => timestamp > record.timestamp)
           ?.timestamp ?? Infinity,
@@ -254,6 +255,7 @@ export async function loadReference(sql) {
       const isUnbroken =
         next &&
         next.timestamp < useEnd &&
+        next.sourceStart - timestamp <= 4 * duration &&
         next.timestamp - timestamp <=
           Math.min(6 * 3600, 4 * Math.max(duration, next.duration));
       return isUnbroken
@@ -265,6 +267,11 @@ export async function loadReference(sql) {
       .filter(({ sensorId, timestamp }) => isHere(sensorId, timestamp))
       .map((record) => ({
         ...record,
+        sourceStart:
+          eventTimes.findLast(
+            (time) =>
+              time <= record.timestamp && !isHere(record.sensorId, time - 1),
+          ) ?? 0,
         sourceEnd: findEventAfter(
           record.timestamp,
           (time) => !isHere(record.sensorId, time),
