@@ -6,6 +6,7 @@ import {
   readLongestExcursions,
 } from "@/service/database/places/check.queries";
 import { getLatestLimits } from "@/service/logbook/limitTimeline";
+import { readStandingReading } from "@/service/placeHistory/placeBuckets";
 import {
   getRecordBounds,
   readPlaceHistory,
@@ -14,11 +15,19 @@ import { readSpanFigures } from "@/service/placeHistory/placeStatistics";
 import { computeTotal } from "@/service/statistics/statistics";
 import type { QuantityAggregate } from "@/types/history/statistics.types";
 import type { PlaceState } from "@/types/place/placeState.types";
+import type { PlaceHistory } from "@/types/place/source.types";
 import type { PendingCheck } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { containsTime, getCurrentTime } from "@/utils/time/timeSpan";
 import { readVerdict } from "./readVerdict";
 import { findUnshownSpotStart } from "./spotExceedances";
+
+interface CheckStart {
+  from: UnixSeconds;
+  /** The newest record that the latest check covered. */
+  checkedUntil: UnixSeconds;
+}
 
 function pickExtremes(aggregate: QuantityAggregate | undefined) {
   return aggregate?.count ? { min: aggregate.min, max: aggregate.max } : null;
@@ -28,7 +37,10 @@ function pickExtremes(aggregate: QuantityAggregate | undefined) {
  * Resolves to null before the first signed check. The next one reaches back to an excursion, or a
  * spot reading beyond a limit, that a late download or a backdated change has added to signed time.
  */
-export async function findCheckStart(sql: SqlConnection, state: PlaceState) {
+export async function findCheckStart(
+  sql: SqlConnection,
+  state: PlaceState,
+): Promise<CheckStart | null> {
   const now = getCurrentTime() + CLOCK_TOLERANCE_SECONDS;
   const { checkedUntil, searchFrom, unshownFrom } = await readCheckCoverage(
     sql,
@@ -43,6 +55,18 @@ export async function findCheckStart(sql: SqlConnection, state: PlaceState) {
   return { from, checkedUntil };
 }
 
+/** A range record is logged when its interval ends, so the check that covered it covered the whole interval. */
+async function skipSignedRange(
+  sql: SqlConnection,
+  place: PlaceHistory,
+  { from, checkedUntil }: CheckStart,
+): Promise<UnixSeconds> {
+  const record = await readStandingReading(sql, place, from);
+  if (!record?.rangeCount || record.lastAt !== checkedUntil) return from;
+  // The allowance after a download applies only to a period that has the newest record.
+  return record.nextAt === null ? from : record.endAt;
+}
+
 /** Reads what has happened since the last signed check, or since the first record when there is none. */
 export async function readPendingCheck(
   sql: SqlConnection,
@@ -52,7 +76,9 @@ export async function readPendingCheck(
   const place = await readPlaceHistory(sql, state, ALL_TIME);
   const bounds = getRecordBounds(place);
   const start = await findCheckStart(sql, state);
-  const from = start?.from ?? bounds?.from ?? readAt;
+  const from = start
+    ? await skipSignedRange(sql, place, start)
+    : (bounds?.from ?? readAt);
   const span = { from, to: Math.max(from, readAt, bounds?.to ?? 0) };
 
   const { buckets, spotBuckets, total, spotTotal } = await readSpanFigures(

@@ -24,6 +24,7 @@ import {
   unionSpans,
 } from "@/utils/time/spanSet";
 import { intersectSpans, isFutureTime } from "@/utils/time/timeSpan";
+import { findDividedRanges } from "./dividedRanges";
 import { findUnrecordedTime } from "./unknownTime";
 
 /** Reads the buckets in use that stand in the span. In each, a quantity is known throughout or not at all. */
@@ -147,6 +148,7 @@ export async function readVerdictReasons(
     })),
     ...setAsideSpans.map((part) => ({ ...part, type: "setAside" as const })),
     ...findUnverifiedTime(place, span),
+    ...(await findDividedRanges(sql, place, span, buckets)),
     ...unionSpans(lostSpans).map((part) => ({
       ...part,
       type: "logbookLost" as const,
