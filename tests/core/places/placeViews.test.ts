@@ -126,8 +126,15 @@ test("a log that is wholly set aside does not give way to spot readings", async 
 
 test("a missing value that stands past a period's end takes only its time in the period from the coverage", async () => {
   const from = hoursAgo(2);
-  const { fridge } = await launchFridgeDay([[from + 900, from + 1200, null]]);
-  expect((await fridge.readView({ from, to: from + 999 })).coverage).toBe(0.9);
+  const { app, fridge } = await launchFridgeDay([
+    [from + 900, from + 1200, null],
+  ]);
+  const view = await app.facade.history.readView(
+    fridge.id,
+    { from, to: from + 999 },
+    1,
+  );
+  expect(view.coverage).toBe(0.9);
 });
 
 test("the cursor does not call a logged record imported", async () => {

@@ -115,3 +115,18 @@ test("a worse reading that arrived late is shown only once", async () => {
   await signCheck(app, fridge.id);
   expect(await findStart()).toBe(AFTER_LAST_READING);
 });
+
+test("a worse peak that was signed for a later time does not hide a late reading", async () => {
+  await signCheck(app, fridge.id);
+  await history.addSpotRows([[hoursAgo(1), 19, null]]);
+  await signCheck(app, fridge.id);
+  await history.addSpotRows([[hoursAgo(30), 12, null]]);
+  expect(await findStart()).toBe(hoursAgo(30));
+});
+
+test("a late reading above the signed highest but within the limits is not shown", async () => {
+  await backdateLimits(TOO_COLD);
+  await signCheck(app, fridge.id);
+  await history.addSpotRows([[hoursAgo(30), 7.5, null]]);
+  expect(await findStart()).toBe(AFTER_LAST_READING);
+});

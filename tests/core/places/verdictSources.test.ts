@@ -247,3 +247,37 @@ test("a gap in a replacement's log is not blamed on its predecessor's last downl
     { type: "gap", from: hoursAgo(6) },
   ]);
 });
+
+test.each([
+  ["was downloaded", {}],
+  [
+    "has given a part of its log",
+    { downloadedAt: null, rows: [[hoursAgo(4), 5, 50]] },
+  ],
+])(
+  "a sensor that %s is not said to give only spot readings",
+  async (_history, options) => {
+    const { app, fridge } = await launchFridgeDay();
+    const spare = await addLogger(app, { name: "Spare", ...options });
+    await fridge.putSensor(spare, hoursAgo(5));
+    await accessHistory(app.core, spare.id).addSpotRows([
+      [hoursAgo(2), 5, null],
+    ]);
+    const { reasons } = await fridge.readVerdict("24h");
+    expect(reasons.map(({ type }) => type)).not.toContain("onlySpotReadings");
+  },
+);
+
+test("a replacement is not downloaded, although its predecessor gave spot readings", async () => {
+  const { app, sensor, fridge } = await launchFridgeDay();
+  await accessHistory(app.core, sensor.id).addSpotRows([
+    [hoursAgo(9), 5, null],
+  ]);
+  await fridge.putSensor(
+    await addLogger(app, { name: "Spare", downloadedAt: null }),
+    hoursAgo(5),
+  );
+  expect((await fridge.readVerdict("24h")).reasons).toMatchObject([
+    { type: "notDownloaded" },
+  ]);
+});

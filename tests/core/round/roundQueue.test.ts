@@ -19,8 +19,7 @@ import {
 registerVirtualTime();
 
 /** Resolves to the device ids in the order of their connection attempts. */
-async function listAttempts(sensors) {
-  const app = await launchRound(sensors);
+async function listAttempts(app) {
   const deviceIds = [];
   app.core.connections.state.addListener(({ deviceId, status }) => {
     if (status === "connecting") deviceIds.push(deviceId);
@@ -29,21 +28,20 @@ async function listAttempts(sensors) {
   return deviceIds;
 }
 
-test("the sensor with the strongest signal is read first", async () => {
-  expect(
-    await listAttempts([{ rssi: -40 }, { rssi: -80 }, { rssi: -60 }]),
-  ).toEqual(["0", "2", "1"]);
+test("the sensor with the strongest present signal is read first", async () => {
+  const app = await launchRound([{ rssi: -40 }, { rssi: -59 }, { rssi: -60 }]);
+  app.simulation.sensors[1].spec.rssi = -80;
+  expect(await listAttempts(app)).toEqual(["0", "2", "1"]);
 });
 
 test("a sensor that failed waits for those that have not been tried", async () => {
-  expect(
-    await listAttempts([
-      { rssi: -40, faults: { failedConnectCount: 99 } },
-      { rssi: -60 },
-      { rssi: -70 },
-      { rssi: -80 },
-    ]),
-  ).toEqual(["0", "1", "2", "3", "0", "0"]);
+  const app = await launchRound([
+    { rssi: -40, faults: { failedConnectCount: 99 } },
+    { rssi: -60 },
+    { rssi: -70 },
+    { rssi: -80 },
+  ]);
+  expect(await listAttempts(app)).toEqual(["0", "1", "2", "3", "0", "0"]);
 });
 
 test("a sensor that failed is not tried again until it advertises", async () => {
