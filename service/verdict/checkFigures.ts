@@ -21,7 +21,7 @@ import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { containsTime, getCurrentTime } from "@/utils/time/timeSpan";
 import { readVerdict } from "./readVerdict";
-import { findUnshownSpotStart } from "./spotExceedances";
+import { findUnshownSpotStart, readSpotTotal } from "./spotExceedances";
 
 interface CheckStart {
   from: UnixSeconds;
@@ -67,6 +67,20 @@ async function skipSignedRange(
   return record.nextAt === null ? from : record.endAt;
 }
 
+/** Ignores spot readings in the future, which were dated by a wrong phone clock. Resolves to 0 without readings. */
+async function readNewestReadingTime(
+  sql: SqlConnection,
+  place: PlaceHistory,
+  from: UnixSeconds,
+): Promise<UnixSeconds> {
+  const logBounds = getRecordBounds({ ...place, spotSources: [] });
+  const spotTotal = await readSpotTotal(sql, place, {
+    from,
+    to: getCurrentTime() + CLOCK_TOLERANCE_SECONDS,
+  });
+  return Math.max(logBounds?.to ?? 0, spotTotal?.lastAt ?? 0);
+}
+
 /** Reads what has happened since the last signed check, or since the first record when there is none. */
 export async function readPendingCheck(
   sql: SqlConnection,
@@ -74,12 +88,17 @@ export async function readPendingCheck(
   readAt = getCurrentTime(),
 ): Promise<PendingCheck> {
   const place = await readPlaceHistory(sql, state, ALL_TIME);
-  const bounds = getRecordBounds(place);
   const start = await findCheckStart(sql, state);
-  const from = start
+  const unsignedFrom = start
     ? await skipSignedRange(sql, place, start)
-    : (bounds?.from ?? readAt);
-  const span = { from, to: Math.max(from, readAt, bounds?.to ?? 0) };
+    : (getRecordBounds(place)?.from ?? readAt);
+  // A check from another phone can be newer than this readout.
+  const from = Math.min(unsignedFrom, readAt + 1);
+  const newestAt = await readNewestReadingTime(sql, place, from);
+  const span = { from, to: Math.max(from, readAt, newestAt) };
+  // An excursion that ends with a signed record overlaps the span, but has no record in it.
+  const signedRecord = await readStandingReading(sql, place, from);
+  const excursionSpan = { ...span, from: signedRecord?.endAt ?? from };
 
   const { buckets, spotBuckets, total, spotTotal } = await readSpanFigures(
     sql,
@@ -89,7 +108,7 @@ export async function readPendingCheck(
   const extremes = computeTotal(
     [total, spotTotal].filter((bucket) => bucket !== undefined),
   );
-  const verdict = await readVerdict(sql, place, span);
+  const verdict = await readVerdict(sql, place, span, excursionSpan);
   // A spot reading can be newer than log records that are still on the sensor.
   const hasLog = place.sources.some(
     (source) => containsTime(source, readAt) && source.history.recordCount > 0,
@@ -97,7 +116,7 @@ export async function readPendingCheck(
   const coveredBuckets = hasLog ? buckets : [...buckets, ...spotBuckets];
   return {
     verdict,
-    longestExcursions: await readLongestExcursions(sql, state, span),
+    longestExcursions: await readLongestExcursions(sql, state, excursionSpan),
     figures: {
       span,
       newestRecordAt:

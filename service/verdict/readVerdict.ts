@@ -34,11 +34,12 @@ async function lacksHumiditySensor(
   return [...histories].some((history) => history.recordCount > 0);
 }
 
-/** Judges a period. The place's excursions must be up to date. */
+/** Judges a period, counting the excursions that overlap `excursionSpan`. The place's excursions must be up to date. */
 export async function readVerdict(
   sql: SqlConnection,
   place: PlaceHistory,
   span: TimeSpan,
+  excursionSpan = span,
 ): Promise<Verdict> {
   const { id, limitPeriods, notInUseSpans } = place.state;
   const periodsInUse = subtractSpans(
@@ -63,7 +64,7 @@ export async function readVerdict(
     buckets.length === 0 &&
     (await readSpotTotal(sql, place, span)) !== undefined;
 
-  const excursionTotals = await readExcursionTotals(sql, id, span);
+  const excursionTotals = await readExcursionTotals(sql, id, excursionSpan);
   const spotExceedances = await findSpotExceedances(sql, place, span);
   const reasons = hasOnlySpotReadings
     ? []

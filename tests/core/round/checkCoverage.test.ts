@@ -143,7 +143,7 @@ describe("beside a place with an excursion", () => {
 });
 
 test.each([
-  [300, START_TIME + 1],
+  [300, START_TIME - 299],
   [301, daysAgo(1)],
 ])(
   "after a check that lies %p s ahead of the clock, the next starts at %p",
