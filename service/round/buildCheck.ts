@@ -41,14 +41,20 @@ export function buildCheck(
   const lacksJudgedValue =
     source === "spot" &&
     verdict.judgedQuantities.some((quantity) => reading?.[quantity] === null);
-  const storedStatus = lacksJudgedValue ? "incomplete" : figures.status;
+  const temperature = getExtremes("temperature");
+  // The last signed record can stand for the whole span, which then has no figures of its own.
+  const lacksFigures = figures.status === "inRange" && temperature === null;
+  const storedStatus =
+    lacksJudgedValue || lacksFigures ? "incomplete" : figures.status;
+  const isAlsoIncomplete = exceededLimit !== null && verdict.reasons.length > 0;
   return {
     figures: {
       ...figures,
       presentReading: reading,
-      temperature: getExtremes("temperature"),
+      temperature,
       humidity: getExtremes("humidity"),
       status: exceededLimit ? "outOfRange" : storedStatus,
+      ...(isAlsoIncomplete && { isAlsoIncomplete }),
     },
     exceededLimit,
     longestExcursions,

@@ -173,7 +173,7 @@ test("a week with a weekend failure, a dead sensor and a missed day", async ({
       "Fri 3": atFive,
       "Sat 4": "See Mon 6 Jul Excursion",
       "Sun 5": "See Mon 6 Jul Excursion",
-      "Mon 6": "AB · 5.0 (5.0 to 15.2)",
+      "Mon 6": "AB · 5.0 (5.0 to 15.2) · Out of range",
       "Tue 7": "No check",
       "Wed 8": atFive,
     });

@@ -22,6 +22,8 @@ export interface CheckFigures extends Extremes {
   limits: Limits;
   presentReading: Measurement | null;
   status: VerdictStatus;
+  /** Set when `status` is "outOfRange" and the span also has unknown time. */
+  isAlsoIncomplete?: true;
   excursionCount: number | null;
   unnotedExcursionCount: number | null;
 }

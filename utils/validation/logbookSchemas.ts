@@ -35,6 +35,7 @@ const checkFiguresSchema = v.object({
   temperature: extremesSchema,
   humidity: extremesSchema,
   status: v.picklist(["inRange", "outOfRange", "incomplete", "none"]),
+  isAlsoIncomplete: v.optional(v.literal(true)),
   excursionCount: nullableUnsignedSchema,
   unnotedExcursionCount: nullableUnsignedSchema,
 });

@@ -50,12 +50,16 @@ function describeCheck(
     (overlapsPrevious || enteredAt - from > MAX_UNDATED_CHECK_SECONDS) &&
     t("round.since", { time: formatter.formatDate(from) });
   // Once the missing records have arrived, nothing else shows that the extremes leave them out.
-  const caveat = figures.status === "incomplete" && t("verdict.incomplete");
+  const caveat =
+    (figures.status === "incomplete" || figures.isAlsoIncomplete) &&
+    t("verdict.incomplete");
   // A reading between two records can be beyond a limit on a day without an excursion.
   const exceededLimit =
     figures.presentReading &&
     findExceededLimit(figures.presentReading, figures.limits);
-  const alarm = exceededLimit && t(`sensor.status.${exceededLimit}`);
+  const alarm = exceededLimit
+    ? t(`sensor.status.${exceededLimit}`)
+    : figures.status === "outOfRange" && t("verdict.outOfRange");
   return [signature, result, alarm, start, caveat].filter(Boolean).join(" · ");
 }
 

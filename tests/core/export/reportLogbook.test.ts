@@ -154,7 +154,7 @@ describe("the table by day", () => {
     await sensor.insertRows(buildRows(START_TIME + 300, daysAgo(-3)));
     expect(await printRemarks({ from: daysAgo(1), to: daysAgo(-3) })).toEqual([
       "",
-      "19:50 AB · 5.0 (5.0 to 12.0) · Since 28 Dec 2026 Excursion",
+      "19:50 AB · 5.0 (5.0 to 12.0) · Out of range · Since 28 Dec 2026 Excursion",
       "No check",
       "19:50 CD · Not read",
       "",

@@ -9,11 +9,12 @@ function checkFridge({
   reading = READING,
   source = "log",
   longestExcursions = [],
+  temperature = { min: 400, max: 600 },
   ...verdict
 } = {}) {
   const figures = {
     limits: { ...NO_LIMITS, ...FRIDGE_LIMITS },
-    temperature: { min: 400, max: 600 },
+    temperature,
     humidity: null,
     status: "inRange",
   };
@@ -102,4 +103,10 @@ describe("with overlapping reasons", () => {
       setAsideSpans: [{ from: 50, to: 149 }],
     });
   });
+});
+
+test("a check with neither a new record nor a present reading is incomplete", () => {
+  expect(checkFridge({ reading: null, temperature: null }).figures.status).toBe(
+    "incomplete",
+  );
 });

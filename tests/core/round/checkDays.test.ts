@@ -1,8 +1,10 @@
 import { DAY_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
 import {
+  accessPlace,
   buildRows,
   daysAgo,
+  hoursAgo,
   launchFridgeDay,
 } from "@/tests/support/core/placeFixtures";
 import { printReport, signCheck } from "@/tests/support/core/reportFixtures";
@@ -13,8 +15,10 @@ import {
   signRound,
   walkRound,
 } from "@/tests/support/core/roundFixtures";
+import { createLocalization } from "@/tests/support/localization";
 import { repeatValue } from "@/tests/support/logs";
-import { skipTime } from "@/tests/support/virtualTime";
+import { skipTime, START_TIME } from "@/tests/support/virtualTime";
+import { describeCheckEntry } from "@/utils/format/logbook/observationText";
 
 registerVirtualTime();
 
@@ -118,7 +122,7 @@ describe("a Saturday's failure that is downloaded after Monday's check", () => {
     skipTime(DAY_SECONDS);
     await signCheck(app, sensor.placeId);
     expect(await readRemarks(app, "Tue 12 Jan")).toContain(
-      "(5.0 to 19.0) · Since 9 Jan 2027",
+      "(5.0 to 19.0) · Out of range · Since 9 Jan 2027",
     );
   });
 });
@@ -127,4 +131,44 @@ test("a check that starts where the one before ended has no start date", async (
   expect(await readRemarks(await signChecks([1]), "Fri 8 Jan")).toMatch(
     /\(5\.0 to 5\.0\)$/,
   );
+});
+
+test("a check that exceeded only a humidity limit prints as out of range", async () => {
+  const fridge = buildFridge(undefined, {
+    alarms: { tempLowC: 2, tempHighC: 8, humHigh: 60 },
+    humidity: 50,
+    log: [
+      [START_TIME - 660, 5, 85],
+      [START_TIME - 60, 5, 50],
+    ],
+  });
+  expect(await readRemarks(await signChecks([], fridge), "Thu 7 Jan")).toMatch(
+    "(5.0 to 5.0) · Out of range",
+  );
+});
+
+describe("a check with both an excursion and missing records", () => {
+  let app;
+
+  beforeEach(async () => {
+    const log = buildRows(hoursAgo(6), START_TIME - 60, [
+      [hoursAgo(5), hoursAgo(3), undefined],
+      [hoursAgo(2), hoursAgo(1), 9],
+    ]);
+    app = await signChecks([], buildFridge([], { log, logIntervalS: 300 }));
+  });
+
+  test("prints both in the report", async () => {
+    expect(await readRemarks(app, "Thu 7 Jan")).toMatch(
+      "(5.0 to 9.0) · Out of range · Incomplete",
+    );
+  });
+
+  test("says in the logbook that it is incomplete", async () => {
+    const items = await accessPlace(app, app.getPlace("0").id).readItems();
+    const { figures } = items.find(({ entry }) => entry.type === "check").entry;
+    expect(describeCheckEntry(figures, createLocalization()).details).toContain(
+      "Incomplete",
+    );
+  });
 });

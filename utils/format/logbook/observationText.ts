@@ -78,6 +78,7 @@ export function describeCheckEntry(
         }),
       );
   }
+  if (figures.isAlsoIncomplete) details.push(t("verdict.incomplete"));
   const unmeasuredText = describeUnmeasuredHumidity(figures, localization);
   if (unmeasuredText) details.push(unmeasuredText);
   return { title, details: [...details, formatter.formatSpan(figures.span)] };
