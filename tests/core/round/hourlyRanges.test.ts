@@ -1,7 +1,10 @@
 import { DAY_SECONDS, HOUR_SECONDS } from "@/constants/time";
 import { registerVirtualTime } from "@/tests/support/core/coreFixtures";
+import { buildLogLines, importFile } from "@/tests/support/core/importFixtures";
 import {
   accessPlace,
+  addLogger,
+  buildRows,
   FRIDGE_LIMITS,
   hoursAgo,
 } from "@/tests/support/core/placeFixtures";
@@ -65,6 +68,25 @@ describe("a change ten minutes into an hour", () => {
     },
   );
 
+  test.each([
+    [15, START_TIME, [REST_OF_HOUR]],
+    [15, REST_OF_HOUR.to, [REST_OF_HOUR]],
+    [8, START_TIME, []],
+  ])(
+    "of sensor, with a peak of %p °C and a period to %p, leaves %j unknown",
+    async (peakCelsius, to, expected) => {
+      const { app } = await launchXiaomi(HOUR_START, peakCelsius);
+      const [xiaomi] = app.core.registry.sensors.getValue();
+      const { home } = await addLogger(app, {
+        rows: buildRows(hoursAgo(6), CHANGE_TIME),
+        limits: FRIDGE_LIMITS,
+      });
+      await home.putSensor(xiaomi, CHANGE_TIME);
+      const { reasons } = await home.readVerdict({ from: hoursAgo(6), to });
+      expect(reasons).toMatchObject(expected);
+    },
+  );
+
   test("also affects a period that starts later in that hour", async () => {
     const { fridge } = await launchXiaomi(HOUR_START, 7.5);
     await fridge.setLimits({ temperatureHigh: 600 }, { from: CHANGE_TIME });
@@ -73,6 +95,14 @@ describe("a change ten minutes into an hour", () => {
       { ...REST_OF_HOUR, from: period.from },
     ]);
   });
+});
+
+test("a file does not fill the hour of the last range", async () => {
+  const { app, fridge } = await launchXiaomi(hoursAgo(1), 12);
+  const lines = buildLogLines(buildRows(hoursAgo(1), START_TIME - 300));
+  expect(await importFile(app, lines, [fridge.id])).toMatchObject([
+    { addedRecordCount: 0 },
+  ]);
 });
 
 test("a peak in the last hour that a check covered does not fail the next check", async () => {
