@@ -87,7 +87,7 @@ function combineRuns(earlier: LimitRun, later: LimitRun): LimitRun {
   return {
     kind: earlier.kind,
     limitValue: earlier.limitValue,
-    delaySeconds: earlier.delaySeconds,
+    delaySeconds: Math.min(earlier.delaySeconds, later.delaySeconds),
     runCount: earlier.runCount,
     firstAt: earlier.firstAt,
     lastAt: later.lastAt,
@@ -110,7 +110,7 @@ function appendRun(runs: LimitRun[], run: LimitRun): void {
   else runs.push(run);
 }
 
-/** Joins runs beyond one limit value that follow each other without a gap. The first one's delay applies. */
+/** Joins runs beyond one limit value that follow each other without a gap. The shortest delay applies. */
 export function joinRuns(runs: LimitRun[]): LimitRun[] {
   const joined: LimitRun[] = [];
   for (const run of sort(

@@ -10,18 +10,29 @@ import { clipSpans } from "@/utils/time/spanSet";
 import { containsTime } from "@/utils/time/timeSpan";
 import { splitByUse } from "./placeUse";
 
+interface FirstReading {
+  reading: Bucket;
+  source: PlaceSource;
+}
+
 /** Returns for how long the bucket's last reading stands. */
 export function getLastDuration({ lastAt, endAt }: Bucket): number {
   return endAt - lastAt;
 }
 
-/** Returns when the source's sensor was put in the place, or when its file starts. */
-function getArrivalTime({ state }: PlaceHistory, source: PlaceSource) {
+/** Returns since when the source can have been logging in the place: at most one interval before its first reading. */
+function getLoggingStart(
+  { state }: PlaceHistory,
+  { source, reading }: FirstReading,
+): UnixSeconds {
   const presence =
     source.kind === "file"
       ? source.history.span
       : state.placements.find((span) => containsTime(span, source.from));
-  return (presence ?? source).from;
+  return Math.max(
+    (presence ?? source).from,
+    reading.firstAt - getLastDuration(reading),
+  );
 }
 
 /** Reads the span's first record as a bucket, with the duration that it has in its own history. */
@@ -29,7 +40,7 @@ async function readFirstReading(
   sql: SqlConnection,
   { sources }: PlaceHistory,
   span: TimeSpan,
-): Promise<{ reading: Bucket; source: PlaceSource } | null> {
+): Promise<FirstReading | null> {
   for (const source of clipSpans(sources, span)) {
     const { history, from, to } = source;
     if (!history.span) continue;
@@ -75,7 +86,7 @@ function resizeLastReading(
 /**
  * Gives the last reading before a change of source or of use its duration in the place. It stands
  * until the next source's first reading, unless that step is a gap. Otherwise it ends with `part`.
- * The next source's longer interval does not excuse the time before its arrival.
+ * The next source's longer interval does not excuse the time before it was logging.
  */
 export async function endLastReading(
   sql: SqlConnection,
@@ -95,8 +106,7 @@ export async function endLastReading(
   const duration = getLastDuration(bucket);
   const isUnbroken =
     next !== null &&
-    getArrivalTime(place, next.source) - bucket.lastAt <=
-      GAP_FACTOR * duration &&
+    getLoggingStart(place, next) - bucket.lastAt <= GAP_FACTOR * duration &&
     next.reading.firstAt - bucket.lastAt <=
       GAP_FACTOR * Math.max(duration, getLastDuration(next.reading));
   const endAt = isUnbroken

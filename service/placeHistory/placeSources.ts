@@ -1,13 +1,18 @@
 import { index } from "d3-array";
 import { MAX_STEP_SECONDS } from "@/constants/history";
+import { readAdjacentTimestamps } from "@/service/database/records/record.queries";
 import {
   readSensorRows,
   type SensorRow,
 } from "@/service/database/sensors/sensor.queries";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import { listSourceIds } from "@/service/logbook/sensorReferences";
-import { readCoveredSpans } from "@/service/statistics/coveredSpans";
+import {
+  getCoveredSpans,
+  readGaplessBuckets,
+} from "@/service/statistics/coveredSpans";
 import type { TimeSpan } from "@/types/history/record.types";
+import type { Bucket } from "@/types/history/statistics.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { PlaceHistory, PlaceSource } from "@/types/place/source.types";
 import type { SqlConnection } from "@/types/platform/database.types";
@@ -18,6 +23,26 @@ import {
   widenSpan,
 } from "@/utils/time/spanSet";
 import { intersectSpans, mergeAllSpans } from "@/utils/time/timeSpan";
+
+/**
+ * Ends the last reading before a gap, or at the end of a history, at the file's next record. Its duration
+ * is only assumed, so it must not hide a measurement. A range was measured over its whole interval.
+ */
+async function endAtFileRecord(
+  sql: SqlConnection,
+  bucket: Bucket,
+  file: PlaceSource,
+): Promise<Bucket> {
+  const { lastAt, endAt, nextAt, rangeCount } = bucket;
+  if (nextAt === endAt || rangeCount > 0) return bucket;
+  const { following } = await readAdjacentTimestamps(
+    sql,
+    file.history.sensorId,
+    { from: lastAt, to: lastAt },
+    1,
+  );
+  return { ...bucket, endAt: Math.min(endAt, ...following) };
+}
 
 /** Adds the parts of `file` in which no reading of `sources` stands. */
 async function fillFromFile(
@@ -30,7 +55,10 @@ async function fillFromFile(
     from: file.from - MAX_STEP_SECONDS,
     to: file.to,
   })) {
-    const coveredSpans = await readCoveredSpans(sql, source.history, source);
+    const buckets: Bucket[] = [];
+    for (const bucket of await readGaplessBuckets(sql, source.history, source))
+      buckets.push(await endAtFileRecord(sql, bucket, file));
+    const coveredSpans = getCoveredSpans(buckets);
     fileParts = subtractSpans(fileParts, clipSpans(coveredSpans, source));
   }
   return sortSpans([...subtractSpans(sources, fileParts), ...fileParts]);

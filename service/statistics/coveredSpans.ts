@@ -11,12 +11,21 @@ export function getCoveredSpans(buckets: Bucket[]): TimeSpan[] {
   );
 }
 
+/** Reads the span's records as buckets without inner gaps. */
+export function readGaplessBuckets(
+  sql: SqlConnection,
+  history: HistoryInfo,
+  span: TimeSpan,
+): Promise<Bucket[]> {
+  const hasGap = (bucket: Bucket) => bucket.innerGapCount > 0;
+  return readRefinedBuckets(sql, history, span, hasGap);
+}
+
 /** Reads the span set in which the records of `span` stand. The last one can stand beyond its end. */
 export async function readCoveredSpans(
   sql: SqlConnection,
   history: HistoryInfo,
   span: TimeSpan,
 ): Promise<TimeSpan[]> {
-  const hasGap = (bucket: Bucket) => bucket.innerGapCount > 0;
-  return getCoveredSpans(await readRefinedBuckets(sql, history, span, hasGap));
+  return getCoveredSpans(await readGaplessBuckets(sql, history, span));
 }

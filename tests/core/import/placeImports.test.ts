@@ -17,8 +17,10 @@ registerVirtualTime();
 
 const FILE_ROWS = buildRows(daysAgo(20) + 30, daysAgo(1), [], { celsius: 7 });
 const FILE_LINES = buildLogLines(FILE_ROWS);
-/** Ten days before the log and one inside it. */
-const FILLING_COUNT = 11 * 288;
+/** The first row after the last record before the gap in the log. */
+const FIRST_GAP_ROW_TIME = daysAgo(5) - 270;
+/** Ten days before the log, that row and the day after it. */
+const FILLING_COUNT = 11 * 288 + 1;
 
 let app;
 let sensor;
@@ -36,7 +38,7 @@ test("a file fills only the time for which the place has no log", async () => {
   expect((await fridge.readReport()).sources).toMatchObject([
     { kind: "file", name: "export.csv", to: daysAgo(10) - 1 },
     { kind: "log" },
-    { kind: "file", from: daysAgo(5), to: daysAgo(4) - 1 },
+    { kind: "file", from: FIRST_GAP_ROW_TIME, to: daysAgo(4) - 1 },
     { kind: "log" },
   ]);
 });

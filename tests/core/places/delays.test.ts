@@ -146,6 +146,17 @@ test("changing the delay during a run does not split it", async () => {
   ]);
 });
 
+test("shortening the delay during a run makes it an excursion", async () => {
+  const { chiller } = await launchChiller([buildDefrost(hoursAgo(5), 25)]);
+  await chiller.setLimits(
+    {},
+    { delays: { temperatureHigh: 0 }, from: hoursAgo(5) + 300 },
+  );
+  expect(await chiller.readExcursions()).toMatchObject([
+    { durationSeconds: 1500 },
+  ]);
+});
+
 test("a later delay does not excuse earlier excursions", async () => {
   const { fridge } = await launchFridge([buildDefrost(hoursAgo(5))]);
   await fridge.setLimits({}, { delays: { temperatureHigh: 1800 } });

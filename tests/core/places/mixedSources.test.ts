@@ -5,6 +5,7 @@ import {
   addLogger,
   buildRows,
   daysAgo,
+  FRIDGE_LIMITS,
   hoursAgo,
   launchFridgeDay,
 } from "@/tests/support/core/placeFixtures";
@@ -28,8 +29,8 @@ beforeEach(async () => {
   }));
 });
 
-const buildHourlyRows = (from) =>
-  buildRows(from, START_TIME, [], { stepSeconds: HOUR_SECONDS });
+const buildHourlyRows = (from, episodes = []) =>
+  buildRows(from, START_TIME, episodes, { stepSeconds: HOUR_SECONDS });
 const readReasons = async () => (await fridge.readVerdict()).reasons;
 
 async function putHourlyLogger(time) {
@@ -61,6 +62,23 @@ describe("after a five-minute log,", () => {
     ]);
   });
 
+  test("an hourly logger does not excuse the time before its log begins", async () => {
+    const rows = buildHourlyRows(hoursAgo(6));
+    const spare = await addLogger(app, { name: "Spare", rows });
+    await fridge.putSensor(spare, LAST_READING_END);
+    expect(await readReasons()).toMatchObject([
+      { type: "beforeLog", from: LAST_READING_END, to: hoursAgo(6) - 1 },
+    ]);
+  });
+
+  test("an hourly file does not excuse its own gap", async () => {
+    const rows = buildHourlyRows(daysAgo(1), [[hoursAgo(15), hoursAgo(6)]]);
+    await importFile(app, buildLogLines(rows), [fridge.id]);
+    expect(await readReasons()).toMatchObject([
+      { type: "gap", from: LAST_READING_END, to: hoursAgo(6) - 1 },
+    ]);
+  });
+
   test.each([
     [1200, "inRange"],
     [1201, "incomplete"],
@@ -69,6 +87,41 @@ describe("after a five-minute log,", () => {
     async (delaySeconds, expected) => {
       await putHourlyLogger(DOWNLOAD_TIME + delaySeconds);
       expect((await fridge.readVerdict()).status).toBe(expected);
+    },
+  );
+});
+
+describe("a five-minute file in the gap of an hourly log", () => {
+  const LAST_RECORD_TIME = hoursAgo(16);
+  let hourlyFridge;
+
+  beforeEach(async () => {
+    ({ home: hourlyFridge } = await addLogger(app, {
+      name: "Hourly",
+      rows: buildHourlyRows(daysAgo(1), [[LAST_RECORD_TIME + 1, hoursAgo(6)]]),
+      limits: FRIDGE_LIMITS,
+    }));
+  });
+
+  test("leaves the rest of the gap unknown", async () => {
+    const rows = buildRows(LAST_RECORD_TIME, hoursAgo(9));
+    await importFile(app, buildLogLines(rows), [hourlyFridge.id]);
+    expect((await hourlyFridge.readVerdict()).reasons).toMatchObject([
+      { type: "gap", from: hoursAgo(9) + 300, to: hoursAgo(6) - 1 },
+    ]);
+  });
+
+  test.each([
+    [14, "outOfRange"],
+    [5, "inRange"],
+  ])(
+    "with %p °C just after the log's last record is %s",
+    async (celsius, expected) => {
+      const rows = buildRows(hoursAgo(20), hoursAgo(5), [
+        [LAST_RECORD_TIME + 600, LAST_RECORD_TIME + 3000, celsius],
+      ]);
+      await importFile(app, buildLogLines(rows), [hourlyFridge.id]);
+      expect((await hourlyFridge.readVerdict()).status).toBe(expected);
     },
   );
 });

@@ -215,13 +215,13 @@ test("a file supplies the time after the sensor has left, although its log goes 
   ]);
 });
 
-test("a file's first row is left out while the log's last reading stands", async () => {
+test("a file's first row is added, even within one interval of the log's last record", async () => {
   const { app, fridge } = await launchFridgeDay([
     [SWAP_TIME, Infinity, undefined],
   ]);
   const lines = buildLogLines(buildRows(SWAP_TIME, SWAP_TIME + 600));
   expect(await importFile(app, lines, [fridge.id])).toMatchObject([
-    { recordCount: 3, addedRecordCount: 2 },
+    { recordCount: 3, addedRecordCount: 3 },
   ]);
 });
 

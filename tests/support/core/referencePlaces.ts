@@ -73,7 +73,11 @@ function findRuns(readings, kind, getLimit) {
       continue;
     const last = runs.at(-1);
     if (last?.endAt === timestamp && last.limitValue === limit.value)
-      Object.assign(last, { lastAt: timestamp, endAt });
+      Object.assign(last, {
+        lastAt: timestamp,
+        endAt,
+        delaySeconds: Math.min(last.delaySeconds, limit.delaySeconds),
+      });
     else
       runs.push({
         kind,
@@ -184,12 +188,15 @@ function findNextCheckStart(placeEntries, excursions) {
   return unshown?.firstAt ?? checkedUntil + 1;
 }
 
-/** Adds the file's records at whose time none of `records` stands. A record's source is in the place until `sourceEnd`. */
+/** Adds the file's records that lie outside the unbroken parts of `records`. A record's source is in the place until `sourceEnd`. */
 function addFileRecords(records, fileRecords) {
   const isCovered = (time) =>
     records.some(
-      ({ timestamp, duration, sourceEnd }) =>
-        time >= timestamp && time < Math.min(timestamp + duration, sourceEnd),
+      ({ timestamp, duration, nextAt, sourceEnd }) =>
+        time === timestamp ||
+        (nextAt === timestamp + duration &&
+          time > timestamp &&
+          time < Math.min(nextAt, sourceEnd)),
     );
   const added = fileRecords
     .filter(({ timestamp }) => !isCovered(timestamp))
@@ -255,7 +262,9 @@ export async function loadReference(sql) {
       const isUnbroken =
         next &&
         next.timestamp < useEnd &&
-        next.sourceStart - timestamp <= 4 * duration &&
+        Math.max(next.sourceStart, next.timestamp - next.duration) -
+          timestamp <=
+          4 * duration &&
         next.timestamp - timestamp <=
           Math.min(6 * 3600, 4 * Math.max(duration, next.duration));
       return isUnbroken
