@@ -1,4 +1,3 @@
-import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollScreen } from "@/components/common/Screen";
 import { SiteDialog, type SiteRequest } from "@/components/place/SiteDialog";
@@ -10,6 +9,7 @@ import { useLocalization } from "@/contexts/LocalizationContext";
 import { useAppNavigation } from "@/hooks/common/useAppNavigation";
 import { useDialog } from "@/hooks/common/useDialog";
 import { useSelection } from "@/hooks/common/useSelection";
+import { useSystemBack } from "@/hooks/common/useSystemBack";
 import { useAppSelector } from "@/store/appStore";
 import { selectPlaceLabels, selectSavedSites } from "@/store/placeSelectors";
 import { MAX_COMPARED_PLACE_COUNT } from "@/utils/chart/comparison";
@@ -19,7 +19,7 @@ interface PlaceSelectionProps {
   onCancel(): void;
 }
 
-/** Selects several places, all of one site. Back cancels the selection. */
+/** Selects several places, all of one site. Android's Back cancels the selection. */
 export function PlaceSelection({ initialSite, onCancel }: PlaceSelectionProps) {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
@@ -40,7 +40,7 @@ export function PlaceSelection({ initialSite, onCancel }: PlaceSelectionProps) {
   // With one site, ticking some of its places is the way to make a second.
   const canSplitSite = placeIds.length > 0 && !selection.isAllSelected;
 
-  usePreventRemove(true, onCancel);
+  useSystemBack(onCancel);
 
   return (
     <ScrollScreen

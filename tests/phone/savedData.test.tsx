@@ -1,5 +1,6 @@
 import { once } from "node:events";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 import * as logImporter from "@/service/import/importLogFile";
 import { createInputFile } from "@/tests/support/core/memoryFiles";
 import {
@@ -28,15 +29,28 @@ beforeEach(async () => {
   await pressButton("Choose a file");
 });
 
-test("Back ends a selection and stays in Saved Data", async () => {
-  await pressButton("Import");
-  await screen.findByText("Import finished");
-  await goBack();
-  await pressButton("Select several");
+describe("in Select several", () => {
+  beforeEach(async () => {
+    await pressButton("Import");
+    await screen.findByText("Import finished");
+    await goBack();
+    await pressButton("Select several");
+  });
 
-  await goBack();
+  test("the header's Back leaves Saved Data", async () => {
+    await goBack();
 
-  expect(screen.queryByText("Select several")).toBeOnTheScreen();
+    expect(
+      screen.getByRole("button", { name: "Saved Data" }),
+    ).toBeOnTheScreen();
+  });
+
+  if (Platform.OS === "android")
+    test("the system's Back only ends the selection", async () => {
+      await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+
+      expect(screen.getByText("Select several")).toBeOnTheScreen();
+    });
 });
 
 test("a double tap on Cancel does not start the import again", async () => {
