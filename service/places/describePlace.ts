@@ -18,6 +18,7 @@ import type { Limits } from "@/types/sensor/measurement.types";
 import type { StoredSensor } from "@/types/sensor/sensor.types";
 import { parseOwnPlaceId } from "@/utils/place/placeId";
 import { areLimitsEqual, pickLimits } from "@/utils/sensor/limits";
+import { clipSpans } from "@/utils/time/spanSet";
 
 type Sensors = ReadonlyMap<number, StoredSensor>;
 
@@ -63,6 +64,18 @@ function findDownloadedUntil({ placements }: PlaceState, sensors: Sensors) {
   });
 }
 
+function hasSensorHistory(
+  { activeEntries, placements }: PlaceState,
+  sensors: Sensors,
+): boolean {
+  const deletedSpans = placements.flatMap((placement) =>
+    clipSpans(sensors.get(placement.sensorId)?.deletedSpans ?? [], placement),
+  );
+  return (
+    deletedSpans.length > 0 || filterEntries(activeEntries, "move").length > 0
+  );
+}
+
 /** Returns undefined when there is no such place, as when its sensor has been forgotten. */
 export function describePlace(
   logbook: LogbookState,
@@ -87,6 +100,7 @@ export function describePlace(
     isStandby: isStandbyPlace(state),
     sensorId: sensor?.id ?? null,
     hasImports: filterEntries(state.entries, "import").length > 0,
+    hasSensorHistory: hasSensorHistory(state, sensors),
     isDeletable:
       !parseOwnPlaceId(id) &&
       filterEntries(state.entries, "move", "removal", "import").length === 0,

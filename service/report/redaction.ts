@@ -3,10 +3,7 @@ import { formatModel } from "@/service/families/familyRegistry";
 import { filterEntries } from "@/service/logbook/entryOrder";
 import { getPlaceState } from "@/service/logbook/logbookState";
 import { findStatedName } from "@/service/logbook/placeLabels";
-import {
-  getLatestPlaceId,
-  getSensorPlacements,
-} from "@/service/logbook/placements";
+import { getSensorPlacements } from "@/service/logbook/placements";
 import type { Localization } from "@/types/common/localization.types";
 import type { PlaceReport } from "@/types/export/report.types";
 import type { LogbookItem } from "@/types/place/logbookItem.types";
@@ -55,15 +52,17 @@ export function redactSensorNames(
       .filter((place) => !place.isStandby && place.site === site)
       .map(({ name }) => name),
   );
-  const standbyIds = new Set(
-    places.filter((place) => place.isStandby).map(({ id }) => id),
+  // Withdrawn moves count too, since a withdrawal does not undo a rename.
+  const movedSensorIds = new Set(
+    [...logbook.relocationsByEntry.values()]
+      .flat()
+      .map(({ sensorId }) => sensorId),
   );
   const hasOtherSite = listSites(places).some(({ name }) => name !== site);
 
   function mayBeNamedForOtherSite({ id }: StoredSensor): boolean {
-    const isOnStandby = standbyIds.has(getLatestPlaceId(logbook, id));
     return (
-      (isOnStandby && hasOtherSite) ||
+      (movedSensorIds.has(id) && hasOtherSite) ||
       getSensorPlacements(logbook, id).some(({ placeId }) =>
         otherPlaceIds.has(placeId),
       )

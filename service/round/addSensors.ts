@@ -15,7 +15,7 @@ import type { LimitPreset } from "@/utils/validation/limitForm";
 import type { RoundStore } from "./RoundStore";
 
 export interface AdditionOptions {
-  /** A place that already has records or checks stays in its own site. */
+  /** A place that already has a history stays in its own site. */
   site?: string;
   /** Keyed by device id. A name is kept on the phone. */
   setups?: Partial<Record<string, { name?: string; preset?: LimitPreset }>>;

@@ -70,6 +70,8 @@ export interface Place extends PlaceFigures {
   sensorId: number | null;
   /** Withdrawn imports count too, since their files are still stored. */
   hasImports: boolean;
+  /** True when a sensor was moved here, or had records here that were deleted. A download can then bring past records. */
+  hasSensorHistory: boolean;
   /** True for a created place on which no sensor's or file's history depends. */
   isDeletable: boolean;
   limits: Limits;

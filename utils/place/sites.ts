@@ -18,7 +18,11 @@ export function listSites(
 
 /** When true, adding the place's sensor to another site's round leaves the place in its own site. */
 export function hasSiteHistory(place: Place): boolean {
-  return place.recordCount > 0 || place.lastCheckedAt !== null;
+  return (
+    place.recordCount > 0 ||
+    place.lastCheckedAt !== null ||
+    place.hasSensorHistory
+  );
 }
 
 /** A shared file must not hold another customer's places. */
