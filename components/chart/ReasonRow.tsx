@@ -2,20 +2,11 @@ import { StyleSheet, View } from "react-native";
 import { EventSummary } from "@/components/excursions/EventSummary";
 import { NoteList } from "@/components/excursions/NoteList";
 import { AppButton } from "@/components/ui/AppButton";
+import { NOTABLE_REASON_TYPES } from "@/constants/places";
 import { useLocalization } from "@/contexts/LocalizationContext";
 import { createStyleHook } from "@/contexts/PaletteContext";
-import type { Verdict, VerdictReason } from "@/types/place/verdict.types";
+import type { Verdict } from "@/types/place/verdict.types";
 import { describeReasonEvent } from "@/utils/format/excursionText";
-
-/** The reasons that the logbook can name as a gap or an uncertain span. */
-const NOTABLE_TYPES: VerdictReason["type"][] = [
-  "gap",
-  "beforeLog",
-  "deleted",
-  "missingValues",
-  "noSensor",
-  "uncertainTime",
-];
 
 interface ReasonRowProps {
   reason: Verdict["reasons"][number];
@@ -31,7 +22,7 @@ export function ReasonRow({ reason, onAddNote }: ReasonRowProps) {
     <View style={styles.row}>
       <EventSummary {...text} />
       <NoteList notes={reason.notes} />
-      {NOTABLE_TYPES.includes(reason.type) && (
+      {NOTABLE_REASON_TYPES.includes(reason.type) && (
         <View style={styles.action}>
           <AppButton
             variant="text"

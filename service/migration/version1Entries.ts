@@ -150,6 +150,7 @@ export async function mergeVersion1Notes(
         from: firstAt,
         to: lastAt,
         limitValue,
+        peakValue: null,
         summedSeconds: null,
         sensorId,
         anchor: null,

@@ -2,16 +2,20 @@ import type { LimitRun } from "@/types/history/excursion.types";
 import type { NoteSubject } from "@/types/place/note.types";
 import type { VerdictReason } from "@/types/place/verdict.types";
 
+function getReasonKind({ type }: VerdictReason): NoteSubject["kind"] {
+  return type === "uncertainTime" || type === "noSensor" ? type : "gap";
+}
+
 export function describeNoteSubject(
   noted: LimitRun | VerdictReason,
 ): NoteSubject {
   if ("type" in noted) {
-    const kind = "doubt" in noted ? "uncertainTime" : "gap";
     return {
-      kind,
+      kind: getReasonKind(noted),
       from: noted.from,
       to: noted.to,
       limitValue: null,
+      peakValue: null,
       summedSeconds: null,
     };
   }
@@ -20,6 +24,7 @@ export function describeNoteSubject(
     from: noted.firstAt,
     to: noted.lastAt,
     limitValue: noted.limitValue,
+    peakValue: noted.peakValue,
     summedSeconds: noted.runCount > 1 ? noted.durationSeconds : null,
   };
 }

@@ -1,5 +1,6 @@
 import { MAX_STEP_SECONDS } from "@/constants/history";
 import { LIMIT_DEFINITIONS } from "@/constants/limits";
+import { NOTABLE_REASON_TYPES } from "@/constants/places";
 import { readEntriesById } from "@/service/database/places/logbook.queries";
 import { readNotedSpans } from "@/service/database/places/notedSpan.queries";
 import { getLastChangeTime } from "@/service/logbook/lastChangeTime";
@@ -17,6 +18,7 @@ import type { PlaceHistory } from "@/types/place/source.types";
 import type { Verdict, VerdictReason } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { Quantity } from "@/types/sensor/measurement.types";
+import { listSourceSpans } from "@/utils/place/sourceSpans";
 import {
   clipSpans,
   sortSpans,
@@ -103,10 +105,22 @@ async function attachNotes(
     state.id,
     targets.map(({ entryId }) => entryId),
   );
+  const sourceSpans = listSourceSpans(state);
   return reasons.map((reason) => {
+    if (!NOTABLE_REASON_TYPES.includes(reason.type))
+      return { ...reason, notes: [] };
     const { kind } = describeNoteSubject(reason);
+    // A correction can put another source's gap at a noted time.
+    const isInPlace = (sensorId: number | null) =>
+      sourceSpans.some(
+        (source) =>
+          source.sensorId === sensorId && intersectSpans(source, reason),
+      );
     const matches = targets.filter(
-      (target) => target.kind === kind && intersectSpans(target, reason),
+      (target) =>
+        target.kind === kind &&
+        intersectSpans(target, reason) &&
+        (kind === "noSensor" || isInPlace(target.sensorId)),
     );
     return {
       ...reason,

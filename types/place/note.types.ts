@@ -6,8 +6,10 @@ import type { PlaceId } from "./place.types";
 /** What a note is about, as it was when the note was written. */
 export interface NoteSubject extends TimeSpan {
   /** A limit for an excursion, whose span runs from its first reading to its last. */
-  kind: LimitKind | "gap" | "uncertainTime";
+  kind: LimitKind | "gap" | "noSensor" | "uncertainTime";
   limitValue: Hundredths | null;
+  /** Null unless the subject is an excursion, and for a note from version 1. */
+  peakValue: Hundredths | null;
   /** Set for an excursion that is the sum of a day's short runs. */
   summedSeconds: number | null;
 }

@@ -1,10 +1,14 @@
-import { MAX_NOTED_GROWTH_SECONDS } from "@/constants/places";
+import {
+  MAX_NOTED_GROWTH_SECONDS,
+  NOTED_PEAK_TOLERANCE,
+} from "@/constants/places";
 import { insertRows } from "@/service/database/sqlHelpers";
 import type { ClassifiedRun } from "@/types/history/excursion.types";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { PlaceState } from "@/types/place/placeState.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import { listSourceSpans } from "@/utils/place/sourceSpans";
 import { LONGEST_TARGET } from "./noteTarget.queries";
 
 const RUN_PAGE_SIZE = 5000;
@@ -53,20 +57,17 @@ export const RUN_TARGETS = `note_target AS target WHERE target.place_id = ?1
     WHERE value ->> 'sensorId' = target.sensor_id AND value ->> 'from' <= run.last_at AND value ->> 'to' >= run.first_at)`;
 
 /** Returns, as JSON, the withdrawn entries and the spans of the place's sensors and files. */
-export function listTargetParameters({
-  withdrawnIds,
-  placements,
-  activeEntries,
-}: PlaceState): string[] {
-  const sources = [
-    ...placements,
-    ...activeEntries.filter((entry) => entry.type === "import"),
-  ];
+export function listTargetParameters(state: PlaceState): string[] {
   return [
-    JSON.stringify(withdrawnIds),
-    JSON.stringify(sources, ["sensorId", "from", "to"]),
+    JSON.stringify(state.withdrawnIds),
+    JSON.stringify(listSourceSpans(state), ["sensorId", "from", "to"]),
   ];
 }
+
+/** True when records that arrived after the note give a worse peak. One after the noted time counts as growth instead. */
+const HAS_WORSE_PEAK = `target.peak_value IS NOT NULL
+  AND run.peak_at <= target.from_at + target.length_seconds
+  AND abs(run.peak_value - run.limit_value) > abs(target.peak_value - run.limit_value) + ${NOTED_PEAK_TOLERANCE}`;
 
 const GROWTH_SINCE_NOTE = `iif(run.role = 'sum', run.duration_seconds - target.summed_seconds,
   max(0, target.from_at - run.first_at) + max(0, run.last_at - target.from_at - target.length_seconds))`;
@@ -123,7 +124,8 @@ export async function updateNoteFlags(
 ): Promise<void> {
   await sql.runStatement(
     `UPDATE limit_run AS run
-     SET needs_note = NOT EXISTS (SELECT 1 FROM ${RUN_TARGETS} AND ${GROWTH_SINCE_NOTE} <= ${MAX_NOTED_GROWTH_SECONDS})
+     SET needs_note = NOT EXISTS (SELECT 1 FROM ${RUN_TARGETS}
+       AND ${GROWTH_SINCE_NOTE} <= ${MAX_NOTED_GROWTH_SECONDS} AND NOT (${HAS_WORSE_PEAK}))
      WHERE ${RUN_OVERLAP_FILTER} AND ${IS_EXCURSION}`,
     [state.id, from, to, ...listTargetParameters(state)],
   );

@@ -17,7 +17,7 @@ export const LONGEST_TARGET =
 export const TARGET_OVERLAP_FILTER = `place_id = ?1 AND from_at BETWEEN ?2 - ${LONGEST_TARGET} AND ?3 AND from_at + length_seconds >= ?2`;
 
 export const SUBJECT_FIELDS =
-  "entry_id AS entryId, kind, limit_value AS limitValue, summed_seconds AS summedSeconds";
+  "entry_id AS entryId, kind, limit_value AS limitValue, peak_value AS peakValue, summed_seconds AS summedSeconds";
 
 /** `from` and `to` are as written. `currentFrom` is where re-dating has moved `from`. */
 export interface StoredTarget extends NoteTarget {
@@ -92,6 +92,7 @@ export function insertTargets(
       "entry_id",
       "kind",
       "limit_value",
+      "peak_value",
       "summed_seconds",
       "noted_from",
       "length_seconds",
@@ -105,6 +106,7 @@ export function insertTargets(
       target.entryId,
       target.kind,
       target.limitValue,
+      target.peakValue,
       target.summedSeconds,
       target.from,
       target.to - target.from,

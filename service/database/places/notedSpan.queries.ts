@@ -1,6 +1,6 @@
 import { DAY_SECONDS } from "@/constants/time";
 import type { TimeSpan } from "@/types/history/record.types";
-import type { NoteSubject } from "@/types/place/note.types";
+import type { NoteSubject, NoteTarget } from "@/types/place/note.types";
 import type { PlaceId } from "@/types/place/place.types";
 import type { SqlConnection } from "@/types/platform/database.types";
 import type { UnixSeconds } from "@/types/sensor/measurement.types";
@@ -26,9 +26,9 @@ export function readNotedSpans(
   placeId: PlaceId,
   { from, to }: TimeSpan,
 ) {
-  return sql.queryRows<NoteSubject & { entryId: string }>(
-    `SELECT ${SUBJECT_FIELDS}, from_at AS "from", from_at + length_seconds AS "to" FROM note_target
-     WHERE ${TARGET_OVERLAP_FILTER} AND kind IN ('gap', 'uncertainTime')`,
+  return sql.queryRows<NoteSubject & Pick<NoteTarget, "entryId" | "sensorId">>(
+    `SELECT ${SUBJECT_FIELDS}, from_at AS "from", from_at + length_seconds AS "to", sensor_id AS sensorId FROM note_target
+     WHERE ${TARGET_OVERLAP_FILTER} AND kind IN ('gap', 'noSensor', 'uncertainTime')`,
     [placeId, from, to],
   );
 }

@@ -18,6 +18,7 @@ export const LOGBOOK_SCHEMA = `
     entry_id TEXT NOT NULL,
     kind TEXT NOT NULL,
     limit_value INTEGER,
+    peak_value INTEGER,
     summed_seconds INTEGER,
     noted_from INTEGER NOT NULL,
     length_seconds INTEGER NOT NULL,

@@ -11,8 +11,10 @@ function describeSubject(
   { kind, limitValue }: NoteSubject,
   localization: Localization,
 ): string {
-  if (kind === "gap" || kind === "uncertainTime")
-    return localization.t(`logbook.note.${kind}`);
+  if (kind === "gap" || kind === "noSensor")
+    return localization.t("logbook.note.gap");
+  if (kind === "uncertainTime")
+    return localization.t("logbook.note.uncertainTime");
   return limitValue === null
     ? localization.t(`limits.kind.${kind}`)
     : describeExcursion({ kind, limitValue }, localization);
