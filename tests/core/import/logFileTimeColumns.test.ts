@@ -78,6 +78,24 @@ test.each([
     { index: 1 },
   ],
   [
+    "a local time outranks a time of receipt with an offset",
+    [
+      "Received;Time",
+      "2025-03-15 08:00Z;2025-03-14 14:30",
+      "2025-03-15 08:01Z;2025-03-14 14:40",
+    ],
+    { index: 1 },
+  ],
+  [
+    "a time of receipt outranks a time that never changes",
+    [
+      "Start;Received",
+      "2025-03-14 14:30;2025-03-15 08:00",
+      "2025-03-14 14:30;2025-03-15 08:01",
+    ],
+    { index: 1 },
+  ],
+  [
     "a Unix time ignores a zone column",
     ["Time;Time zone", "1741962600;+01:00"],
     { offsetIndex: null },

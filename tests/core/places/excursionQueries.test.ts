@@ -129,6 +129,26 @@ describe("short runs", () => {
     },
   );
 
+  test("around a period do not count in it, although another limit's lie inside", async () => {
+    const coldSpikes = buildSpikes(hoursAgo(9), 7).map((spike) =>
+      spike.with(2, -1),
+    );
+    const { fridge } = await launchFridgeDay(
+      [
+        ...buildSpikes(hoursAgo(12), 4),
+        ...coldSpikes,
+        ...buildSpikes(hoursAgo(5), 4),
+      ],
+      { limits: undefined },
+    );
+    await fridge.setLimits(FRIDGE_LIMITS, {
+      delays: { temperatureLow: 300, temperatureHigh: 300 },
+    });
+    expect(
+      await fridge.readExcursions({ from: hoursAgo(10), to: hoursAgo(6) }),
+    ).toMatchObject([{ kind: "temperatureLow" }]);
+  });
+
   test("are summed again at a start in another time zone", async () => {
     const { app, fridge } = await launchWithDelay(
       buildSpikes(hoursAgo(9), 7),

@@ -55,6 +55,12 @@ test.each([
   },
 );
 
+test("an older backup does not widen a loss that a later one has narrowed", async () => {
+  for (const createdAt of [500, 300])
+    await narrowLogbookLosses(sql, { installationId: "phone", createdAt });
+  expect(await readLogbookLosses(sql)).toMatchObject([{ from: 501 }]);
+});
+
 test("a loss follows its sensor into a merged entry", async () => {
   await remapLossSensorIds(sql, () => 7);
   expect(await readLogbookLosses(sql)).toMatchObject([{ sensorIds: [7] }]);

@@ -11,6 +11,7 @@ import { createNodeServices } from "@/dev/node/nodeServices";
 import { openNodeSqlite } from "@/dev/node/nodeSqlite";
 import { TEST_PASSWORD } from "@/dev/simulator/scenario";
 import { Simulation } from "@/dev/simulator/Simulation";
+import { assignSensorKeys } from "@/service/database/sensors/sensorKey.queries";
 import { queryValue } from "@/service/database/sqlHelpers";
 import { createLauncher } from "@/service/facade/launcher";
 import { recordLogbookLoss } from "@/service/logbook/logbookLoss";
@@ -257,6 +258,17 @@ describe("a remembered password", () => {
     await queryCurrentDatabase("DELETE FROM setting RETURNING key");
     await runLauncher("salvageData", { passwords });
     expect([...passwords.values()]).toEqual([]);
+  });
+
+  test("is also deleted under its sensor's other Bluetooth id", async () => {
+    const otherId = "5B1D0C52-7E0A-4C41-9A53-0F6E2D8B7A11";
+    await runApp((app) =>
+      assignSensorKeys(app.sql, app.getStoredSensor().id, [otherId]),
+    );
+    passwords.set(otherId, TEST_PASSWORD);
+    await queryCurrentDatabase("DELETE FROM setting RETURNING key");
+    await runLauncher("salvageData", { passwords });
+    expect([...passwords.keys()]).toEqual([]);
   });
 });
 
