@@ -131,6 +131,8 @@ export async function importLogFile(
   request: ImportRequest,
   control: TaskControl,
 ): Promise<ImportOutcome> {
+  // Records that an interrupted deletion has yet to remove would make the file look redundant.
+  await storage.jobs.runAllQueues();
   try {
     const staged = await stageChannels(storage, request, control);
     return await storage.registry.updateSensors(async (sql) => {
