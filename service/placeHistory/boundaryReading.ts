@@ -1,4 +1,5 @@
 import { GAP_FACTOR, MAX_STEP_SECONDS } from "@/constants/history";
+import { MINUTE_SECONDS } from "@/constants/time";
 import { readAdjacentTimestamps } from "@/service/database/records/record.queries";
 import { readBucketBefore } from "@/service/statistics/bucketReader";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -10,6 +11,9 @@ import { clipSpans } from "@/utils/time/spanSet";
 import { containsTime } from "@/utils/time/timeSpan";
 import { splitByUse } from "./placeUse";
 
+/** The time allowed between a logger's last download, or its removal, and the arrival of its replacement. */
+const SWAP_GRACE_SECONDS = 15 * MINUTE_SECONDS;
+
 interface FirstReading {
   reading: Bucket;
   source: PlaceSource;
@@ -18,6 +22,21 @@ interface FirstReading {
 /** Returns for how long the bucket's last reading stands. */
 export function getLastDuration({ lastAt, endAt }: Bucket): number {
   return endAt - lastAt;
+}
+
+/** Returns the latest time at which the next source may start logging, when `reading` is the last one of `source`. */
+export function computeSwapDeadline(
+  reading: Bucket,
+  source: TimeSpan,
+): UnixSeconds {
+  const duration = getLastDuration(reading);
+  // A range is dated at the start of its interval and logged at the end, so the next one is due an interval later.
+  const nextRecordDueAt =
+    reading.endAt + (reading.rangeCount > 0 ? duration : 0);
+  return Math.min(
+    Math.min(nextRecordDueAt, source.to + 1) + SWAP_GRACE_SECONDS,
+    reading.lastAt + GAP_FACTOR * duration,
+  );
 }
 
 /** Returns since when the source can have been logging in the place: at most one interval before its first reading. */
@@ -85,8 +104,8 @@ function resizeLastReading(
 
 /**
  * Gives the last reading before a change of source or of use its duration in the place. It stands
- * until the next source's first reading, unless that step is a gap. Otherwise it ends with `part`.
- * The next source's longer interval does not excuse the time before it was logging.
+ * until the next source's first reading, unless that step is a gap or that source began logging after
+ * the swap deadline. Otherwise it ends with `part`.
  */
 export async function endLastReading(
   sql: SqlConnection,
@@ -103,17 +122,16 @@ export async function endLastReading(
     from: part.to + 1,
     to: reach.to,
   });
-  const duration = getLastDuration(bucket);
+  const clippedEndAt = Math.min(bucket.endAt, part.to + 1);
+  if (!next && clippedEndAt === bucket.endAt) return bucket;
+  const reading = await readBucketBefore(sql, part.history, bucket.lastAt + 1);
+  if (!reading) return bucket;
   const isUnbroken =
     next !== null &&
-    getLoggingStart(place, next) - bucket.lastAt <= GAP_FACTOR * duration &&
-    next.reading.firstAt - bucket.lastAt <=
-      GAP_FACTOR * Math.max(duration, getLastDuration(next.reading));
-  const endAt = isUnbroken
-    ? next.reading.firstAt
-    : Math.min(bucket.endAt, part.to + 1);
-  const reading =
-    endAt !== bucket.endAt &&
-    (await readBucketBefore(sql, part.history, bucket.lastAt + 1));
-  return reading ? resizeLastReading(bucket, reading, endAt) : bucket;
+    getLoggingStart(place, next) <= computeSwapDeadline(reading, part) &&
+    next.reading.firstAt - reading.lastAt <=
+      GAP_FACTOR *
+        Math.max(getLastDuration(reading), getLastDuration(next.reading));
+  const endAt = isUnbroken ? next.reading.firstAt : clippedEndAt;
+  return resizeLastReading(bucket, reading, endAt);
 }

@@ -146,6 +146,17 @@ export function listSources(
   return clipSpans([...sources, ...spotSources], span);
 }
 
+/** Returns each log with its sensor's whole time in the place, including the parts that files fill. */
+export function listPlacedLogs({
+  state,
+  sources,
+}: PlaceHistory): PlaceSource[] {
+  return state.placements.flatMap(({ sensorId, from, to }) => {
+    const source = sources.find(({ sensor }) => sensor.id === sensorId);
+    return source ? { ...source, from, to } : [];
+  });
+}
+
 /** Returns a span that holds all of the place's records, without reading any. */
 export function getRecordBounds({
   sources,

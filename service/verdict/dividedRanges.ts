@@ -1,5 +1,6 @@
 import { MAX_STEP_SECONDS } from "@/constants/history";
 import { hasReadingBeyond } from "@/service/excursions/limitRuns";
+import { listPlacedLogs } from "@/service/placeHistory/placeSources";
 import { readBucketBefore } from "@/service/statistics/bucketReader";
 import type { TimeSpan } from "@/types/history/record.types";
 import type { Bucket } from "@/types/history/statistics.types";
@@ -15,15 +16,17 @@ import { containsTime } from "@/utils/time/timeSpan";
  */
 export async function findDividedRanges(
   sql: SqlConnection,
-  { state, sources }: PlaceHistory,
+  place: PlaceHistory,
   span: TimeSpan,
   buckets: Bucket[],
 ): Promise<VerdictReason[]> {
+  const { state, sources } = place;
+  const files = sources.filter(({ kind }) => kind === "file");
   const hasRanges = buckets.some(({ rangeCount }) => rangeCount > 0);
   const periods = subtractSpans(state.limitPeriods, state.notInUseSpans);
   const searchSpan = { from: span.from - MAX_STEP_SECONDS, to: span.to };
   const remainders: TimeSpan[] = [];
-  for (const source of sources) {
+  for (const source of [...listPlacedLogs(place), ...files]) {
     for (const period of clipSpans(periods, source)) {
       const { from, to } = period;
       // A range that starts before its source is not among `buckets`.

@@ -6,7 +6,11 @@ import {
 import { DOWNLOAD_GRACE_SECONDS } from "@/constants/places";
 import { ALL_TIME, DAY_SECONDS } from "@/constants/time";
 import { readChecks } from "@/service/database/places/logbook.queries";
-import { getLastDuration } from "@/service/placeHistory/boundaryReading";
+import {
+  computeSwapDeadline,
+  getLastDuration,
+} from "@/service/placeHistory/boundaryReading";
+import { listPlacedLogs } from "@/service/placeHistory/placeSources";
 import { readBucketBefore } from "@/service/statistics/bucketReader";
 import { getCoveredSpans } from "@/service/statistics/coveredSpans";
 import type { TimeSpan } from "@/types/history/record.types";
@@ -17,6 +21,7 @@ import type {
   VerdictReason,
 } from "@/types/place/verdict.types";
 import type { SqlConnection } from "@/types/platform/database.types";
+import type { UnixSeconds } from "@/types/sensor/measurement.types";
 import { findExceededLimit } from "@/utils/sensor/limits";
 import { clipSpans, subtractSpans, unionSpans } from "@/utils/time/spanSet";
 import { containsTime, mergeAllSpans } from "@/utils/time/timeSpan";
@@ -46,34 +51,57 @@ function computeMaxRecordAge(stepSeconds: number): number {
   );
 }
 
-/** True when the log was running at a complete download, and the hole ends soon after that. */
-function followsRecentDownload(
+/** True when the last reading of the bucket will stand until the first one of a sensor that is put in at `arrivedAt`. */
+async function isTimelyArrival(
+  sql: SqlConnection,
   { sources }: PlaceHistory,
-  hole: TimeSpan,
-  lastBucket: Bucket,
-): boolean {
-  const source = sources.find((candidate) =>
-    containsTime(candidate, lastBucket.lastAt),
-  );
-  const downloadedAt = source?.sensor.lastDownloadAt;
-  if (!downloadedAt || lastBucket.nextAt !== null || hole.to > source.to)
-    return false;
-  return (
-    downloadedAt - lastBucket.lastAt <=
-      computeMaxRecordAge(getLastDuration(lastBucket)) &&
-    hole.to - downloadedAt <= DOWNLOAD_GRACE_SECONDS
-  );
+  { lastAt }: Bucket,
+  arrivedAt: UnixSeconds,
+): Promise<boolean> {
+  if (arrivedAt <= lastAt) return true;
+  const source = sources.find((candidate) => containsTime(candidate, lastAt));
+  if (!source) return false;
+  const reading = await readBucketBefore(sql, source.history, lastAt + 1);
+  return reading !== null && arrivedAt <= computeSwapDeadline(reading, source);
 }
 
-/** Finds the time from a signed reading beyond a limit, taken after a log's newest record, until the place's next record. */
+/**
+ * True when the place's sensor was logging at a complete download, and the hole ends soon after that.
+ * `lastBucket` can come from a file, or from the sensor that it has just replaced.
+ */
+async function followsRecentDownload(
+  sql: SqlConnection,
+  place: PlaceHistory,
+  hole: TimeSpan,
+  lastBucket: Bucket,
+): Promise<boolean> {
+  const log = listPlacedLogs(place).find((span) => containsTime(span, hole.to));
+  const downloadedAt = log?.sensor.lastDownloadAt;
+  if (
+    !downloadedAt ||
+    downloadedAt < log.from ||
+    hole.to - downloadedAt > DOWNLOAD_GRACE_SECONDS
+  )
+    return false;
+  const newest = await readBucketBefore(sql, log.history, ALL_TIME.to);
+  if (!newest) return false;
+  const hasResumed = newest.lastAt >= Math.max(hole.from, log.from);
+  const hadStopped =
+    downloadedAt - newest.lastAt > computeMaxRecordAge(getLastDuration(newest));
+  if (hasResumed || hadStopped) return false;
+  return isTimelyArrival(sql, place, lastBucket, log.from);
+}
+
+/** Finds the time from a signed reading beyond a limit, taken after a source's last record, until the place's next record. */
 async function findUnloggedExceedances(
   sql: SqlConnection,
-  { state }: PlaceHistory,
+  { state, sources }: PlaceHistory,
   buckets: Bucket[],
 ): Promise<TimeSpan[]> {
   const spans: TimeSpan[] = [];
   for (const [index, { lastAt, nextAt }] of buckets.entries()) {
-    if (nextAt !== null) continue;
+    const source = sources.find((candidate) => containsTime(candidate, lastAt));
+    if (source && nextAt !== null && nextAt <= source.to) continue;
     const from = lastAt + 1;
     const to = (buckets.at(index + 1)?.firstAt ?? ALL_TIME.to) - 1;
     // Time that follows the newest record by over a day is unknown in any case.
@@ -168,7 +196,7 @@ export async function findUnrecordedTime(
       const isAfterLastReading =
         hole.from === lastBucket?.endAt && hole.from > inUse.from;
       const isExcused = isAfterLastReading
-        ? followsRecentDownload(place, hole, lastBucket)
+        ? await followsRecentDownload(sql, place, hole, lastBucket)
         : await isWithinLoggingStep(sql, place, hole, inUse);
       if (!isExcused) holes.push(hole);
     }

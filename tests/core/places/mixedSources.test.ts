@@ -153,3 +153,10 @@ test("a replaced hourly log is not taken as stopped by its successor's interval"
     { type: "notDownloaded", from: hoursAgo(19), to: hoursAgo(12) - 1 },
   ]);
 });
+
+test("a file's row just after the newest record keeps the allowance after a download", async () => {
+  const rows = buildRows(daysAgo(2) + 20, DOWNLOAD_TIME + 20);
+  await importFile(app, buildLogLines(rows), [fridge.id]);
+  const period = { from: daysAgo(1), to: DOWNLOAD_TIME + HOUR_SECONDS };
+  expect((await fridge.readVerdict(period)).reasons).toEqual([]);
+});

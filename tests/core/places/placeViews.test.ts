@@ -31,9 +31,9 @@ async function launchWithReplacement(firstRows, spareRows, replacedAt) {
   return launched;
 }
 
-test("an hourly logger's last reading stands for up to four hours, until a faster one's first", async () => {
+test("an hourly logger's last reading stands for up to 75 minutes, until a faster one's first", async () => {
   const { fridge } = await launchWithReplacement(
-    buildRows(hoursAgo(15), hoursAgo(5), [], HOURLY),
+    buildRows(hoursAgo(15.25), hoursAgo(2.25), [], HOURLY),
     buildRows(hoursAgo(1), START_TIME),
     hoursAgo(1),
   );

@@ -87,6 +87,21 @@ describe("a change ten minutes into an hour", () => {
     },
   );
 
+  test("of sensor stays unknown under a file that has no row there", async () => {
+    const { app } = await launchXiaomi(HOUR_START, 15);
+    const [xiaomi] = app.core.registry.sensors.getValue();
+    const { home } = await addLogger(app, {
+      rows: buildRows(hoursAgo(6), CHANGE_TIME),
+      limits: FRIDGE_LIMITS,
+    });
+    await home.putSensor(xiaomi, CHANGE_TIME);
+    const rows = buildRows(hoursAgo(12), hoursAgo(1), [], {
+      stepSeconds: HOUR_SECONDS,
+    });
+    await importFile(app, buildLogLines(rows), [home.id]);
+    expect((await home.readVerdict()).reasons).toMatchObject([REST_OF_HOUR]);
+  });
+
   test("also affects a period that starts later in that hour", async () => {
     const { fridge } = await launchXiaomi(HOUR_START, 7.5);
     await fridge.setLimits({ temperatureHigh: 600 }, { from: CHANGE_TIME });

@@ -135,13 +135,18 @@ function isCoveredByNote(excursion, target) {
     ? excursion.durationSeconds - target.summed_seconds
     : Math.max(0, target.from_at - excursion.firstAt) +
       Math.max(0, excursion.lastAt - noteEnd);
+  const sign = excursion.kind.endsWith("High") ? 1 : -1;
+  const hasWorsePeak =
+    excursion.peakAt <= noteEnd &&
+    sign * (excursion.peakValue - target.peak_value) > 50;
   return (
     target.kind === excursion.kind &&
     target.limit_value === excursion.limitValue &&
     isSum === (target.summed_seconds !== null) &&
     target.from_at <= excursion.lastAt &&
     noteEnd >= excursion.firstAt &&
-    growthSeconds <= 3600
+    growthSeconds <= 3600 &&
+    !hasWorsePeak
   );
 }
 
@@ -264,7 +269,10 @@ export async function loadReference(sql) {
         next.timestamp < useEnd &&
         Math.max(next.sourceStart, next.timestamp - next.duration) -
           timestamp <=
-          4 * duration &&
+          Math.min(
+            4 * duration,
+            Math.min(duration, sourceEnd - timestamp) + 900,
+          ) &&
         next.timestamp - timestamp <=
           Math.min(6 * 3600, 4 * Math.max(duration, next.duration));
       return isUnbroken
