@@ -63,16 +63,18 @@ export async function createRoundService({
     saveInBackground();
   });
 
-  /** A sensor whose password is known keeps it alone, with its own lifetime. */
+  /** A sensor with a different known password keeps only that one, with its own lifetime. */
   async function addPassword(
     deviceIds: string[],
     { password, shouldRemember }: Credentials,
   ): Promise<void> {
     if (!password) return;
     const lifetime = shouldRemember ? "remembered" : "launch";
-    for (const deviceId of deviceIds)
-      if ((await radio.passwords.readCandidates(deviceId)).length === 0)
+    for (const deviceId of deviceIds) {
+      const candidates = await radio.passwords.readCandidates(deviceId);
+      if (candidates.length === 0 || candidates.includes(password))
         await radio.passwords.addCandidate(deviceId, password, lifetime);
+    }
   }
 
   function retryPlaces(placeIds: PlaceId[], changes?: Partial<Visit>) {
