@@ -1,6 +1,6 @@
 import type { RadioContext } from "@/service/radioContext";
 import type { StorageContext } from "@/service/storageContext";
-import type { PlaceId } from "@/types/place/place.types";
+import type { Place, PlaceId } from "@/types/place/place.types";
 import type { Readout } from "@/types/round/round.types";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 import type { RoundStore } from "./RoundStore";
@@ -64,19 +64,58 @@ export function followManualDownloads(
   });
 }
 
-/** Drops the visit of a place that was forgotten or merged. */
-export function followPlaceRemovals(
-  { placeRegistry }: StorageContext,
+/** Moves an unsigned readout from one of `previousPlaces` to `place`, unless that has a readout. */
+function moveReadout(
   store: RoundStore,
-  onRemoved: () => void,
+  previousPlaces: Place[],
+  place: Place,
 ): void {
+  const visit = previousPlaces
+    .map((previousPlace) => store.findVisit(previousPlace))
+    .find((candidate) => candidate?.readout && !candidate.signature);
+  if (visit && !store.findVisit(place)?.readout)
+    store.updateVisits({
+      [place.id]: { ...visit, sensorId: place.sensorId, check: null },
+    });
+}
+
+/** Drops the visit of a place that was forgotten or merged. An unsigned readout follows its sensor through a merge. */
+export function followPlaceRemovals(
+  { placeRegistry, registry }: StorageContext,
+  store: RoundStore,
+  onChanged: () => void,
+): void {
+  let previousSensors = registry.sensors.getValue();
+  let previousPlaces = placeRegistry.places.getValue();
+
+  function moveMergedReadouts(places: Place[]): void {
+    const sensors = registry.sensors.getValue();
+    const sensorIds = new Set(sensors.map(({ id }) => id));
+    for (const source of previousSensors) {
+      if (sensorIds.has(source.id)) continue;
+      const target = sensors.find(({ keys }) => keys.includes(source.deviceId));
+      if (!target) continue;
+      moveReadout(
+        store,
+        previousPlaces.filter(
+          ({ sensorId }) => sensorId === source.id || sensorId === target.id,
+        ),
+        placeRegistry.getPlaceOfSensor(target.id),
+      );
+    }
+    previousSensors = sensors;
+    previousPlaces = places;
+  }
+
   placeRegistry.places.addListener((places) => {
+    const previousState = store.state.getValue();
+    moveMergedReadouts(places);
     const placeIds = new Set(places.map(({ id }) => id));
     const visits = Object.entries(store.state.getValue().visits);
     const remaining = visits.filter(([placeId]) => placeIds.has(placeId));
-    if (remaining.length === visits.length) return;
-    store.updateState({ visits: Object.fromEntries(remaining) });
-    onRemoved();
+    if (remaining.length < visits.length)
+      store.updateState({ visits: Object.fromEntries(remaining) });
+    if (store.state.getValue() !== previousState) onChanged();
   });
 }
 
