@@ -19,6 +19,7 @@ export const NOTABLE_REASON_TYPES: VerdictReason["type"][] = [
   "gap",
   "beforeLog",
   "deleted",
+  "dividedRange",
   "missingValues",
   "noSensor",
   "uncertainTime",

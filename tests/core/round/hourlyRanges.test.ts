@@ -56,6 +56,15 @@ describe("a change ten minutes into an hour", () => {
     },
   );
 
+  test("leaves unknown time that can be given a note", async () => {
+    const { fridge } = await launchXiaomi(HOUR_START, 15);
+    await fridge.markNotInUse(HOUR_START - 600, CHANGE_TIME - 1);
+    await fridge.addNote((await fridge.readVerdict()).reasons, "Defrosted");
+    expect((await fridge.readVerdict()).reasons).toMatchObject([
+      { ...REST_OF_HOUR, notes: [{ text: "Defrosted" }] },
+    ]);
+  });
+
   test.each([
     [7.5, [REST_OF_HOUR]],
     [6, []],
