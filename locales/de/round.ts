@@ -69,7 +69,7 @@ export const round = {
       needsConsent: "Download erlauben",
     },
     noPresentReading:
-      "Er hat keine lesbare aktuelle Temperatur gesendet. Minimum und Maximum stammen aus seiner Aufzeichnung.",
+      "Ohne aktuellen Messwert stammen Minimum und Maximum aus seiner Aufzeichnung.",
     liveAlert: "Letzter Wert: {{status}}",
     sensorAlarm:
       "Der Sensor meldet einen Alarm nach seinen eigenen Grenzwerten.",

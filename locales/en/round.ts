@@ -65,7 +65,7 @@ export const round = {
       needsConsent: "Allow download",
     },
     noPresentReading:
-      "It sent no readable present temperature. Lowest and highest come from its log.",
+      "With no present reading, lowest and highest come from its log.",
     liveAlert: "Latest reading: {{status}}",
     sensorAlarm: "The sensor reports an alarm by its own limits.",
     excursion: "{{excursion}} for {{duration}}",

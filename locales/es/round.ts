@@ -65,7 +65,7 @@ export const round = {
       needsConsent: "Permitir descarga",
     },
     noPresentReading:
-      "No envió una temperatura actual legible. El mínimo y el máximo vienen de su registro.",
+      "Sin lectura actual, el mínimo y el máximo vienen de su registro.",
     liveAlert: "Última lectura: {{status}}",
     sensorAlarm: "El sensor indica una alarma según sus propios límites.",
     excursion: "{{excursion}} durante {{duration}}",

@@ -66,7 +66,7 @@ export const round = {
       needsConsent: "Autoriser la lecture",
     },
     noPresentReading:
-      "Il n’a envoyé aucune température actuelle lisible. Le minimum et le maximum viennent de son historique.",
+      "Sans mesure actuelle, le minimum et le maximum viennent de son historique.",
     liveAlert: "Dernière mesure\u00a0: {{status}}",
     sensorAlarm: "Le capteur signale une alarme selon ses propres seuils.",
     excursion: "{{excursion}} pendant {{duration}}",

@@ -12,10 +12,10 @@ import { getCurrentTime } from "@/utils/time/timeSpan";
 
 const ALL_IN_RANGE_TEXT = "Every place stayed in range.";
 
-async function runRound(temperatures) {
+async function runRound(temperatures, presentTemperatureC = -20) {
   await renderApp({
     freezer: {
-      temperatureC: -20,
+      temperatureC: presentTemperatureC,
       logIntervalS: 600,
       log: buildLogFromTemperatures(temperatures, getCurrentTime() - 60, 600),
     },
@@ -54,4 +54,16 @@ test("a round with no place in use does not say so", async () => {
   await advanceTimers(1000);
 
   expect(screen.queryByText(ALL_IN_RANGE_TEXT)).toBeNull();
+});
+
+describe("a card whose sensor sends its log but no temperature", () => {
+  beforeEach(() => runRound([-20, -20, -20], null));
+
+  test("states the fault once", () => {
+    expect(screen.getAllByText(/no readable/)).toHaveLength(1);
+  });
+
+  test("says where lowest and highest come from", () => {
+    expect(screen.getByText(/come from its log/)).toBeOnTheScreen();
+  });
 });
