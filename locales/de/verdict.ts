@@ -18,7 +18,7 @@ export const verdict = {
       notDownloaded: "Nicht heruntergeladen.",
       onlySpotReadings: "Nur Einzelwerte.",
       dividedRange:
-        "Im Intervall dieser Änderung von Sensor, Betrieb oder Grenzwerten wurde ein Grenzwert verletzt. Ob davor oder danach, ist nicht aufgezeichnet.",
+        "Ein Grenzwert wurde rund um einen Sensorwechsel, eine Grenzwertänderung oder eine Wiederinbetriebnahme verletzt. Ob davor oder danach, ist nicht aufgezeichnet.",
       missingValues: {
         temperature: "Temperaturwerte fehlen.",
         humidity: "Feuchtewerte fehlen.",

@@ -18,7 +18,7 @@ export const verdict = {
       notDownloaded: "Not downloaded.",
       onlySpotReadings: "Only spot readings.",
       dividedRange:
-        "A limit was exceeded in the logging interval of this change of sensor, use or limits. The log does not say whether before or after the change.",
+        "A limit was exceeded around a change of sensor or limits, or a return to use. The log does not say whether before or after.",
       missingValues: {
         temperature: "Temperature values are missing.",
         humidity: "Humidity values are missing.",

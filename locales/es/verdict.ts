@@ -18,7 +18,7 @@ export const verdict = {
       notDownloaded: "Sin descargar.",
       onlySpotReadings: "Solo lecturas puntuales.",
       dividedRange:
-        "Se superó un límite en el intervalo de este cambio de sensor, de uso o de límites. No consta si fue antes o después del cambio.",
+        "Se superó un límite en torno a un cambio de sensor o de límites, o a una vuelta al uso. No consta si fue antes o después.",
       missingValues: {
         temperature: "Faltan valores de temperatura.",
         humidity: "Faltan valores de humedad.",

@@ -18,7 +18,7 @@ export const verdict = {
       notDownloaded: "Non téléchargé.",
       onlySpotReadings: "Mesures ponctuelles seulement.",
       dividedRange:
-        "Un seuil a été dépassé dans l’intervalle de cette remise en service ou de ce changement de capteur ou de seuils. On ignore si c’était avant ou après.",
+        "Un seuil a été dépassé autour d’un changement de capteur ou de seuils, ou d’une remise en service. On ignore si c’était avant ou après.",
       missingValues: {
         temperature: "Des valeurs de température manquent.",
         humidity: "Des valeurs d’humidité manquent.",
