@@ -2,8 +2,10 @@ import {
   computeProof,
   runHandshake,
 } from "@/service/families/kbeacon/authentication";
+import { kbeaconDriver } from "@/service/families/kbeacon/driver";
 import { repeatValue } from "@/tests/support/logs";
 import { AppError } from "@/utils/async/appError";
+import { validateText } from "@/utils/validation/textValidation";
 
 const CREDENTIALS = { macAddress: "BC:57:29:00:00:01", password: "password" };
 const NONCE = Uint8Array.of(1, 2, 3, 4);
@@ -75,3 +77,37 @@ test.each([
     await receiveFrames([VALID_CHALLENGE, [0x13, 0x02, ...bytes]]),
   ).toEqual({ mtu });
 });
+
+test.each([
+  ['pass"word', "forbiddenCharacter"],
+  ["pass\\word", "forbiddenCharacter"],
+  ["pässword", "notAscii"],
+  ["pass'word", null],
+])("the new password %p has the error %p", (password, expected) => {
+  expect(validateText(password, kbeaconDriver.capabilities.password)).toBe(
+    expected,
+  );
+});
+
+const PROOF = [...computeProof(CREDENTIALS, NONCE)];
+const FOLDED_PROOF = PROOF.slice(0, 8).map(
+  (byte, index) => byte ^ PROOF[index + 8],
+);
+
+test.each([
+  ["full", 0x01, 0x02, PROOF],
+  ["folded", 0x0b, 0x0c, FOLDED_PROOF],
+])(
+  "a %s proof in step %p is answered in step %p",
+  async (_kind, step, responseStep, proof) => {
+    const challenge = Uint8Array.of(0x13, step, ...NONCE, ...proof);
+    const sendRequest = jest
+      .fn()
+      .mockImplementationOnce(async (_request, parseNotification) =>
+        parseNotification(new DataView(challenge.buffer)),
+      );
+    await runHandshake({ sendRequest }, CREDENTIALS, NONCE);
+    const [response] = sendRequest.mock.lastCall;
+    expect([...response]).toEqual([0x13, responseStep, ...proof]);
+  },
+);

@@ -138,6 +138,23 @@ describe("no password or frame is logged", () => {
     expect(findSecrets(report, frames)).toEqual([]);
   });
 
+  test("when a subscription's native error quotes a password", async () => {
+    const error = Object.assign(new Error(`Cannot notify ${NEW_PASSWORD}`), {
+      errorCode: 403,
+      attErrorCode: 3,
+    });
+    bleClient = {
+      monitorCharacteristicForDevice: (_id, _service, _uuid, listener) =>
+        listener(error, null),
+    };
+    diagnostics.tracedServices
+      .createBleClient()
+      .monitorCharacteristicForDevice(DEVICE_ID, "fea0", "fea2", jest.fn());
+    const report = await shareReport();
+    expect(report).toContain("monitor fea2 BleError errorCode=403");
+    expect(findSecrets(report, [])).toEqual([]);
+  });
+
   test("when a native error quotes the frame", async () => {
     const { app, frames } = await connectAndCaptureFrames("kbeacon");
     for (const method of WRITE_METHODS) {

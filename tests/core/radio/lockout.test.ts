@@ -73,3 +73,9 @@ test("a password that is refused when the app reconnects does not count as a fai
   ).rejects.toMatchObject({ code: "wrongPassword" });
   expect(await tryPasswords(WRONG, WRONG, TEST_PASSWORD)).toBe("connected");
 });
+
+test("an automatic login resets the failure count", async () => {
+  await tryPasswords(WRONG, WRONG);
+  await app.connectSensor({ password: TEST_PASSWORD, isAutomatic: true });
+  expect(app.getStoredSensor().failedAuthCount).toBe(0);
+});

@@ -277,3 +277,12 @@ test("a write that changes no sensor publishes no new list", async () => {
   await app.core.registry.updateProfile(sensorId, { deviceName: "Fridge" });
   expect(listSensors()).toBe(sensors);
 });
+
+test("a merged sensor is found by the serial number of the entry that was removed", async () => {
+  const sensorId = await registerDevice(app.core, "ios-1");
+  await registerDevice(app.core, "ios-2", [SERIAL]);
+  await registerDevice(app.core, "ios-1", ["ios-2"]);
+  expect(await registerDevice(app.core, "ios-3", [SERIAL], RESTORED)).toBe(
+    sensorId,
+  );
+});
