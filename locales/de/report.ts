@@ -32,6 +32,10 @@ export const report = {
     notInUse:
       "{{duration}} außer Betrieb; diese Zeit zählt weder für die Kennzahlen noch für das Ergebnis.",
     caveat: {
+      checkExceedance_one:
+        "Bei {{count, grouped}} Kontrolle lag ein Messwert außerhalb der Grenzwerte. Siehe die Tabelle nach Tagen.",
+      checkExceedance_other:
+        "Bei {{count, grouped}} Kontrollen lag ein Messwert außerhalb der Grenzwerte. Siehe die Tabelle nach Tagen.",
       outdated:
         "Nur bis {{time}} ausgelesen, mehr als einen Tag vor diesem Bericht.",
       unfinished:

@@ -32,6 +32,10 @@ export const report = {
     notInUse:
       "Not in use for {{duration}}, which is left out of the figures and the verdict.",
     caveat: {
+      checkExceedance_one:
+        "{{count, grouped}} check had a reading beyond a limit. See the table by day.",
+      checkExceedance_other:
+        "{{count, grouped}} checks had a reading beyond a limit. See the table by day.",
       outdated: "Read only up to {{time}}, over a day before this report.",
       unfinished:
         "A download was not finished, so part of the log may be missing.",

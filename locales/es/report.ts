@@ -32,6 +32,10 @@ export const report = {
     notInUse:
       "Fuera de uso durante {{duration}}; ese tiempo no cuenta para las cifras ni el resultado.",
     caveat: {
+      checkExceedance_one:
+        "{{count, grouped}} control tuvo una lectura fuera de límites. Véase la tabla por días.",
+      checkExceedance_other:
+        "{{count, grouped}} controles tuvieron una lectura fuera de límites. Véase la tabla por días.",
       outdated:
         "Leído solo hasta el {{time}}, más de un día antes de este informe.",
       unfinished:

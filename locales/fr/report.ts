@@ -32,6 +32,10 @@ export const report = {
     notInUse:
       "Hors service pendant {{duration}}\u00a0; ce temps est exclu des chiffres et du résultat.",
     caveat: {
+      checkExceedance_one:
+        "{{count, grouped}} contrôle a relevé une mesure au-delà d’un seuil. Voir le tableau par jour.",
+      checkExceedance_other:
+        "{{count, grouped}} contrôles ont relevé une mesure au-delà d’un seuil. Voir le tableau par jour.",
       outdated:
         "Relevé seulement jusqu’au {{time}}, plus d’un jour avant ce rapport.",
       unfinished:

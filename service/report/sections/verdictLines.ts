@@ -5,7 +5,7 @@ import type { PlaceReport } from "@/types/export/report.types";
 import type { HistoryView } from "@/types/history/statistics.types";
 import type { LimitKind } from "@/types/sensor/measurement.types";
 import { describeLimits } from "@/utils/format/limitText";
-import { mapLimitKinds } from "@/utils/sensor/limits";
+import { findExceededLimit, mapLimitKinds } from "@/utils/sensor/limits";
 
 /** Returns a line for each set of limits in the period. They are dated when there are several. */
 export function describeLimitsInForce(
@@ -50,10 +50,23 @@ export function describeJudgedStart(
   );
 }
 
+/** Such a reading can lie between two records, where the verdict does not see it. */
+function countCheckExceedances(days: PlaceReport["days"]): number {
+  return days
+    .flatMap(({ checks }) => checks)
+    .filter(
+      ({ figures }) =>
+        figures?.presentReading &&
+        findExceededLimit(figures.presentReading, figures.limits),
+    ).length;
+}
+
 /** Returns what a reader must know before relying on the verdict. It is printed wherever the verdict is. */
 export function describeCaveats(
   {
     place,
+    verdict,
+    days,
     isDownloadOutdated,
     isDownloadUnfinished,
     isRestoreUnfinished,
@@ -62,7 +75,11 @@ export function describeCaveats(
   { t, formatter }: Localization,
 ): string[] {
   const { lastDownloadAt } = place;
+  const exceedanceCount = countCheckExceedances(days);
   return [
+    verdict.status !== "outOfRange" &&
+      exceedanceCount > 0 &&
+      t("report.caveat.checkExceedance", { count: exceedanceCount }),
     isDownloadOutdated &&
       lastDownloadAt !== null &&
       t("report.caveat.outdated", {

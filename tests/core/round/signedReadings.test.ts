@@ -35,6 +35,11 @@ test("the hour after a signed reading of 8 °C is in range", async () => {
   expect((await fridge.readVerdict(FOLLOWING_HOUR)).status).toBe("inRange");
 });
 
+test("a signed reading of 8 °C adds no caveat to the report", async () => {
+  const { app } = await signReading(8);
+  expect((await printReport(app)).text).not.toContain("had a reading beyond");
+});
+
 describe("a signed reading of 12 °C that follows the newest record", () => {
   let app;
   let fridge;
@@ -81,6 +86,13 @@ describe("a signed reading of 12 °C that follows the newest record", () => {
     expect((await fridge.readVerdict()).reasons).toMatchObject([
       { type: "notDownloaded", from: START_TIME, to: swapTime - 1 },
     ]);
+  });
+
+  test("is named beside the verdict once later records are in range", async () => {
+    app.device.spec.temperatureC = 5;
+    await downloadAfter(app, HOUR_SECONDS);
+    const { pages } = await printReport(app);
+    expect(pages[0]).toMatch(/In range.*1 check had a reading beyond a limit/s);
   });
 
   test("is marked in the report's table by day", async () => {
