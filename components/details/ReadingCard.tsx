@@ -15,7 +15,7 @@ import { hasUnreadLimits } from "@/service/facade/sensor.facade";
 import { describeDecibels } from "@/utils/format/radioText";
 import { computeDewPoint } from "@/utils/number/thermodynamics";
 import { isBatteryLow } from "@/utils/sensor/battery";
-import { getReadingTime } from "@/utils/sensor/latestReading";
+import { getReadingTime } from "@/utils/sensor/latestMeasurement";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 import { classifySensorStatus } from "@/utils/sensor/sensorStatus";
 

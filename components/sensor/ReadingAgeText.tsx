@@ -1,7 +1,7 @@
 import { useRelativeTime } from "@/hooks/common/useRelativeTime";
 import { useAppSelector } from "@/store/appStore";
 import { selectNearbySensor } from "@/store/selectors";
-import { getReadingTime } from "@/utils/sensor/latestReading";
+import { getReadingTime } from "@/utils/sensor/latestMeasurement";
 
 interface ReadingAgeTextProps {
   deviceId: string;

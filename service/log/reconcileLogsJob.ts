@@ -1,6 +1,7 @@
 import { cumsum } from "d3-array";
 import { MAX_BATCH_RECORD_COUNT } from "@/constants/history";
 import { enqueueJobOnce, getSensorQueue } from "@/service/database/job.queries";
+import { refreshDoubtCounts } from "@/service/database/logs/doubt.queries";
 import {
   markOnlyLogCompared,
   readLogRows,
@@ -9,7 +10,6 @@ import {
 import {
   findOverlappingSegmentIds,
   findSegment,
-  refreshSetAsideCount,
 } from "@/service/database/logs/segment.queries";
 import {
   countPlannedSegments,
@@ -103,7 +103,7 @@ const applyDatingStep: JobStep<SensorScope, number> = {
 
     const remainingCount = await countPlannedSegments(sql, sensorId);
     if (remainingCount === 0) {
-      await refreshSetAsideCount(sql, sensorId);
+      await refreshDoubtCounts(sql, sensorId);
       return null;
     }
     const finishedCount = (cursor ?? 0) + (dated.length || segments.length);

@@ -1,4 +1,4 @@
-import { findUncertainSensorIds } from "@/service/database/logs/segment.queries";
+import { findUncertainSensorIds } from "@/service/database/logs/doubt.queries";
 import { findShiftedSensorIds } from "@/service/database/logs/unnumberedSpan.queries";
 import { memoizeRead } from "@/service/database/readCache";
 import { readTimeEvidence } from "@/service/log/timeEvidence";

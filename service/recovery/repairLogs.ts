@@ -1,10 +1,8 @@
 import { ALL_TIME } from "@/constants/time";
 import { restartJobs } from "@/service/database/job.queries";
+import { hasAllUncertainSegments } from "@/service/database/logs/doubt.queries";
 import { readLogs } from "@/service/database/logs/log.queries";
-import {
-  hasAllUncertainSegments,
-  readSegments,
-} from "@/service/database/logs/segment.queries";
+import { readSegments } from "@/service/database/logs/segment.queries";
 import { extendUnnumberedSpans } from "@/service/database/logs/unnumberedSpan.queries";
 import {
   findPageSpan,

@@ -1,6 +1,6 @@
 import { ALL_TIME } from "@/constants/time";
 import { enqueueJob } from "@/service/database/job.queries";
-import { refreshSetAsideCount } from "@/service/database/logs/segment.queries";
+import { refreshDoubtCounts } from "@/service/database/logs/doubt.queries";
 import { advanceLogbookRevision } from "@/service/database/places/logbookRevision";
 import { addHistoryChange } from "@/service/database/records/historyChange.queries";
 import { readSensorRows } from "@/service/database/sensors/sensor.queries";
@@ -127,7 +127,7 @@ async function resetHistory(
        record_count = (SELECT count(*) FROM record WHERE sensor_id = ?1) WHERE id = ?1`,
   ])
     await sql.runStatement(statement, [sensorId]);
-  await refreshSetAsideCount(sql, sensorId);
+  await refreshDoubtCounts(sql, sensorId);
   await addHistoryChange(sql, sensorId, ALL_TIME);
 }
 

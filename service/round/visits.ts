@@ -8,9 +8,9 @@ import type {
 } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import {
-  getLatestReading,
+  getLatestMeasurement,
   isReadingOutdated,
-} from "@/utils/sensor/latestReading";
+} from "@/utils/sensor/latestMeasurement";
 import {
   containsTime,
   floorTime,
@@ -57,7 +57,7 @@ export function completeVisit(
 
 /** Returns the advertised reading, unless it is old. */
 export function findPresentReading(nearby: NearbySensor): Measurement | null {
-  const { temperature, humidity } = getLatestReading(nearby);
+  const { temperature, humidity } = getLatestMeasurement(nearby);
   const isPresent =
     temperature !== null && !isReadingOutdated(nearby, getCurrentTime());
   return isPresent ? { temperature, humidity } : null;

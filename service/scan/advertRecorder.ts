@@ -12,7 +12,7 @@ import type {
   UnixSeconds,
 } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
-import { getLatestReading } from "@/utils/sensor/latestReading";
+import { getLatestMeasurement } from "@/utils/sensor/latestMeasurement";
 import { convertColumnsToRecords } from "@/utils/sensor/recordColumns";
 import { widenSpan } from "@/utils/time/spanSet";
 
@@ -49,7 +49,7 @@ export function storeSpotReading(
   { minStepSeconds = MINUTE_SECONDS } = {},
 ): Promise<HistoryRecord> {
   const { battery } = nearby;
-  const reading = getLatestReading(nearby);
+  const reading = getLatestMeasurement(nearby);
   const { timestamp } = reading;
   const span = widenSpan(
     { from: timestamp, to: timestamp },
@@ -97,7 +97,7 @@ export function createAdvertRecorder(
   /** Avoids a transaction for each advert that would add nothing. */
   const lastKeptReadings = new Map<
     number,
-    ReturnType<typeof getLatestReading>
+    ReturnType<typeof getLatestMeasurement>
   >();
   let isWriting = false;
 
@@ -114,7 +114,7 @@ export function createAdvertRecorder(
     for (const nearby of batch) {
       const stored = registry.findByAdvert(nearby);
       if (!stored?.keepsSpotReadings) continue;
-      const reading = getLatestReading(nearby);
+      const reading = getLatestMeasurement(nearby);
       const kept = lastKeptReadings.get(stored.id);
       if (
         kept &&

@@ -3,7 +3,7 @@ import type { Tone } from "@/constants/palette";
 import type { Limits, LiveAlarm } from "@/types/sensor/measurement.types";
 import type { NearbySensor } from "@/types/sensor/sensor.types";
 import { isBatteryLow } from "./battery";
-import { getLatestReading } from "./latestReading";
+import { getLatestMeasurement } from "./latestMeasurement";
 import { findExceededLimit, isLimitKind } from "./limits";
 
 interface SensorStatus {
@@ -52,7 +52,7 @@ export function classifySensorStatus(
   )
     return { status: "noReading", tone: "warning" };
   // Where each quantity has its own packet, one can be much older than the other.
-  const latest = getLatestReading(sensor);
+  const latest = getLatestMeasurement(sensor);
   if (limitedQuantities.some((quantity) => latest[quantity] === null))
     return { status: "outdated", tone: "neutral" };
   if (isBatteryLow(sensor)) return { status: "lowBattery", tone: "warning" };

@@ -3,10 +3,8 @@ import {
   CLOCK_TOLERANCE_SECONDS,
   VERSION_1_LOG_TRAITS,
 } from "@/constants/history";
-import {
-  readSegments,
-  refreshSetAsideCount,
-} from "@/service/database/logs/segment.queries";
+import { refreshDoubtCounts } from "@/service/database/logs/doubt.queries";
+import { readSegments } from "@/service/database/logs/segment.queries";
 import { extendUnnumberedSpans } from "@/service/database/logs/unnumberedSpan.queries";
 import {
   deleteExcludedCopies,
@@ -97,7 +95,7 @@ export async function mergeUnnumberedRecords(
   await withdrawNearbySegments(sql, sensorId, added);
   await deleteExcludedCopies(sql, sensorId, added);
   await insertExcludedRecords(sql, sensorId, conflicts);
-  await refreshSetAsideCount(sql, sensorId);
+  await refreshDoubtCounts(sql, sensorId);
   await extendUnnumberedSpans(sql, sensorId, added);
   return writeRecords(sql, sensorId, added);
 }
@@ -112,6 +110,6 @@ export async function mergeExcludedRecords(
   const { newRecords } = await selectNewRecords(sql, sensorId, sorted);
   const addedCount = await insertExcludedRecords(sql, sensorId, newRecords);
   if (addedCount > 0) await withdrawNearbySegments(sql, sensorId, newRecords);
-  await refreshSetAsideCount(sql, sensorId);
+  await refreshDoubtCounts(sql, sensorId);
   return addedCount;
 }

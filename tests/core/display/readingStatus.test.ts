@@ -9,7 +9,7 @@ import {
   skipTime,
   START_TIME,
 } from "@/tests/support/virtualTime";
-import { isReadingOutdated } from "@/utils/sensor/latestReading";
+import { isReadingOutdated } from "@/utils/sensor/latestMeasurement";
 import { getReadingDecimalCount } from "@/utils/sensor/readingPrecision";
 import { classifySensorStatus } from "@/utils/sensor/sensorStatus";
 import { getCurrentTime } from "@/utils/time/timeSpan";

@@ -10,7 +10,7 @@ import {
 import { GOVEE_ADVERT } from "@/tests/support/core/roundFixtures";
 import { launchApp } from "@/tests/support/core/testApp";
 import { advanceTime, skipTime, START_TIME } from "@/tests/support/virtualTime";
-import { isReadingOutdated } from "@/utils/sensor/latestReading";
+import { isReadingOutdated } from "@/utils/sensor/latestMeasurement";
 import { getCurrentTime } from "@/utils/time/timeSpan";
 
 registerVirtualTime();

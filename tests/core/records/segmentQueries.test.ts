@@ -1,15 +1,17 @@
 import { PENDING_DOUBT } from "@/constants/history";
+import {
+  findUncertainSensorIds,
+  refreshDoubtCounts,
+} from "@/service/database/logs/doubt.queries";
 import { readLogs } from "@/service/database/logs/log.queries";
 import {
   findNewestPendingSegment,
   findOverlappingSegmentIds,
-  findUncertainSensorIds,
   readLastSegments,
   readSegments,
   readSegmentsAtTimes,
   readSegmentsInRange,
   readUnreportedSegments,
-  refreshSetAsideCount,
 } from "@/service/database/logs/segment.queries";
 import {
   isSpanFree,
@@ -158,7 +160,7 @@ test("a sensor's count of records set aside adds version 1's, and leaves out cop
     ...states.map((state) => ({ state })),
   );
   await insertExcludedRecords(sql, sensorId, [buildExcludedRecord(600)]);
-  await refreshSetAsideCount(sql, sensorId);
+  await refreshDoubtCounts(sql, sensorId);
   expect((await readHistoryInfo(sql, sensorId)).excludedCount).toBe(21);
 });
 

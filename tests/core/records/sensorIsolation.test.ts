@@ -5,6 +5,10 @@ import {
   writeCheckResult,
 } from "@/service/database/logs/clockReading.queries";
 import {
+  findUncertainSensorIds,
+  refreshDoubtCounts,
+} from "@/service/database/logs/doubt.queries";
+import {
   markOnlyLogCompared,
   readLogReadings,
   readLogRows,
@@ -12,12 +16,10 @@ import {
 import {
   findOverlappingSegmentIds,
   findSegmentAfter,
-  findUncertainSensorIds,
   markSegmentsReported,
   readSegments,
   readSegmentsAtTimes,
   readUnreportedSegments,
-  refreshSetAsideCount,
 } from "@/service/database/logs/segment.queries";
 import {
   countPlannedSegments,
@@ -116,7 +118,7 @@ describe("for a sensor without a history", () => {
     [writeCheckResult, [[READING_ID], true]],
     [markOnlyLogCompared, []],
     [markSegmentsReported, []],
-    [refreshSetAsideCount, []],
+    [refreshDoubtCounts, []],
   ])("%p changes nothing", async (runStatement, parameters) => {
     const expected = await dumpTables(sql);
     await runStatement(sql, emptyId, ...parameters);

@@ -10,7 +10,7 @@ import type { NearbySensor } from "@/types/sensor/sensor.types";
 const MAX_PACKET_DISTANCE_SECONDS = 120;
 
 /** Returns the most recent advertised reading, without a quantity that is left over from an earlier one. */
-export function getLatestReading(
+export function getLatestMeasurement(
   sensor: NearbySensor,
 ): Measurement & { timestamp: UnixSeconds } {
   const timestamp = Math.max(
