@@ -46,8 +46,9 @@ export const IS_EXCURSION = "role IN ('long', 'sum')";
 /**
  * The note targets that belong to the excursion `run` of place ?1. `listTargetParameters` gives ?4 and ?5.
  * A backdated move or re-dating can put another sensor's excursion at a noted time, so the noted source must be in the place.
+ * Without `INDEXED BY`, SQLite reads all targets of the place for each run.
  */
-export const RUN_TARGETS = `note_target AS target WHERE target.place_id = ?1
+export const RUN_TARGETS = `note_target AS target INDEXED BY note_target_by_time WHERE target.place_id = ?1
   AND target.from_at BETWEEN run.first_at - ${LONGEST_TARGET} AND run.last_at
   AND target.from_at + target.length_seconds >= run.first_at
   AND target.kind = run.kind AND target.limit_value = run.limit_value
